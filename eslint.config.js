@@ -1,0 +1,68 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const SOURCE_FILES = ['{apps,packages}/*/src/**/*.{ts,tsx}', '{dev,bench}/**/*.{ts,tsx}'];
+
+// Imports run one way: dev, test and bench -> apps -> packages.
+const IMPORT_ZONES = [
+  { target: ['./apps', './packages'], from: ['./dev', './test', './bench'] },
+  { target: './packages', from: './apps' },
+  { target: './apps/mobile', from: './apps/server' },
+  { target: './apps/server', from: ['./apps/mobile', './packages/design'] },
+  { target: './packages/contracts', from: './packages/design' },
+  { target: './dev', from: ['./test', './bench'] },
+];
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/build',
+    '.data',
+    'test-results',
+    'apps/mobile/{ios,android,vendor}',
+  ]),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    // Metro, Babel and Jest load their configuration as CommonJS.
+    files: ['apps/mobile/*.config.js', '**/*.cjs'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: SOURCE_FILES,
+    ignores: TEST_FILES,
+    extends: [tseslint.configs.recommendedTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: ['{apps/mobile,packages/design,dev/preview}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+);
