@@ -1,0 +1,3 @@
+export const attachmentsErrorStatuses = {
+  attachment_too_large: 413,
+} as const;

@@ -1,0 +1,7 @@
+export const authErrorStatuses = {
+  invalid_code: 401,
+  invalid_refresh_token: 401,
+  invalid_identity_token: 401,
+  sign_in_locked: 429,
+  mail_unavailable: 503,
+} as const;

@@ -1,0 +1,6 @@
+export * from './durations';
+export * from './endpoint';
+export * from './fields';
+export * from './health';
+export * from './socket';
+export * from './text';

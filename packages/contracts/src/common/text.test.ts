@@ -1,0 +1,29 @@
+import { describe, expect, it } from 'vitest';
+import { createSingleLineSchema, createTextSchema, normalizeSearchText } from './text';
+
+describe('createTextSchema', () => {
+  const schema = createTextSchema({ min: 2, max: 3 });
+
+  it.each([
+    ['a', false],
+    ['ab', true],
+    ['  abc  ', true],
+    ['abcd', false],
+    ['🎂🎂🎂', true],
+    ['🎂', false],
+  ])('limits %j by its trimmed code point count', (text, isValid) => {
+    expect(schema.safeParse(text).success).toBe(isValid);
+  });
+
+  it.each(['a\0b', 'a\uD800b'])('rejects the unstorable text %j', text => {
+    expect(schema.safeParse(text).success).toBe(false);
+  });
+});
+
+it('collapses line breaks in single-line text', () => {
+  expect(createSingleLineSchema({ min: 1, max: 20 }).parse(' Maya\r\n  Berg ')).toBe('Maya Berg');
+});
+
+it('removes case and accents from search text', () => {
+  expect(normalizeSearchText(' Léa ')).toBe('lea');
+});

@@ -1,0 +1,3 @@
+export const computersErrorStatuses = {
+  invalid_computer_state: 409,
+} as const;

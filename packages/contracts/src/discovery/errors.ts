@@ -1,0 +1,3 @@
+export const discoveryErrorStatuses = {
+  request_limit_reached: 429,
+} as const;

@@ -1,0 +1,3 @@
+export const teamsErrorStatuses = {
+  invite_invalid: 410,
+} as const;
