@@ -1,0 +1,53 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"display_name" text DEFAULT '' NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (normalize_search_text(display_name)) STORED NOT NULL,
+	"avatar_id" uuid,
+	"discoverable" boolean DEFAULT false NOT NULL,
+	"ai_consent_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"subject_id" uuid,
+	"team_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_name" text NOT NULL,
+	"platform" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_active_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"auth_session_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL,
+	"used_count" integer NOT NULL,
+	CONSTRAINT "rate_limits_key_resets_at_pk" PRIMARY KEY("key","resets_at")
+);
+--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_auth_session_id_auth_sessions_id_fk" FOREIGN KEY ("auth_session_id") REFERENCES "public"."auth_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "users_discover_order_index" ON "users" USING btree ("search_name","id") WHERE discoverable;--> statement-breakpoint
+CREATE INDEX "users_discover_search_index" ON "users" USING gin ("search_name" gin_trgm_ops) WHERE discoverable;--> statement-breakpoint
+CREATE INDEX "users_avatar_index" ON "users" USING btree ("avatar_id") WHERE avatar_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "audit_events_actor_id_created_at_index" ON "audit_events" USING btree ("actor_id","created_at");--> statement-breakpoint
+CREATE INDEX "audit_events_team_id_created_at_index" ON "audit_events" USING btree ("team_id","created_at");--> statement-breakpoint
+CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "refresh_tokens_auth_session_id_index" ON "refresh_tokens" USING btree ("auth_session_id");

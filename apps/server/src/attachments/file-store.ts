@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+/** Stores opaque bytes under keys that the server generates. */
+export interface FileStore {
+  /** Atomic: after a failure, `key` holds what it held before. */
+  writeFile(key: string, content: AsyncIterable<Uint8Array>): Promise<void>;
+  readFile(key: string): Readable;
+  /** Succeeds when `key` does not exist. */
+  deleteFile(key: string): Promise<void>;
+}
+
+export async function createDiskFileStore(directory: string): Promise<FileStore> {
+  await mkdir(directory, { recursive: true, mode: 0o700 });
+  return {
+    async writeFile(key, content) {
+      const temporaryPath = path.join(directory, `${randomUUID()}.partial`);
+      try {
+        await pipeline(content, createWriteStream(temporaryPath, { mode: 0o600, flush: true }));
+        await rename(temporaryPath, path.join(directory, key));
+      } finally {
+        await rm(temporaryPath, { force: true });
+      }
+    },
+    readFile: key => createReadStream(path.join(directory, key)),
+    deleteFile: key => rm(path.join(directory, key), { force: true }),
+  };
+}

@@ -1,0 +1,6 @@
+import type { ServerContext } from '../context';
+import type { DomainModule } from '../domain-module';
+
+export function createChatModule(_context: ServerContext): DomainModule {
+  return { routes: [] };
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { cidrListSchema, encryptionKeysSchema, isLoopbackUrl, secretSchema } from './fields';
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+const configSchema = z
+  .object({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PUBLIC_URL: z
+      .url({ protocol: /^https$/, error: 'must be an https:// URL' })
+      .transform(url => url.replace(/\/+$/, '')),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+    TOKEN_SECRET: secretSchema,
+    ENCRYPTION_KEYS: encryptionKeysSchema,
+    FILE_DIRECTORY: z.string(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+    MAIL_FROM: z.string(),
+    OPERATOR_EMAIL: z.email(),
+    TRUSTED_PROXY_CIDRS: cidrListSchema,
+    PROVIDER_ALLOWED_CIDRS: cidrListSchema,
+    APPLE_CLIENT_ID: z.string().optional(),
+    GOOGLE_CLIENT_ID: z.string().optional(),
+    APPLE_TEAM_ID: z.string().optional(),
+    ANDROID_CERTIFICATE_SHA256: z.string().optional(),
+    AI_BASE_URL: z
+      .url({ protocol: /^https?$/, abort: true })
+      .refine(
+        url => new URL(url).protocol === 'https:' || isLoopbackUrl(url),
+        'must use https:// unless it is on loopback',
+      )
+      .optional(),
+    AI_API_KEY: z.string().optional(),
+    AI_MODEL: z.string().optional(),
+    AI_ZERO_RETENTION_CONFIRMED: z.stringbool().default(false),
+    SOCKET_EVENTS_PER_SECOND: positiveIntegerSchema.default(30),
+    SIGN_IN_CODES_PER_IP_PER_HOUR: positiveIntegerSchema.default(60),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  })
+  .refine(config => Boolean(config.AI_BASE_URL) === Boolean(config.AI_MODEL), {
+    path: ['AI_MODEL'],
+    error: 'must be set together with AI_BASE_URL',
+  });
+
+export type Config = z.infer<typeof configSchema>;
+
+/** A start-up failure that the operator can fix. Its message is printed without a stack trace. */
+export class ConfigError extends Error {}
+
+/** An empty variable counts as unset. Throws a `ConfigError` that names each invalid variable. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.safeParse(variables, {
+    error: issue => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(issue => `  ${String(issue.path[0])}: ${issue.message}`);
+  throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+}

@@ -1,0 +1,60 @@
+import ipaddr from 'ipaddr.js';
+import { z } from 'zod';
+import { ENCRYPTION_KEY_BYTES, MAX_KEY_ID } from '../encryption/keyring';
+
+const SECRET_MIN_LENGTH = 32;
+const SECRET_MIN_DISTINCT_VALUES = 12;
+
+export function isLoopbackUrl(url: string): boolean {
+  const hostname = new URL(url).hostname.replace(/^\[|\]$/g, '');
+  if (ipaddr.isValid(hostname)) return ipaddr.process(hostname).range() === 'loopback';
+  return hostname === 'localhost';
+}
+
+function hasEnoughVariety(secret: Iterable<unknown>): boolean {
+  return new Set(secret).size >= SECRET_MIN_DISTINCT_VALUES;
+}
+
+const commaSeparatedSchema = z.string().transform(list =>
+  list
+    .split(',')
+    .map(item => item.trim())
+    .filter(Boolean),
+);
+
+export const cidrListSchema = commaSeparatedSchema
+  .pipe(
+    z.array(
+      z
+        .string()
+        .refine(cidr => ipaddr.isValidCIDR(cidr), 'must list CIDR ranges, such as 10.0.0.0/8'),
+    ),
+  )
+  .default([]);
+
+export const secretSchema = z
+  .string()
+  .refine(
+    secret => secret.length >= SECRET_MIN_LENGTH && hasEnoughVariety(secret),
+    `must have at least ${SECRET_MIN_LENGTH} random characters (openssl rand -base64 32)`,
+  );
+
+const encryptionKeySchema = z
+  .string()
+  .regex(/^\d+:[\w+/-]+=*$/, 'must list keys as <id>:<base64>')
+  .transform(entry => {
+    const [id = '', secret = ''] = entry.split(':');
+    return { id: Number(id), secret: Buffer.from(secret, 'base64') };
+  })
+  .refine(key => key.id <= MAX_KEY_ID, `must use key ids from 0 to ${MAX_KEY_ID}`)
+  .refine(
+    key => key.secret.length === ENCRYPTION_KEY_BYTES && hasEnoughVariety(key.secret),
+    `must hold keys of ${ENCRYPTION_KEY_BYTES} random bytes (openssl rand -base64 32)`,
+  );
+
+export const encryptionKeysSchema = commaSeparatedSchema
+  .pipe(z.array(encryptionKeySchema).min(1))
+  .refine(
+    keys => new Set(keys.map(key => key.id)).size === keys.length,
+    'must not repeat a key id',
+  );

@@ -1,0 +1,32 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import { isLoopbackUrl } from '../config/fields';
+import type { Logger } from '../logger';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** The database or an open transaction. */
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
+
+/** Requires verified TLS except on loopback. pg lets an `sslmode` in the URL override `ssl`. */
+export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    ssl: !isLoopbackUrl(databaseUrl),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  };
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool(createConnectionOptions(databaseUrl));
+  // An `error` event without a listener would end the process when PostgreSQL drops a connection.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return drizzle({ client: pool, casing: 'snake_case' });
+}

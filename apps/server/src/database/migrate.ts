@@ -1,0 +1,28 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
+import { ConfigError } from '../config/config';
+import { createJobLogger } from '../jobs/job-logger';
+import type { Logger } from '../logger';
+import type { Database } from './connection';
+
+// Resolved through the package, because this file's location differs between src/ and dist/.
+const PACKAGE_FILE = createRequire(import.meta.url).resolve('@wardroom/server/package.json');
+const MIGRATION_DIRECTORY = path.join(path.dirname(PACKAGE_FILE), 'migrations');
+
+/** Holds an advisory lock, so that instances that start together migrate one at a time. */
+export async function migrateDatabase(database: Database, logger: Logger): Promise<void> {
+  const client = await database.$client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new ConfigError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
+  });
+  try {
+    await client.query("SELECT pg_advisory_lock(hashtext('wardroom_migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATION_DIRECTORY });
+    await runMigrations({ pgPool: database.$client, logger: createJobLogger(logger) });
+  } finally {
+    // Destroying the connection releases the lock.
+    client.release(true);
+  }
+}

@@ -1,0 +1,42 @@
+import { JSON_BODY_MAX_BYTES } from '@wardroom/contracts/common';
+import type { ErrorResponse } from '@wardroom/contracts/errors';
+import type { Context, MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { routePath } from 'hono/route';
+import { AppError } from '../app-error';
+import type { Logger } from '../logger';
+
+export function createErrorResponse(
+  http: Context,
+  { code, message, details, status }: AppError,
+): Response {
+  return http.json({ error: { code, message, details } } satisfies ErrorResponse, status);
+}
+
+export const limitJsonBody: MiddlewareHandler = bodyLimit({
+  maxSize: JSON_BODY_MAX_BYTES,
+  onError: http =>
+    createErrorResponse(
+      http,
+      new AppError('payload_too_large', `body exceeds ${JSON_BODY_MAX_BYTES} bytes`),
+    ),
+});
+
+/** Keeps responses out of proxies and out of the phone's HTTP cache, which sign-out does not clear. */
+export const disableCaching: MiddlewareHandler = (http, next) => {
+  http.header('Cache-Control', 'no-store');
+  return next();
+};
+
+/** Logs the route's pattern and never its URL, which may hold a signature or a search term. */
+export function createRequestLogger(logger: Logger): MiddlewareHandler {
+  return async (http, next) => {
+    const startTimeMs = performance.now();
+    await next();
+    const durationMs = Math.round(performance.now() - startTimeMs);
+    logger.info(
+      { method: http.req.method, route: routePath(http), status: http.res.status, durationMs },
+      'request',
+    );
+  };
+}

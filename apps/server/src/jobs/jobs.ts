@@ -1,0 +1,67 @@
+import { sql } from 'drizzle-orm';
+import { run, type Runner, type TaskList } from 'graphile-worker';
+import type { z } from 'zod';
+import type { Database, Executor } from '../database/connection';
+import type { Logger } from '../logger';
+import { createJobLogger } from './job-logger';
+
+const POLL_INTERVAL_MS = 200;
+
+export interface JobType<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+export interface EnqueueOptions {
+  /** A waiting job with the same key is replaced. */
+  jobKey?: string;
+  /** Measured on PostgreSQL's clock, which is the one that graphile-worker polls by. */
+  delayMs?: number;
+  maxAttempts?: number;
+}
+
+export async function enqueueJob<Payload>(
+  executor: Executor,
+  jobType: JobType<Payload>,
+  payload: Payload,
+  { jobKey, delayMs = 0, maxAttempts }: EnqueueOptions = {},
+): Promise<void> {
+  await executor.execute(sql`
+    SELECT graphile_worker.add_job(
+      ${jobType.name}::text,
+      payload => ${JSON.stringify(payload)}::json,
+      run_at => clock_timestamp() + ${delayMs} * interval '1 millisecond',
+      max_attempts => ${maxAttempts ?? null}::int,
+      job_key => ${jobKey ?? null}::text
+    )`);
+}
+
+/** Returns a task list of one entry; spread several into the `taskList` of `startJobRunner`. */
+export function handleJob<Payload>(
+  jobType: JobType<Payload>,
+  handler: (payload: Payload) => Promise<void>,
+): TaskList {
+  return { [jobType.name]: payload => handler(jobType.payloadSchema.parse(payload)) };
+}
+
+export interface JobRunnerOptions {
+  taskList: TaskList;
+  concurrency: number;
+  crontab?: string;
+}
+
+/** A runner takes only the jobs in its `taskList`, so one runner's slow jobs never delay another's. */
+export function startJobRunner(
+  { database, logger }: { database: Database; logger: Logger },
+  { taskList, concurrency, crontab }: JobRunnerOptions,
+): Promise<Runner> {
+  return run({
+    pgPool: database.$client,
+    logger: createJobLogger(logger),
+    pollInterval: POLL_INTERVAL_MS,
+    noHandleSignals: true,
+    taskList,
+    concurrency,
+    ...(crontab ? { crontab } : { parsedCronItems: [] }),
+  });
+}

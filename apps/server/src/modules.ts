@@ -1,0 +1,32 @@
+import { createAccountModule } from './account/module';
+import { createAssistantModule } from './assistant/module';
+import { createAttachmentsModule } from './attachments/module';
+import { createAuthModule } from './auth/module';
+import { createChatModule } from './chat/module';
+import { createComputersModule } from './computers/module';
+import type { ServerContext } from './context';
+import { createDiscoveryModule } from './discovery/module';
+import type { DomainModule } from './domain-module';
+import { createRetentionModule } from './jobs/retention';
+import { createReceiptsModule } from './receipts/module';
+import { createTeamsModule } from './teams/module';
+
+export function createModules(context: ServerContext): DomainModule[] {
+  // Account deletion runs in this order. Attachments come last, because other rows refer to them.
+  const domainModules = [
+    createAuthModule(context),
+    createComputersModule(context),
+    createTeamsModule(context),
+    createDiscoveryModule(context),
+    createAssistantModule(context),
+    createChatModule(context),
+    createReceiptsModule(context),
+    createAttachmentsModule(context),
+  ];
+  const userDataHandlers = domainModules.flatMap(module => module.userData ?? []);
+  return [
+    ...domainModules,
+    createAccountModule(context, userDataHandlers),
+    createRetentionModule(context, domainModules),
+  ];
+}

@@ -1,0 +1,72 @@
+import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../database/connection';
+import { rateLimits } from './tables';
+
+export interface RateLimit {
+  /** Stored as given, so hash an e-mail or IP address before putting it here. */
+  key: string;
+  maxCount: number;
+  /** Windows are aligned to the Unix epoch, so a window of `DAY_MS` is the UTC day. */
+  windowMs: number;
+}
+
+export interface RateLimitStatus {
+  remainingCount: number;
+  resetsAt: Date;
+}
+
+function getWindowEnd({ windowMs }: RateLimit, now: Date): Date {
+  return new Date((Math.floor(now.getTime() / windowMs) + 1) * windowMs);
+}
+
+function matchWindow(limit: RateLimit, now: Date): SQL | undefined {
+  return and(eq(rateLimits.key, limit.key), eq(rateLimits.resetsAt, getWindowEnd(limit, now)));
+}
+
+/** Atomically counts one use. A refused use is not counted. */
+export async function consumeRateLimit(
+  executor: Executor,
+  limit: RateLimit,
+  now: Date,
+): Promise<RateLimitStatus & { isAllowed: boolean }> {
+  const resetsAt = getWindowEnd(limit, now);
+  const [row] = await executor
+    .insert(rateLimits)
+    .values({ key: limit.key, resetsAt, usedCount: 1 })
+    .onConflictDoUpdate({
+      target: [rateLimits.key, rateLimits.resetsAt],
+      set: { usedCount: sql`${rateLimits.usedCount} + 1` },
+      setWhere: lt(rateLimits.usedCount, limit.maxCount),
+    })
+    .returning();
+  if (!row) return { isAllowed: false, remainingCount: 0, resetsAt };
+  return { isAllowed: true, remainingCount: limit.maxCount - row.usedCount, resetsAt };
+}
+
+/** Reverses the use that was counted at `consumedAt`. */
+export async function refundRateLimit(
+  executor: Executor,
+  limit: RateLimit,
+  consumedAt: Date,
+): Promise<void> {
+  await executor
+    .update(rateLimits)
+    .set({ usedCount: sql`${rateLimits.usedCount} - 1` })
+    .where(and(matchWindow(limit, consumedAt), gt(rateLimits.usedCount, 0)));
+}
+
+export async function getRateLimitStatus(
+  executor: Executor,
+  limit: RateLimit,
+  now: Date,
+): Promise<RateLimitStatus> {
+  const [row] = await executor.select().from(rateLimits).where(matchWindow(limit, now));
+  return {
+    remainingCount: limit.maxCount - (row?.usedCount ?? 0),
+    resetsAt: getWindowEnd(limit, now),
+  };
+}
+
+export async function deleteExpiredRateLimits(executor: Executor, now: Date): Promise<void> {
+  await executor.delete(rateLimits).where(lte(rateLimits.resetsAt, now));
+}

@@ -1,0 +1,30 @@
+import type { SocketEvent } from '@wardroom/contracts/common';
+import { sendFrame, type Connection } from './connection';
+
+/** The authenticated sockets of one server instance. To reach every instance, publish to a topic. */
+export class ConnectionRegistry {
+  readonly #connectionsByUserId = new Map<string, Connection[]>();
+
+  addConnection(connection: Connection): void {
+    const { userId } = connection;
+    this.#connectionsByUserId.set(userId, [...this.getConnections(userId), connection]);
+  }
+
+  removeConnection(connection: Connection): void {
+    const { userId } = connection;
+    const remaining = this.getConnections(userId).filter(other => other !== connection);
+    if (remaining.length > 0) this.#connectionsByUserId.set(userId, remaining);
+    else this.#connectionsByUserId.delete(userId);
+  }
+
+  getConnections(userId: string): readonly Connection[] {
+    return this.#connectionsByUserId.get(userId) ?? [];
+  }
+
+  sendToUsers<Event extends SocketEvent>(userIds: Iterable<string>, event: Event): void {
+    const frame = JSON.stringify(event);
+    for (const userId of userIds) {
+      for (const connection of this.getConnections(userId)) sendFrame(connection, frame);
+    }
+  }
+}

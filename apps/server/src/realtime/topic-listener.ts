@@ -1,0 +1,90 @@
+import pg from 'pg';
+import { createConnectionOptions } from '../database/connection';
+import type { Logger } from '../logger';
+import type { Subscription } from './topics';
+
+const RECONNECT_DELAY_MS = 500;
+const HEALTH_CHECK_INTERVAL_MS = 15_000;
+
+export interface TopicListenerOptions {
+  databaseUrl: string;
+  logger: Logger;
+  subscriptions: Subscription[];
+  /** Called after a reconnection, because notifications sent in the meantime are lost. */
+  onReconnect: () => void;
+}
+
+/** Holds the instance's LISTEN connection, and reopens it when it is lost. */
+export async function startTopicListener({
+  databaseUrl,
+  logger,
+  subscriptions,
+  onReconnect,
+}: TopicListenerOptions): Promise<{ stop(): Promise<void> }> {
+  let client: pg.Client;
+  let reconnectTimer: NodeJS.Timeout | undefined;
+  let isStopped = false;
+
+  function dropConnection(failedClient: pg.Client, error: unknown): void {
+    if (!isStopped) logger.warn({ error }, 'LISTEN connection failed');
+    void failedClient.end();
+  }
+
+  async function dispatchNotification({
+    channel,
+    payload = 'null',
+  }: pg.Notification): Promise<void> {
+    try {
+      for (const subscription of subscriptions) {
+        if (subscription.channel === channel)
+          await subscription.handleNotification(JSON.parse(payload));
+      }
+    } catch (error) {
+      logger.error({ error, channel }, 'notification handler failed');
+    }
+  }
+
+  function createClient(): pg.Client {
+    const newClient = new pg.Client({
+      ...createConnectionOptions(databaseUrl),
+      query_timeout: HEALTH_CHECK_INTERVAL_MS,
+    });
+    newClient.on('notification', notification => void dispatchNotification(notification));
+    newClient.on('error', error => dropConnection(newClient, error));
+    newClient.once('end', () => {
+      if (!isStopped) reconnectTimer = setTimeout(reconnectClient, RECONNECT_DELAY_MS);
+    });
+    return newClient;
+  }
+
+  async function listenToChannels(newClient: pg.Client): Promise<void> {
+    await newClient.connect();
+    await newClient.query(
+      subscriptions.map(({ channel }) => `LISTEN ${pg.escapeIdentifier(channel)}`).join(';'),
+    );
+  }
+
+  function reconnectClient(): void {
+    const newClient = createClient();
+    client = newClient;
+    listenToChannels(newClient).then(onReconnect, error => dropConnection(newClient, error));
+  }
+
+  // A connection that only listens never notices a network failure that sends no reset.
+  function checkConnection(checkedClient: pg.Client): void {
+    checkedClient.query('SELECT 1').catch(error => dropConnection(checkedClient, error));
+  }
+
+  client = createClient();
+  await listenToChannels(client);
+  const healthCheckTimer = setInterval(() => checkConnection(client), HEALTH_CHECK_INTERVAL_MS);
+
+  return {
+    async stop() {
+      isStopped = true;
+      clearTimeout(reconnectTimer);
+      clearInterval(healthCheckTimer);
+      await client.end();
+    },
+  };
+}

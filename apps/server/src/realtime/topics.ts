@@ -1,0 +1,33 @@
+import { sql } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Executor } from '../database/connection';
+
+/** A PostgreSQL NOTIFY channel. Payloads hold ids and no content, and stay under 8,000 bytes. */
+export interface Topic<Payload> {
+  channel: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+export interface Subscription {
+  channel: string;
+  handleNotification(payload: unknown): void | Promise<void>;
+}
+
+/** Reaches every server instance, this one included. In a transaction, it is sent on commit. */
+export async function publishToTopic<Payload>(
+  executor: Executor,
+  topic: Topic<Payload>,
+  payload: Payload,
+): Promise<void> {
+  await executor.execute(sql`SELECT pg_notify(${topic.channel}, ${JSON.stringify(payload)})`);
+}
+
+export function subscribeToTopic<Payload>(
+  topic: Topic<Payload>,
+  handler: (payload: Payload) => void | Promise<void>,
+): Subscription {
+  return {
+    channel: topic.channel,
+    handleNotification: payload => handler(topic.payloadSchema.parse(payload)),
+  };
+}

@@ -1,0 +1,101 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { getRequestListener } from '@hono/node-server';
+import type { ServerContext, ServerDependencies } from './context';
+import { connectDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import type { DomainModule } from './domain-module';
+import { createKeyring } from './encryption/keyring';
+import { createApp } from './http/create-app';
+import { listenOnPort } from './http/listen';
+import { createModules } from './modules';
+import { createBroadcastSubscriptions } from './realtime/broadcast';
+import { ConnectionRegistry } from './realtime/connection-registry';
+import { attachSocketServer, type SocketServer } from './realtime/socket-server';
+import { startTopicListener } from './realtime/topic-listener';
+
+const HEADERS_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 90_000;
+const SHUTDOWN_GRACE_PERIOD_MS = 10_000;
+
+export interface RunningServer {
+  port: number;
+  context: ServerContext;
+  modules: DomainModule[];
+  /** Lets requests and jobs in flight finish, then releases every resource. */
+  stop(): Promise<void>;
+}
+
+function createHttpServer(context: ServerContext, modules: DomainModule[]): Server {
+  const app = createApp(
+    context,
+    modules.flatMap(module => module.routes ?? []),
+  );
+  const handleRequest = getRequestListener(app.fetch);
+  // A total request timeout would end a slow upload, so only idle connections time out.
+  const options = {
+    requestTimeout: 0,
+    headersTimeout: HEADERS_TIMEOUT_MS,
+    keepAliveTimeout: IDLE_TIMEOUT_MS,
+  };
+  return createServer(
+    options,
+    (request, response) => void handleRequest(request, response),
+  ).setTimeout(IDLE_TIMEOUT_MS);
+}
+
+async function drainConnections(httpServer: Server, socketServer: SocketServer): Promise<void> {
+  const closed = once(httpServer.close(), 'close');
+  socketServer.closeSockets();
+  // A keep-alive connection becomes idle when its request in flight ends.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+  const deadlineTimer = setTimeout(() => {
+    httpServer.closeAllConnections();
+    socketServer.terminateSockets();
+  }, SHUTDOWN_GRACE_PERIOD_MS);
+  await closed;
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
+}
+
+/** Migrates the database, then serves HTTP and WebSockets on one port and runs the jobs. */
+export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
+  const { config, logger } = dependencies;
+  const database = connectDatabase(config.DATABASE_URL, logger);
+  await migrateDatabase(database, logger);
+
+  const connections = new ConnectionRegistry();
+  const keyring = createKeyring(config.ENCRYPTION_KEYS);
+  const context: ServerContext = { ...dependencies, database, keyring, connections };
+  const modules = createModules(context);
+
+  const httpServer = createHttpServer(context, modules);
+  const socketServer = attachSocketServer(
+    httpServer,
+    context,
+    modules.flatMap(module => module.eventHandlers ?? []),
+  );
+  const topicListener = await startTopicListener({
+    databaseUrl: config.DATABASE_URL,
+    logger,
+    subscriptions: [
+      ...createBroadcastSubscriptions(connections),
+      ...modules.flatMap(module => module.subscriptions ?? []),
+    ],
+    onReconnect: socketServer.closeSockets,
+  });
+  const workers = await Promise.all(modules.flatMap(module => module.startWorker?.() ?? []));
+  const port = await listenOnPort(httpServer, config.PORT, config.HOST);
+
+  return {
+    port,
+    context,
+    modules,
+    async stop() {
+      await drainConnections(httpServer, socketServer);
+      await Promise.all(workers.map(worker => worker.stop()));
+      await topicListener.stop();
+      await database.$client.end();
+    },
+  };
+}
