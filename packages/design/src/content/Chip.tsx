@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { useColors } from '../theme/theme';
+import { radius, spacing } from '../theme/tokens';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  tone?: Tone;
+  leading?: ReactNode;
+}
+
+/** A state or a role. For something pressable, use `Pill`. */
+export function Chip({ label, tone = 'muted', leading }: ChipProps): ReactElement {
+  const backgroundColor = useColors()[`${tone}Subtle`];
+  return (
+    <View style={[styles.chip, { backgroundColor }]}>
+      {leading}
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+  },
+  label: { fontSize: 12 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useColors } from '../theme/theme';
+import { fontFamilies, MAX_FONT_SCALE, typography } from '../theme/tokens';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A `TextInput` in the theme's font and colours, without a border. */
+export function Input({ style, ...inputProps }: InputProps): ReactElement {
+  const colors = useColors();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.muted}
+      cursorColor={colors.accent}
+      {...inputProps}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // No lineHeight: on iOS it moves single-line text off centre.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    fontFamily: fontFamilies.regular,
+    fontSize: typography.message.fontSize,
+  },
+});

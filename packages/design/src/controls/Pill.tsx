@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { CountBadge } from '../content/CountBadge';
+import { Icon, type IconGlyph } from '../content/Icon';
+import { Text } from '../content/Text';
+import { createThemedStyles } from '../theme/theme';
+import { radius, spacing } from '../theme/tokens';
+import { Touchable } from './Touchable';
+
+interface PillProps {
+  label: string;
+  onPress: () => void;
+  /** Set it, to true or false, on a pill that is one choice among several. */
+  isSelected?: boolean;
+  icon?: IconGlyph;
+  badgeCount?: number;
+}
+
+const VERTICAL_HIT_SLOP = 5;
+
+export function Pill({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  badgeCount = 0,
+}: PillProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'background' : 'muted';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
+      style={[styles.pill, isSelected && styles.selected]}
+    >
+      {icon && <Icon glyph={icon} size={15} color={color} />}
+      <Text variant="caption" weight="semibold" color={color}>
+        {label}
+      </Text>
+      <CountBadge count={badgeCount} />
+    </Touchable>
+  );
+}
+
+/** Scrolls from edge to edge of the screen. Its parent has the screen's gutter. */
+export function PillRow({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  pill: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.text, backgroundColor: colors.text },
+  row: {
+    flexGrow: 0,
+    flexShrink: 0,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -VERTICAL_HIT_SLOP,
+  },
+  rowContent: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: VERTICAL_HIT_SLOP,
+  },
+}));

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { ListRow, type ListRowProps } from '../layout/ListRow';
+import { createThemedStyles } from '../theme/theme';
+import { motionDurationMs, radius } from '../theme/tokens';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+const THUMB_TRAVEL = 20;
+
+/** The whole row is the switch, so the touch target and the spoken label include the title. */
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motionDurationMs.fast }) },
+    ],
+  }));
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      trailing={
+        <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.disabled]}>
+          <Animated.View style={[styles.thumb, thumbPosition]} />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  track: { width: 48, padding: 2, borderRadius: radius.full, backgroundColor: colors.border },
+  trackOn: { backgroundColor: colors.outgoingMessage },
+  disabled: { opacity: 0.45 },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.full,
+    backgroundColor: colors.white,
+    boxShadow: `0 1px 2px ${colors.backdrop}`,
+  },
+}));

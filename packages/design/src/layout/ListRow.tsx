@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconGlyph } from '../content/Icon';
+import { IconTile } from '../content/IconTile';
+import { Text } from '../content/Text';
+import { Touchable, type TouchableProps } from '../controls/Touchable';
+import type { ColorName, Tone } from '../theme/colors';
+import { controlSize, spacing } from '../theme/tokens';
+import { Column } from './Stack';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+> {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** For a setting or a command: a small tile and a regular title. */
+  icon?: IconGlyph;
+  tone?: Tone;
+  /** For a person or an object: its avatar and a semibold title. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  tone = 'muted',
+  leading,
+  trailing,
+  hasChevron,
+  onPress,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} size={30} /> : leading}
+      <Column isFlexible>
+        <Text variant={leading ? 'heading' : 'message'} color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+      {hasChevron && <Icon glyph={ChevronRight} size={18} color="muted" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...touchableProps} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: controlSize.height,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+});

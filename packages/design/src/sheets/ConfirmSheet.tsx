@@ -1,0 +1,60 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import type { IconGlyph } from '../content/Icon';
+import { IconTile } from '../content/IconTile';
+import { Text } from '../content/Text';
+import { Button } from '../controls/Button';
+import { Banner } from '../feedback/Banner';
+import { Sheet } from './Sheet';
+
+export interface ConfirmSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onConfirm: () => void;
+  icon: IconGlyph;
+  /** Names the object. */
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  /** Repeats the verb. */
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  error?: string;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  isOpen,
+  onClose,
+  onConfirm,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isLoading,
+  error,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} label={title}>
+      <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={52} />
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+      {children}
+      {Boolean(error) && <Banner tone="danger" icon={TriangleAlert} message={error} />}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
