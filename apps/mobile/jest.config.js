@@ -1,0 +1,50 @@
+const path = require('node:path');
+
+const rootDir = path.resolve(__dirname, '../..');
+const transform = {
+  '\\.(m?js|tsx?)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
+};
+
+// These packages are published as ES modules or with Flow types.
+const UNCOMPILED_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+  'lucide-react-native',
+  'marked',
+  'react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedOptions = {
+  rootDir,
+  roots: ['<rootDir>/apps/mobile/src', '<rootDir>/packages/design/src', '<rootDir>/test/app'],
+  transform,
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['**/*.test.ts?(x)', '!**/*.node.test.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/jest-setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+    // Logic that does not import react-native, and the database on its SQLite adapter.
+    { ...sharedOptions, displayName: 'node', testMatch: ['**/*.node.test.ts'] },
+  ],
+};

@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createThemedStyles, ToastProvider, useIsDarkTheme } from '@wardroom/design';
+import { useEffect, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { i18n } from './i18n/i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ServicesContext } from './services/context';
+import type { Services } from './services/services';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  const styles = useStyles();
+  const isDarkTheme = useIsDarkTheme();
+  useEffect(() => void services.session.restoreSession(), [services]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle={isDarkTheme ? 'light-content' : 'dark-content'} />
+      <ServicesContext value={services}>
+        <QueryClientProvider client={services.queryClient}>
+          <I18nextProvider i18n={i18n}>
+            <KeyboardProvider>
+              <ToastProvider>
+                <RootNavigator />
+              </ToastProvider>
+            </KeyboardProvider>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

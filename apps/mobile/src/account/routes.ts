@@ -1,0 +1,4 @@
+export type AccountRouteParams = {
+  ProfileSetup: undefined;
+  DataHandling: undefined;
+};

@@ -1,0 +1,49 @@
+import type { Endpoint, EndpointInput, EndpointResponse } from '@wardroom/contracts/common';
+import { ApiError, hasErrorCode } from './api-error';
+import type { RequestOptions, SendRequest } from './http';
+import type { TokenManager } from './token-manager';
+
+export interface ApiClient {
+  /** Rejects with an `ApiError`. */
+  request: <E extends Endpoint>(
+    endpoint: E,
+    input?: EndpointInput<E>,
+    options?: RequestOptions,
+  ) => Promise<EndpointResponse<E>>;
+  /** Runs `operation`, and once more with a refreshed token when it throws `unauthenticated`. */
+  runAuthenticated: <Result>(
+    operation: (accessToken: string) => Promise<Result>,
+  ) => Promise<Result>;
+}
+
+export function createApiClient(sendRequest: SendRequest, tokens: TokenManager): ApiClient {
+  async function runAuthenticated<Result>(
+    operation: (accessToken: string) => Promise<Result>,
+  ): Promise<Result> {
+    const { generation } = tokens;
+    // A request that outlives its user's sign-out must neither be repeated nor reach the caches.
+    function requireSameUser(): void {
+      if (tokens.generation !== generation) throw new ApiError('unauthenticated');
+    }
+
+    const accessToken = tokens.getAccessToken();
+    const result = await operation(accessToken).catch(async (error: unknown) => {
+      if (!hasErrorCode(error, 'unauthenticated')) throw error;
+      await tokens.refreshTokens(accessToken);
+      requireSameUser();
+      return operation(tokens.getAccessToken());
+    });
+    requireSameUser();
+    return result;
+  }
+
+  return {
+    runAuthenticated,
+    request: (endpoint, input, options) =>
+      endpoint.isPublic
+        ? sendRequest(endpoint, input, options)
+        : runAuthenticated(accessToken =>
+            sendRequest(endpoint, input, { ...options, accessToken }),
+          ),
+  };
+}

@@ -1,0 +1,28 @@
+import { errorResponseSchema, isErrorCode, type ErrorCode } from '@wardroom/contracts/errors';
+
+/** `network_error` means that no response arrived, so the server may or may not have acted. */
+export type ApiErrorCode = ErrorCode | 'network_error';
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly details: Record<string, unknown>;
+
+  constructor(code: ApiErrorCode, details: Record<string, unknown> = {}) {
+    super(`request failed with code ${code}`);
+    this.name = 'ApiError';
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** A body that is not in the server's error format came from a proxy, so the server is unreachable. */
+export function parseApiError(responseBody: unknown): ApiError {
+  const result = errorResponseSchema.safeParse(responseBody);
+  if (!result.success) return new ApiError('network_error');
+  const { code, details } = result.data.error;
+  return new ApiError(isErrorCode(code) ? code : 'internal_error', details);
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}

@@ -1,0 +1,19 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import type { Capabilities } from '../native/capabilities';
+import { hasErrorCode } from './api-error';
+
+export function createQueryClient({ network, isForeground }: Capabilities): QueryClient {
+  onlineManager.setEventListener(network.isOnline.subscribe);
+  onlineManager.setOnline(network.isOnline.getValue());
+  focusManager.setEventListener(isForeground.subscribe);
+  focusManager.setFocused(isForeground.getValue());
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        retry: (failureCount, error) => failureCount < 1 && hasErrorCode(error, 'network_error'),
+      },
+      // By default an offline mutation waits and runs later, when the user no longer expects it.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

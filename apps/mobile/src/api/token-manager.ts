@@ -1,0 +1,66 @@
+import { refreshTokensEndpoint, tokenPairSchema, type TokenPair } from '@wardroom/contracts/auth';
+import type { Keychain } from '../native/keychain';
+import { createStore } from '../state/store';
+import { ApiError, hasErrorCode } from './api-error';
+import type { SendRequest } from './http';
+
+/** Holds the auth session's tokens, and keeps at most one refresh in flight. */
+export class TokenManager {
+  /** Becomes true when the server rejects the refresh token. */
+  readonly isRevoked = createStore(false);
+  /** Changes at every sign-out, so that work for a previous user can be recognised. */
+  generation = 0;
+  private tokens: TokenPair | null = null;
+  private pendingRefresh: Promise<void> | null = null;
+
+  constructor(
+    private readonly keychain: Keychain,
+    private readonly sendRequest: SendRequest,
+  ) {}
+
+  /** Resolves to false when the keychain holds no tokens. */
+  async loadTokens(): Promise<boolean> {
+    const secret = await this.keychain.readSecret();
+    this.tokens = secret === null ? null : tokenPairSchema.parse(JSON.parse(secret));
+    return this.tokens !== null;
+  }
+
+  async saveTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
+    const { generation } = this;
+    await this.keychain.writeSecret(JSON.stringify({ accessToken, refreshToken }));
+    if (generation === this.generation) this.tokens = { accessToken, refreshToken };
+  }
+
+  async clearTokens(): Promise<void> {
+    this.generation++;
+    this.tokens = null;
+    this.isRevoked.setValue(false);
+    await this.keychain.deleteSecret();
+  }
+
+  getAccessToken(): string {
+    if (!this.tokens) throw new ApiError('unauthenticated');
+    return this.tokens.accessToken;
+  }
+
+  /** Does nothing when `rejectedAccessToken` has already been replaced. */
+  async refreshTokens(rejectedAccessToken: string): Promise<void> {
+    if (this.tokens?.accessToken !== rejectedAccessToken) return;
+    this.pendingRefresh ??= this.exchangeRefreshToken(this.tokens).finally(() => {
+      this.pendingRefresh = null;
+    });
+    await this.pendingRefresh;
+  }
+
+  private async exchangeRefreshToken(tokens: TokenPair): Promise<void> {
+    try {
+      const body = { refreshToken: tokens.refreshToken };
+      const newTokens = await this.sendRequest(refreshTokensEndpoint, { body });
+      if (this.tokens === tokens) await this.saveTokens(newTokens);
+    } catch (error) {
+      if (this.tokens === tokens && hasErrorCode(error, 'invalid_refresh_token'))
+        this.isRevoked.setValue(true);
+      throw error;
+    }
+  }
+}

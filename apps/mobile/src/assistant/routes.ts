@@ -1,0 +1,3 @@
+export type AssistantRouteParams = {
+  Assistant: undefined;
+};

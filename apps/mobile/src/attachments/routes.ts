@@ -1,0 +1,3 @@
+export type AttachmentsRouteParams = {
+  MediaViewer: { attachmentId: string };
+};

@@ -1,0 +1,3 @@
+export type AuthRouteParams = {
+  SignIn: undefined;
+};

@@ -1,0 +1,4 @@
+export type ChatRouteParams = {
+  Conversation: { conversationId: string };
+  NotificationSettings: undefined;
+};

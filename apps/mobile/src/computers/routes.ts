@@ -1,0 +1,4 @@
+export type ComputersRouteParams = {
+  ComputerDetail: { computerId: string };
+  LinkProvider: { teamId: string };
+};

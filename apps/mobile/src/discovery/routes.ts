@@ -1,0 +1,5 @@
+export type DiscoveryRouteParams = {
+  Discover: undefined;
+  Requests: undefined;
+  BlockedPeople: undefined;
+};

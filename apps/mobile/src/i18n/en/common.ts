@@ -1,0 +1,57 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  deletedAccount: 'Deleted account',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  done: 'Done',
+  loadFailed: 'That didn’t load',
+  loading: 'Loading',
+  moreOptions: 'More options',
+  offline: 'You’re offline',
+  offlineWithoutData: 'This will load as soon as you reconnect.',
+  lastSeen: 'Showing what we last saw, {{age}}.',
+  refreshFailed: 'Couldn’t refresh',
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  tabWithBadge: '{{title}}, {{count}} new',
+  you: 'You',
+} as const;
+
+export const tabs = {
+  Chats: 'Chats',
+  Computers: 'Computers',
+  Receipts: 'Receipts',
+  Teams: 'Teams',
+  Settings: 'Settings',
+} as const;
+
+export const time = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  justNow: 'just now',
+  secondsAgo: '{{count}} s ago',
+  minutesAgo: '{{count}} min ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+} as const;
+
+export const commonErrors = {
+  network_error: 'Can’t reach Wardroom. Check your connection and try again.',
+  invalid_request: 'Something you entered isn’t valid. Check it and try again.',
+  unauthenticated: 'You’ve been signed out. Sign in again to continue.',
+  forbidden: 'Your role doesn’t allow this.',
+  not_found: 'This is no longer available.',
+  payload_too_large: 'That’s too large to send.',
+  rate_limited: 'That’s too many tries for now. Wait a little and try again.',
+  internal_error: 'Something went wrong. Try again in a moment.',
+} as const;

@@ -1,0 +1,41 @@
+import type { ApiErrorCode } from '../../api/api-error';
+import { account } from './account';
+import { assistant, assistantErrors } from './assistant';
+import { attachments, attachmentsErrors } from './attachments';
+import { auth, authErrors } from './auth';
+import { chat, chatErrors } from './chat';
+import { common, commonErrors, tabs, time } from './common';
+import { computers, computersErrors } from './computers';
+import { discovery, discoveryErrors } from './discovery';
+import { groups } from './groups';
+import { receipts, receiptsErrors } from './receipts';
+import { teams, teamsErrors } from './teams';
+
+const errors: Record<ApiErrorCode, string> = {
+  ...commonErrors,
+  ...authErrors,
+  ...teamsErrors,
+  ...computersErrors,
+  ...chatErrors,
+  ...discoveryErrors,
+  ...attachmentsErrors,
+  ...assistantErrors,
+  ...receiptsErrors,
+};
+
+export const en = {
+  common,
+  tabs,
+  time,
+  errors,
+  auth,
+  account,
+  teams,
+  computers,
+  chat,
+  groups,
+  discovery,
+  attachments,
+  assistant,
+  receipts,
+};

@@ -1,0 +1,22 @@
+import type { IconGlyph } from '@wardroom/design';
+import type { ComponentType, ReactNode } from 'react';
+import type { ScreenProps, StackParams, TabParams } from '../navigation/routes';
+
+export type ScreenMap = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
+
+export interface TabDefinition {
+  name: keyof TabParams;
+  icon: IconGlyph;
+  component: ComponentType;
+  useBadgeCount?: () => number;
+}
+
+/** Everything that one domain adds to the signed-in app. */
+export interface AppModule {
+  tab?: TabDefinition;
+  screens: ScreenMap;
+  /** Deep link patterns, such as `computers/:computerId`. */
+  linkPaths?: { [Name in keyof StackParams]?: string };
+  /** Mounted around the navigator for as long as the user is signed in. */
+  Provider?: ComponentType<{ children: ReactNode }>;
+}

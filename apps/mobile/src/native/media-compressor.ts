@@ -1,0 +1,10 @@
+import type { PickedFile } from './media-picker';
+
+export interface MediaCompressor {
+  /** Resolves to an upright JPEG whose long edge is at most `maxEdgePx`. */
+  compressImage(file: PickedFile, maxEdgePx: number): Promise<PickedFile>;
+  /** Resolves to an MP4 of at most 720p. */
+  compressVideo(file: PickedFile, signal?: AbortSignal): Promise<PickedFile>;
+  /** Resolves to a JPEG of the video's first frame. */
+  createVideoThumbnail(file: PickedFile): Promise<PickedFile>;
+}

@@ -1,0 +1,27 @@
+import type { Unsubscribe } from '../state/store';
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocalNotification {
+  /** A notification replaces an earlier one with the same id. */
+  id: string;
+  /** Android shows the channel's name in the system settings. */
+  channel: { id: 'messages' | 'computers'; name: string };
+  title: string;
+  body: string;
+  /** The deep link path that a press opens, such as `computers/<id>`. */
+  linkPath: string;
+}
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  openSystemSettings(): Promise<void>;
+  /** Does nothing without permission. */
+  showNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
+  setBadgeCount(count: number): Promise<void>;
+  /** Also reports the press that launched the app. */
+  subscribeToPresses(listener: (linkPath: string) => void): Unsubscribe;
+}

@@ -1,0 +1,12 @@
+export interface SharedFile {
+  /** A path in `Files`. */
+  path: string;
+  /** The file name that the receiving app sees. */
+  name: string;
+  mime: string;
+}
+
+export interface ShareSheet {
+  /** Also resolves when the user cancels. */
+  shareFile(file: SharedFile): Promise<void>;
+}

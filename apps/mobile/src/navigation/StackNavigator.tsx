@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SheetHost } from '@wardroom/design';
+import type { ComponentType, ReactElement } from 'react';
+import type { ScreenMap } from '../modules/app-module';
+
+interface StackNavigatorProps {
+  /** The first entry is the initial screen. */
+  screens: ScreenMap;
+}
+
+const Stack = createNativeStackNavigator();
+
+export function StackNavigator({ screens }: StackNavigatorProps): ReactElement {
+  return (
+    <SheetHost>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(screens).map(([name, component]) => (
+          // ScreenMap has already matched each component's props to its route.
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </SheetHost>
+  );
+}

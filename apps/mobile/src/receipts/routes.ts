@@ -1,0 +1,3 @@
+export type ReceiptsRouteParams = {
+  ReceiptDetail: { receiptId: string };
+};

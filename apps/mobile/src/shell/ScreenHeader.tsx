@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { Column, IconButton, Row, spacing, Text } from '@wardroom/design';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** An avatar before the title. */
+  leading?: ReactNode;
+  /** Icon buttons or a chip after the title. */
+  children?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading,
+  children,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.header}>
+      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+      <Row gap="sm" isFlexible style={styles.titles}>
+        {leading}
+        <Column isFlexible>
+          {Boolean(title) && (
+            <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          )}
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingRight: spacing.xs },
+  titles: { paddingRight: spacing.sm },
+});

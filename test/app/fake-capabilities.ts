@@ -1,0 +1,96 @@
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { createStore } from '../../apps/mobile/src/state/store';
+
+const createAsyncMock = result => jest.fn(async () => result);
+
+function createFakeFiles() {
+  const contentsByPath = new Map();
+  return {
+    contentsByPath,
+    importFile: async (sourceUri, path) => void contentsByPath.set(path, sourceUri),
+    writeTextFile: async (path, text) => void contentsByPath.set(path, text),
+    getFileUri: async path => (contentsByPath.has(path) ? `file:///${path}` : null),
+    async deleteFile(path) {
+      for (const key of contentsByPath.keys())
+        if (`${key}/`.startsWith(`${path}/`)) contentsByPath.delete(key);
+    },
+    deleteAllFiles: async () => contentsByPath.clear(),
+    uploadFile: createAsyncMock({ status: 200, body: '{}' }),
+    downloadFile: jest.fn(async (url, path) => {
+      contentsByPath.set(path, url);
+      return { status: 200 };
+    }),
+  };
+}
+
+/** `links.emitUrl` and `notifications.emitPress` exist only here, for tests to call. */
+export function createFakeCapabilities(server) {
+  const secret = createStore(null);
+  const openedLink = createStore({});
+  const pressedNotification = createStore({});
+  const isOnline = createStore(true);
+  return {
+    device: { name: 'Test phone', platform: 'ios' },
+    isForeground: createStore(true),
+    network: {
+      isOnline,
+      httpAdapter: config =>
+        isOnline.getValue() ? server.httpAdapter(config) : Promise.reject(new Error('offline')),
+      openSocket: server.openSocket,
+    },
+    keychain: {
+      readSecret: jest.fn(async () => secret.getValue()),
+      writeSecret: jest.fn(async value => secret.setValue(value)),
+      deleteSecret: jest.fn(async () => secret.setValue(null)),
+    },
+    deviceLock: {
+      isAvailable: createAsyncMock(true),
+      enableLock: createAsyncMock(true),
+      authenticateUser: createAsyncMock(true),
+      disableLock: createAsyncMock(),
+    },
+    notifications: {
+      getPermission: createAsyncMock('granted'),
+      requestPermission: createAsyncMock('granted'),
+      openSystemSettings: createAsyncMock(),
+      showNotification: createAsyncMock(),
+      cancelNotification: createAsyncMock(),
+      cancelAllNotifications: createAsyncMock(),
+      setBadgeCount: createAsyncMock(),
+      subscribeToPresses: listener =>
+        pressedNotification.subscribe(({ linkPath }) => listener(linkPath)),
+      emitPress: linkPath => pressedNotification.setValue({ linkPath }),
+    },
+    links: {
+      subscribeToUrls: listener => openedLink.subscribe(({ url }) => listener(url)),
+      emitUrl: url => openedLink.setValue({ url }),
+      openUrl: createAsyncMock(),
+      openAppSettings: createAsyncMock(),
+    },
+    platformSignIn: null,
+    mediaPicker: {
+      captureMedia: createAsyncMock({ status: 'cancelled' }),
+      pickFromLibrary: createAsyncMock({ status: 'cancelled' }),
+      pickDocument: createAsyncMock({ status: 'cancelled' }),
+    },
+    mediaCompressor: {
+      compressImage: jest.fn(async file => file),
+      compressVideo: jest.fn(async file => file),
+      createVideoThumbnail: jest.fn(async file => ({ ...file, mime: 'image/jpeg' })),
+    },
+    files: createFakeFiles(),
+    shareSheet: { shareFile: createAsyncMock() },
+    DatePicker: jest.fn(() => null),
+    VideoPlayer: jest.fn(() => null),
+    createDatabaseAdapter: definition =>
+      new LokiJSAdapter({
+        ...definition,
+        useWebWorker: false,
+        useIncrementalIndexedDB: true,
+        extraLokiOptions: { autosave: false },
+      }),
+    playHaptic: jest.fn(),
+    copyText: jest.fn(),
+    reportError: jest.fn(),
+  };
+}

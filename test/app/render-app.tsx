@@ -1,0 +1,21 @@
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../apps/mobile/src/App';
+import { createTestServices } from './test-services';
+
+const SCREEN_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 52, right: 0, bottom: 34, left: 0 },
+};
+
+/** Renders the whole app and waits for its first screen. Takes the options of `createTestServices`. */
+export async function renderApp(options) {
+  const { server, capabilities, services } = await createTestServices(options);
+  render(
+    <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+  await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
+  return { server, capabilities, services, user: userEvent.setup() };
+}
