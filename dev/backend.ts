@@ -1,0 +1,63 @@
+import { createDiskFileStore } from '@wardroom/server/attachments/file-store';
+import { systemClock } from '@wardroom/server/clock';
+import { createEndpointPolicy } from '@wardroom/server/computers/providers/endpoint-policy';
+import { createLogger } from '@wardroom/server/logger';
+import { startServer } from '@wardroom/server/server';
+import { createControlApp } from './control-app';
+import { createDevConfig, type DevConfigOptions } from './dev-config';
+import { startFakeProvider } from './fake-provider/server';
+import { seedDatabase } from './seed/seed';
+import { serveApp } from './serve-app';
+import { getServerUrl } from './signed-in-user';
+import { createDevAiClient } from './stand-ins/ai-client';
+import { createIdentityIssuer } from './stand-ins/identity-issuer';
+import type { Mailbox } from './stand-ins/mailbox';
+
+export interface DevBackendOptions extends DevConfigOptions {
+  providerPort: number;
+  mailbox: Mailbox;
+}
+
+export interface DevBackend {
+  serverUrl: string;
+  providerUrl: string;
+  controlUrl: string;
+  stop(): Promise<void>;
+}
+
+/** Starts the seeded server with its stand-ins, the fake provider and the control API. */
+export async function startDevBackend({
+  providerPort,
+  mailbox,
+  ...configOptions
+}: DevBackendOptions): Promise<DevBackend> {
+  const config = createDevConfig(configOptions);
+  const identityIssuer = createIdentityIssuer();
+  const provider = await startFakeProvider({ port: providerPort });
+  const server = await startServer({
+    config,
+    clock: systemClock,
+    logger: createLogger(config.LOG_LEVEL),
+    mailer: mailbox,
+    identityKeys: identityIssuer.identityKeys,
+    endpointPolicy: {
+      ...createEndpointPolicy(config.PROVIDER_ALLOWED_CIDRS),
+      trustedOrigins: [provider.url],
+    },
+    fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
+    aiClient: createDevAiClient(config),
+  });
+  await seedDatabase(server, provider);
+  const control = await serveApp(createControlApp({ server, provider, mailbox, identityIssuer }));
+
+  return {
+    serverUrl: getServerUrl(server),
+    providerUrl: provider.url,
+    controlUrl: control.url,
+    async stop() {
+      await control.stop();
+      await server.stop();
+      await provider.stop();
+    },
+  };
+}

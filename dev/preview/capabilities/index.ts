@@ -1,0 +1,79 @@
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import type { Capabilities } from '@wardroom/mobile/src/native/capabilities';
+import { createStore } from '@wardroom/mobile/src/state/store';
+import { z } from 'zod';
+import { callControlApi } from '../control-client';
+import { deviceState } from '../device-state';
+import { files } from './files';
+import { mediaCompressor, mediaPicker } from './media';
+import { network } from './network';
+import { notifications } from './notifications';
+import { DatePicker, VideoPlayer } from './views';
+
+const KEYCHAIN_KEY = 'keychain';
+
+const isForeground = createStore(!document.hidden);
+document.addEventListener('visibilitychange', () => isForeground.setValue(!document.hidden));
+
+export const browserCapabilities: Capabilities = {
+  device: { name: 'Browser preview', platform: 'ios' },
+  isForeground,
+  network,
+  notifications,
+  mediaPicker,
+  mediaCompressor,
+  files,
+  DatePicker,
+  VideoPlayer,
+  keychain: {
+    readSecret: () => Promise.resolve(localStorage.getItem(KEYCHAIN_KEY)),
+    writeSecret: secret => Promise.resolve(localStorage.setItem(KEYCHAIN_KEY, secret)),
+    deleteSecret: () => Promise.resolve(localStorage.removeItem(KEYCHAIN_KEY)),
+  },
+  deviceLock: {
+    isAvailable: () => Promise.resolve(true),
+    enableLock: promptTitle => Promise.resolve(confirm(promptTitle)),
+    authenticateUser: promptTitle => Promise.resolve(confirm(promptTitle)),
+    disableLock: () => Promise.resolve(),
+  },
+  links: {
+    subscribeToUrls(listener) {
+      const reportLink = ({ url }: { url: string | null }): void => {
+        if (url) listener(url);
+      };
+      reportLink(deviceState.openedLink.getValue());
+      return deviceState.openedLink.subscribe(reportLink);
+    },
+    openUrl: url => Promise.resolve(void open(url, '_blank', 'noopener')),
+    openAppSettings: () => notifications.openSystemSettings(),
+  },
+  platformSignIn: {
+    provider: 'apple',
+    async requestCredential() {
+      const nonce = crypto.randomUUID();
+      return {
+        nonce,
+        identityToken: z.string().parse(await callControlApi('/identity-tokens', { nonce })),
+      };
+    },
+  },
+  shareSheet: {
+    async shareFile({ path, name }) {
+      Object.assign(document.createElement('a'), {
+        href: await files.getFileUri(path),
+        download: name,
+      }).click();
+    },
+  },
+  createDatabaseAdapter: definition =>
+    new LokiJSAdapter({
+      ...definition,
+      dbName: 'wardroom',
+      useWebWorker: false,
+      useIncrementalIndexedDB: true,
+      extraLokiOptions: { autosaveInterval: 50 },
+    }),
+  playHaptic: kind => console.debug(`haptic: ${kind}`),
+  copyText: text => void navigator.clipboard.writeText(text),
+  reportError: error => reportError(error),
+};

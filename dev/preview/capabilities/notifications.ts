@@ -1,0 +1,37 @@
+import type {
+  NotificationPermission,
+  Notifications,
+} from '@wardroom/mobile/src/native/notifications';
+import { deviceState } from '../device-state';
+
+const {
+  notifications: shown,
+  areNotificationsAllowed,
+  badgeCount,
+  pressedNotification,
+} = deviceState;
+
+function getPermission(): Promise<NotificationPermission> {
+  return Promise.resolve(areNotificationsAllowed.getValue() ? 'granted' : 'denied');
+}
+
+function cancelNotification(id: string): Promise<void> {
+  return Promise.resolve(shown.setValue(shown.getValue().filter(other => other.id !== id)));
+}
+
+/** Lists notifications in the panel. */
+export const notifications: Notifications = {
+  getPermission,
+  requestPermission: getPermission,
+  openSystemSettings: () => Promise.resolve(alert('On a phone, this opens the system settings.')),
+  async showNotification(notification) {
+    if (!areNotificationsAllowed.getValue()) return;
+    await cancelNotification(notification.id);
+    shown.setValue([notification, ...shown.getValue()]);
+  },
+  cancelNotification,
+  cancelAllNotifications: () => Promise.resolve(shown.setValue([])),
+  setBadgeCount: count => Promise.resolve(badgeCount.setValue(count)),
+  subscribeToPresses: listener =>
+    pressedNotification.subscribe(({ linkPath }) => listener(linkPath)),
+};

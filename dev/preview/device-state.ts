@@ -1,0 +1,19 @@
+import type { LocalNotification } from '@wardroom/mobile/src/native/notifications';
+import { createStore } from '@wardroom/mobile/src/state/store';
+
+const searchParams = new URLSearchParams(location.search);
+
+/** The simulated phone's state, which the panel changes and the stand-ins read. */
+export const deviceState = {
+  // Kept across a reload, so that a cold start without a network can be tried.
+  isOnline: createStore(sessionStorage.getItem('isOnline') !== 'false'),
+  isCameraAllowed: createStore(true),
+  areNotificationsAllowed: createStore(true),
+  notifications: createStore<LocalNotification[]>([]),
+  badgeCount: createStore(0),
+  // These hold a new object for each occurrence, so that a repeated value notifies again.
+  openedLink: createStore({ url: searchParams.get('link') }),
+  pressedNotification: createStore({ linkPath: '' }),
+};
+
+deviceState.isOnline.subscribe(isOnline => sessionStorage.setItem('isOnline', String(isOnline)));

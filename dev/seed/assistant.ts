@@ -1,0 +1,5 @@
+import type { RunningServer } from '@wardroom/server/server';
+
+import type { SeedPeople } from './people';
+
+export async function seedAssistant(_server: RunningServer, _people: SeedPeople): Promise<void> {}

@@ -1,0 +1,28 @@
+import type { RunningServer } from '@wardroom/server/server';
+import { createSignedInUser, type SignedInUser } from '../signed-in-user';
+import { TEST_LOGINS, type TestLogin } from '../test-logins';
+
+type CommunityName = 'jonas' | 'amara' | 'lea' | 'sam' | 'noor' | 'ingrid';
+
+/** The test logins, and discoverable people outside their team. */
+export type SeedPeople = Record<keyof typeof TEST_LOGINS | CommunityName, SignedInUser>;
+
+export async function seedPeople(server: RunningServer): Promise<SeedPeople> {
+  const createTeammate = ({ id, email, displayName }: TestLogin): Promise<SignedInUser> =>
+    createSignedInUser(server, { id, email, displayName });
+  const createCommunityUser = (name: CommunityName, displayName: string): Promise<SignedInUser> =>
+    createSignedInUser(server, { email: `${name}@example.com`, displayName, discoverable: true });
+
+  return {
+    maya: await createTeammate(TEST_LOGINS.maya),
+    priya: await createTeammate(TEST_LOGINS.priya),
+    tomas: await createTeammate(TEST_LOGINS.tomas),
+    hana: await createTeammate(TEST_LOGINS.hana),
+    jonas: await createCommunityUser('jonas', 'Jonas Berg'),
+    amara: await createCommunityUser('amara', 'Amara Diallo'),
+    lea: await createCommunityUser('lea', 'Léa Fontaine'),
+    sam: await createCommunityUser('sam', 'Sam Okafor'),
+    noor: await createCommunityUser('noor', 'Noor Haddad'),
+    ingrid: await createCommunityUser('ingrid', 'Ingrid Lindqvist'),
+  };
+}

@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { getRequestListener } from '@hono/node-server';
+import { listenOnPort } from '@wardroom/server/http/listen';
+
+export interface LoopbackServer {
+  url: string;
+  stop: () => Promise<void>;
+}
+
+/** Serves a Hono app on loopback. Port 0 lets the system choose. */
+export async function serveApp(
+  app: { fetch: (request: Request) => Response | Promise<Response> },
+  port = 0,
+): Promise<LoopbackServer> {
+  const handleRequest = getRequestListener(app.fetch);
+  const server = createServer((request, response) => void handleRequest(request, response));
+  return {
+    url: `http://127.0.0.1:${await listenOnPort(server, port, '127.0.0.1')}`,
+    async stop() {
+      const closed = once(server.close(), 'close');
+      server.closeAllConnections();
+      await closed;
+    },
+  };
+}

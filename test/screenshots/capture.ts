@@ -1,0 +1,20 @@
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const ANIMATION_DURATION_MS = 350;
+
+const VARIANTS = [
+  { directory: 'small', colorScheme: 'light', viewport: SMALL_VIEWPORT },
+  { directory: 'dark', colorScheme: 'dark', viewport: REGULAR_VIEWPORT },
+  { directory: 'light', colorScheme: 'light', viewport: REGULAR_VIEWPORT },
+];
+
+/** Saves the phone's current screen as `screenshots/{small,dark,light}/<name>.png`. */
+export async function captureScreen({ page }, name) {
+  for (const { directory, colorScheme, viewport } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await page.evaluate('scrollTo(0, 0)');
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
+  }
+}
