@@ -1,5 +1,8 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import logger from '@nozbe/watermelondb/utils/common/logger';
 import { createStore } from '../../apps/mobile/src/state/store';
+
+logger.silence();
 
 const createAsyncMock = result => jest.fn(async () => result);
 

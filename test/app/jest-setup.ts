@@ -1,4 +1,3 @@
-import logger from '@nozbe/watermelondb/utils/common/logger';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -8,7 +7,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 setUpTests();
-logger.silence();
 configure({ asyncUtilTimeout: 10_000 });
 // TanStack Query notifies components from a timer, outside the test's own act() calls.
 notifyManager.setNotifyFunction(notify => act(notify));

@@ -1,0 +1,58 @@
+import { getAccountEndpoint } from '@wardroom/contracts/account';
+import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
+import { createServerError, TEST_ACCOUNT } from '../../../../test/app/fake-server';
+import { createTestServices } from '../../../../test/app/test-services';
+
+const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
+
+async function setUpExpiredAccessToken() {
+  const { server, services, capabilities } = await createTestServices();
+  server.handleRequest(getAccountEndpoint, ({ headers }) => {
+    if (headers.Authorization !== 'Bearer access-2') throw createServerError('unauthenticated');
+    return TEST_ACCOUNT;
+  });
+  const refreshHandler = server.handleRequest(refreshTokensEndpoint, NEW_TOKENS);
+  const getAccount = () => services.api.request(getAccountEndpoint);
+  return { server, services, capabilities, refreshHandler, getAccount };
+}
+
+it('refreshes once when five requests and the socket are rejected together', async () => {
+  const { server, refreshHandler, getAccount } = await setUpExpiredAccessToken();
+
+  const requests = Array.from({ length: 5 }, getAccount);
+  server.closeSockets(4401);
+
+  expect(await Promise.all(requests)).toEqual(Array(5).fill(TEST_ACCOUNT));
+  expect(refreshHandler).toHaveBeenCalledTimes(1);
+});
+
+it('stays signed in when the refresh gets no response', async () => {
+  const { services, refreshHandler, getAccount } = await setUpExpiredAccessToken();
+  refreshHandler.mockRejectedValue(new Error('timeout'));
+
+  await expect(getAccount()).rejects.toMatchObject({ code: 'network_error' });
+
+  expect(services.session.state.getValue().status).toBe('signedIn');
+});
+
+it('keeps the previous refresh token when the keychain cannot save the new one', async () => {
+  const { capabilities, refreshHandler, getAccount } = await setUpExpiredAccessToken();
+  capabilities.keychain.writeSecret.mockRejectedValueOnce(new Error('keychain is locked'));
+  await expect(getAccount()).rejects.toThrow('keychain is locked');
+
+  await getAccount();
+
+  expect(refreshHandler.mock.lastCall[0].body).toEqual({ refreshToken: 'refresh-1' });
+});
+
+it('discards a response that arrives after sign-out', async () => {
+  const { server, services } = await createTestServices();
+  server.handleRequest(getAccountEndpoint, async () => {
+    await services.session.endSession();
+    return TEST_ACCOUNT;
+  });
+
+  await expect(services.api.request(getAccountEndpoint)).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+});
