@@ -1,3 +1,4 @@
+import { createConfiguredAiClient } from './assistant/openai-client';
 import { createDiskFileStore } from './attachments/file-store';
 import { createPublishedIdentityKeys } from './auth/identity-keys';
 import { systemClock } from './clock';
@@ -19,7 +20,7 @@ await runProcess(async () => {
     identityKeys: createPublishedIdentityKeys(),
     endpointPolicy: createEndpointPolicy(config.PROVIDER_ALLOWED_CIDRS),
     fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
-    aiClient: null,
+    aiClient: createConfiguredAiClient(config),
   });
   logger.info({ host: config.HOST, port: server.port }, 'server started');
 

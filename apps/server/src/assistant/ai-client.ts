@@ -17,3 +17,14 @@ export interface AiClient {
   /** Resolves to the model's unvalidated output. */
   readImage(request: ImageReadRequest, signal: AbortSignal): Promise<string>;
 }
+
+/** The endpoint answered, but not with a usable reply. The log records `code`. */
+export class AiResponseError extends Error {
+  readonly code: 'refused' | 'incomplete';
+
+  constructor(code: AiResponseError['code']) {
+    super(`model response is ${code}`);
+    this.name = 'AiResponseError';
+    this.code = code;
+  }
+}
