@@ -1,3 +1,6 @@
 export const attachmentsErrorStatuses = {
+  attachment_link_invalid: 403,
   attachment_too_large: 413,
+  image_unreadable: 422,
+  image_dimensions_too_large: 422,
 } as const;

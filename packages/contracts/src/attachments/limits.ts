@@ -1,0 +1,13 @@
+import { DAY_MS, MINUTE_MS } from '../common';
+
+/** Inclusive. The app applies it to the picked file, before compression. */
+export const ATTACHMENT_MAX_BYTES = 100_000_000;
+export const ATTACHMENT_NAME_LENGTH = { min: 1, max: 255 };
+export const UPLOADS_PER_DAY = 1000;
+export const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;
+export const UNATTACHED_UPLOAD_LIFETIME_MS = DAY_MS;
+
+export const IMAGE_MAX_EDGE_PX = 2048;
+export const THUMBNAIL_MAX_EDGE_PX = 720;
+/** Bounds the memory that decoding one uploaded image takes. A 48-megapixel photo fits. */
+export const IMAGE_MAX_PIXEL_COUNT = 50_000_000;
