@@ -1,3 +1,6 @@
 export const chatErrorStatuses = {
   message_not_allowed: 403,
+  not_a_contact: 403,
+  deletion_window_expired: 409,
+  group_full: 409,
 } as const;

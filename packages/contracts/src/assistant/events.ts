@@ -1,0 +1,40 @@
+/**
+ * A user's first `ai.ask` creates a conversation of kind `ai`. Questions and replies are ordinary
+ * messages in it, and sync like any others; `message.send` is refused there. One exchange is:
+ *
+ *   ai.ask -> message.new (question), message.ack, ai.delta ..., message.new (reply), ai.done
+ *
+ * `ai.delta` and `ai.done` go to the asking socket only. If it drops, the server still finishes
+ * and stores the reply. Every event, and the reply, carries the question's `clientId`.
+ */
+import { z } from 'zod';
+import { MESSAGE_MAX_LENGTH } from '../chat';
+import { clientIdSchema, createTextSchema, defineEvent } from '../common';
+
+/**
+ * Client to server. A refusal is `error {code, clientId}` and stores nothing. Sending a `clientId`
+ * again retries its question if that has no reply.
+ */
+export const askAssistantEvent = defineEvent('ai.ask', {
+  clientId: clientIdSchema,
+  body: createTextSchema({ min: 1, max: MESSAGE_MAX_LENGTH }),
+});
+export type AskAssistantEvent = z.infer<typeof askAssistantEvent>;
+
+/** Client to server. Ends the user's replies in progress, and stores their text so far. */
+export const stopAssistantEvent = defineEvent('ai.stop', {});
+export type StopAssistantEvent = z.infer<typeof stopAssistantEvent>;
+
+/** `text` is appended to the reply. */
+export const assistantDeltaEvent = defineEvent('ai.delta', {
+  clientId: clientIdSchema,
+  text: z.string(),
+});
+export type AssistantDeltaEvent = z.infer<typeof assistantDeltaEvent>;
+
+/** Whatever the outcome, a reply that has any text is stored. */
+export const assistantDoneEvent = defineEvent('ai.done', {
+  clientId: clientIdSchema,
+  outcome: z.enum(['completed', 'stopped', 'failed']),
+});
+export type AssistantDoneEvent = z.infer<typeof assistantDoneEvent>;

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { defineEndpoint, idSchema, publicProfileSchema, timestampSchema } from '../common';
+import { messageSchema, sequenceSchema } from './messages';
+
+export const CONVERSATION_KINDS = ['direct', 'group', 'ai'] as const;
+export type ConversationKind = (typeof CONVERSATION_KINDS)[number];
+
+export const MEMBER_ROLES = ['admin', 'member'] as const;
+
+export const conversationMemberSchema = publicProfileSchema.extend({ role: z.enum(MEMBER_ROLES) });
+export type ConversationMember = z.infer<typeof conversationMemberSchema>;
+
+/**
+ * Only a direct conversation can be other than `allowed`. Blocks are left out, so that a blocked
+ * user cannot detect one: the send is refused with `message_not_allowed`.
+ */
+export const sendPermissionSchema = z.enum(['allowed', 'request_required', 'peer_deleted']);
+export type SendPermission = z.infer<typeof sendPermissionSchema>;
+
+/** The caller's view of a conversation. `lastMessage` and `unreadCount` are as of `sequence`. */
+export const conversationSchema = z.object({
+  id: idSchema,
+  kind: z.enum(CONVERSATION_KINDS),
+  /** Null unless it is a group. */
+  name: z.string().nullable(),
+  /** Longest-standing first, the caller included. A deleted peer has an empty `displayName`. */
+  members: z.array(conversationMemberSchema),
+  sendPermission: sendPermissionSchema,
+  /** The sequence number of the latest change, or 0. */
+  sequence: sequenceSchema,
+  /** The newest message that is not hidden. */
+  lastMessage: messageSchema.nullable(),
+  /** The sender may have left, and is then not in `members`. */
+  lastMessageSender: publicProfileSchema.nullable(),
+  /** The list's sort key: the time of `lastMessage`, else `joinedAt`. */
+  lastMessageAt: timestampSchema,
+  /** The caller sees only later messages. It changes when a former member is added again. */
+  joinedAt: timestampSchema,
+  lastReadAt: timestampSchema,
+  /** Counts other senders' `sent` messages with `createdAt > lastReadAt`. */
+  unreadCount: z.int(),
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+
+export const conversationParamsSchema = z.object({ conversationId: idSchema });
+
+export const listConversationsEndpoint = defineEndpoint({
+  method: 'get',
+  path: '/conversations',
+  summary: "List the caller's conversations by id, an order that new messages do not change",
+  query: z.object({ cursor: idSchema.optional() }),
+  response: z.object({
+    conversations: z.array(conversationSchema),
+    nextCursor: idSchema.nullable(),
+  }),
+});
+
+export const getConversationEndpoint = defineEndpoint({
+  method: 'get',
+  path: '/conversations/{conversationId}',
+  summary: 'Get one conversation',
+  params: conversationParamsSchema,
+  response: conversationSchema,
+});
+
+export const openDirectConversationEndpoint = defineEndpoint({
+  method: 'post',
+  path: '/conversations/direct',
+  summary: 'Get the direct conversation with a user, creating it if that user is a contact',
+  body: z.object({ peerId: idSchema }),
+  response: conversationSchema,
+});

@@ -1,0 +1,62 @@
+import type { z } from 'zod';
+import {
+  clientIdSchema,
+  createTextSchema,
+  defineEvent,
+  idSchema,
+  timestampSchema,
+} from '../common';
+import { MESSAGE_MAX_LENGTH } from './limits';
+import { messageSchema } from './messages';
+
+/**
+ * Client to server. It is answered by `message.ack` or by `error {code, clientId}`. Send it again
+ * after `internal_error` or `rate_limited`; any other code is a refusal.
+ */
+export const sendMessageEvent = defineEvent('message.send', {
+  clientId: clientIdSchema,
+  conversationId: idSchema,
+  body: createTextSchema({ min: 0, max: MESSAGE_MAX_LENGTH }),
+  attachmentId: idSchema.nullish(),
+}).refine(event => event.body !== '' || Boolean(event.attachmentId), {
+  path: ['body'],
+  error: 'must not be empty without attachmentId',
+});
+export type SendMessageEvent = z.infer<typeof sendMessageEvent>;
+
+/** Client to server. Moves `lastReadAt` forward to `messageId`, or else to the newest message. */
+export const readEvent = defineEvent('read', {
+  conversationId: idSchema,
+  messageId: idSchema.optional(),
+});
+export type ReadEvent = z.infer<typeof readEvent>;
+
+/** To the sending socket, after the commit. A resend gets the original ack and no `message.new`. */
+export const messageAckEvent = defineEvent('message.ack', {
+  clientId: clientIdSchema,
+  id: idSchema,
+  createdAt: timestampSchema,
+});
+export type MessageAckEvent = z.infer<typeof messageAckEvent>;
+
+/** To every socket of every member, the sending one included. It may precede the ack. */
+export const newMessageEvent = defineEvent('message.new', { message: messageSchema });
+
+/** Carries the tombstone: to every member if it is `deleted`, and to one user if it is `hidden`. */
+export const messageDeletedEvent = defineEvent('message.deleted', { message: messageSchema });
+
+/**
+ * The conversation was created, its name or members changed, or many of its messages changed at
+ * once. A member who was removed gets it too.
+ */
+export const conversationUpdatedEvent = defineEvent('conversation.updated', {
+  conversationId: idSchema,
+});
+export type ConversationUpdatedEvent = z.infer<typeof conversationUpdatedEvent>;
+
+/** To the reader's own sockets, when `lastReadAt` has moved. */
+export const conversationReadEvent = defineEvent('conversation.read', {
+  conversationId: idSchema,
+  lastReadAt: timestampSchema,
+});
+export type ConversationReadEvent = z.infer<typeof conversationReadEvent>;

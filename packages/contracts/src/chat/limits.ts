@@ -1,0 +1,13 @@
+import { MINUTE_MS } from '../common';
+
+export const MESSAGE_MAX_LENGTH = 4000;
+export const DELETE_FOR_EVERYONE_WINDOW_MS = 15 * MINUTE_MS;
+export const GROUP_NAME_LENGTH = { min: 1, max: 60 };
+/** Includes the creator. */
+export const GROUP_MAX_MEMBER_COUNT = 256;
+/** The server stops counting a conversation's unread messages here. */
+export const MAX_UNREAD_COUNT = 999;
+
+export const CONVERSATION_PAGE_SIZE = 100;
+export const HISTORY_PAGE_SIZE = 50;
+export const CHANGE_PAGE_SIZE = 500;

@@ -1,0 +1,63 @@
+/**
+ * The sync protocol.
+ *
+ * Each change to a conversation's messages (new, deleted, hidden) takes that conversation's next
+ * sequence number: 1, 2, 3 and so on, in commit order. A device stores one cursor per conversation,
+ * and has applied every change up to it. It writes messages and cursor in one transaction.
+ *
+ * 1. After the socket's `ready`, fetch every page of `GET /conversations`. Remove a conversation
+ *    that was stored before the listing began and is not in it.
+ * 2. For a conversation that is new to the device, store `lastMessage` and take `sequence` as the
+ *    cursor. Older messages come from `listMessagesEndpoint`, which never moves the cursor. A
+ *    conversation whose `joinedAt` has changed is removed first, and then counts as new.
+ * 3. For a known one whose `sequence` is past the cursor, fetch `listChangesEndpoint` until
+ *    `hasMore` is false.
+ * 4. On `message.new` or `message.deleted`, compare `message.sequence` with the cursor. At
+ *    cursor + 1, apply it and advance. At or below the cursor, ignore it. Above, do step 3: gaps
+ *    are normal, because another member's "Delete for me" takes a number too.
+ * 5. On `conversation.updated`, or an event for an unknown conversation, fetch
+ *    `GET /conversations/{id}` and do step 2 or 3. A 404 removes the local copy.
+ *
+ * An ack, or the response to a deletion, never moves the cursor.
+ */
+import { z } from 'zod';
+import { defineEndpoint, publicProfileSchema, timestampSchema } from '../common';
+import { conversationParamsSchema } from './conversations';
+import { messageSchema, sequenceSchema } from './messages';
+
+const messagePageSchema = z.object({
+  messages: z.array(messageSchema),
+  /** The senders of `messages`, former members included. */
+  senders: z.array(publicProfileSchema),
+  hasMore: z.boolean(),
+});
+export type MessagePage = z.infer<typeof messagePageSchema>;
+
+const changePageSchema = messagePageSchema.extend({
+  /** The next `after`. It also covers the changes that the caller cannot see. */
+  cursor: sequenceSchema,
+});
+export type ChangePage = z.infer<typeof changePageSchema>;
+
+/** Omits hidden messages. Without `before`, it returns the newest page. */
+export const listMessagesEndpoint = defineEndpoint({
+  method: 'get',
+  path: '/conversations/{conversationId}/messages',
+  summary: 'List the messages created before a time, newest first',
+  params: conversationParamsSchema,
+  query: z.object({ before: timestampSchema.optional() }),
+  response: messagePageSchema,
+});
+
+/**
+ * Each message is in its current state. A tombstone may be older than the device's oldest history
+ * page, so the next `before` comes from that page and not from the oldest stored row.
+ */
+export const listChangesEndpoint = defineEndpoint({
+  method: 'get',
+  path: '/conversations/{conversationId}/changes',
+  summary: 'List the messages that changed after a sequence number, in sequence order',
+  params: conversationParamsSchema,
+  query: z.object({ after: z.coerce.number<number>().pipe(sequenceSchema) }),
+  response: changePageSchema,
+});
