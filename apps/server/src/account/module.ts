@@ -1,18 +1,44 @@
-import { getAccountEndpoint } from '@wardroom/contracts/account';
+import {
+  deleteAccountEndpoint,
+  exportDataEndpoint,
+  getAccountEndpoint,
+  updateAccountEndpoint,
+} from '@wardroom/contracts/account';
 import type { ServerContext } from '../context';
 import type { DomainModule, UserDataHandler } from '../domain-module';
-import { handleEndpoint } from '../http/route';
+import { handleEndpoint, handleRawEndpoint } from '../http/route';
+import { handleJob, startJobRunner } from '../jobs/jobs';
+import { exportAccountData } from './data-export';
+import { deleteAccount, enqueueUnfinishedPurges, purgeAccount, purgeAccountJob } from './deletion';
 import { getAccount } from './profile';
+import { updateAccount } from './profile-update';
 
 export function createAccountModule(
   context: ServerContext,
-  _userDataHandlers: UserDataHandler[],
+  userDataHandlers: UserDataHandler[],
 ): DomainModule {
   return {
     routes: [
       handleEndpoint(getAccountEndpoint, ({ caller }) =>
         getAccount(context.database, caller.userId),
       ),
+      handleEndpoint(updateAccountEndpoint, ({ caller, body }) =>
+        updateAccount(context, caller.userId, body),
+      ),
+      handleRawEndpoint(exportDataEndpoint, ({ caller }) =>
+        exportAccountData(context, userDataHandlers, caller.userId),
+      ),
+      handleEndpoint(deleteAccountEndpoint, ({ caller }) =>
+        deleteAccount(context, userDataHandlers, caller.userId),
+      ),
     ],
+    startWorker: () =>
+      startJobRunner(context, {
+        taskList: handleJob(purgeAccountJob, ({ userId }) =>
+          purgeAccount(context, userDataHandlers, userId),
+        ),
+        concurrency: 1,
+      }),
+    deleteExpiredData: () => enqueueUnfinishedPurges(context),
   };
 }

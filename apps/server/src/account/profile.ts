@@ -2,11 +2,11 @@ import type { Account } from '@wardroom/contracts/account';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../app-error';
 import type { Executor } from '../database/connection';
-import { users } from './tables';
+import { getFirstRow } from '../database/rows';
+import { users, type UserRow } from './tables';
 
-export async function getAccount(executor: Executor, userId: string): Promise<Account> {
-  const [user] = await executor.select().from(users).where(eq(users.id, userId));
-  if (!user?.email) throw new AppError('not_found', `user ${userId} does not exist`);
+function requireAccount(user: UserRow | undefined): Account {
+  if (!user?.email) throw new AppError('not_found', 'account does not exist');
   return {
     id: user.id,
     email: user.email,
@@ -16,4 +16,31 @@ export async function getAccount(executor: Executor, userId: string): Promise<Ac
     hasAiConsent: user.aiConsentAt !== null,
     createdAt: user.createdAt.toISOString(),
   };
+}
+
+export async function getAccount(executor: Executor, userId: string): Promise<Account> {
+  const [user] = await executor.select().from(users).where(eq(users.id, userId));
+  return requireAccount(user);
+}
+
+/** Serialises sign-in, profile updates and deletion. Rows that refer to the user stay writable. */
+export async function lockAccount(transaction: Executor, userId: string): Promise<Account> {
+  const [user] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  return requireAccount(user);
+}
+
+/** Resolves to the id of the user with `email`, who is created if missing. */
+export async function ensureUser(executor: Executor, email: string, now: Date): Promise<string> {
+  const { id } = await executor
+    .insert(users)
+    .values({ email, createdAt: now })
+    // DO NOTHING would return no row for an existing user.
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning({ id: users.id })
+    .then(getFirstRow);
+  return id;
 }

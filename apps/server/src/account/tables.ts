@@ -19,6 +19,8 @@ export const users = pgTable(
     createdAt: timestamptz().notNull(),
     /** A deleted account keeps its row, without personal data, so that references stay valid. */
     deletedAt: timestamptz(),
+    /** Set when every domain has deleted the account's rows. */
+    purgedAt: timestamptz(),
   },
   table => [
     index('users_discover_order_index')
@@ -30,6 +32,9 @@ export const users = pgTable(
     index('users_avatar_index')
       .on(table.avatarId)
       .where(sql`avatar_id IS NOT NULL`),
+    index('users_unpurged_index')
+      .on(table.deletedAt)
+      .where(sql`deleted_at IS NOT NULL AND purged_at IS NULL`),
   ],
 );
 

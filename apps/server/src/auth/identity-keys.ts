@@ -1,7 +1,8 @@
+import type { IdentityProvider } from '@wardroom/contracts/auth';
 import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
 
 /** The public keys that verify each platform's identity tokens. */
-export type IdentityKeys = Record<'apple' | 'google', JWTVerifyGetKey>;
+export type IdentityKeys = Record<IdentityProvider, JWTVerifyGetKey>;
 
 /** jose fetches each key set on first use, and again when a token names an unknown key. */
 export function createPublishedIdentityKeys(): IdentityKeys {

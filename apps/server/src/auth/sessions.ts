@@ -1,16 +1,15 @@
-import {
-  REFRESH_TOKEN_LIFETIME_MS,
-  type Device,
-  type SignInResult,
-} from '@wardroom/contracts/auth';
-import { getAccount } from '../account/profile';
+import type { AuthSession, Device, SignInResult } from '@wardroom/contracts/auth';
+import { desc, eq } from 'drizzle-orm';
+import { lockAccount } from '../account/profile';
+import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';
-import { addMilliseconds } from '../clock';
 import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
 import { getFirstRow } from '../database/rows';
-import { generateToken, hashToken } from '../encryption/tokens';
-import { signAccessToken } from './access-tokens';
-import { authSessions, refreshTokens } from './tables';
+import type { Caller } from './caller';
+import { issueTokenPair } from './refresh-tokens';
+import { revokeAuthSessions } from './revocation';
+import { authSessions } from './tables';
 
 /** Signs `userId` in on `device`. The caller has already verified the user's identity. */
 export function createAuthSession(
@@ -20,6 +19,7 @@ export function createAuthSession(
 ): Promise<SignInResult> {
   const now = context.clock.now();
   return context.database.transaction(async transaction => {
+    const account = await lockAccount(transaction, userId);
     const { id: authSessionId } = await transaction
       .insert(authSessions)
       .values({
@@ -31,22 +31,40 @@ export function createAuthSession(
       })
       .returning()
       .then(getFirstRow);
-    const refreshToken = generateToken();
-    await transaction.insert(refreshTokens).values({
-      tokenHash: hashToken(refreshToken),
-      authSessionId,
-      expiresAt: addMilliseconds(now, REFRESH_TOKEN_LIFETIME_MS),
-    });
     await recordAuditEvent(transaction, {
       action: 'auth_session.created',
       actorId: userId,
       subjectId: authSessionId,
       createdAt: now,
     });
-    return {
-      accessToken: await signAccessToken(context, { userId, authSessionId }),
-      refreshToken,
-      account: await getAccount(transaction, userId),
-    };
+    const grant = { userId, authSessionId, parentTokenHash: null };
+    return { ...(await issueTokenPair(context, transaction, grant)), account };
   });
+}
+
+export async function listAuthSessions(executor: Executor, caller: Caller): Promise<AuthSession[]> {
+  const rows = await executor
+    .select()
+    .from(authSessions)
+    .where(eq(authSessions.userId, caller.userId))
+    .orderBy(desc(authSessions.lastActiveAt));
+  return rows.map(row => ({
+    id: row.id,
+    device: { name: row.deviceName, platform: row.platform },
+    isCurrent: row.id === caller.authSessionId,
+    createdAt: row.createdAt.toISOString(),
+    lastActiveAt: row.lastActiveAt.toISOString(),
+  }));
+}
+
+export async function signOutDevice(
+  { database, clock }: ServerContext,
+  userId: string,
+  authSessionId: string,
+): Promise<void> {
+  const revokedCount = await database.transaction(transaction =>
+    revokeAuthSessions(transaction, { userId, authSessionId }, clock.now()),
+  );
+  if (revokedCount === 0)
+    throw new AppError('not_found', `auth session ${authSessionId} does not exist`);
 }

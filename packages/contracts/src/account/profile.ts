@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createSingleLineSchema, defineEndpoint, idSchema, timestampSchema } from '../common';
+import {
+  createSingleLineSchema,
+  defineEndpoint,
+  defineEvent,
+  idSchema,
+  timestampSchema,
+} from '../common';
 
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 40 };
 
@@ -41,3 +47,6 @@ export const updateAccountEndpoint = defineEndpoint({
   body: accountUpdateSchema,
   response: accountSchema,
 });
+
+/** Sent to the user's own devices. */
+export const accountUpdatedEvent = defineEvent('account.updated', {});

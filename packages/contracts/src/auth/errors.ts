@@ -2,6 +2,7 @@ export const authErrorStatuses = {
   invalid_code: 401,
   invalid_refresh_token: 401,
   invalid_identity_token: 401,
+  email_code_required: 403,
   sign_in_locked: 429,
   mail_unavailable: 503,
 } as const;

@@ -1,2 +1,3 @@
 export * from './limits';
 export * from './sessions';
+export * from './sign-in';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { accountSchema } from '../account';
-import { createSingleLineSchema, defineEndpoint } from '../common';
+import { createSingleLineSchema, defineEndpoint, idSchema, timestampSchema } from '../common';
 import { DEVICE_NAME_LENGTH } from './limits';
 
 export const deviceSchema = z.object({
@@ -28,4 +28,28 @@ export const signOutEndpoint = defineEndpoint({
   method: 'post',
   path: '/auth/sign-out',
   summary: "Revoke the caller's auth session",
+});
+
+export const authSessionSchema = z.object({
+  id: idSchema,
+  device: deviceSchema,
+  isCurrent: z.boolean(),
+  createdAt: timestampSchema,
+  /** The time of the last token refresh, so it may be `ACCESS_TOKEN_LIFETIME_MS` behind. */
+  lastActiveAt: timestampSchema,
+});
+export type AuthSession = z.infer<typeof authSessionSchema>;
+
+export const listAuthSessionsEndpoint = defineEndpoint({
+  method: 'get',
+  path: '/auth/sessions',
+  summary: "List the caller's signed-in devices, most recently active first",
+  response: z.object({ authSessions: z.array(authSessionSchema) }),
+});
+
+export const revokeAuthSessionEndpoint = defineEndpoint({
+  method: 'delete',
+  path: '/auth/sessions/{authSessionId}',
+  summary: "Sign out one of the caller's devices",
+  params: z.object({ authSessionId: idSchema }),
 });

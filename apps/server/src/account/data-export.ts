@@ -1,0 +1,50 @@
+import { Readable } from 'node:stream';
+import {
+  DATA_EXPORT_FILE_NAME,
+  DATA_EXPORT_MIME,
+  DATA_EXPORTS_PER_HOUR,
+} from '@wardroom/contracts/account';
+import { HOUR_MS } from '@wardroom/contracts/common';
+import { AppError } from '../app-error';
+import { recordAuditEvent } from '../audit/audit-log';
+import type { ServerContext } from '../context';
+import type { ExportEntry, UserDataHandler } from '../domain-module';
+import { consumeRateLimit } from '../rate-limits/rate-limits';
+import { getAccount } from './profile';
+import { createZipStream } from './zip-archive';
+
+export async function exportAccountData(
+  { database, clock, logger }: ServerContext,
+  handlers: UserDataHandler[],
+  userId: string,
+): Promise<Response> {
+  const now = clock.now();
+  const limit = {
+    key: `data-export:${userId}`,
+    maxCount: DATA_EXPORTS_PER_HOUR,
+    windowMs: HOUR_MS,
+  };
+  const { isAllowed } = await consumeRateLimit(database, limit, now);
+  if (!isAllowed)
+    throw new AppError('rate_limited', `more than ${limit.maxCount} exports per hour`);
+
+  const entryLists: ExportEntry[][] = [
+    [{ path: 'profile.json', json: await getAccount(database, userId) }],
+  ];
+  for (const handler of handlers) entryLists.push((await handler.exportUser?.(userId)) ?? []);
+  await recordAuditEvent(database, {
+    action: 'account.exported',
+    actorId: userId,
+    subjectId: userId,
+    createdAt: now,
+  });
+
+  const archive = createZipStream(entryLists.flat());
+  archive.on('error', error => logger.warn({ error }, 'data export interrupted'));
+  return new Response(Readable.toWeb(archive), {
+    headers: {
+      'Content-Type': DATA_EXPORT_MIME,
+      'Content-Disposition': `attachment; filename="${DATA_EXPORT_FILE_NAME}"`,
+    },
+  });
+}

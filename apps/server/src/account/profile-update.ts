@@ -1,0 +1,45 @@
+import type { Account, AccountUpdate } from '@wardroom/contracts/account';
+import { eq } from 'drizzle-orm';
+import { AppError } from '../app-error';
+import { recordAuditEvent } from '../audit/audit-log';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import { broadcastEvent } from '../realtime/broadcast';
+import { lockAccount } from './profile';
+import { users } from './tables';
+
+async function saveAiConsent(
+  transaction: Executor,
+  { id, hasAiConsent }: Account,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .update(users)
+    .set({ aiConsentAt: hasAiConsent ? now : null })
+    .where(eq(users.id, id));
+  await recordAuditEvent(transaction, {
+    action: hasAiConsent ? 'ai_consent.granted' : 'ai_consent.withdrawn',
+    actorId: id,
+    createdAt: now,
+  });
+}
+
+export function updateAccount(
+  { database, clock }: ServerContext,
+  userId: string,
+  update: AccountUpdate,
+): Promise<Account> {
+  const now = clock.now();
+  return database.transaction(async transaction => {
+    const previous = await lockAccount(transaction, userId);
+    const updated = { ...previous, ...update };
+    const { displayName, discoverable, hasAiConsent } = updated;
+    if (discoverable && !displayName)
+      throw new AppError('invalid_request', 'body.discoverable: requires a displayName');
+
+    await transaction.update(users).set({ displayName, discoverable }).where(eq(users.id, userId));
+    if (hasAiConsent !== previous.hasAiConsent) await saveAiConsent(transaction, updated, now);
+    await broadcastEvent(transaction, [userId], { type: 'account.updated' });
+    return updated;
+  });
+}
