@@ -1,5 +1,67 @@
+import { DAY_MS } from '@wardroom/contracts/common';
+import type { TeamRole } from '@wardroom/contracts/teams';
+import { addMilliseconds } from '@wardroom/server/clock';
+import type { ServerContext } from '@wardroom/server/context';
+import { generateToken, hashToken } from '@wardroom/server/encryption/tokens';
 import type { RunningServer } from '@wardroom/server/server';
-
+import { invites, teamMembers, teams } from '@wardroom/server/teams/tables';
+import { TEST_LOGINS } from '../test-logins';
 import type { SeedPeople } from './people';
 
-export async function seedTeams(_server: RunningServer, _people: SeedPeople): Promise<void> {}
+export const NORTHLIGHT_TEAM_ID = 'b0000000-0000-4000-8000-000000000001';
+const FILM_CLUB_TEAM_ID = 'b0000000-0000-4000-8000-000000000002';
+
+interface SeedTeam {
+  id: string;
+  name: string;
+  ownerId: string;
+  ageDays: number;
+  /** They join in this order, one day apart. */
+  members: { id: string; role: TeamRole }[];
+}
+
+async function insertTeam(
+  { database, clock }: ServerContext,
+  { ageDays, members, ...team }: SeedTeam,
+): Promise<void> {
+  const createdAt = addMilliseconds(clock.now(), -ageDays * DAY_MS);
+  await database.insert(teams).values({ ...team, createdAt });
+  await database.insert(teamMembers).values(
+    members.map((member, index) => ({
+      teamId: team.id,
+      userId: member.id,
+      role: member.role,
+      joinedAt: addMilliseconds(createdAt, index * DAY_MS),
+    })),
+  );
+}
+
+export async function seedTeams(
+  { context }: RunningServer,
+  { maya, jonas }: SeedPeople,
+): Promise<void> {
+  await insertTeam(context, {
+    id: NORTHLIGHT_TEAM_ID,
+    name: 'Northlight Studio',
+    ownerId: maya.id,
+    ageDays: 120,
+    members: Object.values(TEST_LOGINS),
+  });
+  await context.database.insert(invites).values({
+    teamId: NORTHLIGHT_TEAM_ID,
+    inviterId: maya.id,
+    email: jonas.email,
+    tokenHash: hashToken(generateToken()),
+    expiresAt: addMilliseconds(context.clock.now(), 5 * DAY_MS),
+  });
+  await insertTeam(context, {
+    id: FILM_CLUB_TEAM_ID,
+    name: 'Sunday Film Club',
+    ownerId: maya.id,
+    ageDays: 20,
+    members: [
+      { id: maya.id, role: 'owner' },
+      { id: jonas.id, role: 'member' },
+    ],
+  });
+}

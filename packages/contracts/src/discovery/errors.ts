@@ -1,3 +1,5 @@
 export const discoveryErrorStatuses = {
+  /** The recipient is unknown, not discoverable or blocked. The response does not say which. */
+  recipient_unavailable: 404,
   request_limit_reached: 429,
 } as const;

@@ -1,0 +1,13 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PublicProfile } from '@wardroom/contracts/common';
+import { listContactsEndpoint } from '@wardroom/contracts/discovery';
+import { useServices } from '../services/context';
+import { discoveryQueryKeys } from './query-keys';
+
+export function useContacts(): UseQueryResult<PublicProfile[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: discoveryQueryKeys.contacts,
+    queryFn: () => api.request(listContactsEndpoint),
+  });
+}

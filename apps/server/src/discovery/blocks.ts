@@ -1,0 +1,56 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import { and, eq } from 'drizzle-orm';
+import { publicProfileColumns, users } from '../account/tables';
+import { AppError } from '../app-error';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import { notifyContactsUpdated } from './contacts';
+import { blocks, chatRequests } from './tables';
+import { lockUserPair } from './user-pair';
+
+export function listBlockedUsers(executor: Executor, userId: string): Promise<PublicProfile[]> {
+  return executor
+    .select(publicProfileColumns)
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(eq(blocks.blockerId, userId))
+    .orderBy(users.searchName, users.id);
+}
+
+/** Also declines the blocked user's pending request, so that it does not return after an unblock. */
+export function blockUser(
+  { database, clock }: ServerContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    const blockedUser = await lockUserPair(transaction, blockerId, blockedId);
+    if (!blockedUser) throw new AppError('not_found', `user ${blockedId} does not exist`);
+    await transaction
+      .insert(blocks)
+      .values({ blockerId, blockedId, createdAt: clock.now() })
+      .onConflictDoNothing();
+    await transaction
+      .update(chatRequests)
+      .set({ state: 'declined' })
+      .where(
+        and(
+          eq(chatRequests.fromId, blockedId),
+          eq(chatRequests.toId, blockerId),
+          eq(chatRequests.state, 'pending'),
+        ),
+      );
+    await notifyContactsUpdated(transaction, [blockerId]);
+  });
+}
+
+export async function unblockUser(
+  executor: Executor,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  await executor
+    .delete(blocks)
+    .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+  await notifyContactsUpdated(executor, [blockerId]);
+}

@@ -1,0 +1,67 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import type { ContactsUpdatedEvent } from '@wardroom/contracts/discovery';
+import { and, eq, inArray, ne, notInArray, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { publicProfileColumns, users } from '../account/tables';
+import type { Executor } from '../database/connection';
+import { broadcastEvent } from '../realtime/broadcast';
+import { teamMembers } from '../teams/tables';
+import { blocks, chatRequests } from './tables';
+
+/** Matches the other rows of `users` that have no block with `userId`, in either direction. */
+export function matchUnblockedPeers(executor: Executor, userId: string): SQL | undefined {
+  const blockPeerIds = unionAll(
+    executor.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, userId)),
+    executor.select({ id: blocks.blockerId }).from(blocks).where(eq(blocks.blockedId, userId)),
+  );
+  return and(ne(users.id, userId), notInArray(users.id, blockPeerIds));
+}
+
+function matchContacts(executor: Executor, userId: string): SQL | undefined {
+  const isAccepted = eq(chatRequests.state, 'accepted');
+  const teamIds = executor
+    .select({ id: teamMembers.teamId })
+    .from(teamMembers)
+    .where(eq(teamMembers.userId, userId));
+  const consentingIds = unionAll(
+    executor
+      .select({ id: chatRequests.toId })
+      .from(chatRequests)
+      .where(and(eq(chatRequests.fromId, userId), isAccepted)),
+    executor
+      .select({ id: chatRequests.fromId })
+      .from(chatRequests)
+      .where(and(eq(chatRequests.toId, userId), isAccepted)),
+    executor
+      .select({ id: teamMembers.userId })
+      .from(teamMembers)
+      .where(inArray(teamMembers.teamId, teamIds)),
+  );
+  return and(inArray(users.id, consentingIds), matchUnblockedPeers(executor, userId));
+}
+
+/** Contacts are accepted-request peers and current teammates, minus blocks in either direction. */
+export function listContacts(executor: Executor, userId: string): Promise<PublicProfile[]> {
+  return executor
+    .select(publicProfileColumns)
+    .from(users)
+    .where(matchContacts(executor, userId))
+    .orderBy(users.searchName, users.id);
+}
+
+/** Returns the `candidateIds` that are contacts of `userId`, each once, in no particular order. */
+export async function filterContactIds(
+  executor: Executor,
+  userId: string,
+  candidateIds: string[],
+): Promise<string[]> {
+  const contacts = await executor
+    .select({ id: users.id })
+    .from(users)
+    .where(and(inArray(users.id, candidateIds), matchContacts(executor, userId)));
+  return contacts.map(contact => contact.id);
+}
+
+export function notifyContactsUpdated(executor: Executor, userIds: string[]): Promise<void> {
+  return broadcastEvent<ContactsUpdatedEvent>(executor, userIds, { type: 'contacts.updated' });
+}

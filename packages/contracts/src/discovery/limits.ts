@@ -1,0 +1,10 @@
+import { DAY_MS } from '../common';
+
+export const DISCOVER_PAGE_SIZE = 30;
+export const DISCOVER_SEARCH_LENGTH = { min: 0, max: 100 };
+export const REQUEST_NOTE_LENGTH = { min: 0, max: 200 };
+export const REQUEST_LIFETIME_DAYS = 14;
+export const REQUEST_LIFETIME_MS = REQUEST_LIFETIME_DAYS * DAY_MS;
+export const MAX_PENDING_REQUESTS_PER_DAY = 20;
+export const REPORT_COMMENT_LENGTH = { min: 0, max: 1000 };
+export const MAX_REPORTS_PER_DAY = 20;

@@ -1,0 +1,39 @@
+import { createInviteEndpoint } from '@wardroom/contracts/teams';
+import { teamMembers, teams } from '@wardroom/server/teams/tables';
+
+/** Inserts a team and returns its row. Users join in the order given, 1 ms apart. */
+export async function createTeam(server, { owner, admins = [], members = [], name = 'Test Team' }) {
+  const roles = [
+    { userId: owner.id, role: 'owner' },
+    ...admins.map(user => ({ userId: user.id, role: 'admin' })),
+    ...members.map(user => ({ userId: user.id, role: 'member' })),
+  ];
+  const createdAtMs = server.clock.now().getTime() - roles.length;
+  const [team] = await server.database
+    .insert(teams)
+    .values({ name, ownerId: owner.id, createdAt: new Date(createdAtMs) })
+    .returning();
+  await server.database
+    .insert(teamMembers)
+    .values(
+      roles.map((role, index) => ({
+        ...role,
+        teamId: team.id,
+        joinedAt: new Date(createdAtMs + index),
+      })),
+    );
+  return team;
+}
+
+export function getInviteToken(mail) {
+  return mail.text.match(/\/invites\/([\w-]+)/)[1];
+}
+
+/** Sends an invite over REST, and returns it with the `token` from its e-mail. */
+export async function createInvite(server, { team, inviter, email }) {
+  const invite = await inviter.request(createInviteEndpoint, {
+    params: { teamId: team.id },
+    body: { email },
+  });
+  return { ...invite, token: getInviteToken(server.mailbox.getLastMail(invite.email)) };
+}
