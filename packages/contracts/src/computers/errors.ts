@@ -1,3 +1,13 @@
 export const computersErrorStatuses = {
   invalid_computer_state: 409,
+  provider_link_failing: 409,
+  provider_endpoint_invalid: 422,
+  provider_address_not_allowed: 424,
+  provider_unreachable: 424,
+  /** `details` matches `untrustedCertificateDetailsSchema`. */
+  provider_certificate_untrusted: 424,
+  provider_token_rejected: 424,
+  /** `details` matches `missingPrivilegesDetailsSchema`. */
+  provider_privileges_missing: 424,
+  provider_response_invalid: 424,
 } as const;

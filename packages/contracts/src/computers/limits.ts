@@ -1,0 +1,13 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common';
+
+export const COMPUTER_POLL_INTERVAL_MS = 30 * SECOND_MS;
+export const ACTION_TIMEOUT_MS = 5 * MINUTE_MS;
+export const CPU_HISTORY_WINDOW_MS = HOUR_MS;
+export const CPU_SAMPLE_INTERVAL_MS = MINUTE_MS;
+export const ACTIVITY_MAX_COUNT = 20;
+export const ACTIVITY_RETENTION_MS = 90 * DAY_MS;
+export const COMPUTERS_PER_TEAM_MAX_COUNT = 5000;
+export const COMPUTER_NAME_MAX_LENGTH = 100;
+export const FAILURE_REASON_MAX_LENGTH = 200;
+export const PROVIDER_ENDPOINT_LENGTH = { min: 1, max: 2000 };
+export const PROVIDER_TOKEN_MAX_LENGTH = 4000;

@@ -1,0 +1,26 @@
+import type { TeamRole } from '../teams';
+import type { ActionKind } from './activity';
+import type { ComputerState } from './computer';
+
+/** The state that each action requires, shows while it runs, and ends in. */
+export const ACTION_TRANSITIONS = {
+  start: { from: 'stopped', during: 'starting', to: 'running' },
+  stop: { from: 'running', during: 'stopping', to: 'stopped' },
+  restart: { from: 'running', during: 'restarting', to: 'running' },
+} as const satisfies Record<ActionKind, Record<'from' | 'during' | 'to', ComputerState>>;
+
+export function isActionAllowed(action: ActionKind, state: ComputerState): boolean {
+  return ACTION_TRANSITIONS[action].from === state;
+}
+
+export function isTransitionalState(state: ComputerState): boolean {
+  return state === 'starting' || state === 'stopping' || state === 'restarting';
+}
+
+export function canControlComputers(role: TeamRole): boolean {
+  return role === 'owner' || role === 'admin';
+}
+
+export function canManageProviderLink(role: TeamRole): boolean {
+  return role === 'owner';
+}
