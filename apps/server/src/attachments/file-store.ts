@@ -2,23 +2,28 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { deleteStaleFiles } from './stale-files';
+
+const PARTIAL_FILE_SUFFIX = '.partial';
 
 /** Stores opaque bytes under keys that the server generates. */
 export interface FileStore {
   /** Atomic: after a failure, `key` holds what it held before. */
-  writeFile(key: string, content: AsyncIterable<Uint8Array>): Promise<void>;
-  readFile(key: string): Readable;
+  writeFile(key: string, content: AsyncIterable<Buffer>): Promise<void>;
+  /** Iteration fails with the code `ENOENT` when `key` does not exist. */
+  readFile(key: string): AsyncIterable<Buffer>;
   /** Succeeds when `key` does not exist. */
   deleteFile(key: string): Promise<void>;
+  /** Deletes the remains of writes that a crash interrupted. */
+  deletePartialFiles(): Promise<void>;
 }
 
 export async function createDiskFileStore(directory: string): Promise<FileStore> {
   await mkdir(directory, { recursive: true, mode: 0o700 });
   return {
     async writeFile(key, content) {
-      const temporaryPath = path.join(directory, `${randomUUID()}.partial`);
+      const temporaryPath = path.join(directory, randomUUID() + PARTIAL_FILE_SUFFIX);
       try {
         await pipeline(content, createWriteStream(temporaryPath, { mode: 0o600, flush: true }));
         await rename(temporaryPath, path.join(directory, key));
@@ -28,5 +33,6 @@ export async function createDiskFileStore(directory: string): Promise<FileStore>
     },
     readFile: key => createReadStream(path.join(directory, key)),
     deleteFile: key => rm(path.join(directory, key), { force: true }),
+    deletePartialFiles: () => deleteStaleFiles(directory, PARTIAL_FILE_SUFFIX),
   };
 }

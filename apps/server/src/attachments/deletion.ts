@@ -1,0 +1,48 @@
+import { UNATTACHED_UPLOAD_LIFETIME_MS } from '@wardroom/contracts/attachments';
+import { idSchema } from '@wardroom/contracts/common';
+import { isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import { addMilliseconds } from '../clock';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import type { BackgroundWorker } from '../domain-module';
+import { enqueueJob, handleJob, startJobRunner } from '../jobs/jobs';
+import { deleteAttachmentFiles } from './encrypted-files';
+import { attachments } from './tables';
+import { deleteStaleImageSpools } from './uploads/images';
+
+const deleteFilesJob = {
+  name: 'delete_attachment_files',
+  payloadSchema: z.object({ attachmentIds: z.array(idSchema) }),
+};
+
+/** The job commits with the deletion, so a rollback loses no file and a crash leaves none behind. */
+export function deleteMatchingAttachments(executor: Executor, condition: SQL): Promise<void> {
+  return executor.transaction(async transaction => {
+    const rows = await transaction
+      .delete(attachments)
+      .where(condition)
+      .returning({ id: attachments.id });
+    if (rows.length === 0) return;
+    await enqueueJob(transaction, deleteFilesJob, { attachmentIds: rows.map(row => row.id) });
+  });
+}
+
+export async function deleteAbandonedUploads(context: ServerContext): Promise<void> {
+  const cutoff = addMilliseconds(context.clock.now(), -UNATTACHED_UPLOAD_LIFETIME_MS);
+  await deleteMatchingAttachments(
+    context.database,
+    sql`${isNull(attachments.attachedAt)} AND ${lte(attachments.createdAt, cutoff)}`,
+  );
+  await context.fileStore.deletePartialFiles();
+  await deleteStaleImageSpools();
+}
+
+export function startFileDeletionWorker(context: ServerContext): Promise<BackgroundWorker> {
+  return startJobRunner(context, {
+    taskList: handleJob(deleteFilesJob, ({ attachmentIds }) =>
+      deleteAttachmentFiles(context, attachmentIds),
+    ),
+    concurrency: 1,
+  });
+}

@@ -1,0 +1,86 @@
+import { ReadableStream } from 'node:stream/web';
+import {
+  downloadAttachmentEndpoint,
+  IMAGE_MIME,
+  type AttachmentLink,
+  type AttachmentVariant,
+} from '@wardroom/contracts/attachments';
+import { AppError } from '../app-error';
+import { recordAuditEvent } from '../audit/audit-log';
+import { canSeeAttachmentMessage } from '../chat/message-visibility';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import { getFileKey, readEncryptedFile } from './encrypted-files';
+import { formatContentDisposition } from './file-names';
+import { decryptAttachment, findAttachmentRow } from './rows';
+import { signUrl } from './signed-urls';
+import type { AttachmentRow } from './tables';
+
+type FileParams = { attachmentId: string; variant: AttachmentVariant };
+
+function createNotFoundError({ attachmentId, variant }: FileParams): AppError {
+  return new AppError('not_found', `attachment ${attachmentId} has no ${variant} file`);
+}
+
+async function requireStoredFile(executor: Executor, params: FileParams): Promise<AttachmentRow> {
+  const row = await findAttachmentRow(executor, params.attachmentId);
+  if (!row?.uploadedAt || (params.variant === 'thumbnail' && !row.hasThumbnail)) {
+    throw createNotFoundError(params);
+  }
+  return row;
+}
+
+async function canSeeAttachment(
+  executor: Executor,
+  userId: string,
+  { id, ownerId, purpose, attachedAt }: AttachmentRow,
+): Promise<boolean> {
+  if (ownerId === userId) return true;
+  switch (purpose) {
+    case 'avatar':
+      // The id cannot be guessed, and reaches only users who are shown the profile.
+      return attachedAt !== null;
+    case 'message':
+      return canSeeAttachmentMessage(executor, userId, id);
+    case 'receipt':
+      return false;
+  }
+}
+
+export async function issueDownloadLink(
+  context: ServerContext,
+  userId: string,
+  params: FileParams,
+): Promise<AttachmentLink> {
+  const { database, clock } = context;
+  const row = await requireStoredFile(database, params);
+  if (!(await canSeeAttachment(database, userId, row))) throw createNotFoundError(params);
+  await recordAuditEvent(database, {
+    action: 'attachment_link.issued',
+    actorId: userId,
+    subjectId: row.id,
+    createdAt: clock.now(),
+  });
+  return signUrl(context, downloadAttachmentEndpoint, params);
+}
+
+export async function createDownloadResponse(
+  context: ServerContext,
+  params: FileParams,
+): Promise<Response> {
+  const row = await requireStoredFile(context.database, params);
+  const { id, kind, name, mime, sizeBytes } = decryptAttachment(context.keyring, row);
+  // `secureHeaders` adds `X-Content-Type-Options: nosniff` to every response.
+  const headers = new Headers({
+    'Cache-Control': 'no-store',
+    'Content-Security-Policy': "default-src 'none'; sandbox",
+    'Content-Type': params.variant === 'original' ? mime : IMAGE_MIME,
+  });
+  if (params.variant === 'original') {
+    const dispositionType = kind === 'document' ? 'attachment' : 'inline';
+    headers.set('Content-Disposition', formatContentDisposition(dispositionType, name));
+    headers.set('Content-Length', String(sizeBytes));
+  }
+  const plaintext = readEncryptedFile(context, getFileKey(id, params.variant));
+  return new Response(ReadableStream.from(plaintext), { headers });
+}
