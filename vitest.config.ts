@@ -5,7 +5,7 @@ export default defineConfig({
     include: ['{apps/server,packages/contracts,dev,test/server}/**/*.test.ts'],
     globalSetup: 'test/server/global-setup.ts',
     // Each worker runs servers with connection pools, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: 2,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 25 } },

@@ -24,9 +24,6 @@ export function createModules(context: ServerContext): DomainModule[] {
     createAttachmentsModule(context),
   ];
   const userDataHandlers = domainModules.flatMap(module => module.userData ?? []);
-  return [
-    ...domainModules,
-    createAccountModule(context, userDataHandlers),
-    createRetentionModule(context, domainModules),
-  ];
+  const modules = [...domainModules, createAccountModule(context, userDataHandlers)];
+  return [...modules, createRetentionModule(context, modules)];
 }

@@ -5,6 +5,8 @@ import { isLoopbackUrl } from '../config/fields';
 import type { Logger } from '../logger';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Each job runner keeps one of these connections for LISTEN. */
+const POOL_SIZE = 20;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -22,7 +24,7 @@ export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
 }
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool(createConnectionOptions(databaseUrl));
+  const pool = new pg.Pool({ ...createConnectionOptions(databaseUrl), max: POOL_SIZE });
   // An `error` event without a listener would end the process when PostgreSQL drops a connection.
   const logConnectionError = (error: Error): void =>
     logger.warn({ error }, 'database connection lost');

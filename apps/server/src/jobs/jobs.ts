@@ -62,6 +62,8 @@ export function startJobRunner(
     noHandleSignals: true,
     taskList,
     concurrency,
+    // With a local queue the runner polls once, instead of once for each worker.
+    preset: { worker: { localQueue: { size: concurrency > 1 ? concurrency : -1 } } },
     ...(crontab ? { crontab } : { parsedCronItems: [] }),
   });
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconGlyph } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -15,6 +15,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconGlyph;
+  /** Artwork that is not an icon, such as a vendor's logo. */
+  leading?: ReactNode;
   /** 44 points high instead of 50, for use inside a card. */
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -36,6 +38,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  leading,
   isCompact,
   isDisabled,
   isLoading,
@@ -61,7 +64,7 @@ export function Button({
       {isLoading ? (
         <Spinner size={18} color={foreground} />
       ) : (
-        icon && <Icon glyph={icon} size={18} color={foreground} />
+        (leading ?? (icon && <Icon glyph={icon} size={18} color={foreground} />))
       )}
       <Text variant="heading" color={foreground} align="center" style={styles.label}>
         {label}
