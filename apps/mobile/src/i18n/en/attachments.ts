@@ -1,4 +1,69 @@
-export const attachments = {} as const;
+export const attachments = {
+  size: {
+    bytes: '{{value}} B',
+    kilobytes: '{{value}} KB',
+    megabytes: '{{value}} MB',
+    gigabytes: '{{value}} GB',
+  },
+  transferred: '{{transferredSize}} of {{totalSize}}',
+  percent: '{{value}}%',
+  openPhoto: 'Open photo',
+  playVideo: 'Play video',
+  openDocument: 'Open {{name}}, {{size}}',
+  uploading: 'Uploading',
+  downloading: 'Downloading',
+  cancelUpload: 'Cancel upload',
+  thumbnail: {
+    offline: 'Loads when you reconnect',
+    failed: 'Preview didn’t load',
+  },
+  sources: {
+    photoCamera: 'Take a photo',
+    videoCamera: 'Record a video',
+    library: 'Photo library',
+    files: 'Choose a file',
+  },
+  picker: {
+    limit: 'Photos, videos and files of up to {{limit}}.',
+    preparingTitle: 'Getting it ready…',
+    preparingMessage: 'Making your video smaller, so that it sends faster.',
+    chooseFromLibrary: 'Choose from library',
+    chooseAnother: 'Choose another',
+    openSettings: 'Allow the camera in Settings',
+    removePhoto: 'Remove photo',
+  },
+  pickerFailures: {
+    cameraDenied: {
+      title: 'Camera access is off',
+      message:
+        'Wardroom isn’t allowed to use your camera. You can choose from your photo library instead.',
+    },
+    cameraUnavailable: {
+      title: 'The camera isn’t available',
+      message: 'You can choose from your photo library instead.',
+    },
+    tooLarge: {
+      title: 'This file is too large',
+      message: 'The {{limit}} limit applies to every file, so nothing was sent.',
+    },
+    unreadable: {
+      title: 'Can’t open this file',
+      message: 'It may be damaged, or in a format that Wardroom can’t read. Nothing was sent.',
+    },
+  },
+  avatar: { add: 'Add a photo', change: 'Change photo' },
+  viewer: {
+    share: 'Share',
+    photo: 'Photo. Pinch or double-tap to zoom.',
+    offline: { title: 'You’re offline', message: 'This will load as soon as you reconnect.' },
+    failed: { title: 'That didn’t load', message: 'Check your connection and try again.' },
+    missing: { title: 'No longer available', message: 'This file has been deleted.' },
+    unplayable: {
+      title: 'Can’t play this video',
+      message: 'Use Share to open it in another app.',
+    },
+  },
+} as const;
 
 export const attachmentsErrors = {
   attachment_link_invalid: 'That took too long. Try again.',

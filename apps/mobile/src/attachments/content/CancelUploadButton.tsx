@@ -1,0 +1,40 @@
+import { controlSize, darkColors, Icon, radius, Touchable } from '@wardroom/design';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ProgressRing } from './ProgressRing';
+
+interface CancelUploadButtonProps {
+  uploadProgress: number;
+  onPress?: () => void;
+}
+
+const RING_INSET = 3;
+
+export function CancelUploadButton({
+  uploadProgress,
+  onPress,
+}: CancelUploadButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('attachments.cancelUpload')}
+      aria-valuetext={t('attachments.percent', { value: Math.round(uploadProgress * 100) })}
+      onPress={() => onPress?.()}
+      style={styles.button}
+    >
+      <ProgressRing
+        fraction={uploadProgress}
+        size={controlSize.touchTarget - 2 * RING_INSET}
+        color="white"
+      >
+        <Icon glyph={X} size={18} color="white" />
+      </ProgressRing>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { padding: RING_INSET, borderRadius: radius.full, backgroundColor: darkColors.backdrop },
+});

@@ -1,0 +1,76 @@
+import {
+  Column,
+  controlSize,
+  Icon,
+  IconTile,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '@wardroom/design';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatFileSize, formatTransferredSize } from '../format';
+import { useDownloadProgress } from '../use-attachment-uri';
+import { useShareAttachment } from '../use-share-attachment';
+import { CancelUploadButton } from './CancelUploadButton';
+import type { AttachmentContentProps } from './content-props';
+import { getDocumentIcon } from './document-icon';
+import { ProgressRing } from './ProgressRing';
+import { CONTENT_MAX_WIDTH } from './thumbnail-size';
+
+const TILE_SIZE = controlSize.touchTarget;
+
+/** A tap opens the system share sheet, which previews, saves or opens the file in another app. */
+export function DocumentRow({
+  attachment,
+  isOutgoing,
+  uploadProgress,
+  onCancelUpload,
+  onLongPress,
+}: AttachmentContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { shareAttachment, isDownloading } = useShareAttachment();
+  const downloadProgress = useDownloadProgress(attachment);
+  const { name, sizeBytes } = attachment;
+  const size = formatFileSize(sizeBytes);
+  const progress = isDownloading ? downloadProgress : uploadProgress;
+  const ringColor = isOutgoing ? 'white' : 'accent';
+
+  return (
+    <Row gap="md" style={styles.row}>
+      {uploadProgress !== undefined && (
+        <CancelUploadButton uploadProgress={uploadProgress} onPress={onCancelUpload} />
+      )}
+      <Touchable
+        aria-label={t('attachments.openDocument', { name, size })}
+        aria-busy={progress !== undefined}
+        onPress={progress === undefined ? () => shareAttachment(attachment) : undefined}
+        onLongPress={onLongPress}
+        style={styles.button}
+      >
+        {progress === undefined && <IconTile icon={getDocumentIcon(name)} size={TILE_SIZE} />}
+        {isDownloading && (
+          <ProgressRing fraction={downloadProgress} size={TILE_SIZE} color={ringColor}>
+            <Icon glyph={ArrowDown} size={18} color={ringColor} />
+          </ProgressRing>
+        )}
+        <Column isFlexible>
+          <Text weight="semibold" color={isOutgoing ? 'white' : 'text'} numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color={isOutgoing ? 'white' : 'muted'} isTabular>
+            {progress === undefined ? size : formatTransferredSize(progress, sizeBytes)}
+          </Text>
+        </Column>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { width: CONTENT_MAX_WIDTH, maxWidth: '100%' },
+  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,62 @@
+import { darkColors, radius, spacing, Text } from '@wardroom/design';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatFileSize, formatTransferredSize, formatVideoDuration } from '../format';
+import { CancelUploadButton } from './CancelUploadButton';
+import type { AttachmentContentProps } from './content-props';
+
+interface ThumbnailOverlayProps extends AttachmentContentProps {
+  hasPlayIcon: boolean;
+}
+
+function getBadgeText({ attachment, uploadProgress }: AttachmentContentProps): string | null {
+  const { kind, sizeBytes, durationSec } = attachment;
+  if (uploadProgress !== undefined) return formatTransferredSize(uploadProgress, sizeBytes);
+  if (kind !== 'video') return null;
+  const size = formatFileSize(sizeBytes);
+  return durationSec === null ? size : `${formatVideoDuration(durationSec)} · ${size}`;
+}
+
+/** White on a dark scrim in both themes, because it lies over a picture. */
+export function ThumbnailOverlay(props: ThumbnailOverlayProps): ReactElement {
+  const { uploadProgress, onCancelUpload, hasPlayIcon } = props;
+  const badgeText = getBadgeText(props);
+  return (
+    <View style={styles.overlay}>
+      {badgeText !== null && (
+        <View style={[styles.scrim, styles.badge]}>
+          <Text variant="micro" color="white" isTabular maxFontSizeMultiplier={1.3}>
+            {badgeText}
+          </Text>
+        </View>
+      )}
+      {uploadProgress !== undefined && (
+        <CancelUploadButton uploadProgress={uploadProgress} onPress={onCancelUpload} />
+      )}
+      {uploadProgress === undefined && hasPlayIcon && (
+        <View aria-hidden style={[styles.scrim, styles.playIcon]}>
+          <Play size={22} color={darkColors.white} fill={darkColors.white} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  scrim: { borderRadius: radius.full, backgroundColor: darkColors.backdrop, pointerEvents: 'none' },
+  badge: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  playIcon: { padding: 14 },
+});

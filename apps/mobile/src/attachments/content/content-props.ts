@@ -1,0 +1,13 @@
+import type { Attachment } from '@wardroom/contracts/attachments';
+import type { LocalAttachment } from '../local-attachment';
+
+export interface AttachmentContentProps {
+  attachment: Attachment | LocalAttachment;
+  /** Selects colours that suit the `outgoingMessage` background. */
+  isOutgoing: boolean;
+  /** From 0 to 1, and set only while the upload runs. */
+  uploadProgress?: number;
+  onCancelUpload?: () => void;
+  /** The content takes the touches over it, so the bubble passes its own handler in. */
+  onLongPress?: () => void;
+}

@@ -1,0 +1,27 @@
+import { Duration } from 'luxon';
+import { i18n } from '../i18n/i18n';
+
+const SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes'] as const;
+
+/** Decimal units, like the limit and the phones' own file managers. */
+export function formatFileSize(sizeBytes: number): string {
+  let size = sizeBytes;
+  for (const unit of SIZE_UNITS) {
+    const value = Number(size.toFixed(unit === 'megabytes' ? 1 : 0));
+    if (value < 1000) return i18n.t(`attachments.size.${unit}`, { value });
+    size /= 1000;
+  }
+  return i18n.t('attachments.size.gigabytes', { value: Number(size.toFixed(1)) });
+}
+
+export function formatTransferredSize(fraction: number, sizeBytes: number): string {
+  return i18n.t('attachments.transferred', {
+    transferredSize: formatFileSize(fraction * sizeBytes),
+    totalSize: formatFileSize(sizeBytes),
+  });
+}
+
+export function formatVideoDuration(durationSec: number): string {
+  const duration = Duration.fromObject({ seconds: durationSec });
+  return duration.toFormat(duration.as('hours') >= 1 ? 'h:mm:ss' : 'm:ss');
+}

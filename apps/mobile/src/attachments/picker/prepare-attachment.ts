@@ -1,0 +1,70 @@
+import {
+  ATTACHMENT_NAME_LENGTH,
+  IMAGE_MAX_EDGE_PX,
+  THUMBNAIL_MAX_EDGE_PX,
+  type AttachmentKind,
+} from '@wardroom/contracts/attachments';
+import { v4 as generateUuid } from 'uuid';
+import type { MediaCompressor } from '../../native/media-compressor';
+import type { PickedFile } from '../../native/media-picker';
+import type { Services } from '../../services/services';
+import { getAttachmentPath } from '../attachment-paths';
+import type { LocalAttachment } from '../local-attachment';
+
+interface CompressedFiles {
+  original: PickedFile;
+  thumbnail?: PickedFile;
+}
+
+async function compressFile(
+  compressor: MediaCompressor,
+  file: PickedFile,
+  kind: AttachmentKind,
+  signal?: AbortSignal,
+): Promise<CompressedFiles> {
+  switch (kind) {
+    case 'document':
+      return { original: file };
+    case 'image': {
+      const original = await compressor.compressImage(file, IMAGE_MAX_EDGE_PX);
+      const thumbnail = await compressor.compressImage(original, THUMBNAIL_MAX_EDGE_PX);
+      return { original, thumbnail };
+    }
+    case 'video': {
+      const original = await compressor.compressVideo(file, signal);
+      // A video without a poster can still be sent and played.
+      const thumbnail = await compressor.createVideoThumbnail(original).catch(() => undefined);
+      return { original, thumbnail };
+    }
+  }
+}
+
+/** Pickers report 0 for an unknown measurement, and fractions for a known one. */
+function roundMeasurement(value: number | undefined): number | null {
+  return value ? Math.max(1, Math.round(value)) : null;
+}
+
+/** Compresses a picked file and copies it into app storage, where it survives a restart. */
+export async function prepareAttachment(
+  { capabilities: { files, mediaCompressor } }: Services,
+  file: PickedFile,
+  kind: AttachmentKind,
+  signal?: AbortSignal,
+): Promise<LocalAttachment> {
+  const { original, thumbnail } = await compressFile(mediaCompressor, file, kind, signal);
+  const local: LocalAttachment = {
+    localId: generateUuid(),
+    kind,
+    // The end of a long name holds its extension.
+    name: Array.from(original.name).slice(-ATTACHMENT_NAME_LENGTH.max).join(''),
+    mime: original.mime,
+    sizeBytes: original.sizeBytes,
+    width: roundMeasurement(original.width ?? thumbnail?.width),
+    height: roundMeasurement(original.height ?? thumbnail?.height),
+    durationSec: roundMeasurement(original.durationSec),
+    hasThumbnail: thumbnail !== undefined,
+  };
+  await files.importFile(original.uri, getAttachmentPath(local, 'original'));
+  if (thumbnail) await files.importFile(thumbnail.uri, getAttachmentPath(local, 'thumbnail'));
+  return local;
+}

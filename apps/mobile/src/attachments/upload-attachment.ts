@@ -1,0 +1,95 @@
+import {
+  attachmentSchema,
+  createAttachmentEndpoint,
+  type Attachment,
+  type AttachmentPurpose,
+  type AttachmentVariant,
+} from '@wardroom/contracts/attachments';
+import { ApiError, parseApiError } from '../api/api-error';
+import type { Services } from '../services/services';
+import { cacheAttachment } from './attachment-cache';
+import { getAttachmentPath } from './attachment-paths';
+import type { LocalAttachment } from './local-attachment';
+import { runTransfer } from './run-transfer';
+
+interface UploadOptions {
+  purpose: AttachmentPurpose;
+  signal?: AbortSignal;
+  /** `fraction` runs from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+function parseResponseBody(body: string): unknown {
+  try {
+    return JSON.parse(body);
+  } catch {
+    // Only a proxy or a captive portal answers with something other than JSON.
+    throw new ApiError('network_error');
+  }
+}
+
+/** Resolves to the response body. */
+async function putFile(
+  services: Services,
+  signedUrl: string,
+  path: string,
+  { signal, onProgress }: Omit<UploadOptions, 'purpose'>,
+): Promise<string> {
+  const { capabilities, serverUrl } = services;
+  const { status, body } = await runTransfer(
+    services,
+    transferSignal =>
+      capabilities.files.uploadFile(serverUrl + signedUrl, path, {
+        signal: transferSignal,
+        onProgress,
+      }),
+    signal,
+  );
+  if (status >= 300) throw parseApiError(parseResponseBody(body));
+  return body;
+}
+
+/** Spares the sender a download of the file that it has just uploaded. */
+async function copyToCache(
+  services: Services,
+  local: LocalAttachment,
+  attachment: Attachment,
+): Promise<void> {
+  const variants: AttachmentVariant[] = local.hasThumbnail
+    ? ['thumbnail', 'original']
+    : ['original'];
+  for (const variant of variants) {
+    const localUri = await cacheAttachment(services, local, variant);
+    await services.capabilities.files.importFile(localUri, getAttachmentPath(attachment, variant));
+    await cacheAttachment(services, attachment, variant);
+  }
+}
+
+/**
+ * Makes one attempt, with a new upload URL, and keeps the local file. Rejects with an `ApiError`,
+ * whose code is `network_error` after an abort too.
+ */
+export async function uploadAttachment(
+  services: Services,
+  local: LocalAttachment,
+  { purpose, signal, onProgress }: UploadOptions,
+): Promise<Attachment> {
+  const { api, capabilities } = services;
+  const originalPath = getAttachmentPath(local, 'original');
+  // A transfer would report a missing file as a network failure, which callers retry without end.
+  if (!(await capabilities.files.getFileUri(originalPath))) throw new ApiError('not_found');
+
+  const { kind, name, sizeBytes, width, height, durationSec } = local;
+  const { uploadUrl, posterUploadUrl } = await api.request(
+    createAttachmentEndpoint,
+    { body: { purpose, kind, name, sizeBytes, width, height, durationSec } },
+    { signal },
+  );
+  if (posterUploadUrl && local.hasThumbnail) {
+    await putFile(services, posterUploadUrl, getAttachmentPath(local, 'thumbnail'), { signal });
+  }
+  const responseBody = await putFile(services, uploadUrl, originalPath, { signal, onProgress });
+  const attachment = attachmentSchema.parse(parseResponseBody(responseBody));
+  await copyToCache(services, local, attachment).catch(capabilities.reportError);
+  return attachment;
+}

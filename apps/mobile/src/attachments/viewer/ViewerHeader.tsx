@@ -1,0 +1,66 @@
+import { darkColors, IconButton, Row, spacing, Text } from '@wardroom/design';
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ViewerHeaderProps {
+  title: string;
+  canShare: boolean;
+  onShare: () => void;
+  onClose: () => void;
+}
+
+export const VIEWER_HEADER_HEIGHT = 56;
+
+/** Lies over the picture. */
+export function ViewerHeader({
+  title,
+  canShare,
+  onShare,
+  onClose,
+}: ViewerHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.scrim, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <Row gap="sm" style={styles.bar}>
+        <IconButton icon={X} color="white" label={t('common.close')} onPress={onClose} />
+        <Text
+          role="heading"
+          variant="heading"
+          color="white"
+          align="center"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <IconButton
+          icon={Share}
+          color="white"
+          label={t('attachments.viewer.share')}
+          isDisabled={!canShare}
+          onPress={onShare}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    backgroundColor: darkColors.backdrop,
+  },
+  bar: { height: VIEWER_HEADER_HEIGHT, paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
+});

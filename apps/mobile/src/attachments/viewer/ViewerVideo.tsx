@@ -1,0 +1,24 @@
+import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../services/context';
+import { VIEWER_HEADER_HEIGHT } from './ViewerHeader';
+import { ViewerNotice } from './ViewerNotice';
+
+interface ViewerVideoProps {
+  uri: string;
+}
+
+/** Inset, so that the header and the home indicator cover none of the player's controls. */
+export function ViewerVideo({ uri }: ViewerVideoProps): ReactElement {
+  const { VideoPlayer } = useServices().capabilities;
+  const { top, bottom } = useSafeAreaInsets();
+  const [hasFailed, setHasFailed] = useState(false);
+  if (hasFailed) return <ViewerNotice reason="unplayable" />;
+  return (
+    <VideoPlayer
+      uri={uri}
+      onError={() => setHasFailed(true)}
+      style={{ flex: 1, marginTop: top + VIEWER_HEADER_HEIGHT, marginBottom: bottom }}
+    />
+  );
+}

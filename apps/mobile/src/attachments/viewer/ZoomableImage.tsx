@@ -1,0 +1,55 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useServices } from '../../services/context';
+import { useZoomGesture } from './use-zoom-gesture';
+import type { Size } from './zoom';
+
+interface ZoomableImageProps {
+  uri: string;
+  onDismiss: () => void;
+}
+
+function useImageSize(uri: string): Size | null {
+  const { reportError } = useServices().capabilities;
+  const [size, setSize] = useState<Size | null>(null);
+  useEffect(() => {
+    Image.getSize(uri, (width, height) => setSize({ width, height }), reportError);
+  }, [uri, reportError]);
+  return size;
+}
+
+/** Fills the screen. */
+export function ZoomableImage({ uri, onDismiss }: ZoomableImageProps): ReactElement {
+  const { t } = useTranslation();
+  const viewport = useSafeAreaFrame();
+  const { gesture, zoom } = useZoomGesture(useImageSize(uri) ?? viewport, viewport, onDismiss);
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.fill}>
+        <Animated.View style={[styles.fill, zoomStyle]}>
+          <Image
+            accessible
+            role="img"
+            aria-label={t('attachments.viewer.photo')}
+            source={{ uri }}
+            resizeMode="contain"
+            // Android would decode a local file at the view's size, which blurs under zoom.
+            resizeMethod="none"
+            style={styles.fill}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

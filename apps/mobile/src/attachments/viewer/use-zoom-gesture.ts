@@ -1,0 +1,74 @@
+import { motionDurationMs } from '@wardroom/design';
+import {
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+  type ComposedGesture,
+} from 'react-native-gesture-handler';
+import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import {
+  constrainZoom,
+  DOUBLE_TAP_SCALE,
+  FITTED_ZOOM,
+  scaleAroundPoint,
+  type Size,
+  type Zoom,
+} from './zoom';
+
+const TIMING = { duration: motionDurationMs.slow, easing: Easing.out(Easing.cubic) };
+const DISMISS_DISTANCE = 140;
+/** A released drag travels as far as its velocity would take it in this time. */
+const FLING_DURATION_SEC = 0.12;
+
+/** Pinch, pan and double-tap. A downward drag on the fitted image calls `onDismiss`. */
+export function useZoomGesture(
+  image: Size,
+  viewport: Size,
+  onDismiss: () => void,
+): { gesture: ComposedGesture; zoom: SharedValue<Zoom> } {
+  const zoom = useSharedValue<Zoom>(FITTED_ZOOM);
+
+  const settleZoom = (target: Zoom): void => {
+    'worklet';
+    zoom.set(withTiming({ ...constrainZoom(target, image, viewport) }, TIMING));
+  };
+
+  const pinch = usePinchGesture({
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      const scale = zoom.get().scale * scaleChange;
+      zoom.set(scaleAroundPoint(zoom.get(), scale, { x: focalX, y: focalY }, viewport));
+    },
+    onDeactivate: () => settleZoom(zoom.get()),
+  });
+
+  const pan = usePanGesture({
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) => {
+      const { scale, x, y } = zoom.get();
+      zoom.set({ scale, x: scale === 1 ? 0 : x + changeX, y: y + changeY });
+    },
+    onDeactivate: ({ velocityX, velocityY }) => {
+      const { scale, x, y } = zoom.get();
+      const target = {
+        scale,
+        x: x + velocityX * FLING_DURATION_SEC,
+        y: y + velocityY * FLING_DURATION_SEC,
+      };
+      if (scale === 1 && target.y > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
+      else settleZoom(target);
+    },
+  });
+
+  const doubleTap = useTapGesture({
+    numberOfTaps: 2,
+    maxDistance: 24,
+    onActivate: ({ x, y }) => {
+      const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      settleZoom(scaleAroundPoint(zoom.get(), scale, { x, y }, viewport));
+    },
+  });
+
+  return { gesture: useSimultaneousGestures(pinch, pan, doubleTap), zoom };
+}
