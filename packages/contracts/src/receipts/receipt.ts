@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from '../common';
+import { DECIMAL_PATTERN } from './money';
+
+/**
+ * A receipt is `uploading` until the app asks for a read, which ends in `review` or `failed`. A save
+ * moves it from any state to `confirmed`.
+ */
+export const RECEIPT_STATES = ['uploading', 'reading', 'review', 'confirmed', 'failed'] as const;
+export const receiptStateSchema = z.enum(RECEIPT_STATES);
+export type ReceiptState = z.infer<typeof receiptStateSchema>;
+
+export const RECEIPT_CATEGORIES = ['travel', 'meals', 'supplies', 'software', 'other'] as const;
+export const receiptCategorySchema = z.enum(RECEIPT_CATEGORIES);
+export type ReceiptCategory = z.infer<typeof receiptCategorySchema>;
+
+const decimalSchema = z.string().regex(DECIMAL_PATTERN);
+
+export const lineItemSchema = z.object({
+  description: z.string(),
+  quantity: decimalSchema,
+  /** The line total. It is negative for a discount. */
+  amount: decimalSchema,
+});
+export type LineItem = z.infer<typeof lineItemSchema>;
+
+export const receiptSchema = z.object({
+  id: idSchema,
+  /** An attachment's id. */
+  imageId: idSchema,
+  state: receiptStateSchema,
+  merchant: z.string().nullable(),
+  /** A calendar date, without a time zone. */
+  date: z.iso.date().nullable(),
+  total: decimalSchema.nullable(),
+  tax: decimalSchema.nullable(),
+  currency: z.string().nullable(),
+  category: receiptCategorySchema,
+  items: z.array(lineItemSchema),
+  createdAt: timestampSchema,
+  /** Orders the changes to one user's receipts. */
+  sequence: z.int(),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
