@@ -1,3 +1,4 @@
+import { ChatProvider } from '../chat/ChatProvider';
 import type { AppModule } from './app-module';
 
-export const chatModule: AppModule = { screens: {} };
+export const chatModule: AppModule = { screens: {}, Provider: ChatProvider };

@@ -1,0 +1,28 @@
+import { IconButton } from '@wardroom/design';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocalAttachment } from '../../attachments/local-attachment';
+import { MediaPickerSheet } from '../../attachments/MediaPickerSheet';
+
+interface AttachButtonProps {
+  onPicked: (attachment: LocalAttachment) => void;
+}
+
+export function AttachButton({ onPicked }: AttachButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('chat.composer.attach');
+  return (
+    <>
+      <IconButton icon={Plus} variant="raised" label={label} onPress={() => setIsOpen(true)} />
+      <MediaPickerSheet
+        isOpen={isOpen}
+        title={label}
+        accepts="any"
+        onPicked={onPicked}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

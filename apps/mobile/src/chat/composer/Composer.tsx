@@ -1,0 +1,128 @@
+import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
+import { countCharacters } from '@wardroom/contracts/common';
+import { Column, createThemedStyles, IconButton, Input, Row, spacing } from '@wardroom/design';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { deleteLocalAttachment } from '../../attachments/attachment-cache';
+import type { LocalAttachment } from '../../attachments/local-attachment';
+import { useServices } from '../../services/context';
+import { useShowError } from '../../shell/use-show-error';
+import { EMPTY_DRAFT, type Draft } from '../draft';
+import { AttachButton } from './AttachButton';
+import { CharacterCounter } from './CharacterCounter';
+import { DraftAttachment } from './DraftAttachment';
+import { useDraft } from './use-draft';
+
+interface ComposerProps {
+  /** Identifies the stored draft. It must not change while the composer is mounted. */
+  draftKey: string;
+  /** When the composer is disabled, it gives the reason. */
+  placeholder: string;
+  isDisabled?: boolean;
+  canAttach?: boolean;
+  /** The draft returns to the composer when the result is false or a rejection. */
+  onSend: (draft: Draft) => boolean | Promise<boolean>;
+  /** While it is set, Stop replaces Send. */
+  onStop?: () => void;
+}
+
+export function Composer({
+  draftKey,
+  placeholder,
+  isDisabled,
+  canAttach,
+  onSend,
+  onStop,
+}: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const services = useServices();
+  const showError = useShowError();
+  const [draft, updateDraft] = useDraft(draftKey);
+  const characterCount = countCharacters(draft.text.trim());
+  const isEmpty = characterCount === 0 && !draft.attachment;
+
+  async function sendDraft(): Promise<void> {
+    // Cleared first, so that a second tap cannot send it twice.
+    updateDraft(EMPTY_DRAFT);
+    try {
+      if (!(await onSend(draft))) updateDraft(draft);
+    } catch (error) {
+      updateDraft(draft);
+      showError(error);
+    }
+  }
+
+  function replaceAttachment(attachment: LocalAttachment | null): void {
+    if (draft.attachment) {
+      deleteLocalAttachment(services, draft.attachment).catch(services.capabilities.reportError);
+    }
+    updateDraft({ attachment });
+  }
+
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <Column gap="xs" style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
+        {draft.attachment && (
+          <DraftAttachment attachment={draft.attachment} onRemove={() => replaceAttachment(null)} />
+        )}
+        <CharacterCounter count={characterCount} />
+        <Row gap="sm" align="flex-end">
+          {canAttach && <AttachButton onPicked={replaceAttachment} />}
+          <Input
+            multiline
+            aria-label={t('chat.composer.placeholder')}
+            placeholder={draft.attachment ? t('chat.composer.captionPlaceholder') : placeholder}
+            value={draft.text}
+            onChangeText={text => updateDraft({ text })}
+            readOnly={isDisabled}
+            style={styles.input}
+          />
+          {onStop ? (
+            <IconButton
+              icon={Square}
+              variant="primary"
+              label={t('chat.composer.stop')}
+              onPress={onStop}
+            />
+          ) : (
+            <IconButton
+              icon={ArrowUp}
+              variant="primary"
+              label={t('chat.composer.send')}
+              isDisabled={isDisabled || isEmpty || characterCount > MESSAGE_MAX_LENGTH}
+              onPress={() => void sendDraft()}
+            />
+          )}
+        </Row>
+      </Column>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  // A multiline input grows with its text between these heights, and then scrolls.
+  input: {
+    minHeight: 40,
+    maxHeight: 132,
+    paddingHorizontal: 14,
+    paddingTop: 9,
+    paddingBottom: 9,
+    borderRadius: 20,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,36 @@
+import type { Attachment } from '@wardroom/contracts/attachments';
+import { getDisplayName, getFirstName } from '../account/display-name';
+import { i18n } from '../i18n/i18n';
+import { findPeer, findSender, type LocalConversation } from './local-conversation';
+import type { LocalMessage } from './local-message';
+
+export function getConversationTitle(conversation: LocalConversation, userId: string): string {
+  return conversation.name ?? getDisplayName(findPeer(conversation, userId));
+}
+
+export function getAttachmentLabel({ kind, name }: Pick<Attachment, 'kind' | 'name'>): string {
+  return kind === 'document' ? name : i18n.t(`chat.preview.${kind}`);
+}
+
+/** The message's text on one line, or else a name for its attachment. */
+export function summarizeMessage(message: LocalMessage): string {
+  if (message.state === 'deleted') return i18n.t('chat.messages.deleted');
+  const attachment = message.attachment ?? message.localAttachment;
+  if (message.body !== '' || !attachment) return message.body.replace(/\s+/g, ' ');
+  return getAttachmentLabel(attachment);
+}
+
+/** The summary, after its sender's name unless the conversation's title already gives it. */
+export function formatPreview(
+  conversation: LocalConversation,
+  message: LocalMessage,
+  userId: string,
+): string {
+  const text = summarizeMessage(message);
+  const isOutgoing = message.senderId === userId;
+  if (!isOutgoing && conversation.kind !== 'group') return text;
+  const sender = isOutgoing
+    ? i18n.t('common.you')
+    : getFirstName(findSender(conversation, message.senderId));
+  return i18n.t('chat.preview.withSender', { sender, text });
+}

@@ -1,0 +1,54 @@
+import { subscribeToValues } from '../../database/chat/json-column';
+import { getConversationCollection, queryUnsentMessages } from '../../database/chat/queries';
+import type { Services } from '../../services/services';
+import { createStore, type Unsubscribe } from '../../state/store';
+import { sortConversations, type LocalConversation } from '../local-conversation';
+import { sortMessages, type LocalMessage } from '../local-message';
+import type { ChatContext, ReceivedChanges } from './context';
+import { startOutbox } from './outbox';
+import { SyncScheduler } from './sync-scheduler';
+import { startUploader, type UploadProgress } from './uploader';
+
+/**
+ * Keeps one user's chats in the local database: it sends what is pending and stores what arrives.
+ * Nothing in this directory imports react-native, so that tests and benchmarks run it under Node.
+ */
+export class ChatEngine implements ChatContext {
+  isStopped = false;
+  /** Most recent first. Undefined until the database has been read. */
+  readonly conversations = createStore<LocalConversation[] | undefined>(undefined);
+  readonly unsentMessageCount = createStore(0);
+  readonly uploadProgress = createStore<UploadProgress>({});
+  readonly receivedChanges = createStore<ReceivedChanges>({ messages: [], isLive: false });
+  /** The conversation that the user is looking at. */
+  readonly openConversationId = createStore<string | null>(null);
+  readonly sync = new SyncScheduler(this);
+
+  constructor(
+    readonly services: Services,
+    readonly userId: string,
+  ) {}
+
+  /** Returns the function that stops the engine. */
+  start(): Unsubscribe {
+    this.isStopped = false;
+    const { database } = this.services;
+    const pendingMessages = createStore<LocalMessage[]>([]);
+    const subscriptions = [
+      this.sync.start(),
+      startOutbox(this, pendingMessages),
+      startUploader(this, pendingMessages, this.uploadProgress),
+      subscribeToValues(getConversationCollection(database).query(), conversations =>
+        this.conversations.setValue(sortConversations(conversations)),
+      ),
+      subscribeToValues(queryUnsentMessages(database), messages => {
+        this.unsentMessageCount.setValue(messages.length);
+        pendingMessages.setValue(sortMessages(messages).filter(({ state }) => state === 'pending'));
+      }),
+    ];
+    return () => {
+      this.isStopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    };
+  }
+}

@@ -1,0 +1,38 @@
+import type { Message } from '@wardroom/contracts/chat';
+import { ApiError } from '../../api/api-error';
+import type { Services } from '../../services/services';
+import type { Store } from '../../state/store';
+
+/** Changes to one conversation that have just been stored. */
+export interface ReceivedChanges {
+  messages: Message[];
+  /** True for a socket event, false for changes that a sync fetched. */
+  isLive: boolean;
+}
+
+export interface ChatContext {
+  services: Services;
+  userId: string;
+  isStopped: boolean;
+  receivedChanges: Store<ReceivedChanges>;
+}
+
+/** Skips `work` once the engine has stopped, so that nothing is written after sign-out. */
+export async function runWriter<Result>(
+  context: ChatContext,
+  work: () => Promise<Result>,
+): Promise<Result | undefined> {
+  if (context.isStopped) return undefined;
+  // The engine can also stop while the writer waits for its turn.
+  return context.services.database.write(async () => (context.isStopped ? undefined : work()));
+}
+
+/** A failed request is expected, and so is any failure that sign-out causes. */
+export function reportUnexpectedError(context: ChatContext, error: unknown): void {
+  if (context.isStopped || error instanceof ApiError) return;
+  context.services.capabilities.reportError(error);
+}
+
+export function runInBackground(context: ChatContext, task: Promise<unknown>): void {
+  task.catch((error: unknown) => reportUnexpectedError(context, error));
+}

@@ -1,0 +1,87 @@
+import { Q } from '@nozbe/watermelondb';
+import { HISTORY_PAGE_SIZE, listMessagesEndpoint } from '@wardroom/contracts/chat';
+import {
+  findConversation,
+  getConversationCollection,
+  queryVisibleMessages,
+} from '../../database/chat/queries';
+import {
+  selectFormerMembers,
+  sortConversations,
+  type LocalConversation,
+} from '../local-conversation';
+import { toLocalMessage, UNSENT_SORT_OFFSET } from '../local-message';
+import type { ChatContext } from './context';
+import { updateConversation } from './update-conversation';
+
+const PREFETCHED_CONVERSATION_COUNT = 20;
+
+interface StoredPage {
+  /** The time of the page's oldest message, or 0 when no message precedes the page. */
+  startMs: number;
+  /** False when the rest of the page has to come from `fetchOlderMessages`. */
+  isComplete: boolean;
+}
+
+/** Locates the `pageSize` stored messages that precede `beforeMs`, by reading one row. */
+export async function findStoredPage(
+  { services: { database } }: ChatContext,
+  conversationId: string,
+  beforeMs: number,
+  pageSize: number,
+): Promise<StoredPage> {
+  const historyStartMs = (await findConversation(database, conversationId))?.historyStartMs ?? 0;
+  const [oldestRecord] = await queryVisibleMessages(database, conversationId, historyStartMs)
+    .extend(
+      Q.where('sort_key', Q.lt(beforeMs)),
+      Q.sortBy('sort_key', Q.desc),
+      Q.skip(pageSize - 1),
+      Q.take(1),
+    )
+    .fetch();
+  if (oldestRecord) return { startMs: oldestRecord.value.createdAtMs, isComplete: true };
+  return { startMs: historyStartMs, isComplete: historyStartMs === 0 };
+}
+
+/** Extends the stored history by one page from the server. */
+export async function fetchOlderMessages(
+  context: ChatContext,
+  conversationId: string,
+): Promise<LocalConversation | undefined> {
+  const { api, database } = context.services;
+  const conversation = await findConversation(database, conversationId);
+  if (!conversation || conversation.historyStartMs === 0) return conversation;
+
+  const page = await api.request(listMessagesEndpoint, {
+    params: { conversationId },
+    query: { before: new Date(conversation.historyStartMs).toISOString() },
+  });
+  const messages = page.messages.map(toLocalMessage);
+  const oldestMessage = messages.at(-1);
+  return updateConversation(
+    context,
+    conversationId,
+    ({ historyStartMs, formerMembers, members }) => {
+      const isOutdated = historyStartMs !== conversation.historyStartMs;
+      if (isOutdated) return null;
+      return {
+        messages,
+        fields: {
+          historyStartMs: page.hasMore && oldestMessage ? oldestMessage.createdAtMs : 0,
+          formerMembers: selectFormerMembers([...formerMembers, ...page.senders], members),
+        },
+      };
+    },
+  );
+}
+
+/** Stores a first page of the most recent conversations, so that they can be read offline. */
+export async function prefetchRecentHistory(context: ChatContext): Promise<void> {
+  const records = await getConversationCollection(context.services.database).query().fetch();
+  const conversations = sortConversations(records.map(record => record.value));
+  for (const { id } of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
+    const page = await findStoredPage(context, id, UNSENT_SORT_OFFSET, HISTORY_PAGE_SIZE);
+    if (context.isStopped) return;
+    if (!page.isComplete) await fetchOlderMessages(context, id);
+  }
+}

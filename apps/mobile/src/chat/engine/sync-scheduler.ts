@@ -1,0 +1,130 @@
+import {
+  conversationReadEvent,
+  conversationUpdatedEvent,
+  messageDeletedEvent,
+  newMessageEvent,
+  type Message,
+} from '@wardroom/contracts/chat';
+import { SECOND_MS } from '@wardroom/contracts/common';
+import { contactsUpdatedEvent } from '@wardroom/contracts/discovery';
+import { teamUpdatedEvent } from '@wardroom/contracts/teams';
+import { z } from 'zod';
+import { readPreference, writePreference, type Preference } from '../../database/preferences';
+import { createStore, type Unsubscribe } from '../../state/store';
+import { reportUnexpectedError, runInBackground, runWriter, type ChatContext } from './context';
+import { prefetchRecentHistory } from './history';
+import { advanceReadMarker } from './read-marker';
+import { syncAllConversations, syncConversation, syncLiveMessage } from './sync-conversations';
+
+export const SYNC_RETRY_DELAY_MS = 10 * SECOND_MS;
+
+const LAST_SYNC_TIME: Preference<number | null> = {
+  key: 'chatSyncedAtMs',
+  schema: z.number(),
+  defaultValue: null,
+};
+
+interface SyncStatus {
+  /** When the device was last known to be up to date. Null before the first sync. */
+  syncedAtMs: number | null;
+  isSyncing: boolean;
+  error: Error | null;
+}
+
+/** Runs syncs and live events one at a time, so that an older response never overwrites a newer one. */
+export class SyncScheduler {
+  readonly status = createStore<SyncStatus>({ syncedAtMs: null, isSyncing: false, error: null });
+  private lastTask: Promise<unknown> = Promise.resolve();
+  /** A full sync that has not begun, which further requests share. */
+  private queuedFullSync: Promise<void> | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly context: ChatContext) {}
+
+  start(): Unsubscribe {
+    const { context } = this;
+    const { socket } = context.services;
+    const handleMessage = ({ message }: { message: Message }): void =>
+      void this.runTask(() => syncLiveMessage(context, message));
+    const subscriptions = [
+      socket.isReady.subscribe(isReady => this.handleConnectionChange(isReady)),
+      socket.subscribeToEvent(newMessageEvent, handleMessage),
+      socket.subscribeToEvent(messageDeletedEvent, handleMessage),
+      socket.subscribeToEvent(conversationUpdatedEvent, ({ conversationId }) => {
+        void this.runTask(() => syncConversation(context, conversationId));
+      }),
+      socket.subscribeToEvent(conversationReadEvent, ({ conversationId, lastReadAt }) => {
+        void this.runTask(() => advanceReadMarker(context, conversationId, Date.parse(lastReadAt)));
+      }),
+      // Contacts and teams decide the `sendPermission` of direct conversations.
+      socket.subscribeToEvent(contactsUpdatedEvent, () => void this.syncAllConversations()),
+      socket.subscribeToEvent(teamUpdatedEvent, () => void this.syncAllConversations()),
+    ];
+    void this.runTask(() => this.restoreStatus());
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      clearTimeout(this.retryTimer);
+    };
+  }
+
+  /** Never rejects: a failure appears in `status` and is retried. */
+  syncAllConversations(): Promise<void> {
+    this.queuedFullSync ??= this.runTask(() => this.runFullSync());
+    return this.queuedFullSync;
+  }
+
+  /** Removes the local copy when the user is not a member. Rejects when a request fails. */
+  syncConversation(conversationId: string): Promise<void> {
+    return this.enqueueTask(() => syncConversation(this.context, conversationId));
+  }
+
+  private async restoreStatus(): Promise<void> {
+    const { database, socket } = this.context.services;
+    const syncedAtMs = await readPreference(database, LAST_SYNC_TIME);
+    this.updateStatus({ syncedAtMs });
+    // The first sync does not wait for the socket, so that an unreachable server shows as an error.
+    if (syncedAtMs === null || socket.isReady.getValue()) void this.syncAllConversations();
+  }
+
+  private handleConnectionChange(isReady: boolean): void {
+    const { isSyncing, error } = this.status.getValue();
+    if (isReady) void this.syncAllConversations();
+    // Live events have kept the device up to date until now.
+    else if (!isSyncing && !error) this.updateStatus({ syncedAtMs: Date.now() });
+  }
+
+  private async runFullSync(): Promise<void> {
+    const { context } = this;
+    this.queuedFullSync = null;
+    if (context.isStopped) return;
+    clearTimeout(this.retryTimer);
+    this.updateStatus({ isSyncing: true });
+    await syncAllConversations(context);
+    const syncedAtMs = Date.now();
+    await runWriter(context, () =>
+      writePreference(context.services.database, LAST_SYNC_TIME, syncedAtMs),
+    );
+    this.updateStatus({ syncedAtMs, isSyncing: false, error: null });
+    runInBackground(context, prefetchRecentHistory(context));
+  }
+
+  private async enqueueTask(task: () => Promise<unknown>): Promise<void> {
+    this.lastTask = Promise.allSettled([this.lastTask]).then(task);
+    await this.lastTask;
+  }
+
+  /** A failed task may have dropped a change, so a full sync follows it. */
+  private runTask(task: () => Promise<unknown>): Promise<void> {
+    return this.enqueueTask(task).catch((error: Error) => {
+      reportUnexpectedError(this.context, error);
+      this.updateStatus({ isSyncing: false, error });
+      clearTimeout(this.retryTimer);
+      if (this.context.isStopped || !this.context.services.socket.isReady.getValue()) return;
+      this.retryTimer = setTimeout(() => void this.syncAllConversations(), SYNC_RETRY_DELAY_MS);
+    });
+  }
+
+  private updateStatus(fields: Partial<SyncStatus>): void {
+    this.status.setValue({ ...this.status.getValue(), ...fields });
+  }
+}

@@ -1,0 +1,65 @@
+import { v4 as createUuid } from 'uuid';
+import { findMessage } from '../../database/chat/queries';
+import type { Draft } from '../draft';
+import { getLastActivityMs } from '../local-conversation';
+import { getLocalId, isUnsent, type LocalMessage } from '../local-message';
+import type { ChatContext } from './context';
+import { updateConversation } from './update-conversation';
+
+/** Stores a pending message, which the outbox then sends. */
+export async function enqueueMessage(
+  context: ChatContext,
+  conversationId: string,
+  { text, attachment }: Draft,
+): Promise<void> {
+  const identity = { senderId: context.userId, clientId: createUuid() };
+  await updateConversation(context, conversationId, conversation => ({
+    messages: [
+      {
+        ...identity,
+        localId: getLocalId(identity),
+        serverId: null,
+        conversationId,
+        body: text.trim(),
+        attachment: null,
+        localAttachment: attachment,
+        state: 'pending',
+        failureCode: null,
+        // Keeps the order written when the phone's clock is behind or moves back.
+        createdAtMs: Math.max(Date.now(), getLastActivityMs(conversation) + 1),
+      },
+    ],
+  }));
+}
+
+/** Does nothing when the message has been sent or cancelled in the meantime. */
+export async function updateUnsentMessage(
+  context: ChatContext,
+  { conversationId, localId }: LocalMessage,
+  fields: Partial<LocalMessage>,
+): Promise<void> {
+  await updateConversation(context, conversationId, async () => {
+    const stored = await findMessage(context.services.database, localId);
+    return stored && isUnsent(stored) ? { messages: [{ ...stored, ...fields }] } : null;
+  });
+}
+
+/** Keeps the `clientId`. A file is uploaded again, because the server purges unattached uploads. */
+export function retryMessage(context: ChatContext, message: LocalMessage): Promise<void> {
+  return updateUnsentMessage(context, message, {
+    state: 'pending',
+    failureCode: null,
+    attachment: null,
+  });
+}
+
+/** A message that had already reached the server returns as sent, because its recipients have it. */
+export async function cancelMessage(
+  context: ChatContext,
+  { conversationId, localId }: LocalMessage,
+): Promise<void> {
+  await updateConversation(context, conversationId, async () => {
+    const stored = await findMessage(context.services.database, localId);
+    return stored && isUnsent(stored) ? { removedLocalIds: [localId] } : null;
+  });
+}

@@ -1,0 +1,62 @@
+import { createThemedStyles, radius, spacing, Touchable } from '@wardroom/design';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface BubbleProps {
+  isOutgoing: boolean;
+  /** The square corner that ends a group of bubbles. */
+  hasTail?: boolean;
+  onLongPress?: () => void;
+  children: ReactNode;
+}
+
+const LONG_PRESS_DELAY_MS = 350;
+const TAIL_RADIUS = 6;
+
+/** Aligns itself to its sender's side of a column. */
+export function Bubble({
+  isOutgoing,
+  hasTail = true,
+  onLongPress,
+  children,
+}: BubbleProps): ReactElement {
+  const styles = useStyles();
+  const style = isOutgoing
+    ? [styles.bubble, styles.outgoing, hasTail && styles.outgoingTail]
+    : [styles.bubble, styles.incoming, hasTail && styles.incomingTail];
+  if (!onLongPress) return <View style={style}>{children}</View>;
+  return (
+    // As one accessible element, it would hide its links and attachment from screen readers.
+    <Touchable
+      accessible={false}
+      role="none"
+      onLongPress={onLongPress}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      style={style}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bubble: {
+    maxWidth: '84%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.message,
+    borderWidth: 1,
+  },
+  incoming: {
+    alignSelf: 'flex-start',
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  outgoing: {
+    alignSelf: 'flex-end',
+    borderColor: colors.outgoingMessage,
+    backgroundColor: colors.outgoingMessage,
+  },
+  incomingTail: { borderBottomLeftRadius: TAIL_RADIUS },
+  outgoingTail: { borderBottomRightRadius: TAIL_RADIUS },
+}));

@@ -1,0 +1,58 @@
+import { Icon, Row, spacing, Text, type IconGlyph } from '@wardroom/design';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio } from 'react-native';
+import { formatClockTime } from '../../i18n/format-time';
+import { i18n } from '../../i18n/i18n';
+import type { LocalMessage } from '../local-message';
+
+export interface MessageStatusProps {
+  message: Pick<LocalMessage, 'state' | 'createdAtMs'>;
+  isOutgoing: boolean;
+}
+
+const DELIVERY_ICONS: Partial<Record<LocalMessage['state'], IconGlyph>> = {
+  pending: Clock,
+  failed: CircleAlert,
+  sent: Check,
+};
+const ICON_SIZE = 14;
+const AVERAGE_CHARACTER_WIDTH = 6.5;
+const MAX_LABEL_SCALE = 1.4;
+
+function getStatusLabel({ state, createdAtMs }: MessageStatusProps['message']): string {
+  if (state === 'pending' || state === 'failed') return i18n.t(`chat.messages.${state}`);
+  return formatClockTime(createdAtMs);
+}
+
+/** Measuring instead would need a second layout pass for every row. */
+export function estimateStatusWidth({ message, isOutgoing }: MessageStatusProps): number {
+  const scale = Math.min(PixelRatio.getFontScale(), MAX_LABEL_SCALE);
+  const labelWidth = getStatusLabel(message).length * AVERAGE_CHARACTER_WIDTH * scale;
+  return labelWidth + (isOutgoing ? spacing.xs + ICON_SIZE : 0);
+}
+
+/** A message's time and, if it is outgoing, its delivery state. */
+export function MessageStatus({ message, isOutgoing }: MessageStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const label = getStatusLabel(message);
+  const icon = isOutgoing && DELIVERY_ICONS[message.state];
+  const color = isOutgoing ? 'white' : 'muted';
+  const isSent = isOutgoing && message.state === 'sent';
+  return (
+    <Row gap="xs" justify="flex-end">
+      <Text
+        aria-label={isSent ? t('chat.messages.sentAt', { time: label }) : undefined}
+        variant="micro"
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {label}
+      </Text>
+      {icon && <Icon glyph={icon} size={ICON_SIZE} color={color} />}
+    </Row>
+  );
+}

@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import type { LocalMessage } from '../local-message';
+
+const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
+
+/** A group is a run of one sender's messages that are close in time. */
+export interface GroupedMessage {
+  message: LocalMessage;
+  isFirstInGroup: boolean;
+  isLastInGroup: boolean;
+}
+
+export interface MessageItem extends GroupedMessage {
+  isFirstOfDay: boolean;
+}
+
+function isSameDay(left: LocalMessage, right: LocalMessage): boolean {
+  return new Date(left.createdAtMs).toDateString() === new Date(right.createdAtMs).toDateString();
+}
+
+function isSameGroup(earlier?: LocalMessage, later?: LocalMessage): boolean {
+  if (!earlier || !later) return false;
+  return (
+    earlier.senderId === later.senderId &&
+    later.createdAtMs - earlier.createdAtMs <= MAX_GROUP_GAP_MS &&
+    isSameDay(earlier, later)
+  );
+}
+
+export function buildMessageItems(
+  messages: LocalMessage[],
+  hasOlderMessages: boolean,
+): MessageItem[] {
+  return messages.map((message, index) => {
+    const previous = messages[index - 1];
+    return {
+      message,
+      isFirstInGroup: !isSameGroup(previous, message),
+      isLastInGroup: !isSameGroup(message, messages[index + 1]),
+      // A separator that the next page removed would move the rows below it.
+      isFirstOfDay: previous ? !isSameDay(previous, message) : !hasOlderMessages,
+    };
+  });
+}

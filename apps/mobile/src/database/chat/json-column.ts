@@ -1,0 +1,62 @@
+import type { Collection, Model, Query } from '@nozbe/watermelondb';
+import type { z } from 'zod';
+import type { Unsubscribe } from '../../state/store';
+
+export const JSON_COLUMN = 'json';
+
+type ValueRecord<Value> = Model & { value: Value };
+
+interface JsonColumn<Value> {
+  readValue: (record: Model) => Value;
+  writeValue: (record: Model, value: Value) => void;
+}
+
+/**
+ * WatermelonDB mutates a record in place. The value read here is immutable, and keeps its identity
+ * until its content changes, so that a memoised row re-renders only for its own record.
+ */
+export function createJsonColumn<Value>(schema: z.ZodType<Value>): JsonColumn<Value> {
+  const valuesByRecord = new WeakMap<Model, Value>();
+  return {
+    readValue(record) {
+      const value =
+        valuesByRecord.get(record) ?? schema.parse(JSON.parse(String(record._getRaw(JSON_COLUMN))));
+      valuesByRecord.set(record, value);
+      return value;
+    },
+    writeValue(record, value) {
+      record._setRaw(JSON_COLUMN, JSON.stringify(value));
+      valuesByRecord.set(record, value);
+    },
+  };
+}
+
+/** Returns the operation for `database.batch`, or undefined when `record` already holds `value`. */
+export function prepareUpsert<Value>(
+  collection: Pick<Collection<ValueRecord<Value>>, 'prepareCreate'>,
+  record: ValueRecord<Value> | undefined,
+  id: string,
+  value: Value,
+): Model | undefined {
+  if (!record) {
+    return collection.prepareCreate(newRecord => {
+      newRecord._raw.id = id;
+      newRecord.value = value;
+    });
+  }
+  if (JSON.stringify(record.value) === JSON.stringify(value)) return undefined;
+  return record.prepareUpdate(() => {
+    record.value = value;
+  });
+}
+
+/** Calls `listener` with the query's values, and again after each change to them. */
+export function subscribeToValues<Value>(
+  query: Pick<Query<ValueRecord<Value>>, 'observeWithColumns'>,
+  listener: (values: Value[]) => void,
+): Unsubscribe {
+  const subscription = query
+    .observeWithColumns([JSON_COLUMN])
+    .subscribe(records => listener(records.map(record => record.value)));
+  return () => subscription.unsubscribe();
+}

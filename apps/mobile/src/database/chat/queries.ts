@@ -1,0 +1,55 @@
+import { Q, type Collection, type Database, type Model, type Query } from '@nozbe/watermelondb';
+import type { LocalConversation } from '../../chat/local-conversation';
+import { UNSENT_SORT_OFFSET, type LocalMessage } from '../../chat/local-message';
+import { ConversationRecord } from './conversation-record';
+import { MessageRecord } from './message-record';
+
+export function getConversationCollection(database: Database): Collection<ConversationRecord> {
+  return database.get<ConversationRecord>(ConversationRecord.table);
+}
+
+export function getMessageCollection(database: Database): Collection<MessageRecord> {
+  return database.get<MessageRecord>(MessageRecord.table);
+}
+
+export async function fetchRecordsById<Record extends Model>(
+  collection: Collection<Record>,
+  ids: string[],
+): Promise<Map<string, Record>> {
+  const records = await collection.query(Q.where('id', Q.oneOf(ids))).fetch();
+  return new Map(records.map(record => [record.id, record]));
+}
+
+export async function findConversation(
+  database: Database,
+  conversationId: string,
+): Promise<LocalConversation | undefined> {
+  const records = await fetchRecordsById(getConversationCollection(database), [conversationId]);
+  return records.get(conversationId)?.value;
+}
+
+export async function findMessage(
+  database: Database,
+  localId: string,
+): Promise<LocalMessage | undefined> {
+  const records = await fetchRecordsById(getMessageCollection(database), [localId]);
+  return records.get(localId)?.value;
+}
+
+/** Unsorted, because WatermelonDB observes an unsorted query without running it again. */
+export function queryVisibleMessages(
+  database: Database,
+  conversationId: string,
+  startMs: number,
+): Query<MessageRecord> {
+  return getMessageCollection(database).query(
+    Q.where('conversation_id', conversationId),
+    Q.where('sort_key', Q.gte(startMs)),
+    Q.where('state', Q.notEq('hidden')),
+  );
+}
+
+/** The pending and failed messages of every conversation. */
+export function queryUnsentMessages(database: Database): Query<MessageRecord> {
+  return getMessageCollection(database).query(Q.where('sort_key', Q.gte(UNSENT_SORT_OFFSET)));
+}
