@@ -145,6 +145,43 @@ CREATE TABLE "rate_limits" (
 	CONSTRAINT "rate_limits_key_resets_at_pk" PRIMARY KEY("key","resets_at")
 );
 --> statement-breakpoint
+CREATE TABLE "receipt_line_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"description" text NOT NULL,
+	"quantity" numeric NOT NULL,
+	"amount" numeric NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_sequences" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"last_sequence" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_tombstones" (
+	"owner_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	CONSTRAINT "receipt_tombstones_owner_id_sequence_pk" PRIMARY KEY("owner_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"image_id" uuid NOT NULL,
+	"state" text DEFAULT 'uploading' NOT NULL,
+	"merchant" text,
+	"date" date,
+	"total" numeric,
+	"tax" numeric,
+	"currency" text,
+	"category" text DEFAULT 'other' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_started_at" timestamp (3) with time zone,
+	"sequence" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"team_id" uuid NOT NULL,
@@ -187,6 +224,11 @@ ALTER TABLE "chat_requests" ADD CONSTRAINT "chat_requests_from_id_users_id_fk" F
 ALTER TABLE "chat_requests" ADD CONSTRAINT "chat_requests_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_line_items" ADD CONSTRAINT "receipt_line_items_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_sequences" ADD CONSTRAINT "receipt_sequences_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_tombstones" ADD CONSTRAINT "receipt_tombstones_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_image_id_attachments_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."attachments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -216,6 +258,10 @@ CREATE INDEX "chat_requests_to_id_state_index" ON "chat_requests" USING btree ("
 CREATE INDEX "chat_requests_expiry_index" ON "chat_requests" USING btree ("created_at") WHERE state <> 'accepted';--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reported_id_index" ON "reports" USING btree ("reported_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "receipt_line_items_receipt_id_position_index" ON "receipt_line_items" USING btree ("receipt_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "receipts_owner_id_sequence_index" ON "receipts" USING btree ("owner_id","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "receipts_image_id_index" ON "receipts" USING btree ("image_id");--> statement-breakpoint
+CREATE INDEX "receipts_reading_index" ON "receipts" USING btree ("read_started_at") WHERE state = 'reading';--> statement-breakpoint
 CREATE INDEX "invites_team_id_index" ON "invites" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "invites_inviter_id_index" ON "invites" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint

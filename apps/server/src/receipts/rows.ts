@@ -1,0 +1,75 @@
+import type { LineItem, Receipt } from '@wardroom/contracts/receipts';
+import { and, eq, inArray } from 'drizzle-orm';
+import { AppError } from '../app-error';
+import type { Executor } from '../database/connection';
+import { getFirstRow } from '../database/rows';
+import { receiptLineItems, receipts, type ReceiptRow } from './tables';
+
+export interface ReceiptKey {
+  ownerId: string;
+  receiptId: string;
+}
+
+/** `items`, when present, replaces the receipt's line items. */
+type ReceiptUpdate = Partial<ReceiptRow> & { sequence: number; items?: LineItem[] };
+
+export async function getReceiptRow(
+  executor: Executor,
+  { ownerId, receiptId }: ReceiptKey,
+): Promise<ReceiptRow> {
+  const [row] = await executor
+    .select()
+    .from(receipts)
+    .where(and(eq(receipts.id, receiptId), eq(receipts.ownerId, ownerId)));
+  if (!row) throw new AppError('not_found', `receipt ${receiptId} does not exist`);
+  return row;
+}
+
+/** Converts rows to the API's form, with their line items. */
+export async function loadReceipts(executor: Executor, rows: ReceiptRow[]): Promise<Receipt[]> {
+  const itemsByReceiptId = new Map<string, LineItem[]>(rows.map(row => [row.id, []]));
+  const itemRows = await executor
+    .select()
+    .from(receiptLineItems)
+    .where(inArray(receiptLineItems.receiptId, [...itemsByReceiptId.keys()]))
+    .orderBy(receiptLineItems.position);
+  for (const { receiptId, description, quantity, amount } of itemRows) {
+    itemsByReceiptId.get(receiptId)?.push({ description, quantity, amount });
+  }
+  return rows.map(({ ownerId, readStartedAt, createdAt, ...fields }) => ({
+    ...fields,
+    items: itemsByReceiptId.get(fields.id) ?? [],
+    createdAt: createdAt.toISOString(),
+  }));
+}
+
+export function loadReceipt(executor: Executor, row: ReceiptRow): Promise<Receipt> {
+  return loadReceipts(executor, [row]).then(getFirstRow);
+}
+
+async function replaceLineItems(
+  transaction: Executor,
+  receiptId: string,
+  items: LineItem[],
+): Promise<void> {
+  await transaction.delete(receiptLineItems).where(eq(receiptLineItems.receiptId, receiptId));
+  if (items.length === 0) return;
+  await transaction
+    .insert(receiptLineItems)
+    .values(items.map((item, position) => ({ ...item, receiptId, position })));
+}
+
+export async function updateReceipt(
+  transaction: Executor,
+  receiptId: string,
+  { items, ...columns }: ReceiptUpdate,
+): Promise<Receipt> {
+  if (items) await replaceLineItems(transaction, receiptId, items);
+  const row = await transaction
+    .update(receipts)
+    .set(columns)
+    .where(eq(receipts.id, receiptId))
+    .returning()
+    .then(getFirstRow);
+  return loadReceipt(transaction, row);
+}
