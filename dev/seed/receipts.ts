@@ -1,5 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { applyCurrencyScale, sumAmounts, type ReceiptDetails } from '@wardroom/contracts/receipts';
+import { storeAttachment } from '@wardroom/server/attachments/attachments';
+import type { ServerContext } from '@wardroom/server/context';
+import { runReceiptChange } from '@wardroom/server/receipts/changes';
+import { createReceipt } from '@wardroom/server/receipts/receipts';
+import { updateReceipt } from '@wardroom/server/receipts/rows';
 import type { RunningServer } from '@wardroom/server/server';
-
+import { DateTime } from 'luxon';
+import { drawReceipt } from '../samples/draw-receipt';
 import type { SeedPeople } from './people';
 
-export async function seedReceipts(_server: RunningServer, _people: SeedPeople): Promise<void> {}
+type Merchant = Pick<ReceiptDetails, 'merchant' | 'category' | 'currency'>;
+type Item = [quantity: number, description: string, amount: string];
+type Purchase = [monthsAgo: number, daysAgo: number, merchant: Merchant, tax: string, ...Item[]];
+
+const CAFE: Merchant = { merchant: 'Café Marlow', category: 'meals', currency: 'EUR' };
+const RAIL: Merchant = { merchant: 'Coastline Rail', category: 'travel', currency: 'EUR' };
+const HOTEL: Merchant = { merchant: 'Hotel Alder', category: 'travel', currency: 'EUR' };
+const STATIONER: Merchant = { merchant: 'Paper & Ink', category: 'supplies', currency: 'EUR' };
+const COURIER: Merchant = { merchant: 'Swift Couriers', category: 'other', currency: 'EUR' };
+const FRAMEKIT: Merchant = { merchant: 'Framekit', category: 'software', currency: 'USD' };
+const FOUNDRY: Merchant = { merchant: 'Moji Type', category: 'software', currency: 'JPY' };
+
+const UNCONFIRMED_PURCHASE: Purchase = [0, 0, STATIONER, '4.60', [4, 'Sketch pad', '23.00']];
+
+const CONFIRMED_PURCHASES: Purchase[] = [
+  [0, 1, CAFE, '3.20', [2, 'Lunch special', '28.00'], [2, 'Flat white', '7.20']],
+  [0, 2, RAIL, '19.50', [2, 'Return ticket', '195.40']],
+  [0, 4, FRAMEKIT, '0.00', [4, 'Editor seat', '48.00']],
+  [0, 5, HOTEL, '35.00', [2, 'Double room', '318.00'], [2, 'Breakfast', '36.00']],
+  [0, 6, FOUNDRY, '290', [1, 'Font licence', '2910']],
+  [1, 1, CAFE, '24.60', [4, 'Set dinner', '246.00']],
+  [1, 3, HOTEL, '50.10', [3, 'Double room', '501.00']],
+  [1, 4, FRAMEKIT, '0.00', [4, 'Editor seat', '48.00']],
+  [2, 2, STATIONER, '119.80', [1, 'Photo printer', '599.00']],
+  [2, 5, RAIL, '25.20', [3, 'Return ticket', '252.00']],
+  [3, 1, HOTEL, '41.80', [2, 'Studio room', '418.00']],
+  [3, 6, COURIER, '14.50', [1, 'Express parcel', '72.50']],
+  [4, 3, RAIL, '66.40', [4, 'Sleeper ticket', '664.00']],
+  [5, 2, STATIONER, '75.60', [6, 'Ink cartridge', '378.00']],
+];
+
+function describePurchase([monthsAgo, daysAgo, merchant, tax, ...lines]: Purchase): ReceiptDetails {
+  const sameDayOfMonth = DateTime.now().minus({ months: monthsAgo });
+  const date = sameDayOfMonth.set({ day: Math.max(1, sameDayOfMonth.day - daysAgo) }).toISODate();
+  const items = lines.map(([quantity, description, amount]) => ({
+    description,
+    quantity: String(quantity),
+    amount,
+  }));
+  const total = sumAmounts([tax, ...items.map(item => item.amount)]);
+  return { ...merchant, date, tax, items, total: applyCurrencyScale(total, merchant.currency) };
+}
+
+async function storeReceipt(
+  context: ServerContext,
+  ownerId: string,
+  purchase: Purchase,
+  state: 'review' | 'confirmed',
+): Promise<void> {
+  const details = describePurchase(purchase);
+  const image = await storeAttachment(context, {
+    ownerId,
+    purpose: 'receipt',
+    name: 'receipt.jpg',
+    content: await drawReceipt({ ...details, address: '8 Harbour Road' }),
+  });
+  const { id } = await createReceipt(context, ownerId, { id: randomUUID(), imageId: image.id });
+  await runReceiptChange(context.database, ownerId, (transaction, sequence) =>
+    updateReceipt(transaction, id, { ...details, state, sequence }),
+  );
+}
+
+export async function seedReceipts(
+  { context }: RunningServer,
+  { maya }: SeedPeople,
+): Promise<void> {
+  await Promise.all(
+    CONFIRMED_PURCHASES.map(purchase => storeReceipt(context, maya.id, purchase, 'confirmed')),
+  );
+  await storeReceipt(context, maya.id, UNCONFIRMED_PURCHASE, 'review');
+}
