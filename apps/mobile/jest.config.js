@@ -7,6 +7,7 @@ const transform = {
 
 // These packages are published as ES modules or with Flow types.
 const UNCOMPILED_PACKAGES = [
+  '@iconify-icons',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

@@ -53,6 +53,10 @@ body {
   outline: none;
 }
 
+.phone textarea {
+  field-sizing: content;
+}
+
 .status-bar,
 .home-indicator {
   position: absolute;

@@ -1,4 +1,5 @@
 import { getAccountEndpoint } from '@wardroom/contracts/account';
+import { listConversationsEndpoint } from '@wardroom/contracts/chat';
 import { ERROR_STATUSES } from '@wardroom/contracts/errors';
 
 export const TEST_ACCOUNT = {
@@ -81,6 +82,7 @@ export function createFakeServer(account = TEST_ACCOUNT) {
   };
 
   server.handleRequest(getAccountEndpoint, () => server.account);
+  server.handleRequest(listConversationsEndpoint, { conversations: [], nextCursor: null });
   server.handleEvent('auth', () => server.sendEvent({ type: 'ready' }));
   server.handleEvent('ping', () => server.sendEvent({ type: 'pong' }));
   return server;

@@ -4,6 +4,10 @@ import { i18n } from './i18n';
 
 const JUST_NOW_THRESHOLD_MS = 5 * SECOND_MS;
 
+function isSameDay(timeMs: number, otherTimeMs: number): boolean {
+  return DateTime.fromMillis(timeMs).hasSame(DateTime.fromMillis(otherTimeMs), 'day');
+}
+
 /** `9:41 AM` or `09:41`, by the phone's locale. */
 export function formatClockTime(timeMs: number): string {
   return DateTime.fromMillis(timeMs).toLocaleString(DateTime.TIME_SIMPLE);
@@ -23,8 +27,7 @@ export function formatDay(timeMs: number, nowMs: number): string {
 
 /** For a list row: the time today, and the day otherwise. */
 export function formatTimeOrDay(timeMs: number, nowMs: number): string {
-  const isToday = DateTime.fromMillis(timeMs).hasSame(DateTime.fromMillis(nowMs), 'day');
-  return isToday ? formatClockTime(timeMs) : formatDay(timeMs, nowMs);
+  return isSameDay(timeMs, nowMs) ? formatClockTime(timeMs) : formatDay(timeMs, nowMs);
 }
 
 /** `just now`, `8 s ago`, `5 min ago`, `2 hours ago` or `3 days ago`. */
@@ -34,4 +37,11 @@ export function formatAge(ageMs: number): string {
   if (ageMs < HOUR_MS) return i18n.t('time.minutesAgo', { count: Math.floor(ageMs / MINUTE_MS) });
   if (ageMs < DAY_MS) return i18n.t('time.hoursAgo', { count: Math.floor(ageMs / HOUR_MS) });
   return i18n.t('time.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
+}
+
+/** Dates cached content by a fixed time, so that a screen reader announces it only once. */
+export function formatLastSeen(timeMs: number, nowMs: number): string {
+  const time = formatClockTime(timeMs);
+  if (isSameDay(timeMs, nowMs)) return i18n.t('time.lastSeenToday', { time });
+  return i18n.t('time.lastSeenEarlier', { day: formatDay(timeMs, nowMs), time });
 }

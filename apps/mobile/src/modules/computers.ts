@@ -1,3 +1,13 @@
+import Monitor from 'lucide-react-native/icons/monitor';
+import { ComputersProvider } from '../computers/ComputersProvider';
+import { ComputerDetailScreen } from '../screens/ComputerDetailScreen';
+import { ComputersScreen } from '../screens/ComputersScreen';
+import { LinkProviderScreen } from '../screens/LinkProviderScreen';
 import type { AppModule } from './app-module';
 
-export const computersModule: AppModule = { screens: {} };
+export const computersModule: AppModule = {
+  tab: { name: 'Computers', icon: Monitor, component: ComputersScreen },
+  screens: { ComputerDetail: ComputerDetailScreen, LinkProvider: LinkProviderScreen },
+  linkPaths: { ComputerDetail: 'computers/:computerId' },
+  Provider: ComputersProvider,
+};

@@ -10,6 +10,8 @@ interface TabHeaderProps {
   children?: ReactNode;
 }
 
+export const TAB_HEADER_HEIGHT = 60;
+
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   return (
     <Row gap="sm" style={styles.header}>
@@ -28,6 +30,10 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  header: {
+    minHeight: TAB_HEADER_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   title: { flex: 1 },
 });

@@ -16,7 +16,6 @@ export const common = {
   moreOptions: 'More options',
   offline: 'You’re offline',
   offlineWithoutData: 'This will load as soon as you reconnect.',
-  lastSeen: 'Showing what we last saw, {{age}}.',
   refreshFailed: 'Couldn’t refresh',
   retry: 'Retry',
   save: 'Save',
@@ -36,6 +35,8 @@ export const tabs = {
 export const time = {
   today: 'Today',
   yesterday: 'Yesterday',
+  lastSeenToday: 'Showing what we last saw, at {{time}}.',
+  lastSeenEarlier: 'Showing what we last saw ({{day}}, {{time}}).',
   justNow: 'just now',
   secondsAgo: '{{count}} s ago',
   minutesAgo: '{{count}} min ago',

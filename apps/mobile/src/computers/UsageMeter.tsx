@@ -1,0 +1,33 @@
+import { Column, Meter, Row, Text, type Tone } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatPercent } from './format';
+
+interface UsageMeterProps {
+  label: string;
+  percent: number | null;
+  tone: Tone;
+  /** Greys the meter, because the value may no longer be true. */
+  isStale: boolean;
+}
+
+const HIGH_USAGE_PERCENT = 90;
+
+export function UsageMeter({ label, percent, tone, isStale }: UsageMeterProps): ReactElement {
+  const currentTone = percent !== null && percent >= HIGH_USAGE_PERCENT ? 'warning' : tone;
+  return (
+    <Column style={styles.meter}>
+      <Row gap="sm">
+        <Text variant="caption" color="muted" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="caption" weight="semibold" isTabular>
+          {formatPercent(percent)}
+        </Text>
+      </Row>
+      <Meter percent={percent ?? 0} tone={isStale ? 'muted' : currentTone} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ meter: { gap: 6 }, label: { flex: 1 } });

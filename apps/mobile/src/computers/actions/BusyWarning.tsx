@@ -1,0 +1,33 @@
+import type { Computer } from '@wardroom/contracts/computers';
+import { Banner } from '@wardroom/design';
+import Activity from 'lucide-react-native/icons/activity';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countTrailingSamplesAbove } from '../chart/cpu-statistics';
+import { formatPercent } from '../format';
+import { useCpuHistory } from '../queries';
+
+interface BusyWarningProps {
+  computer: Computer;
+}
+
+const BUSY_CPU_PERCENT = 50;
+
+export function BusyWarning({ computer: { id, cpuPct } }: BusyWarningProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isBusy = cpuPct !== null && cpuPct > BUSY_CPU_PERCENT;
+  const samples = useCpuHistory(id, isBusy).data?.samples ?? [];
+  if (!isBusy) return null;
+
+  const minuteCount = countTrailingSamplesAbove(samples, BUSY_CPU_PERCENT);
+  const message =
+    minuteCount > 0
+      ? t('computers.busy.sustained', {
+          count: minuteCount,
+          percent: formatPercent(BUSY_CPU_PERCENT),
+        })
+      : t('computers.busy.now', { percent: formatPercent(cpuPct) });
+  return (
+    <Banner tone="warning" icon={Activity} title={t('computers.busy.title')} message={message} />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ComputerAction } from '@wardroom/contracts/computers';
+import { getFirstName } from '../../account/display-name';
+import { i18n } from '../../i18n/i18n';
+
+/** Undefined unless the action failed or timed out. */
+export function describeFailure({
+  kind,
+  outcome,
+  failureReason,
+}: ComputerAction): string | undefined {
+  if (outcome === 'timed_out') return i18n.t(`computers.errorReasons.${kind}_timed_out`);
+  if (outcome === 'failed') return failureReason ?? i18n.t('computers.activity.noReason');
+  return undefined;
+}
+
+export function describeAction(action: ComputerAction, userId: string): string {
+  const actor = action.actor.id === userId ? i18n.t('common.you') : getFirstName(action.actor);
+  const group = describeFailure(action) ? 'attempts' : 'actions';
+  return i18n.t(`computers.activity.${group}.${action.kind}`, { actor });
+}

@@ -1,0 +1,22 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { recheckComputerEndpoint, type Computer } from '@wardroom/contracts/computers';
+import { useShowToast } from '@wardroom/design';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/context';
+import { useShowError } from '../../shell/use-show-error';
+import { useComputerCache } from '../use-computer-cache';
+
+export function useRecheckComputer(computerId: string): UseMutationResult<Computer, Error, void> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const cache = useComputerCache();
+  const showToast = useShowToast();
+  return useMutation<Computer>({
+    mutationFn: () => api.request(recheckComputerEndpoint, { params: { computerId } }),
+    onSuccess(computer) {
+      cache.applyComputer(computer);
+      if (computer.state === 'error') showToast(t('computers.detail.recheckUnchanged'), 'danger');
+    },
+    onError: useShowError(),
+  });
+}

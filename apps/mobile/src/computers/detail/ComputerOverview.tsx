@@ -1,0 +1,76 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { canControlComputers, type ComputerDetail } from '@wardroom/contracts/computers';
+import { Card, ListGroup, ScreenBody, spacing, Text } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PullToRefresh } from '../../shell/PullToRefresh';
+import { DataAge } from '../DataAge';
+import { formatMemory, formatQuantity } from '../format';
+import { StaleComputersBanner, useIsStale } from '../link/StaleComputersBanner';
+import { UsageMeter } from '../UsageMeter';
+import { useRequestListing } from '../use-request-listing';
+import { ActivityRow } from './ActivityRow';
+import { CpuCard } from './CpuCard';
+import { SpecsCard } from './SpecsCard';
+import { StateBanner } from './StateBanner';
+
+interface ComputerOverviewProps {
+  detail: ComputerDetail;
+  query: UseQueryResult;
+}
+
+export function ComputerOverview({
+  detail: { computer, link, role, activity },
+  query,
+}: ComputerOverviewProps): ReactElement {
+  const { t } = useTranslation();
+  const requestListing = useRequestListing(computer.teamId);
+  const isStale = useIsStale(query, link);
+  const { memPct, memoryGb } = computer;
+  const memoryLabel =
+    memPct === null || memoryGb === null
+      ? t('computers.memory')
+      : t('computers.detail.memoryUsage', {
+          used: formatQuantity((memPct / 100) * memoryGb),
+          total: formatMemory(memoryGb),
+        });
+
+  return (
+    <ScreenBody refreshControl={<PullToRefresh onRefresh={requestListing} />}>
+      {isStale && (
+        <StaleComputersBanner query={query} link={link} role={role} teamId={computer.teamId} />
+      )}
+      <StateBanner computer={computer} canRecheck={canControlComputers(role) && !isStale} />
+      <CpuCard computer={computer} isStale={isStale} />
+      {computer.state === 'running' && (
+        <Card>
+          <UsageMeter
+            label={memoryLabel}
+            percent={memPct}
+            tone="accentSecondary"
+            isStale={isStale}
+          />
+        </Card>
+      )}
+      <SpecsCard computer={computer} />
+      {!query.isPlaceholderData && (
+        <ListGroup
+          title={t('computers.activity.title')}
+          accessory={!isStale && <DataAge link={link} />}
+        >
+          {activity.map(entry => (
+            <ActivityRow key={entry.id} entry={entry} />
+          ))}
+          {activity.length === 0 && (
+            <Text variant="caption" color="muted" align="center" style={styles.empty}>
+              {t('computers.activity.empty')}
+            </Text>
+          )}
+        </ListGroup>
+      )}
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { paddingVertical: spacing.lg } });

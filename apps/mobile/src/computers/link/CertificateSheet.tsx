@@ -1,0 +1,51 @@
+import { Card, Column, ConfirmSheet, Text } from '@wardroom/design';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+
+interface CertificateSheetProps {
+  /** Null closes the sheet. */
+  fingerprint: string | null;
+  isLoading: boolean;
+  error?: string;
+  onConfirm: (fingerprint: string) => void;
+  onClose: () => void;
+}
+
+const EIGHT_BYTES = /(\w\w:){7}\w\w/g;
+
+export function CertificateSheet({
+  fingerprint,
+  onConfirm,
+  ...sheetProps
+}: CertificateSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isOpen={fingerprint !== null}
+      icon={ShieldAlert}
+      title={t('computers.link.certificate.title')}
+      message={t('computers.link.certificate.message')}
+      confirmLabel={t('computers.link.certificate.confirm')}
+      cancelLabel={t('common.cancel')}
+      onConfirm={() => fingerprint && onConfirm(fingerprint)}
+    >
+      <Card>
+        <Column gap="sm" align="center">
+          <Text variant="caption" weight="semibold" color="muted">
+            {t('computers.link.certificate.fingerprint')}
+          </Text>
+          <Text selectable maxFontSizeMultiplier={1.2} style={styles.fingerprint}>
+            {fingerprint?.match(EIGHT_BYTES)?.join('\n')}
+          </Text>
+        </Column>
+      </Card>
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fingerprint: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { canManageProviderLink, type ProviderLink } from '@wardroom/contracts/computers';
+import type { TeamRole } from '@wardroom/contracts/teams';
+import { Banner, TextButton } from '@wardroom/design';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { formatLastSeen } from '../../i18n/format-time';
+import { useComputerCache } from '../use-computer-cache';
+import { useRequestListing } from '../use-request-listing';
+import { CertificateSheet } from './CertificateSheet';
+import { useTrustCertificate } from './mutations';
+
+interface LinkFailureBannerProps {
+  link: ProviderLink;
+  role: TeamRole;
+  teamId: string;
+}
+
+export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestListing = useRequestListing(teamId);
+  const trustCertificate = useTrustCertificate(teamId);
+  const [fingerprint, setFingerprint] = useState<string | null>(null);
+  const lastSuccessAtMs = useComputerCache().toPhoneTimeMs(link.lastSuccessAt);
+  const reason = link.failureReason ?? 'unreachable';
+
+  function getRecoveryAction(): { label: string; onPress: () => void } {
+    if (link.untrustedFingerprint)
+      return {
+        label: t('computers.link.review'),
+        onPress: () => setFingerprint(link.untrustedFingerprint),
+      };
+    if (canManageProviderLink(role) && reason !== 'unreachable') {
+      return {
+        label: t('computers.link.fix'),
+        onPress: () => navigation.navigate('LinkProvider', { teamId }),
+      };
+    }
+    return { label: t('common.retry'), onPress: () => void requestListing() };
+  }
+
+  return (
+    <>
+      <Banner
+        tone="danger"
+        icon={link.isRefreshing ? 'spinner' : TriangleAlert}
+        title={t(`computers.link.failures.${reason}`)}
+        message={formatLastSeen(lastSuccessAtMs, Date.now())}
+        trailing={<TextButton tone="danger" {...getRecoveryAction()} />}
+      />
+      <CertificateSheet
+        fingerprint={fingerprint}
+        isLoading={trustCertificate.isPending}
+        error={getOptionalErrorMessage(trustCertificate.error)}
+        onConfirm={confirmed =>
+          trustCertificate.mutate(confirmed, { onSuccess: () => setFingerprint(null) })
+        }
+        onClose={() => setFingerprint(null)}
+      />
+    </>
+  );
+}

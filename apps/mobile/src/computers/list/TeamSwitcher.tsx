@@ -1,0 +1,53 @@
+import type { Team } from '@wardroom/contracts/teams';
+import { Avatar, Icon, MenuSheet, spacing, Text, Touchable } from '@wardroom/design';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+export interface TeamSwitcherProps {
+  team: Team;
+  teams: Team[];
+  onSelectTeam: (teamId: string) => void;
+}
+
+export function TeamSwitcher({ team, teams, onSelectTeam }: TeamSwitcherProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const teamName = (
+    <Text variant="heading" numberOfLines={1} style={styles.name}>
+      {team.name}
+    </Text>
+  );
+  if (teams.length === 1) return teamName;
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('computers.list.switchTeamFrom', { teamName: team.name })}
+        hitSlop={spacing.md}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        {teamName}
+        <Icon glyph={ChevronDown} size={18} color="muted" />
+      </Touchable>
+      <MenuSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('computers.list.switchTeam')}
+        items={teams.map(({ id, name }) => ({
+          label: name,
+          leading: <Avatar id={id} name={name} shape="square" />,
+          isSelected: id === team.id,
+          onPress: () => onSelectTeam(id),
+        }))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+});

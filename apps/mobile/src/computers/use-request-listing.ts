@@ -1,0 +1,14 @@
+import { listComputersEndpoint } from '@wardroom/contracts/computers';
+import { useServices } from '../services/context';
+import { useShowError } from '../shell/use-show-error';
+import { computerQueryKeys } from './cache';
+
+/** Asks the server to list the provider now. `computers.changed` follows when the listing ends. */
+export function useRequestListing(teamId: string): () => Promise<void> {
+  const { api, queryClient } = useServices();
+  const showError = useShowError();
+  return () =>
+    api
+      .request(listComputersEndpoint, { params: { teamId }, query: { refresh: 'true' } })
+      .then(() => queryClient.invalidateQueries({ queryKey: computerQueryKeys.all }), showError);
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { canManageProviderLink } from '@wardroom/contracts/computers';
+import { IconButton, Screen } from '@wardroom/design';
+import Plug from 'lucide-react-native/icons/plug';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoTeamState } from '../computers/list/EmptyStates';
+import { ListSkeleton } from '../computers/list/ListSkeleton';
+import { TeamComputers } from '../computers/list/TeamComputers';
+import { useSelectedTeam } from '../computers/list/use-selected-team';
+import { QueryFallback } from '../shell/QueryFallback';
+import { SearchableTabHeader } from '../shell/SearchableTabHeader';
+import { useTeams } from '../teams/use-teams';
+
+export function ComputersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const teamsQuery = useTeams();
+  const teams = teamsQuery.data ?? [];
+  const [team, selectTeam] = useSelectedTeam(teams);
+  const [searchText, setSearchText] = useState('');
+
+  function renderContent(): ReactElement {
+    if (team) {
+      return (
+        <TeamComputers
+          key={team.id}
+          team={team}
+          teams={teams}
+          onSelectTeam={selectTeam}
+          searchText={searchText}
+          onClearSearch={() => setSearchText('')}
+        />
+      );
+    }
+    if (teamsQuery.data?.length === 0) return <NoTeamState />;
+    return <QueryFallback query={teamsQuery} skeleton={<ListSkeleton />} />;
+  }
+
+  return (
+    <Screen>
+      <SearchableTabHeader
+        title={t('tabs.Computers')}
+        searchLabel={t('computers.list.search')}
+        canSearch={team !== undefined}
+        searchText={searchText}
+        onChangeSearchText={setSearchText}
+      >
+        {team && canManageProviderLink(team.role) && (
+          <IconButton
+            icon={Plug}
+            variant="raised"
+            label={t('computers.link.manage')}
+            onPress={() => navigation.navigate('LinkProvider', { teamId: team.id })}
+          />
+        )}
+      </SearchableTabHeader>
+      {renderContent()}
+    </Screen>
+  );
+}
