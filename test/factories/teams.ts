@@ -13,15 +13,13 @@ export async function createTeam(server, { owner, admins = [], members = [], nam
     .insert(teams)
     .values({ name, ownerId: owner.id, createdAt: new Date(createdAtMs) })
     .returning();
-  await server.database
-    .insert(teamMembers)
-    .values(
-      roles.map((role, index) => ({
-        ...role,
-        teamId: team.id,
-        joinedAt: new Date(createdAtMs + index),
-      })),
-    );
+  await server.database.insert(teamMembers).values(
+    roles.map((role, index) => ({
+      ...role,
+      teamId: team.id,
+      joinedAt: new Date(createdAtMs + index),
+    })),
+  );
   return team;
 }
 
@@ -36,4 +34,15 @@ export async function createInvite(server, { team, inviter, email }) {
     body: { email },
   });
   return { ...invite, token: getInviteToken(server.mailbox.getLastMail(invite.email)) };
+}
+
+/** A team with a new user in each role, and a new user outside it. */
+export async function createTeamWithRoles(server) {
+  const [owner, admin, member, outsider] = await Promise.all(
+    ['Olive Owner', 'Adam Admin', 'Mia Member', 'Oscar Outsider'].map(displayName =>
+      server.createUser({ displayName }),
+    ),
+  );
+  const team = await createTeam(server, { owner, admins: [admin], members: [member] });
+  return { team, owner, admin, member, outsider };
 }

@@ -1,27 +1,97 @@
 import {
+  acceptInviteEndpoint,
+  changeTeamRoleEndpoint,
+  createInviteEndpoint,
   createTeamEndpoint,
+  declineInviteEndpoint,
   deleteTeamEndpoint,
   getTeamEndpoint,
+  leaveTeamEndpoint,
+  listReceivedInvitesEndpoint,
   listTeamsEndpoint,
+  listTeamSuccessionsEndpoint,
+  lookUpInviteEndpoint,
+  removeTeamMemberEndpoint,
+  revokeInviteEndpoint,
+  transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
-import { handleEndpoint } from '../http/route';
+import { handleEndpoint, type Route } from '../http/route';
+import { createInviteLinkRoutes } from './invites/link-routes';
+import { deleteExpiredInvites } from './invites/pending-invites';
+import {
+  acceptInvite,
+  declineInvite,
+  listReceivedInvites,
+  lookUpInvite,
+} from './invites/received-invites';
+import { createInvite, revokeInvite } from './invites/sent-invites';
+import { changeTeamRole, leaveTeam, removeTeamMember, transferTeam } from './members';
 import { createTeam, deleteTeam, getTeamDetail, listTeams } from './teams';
+import { createTeamsUserData, listTeamSuccessions } from './user-data';
+
+function createTeamRoutes(context: ServerContext): Route[] {
+  return [
+    handleEndpoint(listTeamsEndpoint, ({ caller }) => listTeams(context.database, caller.userId)),
+    handleEndpoint(createTeamEndpoint, ({ caller, body }) =>
+      createTeam(context, caller.userId, body.name),
+    ),
+    handleEndpoint(getTeamEndpoint, ({ caller, params }) =>
+      getTeamDetail(context, caller.userId, params.teamId),
+    ),
+    handleEndpoint(deleteTeamEndpoint, ({ caller, params }) =>
+      deleteTeam(context, caller.userId, params.teamId),
+    ),
+    handleEndpoint(changeTeamRoleEndpoint, ({ caller, params, body }) =>
+      changeTeamRole(context, caller.userId, params, body.role),
+    ),
+    handleEndpoint(removeTeamMemberEndpoint, ({ caller, params }) =>
+      removeTeamMember(context, caller.userId, params),
+    ),
+    handleEndpoint(transferTeamEndpoint, ({ caller, params }) =>
+      transferTeam(context, caller.userId, params),
+    ),
+    handleEndpoint(leaveTeamEndpoint, ({ caller, params }) =>
+      leaveTeam(context, caller.userId, params.teamId),
+    ),
+    handleEndpoint(listTeamSuccessionsEndpoint, ({ caller }) =>
+      listTeamSuccessions(context.database, caller.userId),
+    ),
+  ];
+}
+
+function createInviteRoutes(context: ServerContext): Route[] {
+  return [
+    handleEndpoint(createInviteEndpoint, ({ caller, params, body }) =>
+      createInvite(context, { teamId: params.teamId, inviterId: caller.userId, email: body.email }),
+    ),
+    handleEndpoint(revokeInviteEndpoint, ({ caller, params }) =>
+      revokeInvite(context, caller.userId, params),
+    ),
+    handleEndpoint(listReceivedInvitesEndpoint, ({ caller }) =>
+      listReceivedInvites(context, caller.userId),
+    ),
+    handleEndpoint(lookUpInviteEndpoint, ({ caller, body }) =>
+      lookUpInvite(context, caller.userId, body.token),
+    ),
+    handleEndpoint(acceptInviteEndpoint, ({ caller, params }) =>
+      acceptInvite(context, caller.userId, params.inviteId),
+    ),
+    handleEndpoint(declineInviteEndpoint, ({ caller, params }) =>
+      declineInvite(context, caller.userId, params.inviteId),
+    ),
+  ];
+}
 
 export function createTeamsModule(context: ServerContext): DomainModule {
   return {
     routes: [
-      handleEndpoint(listTeamsEndpoint, ({ caller }) => listTeams(context.database, caller.userId)),
-      handleEndpoint(createTeamEndpoint, ({ caller, body }) =>
-        createTeam(context, caller.userId, body.name),
-      ),
-      handleEndpoint(getTeamEndpoint, ({ caller, params }) =>
-        getTeamDetail(context, caller.userId, params.teamId),
-      ),
-      handleEndpoint(deleteTeamEndpoint, ({ caller, params }) =>
-        deleteTeam(context, caller.userId, params.teamId),
-      ),
+      ...createTeamRoutes(context),
+      ...createInviteRoutes(context),
+      ...createInviteLinkRoutes(context),
     ],
+    userData: createTeamsUserData(context),
+    deleteExpiredData: () => deleteExpiredInvites(context.database, context.clock.now()),
   };
 }

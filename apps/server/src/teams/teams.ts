@@ -1,13 +1,13 @@
 import { TEAM_ROLES, type Team, type TeamDetail, type TeamMember } from '@wardroom/contracts/teams';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { lockAccount } from '../account/profile';
 import { publicProfileColumns, users } from '../account/tables';
 import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import { getFirstRow } from '../database/rows';
-import { lockAccount } from './account-lock';
 import { notifyMembershipChanged, notifyTeamUpdated } from './events';
 import { listTeamInvites, revokeTeamInvites } from './invites/pending-invites';
 import { lockTeam, requireTeamRole } from './membership';

@@ -1,5 +1,5 @@
 import type { TeamInvite } from '@wardroom/contracts/teams';
-import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { notifyInviteRecipients } from '../events';
 import { invites } from '../tables';
@@ -39,4 +39,8 @@ export async function revokeTeamInvites(
   const emails = revokedInvites.map(invite => invite.email);
   await notifyInviteRecipients(transaction, emails);
   return revokedInvites.length;
+}
+
+export async function deleteExpiredInvites(executor: Executor, now: Date): Promise<void> {
+  await executor.delete(invites).where(lte(invites.expiresAt, now));
 }

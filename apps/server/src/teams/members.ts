@@ -1,0 +1,129 @@
+import {
+  TEAM_MANAGER_ROLES,
+  type AssignableRole,
+  type TeamMemberParams,
+} from '@wardroom/contracts/teams';
+import { and, eq } from 'drizzle-orm';
+import { AppError } from '../app-error';
+import { recordAuditEvent } from '../audit/audit-log';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import { notifyMembershipChanged, notifyTeamUpdated } from './events';
+import { revokeTeamInvites } from './invites/pending-invites';
+import { lockTeam, matchTeamMember, requireTeamRole } from './membership';
+import { invites, teamMembers, teams } from './tables';
+
+const NON_OWNER_ROLES: AssignableRole[] = ['admin', 'member'];
+
+/** The previous owner becomes an admin. Requires the team's lock. */
+export async function setTeamOwner(
+  transaction: Executor,
+  teamId: string,
+  ownerId: string,
+): Promise<void> {
+  await transaction
+    .update(teamMembers)
+    .set({ role: 'admin' })
+    .where(and(eq(teamMembers.teamId, teamId), eq(teamMembers.role, 'owner')));
+  await transaction
+    .update(teamMembers)
+    .set({ role: 'owner' })
+    .where(matchTeamMember(teamId, ownerId));
+  await transaction.update(teams).set({ ownerId }).where(eq(teams.id, teamId));
+  await notifyTeamUpdated(transaction, teamId);
+}
+
+/**
+ * Also revokes the member's invites, with which they could rejoin under another address. Requires
+ * the team's lock.
+ */
+export async function deleteMembership(
+  transaction: Executor,
+  teamId: string,
+  memberId: string,
+): Promise<void> {
+  await revokeTeamInvites(transaction, teamId, eq(invites.inviterId, memberId));
+  await notifyMembershipChanged(transaction, teamId);
+  await transaction.delete(teamMembers).where(matchTeamMember(teamId, memberId));
+}
+
+export async function changeTeamRole(
+  { database, clock }: ServerContext,
+  actorId: string,
+  { teamId, memberId }: TeamMemberParams,
+  role: AssignableRole,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    await lockTeam(transaction, teamId);
+    await requireTeamRole(transaction, teamId, actorId, TEAM_MANAGER_ROLES);
+    if (memberId === actorId) throw new AppError('forbidden', 'memberId is the caller');
+    await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
+    await transaction.update(teamMembers).set({ role }).where(matchTeamMember(teamId, memberId));
+    await notifyTeamUpdated(transaction, teamId);
+    await recordAuditEvent(transaction, {
+      action: role === 'admin' ? 'team_member.promoted' : 'team_member.demoted',
+      actorId,
+      subjectId: memberId,
+      teamId,
+      createdAt: clock.now(),
+    });
+  });
+}
+
+export async function removeTeamMember(
+  { database, clock }: ServerContext,
+  actorId: string,
+  { teamId, memberId }: TeamMemberParams,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    await lockTeam(transaction, teamId);
+    await requireTeamRole(transaction, teamId, actorId, ['owner']);
+    await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
+    await deleteMembership(transaction, teamId, memberId);
+    await recordAuditEvent(transaction, {
+      action: 'team_member.removed',
+      actorId,
+      subjectId: memberId,
+      teamId,
+      createdAt: clock.now(),
+    });
+  });
+}
+
+export async function transferTeam(
+  { database, clock }: ServerContext,
+  actorId: string,
+  { teamId, memberId }: TeamMemberParams,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    await lockTeam(transaction, teamId);
+    await requireTeamRole(transaction, teamId, actorId, ['owner']);
+    await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
+    await setTeamOwner(transaction, teamId, memberId);
+    await recordAuditEvent(transaction, {
+      action: 'team.transferred',
+      actorId,
+      subjectId: memberId,
+      teamId,
+      createdAt: clock.now(),
+    });
+  });
+}
+
+export async function leaveTeam(
+  { database, clock }: ServerContext,
+  userId: string,
+  teamId: string,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    await lockTeam(transaction, teamId);
+    await requireTeamRole(transaction, teamId, userId, NON_OWNER_ROLES);
+    await deleteMembership(transaction, teamId, userId);
+    await recordAuditEvent(transaction, {
+      action: 'team.left',
+      actorId: userId,
+      teamId,
+      createdAt: clock.now(),
+    });
+  });
+}
