@@ -1,4 +1,6 @@
+import { sendChatRequestEndpoint } from '@wardroom/contracts/discovery';
 import { blocks, chatRequests } from '@wardroom/server/discovery/tables';
+import { broadcastEvent } from '@wardroom/server/realtime/broadcast';
 
 /** Makes two users contacts, without creating their conversation. */
 export async function createAcceptedRequest(server, sender, recipient) {
@@ -14,4 +16,33 @@ export async function createBlock(server, blocker, blockedUser) {
   await server.database
     .insert(blocks)
     .values({ blockerId: blocker.id, blockedId: blockedUser.id, createdAt: server.clock.now() });
+}
+
+export function createDiscoverableUsers(server, count) {
+  return Promise.all(
+    Array.from({ length: count }, () => server.createUser({ discoverable: true })),
+  );
+}
+
+export function sendChatRequest(sender, recipient, note) {
+  return sender.request(sendChatRequestEndpoint, { body: { toId: recipient.id, note } });
+}
+
+/** Two new discoverable users, and the `params` of a pending request between them. */
+export async function createPendingRequest(server, note) {
+  const [sender, recipient] = await createDiscoverableUsers(server, 2);
+  const { requestId } = await sendChatRequest(sender, recipient, note);
+  return { sender, recipient, params: { requestId } };
+}
+
+/** Resolves to the broadcast events that `user` receives as a result of `operation`. */
+export async function collectBroadcastEvents(server, user, operation) {
+  // Notifications arrive in commit order, so the markers enclose exactly the operation's events.
+  const socket = await user.connectSocket();
+  await broadcastEvent(server.database, [user.id], { type: 'start_marker' });
+  await operation();
+  await broadcastEvent(server.database, [user.id], { type: 'end_marker' });
+  const startIndex = socket.events.indexOf(await socket.waitForEvent('start_marker'));
+  const endIndex = socket.events.indexOf(await socket.waitForEvent('end_marker'));
+  return socket.events.slice(startIndex + 1, endIndex);
 }

@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { publicProfileColumns, users } from '../account/tables';
 import { AppError } from '../app-error';
 import type { ServerContext } from '../context';
@@ -7,6 +7,16 @@ import type { Executor } from '../database/connection';
 import { notifyContactsUpdated } from './contacts';
 import { blocks, chatRequests } from './tables';
 import { lockUserPair } from './user-pair';
+
+export async function hasBlockBetween(
+  executor: Executor,
+  userId: string,
+  peerId: string,
+): Promise<boolean> {
+  const pairIds = [userId, peerId];
+  const isInPair = and(inArray(blocks.blockerId, pairIds), inArray(blocks.blockedId, pairIds));
+  return (await executor.$count(blocks, isInPair)) > 0;
+}
 
 export function listBlockedUsers(executor: Executor, userId: string): Promise<PublicProfile[]> {
   return executor

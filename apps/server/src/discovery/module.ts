@@ -1,7 +1,13 @@
 import {
+  acceptChatRequestEndpoint,
   blockUserEndpoint,
+  declineChatRequestEndpoint,
+  discoverProfilesEndpoint,
   listBlockedUsersEndpoint,
+  listChatRequestsEndpoint,
   listContactsEndpoint,
+  reportUserEndpoint,
+  sendChatRequestEndpoint,
   unblockUserEndpoint,
 } from '@wardroom/contracts/discovery';
 import type { ServerContext } from '../context';
@@ -9,12 +15,34 @@ import type { DomainModule } from '../domain-module';
 import { handleEndpoint } from '../http/route';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 import { listContacts } from './contacts';
+import { discoverProfiles } from './discover';
+import { reportUser, startReportWorker } from './reports';
+import { acceptChatRequest, declineChatRequest } from './requests/answer-request';
+import { deleteExpiredRequests } from './requests/expiry';
+import { listChatRequests } from './requests/list-requests';
+import { sendChatRequest } from './requests/send-request';
+import { createDiscoveryUserData } from './user-data';
 
 export function createDiscoveryModule(context: ServerContext): DomainModule {
-  const { database } = context;
+  const { database, clock } = context;
   return {
     routes: [
+      handleEndpoint(discoverProfilesEndpoint, ({ caller, query }) =>
+        discoverProfiles(database, caller.userId, query),
+      ),
       handleEndpoint(listContactsEndpoint, ({ caller }) => listContacts(database, caller.userId)),
+      handleEndpoint(listChatRequestsEndpoint, ({ caller }) =>
+        listChatRequests(context, caller.userId),
+      ),
+      handleEndpoint(sendChatRequestEndpoint, ({ caller, body }) =>
+        sendChatRequest(context, caller.userId, body),
+      ),
+      handleEndpoint(acceptChatRequestEndpoint, ({ caller, params }) =>
+        acceptChatRequest(context, caller.userId, params.requestId),
+      ),
+      handleEndpoint(declineChatRequestEndpoint, ({ caller, params }) =>
+        declineChatRequest(context, caller.userId, params.requestId),
+      ),
       handleEndpoint(listBlockedUsersEndpoint, ({ caller }) =>
         listBlockedUsers(database, caller.userId),
       ),
@@ -24,6 +52,12 @@ export function createDiscoveryModule(context: ServerContext): DomainModule {
       handleEndpoint(unblockUserEndpoint, ({ caller, params }) =>
         unblockUser(database, caller.userId, params.userId),
       ),
+      handleEndpoint(reportUserEndpoint, ({ caller, body }) =>
+        reportUser(context, caller.userId, body),
+      ),
     ],
+    userData: createDiscoveryUserData(context),
+    startWorker: () => startReportWorker(context),
+    deleteExpiredData: () => deleteExpiredRequests(database, clock.now()),
   };
 }
