@@ -78,10 +78,10 @@ CREATE TABLE "conversations" (
 	"kind" text NOT NULL,
 	"name" text,
 	"created_by" uuid NOT NULL,
-	"member_key" text,
+	"fixed_member_ids" uuid[],
 	"sequence" integer DEFAULT 0 NOT NULL,
 	"last_message_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "conversations_memberKey_unique" UNIQUE("member_key")
+	CONSTRAINT "conversations_fixedMemberIds_unique" UNIQUE("fixed_member_ids")
 );
 --> statement-breakpoint
 CREATE TABLE "hidden_messages" (

@@ -2,10 +2,18 @@ import { eq } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { getFirstRow } from '../database/rows';
 import { broadcastConversationUpdate } from './conversation-events';
-import { conversations, memberships } from './tables';
+import { insertMemberships } from './membership';
+import { conversations } from './tables';
 
-function buildMemberKey(memberIds: string[]): string {
-  return [...memberIds].sort().join(',');
+/** Resolves to one row or none. */
+export async function selectByFixedMembers(
+  executor: Executor,
+  memberIds: string[],
+): Promise<{ id: string }[]> {
+  return executor
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(eq(conversations.fixedMemberIds, [...memberIds].sort()));
 }
 
 /** Returns the id of the one conversation of exactly `memberIds`, whose first entry is the creator. */
@@ -15,28 +23,17 @@ export function ensureConversation(
   memberIds: [string, ...string[]],
   now: Date,
 ): Promise<string> {
-  const memberKey = buildMemberKey(memberIds);
+  const fixedMemberIds = [...memberIds].sort();
   return executor.transaction(async transaction => {
     const [created] = await transaction
       .insert(conversations)
-      .values({ kind, memberKey, createdBy: memberIds[0], lastMessageAt: now })
+      .values({ kind, fixedMemberIds, createdBy: memberIds[0], lastMessageAt: now })
       .onConflictDoNothing()
       .returning();
-    if (!created) {
-      const existing = await transaction
-        .select()
-        .from(conversations)
-        .where(eq(conversations.memberKey, memberKey));
-      return getFirstRow(existing).id;
-    }
-    const conversationId = created.id;
-    await transaction
-      .insert(memberships)
-      .values(
-        memberIds.map(userId => ({ conversationId, userId, joinedAt: now, lastReadAt: now })),
-      );
-    await broadcastConversationUpdate(transaction, memberIds, conversationId);
-    return conversationId;
+    if (!created) return getFirstRow(await selectByFixedMembers(transaction, memberIds)).id;
+    await insertMemberships(transaction, created.id, memberIds, now);
+    await broadcastConversationUpdate(transaction, memberIds, created.id);
+    return created.id;
   });
 }
 

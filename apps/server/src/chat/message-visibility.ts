@@ -8,16 +8,20 @@ interface Viewer {
   joinedAt: Date | SQLWrapper;
 }
 
+export function excludeMessagesHiddenBy(userId: Viewer['userId']): SQL {
+  return sql`NOT EXISTS (
+    SELECT FROM ${hiddenMessages}
+    WHERE ${hiddenMessages.messageId} = ${messages.id} AND ${hiddenMessages.userId} = ${userId}
+  )`;
+}
+
 /** A condition on `messages`. `viewer` is a membership row, or the `memberships` table in a join. */
 export function matchVisibleMessages(viewer: Viewer): SQL | undefined {
   return and(
     eq(messages.conversationId, viewer.conversationId),
     gt(messages.createdAt, viewer.joinedAt),
     ne(messages.state, 'hidden'),
-    sql`NOT EXISTS (
-      SELECT FROM ${hiddenMessages}
-      WHERE ${hiddenMessages.messageId} = ${messages.id} AND ${hiddenMessages.userId} = ${viewer.userId}
-    )`,
+    excludeMessagesHiddenBy(viewer.userId),
   );
 }
 

@@ -1,6 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addGroupAdminEndpoint,
+  addGroupMembersEndpoint,
+  createGroupEndpoint,
+  deleteMessageEndpoint,
+  getConversationEndpoint,
+  hideMessageEndpoint,
+  listChangesEndpoint,
+  listConversationsEndpoint,
+  listMessagesEndpoint,
+  openDirectConversationEndpoint,
+  readEvent,
+  removeGroupMemberEndpoint,
+  renameGroupEndpoint,
+  sendMessageEvent,
+} from '@wardroom/contracts/chat';
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
+import { handleEndpoint } from '../http/route';
+import { sendEvent } from '../realtime/connection';
+import { handleEvent } from '../realtime/event-handler';
+import { getConversation, listConversations, openDirectConversation } from './conversations';
+import {
+  addGroupAdmin,
+  addGroupMembers,
+  createGroup,
+  removeGroupMember,
+  renameGroup,
+} from './groups';
+import { deleteMessageForEveryone, hideMessage } from './messages/deletion';
+import { createDeliverySubscription } from './messages/delivery';
+import { listChanges, listMessages } from './messages/pages';
+import { createMessageSender } from './messages/sending';
+import { markConversationRead } from './read-state';
+import { createChatUserDataHandler } from './user-data';
 
-export function createChatModule(_context: ServerContext): DomainModule {
-  return { routes: [] };
+export function createChatModule(context: ServerContext): DomainModule {
+  const instanceId = randomUUID();
+  const sendMessage = createMessageSender(context, instanceId);
+  return {
+    routes: [
+      handleEndpoint(listConversationsEndpoint, ({ caller, query }) =>
+        listConversations(context, caller.userId, query.cursor),
+      ),
+      handleEndpoint(getConversationEndpoint, ({ caller, params }) =>
+        getConversation(context, caller.userId, params.conversationId),
+      ),
+      handleEndpoint(openDirectConversationEndpoint, ({ caller, body }) =>
+        openDirectConversation(context, caller.userId, body.peerId),
+      ),
+      handleEndpoint(listMessagesEndpoint, ({ caller, params, query }) =>
+        listMessages(context, caller.userId, params.conversationId, query.before),
+      ),
+      handleEndpoint(listChangesEndpoint, ({ caller, params, query }) =>
+        listChanges(context, caller.userId, params.conversationId, query.after),
+      ),
+      handleEndpoint(deleteMessageEndpoint, ({ caller, params }) =>
+        deleteMessageForEveryone(context, caller.userId, params.messageId),
+      ),
+      handleEndpoint(hideMessageEndpoint, ({ caller, params }) =>
+        hideMessage(context, caller.userId, params.messageId),
+      ),
+      handleEndpoint(createGroupEndpoint, ({ caller, body }) =>
+        createGroup(context, caller.userId, body),
+      ),
+      handleEndpoint(renameGroupEndpoint, ({ caller, params, body }) =>
+        renameGroup(context, caller.userId, params.conversationId, body.name),
+      ),
+      handleEndpoint(addGroupMembersEndpoint, ({ caller, params, body }) =>
+        addGroupMembers(context, caller.userId, params.conversationId, body.memberIds),
+      ),
+      handleEndpoint(removeGroupMemberEndpoint, ({ caller, params }) =>
+        removeGroupMember(context, caller.userId, params),
+      ),
+      handleEndpoint(addGroupAdminEndpoint, ({ caller, params }) =>
+        addGroupAdmin(context, caller.userId, params),
+      ),
+    ],
+    eventHandlers: [
+      handleEvent(sendMessageEvent, async (event, connection) =>
+        sendEvent(connection, await sendMessage(connection.userId, event)),
+      ),
+      handleEvent(readEvent, (event, { userId }) => markConversationRead(context, userId, event)),
+    ],
+    subscriptions: [createDeliverySubscription(context, instanceId)],
+    userData: createChatUserDataHandler(context),
+  };
 }

@@ -13,7 +13,7 @@ export const conversations = pgTable('conversations', {
     .notNull()
     .references(() => users.id),
   /** The sorted member ids of a direct or assistant conversation, of which only one may exist. */
-  memberKey: text().unique(),
+  fixedMemberIds: uuid().array().unique(),
   /** The sequence number of the latest change. */
   sequence: integer().notNull().default(0),
   /** The next message is later than this. A join advances it too, to the new `joinedAt`. */

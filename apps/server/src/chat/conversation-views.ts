@@ -1,0 +1,127 @@
+import {
+  CONVERSATION_PAGE_SIZE,
+  MAX_UNREAD_COUNT,
+  type Conversation,
+  type ConversationMember,
+  type SendPermission,
+} from '@wardroom/contracts/chat';
+import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { publicProfileColumns, users } from '../account/tables';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import { matchVisibleMessages } from './message-visibility';
+import { decodeMessages } from './messages/message-rows';
+import { conversations, memberships, messages, type ConversationRow } from './tables';
+
+const sendPermission = sql<SendPermission>`CASE
+  WHEN ${conversations.kind} <> 'direct' THEN 'allowed'
+  WHEN (
+    SELECT count(*) FROM ${memberships} WHERE ${memberships.conversationId} = ${conversations.id}
+  ) < 2 THEN 'peer_deleted'
+  WHEN has_chat_consent(${conversations.fixedMemberIds}[1], ${conversations.fixedMemberIds}[2])
+    THEN 'allowed'
+  ELSE 'request_required'
+END`;
+
+const isUnread = and(
+  matchVisibleMessages(memberships),
+  gt(messages.createdAt, memberships.lastReadAt),
+  eq(messages.state, 'sent'),
+  sql`${messages.senderId} IS DISTINCT FROM ${memberships.userId}`,
+);
+
+const unreadCount = sql<number>`(
+  SELECT count(*)::integer
+  FROM (SELECT FROM ${messages} WHERE ${isUnread} LIMIT ${MAX_UNREAD_COUNT}) AS unread
+)`;
+
+async function loadMembers(
+  executor: Executor,
+  rows: ConversationRow[],
+): Promise<Map<string, ConversationMember[]>> {
+  const membersById = new Map<string, ConversationMember[]>(rows.map(({ id }) => [id, []]));
+  const memberRows = await executor
+    .select({
+      ...publicProfileColumns,
+      role: memberships.role,
+      conversationId: memberships.conversationId,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(inArray(memberships.conversationId, [...membersById.keys()]))
+    .orderBy(memberships.joinedAt, memberships.userId);
+  for (const { conversationId, ...member } of memberRows) {
+    membersById.get(conversationId)?.push(member);
+  }
+  return membersById;
+}
+
+/** A deleted account has no membership, but a direct conversation still shows it as the peer. */
+function addDeletedPeer(row: ConversationRow, members: ConversationMember[]): ConversationMember[] {
+  const peerId = row.fixedMemberIds?.find(id => !members.some(member => member.id === id));
+  if (!peerId) return members;
+  return [...members, { id: peerId, displayName: '', avatarId: null, role: 'member' }];
+}
+
+/**
+ * Returns up to one page of the user's conversations that match `condition`, by id. One statement
+ * reads `sequence`, the last message and the unread count, so that they agree.
+ */
+export async function loadConversationViews(
+  context: ServerContext,
+  userId: string,
+  condition: SQL | undefined,
+): Promise<Conversation[]> {
+  const { database } = context;
+  const lastMessages = database
+    .select()
+    .from(messages)
+    .where(matchVisibleMessages(memberships))
+    .orderBy(desc(messages.createdAt))
+    .limit(1)
+    .as('last_messages');
+  const rows = await database
+    .select({
+      conversation: conversations,
+      membership: memberships,
+      lastMessage: {
+        id: lastMessages.id,
+        conversationId: lastMessages.conversationId,
+        senderId: lastMessages.senderId,
+        clientId: lastMessages.clientId,
+        encryptedBody: lastMessages.encryptedBody,
+        attachmentId: lastMessages.attachmentId,
+        state: lastMessages.state,
+        sequence: lastMessages.sequence,
+        createdAt: lastMessages.createdAt,
+      },
+      lastMessageSender: publicProfileColumns,
+      sendPermission,
+      unreadCount,
+    })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .leftJoinLateral(lastMessages, sql`true`)
+    .leftJoin(users, eq(users.id, lastMessages.senderId))
+    .where(and(eq(memberships.userId, userId), condition))
+    .orderBy(memberships.conversationId)
+    .limit(CONVERSATION_PAGE_SIZE);
+
+  const conversationRows = rows.map(row => row.conversation);
+  const messageRows = rows.flatMap(row => row.lastMessage ?? []);
+  const membersById = await loadMembers(database, conversationRows);
+  const decodedMessages = await decodeMessages(context, messageRows);
+
+  return rows.map(({ conversation, membership, lastMessage, ...computedFields }) => ({
+    ...computedFields,
+    id: conversation.id,
+    kind: conversation.kind,
+    name: conversation.name,
+    members: addDeletedPeer(conversation, membersById.get(conversation.id) ?? []),
+    sequence: conversation.sequence,
+    lastMessage: decodedMessages.find(message => message.id === lastMessage?.id) ?? null,
+    lastMessageAt: (lastMessage?.createdAt ?? membership.joinedAt).toISOString(),
+    joinedAt: membership.joinedAt.toISOString(),
+    lastReadAt: membership.lastReadAt.toISOString(),
+  }));
+}

@@ -1,0 +1,42 @@
+interface QueueEntry<Item, Result> {
+  item: Item;
+  resolve: (result: Result) => void;
+  reject: (error: unknown) => void;
+}
+
+/**
+ * Returns a function that queues one item. Items are processed in order, one batch at a time and
+ * without a timer: those that arrive during a batch form the next. `processBatch` returns one
+ * result per item. A failed batch is retried item by item, so one bad item fails alone.
+ */
+export function createBatchQueue<Item, Result>(
+  maxBatchSize: number,
+  processBatch: (items: Item[]) => Promise<Result[]>,
+): (item: Item) => Promise<Result> {
+  const queue: QueueEntry<Item, Result>[] = [];
+  let isDraining = false;
+
+  async function resolveEntries(entries: QueueEntry<Item, Result>[]): Promise<void> {
+    const results = await processBatch(entries.map(entry => entry.item));
+    results.forEach((result, index) => entries[index]?.resolve(result));
+  }
+
+  async function drainQueue(): Promise<void> {
+    isDraining = true;
+    while (queue.length > 0) {
+      const batch = queue.splice(0, maxBatchSize);
+      try {
+        await resolveEntries(batch);
+      } catch {
+        for (const entry of batch) await resolveEntries([entry]).catch(entry.reject);
+      }
+    }
+    isDraining = false;
+  }
+
+  return item =>
+    new Promise((resolve, reject) => {
+      queue.push({ item, resolve, reject });
+      if (!isDraining) void drainQueue();
+    });
+}

@@ -1,0 +1,144 @@
+import {
+  DELETE_FOR_EVERYONE_WINDOW_MS,
+  isWithinDeletionWindow,
+  type Message,
+} from '@wardroom/contracts/chat';
+import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { AppError } from '../../app-error';
+import { deleteAttachments } from '../../attachments/attachments';
+import { recordAuditEvent } from '../../audit/audit-log';
+import type { ServerContext } from '../../context';
+import type { Executor } from '../../database/connection';
+import { broadcastEvent } from '../../realtime/broadcast';
+import { lockConversation } from '../membership';
+import {
+  conversations,
+  hiddenMessages,
+  memberships,
+  messages,
+  type ConversationRow,
+  type MessageRow,
+} from '../tables';
+import { publishMessageChange } from './delivery';
+import { buildMessage, getAttachmentIds, toHiddenRow } from './message-rows';
+
+async function saveSequence(
+  transaction: Executor,
+  conversationId: string,
+  sequence: number,
+): Promise<void> {
+  await transaction
+    .update(conversations)
+    .set({ sequence })
+    .where(eq(conversations.id, conversationId));
+}
+
+/** Finds hidden messages too, so that a repeated deletion succeeds. */
+async function requireMessage(
+  executor: Executor,
+  userId: string,
+  messageId: string,
+): Promise<MessageRow> {
+  const [row] = await executor
+    .select({ message: messages })
+    .from(messages)
+    .innerJoin(memberships, eq(memberships.conversationId, messages.conversationId))
+    .where(
+      and(
+        eq(messages.id, messageId),
+        eq(memberships.userId, userId),
+        gt(messages.createdAt, memberships.joinedAt),
+      ),
+    );
+  if (!row) throw new AppError('not_found', `message ${messageId} does not exist`);
+  return row.message;
+}
+
+async function lockMessage(
+  transaction: Executor,
+  userId: string,
+  messageId: string,
+): Promise<{ conversation: ConversationRow; message: MessageRow }> {
+  const { conversationId } = await requireMessage(transaction, userId, messageId);
+  const conversation = await lockConversation(transaction, conversationId);
+  // The message or the membership may have changed before the lock was granted.
+  return { conversation, message: await requireMessage(transaction, userId, messageId) };
+}
+
+/**
+ * Replaces the messages of the locked `conversation` that match `condition` with tombstones, each
+ * with its own sequence number, and deletes their attachments.
+ */
+export async function eraseMessages(
+  transaction: Executor,
+  conversation: ConversationRow,
+  state: 'deleted' | 'hidden',
+  condition?: SQL,
+): Promise<void> {
+  const rowNumber = sql`row_number() OVER (ORDER BY ${messages.createdAt})`.as('row_number');
+  const targets = transaction
+    .select({ id: messages.id, attachmentId: messages.attachmentId, rowNumber })
+    .from(messages)
+    .where(
+      and(eq(messages.conversationId, conversation.id), ne(messages.state, 'hidden'), condition),
+    )
+    .as('targets');
+  const sequence = sql`${conversation.sequence} + ${targets.rowNumber}`;
+  const erased = await transaction
+    .update(messages)
+    .set({ state, sequence, encryptedBody: null, attachmentId: null })
+    .from(targets)
+    .where(eq(messages.id, targets.id))
+    .returning({ attachmentId: targets.attachmentId });
+  await saveSequence(transaction, conversation.id, conversation.sequence + erased.length);
+  await deleteAttachments(transaction, getAttachmentIds(erased));
+}
+
+export function deleteMessageForEveryone(
+  { database, clock }: ServerContext,
+  userId: string,
+  messageId: string,
+): Promise<Message> {
+  const now = clock.now();
+  return database.transaction(async transaction => {
+    const { conversation, message } = await lockMessage(transaction, userId, messageId);
+    if (message.senderId !== userId)
+      throw new AppError('forbidden', `the caller did not send message ${messageId}`);
+    if (message.state !== 'sent') return buildMessage(message, '');
+    if (!isWithinDeletionWindow(message.createdAt.getTime(), now.getTime())) {
+      const reason = `message ${messageId} is older than ${DELETE_FOR_EVERYONE_WINDOW_MS} ms`;
+      throw new AppError('deletion_window_expired', reason);
+    }
+    await eraseMessages(transaction, conversation, 'deleted', eq(messages.id, messageId));
+    await recordAuditEvent(transaction, {
+      action: 'message.deleted',
+      actorId: userId,
+      subjectId: messageId,
+      createdAt: now,
+    });
+    await publishMessageChange(transaction, messageId);
+    return buildMessage(await requireMessage(transaction, userId, messageId), '');
+  });
+}
+
+export function hideMessage(
+  { database }: ServerContext,
+  userId: string,
+  messageId: string,
+): Promise<Message> {
+  return database.transaction(async transaction => {
+    const { conversation, message } = await lockMessage(transaction, userId, messageId);
+    const sequence = conversation.sequence + 1;
+    await saveSequence(transaction, conversation.id, sequence);
+    await transaction
+      .insert(hiddenMessages)
+      .values({ messageId, userId, conversationId: conversation.id, sequence })
+      .onConflictDoUpdate({
+        target: [hiddenMessages.messageId, hiddenMessages.userId],
+        set: { sequence },
+      });
+    const tombstone = buildMessage(toHiddenRow(message, sequence), '');
+    await broadcastEvent(transaction, [userId], { type: 'message.deleted', message: tombstone });
+    return tombstone;
+  });
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import type { MessageAckEvent, SendMessageEvent } from '@wardroom/contracts/chat';
+import { AppError } from '../../app-error';
+import { loadAttachments } from '../../attachments/attachments';
+import type { ServerContext } from '../../context';
+import { encryptText } from '../../encryption/text-cipher';
+import { createBatchQueue } from './batch-queue';
+import { deliverMessage } from './delivery';
+import { buildMessage, getAttachmentIds } from './message-rows';
+
+/** The ids of one batch must fit a notification's 8,000 bytes. */
+const MAX_BATCH_SIZE = 64;
+
+interface Send {
+  id: string;
+  conversationId: string;
+  senderId: string;
+  clientId: string;
+  body: string;
+  attachmentId: string | null;
+}
+
+/** A row of the send_messages function, which is in migrations/0003_send_messages.sql. */
+type SendResult =
+  | { refusal: 'not_found' | 'message_not_allowed' }
+  | { refusal: null; id: string; sequence: number; createdAt: Date; memberIds: string[] };
+
+export type MessageSender = (
+  senderId: string,
+  event: Omit<SendMessageEvent, 'type'>,
+) => Promise<MessageAckEvent>;
+
+async function storeBatch(
+  { database, keyring, clock }: ServerContext,
+  instanceId: string,
+  sends: Send[],
+): Promise<SendResult[]> {
+  const { rows } = await database.$client.query<SendResult>({
+    // A named statement is prepared once per connection.
+    name: 'send_messages',
+    text: `SELECT * FROM send_messages($1, $2, $3, $4, $5, $6, $7, $8)
+      AS result (refusal, id, sequence, "createdAt", "memberIds")`,
+    values: [
+      sends.map(send => send.id),
+      sends.map(send => send.conversationId),
+      sends.map(send => send.senderId),
+      sends.map(send => send.clientId),
+      sends.map(send => encryptText(keyring, send.body, send.id)),
+      sends.map(send => send.attachmentId),
+      clock.now(),
+      instanceId,
+    ],
+  });
+  return rows;
+}
+
+async function sendBatch(
+  context: ServerContext,
+  instanceId: string,
+  sends: Send[],
+): Promise<SendResult[]> {
+  const results = await storeBatch(context, instanceId, sends);
+  const attachmentsById = await loadAttachments(context, getAttachmentIds(sends));
+  for (const [index, result] of results.entries()) {
+    const send = sends[index];
+    // A resend has the id of the original message, which is already delivered.
+    if (result.refusal || result.id !== send?.id) continue;
+    const { sequence, createdAt } = result;
+    const row = { ...send, sequence, createdAt, state: 'sent' as const };
+    deliverMessage(context, result.memberIds, buildMessage(row, send.body, attachmentsById));
+  }
+  return results;
+}
+
+/** The returned function resolves once the message is committed and delivered on this instance. */
+export function createMessageSender(context: ServerContext, instanceId: string): MessageSender {
+  const createWriter = (): ((send: Send) => Promise<SendResult>) =>
+    createBatchQueue(MAX_BATCH_SIZE, sends => sendBatch(context, instanceId, sends));
+  // One writer delivers while the other waits for PostgreSQL. Each has half of the conversation
+  // ids, so a conversation's messages stay in order.
+  const lowerWriter = createWriter();
+  const upperWriter = createWriter();
+
+  return async (senderId, { conversationId, clientId, body, attachmentId = null }) => {
+    const writer = conversationId < '8' ? lowerWriter : upperWriter;
+    const id = randomUUID();
+    const result = await writer({ id, conversationId, senderId, clientId, body, attachmentId });
+    if (result.refusal) throw new AppError(result.refusal, `message ${clientId} was refused`);
+    const createdAt = result.createdAt.toISOString();
+    return { type: 'message.ack', clientId, id: result.id, createdAt };
+  };
+}

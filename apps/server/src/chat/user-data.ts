@@ -1,0 +1,93 @@
+import { Readable } from 'node:stream';
+import { CHANGE_PAGE_SIZE } from '@wardroom/contracts/chat';
+import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import type { ExportEntry, UserDataHandler } from '../domain-module';
+import { removeMember } from './member-changes';
+import { eraseMessages } from './messages/deletion';
+import { decodeMessages } from './messages/message-rows';
+import { conversations, hiddenMessages, memberships, messages, type MessageRow } from './tables';
+
+/** The user's conversations, and those that the user has written in and left. */
+function matchInvolvedConversations(executor: Executor, userId: string): SQL {
+  const joined = executor
+    .select({ id: memberships.conversationId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const writtenIn = executor
+    .select({ id: messages.conversationId })
+    .from(messages)
+    .where(eq(messages.senderId, userId));
+  return inArray(conversations.id, joined.union(writtenIn));
+}
+
+async function detachUser(transaction: Executor, userId: string): Promise<void> {
+  // Locking in id order, as send_messages does, prevents a deadlock.
+  const lockedConversations = await transaction
+    .select()
+    .from(conversations)
+    .where(matchInvolvedConversations(transaction, userId))
+    .orderBy(conversations.id)
+    .for('no key update');
+  for (const conversation of lockedConversations) {
+    await eraseMessages(transaction, conversation, 'hidden', eq(messages.senderId, userId));
+    await removeMember(transaction, conversation, userId);
+  }
+  await transaction.delete(hiddenMessages).where(eq(hiddenMessages.userId, userId));
+}
+
+/** Yields one JSON line for each message that the user, or the user's assistant, wrote. */
+async function* generateMessageLines(
+  context: ServerContext,
+  userId: string,
+  conversationIds: string[],
+): AsyncGenerator<string> {
+  const isExported = and(
+    eq(messages.state, 'sent'),
+    or(eq(messages.senderId, userId), isNull(messages.senderId)),
+  );
+  for (const conversationId of conversationIds) {
+    let rows: MessageRow[] = [];
+    do {
+      const isAfterPage = gt(messages.sequence, rows.at(-1)?.sequence ?? 0);
+      rows = await context.database
+        .select()
+        .from(messages)
+        .where(and(eq(messages.conversationId, conversationId), isAfterPage, isExported))
+        .orderBy(messages.sequence)
+        .limit(CHANGE_PAGE_SIZE);
+      for (const message of await decodeMessages(context, rows))
+        yield `${JSON.stringify(message)}\n`;
+    } while (rows.length === CHANGE_PAGE_SIZE);
+  }
+}
+
+async function exportUser(context: ServerContext, userId: string): Promise<ExportEntry[]> {
+  const rows = await context.database
+    .select({ id: conversations.id, kind: conversations.kind, name: conversations.name })
+    .from(conversations)
+    .where(matchInvolvedConversations(context.database, userId));
+  const conversationIds = rows.map(row => row.id);
+  return [
+    { path: 'conversations.json', json: rows },
+    {
+      path: 'messages.jsonl',
+      openStream: () =>
+        Readable.from(generateMessageLines(context, userId, conversationIds), {
+          objectMode: false,
+        }),
+    },
+  ];
+}
+
+/** Covers the assistant conversation too. Tombstones stay, so that offline devices erase their copies. */
+export function createChatUserDataHandler(context: ServerContext): UserDataHandler {
+  return {
+    detachUser,
+    // Removes what a request that was in flight during the deletion has added since.
+    purgeUser: userId =>
+      context.database.transaction(transaction => detachUser(transaction, userId)),
+    exportUser: userId => exportUser(context, userId),
+  };
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createGroupEndpoint,
+  getConversationEndpoint,
+  listChangesEndpoint,
+  listMessagesEndpoint,
+  openDirectConversationEndpoint,
+} from '@wardroom/contracts/chat';
+import { storeAttachment } from '@wardroom/server/attachments/attachments';
+import { createMessageSender } from '@wardroom/server/chat/messages/sending';
+import { ConnectionRegistry } from '@wardroom/server/realtime/connection-registry';
+import { createAcceptedRequest } from './discovery';
+import { createTeam } from './teams';
+
+/** Two new users with an accepted request, and their conversation. */
+export async function createDirectConversation(server) {
+  const sender = await server.createUser({ displayName: 'Sender' });
+  const recipient = await server.createUser({ displayName: 'Recipient' });
+  await createAcceptedRequest(server, sender, recipient);
+  const body = { peerId: recipient.id };
+  const { id } = await sender.request(openDirectConversationEndpoint, { body });
+  return { sender, recipient, conversationId: id };
+}
+
+/** Three new teammates, and a group of the first two. */
+export async function createGroup(server) {
+  const admin = await server.createUser({ displayName: 'Admin' });
+  const member = await server.createUser({ displayName: 'Member' });
+  const contact = await server.createUser({ displayName: 'Contact' });
+  await createTeam(server, { owner: admin, members: [member, contact] });
+  const body = { name: 'Test Group', memberIds: [member.id] };
+  const { id } = await admin.request(createGroupEndpoint, { body });
+  return { admin, member, contact, conversationId: id };
+}
+
+export function buildSendEvent(conversationId, fields = {}) {
+  return { type: 'message.send', clientId: randomUUID(), conversationId, body: 'hello', ...fields };
+}
+
+/** Sends as another server instance would, so that no socket is needed. */
+function createRemoteSender(server) {
+  const context = { ...server.context, connections: new ConnectionRegistry() };
+  return createMessageSender(context, randomUUID());
+}
+
+/** Resolves to the message's ack. */
+export function storeMessage(server, sender, conversationId, fields) {
+  return createRemoteSender(server)(sender.id, buildSendEvent(conversationId, fields));
+}
+
+/** Sends the bodies "1" to `count` in order, and resolves to their acks. */
+export function storeNumberedMessages(server, sender, conversationId, count) {
+  const sendMessage = createRemoteSender(server);
+  return Promise.all(
+    listNumberedBodies(count).map(body =>
+      sendMessage(sender.id, buildSendEvent(conversationId, { body })),
+    ),
+  );
+}
+
+export function listNumberedBodies(count) {
+  return Array.from({ length: count }, (_, index) => String(index + 1));
+}
+
+export function storeDocument(server, owner) {
+  const file = {
+    ownerId: owner.id,
+    purpose: 'message',
+    name: 'notes.txt',
+    content: Buffer.from('notes'),
+  };
+  return storeAttachment(server.context, file);
+}
+
+export function fetchConversation(user, conversationId) {
+  return user.request(getConversationEndpoint, { params: { conversationId } });
+}
+
+export function fetchChanges(user, conversationId, after = 0) {
+  return user.request(listChangesEndpoint, { params: { conversationId }, query: { after } });
+}
+
+export function fetchHistory(user, conversationId, before) {
+  return user.request(listMessagesEndpoint, { params: { conversationId }, query: { before } });
+}
+
+/** The bodies of the newest page, oldest first. */
+export async function fetchBodies(user, conversationId) {
+  const { messages } = await fetchHistory(user, conversationId);
+  return messages.map(message => message.body).reverse();
+}
