@@ -2,9 +2,10 @@
  * A user's first `ai.ask` creates a conversation of kind `ai`. Questions and replies are ordinary
  * messages in it, and sync like any others; `message.send` is refused there. One exchange is:
  *
- *   ai.ask -> message.new (question), message.ack, ai.delta ..., message.new (reply), ai.done
+ *   ai.ask -> message.ack, ai.delta ..., ai.done
  *
- * `ai.delta` and `ai.done` go to the asking socket only. If it drops, the server still finishes
+ * The ack and the deltas go to the asking socket, and `ai.done` to all of the user's. The reply's
+ * `message.new` may arrive before or after `ai.done`. If the socket drops, the server still finishes
  * and stores the reply. Every event, and the reply, carries the question's `clientId`.
  */
 import { z } from 'zod';
@@ -13,7 +14,7 @@ import { clientIdSchema, createTextSchema, defineEvent } from '../common';
 
 /**
  * Client to server. A refusal is `error {code, clientId}` and stores nothing. Sending a `clientId`
- * again retries its question if that has no reply.
+ * again retries its question if that has no reply, and is ignored while one is in progress.
  */
 export const askAssistantEvent = defineEvent('ai.ask', {
   clientId: clientIdSchema,
@@ -23,7 +24,6 @@ export type AskAssistantEvent = z.infer<typeof askAssistantEvent>;
 
 /** Client to server. Ends the user's replies in progress, and stores their text so far. */
 export const stopAssistantEvent = defineEvent('ai.stop', {});
-export type StopAssistantEvent = z.infer<typeof stopAssistantEvent>;
 
 /** `text` is appended to the reply. */
 export const assistantDeltaEvent = defineEvent('ai.delta', {
