@@ -113,6 +113,69 @@ CREATE TABLE "messages" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "computer_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"computer_id" uuid NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"outcome" text NOT NULL,
+	"failure_reason" text,
+	"provider_task_id" text,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "computers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"team_id" uuid NOT NULL,
+	"provider_computer_id" text NOT NULL,
+	"provider_path" text NOT NULL,
+	"name" text,
+	"state" text NOT NULL,
+	"error_reason" text,
+	"reported_state" text NOT NULL,
+	"vcpus" double precision,
+	"memory_gb" double precision,
+	"cpu_pct" double precision,
+	"mem_pct" double precision,
+	"uptime_seconds" integer,
+	"live_observed_at" timestamp (3) with time zone,
+	"last_action_id" uuid,
+	"revision" integer NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cpu_histories" (
+	"computer_id" uuid PRIMARY KEY NOT NULL,
+	"samples" jsonb NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "external_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"computer_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"observed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "provider_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"team_id" uuid NOT NULL,
+	"endpoint" text NOT NULL,
+	"encrypted_token" "bytea" NOT NULL,
+	"pinned_fingerprint" text,
+	"failure_reason" text,
+	"untrusted_fingerprint" text,
+	"last_success_at" timestamp (3) with time zone NOT NULL,
+	"last_viewed_at" timestamp (3) with time zone NOT NULL,
+	"is_refresh_requested" boolean NOT NULL,
+	"is_polling" boolean NOT NULL,
+	"poll_started_at" timestamp (3) with time zone NOT NULL,
+	"next_poll_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "provider_links_team_id_unique" UNIQUE("team_id")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -218,6 +281,12 @@ ALTER TABLE "hidden_messages" ADD CONSTRAINT "hidden_messages_user_id_users_id_f
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "computer_actions" ADD CONSTRAINT "computer_actions_computer_id_computers_id_fk" FOREIGN KEY ("computer_id") REFERENCES "public"."computers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "computer_actions" ADD CONSTRAINT "computer_actions_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "computers" ADD CONSTRAINT "computers_team_id_provider_links_team_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."provider_links"("team_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cpu_histories" ADD CONSTRAINT "cpu_histories_computer_id_computers_id_fk" FOREIGN KEY ("computer_id") REFERENCES "public"."computers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "external_changes" ADD CONSTRAINT "external_changes_computer_id_computers_id_fk" FOREIGN KEY ("computer_id") REFERENCES "public"."computers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_links" ADD CONSTRAINT "provider_links_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_requests" ADD CONSTRAINT "chat_requests_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -252,6 +321,14 @@ CREATE UNIQUE INDEX "messages_client_id_index" ON "messages" USING btree ("sende
 CREATE INDEX "messages_history_index" ON "messages" USING btree ("conversation_id","created_at");--> statement-breakpoint
 CREATE INDEX "messages_change_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_attachment_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "computer_actions_computer_id_started_at_index" ON "computer_actions" USING btree ("computer_id","started_at");--> statement-breakpoint
+CREATE INDEX "computer_actions_actor_id_index" ON "computer_actions" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "computer_actions_finished_at_index" ON "computer_actions" USING btree ("finished_at");--> statement-breakpoint
+CREATE INDEX "computer_actions_next_check_at_index" ON "computer_actions" USING btree ("next_check_at") WHERE next_check_at IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "computers_team_id_provider_computer_id_index" ON "computers" USING btree ("team_id","provider_computer_id");--> statement-breakpoint
+CREATE INDEX "external_changes_computer_id_observed_at_index" ON "external_changes" USING btree ("computer_id","observed_at");--> statement-breakpoint
+CREATE INDEX "external_changes_observed_at_index" ON "external_changes" USING btree ("observed_at");--> statement-breakpoint
+CREATE INDEX "provider_links_next_poll_at_index" ON "provider_links" USING btree ("next_poll_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_requests_from_id_to_id_index" ON "chat_requests" USING btree ("from_id","to_id");--> statement-breakpoint
 CREATE INDEX "chat_requests_to_id_state_index" ON "chat_requests" USING btree ("to_id","state");--> statement-breakpoint

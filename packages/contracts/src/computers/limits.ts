@@ -11,3 +11,4 @@ export const COMPUTER_NAME_MAX_LENGTH = 100;
 export const FAILURE_REASON_MAX_LENGTH = 200;
 export const PROVIDER_ENDPOINT_LENGTH = { min: 1, max: 2000 };
 export const PROVIDER_TOKEN_MAX_LENGTH = 4000;
+export const LINK_ATTEMPTS_PER_HOUR = 30;

@@ -21,6 +21,8 @@ export function canControlComputers(role: TeamRole): boolean {
   return role === 'owner' || role === 'admin';
 }
 
+export const LINK_MANAGER_ROLES: readonly TeamRole[] = ['owner'];
+
 export function canManageProviderLink(role: TeamRole): boolean {
-  return role === 'owner';
+  return LINK_MANAGER_ROLES.includes(role);
 }

@@ -1,4 +1,8 @@
 import { lookup } from 'node:dns/promises';
+import ipaddr from 'ipaddr.js';
+import { AppError } from '../../app-error';
+
+const IPV6_GLOBAL_UNICAST_CIDR = '2000::/3';
 
 /** Decides which provider endpoints the server may connect to. */
 export interface EndpointPolicy {
@@ -18,4 +22,29 @@ export function createEndpointPolicy(allowedCidrs: string[]): EndpointPolicy {
       return records.map(record => record.address);
     },
   };
+}
+
+/** Reduces an endpoint, as typed or pasted from a web console, to its origin. */
+export function normalizeEndpoint(policy: EndpointPolicy, endpoint: string): string {
+  const text = endpoint.replace(/\s/g, '');
+  const href = /^[a-z][a-z\d+.-]*:\//i.test(text) ? text : `https://${text}`;
+  if (!URL.canParse(href)) throw new AppError('provider_endpoint_invalid', 'endpoint is not a URL');
+  const { origin, protocol, username, password } = new URL(href);
+  if (username || password)
+    throw new AppError('provider_endpoint_invalid', 'endpoint must not contain credentials');
+  if (protocol !== 'https:' && !policy.trustedOrigins.includes(origin))
+    throw new AppError('provider_endpoint_invalid', 'endpoint must use https://');
+  return origin;
+}
+
+/** True for a public address, and for one within `allowedCidrs`. */
+export function isAddressAllowed(address: string, allowedCidrs: string[]): boolean {
+  // `process` converts an IPv4-mapped IPv6 address to IPv4.
+  const parsedAddress = ipaddr.process(address);
+  const isWithinCidr = (cidr: string): boolean => {
+    const [network, prefixLength] = ipaddr.parseCIDR(cidr);
+    return network.kind() === parsedAddress.kind() && parsedAddress.match(network, prefixLength);
+  };
+  const isRoutable = parsedAddress.kind() === 'ipv4' || isWithinCidr(IPV6_GLOBAL_UNICAST_CIDR);
+  return (isRoutable && parsedAddress.range() === 'unicast') || allowedCidrs.some(isWithinCidr);
 }

@@ -1,0 +1,49 @@
+import type { ComputersChangedEvent, ComputerUpdatedEvent } from '@wardroom/contracts/computers';
+import { inArray } from 'drizzle-orm';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import type { Executor } from '../database/connection';
+import { broadcastEvent } from '../realtime/broadcast';
+import { publishToTopic, subscribeToTopic, type Subscription } from '../realtime/topics';
+import { listTeamMemberIds } from '../teams/membership';
+import { loadComputers } from './computer-views';
+import { computers } from './tables';
+
+/** Keeps a notification under PostgreSQL's 8,000-byte limit. */
+export const COMPUTER_IDS_PER_NOTIFICATION = 100;
+
+const computerUpdateTopic = {
+  channel: 'computer_updated',
+  payloadSchema: z.object({ teamId: z.string(), computerIds: z.array(z.string()) }),
+};
+
+/** Sends `computer.updated` for at most `COMPUTER_IDS_PER_NOTIFICATION` computers. */
+export function publishComputerUpdates(
+  executor: Executor,
+  teamId: string,
+  computerIds: string[],
+): Promise<void> {
+  return publishToTopic(executor, computerUpdateTopic, { teamId, computerIds });
+}
+
+export async function publishListChange(executor: Executor, teamId: string): Promise<void> {
+  const memberIds = await listTeamMemberIds(executor, teamId);
+  await broadcastEvent<ComputersChangedEvent>(executor, memberIds, {
+    type: 'computers.changed',
+    teamId,
+  });
+}
+
+/** Reads the members at delivery, so that a removed member receives nothing further. */
+export function subscribeToComputerUpdates({ database, connections }: ServerContext): Subscription {
+  return subscribeToTopic(computerUpdateTopic, async ({ teamId, computerIds }) => {
+    const updatedComputers = await loadComputers(database, inArray(computers.id, computerIds));
+    const memberIds = await listTeamMemberIds(database, teamId);
+    for (const computer of updatedComputers) {
+      connections.sendToUsers<ComputerUpdatedEvent>(memberIds, {
+        type: 'computer.updated',
+        computer,
+      });
+    }
+  });
+}

@@ -1,0 +1,87 @@
+import { and, eq, lte } from 'drizzle-orm';
+import { addMilliseconds } from '../../clock';
+import type { Executor } from '../../database/connection';
+import { getFirstRow } from '../../database/rows';
+import type { ComputersContext } from '../context';
+import { publishListChange } from '../events';
+import { JOB_LEASE_MS } from '../jobs';
+import { OK_LINK_STATUS, toFailingLinkStatus, type LinkStatusColumns } from '../links/link-status';
+import { catchProviderError, ProviderError } from '../providers/provider-error';
+import { providerLinks, type ProviderLinkRow } from '../tables';
+import { applyListing } from './apply-listing';
+import { fetchListing } from './fetch-listing';
+import { schedulePoll } from './schedule';
+
+async function claimPoll(
+  executor: Executor,
+  linkId: string,
+  now: Date,
+): Promise<ProviderLinkRow | undefined> {
+  const [link] = await executor
+    .update(providerLinks)
+    .set({ isPolling: true, pollStartedAt: now, nextPollAt: addMilliseconds(now, JOB_LEASE_MS) })
+    .where(and(eq(providerLinks.id, linkId), lte(providerLinks.nextPollAt, now)))
+    .returning();
+  return link;
+}
+
+/**
+ * False when the link was replaced or removed, or a later poll has begun. `KEY SHARE` prevents
+ * replacement and removal until the commit, and does not block a viewer's write of `lastViewedAt`.
+ */
+async function isClaimCurrent(
+  transaction: Executor,
+  { id, pollStartedAt }: ProviderLinkRow,
+): Promise<boolean> {
+  const rows = await transaction
+    .select({ id: providerLinks.id })
+    .from(providerLinks)
+    .where(and(eq(providerLinks.id, id), eq(providerLinks.pollStartedAt, pollStartedAt)))
+    .for('key share');
+  return rows.length > 0;
+}
+
+async function finishPoll(
+  transaction: Executor,
+  linkId: string,
+  status: LinkStatusColumns,
+  now: Date,
+): Promise<void> {
+  const isThisLink = eq(providerLinks.id, linkId);
+  const link = await transaction
+    .select()
+    .from(providerLinks)
+    .where(isThisLink)
+    .for('no key update')
+    .then(getFirstRow);
+  const changes = {
+    ...status,
+    lastSuccessAt: status.failureReason ? link.lastSuccessAt : now,
+    isPolling: false,
+    isRefreshRequested: false,
+  };
+  await transaction.update(providerLinks).set(changes).where(isThisLink);
+  await schedulePoll(transaction, { ...link, ...changes }, now);
+  if (link.isRefreshRequested || link.failureReason !== status.failureReason)
+    await publishListChange(transaction, link.teamId);
+}
+
+/** Lists the link's computers into the cache if a listing is due, and schedules the next one. */
+export async function pollLink(context: ComputersContext, linkId: string): Promise<void> {
+  const { database, clock, providers } = context;
+  const link = await claimPoll(database, linkId, clock.now());
+  if (!link) return;
+  const result = await catchProviderError(
+    fetchListing(context, providers.getProvider(link), link.teamId),
+  );
+
+  await database.transaction(async transaction => {
+    if (!(await isClaimCurrent(transaction, link))) return;
+    if (result instanceof ProviderError)
+      return finishPoll(transaction, linkId, toFailingLinkStatus(result), clock.now());
+    const { hasAddedOrRemoved } = await applyListing(transaction, link.teamId, result, clock.now());
+    // PostgreSQL merges this with an identical notification from `finishPoll`.
+    if (hasAddedOrRemoved) await publishListChange(transaction, link.teamId);
+    await finishPoll(transaction, linkId, OK_LINK_STATUS, clock.now());
+  });
+}

@@ -1,0 +1,70 @@
+import {
+  COMPUTER_NAME_MAX_LENGTH,
+  COMPUTERS_PER_TEAM_MAX_COUNT,
+  FAILURE_REASON_MAX_LENGTH,
+} from '@wardroom/contracts/computers';
+import { z } from 'zod';
+import type { ListedComputer, Listing } from './provider';
+import { ProviderError } from './provider-error';
+
+// A provider's responses are untrusted. A malformed optional field becomes null, so that it affects
+// no other field or computer.
+
+const POSTGRES_INTEGER_MAX = 2 ** 31 - 1;
+
+/** One line of at most `maxLength` characters, without control or direction-changing characters. */
+function sanitizeText(text: string, maxLength: number): string | null {
+  const line = text.replace(/[\p{Cc}\p{Cf}\p{Cs}\s]+/gu, ' ').trim();
+  // A code point takes at most two UTF-16 units.
+  const characters = Array.from(line.slice(0, 2 * maxLength + 1));
+  if (characters.length <= maxLength) return line || null;
+  return `${characters.slice(0, maxLength - 1).join('')}…`;
+}
+
+function createOptionalTextSchema(maxLength: number): z.ZodType<string | null> {
+  return z
+    .string()
+    .transform(text => sanitizeText(text, maxLength))
+    .catch(null);
+}
+
+export const nameSchema = createOptionalTextSchema(COMPUTER_NAME_MAX_LENGTH);
+export const failureReasonSchema = createOptionalTextSchema(FAILURE_REASON_MAX_LENGTH);
+
+/** Printable ASCII. It becomes a path segment, so it must not consist of dots alone. */
+export const providerIdSchema = z.string().regex(/^(?!\.+$)[ -~]{1,300}$/);
+
+/** A number that is not negative, possibly written as a string. */
+export const quantitySchema = z
+  .union([z.number(), z.string().min(1).transform(Number)])
+  .pipe(z.number().nonnegative().max(Number.MAX_SAFE_INTEGER))
+  .nullable()
+  .catch(null);
+
+export const uptimeSchema = quantitySchema.transform(seconds =>
+  seconds === null || seconds > POSTGRES_INTEGER_MAX ? null : Math.floor(seconds),
+);
+
+/** `used` as a percentage of `total`, to one decimal and at most 100. */
+export function toPercent(used: number | null, total: number | null): number | null {
+  if (used === null || !total) return null;
+  return Math.min(100, Math.round((used / total) * 1000) / 10);
+}
+
+/** Returns the rows that match `rowSchema`. */
+export function parseRows<Row>(rowSchema: z.ZodType<Row>, rows: unknown[]): Row[] {
+  return rows.flatMap(row => {
+    const result = rowSchema.safeParse(row);
+    return result.success ? [result.data] : [];
+  });
+}
+
+/** Bounds the rows that one response can make the server parse. */
+export const rowsSchema = z.array(z.unknown()).max(4 * COMPUTERS_PER_TEAM_MAX_COUNT);
+
+/** Of two computers with the same id, the later one is kept. */
+export function createListing(computers: ListedComputer[], isComplete: boolean): Listing {
+  if (computers.length > COMPUTERS_PER_TEAM_MAX_COUNT) throw new ProviderError('response_invalid');
+  const computersById = new Map(computers.map(computer => [computer.providerComputerId, computer]));
+  return { computers: [...computersById.values()], isComplete };
+}
