@@ -1,4 +1,4 @@
-import { subscribeToValues } from '../../database/chat/json-column';
+import { subscribeToValues } from '../../database/json-column';
 import { getConversationCollection, queryUnsentMessages } from '../../database/chat/queries';
 import type { Services } from '../../services/services';
 import { createStore, type Unsubscribe } from '../../state/store';
@@ -17,7 +17,6 @@ export class ChatEngine implements ChatContext {
   isStopped = false;
   /** Most recent first. Undefined until the database has been read. */
   readonly conversations = createStore<LocalConversation[] | undefined>(undefined);
-  readonly unsentMessageCount = createStore(0);
   readonly uploadProgress = createStore<UploadProgress>({});
   readonly receivedChanges = createStore<ReceivedChanges>({ messages: [], isLive: false });
   /** The conversation that the user is looking at. */
@@ -42,7 +41,6 @@ export class ChatEngine implements ChatContext {
         this.conversations.setValue(sortConversations(conversations)),
       ),
       subscribeToValues(queryUnsentMessages(database), messages => {
-        this.unsentMessageCount.setValue(messages.length);
         pendingMessages.setValue(sortMessages(messages).filter(({ state }) => state === 'pending'));
       }),
     ];

@@ -1,12 +1,8 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Conversation } from '@wardroom/contracts/chat';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
-import { prepareUpsert } from '../../database/chat/json-column';
-import {
-  fetchRecordsById,
-  getConversationCollection,
-  getMessageCollection,
-} from '../../database/chat/queries';
+import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
+import { getConversationCollection, getMessageCollection } from '../../database/chat/queries';
 import { readPreference, writePreference } from '../../database/preferences';
 import { EMPTY_DRAFT, getDraftPreference } from '../draft';
 import { selectFormerMembers, type LocalConversation } from '../local-conversation';

@@ -1,8 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import type { ConversationRecord } from '../../database/chat/conversation-record';
-import { prepareUpsert } from '../../database/chat/json-column';
+import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
 import {
-  fetchRecordsById,
   getConversationCollection,
   getMessageCollection,
   queryVisibleMessages,

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { HISTORY_PAGE_SIZE } from '@wardroom/contracts/chat';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSocketReady } from '../../api/hooks';
-import { subscribeToValues } from '../../database/chat/json-column';
+import { subscribeToValues } from '../../database/json-column';
 import { queryVisibleMessages } from '../../database/chat/queries';
 import { fetchOlderMessages, findStoredPage } from '../engine/history';
 import type { LocalConversation } from '../local-conversation';

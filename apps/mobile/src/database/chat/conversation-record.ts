@@ -1,6 +1,6 @@
 import { Model, tableSchema } from '@nozbe/watermelondb';
 import { localConversationSchema, type LocalConversation } from '../../chat/local-conversation';
-import { createJsonColumn, JSON_COLUMN } from './json-column';
+import { createJsonColumn, JSON_COLUMN } from '../json-column';
 
 export const conversationsTable = tableSchema({
   name: 'conversations',

@@ -1,6 +1,6 @@
 import { Model, tableSchema } from '@nozbe/watermelondb';
 import { getSortKey, localMessageSchema, type LocalMessage } from '../../chat/local-message';
-import { createJsonColumn, JSON_COLUMN } from './json-column';
+import { createJsonColumn, JSON_COLUMN } from '../json-column';
 
 /** The columns beside the JSON repeat the fields that queries filter and sort by. */
 export const messagesTable = tableSchema({

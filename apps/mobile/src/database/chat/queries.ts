@@ -1,6 +1,7 @@
-import { Q, type Collection, type Database, type Model, type Query } from '@nozbe/watermelondb';
+import { Q, type Collection, type Database, type Query } from '@nozbe/watermelondb';
 import type { LocalConversation } from '../../chat/local-conversation';
 import { UNSENT_SORT_OFFSET, type LocalMessage } from '../../chat/local-message';
+import { fetchRecordsById } from '../json-column';
 import { ConversationRecord } from './conversation-record';
 import { MessageRecord } from './message-record';
 
@@ -10,14 +11,6 @@ export function getConversationCollection(database: Database): Collection<Conver
 
 export function getMessageCollection(database: Database): Collection<MessageRecord> {
   return database.get<MessageRecord>(MessageRecord.table);
-}
-
-export async function fetchRecordsById<Record extends Model>(
-  collection: Collection<Record>,
-  ids: string[],
-): Promise<Map<string, Record>> {
-  const records = await collection.query(Q.where('id', Q.oneOf(ids))).fetch();
-  return new Map(records.map(record => [record.id, record]));
 }
 
 export async function findConversation(

@@ -1,6 +1,6 @@
-import type { Collection, Model, Query } from '@nozbe/watermelondb';
+import { Q, type Collection, type Model, type Query } from '@nozbe/watermelondb';
 import type { z } from 'zod';
-import type { Unsubscribe } from '../../state/store';
+import type { Unsubscribe } from '../state/store';
 
 export const JSON_COLUMN = 'json';
 
@@ -29,6 +29,14 @@ export function createJsonColumn<Value>(schema: z.ZodType<Value>): JsonColumn<Va
       valuesByRecord.set(record, value);
     },
   };
+}
+
+export async function fetchRecordsById<Record extends Model>(
+  collection: Collection<Record>,
+  ids: string[],
+): Promise<Map<string, Record>> {
+  const records = await collection.query(Q.where('id', Q.oneOf(ids))).fetch();
+  return new Map(records.map(record => [record.id, record]));
 }
 
 /** Returns the operation for `database.batch`, or undefined when `record` already holds `value`. */
