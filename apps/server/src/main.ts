@@ -22,9 +22,10 @@ await runProcess(async () => {
     fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
     aiClient: createConfiguredAiClient(config),
   });
+  const shutdownSignal = waitForShutdownSignal();
   logger.info({ host: config.HOST, port: server.port }, 'server started');
 
-  await waitForShutdownSignal();
+  await shutdownSignal;
   await server.stop();
   logger.info('server stopped');
 });

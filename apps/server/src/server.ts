@@ -82,7 +82,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
       ...createBroadcastSubscriptions(connections),
       ...modules.flatMap(module => module.subscriptions ?? []),
     ],
-    onReconnect: socketServer.closeSockets,
+    onNotificationsLost: socketServer.closeSockets,
   });
   const workers = await Promise.all(modules.flatMap(module => module.startWorker?.() ?? []));
   const port = await listenOnPort(httpServer, config.PORT, config.HOST);

@@ -15,11 +15,14 @@ export function createErrorResponse(
 
 export const limitJsonBody: MiddlewareHandler = bodyLimit({
   maxSize: JSON_BODY_MAX_BYTES,
-  onError: http =>
-    createErrorResponse(
+  onError(http) {
+    // The unread body makes the connection unusable for another request.
+    http.header('Connection', 'close');
+    return createErrorResponse(
       http,
       new AppError('payload_too_large', `body exceeds ${JSON_BODY_MAX_BYTES} bytes`),
-    ),
+    );
+  },
 });
 
 /** Keeps responses out of proxies and out of the phone's HTTP cache, which sign-out does not clear. */

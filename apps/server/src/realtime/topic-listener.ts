@@ -10,8 +10,8 @@ export interface TopicListenerOptions {
   databaseUrl: string;
   logger: Logger;
   subscriptions: Subscription[];
-  /** Called after a reconnection, because notifications sent in the meantime are lost. */
-  onReconnect: () => void;
+  /** Called after a reconnection, and after a subscription's handler fails. */
+  onNotificationsLost: () => void;
 }
 
 /** Holds the instance's LISTEN connection, and reopens it when it is lost. */
@@ -19,7 +19,7 @@ export async function startTopicListener({
   databaseUrl,
   logger,
   subscriptions,
-  onReconnect,
+  onNotificationsLost,
 }: TopicListenerOptions): Promise<{ stop(): Promise<void> }> {
   let client: pg.Client;
   let reconnectTimer: NodeJS.Timeout | undefined;
@@ -41,6 +41,7 @@ export async function startTopicListener({
       }
     } catch (error) {
       logger.error({ error, channel }, 'notification handler failed');
+      onNotificationsLost();
     }
   }
 
@@ -67,7 +68,9 @@ export async function startTopicListener({
   function reconnectClient(): void {
     const newClient = createClient();
     client = newClient;
-    listenToChannels(newClient).then(onReconnect, error => dropConnection(newClient, error));
+    listenToChannels(newClient).then(onNotificationsLost, error =>
+      dropConnection(newClient, error),
+    );
   }
 
   // A connection that only listens never notices a network failure that sends no reset.
