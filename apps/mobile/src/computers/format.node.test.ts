@@ -1,0 +1,26 @@
+import { formatElapsedTime, formatSpecs, formatUptime } from './format';
+
+it.each([
+  [0.5, 0.5, '0.5 vCPU · 0.5 GB'],
+  [1, 0.25, '1 vCPU · 0.25 GB'],
+  [8, 31.9, '8 vCPUs · 32 GB'],
+  [null, null, '– vCPUs · – GB'],
+])('formats %p vCPUs and %p GB as "%s"', (vcpus, memoryGb, expected) => {
+  expect(formatSpecs({ vcpus, memoryGb })).toBe(expected);
+});
+
+it.each([
+  [null, '–'],
+  [3599, '59 min'],
+  [11_520, '3 h 12 min'],
+  [90_000, '1 d 1 h'],
+])('formats an uptime of %p seconds as "%s"', (uptimeSeconds, expected) => {
+  expect(formatUptime(uptimeSeconds)).toBe(expected);
+});
+
+it.each([
+  [-500, '0:00'],
+  [72_900, '1:12'],
+])('formats %i elapsed ms as "%s"', (elapsedMs, expected) => {
+  expect(formatElapsedTime(elapsedMs)).toBe(expected);
+});
