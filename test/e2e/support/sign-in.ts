@@ -1,9 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { getLastMail } from './stack';
-
-export function createEmailAddress() {
-  return `new-${randomUUID().slice(0, 8)}@example.com`;
-}
 
 /** Goes from Sign-in to the code screen, and resolves to the e-mailed code. */
 export async function requestCode(phone, email) {

@@ -1,12 +1,29 @@
 import type { Account, AccountUpdate } from '@wardroom/contracts/account';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../app-error';
+import { claimAttachment, deleteAttachments } from '../attachments/attachments';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import { broadcastEvent } from '../realtime/broadcast';
 import { lockAccount } from './profile';
 import { users } from './tables';
+
+async function replaceAvatar(
+  transaction: Executor,
+  account: Account,
+  avatarId: string | null,
+  now: Date,
+): Promise<void> {
+  if (avatarId)
+    await claimAttachment(
+      transaction,
+      { attachmentId: avatarId, ownerId: account.id, purpose: 'avatar' },
+      now,
+    );
+  await transaction.update(users).set({ avatarId }).where(eq(users.id, account.id));
+  if (account.avatarId) await deleteAttachments(transaction, [account.avatarId]);
+}
 
 async function saveAiConsent(
   transaction: Executor,
@@ -33,11 +50,12 @@ export function updateAccount(
   return database.transaction(async transaction => {
     const previous = await lockAccount(transaction, userId);
     const updated = { ...previous, ...update };
-    const { displayName, discoverable, hasAiConsent } = updated;
+    const { displayName, discoverable, avatarId, hasAiConsent } = updated;
     if (discoverable && !displayName)
       throw new AppError('invalid_request', 'body.discoverable: requires a displayName');
 
     await transaction.update(users).set({ displayName, discoverable }).where(eq(users.id, userId));
+    if (avatarId !== previous.avatarId) await replaceAvatar(transaction, previous, avatarId, now);
     if (hasAiConsent !== previous.hasAiConsent) await saveAiConsent(transaction, updated, now);
     await broadcastEvent(transaction, [userId], { type: 'account.updated' });
     return updated;

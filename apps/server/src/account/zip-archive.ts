@@ -20,6 +20,7 @@ export function createZipStream(entries: ExportEntry[]): Readable {
     } else {
       // Photos and videos are already compressed.
       zipFile.addReadStreamLazy(entry.path, { compress: false }, provideStream => {
+        if (output.destroyed) return;
         currentFile = entry.openStream().on('error', abortArchive);
         provideStream(null, currentFile);
       });

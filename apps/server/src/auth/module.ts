@@ -32,9 +32,9 @@ export function createAuthModule(context: ServerContext): DomainModule {
       handleEndpoint(signOutEndpoint, ({ caller }) =>
         signOutDevice(context, caller.userId, caller.authSessionId),
       ),
-      handleEndpoint(listAuthSessionsEndpoint, async ({ caller }) => ({
-        authSessions: await listAuthSessions(context.database, caller),
-      })),
+      handleEndpoint(listAuthSessionsEndpoint, ({ caller }) =>
+        listAuthSessions(context.database, caller),
+      ),
       handleEndpoint(revokeAuthSessionEndpoint, ({ caller, params }) =>
         signOutDevice(context, caller.userId, params.authSessionId),
       ),

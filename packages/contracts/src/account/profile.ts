@@ -23,13 +23,14 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const accountUpdateSchema = z
-  .object({
-    displayName: displayNameSchema,
-    avatarId: idSchema.nullable(),
-    discoverable: z.boolean(),
-    hasAiConsent: z.boolean(),
-  })
+export const profileSchema = z.object({
+  displayName: displayNameSchema,
+  avatarId: idSchema.nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const accountUpdateSchema = profileSchema
+  .extend({ discoverable: z.boolean(), hasAiConsent: z.boolean() })
   .partial();
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 

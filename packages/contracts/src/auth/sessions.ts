@@ -44,7 +44,7 @@ export const listAuthSessionsEndpoint = defineEndpoint({
   method: 'get',
   path: '/auth/sessions',
   summary: "List the caller's signed-in devices, most recently active first",
-  response: z.object({ authSessions: z.array(authSessionSchema) }),
+  response: z.array(authSessionSchema),
 });
 
 export const revokeAuthSessionEndpoint = defineEndpoint({

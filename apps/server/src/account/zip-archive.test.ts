@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { PassThrough, Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { strFromU8, unzipSync } from 'fflate';
+import { expect, it } from 'vitest';
+import { createZipStream } from './zip-archive';
+
+it('writes a streamed file under its Unicode path', async () => {
+  const openStream = () => Readable.from([Buffer.from('one '), Buffer.from('two')]);
+
+  const files = unzipSync(await buffer(createZipStream([{ path: 'files/café.txt', openStream }])));
+
+  expect(strFromU8(files['files/café.txt'])).toBe('one two');
+});
+
+it('fails when a file cannot be read', async () => {
+  const openStream = () => new PassThrough().destroy(new Error('disk failure'));
+
+  const archive = createZipStream([{ path: 'a.txt', openStream }]);
+
+  await expect(buffer(archive)).rejects.toThrow('disk failure');
+});
+
+it('closes the open file when the reader disconnects', async () => {
+  const file = new PassThrough();
+  const archive = createZipStream([{ path: 'a.txt', openStream: () => file }]);
+
+  await once(archive.destroy(), 'close');
+
+  expect(file.destroyed).toBe(true);
+});
