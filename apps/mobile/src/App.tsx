@@ -1,10 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createThemedStyles, ToastProvider, useIsDarkTheme } from '@wardroom/design';
+import { createThemedStyles, useIsDarkTheme } from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { ErrorBoundary } from './ErrorBoundary';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext } from './services/context';
@@ -26,9 +27,9 @@ export function App({ services }: AppProps): ReactElement {
         <QueryClientProvider client={services.queryClient}>
           <I18nextProvider i18n={i18n}>
             <KeyboardProvider>
-              <ToastProvider>
+              <ErrorBoundary onError={services.capabilities.reportError}>
                 <RootNavigator />
-              </ToastProvider>
+              </ErrorBoundary>
             </KeyboardProvider>
           </I18nextProvider>
         </QueryClientProvider>

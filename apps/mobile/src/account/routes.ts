@@ -1,4 +1,9 @@
 export type AccountRouteParams = {
   ProfileSetup: undefined;
+  EditProfile: undefined;
+  Devices: undefined;
+  ExportData: undefined;
   DataHandling: undefined;
+  DeleteAccount: undefined;
+  AccountDeleted: undefined;
 };

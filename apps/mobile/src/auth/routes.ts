@@ -1,3 +1,4 @@
 export type AuthRouteParams = {
   SignIn: undefined;
+  SignInCode: { email: string };
 };

@@ -7,19 +7,23 @@ import { readPreference, writePreference, type Preference } from '../database/pr
 import type { Capabilities } from '../native/capabilities';
 import { createStore, type ReadonlyStore } from '../state/store';
 
+type SignOutReason = 'revoked' | 'accountDeleted';
+
 export type SessionState =
-  | { status: 'loading' | 'signedOut' }
-  /** The keychain or the database failed. Stored data is intact, and `restoreSession` can be retried. */
+  | { status: 'loading' }
+  /** The keychain or the database failed. `restoreSession` can be retried. */
   | { status: 'storageUnavailable' }
-  | { status: 'signedIn'; account: Account };
+  | { status: 'signedOut'; reason?: SignOutReason }
+  /** `suggestedName` comes from a platform sign-in, and pre-fills Profile setup. */
+  | { status: 'signedIn'; account: Account; suggestedName?: string };
 
 export interface Session {
   state: ReadonlyStore<SessionState>;
   restoreSession: () => Promise<void>;
-  startSession: (result: SignInResult) => Promise<void>;
+  startSession: (result: SignInResult, suggestedName?: string) => Promise<void>;
   saveAccount: (account: Account) => Promise<void>;
   /** Removes everything that the user left on this device. It does not call the server. */
-  endSession: () => Promise<void>;
+  endSession: (reason?: SignOutReason) => Promise<void>;
 }
 
 interface SessionDependencies {
@@ -43,10 +47,12 @@ export function createSession({
   tokens,
 }: SessionDependencies): Session {
   const state = createStore<SessionState>({ status: 'loading' });
+  let lastTransition = Promise.resolve();
 
   async function clearDevice(): Promise<void> {
     state.setValue({ status: 'loading' });
-    await tokens.clearTokens();
+    // Once the tokens or the owner are gone, `restoreSession` finishes an interrupted clear.
+    await Promise.all([tokens.clearTokens(), database.localStorage.remove(OWNER.key)]);
     await capabilities.deviceLock.disableLock();
     await capabilities.files.deleteAllFiles();
     await database.write(() => database.unsafeResetDatabase());
@@ -55,49 +61,51 @@ export function createSession({
     queryClient.clear();
   }
 
-  /** Applies the state that `transition` resolves to, or `storageUnavailable` when it rejects. */
-  async function runTransition(transition: () => Promise<SessionState>): Promise<void> {
-    try {
-      state.setValue(await transition());
-    } catch (error) {
-      capabilities.reportError(error);
-      state.setValue({ status: 'storageUnavailable' });
-    }
+  /** Transitions run one at a time, because a database reset aborts every other database call. */
+  function enqueueTransition(transition: () => Promise<SessionState>): Promise<void> {
+    lastTransition = lastTransition
+      .then(transition)
+      .then(state.setValue)
+      .catch((error: unknown) => {
+        capabilities.reportError(error);
+        state.setValue({ status: 'storageUnavailable' });
+      });
+    return lastTransition;
   }
 
-  function endSession(): Promise<void> {
-    return runTransition(async () => {
+  function endSession(reason?: SignOutReason): Promise<void> {
+    return enqueueTransition(async () => {
       await clearDevice();
-      return { status: 'signedOut' };
+      return { status: 'signedOut', reason };
     });
   }
 
   tokens.isRevoked.subscribe(isRevoked => {
-    if (isRevoked) void endSession();
+    if (isRevoked) void endSession('revoked');
   });
 
   return {
     state,
     endSession,
     restoreSession: () =>
-      runTransition(async () => {
+      enqueueTransition(async () => {
         const account = await readPreference(database, OWNER);
         if (account && (await tokens.loadTokens())) return { status: 'signedIn', account };
         // iOS keeps keychain items after an uninstall, so a database without an owner clears them.
         await clearDevice();
         return { status: 'signedOut' };
       }),
-    startSession: ({ account, ...tokenPair }) =>
-      runTransition(async () => {
+    startSession: ({ account, ...tokenPair }, suggestedName) =>
+      enqueueTransition(async () => {
         await clearDevice();
         await tokens.saveTokens(tokenPair);
         await writePreference(database, OWNER, account);
-        return { status: 'signedIn', account };
+        return { status: 'signedIn', account, suggestedName };
       }),
     async saveAccount(account) {
       const current = state.getValue();
       if (current.status !== 'signedIn' || current.account.id !== account.id) return;
-      state.setValue({ status: 'signedIn', account });
+      state.setValue({ ...current, account });
       await writePreference(database, OWNER, account);
     },
   };

@@ -1,24 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow, Screen, ScreenBody, TabHeader } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import Download from 'lucide-react-native/icons/download';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../account/use-account';
-import { UserAvatar } from '../attachments/UserAvatar';
+import { AppLockRow } from '../account/app-lock/AppLockRow';
+import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
+import { AiConsentRow } from '../account/settings/AiConsentRow';
+import { DiscoverableRow } from '../account/settings/DiscoverableRow';
+import { NavigationRow } from '../account/settings/NavigationRow';
+import { ProfileCard } from '../account/settings/ProfileCard';
+import { SignOutSheet } from '../auth/SignOutSheet';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
+  const navigation = useNavigation();
+  const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <Screen>
       <TabHeader title={t('tabs.Settings')} />
       <ScreenBody>
-        <ListGroup>
-          <ListRow
-            title={account.displayName}
-            subtitle={account.email}
-            leading={<UserAvatar profile={account} size={56} />}
+        <ProfileCard />
+        <ListGroup title={t('account.settings.privacy')}>
+          <DiscoverableRow />
+          <NavigationRow route="BlockedPeople" icon={Ban} title={t('account.settings.blocked')} />
+          <NavigationRow
+            route="Devices"
+            icon={Smartphone}
+            tone="success"
+            title={t('account.devices.title')}
+          />
+          <NavigationRow
+            route="ExportData"
+            icon={Download}
+            tone="accentSecondary"
+            title={t('account.export.title')}
           />
         </ListGroup>
+        <ListGroup title={t('account.settings.app')}>
+          <NavigationRow
+            route="NotificationSettings"
+            icon={Bell}
+            tone="warning"
+            title={t('account.settings.notifications')}
+          />
+          <AppLockRow />
+          <AiConsentRow />
+        </ListGroup>
+        <ListGroup title={t('account.settings.account')}>
+          <ListRow
+            icon={LogOut}
+            title={t('auth.signOut.action')}
+            onPress={() => setIsSigningOut(true)}
+          />
+          <ListRow
+            icon={Trash}
+            tone="danger"
+            title={t('account.deletion.title')}
+            titleColor="danger"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
+        <DataHandlingLink />
       </ScreenBody>
+      <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
     </Screen>
   );
 }

@@ -1,4 +1,47 @@
-export const auth = {} as const;
+export const auth = {
+  welcome: {
+    title: 'Welcome to Wardroom',
+    message: 'Your chats, cloud computers and receipts, in one private place.',
+  },
+  email: {
+    label: 'E-mail',
+    placeholder: 'you@example.com',
+    hint: 'We’ll send you a six-digit code.',
+    invalid: 'Enter an e-mail address, such as you@example.com.',
+    submit: 'Send code',
+  },
+  platform: {
+    divider: 'or',
+    apple: 'Continue with Apple',
+    google: 'Continue with Google',
+  },
+  code: {
+    title: 'Check your e-mail',
+    message: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    label: 'Six-digit code',
+    submit: 'Sign in',
+    wrong_one: 'That code is wrong or has expired. {{count}} try left.',
+    wrong_other: 'That code is wrong or has expired. {{count}} tries left.',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{remainingSeconds}} s',
+    resent: 'We sent you a new code',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Wardroom?',
+    message:
+      'Your chats, files and receipts are removed from this phone. They’ll be back when you sign in again.',
+    unsent_one: '{{count}} message hasn’t been sent. It will be lost if you sign out now.',
+    unsent_other: '{{count}} messages haven’t been sent. They will be lost if you sign out now.',
+  },
+  storage: {
+    title: 'Can’t open your data',
+    message:
+      'Wardroom couldn’t reach this phone’s secure storage. Check that the phone has free space, then try again.',
+    signOutMessage:
+      'Everything that Wardroom keeps on this phone is removed, including any messages that haven’t been sent.',
+  },
+} as const;
 
 export const authErrors = {
   invalid_code: 'That code is wrong or has expired.',
@@ -6,6 +49,6 @@ export const authErrors = {
   invalid_identity_token: 'That sign-in didn’t work. Try again, or use your e-mail.',
   email_code_required:
     'That account doesn’t confirm your e-mail address. Sign in with a code instead.',
-  sign_in_locked: 'Too many wrong codes. Try again in 15 minutes.',
+  sign_in_locked: 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
 } as const;

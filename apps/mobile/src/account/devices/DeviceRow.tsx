@@ -1,0 +1,43 @@
+import type { AuthSession } from '@wardroom/contracts/auth';
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import { IconTile, ListRow, TextButton } from '@wardroom/design';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatAge } from '../../i18n/format-time';
+import { useNow } from '../../shell/use-now';
+
+interface DeviceRowProps {
+  authSession: AuthSession;
+  onSignOut?: () => void;
+}
+
+export function DeviceRow({ authSession, onSignOut }: DeviceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNow(MINUTE_MS);
+  const { device, isCurrent, createdAt, lastActiveAt } = authSession;
+  const platform = t(`account.devices.platforms.${device.platform}`);
+  const subtitle = isCurrent
+    ? t('account.devices.signedIn', { platform, age: formatAge(nowMs - Date.parse(createdAt)) })
+    : t('account.devices.lastActive', {
+        platform,
+        age: formatAge(nowMs - Date.parse(lastActiveAt)),
+      });
+  return (
+    <ListRow
+      title={device.name}
+      subtitle={subtitle}
+      leading={<IconTile icon={Smartphone} tone={isCurrent ? 'success' : 'muted'} />}
+      trailing={
+        onSignOut && (
+          <TextButton
+            tone="danger"
+            label={t('auth.signOut.action')}
+            accessibilityLabel={t('account.devices.signOutLabel', { name: device.name })}
+            onPress={onSignOut}
+          />
+        )
+      }
+    />
+  );
+}

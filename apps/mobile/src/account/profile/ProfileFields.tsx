@@ -1,0 +1,38 @@
+import { DISPLAY_NAME_LENGTH, type Profile } from '@wardroom/contracts/account';
+import { Column } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AvatarPicker } from '../../attachments/AvatarPicker';
+import { FormTextField } from '../../shell/FormTextField';
+import { useAccount } from '../use-account';
+
+interface ProfileFieldsProps {
+  control: Control<Profile>;
+}
+
+export function ProfileFields({ control }: ProfileFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useAccount();
+  const displayName = useWatch({ control, name: 'displayName' });
+  const { field: avatarField } = useController({ control, name: 'avatarId' });
+  return (
+    <Column gap="lg">
+      <AvatarPicker
+        profile={{ id, displayName, avatarId: avatarField.value }}
+        onChange={avatarField.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('account.profile.name')}
+        hint={t('account.profile.nameHint')}
+        invalidMessage={t('account.profile.nameInvalid', DISPLAY_NAME_LENGTH)}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+    </Column>
+  );
+}

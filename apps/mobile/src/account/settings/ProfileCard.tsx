@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { Column, Icon, PressableCard, Row, Text } from '@wardroom/design';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UserAvatar } from '../../attachments/UserAvatar';
+import { useAccount } from '../use-account';
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  return (
+    <PressableCard
+      accessibilityHint={t('account.profile.title')}
+      onPress={() => navigation.navigate('EditProfile')}
+    >
+      <Row gap="md">
+        <UserAvatar profile={account} size={56} />
+        <Column isFlexible>
+          <Text variant="heading" numberOfLines={2}>
+            {account.displayName}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+            {account.email}
+          </Text>
+        </Column>
+        <Icon glyph={ChevronRight} size={18} color="muted" />
+      </Row>
+    </PressableCard>
+  );
+}

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { sendCodeEndpoint } from '@wardroom/contracts/auth';
+import { Button, Column } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../api/api-error';
+import { FormTextField } from '../shell/FormTextField';
+import { ErrorBanner } from './ErrorBanner';
+import { useSendCode } from './use-sign-in';
+
+interface EmailFormProps {
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailForm({ onCodeSent }: EmailFormProps): ReactElement {
+  const { t } = useTranslation();
+  const sendCode = useSendCode();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(sendCodeEndpoint.body),
+    defaultValues: { email: '' },
+  });
+  const submitForm = handleSubmit(({ email }) => {
+    if (!sendCode.isPending) sendCode.mutate(email, { onSuccess: () => onCodeSent(email) });
+  });
+  const canRetry = hasErrorCode(sendCode.error, 'network_error', 'mail_unavailable');
+
+  return (
+    <Column gap="lg">
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('auth.email.label')}
+        placeholder={t('auth.email.placeholder')}
+        hint={t('auth.email.hint')}
+        invalidMessage={t('auth.email.invalid')}
+        keyboardType="email-address"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <ErrorBanner error={sendCode.error} />
+      <Button
+        label={t(canRetry ? 'common.retry' : 'auth.email.submit')}
+        isLoading={sendCode.isPending}
+        onPress={() => void submitForm()}
+      />
+    </Column>
+  );
+}

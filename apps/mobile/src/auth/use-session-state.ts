@@ -1,0 +1,7 @@
+import { useServices } from '../services/context';
+import { useStore } from '../state/store';
+import type { SessionState } from './session';
+
+export function useSessionState(): SessionState {
+  return useStore(useServices().session.state);
+}

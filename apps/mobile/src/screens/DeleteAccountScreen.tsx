@@ -1,0 +1,43 @@
+import { ListGroup, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteAccountButton } from '../account/personal-data/DeleteAccountButton';
+import { DeletionSummary } from '../account/personal-data/DeletionSummary';
+import { NavigationRow } from '../account/settings/NavigationRow';
+import { QueryFallback } from '../shell/QueryFallback';
+import { ScreenHeader } from '../shell/ScreenHeader';
+import { StaleDataBanner } from '../shell/StaleDataBanner';
+import { useTeamSuccessions } from '../teams/use-teams';
+
+export function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useTeamSuccessions();
+  return (
+    <Screen>
+      <ScreenHeader title={t('account.deletion.title')} />
+      {query.data ? (
+        <>
+          <ScreenBody>
+            <StaleDataBanner query={query} />
+            <Text color="muted">{t('account.deletion.message')}</Text>
+            <DeletionSummary successions={query.data} />
+            <ListGroup>
+              <NavigationRow
+                route="ExportData"
+                icon={Download}
+                tone="accentSecondary"
+                title={t('account.deletion.exportFirst')}
+              />
+            </ListGroup>
+          </ScreenBody>
+          <ScreenFooter>
+            <DeleteAccountButton />
+          </ScreenFooter>
+        </>
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

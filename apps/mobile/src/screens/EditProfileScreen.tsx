@@ -1,0 +1,57 @@
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  useShowToast,
+} from '@wardroom/design';
+import Mail from 'lucide-react-native/icons/mail';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileFields } from '../account/profile/ProfileFields';
+import { useProfileForm } from '../account/profile/use-profile-form';
+import { useAccount } from '../account/use-account';
+import { useUpdateAccount } from '../account/use-update-account';
+import { ErrorBanner } from '../auth/ErrorBanner';
+import type { ScreenProps } from '../navigation/routes';
+import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { ScreenHeader } from '../shell/ScreenHeader';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const account = useAccount();
+  const { control, handleSubmit, formState } = useProfileForm(account);
+  const updateAccount = useUpdateAccount();
+  const submitForm = handleSubmit(profile =>
+    updateAccount.mutate(profile, { onSuccess: () => showToast(t('account.profile.saved')) }),
+  );
+
+  const isSaved = updateAccount.isSuccess;
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('account.profile.title')} />
+      <ScreenBody>
+        <ProfileFields control={control} />
+        <ListGroup title={t('auth.email.label')}>
+          <ListRow icon={Mail} title={account.email} subtitle={t('account.profile.emailHint')} />
+        </ListGroup>
+      </ScreenBody>
+      <ScreenFooter>
+        <ErrorBanner error={updateAccount.error} />
+        <Button
+          label={t('common.save')}
+          isLoading={updateAccount.isPending}
+          onPress={() => void submitForm()}
+        />
+      </ScreenFooter>
+      <DiscardChangesGuard hasChanges={formState.isDirty && !isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  Banner,
+  Button,
+  IconTile,
+  ListGroup,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  Text,
+} from '@wardroom/design';
+import Download from 'lucide-react-native/icons/download';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Share from 'lucide-react-native/icons/share';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FactRow } from '../account/personal-data/FactRow';
+import { useExportData } from '../account/personal-data/use-export-data';
+import { useIsOnline } from '../api/hooks';
+import { ErrorBanner } from '../auth/ErrorBanner';
+import { ScreenHeader } from '../shell/ScreenHeader';
+
+const CONTENTS = [
+  { name: 'profile', icon: UserRound, tone: 'accent' },
+  { name: 'messages', icon: MessageCircle, tone: 'success' },
+  { name: 'receipts', icon: ReceiptText, tone: 'warning' },
+  { name: 'files', icon: Paperclip, tone: 'muted' },
+] as const;
+
+export function ExportDataScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const exportData = useExportData();
+  return (
+    <Screen>
+      <ScreenHeader title={t('account.export.title')} />
+      <ScreenBody>
+        <IconTile icon={Download} tone="accentSecondary" size={52} />
+        <Text color="muted">{t('account.export.message')}</Text>
+        <ListGroup>
+          {CONTENTS.map(({ name, ...tile }) => (
+            <FactRow
+              key={name}
+              {...tile}
+              {...t(`account.export.contents.${name}`, { returnObjects: true })}
+            />
+          ))}
+        </ListGroup>
+        <Banner tone="accent" icon={LockOpen} message={t('account.export.unencrypted')} />
+      </ScreenBody>
+      <ScreenFooter>
+        {isOnline ? (
+          <ErrorBanner error={exportData.error} />
+        ) : (
+          <Banner tone="warning" icon={WifiOff} message={t('account.export.offline')} />
+        )}
+        <Button
+          icon={Share}
+          label={t(exportData.isPending ? 'account.export.preparing' : 'account.export.submit')}
+          isDisabled={!isOnline}
+          isLoading={exportData.isPending}
+          onPress={exportData.mutate}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

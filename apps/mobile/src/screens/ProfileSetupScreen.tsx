@@ -1,0 +1,69 @@
+import {
+  Button,
+  ListGroup,
+  Row,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  spacing,
+  SwitchRow,
+} from '@wardroom/design';
+import Compass from 'lucide-react-native/icons/compass';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ProfileFields } from '../account/profile/ProfileFields';
+import { useProfileForm } from '../account/profile/use-profile-form';
+import { useUpdateAccount } from '../account/use-update-account';
+import { ErrorBanner } from '../auth/ErrorBanner';
+import { ScreenIntro } from '../auth/ScreenIntro';
+import { SignOutLink } from '../auth/SignOutLink';
+import { useSessionState } from '../auth/use-session-state';
+
+export function ProfileSetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const sessionState = useSessionState();
+  const suggestedName = sessionState.status === 'signedIn' ? sessionState.suggestedName : undefined;
+  const { control, handleSubmit } = useProfileForm({
+    displayName: suggestedName ?? '',
+    avatarId: null,
+  });
+  const [discoverable, setDiscoverable] = useState(false);
+  const updateAccount = useUpdateAccount();
+  const submitForm = handleSubmit(profile => updateAccount.mutate({ ...profile, discoverable }));
+
+  return (
+    <Screen>
+      <Row justify="flex-end" style={styles.header}>
+        <SignOutLink />
+      </Row>
+      <ScreenBody contentContainerStyle={styles.body}>
+        <ScreenIntro title={t('account.setup.title')} message={t('account.setup.message')} />
+        <ProfileFields control={control} />
+        <ListGroup>
+          <SwitchRow
+            icon={Compass}
+            tone="accent"
+            title={t('account.discoverable.title')}
+            subtitle={t('account.discoverable.hint')}
+            isOn={discoverable}
+            onChange={setDiscoverable}
+          />
+        </ListGroup>
+      </ScreenBody>
+      <ScreenFooter>
+        <ErrorBanner error={updateAccount.error} />
+        <Button
+          label={t('account.setup.submit')}
+          isLoading={updateAccount.isPending}
+          onPress={() => void submitForm()}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.lg },
+  body: { gap: spacing.xl },
+});

@@ -1,0 +1,43 @@
+import { Banner, Column, Logo, Screen, ScreenBody, spacing } from '@wardroom/design';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
+import { EmailForm } from '../auth/EmailForm';
+import { PlatformSignInSection } from '../auth/PlatformSignInSection';
+import { ScreenIntro } from '../auth/ScreenIntro';
+import { useSessionState } from '../auth/use-session-state';
+import type { ScreenProps } from '../navigation/routes';
+import { useServices } from '../services/context';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { platformSignIn } = useServices().capabilities;
+  const sessionState = useSessionState();
+  const wasRevoked = sessionState.status === 'signedOut' && sessionState.reason === 'revoked';
+  return (
+    <Screen>
+      <ScreenBody contentContainerStyle={styles.body}>
+        <View style={styles.topSpacer} />
+        <Logo />
+        <ScreenIntro title={t('auth.welcome.title')} message={t('auth.welcome.message')} />
+        <Column gap="lg" style={styles.form}>
+          {wasRevoked && (
+            <Banner tone="warning" icon={LogOut} message={t('errors.invalid_refresh_token')} />
+          )}
+          <EmailForm onCodeSent={email => navigation.navigate('SignInCode', { email })} />
+          {platformSignIn && <PlatformSignInSection platformSignIn={platformSignIn} />}
+        </Column>
+        <DataHandlingLink />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+  // Takes only spare height, so that a small phone shows the form without scrolling.
+  topSpacer: { flexGrow: 1, maxHeight: spacing.xxxl },
+  form: { flexGrow: 1, paddingTop: spacing.lg },
+});

@@ -1,0 +1,51 @@
+import { expect, test } from '../e2e/support/fixtures';
+import { requestCode, signInWithCode } from '../e2e/support/sign-in';
+import { createUser } from '../e2e/support/stack';
+import { getWrongCode } from '../factories/auth';
+import { captureScreen } from './capture';
+
+test('captures Sign-in', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.app.getByLabel('E-mail').fill('maya@example.com');
+  await captureScreen(phone, 'auth-sign-in');
+
+  await phone.setAirplaneMode(true);
+  await phone.getButton('Send code').click();
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'auth-sign-in-offline');
+
+  await phone.getButton('How Wardroom handles your data').click();
+  await captureScreen(phone, 'account-data-handling');
+});
+
+test('captures the code screen', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const code = await requestCode(phone, 'oscar@example.com');
+  const codeField = phone.app.getByLabel('Six-digit code');
+  await codeField.fill('4829');
+  await captureScreen(phone, 'auth-code');
+
+  await codeField.fill(getWrongCode(code));
+  await expect(phone.app.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'auth-code-wrong');
+});
+
+test('captures Profile setup', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await signInWithCode(phone, 'elin@example.com');
+  await expect(phone.getText('Set up your profile')).toBeVisible();
+  await captureScreen(phone, 'account-profile-setup');
+
+  await phone.app.getByLabel('Display name').fill('E');
+  await phone.getButton('Continue').click();
+  await captureScreen(phone, 'account-profile-setup-invalid');
+});
+
+test('captures unavailable storage', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.openTab('Settings');
+  await phone.page.addInitScript('localStorage.keychain = "corrupt"; reportError = () => {}');
+  await phone.page.reload();
+  await expect(phone.getText('Can’t open your data')).toBeVisible();
+  await captureScreen(phone, 'auth-storage-unavailable');
+});
