@@ -8,8 +8,10 @@ const transform = {
 // These packages are published as ES modules or with Flow types.
 const UNCOMPILED_PACKAGES = [
   '@iconify-icons',
+  '@notifee',
   '@react-native',
   '@react-navigation',
+  '@sentry/react-native',
   '@shopify/flash-list',
   'd3-',
   'internmap',

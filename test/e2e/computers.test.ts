@@ -1,0 +1,91 @@
+import {
+  confirmAction,
+  createLinkedTeam,
+  createProviderToken,
+  getComputerCard,
+  openComputer,
+  scrubChart,
+  submitLinkForm,
+} from './support/computers';
+import { expect, test } from './support/fixtures';
+import { completeProfileSetup, createEmailAddress, signInWithCode } from './support/sign-in';
+
+test('disables Stop for a member', { tag: '@acceptance-09' }, async ({ openPhone }) => {
+  const { member } = await createLinkedTeam();
+  const phone = await openPhone(member);
+
+  await openComputer(phone, 'render-01');
+
+  await expect(phone.getText('Running')).toBeVisible();
+  await expect(phone.getButton('Stop')).toBeDisabled();
+});
+
+test(
+  'shows Starting, then Running, after an admin confirms Start',
+  { tag: '@acceptance-10' },
+  async ({ openPhone }) => {
+    const { admin } = await createLinkedTeam();
+    const phone = await openPhone(admin);
+    await openComputer(phone, 'design-priya');
+
+    await confirmAction(phone, 'Start');
+
+    await expect(phone.getText('Starting').first()).toBeVisible();
+    await expect(phone.getText('Running')).toBeVisible();
+  },
+);
+
+test('takes a new e-mail from Sign-in to a started computer', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await signInWithCode(phone, createEmailAddress());
+  await completeProfileSetup(phone, 'Ada Novak');
+  await phone.openTab('Computers');
+  await phone.getButton('Create team').click();
+  await phone.app.getByLabel('Team name').fill('Harbour Lab');
+  await phone.getButton('Create team').click();
+  await phone.getButton('Link provider account').click();
+  await submitLinkForm(phone, createProviderToken());
+  await openComputer(phone, 'design-priya');
+
+  await confirmAction(phone, 'Start');
+
+  await expect(phone.getText('Running')).toBeVisible();
+});
+
+test("reaches Stopped in the actor's and a teammate's list without a refresh", async ({
+  openPhone,
+}) => {
+  const { admin, member } = await createLinkedTeam();
+  const memberPhone = await openPhone(member);
+  await memberPhone.openTab('Computers');
+  const adminPhone = await openPhone(admin);
+  await openComputer(adminPhone, 'build-linux');
+
+  await confirmAction(adminPhone, 'Stop');
+  await adminPhone.getButton('Back').click();
+
+  await expect(getComputerCard(adminPhone, 'build-linux')).toContainText('Stopped');
+  await expect(getComputerCard(memberPhone, 'build-linux')).toContainText('Stopped');
+});
+
+test('shows the banner for as long as the provider is down', async ({ openPhone }) => {
+  const { owner, setOutage } = await createLinkedTeam();
+  const phone = await openPhone(owner);
+  await phone.openTab('Computers');
+
+  await setOutage(true);
+  await expect(phone.getText('Can’t reach your provider')).toBeVisible();
+
+  await setOutage(false);
+  await expect(phone.getText('Can’t reach your provider')).toBeHidden();
+});
+
+test('shows the sample under a finger on the chart', async ({ openPhone }) => {
+  const { member } = await createLinkedTeam();
+  const phone = await openPhone(member);
+  await openComputer(phone, 'render-01');
+
+  await scrubChart(phone);
+
+  await expect(phone.getText(/^\d+% at \d+:\d\d$/)).toBeVisible();
+});

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { linkProviderEndpoint } from '@wardroom/contracts/computers';
+import { callControlApi, createUser, getStackUrls } from './stack';
+import { createTeam } from './teams';
+
+/** Each token that starts with `dev-` is a separate account at the fake provider. */
+export function createProviderToken(prefix = 'dev') {
+  return `${prefix}-${randomUUID()}`;
+}
+
+export async function createLinkedTeam({
+  token = createProviderToken(),
+  name = 'Northlight Studio',
+} = {}) {
+  const [owner, admin, member] = await Promise.all(
+    ['Maya Lindqvist', 'Priya Nair', 'Hana Kim'].map(displayName => createUser({ displayName })),
+  );
+  const team = await createTeam({ owner, admins: [admin], members: [member], name });
+  await owner.request(linkProviderEndpoint, {
+    params: { teamId: team.id },
+    body: { endpoint: getStackUrls().providerUrl, token },
+  });
+  const setOutage = isDown => callControlApi('/outage', { token, isDown });
+  return { team, owner, admin, member, setOutage };
+}
+
+export function getComputerCard(phone, name) {
+  return phone.app.getByRole('button', { name });
+}
+
+export async function openComputer(phone, name) {
+  await phone.openTab('Computers');
+  await getComputerCard(phone, name).click();
+  await phone.getText('Activity').waitFor();
+}
+
+export async function confirmAction(phone, label) {
+  await phone.getButton(label).click();
+  await phone.getButton(`${label} computer`).click();
+}
+
+export async function submitLinkForm(phone, token) {
+  await phone.app.getByLabel('Endpoint').fill(getStackUrls().providerUrl);
+  await phone.app.getByLabel('Access token').fill(token);
+  await phone.getButton('Test and link').click();
+}
+
+/** Drags across the chart and keeps the pointer down. */
+export async function scrubChart({ app, page }) {
+  const chart = app.getByRole('img', { name: 'CPU over the last hour' });
+  await chart.hover({ position: { x: 40, y: 80 } });
+  const { x, y, width } = await chart.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.53, y + 80, { steps: 5 });
+}

@@ -1,0 +1,138 @@
+import { removeProviderLinkEndpoint } from '@wardroom/contracts/computers';
+import { TEST_LOGINS } from '../../dev/test-logins';
+import {
+  confirmAction,
+  createLinkedTeam,
+  createProviderToken,
+  getComputerCard,
+  openComputer,
+  scrubChart,
+  submitLinkForm,
+} from '../e2e/support/computers';
+import { expect, test } from '../e2e/support/fixtures';
+import { createUser } from '../e2e/support/stack';
+import { createTeam } from '../e2e/support/teams';
+import { captureScreen } from './capture';
+
+const LIST_URL = '**/teams/*/computers';
+
+async function captureWithText(phone, text, state) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, `computers-${state}`);
+}
+
+test('captures the list', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Computers');
+  await captureWithText(phone, 'render-01', 'list');
+
+  await getComputerCard(phone, 'build-linux').click({ delay: 800 });
+  await captureWithText(phone, 'View details', 'list-menu');
+  await phone.page.mouse.click(10, 60);
+
+  await phone.getButton(/^Switch team/).click();
+  await captureWithText(phone, 'Switch team', 'list-switch-team');
+  await phone.page.mouse.click(10, 60);
+
+  await phone.getButton('Search computers').click();
+  await phone.app.getByPlaceholder('Search computers').fill('mail');
+  await captureWithText(phone, 'No matches', 'list-no-matches');
+  await phone.getButton('Cancel').click();
+
+  await phone.setAirplaneMode(true);
+  await captureWithText(phone, 'You’re offline', 'list-offline');
+  await getComputerCard(phone, 'build-linux').click();
+  await captureWithText(phone, 'CPU, last hour', 'detail-offline');
+});
+
+test('captures the detail', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await openComputer(phone, 'render-01');
+  await scrubChart(phone);
+  await captureWithText(phone, /% at /, 'detail');
+  await phone.page.mouse.up();
+
+  await phone.getButton('Stop').click();
+  await captureWithText(phone, 'Stop render-01?', 'detail-confirmation');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Back').click();
+
+  await openComputer(phone, 'qa-windows');
+  await captureWithText(phone, 'Check again', 'detail-timed-out');
+});
+
+test('captures a transition', async ({ openPhone }) => {
+  const { team, owner } = await createLinkedTeam();
+  const phone = await openPhone(owner);
+  await openComputer(phone, 'qa-windows');
+  await confirmAction(phone, 'Start');
+  await captureWithText(phone, 'Waiting for your provider.', 'detail-starting');
+  await phone.getButton('Back').click();
+  await captureWithText(phone, /^You started it/, 'list-starting');
+
+  await openComputer(phone, 'design-priya');
+  await captureWithText(phone, /^Peak/, 'detail-stopped');
+  await owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id } });
+  await captureWithText(phone, 'This computer is no longer here', 'detail-removed');
+});
+
+test('captures a failing provider, seen by a member', async ({ openPhone }) => {
+  const { member, setOutage } = await createLinkedTeam({
+    name: 'Northlight Animation and Visual Effects',
+  });
+  const phone = await openPhone(member);
+  await phone.openTab('Computers');
+  await captureWithText(phone, 'render-01', 'list-member');
+  await setOutage(true);
+  await captureWithText(phone, 'Can’t reach your provider', 'list-failing');
+  await openComputer(phone, 'build-linux');
+  await captureWithText(phone, 'Activity', 'detail-failing');
+});
+
+test('captures the link form', async ({ openPhone }) => {
+  const owner = await createUser();
+  const phone = await openPhone(owner);
+  await phone.openTab('Computers');
+  await captureWithText(phone, 'Computers belong to a team', 'list-no-team');
+  await createTeam({ owner, name: 'Northlight Studio' });
+  await captureWithText(phone, 'No provider linked', 'list-no-link');
+
+  await phone.getButton('Link provider account').click();
+  await submitLinkForm(phone, 'expired-token');
+  await captureWithText(phone, /didn’t accept this token/, 'link-error');
+
+  const fingerprint = Array(4).fill('3F:A2:9C:07:E4:5B:D1:88').join(':');
+  const error = { code: 'provider_certificate_untrusted', message: '', details: { fingerprint } };
+  await phone.page.route(
+    '**/provider-link',
+    route => route.fulfill({ status: 424, json: { error } }),
+    { times: 1 },
+  );
+  await submitLinkForm(phone, createProviderToken('dev-empty'));
+  await captureWithText(phone, 'Trust this certificate?', 'link-certificate');
+  await phone.getButton('Trust certificate').click();
+  await captureWithText(phone, 'No computers yet', 'list-empty');
+
+  await phone.getButton('Provider account').click();
+  await captureWithText(phone, 'Remove link', 'link-replace');
+  await phone.getButton('Remove link').click();
+  await captureWithText(phone, /^Remove the link/, 'link-remove');
+});
+
+test('captures the list before it has data', async ({ openPhone }) => {
+  const member = await createUser();
+  await createTeam({ owner: await createUser(), members: [member], name: 'Northlight Studio' });
+  const phone = await openPhone(member);
+  const pendingRoutes = [];
+  await phone.page.route(LIST_URL, route => pendingRoutes.push(route));
+  await phone.openTab('Computers');
+  await captureWithText(phone, 'Northlight Studio', 'list-loading');
+
+  await phone.page.route(LIST_URL, route => route.abort());
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await captureWithText(phone, 'That didn’t load', 'list-error');
+
+  await phone.page.unroute(LIST_URL);
+  await phone.getButton('Retry').click();
+  await captureWithText(phone, 'No provider linked', 'list-no-link-member');
+});
