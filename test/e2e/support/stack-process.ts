@@ -34,7 +34,7 @@ await runProcess(async () => {
       },
     };
     await build(viteConfig);
-    const previewServer = await preview(viteConfig);
+    const previewServer = await preview({ ...viteConfig, logLevel: 'silent' });
     const { serverUrl, providerUrl, controlUrl } = backend;
     process.send({
       serverUrl,

@@ -15,7 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/theme';
-import { motionDurationMs, radius, spacing } from '../theme/tokens';
+import { controlSize, motionDurationMs, radius, spacing } from '../theme/tokens';
 
 type ToastTone = 'success' | 'danger';
 type ShowToast = (message: string, tone?: ToastTone) => void;
@@ -33,7 +33,7 @@ export function useShowToast(): ShowToast {
 /** Shows one toast at a time, at the top, where the keyboard cannot cover it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + spacing.sm;
+  const top = useSafeAreaInsets().top + spacing.xs;
   const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
 
   const showToast = useCallback<ShowToast>((message, tone = 'success') => {
@@ -75,13 +75,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 const useStyles = createThemedStyles(colors => ({
   layer: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: 'center',
+    left: spacing.md,
+    right: spacing.md,
     pointerEvents: 'none',
   },
   toast: {
-    maxWidth: '100%',
+    minHeight: controlSize.height,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
