@@ -1,6 +1,9 @@
 export const discoveryQueryKeys = {
-  all: ['discovery'],
-  contacts: ['discovery', 'contacts'],
-  requests: ['discovery', 'requests'],
-  blockedUsers: ['discovery', 'blocked-users'],
+  /** What `contacts.updated` makes stale. */
+  relationships: ['relationships'],
+  contacts: ['relationships', 'contacts'],
+  requests: ['relationships', 'requests'],
+  blockedUsers: ['relationships', 'blocked-users'],
+  searches: ['discover'],
+  getSearchKey: (search: string) => ['discover', search],
 } as const;

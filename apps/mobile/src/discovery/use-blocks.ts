@@ -1,12 +1,25 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { listBlockedUsersEndpoint } from '@wardroom/contracts/discovery';
+import {
+  blockUserEndpoint,
+  listBlockedUsersEndpoint,
+  unblockUserEndpoint,
+} from '@wardroom/contracts/discovery';
+import { useShowToast } from '@wardroom/design';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Preference } from '../database/preferences';
 import { usePreference } from '../database/use-preference';
 import { useServices } from '../services/context';
+import { useShowError } from '../shell/use-show-error';
 import { discoveryQueryKeys } from './query-keys';
+import { useRefreshRelationships } from './use-contacts';
 
 /** Keeps blocked users' messages collapsed after a cold start without a network. */
 const blockedUserIdsPreference: Preference<string[]> = {
@@ -35,4 +48,39 @@ export function useBlockedUserIds(): ReadonlySet<string> {
     () => new Set(blockedUsers?.map(user => user.id) ?? storedIds),
     [blockedUsers, storedIds],
   );
+}
+
+function useFinishBlockChange(
+  change: 'block' | 'unblock',
+): (profile: PublicProfile) => Promise<void> {
+  const { t } = useTranslation();
+  const { queryClient } = useServices();
+  const showToast = useShowToast();
+  const refreshRelationships = useRefreshRelationships();
+  return async ({ displayName }) => {
+    void queryClient.invalidateQueries({ queryKey: discoveryQueryKeys.searches });
+    await refreshRelationships();
+    showToast(t(`discovery.${change}.done`, { name: displayName }));
+  };
+}
+
+export function useBlockUser(): UseMutationResult<void, Error, PublicProfile> {
+  const { api } = useServices();
+  const finishBlock = useFinishBlockChange('block');
+  return useMutation({
+    mutationFn: ({ id }: PublicProfile) =>
+      api.request(blockUserEndpoint, { params: { userId: id } }),
+    onSuccess: (_result, profile) => finishBlock(profile),
+  });
+}
+
+/** Shows its own failure. */
+export function useUnblockUser(): UseMutationResult<void, Error, PublicProfile> {
+  const { api } = useServices();
+  const finishUnblock = useFinishBlockChange('unblock');
+  return useMutation<void, Error, PublicProfile>({
+    mutationFn: ({ id }) => api.request(unblockUserEndpoint, { params: { userId: id } }),
+    onSuccess: (_result, profile) => finishUnblock(profile),
+    onError: useShowError(),
+  });
 }

@@ -11,3 +11,9 @@ export function useContacts(): UseQueryResult<PublicProfile[]> {
     queryFn: () => api.request(listContactsEndpoint),
   });
 }
+
+/** The returned function resolves when contacts, requests and blocks have been fetched again. */
+export function useRefreshRelationships(): () => Promise<void> {
+  const { queryClient } = useServices();
+  return () => queryClient.invalidateQueries({ queryKey: discoveryQueryKeys.relationships });
+}

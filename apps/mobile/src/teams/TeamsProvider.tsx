@@ -1,20 +1,17 @@
 import { invitesUpdatedEvent, teamUpdatedEvent } from '@wardroom/contracts/teams';
 import type { ReactNode } from 'react';
 import { useSocketEvent, useSocketReady } from '../api/hooks';
-import { useServices } from '../services/context';
-import { teamQueryKeys } from './query-keys';
+import { useRefreshTeams } from './use-refresh-teams';
 
 interface TeamsProviderProps {
   children: ReactNode;
 }
 
-/** Keeps the team queries current. */
+/** Keeps the team queries current, whichever screen is open. */
 export function TeamsProvider({ children }: TeamsProviderProps): ReactNode {
-  const { queryClient } = useServices();
-  const refreshTeams = (): void =>
-    void queryClient.invalidateQueries({ queryKey: teamQueryKeys.all });
-  useSocketEvent(teamUpdatedEvent, refreshTeams);
-  useSocketEvent(invitesUpdatedEvent, refreshTeams);
-  useSocketReady(refreshTeams);
+  const refreshTeams = useRefreshTeams();
+  useSocketEvent(teamUpdatedEvent, () => void refreshTeams());
+  useSocketEvent(invitesUpdatedEvent, () => void refreshTeams());
+  useSocketReady(() => void refreshTeams());
   return children;
 }

@@ -1,5 +1,7 @@
 export type TeamsRouteParams = {
-  /** With `next: 'invite'`, the new team's invite form opens afterwards. */
+  /** `next` replaces Team detail as the destination: the new team's invite form, or the caller. */
   CreateTeam: { next: 'invite' | 'back' } | undefined;
   TeamDetail: { teamId: string };
+  InviteMember: { teamId: string };
+  AcceptInvite: { token: string };
 };

@@ -1,4 +1,85 @@
-export const discovery = {} as const;
+export const discovery = {
+  characterCount: '{{length}} of {{max}} characters',
+  tooLong: 'Too long: {{characterCount}}',
+  pending: 'Pending',
+  discover: {
+    title: 'Discover',
+    search: 'Search by name',
+    footnote: 'Only people who choose to be discoverable appear here.',
+    message: 'Message',
+    messageLabel: 'Message {{name}}',
+    requestLabel: 'Send request to {{name}}',
+    empty: {
+      title: 'No one to discover yet',
+      message: 'People appear here when they turn on Discoverable in Settings.',
+    },
+    noMatches: {
+      title: 'No one found',
+      message: 'Check the spelling. Only people who choose to be discoverable appear here.',
+    },
+  },
+  send: {
+    title: 'Send request',
+    message: 'You can chat once they accept.',
+    note: 'Note (optional)',
+    placeholder: 'Say who you are and why you’d like to chat',
+    pending: 'Request sent to {{name}}',
+    accepted: 'You can now chat with {{name}}',
+  },
+  requests: {
+    title: 'Requests',
+    accept: 'Accept',
+    decline: 'Decline',
+    optionsLabel: 'More options for {{name}}',
+    incoming: {
+      tab: 'Incoming',
+      footnote: 'People aren’t told when you decline.',
+      emptyTitle: 'No requests',
+      emptyMessage: 'When someone asks to chat with you, it appears here.',
+    },
+    outgoing: {
+      tab: 'Outgoing',
+      footnote: 'Requests expire after {{dayCount}} days.',
+      emptyTitle: 'No requests waiting',
+      emptyMessage: 'Requests you send stay here until they’re accepted or expire.',
+    },
+    findPeople: 'Find people',
+  },
+  notification: { title: 'New chat request', body: 'Someone would like to chat with you.' },
+  block: {
+    action: 'Block',
+    status: 'Blocked',
+    title: 'Block {{name}}?',
+    message:
+      'They won’t be able to message you, send you requests or add you to groups. They won’t be told.',
+    done: '{{name}} blocked',
+  },
+  unblock: { action: 'Unblock', label: 'Unblock {{name}}', done: '{{name}} unblocked' },
+  blockedPeople: {
+    title: 'Blocked people',
+    footnote: 'They can’t message you, send you requests or add you to groups.',
+    empty: {
+      title: 'No one is blocked',
+      message: 'You can block someone from their request, their profile or your chat with them.',
+    },
+  },
+  report: {
+    action: 'Report',
+    title: 'Report {{name}}',
+    message: 'This goes to the people who run this Wardroom server. {{name}} won’t be told.',
+    reasons: {
+      spam: 'Spam or scam',
+      harassment: 'Harassment',
+      impersonation: 'Impersonation',
+      other: 'Something else',
+    },
+    missingReason: 'Choose a reason.',
+    comment: 'What happened? (optional)',
+    placeholder: 'Your messages aren’t included, so describe it here',
+    send: 'Send report',
+    done: 'Report sent. Thank you.',
+  },
+} as const;
 
 export const discoveryErrors = {
   recipient_unavailable: 'This person isn’t taking requests right now.',

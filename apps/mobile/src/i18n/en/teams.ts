@@ -1,4 +1,123 @@
-export const teams = {} as const;
+export const teams = {
+  title: 'Team',
+  newTeam: 'New team',
+  yourTeams: 'Your teams',
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  roles: { owner: 'Owner', admin: 'Admin', member: 'Member' },
+  ownRoles: { owner: 'You’re the owner', admin: 'You’re an admin', member: 'You’re a member' },
+  empty: {
+    title: 'No teams yet',
+    message: 'Create a team to share cloud computers and chat. Invites to you appear here too.',
+  },
+  expiry: {
+    days_one: 'Expires in {{count}} day',
+    days_other: 'Expires in {{count}} days',
+    hours_one: 'Expires in {{count}} hour',
+    hours_other: 'Expires in {{count}} hours',
+    soon: 'Expires soon',
+  },
+  create: {
+    title: 'Create team',
+    message: 'A team shares its cloud computers, and its members can message each other.',
+    name: 'Team name',
+    hint: 'You’ll be the owner, and can invite people next.',
+    invalidName: 'Enter a name of up to {{max}} characters.',
+    done: '{{name}} created',
+  },
+  detail: {
+    members: 'Members',
+    ownName: '{{name}} (you)',
+    pendingInvites: 'Pending invites',
+    revoke: 'Revoke',
+    revokeLabel: 'Revoke the invite for {{email}}',
+    message: 'Message',
+    blockOrReport: 'Block or report',
+    unblockOrReport: 'Unblock or report',
+    ownerCannotLeave: 'To leave this team, transfer ownership first.',
+    chooseOwner: 'Choose the new owner',
+    unavailable: {
+      title: 'You’re no longer in this team',
+      message: 'You were removed, or the team was deleted.',
+    },
+  },
+  changes: {
+    promote: {
+      title: 'Make {{name}} an admin?',
+      message: 'Admins can start, stop and restart computers, invite people and change roles.',
+      action: 'Make admin',
+      done: '{{name}} is now an admin',
+    },
+    demote: {
+      title: 'Make {{name}} a member?',
+      message: 'Members can see the team’s computers, but can’t control them or invite people.',
+      action: 'Make member',
+      done: '{{name}} is now a member',
+    },
+    transfer: {
+      title: 'Make {{name}} the owner?',
+      message:
+        'They’ll manage the team and its provider account, and you’ll become an admin. Only they can undo this.',
+      action: 'Transfer ownership',
+      done: '{{name}} is now the owner',
+    },
+    remove: {
+      title: 'Remove {{name}}?',
+      message:
+        'They’ll lose access to the team’s computers at once, and any invites they sent will stop working.',
+      action: 'Remove from team',
+      done: '{{name}} removed',
+    },
+    revoke: {
+      title: 'Revoke this invite?',
+      message: 'The link sent to {{name}} will stop working.',
+      action: 'Revoke invite',
+      done: 'Invite revoked',
+    },
+    leave: {
+      title: 'Leave {{name}}?',
+      message: 'You’ll lose access to its computers, and will need a new invite to come back.',
+      action: 'Leave team',
+      done: 'You left {{name}}',
+    },
+    delete: {
+      title: 'Delete {{name}}?',
+      message:
+        'Everyone loses access and the provider account is unlinked. The computers themselves aren’t touched. This can’t be undone.',
+      action: 'Delete team',
+      done: '{{name}} deleted',
+    },
+  },
+  invite: {
+    title: 'Invite by e-mail',
+    message:
+      'They’ll join as a member, who can see the team’s computers and message teammates. You can make them an admin later.',
+    email: 'E-mail',
+    placeholder: 'name@example.com',
+    hint: 'The invite works once, for this address, within {{dayCount}} days.',
+    invalidEmail: 'Enter an e-mail address, like name@example.com.',
+    send: 'Send invite',
+    done: 'Invite sent to {{email}}',
+  },
+  received: {
+    title: 'Team invite',
+    section: 'Invites',
+    heading: 'Join {{name}}',
+    invitedBy: '{{name}} invited you',
+    computers: 'See the team’s cloud computers',
+    chat: 'Message your teammates',
+    visibility: 'Teammates see your name and e-mail',
+    accept: 'Join team',
+    decline: 'Decline',
+    showSettings: 'Go to Settings',
+    accepted: 'You joined {{name}}',
+    declined: 'Invite declined',
+    invalidMessage: 'It may have been used, revoked or left to expire. Ask the team for a new one.',
+    mismatchMessage:
+      'You’re signed in as {{email}}. Sign in with the invited address and open the link again.',
+  },
+  showTeams: 'Go to Teams',
+} as const;
 
 export const teamsErrors = {
   already_team_member: 'That person is already in the team.',

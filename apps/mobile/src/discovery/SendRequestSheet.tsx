@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { PublicProfile } from '@wardroom/contracts/common';
+import { newChatRequestSchema, REQUEST_NOTE_LENGTH } from '@wardroom/contracts/discovery';
+import { Banner, Button, Sheet } from '@wardroom/design';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../i18n/error-message';
+import { FormTextField } from '../shell/FormTextField';
+import { formatCharacterCount } from './person/format-character-count';
+import { PersonHeading } from './person/PersonHeading';
+import { useSendRequest } from './requests/use-send-request';
+import { useLastValue } from './use-last-value';
+
+interface SendRequestSheetProps {
+  profile: PublicProfile | null;
+  onClose: () => void;
+}
+
+interface RequestFormProps {
+  recipient: PublicProfile;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+const formSchema = newChatRequestSchema.pick({ note: true }).required();
+
+/** Keeps an unsent note until the sheet is opened for someone else. */
+export function SendRequestSheet({ profile, onClose }: SendRequestSheetProps): ReactElement | null {
+  const recipient = useLastValue(profile);
+  if (!recipient) return null;
+  return (
+    <RequestForm
+      key={recipient.id}
+      recipient={recipient}
+      isOpen={profile !== null}
+      onClose={onClose}
+    />
+  );
+}
+
+function RequestForm({ recipient, isOpen, onClose }: RequestFormProps): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useSendRequest(recipient);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { note: '' },
+    mode: 'onChange',
+  });
+  const characterCount = formatCharacterCount(form.watch('note'), REQUEST_NOTE_LENGTH);
+
+  function closeSheet(): void {
+    mutation.reset();
+    onClose();
+  }
+
+  const submitForm = form.handleSubmit(({ note }) =>
+    mutation.mutate(note, { onSuccess: closeSheet }),
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={closeSheet} label={t('discovery.send.title')}>
+      <PersonHeading profile={recipient} subtitle={t('discovery.send.message')} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('discovery.send.note')}
+        placeholder={t('discovery.send.placeholder')}
+        hint={characterCount}
+        invalidMessage={t('discovery.tooLong', { characterCount })}
+        multiline
+      />
+      {mutation.error && (
+        <Banner tone="danger" icon={TriangleAlert} message={getErrorMessage(mutation.error)} />
+      )}
+      <Button
+        label={t('discovery.send.title')}
+        isLoading={mutation.isPending}
+        onPress={() => void submitForm()}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { PublicProfile } from '@wardroom/contracts/common';
+import {
+  newReportSchema,
+  REPORT_COMMENT_LENGTH,
+  REPORT_REASONS,
+} from '@wardroom/contracts/discovery';
+import { ConfirmSheet, Pill, Row, Text } from '@wardroom/design';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getFirstName } from '../../account/display-name';
+import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { FormTextField } from '../../shell/FormTextField';
+import { formatCharacterCount } from './format-character-count';
+import { useReportUser } from './use-report-user';
+
+interface ReportSheetProps {
+  profile: PublicProfile;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+const formSchema = newReportSchema.required();
+
+export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useReportUser();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { reportedId: profile.id, comment: '' },
+    mode: 'onChange',
+  });
+  const { field: reasonField, fieldState } = useController({
+    control: form.control,
+    name: 'reason',
+  });
+  const characterCount = formatCharacterCount(form.watch('comment'), REPORT_COMMENT_LENGTH);
+
+  function closeSheet(): void {
+    mutation.reset();
+    onClose();
+  }
+
+  function finishReport(): void {
+    closeSheet();
+    form.reset();
+  }
+
+  const submitForm = form.handleSubmit(report =>
+    mutation.mutate(report, { onSuccess: finishReport }),
+  );
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      icon={Flag}
+      title={t('discovery.report.title', { name: profile.displayName })}
+      message={t('discovery.report.message', { name: getFirstName(profile) })}
+      confirmLabel={t('discovery.report.send')}
+      cancelLabel={t('common.cancel')}
+      isLoading={mutation.isPending}
+      error={getOptionalErrorMessage(mutation.error)}
+      onConfirm={() => void submitForm()}
+      onClose={closeSheet}
+    >
+      <Row role="radiogroup" style={styles.reasons}>
+        {REPORT_REASONS.map(reason => (
+          <Pill
+            key={reason}
+            label={t(`discovery.report.reasons.${reason}`)}
+            isSelected={reason === reasonField.value}
+            onPress={() => reasonField.onChange(reason)}
+          />
+        ))}
+      </Row>
+      {fieldState.invalid && (
+        <Text role="alert" variant="caption" color="danger">
+          {t('discovery.report.missingReason')}
+        </Text>
+      )}
+      <FormTextField
+        control={form.control}
+        name="comment"
+        label={t('discovery.report.comment')}
+        placeholder={t('discovery.report.placeholder')}
+        invalidMessage={t('discovery.tooLong', { characterCount })}
+        multiline
+      />
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({ reasons: { flexWrap: 'wrap', gap: 10 } });

@@ -1,0 +1,62 @@
+import { REQUEST_LIFETIME_MS, type ChatRequest } from '@wardroom/contracts/discovery';
+import { Card, Column, createThemedStyles, radius, Row, spacing, Text } from '@wardroom/design';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { UserAvatar } from '../../attachments/UserAvatar';
+import { formatAge } from '../../i18n/format-time';
+import { formatExpiry } from '../../teams/format';
+
+interface RequestCardProps {
+  request: ChatRequest;
+  nowMs: number;
+  trailing: ReactNode;
+  /** Buttons below the note. */
+  children?: ReactNode;
+}
+
+/** The request's age during the first half of its lifetime, and its remaining time after that. */
+function formatRequestTime({ createdAt, expiresAt }: ChatRequest, nowMs: number): string {
+  const ageMs = nowMs - Date.parse(createdAt);
+  return ageMs < REQUEST_LIFETIME_MS / 2
+    ? formatAge(ageMs)
+    : formatExpiry(Date.parse(expiresAt) - nowMs);
+}
+
+export function RequestCard({
+  request,
+  nowMs,
+  trailing,
+  children,
+}: RequestCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <UserAvatar profile={request.peer} size={48} />
+        <Column isFlexible>
+          <Text variant="heading">{request.peer.displayName}</Text>
+          <Text variant="caption" color="muted">
+            {formatRequestTime(request, nowMs)}
+          </Text>
+        </Column>
+        {trailing}
+      </Row>
+      {request.note !== null && (
+        <View style={styles.note}>
+          <Text>{request.note}</Text>
+        </View>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { gap: spacing.md, marginBottom: spacing.md },
+  note: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.field,
+    backgroundColor: colors.background,
+  },
+}));

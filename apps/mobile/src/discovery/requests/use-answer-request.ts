@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  acceptChatRequestEndpoint,
+  declineChatRequestEndpoint,
+  type ChatRequest,
+} from '@wardroom/contracts/discovery';
+import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
+import { useServices } from '../../services/context';
+import { useShowError } from '../../shell/use-show-error';
+import type { Answer } from '../../teams/invites/AnswerButtons';
+import { useRefreshRelationships } from '../use-contacts';
+
+interface RequestAnswer {
+  request: ChatRequest;
+  answer: Answer;
+}
+
+/** Accepting opens the new conversation. */
+export function useAnswerRequest(): UseMutationResult<void, Error, RequestAnswer> {
+  const { api } = useServices();
+  const showError = useShowError();
+  const refreshRelationships = useRefreshRelationships();
+  const { mutate: openConversation } = useOpenDirectConversation();
+  return useMutation({
+    async mutationFn({ request, answer }: RequestAnswer) {
+      const endpoint =
+        answer === 'accepted' ? acceptChatRequestEndpoint : declineChatRequestEndpoint;
+      await api.request(endpoint, { params: { requestId: request.id } });
+    },
+    async onSuccess(_result, { request, answer }) {
+      if (answer === 'accepted') openConversation(request.peer.id);
+      await refreshRelationships();
+    },
+    onError(error) {
+      showError(error);
+      // Expiry sends no event, so an expired request may still be listed.
+      void refreshRelationships();
+    },
+  });
+}

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newTeamSchema, TEAM_NAME_LENGTH } from '@wardroom/contracts/teams';
+import { Button, IconTile, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getOptionalErrorMessage } from '../i18n/error-message';
+import type { ScreenProps } from '../navigation/routes';
+import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { FormTextField } from '../shell/FormTextField';
+import { ScreenHeader } from '../shell/ScreenHeader';
+import { useCreateTeam } from '../teams/use-create-team';
+
+export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({ resolver: zodResolver(newTeamSchema), defaultValues: { name: '' } });
+  const creation = useCreateTeam();
+  const submitForm = form.handleSubmit(team => {
+    if (!creation.isPending) creation.mutate(team);
+  });
+
+  const next = route.params?.next;
+  const teamId = creation.data?.id;
+  useEffect(() => {
+    if (!teamId) return;
+    if (next === 'back') return navigation.goBack();
+    navigation.replace('TeamDetail', { teamId });
+    if (next === 'invite') navigation.navigate('InviteMember', { teamId });
+  }, [navigation, next, teamId]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('teams.newTeam')} />
+      <ScreenBody>
+        <IconTile icon={Users} size={52} />
+        <Text color="muted">{t('teams.create.message')}</Text>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('teams.create.name')}
+          hint={t('teams.create.hint')}
+          invalidMessage={t('teams.create.invalidName', TEAM_NAME_LENGTH)}
+          error={getOptionalErrorMessage(creation.error)}
+          autoFocus
+          autoCapitalize="words"
+          autoComplete="off"
+          returnKeyType="done"
+          onSubmitEditing={() => void submitForm()}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label={t('teams.create.title')}
+          isLoading={creation.isPending}
+          onPress={() => void submitForm()}
+        />
+      </ScreenFooter>
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !creation.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import { Screen, SearchField } from '@wardroom/design';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscoverResults } from '../discovery/discover/DiscoverResults';
+import { useDebouncedSearch, useDiscover } from '../discovery/discover/use-discover';
+import { ListControls } from '../discovery/person/ListControls';
+import { PersonSheet } from '../discovery/PersonSheet';
+import { SendRequestSheet } from '../discovery/SendRequestSheet';
+import { ScreenHeader } from '../shell/ScreenHeader';
+import { StaleDataBanner } from '../shell/StaleDataBanner';
+
+export function DiscoverScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [selectedProfile, setSelectedProfile] = useState<PublicProfile | null>(null);
+  const [recipient, setRecipient] = useState<PublicProfile | null>(null);
+  const search = useDebouncedSearch(searchText);
+  const query = useDiscover(search);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('discovery.discover.title')} />
+      <ListControls>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('discovery.discover.search')}
+          clearLabel={t('common.clearSearch')}
+        />
+        {query.data && <StaleDataBanner query={query} />}
+      </ListControls>
+      <DiscoverResults
+        query={query}
+        search={search}
+        onSelectPerson={setSelectedProfile}
+        onSendRequest={setRecipient}
+      />
+      <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)} />
+      <SendRequestSheet profile={recipient} onClose={() => setRecipient(null)} />
+    </Screen>
+  );
+}

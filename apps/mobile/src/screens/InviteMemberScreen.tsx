@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { INVITE_LIFETIME_DAYS, newInviteSchema } from '@wardroom/contracts/teams';
+import { Button, IconTile, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getOptionalErrorMessage } from '../i18n/error-message';
+import type { ScreenProps } from '../navigation/routes';
+import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { FormTextField } from '../shell/FormTextField';
+import { ScreenHeader } from '../shell/ScreenHeader';
+import { useCreateInvite } from '../teams/invites/use-create-invite';
+import { useTeams } from '../teams/use-teams';
+
+export function InviteMemberScreen({
+  navigation,
+  route,
+}: ScreenProps<'InviteMember'>): ReactElement {
+  const { t } = useTranslation();
+  const { teamId } = route.params;
+  const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
+  const form = useForm({ resolver: zodResolver(newInviteSchema), defaultValues: { email: '' } });
+  const { mutate: createInvite, error, isPending, isSuccess } = useCreateInvite(teamId);
+  const submitForm = form.handleSubmit(invite => {
+    if (!isPending) createInvite(invite);
+  });
+
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [navigation, isSuccess]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('teams.invite.title')} subtitle={teamName} />
+      <ScreenBody>
+        <IconTile icon={UserPlus} size={52} />
+        <Text color="muted">{t('teams.invite.message')}</Text>
+        <FormTextField
+          control={form.control}
+          name="email"
+          label={t('teams.invite.email')}
+          placeholder={t('teams.invite.placeholder')}
+          hint={t('teams.invite.hint', { dayCount: INVITE_LIFETIME_DAYS })}
+          invalidMessage={t('teams.invite.invalidEmail')}
+          error={getOptionalErrorMessage(error)}
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardType="email-address"
+          returnKeyType="send"
+          onSubmitEditing={() => void submitForm()}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label={t('teams.invite.send')}
+          isLoading={isPending}
+          onPress={() => void submitForm()}
+        />
+      </ScreenFooter>
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSuccess} />
+    </Screen>
+  );
+}

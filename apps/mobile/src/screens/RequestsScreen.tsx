@@ -1,0 +1,45 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import type { ChatRequestLists } from '@wardroom/contracts/discovery';
+import { IconButton, Screen, SegmentedControl } from '@wardroom/design';
+import Compass from 'lucide-react-native/icons/compass';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListControls } from '../discovery/person/ListControls';
+import { PersonSheet } from '../discovery/PersonSheet';
+import { RequestList } from '../discovery/requests/RequestList';
+import { useRequests } from '../discovery/use-requests';
+import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shell/ScreenHeader';
+import { StaleDataBanner } from '../shell/StaleDataBanner';
+
+const DIRECTIONS = ['incoming', 'outgoing'] as const;
+
+export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useRequests();
+  const [direction, setDirection] = useState<keyof ChatRequestLists>('incoming');
+  const [selectedProfile, setSelectedProfile] = useState<PublicProfile | null>(null);
+  const options = DIRECTIONS.map(value => {
+    const title = t(`discovery.requests.${value}.tab`);
+    const requestCount = query.data?.[value].length ?? 0;
+    return { value, label: requestCount > 0 ? `${title} ${requestCount}` : title };
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('discovery.requests.title')}>
+        <IconButton
+          icon={Compass}
+          label={t('discovery.discover.title')}
+          onPress={() => navigation.navigate('Discover')}
+        />
+      </ScreenHeader>
+      <ListControls>
+        <SegmentedControl options={options} value={direction} onChange={setDirection} />
+        {query.data && <StaleDataBanner query={query} />}
+      </ListControls>
+      <RequestList direction={direction} onSelectPerson={setSelectedProfile} />
+      <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)} />
+    </Screen>
+  );
+}

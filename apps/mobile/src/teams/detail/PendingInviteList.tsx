@@ -1,0 +1,48 @@
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import type { TeamInvite } from '@wardroom/contracts/teams';
+import { IconTile, ListGroup, ListRow, TextButton } from '@wardroom/design';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../shell/use-now';
+import { formatExpiry } from '../format';
+import type { TeamChange } from './team-change';
+
+interface PendingInviteListProps {
+  invites: TeamInvite[];
+  canRevoke: boolean;
+  onSelectChange: (change: TeamChange) => void;
+}
+
+export function PendingInviteList({
+  invites,
+  canRevoke,
+  onSelectChange,
+}: PendingInviteListProps): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useNow(MINUTE_MS);
+  return (
+    <ListGroup title={t('teams.detail.pendingInvites')}>
+      {invites.map(({ id, email, expiresAt }) => (
+        <ListRow
+          key={id}
+          leading={<IconTile icon={Mail} tone="muted" shape="circle" />}
+          title={email}
+          subtitle={formatExpiry(Date.parse(expiresAt) - nowMs)}
+          trailing={
+            canRevoke && (
+              <TextButton
+                label={t('teams.detail.revoke')}
+                accessibilityLabel={t('teams.detail.revokeLabel', { email })}
+                tone="danger"
+                onPress={() =>
+                  onSelectChange({ type: 'revoke', subjectId: id, subjectName: email })
+                }
+              />
+            )
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,60 @@
+import type { TeamDetail } from '@wardroom/contracts/teams';
+import { IconButton, MenuSheet } from '@wardroom/design';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UserAvatar } from '../../attachments/UserAvatar';
+import { createChangeMenuItem, type TeamChange, type TeamChangeType } from './team-change';
+
+interface TeamMenuProps {
+  team: TeamDetail;
+  onSelectChange: (change: TeamChange) => void;
+}
+
+export function TeamMenu({ team, onSelectChange }: TeamMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'newOwner' | null>(null);
+  const isOwner = team.role === 'owner';
+  const ownerCandidates = team.members.filter(member => member.role !== 'owner');
+  const canTransfer = isOwner && ownerCandidates.length > 0;
+
+  function selectChange(type: TeamChangeType): void {
+    onSelectChange({ type, subjectId: team.id, subjectName: team.name });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreOptions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <MenuSheet
+        isOpen={openSheet === 'menu'}
+        onClose={() => setOpenSheet(null)}
+        title={team.name}
+        message={canTransfer ? t('teams.detail.ownerCannotLeave') : undefined}
+        items={[
+          canTransfer && createChangeMenuItem('transfer', () => setOpenSheet('newOwner')),
+          createChangeMenuItem(isOwner ? 'delete' : 'leave', selectChange),
+        ]}
+      />
+      <MenuSheet
+        isOpen={openSheet === 'newOwner'}
+        onClose={() => setOpenSheet(null)}
+        title={t('teams.detail.chooseOwner')}
+        items={ownerCandidates.map(member => ({
+          label: member.displayName,
+          description: member.email,
+          leading: <UserAvatar profile={member} />,
+          onPress: () =>
+            onSelectChange({
+              type: 'transfer',
+              subjectId: member.id,
+              subjectName: member.displayName,
+            }),
+        }))}
+      />
+    </>
+  );
+}

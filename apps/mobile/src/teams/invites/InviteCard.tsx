@@ -1,0 +1,30 @@
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import type { ReceivedInvite } from '@wardroom/contracts/teams';
+import { Avatar, Card, ListRow, spacing } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useNow } from '../../shell/use-now';
+import { formatExpiry } from '../format';
+import { InviteAnswerButtons } from './InviteAnswerButtons';
+
+interface InviteCardProps {
+  invite: ReceivedInvite;
+}
+
+export function InviteCard({ invite }: InviteCardProps): ReactElement {
+  const { t } = useTranslation();
+  const expiry = formatExpiry(Date.parse(invite.expiresAt) - useNow(MINUTE_MS));
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar id={invite.teamId} name={invite.teamName} shape="square" size={48} />}
+        title={invite.teamName}
+        subtitle={`${t('teams.received.invitedBy', { name: invite.inviterName })}\n${expiry}`}
+      />
+      <InviteAnswerButtons invite={invite} isCompact />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.xs, paddingTop: spacing.xs } });

@@ -1,0 +1,35 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  acceptInviteEndpoint,
+  declineInviteEndpoint,
+  type ReceivedInvite,
+} from '@wardroom/contracts/teams';
+import { useShowToast } from '@wardroom/design';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/context';
+import { useShowError } from '../../shell/use-show-error';
+import { useRefreshTeams } from '../use-refresh-teams';
+import type { Answer } from './AnswerButtons';
+
+export function useAnswerInvite(invite: ReceivedInvite): UseMutationResult<void, Error, Answer> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const showToast = useShowToast();
+  const showError = useShowError();
+  const refreshTeams = useRefreshTeams();
+  return useMutation({
+    async mutationFn(answer: Answer) {
+      const endpoint = answer === 'accepted' ? acceptInviteEndpoint : declineInviteEndpoint;
+      await api.request(endpoint, { params: { inviteId: invite.id } });
+    },
+    async onSuccess(_result, answer) {
+      await refreshTeams();
+      showToast(t(`teams.received.${answer}`, { name: invite.teamName }));
+    },
+    onError(error) {
+      showError(error);
+      // Expiry sends no event, so an expired invite may still be listed.
+      void refreshTeams();
+    },
+  });
+}

@@ -1,0 +1,30 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  listReceivedInvitesEndpoint,
+  lookUpInviteEndpoint,
+  type ReceivedInvite,
+} from '@wardroom/contracts/teams';
+import { useServices } from '../../services/context';
+import { teamQueryKeys } from '../query-keys';
+
+export function useReceivedInvites(): UseQueryResult<ReceivedInvite[]> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: teamQueryKeys.receivedInvites,
+    queryFn: () => api.request(listReceivedInvitesEndpoint),
+  });
+}
+
+export function useReceivedInviteCount(): number {
+  return useReceivedInvites().data?.length ?? 0;
+}
+
+export function useInviteLookup(token: string): UseQueryResult<ReceivedInvite> {
+  const { api } = useServices();
+  return useQuery({
+    // Outside `teamQueryKeys.all`, whose refresh during an acceptance would report a used invite.
+    queryKey: ['invite-lookup', token],
+    queryFn: () => api.request(lookUpInviteEndpoint, { body: { token } }),
+    gcTime: 0,
+  });
+}
