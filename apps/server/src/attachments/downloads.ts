@@ -10,6 +10,7 @@ import { recordAuditEvent } from '../audit/audit-log';
 import { canSeeAttachmentMessage } from '../chat/message-visibility';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
+import type { HttpContext } from '../http/route';
 import { getFileKey, readEncryptedFile } from './encrypted-files';
 import { formatContentDisposition } from './file-names';
 import { decryptAttachment, findAttachmentRow } from './rows';
@@ -64,23 +65,34 @@ export async function issueDownloadLink(
   return signUrl(context, downloadAttachmentEndpoint, params);
 }
 
+/** The status line has been sent by the time a read fails, so a broken connection reports it. */
+async function* streamFile(
+  context: ServerContext,
+  http: HttpContext,
+  fileKey: string,
+): AsyncGenerator<Buffer> {
+  try {
+    yield* readEncryptedFile(context, fileKey);
+  } catch (error) {
+    context.logger.error({ error, fileKey }, 'stored file cannot be read');
+    http.env.outgoing.destroy();
+  }
+}
+
+/** The app's middleware adds `X-Content-Type-Options: nosniff` and `Cache-Control: no-store`. */
 export async function createDownloadResponse(
   context: ServerContext,
+  http: HttpContext,
   params: FileParams,
 ): Promise<Response> {
   const row = await requireStoredFile(context.database, params);
   const { id, kind, name, mime, sizeBytes } = decryptAttachment(context.keyring, row);
-  // `secureHeaders` adds `X-Content-Type-Options: nosniff` to every response.
-  const headers = new Headers({
-    'Cache-Control': 'no-store',
-    'Content-Security-Policy': "default-src 'none'; sandbox",
-    'Content-Type': params.variant === 'original' ? mime : IMAGE_MIME,
-  });
+  http.header('Content-Security-Policy', "default-src 'none'; sandbox");
+  http.header('Content-Type', params.variant === 'original' ? mime : IMAGE_MIME);
   if (params.variant === 'original') {
     const dispositionType = kind === 'document' ? 'attachment' : 'inline';
-    headers.set('Content-Disposition', formatContentDisposition(dispositionType, name));
-    headers.set('Content-Length', String(sizeBytes));
+    http.header('Content-Disposition', formatContentDisposition(dispositionType, name));
+    http.header('Content-Length', String(sizeBytes));
   }
-  const plaintext = readEncryptedFile(context, getFileKey(id, params.variant));
-  return new Response(ReadableStream.from(plaintext), { headers });
+  return http.body(ReadableStream.from(streamFile(context, http, getFileKey(id, params.variant))));
 }

@@ -30,7 +30,7 @@ export function createAttachmentRoutes(context: ServerContext): Route[] {
     ),
     handleRawEndpoint(downloadAttachmentEndpoint, ({ params, query }) => {
       verifySignedUrl(context, downloadAttachmentEndpoint, params, query);
-      return createDownloadResponse(context, params);
+      return createDownloadResponse(context, http, params);
     }),
   ];
 }

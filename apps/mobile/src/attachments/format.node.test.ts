@@ -1,0 +1,22 @@
+import { formatFileSize, formatVideoDuration } from './format';
+
+it.each([
+  [0, '0 B'],
+  [999, '999 B'],
+  [1000, '1 KB'],
+  [999_499, '999 KB'],
+  [999_500, '1 MB'],
+  [2_400_000, '2.4 MB'],
+  [100_000_000, '100 MB'],
+  [1_500_000_000, '1.5 GB'],
+])('formats %i bytes as %s', (sizeBytes, expectedText) => {
+  expect(formatFileSize(sizeBytes)).toBe(expectedText);
+});
+
+it.each([
+  [7, '0:07'],
+  [3599, '59:59'],
+  [3600, '1:00:00'],
+])('formats %i seconds as %s', (durationSec, expectedText) => {
+  expect(formatVideoDuration(durationSec)).toBe(expectedText);
+});

@@ -1,0 +1,92 @@
+import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
+import {
+  createPickedFile,
+  holdNextTransfer,
+  PHOTO_ATTACHMENT,
+} from '../../../../test/app/attachment-fixtures';
+import { createTestServices } from '../../../../test/app/test-services';
+import { cacheAttachment, deleteLocalAttachment } from './attachment-cache';
+import { prepareAttachment } from './picker/prepare-attachment';
+import { uploadAttachment } from './upload-attachment';
+
+async function setUpUpload(kind = 'image') {
+  const { server, capabilities, services } = await createTestServices();
+  const { files } = capabilities;
+  let attemptCount = 0;
+  server.handleRequest(createAttachmentEndpoint, () => ({
+    id: PHOTO_ATTACHMENT.id,
+    uploadUrl: `/content-${++attemptCount}`,
+    posterUploadUrl: kind === 'video' ? '/poster' : null,
+  }));
+  files.uploadFile.mockResolvedValue({ status: 200, body: JSON.stringify(PHOTO_ATTACHMENT) });
+  const local = await prepareAttachment(services, createPickedFile(), kind);
+  return {
+    services,
+    files,
+    local,
+    runUpload: options => uploadAttachment(services, local, { purpose: 'message', ...options }),
+    listUploadPaths: () => files.uploadFile.mock.calls.map(([url]) => new URL(url).pathname),
+  };
+}
+
+it('caches the uploaded file, so that the sender does not download it', async () => {
+  const { services, files, local, runUpload } = await setUpUpload();
+
+  const attachment = await runUpload();
+  await deleteLocalAttachment(services, local);
+  await cacheAttachment(services, attachment);
+
+  expect(files.downloadFile).not.toHaveBeenCalled();
+});
+
+it('uses a new upload URL for each attempt', async () => {
+  const { files, runUpload, listUploadPaths } = await setUpUpload();
+  files.uploadFile.mockRejectedValueOnce(new Error('connection reset'));
+
+  await expect(runUpload()).rejects.toMatchObject({ code: 'network_error' });
+  await runUpload();
+
+  expect(listUploadPaths()).toEqual(['/content-1', '/content-2']);
+});
+
+it('uploads the poster before the video', async () => {
+  const { runUpload, listUploadPaths } = await setUpUpload('video');
+
+  await runUpload();
+
+  expect(listUploadPaths()).toEqual(['/poster', '/content-1']);
+});
+
+it('stops the transfer when the signal aborts', async () => {
+  const { files, runUpload } = await setUpUpload();
+  const controller = new AbortController();
+  const uploadStart = holdNextTransfer(files.uploadFile);
+  const upload = runUpload({ signal: controller.signal });
+  await uploadStart;
+
+  controller.abort();
+
+  await expect(upload).rejects.toMatchObject({ code: 'network_error' });
+});
+
+it('rejects with the code of the server’s refusal', async () => {
+  const { files, runUpload } = await setUpUpload();
+  const body = JSON.stringify({ error: { code: 'image_unreadable', message: '' } });
+  files.uploadFile.mockResolvedValue({ status: 422, body });
+
+  await expect(runUpload()).rejects.toMatchObject({ code: 'image_unreadable' });
+});
+
+it('treats the error page of a proxy as a network failure', async () => {
+  const { files, runUpload } = await setUpUpload();
+  files.uploadFile.mockResolvedValue({ status: 502, body: '<h1>Bad Gateway</h1>' });
+
+  await expect(runUpload()).rejects.toMatchObject({ code: 'network_error' });
+});
+
+it('rejects with not_found when the local file is gone', async () => {
+  const { services, local, runUpload } = await setUpUpload();
+  await deleteLocalAttachment(services, local);
+
+  await expect(runUpload()).rejects.toMatchObject({ code: 'not_found' });
+});
