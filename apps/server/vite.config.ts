@@ -2,5 +2,12 @@ import { defineConfig } from 'vite';
 
 // Bundles the server with the contracts, which are TypeScript source. Libraries stay external.
 export default defineConfig({
-  build: { ssr: 'src/main.ts', target: 'node20', sourcemap: true },
+  build: {
+    ssr: true,
+    target: 'node20',
+    sourcemap: true,
+    rolldownOptions: {
+      input: { main: 'src/main.ts', reencrypt: 'src/encryption/rotation/main.ts' },
+    },
+  },
 });
