@@ -4,10 +4,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useAccount } from '../account/use-account';
 import { UserAvatar } from '../attachments/UserAvatar';
-import { findPeer, type LocalConversation } from './local-conversation';
+import { findPeer, type ConversationDetails } from './local-conversation';
 
 interface ConversationAvatarProps {
-  conversation: LocalConversation;
+  conversation: ConversationDetails;
   size: number;
 }
 

@@ -1,10 +1,10 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 import { getDisplayName, getFirstName } from '../account/display-name';
 import { i18n } from '../i18n/i18n';
-import { findPeer, findSender, type LocalConversation } from './local-conversation';
+import { findPeer, findSender, type ConversationDetails } from './local-conversation';
 import type { LocalMessage } from './local-message';
 
-export function getConversationTitle(conversation: LocalConversation, userId: string): string {
+export function getConversationTitle(conversation: ConversationDetails, userId: string): string {
   return conversation.name ?? getDisplayName(findPeer(conversation, userId));
 }
 
@@ -22,7 +22,7 @@ export function summarizeMessage(message: LocalMessage): string {
 
 /** The summary, after its sender's name unless the conversation's title already gives it. */
 export function formatPreview(
-  conversation: LocalConversation,
+  conversation: ConversationDetails,
   message: LocalMessage,
   userId: string,
 ): string {

@@ -21,6 +21,12 @@ export const localConversationSchema = conversationSchema
   });
 export type LocalConversation = z.infer<typeof localConversationSchema>;
 
+/** The part of a conversation that a new message does not change. */
+export type ConversationDetails = Pick<
+  LocalConversation,
+  'id' | 'kind' | 'name' | 'members' | 'formerMembers' | 'sendPermission'
+>;
+
 export function getLastActivityMs({ lastMessage, joinedAt }: LocalConversation): number {
   return lastMessage?.createdAtMs ?? Date.parse(joinedAt);
 }
@@ -45,14 +51,14 @@ export function countUnreadMessages(conversations: LocalConversation[]): number 
 
 /** The other person of a direct conversation. */
 export function findPeer(
-  { kind, members }: LocalConversation,
+  { kind, members }: ConversationDetails,
   userId: string,
 ): PublicProfile | undefined {
   return kind === 'direct' ? members.find(({ id }) => id !== userId) : undefined;
 }
 
 export function findSender(
-  { members, formerMembers }: Pick<LocalConversation, 'members' | 'formerMembers'>,
+  { members, formerMembers }: ConversationDetails,
   senderId: string | null,
 ): PublicProfile | undefined {
   const isSender = ({ id }: PublicProfile): boolean => id === senderId;

@@ -1,5 +1,9 @@
-import { useSyncExternalStore } from 'react';
-import { countUnreadMessages, type LocalConversation } from './local-conversation';
+import { useMemo, useSyncExternalStore } from 'react';
+import {
+  countUnreadMessages,
+  type ConversationDetails,
+  type LocalConversation,
+} from './local-conversation';
 import { useChatEngine } from './use-chat-engine';
 
 /** Re-renders only when the selected value changes. */
@@ -15,6 +19,15 @@ function useConversationSelector<Value>(
 export function useConversation(conversationId: string): LocalConversation | undefined {
   return useConversationSelector(conversations =>
     conversations.find(({ id }) => id === conversationId),
+  );
+}
+
+/** Keeps its identity when a message arrives, so that memoised components skip that render. */
+export function useConversationDetails(conversation: LocalConversation): ConversationDetails {
+  const { id, kind, name, members, formerMembers, sendPermission } = conversation;
+  return useMemo(
+    () => ({ id, kind, name, members, formerMembers, sendPermission }),
+    [id, kind, name, members, formerMembers, sendPermission],
   );
 }
 

@@ -1,4 +1,19 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { ChatProvider } from '../chat/ChatProvider';
+import { useUnreadMessageCount } from '../chat/use-conversations';
+import { ChatsScreen } from '../screens/ChatsScreen';
+import { ConversationScreen } from '../screens/ConversationScreen';
+import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen';
 import type { AppModule } from './app-module';
 
-export const chatModule: AppModule = { screens: {}, Provider: ChatProvider };
+export const chatModule: AppModule = {
+  tab: {
+    name: 'Chats',
+    icon: MessageCircle,
+    component: ChatsScreen,
+    useBadgeCount: useUnreadMessageCount,
+  },
+  screens: { Conversation: ConversationScreen, NotificationSettings: NotificationSettingsScreen },
+  linkPaths: { Conversation: 'conversations/:conversationId' },
+  Provider: ChatProvider,
+};

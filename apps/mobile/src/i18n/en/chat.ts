@@ -1,7 +1,6 @@
 export const chat = {
   list: {
     search: 'Search chats',
-    closeSearch: 'Close search',
     discover: 'Discover',
     newChat: 'New chat',
     newGroup: 'New group',
@@ -11,7 +10,6 @@ export const chat = {
     emptyMessage: 'Find people in the community, or bring your team along.',
     discoverPeople: 'Discover people',
     inviteTeam: 'Invite your team',
-    chooseTeam: 'Invite to which team?',
     noMatchTitle: 'No chats found',
     noMatchMessage: 'No person or group in your chats matches “{{searchText}}”.',
   },
@@ -50,6 +48,7 @@ export const chat = {
     show: 'Show',
     pending: 'Pending',
     failed: 'Failed',
+    uploadFailed: 'The upload didn’t finish.',
     sentAt: 'Sent at {{time}}',
     senderProfile: 'View {{name}}’s profile',
   },
@@ -59,7 +58,6 @@ export const chat = {
     copied: 'Copied',
     cancel: 'Delete',
     cancelDescription: 'It won’t be sent.',
-    blockOrReport: 'Block or report {{name}}',
     deleteForMe: {
       label: 'Delete for me',
       title: 'Delete this message for you?',

@@ -1,0 +1,77 @@
+import type { Attachment } from '@wardroom/contracts/attachments';
+import { Column, Icon, Row, spacing, Text } from '@wardroom/design';
+import Ban from 'lucide-react-native/icons/ban';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AttachmentContent } from '../../attachments/AttachmentContent';
+import { CONTENT_MAX_WIDTH } from '../../attachments/content/thumbnail-size';
+import type { LocalAttachment } from '../../attachments/local-attachment';
+import { runInBackground } from '../engine/context';
+import { cancelMessage } from '../engine/unsent-messages';
+import type { LocalMessage } from '../local-message';
+import { MessageStatus } from '../messages/MessageStatus';
+import { MessageText } from '../messages/MessageText';
+import { useChatEngine } from '../use-chat-engine';
+
+interface MessageContentProps {
+  message: LocalMessage;
+  isOutgoing: boolean;
+  onLongPress: () => void;
+}
+
+/** What a bubble shows below its sender's name. */
+export function MessageContent(props: MessageContentProps): ReactElement {
+  const { message } = props;
+  const attachment = message.localAttachment ?? message.attachment;
+  if (message.state === 'deleted') return <DeletedMessage {...props} />;
+  if (attachment) return <AttachmentMessage {...props} attachment={attachment} />;
+  return <MessageText {...props} />;
+}
+
+function DeletedMessage({ message, isOutgoing }: MessageContentProps): ReactElement {
+  const { t } = useTranslation();
+  const color = isOutgoing ? 'white' : 'muted';
+  return (
+    <Row gap="sm">
+      <Icon glyph={Ban} size={14} color={color} />
+      <Text color={color} style={styles.deletedText}>
+        {t('chat.messages.deleted')}
+      </Text>
+      <MessageStatus message={message} isOutgoing={isOutgoing} />
+    </Row>
+  );
+}
+
+function AttachmentMessage({
+  attachment,
+  ...props
+}: MessageContentProps & { attachment: Attachment | LocalAttachment }): ReactElement {
+  const { message, isOutgoing, onLongPress } = props;
+  const engine = useChatEngine();
+  const uploadProgress = useSyncExternalStore(
+    engine.uploadProgress.subscribe,
+    () => engine.uploadProgress.getValue()[message.localId],
+  );
+  return (
+    <Column gap="xs" style={styles.attachment}>
+      <AttachmentContent
+        attachment={attachment}
+        isOutgoing={isOutgoing}
+        uploadProgress={uploadProgress}
+        onCancelUpload={() => runInBackground(engine, cancelMessage(engine, message))}
+        onLongPress={onLongPress}
+      />
+      {message.body === '' ? (
+        <MessageStatus message={message} isOutgoing={isOutgoing} />
+      ) : (
+        <MessageText {...props} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  deletedText: { flexShrink: 1 },
+  attachment: { maxWidth: CONTENT_MAX_WIDTH, paddingTop: spacing.xs },
+});

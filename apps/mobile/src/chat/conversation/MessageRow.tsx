@@ -1,0 +1,84 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import { Column, getIdentityTone, Row, Text, Touchable } from '@wardroom/design';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getFirstName } from '../../account/display-name';
+import { UserAvatar } from '../../attachments/UserAvatar';
+import { Bubble } from '../messages/Bubble';
+import type { GroupedMessage } from '../messages/message-items';
+import { useChatEngine } from '../use-chat-engine';
+import { MessageContent } from './MessageContent';
+import { BlockedMessageNotice, FailureNotice } from './MessageNotices';
+
+interface MessageRowProps extends GroupedMessage {
+  /** Set for another person's message in a group. */
+  sender?: PublicProfile;
+  isSenderBlocked: boolean;
+  onSelectMessage: (localId: string) => void;
+  onSelectSender: (sender: PublicProfile) => void;
+}
+
+const AVATAR_SIZE = 30;
+const AVATAR_HIT_SLOP = 7;
+
+export function MessageRow({
+  message,
+  isFirstInGroup,
+  isLastInGroup,
+  sender,
+  isSenderBlocked,
+  onSelectMessage,
+  onSelectSender,
+}: MessageRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { services, userId } = useChatEngine();
+  // An id and not a flag, because the list reuses this component for other messages.
+  const [revealedLocalId, setRevealedLocalId] = useState<string>();
+  const isOutgoing = message.senderId === userId;
+
+  function selectMessage(): void {
+    services.capabilities.playHaptic('impact');
+    onSelectMessage(message.localId);
+  }
+
+  if (isSenderBlocked && revealedLocalId !== message.localId) {
+    return <BlockedMessageNotice onReveal={() => setRevealedLocalId(message.localId)} />;
+  }
+  return (
+    <Row gap="sm" align="flex-end">
+      {sender && (
+        <View style={styles.avatar}>
+          {isLastInGroup && (
+            <Touchable
+              aria-label={t('chat.messages.senderProfile', { name: getFirstName(sender) })}
+              disabled={sender.displayName === ''}
+              hitSlop={AVATAR_HIT_SLOP}
+              onPress={() => onSelectSender(sender)}
+            >
+              <UserAvatar profile={sender} size={AVATAR_SIZE} />
+            </Touchable>
+          )}
+        </View>
+      )}
+      <Column isFlexible>
+        <Bubble isOutgoing={isOutgoing} hasTail={isLastInGroup} onLongPress={selectMessage}>
+          {sender && isFirstInGroup && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={getIdentityTone(sender.id)}
+              numberOfLines={1}
+            >
+              {getFirstName(sender)}
+            </Text>
+          )}
+          <MessageContent message={message} isOutgoing={isOutgoing} onLongPress={selectMessage} />
+        </Bubble>
+        {message.state === 'failed' && <FailureNotice message={message} />}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ avatar: { width: AVATAR_SIZE } });

@@ -1,0 +1,27 @@
+import { Icon, Row, spacing, Text, useColors, type IconGlyph, type Tone } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+interface StatusStripProps {
+  icon: IconGlyph;
+  tone: Tone;
+  text: string;
+}
+
+/** One line from edge to edge, under a conversation's header. */
+export function StatusStrip({ icon, tone, text }: StatusStripProps): ReactElement {
+  const backgroundColor = useColors()[`${tone}Subtle`];
+  return (
+    <Row gap="sm" justify="center" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
+      <Icon glyph={icon} size={16} color={tone} />
+      <Text variant="caption" weight="semibold" color={tone} style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: spacing.sm, paddingVertical: 7 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useStore } from '../../state/store';
+import { runInBackground } from '../engine/context';
+import { markAsRead } from '../engine/read-marker';
+import type { LocalConversation } from '../local-conversation';
+import { isUnread, type LocalMessage } from '../local-message';
+import type { UnreadRange } from '../messages/MessageList';
+import { useChatEngine } from '../use-chat-engine';
+
+/** While the user is looking at the conversation, marks it read and mutes its notifications. */
+export function useReadTracking(
+  { id, lastReadAtMs }: LocalConversation,
+  messages: LocalMessage[] = [],
+): void {
+  const engine = useChatEngine();
+  const isForeground = useStore(engine.services.capabilities.isForeground);
+  const isVisible = useIsFocused() && isForeground;
+  const lastUnread = messages
+    .filter(message => isUnread(message, engine.userId, lastReadAtMs))
+    .at(-1);
+
+  useEffect(() => {
+    if (isVisible && lastUnread) runInBackground(engine, markAsRead(engine, lastUnread));
+  }, [engine, isVisible, lastUnread]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    engine.openConversationId.setValue(id);
+    return () => engine.openConversationId.setValue(null);
+  }, [engine, isVisible, id]);
+}
+
+/** The messages that were unread when the conversation opened. */
+export function useInitialUnreadRange(
+  conversation: LocalConversation,
+  messages: LocalMessage[] = [],
+): UnreadRange | undefined {
+  const { userId } = useChatEngine();
+  const [{ lastReadAtMs, unreadCount }] = useState(conversation);
+  if (unreadCount === 0) return undefined;
+  const firstUnread = messages.find(message => isUnread(message, userId, lastReadAtMs));
+  return firstUnread && { firstLocalId: firstUnread.localId, count: unreadCount };
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { Column, Pill, PillRow, spacing } from '@wardroom/design';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AssistantCard } from '../../assistant/AssistantCard';
+import { useIncomingRequestCount } from '../../discovery/use-requests';
+import { StaleDataBanner } from '../../shell/StaleDataBanner';
+import { useStore } from '../../state/store';
+import { useChatEngine } from '../use-chat-engine';
+
+/** Everything above the conversations: the pills, the offline banner and the assistant. */
+export const ChatsShortcuts = memo(function ChatsShortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestCount = useIncomingRequestCount();
+  const { sync } = useChatEngine();
+  const { syncedAtMs, error } = useStore(sync.status);
+  const refetch = (): Promise<void> => sync.syncAllConversations();
+  return (
+    <Column gap="md" style={styles.shortcuts}>
+      <PillRow>
+        <Pill
+          icon={MessageCircle}
+          label={t('chat.list.newChat')}
+          onPress={() => navigation.navigate('NewChat')}
+        />
+        <Pill
+          icon={Users}
+          label={t('chat.list.newGroup')}
+          onPress={() => navigation.navigate('NewGroup')}
+        />
+        <Pill
+          label={t('chat.list.requests')}
+          badgeCount={requestCount}
+          onPress={() => navigation.navigate('Requests')}
+        />
+      </PillRow>
+      {syncedAtMs !== null && (
+        <StaleDataBanner query={{ dataUpdatedAt: syncedAtMs, isError: error !== null, refetch }} />
+      )}
+      <AssistantCard />
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  shortcuts: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
+});

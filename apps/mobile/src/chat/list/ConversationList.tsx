@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import { normalizeSearchText } from '@wardroom/contracts/common';
+import { EmptyState, SkeletonRows } from '@wardroom/design';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBlockedUserIds } from '../../discovery/use-blocks';
+import { PullToRefresh } from '../../shell/PullToRefresh';
+import { QueryFallback } from '../../shell/QueryFallback';
+import { useStore } from '../../state/store';
+import { getConversationTitle } from '../conversation-text';
+import { isListedConversation } from '../local-conversation';
+import { useChatEngine } from '../use-chat-engine';
+import { ChatsEmptyState } from './ChatsEmptyState';
+import { ChatsShortcuts } from './ChatsShortcuts';
+import { ConversationRow, ROW_AVATAR_SIZE } from './ConversationRow';
+
+interface ConversationListProps {
+  searchText: string;
+}
+
+/** Otherwise a conversation that moves to the top would be inserted above the viewport. */
+const CONTENT_POSITION = { disabled: true };
+
+export function ConversationList({ searchText }: ConversationListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const engine = useChatEngine();
+  const blockedUserIds = useBlockedUserIds();
+  const conversations = useStore(engine.conversations);
+  if (!conversations) return null;
+
+  const normalizedText = normalizeSearchText(searchText);
+  const matches = conversations
+    .filter(isListedConversation)
+    .filter(conversation =>
+      normalizeSearchText(getConversationTitle(conversation, engine.userId)).includes(
+        normalizedText,
+      ),
+    );
+
+  if (matches.length === 0 && normalizedText !== '') {
+    return (
+      <EmptyState
+        icon={Search}
+        title={t('chat.list.noMatchTitle')}
+        message={t('chat.list.noMatchMessage', { searchText })}
+      />
+    );
+  }
+  if (matches.length === 0) {
+    return (
+      <>
+        <ChatsShortcuts />
+        <EmptyListContent />
+      </>
+    );
+  }
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <ConversationRow conversation={item} blockedUserIds={blockedUserIds} />
+      )}
+      ListHeaderComponent={normalizedText === '' ? <ChatsShortcuts /> : null}
+      refreshControl={<PullToRefresh onRefresh={() => engine.sync.syncAllConversations()} />}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+/** An empty database means that there are no conversations only after the first sync. */
+function EmptyListContent(): ReactElement {
+  const { sync } = useChatEngine();
+  const { syncedAtMs, isSyncing, error } = useStore(sync.status);
+  if (syncedAtMs !== null) return <ChatsEmptyState />;
+  return (
+    <QueryFallback
+      query={{ error, isFetching: isSyncing, refetch: () => sync.syncAllConversations() }}
+      skeleton={<SkeletonRows rowCount={7} avatarSize={ROW_AVATAR_SIZE} />}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import { Column, CountBadge, Icon, Row, spacing, Text, Touchable } from '@wardroom/design';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../account/use-account';
+import { formatTimeOrDay } from '../../i18n/format-time';
+import { useNow } from '../../shell/use-now';
+import { formatPreview, getConversationTitle } from '../conversation-text';
+import { ConversationAvatar } from '../ConversationAvatar';
+import { getLastActivityMs, type LocalConversation } from '../local-conversation';
+
+interface ConversationRowProps {
+  conversation: LocalConversation;
+  blockedUserIds: ReadonlySet<string>;
+}
+
+export const ROW_AVATAR_SIZE = 52;
+
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  blockedUserIds,
+}: ConversationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const userId = useAccount().id;
+  const { id: conversationId, kind, lastMessage, unreadCount } = conversation;
+  const title = getConversationTitle(conversation, userId);
+  const time = formatTimeOrDay(getLastActivityMs(conversation), useNow(MINUTE_MS));
+  const hasUnread = unreadCount > 0;
+  const state = lastMessage?.state;
+
+  function getPreview(): string {
+    if (!lastMessage) return t('chat.preview.empty');
+    const isCollapsed = kind === 'group' && blockedUserIds.has(lastMessage.senderId ?? '');
+    return isCollapsed
+      ? t('chat.messages.blocked')
+      : formatPreview(conversation, lastMessage, userId);
+  }
+
+  const preview = getPreview();
+  const labelParts = [
+    title,
+    hasUnread && t('chat.list.unreadCount', { count: unreadCount }),
+    (state === 'pending' || state === 'failed') && t(`chat.messages.${state}`),
+    preview,
+    time,
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Conversation', { conversationId })}
+      style={styles.row}
+    >
+      <ConversationAvatar conversation={conversation} size={ROW_AVATAR_SIZE} />
+      <Column isFlexible>
+        <Row gap="sm">
+          <Text variant="heading" numberOfLines={1} style={styles.flexible}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color={hasUnread ? 'accent' : 'muted'}
+            weight={hasUnread ? 'semibold' : 'regular'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {time}
+          </Text>
+        </Row>
+        <Row gap="xs" style={styles.previewLine}>
+          {state === 'pending' && <Icon glyph={Clock} size={14} color="muted" />}
+          {state === 'failed' && <Icon glyph={CircleAlert} size={14} color="danger" />}
+          <Text color="muted" numberOfLines={1} style={styles.flexible}>
+            {preview}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  flexible: { flex: 1 },
+  previewLine: { paddingTop: 2 },
+});

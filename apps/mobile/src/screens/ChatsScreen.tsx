@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton, Screen } from '@wardroom/design';
+import Compass from 'lucide-react-native/icons/compass';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConversationList } from '../chat/list/ConversationList';
+import { SearchableTabHeader } from '../shell/SearchableTabHeader';
+
+export function ChatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <Screen>
+      <SearchableTabHeader
+        title={t('tabs.Chats')}
+        searchLabel={t('chat.list.search')}
+        searchText={searchText}
+        onChangeSearchText={setSearchText}
+      >
+        <IconButton
+          icon={Compass}
+          variant="raised"
+          label={t('chat.list.discover')}
+          onPress={() => navigation.navigate('Discover')}
+        />
+      </SearchableTabHeader>
+      <ConversationList searchText={searchText} />
+    </Screen>
+  );
+}
