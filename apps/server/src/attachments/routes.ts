@@ -28,7 +28,7 @@ export function createAttachmentRoutes(context: ServerContext): Route[] {
     handleEndpoint(getAttachmentLinkEndpoint, ({ caller, params, query }) =>
       issueDownloadLink(context, caller.userId, { ...params, ...query }),
     ),
-    handleRawEndpoint(downloadAttachmentEndpoint, ({ params, query }) => {
+    handleRawEndpoint(downloadAttachmentEndpoint, ({ params, query, http }) => {
       verifySignedUrl(context, downloadAttachmentEndpoint, params, query);
       return createDownloadResponse(context, http, params);
     }),
