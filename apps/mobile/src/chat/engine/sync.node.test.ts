@@ -1,0 +1,244 @@
+import { randomUUID } from 'node:crypto';
+import { CHANGE_PAGE_SIZE, HISTORY_PAGE_SIZE, listChangesEndpoint } from '@wardroom/contracts/chat';
+import {
+  advanceTime,
+  startDevice,
+  startDeviceWithConversation,
+} from '../../../../../test/app/chat-device';
+import { createDocument, MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
+import { getAttachmentPath } from '../../attachments/attachment-paths';
+import { fetchOlderMessages } from './history';
+import { markAsRead } from './read-marker';
+import { SYNC_RETRY_DELAY_MS } from './sync-scheduler';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+const GROUP = { kind: 'group', name: 'Launch crew', members: [MAYA, TOMAS, PRIYA] };
+
+describe('missed messages', () => {
+  it('stores 120 missed messages once and in order when the next arrives live', async () => {
+    const { device, server, conversation } = await startDeviceWithConversation();
+    const sendEvent = jest.spyOn(server, 'sendEvent').mockReturnValue();
+    const missedBodies = conversation.addMessages(TOMAS, 120);
+    sendEvent.mockRestore();
+
+    conversation.addMessage(TOMAS, 'live');
+    await advanceTime();
+
+    expect(await device.listBodies(conversation)).toEqual([...missedBodies, 'live']);
+  });
+
+  it('stores a message that commits during the sync', async () => {
+    const { device, server, conversation } = await startDeviceWithConversation();
+    await device.setOnline(false);
+    const missedBodies = conversation.addMessages(TOMAS, 120);
+    server.handleRequest(listChangesEndpoint, request => {
+      const page = server.listChanges(request);
+      conversation.addMessage(TOMAS, 'concurrent');
+      return page;
+    });
+
+    await device.setOnline(true);
+
+    expect(await device.listBodies(conversation)).toEqual([...missedBodies, 'concurrent']);
+  });
+
+  it('writes each page of changes in one batch', async () => {
+    const { device, conversation } = await startDeviceWithConversation();
+    await device.setOnline(false);
+    conversation.addMessages(TOMAS, 2 * CHANGE_PAGE_SIZE);
+    const unreadCounts = [];
+    device.engine.conversations.subscribe(([{ unreadCount }]) => unreadCounts.push(unreadCount));
+
+    await device.setOnline(true);
+
+    expect(unreadCounts).toEqual([CHANGE_PAGE_SIZE, 2 * CHANGE_PAGE_SIZE]);
+  });
+
+  it('applies a live message that is next in sequence without a request', async () => {
+    const { device, server, conversation } = await startDeviceWithConversation();
+
+    conversation.addMessage(TOMAS, 'hello');
+    await advanceTime();
+
+    expect(await device.listBodies(conversation)).toEqual(['hello']);
+    expect(server.listChanges).not.toHaveBeenCalled();
+  });
+
+  it('retries a failed sync', async () => {
+    const { device, server, conversation } = await startDeviceWithConversation();
+    await device.setOnline(false);
+    conversation.addMessage(TOMAS, 'hello');
+    server.listChanges.mockRejectedValueOnce(new Error('connection reset'));
+
+    await device.setOnline(true);
+    await advanceTime(SYNC_RETRY_DELAY_MS);
+
+    expect(await device.listBodies(conversation)).toEqual(['hello']);
+  });
+
+  it('writes nothing from a response that arrives after the engine has stopped', async () => {
+    const { device, server, conversation } = await startDeviceWithConversation();
+    await device.setOnline(false);
+    conversation.addMessage(TOMAS, 'secret');
+    server.handleRequest(listChangesEndpoint, request => {
+      device.stopEngine();
+      return server.listChanges(request);
+    });
+
+    await device.setOnline(true);
+
+    expect(await device.dumpDatabase()).not.toContain('secret');
+  });
+});
+
+describe('deleted messages', () => {
+  it.each([
+    ['online', true],
+    ['offline', false],
+  ])('leaves no text and no unread count on a phone that was %s', async (_title, isOnline) => {
+    const { device, conversation } = await startDeviceWithConversation();
+    const message = conversation.addMessage(TOMAS, 'secret');
+    await advanceTime();
+    await device.setOnline(isOnline);
+
+    conversation.deleteMessage(message.id);
+    await device.setOnline(true);
+
+    expect(await device.getConversation(conversation)).toMatchObject({ unreadCount: 0 });
+    expect(await device.dumpDatabase()).not.toContain('secret');
+  });
+
+  it('deletes the cached file', async () => {
+    const { device, conversation } = await startDeviceWithConversation();
+    const attachment = createDocument({ id: randomUUID() });
+    const message = conversation.addMessage(TOMAS, '', { attachment });
+    await device.capabilities.files.writeTextFile(getAttachmentPath(attachment, 'original'), '');
+
+    conversation.deleteMessage(message.id);
+    await advanceTime();
+
+    expect(device.capabilities.files.contentsByPath.size).toBe(0);
+  });
+
+  it('previews the previous message when the last is deleted for the user on another device', async () => {
+    const { device, conversation } = await startDeviceWithConversation();
+    conversation.addMessage(TOMAS, 'first');
+
+    conversation.hideMessage(conversation.addMessage(TOMAS, 'second').id, MAYA);
+    await advanceTime();
+
+    expect((await device.getConversation(conversation)).lastMessage.body).toBe('first');
+  });
+});
+
+describe('a new device', () => {
+  async function startNewDevice({ sender, messageCount }) {
+    const { chatServer, conversation, device: oldDevice } = await startDeviceWithConversation();
+    oldDevice.stopEngine();
+    const bodies = conversation.addMessages(sender, messageCount);
+    return { conversation, bodies, device: await startDevice(chatServer.createDeviceServer()) };
+  }
+
+  it('stores the last message and one page before it', async () => {
+    const { device, conversation, bodies } = await startNewDevice({
+      sender: MAYA,
+      messageCount: 120,
+    });
+
+    expect(await device.listBodies(conversation)).toEqual(bodies.slice(-HISTORY_PAGE_SIZE - 1));
+  });
+
+  it('counts unread messages beyond the first page', async () => {
+    const { device, conversation } = await startNewDevice({ sender: TOMAS, messageCount: 120 });
+
+    expect(await device.getConversation(conversation)).toMatchObject({ unreadCount: 120 });
+  });
+
+  it('pages back without a gap after an older message was deleted', async () => {
+    const { device, conversation, bodies } = await startNewDevice({
+      sender: MAYA,
+      messageCount: 80,
+    });
+    conversation.deleteMessage(conversation.messages[0].id);
+    await advanceTime();
+
+    await fetchOlderMessages(device.engine, conversation.id);
+
+    expect(await device.listBodies(conversation)).toEqual(['', ...bodies.slice(1)]);
+  });
+});
+
+describe('read markers', () => {
+  it('tells the server what was read offline', async () => {
+    const { device, conversation } = await startDeviceWithConversation();
+    conversation.addMessage(TOMAS, 'seen');
+    await device.setOnline(false);
+    conversation.addMessage(TOMAS, 'not seen');
+
+    await markAsRead(device.engine, (await device.listMessages(conversation))[0]);
+    await device.setOnline(true);
+
+    expect(conversation.getSnapshot(MAYA).unreadCount).toBe(1);
+  });
+
+  it.each([
+    ['online', true],
+    ['offline', false],
+  ])(
+    'clears the unread count that another device read while this one was %s',
+    async (_title, isOnline) => {
+      const { device, conversation } = await startDeviceWithConversation();
+      const message = conversation.addMessage(TOMAS, 'hello');
+      await device.setOnline(isOnline);
+
+      conversation.markAsRead(message.id, MAYA);
+      await device.setOnline(true);
+
+      expect(await device.getConversation(conversation)).toMatchObject({ unreadCount: 0 });
+    },
+  );
+});
+
+describe('membership', () => {
+  it.each([
+    ['online', true],
+    ['offline', false],
+  ])(
+    'clears the local copy of a group that the user was removed from while %s',
+    async (_title, isOnline) => {
+      const { device, conversation } = await startDeviceWithConversation(GROUP);
+      conversation.addMessage(TOMAS, 'hello');
+      await device.setOnline(isOnline);
+
+      conversation.updateDetails({ members: [TOMAS, PRIYA] });
+      await device.setOnline(true);
+
+      expect(await device.dumpDatabase()).not.toContain(conversation.id);
+    },
+  );
+
+  it('drops the earlier messages when the user was removed and added again while offline', async () => {
+    const { device, conversation } = await startDeviceWithConversation(GROUP);
+    conversation.addMessage(TOMAS, 'before');
+    await device.setOnline(false);
+
+    conversation.updateDetails({ joinedAt: conversation.addMessage(TOMAS, 'between').createdAt });
+    conversation.addMessage(TOMAS, 'after');
+    await device.setOnline(true);
+
+    expect(await device.listBodies(conversation)).toEqual(['after']);
+  });
+
+  it('keeps the name of a member who has left', async () => {
+    const { device, conversation } = await startDeviceWithConversation(GROUP);
+
+    conversation.updateDetails({ members: [MAYA, TOMAS] });
+    await advanceTime();
+
+    expect((await device.getConversation(conversation)).formerMembers).toMatchObject([
+      { displayName: 'Priya Nair' },
+    ]);
+  });
+});

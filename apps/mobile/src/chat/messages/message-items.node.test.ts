@@ -1,0 +1,34 @@
+import { buildMessageItems } from './message-items';
+
+const createMessage = (senderId, localTime) => ({ senderId, createdAtMs: Date.parse(localTime) });
+
+it.each([
+  ['one sender within five minutes', 'maya', '2027-01-08T23:55', false],
+  ['one sender after six minutes', 'maya', '2027-01-08T23:56', true],
+  ['another sender', 'tomas', '2027-01-08T23:51', true],
+])('decides whether a group starts for %s', (_title, senderId, localTime, isNewGroup) => {
+  const messages = [createMessage('maya', '2027-01-08T23:50'), createMessage(senderId, localTime)];
+
+  expect(buildMessageItems(messages, false)).toMatchObject([
+    { isLastInGroup: isNewGroup },
+    { isFirstInGroup: isNewGroup },
+  ]);
+});
+
+it('starts a day and a group at local midnight', () => {
+  const messages = [
+    createMessage('maya', '2027-01-08T23:59'),
+    createMessage('maya', '2027-01-09T00:00'),
+  ];
+
+  expect(buildMessageItems(messages, false)[1]).toMatchObject({
+    isFirstOfDay: true,
+    isFirstInGroup: true,
+  });
+});
+
+it('gives the oldest loaded message no day separator while older messages remain', () => {
+  const [item] = buildMessageItems([createMessage('maya', '2027-01-08T09:00')], true);
+
+  expect(item.isFirstOfDay).toBe(false);
+});

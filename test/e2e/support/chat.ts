@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { on, once } from 'node:events';
+import { createGroupEndpoint, openDirectConversationEndpoint } from '@wardroom/contracts/chat';
+import { SOCKET_PATH } from '@wardroom/contracts/common';
+import { WebSocket } from 'ws';
+import { createUser, getStackUrls } from './stack';
+import { createTeam } from './teams';
+
+const LONG_PRESS_DURATION_MS = 700;
+
+/** Two new teammates and their direct conversation. `link` opens it in the app. */
+export async function createDirectChat() {
+  const user = await createUser({ displayName: 'Robin Ashby' });
+  const peer = await createUser({ displayName: 'Kai Moreno' });
+  const team = await createTeam({ owner: user, members: [peer] });
+  const { id } = await user.request(openDirectConversationEndpoint, { body: { peerId: peer.id } });
+  return { user, peer, team, ...describeConversation(id) };
+}
+
+export async function createGroupChat(admin, members, name) {
+  const body = { name, memberIds: members.map(({ id }) => id) };
+  return describeConversation((await admin.request(createGroupEndpoint, { body })).id);
+}
+
+function describeConversation(conversationId) {
+  return { conversationId, link: `wardroom://conversations/${conversationId}` };
+}
+
+/** Sends each body as `user` without a browser, and resolves after the last ack. */
+export async function postMessages(user, conversationId, bodies) {
+  for (const body of bodies) {
+    const socket = new WebSocket(getStackUrls().serverUrl.replace('http', 'ws') + SOCKET_PATH);
+    const sendEvent = event => socket.send(JSON.stringify(event));
+    await once(socket, 'open');
+    sendEvent({ type: 'auth', accessToken: user.accessToken });
+    for await (const [frame] of on(socket, 'message')) {
+      const { type, code } = JSON.parse(frame);
+      if (type === 'error') throw new Error(`message.send failed with code ${code}`);
+      if (type === 'message.ack') break;
+      if (type === 'ready')
+        sendEvent({ type: 'message.send', clientId: randomUUID(), conversationId, body });
+    }
+    socket.close();
+  }
+}
+
+export function getComposer(phone) {
+  return phone.app.getByRole('textbox', { name: 'Message' });
+}
+
+export async function sendMessage(phone, text) {
+  await getComposer(phone).fill(text);
+  await phone.getButton('Send').click();
+}
+
+export function openMessageMenu(phone, text) {
+  return phone.getText(text).click({ delay: LONG_PRESS_DURATION_MS });
+}
+
+/** The menu slides out while the confirmation, whose button has the same label, slides in. */
+export function confirmDeletion(phone, label) {
+  return phone.app
+    .getByRole('dialog', { name: /^Delete this message/ })
+    .getByRole('button', { name: label })
+    .click();
+}
