@@ -11,7 +11,7 @@ const UNCOMPILED_PACKAGES = [
   '@notifee',
   '@react-native',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   'd3-',
   'internmap',
