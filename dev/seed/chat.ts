@@ -1,5 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@wardroom/contracts/common';
+import { storeAttachment } from '@wardroom/server/attachments/attachments';
+import { ensureDirectConversation } from '@wardroom/server/chat/direct-conversations';
+import { grantAdminRole } from '@wardroom/server/chat/member-changes';
+import { insertMemberships } from '@wardroom/server/chat/membership';
+import { createMessageSender } from '@wardroom/server/chat/messages/sending';
+import { markConversationRead } from '@wardroom/server/chat/read-state';
+import { conversations } from '@wardroom/server/chat/tables';
+import { addMilliseconds } from '@wardroom/server/clock';
+import type { ServerContext } from '@wardroom/server/context';
 import type { RunningServer } from '@wardroom/server/server';
-
+import { SAMPLE_CONVERSATIONS, type SampleConversation } from './chat-samples';
 import type { SeedPeople } from './people';
 
-export async function seedChat(_server: RunningServer, _people: SeedPeople): Promise<void> {}
+const CONVERSATION_AGE_MS = 30 * DAY_MS;
+
+/** A context whose clock is `ageMs` behind. */
+export function backdateContext(context: ServerContext, ageMs: number): ServerContext {
+  return { ...context, clock: { now: () => addMilliseconds(context.clock.now(), -ageMs) } };
+}
+
+async function insertConversation(
+  { database, clock }: ServerContext,
+  people: SeedPeople,
+  { group, members }: SampleConversation,
+): Promise<string> {
+  const createdAt = addMilliseconds(clock.now(), -CONVERSATION_AGE_MS);
+  const createdBy = people[members[0]].id;
+  if (!group)
+    return ensureDirectConversation(database, createdBy, people[members[1]].id, createdAt);
+  const memberIds = members.map(member => people[member].id);
+  await database
+    .insert(conversations)
+    .values({ ...group, kind: 'group', createdBy, lastMessageAt: createdAt });
+  await insertMemberships(database, group.id, memberIds, createdAt);
+  await grantAdminRole(database, group.id, createdBy);
+  return group.id;
+}
+
+async function seedConversation(
+  context: ServerContext,
+  people: SeedPeople,
+  sample: SampleConversation,
+): Promise<void> {
+  const conversationId = await insertConversation(context, people, sample);
+  const messageIds: string[] = [];
+  for (const [ageMs, sender, body, file] of sample.messages) {
+    const senderId = people[sender].id;
+    const attachment =
+      file &&
+      (await storeAttachment(context, {
+        ownerId: senderId,
+        purpose: 'message',
+        name: file.name,
+        content: await file.createContent(),
+      }));
+    const sendMessage = createMessageSender(backdateContext(context, ageMs), randomUUID());
+    const event = { conversationId, clientId: randomUUID(), body, attachmentId: attachment?.id };
+    messageIds.push((await sendMessage(senderId, event)).id);
+  }
+  for (const member of sample.members) {
+    const messageId = messageIds.at(-1 - (sample.unreadCounts?.[member] ?? 0));
+    await markConversationRead(context, people[member].id, { conversationId, messageId });
+  }
+}
+
+export async function seedChat({ context }: RunningServer, people: SeedPeople): Promise<void> {
+  for (const sample of SAMPLE_CONVERSATIONS) await seedConversation(context, people, sample);
+}

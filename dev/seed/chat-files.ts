@@ -1,0 +1,90 @@
+import sharp from 'sharp';
+
+export interface SeedFile {
+  name: string;
+  createContent: () => Buffer | Promise<Buffer>;
+}
+
+interface LandscapeColors {
+  sky: string;
+  horizon: string;
+  farRidge: string;
+  nearRidge: string;
+}
+
+function drawLandscape({ sky, horizon, farRidge, nearRidge }: LandscapeColors): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1500" height="900" viewBox="0 0 100 60">
+    <linearGradient id="sky" x2="0" y2="0.8">
+      <stop stop-color="${sky}"/><stop offset="1" stop-color="${horizon}"/>
+    </linearGradient>
+    <rect width="100" height="60" fill="url(#sky)"/>
+    <circle cx="69" cy="35" r="7.5" fill="#FFE8C8"/>
+    <path d="M0 44 22 25 41 42 55 34 100 48V60H0Z" fill="${farRidge}"/>
+    <path d="M0 52 30 43 65 53 100 42V60H0Z" fill="${nearRidge}"/>
+  </svg>`;
+  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
+}
+
+/** A one-page PDF. `lines` are ASCII, without parentheses or backslashes. */
+function buildPdf(lines: string[]): Buffer {
+  const text = `BT /F1 14 Tf 22 TL 72 780 Td ${lines.map(line => `(${line}) '`).join(' ')} ET`;
+  const objects = [
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 595 842] >>',
+    '<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
+    `<< /Length ${text.length} >>\nstream\n${text}\nendstream`,
+    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
+  ];
+  const entryCount = objects.length + 1;
+  let body = '%PDF-1.4\n';
+  let crossReferences = `xref\n0 ${entryCount}\n0000000000 65535 f \n`;
+  for (const [index, object] of objects.entries()) {
+    crossReferences += `${String(body.length).padStart(10, '0')} 00000 n \n`;
+    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
+  }
+  const trailer = `trailer\n<< /Size ${entryCount} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
+  return Buffer.from(body + crossReferences + trailer);
+}
+
+export const SEED_FILES = {
+  finalFrame: {
+    name: 'Final frame.jpg',
+    createContent: () =>
+      drawLandscape({
+        sky: '#3B5291',
+        horizon: '#F2AC7C',
+        farRidge: '#4B4B7A',
+        nearRidge: '#262B4D',
+      }),
+  },
+  mountainView: {
+    name: 'Sunday hike.jpg',
+    createContent: () =>
+      drawLandscape({
+        sky: '#4FA3DC',
+        horizon: '#DDF1F7',
+        farRidge: '#5E9486',
+        nearRidge: '#2B5D4F',
+      }),
+  },
+  shotList: {
+    name: 'Shot list.pdf',
+    createContent: () =>
+      buildPdf([
+        'Launch film: shot list',
+        '010 Valley, wide',
+        '020 Ridge, slow pan',
+        '030 Sunset, hold',
+      ]),
+  },
+  storyboard: {
+    name: 'Storyboard-v4.pdf',
+    createContent: () =>
+      buildPdf([
+        'Storyboard, version 4',
+        '1. Dawn in the valley',
+        '2. The climb',
+        '3. Title over the sunset',
+      ]),
+  },
+} satisfies Record<string, SeedFile>;

@@ -1,0 +1,110 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
+import { SEED_FILES, type SeedFile } from './chat-files';
+import type { SeedPeople } from './people';
+
+type Person = keyof SeedPeople;
+
+type SampleMessage = [ageMs: number, sender: Person, body: string, file?: SeedFile];
+
+export interface SampleConversation {
+  /** The id is fixed so that the group keeps its avatar colour. A direct conversation has none. */
+  group?: { id: string; name: string };
+  /** The first member is the creator. */
+  members: [Person, Person, ...Person[]];
+  /** The number of newest messages that a member has not read. */
+  unreadCounts?: Partial<Record<Person, number>>;
+  messages: SampleMessage[];
+}
+
+export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
+  {
+    group: { id: 'c0000000-0000-4000-8000-000000000001', name: 'Launch crew' },
+    members: ['maya', 'priya', 'tomas', 'hana', 'jonas', 'amara'],
+    unreadCounts: { maya: 3, tomas: 2, hana: 1 },
+    messages: [
+      [DAY_MS + 50 * MINUTE_MS, 'maya', 'The client signed off on the cut. We deliver tomorrow.'],
+      [DAY_MS + 47 * MINUTE_MS, 'jonas', 'Great news! The sound mix is ready when you are.'],
+      [DAY_MS + 31 * MINUTE_MS, 'priya', 'I’ll queue the last three shots tonight.'],
+      [DAY_MS + 30 * MINUTE_MS, 'priya', 'Please leave render-01 running.'],
+      [21 * MINUTE_MS, 'tomas', 'Is the overnight render done?'],
+      [19 * MINUTE_MS, 'maya', 'Nearly. render-01 is on the last shot now.'],
+      [17 * MINUTE_MS, 'tomas', 'Perfect, thanks'],
+      [11 * MINUTE_MS, 'hana', '', SEED_FILES.shotList],
+      [3 * MINUTE_MS, 'priya', 'Final frame is out', SEED_FILES.finalFrame],
+    ],
+  },
+  {
+    members: ['maya', 'tomas'],
+    unreadCounts: { maya: 2 },
+    messages: [
+      [2 * DAY_MS + 9 * MINUTE_MS, 'maya', 'How is the water simulation coming along?'],
+      [2 * DAY_MS, 'tomas', 'Cached and looking good. Only the foam is left.'],
+      [30 * MINUTE_MS, 'tomas', 'The foam pass is ready to go.'],
+      [29 * MINUTE_MS, 'tomas', 'Can you start render-02 for me?'],
+    ],
+  },
+  {
+    group: { id: 'c0000000-0000-4000-8000-000000000003', name: 'Family' },
+    members: ['ingrid', 'maya'],
+    messages: [
+      [2 * HOUR_MS, 'ingrid', 'Grandma turns 90 on Sunday. Lunch is at one.'],
+      [118 * MINUTE_MS, 'ingrid', 'Could you bring the cake?'],
+      [97 * MINUTE_MS, 'maya', 'Already ordered. Princess cake, of course.'],
+      [96 * MINUTE_MS, 'maya', 'See you Sunday 🎂'],
+    ],
+  },
+  {
+    members: ['maya', 'priya'],
+    messages: [
+      [DAY_MS + 25 * MINUTE_MS, 'maya', 'Could you send me the latest storyboard?'],
+      [DAY_MS + MINUTE_MS, 'priya', 'Here it is. The ending is new.'],
+      [DAY_MS, 'priya', '', SEED_FILES.storyboard],
+    ],
+  },
+  {
+    members: ['hana', 'maya'],
+    messages: [
+      [2 * DAY_MS + 40 * MINUTE_MS, 'hana', 'My cloud computer has frozen. Could you take a look?'],
+      [2 * DAY_MS + 36 * MINUTE_MS, 'maya', 'Restarting it now. Give it a minute.'],
+      [2 * DAY_MS + 32 * MINUTE_MS, 'hana', 'Thanks, that fixed it'],
+    ],
+  },
+  {
+    members: ['maya', 'jonas'],
+    messages: [
+      [4 * DAY_MS + HOUR_MS, 'jonas', 'How was the hike?'],
+      [4 * DAY_MS + MINUTE_MS, 'maya', 'Steep, but look at this view.'],
+      [4 * DAY_MS, 'maya', '', SEED_FILES.mountainView],
+    ],
+  },
+  {
+    members: ['amara', 'maya'],
+    messages: [
+      [11 * DAY_MS + HOUR_MS, 'maya', 'Thanks for coming by the studio today.'],
+      [11 * DAY_MS, 'amara', 'Lovely to meet you'],
+    ],
+  },
+  {
+    members: ['priya', 'tomas'],
+    unreadCounts: { priya: 1 },
+    messages: [
+      [3 * HOUR_MS, 'priya', 'Shot 020 flickers around frame 140.'],
+      [HOUR_MS, 'tomas', 'Found it: too few samples on the key light. Fixed.'],
+    ],
+  },
+  {
+    members: ['hana', 'priya'],
+    unreadCounts: { hana: 1 },
+    messages: [
+      [5 * HOUR_MS, 'hana', 'Do you have time to review the titles?'],
+      [4 * HOUR_MS, 'priya', 'Yes, straight after the delivery.'],
+    ],
+  },
+  {
+    members: ['tomas', 'hana'],
+    messages: [
+      [3 * DAY_MS + 2 * MINUTE_MS, 'tomas', 'Ramen for lunch?'],
+      [3 * DAY_MS, 'hana', 'Always 🍜'],
+    ],
+  },
+];
