@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/api-error';
+import { ErrorBanner } from '../shell/ErrorBanner';
 import { FormTextField } from '../shell/FormTextField';
-import { ErrorBanner } from './ErrorBanner';
 import { useSendCode } from './use-sign-in';
 
 interface EmailFormProps {

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SvgXml } from 'react-native-svg';
 import type { PlatformSignIn } from '../native/platform-sign-in';
-import { ErrorBanner } from './ErrorBanner';
+import { ErrorBanner } from '../shell/ErrorBanner';
 import { usePlatformSignIn } from './use-sign-in';
 
 interface PlatformSignInSectionProps {

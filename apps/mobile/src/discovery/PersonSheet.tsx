@@ -5,11 +5,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLastValue } from '../shell/use-last-value';
 import { BlockSheet } from './person/BlockSheet';
 import { PersonHeading } from './person/PersonHeading';
 import { ReportSheet } from './person/ReportSheet';
 import { useBlockedUserIds, useUnblockUser } from './use-blocks';
-import { useLastValue } from './use-last-value';
 
 interface PersonSheetProps {
   profile: PublicProfile | null;

@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { newChatRequestSchema, REQUEST_NOTE_LENGTH } from '@wardroom/contracts/discovery';
-import { Banner, Button, Sheet } from '@wardroom/design';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Button, Sheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../i18n/error-message';
+import { ErrorBanner } from '../shell/ErrorBanner';
 import { FormTextField } from '../shell/FormTextField';
+import { useLastValue } from '../shell/use-last-value';
 import { formatCharacterCount } from './person/format-character-count';
 import { PersonHeading } from './person/PersonHeading';
 import { useSendRequest } from './requests/use-send-request';
-import { useLastValue } from './use-last-value';
 
 interface SendRequestSheetProps {
   profile: PublicProfile | null;
@@ -71,9 +70,7 @@ function RequestForm({ recipient, isOpen, onClose }: RequestFormProps): ReactEle
         invalidMessage={t('discovery.tooLong', { characterCount })}
         multiline
       />
-      {mutation.error && (
-        <Banner tone="danger" icon={TriangleAlert} message={getErrorMessage(mutation.error)} />
-      )}
+      <ErrorBanner error={mutation.error} />
       <Button
         label={t('discovery.send.title')}
         isLoading={mutation.isPending}

@@ -12,8 +12,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FactRow } from '../account/personal-data/FactRow';
-import { ScreenIntro } from '../auth/ScreenIntro';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { ScreenIntro } from '../shell/ScreenIntro';
 
 const TOPICS = [
   { name: 'encryption', icon: Lock, tone: 'success' },

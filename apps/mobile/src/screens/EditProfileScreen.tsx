@@ -14,9 +14,9 @@ import { ProfileFields } from '../account/profile/ProfileFields';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useAccount } from '../account/use-account';
 import { useUpdateAccount } from '../account/use-update-account';
-import { ErrorBanner } from '../auth/ErrorBanner';
 import type { ScreenProps } from '../navigation/routes';
 import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { ErrorBanner } from '../shell/ErrorBanner';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {

@@ -21,7 +21,7 @@ import { useTranslation } from 'react-i18next';
 import { FactRow } from '../account/personal-data/FactRow';
 import { useExportData } from '../account/personal-data/use-export-data';
 import { useIsOnline } from '../api/hooks';
-import { ErrorBanner } from '../auth/ErrorBanner';
+import { ErrorBanner } from '../shell/ErrorBanner';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 const CONTENTS = [

@@ -15,10 +15,10 @@ import { StyleSheet } from 'react-native';
 import { ProfileFields } from '../account/profile/ProfileFields';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useUpdateAccount } from '../account/use-update-account';
-import { ErrorBanner } from '../auth/ErrorBanner';
-import { ScreenIntro } from '../auth/ScreenIntro';
 import { SignOutLink } from '../auth/SignOutLink';
 import { useSessionState } from '../auth/use-session-state';
+import { ErrorBanner } from '../shell/ErrorBanner';
+import { ScreenIntro } from '../shell/ScreenIntro';
 
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CodeForm } from '../auth/CodeForm';
-import { ScreenIntro } from '../auth/ScreenIntro';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { ScreenIntro } from '../shell/ScreenIntro';
 
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
   const { t } = useTranslation();

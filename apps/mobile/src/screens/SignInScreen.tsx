@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
 import { EmailForm } from '../auth/EmailForm';
 import { PlatformSignInSection } from '../auth/PlatformSignInSection';
-import { ScreenIntro } from '../auth/ScreenIntro';
 import { useSessionState } from '../auth/use-session-state';
 import type { ScreenProps } from '../navigation/routes';
 import { useServices } from '../services/context';
+import { ScreenIntro } from '../shell/ScreenIntro';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import {
 } from '@wardroom/contracts/discovery';
 import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
 import { useServices } from '../../services/context';
+import type { Answer } from '../../shell/AnswerButtons';
 import { useShowError } from '../../shell/use-show-error';
-import type { Answer } from '../../teams/invites/AnswerButtons';
 import { useRefreshRelationships } from '../use-contacts';
 
 interface RequestAnswer {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
 import { UserAvatar } from '../../attachments/UserAvatar';
-import { useLastValue } from '../../discovery/use-last-value';
+import { useLastValue } from '../../shell/use-last-value';
 import { MemberMenu } from './MemberMenu';
 import { RoleChip } from './RoleChip';
 import type { TeamChange } from './team-change';

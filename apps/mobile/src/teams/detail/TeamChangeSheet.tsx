@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ConfirmSheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLastValue } from '../../discovery/use-last-value';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { useLastValue } from '../../shell/use-last-value';
 import { TEAM_CHANGE_STYLES, type TeamChange } from './team-change';
 import { useChangeTeam } from './use-change-team';
 

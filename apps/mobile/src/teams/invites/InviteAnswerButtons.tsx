@@ -1,7 +1,7 @@
 import type { ReceivedInvite } from '@wardroom/contracts/teams';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnswerButtons, type Answer } from './AnswerButtons';
+import { AnswerButtons, type Answer } from '../../shell/AnswerButtons';
 import { useAnswerInvite } from './use-answer-invite';
 
 interface InviteAnswerButtonsProps {

@@ -7,9 +7,9 @@ import {
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
+import type { Answer } from '../../shell/AnswerButtons';
 import { useShowError } from '../../shell/use-show-error';
 import { useRefreshTeams } from '../use-refresh-teams';
-import type { Answer } from './AnswerButtons';
 
 export function useAnswerInvite(invite: ReceivedInvite): UseMutationResult<void, Error, Answer> {
   const { t } = useTranslation();
