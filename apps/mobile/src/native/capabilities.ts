@@ -25,7 +25,7 @@ export type HapticKind = 'selection' | 'impact' | 'success' | 'error';
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export interface Capabilities {
   device: Device;
-  /** False only in the background. A system prompt over the app does not change it. */
+  /** False in the background. On Android that includes a system picker or prompt over the app. */
   isForeground: ReadonlyStore<boolean>;
   network: Network;
   keychain: Keychain;

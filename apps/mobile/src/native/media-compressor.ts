@@ -1,7 +1,10 @@
 import type { PickedFile } from './media-picker';
 
 export interface MediaCompressor {
-  /** Resolves to an upright JPEG whose long edge is at most `maxEdgePx`. */
+  /**
+   * Resolves to an upright JPEG whose long edge is at most `maxEdgePx`, with its EXIF data. Android
+   * resolves to the source when the JPEG would have more bytes. Rejects an undecodable image.
+   */
   compressImage(file: PickedFile, maxEdgePx: number): Promise<PickedFile>;
   /** Resolves to an MP4 of at most 720p. */
   compressVideo(file: PickedFile, signal?: AbortSignal): Promise<PickedFile>;

@@ -4,7 +4,7 @@ export interface PickedFile {
   name: string;
   mime: string;
   sizeBytes: number;
-  /** Upright dimensions, for a photo or a video. */
+  /** Upright for a photo and a compressed video. A picked video's can be swapped on iOS. */
   width?: number;
   height?: number;
   durationSec?: number;

@@ -1,0 +1,119 @@
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+import { files } from './files';
+import { shareSheet } from './share-sheet';
+
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+// Each function fails wherever the library's does on either platform.
+jest.mock('react-native-blob-util', () => {
+  const fs = jest.requireActual('node:fs');
+  return {
+    fs: {
+      dirs: {},
+      exists: async path => fs.existsSync(path),
+      ls: fs.promises.readdir,
+      unlink: path => fs.promises.rm(path, { recursive: true }),
+      cp: (source, target) => fs.promises.copyFile(source, target, fs.constants.COPYFILE_EXCL),
+      mkdir: path => fs.promises.mkdir(path, { recursive: !fs.existsSync(path) }),
+    },
+  };
+});
+
+let container;
+
+beforeEach(() => {
+  container = mkdtempSync(path.join(tmpdir(), 'wardroom-'));
+  BlobUtil.fs.dirs.DocumentDir = `${container}/Documents`;
+  BlobUtil.fs.dirs.CacheDir = `${container}/Caches`;
+  mkdirSync(`${container}/tmp`);
+});
+afterEach(() => rmSync(container, { recursive: true }));
+
+function createPickedFile(content = 'content', name = 'picked') {
+  writeFileSync(`${container}/tmp/${name}`, content);
+  return pathToFileURL(`${container}/tmp/${name}`).href;
+}
+
+async function readStoredFile(storagePath) {
+  return readFileSync(fileURLToPath(await files.getFileUri(storagePath)), 'utf8');
+}
+
+describe('files', () => {
+  test('imports a file whose name needs percent-encoding', async () => {
+    await files.importFile(createPickedFile('content', 'café #1 100%.pdf'), 'a/b/ü #?.pdf');
+
+    expect(await readStoredFile('a/b/ü #?.pdf')).toBe('content');
+  });
+
+  test('an import replaces an existing file', async () => {
+    await files.importFile(createPickedFile('first'), 'a/file');
+
+    await files.importFile(createPickedFile('second'), 'a/file');
+
+    expect(await readStoredFile('a/file')).toBe('second');
+  });
+
+  test('a missing file has no URI', async () => {
+    expect(await files.getFileUri('missing')).toBeNull();
+  });
+
+  test('deleting a missing file succeeds', async () => {
+    await expect(files.deleteFile('missing')).resolves.toBeUndefined();
+  });
+
+  test('deleteAllFiles leaves no stored, picked or shared copy', async () => {
+    await files.importFile(createPickedFile(), 'a/file');
+    await shareSheet.shareFile({ path: 'a/file', name: 'a.txt', mime: 'text/plain' });
+
+    await files.deleteAllFiles();
+
+    expect(readdirSync(container, { recursive: true })).toEqual(['Caches', 'Documents', 'tmp']);
+  });
+
+  test('deleteAllFiles keeps the caches of the system', async () => {
+    mkdirSync(`${container}/tmp/com.apple.dyld`);
+
+    await files.deleteAllFiles();
+
+    expect(existsSync(`${container}/tmp/com.apple.dyld`)).toBe(true);
+  });
+});
+
+describe('shareSheet', () => {
+  async function shareFile(name) {
+    await files.importFile(createPickedFile(), 'a/file');
+    await shareSheet.shareFile({ path: 'a/file', name, mime: 'text/csv' });
+    return Share.open.mock.lastCall[0];
+  }
+
+  test.each([
+    ['März #2.csv', 'März #2.csv'],
+    ['../../Documents/wardroom.db', '__.._Documents_wardroom.db'],
+    [`${'東'.repeat(100)}.csv`, `${'東'.repeat(83)}.csv`],
+  ])('shares a cached copy under a valid file name (%#)', async (name, expectedName) => {
+    const sharedPath = fileURLToPath((await shareFile(name)).url);
+
+    expect(path.relative(container, sharedPath).split('/')).toEqual([
+      'Caches',
+      expect.any(String),
+      expectedName,
+    ]);
+  });
+
+  test('does not treat a cancellation as a failure', async () => {
+    expect(await shareFile('a.csv')).toMatchObject({ failOnCancel: false });
+  });
+});

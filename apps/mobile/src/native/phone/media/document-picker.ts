@@ -1,0 +1,42 @@
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
+import type { PickedFile, PickResult } from '../../media-picker';
+import { hasErrorCode } from '../error-code';
+import { convertUriToPath, getFileSize } from '../files/file-system';
+
+/** The picked URI is readable only briefly, and its provider does not have to report a size. */
+async function copyDocument({
+  uri,
+  name,
+  type,
+  size,
+}: DocumentPickerResponse): Promise<PickedFile> {
+  const metadata = { name: name ?? 'document', mime: type ?? 'application/octet-stream' };
+  // The caller refuses such a file by its size, so copying it would only fill the disk.
+  if (size !== null && size > ATTACHMENT_MAX_BYTES) return { ...metadata, uri, sizeBytes: size };
+
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'document' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  const sizeBytes = await getFileSize(convertUriToPath(copy.localUri));
+  return { ...metadata, uri: copy.localUri, sizeBytes };
+}
+
+export async function pickDocument(): Promise<PickResult> {
+  try {
+    const [document] = await pick();
+    return { status: 'picked', file: await copyDocument(document) };
+  } catch (error) {
+    if (hasErrorCode(error, [errorCodes.OPERATION_CANCELED])) return { status: 'cancelled' };
+    if (hasErrorCode(error, [errorCodes.UNABLE_TO_OPEN_FILE_TYPE]))
+      return { status: 'unavailable' };
+    throw error;
+  }
+}

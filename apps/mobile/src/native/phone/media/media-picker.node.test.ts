@@ -1,0 +1,132 @@
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
+import { mediaPicker } from './media-picker';
+
+jest.mock('react-native', () => ({ Platform: {} }));
+jest.mock('react-native-blob-util', () => ({ fs: { stat: async () => ({ size: 2048 }) } }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('react-native-permissions', () => ({
+  PERMISSIONS: { IOS: { CAMERA: 'ios.permission.CAMERA' } },
+  RESULTS: { GRANTED: 'granted' },
+  request: jest.fn(),
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {
+    OPERATION_CANCELED: 'OPERATION_CANCELED',
+    UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE',
+  },
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+}));
+
+const ASSET = {
+  uri: 'file:///tmp/a.jpg',
+  fileName: 'a.jpg',
+  type: 'image/jpg',
+  fileSize: 5000,
+  width: 300,
+  height: 400,
+};
+const DOCUMENT = { uri: 'content://a/1', name: 'Plan.pdf', type: 'application/pdf', size: null };
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  Platform.OS = 'ios';
+  request.mockResolvedValue('granted');
+});
+
+describe('captureMedia', () => {
+  test('describes the photo', async () => {
+    launchCamera.mockResolvedValue({ assets: [ASSET] });
+
+    expect((await mediaPicker.captureMedia('photo')).file).toEqual({
+      uri: 'file:///tmp/a.jpg',
+      name: 'a.jpg',
+      mime: 'image/jpeg',
+      sizeBytes: 5000,
+      width: 300,
+      height: 400,
+    });
+  });
+
+  test.each([
+    [{ didCancel: true }, 'cancelled'],
+    [{ errorCode: 'permission' }, 'denied'],
+    [{ errorCode: 'camera_unavailable' }, 'unavailable'],
+  ])('the response %j is %s', async (response, status) => {
+    launchCamera.mockResolvedValue(response);
+
+    expect(await mediaPicker.captureMedia('photo')).toEqual({ status });
+  });
+
+  test('is denied when iOS blocks the camera', async () => {
+    request.mockResolvedValue('blocked');
+
+    expect(await mediaPicker.captureMedia('photo')).toEqual({ status: 'denied' });
+  });
+
+  test('requests no permission on Android', async () => {
+    Platform.OS = 'android';
+    launchCamera.mockResolvedValue({ didCancel: true });
+
+    await mediaPicker.captureMedia('photo');
+
+    expect(request).not.toHaveBeenCalled();
+  });
+});
+
+describe('pickFromLibrary', () => {
+  test('rounds the duration of a video', async () => {
+    launchImageLibrary.mockResolvedValue({ assets: [{ ...ASSET, duration: 12.6 }] });
+
+    expect((await mediaPicker.pickFromLibrary('mixed')).file.durationSec).toBe(13);
+  });
+
+  test('rejects when the library fails', async () => {
+    launchImageLibrary.mockResolvedValue({ errorCode: 'others', errorMessage: 'Activity error' });
+
+    await expect(mediaPicker.pickFromLibrary('photo')).rejects.toThrow('Activity error');
+  });
+});
+
+describe('pickDocument', () => {
+  test('describes a local copy under the original name', async () => {
+    pick.mockResolvedValue([DOCUMENT]);
+    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/1/document' }]);
+
+    expect((await mediaPicker.pickDocument()).file).toEqual({
+      uri: 'file:///cache/1/document',
+      name: 'Plan.pdf',
+      mime: 'application/pdf',
+      sizeBytes: 2048,
+    });
+  });
+
+  test('does not copy a file that is over the attachment limit', async () => {
+    pick.mockResolvedValue([{ ...DOCUMENT, size: 150_000_000 }]);
+
+    expect((await mediaPicker.pickDocument()).file.sizeBytes).toBe(150_000_000);
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['OPERATION_CANCELED', 'cancelled'],
+    ['UNABLE_TO_OPEN_FILE_TYPE', 'unavailable'],
+  ])('the error %s is %s', async (code, status) => {
+    pick.mockRejectedValue({ code });
+
+    expect(await mediaPicker.pickDocument()).toEqual({ status });
+  });
+
+  test('rejects when the copy fails', async () => {
+    pick.mockResolvedValue([DOCUMENT]);
+    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);
+
+    await expect(mediaPicker.pickDocument()).rejects.toThrow('No space left');
+  });
+});

@@ -1,0 +1,26 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createNetwork } from './network';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+jest.mock('axios', () => ({ getAdapter: jest.fn() }));
+
+test.each([
+  [true, true],
+  [false, false],
+  [null, true],
+])('isConnected %p gives isOnline %p', (isConnected, expected) => {
+  const { isOnline } = createNetwork();
+
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
+
+  expect(isOnline.getValue()).toBe(expected);
+});
+
+test('does not poll the third-party reachability URL', () => {
+  createNetwork();
+
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});

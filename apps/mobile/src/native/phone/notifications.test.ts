@@ -1,0 +1,141 @@
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+import { createNotifications } from './notifications';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+
+const NOTIFICATION = {
+  id: 'conversation-1',
+  channel: { id: 'messages', name: 'Messages' },
+  title: 'Maya',
+  body: 'a <b> & c',
+  linkPath: 'conversations/1',
+};
+const PRESS = {
+  type: EventType.PRESS,
+  detail: { notification: { data: { linkPath: 'conversations/1' } } },
+};
+
+function setStatus(authorizationStatus) {
+  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
+}
+
+function setPlatformVersion(version) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  setPlatformVersion(32);
+  setStatus(AuthorizationStatus.AUTHORIZED);
+  notifee.getInitialNotification.mockResolvedValue(null);
+});
+
+describe('permission', () => {
+  test.each([
+    ['NOT_DETERMINED', 'undetermined'],
+    ['DENIED', 'denied'],
+    ['AUTHORIZED', 'granted'],
+    ['PROVISIONAL', 'granted'],
+  ])('%s is %s', async (status, expected) => {
+    setStatus(AuthorizationStatus[status]);
+
+    expect(await createNotifications().getPermission()).toBe(expected);
+  });
+
+  test('only Android 13 treats a denial before any request as undetermined', async () => {
+    setPlatformVersion(33);
+    setStatus(AuthorizationStatus.DENIED);
+
+    expect(await createNotifications().getPermission()).toBe(
+      Platform.select({ android: 'undetermined', ios: 'denied' }),
+    );
+  });
+
+  test('stays denied after a refused request', async () => {
+    setPlatformVersion(33);
+    setStatus(AuthorizationStatus.DENIED);
+    const notifications = createNotifications();
+
+    await notifications.requestPermission();
+
+    expect(await notifications.getPermission()).toBe('denied');
+  });
+
+  test('opens the system settings', async () => {
+    await createNotifications().openSystemSettings();
+
+    expect(
+      Platform.select({ android: notifee.openNotificationSettings, ios: Linking.openSettings }),
+    ).toHaveBeenCalled();
+  });
+});
+
+describe('showNotification', () => {
+  test('displays a notification whose press opens its link', async () => {
+    await createNotifications().showNotification(NOTIFICATION);
+
+    expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+      id: 'conversation-1',
+      data: { linkPath: 'conversations/1' },
+      android: { channelId: 'messages', pressAction: { id: 'default' } },
+    });
+  });
+
+  test('keeps markup in the body as text', async () => {
+    await createNotifications().showNotification(NOTIFICATION);
+
+    expect(notifee.displayNotification.mock.lastCall[0].body).toBe(
+      Platform.select({ android: 'a &lt;b> &amp; c', ios: 'a <b> & c' }),
+    );
+  });
+
+  test('does nothing without permission', async () => {
+    setStatus(AuthorizationStatus.DENIED);
+
+    await createNotifications().showNotification(NOTIFICATION);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+});
+
+describe('subscribeToPresses', () => {
+  const listener = jest.fn();
+
+  test.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a press from %s', source => {
+    createNotifications().subscribeToPresses(listener);
+
+    notifee[source].mock.lastCall[0](PRESS);
+
+    expect(listener.mock.calls).toEqual([['conversations/1']]);
+  });
+
+  test('reports an earlier press to the first subscriber only', () => {
+    const notifications = createNotifications();
+    notifee.onBackgroundEvent.mock.lastCall[0](PRESS);
+
+    notifications.subscribeToPresses(listener);
+    notifications.subscribeToPresses(listener);
+
+    expect(listener.mock.calls).toEqual([['conversations/1']]);
+  });
+
+  test('reads the initial notification on Android only', async () => {
+    notifee.getInitialNotification.mockResolvedValue(PRESS.detail);
+
+    createNotifications().subscribeToPresses(listener);
+    await new Promise(setImmediate);
+
+    expect(listener.mock.calls).toEqual(
+      Platform.select({ android: [['conversations/1']], ios: [] }),
+    );
+  });
+
+  test('ignores a dismissal', () => {
+    createNotifications().subscribeToPresses(listener);
+
+    notifee.onForegroundEvent.mock.lastCall[0]({ ...PRESS, type: EventType.DISMISSED });
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,104 @@
+// Notifee is no longer maintained, so this is the only file that imports it.
+import notifee, {
+  AndroidImportance,
+  AndroidVisibility,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { lightColors } from '@wardroom/design';
+import { Linking, Platform } from 'react-native';
+import { createStore } from '../../state/store';
+import type { LocalNotification, NotificationPermission, Notifications } from '../notifications';
+
+const ANDROID_PERMISSION_MIN_API_LEVEL = 33;
+
+async function getSystemPermission(): Promise<NotificationPermission> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
+async function showNotification(notification: LocalNotification): Promise<void> {
+  if ((await getSystemPermission()) !== 'granted') return;
+  const { id, channel, title, body, linkPath } = notification;
+  await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' });
+  await notifee.displayNotification({
+    id,
+    title: escapeMarkup(title),
+    body: escapeMarkup(body),
+    data: { linkPath },
+    ios: { sound: 'default' },
+    android: {
+      channelId: channel.id,
+      smallIcon: 'ic_notification',
+      color: lightColors.accent,
+      visibility: AndroidVisibility.PRIVATE,
+      pressAction: { id: 'default' },
+    },
+  });
+}
+
+/** On Android, Notifee renders the title and the body as HTML. */
+function escapeMarkup(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
+/** Holds a press until there is a subscriber, because a press can start the process. */
+function listenForPresses(): Notifications['subscribeToPresses'] {
+  const pendingLinkPath = createStore<string | null>(null);
+
+  function recordPress(notification: Notification | undefined): void {
+    const linkPath = notification?.data?.linkPath;
+    if (typeof linkPath === 'string') pendingLinkPath.setValue(linkPath);
+  }
+
+  function handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS) recordPress(detail.notification);
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
+
+  return listener => {
+    function deliverPress(linkPath: string | null): void {
+      if (linkPath === null) return;
+      pendingLinkPath.setValue(null);
+      listener(linkPath);
+    }
+
+    deliverPress(pendingLinkPath.getValue());
+    // iOS reports the press that launched the app as an event.
+    if (Platform.OS === 'android') {
+      void notifee.getInitialNotification().then(initial => recordPress(initial?.notification));
+    }
+    return pendingLinkPath.subscribe(deliverPress);
+  };
+}
+
+export function createNotifications(): Notifications {
+  // Android reports a permission that was never requested as denied. Only a request tells the two
+  // apart, and it shows no prompt once the user has refused twice.
+  let isDenialAmbiguous =
+    Platform.OS === 'android' && Platform.Version >= ANDROID_PERMISSION_MIN_API_LEVEL;
+
+  return {
+    async getPermission() {
+      const permission = await getSystemPermission();
+      return permission === 'denied' && isDenialAmbiguous ? 'undetermined' : permission;
+    },
+    async requestPermission() {
+      isDenialAmbiguous = false;
+      await notifee.requestPermission();
+      return getSystemPermission();
+    },
+    openSystemSettings: () =>
+      Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
+    showNotification,
+    cancelNotification: id => notifee.cancelDisplayedNotification(id),
+    cancelAllNotifications: () => notifee.cancelDisplayedNotifications(),
+    setBadgeCount: count => notifee.setBadgeCount(count),
+    subscribeToPresses: listenForPresses(),
+  };
+}

@@ -1,0 +1,84 @@
+import * as Keychain from 'react-native-keychain';
+import { recentsScreen } from '../specs/NativeRecentsScreen';
+import { deviceLock } from './device-lock';
+
+jest.mock('react-native-keychain', () => ({
+  ACCESS_CONTROL: { BIOMETRY_ANY_OR_DEVICE_PASSCODE: 'BiometryAnyOrDevicePasscode' },
+  ACCESSIBLE: {},
+  ERROR_CODE: {
+    AUTH_CANCELED: 'E_AUTH_CANCELED',
+    AUTH_ERROR: 'E_AUTH_ERROR',
+    BIOMETRIC_LOCKOUT: 'E_BIOMETRIC_LOCKOUT',
+  },
+  STORAGE_TYPE: {},
+  getGenericPassword: jest.fn(),
+  isPasscodeAuthAvailable: jest.fn(),
+  resetGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+}));
+jest.mock('../specs/NativeRecentsScreen', () => ({
+  recentsScreen: { setContentHidden: jest.fn() },
+}));
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  Keychain.isPasscodeAuthAvailable.mockResolvedValue(true);
+  Keychain.getGenericPassword.mockResolvedValue({ password: 'lock' });
+});
+
+test('unlocks by reading its own item with biometrics or the passcode', async () => {
+  expect(await deviceLock.authenticateUser('Unlock')).toBe(true);
+
+  expect(Keychain.getGenericPassword).toHaveBeenCalledWith({
+    service: 'app.wardroom.lock',
+    accessControl: 'BiometryAnyOrDevicePasscode',
+    authenticationPrompt: { title: 'Unlock' },
+  });
+});
+
+test.each(['E_AUTH_CANCELED', 'E_AUTH_ERROR', 'E_BIOMETRIC_LOCKOUT'])(
+  'stays locked after %s',
+  async code => {
+    Keychain.getGenericPassword.mockRejectedValue({ code });
+
+    expect(await deviceLock.authenticateUser('Unlock')).toBe(false);
+  },
+);
+
+test('stays locked when the prompt to write the item is cancelled', async () => {
+  Keychain.setGenericPassword.mockRejectedValue({ code: 'E_AUTH_CANCELED' });
+
+  expect(await deviceLock.authenticateUser('Unlock')).toBe(false);
+});
+
+test('rejects when the keychain fails', async () => {
+  const error = { code: 'E_STORAGE_ACCESS_ERROR' };
+  Keychain.getGenericPassword.mockRejectedValue(error);
+
+  await expect(deviceLock.authenticateUser('Unlock')).rejects.toBe(error);
+});
+
+test('unlocks after the passcode was removed', async () => {
+  Keychain.isPasscodeAuthAvailable.mockResolvedValue(false);
+  Keychain.setGenericPassword.mockRejectedValue({ code: 'E_PASSCODE_NOT_SET' });
+
+  expect(await deviceLock.authenticateUser('Unlock')).toBe(true);
+});
+
+test.each([
+  ['enableLock', true],
+  ['authenticateUser', true],
+  ['disableLock', false],
+])('%s sets the content in Recents to hidden: %p', async (method, expected) => {
+  await deviceLock[method]('Unlock');
+
+  expect(recentsScreen.setContentHidden).toHaveBeenLastCalledWith(expected);
+});
+
+test('a cancelled enableLock leaves the content in Recents visible', async () => {
+  Keychain.getGenericPassword.mockRejectedValue({ code: 'E_AUTH_CANCELED' });
+
+  await deviceLock.enableLock('Turn on');
+
+  expect(recentsScreen.setContentHidden).not.toHaveBeenCalledWith(true);
+});

@@ -1,0 +1,68 @@
+import {
+  ACCESS_CONTROL,
+  ACCESSIBLE,
+  ERROR_CODE,
+  getGenericPassword,
+  isPasscodeAuthAvailable,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type { DeviceLock } from '../../device-lock';
+import { hasErrorCode } from '../error-code';
+import { recentsScreen } from '../specs/NativeRecentsScreen';
+
+const SERVICE = 'app.wardroom.lock';
+
+const PROMPT_FAILURE_CODES = [
+  ERROR_CODE.AUTH_CANCELED,
+  ERROR_CODE.AUTH_ERROR,
+  ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED,
+  ERROR_CODE.BIOMETRIC_LOCKOUT,
+  ERROR_CODE.BIOMETRIC_LOCKOUT_PERMANENT,
+  ERROR_CODE.BIOMETRIC_TIMEOUT,
+];
+
+/**
+ * Removing the passcode invalidates the item for good, which would lock the user out. The item
+ * holds no secret, so each prompt creates a new one. Android prompts to write it, and iOS to read it.
+ */
+async function promptUser(title: string): Promise<boolean> {
+  const options = {
+    service: SERVICE,
+    accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
+    authenticationPrompt: { title },
+  };
+  try {
+    await resetGenericPassword({ service: SERVICE });
+    await setGenericPassword('lock', 'lock', {
+      ...options,
+      accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM,
+    });
+    return (await getGenericPassword(options)) !== false;
+  } catch (error) {
+    if (hasErrorCode(error, PROMPT_FAILURE_CODES)) return false;
+    throw error;
+  }
+}
+
+export const deviceLock: DeviceLock = {
+  isAvailable: isPasscodeAuthAvailable,
+  async enableLock(promptTitle) {
+    const isEnabled = await promptUser(promptTitle);
+    recentsScreen?.setContentHidden(isEnabled);
+    return isEnabled;
+  },
+  async authenticateUser(promptTitle) {
+    // The native setting does not outlive the process, and App lock prompts at every launch.
+    recentsScreen?.setContentHidden(true);
+    // Only someone who knows the passcode can remove it, and then there is nothing to ask for.
+    if (!(await isPasscodeAuthAvailable())) return true;
+    return promptUser(promptTitle);
+  },
+  async disableLock() {
+    await resetGenericPassword({ service: SERVICE });
+    recentsScreen?.setContentHidden(false);
+  },
+};

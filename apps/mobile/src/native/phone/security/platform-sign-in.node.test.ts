@@ -1,0 +1,93 @@
+import { appleAuth } from '@invertase/react-native-apple-authentication';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { createPlatformSignIn as createGoogleSignIn } from './platform-sign-in.android';
+import { createPlatformSignIn as createAppleSignIn } from './platform-sign-in.ios';
+
+jest.mock('@invertase/react-native-apple-authentication', () => ({
+  appleAuth: { Error: { CANCELED: '1001' }, Operation: {}, Scope: {}, performRequest: jest.fn() },
+}));
+jest.mock('@react-native-google-signin/google-signin', () => ({
+  GoogleSignin: {
+    configure: jest.fn(),
+    hasPlayServices: jest.fn(),
+    signIn: jest.fn(),
+    signOut: jest.fn(),
+  },
+}));
+
+beforeEach(() => jest.resetAllMocks());
+
+describe('Apple', () => {
+  const requestCredential = () =>
+    createAppleSignIn({ isAppleSignInEnabled: true }).requestCredential();
+
+  test('is absent unless enabled', () => {
+    expect(createAppleSignIn({ isAppleSignInEnabled: false })).toBeNull();
+  });
+
+  test('returns the token, the raw nonce and the name', async () => {
+    const fullName = { givenName: 'Maya', familyName: 'Chen' };
+    appleAuth.performRequest.mockResolvedValue({ identityToken: 'token', nonce: 'raw', fullName });
+
+    expect(await requestCredential()).toEqual({
+      identityToken: 'token',
+      nonce: 'raw',
+      displayName: 'Maya Chen',
+    });
+  });
+
+  test('omits the name when Apple does not share it', async () => {
+    const fullName = { givenName: null, familyName: null };
+    appleAuth.performRequest.mockResolvedValue({ identityToken: 'token', nonce: 'raw', fullName });
+
+    expect((await requestCredential()).displayName).toBeUndefined();
+  });
+
+  test('returns null when the user cancels', async () => {
+    appleAuth.performRequest.mockRejectedValue({ code: '1001' });
+
+    expect(await requestCredential()).toBeNull();
+  });
+
+  test('rejects any other failure', async () => {
+    appleAuth.performRequest.mockRejectedValue({ code: '1004' });
+
+    await expect(requestCredential()).rejects.toEqual({ code: '1004' });
+  });
+});
+
+describe('Google', () => {
+  const SUCCESS = { type: 'success', data: { idToken: 'token', user: { name: 'Maya Chen' } } };
+  const requestCredential = () =>
+    createGoogleSignIn({ googleWebClientId: 'client' }).requestCredential();
+
+  test('is absent without a client id', () => {
+    expect(createGoogleSignIn({ googleWebClientId: null })).toBeNull();
+  });
+
+  test('returns the token and the name', async () => {
+    GoogleSignin.signIn.mockResolvedValue(SUCCESS);
+
+    expect(await requestCredential()).toEqual({ identityToken: 'token', displayName: 'Maya Chen' });
+  });
+
+  test('does not remember the account for the next sign-in', async () => {
+    GoogleSignin.signIn.mockResolvedValue(SUCCESS);
+
+    await requestCredential();
+
+    expect(GoogleSignin.signOut).toHaveBeenCalled();
+  });
+
+  test('returns null when the user cancels', async () => {
+    GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null });
+
+    expect(await requestCredential()).toBeNull();
+  });
+
+  test('rejects without Play services', async () => {
+    GoogleSignin.hasPlayServices.mockRejectedValue({ code: 'PLAY_SERVICES_NOT_AVAILABLE' });
+
+    await expect(requestCredential()).rejects.toEqual({ code: 'PLAY_SERVICES_NOT_AVAILABLE' });
+  });
+});
