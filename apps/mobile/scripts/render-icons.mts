@@ -2,7 +2,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { darkColors } from '@wardroom/design/src/theme/colors';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const APP_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const IOS_ASSET_DIRECTORY = 'ios/Wardroom/Images.xcassets';
@@ -24,14 +24,14 @@ function createTile(cornerRadius: number): string {
 }
 
 /** `viewSize` is how many grid units, around the centre, the image shows. */
-function renderSvg(content: string, sizePx: number, viewSize = 64): sharp.Sharp {
+function renderSvg(content: string, sizePx: number, viewSize = 64): Sharp {
   const origin = (64 - viewSize) / 2;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}"
     viewBox="${origin} ${origin} ${viewSize} ${viewSize}">${content}</svg>`;
   return sharp(Buffer.from(svg));
 }
 
-async function writePng(relativePath: string, image: sharp.Sharp): Promise<void> {
+async function writePng(relativePath: string, image: Sharp): Promise<void> {
   const outputPath = path.join(APP_DIRECTORY, relativePath);
   await mkdir(path.dirname(outputPath), { recursive: true });
   await image.png({ compressionLevel: 9 }).toFile(outputPath);
