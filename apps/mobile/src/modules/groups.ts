@@ -1,3 +1,14 @@
+import { AddGroupMembersScreen } from '../screens/AddGroupMembersScreen';
+import { GroupInfoScreen } from '../screens/GroupInfoScreen';
+import { NewChatScreen } from '../screens/NewChatScreen';
+import { NewGroupScreen } from '../screens/NewGroupScreen';
 import type { AppModule } from './app-module';
 
-export const groupsModule: AppModule = { screens: {} };
+export const groupsModule: AppModule = {
+  screens: {
+    NewChat: NewChatScreen,
+    NewGroup: NewGroupScreen,
+    GroupInfo: GroupInfoScreen,
+    AddGroupMembers: AddGroupMembersScreen,
+  },
+};

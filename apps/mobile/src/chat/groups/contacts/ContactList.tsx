@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { normalizeSearchText, type PublicProfile } from '@wardroom/contracts/common';
+import { Column, SearchField, SectionHeader, spacing } from '@wardroom/design';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContacts } from '../../../discovery/use-contacts';
+import { QueryFallback } from '../../../shell/QueryFallback';
+import { StaleDataBanner } from '../../../shell/StaleDataBanner';
+import { ContactsEmptyState } from './ContactsEmptyState';
+
+export interface ContactListProps {
+  renderContact: (contact: PublicProfile) => ReactElement;
+  excludedIds?: string[];
+  /** Shown above the search field. */
+  header?: ReactNode;
+  /** Shown below the search field while that is empty. */
+  shortcuts?: ReactNode;
+  titleAccessory?: ReactNode;
+}
+
+/** Space between the keyboard and the focused field, for a footer and the first match. */
+const FOCUSED_FIELD_OFFSET = 190;
+/** Otherwise the list would scroll to follow a row that a search moves. */
+const CONTENT_POSITION = { disabled: true };
+
+export function ContactList({
+  renderContact,
+  excludedIds = [],
+  header,
+  shortcuts,
+  titleAccessory,
+}: ContactListProps): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
+  const query = useContacts();
+  const [searchText, setSearchText] = useState('');
+  const normalizedText = normalizeSearchText(searchText);
+  const matches = (query.data ?? [])
+    .filter(({ id }) => !excludedIds.includes(id))
+    .filter(({ displayName }) => normalizeSearchText(displayName).includes(normalizedText));
+
+  return (
+    <FlashList
+      data={matches}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <View style={styles.row}>{renderContact(item)}</View>}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.header}>
+          {header}
+          {query.data?.length !== 0 && (
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('groups.contacts.search')}
+              clearLabel={t('common.clearSearch')}
+            />
+          )}
+          {query.data && <StaleDataBanner query={query} />}
+          {matches.length > 0 && normalizedText === '' && shortcuts}
+          {matches.length > 0 && (
+            <SectionHeader title={t('groups.contacts.title')} accessory={titleAccessory} />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          {query.data ? (
+            <ContactsEmptyState
+              searchText={searchText.trim()}
+              hasContacts={query.data.length > 0}
+            />
+          ) : (
+            <QueryFallback query={query} />
+          )}
+        </View>
+      }
+      renderScrollComponent={ContactScrollView}
+      contentContainerStyle={{ paddingBottom }}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+function ContactScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_FIELD_OFFSET} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  row: { paddingHorizontal: spacing.lg },
+  placeholder: { minHeight: 440 },
+});

@@ -1,0 +1,80 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import { ListRow, ScreenFooter, Text } from '@wardroom/design';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UserAvatar } from '../../../attachments/UserAvatar';
+import { ContactList, type ContactListProps } from './ContactList';
+import { SelectedMembers } from './SelectedMembers';
+import { SelectionIndicator } from './SelectionIndicator';
+
+interface MemberPickerProps extends Pick<ContactListProps, 'header' | 'excludedIds'> {
+  members: PublicProfile[];
+  onChangeMembers: (members: PublicProfile[]) => void;
+  maxCount: number;
+  error?: string;
+  /** The submit button. */
+  children: ReactNode;
+}
+
+/** A screen's body and footer: the contacts with check boxes, and the selection above the button. */
+export function MemberPicker({
+  members,
+  onChangeMembers,
+  maxCount,
+  error,
+  children,
+  ...listProps
+}: MemberPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const isFull = members.length >= maxCount;
+  const notice = error ?? (isFull ? t('errors.group_full') : undefined);
+
+  function deselectMember(member: PublicProfile): void {
+    onChangeMembers(members.filter(({ id }) => id !== member.id));
+  }
+
+  function renderContact(contact: PublicProfile): ReactElement {
+    const isSelected = members.some(({ id }) => id === contact.id);
+    const isDisabled = isFull && !isSelected;
+    return (
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={contact.displayName}
+        disabled={isDisabled}
+        leading={<UserAvatar profile={contact} />}
+        title={contact.displayName}
+        titleColor={isDisabled ? 'muted' : 'text'}
+        trailing={!isDisabled && <SelectionIndicator isSelected={isSelected} />}
+        onPress={() =>
+          isSelected ? deselectMember(contact) : onChangeMembers([...members, contact])
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <ContactList
+        {...listProps}
+        renderContact={renderContact}
+        titleAccessory={
+          members.length > 0 && (
+            <Text aria-live="polite" variant="caption" color="muted" isTabular>
+              {t('groups.picker.count', { count: members.length })}
+            </Text>
+          )
+        }
+      />
+      <ScreenFooter>
+        {members.length > 0 && <SelectedMembers members={members} onDeselect={deselectMember} />}
+        {notice !== undefined && (
+          <Text role="alert" variant="caption" color={error ? 'danger' : 'muted'} align="center">
+            {notice}
+          </Text>
+        )}
+        {children}
+      </ScreenFooter>
+    </>
+  );
+}

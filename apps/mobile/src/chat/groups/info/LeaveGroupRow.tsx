@@ -1,0 +1,62 @@
+import type { ConversationMember } from '@wardroom/contracts/chat';
+import { ConfirmSheet, ListGroup, ListRow } from '@wardroom/design';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../../account/use-account';
+import { getOptionalErrorMessage } from '../../../i18n/error-message';
+import { i18n } from '../../../i18n/i18n';
+import { getConversationTitle } from '../../conversation-text';
+import type { ConversationDetails } from '../../local-conversation';
+import { useLeaveGroup } from '../use-change-group';
+
+interface LeaveGroupRowProps {
+  group: ConversationDetails;
+}
+
+/** `remainingMembers` starts with the longest-standing one. */
+function describeConsequence(remainingMembers: ConversationMember[]): string {
+  const [successor] = remainingMembers;
+  if (!successor) return i18n.t('groups.leave.lastMemberMessage');
+  if (remainingMembers.some(({ role }) => role === 'admin')) return i18n.t('groups.leave.message');
+  return i18n.t('groups.leave.lastAdminMessage', { name: successor.displayName });
+}
+
+export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
+  const { t } = useTranslation();
+  const userId = useAccount().id;
+  const mutation = useLeaveGroup(group);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeSheet(): void {
+    mutation.reset();
+    setIsConfirming(false);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon={LogOut}
+          tone="danger"
+          title={t('groups.leave.action')}
+          titleColor="danger"
+          onPress={() => setIsConfirming(true)}
+        />
+      </ListGroup>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        isDestructive
+        icon={LogOut}
+        title={t('groups.leave.title', { name: getConversationTitle(group, userId) })}
+        message={describeConsequence(group.members.filter(({ id }) => id !== userId))}
+        confirmLabel={t('groups.leave.action')}
+        cancelLabel={t('common.cancel')}
+        isLoading={mutation.isPending}
+        error={getOptionalErrorMessage(mutation.error)}
+        onConfirm={() => mutation.mutate()}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

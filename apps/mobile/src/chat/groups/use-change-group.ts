@@ -1,0 +1,84 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  addGroupAdminEndpoint,
+  addGroupMembersEndpoint,
+  removeGroupMemberEndpoint,
+  renameGroupEndpoint,
+  type GroupDetails,
+} from '@wardroom/contracts/chat';
+import type { PublicProfile } from '@wardroom/contracts/common';
+import { useShowToast } from '@wardroom/design';
+import { i18n } from '../../i18n/i18n';
+import { useServices } from '../../services/context';
+import { getConversationTitle } from '../conversation-text';
+import { runInBackground } from '../engine/context';
+import type { ConversationDetails } from '../local-conversation';
+import { useChatEngine } from '../use-chat-engine';
+
+const MEMBER_ENDPOINTS = { promote: addGroupAdminEndpoint, remove: removeGroupMemberEndpoint };
+
+export interface MemberChange {
+  type: keyof typeof MEMBER_ENDPOINTS;
+  member: PublicProfile;
+}
+
+type GroupMutation<Input> = UseMutationResult<void, Error, Input>;
+
+/** The returned function confirms a change and syncs the group, since the socket may be down. */
+function useFinishChange(conversationId: string): (toastText: string) => void {
+  const engine = useChatEngine();
+  const showToast = useShowToast();
+  return toastText => {
+    engine.services.capabilities.playHaptic('success');
+    showToast(toastText);
+    runInBackground(engine, engine.sync.syncConversation(conversationId));
+  };
+}
+
+export function useRenameGroup(conversationId: string): GroupMutation<GroupDetails> {
+  const { api } = useServices();
+  const finishChange = useFinishChange(conversationId);
+  return useMutation({
+    mutationFn: body => api.request(renameGroupEndpoint, { params: { conversationId }, body }),
+    onSuccess: () => finishChange(i18n.t('groups.rename.done')),
+  });
+}
+
+export function useAddGroupMembers(conversationId: string): GroupMutation<string[]> {
+  const { api } = useServices();
+  const finishChange = useFinishChange(conversationId);
+  return useMutation({
+    mutationFn: memberIds =>
+      api.request(addGroupMembersEndpoint, { params: { conversationId }, body: { memberIds } }),
+    onSuccess: (_result, memberIds) =>
+      finishChange(i18n.t('groups.add.done', { count: memberIds.length })),
+  });
+}
+
+export function useChangeGroupMember(conversationId: string): GroupMutation<MemberChange> {
+  const { api } = useServices();
+  const finishChange = useFinishChange(conversationId);
+  return useMutation({
+    mutationFn: ({ type, member }) =>
+      api.request(MEMBER_ENDPOINTS[type], { params: { conversationId, userId: member.id } }),
+    onSuccess: (_result, { type, member }) =>
+      finishChange(i18n.t(`groups.changes.${type}.done`, { name: member.displayName })),
+  });
+}
+
+export function useLeaveGroup(group: ConversationDetails): GroupMutation<void> {
+  const conversationId = group.id;
+  const { services, userId } = useChatEngine();
+  const navigation = useNavigation();
+  const finishChange = useFinishChange(conversationId);
+  return useMutation({
+    mutationFn: () =>
+      services.api.request(removeGroupMemberEndpoint, { params: { conversationId, userId } }),
+    // Not a callback of `mutate`, which is skipped when `conversation.updated` unmounts the caller.
+    onSuccess() {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Chats' }));
+      finishChange(i18n.t('groups.leave.done', { name: getConversationTitle(group, userId) }));
+    },
+  });
+}

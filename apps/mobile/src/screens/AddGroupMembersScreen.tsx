@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { GROUP_MAX_MEMBER_COUNT } from '@wardroom/contracts/chat';
+import { Button, Screen, Text } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConversationFallback } from '../chat/conversation/ConversationFallback';
+import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
+import { memberSelectionSchema } from '../chat/groups/form-schemas';
+import { useAddGroupMembers } from '../chat/groups/use-change-group';
+import { useConversation } from '../chat/use-conversations';
+import { getOptionalErrorMessage } from '../i18n/error-message';
+import type { ScreenProps } from '../navigation/routes';
+import { ScreenHeader } from '../shell/ScreenHeader';
+
+export function AddGroupMembersScreen({
+  navigation,
+  route,
+}: ScreenProps<'AddGroupMembers'>): ReactElement {
+  const { t } = useTranslation();
+  const { conversationId } = route.params;
+  const group = useConversation(conversationId);
+  const form = useForm({
+    resolver: zodResolver(memberSelectionSchema),
+    defaultValues: { members: [] },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'members' });
+  const addition = useAddGroupMembers(conversationId);
+  const submitForm = form.handleSubmit(({ members }) =>
+    addition.mutate(members, { onSuccess: () => navigation.goBack() }),
+  );
+  if (!group) return <ConversationFallback conversationId={conversationId} />;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('groups.add.title')} subtitle={group.name ?? undefined} />
+      <MemberPicker
+        members={field.value}
+        onChangeMembers={field.onChange}
+        excludedIds={group.members.map(({ id }) => id)}
+        maxCount={GROUP_MAX_MEMBER_COUNT - group.members.length}
+        error={
+          fieldState.error ? t('groups.picker.required') : getOptionalErrorMessage(addition.error)
+        }
+        header={<Text color="muted">{t('groups.add.note')}</Text>}
+      >
+        <Button
+          label={t('groups.add.submit', { count: field.value.length })}
+          isLoading={addition.isPending}
+          onPress={() => void submitForm()}
+        />
+      </MemberPicker>
+    </Screen>
+  );
+}

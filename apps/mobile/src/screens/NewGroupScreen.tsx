@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { GROUP_MAX_MEMBER_COUNT, GROUP_NAME_LENGTH } from '@wardroom/contracts/chat';
+import { Button, Screen } from '@wardroom/design';
+import { useEffect, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
+import { newGroupFormSchema } from '../chat/groups/form-schemas';
+import { useCreateGroup } from '../chat/groups/use-create-group';
+import { getOptionalErrorMessage } from '../i18n/error-message';
+import type { ScreenProps } from '../navigation/routes';
+import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { FormTextField } from '../shell/FormTextField';
+import { ScreenHeader } from '../shell/ScreenHeader';
+
+export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(newGroupFormSchema),
+    defaultValues: { name: '', members: [] },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'members' });
+  const creation = useCreateGroup();
+  const submitForm = form.handleSubmit(({ name, members }) =>
+    creation.mutate({ name, memberIds: members }),
+  );
+
+  const conversationId = creation.data?.id;
+  useEffect(() => {
+    if (conversationId) navigation.replace('Conversation', { conversationId });
+  }, [navigation, conversationId]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('chat.list.newGroup')} />
+      <MemberPicker
+        members={field.value}
+        onChangeMembers={field.onChange}
+        maxCount={GROUP_MAX_MEMBER_COUNT - 1}
+        error={
+          fieldState.error ? t('groups.picker.required') : getOptionalErrorMessage(creation.error)
+        }
+        header={
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('groups.name.label')}
+            placeholder={t('groups.name.placeholder')}
+            invalidMessage={t('groups.name.invalid', GROUP_NAME_LENGTH)}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+        }
+      >
+        <Button
+          label={t('groups.create')}
+          isLoading={creation.isPending}
+          onPress={() => void submitForm()}
+        />
+      </MemberPicker>
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !creation.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { createGroupChat } from './chat';
+import { createUser } from './stack';
+import { createTeam } from './teams';
+
+/** A new user, and two teammates as their contacts. */
+export async function createUserWithContacts() {
+  const user = await createUser({ displayName: 'Robin Ashby' });
+  const kai = await createUser({ displayName: 'Kai Moreno' });
+  const zoe = await createUser({ displayName: 'Zoë Laurent' });
+  await createTeam({ owner: user, members: [kai, zoe] });
+  return { user, kai, zoe };
+}
+
+/** "Book club", with `user` as its admin and `kai` as its member. */
+export async function createBookClub() {
+  const people = await createUserWithContacts();
+  return { ...people, ...(await createGroupChat(people.user, [people.kai], 'Book club')) };
+}
+
+export function getNameField(phone) {
+  return phone.app.getByRole('textbox', { name: 'Group name' });
+}
+
+export function toggleContact(phone, name) {
+  return phone.app.getByRole('checkbox', { name }).click();
+}
+
+/** A confirmation's title is a question. Its button repeats the label of the row that opened it. */
+export function confirmChange(phone, label) {
+  return phone.app
+    .getByRole('dialog', { name: /\?$/ })
+    .getByRole('button', { name: label })
+    .click();
+}
