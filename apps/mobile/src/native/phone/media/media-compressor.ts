@@ -1,4 +1,5 @@
 import { Image } from 'react-native';
+// Held at 1.16, which drops a video's GPS coordinates. 1.19 copies them into the output.
 import Compressor from 'react-native-compressor';
 import type { MediaCompressor } from '../../media-compressor';
 import type { PickedFile } from '../../media-picker';
