@@ -17,7 +17,7 @@ export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runMaintenanceQuery(
+export async function runMaintenanceQuery(
   statement: string,
   values: string[] = [],
 ): Promise<pg.QueryResult> {
