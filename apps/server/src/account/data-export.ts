@@ -5,11 +5,10 @@ import {
   DATA_EXPORTS_PER_HOUR,
 } from '@wardroom/contracts/account';
 import { HOUR_MS } from '@wardroom/contracts/common';
-import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
-import { consumeRateLimit } from '../rate-limits/rate-limits';
+import { enforceRateLimit } from '../rate-limits/rate-limits';
 import { getAccount } from './profile';
 import { createZipStream } from './zip-archive';
 
@@ -24,9 +23,7 @@ export async function exportAccountData(
     maxCount: DATA_EXPORTS_PER_HOUR,
     windowMs: HOUR_MS,
   };
-  const { isAllowed } = await consumeRateLimit(database, limit, now);
-  if (!isAllowed)
-    throw new AppError('rate_limited', `more than ${limit.maxCount} exports per hour`);
+  await enforceRateLimit(database, limit, now);
 
   const entryLists: ExportEntry[][] = [
     [{ path: 'profile.json', json: await getAccount(database, userId) }],

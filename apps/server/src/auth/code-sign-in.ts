@@ -10,11 +10,10 @@ import { ensureUser } from '../account/profile';
 import { AppError } from '../app-error';
 import type { Config } from '../config/config';
 import type { ServerContext } from '../context';
-import type { Executor } from '../database/connection';
 import { computeKeyedHash } from '../encryption/tokens';
 import { renderMail } from '../mail/layout';
 import type { Mail } from '../mail/mailer';
-import { consumeRateLimit, refundRateLimit, type RateLimit } from '../rate-limits/rate-limits';
+import { enforceRateLimit, refundRateLimit } from '../rate-limits/rate-limits';
 import { consumeCode, requireUnlockedEmail, storeCode, type HashedCode } from './challenges';
 import { createAuthSession } from './sessions';
 import { getClientAttemptLimit, getClientSendLimit, getEmailSendLimit } from './sign-in-limits';
@@ -43,12 +42,6 @@ function renderCodeMail(email: string, code: string): Promise<Mail> {
     footnote:
       'Don’t share this code with anyone. If you didn’t ask for it, you can ignore this e-mail.',
   });
-}
-
-async function enforceRateLimit(executor: Executor, limit: RateLimit, now: Date): Promise<void> {
-  const { isAllowed } = await consumeRateLimit(executor, limit, now);
-  if (!isAllowed)
-    throw new AppError('rate_limited', `more than ${limit.maxCount} requests per hour`);
 }
 
 /** Never reads the `users` table, so the answer is the same for an address without an account. */

@@ -11,7 +11,7 @@ import type { BackgroundWorker } from '../domain-module';
 import { decryptText, encryptText } from '../encryption/text-cipher';
 import { enqueueJob, handleJob, startJobRunner } from '../jobs/jobs';
 import { renderMail } from '../mail/layout';
-import { consumeRateLimit } from '../rate-limits/rate-limits';
+import { enforceRateLimit } from '../rate-limits/rate-limits';
 import { reports } from './tables';
 import { lockUserPair } from './user-pair';
 
@@ -31,9 +31,7 @@ export async function reportUser(
     const reportedUser = await lockUserPair(transaction, reporterId, reportedId);
     if (!reportedUser) throw new AppError('not_found', `user ${reportedId} does not exist`);
     const limit = { key: `reports:${reporterId}`, maxCount: MAX_REPORTS_PER_DAY, windowMs: DAY_MS };
-    const { isAllowed } = await consumeRateLimit(transaction, limit, now);
-    if (!isAllowed)
-      throw new AppError('rate_limited', `caller has sent ${limit.maxCount} reports today`);
+    await enforceRateLimit(transaction, limit, now);
 
     const reportId = randomUUID();
     const encryptedComment = comment ? encryptText(keyring, comment, reportId) : null;

@@ -1,4 +1,6 @@
+import type { ErrorCode } from '@wardroom/contracts/errors';
 import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { AppError } from '../app-error';
 import type { Executor } from '../database/connection';
 import { rateLimits } from './tables';
 
@@ -41,6 +43,18 @@ export async function consumeRateLimit(
     .returning();
   if (!row) return { isAllowed: false, remainingCount: 0, resetsAt };
   return { isAllowed: true, remainingCount: limit.maxCount - row.usedCount, resetsAt };
+}
+
+/** Counts one use, or throws `errorCode` when the window has none left. */
+export async function enforceRateLimit(
+  executor: Executor,
+  limit: RateLimit,
+  now: Date,
+  errorCode: ErrorCode = 'rate_limited',
+): Promise<void> {
+  const { isAllowed, resetsAt } = await consumeRateLimit(executor, limit, now);
+  if (!isAllowed)
+    throw new AppError(errorCode, `limit of ${limit.maxCount} resets at ${resetsAt.toISOString()}`);
 }
 
 /** Reverses the use that was counted at `consumedAt`. */

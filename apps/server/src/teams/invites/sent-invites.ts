@@ -16,7 +16,7 @@ import type { Executor } from '../../database/connection';
 import { getFirstRow } from '../../database/rows';
 import { generateToken, hashToken } from '../../encryption/tokens';
 import type { Mail } from '../../mail/mailer';
-import { consumeRateLimit, refundRateLimit } from '../../rate-limits/rate-limits';
+import { enforceRateLimit, refundRateLimit } from '../../rate-limits/rate-limits';
 import { notifyInviteRecipients, notifyTeamUpdated } from '../events';
 import { lockTeam, requireTeamRole } from '../membership';
 import { invites, teamMembers } from '../tables';
@@ -52,9 +52,7 @@ async function sendInviteMail(
 ): Promise<void> {
   const now = clock.now();
   const limit = { key: `invites:${inviterId}`, maxCount: MAX_INVITES_PER_DAY, windowMs: DAY_MS };
-  const { isAllowed } = await consumeRateLimit(database, limit, now);
-  if (!isAllowed)
-    throw new AppError('invite_limit_reached', `caller has sent ${limit.maxCount} invites today`);
+  await enforceRateLimit(database, limit, now, 'invite_limit_reached');
   try {
     await mailer.sendMail(mail);
   } catch (error) {
