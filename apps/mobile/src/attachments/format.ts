@@ -2,6 +2,7 @@ import { Duration } from 'luxon';
 import { i18n } from '../i18n/i18n';
 
 const SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes'] as const;
+const MEGABYTE_PRECISION_BYTES = 100_000;
 
 /** Decimal units, like the limit and the phones' own file managers. */
 export function formatFileSize(sizeBytes: number): string {
@@ -12,6 +13,11 @@ export function formatFileSize(sizeBytes: number): string {
     size /= 1000;
   }
   return i18n.t('attachments.size.gigabytes', { value: Number(size.toFixed(1)) });
+}
+
+/** For a file over the limit, whose size must never read as the limit itself. */
+export function formatFileSizeRoundedUp(sizeBytes: number): string {
+  return formatFileSize(Math.ceil(sizeBytes / MEGABYTE_PRECISION_BYTES) * MEGABYTE_PRECISION_BYTES);
 }
 
 export function formatTransferredSize(fraction: number, sizeBytes: number): string {

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Attachment } from '@wardroom/contracts/attachments';
 import { useServices } from '../services/context';
 import { useShowError } from '../shell/use-show-error';
@@ -6,9 +6,16 @@ import { deleteLocalAttachment } from './attachment-cache';
 import type { LocalAttachment } from './local-attachment';
 import { uploadAttachment } from './upload-attachment';
 
+const MUTATION_KEY = ['avatarUpload'];
+
+export function useIsUploadingAvatar(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+}
+
 export function useUploadAvatar(): UseMutationResult<Attachment, Error, LocalAttachment> {
   const services = useServices();
   return useMutation<Attachment, Error, LocalAttachment>({
+    mutationKey: MUTATION_KEY,
     mutationFn: local => uploadAttachment(services, local, { purpose: 'avatar' }),
     onError: useShowError(),
     onSettled: (_attachment, _error, local) => deleteLocalAttachment(services, local),

@@ -1,5 +1,5 @@
 import { darkColors } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import type { AttachmentReference } from '../attachments/attachment-paths';
 import { useAttachmentUri } from '../attachments/use-attachment-uri';
@@ -17,11 +17,13 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   const attachment: AttachmentReference = { id: attachmentId, kind };
   const { uri, status, isMissing, retry } = useAttachmentUri(attachment);
   const { shareAttachment } = useShareAttachment();
+  const [isHeaderVisible, setIsHeaderVisible] = useState(true);
+  const toggleHeader = (): void => setIsHeaderVisible(isVisible => !isVisible);
   const closeViewer = (): void => navigation.goBack();
 
   function renderContent(): ReactElement {
     if (uri && kind === 'video') return <ViewerVideo uri={uri} />;
-    if (uri) return <ZoomableImage uri={uri} onDismiss={closeViewer} />;
+    if (uri) return <ZoomableImage uri={uri} onSingleTap={toggleHeader} onDismiss={closeViewer} />;
     if (isMissing) return <ViewerNotice reason="missing" />;
     if (status === 'offline') return <ViewerNotice reason="offline" />;
     if (status === 'failed') return <ViewerNotice reason="failed" onRetry={retry} />;
@@ -31,12 +33,14 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
   return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      <ViewerHeader
-        title={name}
-        canShare={status === 'ready'}
-        onShare={() => shareAttachment({ ...attachment, name, mime })}
-        onClose={closeViewer}
-      />
+      {isHeaderVisible && (
+        <ViewerHeader
+          title={name}
+          canShare={status === 'ready'}
+          onShare={() => shareAttachment({ ...attachment, name, mime })}
+          onClose={closeViewer}
+        />
+      )}
       {renderContent()}
     </View>
   );

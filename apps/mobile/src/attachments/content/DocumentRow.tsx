@@ -11,7 +11,7 @@ import {
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatFileSize, formatTransferredSize } from '../format';
 import { useDownloadProgress } from '../use-attachment-uri';
 import { useShareAttachment } from '../use-share-attachment';
@@ -19,7 +19,6 @@ import { CancelUploadButton } from './CancelUploadButton';
 import type { AttachmentContentProps } from './content-props';
 import { getDocumentIcon } from './document-icon';
 import { ProgressRing } from './ProgressRing';
-import { CONTENT_MAX_WIDTH } from './thumbnail-size';
 
 const TILE_SIZE = controlSize.touchTarget;
 
@@ -27,6 +26,7 @@ const TILE_SIZE = controlSize.touchTarget;
 export function DocumentRow({
   attachment,
   isOutgoing,
+  messageStatus,
   uploadProgress,
   onCancelUpload,
   onLongPress,
@@ -40,7 +40,7 @@ export function DocumentRow({
   const ringColor = isOutgoing ? 'white' : 'accent';
 
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md">
       {uploadProgress !== undefined && (
         <CancelUploadButton uploadProgress={uploadProgress} onPress={onCancelUpload} />
       )}
@@ -61,9 +61,12 @@ export function DocumentRow({
           <Text weight="semibold" color={isOutgoing ? 'white' : 'text'} numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color={isOutgoing ? 'white' : 'muted'} isTabular>
-            {progress === undefined ? size : formatTransferredSize(progress, sizeBytes)}
-          </Text>
+          <View style={styles.details}>
+            <Text variant="caption" color={isOutgoing ? 'white' : 'muted'} isTabular>
+              {progress === undefined ? size : formatTransferredSize(progress, sizeBytes)}
+            </Text>
+            <View style={styles.status}>{messageStatus}</View>
+          </View>
         </Column>
       </Touchable>
     </Row>
@@ -71,6 +74,12 @@ export function DocumentRow({
 }
 
 const styles = StyleSheet.create({
-  row: { width: CONTENT_MAX_WIDTH, maxWidth: '100%' },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  status: { flexGrow: 1 },
 });

@@ -20,16 +20,19 @@ function getBadgeText({ attachment, uploadProgress }: AttachmentContentProps): s
 
 /** White on a dark scrim in both themes, because it lies over a picture. */
 export function ThumbnailOverlay(props: ThumbnailOverlayProps): ReactElement {
-  const { uploadProgress, onCancelUpload, hasPlayIcon } = props;
+  const { uploadProgress, onCancelUpload, hasPlayIcon, messageStatus } = props;
   const badgeText = getBadgeText(props);
   return (
     <View style={styles.overlay}>
       {badgeText !== null && (
-        <View style={[styles.scrim, styles.badge]}>
+        <View style={[styles.scrim, styles.badge, styles.topLeft]}>
           <Text variant="micro" color="white" isTabular maxFontSizeMultiplier={1.3}>
             {badgeText}
           </Text>
         </View>
+      )}
+      {messageStatus && (
+        <View style={[styles.scrim, styles.badge, styles.bottomRight]}>{messageStatus}</View>
       )}
       {uploadProgress !== undefined && (
         <CancelUploadButton uploadProgress={uploadProgress} onPress={onCancelUpload} />
@@ -51,12 +54,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   scrim: { borderRadius: radius.full, backgroundColor: darkColors.backdrop, pointerEvents: 'none' },
-  badge: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
+  badge: { position: 'absolute', paddingHorizontal: spacing.sm, paddingVertical: 3 },
+  topLeft: { top: spacing.sm, left: spacing.sm },
+  bottomRight: { bottom: spacing.sm, right: spacing.sm },
   playIcon: { padding: 14 },
 });

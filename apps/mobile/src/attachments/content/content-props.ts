@@ -1,10 +1,13 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
+import type { ReactElement } from 'react';
 import type { LocalAttachment } from '../local-attachment';
 
 export interface AttachmentContentProps {
   attachment: Attachment | LocalAttachment;
   /** Selects colours that suit the `outgoingMessage` background. */
   isOutgoing: boolean;
+  /** The message's time, for the bottom right corner. Over a picture it must be white. */
+  messageStatus?: ReactElement;
   /** From 0 to 1, and set only while the upload runs. */
   uploadProgress?: number;
   onCancelUpload?: () => void;

@@ -1,6 +1,6 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 
-export const CONTENT_MAX_WIDTH = 240;
+const CONTENT_MAX_WIDTH = 240;
 const THUMBNAIL_MAX_HEIGHT = 280;
 const ASPECT_RATIO = { min: 0.6, max: 2, unknown: 16 / 9 };
 
@@ -13,4 +13,9 @@ export function getThumbnailSize({ width, height }: Pick<Attachment, 'width' | '
   const aspectRatio = Math.min(Math.max(sourceRatio, ASPECT_RATIO.min), ASPECT_RATIO.max);
   const thumbnailWidth = Math.min(CONTENT_MAX_WIDTH, THUMBNAIL_MAX_HEIGHT * aspectRatio);
   return { width: Math.round(thumbnailWidth), height: Math.round(thumbnailWidth / aspectRatio) };
+}
+
+/** The width of a bubble's content, which a caption wraps to. A document takes the maximum. */
+export function getContentWidth(attachment: Pick<Attachment, 'kind' | 'width' | 'height'>): number {
+  return attachment.kind === 'document' ? CONTENT_MAX_WIDTH : getThumbnailSize(attachment).width;
 }

@@ -1,9 +1,10 @@
-import { darkColors, IconButton, Row, spacing, Text } from '@wardroom/design';
+import { darkColors, IconButton, motionDurationMs, Row, spacing, Text } from '@wardroom/design';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface ViewerHeaderProps {
@@ -25,7 +26,11 @@ export function ViewerHeader({
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.scrim, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <Animated.View
+      entering={FadeIn.duration(motionDurationMs.fast)}
+      exiting={FadeOut.duration(motionDurationMs.fast)}
+      style={[styles.scrim, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <Row gap="sm" style={styles.bar}>
         <IconButton icon={X} color="white" label={t('common.close')} onPress={onClose} />
         <Text
@@ -48,7 +53,7 @@ export function ViewerHeader({
           onPress={onShare}
         />
       </Row>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -5,12 +5,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useServices } from '../../services/context';
-import { useZoomGesture } from './use-zoom-gesture';
+import { useZoomGesture, type ZoomGestureHandlers } from './use-zoom-gesture';
 import type { Size } from './zoom';
 
-interface ZoomableImageProps {
+interface ZoomableImageProps extends ZoomGestureHandlers {
   uri: string;
-  onDismiss: () => void;
 }
 
 function useImageSize(uri: string): Size | null {
@@ -23,10 +22,10 @@ function useImageSize(uri: string): Size | null {
 }
 
 /** Fills the screen. */
-export function ZoomableImage({ uri, onDismiss }: ZoomableImageProps): ReactElement {
+export function ZoomableImage({ uri, ...handlers }: ZoomableImageProps): ReactElement {
   const { t } = useTranslation();
   const viewport = useSafeAreaFrame();
-  const { gesture, zoom } = useZoomGesture(useImageSize(uri) ?? viewport, viewport, onDismiss);
+  const { gesture, zoom } = useZoomGesture(useImageSize(uri) ?? viewport, viewport, handlers);
   const zoomStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };

@@ -1,5 +1,6 @@
 import { motionDurationMs } from '@wardroom/design';
 import {
+  useExclusiveGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -19,14 +20,21 @@ import {
 
 const TIMING = { duration: motionDurationMs.slow, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 140;
+const TAP_MAX_DISTANCE = 24;
 /** A released drag travels as far as its velocity would take it in this time. */
 const FLING_DURATION_SEC = 0.12;
 
-/** Pinch, pan and double-tap. A downward drag on the fitted image calls `onDismiss`. */
+export interface ZoomGestureHandlers {
+  onSingleTap: () => void;
+  /** Called after a downward drag on the fitted image. */
+  onDismiss: () => void;
+}
+
+/** Pinch, pan and double-tap. */
 export function useZoomGesture(
   image: Size,
   viewport: Size,
-  onDismiss: () => void,
+  { onSingleTap, onDismiss }: ZoomGestureHandlers,
 ): { gesture: ComposedGesture; zoom: SharedValue<Zoom> } {
   const zoom = useSharedValue<Zoom>(FITTED_ZOOM);
 
@@ -63,12 +71,18 @@ export function useZoomGesture(
 
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
-    maxDistance: 24,
+    maxDistance: TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) => {
       const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
       settleZoom(scaleAroundPoint(zoom.get(), scale, { x, y }, viewport));
     },
   });
 
-  return { gesture: useSimultaneousGestures(pinch, pan, doubleTap), zoom };
+  const singleTap = useTapGesture({
+    maxDistance: TAP_MAX_DISTANCE,
+    onActivate: () => scheduleOnRN(onSingleTap),
+  });
+
+  const taps = useExclusiveGestures(doubleTap, singleTap);
+  return { gesture: useSimultaneousGestures(pinch, pan, taps), zoom };
 }

@@ -5,7 +5,7 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AttachmentContent } from '../../attachments/AttachmentContent';
-import { CONTENT_MAX_WIDTH } from '../../attachments/content/thumbnail-size';
+import { getContentWidth } from '../../attachments/content/thumbnail-size';
 import type { LocalAttachment } from '../../attachments/local-attachment';
 import { runInBackground } from '../engine/context';
 import { cancelMessage } from '../engine/unsent-messages';
@@ -53,25 +53,26 @@ function AttachmentMessage({
     engine.uploadProgress.subscribe,
     () => engine.uploadProgress.getValue()[message.localId],
   );
+  const hasCaption = message.body !== '';
+  const isOverPicture = attachment.kind !== 'document';
   return (
-    <Column gap="xs" style={styles.attachment}>
+    <Column gap="xs" style={[styles.attachment, { width: getContentWidth(attachment) }]}>
       <AttachmentContent
         attachment={attachment}
         isOutgoing={isOutgoing}
+        messageStatus={
+          hasCaption ? undefined : <MessageStatus {...props} isOverPicture={isOverPicture} />
+        }
         uploadProgress={uploadProgress}
         onCancelUpload={() => runInBackground(engine, cancelMessage(engine, message))}
         onLongPress={onLongPress}
       />
-      {message.body === '' ? (
-        <MessageStatus message={message} isOutgoing={isOutgoing} />
-      ) : (
-        <MessageText {...props} />
-      )}
+      {hasCaption && <MessageText {...props} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   deletedText: { flexShrink: 1 },
-  attachment: { maxWidth: CONTENT_MAX_WIDTH, paddingTop: spacing.xs },
+  attachment: { maxWidth: '100%', paddingVertical: spacing.xs },
 });

@@ -12,6 +12,7 @@ import type { LocalMessage } from '../local-message';
 export interface MessageStatusProps {
   message: Pick<LocalMessage, 'state' | 'createdAtMs'>;
   isOutgoing: boolean;
+  isOverPicture?: boolean;
 }
 
 const DELIVERY_ICONS: Partial<Record<LocalMessage['state'], IconGlyph>> = {
@@ -36,11 +37,15 @@ export function estimateStatusWidth({ message, isOutgoing }: MessageStatusProps)
 }
 
 /** A message's time and, if it is outgoing, its delivery state. */
-export function MessageStatus({ message, isOutgoing }: MessageStatusProps): ReactElement {
+export function MessageStatus({
+  message,
+  isOutgoing,
+  isOverPicture,
+}: MessageStatusProps): ReactElement {
   const { t } = useTranslation();
   const label = getStatusLabel(message);
   const icon = isOutgoing && DELIVERY_ICONS[message.state];
-  const color = isOutgoing ? 'white' : 'muted';
+  const color = isOutgoing || isOverPicture ? 'white' : 'muted';
   const isSent = isOutgoing && message.state === 'sent';
   return (
     <Row gap="xs" justify="flex-end">
