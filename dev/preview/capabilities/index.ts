@@ -1,9 +1,9 @@
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import type { Capabilities } from '@wardroom/mobile/src/native/capabilities';
 import { createStore } from '@wardroom/mobile/src/state/store';
 import { z } from 'zod';
 import { callControlApi } from '../control-client';
 import { deviceState } from '../device-state';
+import { BrowserDatabaseAdapter } from './database-adapter';
 import { files } from './files';
 import { mediaCompressor, mediaPicker } from './media';
 import { network } from './network';
@@ -66,7 +66,7 @@ export const browserCapabilities: Capabilities = {
     },
   },
   createDatabaseAdapter: definition =>
-    new LokiJSAdapter({
+    new BrowserDatabaseAdapter({
       ...definition,
       dbName: 'wardroom',
       useWebWorker: false,
