@@ -39,6 +39,14 @@ export function formatAge(ageMs: number): string {
   return i18n.t('time.daysAgo', { count: Math.floor(ageMs / DAY_MS) });
 }
 
+/** Rounds to the nearest unit, so that a new 7-day invite reads `Expires in 7 days`. */
+export function formatExpiry(remainingMs: number): string {
+  if (remainingMs < HOUR_MS) return i18n.t('time.expiry.soon');
+  if (remainingMs < DAY_MS)
+    return i18n.t('time.expiry.hours', { count: Math.round(remainingMs / HOUR_MS) });
+  return i18n.t('time.expiry.days', { count: Math.round(remainingMs / DAY_MS) });
+}
+
 /** Dates cached content by a fixed time, so that a screen reader announces it only once. */
 export function formatLastSeen(timeMs: number, nowMs: number): string {
   const time = formatClockTime(timeMs);

@@ -1,9 +1,10 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { Screen, SearchField } from '@wardroom/design';
+import { ListRow, Screen, SearchField } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscoverResults } from '../discovery/discover/DiscoverResults';
 import { useDebouncedSearch, useDiscover } from '../discovery/discover/use-discover';
+import { useGetPersonAction } from '../discovery/discover/use-get-person-action';
 import { ListControls } from '../discovery/person/ListControls';
 import { PersonSheet } from '../discovery/PersonSheet';
 import { SendRequestSheet } from '../discovery/SendRequestSheet';
@@ -17,6 +18,8 @@ export function DiscoverScreen(): ReactElement {
   const [recipient, setRecipient] = useState<PublicProfile | null>(null);
   const search = useDebouncedSearch(searchText);
   const query = useDiscover(search);
+  const getPersonAction = useGetPersonAction(setRecipient);
+  const selectedAction = selectedProfile && getPersonAction(selectedProfile);
 
   return (
     <Screen>
@@ -33,10 +36,22 @@ export function DiscoverScreen(): ReactElement {
       <DiscoverResults
         query={query}
         search={search}
+        getPersonAction={getPersonAction}
         onSelectPerson={setSelectedProfile}
-        onSendRequest={setRecipient}
       />
-      <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)} />
+      <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)}>
+        {selectedAction && (
+          <ListRow
+            icon={selectedAction.icon}
+            tone="accent"
+            title={selectedAction.label}
+            onPress={() => {
+              setSelectedProfile(null);
+              selectedAction.onPress();
+            }}
+          />
+        )}
+      </PersonSheet>
       <SendRequestSheet profile={recipient} onClose={() => setRecipient(null)} />
     </Screen>
   );

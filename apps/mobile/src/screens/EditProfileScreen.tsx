@@ -1,22 +1,14 @@
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  Screen,
-  ScreenBody,
-  ScreenFooter,
-  useShowToast,
-} from '@wardroom/design';
+import { ListGroup, ListRow, Screen, ScreenBody, useShowToast } from '@wardroom/design';
 import Mail from 'lucide-react-native/icons/mail';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '../account/profile/ProfileFields';
+import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useAccount } from '../account/use-account';
 import { useUpdateAccount } from '../account/use-update-account';
 import type { ScreenProps } from '../navigation/routes';
 import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
-import { ErrorBanner } from '../shell/ErrorBanner';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
@@ -43,14 +35,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
           <ListRow icon={Mail} title={account.email} subtitle={t('account.profile.emailHint')} />
         </ListGroup>
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorBanner error={updateAccount.error} />
-        <Button
-          label={t('common.save')}
-          isLoading={updateAccount.isPending}
-          onPress={() => void submitForm()}
-        />
-      </ScreenFooter>
+      <ProfileFooter
+        submitLabel={t('common.save')}
+        mutation={updateAccount}
+        onSubmit={() => void submitForm()}
+      />
       <DiscardChangesGuard hasChanges={formState.isDirty && !isSaved} />
     </Screen>
   );

@@ -21,7 +21,13 @@ export function InviteMemberScreen({
   const { teamId } = route.params;
   const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
   const form = useForm({ resolver: zodResolver(newInviteSchema), defaultValues: { email: '' } });
-  const { mutate: createInvite, error, isPending, isSuccess } = useCreateInvite(teamId);
+  const {
+    mutate: createInvite,
+    reset: clearError,
+    error,
+    isPending,
+    isSuccess,
+  } = useCreateInvite(teamId);
   const submitForm = form.handleSubmit(invite => {
     if (!isPending) createInvite(invite);
   });
@@ -50,6 +56,7 @@ export function InviteMemberScreen({
           autoCorrect={false}
           keyboardType="email-address"
           returnKeyType="send"
+          onChange={error ? clearError : undefined}
           onSubmitEditing={() => void submitForm()}
         />
       </ScreenBody>

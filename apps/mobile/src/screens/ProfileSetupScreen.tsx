@@ -1,23 +1,14 @@
-import {
-  Button,
-  ListGroup,
-  Row,
-  Screen,
-  ScreenBody,
-  ScreenFooter,
-  spacing,
-  SwitchRow,
-} from '@wardroom/design';
+import { ListGroup, Row, Screen, ScreenBody, spacing, SwitchRow } from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ProfileFields } from '../account/profile/ProfileFields';
+import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useUpdateAccount } from '../account/use-update-account';
 import { SignOutLink } from '../auth/SignOutLink';
 import { useSessionState } from '../auth/use-session-state';
-import { ErrorBanner } from '../shell/ErrorBanner';
 import { ScreenIntro } from '../shell/ScreenIntro';
 
 export function ProfileSetupScreen(): ReactElement {
@@ -51,14 +42,11 @@ export function ProfileSetupScreen(): ReactElement {
           />
         </ListGroup>
       </ScreenBody>
-      <ScreenFooter>
-        <ErrorBanner error={updateAccount.error} />
-        <Button
-          label={t('account.setup.submit')}
-          isLoading={updateAccount.isPending}
-          onPress={() => void submitForm()}
-        />
-      </ScreenFooter>
+      <ProfileFooter
+        submitLabel={t('account.setup.submit')}
+        mutation={updateAccount}
+        onSubmit={() => void submitForm()}
+      />
     </Screen>
   );
 }

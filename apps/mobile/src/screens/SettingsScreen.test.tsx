@@ -1,10 +1,113 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { deleteAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
+import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
+import { listTeamSuccessionsEndpoint } from '@wardroom/contracts/teams';
+import { v4 as generateId } from 'uuid';
+import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
-it('shows the signed-in e-mail address', async () => {
-  const { user } = await renderApp();
+async function renderSettings() {
+  const app = await renderApp();
+  const { server } = app;
+  server.handleRequest(updateAccountEndpoint, ({ body }) => ({ ...server.account, ...body }));
+  await openTab('Settings');
+  return app;
+}
 
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+describe('the profile', () => {
+  it('shows a new name after it is saved', async () => {
+    await renderSettings();
+    await pressButton(/Maya Lindqvist/);
+    fireEvent.changeText(screen.getByLabelText('Display name'), 'Maya Berg');
 
-  expect(await screen.findByText('maya@example.com')).toBeOnTheScreen();
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /Maya Berg/ })).toBeOnTheScreen();
+  });
+
+  it('shows a change from another device after reconnecting', async () => {
+    const { server } = await renderSettings();
+    server.account = { ...server.account, displayName: 'Maya Berg' };
+
+    act(() => server.closeSockets());
+
+    expect(await screen.findByText('Maya Berg')).toBeOnTheScreen();
+  });
+
+  it('turns Discoverable on', async () => {
+    const { user } = await renderSettings();
+
+    await user.press(screen.getByRole('switch', { name: 'Discoverable' }));
+
+    await screen.findByText('People can now find you in Discover');
+    expect(screen.getByRole('switch', { name: 'Discoverable' })).toBeChecked();
+  });
+
+  it('turns Discoverable off again when saving fails', async () => {
+    const { user, server } = await renderSettings();
+    server.rejectRequest(updateAccountEndpoint, 'internal_error');
+
+    await user.press(screen.getByRole('switch', { name: 'Discoverable' }));
+
+    await screen.findByText(/Something went wrong/);
+    expect(screen.getByRole('switch', { name: 'Discoverable' })).not.toBeChecked();
+  });
+});
+
+describe('Export my data', () => {
+  it('refreshes an expired access token before sharing the archive', async () => {
+    const { server, capabilities } = await renderSettings();
+    const { downloadFile } = capabilities.files;
+    server.handleRequest(refreshTokensEndpoint, {
+      accessToken: 'access-2',
+      refreshToken: 'refresh-2',
+    });
+    downloadFile.mockResolvedValueOnce({ status: 401 });
+    await pressButton('Export my data');
+
+    await pressButton('Export');
+
+    await waitFor(() => expect(capabilities.shareSheet.shareFile).toHaveBeenCalled());
+    expect(downloadFile.mock.lastCall[2].headers).toEqual({ Authorization: 'Bearer access-2' });
+  });
+
+  it('shares nothing when the download fails', async () => {
+    const { capabilities } = await renderSettings();
+    capabilities.files.downloadFile.mockRejectedValueOnce(new Error('connection reset'));
+    await pressButton('Export my data');
+
+    await pressButton('Export');
+
+    expect(await screen.findByText(/Can’t reach Wardroom/)).toBeOnTheScreen();
+    expect(capabilities.shareSheet.shareFile).not.toHaveBeenCalled();
+  });
+});
+
+describe('Delete account', () => {
+  it('names what happens to each owned team', async () => {
+    const { server } = await renderSettings();
+    const successor = { id: generateId(), displayName: 'Priya Nair', avatarId: null };
+    server.handleRequest(listTeamSuccessionsEndpoint, [
+      { teamId: generateId(), teamName: 'Studio', successor },
+      { teamId: generateId(), teamName: 'Home lab', successor: null },
+    ]);
+
+    await pressButton('Delete account');
+
+    expect(await screen.findByText('Priya Nair becomes the owner')).toBeOnTheScreen();
+    expect(screen.getByText('Will be deleted, as you’re its only member')).toBeOnTheScreen();
+  });
+
+  it('stays signed in when the deletion fails', async () => {
+    const { server, services } = await renderSettings();
+    server.handleRequest(listTeamSuccessionsEndpoint, []);
+    server.rejectRequest(deleteAccountEndpoint, 'internal_error');
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+
+    await pressButton('Delete account');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+    expect(services.session.state.getValue().status).toBe('signedIn');
+  });
 });

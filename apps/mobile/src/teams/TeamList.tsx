@@ -3,8 +3,8 @@ import type { Team } from '@wardroom/contracts/teams';
 import {
   Avatar,
   Button,
+  Card,
   EmptyState,
-  ListGroup,
   ListRow,
   PressableCard,
   ScreenBody,
@@ -37,14 +37,7 @@ export function TeamList(): ReactElement {
   const invites = useReceivedInvites().data ?? [];
   const hasInvites = invites.length > 0;
 
-  if (!teams) {
-    const skeleton = (
-      <ListGroup>
-        <SkeletonRows rowCount={3} avatarSize={AVATAR_SIZE} />
-      </ListGroup>
-    );
-    return <QueryFallback query={query} skeleton={skeleton} />;
-  }
+  if (!teams) return <QueryFallback query={query} skeleton={<TeamSkeletons />} />;
   if (teams.length === 0 && !hasInvites) {
     return (
       <EmptyState icon={Users} title={t('teams.empty.title')} message={t('teams.empty.message')}>
@@ -86,6 +79,14 @@ function TeamCard({ team }: { team: Team }): ReactElement {
       />
     </PressableCard>
   );
+}
+
+function TeamSkeletons(): ReactElement[] {
+  return [0, 1, 2].map(index => (
+    <Card key={index} style={styles.card}>
+      <SkeletonRows rowCount={1} avatarSize={AVATAR_SIZE} />
+    </Card>
+  ));
 }
 
 const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

@@ -16,6 +16,8 @@ export interface ListRowProps extends Pick<
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Without it, the subtitle is never truncated. */
+  subtitleLineCount?: number;
   /** For a setting or a command: a small tile and a regular title. */
   icon?: IconGlyph;
   tone?: Tone;
@@ -30,6 +32,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   icon,
   tone = 'muted',
   leading,
@@ -46,7 +49,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -5,53 +5,34 @@ import Compass from 'lucide-react-native/icons/compass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { PeopleList } from '../person/PeopleList';
 import { PersonRow } from '../person/PersonRow';
 import { RowButton } from '../person/RowButton';
 import { PendingChip } from '../requests/PendingChip';
-import { useContacts } from '../use-contacts';
-import { useRequests } from '../use-requests';
+import type { GetPersonAction } from './use-get-person-action';
 
 interface DiscoverResultsProps {
   query: UseInfiniteQueryResult<PublicProfile[]>;
   search: string;
+  getPersonAction: GetPersonAction;
   onSelectPerson: (profile: PublicProfile) => void;
-  onSendRequest: (profile: PublicProfile) => void;
 }
 
 export function DiscoverResults({
   query,
   search,
+  getPersonAction,
   onSelectPerson,
-  onSendRequest,
 }: DiscoverResultsProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate: openConversation } = useOpenDirectConversation();
-  const contactIds = new Set(useContacts().data?.map(contact => contact.id));
-  const requestedIds = new Set(useRequests().data?.outgoing.map(request => request.peer.id));
 
-  function renderAction(profile: PublicProfile): ReactElement {
-    const { id, displayName: name } = profile;
-    if (contactIds.has(id)) {
-      return (
-        <RowButton
-          label={t('discovery.discover.message')}
-          accessibilityLabel={t('discovery.discover.messageLabel', { name })}
-          tone="muted"
-          onPress={() => openConversation(id)}
-        />
-      );
-    }
-    if (requestedIds.has(id)) return <PendingChip />;
+  function renderPerson(profile: PublicProfile): ReactElement {
+    const action = getPersonAction(profile);
     return (
-      <RowButton
-        label={t('discovery.send.title')}
-        accessibilityLabel={t('discovery.discover.requestLabel', { name })}
-        tone="accent"
-        onPress={() => onSendRequest(profile)}
-      />
+      <PersonRow profile={profile} onPress={() => onSelectPerson(profile)}>
+        {action ? <RowButton {...action} /> : <PendingChip />}
+      </PersonRow>
     );
   }
 
@@ -76,11 +57,7 @@ export function DiscoverResults({
       // Each search starts at the top of its list.
       key={search}
       data={query.data}
-      renderItem={({ item: profile }) => (
-        <PersonRow profile={profile} onPress={() => onSelectPerson(profile)}>
-          {renderAction(profile)}
-        </PersonRow>
-      )}
+      renderItem={({ item }) => renderPerson(item)}
       footnote={t('discovery.discover.footnote')}
       isLoadingMore={query.isFetchingNextPage}
       onEndReached={loadNextPage}

@@ -3,8 +3,7 @@ import { Card, Column, createThemedStyles, radius, Row, spacing, Text } from '@w
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { UserAvatar } from '../../attachments/UserAvatar';
-import { formatAge } from '../../i18n/format-time';
-import { formatExpiry } from '../../teams/format';
+import { formatAge, formatExpiry } from '../../i18n/format-time';
 
 interface RequestCardProps {
   request: ChatRequest;

@@ -10,6 +10,7 @@ export const account = {
     nameHint: 'You can change this at any time.',
     nameInvalid: 'Enter a name of {{min}} to {{max}} characters.',
     emailHint: 'You sign in with this address. Only your teammates can see it.',
+    uploadingPhoto: 'Uploading your photo…',
     saved: 'Profile saved',
   },
   discoverable: {

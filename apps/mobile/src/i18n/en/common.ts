@@ -44,6 +44,13 @@ export const time = {
   hoursAgo_other: '{{count}} hours ago',
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
+  expiry: {
+    days_one: 'Expires in {{count}} day',
+    days_other: 'Expires in {{count}} days',
+    hours_one: 'Expires in {{count}} hour',
+    hours_other: 'Expires in {{count}} hours',
+    soon: 'Expires soon',
+  },
 } as const;
 
 export const commonErrors = {

@@ -5,10 +5,12 @@ export const discovery = {
   discover: {
     title: 'Discover',
     search: 'Search by name',
-    footnote: 'Only people who choose to be discoverable appear here.',
-    message: 'Message',
-    messageLabel: 'Message {{name}}',
-    requestLabel: 'Send request to {{name}}',
+    footnote: 'People appear here only if they choose to.',
+    actions: {
+      message: { label: 'Message', accessibilityLabel: 'Message {{name}}' },
+      viewRequest: { label: 'View request', accessibilityLabel: 'View request from {{name}}' },
+      sendRequest: { label: 'Send request', accessibilityLabel: 'Send request to {{name}}' },
+    },
     empty: {
       title: 'No one to discover yet',
       message: 'People appear here when they turn on Discoverable in Settings.',
@@ -22,7 +24,7 @@ export const discovery = {
     title: 'Send request',
     message: 'You can chat once they accept.',
     note: 'Note (optional)',
-    placeholder: 'Say who you are and why you’d like to chat',
+    placeholder: 'Introduce yourself',
     pending: 'Request sent to {{name}}',
     accepted: 'You can now chat with {{name}}',
   },

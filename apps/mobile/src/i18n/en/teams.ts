@@ -10,13 +10,6 @@ export const teams = {
     title: 'No teams yet',
     message: 'Create a team to share cloud computers and chat. Invites to you appear here too.',
   },
-  expiry: {
-    days_one: 'Expires in {{count}} day',
-    days_other: 'Expires in {{count}} days',
-    hours_one: 'Expires in {{count}} hour',
-    hours_other: 'Expires in {{count}} hours',
-    soon: 'Expires soon',
-  },
   create: {
     title: 'Create team',
     message: 'A team shares its cloud computers, and its members can message each other.',
@@ -106,22 +99,22 @@ export const teams = {
     invitedBy: '{{name}} invited you',
     computers: 'See the team’s cloud computers',
     chat: 'Message your teammates',
-    visibility: 'Teammates see your name and e-mail',
+    visibility: 'Share your name and e-mail',
     accept: 'Join team',
     decline: 'Decline',
-    showSettings: 'Go to Settings',
+    switchAccount: 'Switch account',
     accepted: 'You joined {{name}}',
     declined: 'Invite declined',
     invalidMessage: 'It may have been used, revoked or left to expire. Ask the team for a new one.',
     mismatchMessage:
-      'You’re signed in as {{email}}. Sign in with the invited address and open the link again.',
+      'You’re signed in as {{email}}. Sign in with the invited address, and you’ll find the invite under Teams.',
   },
   showTeams: 'Go to Teams',
 } as const;
 
 export const teamsErrors = {
   already_team_member: 'That person is already in the team.',
-  invite_email_mismatch: 'This invite is for another e-mail',
+  invite_email_mismatch: 'Invite for another address',
   invite_invalid: 'Invite no longer valid',
   invite_limit_reached: 'You’ve sent as many invites as you can today.',
 } as const;

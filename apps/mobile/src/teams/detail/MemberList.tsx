@@ -32,6 +32,7 @@ export function MemberList({ team, onSelectChange }: MemberListProps): ReactElem
               leading={<UserAvatar profile={member} />}
               title={id === userId ? t('teams.detail.ownName', { name }) : name}
               subtitle={member.email}
+              subtitleLineCount={1}
               trailing={<RoleChip role={member.role} />}
               onPress={id === userId ? undefined : () => setSelectedId(id)}
             />

@@ -4,8 +4,8 @@ import { IconTile, ListGroup, ListRow, TextButton } from '@wardroom/design';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatExpiry } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
-import { formatExpiry } from '../format';
 import type { TeamChange } from './team-change';
 
 interface PendingInviteListProps {

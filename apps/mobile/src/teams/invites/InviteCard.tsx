@@ -4,8 +4,8 @@ import { Avatar, Card, ListRow, spacing } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatExpiry } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
-import { formatExpiry } from '../format';
 import { InviteAnswerButtons } from './InviteAnswerButtons';
 
 interface InviteCardProps {

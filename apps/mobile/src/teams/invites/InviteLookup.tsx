@@ -1,15 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Button, Column, EmptyState, radius, ScreenFooter, Skeleton } from '@wardroom/design';
-import AtSign from 'lucide-react-native/icons/at-sign';
+import { Column, EmptyState, radius, ScreenFooter, Skeleton } from '@wardroom/design';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../account/use-account';
 import { hasErrorCode } from '../../api/api-error';
 import type { Answer } from '../../shell/AnswerButtons';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { ShowTeamsButton } from '../ShowTeamsButton';
 import { InviteAnswerButtons } from './InviteAnswerButtons';
+import { InviteMismatch } from './InviteMismatch';
 import { InviteSummary } from './InviteSummary';
 import { useInviteLookup } from './use-received-invites';
 
@@ -21,7 +20,6 @@ interface InviteLookupProps {
 export function InviteLookup({ token }: InviteLookupProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { email } = useAccount();
   const query = useInviteLookup(token);
 
   if (hasErrorCode(query.error, 'invite_invalid')) {
@@ -36,22 +34,7 @@ export function InviteLookup({ token }: InviteLookupProps): ReactElement {
       </EmptyState>
     );
   }
-  if (hasErrorCode(query.error, 'invite_email_mismatch')) {
-    return (
-      <EmptyState
-        icon={AtSign}
-        tone="warning"
-        title={t('errors.invite_email_mismatch')}
-        message={t('teams.received.mismatchMessage', { email })}
-      >
-        <Button
-          label={t('teams.received.showSettings')}
-          variant="secondary"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' }, { pop: true })}
-        />
-      </EmptyState>
-    );
-  }
+  if (hasErrorCode(query.error, 'invite_email_mismatch')) return <InviteMismatch />;
   if (!query.data) return <QueryFallback query={query} skeleton={<InviteSkeleton />} />;
 
   const { teamId } = query.data;

@@ -16,8 +16,8 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatExpiry } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
-import { formatExpiry } from '../format';
 
 interface InviteSummaryProps {
   invite: ReceivedInvite;

@@ -9,11 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import type { Answer } from '../../shell/AnswerButtons';
 import { useShowError } from '../../shell/use-show-error';
+import { teamQueryKeys } from '../query-keys';
 import { useRefreshTeams } from '../use-refresh-teams';
 
 export function useAnswerInvite(invite: ReceivedInvite): UseMutationResult<void, Error, Answer> {
   const { t } = useTranslation();
-  const { api } = useServices();
+  const { api, queryClient } = useServices();
   const showToast = useShowToast();
   const showError = useShowError();
   const refreshTeams = useRefreshTeams();
@@ -28,8 +29,9 @@ export function useAnswerInvite(invite: ReceivedInvite): UseMutationResult<void,
     },
     onError(error) {
       showError(error);
-      // Expiry sends no event, so an expired invite may still be listed.
+      // The invite may have expired or been revoked since it was fetched.
       void refreshTeams();
+      void queryClient.invalidateQueries({ queryKey: teamQueryKeys.inviteLookups });
     },
   });
 }

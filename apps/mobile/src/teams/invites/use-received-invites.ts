@@ -22,8 +22,7 @@ export function useReceivedInviteCount(): number {
 export function useInviteLookup(token: string): UseQueryResult<ReceivedInvite> {
   const { api } = useServices();
   return useQuery({
-    // Outside `teamQueryKeys.all`, whose refresh during an acceptance would report a used invite.
-    queryKey: ['invite-lookup', token],
+    queryKey: teamQueryKeys.getInviteLookupKey(token),
     queryFn: () => api.request(lookUpInviteEndpoint, { body: { token } }),
     gcTime: 0,
   });

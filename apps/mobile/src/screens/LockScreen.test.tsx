@@ -1,0 +1,95 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { renderApp } from '../../../../test/app/render-app';
+import { APP_LOCK_TIMEOUT_MS } from '../account/app-lock/use-app-lock';
+
+const PRIVATE_TEXT = 'maya@example.com';
+
+async function toggleAppLock(user) {
+  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(screen.getByRole('switch', { name: 'App lock' }));
+}
+
+/** Turns App lock on. The user then cancels every prompt. */
+async function renderWithAppLock() {
+  const app = await renderApp();
+  await toggleAppLock(app.user);
+  await screen.findByRole('switch', { name: 'App lock', checked: true });
+  app.capabilities.deviceLock.authenticateUser.mockResolvedValue(false);
+  return app;
+}
+
+async function simulateBackground({ isForeground }, durationMs) {
+  const startTimeMs = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(startTimeMs);
+  await act(async () => isForeground.setValue(false));
+  clock.mockReturnValue(startTimeMs + durationMs);
+  await act(async () => isForeground.setValue(true));
+  clock.mockRestore();
+}
+
+it.each([
+  [APP_LOCK_TIMEOUT_MS - 1, 'Settings'],
+  [APP_LOCK_TIMEOUT_MS, 'Wardroom is locked'],
+  [-1, 'Wardroom is locked'],
+])('after %i ms in the background shows %j', async (durationMs, expectedHeading) => {
+  const { capabilities } = await renderWithAppLock();
+
+  await simulateBackground(capabilities, durationMs);
+
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedHeading);
+});
+
+it('does not lock while App lock is off', async () => {
+  const { capabilities } = await renderApp();
+
+  await simulateBackground(capabilities, APP_LOCK_TIMEOUT_MS);
+
+  expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+it('hides the content in the app switcher', async () => {
+  await renderWithAppLock();
+
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('inactive')));
+
+  expect(screen.queryByText(PRIVATE_TEXT)).not.toBeOnTheScreen();
+});
+
+it('returns to the same screen after unlocking', async () => {
+  const { user, capabilities } = await renderWithAppLock();
+  await simulateBackground(capabilities, APP_LOCK_TIMEOUT_MS);
+  capabilities.deviceLock.authenticateUser.mockResolvedValue(true);
+
+  await user.press(await screen.findByRole('button', { name: 'Unlock', disabled: false }));
+
+  expect(await screen.findByText(PRIVATE_TEXT)).toBeOnTheScreen();
+});
+
+it('signs out from the lock screen', async () => {
+  const { user, capabilities } = await renderWithAppLock();
+  await simulateBackground(capabilities, APP_LOCK_TIMEOUT_MS);
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText('Welcome to Wardroom')).toBeOnTheScreen();
+});
+
+it('stays on when the prompt to turn it off is cancelled', async () => {
+  const { user } = await renderWithAppLock();
+
+  await toggleAppLock(user);
+
+  expect(await screen.findByRole('switch', { name: 'App lock', disabled: false })).toBeChecked();
+});
+
+it('cannot be turned on without a device passcode', async () => {
+  const { user, capabilities } = await renderApp();
+  capabilities.deviceLock.isAvailable.mockResolvedValue(false);
+
+  await toggleAppLock(user);
+
+  expect(await screen.findByText(/Set a passcode/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
+});

@@ -1,0 +1,198 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { updateAccountEndpoint } from '@wardroom/contracts/account';
+import {
+  platformSignInEndpoint,
+  sendCodeEndpoint,
+  SIGN_IN_CODE_RESEND_DELAY_MS,
+  verifyCodeEndpoint,
+} from '@wardroom/contracts/auth';
+import { createFakeCapabilities } from '../../../../test/app/fake-capabilities';
+import { createFakeServer, TEST_ACCOUNT } from '../../../../test/app/fake-server';
+import { renderApp } from '../../../../test/app/render-app';
+import { TEST_TOKENS } from '../../../../test/app/test-services';
+
+const NEW_ACCOUNT = { ...TEST_ACCOUNT, displayName: '' };
+
+async function renderSignIn({ account = TEST_ACCOUNT, platformSignIn = null } = {}) {
+  const server = createFakeServer(account);
+  const sendCode = server.handleRequest(sendCodeEndpoint);
+  const verifyCode = server.handleRequest(verifyCodeEndpoint, { ...TEST_TOKENS, account });
+  server.handleRequest(platformSignInEndpoint, { ...TEST_TOKENS, account });
+  const capabilities = { ...createFakeCapabilities(server), platformSignIn };
+  return {
+    ...(await renderApp({ server, capabilities, isSignedIn: false })),
+    sendCode,
+    verifyCode,
+  };
+}
+
+async function submitEmail(user, email) {
+  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+}
+
+async function renderCodeScreen() {
+  const app = await renderSignIn();
+  await submitEmail(app.user, ' Maya@Example.com ');
+  return { ...app, codeField: await screen.findByLabelText('Six-digit code') };
+}
+
+describe('Sign-in', () => {
+  it('sends no code to an invalid address', async () => {
+    const { user, sendCode } = await renderSignIn();
+
+    await submitEmail(user, 'maya@');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
+    expect(sendCode).not.toHaveBeenCalled();
+  });
+
+  it('keeps the address and offers Retry after a network failure', async () => {
+    const { user, capabilities } = await renderSignIn();
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    await submitEmail(user, 'maya@example.com');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
+  });
+
+  it('states the limits of the privacy claims', async () => {
+    const { user } = await renderSignIn();
+
+    await user.press(screen.getByRole('button', { name: 'How Wardroom handles your data' }));
+
+    expect(screen.getByText('Not end-to-end encrypted')).toBeOnTheScreen();
+    expect(screen.getByText(/Wardroom isn’t certified/)).toBeOnTheScreen();
+    expect(screen.getByText(/only while Wardroom is running/)).toBeOnTheScreen();
+  });
+});
+
+describe('the code screen', () => {
+  it('signs in as soon as a code is pasted', async () => {
+    const { codeField, verifyCode } = await renderCodeScreen();
+
+    fireEvent.changeText(codeField, '123 456');
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+    expect(verifyCode.mock.lastCall[0].body).toMatchObject({
+      email: 'maya@example.com',
+      code: '123456',
+    });
+  });
+
+  it.each([
+    [1, 'That code is wrong or has expired. 1 try left.'],
+    [0, 'Too many wrong codes. Try again in 15 min.'],
+  ])(
+    'explains a wrong code with %i attempts remaining',
+    async (remainingAttemptCount, expected) => {
+      const { server, codeField } = await renderCodeScreen();
+      server.rejectRequest(verifyCodeEndpoint, 'invalid_code', { remainingAttemptCount });
+
+      fireEvent.changeText(codeField, '123456');
+
+      expect(await screen.findByRole('alert')).toHaveTextContent(expected);
+    },
+  );
+
+  it('retries the same code after a network failure', async () => {
+    const { user, codeField, verifyCode } = await renderCodeScreen();
+    verifyCode.mockRejectedValueOnce(new Error('connection reset'));
+    fireEvent.changeText(codeField, '123456');
+
+    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  });
+
+  it('sends a new code after the resend delay', async () => {
+    const { user, sendCode } = await renderCodeScreen();
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockReturnValue(Date.now() + SIGN_IN_CODE_RESEND_DELAY_MS);
+
+    await user.press(await screen.findByRole('button', { name: 'Send a new code' }));
+    clock.mockRestore();
+
+    expect(await screen.findByText('We sent you a new code')).toBeOnTheScreen();
+    expect(sendCode).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('platform sign-in', () => {
+  const platformSignIn = {
+    provider: 'google',
+    requestCredential: async () => ({ identityToken: 'token', displayName: 'Maya Berg' }),
+  };
+
+  it('has no button unless it is configured', async () => {
+    await renderSignIn();
+
+    expect(screen.queryByText(/Continue with/)).not.toBeOnTheScreen();
+  });
+
+  it("pre-fills Profile setup with the platform's name", async () => {
+    const { user } = await renderSignIn({ account: NEW_ACCOUNT, platformSignIn });
+
+    await user.press(screen.getByRole('button', { name: 'Continue with Google' }));
+
+    expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Maya Berg');
+  });
+
+  it('sends a code when the address is not proven', async () => {
+    const { user, server } = await renderSignIn({ platformSignIn });
+    server.rejectRequest(platformSignInEndpoint, 'email_code_required', {
+      email: 'maya@example.com',
+    });
+
+    await user.press(screen.getByRole('button', { name: 'Continue with Google' }));
+
+    expect(await screen.findByText(/We sent a code to maya@example.com/)).toBeOnTheScreen();
+  });
+});
+
+describe('Profile setup', () => {
+  async function submitName(displayName) {
+    const { user, server } = await renderApp({ server: createFakeServer(NEW_ACCOUNT) });
+    const updateAccount = server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
+    fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
+    await user.press(screen.getByRole('button', { name: 'Continue' }));
+    return updateAccount;
+  }
+
+  it('reappears at launch until a name is saved', async () => {
+    await renderApp({ server: createFakeServer(NEW_ACCOUNT) });
+
+    expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+  });
+
+  it('saves an undiscoverable profile by default', async () => {
+    const updateAccount = await submitName(' Maya ');
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+    expect(updateAccount.mock.lastCall[0].body).toEqual({
+      displayName: 'Maya',
+      avatarId: null,
+      discoverable: false,
+    });
+  });
+
+  it('rejects a name of one character', async () => {
+    const updateAccount = await submitName('M');
+
+    expect(await screen.findByText('Enter a name of 2 to 40 characters.')).toBeOnTheScreen();
+    expect(updateAccount).not.toHaveBeenCalled();
+  });
+});
+
+it('returns to the signed-in app when Retry reaches the keychain', async () => {
+  const server = createFakeServer();
+  const capabilities = createFakeCapabilities(server);
+  capabilities.keychain.readSecret.mockRejectedValueOnce(new Error('keychain unavailable'));
+  const { user } = await renderApp({ server, capabilities });
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,294 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  acceptInviteEndpoint,
+  changeTeamRoleEndpoint,
+  createInviteEndpoint,
+  createTeamEndpoint,
+  declineInviteEndpoint,
+  deleteTeamEndpoint,
+  getTeamEndpoint,
+  leaveTeamEndpoint,
+  listReceivedInvitesEndpoint,
+  listTeamsEndpoint,
+  lookUpInviteEndpoint,
+  removeTeamMemberEndpoint,
+  revokeInviteEndpoint,
+  transferTeamEndpoint,
+} from '@wardroom/contracts/teams';
+import { v4 as generateId } from 'uuid';
+import { MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import { createFakeServer } from '../../../../test/app/fake-server';
+import { openTab, pressButton } from '../../../../test/app/interactions';
+import { renderApp } from '../../../../test/app/render-app';
+
+const TEAM_ID = generateId();
+const EXPIRES_AT = '2100-01-01T00:00:00.000Z';
+const SENT_INVITE = { id: generateId(), email: 'jonas@example.com', expiresAt: EXPIRES_AT };
+const RECEIVED_INVITE = {
+  id: generateId(),
+  teamId: TEAM_ID,
+  teamName: 'Harbour Lab',
+  inviterName: 'Elena Rossi',
+  expiresAt: EXPIRES_AT,
+};
+
+function buildTeam(role) {
+  const members = [
+    { ...MAYA, role },
+    { ...PRIYA, role: 'admin' },
+    { ...TOMAS, role: 'member' },
+  ];
+  return {
+    id: TEAM_ID,
+    name: 'Harbour Lab',
+    role,
+    memberCount: 3,
+    members,
+    invites: [SENT_INVITE],
+  };
+}
+
+async function renderTeamsTab({ teams = [], invites = [] } = {}) {
+  const server = createFakeServer();
+  server.handleRequest(listTeamsEndpoint, teams);
+  server.handleRequest(listReceivedInvitesEndpoint, invites);
+  const app = await renderApp({ server });
+  await openTab('Teams');
+  return app;
+}
+
+async function renderTeamDetail(role) {
+  const app = await renderApp();
+  app.server.handleRequest(getTeamEndpoint, buildTeam(role));
+  act(() => app.capabilities.links.emitUrl(`wardroom://teams/${TEAM_ID}`));
+  await screen.findByText('Members');
+  return app;
+}
+
+describe('the Teams tab', () => {
+  it('opens a team after creating it', async () => {
+    const { server } = await renderTeamsTab();
+    const createTeam = server.handleRequest(createTeamEndpoint, buildTeam('owner'));
+    server.handleRequest(getTeamEndpoint, buildTeam('owner'));
+    await pressButton('Create team');
+    fireEvent.changeText(screen.getByLabelText('Team name'), ' Harbour Lab ');
+
+    await pressButton('Create team');
+
+    expect(await screen.findByRole('heading', { name: 'Harbour Lab' })).toBeOnTheScreen();
+    expect(createTeam.mock.lastCall[0].body).toEqual({ name: 'Harbour Lab' });
+  });
+
+  it('lists an invite when it arrives', async () => {
+    const { server } = await renderTeamsTab();
+    await screen.findByText('No teams yet');
+    server.handleRequest(listReceivedInvitesEndpoint, [RECEIVED_INVITE]);
+
+    act(() => server.sendEvent({ type: 'invites.updated' }));
+
+    expect(await screen.findByText(/Elena Rossi invited you/)).toBeOnTheScreen();
+  });
+
+  it('declines an invite', async () => {
+    const { server } = await renderTeamsTab({ invites: [RECEIVED_INVITE] });
+    const declineInvite = server.handleRequest(declineInviteEndpoint);
+
+    await pressButton('Decline');
+
+    await screen.findByText('Invite declined');
+    expect(declineInvite.mock.lastCall[0].params).toEqual({ inviteId: RECEIVED_INVITE.id });
+  });
+});
+
+describe('Team detail', () => {
+  it.each([
+    ['owner', ['Make admin', 'Transfer ownership', 'Remove from team']],
+    ['admin', ['Make admin']],
+    ['member', []],
+  ])('offers the %s these changes to a member: %j', async (role, expectedLabels) => {
+    await renderTeamDetail(role);
+
+    await pressButton(/Tomás Ortega/);
+
+    const menu = within(screen.getByLabelText('Tomás Ortega'));
+    const labels = menu.queryAllByText(/^(Make|Transfer|Remove) /).map(text => text.props.children);
+    expect(labels).toEqual(expectedLabels);
+  });
+
+  it('gives a member no control over invites', async () => {
+    await renderTeamDetail('member');
+
+    expect(screen.getByText('jonas@example.com')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Invite by e-mail|Revoke/ })).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [
+      'Make admin',
+      TOMAS,
+      changeTeamRoleEndpoint,
+      { role: 'admin' },
+      'Tomás Ortega is now an admin',
+    ],
+    [
+      'Make member',
+      PRIYA,
+      changeTeamRoleEndpoint,
+      { role: 'member' },
+      'Priya Nair is now a member',
+    ],
+    ['Transfer ownership', PRIYA, transferTeamEndpoint, undefined, 'Priya Nair is now the owner'],
+    ['Remove from team', TOMAS, removeTeamMemberEndpoint, undefined, 'Tomás Ortega removed'],
+  ])('sends %j after a confirmation', async (label, member, endpoint, body, expectedToast) => {
+    const { server } = await renderTeamDetail('owner');
+    const changeMember = server.handleRequest(endpoint);
+    await pressButton(new RegExp(member.displayName));
+    await pressButton(label);
+
+    await pressButton(label);
+
+    await screen.findByText(expectedToast);
+    const params = { teamId: TEAM_ID, memberId: member.id };
+    expect(changeMember.mock.calls).toMatchObject([[{ params, body }]]);
+  });
+
+  it('revokes an invite after a confirmation', async () => {
+    const { server } = await renderTeamDetail('admin');
+    const revokeInvite = server.handleRequest(revokeInviteEndpoint);
+    await pressButton('Revoke the invite for jonas@example.com');
+
+    await pressButton('Revoke invite');
+
+    await screen.findByText('Invite revoked');
+    expect(revokeInvite.mock.lastCall[0].params.inviteId).toBe(SENT_INVITE.id);
+  });
+
+  it.each([
+    ['owner', 'Delete team', deleteTeamEndpoint],
+    ['member', 'Leave team', leaveTeamEndpoint],
+  ])('returns to the tabs after the %s confirms %j', async (role, label, endpoint) => {
+    const { server } = await renderTeamDetail(role);
+    server.handleRequest(endpoint);
+    await pressButton('More options');
+    await pressButton(label);
+
+    await pressButton(label);
+
+    expect(await screen.findByRole('tab', { name: 'Teams' })).toBeOnTheScreen();
+  });
+
+  it('keeps the confirmation open when the change fails', async () => {
+    const { server } = await renderTeamDetail('member');
+    server.rejectRequest(leaveTeamEndpoint, 'internal_error');
+    await pressButton('More options');
+    await pressButton('Leave team');
+
+    await pressButton('Leave team');
+
+    const sheet = within(screen.getByLabelText('Leave Harbour Lab?'));
+    expect(await sheet.findByText(/Something went wrong/)).toBeOnTheScreen();
+  });
+
+  it('hides the members from a user who is removed', async () => {
+    const { server } = await renderTeamDetail('member');
+    server.rejectRequest(getTeamEndpoint, 'not_found');
+
+    act(() => server.sendEvent({ type: 'team.updated', teamId: TEAM_ID }));
+
+    expect(await screen.findByText('You’re no longer in this team')).toBeOnTheScreen();
+    expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Invite by e-mail', () => {
+  async function renderInviteForm() {
+    const app = await renderTeamDetail('admin');
+    await pressButton('Invite by e-mail');
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'jonas@example.com');
+    return app;
+  }
+
+  it('returns to Team detail after sending', async () => {
+    const { server } = await renderInviteForm();
+    const createInvite = server.handleRequest(createInviteEndpoint, SENT_INVITE);
+
+    await pressButton('Send invite');
+
+    expect(await screen.findByText('Pending invites')).toBeOnTheScreen();
+    expect(createInvite.mock.lastCall[0].body).toEqual({ email: 'jonas@example.com' });
+  });
+
+  it('keeps the address when the server refuses it', async () => {
+    const { server } = await renderInviteForm();
+    server.rejectRequest(createInviteEndpoint, 'already_team_member');
+
+    await pressButton('Send invite');
+
+    expect(await screen.findByText('That person is already in the team.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('jonas@example.com');
+  });
+
+  it('asks before discarding a typed address', async () => {
+    await renderInviteForm();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: /^Discard/ })).toBeOnTheScreen();
+  });
+});
+
+describe('an invite link', () => {
+  function openInviteLink({ links }) {
+    act(() => links.emitUrl('https://wardroom.example/invites/token-1'));
+  }
+
+  it('shows the invite without accepting it', async () => {
+    const { server, capabilities } = await renderApp();
+    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    const acceptInvite = server.handleRequest(acceptInviteEndpoint);
+
+    openInviteLink(capabilities);
+
+    expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
+    expect(acceptInvite).not.toHaveBeenCalled();
+  });
+
+  it('leads to the team after Join team', async () => {
+    const { server, capabilities } = await renderApp();
+    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    server.handleRequest(acceptInviteEndpoint, buildTeam('member'));
+    server.handleRequest(getTeamEndpoint, buildTeam('member'));
+    openInviteLink(capabilities);
+
+    await pressButton('Join team');
+
+    expect(await screen.findByText('3 members · You’re a member')).toBeOnTheScreen();
+  });
+
+  it('shows an invite as invalid when it is revoked before Join team', async () => {
+    const { server, capabilities } = await renderApp();
+    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    openInviteLink(capabilities);
+    await screen.findByText('Join Harbour Lab');
+    server.rejectRequest(lookUpInviteEndpoint, 'invite_invalid');
+    server.rejectRequest(acceptInviteEndpoint, 'invite_invalid');
+
+    await pressButton('Join team');
+
+    expect(
+      await screen.findByRole('heading', { name: 'Invite no longer valid' }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['invite_invalid', 'Invite no longer valid'],
+    ['invite_email_mismatch', 'Invite for another address'],
+  ])('explains %s', async (code, expectedTitle) => {
+    const { server, capabilities } = await renderApp();
+    server.rejectRequest(lookUpInviteEndpoint, code);
+
+    openInviteLink(capabilities);
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+});
