@@ -30,13 +30,14 @@ const sharedOptions = {
 };
 
 function createPlatformProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     ...sharedOptions,
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
-    testMatch: ['**/*.test.ts?(x)', '!**/*.node.test.ts'],
+    testMatch: ['**/*.test.ts?(x)', '!**/*.node.test.ts', `!**/*.${otherPlatform}.test.ts?(x)`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/jest-setup.ts'],
   };

@@ -18,6 +18,7 @@ export * from './controls/SwitchRow';
 export * from './controls/TextButton';
 export * from './controls/TextField';
 export * from './controls/Touchable';
+export * from './controls/use-back-button';
 export * from './feedback/Banner';
 export * from './feedback/EmptyState';
 export * from './feedback/Skeleton';

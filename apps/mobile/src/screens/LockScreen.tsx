@@ -7,11 +7,12 @@ import {
   SheetHost,
   spacing,
   Text,
+  useBackButton,
 } from '@wardroom/design';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 import { useUnlockPrompt } from '../account/app-lock/use-unlock-prompt';
 import { SignOutLink } from '../auth/SignOutLink';
 
@@ -22,6 +23,8 @@ interface LockScreenProps {
 export function LockScreen({ onUnlock }: LockScreenProps): ReactElement {
   const { t } = useTranslation();
   const prompt = useUnlockPrompt(onUnlock);
+  // The navigator is still mounted underneath, and would go back.
+  useBackButton(true, () => BackHandler.exitApp());
   return (
     <SheetHost>
       <Screen>

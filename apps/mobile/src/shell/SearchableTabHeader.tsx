@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   Column,
   IconButton,
@@ -7,6 +8,7 @@ import {
   TAB_HEADER_HEIGHT,
   TabHeader,
   TextButton,
+  useBackButton,
 } from '@wardroom/design';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -34,12 +36,15 @@ export function SearchableTabHeader({
   children,
 }: SearchableTabHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [isSearching, setIsSearching] = useState(false);
 
   function cancelSearch(): void {
     setIsSearching(false);
     onChangeSearchText('');
   }
+
+  useBackButton(isSearching && isFocused, cancelSearch);
 
   if (!isSearching) {
     return (

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+import { useBackButton } from '../controls/use-back-button';
 import { motionDurationMs } from '../theme/tokens';
 import { SheetPortal } from './SheetHost';
 import { SheetPanel } from './SheetPanel';
@@ -29,14 +30,7 @@ export function Sheet({ isOpen, onClose, label, children }: SheetProps): ReactEl
     if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useBackButton(isOpen, onClose);
 
   if (visibleContent === null) return null;
   return (
