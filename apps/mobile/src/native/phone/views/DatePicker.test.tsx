@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SheetHost } from '@wardroom/design';
+import { Settings } from 'luxon';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DatePicker } from './DatePicker';
@@ -38,7 +39,10 @@ function renderDatePicker(isOpen = true) {
 const nativePicker = Platform.select({ ios: DateTimePicker, android: DateTimePickerAndroid.open });
 const getNativeProps = () => nativePicker.mock.lastCall[0];
 
-beforeEach(() => nativePicker.mockClear());
+beforeEach(() => {
+  nativePicker.mockClear();
+  Settings.defaultLocale = 'en-GB';
+});
 
 test('shows nothing while closed', () => {
   renderDatePicker(false);
@@ -55,7 +59,8 @@ test('passes its dates in local time', () => {
   });
 });
 
-test('confirms the local calendar date of the selection', () => {
+test.each(['en-GB', 'ar-EG'])('confirms the local calendar date in the locale %s', locale => {
+  Settings.defaultLocale = locale;
   const { onConfirm } = renderDatePicker();
 
   act(() => getNativeProps().onValueChange({}, new Date(2024, 8, 3, 23, 30)));

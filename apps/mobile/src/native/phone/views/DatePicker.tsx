@@ -14,8 +14,9 @@ function parseEndOfDay(date: string): Date {
   return DateTime.fromISO(date).endOf('day').toJSDate();
 }
 
+/** The phone's own locale can have other digits. */
 function formatCalendarDate(date: Date): string {
-  return DateTime.fromJSDate(date).toFormat('yyyy-MM-dd');
+  return DateTime.fromJSDate(date).toFormat('yyyy-MM-dd', { locale: 'en-US' });
 }
 
 function AndroidDialog({ date, maximumDate, onConfirm, onClose }: DatePickerProps): null {
