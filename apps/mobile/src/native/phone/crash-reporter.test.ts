@@ -19,11 +19,15 @@ function createHermesError(message) {
   return error;
 }
 
+function createRequestError(config) {
+  return Object.assign(createHermesError('request failed'), { config });
+}
+
 async function captureEnvelope(report) {
   const reportError = startCrashReporter(DSN, '1.2.3');
   const envelopes = [];
   Sentry.getClient().on('beforeEnvelope', envelope => envelopes.push(envelope));
-  report(reportError);
+  await report(reportError);
   await Sentry.flush();
   expect(envelopes).toHaveLength(1);
   return JSON.parse(JSON.stringify(envelopes[0]));
@@ -71,12 +75,25 @@ test.each([
   ['the message', createHermesError(MARKER)],
   ['a message line shaped like a frame', createHermesError(`a\n at ${MARKER} (https://a.b/c:1:2)`)],
   ['a cause', new Error('failed', { cause: new Error(MARKER) })],
-  ['a request', Object.assign(new Error('failed'), { config: { url: MARKER, data: MARKER } })],
+  ['a request URL', createRequestError({ url: `https://example.com/invites/${MARKER}` })],
+  ['an access token', createRequestError({ headers: { Authorization: `Bearer ${MARKER}` } })],
+  ['a message body', createRequestError({ data: { body: MARKER } })],
   ['a thrown string', MARKER],
   ['a thrown object', { [MARKER]: MARKER }],
 ])('does not send the text of %s', async (_description, error) => {
   const envelope = await captureEnvelope(reportError => reportError(error));
 
+  expect(JSON.stringify(envelope)).not.toContain(MARKER);
+});
+
+test('does not send the message of an uncaught error', async () => {
+  ErrorUtils.setGlobalHandler(jest.fn());
+  const envelope = await captureEnvelope(() => {
+    Sentry.reactNativeErrorHandlersIntegration({ onunhandledrejection: false }).setupOnce();
+    return ErrorUtils.getGlobalHandler()(createHermesError(MARKER), true);
+  });
+
+  expect(JSON.stringify(envelope)).toContain('"level":"fatal"');
   expect(JSON.stringify(envelope)).not.toContain(MARKER);
 });
 

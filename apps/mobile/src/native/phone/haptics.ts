@@ -1,11 +1,11 @@
-import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+import { trigger, type HapticFeedbackTypes } from 'react-native-haptic-feedback';
 import type { HapticKind } from '../capabilities';
 
-const FEEDBACK_TYPES: Record<HapticKind, HapticFeedbackTypes> = {
-  selection: HapticFeedbackTypes.selection,
-  impact: HapticFeedbackTypes.impactMedium,
-  success: HapticFeedbackTypes.notificationSuccess,
-  error: HapticFeedbackTypes.notificationError,
+const FEEDBACK_TYPES: Record<HapticKind, keyof typeof HapticFeedbackTypes> = {
+  selection: 'selection',
+  impact: 'impactMedium',
+  success: 'notificationSuccess',
+  error: 'notificationError',
 };
 
 export function playHaptic(kind: HapticKind): void {
