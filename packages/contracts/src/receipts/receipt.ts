@@ -42,3 +42,10 @@ export const receiptSchema = z.object({
   sequence: z.int(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+/** Only a save confirms a receipt, and a save requires these fields. */
+export type ConfirmedReceipt = Receipt & Record<'date' | 'total' | 'tax' | 'currency', string>;
+
+export function isConfirmed(receipt: Receipt): receipt is ConfirmedReceipt {
+  return receipt.state === 'confirmed';
+}

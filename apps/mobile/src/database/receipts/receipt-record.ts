@@ -1,0 +1,61 @@
+import {
+  Model,
+  Q,
+  tableSchema,
+  type Collection,
+  type Database,
+  type Query,
+} from '@nozbe/watermelondb';
+import { receiptSchema, type Receipt, type ReceiptCategory } from '@wardroom/contracts/receipts';
+import { getListDate, getMonth } from '../../receipts/dates';
+import { createJsonColumn, JSON_COLUMN } from '../json-column';
+
+interface ReceiptQueryOptions {
+  month?: string | null;
+  category?: ReceiptCategory | null;
+  limit?: number;
+}
+
+export const receiptsTable = tableSchema({
+  name: 'receipts',
+  columns: [
+    { name: 'sort_key', type: 'string', isIndexed: true },
+    { name: 'month', type: 'string', isIndexed: true },
+    { name: 'category', type: 'string' },
+    { name: JSON_COLUMN, type: 'string' },
+  ],
+});
+
+const jsonColumn = createJsonColumn(receiptSchema);
+
+export class ReceiptRecord extends Model {
+  static override table = receiptsTable.name;
+
+  get value(): Receipt {
+    return jsonColumn.readValue(this);
+  }
+
+  set value(receipt: Receipt) {
+    const date = getListDate(receipt);
+    this._setRaw('sort_key', `${date} ${receipt.createdAt}`);
+    this._setRaw('month', getMonth(date));
+    this._setRaw('category', receipt.category);
+    jsonColumn.writeValue(this, receipt);
+  }
+}
+
+export function getReceiptCollection(database: Database): Collection<ReceiptRecord> {
+  return database.get<ReceiptRecord>(ReceiptRecord.table);
+}
+
+/** Newest first. */
+export function queryReceipts(
+  database: Database,
+  { month, category, limit }: ReceiptQueryOptions,
+): Query<ReceiptRecord> {
+  const clauses: Q.Clause[] = [Q.sortBy('sort_key', Q.desc)];
+  if (month) clauses.push(Q.where('month', month));
+  if (category) clauses.push(Q.where('category', category));
+  if (limit) clauses.push(Q.take(limit));
+  return getReceiptCollection(database).query(clauses);
+}

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
+import {
+  createReceiptEndpoint,
+  deleteReceiptEndpoint,
+  listReceiptChangesEndpoint,
+  readReceiptEndpoint,
+  RECEIPT_SYNC_PAGE_SIZE,
+  saveReceiptEndpoint,
+} from '@wardroom/contracts/receipts';
+import { handleLinkRequests, PHOTO_ATTACHMENT } from './attachment-fixtures';
+import { createFakeServer, createServerError } from './fake-server';
+
+const EMPTY_FIELDS = { merchant: null, date: null, total: null, tax: null, currency: null };
+
+export const READ_FIELDS = {
+  merchant: 'Harbour Bistro',
+  date: '2024-09-01',
+  total: '46.20',
+  tax: '4.20',
+  currency: 'EUR',
+  category: 'meals',
+  items: [{ description: 'Set lunch', quantity: '2', amount: '42.00' }],
+};
+
+export function buildReceipt(fields) {
+  return {
+    id: randomUUID(),
+    imageId: randomUUID(),
+    state: 'confirmed',
+    merchant: 'Café Marlow',
+    date: '2024-09-01',
+    total: '12.50',
+    tax: '0.00',
+    currency: 'EUR',
+    category: 'meals',
+    items: [],
+    createdAt: '2024-09-10T12:00:00.000Z',
+    sequence: 1,
+    ...fields,
+  };
+}
+
+/** A fake server that holds one receipt for each entry of `initialFields`, and reads any image as `READ_FIELDS`. */
+export function createReceiptsServer(initialFields = []) {
+  const server = createFakeServer();
+  const receiptsById = new Map();
+  /** The id of the receipt that each sequence number changed. */
+  const changedIds = [];
+
+  function writeReceipt({ id = randomUUID(), ...fields }) {
+    const sequence = changedIds.push(id);
+    receiptsById.set(id, buildReceipt({ ...receiptsById.get(id), ...fields, id, sequence }));
+    return receiptsById.get(id);
+  }
+
+  function deleteReceipt(id) {
+    if (!receiptsById.delete(id)) throw createServerError('not_found');
+    changedIds.push(id);
+  }
+
+  function listChanges({ query: { after } }) {
+    const cursor = Math.min(after + RECEIPT_SYNC_PAGE_SIZE, changedIds.length);
+    const ids = [...new Set(changedIds.slice(after, cursor))];
+    return {
+      receipts: ids.flatMap(id => receiptsById.get(id) ?? []),
+      deletedIds: ids.filter(id => !receiptsById.has(id)),
+      cursor,
+      hasMore: cursor < changedIds.length,
+    };
+  }
+
+  handleLinkRequests(server);
+  server.handleRequest(createAttachmentEndpoint, {
+    id: PHOTO_ATTACHMENT.id,
+    uploadUrl: '/upload',
+    posterUploadUrl: null,
+  });
+  server.handleRequest(deleteReceiptEndpoint, ({ params }) => deleteReceipt(params.receiptId));
+  return Object.assign(server, {
+    initialReceipts: initialFields.map(writeReceipt),
+    writeReceipt,
+    deleteReceipt,
+    listChanges,
+    listHandler: server.handleRequest(listReceiptChangesEndpoint, listChanges),
+    createHandler: server.handleRequest(createReceiptEndpoint, ({ body }) =>
+      writeReceipt({ ...body, ...EMPTY_FIELDS, state: 'uploading' }),
+    ),
+    readHandler: server.handleRequest(readReceiptEndpoint, ({ params }) =>
+      writeReceipt({ ...READ_FIELDS, id: params.receiptId, state: 'review' }),
+    ),
+    saveHandler: server.handleRequest(saveReceiptEndpoint, ({ params, body }) =>
+      writeReceipt({ ...body, id: params.receiptId, state: 'confirmed' }),
+    ),
+  });
+}
