@@ -1,3 +1,17 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { ReceiptsProvider } from '../receipts/ReceiptsProvider';
+import { ReceiptDetailScreen } from '../screens/ReceiptDetailScreen';
+import { ReceiptsScreen } from '../screens/ReceiptsScreen';
+import { ReviewReceiptScreen } from '../screens/ReviewReceiptScreen';
+import { ScanReceiptScreen } from '../screens/ScanReceiptScreen';
 import type { AppModule } from './app-module';
 
-export const receiptsModule: AppModule = { screens: {} };
+export const receiptsModule: AppModule = {
+  tab: { name: 'Receipts', icon: ReceiptText, component: ReceiptsScreen },
+  screens: {
+    ScanReceipt: ScanReceiptScreen,
+    ReviewReceipt: ReviewReceiptScreen,
+    ReceiptDetail: ReceiptDetailScreen,
+  },
+  Provider: ReceiptsProvider,
+};

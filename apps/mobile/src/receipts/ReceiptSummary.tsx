@@ -1,0 +1,60 @@
+import type { ConfirmedReceipt } from '@wardroom/contracts/receipts';
+import { Column, ListGroup, Row, spacing, Text } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CategoryTile } from './CategoryTile';
+import { formatCalendarDate, formatMoney } from './format';
+import { LineItemRow } from './LineItemRow';
+import { ReceiptPhoto } from './ReceiptPhoto';
+
+interface ReceiptSummaryProps {
+  receipt: ConfirmedReceipt;
+}
+
+export function ReceiptSummary({ receipt }: ReceiptSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { merchant, date, total, tax, currency, category, items } = receipt;
+  const fields = [
+    { label: t('receipts.fields.date'), value: formatCalendarDate(date, 'longDate') },
+    { label: t('receipts.fields.category'), value: t(`receipts.categories.${category}`) },
+    { label: t('receipts.fields.currency'), value: currency },
+    { label: t('receipts.fields.tax'), value: formatMoney(tax, currency) },
+  ];
+  return (
+    <>
+      <Row gap="lg" style={styles.heading}>
+        <CategoryTile category={category} size={60} />
+        <Column isFlexible>
+          <Text role="heading" variant="heading" color="muted">
+            {merchant ?? t('receipts.untitled')}
+          </Text>
+          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            {formatMoney(total, currency)}
+          </Text>
+        </Column>
+      </Row>
+      <ReceiptPhoto receipt={receipt} size="large" />
+      <ListGroup>
+        {fields.map(({ label, value }) => (
+          <Row key={label} accessible justify="space-between" style={styles.field}>
+            <Text color="muted">{label}</Text>
+            <Text weight="medium">{value}</Text>
+          </Row>
+        ))}
+      </ListGroup>
+      {items.length > 0 && (
+        <ListGroup title={t('receipts.fields.items')}>
+          {items.map((item, index) => (
+            <LineItemRow key={index} item={item} currency={currency} />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.xs },
+  field: { flexWrap: 'wrap', columnGap: spacing.md, paddingVertical: spacing.md },
+});

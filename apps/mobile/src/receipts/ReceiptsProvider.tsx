@@ -1,0 +1,38 @@
+import { receiptsChangedEvent } from '@wardroom/contracts/receipts';
+import { useEffect, useReducer, type ReactElement, type ReactNode } from 'react';
+import { useSocketEvent, useSocketReady } from '../api/hooks';
+import { useServices } from '../services/context';
+import { ReceiptFilterContext, type ReceiptFilter } from './receipt-filter';
+import { prefetchImages } from './sync/prefetch-images';
+import { useReceiptSync } from './sync/use-receipt-sync';
+
+const DEFAULT_FILTER: ReceiptFilter = { month: null, category: null, currency: null };
+
+function mergeFilter(filter: ReceiptFilter, update: Partial<ReceiptFilter>): ReceiptFilter {
+  return { ...filter, ...update };
+}
+
+/** Keeps receipts and their images on the phone, whether or not their tab has been opened. */
+function BackgroundSync(): null {
+  const services = useServices();
+  const { refetch, dataUpdatedAt } = useReceiptSync();
+  useSocketReady(() => void refetch());
+  useSocketEvent(receiptsChangedEvent, () => void refetch());
+
+  useEffect(() => {
+    const controller = new AbortController();
+    prefetchImages(services, controller.signal).catch(services.capabilities.reportError);
+    return () => controller.abort();
+  }, [services, dataUpdatedAt]);
+  return null;
+}
+
+export function ReceiptsProvider({ children }: { children: ReactNode }): ReactElement {
+  const filterState = useReducer(mergeFilter, DEFAULT_FILTER);
+  return (
+    <ReceiptFilterContext value={filterState}>
+      <BackgroundSync />
+      {children}
+    </ReceiptFilterContext>
+  );
+}

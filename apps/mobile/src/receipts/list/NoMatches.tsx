@@ -1,0 +1,32 @@
+import { Button, Column, IconTile, spacing, Text } from '@wardroom/design';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useReceiptFilter } from '../receipt-filter';
+
+export function NoMatches(): ReactElement {
+  const { t } = useTranslation();
+  const [, updateFilter] = useReceiptFilter();
+  return (
+    <Column gap="md" align="center" style={styles.container}>
+      <IconTile icon={SearchX} tone="muted" size={52} />
+      <Column gap="xs">
+        <Text variant="heading" align="center">
+          {t('receipts.list.noMatches')}
+        </Text>
+        <Text color="muted" align="center">
+          {t('receipts.list.noMatchesMessage')}
+        </Text>
+      </Column>
+      <Button
+        label={t('receipts.list.clearFilters')}
+        variant="secondary"
+        isCompact
+        onPress={() => updateFilter({ month: null, category: null })}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ container: { paddingTop: spacing.xxxl } });

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { isConfirmed, type Receipt } from '@wardroom/contracts/receipts';
+import { Card, Chip, Divider, ListRow, Spinner, Text } from '@wardroom/design';
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatDay } from '../../i18n/format-time';
+import { CategoryTile } from '../CategoryTile';
+import { getListDate } from '../dates';
+import { formatMoney } from '../format';
+
+interface ReceiptRowProps {
+  receipt: Receipt;
+  /** The rows of one month join to form one card. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function TotalOrState({ receipt }: Pick<ReceiptRowProps, 'receipt'>): ReactElement {
+  const { t } = useTranslation();
+  if (isConfirmed(receipt)) {
+    return (
+      <Text variant="heading" isTabular maxFontSizeMultiplier={1.3}>
+        {formatMoney(receipt.total, receipt.currency)}
+      </Text>
+    );
+  }
+  if (receipt.state === 'reading') {
+    const spinner = <Spinner size={12} color="accentSecondary" />;
+    return <Chip label={t('receipts.scan.reading')} tone="accentSecondary" leading={spinner} />;
+  }
+  return <Chip label={t('receipts.list.review')} tone="warning" />;
+}
+
+export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const day = formatDay(DateTime.fromISO(getListDate(receipt)).toMillis(), Date.now());
+  const routeName = isConfirmed(receipt) ? 'ReceiptDetail' : 'ReviewReceipt';
+  return (
+    <Card style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      <ListRow
+        title={receipt.merchant ?? t('receipts.untitled')}
+        subtitle={`${day} · ${t(`receipts.categories.${receipt.category}`)}`}
+        leading={<CategoryTile category={receipt.category} />}
+        trailing={<TotalOrState receipt={receipt} />}
+        onPress={() => navigation.navigate(routeName, { receiptId: receipt.id })}
+      />
+      {!isLast && <Divider />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});

@@ -1,0 +1,40 @@
+import { Button, ScreenFooter, Text } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../api/hooks';
+import { getOptionalErrorMessage } from '../../i18n/error-message';
+
+interface SaveFooterProps {
+  /** Reported here too, because the invalid field may be scrolled out of view. */
+  isInvalid: boolean;
+  isSaving: boolean;
+  error: Error | null;
+  onSave: () => void;
+}
+
+export function SaveFooter({ isInvalid, isSaving, error, onSave }: SaveFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const errorMessage = isInvalid ? t('receipts.review.invalid') : getOptionalErrorMessage(error);
+  const message = isOnline ? errorMessage : t('receipts.review.offline');
+  return (
+    <ScreenFooter>
+      {message !== undefined && (
+        <Text
+          variant="caption"
+          color={isOnline ? 'danger' : 'muted'}
+          align="center"
+          aria-live="polite"
+        >
+          {message}
+        </Text>
+      )}
+      <Button
+        label={t('receipts.review.save')}
+        isDisabled={!isOnline}
+        isLoading={isSaving}
+        onPress={onSave}
+      />
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { Icon, ListRow, SearchField, spacing, Text } from '@wardroom/design';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { rankCurrencies } from '../../subtotals';
+import { useSubtotals } from '../../use-receipts';
+import { searchCurrencies } from './currency-search';
+
+interface CurrencyListProps {
+  selectedCode: string;
+  onSelect: (code: string) => void;
+}
+
+/** A fixed height keeps the sheet still while the results change. */
+const SCREEN_HEIGHT_FRACTION = 0.5;
+
+export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): ReactElement {
+  const { t } = useTranslation();
+  const height = useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION;
+  const [searchText, setSearchText] = useState('');
+  const usedCodes = rankCurrencies(useSubtotals() ?? []);
+  return (
+    <>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('receipts.currencies.search')}
+        clearLabel={t('common.clearSearch')}
+      />
+      <View style={{ height }}>
+        <FlashList
+          data={searchCurrencies(searchText, usedCodes)}
+          keyExtractor={currency => currency.code}
+          renderItem={({ item: { code, name } }) => (
+            <ListRow
+              role="radio"
+              aria-checked={code === selectedCode}
+              title={code}
+              subtitle={name}
+              trailing={code === selectedCode && <Icon glyph={Check} color="accent" />}
+              onPress={() => onSelect(code)}
+            />
+          )}
+          ListEmptyComponent={
+            <Text color="muted" align="center" style={styles.noMatches}>
+              {t('receipts.currencies.noMatches')}
+            </Text>
+          }
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          nestedScrollEnabled
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ noMatches: { paddingTop: spacing.xl } });

@@ -1,0 +1,26 @@
+import { Row } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+interface FieldPairProps {
+  children: [ReactElement, ReactElement];
+}
+
+const MIN_FIELD_WIDTH = 150;
+
+/** Two fields side by side, or one above the other on a narrow screen and with large text. */
+export function FieldPair({ children: [first, second] }: FieldPairProps): ReactElement {
+  const fieldSize = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+  };
+  return (
+    <Row gap="md" align="flex-start" style={styles.pair}>
+      <View style={fieldSize}>{first}</View>
+      <View style={fieldSize}>{second}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexWrap: 'wrap' } });

@@ -1,0 +1,14 @@
+import { searchCurrencies } from './currency-search';
+
+it.each([
+  ['jod', 'JOD'],
+  ['yen', 'JPY'],
+  ['Sweden', 'SEK'],
+  ['all', 'ALL'],
+])('finds %j as %s first', (searchText, expected) => {
+  expect(searchCurrencies(searchText, [])[0].code).toBe(expected);
+});
+
+it("lists the user's own currencies first", () => {
+  expect(searchCurrencies('', ['JOD'])[0].code).toBe('JOD');
+});

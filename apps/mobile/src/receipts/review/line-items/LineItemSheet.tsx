@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { lineItemInputSchema, type LineItem } from '@wardroom/contracts/receipts';
+import { Button, Row, Sheet, Text, TextButton } from '@wardroom/design';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { LineItemFields } from './LineItemFields';
+
+interface LineItemSheetProps {
+  isOpen: boolean;
+  /** Omitted for a new item, as is `onRemove`. */
+  item?: LineItem;
+  onSubmit: (item: LineItem) => void;
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+const NEW_ITEM: LineItem = { description: '', quantity: '1', amount: '' };
+
+export function LineItemSheet({
+  isOpen,
+  item,
+  onSubmit,
+  onRemove,
+  onClose,
+}: LineItemSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t(item ? 'receipts.items.edit' : 'receipts.items.add');
+  const form = useForm<LineItem>({
+    resolver: zodResolver(lineItemInputSchema),
+    defaultValues: NEW_ITEM,
+  });
+  const { reset, formState } = form;
+
+  useEffect(() => {
+    if (isOpen) reset(item ?? NEW_ITEM);
+  }, [isOpen, item, reset]);
+
+  function submitItem(): void {
+    void form.handleSubmit(validItem => {
+      onSubmit(validItem);
+      onClose();
+    })();
+  }
+
+  return (
+    // Dismissing the sheet keeps what was typed. Only Cancel discards it.
+    <Sheet isOpen={isOpen} onClose={formState.isDirty ? submitItem : onClose} label={title}>
+      <Row justify="space-between">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <TextButton label={t('common.cancel')} onPress={onClose} />
+      </Row>
+      <LineItemFields form={form} />
+      <Button label={t('common.done')} onPress={submitItem} />
+      {onRemove && (
+        <Button
+          label={t('receipts.items.remove')}
+          variant="dangerSubtle"
+          onPress={() => {
+            onRemove();
+            onClose();
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

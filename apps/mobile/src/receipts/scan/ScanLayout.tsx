@@ -1,0 +1,77 @@
+import {
+  Card,
+  createThemedStyles,
+  Meter,
+  radius,
+  Row,
+  Screen,
+  ScreenFooter,
+  spacing,
+  Spinner,
+  Text,
+} from '@wardroom/design';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import type { AttachmentSource } from '../../attachments/attachment-paths';
+import { useAttachmentUri } from '../../attachments/use-attachment-uri';
+import { ScreenHeader } from '../../shell/ScreenHeader';
+import { ScanLine } from './ScanLine';
+
+interface ScanLayoutProps {
+  image: AttachmentSource;
+  /** Without a step, the image is shown uncovered. */
+  step?: 'uploading' | 'reading';
+  /** From 0 to 1. */
+  progress?: number;
+  /** The footer's content. */
+  children: ReactNode;
+}
+
+/** The Scan receipt screen: the image, with the current step over it. */
+export function ScanLayout({ image, step, progress, children }: ScanLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { uri } = useAttachmentUri(image);
+  return (
+    <Screen>
+      <ScreenHeader title={t('receipts.scan.title')} />
+      <View style={styles.frame}>
+        {uri !== undefined && (
+          <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+        )}
+        {step !== undefined && (
+          <View style={styles.overlay}>
+            {step === 'reading' && <ScanLine />}
+            <Card accessible role="progressbar" aria-live="polite" style={styles.status}>
+              <Row gap="sm" justify="center">
+                <Spinner size={18} color="accent" />
+                <Text variant="heading">{t(`receipts.scan.${step}`)}</Text>
+              </Row>
+              {progress !== undefined && <Meter percent={progress * 100} />}
+            </Card>
+          </View>
+        )}
+      </View>
+      <ScreenFooter>{children}</ScreenFooter>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {
+    flex: 1,
+    margin: spacing.lg,
+    marginTop: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.black,
+  },
+  overlay: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.backdrop,
+  },
+  status: { gap: spacing.md, paddingHorizontal: spacing.xl },
+}));

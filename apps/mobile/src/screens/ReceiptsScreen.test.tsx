@@ -1,0 +1,261 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { updateAccountEndpoint } from '@wardroom/contracts/account';
+import { createServerError } from '../../../../test/app/fake-server';
+import { READ_FIELDS } from '../../../../test/app/receipts';
+import { openReceiptsTab } from '../../../../test/app/receipts-app';
+
+jest.useFakeTimers({ advanceTimers: 1, now: new Date('2024-09-15T12:00:00Z') });
+
+const RAIL = { merchant: 'Coastline Rail', total: '100.00', category: 'travel' };
+
+const findSeptemberBar = total => screen.findByRole('radio', { name: `September 2024, ${total}` });
+
+async function openForm(fields) {
+  const app = await openReceiptsTab([{ state: 'review', ...fields }]);
+  await app.pressButton(/Review/);
+  return app;
+}
+
+async function saveForm({ server, pressButton }) {
+  await pressButton('Save receipt');
+  await screen.findByText('Receipt saved');
+  return server.saveHandler.mock.lastCall[0].body;
+}
+
+async function readSharedFile({ capabilities: { files, shareSheet } }) {
+  await waitFor(() => expect(shareSheet.shareFile).toHaveBeenCalled());
+  const [{ path, name, mime }] = shareSheet.shareFile.mock.lastCall;
+  return { name, mime, rows: files.contentsByPath.get(path).trim().split('\r\n').slice(1) };
+}
+
+describe('list', () => {
+  it('totals the most used currency and lists the others apart', async () => {
+    await openReceiptsTab([{}, RAIL, { total: '3200', currency: 'JPY' }]);
+
+    expect(await findSeptemberBar('€112.50')).toBeChecked();
+    expect(screen.getByText('Also ¥3,200')).toBeOnTheScreen();
+  });
+
+  it('applies the category filter to the chart and the rows', async () => {
+    const { selectOption } = await openReceiptsTab([{}, RAIL]);
+    await screen.findByText('Café Marlow');
+
+    await selectOption('Travel');
+
+    expect(await findSeptemberBar('€100.00')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Café Marlow')).toBeNull());
+  });
+
+  it('lists only the month of a pressed bar', async () => {
+    const { selectOption } = await openReceiptsTab([{}, { ...RAIL, date: '2024-07-31' }]);
+    await screen.findByText('Café Marlow');
+
+    await selectOption('July 2024, €100.00');
+
+    await waitFor(() => expect(screen.queryByText('Café Marlow')).toBeNull());
+    expect(screen.getByText('Coastline Rail')).toBeOnTheScreen();
+  });
+
+  it('adds a receipt that another device saves', async () => {
+    const { sendChange } = await openReceiptsTab([{ total: '0.10' }]);
+
+    await sendChange({ total: '0.20' });
+
+    expect(await findSeptemberBar('€0.30')).toBeOnTheScreen();
+  });
+
+  it("shares a month's confirmed receipts as a CSV file", async () => {
+    const app = await openReceiptsTab([{}, { state: 'review' }, { date: '2024-08-31' }]);
+
+    await app.pressButton('Export a month');
+    await app.pressButton(/September 2024/);
+
+    expect(await readSharedFile(app)).toEqual({
+      name: 'receipts-2024-09.csv',
+      mime: 'text/csv',
+      rows: ['2024-09-01,Café Marlow,Meals,EUR,12.50,0.00,'],
+    });
+  });
+
+  it('deletes a receipt after a confirmation', async () => {
+    const { pressButton } = await openReceiptsTab([{}]);
+    await pressButton(/Café Marlow/);
+    await pressButton('Delete receipt');
+    await screen.findByText('Delete the receipt from Café Marlow?');
+
+    await pressButton('Delete receipt');
+
+    expect(await screen.findByText('Scan your first receipt')).toBeOnTheScreen();
+  });
+});
+
+describe('scan', () => {
+  it('fills the form with what the model read', async () => {
+    const { scanPhoto } = await openReceiptsTab();
+
+    await scanPhoto();
+
+    expect(await screen.findByLabelText('Total')).toHaveDisplayValue('46.20');
+  });
+
+  it('says that it needs a connection', async () => {
+    const { setOnline, pressButton } = await openReceiptsTab();
+    await setOnline(false);
+
+    await pressButton('Scan receipt');
+
+    expect(await screen.findByText(/Scanning needs a connection/)).toBeOnTheScreen();
+  });
+
+  it('reads once the user consents', async () => {
+    const { server, scanPhoto, pressButton } = await openReceiptsTab();
+    server.readHandler.mockRejectedValueOnce(createServerError('ai_consent_required'));
+    server.handleRequest(updateAccountEndpoint, ({ body }) => ({ ...server.account, ...body }));
+    await scanPhoto();
+
+    await pressButton('Agree and continue');
+
+    expect(await screen.findByLabelText('Total')).toHaveDisplayValue('46.20');
+  });
+
+  it('assumes no date or currency after a failed read', async () => {
+    const { server, scanPhoto } = await openReceiptsTab();
+    server.readHandler.mockImplementation(({ params }) =>
+      server.writeReceipt({ id: params.receiptId, state: 'failed' }),
+    );
+
+    await scanPhoto();
+
+    await screen.findByText('We couldn’t read this one');
+    expect(screen.getAllByLabelText(/^(Date|Currency), Choose$/)).toHaveLength(2);
+  });
+
+  it('opens manual entry when the server has no model', async () => {
+    const { server, scanPhoto } = await openReceiptsTab();
+    server.readHandler.mockRejectedValue(createServerError('ai_unavailable'));
+
+    await scanPhoto();
+
+    expect(await screen.findByText('Enter the details')).toBeOnTheScreen();
+  });
+
+  it('retries a failed creation with the same receipt id', async () => {
+    const { server, scanPhoto, pressButton } = await openReceiptsTab();
+    server.createHandler.mockRejectedValueOnce(new Error('connection reset'));
+    await scanPhoto();
+
+    await pressButton('Retry');
+
+    await screen.findByText('Check the details');
+    const [[firstRequest], [secondRequest]] = server.createHandler.mock.calls;
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
+  it('keeps typed text when a read result arrives late', async () => {
+    const app = await openReceiptsTab([{ state: 'reading' }]);
+    await app.pressButton(/Reading…/);
+    await app.pressButton('Enter the details myself');
+    await app.fillField('Total', '9.99');
+
+    await app.sendChange({ ...app.server.initialReceipts[0], ...READ_FIELDS, state: 'review' });
+
+    expect(screen.getByLabelText('Total')).toHaveDisplayValue('9.99');
+  });
+});
+
+describe('form', () => {
+  it('saves 12,50 EUR as 12.50', async () => {
+    const app = await openForm({ total: null });
+
+    await app.fillField('Total', '12,50');
+
+    expect(await saveForm(app)).toMatchObject({ total: '12.50', currency: 'EUR' });
+  });
+
+  it('switches the chart to the currency of a saved 12.345 JOD', async () => {
+    const app = await openReceiptsTab([RAIL, RAIL, { state: 'review', currency: 'JOD' }]);
+    await app.pressButton(/Review/);
+    await app.fillField('Total', '12.345');
+
+    await saveForm(app);
+
+    expect(await findSeptemberBar('JOD 12.345')).toBeOnTheScreen();
+  });
+
+  it('rejects 12.50 after a switch to JPY, and keeps the value', async () => {
+    const { pressButton, selectOption } = await openForm({ total: '12.50' });
+    await pressButton('Currency, EUR');
+    await selectOption(/JPY/);
+
+    await pressButton('Save receipt');
+
+    expect(await screen.findByText('JPY has no decimals.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total')).toHaveDisplayValue('12.50');
+  });
+
+  it.each([
+    ['Tax', '12.51', 'Tax can’t be more than the total.'],
+    ['Total', '1,234', 'That comma could mark thousands or decimals. Type 1234 or 1.234.'],
+  ])('saves nothing when %s is %s', async (label, text, expectedMessage) => {
+    const { server, fillField, pressButton } = await openForm();
+    await fillField(label, text);
+
+    await pressButton('Save receipt');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(server.saveHandler).not.toHaveBeenCalled();
+  });
+
+  it('saves the date from the system picker', async () => {
+    const app = await openForm({ date: null });
+    await app.pressButton('Date, Choose');
+    const [pickerProps] = app.capabilities.DatePicker.mock.lastCall;
+
+    await act(async () => pickerProps.onConfirm('2024-08-31'));
+
+    expect(await saveForm(app)).toMatchObject({ date: '2024-08-31' });
+  });
+
+  it('warns about an added item that does not match, and still saves', async () => {
+    const app = await openForm();
+    await app.pressButton('Add item');
+    await app.fillField('Description', 'Soup');
+    await app.fillField('Line total', '6,00');
+
+    await app.pressButton('Done');
+
+    expect(await screen.findByText('Items add up to €6.00')).toBeOnTheScreen();
+    expect((await saveForm(app)).items).toEqual([
+      { description: 'Soup', quantity: '1', amount: '6.00' },
+    ]);
+  });
+
+  it("keeps an item's edit when its sheet is dismissed", async () => {
+    const app = await openForm(READ_FIELDS);
+    await app.pressButton(/Set lunch/);
+    await app.fillField('Description', 'Set dinner');
+
+    await act(async () => screen.getByLabelText('Edit item').props.onAccessibilityEscape());
+
+    expect((await saveForm(app)).items).toMatchObject([{ description: 'Set dinner' }]);
+  });
+
+  it('keeps its values after a failed save', async () => {
+    const app = await openForm();
+    app.server.saveHandler.mockRejectedValueOnce(new Error('connection reset'));
+    await app.fillField('Merchant', 'Corner Shop');
+    await app.pressButton('Save receipt');
+    await screen.findByText(/Can’t reach/);
+
+    expect(await saveForm(app)).toMatchObject({ merchant: 'Corner Shop' });
+  });
+
+  it('asks before it discards typed text', async () => {
+    const { fillField, pressButton } = await openForm();
+    await fillField('Merchant', 'Corner Shop');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+});
