@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { openTab } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 import { APP_LOCK_TIMEOUT_MS } from '../account/app-lock/use-app-lock';
 
 const PRIVATE_TEXT = 'maya@example.com';
 
 async function toggleAppLock(user) {
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await user.press(screen.getByRole('switch', { name: 'App lock' }));
 }
 
@@ -38,6 +39,16 @@ it.each([
   await simulateBackground(capabilities, durationMs);
 
   expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedHeading);
+});
+
+it('locks when the app restarts on the same database and keychain', async () => {
+  const { server, capabilities, services } = await renderWithAppLock();
+  screen.unmount();
+  capabilities.createDatabaseAdapter = () => services.database.adapter.underlyingAdapter;
+
+  await renderApp({ server, capabilities, isSignedIn: false });
+
+  expect(await screen.findByText('Wardroom is locked')).toBeOnTheScreen();
 });
 
 it('does not lock while App lock is off', async () => {

@@ -1,14 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
-import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
+import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
+import {
+  listAuthSessionsEndpoint,
+  refreshTokensEndpoint,
+  revokeAuthSessionEndpoint,
+} from '@wardroom/contracts/auth';
 import { listTeamSuccessionsEndpoint } from '@wardroom/contracts/teams';
 import { v4 as generateId } from 'uuid';
+import { createPickedFile, PHOTO_ATTACHMENT } from '../../../../test/app/attachment-fixtures';
+import { createFakeServer, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
-async function renderSettings() {
-  const app = await renderApp();
-  const { server } = app;
+async function renderSettings(accountFields) {
+  const server = createFakeServer({ ...TEST_ACCOUNT, ...accountFields });
+  const app = await renderApp({ server });
   server.handleRequest(updateAccountEndpoint, ({ body }) => ({ ...server.account, ...body }));
   await openTab('Settings');
   return app;
@@ -23,6 +30,29 @@ describe('the profile', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: /Maya Berg/ })).toBeOnTheScreen();
+  });
+
+  it('offers Save only once a new photo is uploaded', async () => {
+    const { server, capabilities } = await renderSettings();
+    let finishUpload;
+    capabilities.files.uploadFile.mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
+    capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({
+      status: 'picked',
+      file: createPickedFile(),
+    });
+    server.handleRequest(createAttachmentEndpoint, {
+      id: PHOTO_ATTACHMENT.id,
+      uploadUrl: '/upload',
+      posterUploadUrl: null,
+    });
+    await pressButton(/Maya Lindqvist/);
+    await pressButton('Add a photo');
+
+    await pressButton('Photo library');
+    expect(await screen.findByRole('button', { name: 'Uploading your photo…' })).toBeDisabled();
+
+    finishUpload({ status: 200, body: JSON.stringify(PHOTO_ATTACHMENT) });
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
   it('shows a change from another device after reconnecting', async () => {
@@ -52,6 +82,35 @@ describe('the profile', () => {
     await screen.findByText(/Something went wrong/);
     expect(screen.getByRole('switch', { name: 'Discoverable' })).not.toBeChecked();
   });
+});
+
+it('withdraws AI consent', async () => {
+  const { user } = await renderSettings({ hasAiConsent: true });
+
+  await user.press(screen.getByRole('switch', { name: 'AI features' }));
+
+  await screen.findByText('Nothing more is sent to the AI model');
+  expect(screen.getByRole('switch', { name: 'AI features' })).not.toBeChecked();
+});
+
+it('signs out another device after a confirmation', async () => {
+  const { server } = await renderSettings();
+  const authSession = {
+    id: generateId(),
+    device: { name: 'Pixel 9', platform: 'android' },
+    isCurrent: false,
+    createdAt: TEST_ACCOUNT.createdAt,
+    lastActiveAt: TEST_ACCOUNT.createdAt,
+  };
+  server.handleRequest(listAuthSessionsEndpoint, [authSession]);
+  const revokeAuthSession = server.handleRequest(revokeAuthSessionEndpoint);
+  await pressButton('Signed-in devices');
+  await pressButton('Sign out Pixel 9');
+
+  await pressButton('Sign out');
+
+  await screen.findByText('Pixel 9 is signed out');
+  expect(revokeAuthSession.mock.lastCall[0].params).toEqual({ authSessionId: authSession.id });
 });
 
 describe('Export my data', () => {
