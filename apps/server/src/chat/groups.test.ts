@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   addGroupAdminEndpoint,
   addGroupMembersEndpoint,
@@ -45,6 +46,24 @@ describe('creating', () => {
     const { member, conversationId } = await createGroup(server);
 
     expect(await fetchRoles(member, conversationId)).toEqual({ Admin: 'admin', Member: 'member' });
+  });
+
+  it('returns the same group when a request with an id is repeated', async () => {
+    const { admin, member } = await createGroup(server);
+    const body = { id: randomUUID(), name: 'Crew', memberIds: [member.id] };
+    const group = await admin.request(createGroupEndpoint, { body });
+
+    expect(await admin.request(createGroupEndpoint, { body })).toEqual(group);
+  });
+
+  it("answers 404 for the id of other people's group", async () => {
+    const { conversationId } = await createGroup(server);
+    const { admin, member } = await createGroup(server);
+    const body = { id: conversationId, name: 'Crew', memberIds: [member.id] };
+
+    await expect(admin.request(createGroupEndpoint, { body })).rejects.toMatchObject({
+      status: 404,
+    });
   });
 
   it.each([

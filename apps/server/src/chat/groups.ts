@@ -1,10 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { GROUP_MAX_MEMBER_COUNT, type Conversation, type NewGroup } from '@wardroom/contracts/chat';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
-import { getFirstRow } from '../database/rows';
 import { broadcastConversationUpdate } from './conversation-events';
 import { getConversation, requireContacts } from './conversations';
 import { grantAdminRole, removeMember } from './member-changes';
@@ -49,19 +49,19 @@ export async function createGroup(
 ): Promise<Conversation> {
   const now = context.clock.now();
   const memberIds = [...new Set(group.memberIds)];
-  const conversationId = await context.database.transaction(async transaction => {
+  const id = group.id ?? randomUUID();
+  await context.database.transaction(async transaction => {
     await requireContacts(transaction, callerId, memberIds);
-    const { id } = await transaction
+    const { rowCount } = await transaction
       .insert(conversations)
-      .values({ kind: 'group', name: group.name, createdBy: callerId, lastMessageAt: now })
-      .returning()
-      .then(getFirstRow);
+      .values({ id, kind: 'group', name: group.name, createdBy: callerId, lastMessageAt: now })
+      .onConflictDoNothing();
+    if (rowCount === 0) return;
     await insertMemberships(transaction, id, [callerId, ...memberIds], now);
     await grantAdminRole(transaction, id, callerId);
     await notifyMembers(transaction, id);
-    return id;
   });
-  return getConversation(context, callerId, conversationId);
+  return getConversation(context, callerId, id);
 }
 
 export function renameGroup(

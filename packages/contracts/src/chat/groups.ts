@@ -12,7 +12,11 @@ const memberIdsSchema = z
   .min(1)
   .max(GROUP_MAX_MEMBER_COUNT - 1);
 
-export const newGroupSchema = groupDetailsSchema.extend({ memberIds: memberIdsSchema });
+export const newGroupSchema = groupDetailsSchema.extend({
+  /** Makes the request idempotent: repeating it returns the group that it created. */
+  id: idSchema.optional(),
+  memberIds: memberIdsSchema,
+});
 export type NewGroup = z.infer<typeof newGroupSchema>;
 
 const memberParamsSchema = conversationParamsSchema.extend({ userId: idSchema });
