@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Connection } from '../realtime/connection';
+import { ReplyStream } from './reply-stream';
 
 /** The reply may be running on another instance than the one that receives the request to stop. */
 export const stopRepliesTopic = {
@@ -7,7 +9,7 @@ export const stopRepliesTopic = {
 };
 
 interface ActiveReply {
-  userId: string;
+  stream: ReplyStream;
   controller: AbortController;
   completion: Promise<void>;
 }
@@ -16,23 +18,28 @@ interface ActiveReply {
 export class ActiveReplies {
   readonly #repliesByKey = new Map<string, ActiveReply>();
 
-  /** Does nothing while the same question is already being answered. */
+  /** While the same question is already being answered, moves its stream to `connection` instead. */
   async runReply(
-    userId: string,
+    connection: Connection,
     clientId: string,
-    answer: (stopSignal: AbortSignal) => Promise<void>,
+    answer: (stream: ReplyStream, stopSignal: AbortSignal) => Promise<void>,
   ): Promise<void> {
-    const key = `${userId}:${clientId}`;
-    if (this.#repliesByKey.has(key)) return;
+    const key = `${connection.userId}:${clientId}`;
+    const activeReply = this.#repliesByKey.get(key);
+    if (activeReply) return activeReply.stream.resumeStream(connection);
+
+    const stream = new ReplyStream(connection, clientId);
     const controller = new AbortController();
-    const completion = answer(controller.signal).finally(() => this.#repliesByKey.delete(key));
-    this.#repliesByKey.set(key, { userId, controller, completion });
+    const completion = answer(stream, controller.signal).finally(() =>
+      this.#repliesByKey.delete(key),
+    );
+    this.#repliesByKey.set(key, { stream, controller, completion });
     await completion;
   }
 
   stopUserReplies(userId: string): void {
     for (const reply of this.#repliesByKey.values()) {
-      if (reply.userId === userId) reply.controller.abort();
+      if (reply.stream.userId === userId) reply.controller.abort();
     }
   }
 

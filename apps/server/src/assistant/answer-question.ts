@@ -2,63 +2,53 @@ import {
   ASSISTANT_REPLY_MAX_LENGTH,
   ASSISTANT_REPLY_TIMEOUT_MS,
   type AskAssistantEvent,
-  type AssistantDeltaEvent,
+  type ReplyOutcome,
   type AssistantDoneEvent,
 } from '@wardroom/contracts/assistant';
-import type { MessageAckEvent } from '@wardroom/contracts/chat';
 import { getAccount } from '../account/profile';
 import { AppError } from '../app-error';
 import type { MessageRow } from '../chat/tables';
 import type { ServerContext } from '../context';
 import { refundRateLimit } from '../rate-limits/rate-limits';
 import { broadcastEvent } from '../realtime/broadcast';
-import { sendEvent, type Connection } from '../realtime/connection';
 import type { AiClient } from './ai-client';
 import { storeQuestion, storeReply } from './history';
 import { buildPrompt } from './prompt';
+import type { ReplyStream } from './reply-stream';
 import { getDailyLimit } from './status';
 
-interface Reply {
-  text: string;
-  outcome: AssistantDoneEvent['outcome'];
-}
-
-/** Sends each fragment to `connection`, and keeps going if that closes. */
+/** Appends each fragment to `stream`, and keeps going if its socket closes. */
 async function streamReply(
   context: ServerContext,
   aiClient: AiClient,
-  connection: Connection,
+  stream: ReplyStream,
   question: MessageRow,
   stopSignal: AbortSignal,
-): Promise<Reply> {
-  const { clientId } = question;
+): Promise<ReplyOutcome> {
   const timeoutSignal = AbortSignal.timeout(ASSISTANT_REPLY_TIMEOUT_MS);
   const signal = AbortSignal.any([stopSignal, timeoutSignal]);
-  let text = '';
   try {
-    const prompt = await buildPrompt(context, connection.userId, question);
+    const prompt = await buildPrompt(context, stream.userId, question);
     for await (const fragment of aiClient.streamReply(prompt, signal)) {
-      const delta = fragment.slice(0, ASSISTANT_REPLY_MAX_LENGTH - text.length);
-      text += delta;
-      sendEvent<AssistantDeltaEvent>(connection, { type: 'ai.delta', clientId, text: delta });
-      if (text.length === ASSISTANT_REPLY_MAX_LENGTH) break;
+      stream.appendText(fragment.slice(0, ASSISTANT_REPLY_MAX_LENGTH - stream.text.length));
+      if (stream.text.length === ASSISTANT_REPLY_MAX_LENGTH) break;
     }
-    return { text, outcome: text === '' ? 'failed' : 'completed' };
+    return stream.text === '' ? 'failed' : 'completed';
   } catch (error) {
-    if (stopSignal.aborted) return { text, outcome: 'stopped' };
+    if (stopSignal.aborted) return 'stopped';
     context.logger.warn({ error, isTimeout: timeoutSignal.aborted }, 'assistant reply failed');
-    return { text, outcome: 'failed' };
+    return 'failed';
   }
 }
 
 export async function answerQuestion(
   context: ServerContext,
-  connection: Connection,
+  stream: ReplyStream,
   event: AskAssistantEvent,
   stopSignal: AbortSignal,
 ): Promise<void> {
   const { database, aiClient } = context;
-  const { userId } = connection;
+  const { userId } = stream;
   const { clientId } = event;
   if (!aiClient) throw new AppError('ai_unavailable', 'the server has no model');
   const { hasAiConsent } = await getAccount(database, userId);
@@ -66,19 +56,14 @@ export async function answerQuestion(
 
   const askedAt = context.clock.now();
   const { question, needsReply } = await storeQuestion(context, userId, event, askedAt);
-  sendEvent<MessageAckEvent>(connection, {
-    type: 'message.ack',
-    clientId,
-    id: question.id,
-    createdAt: question.createdAt.toISOString(),
-  });
+  stream.acknowledgeQuestion(question);
 
-  const broadcastOutcome = (outcome: Reply['outcome']): Promise<void> =>
+  const broadcastOutcome = (outcome: ReplyOutcome): Promise<void> =>
     broadcastEvent<AssistantDoneEvent>(database, [userId], { type: 'ai.done', clientId, outcome });
   if (!needsReply) return broadcastOutcome('completed');
 
-  const { text, outcome } = await streamReply(context, aiClient, connection, question, stopSignal);
-  if (text !== '') await storeReply(context, question, text);
+  const outcome = await streamReply(context, aiClient, stream, question, stopSignal);
+  if (stream.text !== '') await storeReply(context, question, stream.text);
   else if (outcome === 'failed') await refundRateLimit(database, getDailyLimit(userId), askedAt);
   await broadcastOutcome(outcome);
 }

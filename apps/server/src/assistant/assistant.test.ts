@@ -106,6 +106,20 @@ describe('replies', () => {
     expect(await fetchAssistantBodies(user)).toEqual(['Hi', 'Half and the rest']);
   });
 
+  it('resumes the stream on a new socket that resends the question', async () => {
+    const { user, socket, response } = await startReply();
+    socket.webSocket.terminate();
+    const { socket: newSocket, sendQuestion, waitForOutcome } = await connectAsker(user);
+
+    sendQuestion('Hi', 'question');
+    await newSocket.waitForEvent('message.ack');
+    response.sendText(' and the rest');
+    response.finish();
+
+    await waitForOutcome();
+    expect(newSocket.events.flatMap(event => event.text ?? [])).toEqual(['Half', ' and the rest']);
+  });
+
   it('stops from another instance and keeps the text so far', async () => {
     const { user, waitForOutcome } = await startReply();
     const remoteSocket = await user.connectSocket((await server.startInstance()).url);
@@ -190,6 +204,16 @@ describe('what reaches the model', () => {
       { role: 'assistant', content: CANNED_REPLY },
       { role: 'user', content: 'Second' },
     ]);
+  });
+
+  it('merges a question without a reply into the next, so that roles alternate', async () => {
+    const { askQuestion } = await connectAsker();
+    aiClient.queueFailure();
+    await askQuestion('First');
+
+    await askQuestion('Second');
+
+    expect(getLastPromptHistory()).toEqual([{ role: 'user', content: 'First\n\nSecond' }]);
   });
 
   it.each([

@@ -28,8 +28,8 @@ export function createAssistantModule(context: ServerContext): DomainModule {
     ],
     eventHandlers: [
       handleEvent(askAssistantEvent, (event, connection) =>
-        activeReplies.runReply(connection.userId, event.clientId, stopSignal =>
-          answerQuestion(context, connection, event, stopSignal),
+        activeReplies.runReply(connection, event.clientId, (stream, stopSignal) =>
+          answerQuestion(context, stream, event, stopSignal),
         ),
       ),
       handleEvent(stopAssistantEvent, (_event, { userId }) =>

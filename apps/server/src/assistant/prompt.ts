@@ -31,9 +31,12 @@ export async function buildPrompt(
   for (const { senderType, body } of newestMessages) {
     totalLength += body.length;
     if (totalLength > ASSISTANT_HISTORY_MAX_LENGTH) break;
-    history.unshift({ role: senderType === 'ai' ? 'assistant' : 'user', content: body });
+    const role = senderType === 'ai' ? 'assistant' : 'user';
+    // Some model servers require alternating roles, which a question without a reply would break.
+    if (history[0]?.role === role) history[0].content = `${body}\n\n${history[0].content}`;
+    else history.unshift({ role, content: body });
   }
-  // Some model servers reject a history that starts with a reply.
+  // They also reject a history that starts with a reply.
   if (history[0]?.role === 'assistant') history.shift();
   return [{ role: 'system', content: SYSTEM_PROMPT }, ...history];
 }

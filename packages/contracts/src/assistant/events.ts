@@ -14,7 +14,8 @@ import { clientIdSchema, createTextSchema, defineEvent } from '../common';
 
 /**
  * Client to server. A refusal is `error {code, clientId}` and stores nothing. Sending a `clientId`
- * again retries its question if that has no reply, and is ignored while one is in progress.
+ * again retries its question if that has no reply, and resumes a reply in progress: the socket
+ * gets the ack, the text so far as one delta, and the remaining deltas.
  */
 export const askAssistantEvent = defineEvent('ai.ask', {
   clientId: clientIdSchema,
@@ -38,3 +39,4 @@ export const assistantDoneEvent = defineEvent('ai.done', {
   outcome: z.enum(['completed', 'stopped', 'failed']),
 });
 export type AssistantDoneEvent = z.infer<typeof assistantDoneEvent>;
+export type ReplyOutcome = AssistantDoneEvent['outcome'];
