@@ -1,24 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
-import { Column, Icon, PressableCard, spacing, Text } from '@wardroom/design';
+import { Column, CountBadge, Icon, PressableCard, spacing, Text } from '@wardroom/design';
 import Pin from 'lucide-react-native/icons/pin';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '../account/use-account';
+import { formatPreview } from '../chat/conversation-text';
+import type { LocalConversation } from '../chat/local-conversation';
+import { useAssistantConversation } from '../chat/use-conversations';
+import { i18n } from '../i18n/i18n';
+import { useStore } from '../state/store';
 import { AssistantAvatar } from './AssistantAvatar';
+import { isInProgress } from './exchange';
+import { getPlainText } from './markdown/plain-text';
+import { useAssistantClient } from './use-assistant-client';
+
+function getPreview(conversation: LocalConversation | undefined, userId: string): string {
+  if (!conversation?.lastMessage) return i18n.t('assistant.tagline');
+  const { lastMessage } = conversation;
+  return formatPreview(conversation, { ...lastMessage, body: getPlainText(lastMessage) }, userId);
+}
 
 /** The card that is pinned above the conversations. */
 export function AssistantCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const userId = useAccount().id;
+  const conversation = useAssistantConversation();
+  const isReplying = isInProgress(useStore(useAssistantClient().exchange));
+  const preview = useMemo(() => getPreview(conversation, userId), [conversation, userId]);
   return (
     <PressableCard onPress={() => navigation.navigate('Assistant')} style={styles.card}>
       <AssistantAvatar size={44} />
       <Column isFlexible>
         <Text variant="heading">{t('assistant.title')}</Text>
-        <Text variant="caption" color="muted">
-          {t('assistant.tagline')}
+        <Text variant="caption" color={isReplying ? 'accentSecondary' : 'muted'} numberOfLines={1}>
+          {isReplying ? t('assistant.replying') : preview}
         </Text>
       </Column>
+      <CountBadge count={conversation?.unreadCount ?? 0} />
       <Icon glyph={Pin} size={16} color="muted" />
     </PressableCard>
   );

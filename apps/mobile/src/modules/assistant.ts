@@ -1,3 +1,8 @@
+import { AssistantProvider } from '../assistant/AssistantProvider';
+import { AssistantScreen } from '../screens/AssistantScreen';
 import type { AppModule } from './app-module';
 
-export const assistantModule: AppModule = { screens: {} };
+export const assistantModule: AppModule = {
+  screens: { Assistant: AssistantScreen },
+  Provider: AssistantProvider,
+};

@@ -1,6 +1,47 @@
 export const assistant = {
   title: 'Assistant',
   tagline: 'Ask, draft or summarise',
+  notice: 'Messages you write here are sent to the AI model. Your other chats are not.',
+  remainingCount: '{{count}} of {{max}} messages left today',
+  replying: 'Writing a reply…',
+  copyReply: 'Copy reply',
+  offline: 'Offline. The assistant needs a connection.',
+  placeholders: {
+    available: 'Ask anything',
+    offline: 'Reconnect to ask',
+    limitReached: 'No messages left today',
+    unavailable: 'Not available',
+  },
+  limitReached: {
+    today: 'You can send {{max}} more messages from {{time}} today.',
+    tomorrow: 'You can send {{max}} more messages from {{time}} tomorrow.',
+  },
+  unavailable: {
+    title: 'The assistant is unavailable',
+    message: 'No AI model is connected. Ask whoever runs your Wardroom server to connect one.',
+  },
+  empty: {
+    title: 'How can I help?',
+    message: 'Ask a question, or paste something to rewrite or summarise.',
+  },
+  suggestions: {
+    draft: 'Draft a note to my team about planned maintenance',
+    explain: 'Explain what a vCPU is in plain words',
+    plan: 'Make a checklist for a business trip',
+  },
+  endings: {
+    failed: 'No reply this time. It didn’t count towards your limit.',
+    interrupted: 'The reply was cut short.',
+    stopped: 'You stopped this reply.',
+    missing: 'This message has no reply yet.',
+  },
+  clearHistory: {
+    action: 'Clear history',
+    title: 'Clear the assistant’s history?',
+    message:
+      'Your messages and its replies are erased from all your devices. This doesn’t reset your daily limit.',
+    done: 'History cleared',
+  },
   consent: {
     title: 'Use the AI model?',
     message:

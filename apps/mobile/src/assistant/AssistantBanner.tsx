@@ -1,0 +1,61 @@
+import { ASSISTANT_MESSAGES_PER_DAY, type AssistantStatus } from '@wardroom/contracts/assistant';
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import { Banner, spacing } from '@wardroom/design';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAssistantConversation } from '../chat/use-conversations';
+import { formatClockTime } from '../i18n/format-time';
+import { useNow } from '../shell/use-now';
+import type { Availability } from './use-assistant-status';
+
+interface AssistantBannerProps {
+  availability: Availability;
+  status: AssistantStatus | undefined;
+}
+
+/** Says where the user's messages go, or why none can be sent. */
+export function AssistantBanner({ availability, status }: AssistantBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const hasHistory = Boolean(useAssistantConversation()?.lastMessage);
+  return (
+    <View style={styles.banner}>
+      {availability === 'available' && (
+        <Banner tone="accentSecondary" icon={Info} message={t('assistant.notice')} />
+      )}
+      {availability === 'limitReached' && status && <LimitBanner resetsAt={status.resetsAt} />}
+      {availability === 'unavailable' && hasHistory && (
+        <Banner
+          tone="warning"
+          icon={Unplug}
+          title={t('assistant.unavailable.title')}
+          message={t('assistant.unavailable.message')}
+        />
+      )}
+    </View>
+  );
+}
+
+function LimitBanner({ resetsAt }: Pick<AssistantStatus, 'resetsAt'>): ReactElement {
+  const { t } = useTranslation();
+  const now = DateTime.fromMillis(useNow(MINUTE_MS));
+  const resetTime = DateTime.fromISO(resetsAt);
+  const day = resetTime.hasSame(now, 'day') ? 'today' : 'tomorrow';
+  return (
+    <Banner
+      tone="warning"
+      icon={Hourglass}
+      title={t('errors.assistant_limit_reached')}
+      message={t(`assistant.limitReached.${day}`, {
+        max: ASSISTANT_MESSAGES_PER_DAY,
+        time: formatClockTime(resetTime.toMillis()),
+      })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: spacing.md } });

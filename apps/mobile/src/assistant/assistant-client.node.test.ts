@@ -1,0 +1,98 @@
+import { createFakeAssistant } from '../../../../test/app/fake-assistant';
+import { createFakeCapabilities } from '../../../../test/app/fake-capabilities';
+import { SocketClient } from '../api/socket-client';
+import { ACK_TIMEOUT_MS } from '../chat/engine/outbox';
+import { createStore } from '../state/store';
+import { AssistantClient } from './assistant-client';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+const QUESTION = { clientId: 'question', body: 'Hi' };
+
+async function startClient() {
+  const assistant = createFakeAssistant();
+  const capabilities = createFakeCapabilities(assistant.server);
+  const socket = new SocketClient('', { getAccessToken: () => 'token' }, capabilities);
+  const receivedChanges = createStore({ messages: [] });
+  const client = new AssistantClient(socket, receivedChanges);
+
+  async function setOnline(isOnline) {
+    capabilities.network.isOnline.setValue(isOnline);
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  client.start();
+  socket.start();
+  await setOnline(true);
+  return { ...assistant, client, receivedChanges, setOnline };
+}
+
+/** Asks `QUESTION`, and resolves once "Half" of the reply has arrived. */
+async function startReply() {
+  const fixture = await startClient();
+  await fixture.client.askQuestion(QUESTION);
+  fixture.sendReplyEvent({ type: 'ai.delta', text: 'Half' });
+  return fixture;
+}
+
+it('appends each delta to the reply', async () => {
+  const { client, sendReplyEvent } = await startReply();
+
+  sendReplyEvent({ type: 'ai.delta', text: ' and the rest' });
+
+  expect(client.replyText.getValue()).toBe('Half and the rest');
+});
+
+it("ignores the end of another device's reply", async () => {
+  const { client, server } = await startReply();
+
+  server.sendEvent({ type: 'ai.done', clientId: 'other', outcome: 'failed' });
+
+  expect(client.exchange.getValue().status).toBe('streaming');
+});
+
+it('rejects a question while offline', async () => {
+  const { client, setOnline } = await startClient();
+  await setOnline(false);
+
+  await expect(client.askQuestion(QUESTION)).rejects.toMatchObject({ code: 'network_error' });
+});
+
+it('rejects a question whose ack times out', async () => {
+  const { client, server } = await startClient();
+  server.handleEvent('ai.ask', jest.fn());
+  const errorCode = client.askQuestion(QUESTION).catch(error => error.code);
+
+  await jest.advanceTimersByTimeAsync(ACK_TIMEOUT_MS);
+
+  expect(await errorCode).toBe('network_error');
+});
+
+it('resumes a reply after reconnecting, without repeating its text', async () => {
+  const { client, sendReplyEvent, setOnline } = await startReply();
+  await setOnline(false);
+  await setOnline(true);
+
+  sendReplyEvent({ type: 'ai.delta', text: 'Half and more' });
+
+  expect(client.replyText.getValue()).toBe('Half and more');
+});
+
+it('completes a reply that finished while the socket was down', async () => {
+  const { client, finishReply, setOnline } = await startReply();
+  await setOnline(false);
+  finishReply('Half and the rest');
+
+  await setOnline(true);
+
+  expect(client.exchange.getValue().status).toBe('completed');
+});
+
+it('forgets the exchange when another device clears the history', async () => {
+  const { client, receivedChanges } = await startReply();
+
+  receivedChanges.setValue({ messages: [{ clientId: QUESTION.clientId, state: 'hidden' }] });
+
+  expect(client.exchange.getValue()).toBeNull();
+});

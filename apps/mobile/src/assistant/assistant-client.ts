@@ -1,0 +1,126 @@
+import {
+  assistantDeltaEvent,
+  assistantDoneEvent,
+  type AskAssistantEvent,
+} from '@wardroom/contracts/assistant';
+import { messageAckEvent, type MessageAckEvent } from '@wardroom/contracts/chat';
+import { errorEvent, type EventSchema, type SocketEvent } from '@wardroom/contracts/common';
+import { isErrorCode } from '@wardroom/contracts/errors';
+import { ApiError, type ApiErrorCode } from '../api/api-error';
+import type { SocketClient } from '../api/socket-client';
+import type { ReceivedChanges } from '../chat/engine/context';
+import { ACK_TIMEOUT_MS } from '../chat/engine/outbox';
+import { createStore, type ReadonlyStore, type Unsubscribe } from '../state/store';
+import type { Exchange, Question } from './exchange';
+
+interface PendingAck {
+  timer: ReturnType<typeof setTimeout>;
+  resolve: () => void;
+  reject: (error: ApiError) => void;
+}
+
+/** Follows the latest exchange over the socket. The chat engine stores its two messages. */
+export class AssistantClient {
+  readonly exchange = createStore<Exchange | null>(null);
+  /** A store of its own, so that a token re-renders only the reply's row. */
+  readonly replyText = createStore('');
+  /** The deltas since the last ack. A resumed stream starts from the beginning. */
+  private receivedText = '';
+  private pendingAck: PendingAck | undefined;
+
+  constructor(
+    private readonly socket: SocketClient,
+    private readonly receivedChanges: ReadonlyStore<ReceivedChanges>,
+  ) {}
+
+  /** Returns the function that stops the client. */
+  start(): Unsubscribe {
+    const subscriptions = [
+      this.subscribeToExchange(messageAckEvent, ack => this.handleAck(ack)),
+      this.subscribeToExchange(assistantDeltaEvent, ({ text }) => this.appendText(text)),
+      this.subscribeToExchange(assistantDoneEvent, ({ outcome }) =>
+        this.updateExchange({ status: outcome }),
+      ),
+      this.subscribeToExchange(errorEvent, ({ code }) =>
+        this.failExchange(isErrorCode(code) ? code : 'internal_error'),
+      ),
+      this.socket.isReady.subscribe(isReady => this.handleConnectionChange(isReady)),
+      this.receivedChanges.subscribe(changes => this.handleChanges(changes)),
+    ];
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      this.takePendingAck();
+    };
+  }
+
+  /** Resolves once the server has stored the question. Rejects with an `ApiError`. */
+  askQuestion(question: Question): Promise<void> {
+    if (!this.sendQuestion(question)) return Promise.reject(new ApiError('network_error'));
+    this.replyText.setValue('');
+    this.exchange.setValue({ question, askedAtMs: Date.now(), status: 'sending' });
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => this.socket.scheduleReconnect(), ACK_TIMEOUT_MS);
+      this.pendingAck = { timer, resolve, reject };
+    });
+  }
+
+  stopReply(): void {
+    this.socket.sendEvent({ type: 'ai.stop' });
+  }
+
+  private sendQuestion({ clientId, body }: Question): boolean {
+    return this.socket.sendEvent<AskAssistantEvent>({ type: 'ai.ask', clientId, body });
+  }
+
+  /** Ignores the events of other questions, and of messages in other conversations. */
+  private subscribeToExchange<Event extends SocketEvent & { clientId?: string }>(
+    schema: EventSchema<Event>,
+    listener: (event: Event) => void,
+  ): Unsubscribe {
+    return this.socket.subscribeToEvent(schema, event => {
+      if (event.clientId === this.exchange.getValue()?.question.clientId) listener(event);
+    });
+  }
+
+  private handleAck({ createdAt }: MessageAckEvent): void {
+    this.receivedText = '';
+    this.updateExchange({ status: 'streaming', askedAtMs: Date.parse(createdAt) });
+    this.takePendingAck()?.resolve();
+  }
+
+  private appendText(text: string): void {
+    this.receivedText += text;
+    this.replyText.setValue(this.receivedText);
+  }
+
+  private failExchange(code: ApiErrorCode): void {
+    this.exchange.setValue(null);
+    this.takePendingAck()?.reject(new ApiError(code));
+  }
+
+  private handleConnectionChange(isReady: boolean): void {
+    const exchange = this.exchange.getValue();
+    if (!isReady && this.pendingAck) this.failExchange('network_error');
+    // The server resumes the stream, or answers that the reply is complete.
+    if (isReady && exchange?.status === 'streaming') this.sendQuestion(exchange.question);
+  }
+
+  /** Forgets the exchange when the history is cleared, on this device or another. */
+  private handleChanges({ messages }: ReceivedChanges): void {
+    const clientId = this.exchange.getValue()?.question.clientId;
+    if (messages.some(message => message.clientId === clientId && message.state === 'hidden'))
+      this.exchange.setValue(null);
+  }
+
+  private updateExchange(fields: Partial<Exchange>): void {
+    const exchange = this.exchange.getValue();
+    if (exchange) this.exchange.setValue({ ...exchange, ...fields });
+  }
+
+  private takePendingAck(): PendingAck | undefined {
+    const { pendingAck } = this;
+    clearTimeout(pendingAck?.timer);
+    this.pendingAck = undefined;
+    return pendingAck;
+  }
+}

@@ -1,0 +1,48 @@
+import type { AskAssistantEvent, ReplyOutcome } from '@wardroom/contracts/assistant';
+import { getLocalId, type LocalMessage } from '../chat/local-message';
+
+export type Question = Omit<AskAssistantEvent, 'type'>;
+
+/** A question that was asked on this device, and the progress of its reply. */
+export interface Exchange {
+  question: Question;
+  askedAtMs: number;
+  status: 'sending' | 'streaming' | ReplyOutcome;
+}
+
+export function isInProgress(exchange: Exchange | null): boolean {
+  return exchange?.status === 'sending' || exchange?.status === 'streaming';
+}
+
+/**
+ * The exchange as list rows, for the time until the chat engine has stored it. They have the ids of
+ * the stored rows, which replace them in place. The reply's row is `pending` and has no body.
+ */
+export function buildExchangeMessages(
+  exchange: Exchange,
+  userId: string,
+  hasReplyText: boolean,
+): LocalMessage[] {
+  const { question, status } = exchange;
+  const state = status === 'sending' ? 'pending' : 'sent';
+  const questionMessage = buildMessage(exchange, { senderId: userId, body: question.body, state });
+  if (!isInProgress(exchange) && !hasReplyText) return [questionMessage];
+  return [questionMessage, buildMessage(exchange, { senderId: null, body: '', state: 'pending' })];
+}
+
+function buildMessage(
+  { question: { clientId }, askedAtMs }: Exchange,
+  fields: Pick<LocalMessage, 'senderId' | 'body' | 'state'>,
+): LocalMessage {
+  return {
+    ...fields,
+    localId: getLocalId({ senderId: fields.senderId, clientId }),
+    serverId: null,
+    conversationId: '',
+    clientId,
+    attachment: null,
+    localAttachment: null,
+    failureCode: null,
+    createdAtMs: askedAtMs,
+  };
+}

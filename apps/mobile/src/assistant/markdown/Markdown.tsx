@@ -1,0 +1,67 @@
+import { createThemedStyles, Divider, Row, spacing, Text } from '@wardroom/design';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { CodeBlock, MarkdownSpan } from './MarkdownText';
+import { parseMarkdown, type Block } from './parse-markdown';
+
+interface MarkdownProps {
+  text: string;
+  /** An inline view that follows the last word. */
+  trailing: ReactNode;
+}
+
+const LIST_INDENT = 20;
+const EMPTY_PARAGRAPH: Block = { kind: 'paragraph', spans: [], listDepth: 0 };
+
+export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps): ReactElement {
+  const styles = useStyles();
+  const blocks = parseMarkdown(text);
+  const lastKind = blocks.at(-1)?.kind;
+  if (lastKind !== 'paragraph' && lastKind !== 'heading') blocks.push(EMPTY_PARAGRAPH);
+
+  return (
+    <View>
+      {blocks.map((block, index) => (
+        <Row
+          key={index}
+          align="flex-start"
+          style={[
+            index > 0 && { marginTop: block.listDepth > 0 ? spacing.xs : spacing.sm },
+            { marginLeft: LIST_INDENT * (block.listDepth - (block.marker ? 1 : 0)) },
+            block.isQuoted && styles.quote,
+          ]}
+        >
+          {block.marker !== undefined && (
+            <Text variant="message" isTabular style={styles.marker}>
+              {block.marker}
+            </Text>
+          )}
+          <View style={styles.content}>
+            <BlockContent block={block} trailing={index === blocks.length - 1 && trailing} />
+          </View>
+        </Row>
+      ))}
+    </View>
+  );
+});
+
+function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }): ReactElement {
+  const { kind, spans } = block;
+  if (kind === 'rule') return <Divider />;
+  if (kind === 'code') return <CodeBlock code={spans.map(span => span.text).join('')} />;
+  const isHeading = kind === 'heading';
+  return (
+    <Text role={isHeading ? 'heading' : undefined} variant={isHeading ? 'heading' : 'message'}>
+      {spans.map((span, index) => (
+        <MarkdownSpan key={index} {...span} />
+      ))}
+      {trailing}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  marker: { minWidth: LIST_INDENT, flexShrink: 0, paddingLeft: 2, paddingRight: 6 },
+  content: { flexGrow: 1, flexShrink: 1 },
+  quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.accentSecondary },
+}));

@@ -1,0 +1,54 @@
+import { parseMarkdown } from './parse-markdown';
+import { getPlainText } from './plain-text';
+
+const getSpans = markdown => parseMarkdown(markdown).flatMap(block => block.spans);
+
+describe('parseMarkdown', () => {
+  it.each([
+    ['**bold**', { text: 'bold', isBold: true }],
+    ['***both***', { text: 'both', isBold: true, isItalic: true }],
+    ['~~old~~', { text: 'old', isStruck: true }],
+    ['`a < b`', { text: 'a < b', isCode: true }],
+    ['[docs](https://example.com/a)', { text: 'docs', url: 'https://example.com/a' }],
+  ])('styles %s', (markdown, expectedSpan) => {
+    expect(getSpans(markdown)).toEqual([expectedSpan]);
+  });
+
+  it('replaces an image with its description', () => {
+    expect(getSpans('![A chart](https://example.com/chart.png)')).toEqual([{ text: 'A chart' }]);
+  });
+
+  it.each(['file:///notes.txt', 'wardroom://teams/1', 'tel:123'])('does not link to %s', url => {
+    expect(getSpans(`[open](${url})`)).toEqual([{ text: 'open' }]);
+  });
+
+  it('keeps HTML as text', () => {
+    expect(getSpans('<img src="a.png">')).toEqual([{ text: '<img src="a.png">' }]);
+  });
+
+  it('numbers a list from its start, and nests another inside it', () => {
+    expect(parseMarkdown('3. a\n   - b\n4. c')).toMatchObject([
+      { marker: '3.', listDepth: 1 },
+      { marker: '•', listDepth: 2 },
+      { marker: '4.', listDepth: 1 },
+    ]);
+  });
+
+  it('shows a code block whose fence has not closed yet', () => {
+    expect(parseMarkdown('```sh\nls -l')).toMatchObject([
+      { kind: 'code', spans: [{ text: 'ls -l' }] },
+    ]);
+  });
+});
+
+describe('getPlainText', () => {
+  it('removes the Markdown of a reply and keeps its structure', () => {
+    const body = '# Plan\nDo **this**:\n- one\n- two';
+
+    expect(getPlainText({ senderId: null, body })).toBe('Plan\n\nDo this:\n• one\n• two');
+  });
+
+  it("keeps the user's text as written", () => {
+    expect(getPlainText({ senderId: 'user', body: '2 *3* 4' })).toBe('2 *3* 4');
+  });
+});

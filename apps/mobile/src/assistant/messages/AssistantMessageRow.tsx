@@ -1,0 +1,78 @@
+import { controlSize, Icon, Row, spacing, Touchable } from '@wardroom/design';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LocalMessage } from '../../chat/local-message';
+import { Bubble } from '../../chat/messages/Bubble';
+import { estimateStatusWidth, MessageStatus } from '../../chat/messages/MessageStatus';
+import { MessageText } from '../../chat/messages/MessageText';
+import { useServices } from '../../services/context';
+import { Markdown } from '../markdown/Markdown';
+import { StreamingReply } from './StreamingReply';
+import { useCopyMessage } from './use-copy-message';
+
+interface AssistantMessageRowProps {
+  message: LocalMessage;
+  onSelectMessage: (message: LocalMessage) => void;
+}
+
+export function AssistantMessageRow({
+  message,
+  onSelectMessage,
+}: AssistantMessageRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { capabilities } = useServices();
+  const copyMessage = useCopyMessage();
+
+  function selectMessage(): void {
+    capabilities.playHaptic('impact');
+    onSelectMessage(message);
+  }
+
+  if (message.senderId !== null) {
+    return (
+      <Bubble isOutgoing onLongPress={selectMessage}>
+        <MessageText message={message} isOutgoing onLongPress={selectMessage} />
+      </Bubble>
+    );
+  }
+  if (message.state === 'pending') {
+    return (
+      <Bubble isOutgoing={false}>
+        <StreamingReply />
+      </Bubble>
+    );
+  }
+  const statusWidth = spacing.sm + estimateStatusWidth({ message, isOutgoing: false });
+  return (
+    <Row align="flex-end">
+      <Bubble isOutgoing={false} onLongPress={selectMessage}>
+        <Markdown
+          text={message.body}
+          trailing={<View style={{ width: statusWidth, height: 1 }} />}
+        />
+        <View style={styles.status}>
+          <MessageStatus message={message} isOutgoing={false} />
+        </View>
+      </Bubble>
+      <Touchable
+        aria-label={t('assistant.copyReply')}
+        onPress={() => copyMessage(message)}
+        style={styles.copyButton}
+      >
+        <Icon glyph={Copy} size={16} color="muted" />
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { position: 'absolute', right: spacing.md, bottom: 10 },
+  copyButton: {
+    width: controlSize.touchTarget,
+    height: controlSize.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

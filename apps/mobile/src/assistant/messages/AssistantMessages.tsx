@@ -1,0 +1,84 @@
+import { MenuSheet } from '@wardroom/design';
+import Copy from 'lucide-react-native/icons/copy';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReadTracking } from '../../chat/conversation/use-read-tracking';
+import type { LocalConversation } from '../../chat/local-conversation';
+import type { LocalMessage } from '../../chat/local-message';
+import type { GroupedMessage } from '../../chat/messages/message-items';
+import { MessageList } from '../../chat/messages/MessageList';
+import { useAssistantConversation } from '../../chat/use-conversations';
+import { useStore } from '../../state/store';
+import { getPlainText } from '../markdown/plain-text';
+import type { AskAssistant } from '../use-ask-assistant';
+import { useAssistantClient } from '../use-assistant-client';
+import type { Availability } from '../use-assistant-status';
+import { AssistantEmptyState } from './AssistantEmptyState';
+import { AssistantMessageRow } from './AssistantMessageRow';
+import { ReplyNotice } from './ReplyNotice';
+import { useAssistantHistory } from './use-assistant-history';
+import { useCopyMessage } from './use-copy-message';
+
+interface AssistantMessagesProps {
+  availability: Availability;
+  onAsk: AskAssistant;
+}
+
+export function AssistantMessages({ availability, onAsk }: AssistantMessagesProps): ReactElement {
+  const { t } = useTranslation();
+  const conversation = useAssistantConversation();
+  const history = useAssistantHistory(conversation);
+  const exchange = useStore(useAssistantClient().exchange);
+  const copyMessage = useCopyMessage();
+  const [selectedMessage, setSelectedMessage] = useState<LocalMessage>();
+  const lastMessage = history.messages?.at(-1);
+
+  const renderMessage = useCallback(
+    ({ message }: GroupedMessage) => (
+      <AssistantMessageRow message={message} onSelectMessage={setSelectedMessage} />
+    ),
+    [],
+  );
+
+  if (!conversation?.lastMessage && !exchange)
+    return <AssistantEmptyState availability={availability} onAsk={onAsk} />;
+  return (
+    <>
+      <MessageList
+        history={history}
+        renderMessage={renderMessage}
+        scrollToEndKey={exchange?.question.clientId}
+        footer={
+          lastMessage && (
+            <ReplyNotice
+              lastMessage={lastMessage}
+              exchange={exchange}
+              canAsk={availability === 'available'}
+              onAsk={onAsk}
+            />
+          )
+        }
+      />
+      {conversation && <ReadTracker conversation={conversation} />}
+      <MenuSheet
+        isOpen={selectedMessage !== undefined}
+        title={t('chat.actions.title')}
+        message={selectedMessage && getPlainText(selectedMessage)}
+        items={[
+          selectedMessage !== undefined && {
+            label: t('chat.actions.copy'),
+            icon: Copy,
+            onPress: () => copyMessage(selectedMessage),
+          },
+        ]}
+        onClose={() => setSelectedMessage(undefined)}
+      />
+    </>
+  );
+}
+
+/** A component, because the hook needs a conversation and there is none before the first question. */
+function ReadTracker({ conversation }: { conversation: LocalConversation }): null {
+  useReadTracking(conversation, conversation.lastMessage ? [conversation.lastMessage] : []);
+  return null;
+}

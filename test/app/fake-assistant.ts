@@ -1,0 +1,55 @@
+import {
+  ASSISTANT_MESSAGES_PER_DAY,
+  clearAssistantHistoryEndpoint,
+  getAssistantStatusEndpoint,
+} from '@wardroom/contracts/assistant';
+import { DAY_MS } from '@wardroom/contracts/common';
+import { createFakeChatServer, MAYA } from './fake-chat-server';
+
+/** The server's side of the assistant. It stores and acks each question, and the test replies. */
+export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {}) {
+  const account = { ...MAYA, hasAiConsent };
+  const chatServer = createFakeChatServer();
+  const conversation = chatServer.createConversation({ kind: 'ai', members: [account] });
+  const server = chatServer.createDeviceServer(account);
+  const status = {
+    isAvailable: true,
+    remainingCount: ASSISTANT_MESSAGES_PER_DAY,
+    resetsAt: new Date(Date.now() + DAY_MS).toISOString(),
+    ...statusFields,
+  };
+  const listQuestions = () => server.receivedEvents.filter(({ type }) => type === 'ai.ask');
+  const sendReplyEvent = event =>
+    server.sendEvent({ ...event, clientId: listQuestions().at(-1).clientId });
+
+  function storeReply(body) {
+    const { clientId } = conversation.messages.at(-1);
+    conversation.addMessage({ id: null }, body, { clientId, senderType: 'ai' });
+  }
+
+  server.handleRequest(getAssistantStatusEndpoint, status);
+  server.handleRequest(clearAssistantHistoryEndpoint, () =>
+    conversation.messages.forEach(({ id }) => conversation.hideMessage(id, account)),
+  );
+  server.handleEvent('ai.ask', ({ clientId, body }) => {
+    const [question, reply] = conversation.messages.filter(each => each.clientId === clientId);
+    const { id, createdAt } = question ?? conversation.addMessage(account, body, { clientId });
+    sendReplyEvent({ type: 'message.ack', id, createdAt });
+    if (reply) sendReplyEvent({ type: 'ai.done', outcome: 'completed' });
+  });
+
+  return {
+    server,
+    status,
+    listQuestions,
+    sendReplyEvent,
+    storeExchange(question, reply) {
+      conversation.addMessage(account, question);
+      if (reply) storeReply(reply);
+    },
+    finishReply(body, outcome = 'completed') {
+      if (body !== '') storeReply(body);
+      sendReplyEvent({ type: 'ai.done', outcome });
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import { TEST_LOGINS } from '../../dev/test-logins';
+import { createConsentingUser, openAssistant, REPLY_START } from '../e2e/support/assistant';
+import { openMessageMenu, sendMessage } from '../e2e/support/chat';
+import { expect, test } from '../e2e/support/fixtures';
+import { createUser } from '../e2e/support/stack';
+import { captureScreen } from './capture';
+
+const MARKDOWN_REPLY = `## Restart the render service
+1. Sign in to \`render-01\`
+2. Check the queue **first**
+   - Pause *running* jobs
+   - Tell their owners
+
+\`\`\`sh
+sudo systemctl restart render-worker.service --no-block
+\`\`\`
+> A restart takes about a minute.
+
+See [the runbook](https://example.com/runbook) if it`;
+
+async function captureWithText(phone, text, state) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, `assistant-${state}`);
+}
+
+/** Acks each question in place of the server. The returned function sends its further events. */
+async function interceptQuestions({ page }) {
+  let sendReplyEvent;
+  await page.routeWebSocket('**/socket', socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(frame => {
+      const { type, clientId } = JSON.parse(frame);
+      if (type !== 'ai.ask') return server.send(frame);
+      sendReplyEvent = event => socket.send(JSON.stringify({ ...event, clientId }));
+      sendReplyEvent({ type: 'message.ack', id: clientId, createdAt: new Date() });
+    });
+  });
+  await page.reload();
+  return async event => {
+    await expect.poll(() => sendReplyEvent).toBeDefined();
+    sendReplyEvent(event);
+  };
+}
+
+function overrideStatus({ page }, fields) {
+  return page.route('**/assistant', async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}
+
+test('captures the first use', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await openAssistant(phone);
+  await captureWithText(phone, 'How can I help?', 'empty');
+  await phone.getButton(/^Explain/).click();
+  await captureWithText(phone, 'Use the AI model?', 'consent');
+  await phone.getButton('Agree and continue').click();
+  await captureWithText(phone, /^49 of 50/, 'stand-in');
+
+  await sendMessage(phone, 'And in one sentence?');
+  await expect(phone.getText(REPLY_START)).toHaveCount(2);
+  await phone.getButton('Stop').click();
+  await captureWithText(phone, 'You stopped this reply.', 'stopped');
+});
+
+test('captures a history', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await captureWithText(phone, /^Maintenance on Friday/, 'card');
+  await openAssistant(phone);
+  await captureWithText(phone, 'What does a vCPU mean?', 'history');
+  await openMessageMenu(phone, 'Maintenance on Friday');
+  await captureWithText(phone, 'Copy', 'menu');
+  await phone.page.mouse.click(10, 60);
+  await phone.getButton('Clear history').click();
+  await captureWithText(phone, 'Clear the assistant’s history?', 'clear-history');
+  await phone.getButton('Cancel').click();
+  await phone.setAirplaneMode(true);
+  await captureWithText(phone, /^Offline/, 'offline');
+});
+
+test('captures a reply in progress and its failures', async ({ openPhone }) => {
+  const phone = await openPhone(await createConsentingUser());
+  await phone.getText('No conversations yet').waitFor();
+  const sendReplyEvent = await interceptQuestions(phone);
+  await openAssistant(phone);
+  await sendMessage(phone, 'How do I restart the render service?');
+  await captureScreen(phone, 'assistant-waiting');
+
+  await sendReplyEvent({ type: 'ai.done', outcome: 'failed' });
+  await captureWithText(phone, /^No reply this time/, 'failed');
+
+  await phone.getButton('Retry').click();
+  await phone.app.getByLabel(/^Sent at/).waitFor();
+  await sendReplyEvent({ type: 'ai.delta', text: MARKDOWN_REPLY });
+  await captureWithText(phone, 'the runbook', 'streaming');
+});
+
+test('captures the daily limit and a server without a model', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await overrideStatus(phone, { remainingCount: 0 });
+  await openAssistant(phone);
+  await captureWithText(phone, 'Daily limit reached', 'limit');
+
+  await phone.getButton('Back').click();
+  await overrideStatus(phone, { isAvailable: false });
+  await openAssistant(phone);
+  await captureWithText(phone, 'The assistant is unavailable', 'unavailable-with-history');
+
+  const newPhone = await openPhone(await createUser());
+  await overrideStatus(newPhone, { isAvailable: false });
+  await openAssistant(newPhone);
+  await captureWithText(newPhone, 'The assistant is unavailable', 'unavailable');
+});
