@@ -1,3 +1,4 @@
+import { createEmailAddress } from '../factories/auth';
 import {
   confirmAction,
   createLinkedTeam,
@@ -8,7 +9,7 @@ import {
   submitLinkForm,
 } from './support/computers';
 import { expect, test } from './support/fixtures';
-import { completeProfileSetup, createEmailAddress, signInWithCode } from './support/sign-in';
+import { completeProfileSetup, signInWithCode } from './support/sign-in';
 
 test('disables Stop for a member', { tag: '@acceptance-09' }, async ({ openPhone }) => {
   const { member } = await createLinkedTeam();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@wardroom/contracts/common';
 import { TEST_LOGINS } from '../../dev/test-logins';
+import { createDirectChat, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
@@ -36,6 +37,18 @@ test('captures Settings', async ({ openPhone }) => {
 
   await phone.getButton('Sign out').click();
   await captureScreen(phone, 'account-sign-out');
+});
+
+test('captures Sign out with an unsent message', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await phone.getText('No messages yet').waitFor();
+  await phone.setAirplaneMode(true);
+  await sendMessage(phone, 'On my way');
+  await phone.getButton('Back').click();
+  await phone.openTab('Settings');
+  await phone.getButton('Sign out').click();
+  await captureScreen(phone, 'account-sign-out-unsent');
 });
 
 test('captures Signed-in devices', async ({ openPhone }) => {

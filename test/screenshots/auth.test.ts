@@ -1,3 +1,4 @@
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import { expect, test } from '../e2e/support/fixtures';
 import { requestCode, signInWithCode } from '../e2e/support/sign-in';
 import { createUser } from '../e2e/support/stack';
@@ -16,6 +17,15 @@ test('captures Sign-in', async ({ openPhone }) => {
 
   await phone.getButton('How Wardroom handles your data').click();
   await captureScreen(phone, 'account-data-handling');
+});
+
+test('captures Sign-in after a revocation', async ({ openPhone }) => {
+  const user = await createUser();
+  const phone = await openPhone(user);
+  await phone.getText('No conversations yet').waitFor();
+  await user.request(deleteAccountEndpoint);
+  await phone.getText('Welcome to Wardroom').waitFor();
+  await captureScreen(phone, 'auth-sign-in-revoked');
 });
 
 test('captures the code screen', async ({ openPhone }) => {

@@ -4,6 +4,8 @@ import {
   createInviteEndpoint,
   createTeamEndpoint,
 } from '@wardroom/contracts/teams';
+import { getInviteToken } from '../../factories/teams';
+import { getLastMail, getStackUrls } from './stack';
 
 /** Creates a team over REST from users of `createUser`, and returns it. */
 export async function createTeam({ owner, admins = [], members = [], name = 'Test Team' }) {
@@ -22,4 +24,11 @@ export async function createTeam({ owner, admins = [], members = [], name = 'Tes
     });
   }
   return team;
+}
+
+/** Invites `email`, and resolves to the link in the invite's e-mail. */
+export async function createInviteLink({ team, inviter, email }) {
+  await inviter.request(createInviteEndpoint, { params: { teamId: team.id }, body: { email } });
+  // The e-mail's own origin lacks the port, which the test stack learns only after it has started.
+  return `${getStackUrls().serverUrl}/invites/${getInviteToken(await getLastMail(email))}`;
 }

@@ -1,0 +1,121 @@
+import { removeTeamMemberEndpoint } from '@wardroom/contracts/teams';
+import { NORTHLIGHT_TEAM_ID } from '../../dev/seed/teams';
+import { TEST_LOGINS } from '../../dev/test-logins';
+import { test } from '../e2e/support/fixtures';
+import { createUser } from '../e2e/support/stack';
+import { createInviteLink, createTeam } from '../e2e/support/teams';
+import { captureScreen } from './capture';
+import { captureQueryStates } from './query-states';
+
+const NORTHLIGHT_LINK = `wardroom://teams/${NORTHLIGHT_TEAM_ID}`;
+
+async function setUpInvite() {
+  const inviter = await createUser({ displayName: 'Elena Rossi' });
+  const recipient = await createUser({ displayName: 'Rui Costa' });
+  const team = await createTeam({ owner: inviter, name: 'Harbour Lab' });
+  return { recipient, link: await createInviteLink({ team, inviter, email: recipient.email }) };
+}
+
+test('captures the Teams tab', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Teams');
+  await phone.getText('Sunday Film Club').waitFor();
+  await captureScreen(phone, 'teams-list');
+  await captureQueryStates(phone, 'teams-list', {
+    path: '/teams',
+    openScreen: () => phone.openTab('Teams'),
+  });
+});
+
+test('captures creating a team and inviting to it', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser({ displayName: 'Elena Rossi' }));
+  await phone.openTab('Teams');
+  await phone.getText('No teams yet').waitFor();
+  await captureScreen(phone, 'teams-empty');
+  await phone.getButton('Create team').click();
+  await phone.app.getByLabel('Team name').fill('Harbour Lab');
+  await captureScreen(phone, 'teams-create');
+  await phone.getButton('Create team').click();
+  await phone.getText('Members').waitFor();
+  await captureScreen(phone, 'teams-detail-new');
+  await phone.getButton('Invite by e-mail').click();
+  await phone.getText('Harbour Lab created').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'teams-invite');
+  await phone.app.getByLabel('E-mail').fill('rui@example');
+  await phone.getButton('Send invite').click();
+  await captureScreen(phone, 'teams-invite-invalid');
+});
+
+test('captures Team detail for its owner', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya, { link: NORTHLIGHT_LINK });
+  await phone.getText('Pending invites').waitFor();
+  await captureScreen(phone, 'teams-detail');
+  await phone.getText('Hana Kim').click();
+  await captureScreen(phone, 'teams-member-menu');
+  await phone.getButton('Remove from team').click();
+  await captureScreen(phone, 'teams-remove');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('More options').click();
+  await captureScreen(phone, 'teams-menu');
+  await phone.getButton('Delete team').click();
+  await captureScreen(phone, 'teams-delete');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('More options').click();
+  await phone.getButton('Transfer ownership').click();
+  await captureScreen(phone, 'teams-choose-owner');
+});
+
+test('captures Team detail for a member', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.hana, { link: NORTHLIGHT_LINK });
+  await phone.getText('Pending invites').waitFor();
+  await captureScreen(phone, 'teams-detail-member');
+  await captureQueryStates(phone, 'teams-detail', {
+    path: `/teams/${NORTHLIGHT_TEAM_ID}`,
+    link: NORTHLIGHT_LINK,
+  });
+});
+
+test('captures long names, and a team after removal', async ({ openPhone }) => {
+  const owner = await createUser({ displayName: 'Maximiliana Featherstonehaugh-Cholmondel' });
+  const admin = await createUser({ displayName: 'Rui Costa' });
+  const name = 'International Association of Stop-Motion Animation Studios';
+  const team = await createTeam({ owner, admins: [admin], name });
+  await createInviteLink({
+    team,
+    inviter: owner,
+    email: 'bartholomew.longbottom@production.example.com',
+  });
+  const phone = await openPhone(admin, { link: `wardroom://teams/${team.id}` });
+  await phone.getText('Pending invites').waitFor();
+  await captureScreen(phone, 'teams-detail-long-names');
+  await owner.request(removeTeamMemberEndpoint, {
+    params: { teamId: team.id, memberId: admin.id },
+  });
+  await phone.getButton('Go to Teams').waitFor();
+  await captureScreen(phone, 'teams-detail-removed');
+});
+
+test('captures a received invite', async ({ openPhone }) => {
+  const { recipient, link } = await setUpInvite();
+  await createTeam({ owner: recipient, name: 'Costa Family' });
+  const phone = await openPhone(recipient, { link });
+  await phone.getText('Join Harbour Lab').waitFor();
+  await captureScreen(phone, 'teams-accept');
+  await phone.getButton('Back').click();
+  await phone.openTab('Teams');
+  await captureScreen(phone, 'teams-list-invite');
+  await phone.page.goto(link);
+  await captureScreen(phone, 'teams-web-page');
+  await phone.page.goto(`${link}-unknown`);
+  await captureScreen(phone, 'teams-web-page-invalid');
+});
+
+test('captures invites that cannot be accepted', async ({ openPhone }) => {
+  const { link } = await setUpInvite();
+  const mismatchPhone = await openPhone(TEST_LOGINS.hana, { link });
+  await mismatchPhone.getButton('Switch account').waitFor();
+  await captureScreen(mismatchPhone, 'teams-accept-mismatch');
+  const invalidPhone = await openPhone(TEST_LOGINS.hana, { link: 'wardroom://invites/unknown' });
+  await invalidPhone.getText('Invite no longer valid').waitFor();
+  await captureScreen(invalidPhone, 'teams-accept-invalid');
+});
