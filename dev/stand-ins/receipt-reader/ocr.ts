@@ -7,6 +7,8 @@ import { z } from 'zod';
 const OCR_SIZE_PX = { width: 1400, height: 4000 };
 /** Tesseract's confidence runs from 0 to 100. A line below this is usually a logo or a texture. */
 const MIN_LINE_CONFIDENCE = 45;
+/** A local threshold. The default, a global one, erases the text under a shadow. */
+const SAUVOLA_THRESHOLDING = '2';
 
 // The package has no type declarations.
 const englishData = z
@@ -36,6 +38,7 @@ export async function recognizeLines(image: Buffer, signal: AbortSignal): Promis
   });
   try {
     signal.throwIfAborted();
+    await worker.setParameters({ thresholding_method: SAUVOLA_THRESHOLDING });
     const { data } = await Promise.race([
       worker.recognize(png, { rotateAuto: true }, { blocks: true }),
       rejectOnAbort(signal),

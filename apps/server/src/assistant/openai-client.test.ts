@@ -145,6 +145,11 @@ describe('readImage', () => {
     await expect(readImage(client)).rejects.toMatchObject({ code });
   });
 
+  it.each([429, 500])('throws on status %i', async status => {
+    const { client } = await setUpClient(response => response.writeHead(status).end());
+    await expect(readImage(client)).rejects.toMatchObject({ status });
+  });
+
   it('throws on abort', async () => {
     const controller = new AbortController();
     const { client } = await setUpClient(() => controller.abort());
