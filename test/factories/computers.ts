@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import {
   getComputerEndpoint,
+  getCpuHistoryEndpoint,
   linkProviderEndpoint,
   listComputersEndpoint,
   recheckComputerEndpoint,
@@ -12,6 +13,7 @@ import { sweepOverdueJobs } from '@wardroom/server/computers/worker';
 import { eq, gte, lte, or } from 'drizzle-orm';
 import { onTestFinished, vi } from 'vitest';
 import { startFakeProvider } from '../../dev/fake-provider/server';
+import { startFakeProxmox } from '../fakes/proxmox-server';
 import { setUpTestServer } from '../server/test-server';
 import { createTeam } from './teams';
 
@@ -120,10 +122,10 @@ export async function createComputersTeam(server) {
     member,
     listComputers,
     getComputer,
-    requestComputer,
     getLink: async user => (await listComputers(user)).link,
     linkProvider: (body, user = owner) => user.request(linkProviderEndpoint, { params, body }),
     getDetail: (name, user = admin) => requestComputer(user, getComputerEndpoint, name),
+    getCpuHistory: (name, user = admin) => requestComputer(user, getCpuHistoryEndpoint, name),
     runAction: (name, action, user = admin) =>
       requestComputer(user, runComputerActionEndpoint, name, { action }),
     recheckComputer: (name, user = admin) => requestComputer(user, recheckComputerEndpoint, name),
@@ -136,4 +138,12 @@ export async function createLinkedTeam(server, providerOptions) {
   const team = await createComputersTeam(server);
   await team.linkProvider(provider.credentials);
   return { team, provider };
+}
+
+/** The default `guests` are also a running `render-01` and a stopped `render-02`. */
+export async function createProxmoxTeam(server, guests) {
+  const proxmox = await startFakeProxmox(guests);
+  const team = await createComputersTeam(server);
+  await team.linkProvider(proxmox.credentials);
+  return { team, proxmox };
 }

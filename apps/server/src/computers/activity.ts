@@ -4,10 +4,10 @@ import {
   type ActivityEntry,
 } from '@wardroom/contracts/computers';
 import { desc, eq, lt } from 'drizzle-orm';
-import { publicProfileColumns, users } from '../account/tables';
+import { users } from '../account/tables';
 import { addMilliseconds } from '../clock';
 import type { Executor } from '../database/connection';
-import { actionColumns, toComputerAction } from './computer-views';
+import { actionJson } from './computer-views';
 import { computerActions, externalChanges } from './tables';
 
 function getEntryTimeMs(entry: ActivityEntry): number {
@@ -20,7 +20,7 @@ export async function listActivity(
   computerId: string,
 ): Promise<ActivityEntry[]> {
   const actions = await executor
-    .select({ action: actionColumns, actor: publicProfileColumns })
+    .select({ action: actionJson })
     .from(computerActions)
     .innerJoin(users, eq(users.id, computerActions.actorId))
     .where(eq(computerActions.computerId, computerId))
@@ -33,9 +33,9 @@ export async function listActivity(
     .orderBy(desc(externalChanges.observedAt))
     .limit(ACTIVITY_MAX_COUNT);
 
-  const actionEntries = actions.map<ActivityEntry>(({ action, actor }) => ({
+  const actionEntries = actions.map<ActivityEntry>(({ action }) => ({
     type: 'action',
-    ...toComputerAction(action, actor),
+    ...action,
   }));
   const changeEntries = changes.map<ActivityEntry>(({ id, kind, observedAt }) => ({
     type: 'external',

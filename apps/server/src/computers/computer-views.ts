@@ -1,76 +1,63 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { Computer, ComputerAction } from '@wardroom/contracts/computers';
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { publicProfileColumns, users } from '../account/tables';
 import { AppError } from '../app-error';
 import type { Executor } from '../database/connection';
-import { computerActions, computers, type ComputerActionRow } from './tables';
+import { computerActions, computers } from './tables';
 
-// A list has up to thousands of rows, so it selects only the columns that the response holds.
-const computerColumns = {
+// PostgreSQL builds these objects, because Drizzle's mapping of each column would block the event
+// loop for about 25 ms for every list of 1,000 computers.
+
+function buildJsonObject<Shape>(fields: Record<keyof Shape, Column | SQL>): SQL<Shape> {
+  const pairs = Object.entries(fields).map(([key, value]) => sql`${key}::text, ${value}`);
+  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+}
+
+function formatIsoTime(column: Column): SQL {
+  return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** The row keeps its metrics during an action, in case the action fails. */
+function selectWhileRunning(column: Column): SQL {
+  return sql`CASE WHEN ${computers.state} = 'running' THEN ${column} END`;
+}
+
+/** Needs `users` joined on the actor. */
+export const actionJson = buildJsonObject<ComputerAction>({
+  id: computerActions.id,
+  kind: computerActions.kind,
+  actor: buildJsonObject<PublicProfile>(publicProfileColumns),
+  startedAt: formatIsoTime(computerActions.startedAt),
+  finishedAt: formatIsoTime(computerActions.finishedAt),
+  outcome: computerActions.outcome,
+  failureReason: computerActions.failureReason,
+});
+
+const computerJson = buildJsonObject<Computer>({
   id: computers.id,
   teamId: computers.teamId,
-  providerComputerId: computers.providerComputerId,
-  name: computers.name,
+  name: sql`coalesce(${computers.name}, '#' || ${computers.providerComputerId})`,
   state: computers.state,
   errorReason: computers.errorReason,
   vcpus: computers.vcpus,
   memoryGb: computers.memoryGb,
-  cpuPct: computers.cpuPct,
-  memPct: computers.memPct,
-  uptimeSeconds: computers.uptimeSeconds,
+  cpuPct: selectWhileRunning(computers.cpuPct),
+  memPct: selectWhileRunning(computers.memPct),
+  uptimeSeconds: selectWhileRunning(computers.uptimeSeconds),
+  lastAction: sql`CASE WHEN ${computerActions.id} IS NOT NULL THEN ${actionJson} END`,
   revision: computers.revision,
-  updatedAt: computers.updatedAt,
-};
-
-export const actionColumns = {
-  id: computerActions.id,
-  kind: computerActions.kind,
-  outcome: computerActions.outcome,
-  failureReason: computerActions.failureReason,
-  startedAt: computerActions.startedAt,
-  finishedAt: computerActions.finishedAt,
-};
-
-export function toComputerAction(
-  action: Pick<ComputerActionRow, keyof typeof actionColumns>,
-  actor: PublicProfile,
-): ComputerAction {
-  return {
-    ...action,
-    actor,
-    startedAt: action.startedAt.toISOString(),
-    finishedAt: action.finishedAt?.toISOString() ?? null,
-  };
-}
+  updatedAt: formatIsoTime(computers.updatedAt),
+});
 
 export async function loadComputers(executor: Executor, condition: SQL): Promise<Computer[]> {
   const rows = await executor
-    .select({ computer: computerColumns, action: actionColumns, actor: publicProfileColumns })
+    .select({ computer: computerJson })
     .from(computers)
     .leftJoin(computerActions, eq(computerActions.id, computers.lastActionId))
     .leftJoin(users, eq(users.id, computerActions.actorId))
     .where(condition);
-
-  return rows.map(({ computer, action, actor }) => {
-    // The row keeps its metrics during an action, in case the action fails.
-    const isRunning = computer.state === 'running';
-    return {
-      id: computer.id,
-      teamId: computer.teamId,
-      name: computer.name ?? `#${computer.providerComputerId}`,
-      state: computer.state,
-      errorReason: computer.errorReason,
-      vcpus: computer.vcpus,
-      memoryGb: computer.memoryGb,
-      cpuPct: isRunning ? computer.cpuPct : null,
-      memPct: isRunning ? computer.memPct : null,
-      uptimeSeconds: isRunning ? computer.uptimeSeconds : null,
-      lastAction: action && actor && toComputerAction(action, actor),
-      revision: computer.revision,
-      updatedAt: computer.updatedAt.toISOString(),
-    };
-  });
+  return rows.map(row => row.computer);
 }
 
 export async function loadComputer(executor: Executor, computerId: string): Promise<Computer> {

@@ -10,20 +10,23 @@ import { loadComputers } from './computer-views';
 import { computers } from './tables';
 
 /** Keeps a notification under PostgreSQL's 8,000-byte limit. */
-export const COMPUTER_IDS_PER_NOTIFICATION = 100;
+const COMPUTER_IDS_PER_NOTIFICATION = 150;
 
 const computerUpdateTopic = {
   channel: 'computer_updated',
   payloadSchema: z.object({ teamId: z.string(), computerIds: z.array(z.string()) }),
 };
 
-/** Sends `computer.updated` for at most `COMPUTER_IDS_PER_NOTIFICATION` computers. */
-export function publishComputerUpdates(
+/** Sends the team one `computer.updated` for each computer. */
+export async function publishComputerUpdates(
   executor: Executor,
   teamId: string,
   computerIds: string[],
 ): Promise<void> {
-  return publishToTopic(executor, computerUpdateTopic, { teamId, computerIds });
+  for (let offset = 0; offset < computerIds.length; offset += COMPUTER_IDS_PER_NOTIFICATION) {
+    const batch = computerIds.slice(offset, offset + COMPUTER_IDS_PER_NOTIFICATION);
+    await publishToTopic(executor, computerUpdateTopic, { teamId, computerIds: batch });
+  }
 }
 
 export async function publishListChange(executor: Executor, teamId: string): Promise<void> {

@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { UserDataHandler } from '../domain-module';
 import { teamMembers, teams } from '../teams/tables';
-import { actionColumns } from './computer-views';
 import { deleteLink } from './links/remove-link';
 import { computerActions, computers } from './tables';
 
@@ -25,7 +24,13 @@ export function createComputersUserData({ database, clock }: ServerContext): Use
 
     async exportUser(userId) {
       const actions = await database
-        .select({ teamId: computers.teamId, computerName: computers.name, ...actionColumns })
+        .select({
+          teamId: computers.teamId,
+          computerName: computers.name,
+          kind: computerActions.kind,
+          outcome: computerActions.outcome,
+          startedAt: computerActions.startedAt,
+        })
         .from(computerActions)
         .innerJoin(computers, eq(computers.id, computerActions.computerId))
         .where(eq(computerActions.actorId, userId))

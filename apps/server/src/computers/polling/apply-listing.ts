@@ -1,46 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import {
-  COMPUTERS_PER_TEAM_MAX_COUNT,
-  type ExternalChangeKind,
-} from '@wardroom/contracts/computers';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
+import { eq, inArray } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { COMPUTER_IDS_PER_NOTIFICATION, publishComputerUpdates } from '../events';
-import type { ListedComputer } from '../providers/provider';
+import { publishComputerUpdates } from '../events';
+import type { ListedComputer, Listing } from '../providers/provider';
 import { toStatusColumns } from '../status-columns';
 import { computers, externalChanges, type ComputerRow } from '../tables';
 import type { TimedListing } from './fetch-listing';
 import { detectExternalChange, reconcileComputer } from './reconcile';
+import { insertComputers, updateListedColumns, type NewComputerRow } from './write-computers';
 
-interface RowWrite {
-  row: typeof computers.$inferInsert;
-  externalChange: ExternalChangeKind | null;
-  /** Routine changes of metrics wait for the app's next poll. */
-  shouldPublish: boolean;
+interface RowUpdate {
+  previous: ComputerRow;
+  current: ComputerRow;
 }
 
-const UPSERTED_COLUMNS = {
-  providerPath: sql`excluded.provider_path`,
-  name: sql`excluded.name`,
-  state: sql`excluded.state`,
-  errorReason: sql`excluded.error_reason`,
-  reportedState: sql`excluded.reported_state`,
-  vcpus: sql`excluded.vcpus`,
-  memoryGb: sql`excluded.memory_gb`,
-  cpuPct: sql`excluded.cpu_pct`,
-  memPct: sql`excluded.mem_pct`,
-  uptimeSeconds: sql`excluded.uptime_seconds`,
-  revision: sql`excluded.revision`,
-  updatedAt: sql`excluded.updated_at`,
-};
-
-function planInsert(
+function createComputerRow(
   teamId: string,
   { status, ...description }: ListedComputer,
   now: Date,
-): RowWrite {
-  const row = {
+): NewComputerRow {
+  return {
     id: randomUUID(),
     teamId,
     ...description,
@@ -48,37 +29,37 @@ function planInsert(
     revision: 1,
     updatedAt: now,
   };
-  return { row, externalChange: null, shouldPublish: false };
 }
 
-function planUpdate(stored: ComputerRow, reconciled: ComputerRow, now: Date): RowWrite {
-  const externalChange = detectExternalChange(stored, reconciled);
-  const hasFirstCpuValue = stored.cpuPct === null && reconciled.cpuPct !== null;
-  return {
-    row: { ...reconciled, revision: stored.revision + 1, updatedAt: now },
-    externalChange,
-    shouldPublish: externalChange !== null || hasFirstCpuValue,
-  };
-}
-
-async function writeBatch(
+async function saveUpdates(
   transaction: Executor,
   teamId: string,
-  writes: RowWrite[],
+  updates: RowUpdate[],
   now: Date,
 ): Promise<void> {
-  await transaction
-    .insert(computers)
-    .values(writes.map(({ row }) => row))
-    .onConflictDoUpdate({ target: computers.id, set: UPSERTED_COLUMNS });
+  const rows = updates.map(({ current }) => current);
+  await updateListedColumns(transaction, rows, now);
 
-  const changes = writes.flatMap(({ row, externalChange }) =>
-    externalChange ? { computerId: row.id, kind: externalChange, observedAt: now } : [],
-  );
+  const changes = updates.flatMap(({ previous, current }) => {
+    const kind = detectExternalChange(previous, current);
+    return kind ? { computerId: current.id, kind, observedAt: now } : [];
+  });
   if (changes.length > 0) await transaction.insert(externalChanges).values(changes);
 
-  const publishedIds = writes.filter(write => write.shouldPublish).map(({ row }) => row.id);
-  if (publishedIds.length > 0) await publishComputerUpdates(transaction, teamId, publishedIds);
+  // Metrics wait for the app's next poll, except the first ones after a start.
+  const firstMetricsIds = updates
+    .filter(({ previous, current }) => previous.cpuPct === null && current.cpuPct !== null)
+    .map(({ current }) => current.id);
+  const publishedIds = new Set([...changes.map(change => change.computerId), ...firstMetricsIds]);
+  await publishComputerUpdates(transaction, teamId, [...publishedIds]);
+}
+
+function findRemovedIds(storedRows: ComputerRow[], listing: Listing): string[] {
+  const listedIds = new Set(listing.computers.map(listed => listed.providerComputerId));
+  const absentRows = storedRows.filter(row => !listedIds.has(row.providerComputerId));
+  // Without the limit, a series of incomplete listings could grow the cache indefinitely.
+  const isOverLimit = listedIds.size + absentRows.length > COMPUTERS_PER_TEAM_MAX_COUNT;
+  return listing.isComplete || isOverLimit ? absentRows.map(row => row.id) : [];
 }
 
 /** Writes `listing` to the team's cache. The caller holds a lock on the team's link. */
@@ -95,25 +76,22 @@ export async function applyListing(
     .for('no key update');
   const storedById = new Map(storedRows.map(row => [row.providerComputerId, row]));
 
-  const writes = listing.computers.flatMap(listed => {
-    const stored = storedById.get(listed.providerComputerId);
-    if (!stored) return planInsert(teamId, listed, now);
-    const reconciled = reconcileComputer(stored, listed, listing.requestedAt);
-    return isDeepStrictEqual(stored, reconciled) ? [] : planUpdate(stored, reconciled, now);
-  });
-  for (let offset = 0; offset < writes.length; offset += COMPUTER_IDS_PER_NOTIFICATION) {
-    const batch = writes.slice(offset, offset + COMPUTER_IDS_PER_NOTIFICATION);
-    await writeBatch(transaction, teamId, batch, now);
-  }
+  const newRows = listing.computers
+    .filter(listed => !storedById.has(listed.providerComputerId))
+    .map(listed => createComputerRow(teamId, listed, now));
+  await insertComputers(transaction, newRows);
 
-  const listedIds = new Set(listing.computers.map(listed => listed.providerComputerId));
-  const absentRows = storedRows.filter(row => !listedIds.has(row.providerComputerId));
-  // Without the limit, a series of incomplete listings could grow the cache indefinitely.
-  const isOverLimit = listedIds.size + absentRows.length > COMPUTERS_PER_TEAM_MAX_COUNT;
-  const removedIds = listing.isComplete || isOverLimit ? absentRows.map(row => row.id) : [];
+  const updates = listing.computers.flatMap(listed => {
+    const previous = storedById.get(listed.providerComputerId);
+    if (!previous) return [];
+    const current = reconcileComputer(previous, listed, listing.requestedAt);
+    return isDeepStrictEqual(previous, current) ? [] : { previous, current };
+  });
+  await saveUpdates(transaction, teamId, updates, now);
+
+  const removedIds = findRemovedIds(storedRows, listing);
   if (removedIds.length > 0)
     await transaction.delete(computers).where(inArray(computers.id, removedIds));
 
-  const hasAdded = [...listedIds].some(id => !storedById.has(id));
-  return { hasAddedOrRemoved: hasAdded || removedIds.length > 0 };
+  return { hasAddedOrRemoved: newRows.length > 0 || removedIds.length > 0 };
 }

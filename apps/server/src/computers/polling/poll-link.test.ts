@@ -1,0 +1,222 @@
+import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  advanceAndRunJobs,
+  createLinkedTeam,
+  setUpComputersServer,
+  TRANSITION_MS,
+} from '../../../../../test/factories/computers';
+import { POLL_CONCURRENCY, sweepOverdueJobs } from '../worker';
+
+const LISTING_REQUEST = 'GET /computers';
+
+const server = await setUpComputersServer();
+
+/** Excludes the listing that tested the link. */
+function countPolls(provider) {
+  return provider.countRequests(LISTING_REQUEST) - 1;
+}
+
+/** Makes the next listing read the provider's state at once, but answer only after the release. */
+function holdListing(provider) {
+  let releaseListing;
+  const released = new Promise(resolve => (releaseListing = resolve));
+  provider.overrides.set(LISTING_REQUEST, async handleRequest => {
+    const response = await handleRequest();
+    await released;
+    return response;
+  });
+  return releaseListing;
+}
+
+async function advanceAndEnqueueJobs(durationMs) {
+  server.clock.advanceTime(durationMs);
+  await sweepOverdueJobs(server.context);
+}
+
+describe('schedule', () => {
+  test.each([
+    { elapsedMs: 5 * SECOND_MS - 1, expected: 0 },
+    { elapsedMs: 5 * SECOND_MS, expected: 1 },
+  ])(
+    'makes $expected listings within $elapsedMs ms for 10 concurrent refreshes',
+    async ({ elapsedMs, expected }) => {
+      const { team, provider } = await createLinkedTeam(server);
+
+      await Promise.all(
+        Array.from({ length: 10 }, () => team.listComputers(team.member, { refresh: true })),
+      );
+      await advanceAndRunJobs(server, elapsedMs);
+
+      expect(countPolls(provider)).toBe(expected);
+    },
+  );
+
+  test.each([
+    { elapsedMs: MINUTE_MS - 1, expected: 0 },
+    { elapsedMs: MINUTE_MS, expected: 1 },
+  ])(
+    'makes $expected listings within $elapsedMs ms without a viewer',
+    async ({ elapsedMs, expected }) => {
+      const { provider } = await createLinkedTeam(server);
+      await advanceAndRunJobs(server, MINUTE_MS);
+      const previousCount = countPolls(provider);
+
+      await advanceAndRunJobs(server, elapsedMs);
+
+      expect(countPolls(provider) - previousCount).toBe(expected);
+    },
+  );
+
+  test('lists at once when an idle list is opened', async () => {
+    const { team } = await createLinkedTeam(server);
+    await advanceAndRunJobs(server, MINUTE_MS);
+    server.clock.advanceTime(10 * SECOND_MS);
+
+    expect((await team.getLink()).isRefreshing).toBe(true);
+    await expect
+      .poll(team.getLink)
+      .toMatchObject({ isRefreshing: false, lastSuccessAt: server.clock.now().toISOString() });
+  });
+});
+
+describe('a failing provider', () => {
+  test('sets the link to failing and keeps the last values with their time', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const { link, computers } = await team.listComputers();
+
+    provider.account.isDown = true;
+    await advanceAndRunJobs(server);
+
+    expect(await team.listComputers()).toMatchObject({
+      link: { status: 'failing', failureReason: 'unreachable', lastSuccessAt: link.lastSuccessAt },
+      computers,
+    });
+  });
+
+  test('returns to ok on the next successful listing', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    provider.account.isDown = true;
+    await advanceAndRunJobs(server);
+
+    provider.account.isDown = false;
+    await advanceAndRunJobs(server);
+
+    expect(await team.getLink()).toMatchObject({ status: 'ok', failureReason: null });
+  });
+
+  test('finishes an action while hanging listings occupy every listing worker', async () => {
+    const linkedTeams = await Promise.all(
+      Array.from({ length: POLL_CONCURRENCY }, () => createLinkedTeam(server)),
+    );
+    for (const { provider } of linkedTeams) holdListing(provider);
+    await advanceAndEnqueueJobs(5 * SECOND_MS);
+    await expect
+      .poll(() => linkedTeams.every(({ provider }) => countPolls(provider) === 1))
+      .toBe(true);
+    const [{ team }] = linkedTeams;
+
+    await team.runAction('render-02', 'start');
+    await advanceAndEnqueueJobs(TRANSITION_MS);
+
+    // A link that is still ok proves that its listing has not timed out yet.
+    await expect
+      .poll(() => team.getDetail('render-02'))
+      .toMatchObject({ computer: { state: 'running' }, link: { status: 'ok' } });
+  });
+});
+
+describe('applying a listing', () => {
+  test('does not overwrite a state that was observed after the listing was requested', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const releaseListing = holdListing(provider);
+    await advanceAndEnqueueJobs(5 * SECOND_MS);
+    await expect.poll(() => countPolls(provider)).toBe(1);
+    await team.runAction('render-01', 'stop');
+    await advanceAndEnqueueJobs(TRANSITION_MS);
+    await expect.poll(() => team.getComputer('render-01')).toMatchObject({ state: 'stopped' });
+
+    releaseListing();
+    await advanceAndRunJobs(server, 0);
+
+    expect((await team.getComputer('render-01')).state).toBe('stopped');
+  });
+
+  test('updates the metrics as a new revision', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const { revision } = await team.getComputer('render-01');
+
+    provider.setListing([{ ...provider.getReport('render-01'), cpuPct: 12.5 }]);
+    await advanceAndRunJobs(server);
+
+    expect(await team.getComputer('render-01')).toMatchObject({
+      cpuPct: 12.5,
+      revision: revision + 1,
+      updatedAt: server.clock.now().toISOString(),
+    });
+  });
+
+  test('removes a computer that a complete listing omits', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.account.computersById.delete('render-01');
+    await advanceAndRunJobs(server);
+
+    expect(await team.getComputer('render-01')).toBeUndefined();
+  });
+
+  test('removes no computer when a row cannot be identified', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.setListing([{ name: 'render-01' }]);
+    await advanceAndRunJobs(server);
+
+    expect((await team.listComputers()).computers).toHaveLength(8);
+  });
+
+  test('stores one computer for a repeated id', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.setListing([{ id: 'duplicate' }, { id: 'duplicate' }]);
+    await advanceAndRunJobs(server);
+
+    expect((await team.listComputers()).computers).toHaveLength(1);
+  });
+
+  test('fails the link when the listing exceeds the limit on computers', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.setListing(
+      Array.from({ length: COMPUTERS_PER_TEAM_MAX_COUNT + 1 }, (_, index) => ({ id: `${index}` })),
+    );
+    await advanceAndRunJobs(server);
+
+    expect((await team.getLink()).failureReason).toBe('response_invalid');
+  });
+
+  test('lists every computer whatever its optional fields hold', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const value = fc.oneof(
+      fc.jsonValue({ maxDepth: 1 }),
+      fc.constantFrom('\0', '\uD800', -1, 1e308, 2 ** 31, 5e-324),
+    );
+    const state = fc.oneof(fc.constant('running'), value);
+    const fields = fc.record({
+      name: value,
+      state,
+      vcpus: value,
+      memoryGb: value,
+      cpuPct: value,
+      memPct: value,
+      uptimeSeconds: value,
+    });
+    const rows = fc.sample(fields, { seed: 1, numRuns: 200 });
+
+    provider.setListing(rows.map((row, index) => ({ ...row, id: `${index}` })));
+    await advanceAndRunJobs(server);
+
+    expect((await team.listComputers()).computers).toHaveLength(rows.length);
+  });
+});
