@@ -9,7 +9,7 @@ import {
 } from '@wardroom/contracts/computers';
 import { JOB_LEASE_MS } from '@wardroom/server/computers/jobs';
 import { computerActions, providerLinks } from '@wardroom/server/computers/tables';
-import { sweepOverdueJobs } from '@wardroom/server/computers/worker';
+import { sweepOverdueJobs } from '@wardroom/server/computers/sweep';
 import { eq, gte, lte, or } from 'drizzle-orm';
 import { onTestFinished, vi } from 'vitest';
 import { startFakeProvider } from '../../dev/fake-provider/server';

@@ -1,4 +1,5 @@
 import { FAILURE_REASON_MAX_LENGTH } from '@wardroom/contracts/computers';
+import { changeTeamRoleEndpoint } from '@wardroom/contracts/teams';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import {
@@ -53,6 +54,16 @@ test('answers 403 to a member', async () => {
   const { team } = await createLinkedTeam(server);
 
   await expect(team.runAction('render-01', 'stop', team.member)).rejects.toMatchObject({
+    status: 403,
+  });
+});
+
+test('answers 403 to an admin who has just been made a member', async () => {
+  const { team } = await createLinkedTeam(server);
+  const params = { teamId: team.id, memberId: team.admin.id };
+  await team.owner.request(changeTeamRoleEndpoint, { params, body: { role: 'member' } });
+
+  await expect(team.runAction('render-01', 'stop', team.admin)).rejects.toMatchObject({
     status: 403,
   });
 });

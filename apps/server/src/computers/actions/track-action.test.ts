@@ -8,7 +8,8 @@ import {
   TRANSITION_MS,
 } from '../../../../../test/factories/computers';
 import { JOB_LEASE_MS } from '../jobs';
-import { sweepOverdueJobs } from '../worker';
+import { sweepOverdueJobs } from '../sweep';
+import { RUNNER_CONCURRENCY } from '../worker';
 
 const server = await setUpComputersServer();
 
@@ -53,6 +54,25 @@ test('finishes an action whose check never returned, once the lease expires', as
   expect((await team.getComputer('render-02')).state).toBe('running');
 });
 
+test('starts every check although more of them hang than the runner has workers', async () => {
+  const { team, provider } = await createLinkedTeam(server);
+  const names = Array.from({ length: RUNNER_CONCURRENCY + 1 }, (_, index) => `node-${index}`);
+  provider.setListing(names.map(name => ({ id: name, name, state: 'stopped' })));
+  await advanceAndRunJobs(server);
+  provider.overrides.set('GET /tasks/hanging', () => new Promise(() => {}));
+  for (const name of names) {
+    provider.overrides.set(`POST /computers/${name}/start`, () =>
+      Response.json({ taskId: 'hanging' }),
+    );
+    await team.runAction(name, 'start');
+  }
+
+  server.clock.advanceTime(SECOND_MS);
+  await sweepOverdueJobs(server.context);
+
+  await expect.poll(() => provider.countRequests('GET /tasks/hanging')).toBe(names.length);
+});
+
 test('does not time out an action that finished while no check ran', async () => {
   const { team } = await createLinkedTeam(server);
   await team.runAction('render-02', 'start');
@@ -73,6 +93,16 @@ test('keeps the link ok and keeps tracking when a status check fails', async () 
     link: { status: 'ok' },
     computer: { state: 'starting' },
   });
+});
+
+test('times out while the provider is down', async () => {
+  const { team, provider } = await createLinkedTeam(server);
+  await team.runAction('render-01', 'stop');
+  provider.account.isDown = true;
+
+  await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
+
+  expect((await team.getComputer('render-01')).errorReason).toBe('stop_timed_out');
 });
 
 describe('after a timeout', () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@wardroom/contracts/common';
 import {
   LINK_ATTEMPTS_PER_HOUR,
@@ -11,7 +10,7 @@ import { AppError } from '../../app-error';
 import { recordAuditEvent } from '../../audit/audit-log';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { decryptText, encryptText } from '../../encryption/text-cipher';
+import { decryptText } from '../../encryption/text-cipher';
 import { consumeRateLimit } from '../../rate-limits/rate-limits';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
 import { publishListChange } from '../events';
@@ -24,8 +23,9 @@ import {
   type ProviderCredentials,
 } from '../providers/provider-connection';
 import { requireProviderResult } from '../providers/provider-error';
-import { providerLinks, type ProviderLinkRow } from '../tables';
-import { findLink, OK_LINK_STATUS, toProviderLink } from './link-status';
+import { providerLinks } from '../tables';
+import { createLinkRow } from './link-row';
+import { findLink, toProviderLink } from './link-status';
 
 export interface LinkRequest {
   teamId: string;
@@ -53,29 +53,6 @@ async function testCredentials(
   } finally {
     await connection.close();
   }
-}
-
-function createLinkRow(
-  { keyring, clock }: ServerContext,
-  teamId: string,
-  { endpoint, token, pinnedFingerprint }: ProviderCredentials,
-): ProviderLinkRow {
-  const id = randomUUID();
-  const now = clock.now();
-  return {
-    id,
-    teamId,
-    endpoint,
-    pinnedFingerprint,
-    encryptedToken: encryptText(keyring, token, id),
-    ...OK_LINK_STATUS,
-    lastSuccessAt: now,
-    lastViewedAt: now,
-    isRefreshRequested: false,
-    isPolling: false,
-    pollStartedAt: now,
-    nextPollAt: now,
-  };
 }
 
 async function testAndSaveLink(

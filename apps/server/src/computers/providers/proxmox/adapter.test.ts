@@ -126,6 +126,34 @@ describe('actions', () => {
     expect(proxmox.cluster.tasks).toMatchObject([{ node: 'pve2' }]);
   });
 
+  test('finishes an action on a guest that moves to another node meanwhile', async () => {
+    const { team, proxmox } = await createProxmoxTeam(server);
+    await team.runAction('render-02', 'start');
+
+    proxmox.finishTask();
+    proxmox.cluster.guests[1].node = 'pve2';
+    await advanceAndRunJobs(server, 5 * SECOND_MS);
+    await advanceAndRunJobs(server, SECOND_MS);
+
+    expect((await team.getComputer('render-02')).lastAction.outcome).toBe('succeeded');
+  });
+
+  test('shows the reason when the guest was deleted after the last listing', async () => {
+    const { team, proxmox } = await createProxmoxTeam(server);
+    proxmox.cluster.guests = [];
+
+    const { lastAction } = await team.runAction('render-01', 'stop');
+
+    expect(lastAction.failureReason).toBe("Configuration file '101.conf' does not exist");
+  });
+
+  test("fails at once when status 595 says that the guest's node was not reached", async () => {
+    const { team, proxmox } = await createProxmoxTeam(server);
+    proxmox.cluster.offlineNodes = ['pve1'];
+
+    expect((await team.runAction('render-01', 'stop')).lastAction.outcome).toBe('failed');
+  });
+
   test('treats a task that ends with warnings as a success, after one POST', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 

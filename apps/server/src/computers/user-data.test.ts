@@ -1,0 +1,57 @@
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
+import { deleteTeamEndpoint } from '@wardroom/contracts/teams';
+import { expect, test } from 'vitest';
+import { createLinkedTeam, setUpComputersServer } from '../../../../test/factories/computers';
+import { findLink } from './links/link-status';
+import { createComputersUserData } from './user-data';
+
+const server = await setUpComputersServer();
+
+test("destroys the provider token with the owner's account", async () => {
+  const { team } = await createLinkedTeam(server);
+
+  await team.owner.request(deleteAccountEndpoint);
+
+  expect(await team.listComputers(team.admin)).toMatchObject({
+    role: 'owner',
+    link: null,
+    computers: [],
+  });
+});
+
+test('destroys the provider token with the team', async () => {
+  const { team } = await createLinkedTeam(server);
+
+  await team.owner.request(deleteTeamEndpoint, { params: { teamId: team.id } });
+
+  expect(await findLink(server.database, team.id)).toBeUndefined();
+});
+
+test("keeps the link when a member's account is deleted", async () => {
+  const { team } = await createLinkedTeam(server);
+
+  await team.member.request(deleteAccountEndpoint);
+
+  expect((await team.getLink()).status).toBe('ok');
+});
+
+test("keeps a deleted user's action in the activity, without the name", async () => {
+  const { team } = await createLinkedTeam(server);
+  await team.runAction('render-02', 'start', team.admin);
+
+  await team.admin.request(deleteAccountEndpoint);
+
+  const { computers } = await team.listComputers(team.owner);
+  const { lastAction } = computers.find(computer => computer.name === 'render-02');
+  expect(lastAction).toMatchObject({ kind: 'start', actor: { displayName: '' } });
+});
+
+test("exports the user's own actions", async () => {
+  const { team } = await createLinkedTeam(server);
+  await team.runAction('render-02', 'start', team.admin);
+  await team.runAction('render-01', 'stop', team.owner);
+
+  const entries = await createComputersUserData(server.context).exportUser(team.admin.id);
+
+  expect(entries).toMatchObject([{ json: [{ computerName: 'render-02', kind: 'start' }] }]);
+});
