@@ -101,6 +101,7 @@ test('captures a received invite', async ({ openPhone }) => {
   const phone = await openPhone(recipient, { link });
   await phone.getText('Join Harbour Lab').waitFor();
   await captureScreen(phone, 'teams-accept');
+  await captureQueryStates(phone, 'teams-accept', { path: '/invites/lookup', link });
   await phone.getButton('Back').click();
   await phone.openTab('Teams');
   await captureScreen(phone, 'teams-list-invite');

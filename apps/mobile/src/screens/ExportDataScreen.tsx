@@ -10,12 +10,12 @@ import {
 } from '@wardroom/design';
 import Download from 'lucide-react-native/icons/download';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import Share from 'lucide-react-native/icons/share';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FactRow } from '../account/personal-data/FactRow';

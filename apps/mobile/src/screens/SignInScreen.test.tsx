@@ -8,6 +8,7 @@ import {
 } from '@wardroom/contracts/auth';
 import { createFakeCapabilities } from '../../../../test/app/fake-capabilities';
 import { createFakeServer, TEST_ACCOUNT } from '../../../../test/app/fake-server';
+import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 import { TEST_TOKENS } from '../../../../test/app/test-services';
 
@@ -26,41 +27,41 @@ async function renderSignIn({ account = TEST_ACCOUNT, platformSignIn = null } = 
   };
 }
 
-async function submitEmail(user, email) {
+async function submitEmail(email) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
 async function renderCodeScreen() {
   const app = await renderSignIn();
-  await submitEmail(app.user, ' Maya@Example.com ');
+  await submitEmail(' Maya@Example.com ');
   return { ...app, codeField: await screen.findByLabelText('Six-digit code') };
 }
 
 describe('Sign-in', () => {
   it('sends no code to an invalid address', async () => {
-    const { user, sendCode } = await renderSignIn();
+    const { sendCode } = await renderSignIn();
 
-    await submitEmail(user, 'maya@');
+    await submitEmail('maya@');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
     expect(sendCode).not.toHaveBeenCalled();
   });
 
   it('keeps the address and offers Retry after a network failure', async () => {
-    const { user, capabilities } = await renderSignIn();
+    const { capabilities } = await renderSignIn();
     act(() => capabilities.network.isOnline.setValue(false));
 
-    await submitEmail(user, 'maya@example.com');
+    await submitEmail('maya@example.com');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
   });
 
   it('states the limits of the privacy claims', async () => {
-    const { user } = await renderSignIn();
+    await renderSignIn();
 
-    await user.press(screen.getByRole('button', { name: 'How Wardroom handles your data' }));
+    await pressButton('How Wardroom handles your data');
 
     expect(screen.getByText('Not end-to-end encrypted')).toBeOnTheScreen();
     expect(screen.getByText(/Wardroom isn’t certified/)).toBeOnTheScreen();
@@ -97,22 +98,22 @@ describe('the code screen', () => {
   );
 
   it('retries the same code after a network failure', async () => {
-    const { user, codeField, verifyCode } = await renderCodeScreen();
+    const { codeField, verifyCode } = await renderCodeScreen();
     verifyCode.mockRejectedValueOnce(new Error('connection reset'));
     fireEvent.changeText(codeField, '123456');
 
-    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
   });
 
   it('sends a new code after the resend delay', async () => {
-    const { user, sendCode } = await renderCodeScreen();
+    const { sendCode } = await renderCodeScreen();
     const clock = jest
       .spyOn(Date, 'now')
       .mockReturnValue(Date.now() + SIGN_IN_CODE_RESEND_DELAY_MS);
 
-    await user.press(await screen.findByRole('button', { name: 'Send a new code' }));
+    await pressButton('Send a new code');
     clock.mockRestore();
 
     expect(await screen.findByText('We sent you a new code')).toBeOnTheScreen();
@@ -133,20 +134,20 @@ describe('platform sign-in', () => {
   });
 
   it("pre-fills Profile setup with the platform's name", async () => {
-    const { user } = await renderSignIn({ account: NEW_ACCOUNT, platformSignIn });
+    await renderSignIn({ account: NEW_ACCOUNT, platformSignIn });
 
-    await user.press(screen.getByRole('button', { name: 'Continue with Google' }));
+    await pressButton('Continue with Google');
 
     expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Maya Berg');
   });
 
   it('sends a code when the address is not proven', async () => {
-    const { user, server } = await renderSignIn({ platformSignIn });
+    const { server } = await renderSignIn({ platformSignIn });
     server.rejectRequest(platformSignInEndpoint, 'email_code_required', {
       email: 'maya@example.com',
     });
 
-    await user.press(screen.getByRole('button', { name: 'Continue with Google' }));
+    await pressButton('Continue with Google');
 
     expect(await screen.findByText(/We sent a code to maya@example.com/)).toBeOnTheScreen();
   });
@@ -154,10 +155,10 @@ describe('platform sign-in', () => {
 
 describe('Profile setup', () => {
   async function submitName(displayName) {
-    const { user, server } = await renderApp({ server: createFakeServer(NEW_ACCOUNT) });
+    const { server } = await renderApp({ server: createFakeServer(NEW_ACCOUNT) });
     const updateAccount = server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
     fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
-    await user.press(screen.getByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
     return updateAccount;
   }
 
@@ -190,9 +191,9 @@ it('returns to the signed-in app when Retry reaches the keychain', async () => {
   const server = createFakeServer();
   const capabilities = createFakeCapabilities(server);
   capabilities.keychain.readSecret.mockRejectedValueOnce(new Error('keychain unavailable'));
-  const { user } = await renderApp({ server, capabilities });
+  await renderApp({ server, capabilities });
 
-  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { Row, spacing, Text, Touchable } from '@wardroom/design';
+import { Column, Row, spacing, Text, Touchable } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { UserAvatar } from '../../attachments/UserAvatar';
@@ -16,9 +16,11 @@ export function PersonRow({ profile, onPress, children }: PersonRowProps): React
     <Row gap="sm" justify="flex-end" style={styles.row}>
       <Touchable onPress={() => onPress()} style={styles.person}>
         <UserAvatar profile={profile} size={44} />
-        <Text variant="heading" numberOfLines={2} style={styles.name}>
-          {profile.displayName}
-        </Text>
+        <Column isFlexible>
+          <Text variant="heading" numberOfLines={2}>
+            {profile.displayName}
+          </Text>
+        </Column>
       </Touchable>
       {children}
     </Row>
@@ -34,5 +36,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  name: { flex: 1 },
 });
