@@ -1,0 +1,85 @@
+import { createEmailAddress } from '../factories/auth';
+import { createDirectChat, postMessages } from './support/chat';
+import { expect, test } from './support/fixtures';
+import { createSavedReceipt } from './support/receipts';
+import { completeProfileSetup, signInWithCode } from './support/sign-in';
+import { createUser } from './support/stack';
+
+/** Opens the phone of a user with a chat and a receipt, and waits until both are stored on it. */
+async function openUsedPhone(openPhone) {
+  const { user, peer, conversationId } = await createDirectChat();
+  await postMessages(user, conversationId, ['What is the door code?']);
+  await postMessages(peer, conversationId, ['It is 4711']);
+  await createSavedReceipt(user, { merchant: 'Harbour Bistro' });
+  const phone = await openPhone(user);
+  await phone.getText('It is 4711').waitFor();
+  await phone.openTab('Receipts');
+  await phone.getText('Harbour Bistro').waitFor();
+  return { user, phone };
+}
+
+async function expectNoChatsOrReceipts(phone) {
+  await expect(phone.getText('No conversations yet')).toBeVisible();
+  await phone.openTab('Receipts');
+  await expect(phone.getText('Scan your first receipt')).toBeVisible();
+}
+
+test(
+  'leads a new e-mail through Profile setup to empty Chats',
+  { tag: '@acceptance-01' },
+  async ({ openPhone }) => {
+    const phone = await openPhone();
+
+    await signInWithCode(phone, createEmailAddress());
+    await expect(phone.getText('Set up your profile')).toBeVisible();
+    await completeProfileSetup(phone, 'Ada Novak');
+
+    await expect(phone.getText('No conversations yet')).toBeVisible();
+  },
+);
+
+test(
+  "gives a deleted account's e-mail a fresh profile",
+  { tag: '@acceptance-12' },
+  async ({ openPhone }) => {
+    const { user, phone } = await openUsedPhone(openPhone);
+
+    await phone.openTab('Settings');
+    await phone.getButton('Delete account').click();
+    await phone.getButton('Delete my account').click();
+    await phone.getButton('Delete account').click();
+    await expect(phone.getText('Your account is deleted')).toBeVisible();
+    await phone.getButton('Done').click();
+    await signInWithCode(phone, user.email);
+
+    await expect(phone.app.getByLabel('Display name')).toHaveValue('');
+    await completeProfileSetup(phone, 'Robin Again');
+    await expectNoChatsOrReceipts(phone);
+  },
+);
+
+test('shows the next user no chats or receipts of the previous one', async ({ openPhone }) => {
+  const { phone } = await openUsedPhone(openPhone);
+  const nextUser = await createUser();
+
+  await phone.openTab('Settings');
+  await phone.getButton('Sign out').click();
+  await phone.sheet.getByRole('button', { name: 'Sign out' }).click();
+  await signInWithCode(phone, nextUser.email);
+
+  await expectNoChatsOrReceipts(phone);
+});
+
+test('signs a device out from another one', async ({ openPhone }) => {
+  const login = { email: createEmailAddress() };
+  const lostPhone = await openPhone(login);
+  await completeProfileSetup(lostPhone, 'Ada Novak');
+  const phone = await openPhone(login);
+
+  await phone.openTab('Settings');
+  await phone.getButton('Signed-in devices').click();
+  await phone.getButton(/^Sign out ./).click();
+  await phone.sheet.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(lostPhone.getText(/^You’ve been signed out/)).toBeVisible();
+});
