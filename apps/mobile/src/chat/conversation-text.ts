@@ -1,23 +1,33 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 import { getDisplayName, getFirstName } from '../account/display-name';
 import { i18n } from '../i18n/i18n';
+import type { Draft } from './draft';
 import { findPeer, findSender, type ConversationDetails } from './local-conversation';
 import type { LocalMessage } from './local-message';
+
+type NamedAttachment = Pick<Attachment, 'kind' | 'name'>;
 
 export function getConversationTitle(conversation: ConversationDetails, userId: string): string {
   return conversation.name ?? getDisplayName(findPeer(conversation, userId));
 }
 
-export function getAttachmentLabel({ kind, name }: Pick<Attachment, 'kind' | 'name'>): string {
+export function getAttachmentLabel({ kind, name }: NamedAttachment): string {
   return kind === 'document' ? name : i18n.t(`chat.preview.${kind}`);
 }
 
-/** The message's text on one line, or else a name for its attachment. */
+/** `text` on one line, or else a name for `attachment`. */
+function summarizeContent(text: string, attachment: NamedAttachment | null): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  return line === '' && attachment ? getAttachmentLabel(attachment) : line;
+}
+
+export function summarizeDraft({ text, attachment }: Draft): string {
+  return summarizeContent(text, attachment);
+}
+
 export function summarizeMessage(message: LocalMessage): string {
   if (message.state === 'deleted') return i18n.t('chat.messages.deleted');
-  const attachment = message.attachment ?? message.localAttachment;
-  if (message.body !== '' || !attachment) return message.body.replace(/\s+/g, ' ');
-  return getAttachmentLabel(attachment);
+  return summarizeContent(message.body, message.attachment ?? message.localAttachment);
 }
 
 /** The summary, after its sender's name unless the conversation's title already gives it. */

@@ -3,8 +3,8 @@ import { MESSAGE_STATES, type Message } from '@wardroom/contracts/chat';
 import { z } from 'zod';
 import { localAttachmentSchema } from '../attachments/local-attachment';
 
-/** Larger than any timestamp, so that unsent messages sort last whatever the phone's clock says. */
-export const UNSENT_SORT_OFFSET = 1e14;
+/** Larger than any timestamp, so that pending messages sort last whatever the phone's clock says. */
+export const PENDING_SORT_OFFSET = 1e14;
 
 export const localMessageSchema = z.object({
   localId: z.string(),
@@ -64,8 +64,9 @@ export function isStaleCopy(incoming: LocalMessage, stored: LocalMessage): boole
   return STATE_RANKS[incoming.state] < STATE_RANKS[stored.state];
 }
 
+/** A failed message keeps its time, so that it does not stay the conversation's last message. */
 export function getSortKey(message: LocalMessage): number {
-  return message.createdAtMs + (isUnsent(message) ? UNSENT_SORT_OFFSET : 0);
+  return message.createdAtMs + (message.state === 'pending' ? PENDING_SORT_OFFSET : 0);
 }
 
 /** Oldest first. */

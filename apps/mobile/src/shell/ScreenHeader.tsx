@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Column, IconButton, Row, spacing, Text } from '@wardroom/design';
+import { Column, IconButton, Row, spacing, Text, Touchable } from '@wardroom/design';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,8 @@ interface ScreenHeaderProps {
   subtitle?: string;
   /** An avatar before the title. */
   leading?: ReactNode;
+  /** A larger target for an action that one of the header's buttons also offers. */
+  onPressTitle?: () => void;
   /** Icon buttons or a chip after the title. */
   children?: ReactNode;
 }
@@ -19,6 +21,7 @@ export function ScreenHeader({
   title,
   subtitle,
   leading,
+  onPressTitle,
   children,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +29,13 @@ export function ScreenHeader({
   return (
     <Row style={styles.header}>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Row gap="sm" isFlexible style={styles.titles}>
+      <Touchable
+        accessible={false}
+        role="none"
+        disabled={!onPressTitle}
+        onPress={onPressTitle}
+        style={styles.titles}
+      >
         {leading}
         <Column isFlexible>
           {Boolean(title) && (
@@ -40,7 +49,7 @@ export function ScreenHeader({
             </Text>
           )}
         </Column>
-      </Row>
+      </Touchable>
       {children}
     </Row>
   );
@@ -48,5 +57,12 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingRight: spacing.xs },
-  titles: { paddingRight: spacing.sm },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    paddingRight: spacing.sm,
+  },
 });

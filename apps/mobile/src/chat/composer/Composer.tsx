@@ -11,7 +11,7 @@ import { deleteLocalAttachment } from '../../attachments/attachment-cache';
 import type { LocalAttachment } from '../../attachments/local-attachment';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
-import { EMPTY_DRAFT, type Draft } from '../draft';
+import { EMPTY_DRAFT, isEmptyDraft, type Draft } from '../draft';
 import { AttachButton } from './AttachButton';
 import { CharacterCounter } from './CharacterCounter';
 import { DraftAttachment } from './DraftAttachment';
@@ -45,7 +45,6 @@ export function Composer({
   const showError = useShowError();
   const [draft, updateDraft] = useDraft(draftKey);
   const characterCount = countCharacters(draft.text.trim());
-  const isEmpty = characterCount === 0 && !draft.attachment;
 
   async function sendDraft(): Promise<void> {
     // Cleared first, so that a second tap cannot send it twice.
@@ -95,7 +94,7 @@ export function Composer({
               icon={ArrowUp}
               variant="primary"
               label={t('chat.composer.send')}
-              isDisabled={isDisabled || isEmpty || characterCount > MESSAGE_MAX_LENGTH}
+              isDisabled={isDisabled || isEmptyDraft(draft) || characterCount > MESSAGE_MAX_LENGTH}
               onPress={() => void sendDraft()}
             />
           )}

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { readPreference, writePreference } from '../../database/preferences';
-import { EMPTY_DRAFT, getDraftPreference, type Draft } from '../draft';
+import { EMPTY_DRAFT, readDrafts, writeDraft, type Draft, type DraftsByKey } from '../draft';
 import { runInBackground, runWriter } from '../engine/context';
 import { useChatEngine } from '../use-chat-engine';
 
@@ -11,17 +10,14 @@ export function useDraft(draftKey: string): [Draft, (fields: Partial<Draft>) => 
   const [draft, setDraft] = useState<Draft>();
 
   useEffect(() => {
-    const restoreDraft = (stored: Draft): void => setDraft(typed => typed ?? stored);
-    runInBackground(
-      engine,
-      readPreference(database, getDraftPreference(draftKey)).then(restoreDraft),
-    );
+    const restoreDraft = (drafts: DraftsByKey): void =>
+      setDraft(typed => typed ?? drafts[draftKey]);
+    runInBackground(engine, readDrafts(database).then(restoreDraft));
   }, [engine, database, draftKey]);
 
   useEffect(() => {
     if (!draft) return;
-    const saveDraft = (): Promise<void> =>
-      writePreference(database, getDraftPreference(draftKey), draft);
+    const saveDraft = (): Promise<void> => writeDraft(database, draftKey, draft);
     runInBackground(engine, runWriter(engine, saveDraft));
   }, [engine, database, draftKey, draft]);
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { IconButton } from '@wardroom/design';
+import { createThemedStyles, IconButton } from '@wardroom/design';
 import Info from 'lucide-react-native/icons/info';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { PersonSheet } from '../../discovery/PersonSheet';
 import { ScreenHeader } from '../../shell/ScreenHeader';
@@ -18,36 +19,44 @@ export const ConversationHeader = memo(function ConversationHeader({
   conversation,
 }: ConversationHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const userId = useAccount().id;
   const [isProfileOpen, setIsProfileOpen] = useState(false);
   const isGroup = conversation.kind === 'group';
   const peer = findPeer(conversation, userId);
   const memberCount = t('chat.conversation.memberCount', { count: conversation.members.length });
+  const hasDetails = conversation.sendPermission !== 'peer_deleted';
+
+  function openDetails(): void {
+    if (isGroup) navigation.navigate('GroupInfo', { conversationId: conversation.id });
+    else setIsProfileOpen(true);
+  }
+
   return (
-    <ScreenHeader
-      title={getConversationTitle(conversation, userId)}
-      subtitle={isGroup ? memberCount : undefined}
-      leading={<ConversationAvatar conversation={conversation} size={36} />}
-    >
-      {isGroup && (
-        <IconButton
-          icon={Info}
-          label={t('chat.conversation.groupInfo')}
-          onPress={() => navigation.navigate('GroupInfo', { conversationId: conversation.id })}
-        />
-      )}
-      {!isGroup && conversation.sendPermission !== 'peer_deleted' && (
-        <IconButton
-          icon={Info}
-          label={t('chat.conversation.profile')}
-          onPress={() => setIsProfileOpen(true)}
-        />
-      )}
+    <View style={styles.header}>
+      <ScreenHeader
+        title={getConversationTitle(conversation, userId)}
+        subtitle={isGroup ? memberCount : undefined}
+        leading={<ConversationAvatar conversation={conversation} size={36} />}
+        onPressTitle={hasDetails ? openDetails : undefined}
+      >
+        {hasDetails && (
+          <IconButton
+            icon={Info}
+            label={t(isGroup ? 'chat.conversation.groupInfo' : 'chat.conversation.profile')}
+            onPress={openDetails}
+          />
+        )}
+      </ScreenHeader>
       <PersonSheet
         profile={isProfileOpen && peer ? peer : null}
         onClose={() => setIsProfileOpen(false)}
       />
-    </ScreenHeader>
+    </View>
   );
 });
+
+const useStyles = createThemedStyles(colors => ({
+  header: { borderBottomWidth: 1, borderBottomColor: colors.border },
+}));

@@ -4,7 +4,6 @@ import Hand from 'lucide-react-native/icons/hand';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonSheet } from '../../discovery/PersonSheet';
-import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { getConversationTitle } from '../conversation-text';
 import { findSender, type LocalConversation } from '../local-conversation';
 import type { GroupedMessage } from '../messages/message-items';
@@ -13,7 +12,9 @@ import { useMessageHistory } from '../messages/use-message-history';
 import { useChatEngine } from '../use-chat-engine';
 import { useConversationDetails } from '../use-conversations';
 import { MessageActions } from './MessageActions';
+import { BlockedMessagesNotice } from './MessageNotices';
 import { MessageRow } from './MessageRow';
+import { useBlockedMessages } from './use-blocked-messages';
 import { useInitialUnreadRange, useReadTracking } from './use-read-tracking';
 
 interface ConversationMessagesProps {
@@ -29,8 +30,11 @@ export function ConversationMessages({
   const { t } = useTranslation();
   const { userId } = useChatEngine();
   const details = useConversationDetails(conversation);
-  const blockedUserIds = useBlockedUserIds();
   const history = useMessageHistory(conversation);
+  const { listedMessages, isCollapsed, revealSender } = useBlockedMessages(
+    details,
+    history.messages,
+  );
   const unreadRange = useInitialUnreadRange(conversation, history.messages);
   useReadTracking(conversation, history.messages);
   const [selectedLocalId, setSelectedLocalId] = useState<string | null>(null);
@@ -43,17 +47,19 @@ export function ConversationMessages({
       const sender = needsSender
         ? (findSender(details, senderId) ?? { id: senderId, displayName: '', avatarId: null })
         : undefined;
+      if (sender && isCollapsed(item.message)) {
+        return <BlockedMessagesNotice onReveal={() => revealSender(sender.id)} />;
+      }
       return (
         <MessageRow
           {...item}
           sender={sender}
-          isSenderBlocked={needsSender && blockedUserIds.has(senderId)}
           onSelectMessage={setSelectedLocalId}
           onSelectSender={setSelectedProfile}
         />
       );
     },
-    [details, userId, blockedUserIds],
+    [details, userId, isCollapsed, revealSender],
   );
 
   if (history.messages?.length === 0 && !history.hasOlderMessages) {
@@ -70,9 +76,9 @@ export function ConversationMessages({
   return (
     <>
       <MessageList
-        history={history}
+        history={{ ...history, messages: listedMessages }}
         renderMessage={renderMessage}
-        unreadRange={unreadRange}
+        unreadRange={writtenCount === 0 ? unreadRange : undefined}
         scrollToEndKey={writtenCount}
       />
       <MessageActions

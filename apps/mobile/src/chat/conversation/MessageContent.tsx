@@ -29,16 +29,15 @@ export function MessageContent(props: MessageContentProps): ReactElement {
   return <MessageText {...props} />;
 }
 
-function DeletedMessage({ message, isOutgoing }: MessageContentProps): ReactElement {
+function DeletedMessage({ message }: MessageContentProps): ReactElement {
   const { t } = useTranslation();
-  const color = isOutgoing ? 'white' : 'muted';
   return (
     <Row gap="sm">
-      <Icon glyph={Ban} size={14} color={color} />
-      <Text color={color} style={styles.deletedText}>
+      <Icon glyph={Ban} size={14} color="muted" />
+      <Text color="muted" style={styles.deletedText}>
         {t('chat.messages.deleted')}
       </Text>
-      <MessageStatus message={message} isOutgoing={isOutgoing} />
+      <MessageStatus message={message} isOutgoing={false} />
     </Row>
   );
 }

@@ -30,8 +30,8 @@ export function FailureNotice({ message }: { message: LocalMessage }): ReactElem
   );
 }
 
-/** Stands in for a blocked person's message in a group. */
-export function BlockedMessageNotice({ onReveal }: { onReveal: () => void }): ReactElement {
+/** Stands in for a blocked person's consecutive messages in a group. */
+export function BlockedMessagesNotice({ onReveal }: { onReveal: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="sm" style={styles.notice}>

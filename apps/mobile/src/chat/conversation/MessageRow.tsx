@@ -1,6 +1,6 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { Column, getIdentityTone, Row, Text, Touchable } from '@wardroom/design';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getFirstName } from '../../account/display-name';
@@ -9,12 +9,11 @@ import { Bubble } from '../messages/Bubble';
 import type { GroupedMessage } from '../messages/message-items';
 import { useChatEngine } from '../use-chat-engine';
 import { MessageContent } from './MessageContent';
-import { BlockedMessageNotice, FailureNotice } from './MessageNotices';
+import { FailureNotice } from './MessageNotices';
 
 interface MessageRowProps extends GroupedMessage {
   /** Set for another person's message in a group. */
   sender?: PublicProfile;
-  isSenderBlocked: boolean;
   onSelectMessage: (localId: string) => void;
   onSelectSender: (sender: PublicProfile) => void;
 }
@@ -27,14 +26,11 @@ export function MessageRow({
   isFirstInGroup,
   isLastInGroup,
   sender,
-  isSenderBlocked,
   onSelectMessage,
   onSelectSender,
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const { services, userId } = useChatEngine();
-  // An id and not a flag, because the list reuses this component for other messages.
-  const [revealedLocalId, setRevealedLocalId] = useState<string>();
   const isOutgoing = message.senderId === userId;
 
   function selectMessage(): void {
@@ -42,9 +38,6 @@ export function MessageRow({
     onSelectMessage(message.localId);
   }
 
-  if (isSenderBlocked && revealedLocalId !== message.localId) {
-    return <BlockedMessageNotice onReveal={() => setRevealedLocalId(message.localId)} />;
-  }
   return (
     <Row gap="sm" align="flex-end">
       {sender && (
@@ -62,7 +55,12 @@ export function MessageRow({
         </View>
       )}
       <Column isFlexible>
-        <Bubble isOutgoing={isOutgoing} hasTail={isLastInGroup} onLongPress={selectMessage}>
+        <Bubble
+          isOutgoing={isOutgoing}
+          isOutlined={message.state === 'deleted'}
+          hasTail={isLastInGroup}
+          onLongPress={selectMessage}
+        >
           {sender && isFirstInGroup && (
             <Text
               variant="caption"

@@ -31,7 +31,7 @@ export function useReadTracking(
   }, [engine, isVisible, id]);
 }
 
-/** The messages that were unread when the conversation opened. */
+/** The messages that were unread when the conversation opened, once the first of them is loaded. */
 export function useInitialUnreadRange(
   conversation: LocalConversation,
   messages: LocalMessage[] = [],
@@ -40,5 +40,7 @@ export function useInitialUnreadRange(
   const [{ lastReadAtMs, unreadCount }] = useState(conversation);
   if (unreadCount === 0) return undefined;
   const firstUnread = messages.find(message => isUnread(message, userId, lastReadAtMs));
-  return firstUnread && { firstLocalId: firstUnread.localId, count: unreadCount };
+  const isTruncated = firstUnread === messages[0] && messages.length < unreadCount;
+  if (!firstUnread || isTruncated) return undefined;
+  return { firstLocalId: firstUnread.localId, count: unreadCount };
 }

@@ -10,7 +10,7 @@ import {
   sortConversations,
   type LocalConversation,
 } from '../local-conversation';
-import { toLocalMessage, UNSENT_SORT_OFFSET } from '../local-message';
+import { toLocalMessage, PENDING_SORT_OFFSET } from '../local-message';
 import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
@@ -80,7 +80,7 @@ export async function prefetchRecentHistory(context: ChatContext): Promise<void>
   const records = await getConversationCollection(context.services.database).query().fetch();
   const conversations = sortConversations(records.map(record => record.value));
   for (const { id } of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
-    const page = await findStoredPage(context, id, UNSENT_SORT_OFFSET, HISTORY_PAGE_SIZE);
+    const page = await findStoredPage(context, id, PENDING_SORT_OFFSET, HISTORY_PAGE_SIZE);
     if (context.isStopped) return;
     if (!page.isComplete) await fetchOlderMessages(context, id);
   }

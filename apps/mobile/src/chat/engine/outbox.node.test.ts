@@ -128,9 +128,20 @@ it('fails a refused message without blocking the next one', async () => {
   await device.sendMessage(conversation, 'accepted');
 
   expect(await device.listMessages(conversation)).toMatchObject([
-    { body: 'accepted', state: 'sent' },
     { body: 'refused', state: 'failed', failureCode: 'message_not_allowed' },
+    { body: 'accepted', state: 'sent' },
   ]);
+});
+
+it('previews a message that arrives after a failed one', async () => {
+  const { device, server, conversation } = await startDeviceWithConversation();
+  refuseNextSend(server, 'message_not_allowed');
+  await device.sendMessage(conversation, 'refused');
+
+  conversation.addMessage(TOMAS, 'later');
+  await advanceTime();
+
+  expect((await device.getConversation(conversation)).lastMessage.body).toBe('later');
 });
 
 it('keeps the clientId on Retry', async () => {

@@ -3,8 +3,7 @@ import type { Conversation } from '@wardroom/contracts/chat';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
 import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
 import { getConversationCollection, getMessageCollection } from '../../database/chat/queries';
-import { readPreference, writePreference } from '../../database/preferences';
-import { EMPTY_DRAFT, getDraftPreference } from '../draft';
+import { EMPTY_DRAFT, readDrafts, writeDraft } from '../draft';
 import { selectFormerMembers, type LocalConversation } from '../local-conversation';
 import { isUnread, toLocalMessage } from '../local-message';
 import { runWriter, type ChatContext } from './context';
@@ -64,9 +63,9 @@ export async function removeConversation(
 
     // The rows go last, so that the next sync repeats a removal that was interrupted.
     for (const record of messageRecords) await deleteUnusedFiles(services, record.value);
-    const draft = await readPreference(database, getDraftPreference(conversationId));
-    if (draft.attachment) await deleteLocalAttachment(services, draft.attachment);
-    await writePreference(database, getDraftPreference(conversationId), EMPTY_DRAFT);
+    const draft = (await readDrafts(database))[conversationId];
+    if (draft?.attachment) await deleteLocalAttachment(services, draft.attachment);
+    await writeDraft(database, conversationId, EMPTY_DRAFT);
     await database.batch(
       [...records.values(), ...messageRecords].map(record => record.prepareDestroyPermanently()),
     );

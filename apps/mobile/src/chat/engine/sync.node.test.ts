@@ -16,6 +16,19 @@ afterEach(() => jest.clearAllTimers());
 
 const GROUP = { kind: 'group', name: 'Launch crew', members: [MAYA, TOMAS, PRIYA] };
 
+it('moves the conversation with a new message to the top', async () => {
+  const { chatServer, device, conversation } = await startDeviceWithConversation();
+  const group = chatServer.createConversation(GROUP);
+  conversation.addMessage(TOMAS, 'earlier');
+  await advanceTime();
+
+  group.addMessage(PRIYA, 'later');
+  await advanceTime();
+
+  const conversationIds = device.engine.conversations.getValue().map(({ id }) => id);
+  expect(conversationIds).toEqual([group.id, conversation.id]);
+});
+
 describe('missed messages', () => {
   it('stores 120 missed messages once and in order when the next arrives live', async () => {
     const { device, server, conversation } = await startDeviceWithConversation();

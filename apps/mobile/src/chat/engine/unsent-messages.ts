@@ -1,10 +1,15 @@
 import { v4 as createUuid } from 'uuid';
-import { findMessage } from '../../database/chat/queries';
+import { findConversation, findMessage } from '../../database/chat/queries';
 import type { Draft } from '../draft';
-import { getLastActivityMs } from '../local-conversation';
+import { getLastActivityMs, type LocalConversation } from '../local-conversation';
 import { getLocalId, isUnsent, type LocalMessage } from '../local-message';
 import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
+
+/** Keeps the order written when the phone's clock is behind or moves back. */
+function getNextMessageTimeMs(conversation: LocalConversation): number {
+  return Math.max(Date.now(), getLastActivityMs(conversation) + 1);
+}
 
 /** Stores a pending message, which the outbox then sends. */
 export async function enqueueMessage(
@@ -25,8 +30,7 @@ export async function enqueueMessage(
         localAttachment: attachment,
         state: 'pending',
         failureCode: null,
-        // Keeps the order written when the phone's clock is behind or moves back.
-        createdAtMs: Math.max(Date.now(), getLastActivityMs(conversation) + 1),
+        createdAtMs: getNextMessageTimeMs(conversation),
       },
     ],
   }));
@@ -45,8 +49,11 @@ export async function updateUnsentMessage(
 }
 
 /** Keeps the `clientId`. A file is uploaded again, because the server purges unattached uploads. */
-export function retryMessage(context: ChatContext, message: LocalMessage): Promise<void> {
-  return updateUnsentMessage(context, message, {
+export async function retryMessage(context: ChatContext, message: LocalMessage): Promise<void> {
+  const conversation = await findConversation(context.services.database, message.conversationId);
+  if (!conversation) return;
+  await updateUnsentMessage(context, message, {
+    createdAtMs: getNextMessageTimeMs(conversation),
     state: 'pending',
     failureCode: null,
     attachment: null,

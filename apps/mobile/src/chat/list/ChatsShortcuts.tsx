@@ -4,18 +4,22 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AssistantCard } from '../../assistant/AssistantCard';
 import { useIncomingRequestCount } from '../../discovery/use-requests';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { useStore } from '../../state/store';
 import { useChatEngine } from '../use-chat-engine';
 
+/** On a narrower screen, the pills' icons would push the Requests badge out of view. */
+const MIN_WIDTH_FOR_ICONS = 380;
+
 /** Everything above the conversations: the pills, the offline banner and the assistant. */
 export const ChatsShortcuts = memo(function ChatsShortcuts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestCount = useIncomingRequestCount();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const { sync } = useChatEngine();
   const { syncedAtMs, error } = useStore(sync.status);
   const refetch = (): Promise<void> => sync.syncAllConversations();
@@ -23,12 +27,12 @@ export const ChatsShortcuts = memo(function ChatsShortcuts(): ReactElement {
     <Column gap="md" style={styles.shortcuts}>
       <PillRow>
         <Pill
-          icon={MessageCircle}
+          icon={hasIcons ? MessageCircle : undefined}
           label={t('chat.list.newChat')}
           onPress={() => navigation.navigate('NewChat')}
         />
         <Pill
-          icon={Users}
+          icon={hasIcons ? Users : undefined}
           label={t('chat.list.newGroup')}
           onPress={() => navigation.navigate('NewGroup')}
         />

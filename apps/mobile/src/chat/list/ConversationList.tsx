@@ -9,11 +9,12 @@ import { PullToRefresh } from '../../shell/PullToRefresh';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { useStore } from '../../state/store';
 import { getConversationTitle } from '../conversation-text';
-import { isListedConversation } from '../local-conversation';
+import { isListedConversation, type LocalConversation } from '../local-conversation';
 import { useChatEngine } from '../use-chat-engine';
 import { ChatsEmptyState } from './ChatsEmptyState';
 import { ChatsShortcuts } from './ChatsShortcuts';
 import { ConversationRow, ROW_AVATAR_SIZE } from './ConversationRow';
+import { useDrafts } from './use-drafts';
 
 interface ConversationListProps {
   searchText: string;
@@ -26,17 +27,15 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
   const { t } = useTranslation();
   const engine = useChatEngine();
   const blockedUserIds = useBlockedUserIds();
+  const drafts = useDrafts();
   const conversations = useStore(engine.conversations);
   if (!conversations) return null;
 
   const normalizedText = normalizeSearchText(searchText);
-  const matches = conversations
-    .filter(isListedConversation)
-    .filter(conversation =>
-      normalizeSearchText(getConversationTitle(conversation, engine.userId)).includes(
-        normalizedText,
-      ),
-    );
+  const isMatch = (conversation: LocalConversation): boolean =>
+    normalizedText === '' ||
+    normalizeSearchText(getConversationTitle(conversation, engine.userId)).includes(normalizedText);
+  const matches = conversations.filter(isListedConversation).filter(isMatch);
 
   if (matches.length === 0 && normalizedText !== '') {
     return (
@@ -60,7 +59,11 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
       data={matches}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <ConversationRow conversation={item} blockedUserIds={blockedUserIds} />
+        <ConversationRow
+          conversation={item}
+          draft={drafts?.[item.id]}
+          blockedUserIds={blockedUserIds}
+        />
       )}
       ListHeaderComponent={normalizedText === '' ? <ChatsShortcuts /> : null}
       refreshControl={<PullToRefresh onRefresh={() => engine.sync.syncAllConversations()} />}

@@ -9,12 +9,14 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { formatTimeOrDay } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
-import { formatPreview, getConversationTitle } from '../conversation-text';
+import { formatPreview, getConversationTitle, summarizeDraft } from '../conversation-text';
 import { ConversationAvatar } from '../ConversationAvatar';
+import type { Draft } from '../draft';
 import { getLastActivityMs, type LocalConversation } from '../local-conversation';
 
 interface ConversationRowProps {
   conversation: LocalConversation;
+  draft?: Draft;
   blockedUserIds: ReadonlySet<string>;
 }
 
@@ -22,6 +24,7 @@ export const ROW_AVATAR_SIZE = 52;
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
+  draft,
   blockedUserIds,
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
@@ -31,13 +34,15 @@ export const ConversationRow = memo(function ConversationRow({
   const title = getConversationTitle(conversation, userId);
   const time = formatTimeOrDay(getLastActivityMs(conversation), useNow(MINUTE_MS));
   const hasUnread = unreadCount > 0;
-  const state = lastMessage?.state;
+  const showsDraft = draft !== undefined && !hasUnread;
+  const state = showsDraft ? undefined : lastMessage?.state;
 
   function getPreview(): string {
+    if (showsDraft) return summarizeDraft(draft);
     if (!lastMessage) return t('chat.preview.empty');
     const isCollapsed = kind === 'group' && blockedUserIds.has(lastMessage.senderId ?? '');
     return isCollapsed
-      ? t('chat.messages.blocked')
+      ? t('chat.preview.blocked')
       : formatPreview(conversation, lastMessage, userId);
   }
 
@@ -46,6 +51,7 @@ export const ConversationRow = memo(function ConversationRow({
     title,
     hasUnread && t('chat.list.unreadCount', { count: unreadCount }),
     (state === 'pending' || state === 'failed') && t(`chat.messages.${state}`),
+    showsDraft && t('chat.preview.draft'),
     preview,
     time,
   ];
@@ -73,6 +79,11 @@ export const ConversationRow = memo(function ConversationRow({
         <Row gap="xs" style={styles.previewLine}>
           {state === 'pending' && <Icon glyph={Clock} size={14} color="muted" />}
           {state === 'failed' && <Icon glyph={CircleAlert} size={14} color="danger" />}
+          {showsDraft && (
+            <Text color="accent" weight="medium">
+              {t('chat.preview.draft')}
+            </Text>
+          )}
           <Text color="muted" numberOfLines={1} style={styles.flexible}>
             {preview}
           </Text>

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 interface BubbleProps {
   isOutgoing: boolean;
+  /** Without a fill, for a message that has no content. */
+  isOutlined?: boolean;
   /** The square corner that ends a group of bubbles. */
   hasTail?: boolean;
   onLongPress?: () => void;
@@ -16,14 +18,16 @@ const TAIL_RADIUS = 6;
 /** Aligns itself to its sender's side of a column. */
 export function Bubble({
   isOutgoing,
+  isOutlined,
   hasTail = true,
   onLongPress,
   children,
 }: BubbleProps): ReactElement {
   const styles = useStyles();
-  const style = isOutgoing
-    ? [styles.bubble, styles.outgoing, hasTail && styles.outgoingTail]
-    : [styles.bubble, styles.incoming, hasTail && styles.incomingTail];
+  const sideStyle = isOutgoing
+    ? [styles.outgoing, hasTail && styles.outgoingTail]
+    : [styles.incoming, hasTail && styles.incomingTail];
+  const style = [styles.bubble, sideStyle, isOutlined && styles.outlined];
   if (!onLongPress) return <View style={style}>{children}</View>;
   return (
     // As one accessible element, it would hide its links and attachment from screen readers.
@@ -41,7 +45,7 @@ export function Bubble({
 
 const useStyles = createThemedStyles(colors => ({
   bubble: {
-    maxWidth: '84%',
+    maxWidth: '90%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.message,
@@ -57,6 +61,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.outgoingMessage,
     backgroundColor: colors.outgoingMessage,
   },
+  outlined: { borderColor: colors.border, backgroundColor: colors.background },
   incomingTail: { borderBottomLeftRadius: TAIL_RADIUS },
   outgoingTail: { borderBottomRightRadius: TAIL_RADIUS },
 }));

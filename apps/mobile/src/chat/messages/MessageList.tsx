@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { Column, spacing } from '@wardroom/design';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocalMessage } from '../local-message';
@@ -10,6 +10,7 @@ import { buildMessageItems, type GroupedMessage, type MessageItem } from './mess
 import { MessageListRow } from './MessageListRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 import type { MessageHistory } from './use-message-history';
+import { NEAR_END_THRESHOLD, useScrollPosition } from './use-scroll-position';
 
 export interface UnreadRange {
   firstLocalId: string;
@@ -27,8 +28,6 @@ interface MessageListProps {
   footer?: ReactNode;
 }
 
-/** As a fraction of the list's height. Within it, the list follows new messages. */
-const NEAR_END_THRESHOLD = 0.25;
 const CONTENT_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: NEAR_END_THRESHOLD,
@@ -53,27 +52,15 @@ function LoadedList({
     () => buildMessageItems(messages, history.hasOlderMessages),
     [messages, history.hasOlderMessages],
   );
-  const newestMs = messages.at(-1)?.createdAtMs ?? 0;
-  const [initialNewestMs] = useState(newestMs);
+  const [initialNewestMs] = useState(messages.at(-1)?.createdAtMs ?? 0);
   const [unreadIndex] = useState(() =>
     messages.findIndex(({ localId }) => localId === unreadRange?.firstLocalId),
   );
-  /** The newest message's time when the user scrolled away from the end, and null at the end. */
-  const [lastSeenMs, setLastSeenMs] = useState<number | null>(null);
+  const { isNearEnd, unseenCount, handleScroll } = useScrollPosition(listRef, items);
 
   useEffect(() => {
     if (scrollToEndKey) listRef.current?.scrollToEnd({ animated: true });
   }, [scrollToEndKey]);
-
-  function handleScroll({
-    contentSize,
-    contentOffset,
-    layoutMeasurement,
-  }: NativeScrollEvent): void {
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    const isNearEnd = distanceToEnd <= layoutMeasurement.height * NEAR_END_THRESHOLD;
-    setLastSeenMs(current => (isNearEnd ? null : (current ?? newestMs)));
-  }
 
   return (
     <>
@@ -91,18 +78,18 @@ function LoadedList({
         )}
         renderScrollComponent={ChatScrollView}
         ListHeaderComponent={<OlderMessagesStatus history={history} />}
-        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
         initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
-        onScroll={event => handleScroll(event.nativeEvent)}
+        onScroll={handleScroll}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {lastSeenMs !== null && (
+      {!isNearEnd && (
         <JumpToLatestButton
-          newMessageCount={messages.filter(({ createdAtMs }) => createdAtMs > lastSeenMs).length}
+          newMessageCount={unseenCount}
           onPress={() => listRef.current?.scrollToEnd({ animated: true })}
         />
       )}

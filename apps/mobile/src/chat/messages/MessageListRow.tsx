@@ -27,7 +27,7 @@ export const MessageListRow = memo(function MessageListRow({
 }: MessageListRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, item.isFirstInGroup && styles.firstInGroup]}>
+    <View style={[styles.row, item.isLastInGroup && styles.lastInGroup]}>
       {isFirstOfDay && <DaySeparator timeMs={item.message.createdAtMs} />}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
       {isNew ? (
@@ -67,8 +67,8 @@ function UnreadDivider({ count }: { count: number }): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { paddingHorizontal: spacing.md, paddingTop: 3 },
-  firstInGroup: { paddingTop: spacing.sm },
+  row: { paddingHorizontal: spacing.md, paddingBottom: 3 },
+  lastInGroup: { paddingBottom: 10 },
   separator: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   line: { flex: 1, height: 1, backgroundColor: colors.accent, opacity: 0.35 },
 }));

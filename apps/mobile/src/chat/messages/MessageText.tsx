@@ -1,5 +1,6 @@
 import { spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
@@ -12,8 +13,12 @@ interface MessageTextProps extends MessageStatusProps {
   onLongPress?: () => void;
 }
 
+/** Hebrew to Arabic. Such a line ends on the left, so the status would cover its first words. */
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
+
 /** A message's text with tappable links. Its status shares the last line when there is room. */
 export function MessageText({ message, isOutgoing, onLongPress }: MessageTextProps): ReactElement {
+  const { t } = useTranslation();
   const { links } = useServices().capabilities;
   const showError = useShowError();
   const segments = splitLinkSegments(message.body).map(({ text, url }, index) =>
@@ -33,16 +38,23 @@ export function MessageText({ message, isOutgoing, onLongPress }: MessageTextPro
       text
     ),
   );
+  const isStatusInline = !RIGHT_TO_LEFT_CHARACTER.test(message.body);
+  const statusWidth = spacing.sm + estimateStatusWidth({ message, isOutgoing });
   return (
     <View>
-      <Text variant="message" color={isOutgoing ? 'white' : 'text'}>
+      <Text
+        variant="message"
+        color={isOutgoing ? 'white' : 'text'}
+        accessibilityActions={
+          onLongPress && [{ name: 'showActions', label: t('chat.actions.open') }]
+        }
+        onAccessibilityAction={onLongPress}
+      >
         <NativeText>{segments}</NativeText>
         {/* Reserves the space that the status is drawn over. */}
-        <View
-          style={{ width: spacing.sm + estimateStatusWidth({ message, isOutgoing }), height: 1 }}
-        />
+        {isStatusInline && <View style={{ width: statusWidth, height: 1 }} />}
       </Text>
-      <View style={styles.status}>
+      <View style={isStatusInline && styles.inlineStatus}>
         <MessageStatus message={message} isOutgoing={isOutgoing} />
       </View>
     </View>
@@ -51,5 +63,5 @@ export function MessageText({ message, isOutgoing, onLongPress }: MessageTextPro
 
 const styles = StyleSheet.create({
   link: { textDecorationLine: 'underline' },
-  status: { position: 'absolute', right: 0, bottom: 2 },
+  inlineStatus: { position: 'absolute', right: 0, bottom: 2 },
 });

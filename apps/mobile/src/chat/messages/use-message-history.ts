@@ -6,7 +6,7 @@ import { subscribeToValues } from '../../database/json-column';
 import { queryVisibleMessages } from '../../database/chat/queries';
 import { fetchOlderMessages, findStoredPage } from '../engine/history';
 import type { LocalConversation } from '../local-conversation';
-import { sortMessages, UNSENT_SORT_OFFSET, type LocalMessage } from '../local-message';
+import { sortMessages, PENDING_SORT_OFFSET, type LocalMessage } from '../local-message';
 import { useChatEngine } from '../use-chat-engine';
 
 /** The first page grows by up to this many unread messages, so that it opens at their divider. */
@@ -35,7 +35,7 @@ export function useMessageHistory(conversation: LocalConversation | undefined): 
   } = useMutation({
     async mutationFn(pageSize: number) {
       if (!conversationId) return;
-      const beforeMs = startMs ?? UNSENT_SORT_OFFSET;
+      const beforeMs = startMs ?? PENDING_SORT_OFFSET;
       const page = await findStoredPage(engine, conversationId, beforeMs, pageSize);
       setStartMs(page.startMs);
       if (page.isComplete) return;

@@ -7,9 +7,9 @@ export const messagesTable = tableSchema({
   name: 'messages',
   columns: [
     { name: 'conversation_id', type: 'string' },
-    { name: 'sort_key', type: 'number', isIndexed: true },
+    { name: 'sort_key', type: 'number' },
     { name: 'sender_id', type: 'string', isOptional: true },
-    { name: 'state', type: 'string' },
+    { name: 'state', type: 'string', isIndexed: true },
     { name: JSON_COLUMN, type: 'string' },
   ],
   // `isIndexed` cannot declare a composite index.

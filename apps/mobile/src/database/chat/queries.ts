@@ -1,6 +1,6 @@
 import { Q, type Collection, type Database, type Query } from '@nozbe/watermelondb';
 import type { LocalConversation } from '../../chat/local-conversation';
-import { UNSENT_SORT_OFFSET, type LocalMessage } from '../../chat/local-message';
+import type { LocalMessage } from '../../chat/local-message';
 import { fetchRecordsById } from '../json-column';
 import { ConversationRecord } from './conversation-record';
 import { MessageRecord } from './message-record';
@@ -44,5 +44,5 @@ export function queryVisibleMessages(
 
 /** The pending and failed messages of every conversation. */
 export function queryUnsentMessages(database: Database): Query<MessageRecord> {
-  return getMessageCollection(database).query(Q.where('sort_key', Q.gte(UNSENT_SORT_OFFSET)));
+  return getMessageCollection(database).query(Q.where('state', Q.oneOf(['pending', 'failed'])));
 }

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PublicProfile } from '@wardroom/contracts/common';
+import type { ChatRequest } from '@wardroom/contracts/discovery';
+import { Button, ScreenFooter, Text } from '@wardroom/design';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFirstName } from '../../account/display-name';
+import { SendRequestSheet } from '../../discovery/SendRequestSheet';
+import { useUnblockUser } from '../../discovery/use-blocks';
+import { useRequests } from '../../discovery/use-requests';
+
+interface ComposerNoticeProps {
+  text: string;
+  children?: ReactNode;
+}
+
+interface PeerProps {
+  peer: PublicProfile;
+}
+
+/** Replaces the composer with the reason that the user cannot write. */
+export function ComposerNotice({ text, children }: ComposerNoticeProps): ReactElement {
+  return (
+    <ScreenFooter>
+      <Text variant="caption" color="muted" align="center">
+        {text}
+      </Text>
+      {children}
+    </ScreenFooter>
+  );
+}
+
+export function BlockedNotice({ peer }: PeerProps): ReactElement {
+  const { t } = useTranslation();
+  const unblockUser = useUnblockUser();
+  return (
+    <ComposerNotice text={t('chat.conversation.peerBlocked', { name: getFirstName(peer) })}>
+      <Button
+        label={t('chat.conversation.unblock')}
+        variant="secondary"
+        isLoading={unblockUser.isPending}
+        onPress={() => unblockUser.mutate(peer)}
+      />
+    </ComposerNotice>
+  );
+}
+
+export function RequestNotice({ peer }: PeerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requests = useRequests().data;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const name = getFirstName(peer);
+  const isWithPeer = (request: ChatRequest): boolean => request.peer.id === peer.id;
+
+  if (requests?.incoming.some(isWithPeer)) {
+    return (
+      <ComposerNotice text={t('chat.conversation.requestReceived', { name })}>
+        <Button
+          label={t('chat.conversation.viewRequest')}
+          onPress={() => navigation.navigate('Requests')}
+        />
+      </ComposerNotice>
+    );
+  }
+  if (requests?.outgoing.some(isWithPeer) && !isSheetOpen) {
+    return <ComposerNotice text={t('chat.conversation.requestPending', { name })} />;
+  }
+  return (
+    <ComposerNotice text={t('chat.conversation.requestRequired', { name })}>
+      <Button label={t('chat.conversation.sendRequest')} onPress={() => setIsSheetOpen(true)} />
+      <SendRequestSheet profile={isSheetOpen ? peer : null} onClose={() => setIsSheetOpen(false)} />
+    </ComposerNotice>
+  );
+}
