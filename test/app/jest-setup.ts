@@ -1,5 +1,5 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -8,5 +8,5 @@ jest.mock('react-native-keyboard-controller', () =>
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
-// TanStack Query notifies components from a timer, outside the test's own act() calls.
-notifyManager.setNotifyFunction(notify => act(notify));
+// The automatic cleanup first yields to the event loop, where timers render outside act().
+afterEach(cleanupAsync);
