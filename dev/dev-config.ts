@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { parseConfig, type Config } from '@wardroom/server/config/config';
 
 export const DEV_APPLE_CLIENT_ID = 'app.wardroom';
+export const DEV_TOKEN_SECRET = hash('sha256', 'wardroom dev token secret', 'base64');
 
 export interface DevConfigOptions {
   port: number;
@@ -19,7 +20,7 @@ export function createDevConfig({
 }: DevConfigOptions): Config {
   const config = parseConfig({
     // Constant secrets keep the dev database readable from one run to the next.
-    TOKEN_SECRET: hash('sha256', 'wardroom dev token secret', 'base64'),
+    TOKEN_SECRET: DEV_TOKEN_SECRET,
     ENCRYPTION_KEYS: `1:${hash('sha256', 'wardroom dev encryption key', 'base64')}`,
     SMTP_URL: 'smtp://localhost',
     MAIL_FROM: 'Wardroom <no-reply@example.com>',

@@ -8,13 +8,17 @@ const VARIANTS = [
   { directory: 'light', colorScheme: 'light', viewport: REGULAR_VIEWPORT },
 ];
 
-/** Saves the phone's current screen as `screenshots/{small,dark,light}/<name>.png`. */
-export async function captureScreen({ page }, name) {
+/**
+ * Saves the phone's current screen as `screenshots/{small,dark,light}/<name>.png`. The optional
+ * locator `scrollTarget` is scrolled back into view after each resize.
+ */
+export async function captureScreen({ page }, name, { scrollTarget } = {}) {
   for (const { directory, colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.evaluate('scrollTo(0, 0)');
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await scrollTarget?.evaluate(element => element.scrollIntoView({ container: 'nearest' }));
     await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { on, once } from 'node:events';
+import { expect } from '@playwright/test';
 import { createGroupEndpoint, openDirectConversationEndpoint } from '@wardroom/contracts/chat';
 import { SOCKET_PATH } from '@wardroom/contracts/common';
 import { WebSocket } from 'ws';
@@ -63,4 +64,13 @@ export function confirmDeletion(phone, label) {
     .getByRole('dialog', { name: /^Delete this message/ })
     .getByRole('button', { name: label })
     .click();
+}
+
+/** Scrolls to the top of the list, until it has loaded the row with `oldestText`. */
+export async function scrollToOldest(phone, oldestText) {
+  await phone.app.hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, -1000);
+    await expect(phone.getText(oldestText)).toBeInViewport({ timeout: 500, ratio: 1 });
+  }).toPass();
 }

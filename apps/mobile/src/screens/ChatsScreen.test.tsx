@@ -1,0 +1,89 @@
+import { act, screen } from '@testing-library/react-native';
+import { listConversationsEndpoint } from '@wardroom/contracts/chat';
+import { HOUR_MS } from '@wardroom/contracts/common';
+import { listBlockedUsersEndpoint } from '@wardroom/contracts/discovery';
+import { listTeamsEndpoint } from '@wardroom/contracts/teams';
+import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import { createFakeServer } from '../../../../test/app/fake-server';
+import { renderApp } from '../../../../test/app/render-app';
+
+/** A direct conversation with two unread messages, and a more recent group with one. */
+async function renderChats({ blockedUsers = [] } = {}) {
+  const chatServer = createFakeChatServer();
+  const direct = chatServer.createConversation({ clockOffsetMs: -HOUR_MS });
+  direct.addMessages(TOMAS, 2);
+  direct.clockOffsetMs = 0;
+  chatServer
+    .createConversation({ kind: 'group', name: 'Launch crew', members: [MAYA, PRIYA] })
+    .addMessage(PRIYA, 'Final frame\nis out');
+  const server = chatServer.createDeviceServer();
+  server.handleRequest(listBlockedUsersEndpoint, blockedUsers);
+  const app = await renderApp({ server });
+  await screen.findByRole('button', { name: /^Tomás Ortega, 2 unread/ });
+  return { ...app, direct };
+}
+
+it('shows a new user the pinned assistant and the empty state together', async () => {
+  await renderApp();
+
+  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  expect(screen.getByText('Assistant')).toBeOnTheScreen();
+});
+
+it('leads Invite to Create team when the user has no team', async () => {
+  const server = createFakeServer();
+  server.handleRequest(listTeamsEndpoint, []);
+  const { user } = await renderApp({ server });
+
+  await user.press(await screen.findByRole('button', { name: 'Invite your team' }));
+
+  expect(await screen.findByRole('heading', { name: 'New team' })).toBeOnTheScreen();
+});
+
+it('recovers from a failed first sync on Retry', async () => {
+  const server = createFakeServer();
+  const listConversations = server.rejectRequest(listConversationsEndpoint, 'internal_error');
+  const { user } = await renderApp({ server });
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  listConversations.mockResolvedValue({ conversations: [], nextCursor: null });
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+it('previews a group message on one line after its sender', async () => {
+  await renderChats();
+
+  expect(screen.getByText('Priya: Final frame is out')).toBeOnTheScreen();
+});
+
+it('does not preview a blocked person’s group message', async () => {
+  await renderChats({ blockedUsers: [PRIYA] });
+
+  expect(await screen.findByText('Message from someone you blocked')).toBeOnTheScreen();
+});
+
+it('counts every unread message on the tab', async () => {
+  await renderChats();
+
+  expect(screen.getByRole('tab', { name: 'Chats, 3 new' })).toBeOnTheScreen();
+});
+
+it('searches by name, ignoring case and accents', async () => {
+  const { user } = await renderChats();
+  await user.press(screen.getByRole('button', { name: 'Search chats' }));
+
+  await user.paste(screen.getByPlaceholderText('Search chats'), 'TOMAS');
+
+  expect(screen.getByText('Tomás Ortega')).toBeOnTheScreen();
+  expect(screen.queryByText('Launch crew')).toBeNull();
+});
+
+it('opens the conversation of a pressed notification', async () => {
+  const { capabilities, direct } = await renderChats();
+
+  act(() => capabilities.notifications.emitPress(`conversations/${direct.id}`));
+
+  expect(await screen.findByText('message 1')).toBeOnTheScreen();
+});

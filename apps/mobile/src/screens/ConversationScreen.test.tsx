@@ -1,0 +1,288 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  DELETE_FOR_EVERYONE_WINDOW_MS,
+  deleteMessageEndpoint,
+  MESSAGE_MAX_LENGTH,
+} from '@wardroom/contracts/chat';
+import { listBlockedUsersEndpoint, listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
+import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import { renderApp } from '../../../../test/app/render-app';
+import * as linkSegments from '../chat/messages/link-segments';
+
+const GROUP = { kind: 'group', name: 'Launch crew', members: [MAYA, TOMAS, PRIYA] };
+const REQUEST = {
+  id: TOMAS.id,
+  peer: TOMAS,
+  note: null,
+  createdAt: '2027-01-01T00:00:00.000Z',
+  expiresAt: '2027-01-15T00:00:00.000Z',
+};
+
+const getButton = name => screen.getByRole('button', { name });
+const findButton = name => screen.findByRole('button', { name });
+const typeMessage = text => fireEvent.changeText(screen.getByPlaceholderText('Message'), text);
+const openMessageMenu = async text => fireEvent(await screen.findByText(text), 'longPress');
+
+/** `messages` holds `[sender, body]` pairs. The other options are the conversation's fields. */
+async function openConversation({
+  messages = [],
+  blockedUsers = [],
+  incoming = [],
+  outgoing = [],
+  ...fields
+} = {}) {
+  const chatServer = createFakeChatServer();
+  const conversation = chatServer.createConversation(fields);
+  for (const [sender, body] of messages) conversation.addMessage(sender, body);
+  const server = chatServer.createDeviceServer();
+  server.handleRequest(listBlockedUsersEndpoint, blockedUsers);
+  server.handleRequest(listChatRequestsEndpoint, { incoming, outgoing });
+  const app = await renderApp({ server });
+  await app.user.press(await findButton(/^(Tomás Ortega|Launch crew|Deleted account),/));
+  return { ...app, conversation };
+}
+
+it('offers Block and Report from the title', async () => {
+  const { user } = await openConversation();
+
+  await user.press(screen.getByRole('heading', { name: 'Tomás Ortega' }));
+
+  expect(getButton('Block')).toBeOnTheScreen();
+  expect(getButton('Report')).toBeOnTheScreen();
+});
+
+describe('composer', () => {
+  it('sends the trimmed text and empties itself', async () => {
+    const { user, conversation } = await openConversation();
+    typeMessage('  hello \n');
+
+    await user.press(getButton('Send'));
+
+    await waitFor(() => expect(conversation.messages).toMatchObject([{ body: 'hello' }]));
+    expect(screen.getByPlaceholderText('Message')).toHaveDisplayValue('');
+  });
+
+  it('keeps its draft after the conversation is left', async () => {
+    const { user } = await openConversation();
+    typeMessage('half a thought');
+
+    await user.press(getButton('Back'));
+    await user.press(await findButton(/^Tomás Ortega,/));
+
+    expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
+  });
+
+  it('shows its draft in Chats', async () => {
+    const { user } = await openConversation();
+    typeMessage('half a thought');
+
+    await user.press(getButton('Back'));
+
+    expect(await findButton(/Draft:, half a thought/)).toBeOnTheScreen();
+  });
+
+  it('accepts 4,000 emoji and shows the count', async () => {
+    await openConversation();
+
+    typeMessage('🎂'.repeat(MESSAGE_MAX_LENGTH));
+
+    expect(await screen.findByText('4,000 / 4,000')).toBeOnTheScreen();
+    expect(getButton('Send')).toBeEnabled();
+  });
+
+  it('refuses 4,001 characters and says why', async () => {
+    await openConversation();
+
+    typeMessage('a'.repeat(MESSAGE_MAX_LENGTH + 1));
+
+    expect(await screen.findByText('1 character too many to send')).toBeOnTheScreen();
+    expect(getButton('Send')).toBeDisabled();
+  });
+
+  it('asks for notification permission after a message is sent', async () => {
+    const { user, capabilities } = await openConversation();
+    capabilities.notifications.getPermission.mockResolvedValue('undetermined');
+    typeMessage('hello');
+
+    await user.press(getButton('Send'));
+
+    await waitFor(() => expect(capabilities.notifications.requestPermission).toHaveBeenCalled());
+  });
+
+  it.each([
+    ['consent is gone', { sendPermission: 'request_required' }, 'Send request'],
+    [
+      'a request is pending',
+      { sendPermission: 'request_required', outgoing: [REQUEST] },
+      /^Request pending/,
+    ],
+    [
+      'the peer has sent a request',
+      { sendPermission: 'request_required', incoming: [REQUEST] },
+      'View request',
+    ],
+    ['the peer is blocked', { blockedUsers: [TOMAS] }, 'Unblock'],
+    [
+      'the peer’s account is deleted',
+      { sendPermission: 'peer_deleted', members: [MAYA, { ...TOMAS, displayName: '' }] },
+      /account was deleted/,
+    ],
+  ])('is replaced when %s', async (_title, options, expectedText) => {
+    await openConversation(options);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByPlaceholderText('Message')).toBeNull();
+  });
+});
+
+describe('messages', () => {
+  it('keeps the unread divider after it has marked the messages as read', async () => {
+    const { conversation } = await openConversation({
+      messages: [
+        [TOMAS, 'one'],
+        [TOMAS, 'two'],
+      ],
+    });
+
+    await waitFor(() => expect(conversation.getSnapshot(MAYA).unreadCount).toBe(0));
+
+    expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+  });
+
+  it('leaves a message unread while the app is in the background', async () => {
+    const { capabilities, conversation } = await openConversation();
+    act(() => capabilities.isForeground.setValue(false));
+
+    conversation.addMessage(TOMAS, 'hello');
+
+    await waitFor(() => expect(capabilities.notifications.showNotification).toHaveBeenCalled());
+    expect(conversation.getSnapshot(MAYA).unreadCount).toBe(1);
+  });
+
+  it('opens a tapped link', async () => {
+    const { user, capabilities } = await openConversation({
+      messages: [[TOMAS, 'See example.com/notes.']],
+    });
+
+    await user.press(await screen.findByRole('link', { name: 'example.com/notes' }));
+
+    expect(capabilities.links.openUrl).toHaveBeenCalledWith('https://example.com/notes');
+  });
+
+  it('collapses the message of a blocked person in a group until Show is pressed', async () => {
+    const { user } = await openConversation({
+      ...GROUP,
+      blockedUsers: [PRIYA],
+      messages: [[PRIYA, 'unwelcome']],
+    });
+    const showButton = await findButton('Show');
+    expect(screen.queryByText('unwelcome')).toBeNull();
+
+    await user.press(showButton);
+
+    expect(screen.getByText('unwelcome')).toBeOnTheScreen();
+  });
+
+  it('collapses consecutive messages of a blocked person into one row', async () => {
+    await openConversation({
+      ...GROUP,
+      blockedUsers: [PRIYA],
+      messages: [
+        [TOMAS, 'first'],
+        [PRIYA, 'one'],
+        [PRIYA, 'two'],
+      ],
+    });
+
+    await screen.findByText('first');
+
+    expect(screen.getAllByText('Messages from someone you blocked')).toHaveLength(1);
+  });
+
+  it('sends a refused message again on Retry', async () => {
+    const { user, server, conversation } = await openConversation();
+    server.handleEvent('message.send', ({ clientId }) =>
+      server.sendEvent({ type: 'error', code: 'message_not_allowed', clientId }),
+    );
+    typeMessage('hello');
+    await user.press(getButton('Send'));
+    await screen.findByText('You can’t message this person.');
+    server.handleEvent('message.send', server.acceptMessage);
+
+    await user.press(getButton('Retry'));
+
+    await waitFor(() => expect(conversation.messages).toMatchObject([{ body: 'hello' }]));
+  });
+
+  it('renders no earlier row again for a keystroke or a new message', async () => {
+    const { conversation } = await openConversation({ messages: [[MAYA, 'earlier']] });
+    await screen.findByText('earlier');
+    const splitLinkSegments = jest.spyOn(linkSegments, 'splitLinkSegments');
+
+    typeMessage('h');
+    conversation.addMessage(TOMAS, 'later');
+    await screen.findByText('later');
+
+    expect(splitLinkSegments.mock.calls).toEqual([['later']]);
+  });
+
+  it('says that the chat is unavailable when the user is removed from it', async () => {
+    const { conversation } = await openConversation(GROUP);
+
+    conversation.updateDetails({ members: [TOMAS, PRIYA] });
+
+    expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
+  });
+});
+
+describe('long press', () => {
+  it('copies the text', async () => {
+    const { user, capabilities } = await openConversation({ messages: [[TOMAS, 'hello']] });
+    await openMessageMenu('hello');
+
+    await user.press(getButton('Copy'));
+
+    expect(capabilities.copyText).toHaveBeenCalledWith('hello');
+  });
+
+  it('removes a message that is deleted for the user', async () => {
+    const { user } = await openConversation({ messages: [[TOMAS, 'hello']] });
+    await openMessageMenu('hello');
+
+    await confirmAction(user, 'Delete for me');
+
+    expect(await screen.findByText('Say hello to Tomás Ortega.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['another person’s message', { messages: [[TOMAS, 'hello']] }],
+    [
+      'a message older than 15 minutes',
+      { messages: [[MAYA, 'hello']], clockOffsetMs: -DELETE_FOR_EVERYONE_WINDOW_MS },
+    ],
+  ])('does not offer Delete for everyone on %s', async (_title, options) => {
+    await openConversation(options);
+
+    await openMessageMenu('hello');
+
+    expect(getButton('Delete for me')).toBeOnTheScreen();
+    expect(screen.queryByText('Delete for everyone')).toBeNull();
+  });
+
+  it('explains a deletion that the server refuses', async () => {
+    const { user, server } = await openConversation({ messages: [[MAYA, 'hello']] });
+    server.rejectRequest(deleteMessageEndpoint, 'deletion_window_expired');
+    await openMessageMenu('hello');
+
+    await confirmAction(user, 'Delete for everyone');
+
+    expect(await screen.findByText(/within 15 minutes/)).toBeOnTheScreen();
+  });
+
+  /** The menu item and the confirmation's button share `label`, so the menu has to close first. */
+  async function confirmAction(user, label) {
+    await user.press(getButton(label));
+    await waitFor(() => expect(screen.queryByText('Copy')).toBeNull());
+    await user.press(getButton(label));
+  }
+});

@@ -1,0 +1,122 @@
+import { listMessagesEndpoint } from '@wardroom/contracts/chat';
+import {
+  confirmDeletion,
+  createDirectChat,
+  openMessageMenu,
+  postMessages,
+  scrollToOldest,
+  sendMessage,
+} from './support/chat';
+import { expect, test } from './support/fixtures';
+import { dumpSavedDatabase, expireAccessToken } from './support/phone-storage';
+
+const createBodies = count => Array.from({ length: count }, (_, index) => `message ${index + 1}`);
+
+async function fetchBodies(user, conversationId) {
+  const page = await user.request(listMessagesEndpoint, { params: { conversationId } });
+  return page.messages.map(({ body }) => body).reverse();
+}
+
+test(
+  'sends a message written in airplane mode exactly once',
+  { tag: '@acceptance-04' },
+  async ({ openPhone }) => {
+    const { user, peer, conversationId, link } = await createDirectChat();
+    const phone = await openPhone(user, { link });
+    const peerPhone = await openPhone(peer, { link });
+    await expect(phone.getText('Say hello to Kai Moreno.')).toBeVisible();
+    await phone.setAirplaneMode(true);
+
+    await sendMessage(phone, 'hello');
+    await expect(phone.getText('Pending')).toBeVisible();
+    await phone.setAirplaneMode(false);
+
+    await expect(phone.app.getByLabel(/^Sent at/)).toHaveCount(1);
+    await expect(phone.getText('hello')).toHaveCount(1);
+    await expect(peerPhone.getText('hello')).toHaveCount(1);
+    expect(await fetchBodies(peer, conversationId)).toEqual(['hello']);
+  },
+);
+
+test('lets two people chat, and delete a message for both', async ({ openPhone }) => {
+  const { user, peer, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  const peerPhone = await openPhone(peer);
+  await expect(peerPhone.getText('Robin Ashby')).toBeVisible();
+
+  await sendMessage(phone, 'Is the render done?');
+  await peerPhone.app.getByRole('button', { name: /^Robin Ashby, 1 unread/ }).click();
+  await sendMessage(peerPhone, 'Wrong chat, sorry');
+  await expect(phone.getText('Wrong chat, sorry')).toBeVisible();
+
+  await openMessageMenu(peerPhone, 'Wrong chat, sorry');
+  await peerPhone.getButton('Delete for everyone').click();
+  await confirmDeletion(peerPhone, 'Delete for everyone');
+  await expect(phone.getText('Message deleted')).toBeVisible();
+  await expect(phone.app.getByText('Wrong chat, sorry')).toHaveCount(0);
+});
+
+test('keeps the chats and the outbox through a cold start offline with an expired access token', async ({
+  openPhone,
+}) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  await postMessages(peer, conversationId, ['Are you there?']);
+  const phone = await openPhone(user, { link });
+  await expect(phone.getText('Are you there?')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  for (const text of ['one', 'two', 'three']) await sendMessage(phone, text);
+  await expect(phone.getText('Pending')).toHaveCount(3);
+  await expect.poll(() => dumpSavedDatabase(phone)).toMatch(/body\W+three/);
+  await expireAccessToken(phone);
+
+  await phone.page.reload();
+  await phone.getText('Kai Moreno').click();
+  await expect(phone.getText('Are you there?')).toBeVisible();
+  await expect(phone.getText('Pending')).toHaveCount(3);
+
+  await phone.setAirplaneMode(false);
+  await expect(phone.getText('Pending')).toHaveCount(0);
+  expect(await fetchBodies(peer, conversationId)).toEqual([
+    'Are you there?',
+    'one',
+    'two',
+    'three',
+  ]);
+});
+
+test('stays at the unread divider when a message arrives, until Jump to latest', async ({
+  openPhone,
+}) => {
+  const { user, peer, conversationId } = await createDirectChat();
+  await postMessages(peer, conversationId, createBodies(60));
+  const phone = await openPhone(user);
+
+  await phone.app.getByRole('button', { name: /^Kai Moreno, 60 unread/ }).click();
+  await expect(phone.getText('60 unread messages')).toBeInViewport();
+  await postMessages(peer, conversationId, ['newest']);
+  await expect.poll(() => dumpSavedDatabase(phone)).toContain('newest');
+  await expect(phone.getText('60 unread messages')).toBeInViewport();
+  await phone.getButton('Jump to latest').click();
+
+  await expect(phone.getText('newest')).toBeInViewport();
+  await expect(phone.getButton('Jump to latest')).toBeHidden();
+});
+
+test('loads an older page without moving the visible messages', async ({ openPhone }) => {
+  const { user, conversationId } = await createDirectChat();
+  await postMessages(user, conversationId, createBodies(80));
+  const phone = await openPhone(user);
+  await phone.getText('Kai Moreno').click();
+  await expect(phone.getText('message 79')).toBeInViewport();
+
+  const olderPageRoutes = [];
+  await phone.page.route(/\/messages\?/, route => olderPageRoutes.push(route));
+  await scrollToOldest(phone, 'message 30');
+  const getPosition = async () => (await phone.getText('message 32').boundingBox()).y;
+  const positionBefore = await getPosition();
+
+  await olderPageRoutes[0].continue();
+
+  await expect(phone.getText('message 28')).toBeAttached();
+  await expect.poll(getPosition).toBe(positionBefore);
+});
