@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { ChatEngine } from '../../apps/mobile/src/chat/engine/chat-engine';
 import { enqueueMessage } from '../../apps/mobile/src/chat/engine/unsent-messages';
 import { sortMessages } from '../../apps/mobile/src/chat/local-message';
@@ -7,8 +6,8 @@ import {
   findConversation,
   queryVisibleMessages,
 } from '../../apps/mobile/src/database/chat/queries';
-import { createFakeCapabilities } from './fake-capabilities';
 import { createFakeChatServer } from './fake-chat-server';
+import { createSqliteCapabilities } from './sqlite-capabilities';
 import { createTestServices } from './test-services';
 
 /** Long enough for queued writes and a first reconnection, and shorter than any other delay. */
@@ -23,10 +22,7 @@ export function advanceTime(durationMs = DEFAULT_ADVANCE_MS) {
 export async function startDevice(server) {
   // A shared in-memory database outlives its adapter, as a file outlives the app's process.
   const dbName = `file:${randomUUID()}?mode=memory&cache=shared`;
-  const capabilities = {
-    ...createFakeCapabilities(server),
-    createDatabaseAdapter: definition => new SQLiteAdapter({ ...definition, dbName }),
-  };
+  const capabilities = createSqliteCapabilities(server, dbName);
 
   async function launchApp({ isFirstLaunch }) {
     const { services } = await createTestServices({
