@@ -15,7 +15,7 @@ export interface ApiClient {
   ) => Promise<EndpointResponse<E>>;
 }
 
-interface RequestParts {
+export interface RequestParts {
   params?: Record<string, unknown>;
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;

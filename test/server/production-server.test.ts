@@ -7,9 +7,6 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { listenOnPort } from '@wardroom/server/http/listen';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
@@ -17,6 +14,7 @@ import { getServerUrl } from '../../dev/signed-in-user';
 import { Mailbox } from '../../dev/stand-ins/mailbox';
 import { scripts } from '../../package.json';
 import { signInByEmail } from '../factories/auth';
+import { startSmtpServer } from '../fakes/smtp-server';
 import { createTestEnvironment } from './test-config';
 
 const databaseName = `wardroom_test_${randomBytes(6).toString('hex')}`;
@@ -28,22 +26,6 @@ afterAll(async () => {
   await dropDatabase(databaseName);
   await rm(fileDirectory, { recursive: true });
 });
-
-/** Resolves to the URL of an SMTP server on loopback that delivers to `mailbox`. */
-async function startSmtpServer(mailbox) {
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, _session, acceptMessage) {
-      const message = await simpleParser(stream);
-      await mailbox.sendMail({ to: message.to.text, text: message.text });
-      acceptMessage();
-    },
-  });
-  onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));
-  return `smtp://127.0.0.1:${await listenOnPort(smtpServer.server, 0, '127.0.0.1')}`;
-}
 
 /** Runs the `start` script without npm, so that the exit status is the server's own. */
 function spawnServer(variables) {
@@ -73,7 +55,9 @@ async function waitForServerUrl(serverProcess) {
 
 it('signs a user in with a code sent over SMTP', async () => {
   const mailbox = new Mailbox();
-  const serverProcess = spawnServer({ SMTP_URL: await startSmtpServer(mailbox) });
+  const smtpServer = await startSmtpServer(mailbox);
+  onTestFinished(smtpServer.stop);
+  const serverProcess = spawnServer({ SMTP_URL: smtpServer.url });
   const anonymous = createApiClient(await waitForServerUrl(serverProcess));
 
   const { account } = await signInByEmail({ anonymous, mailbox }, 'maya@example.com');

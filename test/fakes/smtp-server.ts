@@ -1,0 +1,24 @@
+import { listenOnPort } from '@wardroom/server/http/listen';
+import type { Mailer } from '@wardroom/server/mail/mailer';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import type { LoopbackServer } from '../../dev/serve-app';
+
+/** An SMTP server on loopback that delivers to `mailbox`. It greets each connection after 100 ms. */
+export async function startSmtpServer(mailbox: Mailer): Promise<LoopbackServer> {
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, acceptMessage) {
+      const { subject = '', text = '', html } = await simpleParser(stream);
+      for (const { address } of envelope.rcptTo)
+        await mailbox.sendMail({ to: address, subject, text, html: html || '' });
+      acceptMessage();
+    },
+  });
+  return {
+    url: `smtp://127.0.0.1:${await listenOnPort(smtpServer.server, 0, '127.0.0.1')}`,
+    stop: () => new Promise(resolve => smtpServer.close(resolve)),
+  };
+}
