@@ -19,6 +19,40 @@ const IMPORT_ZONES = [
   { target: './dev', from: ['./test', './bench'] },
 ];
 
+// Node and Chromium have these APIs, so no test fails on them. Hermes and React Native lack them,
+// or, as with URL, implement only a part.
+const HERMES_MESSAGE = 'It is missing or incomplete on the phone.';
+const HERMES_MISSING_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'localStorage',
+  'process',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+  'URLSearchParams',
+  'window',
+];
+const HERMES_MISSING_PROPERTIES = [
+  { object: 'AbortSignal' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+  // zod and luxon implement these with the APIs above.
+  { object: 'z', property: 'url' },
+  { property: 'toRelative' },
+  { property: 'toRelativeCalendar' },
+  { property: 'toHuman' },
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -64,5 +98,19 @@ export default defineConfig(
     files: ['{apps/mobile,packages/design,dev/preview}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{apps/mobile,packages/*}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...HERMES_MISSING_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_MISSING_PROPERTIES.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+    },
   },
 );
