@@ -106,7 +106,7 @@ export function addGroupMembers(
 }
 
 export function removeGroupMember(
-  { database }: ServerContext,
+  { database, clock }: ServerContext,
   callerId: string,
   { conversationId, userId }: MemberParams,
 ): Promise<void> {
@@ -114,7 +114,7 @@ export function removeGroupMember(
     const requiredRole = userId === callerId ? 'member' : 'admin';
     const group = await lockGroup(transaction, conversationId, callerId, requiredRole);
     await requireMembership(transaction, conversationId, userId);
-    await removeMember(transaction, group, userId);
+    await removeMember(transaction, group, userId, clock.now());
   });
 }
 

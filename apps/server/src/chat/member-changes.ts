@@ -1,5 +1,6 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { deleteAttachments } from '../attachments/attachments';
+import { recordAuditEvent } from '../audit/audit-log';
 import type { Executor } from '../database/connection';
 import { broadcastConversationUpdate } from './conversation-events';
 import { listMemberIds, matchMembership } from './membership';
@@ -42,12 +43,19 @@ export async function removeMember(
   transaction: Executor,
   { id: conversationId, kind }: ConversationRow,
   userId: string,
+  now: Date,
 ): Promise<void> {
   await transaction.delete(memberships).where(matchMembership(conversationId, userId));
   const remainingIds = await listMemberIds(transaction, conversationId);
   const [longestStandingId] = remainingIds;
   if (!longestStandingId) await deleteConversation(transaction, conversationId);
-  else if (kind === 'group' && !(await hasAdmin(transaction, conversationId)))
+  else if (kind === 'group' && !(await hasAdmin(transaction, conversationId))) {
     await grantAdminRole(transaction, conversationId, longestStandingId);
+    await recordAuditEvent(transaction, {
+      action: 'group_member.promoted',
+      subjectId: longestStandingId,
+      createdAt: now,
+    });
+  }
   await broadcastConversationUpdate(transaction, [userId, ...remainingIds], conversationId);
 }

@@ -22,7 +22,7 @@ function matchInvolvedConversations(executor: Executor, userId: string): SQL {
   return inArray(conversations.id, joined.union(writtenIn));
 }
 
-async function detachUser(transaction: Executor, userId: string): Promise<void> {
+async function detachUser(transaction: Executor, userId: string, now: Date): Promise<void> {
   // Locking in id order, as send_messages does, prevents a deadlock.
   const lockedConversations = await transaction
     .select()
@@ -32,7 +32,7 @@ async function detachUser(transaction: Executor, userId: string): Promise<void> 
     .for('no key update');
   for (const conversation of lockedConversations) {
     await eraseMessages(transaction, conversation, 'hidden', eq(messages.senderId, userId));
-    await removeMember(transaction, conversation, userId);
+    await removeMember(transaction, conversation, userId, now);
   }
   await transaction.delete(hiddenMessages).where(eq(hiddenMessages.userId, userId));
 }
@@ -83,11 +83,12 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
 
 /** Covers the assistant conversation too. Tombstones stay, so that offline devices erase their copies. */
 export function createChatUserDataHandler(context: ServerContext): UserDataHandler {
+  const { database, clock } = context;
   return {
-    detachUser,
+    detachUser: (transaction, userId) => detachUser(transaction, userId, clock.now()),
     // Removes what a request that was in flight during the deletion has added since.
     purgeUser: userId =>
-      context.database.transaction(transaction => detachUser(transaction, userId)),
+      database.transaction(transaction => detachUser(transaction, userId, clock.now())),
     exportUser: userId => exportUser(context, userId),
   };
 }

@@ -15,9 +15,11 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 /** Requires verified TLS except on loopback. pg lets an `sslmode` in the URL override `ssl`. */
 export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
+  // pg prefers a `host` query parameter to the URL's own host.
+  const hasHostParameter = new URL(databaseUrl).searchParams.has('host');
   return {
     connectionString: databaseUrl,
-    ssl: !isLoopbackUrl(databaseUrl),
+    ssl: hasHostParameter || !isLoopbackUrl(databaseUrl),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
   };

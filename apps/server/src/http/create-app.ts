@@ -50,6 +50,11 @@ export function createApp(context: ServerContext, routes: Route[]): OpenAPIHono<
   );
   app.onError((error, http) => {
     if (error instanceof AppError) return createErrorResponse(http, error);
+    if (error === http.env.incoming.errored)
+      return createErrorResponse(
+        http,
+        new AppError('invalid_request', 'the connection closed before the body was complete'),
+      );
     context.logger.error({ error }, 'request failed');
     return createErrorResponse(http, new AppError('internal_error', 'internal server error'));
   });

@@ -65,11 +65,16 @@ function renderText({ heading, paragraphs, code, button, footnote }: MailContent
   return [heading, ...paragraphs, code, link, footnote].filter(Boolean).join('\n\n');
 }
 
+/** `=?` opens an RFC 2047 encoded word, which a mail client would decode into any other text. */
+function formatSubject(subject: string): string {
+  return subject.replace(/\s+/g, ' ').replaceAll('=?', '= ?');
+}
+
 /** Every field is plain text: the HTML part escapes it, and the subject becomes one line. */
 export async function renderMail(content: MailContent): Promise<Mail> {
   return {
     to: content.to,
-    subject: content.subject.replace(/\s+/g, ' '),
+    subject: formatSubject(content.subject),
     text: renderText(content),
     html: String(await renderDocument(content)),
   };

@@ -181,6 +181,14 @@ describe('videos', () => {
     expect(headers.get('Content-Type')).toBe('image/jpeg');
   });
 
+  it('answers 413 to a poster of more than 5,000,000 bytes', async () => {
+    const { posterUploadUrl } = await requestUpload(await server.createUser(), { kind: 'video' });
+
+    const upload = putContent(server, posterUploadUrl, Buffer.alloc(5_000_001));
+
+    await expect(upload).rejects.toMatchObject({ status: 413 });
+  });
+
   it('refuses a poster once the video is uploaded', async () => {
     const { uploadUrl, posterUploadUrl } = await requestVideoUpload();
     await putContent(server, uploadUrl, MP4_BYTES);

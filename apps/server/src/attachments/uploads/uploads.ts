@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   ATTACHMENT_MAX_BYTES,
+  POSTER_MAX_BYTES,
   uploadAttachmentEndpoint,
   uploadPosterEndpoint,
   UPLOADS_PER_DAY,
@@ -112,6 +113,6 @@ export async function receivePoster(
   if (!row || row.hasThumbnail || row.uploadStartedAt) {
     throw new AppError('attachment_link_invalid', 'posterUploadUrl works once, before uploadUrl');
   }
-  const content = limitSize(body, { minBytes: 0, maxBytes: ATTACHMENT_MAX_BYTES });
+  const content = limitSize(body, { minBytes: 0, maxBytes: POSTER_MAX_BYTES });
   await recordStoredFiles(context, attachmentId, await storePoster(context, row, content));
 }
