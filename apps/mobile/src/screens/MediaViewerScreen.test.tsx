@@ -1,0 +1,124 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { getAttachmentLinkEndpoint } from '@wardroom/contracts/attachments';
+import {
+  createPickedFile,
+  handleLinkRequests,
+  PHOTO_ATTACHMENT,
+} from '../../../../test/app/attachment-fixtures';
+import { createFakeChatServer, TOMAS } from '../../../../test/app/fake-chat-server';
+import { renderApp } from '../../../../test/app/render-app';
+
+const VIDEO_ATTACHMENT = {
+  ...PHOTO_ATTACHMENT,
+  kind: 'video',
+  name: 'Flyover.mp4',
+  mime: 'video/mp4',
+};
+const CACHE_DIRECTORY = `attachments/${PHOTO_ATTACHMENT.id}`;
+
+/** Opens a conversation in which Tomás has sent `attachment`. */
+async function renderConversation(attachment = null) {
+  const chatServer = createFakeChatServer();
+  const conversation = chatServer.createConversation();
+  conversation.addMessage(TOMAS, 'Have a look', { attachment });
+  const server = chatServer.createDeviceServer();
+  handleLinkRequests(server);
+  const { capabilities, user } = await renderApp({ server });
+  const pressButton = async name =>
+    user.press(await screen.findByRole('button', { name, disabled: false }));
+  await pressButton(/Tomás Ortega/);
+  return { server, capabilities, pressButton };
+}
+
+describe('the picker', () => {
+  it('offers the photo library when camera access is denied', async () => {
+    const { capabilities, pressButton } = await renderConversation();
+    capabilities.mediaPicker.captureMedia.mockResolvedValue({ status: 'denied' });
+    capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({
+      status: 'picked',
+      file: createPickedFile(),
+    });
+    await pressButton('Attach');
+    await pressButton('Take a photo');
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+
+    await pressButton('Choose from library');
+
+    expect(await screen.findByRole('button', { name: 'Remove attachment' })).toBeOnTheScreen();
+  });
+
+  it('shows a size above the limit for a file that is one byte too large', async () => {
+    const { capabilities, pressButton } = await renderConversation();
+    const file = createPickedFile({ sizeBytes: 100_000_001 });
+    capabilities.mediaPicker.pickDocument.mockResolvedValue({ status: 'picked', file });
+    await pressButton('Attach');
+
+    await pressButton('Choose a file');
+
+    expect(await screen.findByText(/100 MB limit applies/)).toBeOnTheScreen();
+    expect(screen.getByText('100.1 MB')).toBeOnTheScreen();
+  });
+
+  it('stops compressing a video on Cancel', async () => {
+    const { capabilities, pressButton } = await renderConversation();
+    const file = createPickedFile({ mime: 'video/mp4' });
+    capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({ status: 'picked', file });
+    capabilities.mediaCompressor.compressVideo.mockReturnValue(new Promise(jest.fn()));
+    await pressButton('Attach');
+    await pressButton('Photo library');
+
+    await pressButton('Cancel');
+
+    const [, signal] = capabilities.mediaCompressor.compressVideo.mock.lastCall;
+    expect(signal.aborted).toBe(true);
+  });
+});
+
+describe('the viewer', () => {
+  it('shares the downloaded photo under its name', async () => {
+    const { capabilities, pressButton } = await renderConversation(PHOTO_ATTACHMENT);
+    await pressButton('Open photo');
+
+    await pressButton('Share');
+
+    const expectedFile = {
+      path: `${CACHE_DIRECTORY}/original.jpg`,
+      name: 'Sunset.jpg',
+      mime: 'image/jpeg',
+    };
+    await waitFor(() =>
+      expect(capabilities.shareSheet.shareFile).toHaveBeenCalledWith(expectedFile),
+    );
+  });
+
+  it('plays a video from its downloaded file', async () => {
+    const { capabilities, pressButton } = await renderConversation(VIDEO_ATTACHMENT);
+
+    await pressButton('Play video');
+
+    await waitFor(() => expect(capabilities.VideoPlayer).toHaveBeenCalled());
+    const [{ uri }] = capabilities.VideoPlayer.mock.lastCall;
+    expect(uri).toBe(`file:///${CACHE_DIRECTORY}/original.mp4`);
+  });
+
+  it('loads the photo when the connection returns', async () => {
+    const { capabilities, pressButton } = await renderConversation(PHOTO_ATTACHMENT);
+    await screen.findByRole('button', { name: 'Open photo' });
+    act(() => capabilities.network.isOnline.setValue(false));
+    await pressButton('Open photo');
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+
+    act(() => capabilities.network.isOnline.setValue(true));
+
+    expect(await screen.findByLabelText(/^Photo\. Pinch/)).toBeOnTheScreen();
+  });
+
+  it('says that a deleted photo is no longer available', async () => {
+    const { server, pressButton } = await renderConversation(PHOTO_ATTACHMENT);
+    server.rejectRequest(getAttachmentLinkEndpoint, 'not_found');
+
+    await pressButton('Open photo');
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+});
