@@ -19,6 +19,8 @@ const RAIL: Merchant = { merchant: 'Coastline Rail', category: 'travel', currenc
 const HOTEL: Merchant = { merchant: 'Hotel Alder', category: 'travel', currency: 'EUR' };
 const STATIONER: Merchant = { merchant: 'Paper & Ink', category: 'supplies', currency: 'EUR' };
 const COURIER: Merchant = { merchant: 'Swift Couriers', category: 'other', currency: 'EUR' };
+const BISTRO: Merchant = { merchant: 'Harbour Bistro', category: 'meals', currency: 'EUR' };
+const TAXI: Merchant = { merchant: 'Northside Taxi', category: 'travel', currency: 'EUR' };
 const FRAMEKIT: Merchant = { merchant: 'Framekit', category: 'software', currency: 'USD' };
 const FOUNDRY: Merchant = { merchant: 'Moji Type', category: 'software', currency: 'JPY' };
 
@@ -33,12 +35,20 @@ const CONFIRMED_PURCHASES: Purchase[] = [
   [1, 1, CAFE, '24.60', [4, 'Set dinner', '246.00']],
   [1, 3, HOTEL, '50.10', [3, 'Double room', '501.00']],
   [1, 4, FRAMEKIT, '0.00', [4, 'Editor seat', '48.00']],
+  [1, 5, TAXI, '2.60', [1, 'Airport fare', '26.00']],
   [2, 2, STATIONER, '119.80', [1, 'Photo printer', '599.00']],
+  [2, 4, FRAMEKIT, '0.00', [4, 'Editor seat', '48.00']],
   [2, 5, RAIL, '25.20', [3, 'Return ticket', '252.00']],
+  [2, 6, COURIER, '3.70', [1, 'Standard parcel', '18.50']],
   [3, 1, HOTEL, '41.80', [2, 'Studio room', '418.00']],
+  [3, 2, BISTRO, '8.40', [3, 'Fish of the day', '72.00'], [3, 'Espresso', '12.00']],
+  [3, 4, FRAMEKIT, '0.00', [3, 'Editor seat', '36.00']],
   [3, 6, COURIER, '14.50', [1, 'Express parcel', '72.50']],
+  [4, 1, CAFE, '1.80', [5, 'Flat white', '18.00']],
+  [4, 2, TAXI, '1.90', [1, 'Metered fare', '19.00']],
   [4, 3, RAIL, '66.40', [4, 'Sleeper ticket', '664.00']],
   [5, 2, STATIONER, '75.60', [6, 'Ink cartridge', '378.00']],
+  [5, 5, BISTRO, '6.20', [2, 'Set dinner', '62.00']],
 ];
 
 function describePurchase([monthsAgo, daysAgo, merchant, tax, ...lines]: Purchase): ReceiptDetails {

@@ -72,7 +72,7 @@ test('shows a receipt and its photo offline', async ({ openPhone }) => {
   await phone.setAirplaneMode(true);
   await phone.getText('Harbour Bistro').click();
 
-  await expect(phone.getButton('View the photo').locator('img').last()).toHaveJSProperty(
+  await expect(phone.getButton('View the photo').locator('img')).toHaveJSProperty(
     'naturalWidth',
     600,
   );

@@ -29,8 +29,8 @@ export function ReceiptPhoto({ receipt, size }: ReceiptPhotoProps): ReactElement
   const styles = useStyles();
   const navigation = useNavigation();
   // Both sizes show the original, because that is the variant that is kept for offline use.
-  const { uri, status } = useAttachmentUri(receipt.imageId);
-  const isUnavailable = status === 'offline' || status === 'failed';
+  const { uri, status, retry } = useAttachmentUri(receipt.imageId);
+  const isLarge = size === 'large';
 
   function openViewer(): void {
     navigation.navigate('MediaViewer', {
@@ -40,24 +40,35 @@ export function ReceiptPhoto({ receipt, size }: ReceiptPhotoProps): ReactElement
     });
   }
 
+  const frameStyle = [styles.frame, styles[size]];
+  if (status === 'offline' || status === 'failed') {
+    const message = t(`receipts.photo.${status}`);
+    return (
+      <Touchable aria-label={message} onPress={retry} style={frameStyle}>
+        <Icon glyph={ImageOff} color="muted" />
+        {isLarge && (
+          <Text variant="caption" color="muted" align="center">
+            {message}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
   return (
-    <Touchable
-      aria-label={t('receipts.photo.open')}
-      onPress={openViewer}
-      style={[styles.frame, styles[size]]}
-    >
-      {status === 'loading' && <Spinner />}
-      {status === 'ready' && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
-      {status === 'ready' && size === 'large' && (
-        <View style={styles.expandBadge}>
-          <Icon glyph={Maximize2} size={16} color="white" />
-        </View>
+    <Touchable aria-label={t('receipts.photo.open')} onPress={openViewer} style={frameStyle}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          resizeMode={isLarge ? 'contain' : 'cover'}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Spinner />
       )}
-      {isUnavailable && <Icon glyph={ImageOff} color="muted" />}
-      {isUnavailable && size === 'large' && (
-        <Text variant="caption" color="muted" align="center">
-          {t(`receipts.photo.${status}`)}
-        </Text>
+      {isLarge && (
+        <View style={styles.expandBadge}>
+          <Icon glyph={Maximize2} size={16} />
+        </View>
       )}
     </Touchable>
   );
@@ -74,13 +85,13 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   small: { width: 44, height: 54, borderRadius: spacing.sm },
-  large: { height: 200, borderRadius: radius.card },
+  large: { height: 220, borderRadius: radius.card },
   expandBadge: {
     position: 'absolute',
     right: spacing.sm,
     bottom: spacing.sm,
     padding: spacing.sm,
     borderRadius: radius.full,
-    backgroundColor: colors.backdrop,
+    backgroundColor: colors.surface,
   },
 }));

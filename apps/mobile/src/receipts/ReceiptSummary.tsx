@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CategoryTile } from './CategoryTile';
 import { formatCalendarDate, formatMoney } from './format';
+import { HeadlineAmount } from './HeadlineAmount';
 import { LineItemRow } from './LineItemRow';
 import { ReceiptPhoto } from './ReceiptPhoto';
 
@@ -29,9 +30,7 @@ export function ReceiptSummary({ receipt }: ReceiptSummaryProps): ReactElement {
           <Text role="heading" variant="heading" color="muted">
             {merchant ?? t('receipts.untitled')}
           </Text>
-          <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(total, currency)}
-          </Text>
+          <HeadlineAmount amount={total} currency={currency} />
         </Column>
       </Row>
       <ReceiptPhoto receipt={receipt} size="large" />

@@ -3,6 +3,7 @@ import { DateTime, type DateTimeFormatOptions } from 'luxon';
 import { i18n } from '../i18n/i18n';
 
 const DATE_FORMATS = {
+  day: { day: 'numeric', month: 'short' },
   date: DateTime.DATE_MED,
   longDate: DateTime.DATE_FULL,
   month: { month: 'long', year: 'numeric' },

@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
+import { Settings } from 'luxon';
 import { createServerError } from '../../../../test/app/fake-server';
 import { READ_FIELDS } from '../../../../test/app/receipts';
 import { openReceiptsTab } from '../../../../test/app/receipts-app';
 
-jest.useFakeTimers({ advanceTimers: 1, now: new Date('2024-09-15T12:00:00Z') });
+jest.useFakeTimers({ advanceTimers: 1, now: new Date('2024-09-15T20:00:00-07:00') });
+Settings.defaultZone = 'America/Los_Angeles';
 
 const RAIL = { merchant: 'Coastline Rail', total: '100.00', category: 'travel' };
 
@@ -204,6 +206,20 @@ describe('form', () => {
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(server.saveHandler).not.toHaveBeenCalled();
+  });
+
+  it('rejects a date that has begun in UTC but not on the phone', async () => {
+    const { pressButton } = await openForm({ date: '2024-09-16' });
+
+    await pressButton('Save receipt');
+
+    expect(await screen.findByText('The date can’t be in the future.')).toBeOnTheScreen();
+  });
+
+  it('moves the chart to the month of a newly saved receipt', async () => {
+    await saveForm(await openForm({ date: '2023-02-28' }));
+
+    expect(await screen.findByRole('radio', { name: 'February 2023, €12.50' })).toBeChecked();
   });
 
   it('saves the date from the system picker', async () => {

@@ -55,7 +55,7 @@ export const receipts = {
   photo: {
     open: 'View the photo',
     offline: 'The photo will load when you reconnect.',
-    failed: 'The photo didn’t load.',
+    failed: 'The photo didn’t load. Tap to try again.',
   },
   review: {
     title: 'Review receipt',
@@ -65,8 +65,7 @@ export const receipts = {
     readFailed: 'We couldn’t read this one',
     compareHint: 'Tap the photo to compare',
     readFailedHint: 'Enter the details below',
-    read: 'Read with AI',
-    readAgain: 'Try reading again',
+    read: 'Use AI',
     choose: 'Choose',
     save: 'Save receipt',
     saved: 'Receipt saved',
@@ -77,7 +76,7 @@ export const receipts = {
     taxIncluded: 'That’s the total, so the prices seem to include tax. You can still save.',
   },
   currencies: {
-    search: 'Search by name, code or country',
+    search: 'Name, code or country',
     noMatches: 'No currency matches that.',
   },
   items: {

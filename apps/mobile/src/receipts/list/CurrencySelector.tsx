@@ -57,7 +57,8 @@ export function CurrencySelector({
 
 const useStyles = createThemedStyles(colors => ({
   button: {
-    minHeight: 34,
+    minHeight: 30,
+    marginBottom: -spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

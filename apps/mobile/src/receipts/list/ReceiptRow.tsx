@@ -1,14 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { isConfirmed, type Receipt } from '@wardroom/contracts/receipts';
-import { Card, Chip, Divider, ListRow, Spinner, Text } from '@wardroom/design';
-import { DateTime } from 'luxon';
+import {
+  Card,
+  Chip,
+  Column,
+  Divider,
+  Row,
+  spacing,
+  Spinner,
+  Text,
+  Touchable,
+} from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { formatDay } from '../../i18n/format-time';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CategoryTile } from '../CategoryTile';
-import { getListDate } from '../dates';
-import { formatMoney } from '../format';
+import { getListDate, getToday } from '../dates';
+import { formatCalendarDate, formatMoney } from '../format';
 
 interface ReceiptRowProps {
   receipt: Receipt;
@@ -17,11 +25,14 @@ interface ReceiptRowProps {
   isLast: boolean;
 }
 
+/** A total that would leave the labels less than this moves below them. */
+const MIN_LABEL_WIDTH = 100;
+
 function TotalOrState({ receipt }: Pick<ReceiptRowProps, 'receipt'>): ReactElement {
   const { t } = useTranslation();
   if (isConfirmed(receipt)) {
     return (
-      <Text variant="heading" isTabular maxFontSizeMultiplier={1.3}>
+      <Text variant="heading" isTabular>
         {formatMoney(receipt.total, receipt.currency)}
       </Text>
     );
@@ -36,17 +47,30 @@ function TotalOrState({ receipt }: Pick<ReceiptRowProps, 'receipt'>): ReactEleme
 export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const day = formatDay(DateTime.fromISO(getListDate(receipt)).toMillis(), Date.now());
+  const { fontScale } = useWindowDimensions();
+  const date = getListDate(receipt);
+  const day = date === getToday() ? t('time.today') : formatCalendarDate(date, 'day');
   const routeName = isConfirmed(receipt) ? 'ReceiptDetail' : 'ReviewReceipt';
   return (
     <Card style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
-      <ListRow
-        title={receipt.merchant ?? t('receipts.untitled')}
-        subtitle={`${day} · ${t(`receipts.categories.${receipt.category}`)}`}
-        leading={<CategoryTile category={receipt.category} />}
-        trailing={<TotalOrState receipt={receipt} />}
+      <Touchable
         onPress={() => navigation.navigate(routeName, { receiptId: receipt.id })}
-      />
+        style={styles.row}
+      >
+        <CategoryTile category={receipt.category} />
+        <Row style={styles.content}>
+          <Column style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+            <Text variant="heading" numberOfLines={2}>
+              {receipt.merchant ?? t('receipts.untitled')}
+            </Text>
+            <Text
+              variant="caption"
+              color="muted"
+            >{`${day} · ${t(`receipts.categories.${receipt.category}`)}`}</Text>
+          </Column>
+          <TotalOrState receipt={receipt} />
+        </Row>
+      </Touchable>
       {!isLast && <Divider />}
     </Card>
   );
@@ -54,6 +78,10 @@ export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): React
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0 },
-  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  // The padding replaces the border. FlashList leaves a gap between rows that differ by one point.
+  openTop: { paddingTop: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  content: { flex: 1, flexWrap: 'wrap', columnGap: spacing.md },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });

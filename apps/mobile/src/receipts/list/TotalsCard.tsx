@@ -1,9 +1,11 @@
 import { Card, Column, Row, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
 import { getMonth, getToday } from '../dates';
 import { formatCalendarDate, formatMoney } from '../format';
+import { HeadlineAmount } from '../HeadlineAmount';
 import { useReceiptFilter } from '../receipt-filter';
 import { listMonths, summarizeMonth, type MonthSummary, type Subtotal } from '../subtotals';
 import { getChartRange } from './chart-range';
@@ -48,21 +50,17 @@ export function TotalsCard({ subtotals, currencies, currency }: TotalsCardProps)
     <Card>
       <Column gap="md">
         <Column>
-          <Row gap="sm" align="flex-start">
-            <Column isFlexible>
-              <Text variant="caption" color="muted">
-                {formatCalendarDate(selectedMonth, 'month')}
-              </Text>
-              <Text variant="display" isTabular numberOfLines={1} adjustsFontSizeToFit>
-                {formatMoney(getTotal(selectedMonth), currency)}
-              </Text>
-            </Column>
+          <Row gap="sm" justify="space-between">
+            <Text variant="caption" color="muted" style={styles.month}>
+              {formatCalendarDate(selectedMonth, 'month')}
+            </Text>
             <CurrencySelector
               currencies={currencies}
               currency={currency}
               onSelect={code => updateFilter({ currency: code })}
             />
           </Row>
+          <HeadlineAmount amount={getTotal(selectedMonth)} currency={currency} />
           <Text variant="caption" color="muted">
             {describeMonth(summarizeMonth(subtotals, selectedMonth), currency)}
           </Text>
@@ -78,3 +76,5 @@ export function TotalsCard({ subtotals, currencies, currency }: TotalsCardProps)
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ month: { flexShrink: 1 } });

@@ -1,6 +1,5 @@
 import type { Receipt } from '@wardroom/contracts/receipts';
-import { Icon, IconButton, ListGroup, ListRow } from '@wardroom/design';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { Icon, ListGroup, ListRow, TextButton } from '@wardroom/design';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,13 +34,7 @@ export function ReadResultCard({ receipt, readError, onRead }: ReadResultCardPro
     if (!onRead || isUnavailable || state === 'confirmed') return null;
     const isRetry = state === 'failed' || readError !== null;
     return (
-      <IconButton
-        icon={isRetry ? RotateCw : Sparkles}
-        variant="raised"
-        color="accentSecondary"
-        label={t(isRetry ? 'receipts.review.readAgain' : 'receipts.review.read')}
-        onPress={onRead}
-      />
+      <TextButton label={t(isRetry ? 'common.retry' : 'receipts.review.read')} onPress={onRead} />
     );
   }
 

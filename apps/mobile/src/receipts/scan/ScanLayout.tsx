@@ -20,7 +20,6 @@ import { ScanLine } from './ScanLine';
 
 interface ScanLayoutProps {
   image: AttachmentSource;
-  /** Without a step, the image is shown uncovered. */
   step?: 'uploading' | 'reading';
   /** From 0 to 1. */
   progress?: number;
@@ -65,13 +64,8 @@ const useStyles = createThemedStyles(colors => ({
     marginTop: spacing.xs,
     overflow: 'hidden',
     borderRadius: radius.sheet,
-    backgroundColor: colors.black,
+    backgroundColor: colors.surfaceRaised,
   },
-  overlay: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.backdrop,
-  },
-  status: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  status: { gap: spacing.md, margin: spacing.lg, paddingHorizontal: spacing.xl },
 }));

@@ -34,5 +34,5 @@ export function ScanLine(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  line: { height: 2, backgroundColor: colors.white, boxShadow: `0 0 18px 5px ${colors.accent}` },
+  line: { height: 2, backgroundColor: colors.accent, boxShadow: `0 0 16px 3px ${colors.accent}` },
 }));

@@ -3,17 +3,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 interface FieldPairProps {
+  /** At the default text size. */
+  minFieldWidth?: number;
   children: [ReactElement, ReactElement];
 }
 
-const MIN_FIELD_WIDTH = 150;
-
 /** Two fields side by side, or one above the other on a narrow screen and with large text. */
-export function FieldPair({ children: [first, second] }: FieldPairProps): ReactElement {
+export function FieldPair({
+  minFieldWidth = 120,
+  children: [first, second],
+}: FieldPairProps): ReactElement {
   const fieldSize = {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+    flexBasis: minFieldWidth * useWindowDimensions().fontScale,
   };
   return (
     <Row gap="md" align="flex-start" style={styles.pair}>

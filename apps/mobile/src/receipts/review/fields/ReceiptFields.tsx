@@ -13,6 +13,8 @@ interface ReceiptFieldsProps {
   control: Control<ReceiptDetails>;
 }
 
+const DATE_FIELD_MIN_WIDTH = 156;
+
 export function ReceiptFields({ control }: ReceiptFieldsProps): ReactElement {
   const { t } = useTranslation();
   const currency = useWatch({ control, name: 'currency' });
@@ -27,7 +29,7 @@ export function ReceiptFields({ control }: ReceiptFieldsProps): ReactElement {
         autoComplete="off"
         returnKeyType="done"
       />
-      <FieldPair>
+      <FieldPair minFieldWidth={DATE_FIELD_MIN_WIDTH}>
         <DateField control={control} />
         <CurrencyField control={control} />
       </FieldPair>

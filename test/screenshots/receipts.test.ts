@@ -1,0 +1,112 @@
+import { deleteReceiptEndpoint } from '@wardroom/contracts/receipts';
+import { TEST_LOGINS } from '../../dev/test-logins';
+import { expect, test } from '../e2e/support/fixtures';
+import { createSavedReceipt } from '../e2e/support/receipts';
+import { createUser } from '../e2e/support/stack';
+import { captureScreen } from './capture';
+
+test('captures the Receipts tab', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Receipts');
+  await expect(phone.getText('Review')).toBeVisible();
+  await captureScreen(phone, 'receipts-list');
+
+  await phone.getButton('Export a month').click();
+  await captureScreen(phone, 'receipts-export');
+  await phone.sheet.getByRole('button').first().click();
+
+  await phone.getButton('Chart currency, EUR').click();
+  await captureScreen(phone, 'receipts-chart-currency');
+  await phone.sheet.getByRole('radio').first().click();
+
+  await phone.app
+    .getByRole('radiogroup', { name: 'Monthly totals' })
+    .getByRole('radio')
+    .nth(3)
+    .click();
+  await captureScreen(phone, 'receipts-month');
+
+  await phone.app.getByRole('radio', { name: 'Meals' }).click();
+  await captureScreen(phone, 'receipts-no-matches');
+  await phone.getButton('Show all receipts').click();
+
+  await phone.setAirplaneMode(true);
+  await captureScreen(phone, 'receipts-offline');
+
+  await phone.getButton('Scan receipt').click();
+  await captureScreen(phone, 'receipts-scan-offline');
+});
+
+test('captures the Receipts tab without receipts', async ({ openPhone }) => {
+  const user = await createUser();
+  const phone = await openPhone();
+  const syncUrl = /\/receipts\?after=/;
+  await phone.page.route(syncUrl, () => {});
+  await phone.page.goto(`${phone.page.url().split('?')[0]}?login=${user.email}`);
+  await phone.openTab('Receipts');
+  await captureScreen(phone, 'receipts-loading');
+
+  await phone.page.route(syncUrl, route => route.abort());
+  await phone.page.reload();
+  await phone.openTab('Receipts');
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'receipts-error');
+
+  await phone.page.unroute(syncUrl);
+  await phone.getButton('Retry').click();
+  await expect(phone.getText('Scan your first receipt')).toBeVisible();
+  await captureScreen(phone, 'receipts-empty');
+
+  await phone.getButton('Scan receipt').first().click();
+  await captureScreen(phone, 'receipts-scan-source');
+});
+
+test('captures Receipt detail', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Receipts');
+  await phone.getText('€38.40').click();
+  await expect(phone.getButton('View the photo').locator('img')).toBeAttached();
+  await captureScreen(phone, 'receipts-detail');
+
+  await phone.getButton('Edit').click();
+  await captureScreen(phone, 'receipts-edit');
+  await phone.getButton('Back').click();
+
+  await phone.getButton('Delete receipt').click();
+  await captureScreen(phone, 'receipts-delete');
+});
+
+test('captures Receipt detail without its photo', async ({ openPhone }) => {
+  const user = await createUser();
+  const phone = await openPhone(user);
+  await phone.page.route(/\/content\/original/, route => route.abort());
+  await createSavedReceipt(user);
+  await phone.openTab('Receipts');
+  await phone.getText('Harbour Bistro').click();
+  await expect(phone.getText('The photo didn’t load. Tap to try again.')).toBeVisible();
+  await captureScreen(phone, 'receipts-detail-photo-failed');
+});
+
+test('captures an old receipt with long values, and its deletion elsewhere', async ({
+  openPhone,
+}) => {
+  const user = await createUser();
+  const merchant = 'Amman International Conference Hotel Ltd';
+  const { id } = await createSavedReceipt(user, {
+    merchant,
+    date: '2024-09-01',
+    total: '123456.789',
+    currency: 'JOD',
+  });
+  const phone = await openPhone(user);
+  await phone.openTab('Receipts');
+  await phone.getButton('Earlier months').click();
+  await captureScreen(phone, 'receipts-earlier-months');
+
+  await phone.getText(merchant).click();
+  await captureScreen(phone, 'receipts-detail-long');
+
+  await user.request(deleteReceiptEndpoint, { params: { receiptId: id } });
+  await expect(phone.getText('This receipt is gone')).toBeVisible();
+  await captureScreen(phone, 'receipts-detail-missing');
+});
