@@ -63,7 +63,14 @@ export async function answerQuestion(
   if (!needsReply) return broadcastOutcome('completed');
 
   const outcome = await streamReply(context, aiClient, stream, question, stopSignal);
-  if (stream.text !== '') await storeReply(context, question, stream.text);
-  else if (outcome === 'failed') await refundRateLimit(database, getDailyLimit(userId), askedAt);
+  const refundQuestion = (): Promise<void> =>
+    refundRateLimit(database, getDailyLimit(userId), askedAt);
+  if (stream.text !== '') {
+    const { isDuplicate } = await storeReply(context, question, stream.text);
+    // The question was resent to a second instance, and the other has counted and answered it.
+    if (isDuplicate) return refundQuestion();
+  } else if (outcome === 'failed') {
+    await refundQuestion();
+  }
   await broadcastOutcome(outcome);
 }

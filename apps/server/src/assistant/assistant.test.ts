@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import {
   ASSISTANT_MESSAGES_PER_DAY,
   ASSISTANT_REPLY_MAX_LENGTH,
@@ -6,6 +7,7 @@ import {
   getAssistantStatusEndpoint,
 } from '@wardroom/contracts/assistant';
 import { listConversationsEndpoint } from '@wardroom/contracts/chat';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createDirectConversation,
@@ -15,6 +17,7 @@ import {
 import { CANNED_REPLY_FRAGMENTS, createFakeAiClient } from '../../../../test/fakes/ai-client';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { users } from '../account/tables';
+import { messages } from '../chat/tables';
 import { rateLimits } from '../rate-limits/tables';
 import { getDailyLimit } from './status';
 
@@ -287,6 +290,30 @@ describe('the daily limit', () => {
 
     expect(await fetchUsedCount(user)).toBe(1);
   });
+
+  it('counts a question once when it is resent to another instance during its reply', async () => {
+    const { user, response, waitForOutcome } = await startReply();
+    const remoteSocket = await user.connectSocket((await server.startInstance()).url);
+    remoteSocket.sendEvent({ type: 'ai.ask', clientId: 'question', body: 'Hi' });
+    await waitForOutcome();
+
+    response.finish();
+
+    await expect.poll(() => fetchUsedCount(user)).toBe(1);
+    expect(await fetchAssistantBodies(user)).toEqual(['Hi', CANNED_REPLY]);
+  });
+});
+
+it("deletes the questions and the replies with the user's account", async () => {
+  const { user, askQuestion } = await connectAsker();
+  await askQuestion();
+  const conversationId = await fetchConversationId(user);
+
+  await user.request(deleteAccountEndpoint);
+
+  expect(await server.database.$count(messages, eq(messages.conversationId, conversationId))).toBe(
+    0,
+  );
 });
 
 describe('Clear history', () => {

@@ -22,6 +22,7 @@ interface Exchange {
   question: MessageRow;
   /** False once the question has a reply or has been erased. */
   needsReply: boolean;
+  hasReply: boolean;
 }
 
 async function findExchange(
@@ -38,7 +39,8 @@ async function findExchange(
   if (!question) return undefined;
   if (question.conversationId !== conversationId)
     throw new AppError('invalid_request', `clientId ${clientId} is used in another conversation`);
-  return { question, needsReply: rows.length === 1 && question.state === 'sent' };
+  const hasReply = rows.length > 1;
+  return { question, hasReply, needsReply: !hasReply && question.state === 'sent' };
 }
 
 async function appendMessage(
@@ -84,7 +86,7 @@ export function storeQuestion(
     if (existing) return existing;
     const fields = { senderId: userId, clientId, body };
     const question = await appendMessage(context, transaction, conversation, fields);
-    return { question, needsReply: true };
+    return { question, hasReply: false, needsReply: true };
   });
 }
 
@@ -93,12 +95,13 @@ export function storeReply(
   context: ServerContext,
   { conversationId, clientId }: MessageRow,
   body: string,
-): Promise<void> {
+): Promise<{ isDuplicate: boolean }> {
   return context.database.transaction(async transaction => {
     const conversation = await lockConversation(transaction, conversationId);
     const exchange = await findExchange(transaction, conversation, clientId);
-    if (!exchange?.needsReply) return;
-    await appendMessage(context, transaction, conversation, { senderId: null, clientId, body });
+    if (exchange?.needsReply)
+      await appendMessage(context, transaction, conversation, { senderId: null, clientId, body });
+    return { isDuplicate: exchange?.hasReply ?? false };
   });
 }
 

@@ -70,6 +70,7 @@ describe('creating', () => {
     ['a blank name', { name: ' ' }],
     ['a name of 61 characters', { name: 'x'.repeat(61) }],
     ['no other member', { memberIds: [] }],
+    ['256 other members', { memberIds: Array.from({ length: 256 }, () => randomUUID()) }],
   ])('rejects %s', async (_case, fields) => {
     const { admin, member } = await createGroup(server);
     const body = { name: 'Crew', memberIds: [member.id], ...fields };
