@@ -4,6 +4,7 @@ import {
   deleteMessageEndpoint,
   MESSAGE_MAX_LENGTH,
 } from '@wardroom/contracts/chat';
+import { DAY_MS } from '@wardroom/contracts/common';
 import { listBlockedUsersEndpoint, listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { renderApp } from '../../../../test/app/render-app';
@@ -267,6 +268,27 @@ describe('long press', () => {
 
     expect(getButton('Delete for me')).toBeOnTheScreen();
     expect(screen.queryByText('Delete for everyone')).toBeNull();
+  });
+
+  it('offers Delete for everyone when the phone’s clock is a day ahead', async () => {
+    const { conversation } = await openConversation({ clockOffsetMs: -DAY_MS });
+    conversation.addMessage(MAYA, 'hello');
+
+    await openMessageMenu('hello');
+
+    expect(getButton('Delete for everyone')).toBeOnTheScreen();
+  });
+
+  it('cancels a pending message', async () => {
+    const { user, capabilities } = await openConversation();
+    act(() => capabilities.network.isOnline.setValue(false));
+    typeMessage('hello');
+    await user.press(getButton('Send'));
+    await openMessageMenu('hello');
+
+    await user.press(getButton(/^Delete/));
+
+    expect(await screen.findByText('Say hello to Tomás Ortega.')).toBeOnTheScreen();
   });
 
   it('explains a deletion that the server refuses', async () => {

@@ -50,7 +50,7 @@ export function MessageActions({ message, onClose }: MessageActionsProps): React
     const canDeleteForEveryone =
       senderId === engine.userId &&
       state === 'sent' &&
-      isWithinDeletionWindow(createdAtMs, Date.now());
+      isWithinDeletionWindow(createdAtMs, engine.estimateServerTimeMs());
     return [
       body !== '' && { label: t('chat.actions.copy'), icon: Copy, onPress: () => copyText(body) },
       serverId !== null && createDeletionItem('deleteForMe', serverId),

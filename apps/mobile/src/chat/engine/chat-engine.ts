@@ -1,3 +1,4 @@
+import { newMessageEvent } from '@wardroom/contracts/chat';
 import { subscribeToValues } from '../../database/json-column';
 import { getConversationCollection, queryUnsentMessages } from '../../database/chat/queries';
 import type { Services } from '../../services/services';
@@ -22,21 +23,30 @@ export class ChatEngine implements ChatContext {
   /** The conversation that the user is looking at. */
   readonly openConversationId = createStore<string | null>(null);
   readonly sync = new SyncScheduler(this);
+  private serverClockOffsetMs = 0;
 
   constructor(
     readonly services: Services,
     readonly userId: string,
   ) {}
 
+  /** The phone's time, corrected by the timestamp of the last live message. */
+  estimateServerTimeMs(): number {
+    return Date.now() + this.serverClockOffsetMs;
+  }
+
   /** Returns the function that stops the engine. */
   start(): Unsubscribe {
     this.isStopped = false;
-    const { database } = this.services;
+    const { database, socket } = this.services;
     const pendingMessages = createStore<LocalMessage[]>([]);
     const subscriptions = [
       this.sync.start(),
       startOutbox(this, pendingMessages),
       startUploader(this, pendingMessages, this.uploadProgress),
+      socket.subscribeToEvent(newMessageEvent, ({ message }) => {
+        this.serverClockOffsetMs = Date.parse(message.createdAt) - Date.now();
+      }),
       subscribeToValues(getConversationCollection(database).query(), conversations =>
         this.conversations.setValue(sortConversations(conversations)),
       ),
