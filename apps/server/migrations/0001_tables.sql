@@ -2,7 +2,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text,
 	"display_name" text DEFAULT '' NOT NULL,
-	"search_name" text GENERATED ALWAYS AS (normalize_search_text(display_name)) STORED NOT NULL,
+	"search_name" text COLLATE "C" GENERATED ALWAYS AS (normalize_search_text(display_name)) STORED NOT NULL,
 	"avatar_id" uuid,
 	"discoverable" boolean DEFAULT false NOT NULL,
 	"ai_consent_at" timestamp (3) with time zone,
@@ -303,7 +303,7 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_inviter_id_users_id_fk" FOREIGN KE
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_members" ADD CONSTRAINT "team_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "users_discover_order_index" ON "users" USING btree ("search_name","id") WHERE discoverable;--> statement-breakpoint
+CREATE INDEX "users_discover_order_index" ON "users" USING btree ("search_name","id","display_name","avatar_id") WHERE discoverable;--> statement-breakpoint
 CREATE INDEX "users_discover_search_index" ON "users" USING gin ("search_name" gin_trgm_ops) WHERE discoverable;--> statement-breakpoint
 CREATE INDEX "users_avatar_index" ON "users" USING btree ("avatar_id") WHERE avatar_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "users_unpurged_index" ON "users" USING btree ("deleted_at") WHERE deleted_at IS NOT NULL AND purged_at IS NULL;--> statement-breakpoint

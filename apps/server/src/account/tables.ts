@@ -1,6 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, customType, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../database/columns';
+
+/** With this collation one B-tree index serves both the sort order and `LIKE 'prefix%'`. */
+const byteOrderedText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
 
 export const users = pgTable(
   'users',
@@ -10,7 +13,7 @@ export const users = pgTable(
     email: text().unique(),
     /** Empty before Profile setup and after deletion. */
     displayName: text().notNull().default(''),
-    searchName: text()
+    searchName: byteOrderedText()
       .notNull()
       .generatedAlwaysAs(sql`normalize_search_text(display_name)`),
     avatarId: uuid(),
@@ -23,8 +26,9 @@ export const users = pgTable(
     purgedAt: timestamptz(),
   },
   table => [
+    // The last two columns let a search read the index alone.
     index('users_discover_order_index')
-      .on(table.searchName, table.id)
+      .on(table.searchName, table.id, table.displayName, table.avatarId)
       .where(sql`discoverable`),
     index('users_discover_search_index')
       .using('gin', table.searchName.op('gin_trgm_ops'))

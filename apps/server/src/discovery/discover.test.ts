@@ -17,8 +17,8 @@ async function searchNames(search, caller = viewer) {
   return profiles.map(profile => profile.displayName);
 }
 
-function insertNamesakes(count) {
-  const fields = { displayName: 'Sam Okafor', discoverable: true, createdAt: server.clock.now() };
+function insertNamesakes(count, displayName = 'Sam Okafor') {
+  const fields = { displayName, discoverable: true, createdAt: server.clock.now() };
   return server.database.insert(users).values(Array(count).fill(fields)).returning();
 }
 
@@ -91,6 +91,36 @@ it.each(['%', '_', '\\', '!', '％'])('treats %s as a literal character', async 
   expect(await searchNames(character)).toEqual([`Sam ${character}`]);
 });
 
+it('lists the names that start with the search before the others', async () => {
+  await createProfile('Ada Samuels');
+  await createProfile('Sam Okafor');
+
+  expect(await searchNames('sam')).toEqual(['Sam Okafor', 'Ada Samuels']);
+});
+
+it('matches two letters only at the start of a word', async () => {
+  await createProfile('Sam Okafor');
+  await createProfile('Yoko Mori');
+
+  expect(await searchNames('ok')).toEqual(['Sam Okafor']);
+});
+
+it.each([DISCOVER_PAGE_SIZE - 1, DISCOVER_PAGE_SIZE, DISCOVER_PAGE_SIZE + 1])(
+  'returns each match once when %i names start with the search',
+  async prefixCount => {
+    const rows = [
+      ...(await insertNamesakes(prefixCount)),
+      ...(await insertNamesakes(2, 'Ada Samuels')),
+    ];
+
+    const firstPage = await fetchPage({ search: 'sam' });
+    const secondPage = await fetchPage({ search: 'sam', cursor: firstPage.nextCursor });
+
+    const ids = [...firstPage.profiles, ...secondPage.profiles].map(profile => profile.id);
+    expect(ids.sort()).toEqual(rows.map(row => row.id).sort());
+  },
+);
+
 it('does not search e-mail addresses', async () => {
   const { email } = await createProfile('Léa Fontaine');
 
@@ -116,8 +146,8 @@ it('returns no cursor when the last page is exactly full', async () => {
 
 it.each([
   ['is not JSON', 'garbage'],
-  ['has a malformed id', encodeCursor({ searchName: 'a', id: '1' })],
-  ['contains NUL', encodeCursor({ searchName: '\0', id: viewer.id })],
+  ['has a malformed id', encodeCursor({ rank: 0, searchName: 'a', id: '1' })],
+  ['contains NUL', encodeCursor({ rank: 0, searchName: '\0', id: viewer.id })],
 ])('rejects a cursor that %s', async (_description, cursor) => {
   await expect(fetchPage({ cursor })).rejects.toMatchObject({ code: 'invalid_request' });
 });
