@@ -43,7 +43,15 @@ export function createApp(context: ServerContext, routes: Route[]): OpenAPIHono<
     type: 'http',
     scheme: 'bearer',
   });
-  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Wardroom', version: '1' } });
+  // Generating the document blocks the event loop, and anyone can request it.
+  let document: object | undefined;
+  app.get('/openapi.json', http => {
+    document ??= app.getOpenAPI31Document({
+      openapi: '3.1.0',
+      info: { title: 'Wardroom', version: '1' },
+    });
+    return http.json(document);
+  });
 
   app.notFound(http =>
     createErrorResponse(http, new AppError('not_found', 'route does not exist')),
