@@ -34,6 +34,13 @@ export const actionJson = buildJsonObject<ComputerAction>({
   failureReason: computerActions.failureReason,
 });
 
+/** A subquery, because for a join PostgreSQL may read every team's actions into a hash table. */
+const lastActionJson = sql`(
+  SELECT ${actionJson} FROM ${computerActions}
+  JOIN ${users} ON ${users.id} = ${computerActions.actorId}
+  WHERE ${computerActions.id} = ${computers.lastActionId}
+)`;
+
 const computerJson = buildJsonObject<Computer>({
   id: computers.id,
   teamId: computers.teamId,
@@ -45,18 +52,13 @@ const computerJson = buildJsonObject<Computer>({
   cpuPct: selectWhileRunning(computers.cpuPct),
   memPct: selectWhileRunning(computers.memPct),
   uptimeSeconds: selectWhileRunning(computers.uptimeSeconds),
-  lastAction: sql`CASE WHEN ${computerActions.id} IS NOT NULL THEN ${actionJson} END`,
+  lastAction: lastActionJson,
   revision: computers.revision,
   updatedAt: formatIsoTime(computers.updatedAt),
 });
 
 export async function loadComputers(executor: Executor, condition: SQL): Promise<Computer[]> {
-  const rows = await executor
-    .select({ computer: computerJson })
-    .from(computers)
-    .leftJoin(computerActions, eq(computerActions.id, computers.lastActionId))
-    .leftJoin(users, eq(users.id, computerActions.actorId))
-    .where(condition);
+  const rows = await executor.select({ computer: computerJson }).from(computers).where(condition);
   return rows.map(row => row.computer);
 }
 

@@ -6,6 +6,7 @@ const WORKER_RELEASE_DELAY_MS = 100;
 /**
  * Lets a job that waits for a slow provider continue without its worker, so that hanging providers
  * cannot occupy a runner. This is safe because the row's lease, not the runner, recovers a lost job.
+ * Claim the row before tracking the job, so that a busy database still slows the runner down.
  */
 export class JobTracker {
   readonly #runningJobs = new Set<Promise<void>>();

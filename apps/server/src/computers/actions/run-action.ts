@@ -97,7 +97,8 @@ export async function runComputerAction(
 
   async function handleRequestError(error: ProviderError): Promise<void> {
     if (!error.isRefusal) await markLinkFailing(database, link, error);
-    if (error.details.isOutcomeUnknown) return scheduleActionCheck(context, action.id, null);
+    if (error.details.isOutcomeUnknown)
+      return scheduleActionCheck(context, action, action.startedAt);
     // An error response often means that the cached state was out of date.
     const hasResponded = error.details.status !== undefined;
     const liveStatus = hasResponded ? await getResultOrNull(provider.getStatus(computer)) : null;
@@ -107,6 +108,6 @@ export async function runComputerAction(
 
   const result = await catchProviderError(provider.requestAction(computer, kind));
   if (result instanceof ProviderError) await handleRequestError(result);
-  else await scheduleActionCheck(context, action.id, result);
+  else await scheduleActionCheck(context, { ...action, providerTaskId: result }, action.startedAt);
   return loadComputer(database, computer.id);
 }

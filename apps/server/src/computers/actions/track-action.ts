@@ -24,16 +24,19 @@ function matchPendingAction(actionId: string): SQL | undefined {
   return and(eq(computerActions.id, actionId), eq(computerActions.outcome, 'pending'));
 }
 
+/** The interval runs from `requestedAt`, so that the provider's response time does not add to it. */
 export async function scheduleActionCheck(
   { database, clock }: ServerContext,
-  actionId: string,
-  providerTaskId: string | null,
+  { id, providerTaskId }: ComputerActionRow,
+  requestedAt: Date,
 ): Promise<void> {
+  const now = clock.now();
+  const delayMs = Math.max(0, requestedAt.getTime() + CHECK_INTERVAL_MS - now.getTime());
   await database
     .update(computerActions)
-    .set({ providerTaskId, nextCheckAt: addMilliseconds(clock.now(), CHECK_INTERVAL_MS) })
-    .where(matchPendingAction(actionId));
-  await enqueueActionCheck(database, actionId, CHECK_INTERVAL_MS);
+    .set({ providerTaskId, nextCheckAt: addMilliseconds(now, delayMs) })
+    .where(matchPendingAction(id));
+  await enqueueActionCheck(database, id, delayMs);
 }
 
 export function finishAction(
@@ -60,18 +63,30 @@ export function finishAction(
   });
 }
 
-/**
- * Checks a pending action once, if a check is due. The timeout is applied after a check, so that an
- * action that finished while the server was down is not reported as timed out.
- */
-export async function checkAction(context: ComputersContext, actionId: string): Promise<void> {
-  const { database, clock, providers } = context;
+/** Takes the lease on the action's next check. Resolves to undefined when no check is due. */
+export async function claimActionCheck(
+  { database, clock }: ServerContext,
+  actionId: string,
+): Promise<ComputerActionRow | undefined> {
+  const now = clock.now();
   const [action] = await database
     .update(computerActions)
-    .set({ nextCheckAt: addMilliseconds(clock.now(), JOB_LEASE_MS) })
-    .where(and(matchPendingAction(actionId), lte(computerActions.nextCheckAt, clock.now())))
+    .set({ nextCheckAt: addMilliseconds(now, JOB_LEASE_MS) })
+    .where(and(matchPendingAction(actionId), lte(computerActions.nextCheckAt, now)))
     .returning();
-  if (!action) return;
+  return action;
+}
+
+/**
+ * Checks a claimed action once. The timeout is applied after a check, so that an action that
+ * finished while the server was down is not reported as timed out.
+ */
+export async function checkAction(
+  context: ComputersContext,
+  action: ComputerActionRow,
+): Promise<void> {
+  const { database, clock, providers } = context;
+  const requestedAt = clock.now();
   const [target] = await database
     .select({ computer: computers, link: providerLinks })
     .from(computers)
@@ -89,7 +104,7 @@ export async function checkAction(context: ComputersContext, actionId: string): 
 
   const elapsedMs = clock.now().getTime() - startedAt.getTime();
   const outcome = getActionOutcome({ kind, elapsedMs, task, liveStatus });
-  if (outcome === 'pending') return scheduleActionCheck(context, actionId, providerTaskId);
+  if (outcome === 'pending') return scheduleActionCheck(context, action, requestedAt);
   const failureReason = task?.status === 'failed' ? task.failureReason : null;
   await finishAction(context, action, { outcome, failureReason, liveStatus });
 }

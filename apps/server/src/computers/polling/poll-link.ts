@@ -1,5 +1,6 @@
 import { and, eq, lte } from 'drizzle-orm';
 import { addMilliseconds } from '../../clock';
+import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { getFirstRow } from '../../database/rows';
 import type { ComputersContext } from '../context';
@@ -12,12 +13,13 @@ import { applyListing } from './apply-listing';
 import { fetchListing } from './fetch-listing';
 import { schedulePoll } from './schedule';
 
-async function claimPoll(
-  executor: Executor,
+/** Takes the lease on the link's listing. Resolves to undefined when no listing is due. */
+export async function claimPoll(
+  { database, clock }: ServerContext,
   linkId: string,
-  now: Date,
 ): Promise<ProviderLinkRow | undefined> {
-  const [link] = await executor
+  const now = clock.now();
+  const [link] = await database
     .update(providerLinks)
     .set({ isPolling: true, pollStartedAt: now, nextPollAt: addMilliseconds(now, JOB_LEASE_MS) })
     .where(and(eq(providerLinks.id, linkId), lte(providerLinks.nextPollAt, now)))
@@ -66,11 +68,9 @@ async function finishPoll(
     await publishListChange(transaction, link.teamId);
 }
 
-/** Lists the link's computers into the cache if a listing is due, and schedules the next one. */
-export async function pollLink(context: ComputersContext, linkId: string): Promise<void> {
+/** Lists the computers of a claimed link into the cache, and schedules the next listing. */
+export async function pollLink(context: ComputersContext, link: ProviderLinkRow): Promise<void> {
   const { database, clock, providers } = context;
-  const link = await claimPoll(database, linkId, clock.now());
-  if (!link) return;
   const result = await catchProviderError(
     fetchListing(context, providers.getProvider(link), link.teamId),
   );
@@ -78,10 +78,10 @@ export async function pollLink(context: ComputersContext, linkId: string): Promi
   await database.transaction(async transaction => {
     if (!(await isClaimCurrent(transaction, link))) return;
     if (result instanceof ProviderError)
-      return finishPoll(transaction, linkId, toFailingLinkStatus(result), clock.now());
+      return finishPoll(transaction, link.id, toFailingLinkStatus(result), clock.now());
     const { hasAddedOrRemoved } = await applyListing(transaction, link.teamId, result, clock.now());
     // PostgreSQL merges this with an identical notification from `finishPoll`.
     if (hasAddedOrRemoved) await publishListChange(transaction, link.teamId);
-    await finishPoll(transaction, linkId, OK_LINK_STATUS, clock.now());
+    await finishPoll(transaction, link.id, OK_LINK_STATUS, clock.now());
   });
 }
