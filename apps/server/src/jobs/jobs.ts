@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { run, type Runner, type TaskList } from 'graphile-worker';
+import { run, type TaskList } from 'graphile-worker';
 import type { z } from 'zod';
 import type { Database, Executor } from '../database/connection';
+import type { BackgroundWorker } from '../domain-module';
 import type { Logger } from '../logger';
 import { createJobLogger } from './job-logger';
+import { superviseRunner } from './supervisor';
 
 const POLL_INTERVAL_MS = 200;
 
@@ -54,16 +56,25 @@ export interface JobRunnerOptions {
 export function startJobRunner(
   { database, logger }: { database: Database; logger: Logger },
   { taskList, concurrency, crontab }: JobRunnerOptions,
-): Promise<Runner> {
-  return run({
-    pgPool: database.$client,
-    logger: createJobLogger(logger),
-    pollInterval: POLL_INTERVAL_MS,
-    noHandleSignals: true,
-    taskList,
-    concurrency,
-    // With a local queue the runner polls once, instead of once for each worker.
-    preset: { worker: { localQueue: { size: concurrency > 1 ? concurrency : -1 } } },
-    ...(crontab ? { crontab } : { parsedCronItems: [] }),
-  });
+): Promise<BackgroundWorker> {
+  return superviseRunner(logger, () =>
+    run({
+      pgPool: database.$client,
+      logger: createJobLogger(logger),
+      pollInterval: POLL_INTERVAL_MS,
+      noHandleSignals: true,
+      taskList,
+      concurrency,
+      preset: {
+        worker: {
+          // With a local queue the runner polls once, instead of once for each worker.
+          localQueue: { size: concurrency > 1 ? concurrency : -1 },
+          // Without batching, a failure to store a job's result is an unhandled rejection.
+          completeJobBatchDelay: 0,
+          failJobBatchDelay: 0,
+        },
+      },
+      ...(crontab ? { crontab } : { parsedCronItems: [] }),
+    }),
+  );
 }
