@@ -7,6 +7,7 @@ import type { Logger } from '../logger';
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Each job runner keeps one of these connections for LISTEN. */
 const POOL_SIZE = 20;
+const CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -25,6 +26,18 @@ export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
   };
 }
 
+/** Drizzle's own `transaction` on a pool never releases a connection whose BEGIN has failed. */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  return async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: CASING }).transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+}
+
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({ ...createConnectionOptions(databaseUrl), max: POOL_SIZE });
   // An `error` event without a listener would end the process when PostgreSQL drops a connection.
@@ -32,5 +45,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     logger.warn({ error }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: CASING });
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
