@@ -1,5 +1,5 @@
-import type { SocketEvent } from '@wardroom/contracts/common';
-import { sendFrame, type Connection } from './connection';
+import { SOCKET_CLOSE_CODES, type SocketEvent } from '@wardroom/contracts/common';
+import { encodeFrame, sendFrame, type Connection } from './connection';
 
 /** The authenticated sockets of one server instance. To reach every instance, publish to a topic. */
 export class ConnectionRegistry {
@@ -22,9 +22,15 @@ export class ConnectionRegistry {
   }
 
   sendToUsers<Event extends SocketEvent>(userIds: Iterable<string>, event: Event): void {
-    const frame = JSON.stringify(event);
+    const frame = encodeFrame(event);
     for (const userId of userIds) {
       for (const connection of this.getConnections(userId)) sendFrame(connection, frame);
     }
+  }
+
+  /** For when an event may have been lost: each client reconnects and then syncs. */
+  closeConnections(): void {
+    for (const { socket } of [...this.#connectionsByUserId.values()].flat())
+      socket.close(SOCKET_CLOSE_CODES.serviceRestart);
   }
 }

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import type { SocketEvent } from '@wardroom/contracts/common';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../auth/caller';
@@ -7,14 +8,28 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 /** An authenticated socket. */
 export interface Connection extends Caller {
   socket: WebSocket;
+  /** The TCP stream under `socket`. */
+  stream: Writable;
+}
+
+/** Makes the writes of this tick, such as a message and its ack, one system call and one packet. */
+function corkUntilNextTick(stream: Writable): void {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+export function encodeFrame(event: SocketEvent): Buffer {
+  return Buffer.from(JSON.stringify(event));
 }
 
 /** Disconnects a client that has stopped reading; it syncs when it reconnects. */
-export function sendFrame({ socket }: Connection, frame: string): void {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-  else socket.send(frame);
+export function sendFrame({ socket, stream }: Connection, frame: Buffer): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+  corkUntilNextTick(stream);
+  socket.send(frame, { binary: false });
 }
 
 export function sendEvent<Event extends SocketEvent>(connection: Connection, event: Event): void {
-  sendFrame(connection, JSON.stringify(event));
+  sendFrame(connection, encodeFrame(event));
 }

@@ -3,9 +3,13 @@ import { SOCKET_FRAME_MAX_BYTES } from '@wardroom/contracts/common';
 import { expect, it } from 'vitest';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { openTestSocket } from '../../../../test/server/test-socket';
+import { createLogger } from '../logger';
 import { broadcastEvent } from './broadcast';
 
-const server = await setUpTestServer({ config: { SOCKET_EVENTS_PER_SECOND: 10 } });
+const server = await setUpTestServer({
+  logger: createLogger('silent'),
+  config: { SOCKET_EVENTS_PER_SECOND: 10 },
+});
 
 async function connectNewUser() {
   const user = await server.createUser();

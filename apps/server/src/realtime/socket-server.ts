@@ -1,11 +1,12 @@
 import type { Server } from 'node:http';
+import type { Writable } from 'node:stream';
 import {
   pingEvent,
   SOCKET_CLOSE_CODES,
   SOCKET_FRAME_MAX_BYTES,
   SOCKET_PATH,
 } from '@wardroom/contracts/common';
-import { WebSocketServer } from 'ws';
+import { WebSocketServer, type WebSocket } from 'ws';
 import type { ServerContext } from '../context';
 import { sendEvent } from './connection';
 import { handleEvent, type EventHandler } from './event-handler';
@@ -40,8 +41,8 @@ export function attachSocketServer(
     clientTracking: false,
   });
 
-  webSocketServer.on('connection', socket => {
-    const session = new SocketSession(context, handlersByType, socket);
+  function startSession(socket: WebSocket, stream: Writable): void {
+    const session = new SocketSession(context, handlersByType, socket, stream);
     sessions.add(session);
     socket.on('message', (frame: Buffer) => session.handleFrame(frame.toString()));
     // ws closes the socket itself after a protocol error, such as an oversized frame.
@@ -50,11 +51,10 @@ export function attachSocketServer(
       sessions.delete(session);
       session.handleClose();
     });
-  });
+  }
+
   httpServer.on('upgrade', (request, stream, head) => {
-    webSocketServer.handleUpgrade(request, stream, head, socket =>
-      webSocketServer.emit('connection', socket),
-    );
+    webSocketServer.handleUpgrade(request, stream, head, socket => startSession(socket, stream));
   });
 
   const timeoutTimer = setInterval(

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import {
   authenticateEvent,
   clientIdSchema,
@@ -34,6 +35,7 @@ export class SocketSession {
     private readonly context: ServerContext,
     private readonly handlersByType: Map<string, EventHandler>,
     readonly socket: WebSocket,
+    private readonly stream: Writable,
   ) {}
 
   handleFrame(text: string): void {
@@ -68,7 +70,7 @@ export class SocketSession {
       const caller = await verifyAccessToken(this.context, accessToken);
       await requireActiveAuthSession(this.context, caller);
       if (this.socket.readyState !== this.socket.OPEN) return;
-      this.#connection = { ...caller, socket: this.socket };
+      this.#connection = { socket: this.socket, stream: this.stream, ...caller };
       this.context.connections.addConnection(this.#connection);
       // A revocation that was broadcast during the first check found no connection to close.
       await requireActiveAuthSession(this.context, caller);

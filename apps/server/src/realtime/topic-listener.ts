@@ -6,6 +6,9 @@ import type { Subscription } from './topics';
 const RECONNECT_DELAY_MS = 500;
 const HEALTH_CHECK_INTERVAL_MS = 15_000;
 
+/** Identifies the LISTEN connection in `pg_stat_activity`. */
+export const LISTENER_APPLICATION_NAME = 'wardroom_listener';
+
 export interface TopicListenerOptions {
   databaseUrl: string;
   logger: Logger;
@@ -48,6 +51,7 @@ export async function startTopicListener({
   function createClient(): pg.Client {
     const newClient = new pg.Client({
       ...createConnectionOptions(databaseUrl),
+      application_name: LISTENER_APPLICATION_NAME,
       query_timeout: HEALTH_CHECK_INTERVAL_MS,
     });
     newClient.on('notification', notification => void dispatchNotification(notification));
