@@ -7,7 +7,7 @@ interface QueueEntry<Item, Result> {
 /**
  * Returns a function that queues one item. Items are processed in order, one batch at a time and
  * without a timer: those that arrive during a batch form the next. `processBatch` returns one
- * result per item. A failed batch is retried item by item, so one bad item fails alone.
+ * result per item. A failed batch is retried in halves, so one bad item fails alone.
  */
 export function createBatchQueue<Item, Result>(
   maxBatchSize: number,
@@ -16,21 +16,21 @@ export function createBatchQueue<Item, Result>(
   const queue: QueueEntry<Item, Result>[] = [];
   let isDraining = false;
 
-  async function resolveEntries(entries: QueueEntry<Item, Result>[]): Promise<void> {
-    const results = await processBatch(entries.map(entry => entry.item));
-    results.forEach((result, index) => entries[index]?.resolve(result));
+  async function settleEntries(entries: QueueEntry<Item, Result>[]): Promise<void> {
+    try {
+      const results = await processBatch(entries.map(entry => entry.item));
+      results.forEach((result, index) => entries[index]?.resolve(result));
+    } catch (error) {
+      if (entries.length === 1) return entries[0]?.reject(error);
+      const middleIndex = Math.floor(entries.length / 2);
+      await settleEntries(entries.slice(0, middleIndex));
+      await settleEntries(entries.slice(middleIndex));
+    }
   }
 
   async function drainQueue(): Promise<void> {
     isDraining = true;
-    while (queue.length > 0) {
-      const batch = queue.splice(0, maxBatchSize);
-      try {
-        await resolveEntries(batch);
-      } catch {
-        for (const entry of batch) await resolveEntries([entry]).catch(entry.reject);
-      }
-    }
+    while (queue.length > 0) await settleEntries(queue.splice(0, maxBatchSize));
     isDraining = false;
   }
 

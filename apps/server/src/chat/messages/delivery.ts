@@ -44,6 +44,13 @@ async function deliverStoredMessages(context: ServerContext, messageIds: string[
   }
 }
 
+/** A write whose connection was lost may have committed, and a resend of it is not delivered. */
+export async function deliverIfStored(context: ServerContext, messageId: string): Promise<void> {
+  await deliverStoredMessages(context, [messageId]).catch(() =>
+    context.connections.closeConnections(),
+  );
+}
+
 export function createDeliverySubscription(
   context: ServerContext,
   instanceId: string,

@@ -15,6 +15,7 @@ import {
 import { createBlock } from '../../../../../test/factories/discovery';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { messages } from '../tables';
+import { createMessageSender } from './sending';
 
 const server = await setUpTestServer();
 
@@ -161,6 +162,51 @@ describe('resending', () => {
     await createBlock(server, recipient, sender);
 
     expect(await sendOnNewSocket(sender, event)).toEqual(originalAck);
+  });
+});
+
+describe('one batch', () => {
+  /** Sends one message with each of `fieldsList`. All but the first share a batch. */
+  function sendTogether(sender, conversationId, fieldsList) {
+    const sendMessage = createMessageSender(server.context, randomUUID());
+    return Promise.allSettled(
+      fieldsList.map(fields => sendMessage(sender.id, buildSendEvent(conversationId, fields))),
+    );
+  }
+
+  it('gives both copies of a message the same ack', async () => {
+    const { sender, conversationId } = await createDirectConversation(server);
+    const copy = { clientId: 'same' };
+
+    const [, first, second] = await sendTogether(sender, conversationId, [{}, copy, copy]);
+
+    expect(second).toEqual({ status: 'fulfilled', value: first.value });
+  });
+
+  it('stores only the first message with an attachment, and leaves no sequence gap', async () => {
+    const { sender, conversationId } = await createDirectConversation(server);
+    const { id: attachmentId } = await storeDocument(server, sender);
+
+    await sendTogether(sender, conversationId, [
+      { body: 'before' },
+      { body: 'first use', attachmentId },
+      { body: 'second use', attachmentId },
+      { body: 'after' },
+    ]);
+
+    expect((await fetchChanges(sender, conversationId)).messages).toMatchObject([
+      { sequence: 1, body: 'before' },
+      { sequence: 2, body: 'first use' },
+      { sequence: 3, body: 'after' },
+    ]);
+  });
+
+  it('gives each message a later createdAt than the one before', async () => {
+    const { sender, conversationId } = await createDirectConversation(server);
+
+    const [, first, second] = await sendTogether(sender, conversationId, [{}, {}, {}]);
+
+    expect(Date.parse(second.value.createdAt)).toBe(Date.parse(first.value.createdAt) + 1);
   });
 });
 

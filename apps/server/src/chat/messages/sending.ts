@@ -5,7 +5,7 @@ import { loadAttachments } from '../../attachments/attachments';
 import type { ServerContext } from '../../context';
 import { encryptText } from '../../encryption/text-cipher';
 import { createBatchQueue } from './batch-queue';
-import { deliverMessage } from './delivery';
+import { deliverIfStored, deliverMessage } from './delivery';
 import { buildMessage, getAttachmentIds } from './message-rows';
 
 /** The ids of one batch must fit a notification's 8,000 bytes. */
@@ -66,7 +66,7 @@ async function sendBatch(
     // A resend has the id of the original message, which is already delivered.
     if (result.refusal || result.id !== send?.id) continue;
     const { sequence, createdAt } = result;
-    const row = { ...send, sequence, createdAt, state: 'sent' as const };
+    const row = { sequence, createdAt, state: 'sent' as const, ...send };
     deliverMessage(context, result.memberIds, buildMessage(row, send.body, attachmentsById));
   }
   return results;
@@ -83,8 +83,11 @@ export function createMessageSender(context: ServerContext, instanceId: string):
 
   return async (senderId, { conversationId, clientId, body, attachmentId = null }) => {
     const writer = conversationId < '8' ? lowerWriter : upperWriter;
-    const id = randomUUID();
-    const result = await writer({ id, conversationId, senderId, clientId, body, attachmentId });
+    const send = { id: randomUUID(), conversationId, senderId, clientId, body, attachmentId };
+    const result = await writer(send).catch(async (error: unknown) => {
+      await deliverIfStored(context, send.id);
+      throw error;
+    });
     if (result.refusal) throw new AppError(result.refusal, `message ${clientId} was refused`);
     const createdAt = result.createdAt.toISOString();
     return { type: 'message.ack', clientId, id: result.id, createdAt };
