@@ -45,7 +45,7 @@ export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {
     sendReplyEvent,
     storeExchange(question, reply) {
       conversation.addMessage(account, question);
-      if (reply) storeReply(reply);
+      storeReply(reply);
     },
     finishReply(body, outcome = 'completed') {
       if (body !== '') storeReply(body);

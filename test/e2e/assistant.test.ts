@@ -1,4 +1,10 @@
-import { createConsentingUser, openAssistant, REPLY_END, REPLY_START } from './support/assistant';
+import {
+  createConsentingUser,
+  interceptQuestions,
+  openAssistant,
+  REPLY_END,
+  REPLY_START,
+} from './support/assistant';
 import { sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/stack';
@@ -11,7 +17,7 @@ test('the first question asks for consent, gets a reply and is counted', async (
   await phone.getButton('Agree and continue').click();
 
   await expect(phone.getText(REPLY_END)).toBeInViewport();
-  await expect(phone.getText('49 of 50 messages left today')).toBeVisible();
+  await expect(phone.getText('49 messages left today')).toBeVisible();
 });
 
 test('a reply that lost its connection is complete after reconnecting', async ({ openPhone }) => {
@@ -25,4 +31,18 @@ test('a reply that lost its connection is complete after reconnecting', async ({
 
   await expect(phone.getButton('Copy reply')).toHaveCount(1);
   await expect(phone.getText(REPLY_END)).toHaveCount(1);
+});
+
+test('the list follows a reply that grows faster than it can animate', async ({ openPhone }) => {
+  const phone = await openPhone(await createConsentingUser());
+  const sendReplyEvent = await interceptQuestions(phone);
+  await openAssistant(phone);
+  await sendMessage(phone, 'Hello');
+
+  for (const lastLine of ['First part', 'Second part', 'Third part']) {
+    await sendReplyEvent({ type: 'ai.delta', text: `${'Line\n\n'.repeat(30)}${lastLine}\n\n` });
+    await phone.getText(lastLine).waitFor();
+  }
+
+  await expect(phone.getText('Third part')).toBeInViewport();
 });

@@ -1,5 +1,10 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
-import { createConsentingUser, openAssistant, REPLY_START } from '../e2e/support/assistant';
+import {
+  createConsentingUser,
+  interceptQuestions,
+  openAssistant,
+  REPLY_START,
+} from '../e2e/support/assistant';
 import { openMessageMenu, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
@@ -23,25 +28,6 @@ async function captureWithText(phone, text, state) {
   await captureScreen(phone, `assistant-${state}`);
 }
 
-/** Acks each question in place of the server. The returned function sends its further events. */
-async function interceptQuestions({ page }) {
-  let sendReplyEvent;
-  await page.routeWebSocket('**/socket', socket => {
-    const server = socket.connectToServer();
-    socket.onMessage(frame => {
-      const { type, clientId } = JSON.parse(frame);
-      if (type !== 'ai.ask') return server.send(frame);
-      sendReplyEvent = event => socket.send(JSON.stringify({ ...event, clientId }));
-      sendReplyEvent({ type: 'message.ack', id: clientId, createdAt: new Date() });
-    });
-  });
-  await page.reload();
-  return async event => {
-    await expect.poll(() => sendReplyEvent).toBeDefined();
-    sendReplyEvent(event);
-  };
-}
-
 function overrideStatus({ page }, fields) {
   return page.route('**/assistant', async route => {
     const response = await route.fetch();
@@ -56,7 +42,7 @@ test('captures the first use', async ({ openPhone }) => {
   await phone.getButton(/^Explain/).click();
   await captureWithText(phone, 'Use the AI model?', 'consent');
   await phone.getButton('Agree and continue').click();
-  await captureWithText(phone, /^49 of 50/, 'stand-in');
+  await captureWithText(phone, /^49 messages/, 'stand-in');
 
   await sendMessage(phone, 'And in one sentence?');
   await expect(phone.getText(REPLY_START)).toHaveCount(2);
@@ -81,14 +67,13 @@ test('captures a history', async ({ openPhone }) => {
 
 test('captures a reply in progress and its failures', async ({ openPhone }) => {
   const phone = await openPhone(await createConsentingUser());
-  await phone.getText('No conversations yet').waitFor();
   const sendReplyEvent = await interceptQuestions(phone);
   await openAssistant(phone);
   await sendMessage(phone, 'How do I restart the render service?');
   await captureScreen(phone, 'assistant-waiting');
 
   await sendReplyEvent({ type: 'ai.done', outcome: 'failed' });
-  await captureWithText(phone, /^No reply this time/, 'failed');
+  await captureWithText(phone, 'The assistant couldn’t answer.', 'failed');
 
   await phone.getButton('Retry').click();
   await phone.app.getByLabel(/^Sent at/).waitFor();

@@ -19,9 +19,13 @@ interface AssistantBannerProps {
 }
 
 /** Says where the user's messages go, or why none can be sent. */
-export function AssistantBanner({ availability, status }: AssistantBannerProps): ReactElement {
+export function AssistantBanner({
+  availability,
+  status,
+}: AssistantBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const hasHistory = Boolean(useAssistantConversation()?.lastMessage);
+  if (availability === 'offline') return null;
   return (
     <View style={styles.banner}>
       {availability === 'available' && (
@@ -58,4 +62,6 @@ function LimitBanner({ resetsAt }: Pick<AssistantStatus, 'resetsAt'>): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ banner: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+});

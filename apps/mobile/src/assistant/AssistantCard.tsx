@@ -12,13 +12,13 @@ import { i18n } from '../i18n/i18n';
 import { useStore } from '../state/store';
 import { AssistantAvatar } from './AssistantAvatar';
 import { isInProgress } from './exchange';
-import { getPlainText } from './markdown/plain-text';
+import { getFirstLine } from './markdown/plain-text';
 import { useAssistantClient } from './use-assistant-client';
 
 function getPreview(conversation: LocalConversation | undefined, userId: string): string {
   if (!conversation?.lastMessage) return i18n.t('assistant.tagline');
   const { lastMessage } = conversation;
-  return formatPreview(conversation, { ...lastMessage, body: getPlainText(lastMessage) }, userId);
+  return formatPreview(conversation, { ...lastMessage, body: getFirstLine(lastMessage) }, userId);
 }
 
 /** The card that is pinned above the conversations. */

@@ -1,4 +1,4 @@
-import { ASSISTANT_MESSAGES_PER_DAY, type AssistantStatus } from '@wardroom/contracts/assistant';
+import type { AssistantStatus } from '@wardroom/contracts/assistant';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +19,8 @@ export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement 
   const isOnline = useIsOnline();
   const conversation = useAssistantConversation();
   const subtitle = status?.isAvailable
-    ? t('assistant.remainingCount', {
-        count: status.remainingCount,
-        max: ASSISTANT_MESSAGES_PER_DAY,
-      })
-    : t('assistant.tagline');
+    ? t('assistant.remainingCount', { count: status.remainingCount })
+    : undefined;
   return (
     <>
       <ScreenHeader

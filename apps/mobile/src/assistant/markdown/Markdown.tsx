@@ -13,11 +13,14 @@ interface MarkdownProps {
 const LIST_INDENT = 20;
 const EMPTY_PARAGRAPH: Block = { kind: 'paragraph', spans: [], listDepth: 0 };
 
+function isTextBlock(block: Block | undefined): boolean {
+  return block?.kind === 'paragraph' || block?.kind === 'heading';
+}
+
 export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps): ReactElement {
   const styles = useStyles();
   const blocks = parseMarkdown(text);
-  const lastKind = blocks.at(-1)?.kind;
-  if (lastKind !== 'paragraph' && lastKind !== 'heading') blocks.push(EMPTY_PARAGRAPH);
+  if (!isTextBlock(blocks.at(-1))) blocks.push(EMPTY_PARAGRAPH);
 
   return (
     <View>
@@ -36,7 +39,7 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
               {block.marker}
             </Text>
           )}
-          <View style={styles.content}>
+          <View style={[styles.content, !isTextBlock(block) && styles.fullWidth]}>
             <BlockContent block={block} trailing={index === blocks.length - 1 && trailing} />
           </View>
         </Row>
@@ -62,6 +65,7 @@ function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }
 
 const useStyles = createThemedStyles(colors => ({
   marker: { minWidth: LIST_INDENT, flexShrink: 0, paddingLeft: 2, paddingRight: 6 },
-  content: { flexGrow: 1, flexShrink: 1 },
+  content: { flexShrink: 1 },
+  fullWidth: { flexGrow: 1 },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.accentSecondary },
 }));

@@ -13,3 +13,7 @@ export function getPlainText({ senderId, body }: Pick<LocalMessage, 'senderId' |
   const blocks = parseMarkdown(body).filter(({ kind }) => kind !== 'rule');
   return blocks.map(formatBlock).join('').trim();
 }
+
+export function getFirstLine(message: LocalMessage): string {
+  return getPlainText(message).split('\n')[0] ?? '';
+}

@@ -1,6 +1,6 @@
 import { MenuSheet } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReadTracking } from '../../chat/conversation/use-read-tracking';
 import type { LocalConversation } from '../../chat/local-conversation';
@@ -9,7 +9,7 @@ import type { GroupedMessage } from '../../chat/messages/message-items';
 import { MessageList } from '../../chat/messages/MessageList';
 import { useAssistantConversation } from '../../chat/use-conversations';
 import { useStore } from '../../state/store';
-import { getPlainText } from '../markdown/plain-text';
+import { getFirstLine } from '../markdown/plain-text';
 import type { AskAssistant } from '../use-ask-assistant';
 import { useAssistantClient } from '../use-assistant-client';
 import type { Availability } from '../use-assistant-status';
@@ -33,11 +33,19 @@ export function AssistantMessages({ availability, onAsk }: AssistantMessagesProp
   const [selectedMessage, setSelectedMessage] = useState<LocalMessage>();
   const lastMessage = history.messages?.at(-1);
 
-  const renderMessage = useCallback(
-    ({ message }: GroupedMessage) => (
+  // The notice is part of the last row, because the list follows the growth of rows only.
+  const renderMessage = ({ message }: GroupedMessage): ReactElement => (
+    <>
       <AssistantMessageRow message={message} onSelectMessage={setSelectedMessage} />
-    ),
-    [],
+      {message === lastMessage && (
+        <ReplyNotice
+          lastMessage={message}
+          exchange={exchange}
+          canAsk={availability === 'available'}
+          onAsk={onAsk}
+        />
+      )}
+    </>
   );
 
   if (!conversation?.lastMessage && !exchange)
@@ -48,22 +56,12 @@ export function AssistantMessages({ availability, onAsk }: AssistantMessagesProp
         history={history}
         renderMessage={renderMessage}
         scrollToEndKey={exchange?.question.clientId}
-        footer={
-          lastMessage && (
-            <ReplyNotice
-              lastMessage={lastMessage}
-              exchange={exchange}
-              canAsk={availability === 'available'}
-              onAsk={onAsk}
-            />
-          )
-        }
       />
       {conversation && <ReadTracker conversation={conversation} />}
       <MenuSheet
         isOpen={selectedMessage !== undefined}
         title={t('chat.actions.title')}
-        message={selectedMessage && getPlainText(selectedMessage)}
+        message={selectedMessage && getFirstLine(selectedMessage)}
         items={[
           selectedMessage !== undefined && {
             label: t('chat.actions.copy'),

@@ -11,6 +11,7 @@ import Animated, {
 import { useStore } from '../../state/store';
 import { Markdown } from '../markdown/Markdown';
 import { useAssistantClient } from '../use-assistant-client';
+import { useAutoScroll } from './use-auto-scroll';
 
 const PULSE_DURATION_MS = 600;
 /** One element for every render, so that `Markdown` can skip those that do not change its text. */
@@ -22,10 +23,21 @@ export function StreamingReply(): ReactElement {
   const styles = useStyles();
   // Tokens that arrive faster than the phone can parse and render them are shown together.
   const text = useDeferredValue(useStore(useAssistantClient().replyText));
-  if (text.trim() !== '') return <Markdown text={text} trailing={CURSOR} />;
+  const handleLayout = useAutoScroll();
   return (
-    <View accessible role="progressbar" aria-label={t('assistant.replying')} style={styles.line}>
-      {CURSOR}
+    <View onLayout={handleLayout}>
+      {text.trim() === '' ? (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('assistant.replying')}
+          style={styles.line}
+        >
+          {CURSOR}
+        </View>
+      ) : (
+        <Markdown text={text} trailing={CURSOR} />
+      )}
     </View>
   );
 }

@@ -2,7 +2,8 @@ export const assistant = {
   title: 'Assistant',
   tagline: 'Ask, draft or summarise',
   notice: 'Messages you write here are sent to the AI model. Your other chats are not.',
-  remainingCount: '{{count}} of {{max}} messages left today',
+  remainingCount_one: '{{count}} message left today',
+  remainingCount_other: '{{count}} messages left today',
   replying: 'Writing a reply…',
   copyReply: 'Copy reply',
   offline: 'Offline. The assistant needs a connection.',
@@ -13,12 +14,12 @@ export const assistant = {
     unavailable: 'Not available',
   },
   limitReached: {
-    today: 'You can send {{max}} more messages from {{time}} today.',
-    tomorrow: 'You can send {{max}} more messages from {{time}} tomorrow.',
+    today: 'Your {{max}} messages reset today at {{time}}.',
+    tomorrow: 'Your {{max}} messages reset tomorrow at {{time}}.',
   },
   unavailable: {
     title: 'The assistant is unavailable',
-    message: 'No AI model is connected. Ask whoever runs your Wardroom server to connect one.',
+    message: 'No AI model is connected. Whoever runs your Wardroom server can add one.',
   },
   empty: {
     title: 'How can I help?',
@@ -27,10 +28,10 @@ export const assistant = {
   suggestions: {
     draft: 'Draft a note to my team about planned maintenance',
     explain: 'Explain what a vCPU is in plain words',
-    plan: 'Make a checklist for a business trip',
+    plan: 'Make a packing checklist for a three-day business trip',
   },
   endings: {
-    failed: 'No reply this time. It didn’t count towards your limit.',
+    failed: 'The assistant couldn’t answer.',
     interrupted: 'The reply was cut short.',
     stopped: 'You stopped this reply.',
     missing: 'This message has no reply yet.',

@@ -1,0 +1,210 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { updateAccountEndpoint } from '@wardroom/contracts/account';
+import { Settings } from 'luxon';
+import { createFakeAssistant } from '../../../../test/app/fake-assistant';
+import { renderApp } from '../../../../test/app/render-app';
+import * as bubbleModule from '../chat/messages/Bubble';
+
+jest.useFakeTimers({ advanceTimers: 1 });
+
+const findButton = name => screen.findByRole('button', { name });
+
+/** `history` holds `[question, reply]` pairs. The other options are those of `createFakeAssistant`. */
+async function openAssistant({ history = [], ...options } = {}) {
+  const assistant = createFakeAssistant(options);
+  for (const [question, reply] of history) assistant.storeExchange(question, reply);
+  const app = await renderApp({ server: assistant.server });
+  const pressButton = async name => app.user.press(await findButton(name));
+  await screen.findByText('No conversations yet');
+  await pressButton(/^Assistant/);
+  await screen.findByText(/messages left today|is unavailable/);
+  return {
+    ...app,
+    ...assistant,
+    pressButton,
+    async sendQuestion(text) {
+      fireEvent.changeText(screen.getByPlaceholderText('Ask anything'), text);
+      await pressButton('Send');
+    },
+    sendDelta: text => act(async () => assistant.sendReplyEvent({ type: 'ai.delta', text })),
+    finishReply: (body, outcome) => act(async () => assistant.finishReply(body, outcome)),
+  };
+}
+
+async function startReply(options) {
+  const app = await openAssistant(options);
+  await app.sendQuestion('Hello');
+  await screen.findByLabelText('Writing a reply…');
+  return app;
+}
+
+describe('replies', () => {
+  it('shows the reply as it streams', async () => {
+    const { sendDelta } = await startReply();
+
+    await sendDelta('Good ');
+    await sendDelta('**morning**');
+
+    expect(screen.getByText('Good morning')).toBeOnTheScreen();
+  });
+
+  it('re-renders no bubble for a token', async () => {
+    const renderBubble = jest.spyOn(bubbleModule, 'Bubble');
+    const { sendDelta } = await startReply({ history: [['Earlier', 'An answer']] });
+    await waitFor(() => expect(renderBubble).toHaveBeenCalled());
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    renderBubble.mockClear();
+
+    await sendDelta('Good');
+
+    expect(renderBubble).not.toHaveBeenCalled();
+  });
+
+  it('keeps the text so far after Stop', async () => {
+    const { server, pressButton, finishReply } = await startReply();
+
+    await pressButton('Stop');
+    await finishReply('Half', 'stopped');
+
+    expect(server.receivedEvents).toContainEqual({ type: 'ai.stop' });
+    expect(await screen.findByText('Half')).toBeOnTheScreen();
+    expect(screen.getByText('You stopped this reply.')).toBeOnTheScreen();
+  });
+
+  it('shows a reply that finished while the phone was offline', async () => {
+    const { capabilities, sendDelta, finishReply } = await startReply();
+    await sendDelta('Half');
+    act(() => capabilities.network.isOnline.setValue(false));
+    await finishReply('Half and the rest');
+
+    act(() => capabilities.network.isOnline.setValue(true));
+
+    expect(await screen.findByText('Half and the rest')).toBeOnTheScreen();
+  });
+
+  it('retries a failed question with the same clientId', async () => {
+    const { pressButton, finishReply, listQuestions } = await startReply();
+    await finishReply('', 'failed');
+
+    await pressButton('Retry');
+
+    const [question] = listQuestions();
+    expect(listQuestions()).toEqual([question, question]);
+  });
+
+  it('retries a reply that was cut short as a new question', async () => {
+    const { pressButton, finishReply } = await startReply();
+    await finishReply('Half', 'failed');
+    await screen.findByText('The reply was cut short.');
+
+    await pressButton('Retry');
+
+    expect(screen.getAllByText('Hello')).toHaveLength(2);
+  });
+
+  it('previews the first line of a reply on the pinned card, without Markdown', async () => {
+    const { pressButton, finishReply } = await startReply();
+    await pressButton('Back');
+
+    await finishReply('# The **plan**\nStart early');
+
+    expect(await screen.findByText('The plan')).toBeOnTheScreen();
+  });
+});
+
+describe('consent', () => {
+  it('sends the question once the user agrees', async () => {
+    const { server, sendQuestion, pressButton, listQuestions } = await openAssistant({
+      hasAiConsent: false,
+    });
+    server.handleRequest(updateAccountEndpoint, ({ body }) => ({ ...server.account, ...body }));
+    await sendQuestion('Hello');
+
+    await pressButton('Agree and continue');
+
+    await waitFor(() => expect(listQuestions()).toMatchObject([{ body: 'Hello' }]));
+  });
+
+  it('sends nothing and keeps the draft when the user declines', async () => {
+    const { sendQuestion, pressButton, listQuestions } = await openAssistant({
+      hasAiConsent: false,
+    });
+    await sendQuestion('Hello');
+
+    await pressButton('Not now');
+
+    expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen();
+    expect(listQuestions()).toEqual([]);
+  });
+});
+
+describe('availability', () => {
+  afterEach(() => void (Settings.defaultZone = 'system'));
+
+  it.each([
+    ['America/Los_Angeles', /today at (4:00\sPM|16:00)/],
+    ['Asia/Tokyo', /tomorrow at (9:00\sAM|09:00)/],
+  ])('gives the reset time of the daily limit in %s', async (zone, expectedText) => {
+    Settings.defaultZone = zone;
+    jest.setSystemTime(new Date('2027-01-08T12:00:00Z'));
+
+    await openAssistant({ remainingCount: 0, resetsAt: '2027-01-09T00:00:00.000Z' });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('keeps a question that the daily limit refuses in the disabled composer', async () => {
+    const { server, status, sendQuestion, sendReplyEvent } = await openAssistant();
+    status.remainingCount = 0;
+    server.handleEvent('ai.ask', () =>
+      sendReplyEvent({ type: 'error', code: 'assistant_limit_reached' }),
+    );
+
+    await sendQuestion('Hello');
+
+    expect(await screen.findByPlaceholderText('No messages left today')).toHaveDisplayValue(
+      'Hello',
+    );
+    expect(await findButton('Send')).toBeDisabled();
+  });
+
+  it('says when the server has no model', async () => {
+    await openAssistant({ isAvailable: false });
+
+    expect(screen.getByText('The assistant is unavailable')).toBeOnTheScreen();
+  });
+});
+
+describe('history', () => {
+  const history = [['Earlier', 'An **answer**']];
+
+  it('opens offline, and says that asking needs a connection', async () => {
+    const { capabilities, pressButton } = await openAssistant({ history });
+    await screen.findByText('Earlier');
+    await pressButton('Back');
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    await pressButton(/^Assistant/);
+
+    expect(await screen.findByText('Earlier')).toBeOnTheScreen();
+    expect(screen.getByText('Offline. The assistant needs a connection.')).toBeOnTheScreen();
+  });
+
+  it('copies a reply as plain text', async () => {
+    const { capabilities, pressButton } = await openAssistant({ history });
+
+    await pressButton('Copy reply');
+
+    expect(capabilities.copyText).toHaveBeenCalledWith('An answer');
+  });
+
+  it('is empty after Clear history, even during a reply', async () => {
+    const { pressButton } = await startReply({ history });
+    await pressButton('Clear history');
+    await screen.findByText('Clear the assistant’s history?');
+
+    await pressButton('Clear history');
+
+    expect(await screen.findByText('How can I help?')).toBeOnTheScreen();
+  });
+});
