@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText, type PublicProfile } from '@wardroom/contracts/common';
-import { Column, SearchField, SectionHeader, spacing } from '@wardroom/design';
+import { Column, EmptyState, SearchField, SectionHeader, spacing } from '@wardroom/design';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
@@ -19,6 +20,8 @@ export interface ContactListProps {
   /** Shown below the search field while that is empty. */
   shortcuts?: ReactNode;
   titleAccessory?: ReactNode;
+  /** Stays below the list. */
+  footer?: ReactNode;
 }
 
 /** Space between the keyboard and the focused field, for a footer and the first match. */
@@ -32,57 +35,63 @@ export function ContactList({
   header,
   shortcuts,
   titleAccessory,
+  footer,
 }: ContactListProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
   const query = useContacts();
   const [searchText, setSearchText] = useState('');
   const normalizedText = normalizeSearchText(searchText);
-  const matches = (query.data ?? [])
-    .filter(({ id }) => !excludedIds.includes(id))
-    .filter(({ displayName }) => normalizeSearchText(displayName).includes(normalizedText));
+  const contacts = (query.data ?? []).filter(({ id }) => !excludedIds.includes(id));
+  const matches = contacts.filter(({ displayName }) =>
+    normalizeSearchText(displayName).includes(normalizedText),
+  );
 
+  if (query.data && contacts.length === 0)
+    return <ContactsEmptyState hasContacts={query.data.length > 0} />;
   return (
-    <FlashList
-      data={matches}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <View style={styles.row}>{renderContact(item)}</View>}
-      ListHeaderComponent={
-        <Column gap="md" style={styles.header}>
-          {header}
-          {query.data?.length !== 0 && (
+    <>
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View style={styles.row}>{renderContact(item)}</View>}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.header}>
+            {header}
             <SearchField
               value={searchText}
               onChangeText={setSearchText}
               placeholder={t('groups.contacts.search')}
               clearLabel={t('common.clearSearch')}
             />
-          )}
-          {query.data && <StaleDataBanner query={query} />}
-          {matches.length > 0 && normalizedText === '' && shortcuts}
-          {matches.length > 0 && (
-            <SectionHeader title={t('groups.contacts.title')} accessory={titleAccessory} />
-          )}
-        </Column>
-      }
-      ListEmptyComponent={
-        <View style={styles.placeholder}>
-          {query.data ? (
-            <ContactsEmptyState
-              searchText={searchText.trim()}
-              hasContacts={query.data.length > 0}
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )}
-        </View>
-      }
-      renderScrollComponent={ContactScrollView}
-      contentContainerStyle={{ paddingBottom }}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+            {query.data && <StaleDataBanner query={query} />}
+            {matches.length > 0 && normalizedText === '' && shortcuts}
+            {matches.length > 0 && (
+              <SectionHeader title={t('groups.contacts.title')} accessory={titleAccessory} />
+            )}
+          </Column>
+        }
+        ListEmptyComponent={
+          <View style={styles.placeholder}>
+            {query.data ? (
+              <EmptyState
+                icon={SearchX}
+                title={t('groups.contacts.noMatches.title')}
+                message={t('groups.contacts.noMatches.message', { searchText })}
+              />
+            ) : (
+              <QueryFallback query={query} />
+            )}
+          </View>
+        }
+        renderScrollComponent={ContactScrollView}
+        contentContainerStyle={{ paddingBottom }}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {footer}
+    </>
   );
 }
 

@@ -1,29 +1,16 @@
 import { EmptyState } from '@wardroom/design';
-import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FindPeopleButtons } from './FindPeopleButtons';
 
 interface ContactsEmptyStateProps {
-  searchText: string;
+  /** True when the user has contacts, all of whom are excluded. */
   hasContacts: boolean;
 }
 
-export function ContactsEmptyState({
-  searchText,
-  hasContacts,
-}: ContactsEmptyStateProps): ReactElement {
+export function ContactsEmptyState({ hasContacts }: ContactsEmptyStateProps): ReactElement {
   const { t } = useTranslation();
-  if (hasContacts && searchText !== '') {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('groups.contacts.noMatches.title')}
-        message={t('groups.contacts.noMatches.message', { searchText })}
-      />
-    );
-  }
   const state = hasContacts ? 'allExcluded' : 'empty';
   return (
     <EmptyState

@@ -54,27 +54,27 @@ export function MemberPicker({
   }
 
   return (
-    <>
-      <ContactList
-        {...listProps}
-        renderContact={renderContact}
-        titleAccessory={
-          members.length > 0 && (
-            <Text aria-live="polite" variant="caption" color="muted" isTabular>
-              {t('groups.picker.count', { count: members.length })}
-            </Text>
-          )
-        }
-      />
-      <ScreenFooter>
-        {members.length > 0 && <SelectedMembers members={members} onDeselect={deselectMember} />}
-        {notice !== undefined && (
-          <Text role="alert" variant="caption" color={error ? 'danger' : 'muted'} align="center">
-            {notice}
+    <ContactList
+      {...listProps}
+      renderContact={renderContact}
+      titleAccessory={
+        members.length > 0 && (
+          <Text aria-live="polite" variant="caption" color="muted" isTabular>
+            {t('groups.picker.count', { count: members.length })}
           </Text>
-        )}
-        {children}
-      </ScreenFooter>
-    </>
+        )
+      }
+      footer={
+        <ScreenFooter>
+          {members.length > 0 && <SelectedMembers members={members} onDeselect={deselectMember} />}
+          {notice !== undefined && (
+            <Text role="alert" variant="caption" color={error ? 'danger' : 'muted'} align="center">
+              {notice}
+            </Text>
+          )}
+          {children}
+        </ScreenFooter>
+      }
+    />
   );
 }

@@ -1,0 +1,212 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  addGroupAdminEndpoint,
+  addGroupMembersEndpoint,
+  createGroupEndpoint,
+  getConversationEndpoint,
+  GROUP_MAX_MEMBER_COUNT,
+  listConversationsEndpoint,
+  openDirectConversationEndpoint,
+  removeGroupMemberEndpoint,
+  renameGroupEndpoint,
+} from '@wardroom/contracts/chat';
+import { listContactsEndpoint } from '@wardroom/contracts/discovery';
+import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
+import { renderApp } from '../../../../../test/app/render-app';
+
+jest.useFakeTimers({ advanceTimers: 1 });
+
+const findButton = name => screen.findByRole('button', { name });
+const findCheckbox = ({ displayName }) => screen.findByRole('checkbox', { name: displayName });
+const typeName = name => fireEvent.changeText(screen.getByLabelText('Group name'), name);
+const buildMembers = count =>
+  Array.from({ length: count }, () => ({ ...TOMAS, id: randomUUID(), displayName: 'Someone' }));
+
+async function openChats(configureServer) {
+  const chatServer = createFakeChatServer();
+  const server = chatServer.createDeviceServer();
+  server.handleRequest(listContactsEndpoint, [PRIYA, TOMAS]);
+  configureServer?.(server);
+  const { user } = await renderApp({ server });
+  return {
+    server,
+    chatServer,
+    pressButton: async name => user.press(await findButton(name)),
+    toggleContact: async contact => user.press(await findCheckbox(contact)),
+  };
+}
+
+async function openShortcut(label) {
+  const app = await openChats();
+  await screen.findByText('No conversations yet');
+  await app.pressButton(label);
+  await screen.findByText('Contacts');
+  return app;
+}
+
+async function openGroupInfo({ admin = MAYA, members = [MAYA, TOMAS] } = {}) {
+  const conversation = createFakeChatServer().createConversation({ kind: 'group', name: 'Family' });
+  const group = {
+    ...conversation.getSnapshot(MAYA),
+    members: members.map(member => ({ ...member, role: member === admin ? 'admin' : 'member' })),
+  };
+  const app = await openChats(server => {
+    server.handleRequest(listConversationsEndpoint, { conversations: [group], nextCursor: null });
+    server.handleRequest(getConversationEndpoint, group);
+  });
+  await app.pressButton(/^Family/);
+  await app.pressButton('Group info');
+  return { ...app, group };
+}
+
+describe('New chat', () => {
+  it('searches contacts without case or accents', async () => {
+    await openShortcut('New chat');
+
+    fireEvent.changeText(screen.getByPlaceholderText('Search contacts'), 'TOMAS');
+
+    expect(screen.getByText(/Tomás|Priya/)).toHaveTextContent('Tomás Ortega');
+  });
+
+  it('opens the conversation with a contact', async () => {
+    const { server, chatServer, pressButton } = await openShortcut('New chat');
+    server.handleRequest(
+      openDirectConversationEndpoint,
+      chatServer.createConversation().getSnapshot(MAYA),
+    );
+
+    await pressButton('Tomás Ortega');
+
+    expect(await screen.findByText('Say hello to Tomás Ortega.')).toBeOnTheScreen();
+  });
+});
+
+describe('New group', () => {
+  it('creates the group with the people still selected, and opens it', async () => {
+    const { server, chatServer, pressButton, toggleContact } = await openShortcut('New group');
+    const handler = server.handleRequest(createGroupEndpoint, ({ body: { name } }) =>
+      chatServer.createConversation({ kind: 'group', name }).getSnapshot(MAYA),
+    );
+    typeName('  Book  club ');
+    await toggleContact(PRIYA);
+    await toggleContact(TOMAS);
+    await pressButton('Remove Priya Nair');
+
+    await pressButton('Create group');
+
+    expect(await screen.findByText('Book club')).toBeOnTheScreen();
+    expect(handler.mock.lastCall[0].body).toMatchObject({ memberIds: [TOMAS.id] });
+  });
+
+  it.each([0, 61])('refuses a name of %i characters', async length => {
+    const { pressButton } = await openShortcut('New group');
+    typeName('a'.repeat(length));
+
+    await pressButton('Create group');
+
+    expect(await screen.findByText('Enter a name of 1 to 60 characters.')).toBeOnTheScreen();
+  });
+
+  it('requires a second person', async () => {
+    const { pressButton } = await openShortcut('New group');
+
+    await pressButton('Create group');
+
+    expect(await screen.findByText('Choose at least one person.')).toBeOnTheScreen();
+  });
+
+  it('repeats the same request after a failure', async () => {
+    const { server, pressButton, toggleContact } = await openShortcut('New group');
+    const handler = server.rejectRequest(createGroupEndpoint, 'internal_error');
+    typeName('Book club');
+    await toggleContact(PRIYA);
+    await pressButton('Create group');
+    await screen.findByText(/^Something went wrong/);
+
+    await pressButton('Create group');
+
+    await waitFor(() => expect(handler).toHaveBeenCalledTimes(2));
+    expect(handler.mock.calls[1][0].body).toEqual(handler.mock.calls[0][0].body);
+  });
+});
+
+describe('Group info', () => {
+  it('renames the group', async () => {
+    const { server, group, pressButton } = await openGroupInfo();
+    server.handleRequest(renameGroupEndpoint, ({ body }) => void Object.assign(group, body));
+    await pressButton('Rename group');
+    typeName('Cousins');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Cousins' })).toBeOnTheScreen();
+  });
+
+  it('adds a contact', async () => {
+    const { server, pressButton, toggleContact } = await openGroupInfo();
+    const handler = server.handleRequest(addGroupMembersEndpoint);
+    await pressButton('Add members');
+    await toggleContact(PRIYA);
+
+    await pressButton('Add 1 member');
+
+    await screen.findByText('1 member added');
+    expect(handler.mock.lastCall[0].body).toEqual({ memberIds: [PRIYA.id] });
+  });
+
+  it('stops the selection at 256 people', async () => {
+    const members = [MAYA, ...buildMembers(GROUP_MAX_MEMBER_COUNT - 2)];
+    const { pressButton, toggleContact } = await openGroupInfo({ members });
+    await pressButton('Add members');
+
+    await toggleContact(PRIYA);
+
+    expect(await findCheckbox(TOMAS)).toBeDisabled();
+    expect(screen.getByText('A group can have up to 256 people.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Make admin', addGroupAdminEndpoint, 'Tomás Ortega is now an admin'],
+    ['Remove from group', removeGroupMemberEndpoint, 'Tomás Ortega was removed'],
+  ])('sends %s once it is confirmed', async (label, endpoint, expectedToast) => {
+    const { server, pressButton } = await openGroupInfo();
+    const handler = server.handleRequest(endpoint);
+    await pressButton(/Tomás Ortega/);
+    await pressButton(label);
+
+    await pressButton(label);
+
+    await screen.findByText(expectedToast);
+    expect(handler.mock.calls).toMatchObject([[{ params: { userId: TOMAS.id } }]]);
+  });
+
+  it('offers a member none of the admin actions', async () => {
+    const { pressButton } = await openGroupInfo({ admin: TOMAS, members: [TOMAS, MAYA, PRIYA] });
+
+    await pressButton(/Priya Nair/);
+
+    const adminActions = /^(Add members|Rename group|Make admin|Remove from group)$/;
+    expect(screen.queryAllByText(adminActions, { includeHiddenElements: true })).toEqual([]);
+  });
+
+  it('tells the last admin who takes over', async () => {
+    const { pressButton } = await openGroupInfo({ members: [MAYA, TOMAS, PRIYA] });
+
+    await pressButton('Leave group');
+
+    expect(screen.getByText(/Tomás Ortega takes over/)).toBeOnTheScreen();
+  });
+
+  it('returns to Chats without the group after leaving', async () => {
+    const { server, pressButton } = await openGroupInfo();
+    server.handleRequest(removeGroupMemberEndpoint, () => {
+      server.rejectRequest(getConversationEndpoint, 'not_found');
+    });
+    await pressButton('Leave group');
+
+    await pressButton('Leave group');
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  });
+});
