@@ -4,11 +4,18 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { LoopbackServer } from '../../dev/serve-app';
 
-/** An SMTP server on loopback that delivers to `mailbox`. It greets each connection after 100 ms. */
-export async function startSmtpServer(mailbox: Mailer): Promise<LoopbackServer> {
+/**
+ * An SMTP server on loopback that delivers to `mailbox`. It greets each connection after 100 ms, and
+ * offers STARTTLS only when it has a `certificate`.
+ */
+export async function startSmtpServer(
+  mailbox: Mailer,
+  certificate?: { cert: string; key: string },
+): Promise<LoopbackServer> {
   const smtpServer = new SMTPServer({
+    ...certificate,
     authOptional: true,
-    disabledCommands: ['STARTTLS'],
+    disabledCommands: certificate ? [] : ['STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, acceptMessage) {
       const { subject = '', text = '', html } = await simpleParser(stream);
@@ -17,6 +24,8 @@ export async function startSmtpServer(mailbox: Mailer): Promise<LoopbackServer> 
       acceptMessage();
     },
   });
+  // A client that rejects the certificate ends the handshake, which the server emits as an error.
+  if (certificate) smtpServer.on('error', () => undefined);
   return {
     url: `smtp://127.0.0.1:${await listenOnPort(smtpServer.server, 0, '127.0.0.1')}`,
     stop: () => new Promise(resolve => smtpServer.close(resolve)),

@@ -1,0 +1,56 @@
+import { readdir } from 'node:fs/promises';
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
+import { auditEvents } from '@wardroom/server/audit/tables';
+import { and, eq } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { createMarkedUser } from './support/marked-user';
+import { setUpFullServer } from './support/scenario';
+import { dumpDatabase, findMarkers, readAllTables } from './support/storage-dump';
+
+// Only the purged users write content on this server, so any content that remains is theirs.
+const server = await setUpFullServer();
+
+async function createPurgedUser() {
+  const { user, markers } = await createMarkedUser(server);
+  await user.request(deleteAccountEndpoint);
+  const isPurge = and(eq(auditEvents.action, 'account.purged'), eq(auditEvents.subjectId, user.id));
+  await expect.poll(() => server.database.$count(auditEvents, isPurge)).toBe(1);
+  return { user, markers };
+}
+
+async function listTablesWithValue(isMatch) {
+  return Object.entries(await readAllTables(server))
+    .filter(([, rows]) => rows.some(row => Object.values(row).some(isMatch)))
+    .map(([name]) => name)
+    .sort();
+}
+
+it('leaves no e-mail address, name or receipt text in any table', async () => {
+  const { secret, personal } = (await createPurgedUser()).markers;
+
+  expect(findMarkers(await dumpDatabase(server), { ...secret, ...personal })).toEqual([]);
+});
+
+it('leaves no ciphertext in any table', async () => {
+  await createPurgedUser();
+
+  expect(await listTablesWithValue(Buffer.isBuffer)).toEqual([]);
+});
+
+it('leaves no file', async () => {
+  await createPurgedUser();
+
+  expect(await readdir(server.fileDirectory)).toEqual([]);
+});
+
+it('leaves the user’s id only in the tables that docs/security.md names', async () => {
+  const { user } = await createPurgedUser();
+
+  expect(await listTablesWithValue(value => String(value).includes(user.id))).toEqual([
+    'public.audit_events',
+    'public.conversations',
+    'public.messages',
+    'public.rate_limits',
+    'public.users',
+  ]);
+});

@@ -1,0 +1,46 @@
+import { DAY_MS } from '@wardroom/contracts/common';
+import { deleteExpiredData } from '@wardroom/server/jobs/retention';
+import { expect, it } from 'vitest';
+import { uploadFile } from '../../factories/attachments';
+import { createEmailAddress, sendCode } from '../../factories/auth';
+import { createPendingRequest } from '../../factories/discovery';
+import { createInvite, createTeam } from '../../factories/teams';
+import { setUpTestServer } from '../test-server';
+import { readAllTables } from './support/storage-dump';
+
+const EXPIRING_TABLES = [
+  'sign_in_challenges',
+  'auth_sessions',
+  'refresh_tokens',
+  'chat_requests',
+  'invites',
+  'attachments',
+  'rate_limits',
+];
+
+const server = await setUpTestServer();
+
+async function listNonEmptyTables() {
+  const rowsByTable = await readAllTables(server);
+  return EXPIRING_TABLES.filter(name => rowsByTable[`public.${name}`].length > 0);
+}
+
+it('deletes the expired rows of every domain in one run', async () => {
+  const { sender } = await createPendingRequest(server);
+  const team = await createTeam(server, { owner: sender });
+  await createInvite(server, { team, inviter: sender, email: createEmailAddress() });
+  await sendCode(server, createEmailAddress());
+  await uploadFile(server, sender);
+  expect(await listNonEmptyTables()).toEqual(EXPIRING_TABLES);
+  server.clock.advanceTime(30 * DAY_MS);
+
+  await deleteExpiredData(server.context, server.modules);
+
+  expect(await listNonEmptyTables()).toEqual([]);
+});
+
+it('registers the run with the job scheduler', async () => {
+  await expect
+    .poll(async () => (await readAllTables(server))['graphile_worker._private_known_crontabs'])
+    .toMatchObject([{ identifier: 'delete_expired_data' }]);
+});

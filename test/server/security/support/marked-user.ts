@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { exportDataEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
+import { refreshTokensEndpoint, verifyCodeEndpoint } from '@wardroom/contracts/auth';
+import { createGroupEndpoint } from '@wardroom/contracts/chat';
+import { linkProviderEndpoint } from '@wardroom/contracts/computers';
+import { discoverProfilesEndpoint, reportUserEndpoint } from '@wardroom/contracts/discovery';
+import { readReceiptEndpoint, saveReceiptEndpoint } from '@wardroom/contracts/receipts';
+import { createApiClient, fetchEndpoint } from '../../../../dev/api-client';
+import { uploadAvatar } from '../../../factories/account';
+import { requestLink, uploadFile } from '../../../factories/attachments';
+import { sendCode } from '../../../factories/auth';
+import { buildSendEvent } from '../../../factories/chat';
+import { startTestProvider } from '../../../factories/computers';
+import { sendChatRequest } from '../../../factories/discovery';
+import { createReceipt, RECEIPT_DETAILS } from '../../../factories/receipts';
+import { createInvite, createTeam } from '../../../factories/teams';
+import { connectTestSocket } from '../../test-socket';
+
+function createMarkers(names) {
+  return Object.fromEntries(names.map(name => [name, `marker${randomUUID().slice(-12)}`]));
+}
+
+async function signIn(server, { secret, personal }) {
+  const email = `${personal.email}@example.com`;
+  const code = await sendCode(server, email);
+  const device = { name: personal.deviceName, platform: 'ios' };
+  const { account, ...firstTokens } = await server.anonymous.request(verifyCodeEndpoint, {
+    body: { email, code, device },
+  });
+  const { accessToken, refreshToken } = await server.anonymous.request(refreshTokensEndpoint, {
+    body: firstTokens,
+  });
+  // A used code is deleted, so the marker is a second code that is still stored.
+  Object.assign(secret, { accessToken, refreshToken, code: await sendCode(server, email) });
+
+  const user = { ...account, ...createApiClient(server.url, () => accessToken) };
+  const avatarId = await uploadAvatar(server, user);
+  await user.request(updateAccountEndpoint, {
+    body: { displayName: personal.displayName, avatarId, hasAiConsent: true },
+  });
+  return user;
+}
+
+async function addTeamData(server, user, peer, { secret, personal }) {
+  const team = await createTeam(server, { owner: user, members: [peer] });
+  const email = `${personal.invitedEmail}@example.com`;
+  secret.inviteToken = (await createInvite(server, { team, inviter: user, email })).token;
+  await fetch(`${server.url}/invites/${secret.inviteToken}`);
+  const peerTeam = await createTeam(server, { owner: peer });
+  await createInvite(server, { team: peerTeam, inviter: peer, email: user.email });
+  await createTeam(server, { owner: user, name: personal.unsharedTeamName });
+
+  const { credentials } = await startTestProvider(server);
+  const body = { ...credentials, token: `dev-${secret.providerToken}` };
+  await user.request(linkProviderEndpoint, { params: { teamId: team.id }, body });
+}
+
+async function addDiscoveryData(user, peer, { secret }) {
+  await user.request(discoverProfilesEndpoint, { query: { search: secret.searchText } });
+  await sendChatRequest(user, peer, secret.requestNote);
+  await user.request(reportUserEndpoint, {
+    body: { reportedId: peer.id, reason: 'other', comment: secret.reportComment },
+  });
+}
+
+async function addChatData(server, user, peer, { secret }) {
+  const group = await user.request(createGroupEndpoint, {
+    body: { name: 'Test Group', memberIds: [peer.id] },
+  });
+  const file = { name: secret.fileName, content: Buffer.from(secret.fileContent) };
+  const { id: attachmentId } = await uploadFile(server, user, file);
+  const socket = await connectTestSocket(server.url, secret.accessToken);
+  socket.sendEvent(buildSendEvent(group.id, { body: secret.messageBody, attachmentId }));
+  await socket.waitForEvent('message.ack');
+
+  const link = new URL((await requestLink(peer, attachmentId)).url, server.url);
+  secret.linkSignature = link.searchParams.get('signature');
+  await (await fetch(link)).arrayBuffer();
+
+  server.context.aiClient.queueResponse(secret.assistantReply);
+  socket.sendEvent({ type: 'ai.ask', clientId: randomUUID(), body: secret.assistantQuestion });
+  await socket.waitForEvent('ai.done');
+}
+
+async function addReceiptData(server, user, { secret, personal }) {
+  const { params } = await createReceipt(server, user);
+  // Libraries quote their input in error messages.
+  server.context.aiClient.queueControlledResponse().fail(new Error(secret.errorMessage));
+  await user.request(readReceiptEndpoint, { params });
+  const items = [{ description: personal.lineItem, quantity: '1', amount: '10.00' }];
+  await user.request(saveReceiptEndpoint, {
+    params,
+    body: { ...RECEIPT_DETAILS, merchant: personal.merchant, items },
+  });
+}
+
+/**
+ * Takes a new user through every feature, with a unique marker in each text. The server must store
+ * no `markers.secret` as plaintext. It stores `markers.personal` as plaintext until the purge.
+ */
+export async function createMarkedUser(server) {
+  const markers = {
+    secret: createMarkers([
+      'messageBody',
+      'fileName',
+      'fileContent',
+      'assistantQuestion',
+      'assistantReply',
+      'requestNote',
+      'reportComment',
+      'searchText',
+      'providerToken',
+      'errorMessage',
+    ]),
+    personal: createMarkers([
+      'email',
+      'displayName',
+      'deviceName',
+      'invitedEmail',
+      'unsharedTeamName',
+      'merchant',
+      'lineItem',
+    ]),
+  };
+  const peer = await server.createUser({ discoverable: true });
+  const user = await signIn(server, markers);
+  await addDiscoveryData(user, peer, markers);
+  await addTeamData(server, user, peer, markers);
+  await addChatData(server, user, peer, markers);
+  await addReceiptData(server, user, markers);
+  const archive = await fetchEndpoint(
+    server.url,
+    exportDataEndpoint,
+    {},
+    markers.secret.accessToken,
+  );
+  await archive.arrayBuffer();
+  return { user, markers };
+}

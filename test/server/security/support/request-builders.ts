@@ -1,0 +1,91 @@
+// Each function creates the resources of one valid request, and resolves to the request's parts.
+import { randomUUID } from 'node:crypto';
+import { addGroupMembersEndpoint } from '@wardroom/contracts/chat';
+import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts/computers';
+import { verifyAccessToken } from '@wardroom/server/auth/access-tokens';
+import { createAuthSession } from '@wardroom/server/auth/sessions';
+import { createEmailAddress, sendCode, TEST_DEVICE } from '../../../factories/auth';
+import { startTestProvider } from '../../../factories/computers';
+import { sendChatRequest } from '../../../factories/discovery';
+import { createReceipt, RECEIPT_DETAILS, storeReceiptImage } from '../../../factories/receipts';
+import { createInvite, createTeam } from '../../../factories/teams';
+
+export async function buildCodeSignIn({ server }) {
+  const email = createEmailAddress();
+  return { body: { email, code: await sendCode(server, email), device: TEST_DEVICE } };
+}
+
+export async function buildPlatformSignIn({ server }) {
+  const identityToken = await server.identityIssuer.signIdentityToken({
+    iss: 'https://accounts.google.com',
+    aud: server.context.config.GOOGLE_CLIENT_ID,
+    exp: server.clock.now().getTime() / 1000 + 60,
+    sub: randomUUID(),
+    email: createEmailAddress('gmail.com'),
+    email_verified: true,
+    nonce: 'nonce',
+  });
+  return { body: { provider: 'google', identityToken, nonce: 'nonce', device: TEST_DEVICE } };
+}
+
+export async function buildMemberSession({ server: { context }, member }) {
+  const { accessToken } = await createAuthSession(context, member.id, TEST_DEVICE);
+  const { authSessionId } = await verifyAccessToken(context, accessToken);
+  return { params: { authSessionId } };
+}
+
+export async function buildSentInvite({ server, owner, ids }) {
+  const fields = { team: { id: ids.teamId }, inviter: owner, email: createEmailAddress() };
+  const { id, token } = await createInvite(server, fields);
+  return { params: { inviteId: id, token } };
+}
+
+export async function buildMemberInvite({ server, member, teammate }) {
+  const team = await createTeam(server, { owner: teammate });
+  const { id, token } = await createInvite(server, {
+    team,
+    inviter: teammate,
+    email: member.email,
+  });
+  return { params: { inviteId: id }, body: { token } };
+}
+
+export async function buildProviderCredentials({ server }) {
+  return { body: (await startTestProvider(server)).credentials };
+}
+
+export async function buildRunningComputer(scenario) {
+  const { owner, ids } = scenario;
+  const { body } = await buildProviderCredentials(scenario);
+  await owner.request(linkProviderEndpoint, { params: ids, body });
+  const { computers } = await owner.request(listComputersEndpoint, { params: ids });
+  const { id } = computers.find(({ state }) => state === 'running');
+  return { params: { computerId: id, action: 'stop' } };
+}
+
+export async function buildCertificateChange(scenario) {
+  await buildRunningComputer(scenario);
+  return { body: { fingerprint: Array(32).fill('AB').join(':') } };
+}
+
+export async function buildGroupMember({ owner, teammate, ids }) {
+  await owner.request(addGroupMembersEndpoint, { params: ids, body: { memberIds: [teammate.id] } });
+  return { params: { userId: teammate.id } };
+}
+
+export async function buildMemberChatRequest({ server, member }) {
+  const { requestId } = await sendChatRequest(await server.createUser(), member);
+  return { params: { requestId } };
+}
+
+export async function buildMemberReceiptImage({ server, member }) {
+  return { body: { id: randomUUID(), imageId: await storeReceiptImage(server, member) } };
+}
+
+export async function buildMemberReceipt({ server, member }) {
+  return { params: (await createReceipt(server, member)).params };
+}
+
+export async function buildMemberReceiptDetails(scenario) {
+  return { ...(await buildMemberReceipt(scenario)), body: RECEIPT_DETAILS };
+}

@@ -1,0 +1,54 @@
+import { isLoopbackUrl } from '@wardroom/server/config/fields';
+import { createConnectionOptions } from '@wardroom/server/database/connection';
+import { createSmtpMailer } from '@wardroom/server/mail/mailer';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { Mailbox } from '../../../dev/stand-ins/mailbox';
+import { createCertificate } from '../../fakes/certificate';
+import { startSmtpServer } from '../../fakes/smtp-server';
+
+vi.mock('@wardroom/server/config/fields', { spy: true });
+
+it.each([
+  ['smtp://localhost', true],
+  ['smtp://127.0.0.1:25', true],
+  ['smtp://[::1]', true],
+  ['smtp://10.0.0.1', false],
+  ['smtp://localhost.example', false],
+  ['smtp://127.0.0.1.example', false],
+  ['smtp://localhost@mail.example', false],
+])('classifies %s as loopback: %s', (url, expected) => {
+  expect(isLoopbackUrl(url)).toBe(expected);
+});
+
+it.each([
+  ['postgres://database.example/wardroom', true],
+  ['postgres://localhost/wardroom?host=database.example', true],
+  ['postgres://database.example/wardroom?sslmode=disable', false],
+  ['postgres://localhost/wardroom', false],
+])('uses verified TLS for the database %s: %s', (databaseUrl, expected) => {
+  const unconnectedClient = new pg.Client(createConnectionOptions(databaseUrl));
+
+  expect(unconnectedClient.ssl).toBe(expected);
+});
+
+describe('a mail server that is not on loopback', () => {
+  /** The test's own SMTP server stands in for the remote one. */
+  async function sendRemoteMail(certificate) {
+    const { url, stop } = await startSmtpServer(new Mailbox(), certificate);
+    onTestFinished(stop);
+    vi.mocked(isLoopbackUrl).mockReturnValueOnce(false);
+    const mailer = createSmtpMailer({ SMTP_URL: url, MAIL_FROM: 'no-reply@wardroom.example' });
+    return mailer.sendMail({ to: 'maya@example.com', subject: 'Code', text: '123456', html: '' });
+  }
+
+  it('is refused when it offers no STARTTLS', async () => {
+    await expect(sendRemoteMail()).rejects.toMatchObject({ code: 'ETLS' });
+  });
+
+  it('is refused when its certificate is not trusted', async () => {
+    await expect(sendRemoteMail(await createCertificate())).rejects.toThrow(
+      'self-signed certificate',
+    );
+  });
+});
