@@ -2,6 +2,7 @@ import { listMessagesEndpoint } from '@wardroom/contracts/chat';
 import {
   confirmDeletion,
   createDirectChat,
+  getComposer,
   openMessageMenu,
   postMessages,
   scrollToOldest,
@@ -119,4 +120,18 @@ test('loads an older page without moving the visible messages', async ({ openPho
 
   await expect(phone.getText('message 28')).toBeAttached();
   await expect.poll(getPosition).toBe(positionBefore);
+});
+
+test('keeps the newest message in view through a burst and a growing composer', async ({
+  openPhone,
+}) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await expect(phone.getText('Say hello to Kai Moreno.')).toBeVisible();
+
+  await postMessages(peer, conversationId, createBodies(30));
+  await expect(phone.getText('message 30')).toBeInViewport({ ratio: 1 });
+  await getComposer(phone).fill('one\ntwo\nthree\nfour\nfive');
+
+  await expect(phone.getText('message 30')).toBeInViewport({ ratio: 1 });
 });

@@ -1,6 +1,6 @@
 import { IconButton } from '@wardroom/design';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalAttachment } from '../../attachments/local-attachment';
 import { MediaPickerSheet } from '../../attachments/MediaPickerSheet';
@@ -9,7 +9,9 @@ interface AttachButtonProps {
   onPicked: (attachment: LocalAttachment) => void;
 }
 
-export function AttachButton({ onPicked }: AttachButtonProps): ReactElement {
+export const AttachButton = memo(function AttachButton({
+  onPicked,
+}: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('chat.composer.attach');
@@ -25,4 +27,4 @@ export function AttachButton({ onPicked }: AttachButtonProps): ReactElement {
       />
     </>
   );
-}
+});

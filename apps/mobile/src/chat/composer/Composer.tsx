@@ -3,7 +3,7 @@ import { countCharacters } from '@wardroom/contracts/common';
 import { Column, createThemedStyles, IconButton, Input, Row, spacing } from '@wardroom/design';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,12 +57,15 @@ export function Composer({
     }
   }
 
-  function replaceAttachment(attachment: LocalAttachment | null): void {
-    if (draft.attachment) {
-      deleteLocalAttachment(services, draft.attachment).catch(services.capabilities.reportError);
-    }
-    updateDraft({ attachment });
-  }
+  const replaceAttachment = useCallback(
+    (attachment: LocalAttachment | null) => {
+      if (draft.attachment) {
+        deleteLocalAttachment(services, draft.attachment).catch(services.capabilities.reportError);
+      }
+      updateDraft({ attachment });
+    },
+    [services, draft.attachment, updateDraft],
+  );
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { EMPTY_DRAFT, readDrafts, writeDraft, type Draft, type DraftsByKey } from '../draft';
 import { runInBackground, runWriter } from '../engine/context';
 import { useChatEngine } from '../use-chat-engine';
@@ -21,9 +21,10 @@ export function useDraft(draftKey: string): [Draft, (fields: Partial<Draft>) => 
     runInBackground(engine, runWriter(engine, saveDraft));
   }, [engine, database, draftKey, draft]);
 
-  function updateDraft(fields: Partial<Draft>): void {
-    setDraft(current => ({ ...EMPTY_DRAFT, ...current, ...fields }));
-  }
+  const updateDraft = useCallback(
+    (fields: Partial<Draft>) => setDraft(current => ({ ...EMPTY_DRAFT, ...current, ...fields })),
+    [],
+  );
 
   return [draft ?? EMPTY_DRAFT, updateDraft];
 }

@@ -39,8 +39,10 @@ export function useInitialUnreadRange(
   const { userId } = useChatEngine();
   const [{ lastReadAtMs, unreadCount }] = useState(conversation);
   if (unreadCount === 0) return undefined;
-  const firstUnread = messages.find(message => isUnread(message, userId, lastReadAtMs));
-  const isTruncated = firstUnread === messages[0] && messages.length < unreadCount;
-  if (!firstUnread || isTruncated) return undefined;
-  return { firstLocalId: firstUnread.localId, count: unreadCount };
+  const unreadMessages = messages.filter(message => isUnread(message, userId, lastReadAtMs));
+  const isFirstLoaded =
+    unreadMessages.length >= unreadCount ||
+    messages.some(({ createdAtMs }) => createdAtMs <= lastReadAtMs);
+  const firstUnread = isFirstLoaded ? unreadMessages[0] : undefined;
+  return firstUnread && { firstLocalId: firstUnread.localId, count: unreadCount };
 }

@@ -6,7 +6,12 @@ import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocalMessage } from '../local-message';
 import { JumpToLatestButton } from './JumpToLatestButton';
-import { buildMessageItems, type GroupedMessage, type MessageItem } from './message-items';
+import {
+  buildMessageItems,
+  getSizeClass,
+  type GroupedMessage,
+  type MessageItem,
+} from './message-items';
 import { MessageListRow } from './MessageListRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 import type { MessageHistory } from './use-message-history';
@@ -32,6 +37,8 @@ const CONTENT_POSITION = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: NEAR_END_THRESHOLD,
 };
+/** By default the list opens at the top of its last row, which can be taller than the screen. */
+const END_OF_LAST_ROW = { viewOffset: 100_000 };
 
 export function MessageList(props: MessageListProps): ReactElement {
   const { messages } = props.history;
@@ -53,10 +60,11 @@ function LoadedList({
     [messages, history.hasOlderMessages],
   );
   const [initialNewestMs] = useState(messages.at(-1)?.createdAtMs ?? 0);
+  const isNew = (message: LocalMessage): boolean => message.createdAtMs > initialNewestMs;
   const [unreadIndex] = useState(() =>
     messages.findIndex(({ localId }) => localId === unreadRange?.firstLocalId),
   );
-  const { isNearEnd, unseenCount, handleScroll } = useScrollPosition(listRef, items);
+  const { isNearEnd, unseenCount, handleScroll, handleResize } = useScrollPosition(listRef, items);
 
   useEffect(() => {
     if (scrollToEndKey) listRef.current?.scrollToEnd({ animated: true });
@@ -68,11 +76,13 @@ function LoadedList({
         ref={listRef}
         data={items}
         keyExtractor={({ message }) => message.localId}
+        // FlashList estimates a row's height from its type, and remounts a row whose type changes.
+        getItemType={({ message }) => (isNew(message) ? 'new' : getSizeClass(message))}
         renderItem={({ item }) => (
           <MessageListRow
             {...item}
             unreadCount={item.message.localId === unreadRange?.firstLocalId ? unreadRange.count : 0}
-            isNew={item.message.createdAtMs > initialNewestMs}
+            isNew={isNew(item.message)}
             renderMessage={renderMessage}
           />
         )}
@@ -80,10 +90,13 @@ function LoadedList({
         ListHeaderComponent={<OlderMessagesStatus history={history} />}
         ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
         initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
+        initialScrollIndexParams={unreadIndex >= 0 ? undefined : END_OF_LAST_ROW}
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
         onScroll={handleScroll}
+        onLayout={handleResize}
+        onContentSizeChange={handleResize}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />

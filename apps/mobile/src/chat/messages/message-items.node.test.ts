@@ -1,4 +1,4 @@
-import { buildMessageItems } from './message-items';
+import { buildMessageItems, getSizeClass } from './message-items';
 
 const createMessage = (senderId, localTime) => ({ senderId, createdAtMs: Date.parse(localTime) });
 
@@ -31,4 +31,13 @@ it('gives the oldest loaded message no day separator while older messages remain
   const [item] = buildMessageItems([createMessage('maya', '2027-01-08T09:00')], true);
 
   expect(item.isFirstOfDay).toBe(false);
+});
+
+it.each([
+  ['one line', { body: 'hello' }, 0],
+  ['a paragraph', { body: 'word '.repeat(30) }, 2],
+  ['many short lines', { body: 'a\n'.repeat(40) }, 5],
+  ['a photo', { body: '', attachment: { kind: 'image' } }, 'image'],
+])('classifies the size of %s', (_title, message, expectedClass) => {
+  expect(getSizeClass(message)).toBe(expectedClass);
 });

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@wardroom/contracts/common';
 import type { LocalMessage } from '../local-message';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
+const CHARACTERS_PER_LINE = 32;
 
 /** A group is a run of one sender's messages that are close in time. */
 export interface GroupedMessage {
@@ -41,4 +42,10 @@ export function buildMessageItems(
       isFirstOfDay: previous ? !isSameDay(previous, message) : !hasOlderMessages,
     };
   });
+}
+
+/** Messages of one class have a similar height: each text class has twice the lines of the previous. */
+export function getSizeClass({ body, attachment, localAttachment }: LocalMessage): string | number {
+  const lineCount = body.split('\n').length + Math.floor(body.length / CHARACTERS_PER_LINE);
+  return (attachment ?? localAttachment)?.kind ?? Math.floor(Math.log2(lineCount));
 }
