@@ -41,7 +41,7 @@ export function buildReceipt(fields) {
   };
 }
 
-/** A fake server that holds one receipt for each entry of `initialFields`, and reads any image as `READ_FIELDS`. */
+/** Holds one receipt per entry of `initialFields`, and reads any image as `READ_FIELDS`. */
 export function createReceiptsServer(initialFields = []) {
   const server = createFakeServer();
   const receiptsById = new Map();

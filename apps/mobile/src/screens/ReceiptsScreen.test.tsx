@@ -256,6 +256,30 @@ describe('form', () => {
     expect((await saveForm(app)).items).toMatchObject([{ description: 'Set dinner' }]);
   });
 
+  it("clears an item's error once the item is corrected", async () => {
+    const app = await openForm({
+      items: [{ description: 'Soup', quantity: '1', amount: '6.001' }],
+    });
+    await app.pressButton('Save receipt');
+    await screen.findByText('EUR has only 2 decimals.');
+    await app.pressButton(/Soup/);
+    await app.fillField('Line total', '6');
+
+    await app.pressButton('Done');
+
+    await screen.findByRole('button', { name: 'Save receipt' });
+    expect(screen.queryAllByText(/only 2 decimals|marked in red/)).toHaveLength(0);
+  });
+
+  it('removes an item', async () => {
+    const app = await openForm(READ_FIELDS);
+    await app.pressButton(/Set lunch/);
+
+    await app.pressButton('Remove item');
+
+    expect((await saveForm(app)).items).toEqual([]);
+  });
+
   it('keeps its values after a failed save', async () => {
     const app = await openForm();
     app.server.saveHandler.mockRejectedValueOnce(new Error('connection reset'));

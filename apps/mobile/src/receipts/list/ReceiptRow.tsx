@@ -25,7 +25,7 @@ interface ReceiptRowProps {
   isLast: boolean;
 }
 
-/** A total that would leave the labels less than this moves below them. */
+/** The total wraps below the labels when they would be narrower than this. */
 const MIN_LABEL_WIDTH = 100;
 
 function TotalOrState({ receipt }: Pick<ReceiptRowProps, 'receipt'>): ReactElement {

@@ -6,7 +6,7 @@ import {
 } from '@wardroom/contracts/receipts';
 import { z } from 'zod';
 import { deleteCachedAttachment } from '../../attachments/attachment-cache';
-import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
+import { fetchRecordsById } from '../../database/json-column';
 import { readPreference, writePreference, type Preference } from '../../database/preferences';
 import { getReceiptCollection } from '../../database/receipts/receipt-record';
 import type { Services } from '../../services/services';
