@@ -5,6 +5,8 @@ import { isLoopbackUrl } from '../config/fields';
 import type { Logger } from '../logger';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** By default, a query would wait two hours for a database host that has gone without a reset. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 /** Each job runner keeps one of these connections for LISTEN. */
 const POOL_SIZE = 20;
 const CASING = 'snake_case';
@@ -23,6 +25,7 @@ export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
     ssl: hasHostParameter || !isLoopbackUrl(databaseUrl),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   };
 }
 
