@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 import { RECEIPT_SYNC_PAGE_SIZE } from '@wardroom/contracts/receipts';
 import { Settings } from 'luxon';
-import { createFakeCapabilities } from '../../../../../test/app/fake-capabilities';
 import { createReceiptsServer } from '../../../../../test/app/receipts';
+import { createSqliteCapabilities } from '../../../../../test/app/sqlite-capabilities';
 import { createTestServices } from '../../../../../test/app/test-services';
 import { queryReceipts } from '../../database/receipts/receipt-record';
 import { getSubtotalCollection } from '../../database/receipts/subtotal-record';
@@ -14,11 +12,7 @@ const fetchValues = async query => (await query.fetch()).map(record => record.va
 
 async function createDevice(initialFields) {
   const server = createReceiptsServer(initialFields);
-  const dbName = `file:${randomUUID()}?mode=memory&cache=shared`;
-  const capabilities = {
-    ...createFakeCapabilities(server),
-    createDatabaseAdapter: definition => new SQLiteAdapter({ ...definition, dbName }),
-  };
+  const capabilities = createSqliteCapabilities(server);
   const { services } = await createTestServices({ server, capabilities });
   return {
     server,
