@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../../../../../test/factories/attachment-files';
 import { downloadFile, requestUpload, uploadFile } from '../../../../../test/factories/attachments';
 import { setUpTestServer } from '../../../../../test/server/test-server';
+import { encodeJpeg } from './images';
 
 const server = await setUpTestServer();
 const user = await server.createUser();
@@ -107,4 +109,15 @@ it('answers image_dimensions_too_large to a PNG that declares 50,000 x 50,000 pi
     status: 422,
     code: 'image_dimensions_too_large',
   });
+});
+
+it('gives the thread pool at most two of ten images at once', async () => {
+  const photo = await createRotatedPhoto();
+
+  const encodings = Array.from({ length: 10 }, () => encodeJpeg(photo, 64));
+  await setImmediate();
+  const counters = sharp.counters();
+  await Promise.all(encodings);
+
+  expect(counters.queue + counters.process).toBeLessThanOrEqual(2);
 });

@@ -4,6 +4,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { IMAGE_MAX_PIXEL_COUNT } from '@wardroom/contracts/attachments';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { AppError } from '../../app-error';
 import type { ByteStream } from '../../encryption/file-cipher';
@@ -17,6 +18,10 @@ const SPOOL_FILE_SUFFIX = '.wardroom-upload';
 // Each image is decoded once, and the cache would keep its pixels and its deleted file open.
 sharp.cache(false);
 
+// sharp works on libuv's four threads. Token checks and file access wait for the same threads, so
+// four slow images would stall every request.
+const limitEncodingConcurrency = pLimit(2);
+
 export interface EncodedImage {
   bytes: Buffer;
   width: number;
@@ -26,11 +31,13 @@ export interface EncodedImage {
 /** Returns an upright JPEG. sharp writes no EXIF, GPS or other metadata unless it is asked to. */
 export async function encodeJpeg(input: string | Buffer, maxEdgePx: number): Promise<EncodedImage> {
   // Some phone cameras write JPEGs that decode completely but raise warnings.
-  const { data, info } = await sharp(input, { autoOrient: true, failOn: 'error' })
+  const pipeline = sharp(input, { autoOrient: true, failOn: 'error' })
     .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer({ resolveWithObject: true });
+    .jpeg({ quality: JPEG_QUALITY });
+  const { data, info } = await limitEncodingConcurrency(() =>
+    pipeline.toBuffer({ resolveWithObject: true }),
+  );
   return { bytes: data, width: info.width, height: info.height };
 }
 
