@@ -13,8 +13,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { MediaPickerSheet } from './MediaPickerSheet';
+import { useAttachmentUri } from './use-attachment-uri';
 import { useUploadAvatar } from './use-upload-avatar';
 import { UserAvatar } from './UserAvatar';
 
@@ -31,6 +32,7 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const upload = useUploadAvatar();
+  const pickedPhoto = useAttachmentUri(upload.isPending ? upload.variables : null, 'thumbnail');
   const label = t(profile.avatarId ? 'attachments.avatar.change' : 'attachments.avatar.add');
   const isBlank = !profile.avatarId && !profile.displayName.trim();
 
@@ -47,6 +49,9 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
             <IconTile icon={UserRound} shape="circle" size={AVATAR_SIZE} />
           ) : (
             <UserAvatar profile={profile} size={AVATAR_SIZE} />
+          )}
+          {pickedPhoto.status === 'ready' && (
+            <Image source={{ uri: pickedPhoto.uri }} style={styles.pickedPhoto} />
           )}
           {upload.isPending && (
             <View style={styles.uploadOverlay}>
@@ -75,6 +80,7 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
 
 const useStyles = createThemedStyles(colors => ({
   button: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  pickedPhoto: { ...StyleSheet.absoluteFill, borderRadius: radius.full },
   uploadOverlay: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { formatFileSize, formatVideoDuration } from './format';
+import { formatDocumentDetails, formatFileSize, formatVideoDuration } from './format';
 
 it.each([
   [0, '0 B'],
@@ -11,6 +11,13 @@ it.each([
   [1_500_000_000, '1.5 GB'],
 ])('formats %i bytes as %s', (sizeBytes, expectedText) => {
   expect(formatFileSize(sizeBytes)).toBe(expectedText);
+});
+
+it.each([
+  ['Budget.v2.xlsx', '86 KB · XLSX'],
+  ['Makefile', '86 KB'],
+])('describes the document %s as %s', (name, expectedText) => {
+  expect(formatDocumentDetails(name, 86_000)).toBe(expectedText);
 });
 
 it.each([

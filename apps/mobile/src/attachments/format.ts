@@ -20,6 +20,13 @@ export function formatFileSizeRoundedUp(sizeBytes: number): string {
   return formatFileSize(Math.ceil(sizeBytes / MEGABYTE_PRECISION_BYTES) * MEGABYTE_PRECISION_BYTES);
 }
 
+/** Repeats the extension, which the ellipsis of a long name hides. */
+export function formatDocumentDetails(name: string, sizeBytes: number): string {
+  const extension = /\.(\w{1,5})$/.exec(name)?.[1];
+  const size = formatFileSize(sizeBytes);
+  return extension ? `${size} · ${extension.toUpperCase()}` : size;
+}
+
 export function formatTransferredSize(fraction: number, sizeBytes: number): string {
   return i18n.t('attachments.transferred', {
     transferredSize: formatFileSize(fraction * sizeBytes),

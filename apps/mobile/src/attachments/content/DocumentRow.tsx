@@ -12,7 +12,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatFileSize, formatTransferredSize } from '../format';
+import { formatDocumentDetails, formatFileSize, formatTransferredSize } from '../format';
 import { useDownloadProgress } from '../use-attachment-uri';
 import { useShareAttachment } from '../use-share-attachment';
 import { CancelUploadButton } from './CancelUploadButton';
@@ -63,9 +63,11 @@ export function DocumentRow({
           </Text>
           <View style={styles.details}>
             <Text variant="caption" color={isOutgoing ? 'white' : 'muted'} isTabular>
-              {progress === undefined ? size : formatTransferredSize(progress, sizeBytes)}
+              {progress === undefined
+                ? formatDocumentDetails(name, sizeBytes)
+                : formatTransferredSize(progress, sizeBytes)}
             </Text>
-            <View style={styles.status}>{messageStatus}</View>
+            {progress === undefined && <View style={styles.status}>{messageStatus}</View>}
           </View>
         </Column>
       </Touchable>

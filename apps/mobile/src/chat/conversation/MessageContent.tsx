@@ -20,6 +20,11 @@ interface MessageContentProps {
   onLongPress: () => void;
 }
 
+export function isUncaptionedPicture({ localAttachment, attachment, body }: LocalMessage): boolean {
+  const kind = (localAttachment ?? attachment)?.kind;
+  return body === '' && (kind === 'image' || kind === 'video');
+}
+
 /** What a bubble shows below its sender's name. */
 export function MessageContent(props: MessageContentProps): ReactElement {
   const { message } = props;

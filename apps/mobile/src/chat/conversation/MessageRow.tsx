@@ -8,7 +8,7 @@ import { UserAvatar } from '../../attachments/UserAvatar';
 import { Bubble } from '../messages/Bubble';
 import type { GroupedMessage } from '../messages/message-items';
 import { useChatEngine } from '../use-chat-engine';
-import { MessageContent } from './MessageContent';
+import { isUncaptionedPicture, MessageContent } from './MessageContent';
 import { FailureNotice } from './MessageNotices';
 
 interface MessageRowProps extends GroupedMessage {
@@ -32,6 +32,7 @@ export function MessageRow({
   const { t } = useTranslation();
   const { services, userId } = useChatEngine();
   const isOutgoing = message.senderId === userId;
+  const hasSenderName = sender && isFirstInGroup;
 
   function selectMessage(): void {
     services.capabilities.playHaptic('impact');
@@ -59,9 +60,10 @@ export function MessageRow({
           isOutgoing={isOutgoing}
           isOutlined={message.state === 'deleted'}
           hasTail={isLastInGroup}
+          isPictureOnly={!hasSenderName && isUncaptionedPicture(message)}
           onLongPress={selectMessage}
         >
-          {sender && isFirstInGroup && (
+          {hasSenderName && (
             <Text
               variant="caption"
               weight="semibold"

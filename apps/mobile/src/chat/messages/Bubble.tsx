@@ -8,6 +8,8 @@ interface BubbleProps {
   isOutlined?: boolean;
   /** The square corner that ends a group of bubbles. */
   hasTail?: boolean;
+  /** Leaves only a thin frame around a picture. */
+  isPictureOnly?: boolean;
   onLongPress?: () => void;
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ export function Bubble({
   isOutgoing,
   isOutlined,
   hasTail = true,
+  isPictureOnly,
   onLongPress,
   children,
 }: BubbleProps): ReactElement {
@@ -27,7 +30,12 @@ export function Bubble({
   const sideStyle = isOutgoing
     ? [styles.outgoing, hasTail && styles.outgoingTail]
     : [styles.incoming, hasTail && styles.incomingTail];
-  const style = [styles.bubble, sideStyle, isOutlined && styles.outlined];
+  const style = [
+    styles.bubble,
+    sideStyle,
+    isOutlined && styles.outlined,
+    isPictureOnly && styles.pictureOnly,
+  ];
   if (!onLongPress) return <View style={style}>{children}</View>;
   return (
     // As one accessible element, it would hide its links and attachment from screen readers.
@@ -51,6 +59,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.message,
     borderWidth: 1,
   },
+  // An attachment has vertical padding of its own.
+  pictureOnly: { paddingHorizontal: spacing.xs, paddingVertical: 0 },
   incoming: {
     alignSelf: 'flex-start',
     borderColor: colors.border,

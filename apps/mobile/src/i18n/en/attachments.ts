@@ -24,7 +24,7 @@ export const attachments = {
     files: 'Choose a file',
   },
   picker: {
-    limit: 'Photos, videos and files of up to {{limit}}.',
+    limit: 'Each file can be up to {{limit}}.',
     preparingTitle: 'Getting it ready…',
     preparingMessage: 'Making your video smaller, so that it sends faster.',
     chooseFromLibrary: 'Choose from library',

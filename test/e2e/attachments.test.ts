@@ -1,0 +1,134 @@
+import { readFile } from 'node:fs/promises';
+import { listMessagesEndpoint } from '@wardroom/contracts/chat';
+import {
+  attachFile,
+  getSentStatuses,
+  getViewerPhoto,
+  performPinch,
+  pickFile,
+  sendFile,
+  throttleUploads,
+  UPLOAD_URL,
+} from './support/attachments';
+import { createDirectChat } from './support/chat';
+import { expect, test } from './support/fixtures';
+import { getNameField, toggleContact } from './support/groups';
+import { createDocument, createLargeFile, createPhoto } from './support/media-files';
+import { createUser } from './support/stack';
+import { createTeam } from './support/teams';
+
+async function listMessages(user, conversationId) {
+  return (await user.request(listMessagesEndpoint, { params: { conversationId } })).messages;
+}
+
+test(
+  'every member of a new group sees a 5 MB photo, compressed, with a preview',
+  { tag: '@acceptance-05' },
+  async ({ openPhone }) => {
+    const [owner, ...members] = await Promise.all(
+      ['Robin Ashby', 'Kai Moreno', 'Noor Haddad'].map(displayName => createUser({ displayName })),
+    );
+    await createTeam({ owner, members });
+    const photo = await createPhoto();
+    expect(photo.buffer.length).toBeGreaterThan(5_000_000);
+    const ownerPhone = await openPhone(owner);
+    await ownerPhone.getButton('New group').click();
+    await getNameField(ownerPhone).fill('Launch crew');
+    for (const member of members) await toggleContact(ownerPhone, member.displayName);
+    await ownerPhone.getButton('Create group').click();
+
+    await sendFile(ownerPhone, 'Photo library', photo);
+
+    await expect(getSentStatuses(ownerPhone)).toHaveCount(1);
+    for (const member of members) {
+      const phone = await openPhone(member);
+      await phone.getText('Launch crew').click();
+      const preview = phone.getButton('Open photo');
+      await expect(preview.locator('img')).toHaveJSProperty('naturalWidth', 720);
+      await preview.click();
+      await expect(getViewerPhoto(phone).locator('img')).toHaveJSProperty('naturalWidth', 2048);
+    }
+  },
+);
+
+test(
+  'refuses a 150 MB file and sends nothing',
+  { tag: '@acceptance-06' },
+  async ({ openPhone }) => {
+    const { user, link, conversationId } = await createDirectChat();
+    const phone = await openPhone(user, { link });
+
+    await attachFile(phone, 'Choose a file', await createLargeFile('Footage.zip', 150_000_000));
+
+    await expect(phone.app.getByText(/100 MB limit applies/)).toBeVisible();
+    await phone.getButton('Cancel').click();
+    await expect(phone.getButton('Send')).toBeDisabled();
+    expect(await listMessages(user, conversationId)).toEqual([]);
+  },
+);
+
+test('gives one message when an upload is cancelled and sent again', async ({ openPhone }) => {
+  const { user, peer, link, conversationId } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  const removeThrottle = await throttleUploads(phone, 100_000);
+  await sendFile(phone, 'Choose a file', createDocument());
+  await phone.getText(/KB of 2\.4 MB$/).waitFor();
+
+  await phone.getButton('Cancel upload').click();
+  await expect(phone.getText('Shot list.pdf')).toHaveCount(0);
+  await removeThrottle();
+  await sendFile(phone, 'Choose a file', createDocument());
+
+  await expect(getSentStatuses(phone)).toHaveCount(1);
+  expect(await listMessages(peer, conversationId)).toHaveLength(1);
+});
+
+test('delivers a document unchanged after a failed upload and Retry', async ({ openPhone }) => {
+  const { user, peer, link } = await createDirectChat();
+  const [phone, peerPhone] = await Promise.all([user, peer].map(each => openPhone(each, { link })));
+  const file = createDocument();
+  await phone.page.route(UPLOAD_URL, route => route.abort(), { times: 1 });
+  await sendFile(phone, 'Choose a file', file);
+  await expect(phone.getText('Failed')).toBeVisible();
+
+  await phone.getButton('Retry').click();
+
+  // The preview's share sheet is a browser download.
+  const download = peerPhone.page.waitForEvent('download');
+  await peerPhone.getButton('Open Shot list.pdf, 2.4 MB').click();
+  const sharedBytes = await readFile(await (await download).path());
+  expect(sharedBytes.equals(file.buffer)).toBe(true);
+});
+
+test('zooms into a photo on a pinch', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link, hasTouch: true });
+  await sendFile(phone, 'Photo library', await createPhoto({ width: 800, height: 600 }));
+  await getSentStatuses(phone).waitFor();
+  await phone.getButton('Open photo').click();
+  // Until the viewer has been painted, Chromium takes the pinch and zooms the whole page.
+  await getViewerPhoto(phone).screenshot();
+  const getImageWidth = async () => (await getViewerPhoto(phone).boundingBox()).width;
+  const fittedWidth = await getImageWidth();
+
+  await performPinch(phone);
+
+  await expect.poll(getImageWidth).toBeGreaterThan(1.5 * fittedWidth);
+});
+
+test('shows a saved avatar in a teammate’s chat list', async ({ openPhone }) => {
+  const { user, peer } = await createDirectChat();
+  const phone = await openPhone(user);
+  await phone.openTab('Settings');
+  await phone.getText(user.email).click();
+
+  await phone.getButton('Add a photo').click();
+  await pickFile(phone, 'Photo library', await createPhoto({ width: 600, height: 600 }));
+  await phone.getButton('Change photo').waitFor();
+  await phone.getButton('Save').click();
+
+  await expect(phone.getText('Profile saved')).toBeVisible();
+  const peerPhone = await openPhone(peer);
+  const avatar = peerPhone.getButton(/Robin Ashby/).locator('img');
+  await expect(avatar).toHaveJSProperty('naturalWidth', 600);
+});

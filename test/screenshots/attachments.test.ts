@@ -1,0 +1,165 @@
+import {
+  attachFile,
+  getSentStatuses,
+  pickFile,
+  sendFile,
+  throttleUploads,
+  UPLOAD_URL,
+} from '../e2e/support/attachments';
+import { createDirectChat, createGroupChat, getComposer } from '../e2e/support/chat';
+import { expect, test } from '../e2e/support/fixtures';
+import {
+  createDocument,
+  createLargeFile,
+  createPhoto,
+  createVideo,
+} from '../e2e/support/media-files';
+import { createUser } from '../e2e/support/stack';
+import { MP4_BYTES } from '../factories/attachment-files';
+import { captureScreen } from './capture';
+
+const ORIGINAL_URL = /\/content\/original/;
+const DOWNLOAD_URL = /\/content\/(original|thumbnail)/;
+
+async function captureWithText(phone, text, state) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, `attachments-${state}`);
+}
+
+test('captures the picker', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await phone.panel.getByLabel('Deny camera access').check();
+  await phone.getButton('Attach').click();
+  await captureWithText(phone, 'Take a photo', 'picker');
+
+  await phone.getButton('Take a photo').click();
+  await captureWithText(phone, 'Camera access is off', 'camera-denied');
+
+  const corruptPhoto = { ...createDocument('IMG_2041.jpg'), mimeType: 'image/jpeg' };
+  await pickFile(phone, 'Choose from library', corruptPhoto);
+  await captureWithText(phone, 'Can’t open this file', 'unreadable');
+  await phone.getButton('Cancel').click();
+
+  await attachFile(phone, 'Choose a file', await createLargeFile('Raw footage.zip', 150_000_000));
+  await captureWithText(phone, 'This file is too large', 'too-large');
+  await phone.getButton('Cancel').click();
+
+  await attachFile(phone, 'Photo library', await createPhoto());
+  await captureWithText(phone, 'Photo', 'draft');
+});
+
+test('captures uploads', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await phone.page.route(UPLOAD_URL, route => route.abort(), { times: 1 });
+  await sendFile(phone, 'Choose a file', createDocument());
+  await captureWithText(phone, 'Failed', 'upload-failed');
+
+  await throttleUploads(phone, 20_000);
+  await sendFile(phone, 'Photo library', await createPhoto());
+  await captureWithText(phone, /KB of/, 'upload-photo');
+
+  await phone.getButton('Cancel upload').click();
+  await phone.getButton('Retry').click();
+  await captureWithText(phone, /KB of 2\.4 MB/, 'upload-document');
+
+  await phone.setAirplaneMode(true);
+  await sendFile(phone, 'Photo library', await createPhoto({ width: 1600, height: 1200 }));
+  await captureWithText(phone, 'Pending', 'upload-offline');
+});
+
+test('captures sent and received files', async ({ openPhone }) => {
+  const { user, peer } = await createDirectChat();
+  const { link } = await createGroupChat(user, [peer], 'Launch crew');
+  const [phone, peerPhone] = await Promise.all([user, peer].map(each => openPhone(each, { link })));
+  await getComposer(peerPhone).fill('Final frame is out');
+  await sendFile(peerPhone, 'Photo library', await createPhoto({ width: 2048, height: 1280 }));
+  await phone.getButton('Open photo').waitFor();
+  await sendFile(phone, 'Photo library', await createPhoto({ width: 1200, height: 1600 }));
+  await expect(getSentStatuses(phone)).toHaveCount(1);
+  await captureScreen(phone, 'attachments-photos');
+
+  await phone.getButton('Open photo').first().click();
+  await expect(phone.getButton('Share')).toBeEnabled();
+  await captureScreen(phone, 'attachments-viewer-photo');
+  await phone.page.mouse.dblclick(240, 440);
+  await captureScreen(phone, 'attachments-viewer-zoomed');
+  await phone.page.mouse.click(200, 400);
+  await expect(phone.getButton('Share')).toBeHidden();
+  await captureScreen(phone, 'attachments-viewer-without-header');
+  await phone.page.mouse.click(200, 400);
+  await phone.getButton('Close').click();
+
+  await sendFile(peerPhone, 'Photo library', await createVideo(peerPhone));
+  await sendFile(peerPhone, 'Choose a file', createDocument());
+  await phone.getText('Shot list.pdf').waitFor();
+  const longName = 'Render budget for the second quarter, with revisions.xlsx';
+  await sendFile(phone, 'Choose a file', createDocument(longName, 86_000));
+  await captureWithText(phone, /^86 KB/, 'video-and-documents');
+
+  await phone.getButton('Play video').click();
+  await expect(phone.getButton('Share')).toBeEnabled();
+  await captureScreen(phone, 'attachments-viewer-video');
+});
+
+test('captures videos that cannot be played or are slow to compress', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await sendFile(phone, 'Photo library', {
+    name: 'Clip.mp4',
+    mimeType: 'video/mp4',
+    buffer: MP4_BYTES,
+  });
+  await getSentStatuses(phone).waitFor();
+  await captureScreen(phone, 'attachments-video-without-poster');
+
+  await phone.getButton('Play video').click();
+  await captureWithText(phone, 'Can’t play this video', 'viewer-unplayable');
+  await phone.getButton('Close').click();
+
+  const video = await createVideo(phone);
+  // The preview's compressor draws the poster with this function.
+  await phone.page.evaluate('void (createImageBitmap = () => new Promise(() => {}))');
+  await attachFile(phone, 'Photo library', video);
+  await captureWithText(phone, 'Getting it ready…', 'compressing');
+});
+
+test('captures downloads that are slow or fail', async ({ openPhone }) => {
+  const { user, peer, link } = await createDirectChat();
+  const [phone, peerPhone] = await Promise.all([user, peer].map(each => openPhone(each, { link })));
+  await phone.page.route(DOWNLOAD_URL, route => route.abort());
+  await sendFile(peerPhone, 'Photo library', await createPhoto({ width: 1600, height: 1200 }));
+  await captureWithText(phone, 'Preview didn’t load', 'thumbnail-failed');
+
+  await phone.page.unroute(DOWNLOAD_URL);
+  await phone.page.route(ORIGINAL_URL, route => route.abort());
+  await phone.getButton('Open photo').click();
+  await captureWithText(phone, 'That didn’t load', 'viewer-failed');
+
+  await phone.setAirplaneMode(true);
+  await captureWithText(phone, 'You’re offline', 'viewer-offline');
+
+  const heldRoute = new Promise(resolve => phone.page.route(ORIGINAL_URL, resolve));
+  await phone.setAirplaneMode(false);
+  await phone.app.getByRole('progressbar', { name: 'Downloading' }).waitFor();
+  await captureScreen(phone, 'attachments-viewer-loading');
+
+  await (await heldRoute).fulfill({ status: 404 });
+  await captureWithText(phone, 'No longer available', 'viewer-missing');
+});
+
+test('captures the avatar picker', async ({ openPhone }) => {
+  const user = await createUser({ displayName: 'Robin Ashby' });
+  const phone = await openPhone(user);
+  await phone.openTab('Settings');
+  await phone.getText(user.email).click();
+  const removeThrottle = await throttleUploads(phone, 1000);
+  await phone.getButton('Add a photo').click();
+  await pickFile(phone, 'Photo library', await createPhoto({ width: 600, height: 600 }));
+  await captureWithText(phone, 'Uploading', 'avatar-uploading');
+
+  await removeThrottle();
+  await phone.getButton('Change photo').click();
+  await captureWithText(phone, 'Remove photo', 'avatar-picker');
+});
