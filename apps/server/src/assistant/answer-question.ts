@@ -68,7 +68,7 @@ export async function answerQuestion(
   if (stream.text !== '') {
     const { isDuplicate } = await storeReply(context, question, stream.text);
     // The question was resent to a second instance, and the other has counted and answered it.
-    if (isDuplicate) return refundQuestion();
+    if (isDuplicate) await refundQuestion();
   } else if (outcome === 'failed') {
     await refundQuestion();
   }
