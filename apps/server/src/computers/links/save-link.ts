@@ -9,7 +9,6 @@ import { and, eq, ne } from 'drizzle-orm';
 import { AppError } from '../../app-error';
 import { recordAuditEvent } from '../../audit/audit-log';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../database/connection';
 import { decryptText } from '../../encryption/text-cipher';
 import { consumeRateLimit } from '../../rate-limits/rate-limits';
 import { lockTeam, requireTeamRole } from '../../teams/membership';

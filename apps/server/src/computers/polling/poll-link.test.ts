@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
+import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
@@ -8,7 +9,9 @@ import {
   setUpComputersServer,
   TRANSITION_MS,
 } from '../../../../../test/factories/computers';
+import { enqueuePoll } from '../jobs';
 import { sweepOverdueJobs } from '../sweep';
+import { providerLinks } from '../tables';
 import { RUNNER_CONCURRENCY } from '../worker';
 
 const LISTING_REQUEST = 'GET /computers';
@@ -70,6 +73,31 @@ describe('schedule', () => {
       expect(countPolls(provider) - previousCount).toBe(expected);
     },
   );
+
+  test('does not let the sweep replace the job of a link that is being rescheduled', async () => {
+    const { database } = server;
+    const { team } = await createLinkedTeam(server);
+    const selectJobs = async linkId =>
+      (
+        await database.execute(
+          sql`SELECT run_at FROM graphile_worker.jobs WHERE key LIKE ${`%${linkId}`}`,
+        )
+      ).rows;
+
+    await database.transaction(async transaction => {
+      const [link] = await transaction
+        .select()
+        .from(providerLinks)
+        .where(eq(providerLinks.teamId, team.id))
+        .for('no key update');
+      await enqueuePoll(database, link.id, MINUTE_MS);
+      const [successor] = await selectJobs(link.id);
+
+      await advanceAndEnqueueJobs(5 * SECOND_MS);
+
+      expect(await selectJobs(link.id)).toEqual([successor]);
+    });
+  });
 
   test('lists at once when an idle list is opened', async () => {
     const { team } = await createLinkedTeam(server);
