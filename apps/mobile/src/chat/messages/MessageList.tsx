@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Column, spacing } from '@wardroom/design';
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Column } from '@wardroom/design';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LocalMessage } from '../local-message';
@@ -30,7 +30,6 @@ interface MessageListProps {
   unreadRange?: UnreadRange;
   /** The list scrolls to its end when this changes to a new value, such as the id of a message just written. */
   scrollToEndKey?: string | number;
-  footer?: ReactNode;
 }
 
 const CONTENT_POSITION = {
@@ -52,7 +51,6 @@ function LoadedList({
   renderMessage,
   unreadRange,
   scrollToEndKey,
-  footer,
 }: MessageListProps & { messages: LocalMessage[] }): ReactElement {
   const listRef = useRef<FlashListRef<MessageItem>>(null);
   const items = useMemo(
@@ -88,7 +86,6 @@ function LoadedList({
         )}
         renderScrollComponent={ChatScrollView}
         ListHeaderComponent={<OlderMessagesStatus history={history} />}
-        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
         initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
         initialScrollIndexParams={unreadIndex >= 0 ? undefined : END_OF_LAST_ROW}
         maintainVisibleContentPosition={CONTENT_POSITION}
@@ -114,7 +111,3 @@ function LoadedList({
 function ChatScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardChatScrollView {...props} offset={useSafeAreaInsets().bottom} />;
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-});

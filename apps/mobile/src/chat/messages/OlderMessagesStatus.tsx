@@ -1,4 +1,4 @@
-import { Column, spacing, Spinner, Text, TextButton } from '@wardroom/design';
+import { Row, spacing, Spinner, Text, TextButton } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,19 +14,20 @@ export function OlderMessagesStatus({ history }: OlderMessagesStatusProps): Reac
   const isOnline = useIsOnline();
   const { hasOlderMessages, error, loadOlderMessages } = history;
   return (
-    <Column align="center" justify="center" style={styles.status}>
+    <Row gap="md" justify="center" style={styles.status}>
       {hasOlderMessages && !error && <Spinner />}
       {error && (
-        <Text variant="caption" color="muted" align="center">
+        <Text variant="caption" color="muted" align="center" style={styles.text}>
           {t(isOnline ? 'chat.messages.olderFailed' : 'chat.messages.olderOffline')}
         </Text>
       )}
       {error && isOnline && <TextButton label={t('common.retry')} onPress={loadOlderMessages} />}
-    </Column>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   // It keeps its height when empty, so that the last page does not move the rows.
-  status: { minHeight: 40, paddingHorizontal: spacing.lg },
+  status: { minHeight: 48, paddingHorizontal: spacing.lg },
+  text: { flexShrink: 1 },
 });
