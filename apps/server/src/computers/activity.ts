@@ -4,10 +4,9 @@ import {
   type ActivityEntry,
 } from '@wardroom/contracts/computers';
 import { desc, eq, lt } from 'drizzle-orm';
-import { users } from '../account/tables';
 import { addMilliseconds } from '../clock';
 import type { Executor } from '../database/connection';
-import { actionJson } from './computer-views';
+import { loadRecentActions } from './computer-views';
 import { computerActions, externalChanges } from './tables';
 
 function getEntryTimeMs(entry: ActivityEntry): number {
@@ -19,13 +18,7 @@ export async function listActivity(
   executor: Executor,
   computerId: string,
 ): Promise<ActivityEntry[]> {
-  const actions = await executor
-    .select({ action: actionJson })
-    .from(computerActions)
-    .innerJoin(users, eq(users.id, computerActions.actorId))
-    .where(eq(computerActions.computerId, computerId))
-    .orderBy(desc(computerActions.startedAt))
-    .limit(ACTIVITY_MAX_COUNT);
+  const actions = await loadRecentActions(executor, computerId, ACTIVITY_MAX_COUNT);
   const changes = await executor
     .select()
     .from(externalChanges)
@@ -33,10 +26,7 @@ export async function listActivity(
     .orderBy(desc(externalChanges.observedAt))
     .limit(ACTIVITY_MAX_COUNT);
 
-  const actionEntries = actions.map<ActivityEntry>(({ action }) => ({
-    type: 'action',
-    ...action,
-  }));
+  const actionEntries = actions.map<ActivityEntry>(action => ({ type: 'action', ...action }));
   const changeEntries = changes.map<ActivityEntry>(({ id, kind, observedAt }) => ({
     type: 'external',
     id,

@@ -1,17 +1,24 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { Computer, ComputerAction } from '@wardroom/contracts/computers';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
-import { publicProfileColumns, users } from '../account/tables';
+import { users } from '../account/tables';
 import { AppError } from '../app-error';
 import type { Executor } from '../database/connection';
 import { computerActions, computers } from './tables';
 
-// PostgreSQL builds these objects, because Drizzle's mapping of each column would block the event
-// loop for about 25 ms for every list of 1,000 computers.
+// These queries return the driver's rows, because Drizzle's mapping of each column would block the
+// event loop for about 25 ms for every list of 1,000 computers.
 
-function buildJsonObject<Shape>(fields: Record<keyof Shape, Column | SQL>): SQL<Shape> {
-  const pairs = Object.entries(fields).map(([key, value]) => sql`${key}::text, ${value}`);
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
+type ActionFields = Omit<ComputerAction, 'id' | 'actor'> &
+  Omit<PublicProfile, 'id'> & { actionId: string; actorId: string };
+type ComputerFields = Omit<Computer, 'lastAction'>;
+type ComputerViewRow = ComputerFields & (ActionFields | { actionId: null });
+
+function buildColumnList<Fields>(columns: Record<keyof Fields, Column | SQL>): SQL {
+  const aliasedColumns = Object.entries(columns).map(
+    ([alias, column]) => sql`${column} AS ${sql.identifier(alias)}`,
+  );
+  return sql.join(aliasedColumns, sql`, `);
 }
 
 function formatIsoTime(column: Column): SQL {
@@ -23,25 +30,19 @@ function selectWhileRunning(column: Column): SQL {
   return sql`CASE WHEN ${computers.state} = 'running' THEN ${column} END`;
 }
 
-/** Needs `users` joined on the actor. */
-export const actionJson = buildJsonObject<ComputerAction>({
-  id: computerActions.id,
+const actionColumns = buildColumnList<ActionFields>({
+  actionId: computerActions.id,
   kind: computerActions.kind,
-  actor: buildJsonObject<PublicProfile>(publicProfileColumns),
+  actorId: users.id,
+  displayName: users.displayName,
+  avatarId: users.avatarId,
   startedAt: formatIsoTime(computerActions.startedAt),
   finishedAt: formatIsoTime(computerActions.finishedAt),
   outcome: computerActions.outcome,
   failureReason: computerActions.failureReason,
 });
 
-/** A subquery, because for a join PostgreSQL may read every team's actions into a hash table. */
-const lastActionJson = sql`(
-  SELECT ${actionJson} FROM ${computerActions}
-  JOIN ${users} ON ${users.id} = ${computerActions.actorId}
-  WHERE ${computerActions.id} = ${computers.lastActionId}
-)`;
-
-const computerJson = buildJsonObject<Computer>({
+const computerColumns = buildColumnList<ComputerFields>({
   id: computers.id,
   teamId: computers.teamId,
   name: sql`coalesce(${computers.name}, '#' || ${computers.providerComputerId})`,
@@ -52,14 +53,61 @@ const computerJson = buildJsonObject<Computer>({
   cpuPct: selectWhileRunning(computers.cpuPct),
   memPct: selectWhileRunning(computers.memPct),
   uptimeSeconds: selectWhileRunning(computers.uptimeSeconds),
-  lastAction: lastActionJson,
   revision: computers.revision,
   updatedAt: formatIsoTime(computers.updatedAt),
 });
 
+function selectActions(condition: SQL): SQL {
+  return sql`
+    SELECT ${actionColumns} FROM ${computerActions}
+    JOIN ${users} ON ${users.id} = ${computerActions.actorId}
+    WHERE ${condition}`;
+}
+
+function toComputerAction(row: ActionFields): ComputerAction {
+  const { actionId, kind, startedAt, finishedAt, outcome, failureReason } = row;
+  const actor = { id: row.actorId, displayName: row.displayName, avatarId: row.avatarId };
+  return { id: actionId, kind, actor, startedAt, finishedAt, outcome, failureReason };
+}
+
+function toComputer(row: ComputerViewRow): Computer {
+  return {
+    id: row.id,
+    teamId: row.teamId,
+    name: row.name,
+    state: row.state,
+    errorReason: row.errorReason,
+    vcpus: row.vcpus,
+    memoryGb: row.memoryGb,
+    cpuPct: row.cpuPct,
+    memPct: row.memPct,
+    uptimeSeconds: row.uptimeSeconds,
+    lastAction: row.actionId === null ? null : toComputerAction(row),
+    revision: row.revision,
+    updatedAt: row.updatedAt,
+  };
+}
+
+/** Newest first. */
+export async function loadRecentActions(
+  executor: Executor,
+  computerId: string,
+  maxCount: number,
+): Promise<ComputerAction[]> {
+  const { rows } = await executor.execute<ActionFields>(sql`
+    ${selectActions(eq(computerActions.computerId, computerId))}
+    ORDER BY ${computerActions.startedAt} DESC LIMIT ${maxCount}`);
+  return rows.map(toComputerAction);
+}
+
 export async function loadComputers(executor: Executor, condition: SQL): Promise<Computer[]> {
-  const rows = await executor.select({ computer: computerJson }).from(computers).where(condition);
-  return rows.map(row => row.computer);
+  // Without the limit, PostgreSQL may read every team's actions into a hash table for the join.
+  const lastAction = sql`${selectActions(eq(computerActions.id, computers.lastActionId))} LIMIT 1`;
+  const { rows } = await executor.execute<ComputerViewRow>(sql`
+    SELECT ${computerColumns}, last_action.* FROM ${computers}
+    LEFT JOIN LATERAL (${lastAction}) AS last_action ON true
+    WHERE ${condition}`);
+  return rows.map(toComputer);
 }
 
 export async function loadComputer(executor: Executor, computerId: string): Promise<Computer> {
