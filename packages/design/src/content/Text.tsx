@@ -4,7 +4,7 @@ import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { fontFamilies, MAX_FONT_SCALE, typography } from '../theme/tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   weight?: keyof typeof fontFamilies;

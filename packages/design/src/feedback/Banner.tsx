@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconGlyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Column, Row } from '../layout/Stack';
@@ -16,9 +16,13 @@ interface BannerProps {
   trailing?: ReactNode;
 }
 
+/** At the default text size. `trailing` moves below text that would be narrower. */
+const MIN_TEXT_WIDTH = 130;
+
 /** Reports a condition that lasts. For something finished, show a toast. */
 export function Banner({ tone, icon, title, message, trailing }: BannerProps): ReactElement {
   const backgroundColor = useColors()[`${tone}Subtle`];
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row
       gap="md"
@@ -31,19 +35,23 @@ export function Banner({ tone, icon, title, message, trailing }: BannerProps): R
       ) : (
         <Icon glyph={icon} size={18} color={tone} />
       )}
-      <Column isFlexible>
-        {Boolean(title) && (
-          <Text variant="caption" weight="semibold" color={tone}>
-            {title}
-          </Text>
-        )}
-        {Boolean(message) && <Text variant="caption">{message}</Text>}
-      </Column>
-      {trailing}
+      <Row align="flex-start" isFlexible style={styles.content}>
+        <Column style={[styles.text, { flexBasis }]}>
+          {Boolean(title) && (
+            <Text variant="caption" weight="semibold" color={tone}>
+              {title}
+            </Text>
+          )}
+          {Boolean(message) && <Text variant="caption">{message}</Text>}
+        </Column>
+        {trailing}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.button },
+  content: { flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

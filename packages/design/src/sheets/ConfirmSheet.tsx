@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import type { IconGlyph } from '../content/Icon';
@@ -7,7 +8,7 @@ import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
 import { Sheet } from './Sheet';
 
-export interface ConfirmSheetProps {
+interface ConfirmSheetProps {
   isOpen: boolean;
   onClose: () => void;
   onConfirm: () => void;
@@ -20,7 +21,10 @@ export interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel: string;
   isDestructive?: boolean;
+  /** Also disables Cancel, which cannot recall a request that was sent. */
   isLoading?: boolean;
+  /** Disables the confirm button, and appears above it. */
+  disabledReason?: string;
   error?: string;
   children?: ReactNode;
 }
@@ -36,6 +40,7 @@ export function ConfirmSheet({
   cancelLabel,
   isDestructive,
   isLoading,
+  disabledReason,
   error,
   children,
 }: ConfirmSheetProps): ReactElement {
@@ -48,13 +53,15 @@ export function ConfirmSheet({
       <Text color="muted">{message}</Text>
       {children}
       {Boolean(error) && <Banner tone="danger" icon={TriangleAlert} message={error} />}
+      {Boolean(disabledReason) && <Banner tone="accent" icon={Info} message={disabledReason} />}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
+        isDisabled={Boolean(disabledReason)}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+      <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onClose} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { motionDurationMs } from '../theme/tokens';
 import { SheetPortal } from './SheetHost';
 import { SheetPanel } from './SheetPanel';
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   /** The dialog's name for screen readers. */
