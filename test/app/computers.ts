@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@wardroom/contracts/common';
 import {
   getComputerEndpoint,
   getCpuHistoryEndpoint,
@@ -55,9 +56,9 @@ export function buildLink(fields) {
   };
 }
 
-export function buildSamples(cpuPercents) {
+export function buildSamples(cpuPercents, endTimeMs = Date.now()) {
   return cpuPercents.map((cpuPct, index) => ({
-    time: new Date(index * 60_000).toISOString(),
+    time: new Date(endTimeMs - (cpuPercents.length - 1 - index) * MINUTE_MS).toISOString(),
     cpuPct,
   }));
 }
@@ -68,20 +69,22 @@ export function createComputersServer({
   role = 'owner',
   link = buildLink(),
   samples = [],
+  activity = [],
+  getServerTime = getTimestamp,
 } = {}) {
   const server = createFakeServer();
   const teamName = 'Northlight Studio';
   server.handleRequest(listTeamsEndpoint, [{ id: TEAM_ID, name: teamName, role, memberCount: 2 }]);
-  server.handleRequest(getCpuHistoryEndpoint, { samples, fetchedAt: getTimestamp() });
+  server.handleRequest(getCpuHistoryEndpoint, { samples, fetchedAt: samples.at(-1)?.time ?? null });
   server.handleRequest(getComputerEndpoint, ({ params }) => {
     const computer = computers.find(({ id }) => id === params.computerId);
-    return { computer, teamName, link, role, activity: [], serverTime: getTimestamp() };
+    return { computer, teamName, link, role, activity, serverTime: getServerTime() };
   });
   const listHandler = server.handleRequest(listComputersEndpoint, () => ({
     link,
     role,
     computers,
-    serverTime: getTimestamp(),
+    serverTime: getServerTime(),
   }));
-  return { server, listHandler };
+  return { server, listHandler, setRole: newRole => (role = newRole) };
 }

@@ -81,7 +81,7 @@ test('shows the banner for as long as the provider is down', async ({ openPhone 
   await expect(phone.getText('Can’t reach your provider')).toBeHidden();
 });
 
-test('shows the sample under a finger on the chart', async ({ openPhone }) => {
+test('shows the sample under the pointer on the chart', async ({ openPhone }) => {
   const { member } = await createLinkedTeam();
   const phone = await openPhone(member);
   await openComputer(phone, 'render-01');

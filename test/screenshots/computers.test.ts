@@ -1,4 +1,8 @@
-import { removeProviderLinkEndpoint } from '@wardroom/contracts/computers';
+import {
+  listComputersEndpoint,
+  removeProviderLinkEndpoint,
+  runComputerActionEndpoint,
+} from '@wardroom/contracts/computers';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import {
   confirmAction,
@@ -10,7 +14,7 @@ import {
   submitLinkForm,
 } from '../e2e/support/computers';
 import { expect, test } from '../e2e/support/fixtures';
-import { createUser } from '../e2e/support/stack';
+import { createUser, getStackUrls } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
 import { captureScreen } from './capture';
 
@@ -74,6 +78,34 @@ test('captures a transition', async ({ openPhone }) => {
   await captureWithText(phone, /^Peak/, 'detail-stopped');
   await owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id } });
   await captureWithText(phone, 'This computer is no longer here', 'detail-removed');
+});
+
+test('captures actions that cannot complete', async ({ openPhone }) => {
+  const token = createProviderToken();
+  const { team, owner, admin } = await createLinkedTeam({ token });
+  const phone = await openPhone(owner);
+  await openComputer(phone, 'review-server');
+  await phone.getButton('Stop').click();
+  const { computers } = await admin.request(listComputersEndpoint, { params: { teamId: team.id } });
+  const computerId = computers.find(({ name }) => name === 'review-server').id;
+  await admin.request(runComputerActionEndpoint, { params: { computerId, action: 'stop' } });
+  await captureWithText(phone, /^Its state has just changed/, 'detail-confirmation-disabled');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Back').click();
+
+  await openComputer(phone, 'build-linux');
+  // The provider refuses Stop during a restart that began outside Wardroom.
+  await phone.page.route('**/stop', async route => {
+    await fetch(`${getStackUrls().providerUrl}/wardroom/v1/computers/build-linux/restart`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${token}` },
+    });
+    await route.continue();
+  });
+  await confirmAction(phone, 'Stop');
+  await captureWithText(phone, 'You tried to stop it', 'detail-refused');
+  await phone.getButton('Back').click();
+  await captureWithText(phone, 'Another operation is in progress.', 'list-refused');
 });
 
 test('captures a failing provider, seen by a member', async ({ openPhone }) => {

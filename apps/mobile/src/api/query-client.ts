@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { Capabilities } from '../native/capabilities';
 import { hasErrorCode } from './api-error';
 
@@ -16,4 +16,13 @@ export function createQueryClient({ network, isForeground }: Capabilities): Quer
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/**
+ * Refetches the active queries under `queryKey` after a change on the server. Invalidation alone
+ * reuses a query's first request if it is still in flight, and its response may predate the change.
+ */
+export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }

@@ -3,18 +3,24 @@ import { Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAge } from '../i18n/format-time';
-import { useElapsedMs } from './use-computer-cache';
+import { useElapsedMs } from './server-time';
 
 interface DataAgeProps {
   link: ProviderLink;
+  isStale: boolean;
 }
 
-export function DataAge({ link }: DataAgeProps): ReactElement {
+export function DataAge({ link, isStale }: DataAgeProps): ReactElement {
   const { t } = useTranslation();
   const age = formatAge(useElapsedMs(link.lastSuccessAt));
   return (
-    <Text variant="caption" color="muted" isTabular>
-      {link.isRefreshing ? t('computers.updating') : t('computers.updated', { age })}
+    <Text
+      variant="caption"
+      color={isStale ? 'warning' : 'muted'}
+      isTabular
+      maxFontSizeMultiplier={1.4}
+    >
+      {link.isRefreshing && !isStale ? t('computers.updating') : t('computers.updated', { age })}
     </Text>
   );
 }

@@ -16,8 +16,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../i18n/i18n';
-import { useComputerList } from './queries';
 import { STATE_TONES } from './StateChip';
+import { useComputerList } from './use-computer-list';
 
 interface TeamComputersCardProps {
   teamId: string;

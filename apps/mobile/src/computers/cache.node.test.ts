@@ -1,24 +1,23 @@
-import { QueryClient } from '@tanstack/react-query';
-import { DAY_MS } from '@wardroom/contracts/common';
 import { buildComputer } from '../../../../test/app/computers';
 import { createComputerCache } from './cache';
 
-jest.useFakeTimers();
+it('keeps the highest revision of a computer', () => {
+  const cache = createComputerCache(jest.fn());
+  const stoppingComputer = buildComputer({ state: 'stopping', revision: 2 });
+  cache.mergeComputers([{ ...stoppingComputer, state: 'stopped', revision: 3 }]);
 
-const createCache = () => createComputerCache(new QueryClient(), jest.fn());
+  cache.mergeComputers([stoppingComputer]);
 
-it('ignores a response that is older than an event', () => {
-  const cache = createCache();
-  const stopping = buildComputer({ state: 'stopping', revision: 2 });
-  cache.applyComputer({ ...stopping, state: 'stopped', revision: 3 });
-
-  expect(cache.mergeComputer(stopping).state).toBe('stopped');
+  expect(cache.computersById.getValue().get(stoppingComputer.id).state).toBe('stopped');
 });
 
-it("measures ages correctly when the phone's clock is two days behind", () => {
-  const cache = createCache();
-  const serverTimeMs = Date.now() + 2 * DAY_MS;
-  cache.recordServerTime(new Date(serverTimeMs).toISOString());
+it('reports a revision once when an event and a response both carry it', () => {
+  const onNewRevision = jest.fn();
+  const cache = createComputerCache(onNewRevision);
+  const computer = buildComputer();
 
-  expect(Date.now() - cache.toPhoneTimeMs(new Date(serverTimeMs - 8000).toISOString())).toBe(8000);
+  cache.mergeComputers([computer]);
+  cache.mergeComputers([{ ...computer }]);
+
+  expect(onNewRevision).toHaveBeenCalledTimes(1);
 });

@@ -1,64 +1,38 @@
-import type { QueryClient } from '@tanstack/react-query';
-import type { Computer, ComputerDetail, ComputerList } from '@wardroom/contracts/computers';
-
-export const computerQueryKeys = {
-  all: ['computers'],
-  lists: ['computers', 'list'],
-  details: ['computers', 'detail'],
-  getListKey: (teamId: string) => ['computers', 'list', teamId],
-  getDetailKey: (computerId: string) => ['computers', 'detail', computerId],
-  getHistoryKey: (computerId: string) => ['computers', 'history', computerId],
-};
+import type { Computer } from '@wardroom/contracts/computers';
+import { createStore, type ReadonlyStore } from '../state/store';
 
 /**
- * Responses and socket events can arrive in any order. Every copy of a computer passes through this
- * cache, which keeps the highest revision, so that a screen never goes back to an older state.
+ * Responses and socket events can arrive in any order, so screens show the highest revision that any
+ * of them carried. It is kept outside the queries, because a write to a query restarts its poll
+ * interval and clears its error.
  */
 export interface ComputerCache {
-  /** Records `computer`, and returns the newest known copy of it. */
-  mergeComputer: (computer: Computer) => Computer;
-  /** Records `computer`, and writes the newest copy to its cached list and detail. */
-  applyComputer: (computer: Computer) => void;
+  computersById: ReadonlyStore<ReadonlyMap<string, Computer>>;
+  /** The server's time minus the phone's, whose clock may be wrong. */
+  clockOffsetMs: ReadonlyStore<number>;
+  mergeComputers: (computers: Computer[]) => void;
   recordServerTime: (serverTime: string) => void;
-  /** Converts a server timestamp to the phone's clock, which may be wrong. */
-  toPhoneTimeMs: (serverTimestamp: string) => number;
 }
 
-export function createComputerCache(
-  queryClient: QueryClient,
-  onNewRevision: (computer: Computer) => void,
-): ComputerCache {
-  const computersById = new Map<string, Computer>();
-  let clockOffsetMs = 0;
+export function createComputerCache(onNewRevision: (computer: Computer) => void): ComputerCache {
+  const computersById = createStore<ReadonlyMap<string, Computer>>(new Map());
+  const clockOffsetMs = createStore(0);
 
-  function mergeComputer(computer: Computer): Computer {
-    const known = computersById.get(computer.id);
-    if (known && known.revision > computer.revision) return known;
-    computersById.set(computer.id, computer);
-    if (known?.revision !== computer.revision) onNewRevision(computer);
-    return computer;
+  function isNewRevision({ id, revision }: Computer): boolean {
+    return revision > (computersById.getValue().get(id)?.revision ?? 0);
   }
 
   return {
-    mergeComputer,
-    applyComputer(received) {
-      const computer = mergeComputer(received);
-      queryClient.setQueryData<ComputerList>(
-        computerQueryKeys.getListKey(computer.teamId),
-        list =>
-          list && {
-            ...list,
-            computers: list.computers.map(other => (other.id === computer.id ? computer : other)),
-          },
-      );
-      queryClient.setQueryData<ComputerDetail>(
-        computerQueryKeys.getDetailKey(computer.id),
-        detail => detail && { ...detail, computer },
-      );
+    computersById,
+    clockOffsetMs,
+    mergeComputers(computers) {
+      const mergedById = new Map(computersById.getValue());
+      for (const computer of computers.filter(isNewRevision)) {
+        mergedById.set(computer.id, computer);
+        onNewRevision(computer);
+      }
+      computersById.setValue(mergedById);
     },
-    recordServerTime(serverTime) {
-      clockOffsetMs = Date.now() - Date.parse(serverTime);
-    },
-    toPhoneTimeMs: serverTimestamp => Date.parse(serverTimestamp) + clockOffsetMs,
+    recordServerTime: serverTime => clockOffsetMs.setValue(Date.parse(serverTime) - Date.now()),
   };
 }

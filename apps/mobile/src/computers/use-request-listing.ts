@@ -1,7 +1,8 @@
 import { listComputersEndpoint } from '@wardroom/contracts/computers';
+import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 import { useShowError } from '../shell/use-show-error';
-import { computerQueryKeys } from './cache';
+import { computerQueryKeys } from './query-keys';
 
 /** Asks the server to list the provider now. `computers.changed` follows when the listing ends. */
 export function useRequestListing(teamId: string): () => Promise<void> {
@@ -10,5 +11,5 @@ export function useRequestListing(teamId: string): () => Promise<void> {
   return () =>
     api
       .request(listComputersEndpoint, { params: { teamId }, query: { refresh: 'true' } })
-      .then(() => queryClient.invalidateQueries({ queryKey: computerQueryKeys.all }), showError);
+      .then(() => refreshQueries(queryClient, computerQueryKeys.all), showError);
 }

@@ -1,50 +1,29 @@
-import { Button, EmptyState, Screen, spacing } from '@wardroom/design';
-import MonitorOff from 'lucide-react-native/icons/monitor-off';
+import { Screen, spacing } from '@wardroom/design';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { hasErrorCode } from '../api/api-error';
 import { ActionBar } from '../computers/actions/ActionBar';
 import { ComputerOverview } from '../computers/detail/ComputerOverview';
+import { ComputerRemovedState } from '../computers/detail/ComputerRemovedState';
 import { DetailSkeleton } from '../computers/detail/DetailSkeleton';
-import { useComputerDetail } from '../computers/queries';
+import { useComputerDetail } from '../computers/detail/use-computer-detail';
 import { StateChip } from '../computers/StateChip';
 import type { ScreenProps } from '../navigation/routes';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
-export function ComputerDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'ComputerDetail'>): ReactElement {
-  const { t } = useTranslation();
+export function ComputerDetailScreen({ route }: ScreenProps<'ComputerDetail'>): ReactElement {
   const query = useComputerDetail(route.params.computerId);
   const detail = query.data;
 
-  if (hasErrorCode(query.error, 'not_found')) {
-    return (
-      <Screen>
-        <ScreenHeader title={detail?.computer.name} />
-        <EmptyState
-          icon={MonitorOff}
-          tone="muted"
-          title={t('computers.detail.removed.title')}
-          message={t('computers.detail.removed.message')}
-        >
-          <Button
-            label={t('common.close')}
-            variant="secondary"
-            onPress={() => navigation.goBack()}
-          />
-        </EmptyState>
-      </Screen>
-    );
-  }
   if (!detail) {
     return (
       <Screen>
         <ScreenHeader />
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        {detail === null ? (
+          <ComputerRemovedState />
+        ) : (
+          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        )}
       </Screen>
     );
   }
@@ -56,7 +35,7 @@ export function ComputerDetailScreen({
         </View>
       </ScreenHeader>
       <ComputerOverview detail={detail} query={query} />
-      <ActionBar detail={detail} />
+      <ActionBar target={detail} />
     </Screen>
   );
 }

@@ -1,57 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  COMPUTER_POLL_INTERVAL_MS,
-  getComputerEndpoint,
-  linkProviderEndpoint,
-  runComputerActionEndpoint,
-  trustCertificateEndpoint,
-} from '@wardroom/contracts/computers';
+import { COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
 import {
   buildAction,
   buildComputer,
   buildLink,
-  buildSamples,
   createComputersServer,
   TEAM_ID,
 } from '../../../../test/app/computers';
+import { openComputerList } from '../../../../test/app/computers-app';
 import { createServerError } from '../../../../test/app/fake-server';
+import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
-const FINGERPRINT = Array(32).fill('AB').join(':');
-
-const findButton = name => screen.findByRole('button', { name });
-const advancePollInterval = () =>
-  act(() => jest.advanceTimersByTimeAsync(COMPUTER_POLL_INTERVAL_MS));
-
-async function openList(options) {
-  const { server, listHandler } = createComputersServer(options);
-  const app = await renderApp({ server });
-  await app.user.press(screen.getByRole('tab', { name: 'Computers' }));
-  await screen.findByText(/^All \d|No provider linked/);
-  return {
-    ...app,
-    listHandler,
-    pressButton: async name => app.user.press(await findButton(name)),
-    sendUpdate: computer =>
-      act(async () => server.sendEvent({ type: 'computer.updated', computer })),
-  };
-}
-
-async function openDetail(options) {
-  const app = await openList(options);
-  await app.pressButton(/render-01/);
-  await screen.findByText('Activity');
-  return app;
-}
+const findCard = () => screen.findByRole('button', { name: /render-01/ });
+const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 describe('list', () => {
   const computers = [buildComputer(), buildComputer({ name: 'Büro', state: 'stopped' })];
 
   it('filters by state', async () => {
-    const { user } = await openList({ computers });
+    const { user } = await openComputerList({ computers });
 
     await user.press(screen.getByRole('radio', { name: 'Stopped 1' }));
 
@@ -59,7 +30,7 @@ describe('list', () => {
   });
 
   it('searches names without case or accents', async () => {
-    const { user, pressButton } = await openList({ computers });
+    const { user } = await openComputerList({ computers });
     await pressButton('Search computers');
 
     await user.paste(screen.getByPlaceholderText('Search computers'), 'buro');
@@ -68,127 +39,124 @@ describe('list', () => {
   });
 
   it('polls every 30 seconds', async () => {
-    const { listHandler } = await openList();
+    const { listHandler } = await openComputerList();
     listHandler.mockClear();
 
-    await advancePollInterval();
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS);
 
     expect(listHandler).toHaveBeenCalledTimes(1);
   });
 
   it('does not poll while another tab is open', async () => {
-    const { user, listHandler } = await openList();
-    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    const { listHandler } = await openComputerList();
+    await openTab('Settings');
     listHandler.mockClear();
 
-    await advancePollInterval();
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS);
 
     expect(listHandler).not.toHaveBeenCalled();
   });
 
   it('does not poll in the background', async () => {
-    const { capabilities, listHandler } = await openList();
+    const { capabilities, listHandler } = await openComputerList();
     act(() => capabilities.isForeground.setValue(false));
     listHandler.mockClear();
 
-    await advancePollInterval();
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS);
 
     expect(listHandler).not.toHaveBeenCalled();
   });
 
   it('refreshes on return from another tab', async () => {
-    const { user, listHandler } = await openList();
-    await user.press(screen.getByRole('tab', { name: 'Settings' }));
+    const { listHandler } = await openComputerList();
+    await openTab('Settings');
     listHandler.mockClear();
 
-    await user.press(screen.getByRole('tab', { name: 'Computers' }));
+    await openTab('Computers');
 
     await waitFor(() => expect(listHandler).toHaveBeenCalledTimes(1));
   });
 
   it('confirms an action that was chosen after a long press', async () => {
-    const { user, pressButton } = await openList();
+    const { user } = await openComputerList();
 
-    await user.longPress(await findButton(/render-01/));
+    await user.longPress(await findCard());
     await pressButton('Stop');
 
     expect(await screen.findByText('Stop render-01?')).toBeOnTheScreen();
   });
+
+  it('keeps the menu open when its computer leaves the selected filter', async () => {
+    const { user, sendUpdate } = await openComputerList({ computers });
+    await user.press(screen.getByRole('radio', { name: 'Running 1' }));
+    await user.longPress(await findCard());
+
+    await sendUpdate({ ...computers[0], state: 'restarting', revision: 2 });
+
+    expect(screen.getByText('Available once it has restarted')).toBeOnTheScreen();
+  });
+
+  it("shows the provider's reason on the card after a failed action", async () => {
+    const lastAction = buildAction({ outcome: 'failed', failureReason: 'VM is locked (backup)' });
+
+    await openComputerList({ computers: [buildComputer({ lastAction })] });
+
+    expect(await findCard()).toHaveTextContent(/VM is locked \(backup\)/);
+  });
+
+  it('refers an admin to the owner when the token is rejected', async () => {
+    const link = buildLink({ status: 'failing', failureReason: 'token_rejected' });
+
+    await openComputerList({ role: 'admin', link });
+
+    expect(screen.getByText(/The team’s owner can fix this/)).toBeOnTheScreen();
+  });
 });
 
-describe('detail', () => {
-  it.each([
-    ['for a member', { role: 'member' }],
-    [
-      'while the link is failing',
-      { link: buildLink({ status: 'failing', failureReason: 'unreachable' }) },
-    ],
-    [
-      'during a transition',
-      { computers: [buildComputer({ state: 'stopping', lastAction: buildAction() })] },
-    ],
-  ])('disables every action %s', async (_title, options) => {
-    await openDetail(options);
+describe('events', () => {
+  const computer = buildComputer();
+  const stoppedComputer = { ...computer, state: 'stopped', revision: 2 };
 
-    expect(
-      screen.getAllByRole('button', { name: /^(Start|Restart|Stop)$/, disabled: true }),
-    ).toHaveLength(3);
+  it('does not postpone the poll', async () => {
+    const { listHandler, sendUpdate } = await openComputerList({ computers: [computer] });
+    listHandler.mockClear();
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS / 2);
+
+    await sendUpdate(stoppedComputer);
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS / 2);
+
+    expect(listHandler).toHaveBeenCalledTimes(1);
   });
 
-  it('opens offline from the cached list, with the reason for the disabled actions', async () => {
-    const { capabilities, pressButton } = await openList();
-    act(() => capabilities.network.isOnline.setValue(false));
+  it('does not clear the banner of a failed poll', async () => {
+    const { listHandler, sendUpdate } = await openComputerList({ computers: [computer] });
+    listHandler.mockRejectedValue(createServerError('internal_error'));
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS);
+    await screen.findByText('Couldn’t refresh');
 
-    await pressButton(/render-01/);
+    await sendUpdate(stoppedComputer);
+    await screen.findByText('Stopped');
 
-    expect(await screen.findByText('Controlling a computer needs a connection')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t refresh')).toBeOnTheScreen();
   });
 
-  it('sends no action when the confirmation is cancelled', async () => {
-    const { server, pressButton } = await openDetail();
-    const actionHandler = server.handleRequest(runComputerActionEndpoint, buildComputer());
+  it('repeats a first request that was in flight when the list changed', async () => {
+    const { server, listHandler } = createComputersServer();
+    listHandler.mockReturnValueOnce(new Promise(() => {}));
+    await renderApp({ server });
+    await openTab('Computers');
+    await waitFor(() => expect(listHandler).toHaveBeenCalled());
 
-    await pressButton('Stop');
-    await pressButton('Cancel');
+    await act(async () => server.sendEvent({ type: 'computers.changed', teamId: TEAM_ID }));
 
-    expect(actionHandler).not.toHaveBeenCalled();
-  });
-
-  it('warns before stopping a busy computer', async () => {
-    const { pressButton } = await openDetail({
-      computers: [buildComputer({ cpuPct: 64 })],
-      samples: buildSamples([10, 70, 80]),
-    });
-
-    await pressButton('Stop');
-
-    expect(await screen.findByText('CPU has been above 50% for 2 minutes.')).toBeOnTheScreen();
-  });
-
-  it('shows a conflict in the confirmation', async () => {
-    const { server, pressButton } = await openDetail();
-    server.rejectRequest(runComputerActionEndpoint, 'invalid_computer_state');
-
-    await pressButton('Stop');
-    await pressButton('Stop computer');
-
-    expect(await screen.findByText('This computer’s state has just changed.')).toBeOnTheScreen();
-  });
-
-  it('hides the computer after the user is removed from the team', async () => {
-    const { server } = await openDetail();
-    server.rejectRequest(getComputerEndpoint, 'not_found');
-
-    act(() => server.sendEvent({ type: 'team.updated', teamId: TEAM_ID }));
-
-    expect(await screen.findByText('This computer is no longer here')).toBeOnTheScreen();
+    expect(await findCard()).toBeOnTheScreen();
   });
 });
 
 describe('notifications', () => {
   async function finishAction(action, result) {
     const computer = buildComputer({ state: 'stopping', lastAction: action });
-    const { capabilities, sendUpdate } = await openList({ computers: [computer] });
+    const { capabilities, sendUpdate } = await openComputerList({ computers: [computer] });
     await sendUpdate({
       ...computer,
       state: 'stopped',
@@ -220,61 +188,5 @@ describe('notifications', () => {
     const actor = { id: randomUUID(), displayName: 'Priya Nair', avatarId: null };
 
     expect(await finishAction(buildAction({ actor }), { outcome: 'succeeded' })).toEqual([]);
-  });
-});
-
-describe('provider link', () => {
-  async function submitLinkForm(firstError) {
-    const app = await openList({ link: null, computers: [] });
-    const linkHandler = app.server
-      .handleRequest(linkProviderEndpoint, buildLink())
-      .mockRejectedValueOnce(firstError);
-    await app.pressButton('Link provider account');
-    await app.user.paste(screen.getByLabelText('Endpoint'), 'pve.example.com');
-    await app.user.paste(screen.getByLabelText('Access token'), ' secret ');
-    await app.pressButton('Test and link');
-    return { ...app, linkHandler };
-  }
-
-  it('names the missing privileges', async () => {
-    await submitLinkForm(
-      createServerError('provider_privileges_missing', {
-        missingPrivileges: ['VM.Audit', 'VM.PowerMgmt'],
-      }),
-    );
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(/VM\.Audit, VM\.PowerMgmt/);
-  });
-
-  it('resubmits with the fingerprint that the owner confirmed', async () => {
-    const { linkHandler, pressButton } = await submitLinkForm(
-      createServerError('provider_certificate_untrusted', { fingerprint: FINGERPRINT }),
-    );
-
-    await pressButton('Trust certificate');
-    await screen.findByText('Provider linked');
-
-    expect(linkHandler.mock.lastCall[0].body).toEqual({
-      endpoint: 'pve.example.com',
-      token: 'secret',
-      fingerprint: FINGERPRINT,
-    });
-  });
-
-  it('pins a changed certificate from the banner', async () => {
-    const link = buildLink({
-      status: 'failing',
-      failureReason: 'certificate_untrusted',
-      untrustedFingerprint: FINGERPRINT,
-    });
-    const { server, pressButton } = await openList({ link });
-    const trustHandler = server.handleRequest(trustCertificateEndpoint, buildLink());
-
-    await pressButton('Review');
-    await pressButton('Trust certificate');
-
-    await waitFor(() =>
-      expect(trustHandler.mock.lastCall[0].body).toEqual({ fingerprint: FINGERPRINT }),
-    );
   });
 });

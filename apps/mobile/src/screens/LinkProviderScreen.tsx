@@ -2,7 +2,7 @@ import { Screen } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkForm } from '../computers/link/LinkForm';
-import { useComputerList } from '../computers/queries';
+import { useComputerList } from '../computers/use-computer-list';
 import type { ScreenProps } from '../navigation/routes';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';

@@ -1,19 +1,14 @@
-import {
-  isActionAllowed,
-  type ActionKind,
-  type ComputerDetail,
-} from '@wardroom/contracts/computers';
+import { isActionAllowed, type ActionKind } from '@wardroom/contracts/computers';
 import { Button, Row, ScreenFooter, Text, type ButtonVariant } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useIsOnline } from '../../api/hooks';
 import { ACTION_DISPLAY_ORDER, ACTION_ICONS } from './action-appearance';
-import { describeActionRestriction } from './action-restriction';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
+import { useActionRestriction, type ActionTarget } from './use-action-restriction';
 
 interface ActionBarProps {
-  detail: ComputerDetail;
+  target: ActionTarget;
 }
 
 const BUTTON_VARIANTS: Record<ActionKind, ButtonVariant> = {
@@ -23,18 +18,11 @@ const BUTTON_VARIANTS: Record<ActionKind, ButtonVariant> = {
 };
 const MIN_BUTTON_WIDTH = 88;
 
-export function ActionBar({
-  detail: { computer, role, link, teamName },
-}: ActionBarProps): ReactElement {
+export function ActionBar({ target }: ActionBarProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [selectedAction, setSelectedAction] = useState<ActionKind | null>(null);
-  const restriction = describeActionRestriction({
-    state: computer.state,
-    role,
-    link,
-    isOnline: useIsOnline(),
-  });
+  const restriction = useActionRestriction(target);
 
   return (
     <ScreenFooter>
@@ -50,15 +38,17 @@ export function ActionBar({
             label={t(`computers.actions.${action}.label`)}
             icon={ACTION_ICONS[action]}
             variant={BUTTON_VARIANTS[action]}
-            isDisabled={restriction !== undefined || !isActionAllowed(action, computer.state)}
+            isDisabled={
+              restriction !== undefined || !isActionAllowed(action, target.computer.state)
+            }
             onPress={() => setSelectedAction(action)}
             style={[styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}
           />
         ))}
       </Row>
       <ConfirmActionSheet
-        request={selectedAction && { computer, action: selectedAction }}
-        teamName={teamName}
+        target={target}
+        action={selectedAction}
         onClose={() => setSelectedAction(null)}
       />
     </ScreenFooter>

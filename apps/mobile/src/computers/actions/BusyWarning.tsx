@@ -4,8 +4,8 @@ import Activity from 'lucide-react-native/icons/activity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countTrailingSamplesAbove } from '../chart/cpu-statistics';
+import { useCpuHistory } from '../chart/use-cpu-history';
 import { formatPercent } from '../format';
-import { useCpuHistory } from '../queries';
 
 interface BusyWarningProps {
   computer: Computer;
@@ -16,10 +16,10 @@ const BUSY_CPU_PERCENT = 50;
 export function BusyWarning({ computer: { id, cpuPct } }: BusyWarningProps): ReactElement | null {
   const { t } = useTranslation();
   const isBusy = cpuPct !== null && cpuPct > BUSY_CPU_PERCENT;
-  const samples = useCpuHistory(id, isBusy).data?.samples ?? [];
+  const { samples, isCurrent } = useCpuHistory(id, isBusy);
   if (!isBusy) return null;
 
-  const minuteCount = countTrailingSamplesAbove(samples, BUSY_CPU_PERCENT);
+  const minuteCount = isCurrent ? countTrailingSamplesAbove(samples, BUSY_CPU_PERCENT) : 0;
   const message =
     minuteCount > 0
       ? t('computers.busy.sustained', {

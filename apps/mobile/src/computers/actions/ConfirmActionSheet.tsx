@@ -1,26 +1,36 @@
+import { isActionAllowed, type ActionKind } from '@wardroom/contracts/computers';
 import { ConfirmSheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
 import { ACTION_ICONS } from './action-appearance';
 import { BusyWarning } from './BusyWarning';
-import { useComputerAction, type ActionRequest } from './use-computer-action';
+import { useActionRestriction, type ActionTarget } from './use-action-restriction';
+import { useComputerAction } from './use-computer-action';
 
 interface ConfirmActionSheetProps {
+  target: ActionTarget;
   /** Null closes the sheet. */
-  request: ActionRequest | null;
-  teamName: string;
+  action: ActionKind | null;
   onClose: () => void;
 }
 
 export function ConfirmActionSheet({
-  request,
-  teamName,
+  target,
+  action,
   onClose,
 }: ConfirmActionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const mutation = useComputerAction();
-  const action = request?.action ?? 'start';
+  const { computer, teamName } = target;
+  const mutation = useComputerAction(computer.id);
+  const restriction = useActionRestriction(target);
+  const kind = action ?? 'start';
+
+  function getDisabledReason(): string | undefined {
+    // The event for the user's own action arrives before its response.
+    if (mutation.isPending) return undefined;
+    if (isActionAllowed(kind, computer.state)) return restriction;
+    return t('computers.stateChanged', { state: t(`computers.states.${computer.state}`) });
+  }
 
   function closeSheet(): void {
     mutation.reset();
@@ -29,19 +39,19 @@ export function ConfirmActionSheet({
 
   return (
     <ConfirmSheet
-      isOpen={request !== null}
-      icon={ACTION_ICONS[action]}
-      isDestructive={action !== 'start'}
-      title={t(`computers.actions.${action}.title`, { name: request?.computer.name ?? '' })}
-      message={t(`computers.actions.${action}.message`, { teamName })}
-      confirmLabel={t(`computers.actions.${action}.confirm`)}
+      isOpen={action !== null}
+      icon={ACTION_ICONS[kind]}
+      isDestructive={kind !== 'start'}
+      title={t(`computers.actions.${kind}.title`, { name: computer.name })}
+      message={t(`computers.actions.${kind}.message`, { teamName })}
+      confirmLabel={t(`computers.actions.${kind}.confirm`)}
       cancelLabel={t('common.cancel')}
       isLoading={mutation.isPending}
-      error={getOptionalErrorMessage(mutation.error)}
-      onConfirm={() => request && mutation.mutate(request, { onSuccess: closeSheet })}
+      disabledReason={getDisabledReason()}
+      onConfirm={() => mutation.mutate(kind, { onSettled: closeSheet })}
       onClose={closeSheet}
     >
-      {request && <BusyWarning computer={request.computer} />}
+      <BusyWarning computer={computer} />
     </ConfirmSheet>
   );
 }

@@ -1,6 +1,14 @@
+import { MINUTE_MS } from '@wardroom/contracts/common';
 import type { ComputerAction } from '@wardroom/contracts/computers';
 import { getFirstName } from '../../account/display-name';
 import { i18n } from '../../i18n/i18n';
+
+/** After this long, a failure appears only in the activity list. */
+const RECENT_FAILURE_DURATION_MS = 10 * MINUTE_MS;
+
+export function isRecentFailure({ outcome }: ComputerAction, elapsedMs: number): boolean {
+  return outcome === 'failed' && elapsedMs < RECENT_FAILURE_DURATION_MS;
+}
 
 /** Undefined unless the action failed or timed out. */
 export function describeFailure({

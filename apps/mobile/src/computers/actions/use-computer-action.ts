@@ -5,38 +5,53 @@ import {
   type Computer,
 } from '@wardroom/contracts/computers';
 import { useShowToast } from '@wardroom/design';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/api-error';
+import { refreshQueries } from '../../api/query-client';
+import { getErrorMessage } from '../../i18n/error-message';
 import { useServices } from '../../services/context';
-import { computerQueryKeys } from '../cache';
+import { computerQueryKeys } from '../query-keys';
 import { useComputerCache } from '../use-computer-cache';
 import { describeFailure } from './describe-action';
 
-export interface ActionRequest {
-  computer: Computer;
-  action: ActionKind;
-}
-
-export function useComputerAction(): UseMutationResult<Computer, Error, ActionRequest> {
+/** Reports a failure in a toast, because the user may have left the confirmation by then. */
+export function useComputerAction(
+  computerId: string,
+): UseMutationResult<Computer, Error, ActionKind> {
+  const { t } = useTranslation();
   const { api, queryClient, capabilities } = useServices();
+  const { notifications, playHaptic, reportError } = capabilities;
   const cache = useComputerCache();
   const showToast = useShowToast();
 
   async function requestNotificationPermission(): Promise<void> {
-    const { notifications } = capabilities;
     if ((await notifications.getPermission()) === 'undetermined')
       await notifications.requestPermission();
   }
 
+  function showFailure(message: string): void {
+    playHaptic('error');
+    showToast(message, 'danger');
+  }
+
   return useMutation({
-    mutationFn: ({ computer, action }: ActionRequest) =>
-      api.request(runComputerActionEndpoint, { params: { computerId: computer.id, action } }),
-    onSuccess(computer) {
-      cache.applyComputer(computer);
-      const failure = computer.lastAction && describeFailure(computer.lastAction);
-      capabilities.playHaptic(failure ? 'error' : 'success');
-      if (failure) showToast(failure, 'danger');
-      else requestNotificationPermission().catch(capabilities.reportError);
+    mutationFn: (action: ActionKind) =>
+      api.request(runComputerActionEndpoint, { params: { computerId, action } }),
+    onSuccess(computer, action) {
+      cache.mergeComputers([computer]);
+      const reason = computer.lastAction && describeFailure(computer.lastAction);
+      if (reason) {
+        const failure = t(`computers.actions.${action}.failed`, { name: computer.name });
+        return showFailure(t('computers.failureWithReason', { failure, reason }));
+      }
+      playHaptic('success');
+      requestNotificationPermission().catch(reportError);
     },
-    // After a conflict or a lost response, the cached state is probably out of date.
-    onError: () => void queryClient.invalidateQueries({ queryKey: computerQueryKeys.all }),
+    onError(error) {
+      const isOutcomeUnknown = hasErrorCode(error, 'network_error');
+      showFailure(isOutcomeUnknown ? t('computers.outcomeUnknown') : getErrorMessage(error));
+      // After a conflict or a lost response, the cached state is probably out of date.
+      void refreshQueries(queryClient, computerQueryKeys.all);
+    },
   });
 }

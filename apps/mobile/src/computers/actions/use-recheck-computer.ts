@@ -14,7 +14,7 @@ export function useRecheckComputer(computerId: string): UseMutationResult<Comput
   return useMutation<Computer>({
     mutationFn: () => api.request(recheckComputerEndpoint, { params: { computerId } }),
     onSuccess(computer) {
-      cache.applyComputer(computer);
+      cache.mergeComputers([computer]);
       if (computer.state === 'error') showToast(t('computers.detail.recheckUnchanged'), 'danger');
     },
     onError: useShowError(),

@@ -1,4 +1,5 @@
-import type { CpuSample } from '@wardroom/contracts/computers';
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import type { Computer, CpuSample } from '@wardroom/contracts/computers';
 import { Column, Row, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,20 +7,22 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { formatClockTime } from '../../i18n/format-time';
 import { formatPercent } from '../format';
+import { useServerNow } from '../server-time';
 import { createChartScales, GRID_PERCENTS, PLOT_HEIGHT } from './chart-scales';
-import { summarizeSamples } from './cpu-statistics';
+import { getLastStoppedTimeMs, summarizeSamples } from './cpu-statistics';
 import { CpuPlot } from './CpuPlot';
 import { SampleMarker } from './SampleMarker';
 
 interface CpuChartProps {
+  computer: Computer;
   samples: CpuSample[];
-  isStopped: boolean;
   /** Ends the time axis with the last sample's time instead of "Now". */
   isStale: boolean;
 }
 
-export function CpuChart({ samples, isStopped, isStale }: CpuChartProps): ReactElement {
+export function CpuChart({ computer, samples, isStale }: CpuChartProps): ReactElement {
   const { t } = useTranslation();
+  const lastStoppedTimeMs = getLastStoppedTimeMs(computer, useServerNow(MINUTE_MS));
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
 
@@ -61,7 +64,9 @@ export function CpuChart({ samples, isStopped, isStale }: CpuChartProps): ReactE
             style={styles.plot}
             onLayout={event => setWidth(event.nativeEvent.layout.width)}
           >
-            {width > 0 && <CpuPlot samples={samples} width={width} isStopped={isStopped} />}
+            {width > 0 && (
+              <CpuPlot samples={samples} width={width} lastStoppedTimeMs={lastStoppedTimeMs} />
+            )}
             {selectedSample && (
               <SampleMarker
                 sample={selectedSample}

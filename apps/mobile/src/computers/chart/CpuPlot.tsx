@@ -5,13 +5,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { createChartScales, GRID_PERCENTS, PLOT_HEIGHT } from './chart-scales';
-import { findGaps } from './cpu-statistics';
+import { findGaps, isSampleNear } from './cpu-statistics';
 
 interface CpuPlotProps {
   samples: CpuSample[];
   width: number;
-  /** Labels the gap that reaches the present as "Stopped". The cause of other gaps is unknown. */
-  isStopped: boolean;
+  /** Labels the gap that ends at this time as "Stopped". The cause of other gaps is unknown. */
+  lastStoppedTimeMs: number | null;
 }
 
 const MIN_LABELLED_GAP_WIDTH = 56;
@@ -19,7 +19,7 @@ const MIN_LABELLED_GAP_WIDTH = 56;
 export const CpuPlot = memo(function CpuPlot({
   samples,
   width,
-  isStopped,
+  lastStoppedTimeMs,
 }: CpuPlotProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -42,7 +42,7 @@ export const CpuPlot = memo(function CpuPlot({
       {findGaps(samples).map(({ firstIndex, lastIndex }) => {
         const left = xScale(firstIndex - 1);
         const gapWidth = xScale(lastIndex + 1) - left;
-        const isCurrentStop = isStopped && lastIndex === samples.length - 1;
+        const wasStopped = isSampleNear(samples[lastIndex], lastStoppedTimeMs);
         return (
           <G key={firstIndex}>
             <Rect
@@ -62,7 +62,7 @@ export const CpuPlot = memo(function CpuPlot({
                 fontFamily={fontFamilies.regular}
                 fontSize={typography.micro.fontSize}
               >
-                {t(isCurrentStop ? 'computers.states.stopped' : 'computers.detail.noData')}
+                {t(wasStopped ? 'computers.states.stopped' : 'computers.detail.noData')}
               </Text>
             )}
           </G>

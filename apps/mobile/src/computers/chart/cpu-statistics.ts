@@ -1,7 +1,11 @@
-import type { CpuSample } from '@wardroom/contracts/computers';
+import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import type { Computer, CpuSample } from '@wardroom/contracts/computers';
+
+/** Exceeds the sum of the sample interval, the server's cache lifetime and the poll interval. */
+const SAMPLE_TIME_TOLERANCE_MS = 3 * MINUTE_MS;
 
 /** A run of missing samples. Both indexes are inclusive. */
-export interface Gap {
+interface Gap {
   firstIndex: number;
   lastIndex: number;
 }
@@ -35,4 +39,18 @@ export function findGaps(samples: CpuSample[]): Gap[] {
     else gaps.push({ firstIndex: index, lastIndex: index });
   });
   return gaps;
+}
+
+export function isSampleNear(sample: CpuSample | undefined, timeMs: number | null): boolean {
+  if (!sample || timeMs === null) return false;
+  return Math.abs(Date.parse(sample.time) - timeMs) <= SAMPLE_TIME_TOLERANCE_MS;
+}
+
+/** The latest time at which the computer is known to have been off: now, or else its boot. */
+export function getLastStoppedTimeMs(
+  { state, uptimeSeconds, updatedAt }: Computer,
+  nowMs: number,
+): number | null {
+  if (state === 'stopped' || state === 'starting') return nowMs;
+  return uptimeSeconds === null ? null : Date.parse(updatedAt) - uptimeSeconds * SECOND_MS;
 }

@@ -14,9 +14,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
 import { formatTimeOrDay } from '../../i18n/format-time';
-import { useNow } from '../../shell/use-now';
 import { ACTION_ICONS } from '../actions/action-appearance';
 import { describeAction, describeFailure } from '../actions/describe-action';
+import { useServerNow } from '../server-time';
 
 interface ActivityRowProps {
   entry: ActivityEntry;
@@ -46,7 +46,7 @@ function getActionTone({ kind, outcome }: ComputerAction): Tone {
 export function ActivityRow({ entry }: ActivityRowProps): ReactElement {
   const { t } = useTranslation();
   const userId = useAccount().id;
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useServerNow(MINUTE_MS);
   const isPending = entry.type === 'action' && entry.outcome === 'pending';
   const timeMs = Date.parse(entry.type === 'action' ? entry.startedAt : entry.observedAt);
   const time = (

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { canControlComputers, type ComputerDetail } from '@wardroom/contracts/computers';
+import { canControlComputers } from '@wardroom/contracts/computers';
 import { Card, ListGroup, ScreenBody, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +14,10 @@ import { ActivityRow } from './ActivityRow';
 import { CpuCard } from './CpuCard';
 import { SpecsCard } from './SpecsCard';
 import { StateBanner } from './StateBanner';
+import type { CachedDetail } from './use-computer-detail';
 
 interface ComputerOverviewProps {
-  detail: ComputerDetail;
+  detail: CachedDetail;
   query: UseQueryResult;
 }
 
@@ -54,10 +55,10 @@ export function ComputerOverview({
         </Card>
       )}
       <SpecsCard computer={computer} />
-      {!query.isPlaceholderData && (
+      {activity && (
         <ListGroup
           title={t('computers.activity.title')}
-          accessory={!isStale && <DataAge link={link} />}
+          accessory={<DataAge link={link} isStale={isStale} />}
         >
           {activity.map(entry => (
             <ActivityRow key={entry.id} entry={entry} />

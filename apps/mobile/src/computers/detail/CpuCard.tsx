@@ -4,11 +4,13 @@ import { Card, Column, Row, Skeleton, Text, TextButton, typography } from '@ward
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatAge } from '../../i18n/format-time';
 import { PLOT_HEIGHT } from '../chart/chart-scales';
 import { summarizeSamples } from '../chart/cpu-statistics';
 import { CpuChart } from '../chart/CpuChart';
+import { useCpuHistory } from '../chart/use-cpu-history';
 import { formatPercent } from '../format';
-import { useCpuHistory } from '../queries';
+import { useElapsedMs } from '../server-time';
 
 interface CpuCardProps {
   computer: Computer;
@@ -17,31 +19,23 @@ interface CpuCardProps {
 
 const CHART_HEIGHT = PLOT_HEIGHT + typography.micro.lineHeight;
 
-export function CpuCard({ computer: { id, state, cpuPct }, isStale }: CpuCardProps): ReactElement {
+export function CpuCard({ computer, isStale }: CpuCardProps): ReactElement {
   const { t } = useTranslation();
-  const history = useCpuHistory(id, useIsFocused());
-  const samples = history.data?.samples ?? [];
+  const { id, cpuPct } = computer;
+  const { query, samples, isCurrent } = useCpuHistory(id, useIsFocused());
+  const fetchedAt = query.data?.fetchedAt;
   const { average, peak } = summarizeSamples(samples);
 
   function renderChart(): ReactElement {
-    if (samples.length > 0) {
-      return (
-        <CpuChart
-          samples={samples}
-          isStopped={state === 'stopped' || state === 'starting'}
-          isStale={isStale || history.isError}
-        />
-      );
-    }
-    if (history.isFetching) return <Skeleton height={CHART_HEIGHT} />;
+    if (samples.length > 0)
+      return <CpuChart computer={computer} samples={samples} isStale={isStale || !isCurrent} />;
+    if (query.isFetching) return <Skeleton height={CHART_HEIGHT} />;
     return (
       <Column gap="sm" align="center" justify="center" style={styles.unavailable}>
         <Text variant="caption" color="muted" align="center">
           {t('computers.detail.historyUnavailable')}
         </Text>
-        {!isStale && (
-          <TextButton label={t('common.retry')} onPress={() => void history.refetch()} />
-        )}
+        {!isStale && <TextButton label={t('common.retry')} onPress={() => void query.refetch()} />}
       </Column>
     );
   }
@@ -70,8 +64,18 @@ export function CpuCard({ computer: { id, state, cpuPct }, isStale }: CpuCardPro
           )}
         </Row>
         {renderChart()}
+        {!isCurrent && fetchedAt ? <ChartAge fetchedAt={fetchedAt} /> : null}
       </Column>
     </Card>
+  );
+}
+
+function ChartAge({ fetchedAt }: { fetchedAt: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" color="warning">
+      {t('computers.detail.chartAge', { age: formatAge(useElapsedMs(fetchedAt)) })}
+    </Text>
   );
 }
 

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
 import { formatLastSeen } from '../../i18n/format-time';
-import { useComputerCache } from '../use-computer-cache';
+import { usePhoneTimeMs } from '../server-time';
 import { useRequestListing } from '../use-request-listing';
 import { CertificateSheet } from './CertificateSheet';
 import { useTrustCertificate } from './mutations';
@@ -24,8 +24,15 @@ export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps
   const requestListing = useRequestListing(teamId);
   const trustCertificate = useTrustCertificate(teamId);
   const [fingerprint, setFingerprint] = useState<string | null>(null);
-  const lastSuccessAtMs = useComputerCache().toPhoneTimeMs(link.lastSuccessAt);
+  const lastSeen = formatLastSeen(usePhoneTimeMs(link.lastSuccessAt), Date.now());
   const reason = link.failureReason ?? 'unreachable';
+  const needsOwner = reason !== 'unreachable';
+  const isOwner = canManageProviderLink(role);
+
+  function closeCertificate(): void {
+    trustCertificate.reset();
+    setFingerprint(null);
+  }
 
   function getRecoveryAction(): { label: string; onPress: () => void } {
     if (link.untrustedFingerprint)
@@ -33,7 +40,7 @@ export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps
         label: t('computers.link.review'),
         onPress: () => setFingerprint(link.untrustedFingerprint),
       };
-    if (canManageProviderLink(role) && reason !== 'unreachable') {
+    if (needsOwner && isOwner) {
       return {
         label: t('computers.link.fix'),
         onPress: () => navigation.navigate('LinkProvider', { teamId }),
@@ -48,17 +55,15 @@ export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps
         tone="danger"
         icon={link.isRefreshing ? 'spinner' : TriangleAlert}
         title={t(`computers.link.failures.${reason}`)}
-        message={formatLastSeen(lastSuccessAtMs, Date.now())}
+        message={needsOwner && !isOwner ? t('computers.link.askOwner', { lastSeen }) : lastSeen}
         trailing={<TextButton tone="danger" {...getRecoveryAction()} />}
       />
       <CertificateSheet
         fingerprint={fingerprint}
         isLoading={trustCertificate.isPending}
         error={getOptionalErrorMessage(trustCertificate.error)}
-        onConfirm={confirmed =>
-          trustCertificate.mutate(confirmed, { onSuccess: () => setFingerprint(null) })
-        }
-        onClose={() => setFingerprint(null)}
+        onConfirm={confirmed => trustCertificate.mutate(confirmed, { onSuccess: closeCertificate })}
+        onClose={closeCertificate}
       />
     </>
   );

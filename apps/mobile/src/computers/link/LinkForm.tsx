@@ -1,23 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ProviderLink } from '@wardroom/contracts/computers';
-import {
-  Banner,
-  Button,
-  IconButton,
-  IconTile,
-  ScreenBody,
-  ScreenFooter,
-  Text,
-} from '@wardroom/design';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import { Banner, Button, IconTile, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
 import Plug from 'lucide-react-native/icons/plug';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardChangesGuard } from '../../shell/DiscardChangesGuard';
-import { FormTextField } from '../../shell/FormTextField';
 import { CertificateSheet } from './CertificateSheet';
+import { LinkFields } from './LinkFields';
+import { useRemoveProviderLink } from './mutations';
 import { RemoveLinkButton } from './RemoveLinkButton';
 import { useLinkForm } from './use-link-form';
 
@@ -29,9 +21,15 @@ interface LinkFormProps {
 
 export function LinkForm({ teamId, teamName, currentLink }: LinkFormProps): ReactElement {
   const { t } = useTranslation();
-  const [isTokenVisible, setIsTokenVisible] = useState(false);
+  const navigation = useNavigation();
   const linkForm = useLinkForm(teamId, currentLink?.endpoint ?? '');
+  const removal = useRemoveProviderLink(teamId);
   const { form, serverErrors, isSubmitting, submitForm } = linkForm;
+  const isFinished = linkForm.isLinked || removal.isSuccess;
+
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
 
   return (
     <>
@@ -40,50 +38,14 @@ export function LinkForm({ teamId, teamName, currentLink }: LinkFormProps): Reac
         <Text color="muted">
           {t(currentLink ? 'computers.link.replaceIntroduction' : 'computers.link.introduction')}
         </Text>
+        <LinkFields linkForm={linkForm} />
+        <Banner tone="accent" icon={ShieldCheck} message={t('computers.link.storageNote')} />
+        {currentLink && <RemoveLinkButton removal={removal} teamName={teamName} />}
+      </ScreenBody>
+      <ScreenFooter>
         {serverErrors.form !== undefined && (
           <Banner tone="danger" icon={TriangleAlert} message={serverErrors.form} />
         )}
-        <FormTextField
-          control={form.control}
-          name="endpoint"
-          label={t('computers.link.endpoint')}
-          placeholder={t('computers.link.endpointPlaceholder')}
-          invalidMessage={t('computers.link.endpointRequired')}
-          error={serverErrors.endpoint}
-          keyboardType="url"
-          autoCapitalize="none"
-          autoComplete="url"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('token')}
-        />
-        <FormTextField
-          control={form.control}
-          name="token"
-          label={t('computers.link.token')}
-          hint={t('computers.link.tokenHint')}
-          invalidMessage={t('computers.link.tokenRequired')}
-          error={serverErrors.token}
-          secureTextEntry={!isTokenVisible}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
-          trailing={
-            <IconButton
-              icon={isTokenVisible ? EyeOff : Eye}
-              color="muted"
-              label={t(isTokenVisible ? 'computers.link.hideToken' : 'computers.link.showToken')}
-              onPress={() => setIsTokenVisible(!isTokenVisible)}
-            />
-          }
-        />
-        <Banner tone="accent" icon={ShieldCheck} message={t('computers.link.storageNote')} />
-        {currentLink && <RemoveLinkButton teamId={teamId} teamName={teamName} />}
-      </ScreenBody>
-      <ScreenFooter>
         <Button label={t('computers.link.submit')} isLoading={isSubmitting} onPress={submitForm} />
       </ScreenFooter>
       <CertificateSheet
@@ -92,7 +54,7 @@ export function LinkForm({ teamId, teamName, currentLink }: LinkFormProps): Reac
         onConfirm={submitForm}
         onClose={linkForm.dismissCertificate}
       />
-      <DiscardChangesGuard hasChanges={linkForm.hasUnsavedChanges} />
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isFinished} />
     </>
   );
 }

@@ -3,24 +3,29 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
-import { useRemoveProviderLink } from './mutations';
+import type { LinkMutation } from './mutations';
 
 interface RemoveLinkButtonProps {
-  teamId: string;
+  removal: LinkMutation<void>;
   teamName: string;
 }
 
-export function RemoveLinkButton({ teamId, teamName }: RemoveLinkButtonProps): ReactElement {
+export function RemoveLinkButton({ removal, teamName }: RemoveLinkButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useRemoveProviderLink(teamId);
+
+  function openConfirmation(): void {
+    removal.reset();
+    setIsConfirming(true);
+  }
+
   return (
     <>
       <Button
         label={t('computers.link.remove.label')}
         icon={Unplug}
         variant="dangerSubtle"
-        onPress={() => setIsConfirming(true)}
+        onPress={openConfirmation}
       />
       <ConfirmSheet
         isOpen={isConfirming}

@@ -4,7 +4,7 @@ import type { TeamRole } from '@wardroom/contracts/teams';
 import type { ReactElement } from 'react';
 import { useIsOnline } from '../../api/hooks';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
-import { useComputerCache } from '../use-computer-cache';
+import { usePhoneTimeMs } from '../server-time';
 import { LinkFailureBanner } from './LinkFailureBanner';
 
 interface StaleComputersBannerProps {
@@ -15,7 +15,7 @@ interface StaleComputersBannerProps {
 }
 
 /** True when the phone cannot reach the server, or the server cannot reach the provider. */
-export function useIsStale(query: UseQueryResult, link: ProviderLink | null | undefined): boolean {
+export function useIsStale(query: UseQueryResult, link: ProviderLink | null): boolean {
   return !useIsOnline() || query.isError || link?.status === 'failing';
 }
 
@@ -25,7 +25,7 @@ export function StaleComputersBanner({
   ...linkProps
 }: StaleComputersBannerProps): ReactElement {
   const isOnline = useIsOnline();
-  const dataUpdatedAt = useComputerCache().toPhoneTimeMs(linkProps.link.lastSuccessAt);
+  const dataUpdatedAt = usePhoneTimeMs(linkProps.link.lastSuccessAt);
   if (isOnline && !query.isError) return <LinkFailureBanner {...linkProps} />;
   return (
     <StaleDataBanner query={{ dataUpdatedAt, isError: query.isError, refetch: query.refetch }} />

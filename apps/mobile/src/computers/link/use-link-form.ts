@@ -1,27 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import {
   providerLinkInputSchema,
   untrustedCertificateDetailsSchema,
   type ProviderLinkInput,
 } from '@wardroom/contracts/computers';
-import { useShowToast } from '@wardroom/design';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ApiError, hasErrorCode } from '../../api/api-error';
 import { getErrorMessage } from '../../i18n/error-message';
 import { useLinkProvider } from './mutations';
 
 type ErrorLocation = 'endpoint' | 'token' | 'form';
 
-interface LinkForm {
+export interface LinkFormState {
   form: UseFormReturn<ProviderLinkInput>;
   serverErrors: Partial<Record<ErrorLocation, string>>;
   isSubmitting: boolean;
-  hasUnsavedChanges: boolean;
+  isLinked: boolean;
   /** The certificate that the owner has to confirm before the token is sent to the provider. */
   untrustedFingerprint: string | null;
+  clearServerErrors: () => void;
   dismissCertificate: () => void;
   submitForm: (fingerprint?: string) => void;
 }
@@ -36,24 +34,17 @@ function getUntrustedFingerprint(error: Error | null): string | null {
   return untrustedCertificateDetailsSchema.safeParse(error.details).data?.fingerprint ?? null;
 }
 
-export function useLinkForm(teamId: string, currentEndpoint: string): LinkForm {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showToast = useShowToast();
-  const { mutate, error, isPending, isSuccess } = useLinkProvider(teamId);
+export function useLinkForm(teamId: string, currentEndpoint: string): LinkFormState {
+  const { mutate, reset, error, isPending, isSuccess } = useLinkProvider(teamId);
   const [untrustedFingerprint, setUntrustedFingerprint] = useState<string | null>(null);
   const form = useForm({
     resolver: zodResolver(providerLinkInputSchema),
     defaultValues: { endpoint: currentEndpoint, token: '' },
   });
 
-  useEffect(() => {
-    if (!isSuccess) return;
-    showToast(t('computers.link.linked'));
-    navigation.goBack();
-  }, [isSuccess, navigation, showToast, t]);
-
   function linkProvider(input: ProviderLinkInput): void {
+    // The keyboard's return key stays enabled during a request.
+    if (isPending) return;
     mutate(input, {
       onSettled: (_link, failure) => setUntrustedFingerprint(getUntrustedFingerprint(failure)),
     });
@@ -63,8 +54,11 @@ export function useLinkForm(teamId: string, currentEndpoint: string): LinkForm {
     form,
     serverErrors: error ? { [getErrorLocation(error)]: getErrorMessage(error) } : {},
     isSubmitting: isPending,
-    hasUnsavedChanges: form.formState.isDirty && !isSuccess,
+    isLinked: isSuccess,
     untrustedFingerprint,
+    clearServerErrors() {
+      if (error) reset();
+    },
     dismissCertificate: () => setUntrustedFingerprint(null),
     submitForm: fingerprint =>
       void form.handleSubmit(input => linkProvider({ ...input, fingerprint }))(),

@@ -1,16 +1,13 @@
-import type { Computer, ComputerAction } from '@wardroom/contracts/computers';
+import type { Computer } from '@wardroom/contracts/computers';
 import { Column, IconTile, PressableCard, Row, spacing, Text } from '@wardroom/design';
 import Monitor from 'lucide-react-native/icons/monitor';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useAccount } from '../../account/use-account';
-import { formatAge } from '../../i18n/format-time';
-import { describeAction } from '../actions/describe-action';
 import { formatSpecs } from '../format';
 import { StateChip } from '../StateChip';
 import { UsageMeter } from '../UsageMeter';
-import { useElapsedMs } from '../use-computer-cache';
+import { LastActionSummary } from './LastActionSummary';
 
 interface ComputerCardProps {
   computer: Computer;
@@ -19,7 +16,8 @@ interface ComputerCardProps {
   onLongPress: (computerId: string) => void;
 }
 
-const MIN_METER_WIDTH = 100;
+/** At the default text size. The name and each meter take a whole line when they have less. */
+const MIN_COLUMN_WIDTH = 88;
 
 export const ComputerCard = memo(function ComputerCard({
   computer,
@@ -28,7 +26,8 @@ export const ComputerCard = memo(function ComputerCard({
   onLongPress,
 }: ComputerCardProps): ReactElement {
   const { t } = useTranslation();
-  const meterSize = { flexGrow: 1, flexBasis: MIN_METER_WIDTH * useWindowDimensions().fontScale };
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * fontScale };
   const { id, state, errorReason, lastAction } = computer;
   return (
     <PressableCard
@@ -36,9 +35,9 @@ export const ComputerCard = memo(function ComputerCard({
       onLongPress={() => onLongPress(id)}
       style={styles.card}
     >
-      <Row gap="md">
+      <Row gap="md" style={styles.row}>
         <IconTile icon={Monitor} tone={state === 'running' ? 'accent' : 'muted'} />
-        <Column isFlexible>
+        <Column style={columnStyle}>
           <Text variant="heading" numberOfLines={2}>
             {computer.name}
           </Text>
@@ -50,8 +49,8 @@ export const ComputerCard = memo(function ComputerCard({
       </Row>
       {state === 'running' && (
         // The key stops a recycled row from animating from another computer's values.
-        <Row key={id} gap="lg" style={styles.meters}>
-          <View style={meterSize}>
+        <Row key={id} gap="lg" style={styles.row}>
+          <View style={columnStyle}>
             <UsageMeter
               label={t('computers.cpu')}
               percent={computer.cpuPct}
@@ -59,7 +58,7 @@ export const ComputerCard = memo(function ComputerCard({
               isStale={isStale}
             />
           </View>
-          <View style={meterSize}>
+          <View style={columnStyle}>
             <UsageMeter
               label={t('computers.memory')}
               percent={computer.memPct}
@@ -69,7 +68,7 @@ export const ComputerCard = memo(function ComputerCard({
           </View>
         </Row>
       )}
-      {lastAction?.outcome === 'pending' && <PendingActionText action={lastAction} />}
+      {lastAction && <LastActionSummary action={lastAction} />}
       {errorReason !== null && (
         <Text variant="caption" color="danger">
           {t(`computers.errorReasons.${errorReason}`)}
@@ -79,18 +78,7 @@ export const ComputerCard = memo(function ComputerCard({
   );
 });
 
-function PendingActionText({ action }: { action: ComputerAction }): ReactElement {
-  const { t } = useTranslation();
-  const description = describeAction(action, useAccount().id);
-  const age = formatAge(useElapsedMs(action.startedAt));
-  return (
-    <Text variant="caption" color="muted" isTabular>
-      {t('computers.activity.withAge', { description, age })}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginBottom: spacing.md },
-  meters: { flexWrap: 'wrap' },
+  row: { flexWrap: 'wrap' },
 });

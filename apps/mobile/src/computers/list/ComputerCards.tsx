@@ -1,33 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { Computer, ProviderLink } from '@wardroom/contracts/computers';
-import type { Team } from '@wardroom/contracts/teams';
+import type { Computer } from '@wardroom/contracts/computers';
 import { spacing } from '@wardroom/design';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
+import { useStore } from '../../state/store';
 import { ActionMenu } from '../actions/ActionMenu';
-import { useRequestListing } from '../use-request-listing';
+import type { ActionTarget } from '../actions/use-action-restriction';
+import { useComputerCache } from '../use-computer-cache';
 import { ComputerCard } from './ComputerCard';
 
-interface ComputerCardsProps {
+interface ComputerCardsProps extends Omit<ActionTarget, 'computer'> {
   computers: Computer[];
-  team: Team;
-  link: ProviderLink;
   isStale: boolean;
+  header: ReactElement;
+  emptyState: ReactElement;
+  onRefresh: () => Promise<void>;
 }
 
 export function ComputerCards({
   computers,
-  team,
+  role,
   link,
+  teamName,
   isStale,
+  header,
+  emptyState,
+  onRefresh,
 }: ComputerCardsProps): ReactElement {
   const navigation = useNavigation();
   const { playHaptic } = useServices().capabilities;
-  const requestListing = useRequestListing(team.id);
-  const [menuComputerId, setMenuComputerId] = useState<string | null>(null);
+  const [menu, setMenu] = useState<{ computerId: string; isOpen: boolean } | null>(null);
+  const computersById = useStore(useComputerCache().computersById);
+  // A change of state can filter the menu's computer out of `computers`.
+  const menuComputer = menu && computersById.get(menu.computerId);
 
   const openDetail = useCallback(
     (computerId: string) => navigation.navigate('ComputerDetail', { computerId }),
@@ -36,7 +44,7 @@ export function ComputerCards({
   const openMenu = useCallback(
     (computerId: string) => {
       playHaptic('impact');
-      setMenuComputerId(computerId);
+      setMenu({ computerId, isOpen: true });
     },
     [playHaptic],
   );
@@ -54,23 +62,25 @@ export function ComputerCards({
             onLongPress={openMenu}
           />
         )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
         // Otherwise a cleared filter keeps the previous first row at the top and hides those above it.
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<PullToRefresh onRefresh={requestListing} />}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <ActionMenu
-        computer={computers.find(computer => computer.id === menuComputerId)}
-        role={team.role}
-        link={link}
-        teamName={team.name}
-        onOpenDetail={openDetail}
-        onClose={() => setMenuComputerId(null)}
-      />
+      {menuComputer && (
+        <ActionMenu
+          target={{ computer: menuComputer, role, link, teamName }}
+          isOpen={menu.isOpen}
+          onOpenDetail={openDetail}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: spacing.lg } });

@@ -8,7 +8,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequestListing } from '../use-request-listing';
+
+interface NoComputersStateProps {
+  isRefreshing: boolean;
+  onRefresh: () => void;
+}
 
 export function NoTeamState(): ReactElement {
   const { t } = useTranslation();
@@ -55,15 +59,8 @@ export function NoLinkState({ team }: { team: Team }): ReactElement {
   );
 }
 
-export function NoComputersState({
-  teamId,
-  isRefreshing,
-}: {
-  teamId: string;
-  isRefreshing: boolean;
-}): ReactElement {
+export function NoComputersState({ isRefreshing, onRefresh }: NoComputersStateProps): ReactElement {
   const { t } = useTranslation();
-  const requestListing = useRequestListing(teamId);
   return (
     <EmptyState
       icon={Monitor}
@@ -74,7 +71,7 @@ export function NoComputersState({
         label={t('computers.list.noComputers.action')}
         variant="secondary"
         isLoading={isRefreshing}
-        onPress={() => void requestListing()}
+        onPress={onRefresh}
       />
     </EmptyState>
   );

@@ -19,7 +19,6 @@ export const common = {
   refreshFailed: 'Couldn’t refresh',
   retry: 'Retry',
   save: 'Save',
-  search: 'Search',
   tabWithBadge: '{{title}}, {{count}} new',
   you: 'You',
 } as const;

@@ -68,6 +68,7 @@ export const computers = {
     sample: '{{percent}} at {{time}}',
     noData: 'No data',
     now: 'Now',
+    chartAge: 'This chart was last updated {{age}}.',
     historyUnavailable: 'The chart isn’t available right now.',
     memoryUsage: 'Memory · {{used}} of {{total}}',
     vcpus: 'vCPUs',
@@ -77,7 +78,7 @@ export const computers = {
     recheckUnchanged: 'Your provider still reports the same problem.',
     removed: {
       title: 'This computer is no longer here',
-      message: 'It was removed at the provider, or you’re no longer in its team.',
+      message: 'It was deleted, its provider was unlinked, or you’re no longer in its team.',
     },
   },
   activity: {
@@ -132,6 +133,9 @@ export const computers = {
       failed: '{{name}} didn’t restart',
     },
   },
+  failureWithReason: '{{failure}}. {{reason}}',
+  outcomeUnknown: 'Wardroom didn’t answer. Check the computer’s state before you try again.',
+  stateChanged: 'Its state has just changed to {{state}}',
   viewDetails: 'View details',
   busy: {
     title: 'It looks busy',
@@ -166,13 +170,16 @@ export const computers = {
     storageNote:
       'The token is stored encrypted on the server. It’s never kept on a phone or shown again.',
     submit: 'Test and link',
-    linked: 'Provider linked',
+    outcomes: {
+      linked: 'Provider linked',
+      trusted: 'Certificate trusted',
+      removed: 'Link removed',
+    },
     remove: {
       label: 'Remove link',
       title: 'Remove the link for {{teamName}}?',
       message:
         'The token and the activity history are deleted. The computers keep running at your provider.',
-      done: 'Link removed',
     },
     certificate: {
       title: 'Trust this certificate?',
@@ -189,6 +196,7 @@ export const computers = {
       privileges_missing: 'The token has lost its privileges',
       response_invalid: 'Can’t read your provider’s reply',
     },
+    askOwner: '{{lastSeen}} The team’s owner can fix this.',
     review: 'Review',
     fix: 'Fix',
   },

@@ -1,0 +1,39 @@
+import { canControlComputers, type ProviderLink } from '@wardroom/contracts/computers';
+import type { TeamRole } from '@wardroom/contracts/teams';
+import { Chip, Icon, Row, spacing } from '@wardroom/design';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DataAge } from '../DataAge';
+import { TeamSwitcher, type TeamSwitcherProps } from './TeamSwitcher';
+
+interface TeamBarProps extends TeamSwitcherProps {
+  role: TeamRole;
+  link: ProviderLink | null;
+  isStale: boolean;
+}
+
+/** Stays above the list, so the age of the data is visible at any scroll position. */
+export function TeamBar({ role, link, isStale, ...switcherProps }: TeamBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm" justify="space-between" style={styles.bar}>
+      <Row gap="sm" style={styles.team}>
+        <TeamSwitcher {...switcherProps} />
+        {!canControlComputers(role) && (
+          <Chip
+            label={t('computers.list.viewOnly')}
+            leading={<Icon glyph={Eye} size={13} color="muted" />}
+          />
+        )}
+      </Row>
+      {link && <DataAge link={link} isStale={isStale} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  team: { flexShrink: 1, minHeight: 26 },
+});

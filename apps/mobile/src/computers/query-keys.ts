@@ -1,0 +1,7 @@
+export const computerQueryKeys = {
+  all: ['computers'],
+  details: ['computers', 'detail'],
+  getListKey: (teamId: string) => ['computers', 'list', teamId],
+  getDetailKey: (computerId: string) => ['computers', 'detail', computerId],
+  getHistoryKey: (computerId: string) => ['computers', 'history', computerId],
+};

@@ -1,0 +1,188 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DAY_MS } from '@wardroom/contracts/common';
+import { getComputerEndpoint, runComputerActionEndpoint } from '@wardroom/contracts/computers';
+import {
+  buildAction,
+  buildComputer,
+  buildLink,
+  buildSamples,
+  TEAM_ID,
+} from '../../../../test/app/computers';
+import { openComputerDetail, openComputerList } from '../../../../test/app/computers-app';
+import { createServerError } from '../../../../test/app/fake-server';
+import { pressButton } from '../../../../test/app/interactions';
+
+jest.useFakeTimers({ advanceTimers: 1 });
+
+const TEAM_UPDATED_EVENT = { type: 'team.updated', teamId: TEAM_ID };
+
+describe('content', () => {
+  it('opens offline from the cached list, with the reason for the disabled actions', async () => {
+    const { capabilities } = await openComputerList();
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    await pressButton(/render-01/);
+
+    expect(await screen.findByText('Controlling a computer needs a connection')).toBeOnTheScreen();
+  });
+
+  it('keeps the values from the list when its own request fails', async () => {
+    const { server } = await openComputerList();
+    server.rejectRequest(getComputerEndpoint, 'internal_error');
+
+    await pressButton(/render-01/);
+    await screen.findByText('Couldn’t refresh');
+
+    expect(screen.getByText('3 h 12 min')).toBeOnTheScreen();
+  });
+
+  it('reopens offline with the state that the list fetched in the meantime', async () => {
+    const computers = [buildComputer()];
+    const { capabilities } = await openComputerDetail({ computers });
+    computers[0] = { ...computers[0], state: 'stopped', revision: 2 };
+    await pressButton('Back');
+    await screen.findByText('Stopped 1');
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    await pressButton(/render-01/);
+    await screen.findByText('Activity');
+
+    expect(screen.getByText('Stopped')).toBeOnTheScreen();
+  });
+
+  it('gives the age of an old chart', async () => {
+    await openComputerDetail({ samples: buildSamples([10, 20], Date.now() - 2.5 * DAY_MS) });
+
+    expect(await screen.findByText('This chart was last updated 2 days ago.')).toBeOnTheScreen();
+  });
+
+  it('hides the computer after the user is removed from the team', async () => {
+    const { server } = await openComputerDetail();
+    server.rejectRequest(getComputerEndpoint, 'not_found');
+
+    await act(async () => server.sendEvent(TEAM_UPDATED_EVENT));
+
+    expect(await screen.findByText('This computer is no longer here')).toBeOnTheScreen();
+  });
+});
+
+describe("when the phone's clock is years ahead", () => {
+  const getServerTime = () => '2020-06-10T12:00:00.000Z';
+
+  it("measures the age of the data on the server's clock", async () => {
+    const link = buildLink({ lastSuccessAt: '2020-06-10T09:30:00.000Z' });
+
+    await openComputerDetail({ link, getServerTime });
+
+    expect(screen.getByText('Updated 2 hours ago')).toBeOnTheScreen();
+  });
+
+  it("dates activity on the server's clock", async () => {
+    const action = buildAction({ outcome: 'succeeded', startedAt: '2020-06-09T12:00:00.000Z' });
+
+    await openComputerDetail({ activity: [{ type: 'action', ...action }], getServerTime });
+
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+  });
+});
+
+describe('actions', () => {
+  it.each([
+    ['for a member', { role: 'member' }],
+    [
+      'while the link is failing',
+      { link: buildLink({ status: 'failing', failureReason: 'unreachable' }) },
+    ],
+    [
+      'during a transition',
+      { computers: [buildComputer({ state: 'stopping', lastAction: buildAction() })] },
+    ],
+  ])('disables every action %s', async (_title, options) => {
+    await openComputerDetail(options);
+
+    expect(
+      screen.getAllByRole('button', { name: /^(Start|Restart|Stop)$/, disabled: true }),
+    ).toHaveLength(3);
+  });
+
+  it('sends no action when the confirmation is cancelled', async () => {
+    const { server } = await openComputerDetail();
+    const actionHandler = server.handleRequest(runComputerActionEndpoint, buildComputer());
+
+    await pressButton('Stop');
+    await pressButton('Cancel');
+
+    expect(actionHandler).not.toHaveBeenCalled();
+  });
+
+  it('warns before stopping a busy computer', async () => {
+    await openComputerDetail({
+      computers: [buildComputer({ cpuPct: 64 })],
+      samples: buildSamples([10, 70, 80]),
+    });
+
+    await pressButton('Stop');
+
+    expect(await screen.findByText('CPU has been above 50% for 2 minutes.')).toBeOnTheScreen();
+  });
+
+  it('ignores an old chart in the busy warning', async () => {
+    await openComputerDetail({
+      computers: [buildComputer({ cpuPct: 64 })],
+      samples: buildSamples([70, 80], Date.now() - DAY_MS),
+    });
+    await screen.findByText('Peak 80%');
+
+    await pressButton('Stop');
+
+    expect(await screen.findByText('CPU is at 64% right now.')).toBeOnTheScreen();
+  });
+
+  it('disables an open confirmation when the state changes', async () => {
+    const computer = buildComputer();
+    const { sendUpdate } = await openComputerDetail({ computers: [computer] });
+    await pressButton('Stop');
+
+    await sendUpdate({ ...computer, state: 'stopped', revision: 2 });
+
+    expect(screen.getByRole('button', { name: 'Stop computer' })).toBeDisabled();
+  });
+
+  it('disables an open confirmation when the user becomes a member', async () => {
+    const { server, setRole } = await openComputerDetail({ role: 'admin' });
+    await pressButton('Stop');
+
+    setRole('member');
+    await act(async () => server.sendEvent(TEAM_UPDATED_EVENT));
+
+    expect(
+      await screen.findByRole('button', { name: 'Stop computer', disabled: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports a conflict that arrives after the confirmation was dismissed', async () => {
+    const { server } = await openComputerDetail();
+    let rejectResponse;
+    server.handleRequest(
+      runComputerActionEndpoint,
+      () => new Promise((_resolve, reject) => (rejectResponse = reject)),
+    );
+    await pressButton('Stop');
+    await pressButton('Stop computer');
+    fireEvent(screen.getByLabelText('Stop render-01?'), 'accessibilityEscape');
+
+    rejectResponse(createServerError('invalid_computer_state'));
+
+    expect(await screen.findByText('This computer’s state has just changed.')).toBeOnTheScreen();
+  });
+
+  it('reports an unknown outcome when the response is lost', async () => {
+    const { server } = await openComputerDetail();
+    server.handleRequest(runComputerActionEndpoint, () => Promise.reject(new Error('timeout')));
+
+    await pressButton('Stop');
+    await pressButton('Stop computer');
+
+    expect(await screen.findByText(/Check the computer’s state/)).toBeOnTheScreen();
+  });
+});
