@@ -7,7 +7,7 @@ import { createProtocolApp } from './protocol-app';
 
 export const FAKE_PROVIDER_TOKEN = 'dev-northlight';
 
-export interface FakeProviderOptions {
+interface FakeProviderOptions {
   port?: number;
   clock?: Clock;
   fleet?: ComputerDefinition[];

@@ -4,7 +4,7 @@ import { createServices } from '@wardroom/mobile/src/services/services';
 import { createRoot } from 'react-dom/client';
 import { browserCapabilities } from './capabilities';
 import { callControlApi } from './control-client';
-import { Panel } from './Panel';
+import { Panel } from './panel/Panel';
 import { PhoneFrame } from './PhoneFrame';
 
 const services = createServices(`${location.origin}/server`, browserCapabilities);

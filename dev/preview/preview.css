@@ -18,6 +18,7 @@
 :root {
   color-scheme: light dark;
   --border: light-dark(#c3ced6, #26313a);
+  --accent: light-dark(#0369a1, #7dd3fc);
   --muted: light-dark(#55646f, #9aa8b3);
 }
 
@@ -42,8 +43,6 @@ body {
 .phone {
   position: relative;
   display: flex;
-  width: 100vw;
-  height: 100vh;
   overflow: clip;
 }
 .phone * {
@@ -64,10 +63,15 @@ body {
 }
 .status-bar {
   top: 0;
+  right: 32px;
   left: 44px;
   display: flex;
   align-items: center;
+  gap: 6px;
   font: 15px Inter-SemiBold;
+}
+.status-bar time {
+  flex: 1;
 }
 .home-indicator {
   bottom: 8px;
@@ -82,16 +86,40 @@ body {
   display: grid;
   gap: 8px;
   align-content: start;
-  width: 300px;
+  width: min(340px, 100vw - 32px);
   padding: 24px 0;
   overflow-wrap: anywhere;
+  accent-color: var(--accent);
+}
+.panel header {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.panel h1 {
+  margin: 0;
+  font: 20px Inter-Bold;
 }
 .panel h2 {
-  margin: 12px 0 0;
+  margin: 14px 0 0;
   color: var(--muted);
   font: 13px Inter-SemiBold;
 }
-.panel :is(button, article) {
+.panel small {
+  color: var(--muted);
+  font-size: 13px;
+}
+.panel code {
+  font-size: 13px;
+  user-select: all;
+}
+.panel :is(label, p) {
+  display: flex;
+  justify-content: space-between;
+  margin: 0;
+  padding: 3px 0;
+}
+.panel :is(button, article, section) {
   display: grid;
   padding: 8px 14px;
   border: 1px solid var(--border);
@@ -101,22 +129,36 @@ body {
   font: inherit;
   text-align: left;
 }
-.panel button {
+.panel :is(button, label) {
   cursor: pointer;
 }
-.panel small {
+.panel button:hover {
+  border-color: var(--accent);
+}
+.panel article button {
+  margin: 6px 0 4px;
+  color: var(--accent);
+}
+.panel .logins {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}
+.panel .empty {
+  padding: 10px 14px;
+  border: 1px dashed var(--muted);
+  border-radius: 12px;
   color: var(--muted);
+  font-size: 13px;
 }
 
 @media (min-width: 800px) {
   .phone {
-    width: 390px;
-    height: min(844px, 100vh - 32px);
-    border: 1px solid var(--border);
     border-radius: 44px;
+    box-shadow: 0 0 0 8px light-dark(#101820, #26313a);
   }
   .panel {
-    max-height: calc(100vh - 48px);
+    height: min(812px, 100vh - 48px);
     overflow-y: auto;
   }
 }

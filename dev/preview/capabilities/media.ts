@@ -4,6 +4,7 @@ import { deviceState } from '../device-state';
 import { fetchBlob } from './files';
 
 const JPEG_QUALITY = 0.85;
+const THUMBNAIL_MAX_EDGE_PX = 720;
 
 function describeBlob(blob: Blob, name: string): PickedFile {
   return {
@@ -81,5 +82,6 @@ export const mediaCompressor: MediaCompressor = {
     encodeJpeg(await fetchBlob(file.uri), file.name, maxEdgePx),
   // The preview does not transcode.
   compressVideo: file => Promise.resolve(file),
-  createVideoThumbnail: async file => encodeJpeg(await loadVideo(file.uri), file.name, 720),
+  createVideoThumbnail: async file =>
+    encodeJpeg(await loadVideo(file.uri), file.name, THUMBNAIL_MAX_EDGE_PX),
 };

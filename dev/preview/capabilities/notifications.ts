@@ -5,7 +5,7 @@ import type {
 import { deviceState } from '../device-state';
 
 const {
-  notifications: shown,
+  notifications: shownNotifications,
   areNotificationsAllowed,
   badgeCount,
   pressedNotification,
@@ -16,7 +16,9 @@ function getPermission(): Promise<NotificationPermission> {
 }
 
 function cancelNotification(id: string): Promise<void> {
-  return Promise.resolve(shown.setValue(shown.getValue().filter(other => other.id !== id)));
+  return Promise.resolve(
+    shownNotifications.setValue(shownNotifications.getValue().filter(other => other.id !== id)),
+  );
 }
 
 /** Lists notifications in the panel. */
@@ -27,10 +29,10 @@ export const notifications: Notifications = {
   async showNotification(notification) {
     if (!areNotificationsAllowed.getValue()) return;
     await cancelNotification(notification.id);
-    shown.setValue([notification, ...shown.getValue()]);
+    shownNotifications.setValue([notification, ...shownNotifications.getValue()]);
   },
   cancelNotification,
-  cancelAllNotifications: () => Promise.resolve(shown.setValue([])),
+  cancelAllNotifications: () => Promise.resolve(shownNotifications.setValue([])),
   setBadgeCount: count => Promise.resolve(badgeCount.setValue(count)),
   subscribeToPresses: listener =>
     pressedNotification.subscribe(({ linkPath }) => listener(linkPath)),

@@ -1,0 +1,55 @@
+import { Logo } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { TEST_LOGINS } from '../../test-logins';
+import { deviceState } from '../device-state';
+import { InvertedCheckbox } from './InvertedCheckbox';
+import { MailList } from './MailList';
+import { NotificationList } from './NotificationList';
+import { ProviderControls } from './ProviderControls';
+import { useControlStatus } from './use-control-status';
+
+interface PanelProps {
+  onLogin: (email: string) => void;
+}
+
+/** The controls beside the phone. */
+export function Panel({ onLogin }: PanelProps): ReactElement {
+  const status = useControlStatus();
+  return (
+    <aside className="panel">
+      <header>
+        <Logo size={40} />
+        <div>
+          <h1>Wardroom preview</h1>
+          <small>Pick a test login, or sign in with any e-mail.</small>
+        </div>
+      </header>
+
+      <h2>Test logins</h2>
+      <div className="logins">
+        {Object.values(TEST_LOGINS).map(({ email, displayName, role }) => (
+          <button key={email} title={email} onClick={() => onLogin(email)}>
+            {displayName} <small>Team {role}</small>
+          </button>
+        ))}
+      </div>
+
+      <h2>Phone</h2>
+      <section>
+        <InvertedCheckbox label="Airplane mode" store={deviceState.isOnline} />
+        <InvertedCheckbox label="Deny camera access" store={deviceState.isCameraAllowed} />
+        <InvertedCheckbox label="Deny notifications" store={deviceState.areNotificationsAllowed} />
+      </section>
+
+      {status ? (
+        <>
+          <ProviderControls provider={status.provider} />
+          <MailList mails={status.mails} />
+        </>
+      ) : (
+        <small>Waiting for the dev server…</small>
+      )}
+      <NotificationList />
+    </aside>
+  );
+}
