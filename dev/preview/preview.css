@@ -24,7 +24,7 @@
 
 body {
   margin: 0;
-  background: light-dark(#d5dde3, #05080a);
+  background: light-dark(#e0e7ec, #05080a);
   color: light-dark(#101820, #f4f8fb);
   font:
     14px/20px Inter-Regular,

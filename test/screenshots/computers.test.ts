@@ -77,7 +77,7 @@ test('captures a transition', async ({ openPhone }) => {
   await openComputer(phone, 'design-priya');
   await captureWithText(phone, /^Peak/, 'detail-stopped');
   await owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id } });
-  await captureWithText(phone, 'This computer is no longer here', 'detail-removed');
+  await captureWithText(phone, 'Computer not found', 'detail-removed');
 });
 
 test('captures actions that cannot complete', async ({ openPhone }) => {

@@ -28,8 +28,8 @@ export function Panel({ onLogin }: PanelProps): ReactElement {
       <h2>Test logins</h2>
       <div className="logins">
         {Object.values(TEST_LOGINS).map(({ email, displayName, role }) => (
-          <button key={email} title={email} onClick={() => onLogin(email)}>
-            {displayName} <small>Team {role}</small>
+          <button key={email} onClick={() => onLogin(email)}>
+            {displayName} <small>Team {role}</small> <small>{email}</small>
           </button>
         ))}
       </div>

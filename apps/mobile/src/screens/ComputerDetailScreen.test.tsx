@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS } from '@wardroom/contracts/common';
-import { getComputerEndpoint, runComputerActionEndpoint } from '@wardroom/contracts/computers';
+import {
+  getComputerEndpoint,
+  recheckComputerEndpoint,
+  runComputerActionEndpoint,
+} from '@wardroom/contracts/computers';
 import {
   buildAction,
   buildComputer,
@@ -62,7 +66,7 @@ describe('content', () => {
 
     await act(async () => server.sendEvent(TEAM_UPDATED_EVENT));
 
-    expect(await screen.findByText('This computer is no longer here')).toBeOnTheScreen();
+    expect(await screen.findByText('Computer not found')).toBeOnTheScreen();
   });
 });
 
@@ -103,6 +107,21 @@ describe('actions', () => {
     expect(
       screen.getAllByRole('button', { name: /^(Start|Restart|Stop)$/, disabled: true }),
     ).toHaveLength(3);
+  });
+
+  it("adopts the provider's state after Check again", async () => {
+    const computer = buildComputer({ state: 'error', errorReason: 'start_timed_out' });
+    const { server } = await openComputerDetail({ computers: [computer] });
+    server.handleRequest(recheckComputerEndpoint, {
+      ...computer,
+      state: 'stopped',
+      errorReason: null,
+      revision: 2,
+    });
+
+    await pressButton('Check again');
+
+    expect(await screen.findByText('Stopped')).toBeOnTheScreen();
   });
 
   it('sends no action when the confirmation is cancelled', async () => {

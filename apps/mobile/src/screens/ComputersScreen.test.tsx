@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@wardroom/contracts/common';
 import { COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
 import {
   buildAction,
@@ -75,6 +76,44 @@ describe('list', () => {
     await openTab('Computers');
 
     await waitFor(() => expect(listHandler).toHaveBeenCalledTimes(1));
+  });
+
+  it('refreshes on return from the background', async () => {
+    const computers = [buildComputer()];
+    const { capabilities } = await openComputerList({ computers });
+    act(() => capabilities.isForeground.setValue(false));
+    computers[0] = { ...computers[0], state: 'stopped', revision: 2 };
+
+    act(() => capabilities.isForeground.setValue(true));
+
+    expect(await screen.findByText('Stopped')).toBeOnTheScreen();
+  });
+
+  it('does not update the age while another tab is open', async () => {
+    await openComputerList();
+    const ageText = screen.getByText(/^Updated/);
+    await openTab('Settings');
+    const expectedText = ageText.props.children;
+
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS);
+
+    expect(ageText).toHaveTextContent(expectedText);
+  });
+
+  it('updates the age on return from another tab', async () => {
+    await openComputerList();
+    await openTab('Settings');
+    await advanceTime(MINUTE_MS);
+
+    await openTab('Computers');
+
+    expect(await screen.findByText('Updated 1 min ago')).toBeOnTheScreen();
+  });
+
+  it('shows dashes for metrics that the provider does not report', async () => {
+    await openComputerList({ computers: [buildComputer({ cpuPct: null, memPct: null })] });
+
+    expect(await findCard()).toHaveTextContent(/CPU–Memory–/);
   });
 
   it('confirms an action that was chosen after a long press', async () => {
@@ -182,6 +221,22 @@ describe('notifications', () => {
     expect(notifications).toMatchObject([
       { title: 'render-01 didn’t stop', body: 'VM is locked (backup)' },
     ]);
+  });
+
+  it('notifies about an action that ended while the phone was offline', async () => {
+    const action = buildAction();
+    const computers = [buildComputer({ state: 'stopping', lastAction: action })];
+    const { capabilities } = await openComputerList({ computers });
+    await openTab('Settings');
+    act(() => capabilities.network.isOnline.setValue(false));
+    const lastAction = { ...action, outcome: 'succeeded' };
+    computers[0] = { ...computers[0], state: 'stopped', revision: 2, lastAction };
+
+    act(() => capabilities.network.isOnline.setValue(true));
+
+    await waitFor(() =>
+      expect(capabilities.notifications.showNotification).toHaveBeenCalledTimes(1),
+    );
   });
 
   it("does not notify about a teammate's action", async () => {

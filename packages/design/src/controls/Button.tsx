@@ -5,7 +5,7 @@ import { Text } from '../content/Text';
 import { Spinner } from '../feedback/Spinner';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { controlSize, radius, spacing } from '../theme/tokens';
+import { controlSize, MAX_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSubtle' | 'inverse';
@@ -21,6 +21,8 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Limits the label's growth, for a button that must keep its size. */
+  maxFontScale?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,6 +44,7 @@ export function Button({
   isCompact,
   isDisabled,
   isLoading,
+  maxFontScale = MAX_FONT_SCALE,
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
@@ -66,7 +69,13 @@ export function Button({
       ) : (
         (leading ?? (icon && <Icon glyph={icon} size={18} color={foreground} />))
       )}
-      <Text variant="heading" color={foreground} align="center" style={styles.label}>
+      <Text
+        variant="heading"
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -45,7 +45,11 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} size={30} /> : leading}
       <Column isFlexible>
-        <Text variant={leading ? 'heading' : 'message'} color={titleColor} numberOfLines={2}>
+        <Text
+          variant={leading ? 'heading' : 'message'}
+          color={titleColor}
+          numberOfLines={leading ? 2 : 4}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

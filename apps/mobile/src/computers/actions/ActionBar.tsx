@@ -16,33 +16,35 @@ const BUTTON_VARIANTS: Record<ActionKind, ButtonVariant> = {
   restart: 'secondary',
   stop: 'dangerSubtle',
 };
-const MIN_BUTTON_WIDTH = 88;
+/** Larger text would stack the buttons, which then cover half of a small screen. */
+const MAX_FONT_SCALE = 1.4;
 
 export function ActionBar({ target }: ActionBarProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const hasIcons = useWindowDimensions().fontScale <= 1;
   const [selectedAction, setSelectedAction] = useState<ActionKind | null>(null);
   const restriction = useActionRestriction(target);
 
   return (
     <ScreenFooter>
       {restriction !== undefined && (
-        <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {restriction}
         </Text>
       )}
-      <Row gap="sm" style={styles.buttons}>
+      <Row gap="sm">
         {ACTION_DISPLAY_ORDER.map(action => (
           <Button
             key={action}
             label={t(`computers.actions.${action}.label`)}
-            icon={ACTION_ICONS[action]}
+            icon={hasIcons ? ACTION_ICONS[action] : undefined}
+            maxFontScale={MAX_FONT_SCALE}
             variant={BUTTON_VARIANTS[action]}
             isDisabled={
               restriction !== undefined || !isActionAllowed(action, target.computer.state)
             }
             onPress={() => setSelectedAction(action)}
-            style={[styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}
+            style={styles.button}
           />
         ))}
       </Row>
@@ -55,7 +57,4 @@ export function ActionBar({ target }: ActionBarProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { flexWrap: 'wrap' },
-  button: { flexGrow: 1, gap: 6, paddingHorizontal: 0 },
-});
+const styles = StyleSheet.create({ button: { flex: 1, gap: 6, paddingHorizontal: 0 } });

@@ -1,16 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Computer } from '@wardroom/contracts/computers';
-import { Card, Column, Row, Skeleton, Text, TextButton, typography } from '@wardroom/design';
+import {
+  Card,
+  Column,
+  createThemedStyles,
+  radius,
+  Skeleton,
+  spacing,
+  Text,
+  TextButton,
+  typography,
+} from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatAge } from '../../i18n/format-time';
 import { PLOT_HEIGHT } from '../chart/chart-scales';
-import { summarizeSamples } from '../chart/cpu-statistics';
 import { CpuChart } from '../chart/CpuChart';
 import { useCpuHistory } from '../chart/use-cpu-history';
-import { formatPercent } from '../format';
 import { useElapsedMs } from '../server-time';
+import { CpuSummary } from './CpuSummary';
 
 interface CpuCardProps {
   computer: Computer;
@@ -21,10 +29,9 @@ const CHART_HEIGHT = PLOT_HEIGHT + typography.micro.lineHeight;
 
 export function CpuCard({ computer, isStale }: CpuCardProps): ReactElement {
   const { t } = useTranslation();
-  const { id, cpuPct } = computer;
-  const { query, samples, isCurrent } = useCpuHistory(id, useIsFocused());
+  const styles = useStyles();
+  const { query, samples, isCurrent } = useCpuHistory(computer.id, useIsFocused());
   const fetchedAt = query.data?.fetchedAt;
-  const { average, peak } = summarizeSamples(samples);
 
   function renderChart(): ReactElement {
     if (samples.length > 0)
@@ -43,26 +50,7 @@ export function CpuCard({ computer, isStale }: CpuCardProps): ReactElement {
   return (
     <Card>
       <Column gap="md">
-        <Row gap="sm" justify="space-between" style={styles.summary}>
-          <Column>
-            <Text variant="caption" color="muted">
-              {t('computers.detail.cpuTitle')}
-            </Text>
-            <Text variant="display" color={cpuPct === null || isStale ? 'muted' : 'text'} isTabular>
-              {formatPercent(cpuPct)}
-            </Text>
-          </Column>
-          {average !== null && (
-            <Column align="flex-end">
-              <Text variant="caption" color="muted" isTabular>
-                {t('computers.detail.average', { percent: formatPercent(average) })}
-              </Text>
-              <Text variant="caption" color="muted" isTabular>
-                {t('computers.detail.peak', { percent: formatPercent(peak) })}
-              </Text>
-            </Column>
-          )}
-        </Row>
+        <CpuSummary cpuPct={computer.cpuPct} samples={samples} isStale={isStale} />
         {renderChart()}
         {!isCurrent && fetchedAt ? <ChartAge fetchedAt={fetchedAt} /> : null}
       </Column>
@@ -79,7 +67,11 @@ function ChartAge({ fetchedAt }: { fetchedAt: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { flexWrap: 'wrap' },
-  unavailable: { minHeight: CHART_HEIGHT },
-});
+const useStyles = createThemedStyles(colors => ({
+  unavailable: {
+    minHeight: CHART_HEIGHT,
+    padding: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

@@ -4,7 +4,7 @@ import { Chip, Icon, Row, spacing } from '@wardroom/design';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataAge } from '../DataAge';
 import { TeamSwitcher, type TeamSwitcherProps } from './TeamSwitcher';
 
@@ -17,11 +17,15 @@ interface TeamBarProps extends TeamSwitcherProps {
 /** Stays above the list, so the age of the data is visible at any scroll position. */
 export function TeamBar({ role, link, isStale, ...switcherProps }: TeamBarProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isViewOnly = !canControlComputers(role);
+  // Wrapping by width would move the list whenever the age's text changes length.
+  const isSingleLine = !isViewOnly && fontScale <= 1;
   return (
-    <Row gap="sm" justify="space-between" style={styles.bar}>
-      <Row gap="sm" style={styles.team}>
+    <View style={[styles.bar, isSingleLine && styles.singleLine]}>
+      <Row gap="sm" justify="space-between" style={styles.team}>
         <TeamSwitcher {...switcherProps} />
-        {!canControlComputers(role) && (
+        {isViewOnly && (
           <Chip
             label={t('computers.list.viewOnly')}
             leading={<Icon glyph={Eye} size={13} color="muted" />}
@@ -29,11 +33,17 @@ export function TeamBar({ role, link, isStale, ...switcherProps }: TeamBarProps)
         )}
       </Row>
       {link && <DataAge link={link} isStale={isStale} />}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexWrap: 'wrap', rowGap: 0, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  bar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  singleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   team: { flexShrink: 1, minHeight: 26 },
 });

@@ -15,7 +15,7 @@ export function TeamSwitcher({ team, teams, onSelectTeam }: TeamSwitcherProps): 
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const teamName = (
-    <Text variant="heading" numberOfLines={1} style={styles.name}>
+    <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
       {team.name}
     </Text>
   );

@@ -20,7 +20,7 @@ export const computers = {
   units: {
     vcpus_one: '{{value}} vCPU',
     vcpus_other: '{{value}} vCPUs',
-    gigabytes: '{{value}} GB',
+    gigabytes: '{{value}}\u00A0GB',
     minutes: '{{minutes}} min',
     hours: '{{hours}} h {{minutes}} min',
     days: '{{days}} d {{hours}} h',
@@ -77,7 +77,7 @@ export const computers = {
     recheck: 'Check again',
     recheckUnchanged: 'Your provider still reports the same problem.',
     removed: {
-      title: 'This computer is no longer here',
+      title: 'Computer not found',
       message: 'It was deleted, its provider was unlinked, or you’re no longer in its team.',
     },
   },
@@ -135,7 +135,7 @@ export const computers = {
   },
   failureWithReason: '{{failure}}. {{reason}}',
   outcomeUnknown: 'Wardroom didn’t answer. Check the computer’s state before you try again.',
-  stateChanged: 'Its state has just changed to {{state}}',
+  stateChanged: 'Its state has just changed to {{state}}.',
   viewDetails: 'View details',
   busy: {
     title: 'It looks busy',
