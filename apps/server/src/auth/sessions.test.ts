@@ -1,4 +1,6 @@
-import { getAccountEndpoint } from '@wardroom/contracts/account';
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
+import { getAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
 import {
   ACCESS_TOKEN_LIFETIME_MS,
   listAuthSessionsEndpoint,
@@ -103,6 +105,25 @@ describe('devices', () => {
 
     expect(await getAccessStatus(user.signInResult)).toBe(401);
     await expect(exchangeToken(user.signInResult)).rejects.toMatchObject(INVALID_TOKEN);
+  });
+
+  it('rejects a request whose body arrives after sign-out', async () => {
+    const user = await server.createUser();
+    const body = JSON.stringify({ displayName: 'Late Update' });
+    const request = httpRequest(server.url + updateAccountEndpoint.path, {
+      method: 'PATCH',
+      headers: {
+        Authorization: `Bearer ${await user.getAccessToken()}`,
+        'Content-Length': body.length,
+        Expect: '100-continue',
+      },
+    });
+    await once(request, 'continue');
+    await user.request(signOutEndpoint);
+
+    const [response] = await once(request.end(body), 'response');
+
+    expect(response.resume().statusCode).toBe(401);
   });
 
   it("lists the caller's devices and marks the current one", async () => {

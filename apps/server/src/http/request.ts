@@ -22,11 +22,13 @@ export async function validateRequest(
 ): Promise<ValidatedRequest> {
   const peerAddress = http.env.incoming.socket.remoteAddress;
   if (!peerAddress) throw new AppError('invalid_request', 'the connection is closed');
+  // Read before authenticating, so that a slow body cannot carry a request past a revocation.
+  const bodyText = body ? await http.req.text() : '';
   return {
     caller: isPublic ? undefined : await authenticateRequest(context, http),
     params: params && validateInput(params, http.req.param(), 'params'),
     query: query && validateInput(query, http.req.query(), 'query'),
-    body: body && validateInput(body, parseJson(await http.req.text(), 'body'), 'body'),
+    body: body && validateInput(body, parseJson(bodyText, 'body'), 'body'),
     clientAddress: resolveClientAddress(
       peerAddress,
       http.req.header('X-Forwarded-For'),
