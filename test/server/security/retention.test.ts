@@ -1,6 +1,7 @@
 import { DAY_MS } from '@wardroom/contracts/common';
 import { deleteExpiredData } from '@wardroom/server/jobs/retention';
-import { expect, it } from 'vitest';
+import { createLogger } from '@wardroom/server/logger';
+import { expect, it, vi } from 'vitest';
 import { uploadFile } from '../../factories/attachments';
 import { createEmailAddress, sendCode } from '../../factories/auth';
 import { createPendingRequest } from '../../factories/discovery';
@@ -37,6 +38,16 @@ it('deletes the expired rows of every domain in one run', async () => {
   await deleteExpiredData(server.context, server.modules);
 
   expect(await listNonEmptyTables()).toEqual([]);
+});
+
+it('continues with the next domain after one fails', async () => {
+  const failingModule = { deleteExpiredData: () => Promise.reject(new Error('disk failure')) };
+  const nextModule = { deleteExpiredData: vi.fn().mockResolvedValue() };
+  const context = { ...server.context, logger: createLogger('silent') };
+
+  await deleteExpiredData(context, [failingModule, nextModule]);
+
+  expect(nextModule.deleteExpiredData).toHaveBeenCalledOnce();
 });
 
 it('registers the run with the job scheduler', async () => {

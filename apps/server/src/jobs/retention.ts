@@ -8,7 +8,12 @@ export async function deleteExpiredData(
   modules: DomainModule[],
 ): Promise<void> {
   await deleteExpiredRateLimits(context.database, context.clock.now());
-  for (const module of modules) await module.deleteExpiredData?.();
+  // One domain's failure must not suspend the retention of the others.
+  for (const module of modules) {
+    await module
+      .deleteExpiredData?.()
+      .catch((error: unknown) => context.logger.error({ error }, 'retention failed'));
+  }
 }
 
 /** Deletes expired data hourly, on one instance. */
