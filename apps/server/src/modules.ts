@@ -15,8 +15,8 @@ export function createModules(context: ServerContext): DomainModule[] {
   // Account deletion runs in this order. Attachments come last, because other rows refer to them.
   const domainModules = [
     createAuthModule(context),
-    createComputersModule(context),
     createTeamsModule(context),
+    createComputersModule(context),
     createDiscoveryModule(context),
     createAssistantModule(context),
     createChatModule(context),

@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { UserDataHandler } from '../domain-module';
 import { enqueueJob } from '../jobs/jobs';
-import { lockAccount } from './profile';
+import { lockAccount } from './locks';
 import { users } from './tables';
 
 export const purgeAccountJob = {

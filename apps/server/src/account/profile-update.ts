@@ -6,7 +6,7 @@ import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import { broadcastEvent } from '../realtime/broadcast';
-import { lockAccount } from './profile';
+import { lockAccount } from './locks';
 import { users } from './tables';
 
 async function replaceAvatar(

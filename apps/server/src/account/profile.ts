@@ -5,7 +5,7 @@ import type { Executor } from '../database/connection';
 import { getFirstRow } from '../database/rows';
 import { users, type UserRow } from './tables';
 
-function requireAccount(user: UserRow | undefined): Account {
+export function requireAccount(user: UserRow | undefined): Account {
   if (!user?.email) throw new AppError('not_found', 'account does not exist');
   return {
     id: user.id,
@@ -20,16 +20,6 @@ function requireAccount(user: UserRow | undefined): Account {
 
 export async function getAccount(executor: Executor, userId: string): Promise<Account> {
   const [user] = await executor.select().from(users).where(eq(users.id, userId));
-  return requireAccount(user);
-}
-
-/** Serialises sign-in, profile updates and deletion. Rows that refer to the user stay writable. */
-export async function lockAccount(transaction: Executor, userId: string): Promise<Account> {
-  const [user] = await transaction
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
   return requireAccount(user);
 }
 

@@ -2,18 +2,18 @@ import {
   ASSISTANT_REPLY_MAX_LENGTH,
   ASSISTANT_REPLY_TIMEOUT_MS,
   type AskAssistantEvent,
-  type ReplyOutcome,
   type AssistantDoneEvent,
+  type ReplyOutcome,
 } from '@wardroom/contracts/assistant';
-import { getAccount } from '../account/profile';
-import { AppError } from '../app-error';
 import type { MessageRow } from '../chat/tables';
 import type { ServerContext } from '../context';
 import { refundRateLimit } from '../rate-limits/rate-limits';
 import { broadcastEvent } from '../realtime/broadcast';
+import { requireAiClient } from './ai-access';
 import type { AiClient } from './ai-client';
 import { storeQuestion, storeReply } from './history';
 import { buildPrompt } from './prompt';
+import { holdReplyLease, waitForReplyLease } from './reply-leases';
 import type { ReplyStream } from './reply-stream';
 import { getDailyLimit } from './status';
 
@@ -47,30 +47,31 @@ export async function answerQuestion(
   event: AskAssistantEvent,
   stopSignal: AbortSignal,
 ): Promise<void> {
-  const { database, aiClient } = context;
+  const { database, clock } = context;
   const { userId } = stream;
   const { clientId } = event;
-  if (!aiClient) throw new AppError('ai_unavailable', 'the server has no model');
-  const { hasAiConsent } = await getAccount(database, userId);
-  if (!hasAiConsent) throw new AppError('ai_consent_required', 'account.hasAiConsent is false');
-
-  const askedAt = context.clock.now();
-  const { question, needsReply } = await storeQuestion(context, userId, event, askedAt);
-  stream.acknowledgeQuestion(question);
-
   const broadcastOutcome = (outcome: ReplyOutcome): Promise<void> =>
     broadcastEvent<AssistantDoneEvent>(database, [userId], { type: 'ai.done', clientId, outcome });
-  if (!needsReply) return broadcastOutcome('completed');
 
-  const outcome = await streamReply(context, aiClient, stream, question, stopSignal);
-  const refundQuestion = (): Promise<void> =>
-    refundRateLimit(database, getDailyLimit(userId), askedAt);
-  if (stream.text !== '') {
-    const { isDuplicate } = await storeReply(context, question, stream.text);
-    // The question was resent to a second instance, and the other has counted and answered it.
-    if (isDuplicate) await refundQuestion();
-  } else if (outcome === 'failed') {
-    await refundQuestion();
+  const aiClient = await requireAiClient(context, userId);
+  const askedAt = clock.now();
+  const { question, replyState } = await storeQuestion(context, userId, event, askedAt);
+  stream.acknowledgeQuestion(question);
+  if (replyState === 'finished') return broadcastOutcome('completed');
+  if (replyState === 'leased_elsewhere') {
+    // An instance that releases its lease broadcasts the reply and its outcome itself.
+    const result = await waitForReplyLease(context, question.id, stopSignal);
+    if (result === 'stopped') await broadcastOutcome('stopped');
+    if (result === 'expired') await answerQuestion(context, stream, event, stopSignal);
+    return;
   }
+
+  const outcome = await holdReplyLease(context, question.id, async () => {
+    const streamOutcome = await streamReply(context, aiClient, stream, question, stopSignal);
+    if (stream.text !== '') await storeReply(context, question, stream.text);
+    else if (streamOutcome === 'failed')
+      await refundRateLimit(database, getDailyLimit(userId), askedAt);
+    return streamOutcome;
+  });
   await broadcastOutcome(outcome);
 }

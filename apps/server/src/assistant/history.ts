@@ -1,28 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import { ASSISTANT_MESSAGES_PER_DAY } from '@wardroom/contracts/assistant';
 import { and, eq, isNull, or } from 'drizzle-orm';
+import { lockAccount } from '../account/locks';
 import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';
-import { broadcastConversationUpdate } from '../chat/conversation-events';
-import { ensureConversation, selectByFixedMembers } from '../chat/direct-conversations';
+import { ensureConversation, findConversationId } from '../chat/direct-conversations';
+import { notifyConversationUpdated } from '../chat/events';
 import { getNextTimestamp, lockConversation } from '../chat/membership';
-import { eraseMessages } from '../chat/messages/deletion';
 import { publishMessageChange } from '../chat/messages/delivery';
+import { eraseMessages } from '../chat/messages/tombstones';
 import { conversations, messages, type ConversationRow, type MessageRow } from '../chat/tables';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import { getFirstRow } from '../database/rows';
 import { encryptText } from '../encryption/text-cipher';
-import { consumeRateLimit } from '../rate-limits/rate-limits';
+import { enforceRateLimit } from '../rate-limits/rate-limits';
 import { publishToTopic } from '../realtime/topics';
 import { stopRepliesTopic } from './active-replies';
+import { acquireReplyLease } from './reply-leases';
 import { getDailyLimit } from './status';
 
 interface Exchange {
   question: MessageRow;
   /** False once the question has a reply or has been erased. */
   needsReply: boolean;
-  hasReply: boolean;
+}
+
+interface StoredQuestion {
+  question: MessageRow;
+  /** With `leased`, the caller holds the reply's lease and has to answer the question. */
+  replyState: 'leased' | 'leased_elsewhere' | 'finished';
 }
 
 async function findExchange(
@@ -40,7 +46,7 @@ async function findExchange(
   if (question.conversationId !== conversationId)
     throw new AppError('invalid_request', `clientId ${clientId} is used in another conversation`);
   const hasReply = rows.length > 1;
-  return { question, hasReply, needsReply: !hasReply && question.state === 'sent' };
+  return { question, needsReply: !hasReply && question.state === 'sent' };
 }
 
 async function appendMessage(
@@ -65,28 +71,28 @@ async function appendMessage(
     .then(getFirstRow);
 }
 
-/** Counts the question at `askedAt` if it needs a reply. A refusal stores nothing. */
+/** Counts the question at `askedAt` if it acquires the lease. A refusal stores nothing. */
 export function storeQuestion(
   context: ServerContext,
   userId: string,
   { clientId, body }: { clientId: string; body: string },
   askedAt: Date,
-): Promise<Exchange> {
+): Promise<StoredQuestion> {
   return context.database.transaction(async transaction => {
+    await lockAccount(transaction, userId);
     const conversationId = await ensureConversation(transaction, 'ai', [userId], askedAt);
     const conversation = await lockConversation(transaction, conversationId);
     const existing = await findExchange(transaction, conversation, clientId);
-    if (existing && !existing.needsReply) return existing;
+    if (existing && !existing.needsReply)
+      return { question: existing.question, replyState: 'finished' };
 
-    const { isAllowed } = await consumeRateLimit(transaction, getDailyLimit(userId), askedAt);
-    if (!isAllowed) {
-      const reason = `more than ${ASSISTANT_MESSAGES_PER_DAY} assistant messages per day`;
-      throw new AppError('assistant_limit_reached', reason);
-    }
-    if (existing) return existing;
     const fields = { senderId: userId, clientId, body };
-    const question = await appendMessage(context, transaction, conversation, fields);
-    return { question, hasReply: false, needsReply: true };
+    const question =
+      existing?.question ?? (await appendMessage(context, transaction, conversation, fields));
+    if (!(await acquireReplyLease(transaction, question.id, askedAt)))
+      return { question, replyState: 'leased_elsewhere' };
+    await enforceRateLimit(transaction, getDailyLimit(userId), askedAt);
+    return { question, replyState: 'leased' };
   });
 }
 
@@ -95,13 +101,12 @@ export function storeReply(
   context: ServerContext,
   { conversationId, clientId }: MessageRow,
   body: string,
-): Promise<{ isDuplicate: boolean }> {
+): Promise<void> {
   return context.database.transaction(async transaction => {
     const conversation = await lockConversation(transaction, conversationId);
     const exchange = await findExchange(transaction, conversation, clientId);
     if (exchange?.needsReply)
       await appendMessage(context, transaction, conversation, { senderId: null, clientId, body });
-    return { isDuplicate: exchange?.hasReply ?? false };
   });
 }
 
@@ -110,16 +115,16 @@ export function clearAssistantHistory(
   userId: string,
 ): Promise<void> {
   return database.transaction(async transaction => {
-    const [existing] = await selectByFixedMembers(transaction, [userId]);
-    if (!existing) return;
-    await eraseMessages(transaction, await lockConversation(transaction, existing.id), 'hidden');
+    const conversationId = await findConversationId(transaction, [userId]);
+    if (!conversationId) return;
+    await eraseMessages(transaction, await lockConversation(transaction, conversationId), 'hidden');
     await recordAuditEvent(transaction, {
       action: 'assistant_history.cleared',
       actorId: userId,
-      subjectId: existing.id,
+      subjectId: conversationId,
       createdAt: clock.now(),
     });
     await publishToTopic(transaction, stopRepliesTopic, { userId });
-    await broadcastConversationUpdate(transaction, [userId], existing.id);
+    await notifyConversationUpdated(transaction, [userId], conversationId);
   });
 }

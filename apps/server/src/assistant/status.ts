@@ -4,7 +4,12 @@ import type { ServerContext } from '../context';
 import { getRateLimitStatus, type RateLimit } from '../rate-limits/rate-limits';
 
 export function getDailyLimit(userId: string): RateLimit {
-  return { key: `assistant:${userId}`, maxCount: ASSISTANT_MESSAGES_PER_DAY, windowMs: DAY_MS };
+  return {
+    key: `assistant:${userId}`,
+    maxCount: ASSISTANT_MESSAGES_PER_DAY,
+    windowMs: DAY_MS,
+    errorCode: 'assistant_limit_reached',
+  };
 }
 
 export async function getAssistantStatus(

@@ -7,13 +7,13 @@ import {
 } from '@wardroom/contracts/auth';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { ensureUser } from '../account/profile';
-import { AppError } from '../app-error';
 import type { Config } from '../config/config';
 import type { ServerContext } from '../context';
 import { computeKeyedHash } from '../encryption/tokens';
 import { renderMail } from '../mail/layout';
 import type { Mail } from '../mail/mailer';
-import { enforceRateLimit, refundRateLimit } from '../rate-limits/rate-limits';
+import { sendRateLimitedMail } from '../mail/rate-limited-mail';
+import { enforceRateLimit } from '../rate-limits/rate-limits';
 import { consumeCode, requireUnlockedEmail, storeCode, type HashedCode } from './challenges';
 import { createAuthSession } from './sessions';
 import { getClientAttemptLimit, getClientSendLimit, getEmailSendLimit } from './sign-in-limits';
@@ -46,25 +46,19 @@ function renderCodeMail(email: string, code: string): Promise<Mail> {
 
 /** Never reads the `users` table, so the answer is the same for an address without an account. */
 export async function sendSignInCode(
-  { config, clock, database, logger, mailer }: ServerContext,
+  context: ServerContext,
   email: string,
   clientAddress: string,
 ): Promise<void> {
+  const { config, clock, database } = context;
   const now = clock.now();
   const code = generateCode();
   const hashedCode = hashCode(config, email, code);
-  const emailLimit = getEmailSendLimit(hashedCode.emailHash);
+  // Never refunded, so that it also bounds the requests for addresses that the mail server rejects.
   await enforceRateLimit(database, getClientSendLimit(config, clientAddress), now);
   await requireUnlockedEmail(database, hashedCode.emailHash, now);
-  await enforceRateLimit(database, emailLimit, now);
-
-  try {
-    await mailer.sendMail(await renderCodeMail(email, code));
-  } catch (error) {
-    logger.error({ error }, 'sign-in mail failed');
-    await refundRateLimit(database, emailLimit, now);
-    throw new AppError('mail_unavailable', 'the mail server did not accept the message');
-  }
+  const mail = await renderCodeMail(email, code);
+  await sendRateLimitedMail(context, getEmailSendLimit(hashedCode.emailHash), mail);
   // Stored last, so that a failed resend leaves the previous code valid.
   await storeCode(database, hashedCode, now);
 }

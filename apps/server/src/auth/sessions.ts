@@ -1,6 +1,6 @@
 import type { AuthSession, Device, SignInResult } from '@wardroom/contracts/auth';
 import { desc, eq } from 'drizzle-orm';
-import { lockAccount } from '../account/profile';
+import { lockAccount } from '../account/locks';
 import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';

@@ -1,11 +1,10 @@
 import { CONVERSATION_PAGE_SIZE, type Conversation } from '@wardroom/contracts/chat';
 import { eq, gt } from 'drizzle-orm';
-import { AppError } from '../app-error';
+import { lockUsers } from '../account/locks';
 import type { ServerContext } from '../context';
-import type { Executor } from '../database/connection';
-import { filterContactIds } from '../discovery/contacts';
+import { requireContacts } from '../discovery/contacts';
 import { loadConversationViews } from './conversation-views';
-import { ensureDirectConversation, selectByFixedMembers } from './direct-conversations';
+import { ensureDirectConversation, findConversationId } from './direct-conversations';
 import { createConversationNotFoundError } from './membership';
 import { memberships } from './tables';
 
@@ -30,26 +29,17 @@ export async function getConversation(
   return conversation;
 }
 
-/** `candidateIds` has no duplicates. A block, a stranger and an unknown id get the same error. */
-export async function requireContacts(
-  executor: Executor,
-  userId: string,
-  candidateIds: string[],
-): Promise<void> {
-  const contactIds = await filterContactIds(executor, userId, candidateIds);
-  if (contactIds.length < candidateIds.length)
-    throw new AppError('not_a_contact', 'every chosen user must be a contact of the caller');
-}
-
 export async function openDirectConversation(
   context: ServerContext,
   userId: string,
   peerId: string,
 ): Promise<Conversation> {
-  const { database, clock } = context;
-  const [existing] = await selectByFixedMembers(database, [userId, peerId]);
-  if (existing) return getConversation(context, userId, existing.id);
-  await requireContacts(database, userId, [peerId]);
-  const conversationId = await ensureDirectConversation(database, userId, peerId, clock.now());
+  const conversationId = await context.database.transaction(async transaction => {
+    const existingId = await findConversationId(transaction, [userId, peerId]);
+    if (existingId) return existingId;
+    await lockUsers(transaction, [userId, peerId]);
+    await requireContacts(transaction, userId, [peerId]);
+    return ensureDirectConversation(transaction, userId, peerId, context.clock.now());
+  });
   return getConversation(context, userId, conversationId);
 }

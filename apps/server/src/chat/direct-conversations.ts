@@ -1,19 +1,24 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import { getFirstRow } from '../database/rows';
-import { broadcastConversationUpdate } from './conversation-events';
+import { notifyConversationUpdated } from './events';
 import { insertMemberships } from './membership';
 import { conversations } from './tables';
 
-/** Resolves to one row or none. */
-export async function selectByFixedMembers(
+function matchFixedMembers(memberIds: string[]): SQL {
+  return eq(conversations.fixedMemberIds, [...memberIds].sort());
+}
+
+/** Finds the direct conversation of two users, or the assistant conversation of one. */
+export async function findConversationId(
   executor: Executor,
   memberIds: string[],
-): Promise<{ id: string }[]> {
-  return executor
-    .select({ id: conversations.id })
+): Promise<string | undefined> {
+  const [conversation] = await executor
+    .select()
     .from(conversations)
-    .where(eq(conversations.fixedMemberIds, [...memberIds].sort()));
+    .where(matchFixedMembers(memberIds));
+  return conversation?.id;
 }
 
 /** Returns the id of the one conversation of exactly `memberIds`, whose first entry is the creator. */
@@ -30,14 +35,20 @@ export function ensureConversation(
       .values({ kind, fixedMemberIds, createdBy: memberIds[0], lastMessageAt: now })
       .onConflictDoNothing()
       .returning();
-    if (!created) return getFirstRow(await selectByFixedMembers(transaction, memberIds)).id;
+    if (!created) {
+      const rows = await transaction
+        .select()
+        .from(conversations)
+        .where(matchFixedMembers(memberIds));
+      return getFirstRow(rows).id;
+    }
     await insertMemberships(transaction, created.id, memberIds, now);
-    await broadcastConversationUpdate(transaction, memberIds, created.id);
+    await notifyConversationUpdated(transaction, memberIds, created.id);
     return created.id;
   });
 }
 
-/** The caller has checked consent. Both users are notified if the conversation is new. */
+/** The caller has locked both users and checked consent. A new conversation notifies both. */
 export function ensureDirectConversation(
   executor: Executor,
   userId: string,

@@ -2,7 +2,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { deleteAttachments } from '../attachments/attachments';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { Executor } from '../database/connection';
-import { broadcastConversationUpdate } from './conversation-events';
+import { notifyConversationUpdated } from './events';
 import { listMemberIds, matchMembership } from './membership';
 import { getAttachmentIds } from './messages/message-rows';
 import { conversations, memberships, messages, type ConversationRow } from './tables';
@@ -57,5 +57,5 @@ export async function removeMember(
       createdAt: now,
     });
   }
-  await broadcastConversationUpdate(transaction, [userId, ...remainingIds], conversationId);
+  await notifyConversationUpdated(transaction, [userId, ...remainingIds], conversationId);
 }

@@ -63,3 +63,17 @@ export async function insertMemberships(
     .insert(memberships)
     .values(userIds.map(userId => ({ conversationId, userId, joinedAt, lastReadAt: joinedAt })));
 }
+
+export async function lockGroup(
+  transaction: Executor,
+  conversationId: string,
+  callerId: string,
+  requiredRole: 'admin' | 'member',
+): Promise<ConversationRow> {
+  const conversation = await lockConversation(transaction, conversationId);
+  const { role } = await requireMembership(transaction, conversationId, callerId);
+  if (conversation.kind !== 'group') throw createConversationNotFoundError(conversationId);
+  if (requiredRole === 'admin' && role !== 'admin')
+    throw new AppError('forbidden', `the caller is not an admin of group ${conversationId}`);
+  return conversation;
+}

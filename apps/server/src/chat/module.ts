@@ -21,13 +21,8 @@ import { handleEndpoint } from '../http/route';
 import { sendEvent } from '../realtime/connection';
 import { handleEvent } from '../realtime/event-handler';
 import { getConversation, listConversations, openDirectConversation } from './conversations';
-import {
-  addGroupAdmin,
-  addGroupMembers,
-  createGroup,
-  removeGroupMember,
-  renameGroup,
-} from './groups';
+import { addGroupAdmin, addGroupMembers, removeGroupMember } from './group-members';
+import { createGroup, renameGroup } from './groups';
 import { deleteMessageForEveryone, hideMessage } from './messages/deletion';
 import { createDeliverySubscription } from './messages/delivery';
 import { listChanges, listMessages } from './messages/pages';

@@ -1,5 +1,5 @@
 import { text } from 'node:stream/consumers';
-import { removeGroupMemberEndpoint } from '@wardroom/contracts/chat';
+import { removeGroupMemberEndpoint, renameGroupEndpoint } from '@wardroom/contracts/chat';
 import { expect, it } from 'vitest';
 import {
   createDirectConversation,
@@ -18,6 +18,10 @@ const userData = createChatUserDataHandler(server.context);
 
 function detachUser(user) {
   return server.database.transaction(transaction => userData.detachUser(transaction, user.id));
+}
+
+function leaveGroup(user, conversationId) {
+  return user.request(removeGroupMemberEndpoint, { params: { conversationId, userId: user.id } });
 }
 
 it("gives each of a deleted user's messages a tombstone with its own sequence number", async () => {
@@ -66,16 +70,14 @@ it('refuses a message to a deleted peer', async () => {
 it('erases the messages in a group that the user had left', async () => {
   const { admin, member, conversationId } = await createGroup(server);
   await storeMessage(server, member, conversationId);
-  await member.request(removeGroupMemberEndpoint, {
-    params: { conversationId, userId: member.id },
-  });
+  await leaveGroup(member, conversationId);
 
   await detachUser(member);
 
   expect(await fetchBodies(admin, conversationId)).toEqual([]);
 });
 
-it("passes a deleted admin's group on", async () => {
+it("promotes a member when the only admin's account is deleted", async () => {
   const { admin, member, conversationId } = await createGroup(server);
 
   await detachUser(admin);
@@ -98,4 +100,30 @@ it("exports the user's own messages only", async () => {
       .split('\n')
       .map(line => JSON.parse(line).body),
   ).toEqual(['1', '2']);
+});
+
+it('does not export the name that a group got after the user left', async () => {
+  const { admin, member, conversationId } = await createGroup(server);
+  await storeMessage(server, member, conversationId);
+  await leaveGroup(member, conversationId);
+  await admin.request(renameGroupEndpoint, {
+    params: { conversationId },
+    body: { name: 'Secret' },
+  });
+
+  const entries = await userData.exportUser(member.id);
+
+  expect(entries).toContainEqual({
+    path: 'conversations.json',
+    json: [{ id: conversationId, kind: 'group', name: null }],
+  });
+});
+
+it("exports the name of the user's current group", async () => {
+  const { member, conversationId } = await createGroup(server);
+
+  expect(await userData.exportUser(member.id)).toContainEqual({
+    path: 'conversations.json',
+    json: [{ id: conversationId, kind: 'group', name: 'Test Group' }],
+  });
 });

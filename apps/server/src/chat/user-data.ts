@@ -1,12 +1,12 @@
 import { Readable } from 'node:stream';
 import { CHANGE_PAGE_SIZE } from '@wardroom/contracts/chat';
-import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
 import { removeMember } from './member-changes';
-import { eraseMessages } from './messages/deletion';
 import { decodeMessages } from './messages/message-rows';
+import { eraseMessages } from './messages/tombstones';
 import { conversations, hiddenMessages, memberships, messages, type MessageRow } from './tables';
 
 /** The user's conversations, and those that the user has written in and left. */
@@ -64,9 +64,15 @@ async function* generateMessageLines(
 }
 
 async function exportUser(context: ServerContext, userId: string): Promise<ExportEntry[]> {
+  // A group may have been renamed since the user left it.
+  const name = sql`CASE WHEN ${memberships.userId} IS NOT NULL THEN ${conversations.name} END`;
   const rows = await context.database
-    .select({ id: conversations.id, kind: conversations.kind, name: conversations.name })
+    .select({ id: conversations.id, kind: conversations.kind, name })
     .from(conversations)
+    .leftJoin(
+      memberships,
+      and(eq(memberships.conversationId, conversations.id), eq(memberships.userId, userId)),
+    )
     .where(matchInvolvedConversations(context.database, userId));
   const conversationIds = rows.map(row => row.id);
   return [
@@ -83,12 +89,8 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
 
 /** Covers the assistant conversation too. Tombstones stay, so that offline devices erase their copies. */
 export function createChatUserDataHandler(context: ServerContext): UserDataHandler {
-  const { database, clock } = context;
   return {
-    detachUser: (transaction, userId) => detachUser(transaction, userId, clock.now()),
-    // Removes what a request that was in flight during the deletion has added since.
-    purgeUser: userId =>
-      database.transaction(transaction => detachUser(transaction, userId, clock.now())),
+    detachUser: (transaction, userId) => detachUser(transaction, userId, context.clock.now()),
     exportUser: userId => exportUser(context, userId),
   };
 }

@@ -9,7 +9,6 @@ import {
 } from '../../../../test/factories/discovery';
 import { createTeam } from '../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../test/server/test-server';
-import { filterContactIds } from './contacts';
 
 const server = await setUpTestServer();
 
@@ -57,17 +56,4 @@ it('lets a block override a shared team, in both directions', async () => {
 
   expect(await listContactIds(owner)).toEqual([]);
   expect(await listContactIds(member)).toEqual([]);
-});
-
-it('filters candidates down to contacts', async () => {
-  const [owner, member, stranger] = await createDiscoverableUsers(server, 3);
-  await createTeam(server, { owner, members: [member] });
-
-  const contactIds = await filterContactIds(server.database, owner.id, [
-    owner.id,
-    member.id,
-    stranger.id,
-  ]);
-
-  expect(contactIds).toEqual([member.id]);
 });

@@ -3,6 +3,7 @@ import type { ContactsUpdatedEvent } from '@wardroom/contracts/discovery';
 import { and, eq, inArray, ne, notInArray, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { publicProfileColumns, users } from '../account/tables';
+import { AppError } from '../app-error';
 import type { Executor } from '../database/connection';
 import { broadcastEvent } from '../realtime/broadcast';
 import { teamMembers } from '../teams/tables';
@@ -49,17 +50,15 @@ export function listContacts(executor: Executor, userId: string): Promise<Public
     .orderBy(users.searchName, users.id);
 }
 
-/** Returns the `candidateIds` that are contacts of `userId`, each once, in no particular order. */
-export async function filterContactIds(
+/** `candidateIds` has no duplicates. A block, a stranger and an unknown id get the same error. */
+export async function requireContacts(
   executor: Executor,
   userId: string,
   candidateIds: string[],
-): Promise<string[]> {
-  const contacts = await executor
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, candidateIds), matchContacts(executor, userId)));
-  return contacts.map(contact => contact.id);
+): Promise<void> {
+  const isContact = and(inArray(users.id, candidateIds), matchContacts(executor, userId));
+  if ((await executor.$count(users, isContact)) < candidateIds.length)
+    throw new AppError('not_a_contact', 'every chosen user must be a contact of the caller');
 }
 
 export function notifyContactsUpdated(executor: Executor, userIds: string[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { MAX_REPORTS_PER_DAY, reportUserEndpoint } from '@wardroom/contracts/discovery';
+import { REPORTS_PER_DAY, reportUserEndpoint } from '@wardroom/contracts/discovery';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { createDiscoverableUsers } from '../../../../test/factories/discovery';
@@ -35,7 +35,7 @@ it("e-mails a report to the operator's address", async () => {
 
 it('limits the reports of one user per day', async () => {
   const [reporter, peer] = await createDiscoverableUsers(server, 2);
-  await Promise.all(Array.from({ length: MAX_REPORTS_PER_DAY }, () => reportUser(reporter, peer)));
+  await Promise.all(Array.from({ length: REPORTS_PER_DAY }, () => reportUser(reporter, peer)));
 
   await expect(reportUser(reporter, peer)).rejects.toMatchObject({ code: 'rate_limited' });
 });

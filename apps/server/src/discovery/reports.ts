@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, idSchema } from '@wardroom/contracts/common';
-import { MAX_REPORTS_PER_DAY, type NewReport } from '@wardroom/contracts/discovery';
+import { REPORTS_PER_DAY, type NewReport } from '@wardroom/contracts/discovery';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { getAccount } from '../account/profile';
@@ -30,7 +30,7 @@ export async function reportUser(
     const now = clock.now();
     const reportedUser = await lockUserPair(transaction, reporterId, reportedId);
     if (!reportedUser) throw new AppError('not_found', `user ${reportedId} does not exist`);
-    const limit = { key: `reports:${reporterId}`, maxCount: MAX_REPORTS_PER_DAY, windowMs: DAY_MS };
+    const limit = { key: `reports:${reporterId}`, maxCount: REPORTS_PER_DAY, windowMs: DAY_MS };
     await enforceRateLimit(transaction, limit, now);
 
     const reportId = randomUUID();

@@ -10,6 +10,8 @@ export interface RateLimit {
   maxCount: number;
   /** Windows are aligned to the Unix epoch, so a window of `DAY_MS` is the UTC day. */
   windowMs: number;
+  /** Defaults to `rate_limited`. */
+  errorCode?: ErrorCode;
 }
 
 export interface RateLimitStatus {
@@ -45,16 +47,18 @@ export async function consumeRateLimit(
   return { isAllowed: true, remainingCount: limit.maxCount - row.usedCount, resetsAt };
 }
 
-/** Counts one use, or throws `errorCode` when the window has none left. */
+/** Counts one use, or throws when the window has none left. */
 export async function enforceRateLimit(
   executor: Executor,
   limit: RateLimit,
   now: Date,
-  errorCode: ErrorCode = 'rate_limited',
 ): Promise<void> {
   const { isAllowed, resetsAt } = await consumeRateLimit(executor, limit, now);
   if (!isAllowed)
-    throw new AppError(errorCode, `limit of ${limit.maxCount} resets at ${resetsAt.toISOString()}`);
+    throw new AppError(
+      limit.errorCode ?? 'rate_limited',
+      `limit of ${limit.maxCount} resets at ${resetsAt.toISOString()}`,
+    );
 }
 
 /** Reverses the use that was counted at `consumedAt`. */

@@ -24,7 +24,7 @@ it.each([
   expect(parseFields({ [field]: value })).toEqual({ ...RECEIPT_DETAILS, [field]: null });
 });
 
-it('files an unknown category under other', () => {
+it('maps an unknown category to other', () => {
   expect(parseFields({ category: 'groceries' }).category).toBe('other');
 });
 

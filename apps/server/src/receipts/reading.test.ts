@@ -9,6 +9,7 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createReceipt, listReceipts, RECEIPT_DETAILS } from '../../../../test/factories/receipts';
 import { createFakeAiClient } from '../../../../test/fakes/ai-client';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { AiResponseError } from '../assistant/ai-client';
 import { rateLimits } from '../rate-limits/tables';
 import { runReceiptChange } from './changes';
 import { updateReceipt } from './rows';
@@ -155,6 +156,18 @@ describe('after 99 reads in one day', () => {
   });
 
   it('allows exactly one more', async () => {
+    await readReceipt();
+    await expect(readReceipt()).rejects.toMatchObject({ code: 'receipt_read_limit_reached' });
+  });
+
+  it('does not count a read that could not reach the model', async () => {
+    aiClient.queueFailure();
+    await readReceipt();
+    await expect(readReceipt()).resolves.toBeDefined();
+  });
+
+  it('counts a read that the model refused', async () => {
+    aiClient.queueControlledResponse().fail(new AiResponseError('refused'));
     await readReceipt();
     await expect(readReceipt()).rejects.toMatchObject({ code: 'receipt_read_limit_reached' });
   });

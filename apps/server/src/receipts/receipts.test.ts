@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { getAttachmentLinkEndpoint } from '@wardroom/contracts/attachments';
+import {
+  getAttachmentLinkEndpoint,
+  UNATTACHED_UPLOAD_LIFETIME_MS,
+} from '@wardroom/contracts/attachments';
 import {
   createReceiptEndpoint,
   deleteReceiptEndpoint,
@@ -16,6 +19,7 @@ import {
   storeReceiptImage,
 } from '../../../../test/factories/receipts';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { deleteAbandonedUploads } from '../attachments/deletion';
 import { auditEvents } from '../audit/tables';
 import { createReceiptsUserData } from './user-data';
 
@@ -55,6 +59,18 @@ describe('creation', () => {
     ]);
 
     expect(second).toEqual(first);
+  });
+
+  it('purges the second image of a creation that is repeated with a new upload', async () => {
+    const attachmentId = await storeReceiptImage(server, owner);
+    await requestCreation(owner, receipt.id, attachmentId);
+    server.clock.advanceTime(UNATTACHED_UPLOAD_LIFETIME_MS);
+
+    await deleteAbandonedUploads(server.context);
+
+    await expect(
+      owner.request(getAttachmentLinkEndpoint, { params: { attachmentId } }),
+    ).rejects.toMatchObject({ status: 404 });
   });
 
   it("refuses another user's receipt id", async () => {

@@ -20,12 +20,19 @@ export function createReceipt(
   { id, imageId }: Pick<Receipt, 'id' | 'imageId'>,
 ): Promise<Receipt> {
   return runReceiptChange(database, ownerId, async (transaction, sequence) => {
-    const now = clock.now();
-    await claimAttachment(transaction, { attachmentId: imageId, ownerId, purpose: 'receipt' }, now);
-    await transaction
-      .insert(receipts)
-      .values({ id, ownerId, imageId, sequence, createdAt: now })
-      .onConflictDoNothing();
+    const isNew = (await transaction.$count(receipts, eq(receipts.id, id))) === 0;
+    if (isNew) {
+      const now = clock.now();
+      await claimAttachment(
+        transaction,
+        { attachmentId: imageId, ownerId, purpose: 'receipt' },
+        now,
+      );
+      await transaction
+        .insert(receipts)
+        .values({ id, ownerId, imageId, sequence, createdAt: now })
+        .onConflictDoNothing();
+    }
     return loadReceipt(transaction, await getReceiptRow(transaction, { ownerId, receiptId: id }));
   });
 }

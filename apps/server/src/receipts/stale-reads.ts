@@ -4,7 +4,8 @@ import { and, eq, lt } from 'drizzle-orm';
 import { addMilliseconds } from '../clock';
 import type { ServerContext } from '../context';
 import type { BackgroundWorker } from '../domain-module';
-import { finishRead } from './reading';
+import { startPeriodicTask } from '../jobs/periodic-task';
+import { runReceiptChange } from './changes';
 import { receipts } from './tables';
 
 const SWEEP_INTERVAL_MS = 10 * SECOND_MS;
@@ -13,28 +14,23 @@ const STALE_READ_AGE_MS = RECEIPT_READ_TIMEOUT_MS + 10 * SECOND_MS;
 
 async function failStaleReads(context: ServerContext): Promise<void> {
   const threshold = addMilliseconds(context.clock.now(), -STALE_READ_AGE_MS);
-  const keys = await context.database
-    .select({ ownerId: receipts.ownerId, receiptId: receipts.id })
-    .from(receipts)
-    .where(and(eq(receipts.state, 'reading'), lt(receipts.readStartedAt, threshold)));
-  for (const key of keys) await finishRead(context, key, null);
+  const isStale = and(eq(receipts.state, 'reading'), lt(receipts.readStartedAt, threshold));
+  const rows = await context.database.select().from(receipts).where(isStale);
+  for (const { id, ownerId } of rows) {
+    // The receipt may have been saved, deleted or read again since the query.
+    await runReceiptChange(context.database, ownerId, (transaction, sequence) =>
+      transaction
+        .update(receipts)
+        .set({ state: 'failed', sequence })
+        .where(and(eq(receipts.id, id), isStale)),
+    );
+  }
 }
 
 /** Moves receipts that a crash left in `reading` to `failed`, at start-up and then periodically. */
 export async function startStaleReadSweep(context: ServerContext): Promise<BackgroundWorker> {
-  const runSweep = (): Promise<void> =>
-    failStaleReads(context).catch((error: unknown) =>
-      context.logger.error({ error }, 'stale read sweep failed'),
-    );
-  let currentSweep = runSweep();
-  await currentSweep;
-  const timer = setInterval(() => {
-    currentSweep = currentSweep.then(runSweep);
-  }, SWEEP_INTERVAL_MS);
-  return {
-    stop() {
-      clearInterval(timer);
-      return currentSweep;
-    },
-  };
+  await failStaleReads(context);
+  return startPeriodicTask(context.logger, 'stale read sweep', SWEEP_INTERVAL_MS, () =>
+    failStaleReads(context),
+  );
 }

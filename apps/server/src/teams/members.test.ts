@@ -120,7 +120,7 @@ describe('removing a member', () => {
 });
 
 describe('leaving', () => {
-  it.each(['admin', 'member'])('is open to the %s', async role => {
+  it.each(['admin', 'member'])('is allowed for the %s', async role => {
     const { team, owner, ...users } = await createTeamWithRoles(server);
 
     await leaveTeam(users[role], team);

@@ -2,10 +2,11 @@ import {
   TEAM_MANAGER_ROLES,
   type AssignableRole,
   type TeamMemberParams,
+  type TeamRole,
 } from '@wardroom/contracts/teams';
 import { and, eq } from 'drizzle-orm';
 import { AppError } from '../app-error';
-import { recordAuditEvent } from '../audit/audit-log';
+import { recordAuditEvent, type AuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import { notifyMembershipChanged, notifyTeamUpdated } from './events';
@@ -14,6 +15,12 @@ import { lockTeam, matchTeamMember, requireTeamRole } from './membership';
 import { invites, teamMembers, teams } from './tables';
 
 const NON_OWNER_ROLES: AssignableRole[] = ['admin', 'member'];
+
+interface MemberChange extends TeamMemberParams {
+  actorId: string;
+  actorRoles: readonly TeamRole[];
+  action: AuditEvent['action'];
+}
 
 /** The previous owner becomes an admin. Requires the team's lock. */
 export async function setTeamOwner(
@@ -47,21 +54,20 @@ export async function deleteMembership(
   await transaction.delete(teamMembers).where(matchTeamMember(teamId, memberId));
 }
 
-export async function changeTeamRole(
+/** Runs `applyChange` under the team's lock. The member is neither the actor nor the owner. */
+function runMemberChange(
   { database, clock }: ServerContext,
-  actorId: string,
-  { teamId, memberId }: TeamMemberParams,
-  role: AssignableRole,
+  { teamId, memberId, actorId, actorRoles, action }: MemberChange,
+  applyChange: (transaction: Executor, teamId: string, memberId: string) => Promise<void>,
 ): Promise<void> {
-  await database.transaction(async transaction => {
+  return database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
-    await requireTeamRole(transaction, teamId, actorId, TEAM_MANAGER_ROLES);
+    await requireTeamRole(transaction, teamId, actorId, actorRoles);
     if (memberId === actorId) throw new AppError('forbidden', 'memberId is the caller');
     await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
-    await transaction.update(teamMembers).set({ role }).where(matchTeamMember(teamId, memberId));
-    await notifyTeamUpdated(transaction, teamId);
+    await applyChange(transaction, teamId, memberId);
     await recordAuditEvent(transaction, {
-      action: role === 'admin' ? 'team_member.promoted' : 'team_member.demoted',
+      action,
       actorId,
       subjectId: memberId,
       teamId,
@@ -70,44 +76,45 @@ export async function changeTeamRole(
   });
 }
 
-export async function removeTeamMember(
-  { database, clock }: ServerContext,
+export function changeTeamRole(
+  context: ServerContext,
   actorId: string,
-  { teamId, memberId }: TeamMemberParams,
+  params: TeamMemberParams,
+  role: AssignableRole,
 ): Promise<void> {
-  await database.transaction(async transaction => {
-    await lockTeam(transaction, teamId);
-    await requireTeamRole(transaction, teamId, actorId, ['owner']);
-    await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
-    await deleteMembership(transaction, teamId, memberId);
-    await recordAuditEvent(transaction, {
-      action: 'team_member.removed',
-      actorId,
-      subjectId: memberId,
-      teamId,
-      createdAt: clock.now(),
-    });
-  });
+  const action = role === 'admin' ? 'team_member.promoted' : 'team_member.demoted';
+  return runMemberChange(
+    context,
+    { ...params, actorId, actorRoles: TEAM_MANAGER_ROLES, action },
+    async (transaction, teamId, memberId) => {
+      await transaction.update(teamMembers).set({ role }).where(matchTeamMember(teamId, memberId));
+      await notifyTeamUpdated(transaction, teamId);
+    },
+  );
 }
 
-export async function transferTeam(
-  { database, clock }: ServerContext,
+export function removeTeamMember(
+  context: ServerContext,
   actorId: string,
-  { teamId, memberId }: TeamMemberParams,
+  params: TeamMemberParams,
 ): Promise<void> {
-  await database.transaction(async transaction => {
-    await lockTeam(transaction, teamId);
-    await requireTeamRole(transaction, teamId, actorId, ['owner']);
-    await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
-    await setTeamOwner(transaction, teamId, memberId);
-    await recordAuditEvent(transaction, {
-      action: 'team.transferred',
-      actorId,
-      subjectId: memberId,
-      teamId,
-      createdAt: clock.now(),
-    });
-  });
+  return runMemberChange(
+    context,
+    { ...params, actorId, actorRoles: ['owner'], action: 'team_member.removed' },
+    deleteMembership,
+  );
+}
+
+export function transferTeam(
+  context: ServerContext,
+  actorId: string,
+  params: TeamMemberParams,
+): Promise<void> {
+  return runMemberChange(
+    context,
+    { ...params, actorId, actorRoles: ['owner'], action: 'team.transferred' },
+    setTeamOwner,
+  );
 }
 
 export async function leaveTeam(

@@ -18,18 +18,15 @@ import {
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
 import { handleEndpoint, type Route } from '../http/route';
+import { acceptInvite, declineInvite } from './invites/answer-invite';
 import { createInviteLinkRoutes } from './invites/link-routes';
 import { deleteExpiredInvites } from './invites/pending-invites';
-import {
-  acceptInvite,
-  declineInvite,
-  listReceivedInvites,
-  lookUpInvite,
-} from './invites/received-invites';
+import { listReceivedInvites, lookUpInvite } from './invites/received-invites';
 import { createInvite, revokeInvite } from './invites/sent-invites';
 import { changeTeamRole, leaveTeam, removeTeamMember, transferTeam } from './members';
+import { listTeamSuccessions } from './successions';
 import { createTeam, deleteTeam, getTeamDetail, listTeams } from './teams';
-import { createTeamsUserData, listTeamSuccessions } from './user-data';
+import { createTeamsUserData } from './user-data';
 
 function createTeamRoutes(context: ServerContext): Route[] {
   return [

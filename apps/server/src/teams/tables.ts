@@ -18,6 +18,8 @@ export const teams = pgTable(
   table => [index().on(table.ownerId)],
 );
 
+export type TeamRow = typeof teams.$inferSelect;
+
 export const teamMembers = pgTable(
   'team_members',
   {

@@ -1,7 +1,7 @@
 import { TEAM_ROLES, type Team, type TeamDetail, type TeamMember } from '@wardroom/contracts/teams';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { lockAccount } from '../account/profile';
+import { lockAccount } from '../account/locks';
 import { publicProfileColumns, users } from '../account/tables';
 import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';

@@ -7,6 +7,7 @@ import {
 } from '@wardroom/contracts/teams';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { collectBroadcastEvents } from '../../../../test/factories/discovery';
 import { createInvite, createTeam, createTeamWithRoles } from '../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { invites, teams } from './tables';
@@ -67,6 +68,17 @@ describe('deleting an account', () => {
 
     const { members } = await owner.request(getTeamEndpoint, { params: { teamId: team.id } });
     expect(members).toMatchObject([{ id: owner.id }, { id: admin.id }]);
+  });
+
+  it('sends team.updated to a team that had invited the user', async () => {
+    const { team, admin, outsider } = await createTeamWithRoles(server);
+    await createInvite(server, { team, inviter: admin, email: outsider.email });
+
+    const events = await collectBroadcastEvents(server, admin, () =>
+      outsider.request(deleteAccountEndpoint),
+    );
+
+    expect(events).toContainEqual({ type: 'team.updated', teamId: team.id });
   });
 
   it.each(['inviter', 'recipient'])(

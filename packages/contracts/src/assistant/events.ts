@@ -15,7 +15,8 @@ import { clientIdSchema, createTextSchema, defineEvent } from '../common';
 /**
  * Client to server. A refusal is `error {code, clientId}` and stores nothing. Sending a `clientId`
  * again retries its question if that has no reply, and resumes a reply in progress: the socket
- * gets the ack, the text so far as one delta, and the remaining deltas.
+ * gets the ack, the text so far as one delta, and the remaining deltas. On another server instance
+ * it gets no deltas, only the ack and then the stored reply.
  */
 export const askAssistantEvent = defineEvent('ai.ask', {
   clientId: clientIdSchema,

@@ -3,4 +3,4 @@ import { DAY_MS } from '../common';
 export const TEAM_NAME_LENGTH = { min: 1, max: 60 };
 export const INVITE_LIFETIME_DAYS = 7;
 export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
-export const MAX_INVITES_PER_DAY = 50;
+export const INVITES_PER_DAY = 50;

@@ -3,16 +3,14 @@ import {
   isWithinDeletionWindow,
   type Message,
 } from '@wardroom/contracts/chat';
-import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { AppError } from '../../app-error';
-import { deleteAttachments } from '../../attachments/attachments';
 import { recordAuditEvent } from '../../audit/audit-log';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { broadcastEvent } from '../../realtime/broadcast';
 import { lockConversation } from '../membership';
 import {
-  conversations,
   hiddenMessages,
   memberships,
   messages,
@@ -20,18 +18,8 @@ import {
   type MessageRow,
 } from '../tables';
 import { publishMessageChange } from './delivery';
-import { buildMessage, getAttachmentIds, toHiddenRow } from './message-rows';
-
-async function saveSequence(
-  transaction: Executor,
-  conversationId: string,
-  sequence: number,
-): Promise<void> {
-  await transaction
-    .update(conversations)
-    .set({ sequence })
-    .where(eq(conversations.id, conversationId));
-}
+import { buildMessage, toHiddenRow } from './message-rows';
+import { eraseMessages, saveSequence } from './tombstones';
 
 /** Finds hidden messages too, so that a repeated deletion succeeds. */
 async function requireMessage(
@@ -63,35 +51,6 @@ async function lockMessage(
   const conversation = await lockConversation(transaction, conversationId);
   // The message or the membership may have changed before the lock was granted.
   return { conversation, message: await requireMessage(transaction, userId, messageId) };
-}
-
-/**
- * Replaces the messages of the locked `conversation` that match `condition` with tombstones, each
- * with its own sequence number, and deletes their attachments.
- */
-export async function eraseMessages(
-  transaction: Executor,
-  conversation: ConversationRow,
-  state: 'deleted' | 'hidden',
-  condition?: SQL,
-): Promise<void> {
-  const rowNumber = sql`row_number() OVER (ORDER BY ${messages.createdAt})`.as('row_number');
-  const targets = transaction
-    .select({ id: messages.id, attachmentId: messages.attachmentId, rowNumber })
-    .from(messages)
-    .where(
-      and(eq(messages.conversationId, conversation.id), ne(messages.state, 'hidden'), condition),
-    )
-    .as('targets');
-  const sequence = sql`${conversation.sequence} + ${targets.rowNumber}`;
-  const erased = await transaction
-    .update(messages)
-    .set({ state, sequence, encryptedBody: null, attachmentId: null })
-    .from(targets)
-    .where(eq(messages.id, targets.id))
-    .returning({ attachmentId: targets.attachmentId });
-  await saveSequence(transaction, conversation.id, conversation.sequence + erased.length);
-  await deleteAttachments(transaction, getAttachmentIds(erased));
 }
 
 export function deleteMessageForEveryone(

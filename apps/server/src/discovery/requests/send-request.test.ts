@@ -4,7 +4,7 @@ import {
   acceptChatRequestEndpoint,
   declineChatRequestEndpoint,
   listChatRequestsEndpoint,
-  MAX_PENDING_REQUESTS_PER_DAY,
+  PENDING_REQUESTS_PER_DAY,
 } from '@wardroom/contracts/discovery';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
@@ -108,7 +108,7 @@ describe('crossed requests', () => {
 });
 
 describe('the daily quota', async () => {
-  const recipients = await createDiscoverableUsers(server, MAX_PENDING_REQUESTS_PER_DAY);
+  const recipients = await createDiscoverableUsers(server, PENDING_REQUESTS_PER_DAY);
   const [extraRecipient] = await createDiscoverableUsers(server, 1);
 
   /** Returns the sender, and the `params` of the request to `recipients[0]`. */

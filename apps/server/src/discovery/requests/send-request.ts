@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@wardroom/contracts/common';
 import {
-  MAX_PENDING_REQUESTS_PER_DAY,
+  PENDING_REQUESTS_PER_DAY,
   type NewChatRequest,
   type RequestNewEvent,
   type SendRequestResult,
 } from '@wardroom/contracts/discovery';
 import { and, eq, gte, inArray } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 import { AppError } from '../../app-error';
-import { conversations, memberships } from '../../chat/tables';
+import { findConversationId } from '../../chat/direct-conversations';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { encryptText } from '../../encryption/text-cipher';
@@ -24,28 +23,6 @@ import { deleteExpiredRequests, matchOpenRequests } from './expiry';
 /** One error for every cause, so that it does not reveal a block. */
 function createUnavailableError(): AppError {
   return new AppError('recipient_unavailable', 'toId cannot receive a request from the caller');
-}
-
-/** Lets former teammates, who still share a conversation, ask each other without being discoverable. */
-async function hasDirectConversation(
-  executor: Executor,
-  userId: string,
-  peerId: string,
-): Promise<boolean> {
-  const peerMemberships = alias(memberships, 'peer_memberships');
-  const rows = await executor
-    .select({ id: conversations.id })
-    .from(conversations)
-    .innerJoin(memberships, eq(memberships.conversationId, conversations.id))
-    .innerJoin(peerMemberships, eq(peerMemberships.conversationId, conversations.id))
-    .where(
-      and(
-        eq(conversations.kind, 'direct'),
-        eq(memberships.userId, userId),
-        eq(peerMemberships.userId, peerId),
-      ),
-    );
-  return rows.length > 0;
 }
 
 /** Deletes the pair's expired requests, which frees their unique key, and returns the others. */
@@ -69,7 +46,7 @@ async function enforceDailyQuota(transaction: Executor, fromId: string, now: Dat
       matchOpenRequests(now),
     ),
   );
-  if (pendingCount >= MAX_PENDING_REQUESTS_PER_DAY)
+  if (pendingCount >= PENDING_REQUESTS_PER_DAY)
     throw new AppError('request_limit_reached', `${pendingCount} requests sent today are pending`);
 }
 
@@ -98,7 +75,8 @@ export function sendChatRequest(
       return { state: 'accepted', conversationId };
     }
 
-    if (!recipient.discoverable && !(await hasDirectConversation(transaction, fromId, toId)))
+    // Former teammates who share a conversation can ask each other without being discoverable.
+    if (!recipient.discoverable && !(await findConversationId(transaction, [fromId, toId])))
       throw createUnavailableError();
     await enforceDailyQuota(transaction, fromId, now);
 

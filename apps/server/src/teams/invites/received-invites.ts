@@ -1,16 +1,12 @@
-import type { ReceivedInvite, Team } from '@wardroom/contracts/teams';
+import type { ReceivedInvite } from '@wardroom/contracts/teams';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-import { getAccount, lockAccount } from '../../account/profile';
+import { getAccount } from '../../account/profile';
 import { users } from '../../account/tables';
 import { AppError } from '../../app-error';
-import { recordAuditEvent } from '../../audit/audit-log';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { hashToken } from '../../encryption/tokens';
-import { notifyInviteRecipients, notifyMembershipChanged, notifyTeamUpdated } from '../events';
-import { lockTeam } from '../membership';
-import { invites, teamMembers, teams } from '../tables';
-import { getTeam } from '../teams';
+import { invites, teams } from '../tables';
 import { matchPendingInvites } from './pending-invites';
 
 interface AddressedInvite {
@@ -18,13 +14,7 @@ interface AddressedInvite {
   invite: ReceivedInvite;
 }
 
-interface InviteAnswer {
-  userId: string;
-  inviteId: string;
-  state: 'accepted' | 'declined';
-}
-
-async function listPendingInvites(
+export async function listPendingInvites(
   executor: Executor,
   condition: SQL,
   now: Date,
@@ -49,7 +39,10 @@ async function listPendingInvites(
   }));
 }
 
-function requireRecipient(match: AddressedInvite | undefined, email: string): ReceivedInvite {
+export function requireRecipient(
+  match: AddressedInvite | undefined,
+  email: string,
+): ReceivedInvite {
   if (!match) throw new AppError('invite_invalid', 'invite is unknown, used, revoked or expired');
   if (match.email !== email)
     throw new AppError('invite_email_mismatch', "invite is not for the caller's e-mail address");
@@ -81,56 +74,4 @@ export async function listReceivedInvites(
   const { email } = await getAccount(database, userId);
   const matches = await listPendingInvites(database, eq(invites.email, email), clock.now());
   return matches.map(match => match.invite);
-}
-
-/** Ends the invite and returns its team's id. Of concurrent answers and revocations, one wins. */
-async function consumeInvite(
-  transaction: Executor,
-  { userId, inviteId, state }: InviteAnswer,
-  now: Date,
-): Promise<string> {
-  const { email } = await lockAccount(transaction, userId);
-  const [match] = await listPendingInvites(transaction, eq(invites.id, inviteId), now);
-  const { teamId } = requireRecipient(match, email);
-  await lockTeam(transaction, teamId);
-  const { rowCount } = await transaction
-    .update(invites)
-    .set({ state })
-    .where(and(eq(invites.id, inviteId), eq(invites.state, 'pending')));
-  if (rowCount === 0) throw new AppError('invite_invalid', `invite ${inviteId} is not pending`);
-  await notifyInviteRecipients(transaction, [email]);
-  await recordAuditEvent(transaction, {
-    action: `invite.${state}`,
-    actorId: userId,
-    subjectId: inviteId,
-    teamId,
-    createdAt: now,
-  });
-  return teamId;
-}
-
-export function acceptInvite(
-  { database, clock }: ServerContext,
-  userId: string,
-  inviteId: string,
-): Promise<Team> {
-  return database.transaction(async transaction => {
-    const now = clock.now();
-    const teamId = await consumeInvite(transaction, { userId, inviteId, state: 'accepted' }, now);
-    await transaction.insert(teamMembers).values({ teamId, userId, role: 'member', joinedAt: now });
-    await notifyMembershipChanged(transaction, teamId);
-    return getTeam(transaction, userId, teamId);
-  });
-}
-
-export async function declineInvite(
-  { database, clock }: ServerContext,
-  userId: string,
-  inviteId: string,
-): Promise<void> {
-  await database.transaction(async transaction => {
-    const now = clock.now();
-    const teamId = await consumeInvite(transaction, { userId, inviteId, state: 'declined' }, now);
-    await notifyTeamUpdated(transaction, teamId);
-  });
 }

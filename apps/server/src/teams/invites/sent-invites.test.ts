@@ -1,9 +1,5 @@
 import { DAY_MS } from '@wardroom/contracts/common';
-import {
-  getTeamEndpoint,
-  MAX_INVITES_PER_DAY,
-  revokeInviteEndpoint,
-} from '@wardroom/contracts/teams';
+import { getTeamEndpoint, INVITES_PER_DAY, revokeInviteEndpoint } from '@wardroom/contracts/teams';
 import { describe, expect, it, vi } from 'vitest';
 import { createInvite, createTeamWithRoles } from '../../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../../test/server/test-server';
@@ -97,7 +93,7 @@ describe('inviting', () => {
   it('rejects only the 51st of 51 concurrent invites', async () => {
     const { team, owner } = await createTeamWithRoles(server);
 
-    const results = await createConcurrentInvites(team, owner, MAX_INVITES_PER_DAY + 1);
+    const results = await createConcurrentInvites(team, owner, INVITES_PER_DAY + 1);
 
     expect(results.filter(result => result.reason)).toMatchObject([
       { reason: { code: 'invite_limit_reached' } },
@@ -106,7 +102,7 @@ describe('inviting', () => {
 
   it('resets the limit on the next day', async () => {
     const { team, owner } = await createTeamWithRoles(server);
-    await createConcurrentInvites(team, owner, MAX_INVITES_PER_DAY);
+    await createConcurrentInvites(team, owner, INVITES_PER_DAY);
 
     server.clock.advanceTime(DAY_MS);
 

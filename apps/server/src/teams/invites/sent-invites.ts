@@ -1,7 +1,7 @@
 import { DAY_MS } from '@wardroom/contracts/common';
 import {
   INVITE_LIFETIME_MS,
-  MAX_INVITES_PER_DAY,
+  INVITES_PER_DAY,
   TEAM_MANAGER_ROLES,
   type TeamInvite,
 } from '@wardroom/contracts/teams';
@@ -15,8 +15,8 @@ import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { getFirstRow } from '../../database/rows';
 import { generateToken, hashToken } from '../../encryption/tokens';
-import type { Mail } from '../../mail/mailer';
-import { enforceRateLimit, refundRateLimit } from '../../rate-limits/rate-limits';
+import { sendRateLimitedMail } from '../../mail/rate-limited-mail';
+import type { RateLimit } from '../../rate-limits/rate-limits';
 import { notifyInviteRecipients, notifyTeamUpdated } from '../events';
 import { lockTeam, requireTeamRole } from '../membership';
 import { invites, teamMembers } from '../tables';
@@ -44,22 +44,13 @@ async function validateInvite(
     throw new AppError('already_team_member', `email belongs to a member of team ${teamId}`);
 }
 
-/** Counts against the inviter's daily limit, unless the mail server refuses the message. */
-async function sendInviteMail(
-  { database, clock, mailer, logger }: ServerContext,
-  inviterId: string,
-  mail: Mail,
-): Promise<void> {
-  const now = clock.now();
-  const limit = { key: `invites:${inviterId}`, maxCount: MAX_INVITES_PER_DAY, windowMs: DAY_MS };
-  await enforceRateLimit(database, limit, now, 'invite_limit_reached');
-  try {
-    await mailer.sendMail(mail);
-  } catch (error) {
-    logger.error({ error }, 'invite mail failed');
-    await refundRateLimit(database, limit, now);
-    throw new AppError('mail_unavailable', 'the mail server did not accept the invite');
-  }
+function getInviteLimit(inviterId: string): RateLimit {
+  return {
+    key: `invites:${inviterId}`,
+    maxCount: INVITES_PER_DAY,
+    windowMs: DAY_MS,
+    errorCode: 'invite_limit_reached',
+  };
 }
 
 function storeInvite(
@@ -107,7 +98,7 @@ export async function createInvite(
     inviterName: inviter.displayName,
     url: `${config.PUBLIC_URL}/invites/${token}`,
   });
-  await sendInviteMail(context, inviter.id, mail);
+  await sendRateLimitedMail(context, getInviteLimit(inviter.id), mail);
   // Stored last, so that a failed mail leaves the earlier invite valid.
   return storeInvite(context, fields, token);
 }
