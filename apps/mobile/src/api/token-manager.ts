@@ -43,6 +43,10 @@ export class TokenManager {
     return this.tokens.accessToken;
   }
 
+  getRefreshToken(): string | undefined {
+    return this.tokens?.refreshToken;
+  }
+
   /** Does nothing when `rejectedAccessToken` has already been replaced. */
   async refreshTokens(rejectedAccessToken: string): Promise<void> {
     if (this.tokens?.accessToken !== rejectedAccessToken) return;

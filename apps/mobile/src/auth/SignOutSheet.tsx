@@ -4,7 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsentMessageCount } from '../chat/use-unsent-count';
-import { useSignOut } from './use-sign-out';
+import { useServices } from '../services/context';
 
 interface SignOutSheetProps {
   isOpen: boolean;
@@ -13,19 +13,19 @@ interface SignOutSheetProps {
 
 export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation();
-  const signOut = useSignOut();
+  const { session } = useServices();
   const unsentCount = useUnsentMessageCount();
   return (
     <ConfirmSheet
       isOpen={isOpen}
       isDestructive={unsentCount > 0}
-      isLoading={signOut.isPending}
+
       icon={LogOut}
       title={t('auth.signOut.title')}
       message={t('auth.signOut.message')}
       confirmLabel={t('auth.signOut.action')}
       cancelLabel={t('common.cancel')}
-      onConfirm={signOut.mutate}
+      onConfirm={() => void session.signOut()}
       onClose={onClose}
     >
       {unsentCount > 0 && (

@@ -2,10 +2,12 @@ import type { Database } from '@nozbe/watermelondb';
 import type { QueryClient } from '@tanstack/react-query';
 import { accountSchema, type Account } from '@wardroom/contracts/account';
 import type { SignInResult } from '@wardroom/contracts/auth';
+import type { SendRequest } from '../api/http';
 import type { TokenManager } from '../api/token-manager';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 import type { Capabilities } from '../native/capabilities';
 import { createStore, type ReadonlyStore } from '../state/store';
+import { revokeAuthSession } from './revoke-auth-session';
 
 type SignOutReason = 'revoked' | 'accountDeleted';
 
@@ -24,12 +26,15 @@ export interface Session {
   saveAccount: (account: Account) => Promise<void>;
   /** Removes everything that the user left on this device. It does not call the server. */
   endSession: (reason?: SignOutReason) => Promise<void>;
+  /** Ends the session, then revokes the auth session on the server in the background. */
+  signOut: () => Promise<void>;
 }
 
 interface SessionDependencies {
   capabilities: Capabilities;
   database: Database;
   queryClient: QueryClient;
+  sendRequest: SendRequest;
   tokens: TokenManager;
 }
 
@@ -44,6 +49,7 @@ export function createSession({
   capabilities,
   database,
   queryClient,
+  sendRequest,
   tokens,
 }: SessionDependencies): Session {
   const state = createStore<SessionState>({ status: 'loading' });
@@ -87,6 +93,11 @@ export function createSession({
   return {
     state,
     endSession,
+    async signOut() {
+      const refreshToken = tokens.getRefreshToken();
+      await endSession();
+      if (refreshToken) void revokeAuthSession(capabilities, sendRequest, refreshToken);
+    },
     restoreSession: () =>
       enqueueTransition(async () => {
         const account = await readPreference(database, OWNER);

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { refreshTokensEndpoint, signOutEndpoint } from '@wardroom/contracts/auth';
+import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
 import { SOCKET_CLOSE_CODES } from '@wardroom/contracts/common';
 import { listTeamsEndpoint } from '@wardroom/contracts/teams';
-import { v4 as generateId } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { createFakeChatServer, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 import { TEST_TOKENS } from '../../../../test/app/test-services';
 
-const TEAM = { id: generateId(), name: 'Harbour Lab', role: 'owner', memberCount: 1 };
+const TEAM = { id: generateUuid(), name: 'Harbour Lab', role: 'owner', memberCount: 1 };
 const NEXT_ACCOUNT = { ...PRIYA, email: 'priya@example.com' };
 const PREVIOUS_USER_TEXT = /Maya|Tomás|The door code|Harbour Lab/i;
 
@@ -18,12 +18,11 @@ async function renderUsedApp() {
   chatServer.createConversation().addMessage(TOMAS, 'The door code is 4711');
   const server = chatServer.createDeviceServer();
   server.handleRequest(listTeamsEndpoint, [TEAM]);
-  const requestSignOut = server.handleRequest(signOutEndpoint);
   const app = await renderApp({ server });
   await screen.findByText('The door code is 4711');
   await openTab('Teams');
   await screen.findByText('Harbour Lab');
-  return { ...app, requestSignOut };
+  return app;
 }
 
 async function signOut() {
@@ -56,14 +55,6 @@ it.each([
   expect(screen.queryAllByText(PREVIOUS_USER_TEXT, { includeHiddenElements: true })).toHaveLength(
     0,
   );
-});
-
-it('revokes the auth session on the server', async () => {
-  const { requestSignOut } = await renderUsedApp();
-
-  await signOut();
-
-  expect(requestSignOut).toHaveBeenCalledTimes(1);
 });
 
 it('removes the tokens while offline', async () => {

@@ -27,7 +27,7 @@ export function createServices(serverUrl: string, capabilities: Capabilities): S
   const tokens = new TokenManager(capabilities.keychain, sendRequest);
   const api = createApiClient(sendRequest, tokens);
   const socket = new SocketClient(serverUrl, tokens, capabilities);
-  const session = createSession({ capabilities, database, queryClient, tokens });
+  const session = createSession({ capabilities, database, queryClient, sendRequest, tokens });
 
   session.state.subscribe(({ status }) => (status === 'signedIn' ? socket.start() : socket.stop()));
   return { serverUrl, capabilities, database, queryClient, api, socket, session };

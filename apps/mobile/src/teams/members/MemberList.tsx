@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { Column, SectionHeader, spacing } from '@wardroom/design';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MemberRow, type Member } from './MemberRow';
+
+interface MemberListProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  members: Member[];
+  header: ReactNode;
+  footer: ReactNode;
+  onSelectMember: (memberId: string) => void;
+}
+
+/** The scrolling body of Team detail and Group info. */
+export function MemberList({
+  members,
+  header,
+  footer,
+  refreshControl,
+  onSelectMember,
+}: MemberListProps): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+
+  return (
+    <FlashList
+      data={members}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => (
+        <MemberRow
+          member={item}
+          isFirst={index === 0}
+          isLast={index === members.length - 1}
+          onPress={() => onSelectMember(item.id)}
+        />
+      )}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.header}>
+          {header}
+          <SectionHeader title={t('members.title')} />
+        </Column>
+      }
+      ListFooterComponent={
+        <Column gap="md" style={styles.footer}>
+          {footer}
+        </Column>
+      }
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      // Anchoring would scroll a header that grows out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
+});
