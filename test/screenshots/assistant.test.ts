@@ -23,6 +23,13 @@ sudo systemctl restart render-worker.service --no-block
 
 See [the runbook](https://example.com/runbook) if it`;
 
+const TABLE_REPLY = ` fails.
+
+| Computer | vCPUs | Use |
+| --- | --- | --- |
+| **render-01** | 16 | Overnight renders and the weekly export |
+| build-02 | 8 | Builds |`;
+
 async function captureWithText(phone, text, state) {
   await expect(phone.getText(text).first()).toBeVisible();
   await captureScreen(phone, `assistant-${state}`);
@@ -79,6 +86,8 @@ test('captures a reply in progress and its failures', async ({ openPhone }) => {
   await phone.app.getByLabel(/^Sent at/).waitFor();
   await sendReplyEvent({ type: 'ai.delta', text: MARKDOWN_REPLY });
   await captureWithText(phone, 'the runbook', 'streaming');
+  await sendReplyEvent({ type: 'ai.delta', text: TABLE_REPLY });
+  await captureWithText(phone, 'build-02', 'table');
 });
 
 test('captures the daily limit and a server without a model', async ({ openPhone }) => {

@@ -8,7 +8,7 @@ import { AssistantClient } from './assistant-client';
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-const QUESTION = { clientId: 'question', body: 'Hi' };
+const QUESTION = 'Hi';
 
 async function startClient() {
   const assistant = createFakeAssistant();
@@ -69,6 +69,30 @@ it('rejects a question whose ack times out', async () => {
   expect(await errorCode).toBe('network_error');
 });
 
+it.each([
+  ['reuses the clientId for the same question', QUESTION, 1],
+  ['generates a clientId for another question', 'Bye', 2],
+])('%s after a lost ack', async (_title, body, expectedCount) => {
+  const { client, server, setOnline, listQuestions } = await startClient();
+  server.handleEvent('ai.ask', () => setOnline(false));
+  await expect(client.askQuestion(QUESTION)).rejects.toThrow();
+  await setOnline(true);
+
+  await expect(client.askQuestion(body)).rejects.toThrow();
+
+  expect(new Set(listQuestions().map(({ clientId }) => clientId)).size).toBe(expectedCount);
+});
+
+it('gives a new clientId to a repetition of an acked question', async () => {
+  const { client, finishReply, listQuestions } = await startReply();
+  finishReply('Half');
+
+  await client.askQuestion(QUESTION);
+
+  const [firstQuestion, secondQuestion] = listQuestions();
+  expect(secondQuestion.clientId).not.toBe(firstQuestion.clientId);
+});
+
 it('resumes a reply after reconnecting, without repeating its text', async () => {
   const { client, sendReplyEvent, setOnline } = await startReply();
   await setOnline(false);
@@ -90,9 +114,10 @@ it('completes a reply that finished while the socket was down', async () => {
 });
 
 it('forgets the exchange when another device clears the history', async () => {
-  const { client, receivedChanges } = await startReply();
+  const { client, receivedChanges, listQuestions } = await startReply();
+  const [{ clientId }] = listQuestions();
 
-  receivedChanges.setValue({ messages: [{ clientId: QUESTION.clientId, state: 'hidden' }] });
+  receivedChanges.setValue({ messages: [{ clientId, state: 'hidden' }] });
 
   expect(client.exchange.getValue()).toBeNull();
 });

@@ -6,6 +6,7 @@ import {
 import { messageAckEvent, type MessageAckEvent } from '@wardroom/contracts/chat';
 import { errorEvent, type EventSchema, type SocketEvent } from '@wardroom/contracts/common';
 import { isErrorCode } from '@wardroom/contracts/errors';
+import { v4 as generateUuid } from 'uuid';
 import { ApiError, type ApiErrorCode } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { ReceivedChanges } from '../chat/engine/context';
@@ -27,6 +28,8 @@ export class AssistantClient {
   /** The deltas since the last ack. A resumed stream starts from the beginning. */
   private receivedText = '';
   private pendingAck: PendingAck | undefined;
+  /** The server may have stored it, so asking it again must reuse its `clientId`. */
+  private unackedQuestion: Question | undefined;
 
   constructor(
     private readonly socket: SocketClient,
@@ -54,8 +57,10 @@ export class AssistantClient {
   }
 
   /** Resolves once the server has stored the question. Rejects with an `ApiError`. */
-  askQuestion(question: Question): Promise<void> {
+  askQuestion(body: string, clientId = this.chooseClientId(body)): Promise<void> {
+    const question = { body, clientId };
     if (!this.sendQuestion(question)) return Promise.reject(new ApiError('network_error'));
+    this.unackedQuestion = question;
     this.replyText.setValue('');
     this.exchange.setValue({ question, askedAtMs: Date.now(), status: 'sending' });
     return new Promise((resolve, reject) => {
@@ -66,6 +71,10 @@ export class AssistantClient {
 
   stopReply(): void {
     this.socket.sendEvent({ type: 'ai.stop' });
+  }
+
+  private chooseClientId(body: string): string {
+    return this.unackedQuestion?.body === body ? this.unackedQuestion.clientId : generateUuid();
   }
 
   private sendQuestion({ clientId, body }: Question): boolean {
@@ -83,6 +92,7 @@ export class AssistantClient {
   }
 
   private handleAck({ createdAt }: MessageAckEvent): void {
+    this.unackedQuestion = undefined;
     this.receivedText = '';
     this.updateExchange({ status: 'streaming', askedAtMs: Date.parse(createdAt) });
     this.takePendingAck()?.resolve();

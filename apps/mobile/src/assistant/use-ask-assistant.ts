@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { v4 as createUuid } from 'uuid';
 import { useAccount } from '../account/use-account';
 import { hasErrorCode } from '../api/api-error';
 import { useAssistantClient } from './use-assistant-client';
@@ -18,16 +17,16 @@ export function useAskAssistant(): AssistantAsking {
   const { hasAiConsent } = useAccount();
   const [consentRequest, setConsentRequest] = useState<{ resolve: (isGranted: boolean) => void }>();
 
-  async function askAfterConsent(body: string, clientId: string): Promise<boolean> {
+  async function askAfterConsent(body: string, clientId?: string): Promise<boolean> {
     const isGranted = await new Promise<boolean>(resolve => setConsentRequest({ resolve }));
-    if (isGranted) await client.askQuestion({ body, clientId });
+    if (isGranted) await client.askQuestion(body, clientId);
     return isGranted;
   }
 
-  async function askAssistant(body: string, clientId = createUuid()): Promise<boolean> {
+  async function askAssistant(body: string, clientId?: string): Promise<boolean> {
     if (!hasAiConsent) return askAfterConsent(body, clientId);
     try {
-      await client.askQuestion({ body, clientId });
+      await client.askQuestion(body, clientId);
       return true;
     } catch (error) {
       // The user has withdrawn consent on another device.

@@ -21,6 +21,14 @@ export function isEmptyDraft({ text, attachment }: Draft): boolean {
   return text.trim() === '' && attachment === null;
 }
 
+/** Puts a draft that could not be sent before whatever the user has typed since. */
+export function mergeDrafts(unsentDraft: Draft, currentDraft = EMPTY_DRAFT): Draft {
+  return {
+    text: [unsentDraft.text, currentDraft.text].filter(Boolean).join('\n'),
+    attachment: currentDraft.attachment ?? unsentDraft.attachment,
+  };
+}
+
 export function readDrafts(database: Database): Promise<DraftsByKey> {
   return readPreference(database, DRAFTS);
 }

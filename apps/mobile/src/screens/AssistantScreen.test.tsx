@@ -112,6 +112,35 @@ describe('replies', () => {
   });
 });
 
+describe('a question whose ack is lost', () => {
+  async function sendUnackedQuestion() {
+    const app = await openAssistant();
+    app.server.handleEvent('ai.ask', jest.fn());
+    await app.sendQuestion('Hello');
+    return app;
+  }
+
+  it('returns to the composer before the text typed since', async () => {
+    const { server } = await sendUnackedQuestion();
+    fireEvent.changeText(screen.getByPlaceholderText('Ask anything'), 'And more');
+
+    await act(async () => server.closeSockets());
+
+    expect(await screen.findByDisplayValue('Hello\nAnd more')).toBeOnTheScreen();
+  });
+
+  it('returns to the draft after the user has left the screen', async () => {
+    const { server, pressButton } = await sendUnackedQuestion();
+    await pressButton('Back');
+    await act(async () => server.closeSockets());
+    await screen.findByText(/^Can’t reach/);
+
+    await pressButton(/^Assistant/);
+
+    expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen();
+  });
+});
+
 describe('consent', () => {
   it('sends the question once the user agrees', async () => {
     const { server, sendQuestion, pressButton, listQuestions } = await openAssistant({

@@ -1,6 +1,7 @@
 import { createThemedStyles, Divider, Row, spacing, Text } from '@wardroom/design';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MarkdownTable } from './MarkdownTable';
 import { CodeBlock, MarkdownSpan } from './MarkdownText';
 import { parseMarkdown, type Block } from './parse-markdown';
 
@@ -49,13 +50,13 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
 });
 
 function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }): ReactElement {
-  const { kind, spans } = block;
-  if (kind === 'rule') return <Divider />;
-  if (kind === 'code') return <CodeBlock code={spans.map(span => span.text).join('')} />;
-  const isHeading = kind === 'heading';
+  if (block.kind === 'rule') return <Divider />;
+  if (block.kind === 'code') return <CodeBlock code={block.code} />;
+  if (block.kind === 'table') return <MarkdownTable rows={block.rows} />;
+  const isHeading = block.kind === 'heading';
   return (
     <Text role={isHeading ? 'heading' : undefined} variant={isHeading ? 'heading' : 'message'}>
-      {spans.map((span, index) => (
+      {block.spans.map((span, index) => (
         <MarkdownSpan key={index} {...span} />
       ))}
       {trailing}

@@ -1,6 +1,8 @@
 import { parseMarkdown } from './parse-markdown';
 import { getPlainText } from './plain-text';
 
+const TABLE = '| Name | vCPUs |\n| --- | --- |\n| **render** | 8 |';
+
 const getSpans = markdown => parseMarkdown(markdown).flatMap(block => block.spans);
 
 describe('parseMarkdown', () => {
@@ -35,8 +37,15 @@ describe('parseMarkdown', () => {
   });
 
   it('shows a code block whose fence has not closed yet', () => {
-    expect(parseMarkdown('```sh\nls -l')).toMatchObject([
-      { kind: 'code', spans: [{ text: 'ls -l' }] },
+    expect(parseMarkdown('```sh\nls -l')).toMatchObject([{ kind: 'code', code: 'ls -l' }]);
+  });
+
+  it('splits a table into rows of styled cells', () => {
+    const [{ rows }] = parseMarkdown(TABLE);
+
+    expect(rows).toEqual([
+      [[{ text: 'Name' }], [{ text: 'vCPUs' }]],
+      [[{ text: 'render', isBold: true }], [{ text: '8' }]],
     ]);
   });
 });
@@ -46,6 +55,10 @@ describe('getPlainText', () => {
     const body = '# Plan\nDo **this**:\n- one\n- two';
 
     expect(getPlainText({ senderId: null, body })).toBe('Plan\n\nDo this:\n• one\n• two');
+  });
+
+  it("separates a table's cells with tabs", () => {
+    expect(getPlainText({ senderId: null, body: TABLE })).toBe('Name\tvCPUs\nrender\t8');
   });
 
   it("keeps the user's text as written", () => {

@@ -10,14 +10,25 @@ export interface Span {
   url?: string;
 }
 
-export interface Block {
-  kind: 'paragraph' | 'heading' | 'code' | 'rule';
-  spans: Span[];
+export type TableCell = Span[];
+
+type BlockContent =
+  | { kind: 'paragraph' | 'heading'; spans: Span[] }
+  | { kind: 'code'; code: string }
+  /** The first row is the header. */
+  | { kind: 'table'; rows: TableCell[][] }
+  | { kind: 'rule' };
+
+export type Block = BlockContent & {
   /** The number of lists that the block is inside. */
   listDepth: number;
   /** The bullet or number, on the first block of a list item. */
   marker?: string;
   isQuoted?: boolean;
+};
+
+export function joinSpans(spans: Span[]): string {
+  return spans.map(span => span.text).join('');
 }
 
 /** Flattens basic Markdown into blocks. An image becomes its description, and HTML stays text. */
@@ -41,11 +52,11 @@ function parseBlocks(tokens: Token[], listDepth: number): Block[] {
       case 'html':
         return { kind: 'paragraph', spans: [{ text: token.text.trim() }], listDepth };
       case 'code':
-        return { kind: 'code', spans: [{ text: token.text }], listDepth };
+        return { kind: 'code', code: token.text, listDepth };
       case 'table':
-        return { kind: 'code', spans: [{ text: token.raw.trim() }], listDepth };
+        return { kind: 'table', rows: parseTableRows(token), listDepth };
       case 'hr':
-        return { kind: 'rule', spans: [], listDepth };
+        return { kind: 'rule', listDepth };
       case 'blockquote':
         return parseBlocks(token.tokens, listDepth).map(block => ({ ...block, isQuoted: true }));
       case 'list':
@@ -62,6 +73,10 @@ function parseList({ items, start }: Tokens.List, listDepth: number): Block[] {
     const blocks = parseBlocks(item.tokens, listDepth);
     return blocks.map((block, blockIndex) => (blockIndex === 0 ? { ...block, marker } : block));
   });
+}
+
+function parseTableRows({ header, rows }: Tokens.Table): TableCell[][] {
+  return [header, ...rows].map(cells => cells.map(cell => parseSpans(cell.tokens)));
 }
 
 function parseSpans(tokens: Token[] | undefined, style: Omit<Span, 'text'> = {}): Span[] {

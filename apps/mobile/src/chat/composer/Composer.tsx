@@ -43,16 +43,16 @@ export function Composer({
   const insets = useSafeAreaInsets();
   const services = useServices();
   const showError = useShowError();
-  const [draft, updateDraft] = useDraft(draftKey);
+  const { draft, updateDraft, restoreDraft } = useDraft(draftKey);
   const characterCount = countCharacters(draft.text.trim());
 
   async function sendDraft(): Promise<void> {
     // Cleared first, so that a second tap cannot send it twice.
     updateDraft(EMPTY_DRAFT);
     try {
-      if (!(await onSend(draft))) updateDraft(draft);
+      if (!(await onSend(draft))) restoreDraft(draft);
     } catch (error) {
-      updateDraft(draft);
+      restoreDraft(draft);
       showError(error);
     }
   }

@@ -1,18 +1,30 @@
 import { useCallback, useEffect, useState } from 'react';
-import { EMPTY_DRAFT, readDrafts, writeDraft, type Draft, type DraftsByKey } from '../draft';
+import {
+  EMPTY_DRAFT,
+  mergeDrafts,
+  readDrafts,
+  writeDraft,
+  type Draft,
+  type DraftsByKey,
+} from '../draft';
 import { runInBackground, runWriter } from '../engine/context';
 import { useChatEngine } from '../use-chat-engine';
 
+interface DraftState {
+  draft: Draft;
+  updateDraft: (fields: Partial<Draft>) => void;
+  restoreDraft: (unsentDraft: Draft) => void;
+}
+
 /** Component state that is also stored, so that it survives leaving the screen and a restart. */
-export function useDraft(draftKey: string): [Draft, (fields: Partial<Draft>) => void] {
+export function useDraft(draftKey: string): DraftState {
   const engine = useChatEngine();
   const { database } = engine.services;
   const [draft, setDraft] = useState<Draft>();
 
   useEffect(() => {
-    const restoreDraft = (drafts: DraftsByKey): void =>
-      setDraft(typed => typed ?? drafts[draftKey]);
-    runInBackground(engine, readDrafts(database).then(restoreDraft));
+    const loadDraft = (drafts: DraftsByKey): void => setDraft(typed => typed ?? drafts[draftKey]);
+    runInBackground(engine, readDrafts(database).then(loadDraft));
   }, [engine, database, draftKey]);
 
   useEffect(() => {
@@ -26,5 +38,15 @@ export function useDraft(draftKey: string): [Draft, (fields: Partial<Draft>) => 
     [],
   );
 
-  return [draft ?? EMPTY_DRAFT, updateDraft];
+  function restoreDraft(unsentDraft: Draft): void {
+    setDraft(current => mergeDrafts(unsentDraft, current));
+    // The state is not saved if the user has left the screen during the send.
+    const saveDraft = async (): Promise<void> => {
+      const drafts = await readDrafts(database);
+      await writeDraft(database, draftKey, mergeDrafts(unsentDraft, drafts[draftKey]));
+    };
+    runInBackground(engine, runWriter(engine, saveDraft));
+  }
+
+  return { draft: draft ?? EMPTY_DRAFT, updateDraft, restoreDraft };
 }
