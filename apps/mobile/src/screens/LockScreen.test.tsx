@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { openTab } from '../../../../test/app/interactions';
+import { createFakeChatServer, TOMAS } from '../../../../test/app/fake-chat-server';
+import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 import { APP_LOCK_TIMEOUT_MS } from '../account/app-lock/use-app-lock';
 
@@ -12,8 +13,8 @@ async function toggleAppLock(user) {
 }
 
 /** Turns App lock on. The user then cancels every prompt. */
-async function renderWithAppLock() {
-  const app = await renderApp();
+async function renderWithAppLock(options) {
+  const app = await renderApp(options);
   await toggleAppLock(app.user);
   await screen.findByRole('switch', { name: 'App lock', checked: true });
   app.capabilities.deviceLock.authenticateUser.mockResolvedValue(false);
@@ -75,6 +76,20 @@ it('returns to the same screen after unlocking', async () => {
   await user.press(await screen.findByRole('button', { name: 'Unlock', disabled: false }));
 
   expect(await screen.findByText(PRIVATE_TEXT)).toBeOnTheScreen();
+});
+
+it('leaves a message unread in the conversation under the lock screen', async () => {
+  const chatServer = createFakeChatServer();
+  const conversation = chatServer.createConversation();
+  const { capabilities } = await renderWithAppLock({ server: chatServer.createDeviceServer() });
+  await openTab('Chats');
+  await pressButton(/^Tomás Ortega/);
+  await simulateBackground(capabilities, APP_LOCK_TIMEOUT_MS);
+
+  await act(async () => conversation.addMessage(TOMAS, 'Are you there?'));
+
+  await waitFor(() => expect(capabilities.notifications.showNotification).toHaveBeenCalled());
+  expect(capabilities.notifications.setBadgeCount).toHaveBeenLastCalledWith(1);
 });
 
 it('signs out from the lock screen', async () => {

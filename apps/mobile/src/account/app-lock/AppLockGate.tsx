@@ -6,6 +6,7 @@ import { LaunchScreen } from '../../screens/LaunchScreen';
 import { LockScreen } from '../../screens/LockScreen';
 import { APP_LOCK_ENABLED } from './preference';
 import { useAppLock } from './use-app-lock';
+import { IsAppLockedContext } from './use-is-app-locked';
 
 interface AppLockGateProps {
   children: ReactNode;
@@ -27,7 +28,7 @@ function LockableContent({ isEnabled, children }: LockableContentProps): ReactEl
   return (
     <>
       <Column isFlexible collapsable={false} aria-hidden={isContentHidden}>
-        {children}
+        <IsAppLockedContext value={isLocked}>{children}</IsAppLockedContext>
       </Column>
       {isContentHidden && (
         <View style={StyleSheet.absoluteFill}>

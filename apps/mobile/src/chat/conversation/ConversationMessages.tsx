@@ -15,7 +15,8 @@ import { MessageActions } from './MessageActions';
 import { BlockedMessagesNotice } from './MessageNotices';
 import { MessageRow } from './MessageRow';
 import { useBlockedMessages } from './use-blocked-messages';
-import { useInitialUnreadRange, useReadTracking } from './use-read-tracking';
+import { useInitialUnreadRange } from './use-initial-unread-range';
+import { useReadTracking } from './use-read-tracking';
 
 interface ConversationMessagesProps {
   conversation: LocalConversation;
