@@ -48,6 +48,13 @@ test('captures contacts that are loading, failed and empty', async ({ openPhone 
   await captureWithText(phone, 'No contacts yet', 'new-group-empty');
 });
 
+test('captures New chat offline, before contacts have loaded', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.setAirplaneMode(true);
+  await phone.getButton('New chat').click();
+  await captureWithText(phone, 'This will load as soon as you reconnect.', 'new-chat-offline');
+});
+
 test('captures Group info for an admin', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await phone.getButton(/^Launch crew/).click();

@@ -1,9 +1,8 @@
-import { ConfirmSheet } from '@wardroom/design';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateAccount } from '../account/use-update-account';
-import { getOptionalErrorMessage } from '../i18n/error-message';
+import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 
 interface AiConsentSheetProps {
   isOpen: boolean;
@@ -17,15 +16,14 @@ export function AiConsentSheet({ isOpen, onClose, onConsent }: AiConsentSheetPro
   const { t } = useTranslation();
   const updateAccount = useUpdateAccount();
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       isOpen={isOpen}
       icon={Sparkles}
       title={t('assistant.consent.title')}
       message={t('assistant.consent.message')}
       confirmLabel={t('assistant.consent.confirm')}
       cancelLabel={t('assistant.consent.cancel')}
-      isLoading={updateAccount.isPending}
-      error={getOptionalErrorMessage(updateAccount.error)}
+      mutation={updateAccount}
       onConfirm={() =>
         updateAccount.mutate({ hasAiConsent: true }, { onSuccess: () => onConsent() })
       }

@@ -1,9 +1,9 @@
-import { ConfirmSheet, IconButton } from '@wardroom/design';
+import { IconButton } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalConversation } from '../chat/local-conversation';
-import { getOptionalErrorMessage } from '../i18n/error-message';
+import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 import { useClearHistory } from './use-clear-history';
 
 interface ClearHistoryButtonProps {
@@ -15,27 +15,21 @@ export function ClearHistoryButton({ conversation }: ClearHistoryButtonProps): R
   const mutation = useClearHistory(conversation.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const label = t('assistant.clearHistory.action');
-
-  function closeSheet(): void {
-    mutation.reset();
-    setIsConfirming(false);
-  }
+  const closeSheet = (): void => setIsConfirming(false);
 
   return (
     <>
       {conversation.lastMessage && (
         <IconButton icon={Trash} label={label} onPress={() => setIsConfirming(true)} />
       )}
-      <ConfirmSheet
+      <ConfirmMutationSheet
         isOpen={isConfirming}
         isDestructive
         icon={Trash}
         title={t('assistant.clearHistory.title')}
         message={t('assistant.clearHistory.message')}
         confirmLabel={label}
-        cancelLabel={t('common.cancel')}
-        isLoading={mutation.isPending}
-        error={getOptionalErrorMessage(mutation.error)}
+        mutation={mutation}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
         onClose={closeSheet}
       />

@@ -6,7 +6,7 @@ import { useServices } from '../services/context';
 import { createFileQuery, getFileQueryKey } from './attachment-cache';
 import type { AttachmentSource } from './attachment-paths';
 
-export interface AttachmentUri {
+interface AttachmentUri {
   uri: string | undefined;
   status: 'loading' | 'ready' | 'offline' | 'failed';
   /** True when `status` is `failed` because the file was deleted, so a retry cannot help. */

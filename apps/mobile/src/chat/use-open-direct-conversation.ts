@@ -23,8 +23,11 @@ export function useOpenDirectConversation(
       await sync.syncConversation(id);
       return id;
     },
-    onSuccess: conversationId =>
-      navigation.dispatch(StackActions[stackAction]('Conversation', { conversationId })),
+    onSuccess(conversationId) {
+      // The user may have gone back during the request, or an earlier tap may have opened it.
+      if (!navigation.isFocused()) return;
+      navigation.dispatch(StackActions[stackAction]('Conversation', { conversationId }));
+    },
     onError: useShowError(),
   });
 }

@@ -1,9 +1,9 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { Column, ListRow, Sheet } from '@wardroom/design';
+import { Column, ListRow, Sheet, type MenuItem } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLastValue } from '../shell/use-last-value';
 import { BlockSheet } from './person/BlockSheet';
@@ -14,14 +14,20 @@ import { useBlockedUserIds, useUnblockUser } from './use-blocks';
 interface PersonSheetProps {
   profile: PublicProfile | null;
   onClose: () => void;
-  /** `ListRow`s to show before Report and Block. */
-  children?: ReactNode;
+  subtitle?: string;
+  /** Listed before Report and Block. A `false` entry is skipped. */
+  items?: (MenuItem | false)[];
 }
 
 type FollowUpSheet = 'block' | 'report';
 
 /** Keep it mounted after `onClose`, because its Block and Report sheets open as it closes. */
-export function PersonSheet({ profile, onClose, children }: PersonSheetProps): ReactElement | null {
+export function PersonSheet({
+  profile,
+  onClose,
+  subtitle,
+  items = [],
+}: PersonSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const blockedUserIds = useBlockedUserIds();
   const { mutate: unblockUser } = useUnblockUser();
@@ -30,43 +36,41 @@ export function PersonSheet({ profile, onClose, children }: PersonSheetProps): R
   if (!person) return null;
   const isBlocked = blockedUserIds.has(person.id);
 
-  function openFollowUpSheet(sheet: FollowUpSheet): void {
-    onClose();
-    setFollowUpSheet(sheet);
-  }
+  const blockItem: MenuItem = isBlocked
+    ? { label: t('discovery.unblock.action'), icon: UserCheck, onPress: () => unblockUser(person) }
+    : {
+        label: t('discovery.block.action'),
+        icon: Ban,
+        isDestructive: true,
+        onPress: () => setFollowUpSheet('block'),
+      };
+  const allItems: MenuItem[] = [
+    ...items.filter(item => item !== false),
+    { label: t('discovery.report.action'), icon: Flag, onPress: () => setFollowUpSheet('report') },
+    blockItem,
+  ];
 
   return (
     <>
       <Sheet isOpen={profile !== null} onClose={onClose} label={person.displayName}>
         <PersonHeading
           profile={person}
-          subtitle={isBlocked ? t('discovery.block.status') : undefined}
+          subtitle={isBlocked ? t('discovery.block.status') : subtitle}
         />
         <Column>
-          {children}
-          <ListRow
-            icon={Flag}
-            title={t('discovery.report.action')}
-            onPress={() => openFollowUpSheet('report')}
-          />
-          {isBlocked ? (
+          {allItems.map(({ label, icon, isDestructive, onPress }) => (
             <ListRow
-              icon={UserCheck}
-              title={t('discovery.unblock.action')}
+              key={label}
+              icon={icon}
+              tone={isDestructive ? 'danger' : 'muted'}
+              title={label}
+              titleColor={isDestructive ? 'danger' : 'text'}
               onPress={() => {
                 onClose();
-                unblockUser(person);
+                onPress();
               }}
             />
-          ) : (
-            <ListRow
-              icon={Ban}
-              tone="danger"
-              title={t('discovery.block.action')}
-              titleColor="danger"
-              onPress={() => openFollowUpSheet('block')}
-            />
-          )}
+          ))}
         </Column>
       </Sheet>
       <BlockSheet

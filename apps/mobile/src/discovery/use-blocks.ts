@@ -14,6 +14,7 @@ import { useShowToast } from '@wardroom/design';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { refreshQueries } from '../api/query-client';
 import type { Preference } from '../database/preferences';
 import { usePreference } from '../database/use-preference';
 import { useServices } from '../services/context';
@@ -58,7 +59,7 @@ function useFinishBlockChange(
   const showToast = useShowToast();
   const refreshRelationships = useRefreshRelationships();
   return async ({ displayName }) => {
-    void queryClient.invalidateQueries({ queryKey: discoveryQueryKeys.searches });
+    void refreshQueries(queryClient, discoveryQueryKeys.searches);
     await refreshRelationships();
     showToast(t(`discovery.${change}.done`, { name: displayName }));
   };

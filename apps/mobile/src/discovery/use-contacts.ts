@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { listContactsEndpoint } from '@wardroom/contracts/discovery';
+import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 import { discoveryQueryKeys } from './query-keys';
 
@@ -15,5 +16,5 @@ export function useContacts(): UseQueryResult<PublicProfile[]> {
 /** The returned function resolves when contacts, requests and blocks have been fetched again. */
 export function useRefreshRelationships(): () => Promise<void> {
   const { queryClient } = useServices();
-  return () => queryClient.invalidateQueries({ queryKey: discoveryQueryKeys.relationships });
+  return () => refreshQueries(queryClient, discoveryQueryKeys.relationships);
 }

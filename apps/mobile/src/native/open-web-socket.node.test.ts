@@ -7,7 +7,7 @@ function openSocket() {
   return { webSocket, listeners, socket: openWebSocket('wss://example.com/socket', listeners) };
 }
 
-test('reports the close code', () => {
+it('reports the close code', () => {
   const { webSocket, listeners } = openSocket();
 
   webSocket.onclose({ code: 4401 });
@@ -15,7 +15,7 @@ test('reports the close code', () => {
   expect(listeners.onClose).toHaveBeenCalledWith(4401);
 });
 
-test('closes again when a closed socket opens', () => {
+it('closes again when a closed socket opens', () => {
   const { webSocket, socket } = openSocket();
   socket.close();
 
@@ -24,7 +24,7 @@ test('closes again when a closed socket opens', () => {
   expect(webSocket.close).toHaveBeenCalledTimes(2);
 });
 
-test.each([
+it.each([
   ['onopen', 'onOpen'],
   ['onmessage', 'onMessage'],
   ['onclose', 'onClose'],

@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   /** A path in `Files`. */
   path: string;
   /** The file name that the receiving app sees. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Receipt } from '@wardroom/contracts/receipts';
-import { ConfirmSheet, useShowToast } from '@wardroom/design';
+import { useShowToast } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../i18n/error-message';
+import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 import { useDeleteReceipt } from './use-delete-receipt';
 
 interface DeleteReceiptSheetProps {
@@ -29,7 +29,7 @@ export function DeleteReceiptSheet({
   });
 
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       isOpen={isOpen}
       isDestructive
       icon={Trash}
@@ -40,14 +40,9 @@ export function DeleteReceiptSheet({
       }
       message={t('receipts.deletion.message')}
       confirmLabel={t('receipts.deletion.action')}
-      cancelLabel={t('common.cancel')}
-      isLoading={deleteReceipt.isPending}
-      error={getOptionalErrorMessage(deleteReceipt.error)}
+      mutation={deleteReceipt}
       onConfirm={deleteReceipt.mutate}
-      onClose={() => {
-        deleteReceipt.reset();
-        onClose();
-      }}
+      onClose={onClose}
     />
   );
 }

@@ -25,9 +25,9 @@ export function AddGroupMembersScreen({
     defaultValues: { members: [] },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'members' });
-  const addition = useAddGroupMembers(conversationId);
+  const addMembers = useAddGroupMembers(conversationId);
   const submitForm = form.handleSubmit(({ members }) =>
-    addition.mutate(members, { onSuccess: () => navigation.goBack() }),
+    addMembers.mutate(members, { onSuccess: () => navigation.goBack() }),
   );
   if (!group) return <ConversationFallback conversationId={conversationId} />;
 
@@ -40,13 +40,13 @@ export function AddGroupMembersScreen({
         excludedIds={group.members.map(({ id }) => id)}
         maxCount={GROUP_MAX_MEMBER_COUNT - group.members.length}
         error={
-          fieldState.error ? t('groups.picker.required') : getOptionalErrorMessage(addition.error)
+          fieldState.error ? t('groups.picker.required') : getOptionalErrorMessage(addMembers.error)
         }
         header={<Text color="muted">{t('groups.add.note')}</Text>}
       >
         <Button
           label={t('groups.add.submit', { count: field.value.length })}
-          isLoading={addition.isPending}
+          isLoading={addMembers.isPending}
           onPress={() => void submitForm()}
         />
       </MemberPicker>

@@ -21,7 +21,7 @@ export function ChatsScreen(): ReactElement {
         <IconButton
           icon={Compass}
           variant="raised"
-          label={t('chat.list.discover')}
+          label={t('discovery.discover.title')}
           onPress={() => navigation.navigate('Discover')}
         />
       </SearchableTabHeader>

@@ -15,13 +15,13 @@ import { useCreateTeam } from '../teams/use-create-team';
 export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'>): ReactElement {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(newTeamSchema), defaultValues: { name: '' } });
-  const creation = useCreateTeam();
+  const createTeam = useCreateTeam();
   const submitForm = form.handleSubmit(team => {
-    if (!creation.isPending) creation.mutate(team);
+    if (!createTeam.isPending) createTeam.mutate(team);
   });
 
   const next = route.params?.next;
-  const teamId = creation.data?.id;
+  const teamId = createTeam.data?.id;
   useEffect(() => {
     if (!teamId) return;
     if (next === 'back') return navigation.goBack();
@@ -40,8 +40,8 @@ export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'
           name="name"
           label={t('teams.create.name')}
           hint={t('teams.create.hint')}
-          invalidMessage={t('teams.create.invalidName', TEAM_NAME_LENGTH)}
-          error={getOptionalErrorMessage(creation.error)}
+          invalidMessage={t('common.invalidName', TEAM_NAME_LENGTH)}
+          error={getOptionalErrorMessage(createTeam.error)}
           autoFocus
           autoCapitalize="words"
           autoComplete="off"
@@ -52,11 +52,11 @@ export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'
       <ScreenFooter>
         <Button
           label={t('teams.create.title')}
-          isLoading={creation.isPending}
+          isLoading={createTeam.isPending}
           onPress={() => void submitForm()}
         />
       </ScreenFooter>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !creation.isSuccess} />
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !createTeam.isSuccess} />
     </Screen>
   );
 }

@@ -12,14 +12,14 @@ import {
   sendChatRequestEndpoint,
   unblockUserEndpoint,
 } from '@wardroom/contracts/discovery';
-import { v4 as generateId } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { createFakeChatServer, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
 const NO_REQUESTS = { incoming: [], outgoing: [] };
 const REQUEST = {
-  id: generateId(),
+  id: generateUuid(),
   peer: TOMAS,
   note: 'We met on Tuesday',
   createdAt: new Date().toISOString(),

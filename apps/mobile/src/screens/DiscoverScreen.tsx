@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { ListRow, Screen, SearchField } from '@wardroom/design';
+import { Screen, SearchField } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscoverResults } from '../discovery/discover/DiscoverResults';
@@ -39,19 +39,11 @@ export function DiscoverScreen(): ReactElement {
         getPersonAction={getPersonAction}
         onSelectPerson={setSelectedProfile}
       />
-      <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)}>
-        {selectedAction && (
-          <ListRow
-            icon={selectedAction.icon}
-            tone="accent"
-            title={selectedAction.label}
-            onPress={() => {
-              setSelectedProfile(null);
-              selectedAction.onPress();
-            }}
-          />
-        )}
-      </PersonSheet>
+      <PersonSheet
+        profile={selectedProfile}
+        items={selectedAction ? [selectedAction] : []}
+        onClose={() => setSelectedProfile(null)}
+      />
       <SendRequestSheet profile={recipient} onClose={() => setRecipient(null)} />
     </Screen>
   );

@@ -45,7 +45,7 @@ export function InviteMemberScreen({
         <FormTextField
           control={form.control}
           name="email"
-          label={t('teams.invite.email')}
+          label={t('auth.email.label')}
           placeholder={t('teams.invite.placeholder')}
           hint={t('teams.invite.hint', { dayCount: INVITE_LIFETIME_DAYS })}
           invalidMessage={t('teams.invite.invalidEmail')}

@@ -20,12 +20,12 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
     defaultValues: { name: '', members: [] },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'members' });
-  const creation = useCreateGroup();
+  const createGroup = useCreateGroup();
   const submitForm = form.handleSubmit(({ name, members }) =>
-    creation.mutate({ name, memberIds: members }),
+    createGroup.mutate({ name, memberIds: members }),
   );
 
-  const conversationId = creation.data?.id;
+  const conversationId = createGroup.data?.id;
   useEffect(() => {
     if (conversationId) navigation.replace('Conversation', { conversationId });
   }, [navigation, conversationId]);
@@ -38,7 +38,9 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
         onChangeMembers={field.onChange}
         maxCount={GROUP_MAX_MEMBER_COUNT - 1}
         error={
-          fieldState.error ? t('groups.picker.required') : getOptionalErrorMessage(creation.error)
+          fieldState.error
+            ? t('groups.picker.required')
+            : getOptionalErrorMessage(createGroup.error)
         }
         header={
           <FormTextField
@@ -46,7 +48,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
             name="name"
             label={t('groups.name.label')}
             placeholder={t('groups.name.placeholder')}
-            invalidMessage={t('groups.name.invalid', GROUP_NAME_LENGTH)}
+            invalidMessage={t('common.invalidName', GROUP_NAME_LENGTH)}
             autoComplete="off"
             returnKeyType="done"
           />
@@ -54,11 +56,11 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
       >
         <Button
           label={t('groups.create')}
-          isLoading={creation.isPending}
+          isLoading={createGroup.isPending}
           onPress={() => void submitForm()}
         />
       </MemberPicker>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !creation.isSuccess} />
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !createGroup.isSuccess} />
     </Screen>
   );
 }

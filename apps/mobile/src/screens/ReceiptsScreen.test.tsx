@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import { Settings } from 'luxon';
 import { createServerError } from '../../../../test/app/fake-server';
@@ -9,6 +9,15 @@ jest.useFakeTimers({ advanceTimers: 1, now: new Date('2024-09-15T20:00:00-07:00'
 Settings.defaultZone = 'America/Los_Angeles';
 
 const RAIL = { merchant: 'Coastline Rail', total: '100.00', category: 'travel' };
+
+/** FlashList's Jest setup measures the list as 400 by 900 points, and each row as 100 high. */
+const SCROLL_TO_ROW_100 = {
+  nativeEvent: {
+    contentOffset: { x: 0, y: 9500 },
+    contentSize: { width: 400, height: 10_400 },
+    layoutMeasurement: { width: 400, height: 900 },
+  },
+};
 
 const findSeptemberBar = total => screen.findByRole('radio', { name: `September 2024, ${total}` });
 
@@ -56,6 +65,15 @@ describe('list', () => {
 
     await waitFor(() => expect(screen.queryByText('Café Marlow')).toBeNull());
     expect(screen.getByText('Coastline Rail')).toBeOnTheScreen();
+  });
+
+  it('loads the receipts after the first 100 on scroll', async () => {
+    await openReceiptsTab([...Array(100).fill({}), { ...RAIL, date: '2024-08-31' }]);
+
+    await waitFor(() => {
+      fireEvent.scroll(screen.getAllByText('Café Marlow')[0], SCROLL_TO_ROW_100);
+      expect(screen.getByText('Coastline Rail')).toBeOnTheScreen();
+    });
   });
 
   it('adds a receipt that another device saves', async () => {

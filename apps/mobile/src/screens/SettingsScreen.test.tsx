@@ -7,7 +7,7 @@ import {
   revokeAuthSessionEndpoint,
 } from '@wardroom/contracts/auth';
 import { listTeamSuccessionsEndpoint } from '@wardroom/contracts/teams';
-import { v4 as generateId } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { createPickedFile, PHOTO_ATTACHMENT } from '../../../../test/app/attachment-fixtures';
 import { createFakeServer, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
@@ -96,7 +96,7 @@ it('withdraws AI consent', async () => {
 it('signs out another device after a confirmation', async () => {
   const { server } = await renderSettings();
   const authSession = {
-    id: generateId(),
+    id: generateUuid(),
     device: { name: 'Pixel 9', platform: 'android' },
     isCurrent: false,
     createdAt: TEST_ACCOUNT.createdAt,
@@ -145,10 +145,10 @@ describe('Export my data', () => {
 describe('Delete account', () => {
   it('names what happens to each owned team', async () => {
     const { server } = await renderSettings();
-    const successor = { id: generateId(), displayName: 'Priya Nair', avatarId: null };
+    const successor = { id: generateUuid(), displayName: 'Priya Nair', avatarId: null };
     server.handleRequest(listTeamSuccessionsEndpoint, [
-      { teamId: generateId(), teamName: 'Studio', successor },
-      { teamId: generateId(), teamName: 'Home lab', successor: null },
+      { teamId: generateUuid(), teamName: 'Studio', successor },
+      { teamId: generateUuid(), teamName: 'Home lab', successor: null },
     ]);
 
     await pressButton('Delete account');
@@ -157,16 +157,29 @@ describe('Delete account', () => {
     expect(screen.getByText('Will be deleted, as you’re its only member')).toBeOnTheScreen();
   });
 
-  it('stays signed in when the deletion fails', async () => {
-    const { server, services } = await renderSettings();
-    server.handleRequest(listTeamSuccessionsEndpoint, []);
-    server.rejectRequest(deleteAccountEndpoint, 'internal_error');
+  async function failDeletion() {
+    const app = await renderSettings();
+    app.server.handleRequest(listTeamSuccessionsEndpoint, []);
+    app.server.rejectRequest(deleteAccountEndpoint, 'internal_error');
     await pressButton('Delete account');
     await pressButton('Delete my account');
-
     await pressButton('Delete account');
+    await screen.findByText(/Something went wrong/);
+    return app;
+  }
 
-    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  it('stays signed in when the deletion fails', async () => {
+    const { services } = await failDeletion();
+
     expect(services.session.state.getValue().status).toBe('signedIn');
+  });
+
+  it('reopens the confirmation without the previous failure', async () => {
+    await failDeletion();
+    await pressButton('Cancel');
+
+    await pressButton('Delete my account');
+
+    expect(screen.queryAllByText(/Something went wrong/)).toHaveLength(0);
   });
 });

@@ -27,7 +27,11 @@ export function SettingsScreen(): ReactElement {
         <ProfileCard />
         <ListGroup title={t('account.settings.privacy')}>
           <DiscoverableRow />
-          <NavigationRow route="BlockedPeople" icon={Ban} title={t('account.settings.blocked')} />
+          <NavigationRow
+            route="BlockedPeople"
+            icon={Ban}
+            title={t('discovery.blockedPeople.title')}
+          />
           <NavigationRow
             route="Devices"
             icon={Smartphone}
@@ -46,7 +50,7 @@ export function SettingsScreen(): ReactElement {
             route="NotificationSettings"
             icon={Bell}
             tone="warning"
-            title={t('account.settings.notifications')}
+            title={t('chat.notifications.title')}
           />
           <AppLockRow />
           <AiConsentRow />

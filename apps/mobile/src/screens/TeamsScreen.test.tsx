@@ -15,17 +15,17 @@ import {
   revokeInviteEndpoint,
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
-import { v4 as generateId } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
-import { createFakeServer } from '../../../../test/app/fake-server';
+import { createFakeServer, createServerError } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
-const TEAM_ID = generateId();
+const TEAM_ID = generateUuid();
 const EXPIRES_AT = '2100-01-01T00:00:00.000Z';
-const SENT_INVITE = { id: generateId(), email: 'jonas@example.com', expiresAt: EXPIRES_AT };
+const SENT_INVITE = { id: generateUuid(), email: 'jonas@example.com', expiresAt: EXPIRES_AT };
 const RECEIVED_INVITE = {
-  id: generateId(),
+  id: generateUuid(),
   teamId: TEAM_ID,
   teamName: 'Harbour Lab',
   inviterName: 'Elena Rossi',
@@ -57,9 +57,9 @@ async function renderTeamsTab({ teams = [], invites = [] } = {}) {
   return app;
 }
 
-async function renderTeamDetail(role) {
+async function renderTeamDetail(role, teamFields) {
   const app = await renderApp();
-  app.server.handleRequest(getTeamEndpoint, buildTeam(role));
+  app.server.handleRequest(getTeamEndpoint, { ...buildTeam(role), ...teamFields });
   act(() => app.capabilities.links.emitUrl(`wardroom://teams/${TEAM_ID}`));
   await screen.findByText('Members');
   return app;
@@ -82,6 +82,15 @@ describe('the Teams tab', () => {
   it('lists an invite when it arrives', async () => {
     const { server } = await renderTeamsTab();
     await screen.findByText('No teams yet');
+    server.handleRequest(listReceivedInvitesEndpoint, [RECEIVED_INVITE]);
+
+    act(() => server.sendEvent({ type: 'invites.updated' }));
+
+    expect(await screen.findByText(/Elena Rossi invited you/)).toBeOnTheScreen();
+  });
+
+  it('lists an invite that arrives during the first load', async () => {
+    const { server } = await renderTeamsTab({ invites: () => new Promise(() => {}) });
     server.handleRequest(listReceivedInvitesEndpoint, [RECEIVED_INVITE]);
 
     act(() => server.sendEvent({ type: 'invites.updated' }));
@@ -138,7 +147,7 @@ describe('Team detail', () => {
       'Priya Nair is now a member',
     ],
     ['Transfer ownership', PRIYA, transferTeamEndpoint, undefined, 'Priya Nair is now the owner'],
-    ['Remove from team', TOMAS, removeTeamMemberEndpoint, undefined, 'Tomás Ortega removed'],
+    ['Remove from team', TOMAS, removeTeamMemberEndpoint, undefined, 'Tomás Ortega was removed'],
   ])('sends %j after a confirmation', async (label, member, endpoint, body, expectedToast) => {
     const { server } = await renderTeamDetail('owner');
     const changeMember = server.handleRequest(endpoint);
@@ -187,6 +196,35 @@ describe('Team detail', () => {
 
     const sheet = within(screen.getByLabelText('Leave Harbour Lab?'));
     expect(await sheet.findByText(/Something went wrong/)).toBeOnTheScreen();
+  });
+
+  it('reports a change that fails after its confirmation is dismissed', async () => {
+    const { server } = await renderTeamDetail('member');
+    let rejectChange;
+    server.handleRequest(
+      leaveTeamEndpoint,
+      () => new Promise((_resolve, reject) => (rejectChange = reject)),
+    );
+    await pressButton('More options');
+    await pressButton('Leave team');
+    await pressButton('Leave team');
+    fireEvent(screen.getByLabelText('Leave Harbour Lab?'), 'accessibilityEscape');
+
+    rejectChange(createServerError('internal_error'));
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  });
+
+  it('mounts only the first rows of 500 members', async () => {
+    const members = Array.from({ length: 500 }, () => ({
+      ...TOMAS,
+      id: generateUuid(),
+      role: 'member',
+    }));
+
+    await renderTeamDetail('owner', { members });
+
+    expect((await screen.findAllByText('Tomás Ortega')).length).toBeLessThan(50);
   });
 
   it('hides the members from a user who is removed', async () => {

@@ -1,9 +1,9 @@
 import type { AuthSession } from '@wardroom/contracts/auth';
-import { ConfirmSheet, useShowToast } from '@wardroom/design';
+import { useShowToast } from '@wardroom/design';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { useRevokeAuthSession } from './use-auth-sessions';
 
 interface RemoteSignOutSheetProps {
@@ -21,34 +21,27 @@ export function RemoteSignOutSheet({
   const revokeAuthSession = useRevokeAuthSession();
   const name = authSession?.device.name ?? '';
 
-  function closeSheet(): void {
-    revokeAuthSession.reset();
-    onClose();
-  }
-
   function signOutDevice(): void {
     if (!authSession) return;
     revokeAuthSession.mutate(authSession.id, {
       onSuccess() {
         showToast(t('account.devices.signedOut', { name }));
-        closeSheet();
+        onClose();
       },
     });
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       isOpen={authSession !== null}
       isDestructive
-      isLoading={revokeAuthSession.isPending}
+      mutation={revokeAuthSession}
       icon={LogOut}
       title={t('account.devices.confirmTitle', { name })}
       message={t('account.devices.confirmMessage')}
-      error={getOptionalErrorMessage(revokeAuthSession.error)}
       confirmLabel={t('auth.signOut.action')}
-      cancelLabel={t('common.cancel')}
       onConfirm={signOutDevice}
-      onClose={closeSheet}
+      onClose={onClose}
     />
   );
 }

@@ -1,8 +1,8 @@
-import { Button, ConfirmSheet } from '@wardroom/design';
+import { Button } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { useAccount } from '../use-account';
 import { useDeleteAccount } from './use-delete-account';
 
@@ -20,16 +20,14 @@ export function DeleteAccountButton(): ReactElement {
         isLoading={deleteAccount.isPending}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <ConfirmMutationSheet
         isOpen={isConfirming}
         isDestructive
-        isLoading={deleteAccount.isPending}
+        mutation={deleteAccount}
         icon={Trash}
         title={t('account.deletion.confirmTitle')}
         message={t('account.deletion.confirmMessage', { email })}
-        error={getOptionalErrorMessage(deleteAccount.error)}
         confirmLabel={t('account.deletion.title')}
-        cancelLabel={t('common.cancel')}
         onConfirm={deleteAccount.mutate}
         onClose={() => setIsConfirming(false)}
       />

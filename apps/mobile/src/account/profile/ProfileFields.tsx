@@ -27,7 +27,7 @@ export function ProfileFields({ control }: ProfileFieldsProps): ReactElement {
         name="displayName"
         label={t('account.profile.name')}
         hint={t('account.profile.nameHint')}
-        invalidMessage={t('account.profile.nameInvalid', DISPLAY_NAME_LENGTH)}
+        invalidMessage={t('common.invalidName', DISPLAY_NAME_LENGTH)}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

@@ -7,10 +7,11 @@ import type { LocalMessage } from '../../chat/local-message';
 import { Bubble } from '../../chat/messages/Bubble';
 import { estimateStatusWidth, MessageStatus } from '../../chat/messages/MessageStatus';
 import { MessageText } from '../../chat/messages/MessageText';
+import { useCopyText } from '../../chat/messages/use-copy-text';
 import { useServices } from '../../services/context';
 import { Markdown } from '../markdown/Markdown';
+import { getPlainText } from '../markdown/plain-text';
 import { StreamingReply } from './StreamingReply';
-import { useCopyMessage } from './use-copy-message';
 
 interface AssistantMessageRowProps {
   message: LocalMessage;
@@ -23,7 +24,7 @@ export function AssistantMessageRow({
 }: AssistantMessageRowProps): ReactElement {
   const { t } = useTranslation();
   const { capabilities } = useServices();
-  const copyMessage = useCopyMessage();
+  const copyText = useCopyText();
 
   function selectMessage(): void {
     capabilities.playHaptic('impact');
@@ -58,7 +59,7 @@ export function AssistantMessageRow({
       </Bubble>
       <Touchable
         aria-label={t('assistant.copyReply')}
-        onPress={() => copyMessage(message)}
+        onPress={() => copyText(getPlainText(message))}
         style={styles.copyButton}
       >
         <Icon glyph={Copy} size={16} color="muted" />

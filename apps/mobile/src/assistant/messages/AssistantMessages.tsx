@@ -7,9 +7,10 @@ import type { LocalConversation } from '../../chat/local-conversation';
 import type { LocalMessage } from '../../chat/local-message';
 import type { GroupedMessage } from '../../chat/messages/message-items';
 import { MessageList } from '../../chat/messages/MessageList';
+import { useCopyText } from '../../chat/messages/use-copy-text';
 import { useAssistantConversation } from '../../chat/use-conversations';
 import { useStore } from '../../state/store';
-import { getFirstLine } from '../markdown/plain-text';
+import { getFirstLine, getPlainText } from '../markdown/plain-text';
 import type { AskAssistant } from '../use-ask-assistant';
 import { useAssistantClient } from '../use-assistant-client';
 import type { Availability } from '../use-assistant-status';
@@ -17,7 +18,6 @@ import { AssistantEmptyState } from './AssistantEmptyState';
 import { AssistantMessageRow } from './AssistantMessageRow';
 import { ReplyNotice } from './ReplyNotice';
 import { useAssistantHistory } from './use-assistant-history';
-import { useCopyMessage } from './use-copy-message';
 
 interface AssistantMessagesProps {
   availability: Availability;
@@ -29,7 +29,7 @@ export function AssistantMessages({ availability, onAsk }: AssistantMessagesProp
   const conversation = useAssistantConversation();
   const history = useAssistantHistory(conversation);
   const exchange = useStore(useAssistantClient().exchange);
-  const copyMessage = useCopyMessage();
+  const copyText = useCopyText();
   const [selectedMessage, setSelectedMessage] = useState<LocalMessage>();
   const lastMessage = history.messages?.at(-1);
 
@@ -66,7 +66,7 @@ export function AssistantMessages({ availability, onAsk }: AssistantMessagesProp
           selectedMessage !== undefined && {
             label: t('chat.actions.copy'),
             icon: Copy,
-            onPress: () => copyMessage(selectedMessage),
+            onPress: () => copyText(getPlainText(selectedMessage)),
           },
         ]}
         onClose={() => setSelectedMessage(undefined)}

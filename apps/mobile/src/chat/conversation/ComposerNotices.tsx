@@ -36,7 +36,7 @@ export function BlockedNotice({ peer }: PeerProps): ReactElement {
   return (
     <ComposerNotice text={t('chat.conversation.peerBlocked', { name: getFirstName(peer) })}>
       <Button
-        label={t('chat.conversation.unblock')}
+        label={t('discovery.unblock.action')}
         variant="secondary"
         isLoading={unblockUser.isPending}
         onPress={() => unblockUser.mutate(peer)}
@@ -68,7 +68,7 @@ export function RequestNotice({ peer }: PeerProps): ReactElement {
   }
   return (
     <ComposerNotice text={t('chat.conversation.requestRequired', { name })}>
-      <Button label={t('chat.conversation.sendRequest')} onPress={() => setIsSheetOpen(true)} />
+      <Button label={t('discovery.send.title')} onPress={() => setIsSheetOpen(true)} />
       <SendRequestSheet profile={isSheetOpen ? peer : null} onClose={() => setIsSheetOpen(false)} />
     </ComposerNotice>
   );

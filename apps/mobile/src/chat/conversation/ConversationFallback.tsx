@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Button, Column, EmptyState, radius, Screen, Skeleton } from '@wardroom/design';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactElement } from 'react';
@@ -37,9 +37,9 @@ export function ConversationFallback({ conversationId }: ConversationFallbackPro
           message={t('chat.conversation.unavailableMessage')}
         >
           <Button
-            label={t('chat.conversation.backToChats')}
+            label={t('chat.conversation.showChats')}
             variant="secondary"
-            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Chats' }))}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true })}
           />
         </EmptyState>
       ) : (

@@ -25,7 +25,7 @@ export const ConversationHeader = memo(function ConversationHeader({
   const [isProfileOpen, setIsProfileOpen] = useState(false);
   const isGroup = conversation.kind === 'group';
   const peer = findPeer(conversation, userId);
-  const memberCount = t('chat.conversation.memberCount', { count: conversation.members.length });
+  const memberCount = t('members.count', { count: conversation.members.length });
   const hasDetails = conversation.sendPermission !== 'peer_deleted';
 
   function openDetails(): void {

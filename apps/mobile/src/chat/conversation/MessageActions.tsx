@@ -1,14 +1,15 @@
 import { isWithinDeletionWindow } from '@wardroom/contracts/chat';
-import { ConfirmSheet, MenuSheet, useShowToast, type MenuItem } from '@wardroom/design';
+import { MenuSheet, type MenuItem } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { summarizeMessage } from '../conversation-text';
 import { runInBackground } from '../engine/context';
 import { cancelMessage } from '../engine/unsent-messages';
 import { isUnsent, type LocalMessage } from '../local-message';
+import { useCopyText } from '../messages/use-copy-text';
 import { useChatEngine } from '../use-chat-engine';
 import { useDeleteMessage, type MessageDeletion } from './use-delete-message';
 
@@ -21,20 +22,11 @@ interface MessageActionsProps {
 export function MessageActions({ message, onClose }: MessageActionsProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
-  const showToast = useShowToast();
+  const copyText = useCopyText();
   const deleteMessage = useDeleteMessage();
   const [deletion, setDeletion] = useState<MessageDeletion | null>(null);
   const deletionKind = deletion?.kind ?? 'deleteForMe';
-
-  function copyText(text: string): void {
-    engine.services.capabilities.copyText(text);
-    showToast(t('chat.actions.copied'));
-  }
-
-  function closeConfirmation(): void {
-    setDeletion(null);
-    deleteMessage.reset();
-  }
+  const closeConfirmation = (): void => setDeletion(null);
 
   function createDeletionItem(kind: MessageDeletion['kind'], messageId: string): MenuItem {
     return {
@@ -76,16 +68,14 @@ export function MessageActions({ message, onClose }: MessageActionsProps): React
         items={message ? createItems(message) : []}
         onClose={onClose}
       />
-      <ConfirmSheet
+      <ConfirmMutationSheet
         isOpen={deletion !== null}
         isDestructive
         icon={Trash}
         title={t(`chat.actions.${deletionKind}.title`)}
         message={t(`chat.actions.${deletionKind}.message`)}
         confirmLabel={t(`chat.actions.${deletionKind}.label`)}
-        cancelLabel={t('common.cancel')}
-        isLoading={deleteMessage.isPending}
-        error={getOptionalErrorMessage(deleteMessage.error)}
+        mutation={deleteMessage}
         onConfirm={() =>
           deletion && deleteMessage.mutate(deletion, { onSuccess: closeConfirmation })
         }

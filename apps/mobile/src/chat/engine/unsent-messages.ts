@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { findConversation, findMessage } from '../../database/chat/queries';
 import type { Draft } from '../draft';
 import { getLastActivityMs, type LocalConversation } from '../local-conversation';
@@ -17,7 +17,7 @@ export async function enqueueMessage(
   conversationId: string,
   { text, attachment }: Draft,
 ): Promise<void> {
-  const identity = { senderId: context.userId, clientId: createUuid() };
+  const identity = { senderId: context.userId, clientId: generateUuid() };
   await updateConversation(context, conversationId, conversation => ({
     messages: [
       {

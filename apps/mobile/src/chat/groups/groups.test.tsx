@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   addGroupAdminEndpoint,
   addGroupMembersEndpoint,
@@ -28,9 +28,10 @@ async function openChats(configureServer) {
   const server = chatServer.createDeviceServer();
   server.handleRequest(listContactsEndpoint, [PRIYA, TOMAS]);
   configureServer?.(server);
-  const { user } = await renderApp({ server });
+  const { user, capabilities } = await renderApp({ server });
   return {
     server,
+    capabilities,
     chatServer,
     pressButton: async name => user.press(await findButton(name)),
     toggleContact: async contact => user.press(await findCheckbox(contact)),
@@ -69,6 +70,15 @@ describe('New chat', () => {
     expect(screen.getByText(/Tomás|Priya/)).toHaveTextContent('Tomás Ortega');
   });
 
+  it('says that it is offline when the contacts have never loaded', async () => {
+    const { capabilities, pressButton } = await openChats();
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    await pressButton('New chat');
+
+    expect(screen.getByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
+  });
+
   it('opens the conversation with a contact', async () => {
     const { server, chatServer, pressButton } = await openShortcut('New chat');
     server.handleRequest(
@@ -79,6 +89,22 @@ describe('New chat', () => {
     await pressButton('Tomás Ortega');
 
     expect(await screen.findByText('Say hello to Tomás Ortega.')).toBeOnTheScreen();
+  });
+
+  it('stays on Chats when the user goes back before the conversation opens', async () => {
+    const { server, chatServer, pressButton } = await openShortcut('New chat');
+    let resolveRequest;
+    server.handleRequest(
+      openDirectConversationEndpoint,
+      () => new Promise(resolve => (resolveRequest = resolve)),
+    );
+    await pressButton('Tomás Ortega');
+    await pressButton('Back');
+
+    resolveRequest(chatServer.createConversation().getSnapshot(MAYA));
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.getByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import {
   addGroupAdminEndpoint,
@@ -77,7 +77,7 @@ export function useLeaveGroup(group: ConversationDetails): GroupMutation<void> {
       services.api.request(removeGroupMemberEndpoint, { params: { conversationId, userId } }),
     // Not a callback of `mutate`, which is skipped when `conversation.updated` unmounts the caller.
     onSuccess() {
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Chats' }));
+      navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
       finishChange(i18n.t('groups.leave.done', { name: getConversationTitle(group, userId) }));
     },
   });

@@ -37,7 +37,7 @@ export const ChatsShortcuts = memo(function ChatsShortcuts(): ReactElement {
           onPress={() => navigation.navigate('NewGroup')}
         />
         <Pill
-          label={t('chat.list.requests')}
+          label={t('discovery.requests.title')}
           badgeCount={requestCount}
           onPress={() => navigation.navigate('Requests')}
         />

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText } from '@wardroom/contracts/common';
 import { EmptyState, SkeletonRows } from '@wardroom/design';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
@@ -40,7 +40,7 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
   if (matches.length === 0 && normalizedText !== '') {
     return (
       <EmptyState
-        icon={Search}
+        icon={SearchX}
         title={t('chat.list.noMatchTitle')}
         message={t('chat.list.noMatchMessage', { searchText })}
       />

@@ -1,9 +1,8 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { ConfirmSheet } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { useBlockUser } from '../use-blocks';
 
 interface BlockSheetProps {
@@ -16,24 +15,17 @@ export function BlockSheet({ profile, isOpen, onClose }: BlockSheetProps): React
   const { t } = useTranslation();
   const mutation = useBlockUser();
 
-  function closeSheet(): void {
-    mutation.reset();
-    onClose();
-  }
-
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       isOpen={isOpen}
       isDestructive
       icon={Ban}
       title={t('discovery.block.title', { name: profile.displayName })}
       message={t('discovery.block.message')}
       confirmLabel={t('discovery.block.action')}
-      cancelLabel={t('common.cancel')}
-      isLoading={mutation.isPending}
-      error={getOptionalErrorMessage(mutation.error)}
-      onConfirm={() => mutation.mutate(profile, { onSuccess: closeSheet })}
-      onClose={closeSheet}
+      mutation={mutation}
+      onConfirm={() => mutation.mutate(profile, { onSuccess: onClose })}
+      onClose={onClose}
     />
   );
 }

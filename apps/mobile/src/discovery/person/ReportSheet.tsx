@@ -5,14 +5,14 @@ import {
   REPORT_COMMENT_LENGTH,
   REPORT_REASONS,
 } from '@wardroom/contracts/discovery';
-import { ConfirmSheet, Pill, Row, Text } from '@wardroom/design';
+import { Pill, Row, Text } from '@wardroom/design';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFirstName } from '../../account/display-name';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { FormTextField } from '../../shell/FormTextField';
 import { formatCharacterCount } from './format-character-count';
 import { useReportUser } from './use-report-user';
@@ -39,13 +39,8 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
   });
   const characterCount = formatCharacterCount(form.watch('comment'), REPORT_COMMENT_LENGTH);
 
-  function closeSheet(): void {
-    mutation.reset();
-    onClose();
-  }
-
   function finishReport(): void {
-    closeSheet();
+    onClose();
     form.reset();
   }
 
@@ -54,17 +49,15 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
   );
 
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       isOpen={isOpen}
       icon={Flag}
       title={t('discovery.report.title', { name: profile.displayName })}
       message={t('discovery.report.message', { name: getFirstName(profile) })}
       confirmLabel={t('discovery.report.send')}
-      cancelLabel={t('common.cancel')}
-      isLoading={mutation.isPending}
-      error={getOptionalErrorMessage(mutation.error)}
+      mutation={mutation}
       onConfirm={() => void submitForm()}
-      onClose={closeSheet}
+      onClose={onClose}
     >
       <Row role="radiogroup" style={styles.reasons}>
         {REPORT_REASONS.map(reason => (
@@ -89,7 +82,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
         invalidMessage={t('discovery.tooLong', { characterCount })}
         multiline
       />
-    </ConfirmSheet>
+    </ConfirmMutationSheet>
   );
 }
 

@@ -77,7 +77,7 @@ export function RequestList({ direction, onSelectPerson }: RequestListProps): Re
         message={t(`discovery.requests.${direction}.emptyMessage`)}
       >
         <Button
-          label={t('discovery.requests.findPeople')}
+          label={t('chat.list.discoverPeople')}
           icon={Compass}
           onPress={() => navigation.navigate('Discover')}
         />

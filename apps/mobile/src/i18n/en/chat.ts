@@ -1,10 +1,8 @@
 export const chat = {
   list: {
     search: 'Search chats',
-    discover: 'Discover',
     newChat: 'New chat',
     newGroup: 'New group',
-    requests: 'Requests',
     unreadCount: '{{count}} unread',
     emptyTitle: 'No conversations yet',
     emptyMessage: 'Find people in the community, or bring your team along.',
@@ -22,8 +20,6 @@ export const chat = {
     video: 'Video',
   },
   conversation: {
-    memberCount_one: '{{count}} member',
-    memberCount_other: '{{count}} members',
     groupInfo: 'Group info',
     profile: 'View profile',
     offline: 'Offline. Messages send when you reconnect.',
@@ -32,15 +28,13 @@ export const chat = {
     emptyMessage: 'Say hello to {{name}}.',
     unavailableTitle: 'This chat isn’t available',
     unavailableMessage: 'You may have left the group, or been removed from it.',
-    backToChats: 'Back to Chats',
+    showChats: 'Go to Chats',
     requestRequired: 'You and {{name}} no longer share a team. Send a request to keep chatting.',
-    sendRequest: 'Send request',
     requestPending: 'Request pending. You can write again when {{name}} accepts.',
     requestReceived: '{{name}} has sent you a request to keep chatting.',
     viewRequest: 'View request',
     peerDeleted: 'This account was deleted, so you can’t reply.',
     peerBlocked: 'You blocked {{name}}. Unblock them to send messages.',
-    unblock: 'Unblock',
   },
   messages: {
     unreadDivider_one: '{{count}} unread message',

@@ -11,6 +11,7 @@ export const common = {
     cancel: 'Keep editing',
   },
   done: 'Done',
+  invalidName: 'Enter a name of {{min}} to {{max}} characters.',
   loadFailed: 'That didn’t load',
   loading: 'Loading',
   moreOptions: 'More options',

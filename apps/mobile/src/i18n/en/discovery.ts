@@ -45,7 +45,6 @@ export const discovery = {
       emptyTitle: 'No requests waiting',
       emptyMessage: 'Requests you send stay here until they’re accepted or expire.',
     },
-    findPeople: 'Find people',
   },
   notification: { title: 'New chat request', body: 'Someone would like to chat with you.' },
   block: {

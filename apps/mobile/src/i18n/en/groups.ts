@@ -23,7 +23,6 @@ export const groups = {
   name: {
     label: 'Group name',
     placeholder: 'Family, Book club, Launch crew…',
-    invalid: 'Enter a name of {{min}} to {{max}} characters.',
   },
   create: 'Create group',
   add: {
@@ -37,10 +36,7 @@ export const groups = {
   },
   rename: { title: 'Rename group', done: 'Group renamed' },
   info: {
-    members: 'Members',
-    ownName: '{{name}} (you)',
     adminsOnly: 'Only admins can rename the group and add or remove members.',
-    message: 'Message',
     offline: 'Offline. Changes need a connection.',
   },
   changes: {

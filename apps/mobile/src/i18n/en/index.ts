@@ -8,6 +8,7 @@ import { common, commonErrors, tabs, time } from './common';
 import { computers, computersErrors } from './computers';
 import { discovery, discoveryErrors } from './discovery';
 import { groups } from './groups';
+import { members } from './members';
 import { receipts, receiptsErrors } from './receipts';
 import { teams, teamsErrors } from './teams';
 
@@ -34,6 +35,7 @@ export const en = {
   computers,
   chat,
   groups,
+  members,
   discovery,
   attachments,
   assistant,

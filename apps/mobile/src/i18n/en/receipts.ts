@@ -91,7 +91,7 @@ export const receipts = {
     description: 'Describe the item in up to {{max}} characters.',
     amount_required: 'Enter an amount.',
     amount_ambiguous: 'That comma could mark thousands or decimals. Type {{whole}} or {{decimal}}.',
-    amount_invalid: 'Enter a number, like 12.50.',
+    amount_invalid: 'Enter a number, such as 12.50.',
     amount_too_large: 'That number is too long.',
     amount_not_positive: 'Enter a number above 0.',
     amount_has_excess_decimals_zero: '{{currency}} has no decimals.',

@@ -2,9 +2,6 @@ export const teams = {
   title: 'Team',
   newTeam: 'New team',
   yourTeams: 'Your teams',
-  memberCount_one: '{{count}} member',
-  memberCount_other: '{{count}} members',
-  roles: { owner: 'Owner', admin: 'Admin', member: 'Member' },
   ownRoles: { owner: 'You’re the owner', admin: 'You’re an admin', member: 'You’re a member' },
   empty: {
     title: 'No teams yet',
@@ -15,18 +12,12 @@ export const teams = {
     message: 'A team shares its cloud computers, and its members can message each other.',
     name: 'Team name',
     hint: 'You’ll be the owner, and can invite people next.',
-    invalidName: 'Enter a name of up to {{max}} characters.',
     done: '{{name}} created',
   },
   detail: {
-    members: 'Members',
-    ownName: '{{name}} (you)',
     pendingInvites: 'Pending invites',
     revoke: 'Revoke',
     revokeLabel: 'Revoke the invite for {{email}}',
-    message: 'Message',
-    blockOrReport: 'Block or report',
-    unblockOrReport: 'Unblock or report',
     ownerCannotLeave: 'To leave this team, transfer ownership first.',
     chooseOwner: 'Choose the new owner',
     unavailable: {
@@ -59,7 +50,7 @@ export const teams = {
       message:
         'They’ll lose access to the team’s computers at once, and any invites they sent will stop working.',
       action: 'Remove from team',
-      done: '{{name}} removed',
+      done: '{{name}} was removed',
     },
     revoke: {
       title: 'Revoke this invite?',
@@ -85,10 +76,9 @@ export const teams = {
     title: 'Invite by e-mail',
     message:
       'They’ll join as a member, who can see the team’s computers and message teammates. You can make them an admin later.',
-    email: 'E-mail',
     placeholder: 'name@example.com',
     hint: 'The invite works once, for this address, within {{dayCount}} days.',
-    invalidEmail: 'Enter an e-mail address, like name@example.com.',
+    invalidEmail: 'Enter an e-mail address, such as name@example.com.',
     send: 'Send invite',
     done: 'Invite sent to {{email}}',
   },

@@ -33,13 +33,13 @@ async function captureEnvelope(report) {
   return JSON.parse(JSON.stringify(envelopes[0]));
 }
 
-test('does not start Sentry without a DSN', () => {
+it('does not start Sentry without a DSN', () => {
   startCrashReporter(null, '1.2.3')(new Error('failed'));
 
   expect(Sentry.getClient()).toBeUndefined();
 });
 
-test('sends exactly the allowed fields', async () => {
+it('sends exactly the allowed fields', async () => {
   const [, items] = await captureEnvelope(reportError => reportError(createHermesError('failed')));
 
   const frame = {
@@ -71,7 +71,7 @@ test('sends exactly the allowed fields', async () => {
   ]);
 });
 
-test.each([
+it.each([
   ['the message', createHermesError(MARKER)],
   ['a message line shaped like a frame', createHermesError(`a\n at ${MARKER} (https://a.b/c:1:2)`)],
   ['a cause', new Error('failed', { cause: new Error(MARKER) })],
@@ -86,7 +86,7 @@ test.each([
   expect(JSON.stringify(envelope)).not.toContain(MARKER);
 });
 
-test('does not send the message of an uncaught error', async () => {
+it('does not send the message of an uncaught error', async () => {
   ErrorUtils.setGlobalHandler(jest.fn());
   const envelope = await captureEnvelope(() => {
     Sentry.reactNativeErrorHandlersIntegration({ onunhandledrejection: false }).setupOnce();
@@ -97,7 +97,7 @@ test('does not send the message of an uncaught error', async () => {
   expect(JSON.stringify(envelope)).not.toContain(MARKER);
 });
 
-test('does not send breadcrumbs or scope data', async () => {
+it('does not send breadcrumbs or scope data', async () => {
   const envelope = await captureEnvelope(reportError => {
     Sentry.addBreadcrumb({ type: 'http', data: { url: `https://example.com/${MARKER}` } });
     Sentry.setUser({ email: MARKER });

@@ -53,13 +53,13 @@ describe.each([
   ['iOS', 'delete'],
   ['Android', 'wal'],
 ])('in the journal mode of %s', (_platform, journalMode) => {
-  test('a stored text is on disk', async () => {
+  it('a stored text is on disk', async () => {
     await createNote(journalMode);
 
     expect(isMarkerOnDisk()).toBe(true);
   });
 
-  test('a destroyed record leaves no text on disk', async () => {
+  it('a destroyed record leaves no text on disk', async () => {
     const { database, note } = await createNote(journalMode);
 
     await database.write(() => note.destroyPermanently());
@@ -67,7 +67,7 @@ describe.each([
     expect(isMarkerOnDisk()).toBe(false);
   });
 
-  test('a cleared column leaves no text on disk', async () => {
+  it('a cleared column leaves no text on disk', async () => {
     const { database, note } = await createNote(journalMode);
 
     await database.write(() => note.update(() => note._setRaw('body', '')));
@@ -75,7 +75,7 @@ describe.each([
     expect(isMarkerOnDisk()).toBe(false);
   });
 
-  test('a reset leaves no text on disk', async () => {
+  it('a reset leaves no text on disk', async () => {
     const { database } = await createNote(journalMode);
 
     await database.write(() => database.unsafeResetDatabase());

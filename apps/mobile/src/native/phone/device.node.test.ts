@@ -4,13 +4,13 @@ import { describeDevice } from './device';
 
 jest.mock('react-native', () => ({ Platform: {} }));
 
-test('names an iOS device iPhone', () => {
+it('names an iOS device iPhone', () => {
   Platform.OS = 'ios';
 
   expect(describeDevice()).toEqual({ platform: 'ios', name: 'iPhone' });
 });
 
-test.each([
+it.each([
   ['its model', 'Pixel 9', 'Pixel 9'],
   ['Android when the model is blank', ' ', 'Android'],
   ['the start of a long model', 'x'.repeat(300), 'x'.repeat(DEVICE_NAME_LENGTH.max)],

@@ -3,13 +3,13 @@ import { observeForeground } from './foreground';
 
 jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn() } }));
 
-test('is false when the process starts in the background', () => {
+it('is false when the process starts in the background', () => {
   AppState.currentState = 'background';
 
   expect(observeForeground().getValue()).toBe(false);
 });
 
-test.each([
+it.each([
   ['background', 'active', true],
   ['active', 'inactive', true],
   ['active', 'background', false],

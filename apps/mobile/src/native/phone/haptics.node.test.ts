@@ -3,7 +3,7 @@ import { playHaptic } from './haptics';
 
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 
-test.each([
+it.each([
   ['selection', 'selection'],
   ['impact', 'impactMedium'],
   ['success', 'notificationSuccess'],

@@ -8,11 +8,11 @@ jest.mock('react-native', () => ({
   },
 }));
 
-test('reports the URL that launched the app', async () => {
+it('reports the URL that launched the app', async () => {
   expect(await new Promise(links.subscribeToUrls)).toBe('wardroom://invites/first');
 });
 
-test('reports a URL that arrives while the app runs', () => {
+it('reports a URL that arrives while the app runs', () => {
   const listener = jest.fn();
   links.subscribeToUrls(listener);
 
@@ -21,7 +21,7 @@ test('reports a URL that arrives while the app runs', () => {
   expect(listener).toHaveBeenCalledWith('wardroom://invites/second');
 });
 
-test('does not report the launch URL after unsubscribing', async () => {
+it('does not report the launch URL after unsubscribing', async () => {
   const listener = jest.fn();
 
   links.subscribeToUrls(listener)();

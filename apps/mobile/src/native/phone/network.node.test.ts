@@ -7,7 +7,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
 
-test.each([
+it.each([
   [true, true],
   [false, false],
   [null, true],
@@ -19,7 +19,7 @@ test.each([
   expect(isOnline.getValue()).toBe(expected);
 });
 
-test('does not poll the third-party reachability URL', () => {
+it('does not poll the third-party reachability URL', () => {
   createNetwork();
 
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);

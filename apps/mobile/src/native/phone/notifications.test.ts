@@ -32,7 +32,7 @@ beforeEach(() => {
 });
 
 describe('permission', () => {
-  test.each([
+  it.each([
     ['NOT_DETERMINED', 'undetermined'],
     ['DENIED', 'denied'],
     ['AUTHORIZED', 'granted'],
@@ -43,7 +43,7 @@ describe('permission', () => {
     expect(await createNotifications().getPermission()).toBe(expected);
   });
 
-  test('only Android 13 treats a denial before any request as undetermined', async () => {
+  it('only Android 13 treats a denial before any request as undetermined', async () => {
     setPlatformVersion(33);
     setStatus(AuthorizationStatus.DENIED);
 
@@ -52,7 +52,7 @@ describe('permission', () => {
     );
   });
 
-  test('stays denied after a refused request', async () => {
+  it('stays denied after a refused request', async () => {
     setPlatformVersion(33);
     setStatus(AuthorizationStatus.DENIED);
     const notifications = createNotifications();
@@ -62,7 +62,7 @@ describe('permission', () => {
     expect(await notifications.getPermission()).toBe('denied');
   });
 
-  test('opens the system settings', async () => {
+  it('opens the system settings', async () => {
     await createNotifications().openSystemSettings();
 
     expect(
@@ -72,7 +72,7 @@ describe('permission', () => {
 });
 
 describe('showNotification', () => {
-  test('displays a notification whose press opens its link', async () => {
+  it('displays a notification whose press opens its link', async () => {
     await createNotifications().showNotification(NOTIFICATION);
 
     expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
@@ -82,7 +82,7 @@ describe('showNotification', () => {
     });
   });
 
-  test('keeps markup in the body as text', async () => {
+  it('keeps markup in the body as text', async () => {
     await createNotifications().showNotification(NOTIFICATION);
 
     expect(notifee.displayNotification.mock.lastCall[0].body).toBe(
@@ -90,7 +90,7 @@ describe('showNotification', () => {
     );
   });
 
-  test('does nothing without permission', async () => {
+  it('does nothing without permission', async () => {
     setStatus(AuthorizationStatus.DENIED);
 
     await createNotifications().showNotification(NOTIFICATION);
@@ -102,7 +102,7 @@ describe('showNotification', () => {
 describe('subscribeToPresses', () => {
   const listener = jest.fn();
 
-  test.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a press from %s', source => {
+  it.each(['onForegroundEvent', 'onBackgroundEvent'])('reports a press from %s', source => {
     createNotifications().subscribeToPresses(listener);
 
     notifee[source].mock.lastCall[0](PRESS);
@@ -110,7 +110,7 @@ describe('subscribeToPresses', () => {
     expect(listener.mock.calls).toEqual([['conversations/1']]);
   });
 
-  test('reports an earlier press to the first subscriber only', () => {
+  it('reports an earlier press to the first subscriber only', () => {
     const notifications = createNotifications();
     notifee.onBackgroundEvent.mock.lastCall[0](PRESS);
 
@@ -120,7 +120,7 @@ describe('subscribeToPresses', () => {
     expect(listener.mock.calls).toEqual([['conversations/1']]);
   });
 
-  test('reads the initial notification on Android only', async () => {
+  it('reads the initial notification on Android only', async () => {
     notifee.getInitialNotification.mockResolvedValue(PRESS.detail);
 
     createNotifications().subscribeToPresses(listener);
@@ -131,7 +131,7 @@ describe('subscribeToPresses', () => {
     );
   });
 
-  test('ignores a dismissal', () => {
+  it('ignores a dismissal', () => {
     createNotifications().subscribeToPresses(listener);
 
     notifee.onForegroundEvent.mock.lastCall[0]({ ...PRESS, type: EventType.DISMISSED });

@@ -7,17 +7,17 @@ afterEach(() => {
   global.__DEV__ = true;
 });
 
-test('a release build ignores debugServerUrl', () => {
+it('a release build ignores debugServerUrl', () => {
   global.__DEV__ = false;
 
   expect(getServerUrl(SETTINGS)).toBe('https://example.com');
 });
 
-test('a debug build uses debugServerUrl', () => {
+it('a debug build uses debugServerUrl', () => {
   expect(getServerUrl(SETTINGS)).toBe('http://192.168.1.20:3000');
 });
 
-test('a debug build defaults to the host of the simulator or emulator', () => {
+it('a debug build defaults to the host of the simulator or emulator', () => {
   expect(getServerUrl({ ...SETTINGS, debugServerUrl: null })).toBe(
     Platform.select({ ios: 'http://127.0.0.1:3000', android: 'http://10.0.2.2:3000' }),
   );

@@ -1,23 +1,23 @@
 import settingsJson from '../../../settings.json';
 import { parseSettings } from './settings';
 
-test('accepts the committed settings.json', () => {
+it('accepts the committed settings.json', () => {
   expect(parseSettings(settingsJson)).toEqual(settingsJson);
 });
 
-test.each(['http://example.com', 'example.com', 'https://example.com/', 'https://', null])(
+it.each(['http://example.com', 'example.com', 'https://example.com/', 'https://', null])(
   'rejects the serverUrl %p',
   serverUrl => {
     expect(() => parseSettings({ ...settingsJson, serverUrl })).toThrow('serverUrl');
   },
 );
 
-test('accepts an HTTP debugServerUrl', () => {
+it('accepts an HTTP debugServerUrl', () => {
   const debugServerUrl = 'http://192.168.1.20:3000';
 
   expect(parseSettings({ ...settingsJson, debugServerUrl })).toMatchObject({ debugServerUrl });
 });
 
-test('rejects a misspelled key', () => {
+it('rejects a misspelled key', () => {
   expect(() => parseSettings({ ...settingsJson, sentryDSN: null })).toThrow('sentryDSN');
 });

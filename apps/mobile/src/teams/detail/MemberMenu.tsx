@@ -1,69 +1,57 @@
 import { TEAM_MANAGER_ROLES, type TeamMember, type TeamRole } from '@wardroom/contracts/teams';
-import { MenuSheet } from '@wardroom/design';
-import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
 import { PersonSheet } from '../../discovery/PersonSheet';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
+import { useLastValue } from '../../shell/use-last-value';
 import { createChangeMenuItem, type TeamChange, type TeamChangeType } from './team-change';
 
 interface MemberMenuProps {
-  member: TeamMember;
+  /** Null closes the menu. */
+  member: TeamMember | null;
   /** The signed-in user's role in the team. */
   ownRole: TeamRole;
-  isOpen: boolean;
   onClose: () => void;
   onSelectChange: (change: TeamChange) => void;
 }
 
 export function MemberMenu({
-  member,
+  member: selectedMember,
   ownRole,
-  isOpen,
   onClose,
   onSelectChange,
-}: MemberMenuProps): ReactElement {
+}: MemberMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const { mutate: openConversation } = useOpenDirectConversation();
-  const [isPersonSheetOpen, setIsPersonSheetOpen] = useState(false);
-  const isBlocked = useBlockedUserIds().has(member.id);
+  const blockedUserIds = useBlockedUserIds();
+  const member = useLastValue(selectedMember);
+  if (!member) return null;
+
+  const isBlocked = blockedUserIds.has(member.id);
   const isManager = TEAM_MANAGER_ROLES.includes(ownRole);
   const isOwner = ownRole === 'owner';
 
-  function selectChange(type: TeamChangeType): void {
+  const selectChange = (type: TeamChangeType): void =>
     onSelectChange({ type, subjectId: member.id, subjectName: member.displayName });
-  }
 
   return (
-    <>
-      <MenuSheet
-        isOpen={isOpen}
-        onClose={onClose}
-        title={member.displayName}
-        message={member.email}
-        items={[
-          !isBlocked && {
-            label: t('teams.detail.message'),
-            icon: MessageCircle,
-            onPress: () => openConversation(member.id),
-          },
-          isManager && member.role === 'member' && createChangeMenuItem('promote', selectChange),
-          isManager && member.role === 'admin' && createChangeMenuItem('demote', selectChange),
-          isOwner && createChangeMenuItem('transfer', selectChange),
-          {
-            label: t(isBlocked ? 'teams.detail.unblockOrReport' : 'teams.detail.blockOrReport'),
-            icon: Flag,
-            onPress: () => setIsPersonSheetOpen(true),
-          },
-          isOwner && createChangeMenuItem('remove', selectChange),
-        ]}
-      />
-      <PersonSheet
-        profile={isPersonSheetOpen ? member : null}
-        onClose={() => setIsPersonSheetOpen(false)}
-      />
-    </>
+    <PersonSheet
+      profile={selectedMember}
+      subtitle={member.email}
+      onClose={onClose}
+      items={[
+        !isBlocked && {
+          label: t('members.message'),
+          icon: MessageCircle,
+          onPress: () => openConversation(member.id),
+        },
+        isManager && member.role === 'member' && createChangeMenuItem('promote', selectChange),
+        isManager && member.role === 'admin' && createChangeMenuItem('demote', selectChange),
+        isOwner && createChangeMenuItem('transfer', selectChange),
+        isOwner && createChangeMenuItem('remove', selectChange),
+      ]}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { ConfirmSheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { useLastValue } from '../../shell/use-last-value';
 import { TEAM_CHANGE_STYLES, type TeamChange } from './team-change';
 import { useChangeTeam } from './use-change-team';
@@ -25,28 +24,21 @@ export function TeamChangeSheet({
   if (!shownChange) return null;
   const { type, subjectName: name } = shownChange;
 
-  function closeSheet(): void {
-    mutation.reset();
-    onClose();
-  }
-
   function finishChange(): void {
     onClose();
     if (type === 'leave' || type === 'delete') navigation.goBack();
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       {...TEAM_CHANGE_STYLES[type]}
       isOpen={change !== null}
       title={t(`teams.changes.${type}.title`, { name })}
       message={t(`teams.changes.${type}.message`, { name })}
       confirmLabel={t(`teams.changes.${type}.action`)}
-      cancelLabel={t('common.cancel')}
-      isLoading={mutation.isPending}
-      error={getOptionalErrorMessage(mutation.error)}
+      mutation={mutation}
       onConfirm={() => mutation.mutate(shownChange, { onSuccess: finishChange })}
-      onClose={closeSheet}
+      onClose={onClose}
     />
   );
 }

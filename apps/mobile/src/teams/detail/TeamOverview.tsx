@@ -8,21 +8,21 @@ import {
   ListGroup,
   radius,
   Row,
-  ScreenBody,
   ScreenFooter,
   Skeleton,
   SkeletonRows,
   Text,
 } from '@wardroom/design';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TeamComputersCard } from '../../computers/TeamComputersCard';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { formatTeamSummary } from '../format';
-import { MemberList } from './MemberList';
+import { MemberList } from '../members/MemberList';
+import { MemberMenu } from './MemberMenu';
 import { PendingInviteList } from './PendingInviteList';
 import type { TeamChange } from './team-change';
 
@@ -36,33 +36,40 @@ const AVATAR_SIZE = 60;
 export function TeamOverview({ query, onSelectChange }: TeamOverviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
   const team = query.data;
   if (!team) return <QueryFallback query={query} skeleton={<TeamSkeleton />} />;
   const isManager = TEAM_MANAGER_ROLES.includes(team.role);
 
   return (
     <>
-      <ScreenBody refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
-        <StaleDataBanner query={query} />
-        <Row gap="lg">
-          <Avatar id={team.id} name={team.name} shape="square" size={AVATAR_SIZE} />
-          <Column isFlexible>
-            <Text role="heading" variant="title">
-              {team.name}
-            </Text>
-            <Text color="muted">{formatTeamSummary(team)}</Text>
-          </Column>
-        </Row>
-        <TeamComputersCard teamId={team.id} />
-        <MemberList team={team} onSelectChange={onSelectChange} />
-        {team.invites.length > 0 && (
-          <PendingInviteList
-            invites={team.invites}
-            canRevoke={isManager}
-            onSelectChange={onSelectChange}
-          />
-        )}
-      </ScreenBody>
+      <MemberList
+        members={team.members}
+        onSelectMember={setSelectedId}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            <TeamHeading team={team} />
+            <TeamComputersCard teamId={team.id} />
+          </>
+        }
+        footer={
+          team.invites.length > 0 && (
+            <PendingInviteList
+              invites={team.invites}
+              canRevoke={isManager}
+              onSelectChange={onSelectChange}
+            />
+          )
+        }
+      />
+      <MemberMenu
+        member={team.members.find(({ id }) => id === selectedId) ?? null}
+        ownRole={team.role}
+        onClose={() => setSelectedId(null)}
+        onSelectChange={onSelectChange}
+      />
       {isManager && (
         <ScreenFooter>
           <Button
@@ -73,6 +80,20 @@ export function TeamOverview({ query, onSelectChange }: TeamOverviewProps): Reac
         </ScreenFooter>
       )}
     </>
+  );
+}
+
+function TeamHeading({ team }: { team: TeamDetail }): ReactElement {
+  return (
+    <Row gap="lg">
+      <Avatar id={team.id} name={team.name} shape="square" size={AVATAR_SIZE} />
+      <Column isFlexible>
+        <Text role="heading" variant="title">
+          {team.name}
+        </Text>
+        <Text color="muted">{formatTeamSummary(team)}</Text>
+      </Column>
+    </Row>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ConversationMember } from '@wardroom/contracts/chat';
-import { ConfirmSheet, ListGroup, ListRow } from '@wardroom/design';
+import { ListGroup, ListRow } from '@wardroom/design';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../account/use-account';
-import { getOptionalErrorMessage } from '../../../i18n/error-message';
 import { i18n } from '../../../i18n/i18n';
+import { ConfirmMutationSheet } from '../../../shell/ConfirmMutationSheet';
 import { getConversationTitle } from '../../conversation-text';
 import type { ConversationDetails } from '../../local-conversation';
 import { useLeaveGroup } from '../use-change-group';
@@ -28,11 +28,6 @@ export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
   const mutation = useLeaveGroup(group);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function closeSheet(): void {
-    mutation.reset();
-    setIsConfirming(false);
-  }
-
   return (
     <>
       <ListGroup>
@@ -44,18 +39,16 @@ export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
           onPress={() => setIsConfirming(true)}
         />
       </ListGroup>
-      <ConfirmSheet
+      <ConfirmMutationSheet
         isOpen={isConfirming}
         isDestructive
         icon={LogOut}
         title={t('groups.leave.title', { name: getConversationTitle(group, userId) })}
         message={describeConsequence(group.members.filter(({ id }) => id !== userId))}
         confirmLabel={t('groups.leave.action')}
-        cancelLabel={t('common.cancel')}
-        isLoading={mutation.isPending}
-        error={getOptionalErrorMessage(mutation.error)}
+        mutation={mutation}
         onConfirm={() => mutation.mutate()}
-        onClose={closeSheet}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

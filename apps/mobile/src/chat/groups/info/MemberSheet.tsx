@@ -1,5 +1,5 @@
 import type { ConversationMember } from '@wardroom/contracts/chat';
-import { ConfirmSheet, ListRow } from '@wardroom/design';
+import type { MenuItem } from '@wardroom/design';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../../account/display-name';
 import { PersonSheet } from '../../../discovery/PersonSheet';
 import { useContacts } from '../../../discovery/use-contacts';
-import { getOptionalErrorMessage } from '../../../i18n/error-message';
+import { ConfirmMutationSheet } from '../../../shell/ConfirmMutationSheet';
 import { useOpenDirectConversation } from '../../use-open-direct-conversation';
 import { useChangeGroupMember, type MemberChange } from '../use-change-group';
 
@@ -30,61 +30,47 @@ export function MemberSheet({
 }: MemberSheetProps): ReactElement {
   const { t } = useTranslation();
   const { mutate: openConversation } = useOpenDirectConversation();
-  const isContact = useContacts().data?.some(({ id }) => id === member?.id);
+  const contacts = useContacts().data ?? [];
   const mutation = useChangeGroupMember(conversationId);
   const [change, setChange] = useState<MemberChange | null>(null);
   const changeType = change?.type ?? 'remove';
+  const closeConfirmation = (): void => setChange(null);
 
-  function confirmChange(selectedChange: MemberChange): void {
-    onClose();
-    setChange(selectedChange);
+  function createChangeItem(itemChange: MemberChange): MenuItem {
+    return {
+      label: t(`groups.changes.${itemChange.type}.action`),
+      icon: CHANGE_ICONS[itemChange.type],
+      isDestructive: itemChange.type === 'remove',
+      onPress: () => setChange(itemChange),
+    };
   }
 
-  function closeConfirmation(): void {
-    mutation.reset();
-    setChange(null);
+  function createItems(selectedMember: ConversationMember): (MenuItem | false)[] {
+    const { id, role } = selectedMember;
+    return [
+      contacts.some(contact => contact.id === id) && {
+        label: t('members.message'),
+        icon: MessageCircle,
+        onPress: () => openConversation(id),
+      },
+      canManage &&
+        role === 'member' &&
+        createChangeItem({ type: 'promote', member: selectedMember }),
+      canManage && createChangeItem({ type: 'remove', member: selectedMember }),
+    ];
   }
 
   return (
     <>
-      <PersonSheet profile={member} onClose={onClose}>
-        {member && isContact && (
-          <ListRow
-            icon={MessageCircle}
-            title={t('groups.info.message')}
-            onPress={() => {
-              onClose();
-              openConversation(member.id);
-            }}
-          />
-        )}
-        {canManage && member?.role === 'member' && (
-          <ListRow
-            icon={CHANGE_ICONS.promote}
-            title={t('groups.changes.promote.action')}
-            onPress={() => confirmChange({ type: 'promote', member })}
-          />
-        )}
-        {canManage && member && (
-          <ListRow
-            icon={CHANGE_ICONS.remove}
-            tone="danger"
-            title={t('groups.changes.remove.action')}
-            titleColor="danger"
-            onPress={() => confirmChange({ type: 'remove', member })}
-          />
-        )}
-      </PersonSheet>
-      <ConfirmSheet
+      <PersonSheet profile={member} items={member ? createItems(member) : []} onClose={onClose} />
+      <ConfirmMutationSheet
         isOpen={change !== null}
         isDestructive={changeType === 'remove'}
         icon={CHANGE_ICONS[changeType]}
         title={t(`groups.changes.${changeType}.title`, { name: getDisplayName(change?.member) })}
         message={t(`groups.changes.${changeType}.message`)}
         confirmLabel={t(`groups.changes.${changeType}.action`)}
-        cancelLabel={t('common.cancel')}
-        isLoading={mutation.isPending}
-        error={getOptionalErrorMessage(mutation.error)}
+        mutation={mutation}
         onConfirm={() => change && mutation.mutate(change, { onSuccess: closeConfirmation })}
         onClose={closeConfirmation}
       />

@@ -47,7 +47,7 @@ export function RenameGroupSheet({ group, isOpen, onClose }: RenameGroupSheetPro
         control={form.control}
         name="name"
         label={t('groups.name.label')}
-        invalidMessage={t('groups.name.invalid', GROUP_NAME_LENGTH)}
+        invalidMessage={t('common.invalidName', GROUP_NAME_LENGTH)}
         error={getOptionalErrorMessage(mutation.error)}
         autoFocus
         autoComplete="off"

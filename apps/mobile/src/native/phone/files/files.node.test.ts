@@ -52,13 +52,13 @@ async function readStoredFile(storagePath) {
 }
 
 describe('files', () => {
-  test('imports a file whose name needs percent-encoding', async () => {
+  it('imports a file whose name needs percent-encoding', async () => {
     await files.importFile(createPickedFile('content', 'café #1 100%.pdf'), 'a/b/ü #?.pdf');
 
     expect(await readStoredFile('a/b/ü #?.pdf')).toBe('content');
   });
 
-  test('an import replaces an existing file', async () => {
+  it('an import replaces an existing file', async () => {
     await files.importFile(createPickedFile('first'), 'a/file');
 
     await files.importFile(createPickedFile('second'), 'a/file');
@@ -66,15 +66,15 @@ describe('files', () => {
     expect(await readStoredFile('a/file')).toBe('second');
   });
 
-  test('a missing file has no URI', async () => {
+  it('a missing file has no URI', async () => {
     expect(await files.getFileUri('missing')).toBeNull();
   });
 
-  test('deleting a missing file succeeds', async () => {
+  it('deleting a missing file succeeds', async () => {
     await expect(files.deleteFile('missing')).resolves.toBeUndefined();
   });
 
-  test('deleteAllFiles leaves no stored, picked or shared copy', async () => {
+  it('deleteAllFiles leaves no stored, picked or shared copy', async () => {
     await files.importFile(createPickedFile(), 'a/file');
     await shareSheet.shareFile({ path: 'a/file', name: 'a.txt', mime: 'text/plain' });
 
@@ -83,7 +83,7 @@ describe('files', () => {
     expect(readdirSync(container, { recursive: true })).toEqual(['Caches', 'Documents', 'tmp']);
   });
 
-  test('deleteAllFiles keeps the caches of the system', async () => {
+  it('deleteAllFiles keeps the caches of the system', async () => {
     mkdirSync(`${container}/tmp/com.apple.dyld`);
 
     await files.deleteAllFiles();
@@ -99,7 +99,7 @@ describe('shareSheet', () => {
     return Share.open.mock.lastCall[0];
   }
 
-  test.each([
+  it.each([
     ['März #2.csv', 'März #2.csv'],
     ['../../Documents/wardroom.db', '__.._Documents_wardroom.db'],
     [`${'東'.repeat(100)}.csv`, `${'東'.repeat(83)}.csv`],
@@ -113,7 +113,7 @@ describe('shareSheet', () => {
     ]);
   });
 
-  test('does not treat a cancellation as a failure', async () => {
+  it('does not treat a cancellation as a failure', async () => {
     expect(await shareFile('a.csv')).toMatchObject({ failOnCancel: false });
   });
 });

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import { deletePath } from './file-system';
 
 const { fs } = BlobUtil;
@@ -10,7 +10,7 @@ const SYSTEM_ENTRY_NAME = /^(com\.apple\..*|app\.wardroom)$/;
 
 /** A unique path in the cache directory, the only one that Android's share provider exposes. */
 export function createTemporaryPath(): string {
-  return `${fs.dirs.CacheDir}/${createUuid()}`;
+  return `${fs.dirs.CacheDir}/${generateUuid()}`;
 }
 
 function listTemporaryDirectories(): string[] {

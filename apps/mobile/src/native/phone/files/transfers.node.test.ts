@@ -44,7 +44,7 @@ beforeEach(() => {
 });
 
 describe('uploadFile', () => {
-  test('resolves to the status and body of an error response', async () => {
+  it('resolves to the status and body of an error response', async () => {
     transfer.respond(413, '{"code":"too_large"}');
 
     expect(await uploadFile(URL, '/files/a')).toEqual({
@@ -53,7 +53,7 @@ describe('uploadFile', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['ios', 'wrapped:/files/a%20b'],
     ['android', 'wrapped:/files/a b'],
   ])('sends the path in the form that %s expects', async (platform, expectedBody) => {
@@ -65,7 +65,7 @@ describe('uploadFile', () => {
     expect(BlobUtil.fetch).toHaveBeenCalledWith('PUT', URL, undefined, expectedBody);
   });
 
-  test('reports progress as a fraction', () => {
+  it('reports progress as a fraction', () => {
     const onProgress = jest.fn();
     uploadFile(URL, '/files/a', { onProgress });
 
@@ -74,7 +74,7 @@ describe('uploadFile', () => {
     expect(onProgress).toHaveBeenCalledWith(0.4);
   });
 
-  test('rejects when aborted', async () => {
+  it('rejects when aborted', async () => {
     const controller = new AbortController();
     const upload = uploadFile(URL, '/files/a', { signal: controller.signal });
 
@@ -83,13 +83,13 @@ describe('uploadFile', () => {
     await expect(upload).rejects.toThrow('canceled');
   });
 
-  test('sends nothing when already aborted', async () => {
+  it('sends nothing when already aborted', async () => {
     await expect(uploadFile(URL, '/files/a', { signal: AbortSignal.abort() })).rejects.toThrow();
 
     expect(BlobUtil.fetch).not.toHaveBeenCalled();
   });
 
-  test('outlasts the idle timeout while bytes are sent', async () => {
+  it('outlasts the idle timeout while bytes are sent', async () => {
     const upload = uploadFile(URL, '/files/a');
 
     jest.advanceTimersByTime(TRANSFER_IDLE_TIMEOUT_MS - 1);
@@ -102,7 +102,7 @@ describe('uploadFile', () => {
 });
 
 describe('downloadFile', () => {
-  test('moves a complete response to its path', async () => {
+  it('moves a complete response to its path', async () => {
     transfer.respond(200);
 
     await downloadFile(URL, '/files/a');
@@ -110,14 +110,14 @@ describe('downloadFile', () => {
     expect(BlobUtil.fs.mv).toHaveBeenCalledWith(getTemporaryPath(), '/files/a');
   });
 
-  test('does not store an error response', async () => {
+  it('does not store an error response', async () => {
     transfer.respond(403);
 
     expect(await downloadFile(URL, '/files/a')).toEqual({ status: 403 });
     expect(BlobUtil.fs.mv).not.toHaveBeenCalled();
   });
 
-  test('deletes an interrupted download', async () => {
+  it('deletes an interrupted download', async () => {
     transfer.fail('Download interrupted.');
 
     await expect(downloadFile(URL, '/files/a')).rejects.toThrow('interrupted');
@@ -125,7 +125,7 @@ describe('downloadFile', () => {
     expect(BlobUtil.fs.unlink).toHaveBeenCalledWith(getTemporaryPath());
   });
 
-  test('rejects when the connection stalls', async () => {
+  it('rejects when the connection stalls', async () => {
     const download = downloadFile(URL, '/files/a');
 
     jest.advanceTimersByTime(TRANSFER_IDLE_TIMEOUT_MS);
@@ -133,7 +133,7 @@ describe('downloadFile', () => {
     await expect(download).rejects.toThrow('canceled');
   });
 
-  test('reports no progress when the length is unknown', () => {
+  it('reports no progress when the length is unknown', () => {
     const onProgress = jest.fn();
     downloadFile(URL, '/files/a', { onProgress });
 

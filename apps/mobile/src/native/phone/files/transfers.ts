@@ -10,7 +10,7 @@ export const TRANSFER_IDLE_TIMEOUT_MS = MINUTE_MS;
 
 type ProgressListener = (byteCount: number, totalByteCount: number) => void;
 
-async function runTransfer(
+async function runTransferTask(
   startTask: (onBytes: ProgressListener) => StatefulPromise<FetchBlobResponse>,
   { signal, onProgress }: TransferOptions,
 ): Promise<FetchBlobResponse> {
@@ -41,7 +41,7 @@ export async function uploadFile(
 ): Promise<{ status: number; body: string }> {
   // The library parses the path as a URL on iOS, and takes it literally on Android.
   const body = BlobUtil.wrap(Platform.OS === 'ios' ? encodePath(absolutePath) : absolutePath);
-  const response = await runTransfer(
+  const response = await runTransferTask(
     onBytes => BlobUtil.fetch('PUT', url, options.headers, body).uploadProgress(onBytes),
     options,
   );
@@ -57,7 +57,7 @@ export async function downloadFile(
   const temporaryPath = createTemporaryPath();
   const client = BlobUtil.config({ path: temporaryPath });
   try {
-    const response = await runTransfer(
+    const response = await runTransferTask(
       onBytes => client.fetch('GET', url, options.headers).progress(onBytes),
       options,
     );

@@ -6,7 +6,7 @@ import {
 } from '@react-native-documents/picker';
 import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
 import type { PickedFile, PickResult } from '../../media-picker';
-import { hasErrorCode } from '../error-code';
+import { hasNativeErrorCode } from '../error-code';
 import { convertUriToPath, getFileSize } from '../files/file-system';
 
 /** The picked URI is readable only briefly, and its provider does not have to report a size. */
@@ -34,8 +34,8 @@ export async function pickDocument(): Promise<PickResult> {
     const [document] = await pick();
     return { status: 'picked', file: await copyDocument(document) };
   } catch (error) {
-    if (hasErrorCode(error, [errorCodes.OPERATION_CANCELED])) return { status: 'cancelled' };
-    if (hasErrorCode(error, [errorCodes.UNABLE_TO_OPEN_FILE_TYPE]))
+    if (hasNativeErrorCode(error, [errorCodes.OPERATION_CANCELED])) return { status: 'cancelled' };
+    if (hasNativeErrorCode(error, [errorCodes.UNABLE_TO_OPEN_FILE_TYPE]))
       return { status: 'unavailable' };
     throw error;
   }

@@ -24,7 +24,7 @@ beforeEach(() => {
 });
 
 describe('compressImage', () => {
-  test('describes the JPEG that it produced', async () => {
+  it('describes the JPEG that it produced', async () => {
     expect(await mediaCompressor.compressImage(PHOTO, 2048)).toEqual({
       uri: 'file:///cache/out.jpg',
       name: 'a.jpg',
@@ -35,7 +35,7 @@ describe('compressImage', () => {
     });
   });
 
-  test('limits both edges', async () => {
+  it('limits both edges', async () => {
     await mediaCompressor.compressImage(PHOTO, 2048);
 
     expect(Compressor.Image.compress.mock.lastCall[1]).toMatchObject({
@@ -44,13 +44,13 @@ describe('compressImage', () => {
     });
   });
 
-  test('keeps the name and type when the library returns the source', async () => {
+  it('keeps the name and type when the library returns the source', async () => {
     Compressor.Image.compress.mockResolvedValue('file:/tmp/a');
 
     expect(await mediaCompressor.compressImage(PHOTO, 2048)).toMatchObject(PHOTO);
   });
 
-  test('rejects an undecodable image without passing it to the library', async () => {
+  it('rejects an undecodable image without passing it to the library', async () => {
     Image.getSize.mockResolvedValue({ width: 0, height: 0 });
 
     await expect(mediaCompressor.compressImage(PHOTO, 2048)).rejects.toThrow('cannot be decoded');
@@ -59,7 +59,7 @@ describe('compressImage', () => {
 });
 
 describe('compressVideo', () => {
-  test('describes the MP4 with upright dimensions', async () => {
+  it('describes the MP4 with upright dimensions', async () => {
     expect(await mediaCompressor.compressVideo(VIDEO)).toEqual({
       uri: 'file:///cache/out.mp4',
       name: 'b.mp4',
@@ -71,7 +71,7 @@ describe('compressVideo', () => {
     });
   });
 
-  test.each([
+  it.each([
     [3840, 2160, 1280],
     [1080, 2400, 1280],
     [1440, 1080, 960],
@@ -84,7 +84,7 @@ describe('compressVideo', () => {
     expect(Compressor.Video.compress.mock.lastCall[1]).toMatchObject({ maxSize });
   });
 
-  test('cancels the native task when aborted', async () => {
+  it('cancels the native task when aborted', async () => {
     const controller = new AbortController();
     Compressor.Video.compress.mockImplementation(async (_uri, { getCancellationId }) => {
       getCancellationId('task-1');
@@ -97,14 +97,14 @@ describe('compressVideo', () => {
     expect(Compressor.Video.cancelCompression).toHaveBeenCalledWith('task-1');
   });
 
-  test('rejects when the library returns the source', async () => {
+  it('rejects when the library returns the source', async () => {
     Compressor.Video.compress.mockResolvedValue(VIDEO.uri);
 
     await expect(mediaCompressor.compressVideo(VIDEO)).rejects.toThrow('returned its source');
   });
 });
 
-test('createVideoThumbnail describes a JPEG by its file URI', async () => {
+it('createVideoThumbnail describes a JPEG by its file URI', async () => {
   expect(await mediaCompressor.createVideoThumbnail(VIDEO)).toEqual({
     uri: 'file:///cache/t',
     name: 'b.jpg',

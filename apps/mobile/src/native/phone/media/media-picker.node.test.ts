@@ -41,7 +41,7 @@ beforeEach(() => {
 });
 
 describe('captureMedia', () => {
-  test('describes the photo', async () => {
+  it('describes the photo', async () => {
     launchCamera.mockResolvedValue({ assets: [ASSET] });
 
     expect((await mediaPicker.captureMedia('photo')).file).toEqual({
@@ -54,7 +54,7 @@ describe('captureMedia', () => {
     });
   });
 
-  test.each([
+  it.each([
     [{ didCancel: true }, 'cancelled'],
     [{ errorCode: 'permission' }, 'denied'],
     [{ errorCode: 'camera_unavailable' }, 'unavailable'],
@@ -64,13 +64,13 @@ describe('captureMedia', () => {
     expect(await mediaPicker.captureMedia('photo')).toEqual({ status });
   });
 
-  test('is denied when iOS blocks the camera', async () => {
+  it('is denied when iOS blocks the camera', async () => {
     request.mockResolvedValue('blocked');
 
     expect(await mediaPicker.captureMedia('photo')).toEqual({ status: 'denied' });
   });
 
-  test('requests no permission on Android', async () => {
+  it('requests no permission on Android', async () => {
     Platform.OS = 'android';
     launchCamera.mockResolvedValue({ didCancel: true });
 
@@ -81,13 +81,13 @@ describe('captureMedia', () => {
 });
 
 describe('pickFromLibrary', () => {
-  test('rounds the duration of a video', async () => {
+  it('rounds the duration of a video', async () => {
     launchImageLibrary.mockResolvedValue({ assets: [{ ...ASSET, duration: 12.6 }] });
 
     expect((await mediaPicker.pickFromLibrary('mixed')).file.durationSec).toBe(13);
   });
 
-  test('rejects when the library fails', async () => {
+  it('rejects when the library fails', async () => {
     launchImageLibrary.mockResolvedValue({ errorCode: 'others', errorMessage: 'Activity error' });
 
     await expect(mediaPicker.pickFromLibrary('photo')).rejects.toThrow('Activity error');
@@ -95,7 +95,7 @@ describe('pickFromLibrary', () => {
 });
 
 describe('pickDocument', () => {
-  test('describes a local copy under the original name', async () => {
+  it('describes a local copy under the original name', async () => {
     pick.mockResolvedValue([DOCUMENT]);
     keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/1/document' }]);
 
@@ -107,14 +107,14 @@ describe('pickDocument', () => {
     });
   });
 
-  test('does not copy a file that is over the attachment limit', async () => {
+  it('does not copy a file that is over the attachment limit', async () => {
     pick.mockResolvedValue([{ ...DOCUMENT, size: 150_000_000 }]);
 
     expect((await mediaPicker.pickDocument()).file.sizeBytes).toBe(150_000_000);
     expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
-  test.each([
+  it.each([
     ['OPERATION_CANCELED', 'cancelled'],
     ['UNABLE_TO_OPEN_FILE_TYPE', 'unavailable'],
   ])('the error %s is %s', async (code, status) => {
@@ -123,7 +123,7 @@ describe('pickDocument', () => {
     expect(await mediaPicker.pickDocument()).toEqual({ status });
   });
 
-  test('rejects when the copy fails', async () => {
+  it('rejects when the copy fails', async () => {
     pick.mockResolvedValue([DOCUMENT]);
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);
 

@@ -26,7 +26,7 @@ beforeEach(() => {
   Keychain.getGenericPassword.mockResolvedValue({ password: 'lock' });
 });
 
-test('unlocks by reading its own item with biometrics or the passcode', async () => {
+it('unlocks by reading its own item with biometrics or the passcode', async () => {
   expect(await deviceLock.authenticateUser('Unlock')).toBe(true);
 
   expect(Keychain.getGenericPassword).toHaveBeenCalledWith({
@@ -36,7 +36,7 @@ test('unlocks by reading its own item with biometrics or the passcode', async ()
   });
 });
 
-test.each(['E_AUTH_CANCELED', 'E_AUTH_ERROR', 'E_BIOMETRIC_LOCKOUT'])(
+it.each(['E_AUTH_CANCELED', 'E_AUTH_ERROR', 'E_BIOMETRIC_LOCKOUT'])(
   'stays locked after %s',
   async code => {
     Keychain.getGenericPassword.mockRejectedValue({ code });
@@ -45,27 +45,27 @@ test.each(['E_AUTH_CANCELED', 'E_AUTH_ERROR', 'E_BIOMETRIC_LOCKOUT'])(
   },
 );
 
-test('stays locked when the prompt to write the item is cancelled', async () => {
+it('stays locked when the prompt to write the item is cancelled', async () => {
   Keychain.setGenericPassword.mockRejectedValue({ code: 'E_AUTH_CANCELED' });
 
   expect(await deviceLock.authenticateUser('Unlock')).toBe(false);
 });
 
-test('rejects when the keychain fails', async () => {
+it('rejects when the keychain fails', async () => {
   const error = { code: 'E_STORAGE_ACCESS_ERROR' };
   Keychain.getGenericPassword.mockRejectedValue(error);
 
   await expect(deviceLock.authenticateUser('Unlock')).rejects.toBe(error);
 });
 
-test('unlocks after the passcode was removed', async () => {
+it('unlocks after the passcode was removed', async () => {
   Keychain.isPasscodeAuthAvailable.mockResolvedValue(false);
   Keychain.setGenericPassword.mockRejectedValue({ code: 'E_PASSCODE_NOT_SET' });
 
   expect(await deviceLock.authenticateUser('Unlock')).toBe(true);
 });
 
-test.each([
+it.each([
   ['enableLock', true],
   ['authenticateUser', true],
   ['disableLock', false],
@@ -75,7 +75,7 @@ test.each([
   expect(recentsScreen.setContentHidden).toHaveBeenLastCalledWith(expected);
 });
 
-test('a cancelled enableLock leaves the content in Recents visible', async () => {
+it('a cancelled enableLock leaves the content in Recents visible', async () => {
   Keychain.getGenericPassword.mockRejectedValue({ code: 'E_AUTH_CANCELED' });
 
   await deviceLock.enableLock('Turn on');

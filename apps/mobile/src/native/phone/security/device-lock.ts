@@ -9,7 +9,7 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 import type { DeviceLock } from '../../device-lock';
-import { hasErrorCode } from '../error-code';
+import { hasNativeErrorCode } from '../error-code';
 import { recentsScreen } from '../specs/NativeRecentsScreen';
 
 const SERVICE = 'app.wardroom.lock';
@@ -42,7 +42,7 @@ async function promptUser(title: string): Promise<boolean> {
     });
     return (await getGenericPassword(options)) !== false;
   } catch (error) {
-    if (hasErrorCode(error, PROMPT_FAILURE_CODES)) return false;
+    if (hasNativeErrorCode(error, PROMPT_FAILURE_CODES)) return false;
     throw error;
   }
 }

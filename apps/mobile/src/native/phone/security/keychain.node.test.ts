@@ -8,25 +8,25 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: jest.fn(async () => ({})),
 }));
 
-test('reads the stored secret', async () => {
+it('reads the stored secret', async () => {
   getGenericPassword.mockResolvedValue({ password: 'secret' });
 
   expect(await keychain.readSecret()).toBe('secret');
 });
 
-test('reads null when there is no item', async () => {
+it('reads null when there is no item', async () => {
   getGenericPassword.mockResolvedValue(false);
 
   expect(await keychain.readSecret()).toBeNull();
 });
 
-test('does not mistake a locked keychain for a missing item', async () => {
+it('does not mistake a locked keychain for a missing item', async () => {
   getGenericPassword.mockRejectedValue(new Error('User interaction is not allowed.'));
 
   await expect(keychain.readSecret()).rejects.toThrow();
 });
 
-test('writes an item that stays on this device', async () => {
+it('writes an item that stays on this device', async () => {
   await keychain.writeSecret('secret');
 
   expect(setGenericPassword.mock.lastCall[2]).toMatchObject({
@@ -34,7 +34,7 @@ test('writes an item that stays on this device', async () => {
   });
 });
 
-test('rejects when the library reports a failed write', async () => {
+it('rejects when the library reports a failed write', async () => {
   setGenericPassword.mockResolvedValueOnce(false);
 
   await expect(keychain.writeSecret('secret')).rejects.toThrow('did not store');

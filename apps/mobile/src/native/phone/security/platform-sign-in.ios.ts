@@ -1,6 +1,6 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import type { PlatformCredential, PlatformSignIn } from '../../platform-sign-in';
-import { hasErrorCode } from '../error-code';
+import { hasNativeErrorCode } from '../error-code';
 import type { Settings } from '../settings';
 
 async function requestCredential(): Promise<PlatformCredential | null> {
@@ -15,7 +15,7 @@ async function requestCredential(): Promise<PlatformCredential | null> {
     const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
     return { identityToken, nonce, displayName: displayName || undefined };
   } catch (error) {
-    if (hasErrorCode(error, [appleAuth.Error.CANCELED])) return null;
+    if (hasNativeErrorCode(error, [appleAuth.Error.CANCELED])) return null;
     throw error;
   }
 }

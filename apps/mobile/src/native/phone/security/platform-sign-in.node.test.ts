@@ -21,11 +21,11 @@ describe('Apple', () => {
   const requestCredential = () =>
     createAppleSignIn({ isAppleSignInEnabled: true }).requestCredential();
 
-  test('is absent unless enabled', () => {
+  it('is absent unless enabled', () => {
     expect(createAppleSignIn({ isAppleSignInEnabled: false })).toBeNull();
   });
 
-  test('returns the token, the raw nonce and the name', async () => {
+  it('returns the token, the raw nonce and the name', async () => {
     const fullName = { givenName: 'Maya', familyName: 'Chen' };
     appleAuth.performRequest.mockResolvedValue({ identityToken: 'token', nonce: 'raw', fullName });
 
@@ -36,20 +36,20 @@ describe('Apple', () => {
     });
   });
 
-  test('omits the name when Apple does not share it', async () => {
+  it('omits the name when Apple does not share it', async () => {
     const fullName = { givenName: null, familyName: null };
     appleAuth.performRequest.mockResolvedValue({ identityToken: 'token', nonce: 'raw', fullName });
 
     expect((await requestCredential()).displayName).toBeUndefined();
   });
 
-  test('returns null when the user cancels', async () => {
+  it('returns null when the user cancels', async () => {
     appleAuth.performRequest.mockRejectedValue({ code: '1001' });
 
     expect(await requestCredential()).toBeNull();
   });
 
-  test('rejects any other failure', async () => {
+  it('rejects any other failure', async () => {
     appleAuth.performRequest.mockRejectedValue({ code: '1004' });
 
     await expect(requestCredential()).rejects.toEqual({ code: '1004' });
@@ -61,17 +61,17 @@ describe('Google', () => {
   const requestCredential = () =>
     createGoogleSignIn({ googleWebClientId: 'client' }).requestCredential();
 
-  test('is absent without a client id', () => {
+  it('is absent without a client id', () => {
     expect(createGoogleSignIn({ googleWebClientId: null })).toBeNull();
   });
 
-  test('returns the token and the name', async () => {
+  it('returns the token and the name', async () => {
     GoogleSignin.signIn.mockResolvedValue(SUCCESS);
 
     expect(await requestCredential()).toEqual({ identityToken: 'token', displayName: 'Maya Chen' });
   });
 
-  test('does not remember the account for the next sign-in', async () => {
+  it('does not remember the account for the next sign-in', async () => {
     GoogleSignin.signIn.mockResolvedValue(SUCCESS);
 
     await requestCredential();
@@ -79,13 +79,13 @@ describe('Google', () => {
     expect(GoogleSignin.signOut).toHaveBeenCalled();
   });
 
-  test('returns null when the user cancels', async () => {
+  it('returns null when the user cancels', async () => {
     GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null });
 
     expect(await requestCredential()).toBeNull();
   });
 
-  test('rejects without Play services', async () => {
+  it('rejects without Play services', async () => {
     GoogleSignin.hasPlayServices.mockRejectedValue({ code: 'PLAY_SERVICES_NOT_AVAILABLE' });
 
     await expect(requestCredential()).rejects.toEqual({ code: 'PLAY_SERVICES_NOT_AVAILABLE' });

@@ -44,13 +44,13 @@ beforeEach(() => {
   Settings.defaultLocale = 'en-GB';
 });
 
-test('shows nothing while closed', () => {
+it('shows nothing while closed', () => {
   renderDatePicker(false);
 
   expect(nativePicker).not.toHaveBeenCalled();
 });
 
-test('passes its dates in local time', () => {
+it('passes its dates in local time', () => {
   renderDatePicker();
 
   expect(getNativeProps()).toMatchObject({
@@ -59,7 +59,7 @@ test('passes its dates in local time', () => {
   });
 });
 
-test.each(['en-GB', 'ar-EG'])('confirms the local calendar date in the locale %s', locale => {
+it.each(['en-GB', 'ar-EG'])('confirms the local calendar date in the locale %s', locale => {
   Settings.defaultLocale = locale;
   const { onConfirm } = renderDatePicker();
 
@@ -69,7 +69,7 @@ test.each(['en-GB', 'ar-EG'])('confirms the local calendar date in the locale %s
   expect(onConfirm.mock.calls).toEqual([['2024-09-03']]);
 });
 
-test('closes without a date when dismissed', () => {
+it('closes without a date when dismissed', () => {
   const { onConfirm, onClose } = renderDatePicker();
 
   if (Platform.OS === 'ios') fireEvent(screen.getByLabelText('Date'), 'accessibilityEscape');

@@ -6,13 +6,13 @@ jest.mock('react-native-video', () => jest.fn(() => null));
 
 const URI = 'file:///files/original.mp4';
 
-test('plays the file with the system controls', () => {
+it('plays the file with the system controls', () => {
   render(<VideoPlayer uri={URI} onError={jest.fn()} />);
 
   expect(Video.mock.lastCall[0]).toMatchObject({ source: { uri: URI }, controls: true });
 });
 
-test('reports a file that cannot be played', () => {
+it('reports a file that cannot be played', () => {
   const onError = jest.fn();
   render(<VideoPlayer uri={URI} onError={onError} />);
 

@@ -1,15 +1,13 @@
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
-import type { LocalMessage } from '../../chat/local-message';
 import { useServices } from '../../services/context';
-import { getPlainText } from '../markdown/plain-text';
 
-export function useCopyMessage(): (message: LocalMessage) => void {
+export function useCopyText(): (text: string) => void {
   const { t } = useTranslation();
   const { capabilities } = useServices();
   const showToast = useShowToast();
-  return message => {
-    capabilities.copyText(getPlainText(message));
+  return text => {
+    capabilities.copyText(text);
     showToast(t('chat.actions.copied'));
   };
 }
