@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { sendCodeEndpoint, verifyCodeEndpoint } from '@wardroom/contracts/auth';
+import { getAccountEndpoint } from '@wardroom/contracts/account';
+import {
+  refreshTokensEndpoint,
+  sendCodeEndpoint,
+  verifyCodeEndpoint,
+} from '@wardroom/contracts/auth';
+import { fetchEndpoint } from '../../dev/api-client';
 
 export const TEST_DEVICE = { name: 'Pixel 9', platform: 'android' };
 
@@ -32,4 +38,12 @@ export async function failSignIn(server, email, attemptCount) {
   const wrongCode = getWrongCode(server.mailbox.getLastCode(email));
   const submitCode = () => verifyCode(server, email, wrongCode).catch(error => error);
   return Promise.all(Array.from({ length: attemptCount }, submitCode));
+}
+
+export function exchangeToken(server, { refreshToken }) {
+  return server.anonymous.request(refreshTokensEndpoint, { body: { refreshToken } });
+}
+
+export async function getAccessStatus(server, { accessToken }) {
+  return (await fetchEndpoint(server.url, getAccountEndpoint, {}, accessToken)).status;
 }

@@ -12,7 +12,7 @@ import { createReceiptsModule } from './receipts/module';
 import { createTeamsModule } from './teams/module';
 
 export function createModules(context: ServerContext): DomainModule[] {
-  // Account deletion runs in this order. Attachments come last, because other rows refer to them.
+  // Account deletion takes its locks in this order. Attachments are last: other rows refer to them.
   const domainModules = [
     createAuthModule(context),
     createTeamsModule(context),

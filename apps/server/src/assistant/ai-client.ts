@@ -3,7 +3,7 @@ export interface AiMessage {
   content: string;
 }
 
-export interface ImageReadRequest {
+interface ImageReadRequest {
   prompt: string;
   jpeg: Buffer;
   /** A strict JSON Schema for the reply. */

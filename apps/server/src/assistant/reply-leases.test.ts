@@ -26,7 +26,6 @@ async function resendToSecondInstance() {
 }
 
 it("keeps the first instance's reply when the question is resent to a second", async () => {
-  aiClient.requests.length = 0;
   const { user, response, waitForOutcome } = await resendToSecondInstance();
 
   response.sendText(' and the rest');
@@ -34,6 +33,15 @@ it("keeps the first instance's reply when the question is resent to a second", a
 
   await waitForOutcome();
   expect(await fetchAssistantBodies(user)).toEqual(['Hi', 'Half and the rest']);
+});
+
+it('calls the model once for a question that is resent to a second instance', async () => {
+  aiClient.requests.length = 0;
+  const { response, waitForOutcome } = await resendToSecondInstance();
+
+  response.finish();
+
+  await waitForOutcome();
   expect(aiClient.requests).toHaveLength(1);
 });
 

@@ -2,12 +2,12 @@ import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
 import { deleteAbandonedUploads, startFileDeletionWorker } from './deletion';
 import { createAttachmentRoutes } from './routes';
-import { createAttachmentsUserData } from './user-data';
+import { createAttachmentsUserDataHandler } from './user-data';
 
 export function createAttachmentsModule(context: ServerContext): DomainModule {
   return {
     routes: createAttachmentRoutes(context),
-    userData: createAttachmentsUserData(context),
+    userData: createAttachmentsUserDataHandler(context),
     startWorker: () => startFileDeletionWorker(context),
     deleteExpiredData: () => deleteAbandonedUploads(context),
   };

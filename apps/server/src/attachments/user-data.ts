@@ -7,7 +7,7 @@ import { deleteAttachmentFiles } from './encrypted-files';
 import { decryptAttachment } from './rows';
 import { attachments } from './tables';
 
-export function createAttachmentsUserData(context: ServerContext): UserDataHandler {
+export function createAttachmentsUserDataHandler(context: ServerContext): UserDataHandler {
   const { database, keyring } = context;
   return {
     // Only the owner can see an unattached avatar. Other files disappear with their messages.

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { AppError } from '../app-error';
 import type { ServerContext } from '../context';
 
-export interface VerifiedIdentity {
+interface VerifiedIdentity {
   subject: string;
   email: string | undefined;
   /** True when the provider proves that the user owns `email`. */

@@ -1,101 +1,30 @@
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
-import { getAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
+import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import {
-  ACCESS_TOKEN_LIFETIME_MS,
   listAuthSessionsEndpoint,
   REFRESH_TOKEN_LIFETIME_MS,
-  refreshTokensEndpoint,
   revokeAuthSessionEndpoint,
   signOutEndpoint,
 } from '@wardroom/contracts/auth';
 import { DAY_MS, SOCKET_CLOSE_CODES } from '@wardroom/contracts/common';
 import { describe, expect, it } from 'vitest';
-import { fetchEndpoint } from '../../../../dev/api-client';
 import {
   createEmailAddress,
+  exchangeToken,
   failSignIn,
+  getAccessStatus,
   sendCode,
   signInByEmail,
   TEST_DEVICE,
 } from '../../../../test/factories/auth';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { connectTestSocket } from '../../../../test/server/test-socket';
-import { authSessions, refreshTokens, signInChallenges } from './tables';
+import { authSessions, signInChallenges } from './tables';
 import { deleteExpiredAuthData } from './user-data';
 
 const server = await setUpTestServer();
 const INVALID_TOKEN = { status: 401, code: 'invalid_refresh_token' };
-
-function exchangeToken({ refreshToken }) {
-  return server.anonymous.request(refreshTokensEndpoint, { body: { refreshToken } });
-}
-
-async function getAccessStatus({ accessToken }) {
-  return (await fetchEndpoint(server.url, getAccountEndpoint, {}, accessToken)).status;
-}
-
-describe('token rotation', () => {
-  it('expires an access token after 15 minutes', async () => {
-    const tokens = await signInByEmail(server);
-    server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
-
-    expect(await getAccessStatus(tokens)).toBe(401);
-  });
-
-  it('expires a refresh token after 30 days', async () => {
-    const tokens = await signInByEmail(server);
-    server.clock.advanceTime(REFRESH_TOKEN_LIFETIME_MS);
-
-    await expect(exchangeToken(tokens)).rejects.toMatchObject(INVALID_TOKEN);
-  });
-
-  it.each([0, 1, 2])(
-    'accepts successor %i of a token that was exchanged three times',
-    async index => {
-      const first = await signInByEmail(server);
-      const successors = await Promise.all([first, first, first].map(exchangeToken));
-
-      expect(await getAccessStatus(await exchangeToken(successors[index]))).toBe(200);
-    },
-  );
-
-  it('revokes the auth session when a token is reused after its successor', async () => {
-    const first = await signInByEmail(server);
-    const latest = await exchangeToken(await exchangeToken(first));
-
-    await expect(exchangeToken(first)).rejects.toMatchObject(INVALID_TOKEN);
-
-    expect(await getAccessStatus(latest)).toBe(401);
-  });
-
-  it('accepts only one of two successors that are used concurrently', async () => {
-    const first = await signInByEmail(server);
-    const successors = [await exchangeToken(first), await exchangeToken(first)];
-
-    const results = await Promise.allSettled(successors.map(exchangeToken));
-
-    expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
-  });
-
-  it("leaves the user's other devices signed in after a reuse", async () => {
-    const first = await signInByEmail(server);
-    const otherDevice = await signInByEmail(server, first.account.email);
-    await exchangeToken(await exchangeToken(first));
-
-    await expect(exchangeToken(first)).rejects.toMatchObject(INVALID_TOKEN);
-
-    expect(await getAccessStatus(otherDevice)).toBe(200);
-  });
-
-  it('does not store a refresh token', async () => {
-    const { refreshToken } = await signInByEmail(server);
-
-    const rows = await server.database.select().from(refreshTokens);
-
-    expect(JSON.stringify(rows)).not.toContain(refreshToken);
-  });
-});
 
 describe('devices', () => {
   it('invalidates both tokens at sign-out', async () => {
@@ -103,8 +32,8 @@ describe('devices', () => {
 
     await user.request(signOutEndpoint);
 
-    expect(await getAccessStatus(user.signInResult)).toBe(401);
-    await expect(exchangeToken(user.signInResult)).rejects.toMatchObject(INVALID_TOKEN);
+    expect(await getAccessStatus(server, user.signInResult)).toBe(401);
+    await expect(exchangeToken(server, user.signInResult)).rejects.toMatchObject(INVALID_TOKEN);
   });
 
   it('rejects a request whose body arrives after sign-out', async () => {
@@ -170,12 +99,12 @@ describe('retention', () => {
   it('keeps an old auth session that has been refreshed', async () => {
     const first = await signInByEmail(server);
     server.clock.advanceTime(20 * DAY_MS);
-    const second = await exchangeToken(first);
+    const second = await exchangeToken(server, first);
     server.clock.advanceTime(20 * DAY_MS);
 
     await deleteExpiredAuthData(server.context);
 
-    expect(await getAccessStatus(await exchangeToken(second))).toBe(200);
+    expect(await getAccessStatus(server, await exchangeToken(server, second))).toBe(200);
   });
 
   it('deletes an unused code after a day', async () => {

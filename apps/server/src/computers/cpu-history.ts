@@ -17,7 +17,7 @@ const CACHE_LIFETIME_MS = 30 * SECOND_MS;
 const SAMPLE_COUNT = CPU_HISTORY_WINDOW_MS / CPU_SAMPLE_INTERVAL_MS;
 
 /** Averages `providerSamples` over each of the last 60 complete minutes. */
-export function resampleCpuHistory(providerSamples: ProviderCpuSample[], now: Date): CpuSample[] {
+function resampleCpuHistory(providerSamples: ProviderCpuSample[], now: Date): CpuSample[] {
   const lastEndMs = Math.floor(now.getTime() / CPU_SAMPLE_INTERVAL_MS) * CPU_SAMPLE_INTERVAL_MS;
   return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
     const endMs = lastEndMs - (SAMPLE_COUNT - 1 - index) * CPU_SAMPLE_INTERVAL_MS;

@@ -29,7 +29,7 @@ export async function publishComputerUpdates(
   }
 }
 
-export async function publishListChange(executor: Executor, teamId: string): Promise<void> {
+export async function notifyComputersChanged(executor: Executor, teamId: string): Promise<void> {
   const memberIds = await listTeamMemberIds(executor, teamId);
   await broadcastEvent<ComputersChangedEvent>(executor, memberIds, {
     type: 'computers.changed',

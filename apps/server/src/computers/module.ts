@@ -20,7 +20,7 @@ import { createProviderCache } from './links/provider-cache';
 import { removeProviderLink } from './links/remove-link';
 import { linkProvider, trustCertificate } from './links/save-link';
 import { getComputerDetail, listComputers } from './queries';
-import { createComputersUserData } from './user-data';
+import { createComputersUserDataHandler } from './user-data';
 import { startComputersWorker } from './worker';
 
 export function createComputersModule(serverContext: ServerContext): DomainModule {
@@ -53,7 +53,7 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
       ),
     ],
     subscriptions: [subscribeToComputerUpdates(context)],
-    userData: createComputersUserData(context),
+    userData: createComputersUserDataHandler(context),
     startWorker: () => startComputersWorker(context),
     deleteExpiredData: () => deleteExpiredActivity(context.database, context.clock.now()),
   };

@@ -4,6 +4,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { BackgroundWorker } from '../domain-module';
+import { startPeriodicTask } from '../jobs/periodic-task';
 import { enqueueActionCheck, enqueuePoll } from './jobs';
 import { computerActions, providerLinks } from './tables';
 
@@ -46,16 +47,7 @@ export async function sweepOverdueJobs(context: ServerContext): Promise<void> {
 }
 
 export function startSweep(context: ServerContext): BackgroundWorker {
-  let runningSweep: Promise<void> | undefined;
-  const timer = setInterval(() => {
-    runningSweep ??= sweepOverdueJobs(context)
-      .catch((error: unknown) => context.logger.error({ error }, 'computer job sweep failed'))
-      .finally(() => (runningSweep = undefined));
-  }, SWEEP_INTERVAL_MS);
-  return {
-    async stop() {
-      clearInterval(timer);
-      await runningSweep;
-    },
-  };
+  return startPeriodicTask(context.logger, 'computer job sweep', SWEEP_INTERVAL_MS, () =>
+    sweepOverdueJobs(context),
+  );
 }

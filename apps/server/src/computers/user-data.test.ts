@@ -3,7 +3,7 @@ import { deleteTeamEndpoint } from '@wardroom/contracts/teams';
 import { expect, test } from 'vitest';
 import { createLinkedTeam, setUpComputersServer } from '../../../../test/factories/computers';
 import { findLink } from './links/link-status';
-import { createComputersUserData } from './user-data';
+import { createComputersUserDataHandler } from './user-data';
 
 const server = await setUpComputersServer();
 
@@ -51,7 +51,7 @@ test("exports the user's own actions", async () => {
   await team.runAction('render-02', 'start', team.admin);
   await team.runAction('render-01', 'stop', team.owner);
 
-  const entries = await createComputersUserData(server.context).exportUser(team.admin.id);
+  const entries = await createComputersUserDataHandler(server.context).exportUser(team.admin.id);
 
   expect(entries).toMatchObject([{ json: [{ computerName: 'render-02', kind: 'start' }] }]);
 });

@@ -21,7 +21,7 @@ import { acceptChatRequest, declineChatRequest } from './requests/answer-request
 import { deleteExpiredRequests } from './requests/expiry';
 import { listChatRequests } from './requests/list-requests';
 import { sendChatRequest } from './requests/send-request';
-import { createDiscoveryUserData } from './user-data';
+import { createDiscoveryUserDataHandler } from './user-data';
 
 export function createDiscoveryModule(context: ServerContext): DomainModule {
   const { database, clock } = context;
@@ -56,7 +56,7 @@ export function createDiscoveryModule(context: ServerContext): DomainModule {
         reportUser(context, caller.userId, body),
       ),
     ],
-    userData: createDiscoveryUserData(context),
+    userData: createDiscoveryUserDataHandler(context),
     startWorker: () => startReportWorker(context),
     deleteExpiredData: () => deleteExpiredRequests(database, clock.now()),
   };

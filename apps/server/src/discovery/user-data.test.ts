@@ -8,10 +8,10 @@ import { expect, it } from 'vitest';
 import { createBlock, createPendingRequest } from '../../../../test/factories/discovery';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { blocks, chatRequests, reports } from './tables';
-import { createDiscoveryUserData } from './user-data';
+import { createDiscoveryUserDataHandler } from './user-data';
 
 const server = await setUpTestServer();
-const { exportUser } = createDiscoveryUserData(server.context);
+const { exportUser } = createDiscoveryUserDataHandler(server.context);
 
 it.each(['sender', 'recipient'])(
   "deletes a request, block and report with the %s's account",

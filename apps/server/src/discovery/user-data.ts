@@ -46,6 +46,6 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
   return [{ path: 'contacts.json', json }];
 }
 
-export function createDiscoveryUserData(context: ServerContext): UserDataHandler {
+export function createDiscoveryUserDataHandler(context: ServerContext): UserDataHandler {
   return { detachUser, exportUser: userId => exportUser(context, userId) };
 }

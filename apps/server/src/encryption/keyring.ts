@@ -4,7 +4,7 @@ export const ENCRYPTION_KEY_BYTES = 32;
 /** A key id is stored in one byte. */
 export const MAX_KEY_ID = 255;
 
-export interface EncryptionKey {
+interface EncryptionKey {
   id: number;
   secret: Buffer;
 }

@@ -9,12 +9,12 @@ import { superviseRunner } from './supervisor';
 
 const POLL_INTERVAL_MS = 200;
 
-export interface JobType<Payload> {
+interface JobType<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
 }
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   /** A waiting job with the same key is replaced. */
   jobKey?: string;
   /** Measured on PostgreSQL's clock, which is the one that graphile-worker polls by. */
@@ -46,7 +46,7 @@ export function handleJob<Payload>(
   return { [jobType.name]: payload => handler(jobType.payloadSchema.parse(payload)) };
 }
 
-export interface JobRunnerOptions {
+interface JobRunnerOptions {
   taskList: TaskList;
   concurrency: number;
   crontab?: string;

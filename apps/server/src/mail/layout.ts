@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import type { Mail } from './mailer';
 
-export interface MailContent {
+interface MailContent {
   to: string;
   subject: string;
   heading: string;

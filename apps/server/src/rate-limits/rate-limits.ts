@@ -14,7 +14,7 @@ export interface RateLimit {
   errorCode?: ErrorCode;
 }
 
-export interface RateLimitStatus {
+interface RateLimitStatus {
   remainingCount: number;
   resetsAt: Date;
 }
@@ -27,34 +27,22 @@ function matchWindow(limit: RateLimit, now: Date): SQL | undefined {
   return and(eq(rateLimits.key, limit.key), eq(rateLimits.resetsAt, getWindowEnd(limit, now)));
 }
 
-/** Atomically counts one use. A refused use is not counted. */
-export async function consumeRateLimit(
+/** Atomically counts one use, or throws when the window has none left. */
+export async function enforceRateLimit(
   executor: Executor,
   limit: RateLimit,
   now: Date,
-): Promise<RateLimitStatus & { isAllowed: boolean }> {
+): Promise<void> {
   const resetsAt = getWindowEnd(limit, now);
-  const [row] = await executor
+  const { rowCount } = await executor
     .insert(rateLimits)
     .values({ key: limit.key, resetsAt, usedCount: 1 })
     .onConflictDoUpdate({
       target: [rateLimits.key, rateLimits.resetsAt],
       set: { usedCount: sql`${rateLimits.usedCount} + 1` },
       setWhere: lt(rateLimits.usedCount, limit.maxCount),
-    })
-    .returning();
-  if (!row) return { isAllowed: false, remainingCount: 0, resetsAt };
-  return { isAllowed: true, remainingCount: limit.maxCount - row.usedCount, resetsAt };
-}
-
-/** Counts one use, or throws when the window has none left. */
-export async function enforceRateLimit(
-  executor: Executor,
-  limit: RateLimit,
-  now: Date,
-): Promise<void> {
-  const { isAllowed, resetsAt } = await consumeRateLimit(executor, limit, now);
-  if (!isAllowed)
+    });
+  if (rowCount === 0)
     throw new AppError(
       limit.errorCode ?? 'rate_limited',
       `limit of ${limit.maxCount} resets at ${resetsAt.toISOString()}`,

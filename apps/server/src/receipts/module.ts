@@ -12,7 +12,7 @@ import { listReceiptChanges } from './changes';
 import { readReceipt } from './reading';
 import { createReceipt, deleteReceipt, saveReceipt } from './receipts';
 import { startStaleReadSweep } from './stale-reads';
-import { createReceiptsUserData } from './user-data';
+import { createReceiptsUserDataHandler } from './user-data';
 
 export function createReceiptsModule(context: ServerContext): DomainModule {
   return {
@@ -33,7 +33,7 @@ export function createReceiptsModule(context: ServerContext): DomainModule {
         deleteReceipt(context, { ...params, ownerId: caller.userId }),
       ),
     ],
-    userData: createReceiptsUserData(context),
+    userData: createReceiptsUserDataHandler(context),
     startWorker: () => startStaleReadSweep(context),
   };
 }

@@ -21,7 +21,7 @@ import {
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { deleteAbandonedUploads } from '../attachments/deletion';
 import { auditEvents } from '../audit/tables';
-import { createReceiptsUserData } from './user-data';
+import { createReceiptsUserDataHandler } from './user-data';
 
 const server = await setUpTestServer();
 let owner, receipt;
@@ -164,7 +164,7 @@ describe('deletion', () => {
 });
 
 describe('user data', () => {
-  const userData = createReceiptsUserData(server.context);
+  const userData = createReceiptsUserDataHandler(server.context);
 
   it("exports the user's receipts with their items", async () => {
     await saveReceipt();

@@ -17,7 +17,7 @@ async function listAllReceipts(database: Database, ownerId: string): Promise<Rec
 }
 
 /** The attachments domain exports and purges the images. */
-export function createReceiptsUserData({ database }: ServerContext): UserDataHandler {
+export function createReceiptsUserDataHandler({ database }: ServerContext): UserDataHandler {
   return {
     async purgeUser(userId) {
       await database.delete(receipts).where(eq(receipts.ownerId, userId));

@@ -26,7 +26,7 @@ import { createInvite, revokeInvite } from './invites/sent-invites';
 import { changeTeamRole, leaveTeam, removeTeamMember, transferTeam } from './members';
 import { listTeamSuccessions } from './successions';
 import { createTeam, deleteTeam, getTeamDetail, listTeams } from './teams';
-import { createTeamsUserData } from './user-data';
+import { createTeamsUserDataHandler } from './user-data';
 
 function createTeamRoutes(context: ServerContext): Route[] {
   return [
@@ -88,7 +88,7 @@ export function createTeamsModule(context: ServerContext): DomainModule {
       ...createInviteRoutes(context),
       ...createInviteLinkRoutes(context),
     ],
-    userData: createTeamsUserData(context),
+    userData: createTeamsUserDataHandler(context),
     deleteExpiredData: () => deleteExpiredInvites(context.database, context.clock.now()),
   };
 }

@@ -11,7 +11,7 @@ import { collectBroadcastEvents } from '../../../../test/factories/discovery';
 import { createInvite, createTeam, createTeamWithRoles } from '../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { invites, teams } from './tables';
-import { createTeamsUserData } from './user-data';
+import { createTeamsUserDataHandler } from './user-data';
 
 const server = await setUpTestServer();
 
@@ -109,7 +109,7 @@ it("exports the user's teams and sent invites", async () => {
   const { team, admin } = await createTeamWithRoles(server);
   await createInvite(server, { team, inviter: admin, email: 'jonas@example.com' });
 
-  const [{ json }] = await createTeamsUserData(server.context).exportUser(admin.id);
+  const [{ json }] = await createTeamsUserDataHandler(server.context).exportUser(admin.id);
 
   expect(json).toEqual({
     teams: [{ id: team.id, name: team.name, role: 'admin', memberCount: 3 }],

@@ -32,7 +32,7 @@ function lockUserTeams(transaction: Executor, userId: string): Promise<TeamRow[]
     .for('no key update');
 }
 
-export function createTeamsUserData({ database, clock }: ServerContext): UserDataHandler {
+export function createTeamsUserDataHandler({ database, clock }: ServerContext): UserDataHandler {
   return {
     async detachUser(transaction, userId) {
       for (const team of await lockUserTeams(transaction, userId)) {

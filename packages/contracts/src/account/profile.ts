@@ -9,7 +9,7 @@ import {
 
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 40 };
 
-export const displayNameSchema = createSingleLineSchema(DISPLAY_NAME_LENGTH);
+const displayNameSchema = createSingleLineSchema(DISPLAY_NAME_LENGTH);
 
 export const accountSchema = z.object({
   id: idSchema,
@@ -29,7 +29,7 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const accountUpdateSchema = profileSchema
+const accountUpdateSchema = profileSchema
   .extend({ discoverable: z.boolean(), hasAiConsent: z.boolean() })
   .partial();
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;

@@ -30,7 +30,7 @@ export const signOutEndpoint = defineEndpoint({
   summary: "Revoke the caller's auth session",
 });
 
-export const authSessionSchema = z.object({
+const authSessionSchema = z.object({
   id: idSchema,
   device: deviceSchema,
   isCurrent: z.boolean(),

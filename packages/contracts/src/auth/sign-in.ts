@@ -4,7 +4,7 @@ import { SIGN_IN_CODE_LENGTH } from './limits';
 import { deviceSchema, signInResultSchema } from './sessions';
 
 /** Ignores the spaces and hyphens of a pasted code, such as `123 456`. */
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .regex(/^\d+$/)

@@ -3,18 +3,17 @@ import { defineEndpoint, idSchema, publicProfileSchema, timestampSchema } from '
 import { messageSchema, sequenceSchema } from './messages';
 
 export const CONVERSATION_KINDS = ['direct', 'group', 'ai'] as const;
-export type ConversationKind = (typeof CONVERSATION_KINDS)[number];
 
 export const MEMBER_ROLES = ['admin', 'member'] as const;
 
-export const conversationMemberSchema = publicProfileSchema.extend({ role: z.enum(MEMBER_ROLES) });
+const conversationMemberSchema = publicProfileSchema.extend({ role: z.enum(MEMBER_ROLES) });
 export type ConversationMember = z.infer<typeof conversationMemberSchema>;
 
 /**
  * Only a direct conversation can be other than `allowed`. Blocks are left out, so that a blocked
  * user cannot detect one: the send is refused with `message_not_allowed`.
  */
-export const sendPermissionSchema = z.enum(['allowed', 'request_required', 'peer_deleted']);
+const sendPermissionSchema = z.enum(['allowed', 'request_required', 'peer_deleted']);
 export type SendPermission = z.infer<typeof sendPermissionSchema>;
 
 /** The caller's view of a conversation. `lastMessage` and `unreadCount` are as of `sequence`. */

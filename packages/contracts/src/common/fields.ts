@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const JSON_BODY_MAX_BYTES = 256 * 1024;
-export const EMAIL_MAX_LENGTH = 254;
+const EMAIL_MAX_LENGTH = 254;
 
 /** Lower-cased, because PostgreSQL accepts both cases and application code compares ids as strings. */
 export const idSchema = z.uuid().toLowerCase();

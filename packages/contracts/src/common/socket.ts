@@ -5,7 +5,7 @@ export const SOCKET_PATH = '/socket';
 export const SOCKET_FRAME_MAX_BYTES = 64 * 1024;
 export const SOCKET_AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 export const SOCKET_HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
-export const CLIENT_ID_MAX_LENGTH = 64;
+const CLIENT_ID_MAX_LENGTH = 64;
 
 export const SOCKET_CLOSE_CODES = {
   /** The server is stopping or may have missed events. The client reconnects and syncs. */

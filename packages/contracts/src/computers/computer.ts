@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
 import { computerActionSchema } from './activity';
 
-export const computerStateSchema = z.enum([
+const computerStateSchema = z.enum([
   'running',
   'stopped',
   'starting',

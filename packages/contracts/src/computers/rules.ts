@@ -1,4 +1,4 @@
-import type { TeamRole } from '../teams';
+import { TEAM_MANAGER_ROLES, type TeamRole } from '../teams';
 import type { ActionKind } from './activity';
 import type { ComputerState } from './computer';
 
@@ -18,7 +18,7 @@ export function isTransitionalState(state: ComputerState): boolean {
 }
 
 export function canControlComputers(role: TeamRole): boolean {
-  return role === 'owner' || role === 'admin';
+  return TEAM_MANAGER_ROLES.includes(role);
 }
 
 export const LINK_MANAGER_ROLES: readonly TeamRole[] = ['owner'];

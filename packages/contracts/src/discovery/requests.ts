@@ -12,7 +12,7 @@ import { REQUEST_NOTE_LENGTH } from './limits';
 const requestParamsSchema = z.object({ requestId: idSchema });
 
 /** A pending request. It has no state, so that its sender cannot tell that it was declined. */
-export const chatRequestSchema = z.object({
+const chatRequestSchema = z.object({
   id: idSchema,
   /** The sender of an incoming request, and the recipient of an outgoing one. */
   peer: publicProfileSchema,

@@ -4,7 +4,7 @@ import { sumAmounts } from './money';
 
 const TOLERANCE = '0.01';
 
-export interface LineItemMismatch {
+interface LineItemMismatch {
   itemSum: string;
   totalBeforeTax: string;
   /** The items add up to the total, so their prices seem to include tax. */

@@ -7,8 +7,7 @@ import { DECIMAL_PATTERN } from './money';
  * moves it from any state to `confirmed`.
  */
 export const RECEIPT_STATES = ['uploading', 'reading', 'review', 'confirmed', 'failed'] as const;
-export const receiptStateSchema = z.enum(RECEIPT_STATES);
-export type ReceiptState = z.infer<typeof receiptStateSchema>;
+const receiptStateSchema = z.enum(RECEIPT_STATES);
 
 export const RECEIPT_CATEGORIES = ['travel', 'meals', 'supplies', 'software', 'other'] as const;
 export const receiptCategorySchema = z.enum(RECEIPT_CATEGORIES);
@@ -16,7 +15,7 @@ export type ReceiptCategory = z.infer<typeof receiptCategorySchema>;
 
 const decimalSchema = z.string().regex(DECIMAL_PATTERN);
 
-export const lineItemSchema = z.object({
+const lineItemSchema = z.object({
   description: z.string(),
   quantity: decimalSchema,
   /** The line total. It is negative for a discount. */

@@ -8,7 +8,7 @@ export const newInviteSchema = z.object({ email: emailSchema });
 export type NewInvite = z.infer<typeof newInviteSchema>;
 
 /** A pending invite as its recipient sees it. */
-export const receivedInviteSchema = z.object({
+const receivedInviteSchema = z.object({
   id: idSchema,
   teamId: idSchema,
   teamName: z.string(),

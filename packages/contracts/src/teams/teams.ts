@@ -21,7 +21,7 @@ export const teamSchema = z.object({
 });
 export type Team = z.infer<typeof teamSchema>;
 
-export const teamMemberSchema = publicProfileSchema.extend({
+const teamMemberSchema = publicProfileSchema.extend({
   email: z.string(),
   role: teamRoleSchema,
 });
@@ -34,7 +34,7 @@ export const teamInviteSchema = z.object({
 });
 export type TeamInvite = z.infer<typeof teamInviteSchema>;
 
-export const teamDetailSchema = teamSchema.extend({
+const teamDetailSchema = teamSchema.extend({
   members: z.array(teamMemberSchema),
   /** The pending invites. */
   invites: z.array(teamInviteSchema),
@@ -44,7 +44,7 @@ export type TeamDetail = z.infer<typeof teamDetailSchema>;
 export const newTeamSchema = z.object({ name: createSingleLineSchema(TEAM_NAME_LENGTH) });
 export type NewTeam = z.infer<typeof newTeamSchema>;
 
-export const teamSuccessionSchema = z.object({
+const teamSuccessionSchema = z.object({
   teamId: idSchema,
   teamName: z.string(),
   /** Null when the owner is the only member, so that the team would be deleted. */

@@ -22,7 +22,7 @@ sharp.cache(false);
 // four slow images would stall every request.
 const limitEncodingConcurrency = pLimit(2);
 
-export interface EncodedImage {
+interface EncodedImage {
   bytes: Buffer;
   width: number;
   height: number;

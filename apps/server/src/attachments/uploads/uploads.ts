@@ -15,7 +15,7 @@ import { AppError } from '../../app-error';
 import type { ServerContext } from '../../context';
 import type { ByteStream } from '../../encryption/file-cipher';
 import { encryptText } from '../../encryption/text-cipher';
-import { consumeRateLimit } from '../../rate-limits/rate-limits';
+import { enforceRateLimit } from '../../rate-limits/rate-limits';
 import { deleteAttachmentFiles } from '../encrypted-files';
 import { replaceExtension, sanitizeFileName } from '../file-names';
 import { decryptAttachment, findAttachmentRow } from '../rows';
@@ -55,9 +55,7 @@ export async function createUpload(
     throw new AppError('attachment_too_large', `sizeBytes exceeds ${ATTACHMENT_MAX_BYTES}`);
   }
   const limit = { key: `uploads:${ownerId}`, maxCount: UPLOADS_PER_DAY, windowMs: DAY_MS };
-  const { isAllowed } = await consumeRateLimit(context.database, limit, context.clock.now());
-  if (!isAllowed) throw new AppError('rate_limited', `more than ${UPLOADS_PER_DAY} uploads a day`);
-
+  await enforceRateLimit(context.database, limit, context.clock.now());
   const attachmentId = await insertAttachment(context, ownerId, request);
   return {
     id: attachmentId,

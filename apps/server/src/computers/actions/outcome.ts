@@ -7,7 +7,7 @@ import {
 } from '@wardroom/contracts/computers';
 import type { ComputerStatus, TaskStatus } from '../providers/provider';
 
-export interface ActionObservation {
+interface ActionObservation {
   kind: ActionKind;
   elapsedMs: number;
   /** Null when the task's id was lost or its status could not be read. */

@@ -19,7 +19,7 @@ import {
 } from '../computer-rows';
 import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
-import { publishListChange } from '../events';
+import { notifyComputersChanged } from '../events';
 import { JOB_LEASE_MS } from '../jobs';
 import { toFailingLinkStatus } from '../links/link-status';
 import { catchProviderError, getResultOrNull, ProviderError } from '../providers/provider-error';
@@ -79,7 +79,7 @@ async function markLinkFailing(
     .update(providerLinks)
     .set(toFailingLinkStatus(error))
     .where(eq(providerLinks.id, link.id));
-  await publishListChange(executor, link.teamId);
+  await notifyComputersChanged(executor, link.teamId);
 }
 
 /** Sends the action to the provider once. No job ever repeats the request. */

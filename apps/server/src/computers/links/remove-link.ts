@@ -4,7 +4,7 @@ import { recordAuditEvent } from '../../audit/audit-log';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
-import { publishListChange } from '../events';
+import { notifyComputersChanged } from '../events';
 import { providerLinks } from '../tables';
 import type { LinkRequest } from './save-link';
 
@@ -26,7 +26,7 @@ export async function deleteLink(
     teamId,
     createdAt: now,
   });
-  await publishListChange(transaction, teamId);
+  await notifyComputersChanged(transaction, teamId);
 }
 
 export function removeProviderLink(

@@ -10,9 +10,9 @@ import { AppError } from '../../app-error';
 import { recordAuditEvent } from '../../audit/audit-log';
 import type { ServerContext } from '../../context';
 import { decryptText } from '../../encryption/text-cipher';
-import { consumeRateLimit } from '../../rate-limits/rate-limits';
+import { enforceRateLimit } from '../../rate-limits/rate-limits';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
-import { publishListChange } from '../events';
+import { notifyComputersChanged } from '../events';
 import { applyListing } from '../polling/apply-listing';
 import { fetchListing, type TimedListing } from '../polling/fetch-listing';
 import { schedulePoll } from '../polling/schedule';
@@ -37,13 +37,11 @@ async function testCredentials(
   credentials: ProviderCredentials,
 ): Promise<TimedListing> {
   const limit = {
-    key: `provider_link:${userId}`,
+    key: `link-attempts:${userId}`,
     maxCount: LINK_ATTEMPTS_PER_HOUR,
     windowMs: HOUR_MS,
   };
-  const { isAllowed } = await consumeRateLimit(context.database, limit, context.clock.now());
-  if (!isAllowed)
-    throw new AppError('rate_limited', `more than ${limit.maxCount} link attempts per hour`);
+  await enforceRateLimit(context.database, limit, context.clock.now());
 
   const connection = createProviderConnection(context.endpointPolicy, credentials);
   try {
@@ -85,7 +83,7 @@ async function testAndSaveLink(
       teamId,
       createdAt: now,
     });
-    await publishListChange(transaction, teamId);
+    await notifyComputersChanged(transaction, teamId);
     return toProviderLink(link, role);
   });
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { getFirstRow } from '../../database/rows';
 import type { ComputersContext } from '../context';
-import { publishListChange } from '../events';
+import { notifyComputersChanged } from '../events';
 import { JOB_LEASE_MS } from '../jobs';
 import { OK_LINK_STATUS, toFailingLinkStatus, type LinkStatusColumns } from '../links/link-status';
 import { catchProviderError, ProviderError } from '../providers/provider-error';
@@ -65,7 +65,7 @@ async function finishPoll(
   await transaction.update(providerLinks).set(changes).where(isThisLink);
   await schedulePoll(transaction, { ...link, ...changes }, now);
   if (link.isRefreshRequested || link.failureReason !== status.failureReason)
-    await publishListChange(transaction, link.teamId);
+    await notifyComputersChanged(transaction, link.teamId);
 }
 
 /** Lists the computers of a claimed link into the cache, and schedules the next listing. */
@@ -81,7 +81,7 @@ export async function pollLink(context: ComputersContext, link: ProviderLinkRow)
       return finishPoll(transaction, link.id, toFailingLinkStatus(result), clock.now());
     const { hasAddedOrRemoved } = await applyListing(transaction, link.teamId, result, clock.now());
     // PostgreSQL merges this with an identical notification from `finishPoll`.
-    if (hasAddedOrRemoved) await publishListChange(transaction, link.teamId);
+    if (hasAddedOrRemoved) await notifyComputersChanged(transaction, link.teamId);
     await finishPoll(transaction, link.id, OK_LINK_STATUS, clock.now());
   });
 }

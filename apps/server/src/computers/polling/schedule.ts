@@ -18,7 +18,7 @@ function getViewAgeMs({ lastViewedAt }: PollState, now: Date): number {
   return now.getTime() - lastViewedAt.getTime();
 }
 
-export function getNextPollAt(link: PollState, now: Date): Date {
+function getNextPollAt(link: PollState, now: Date): Date {
   if (link.isPolling) return addMilliseconds(link.pollStartedAt, JOB_LEASE_MS);
   const isViewed = getViewAgeMs(link, now) < VIEW_TIMEOUT_MS;
   const intervalMs = isViewed ? VIEWED_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;

@@ -1,6 +1,7 @@
 import { lookup } from 'node:dns/promises';
 import ipaddr from 'ipaddr.js';
 import { AppError } from '../../app-error';
+import { isAddressInRanges } from '../../http/client-address';
 
 const IPV6_GLOBAL_UNICAST_CIDR = '2000::/3';
 
@@ -41,10 +42,9 @@ export function normalizeEndpoint(policy: EndpointPolicy, endpoint: string): str
 export function isAddressAllowed(address: string, allowedCidrs: string[]): boolean {
   // `process` converts an IPv4-mapped IPv6 address to IPv4.
   const parsedAddress = ipaddr.process(address);
-  const isWithinCidr = (cidr: string): boolean => {
-    const [network, prefixLength] = ipaddr.parseCIDR(cidr);
-    return network.kind() === parsedAddress.kind() && parsedAddress.match(network, prefixLength);
-  };
-  const isRoutable = parsedAddress.kind() === 'ipv4' || isWithinCidr(IPV6_GLOBAL_UNICAST_CIDR);
-  return (isRoutable && parsedAddress.range() === 'unicast') || allowedCidrs.some(isWithinCidr);
+  const isRoutable =
+    parsedAddress.kind() === 'ipv4' || isAddressInRanges(address, [IPV6_GLOBAL_UNICAST_CIDR]);
+  return (
+    (isRoutable && parsedAddress.range() === 'unicast') || isAddressInRanges(address, allowedCidrs)
+  );
 }

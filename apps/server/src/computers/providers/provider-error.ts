@@ -1,7 +1,7 @@
 import type { LinkFailureReason } from '@wardroom/contracts/computers';
 import { AppError } from '../../app-error';
 
-export interface ProviderErrorDetails {
+interface ProviderErrorDetails {
   /** The HTTP status, when the provider answered. */
   status?: number;
   /** The provider's own text, sanitised. */

@@ -3,7 +3,7 @@ import type { ActionKind } from '@wardroom/contracts/computers';
 /** Providers report no transitions: a computer that is starting still reads `stopped`. */
 export type ReportedState = 'running' | 'stopped' | 'paused' | 'unknown' | 'node_offline';
 
-export interface ComputerReference {
+interface ComputerReference {
   providerComputerId: string;
   /** The computer's URL path at the provider. Unlike its id, the path can change. */
   providerPath: string;

@@ -3,7 +3,7 @@ import { ENCRYPTED_COLUMNS } from './encrypted-columns';
 import { createFileTarget } from './file-target';
 import type { RotationContext } from './rotation-target';
 
-export interface RotationResult {
+interface RotationResult {
   name: string;
   reencryptedCount: number;
   /** Values that still need an old key: they were locked, unreadable or written during the run. */

@@ -1,0 +1,70 @@
+import { ACCESS_TOKEN_LIFETIME_MS, REFRESH_TOKEN_LIFETIME_MS } from '@wardroom/contracts/auth';
+import { expect, it } from 'vitest';
+import { exchangeToken, getAccessStatus, signInByEmail } from '../../../../test/factories/auth';
+import { setUpTestServer } from '../../../../test/server/test-server';
+import { refreshTokens } from './tables';
+
+const server = await setUpTestServer();
+const INVALID_TOKEN = { status: 401, code: 'invalid_refresh_token' };
+
+it('expires an access token after 15 minutes', async () => {
+  const tokens = await signInByEmail(server);
+  server.clock.advanceTime(ACCESS_TOKEN_LIFETIME_MS);
+
+  expect(await getAccessStatus(server, tokens)).toBe(401);
+});
+
+it('expires a refresh token after 30 days', async () => {
+  const tokens = await signInByEmail(server);
+  server.clock.advanceTime(REFRESH_TOKEN_LIFETIME_MS);
+
+  await expect(exchangeToken(server, tokens)).rejects.toMatchObject(INVALID_TOKEN);
+});
+
+it.each([0, 1, 2])(
+  'accepts successor %i of a token that was exchanged three times',
+  async index => {
+    const first = await signInByEmail(server);
+    const successors = await Promise.all(
+      [first, first, first].map(tokens => exchangeToken(server, tokens)),
+    );
+
+    expect(await getAccessStatus(server, await exchangeToken(server, successors[index]))).toBe(200);
+  },
+);
+
+it('revokes the auth session when a token is reused after its successor', async () => {
+  const first = await signInByEmail(server);
+  const latest = await exchangeToken(server, await exchangeToken(server, first));
+
+  await expect(exchangeToken(server, first)).rejects.toMatchObject(INVALID_TOKEN);
+
+  expect(await getAccessStatus(server, latest)).toBe(401);
+});
+
+it('accepts only one of two successors that are used concurrently', async () => {
+  const first = await signInByEmail(server);
+  const successors = [await exchangeToken(server, first), await exchangeToken(server, first)];
+
+  const results = await Promise.allSettled(successors.map(tokens => exchangeToken(server, tokens)));
+
+  expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+});
+
+it("leaves the user's other devices signed in after a reuse", async () => {
+  const first = await signInByEmail(server);
+  const otherDevice = await signInByEmail(server, first.account.email);
+  await exchangeToken(server, await exchangeToken(server, first));
+
+  await expect(exchangeToken(server, first)).rejects.toMatchObject(INVALID_TOKEN);
+
+  expect(await getAccessStatus(server, otherDevice)).toBe(200);
+});
+
+it('does not store a refresh token', async () => {
+  const { refreshToken } = await signInByEmail(server);
+
+  const rows = await server.database.select().from(refreshTokens);
+
+  expect(JSON.stringify(rows)).not.toContain(refreshToken);
+});
