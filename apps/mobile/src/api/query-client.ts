@@ -23,6 +23,6 @@ export function createQueryClient({ network, isForeground }: Capabilities): Quer
  * reuses a query's first request if it is still in flight, and its response may predate the change.
  */
 export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey });
+  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
   await queryClient.invalidateQueries({ queryKey });
 }
