@@ -4,6 +4,7 @@ import {
   removeProviderLinkEndpoint,
   trustCertificateEndpoint,
 } from '@wardroom/contracts/computers';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { buildLink } from '../../../../test/app/computers';
 import { openComputerList } from '../../../../test/app/computers-app';
 import { createServerError } from '../../../../test/app/fake-server';
@@ -67,6 +68,15 @@ it('pins a changed certificate from the banner', async () => {
   await waitFor(() =>
     expect(trustHandler.mock.lastCall[0].body).toEqual({ fingerprint: FINGERPRINT }),
   );
+});
+
+it('announces a field error where the platform has no live regions', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+  await submitLinkForm(createRejection('provider_token_rejected'));
+  await screen.findByRole('alert');
+
+  expect(announce).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
 });
 
 it("clears the server's error when the token is edited", async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/Text';
+import { useIosAnnouncement } from '../feedback/use-ios-announcement';
 import { createThemedStyles } from '../theme/theme';
 import { controlSize, radius } from '../theme/tokens';
 
@@ -19,6 +20,7 @@ interface FieldProps extends FieldLabels {
 /** The label, border and message around an input. */
 export function Field({ label, hint, error, isFocused, children }: FieldProps): ReactElement {
   const styles = useStyles();
+  useIosAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="caption" weight="semibold" color="muted" aria-hidden>

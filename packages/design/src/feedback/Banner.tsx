@@ -7,6 +7,7 @@ import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { radius, spacing } from '../theme/tokens';
 import { Spinner } from './Spinner';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 interface BannerProps {
   tone: Tone;
@@ -23,6 +24,8 @@ const MIN_TEXT_WIDTH = 130;
 export function Banner({ tone, icon, title, message, trailing }: BannerProps): ReactElement {
   const backgroundColor = useColors()[`${tone}Subtle`];
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  // Only errors, because every mounted tab shows the same offline warning.
+  useIosAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <Row
       gap="md"
