@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeInvisibleCharacters } from './text';
 
 export const JSON_BODY_MAX_BYTES = 256 * 1024;
 const EMAIL_MAX_LENGTH = 254;
@@ -8,7 +9,12 @@ export const idSchema = z.uuid().toLowerCase();
 
 export const timestampSchema = z.iso.datetime();
 
-export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(EMAIL_MAX_LENGTH));
+export const emailSchema = z
+  .string()
+  .overwrite(removeInvisibleCharacters)
+  .trim()
+  .toLowerCase()
+  .pipe(z.email().max(EMAIL_MAX_LENGTH));
 
 /** The part of a user that other users may see. */
 export const publicProfileSchema = z.object({

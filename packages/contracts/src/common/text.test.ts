@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { emailSchema } from './fields';
 import { createSingleLineSchema, createTextSchema, normalizeSearchText } from './text';
 
 describe('createTextSchema', () => {
@@ -27,3 +28,14 @@ it('collapses line breaks in single-line text', () => {
 it('removes case and accents from search text', () => {
   expect(normalizeSearchText(' Léa ')).toBe('lea');
 });
+
+it('does not count zero-width spaces towards the length of a name', () => {
+  expect(createSingleLineSchema({ min: 2, max: 40 }).safeParse('\u200B\u200B').success).toBe(false);
+});
+
+it.each(['\u202Aada@example.com\u202C', '\u200E Ada@example.com', 'ada@example.com\u200B'])(
+  'removes the invisible characters of the pasted address %j',
+  address => {
+    expect(emailSchema.parse(address)).toBe('ada@example.com');
+  },
+);

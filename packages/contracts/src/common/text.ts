@@ -8,6 +8,14 @@ export interface LengthRange {
 // PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
+// Zero-width spaces and direction marks. Emoji and Persian need the joiners U+200C and U+200D.
+const INVISIBLE_CHARACTER = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+
+/** Text that is copied from a contact card or a web page can hold them. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTER, '');
+}
+
 /** Counts Unicode code points, the unit of every text limit. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -30,7 +38,9 @@ export function createTextSchema(lengthRange: LengthRange): z.ZodString {
 
 /** Trimmed text in which each run of whitespace, line breaks included, becomes one space. */
 export function createSingleLineSchema(lengthRange: LengthRange): z.ZodString {
-  const collapsed = z.string().overwrite(text => text.replace(/\s+/g, ' ').trim());
+  const collapsed = z
+    .string()
+    .overwrite(text => removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim());
   return constrainText(collapsed, lengthRange);
 }
 
