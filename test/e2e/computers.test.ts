@@ -81,6 +81,20 @@ test('shows the banner for as long as the provider is down', async ({ openPhone 
   await expect(phone.getText('Can’t reach your provider')).toBeHidden();
 });
 
+test('shows the first match when a search starts in a scrolled list', async ({ openPhone }) => {
+  const { member } = await createLinkedTeam();
+  const phone = await openPhone(member, { viewport: { width: 320, height: 568 } });
+  await phone.openTab('Computers');
+  await getComputerCard(phone, 'build-linux').hover();
+  await phone.page.mouse.wheel(0, 500);
+  await expect(getComputerCard(phone, 'design-priya')).not.toBeInViewport();
+
+  await phone.getButton('Search computers').click();
+  await phone.app.getByPlaceholder('Search computers').fill('e');
+
+  await expect(getComputerCard(phone, 'design-priya')).toBeInViewport();
+});
+
 test('shows the sample under the pointer on the chart', async ({ openPhone }) => {
   const { member } = await createLinkedTeam();
   const phone = await openPhone(member);

@@ -5,7 +5,7 @@ import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../services/services';
 import { describeAction, describeFailure } from './describe-action';
 
-export interface ActionNotifier {
+interface ActionNotifier {
   observeComputer: (computer: Computer) => void;
   getPendingComputerIds: () => string[];
 }

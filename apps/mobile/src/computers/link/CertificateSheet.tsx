@@ -8,7 +8,6 @@ interface CertificateSheetProps {
   /** Null closes the sheet. */
   fingerprint: string | null;
   isLoading: boolean;
-  error?: string;
   onConfirm: (fingerprint: string) => void;
   onClose: () => void;
 }

@@ -5,8 +5,8 @@ import { Banner, TextButton } from '@wardroom/design';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
 import { formatLastSeen } from '../../i18n/format-time';
+import { useShowError } from '../../shell/use-show-error';
 import { usePhoneTimeMs } from '../server-time';
 import { useRequestListing } from '../use-request-listing';
 import { CertificateSheet } from './CertificateSheet';
@@ -21,6 +21,7 @@ interface LinkFailureBannerProps {
 export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showError = useShowError();
   const requestListing = useRequestListing(teamId);
   const trustCertificate = useTrustCertificate(teamId);
   const [fingerprint, setFingerprint] = useState<string | null>(null);
@@ -29,9 +30,11 @@ export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps
   const needsOwner = reason !== 'unreachable';
   const isOwner = canManageProviderLink(role);
 
-  function closeCertificate(): void {
-    trustCertificate.reset();
-    setFingerprint(null);
+  function confirmFingerprint(confirmedFingerprint: string): void {
+    trustCertificate.mutate(confirmedFingerprint, {
+      onError: showError,
+      onSettled: () => setFingerprint(null),
+    });
   }
 
   function getRecoveryAction(): { label: string; onPress: () => void } {
@@ -61,9 +64,8 @@ export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps
       <CertificateSheet
         fingerprint={fingerprint}
         isLoading={trustCertificate.isPending}
-        error={getOptionalErrorMessage(trustCertificate.error)}
-        onConfirm={confirmed => trustCertificate.mutate(confirmed, { onSuccess: closeCertificate })}
-        onClose={closeCertificate}
+        onConfirm={confirmFingerprint}
+        onClose={() => setFingerprint(null)}
       />
     </>
   );

@@ -38,9 +38,8 @@ export const ComputerCard = memo(function ComputerCard({
       <Row gap="md" style={styles.row}>
         <IconTile icon={Monitor} tone={state === 'running' ? 'accent' : 'muted'} />
         <Column style={columnStyle}>
-          <Text variant="heading" numberOfLines={2}>
-            {computer.name}
-          </Text>
+          {/* Never truncated, because names often differ only in their suffix. */}
+          <Text variant="heading">{computer.name}</Text>
           <Text variant="caption" color="muted">
             {formatSpecs(computer)}
           </Text>

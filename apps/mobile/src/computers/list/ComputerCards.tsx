@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Computer } from '@wardroom/contracts/computers';
 import { spacing } from '@wardroom/design';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
@@ -13,6 +13,7 @@ import { useComputerCache } from '../use-computer-cache';
 import { ComputerCard } from './ComputerCard';
 
 interface ComputerCardsProps extends Omit<ActionTarget, 'computer'> {
+  ref: Ref<FlashListRef<Computer>>;
   computers: Computer[];
   isStale: boolean;
   header: ReactElement;
@@ -21,6 +22,7 @@ interface ComputerCardsProps extends Omit<ActionTarget, 'computer'> {
 }
 
 export function ComputerCards({
+  ref,
   computers,
   role,
   link,
@@ -52,6 +54,7 @@ export function ComputerCards({
   return (
     <>
       <FlashList
+        ref={ref}
         data={computers}
         keyExtractor={computer => computer.id}
         renderItem={({ item }) => (

@@ -1,5 +1,7 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Computer } from '@wardroom/contracts/computers';
 import { Column, spacing } from '@wardroom/design';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleComputersBanner, useIsStale } from '../link/StaleComputersBanner';
@@ -32,6 +34,9 @@ export function TeamComputers({
   const searchResults = filterByName(computers, searchText);
   const hasComputers = computers.length > 0;
 
+  const listRef = useRef<FlashListRef<Computer>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
+
   function resetFilters(): void {
     setFilter('all');
     onClearSearch();
@@ -42,6 +47,7 @@ export function TeamComputers({
     if (!link) return <NoLinkState team={team} />;
     return (
       <ComputerCards
+        ref={listRef}
         computers={filterByState(searchResults, filter)}
         role={role}
         link={link}
