@@ -69,28 +69,49 @@ it('rejects a question whose ack times out', async () => {
   expect(await errorCode).toBe('network_error');
 });
 
-it.each([
-  ['reuses the clientId for the same question', QUESTION, 1],
-  ['generates a clientId for another question', 'Bye', 2],
-])('%s after a lost ack', async (_title, body, expectedCount) => {
-  const { client, server, setOnline, listQuestions } = await startClient();
-  server.handleEvent('ai.ask', () => setOnline(false));
-  await expect(client.askQuestion(QUESTION)).rejects.toThrow();
-  await setOnline(true);
+describe('the clientId of a second question', () => {
+  /** The socket drops before the ack of every question. */
+  async function askWithoutAck() {
+    const fixture = await startClient();
+    fixture.server.handleEvent('ai.ask', () => fixture.setOnline(false));
+    await expect(fixture.client.askQuestion(QUESTION)).rejects.toThrow();
+    await fixture.setOnline(true);
+    return { ...fixture, clientId: fixture.listQuestions()[0].clientId };
+  }
 
-  await expect(client.askQuestion(body)).rejects.toThrow();
+  it('is reused when it repeats an unacked question', async () => {
+    const { client, clientId, listQuestions } = await askWithoutAck();
 
-  expect(new Set(listQuestions().map(({ clientId }) => clientId)).size).toBe(expectedCount);
-});
+    await expect(client.askQuestion(QUESTION)).rejects.toThrow();
 
-it('gives a new clientId to a repetition of an acked question', async () => {
-  const { client, finishReply, listQuestions } = await startReply();
-  finishReply('Half');
+    expect(listQuestions()[1].clientId).toBe(clientId);
+  });
 
-  await client.askQuestion(QUESTION);
+  it('is new when it differs from an unacked question', async () => {
+    const { client, clientId, listQuestions } = await askWithoutAck();
 
-  const [firstQuestion, secondQuestion] = listQuestions();
-  expect(secondQuestion.clientId).not.toBe(firstQuestion.clientId);
+    await expect(client.askQuestion('Bye')).rejects.toThrow();
+
+    expect(listQuestions()[1].clientId).not.toBe(clientId);
+  });
+
+  it('is new when the unacked question has been cleared from the history', async () => {
+    const { client, clientId, listQuestions, receivedChanges } = await askWithoutAck();
+    receivedChanges.setValue({ messages: [{ clientId, state: 'hidden' }] });
+
+    await expect(client.askQuestion(QUESTION)).rejects.toThrow();
+
+    expect(listQuestions()[1].clientId).not.toBe(clientId);
+  });
+
+  it('is new when it repeats an acked question', async () => {
+    const { client, finishReply, listQuestions } = await startReply();
+    finishReply('Half');
+
+    await client.askQuestion(QUESTION);
+
+    expect(listQuestions()[1].clientId).not.toBe(listQuestions()[0].clientId);
+  });
 });
 
 it('resumes a reply after reconnecting, without repeating its text', async () => {

@@ -117,9 +117,10 @@ export class AssistantClient {
 
   /** Forgets the exchange when the history is cleared, on this device or another. */
   private handleChanges({ messages }: ReceivedChanges): void {
-    const clientId = this.exchange.getValue()?.question.clientId;
-    if (messages.some(message => message.clientId === clientId && message.state === 'hidden'))
-      this.exchange.setValue(null);
+    const isCleared = (question: Question | undefined): boolean =>
+      messages.some(({ clientId, state }) => clientId === question?.clientId && state === 'hidden');
+    if (isCleared(this.exchange.getValue()?.question)) this.exchange.setValue(null);
+    if (isCleared(this.unackedQuestion)) this.unackedQuestion = undefined;
   }
 
   private updateExchange(fields: Partial<Exchange>): void {

@@ -1,9 +1,10 @@
 import { contactsUpdatedEvent, requestNewEvent } from '@wardroom/contracts/discovery';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useSocketEvent, useSocketReady } from '../api/hooks';
 import { useServices } from '../services/context';
-import { showRequestNotification } from './requests/request-notification';
+import { REQUEST_NOTIFICATION_ID, showRequestNotification } from './requests/request-notification';
 import { useRefreshRelationships } from './use-contacts';
+import { useRequests } from './use-requests';
 
 interface DiscoveryProviderProps {
   children: ReactNode;
@@ -13,11 +14,19 @@ interface DiscoveryProviderProps {
 export function DiscoveryProvider({ children }: DiscoveryProviderProps): ReactNode {
   const services = useServices();
   const refreshRelationships = useRefreshRelationships();
+  const hasNoIncomingRequests = useRequests().data?.incoming.length === 0;
   useSocketReady(() => void refreshRelationships());
   useSocketEvent(contactsUpdatedEvent, () => void refreshRelationships());
   useSocketEvent(requestNewEvent, () => {
     void refreshRelationships();
     showRequestNotification(services).catch(services.capabilities.reportError);
   });
+
+  useEffect(() => {
+    const { notifications, reportError } = services.capabilities;
+    if (hasNoIncomingRequests)
+      notifications.cancelNotification(REQUEST_NOTIFICATION_ID).catch(reportError);
+  }, [services, hasNoIncomingRequests]);
+
   return children;
 }

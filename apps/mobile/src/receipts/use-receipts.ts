@@ -1,22 +1,14 @@
-import { Q, type Model, type Query } from '@nozbe/watermelondb';
+import { Q } from '@nozbe/watermelondb';
 import type { Receipt } from '@wardroom/contracts/receipts';
-import { useEffect, useMemo, useState } from 'react';
-import { subscribeToValues } from '../database/json-column';
+import { useMemo } from 'react';
 import { getReceiptCollection, queryReceipts } from '../database/receipts/receipt-record';
 import { getSubtotalCollection } from '../database/receipts/subtotal-record';
+import { useQueryValues } from '../database/use-query-values';
 import { useServices } from '../services/context';
 import type { ReceiptFilter } from './receipt-filter';
 import type { Subtotal } from './subtotals';
 
 // Each hook returns undefined until its first read of the local database.
-
-function useQueryValues<Value>(
-  query: Pick<Query<Model & { value: Value }>, 'observeWithColumns'>,
-): Value[] | undefined {
-  const [values, setValues] = useState<Value[]>();
-  useEffect(() => subscribeToValues(query, setValues), [query]);
-  return values;
-}
 
 export function useNewestReceipts(
   limit: number,

@@ -2,26 +2,23 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import { Settings } from 'luxon';
 import { createFakeAssistant } from '../../../../test/app/fake-assistant';
+import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 import * as bubbleModule from '../chat/messages/Bubble';
 
 jest.useFakeTimers({ advanceTimers: 1 });
-
-const findButton = name => screen.findByRole('button', { name });
 
 /** `history` holds `[question, reply]` pairs. The other options are those of `createFakeAssistant`. */
 async function openAssistant({ history = [], ...options } = {}) {
   const assistant = createFakeAssistant(options);
   for (const [question, reply] of history) assistant.storeExchange(question, reply);
   const app = await renderApp({ server: assistant.server });
-  const pressButton = async name => app.user.press(await findButton(name));
   await screen.findByText('No conversations yet');
   await pressButton(/^Assistant/);
   await screen.findByText(/messages left today|is unavailable/);
   return {
     ...app,
     ...assistant,
-    pressButton,
     async sendQuestion(text) {
       fireEvent.changeText(screen.getByPlaceholderText('Ask anything'), text);
       await pressButton('Send');
@@ -61,7 +58,7 @@ describe('replies', () => {
   });
 
   it('keeps the text so far after Stop', async () => {
-    const { server, pressButton, finishReply } = await startReply();
+    const { server, finishReply } = await startReply();
 
     await pressButton('Stop');
     await finishReply('Half', 'stopped');
@@ -83,7 +80,7 @@ describe('replies', () => {
   });
 
   it('retries a failed question with the same clientId', async () => {
-    const { pressButton, finishReply, listQuestions } = await startReply();
+    const { finishReply, listQuestions } = await startReply();
     await finishReply('', 'failed');
 
     await pressButton('Retry');
@@ -93,7 +90,7 @@ describe('replies', () => {
   });
 
   it('retries a reply that was cut short as a new question', async () => {
-    const { pressButton, finishReply } = await startReply();
+    const { finishReply } = await startReply();
     await finishReply('Half', 'failed');
     await screen.findByText('The reply was cut short.');
 
@@ -103,7 +100,7 @@ describe('replies', () => {
   });
 
   it('previews the first line of a reply on the pinned card, without Markdown', async () => {
-    const { pressButton, finishReply } = await startReply();
+    const { finishReply } = await startReply();
     await pressButton('Back');
 
     await finishReply('# The **plan**\nStart early');
@@ -130,7 +127,7 @@ describe('a question whose ack is lost', () => {
   });
 
   it('returns to the draft after the user has left the screen', async () => {
-    const { server, pressButton } = await sendUnackedQuestion();
+    const { server } = await sendUnackedQuestion();
     await pressButton('Back');
     await act(async () => server.closeSockets());
     await screen.findByText(/^Can’t reach/);
@@ -143,7 +140,7 @@ describe('a question whose ack is lost', () => {
 
 describe('consent', () => {
   it('sends the question once the user agrees', async () => {
-    const { server, sendQuestion, pressButton, listQuestions } = await openAssistant({
+    const { server, sendQuestion, listQuestions } = await openAssistant({
       hasAiConsent: false,
     });
     server.handleRequest(updateAccountEndpoint, ({ body }) => ({ ...server.account, ...body }));
@@ -155,7 +152,7 @@ describe('consent', () => {
   });
 
   it('sends nothing and keeps the draft when the user declines', async () => {
-    const { sendQuestion, pressButton, listQuestions } = await openAssistant({
+    const { sendQuestion, listQuestions } = await openAssistant({
       hasAiConsent: false,
     });
     await sendQuestion('Hello');
@@ -194,7 +191,7 @@ describe('availability', () => {
     expect(await screen.findByPlaceholderText('No messages left today')).toHaveDisplayValue(
       'Hello',
     );
-    expect(await findButton('Send')).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
   it('says when the server has no model', async () => {
@@ -208,7 +205,7 @@ describe('history', () => {
   const history = [['Earlier', 'An **answer**']];
 
   it('opens offline, and says that asking needs a connection', async () => {
-    const { capabilities, pressButton } = await openAssistant({ history });
+    const { capabilities } = await openAssistant({ history });
     await screen.findByText('Earlier');
     await pressButton('Back');
     act(() => capabilities.network.isOnline.setValue(false));
@@ -220,7 +217,7 @@ describe('history', () => {
   });
 
   it('copies a reply as plain text', async () => {
-    const { capabilities, pressButton } = await openAssistant({ history });
+    const { capabilities } = await openAssistant({ history });
 
     await pressButton('Copy reply');
 
@@ -228,7 +225,7 @@ describe('history', () => {
   });
 
   it('is empty after Clear history, even during a reply', async () => {
-    const { pressButton } = await startReply({ history });
+    await startReply({ history });
     await pressButton('Clear history');
     await screen.findByText('Clear the assistant’s history?');
 

@@ -6,6 +6,7 @@ import {
 } from '@wardroom/contracts/chat';
 import { DAY_MS } from '@wardroom/contracts/common';
 import { listBlockedUsersEndpoint, listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
+import { createPickedFile } from '../../../../test/app/attachment-fixtures';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { renderApp } from '../../../../test/app/render-app';
 import * as linkSegments from '../chat/messages/link-segments';
@@ -80,6 +81,22 @@ describe('composer', () => {
     await user.press(getButton('Back'));
 
     expect(await findButton(/Draft:, half a thought/)).toBeOnTheScreen();
+  });
+
+  it('deletes a file whose pick finishes after the conversation is left', async () => {
+    const { user, capabilities } = await openConversation();
+    const deleteFile = jest.spyOn(capabilities.files, 'deleteFile');
+    let finishPick;
+    capabilities.mediaPicker.pickDocument.mockReturnValue(
+      new Promise(resolve => (finishPick = resolve)),
+    );
+    for (const name of ['Attach', 'Choose a file', 'Back'])
+      await user.press(await findButton(name));
+
+    finishPick({ status: 'picked', file: createPickedFile() });
+
+    await waitFor(() => expect(deleteFile).toHaveBeenCalled());
+    expect(capabilities.files.contentsByPath.size).toBe(0);
   });
 
   it('accepts 4,000 emoji and shows the count', async () => {

@@ -153,6 +153,17 @@ describe('Requests', () => {
     });
   });
 
+  it('removes the notification once no request is left', async () => {
+    const { server, capabilities } = await renderScreen('requests', { incoming: [REQUEST] });
+    await screen.findByText('We met on Tuesday');
+    server.handleRequest(listChatRequestsEndpoint, NO_REQUESTS);
+
+    act(() => server.sendEvent({ type: 'contacts.updated' }));
+
+    await screen.findByText('No requests');
+    expect(capabilities.notifications.cancelNotification.mock.calls).toEqual([['chat-requests']]);
+  });
+
   it('opens the new conversation on Accept', async () => {
     const { server, chatServer } = await renderScreen('requests', { incoming: [REQUEST] });
     const conversation = chatServer.createConversation();

@@ -33,10 +33,16 @@ async function saveForm({ server, pressButton }) {
   return server.saveHandler.mock.lastCall[0].body;
 }
 
-async function readSharedFile({ capabilities: { files, shareSheet } }) {
+/** Resolves to the file as the share sheet receives it. */
+async function exportSeptember({ capabilities: { files, shareSheet }, pressButton }) {
+  shareSheet.shareFile.mockImplementation(async file => ({
+    ...file,
+    rows: files.contentsByPath.get(file.path).trim().split('\r\n').slice(1),
+  }));
+  await pressButton('Export a month');
+  await pressButton(/September 2024/);
   await waitFor(() => expect(shareSheet.shareFile).toHaveBeenCalled());
-  const [{ path, name, mime }] = shareSheet.shareFile.mock.lastCall;
-  return { name, mime, rows: files.contentsByPath.get(path).trim().split('\r\n').slice(1) };
+  return shareSheet.shareFile.mock.results[0].value;
 }
 
 describe('list', () => {
@@ -87,14 +93,19 @@ describe('list', () => {
   it("shares a month's confirmed receipts as a CSV file", async () => {
     const app = await openReceiptsTab([{}, { state: 'review' }, { date: '2024-08-31' }]);
 
-    await app.pressButton('Export a month');
-    await app.pressButton(/September 2024/);
-
-    expect(await readSharedFile(app)).toEqual({
+    expect(await exportSeptember(app)).toMatchObject({
       name: 'receipts-2024-09.csv',
       mime: 'text/csv',
       rows: ['2024-09-01,Café Marlow,Meals,EUR,12.50,0.00,'],
     });
+  });
+
+  it('deletes the CSV file after sharing it', async () => {
+    const app = await openReceiptsTab([{}]);
+
+    const { path } = await exportSeptember(app);
+
+    await waitFor(() => expect(app.capabilities.files.contentsByPath.has(path)).toBe(false));
   });
 
   it('deletes a receipt after a confirmation', async () => {

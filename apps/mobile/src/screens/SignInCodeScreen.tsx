@@ -18,7 +18,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
       <ScreenBody contentContainerStyle={styles.body}>
         <ScreenIntro
           title={t('auth.code.title')}
-          message={t('auth.code.message', { email, minutes: SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS })}
+          message={t('auth.code.message', {
+            email,
+            minuteCount: SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS,
+          })}
         />
         <CodeForm email={email} />
       </ScreenBody>

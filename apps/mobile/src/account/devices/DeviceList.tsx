@@ -33,7 +33,7 @@ export function DeviceList({ authSessions }: DeviceListProps): ReactElement {
         ))}
       </ListGroup>
       <Text variant="caption" color="muted" align="center">
-        {t('account.devices.expiry', { days: REFRESH_TOKEN_LIFETIME_MS / DAY_MS })}
+        {t('account.devices.expiry', { dayCount: REFRESH_TOKEN_LIFETIME_MS / DAY_MS })}
       </Text>
       <RemoteSignOutSheet authSession={selectedSession} onClose={() => setSelectedSession(null)} />
     </>

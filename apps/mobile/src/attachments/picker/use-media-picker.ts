@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services/context';
 import type { LocalAttachment } from '../local-attachment';
 import {
@@ -24,6 +24,9 @@ export function useMediaPicker(
   const controllerRef = useRef<AbortController | null>(null);
   const [isCompressingVideo, setIsCompressingVideo] = useState(false);
   const [failure, setFailure] = useState<PickFailure | null>(null);
+
+  // After an unmount no one would own the picked file, so the abort deletes it.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function runPicker(source: MediaSource): Promise<void> {
     controllerRef.current = new AbortController();

@@ -13,11 +13,11 @@ import {
 } from '@wardroom/contracts/chat';
 import { listContactsEndpoint } from '@wardroom/contracts/discovery';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
+import { pressButton } from '../../../../../test/app/interactions';
 import { renderApp } from '../../../../../test/app/render-app';
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
-const findButton = name => screen.findByRole('button', { name });
 const findCheckbox = ({ displayName }) => screen.findByRole('checkbox', { name: displayName });
 const typeName = name => fireEvent.changeText(screen.getByLabelText('Group name'), name);
 const buildMembers = count =>
@@ -33,7 +33,6 @@ async function openChats(configureServer) {
     server,
     capabilities,
     chatServer,
-    pressButton: async name => user.press(await findButton(name)),
     toggleContact: async contact => user.press(await findCheckbox(contact)),
   };
 }
@@ -41,7 +40,7 @@ async function openChats(configureServer) {
 async function openShortcut(label) {
   const app = await openChats();
   await screen.findByText('No conversations yet');
-  await app.pressButton(label);
+  await pressButton(label);
   await screen.findByText('Contacts');
   return app;
 }
@@ -56,8 +55,8 @@ async function openGroupInfo({ admin = MAYA, members = [MAYA, TOMAS] } = {}) {
     server.handleRequest(listConversationsEndpoint, { conversations: [group], nextCursor: null });
     server.handleRequest(getConversationEndpoint, group);
   });
-  await app.pressButton(/^Family/);
-  await app.pressButton('Group info');
+  await pressButton(/^Family/);
+  await pressButton('Group info');
   return { ...app, group };
 }
 
@@ -71,7 +70,7 @@ describe('New chat', () => {
   });
 
   it('says that it is offline when the contacts have never loaded', async () => {
-    const { capabilities, pressButton } = await openChats();
+    const { capabilities } = await openChats();
     act(() => capabilities.network.isOnline.setValue(false));
 
     await pressButton('New chat');
@@ -80,7 +79,7 @@ describe('New chat', () => {
   });
 
   it('opens the conversation with a contact', async () => {
-    const { server, chatServer, pressButton } = await openShortcut('New chat');
+    const { server, chatServer } = await openShortcut('New chat');
     server.handleRequest(
       openDirectConversationEndpoint,
       chatServer.createConversation().getSnapshot(MAYA),
@@ -92,7 +91,7 @@ describe('New chat', () => {
   });
 
   it('stays on Chats when the user goes back before the conversation opens', async () => {
-    const { server, chatServer, pressButton } = await openShortcut('New chat');
+    const { server, chatServer } = await openShortcut('New chat');
     let resolveRequest;
     server.handleRequest(
       openDirectConversationEndpoint,
@@ -110,7 +109,7 @@ describe('New chat', () => {
 
 describe('New group', () => {
   it('creates the group with the people still selected, and opens it', async () => {
-    const { server, chatServer, pressButton, toggleContact } = await openShortcut('New group');
+    const { server, chatServer, toggleContact } = await openShortcut('New group');
     const handler = server.handleRequest(createGroupEndpoint, ({ body: { name } }) =>
       chatServer.createConversation({ kind: 'group', name }).getSnapshot(MAYA),
     );
@@ -126,7 +125,7 @@ describe('New group', () => {
   });
 
   it.each([0, 61])('refuses a name of %i characters', async length => {
-    const { pressButton } = await openShortcut('New group');
+    await openShortcut('New group');
     typeName('a'.repeat(length));
 
     await pressButton('Create group');
@@ -135,7 +134,7 @@ describe('New group', () => {
   });
 
   it('requires a second person', async () => {
-    const { pressButton } = await openShortcut('New group');
+    await openShortcut('New group');
 
     await pressButton('Create group');
 
@@ -143,7 +142,7 @@ describe('New group', () => {
   });
 
   it('repeats the same request after a failure', async () => {
-    const { server, pressButton, toggleContact } = await openShortcut('New group');
+    const { server, toggleContact } = await openShortcut('New group');
     const handler = server.rejectRequest(createGroupEndpoint, 'internal_error');
     typeName('Book club');
     await toggleContact(PRIYA);
@@ -159,7 +158,7 @@ describe('New group', () => {
 
 describe('Group info', () => {
   it('renames the group', async () => {
-    const { server, group, pressButton } = await openGroupInfo();
+    const { server, group } = await openGroupInfo();
     server.handleRequest(renameGroupEndpoint, ({ body }) => void Object.assign(group, body));
     await pressButton('Rename group');
     typeName('Cousins');
@@ -170,7 +169,7 @@ describe('Group info', () => {
   });
 
   it('adds a contact', async () => {
-    const { server, pressButton, toggleContact } = await openGroupInfo();
+    const { server, toggleContact } = await openGroupInfo();
     const handler = server.handleRequest(addGroupMembersEndpoint);
     await pressButton('Add members');
     await toggleContact(PRIYA);
@@ -183,7 +182,7 @@ describe('Group info', () => {
 
   it('stops the selection at 256 people', async () => {
     const members = [MAYA, ...buildMembers(GROUP_MAX_MEMBER_COUNT - 2)];
-    const { pressButton, toggleContact } = await openGroupInfo({ members });
+    const { toggleContact } = await openGroupInfo({ members });
     await pressButton('Add members');
 
     await toggleContact(PRIYA);
@@ -196,7 +195,7 @@ describe('Group info', () => {
     ['Make admin', addGroupAdminEndpoint, 'Tomás Ortega is now an admin'],
     ['Remove from group', removeGroupMemberEndpoint, 'Tomás Ortega was removed'],
   ])('sends %s once it is confirmed', async (label, endpoint, expectedToast) => {
-    const { server, pressButton } = await openGroupInfo();
+    const { server } = await openGroupInfo();
     const handler = server.handleRequest(endpoint);
     await pressButton(/Tomás Ortega/);
     await pressButton(label);
@@ -208,7 +207,7 @@ describe('Group info', () => {
   });
 
   it('offers a member none of the admin actions', async () => {
-    const { pressButton } = await openGroupInfo({ admin: TOMAS, members: [TOMAS, MAYA, PRIYA] });
+    await openGroupInfo({ admin: TOMAS, members: [TOMAS, MAYA, PRIYA] });
 
     await pressButton(/Priya Nair/);
 
@@ -217,7 +216,7 @@ describe('Group info', () => {
   });
 
   it('tells the last admin who takes over', async () => {
-    const { pressButton } = await openGroupInfo({ members: [MAYA, TOMAS, PRIYA] });
+    await openGroupInfo({ members: [MAYA, TOMAS, PRIYA] });
 
     await pressButton('Leave group');
 
@@ -225,7 +224,7 @@ describe('Group info', () => {
   });
 
   it('returns to Chats without the group after leaving', async () => {
-    const { server, pressButton } = await openGroupInfo();
+    const { server } = await openGroupInfo();
     server.handleRequest(removeGroupMemberEndpoint, () => {
       server.rejectRequest(getConversationEndpoint, 'not_found');
     });

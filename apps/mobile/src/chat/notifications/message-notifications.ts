@@ -7,6 +7,7 @@ import type { ChatEngine } from '../engine/chat-engine';
 import { runInBackground, type ReceivedChanges } from '../engine/context';
 import { countUnreadMessages } from '../local-conversation';
 import { getLocalId, isUnread } from '../local-message';
+import { MESSAGES_CHANNEL } from './channel';
 import { MESSAGE_NOTIFICATIONS_ENABLED, MESSAGE_PREVIEWS_ENABLED } from './preferences';
 
 type IsBlocked = (userId: string) => boolean;
@@ -68,7 +69,7 @@ async function notifyIfUnread(engine: ChatEngine, localId: string): Promise<void
 
   await capabilities.notifications.showNotification({
     id: conversation.id,
-    channel: { id: 'messages', name: i18n.t('chat.notifications.channel') },
+    channel: MESSAGES_CHANNEL,
     title: getConversationTitle(conversation, engine.userId),
     body: hasPreview
       ? formatPreview(conversation, message, engine.userId)

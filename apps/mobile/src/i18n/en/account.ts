@@ -45,7 +45,7 @@ export const account = {
     platforms: { ios: 'iOS', android: 'Android' },
     signedIn: '{{platform}} · Signed in {{age}}',
     lastActive: '{{platform}} · Active {{age}}',
-    expiry: 'A device is signed out after {{days}} days without use.',
+    expiry: 'A device is signed out after {{dayCount}} days without use.',
     signOutLabel: 'Sign out {{name}}',
     confirmTitle: 'Sign out {{name}}?',
     confirmMessage:

@@ -17,7 +17,7 @@ export const auth = {
   },
   code: {
     title: 'Check your e-mail',
-    message: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    message: 'We sent a code to {{email}}. It works for {{minuteCount}} minutes.',
     label: 'Six-digit code',
     submit: 'Sign in',
     wrong_one: 'That code is wrong or has expired. {{count}} try left.',

@@ -6,7 +6,6 @@ import type { Services } from '../../services/services';
 import { useShowError } from '../../shell/use-show-error';
 import { createReceiptsCsv } from './receipts-csv';
 
-/** Each export replaces the previous one. */
 const CSV_PATH = 'exports/receipts.csv';
 
 async function shareCsv(
@@ -15,7 +14,12 @@ async function shareCsv(
   receipts: ConfirmedReceipt[],
 ): Promise<void> {
   await capabilities.files.writeTextFile(CSV_PATH, createReceiptsCsv(receipts));
-  await capabilities.shareSheet.shareFile({ path: CSV_PATH, name: fileName, mime: 'text/csv' });
+  try {
+    await capabilities.shareSheet.shareFile({ path: CSV_PATH, name: fileName, mime: 'text/csv' });
+  } finally {
+    // Otherwise the file would outlive the deletion of its receipts.
+    await capabilities.files.deleteFile(CSV_PATH);
+  }
 }
 
 export function useShareReceiptCsv(): (receipt: ConfirmedReceipt) => void {
