@@ -4,12 +4,15 @@ import {
   createGroupEndpoint,
   openDirectConversationEndpoint,
 } from '@wardroom/contracts/chat';
+import { saveReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { createGroup, fetchBodies, storeMessage } from '../../../../test/factories/chat';
+import { createReceipt, RECEIPT_DETAILS } from '../../../../test/factories/receipts';
 import { createInvite, createTeam } from '../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { storeQuestion } from '../assistant/history';
+import { receipts } from '../receipts/tables';
 import { teamMembers } from '../teams/tables';
 import { deleteAccount } from './deletion';
 
@@ -108,4 +111,16 @@ it("deletes two accounts concurrently when each is invited to the other's team",
   );
 
   expect(outcomes).toEqual(['succeeded', 'succeeded']);
+});
+
+it('answers not_found for a receipt that is being purged', async () => {
+  const owner = await server.createUser();
+  const { params } = await createReceipt(server, owner);
+
+  const outcomes = await runDuringTransaction(
+    transaction => transaction.delete(receipts),
+    [() => owner.request(saveReceiptEndpoint, { params, body: RECEIPT_DETAILS })],
+  );
+
+  expect(outcomes).toEqual(['not_found']);
 });

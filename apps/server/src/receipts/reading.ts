@@ -6,7 +6,7 @@ import { enforceRateLimit, refundRateLimit, type RateLimit } from '../rate-limit
 import { runReceiptChange } from './changes';
 import { extractReceiptFields } from './extraction';
 import type { ReceiptFields } from './fields';
-import { getReceiptRow, loadReceipt, updateReceipt, type ReceiptKey } from './rows';
+import { loadReceipt, lockReceipt, updateReceipt, type ReceiptKey } from './rows';
 
 function getReadLimit(ownerId: string): RateLimit {
   return {
@@ -23,7 +23,7 @@ function startRead(
   now: Date,
 ): Promise<{ isStarted: boolean; receipt: Receipt }> {
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
-    const row = await getReceiptRow(transaction, key);
+    const row = await lockReceipt(transaction, key);
     if (row.state !== 'uploading' && row.state !== 'failed') {
       return { isStarted: false, receipt: await loadReceipt(transaction, row) };
     }
@@ -44,7 +44,7 @@ function finishRead(
   fields: ReceiptFields | null,
 ): Promise<Receipt> {
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
-    const row = await getReceiptRow(transaction, key);
+    const row = await lockReceipt(transaction, key);
     if (row.state !== 'reading') return loadReceipt(transaction, row);
     const state = fields ? 'review' : 'failed';
     return updateReceipt(transaction, row.id, { ...fields, state, sequence });

@@ -10,7 +10,7 @@ import type { ServerContext } from '../context';
 import { validateInput } from '../http/validation';
 import { runReceiptChange } from './changes';
 import { getLatestCalendarDate, normalizeFields } from './fields';
-import { getReceiptRow, loadReceipt, updateReceipt, type ReceiptKey } from './rows';
+import { loadReceipt, lockReceipt, updateReceipt, type ReceiptKey } from './rows';
 import { receipts, receiptTombstones } from './tables';
 
 /** Idempotent. Answers `not_found` when another user has the id, or another receipt has the image. */
@@ -33,7 +33,7 @@ export function createReceipt(
         .values({ id, ownerId, imageId, sequence, createdAt: now })
         .onConflictDoNothing();
     }
-    return loadReceipt(transaction, await getReceiptRow(transaction, { ownerId, receiptId: id }));
+    return loadReceipt(transaction, await lockReceipt(transaction, { ownerId, receiptId: id }));
   });
 }
 
@@ -44,7 +44,7 @@ export function saveReceipt(
 ): Promise<Receipt> {
   validateInput(createReceiptSaveSchema(getLatestCalendarDate(clock.now())), details, 'body');
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
-    const { id } = await getReceiptRow(transaction, key);
+    const { id } = await lockReceipt(transaction, key);
     return updateReceipt(transaction, id, {
       ...normalizeFields(details),
       state: 'confirmed',
@@ -55,7 +55,7 @@ export function saveReceipt(
 
 export function deleteReceipt({ database, clock }: ServerContext, key: ReceiptKey): Promise<void> {
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
-    const { id, imageId } = await getReceiptRow(transaction, key);
+    const { id, imageId } = await lockReceipt(transaction, key);
     await transaction.delete(receipts).where(eq(receipts.id, id));
     await transaction.insert(receiptTombstones).values({ ...key, sequence });
     await deleteAttachments(transaction, [imageId]);

@@ -13,14 +13,16 @@ export interface ReceiptKey {
 /** `items`, when present, replaces the receipt's line items. */
 type ReceiptUpdate = Partial<ReceiptRow> & { sequence: number; items?: LineItem[] };
 
-export async function getReceiptRow(
-  executor: Executor,
+/** An account's purge takes no sequence number, so only this lock keeps it from deleting the row. */
+export async function lockReceipt(
+  transaction: Executor,
   { ownerId, receiptId }: ReceiptKey,
 ): Promise<ReceiptRow> {
-  const [row] = await executor
+  const [row] = await transaction
     .select()
     .from(receipts)
-    .where(and(eq(receipts.id, receiptId), eq(receipts.ownerId, ownerId)));
+    .where(and(eq(receipts.id, receiptId), eq(receipts.ownerId, ownerId)))
+    .for('no key update');
   if (!row) throw new AppError('not_found', `receipt ${receiptId} does not exist`);
   return row;
 }
