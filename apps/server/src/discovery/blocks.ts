@@ -18,6 +18,16 @@ export async function hasBlockBetween(
   return (await executor.$count(blocks, isInPair)) > 0;
 }
 
+/** Empty when no account has the address `blockerEmail`. */
+export async function listBlockedIds(executor: Executor, blockerEmail: string): Promise<string[]> {
+  const rows = await executor
+    .select({ blockedId: blocks.blockedId })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockerId))
+    .where(eq(users.email, blockerEmail));
+  return rows.map(row => row.blockedId);
+}
+
 export function listBlockedUsers(executor: Executor, userId: string): Promise<PublicProfile[]> {
   return executor
     .select(publicProfileColumns)

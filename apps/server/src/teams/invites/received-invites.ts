@@ -1,10 +1,11 @@
 import type { ReceivedInvite } from '@wardroom/contracts/teams';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, notInArray, type SQL } from 'drizzle-orm';
 import { getAccount } from '../../account/profile';
 import { users } from '../../account/tables';
 import { AppError } from '../../app-error';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
+import { listBlockedIds } from '../../discovery/blocks';
 import { hashToken } from '../../encryption/tokens';
 import { invites, teams } from '../tables';
 import { matchPendingInvites } from './pending-invites';
@@ -16,7 +17,7 @@ interface AddressedInvite {
 
 export async function listPendingInvites(
   executor: Executor,
-  condition: SQL,
+  condition: SQL | undefined,
   now: Date,
 ): Promise<AddressedInvite[]> {
   const rows = await executor
@@ -72,6 +73,8 @@ export async function listReceivedInvites(
   userId: string,
 ): Promise<ReceivedInvite[]> {
   const { email } = await getAccount(database, userId);
-  const matches = await listPendingInvites(database, eq(invites.email, email), clock.now());
+  const blockedIds = await listBlockedIds(database, email);
+  const isReceived = and(eq(invites.email, email), notInArray(invites.inviterId, blockedIds));
+  const matches = await listPendingInvites(database, isReceived, clock.now());
   return matches.map(match => match.invite);
 }

@@ -14,9 +14,10 @@ import { addMilliseconds } from '../../clock';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { getFirstRow } from '../../database/rows';
+import { listBlockedIds } from '../../discovery/blocks';
 import { generateToken, hashToken } from '../../encryption/tokens';
 import { sendRateLimitedMail } from '../../mail/rate-limited-mail';
-import type { RateLimit } from '../../rate-limits/rate-limits';
+import { enforceRateLimit, type RateLimit } from '../../rate-limits/rate-limits';
 import { notifyInviteRecipients, notifyTeamUpdated } from '../events';
 import { lockTeam, requireTeamRole } from '../membership';
 import { invites, teamMembers } from '../tables';
@@ -83,22 +84,35 @@ function storeInvite(
   });
 }
 
-export async function createInvite(
+/** Sends nothing to someone who has blocked the inviter. The quota does not reveal the block. */
+async function sendInviteMail(
   context: ServerContext,
-  fields: InviteFields,
-): Promise<TeamInvite> {
-  const { database, config } = context;
-  await validateInvite(database, fields);
-  const team = await getTeam(database, fields.inviterId, fields.teamId);
-  const inviter = await getAccount(database, fields.inviterId);
-  const token = generateToken();
+  { teamId, inviterId, email }: InviteFields,
+  token: string,
+): Promise<void> {
+  const { database, config, clock } = context;
+  const limit = getInviteLimit(inviterId);
+  const blockedIds = await listBlockedIds(database, email);
+  if (blockedIds.includes(inviterId)) return enforceRateLimit(database, limit, clock.now());
+
+  const team = await getTeam(database, inviterId, teamId);
+  const inviter = await getAccount(database, inviterId);
   const mail = await renderInviteMail({
-    email: fields.email,
+    email,
     teamName: team.name,
     inviterName: inviter.displayName,
     url: `${config.PUBLIC_URL}/invites/${token}`,
   });
-  await sendRateLimitedMail(context, getInviteLimit(inviter.id), mail);
+  await sendRateLimitedMail(context, limit, mail);
+}
+
+export async function createInvite(
+  context: ServerContext,
+  fields: InviteFields,
+): Promise<TeamInvite> {
+  await validateInvite(context.database, fields);
+  const token = generateToken();
+  await sendInviteMail(context, fields, token);
   // Stored last, so that a failed mail leaves the earlier invite valid.
   return storeInvite(context, fields, token);
 }
