@@ -2,7 +2,17 @@ import type { RunningServer } from '@wardroom/server/server';
 import { createSignedInUser, type SignedInUser } from '../signed-in-user';
 import { TEST_LOGINS, type TestLogin } from '../test-logins';
 
-type CommunityName = 'jonas' | 'amara' | 'lea' | 'sam' | 'noor' | 'ingrid';
+/** Fixed, because an id selects its avatar's tone. */
+const COMMUNITY_USER_IDS = {
+  amara: 'a0000000-0000-4000-8000-000000000005',
+  sam: 'a0000000-0000-4000-8000-000000000006',
+  ingrid: 'a0000000-0000-4000-8000-000000000007',
+  jonas: 'a0000000-0000-4000-8000-000000000008',
+  noor: 'a0000000-0000-4000-8000-000000000009',
+  lea: 'a0000000-0000-4000-8000-000000000014',
+};
+
+type CommunityName = keyof typeof COMMUNITY_USER_IDS;
 
 /** The test logins, and discoverable people outside their team. */
 export type SeedPeople = Record<keyof typeof TEST_LOGINS | CommunityName, SignedInUser>;
@@ -11,7 +21,12 @@ export async function seedPeople(server: RunningServer): Promise<SeedPeople> {
   const createTeammate = ({ id, email, displayName }: TestLogin): Promise<SignedInUser> =>
     createSignedInUser(server, { id, email, displayName });
   const createCommunityUser = (name: CommunityName, displayName: string): Promise<SignedInUser> =>
-    createSignedInUser(server, { email: `${name}@example.com`, displayName, discoverable: true });
+    createSignedInUser(server, {
+      id: COMMUNITY_USER_IDS[name],
+      email: `${name}@example.com`,
+      displayName,
+      discoverable: true,
+    });
 
   return {
     maya: await createTeammate(TEST_LOGINS.maya),

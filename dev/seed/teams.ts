@@ -8,8 +8,9 @@ import { invites, teamMembers, teams } from '@wardroom/server/teams/tables';
 import { TEST_LOGINS } from '../test-logins';
 import type { SeedPeople } from './people';
 
-export const NORTHLIGHT_TEAM_ID = 'b0000000-0000-4000-8000-000000000001';
-const FILM_CLUB_TEAM_ID = 'b0000000-0000-4000-8000-000000000002';
+// An id selects its avatar's tone.
+export const NORTHLIGHT_TEAM_ID = 'b0000000-0000-4000-8000-000000000002';
+const FILM_CLUB_TEAM_ID = 'b0000000-0000-4000-8000-000000000003';
 
 interface SeedTeam {
   id: string;
