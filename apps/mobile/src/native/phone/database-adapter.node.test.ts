@@ -53,13 +53,13 @@ describe.each([
   ['iOS', 'delete'],
   ['Android', 'wal'],
 ])('in the journal mode of %s', (_platform, journalMode) => {
-  it('a stored text is on disk', async () => {
+  it('writes a stored text to disk', async () => {
     await createNote(journalMode);
 
     expect(isMarkerOnDisk()).toBe(true);
   });
 
-  it('a destroyed record leaves no text on disk', async () => {
+  it('leaves no text of a destroyed record on disk', async () => {
     const { database, note } = await createNote(journalMode);
 
     await database.write(() => note.destroyPermanently());
@@ -67,7 +67,7 @@ describe.each([
     expect(isMarkerOnDisk()).toBe(false);
   });
 
-  it('a cleared column leaves no text on disk', async () => {
+  it('leaves no text of a cleared column on disk', async () => {
     const { database, note } = await createNote(journalMode);
 
     await database.write(() => note.update(() => note._setRaw('body', '')));
@@ -75,7 +75,7 @@ describe.each([
     expect(isMarkerOnDisk()).toBe(false);
   });
 
-  it('a reset leaves no text on disk', async () => {
+  it('leaves no text on disk after a reset', async () => {
     const { database } = await createNote(journalMode);
 
     await database.write(() => database.unsafeResetDatabase());

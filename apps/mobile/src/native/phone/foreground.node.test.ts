@@ -13,7 +13,7 @@ it.each([
   ['background', 'active', true],
   ['active', 'inactive', true],
   ['active', 'background', false],
-])('a change from %s to %s gives %p', (initialState, nextState, expected) => {
+])('reports a change from %s to %s as %p', (initialState, nextState, expected) => {
   AppState.currentState = initialState;
   const isForeground = observeForeground();
 

@@ -11,7 +11,7 @@ it.each([
   [true, true],
   [false, false],
   [null, true],
-])('isConnected %p gives isOnline %p', (isConnected, expected) => {
+])('maps isConnected %p to isOnline %p', (isConnected, expected) => {
   const { isOnline } = createNetwork();
 
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });

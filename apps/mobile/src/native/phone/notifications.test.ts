@@ -37,13 +37,13 @@ describe('permission', () => {
     ['DENIED', 'denied'],
     ['AUTHORIZED', 'granted'],
     ['PROVISIONAL', 'granted'],
-  ])('%s is %s', async (status, expected) => {
+  ])('maps %s to %s', async (status, expected) => {
     setStatus(AuthorizationStatus[status]);
 
     expect(await createNotifications().getPermission()).toBe(expected);
   });
 
-  it('only Android 13 treats a denial before any request as undetermined', async () => {
+  it('treats a denial before any request as undetermined on Android 13 only', async () => {
     setPlatformVersion(33);
     setStatus(AuthorizationStatus.DENIED);
 

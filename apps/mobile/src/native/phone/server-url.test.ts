@@ -7,17 +7,17 @@ afterEach(() => {
   global.__DEV__ = true;
 });
 
-it('a release build ignores debugServerUrl', () => {
+it('ignores debugServerUrl in a release build', () => {
   global.__DEV__ = false;
 
   expect(getServerUrl(SETTINGS)).toBe('https://example.com');
 });
 
-it('a debug build uses debugServerUrl', () => {
+it('uses debugServerUrl in a debug build', () => {
   expect(getServerUrl(SETTINGS)).toBe('http://192.168.1.20:3000');
 });
 
-it('a debug build defaults to the host of the simulator or emulator', () => {
+it('defaults to the host of the simulator or emulator in a debug build', () => {
   expect(getServerUrl({ ...SETTINGS, debugServerUrl: null })).toBe(
     Platform.select({ ios: 'http://127.0.0.1:3000', android: 'http://10.0.2.2:3000' }),
   );

@@ -58,7 +58,7 @@ describe('files', () => {
     expect(await readStoredFile('a/b/ü #?.pdf')).toBe('content');
   });
 
-  it('an import replaces an existing file', async () => {
+  it('replaces an existing file on import', async () => {
     await files.importFile(createPickedFile('first'), 'a/file');
 
     await files.importFile(createPickedFile('second'), 'a/file');
@@ -66,15 +66,15 @@ describe('files', () => {
     expect(await readStoredFile('a/file')).toBe('second');
   });
 
-  it('a missing file has no URI', async () => {
+  it('returns no URI for a missing file', async () => {
     expect(await files.getFileUri('missing')).toBeNull();
   });
 
-  it('deleting a missing file succeeds', async () => {
+  it('succeeds in deleting a missing file', async () => {
     await expect(files.deleteFile('missing')).resolves.toBeUndefined();
   });
 
-  it('deleteAllFiles leaves no stored, picked or shared copy', async () => {
+  it('leaves no stored, picked or shared copy after deleteAllFiles', async () => {
     await files.importFile(createPickedFile(), 'a/file');
     await shareSheet.shareFile({ path: 'a/file', name: 'a.txt', mime: 'text/plain' });
 
@@ -83,7 +83,7 @@ describe('files', () => {
     expect(readdirSync(container, { recursive: true })).toEqual(['Caches', 'Documents', 'tmp']);
   });
 
-  it('deleteAllFiles keeps the caches of the system', async () => {
+  it('keeps the caches of the system in deleteAllFiles', async () => {
     mkdirSync(`${container}/tmp/com.apple.dyld`);
 
     await files.deleteAllFiles();

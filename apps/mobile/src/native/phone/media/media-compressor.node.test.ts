@@ -104,7 +104,7 @@ describe('compressVideo', () => {
   });
 });
 
-it('createVideoThumbnail describes a JPEG by its file URI', async () => {
+it('describes a video thumbnail as a JPEG with a file URI', async () => {
   expect(await mediaCompressor.createVideoThumbnail(VIDEO)).toEqual({
     uri: 'file:///cache/t',
     name: 'b.jpg',

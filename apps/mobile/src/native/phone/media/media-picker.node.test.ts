@@ -58,7 +58,7 @@ describe('captureMedia', () => {
     [{ didCancel: true }, 'cancelled'],
     [{ errorCode: 'permission' }, 'denied'],
     [{ errorCode: 'camera_unavailable' }, 'unavailable'],
-  ])('the response %j is %s', async (response, status) => {
+  ])('maps the response %j to %s', async (response, status) => {
     launchCamera.mockResolvedValue(response);
 
     expect(await mediaPicker.captureMedia('photo')).toEqual({ status });
@@ -117,7 +117,7 @@ describe('pickDocument', () => {
   it.each([
     ['OPERATION_CANCELED', 'cancelled'],
     ['UNABLE_TO_OPEN_FILE_TYPE', 'unavailable'],
-  ])('the error %s is %s', async (code, status) => {
+  ])('maps the error %s to %s', async (code, status) => {
     pick.mockRejectedValue({ code });
 
     expect(await mediaPicker.pickDocument()).toEqual({ status });

@@ -69,13 +69,13 @@ it.each([
   ['enableLock', true],
   ['authenticateUser', true],
   ['disableLock', false],
-])('%s sets the content in Recents to hidden: %p', async (method, expected) => {
+])('sets, after %s, whether Recents hides the content to %p', async (method, expected) => {
   await deviceLock[method]('Unlock');
 
   expect(recentsScreen.setContentHidden).toHaveBeenLastCalledWith(expected);
 });
 
-it('a cancelled enableLock leaves the content in Recents visible', async () => {
+it('leaves the content in Recents visible after a cancelled enableLock', async () => {
   Keychain.getGenericPassword.mockRejectedValue({ code: 'E_AUTH_CANCELED' });
 
   await deviceLock.enableLock('Turn on');
