@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import { expect, it } from 'vitest';
+import { createJpeg } from '../../test/factories/attachment-files';
 import { sendCompletion, startModelServer } from '../../test/fakes/model-server';
 import { createDevAiClient } from './ai-client';
 
@@ -26,8 +26,7 @@ it.each([
 });
 
 it('finds no receipt in a blank image', async () => {
-  const create = { width: 400, height: 200, channels: 3, background: 'grey' };
-  const jpeg = await sharp({ create }).jpeg().toBuffer();
+  const jpeg = await createJpeg(400, 200);
   expect(await standIn.readImage({ jpeg }, signal)).toBe('{}');
 });
 

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@wardroom/contracts/common';
 import {
   getComputerEndpoint,
   getCpuHistoryEndpoint,
@@ -7,95 +6,12 @@ import {
   recheckComputerEndpoint,
   runComputerActionEndpoint,
 } from '@wardroom/contracts/computers';
-import { JOB_LEASE_MS } from '@wardroom/server/computers/jobs';
-import { computerActions, providerLinks } from '@wardroom/server/computers/tables';
-import { sweepOverdueJobs } from '@wardroom/server/computers/sweep';
-import { eq, gte, lte, or } from 'drizzle-orm';
-import { onTestFinished, vi } from 'vitest';
-import { startFakeProvider } from '../../dev/fake-provider/server';
+import { providerLinks } from '@wardroom/server/computers/tables';
+import { eq } from 'drizzle-orm';
+import { onTestFinished } from 'vitest';
 import { startFakeProxmox } from '../fakes/proxmox-server';
-import { setUpTestServer } from '../server/test-server';
+import { startTestProvider } from '../fakes/test-provider';
 import { createTeam } from './teams';
-
-export const TRANSITION_MS = 3000;
-
-function createFrozenClock() {
-  let nowMs = Date.now();
-  return {
-    now: () => new Date(nowMs),
-    advanceTime(durationMs) {
-      nowMs += durationMs;
-    },
-  };
-}
-
-/** Its clock is frozen, so a listing or an action check runs only when a test advances the time. */
-export function setUpComputersServer(overrides = {}) {
-  return setUpTestServer({
-    clock: createFrozenClock(),
-    endpointPolicy: {
-      allowedCidrs: ['127.0.0.1/32'],
-      trustedOrigins: [],
-      resolveHost: async () => [],
-    },
-    ...overrides,
-  });
-}
-
-async function countDueOrRunningJobs({ database, clock }) {
-  const now = clock.now();
-  const { nextPollAt, isPolling } = providerLinks;
-  const { nextCheckAt } = computerActions;
-  const leaseEnd = new Date(now.getTime() + JOB_LEASE_MS);
-  return (
-    (await database.$count(providerLinks, or(lte(nextPollAt, now), isPolling))) +
-    (await database.$count(computerActions, or(lte(nextCheckAt, now), gte(nextCheckAt, leaseEnd))))
-  );
-}
-
-/** Advances the clock, and resolves when the listings and checks that became due have ended. */
-export async function advanceAndRunJobs(server, durationMs = MINUTE_MS) {
-  server.clock.advanceTime(durationMs);
-  await vi.waitUntil(
-    async () => {
-      await sweepOverdueJobs(server.context);
-      return (await countDueOrRunningJobs(server)) === 0;
-    },
-    { timeout: 20_000, interval: 10 },
-  );
-}
-
-/** Starts a fake provider until the test ends. A request line reads `GET /computers`. */
-export async function startTestProvider(server, options = {}) {
-  const requests = [];
-  const overrides = new Map();
-  const provider = await startFakeProvider({
-    clock: server.clock,
-    getTransitionMs: () => TRANSITION_MS,
-    async interceptRequest(request, handleRequest) {
-      const line = `${request.method} ${new URL(request.url).pathname.replace('/wardroom/v1', '')}`;
-      requests.push(line);
-      return overrides.has(line) ? overrides.get(line)(handleRequest) : handleRequest();
-    },
-    ...options,
-  });
-  onTestFinished(provider.stop);
-  server.context.endpointPolicy.trustedOrigins.push(provider.url);
-  const credentials = { endpoint: provider.url, token: 'dev-test-secret' };
-  const account = provider.getAccount(credentials.token);
-  const getNowMs = () => server.clock.now().getTime();
-  return {
-    credentials,
-    account,
-    /** Maps a request line to a function that returns its response. */
-    overrides,
-    countRequests: line => requests.filter(request => request === line).length,
-    setListing: computers => overrides.set('GET /computers', () => Response.json({ computers })),
-    getReport: name => account.computersById.get(name).getReport(getNowMs()),
-    changeExternally: (name, action) =>
-      account.computersById.get(name).beginAction(action, getNowMs(), 0),
-  };
-}
 
 /** Creates a team with an owner, an admin and a member. Computers are addressed by name. */
 export async function createComputersTeam(server) {

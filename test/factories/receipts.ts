@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createReceiptEndpoint, listReceiptChangesEndpoint } from '@wardroom/contracts/receipts';
 import { storeAttachment } from '@wardroom/server/attachments/attachments';
-import sharp from 'sharp';
+import { createImage } from './attachment-files';
 
 export const RECEIPT_DETAILS = {
   merchant: 'Café Marlow',
@@ -17,8 +17,7 @@ export const RECEIPT_DETAILS = {
 };
 
 export async function storeReceiptImage(server, owner) {
-  const create = { width: 8, height: 8, channels: 3, background: 'white' };
-  const content = await sharp({ create }).png().toBuffer();
+  const content = await createImage(8, 8).png().toBuffer();
   const file = { ownerId: owner.id, purpose: 'receipt', name: 'receipt.png', content };
   return (await storeAttachment(server.context, file)).id;
 }

@@ -28,7 +28,7 @@ export function createFakeAiClient() {
   const responses = [];
   const requests = [];
 
-  async function* respond(request) {
+  async function* streamResponse(request) {
     requests.push(request);
     yield* responses.shift()?.readFragments(request) ?? CANNED_REPLY_FRAGMENTS;
   }
@@ -50,10 +50,10 @@ export function createFakeAiClient() {
     },
     queueFailure: () => queueControlledResponse().fail(),
 
-    streamReply: (messages, signal) => respond({ messages, signal }),
+    streamReply: (messages, signal) => streamResponse({ messages, signal }),
     async readImage(request, signal) {
       let output = '';
-      for await (const fragment of respond({ ...request, signal })) output += fragment;
+      for await (const fragment of streamResponse({ ...request, signal })) output += fragment;
       return output;
     },
   };

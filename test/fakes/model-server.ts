@@ -3,13 +3,13 @@ import { json } from 'node:stream/consumers';
 import { listenOnPort } from '@wardroom/server/http/listen';
 import { onTestFinished } from 'vitest';
 
-/** A loopback Chat Completions endpoint for the current test. `respond` writes each response. */
-export async function startModelServer(respond) {
+/** A loopback Chat Completions endpoint for the current test. `writeResponse` writes each response. */
+export async function startModelServer(writeResponse) {
   const requests = [];
   const server = createServer(async (request, response) => {
     const { url: path, headers } = request;
     requests.push({ path, headers, body: await json(request), response });
-    respond(response);
+    writeResponse(response);
   });
   const port = await listenOnPort(server, 0, '127.0.0.1');
   onTestFinished(() => server.close().closeAllConnections());

@@ -1,13 +1,26 @@
-/** Runs at the speed of the system clock, from an offset that a test can move. */
-export function createTestClock() {
-  let offsetMs = 0;
+/** The start of an hour, so that no hourly or daily rate limit resets during a test file. */
+export const TEST_START_TIME_MS = Date.parse('2025-03-10T09:00:00Z');
+
+function createAdjustableClock(getElapsedMs) {
+  let originMs = TEST_START_TIME_MS;
   return {
-    now: () => new Date(Date.now() + offsetMs),
+    now: () => new Date(originMs + getElapsedMs()),
     advanceTime(durationMs) {
-      offsetMs += durationMs;
+      originMs += durationMs;
     },
     setTime(date) {
-      offsetMs = new Date(date).getTime() - Date.now();
+      originMs = new Date(date).getTime() - getElapsedMs();
     },
   };
+}
+
+/** Runs at the speed of the system clock. */
+export function createTestClock() {
+  const createdAtMs = Date.now();
+  return createAdjustableClock(() => Date.now() - createdAtMs);
+}
+
+/** Changes only through `advanceTime` and `setTime`. */
+export function createFrozenClock() {
+  return createAdjustableClock(() => 0);
 }

@@ -1,31 +1,24 @@
 import { execFile, spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
-import { dropDatabase, ensureDatabase } from '../../dev/postgres';
 import { getServerUrl } from '../../dev/signed-in-user';
 import { Mailbox } from '../../dev/stand-ins/mailbox';
 import { scripts } from '../../package.json';
 import { signInByEmail } from '../factories/auth';
 import { startSmtpServer } from '../fakes/smtp-server';
+import { createTemporaryStorage } from './temporary-storage';
 import { createTestEnvironment } from './test-config';
 
-const databaseName = `wardroom_test_${randomBytes(6).toString('hex')}`;
-const databaseUrl = await ensureDatabase(databaseName);
-const fileDirectory = await mkdtemp(path.join(tmpdir(), 'wardroom-files-'));
+const { databaseUrl, directory, deleteStorage } = await createTemporaryStorage();
+const mailbox = new Mailbox();
+const smtpServer = await startSmtpServer(mailbox);
 
 beforeAll(() => promisify(execFile)('npm', ['run', 'build']));
-afterAll(async () => {
-  await dropDatabase(databaseName);
-  await rm(fileDirectory, { recursive: true });
-});
+afterAll(() => Promise.all([smtpServer.stop(), deleteStorage()]));
 
 /** Runs the `start` script without npm, so that the exit status is the server's own. */
 function spawnServer(variables) {
@@ -36,7 +29,8 @@ function spawnServer(variables) {
       PATH: process.env.PATH,
       HOST: '127.0.0.1',
       DATABASE_URL: databaseUrl,
-      FILE_DIRECTORY: fileDirectory,
+      FILE_DIRECTORY: directory,
+      SMTP_URL: smtpServer.url,
       LOG_LEVEL: 'info',
       ...variables,
     },
@@ -54,11 +48,7 @@ async function waitForServerUrl(serverProcess) {
 }
 
 it('signs a user in with a code sent over SMTP', async () => {
-  const mailbox = new Mailbox();
-  const smtpServer = await startSmtpServer(mailbox);
-  onTestFinished(smtpServer.stop);
-  const serverProcess = spawnServer({ SMTP_URL: smtpServer.url });
-  const anonymous = createApiClient(await waitForServerUrl(serverProcess));
+  const anonymous = createApiClient(await waitForServerUrl(spawnServer()));
 
   const { account } = await signInByEmail({ anonymous, mailbox }, 'maya@example.com');
 

@@ -9,7 +9,7 @@ export function createTestEnvironment() {
     TOKEN_SECRET: randomBytes(32).toString('base64'),
     ENCRYPTION_KEYS: `1:${randomBytes(32).toString('base64')}`,
     FILE_DIRECTORY: 'unused',
-    SMTP_URL: 'smtp://mail.example',
+    SMTP_URL: 'smtp://localhost/unused',
     MAIL_FROM: 'Wardroom <no-reply@wardroom.example>',
     OPERATOR_EMAIL: 'operator@wardroom.example',
     SOCKET_EVENTS_PER_SECOND: '10000',

@@ -1,47 +1,40 @@
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createDiskFileStore } from '@wardroom/server/attachments/file-store';
 import { parseConfig } from '@wardroom/server/config/config';
 import { createLogger } from '@wardroom/server/logger';
 import { startServer } from '@wardroom/server/server';
 import { afterAll, inject, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
-import { dropDatabase, ensureDatabase } from '../../dev/postgres';
 import { createSignedInUser, getServerUrl } from '../../dev/signed-in-user';
 import { createIdentityIssuer } from '../../dev/stand-ins/identity-issuer';
 import { Mailbox } from '../../dev/stand-ins/mailbox';
+import { createTestEndpointPolicy } from '../fakes/endpoint-policy';
 import { createTestClock } from '../fakes/test-clock';
+import { createTemporaryStorage } from './temporary-storage';
 import { createTestEnvironment } from './test-config';
 import { connectTestSocket } from './test-socket';
-
-/** Allows no endpoint and makes no DNS query, until a test adds its own loopback server. */
-function createClosedEndpointPolicy() {
-  return { allowedCidrs: [], trustedOrigins: [], resolveHost: async () => [] };
-}
 
 /**
  * Starts a server on a new database, and removes both after the file's tests. Await it at the top
  * level of a test file. `overrides` replaces dependencies, and `overrides.config` single settings.
  */
 export async function setUpTestServer(overrides = {}) {
-  const databaseName = `wardroom_test_${randomBytes(6).toString('hex')}`;
-  const fileDirectory = await mkdtemp(path.join(tmpdir(), 'wardroom-files-'));
+  const { databaseUrl, directory, deleteStorage } = await createTemporaryStorage(
+    inject('templateName'),
+  );
   const identityIssuer = createIdentityIssuer();
   const dependencies = {
     clock: createTestClock(),
     logger: createLogger('error'),
     mailer: new Mailbox(),
     identityKeys: identityIssuer.identityKeys,
-    endpointPolicy: createClosedEndpointPolicy(),
-    fileStore: await createDiskFileStore(fileDirectory),
+    endpointPolicy: createTestEndpointPolicy(),
+    fileStore: await createDiskFileStore(directory),
     aiClient: null,
     ...overrides,
     config: {
       ...parseConfig(createTestEnvironment()),
-      DATABASE_URL: await ensureDatabase(databaseName, inject('templateName')),
-      FILE_DIRECTORY: fileDirectory,
+      DATABASE_URL: databaseUrl,
+      FILE_DIRECTORY: directory,
       ...overrides.config,
     },
   };
@@ -50,13 +43,12 @@ export async function setUpTestServer(overrides = {}) {
   const url = getServerUrl(server);
   afterAll(async () => {
     await server.stop();
-    await dropDatabase(databaseName);
-    await rm(fileDirectory, { recursive: true });
+    await deleteStorage();
   });
 
   return {
     url,
-    fileDirectory,
+    fileDirectory: directory,
     identityIssuer,
     clock: dependencies.clock,
     mailbox: dependencies.mailer,

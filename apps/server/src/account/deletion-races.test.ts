@@ -5,11 +5,11 @@ import {
   openDirectConversationEndpoint,
 } from '@wardroom/contracts/chat';
 import { saveReceiptEndpoint } from '@wardroom/contracts/receipts';
-import { sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { createGroup, fetchBodies, storeMessage } from '../../../../test/factories/chat';
 import { createReceipt, RECEIPT_DETAILS } from '../../../../test/factories/receipts';
 import { createInvite, createTeam } from '../../../../test/factories/teams';
+import { countBlockedQueries } from '../../../../test/server/blocked-queries';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { storeQuestion } from '../assistant/history';
 import { receipts } from '../receipts/tables';
@@ -18,13 +18,6 @@ import { deleteAccount } from './deletion';
 
 const server = await setUpTestServer();
 const userDataHandlers = server.modules.flatMap(module => module.userData ?? []);
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.database.execute(
-    sql`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
 
 /**
  * Starts `operations` while the transaction of `takeLocks` is open, and commits it once each has
@@ -43,7 +36,8 @@ async function runDuringTransaction(takeLocks, operations) {
     await takeLocks(transaction);
     const started = operations.map(runOperation);
     await vi.waitUntil(
-      async () => outcomes.length + (await countBlockedQueries()) >= operations.length,
+      async () =>
+        outcomes.length + (await countBlockedQueries(server.database)) >= operations.length,
       { timeout: 10_000 },
     );
     return started;

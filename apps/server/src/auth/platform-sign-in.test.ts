@@ -23,7 +23,7 @@ function signToken(provider, claims, issuer = server.identityIssuer) {
     sub: randomUUID(),
     email: createEmailAddress('gmail.com'),
     email_verified: true,
-    exp: Math.floor(Date.now() / 1000) + 600,
+    exp: Math.floor(server.clock.now().getTime() / 1000) + 600,
     ...claims,
   });
 }

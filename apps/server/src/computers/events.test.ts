@@ -1,14 +1,10 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { removeProviderLinkEndpoint } from '@wardroom/contracts/computers';
 import { removeTeamMemberEndpoint } from '@wardroom/contracts/teams';
-import { describe, expect, test } from 'vitest';
-import {
-  advanceAndRunJobs,
-  createLinkedTeam,
-  createProxmoxTeam,
-  setUpComputersServer,
-  TRANSITION_MS,
-} from '../../../../test/factories/computers';
+import { describe, expect, it } from 'vitest';
+import { createLinkedTeam, createProxmoxTeam } from '../../../../test/factories/computers';
+import { TRANSITION_MS } from '../../../../test/fakes/test-provider';
+import { advanceAndRunJobs, setUpComputersServer } from '../../../../test/server/computers-server';
 
 const server = await setUpComputersServer();
 
@@ -17,7 +13,7 @@ async function waitForComputer(socket) {
 }
 
 describe('computer.updated', () => {
-  test('brings each state of an action to a teammate, with increasing revisions', async () => {
+  it('delivers each state of an action to a teammate, with increasing revisions', async () => {
     const { team } = await createLinkedTeam(server);
     const socket = await team.member.connectSocket();
 
@@ -30,7 +26,7 @@ describe('computer.updated', () => {
     expect(second.revision).toBeGreaterThan(first.revision);
   });
 
-  test('reaches a socket on another server instance', async () => {
+  it('reaches a socket on another server instance', async () => {
     const { team } = await createLinkedTeam(server);
     const socket = await team.member.connectSocket((await server.startInstance()).url);
 
@@ -39,7 +35,7 @@ describe('computer.updated', () => {
     expect(await waitForComputer(socket)).toEqual(computer);
   });
 
-  test('reports a change made outside Wardroom', async () => {
+  it('reports a change made outside Wardroom', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const socket = await team.member.connectSocket();
 
@@ -49,7 +45,7 @@ describe('computer.updated', () => {
     expect(await waitForComputer(socket)).toMatchObject({ name: 'render-01', state: 'stopped' });
   });
 
-  test('brings the first CPU value after a start', async () => {
+  it('delivers the first CPU value after a start', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     const socket = await team.member.connectSocket();
     await team.runAction('render-02', 'start');
@@ -71,26 +67,26 @@ describe('computers.changed', () => {
     return socket.events.filter(event => event.type === 'computers.changed').length;
   }
 
-  test.each([
+  it.each([
     {
       cause: 'a refresh',
-      arrange: ({ team }) => team.listComputers(team.member, { refresh: true }),
+      triggerChange: ({ team }) => team.listComputers(team.member, { refresh: true }),
     },
-    { cause: 'an outage', arrange: ({ provider }) => (provider.account.isDown = true) },
+    { cause: 'an outage', triggerChange: ({ provider }) => (provider.account.isDown = true) },
     {
       cause: 'a removed computer',
-      arrange: ({ provider }) => provider.account.computersById.delete('render-01'),
+      triggerChange: ({ provider }) => provider.account.computersById.delete('render-01'),
     },
     {
       cause: 'a removed link',
-      arrange: ({ team }) =>
+      triggerChange: ({ team }) =>
         team.owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id } }),
     },
-  ])('follows $cause', async ({ arrange }) => {
+  ])('follows $cause', async ({ triggerChange }) => {
     const { team, provider } = await createLinkedTeam(server);
     const socket = await team.member.connectSocket();
 
-    await arrange({ team, provider });
+    await triggerChange({ team, provider });
     await advanceAndRunJobs(server, 5 * SECOND_MS);
 
     expect(await socket.waitForEvent('computers.changed')).toEqual({
@@ -99,7 +95,7 @@ describe('computers.changed', () => {
     });
   });
 
-  test('does not follow the refetch that it causes', async () => {
+  it('does not follow the refetch that it causes', async () => {
     const { team } = await createLinkedTeam(server);
     const socket = await team.member.connectSocket();
     await team.listComputers(team.member, { refresh: true });
@@ -119,7 +115,7 @@ describe('a removed member', () => {
     });
   }
 
-  test('loses access at once', async () => {
+  it('loses access at once', async () => {
     const { team } = await createLinkedTeam(server);
 
     await removeMember(team);
@@ -127,7 +123,7 @@ describe('a removed member', () => {
     await expect(team.getDetail('render-01', team.member)).rejects.toMatchObject({ status: 404 });
   });
 
-  test('receives no further update', async () => {
+  it('receives no further update', async () => {
     const { team } = await createLinkedTeam(server);
     const memberSocket = await team.member.connectSocket();
     const ownerSocket = await team.owner.connectSocket();

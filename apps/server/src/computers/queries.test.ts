@@ -1,19 +1,15 @@
 import { DAY_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import { ACTIVITY_MAX_COUNT, ACTIVITY_RETENTION_MS } from '@wardroom/contracts/computers';
-import { describe, expect, test } from 'vitest';
-import {
-  advanceAndRunJobs,
-  createComputersTeam,
-  createLinkedTeam,
-  setUpComputersServer,
-} from '../../../../test/factories/computers';
+import { describe, expect, it } from 'vitest';
+import { createComputersTeam, createLinkedTeam } from '../../../../test/factories/computers';
+import { advanceAndRunJobs, setUpComputersServer } from '../../../../test/server/computers-server';
 import { deleteExpiredActivity } from './activity';
 import { externalChanges } from './tables';
 
 const server = await setUpComputersServer();
 
 describe('the list', () => {
-  test("has no link and names the caller's role before a provider is linked", async () => {
+  it("has no link and names the caller's role before a provider is linked", async () => {
     const team = await createComputersTeam(server);
 
     expect(await team.listComputers(team.member)).toEqual({
@@ -24,7 +20,7 @@ describe('the list', () => {
     });
   });
 
-  test('is in natural order', async () => {
+  it('is in natural order', async () => {
     const { team, provider } = await createLinkedTeam(server);
     provider.setListing(
       ['render-10', 'Render-3', 'render-2', 'build'].map(name => ({ id: name, name })),
@@ -41,7 +37,7 @@ describe('the list', () => {
     ]);
   });
 
-  test('shows the endpoint to the owner alone', async () => {
+  it('shows the endpoint to the owner alone', async () => {
     const { team, provider } = await createLinkedTeam(server);
 
     expect((await team.getLink(team.owner)).endpoint).toBe(provider.credentials.endpoint);
@@ -49,7 +45,7 @@ describe('the list', () => {
   });
 });
 
-test.each([
+it.each([
   { resource: 'list', sendRequest: (team, user) => team.listComputers(user) },
   { resource: 'detail', sendRequest: (team, user) => team.getDetail('render-01', user) },
   { resource: 'CPU history', sendRequest: (team, user) => team.getCpuHistory('render-01', user) },
@@ -60,7 +56,7 @@ test.each([
 });
 
 describe('activity', () => {
-  test('lists actions and external changes, newest first', async () => {
+  it('lists actions and external changes, newest first', async () => {
     const { team, provider } = await createLinkedTeam(server);
     await team.runAction('render-02', 'start');
     await advanceAndRunJobs(server);
@@ -75,7 +71,7 @@ describe('activity', () => {
     ]);
   });
 
-  test.each([
+  it.each([
     { name: 'render-02', action: 'start', kind: 'started' },
     { name: 'render-01', action: 'restart', kind: 'restarted' },
   ])('records an external $action once', async ({ name, action, kind }) => {
@@ -88,7 +84,7 @@ describe('activity', () => {
     expect((await team.getDetail(name)).activity).toMatchObject([{ type: 'external', kind }]);
   });
 
-  test('is limited in length', async () => {
+  it('is limited in length', async () => {
     const { team } = await createLinkedTeam(server);
     const { id: computerId } = await team.runAction('render-02', 'start');
     const change = { computerId, kind: 'stopped', observedAt: server.clock.now() };
@@ -97,7 +93,7 @@ describe('activity', () => {
     expect((await team.getDetail('render-02')).activity).toHaveLength(ACTIVITY_MAX_COUNT);
   });
 
-  test.each([
+  it.each([
     { ageMs: ACTIVITY_RETENTION_MS - DAY_MS, expectedCount: 2 },
     { ageMs: ACTIVITY_RETENTION_MS + 1, expectedCount: 0 },
   ])('keeps $expectedCount entries that are $ageMs ms old', async ({ ageMs, expectedCount }) => {
@@ -115,7 +111,7 @@ describe('activity', () => {
 });
 
 describe('CPU history', () => {
-  test('covers the hour before the first request', async () => {
+  it('covers the hour before the first request', async () => {
     const { team } = await createLinkedTeam(server);
 
     const { samples } = await team.getCpuHistory('render-01');
@@ -123,7 +119,7 @@ describe('CPU history', () => {
     expect(samples.filter(sample => sample.cpuPct !== null)).toHaveLength(60);
   });
 
-  test('has gaps for the minutes in which the computer was off', async () => {
+  it('has gaps for the minutes in which the computer was off', async () => {
     const { team, provider } = await createLinkedTeam(server);
     provider.changeExternally('render-01', 'stop');
     server.clock.advanceTime(10 * MINUTE_MS);
@@ -133,7 +129,7 @@ describe('CPU history', () => {
     expect(samples.slice(-10).map(sample => sample.cpuPct)).toEqual(Array(10).fill(null));
   });
 
-  test.each([
+  it.each([
     { elapsedMs: 29_999, expectedCount: 1 },
     { elapsedMs: 30_000, expectedCount: 2 },
   ])(
@@ -149,7 +145,7 @@ describe('CPU history', () => {
     },
   );
 
-  test('serves the last copy while the link is failing', async () => {
+  it('serves the last copy while the link is failing', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const lastCopy = await team.getCpuHistory('render-01');
 
@@ -159,7 +155,7 @@ describe('CPU history', () => {
     expect(await team.getCpuHistory('render-01')).toEqual(lastCopy);
   });
 
-  test('is empty when the provider fails and no copy exists', async () => {
+  it('is empty when the provider fails and no copy exists', async () => {
     const { team, provider } = await createLinkedTeam(server);
     provider.account.isDown = true;
 

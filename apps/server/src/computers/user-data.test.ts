@@ -1,13 +1,14 @@
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import { deleteTeamEndpoint } from '@wardroom/contracts/teams';
-import { expect, test } from 'vitest';
-import { createLinkedTeam, setUpComputersServer } from '../../../../test/factories/computers';
+import { expect, it } from 'vitest';
+import { createLinkedTeam } from '../../../../test/factories/computers';
+import { setUpComputersServer } from '../../../../test/server/computers-server';
 import { findLink } from './links/link-status';
 import { createComputersUserDataHandler } from './user-data';
 
 const server = await setUpComputersServer();
 
-test("destroys the provider token with the owner's account", async () => {
+it("destroys the provider token with the owner's account", async () => {
   const { team } = await createLinkedTeam(server);
 
   await team.owner.request(deleteAccountEndpoint);
@@ -19,7 +20,7 @@ test("destroys the provider token with the owner's account", async () => {
   });
 });
 
-test('destroys the provider token with the team', async () => {
+it('destroys the provider token with the team', async () => {
   const { team } = await createLinkedTeam(server);
 
   await team.owner.request(deleteTeamEndpoint, { params: { teamId: team.id } });
@@ -27,7 +28,7 @@ test('destroys the provider token with the team', async () => {
   expect(await findLink(server.database, team.id)).toBeUndefined();
 });
 
-test("keeps the link when a member's account is deleted", async () => {
+it("keeps the link when a member's account is deleted", async () => {
   const { team } = await createLinkedTeam(server);
 
   await team.member.request(deleteAccountEndpoint);
@@ -35,7 +36,7 @@ test("keeps the link when a member's account is deleted", async () => {
   expect((await team.getLink()).status).toBe('ok');
 });
 
-test("keeps a deleted user's action in the activity, without the name", async () => {
+it("keeps a deleted user's action in the activity, without the name", async () => {
   const { team } = await createLinkedTeam(server);
   await team.runAction('render-02', 'start', team.admin);
 
@@ -46,7 +47,7 @@ test("keeps a deleted user's action in the activity, without the name", async ()
   expect(lastAction).toMatchObject({ kind: 'start', actor: { displayName: '' } });
 });
 
-test("exports the user's own actions", async () => {
+it("exports the user's own actions", async () => {
   const { team } = await createLinkedTeam(server);
   await team.runAction('render-02', 'start', team.admin);
   await team.runAction('render-01', 'stop', team.owner);

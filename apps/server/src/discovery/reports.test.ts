@@ -6,7 +6,6 @@ import { setUpTestServer } from '../../../../test/server/test-server';
 import { reports } from './tables';
 
 const server = await setUpTestServer();
-server.clock.setTime('2027-03-01T12:00:00Z');
 
 const reportUser = (reporter, { id }, comment) =>
   reporter.request(reportUserEndpoint, { body: { reportedId: id, reason: 'spam', comment } });

@@ -2,6 +2,7 @@ import { deleteReceiptEndpoint, saveReceiptEndpoint } from '@wardroom/contracts/
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { createReceipt, listChanges, RECEIPT_DETAILS } from '../../../../test/factories/receipts';
+import { countBlockedQueries } from '../../../../test/server/blocked-queries';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { runReceiptChange } from './changes';
 import { updateReceipt } from './rows';
@@ -15,12 +16,6 @@ beforeEach(async () => {
 
 const saveReceipt = ({ params }) =>
   owner.request(saveReceiptEndpoint, { params, body: RECEIPT_DETAILS });
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.database.execute(sql`
-    SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`);
-  return rowCount;
-}
 
 function insertReceipts(receiptCount) {
   return server.database.execute(sql`
@@ -68,7 +63,7 @@ it('misses no change when a later one is sent before an earlier one commits', as
     async (transaction, sequence) => {
       await updateReceipt(transaction, earlier.id, { merchant: 'Uncommitted', sequence });
       const laterSave = saveReceipt(later);
-      await expect.poll(countBlockedQueries).toBe(1);
+      await expect.poll(() => countBlockedQueries(server.database)).toBe(1);
       return { laterSave, cursor: (await listChanges(owner)).cursor };
     },
   );

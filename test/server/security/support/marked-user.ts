@@ -10,10 +10,10 @@ import { uploadAvatar } from '../../../factories/account';
 import { requestLink, uploadFile } from '../../../factories/attachments';
 import { sendCode } from '../../../factories/auth';
 import { buildSendEvent } from '../../../factories/chat';
-import { startTestProvider } from '../../../factories/computers';
 import { sendChatRequest } from '../../../factories/discovery';
 import { createReceipt, RECEIPT_DETAILS } from '../../../factories/receipts';
 import { createInvite, createTeam } from '../../../factories/teams';
+import { startTestProvider } from '../../../fakes/test-provider';
 import { connectTestSocket } from '../../test-socket';
 
 function createMarkers(names) {

@@ -5,10 +5,10 @@ import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts
 import { verifyAccessToken } from '@wardroom/server/auth/access-tokens';
 import { createAuthSession } from '@wardroom/server/auth/sessions';
 import { createEmailAddress, sendCode, TEST_DEVICE } from '../../../factories/auth';
-import { startTestProvider } from '../../../factories/computers';
 import { sendChatRequest } from '../../../factories/discovery';
 import { createReceipt, RECEIPT_DETAILS, storeReceiptImage } from '../../../factories/receipts';
 import { createInvite, createTeam } from '../../../factories/teams';
+import { startTestProvider } from '../../../fakes/test-provider';
 
 export async function buildCodeSignIn({ server }) {
   const email = createEmailAddress();

@@ -5,9 +5,9 @@ import {
 } from '@wardroom/contracts/chat';
 import { removeTeamMemberEndpoint } from '@wardroom/contracts/teams';
 import { storeDocument, storeMessage } from '../../../factories/chat';
-import { setUpComputersServer } from '../../../factories/computers';
 import { createTeam } from '../../../factories/teams';
 import { createFakeAiClient } from '../../../fakes/ai-client';
+import { setUpComputersServer } from '../../computers-server';
 
 /** A server with every optional feature configured, so that each route can succeed. */
 export function setUpFullServer(overrides = {}) {

@@ -102,7 +102,7 @@ describe('delivery', () => {
   it('ignores the time of a phone whose clock is two days behind', async () => {
     const { sender, recipient, conversationId } = await createDirectConversation(server);
     await storeMessage(server, recipient, conversationId, { body: 'first' });
-    const createdAt = new Date(Date.now() - 2 * DAY_MS);
+    const createdAt = new Date(server.clock.now().getTime() - 2 * DAY_MS);
 
     await sendOnNewSocket(sender, buildSendEvent(conversationId, { body: 'last', createdAt }));
 

@@ -1,20 +1,20 @@
 import { FAILURE_REASON_MAX_LENGTH } from '@wardroom/contracts/computers';
 import { changeTeamRoleEndpoint } from '@wardroom/contracts/teams';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createLinkedTeam } from '../../../../../test/factories/computers';
+import { TRANSITION_MS } from '../../../../../test/fakes/test-provider';
 import {
   advanceAndRunJobs,
-  createLinkedTeam,
   setUpComputersServer,
-  TRANSITION_MS,
-} from '../../../../../test/factories/computers';
+} from '../../../../../test/server/computers-server';
 import { auditEvents } from '../../audit/tables';
 
 const START_REQUEST = 'POST /computers/render-02/start';
 
 const server = await setUpComputersServer();
 
-test.each([
+it.each([
   { action: 'start', name: 'render-02', during: 'starting', after: 'running' },
   { action: 'stop', name: 'render-01', during: 'stopping', after: 'stopped' },
   { action: 'restart', name: 'render-01', during: 'restarting', after: 'running' },
@@ -37,7 +37,7 @@ test.each([
   },
 );
 
-test.each([
+it.each([
   { action: 'start', name: 'render-01', state: 'running' },
   { action: 'stop', name: 'render-02', state: 'stopped' },
   { action: 'restart', name: 'render-02', state: 'stopped' },
@@ -50,7 +50,7 @@ test.each([
   });
 });
 
-test('answers 403 to a member', async () => {
+it('answers 403 to a member', async () => {
   const { team } = await createLinkedTeam(server);
 
   await expect(team.runAction('render-01', 'stop', team.member)).rejects.toMatchObject({
@@ -58,7 +58,7 @@ test('answers 403 to a member', async () => {
   });
 });
 
-test('answers 403 to an admin who has just been made a member', async () => {
+it('answers 403 to an admin who has just been made a member', async () => {
   const { team } = await createLinkedTeam(server);
   const params = { teamId: team.id, memberId: team.admin.id };
   await team.owner.request(changeTeamRoleEndpoint, { params, body: { role: 'member' } });
@@ -68,7 +68,7 @@ test('answers 403 to an admin who has just been made a member', async () => {
   });
 });
 
-test('answers 404 to a user outside the team', async () => {
+it('answers 404 to a user outside the team', async () => {
   const { team } = await createLinkedTeam(server);
   const outsider = await server.createUser();
 
@@ -77,7 +77,7 @@ test('answers 404 to a user outside the team', async () => {
   });
 });
 
-test('makes one provider call for 20 concurrent starts', async () => {
+it('makes one provider call for 20 concurrent starts', async () => {
   const { team, provider } = await createLinkedTeam(server);
 
   const results = await Promise.allSettled(
@@ -88,7 +88,7 @@ test('makes one provider call for 20 concurrent starts', async () => {
   expect(results.filter(result => result.reason?.status === 409)).toHaveLength(19);
 });
 
-test('rejects an action while the link is failing', async () => {
+it('rejects an action while the link is failing', async () => {
   const { team, provider } = await createLinkedTeam(server);
   provider.account.isDown = true;
   await advanceAndRunJobs(server);
@@ -98,7 +98,7 @@ test('rejects an action while the link is failing', async () => {
   });
 });
 
-test('records an audit event', async () => {
+it('records an audit event', async () => {
   const { team } = await createLinkedTeam(server);
 
   const computer = await team.runAction('render-02', 'start');
@@ -119,7 +119,7 @@ describe('when the provider answers with an error', () => {
     return { team, computer: await team.runAction('render-02', 'start') };
   }
 
-  test("returns the computer to its state at once, with the provider's reason", async () => {
+  it("returns the computer to its state at once, with the provider's reason", async () => {
     const { computer } = await startWithResponse(409, 'Quota exceeded');
 
     expect(computer).toMatchObject({
@@ -128,14 +128,14 @@ describe('when the provider answers with an error', () => {
     });
   });
 
-  test('reduces the reason to one line of bounded length', async () => {
+  it('reduces the reason to one line of bounded length', async () => {
     const { computer } = await startWithResponse(409, `No\0\nspace${'!'.repeat(5000)}`);
 
     expect(computer.lastAction.failureReason).toMatch(/^No space!+…$/);
     expect(computer.lastAction.failureReason).toHaveLength(FAILURE_REASON_MAX_LENGTH);
   });
 
-  test.each([
+  it.each([
     { status: 403, expected: 'ok' },
     { status: 409, expected: 'ok' },
     { status: 401, expected: 'failing' },
@@ -146,7 +146,7 @@ describe('when the provider answers with an error', () => {
     expect((await team.getLink()).status).toBe(expected);
   });
 
-  test('adopts the real state when the cached one was out of date', async () => {
+  it('adopts the real state when the cached one was out of date', async () => {
     const { team, provider } = await createLinkedTeam(server);
     provider.changeExternally('render-02', 'start');
 
@@ -156,7 +156,7 @@ describe('when the provider answers with an error', () => {
   });
 });
 
-test('tracks an action whose response was lost, without repeating the request', async () => {
+it('tracks an action whose response was lost, without repeating the request', async () => {
   const { team, provider } = await createLinkedTeam(server);
   provider.overrides.set(START_REQUEST, async handleRequest => {
     await handleRequest();

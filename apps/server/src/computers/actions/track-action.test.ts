@@ -1,19 +1,19 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { ACTION_TIMEOUT_MS } from '@wardroom/contracts/computers';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createLinkedTeam } from '../../../../../test/factories/computers';
+import { TRANSITION_MS } from '../../../../../test/fakes/test-provider';
 import {
   advanceAndRunJobs,
-  createLinkedTeam,
   setUpComputersServer,
-  TRANSITION_MS,
-} from '../../../../../test/factories/computers';
+} from '../../../../../test/server/computers-server';
 import { JOB_LEASE_MS } from '../jobs';
 import { sweepOverdueJobs } from '../sweep';
 import { RUNNER_CONCURRENCY } from '../worker';
 
 const server = await setUpComputersServer();
 
-test.each([
+it.each([
   { action: 'start', name: 'render-02', expected: 'starting' },
   { action: 'restart', name: 'render-01', expected: 'restarting' },
 ])(
@@ -30,7 +30,7 @@ test.each([
   },
 );
 
-test('finishes an action after a server restart', async () => {
+it('finishes an action after a server restart', async () => {
   const { team } = await createLinkedTeam(server);
   await team.runAction('render-02', 'start');
 
@@ -40,7 +40,7 @@ test('finishes an action after a server restart', async () => {
   expect((await team.getComputer('render-02')).state).toBe('running');
 });
 
-test('finishes an action whose check never returned, once the lease expires', async () => {
+it('finishes an action whose check never returned, once the lease expires', async () => {
   const { team, provider } = await createLinkedTeam(server);
   await team.runAction('render-02', 'start');
   provider.overrides.set('GET /computers/render-02', () => new Promise(() => {}));
@@ -54,7 +54,7 @@ test('finishes an action whose check never returned, once the lease expires', as
   expect((await team.getComputer('render-02')).state).toBe('running');
 });
 
-test('starts every check although more of them hang than the runner has workers', async () => {
+it('starts every check although more of them hang than the runner has workers', async () => {
   const { team, provider } = await createLinkedTeam(server);
   const names = Array.from({ length: RUNNER_CONCURRENCY + 1 }, (_, index) => `node-${index}`);
   provider.setListing(names.map(name => ({ id: name, name, state: 'stopped' })));
@@ -73,7 +73,7 @@ test('starts every check although more of them hang than the runner has workers'
   await expect.poll(() => provider.countRequests('GET /tasks/hanging')).toBe(names.length);
 });
 
-test('does not time out an action that finished while no check ran', async () => {
+it('does not time out an action that finished while no check ran', async () => {
   const { team } = await createLinkedTeam(server);
   await team.runAction('render-02', 'start');
 
@@ -82,7 +82,7 @@ test('does not time out an action that finished while no check ran', async () =>
   expect((await team.getComputer('render-02')).lastAction.outcome).toBe('succeeded');
 });
 
-test('keeps the link ok and keeps tracking when a status check fails', async () => {
+it('keeps the link ok and keeps tracking when a status check fails', async () => {
   const { team, provider } = await createLinkedTeam(server);
   provider.overrides.set('GET /computers/render-02', () => new Response(null, { status: 500 }));
 
@@ -95,7 +95,7 @@ test('keeps the link ok and keeps tracking when a status check fails', async () 
   });
 });
 
-test('times out while the provider is down', async () => {
+it('times out while the provider is down', async () => {
   const { team, provider } = await createLinkedTeam(server);
   await team.runAction('render-01', 'stop');
   provider.account.isDown = true;
@@ -113,7 +113,7 @@ describe('after a timeout', () => {
     return { team, provider };
   }
 
-  test('keeps the error while the provider reports the same state', async () => {
+  it('keeps the error while the provider reports the same state', async () => {
     const { team } = await createTeamWithTimeout();
 
     await advanceAndRunJobs(server);
@@ -125,13 +125,13 @@ describe('after a timeout', () => {
     });
   });
 
-  test('allows no action', async () => {
+  it('allows no action', async () => {
     const { team } = await createTeamWithTimeout();
 
     await expect(team.runAction('qa-windows', 'start')).rejects.toMatchObject({ status: 409 });
   });
 
-  test('recovers when the provider reports a different state', async () => {
+  it('recovers when the provider reports a different state', async () => {
     const { team, provider } = await createTeamWithTimeout();
     provider.setListing([{ id: 'qa-windows', state: 'running' }]);
 
@@ -142,7 +142,7 @@ describe('after a timeout', () => {
     expect(activity[0]).toMatchObject({ type: 'external', kind: 'recovered' });
   });
 
-  test("adopts the provider's state on a recheck", async () => {
+  it("adopts the provider's state on a recheck", async () => {
     const { team } = await createTeamWithTimeout();
 
     expect(await team.recheckComputer('qa-windows')).toMatchObject({
@@ -151,7 +151,7 @@ describe('after a timeout', () => {
     });
   });
 
-  test("answers 403 to a member's recheck", async () => {
+  it("answers 403 to a member's recheck", async () => {
     const { team } = await createTeamWithTimeout();
 
     await expect(team.recheckComputer('qa-windows', team.member)).rejects.toMatchObject({
@@ -159,7 +159,7 @@ describe('after a timeout', () => {
     });
   });
 
-  test('rejects a recheck that cannot reach the provider', async () => {
+  it('rejects a recheck that cannot reach the provider', async () => {
     const { team, provider } = await createTeamWithTimeout();
     provider.account.isDown = true;
 
@@ -169,7 +169,7 @@ describe('after a timeout', () => {
   });
 });
 
-test('a recheck does not interrupt an action', async () => {
+it('a recheck does not interrupt an action', async () => {
   const { team } = await createLinkedTeam(server);
   await team.runAction('render-02', 'start');
 

@@ -4,16 +4,18 @@ import {
   trustCertificateEndpoint,
 } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
-  advanceAndRunJobs,
   createComputersTeam,
   createLinkedTeam,
   createProxmoxTeam,
-  setUpComputersServer,
-  startTestProvider,
 } from '../../../../../test/factories/computers';
 import { startFakeProxmox } from '../../../../../test/fakes/proxmox-server';
+import { startTestProvider } from '../../../../../test/fakes/test-provider';
+import {
+  advanceAndRunJobs,
+  setUpComputersServer,
+} from '../../../../../test/server/computers-server';
 import { auditEvents } from '../../audit/tables';
 import { createLogger } from '../../logger';
 import { providerLinks } from '../tables';
@@ -28,13 +30,13 @@ function removeLink(team, user = team.owner) {
 }
 
 describe('linking', () => {
-  test("lists the provider's computers at once", async () => {
+  it("lists the provider's computers at once", async () => {
     const { team } = await createLinkedTeam(server);
 
     expect((await team.listComputers()).computers).toHaveLength(8);
   });
 
-  test('answers 403 to an admin', async () => {
+  it('answers 403 to an admin', async () => {
     const { team, provider } = await createLinkedTeam(server);
 
     await expect(team.linkProvider(provider.credentials, team.admin)).rejects.toMatchObject({
@@ -42,7 +44,7 @@ describe('linking', () => {
     });
   });
 
-  test('saves nothing when the provider rejects the token', async () => {
+  it('saves nothing when the provider rejects the token', async () => {
     const { credentials } = await startTestProvider(server);
     const team = await createComputersTeam(server);
 
@@ -52,19 +54,16 @@ describe('linking', () => {
     expect(await team.getLink()).toBeNull();
   });
 
-  test.each(['', 'dev-a\r\nX-Header: 1', 'dev-é', 'dev-\0'])(
-    'rejects the token %j',
-    async token => {
-      const { credentials } = await startTestProvider(server);
-      const team = await createComputersTeam(server);
+  it.each(['', 'dev-a\r\nX-Header: 1', 'dev-é', 'dev-\0'])('rejects the token %j', async token => {
+    const { credentials } = await startTestProvider(server);
+    const team = await createComputersTeam(server);
 
-      await expect(team.linkProvider({ ...credentials, token })).rejects.toMatchObject({
-        status: 400,
-      });
-    },
-  );
+    await expect(team.linkProvider({ ...credentials, token })).rejects.toMatchObject({
+      status: 400,
+    });
+  });
 
-  test.each([
+  it.each([
     { privileges: [], missingPrivileges: ['VM.Audit', 'VM.PowerMgmt'] },
     { privileges: ['VM.Audit'], missingPrivileges: ['VM.PowerMgmt'] },
   ])(
@@ -81,7 +80,7 @@ describe('linking', () => {
     },
   );
 
-  test('accepts a pasted console address and a token with its prefix', async () => {
+  it('accepts a pasted console address and a token with its prefix', async () => {
     const { credentials, port, url } = await startFakeProxmox();
     const team = await createComputersTeam(server);
 
@@ -94,7 +93,7 @@ describe('linking', () => {
     expect(link).toMatchObject({ status: 'ok', endpoint: url });
   });
 
-  test('never stores, returns or logs the token as plain text', async () => {
+  it('never stores, returns or logs the token as plain text', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const { token } = provider.credentials;
 
@@ -108,7 +107,7 @@ describe('linking', () => {
     expect(JSON.stringify([responses, logLines])).not.toContain(token);
   });
 
-  test('limits the attempts per hour', async () => {
+  it('limits the attempts per hour', async () => {
     const { credentials } = await startTestProvider(server);
     const team = await createComputersTeam(server);
     const invalidCredentials = { ...credentials, token: 'invalid' };
@@ -121,7 +120,7 @@ describe('linking', () => {
 });
 
 describe('certificates', () => {
-  test('returns the fingerprint of an untrusted certificate before it sends the token', async () => {
+  it('returns the fingerprint of an untrusted certificate before it sends the token', async () => {
     const { credentials, fingerprint, traffic } = await startFakeProxmox();
     const team = await createComputersTeam(server);
 
@@ -131,7 +130,7 @@ describe('certificates', () => {
     expect(traffic.requests).toEqual([]);
   });
 
-  test('fails the link on a changed certificate, and shows its fingerprint to the owner alone', async () => {
+  it('fails the link on a changed certificate, and shows its fingerprint to the owner alone', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     const fingerprint = await proxmox.replaceCertificate();
@@ -144,7 +143,7 @@ describe('certificates', () => {
     expect((await team.getLink(team.admin)).untrustedFingerprint).toBeNull();
   });
 
-  test('fails an action at once on a changed certificate', async () => {
+  it('fails an action at once on a changed certificate', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     await proxmox.replaceCertificate();
 
@@ -154,7 +153,7 @@ describe('certificates', () => {
     });
   });
 
-  test('recovers when the owner confirms the changed certificate', async () => {
+  it('recovers when the owner confirms the changed certificate', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     const fingerprint = await proxmox.replaceCertificate();
     await advanceAndRunJobs(server);
@@ -170,7 +169,7 @@ describe('certificates', () => {
 });
 
 describe('replacing', () => {
-  test('keeps the computers when only the token changes', async () => {
+  it('keeps the computers when only the token changes', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const { id } = await team.getComputer('render-01');
 
@@ -179,7 +178,7 @@ describe('replacing', () => {
     expect((await team.getComputer('render-01')).id).toBe(id);
   });
 
-  test('replaces the computers when the endpoint changes', async () => {
+  it('replaces the computers when the endpoint changes', async () => {
     const { team } = await createLinkedTeam(server);
     const { id } = await team.getComputer('render-01');
 
@@ -188,7 +187,7 @@ describe('replacing', () => {
     expect((await team.getComputer('render-01')).id).not.toBe(id);
   });
 
-  test('keeps the old link when the new one fails its test', async () => {
+  it('keeps the old link when the new one fails its test', async () => {
     const { team, provider } = await createLinkedTeam(server);
 
     await expect(
@@ -201,7 +200,7 @@ describe('replacing', () => {
 });
 
 describe('removing', () => {
-  test('deletes the link and its computers', async () => {
+  it('deletes the link and its computers', async () => {
     const { team } = await createLinkedTeam(server);
     await team.runAction('render-02', 'start');
 
@@ -210,14 +209,14 @@ describe('removing', () => {
     expect(await team.listComputers()).toMatchObject({ link: null, computers: [] });
   });
 
-  test('answers 403 to an admin', async () => {
+  it('answers 403 to an admin', async () => {
     const { team } = await createLinkedTeam(server);
 
     await expect(removeLink(team, team.admin)).rejects.toMatchObject({ status: 403 });
   });
 });
 
-test('records an audit event for each change of the link', async () => {
+it('records an audit event for each change of the link', async () => {
   const { team } = await createLinkedTeam(server);
 
   await removeLink(team);

@@ -2,13 +2,13 @@ import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
 import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createLinkedTeam } from '../../../../../test/factories/computers';
+import { TRANSITION_MS } from '../../../../../test/fakes/test-provider';
 import {
   advanceAndRunJobs,
-  createLinkedTeam,
   setUpComputersServer,
-  TRANSITION_MS,
-} from '../../../../../test/factories/computers';
+} from '../../../../../test/server/computers-server';
 import { enqueuePoll } from '../jobs';
 import { sweepOverdueJobs } from '../sweep';
 import { providerLinks } from '../tables';
@@ -41,7 +41,7 @@ async function advanceAndEnqueueJobs(durationMs) {
 }
 
 describe('schedule', () => {
-  test.each([
+  it.each([
     { elapsedMs: 5 * SECOND_MS - 1, expected: 0 },
     { elapsedMs: 5 * SECOND_MS, expected: 1 },
   ])(
@@ -58,7 +58,7 @@ describe('schedule', () => {
     },
   );
 
-  test.each([
+  it.each([
     { elapsedMs: MINUTE_MS - 1, expected: 0 },
     { elapsedMs: MINUTE_MS, expected: 1 },
   ])(
@@ -74,7 +74,7 @@ describe('schedule', () => {
     },
   );
 
-  test('does not let the sweep replace the job of a link that is being rescheduled', async () => {
+  it('does not let the sweep replace the job of a link that is being rescheduled', async () => {
     const { database } = server;
     const { team } = await createLinkedTeam(server);
     const selectJobs = async linkId =>
@@ -99,7 +99,7 @@ describe('schedule', () => {
     });
   });
 
-  test('lists at once when an idle list is opened', async () => {
+  it('lists at once when an idle list is opened', async () => {
     const { team } = await createLinkedTeam(server);
     await advanceAndRunJobs(server, MINUTE_MS);
     server.clock.advanceTime(10 * SECOND_MS);
@@ -112,7 +112,7 @@ describe('schedule', () => {
 });
 
 describe('a failing provider', () => {
-  test('sets the link to failing and keeps the last values with their time', async () => {
+  it('sets the link to failing and keeps the last values with their time', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const { link, computers } = await team.listComputers();
 
@@ -125,7 +125,7 @@ describe('a failing provider', () => {
     });
   });
 
-  test('returns to ok on the next successful listing', async () => {
+  it('returns to ok on the next successful listing', async () => {
     const { team, provider } = await createLinkedTeam(server);
     provider.account.isDown = true;
     await advanceAndRunJobs(server);
@@ -136,7 +136,7 @@ describe('a failing provider', () => {
     expect(await team.getLink()).toMatchObject({ status: 'ok', failureReason: null });
   });
 
-  test('starts every listing although more of them hang than the runner has workers', async () => {
+  it('starts every listing although more of them hang than the runner has workers', async () => {
     const linkedTeams = await Promise.all(
       Array.from({ length: RUNNER_CONCURRENCY + 1 }, () => createLinkedTeam(server)),
     );
@@ -154,7 +154,7 @@ describe('a failing provider', () => {
 });
 
 describe('applying a listing', () => {
-  test('does not overwrite a state that was observed after the listing was requested', async () => {
+  it('does not overwrite a state that was observed after the listing was requested', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const releaseListing = holdListing(provider);
     await advanceAndEnqueueJobs(5 * SECOND_MS);
@@ -169,7 +169,7 @@ describe('applying a listing', () => {
     expect((await team.getComputer('render-01')).state).toBe('stopped');
   });
 
-  test('does not write the state during an action', async () => {
+  it('does not write the state during an action', async () => {
     const { team, provider } = await createLinkedTeam(server, { getTransitionMs: () => MINUTE_MS });
     await team.runAction('render-02', 'start');
 
@@ -179,7 +179,7 @@ describe('applying a listing', () => {
     expect((await team.getComputer('render-02')).state).toBe('starting');
   });
 
-  test('updates the metrics as a new revision', async () => {
+  it('updates the metrics as a new revision', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const { revision } = await team.getComputer('render-01');
 
@@ -193,7 +193,7 @@ describe('applying a listing', () => {
     });
   });
 
-  test('removes a computer that a complete listing omits', async () => {
+  it('removes a computer that a complete listing omits', async () => {
     const { team, provider } = await createLinkedTeam(server);
 
     provider.account.computersById.delete('render-01');
@@ -202,7 +202,7 @@ describe('applying a listing', () => {
     expect(await team.getComputer('render-01')).toBeUndefined();
   });
 
-  test('removes no computer when a row cannot be identified', async () => {
+  it('removes no computer when a row cannot be identified', async () => {
     const { team, provider } = await createLinkedTeam(server);
 
     provider.setListing([{ name: 'render-01' }]);
@@ -211,7 +211,7 @@ describe('applying a listing', () => {
     expect((await team.listComputers()).computers).toHaveLength(8);
   });
 
-  test('stores one computer for a repeated id', async () => {
+  it('stores one computer for a repeated id', async () => {
     const { team, provider } = await createLinkedTeam(server);
 
     provider.setListing([{ id: 'duplicate' }, { id: 'duplicate' }]);
@@ -220,7 +220,7 @@ describe('applying a listing', () => {
     expect((await team.listComputers()).computers).toHaveLength(1);
   });
 
-  test('fails the link when the listing exceeds the limit on computers', async () => {
+  it('fails the link when the listing exceeds the limit on computers', async () => {
     const { team, provider } = await createLinkedTeam(server);
 
     provider.setListing(
@@ -231,7 +231,7 @@ describe('applying a listing', () => {
     expect((await team.getLink()).failureReason).toBe('response_invalid');
   });
 
-  test('lists every computer whatever its optional fields hold', async () => {
+  it('lists every computer whatever its optional fields hold', async () => {
     const { team, provider } = await createLinkedTeam(server);
     const value = fc.oneof(
       fc.jsonValue({ maxDepth: 1 }),

@@ -1,13 +1,14 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { startFakeProvider } from '../../../../../dev/fake-provider/server';
+import { createTestEndpointPolicy } from '../../../../../test/fakes/endpoint-policy';
 import { startFakeProxmox } from '../../../../../test/fakes/proxmox-server';
-import { createTestClock } from '../../../../../test/fakes/test-clock';
+import { createFrozenClock, TEST_START_TIME_MS } from '../../../../../test/fakes/test-clock';
 import { createProviderConnection } from './provider-connection';
 
 const TRANSITION_MS = 60_000;
 
 async function startWardroomBackend() {
-  const clock = createTestClock();
+  const clock = createFrozenClock();
   const provider = await startFakeProvider({ clock, getTransitionMs: () => TRANSITION_MS });
   onTestFinished(provider.stop);
   return {
@@ -20,7 +21,7 @@ async function startWardroomBackend() {
 
 async function startProxmoxBackend() {
   const proxmox = await startFakeProxmox();
-  proxmox.cluster.historyRows = [{ time: Math.floor(Date.now() / 1000), cpu: 0.25 }];
+  proxmox.cluster.historyRows = [{ time: TEST_START_TIME_MS / 1000, cpu: 0.25 }];
   return {
     credentials: { ...proxmox.credentials, pinnedFingerprint: proxmox.fingerprint },
     invalidToken: 'root@pam!wardroom=invalid',
@@ -35,7 +36,7 @@ describe.each([
 ])('$adapter', ({ startBackend }) => {
   async function connectProvider({ hasValidToken = true } = {}) {
     const { credentials, invalidToken, trustedOrigins, finishTask } = await startBackend();
-    const policy = { allowedCidrs: ['127.0.0.1/32'], trustedOrigins, resolveHost: async () => [] };
+    const policy = createTestEndpointPolicy({ allowedCidrs: ['127.0.0.1/32'], trustedOrigins });
     const token = hasValidToken ? credentials.token : invalidToken;
     const provider = createProviderConnection(policy, { ...credentials, token });
     onTestFinished(provider.close);
@@ -44,25 +45,25 @@ describe.each([
     return { provider, getComputer, finishTask };
   }
 
-  test('accepts the privileges of a valid token', async () => {
+  it('accepts the privileges of a valid token', async () => {
     const { provider } = await connectProvider();
 
     await expect(provider.checkPrivileges()).resolves.toBeUndefined();
   });
 
-  test('rejects an invalid token', async () => {
+  it('rejects an invalid token', async () => {
     const { provider } = await connectProvider({ hasValidToken: false });
 
     await expect(provider.listComputers()).rejects.toMatchObject({ reason: 'token_rejected' });
   });
 
-  test('marks a well-formed listing as complete', async () => {
+  it('marks a well-formed listing as complete', async () => {
     const { provider } = await connectProvider();
 
     expect((await provider.listComputers()).isComplete).toBe(true);
   });
 
-  test("lists a computer's specs and metrics", async () => {
+  it("lists a computer's specs and metrics", async () => {
     const { getComputer } = await connectProvider();
 
     expect(await getComputer('render-01')).toMatchObject({
@@ -77,7 +78,7 @@ describe.each([
     });
   });
 
-  test('reports a task as running before it ends', async () => {
+  it('reports a task as running before it ends', async () => {
     const { provider, getComputer } = await connectProvider();
 
     const taskId = await provider.requestAction(await getComputer('render-02'), 'start');
@@ -85,7 +86,7 @@ describe.each([
     expect((await provider.getTaskStatus(taskId)).status).toBe('running');
   });
 
-  test.each([
+  it.each([
     { action: 'start', name: 'render-02', expected: 'running' },
     { action: 'stop', name: 'render-01', expected: 'stopped' },
   ])('reports $expected after a $action task succeeds', async ({ action, name, expected }) => {
@@ -99,7 +100,7 @@ describe.each([
     expect((await provider.getStatus(computer)).reportedState).toBe(expected);
   });
 
-  test('resets the uptime on a restart', async () => {
+  it('resets the uptime on a restart', async () => {
     const { provider, getComputer, finishTask } = await connectProvider();
     const computer = await getComputer('render-01');
 
@@ -109,7 +110,7 @@ describe.each([
     expect((await provider.getStatus(computer)).uptimeSeconds).toBeLessThan(30);
   });
 
-  test('rejects an action on a missing computer with a known outcome', async () => {
+  it('rejects an action on a missing computer with a known outcome', async () => {
     const { provider, getComputer } = await connectProvider();
     const computer = await getComputer('render-01');
     const missingComputer = { ...computer, providerPath: `${computer.providerPath}9` };
@@ -119,12 +120,12 @@ describe.each([
     });
   });
 
-  test('returns CPU history in milliseconds and percent', async () => {
+  it('returns CPU history in milliseconds and percent', async () => {
     const { provider, getComputer } = await connectProvider();
 
     const samples = await provider.getCpuHistory(await getComputer('render-01'));
 
-    expect(Math.abs(Date.now() - samples.at(-1).timeMs)).toBeLessThan(120_000);
+    expect(samples.at(-1).timeMs).toBe(TEST_START_TIME_MS);
     expect(samples.at(-1).cpuPct).toBeGreaterThan(1);
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { isAddressAllowed, normalizeEndpoint } from './endpoint-policy';
 
 // Both functions are pure: these tests open no connection.
@@ -6,7 +6,7 @@ import { isAddressAllowed, normalizeEndpoint } from './endpoint-policy';
 describe('normalizeEndpoint', () => {
   const policy = { trustedOrigins: ['http://provider.test:3001'] };
 
-  test.each([
+  it.each([
     'https://pve.test:8006',
     '  https://pve.test: 8006 ',
     'https://pve.test:8006/',
@@ -17,7 +17,7 @@ describe('normalizeEndpoint', () => {
     expect(normalizeEndpoint(policy, endpoint)).toBe('https://pve.test:8006');
   });
 
-  test.each([
+  it.each([
     'http://pve.test',
     'ftp://pve.test',
     'file:///provider',
@@ -31,7 +31,7 @@ describe('normalizeEndpoint', () => {
     );
   });
 
-  test('accepts HTTP for a trusted origin', () => {
+  it('accepts HTTP for a trusted origin', () => {
     expect(normalizeEndpoint(policy, 'http://provider.test:3001/')).toBe(
       'http://provider.test:3001',
     );
@@ -39,14 +39,14 @@ describe('normalizeEndpoint', () => {
 });
 
 describe('isAddressAllowed', () => {
-  test.each(['11.0.0.0', '172.32.0.0', '2a00::', '::ffff:11.0.0.0'])(
+  it.each(['11.0.0.0', '172.32.0.0', '2a00::', '::ffff:11.0.0.0'])(
     'allows the public address %s',
     address => {
       expect(isAddressAllowed(address, [])).toBe(true);
     },
   );
 
-  test.each([
+  it.each([
     ['unspecified', '0.0.0.0'],
     ['loopback', '127.0.0.1'],
     ['private', '10.0.0.0'],
@@ -66,7 +66,7 @@ describe('isAddressAllowed', () => {
     expect(isAddressAllowed(address, [])).toBe(false);
   });
 
-  test.each([
+  it.each([
     { address: '10.1.255.255', expected: true },
     { address: 'fd00::5', expected: true },
     { address: '10.2.0.0', expected: false },

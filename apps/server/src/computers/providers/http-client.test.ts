@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 import { startTlsServer } from '../../../../../test/fakes/tls-server';
 import {
@@ -32,13 +32,13 @@ async function setUpClient({
 }
 
 describe('addresses', () => {
-  test('connects to the address that the resolver returned', async () => {
+  it('connects to the address that the resolver returned', async () => {
     const { sendRequest } = await setUpClient();
 
     await expect(sendRequest()).resolves.toEqual({});
   });
 
-  test.each(['provider.test', '127.0.0.1', '[::ffff:127.0.0.1]'])(
+  it.each(['provider.test', '127.0.0.1', '[::ffff:127.0.0.1]'])(
     'does not connect to %s when loopback is not allowed',
     async hostname => {
       const { server, policy, sendRequest } = await setUpClient({ hostname });
@@ -49,7 +49,7 @@ describe('addresses', () => {
     },
   );
 
-  test('checks the address again for each connection', async () => {
+  it('checks the address again for each connection', async () => {
     const { policy, sendRequest } = await setUpClient();
     await sendRequest();
 
@@ -58,7 +58,7 @@ describe('addresses', () => {
     await expect(sendRequest()).rejects.toMatchObject({ reason: 'address_not_allowed' });
   });
 
-  test('reports a failed lookup as unreachable, with a known outcome', async () => {
+  it('reports a failed lookup as unreachable, with a known outcome', async () => {
     const { policy, sendRequest } = await setUpClient();
     policy.resolveHost = () => Promise.reject(new Error('ENOTFOUND'));
 
@@ -70,7 +70,7 @@ describe('addresses', () => {
 });
 
 describe('certificates', () => {
-  test('sends nothing to an untrusted certificate, and reports its fingerprint', async () => {
+  it('sends nothing to an untrusted certificate, and reports its fingerprint', async () => {
     const { server, sendRequest } = await setUpClient({ pinnedFingerprint: null });
 
     await expect(sendRequest()).rejects.toMatchObject({
@@ -80,7 +80,7 @@ describe('certificates', () => {
     expect(server.traffic.requests).toEqual([]);
   });
 
-  test('accepts the pinned certificate on a second connection', async () => {
+  it('accepts the pinned certificate on a second connection', async () => {
     const { server, sendRequest } = await setUpClient();
 
     await sendRequest();
@@ -89,7 +89,7 @@ describe('certificates', () => {
     expect(server.traffic.connectionCount).toBe(2);
   });
 
-  test('sends nothing after the certificate changes', async () => {
+  it('sends nothing after the certificate changes', async () => {
     const { server, sendRequest } = await setUpClient();
     await sendRequest();
 
@@ -101,7 +101,7 @@ describe('certificates', () => {
 });
 
 describe('responses', () => {
-  test('follows no redirect', async () => {
+  it('follows no redirect', async () => {
     const { server, sendRequest } = await setUpClient({
       handleRequest: (_request, response) => response.writeHead(307, { Location: '/other' }).end(),
     });
@@ -110,7 +110,7 @@ describe('responses', () => {
     expect(server.traffic.requests).toEqual(['POST /']);
   });
 
-  test.each([
+  it.each([
     { description: 'is not JSON', body: '<html>' },
     { description: 'exceeds the size limit', body: '{}'.padEnd(PROVIDER_RESPONSE_MAX_BYTES + 1) },
   ])('rejects a body that $description', async ({ body }) => {
@@ -121,7 +121,7 @@ describe('responses', () => {
     await expect(sendRequest()).rejects.toMatchObject({ reason: 'response_invalid' });
   });
 
-  test.each([
+  it.each([
     { description: 'never starts', handleRequest: () => {} },
     { description: 'never ends', handleRequest: (_request, response) => response.write('{') },
     { description: 'is a reset', handleRequest: request => request.socket.destroy() },
@@ -138,7 +138,7 @@ describe('responses', () => {
     });
   });
 
-  test('takes the message from the reason phrase when the body has none', async () => {
+  it('takes the message from the reason phrase when the body has none', async () => {
     const { sendRequest } = await setUpClient({
       handleRequest: (_request, response) =>
         response.writeHead(500, 'VM 101 already running').end('{"data":null}'),

@@ -8,7 +8,6 @@ import { invites } from '../tables';
 import { deleteExpiredInvites } from './pending-invites';
 
 const server = await setUpTestServer({ logger: createLogger('silent') });
-server.clock.setTime('2027-03-01T12:00:00Z');
 const email = 'jonas@example.com';
 
 async function listInvites(caller, team) {

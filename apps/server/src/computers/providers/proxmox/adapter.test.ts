@@ -1,17 +1,17 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { ACTION_TIMEOUT_MS } from '@wardroom/contracts/computers';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { createProxmoxTeam } from '../../../../../../test/factories/computers';
+import { createGuest, createStoppedGuest } from '../../../../../../test/fakes/proxmox-server';
 import {
   advanceAndRunJobs,
-  createProxmoxTeam,
   setUpComputersServer,
-} from '../../../../../../test/factories/computers';
-import { createGuest, createStoppedGuest } from '../../../../../../test/fakes/proxmox-server';
+} from '../../../../../../test/server/computers-server';
 
 const server = await setUpComputersServer();
 
 describe('listing', () => {
-  test('lists a guest without a name or metrics beside the others', async () => {
+  it('lists a guest without a name or metrics beside the others', async () => {
     const bareGuest = { type: 'qemu', vmid: 104, node: 'pve1', status: 'unknown' };
     const { team } = await createProxmoxTeam(server, [bareGuest, createGuest()]);
 
@@ -28,7 +28,7 @@ describe('listing', () => {
     ]);
   });
 
-  test('does not show a paused VM as running, even after a recheck', async () => {
+  it('does not show a paused VM as running, even after a recheck', async () => {
     const { team } = await createProxmoxTeam(server, [createGuest({ status: 'paused' })]);
 
     expect(await team.recheckComputer('render-01')).toMatchObject({
@@ -37,7 +37,7 @@ describe('listing', () => {
     });
   });
 
-  test('shows a guest on an offline node as an error while the node is offline', async () => {
+  it('shows a guest on an offline node as an error while the node is offline', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     proxmox.cluster.offlineNodes = ['pve1'];
@@ -54,7 +54,7 @@ describe('listing', () => {
     expect((await team.getComputer('render-01')).state).toBe('running');
   });
 
-  test('fails the link and keeps the computers when the token loses its privileges', async () => {
+  it('fails the link and keeps the computers when the token loses its privileges', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     proxmox.cluster.privileges = [];
@@ -65,7 +65,7 @@ describe('listing', () => {
     expect(computers).toHaveLength(2);
   });
 
-  test.each([
+  it.each([
     { action: 'stop', expected: { state: 'stopped' } },
     { action: 'restart', expected: { state: 'running', uptimeSeconds: 0 } },
   ])('does not let a stale listing undo a $action', async ({ action, expected }) => {
@@ -80,7 +80,7 @@ describe('listing', () => {
     expect(await team.getComputer('render-01')).toMatchObject(expected);
   });
 
-  test('accepts a listing just after an action when the live status confirms it', async () => {
+  it('accepts a listing just after an action when the live status confirms it', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     await team.runAction('render-01', 'stop');
     proxmox.finishTask();
@@ -94,7 +94,7 @@ describe('listing', () => {
 });
 
 describe('actions', () => {
-  test('sends Stop as a shutdown with a timeout of 120 s', async () => {
+  it('sends Stop as a shutdown with a timeout of 120 s', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     await team.runAction('render-01', 'stop');
@@ -102,7 +102,7 @@ describe('actions', () => {
     expect(proxmox.cluster.tasks).toMatchObject([{ command: 'shutdown', form: 'timeout=120' }]);
   });
 
-  test('starts a container', async () => {
+  it('starts a container', async () => {
     const { team, proxmox } = await createProxmoxTeam(server, [
       createStoppedGuest({ type: 'lxc' }),
     ]);
@@ -114,7 +114,7 @@ describe('actions', () => {
     expect((await team.getComputer('render-02')).state).toBe('running');
   });
 
-  test('keeps a migrated guest as the same computer, and acts on its new node', async () => {
+  it('keeps a migrated guest as the same computer, and acts on its new node', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     const { id } = await team.getComputer('render-01');
     proxmox.cluster.guests[0].node = 'pve2';
@@ -126,7 +126,7 @@ describe('actions', () => {
     expect(proxmox.cluster.tasks).toMatchObject([{ node: 'pve2' }]);
   });
 
-  test('finishes an action on a guest that moves to another node meanwhile', async () => {
+  it('finishes an action on a guest that moves to another node meanwhile', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     await team.runAction('render-02', 'start');
 
@@ -138,7 +138,7 @@ describe('actions', () => {
     expect((await team.getComputer('render-02')).lastAction.outcome).toBe('succeeded');
   });
 
-  test('shows the reason when the guest was deleted after the last listing', async () => {
+  it('shows the reason when the guest was deleted after the last listing', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     proxmox.cluster.guests = [];
 
@@ -147,14 +147,14 @@ describe('actions', () => {
     expect(lastAction.failureReason).toBe("Configuration file '101.conf' does not exist");
   });
 
-  test("fails at once when status 595 says that the guest's node was not reached", async () => {
+  it("fails at once when status 595 says that the guest's node was not reached", async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     proxmox.cluster.offlineNodes = ['pve1'];
 
     expect((await team.runAction('render-01', 'stop')).lastAction.outcome).toBe('failed');
   });
 
-  test('treats a task that ends with warnings as a success, after one POST', async () => {
+  it('treats a task that ends with warnings as a success, after one POST', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     await team.runAction('render-02', 'start');
@@ -165,7 +165,7 @@ describe('actions', () => {
     expect(proxmox.traffic.requests.filter(line => line.startsWith('POST'))).toHaveLength(1);
   });
 
-  test('shows a lock error and returns the computer to running, with the link ok', async () => {
+  it('shows a lock error and returns the computer to running, with the link ok', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     await team.runAction('render-01', 'stop');
@@ -182,7 +182,7 @@ describe('actions', () => {
     });
   });
 
-  test.each([
+  it.each([
     { elapsedMs: ACTION_TIMEOUT_MS - 1, expected: 'starting' },
     { elapsedMs: ACTION_TIMEOUT_MS, expected: 'error' },
   ])(
@@ -198,7 +198,7 @@ describe('actions', () => {
     },
   );
 
-  test('stays restarting while the VM is off after its reboot task', async () => {
+  it('stays restarting while the VM is off after its reboot task', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     await team.runAction('render-01', 'restart');
@@ -216,7 +216,7 @@ describe('CPU history', () => {
     return samples.map(sample => sample.cpuPct);
   }
 
-  test('keeps the last hour of 70 rows, with a gap for a row without cpu', async () => {
+  it('keeps the last hour of 70 rows, with a gap for a row without cpu', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     const lastTime = Math.floor(server.clock.now().getTime() / 60_000) * 60;
     proxmox.cluster.historyRows = Array.from({ length: 70 }, (_, index) => ({
@@ -227,7 +227,7 @@ describe('CPU history', () => {
     expect(await getCpuValues(team)).toEqual([...Array(58).fill(25), null, 25]);
   });
 
-  test('returns only gaps for a guest without history', async () => {
+  it('returns only gaps for a guest without history', async () => {
     const { team } = await createProxmoxTeam(server);
 
     expect(await getCpuValues(team)).toEqual(Array(60).fill(null));

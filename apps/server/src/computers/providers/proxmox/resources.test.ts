@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   createGuest,
   createStoppedGuest,
@@ -10,30 +10,30 @@ function parseGuest(fields) {
   return parseResources([createGuest(fields)]).computers[0];
 }
 
-test('caps memory of 100.6% at 100%', () => {
+it('caps memory of 100.6% at 100%', () => {
   expect(parseGuest({ mem: 1006, maxmem: 1000 }).status.memPct).toBe(100);
 });
 
-test('caps CPU of 103% at 100%', () => {
+it('caps CPU of 103% at 100%', () => {
   expect(parseGuest({ cpu: 1.03 }).status.cpuPct).toBe(100);
 });
 
-test('reads half a vCPU and 512 MiB as 0.5 and 0.5', () => {
+it('reads half a vCPU and 512 MiB as 0.5 and 0.5', () => {
   expect(parseGuest({ type: 'lxc', maxcpu: 0.5, maxmem: GIB_BYTES / 2 })).toMatchObject({
     vcpus: 0.5,
     memoryGb: 0.5,
   });
 });
 
-test('reports no memory for a maxmem of 0', () => {
+it('reports no memory for a maxmem of 0', () => {
   expect(parseGuest({ maxmem: 0 })).toMatchObject({ memoryGb: null, status: { memPct: null } });
 });
 
-test('reads a number that is written as a string', () => {
+it('reads a number that is written as a string', () => {
   expect(parseGuest({ maxcpu: '4' }).vcpus).toBe(4);
 });
 
-test.each([
+it.each([
   { status: 'paused', expected: 'paused' },
   { status: 'prelaunch', expected: 'unknown' },
   { status: 'io-error', expected: 'unknown' },
@@ -42,14 +42,14 @@ test.each([
   expect(parseGuest({ status }).status.reportedState).toBe(expected);
 });
 
-test('skips a template', () => {
+it('skips a template', () => {
   expect(parseResources([createGuest({ template: 1 })])).toEqual({
     computers: [],
     isComplete: true,
   });
 });
 
-test.each([null, createGuest({ vmid: undefined })])(
+it.each([null, createGuest({ vmid: undefined })])(
   'keeps the other guests and marks the listing incomplete for malformed row %#',
   row => {
     expect(parseResources([row, createStoppedGuest()])).toMatchObject({
@@ -59,12 +59,12 @@ test.each([null, createGuest({ vmid: undefined })])(
   },
 );
 
-test('reads a live status of running with qmpstatus paused as paused', () => {
+it('reads a live status of running with qmpstatus paused as paused', () => {
   expect(liveStatusSchema.parse({ status: 'running', qmpstatus: 'paused' }).reportedState).toBe(
     'paused',
   );
 });
 
-test("ignores the live status's cpu", () => {
+it("ignores the live status's cpu", () => {
   expect(liveStatusSchema.parse({ status: 'running', cpu: 0 }).cpuPct).toBeNull();
 });
