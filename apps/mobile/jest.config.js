@@ -25,6 +25,7 @@ const UNCOMPILED_PACKAGES = [
 const sharedOptions = {
   rootDir,
   roots: ['<rootDir>/apps/mobile/src', '<rootDir>/packages/design/src', '<rootDir>/test/app'],
+  setupFiles: ['<rootDir>/test/app/set-locale.ts'],
   transform,
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 };
@@ -38,7 +39,11 @@ function createPlatformProject(platform) {
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: ['**/*.test.ts?(x)', '!**/*.node.test.ts', `!**/*.${otherPlatform}.test.ts?(x)`],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFiles: [
+      ...sharedOptions.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/app/jest-setup.ts'],
   };
 }

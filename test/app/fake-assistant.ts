@@ -32,7 +32,9 @@ export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {
     conversation.messages.forEach(({ id }) => conversation.hideMessage(id, account)),
   );
   server.handleEvent('ai.ask', ({ clientId, body }) => {
-    const [question, reply] = conversation.messages.filter(each => each.clientId === clientId);
+    const [question, reply] = conversation.messages.filter(
+      message => message.clientId === clientId,
+    );
     const { id, createdAt } = question ?? conversation.addMessage(account, body, { clientId });
     sendReplyEvent({ type: 'message.ack', id, createdAt });
     if (reply) sendReplyEvent({ type: 'ai.done', outcome: 'completed' });

@@ -35,7 +35,9 @@ export function createFakeChatServer() {
     /** Returns the fake server that one device of `account` talks to. */
     createDeviceServer(account = MAYA) {
       const server = createFakeServer(account);
-      addChatHandlers(server, () => conversations.filter(each => each.members.includes(account)));
+      addChatHandlers(server, () =>
+        conversations.filter(({ members }) => members.includes(account)),
+      );
       deviceServers.push(server);
       return server;
     },
@@ -47,7 +49,8 @@ function addChatHandlers(server, listConversations) {
 
   function requireConversation({ conversationId, messageId }) {
     const conversation = listConversations().find(
-      ({ id, messages }) => id === conversationId || messages.some(each => each.id === messageId),
+      ({ id, messages }) =>
+        id === conversationId || messages.some(message => message.id === messageId),
     );
     if (!conversation) throw createServerError('not_found');
     return conversation;

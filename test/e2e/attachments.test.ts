@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { listMessagesEndpoint } from '@wardroom/contracts/chat';
+import { fetchBodies } from '../factories/chat';
 import {
   attachFile,
   getSentStatuses,
@@ -16,10 +16,6 @@ import { getNameField, toggleContact } from './support/groups';
 import { createDocument, createLargeFile, createPhoto } from './support/media-files';
 import { createUser } from './support/stack';
 import { createTeam } from './support/teams';
-
-async function listMessages(user, conversationId) {
-  return (await user.request(listMessagesEndpoint, { params: { conversationId } })).messages;
-}
 
 test(
   'every member of a new group sees a 5 MB photo, compressed, with a preview',
@@ -63,7 +59,7 @@ test(
     await expect(phone.app.getByText(/100 MB limit applies/)).toBeVisible();
     await phone.getButton('Cancel').click();
     await expect(phone.getButton('Send')).toBeDisabled();
-    expect(await listMessages(user, conversationId)).toEqual([]);
+    expect(await fetchBodies(user, conversationId)).toEqual([]);
   },
 );
 
@@ -80,12 +76,14 @@ test('gives one message when an upload is cancelled and sent again', async ({ op
   await sendFile(phone, 'Choose a file', createDocument());
 
   await expect(getSentStatuses(phone)).toHaveCount(1);
-  expect(await listMessages(peer, conversationId)).toHaveLength(1);
+  expect(await fetchBodies(peer, conversationId)).toHaveLength(1);
 });
 
 test('delivers a document unchanged after a failed upload and Retry', async ({ openPhone }) => {
   const { user, peer, link } = await createDirectChat();
-  const [phone, peerPhone] = await Promise.all([user, peer].map(each => openPhone(each, { link })));
+  const [phone, peerPhone] = await Promise.all(
+    [user, peer].map(member => openPhone(member, { link })),
+  );
   const file = createDocument();
   await phone.page.route(UPLOAD_URL, route => route.abort(), { times: 1 });
   await sendFile(phone, 'Choose a file', file);

@@ -1,4 +1,5 @@
-import { listMessagesEndpoint } from '@wardroom/contracts/chat';
+import { fetchBodies } from '../factories/chat';
+import { getSentStatuses } from './support/attachments';
 import {
   confirmDeletion,
   createDirectChat,
@@ -12,11 +13,6 @@ import { expect, test } from './support/fixtures';
 import { dumpSavedDatabase, expireAccessToken } from './support/phone-storage';
 
 const createBodies = count => Array.from({ length: count }, (_, index) => `message ${index + 1}`);
-
-async function fetchBodies(user, conversationId) {
-  const page = await user.request(listMessagesEndpoint, { params: { conversationId } });
-  return page.messages.map(({ body }) => body).reverse();
-}
 
 test(
   'sends a message written in airplane mode exactly once',
@@ -32,29 +28,39 @@ test(
     await expect(phone.getText('Pending')).toBeVisible();
     await phone.setAirplaneMode(false);
 
-    await expect(phone.app.getByLabel(/^Sent at/)).toHaveCount(1);
+    await expect(getSentStatuses(phone)).toHaveCount(1);
     await expect(phone.getText('hello')).toHaveCount(1);
     await expect(peerPhone.getText('hello')).toHaveCount(1);
     expect(await fetchBodies(peer, conversationId)).toEqual(['hello']);
   },
 );
 
-test('lets two people chat, and delete a message for both', async ({ openPhone }) => {
+test('lets two people chat', async ({ openPhone }) => {
   const { user, peer, link } = await createDirectChat();
   const phone = await openPhone(user, { link });
   const peerPhone = await openPhone(peer);
-  await expect(peerPhone.getText('Robin Ashby')).toBeVisible();
+  await peerPhone.getText('Robin Ashby').waitFor();
 
   await sendMessage(phone, 'Is the render done?');
-  await peerPhone.app.getByRole('button', { name: /^Robin Ashby, 1 unread/ }).click();
-  await sendMessage(peerPhone, 'Wrong chat, sorry');
-  await expect(phone.getText('Wrong chat, sorry')).toBeVisible();
+  await peerPhone.getButton(/^Robin Ashby, 1 unread/).click();
+  await sendMessage(peerPhone, 'Nearly');
 
-  await openMessageMenu(peerPhone, 'Wrong chat, sorry');
-  await peerPhone.getButton('Delete for everyone').click();
-  await confirmDeletion(peerPhone, 'Delete for everyone');
-  await expect(phone.getText('Message deleted')).toBeVisible();
-  await expect(phone.app.getByText('Wrong chat, sorry')).toHaveCount(0);
+  await expect(phone.getText('Nearly')).toBeVisible();
+});
+
+test('deletes a message on the phone of its recipient', async ({ openPhone }) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  await postMessages(user, conversationId, ['Wrong chat, sorry']);
+  const phone = await openPhone(user, { link });
+  const peerPhone = await openPhone(peer, { link });
+  await peerPhone.getText('Wrong chat, sorry').waitFor();
+
+  await openMessageMenu(phone, 'Wrong chat, sorry');
+  await phone.getButton('Delete for everyone').click();
+  await confirmDeletion(phone, 'Delete for everyone');
+
+  await expect(peerPhone.getText('Message deleted')).toBeVisible();
+  await expect(peerPhone.app.getByText('Wrong chat, sorry')).toHaveCount(0);
 });
 
 test('keeps the chats and the outbox through a cold start offline with an expired access token', async ({
@@ -113,6 +119,7 @@ test('loads an older page without moving the visible messages', async ({ openPho
   const olderPageRoutes = [];
   await phone.page.route(/\/messages\?/, route => olderPageRoutes.push(route));
   await scrollToOldest(phone, 'message 30');
+  await expect.poll(() => olderPageRoutes.length).toBeGreaterThan(0);
   const getPosition = async () => (await phone.getText('message 32').boundingBox()).y;
   const positionBefore = await getPosition();
 

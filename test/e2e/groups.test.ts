@@ -8,7 +8,7 @@ import {
   toggleContact,
 } from './support/groups';
 
-test('a new group opens, and its first message reaches a member', async ({ openPhone }) => {
+test('delivers the first message of a new group to a member', async ({ openPhone }) => {
   const { user, kai } = await createUserWithContacts();
   const phone = await openPhone(user);
   const memberPhone = await openPhone(kai);
@@ -24,7 +24,7 @@ test('a new group opens, and its first message reaches a member', async ({ openP
   await expect(memberPhone.getButton(/^Book club, 1 unread, Robin: Welcome/)).toBeVisible();
 });
 
-test('a removed member loses the group that they have open', async ({ openPhone }) => {
+test('closes an open group for a member who is removed', async ({ openPhone }) => {
   const { user, kai, link } = await createBookClub();
   const phone = await openPhone(user, { link });
   const memberPhone = await openPhone(kai, { link });

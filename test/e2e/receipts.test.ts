@@ -1,20 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { DateTime } from 'luxon';
-import { drawReceipt } from '../../dev/samples/draw-receipt';
 import { expect, test } from './support/fixtures';
-import {
-  BISTRO_RECEIPT,
-  createSavedReceipt,
-  fetchReceipts,
-  getField,
-  scanImage,
-} from './support/receipts';
+import { createSavedReceipt, fetchReceipts, getField, scanImage } from './support/receipts';
 import { createUser } from './support/stack';
 
-const CURRENT_MONTH = DateTime.now().setLocale('en').toFormat('MMMM yyyy');
+// A committed image, because a newly drawn one would depend on the machine's fonts.
+const SAMPLE_URL = new URL('../../dev/samples/receipt-stationery-usd.jpg', import.meta.url);
+const SAMPLE_MONTH = 'December 2026';
 
-async function scanBistroReceipt(phone) {
-  await scanImage(phone, await drawReceipt(BISTRO_RECEIPT));
+async function scanSampleReceipt(phone) {
+  await scanImage(phone, await readFile(SAMPLE_URL));
   await phone.getButton('Agree and continue').click();
   await expect(phone.getText('Check the details')).toBeVisible({ timeout: 60_000 });
 }
@@ -24,20 +18,20 @@ test(
   { tag: '@acceptance-07' },
   async ({ openPhone }) => {
     const user = await createUser();
-    await createSavedReceipt(user, { merchant: 'Coastline Rail', total: '10.00' });
+    await createSavedReceipt(user, { date: '2026-12-01', total: '10.00', currency: 'USD' });
     const phone = await openPhone(user);
     await phone.openTab('Receipts');
-    const bar = phone.app.getByRole('radio', { name: CURRENT_MONTH });
-    await expect(bar).toHaveAccessibleName(`${CURRENT_MONTH}, €10.00`);
+    await phone.getText('Harbour Bistro').waitFor();
 
-    await scanBistroReceipt(phone);
-    await expect(getField(phone, 'Merchant')).toHaveValue('Harbour Bistro');
-    await expect(getField(phone, 'Total')).toHaveValue('46.20');
+    await scanSampleReceipt(phone);
+    await expect(getField(phone, 'Merchant')).toHaveValue('Juniper Stationery');
+    await expect(getField(phone, 'Total')).toHaveValue('31.86');
     await phone.getButton('Save receipt').click();
 
-    await expect(phone.app.getByRole('heading', { name: CURRENT_MONTH })).toBeVisible();
-    await expect(phone.app.getByRole('button', { name: /Harbour Bistro.*€46\.20/ })).toBeVisible();
-    await expect(bar).toHaveAccessibleName(`${CURRENT_MONTH}, €56.20`);
+    await expect(phone.app.getByRole('heading', { name: SAMPLE_MONTH })).toBeVisible();
+    await expect(phone.getButton(/Juniper Stationery.*\$31\.86/)).toBeVisible();
+    const chartBar = phone.app.getByRole('radio', { name: SAMPLE_MONTH });
+    await expect(chartBar).toHaveAccessibleName(/\$41\.86$/);
   },
 );
 
@@ -48,7 +42,7 @@ test(
     const user = await createUser();
     const phone = await openPhone(user);
     await phone.openTab('Receipts');
-    await scanBistroReceipt(phone);
+    await scanSampleReceipt(phone);
     const receiptsBeforeSave = await fetchReceipts(user);
 
     await getField(phone, 'Tax').fill('50.00');

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   createReceiptEndpoint,
   listReceiptChangesEndpoint,
@@ -7,6 +6,8 @@ import {
 } from '@wardroom/contracts/receipts';
 import { DateTime } from 'luxon';
 import { drawReceipt } from '../../../dev/samples/draw-receipt';
+import { uploadFile } from '../../factories/attachments';
+import { pickFile } from './attachments';
 import { getStackUrls } from './stack';
 
 export const BISTRO_RECEIPT = {
@@ -26,11 +27,12 @@ export const BISTRO_RECEIPT = {
 /** Creates a confirmed receipt over REST. */
 export async function createSavedReceipt(user, overrides) {
   const details = { ...BISTRO_RECEIPT, ...overrides };
-  const image = await drawReceipt(details);
-  const { id: imageId, uploadUrl } = await user.request(createAttachmentEndpoint, {
-    body: { purpose: 'receipt', kind: 'image', name: 'receipt.jpg', sizeBytes: image.length },
+  const { id: imageId } = await uploadFile({ url: getStackUrls().serverUrl }, user, {
+    purpose: 'receipt',
+    kind: 'image',
+    name: 'receipt.jpg',
+    content: await drawReceipt(details),
   });
-  await fetch(getStackUrls().serverUrl + uploadUrl, { method: 'PUT', body: image });
   const { id } = await user.request(createReceiptEndpoint, { body: { id: randomUUID(), imageId } });
   return user.request(saveReceiptEndpoint, { params: { receiptId: id }, body: details });
 }
@@ -42,9 +44,11 @@ export async function fetchReceipts(user) {
 /** Starts a scan from the Receipts tab, with `jpeg` as the photo picked from the library. */
 export async function scanImage(phone, jpeg) {
   await phone.getButton('Scan receipt').first().click();
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.getButton('Photo library').click();
-  await (await fileChooser).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer: jpeg });
+  await pickFile(phone, 'Photo library', {
+    name: 'receipt.jpg',
+    mimeType: 'image/jpeg',
+    buffer: jpeg,
+  });
 }
 
 export function getField(phone, label) {

@@ -1,21 +1,16 @@
 // Runs the dev backend and a built preview on a new database, until the parent process disconnects.
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runProcess, waitForShutdownSignal } from '@wardroom/server/process';
 import { build, preview } from 'vite';
 import { startDevBackend } from '../../../dev/backend';
-import { dropDatabase, ensureDatabase } from '../../../dev/postgres';
 import { createPreviewConfig } from '../../../dev/preview-config';
 import { Mailbox } from '../../../dev/stand-ins/mailbox';
+import { createTemporaryStorage } from '../../server/temporary-storage';
 
 await runProcess(async () => {
   const shutdown = Promise.race([once(process, 'disconnect'), waitForShutdownSignal()]);
-  const databaseName = `wardroom_e2e_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = await ensureDatabase(databaseName);
-  const directory = await mkdtemp(path.join(tmpdir(), 'wardroom-e2e-'));
+  const { databaseUrl, directory, deleteStorage } = await createTemporaryStorage();
   try {
     const backend = await startDevBackend({
       port: 0,
@@ -47,7 +42,6 @@ await runProcess(async () => {
     await previewServer.close();
     await backend.stop();
   } finally {
-    await dropDatabase(databaseName);
-    await rm(directory, { recursive: true });
+    await deleteStorage();
   }
 });

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { createApiClient } from '../../../dev/api-client';
+import { createEmailAddress } from '../../factories/auth';
 
 /** Returns `{ serverUrl, providerUrl, controlUrl, previewUrl }`. */
 export function getStackUrls() {
@@ -12,13 +12,14 @@ export async function callControlApi(path, body) {
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
   });
+  if (!response.ok) throw new Error(`control API answered ${response.status} for ${path}`);
   return response.json();
 }
 
 /** Resolves to an account with a REST client. The user is new unless `fields.email` exists. */
 export async function createUser(fields = {}) {
   const { account, accessToken } = await callControlApi('/logins', {
-    email: `user-${randomUUID().slice(0, 8)}@example.com`,
+    email: createEmailAddress(),
     displayName: 'Test User',
     ...fields,
   });

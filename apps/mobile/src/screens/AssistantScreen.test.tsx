@@ -168,8 +168,8 @@ describe('availability', () => {
   afterEach(() => void (Settings.defaultZone = 'system'));
 
   it.each([
-    ['America/Los_Angeles', /today at (4:00\sPM|16:00)/],
-    ['Asia/Tokyo', /tomorrow at (9:00\sAM|09:00)/],
+    ['America/Los_Angeles', /today at 4:00\sPM/],
+    ['Asia/Tokyo', /tomorrow at 9:00\sAM/],
   ])('gives the reset time of the daily limit in %s', async (zone, expectedText) => {
     Settings.defaultZone = zone;
     jest.setSystemTime(new Date('2027-01-08T12:00:00Z'));
@@ -177,6 +177,15 @@ describe('availability', () => {
     await openAssistant({ remainingCount: 0, resetsAt: '2027-01-09T00:00:00.000Z' });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('updates the remaining count when a reply ends', async () => {
+    const { status, finishReply } = await startReply();
+    status.remainingCount = 49;
+
+    await finishReply('Good morning');
+
+    expect(await screen.findByText('49 messages left today')).toBeOnTheScreen();
   });
 
   it('keeps a question that the daily limit refuses in the disabled composer', async () => {

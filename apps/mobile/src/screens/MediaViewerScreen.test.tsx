@@ -6,6 +6,7 @@ import {
   PHOTO_ATTACHMENT,
 } from '../../../../test/app/attachment-fixtures';
 import { createFakeChatServer, TOMAS } from '../../../../test/app/fake-chat-server';
+import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
 const VIDEO_ATTACHMENT = {
@@ -23,16 +24,14 @@ async function renderConversation(attachment = null) {
   conversation.addMessage(TOMAS, 'Have a look', { attachment });
   const server = chatServer.createDeviceServer();
   handleLinkRequests(server);
-  const { capabilities, user } = await renderApp({ server });
-  const pressButton = async name =>
-    user.press(await screen.findByRole('button', { name, disabled: false }));
+  const { capabilities } = await renderApp({ server });
   await pressButton(/Tomás Ortega/);
-  return { server, capabilities, pressButton };
+  return { server, capabilities };
 }
 
 describe('the picker', () => {
   it('offers the photo library when camera access is denied', async () => {
-    const { capabilities, pressButton } = await renderConversation();
+    const { capabilities } = await renderConversation();
     capabilities.mediaPicker.captureMedia.mockResolvedValue({ status: 'denied' });
     capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({
       status: 'picked',
@@ -48,7 +47,7 @@ describe('the picker', () => {
   });
 
   it('shows a size above the limit for a file that is one byte too large', async () => {
-    const { capabilities, pressButton } = await renderConversation();
+    const { capabilities } = await renderConversation();
     const file = createPickedFile({ sizeBytes: 100_000_001 });
     capabilities.mediaPicker.pickDocument.mockResolvedValue({ status: 'picked', file });
     await pressButton('Attach');
@@ -60,7 +59,7 @@ describe('the picker', () => {
   });
 
   it('stops compressing a video on Cancel', async () => {
-    const { capabilities, pressButton } = await renderConversation();
+    const { capabilities } = await renderConversation();
     const file = createPickedFile({ mime: 'video/mp4' });
     capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({ status: 'picked', file });
     capabilities.mediaCompressor.compressVideo.mockReturnValue(new Promise(jest.fn()));
@@ -76,7 +75,7 @@ describe('the picker', () => {
 
 describe('the viewer', () => {
   it('shares the downloaded photo under its name', async () => {
-    const { capabilities, pressButton } = await renderConversation(PHOTO_ATTACHMENT);
+    const { capabilities } = await renderConversation(PHOTO_ATTACHMENT);
     await pressButton('Open photo');
 
     await pressButton('Share');
@@ -92,7 +91,7 @@ describe('the viewer', () => {
   });
 
   it('plays a video from its downloaded file', async () => {
-    const { capabilities, pressButton } = await renderConversation(VIDEO_ATTACHMENT);
+    const { capabilities } = await renderConversation(VIDEO_ATTACHMENT);
 
     await pressButton('Play video');
 
@@ -102,7 +101,7 @@ describe('the viewer', () => {
   });
 
   it('loads the photo when the connection returns', async () => {
-    const { capabilities, pressButton } = await renderConversation(PHOTO_ATTACHMENT);
+    const { capabilities } = await renderConversation(PHOTO_ATTACHMENT);
     await screen.findByRole('button', { name: 'Open photo' });
     act(() => capabilities.network.isOnline.setValue(false));
     await pressButton('Open photo');
@@ -114,7 +113,7 @@ describe('the viewer', () => {
   });
 
   it('says that a deleted photo is no longer available', async () => {
-    const { server, pressButton } = await renderConversation(PHOTO_ATTACHMENT);
+    const { server } = await renderConversation(PHOTO_ATTACHMENT);
     server.rejectRequest(getAttachmentLinkEndpoint, 'not_found');
 
     await pressButton('Open photo');
