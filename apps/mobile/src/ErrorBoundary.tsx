@@ -10,7 +10,7 @@ interface ErrorBoundaryState {
   hasCrashed: boolean;
 }
 
-/** Replaces its children with the crash screen after a render error. Restart mounts them anew. */
+/** Replaces its children with the crash screen after a render error. Restart remounts them. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state = { hasCrashed: false };
 

@@ -4,9 +4,9 @@ import { createTestServices } from '../../../../test/app/test-services';
 jest.useFakeTimers();
 
 async function connectSocket() {
-  const setup = createTestServices();
+  const servicesPromise = createTestServices();
   await jest.advanceTimersByTimeAsync(1000);
-  const { server, services, capabilities } = await setup;
+  const { server, services, capabilities } = await servicesPromise;
   const getAuthTokens = () =>
     server.receivedEvents.filter(event => event.type === 'auth').map(event => event.accessToken);
   return { server, capabilities, socket: services.socket, getAuthTokens };

@@ -134,7 +134,7 @@ it('completes a reply that finished while the socket was down', async () => {
   expect(client.exchange.getValue().status).toBe('completed');
 });
 
-it('forgets the exchange when another device clears the history', async () => {
+it('discards the exchange when another device clears the history', async () => {
   const { client, receivedChanges, listQuestions } = await startReply();
   const [{ clientId }] = listQuestions();
 

@@ -115,7 +115,7 @@ export class AssistantClient {
     if (isReady && exchange?.status === 'streaming') this.sendQuestion(exchange.question);
   }
 
-  /** Forgets the exchange when the history is cleared, on this device or another. */
+  /** Discards the exchange when the history is cleared, on this device or another. */
   private handleChanges({ messages }: ReceivedChanges): void {
     const isCleared = (question: Question | undefined): boolean =>
       messages.some(({ clientId, state }) => clientId === question?.clientId && state === 'hidden');

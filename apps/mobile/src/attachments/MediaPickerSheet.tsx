@@ -25,7 +25,7 @@ interface MediaPickerSheetProps {
   onRemove?: () => void;
 }
 
-/** Keep it mounted while it is closed: it reports progress and failures after the menu has gone. */
+/** Keep it mounted while it is closed: it reports progress and failures after the menu closes. */
 export function MediaPickerSheet({
   isOpen,
   onClose,

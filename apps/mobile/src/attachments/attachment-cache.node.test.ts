@@ -76,11 +76,11 @@ it('keeps no file when the attachment is deleted during its download', async () 
 it('aborts a download when the user signs out', async () => {
   const { services, files } = await setUpCache();
   const downloadStart = holdNextTransfer(files.downloadFile);
-  const settlement = Promise.allSettled([cacheAttachment(services, attachmentId)]);
+  const settledDownload = Promise.allSettled([cacheAttachment(services, attachmentId)]);
   await downloadStart;
 
   await services.session.endSession();
-  await settlement;
+  await settledDownload;
 
   const [, , { signal }] = files.downloadFile.mock.calls[0];
   expect(signal.aborted).toBe(true);

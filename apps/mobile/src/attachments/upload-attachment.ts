@@ -49,17 +49,17 @@ async function putFile(
   return body;
 }
 
-/** Spares the sender a download of the file that it has just uploaded. */
+/** Caches the uploaded file, so that the sender does not download it. */
 async function copyToCache(
   services: Services,
-  local: LocalAttachment,
+  localAttachment: LocalAttachment,
   attachment: Attachment,
 ): Promise<void> {
-  const variants: AttachmentVariant[] = local.hasThumbnail
+  const variants: AttachmentVariant[] = localAttachment.hasThumbnail
     ? ['thumbnail', 'original']
     : ['original'];
   for (const variant of variants) {
-    const localUri = await cacheAttachment(services, local, variant);
+    const localUri = await cacheAttachment(services, localAttachment, variant);
     await services.capabilities.files.importFile(localUri, getAttachmentPath(attachment, variant));
     await cacheAttachment(services, attachment, variant);
   }
@@ -71,25 +71,27 @@ async function copyToCache(
  */
 export async function uploadAttachment(
   services: Services,
-  local: LocalAttachment,
+  localAttachment: LocalAttachment,
   { purpose, signal, onProgress }: UploadOptions,
 ): Promise<Attachment> {
   const { api, capabilities } = services;
-  const originalPath = getAttachmentPath(local, 'original');
+  const originalPath = getAttachmentPath(localAttachment, 'original');
   // A transfer would report a missing file as a network failure, which callers retry without end.
   if (!(await capabilities.files.getFileUri(originalPath))) throw new ApiError('not_found');
 
-  const { kind, name, sizeBytes, width, height, durationSec } = local;
+  const { kind, name, sizeBytes, width, height, durationSec } = localAttachment;
   const { uploadUrl, posterUploadUrl } = await api.request(
     createAttachmentEndpoint,
     { body: { purpose, kind, name, sizeBytes, width, height, durationSec } },
     { signal },
   );
-  if (posterUploadUrl && local.hasThumbnail) {
-    await putFile(services, posterUploadUrl, getAttachmentPath(local, 'thumbnail'), { signal });
+  if (posterUploadUrl && localAttachment.hasThumbnail) {
+    await putFile(services, posterUploadUrl, getAttachmentPath(localAttachment, 'thumbnail'), {
+      signal,
+    });
   }
   const responseBody = await putFile(services, uploadUrl, originalPath, { signal, onProgress });
   const attachment = attachmentSchema.parse(parseResponseBody(responseBody));
-  await copyToCache(services, local, attachment).catch(capabilities.reportError);
+  await copyToCache(services, localAttachment, attachment).catch(capabilities.reportError);
   return attachment;
 }

@@ -10,7 +10,7 @@ interface CodeFieldProps {
   onChange: (code: string) => void;
 }
 
-/** One invisible input lies over the digit cells, so that paste and the system's autofill work. */
+/** One invisible input overlays the digit cells, so that paste and the system's autofill work. */
 export function CodeField({ code, error, onChange }: CodeFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -13,10 +13,10 @@ export function useOpenDirectConversation(
   const navigation = useNavigation();
   return useMutation<string, Error, string>({
     async mutationFn(peerId) {
-      const stored = conversations
+      const storedConversation = conversations
         .getValue()
         ?.find(conversation => findPeer(conversation, userId)?.id === peerId);
-      if (stored) return stored.id;
+      if (storedConversation) return storedConversation.id;
       const { id } = await services.api.request(openDirectConversationEndpoint, {
         body: { peerId },
       });

@@ -13,14 +13,14 @@ interface TabBarItemProps {
 export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): ReactElement {
   const { t } = useTranslation();
   // An item's tab never changes, so this hook is called on every render or on none.
-  const count = tab.useBadgeCount?.() ?? 0;
+  const badgeCount = tab.useBadgeCount?.() ?? 0;
   const title = t(`tabs.${tab.name}`);
   const color = isSelected ? 'accent' : 'muted';
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={count > 0 ? t('common.tabWithBadge', { title, count }) : title}
+      aria-label={badgeCount > 0 ? t('common.tabWithBadge', { title, count: badgeCount }) : title}
       onPress={onPress}
       style={styles.item}
     >
@@ -29,7 +29,7 @@ export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): React
         {title}
       </Text>
       <View style={styles.badge}>
-        <CountBadge count={count} />
+        <CountBadge count={badgeCount} />
       </View>
     </Touchable>
   );

@@ -71,12 +71,14 @@ it('pins a changed certificate from the banner', async () => {
 });
 
 it('announces a field error where the platform has no live regions', async () => {
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  const announceMock = jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mockClear();
 
   await submitLinkForm(createRejection('provider_token_rejected'));
   await screen.findByRole('alert');
 
-  expect(announce).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+  expect(announceMock).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
 });
 
 it("clears the server's error when the token is edited", async () => {

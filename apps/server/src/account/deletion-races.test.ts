@@ -34,13 +34,13 @@ async function runDuringTransaction(takeLocks, operations) {
     );
   const completions = await server.database.transaction(async transaction => {
     await takeLocks(transaction);
-    const started = operations.map(runOperation);
+    const runningOperations = operations.map(runOperation);
     await vi.waitUntil(
       async () =>
         outcomes.length + (await countBlockedQueries(server.database)) >= operations.length,
       { timeout: 10_000 },
     );
-    return started;
+    return runningOperations;
   });
   await Promise.all(completions);
   return outcomes;

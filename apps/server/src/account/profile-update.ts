@@ -48,16 +48,18 @@ export function updateAccount(
 ): Promise<Account> {
   const now = clock.now();
   return database.transaction(async transaction => {
-    const previous = await lockAccount(transaction, userId);
-    const updated = { ...previous, ...update };
-    const { displayName, discoverable, avatarId, hasAiConsent } = updated;
+    const previousUser = await lockAccount(transaction, userId);
+    const updatedUser = { ...previousUser, ...update };
+    const { displayName, discoverable, avatarId, hasAiConsent } = updatedUser;
     if (discoverable && !displayName)
       throw new AppError('invalid_request', 'body.discoverable: requires a displayName');
 
     await transaction.update(users).set({ displayName, discoverable }).where(eq(users.id, userId));
-    if (avatarId !== previous.avatarId) await replaceAvatar(transaction, previous, avatarId, now);
-    if (hasAiConsent !== previous.hasAiConsent) await saveAiConsent(transaction, updated, now);
+    if (avatarId !== previousUser.avatarId)
+      await replaceAvatar(transaction, previousUser, avatarId, now);
+    if (hasAiConsent !== previousUser.hasAiConsent)
+      await saveAiConsent(transaction, updatedUser, now);
     await broadcastEvent(transaction, [userId], { type: 'account.updated' });
-    return updated;
+    return updatedUser;
   });
 }

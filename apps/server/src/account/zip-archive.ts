@@ -3,7 +3,7 @@ import { ZipFile } from 'yazl';
 import type { ExportEntry } from '../domain-module';
 
 /**
- * Opens one file at a time, at the pace of the reader. A file that fails to read destroys the
+ * Opens one file at a time, with backpressure. A file that fails to read destroys the
  * stream, so an incomplete archive never looks complete.
  */
 export function createZipStream(entries: ExportEntry[]): Readable {

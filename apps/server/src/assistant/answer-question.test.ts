@@ -138,8 +138,8 @@ describe('refusals', () => {
     const { user, askQuestion } = await connectAsker(server);
     await askQuestion();
 
-    const sending = storeMessage(server, user, await fetchAssistantConversationId(user));
+    const sendAttempt = storeMessage(server, user, await fetchAssistantConversationId(user));
 
-    await expect(sending).rejects.toMatchObject({ code: 'message_not_allowed' });
+    await expect(sendAttempt).rejects.toMatchObject({ code: 'message_not_allowed' });
   });
 });

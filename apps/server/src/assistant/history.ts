@@ -82,13 +82,14 @@ export function storeQuestion(
     await lockAccount(transaction, userId);
     const conversationId = await ensureConversation(transaction, 'ai', [userId], askedAt);
     const conversation = await lockConversation(transaction, conversationId);
-    const existing = await findExchange(transaction, conversation, clientId);
-    if (existing && !existing.needsReply)
-      return { question: existing.question, replyState: 'finished' };
+    const existingExchange = await findExchange(transaction, conversation, clientId);
+    if (existingExchange && !existingExchange.needsReply)
+      return { question: existingExchange.question, replyState: 'finished' };
 
     const fields = { senderId: userId, clientId, body };
     const question =
-      existing?.question ?? (await appendMessage(context, transaction, conversation, fields));
+      existingExchange?.question ??
+      (await appendMessage(context, transaction, conversation, fields));
     if (!(await acquireReplyLease(transaction, question.id, askedAt)))
       return { question, replyState: 'leased_elsewhere' };
     await enforceRateLimit(transaction, getDailyLimit(userId), askedAt);

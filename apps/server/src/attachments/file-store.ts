@@ -15,7 +15,7 @@ export interface FileStore {
   readFile(key: string): AsyncIterable<Buffer>;
   /** Succeeds when `key` does not exist. */
   deleteFile(key: string): Promise<void>;
-  /** Deletes the remains of writes that a crash interrupted. */
+  /** Deletes the partial files of writes that a crash interrupted. */
   deletePartialFiles(): Promise<void>;
 }
 

@@ -43,9 +43,11 @@ export function verifySignedUrl(
   params: PathParams,
   { expires, signature }: UrlSignature,
 ): void {
-  const expected = Buffer.from(computeSignature(context, endpoint, params, expires));
-  const received = Buffer.from(signature);
-  const isAuthentic = received.length === expected.length && timingSafeEqual(received, expected);
+  const expectedSignature = Buffer.from(computeSignature(context, endpoint, params, expires));
+  const receivedSignature = Buffer.from(signature);
+  const isAuthentic =
+    receivedSignature.length === expectedSignature.length &&
+    timingSafeEqual(receivedSignature, expectedSignature);
   if (!isAuthentic || Number(expires) <= context.clock.now().getTime()) {
     throw new AppError('attachment_link_invalid', 'signature is invalid or has expired');
   }

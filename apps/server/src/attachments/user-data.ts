@@ -18,7 +18,7 @@ export function createAttachmentsUserDataHandler(context: ServerContext): UserDa
         .where(and(eq(attachments.ownerId, userId), eq(attachments.purpose, 'avatar')));
     },
 
-    // The files go here, not only in the deletion job, so that a finished purge is complete.
+    // Deletes the files without the deletion job, so that a finished purge is complete.
     async purgeUser(userId) {
       const isOwned = eq(attachments.ownerId, userId);
       const rows = await database.select({ id: attachments.id }).from(attachments).where(isOwned);

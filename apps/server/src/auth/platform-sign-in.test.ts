@@ -100,7 +100,7 @@ it('recognises an identity after its address changes', async () => {
   expect(second.account).toEqual(first.account);
 });
 
-it('keeps equal subjects of different providers apart', async () => {
+it('distinguishes equal subjects of different providers', async () => {
   const apple = await signInWith('apple', { sub: 'shared' });
 
   const google = await signInWith('google', { sub: 'shared' });

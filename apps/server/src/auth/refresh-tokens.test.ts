@@ -24,9 +24,9 @@ it('expires a refresh token after 30 days', async () => {
 it.each([0, 1, 2])(
   'accepts successor %i of a token that was exchanged three times',
   async index => {
-    const first = await signInByEmail(server);
+    const firstTokens = await signInByEmail(server);
     const successors = await Promise.all(
-      [first, first, first].map(tokens => exchangeToken(server, tokens)),
+      [firstTokens, firstTokens, firstTokens].map(tokens => exchangeToken(server, tokens)),
     );
 
     expect(await getAccessStatus(server, await exchangeToken(server, successors[index]))).toBe(200);
@@ -34,17 +34,20 @@ it.each([0, 1, 2])(
 );
 
 it('revokes the auth session when a token is reused after its successor', async () => {
-  const first = await signInByEmail(server);
-  const latest = await exchangeToken(server, await exchangeToken(server, first));
+  const firstTokens = await signInByEmail(server);
+  const latestTokens = await exchangeToken(server, await exchangeToken(server, firstTokens));
 
-  await expect(exchangeToken(server, first)).rejects.toMatchObject(INVALID_TOKEN);
+  await expect(exchangeToken(server, firstTokens)).rejects.toMatchObject(INVALID_TOKEN);
 
-  expect(await getAccessStatus(server, latest)).toBe(401);
+  expect(await getAccessStatus(server, latestTokens)).toBe(401);
 });
 
 it('accepts only one of two successors that are used concurrently', async () => {
-  const first = await signInByEmail(server);
-  const successors = [await exchangeToken(server, first), await exchangeToken(server, first)];
+  const firstTokens = await signInByEmail(server);
+  const successors = [
+    await exchangeToken(server, firstTokens),
+    await exchangeToken(server, firstTokens),
+  ];
 
   const results = await Promise.allSettled(successors.map(tokens => exchangeToken(server, tokens)));
 
@@ -52,11 +55,11 @@ it('accepts only one of two successors that are used concurrently', async () => 
 });
 
 it("leaves the user's other devices signed in after a reuse", async () => {
-  const first = await signInByEmail(server);
-  const otherDevice = await signInByEmail(server, first.account.email);
-  await exchangeToken(server, await exchangeToken(server, first));
+  const firstTokens = await signInByEmail(server);
+  const otherDevice = await signInByEmail(server, firstTokens.account.email);
+  await exchangeToken(server, await exchangeToken(server, firstTokens));
 
-  await expect(exchangeToken(server, first)).rejects.toMatchObject(INVALID_TOKEN);
+  await expect(exchangeToken(server, firstTokens)).rejects.toMatchObject(INVALID_TOKEN);
 
   expect(await getAccessStatus(server, otherDevice)).toBe(200);
 });

@@ -97,9 +97,9 @@ describe('retention', () => {
   });
 
   it('keeps an old auth session that has been refreshed', async () => {
-    const first = await signInByEmail(server);
+    const firstTokens = await signInByEmail(server);
     server.clock.advanceTime(20 * DAY_MS);
-    const second = await exchangeToken(server, first);
+    const second = await exchangeToken(server, firstTokens);
     server.clock.advanceTime(20 * DAY_MS);
 
     await deleteExpiredAuthData(server.context);

@@ -137,8 +137,8 @@ describe('the conversation list', () => {
       query: { cursor: first.nextCursor },
     });
 
-    const listed = [...first.conversations, ...second.conversations];
-    expect(listed.map(({ id }) => id)).toEqual(expectedIds.sort());
+    const listedConversations = [...first.conversations, ...second.conversations];
+    expect(listedConversations.map(({ id }) => id)).toEqual(expectedIds.sort());
     expect(second.nextCursor).toBeNull();
   });
 

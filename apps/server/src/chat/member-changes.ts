@@ -47,13 +47,13 @@ export async function removeMember(
 ): Promise<void> {
   await transaction.delete(memberships).where(matchMembership(conversationId, userId));
   const remainingIds = await listMemberIds(transaction, conversationId);
-  const [longestStandingId] = remainingIds;
-  if (!longestStandingId) await deleteConversation(transaction, conversationId);
+  const [earliestMemberId] = remainingIds;
+  if (!earliestMemberId) await deleteConversation(transaction, conversationId);
   else if (kind === 'group' && !(await hasAdmin(transaction, conversationId))) {
-    await grantAdminRole(transaction, conversationId, longestStandingId);
+    await grantAdminRole(transaction, conversationId, earliestMemberId);
     await recordAuditEvent(transaction, {
       action: 'group_member.promoted',
-      subjectId: longestStandingId,
+      subjectId: earliestMemberId,
       createdAt: now,
     });
   }

@@ -11,15 +11,15 @@ import { conversations, hiddenMessages, memberships, messages, type MessageRow }
 
 /** The user's conversations, and those that the user has written in and left. */
 function matchInvolvedConversations(executor: Executor, userId: string): SQL {
-  const joined = executor
+  const idsByMembership = executor
     .select({ id: memberships.conversationId })
     .from(memberships)
     .where(eq(memberships.userId, userId));
-  const writtenIn = executor
+  const idsBySentMessage = executor
     .select({ id: messages.conversationId })
     .from(messages)
     .where(eq(messages.senderId, userId));
-  return inArray(conversations.id, joined.union(writtenIn));
+  return inArray(conversations.id, idsByMembership.union(idsBySentMessage));
 }
 
 async function detachUser(transaction: Executor, userId: string, now: Date): Promise<void> {

@@ -11,7 +11,7 @@ export function isLoopbackUrl(url: string): boolean {
   return hostname === 'localhost';
 }
 
-function hasEnoughVariety(secret: Iterable<unknown>): boolean {
+function hasMinDistinctValues(secret: Iterable<unknown>): boolean {
   return new Set(secret).size >= SECRET_MIN_DISTINCT_VALUES;
 }
 
@@ -35,7 +35,7 @@ export const cidrListSchema = commaSeparatedSchema
 export const secretSchema = z
   .string()
   .refine(
-    secret => secret.length >= SECRET_MIN_LENGTH && hasEnoughVariety(secret),
+    secret => secret.length >= SECRET_MIN_LENGTH && hasMinDistinctValues(secret),
     `must have at least ${SECRET_MIN_LENGTH} random characters (openssl rand -base64 32)`,
   );
 
@@ -48,7 +48,7 @@ const encryptionKeySchema = z
   })
   .refine(key => key.id <= MAX_KEY_ID, `must use key ids from 0 to ${MAX_KEY_ID}`)
   .refine(
-    key => key.secret.length === ENCRYPTION_KEY_BYTES && hasEnoughVariety(key.secret),
+    key => key.secret.length === ENCRYPTION_KEY_BYTES && hasMinDistinctValues(key.secret),
     `must hold keys of ${ENCRYPTION_KEY_BYTES} random bytes (openssl rand -base64 32)`,
   );
 

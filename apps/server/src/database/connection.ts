@@ -5,7 +5,7 @@ import { isLoopbackUrl } from '../config/fields';
 import type { Logger } from '../logger';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** By default, a query would wait two hours for a database host that has gone without a reset. */
+/** By default, a query would wait two hours for a database host that fails without a TCP reset. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
 /** Each job runner keeps one of these connections for LISTEN. */
 const POOL_SIZE = 20;

@@ -17,7 +17,7 @@ async function searchNames(search, caller = viewer) {
   return profiles.map(profile => profile.displayName);
 }
 
-function insertNamesakes(count, displayName = 'Sam Okafor') {
+function insertUsersWithName(count, displayName = 'Sam Okafor') {
   const fields = { displayName, discoverable: true, createdAt: server.clock.now() };
   return server.database.insert(users).values(Array(count).fill(fields)).returning();
 }
@@ -109,8 +109,8 @@ it.each([DISCOVER_PAGE_SIZE - 1, DISCOVER_PAGE_SIZE, DISCOVER_PAGE_SIZE + 1])(
   'returns each match once when %i names start with the search',
   async prefixCount => {
     const rows = [
-      ...(await insertNamesakes(prefixCount)),
-      ...(await insertNamesakes(2, 'Ada Samuels')),
+      ...(await insertUsersWithName(prefixCount)),
+      ...(await insertUsersWithName(2, 'Ada Samuels')),
     ];
 
     const firstPage = await fetchPage({ search: 'sam' });
@@ -128,7 +128,7 @@ it('does not search e-mail addresses', async () => {
 });
 
 it('returns each of many equal names once, when an earlier name appears between pages', async () => {
-  const rows = await insertNamesakes(DISCOVER_PAGE_SIZE + 1);
+  const rows = await insertUsersWithName(DISCOVER_PAGE_SIZE + 1);
   const firstPage = await fetchPage({});
   await createProfile('Amara Diallo');
 
@@ -139,7 +139,7 @@ it('returns each of many equal names once, when an earlier name appears between 
 });
 
 it('returns no cursor when the last page is exactly full', async () => {
-  await insertNamesakes(DISCOVER_PAGE_SIZE);
+  await insertUsersWithName(DISCOVER_PAGE_SIZE);
 
   expect(await fetchPage({})).toMatchObject({ nextCursor: null });
 });

@@ -19,17 +19,17 @@ async function* splitStream(
   source: ByteStream,
   getSize: (index: number) => number,
 ): AsyncGenerator<{ bytes: Buffer; index: number; isLast: boolean }> {
-  let pending = Buffer.alloc(0);
+  let pendingBytes = Buffer.alloc(0);
   let index = 0;
   for await (const data of source) {
-    pending = Buffer.concat([pending, data]);
-    while (pending.length > getSize(index)) {
-      yield { bytes: pending.subarray(0, getSize(index)), index, isLast: false };
-      pending = pending.subarray(getSize(index));
+    pendingBytes = Buffer.concat([pendingBytes, data]);
+    while (pendingBytes.length > getSize(index)) {
+      yield { bytes: pendingBytes.subarray(0, getSize(index)), index, isLast: false };
+      pendingBytes = pendingBytes.subarray(getSize(index));
       index += 1;
     }
   }
-  yield { bytes: pending, index, isLast: true };
+  yield { bytes: pendingBytes, index, isLast: true };
 }
 
 /** Each file has a key of its own, so that counter nonces never repeat under one key. */

@@ -7,21 +7,21 @@ const firstKey = { id: 1, secret: randomBytes(32) };
 const keyring = createKeyring([firstKey]);
 
 it('decrypts a value that a previous key encrypted', () => {
-  const encrypted = encryptText(keyring, 'Café 東京', 'record-1');
+  const encryptedText = encryptText(keyring, 'Café 東京', 'record-1');
   const rotatedKeyring = createKeyring([{ id: 2, secret: randomBytes(32) }, firstKey]);
 
-  expect(decryptText(rotatedKeyring, encrypted, 'record-1')).toBe('Café 東京');
+  expect(decryptText(rotatedKeyring, encryptedText, 'record-1')).toBe('Café 東京');
 });
 
 it('rejects a value that was copied to another record', () => {
-  const encrypted = encryptText(keyring, 'hello', 'record-1');
+  const encryptedText = encryptText(keyring, 'hello', 'record-1');
 
-  expect(() => decryptText(keyring, encrypted, 'record-2')).toThrow('unable to authenticate');
+  expect(() => decryptText(keyring, encryptedText, 'record-2')).toThrow('unable to authenticate');
 });
 
 it('rejects a modified ciphertext', () => {
-  const encrypted = encryptText(keyring, 'hello', 'record-1');
-  encrypted[14] ^= 1;
+  const encryptedText = encryptText(keyring, 'hello', 'record-1');
+  encryptedText[14] ^= 1;
 
-  expect(() => decryptText(keyring, encrypted, 'record-1')).toThrow('unable to authenticate');
+  expect(() => decryptText(keyring, encryptedText, 'record-1')).toThrow('unable to authenticate');
 });

@@ -1,7 +1,7 @@
 import { applyCurrencyScale, type Receipt } from '@wardroom/contracts/receipts';
 import { DateTime } from 'luxon';
 
-/** What a user or the model says about a receipt. A field that is not known is null. */
+/** The receipt fields that a user or the model supplies. An unknown field is null. */
 export type ReceiptFields = Pick<
   Receipt,
   'merchant' | 'date' | 'total' | 'tax' | 'currency' | 'category' | 'items'

@@ -9,7 +9,7 @@ import { runReceiptChange } from './changes';
 import { receipts } from './tables';
 
 const SWEEP_INTERVAL_MS = 10 * SECOND_MS;
-/** A running instance ends its own read at the timeout, so an older read has lost its instance. */
+/** A running instance ends its own read at the timeout, so an older read was left by a crash. */
 const STALE_READ_AGE_MS = RECEIPT_READ_TIMEOUT_MS + 10 * SECOND_MS;
 
 async function failStaleReads(context: ServerContext): Promise<void> {

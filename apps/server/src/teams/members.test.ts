@@ -151,7 +151,7 @@ describe('transferring ownership', () => {
     await expect(transferTeam(admin, team, admin)).rejects.toMatchObject({ status: 403 });
   });
 
-  it('lets one of two concurrent transfers win', async () => {
+  it('allows one of two concurrent transfers', async () => {
     const { team, owner, admin, member } = await createTeamWithRoles(server);
 
     const results = await Promise.allSettled([

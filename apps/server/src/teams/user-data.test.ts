@@ -97,11 +97,11 @@ describe('deleting an account', () => {
 it('names the successor of each team that the caller owns', async () => {
   const { team, owner, admin, member } = await createTeamWithRoles(server);
   await createTeam(server, { owner: member, admins: [owner] });
-  const soloTeam = await createTeam(server, { owner });
+  const singleMemberTeam = await createTeam(server, { owner });
 
   expect(await owner.request(listTeamSuccessionsEndpoint)).toMatchObject([
     { teamId: team.id, successor: { id: admin.id, displayName: admin.displayName } },
-    { teamId: soloTeam.id, successor: null },
+    { teamId: singleMemberTeam.id, successor: null },
   ]);
 });
 

@@ -40,8 +40,8 @@ export const clientIdSchema = z
 
 export const authenticateEvent = defineEvent('auth', { accessToken: z.string() });
 export const readyEvent = defineEvent('ready', {});
+/** The server answers with `pong`. */
 export const pingEvent = defineEvent('ping', {});
-export const pongEvent = defineEvent('pong', {});
 export const errorEvent = defineEvent('error', {
   code: z.string(),
   clientId: clientIdSchema.optional(),

@@ -38,10 +38,10 @@ export function createTextSchema(lengthRange: LengthRange): z.ZodString {
 
 /** Trimmed text in which each run of whitespace, line breaks included, becomes one space. */
 export function createSingleLineSchema(lengthRange: LengthRange): z.ZodString {
-  const collapsed = z
+  const singleLineSchema = z
     .string()
     .overwrite(text => removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim());
-  return constrainText(collapsed, lengthRange);
+  return constrainText(singleLineSchema, lengthRange);
 }
 
 /** Removes case and accents, so that a search for `lea` matches `Léa`. */

@@ -7,7 +7,7 @@ export const computersErrorStatuses = {
   /** `details` matches `untrustedCertificateDetailsSchema`. */
   provider_certificate_untrusted: 424,
   provider_token_rejected: 424,
-  /** `details` matches `missingPrivilegesDetailsSchema`. */
+  /** `details.missingPrivileges` lists their names. */
   provider_privileges_missing: 424,
   provider_response_invalid: 424,
 } as const;

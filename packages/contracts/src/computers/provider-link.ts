@@ -17,7 +17,6 @@ export type LinkFailureReason = z.infer<typeof linkFailureReasonSchema>;
 const fingerprintSchema = z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/);
 
 export const untrustedCertificateDetailsSchema = z.object({ fingerprint: fingerprintSchema });
-export const missingPrivilegesDetailsSchema = z.object({ missingPrivileges: z.array(z.string()) });
 
 export const providerLinkSchema = z.object({
   status: z.enum(['ok', 'failing']),

@@ -20,7 +20,7 @@ function estimateTextWidth(rows: TableCell[][], columnIndex: number): number {
   return Math.min(Math.max(...lengths) * CHARACTER_WIDTH, MAX_TEXT_WIDTH);
 }
 
-/** Scrolls sideways when it is wider than its bubble. */
+/** Scrolls horizontally when it is wider than its bubble. */
 export function MarkdownTable({ rows }: MarkdownTableProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();

@@ -20,7 +20,7 @@ export const MarkdownSpan = memo(function MarkdownSpan(span: Span): ReactElement
       style={[
         span.isItalic && styles.italic,
         span.isBold && styles.bold,
-        span.isStruck && styles.struck,
+        span.isStrikethrough && styles.strikethrough,
         span.isCode && styles.inlineCode,
         url !== undefined && styles.link,
       ]}
@@ -30,7 +30,7 @@ export const MarkdownSpan = memo(function MarkdownSpan(span: Span): ReactElement
   );
 });
 
-/** Scrolls sideways, because wrapping would misrepresent indentation. */
+/** Scrolls horizontally, because wrapping would misrepresent indentation. */
 export function CodeBlock({ code }: { code: string }): ReactElement {
   const styles = useStyles();
   return (
@@ -46,7 +46,7 @@ const useStyles = createThemedStyles(colors => ({
   // iOS does not slant a font that has no italic face, so the weight marks the emphasis there.
   italic: { fontFamily: fontFamilies.medium, fontStyle: 'italic' },
   bold: { fontFamily: fontFamilies.semibold },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
   link: { color: colors.accent, textDecorationLine: 'underline' },
   inlineCode: { fontFamily: MONOSPACE_FONT, fontSize: 14, color: colors.accentSecondary },
   codeBlock: { flexGrow: 0, borderRadius: spacing.sm, backgroundColor: colors.surfaceRaised },

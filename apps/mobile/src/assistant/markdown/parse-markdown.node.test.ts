@@ -9,7 +9,7 @@ describe('parseMarkdown', () => {
   it.each([
     ['**bold**', { text: 'bold', isBold: true }],
     ['***both***', { text: 'both', isBold: true, isItalic: true }],
-    ['~~old~~', { text: 'old', isStruck: true }],
+    ['~~old~~', { text: 'old', isStrikethrough: true }],
     ['`a < b`', { text: 'a < b', isCode: true }],
     ['[docs](https://example.com/a)', { text: 'docs', url: 'https://example.com/a' }],
   ])('styles %s', (markdown, expectedSpan) => {

@@ -5,7 +5,7 @@ export interface Span {
   text: string;
   isBold?: boolean;
   isItalic?: boolean;
-  isStruck?: boolean;
+  isStrikethrough?: boolean;
   isCode?: boolean;
   url?: string;
 }
@@ -87,7 +87,7 @@ function parseSpans(tokens: Token[] | undefined, style: Omit<Span, 'text'> = {})
       case 'em':
         return parseSpans(token.tokens, { ...style, isItalic: true });
       case 'del':
-        return parseSpans(token.tokens, { ...style, isStruck: true });
+        return parseSpans(token.tokens, { ...style, isStrikethrough: true });
       case 'link':
         // Only a target that a chat message could link to is tappable.
         return parseSpans(token.tokens, { ...style, url: splitLinkSegments(token.href)[0]?.url });

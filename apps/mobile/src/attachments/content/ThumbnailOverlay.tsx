@@ -18,7 +18,7 @@ function getBadgeText({ attachment, uploadProgress }: AttachmentContentProps): s
   return durationSec === null ? size : `${formatVideoDuration(durationSec)} · ${size}`;
 }
 
-/** White on a dark scrim in both themes, because it lies over a picture. */
+/** White on a dark scrim in both themes, because it overlays an image. */
 export function ThumbnailOverlay(props: ThumbnailOverlayProps): ReactElement {
   const { uploadProgress, onCancelUpload, hasPlayIcon, messageStatus } = props;
   const badgeText = getBadgeText(props);

@@ -65,13 +65,13 @@ async function acceptFile(
   }
   const kind = getKind(file, options);
   if (kind === 'video') options.onVideoCompressionStart();
-  const local = await prepareAttachment(services, file, kind, signal).catch(() => null);
+  const localAttachment = await prepareAttachment(services, file, kind, signal).catch(() => null);
 
   if (signal.aborted) {
-    if (local) await deleteLocalAttachment(services, local);
+    if (localAttachment) await deleteLocalAttachment(services, localAttachment);
     return { status: 'cancelled' };
   }
-  if (local) return { status: 'picked', local };
+  if (localAttachment) return { status: 'picked', local: localAttachment };
   return { status: 'failed', failure: { reason: 'unreadable', nextSource: source, file } };
 }
 

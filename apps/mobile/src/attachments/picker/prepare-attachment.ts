@@ -52,7 +52,7 @@ export async function prepareAttachment(
   signal?: AbortSignal,
 ): Promise<LocalAttachment> {
   const { original, thumbnail } = await compressFile(mediaCompressor, file, kind, signal);
-  const local: LocalAttachment = {
+  const localAttachment: LocalAttachment = {
     localId: generateUuid(),
     kind,
     // The end of a long name holds its extension.
@@ -64,7 +64,8 @@ export async function prepareAttachment(
     durationSec: roundMeasurement(original.durationSec),
     hasThumbnail: thumbnail !== undefined,
   };
-  await files.importFile(original.uri, getAttachmentPath(local, 'original'));
-  if (thumbnail) await files.importFile(thumbnail.uri, getAttachmentPath(local, 'thumbnail'));
-  return local;
+  await files.importFile(original.uri, getAttachmentPath(localAttachment, 'original'));
+  if (thumbnail)
+    await files.importFile(thumbnail.uri, getAttachmentPath(localAttachment, 'thumbnail'));
+  return localAttachment;
 }

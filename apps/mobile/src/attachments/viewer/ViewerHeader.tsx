@@ -16,7 +16,7 @@ interface ViewerHeaderProps {
 
 export const VIEWER_HEADER_HEIGHT = 56;
 
-/** Lies over the picture. */
+/** Overlays the image. */
 export function ViewerHeader({
   title,
   canShare,

@@ -83,6 +83,6 @@ export function useZoomGesture(
     onActivate: () => scheduleOnRN(onSingleTap),
   });
 
-  const taps = useExclusiveGestures(doubleTap, singleTap);
-  return { gesture: useSimultaneousGestures(pinch, pan, taps), zoom };
+  const tapGestures = useExclusiveGestures(doubleTap, singleTap);
+  return { gesture: useSimultaneousGestures(pinch, pan, tapGestures), zoom };
 }

@@ -17,14 +17,14 @@ export interface ChatContext {
   receivedChanges: Store<ReceivedChanges>;
 }
 
-/** Skips `work` once the engine has stopped, so that nothing is written after sign-out. */
+/** Skips `operation` once the engine has stopped, so that nothing is written after sign-out. */
 export async function runWriter<Result>(
   context: ChatContext,
-  work: () => Promise<Result>,
+  operation: () => Promise<Result>,
 ): Promise<Result | undefined> {
   if (context.isStopped) return undefined;
-  // The engine can also stop while the writer waits for its turn.
-  return context.services.database.write(async () => (context.isStopped ? undefined : work()));
+  // The engine can also stop while the writer is queued.
+  return context.services.database.write(async () => (context.isStopped ? undefined : operation()));
 }
 
 /** A failed request is expected, and so is any failure that sign-out causes. */

@@ -28,9 +28,9 @@ export async function saveConversations(
 
   const savedConversations = await runWriter(context, async () => {
     const values = conversations.map(conversation => {
-      const stored = records.get(conversation.id)?.value;
-      return stored
-        ? mergeDetails(stored, conversation)
+      const storedConversation = records.get(conversation.id)?.value;
+      return storedConversation
+        ? mergeDetails(storedConversation, conversation)
         : toLocalConversation(conversation, context.userId);
     });
     const newMessages = values
@@ -61,7 +61,7 @@ export async function removeConversation(
       .query(Q.where('conversation_id', conversationId))
       .fetch();
 
-    // The rows go last, so that the next sync repeats a removal that was interrupted.
+    // The rows are deleted last, so that the next sync repeats an interrupted removal.
     for (const record of messageRecords) await deleteUnusedFiles(services, record.value);
     const draft = (await readDrafts(database))[conversationId];
     if (draft?.attachment) await deleteLocalAttachment(services, draft.attachment);
@@ -94,9 +94,12 @@ function toLocalConversation(conversation: Conversation, userId: string): LocalC
 }
 
 function mergeDetails(
-  stored: LocalConversation,
+  storedConversation: LocalConversation,
   { name, members, sendPermission }: Conversation,
 ): LocalConversation {
-  const formerMembers = selectFormerMembers([...stored.formerMembers, ...stored.members], members);
-  return { ...stored, name, members, sendPermission, formerMembers };
+  const formerMembers = selectFormerMembers(
+    [...storedConversation.formerMembers, ...storedConversation.members],
+    members,
+  );
+  return { ...storedConversation, name, members, sendPermission, formerMembers };
 }

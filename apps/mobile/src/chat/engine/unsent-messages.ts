@@ -43,8 +43,10 @@ export async function updateUnsentMessage(
   fields: Partial<LocalMessage>,
 ): Promise<void> {
   await updateConversation(context, conversationId, async () => {
-    const stored = await findMessage(context.services.database, localId);
-    return stored && isUnsent(stored) ? { messages: [{ ...stored, ...fields }] } : null;
+    const storedMessage = await findMessage(context.services.database, localId);
+    return storedMessage && isUnsent(storedMessage)
+      ? { messages: [{ ...storedMessage, ...fields }] }
+      : null;
   });
 }
 
@@ -66,7 +68,7 @@ export async function cancelMessage(
   { conversationId, localId }: LocalMessage,
 ): Promise<void> {
   await updateConversation(context, conversationId, async () => {
-    const stored = await findMessage(context.services.database, localId);
-    return stored && isUnsent(stored) ? { removedLocalIds: [localId] } : null;
+    const storedMessage = await findMessage(context.services.database, localId);
+    return storedMessage && isUnsent(storedMessage) ? { removedLocalIds: [localId] } : null;
   });
 }

@@ -57,8 +57,8 @@ async function commitUpdate(
   const records = await fetchRecordsById(messageCollection, changedIds);
   const previousMessages = [...records.values()].map(record => record.value);
   const currentMessages = messages.map(message => {
-    const stored = records.get(message.localId)?.value;
-    return stored && isStaleCopy(message, stored) ? stored : message;
+    const storedMessage = records.get(message.localId)?.value;
+    return storedMessage && isStaleCopy(message, storedMessage) ? storedMessage : message;
   });
   const conversation = { ...conversationRecord.value, ...fields };
   const summary = await summarizeMessages(context, conversation, changedIds, currentMessages);

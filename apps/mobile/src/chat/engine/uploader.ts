@@ -39,7 +39,7 @@ export function startUploader(
     }
   }
 
-  /** Storing either outcome takes the message out of the waiting ones, which ends its upload. */
+  /** Storing either outcome removes the message from the upload queue, which ends its upload. */
   async function uploadFile(message: LocalMessage, signal: AbortSignal): Promise<void> {
     if (!message.localAttachment) return;
     const onProgress = (fraction: number): void => {

@@ -25,9 +25,10 @@ export function startUnreadIndicators(engine: ChatEngine): Unsubscribe {
   let previousCount: number | undefined;
   let previousUnreadIds = new Set<string>();
   return engine.conversations.subscribe((conversations = []) => {
-    const count = countUnreadMessages(conversations);
-    if (count !== previousCount) runInBackground(engine, notifications.setBadgeCount(count));
-    previousCount = count;
+    const badgeCount = countUnreadMessages(conversations);
+    if (badgeCount !== previousCount)
+      runInBackground(engine, notifications.setBadgeCount(badgeCount));
+    previousCount = badgeCount;
 
     const unreadIds = new Set(
       conversations.filter(({ unreadCount }) => unreadCount > 0).map(({ id }) => id),

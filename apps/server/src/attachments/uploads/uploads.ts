@@ -67,7 +67,7 @@ export async function createUpload(
   };
 }
 
-/** The row can be purged with its owner during an upload. The files just written then go too. */
+/** The row can be purged with its owner during an upload. Its new files are then deleted. */
 async function recordStoredFiles(
   context: ServerContext,
   attachmentId: string,

@@ -83,7 +83,7 @@ it('returns a cursor that covers a change that only another member sees', async 
   });
 });
 
-it('brings a replica to the history after any mix of sends, deletions and syncs', async () => {
+it('converges a replica to the history after any mix of sends, deletions and syncs', async () => {
   const stepArbitrary = fc.tuple(fc.constantFrom('send', 'delete', 'hide', 'sync'), fc.nat());
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 8, maxLength: 14 }),
@@ -102,8 +102,10 @@ it('brings a replica to the history after any mix of sends, deletions and syncs'
       await replica.syncChanges();
 
       const latestCopies = new Map(replica.received.map(message => [message.id, message]));
-      const shown = [...latestCopies.values()].filter(message => message.state !== 'hidden');
-      expect(new Set(shown)).toEqual(
+      const visibleMessages = [...latestCopies.values()].filter(
+        message => message.state !== 'hidden',
+      );
+      expect(new Set(visibleMessages)).toEqual(
         new Set((await fetchHistory(recipient, conversationId)).messages),
       );
     },

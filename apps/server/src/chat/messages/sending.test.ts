@@ -275,9 +275,9 @@ describe('attachments', () => {
     const { sender, recipient, conversationId } = await createDirectConversation(server);
     const { id: attachmentId } = await storeDocument(server, recipient);
 
-    const sending = storeMessage(server, sender, conversationId, { attachmentId });
+    const sendAttempt = storeMessage(server, sender, conversationId, { attachmentId });
 
-    await expect(sending).rejects.toMatchObject({ code: 'not_found' });
+    await expect(sendAttempt).rejects.toMatchObject({ code: 'not_found' });
   });
 
   it('refuses an attachment that another message has', async () => {
@@ -285,8 +285,8 @@ describe('attachments', () => {
     const { id: attachmentId } = await storeDocument(server, sender);
     await storeMessage(server, sender, conversationId, { attachmentId });
 
-    const sending = storeMessage(server, sender, conversationId, { attachmentId });
+    const sendAttempt = storeMessage(server, sender, conversationId, { attachmentId });
 
-    await expect(sending).rejects.toMatchObject({ code: 'not_found' });
+    await expect(sendAttempt).rejects.toMatchObject({ code: 'not_found' });
   });
 });

@@ -34,12 +34,12 @@ export async function eraseMessages(
     )
     .as('targets');
   const sequence = sql`${conversation.sequence} + ${targets.rowNumber}`;
-  const erased = await transaction
+  const erasedRows = await transaction
     .update(messages)
     .set({ state, sequence, encryptedBody: null, attachmentId: null })
     .from(targets)
     .where(eq(messages.id, targets.id))
     .returning({ attachmentId: targets.attachmentId });
-  await saveSequence(transaction, conversation.id, conversation.sequence + erased.length);
-  await deleteAttachments(transaction, getAttachmentIds(erased));
+  await saveSequence(transaction, conversation.id, conversation.sequence + erasedRows.length);
+  await deleteAttachments(transaction, getAttachmentIds(erasedRows));
 }

@@ -34,10 +34,15 @@ export async function recheckComputer(
   const liveStatus = await fetchLiveStatus(providers.getProvider(link), computer);
 
   await database.transaction(async transaction => {
-    const current = await lockComputer(transaction, computer.id);
-    if (current?.state !== 'error') return;
+    const lockedComputer = await lockComputer(transaction, computer.id);
+    if (lockedComputer?.state !== 'error') return;
     const now = clock.now();
-    await updateComputer(transaction, current, toLiveStatusColumns(current, liveStatus, now), now);
+    await updateComputer(
+      transaction,
+      lockedComputer,
+      toLiveStatusColumns(lockedComputer, liveStatus, now),
+      now,
+    );
     await recordAuditEvent(transaction, {
       action: 'computer.rechecked',
       actorId: request.userId,

@@ -31,7 +31,7 @@ import {
 } from '../tables';
 import { finishAction, scheduleActionCheck } from './track-action';
 
-/** A compare-and-set on the computer's state: of concurrent actions, one gets past it. */
+/** A compare-and-set on the computer's state: of concurrent actions, one succeeds. */
 function beginAction(
   { database, clock }: ServerContext,
   { computerId, userId }: ComputerRequest,

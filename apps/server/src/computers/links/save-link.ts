@@ -66,7 +66,7 @@ async function testAndSaveLink(
     await lockTeam(transaction, teamId);
     // The team may have changed owner during the test.
     const role = await requireTeamRole(transaction, teamId, userId, LINK_MANAGER_ROLES);
-    // At another endpoint the same ids name other computers, so the cache goes with the old link.
+    // At another endpoint the same ids name other computers, so the cached ones are deleted.
     await transaction
       .delete(providerLinks)
       .where(and(eq(providerLinks.teamId, teamId), ne(providerLinks.endpoint, link.endpoint)));

@@ -16,11 +16,11 @@ export interface TimedListing extends Listing {
   requestedAt: Date;
 }
 
-function isContradiction(listed: ComputerStatus, observed: ComputerStatus): boolean {
+function isStatusConflict(listed: ComputerStatus, observed: ComputerStatus): boolean {
   if (listed.reportedState !== observed.reportedState) return true;
   // After a restart the states agree, and only the uptime shows that a row is stale.
-  const uptimeGainMs = ((listed.uptimeSeconds ?? 0) - (observed.uptimeSeconds ?? 0)) * SECOND_MS;
-  return uptimeGainMs > LISTING_MAX_LAG_MS;
+  const uptimeDeltaMs = ((listed.uptimeSeconds ?? 0) - (observed.uptimeSeconds ?? 0)) * SECOND_MS;
+  return uptimeDeltaMs > LISTING_MAX_LAG_MS;
 }
 
 /** Lists the computers. A row that contradicts a recent live status is confirmed with a new one. */
@@ -44,7 +44,7 @@ export async function fetchListing(
 
   async function confirmStatus(listed: ListedComputer): Promise<ListedComputer> {
     const observed = observedById.get(listed.providerComputerId);
-    if (!observed || !isContradiction(listed.status, observed)) return listed;
+    if (!observed || !isStatusConflict(listed.status, observed)) return listed;
     const liveStatus = await getResultOrNull(provider.getStatus(listed));
     return { ...listed, status: liveStatus ?? observed };
   }

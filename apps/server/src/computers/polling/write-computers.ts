@@ -14,7 +14,7 @@ export async function insertComputers(executor: Executor, rows: NewComputerRow[]
 
 /**
  * Writes the columns that a listing can change, as a new revision. Every listing changes most rows,
- * so they travel as one JSON parameter: binding 1,000 rows value by value takes about 200 ms.
+ * so they are sent as one JSON parameter: binding 1,000 rows value by value takes about 200 ms.
  */
 export async function updateListedColumns(
   executor: Executor,

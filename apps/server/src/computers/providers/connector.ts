@@ -19,9 +19,11 @@ async function resolveAllowedAddresses(
 ): Promise<LookupAddress[]> {
   const addresses = await policy.resolveHost(hostname);
   if (addresses.length === 0) throw new ProviderError('unreachable');
-  const allowed = addresses.filter(address => isAddressAllowed(address, policy.allowedCidrs));
-  if (allowed.length === 0) throw new ProviderError('address_not_allowed');
-  return allowed.map(address => ({ address, family: isIP(address) }));
+  const allowedAddresses = addresses.filter(address =>
+    isAddressAllowed(address, policy.allowedCidrs),
+  );
+  if (allowedAddresses.length === 0) throw new ProviderError('address_not_allowed');
+  return allowedAddresses.map(address => ({ address, family: isIP(address) }));
 }
 
 function getCertificateError(

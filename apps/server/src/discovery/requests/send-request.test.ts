@@ -77,9 +77,9 @@ describe('sending a request', () => {
   });
 
   it('refuses an unknown recipient', async () => {
-    const sending = sendChatRequest(await server.createUser(), { id: randomUUID() });
+    const sendAttempt = sendChatRequest(await server.createUser(), { id: randomUUID() });
 
-    await expect(sending).rejects.toMatchObject({ code: 'recipient_unavailable' });
+    await expect(sendAttempt).rejects.toMatchObject({ code: 'recipient_unavailable' });
   });
 
   it('reaches a former teammate who is not discoverable but shares a direct conversation', async () => {

@@ -64,7 +64,7 @@ it('accepts an invite one minute before it expires', async () => {
   expect(await acceptInvite(recipient, invite)).toMatchObject({ id: team.id });
 });
 
-it('lets one of two concurrent acceptances win', async () => {
+it('allows one of two concurrent acceptances', async () => {
   const { recipient, invite } = await setUpInvite();
 
   const results = await Promise.allSettled([

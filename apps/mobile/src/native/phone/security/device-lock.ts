@@ -24,7 +24,7 @@ const PROMPT_FAILURE_CODES = [
 ];
 
 /**
- * Removing the passcode invalidates the item for good, which would lock the user out. The item
+ * Removing the passcode invalidates the item permanently and would lock the user out. The item
  * holds no secret, so each prompt creates a new one. Android prompts to write it, and iOS to read it.
  */
 async function promptUser(title: string): Promise<boolean> {

@@ -54,8 +54,12 @@ export function createProxmoxAdapter(client: ProviderHttpClient, token: string):
   async function checkPrivileges(): Promise<void> {
     const privilegesByPath = await getData('/access/permissions', permissionsSchema);
     // A privilege's presence grants it. Its value only says whether it propagates.
-    const granted = Object.values(privilegesByPath).flatMap(privileges => Object.keys(privileges));
-    const missingPrivileges = REQUIRED_PRIVILEGES.filter(privilege => !granted.includes(privilege));
+    const grantedPrivileges = Object.values(privilegesByPath).flatMap(privileges =>
+      Object.keys(privileges),
+    );
+    const missingPrivileges = REQUIRED_PRIVILEGES.filter(
+      privilege => !grantedPrivileges.includes(privilege),
+    );
     if (missingPrivileges.length > 0)
       throw new ProviderError('privileges_missing', { missingPrivileges });
   }
