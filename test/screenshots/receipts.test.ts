@@ -107,6 +107,6 @@ test('captures an old receipt with long values, and its deletion elsewhere', asy
   await captureScreen(phone, 'receipts-detail-long');
 
   await user.request(deleteReceiptEndpoint, { params: { receiptId: id } });
-  await expect(phone.getText('This receipt is gone')).toBeVisible();
+  await expect(phone.getText('This receipt was deleted')).toBeVisible();
   await captureScreen(phone, 'receipts-detail-missing');
 });

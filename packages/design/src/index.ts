@@ -21,6 +21,7 @@ export * from './controls/Touchable';
 export * from './controls/use-back-button';
 export * from './feedback/Banner';
 export * from './feedback/EmptyState';
+export * from './feedback/FooterNote';
 export * from './feedback/Skeleton';
 export * from './feedback/Spinner';
 export * from './feedback/Toast';

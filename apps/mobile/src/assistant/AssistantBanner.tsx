@@ -29,11 +29,12 @@ export function AssistantBanner({
   return (
     <View style={styles.banner}>
       {availability === 'available' && (
-        <Banner tone="accentSecondary" icon={Info} message={t('assistant.notice')} />
+        <Banner isPinned tone="accentSecondary" icon={Info} message={t('assistant.notice')} />
       )}
       {availability === 'limitReached' && status && <LimitBanner resetsAt={status.resetsAt} />}
       {availability === 'unavailable' && hasHistory && (
         <Banner
+          isPinned
           tone="warning"
           icon={Unplug}
           title={t('assistant.unavailable.title')}
@@ -51,6 +52,7 @@ function LimitBanner({ resetsAt }: Pick<AssistantStatus, 'resetsAt'>): ReactElem
   const day = resetTime.hasSame(now, 'day') ? 'today' : 'tomorrow';
   return (
     <Banner
+      isPinned
       tone="warning"
       icon={Hourglass}
       title={t('errors.assistant_limit_reached')}

@@ -1,5 +1,5 @@
 import type { ProviderLink } from '@wardroom/contracts/computers';
-import { Text } from '@wardroom/design';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAge } from '../i18n/format-time';
@@ -18,7 +18,7 @@ export function DataAge({ link, isStale }: DataAgeProps): ReactElement {
       variant="caption"
       color={isStale ? 'warning' : 'muted'}
       isTabular
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
       {link.isRefreshing && !isStale ? t('computers.updating') : t('computers.updated', { age })}
     </Text>

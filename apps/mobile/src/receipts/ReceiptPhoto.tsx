@@ -85,7 +85,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   small: { width: 44, height: 54, borderRadius: spacing.sm },
-  large: { height: 220, borderRadius: radius.card },
+  large: { height: 220, padding: spacing.lg, borderRadius: radius.card },
   expandBadge: {
     position: 'absolute',
     right: spacing.sm,

@@ -1,6 +1,7 @@
 import {
   Banner,
   Button,
+  FooterNote,
   IconTile,
   ListGroup,
   Screen,
@@ -15,13 +16,12 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FactRow } from '../account/personal-data/FactRow';
 import { useExportData } from '../account/personal-data/use-export-data';
 import { useIsOnline } from '../api/hooks';
-import { ErrorBanner } from '../shell/ErrorBanner';
+import { getOptionalErrorMessage } from '../i18n/error-message';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 const CONTENTS = [
@@ -54,9 +54,9 @@ export function ExportDataScreen(): ReactElement {
       </ScreenBody>
       <ScreenFooter>
         {isOnline ? (
-          <ErrorBanner error={exportData.error} />
+          <FooterNote error={getOptionalErrorMessage(exportData.error)} />
         ) : (
-          <Banner tone="warning" icon={WifiOff} message={t('account.export.offline')} />
+          <FooterNote hint={t('account.export.offline')} />
         )}
         <Button
           icon={Share}

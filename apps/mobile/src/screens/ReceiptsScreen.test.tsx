@@ -297,7 +297,7 @@ describe('form', () => {
     await app.pressButton('Done');
 
     await screen.findByRole('button', { name: 'Save receipt' });
-    expect(screen.queryAllByText(/only 2 decimals|marked in red/)).toHaveLength(0);
+    expect(screen.queryAllByText(/only 2 decimals|need fixing/)).toHaveLength(0);
   });
 
   it('removes an item', async () => {

@@ -24,6 +24,7 @@ export function ScanReceiptScreen({ route, navigation }: ScreenProps<'ScanReceip
     return (
       <ScanLayout image={image}>
         <Banner
+          isPinned
           tone="danger"
           icon={TriangleAlert}
           title={t('receipts.scan.uploadFailed')}

@@ -29,7 +29,7 @@ export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactEle
       ) : (
         <EmptyState
           icon={UserX}
-          tone="warning"
+          tone="muted"
           title={t('teams.detail.unavailable.title')}
           message={t('teams.detail.unavailable.message')}
         >

@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Column, IconButton, Row, spacing, Text, Touchable } from '@wardroom/design';
+import {
+  Column,
+  IconButton,
+  MAX_COMPACT_FONT_SCALE,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '@wardroom/design';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,12 +47,22 @@ export function ScreenHeader({
         {leading}
         <Column isFlexible>
           {Boolean(title) && (
-            <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </Text>
           )}
           {Boolean(subtitle) && (
-            <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           )}
@@ -56,7 +74,7 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingRight: spacing.xs },
+  header: { minHeight: 56, paddingRight: spacing.xs, paddingVertical: spacing.xs },
   titles: {
     flex: 1,
     flexDirection: 'row',

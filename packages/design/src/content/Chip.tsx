@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -21,7 +21,7 @@ export function Chip({ label, tone = 'muted', leading }: ChipProps): ReactElemen
         variant="caption"
         weight="semibold"
         color={tone}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}

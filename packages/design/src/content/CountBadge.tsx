@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/theme';
-import { radius } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radius } from '../theme/tokens';
 import { Text } from './Text';
 
 interface CountBadgeProps {
@@ -15,7 +15,13 @@ export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
   if (count === 0) return null;
   return (
     <View style={styles.badge}>
-      <Text variant="micro" weight="bold" color="onAccent" isTabular maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="micro"
+        weight="bold"
+        color="onAccent"
+        isTabular
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { CountBadge } from '../content/CountBadge';
 import { Icon, type IconGlyph } from '../content/Icon';
 import { Text } from '../content/Text';
@@ -14,6 +14,12 @@ interface PillProps {
   isSelected?: boolean;
   icon?: IconGlyph;
   badgeCount?: number;
+}
+
+interface PillRowProps {
+  /** Keeps every pill in view, on several lines, instead of scrolling. */
+  canWrap?: boolean;
+  children: ReactNode;
 }
 
 const VERTICAL_HIT_SLOP = 5;
@@ -45,8 +51,9 @@ export function Pill({
 }
 
 /** Scrolls from edge to edge of the screen. Its parent has the screen's gutter. */
-export function PillRow({ children }: { children: ReactNode }): ReactElement {
+export function PillRow({ canWrap, children }: PillRowProps): ReactElement {
   const styles = useStyles();
+  if (canWrap) return <View style={styles.wrappingRow}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -67,6 +74,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.border,
@@ -78,6 +86,12 @@ const useStyles = createThemedStyles(colors => ({
     flexShrink: 0,
     marginHorizontal: -spacing.lg,
     marginVertical: -VERTICAL_HIT_SLOP,
+  },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: 2 * VERTICAL_HIT_SLOP,
   },
   rowContent: {
     gap: spacing.sm,

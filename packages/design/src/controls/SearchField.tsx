@@ -56,5 +56,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { minHeight: controlSize.touchTarget },
+  input: { minHeight: controlSize.touchTarget, paddingVertical: spacing.sm },
 }));

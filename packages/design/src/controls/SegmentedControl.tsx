@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/theme';
-import { radius } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radius } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -30,7 +30,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="caption" weight="semibold" color={isSelected ? 'text' : 'muted'}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={isSelected ? 'text' : 'muted'}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

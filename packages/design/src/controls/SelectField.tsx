@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
+    paddingVertical: 10,
   },
   value: { flex: 1 },
 });

@@ -5,7 +5,13 @@ import { Text } from '../content/Text';
 import { Column, Row } from '../layout/Stack';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  radius,
+  spacing,
+  typography,
+} from '../theme/tokens';
 import { Spinner } from './Spinner';
 import { useIosAnnouncement } from './use-ios-announcement';
 
@@ -15,15 +21,25 @@ interface BannerProps {
   title?: string;
   message?: string;
   trailing?: ReactNode;
+  /** Limits the text's growth, for a banner that does not scroll away. */
+  isPinned?: boolean;
 }
 
 /** At the default text size. `trailing` moves below text that would be narrower. */
 const MIN_TEXT_WIDTH = 130;
 
 /** Reports a condition that lasts. For something finished, show a toast. */
-export function Banner({ tone, icon, title, message, trailing }: BannerProps): ReactElement {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  trailing,
+  isPinned,
+}: BannerProps): ReactElement {
   const backgroundColor = useColors()[`${tone}Subtle`];
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const maxFontScale = isPinned ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   // Only errors, because every mounted tab shows the same offline warning.
   useIosAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
@@ -33,19 +49,30 @@ export function Banner({ tone, icon, title, message, trailing }: BannerProps): R
       aria-live="polite"
       style={[styles.banner, { backgroundColor }]}
     >
-      {icon === 'spinner' ? (
-        <Spinner size={18} color={tone} />
-      ) : (
-        <Icon glyph={icon} size={18} color={tone} />
-      )}
+      <Column justify="center" style={{ height: typography.caption.lineHeight * fontScale }}>
+        {icon === 'spinner' ? (
+          <Spinner size={18} color={tone} />
+        ) : (
+          <Icon glyph={icon} size={18} color={tone} />
+        )}
+      </Column>
       <Row align="flex-start" isFlexible style={styles.content}>
-        <Column style={[styles.text, { flexBasis }]}>
+        <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {Boolean(title) && (
-            <Text variant="caption" weight="semibold" color={tone}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={tone}
+              maxFontSizeMultiplier={maxFontScale}
+            >
               {title}
             </Text>
           )}
-          {Boolean(message) && <Text variant="caption">{message}</Text>}
+          {Boolean(message) && (
+            <Text variant="caption" maxFontSizeMultiplier={maxFontScale}>
+              {message}
+            </Text>
+          )}
         </Column>
         {trailing}
       </Row>

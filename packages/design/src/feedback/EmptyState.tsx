@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Icon, type IconGlyph } from '../content/Icon';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { IconGlyph } from '../content/Icon';
+import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
 import { Column } from '../layout/Stack';
 import type { Tone } from '../theme/colors';
-import { createThemedStyles, useColors } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { Illustration } from './Illustration';
 
 interface EmptyStateProps {
   icon: IconGlyph;
@@ -16,6 +18,10 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+// Both at the default text size. In a shorter window, the illustration would displace the buttons.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 600;
+const MAX_COLUMN_WIDTH = 296;
+
 /** Fills the space that it is given, and scrolls when large text needs more. */
 export function EmptyState({
   icon,
@@ -24,24 +30,21 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
+  const { height, fontScale } = useWindowDimensions();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const columnStyle = [styles.column, { maxWidth: MAX_COLUMN_WIDTH * fontScale }];
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
+      contentContainerStyle={[styles.container, { paddingBottom }]}
     >
-      <View aria-hidden style={[styles.disc, { backgroundColor: colors[`${tone}Subtle`] }]}>
-        <View style={styles.card}>
-          <View style={styles.line} />
-          <View style={[styles.line, styles.shortLine]} />
-        </View>
-        <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
-          <Icon glyph={icon} size={26} color="onAccent" />
-        </View>
-      </View>
-      <Column gap="sm" style={styles.column}>
+      {height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale ? (
+        <Illustration icon={icon} tone={tone} />
+      ) : (
+        <IconTile icon={icon} tone={tone} size={52} />
+      )}
+      <Column gap="sm" style={columnStyle}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -49,45 +52,21 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      <Column gap="md" style={styles.column}>
+      <Column gap="md" style={columnStyle}>
         {children}
       </Column>
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 20,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
   },
-  column: { width: '100%', maxWidth: 296 },
-  disc: { width: 120, height: 120, borderRadius: radius.full },
-  card: {
-    position: 'absolute',
-    top: 20,
-    left: -14,
-    width: 100,
-    gap: 6,
-    padding: spacing.md,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  line: { height: 6, borderRadius: radius.full, backgroundColor: colors.border },
-  shortLine: { width: '60%' },
-  badge: {
-    position: 'absolute',
-    top: 50,
-    right: -8,
-    width: 60,
-    height: 54,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.message,
-  },
-}));
+  column: { width: '100%' },
+});

@@ -1,13 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconGlyph } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 import type { ColorName, Tone } from '../theme/colors';
 import { controlSize, spacing } from '../theme/tokens';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -28,6 +28,9 @@ export interface ListRowProps extends Pick<
   onPress?: () => void;
 }
 
+/** At the default text size. `trailing` moves below text that would be narrower. */
+const MIN_TEXT_WIDTH = 100;
+
 export function ListRow({
   title,
   titleColor,
@@ -41,24 +44,27 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} size={30} /> : leading}
-      <Column isFlexible>
-        <Text
-          variant={leading ? 'heading' : 'message'}
-          color={titleColor}
-          numberOfLines={leading ? 2 : 4}
-        >
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="muted" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <Row isFlexible style={styles.content}>
+        <Column style={[styles.text, { flexBasis }]}>
+          <Text
+            variant={leading ? 'heading' : 'message'}
+            color={titleColor}
+            numberOfLines={leading ? 2 : 4}
+          >
+            {title}
           </Text>
-        )}
-      </Column>
-      {trailing}
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="muted" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {trailing}
+      </Row>
       {hasChevron && <Icon glyph={ChevronRight} size={18} color="muted" />}
     </>
   );
@@ -78,4 +84,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 10,
   },
+  content: { flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,11 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { IconGlyph } from '../content/Icon';
 import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
+import { spacing } from '../theme/tokens';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {
@@ -50,7 +52,9 @@ export function ConfirmSheet({
       <Text role="heading" variant="title">
         {title}
       </Text>
-      <Text color="muted">{message}</Text>
+      <Text color="muted" style={styles.message}>
+        {message}
+      </Text>
       {children}
       {Boolean(error) && <Banner tone="danger" icon={TriangleAlert} message={error} />}
       {Boolean(disabledReason) && <Banner tone="accent" icon={Info} message={disabledReason} />}
@@ -65,3 +69,5 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginTop: -spacing.xs, marginBottom: spacing.sm } });

@@ -32,3 +32,5 @@ export const typography = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+/** For text that does not scroll away, or that shares its line with more important text. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;

@@ -1,9 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { Button, ScreenFooter } from '@wardroom/design';
+import { Button, FooterNote, ScreenFooter } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsUploadingAvatar } from '../../attachments/use-upload-avatar';
-import { ErrorBanner } from '../../shell/ErrorBanner';
+import { getOptionalErrorMessage } from '../../i18n/error-message';
 
 interface ProfileFooterProps {
   submitLabel: string;
@@ -21,7 +21,7 @@ export function ProfileFooter({
   const isUploadingAvatar = useIsUploadingAvatar();
   return (
     <ScreenFooter>
-      <ErrorBanner error={mutation.error} />
+      <FooterNote error={getOptionalErrorMessage(mutation.error)} />
       <Button
         label={isUploadingAvatar ? t('account.profile.uploadingPhoto') : submitLabel}
         isLoading={isUploadingAvatar || mutation.isPending}

@@ -76,7 +76,13 @@ export function DocumentRow({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  button: {
+    flex: 1,
+    minHeight: TILE_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

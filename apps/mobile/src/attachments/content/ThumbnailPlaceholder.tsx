@@ -1,4 +1,4 @@
-import { Column, Icon, Skeleton, spacing, Text } from '@wardroom/design';
+import { Column, Icon, MAX_COMPACT_FONT_SCALE, Skeleton, spacing, Text } from '@wardroom/design';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -16,7 +16,12 @@ export function ThumbnailPlaceholder({ status, height }: ThumbnailPlaceholderPro
   return (
     <Column gap="sm" align="center" justify="center" isFlexible style={styles.notice}>
       <Icon glyph={status === 'offline' ? WifiOff : ImageOff} size={24} color="muted" />
-      <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        color="muted"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {t(`attachments.thumbnail.${status}`)}
       </Text>
     </Column>

@@ -1,4 +1,12 @@
-import { darkColors, IconButton, motionDurationMs, Row, spacing, Text } from '@wardroom/design';
+import {
+  darkColors,
+  IconButton,
+  MAX_COMPACT_FONT_SCALE,
+  motionDurationMs,
+  Row,
+  spacing,
+  Text,
+} from '@wardroom/design';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -40,7 +48,7 @@ export function ViewerHeader({
           align="center"
           numberOfLines={1}
           ellipsizeMode="middle"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -1,5 +1,5 @@
 import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
-import { Text } from '@wardroom/design';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ export function CharacterCounter({ count }: CharacterCounterProps): ReactElement
       color={excessCount > 0 ? 'danger' : 'muted'}
       align="right"
       isTabular
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
       {excessCount > 0
         ? t('chat.composer.tooLong', { count: excessCount })

@@ -83,6 +83,7 @@ export function Composer({
             value={draft.text}
             onChangeText={text => updateDraft({ text })}
             readOnly={isDisabled}
+            hitSlop={2}
             style={styles.input}
           />
           {onStop ? (

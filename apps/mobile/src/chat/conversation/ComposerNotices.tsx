@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { ChatRequest } from '@wardroom/contracts/discovery';
-import { Button, ScreenFooter, Text } from '@wardroom/design';
+import { Button, FooterNote, ScreenFooter } from '@wardroom/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFirstName } from '../../account/display-name';
@@ -22,9 +22,7 @@ interface PeerProps {
 export function ComposerNotice({ text, children }: ComposerNoticeProps): ReactElement {
   return (
     <ScreenFooter>
-      <Text variant="caption" color="muted" align="center">
-        {text}
-      </Text>
+      <FooterNote hint={text} />
       {children}
     </ScreenFooter>
   );

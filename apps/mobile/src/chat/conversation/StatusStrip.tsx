@@ -1,4 +1,13 @@
-import { Icon, Row, spacing, Text, useColors, type IconGlyph, type Tone } from '@wardroom/design';
+import {
+  Icon,
+  type IconGlyph,
+  MAX_COMPACT_FONT_SCALE,
+  Row,
+  spacing,
+  Text,
+  type Tone,
+  useColors,
+} from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +23,13 @@ export function StatusStrip({ icon, tone, text }: StatusStripProps): ReactElemen
   return (
     <Row gap="sm" justify="center" aria-live="polite" style={[styles.strip, { backgroundColor }]}>
       <Icon glyph={icon} size={16} color={tone} />
-      <Text variant="caption" weight="semibold" color={tone} style={styles.text}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.text}
+      >
         {text}
       </Text>
     </Row>

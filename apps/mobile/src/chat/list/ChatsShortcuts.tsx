@@ -11,7 +11,7 @@ import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { useStore } from '../../state/store';
 import { useChatEngine } from '../use-chat-engine';
 
-/** On a narrower screen, the pills' icons would push the Requests badge out of view. */
+/** At the default text size. On a narrower screen, icons would push the Requests badge out of view. */
 const MIN_WIDTH_FOR_ICONS = 380;
 
 /** Everything above the conversations: the pills, the offline banner and the assistant. */
@@ -19,13 +19,14 @@ export const ChatsShortcuts = memo(function ChatsShortcuts(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestCount = useIncomingRequestCount();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
   const { sync } = useChatEngine();
   const { syncedAtMs, error } = useStore(sync.status);
   const refetch = (): Promise<void> => sync.syncAllConversations();
   return (
     <Column gap="md" style={styles.shortcuts}>
-      <PillRow>
+      <PillRow canWrap={fontScale > 1}>
         <Pill
           icon={hasIcons ? MessageCircle : undefined}
           label={t('chat.list.newChat')}

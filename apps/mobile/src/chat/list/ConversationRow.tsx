@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { Column, CountBadge, Icon, Row, spacing, Text, Touchable } from '@wardroom/design';
+import {
+  Column,
+  CountBadge,
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '@wardroom/design';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement } from 'react';
@@ -71,7 +80,7 @@ export const ConversationRow = memo(function ConversationRow({
             variant="caption"
             color={hasUnread ? 'accent' : 'muted'}
             weight={hasUnread ? 'semibold' : 'regular'}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {time}
           </Text>

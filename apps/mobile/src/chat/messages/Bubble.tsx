@@ -44,6 +44,7 @@ export function Bubble({
       role="none"
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_DELAY_MS}
+      hitSlop={2}
       style={style}
     >
       {children}

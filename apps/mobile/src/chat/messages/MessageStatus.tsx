@@ -1,4 +1,4 @@
-import { Icon, Row, spacing, Text, type IconGlyph } from '@wardroom/design';
+import { Icon, type IconGlyph, MAX_COMPACT_FONT_SCALE, Row, spacing, Text } from '@wardroom/design';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -22,7 +22,6 @@ const DELIVERY_ICONS: Partial<Record<LocalMessage['state'], IconGlyph>> = {
 };
 const ICON_SIZE = 14;
 const AVERAGE_CHARACTER_WIDTH = 6.5;
-const MAX_LABEL_SCALE = 1.4;
 
 function getStatusLabel({ state, createdAtMs }: MessageStatusProps['message']): string {
   if (state === 'pending' || state === 'failed') return i18n.t(`chat.messages.${state}`);
@@ -31,7 +30,7 @@ function getStatusLabel({ state, createdAtMs }: MessageStatusProps['message']): 
 
 /** Measuring instead would need a second layout pass for every row. */
 export function estimateStatusWidth({ message, isOutgoing }: MessageStatusProps): number {
-  const scale = Math.min(PixelRatio.getFontScale(), MAX_LABEL_SCALE);
+  const scale = Math.min(PixelRatio.getFontScale(), MAX_COMPACT_FONT_SCALE);
   const labelWidth = getStatusLabel(message).length * AVERAGE_CHARACTER_WIDTH * scale;
   return labelWidth + (isOutgoing ? spacing.xs + ICON_SIZE : 0);
 }
@@ -53,7 +52,7 @@ export function MessageStatus({
         aria-label={isSent ? t('chat.messages.sentAt', { time: label }) : undefined}
         variant="micro"
         color={color}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </Text>

@@ -1,5 +1,12 @@
 import { isActionAllowed, type ActionKind } from '@wardroom/contracts/computers';
-import { Button, Row, ScreenFooter, Text, type ButtonVariant } from '@wardroom/design';
+import {
+  Button,
+  type ButtonVariant,
+  FooterNote,
+  MAX_COMPACT_FONT_SCALE,
+  Row,
+  ScreenFooter,
+} from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -16,8 +23,6 @@ const BUTTON_VARIANTS: Record<ActionKind, ButtonVariant> = {
   restart: 'secondary',
   stop: 'dangerSubtle',
 };
-/** Larger text would stack the buttons, which then cover half of a small screen. */
-const MAX_FONT_SCALE = 1.4;
 
 export function ActionBar({ target }: ActionBarProps): ReactElement {
   const { t } = useTranslation();
@@ -27,18 +32,14 @@ export function ActionBar({ target }: ActionBarProps): ReactElement {
 
   return (
     <ScreenFooter>
-      {restriction !== undefined && (
-        <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {restriction}
-        </Text>
-      )}
+      <FooterNote hint={restriction} />
       <Row gap="sm">
         {ACTION_DISPLAY_ORDER.map(action => (
           <Button
             key={action}
             label={t(`computers.actions.${action}.label`)}
             icon={hasIcons ? ACTION_ICONS[action] : undefined}
-            maxFontScale={MAX_FONT_SCALE}
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
             variant={BUTTON_VARIANTS[action]}
             isDisabled={
               restriction !== undefined || !isActionAllowed(action, target.computer.state)

@@ -1,5 +1,5 @@
 import type { CpuSample } from '@wardroom/contracts/computers';
-import { Column, Row, Text } from '@wardroom/design';
+import { Column, MAX_COMPACT_FONT_SCALE, Row, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { summarizeSamples } from '../chart/cpu-statistics';
@@ -10,9 +10,6 @@ interface CpuSummaryProps {
   samples: CpuSample[];
   isStale: boolean;
 }
-
-/** Keeps the two columns side by side on a small phone. */
-const MAX_FONT_SCALE = 1.4;
 
 export function CpuSummary({ cpuPct, samples, isStale }: CpuSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +22,7 @@ export function CpuSummary({ cpuPct, samples, isStale }: CpuSummaryProps): React
           variant="display"
           color={cpuPct === null || isStale ? 'muted' : 'text'}
           isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {formatPercent(cpuPct)}
         </Text>
@@ -42,7 +39,7 @@ export function CpuSummary({ cpuPct, samples, isStale }: CpuSummaryProps): React
 
 function Caption({ text }: { text: string }): ReactElement {
   return (
-    <Text variant="caption" color="muted" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text variant="caption" color="muted" isTabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
       {text}
     </Text>
   );

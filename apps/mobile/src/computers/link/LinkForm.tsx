@@ -44,7 +44,7 @@ export function LinkForm({ teamId, teamName, currentLink }: LinkFormProps): Reac
       </ScreenBody>
       <ScreenFooter>
         {serverErrors.form !== undefined && (
-          <Banner tone="danger" icon={TriangleAlert} message={serverErrors.form} />
+          <Banner isPinned tone="danger" icon={TriangleAlert} message={serverErrors.form} />
         )}
         <Button label={t('computers.link.submit')} isLoading={isSubmitting} onPress={submitForm} />
       </ScreenFooter>

@@ -1,5 +1,13 @@
 import type { Team } from '@wardroom/contracts/teams';
-import { Avatar, Icon, MenuSheet, spacing, Text, Touchable } from '@wardroom/design';
+import {
+  Avatar,
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  MenuSheet,
+  spacing,
+  Text,
+  Touchable,
+} from '@wardroom/design';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +23,12 @@ export function TeamSwitcher({ team, teams, onSelectTeam }: TeamSwitcherProps): 
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const teamName = (
-    <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
+    <Text
+      variant="heading"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.name}
+    >
       {team.name}
     </Text>
   );

@@ -1,7 +1,7 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { Column, Row, spacing, Text, Touchable } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { UserAvatar } from '../../attachments/UserAvatar';
 
 interface PersonRowProps {
@@ -11,10 +11,14 @@ interface PersonRowProps {
   children: ReactNode;
 }
 
+/** At the default text size. */
+const MIN_PERSON_WIDTH = 160;
+
 export function PersonRow({ profile, onPress, children }: PersonRowProps): ReactElement {
+  const flexBasis = MIN_PERSON_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row gap="sm" justify="flex-end" style={styles.row}>
-      <Touchable onPress={() => onPress()} style={styles.person}>
+      <Touchable onPress={() => onPress()} style={[styles.person, { flexBasis }]}>
         <UserAvatar profile={profile} size={44} />
         <Column isFlexible>
           <Text variant="heading" numberOfLines={2}>
@@ -31,7 +35,7 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', paddingVertical: spacing.sm },
   person: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,4 +1,4 @@
-import { radius, Text, Touchable, useColors, type Tone } from '@wardroom/design';
+import { radius, spacing, Text, type Tone, Touchable, useColors } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     justifyContent: 'center',
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radius.field,
   },
 });

@@ -62,7 +62,7 @@ export const account = {
       files: { title: 'Files', text: 'Your photos, videos and documents' },
     },
     unencrypted: 'The file has no password, so keep it somewhere private.',
-    offline: 'You’re offline. Connect to export your data.',
+    offline: 'You’re offline. Exporting needs a connection.',
     submit: 'Export',
     preparing: 'Preparing your file…',
   },

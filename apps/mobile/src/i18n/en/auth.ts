@@ -16,7 +16,7 @@ export const auth = {
     google: 'Continue with Google',
   },
   code: {
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     message: 'We sent a code to {{email}}. It works for {{minuteCount}} minutes.',
     label: 'Six-digit code',
     submit: 'Sign in',

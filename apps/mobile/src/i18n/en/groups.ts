@@ -50,7 +50,7 @@ export const groups = {
     remove: {
       action: 'Remove from group',
       title: 'Remove {{name}}?',
-      message: 'They lose access to this group and its messages. What they sent stays here.',
+      message: 'They’ll lose access to this group and its messages. What they sent stays here.',
       done: '{{name}} was removed',
     },
   },

@@ -70,7 +70,7 @@ export const receipts = {
     save: 'Save receipt',
     saved: 'Receipt saved',
     offline: 'You’re offline. Saving needs a connection.',
-    invalid: 'Check the fields marked in red.',
+    invalid: 'Some details need fixing before you can save.',
     mismatchTitle: 'Items add up to {{amount}}',
     mismatch: 'Total before tax is {{amount}}. You can still save.',
     taxIncluded: 'That’s the total, so the prices seem to include tax. You can still save.',
@@ -108,8 +108,8 @@ export const receipts = {
     title: 'Receipt',
     edit: 'Edit',
     export: 'Export CSV',
-    missingTitle: 'This receipt is gone',
-    missingMessage: 'It was deleted, perhaps on another of your devices.',
+    missingTitle: 'This receipt was deleted',
+    missingMessage: 'You may have removed it on another device.',
   },
   deletion: {
     action: 'Delete receipt',
@@ -120,7 +120,7 @@ export const receipts = {
   },
   export: {
     title: 'Export a month',
-    message: 'Shares a CSV file with every saved receipt of that month.',
+    message: 'Choose a month to share its receipts as a CSV file.',
   },
 } as const;
 

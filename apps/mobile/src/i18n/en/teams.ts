@@ -89,7 +89,7 @@ export const teams = {
     invitedBy: '{{name}} invited you',
     computers: 'See the team’s cloud computers',
     chat: 'Message your teammates',
-    visibility: 'Share your name and e-mail',
+    visibility: 'Share your e-mail and name',
     accept: 'Join team',
     decline: 'Decline',
     switchAccount: 'Switch account',

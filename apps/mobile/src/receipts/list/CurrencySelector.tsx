@@ -2,6 +2,7 @@ import { findCurrency } from '@wardroom/contracts/receipts';
 import {
   createThemedStyles,
   Icon,
+  MAX_COMPACT_FONT_SCALE,
   MenuSheet,
   radius,
   spacing,
@@ -34,7 +35,12 @@ export function CurrencySelector({
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Text variant="caption" weight="semibold" color="muted" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="muted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {currency}
         </Text>
         <Icon glyph={ChevronDown} size={15} color="muted" />

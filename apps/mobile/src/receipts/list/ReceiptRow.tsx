@@ -1,19 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isConfirmed, type Receipt } from '@wardroom/contracts/receipts';
-import {
-  Card,
-  Chip,
-  Column,
-  Divider,
-  Row,
-  spacing,
-  Spinner,
-  Text,
-  Touchable,
-} from '@wardroom/design';
+import { Card, Chip, Divider, ListRow, Spinner, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CategoryTile } from '../CategoryTile';
 import { getListDate, getToday } from '../dates';
 import { formatCalendarDate, formatMoney } from '../format';
@@ -24,9 +14,6 @@ interface ReceiptRowProps {
   isFirst: boolean;
   isLast: boolean;
 }
-
-/** The total wraps below the labels when they would be narrower than this. */
-const MIN_LABEL_WIDTH = 100;
 
 function TotalOrState({ receipt }: Pick<ReceiptRowProps, 'receipt'>): ReactElement {
   const { t } = useTranslation();
@@ -47,30 +34,18 @@ function TotalOrState({ receipt }: Pick<ReceiptRowProps, 'receipt'>): ReactEleme
 export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const date = getListDate(receipt);
   const day = date === getToday() ? t('time.today') : formatCalendarDate(date, 'day');
   const routeName = isConfirmed(receipt) ? 'ReceiptDetail' : 'ReviewReceipt';
   return (
     <Card style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
-      <Touchable
+      <ListRow
+        leading={<CategoryTile category={receipt.category} />}
+        title={receipt.merchant ?? t('receipts.untitled')}
+        subtitle={`${day} · ${t(`receipts.categories.${receipt.category}`)}`}
+        trailing={<TotalOrState receipt={receipt} />}
         onPress={() => navigation.navigate(routeName, { receiptId: receipt.id })}
-        style={styles.row}
-      >
-        <CategoryTile category={receipt.category} />
-        <Row style={styles.content}>
-          <Column style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-            <Text variant="heading" numberOfLines={2}>
-              {receipt.merchant ?? t('receipts.untitled')}
-            </Text>
-            <Text
-              variant="caption"
-              color="muted"
-            >{`${day} · ${t(`receipts.categories.${receipt.category}`)}`}</Text>
-          </Column>
-          <TotalOrState receipt={receipt} />
-        </Row>
-      </Touchable>
+      />
       {!isLast && <Divider />}
     </Card>
   );
@@ -81,7 +56,4 @@ const styles = StyleSheet.create({
   // The padding replaces the border. FlashList leaves a gap between rows that differ by one point.
   openTop: { paddingTop: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
-  content: { flex: 1, flexWrap: 'wrap', columnGap: spacing.md },
-  labels: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { Button, ScreenFooter, Text } from '@wardroom/design';
+import { Button, FooterNote, ScreenFooter } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/hooks';
@@ -16,18 +16,12 @@ export function SaveFooter({ isInvalid, isSaving, error, onSave }: SaveFooterPro
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const errorMessage = isInvalid ? t('receipts.review.invalid') : getOptionalErrorMessage(error);
-  const message = isOnline ? errorMessage : t('receipts.review.offline');
   return (
     <ScreenFooter>
-      {message !== undefined && (
-        <Text
-          variant="caption"
-          color={isOnline ? 'danger' : 'muted'}
-          align="center"
-          aria-live="polite"
-        >
-          {message}
-        </Text>
+      {isOnline ? (
+        <FooterNote error={errorMessage} />
+      ) : (
+        <FooterNote hint={t('receipts.review.offline')} />
       )}
       <Button
         label={t('receipts.review.save')}

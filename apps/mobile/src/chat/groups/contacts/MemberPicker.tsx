@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { ListRow, ScreenFooter, Text } from '@wardroom/design';
+import { FooterNote, ListRow, ScreenFooter, Text } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../../attachments/UserAvatar';
@@ -27,7 +27,6 @@ export function MemberPicker({
 }: MemberPickerProps): ReactElement {
   const { t } = useTranslation();
   const isFull = members.length >= maxCount;
-  const notice = error ?? (isFull ? t('errors.group_full') : undefined);
 
   function deselectMember(member: PublicProfile): void {
     onChangeMembers(members.filter(({ id }) => id !== member.id));
@@ -67,11 +66,7 @@ export function MemberPicker({
       footer={
         <ScreenFooter>
           {members.length > 0 && <SelectedMembers members={members} onDeselect={deselectMember} />}
-          {notice !== undefined && (
-            <Text role="alert" variant="caption" color={error ? 'danger' : 'muted'} align="center">
-              {notice}
-            </Text>
-          )}
+          <FooterNote hint={isFull ? t('errors.group_full') : undefined} error={error} />
           {children}
         </ScreenFooter>
       }

@@ -1,9 +1,8 @@
 import { RECEIPT_CATEGORIES, type ReceiptDetails } from '@wardroom/contracts/receipts';
-import { Pill, PillRow } from '@wardroom/design';
+import { Column, FieldLabel, Pill, PillRow } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface CategoryFieldProps {
   control: Control<ReceiptDetails>;
@@ -15,7 +14,8 @@ export function CategoryField({ control }: CategoryFieldProps): ReactElement {
   // The initial category comes first, where it is visible without scrolling.
   const [categories] = useState(() => [...new Set([field.value, ...RECEIPT_CATEGORIES])]);
   return (
-    <View role="radiogroup" aria-label={t('receipts.fields.category')}>
+    <Column gap="sm" role="radiogroup" aria-label={t('receipts.fields.category')}>
+      <FieldLabel label={t('receipts.fields.category')} />
       <PillRow>
         {categories.map(category => (
           <Pill
@@ -26,6 +26,6 @@ export function CategoryField({ control }: CategoryFieldProps): ReactElement {
           />
         ))}
       </PillRow>
-    </View>
+    </Column>
   );
 }
