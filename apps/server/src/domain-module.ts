@@ -11,8 +11,10 @@ export interface BackgroundWorker {
 /** One file of a user's data export. */
 export type ExportEntry = { path: string } & ({ json: unknown } | { openStream: () => Readable });
 
-/** A domain's part in account deletion and data export. */
+/** A domain's part in profile changes, account deletion and data export. */
 export interface UserDataHandler {
+  /** Runs in the transaction that changes the user's name or avatar, and notifies who can see them. */
+  notifyProfileChanged?(transaction: Executor, userId: string): Promise<void>;
   /** Runs in the deletion's transaction, and removes the user from what others can see. */
   detachUser?(transaction: Executor, userId: string): Promise<void>;
   /** Runs later in a job that may be retried, and deletes the user's remaining rows and files. */

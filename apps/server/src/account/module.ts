@@ -23,7 +23,7 @@ export function createAccountModule(
         getAccount(context.database, caller.userId),
       ),
       handleEndpoint(updateAccountEndpoint, ({ caller, body }) =>
-        updateAccount(context, caller.userId, body),
+        updateAccount(context, userDataHandlers, caller.userId, body),
       ),
       handleRawEndpoint(exportDataEndpoint, ({ caller }) =>
         exportAccountData(context, userDataHandlers, caller.userId),

@@ -2,6 +2,9 @@ import { getAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/a
 import { JSON_BODY_MAX_BYTES } from '@wardroom/contracts/common';
 import { expect, it } from 'vitest';
 import { uploadAvatar } from '../../../../test/factories/account';
+import { createDirectConversation } from '../../../../test/factories/chat';
+import { collectBroadcastEvents } from '../../../../test/factories/discovery';
+import { createTeam } from '../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { loadAttachments } from '../attachments/attachments';
 
@@ -76,6 +79,39 @@ it("notifies the user's sockets of a change", async () => {
   await updateAccount(user, { displayName: 'Maya' });
 
   expect(await socket.waitForEvent('account.updated')).toEqual({ type: 'account.updated' });
+});
+
+it('notifies a teammate of a new name', async () => {
+  const [user, teammate] = [await server.createUser(), await server.createUser()];
+  const team = await createTeam(server, { owner: user, members: [teammate] });
+
+  const events = await collectBroadcastEvents(server, teammate, () =>
+    updateAccount(user, { displayName: 'Maya' }),
+  );
+
+  expect(events).toContainEqual({ type: 'team.updated', teamId: team.id });
+  expect(events).toContainEqual({ type: 'contacts.updated' });
+});
+
+it('notifies the members of a conversation of a new avatar', async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const avatarId = await uploadAvatar(server, sender);
+
+  const events = await collectBroadcastEvents(server, recipient, () =>
+    updateAccount(sender, { avatarId }),
+  );
+
+  expect(events).toContainEqual({ type: 'conversation.updated', conversationId });
+});
+
+it('notifies no other user of a changed setting', async () => {
+  const { sender, recipient } = await createDirectConversation(server);
+
+  const events = await collectBroadcastEvents(server, recipient, () =>
+    updateAccount(sender, { hasAiConsent: true }),
+  );
+
+  expect(events).toEqual([]);
 });
 
 it('deletes the previous avatar when it is replaced', async () => {

@@ -5,6 +5,7 @@ import { claimAttachment, deleteAttachments } from '../attachments/attachments';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
+import type { UserDataHandler } from '../domain-module';
 import { broadcastEvent } from '../realtime/broadcast';
 import { lockAccount } from './locks';
 import { users } from './tables';
@@ -43,6 +44,7 @@ async function saveAiConsent(
 
 export function updateAccount(
   { database, clock }: ServerContext,
+  handlers: UserDataHandler[],
   userId: string,
   update: AccountUpdate,
 ): Promise<Account> {
@@ -60,6 +62,9 @@ export function updateAccount(
     if (hasAiConsent !== previousUser.hasAiConsent)
       await saveAiConsent(transaction, updatedUser, now);
     await broadcastEvent(transaction, [userId], { type: 'account.updated' });
+    if (displayName !== previousUser.displayName || avatarId !== previousUser.avatarId) {
+      for (const handler of handlers) await handler.notifyProfileChanged?.(transaction, userId);
+    }
     return updatedUser;
   });
 }

@@ -4,6 +4,7 @@ import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
+import { notifyMembers } from './events';
 import { removeMember } from './member-changes';
 import { decodeMessages } from './messages/message-rows';
 import { eraseMessages } from './messages/tombstones';
@@ -20,6 +21,11 @@ function matchInvolvedConversations(executor: Executor, userId: string): SQL {
     .from(messages)
     .where(eq(messages.senderId, userId));
   return inArray(conversations.id, idsByMembership.union(idsBySentMessage));
+}
+
+async function notifyProfileChanged(transaction: Executor, userId: string): Promise<void> {
+  const rows = await transaction.select().from(memberships).where(eq(memberships.userId, userId));
+  for (const { conversationId } of rows) await notifyMembers(transaction, conversationId);
 }
 
 async function detachUser(transaction: Executor, userId: string, now: Date): Promise<void> {
@@ -90,6 +96,7 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
 /** Covers the assistant conversation too. Tombstones stay, so that offline devices erase their copies. */
 export function createChatUserDataHandler(context: ServerContext): UserDataHandler {
   return {
+    notifyProfileChanged,
     detachUser: (transaction, userId) => detachUser(transaction, userId, context.clock.now()),
     exportUser: userId => exportUser(context, userId),
   };

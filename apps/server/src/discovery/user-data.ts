@@ -8,6 +8,11 @@ import { listContacts, notifyContactsUpdated } from './contacts';
 import { selectChatRequests } from './requests/list-requests';
 import { blocks, chatRequests, reports } from './tables';
 
+async function notifyProfileChanged(transaction: Executor, userId: string): Promise<void> {
+  const contactIds = (await listContacts(transaction, userId)).map(contact => contact.id);
+  await notifyContactsUpdated(transaction, contactIds);
+}
+
 async function detachUser(transaction: Executor, userId: string): Promise<void> {
   const deletedRequests = await transaction
     .delete(chatRequests)
@@ -47,5 +52,5 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
 }
 
 export function createDiscoveryUserDataHandler(context: ServerContext): UserDataHandler {
-  return { detachUser, exportUser: userId => exportUser(context, userId) };
+  return { notifyProfileChanged, detachUser, exportUser: userId => exportUser(context, userId) };
 }

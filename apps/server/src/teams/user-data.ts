@@ -3,6 +3,7 @@ import { users } from '../account/tables';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { UserDataHandler } from '../domain-module';
+import { notifyTeamUpdated } from './events';
 import { deleteMembership } from './members';
 import { transferOrDeleteTeam } from './successions';
 import { invites, teamMembers, teams, type TeamRow } from './tables';
@@ -34,6 +35,10 @@ function lockUserTeams(transaction: Executor, userId: string): Promise<TeamRow[]
 
 export function createTeamsUserDataHandler({ database, clock }: ServerContext): UserDataHandler {
   return {
+    async notifyProfileChanged(transaction, userId) {
+      for (const team of await listTeams(transaction, userId))
+        await notifyTeamUpdated(transaction, team.id);
+    },
     async detachUser(transaction, userId) {
       for (const team of await lockUserTeams(transaction, userId)) {
         if (team.ownerId === userId) await transferOrDeleteTeam(transaction, team, clock.now());
