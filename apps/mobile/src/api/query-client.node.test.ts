@@ -1,5 +1,6 @@
-import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { refreshQueries } from './query-client';
+import { MutationObserver, notifyManager, QueryClient, QueryObserver } from '@tanstack/react-query';
+import { createStore } from '../state/store';
+import { createQueryClient, refreshQueries } from './query-client';
 
 const queryKey = ['name'];
 
@@ -26,4 +27,18 @@ it('waits for the request of a later refresh that replaces its own', async () =>
   await refreshQueries(queryClient, queryKey);
 
   expect(queryClient.getQueryData(queryKey)).toBe('new');
+});
+
+it('delivers `isPending` before the next task, which may be a second tap', async () => {
+  const queryClient = createQueryClient({
+    network: { isOnline: createStore(true) },
+    isForeground: createStore(true),
+  });
+  const observer = new MutationObserver(queryClient, { mutationFn: jest.fn() });
+  const listener = jest.fn();
+  observer.subscribe(notifyManager.batchCalls(listener));
+
+  await observer.mutate();
+
+  expect(listener).toHaveBeenCalledWith(expect.objectContaining({ isPending: true }));
 });

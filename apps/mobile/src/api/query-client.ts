@@ -1,8 +1,16 @@
-import { focusManager, onlineManager, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  focusManager,
+  notifyManager,
+  onlineManager,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { Capabilities } from '../native/capabilities';
 import { hasErrorCode } from './api-error';
 
 export function createQueryClient({ network, isForeground }: Capabilities): QueryClient {
+  // By default a timer delivers `isPending`, and a second tap can reach the button before it fires.
+  notifyManager.setScheduler(queueMicrotask);
   onlineManager.setEventListener(network.isOnline.subscribe);
   onlineManager.setOnline(network.isOnline.getValue());
   focusManager.setEventListener(isForeground.subscribe);
