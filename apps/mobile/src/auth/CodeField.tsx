@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH } from '@wardroom/contracts/auth';
+import { normalizeDigits } from '@wardroom/contracts/common';
 import { Column, createThemedStyles, Input, radius, Row, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,9 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
           keyboardType="number-pad"
           value={code}
           // `maxLength` would cut a pasted "123 456" before its space is removed.
-          onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+          onChangeText={text =>
+            onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
+          }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[StyleSheet.absoluteFill, styles.input]}

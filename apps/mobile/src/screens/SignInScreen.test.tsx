@@ -70,10 +70,10 @@ describe('Sign-in', () => {
 });
 
 describe('the code screen', () => {
-  it('signs in as soon as a code is pasted', async () => {
+  it.each(['123 456', '١٢٣٤٥٦'])('signs in as soon as the code %j is entered', async code => {
     const { codeField, verifyCode } = await renderCodeScreen();
 
-    fireEvent.changeText(codeField, '123 456');
+    fireEvent.changeText(codeField, code);
 
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
     expect(verifyCode.mock.lastCall[0].body).toMatchObject({

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { emailSchema } from './fields';
-import { createSingleLineSchema, createTextSchema, normalizeSearchText } from './text';
+import {
+  createSingleLineSchema,
+  createTextSchema,
+  normalizeDigits,
+  normalizeSearchText,
+} from './text';
 
 describe('createTextSchema', () => {
   const schema = createTextSchema({ min: 2, max: 3 });
@@ -25,8 +30,16 @@ it('collapses line breaks in single-line text', () => {
   expect(createSingleLineSchema({ min: 1, max: 20 }).parse(' Maya\r\n  Berg ')).toBe('Maya Berg');
 });
 
-it('removes case and accents from search text', () => {
-  expect(normalizeSearchText(' Léa ')).toBe('lea');
+it.each([
+  [' Léa ', 'lea'],
+  ['Łukasz  Sørensen', 'lukasz sorensen'],
+  ['O’Brien', "o'brien"],
+])('normalises the search text %j to %j', (text, expected) => {
+  expect(normalizeSearchText(text)).toBe(expected);
+});
+
+it.each(['٠١٩', '۰۱۹', '０１９'])('converts the digits %j to ASCII', digits => {
+  expect(normalizeDigits(digits)).toBe('019');
 });
 
 it('does not count zero-width spaces towards the length of a name', () => {

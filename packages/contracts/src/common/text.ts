@@ -11,6 +11,18 @@ const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 // Zero-width spaces and direction marks. Emoji and Persian need the joiners U+200C and U+200D.
 const INVISIBLE_CHARACTER = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 
+/** Common characters in names that Unicode does not decompose. iOS types `’` for an apostrophe. */
+const SEARCH_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  '’': "'",
+};
+
 /** Text that is copied from a contact card or a web page can hold them. */
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTER, '');
@@ -44,11 +56,20 @@ export function createSingleLineSchema(lengthRange: LengthRange): z.ZodString {
   return constrainText(singleLineSchema, lengthRange);
 }
 
-/** Removes case and accents, so that a search for `lea` matches `Léa`. */
+/** Converts the digits of full-width, Arabic and Persian keypads to ASCII. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g, digit =>
+    String(digit.charCodeAt(0) % 16),
+  );
+}
+
+/** Removes case, accents and extra spaces, so that a search for `lea` matches `Léa`. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+    .replace(/./g, character => SEARCH_REPLACEMENTS[character] ?? character)
+    .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,3 +1,5 @@
+import { normalizeDigits } from '../common';
+
 const CURRENCY_MARK = '(?:[A-Z]{0,2}[$£¥฿\\u20A0-\\u20C0]|[A-Z]{3})';
 const LEADING_CURRENCY_MARK = new RegExp(`^(-?) ?${CURRENCY_MARK} ?`);
 const TRAILING_CURRENCY_MARK = new RegExp(` ?${CURRENCY_MARK}$`);
@@ -15,10 +17,9 @@ const NUMBER_FORMATS = [
 
 /** Maps full-width and Arabic keypads to ASCII, and removes a currency symbol or code. */
 function normalizeAmountText(text: string): string {
-  return text
+  return normalizeDigits(text)
     .normalize('NFKC')
     .trim()
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, digit => String(digit.charCodeAt(0) % 16))
     .replace('\u066B', '.')
     .replace('−', '-')
     .replace(LEADING_CURRENCY_MARK, '$1')
