@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import {
-  createTextSchema,
+  createSingleLineSchema,
   defineEndpoint,
   defineEvent,
   idSchema,
@@ -30,7 +30,8 @@ export type ChatRequestLists = z.infer<typeof chatRequestListsSchema>;
 
 export const newChatRequestSchema = z.object({
   toId: idSchema,
-  note: createTextSchema(REQUEST_NOTE_LENGTH).optional(),
+  /** Line breaks become spaces, so that a note cannot push Accept and Decline off the screen. */
+  note: createSingleLineSchema(REQUEST_NOTE_LENGTH).optional(),
 });
 export type NewChatRequest = z.infer<typeof newChatRequestSchema>;
 

@@ -42,5 +42,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { alignSelf: 'stretch', paddingHorizontal: 14, paddingVertical: spacing.md },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, maxHeight: 168, textAlignVertical: 'top' },
 });

@@ -19,11 +19,11 @@ import { chatRequests } from '../tables';
 const server = await setUpTestServer();
 
 describe('sending a request', () => {
-  it('shows its trimmed note to the recipient', async () => {
-    const { sender, recipient } = await createPendingRequest(server, ' Hello ');
+  it('shows its note to the recipient as one trimmed paragraph', async () => {
+    const { sender, recipient } = await createPendingRequest(server, ' Hello\n\nthere ');
 
     expect(await recipient.request(listChatRequestsEndpoint)).toMatchObject({
-      incoming: [{ peer: { id: sender.id }, note: 'Hello' }],
+      incoming: [{ peer: { id: sender.id }, note: 'Hello there' }],
       outgoing: [],
     });
   });
