@@ -1,4 +1,9 @@
-import { formatDocumentDetails, formatFileSize, formatVideoDuration } from './format';
+import {
+  formatDocumentDetails,
+  formatFileSize,
+  formatRejectedFileSize,
+  formatVideoDuration,
+} from './format';
 
 it.each([
   [0, '0 B'],
@@ -26,4 +31,11 @@ it.each([
   [3600, '1:00:00'],
 ])('formats %i seconds as %s', (durationSec, expectedText) => {
   expect(formatVideoDuration(durationSec)).toBe(expectedText);
+});
+
+it.each([
+  [5, '5 B'],
+  [100_000_001, '100.1 MB'],
+])('formats a rejected file of %i bytes as %s', (sizeBytes, expected) => {
+  expect(formatRejectedFileSize(sizeBytes)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
 import { Duration } from 'luxon';
 import { i18n } from '../i18n/i18n';
 
@@ -15,8 +16,9 @@ export function formatFileSize(sizeBytes: number): string {
   return i18n.t('attachments.size.gigabytes', { value: Number(size.toFixed(1)) });
 }
 
-/** For a file over the limit, whose size must never read as the limit itself. */
-export function formatFileSizeRoundedUp(sizeBytes: number): string {
+/** Rounds a size over the limit up, so that it never reads as the limit itself. */
+export function formatRejectedFileSize(sizeBytes: number): string {
+  if (sizeBytes <= ATTACHMENT_MAX_BYTES) return formatFileSize(sizeBytes);
   return formatFileSize(Math.ceil(sizeBytes / MEGABYTE_PRECISION_BYTES) * MEGABYTE_PRECISION_BYTES);
 }
 

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
-import { formatFileSize, formatFileSizeRoundedUp } from '../format';
+import { formatFileSize, formatRejectedFileSize } from '../format';
 import type { MediaSource, PickFailure } from './pick-attachment';
 
 interface PickFailureSheetProps {
@@ -55,7 +55,7 @@ export function PickFailureSheet({
           tone="danger"
           icon={TriangleAlert}
           title={file.name}
-          message={formatFileSizeRoundedUp(file.sizeBytes)}
+          message={formatRejectedFileSize(file.sizeBytes)}
         />
       )}
       {reason === 'cameraDenied' && (
