@@ -10,6 +10,14 @@ declare module 'i18next' {
   }
 }
 
+// Hebrew, Arabic and their neighbours in Unicode, and their presentation forms.
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Keeps a right-to-left `value` from reordering the sentence that it is inserted into. */
+function isolateRightToLeftText(value: string): string {
+  return RIGHT_TO_LEFT_CHARACTER.test(value) ? `\u2068${value}\u2069` : value;
+}
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
@@ -17,5 +25,5 @@ void i18n.use(initReactI18next).init({
   resources: { en: { translation: en } },
   initAsync: false,
   // React Native renders strings as text, so there is no markup to escape.
-  interpolation: { escapeValue: false },
+  interpolation: { escape: isolateRightToLeftText },
 });
