@@ -11,8 +11,8 @@ export async function superviseRunner(
   logger: Logger,
   startRunner: () => Promise<Runner>,
 ): Promise<BackgroundWorker> {
-  const shutdown = new AbortController();
-  const shutdownRequested = once(shutdown.signal, 'abort');
+  const shutdownController = new AbortController();
+  const shutdownRequested = once(shutdownController.signal, 'abort');
 
   async function runUntilStopped(runner: Runner): Promise<void> {
     let isStopping = false;
@@ -24,7 +24,7 @@ export async function superviseRunner(
 
   async function runUntilShutdown(firstRunner: Runner): Promise<void> {
     await runUntilStopped(firstRunner);
-    while (!shutdown.signal.aborted) {
+    while (!shutdownController.signal.aborted) {
       await setTimeout(RESTART_DELAY_MS);
       await startRunner()
         .then(runUntilStopped)
@@ -35,7 +35,7 @@ export async function superviseRunner(
   const supervision = runUntilShutdown(await startRunner());
   return {
     stop() {
-      shutdown.abort();
+      shutdownController.abort();
       return supervision;
     },
   };

@@ -12,8 +12,8 @@ export class ConnectionRegistry {
 
   removeConnection(connection: Connection): void {
     const { userId } = connection;
-    const remaining = this.getConnections(userId).filter(other => other !== connection);
-    if (remaining.length > 0) this.#connectionsByUserId.set(userId, remaining);
+    const otherConnections = this.getConnections(userId).filter(other => other !== connection);
+    if (otherConnections.length > 0) this.#connectionsByUserId.set(userId, otherConnections);
     else this.#connectionsByUserId.delete(userId);
   }
 

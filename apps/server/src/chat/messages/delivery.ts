@@ -55,15 +55,16 @@ export function createDeliverySubscription(
   context: ServerContext,
   instanceId: string,
 ): Subscription {
-  const waitingIds: string[] = [];
-  const deliverWaiting = (): Promise<void> => deliverStoredMessages(context, waitingIds.splice(0));
+  const pendingIds: string[] = [];
+  const deliverPendingMessages = (): Promise<void> =>
+    deliverStoredMessages(context, pendingIds.splice(0));
   let latestDelivery = Promise.resolve();
 
   return subscribeToTopic(messageTopic, notification => {
     if (notification.instanceId === instanceId) return;
-    waitingIds.push(...notification.messageIds);
+    pendingIds.push(...notification.messageIds);
     // One query at a time keeps the commit order, and takes every id that arrived meanwhile.
-    latestDelivery = latestDelivery.then(deliverWaiting, deliverWaiting);
+    latestDelivery = latestDelivery.then(deliverPendingMessages, deliverPendingMessages);
     return latestDelivery;
   });
 }

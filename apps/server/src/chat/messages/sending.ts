@@ -11,7 +11,7 @@ import { buildMessage, getAttachmentIds } from './message-rows';
 /** The ids of one batch must fit a notification's 8,000 bytes. */
 const MAX_BATCH_SIZE = 64;
 
-interface Send {
+interface SendRequest {
   id: string;
   conversationId: string;
   senderId: string;
@@ -33,7 +33,7 @@ export type MessageSender = (
 async function storeBatch(
   { database, keyring, clock }: ServerContext,
   instanceId: string,
-  sends: Send[],
+  requests: SendRequest[],
 ): Promise<SendResult[]> {
   const { rows } = await database.$client.query<SendResult>({
     // A named statement is prepared once per connection.
@@ -41,12 +41,12 @@ async function storeBatch(
     text: `SELECT * FROM send_messages($1, $2, $3, $4, $5, $6, $7, $8)
       AS result (refusal, id, sequence, "createdAt", "memberIds")`,
     values: [
-      sends.map(send => send.id),
-      sends.map(send => send.conversationId),
-      sends.map(send => send.senderId),
-      sends.map(send => send.clientId),
-      sends.map(send => encryptText(keyring, send.body, send.id)),
-      sends.map(send => send.attachmentId),
+      requests.map(request => request.id),
+      requests.map(request => request.conversationId),
+      requests.map(request => request.senderId),
+      requests.map(request => request.clientId),
+      requests.map(request => encryptText(keyring, request.body, request.id)),
+      requests.map(request => request.attachmentId),
       clock.now(),
       instanceId,
     ],
@@ -57,25 +57,25 @@ async function storeBatch(
 async function sendBatch(
   context: ServerContext,
   instanceId: string,
-  sends: Send[],
+  requests: SendRequest[],
 ): Promise<SendResult[]> {
-  const results = await storeBatch(context, instanceId, sends);
-  const attachmentsById = await loadAttachments(context, getAttachmentIds(sends));
+  const results = await storeBatch(context, instanceId, requests);
+  const attachmentsById = await loadAttachments(context, getAttachmentIds(requests));
   for (const [index, result] of results.entries()) {
-    const send = sends[index];
+    const request = requests[index];
     // A resend has the id of the original message, which is already delivered.
-    if (result.refusal || result.id !== send?.id) continue;
+    if (result.refusal || result.id !== request?.id) continue;
     const { sequence, createdAt } = result;
-    const row = { sequence, createdAt, state: 'sent' as const, ...send };
-    deliverMessage(context, result.memberIds, buildMessage(row, send.body, attachmentsById));
+    const row = { sequence, createdAt, state: 'sent' as const, ...request };
+    deliverMessage(context, result.memberIds, buildMessage(row, request.body, attachmentsById));
   }
   return results;
 }
 
 /** The returned function resolves once the message is committed and delivered on this instance. */
 export function createMessageSender(context: ServerContext, instanceId: string): MessageSender {
-  const createWriter = (): ((send: Send) => Promise<SendResult>) =>
-    createBatchQueue(MAX_BATCH_SIZE, sends => sendBatch(context, instanceId, sends));
+  const createWriter = (): ((request: SendRequest) => Promise<SendResult>) =>
+    createBatchQueue(MAX_BATCH_SIZE, requests => sendBatch(context, instanceId, requests));
   // One writer delivers while the other waits for PostgreSQL. Each has half of the conversation
   // ids, so a conversation's messages stay in order.
   const lowerWriter = createWriter();
@@ -83,9 +83,9 @@ export function createMessageSender(context: ServerContext, instanceId: string):
 
   return async (senderId, { conversationId, clientId, body, attachmentId = null }) => {
     const writer = conversationId < '8' ? lowerWriter : upperWriter;
-    const send = { id: randomUUID(), conversationId, senderId, clientId, body, attachmentId };
-    const result = await writer(send).catch(async (error: unknown) => {
-      await deliverIfStored(context, send.id);
+    const request = { id: randomUUID(), conversationId, senderId, clientId, body, attachmentId };
+    const result = await writer(request).catch(async (error: unknown) => {
+      await deliverIfStored(context, request.id);
       throw error;
     });
     if (result.refusal) throw new AppError(result.refusal, `message ${clientId} was refused`);
