@@ -1,5 +1,5 @@
 import type { ConfirmedReceipt } from '@wardroom/contracts/receipts';
-import { Column, ListGroup, Row, spacing, Text } from '@wardroom/design';
+import { ListGroup, MediaObject, Row, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,15 +24,16 @@ export function ReceiptSummary({ receipt }: ReceiptSummaryProps): ReactElement {
   ];
   return (
     <>
-      <Row gap="lg" style={styles.heading}>
-        <CategoryTile category={category} size={60} />
-        <Column isFlexible>
-          <Text role="heading" variant="heading" color="muted">
-            {merchant ?? t('receipts.untitled')}
-          </Text>
-          <HeadlineAmount amount={total} currency={currency} />
-        </Column>
-      </Row>
+      <MediaObject
+        gap="lg"
+        style={styles.heading}
+        leading={<CategoryTile category={category} size={60} />}
+      >
+        <Text role="heading" variant="heading" color="muted">
+          {merchant ?? t('receipts.untitled')}
+        </Text>
+        <HeadlineAmount amount={total} currency={currency} />
+      </MediaObject>
       <ReceiptPhoto receipt={receipt} size="large" />
       <ListGroup>
         {fields.map(({ label, value }) => (

@@ -6,6 +6,7 @@ import { Spinner } from '../feedback/Spinner';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { controlSize, MAX_FONT_SCALE, radius, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/use-is-large-text';
 import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSubtle' | 'inverse';
@@ -50,6 +51,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { background, foreground } = VARIANT_COLORS[isDisabled ? 'secondary' : variant];
   const backgroundColor = useColors()[background];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       onPress={() => onPress()}
@@ -67,7 +69,7 @@ export function Button({
       {isLoading ? (
         <Spinner size={18} color={foreground} />
       ) : (
-        (leading ?? (icon && <Icon glyph={icon} size={18} color={foreground} />))
+        (leading ?? (icon && !isLargeText && <Icon glyph={icon} size={18} color={foreground} />))
       )}
       <Text
         variant="heading"

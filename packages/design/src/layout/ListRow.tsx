@@ -7,11 +7,12 @@ import { Text } from '../content/Text';
 import { Touchable, type TouchableProps } from '../controls/Touchable';
 import type { ColorName, Tone } from '../theme/colors';
 import { controlSize, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/use-is-large-text';
 import { Column, Row } from './Stack';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'aria-label' | 'disabled'
+  'role' | 'aria-checked' | 'aria-label' | 'disabled' | 'style'
 > {
   title: string;
   titleColor?: ColorName;
@@ -42,18 +43,20 @@ export function ListRow({
   trailing,
   hasChevron,
   onPress,
+  style,
   ...touchableProps
 }: ListRowProps): ReactElement {
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} size={30} /> : leading}
+      {icon && !isLargeText ? <IconTile icon={icon} tone={tone} size={30} /> : leading}
       <Row isFlexible style={styles.content}>
         <Column style={[styles.text, { flexBasis }]}>
           <Text
             variant={leading ? 'heading' : 'message'}
             color={titleColor}
-            numberOfLines={leading ? 2 : 4}
+            numberOfLines={leading && !isLargeText ? 2 : 4}
           >
             {title}
           </Text>
@@ -68,9 +71,9 @@ export function ListRow({
       {hasChevron && <Icon glyph={ChevronRight} size={18} color="muted" />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, style]}>{content}</View>;
   return (
-    <Touchable {...touchableProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable {...touchableProps} onPress={() => onPress()} style={[styles.row, style]}>
       {content}
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import { Column, IconTile, Row, Text, type IconGlyph, type Tone } from '@wardroom/design';
+import { type IconGlyph, IconTile, MediaObject, Text, type Tone } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,14 +12,19 @@ interface FactRowProps {
 /** A `ListGroup` row that explains something in a sentence or a paragraph. */
 export function FactRow({ icon, tone, title, text }: FactRowProps): ReactElement {
   return (
-    <Row accessible gap="md" align="flex-start" style={styles.row}>
-      <IconTile icon={icon} tone={tone} size={36} />
-      <Column isFlexible style={styles.text}>
-        <Text variant="heading">{title}</Text>
-        <Text color="muted">{text}</Text>
-      </Column>
-    </Row>
+    <MediaObject
+      accessible
+      gap="md"
+      align="flex-start"
+      style={styles.row}
+      leading={<IconTile icon={icon} tone={tone} size={36} />}
+    >
+      <Text variant="heading">{title}</Text>
+      <Text color="muted" style={styles.text}>
+        {text}
+      </Text>
+    </MediaObject>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: 14 }, text: { gap: 2 } });
+const styles = StyleSheet.create({ row: { paddingVertical: 14 }, text: { paddingTop: 2 } });

@@ -4,6 +4,7 @@ import { EmptyState, SkeletonRows } from '@wardroom/design';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { QueryFallback } from '../../shell/QueryFallback';
@@ -48,10 +49,10 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
   }
   if (matches.length === 0) {
     return (
-      <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
         <ChatsShortcuts />
         <EmptyListContent />
-      </>
+      </ScrollView>
     );
   }
   return (
@@ -86,3 +87,5 @@ function EmptyListContent(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

@@ -14,7 +14,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { formatTimeOrDay } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
@@ -30,6 +30,8 @@ interface ConversationRowProps {
 }
 
 export const ROW_AVATAR_SIZE = 52;
+/** At the default text size. The time moves below a title that would be narrower. */
+const MIN_TITLE_WIDTH = 85;
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
@@ -39,6 +41,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userId = useAccount().id;
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   const { id: conversationId, kind, lastMessage, unreadCount } = conversation;
   const title = getConversationTitle(conversation, userId);
   const time = formatTimeOrDay(getLastActivityMs(conversation), useNow(MINUTE_MS));
@@ -72,8 +75,8 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <ConversationAvatar conversation={conversation} size={ROW_AVATAR_SIZE} />
       <Column isFlexible>
-        <Row gap="sm">
-          <Text variant="heading" numberOfLines={1} style={styles.flexible}>
+        <Row style={styles.titleLine}>
+          <Text variant="heading" numberOfLines={1} style={[styles.title, { flexBasis }]}>
             {title}
           </Text>
           <Text
@@ -93,7 +96,7 @@ export const ConversationRow = memo(function ConversationRow({
               {t('chat.preview.draft')}
             </Text>
           )}
-          <Text color="muted" numberOfLines={1} style={styles.flexible}>
+          <Text color="muted" numberOfLines={1} style={styles.preview}>
             {preview}
           </Text>
           <CountBadge count={unreadCount} />
@@ -111,6 +114,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  flexible: { flex: 1 },
+  titleLine: { flexWrap: 'wrap', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  preview: { flex: 1 },
   previewLine: { paddingTop: 2 },
 });

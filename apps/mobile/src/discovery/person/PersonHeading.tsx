@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { Column, Row, Text } from '@wardroom/design';
+import { MediaObject, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { UserAvatar } from '../../attachments/UserAvatar';
 
@@ -10,14 +10,11 @@ interface PersonHeadingProps {
 
 export function PersonHeading({ profile, subtitle }: PersonHeadingProps): ReactElement {
   return (
-    <Row gap="md">
-      <UserAvatar profile={profile} size={56} />
-      <Column isFlexible>
-        <Text role="heading" variant="title">
-          {profile.displayName}
-        </Text>
-        {Boolean(subtitle) && <Text color="muted">{subtitle}</Text>}
-      </Column>
-    </Row>
+    <MediaObject gap="md" leading={<UserAvatar profile={profile} size={56} />}>
+      <Text role="heading" variant="title">
+        {profile.displayName}
+      </Text>
+      {Boolean(subtitle) && <Text color="muted">{subtitle}</Text>}
+    </MediaObject>
   );
 }

@@ -1,5 +1,5 @@
 import { REQUEST_LIFETIME_MS, type ChatRequest } from '@wardroom/contracts/discovery';
-import { Card, Column, createThemedStyles, radius, Row, spacing, Text } from '@wardroom/design';
+import { Card, createThemedStyles, ListRow, radius, spacing, Text } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { UserAvatar } from '../../attachments/UserAvatar';
@@ -30,16 +30,13 @@ export function RequestCard({
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <Row gap="md">
-        <UserAvatar profile={request.peer} size={48} />
-        <Column isFlexible>
-          <Text variant="heading">{request.peer.displayName}</Text>
-          <Text variant="caption" color="muted">
-            {formatRequestTime(request, nowMs)}
-          </Text>
-        </Column>
-        {trailing}
-      </Row>
+      <ListRow
+        leading={<UserAvatar profile={request.peer} size={48} />}
+        title={request.peer.displayName}
+        subtitle={formatRequestTime(request, nowMs)}
+        trailing={trailing}
+        style={styles.person}
+      />
       {request.note !== null && (
         <View style={styles.note}>
           <Text>{request.note}</Text>
@@ -52,6 +49,7 @@ export function RequestCard({
 
 const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.md, marginBottom: spacing.md },
+  person: { paddingVertical: 0 },
   note: {
     paddingHorizontal: spacing.md,
     paddingVertical: 10,

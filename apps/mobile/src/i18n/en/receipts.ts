@@ -70,7 +70,7 @@ export const receipts = {
     save: 'Save receipt',
     saved: 'Receipt saved',
     offline: 'You’re offline. Saving needs a connection.',
-    invalid: 'Some details need fixing before you can save.',
+    invalid: 'Some details need fixing first.',
     mismatchTitle: 'Items add up to {{amount}}',
     mismatch: 'Total before tax is {{amount}}. You can still save.',
     taxIncluded: 'That’s the total, so the prices seem to include tax. You can still save.',

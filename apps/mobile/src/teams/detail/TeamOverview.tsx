@@ -4,10 +4,9 @@ import { TEAM_MANAGER_ROLES, type TeamDetail } from '@wardroom/contracts/teams';
 import {
   Avatar,
   Button,
-  Column,
   ListGroup,
+  MediaObject,
   radius,
-  Row,
   ScreenFooter,
   Skeleton,
   SkeletonRows,
@@ -85,15 +84,15 @@ export function TeamOverview({ query, onSelectChange }: TeamOverviewProps): Reac
 
 function TeamHeading({ team }: { team: TeamDetail }): ReactElement {
   return (
-    <Row gap="lg">
-      <Avatar id={team.id} name={team.name} shape="square" size={AVATAR_SIZE} />
-      <Column isFlexible>
-        <Text role="heading" variant="title">
-          {team.name}
-        </Text>
-        <Text color="muted">{formatTeamSummary(team)}</Text>
-      </Column>
-    </Row>
+    <MediaObject
+      gap="lg"
+      leading={<Avatar id={team.id} name={team.name} shape="square" size={AVATAR_SIZE} />}
+    >
+      <Text role="heading" variant="title">
+        {team.name}
+      </Text>
+      <Text color="muted">{formatTeamSummary(team)}</Text>
+    </MediaObject>
   );
 }
 

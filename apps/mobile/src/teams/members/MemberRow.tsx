@@ -8,6 +8,7 @@ import {
   radius,
   spacing,
   type Tone,
+  useIsLargeText,
 } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,6 +40,7 @@ export function MemberRow({ member, isFirst, isLast, onPress }: MemberRowProps):
   const { t } = useTranslation();
   const styles = useStyles();
   const isUser = member.id === useAccount().id;
+  const isLargeText = useIsLargeText();
   const name = member.displayName;
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
@@ -47,7 +49,7 @@ export function MemberRow({ member, isFirst, isLast, onPress }: MemberRowProps):
         leading={<UserAvatar profile={member} />}
         title={isUser ? t('members.ownName', { name }) : name}
         subtitle={member.email}
-        subtitleLineCount={1}
+        subtitleLineCount={isLargeText ? 2 : 1}
         trailing={<Chip label={t(`members.roles.${member.role}`)} tone={ROLE_TONES[member.role]} />}
         onPress={isUser ? undefined : onPress}
       />
