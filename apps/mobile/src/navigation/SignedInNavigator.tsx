@@ -1,13 +1,9 @@
-import {
-  getStateFromPath,
-  NavigationContainer,
-  StackActions,
-  useNavigationContainerRef,
-} from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { appModules } from '../modules';
 import type { AppModule, ScreenMap } from '../modules/app-module';
-import { useStore, type Store } from '../state/store';
+import type { Store } from '../state/store';
+import { PendingLinkOpener } from './PendingLinkOpener';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
@@ -19,7 +15,6 @@ interface SignedInNavigatorProps {
 const screens = appModules.reduce<ScreenMap>((all, module) => ({ ...all, ...module.screens }), {
   Tabs: TabNavigator,
 });
-const linkPaths = appModules.reduce((all, module) => ({ ...all, ...module.linkPaths }), {});
 
 function wrapInProvider(children: ReactElement, { Provider }: AppModule): ReactElement {
   return Provider ? <Provider>{children}</Provider> : children;
@@ -29,23 +24,15 @@ export function SignedInNavigator({ pendingLink }: SignedInNavigatorProps): Reac
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  const linkPath = useStore(pendingLink);
-
-  useEffect(() => {
-    if (!isReady || linkPath === null) return;
-    pendingLink.setValue(null);
-    const route = getStateFromPath(linkPath, { screens: linkPaths })?.routes[0];
-    if (!route) return;
-    const currentRoute = navigationRef.getCurrentRoute();
-    const isOpen =
-      currentRoute?.name === route.name &&
-      JSON.stringify(currentRoute.params) === JSON.stringify(route.params);
-    if (!isOpen) navigationRef.dispatch(StackActions.push(route.name, route.params));
-  }, [isReady, linkPath, pendingLink, navigationRef]);
+  const navigator = (
+    <StackNavigator screens={screens}>
+      {isReady && <PendingLinkOpener pendingLink={pendingLink} navigationRef={navigationRef} />}
+    </StackNavigator>
+  );
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
-      {appModules.reduceRight(wrapInProvider, <StackNavigator screens={screens} />)}
+      {appModules.reduceRight(wrapInProvider, navigator)}
     </NavigationContainer>
   );
 }

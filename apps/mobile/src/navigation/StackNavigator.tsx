@@ -1,16 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SheetHost } from '@wardroom/design';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import type { ScreenMap } from '../modules/app-module';
 
 interface StackNavigatorProps {
   /** The first entry is the initial screen. */
   screens: ScreenMap;
+  /** Rendered beside the screens, inside their sheet host. */
+  children?: ReactNode;
 }
 
 const Stack = createNativeStackNavigator();
 
-export function StackNavigator({ screens }: StackNavigatorProps): ReactElement {
+export function StackNavigator({ screens, children }: StackNavigatorProps): ReactElement {
   return (
     <SheetHost>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -19,6 +21,7 @@ export function StackNavigator({ screens }: StackNavigatorProps): ReactElement {
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
+      {children}
     </SheetHost>
   );
 }

@@ -34,7 +34,7 @@ export function Sheet({ isOpen, onClose, label, children }: SheetProps): ReactEl
 
   if (visibleContent === null) return null;
   return (
-    <SheetPortal>
+    <SheetPortal onClose={onClose}>
       <SheetPanel isOpen={isOpen} onClose={onClose} label={label}>
         {visibleContent}
       </SheetPanel>

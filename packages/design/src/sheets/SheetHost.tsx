@@ -2,6 +2,8 @@ import {
   createContext,
   Fragment,
   use,
+  useCallback,
+  useEffect,
   useId,
   useLayoutEffect,
   useState,
@@ -16,9 +18,14 @@ interface ContainerProps {
   children: ReactNode;
 }
 
+interface SheetPortalProps extends ContainerProps {
+  onClose: () => void;
+}
+
 type SheetsById = Record<string, ReactNode>;
 
 const SheetHostContext = createContext<Dispatch<SetStateAction<SheetsById>> | null>(null);
+const CloseHandlersContext = createContext(new Set<() => void>());
 
 /**
  * Draws sheets above the navigator. They are not native modals, because iOS cannot present a picker
@@ -26,20 +33,29 @@ const SheetHostContext = createContext<Dispatch<SetStateAction<SheetsById>> | nu
  */
 export function SheetHost({ children }: ContainerProps): ReactElement {
   const [sheetsById, setSheetsById] = useState<SheetsById>({});
+  const [closeHandlers] = useState(() => new Set<() => void>());
   const sheets = Object.entries(sheetsById);
   return (
     <SheetHostContext value={setSheetsById}>
-      <Column isFlexible collapsable={false} aria-hidden={sheets.length > 0}>
-        {children}
-      </Column>
-      {sheets.map(([id, sheet]) => (
-        <Fragment key={id}>{sheet}</Fragment>
-      ))}
+      <CloseHandlersContext value={closeHandlers}>
+        <Column isFlexible collapsable={false} aria-hidden={sheets.length > 0}>
+          {children}
+        </Column>
+        {sheets.map(([id, sheet]) => (
+          <Fragment key={id}>{sheet}</Fragment>
+        ))}
+      </CloseHandlersContext>
     </SheetHostContext>
   );
 }
 
-export function SheetPortal({ children }: ContainerProps): null {
+/** Returns a function that dismisses every open sheet, as a press on its backdrop does. */
+export function useCloseSheets(): () => void {
+  const closeHandlers = use(CloseHandlersContext);
+  return useCallback(() => closeHandlers.forEach(closeSheet => closeSheet()), [closeHandlers]);
+}
+
+export function SheetPortal({ children, onClose }: SheetPortalProps): null {
   const setSheetsById = use(SheetHostContext);
   if (!setSheetsById) throw new Error('Sheet requires a SheetHost');
   const id = useId();
@@ -51,5 +67,11 @@ export function SheetPortal({ children }: ContainerProps): null {
     () => () => setSheetsById(({ [id]: _removed, ...remaining }) => remaining),
     [setSheetsById, id],
   );
+
+  const closeHandlers = use(CloseHandlersContext);
+  useEffect(() => {
+    closeHandlers.add(onClose);
+    return () => void closeHandlers.delete(onClose);
+  }, [closeHandlers, onClose]);
   return null;
 }

@@ -1,0 +1,38 @@
+import {
+  getStateFromPath,
+  StackActions,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { useCloseSheets } from '@wardroom/design';
+import { useEffect } from 'react';
+import { appModules } from '../modules';
+import { useStore, type Store } from '../state/store';
+
+interface PendingLinkOpenerProps {
+  pendingLink: Store<string | null>;
+  navigationRef: NavigationContainerRef<ReactNavigation.RootParamList>;
+}
+
+const linkPaths = appModules.reduce((all, module) => ({ ...all, ...module.linkPaths }), {});
+
+/** Pushes the screen of each deep link. Render it once the navigator is ready. */
+export function PendingLinkOpener({ pendingLink, navigationRef }: PendingLinkOpenerProps): null {
+  const linkPath = useStore(pendingLink);
+  const closeSheets = useCloseSheets();
+
+  useEffect(() => {
+    if (linkPath === null) return;
+    pendingLink.setValue(null);
+    const route = getStateFromPath(linkPath, { screens: linkPaths })?.routes[0];
+    if (!route) return;
+    // A sheet is drawn above the navigator, so it would cover the linked screen.
+    closeSheets();
+    const currentRoute = navigationRef.getCurrentRoute();
+    const isOpen =
+      currentRoute?.name === route.name &&
+      JSON.stringify(currentRoute.params) === JSON.stringify(route.params);
+    if (!isOpen) navigationRef.dispatch(StackActions.push(route.name, route.params));
+  }, [linkPath, pendingLink, navigationRef, closeSheets]);
+
+  return null;
+}
