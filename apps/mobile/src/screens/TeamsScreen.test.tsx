@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import {
   acceptInviteEndpoint,
   changeTeamRoleEndpoint,
@@ -76,7 +76,22 @@ describe('the Teams tab', () => {
     await pressButton('Create team');
 
     expect(await screen.findByRole('heading', { name: 'Harbour Lab' })).toBeOnTheScreen();
-    expect(createTeam.mock.lastCall[0].body).toEqual({ name: 'Harbour Lab' });
+    expect(createTeam.mock.lastCall[0].body).toMatchObject({ name: 'Harbour Lab' });
+  });
+
+  it('repeats the team id when creation is retried', async () => {
+    const { server } = await renderTeamsTab();
+    const createTeam = server.rejectRequest(createTeamEndpoint, 'internal_error');
+    await pressButton('Create team');
+    fireEvent.changeText(screen.getByLabelText('Team name'), 'Harbour Lab');
+    await pressButton('Create team');
+    await screen.findByRole('alert');
+
+    await pressButton('Create team');
+
+    await waitFor(() => expect(createTeam).toHaveBeenCalledTimes(2));
+    const [firstId, secondId] = createTeam.mock.calls.map(([request]) => request.body.id);
+    expect([firstId, secondId]).toEqual([expect.any(String), firstId]);
   });
 
   it('lists an invite when it arrives', async () => {
@@ -289,6 +304,19 @@ describe('an invite link', () => {
 
     expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
     expect(acceptInvite).not.toHaveBeenCalled();
+  });
+
+  it('closes a sheet that would cover the invite', async () => {
+    const { server, capabilities } = await renderApp();
+    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    await openTab('Settings');
+    await pressButton('Sign out');
+    await screen.findByText('Sign out of Wardroom?');
+
+    openInviteLink(capabilities);
+
+    expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
+    expect(screen.queryByText('Sign out of Wardroom?')).not.toBeOnTheScreen();
   });
 
   it('leads to the team after Join team', async () => {

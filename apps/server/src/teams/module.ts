@@ -32,7 +32,7 @@ function createTeamRoutes(context: ServerContext): Route[] {
   return [
     handleEndpoint(listTeamsEndpoint, ({ caller }) => listTeams(context.database, caller.userId)),
     handleEndpoint(createTeamEndpoint, ({ caller, body }) =>
-      createTeam(context, caller.userId, body.name),
+      createTeam(context, caller.userId, body),
     ),
     handleEndpoint(getTeamEndpoint, ({ caller, params }) =>
       getTeamDetail(context, caller.userId, params.teamId),

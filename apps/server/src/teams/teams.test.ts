@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   createTeamEndpoint,
   deleteTeamEndpoint,
@@ -19,6 +20,24 @@ describe('creating a team', () => {
     expect(await user.request(listTeamsEndpoint)).toEqual([
       { id, name: 'Northlight', role: 'owner', memberCount: 1 },
     ]);
+  });
+
+  it('creates one team when a request with an id is repeated', async () => {
+    const user = await server.createUser();
+    const body = { id: randomUUID(), name: 'Northlight' };
+    await user.request(createTeamEndpoint, { body });
+
+    await user.request(createTeamEndpoint, { body });
+
+    expect(await user.request(listTeamsEndpoint)).toMatchObject([body]);
+  });
+
+  it("answers 404 for the id of another user's team", async () => {
+    const { team, outsider } = await createTeamWithRoles(server);
+
+    const creation = outsider.request(createTeamEndpoint, { body: { id: team.id, name: 'Mine' } });
+
+    await expect(creation).rejects.toMatchObject({ status: 404 });
   });
 
   it('accepts a name of 60 code points', async () => {

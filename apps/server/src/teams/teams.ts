@@ -1,4 +1,11 @@
-import { TEAM_ROLES, type Team, type TeamDetail, type TeamMember } from '@wardroom/contracts/teams';
+import { randomUUID } from 'node:crypto';
+import {
+  TEAM_ROLES,
+  type NewTeam,
+  type Team,
+  type TeamDetail,
+  type TeamMember,
+} from '@wardroom/contracts/teams';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { lockAccount } from '../account/locks';
@@ -7,7 +14,6 @@ import { AppError } from '../app-error';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
-import { getFirstRow } from '../database/rows';
 import { notifyMembershipChanged, notifyTeamUpdated } from './events';
 import { listTeamInvites, revokeTeamInvites } from './invites/pending-invites';
 import { lockTeam, requireTeamRole } from './membership';
@@ -62,18 +68,21 @@ export async function getTeamDetail(
 export function createTeam(
   { database, clock }: ServerContext,
   userId: string,
-  name: string,
+  { id: teamId = randomUUID(), name }: NewTeam,
 ): Promise<Team> {
   return database.transaction(async transaction => {
     await lockAccount(transaction, userId);
     const now = clock.now();
-    const { id: teamId } = await transaction
+    const { rowCount } = await transaction
       .insert(teams)
-      .values({ name, ownerId: userId, createdAt: now })
-      .returning()
-      .then(getFirstRow);
-    await transaction.insert(teamMembers).values({ teamId, userId, role: 'owner', joinedAt: now });
-    await notifyTeamUpdated(transaction, teamId);
+      .values({ id: teamId, name, ownerId: userId, createdAt: now })
+      .onConflictDoNothing();
+    if (rowCount === 1) {
+      await transaction
+        .insert(teamMembers)
+        .values({ teamId, userId, role: 'owner', joinedAt: now });
+      await notifyTeamUpdated(transaction, teamId);
+    }
     return getTeam(transaction, userId, teamId);
   });
 }
