@@ -83,6 +83,17 @@ describe('composer', () => {
     expect(await findButton(/Draft:, half a thought/)).toBeOnTheScreen();
   });
 
+  it('shows no draft in Chats once the peer’s account is deleted', async () => {
+    const { user, conversation } = await openConversation({ messages: [[MAYA, 'hello']] });
+    typeMessage('half a thought');
+    await user.press(getButton('Back'));
+    await findButton(/Draft:, half a thought/);
+
+    act(() => conversation.updateDetails({ sendPermission: 'peer_deleted' }));
+
+    expect(await findButton(/You: hello/)).toBeOnTheScreen();
+  });
+
   it('deletes a file whose pick finishes after the conversation is left', async () => {
     const { user, capabilities } = await openConversation();
     const deleteFile = jest.spyOn(capabilities.files, 'deleteFile');

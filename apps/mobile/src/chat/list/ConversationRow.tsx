@@ -46,7 +46,8 @@ export const ConversationRow = memo(function ConversationRow({
   const title = getConversationTitle(conversation, userId);
   const time = formatTimeOrDay(getLastActivityMs(conversation), useNow(MINUTE_MS));
   const hasUnread = unreadCount > 0;
-  const showsDraft = draft !== undefined && !hasUnread;
+  // Without a composer, the user could neither send nor clear the draft.
+  const showsDraft = draft !== undefined && !hasUnread && conversation.sendPermission === 'allowed';
   const state = showsDraft ? undefined : lastMessage?.state;
 
   function getPreview(): string {
