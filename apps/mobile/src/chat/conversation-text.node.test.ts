@@ -14,7 +14,7 @@ it.each([
   ['the user’s own message', { senderId: MAYA.id, body: 'hello' }, 'You: hello'],
   ['a photo without a caption', { attachment: { kind: 'image' } }, 'Tomás: Photo'],
   ['a document', { attachment: { kind: 'document', name: 'Shots.pdf' } }, 'Tomás: Shots.pdf'],
-  ['right-to-left text in an isolate', { body: 'שלום!' }, 'Tomás: \u2068שלום!\u2069'],
+  ['right-to-left text in an isolate', { body: 'שלום!' }, 'Tomás: \u200E\u2068שלום!\u2069'],
   ['a deleted message', { state: 'deleted' }, 'Tomás: Message deleted'],
   [
     'text with template syntax',

@@ -13,9 +13,12 @@ declare module 'i18next' {
 // Hebrew, Arabic and their neighbours in Unicode, and their presentation forms.
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
-/** Keeps a right-to-left `value` from reordering the sentence that it is inserted into. */
+/**
+ * Keeps a right-to-left `value` from reordering the sentence that it is inserted into. The
+ * left-to-right mark is for renderers that take a sentence's direction from inside an isolate.
+ */
 function isolateRightToLeftText(value: string): string {
-  return RIGHT_TO_LEFT_CHARACTER.test(value) ? `\u2068${value}\u2069` : value;
+  return RIGHT_TO_LEFT_CHARACTER.test(value) ? `\u200E\u2068${value}\u2069` : value;
 }
 
 export const i18n = createInstance();
