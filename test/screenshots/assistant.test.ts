@@ -8,7 +8,7 @@ import {
 import { openMessageMenu, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
-import { captureScreen } from './capture';
+import { captureScreen, captureWithText } from './capture';
 
 const MARKDOWN_REPLY = `## Restart the render service
 1. Sign in to \`render-01\`
@@ -30,11 +30,6 @@ const TABLE_REPLY = ` fails.
 | **render-01** | 16 | Overnight renders and the weekly export |
 | build-02 | 8 | Builds |`;
 
-async function captureWithText(phone, text, state) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, `assistant-${state}`);
-}
-
 function overrideStatus({ page }, fields) {
   return page.route('**/assistant', async route => {
     const response = await route.fetch();
@@ -45,31 +40,31 @@ function overrideStatus({ page }, fields) {
 test('captures the first use', async ({ openPhone }) => {
   const phone = await openPhone(await createUser());
   await openAssistant(phone);
-  await captureWithText(phone, 'How can I help?', 'empty');
+  await captureWithText(phone, 'How can I help?', 'assistant-empty');
   await phone.getButton(/^Explain/).click();
-  await captureWithText(phone, 'Use the AI model?', 'consent');
+  await captureWithText(phone, 'Use the AI model?', 'assistant-consent');
   await phone.getButton('Agree and continue').click();
-  await captureWithText(phone, /^49 messages/, 'stand-in');
+  await captureWithText(phone, /^49 messages/, 'assistant-stand-in');
 
   await sendMessage(phone, 'And in one sentence?');
   await expect(phone.getText(REPLY_START)).toHaveCount(2);
   await phone.getButton('Stop').click();
-  await captureWithText(phone, 'You stopped this reply.', 'stopped');
+  await captureWithText(phone, 'You stopped this reply.', 'assistant-stopped');
 });
 
 test('captures a history', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
-  await captureWithText(phone, /^Maintenance on Friday/, 'card');
+  await captureWithText(phone, /^Maintenance on Friday/, 'assistant-card');
   await openAssistant(phone);
-  await captureWithText(phone, 'What does a vCPU mean?', 'history');
+  await captureWithText(phone, 'What does a vCPU mean?', 'assistant-history');
   await openMessageMenu(phone, 'Maintenance on Friday');
-  await captureWithText(phone, 'Copy', 'menu');
+  await captureWithText(phone, 'Copy', 'assistant-menu');
   await phone.page.mouse.click(10, 60);
   await phone.getButton('Clear history').click();
-  await captureWithText(phone, 'Clear the assistant’s history?', 'clear-history');
+  await captureWithText(phone, 'Clear the assistant’s history?', 'assistant-clear-history');
   await phone.getButton('Cancel').click();
   await phone.setAirplaneMode(true);
-  await captureWithText(phone, /^Offline/, 'offline');
+  await captureWithText(phone, /^Offline/, 'assistant-offline');
 });
 
 test('captures a reply in progress and its failures', async ({ openPhone }) => {
@@ -80,29 +75,33 @@ test('captures a reply in progress and its failures', async ({ openPhone }) => {
   await captureScreen(phone, 'assistant-waiting');
 
   await sendReplyEvent({ type: 'ai.done', outcome: 'failed' });
-  await captureWithText(phone, 'The assistant couldn’t answer.', 'failed');
+  await captureWithText(phone, 'The assistant couldn’t answer.', 'assistant-failed');
 
   await phone.getButton('Retry').click();
   await phone.app.getByLabel(/^Sent at/).waitFor();
   await sendReplyEvent({ type: 'ai.delta', text: MARKDOWN_REPLY });
-  await captureWithText(phone, 'the runbook', 'streaming');
+  await captureWithText(phone, 'the runbook', 'assistant-streaming');
   await sendReplyEvent({ type: 'ai.delta', text: TABLE_REPLY });
-  await captureWithText(phone, 'build-02', 'table');
+  await captureWithText(phone, 'build-02', 'assistant-table');
 });
 
 test('captures the daily limit and a server without a model', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await overrideStatus(phone, { remainingCount: 0 });
   await openAssistant(phone);
-  await captureWithText(phone, 'Daily limit reached', 'limit');
+  await captureWithText(phone, 'Daily limit reached', 'assistant-limit');
 
   await phone.getButton('Back').click();
   await overrideStatus(phone, { isAvailable: false });
   await openAssistant(phone);
-  await captureWithText(phone, 'The assistant is unavailable', 'unavailable-with-history');
+  await captureWithText(
+    phone,
+    'The assistant is unavailable',
+    'assistant-unavailable-with-history',
+  );
 
   const newPhone = await openPhone(await createUser());
   await overrideStatus(newPhone, { isAvailable: false });
   await openAssistant(newPhone);
-  await captureWithText(newPhone, 'The assistant is unavailable', 'unavailable');
+  await captureWithText(newPhone, 'The assistant is unavailable', 'assistant-unavailable');
 });

@@ -16,37 +16,32 @@ import {
 } from '../e2e/support/media-files';
 import { createUser } from '../e2e/support/stack';
 import { MP4_BYTES } from '../factories/attachment-files';
-import { captureScreen } from './capture';
+import { captureScreen, captureWithText } from './capture';
 
 const ORIGINAL_URL = /\/content\/original/;
 const DOWNLOAD_URL = /\/content\/(original|thumbnail)/;
-
-async function captureWithText(phone, text, state) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, `attachments-${state}`);
-}
 
 test('captures the picker', async ({ openPhone }) => {
   const { user, link } = await createDirectChat();
   const phone = await openPhone(user, { link });
   await phone.panel.getByLabel('Deny camera access').check();
   await phone.getButton('Attach').click();
-  await captureWithText(phone, 'Take a photo', 'picker');
+  await captureWithText(phone, 'Take a photo', 'attachments-picker');
 
   await phone.getButton('Take a photo').click();
-  await captureWithText(phone, 'Camera access is off', 'camera-denied');
+  await captureWithText(phone, 'Camera access is off', 'attachments-camera-denied');
 
   const corruptPhoto = { ...createDocument('IMG_2041.jpg'), mimeType: 'image/jpeg' };
   await pickFile(phone, 'Choose from library', corruptPhoto);
-  await captureWithText(phone, 'Can’t open this file', 'unreadable');
+  await captureWithText(phone, 'Can’t open this file', 'attachments-unreadable');
   await phone.getButton('Cancel').click();
 
   await attachFile(phone, 'Choose a file', await createLargeFile('Raw footage.zip', 150_000_000));
-  await captureWithText(phone, 'This file is too large', 'too-large');
+  await captureWithText(phone, 'This file is too large', 'attachments-too-large');
   await phone.getButton('Cancel').click();
 
   await attachFile(phone, 'Photo library', await createPhoto());
-  await captureWithText(phone, 'Photo', 'draft');
+  await captureWithText(phone, 'Photo', 'attachments-draft');
 });
 
 test('captures uploads', async ({ openPhone }) => {
@@ -54,25 +49,27 @@ test('captures uploads', async ({ openPhone }) => {
   const phone = await openPhone(user, { link });
   await phone.page.route(UPLOAD_URL, route => route.abort(), { times: 1 });
   await sendFile(phone, 'Choose a file', createDocument());
-  await captureWithText(phone, 'Failed', 'upload-failed');
+  await captureWithText(phone, 'Failed', 'attachments-upload-failed');
 
   await throttleUploads(phone, 20_000);
   await sendFile(phone, 'Photo library', await createPhoto());
-  await captureWithText(phone, /KB of/, 'upload-photo');
+  await captureWithText(phone, /KB of/, 'attachments-upload-photo');
 
   await phone.getButton('Cancel upload').click();
   await phone.getButton('Retry').click();
-  await captureWithText(phone, /KB of 2\.4 MB/, 'upload-document');
+  await captureWithText(phone, /KB of 2\.4 MB/, 'attachments-upload-document');
 
   await phone.setAirplaneMode(true);
   await sendFile(phone, 'Photo library', await createPhoto({ width: 1600, height: 1200 }));
-  await captureWithText(phone, 'Pending', 'upload-offline');
+  await captureWithText(phone, 'Pending', 'attachments-upload-offline');
 });
 
 test('captures sent and received files', async ({ openPhone }) => {
   const { user, peer } = await createDirectChat();
   const { link } = await createGroupChat(user, [peer], 'Launch crew');
-  const [phone, peerPhone] = await Promise.all([user, peer].map(each => openPhone(each, { link })));
+  const [phone, peerPhone] = await Promise.all(
+    [user, peer].map(member => openPhone(member, { link })),
+  );
   await getComposer(peerPhone).fill('Final frame is out');
   await sendFile(peerPhone, 'Photo library', await createPhoto({ width: 2048, height: 1280 }));
   await phone.getButton('Open photo').waitFor();
@@ -96,7 +93,7 @@ test('captures sent and received files', async ({ openPhone }) => {
   await phone.getText('Shot list.pdf').waitFor();
   const longName = 'Render budget for the second quarter, with revisions.xlsx';
   await sendFile(phone, 'Choose a file', createDocument(longName, 86_000));
-  await captureWithText(phone, /^86 KB/, 'video-and-documents');
+  await captureWithText(phone, /^86 KB/, 'attachments-video-and-documents');
 
   await phone.getButton('Play video').click();
   await expect(phone.getButton('Share')).toBeEnabled();
@@ -115,30 +112,32 @@ test('captures videos that cannot be played or are slow to compress', async ({ o
   await captureScreen(phone, 'attachments-video-without-poster');
 
   await phone.getButton('Play video').click();
-  await captureWithText(phone, 'Can’t play this video', 'viewer-unplayable');
+  await captureWithText(phone, 'Can’t play this video', 'attachments-viewer-unplayable');
   await phone.getButton('Close').click();
 
   const video = await createVideo(phone);
   // The preview's compressor draws the poster with this function.
   await phone.page.evaluate('void (createImageBitmap = () => new Promise(() => {}))');
   await attachFile(phone, 'Photo library', video);
-  await captureWithText(phone, 'Getting it ready…', 'compressing');
+  await captureWithText(phone, 'Getting it ready…', 'attachments-compressing');
 });
 
 test('captures downloads that are slow or fail', async ({ openPhone }) => {
   const { user, peer, link } = await createDirectChat();
-  const [phone, peerPhone] = await Promise.all([user, peer].map(each => openPhone(each, { link })));
+  const [phone, peerPhone] = await Promise.all(
+    [user, peer].map(member => openPhone(member, { link })),
+  );
   await phone.page.route(DOWNLOAD_URL, route => route.abort());
   await sendFile(peerPhone, 'Photo library', await createPhoto({ width: 1600, height: 1200 }));
-  await captureWithText(phone, 'Preview didn’t load', 'thumbnail-failed');
+  await captureWithText(phone, 'Preview didn’t load', 'attachments-thumbnail-failed');
 
   await phone.page.unroute(DOWNLOAD_URL);
   await phone.page.route(ORIGINAL_URL, route => route.abort());
   await phone.getButton('Open photo').click();
-  await captureWithText(phone, 'That didn’t load', 'viewer-failed');
+  await captureWithText(phone, 'That didn’t load', 'attachments-viewer-failed');
 
   await phone.setAirplaneMode(true);
-  await captureWithText(phone, 'You’re offline', 'viewer-offline');
+  await captureWithText(phone, 'You’re offline', 'attachments-viewer-offline');
 
   const heldRoute = new Promise(resolve => phone.page.route(ORIGINAL_URL, resolve));
   await phone.setAirplaneMode(false);
@@ -146,7 +145,7 @@ test('captures downloads that are slow or fail', async ({ openPhone }) => {
   await captureScreen(phone, 'attachments-viewer-loading');
 
   await (await heldRoute).fulfill({ status: 404 });
-  await captureWithText(phone, 'No longer available', 'viewer-missing');
+  await captureWithText(phone, 'No longer available', 'attachments-viewer-missing');
 });
 
 test('captures the avatar picker', async ({ openPhone }) => {
@@ -157,9 +156,9 @@ test('captures the avatar picker', async ({ openPhone }) => {
   const removeThrottle = await throttleUploads(phone, 1000);
   await phone.getButton('Add a photo').click();
   await pickFile(phone, 'Photo library', await createPhoto({ width: 600, height: 600 }));
-  await captureWithText(phone, 'Uploading', 'avatar-uploading');
+  await captureWithText(phone, 'Uploading', 'attachments-avatar-uploading');
 
   await removeThrottle();
   await phone.getButton('Change photo').click();
-  await captureWithText(phone, 'Remove photo', 'avatar-picker');
+  await captureWithText(phone, 'Remove photo', 'attachments-avatar-picker');
 });

@@ -1,3 +1,5 @@
+import { expect } from '../e2e/support/fixtures';
+
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const ANIMATION_DURATION_MS = 350;
@@ -21,4 +23,10 @@ export async function captureScreen({ page }, name, { scrollTarget } = {}) {
     await scrollTarget?.evaluate(element => element.scrollIntoView({ container: 'nearest' }));
     await page.screenshot({ path: `screenshots/${directory}/${name}.png` });
   }
+}
+
+/** Captures the screen once `text` is visible. */
+export async function captureWithText(phone, text, name) {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, name);
 }

@@ -15,12 +15,7 @@ import {
 } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
-import { captureScreen } from './capture';
-
-async function captureWhenVisible(phone, text, name) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
+import { captureScreen, captureWithText } from './capture';
 
 async function captureLastMessage(phone, text, name) {
   await captureScreen(phone, name, { scrollTarget: phone.getText(text) });
@@ -28,9 +23,9 @@ async function captureLastMessage(phone, text, name) {
 
 test('captures Chats', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
-  await captureWhenVisible(phone, 'Launch crew', 'chat-list');
+  await captureWithText(phone, 'Launch crew', 'chat-list');
   await phone.setAirplaneMode(true);
-  await captureWhenVisible(phone, 'You’re offline', 'chat-list-offline');
+  await captureWithText(phone, 'You’re offline', 'chat-list-offline');
 
   // The phone stays offline, so that the seed gets neither the message nor the read marker.
   await phone.getText('Launch crew').click();
@@ -40,13 +35,13 @@ test('captures Chats', async ({ openPhone }) => {
   await phone.getText('Family').click();
   await getComposer(phone).fill('I can bring the candles');
   await phone.getButton('Back').click();
-  await captureWhenVisible(phone, 'Draft:', 'chat-list-draft');
+  await captureWithText(phone, 'Draft:', 'chat-list-draft');
 
   await phone.getButton('Search chats').click();
   await phone.app.getByPlaceholder('Search chats').fill('na');
-  await captureWhenVisible(phone, 'Hana Kim', 'chat-list-search');
+  await captureWithText(phone, 'Hana Kim', 'chat-list-search');
   await phone.app.getByPlaceholder('Search chats').fill('Zelda');
-  await captureWhenVisible(phone, 'No chats found', 'chat-list-no-match');
+  await captureWithText(phone, 'No chats found', 'chat-list-no-match');
 });
 
 test('captures a seeded conversation', async ({ openPhone }) => {
@@ -79,7 +74,7 @@ test('captures the top of a long conversation', async ({ openPhone }) => {
 test('captures Chats without conversations', async ({ openPhone }) => {
   const user = await createUser();
   const phone = await openPhone(user);
-  await captureWhenVisible(phone, 'No conversations yet', 'chat-list-empty');
+  await captureWithText(phone, 'No conversations yet', 'chat-list-empty');
 
   await phone.page.route('**/server/conversations', () => undefined);
   await phone.page.goto(`${phone.page.url()}?login=${user.email}`);
@@ -88,13 +83,13 @@ test('captures Chats without conversations', async ({ openPhone }) => {
 
   await phone.page.route('**/server/conversations', route => route.abort());
   await phone.page.reload();
-  await captureWhenVisible(phone, 'That didn’t load', 'chat-list-error');
+  await captureWithText(phone, 'That didn’t load', 'chat-list-error');
 });
 
 test('captures a direct conversation', async ({ openPhone }) => {
   const { user, peer, conversationId, link } = await createDirectChat();
   const phone = await openPhone(user, { link });
-  await captureWhenVisible(phone, 'Say hello to Kai Moreno.', 'chat-conversation-empty');
+  await captureWithText(phone, 'Say hello to Kai Moreno.', 'chat-conversation-empty');
 
   await postMessages(peer, conversationId, [
     'Morning!',
@@ -108,23 +103,23 @@ test('captures a direct conversation', async ({ openPhone }) => {
   ])
     await sendMessage(phone, text);
   await openMessageMenu(phone, 'Wrong chat');
-  await captureWhenVisible(phone, 'Copy', 'chat-message-menu');
+  await captureWithText(phone, 'Copy', 'chat-message-menu');
   await phone.getButton('Delete for everyone').click();
-  await captureWhenVisible(phone, 'Delete this message for everyone?', 'chat-message-delete');
+  await captureWithText(phone, 'Delete this message for everyone?', 'chat-message-delete');
   await confirmDeletion(phone, 'Delete for everyone');
-  await captureWhenVisible(phone, 'Message deleted', 'chat-conversation');
+  await captureWithText(phone, 'Message deleted', 'chat-conversation');
 
   await getComposer(phone).fill(
     'A long note about the edit. '.repeat(200).slice(0, MESSAGE_MAX_LENGTH - 40),
   );
-  await captureWhenVisible(phone, /\/ 4,000/, 'chat-composer-counter');
+  await captureWithText(phone, /\/ 4,000/, 'chat-composer-counter');
 
   await getComposer(phone).fill('Lunch with the client');
   await phone.getButton('Attach').click();
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.getButton('Photo library').click();
   await (await fileChooser).setFiles('dev/samples/receipt-bistro-eur.jpg');
-  await captureWhenVisible(phone, 'Photo', 'chat-composer-attachment');
+  await captureWithText(phone, 'Photo', 'chat-composer-attachment');
 
   await phone.page.route('**/server/attachments', route => route.abort());
   await phone.getButton('Send').click();
@@ -145,14 +140,14 @@ test('captures a group conversation', async ({ openPhone }) => {
   );
   const phone = await openPhone(user);
   await phone.app.getByRole('button', { name: /24 unread/ }).click();
-  await captureWhenVisible(phone, '24 unread messages', 'chat-conversation-unread');
+  await captureWithText(phone, '24 unread messages', 'chat-conversation-unread');
 
   await user.request(blockUserEndpoint, { params: { userId: peer.id } });
   await sendMessage(phone, 'Thanks, everyone');
-  await captureWhenVisible(phone, 'Show', 'chat-conversation-collapsed');
+  await captureWithText(phone, 'Show', 'chat-conversation-collapsed');
 
   await peer.request(removeGroupMemberEndpoint, { params: { conversationId, userId: user.id } });
-  await captureWhenVisible(phone, 'This chat isn’t available', 'chat-conversation-unavailable');
+  await captureWithText(phone, 'This chat isn’t available', 'chat-conversation-unavailable');
 });
 
 test('captures the notices that replace the composer', async ({ openPhone }) => {
@@ -163,14 +158,14 @@ test('captures the notices that replace the composer', async ({ openPhone }) => 
   await expect(getComposer(phone)).toBeVisible();
 
   await peer.request(leaveTeamEndpoint, { params: { teamId: team.id } });
-  await captureWhenVisible(phone, 'Send request', 'chat-conversation-request-required');
+  await captureWithText(phone, 'Send request', 'chat-conversation-request-required');
   await phone.getButton('Send request').click();
   await phone.sheet.getByRole('button', { name: 'Send request' }).click();
-  await captureWhenVisible(phone, /^Request pending/, 'chat-conversation-request-pending');
+  await captureWithText(phone, /^Request pending/, 'chat-conversation-request-pending');
   await user.request(blockUserEndpoint, { params: { userId: peer.id } });
-  await captureWhenVisible(phone, 'Unblock', 'chat-conversation-blocked');
+  await captureWithText(phone, 'Unblock', 'chat-conversation-blocked');
   await peer.request(deleteAccountEndpoint);
-  await captureWhenVisible(phone, 'Deleted account', 'chat-conversation-deleted-account');
+  await captureWithText(phone, 'Deleted account', 'chat-conversation-deleted-account');
 });
 
 test('captures a conversation that is not stored yet', async ({ openPhone }) => {
@@ -185,17 +180,17 @@ test('captures a conversation that is not stored yet', async ({ openPhone }) => 
 
   await phone.page.route(/server\/conversations/, route => route.abort());
   await phone.page.goto(url);
-  await captureWhenVisible(phone, 'That didn’t load', 'chat-conversation-error');
+  await captureWithText(phone, 'That didn’t load', 'chat-conversation-error');
 });
 
 test('captures Notification settings', async ({ openPhone }) => {
   const phone = await openPhone(await createUser());
   await phone.openTab('Settings');
   await phone.getText('Notifications').click();
-  await captureWhenVisible(phone, 'Show message text', 'chat-notifications');
+  await captureWithText(phone, 'Show message text', 'chat-notifications');
 
   await phone.getButton('Back').click();
   await phone.panel.getByLabel('Deny notifications').check();
   await phone.getText('Notifications').click();
-  await captureWhenVisible(phone, 'Open phone settings', 'chat-notifications-denied');
+  await captureWithText(phone, 'Open phone settings', 'chat-notifications-denied');
 });

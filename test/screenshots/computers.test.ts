@@ -13,56 +13,51 @@ import {
   scrubChart,
   submitLinkForm,
 } from '../e2e/support/computers';
-import { expect, test } from '../e2e/support/fixtures';
+import { test } from '../e2e/support/fixtures';
 import { createUser, getStackUrls } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
-import { captureScreen } from './capture';
+import { captureWithText } from './capture';
 
 const LIST_URL = '**/teams/*/computers';
-
-async function captureWithText(phone, text, state) {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, `computers-${state}`);
-}
 
 test('captures the list', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await phone.openTab('Computers');
-  await captureWithText(phone, 'render-01', 'list');
+  await captureWithText(phone, 'render-01', 'computers-list');
 
   await getComputerCard(phone, 'build-linux').click({ delay: 800 });
-  await captureWithText(phone, 'View details', 'list-menu');
+  await captureWithText(phone, 'View details', 'computers-list-menu');
   await phone.page.mouse.click(10, 60);
 
   await phone.getButton(/^Switch team/).click();
-  await captureWithText(phone, 'Switch team', 'list-switch-team');
+  await captureWithText(phone, 'Switch team', 'computers-list-switch-team');
   await phone.page.mouse.click(10, 60);
 
   await phone.getButton('Search computers').click();
   await phone.app.getByPlaceholder('Search computers').fill('mail');
-  await captureWithText(phone, 'No matches', 'list-no-matches');
+  await captureWithText(phone, 'No matches', 'computers-list-no-matches');
   await phone.getButton('Cancel').click();
 
   await phone.setAirplaneMode(true);
-  await captureWithText(phone, 'You’re offline', 'list-offline');
+  await captureWithText(phone, 'You’re offline', 'computers-list-offline');
   await getComputerCard(phone, 'build-linux').click();
-  await captureWithText(phone, 'CPU, last hour', 'detail-offline');
+  await captureWithText(phone, 'CPU, last hour', 'computers-detail-offline');
 });
 
 test('captures the detail', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await openComputer(phone, 'render-01');
   await scrubChart(phone);
-  await captureWithText(phone, /% at /, 'detail');
+  await captureWithText(phone, /% at /, 'computers-detail');
   await phone.page.mouse.up();
 
   await phone.getButton('Stop').click();
-  await captureWithText(phone, 'Stop render-01?', 'detail-confirmation');
+  await captureWithText(phone, 'Stop render-01?', 'computers-detail-confirmation');
   await phone.getButton('Cancel').click();
   await phone.getButton('Back').click();
 
   await openComputer(phone, 'qa-windows');
-  await captureWithText(phone, 'Check again', 'detail-timed-out');
+  await captureWithText(phone, 'Check again', 'computers-detail-timed-out');
 });
 
 test('captures a transition', async ({ openPhone }) => {
@@ -70,14 +65,14 @@ test('captures a transition', async ({ openPhone }) => {
   const phone = await openPhone(owner);
   await openComputer(phone, 'qa-windows');
   await confirmAction(phone, 'Start');
-  await captureWithText(phone, 'Waiting for your provider.', 'detail-starting');
+  await captureWithText(phone, 'Waiting for your provider.', 'computers-detail-starting');
   await phone.getButton('Back').click();
-  await captureWithText(phone, /^You started it/, 'list-starting');
+  await captureWithText(phone, /^You started it/, 'computers-list-starting');
 
   await openComputer(phone, 'design-priya');
-  await captureWithText(phone, /^Peak/, 'detail-stopped');
+  await captureWithText(phone, /^Peak/, 'computers-detail-stopped');
   await owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id } });
-  await captureWithText(phone, 'Computer not found', 'detail-removed');
+  await captureWithText(phone, 'Computer not found', 'computers-detail-removed');
 });
 
 test('captures actions that cannot complete', async ({ openPhone }) => {
@@ -89,7 +84,11 @@ test('captures actions that cannot complete', async ({ openPhone }) => {
   const { computers } = await admin.request(listComputersEndpoint, { params: { teamId: team.id } });
   const computerId = computers.find(({ name }) => name === 'review-server').id;
   await admin.request(runComputerActionEndpoint, { params: { computerId, action: 'stop' } });
-  await captureWithText(phone, /^Its state has just changed/, 'detail-confirmation-disabled');
+  await captureWithText(
+    phone,
+    /^Its state has just changed/,
+    'computers-detail-confirmation-disabled',
+  );
   await phone.getButton('Cancel').click();
   await phone.getButton('Back').click();
 
@@ -103,9 +102,9 @@ test('captures actions that cannot complete', async ({ openPhone }) => {
     await route.continue();
   });
   await confirmAction(phone, 'Stop');
-  await captureWithText(phone, 'You tried to stop it', 'detail-refused');
+  await captureWithText(phone, 'You tried to stop it', 'computers-detail-refused');
   await phone.getButton('Back').click();
-  await captureWithText(phone, 'Another operation is in progress.', 'list-refused');
+  await captureWithText(phone, 'Another operation is in progress.', 'computers-list-refused');
 });
 
 test('captures a failing provider, seen by a member', async ({ openPhone }) => {
@@ -114,24 +113,24 @@ test('captures a failing provider, seen by a member', async ({ openPhone }) => {
   });
   const phone = await openPhone(member);
   await phone.openTab('Computers');
-  await captureWithText(phone, 'render-01', 'list-member');
+  await captureWithText(phone, 'render-01', 'computers-list-member');
   await setOutage(true);
-  await captureWithText(phone, 'Can’t reach your provider', 'list-failing');
+  await captureWithText(phone, 'Can’t reach your provider', 'computers-list-failing');
   await openComputer(phone, 'build-linux');
-  await captureWithText(phone, 'Activity', 'detail-failing');
+  await captureWithText(phone, 'Activity', 'computers-detail-failing');
 });
 
 test('captures the link form', async ({ openPhone }) => {
   const owner = await createUser();
   const phone = await openPhone(owner);
   await phone.openTab('Computers');
-  await captureWithText(phone, 'Computers belong to a team', 'list-no-team');
+  await captureWithText(phone, 'Computers belong to a team', 'computers-list-no-team');
   await createTeam({ owner, name: 'Northlight Studio' });
-  await captureWithText(phone, 'No provider linked', 'list-no-link');
+  await captureWithText(phone, 'No provider linked', 'computers-list-no-link');
 
   await phone.getButton('Link provider account').click();
   await submitLinkForm(phone, 'expired-token');
-  await captureWithText(phone, /didn’t accept this token/, 'link-error');
+  await captureWithText(phone, /didn’t accept this token/, 'computers-link-error');
 
   const fingerprint = Array(4).fill('3F:A2:9C:07:E4:5B:D1:88').join(':');
   const error = { code: 'provider_certificate_untrusted', message: '', details: { fingerprint } };
@@ -141,14 +140,14 @@ test('captures the link form', async ({ openPhone }) => {
     { times: 1 },
   );
   await submitLinkForm(phone, createProviderToken('dev-empty'));
-  await captureWithText(phone, 'Trust this certificate?', 'link-certificate');
+  await captureWithText(phone, 'Trust this certificate?', 'computers-link-certificate');
   await phone.getButton('Trust certificate').click();
-  await captureWithText(phone, 'No computers yet', 'list-empty');
+  await captureWithText(phone, 'No computers yet', 'computers-list-empty');
 
   await phone.getButton('Provider account').click();
-  await captureWithText(phone, 'Remove link', 'link-replace');
+  await captureWithText(phone, 'Remove link', 'computers-link-replace');
   await phone.getButton('Remove link').click();
-  await captureWithText(phone, /^Remove the link/, 'link-remove');
+  await captureWithText(phone, /^Remove the link/, 'computers-link-remove');
 });
 
 test('captures the list before it has data', async ({ openPhone }) => {
@@ -158,13 +157,13 @@ test('captures the list before it has data', async ({ openPhone }) => {
   const pendingRoutes = [];
   await phone.page.route(LIST_URL, route => pendingRoutes.push(route));
   await phone.openTab('Computers');
-  await captureWithText(phone, 'Northlight Studio', 'list-loading');
+  await captureWithText(phone, 'Northlight Studio', 'computers-list-loading');
 
   await phone.page.route(LIST_URL, route => route.abort());
   await Promise.all(pendingRoutes.map(route => route.abort()));
-  await captureWithText(phone, 'That didn’t load', 'list-error');
+  await captureWithText(phone, 'That didn’t load', 'computers-list-error');
 
   await phone.page.unroute(LIST_URL);
   await phone.getButton('Retry').click();
-  await captureWithText(phone, 'No provider linked', 'list-no-link-member');
+  await captureWithText(phone, 'No provider linked', 'computers-list-no-link-member');
 });
