@@ -2,7 +2,6 @@ import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
 import { countCharacters } from '@wardroom/contracts/common';
 import { Column, createThemedStyles, IconButton, Input, Row, spacing } from '@wardroom/design';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Square from 'lucide-react-native/icons/square';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -15,6 +14,7 @@ import { EMPTY_DRAFT, isEmptyDraft, type Draft } from '../draft';
 import { AttachButton } from './AttachButton';
 import { CharacterCounter } from './CharacterCounter';
 import { DraftAttachment } from './DraftAttachment';
+import { StopButton } from './StopButton';
 import { useDraft } from './use-draft';
 
 interface ComposerProps {
@@ -87,12 +87,7 @@ export function Composer({
             style={styles.input}
           />
           {onStop ? (
-            <IconButton
-              icon={Square}
-              variant="primary"
-              label={t('chat.composer.stop')}
-              onPress={onStop}
-            />
+            <StopButton onPress={onStop} />
           ) : (
             <IconButton
               icon={ArrowUp}

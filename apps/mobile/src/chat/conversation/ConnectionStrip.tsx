@@ -1,10 +1,11 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/hooks';
 import { useServices } from '../../services/context';
+import { useHasElapsed } from '../../shell/use-has-elapsed';
 import { useStore } from '../../state/store';
 import { StatusStrip } from './StatusStrip';
 
@@ -22,11 +23,7 @@ export const ConnectionStrip = memo(function ConnectionStrip(): ReactElement | n
 
 function ConnectingStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), CONNECTING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasElapsed(CONNECTING_DELAY_MS);
   if (!isVisible) return null;
   return <StatusStrip icon={RefreshCw} tone="muted" text={t('chat.conversation.connecting')} />;
 }
