@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { TaskList } from 'graphile-worker';
 import type { Executor } from './database/connection';
 import type { Route } from './http/route';
 import type { EventHandler } from './realtime/event-handler';
@@ -28,6 +29,8 @@ export interface DomainModule {
   eventHandlers?: EventHandler[];
   subscriptions?: Subscription[];
   userData?: UserDataHandler;
+  /** Job handlers for the runner that the domains share. */
+  tasks?: TaskList;
   startWorker?(): Promise<BackgroundWorker>;
   /** Runs hourly. */
   deleteExpiredData?(): Promise<void>;

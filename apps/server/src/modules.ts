@@ -7,7 +7,7 @@ import { createComputersModule } from './computers/module';
 import type { ServerContext } from './context';
 import { createDiscoveryModule } from './discovery/module';
 import type { DomainModule } from './domain-module';
-import { createRetentionModule } from './jobs/retention';
+import { createJobsModule } from './jobs/module';
 import { createReceiptsModule } from './receipts/module';
 import { createTeamsModule } from './teams/module';
 
@@ -25,5 +25,5 @@ export function createModules(context: ServerContext): DomainModule[] {
   ];
   const userDataHandlers = domainModules.flatMap(module => module.userData ?? []);
   const modules = [...domainModules, createAccountModule(context, userDataHandlers)];
-  return [...modules, createRetentionModule(context, modules)];
+  return [...modules, createJobsModule(context, modules)];
 }

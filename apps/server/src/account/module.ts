@@ -7,7 +7,7 @@ import {
 import type { ServerContext } from '../context';
 import type { DomainModule, UserDataHandler } from '../domain-module';
 import { handleEndpoint, handleRawEndpoint } from '../http/route';
-import { handleJob, startJobRunner } from '../jobs/jobs';
+import { handleJob } from '../jobs/jobs';
 import { exportAccountData } from './data-export';
 import { deleteAccount, enqueueUnfinishedPurges, purgeAccount, purgeAccountJob } from './deletion';
 import { getAccount } from './profile';
@@ -32,13 +32,9 @@ export function createAccountModule(
         deleteAccount(context, userDataHandlers, caller.userId),
       ),
     ],
-    startWorker: () =>
-      startJobRunner(context, {
-        taskList: handleJob(purgeAccountJob, ({ userId }) =>
-          purgeAccount(context, userDataHandlers, userId),
-        ),
-        concurrency: 1,
-      }),
+    tasks: handleJob(purgeAccountJob, ({ userId }) =>
+      purgeAccount(context, userDataHandlers, userId),
+    ),
     deleteExpiredData: () => enqueueUnfinishedPurges(context),
   };
 }

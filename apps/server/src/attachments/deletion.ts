@@ -1,12 +1,12 @@
 import { UNATTACHED_UPLOAD_LIFETIME_MS } from '@wardroom/contracts/attachments';
 import { idSchema } from '@wardroom/contracts/common';
 import { isNull, lte, sql, type SQL } from 'drizzle-orm';
+import type { TaskList } from 'graphile-worker';
 import { z } from 'zod';
 import { addMilliseconds } from '../clock';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
-import type { BackgroundWorker } from '../domain-module';
-import { enqueueJob, handleJob, startJobRunner } from '../jobs/jobs';
+import { enqueueJob, handleJob } from '../jobs/jobs';
 import { deleteAttachmentFiles } from './encrypted-files';
 import { attachments } from './tables';
 import { deleteStaleImageSpools } from './uploads/images';
@@ -38,11 +38,8 @@ export async function deleteAbandonedUploads(context: ServerContext): Promise<vo
   await deleteStaleImageSpools();
 }
 
-export function startFileDeletionWorker(context: ServerContext): Promise<BackgroundWorker> {
-  return startJobRunner(context, {
-    taskList: handleJob(deleteFilesJob, ({ attachmentIds }) =>
-      deleteAttachmentFiles(context, attachmentIds),
-    ),
-    concurrency: 1,
-  });
+export function createFileDeletionTasks(context: ServerContext): TaskList {
+  return handleJob(deleteFilesJob, ({ attachmentIds }) =>
+    deleteAttachmentFiles(context, attachmentIds),
+  );
 }

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
-import { deleteAbandonedUploads, startFileDeletionWorker } from './deletion';
+import { deleteAbandonedUploads, createFileDeletionTasks } from './deletion';
 import { createAttachmentRoutes } from './routes';
 import { createAttachmentsUserDataHandler } from './user-data';
 
@@ -8,7 +8,7 @@ export function createAttachmentsModule(context: ServerContext): DomainModule {
   return {
     routes: createAttachmentRoutes(context),
     userData: createAttachmentsUserDataHandler(context),
-    startWorker: () => startFileDeletionWorker(context),
+    tasks: createFileDeletionTasks(context),
     deleteExpiredData: () => deleteAbandonedUploads(context),
   };
 }

@@ -16,7 +16,7 @@ import { handleEndpoint } from '../http/route';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 import { listContacts } from './contacts';
 import { discoverProfiles } from './discover';
-import { reportUser, startReportWorker } from './reports';
+import { reportUser, createReportTasks } from './reports';
 import { acceptChatRequest, declineChatRequest } from './requests/answer-request';
 import { deleteExpiredRequests } from './requests/expiry';
 import { listChatRequests } from './requests/list-requests';
@@ -57,7 +57,7 @@ export function createDiscoveryModule(context: ServerContext): DomainModule {
       ),
     ],
     userData: createDiscoveryUserDataHandler(context),
-    startWorker: () => startReportWorker(context),
+    tasks: createReportTasks(context),
     deleteExpiredData: () => deleteExpiredRequests(database, clock.now()),
   };
 }

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, idSchema } from '@wardroom/contracts/common';
 import { REPORTS_PER_DAY, type NewReport } from '@wardroom/contracts/discovery';
 import { eq } from 'drizzle-orm';
+import type { TaskList } from 'graphile-worker';
 import { z } from 'zod';
 import { getAccount } from '../account/profile';
 import { AppError } from '../app-error';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
-import type { BackgroundWorker } from '../domain-module';
 import { decryptText, encryptText } from '../encryption/text-cipher';
-import { enqueueJob, handleJob, startJobRunner } from '../jobs/jobs';
+import { enqueueJob, handleJob } from '../jobs/jobs';
 import { renderMail } from '../mail/layout';
 import { enforceRateLimit } from '../rate-limits/rate-limits';
 import { reports } from './tables';
@@ -71,9 +71,6 @@ async function sendReportMail(
   await mailer.sendMail(mail);
 }
 
-export function startReportWorker(context: ServerContext): Promise<BackgroundWorker> {
-  return startJobRunner(context, {
-    taskList: handleJob(sendReportMailJob, ({ reportId }) => sendReportMail(context, reportId)),
-    concurrency: 1,
-  });
+export function createReportTasks(context: ServerContext): TaskList {
+  return handleJob(sendReportMailJob, ({ reportId }) => sendReportMail(context, reportId));
 }

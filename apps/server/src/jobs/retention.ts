@@ -1,7 +1,6 @@
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
 import { deleteExpiredRateLimits } from '../rate-limits/rate-limits';
-import { startJobRunner } from './jobs';
 
 export async function deleteExpiredData(
   context: ServerContext,
@@ -14,19 +13,4 @@ export async function deleteExpiredData(
       .deleteExpiredData?.()
       .catch((error: unknown) => context.logger.error({ error }, 'retention failed'));
   }
-}
-
-/** Deletes expired data hourly, on one instance. */
-export function createRetentionModule(
-  context: ServerContext,
-  modules: DomainModule[],
-): DomainModule {
-  return {
-    startWorker: () =>
-      startJobRunner(context, {
-        taskList: { delete_expired_data: () => deleteExpiredData(context, modules) },
-        concurrency: 1,
-        crontab: '17 * * * * delete_expired_data',
-      }),
-  };
 }
