@@ -5,10 +5,9 @@ import {
   type ConversationMember,
   type SendPermission,
 } from '@wardroom/contracts/chat';
-import { and, desc, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { publicProfileColumns, users } from '../account/tables';
 import type { ServerContext } from '../context';
-import type { Executor } from '../database/connection';
 import { matchVisibleMessages } from './message-visibility';
 import { decodeMessages } from './messages/message-rows';
 import { conversations, memberships, messages, type ConversationRow } from './tables';
@@ -35,32 +34,24 @@ const unreadCount = sql<number>`(
   FROM (SELECT FROM ${messages} WHERE ${isUnread} LIMIT ${MAX_UNREAD_COUNT}) AS unread
 )`;
 
-async function loadMembers(
-  executor: Executor,
-  rows: ConversationRow[],
-): Promise<Map<string, ConversationMember[]>> {
-  const membersById = new Map<string, ConversationMember[]>(rows.map(({ id }) => [id, []]));
-  const memberRows = await executor
-    .select({
-      ...publicProfileColumns,
-      role: memberships.role,
-      conversationId: memberships.conversationId,
-    })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(inArray(memberships.conversationId, [...membersById.keys()]))
-    .orderBy(memberships.joinedAt, memberships.userId);
-  for (const { conversationId, ...member } of memberRows) {
-    membersById.get(conversationId)?.push(member);
-  }
-  return membersById;
-}
+const members = sql<ConversationMember[]>`(
+  SELECT json_agg(
+    json_build_object('id', profile.id, 'displayName', profile.display_name,
+      'avatarId', profile.avatar_id, 'role', member.role)
+    ORDER BY member.joined_at, member.user_id
+  )
+  FROM ${memberships} member JOIN ${users} profile ON profile.id = member.user_id
+  WHERE member.conversation_id = ${conversations.id}
+)`;
 
 /** A deleted account has no membership, but a direct conversation still shows it as the peer. */
-function addDeletedPeer(row: ConversationRow, members: ConversationMember[]): ConversationMember[] {
-  const peerId = row.fixedMemberIds?.find(id => !members.some(member => member.id === id));
-  if (!peerId) return members;
-  return [...members, { id: peerId, displayName: '', avatarId: null, role: 'member' }];
+function addDeletedPeer(
+  row: ConversationRow,
+  currentMembers: ConversationMember[],
+): ConversationMember[] {
+  const peerId = row.fixedMemberIds?.find(id => !currentMembers.some(member => member.id === id));
+  if (!peerId) return currentMembers;
+  return [...currentMembers, { id: peerId, displayName: '', avatarId: null, role: 'member' }];
 }
 
 /**
@@ -83,7 +74,7 @@ export async function loadConversationViews(
   const rows = await database
     .select({
       conversation: conversations,
-      membership: memberships,
+      membership: { joinedAt: memberships.joinedAt, lastReadAt: memberships.lastReadAt },
       lastMessage: {
         id: lastMessages.id,
         conversationId: lastMessages.conversationId,
@@ -96,6 +87,7 @@ export async function loadConversationViews(
         createdAt: lastMessages.createdAt,
       },
       lastMessageSender: publicProfileColumns,
+      members,
       sendPermission,
       unreadCount,
     })
@@ -107,9 +99,7 @@ export async function loadConversationViews(
     .orderBy(memberships.conversationId)
     .limit(CONVERSATION_PAGE_SIZE);
 
-  const conversationRows = rows.map(row => row.conversation);
   const messageRows = rows.flatMap(row => row.lastMessage ?? []);
-  const membersById = await loadMembers(database, conversationRows);
   const decodedMessages = await decodeMessages(context, messageRows);
 
   return rows.map(({ conversation, membership, lastMessage, ...computedFields }) => ({
@@ -117,7 +107,7 @@ export async function loadConversationViews(
     id: conversation.id,
     kind: conversation.kind,
     name: conversation.name,
-    members: addDeletedPeer(conversation, membersById.get(conversation.id) ?? []),
+    members: addDeletedPeer(conversation, computedFields.members),
     sequence: conversation.sequence,
     lastMessage: decodedMessages.find(message => message.id === lastMessage?.id) ?? null,
     lastMessageAt: (lastMessage?.createdAt ?? membership.joinedAt).toISOString(),
