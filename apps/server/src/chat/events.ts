@@ -1,7 +1,9 @@
 import type { ConversationUpdatedEvent } from '@wardroom/contracts/chat';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
-import { broadcastEvent } from '../realtime/broadcast';
+import { broadcastEvent, broadcastEvents } from '../realtime/broadcast';
 import { listMemberIds } from './membership';
+import { memberships } from './tables';
 
 export function notifyConversationUpdated(
   executor: Executor,
@@ -17,4 +19,25 @@ export function notifyConversationUpdated(
 export async function notifyMembers(transaction: Executor, conversationId: string): Promise<void> {
   const memberIds = await listMemberIds(transaction, conversationId);
   await notifyConversationUpdated(transaction, memberIds, conversationId);
+}
+
+/** Notifies the members of each of the user's conversations. */
+export async function notifyProfileChanged(transaction: Executor, userId: string): Promise<void> {
+  const { conversationId } = memberships;
+  const userConversationIds = transaction
+    .select({ conversationId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const rows = await transaction
+    .select({ conversationId, memberIds: sql<string[]>`json_agg(${memberships.userId})` })
+    .from(memberships)
+    .where(inArray(conversationId, userConversationIds))
+    .groupBy(conversationId);
+  await broadcastEvents<ConversationUpdatedEvent>(
+    transaction,
+    rows.map(row => ({
+      userIds: row.memberIds,
+      event: { type: 'conversation.updated', conversationId: row.conversationId },
+    })),
+  );
 }

@@ -4,7 +4,7 @@ import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
-import { notifyMembers } from './events';
+import { notifyProfileChanged } from './events';
 import { removeMember } from './member-changes';
 import { decodeMessages } from './messages/message-rows';
 import { eraseMessages } from './messages/tombstones';
@@ -21,11 +21,6 @@ function matchInvolvedConversations(executor: Executor, userId: string): SQL {
     .from(messages)
     .where(eq(messages.senderId, userId));
   return inArray(conversations.id, idsByMembership.union(idsBySentMessage));
-}
-
-async function notifyProfileChanged(transaction: Executor, userId: string): Promise<void> {
-  const rows = await transaction.select().from(memberships).where(eq(memberships.userId, userId));
-  for (const { conversationId } of rows) await notifyMembers(transaction, conversationId);
 }
 
 async function detachUser(transaction: Executor, userId: string, now: Date): Promise<void> {

@@ -7,6 +7,11 @@ import { publishToTopic, subscribeToTopic, type Subscription } from './topics';
 /** Keeps a notification under PostgreSQL's 8,000-byte limit. */
 const USER_IDS_PER_NOTIFICATION = 150;
 
+interface Broadcast<Event = SocketEvent> {
+  userIds: string[];
+  event: Event;
+}
+
 const userEventTopic = {
   channel: 'user_event',
   payloadSchema: z.object({
@@ -20,19 +25,27 @@ const revocationTopic = {
   payloadSchema: z.object({ userId: z.string(), authSessionId: z.string() }),
 };
 
-/** Sends an event that holds only ids to the users' sockets on every server instance. */
-export async function broadcastEvent<Event extends SocketEvent>(
+function splitBroadcast({ userIds, event }: Broadcast): Broadcast[] {
+  const parts = [];
+  for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_NOTIFICATION)
+    parts.push({ userIds: userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION), event });
+  return parts;
+}
+
+/** Sends events that hold only ids to their users' sockets on every server instance. */
+export function broadcastEvents<Event extends SocketEvent>(
+  executor: Executor,
+  broadcasts: Broadcast<Event>[],
+): Promise<void> {
+  return publishToTopic<Broadcast>(executor, userEventTopic, ...broadcasts.flatMap(splitBroadcast));
+}
+
+export function broadcastEvent<Event extends SocketEvent>(
   executor: Executor,
   userIds: string[],
   event: Event,
 ): Promise<void> {
-  for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_NOTIFICATION) {
-    const batch = userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION);
-    await publishToTopic<{ userIds: string[]; event: SocketEvent }>(executor, userEventTopic, {
-      userIds: batch,
-      event,
-    });
-  }
+  return broadcastEvents(executor, [{ userIds, event }]);
 }
 
 /** Closes the auth session's sockets on every server instance. */

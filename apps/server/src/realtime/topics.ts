@@ -17,9 +17,12 @@ export interface Subscription {
 export async function publishToTopic<Payload>(
   executor: Executor,
   topic: Topic<Payload>,
-  payload: Payload,
+  ...payloads: Payload[]
 ): Promise<void> {
-  await executor.execute(sql`SELECT pg_notify(${topic.channel}, ${JSON.stringify(payload)})`);
+  const encodedPayloads = sql.param(payloads.map(payload => JSON.stringify(payload)));
+  await executor.execute(
+    sql`SELECT pg_notify(${topic.channel}, payload) FROM unnest(${encodedPayloads}::text[]) payload`,
+  );
 }
 
 export function subscribeToTopic<Payload>(
