@@ -62,7 +62,12 @@ function LoadedList({
   const [unreadIndex] = useState(() =>
     messages.findIndex(({ localId }) => localId === unreadRange?.firstLocalId),
   );
-  const { isNearEnd, unseenCount, handleScroll, handleResize } = useScrollPosition(listRef, items);
+  const opensAtEnd = unreadIndex < 0;
+  const { isNearEnd, unseenCount, handleLoad, handleScroll, handleResize } = useScrollPosition(
+    listRef,
+    items,
+    opensAtEnd,
+  );
 
   useEffect(() => {
     if (scrollToEndKey) listRef.current?.scrollToEnd({ animated: true });
@@ -86,11 +91,12 @@ function LoadedList({
         )}
         renderScrollComponent={ChatScrollView}
         ListHeaderComponent={<OlderMessagesStatus history={history} />}
-        initialScrollIndex={unreadIndex >= 0 ? unreadIndex : undefined}
-        initialScrollIndexParams={unreadIndex >= 0 ? undefined : END_OF_LAST_ROW}
+        initialScrollIndex={opensAtEnd ? undefined : unreadIndex}
+        initialScrollIndexParams={opensAtEnd ? END_OF_LAST_ROW : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
+        onLoad={handleLoad}
         onScroll={handleScroll}
         onLayout={handleResize}
         onContentSizeChange={handleResize}

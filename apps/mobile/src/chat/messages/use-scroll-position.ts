@@ -12,6 +12,8 @@ interface ScrollPosition {
   isNearEnd: boolean;
   /** The messages after the newest one that has been on screen. */
   unseenCount: number;
+  /** Pins a list that opens at its end, because one that fits the screen emits no scroll event. */
+  handleLoad: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   /**
    * Returns to the end unless the user has scrolled away from it. FlashList alone stops short when
@@ -23,6 +25,7 @@ interface ScrollPosition {
 export function useScrollPosition(
   listRef: RefObject<FlashListRef<MessageItem> | null>,
   items: MessageItem[],
+  opensAtEnd: boolean,
 ): ScrollPosition {
   const [isNearEnd, setIsNearEnd] = useState(true);
   const [newestSeenMs, setNewestSeenMs] = useState(0);
@@ -47,6 +50,14 @@ export function useScrollPosition(
     if (isPinnedToEnd.current) listRef.current?.scrollToEnd({ animated: true });
   }
 
+  function handleLoad(): void {
+    const list = listRef.current;
+    if (!list) return;
+    const fitsScreen = list.getChildContainerDimensions().height <= list.getWindowSize().height;
+    isPinnedToEnd.current ||= opensAtEnd || fitsScreen;
+    handleResize();
+  }
+
   const unseenCount = items.filter(({ message }) => message.createdAtMs > newestSeenMs).length;
-  return { isNearEnd, unseenCount, handleScroll, handleResize };
+  return { isNearEnd, unseenCount, handleLoad, handleScroll, handleResize };
 }
