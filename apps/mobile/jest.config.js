@@ -50,6 +50,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each file that loads the app, so a large worker is replaced.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createPlatformProject('ios'),
     createPlatformProject('android'),
