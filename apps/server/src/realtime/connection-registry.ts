@@ -1,5 +1,6 @@
 import { SOCKET_CLOSE_CODES, type SocketEvent } from '@wardroom/contracts/common';
-import { encodeFrame, sendFrame, type Connection } from './connection';
+import { sendFrame, type Connection } from './connection';
+import { encodeFrame } from './frames';
 
 /** The authenticated sockets of one server instance. To reach every instance, publish to a topic. */
 export class ConnectionRegistry {

@@ -2,6 +2,7 @@ import type { Writable } from 'node:stream';
 import type { SocketEvent } from '@wardroom/contracts/common';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../auth/caller';
+import { encodeFrame } from './frames';
 
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
@@ -19,15 +20,13 @@ function corkUntilNextTick(stream: Writable): void {
   process.nextTick(() => stream.uncork());
 }
 
-export function encodeFrame(event: SocketEvent): Buffer {
-  return Buffer.from(JSON.stringify(event));
-}
-
 /** Disconnects a client that has stopped reading; it syncs when it reconnects. */
 export function sendFrame({ socket, stream }: Connection, frame: Buffer): void {
+  if (socket.readyState !== socket.OPEN) return;
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
   corkUntilNextTick(stream);
-  socket.send(frame, { binary: false });
+  // Without compression ws queues nothing, so this write cannot split one of its control frames.
+  stream.write(frame);
 }
 
 export function sendEvent<Event extends SocketEvent>(connection: Connection, event: Event): void {
