@@ -324,7 +324,7 @@ CREATE INDEX "refresh_tokens_expires_at_index" ON "refresh_tokens" USING btree (
 CREATE INDEX "hidden_messages_change_index" ON "hidden_messages" USING btree ("user_id","conversation_id","sequence");--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id","conversation_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
-CREATE INDEX "messages_history_index" ON "messages" USING btree ("conversation_id","created_at","state","sender_id","id");--> statement-breakpoint
+CREATE INDEX "messages_history_index" ON "messages" USING btree ("conversation_id","created_at");--> statement-breakpoint
 CREATE INDEX "messages_change_index" ON "messages" USING btree ("conversation_id","sequence");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_attachment_index" ON "messages" USING btree ("attachment_id") WHERE attachment_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "computer_actions_computer_id_started_at_index" ON "computer_actions" USING btree ("computer_id","started_at");--> statement-breakpoint

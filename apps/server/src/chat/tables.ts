@@ -59,14 +59,7 @@ export const messages = pgTable(
   },
   table => [
     uniqueIndex('messages_client_id_index').on(table.senderId, table.clientId),
-    // The last three columns let unread counts skip the table, where a conversation's rows are scattered.
-    index('messages_history_index').on(
-      table.conversationId,
-      table.createdAt,
-      table.state,
-      table.senderId,
-      table.id,
-    ),
+    index('messages_history_index').on(table.conversationId, table.createdAt),
     index('messages_change_index').on(table.conversationId, table.sequence),
     uniqueIndex('messages_attachment_index')
       .on(table.attachmentId)
