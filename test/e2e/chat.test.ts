@@ -1,7 +1,6 @@
 import { fetchBodies } from '../factories/chat';
 import { getSentStatuses } from './support/attachments';
 import {
-  confirmDeletion,
   createDirectChat,
   getComposer,
   openMessageMenu,
@@ -57,7 +56,7 @@ test('deletes a message on the phone of its recipient', async ({ openPhone }) =>
 
   await openMessageMenu(phone, 'Wrong chat, sorry');
   await phone.getButton('Delete for everyone').click();
-  await confirmDeletion(phone, 'Delete for everyone');
+  await phone.confirmAction('Delete for everyone');
 
   await expect(peerPhone.getText('Message deleted')).toBeVisible();
   await expect(peerPhone.app.getByText('Wrong chat, sorry')).toHaveCount(0);

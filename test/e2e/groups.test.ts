@@ -1,7 +1,6 @@
 import { sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import {
-  confirmChange,
   createBookClub,
   createUserWithContacts,
   getNameField,
@@ -33,7 +32,7 @@ test('closes an open group for a member who is removed', async ({ openPhone }) =
   await phone.getButton('Group info').click();
   await phone.getButton(/^Kai Moreno/).click();
   await phone.getButton('Remove from group').click();
-  await confirmChange(phone, 'Remove from group');
+  await phone.confirmAction('Remove from group');
 
   await expect(memberPhone.getText('This chat isn’t available')).toBeVisible();
 });

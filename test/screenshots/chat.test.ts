@@ -4,7 +4,6 @@ import { blockUserEndpoint } from '@wardroom/contracts/discovery';
 import { leaveTeamEndpoint } from '@wardroom/contracts/teams';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import {
-  confirmDeletion,
   createDirectChat,
   createGroupChat,
   getComposer,
@@ -106,7 +105,7 @@ test('captures a direct conversation', async ({ openPhone }) => {
   await captureWithText(phone, 'Copy', 'chat-message-menu');
   await phone.getButton('Delete for everyone').click();
   await captureWithText(phone, 'Delete this message for everyone?', 'chat-message-delete');
-  await confirmDeletion(phone, 'Delete for everyone');
+  await phone.confirmAction('Delete for everyone');
   await captureWithText(phone, 'Message deleted', 'chat-conversation');
 
   await getComposer(phone).fill(

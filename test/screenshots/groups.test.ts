@@ -1,7 +1,7 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { createGroupChat } from '../e2e/support/chat';
 import { test } from '../e2e/support/fixtures';
-import { confirmChange, createBookClub, getNameField, toggleContact } from '../e2e/support/groups';
+import { createBookClub, getNameField, toggleContact } from '../e2e/support/groups';
 import { createUser } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
@@ -89,7 +89,7 @@ test('captures adding members and leaving', async ({ openPhone }) => {
   await phone.getButton('Leave group').click();
   await captureWithText(phone, 'Leave Book club?', 'groups-info-leave');
   await phone.setAirplaneMode(true);
-  await confirmChange(phone, 'Leave group');
+  await phone.confirmAction('Leave group');
   await captureWithText(phone, /^Can’t reach/, 'groups-info-leave-offline');
 });
 

@@ -58,14 +58,6 @@ export function openMessageMenu(phone, text) {
   return phone.getText(text).click({ delay: LONG_PRESS_DURATION_MS });
 }
 
-/** The menu slides out while the confirmation, whose button has the same label, slides in. */
-export function confirmDeletion(phone, label) {
-  return phone.app
-    .getByRole('dialog', { name: /^Delete this message/ })
-    .getByRole('button', { name: label })
-    .click();
-}
-
 /** Scrolls to the top of the list, until it has loaded the row with `oldestText`. */
 export async function scrollToOldest(phone, oldestText) {
   await phone.app.hover();

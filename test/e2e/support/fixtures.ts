@@ -18,6 +18,9 @@ function describePhone(page) {
         .getByText(text, { exact: true })
         .and(app.locator(':not([aria-hidden=true] *)'))
         .filter({ visible: true }),
+    /** Presses a button of the sheet whose title is a question, not of the menu that opened it. */
+    confirmAction: name =>
+      app.getByRole('dialog', { name: /\?$/ }).getByRole('button', { name }).click(),
     openTab: name => app.getByRole('tab', { name }).click(),
     async setAirplaneMode(isOn) {
       await panel.getByLabel('Airplane mode').setChecked(isOn);

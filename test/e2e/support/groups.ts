@@ -24,11 +24,3 @@ export function getNameField(phone) {
 export function toggleContact(phone, name) {
   return phone.app.getByRole('checkbox', { name }).click();
 }
-
-/** A confirmation's title is a question. Its button repeats the label of the row that opened it. */
-export function confirmChange(phone, label) {
-  return phone.app
-    .getByRole('dialog', { name: /\?$/ })
-    .getByRole('button', { name: label })
-    .click();
-}
