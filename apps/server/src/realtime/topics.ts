@@ -19,6 +19,7 @@ export async function publishToTopic<Payload>(
   topic: Topic<Payload>,
   ...payloads: Payload[]
 ): Promise<void> {
+  if (payloads.length === 0) return;
   const encodedPayloads = sql.param(payloads.map(payload => JSON.stringify(payload)));
   await executor.execute(
     sql`SELECT pg_notify(${topic.channel}, payload) FROM unnest(${encodedPayloads}::text[]) payload`,
