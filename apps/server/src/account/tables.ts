@@ -1,9 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { boolean, customType, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { timestamptz } from '../database/columns';
-
-/** With this collation one B-tree index serves both the sort order and `LIKE 'prefix%'`. */
-const byteOrderedText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { byteOrderedText, timestamptz } from '../database/columns';
 
 export const users = pgTable(
   'users',
@@ -26,13 +23,6 @@ export const users = pgTable(
     purgedAt: timestamptz(),
   },
   table => [
-    // The last two columns let a search read the index alone.
-    index('users_discover_order_index')
-      .on(table.searchName, table.id, table.displayName, table.avatarId)
-      .where(sql`discoverable`),
-    index('users_discover_search_index')
-      .using('gin', table.searchName.op('gin_trgm_ops'))
-      .where(sql`discoverable`),
     index('users_avatar_index')
       .on(table.avatarId)
       .where(sql`avatar_id IS NOT NULL`),

@@ -1,3 +1,4 @@
+import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import { DISCOVER_PAGE_SIZE, discoverProfilesEndpoint } from '@wardroom/contracts/discovery';
 import { beforeEach, expect, it } from 'vitest';
 import { createBlock } from '../../../../test/factories/discovery';
@@ -91,11 +92,46 @@ it.each(['%', '_', '\\', '!', '％'])('treats %s as a literal character', async 
   expect(await searchNames(character)).toEqual([`Sam ${character}`]);
 });
 
-it('lists the names that start with the search before the others', async () => {
+it('ranks the start of a name, then the start of a word, then the inside of a word', async () => {
+  await createProfile('Ada Balsam');
   await createProfile('Ada Samuels');
   await createProfile('Sam Okafor');
 
-  expect(await searchNames('sam')).toEqual(['Sam Okafor', 'Ada Samuels']);
+  expect(await searchNames('sam')).toEqual(['Sam Okafor', 'Ada Samuels', 'Ada Balsam']);
+});
+
+it('lists a name once when it contains the search several times', async () => {
+  await createProfile('Anna Annan-Joanna');
+
+  expect(await searchNames('anna')).toEqual(['Anna Annan-Joanna']);
+});
+
+it('finds no name by an accent alone', async () => {
+  await createProfile('Sam Okafor');
+
+  expect(await searchNames('\u0301')).toEqual([]);
+});
+
+it.each([
+  ['fontaine', []],
+  ['moreau', ['Léa Moreau']],
+])('after a change of name, finds by %s the names %j', async (search, expectedNames) => {
+  const user = await createProfile('Léa Fontaine');
+
+  await user.request(updateAccountEndpoint, { body: { displayName: 'Léa Moreau' } });
+
+  expect(await searchNames(search)).toEqual(expectedNames);
+});
+
+it.each([
+  [true, ['Léa Fontaine']],
+  [false, []],
+])('after a change of discoverable to %s, lists %j', async (discoverable, expectedNames) => {
+  const user = await createProfile('Léa Fontaine', { discoverable: !discoverable });
+
+  await user.request(updateAccountEndpoint, { body: { discoverable } });
+
+  expect(await searchNames('fontaine')).toEqual(expectedNames);
 });
 
 it('matches two letters only at the start of a word', async () => {

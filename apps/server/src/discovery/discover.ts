@@ -4,25 +4,30 @@ import {
   type DiscoverPage,
   type DiscoverQuery,
 } from '@wardroom/contracts/discovery';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { publicProfileColumns, users } from '../account/tables';
 import type { Executor } from '../database/connection';
 import { parseJson, validateInput } from '../http/validation';
 import { matchUnblockedPeers } from './contacts';
-import { listNameMatchers } from './name-search';
+import { getMaxRank, matchBestSuffix } from './name-search';
+import { nameSuffixes, SUFFIX_RANKS } from './tables';
 
-/** The sort key of a page's last row. `rank` is an index into the result of `listNameMatchers`. */
+/** PostgreSQL's text cannot hold NUL. */
+const storedTextSchema = z.string().regex(/^[^\0]*$/);
+
+/** The `nameSuffixes` row of a page's last profile. */
 const cursorSchema = z.object({
   rank: z.int().nonnegative(),
-  searchName: z.string().regex(/^[^\0]*$/),
-  id: idSchema,
+  suffix: storedTextSchema,
+  searchName: storedTextSchema,
+  userId: idSchema,
 });
 type Cursor = z.infer<typeof cursorSchema>;
 
-interface ProfileRow {
+interface Match {
   profile: PublicProfile;
-  searchName: string;
+  cursor: Cursor;
 }
 
 function encodeCursor(cursor: Cursor): string {
@@ -34,50 +39,45 @@ function decodeCursor(encodedCursor: string): Cursor {
   return validateInput(cursorSchema, json, 'cursor');
 }
 
-function selectProfileRows(
+function selectMatches(
   executor: Executor,
-  userId: string,
-  isNameMatch: SQL | undefined,
-  after: Cursor | undefined,
-): Promise<ProfileRow[]> {
+  viewerId: string,
+  { search, rank, after }: { search: string; rank: number; after?: Cursor },
+): Promise<Match[]> {
+  const { suffix, searchName, userId } = nameSuffixes;
   const isAfterCursor =
-    after && sql`(${users.searchName}, ${users.id}) > (${after.searchName}, ${after.id})`;
-  const isListed = and(eq(users.discoverable, true), ne(users.displayName, ''));
+    after &&
+    sql`(${suffix}, ${searchName}, ${userId}) > (${after.suffix}, ${after.searchName}, ${after.userId})`;
+  const isMatch = search ? matchBestSuffix(search) : undefined;
+  const isVisible = matchUnblockedPeers(executor, viewerId);
   // The extra row shows whether another page follows.
   const rowCount = DISCOVER_PAGE_SIZE + 1;
   return executor
-    .select({ profile: publicProfileColumns, searchName: users.searchName })
-    .from(users)
-    .where(and(isListed, matchUnblockedPeers(executor, userId), isNameMatch, isAfterCursor))
-    .orderBy(users.searchName, users.id)
+    .select({ profile: publicProfileColumns, cursor: nameSuffixes })
+    .from(nameSuffixes)
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(eq(nameSuffixes.rank, rank), isAfterCursor, isMatch, isVisible))
+    .orderBy(suffix, searchName, userId)
     .limit(rowCount);
 }
 
 export async function discoverProfiles(
   executor: Executor,
-  userId: string,
-  query: DiscoverQuery,
+  viewerId: string,
+  { search = '', cursor: encodedCursor }: DiscoverQuery,
 ): Promise<DiscoverPage> {
-  const cursor = query.cursor ? decodeCursor(query.cursor) : undefined;
-  const matchers = listNameMatchers(query.search ?? '');
-  const rows: (ProfileRow & { rank: number })[] = [];
-  for (let rank = cursor?.rank ?? 0; rank < matchers.length; rank++) {
+  const cursor = encodedCursor ? decodeCursor(encodedCursor) : undefined;
+  const matches: Match[] = [];
+  for (let rank = cursor?.rank ?? SUFFIX_RANKS.wholeName; rank <= getMaxRank(search); rank++) {
     const after = rank === cursor?.rank ? cursor : undefined;
-    const rankRows = await selectProfileRows(executor, userId, matchers[rank], after);
-    rows.push(...rankRows.map(row => ({ ...row, rank })));
-    if (rows.length > DISCOVER_PAGE_SIZE) break;
+    matches.push(...(await selectMatches(executor, viewerId, { search, rank, after })));
+    if (matches.length > DISCOVER_PAGE_SIZE) break;
   }
 
-  const pageRows = rows.slice(0, DISCOVER_PAGE_SIZE);
-  const cursorRow = rows.length > DISCOVER_PAGE_SIZE ? pageRows.at(-1) : undefined;
+  const pageMatches = matches.slice(0, DISCOVER_PAGE_SIZE);
+  const lastMatch = matches.length > DISCOVER_PAGE_SIZE ? pageMatches.at(-1) : undefined;
   return {
-    profiles: pageRows.map(row => row.profile),
-    nextCursor: cursorRow
-      ? encodeCursor({
-          rank: cursorRow.rank,
-          searchName: cursorRow.searchName,
-          id: cursorRow.profile.id,
-        })
-      : null,
+    profiles: pageMatches.map(match => match.profile),
+    nextCursor: lastMatch ? encodeCursor(lastMatch.cursor) : null,
   };
 }

@@ -1,22 +1,24 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { users } from '../account/tables';
+import { nameSuffixes, SUFFIX_RANKS } from './tables';
 
-/** The trigram index can find fewer than three letters only at the start of a word. */
+/** One or two letters occur inside most names, so they match only at the start of a word. */
 const SHORT_SEARCH_PATTERN = /^\p{Script=Latin}{1,2}$/u;
+const MAX_CODE_POINT = '\u{10FFFF}';
 
-/** Escapes wildcards after normalisation, which turns full-width `％` and `＿` into `%` and `_`. */
-function matchName(leadingPattern: string, search: string): SQL {
-  const escapedSearch = sql`regexp_replace(normalize_search_text(${search}), '[!%_]', '!\\&', 'g')`;
-  return sql`(${users.searchName} LIKE ${leadingPattern} || ${escapedSearch} || '%' ESCAPE '!')`;
+/** Returns the last of the `SUFFIX_RANKS` that `search` can match. */
+export function getMaxRank(search: string): number {
+  if (!search) return SUFFIX_RANKS.wholeName;
+  return SHORT_SEARCH_PATTERN.test(search) ? SUFFIX_RANKS.wordStart : SUFFIX_RANKS.insideWord;
 }
 
-/**
- * Returns disjoint conditions on `users`, best match first: the names that start with `search`, then
- * the others that contain it. Finding a first name thus never scans the names that sort before it.
- */
-export function listNameMatchers(search: string): SQL[] {
-  if (!search) return [sql`true`];
-  const startsWithSearch = matchName('', search);
-  const containsSearch = matchName(SHORT_SEARCH_PATTERN.test(search) ? '% ' : '%', search);
-  return [startsWithSearch, sql`${containsSearch} AND NOT ${startsWithSearch}`];
+/** Of a name's suffixes that start with `search`, matches the one that sorts first. */
+export function matchBestSuffix(search: string): SQL {
+  const { rank, suffix, searchName } = nameSuffixes;
+  // A subquery hides the term from the planner, which would sort a range that it takes for short.
+  // A search of accents alone normalises to nothing, and matches no name.
+  const term = sql`(SELECT nullif(normalize_search_text(${search}), ''))`;
+  return sql`${suffix} BETWEEN ${term} AND ${term} || ${MAX_CODE_POINT} AND NOT EXISTS (
+    SELECT FROM list_name_suffixes(${searchName}) other
+    WHERE starts_with(other.suffix, ${term}) AND (other.rank, other.suffix) < (${rank}, ${suffix})
+  )`;
 }

@@ -1,8 +1,27 @@
 import { REPORT_REASONS } from '@wardroom/contracts/discovery';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
-import { bytea, timestamptz } from '../database/columns';
+import { bytea, byteOrderedText, timestamptz } from '../database/columns';
+
+/** Where in its name a suffix starts. Matches of a lower rank are listed first. */
+export const SUFFIX_RANKS = { wholeName: 0, wordStart: 1, insideWord: 2 };
+
+/**
+ * Discover's search index: every suffix of every discoverable name. A name contains a search term
+ * when one of its suffixes starts with it, so a page of matches is one short range of the primary
+ * key. A trigger on `users` writes the rows; see migrations/0006_index_names.sql.
+ */
+export const nameSuffixes = pgTable(
+  'name_suffixes',
+  {
+    rank: smallint().notNull(),
+    suffix: byteOrderedText().notNull(),
+    searchName: byteOrderedText().notNull(),
+    userId: uuid().notNull(),
+  },
+  table => [primaryKey({ columns: [table.rank, table.suffix, table.searchName, table.userId] })],
+);
 
 /** An accepted request is kept, because it records the consent to a direct conversation. */
 export const chatRequests = pgTable(
