@@ -3,7 +3,7 @@ import { request as createHttpRequest } from 'node:http';
 import { JSON_BODY_MAX_BYTES } from '@wardroom/contracts/common';
 import { createLogger } from '@wardroom/server/logger';
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImage } from '../../factories/attachment-files';
 import { uploadFile } from '../../factories/attachments';
 import { buildSendEvent } from '../../factories/chat';
@@ -18,6 +18,7 @@ import { buildRouteRequest, getAllowedUser, sendRouteRequest } from './support/r
 import { createScenario, setUpFullServer } from './support/scenario';
 
 fc.configureGlobal({ seed: 20_270_108, numRuns: 25 });
+afterAll(() => fc.resetConfigureGlobal());
 
 const logEntries = [];
 const server = await setUpFullServer({

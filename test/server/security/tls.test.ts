@@ -2,12 +2,10 @@ import { isLoopbackUrl } from '@wardroom/server/config/fields';
 import { createConnectionOptions } from '@wardroom/server/database/connection';
 import { createSmtpMailer } from '@wardroom/server/mail/mailer';
 import pg from 'pg';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { Mailbox } from '../../../dev/stand-ins/mailbox';
 import { createCertificate } from '../../fakes/certificate';
 import { startSmtpServer } from '../../fakes/smtp-server';
-
-vi.mock('@wardroom/server/config/fields', { spy: true });
 
 it.each([
   ['smtp://localhost', true],
@@ -37,8 +35,8 @@ describe('a mail server that is not on loopback', () => {
   async function sendRemoteMail(certificate) {
     const { url, stop } = await startSmtpServer(new Mailbox(), certificate);
     onTestFinished(stop);
-    vi.mocked(isLoopbackUrl).mockReturnValueOnce(false);
-    const mailer = createSmtpMailer({ SMTP_URL: url, MAIL_FROM: 'no-reply@wardroom.example' });
+    const config = { SMTP_URL: url, MAIL_FROM: 'no-reply@wardroom.example' };
+    const mailer = createSmtpMailer(config, { isLoopback: false });
     return mailer.sendMail({ to: 'maya@example.com', subject: 'Code', text: '123456', html: '' });
   }
 

@@ -44,7 +44,6 @@ describe('configuration', () => {
   });
 
   it('sends nothing from OPENAI_* variables', async () => {
-    onTestFinished(() => vi.unstubAllEnvs());
     for (const name of ['API_KEY', 'ADMIN_KEY', 'ORG_ID', 'PROJECT_ID']) {
       vi.stubEnv(`OPENAI_${name}`, 'other-vendor');
     }

@@ -16,8 +16,10 @@ export interface Mailer {
 }
 
 /** Requires TLS unless the mail server is on loopback. */
-export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const isLoopback = isLoopbackUrl(config.SMTP_URL);
+export function createSmtpMailer(
+  config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>,
+  { isLoopback } = { isLoopback: isLoopbackUrl(config.SMTP_URL) },
+): Mailer {
   // nodemailer reads the options of a URL transport from the URL's query.
   const url = new URL(config.SMTP_URL);
   url.searchParams.set('requireTLS', String(!isLoopback));
