@@ -1,4 +1,4 @@
-import { Column, MAX_COMPACT_FONT_SCALE, Text } from '@wardroom/design';
+import { Column, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 
 interface ScreenIntroProps {
@@ -10,7 +10,7 @@ interface ScreenIntroProps {
 export function ScreenIntro({ title, message }: ScreenIntroProps): ReactElement {
   return (
     <Column gap="sm">
-      <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Text role="heading" variant="display">
         {title}
       </Text>
       <Text variant="message" color="muted">

@@ -4,14 +4,19 @@ import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { fontFamilies, MAX_FONT_SCALE, typography } from '../theme/tokens';
 
+type TextVariant = keyof typeof typography;
+
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: ColorName;
   weight?: keyof typeof fontFamilies;
   align?: 'left' | 'center' | 'right';
   /** Fixed-width digits, for numbers that change. */
   isTabular?: boolean;
 }
+
+/** Large styles grow less than body text, as they do in iOS and Android. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, title: 1.6 };
 
 export function Text({
   variant = 'body',
@@ -25,7 +30,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -7,7 +7,8 @@ import { IconTile } from '../content/IconTile';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
-import { spacing } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/use-is-large-text';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {
@@ -46,9 +47,35 @@ export function ConfirmSheet({
   error,
   children,
 }: ConfirmSheetProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const footer = (
+    <>
+      {Boolean(error) && <Banner tone="danger" icon={TriangleAlert} message={error} isPinned />}
+      {Boolean(disabledReason) && (
+        <Banner tone="accent" icon={Info} message={disabledReason} isPinned />
+      )}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isLoading={isLoading}
+        isDisabled={Boolean(disabledReason)}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel}
+        variant="secondary"
+        isDisabled={isLoading}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        onPress={onClose}
+      />
+    </>
+  );
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} label={title}>
-      <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={52} />
+    <Sheet isOpen={isOpen} onClose={onClose} label={title} footer={footer}>
+      {!isLargeText && (
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={52} />
+      )}
       <Text role="heading" variant="title">
         {title}
       </Text>
@@ -56,18 +83,8 @@ export function ConfirmSheet({
         {message}
       </Text>
       {children}
-      {Boolean(error) && <Banner tone="danger" icon={TriangleAlert} message={error} />}
-      {Boolean(disabledReason) && <Banner tone="accent" icon={Info} message={disabledReason} />}
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isLoading}
-        isDisabled={Boolean(disabledReason)}
-        onPress={onConfirm}
-      />
-      <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onClose} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ message: { marginTop: -spacing.xs, marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ message: { marginTop: -spacing.xs, marginBottom: spacing.xs } });

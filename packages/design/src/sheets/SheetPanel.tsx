@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -77,16 +77,7 @@ export function SheetPanel({ isOpen, onClose, label, children }: SheetPanelProps
           >
             <View style={styles.handle} />
           </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.lg) },
-            ]}
-          >
-            {children}
-          </ScrollView>
+          {children}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -106,5 +97,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   handleArea: { height: spacing.xxl, alignItems: 'center', paddingTop: spacing.sm },
   handle: { width: 36, height: 5, borderRadius: radius.full, backgroundColor: colors.border },
-  content: { gap: spacing.md, paddingHorizontal: 20 },
 }));

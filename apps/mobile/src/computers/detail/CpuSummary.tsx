@@ -18,12 +18,7 @@ export function CpuSummary({ cpuPct, samples, isStale }: CpuSummaryProps): React
     <Row gap="sm">
       <Column isFlexible>
         <Caption text={t('computers.detail.cpuTitle')} />
-        <Text
-          variant="display"
-          color={cpuPct === null || isStale ? 'muted' : 'text'}
-          isTabular
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
+        <Text variant="display" color={cpuPct === null || isStale ? 'muted' : 'text'} isTabular>
           {formatPercent(cpuPct)}
         </Text>
       </Column>
