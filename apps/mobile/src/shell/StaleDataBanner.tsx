@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { Banner, TextButton } from '@wardroom/design';
+import { Banner, MAX_COMPACT_FONT_SCALE, TextButton } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,12 +19,14 @@ export function StaleDataBanner({ query }: StaleDataBannerProps): ReactElement |
     <Banner
       tone="warning"
       icon={WifiOff}
+      isPinned
       title={t(isOnline ? 'common.refreshFailed' : 'common.offline')}
       message={formatLastSeen(query.dataUpdatedAt, Date.now())}
       trailing={
         isOnline && (
           <TextButton
             tone="warning"
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
             label={t('common.retry')}
             onPress={() => void query.refetch()}
           />

@@ -10,6 +10,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: keyof typeof fontFamilies;
+  /** Defaults to left, because iOS would align a right-to-left name to the right of its row. */
   align?: 'left' | 'center' | 'right';
   /** Fixed-width digits, for numbers that change. */
   isTabular?: boolean;
@@ -22,7 +23,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   weight,
-  align,
+  align = 'left',
   isTabular,
   style,
   ...textProps

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../content/Icon';
 import { createThemedStyles } from '../theme/theme';
-import { controlSize, radius, spacing } from '../theme/tokens';
+import { controlSize, MAX_COMPACT_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
 
@@ -36,6 +36,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (
