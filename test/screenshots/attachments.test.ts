@@ -129,7 +129,7 @@ test('captures downloads that are slow or fail', async ({ openPhone }) => {
   );
   await phone.page.route(DOWNLOAD_URL, route => route.abort());
   await sendFile(peerPhone, 'Photo library', await createPhoto({ width: 1600, height: 1200 }));
-  await captureWithText(phone, 'Preview didn’t load', 'attachments-thumbnail-failed');
+  await captureWithText(phone, /^Didn’t load/, 'attachments-thumbnail-failed');
 
   await phone.page.unroute(DOWNLOAD_URL);
   await phone.page.route(ORIGINAL_URL, route => route.abort());

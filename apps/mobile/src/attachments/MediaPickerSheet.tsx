@@ -20,7 +20,7 @@ interface MediaPickerSheetProps {
   title: string;
   accepts: AcceptedMedia;
   /** The receiver owns the file, and calls `deleteLocalAttachment` when it is done with it. */
-  onPicked: (local: LocalAttachment) => void;
+  onPicked: (attachment: LocalAttachment) => void;
   /** Adds a "Remove photo" item. */
   onRemove?: () => void;
 }

@@ -103,6 +103,9 @@ export function deleteCachedAttachment(services: Services, attachmentId: string)
   return deleteDirectory(services, getAttachmentDirectory({ id: attachmentId }));
 }
 
-export function deleteLocalAttachment(services: Services, local: LocalAttachment): Promise<void> {
-  return deleteDirectory(services, getAttachmentDirectory(local));
+export function deleteLocalAttachment(
+  services: Services,
+  attachment: LocalAttachment,
+): Promise<void> {
+  return deleteDirectory(services, getAttachmentDirectory(attachment));
 }

@@ -1,6 +1,7 @@
 import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
 import { Duration } from 'luxon';
 import { i18n } from '../i18n/i18n';
+import { getFileExtension } from './file-name';
 
 const SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes'] as const;
 const MEGABYTE_PRECISION_BYTES = 100_000;
@@ -24,7 +25,7 @@ export function formatRejectedFileSize(sizeBytes: number): string {
 
 /** Repeats the extension, which the ellipsis of a long name hides. */
 export function formatDocumentDetails(name: string, sizeBytes: number): string {
-  const extension = /\.(\w{1,5})$/.exec(name)?.[1];
+  const extension = getFileExtension(name);
   const size = formatFileSize(sizeBytes);
   return extension ? `${size} · ${extension.toUpperCase()}` : size;
 }

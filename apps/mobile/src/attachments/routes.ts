@@ -1,4 +1,15 @@
+export interface ViewerHeading {
+  title: string;
+  subtitle?: string;
+}
+
 export type AttachmentsRouteParams = {
-  /** `name` is the title and the shared file's name. `mime` selects the photo or the video view. */
-  MediaViewer: { attachmentId: string; name: string; mime: string };
+  MediaViewer: {
+    attachmentId: string;
+    /** The shared file's name, and the title when there is no `heading`. */
+    name: string;
+    /** Selects the photo or the video view. */
+    mime: string;
+    heading?: ViewerHeading;
+  };
 };

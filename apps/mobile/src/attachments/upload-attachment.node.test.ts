@@ -1,6 +1,7 @@
 import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   createPickedFile,
+  handleLinkRequests,
   holdNextTransfer,
   PHOTO_ATTACHMENT,
 } from '../../../../test/app/attachment-fixtures';
@@ -18,25 +19,41 @@ async function setUpUpload(kind = 'image') {
     uploadUrl: `/content-${++attemptCount}`,
     posterUploadUrl: kind === 'video' ? '/poster' : null,
   }));
-  files.uploadFile.mockResolvedValue({ status: 200, body: JSON.stringify(PHOTO_ATTACHMENT) });
-  const local = await prepareAttachment(services, createPickedFile(), kind);
+  handleLinkRequests(server);
+  const body = JSON.stringify({ ...PHOTO_ATTACHMENT, kind });
+  files.uploadFile.mockResolvedValue({ status: 200, body });
+  const localAttachment = await prepareAttachment(services, createPickedFile(), kind);
   return {
     services,
     files,
-    local,
-    runUpload: options => uploadAttachment(services, local, { purpose: 'message', ...options }),
+    localAttachment,
+    runUpload: options =>
+      uploadAttachment(services, localAttachment, { purpose: 'message', ...options }),
     listUploadPaths: () => files.uploadFile.mock.calls.map(([url]) => new URL(url).pathname),
   };
 }
 
-it('caches the uploaded file, so that the sender does not download it', async () => {
-  const { services, files, local, runUpload } = await setUpUpload();
-
+it.each([
+  ['thumbnail', 'image'],
+  ['original', 'video'],
+  ['original', 'document'],
+])('caches the %s of an uploaded %s', async (variant, kind) => {
+  const { services, files, localAttachment, runUpload } = await setUpUpload(kind);
   const attachment = await runUpload();
-  await deleteLocalAttachment(services, local);
-  await cacheAttachment(services, attachment);
+  await deleteLocalAttachment(services, localAttachment);
+
+  await cacheAttachment(services, attachment, variant);
 
   expect(files.downloadFile).not.toHaveBeenCalled();
+});
+
+it('downloads the original of an uploaded image, whose local file has EXIF data', async () => {
+  const { services, files, runUpload } = await setUpUpload('image');
+  const attachment = await runUpload();
+
+  await cacheAttachment(services, attachment, 'original');
+
+  expect(files.downloadFile).toHaveBeenCalledTimes(1);
 });
 
 it('uses a new upload URL for each attempt', async () => {
@@ -85,8 +102,8 @@ it('treats the error page of a proxy as a network failure', async () => {
 });
 
 it('rejects with not_found when the local file is gone', async () => {
-  const { services, local, runUpload } = await setUpUpload();
-  await deleteLocalAttachment(services, local);
+  const { services, localAttachment, runUpload } = await setUpUpload();
+  await deleteLocalAttachment(services, localAttachment);
 
   await expect(runUpload()).rejects.toMatchObject({ code: 'not_found' });
 });

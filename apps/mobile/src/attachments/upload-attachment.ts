@@ -49,15 +49,18 @@ async function putFile(
   return body;
 }
 
-/** Caches the uploaded file, so that the sender does not download it. */
+/**
+ * Saves the sender a download. An image's original is not copied: it can be shared, and only the
+ * server's copy is free of EXIF and GPS data.
+ */
 async function copyToCache(
   services: Services,
   localAttachment: LocalAttachment,
   attachment: Attachment,
 ): Promise<void> {
-  const variants: AttachmentVariant[] = localAttachment.hasThumbnail
-    ? ['thumbnail', 'original']
-    : ['original'];
+  const variants: AttachmentVariant[] = [];
+  if (localAttachment.hasThumbnail) variants.push('thumbnail');
+  if (localAttachment.kind !== 'image') variants.push('original');
   for (const variant of variants) {
     const localUri = await cacheAttachment(services, localAttachment, variant);
     await services.capabilities.files.importFile(localUri, getAttachmentPath(attachment, variant));

@@ -16,8 +16,8 @@ export function useUploadAvatar(): UseMutationResult<Attachment, Error, LocalAtt
   const services = useServices();
   return useMutation<Attachment, Error, LocalAttachment>({
     mutationKey: MUTATION_KEY,
-    mutationFn: local => uploadAttachment(services, local, { purpose: 'avatar' }),
+    mutationFn: photo => uploadAttachment(services, photo, { purpose: 'avatar' }),
     onError: useShowError(),
-    onSettled: (_attachment, _error, local) => deleteLocalAttachment(services, local),
+    onSettled: (_attachment, _error, photo) => deleteLocalAttachment(services, photo),
   });
 }

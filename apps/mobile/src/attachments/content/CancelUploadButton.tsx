@@ -7,7 +7,7 @@ import { ProgressRing } from './ProgressRing';
 
 interface CancelUploadButtonProps {
   uploadProgress: number;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 const RING_INSET = 3;
@@ -21,7 +21,7 @@ export function CancelUploadButton({
     <Touchable
       aria-label={t('attachments.cancelUpload')}
       aria-valuetext={t('attachments.percent', { value: Math.round(uploadProgress * 100) })}
-      onPress={() => onPress?.()}
+      onPress={() => onPress()}
       style={styles.button}
     >
       <ProgressRing

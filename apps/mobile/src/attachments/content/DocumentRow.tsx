@@ -3,6 +3,7 @@ import {
   controlSize,
   Icon,
   IconTile,
+  MAX_COMPACT_FONT_SCALE,
   Row,
   spacing,
   Text,
@@ -62,7 +63,12 @@ export function DocumentRow({
             {name}
           </Text>
           <View style={styles.details}>
-            <Text variant="caption" color={isOutgoing ? 'white' : 'muted'} isTabular>
+            <Text
+              variant="caption"
+              color={isOutgoing ? 'white' : 'muted'}
+              isTabular
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {progress === undefined
                 ? formatDocumentDetails(name, sizeBytes)
                 : formatTransferredSize(progress, sizeBytes)}

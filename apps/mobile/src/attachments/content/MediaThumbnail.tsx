@@ -10,7 +10,7 @@ import { ThumbnailOverlay } from './ThumbnailOverlay';
 import { ThumbnailPlaceholder } from './ThumbnailPlaceholder';
 
 export function MediaThumbnail(props: AttachmentContentProps): ReactElement {
-  const { attachment, onLongPress } = props;
+  const { attachment, viewerHeading, onLongPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ export function MediaThumbnail(props: AttachmentContentProps): ReactElement {
 
   function openViewer(attachmentId: string): void {
     if (status === 'failed') retry();
-    navigation.navigate('MediaViewer', { attachmentId, name, mime });
+    navigation.navigate('MediaViewer', { attachmentId, name, mime, heading: viewerHeading });
   }
 
   return (

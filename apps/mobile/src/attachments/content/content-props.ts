@@ -1,6 +1,7 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 import type { ReactElement } from 'react';
 import type { LocalAttachment } from '../local-attachment';
+import type { ViewerHeading } from '../routes';
 
 export interface AttachmentContentProps {
   attachment: Attachment | LocalAttachment;
@@ -8,9 +9,11 @@ export interface AttachmentContentProps {
   isOutgoing: boolean;
   /** The message's time, for the bottom right corner. Over a picture it must be white. */
   messageStatus?: ReactElement;
+  /** The sender and the time, for the viewer's header. */
+  viewerHeading?: ViewerHeading;
   /** From 0 to 1, and set only while the upload runs. */
   uploadProgress?: number;
-  onCancelUpload?: () => void;
+  onCancelUpload: () => void;
   /** The content takes the touches over it, so the bubble passes its own handler in. */
-  onLongPress?: () => void;
+  onLongPress: () => void;
 }

@@ -2,6 +2,7 @@ import { ATTACHMENT_MAX_BYTES, type AttachmentKind } from '@wardroom/contracts/a
 import type { MediaPicker, PickedFile, PickResult } from '../../native/media-picker';
 import type { Services } from '../../services/services';
 import { deleteLocalAttachment } from '../attachment-cache';
+import { createMediaFileName } from '../file-name';
 import type { LocalAttachment } from '../local-attachment';
 import { prepareAttachment } from './prepare-attachment';
 
@@ -16,7 +17,7 @@ export interface PickFailure {
 }
 
 type PickOutcome =
-  | { status: 'picked'; local: LocalAttachment }
+  | { status: 'picked'; attachment: LocalAttachment }
   | { status: 'failed'; failure: PickFailure }
   | { status: 'cancelled' };
 
@@ -41,12 +42,12 @@ function launchPicker(picker: MediaPicker, { source, accepts }: PickOptions): Pr
 }
 
 /** A photo or a video that is chosen as a file is sent unchanged. */
-function getKind({ mime }: PickedFile, { source, accepts }: PickOptions): AttachmentKind {
+function getAttachmentKind({ mime }: PickedFile, { source, accepts }: PickOptions): AttachmentKind {
   if (source === 'files') return 'document';
   return accepts === 'any' && mime.startsWith('video/') ? 'video' : 'image';
 }
 
-function describeRefusal(status: 'denied' | 'unavailable', source: MediaSource): PickFailure {
+function createPickerFailure(status: 'denied' | 'unavailable', source: MediaSource): PickFailure {
   if (source === 'library' || source === 'files') {
     return { reason: 'unreadable', nextSource: source };
   }
@@ -56,22 +57,24 @@ function describeRefusal(status: 'denied' | 'unavailable', source: MediaSource):
 
 async function acceptFile(
   services: Services,
-  file: PickedFile,
+  pickedFile: PickedFile,
   options: PickOptions,
 ): Promise<PickOutcome> {
   const { source, signal } = options;
+  const kind = getAttachmentKind(pickedFile, options);
+  const name = kind === 'document' ? pickedFile.name : createMediaFileName(kind, pickedFile.name);
+  const file = { ...pickedFile, name };
   if (file.sizeBytes > ATTACHMENT_MAX_BYTES) {
     return { status: 'failed', failure: { reason: 'tooLarge', nextSource: source, file } };
   }
-  const kind = getKind(file, options);
-  if (kind === 'video') options.onVideoCompressionStart();
-  const localAttachment = await prepareAttachment(services, file, kind, signal).catch(() => null);
 
+  if (kind === 'video') options.onVideoCompressionStart();
+  const attachment = await prepareAttachment(services, file, kind, signal).catch(() => null);
   if (signal.aborted) {
-    if (localAttachment) await deleteLocalAttachment(services, localAttachment);
+    if (attachment) await deleteLocalAttachment(services, attachment);
     return { status: 'cancelled' };
   }
-  if (localAttachment) return { status: 'picked', local: localAttachment };
+  if (attachment) return { status: 'picked', attachment };
   return { status: 'failed', failure: { reason: 'unreadable', nextSource: source, file } };
 }
 
@@ -87,5 +90,5 @@ export async function pickAttachment(
   });
   if (result.status === 'picked') return acceptFile(services, result.file, options);
   if (result.status === 'cancelled') return { status: 'cancelled' };
-  return { status: 'failed', failure: describeRefusal(result.status, options.source) };
+  return { status: 'failed', failure: createPickerFailure(result.status, options.source) };
 }

@@ -8,6 +8,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { MediaCompressor } from '../../native/media-compressor';
 import type { PickedFile } from '../../native/media-picker';
 import type { Services } from '../../services/services';
+import { deleteLocalAttachment } from '../attachment-cache';
 import { getAttachmentPath } from '../attachment-paths';
 import type { LocalAttachment } from '../local-attachment';
 
@@ -46,13 +47,14 @@ function roundMeasurement(value: number | undefined): number | null {
 
 /** Compresses a picked file and copies it into app storage, where it survives a restart. */
 export async function prepareAttachment(
-  { capabilities: { files, mediaCompressor } }: Services,
+  services: Services,
   file: PickedFile,
   kind: AttachmentKind,
   signal?: AbortSignal,
 ): Promise<LocalAttachment> {
+  const { files, mediaCompressor } = services.capabilities;
   const { original, thumbnail } = await compressFile(mediaCompressor, file, kind, signal);
-  const localAttachment: LocalAttachment = {
+  const attachment: LocalAttachment = {
     localId: generateUuid(),
     kind,
     // The end of a long name holds its extension.
@@ -64,8 +66,15 @@ export async function prepareAttachment(
     durationSec: roundMeasurement(original.durationSec),
     hasThumbnail: thumbnail !== undefined,
   };
-  await files.importFile(original.uri, getAttachmentPath(localAttachment, 'original'));
-  if (thumbnail)
-    await files.importFile(thumbnail.uri, getAttachmentPath(localAttachment, 'thumbnail'));
-  return localAttachment;
+  try {
+    await files.importFile(original.uri, getAttachmentPath(attachment, 'original'));
+    if (thumbnail) {
+      await files.importFile(thumbnail.uri, getAttachmentPath(attachment, 'thumbnail'));
+    }
+    return attachment;
+  } catch (error) {
+    // A copy that fails on a full disk leaves a partial file.
+    await deleteLocalAttachment(services, attachment);
+    throw error;
+  }
 }

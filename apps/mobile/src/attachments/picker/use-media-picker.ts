@@ -18,7 +18,7 @@ interface MediaPickerFlow {
 
 export function useMediaPicker(
   accepts: AcceptedMedia,
-  onPicked: (local: LocalAttachment) => void,
+  onPicked: (attachment: LocalAttachment) => void,
 ): MediaPickerFlow {
   const services = useServices();
   const controllerRef = useRef<AbortController | null>(null);
@@ -39,7 +39,7 @@ export function useMediaPicker(
     });
     if (outcome.status === 'cancelled') return;
     setIsCompressingVideo(false);
-    if (outcome.status === 'picked') onPicked(outcome.local);
+    if (outcome.status === 'picked') onPicked(outcome.attachment);
     else setFailure(outcome.failure);
   }
 

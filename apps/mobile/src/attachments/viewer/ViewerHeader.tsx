@@ -1,4 +1,5 @@
 import {
+  Column,
   darkColors,
   IconButton,
   MAX_COMPACT_FONT_SCALE,
@@ -14,9 +15,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ViewerHeading } from '../routes';
 
-interface ViewerHeaderProps {
-  title: string;
+interface ViewerHeaderProps extends ViewerHeading {
   canShare: boolean;
   onShare: () => void;
   onClose: () => void;
@@ -27,6 +28,7 @@ export const VIEWER_HEADER_HEIGHT = 56;
 /** Overlays the image. */
 export function ViewerHeader({
   title,
+  subtitle,
   canShare,
   onShare,
   onClose,
@@ -41,18 +43,30 @@ export function ViewerHeader({
     >
       <Row gap="sm" style={styles.bar}>
         <IconButton icon={X} color="white" label={t('common.close')} onPress={onClose} />
-        <Text
-          role="heading"
-          variant="heading"
-          color="white"
-          align="center"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <Column isFlexible>
+          <Text
+            role="heading"
+            variant="heading"
+            color="white"
+            align="center"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text
+              variant="caption"
+              color="white"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </Column>
         <IconButton
           icon={Share}
           color="white"
@@ -75,5 +89,4 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.backdrop,
   },
   bar: { height: VIEWER_HEADER_HEIGHT, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
 });

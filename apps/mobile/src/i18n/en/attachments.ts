@@ -15,7 +15,7 @@ export const attachments = {
   cancelUpload: 'Cancel upload',
   thumbnail: {
     offline: 'Loads when you reconnect',
-    failed: 'Preview didn’t load',
+    failed: 'Didn’t load. Tap to retry.',
   },
   sources: {
     photoCamera: 'Take a photo',
@@ -35,8 +35,7 @@ export const attachments = {
   pickerFailures: {
     cameraDenied: {
       title: 'Camera access is off',
-      message:
-        'Wardroom isn’t allowed to use your camera. You can choose from your photo library instead.',
+      message: 'Wardroom can’t use your camera. You can use your photo library instead.',
     },
     cameraUnavailable: {
       title: 'The camera isn’t available',
@@ -48,13 +47,14 @@ export const attachments = {
     },
     unreadable: {
       title: 'Can’t open this file',
-      message: 'It may be damaged, or in a format that Wardroom can’t read. Nothing was sent.',
+      message: 'It may be damaged or unsupported, or your phone may be out of space.',
     },
   },
   avatar: { add: 'Add a photo', change: 'Change photo' },
   viewer: {
     share: 'Share',
     photo: 'Photo. Pinch or double-tap to zoom.',
+    offlinePreview: 'Offline. Showing a preview.',
     offline: { title: 'You’re offline', message: 'This will load as soon as you reconnect.' },
     failed: { title: 'That didn’t load', message: 'Check your connection and try again.' },
     missing: { title: 'No longer available', message: 'This file has been deleted.' },

@@ -14,8 +14,12 @@ const VIDEO_ATTACHMENT = {
   kind: 'video',
   name: 'Flyover.mp4',
   mime: 'video/mp4',
+  durationSec: 72,
 };
+const DOCUMENT_ATTACHMENT = { ...PHOTO_ATTACHMENT, kind: 'document', name: 'Shot list.pdf' };
 const CACHE_DIRECTORY = `attachments/${PHOTO_ATTACHMENT.id}`;
+
+const getViewerUri = () => screen.getByLabelText(/^Photo\. Pinch/).props.source.uri;
 
 /** Opens a conversation in which Tomás has sent `attachment`. */
 async function renderConversation(attachment = null) {
@@ -39,7 +43,7 @@ describe('the picker', () => {
     });
     await pressButton('Attach');
     await pressButton('Take a photo');
-    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+    await screen.findByText('Camera access is off');
 
     await pressButton('Choose from library');
 
@@ -73,7 +77,33 @@ describe('the picker', () => {
   });
 });
 
+describe('a message', () => {
+  it('shows the duration and size of a video', async () => {
+    await renderConversation(VIDEO_ATTACHMENT);
+
+    expect(await screen.findByText('1:12 · 400 KB')).toBeOnTheScreen();
+  });
+
+  it('shows an error when a document cannot be downloaded', async () => {
+    const { capabilities } = await renderConversation(DOCUMENT_ATTACHMENT);
+    capabilities.files.downloadFile.mockRejectedValue(new Error('connection reset'));
+
+    await pressButton(/^Open Shot list\.pdf/);
+
+    expect(await screen.findByText(/^Can’t reach Wardroom/)).toBeOnTheScreen();
+  });
+});
+
 describe('the viewer', () => {
+  /** Opens a photo of which only the thumbnail is cached. */
+  async function openPhotoOffline() {
+    const { capabilities } = await renderConversation(PHOTO_ATTACHMENT);
+    await waitFor(() => expect(capabilities.files.downloadFile).toHaveBeenCalled());
+    act(() => capabilities.network.isOnline.setValue(false));
+    await pressButton('Open photo');
+    return { capabilities };
+  }
+
   it('shares the downloaded photo under its name', async () => {
     const { capabilities } = await renderConversation(PHOTO_ATTACHMENT);
     await pressButton('Open photo');
@@ -100,16 +130,20 @@ describe('the viewer', () => {
     expect(uri).toBe(`file:///${CACHE_DIRECTORY}/original.mp4`);
   });
 
-  it('loads the photo when the connection returns', async () => {
-    const { capabilities } = await renderConversation(PHOTO_ATTACHMENT);
-    await screen.findByRole('button', { name: 'Open photo' });
-    act(() => capabilities.network.isOnline.setValue(false));
-    await pressButton('Open photo');
-    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  it('shows the cached thumbnail while offline', async () => {
+    await openPhotoOffline();
+
+    await screen.findByText('Offline. Showing a preview.');
+    expect(getViewerUri()).toBe(`file:///${CACHE_DIRECTORY}/thumbnail.jpg`);
+  });
+
+  it('loads the original when the connection returns', async () => {
+    const { capabilities } = await openPhotoOffline();
+    await screen.findByText('Offline. Showing a preview.');
 
     act(() => capabilities.network.isOnline.setValue(true));
 
-    expect(await screen.findByLabelText(/^Photo\. Pinch/)).toBeOnTheScreen();
+    await waitFor(() => expect(getViewerUri()).toBe(`file:///${CACHE_DIRECTORY}/original.jpg`));
   });
 
   it('says that a deleted photo is no longer available', async () => {

@@ -1,0 +1,53 @@
+import {
+  darkColors,
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  Row,
+  spacing,
+  Text,
+} from '@wardroom/design';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { AttachmentReference } from '../attachment-paths';
+import { useAttachmentUri } from '../use-attachment-uri';
+import type { ZoomGestureHandlers } from './use-zoom-gesture';
+import { ViewerNotice } from './ViewerNotice';
+import { ZoomableImage } from './ZoomableImage';
+
+interface OfflinePreviewProps extends ZoomGestureHandlers {
+  attachment: AttachmentReference;
+}
+
+/** Shows a photo's cached thumbnail in place of an original that cannot be downloaded. */
+export function OfflinePreview({ attachment, ...handlers }: OfflinePreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const bottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { uri } = useAttachmentUri(attachment.kind === 'image' ? attachment : null, 'thumbnail');
+  if (!uri) return <ViewerNotice reason="offline" />;
+  return (
+    <>
+      <ZoomableImage uri={uri} {...handlers} />
+      <Row gap="sm" aria-live="polite" style={[styles.badge, { bottom }]}>
+        <Icon glyph={WifiOff} size={16} color="white" />
+        <Text variant="caption" color="white" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {t('attachments.viewer.offlinePreview')}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: darkColors.surfaceRaised,
+  },
+});
