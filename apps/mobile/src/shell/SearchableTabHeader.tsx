@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   Column,
   IconButton,
+  MAX_COMPACT_FONT_SCALE,
   Row,
   SearchField,
   spacing,
@@ -72,7 +73,11 @@ export function SearchableTabHeader({
           clearLabel={t('common.clearSearch')}
         />
       </Column>
-      <TextButton label={t('common.cancel')} onPress={cancelSearch} />
+      <TextButton
+        label={t('common.cancel')}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
+        onPress={cancelSearch}
+      />
     </Row>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { CountBadge } from '../content/CountBadge';
 import { Icon, type IconGlyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface PillProps {
@@ -23,6 +23,7 @@ interface PillRowProps {
 }
 
 const VERTICAL_HIT_SLOP = 5;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 export function Pill({
   label,
@@ -32,6 +33,7 @@ export function Pill({
   badgeCount = 0,
 }: PillProps): ReactElement {
   const styles = useStyles();
+  const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const color = isSelected ? 'background' : 'muted';
   return (
     <Touchable
@@ -39,10 +41,20 @@ export function Pill({
       aria-checked={isSelected}
       onPress={() => onPress()}
       hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
-      style={[styles.pill, isSelected && styles.selected]}
+      style={[
+        styles.pill,
+        isNarrowWindow && styles.narrow,
+        badgeCount > 0 && styles.badged,
+        isSelected && styles.selected,
+      ]}
     >
       {icon && <Icon glyph={icon} size={15} color={color} />}
-      <Text variant="caption" weight="semibold" color={color}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
       <CountBadge count={badgeCount} />
@@ -80,6 +92,8 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  narrow: { paddingHorizontal: 10 },
+  badged: { paddingRight: 6 },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   row: {
     flexGrow: 0,

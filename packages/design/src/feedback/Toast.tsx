@@ -15,7 +15,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/theme';
-import { controlSize, motionDurationMs, radius, spacing } from '../theme/tokens';
+import {
+  controlSize,
+  MAX_COMPACT_FONT_SCALE,
+  motionDurationMs,
+  radius,
+  spacing,
+} from '../theme/tokens';
 
 type ToastTone = 'success' | 'danger';
 type ShowToast = (message: string, tone?: ToastTone) => void;
@@ -62,7 +68,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
               size={18}
               color={toast.tone}
             />
-            <Text weight="medium" style={styles.message}>
+            <Text
+              weight="medium"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.message}
+            >
               {toast.message}
             </Text>
           </Animated.View>
