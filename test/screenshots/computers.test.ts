@@ -16,9 +16,10 @@ import {
 import { test } from '../e2e/support/fixtures';
 import { createUser, getStackUrls } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
-import { captureWithText } from './capture';
+import { captureScreen, captureWithText } from './capture';
 
 const LIST_URL = '**/teams/*/computers';
+const LONG_TEAM_NAME = 'Northlight Animation and Visual Effects';
 
 test('captures the list', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
@@ -50,6 +51,7 @@ test('captures the detail', async ({ openPhone }) => {
   await scrubChart(phone);
   await captureWithText(phone, /% at /, 'computers-detail');
   await phone.page.mouse.up();
+  await captureScreen(phone, 'computers-detail-activity', { scrollTarget: phone.getText(/of 64/) });
 
   await phone.getButton('Stop').click();
   await captureWithText(phone, 'Stop render-01?', 'computers-detail-confirmation');
@@ -108,9 +110,7 @@ test('captures actions that cannot complete', async ({ openPhone }) => {
 });
 
 test('captures a failing provider, seen by a member', async ({ openPhone }) => {
-  const { member, setOutage } = await createLinkedTeam({
-    name: 'Northlight Animation and Visual Effects',
-  });
+  const { member, setOutage } = await createLinkedTeam({ name: LONG_TEAM_NAME });
   const phone = await openPhone(member);
   await phone.openTab('Computers');
   await captureWithText(phone, 'render-01', 'computers-list-member');
@@ -118,6 +118,23 @@ test('captures a failing provider, seen by a member', async ({ openPhone }) => {
   await captureWithText(phone, 'Can’t reach your provider', 'computers-list-failing');
   await openComputer(phone, 'build-linux');
   await captureWithText(phone, 'Activity', 'computers-detail-failing');
+});
+
+test('captures long names', async ({ openPhone }) => {
+  const name = 'northlight-render-farm-gpu-worker-eu-017';
+  const { owner } = await createLinkedTeam({ name: LONG_TEAM_NAME });
+  const phone = await openPhone(owner);
+  await phone.page.route(/\/computers(\/[\w-]+)?$/, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replace('build-linux', name) });
+  });
+  await phone.openTab('Computers');
+  await captureWithText(phone, name, 'computers-long-list');
+
+  await openComputer(phone, name);
+  await captureWithText(phone, /^Peak/, 'computers-long-detail');
+  await phone.getButton('Restart').click();
+  await captureWithText(phone, `Restart ${name}?`, 'computers-long-confirmation');
 });
 
 test('captures the link form', async ({ openPhone }) => {

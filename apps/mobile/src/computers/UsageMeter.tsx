@@ -1,10 +1,12 @@
-import { Column, Meter, Row, Text, type Tone } from '@wardroom/design';
+import { Column, Meter, Row, Text, useIsLargeText, type Tone } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatPercent } from './format';
 
 interface UsageMeterProps {
   label: string;
+  /** The absolute usage, such as "37 of 64 GB". */
+  amount?: string;
   percent: number | null;
   tone: Tone;
   /** Greys the meter, because the value may no longer be true. */
@@ -13,13 +15,20 @@ interface UsageMeterProps {
 
 const HIGH_USAGE_PERCENT = 90;
 
-export function UsageMeter({ label, percent, tone, isStale }: UsageMeterProps): ReactElement {
+export function UsageMeter({
+  label,
+  amount,
+  percent,
+  tone,
+  isStale,
+}: UsageMeterProps): ReactElement {
+  const amountSeparator = useIsLargeText() ? '\n' : ' · ';
   const currentTone = percent !== null && percent >= HIGH_USAGE_PERCENT ? 'warning' : tone;
   return (
     <Column style={styles.meter}>
-      <Row gap="sm">
+      <Row gap="sm" align="flex-end">
         <Text variant="caption" color="muted" style={styles.label}>
-          {label}
+          {amount ? `${label}${amountSeparator}${amount}` : label}
         </Text>
         <Text variant="caption" weight="semibold" isTabular>
           {formatPercent(percent)}

@@ -18,6 +18,9 @@ interface ActionBarProps {
   target: ActionTarget;
 }
 
+/** At the default text size. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 const BUTTON_VARIANTS: Record<ActionKind, ButtonVariant> = {
   start: 'primary',
   restart: 'secondary',
@@ -26,7 +29,8 @@ const BUTTON_VARIANTS: Record<ActionKind, ButtonVariant> = {
 
 export function ActionBar({ target }: ActionBarProps): ReactElement {
   const { t } = useTranslation();
-  const hasIcons = useWindowDimensions().fontScale <= 1;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
   const [selectedAction, setSelectedAction] = useState<ActionKind | null>(null);
   const restriction = useActionRestriction(target);
 

@@ -29,9 +29,9 @@ export function ComputerOverview({
   const requestListing = useRequestListing(computer.teamId);
   const isStale = useIsStale(query, link);
   const { memPct, memoryGb } = computer;
-  const memoryLabel =
+  const memoryAmount =
     memPct === null || memoryGb === null
-      ? t('computers.memory')
+      ? undefined
       : t('computers.detail.memoryUsage', {
           used: formatQuantity((memPct / 100) * memoryGb),
           total: formatMemory(memoryGb),
@@ -47,7 +47,8 @@ export function ComputerOverview({
       {computer.state === 'running' && (
         <Card>
           <UsageMeter
-            label={memoryLabel}
+            label={t('computers.memory')}
+            amount={memoryAmount}
             percent={memPct}
             tone="accentSecondary"
             isStale={isStale}

@@ -70,7 +70,7 @@ export const computers = {
     now: 'Now',
     chartAge: 'This chart was last updated {{age}}.',
     historyUnavailable: 'The chart isn’t available right now.',
-    memoryUsage: 'Memory · {{used}} of {{total}}',
+    memoryUsage: '{{used}} of {{total}}',
     vcpus: 'vCPUs',
     uptime: 'Uptime',
     waiting: 'Waiting for your provider.',
