@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Computer, ComputerList } from '@wardroom/contracts/computers';
+import type { ComputerList } from '@wardroom/contracts/computers';
 import {
   IconTile,
   ListRow,
@@ -18,6 +18,7 @@ import { StyleSheet, View } from 'react-native';
 import { i18n } from '../i18n/i18n';
 import { STATE_TONES } from './StateChip';
 import { useComputerList } from './use-computer-list';
+import { useLatestComputers } from './use-latest-computers';
 
 interface TeamComputersCardProps {
   teamId: string;
@@ -25,18 +26,16 @@ interface TeamComputersCardProps {
 
 const SEGMENT_TONES: Tone[] = ['success', 'warning', 'danger', 'muted'];
 
-function countByTone(computers: Computer[], tone: Tone): number {
-  return computers.filter(computer => STATE_TONES[computer.state] === tone).length;
+function countTone(stateTones: Tone[], tone: Tone): number {
+  return stateTones.filter(stateTone => stateTone === tone).length;
 }
 
-function describeList({ link, computers }: ComputerList): string {
+function describeList({ link, computers }: ComputerList, stateTones: Tone[]): string {
   if (!link) return i18n.t('computers.list.noLink.title');
   if (link.failureReason) return i18n.t(`computers.link.failures.${link.failureReason}`);
   if (computers.length === 0) return i18n.t('computers.list.noComputers.title');
-  const running = i18n.t('computers.teamCard.running', {
-    total: countByTone(computers, 'success'),
-  });
-  const errorCount = countByTone(computers, 'danger');
+  const running = i18n.t('computers.teamCard.running', { total: countTone(stateTones, 'success') });
+  const errorCount = countTone(stateTones, 'danger');
   return errorCount > 0
     ? `${running} · ${i18n.t('computers.teamCard.attention', { count: errorCount })}`
     : running;
@@ -48,9 +47,12 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
   const colors = useColors();
   const { data: list, isLoading } = useComputerList(teamId);
   const computers = list?.computers ?? [];
+  const stateTones = useLatestComputers(computers, latestComputers =>
+    latestComputers.map(({ state }) => STATE_TONES[state]),
+  );
   const segments = SEGMENT_TONES.map(tone => ({
     tone,
-    count: countByTone(computers, tone),
+    count: countTone(stateTones, tone),
   })).filter(segment => segment.count > 0);
 
   return (
@@ -67,7 +69,7 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
             ? t('computers.teamCard.count', { count: computers.length })
             : t('computers.teamCard.title')
         }
-        subtitle={list && describeList(list)}
+        subtitle={list && describeList(list, stateTones)}
         hasChevron
       />
       {(isLoading || segments.length > 0) && (

@@ -6,15 +6,16 @@ import {
   type ComputerList,
 } from '@wardroom/contracts/computers';
 import { useServices } from '../services/context';
-import { useStore } from '../state/store';
 import { computerQueryKeys } from './query-keys';
 import { useComputerCache } from './use-computer-cache';
 
-/** Polls while the screen is focused. TanStack Query pauses the interval in the background. */
+/**
+ * Polls while the screen is focused and the app is in the foreground. Socket events do not change
+ * `computers`, so read them through `useLatestComputers`.
+ */
 export function useComputerList(teamId: string): UseQueryResult<ComputerList> {
   const { api } = useServices();
   const cache = useComputerCache();
-  const computersById = useStore(cache.computersById);
   return useQuery({
     queryKey: computerQueryKeys.getListKey(teamId),
     async queryFn() {
@@ -23,10 +24,6 @@ export function useComputerList(teamId: string): UseQueryResult<ComputerList> {
       cache.mergeComputers(list.computers);
       return list;
     },
-    select: list => ({
-      ...list,
-      computers: list.computers.map(computer => computersById.get(computer.id) ?? computer),
-    }),
     enabled: useIsFocused(),
     refetchInterval: COMPUTER_POLL_INTERVAL_MS,
   });

@@ -6,6 +6,10 @@ import { i18n } from '../../i18n/i18n';
 /** After this long, a failure appears only in the activity list. */
 const RECENT_FAILURE_DURATION_MS = 10 * MINUTE_MS;
 
+export function isPendingOrFailed(action: ComputerAction | null): action is ComputerAction {
+  return action?.outcome === 'pending' || action?.outcome === 'failed';
+}
+
 export function isRecentFailure({ outcome }: ComputerAction, elapsedMs: number): boolean {
   return outcome === 'failed' && elapsedMs < RECENT_FAILURE_DURATION_MS;
 }

@@ -3,6 +3,7 @@ import { Banner, TextButton } from '@wardroom/design';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPendingOrFailed } from '../actions/describe-action';
 import { useRecheckComputer } from '../actions/use-recheck-computer';
 import { LastActionBanner } from './LastActionBanner';
 
@@ -16,7 +17,8 @@ export function StateBanner({ computer, canRecheck }: StateBannerProps): ReactEl
   const { t } = useTranslation();
   const recheck = useRecheckComputer(computer.id);
   const { errorReason, lastAction } = computer;
-  if (!errorReason) return lastAction && <LastActionBanner action={lastAction} />;
+  if (!errorReason)
+    return isPendingOrFailed(lastAction) ? <LastActionBanner action={lastAction} /> : null;
   return (
     <Banner
       tone="danger"

@@ -11,11 +11,11 @@ import type { Team } from '@wardroom/contracts/teams';
 import type { ApiClient } from '../../api/api-client';
 import { hasErrorCode } from '../../api/api-error';
 import { useServices } from '../../services/context';
-import { useStore } from '../../state/store';
 import { teamQueryKeys } from '../../teams/query-keys';
 import type { ComputerCache } from '../cache';
 import { computerQueryKeys } from '../query-keys';
 import { useComputerCache } from '../use-computer-cache';
+import { useLatestComputer } from '../use-latest-computers';
 
 export interface CachedDetail extends Omit<ComputerDetail, 'activity'> {
   /** Undefined until the first response. */
@@ -61,7 +61,7 @@ function findDetailInLists(queryClient: QueryClient, computerId: string): Cached
 export function useComputerDetail(computerId: string): UseQueryResult<CachedDetail | null> {
   const { api, queryClient } = useServices();
   const cache = useComputerCache();
-  const computer = useStore(cache.computersById).get(computerId);
+  const computer = useLatestComputer(computerId);
   const listedDetail = findDetailInLists(queryClient, computerId);
 
   function selectNewestValues(detail: CachedDetail | null): CachedDetail | null {

@@ -1,16 +1,17 @@
-import type { Computer } from '@wardroom/contracts/computers';
 import { Column, IconTile, PressableCard, Row, spacing, Text } from '@wardroom/design';
 import Monitor from 'lucide-react-native/icons/monitor';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isPendingOrFailed } from '../actions/describe-action';
 import { formatSpecs } from '../format';
 import { StateChip } from '../StateChip';
 import { UsageMeter } from '../UsageMeter';
+import { useLatestComputer } from '../use-latest-computers';
 import { LastActionSummary } from './LastActionSummary';
 
 interface ComputerCardProps {
-  computer: Computer;
+  computerId: string;
   isStale: boolean;
   onPress: (computerId: string) => void;
   onLongPress: (computerId: string) => void;
@@ -20,13 +21,16 @@ interface ComputerCardProps {
 const MIN_COLUMN_WIDTH = 88;
 
 export const ComputerCard = memo(function ComputerCard({
-  computer,
+  computerId,
   isStale,
   onPress,
   onLongPress,
-}: ComputerCardProps): ReactElement {
+}: ComputerCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const computer = useLatestComputer(computerId);
+  if (!computer) return null;
+
   const columnStyle = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * fontScale };
   const { id, state, errorReason, lastAction } = computer;
   return (
@@ -67,7 +71,7 @@ export const ComputerCard = memo(function ComputerCard({
           </View>
         </Row>
       )}
-      {lastAction && <LastActionSummary action={lastAction} />}
+      {isPendingOrFailed(lastAction) && <LastActionSummary action={lastAction} />}
       {errorReason !== null && (
         <Text variant="caption" color="danger">
           {t(`computers.errorReasons.${errorReason}`)}

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { Computer } from '@wardroom/contracts/computers';
 import { spacing } from '@wardroom/design';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
-import { useStore } from '../../state/store';
-import { ActionMenu } from '../actions/ActionMenu';
 import type { ActionTarget } from '../actions/use-action-restriction';
-import { useComputerCache } from '../use-computer-cache';
 import { ComputerCard } from './ComputerCard';
+import { ComputerMenu } from './ComputerMenu';
 
 interface ComputerCardsProps extends Omit<ActionTarget, 'computer'> {
-  ref: Ref<FlashListRef<Computer>>;
-  computers: Computer[];
+  ref: Ref<FlashListRef<string>>;
+  computerIds: string[];
   isStale: boolean;
   header: ReactElement;
   emptyState: ReactElement;
@@ -23,21 +20,16 @@ interface ComputerCardsProps extends Omit<ActionTarget, 'computer'> {
 
 export function ComputerCards({
   ref,
-  computers,
-  role,
-  link,
-  teamName,
+  computerIds,
   isStale,
   header,
   emptyState,
   onRefresh,
+  ...teamAccess
 }: ComputerCardsProps): ReactElement {
   const navigation = useNavigation();
   const { playHaptic } = useServices().capabilities;
   const [menu, setMenu] = useState<{ computerId: string; isOpen: boolean } | null>(null);
-  const computersById = useStore(useComputerCache().computersById);
-  // A change of state can filter the menu's computer out of `computers`.
-  const menuComputer = menu && computersById.get(menu.computerId);
 
   const openDetail = useCallback(
     (computerId: string) => navigation.navigate('ComputerDetail', { computerId }),
@@ -55,11 +47,11 @@ export function ComputerCards({
     <>
       <FlashList
         ref={ref}
-        data={computers}
-        keyExtractor={computer => computer.id}
+        data={computerIds}
+        keyExtractor={computerId => computerId}
         renderItem={({ item }) => (
           <ComputerCard
-            computer={item}
+            computerId={item}
             isStale={isStale}
             onPress={openDetail}
             onLongPress={openMenu}
@@ -74,10 +66,10 @@ export function ComputerCards({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {menuComputer && (
-        <ActionMenu
-          target={{ computer: menuComputer, role, link, teamName }}
-          isOpen={menu.isOpen}
+      {menu && (
+        <ComputerMenu
+          {...menu}
+          teamAccess={teamAccess}
           onOpenDetail={openDetail}
           onClose={() => setMenu({ ...menu, isOpen: false })}
         />

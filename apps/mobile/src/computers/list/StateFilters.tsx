@@ -2,6 +2,7 @@ import type { Computer } from '@wardroom/contracts/computers';
 import { Pill, PillRow } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLatestComputers } from '../use-latest-computers';
 import { filterByState, STATE_FILTERS, type StateFilter } from './filter-computers';
 
 interface StateFiltersProps {
@@ -16,10 +17,12 @@ export function StateFilters({
   onSelect,
 }: StateFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const totals = useLatestComputers(computers, latestComputers =>
+    STATE_FILTERS.map(filter => ({ filter, total: filterByState(latestComputers, filter).length })),
+  );
   return (
     <PillRow>
-      {STATE_FILTERS.map(filter => {
-        const total = filterByState(computers, filter).length;
+      {totals.map(({ filter, total }) => {
         const isSelected = filter === selectedFilter;
         if (filter === 'error' && total === 0 && !isSelected) return null;
         return (

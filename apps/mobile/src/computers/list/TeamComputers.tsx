@@ -1,11 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Computer } from '@wardroom/contracts/computers';
 import { Column, spacing } from '@wardroom/design';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleComputersBanner, useIsStale } from '../link/StaleComputersBanner';
 import { useComputerList } from '../use-computer-list';
+import { useLatestComputers } from '../use-latest-computers';
 import { useRequestListing } from '../use-request-listing';
 import { ComputerCards } from './ComputerCards';
 import { NoComputersState, NoLinkState, NoMatchesState } from './EmptyStates';
@@ -32,9 +32,12 @@ export function TeamComputers({
   const { link = null, computers = [], role = team.role } = query.data ?? {};
   const isStale = useIsStale(query, link);
   const searchResults = filterByName(computers, searchText);
+  const visibleIds = useLatestComputers(searchResults, latestComputers =>
+    filterByState(latestComputers, filter).map(({ id }) => id),
+  );
   const hasComputers = computers.length > 0;
 
-  const listRef = useRef<FlashListRef<Computer>>(null);
+  const listRef = useRef<FlashListRef<string>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
 
   function resetFilters(): void {
@@ -48,7 +51,7 @@ export function TeamComputers({
     return (
       <ComputerCards
         ref={listRef}
-        computers={filterByState(searchResults, filter)}
+        computerIds={visibleIds}
         role={role}
         link={link}
         teamName={team.name}
