@@ -3,6 +3,7 @@ import {
   platformSignInEndpoint,
   refreshTokensEndpoint,
   revokeAuthSessionEndpoint,
+  revokeRefreshTokenEndpoint,
   sendCodeEndpoint,
   signOutEndpoint,
   verifyCodeEndpoint,
@@ -12,7 +13,7 @@ import type { DomainModule } from '../domain-module';
 import { handleEndpoint } from '../http/route';
 import { sendSignInCode, signInWithCode } from './code-sign-in';
 import { signInWithPlatform } from './platform-sign-in';
-import { exchangeRefreshToken } from './refresh-tokens';
+import { exchangeRefreshToken, revokeRefreshToken } from './refresh-tokens';
 import { listAuthSessions, signOutDevice } from './sessions';
 import { createAuthUserDataHandler, deleteExpiredAuthData } from './user-data';
 
@@ -28,6 +29,9 @@ export function createAuthModule(context: ServerContext): DomainModule {
       handleEndpoint(platformSignInEndpoint, ({ body }) => signInWithPlatform(context, body)),
       handleEndpoint(refreshTokensEndpoint, ({ body }) =>
         exchangeRefreshToken(context, body.refreshToken),
+      ),
+      handleEndpoint(revokeRefreshTokenEndpoint, ({ body }) =>
+        revokeRefreshToken(context, body.refreshTokenHash),
       ),
       handleEndpoint(signOutEndpoint, ({ caller }) =>
         signOutDevice(context, caller.userId, caller.authSessionId),

@@ -1,5 +1,10 @@
-import { ACCESS_TOKEN_LIFETIME_MS, REFRESH_TOKEN_LIFETIME_MS } from '@wardroom/contracts/auth';
-import { expect, it } from 'vitest';
+import { hash } from 'node:crypto';
+import {
+  ACCESS_TOKEN_LIFETIME_MS,
+  REFRESH_TOKEN_LIFETIME_MS,
+  revokeRefreshTokenEndpoint,
+} from '@wardroom/contracts/auth';
+import { describe, expect, it } from 'vitest';
 import { exchangeToken, getAccessStatus, signInByEmail } from '../../../../test/factories/auth';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { refreshTokens } from './tables';
@@ -70,4 +75,41 @@ it('does not store a refresh token', async () => {
   const rows = await server.database.select().from(refreshTokens);
 
   expect(JSON.stringify(rows)).not.toContain(refreshToken);
+});
+
+describe('revocation by hash', () => {
+  function revokeToken({ refreshToken }) {
+    const body = { refreshTokenHash: hash('sha256', refreshToken) };
+    return server.anonymous.request(revokeRefreshTokenEndpoint, { body });
+  }
+
+  it("revokes the token's auth session", async () => {
+    const tokens = await signInByEmail(server);
+
+    await revokeToken(tokens);
+
+    expect(await getAccessStatus(server, tokens)).toBe(401);
+  });
+
+  it('accepts a token that has been replaced', async () => {
+    const firstTokens = await signInByEmail(server);
+    const latestTokens = await exchangeToken(server, firstTokens);
+
+    await revokeToken(firstTokens);
+
+    expect(await getAccessStatus(server, latestTokens)).toBe(401);
+  });
+
+  it("leaves the user's other devices signed in", async () => {
+    const tokens = await signInByEmail(server);
+    const otherDevice = await signInByEmail(server, tokens.account.email);
+
+    await revokeToken(tokens);
+
+    expect(await getAccessStatus(server, otherDevice)).toBe(200);
+  });
+
+  it('succeeds for an unknown token', async () => {
+    await expect(revokeToken({ refreshToken: 'unknown' })).resolves.toBeUndefined();
+  });
 });

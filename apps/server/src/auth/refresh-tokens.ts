@@ -91,3 +91,19 @@ export async function exchangeRefreshToken(
     throw new AppError('invalid_refresh_token', 'refreshToken is unknown, expired or revoked');
   return tokenPair;
 }
+
+/** A replaced token counts too. An unknown `hexTokenHash` succeeds, so that a retry does. */
+export function revokeRefreshToken(
+  { database, clock }: ServerContext,
+  hexTokenHash: string,
+): Promise<void> {
+  const tokenHash = Buffer.from(hexTokenHash, 'hex').toString('base64url');
+  return database.transaction(async transaction => {
+    const [revocation] = await transaction
+      .select({ userId: authSessions.userId, authSessionId: authSessions.id })
+      .from(refreshTokens)
+      .innerJoin(authSessions, eq(authSessions.id, refreshTokens.authSessionId))
+      .where(eq(refreshTokens.tokenHash, tokenHash));
+    if (revocation) await revokeAuthSessions(transaction, revocation, clock.now());
+  });
+}

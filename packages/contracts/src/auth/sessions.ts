@@ -30,6 +30,15 @@ export const signOutEndpoint = defineEndpoint({
   summary: "Revoke the caller's auth session",
 });
 
+/** For a sign-out that happened offline: the phone keeps the hash, which cannot authenticate. */
+export const revokeRefreshTokenEndpoint = defineEndpoint({
+  method: 'post',
+  path: '/auth/revoke',
+  summary: "Revoke the auth session of a refresh token, given the token's SHA-256 in hex",
+  isPublic: true,
+  body: z.object({ refreshTokenHash: z.hash('sha256') }),
+});
+
 const authSessionSchema = z.object({
   id: idSchema,
   device: deviceSchema,

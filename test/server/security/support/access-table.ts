@@ -50,6 +50,7 @@ export const ROUTE_ROWS = [
     EVERYONE,
     ({ teammate }) => ({ body: { refreshToken: teammate.signInResult.refreshToken } }),
   ],
+  ['POST /auth/revoke', EVERYONE, withBody({ refreshTokenHash: '0'.repeat(64) })],
   ['POST /auth/sign-out', SIGNED_IN],
   ['GET /auth/sessions', SIGNED_IN],
   ['DELETE /auth/sessions/{authSessionId}', PERSONAL, builders.buildMemberSession],
