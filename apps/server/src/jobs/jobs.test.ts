@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
+import { terminateBlockedQueries } from '../../../../test/server/blocked-queries';
 import { setUpTestServer } from '../../../../test/server/test-server';
 import { connectDatabase } from '../database/connection';
 import { createLogger } from '../logger';
@@ -43,4 +45,18 @@ it.each([
   await enqueueTestJob();
 
   await expect.poll(() => handler).toHaveBeenCalledTimes(2);
+});
+
+it('runs jobs after losing a connection while it registers its tasks', async () => {
+  const handler = vi.fn();
+  const { enqueueTestJob } = await server.database.transaction(async transaction => {
+    await transaction.execute(sql`LOCK graphile_worker._private_tasks IN SHARE MODE`);
+    const runner = await startRunner(handler);
+    await expect.poll(() => terminateBlockedQueries(server.database)).toBe(1);
+    return runner;
+  });
+
+  await enqueueTestJob();
+
+  await expect.poll(() => handler).toHaveBeenCalledOnce();
 });

@@ -68,7 +68,7 @@ export function startJobRunner(
       preset: {
         worker: {
           // With a local queue the runner polls once, instead of once for each worker.
-          localQueue: { size: concurrency > 1 ? concurrency : -1 },
+          localQueue: { size: concurrency },
           // Without batching, a failure to store a job's result is an unhandled rejection.
           completeJobBatchDelay: 0,
           failJobBatchDelay: 0,

@@ -1,12 +1,24 @@
 import { once } from 'node:events';
-import { setTimeout } from 'node:timers/promises';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import type { Runner } from 'graphile-worker';
 import type { BackgroundWorker } from '../domain-module';
 import type { Logger } from '../logger';
 
+const FIRST_FETCH_TIMEOUT_MS = 3000;
 const RESTART_DELAY_MS = 500;
 
-/** A graphile-worker runner stops itself when it cannot store a job's result. This starts another. */
+/**
+ * A runner registers its tasks in its first fetch, and graphile-worker caches a failure to do so.
+ * Every later fetch of that runner then fails too. Never resolves once a fetch has succeeded.
+ */
+function waitForStall(runner: Runner): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, FIRST_FETCH_TIMEOUT_MS).unref();
+    runner.events.once('localQueue:getJobs:complete', () => clearTimeout(timer));
+  });
+}
+
+/** Replaces a runner that stalls, or that stops itself because it cannot store a job's result. */
 export async function superviseRunner(
   logger: Logger,
   startRunner: () => Promise<Runner>,
@@ -17,7 +29,7 @@ export async function superviseRunner(
   async function runUntilStopped(runner: Runner): Promise<void> {
     let isStopping = false;
     runner.events.once('stop', () => (isStopping = true));
-    await Promise.race([runner.promise, shutdownRequested]);
+    await Promise.race([runner.promise, waitForStall(runner), shutdownRequested]);
     if (!isStopping) await runner.stop();
     await runner.promise;
   }
@@ -25,7 +37,7 @@ export async function superviseRunner(
   async function runUntilShutdown(firstRunner: Runner): Promise<void> {
     await runUntilStopped(firstRunner);
     while (!shutdownController.signal.aborted) {
-      await setTimeout(RESTART_DELAY_MS);
+      await waitForDelay(RESTART_DELAY_MS);
       await startRunner()
         .then(runUntilStopped)
         .catch((error: unknown) => logger.error({ error }, 'job runner restart failed'));
