@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@wardroom/contracts/errors';
-import { and, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { AppError } from '../app-error';
 import type { Executor } from '../database/connection';
 import { rateLimits } from './tables';
@@ -10,6 +10,8 @@ export interface RateLimit {
   maxCount: number;
   /** Windows are aligned to the Unix epoch, so a window of `DAY_MS` is the UTC day. */
   windowMs: number;
+  /** What this use counts as, at most `maxCount`. Defaults to 1. */
+  cost?: number;
   /** Defaults to `rate_limited`. */
   errorCode?: ErrorCode;
 }
@@ -27,20 +29,21 @@ function matchWindow(limit: RateLimit, now: Date): SQL | undefined {
   return and(eq(rateLimits.key, limit.key), eq(rateLimits.resetsAt, getWindowEnd(limit, now)));
 }
 
-/** Atomically counts one use, or throws when the window has none left. */
+/** Atomically counts one use, or throws when it would exceed `maxCount`. */
 export async function enforceRateLimit(
   executor: Executor,
   limit: RateLimit,
   now: Date,
 ): Promise<void> {
+  const { cost = 1 } = limit;
   const resetsAt = getWindowEnd(limit, now);
   const { rowCount } = await executor
     .insert(rateLimits)
-    .values({ key: limit.key, resetsAt, usedCount: 1 })
+    .values({ key: limit.key, resetsAt, usedCount: cost })
     .onConflictDoUpdate({
       target: [rateLimits.key, rateLimits.resetsAt],
-      set: { usedCount: sql`${rateLimits.usedCount} + 1` },
-      setWhere: lt(rateLimits.usedCount, limit.maxCount),
+      set: { usedCount: sql`${rateLimits.usedCount} + ${cost}` },
+      setWhere: lte(rateLimits.usedCount, limit.maxCount - cost),
     });
   if (rowCount === 0)
     throw new AppError(
@@ -55,10 +58,11 @@ export async function refundRateLimit(
   limit: RateLimit,
   consumedAt: Date,
 ): Promise<void> {
+  const { cost = 1 } = limit;
   await executor
     .update(rateLimits)
-    .set({ usedCount: sql`${rateLimits.usedCount} - 1` })
-    .where(and(matchWindow(limit, consumedAt), gt(rateLimits.usedCount, 0)));
+    .set({ usedCount: sql`greatest(${rateLimits.usedCount} - ${cost}, 0)` })
+    .where(matchWindow(limit, consumedAt));
 }
 
 export async function getRateLimitStatus(

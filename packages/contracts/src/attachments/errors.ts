@@ -3,4 +3,5 @@ export const attachmentsErrorStatuses = {
   attachment_too_large: 413,
   image_unreadable: 422,
   image_dimensions_too_large: 422,
+  upload_limit_reached: 429,
 } as const;

@@ -5,6 +5,7 @@ export const ATTACHMENT_MAX_BYTES = 100_000_000;
 export const POSTER_MAX_BYTES = 5_000_000;
 export const ATTACHMENT_NAME_LENGTH = { min: 1, max: 255 };
 export const UPLOADS_PER_DAY = 1000;
+export const UPLOAD_BYTES_PER_DAY = 5_000_000_000;
 export const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;
 export const UNATTACHED_UPLOAD_LIFETIME_MS = DAY_MS;
 

@@ -5,15 +5,12 @@ import {
 } from '@wardroom/contracts/attachments';
 import type { ServerContext } from '../../context';
 import type { ByteStream } from '../../encryption/file-cipher';
-import {
-  getFileKey,
-  readEncryptedFile,
-  readFirstChunk,
-  writeEncryptedFile,
-} from '../encrypted-files';
+import { getFileKey, writeEncryptedFile } from '../encrypted-files';
 import type { AttachmentRow } from '../tables';
 import { detectKind, detectMime } from './content-type';
 import { encodeJpeg, normalizeImage } from './images';
+
+const TYPE_DETECTION_BYTES = 64 * 1024;
 
 /** The columns whose declared values the stored bytes replace. */
 type ObservedColumns = Partial<AttachmentRow>;
@@ -36,9 +33,17 @@ export async function storeUnchanged(
   { id, kind }: AttachmentRow,
   content: ByteStream,
 ): Promise<ObservedColumns> {
-  const fileKey = getFileKey(id, 'original');
-  await writeEncryptedFile(context, fileKey, content);
-  const mime = await detectMime(await readFirstChunk(readEncryptedFile(context, fileKey)));
+  // The file is not read back, because a purge of its owner can delete it at any time.
+  let leadingBytes = Buffer.alloc(0);
+  async function* copyLeadingBytes(): AsyncGenerator<Buffer> {
+    for await (const chunk of content) {
+      if (leadingBytes.length < TYPE_DETECTION_BYTES)
+        leadingBytes = Buffer.concat([leadingBytes, chunk]);
+      yield chunk;
+    }
+  }
+  await writeEncryptedFile(context, getFileKey(id, 'original'), copyLeadingBytes());
+  const mime = await detectMime(leadingBytes.subarray(0, TYPE_DETECTION_BYTES));
   if (kind === 'video' && detectKind(mime) === 'video') return { mime };
   return {
     kind: 'document',

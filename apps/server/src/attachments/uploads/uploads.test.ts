@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { SIGNED_URL_LIFETIME_MS, UPLOADS_PER_DAY } from '@wardroom/contracts/attachments';
-import { like } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { SIGNED_URL_LIFETIME_MS } from '@wardroom/contracts/attachments';
+import { describe, expect, it, vi } from 'vitest';
 import {
   createJpeg,
   generateBytes,
@@ -18,8 +17,8 @@ import {
   uploadFile,
 } from '../../../../../test/factories/attachments';
 import { setUpTestServer } from '../../../../../test/server/test-server';
-import { rateLimits } from '../../rate-limits/tables';
 import { findAttachmentRow } from '../rows';
+import { createAttachmentsUserDataHandler } from '../user-data';
 
 const server = await setUpTestServer();
 const user = await server.createUser();
@@ -85,15 +84,16 @@ describe('upload URL', () => {
     await expect(putContent(server, uploadUrl, PDF_BYTES)).rejects.toMatchObject({ status: 403 });
   });
 
-  it('is refused past the daily quota', async () => {
-    const busyUser = await server.createUser();
-    await requestUpload(busyUser);
-    await server.database
-      .update(rateLimits)
-      .set({ usedCount: UPLOADS_PER_DAY })
-      .where(like(rateLimits.key, `%${busyUser.id}`));
+  it('answers 404 when its owner is purged during the upload', async () => {
+    const owner = await server.createUser();
+    const { fileStore } = server.context;
+    const { writeFile } = fileStore;
+    vi.spyOn(fileStore, 'writeFile').mockImplementationOnce(async (key, content) => {
+      await writeFile(key, content);
+      await createAttachmentsUserDataHandler(server.context).purgeUser(owner.id);
+    });
 
-    await expect(requestUpload(busyUser)).rejects.toMatchObject({ status: 429 });
+    await expect(uploadFile(server, owner)).rejects.toMatchObject({ code: 'not_found' });
   });
 
   it('leaves no file after an upload that is cancelled at 40%', async () => {

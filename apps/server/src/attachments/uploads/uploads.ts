@@ -4,18 +4,15 @@ import {
   POSTER_MAX_BYTES,
   uploadAttachmentEndpoint,
   uploadPosterEndpoint,
-  UPLOADS_PER_DAY,
   type Attachment,
   type UploadRequest,
   type UploadTarget,
 } from '@wardroom/contracts/attachments';
-import { DAY_MS } from '@wardroom/contracts/common';
 import { and, eq, isNull } from 'drizzle-orm';
 import { AppError } from '../../app-error';
 import type { ServerContext } from '../../context';
 import type { ByteStream } from '../../encryption/file-cipher';
 import { encryptText } from '../../encryption/text-cipher';
-import { enforceRateLimit } from '../../rate-limits/rate-limits';
 import { deleteAttachmentFiles } from '../encrypted-files';
 import { replaceExtension, sanitizeFileName } from '../file-names';
 import { decryptAttachment, findAttachmentRow } from '../rows';
@@ -24,6 +21,7 @@ import { attachments, type AttachmentRow } from '../tables';
 import { UNKNOWN_MIME } from './content-type';
 import { limitSize } from './request-body';
 import { storeImage, storePoster, storeUnchanged } from './store-content';
+import { enforceUploadLimits, refundUploadSize } from './upload-limits';
 
 /** Resolves to the id of a new attachment that has no content yet. */
 export async function insertAttachment(
@@ -54,8 +52,7 @@ export async function createUpload(
   if (request.sizeBytes > ATTACHMENT_MAX_BYTES) {
     throw new AppError('attachment_too_large', `sizeBytes exceeds ${ATTACHMENT_MAX_BYTES}`);
   }
-  const limit = { key: `uploads:${ownerId}`, maxCount: UPLOADS_PER_DAY, windowMs: DAY_MS };
-  await enforceRateLimit(context.database, limit, context.clock.now());
+  await enforceUploadLimits(context, ownerId, request.sizeBytes);
   const attachmentId = await insertAttachment(context, ownerId, request);
   return {
     id: attachmentId,
@@ -98,7 +95,13 @@ export async function receiveContent(
 
   const content = limitSize(body, { minBytes: row.sizeBytes, maxBytes: row.sizeBytes });
   const storeContent = row.kind === 'image' ? storeImage : storeUnchanged;
-  const columns = { ...(await storeContent(context, row, content)), uploadedAt: clock.now() };
+  const observedColumns = await storeContent(context, row, content).catch(
+    async (error: unknown) => {
+      await refundUploadSize(context, row);
+      throw error;
+    },
+  );
+  const columns = { ...observedColumns, uploadedAt: clock.now() };
   return decryptAttachment(keyring, await recordStoredFiles(context, attachmentId, columns));
 }
 
