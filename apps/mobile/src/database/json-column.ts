@@ -1,8 +1,10 @@
-import { Q, type Collection, type Model, type Query } from '@nozbe/watermelondb';
+import { Model, Q, type Collection, type Query } from '@nozbe/watermelondb';
 import type { z } from 'zod';
 import type { Unsubscribe } from '../state/store';
 
 export const JSON_COLUMN = 'json';
+
+export type QueryColumns = Record<string, string | number | null>;
 
 type ValueRecord<Value> = Model & { value: Value };
 
@@ -29,6 +31,30 @@ export function createJsonColumn<Value>(schema: z.ZodType<Value>): JsonColumn<Va
       valuesByRecord.set(record, value);
     },
   };
+}
+
+/** A record whose `value` is stored in the JSON column. */
+export abstract class JsonRecord<Value> extends Model {
+  protected abstract readonly valueSchema: z.ZodType<Value>;
+  private cachedValue: Value | undefined;
+
+  /**
+   * WatermelonDB mutates a record in place. This value is immutable, and keeps its identity until
+   * its content changes, so that a memoised row re-renders only for its own record.
+   */
+  get value(): Value {
+    this.cachedValue ??= this.valueSchema.parse(JSON.parse(String(this._getRaw(JSON_COLUMN))));
+    return this.cachedValue;
+  }
+
+  set value(value: Value) {
+    const columns = { ...this.getQueryColumns?.(value), [JSON_COLUMN]: JSON.stringify(value) };
+    for (const [name, columnValue] of Object.entries(columns)) this._setRaw(name, columnValue);
+    this.cachedValue = value;
+  }
+
+  /** The table's other columns, which repeat the fields that queries filter and sort by. */
+  protected getQueryColumns?(value: Value): QueryColumns;
 }
 
 export async function fetchRecordsById<Record extends Model>(

@@ -1,8 +1,7 @@
-import { Model, tableSchema } from '@nozbe/watermelondb';
+import { tableSchema } from '@nozbe/watermelondb';
 import { getSortKey, localMessageSchema, type LocalMessage } from '../../chat/local-message';
-import { createJsonColumn, JSON_COLUMN } from '../json-column';
+import { JSON_COLUMN, JsonRecord, type QueryColumns } from '../json-column';
 
-/** The columns beside the JSON repeat the fields that queries filter and sort by. */
 export const messagesTable = tableSchema({
   name: 'messages',
   columns: [
@@ -16,20 +15,16 @@ export const messagesTable = tableSchema({
   unsafeSql: sql => `${sql}create index messages_page on messages (conversation_id, sort_key);`,
 });
 
-const jsonColumn = createJsonColumn(localMessageSchema);
-
-export class MessageRecord extends Model {
+export class MessageRecord extends JsonRecord<LocalMessage> {
   static override table = messagesTable.name;
+  protected readonly valueSchema = localMessageSchema;
 
-  get value(): LocalMessage {
-    return jsonColumn.readValue(this);
-  }
-
-  set value(message: LocalMessage) {
-    this._setRaw('conversation_id', message.conversationId);
-    this._setRaw('sort_key', getSortKey(message));
-    this._setRaw('sender_id', message.senderId);
-    this._setRaw('state', message.state);
-    jsonColumn.writeValue(this, message);
+  protected override getQueryColumns(message: LocalMessage): QueryColumns {
+    return {
+      conversation_id: message.conversationId,
+      sort_key: getSortKey(message),
+      sender_id: message.senderId,
+      state: message.state,
+    };
   }
 }

@@ -42,6 +42,17 @@ export function queryVisibleMessages(
   );
 }
 
+export function queryUnreadMessages(
+  database: Database,
+  { id, lastReadAtMs }: LocalConversation,
+  userId: string,
+): Query<MessageRecord> {
+  return queryVisibleMessages(database, id, lastReadAtMs + 1).extend(
+    Q.where('state', 'sent'),
+    Q.where('sender_id', Q.notEq(userId)),
+  );
+}
+
 /** The pending and failed messages of every conversation. */
 export function queryUnsentMessages(database: Database): Query<MessageRecord> {
   return getMessageCollection(database).query(Q.where('state', Q.oneOf(['pending', 'failed'])));

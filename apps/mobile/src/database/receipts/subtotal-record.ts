@@ -1,6 +1,6 @@
-import { Model, tableSchema, type Collection, type Database } from '@nozbe/watermelondb';
+import { tableSchema, type Collection, type Database } from '@nozbe/watermelondb';
 import { subtotalSchema, type Subtotal } from '../../receipts/subtotals';
-import { createJsonColumn, JSON_COLUMN } from '../json-column';
+import { JSON_COLUMN, JsonRecord } from '../json-column';
 
 /** Derived from `receipts`, so that showing totals does not load every receipt. */
 export const subtotalsTable = tableSchema({
@@ -8,18 +8,9 @@ export const subtotalsTable = tableSchema({
   columns: [{ name: JSON_COLUMN, type: 'string' }],
 });
 
-const jsonColumn = createJsonColumn(subtotalSchema);
-
-export class SubtotalRecord extends Model {
+export class SubtotalRecord extends JsonRecord<Subtotal> {
   static override table = subtotalsTable.name;
-
-  get value(): Subtotal {
-    return jsonColumn.readValue(this);
-  }
-
-  set value(subtotal: Subtotal) {
-    jsonColumn.writeValue(this, subtotal);
-  }
+  protected readonly valueSchema = subtotalSchema;
 }
 
 export function getSubtotalCollection(database: Database): Collection<SubtotalRecord> {
