@@ -90,23 +90,27 @@ test('keeps the chats and the outbox through a cold start offline with an expire
   ]);
 });
 
-test('stays at the unread divider when a message arrives, until Jump to latest', async ({
-  openPhone,
-}) => {
-  const { user, peer, conversationId } = await createDirectChat();
-  await postMessages(peer, conversationId, createBodies(60));
-  const phone = await openPhone(user);
+// The larger count is more than the list loads at once.
+for (const unreadCount of [60, 260]) {
+  test(`stays at the divider of ${unreadCount} unread messages when one arrives, until Jump to latest`, async ({
+    openPhone,
+  }) => {
+    const { user, peer, conversationId } = await createDirectChat();
+    await postMessages(peer, conversationId, createBodies(unreadCount));
+    const phone = await openPhone(user);
+    const divider = phone.getText(`${unreadCount} unread messages`);
 
-  await phone.app.getByRole('button', { name: /^Kai Moreno, 60 unread/ }).click();
-  await expect(phone.getText('60 unread messages')).toBeInViewport();
-  await postMessages(peer, conversationId, ['newest']);
-  await expect.poll(() => dumpSavedDatabase(phone)).toContain('newest');
-  await expect(phone.getText('60 unread messages')).toBeInViewport();
-  await phone.getButton('Jump to latest').click();
+    await phone.getButton(new RegExp(`^Kai Moreno, ${unreadCount} unread`)).click();
+    await expect(divider).toBeInViewport();
+    await postMessages(peer, conversationId, ['newest']);
+    await expect.poll(() => dumpSavedDatabase(phone)).toContain('newest');
+    await expect(divider).toBeInViewport();
+    await phone.getButton('Jump to latest').click();
 
-  await expect(phone.getText('newest')).toBeInViewport();
-  await expect(phone.getButton('Jump to latest')).toBeHidden();
-});
+    await expect(phone.getText('newest')).toBeInViewport();
+    await expect(phone.getButton('Jump to latest')).toBeHidden();
+  });
+}
 
 test('loads an older page without moving the visible messages', async ({ openPhone }) => {
   const { user, conversationId } = await createDirectChat();

@@ -1,5 +1,9 @@
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
-import { MESSAGE_MAX_LENGTH, removeGroupMemberEndpoint } from '@wardroom/contracts/chat';
+import {
+  MESSAGE_MAX_LENGTH,
+  openDirectConversationEndpoint,
+  removeGroupMemberEndpoint,
+} from '@wardroom/contracts/chat';
 import { blockUserEndpoint } from '@wardroom/contracts/discovery';
 import { leaveTeamEndpoint } from '@wardroom/contracts/teams';
 import { TEST_LOGINS } from '../../dev/test-logins';
@@ -14,6 +18,7 @@ import {
 } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
+import { createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
 
 async function captureLastMessage(phone, text, name) {
@@ -41,6 +46,31 @@ test('captures Chats', async ({ openPhone }) => {
   await captureWithText(phone, 'Hana Kim', 'chat-list-search');
   await phone.app.getByPlaceholder('Search chats').fill('Zelda');
   await captureWithText(phone, 'No chats found', 'chat-list-no-match');
+});
+
+test('captures long and right-to-left names', async ({ openPhone }) => {
+  const user = await createUser();
+  const layla = await createUser({ displayName: 'ليلى حداد' });
+  const maximiliana = await createUser({ displayName: 'Maximiliana-Wilhelmina Featherstonehaugh' });
+  await createTeam({ owner: user, members: [layla, maximiliana] });
+  for (const [peer, body] of [
+    [layla, 'شكراً، وصلت الملفات'],
+    [maximiliana, 'Could you look at the new cut before the review?'],
+  ]) {
+    const { id } = await user.request(openDirectConversationEndpoint, {
+      body: { peerId: peer.id },
+    });
+    await postMessages(peer, id, [body]);
+  }
+  const { conversationId } = await createGroupChat(user, [layla, maximiliana], 'فريق الإنتاج');
+  await postMessages(maximiliana, conversationId, ['Is everyone in?']);
+  await postMessages(layla, conversationId, ['Yes, all here']);
+
+  const phone = await openPhone(user);
+  await phone.getButton(/2 unread/).waitFor();
+  await captureScreen(phone, 'chat-list-names');
+  await phone.getText('فريق الإنتاج').click();
+  await captureWithText(phone, 'Is everyone in?', 'chat-conversation-names');
 });
 
 test('captures a seeded conversation', async ({ openPhone }) => {
@@ -92,7 +122,7 @@ test('captures a direct conversation', async ({ openPhone }) => {
 
   await postMessages(peer, conversationId, [
     'Morning!',
-    'صباح الخير يا فريق',
+    'صباح الخير يا فريق، انتهى تصيير اللقطة الأخيرة وهي جاهزة للمراجعة',
     'The client’s notes are at example.com/notes. Could you look at them before the review?',
   ]);
   for (const text of [

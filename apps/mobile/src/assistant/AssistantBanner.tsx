@@ -8,9 +8,9 @@ import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAssistantConversation } from '../chat/use-conversations';
 import { formatClockTime } from '../i18n/format-time';
 import { useNow } from '../shell/use-now';
+import { useHasAssistantHistory } from './use-assistant-conversation';
 import type { Availability } from './use-assistant-status';
 
 interface AssistantBannerProps {
@@ -24,7 +24,7 @@ export function AssistantBanner({
   status,
 }: AssistantBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const hasHistory = Boolean(useAssistantConversation()?.lastMessage);
+  const hasHistory = useHasAssistantHistory();
   if (availability === 'offline') return null;
   return (
     <View style={styles.banner}>

@@ -7,13 +7,13 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../account/use-account';
 import { formatPreview } from '../chat/conversation-text';
 import type { LocalConversation } from '../chat/local-conversation';
-import { useAssistantConversation } from '../chat/use-conversations';
 import { i18n } from '../i18n/i18n';
 import { useStore } from '../state/store';
 import { AssistantAvatar } from './AssistantAvatar';
 import { isInProgress } from './exchange';
 import { getFirstLine } from './markdown/plain-text';
 import { useAssistantClient } from './use-assistant-client';
+import { useAssistantConversation } from './use-assistant-conversation';
 
 function getPreview(conversation: LocalConversation | undefined, userId: string): string {
   if (!conversation?.lastMessage) return i18n.t('assistant.tagline');
@@ -26,7 +26,7 @@ export function AssistantCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userId = useAccount().id;
-  const conversation = useAssistantConversation();
+  const conversation = useAssistantConversation(stored => stored);
   const isReplying = isInProgress(useStore(useAssistantClient().exchange));
   const preview = useMemo(() => getPreview(conversation, userId), [conversation, userId]);
   return (

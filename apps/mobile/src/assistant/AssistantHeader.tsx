@@ -1,14 +1,15 @@
 import type { AssistantStatus } from '@wardroom/contracts/assistant';
+import { useIsLargeText } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../api/hooks';
 import { ConnectionStrip } from '../chat/conversation/ConnectionStrip';
 import { StatusStrip } from '../chat/conversation/StatusStrip';
-import { useAssistantConversation } from '../chat/use-conversations';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { AssistantAvatar } from './AssistantAvatar';
 import { ClearHistoryButton } from './ClearHistoryButton';
+import { useAssistantConversation } from './use-assistant-conversation';
 
 interface AssistantHeaderProps {
   status: AssistantStatus | undefined;
@@ -17,9 +18,10 @@ interface AssistantHeaderProps {
 export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const conversation = useAssistantConversation();
+  const conversationId = useAssistantConversation(({ id }) => id);
+  const countKey = useIsLargeText() ? 'remainingCountShort' : 'remainingCount';
   const subtitle = status?.isAvailable
-    ? t('assistant.remainingCount', { count: status.remainingCount })
+    ? t(`assistant.${countKey}`, { count: status.remainingCount })
     : undefined;
   return (
     <>
@@ -28,7 +30,7 @@ export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement 
         subtitle={subtitle}
         leading={<AssistantAvatar size={36} />}
       >
-        {conversation && <ClearHistoryButton conversation={conversation} />}
+        {conversationId && <ClearHistoryButton conversationId={conversationId} />}
       </ScreenHeader>
       {isOnline ? (
         <ConnectionStrip />

@@ -2,24 +2,25 @@ import { IconButton } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocalConversation } from '../chat/local-conversation';
 import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
+import { useHasAssistantHistory } from './use-assistant-conversation';
 import { useClearHistory } from './use-clear-history';
 
 interface ClearHistoryButtonProps {
-  conversation: LocalConversation;
+  conversationId: string;
 }
 
-export function ClearHistoryButton({ conversation }: ClearHistoryButtonProps): ReactElement {
+export function ClearHistoryButton({ conversationId }: ClearHistoryButtonProps): ReactElement {
   const { t } = useTranslation();
-  const mutation = useClearHistory(conversation.id);
+  const mutation = useClearHistory(conversationId);
+  const hasHistory = useHasAssistantHistory();
   const [isConfirming, setIsConfirming] = useState(false);
   const label = t('assistant.clearHistory.action');
   const closeSheet = (): void => setIsConfirming(false);
 
   return (
     <>
-      {conversation.lastMessage && (
+      {hasHistory && (
         <IconButton icon={Trash} label={label} onPress={() => setIsConfirming(true)} />
       )}
       <ConfirmMutationSheet

@@ -1,4 +1,5 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useStore } from '../state/store';
+import { useStoreSelector } from '../state/use-store-selector';
 import {
   countUnreadMessages,
   type ConversationDetails,
@@ -6,36 +7,27 @@ import {
 } from './local-conversation';
 import { useChatEngine } from './use-chat-engine';
 
-/** Re-renders only when the selected value changes. */
-function useConversationSelector<Value>(
-  selectValue: (conversations: LocalConversation[]) => Value,
-): Value {
-  const { conversations } = useChatEngine();
-  return useSyncExternalStore(conversations.subscribe, () =>
-    selectValue(conversations.getValue() ?? []),
-  );
-}
-
 export function useConversation(conversationId: string): LocalConversation | undefined {
-  return useConversationSelector(conversations =>
-    conversations.find(({ id }) => id === conversationId),
+  return useStoreSelector(useChatEngine().conversations, conversations =>
+    conversations?.find(({ id }) => id === conversationId),
   );
 }
 
-/** Keeps its identity when a message arrives, so that memoised components skip that render. */
-export function useConversationDetails(conversation: LocalConversation): ConversationDetails {
-  const { id, kind, name, members, formerMembers, sendPermission } = conversation;
-  return useMemo(
-    () => ({ id, kind, name, members, formerMembers, sendPermission }),
-    [id, kind, name, members, formerMembers, sendPermission],
-  );
+/** Unlike `useConversation`, it does not re-render when a message arrives. */
+export function useConversationDetails(conversationId: string): ConversationDetails | undefined {
+  return useStoreSelector(useChatEngine().conversations, conversations => {
+    const conversation = conversations?.find(({ id }) => id === conversationId);
+    if (!conversation) return undefined;
+    const { id, kind, name, members, formerMembers, sendPermission } = conversation;
+    return { id, kind, name, members, formerMembers, sendPermission };
+  });
 }
 
-/** Undefined until the user's first question. */
-export function useAssistantConversation(): LocalConversation | undefined {
-  return useConversationSelector(conversations => conversations.find(({ kind }) => kind === 'ai'));
-}
-
+/** Leaves out the open conversation, whose messages are read as they arrive. */
 export function useUnreadMessageCount(): number {
-  return useConversationSelector(countUnreadMessages);
+  const engine = useChatEngine();
+  const openConversationId = useStore(engine.openConversationId);
+  return useStoreSelector(engine.conversations, (conversations = []) =>
+    countUnreadMessages(conversations.filter(({ id }) => id !== openConversationId)),
+  );
 }

@@ -11,7 +11,7 @@ declare module 'i18next' {
 }
 
 // Hebrew, Arabic and their neighbours in Unicode, and their presentation forms.
-const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+export const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /**
  * Keeps a right-to-left `value` from reordering the sentence that it is inserted into. The

@@ -15,7 +15,7 @@ async function openAssistant({ history = [], ...options } = {}) {
   const app = await renderApp({ server: assistant.server });
   await screen.findByText('No conversations yet');
   await pressButton(/^Assistant/);
-  await screen.findByText(/messages left today|is unavailable/);
+  await screen.findByText(/left today|is unavailable/);
   return {
     ...app,
     ...assistant,
@@ -185,7 +185,7 @@ describe('availability', () => {
 
     await finishReply('Good morning');
 
-    expect(await screen.findByText('49 messages left today')).toBeOnTheScreen();
+    expect(await screen.findByText(/^49 .*left today/)).toBeOnTheScreen();
   });
 
   it('keeps a question that the daily limit refuses in the disabled composer', async () => {
@@ -197,9 +197,7 @@ describe('availability', () => {
 
     await sendQuestion('Hello');
 
-    expect(await screen.findByPlaceholderText('No messages left today')).toHaveDisplayValue(
-      'Hello',
-    );
+    expect(await screen.findByPlaceholderText('Limit reached')).toHaveDisplayValue('Hello');
     expect(await screen.findByRole('button', { name: 'Send' })).toBeDisabled();
   });
 

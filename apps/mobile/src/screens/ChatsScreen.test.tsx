@@ -64,6 +64,14 @@ it('does not preview a blocked person’s group message', async () => {
   expect(await screen.findByText('Message from someone you blocked')).toBeOnTheScreen();
 });
 
+it('aligns a right-to-left name with the other names', async () => {
+  const { direct } = await renderChats();
+
+  direct.updateDetails({ members: [MAYA, { ...TOMAS, displayName: 'ليلى حداد' }] });
+
+  expect(await screen.findByText('ليلى حداد')).toHaveStyle({ textAlign: 'left' });
+});
+
 it('counts every unread message on the tab', async () => {
   await renderChats();
 

@@ -6,10 +6,12 @@ import {
 } from '@wardroom/contracts/chat';
 import { DAY_MS } from '@wardroom/contracts/common';
 import { listBlockedUsersEndpoint, listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
+import { StyleSheet } from 'react-native';
 import { createPickedFile } from '../../../../test/app/attachment-fixtures';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { renderApp } from '../../../../test/app/render-app';
 import * as linkSegments from '../chat/messages/link-segments';
+import { NEWER_PAGE_SIZE } from '../chat/messages/message-history';
 
 const GROUP = { kind: 'group', name: 'Launch crew', members: [MAYA, TOMAS, PRIYA] };
 const REQUEST = {
@@ -25,12 +27,18 @@ const findButton = name => screen.findByRole('button', { name });
 const typeMessage = text => fireEvent.changeText(screen.getByPlaceholderText('Message'), text);
 const openMessageMenu = async text => fireEvent(await screen.findByText(text), 'longPress');
 
+function findHostAncestor(element, propName) {
+  const isMatch = typeof element.type === 'string' && element.props[propName];
+  return isMatch ? element : findHostAncestor(element.parent, propName);
+}
+
 /** `messages` holds `[sender, body]` pairs. The other options are the conversation's fields. */
 async function openConversation({
   messages = [],
   blockedUsers = [],
   incoming = [],
   outgoing = [],
+  rowName = /^(Tomás Ortega|Launch crew|Deleted account),/,
   ...fields
 } = {}) {
   const chatServer = createFakeChatServer();
@@ -40,7 +48,7 @@ async function openConversation({
   server.handleRequest(listBlockedUsersEndpoint, blockedUsers);
   server.handleRequest(listChatRequestsEndpoint, { incoming, outgoing });
   const app = await renderApp({ server });
-  await app.user.press(await findButton(/^(Tomás Ortega|Launch crew|Deleted account),/));
+  await app.user.press(await findButton(rowName));
   return { ...app, conversation };
 }
 
@@ -176,6 +184,50 @@ describe('messages', () => {
     await waitFor(() => expect(conversation.getSnapshot(MAYA).unreadCount).toBe(0));
 
     expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+  });
+
+  it('opens at the divider of more unread messages than one page holds', async () => {
+    const unreadCount = 2 * NEWER_PAGE_SIZE;
+    const messages = Array.from({ length: unreadCount }, () => [TOMAS, 'hello']);
+
+    await openConversation({ messages, rowName: new RegExp(`${unreadCount} unread`) });
+
+    expect(await screen.findByText(`${unreadCount} unread messages`)).toBeOnTheScreen();
+  });
+
+  it('says above the first message that messages are encrypted', async () => {
+    await openConversation({ messages: [[TOMAS, 'hello']] });
+
+    expect(await screen.findByText('Encrypted in transit and at rest')).toBeOnTheScreen();
+  });
+
+  it('does not suggest greeting a deleted account', async () => {
+    await openConversation({ sendPermission: 'peer_deleted' });
+
+    expect(await screen.findByText('There’s nothing to read in this chat.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['1. שלום Maya', 'right'],
+    ['Hello שרה', 'left'],
+  ])('aligns %j to the %s', async (body, textAlign) => {
+    await openConversation({ messages: [[TOMAS, body]] });
+
+    const paragraph = findHostAncestor(await screen.findByText(body), 'accessibilityActions');
+
+    expect(paragraph).toHaveStyle({ textAlign });
+  });
+
+  it('gives a deleted message a touch target of 44 points', async () => {
+    const { conversation } = await openConversation();
+
+    conversation.deleteMessage(conversation.addMessage(TOMAS, 'hello').id);
+
+    const { style, hitSlop } = findHostAncestor(
+      await screen.findByText('Message deleted'),
+      'hitSlop',
+    ).props;
+    expect(StyleSheet.flatten(style).minHeight + 2 * hitSlop).toBe(44);
   });
 
   it('leaves a message unread while the app is in the background', async () => {

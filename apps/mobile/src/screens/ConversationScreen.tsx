@@ -6,27 +6,26 @@ import { ConversationFooter } from '../chat/conversation/ConversationFooter';
 import { ConversationHeader } from '../chat/conversation/ConversationHeader';
 import { ConversationMessages } from '../chat/conversation/ConversationMessages';
 import { useConversationSync } from '../chat/conversation/use-conversation-sync';
-import type { LocalConversation } from '../chat/local-conversation';
-import { useConversation, useConversationDetails } from '../chat/use-conversations';
+import type { ConversationDetails } from '../chat/local-conversation';
+import { useConversationDetails } from '../chat/use-conversations';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { conversationId } = route.params;
-  const conversation = useConversation(conversationId);
+  const conversation = useConversationDetails(conversationId);
   useConversationSync(conversationId);
   if (!conversation) return <ConversationFallback conversationId={conversationId} />;
   return <StoredConversation key={conversationId} conversation={conversation} />;
 }
 
-function StoredConversation({ conversation }: { conversation: LocalConversation }): ReactElement {
-  const details = useConversationDetails(conversation);
+function StoredConversation({ conversation }: { conversation: ConversationDetails }): ReactElement {
   const [writtenCount, incrementWrittenCount] = useReducer((count: number) => count + 1, 0);
   return (
     <Screen>
-      <ConversationHeader conversation={details} />
+      <ConversationHeader conversation={conversation} />
       <ConnectionStrip />
       <ConversationMessages conversation={conversation} writtenCount={writtenCount} />
-      <ConversationFooter conversation={details} onMessageWritten={incrementWrittenCount} />
+      <ConversationFooter conversation={conversation} onMessageWritten={incrementWrittenCount} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalMessage } from '../../chat/local-message';
 import { Bubble } from '../../chat/messages/Bubble';
-import { estimateStatusWidth, MessageStatus } from '../../chat/messages/MessageStatus';
+import { MessageStatus, StatusSpacer } from '../../chat/messages/MessageStatus';
 import { MessageText } from '../../chat/messages/MessageText';
 import { useCopyText } from '../../chat/messages/use-copy-text';
 import { useServices } from '../../services/context';
@@ -45,13 +45,12 @@ export function AssistantMessageRow({
       </Bubble>
     );
   }
-  const statusWidth = spacing.sm + estimateStatusWidth({ message, isOutgoing: false });
   return (
     <Row align="flex-end">
       <Bubble isOutgoing={false} onLongPress={selectMessage}>
         <Markdown
           text={message.body}
-          trailing={<View style={{ width: statusWidth, height: 1 }} />}
+          trailing={<StatusSpacer message={message} isOutgoing={false} />}
         />
         <View style={styles.status}>
           <MessageStatus message={message} isOutgoing={false} />

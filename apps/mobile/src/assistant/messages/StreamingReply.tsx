@@ -11,7 +11,6 @@ import Animated, {
 import { useStore } from '../../state/store';
 import { Markdown } from '../markdown/Markdown';
 import { useAssistantClient } from '../use-assistant-client';
-import { useAutoScroll } from './use-auto-scroll';
 
 const PULSE_DURATION_MS = 600;
 /** One element for every render, so that `Markdown` can skip those that do not change its text. */
@@ -23,21 +22,10 @@ export function StreamingReply(): ReactElement {
   const styles = useStyles();
   // Tokens that arrive faster than the phone can parse and render them are shown together.
   const text = useDeferredValue(useStore(useAssistantClient().replyText));
-  const handleLayout = useAutoScroll();
+  if (text.trim() !== '') return <Markdown text={text} trailing={CURSOR} />;
   return (
-    <View onLayout={handleLayout}>
-      {text.trim() === '' ? (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('assistant.replying')}
-          style={styles.line}
-        >
-          {CURSOR}
-        </View>
-      ) : (
-        <Markdown text={text} trailing={CURSOR} />
-      )}
+    <View accessible role="progressbar" aria-label={t('assistant.replying')} style={styles.line}>
+      {CURSOR}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/hooks';
 import { useServices } from '../../services/context';
@@ -12,14 +12,14 @@ import { StatusStrip } from './StatusStrip';
 /** A routine reconnection is over sooner, and shows nothing. */
 const CONNECTING_DELAY_MS = 2 * SECOND_MS;
 
-export const ConnectionStrip = memo(function ConnectionStrip(): ReactElement | null {
+export function ConnectionStrip(): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isSocketReady = useStore(useServices().socket.isReady);
   if (!isOnline)
     return <StatusStrip icon={WifiOff} tone="warning" text={t('chat.conversation.offline')} />;
   return isSocketReady ? null : <ConnectingStrip />;
-});
+}
 
 function ConnectingStrip(): ReactElement | null {
   const { t } = useTranslation();

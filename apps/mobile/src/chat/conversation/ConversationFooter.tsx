@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { Composer } from '../composer/Composer';
@@ -16,7 +16,7 @@ interface ConversationFooterProps {
 }
 
 /** The composer, or the reason that the user cannot write here. */
-export const ConversationFooter = memo(function ConversationFooter({
+export function ConversationFooter({
   conversation,
   onMessageWritten,
 }: ConversationFooterProps): ReactElement {
@@ -46,4 +46,4 @@ export const ConversationFooter = memo(function ConversationFooter({
       onSend={sendDraft}
     />
   );
-});
+}

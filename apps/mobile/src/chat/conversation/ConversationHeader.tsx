@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createThemedStyles, IconButton } from '@wardroom/design';
 import Info from 'lucide-react-native/icons/info';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../account/use-account';
@@ -15,9 +15,7 @@ interface ConversationHeaderProps {
   conversation: ConversationDetails;
 }
 
-export const ConversationHeader = memo(function ConversationHeader({
-  conversation,
-}: ConversationHeaderProps): ReactElement {
+export function ConversationHeader({ conversation }: ConversationHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -55,7 +53,7 @@ export const ConversationHeader = memo(function ConversationHeader({
       />
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   header: { borderBottomWidth: 1, borderBottomColor: colors.border },

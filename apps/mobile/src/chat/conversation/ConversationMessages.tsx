@@ -1,25 +1,25 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { EmptyState } from '@wardroom/design';
 import Hand from 'lucide-react-native/icons/hand';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonSheet } from '../../discovery/PersonSheet';
+import { useStoreSelector } from '../../state/use-store-selector';
 import { getConversationTitle } from '../conversation-text';
-import { findSender, type LocalConversation } from '../local-conversation';
+import { findSender, type ConversationDetails } from '../local-conversation';
 import type { GroupedMessage } from '../messages/message-items';
 import { MessageList } from '../messages/MessageList';
-import { useMessageHistory } from '../messages/use-message-history';
 import { useChatEngine } from '../use-chat-engine';
-import { useConversationDetails } from '../use-conversations';
 import { MessageActions } from './MessageActions';
 import { BlockedMessagesNotice } from './MessageNotices';
 import { MessageRow } from './MessageRow';
 import { useBlockedMessages } from './use-blocked-messages';
-import { useInitialUnreadRange } from './use-initial-unread-range';
+import { useConversationHistory } from './use-conversation-history';
 import { useReadTracking } from './use-read-tracking';
 
 interface ConversationMessagesProps {
-  conversation: LocalConversation;
+  conversation: ConversationDetails;
   /** How many messages the user has written on this screen. Each one scrolls to the end. */
   writtenCount: number;
 }
@@ -30,23 +30,24 @@ export function ConversationMessages({
 }: ConversationMessagesProps): ReactElement {
   const { t } = useTranslation();
   const { userId } = useChatEngine();
-  const details = useConversationDetails(conversation);
-  const history = useMessageHistory(conversation);
-  const { listedMessages, isCollapsed, revealSender } = useBlockedMessages(
-    details,
-    history.messages,
+  const { history, unreadRange, isEmpty } = useConversationHistory(conversation.id);
+  const { collapseMessages, isCollapsed, revealSender } = useBlockedMessages(
+    conversation,
+    unreadRange?.firstLocalId,
   );
-  const unreadRange = useInitialUnreadRange(conversation, history.messages);
-  useReadTracking(conversation, history.messages);
+  useReadTracking(conversation.id);
   const [selectedLocalId, setSelectedLocalId] = useState<string | null>(null);
+  const selectedMessage = useStoreSelector(history.messageWindow, loaded =>
+    loaded?.messages.find(({ localId }) => localId === selectedLocalId),
+  );
   const [selectedProfile, setSelectedProfile] = useState<PublicProfile | null>(null);
 
   const renderMessage = useCallback(
     (item: GroupedMessage) => {
       const { senderId } = item.message;
-      const needsSender = details.kind === 'group' && senderId !== null && senderId !== userId;
+      const needsSender = conversation.kind === 'group' && senderId !== null && senderId !== userId;
       const sender = needsSender
-        ? (findSender(details, senderId) ?? { id: senderId, displayName: '', avatarId: null })
+        ? (findSender(conversation, senderId) ?? { id: senderId, displayName: '', avatarId: null })
         : undefined;
       if (sender && isCollapsed(item.message)) {
         return <BlockedMessagesNotice onReveal={() => revealSender(sender.id)} />;
@@ -60,32 +61,35 @@ export function ConversationMessages({
         />
       );
     },
-    [details, userId, isCollapsed, revealSender],
+    [conversation, userId, isCollapsed, revealSender],
   );
 
-  if (history.messages?.length === 0 && !history.hasOlderMessages) {
+  if (isEmpty) {
+    const name = getConversationTitle(conversation, userId);
+    const canWrite = conversation.sendPermission === 'allowed';
     return (
       <EmptyState
-        icon={Hand}
+        icon={canWrite ? Hand : MessageCircle}
         title={t('chat.conversation.emptyTitle')}
-        message={t('chat.conversation.emptyMessage', {
-          name: getConversationTitle(conversation, userId),
-        })}
+        message={
+          canWrite
+            ? t('chat.conversation.emptyMessage', { name })
+            : t('chat.conversation.emptyReadOnly')
+        }
       />
     );
   }
   return (
     <>
       <MessageList
-        history={{ ...history, messages: listedMessages }}
+        history={history}
+        selectMessages={collapseMessages}
         renderMessage={renderMessage}
         unreadRange={writtenCount === 0 ? unreadRange : undefined}
         scrollToEndKey={writtenCount}
+        securityNotice={t('chat.conversation.securityNotice')}
       />
-      <MessageActions
-        message={history.messages?.find(({ localId }) => localId === selectedLocalId)}
-        onClose={() => setSelectedLocalId(null)}
-      />
+      <MessageActions message={selectedMessage} onClose={() => setSelectedLocalId(null)} />
       <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)} />
     </>
   );

@@ -1,12 +1,13 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 import { Column, Icon, Row, spacing, Text } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AttachmentContent } from '../../attachments/AttachmentContent';
 import { getContentWidth } from '../../attachments/content/thumbnail-size';
 import type { LocalAttachment } from '../../attachments/local-attachment';
+import { useStoreSelector } from '../../state/use-store-selector';
 import { runInBackground } from '../engine/context';
 import { cancelMessage } from '../engine/unsent-messages';
 import type { LocalMessage } from '../local-message';
@@ -39,7 +40,7 @@ function DeletedMessage({ message }: MessageContentProps): ReactElement {
   return (
     <Row gap="sm">
       <Icon glyph={Ban} size={14} color="muted" />
-      <Text color="muted" style={styles.deletedText}>
+      <Text variant="message" color="muted" style={styles.deletedText}>
         {t('chat.messages.deleted')}
       </Text>
       <MessageStatus message={message} isOutgoing={false} />
@@ -53,9 +54,9 @@ function AttachmentMessage({
 }: MessageContentProps & { attachment: Attachment | LocalAttachment }): ReactElement {
   const { message, isOutgoing, onLongPress } = props;
   const engine = useChatEngine();
-  const uploadProgress = useSyncExternalStore(
-    engine.uploadProgress.subscribe,
-    () => engine.uploadProgress.getValue()[message.localId],
+  const uploadProgress = useStoreSelector(
+    engine.uploadProgress,
+    progress => progress[message.localId],
   );
   const hasCaption = message.body !== '';
   const isOverPicture = attachment.kind !== 'document';

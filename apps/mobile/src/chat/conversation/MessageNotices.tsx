@@ -1,12 +1,11 @@
 import { isErrorCode } from '@wardroom/contracts/errors';
-import { Icon, Row, spacing, Text, TextButton } from '@wardroom/design';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useShowError } from '../../shell/use-show-error';
 import { retryMessage } from '../engine/unsent-messages';
 import type { LocalMessage } from '../local-message';
+import { InlineNotice } from '../messages/InlineNotice';
 import { useChatEngine } from '../use-chat-engine';
 
 /** Says why a message failed, and offers Retry. */
@@ -16,17 +15,19 @@ export function FailureNotice({ message }: { message: LocalMessage }): ReactElem
   const showError = useShowError();
   const { failureCode } = message;
   return (
-    <Row gap="md" justify="flex-end" style={styles.notice}>
-      <Text variant="caption" color="danger" align="right" style={styles.text}>
-        {failureCode && isErrorCode(failureCode)
+    <InlineNotice
+      color="danger"
+      align="right"
+      text={
+        failureCode && isErrorCode(failureCode)
           ? t(`errors.${failureCode}`)
-          : t('chat.messages.uploadFailed')}
-      </Text>
-      <TextButton
-        label={t('common.retry')}
-        onPress={() => void retryMessage(engine, message).catch(showError)}
-      />
-    </Row>
+          : t('chat.messages.uploadFailed')
+      }
+      action={{
+        label: t('common.retry'),
+        onPress: () => void retryMessage(engine, message).catch(showError),
+      }}
+    />
   );
 }
 
@@ -34,17 +35,10 @@ export function FailureNotice({ message }: { message: LocalMessage }): ReactElem
 export function BlockedMessagesNotice({ onReveal }: { onReveal: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" style={styles.notice}>
-      <Icon glyph={EyeOff} size={16} color="muted" />
-      <Text variant="caption" color="muted" style={styles.text}>
-        {t('chat.messages.blocked')}
-      </Text>
-      <TextButton label={t('chat.messages.show')} onPress={onReveal} />
-    </Row>
+    <InlineNotice
+      icon={EyeOff}
+      text={t('chat.messages.blocked')}
+      action={{ label: t('chat.messages.show'), onPress: onReveal }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.sm, paddingVertical: 6 },
-  text: { flexShrink: 1 },
-});

@@ -37,6 +37,6 @@ export function StatusStrip({ icon, tone, text }: StatusStripProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.sm, paddingVertical: 7 },
+  strip: { paddingHorizontal: spacing.md, paddingVertical: 7 },
   text: { flexShrink: 1 },
 });

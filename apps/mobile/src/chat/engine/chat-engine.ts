@@ -7,6 +7,7 @@ import { sortConversations, type LocalConversation } from '../local-conversation
 import { sortMessages, type LocalMessage } from '../local-message';
 import type { ChatContext, ReceivedChanges } from './context';
 import { startOutbox } from './outbox';
+import { startReadTracker } from './read-marker';
 import { SyncScheduler } from './sync-scheduler';
 import { startUploader, type UploadProgress } from './uploader';
 
@@ -44,6 +45,7 @@ export class ChatEngine implements ChatContext {
       this.sync.start(),
       startOutbox(this, pendingMessages),
       startUploader(this, pendingMessages, this.uploadProgress),
+      startReadTracker(this, this.conversations, this.openConversationId),
       socket.subscribeToEvent(newMessageEvent, ({ message }) => {
         this.serverClockOffsetMs = Date.parse(message.createdAt) - Date.now();
       }),

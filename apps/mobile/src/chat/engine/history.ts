@@ -10,7 +10,7 @@ import {
   sortConversations,
   type LocalConversation,
 } from '../local-conversation';
-import { toLocalMessage, PENDING_SORT_OFFSET } from '../local-message';
+import { getSortKey, PENDING_SORT_OFFSET, toLocalMessage } from '../local-message';
 import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
@@ -21,6 +21,13 @@ interface StoredPage {
   startMs: number;
   /** False when the rest of the page has to come from `fetchOlderMessages`. */
   isComplete: boolean;
+}
+
+export interface PageEnd {
+  /** That of the first message after the page. */
+  sortKey: number;
+  /** How many messages follow the page. */
+  remainingCount: number;
 }
 
 /** Locates the `pageSize` stored messages that precede `beforeMs`, by reading one row. */
@@ -41,6 +48,22 @@ export async function findStoredPage(
     .fetch();
   if (oldestRecord) return { startMs: oldestRecord.value.createdAtMs, isComplete: true };
   return { startMs: historyStartMs, isComplete: historyStartMs === 0 };
+}
+
+/** Locates the end of `pageSize` messages from `fromSortKey` on. Undefined when none follows them. */
+export async function findNewerPage(
+  { services: { database } }: ChatContext,
+  conversationId: string,
+  fromSortKey: number,
+  pageSize: number,
+): Promise<PageEnd | undefined> {
+  const query = queryVisibleMessages(database, conversationId, fromSortKey);
+  const [nextRecord] = await query
+    .extend(Q.sortBy('sort_key'), Q.skip(pageSize), Q.take(1))
+    .fetch();
+  if (!nextRecord) return undefined;
+  const remainingCount = (await query.fetchCount()) - pageSize;
+  return { sortKey: getSortKey(nextRecord.value), remainingCount };
 }
 
 /** Extends the stored history by one page from the server. */

@@ -1,15 +1,43 @@
+import { Q } from '@nozbe/watermelondb';
 import type { ReadEvent } from '@wardroom/contracts/chat';
+import { queryUnreadMessages } from '../../database/chat/queries';
+import type { ReadonlyStore, Unsubscribe } from '../../state/store';
 import type { LocalConversation } from '../local-conversation';
-import type { LocalMessage } from '../local-message';
-import type { ChatContext } from './context';
+import { runInBackground, type ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
-/** Marks `message` and all before it as read. Offline, the next sync tells the server. */
-export async function markAsRead(context: ChatContext, message: LocalMessage): Promise<void> {
-  const fields = { lastReadAtMs: message.createdAtMs, lastReadMessageId: message.serverId };
-  const conversation = await updateConversation(context, message.conversationId, stored =>
-    fields.lastReadAtMs > stored.lastReadAtMs ? { fields } : null,
+/** Marks the messages of the open conversation as read, including those that arrive. */
+export function startReadTracker(
+  context: ChatContext,
+  conversations: ReadonlyStore<LocalConversation[] | undefined>,
+  openConversationId: ReadonlyStore<string | null>,
+): Unsubscribe {
+  function markOpenConversation(): void {
+    const openId = openConversationId.getValue();
+    const conversation = conversations.getValue()?.find(({ id }) => id === openId);
+    if (conversation?.unreadCount) runInBackground(context, markAsRead(context, conversation.id));
+  }
+
+  const subscriptions = [conversations, openConversationId].map(store =>
+    store.subscribe(markOpenConversation),
   );
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
+
+/** Offline, the next sync tells the server. */
+async function markAsRead(context: ChatContext, conversationId: string): Promise<void> {
+  const conversation = await updateConversation(context, conversationId, async stored => {
+    const [lastRecord] = await queryUnreadMessages(
+      context.services.database,
+      stored,
+      context.userId,
+    )
+      .extend(Q.sortBy('sort_key', Q.desc), Q.take(1))
+      .fetch();
+    if (!lastRecord) return null;
+    const { createdAtMs, serverId } = lastRecord.value;
+    return { fields: { lastReadAtMs: createdAtMs, lastReadMessageId: serverId } };
+  });
   if (conversation) sendReadMarker(context, conversation);
 }
 

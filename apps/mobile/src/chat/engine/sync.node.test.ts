@@ -8,7 +8,6 @@ import {
 import { createDocument, MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
 import { getAttachmentPath } from '../../attachments/attachment-paths';
 import { fetchOlderMessages } from './history';
-import { markAsRead } from './read-marker';
 import { SYNC_RETRY_DELAY_MS } from './sync-scheduler';
 
 jest.useFakeTimers();
@@ -184,13 +183,25 @@ describe('a new device', () => {
 });
 
 describe('read markers', () => {
+  it('marks a message that arrives in the open conversation as read', async () => {
+    const { device, conversation } = await startDeviceWithConversation();
+    device.engine.openConversationId.setValue(conversation.id);
+
+    conversation.addMessage(TOMAS, 'hello');
+    await advanceTime();
+
+    expect(conversation.getSnapshot(MAYA).unreadCount).toBe(0);
+  });
+
   it('tells the server what was read offline', async () => {
     const { device, conversation } = await startDeviceWithConversation();
     conversation.addMessage(TOMAS, 'seen');
     await device.setOnline(false);
     conversation.addMessage(TOMAS, 'not seen');
 
-    await markAsRead(device.engine, (await device.listMessages(conversation))[0]);
+    device.engine.openConversationId.setValue(conversation.id);
+    await advanceTime();
+    device.engine.openConversationId.setValue(null);
     await device.setOnline(true);
 
     expect(conversation.getSnapshot(MAYA).unreadCount).toBe(1);

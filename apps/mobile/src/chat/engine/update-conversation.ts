@@ -4,6 +4,7 @@ import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
 import {
   getConversationCollection,
   getMessageCollection,
+  queryUnreadMessages,
   queryVisibleMessages,
 } from '../../database/chat/queries';
 import type { LocalConversation } from '../local-conversation';
@@ -84,16 +85,17 @@ async function commitUpdate(
 /** The summary after the write: the stored rows other than `changedIds`, plus `changedMessages`. */
 async function summarizeMessages(
   { services, userId }: ChatContext,
-  { id, historyStartMs, lastReadAtMs }: LocalConversation,
+  conversation: LocalConversation,
   changedIds: string[],
   changedMessages: LocalMessage[],
 ): Promise<Pick<LocalConversation, 'lastMessage' | 'unreadCount'>> {
+  const { id, historyStartMs, lastReadAtMs } = conversation;
   const isUnchanged = Q.where('id', Q.notIn(changedIds));
   const newestRecords = await queryVisibleMessages(services.database, id, historyStartMs)
     .extend(isUnchanged, Q.sortBy('sort_key', Q.desc), Q.take(1))
     .fetch();
-  const unchangedUnreadCount = await queryVisibleMessages(services.database, id, lastReadAtMs + 1)
-    .extend(isUnchanged, Q.where('state', 'sent'), Q.where('sender_id', Q.notEq(userId)))
+  const unchangedUnreadCount = await queryUnreadMessages(services.database, conversation, userId)
+    .extend(isUnchanged)
     .fetchCount();
 
   const visibleMessages = changedMessages.filter(

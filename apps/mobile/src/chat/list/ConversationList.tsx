@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText } from '@wardroom/contracts/common';
 import { EmptyState, SkeletonRows } from '@wardroom/design';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
@@ -30,6 +30,20 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
   const blockedUserIds = useBlockedUserIds();
   const drafts = useDrafts();
   const conversations = useStore(engine.conversations);
+  const renderItem = useCallback(
+    ({ item }: { item: LocalConversation }) => (
+      <ConversationRow
+        conversation={item}
+        draft={drafts?.[item.id]}
+        blockedUserIds={blockedUserIds}
+      />
+    ),
+    [drafts, blockedUserIds],
+  );
+  const refreshControl = useMemo(
+    () => <PullToRefresh onRefresh={() => engine.sync.syncAllConversations()} />,
+    [engine],
+  );
   if (!conversations) return null;
 
   const normalizedText = normalizeSearchText(searchText);
@@ -59,15 +73,9 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
     <FlashList
       data={matches}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <ConversationRow
-          conversation={item}
-          draft={drafts?.[item.id]}
-          blockedUserIds={blockedUserIds}
-        />
-      )}
-      ListHeaderComponent={normalizedText === '' ? <ChatsShortcuts /> : null}
-      refreshControl={<PullToRefresh onRefresh={() => engine.sync.syncAllConversations()} />}
+      renderItem={renderItem}
+      ListHeaderComponent={normalizedText === '' ? ChatsShortcuts : null}
+      refreshControl={refreshControl}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { createThemedStyles, radius, spacing, Touchable } from '@wardroom/design';
+import { controlSize, createThemedStyles, radius, spacing, Touchable } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +16,7 @@ interface BubbleProps {
 
 const LONG_PRESS_DELAY_MS = 350;
 const TAIL_RADIUS = 6;
+const HIT_SLOP = 2;
 
 /** Aligns itself to its sender's side of a column. */
 export function Bubble({
@@ -44,7 +45,7 @@ export function Bubble({
       role="none"
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      hitSlop={2}
+      hitSlop={HIT_SLOP}
       style={style}
     >
       {children}
@@ -55,6 +56,7 @@ export function Bubble({
 const useStyles = createThemedStyles(colors => ({
   bubble: {
     maxWidth: '90%',
+    minHeight: controlSize.touchTarget - 2 * HIT_SLOP,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.message,

@@ -1,21 +1,23 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { Column } from '@wardroom/design';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from '../../state/store';
+import { useStoreSelector } from '../../state/use-store-selector';
 import type { LocalMessage } from '../local-message';
 import { JumpToLatestButton } from './JumpToLatestButton';
+import type { MessageHistory } from './message-history';
 import {
   buildMessageItems,
   getSizeClass,
   type GroupedMessage,
   type MessageItem,
 } from './message-items';
+import { MessageListHeader } from './MessageListHeader';
 import { MessageListRow } from './MessageListRow';
-import { OlderMessagesStatus } from './OlderMessagesStatus';
-import type { MessageHistory } from './use-message-history';
-import { NEAR_END_THRESHOLD, useScrollPosition } from './use-scroll-position';
+import { ScrollController } from './scroll-controller';
 
 export interface UnreadRange {
   firstLocalId: string;
@@ -24,91 +26,96 @@ export interface UnreadRange {
 
 interface MessageListProps {
   history: MessageHistory;
+  /** Maps the history's messages to those that get a row. */
+  selectMessages: (messages: LocalMessage[]) => LocalMessage[];
   /** A new function re-renders every row, so keep it stable. */
   renderMessage: (item: GroupedMessage) => ReactElement;
   /** Gets a divider, at which the list opens. */
   unreadRange?: UnreadRange;
-  /** The list scrolls to its end when this changes to a new value, such as the id of a message just written. */
+  /** The list scrolls to its end when this changes, as it does for a message just written. */
   scrollToEndKey?: string | number;
+  securityNotice?: string;
+  footer?: ReactElement;
 }
 
-const CONTENT_POSITION = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END_THRESHOLD,
-};
+const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** By default the list opens at the top of its last row, which can be taller than the screen. */
 const END_OF_LAST_ROW = { viewOffset: 100_000 };
 
 export function MessageList(props: MessageListProps): ReactElement {
-  const { messages } = props.history;
   // FlashList takes its initial position from its first data.
-  return <Column isFlexible>{messages && <LoadedList {...props} messages={messages} />}</Column>;
+  const isLoaded = useStoreSelector(props.history.messageWindow, Boolean);
+  return <Column isFlexible>{isLoaded && <LoadedMessageList {...props} />}</Column>;
 }
 
-function LoadedList({
-  messages,
+function LoadedMessageList({
   history,
+  selectMessages,
   renderMessage,
   unreadRange,
   scrollToEndKey,
-}: MessageListProps & { messages: LocalMessage[] }): ReactElement {
-  const listRef = useRef<FlashListRef<MessageItem>>(null);
-  const items = useMemo(
-    () => buildMessageItems(messages, history.hasOlderMessages),
-    [messages, history.hasOlderMessages],
-  );
-  const [initialNewestMs] = useState(messages.at(-1)?.createdAtMs ?? 0);
-  const isNew = (message: LocalMessage): boolean => message.createdAtMs > initialNewestMs;
+  securityNotice,
+  footer,
+}: MessageListProps): ReactElement {
+  const { messages = [], startMs = 0, end } = useStore(history.messageWindow) ?? {};
+  const items = buildMessageItems(selectMessages(messages), startMs > 0);
+  const [openedAtMs] = useState(end ? Date.now() : (items.at(-1)?.message.createdAtMs ?? 0));
   const [unreadIndex] = useState(() =>
-    messages.findIndex(({ localId }) => localId === unreadRange?.firstLocalId),
+    items.findIndex(({ message }) => message.localId === unreadRange?.firstLocalId),
   );
   const opensAtEnd = unreadIndex < 0;
-  const { isNearEnd, unseenCount, handleLoad, handleScroll, handleResize } = useScrollPosition(
-    listRef,
-    items,
-    opensAtEnd,
+  const [controller] = useState(() => new ScrollController(history, opensAtEnd));
+  const header = useMemo(
+    () => <MessageListHeader history={history} securityNotice={securityNotice} />,
+    [history, securityNotice],
   );
 
   useEffect(() => {
-    if (scrollToEndKey) listRef.current?.scrollToEnd({ animated: true });
-  }, [scrollToEndKey]);
+    if (scrollToEndKey) controller.showLatestMessage();
+  }, [controller, scrollToEndKey]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: MessageItem }) => (
+      <MessageListRow
+        {...item}
+        unreadCount={item.message.localId === unreadRange?.firstLocalId ? unreadRange.count : 0}
+        isNew={item.message.createdAtMs > openedAtMs}
+        renderMessage={renderMessage}
+      />
+    ),
+    [unreadRange, openedAtMs, renderMessage],
+  );
 
   return (
     <>
       <FlashList
-        ref={listRef}
+        ref={controller.listRef}
         data={items}
         keyExtractor={({ message }) => message.localId}
         // FlashList estimates a row's height from its type, and remounts a row whose type changes.
-        getItemType={({ message }) => (isNew(message) ? 'new' : getSizeClass(message))}
-        renderItem={({ item }) => (
-          <MessageListRow
-            {...item}
-            unreadCount={item.message.localId === unreadRange?.firstLocalId ? unreadRange.count : 0}
-            isNew={isNew(item.message)}
-            renderMessage={renderMessage}
-          />
-        )}
+        getItemType={({ message }) =>
+          message.createdAtMs > openedAtMs ? 'new' : getSizeClass(message)
+        }
+        renderItem={renderItem}
         renderScrollComponent={ChatScrollView}
-        ListHeaderComponent={<OlderMessagesStatus history={history} />}
+        overrideProps={controller.scrollViewProps}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
         initialScrollIndex={opensAtEnd ? undefined : unreadIndex}
         initialScrollIndexParams={opensAtEnd ? END_OF_LAST_ROW : undefined}
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
-        onLoad={handleLoad}
-        onScroll={handleScroll}
-        onLayout={handleResize}
-        onContentSizeChange={handleResize}
+        onEndReached={history.loadNewerMessages}
+        onEndReachedThreshold={2}
+        onLoad={controller.handleLoad}
+        onScroll={controller.handleScroll}
+        onLayout={controller.handleResize}
+        onContentSizeChange={controller.handleResize}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {!isNearEnd && (
-        <JumpToLatestButton
-          newMessageCount={unseenCount}
-          onPress={() => listRef.current?.scrollToEnd({ animated: true })}
-        />
-      )}
+      <JumpToLatestButton controller={controller} />
     </>
   );
 }

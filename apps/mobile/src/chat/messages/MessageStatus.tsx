@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatClockTime } from '../../i18n/format-time';
 import { i18n } from '../../i18n/i18n';
 import type { LocalMessage } from '../local-message';
@@ -28,11 +28,15 @@ function getStatusLabel({ state, createdAtMs }: MessageStatusProps['message']): 
   return formatClockTime(createdAtMs);
 }
 
-/** Measuring instead would need a second layout pass for every row. */
-export function estimateStatusWidth({ message, isOutgoing }: MessageStatusProps): number {
-  const scale = Math.min(PixelRatio.getFontScale(), MAX_COMPACT_FONT_SCALE);
+/**
+ * Reserves the space at the end of a text that its status is drawn over. The width is an estimate,
+ * because measuring would need a second layout pass for every row.
+ */
+export function StatusSpacer({ message, isOutgoing }: MessageStatusProps): ReactElement {
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const labelWidth = getStatusLabel(message).length * AVERAGE_CHARACTER_WIDTH * scale;
-  return labelWidth + (isOutgoing ? spacing.xs + ICON_SIZE : 0);
+  const width = spacing.sm + labelWidth + (isOutgoing ? spacing.xs + ICON_SIZE : 0);
+  return <View style={{ width, height: 1 }} />;
 }
 
 /** A message's time and, if it is outgoing, its delivery state. */

@@ -1,11 +1,12 @@
-import { spacing, Text } from '@wardroom/design';
+import { Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { RIGHT_TO_LEFT_CHARACTER } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
 import { splitLinkSegments } from './link-segments';
-import { estimateStatusWidth, MessageStatus, type MessageStatusProps } from './MessageStatus';
+import { MessageStatus, StatusSpacer, type MessageStatusProps } from './MessageStatus';
 
 interface MessageTextProps extends MessageStatusProps {
   message: MessageStatusProps['message'] & { body: string };
@@ -13,8 +14,7 @@ interface MessageTextProps extends MessageStatusProps {
   onLongPress?: () => void;
 }
 
-/** Hebrew to Arabic. Such a line ends on the left, so the status would cover its first words. */
-const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
+const FIRST_LETTER = /\p{L}/u;
 
 /** A message's text with tappable links. Its status shares the last line when there is room. */
 export function MessageText({ message, isOutgoing, onLongPress }: MessageTextProps): ReactElement {
@@ -38,21 +38,22 @@ export function MessageText({ message, isOutgoing, onLongPress }: MessageTextPro
       text
     ),
   );
+  const isRightToLeft = RIGHT_TO_LEFT_CHARACTER.test(FIRST_LETTER.exec(message.body)?.[0] ?? '');
+  // A right-to-left line ends on the left, so an inline status would cover its first words.
   const isStatusInline = !RIGHT_TO_LEFT_CHARACTER.test(message.body);
-  const statusWidth = spacing.sm + estimateStatusWidth({ message, isOutgoing });
   return (
     <View>
       <Text
         variant="message"
         color={isOutgoing ? 'white' : 'text'}
+        align={isRightToLeft ? 'right' : 'left'}
         accessibilityActions={
           onLongPress && [{ name: 'showActions', label: t('chat.actions.open') }]
         }
         onAccessibilityAction={onLongPress}
       >
         <NativeText>{segments}</NativeText>
-        {/* Reserves the space that the status is drawn over. */}
-        {isStatusInline && <View style={{ width: statusWidth, height: 1 }} />}
+        {isStatusInline && <StatusSpacer message={message} isOutgoing={isOutgoing} />}
       </Text>
       <View style={isStatusInline && styles.inlineStatus}>
         <MessageStatus message={message} isOutgoing={isOutgoing} />

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import type { LocalMessage } from '../local-message';
 
@@ -28,19 +29,24 @@ function isSameGroup(earlier?: LocalMessage, later?: LocalMessage): boolean {
   );
 }
 
+const itemsByMessage = new WeakMap<LocalMessage, MessageItem>();
+
+/** An unchanged item keeps its identity, so that FlashList skips its cell. */
 export function buildMessageItems(
   messages: LocalMessage[],
   hasOlderMessages: boolean,
 ): MessageItem[] {
   return messages.map((message, index) => {
     const previous = messages[index - 1];
-    return {
+    const item = replaceEqualDeep(itemsByMessage.get(message), {
       message,
       isFirstInGroup: !isSameGroup(previous, message),
       isLastInGroup: !isSameGroup(message, messages[index + 1]),
       // A separator that the next page removed would move the rows below it.
       isFirstOfDay: previous ? !isSameDay(previous, message) : !hasOlderMessages,
-    };
+    });
+    itemsByMessage.set(message, item);
+    return item;
   });
 }
 

@@ -4,13 +4,14 @@ export const assistant = {
   notice: 'Messages you write here are sent to the AI model. Your other chats are not.',
   remainingCount_one: '{{count}} message left today',
   remainingCount_other: '{{count}} messages left today',
+  remainingCountShort: '{{count}} left today',
   replying: 'Writing a reply…',
   copyReply: 'Copy reply',
   offline: 'Offline. The assistant needs a connection.',
   placeholders: {
     available: 'Ask anything',
-    offline: 'Reconnect to ask',
-    limitReached: 'No messages left today',
+    offline: 'No connection',
+    limitReached: 'Limit reached',
     unavailable: 'Not available',
   },
   limitReached: {

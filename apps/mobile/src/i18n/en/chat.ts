@@ -26,6 +26,8 @@ export const chat = {
     connecting: 'Connecting…',
     emptyTitle: 'No messages yet',
     emptyMessage: 'Say hello to {{name}}.',
+    emptyReadOnly: 'There’s nothing to read in this chat.',
+    securityNotice: 'Encrypted in transit and at rest',
     unavailableTitle: 'This chat isn’t available',
     unavailableMessage: 'You may have left the group, or been removed from it.',
     showChats: 'Go to Chats',
@@ -38,7 +40,7 @@ export const chat = {
   },
   messages: {
     unreadDivider_one: '{{count}} unread message',
-    unreadDivider_other: '{{count}} unread messages',
+    unreadDivider_other: '{{count, number}} unread messages',
     jumpToLatest: 'Jump to latest',
     olderOffline: 'Older messages load when you reconnect.',
     olderFailed: 'Older messages didn’t load.',

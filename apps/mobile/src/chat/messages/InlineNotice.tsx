@@ -1,0 +1,51 @@
+import {
+  Icon,
+  type IconGlyph,
+  Row,
+  spacing,
+  Text,
+  TextButton,
+  useIsLargeText,
+} from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+interface InlineNoticeProps {
+  text: string;
+  color?: 'muted' | 'danger';
+  icon?: IconGlyph;
+  align?: keyof typeof JUSTIFICATIONS;
+  action?: false | { label: string; onPress: () => void };
+}
+
+const JUSTIFICATIONS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
+
+/** A line between messages. With large text it has no icon, and its action wraps below it. */
+export function InlineNotice({
+  text,
+  color = 'muted',
+  icon,
+  align = 'left',
+  action,
+}: InlineNoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <Row
+      gap="sm"
+      justify={JUSTIFICATIONS[align]}
+      style={[styles.notice, isLargeText && styles.wrap]}
+    >
+      {icon && !isLargeText && <Icon glyph={icon} size={16} color={color} />}
+      <Text variant="caption" color={color} align={align} style={styles.text}>
+        {text}
+      </Text>
+      {action && <TextButton {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.sm, paddingVertical: 6 },
+  wrap: { flexWrap: 'wrap' },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,107 @@
+import { Q } from '@nozbe/watermelondb';
+import { HISTORY_PAGE_SIZE } from '@wardroom/contracts/chat';
+import { queryVisibleMessages } from '../../database/chat/queries';
+import { subscribeToValues } from '../../database/json-column';
+import { createStore, type Unsubscribe } from '../../state/store';
+import { reportUnexpectedError, runInBackground, type ChatContext } from '../engine/context';
+import { fetchOlderMessages, findNewerPage, findStoredPage, type PageEnd } from '../engine/history';
+import { PENDING_SORT_OFFSET, sortMessages, type LocalMessage } from '../local-message';
+
+/** Most conversations have fewer unread messages, and so are loaded to their end at once. */
+export const NEWER_PAGE_SIZE = 200;
+
+interface MessageRange {
+  /** 0 when no message precedes the range. */
+  startMs: number;
+  /** Undefined when the range reaches the newest message, and includes those that arrive. */
+  end?: PageEnd;
+}
+
+export interface MessageWindow extends MessageRange {
+  /** Oldest first. */
+  messages: LocalMessage[];
+}
+
+/** Observes a range of one conversation's messages, which grows by pages in both directions. */
+export class MessageHistory {
+  /** Undefined until the first page has been read. */
+  readonly messageWindow = createStore<MessageWindow | undefined>(undefined);
+  readonly hasOlderPageFailed = createStore(false);
+  /** Each `open` replaces the object, so that a page that finishes loading later has no effect. */
+  private range: (MessageRange & { conversationId: string; isLoading?: boolean }) | undefined;
+  private unsubscribeFromRange: Unsubscribe | undefined;
+
+  constructor(private readonly context: ChatContext) {}
+
+  /** Loads a page on each side of `anchorMs`, or without it the newest page. */
+  open(conversationId: string, anchorMs?: number): void {
+    this.close();
+    this.range = { conversationId, startMs: anchorMs ?? PENDING_SORT_OFFSET };
+    if (anchorMs === undefined) this.loadOlderMessages();
+    else runInBackground(this.context, this.extendEnd(anchorMs).then(this.loadOlderMessages));
+  }
+
+  close(): void {
+    this.unsubscribeFromRange?.();
+    this.range = undefined;
+  }
+
+  /** Replaces the window with the newest page, without loading the messages in between. */
+  skipToLatest(): void {
+    if (!this.range) return;
+    this.messageWindow.setValue(undefined);
+    this.open(this.range.conversationId);
+  }
+
+  readonly loadOlderMessages = (): void => void this.extendStart();
+
+  readonly loadNewerMessages = (): void => {
+    const end = this.range?.end;
+    if (!end) return;
+    const task = this.extendEnd(end.sortKey).then(() => this.observeRange());
+    runInBackground(this.context, task);
+  };
+
+  /** Shows the stored part of the page first, so that it can be read offline. Never rejects. */
+  private async extendStart(): Promise<void> {
+    const { context, range } = this;
+    if (!range || range.isLoading || range.startMs === 0) return;
+    const { conversationId, startMs: beforeMs } = range;
+    const showStoredPage = async (): Promise<{ isComplete: boolean }> => {
+      const page = await findStoredPage(context, conversationId, beforeMs, HISTORY_PAGE_SIZE);
+      range.startMs = page.startMs;
+      if (range === this.range) this.observeRange();
+      return page;
+    };
+
+    range.isLoading = true;
+    this.hasOlderPageFailed.setValue(false);
+    try {
+      if ((await showStoredPage()).isComplete) return;
+      await fetchOlderMessages(context, conversationId);
+      await showStoredPage();
+    } catch (error) {
+      reportUnexpectedError(context, error);
+      this.hasOlderPageFailed.setValue(true);
+    } finally {
+      range.isLoading = false;
+    }
+  }
+
+  private async extendEnd(fromSortKey: number): Promise<void> {
+    const { context, range } = this;
+    if (!range) return;
+    range.end = await findNewerPage(context, range.conversationId, fromSortKey, NEWER_PAGE_SIZE);
+  }
+
+  private observeRange(): void {
+    if (!this.range) return;
+    const { conversationId, startMs, end } = this.range;
+    const query = queryVisibleMessages(this.context.services.database, conversationId, startMs);
+    this.unsubscribeFromRange?.();
+    this.unsubscribeFromRange = subscribeToValues(
+      end ? query.extend(Q.where('sort_key', Q.lt(end.sortKey))) : query,
+      values => this.messageWindow.setValue({ startMs, end, messages: sortMessages(values) }),
+    );
+  }
+}

@@ -1,0 +1,68 @@
+import { createStore } from '../../state/store';
+import { ScrollController } from './scroll-controller';
+
+const VIEWPORT_HEIGHT = 500;
+const END_OFFSET = 1500;
+
+/** A list of three messages, of which the first two are visible. */
+function createController(messageWindow = {}) {
+  const controller = new ScrollController({ messageWindow: createStore(messageWindow) }, false);
+  const scrollToEnd = jest.fn();
+  controller.listRef.current = {
+    scrollToEnd,
+    props: { data: [1, 2, 3].map(createdAtMs => ({ message: { createdAtMs } })) },
+    computeVisibleIndices: () => ({ endIndex: 1 }),
+  };
+
+  function scrollTo(offset) {
+    controller.handleScroll({
+      nativeEvent: {
+        contentOffset: { y: offset },
+        contentSize: { height: END_OFFSET + VIEWPORT_HEIGHT },
+        layoutMeasurement: { height: VIEWPORT_HEIGHT },
+      },
+    });
+  }
+
+  return { controller, scrollTo, scrollToEnd };
+}
+
+it.each([
+  ['animates from the end', [END_OFFSET], [[{ animated: true }]]],
+  ['skips the animation from near the end', [END_OFFSET, END_OFFSET - 40], [[{ animated: false }]]],
+  ['does not scroll after the user has scrolled back', [END_OFFSET, END_OFFSET - 200], []],
+])('on a resize, %s', (_title, offsets, expectedCalls) => {
+  const { controller, scrollTo, scrollToEnd } = createController();
+  offsets.forEach(scrollTo);
+
+  controller.handleResize();
+
+  expect(scrollToEnd.mock.calls).toEqual(expectedCalls);
+});
+
+it('detects a scroll back by less than the height of the open keyboard', () => {
+  const { controller, scrollTo, scrollToEnd } = createController();
+  controller.scrollViewProps.onContentInsetChange({ bottom: 300 });
+  [END_OFFSET + 300, END_OFFSET + 100].forEach(scrollTo);
+
+  controller.handleResize();
+
+  expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+it('does not scroll past a newer page that loads', () => {
+  const { controller, scrollTo, scrollToEnd } = createController({ end: { remainingCount: 100 } });
+  scrollTo(END_OFFSET);
+
+  controller.handleResize();
+
+  expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+it('counts the messages below the viewport, loaded or not', () => {
+  const { controller, scrollTo } = createController({ end: { remainingCount: 100 } });
+
+  scrollTo(0);
+
+  expect(controller.unseenCount.getValue()).toBe(101);
+});
