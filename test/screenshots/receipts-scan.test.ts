@@ -3,7 +3,7 @@ import { drawReceipt } from '../../dev/samples/draw-receipt';
 import { expect, test } from '../e2e/support/fixtures';
 import { BISTRO_RECEIPT, getField, scanImage } from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
-import { captureScreen } from './capture';
+import { captureScreen, captureWithText } from './capture';
 
 const READ_TIMEOUT = { timeout: 60_000 };
 
@@ -17,29 +17,34 @@ test('captures a scan and its review', async ({ openPhone }) => {
   await phone.openTab('Receipts');
   const upload = interceptRequest(phone, /\/content\?/);
   await scanImage(phone, await drawReceipt(BISTRO_RECEIPT));
-  await expect(phone.getText('Uploading…')).toBeVisible();
-  await captureScreen(phone, 'receipts-scan-uploading');
+  await captureWithText(phone, 'Uploading…', 'receipts-scan-uploading');
 
   await (await upload).abort();
   await captureScreen(phone, 'receipts-scan-upload-failed');
 
   await phone.getButton('Retry').click();
-  await expect(phone.getText('Use the AI model?')).toBeVisible();
-  await captureScreen(phone, 'receipts-scan-consent');
+  await captureWithText(phone, 'Use the AI model?', 'receipts-scan-consent');
 
   const read = interceptRequest(phone, /\/read$/);
   await phone.getButton('Agree and continue').click();
-  await expect(phone.getText('Reading…')).toBeVisible();
-  await captureScreen(phone, 'receipts-scan-reading');
+  await captureWithText(phone, 'Reading…', 'receipts-scan-reading');
 
   await (await read).continue();
   await expect(phone.getText('Check the details')).toBeVisible(READ_TIMEOUT);
   await getField(phone, 'Total').fill('48.20');
   await captureScreen(phone, 'receipts-review');
+  await captureScreen(phone, 'receipts-review-mismatch', {
+    scrollTarget: phone.getText('Line items'),
+  });
 
   await phone.getText('Espresso').click();
   await captureScreen(phone, 'receipts-review-item');
   await phone.getButton('Done').click();
+
+  await phone.getButton('Add item').click();
+  await phone.getButton('Done').click();
+  await captureScreen(phone, 'receipts-review-item-invalid');
+  await phone.getButton('Cancel').click();
 
   await phone.getButton('Currency, EUR').click();
   await captureScreen(phone, 'receipts-review-currency');
@@ -47,7 +52,7 @@ test('captures a scan and its review', async ({ openPhone }) => {
   await phone.sheet.getByRole('radio', { name: 'JPY' }).click();
   await getField(phone, 'Total').fill('1,234');
   await phone.getButton('Save receipt').click();
-  await captureScreen(phone, 'receipts-review-invalid');
+  await captureScreen(phone, 'receipts-review-invalid', { scrollTarget: phone.getText('Total') });
 });
 
 test('captures manual entry after a failed read', async ({ openPhone }) => {

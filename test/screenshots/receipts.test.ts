@@ -3,13 +3,12 @@ import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
 import { createSavedReceipt } from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
-import { captureScreen } from './capture';
+import { captureScreen, captureWithText } from './capture';
 
 test('captures the Receipts tab', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await phone.openTab('Receipts');
-  await expect(phone.getText('Review')).toBeVisible();
-  await captureScreen(phone, 'receipts-list');
+  await captureWithText(phone, 'Review', 'receipts-list');
 
   await phone.getButton('Export a month').click();
   await captureScreen(phone, 'receipts-export');
@@ -37,6 +36,13 @@ test('captures the Receipts tab', async ({ openPhone }) => {
   await captureScreen(phone, 'receipts-scan-offline');
 });
 
+test('captures the rows of the Receipts tab', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Receipts');
+  await expect(phone.getText('Review')).toBeVisible();
+  await captureScreen(phone, 'receipts-list-rows', { scrollTarget: phone.getButton(/Review$/) });
+});
+
 test('captures the Receipts tab without receipts', async ({ openPhone }) => {
   const user = await createUser();
   const phone = await openPhone();
@@ -54,8 +60,7 @@ test('captures the Receipts tab without receipts', async ({ openPhone }) => {
 
   await phone.page.unroute(syncUrl);
   await phone.getButton('Retry').click();
-  await expect(phone.getText('Scan your first receipt')).toBeVisible();
-  await captureScreen(phone, 'receipts-empty');
+  await captureWithText(phone, 'Scan your first receipt', 'receipts-empty');
 
   await phone.getButton('Scan receipt').first().click();
   await captureScreen(phone, 'receipts-scan-source');
@@ -67,6 +72,7 @@ test('captures Receipt detail', async ({ openPhone }) => {
   await phone.getText('€38.40').click();
   await expect(phone.getButton('View the photo').locator('img')).toBeAttached();
   await captureScreen(phone, 'receipts-detail');
+  await captureScreen(phone, 'receipts-detail-items', { scrollTarget: phone.getText('Currency') });
 
   await phone.getButton('Edit').click();
   await captureScreen(phone, 'receipts-edit');
@@ -83,8 +89,13 @@ test('captures Receipt detail without its photo', async ({ openPhone }) => {
   await createSavedReceipt(user);
   await phone.openTab('Receipts');
   await phone.getText('Harbour Bistro').click();
-  await expect(phone.getText('The photo didn’t load. Tap to try again.')).toBeVisible();
-  await captureScreen(phone, 'receipts-detail-photo-failed');
+  await captureWithText(phone, 'The photo didn’t load', 'receipts-detail-photo-failed');
+
+  await phone.setAirplaneMode(true);
+  await captureWithText(phone, 'The photo isn’t on this phone', 'receipts-detail-photo-offline');
+
+  await phone.getButton('Edit').click();
+  await captureScreen(phone, 'receipts-edit-offline');
 });
 
 test('captures an old receipt with long values, and its deletion elsewhere', async ({
@@ -102,11 +113,14 @@ test('captures an old receipt with long values, and its deletion elsewhere', asy
   await phone.openTab('Receipts');
   await phone.getButton('Earlier months').click();
   await captureScreen(phone, 'receipts-earlier-months');
+  await captureScreen(phone, 'receipts-list-long', { scrollTarget: phone.getText(merchant) });
 
   await phone.getText(merchant).click();
   await captureScreen(phone, 'receipts-detail-long');
 
+  await phone.getButton('Delete receipt').click();
+  await captureScreen(phone, 'receipts-delete-long');
+
   await user.request(deleteReceiptEndpoint, { params: { receiptId: id } });
-  await expect(phone.getText('This receipt was deleted')).toBeVisible();
-  await captureScreen(phone, 'receipts-detail-missing');
+  await captureWithText(phone, 'This receipt was deleted', 'receipts-detail-missing');
 });

@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
 } from '@wardroom/design';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
@@ -42,14 +43,24 @@ export function ReceiptPhoto({ receipt, size }: ReceiptPhotoProps): ReactElement
 
   const frameStyle = [styles.frame, styles[size]];
   if (status === 'offline' || status === 'failed') {
-    const message = t(`receipts.photo.${status}`);
+    const title = t(`receipts.photo.${status}`);
+    const hint = t(`receipts.photo.${status}Hint`);
     return (
-      <Touchable aria-label={message} onPress={retry} style={frameStyle}>
-        <Icon glyph={ImageOff} color="muted" />
+      <Touchable aria-label={title} accessibilityHint={hint} onPress={retry} style={frameStyle}>
+        <Icon
+          glyph={status === 'offline' ? CloudOff : ImageOff}
+          color="muted"
+          size={isLarge ? 28 : 20}
+        />
         {isLarge && (
-          <Text variant="caption" color="muted" align="center">
-            {message}
-          </Text>
+          <View>
+            <Text weight="semibold" align="center">
+              {title}
+            </Text>
+            <Text variant="caption" color="muted" align="center">
+              {hint}
+            </Text>
+          </View>
         )}
       </Touchable>
     );
@@ -85,7 +96,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceRaised,
   },
   small: { width: 44, height: 54, borderRadius: spacing.sm },
-  large: { height: 220, padding: spacing.lg, borderRadius: radius.card },
+  large: { minHeight: 220, padding: spacing.lg, borderRadius: radius.card },
   expandBadge: {
     position: 'absolute',
     right: spacing.sm,

@@ -226,7 +226,7 @@ describe('form', () => {
 
   it.each([
     ['Tax', '12.51', 'Tax can’t be more than the total.'],
-    ['Total', '1,234', 'That comma could mark thousands or decimals. Type 1234 or 1.234.'],
+    ['Total', '1.200', 'That could mean thousands or decimals. Type 1200 or 1.20.'],
   ])('saves nothing when %s is %s', async (label, text, expectedMessage) => {
     const { server, fillField, pressButton } = await openForm();
     await fillField(label, text);

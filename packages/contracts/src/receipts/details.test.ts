@@ -24,6 +24,8 @@ function getIssues(overrides) {
 it.each([
   ['a decimal comma', { total: '12,50' }, { total: '12.50' }],
   ['three decimals of JOD', { total: '12.345', currency: 'JOD' }, { total: '12.345' }],
+  ['trailing zeros of JOD', { total: '15.000', currency: 'JOD' }, { total: '15.000' }],
+  ['zero decimals of JPY', { total: '15.00', currency: 'JPY' }, { total: '15.00' }],
   ['a blank tax as 0', { tax: ' ' }, { tax: '0' }],
   ['a tax equal to the total', { tax: '12.5' }, { tax: '12.5' }],
   ['a blank merchant', { merchant: '' }, { merchant: '' }],
@@ -37,6 +39,8 @@ it.each([
   [{ total: '' }, { total: 'amount_required' }],
   [{ total: '0', tax: '' }, { total: 'amount_not_positive' }],
   [{ total: '1,234' }, { total: 'amount_ambiguous' }],
+  [{ total: '1.200' }, { total: 'amount_ambiguous' }],
+  [{ total: '15.000', currency: 'CLP' }, { total: 'amount_ambiguous' }],
   [{ total: 'twelve' }, { total: 'amount_invalid' }],
   [{ total: '1000000000000' }, { total: 'amount_too_large' }],
   [{ total: '12.345' }, { total: 'amount_has_excess_decimals' }],
@@ -49,6 +53,7 @@ it.each([
   [{ currency: 'EURO' }, { currency: 'currency_unknown' }],
   [{ currency: 'XXX' }, { currency: 'currency_unknown' }],
   [{ items: [{ ...ITEM, amount: '0.001' }] }, { 'items.0.amount': 'amount_has_excess_decimals' }],
+  [{ items: [{ ...ITEM, amount: '-1.000' }] }, { 'items.0.amount': 'amount_ambiguous' }],
   [{ items: [{ ...ITEM, quantity: '0' }] }, { 'items.0.quantity': 'amount_not_positive' }],
 ])('rejects %j with %j', (overrides, expected) => {
   expect(getIssues(overrides)).toEqual(expected);

@@ -11,8 +11,8 @@ import {
   MERCHANT_LENGTH,
   QUANTITY_MAX_DECIMALS,
 } from './limits';
-import { fitsDecimalCount, isDecimal } from './money';
-import { isAmbiguousAmount, parseAmount } from './parse-amount';
+import { fitsDecimalCount, hasAmbiguousPoint, isDecimal } from './money';
+import { findAmbiguousValues, parseAmount } from './parse-amount';
 import { receiptCategorySchema } from './receipt';
 
 /** The messages of this file's validation issues. The app has its own text for each. */
@@ -46,7 +46,7 @@ function createAmountSchema(blankValue = ''): z.ZodString {
     .max(AMOUNT_MAX_LENGTH, { error: ISSUES.amount_too_large, abort: true })
     .overwrite(text => parseAmount(text || blankValue) ?? text)
     .refine(text => text !== '', ISSUES.amount_required)
-    .refine(text => !isAmbiguousAmount(text), ISSUES.amount_ambiguous)
+    .refine(text => isDecimal(text) || !findAmbiguousValues(text), ISSUES.amount_ambiguous)
     .refine(isDecimal, ISSUES.amount_invalid)
     .refine(
       checkDecimal(amount => amount.abs().lt(10 ** AMOUNT_MAX_INTEGER_DIGITS)),
@@ -90,9 +90,11 @@ function checkCurrencyDecimals(details: ReceiptDetails, context: z.RefinementCtx
     { path: ['tax'], amount: details.tax },
     ...details.items.map(({ amount }, index) => ({ path: ['items', index, 'amount'], amount })),
   ];
-  for (const { path, amount } of amountFields) {
-    if (isDecimal(amount) && !fitsDecimalCount(amount, currency.decimalCount)) {
+  for (const { path, amount } of amountFields.filter(field => isDecimal(field.amount))) {
+    if (!fitsDecimalCount(amount, currency.decimalCount)) {
       context.addIssue({ code: 'custom', path, message: ISSUES.amount_has_excess_decimals });
+    } else if (hasAmbiguousPoint(amount, currency)) {
+      context.addIssue({ code: 'custom', path, message: ISSUES.amount_ambiguous });
     }
   }
 }

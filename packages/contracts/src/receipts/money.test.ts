@@ -20,3 +20,7 @@ it.each([
 it('does not round an amount to fit its currency', () => {
   expect(applyCurrencyScale('12.50', 'JPY')).toBe('12.50');
 });
+
+it('does not shorten 15.000 CLP to 15', () => {
+  expect(applyCurrencyScale('15.000', 'CLP')).toBe('15.000');
+});

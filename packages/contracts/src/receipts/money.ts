@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { findCurrency } from './currencies';
+import { findCurrency, type Currency } from './currencies';
+import { findAmbiguousValues } from './parse-amount';
 
 /** The form in which every amount is stored, sent and added up. */
 export const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
@@ -17,9 +18,15 @@ export function fitsDecimalCount(amount: string, decimalCount: number): boolean 
   return new Big(amount).round(decimalCount).eq(amount);
 }
 
-/** Writes `amount` with its currency's decimals, or returns it unchanged when that would round it. */
+/** In a currency with fewer than three decimals, `15.000` may stand for fifteen thousand. */
+export function hasAmbiguousPoint(amount: string, { decimalCount }: Currency): boolean {
+  return decimalCount < 3 && findAmbiguousValues(amount) !== null;
+}
+
+/** Writes `amount` with its currency's decimals, unless that could change what it stands for. */
 export function applyCurrencyScale(amount: string, currencyCode: string): string {
   const currency = findCurrency(currencyCode);
   if (!currency || !fitsDecimalCount(amount, currency.decimalCount)) return amount;
+  if (hasAmbiguousPoint(amount, currency)) return amount;
   return new Big(amount).toFixed(currency.decimalCount);
 }

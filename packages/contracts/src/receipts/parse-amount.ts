@@ -1,11 +1,13 @@
+import Big from 'big.js';
 import { normalizeDigits } from '../common';
 
 const CURRENCY_MARK = '(?:[A-Z]{0,2}[$£¥฿\\u20A0-\\u20C0]|[A-Z]{3})';
 const LEADING_CURRENCY_MARK = new RegExp(`^(-?) ?${CURRENCY_MARK} ?`);
 const TRAILING_CURRENCY_MARK = new RegExp(` ?${CURRENCY_MARK}$`);
 
-/** A thousand in English and a decimal in German. A single point is always a decimal point. */
-const AMBIGUOUS_FORMAT = /^-?[1-9]\d{0,2},\d{3}$/;
+/** `1,200` has thousands in English and decimals in German. With `1.200` it is the reverse. */
+const AMBIGUOUS_COMMA = /^-?[1-9]\d{0,2},\d{3}$/;
+const AMBIGUOUS_SEPARATOR = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Each format captures the sign, the integer part and the fraction. */
 const NUMBER_FORMATS = [
@@ -26,17 +28,26 @@ function normalizeAmountText(text: string): string {
     .replace(TRAILING_CURRENCY_MARK, '');
 }
 
-export function isAmbiguousAmount(text: string): boolean {
-  return AMBIGUOUS_FORMAT.test(normalizeAmountText(text));
-}
-
-/** Converts a typed amount to a decimal string. Returns null when it is ambiguous or not a number. */
+/**
+ * Converts a typed amount to a decimal string, or returns null when it has an ambiguous comma or is
+ * not a number. A single point is a decimal point, so a decimal string parses to itself.
+ */
 export function parseAmount(text: string): string | null {
   const normalizedText = normalizeAmountText(text);
-  if (!/\d/.test(normalizedText) || AMBIGUOUS_FORMAT.test(normalizedText)) return null;
+  if (!/\d/.test(normalizedText) || AMBIGUOUS_COMMA.test(normalizedText)) return null;
   const match = NUMBER_FORMATS.map(format => format.exec(normalizedText)).find(Boolean);
   if (!match) return null;
   const [, sign = '', groupedInteger = '', fraction] = match;
   const integer = groupedInteger.replace(/\D/g, '').replace(/^0+/, '') || '0';
   return fraction ? `${sign}${integer}.${fraction}` : `${sign}${integer}`;
+}
+
+/** The two values that `1,200` or `1.200` can stand for. Null for any other form of `text`. */
+export function findAmbiguousValues(text: string): { integer: string; decimal: string } | null {
+  const amount = parseAmount(text) ?? normalizeAmountText(text);
+  if (!AMBIGUOUS_SEPARATOR.test(amount)) return null;
+  return {
+    integer: amount.replace(/[.,]/, ''),
+    decimal: new Big(amount.replace(',', '.')).toFixed(),
+  };
 }

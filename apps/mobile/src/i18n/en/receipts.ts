@@ -54,8 +54,10 @@ export const receipts = {
   },
   photo: {
     open: 'View the photo',
-    offline: 'The photo will load when you reconnect.',
-    failed: 'The photo didn’t load. Tap to try again.',
+    offline: 'The photo isn’t on this phone',
+    offlineHint: 'It will load when you reconnect.',
+    failed: 'The photo didn’t load',
+    failedHint: 'Tap to try again.',
   },
   review: {
     title: 'Review receipt',
@@ -90,7 +92,9 @@ export const receipts = {
     merchant: 'Use at most {{max}} characters.',
     description: 'Describe the item in up to {{max}} characters.',
     amount_required: 'Enter an amount.',
-    amount_ambiguous: 'That comma could mark thousands or decimals. Type {{whole}} or {{decimal}}.',
+    amount_ambiguous: 'That could mean thousands or decimals. Type {{integer}} or {{decimal}}.',
+    amountAmbiguousInteger:
+      'That could mean thousands or decimals. For thousands, type {{integer}}.',
     amount_invalid: 'Enter a number, such as 12.50.',
     amount_too_large: 'That number is too long.',
     amount_not_positive: 'Enter a number above 0.',

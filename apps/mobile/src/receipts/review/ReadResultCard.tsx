@@ -4,7 +4,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
-import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { useAttachmentUri } from '../../attachments/use-attachment-uri';
+import { getErrorMessage } from '../../i18n/error-message';
 import { ReceiptPhoto } from '../ReceiptPhoto';
 
 interface ReadResultCardProps {
@@ -14,19 +15,27 @@ interface ReadResultCardProps {
   onRead?: () => void;
 }
 
-const TEXT_KEYS_BY_STATE = {
-  uploading: { title: 'enterDetails', hint: 'compareHint' },
-  reading: { title: 'enterDetails', hint: 'compareHint' },
-  failed: { title: 'readFailed', hint: 'readFailedHint' },
-  review: { title: 'checkDetails', hint: 'compareHint' },
-  confirmed: { title: 'checkDetails', hint: 'compareHint' },
+const TITLE_KEYS_BY_STATE = {
+  uploading: 'enterDetails',
+  reading: 'enterDetails',
+  failed: 'readFailed',
+  review: 'checkDetails',
+  confirmed: 'checkDetails',
 } as const;
 
 /** The photo, and why the form below it is filled in or empty. */
 export function ReadResultCard({ receipt, readError, onRead }: ReadResultCardProps): ReactElement {
   const { t } = useTranslation();
   const { state } = receipt;
-  const { title, hint } = TEXT_KEYS_BY_STATE[state];
+  const photoStatus = useAttachmentUri(receipt.imageId).status;
+
+  function getSubtitle(): string {
+    if (readError) return getErrorMessage(readError);
+    if (state === 'failed') return t('receipts.review.readFailedHint');
+    if (photoStatus === 'offline' || photoStatus === 'failed')
+      return t(`receipts.photo.${photoStatus}`);
+    return t('receipts.review.compareHint');
+  }
 
   function renderTrailing(): ReactNode {
     if (state === 'review') return <Icon glyph={Sparkles} color="accentSecondary" />;
@@ -42,8 +51,8 @@ export function ReadResultCard({ receipt, readError, onRead }: ReadResultCardPro
     <ListGroup>
       <ListRow
         leading={<ReceiptPhoto receipt={receipt} size="small" />}
-        title={t(`receipts.review.${title}`)}
-        subtitle={getOptionalErrorMessage(readError) ?? t(`receipts.review.${hint}`)}
+        title={t(`receipts.review.${TITLE_KEYS_BY_STATE[state]}`)}
+        subtitle={getSubtitle()}
         trailing={renderTrailing()}
       />
     </ListGroup>

@@ -1,6 +1,28 @@
-import { findCurrency, receiptIssueSchema } from '@wardroom/contracts/receipts';
+import {
+  applyCurrencyScale,
+  findAmbiguousValues,
+  findCurrency,
+  fitsDecimalCount,
+  receiptIssueSchema,
+} from '@wardroom/contracts/receipts';
 import type { FieldError } from 'react-hook-form';
 import { i18n } from '../../i18n/i18n';
+
+/** Suggests both values of `1,200` or `1.200`, unless the currency would refuse the decimal one. */
+function getAmbiguityMessage(text: string, currencyCode: string): string | undefined {
+  const values = findAmbiguousValues(text);
+  // Validation is asynchronous, so the error outlasts a corrected `text` by one render.
+  if (!values) return undefined;
+  const { integer, decimal } = values;
+  const currency = findCurrency(currencyCode);
+  if (currency && !fitsDecimalCount(decimal, currency.decimalCount)) {
+    return i18n.t('receipts.issues.amountAmbiguousInteger', { integer });
+  }
+  return i18n.t('receipts.issues.amount_ambiguous', {
+    integer,
+    decimal: applyCurrencyScale(decimal, currencyCode),
+  });
+}
 
 /** Maps a validation issue to the user's words. An amount's message also needs its text and currency. */
 export function getIssueMessage(
@@ -14,10 +36,7 @@ export function getIssueMessage(
     case undefined:
       return i18n.t('errors.invalid_request');
     case 'amount_ambiguous':
-      return i18n.t('receipts.issues.amount_ambiguous', {
-        whole: text.replace(',', ''),
-        decimal: text.replace(',', '.'),
-      });
+      return getAmbiguityMessage(text, currency);
     case 'amount_has_excess_decimals':
       return i18n.t('receipts.issues.amount_has_excess_decimals', {
         currency,

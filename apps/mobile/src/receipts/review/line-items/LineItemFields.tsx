@@ -8,9 +8,13 @@ import { FieldPair } from '../fields/FieldPair';
 
 interface LineItemFieldsProps {
   form: UseFormReturn<LineItem>;
+  currency: string;
 }
 
-export function LineItemFields({ form: { control, setFocus } }: LineItemFieldsProps): ReactElement {
+export function LineItemFields({
+  form: { control, setFocus },
+  currency,
+}: LineItemFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -35,6 +39,7 @@ export function LineItemFields({ form: { control, setFocus } }: LineItemFieldsPr
           control={control}
           name="amount"
           label={t('receipts.fields.amount')}
+          currency={currency}
           hint={t('receipts.items.amountHint')}
           needsPunctuation
         />

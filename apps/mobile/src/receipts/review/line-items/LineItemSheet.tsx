@@ -8,6 +8,7 @@ import { LineItemFields } from './LineItemFields';
 
 interface LineItemSheetProps {
   isOpen: boolean;
+  currency: string;
   /** Omitted for a new item, as is `onRemove`. */
   item?: LineItem;
   onSubmit: (item: LineItem) => void;
@@ -19,6 +20,7 @@ const NEW_ITEM: LineItem = { description: '', quantity: '1', amount: '' };
 
 export function LineItemSheet({
   isOpen,
+  currency,
   item,
   onSubmit,
   onRemove,
@@ -52,7 +54,7 @@ export function LineItemSheet({
         </Text>
         <TextButton label={t('common.cancel')} onPress={onClose} />
       </Row>
-      <LineItemFields form={form} />
+      <LineItemFields form={form} currency={currency} />
       <Button label={t('common.done')} onPress={submitItem} />
       {onRemove && (
         <Button

@@ -57,11 +57,13 @@ export function LineItemsField({ control }: LineItemsFieldProps): ReactElement {
       </ListGroup>
       <LineItemSheet
         isOpen={isAdding}
+        currency={currency}
         onClose={() => setIsAdding(false)}
         onSubmit={item => append(item, { shouldFocus: false })}
       />
       <LineItemSheet
         isOpen={editedIndex in items}
+        currency={currency}
         item={items[editedIndex]}
         onClose={() => setEditedIndex(NO_INDEX)}
         onSubmit={item => update(editedIndex, item)}
