@@ -8,31 +8,6 @@ export type QueryColumns = Record<string, string | number | null>;
 
 type ValueRecord<Value> = Model & { value: Value };
 
-interface JsonColumn<Value> {
-  readValue: (record: Model) => Value;
-  writeValue: (record: Model, value: Value) => void;
-}
-
-/**
- * WatermelonDB mutates a record in place. The value read here is immutable, and keeps its identity
- * until its content changes, so that a memoised row re-renders only for its own record.
- */
-export function createJsonColumn<Value>(schema: z.ZodType<Value>): JsonColumn<Value> {
-  const valuesByRecord = new WeakMap<Model, Value>();
-  return {
-    readValue(record) {
-      const value =
-        valuesByRecord.get(record) ?? schema.parse(JSON.parse(String(record._getRaw(JSON_COLUMN))));
-      valuesByRecord.set(record, value);
-      return value;
-    },
-    writeValue(record, value) {
-      record._setRaw(JSON_COLUMN, JSON.stringify(value));
-      valuesByRecord.set(record, value);
-    },
-  };
-}
-
 /** A record whose `value` is stored in the JSON column. */
 export abstract class JsonRecord<Value> extends Model {
   protected abstract readonly valueSchema: z.ZodType<Value>;

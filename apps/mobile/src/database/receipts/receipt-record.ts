@@ -1,14 +1,7 @@
-import {
-  Model,
-  Q,
-  tableSchema,
-  type Collection,
-  type Database,
-  type Query,
-} from '@nozbe/watermelondb';
+import { Q, tableSchema, type Collection, type Database, type Query } from '@nozbe/watermelondb';
 import { receiptSchema, type Receipt, type ReceiptCategory } from '@wardroom/contracts/receipts';
 import { getListDate, getMonth } from '../../receipts/dates';
-import { createJsonColumn, JSON_COLUMN } from '../json-column';
+import { JSON_COLUMN, JsonRecord, type QueryColumns } from '../json-column';
 
 interface ReceiptQueryOptions {
   month?: string | null;
@@ -26,21 +19,17 @@ export const receiptsTable = tableSchema({
   ],
 });
 
-const jsonColumn = createJsonColumn(receiptSchema);
-
-export class ReceiptRecord extends Model {
+export class ReceiptRecord extends JsonRecord<Receipt> {
   static override table = receiptsTable.name;
+  protected readonly valueSchema = receiptSchema;
 
-  get value(): Receipt {
-    return jsonColumn.readValue(this);
-  }
-
-  set value(receipt: Receipt) {
+  protected override getQueryColumns(receipt: Receipt): QueryColumns {
     const date = getListDate(receipt);
-    this._setRaw('sort_key', `${date} ${receipt.createdAt}`);
-    this._setRaw('month', getMonth(date));
-    this._setRaw('category', receipt.category);
-    jsonColumn.writeValue(this, receipt);
+    return {
+      sort_key: `${date} ${receipt.createdAt}`,
+      month: getMonth(date),
+      category: receipt.category,
+    };
   }
 }
 
