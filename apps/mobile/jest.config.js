@@ -2,6 +2,11 @@ const path = require('node:path');
 
 const rootDir = path.resolve(__dirname, '../..');
 const transform = {
+  // Outside the production environment, each of a library's worklets captures a stack trace.
+  '/node_modules/.+\\.(m?js|tsx?)$': [
+    'babel-jest',
+    { configFile: path.join(__dirname, 'babel.jest.config.js'), envName: 'production' },
+  ],
   '\\.(m?js|tsx?)$': ['babel-jest', { configFile: path.join(__dirname, 'babel.config.js') }],
 };
 
@@ -49,6 +54,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   // A worker's heap grows with each file that loads the app, so a large worker is replaced.
   workerIdleMemoryLimit: '1GB',

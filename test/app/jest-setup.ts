@@ -6,6 +6,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// React Native's preset uses `jest.fn(Date.now)`, which records each of React's many calls.
+performance.now = Date.now;
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 // The automatic cleanup first yields to the event loop, where timers render outside act().

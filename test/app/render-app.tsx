@@ -7,6 +7,8 @@ const SCREEN_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 52, right: 0, bottom: 34, left: 0 },
 };
+/** On a cold cache, Babel compiles libraries during the first render. */
+const FIRST_SCREEN_TIMEOUT_MS = 45_000;
 
 /** Renders the whole app and waits for its first screen. Takes the options of `createTestServices`. */
 export async function renderApp(options) {
@@ -16,6 +18,8 @@ export async function renderApp(options) {
       <App services={services} />
     </SafeAreaProvider>,
   );
-  await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0), {
+    timeout: FIRST_SCREEN_TIMEOUT_MS,
+  });
   return { server, capabilities, services, user: userEvent.setup() };
 }
