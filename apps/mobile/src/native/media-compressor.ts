@@ -6,8 +6,12 @@ export interface MediaCompressor {
    * resolves to the source when the JPEG would have more bytes. Rejects an undecodable image.
    */
   compressImage(file: PickedFile, maxEdgePx: number): Promise<PickedFile>;
-  /** Resolves to an MP4 of at most 720p. */
-  compressVideo(file: PickedFile, signal?: AbortSignal): Promise<PickedFile>;
+  /** Resolves to an MP4 of at most 720p. `fraction` runs from 0 to 1. */
+  compressVideo(
+    file: PickedFile,
+    signal?: AbortSignal,
+    onProgress?: (fraction: number) => void,
+  ): Promise<PickedFile>;
   /** Resolves to a JPEG of the video's first frame. */
   createVideoThumbnail(file: PickedFile): Promise<PickedFile>;
 }

@@ -84,6 +84,18 @@ describe('compressVideo', () => {
     expect(Compressor.Video.compress.mock.lastCall[1]).toMatchObject({ maxSize });
   });
 
+  it('reports its progress', async () => {
+    const onProgress = jest.fn();
+    Compressor.Video.compress.mockImplementation(async (_uri, _options, reportProgress) => {
+      reportProgress(0.25);
+      return 'file:///cache/out.mp4';
+    });
+
+    await mediaCompressor.compressVideo(VIDEO, undefined, onProgress);
+
+    expect(onProgress).toHaveBeenCalledWith(0.25);
+  });
+
   it('cancels the native task when aborted', async () => {
     const controller = new AbortController();
     Compressor.Video.compress.mockImplementation(async (_uri, { getCancellationId }) => {

@@ -59,28 +59,43 @@ function calculateMaxLongEdge({ width, height }: { width: number; height: number
   return Math.min(VIDEO_MAX_LONG_EDGE_PX, Math.round(VIDEO_MAX_SHORT_EDGE_PX * aspectRatio));
 }
 
-async function transcodeVideo(uri: string, signal: AbortSignal | undefined): Promise<string> {
+async function transcodeVideo(
+  uri: string,
+  signal?: AbortSignal,
+  onProgress?: (fraction: number) => void,
+): Promise<string> {
   const maxSize = calculateMaxLongEdge(await Compressor.getVideoMetaData(uri));
   if (signal?.aborted) throw new Error('video compression was aborted before it started');
 
-  const outputUri = await Compressor.Video.compress(uri, {
-    compressionMethod: 'auto',
-    maxSize,
-    getCancellationId: id =>
-      signal?.addEventListener('abort', () => Compressor.Video.cancelCompression(id)),
-  });
+  const outputUri = await Compressor.Video.compress(
+    uri,
+    {
+      compressionMethod: 'auto',
+      maxSize,
+      // One progress event per percent. The default is one per frame.
+      progressDivider: 1,
+      getCancellationId: id =>
+        signal?.addEventListener('abort', () => Compressor.Video.cancelCompression(id)),
+    },
+    onProgress,
+  );
   // On iOS, a failed export resolves to the source, which can hold GPS coordinates.
   if (isSameFile(outputUri, uri)) throw new Error('video compression returned its source');
   return outputUri;
 }
 
-async function compressVideo(file: PickedFile, signal?: AbortSignal): Promise<PickedFile> {
+async function compressVideo(
+  file: PickedFile,
+  signal?: AbortSignal,
+  onProgress?: (fraction: number) => void,
+): Promise<PickedFile> {
   // The frame is upright, unlike the metadata. It also rejects a file without a video track, on
   // which the library's other functions hang or terminate the process.
   const firstFrame = await Compressor.createVideoThumbnail(file.uri);
   const isPortrait = firstFrame.height > firstFrame.width;
 
-  const output = await describeOutput(await transcodeVideo(file.uri, signal), file.name, MP4);
+  const outputUri = await transcodeVideo(file.uri, signal, onProgress);
+  const output = await describeOutput(outputUri, file.name, MP4);
   const { width, height, duration } = await Compressor.getVideoMetaData(output.uri);
   const shortEdge = Math.min(width, height);
   const longEdge = Math.max(width, height);
