@@ -4,6 +4,7 @@ import { addMilliseconds } from '@wardroom/server/clock';
 import { chatRequests, type ChatRequestRow } from '@wardroom/server/discovery/tables';
 import { encryptText } from '@wardroom/server/encryption/text-cipher';
 import type { RunningServer } from '@wardroom/server/server';
+import { createSignedInUser } from '../signed-in-user';
 import type { SeedPeople } from './people';
 
 interface SeedRequest extends Pick<ChatRequestRow, 'fromId' | 'toId' | 'state'> {
@@ -11,7 +12,31 @@ interface SeedRequest extends Pick<ChatRequestRow, 'fromId' | 'toId' | 'state'> 
   note?: string;
 }
 
-export async function seedDiscovery({ context }: RunningServer, people: SeedPeople): Promise<void> {
+/** Discoverable people to whom every test login can send a request. An id selects an avatar's tone. */
+const UNRELATED_PEOPLE = [
+  {
+    id: 'a0000000-0000-4000-8000-000000000021',
+    email: 'bruno@example.com',
+    displayName: 'Bruno Teixeira',
+  },
+  {
+    id: 'a0000000-0000-4000-8000-000000000022',
+    email: 'elif@example.com',
+    displayName: 'Elif Demir',
+  },
+  {
+    id: 'a0000000-0000-4000-8000-000000000024',
+    email: 'kenji@example.com',
+    displayName: 'Kenji Watanabe',
+  },
+  {
+    id: 'a0000000-0000-4000-8000-000000000025',
+    email: 'rosa@example.com',
+    displayName: 'Rosa Marín',
+  },
+];
+
+async function seedRequests({ context }: RunningServer, people: SeedPeople): Promise<void> {
   const { maya, jonas, amara, ingrid, lea, sam, noor } = people;
   const requests: SeedRequest[] = [
     { fromId: maya.id, toId: jonas.id, state: 'accepted', ageMs: 90 * DAY_MS },
@@ -42,4 +67,11 @@ export async function seedDiscovery({ context }: RunningServer, people: SeedPeop
       createdAt: addMilliseconds(context.clock.now(), -ageMs),
     });
   }
+}
+
+export async function seedDiscovery(server: RunningServer, people: SeedPeople): Promise<void> {
+  for (const person of UNRELATED_PEOPLE) {
+    await createSignedInUser(server, { ...person, discoverable: true });
+  }
+  await seedRequests(server, people);
 }

@@ -20,6 +20,7 @@ import { captureScreen, captureWithText } from './capture';
 
 const ORIGINAL_URL = /\/content\/original/;
 const DOWNLOAD_URL = /\/content\/(original|thumbnail)/;
+const LONG_FILE_NAME = 'Render budget for the second quarter, with revisions.xlsx';
 
 test('captures the picker', async ({ openPhone }) => {
   const { user, link } = await createDirectChat();
@@ -42,6 +43,8 @@ test('captures the picker', async ({ openPhone }) => {
 
   await attachFile(phone, 'Photo library', await createPhoto());
   await captureWithText(phone, 'Photo', 'attachments-draft');
+  await attachFile(phone, 'Choose a file', createDocument(LONG_FILE_NAME));
+  await captureWithText(phone, LONG_FILE_NAME, 'attachments-draft-document');
 });
 
 test('captures uploads', async ({ openPhone }) => {
@@ -91,8 +94,7 @@ test('captures sent and received files', async ({ openPhone }) => {
   await sendFile(peerPhone, 'Photo library', await createVideo(peerPhone));
   await sendFile(peerPhone, 'Choose a file', createDocument());
   await phone.getText('Shot list.pdf').waitFor();
-  const longName = 'Render budget for the second quarter, with revisions.xlsx';
-  await sendFile(phone, 'Choose a file', createDocument(longName, 86_000));
+  await sendFile(phone, 'Choose a file', createDocument(LONG_FILE_NAME, 86_000));
   await captureWithText(phone, /^86 KB/, 'attachments-video-and-documents');
 
   await phone.getButton('Play video').click();
@@ -131,21 +133,31 @@ test('captures downloads that are slow or fail', async ({ openPhone }) => {
   await sendFile(peerPhone, 'Photo library', await createPhoto({ width: 1600, height: 1200 }));
   await captureWithText(phone, /^Didn’t load/, 'attachments-thumbnail-failed');
 
+  await phone.setAirplaneMode(true);
+  await captureWithText(phone, 'Loads when you reconnect', 'attachments-thumbnail-offline');
+  await phone.getButton('Open photo').click();
+  await captureWithText(phone, 'You’re offline', 'attachments-viewer-offline');
+
   await phone.page.unroute(DOWNLOAD_URL);
   await phone.page.route(ORIGINAL_URL, route => route.abort());
-  await phone.getButton('Open photo').click();
+  await phone.setAirplaneMode(false);
   await captureWithText(phone, 'That didn’t load', 'attachments-viewer-failed');
 
   await phone.setAirplaneMode(true);
-  await captureWithText(phone, 'You’re offline', 'attachments-viewer-offline');
+  await captureWithText(phone, /Showing a preview/, 'attachments-viewer-offline-preview');
 
-  const heldRoute = new Promise(resolve => phone.page.route(ORIGINAL_URL, resolve));
+  const pendingRoute = new Promise(resolve => phone.page.route(ORIGINAL_URL, resolve));
   await phone.setAirplaneMode(false);
   await phone.app.getByRole('progressbar', { name: 'Downloading' }).waitFor();
   await captureScreen(phone, 'attachments-viewer-loading');
 
-  await (await heldRoute).fulfill({ status: 404 });
+  await (await pendingRoute).fulfill({ status: 404 });
   await captureWithText(phone, 'No longer available', 'attachments-viewer-missing');
+
+  await phone.getButton('Close').click();
+  await sendFile(peerPhone, 'Choose a file', createDocument());
+  await phone.getButton(/^Open Shot list/).click();
+  await captureWithText(phone, '0 B of 2.4 MB', 'attachments-document-downloading');
 });
 
 test('captures the avatar picker', async ({ openPhone }) => {

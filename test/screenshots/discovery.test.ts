@@ -2,16 +2,24 @@ import { blockUserEndpoint } from '@wardroom/contracts/discovery';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
-import { captureScreen } from './capture';
+import { sendChatRequest } from '../factories/discovery';
+import { captureScreen, captureWithText } from './capture';
 import { captureQueryStates } from './query-states';
+
+const LONGEST_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 test('captures Discover', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya, { link: 'wardroom://discover' });
-  await phone.getText('Pending').waitFor();
-  await captureScreen(phone, 'discovery-discover');
+  await captureWithText(phone, 'Pending', 'discovery-discover');
+  await phone.getText('Noor Haddad').click();
+  await captureWithText(phone, 'Your request is pending.', 'discovery-profile-pending');
+  await phone.getButton('Report').click();
+  await phone.getButton('Send report').click();
+  await captureWithText(phone, 'Choose a reason.', 'discovery-report-invalid');
+  await phone.getButton('Cancel').click();
+
   await phone.app.getByLabel('Search by name').fill('Zebedee');
-  await phone.getText('No one found').waitFor();
-  await captureScreen(phone, 'discovery-discover-no-matches');
+  await captureWithText(phone, 'No one found', 'discovery-discover-no-matches');
   await phone.getButton('Clear search').click();
   await captureQueryStates(phone, 'discovery-discover', {
     path: '/discover',
@@ -25,8 +33,7 @@ test('captures Discover without anyone', async ({ openPhone }) => {
     route.fulfill({ json: { profiles: [], nextCursor: null } }),
   );
   await phone.getButton('Discover people').click();
-  await phone.getText('No one to discover yet').waitFor();
-  await captureScreen(phone, 'discovery-discover-empty');
+  await captureWithText(phone, 'No one to discover yet', 'discovery-discover-empty');
 });
 
 test('captures Send request', async ({ openPhone }) => {
@@ -39,12 +46,15 @@ test('captures Send request', async ({ openPhone }) => {
     .getByLabel('Note (optional)')
     .fill('I really loved your short film. '.repeat(7));
   await captureScreen(phone, 'discovery-send-request-too-long');
+  await phone.sheet.getByLabel('Note (optional)').fill('I really loved your short film.');
+  await phone.setAirplaneMode(true);
+  await phone.getButton('Send request').click();
+  await captureWithText(phone, /^Can’t reach/, 'discovery-send-request-offline');
 });
 
 test('captures Requests', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya, { link: 'wardroom://requests' });
-  await phone.getText('Léa Fontaine').waitFor();
-  await captureScreen(phone, 'discovery-requests');
+  await captureWithText(phone, 'Léa Fontaine', 'discovery-requests');
   await phone.openTab('Outgoing');
   await captureScreen(phone, 'discovery-requests-outgoing');
   await captureQueryStates(phone, 'discovery-requests', {
@@ -55,8 +65,21 @@ test('captures Requests', async ({ openPhone }) => {
 
 test('captures Requests without any', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.hana, { link: 'wardroom://requests' });
-  await phone.getText('No requests').waitFor();
-  await captureScreen(phone, 'discovery-requests-empty');
+  await captureWithText(phone, 'No requests', 'discovery-requests-empty');
+  await phone.openTab('Outgoing');
+  await captureWithText(phone, 'No requests waiting', 'discovery-requests-outgoing-empty');
+});
+
+test('captures a request with the longest name', async ({ openPhone }) => {
+  const recipient = await createUser({ displayName: 'Yusuf Arslan', discoverable: true });
+  const note = 'My portfolio: https://example.com/portfolio/featherstonehaugh/showreel-2027';
+  await sendChatRequest(await createUser({ displayName: LONGEST_NAME }), recipient, note);
+  const phone = await openPhone(recipient, { link: 'wardroom://requests' });
+  await captureWithText(phone, LONGEST_NAME, 'discovery-requests-long-name');
+  await phone.getButton(/^More options/).click();
+  await captureScreen(phone, 'discovery-person-long-name');
+  await phone.getButton('Block').click();
+  await captureScreen(phone, 'discovery-block-long-name');
 });
 
 test('captures Block and Report', async ({ openPhone }) => {
@@ -80,14 +103,12 @@ test('captures Blocked people', async ({ openPhone }) => {
     await phone.getButton('Blocked people').click();
   }
   await openBlockedPeople();
-  await phone.getText('No one is blocked').waitFor();
-  await captureScreen(phone, 'discovery-blocked-empty');
-  for (const displayName of ['Maximiliana Featherstonehaugh-Cholmondel', 'Victor Hale']) {
+  await captureWithText(phone, 'No one is blocked', 'discovery-blocked-empty');
+  for (const displayName of [LONGEST_NAME, 'Victor Hale']) {
     const { id: userId } = await createUser({ displayName });
     await user.request(blockUserEndpoint, { params: { userId } });
   }
-  await phone.getText('Victor Hale').waitFor();
-  await captureScreen(phone, 'discovery-blocked');
+  await captureWithText(phone, 'Victor Hale', 'discovery-blocked');
   await captureQueryStates(phone, 'discovery-blocked', {
     path: '/blocks',
     openScreen: openBlockedPeople,

@@ -23,13 +23,15 @@ test('captures New chat and New group', async ({ openPhone }) => {
   await phone.setAirplaneMode(true);
   await phone.getButton('Create group').click();
   await captureWithText(phone, /^Can’t reach/, 'groups-new-group-offline');
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'groups-new-group-discard');
 });
 
 test('captures contacts that are loading, failed and empty', async ({ openPhone }) => {
   const phone = await openPhone(await createUser());
-  const heldRoute = new Promise(resolve => phone.page.route('**/contacts', resolve));
+  const pendingRoute = new Promise(resolve => phone.page.route('**/contacts', resolve));
   await phone.getButton('New chat').click();
-  const route = await heldRoute;
+  const route = await pendingRoute;
   await captureScreen(phone, 'groups-new-chat-loading');
 
   await route.fulfill({ status: 500, json: { error: { code: 'internal_error', message: '' } } });
@@ -83,6 +85,7 @@ test('captures adding members and leaving', async ({ openPhone }) => {
   await captureWithText(phone, '1 selected', 'groups-add-members');
   await phone.getButton('Add 1 member').click();
   await phone.getButton('Add members').click();
+  await phone.getText('1 member added').waitFor({ state: 'hidden' });
   await captureWithText(phone, 'No one left to add', 'groups-add-members-empty');
   await phone.getButton('Back').click();
 
@@ -93,7 +96,7 @@ test('captures adding members and leaving', async ({ openPhone }) => {
   await captureWithText(phone, /^Can’t reach/, 'groups-info-leave-offline');
 });
 
-test('captures Group info for a member, with the longest names', async ({ openPhone }) => {
+test('captures Group info for a member, and the longest names', async ({ openPhone }) => {
   const admin = await createUser({ displayName: 'Maximiliana Featherstonehaugh-Villanueva' });
   const member = await createUser({ displayName: 'Kai Moreno' });
   await createTeam({ owner: admin, members: [member] });
@@ -103,4 +106,11 @@ test('captures Group info for a member, with the longest names', async ({ openPh
   });
   await phone.getButton('Group info').click();
   await captureWithText(phone, 'Members', 'groups-info-read-only');
+
+  await phone.getButton('Back').click();
+  await phone.getButton('Back').click();
+  await phone.getButton('New group').click();
+  await toggleContact(phone, admin.displayName);
+  const scrollTarget = phone.getText('1 selected');
+  await captureScreen(phone, 'groups-new-group-long-name', { scrollTarget });
 });

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useSocketEvent, useSocketReady } from '../api/hooks';
 import { useServices } from '../services/context';
 import { REQUEST_NOTIFICATION_ID, showRequestNotification } from './requests/request-notification';
-import { useRefreshRelationships } from './use-contacts';
+import { useRefreshRelationships } from './use-refresh-relationships';
 import { useRequests } from './use-requests';
 
 interface DiscoveryProviderProps {
@@ -23,9 +23,9 @@ export function DiscoveryProvider({ children }: DiscoveryProviderProps): ReactNo
   });
 
   useEffect(() => {
+    if (!hasNoIncomingRequests) return;
     const { notifications, reportError } = services.capabilities;
-    if (hasNoIncomingRequests)
-      notifications.cancelNotification(REQUEST_NOTIFICATION_ID).catch(reportError);
+    notifications.cancelNotification(REQUEST_NOTIFICATION_ID).catch(reportError);
   }, [services, hasNoIncomingRequests]);
 
   return children;

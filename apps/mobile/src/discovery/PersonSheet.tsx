@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { Column, ListRow, Sheet, type MenuItem } from '@wardroom/design';
+import { MenuSheet, type MenuItem } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -36,6 +36,11 @@ export function PersonSheet({
   if (!person) return null;
   const isBlocked = blockedUserIds.has(person.id);
 
+  const reportItem: MenuItem = {
+    label: t('discovery.report.action'),
+    icon: Flag,
+    onPress: () => setFollowUpSheet('report'),
+  };
   const blockItem: MenuItem = isBlocked
     ? { label: t('discovery.unblock.action'), icon: UserCheck, onPress: () => unblockUser(person) }
     : {
@@ -44,35 +49,21 @@ export function PersonSheet({
         isDestructive: true,
         onPress: () => setFollowUpSheet('block'),
       };
-  const allItems: MenuItem[] = [
-    ...items.filter(item => item !== false),
-    { label: t('discovery.report.action'), icon: Flag, onPress: () => setFollowUpSheet('report') },
-    blockItem,
-  ];
 
   return (
     <>
-      <Sheet isOpen={profile !== null} onClose={onClose} label={person.displayName}>
-        <PersonHeading
-          profile={person}
-          subtitle={isBlocked ? t('discovery.block.status') : subtitle}
-        />
-        <Column>
-          {allItems.map(({ label, icon, isDestructive, onPress }) => (
-            <ListRow
-              key={label}
-              icon={icon}
-              tone={isDestructive ? 'danger' : 'muted'}
-              title={label}
-              titleColor={isDestructive ? 'danger' : 'text'}
-              onPress={() => {
-                onClose();
-                onPress();
-              }}
-            />
-          ))}
-        </Column>
-      </Sheet>
+      <MenuSheet
+        isOpen={profile !== null}
+        onClose={onClose}
+        title={person.displayName}
+        header={
+          <PersonHeading
+            profile={person}
+            subtitle={isBlocked ? t('discovery.block.status') : subtitle}
+          />
+        }
+        items={[...items, reportItem, blockItem]}
+      />
       <BlockSheet
         profile={person}
         isOpen={followUpSheet === 'block'}

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { newChatRequestSchema, REQUEST_NOTE_LENGTH } from '@wardroom/contracts/discovery';
-import { Button, Sheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../shell/ErrorBanner';
+import { FormSheet } from '../shell/FormSheet';
 import { FormTextField } from '../shell/FormTextField';
 import { useLastValue } from '../shell/use-last-value';
 import { formatCharacterCount } from './person/format-character-count';
@@ -48,18 +47,17 @@ function RequestForm({ recipient, isOpen, onClose }: RequestFormProps): ReactEle
     mode: 'onChange',
   });
   const characterCount = formatCharacterCount(form.watch('note'), REQUEST_NOTE_LENGTH);
-
-  function closeSheet(): void {
-    mutation.reset();
-    onClose();
-  }
-
-  const submitForm = form.handleSubmit(({ note }) =>
-    mutation.mutate(note, { onSuccess: closeSheet }),
-  );
+  const submitForm = form.handleSubmit(({ note }) => mutation.mutate(note, { onSuccess: onClose }));
 
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} label={t('discovery.send.title')}>
+    <FormSheet
+      isOpen={isOpen}
+      label={t('discovery.send.title')}
+      submitLabel={t('discovery.send.title')}
+      mutation={mutation}
+      onSubmit={() => void submitForm()}
+      onClose={onClose}
+    >
       <PersonHeading profile={recipient} subtitle={t('discovery.send.message')} />
       <FormTextField
         control={form.control}
@@ -70,13 +68,6 @@ function RequestForm({ recipient, isOpen, onClose }: RequestFormProps): ReactEle
         invalidMessage={t('discovery.tooLong', { characterCount })}
         multiline
       />
-      <ErrorBanner error={mutation.error} />
-      <Button
-        label={t('discovery.send.title')}
-        isLoading={mutation.isPending}
-        onPress={() => void submitForm()}
-      />
-      <Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />
-    </Sheet>
+    </FormSheet>
   );
 }

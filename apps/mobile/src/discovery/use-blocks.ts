@@ -20,7 +20,7 @@ import { usePreference } from '../database/use-preference';
 import { useServices } from '../services/context';
 import { useShowError } from '../shell/use-show-error';
 import { discoveryQueryKeys } from './query-keys';
-import { useRefreshRelationships } from './use-contacts';
+import { useRefreshRelationships } from './use-refresh-relationships';
 
 /** Keeps blocked users' messages collapsed after a cold start without a network. */
 const blockedUserIdsPreference: Preference<string[]> = {

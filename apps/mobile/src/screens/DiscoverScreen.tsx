@@ -2,10 +2,13 @@ import type { PublicProfile } from '@wardroom/contracts/common';
 import { Screen, SearchField } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { DiscoverResults } from '../discovery/discover/DiscoverResults';
-import { useDebouncedSearch, useDiscover } from '../discovery/discover/use-discover';
+import { useDebouncedSearch } from '../discovery/discover/use-debounced-search';
+import { useDiscover } from '../discovery/discover/use-discover';
 import { useGetPersonAction } from '../discovery/discover/use-get-person-action';
-import { ListControls } from '../discovery/person/ListControls';
+import { ListControls } from '../discovery/list/ListControls';
 import { PersonSheet } from '../discovery/PersonSheet';
 import { SendRequestSheet } from '../discovery/SendRequestSheet';
 import { ScreenHeader } from '../shell/ScreenHeader';
@@ -33,14 +36,17 @@ export function DiscoverScreen(): ReactElement {
         />
         {query.data && <StaleDataBanner query={query} />}
       </ListControls>
-      <DiscoverResults
-        query={query}
-        search={search}
-        getPersonAction={getPersonAction}
-        onSelectPerson={setSelectedProfile}
-      />
+      <KeyboardAvoidingView behavior="padding" style={styles.results}>
+        <DiscoverResults
+          query={query}
+          search={search}
+          getPersonAction={getPersonAction}
+          onSelectPerson={setSelectedProfile}
+        />
+      </KeyboardAvoidingView>
       <PersonSheet
         profile={selectedProfile}
+        subtitle={selectedAction ? undefined : t('discovery.discover.requestPending')}
         items={selectedAction ? [selectedAction] : []}
         onClose={() => setSelectedProfile(null)}
       />
@@ -48,3 +54,5 @@ export function DiscoverScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ results: { flex: 1 } });

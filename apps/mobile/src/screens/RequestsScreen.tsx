@@ -4,7 +4,7 @@ import { IconButton, Screen, SegmentedControl } from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListControls } from '../discovery/person/ListControls';
+import { ListControls } from '../discovery/list/ListControls';
 import { PersonSheet } from '../discovery/PersonSheet';
 import { RequestList } from '../discovery/requests/RequestList';
 import { useRequests } from '../discovery/use-requests';
@@ -22,7 +22,8 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactEl
   const options = DIRECTIONS.map(value => {
     const title = t(`discovery.requests.${value}.tab`);
     const requestCount = query.data?.[value].length ?? 0;
-    return { value, label: requestCount > 0 ? `${title} ${requestCount}` : title };
+    const titleWithCount = t('discovery.requests.tabWithCount', { title, requestCount });
+    return { value, label: requestCount > 0 ? titleWithCount : title };
   });
 
   return (

@@ -22,6 +22,8 @@ interface MenuSheetProps {
   onClose: () => void;
   title: string;
   message?: string;
+  /** Replaces the visible title and message. `title` remains the dialog's name. */
+  header?: ReactNode;
   /** A `false` entry is skipped, so an item can be written as `condition && item`. */
   items: (MenuItem | false)[];
 }
@@ -32,20 +34,23 @@ export function MenuSheet({
   onClose,
   title,
   message,
+  header,
   items,
 }: MenuSheetProps): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={title}>
-      <Column gap="xs">
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(message) && (
-          <Text color="muted" numberOfLines={4}>
-            {message}
+      {header ?? (
+        <Column gap="xs">
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
           </Text>
-        )}
-      </Column>
+          {Boolean(message) && (
+            <Text color="muted" numberOfLines={4}>
+              {message}
+            </Text>
+          )}
+        </Column>
+      )}
       <Column>
         {items
           .filter(item => item !== false)

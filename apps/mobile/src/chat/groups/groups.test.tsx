@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   addGroupAdminEndpoint,
   addGroupMembersEndpoint,
@@ -12,15 +12,19 @@ import {
   renameGroupEndpoint,
 } from '@wardroom/contracts/chat';
 import { listContactsEndpoint } from '@wardroom/contracts/discovery';
+import { deferResponse } from '../../../../../test/app/deferred-response';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
+import { createServerError } from '../../../../../test/app/fake-server';
 import { pressButton } from '../../../../../test/app/interactions';
 import { renderApp } from '../../../../../test/app/render-app';
+import { dismissSheet } from '../../../../../test/app/sheets';
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
 const findCheckbox = ({ displayName }) => screen.findByRole('checkbox', { name: displayName });
+const toggleContact = async contact => userEvent.press(await findCheckbox(contact));
 const typeName = name => fireEvent.changeText(screen.getByLabelText('Group name'), name);
-const buildMembers = count =>
+const createMembers = count =>
   Array.from({ length: count }, () => ({ ...TOMAS, id: randomUUID(), displayName: 'Someone' }));
 
 async function openChats(configureServer) {
@@ -28,13 +32,8 @@ async function openChats(configureServer) {
   const server = chatServer.createDeviceServer();
   server.handleRequest(listContactsEndpoint, [PRIYA, TOMAS]);
   configureServer?.(server);
-  const { user, capabilities } = await renderApp({ server });
-  return {
-    server,
-    capabilities,
-    chatServer,
-    toggleContact: async contact => user.press(await findCheckbox(contact)),
-  };
+  const { capabilities } = await renderApp({ server });
+  return { server, capabilities, chatServer };
 }
 
 async function openShortcut(label) {
@@ -92,15 +91,11 @@ describe('New chat', () => {
 
   it('stays on Chats when the user goes back before the conversation opens', async () => {
     const { server, chatServer } = await openShortcut('New chat');
-    let resolveRequest;
-    server.handleRequest(
-      openDirectConversationEndpoint,
-      () => new Promise(resolve => (resolveRequest = resolve)),
-    );
+    const response = deferResponse(server, openDirectConversationEndpoint);
     await pressButton('Tomás Ortega');
     await pressButton('Back');
 
-    resolveRequest(chatServer.createConversation().getSnapshot(MAYA));
+    response.resolve(chatServer.createConversation().getSnapshot(MAYA));
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect(screen.getByRole('tab', { name: 'Chats' })).toBeOnTheScreen();
@@ -108,20 +103,31 @@ describe('New chat', () => {
 });
 
 describe('New group', () => {
-  it('creates the group with the people still selected, and opens it', async () => {
-    const { server, chatServer, toggleContact } = await openShortcut('New group');
-    const handler = server.handleRequest(createGroupEndpoint, ({ body: { name } }) =>
+  it('opens the group after creating it', async () => {
+    const { server, chatServer } = await openShortcut('New group');
+    server.handleRequest(createGroupEndpoint, ({ body: { name } }) =>
       chatServer.createConversation({ kind: 'group', name }).getSnapshot(MAYA),
     );
-    typeName('  Book  club ');
+    typeName('Book club');
+    await toggleContact(TOMAS);
+
+    await pressButton('Create group');
+
+    expect(await screen.findByRole('heading', { name: 'Book club' })).toBeOnTheScreen();
+  });
+
+  it('omits a person who was deselected', async () => {
+    const { server } = await openShortcut('New group');
+    const handler = server.rejectRequest(createGroupEndpoint, 'internal_error');
+    typeName('Book club');
     await toggleContact(PRIYA);
     await toggleContact(TOMAS);
     await pressButton('Remove Priya Nair');
 
     await pressButton('Create group');
 
-    expect(await screen.findByText('Book club')).toBeOnTheScreen();
-    expect(handler.mock.lastCall[0].body).toMatchObject({ memberIds: [TOMAS.id] });
+    await screen.findByText(/^Something went wrong/);
+    expect(handler.mock.lastCall[0].body.memberIds).toEqual([TOMAS.id]);
   });
 
   it.each([0, 61])('refuses a name of %i characters', async length => {
@@ -142,7 +148,7 @@ describe('New group', () => {
   });
 
   it('repeats the same request after a failure', async () => {
-    const { server, toggleContact } = await openShortcut('New group');
+    const { server } = await openShortcut('New group');
     const handler = server.rejectRequest(createGroupEndpoint, 'internal_error');
     typeName('Book club');
     await toggleContact(PRIYA);
@@ -168,8 +174,20 @@ describe('Group info', () => {
     expect(await screen.findByRole('heading', { name: 'Cousins' })).toBeOnTheScreen();
   });
 
+  it('shows a rename failure that arrives after the sheet is dismissed', async () => {
+    const { server } = await openGroupInfo();
+    const response = deferResponse(server, renameGroupEndpoint);
+    await pressButton('Rename group');
+    await pressButton('Save');
+    dismissSheet('Rename group');
+
+    response.reject(createServerError('internal_error'));
+
+    expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+  });
+
   it('adds a contact', async () => {
-    const { server, toggleContact } = await openGroupInfo();
+    const { server } = await openGroupInfo();
     const handler = server.handleRequest(addGroupMembersEndpoint);
     await pressButton('Add members');
     await toggleContact(PRIYA);
@@ -181,8 +199,8 @@ describe('Group info', () => {
   });
 
   it('stops the selection at 256 people', async () => {
-    const members = [MAYA, ...buildMembers(GROUP_MAX_MEMBER_COUNT - 2)];
-    const { toggleContact } = await openGroupInfo({ members });
+    const members = [MAYA, ...createMembers(GROUP_MAX_MEMBER_COUNT - 2)];
+    await openGroupInfo({ members });
     await pressButton('Add members');
 
     await toggleContact(PRIYA);

@@ -6,9 +6,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../shell/QueryFallback';
-import { PeopleList } from '../person/PeopleList';
-import { PersonRow } from '../person/PersonRow';
-import { RowButton } from '../person/RowButton';
+import { InviteTeamButton } from '../InviteTeamButton';
+import { PeopleList } from '../list/PeopleList';
+import { PersonRow } from '../list/PersonRow';
+import { RowButton } from '../list/RowButton';
 import { PendingChip } from '../requests/PendingChip';
 import type { GetPersonAction } from './use-get-person-action';
 
@@ -49,7 +50,9 @@ export function DiscoverResults({
         icon={state === 'empty' ? Compass : SearchX}
         title={t(`discovery.discover.${state}.title`)}
         message={t(`discovery.discover.${state}.message`)}
-      />
+      >
+        {state === 'empty' && <InviteTeamButton />}
+      </EmptyState>
     );
   }
   return (

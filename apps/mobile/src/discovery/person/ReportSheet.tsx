@@ -5,14 +5,14 @@ import {
   REPORT_COMMENT_LENGTH,
   REPORT_REASONS,
 } from '@wardroom/contracts/discovery';
-import { Pill, Row, Text } from '@wardroom/design';
+import { Column, Pill, Row, Text } from '@wardroom/design';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getFirstName } from '../../account/display-name';
-import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
+import { FormSheet } from '../../shell/FormSheet';
 import { FormTextField } from '../../shell/FormTextField';
 import { formatCharacterCount } from './format-character-count';
 import { useReportUser } from './use-report-user';
@@ -37,6 +37,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
     control: form.control,
     name: 'reason',
   });
+  const title = t('discovery.report.title', { name: profile.displayName });
   const characterCount = formatCharacterCount(form.watch('comment'), REPORT_COMMENT_LENGTH);
 
   function finishReport(): void {
@@ -49,16 +50,20 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
   );
 
   return (
-    <ConfirmMutationSheet
+    <FormSheet
       isOpen={isOpen}
-      icon={Flag}
-      title={t('discovery.report.title', { name: profile.displayName })}
-      message={t('discovery.report.message', { name: getFirstName(profile) })}
-      confirmLabel={t('discovery.report.send')}
+      label={title}
+      submitLabel={t('discovery.report.send')}
       mutation={mutation}
-      onConfirm={() => void submitForm()}
+      onSubmit={() => void submitForm()}
       onClose={onClose}
     >
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="muted">{t('discovery.report.message', { name: getFirstName(profile) })}</Text>
+      </Column>
       <Row role="radiogroup" style={styles.reasons}>
         {REPORT_REASONS.map(reason => (
           <Pill
@@ -82,7 +87,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
         invalidMessage={t('discovery.tooLong', { characterCount })}
         multiline
       />
-    </ConfirmMutationSheet>
+    </FormSheet>
   );
 }
 

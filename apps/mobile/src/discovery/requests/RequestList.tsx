@@ -1,34 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS, type PublicProfile } from '@wardroom/contracts/common';
 import {
   REQUEST_LIFETIME_DAYS,
   type ChatRequest,
   type ChatRequestLists,
 } from '@wardroom/contracts/discovery';
-import {
-  Button,
-  Card,
-  controlSize,
-  EmptyState,
-  IconButton,
-  radius,
-  Skeleton,
-  SkeletonRows,
-} from '@wardroom/design';
-import Compass from 'lucide-react-native/icons/compass';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { Card, controlSize, EmptyState, radius, Skeleton, SkeletonRows } from '@wardroom/design';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnswerButtons } from '../../shell/AnswerButtons';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { useNow } from '../../shell/use-now';
-import { PeopleList } from '../person/PeopleList';
+import { DiscoverPeopleButton } from '../DiscoverPeopleButton';
+import { PeopleList } from '../list/PeopleList';
 import { useRequests } from '../use-requests';
+import { IncomingRequestCard } from './IncomingRequestCard';
 import { PendingChip } from './PendingChip';
 import { RequestCard } from './RequestCard';
-import { useAnswerRequest } from './use-answer-request';
 
 interface RequestListProps {
   direction: keyof ChatRequestLists;
@@ -37,34 +25,21 @@ interface RequestListProps {
 
 export function RequestList({ direction, onSelectPerson }: RequestListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const nowMs = useNow(MINUTE_MS);
   const query = useRequests();
-  const mutation = useAnswerRequest();
   const requests = query.data?.[direction];
 
   function renderRequest(request: ChatRequest): ReactElement {
     if (direction === 'outgoing')
       return <RequestCard request={request} nowMs={nowMs} trailing={<PendingChip />} />;
-    const isAnswering = mutation.isPending && mutation.variables.request.id === request.id;
-    const optionsButton = (
-      <IconButton
-        icon={Ellipsis}
-        color="muted"
-        label={t('discovery.requests.optionsLabel', { name: request.peer.displayName })}
-        onPress={() => onSelectPerson(request.peer)}
-      />
-    );
     return (
-      <RequestCard request={request} nowMs={nowMs} trailing={optionsButton}>
-        <AnswerButtons
-          acceptLabel={t('discovery.requests.accept')}
-          declineLabel={t('discovery.requests.decline')}
-          pendingAnswer={isAnswering ? mutation.variables.answer : null}
-          isCompact
-          onAnswer={answer => mutation.mutate({ request, answer })}
-        />
-      </RequestCard>
+      <IncomingRequestCard
+        // The key keeps a recycled row from showing another request's pending answer.
+        key={request.id}
+        request={request}
+        nowMs={nowMs}
+        onOpenOptions={() => onSelectPerson(request.peer)}
+      />
     );
   }
 
@@ -76,11 +51,7 @@ export function RequestList({ direction, onSelectPerson }: RequestListProps): Re
         title={t(`discovery.requests.${direction}.emptyTitle`)}
         message={t(`discovery.requests.${direction}.emptyMessage`)}
       >
-        <Button
-          label={t('chat.list.discoverPeople')}
-          icon={Compass}
-          onPress={() => navigation.navigate('Discover')}
-        />
+        <DiscoverPeopleButton />
       </EmptyState>
     );
   }

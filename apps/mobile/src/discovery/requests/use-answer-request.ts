@@ -8,26 +8,21 @@ import { useOpenDirectConversation } from '../../chat/use-open-direct-conversati
 import { useServices } from '../../services/context';
 import type { Answer } from '../../shell/AnswerButtons';
 import { useShowError } from '../../shell/use-show-error';
-import { useRefreshRelationships } from '../use-contacts';
-
-interface RequestAnswer {
-  request: ChatRequest;
-  answer: Answer;
-}
+import { useRefreshRelationships } from '../use-refresh-relationships';
 
 /** Accepting opens the new conversation. */
-export function useAnswerRequest(): UseMutationResult<void, Error, RequestAnswer> {
+export function useAnswerRequest(request: ChatRequest): UseMutationResult<void, Error, Answer> {
   const { api } = useServices();
   const showError = useShowError();
   const refreshRelationships = useRefreshRelationships();
   const { mutate: openConversation } = useOpenDirectConversation();
   return useMutation({
-    async mutationFn({ request, answer }: RequestAnswer) {
+    async mutationFn(answer: Answer) {
       const endpoint =
         answer === 'accepted' ? acceptChatRequestEndpoint : declineChatRequestEndpoint;
       await api.request(endpoint, { params: { requestId: request.id } });
     },
-    async onSuccess(_result, { request, answer }) {
+    async onSuccess(_result, answer) {
       if (answer === 'accepted') openConversation(request.peer.id);
       await refreshRelationships();
     },

@@ -4,7 +4,7 @@ import { sendChatRequestEndpoint, type SendRequestResult } from '@wardroom/contr
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
-import { useRefreshRelationships } from '../use-contacts';
+import { useRefreshRelationships } from '../use-refresh-relationships';
 
 /** The mutation takes the note. */
 export function useSendRequest(

@@ -6,6 +6,7 @@ export const discovery = {
     title: 'Discover',
     search: 'Search by name',
     footnote: 'People appear here only if they choose to.',
+    requestPending: 'Your request is pending.',
     actions: {
       message: { label: 'Message', accessibilityLabel: 'Message {{name}}' },
       viewRequest: { label: 'View request', accessibilityLabel: 'View request from {{name}}' },
@@ -32,6 +33,7 @@ export const discovery = {
     title: 'Requests',
     accept: 'Accept',
     decline: 'Decline',
+    tabWithCount: '{{title}} {{requestCount}}',
     optionsLabel: 'More options for {{name}}',
     incoming: {
       tab: 'Incoming',

@@ -22,7 +22,7 @@ export const groups = {
   },
   name: {
     label: 'Group name',
-    placeholder: 'Family, Book club, Launch crew…',
+    placeholder: 'e.g. Book club',
   },
   create: 'Create group',
   add: {

@@ -1,15 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText, type PublicProfile } from '@wardroom/contracts/common';
-import { Column, EmptyState, SearchField, SectionHeader, spacing } from '@wardroom/design';
-import SearchX from 'lucide-react-native/icons/search-x';
+import { Column, SearchField, SectionHeader, spacing } from '@wardroom/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContacts } from '../../../discovery/use-contacts';
-import { QueryFallback } from '../../../shell/QueryFallback';
 import { StaleDataBanner } from '../../../shell/StaleDataBanner';
+import { ContactListFallback } from './ContactListFallback';
 import { ContactsEmptyState } from './ContactsEmptyState';
 
 export interface ContactListProps {
@@ -71,19 +70,7 @@ export function ContactList({
             )}
           </Column>
         }
-        ListEmptyComponent={
-          <View style={styles.placeholder}>
-            {query.data ? (
-              <EmptyState
-                icon={SearchX}
-                title={t('groups.contacts.noMatches.title')}
-                message={t('groups.contacts.noMatches.message', { searchText })}
-              />
-            ) : (
-              <QueryFallback query={query} />
-            )}
-          </View>
-        }
+        ListEmptyComponent={<ContactListFallback query={query} searchText={searchText} />}
         renderScrollComponent={ContactScrollView}
         contentContainerStyle={{ paddingBottom }}
         maintainVisibleContentPosition={CONTENT_POSITION}
@@ -102,5 +89,4 @@ function ContactScrollView(props: ScrollViewProps): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   row: { paddingHorizontal: spacing.lg },
-  placeholder: { minHeight: 440 },
 });

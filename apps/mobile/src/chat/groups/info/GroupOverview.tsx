@@ -7,8 +7,7 @@ import { useAccount } from '../../../account/use-account';
 import { MemberList } from '../../../teams/members/MemberList';
 import { ConversationAvatar } from '../../ConversationAvatar';
 import type { ConversationDetails } from '../../local-conversation';
-import { AdminActions } from './AdminActions';
-import { LeaveGroupRow } from './LeaveGroupRow';
+import { GroupActions } from './GroupActions';
 import { MemberSheet } from './MemberSheet';
 
 interface GroupOverviewProps {
@@ -48,23 +47,20 @@ export function GroupOverview({ group }: GroupOverviewProps): ReactElement {
               </Text>
               <Text color="muted">{t('members.count', { count: members.length })}</Text>
             </Column>
-            {isAdmin && <AdminActions group={group} />}
+            <GroupActions group={group} isAdmin={isAdmin} />
           </>
         }
         footer={
-          <>
-            {!isAdmin && (
-              <Text variant="caption" color="muted" style={styles.footnote}>
-                {t('groups.info.adminsOnly')}
-              </Text>
-            )}
-            <LeaveGroupRow group={group} />
-          </>
+          !isAdmin && (
+            <Text variant="caption" color="muted" style={styles.footnote}>
+              {t('groups.info.adminsOnly')}
+            </Text>
+          )
         }
       />
       <MemberSheet
         conversationId={group.id}
-        member={members.find(({ id }) => id === selectedId) ?? null}
+        selectedMember={members.find(({ id }) => id === selectedId) ?? null}
         canManage={isAdmin}
         onClose={() => setSelectedId(null)}
       />
@@ -73,7 +69,7 @@ export function GroupOverview({ group }: GroupOverviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingBottom: spacing.xs },
+  summary: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   name: { paddingTop: spacing.sm },
   footnote: { paddingHorizontal: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import type { ConversationMember } from '@wardroom/contracts/chat';
-import { ListGroup, ListRow } from '@wardroom/design';
+import { ListRow } from '@wardroom/design';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,15 +30,13 @@ export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
 
   return (
     <>
-      <ListGroup>
-        <ListRow
-          icon={LogOut}
-          tone="danger"
-          title={t('groups.leave.action')}
-          titleColor="danger"
-          onPress={() => setIsConfirming(true)}
-        />
-      </ListGroup>
+      <ListRow
+        icon={LogOut}
+        tone="danger"
+        title={t('groups.leave.action')}
+        titleColor="danger"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmMutationSheet
         isOpen={isConfirming}
         isDestructive

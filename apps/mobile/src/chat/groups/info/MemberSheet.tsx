@@ -15,7 +15,7 @@ import { useChangeGroupMember, type MemberChange } from '../use-change-group';
 interface MemberSheetProps {
   conversationId: string;
   /** The sheet is open while it is set. */
-  member: ConversationMember | null;
+  selectedMember: ConversationMember | null;
   canManage: boolean;
   onClose: () => void;
 }
@@ -24,7 +24,7 @@ const CHANGE_ICONS = { promote: ShieldCheck, remove: UserMinus };
 
 export function MemberSheet({
   conversationId,
-  member,
+  selectedMember,
   canManage,
   onClose,
 }: MemberSheetProps): ReactElement {
@@ -36,33 +36,34 @@ export function MemberSheet({
   const changeType = change?.type ?? 'remove';
   const closeConfirmation = (): void => setChange(null);
 
-  function createChangeItem(itemChange: MemberChange): MenuItem {
+  function createChangeItem({ type, member }: MemberChange): MenuItem {
     return {
-      label: t(`groups.changes.${itemChange.type}.action`),
-      icon: CHANGE_ICONS[itemChange.type],
-      isDestructive: itemChange.type === 'remove',
-      onPress: () => setChange(itemChange),
+      label: t(`groups.changes.${type}.action`),
+      icon: CHANGE_ICONS[type],
+      isDestructive: type === 'remove',
+      onPress: () => setChange({ type, member }),
     };
   }
 
-  function createItems(selectedMember: ConversationMember): (MenuItem | false)[] {
-    const { id, role } = selectedMember;
+  function createMenuItems(member: ConversationMember): (MenuItem | false)[] {
     return [
-      contacts.some(contact => contact.id === id) && {
+      contacts.some(({ id }) => id === member.id) && {
         label: t('members.message'),
         icon: MessageCircle,
-        onPress: () => openConversation(id),
+        onPress: () => openConversation(member.id),
       },
-      canManage &&
-        role === 'member' &&
-        createChangeItem({ type: 'promote', member: selectedMember }),
-      canManage && createChangeItem({ type: 'remove', member: selectedMember }),
+      canManage && member.role === 'member' && createChangeItem({ type: 'promote', member }),
+      canManage && createChangeItem({ type: 'remove', member }),
     ];
   }
 
   return (
     <>
-      <PersonSheet profile={member} items={member ? createItems(member) : []} onClose={onClose} />
+      <PersonSheet
+        profile={selectedMember}
+        items={selectedMember ? createMenuItems(selectedMember) : []}
+        onClose={onClose}
+      />
       <ConfirmMutationSheet
         isOpen={change !== null}
         isDestructive={changeType === 'remove'}

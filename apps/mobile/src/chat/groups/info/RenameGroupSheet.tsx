@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { GROUP_NAME_LENGTH, groupDetailsSchema } from '@wardroom/contracts/chat';
-import { Button, Sheet, Text } from '@wardroom/design';
+import { Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../../../i18n/error-message';
+import { FormSheet } from '../../../shell/FormSheet';
 import { FormTextField } from '../../../shell/FormTextField';
 import type { ConversationDetails } from '../../local-conversation';
 import { useRenameGroup } from '../use-change-group';
@@ -23,23 +23,20 @@ export function RenameGroupSheet({ group, isOpen, onClose }: RenameGroupSheetPro
     resolver: zodResolver(groupDetailsSchema),
     values: { name: group.name ?? '' },
   });
-
-  function closeSheet(): void {
-    mutation.reset();
-    onClose();
-  }
-
-  function cancelEditing(): void {
-    form.reset();
-    closeSheet();
-  }
-
   const submitForm = form.handleSubmit(details => {
     if (!mutation.isPending) mutation.mutate(details, { onSuccess: onClose });
   });
 
   return (
-    <Sheet isOpen={isOpen} onClose={closeSheet} label={t('groups.rename.title')}>
+    <FormSheet
+      isOpen={isOpen}
+      label={t('groups.rename.title')}
+      submitLabel={t('common.save')}
+      mutation={mutation}
+      onSubmit={() => void submitForm()}
+      onCancel={() => form.reset()}
+      onClose={onClose}
+    >
       <Text role="heading" variant="title">
         {t('groups.rename.title')}
       </Text>
@@ -48,18 +45,11 @@ export function RenameGroupSheet({ group, isOpen, onClose }: RenameGroupSheetPro
         name="name"
         label={t('groups.name.label')}
         invalidMessage={t('common.invalidName', GROUP_NAME_LENGTH)}
-        error={getOptionalErrorMessage(mutation.error)}
         autoFocus
         autoComplete="off"
         returnKeyType="done"
         onSubmitEditing={() => void submitForm()}
       />
-      <Button
-        label={t('common.save')}
-        isLoading={mutation.isPending}
-        onPress={() => void submitForm()}
-      />
-      <Button label={t('common.cancel')} variant="secondary" onPress={cancelEditing} />
-    </Sheet>
+    </FormSheet>
   );
 }

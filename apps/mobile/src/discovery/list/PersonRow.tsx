@@ -11,15 +11,17 @@ interface PersonRowProps {
   children: ReactNode;
 }
 
+const AVATAR_SIZE = 44;
+const NAME_INDENT = AVATAR_SIZE + spacing.md;
 /** At the default text size. */
 const MIN_PERSON_WIDTH = 160;
 
 export function PersonRow({ profile, onPress, children }: PersonRowProps): ReactElement {
   const flexBasis = MIN_PERSON_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row gap="sm" justify="flex-end" style={styles.row}>
+    <Row gap="sm" style={styles.row}>
       <Touchable onPress={() => onPress()} style={[styles.person, { flexBasis }]}>
-        <UserAvatar profile={profile} size={44} />
+        <UserAvatar profile={profile} size={AVATAR_SIZE} />
         <Column isFlexible>
           <Text variant="heading" numberOfLines={2}>
             {profile.displayName}
@@ -32,8 +34,10 @@ export function PersonRow({ profile, onPress, children }: PersonRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', paddingVertical: spacing.sm },
+  // A hanging indent, which aligns a wrapped action with the name.
+  row: { flexWrap: 'wrap', paddingLeft: NAME_INDENT, paddingVertical: spacing.sm },
   person: {
+    marginLeft: -NAME_INDENT,
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',

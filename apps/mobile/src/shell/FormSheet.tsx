@@ -1,0 +1,73 @@
+import { Button, FooterNote, MAX_COMPACT_FONT_SCALE, Row, Sheet } from '@wardroom/design';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getOptionalErrorMessage } from '../i18n/error-message';
+import { useCloseMutationSheet, type SheetMutation } from './use-close-mutation-sheet';
+
+interface FormSheetProps {
+  isOpen: boolean;
+  /** The dialog's name for screen readers. */
+  label: string;
+  submitLabel: string;
+  /** The mutation that `onSubmit` starts. */
+  mutation: SheetMutation;
+  onSubmit: () => void;
+  /** Called before `onClose` when the user presses Cancel. */
+  onCancel?: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Its buttons share one row, which leaves room for the fields above the keyboard. */
+export function FormSheet({
+  isOpen,
+  label,
+  submitLabel,
+  mutation,
+  onSubmit,
+  onCancel,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const closeSheet = useCloseMutationSheet(mutation, isOpen, onClose);
+
+  function cancelForm(): void {
+    onCancel?.();
+    closeSheet();
+  }
+
+  const footer = (
+    <>
+      <FooterNote error={getOptionalErrorMessage(mutation.error)} />
+      <Row gap="sm" style={styles.buttons}>
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          isDisabled={mutation.isPending}
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+          onPress={cancelForm}
+          style={styles.button}
+        />
+        <Button
+          label={submitLabel}
+          isLoading={mutation.isPending}
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+          onPress={onSubmit}
+          style={styles.button}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Sheet isOpen={isOpen} onClose={closeSheet} label={label} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexWrap: 'wrap-reverse' },
+  button: { flexGrow: 1 },
+});
