@@ -25,6 +25,7 @@ export function Text({
   weight,
   align = 'left',
   isTabular,
+  'aria-live': ariaLive,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -32,6 +33,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      // React Native maps `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       {...textProps}
       style={[
         typography[variant],
