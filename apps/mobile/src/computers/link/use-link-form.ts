@@ -4,7 +4,7 @@ import {
   untrustedCertificateDetailsSchema,
   type ProviderLinkInput,
 } from '@wardroom/contracts/computers';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { ApiError, hasErrorCode } from '../../api/api-error';
 import { getErrorMessage } from '../../i18n/error-message';
@@ -37,17 +37,31 @@ function getUntrustedFingerprint(error: Error | null): string | null {
 export function useLinkForm(teamId: string, currentEndpoint: string): LinkFormState {
   const { mutate, reset, error, isPending, isSuccess } = useLinkProvider(teamId);
   const [untrustedFingerprint, setUntrustedFingerprint] = useState<string | null>(null);
+  // A retry with a corrected token does not ask about the same certificate again.
+  const confirmedFingerprintsByEndpoint = useRef(new Map<string, string>());
   const form = useForm({
     resolver: zodResolver(providerLinkInputSchema),
     defaultValues: { endpoint: currentEndpoint, token: '' },
   });
 
-  function linkProvider(input: ProviderLinkInput): void {
+  function showOutcome(failure: Error | null): void {
+    const fingerprint = getUntrustedFingerprint(failure);
+    setUntrustedFingerprint(fingerprint);
+    if (!failure || fingerprint) return;
+    const location = getErrorLocation(failure);
+    // Focus scrolls the field and its error into view.
+    if (location !== 'form') form.setFocus(location);
+  }
+
+  function linkProvider({ endpoint, token, fingerprint }: ProviderLinkInput): void {
     // The keyboard's return key stays enabled during a request.
     if (isPending) return;
-    mutate(input, {
-      onSettled: (_link, failure) => setUntrustedFingerprint(getUntrustedFingerprint(failure)),
-    });
+    const fingerprints = confirmedFingerprintsByEndpoint.current;
+    if (fingerprint) fingerprints.set(endpoint, fingerprint);
+    mutate(
+      { endpoint, token, fingerprint: fingerprints.get(endpoint) },
+      { onSettled: (_link, failure) => showOutcome(failure) },
+    );
   }
 
   return {
