@@ -195,6 +195,18 @@ describe('actions', () => {
     expect(await screen.findByText('This computer’s state has just changed.')).toBeOnTheScreen();
   });
 
+  it('reports an action that the provider refused', async () => {
+    const computer = buildComputer();
+    const { server } = await openComputerDetail({ computers: [computer] });
+    const lastAction = buildAction({ outcome: 'failed' });
+    server.handleRequest(runComputerActionEndpoint, { ...computer, lastAction, revision: 3 });
+
+    await pressButton('Stop');
+    await pressButton('Stop computer');
+
+    expect(await screen.findByText('render-01 didn’t stop')).toBeOnTheScreen();
+  });
+
   it('reports an unknown outcome when the response is lost', async () => {
     const { server } = await openComputerDetail();
     server.handleRequest(runComputerActionEndpoint, () => Promise.reject(new Error('timeout')));

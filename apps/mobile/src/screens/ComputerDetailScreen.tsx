@@ -29,7 +29,11 @@ export function ComputerDetailScreen({ route }: ScreenProps<'ComputerDetail'>): 
   }
   return (
     <Screen>
-      <ScreenHeader title={detail.computer.name} subtitle={detail.teamName}>
+      <ScreenHeader
+        title={detail.computer.name}
+        titleEllipsizeMode="middle"
+        subtitle={detail.teamName}
+      >
         <View aria-live="polite" style={styles.chip}>
           <StateChip state={detail.computer.state} />
         </View>

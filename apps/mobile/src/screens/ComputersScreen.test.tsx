@@ -156,6 +156,23 @@ describe('events', () => {
   const computer = buildComputer();
   const stoppedComputer = { ...computer, state: 'stopped', revision: 2 };
 
+  it('updates the filter counts', async () => {
+    const { sendUpdate } = await openComputerList({ computers: [computer] });
+
+    await sendUpdate(stoppedComputer);
+
+    expect(screen.getByRole('radio', { name: 'Stopped 1' })).toBeOnTheScreen();
+  });
+
+  it('removes a computer that leaves the selected filter', async () => {
+    const { user, sendUpdate } = await openComputerList({ computers: [computer] });
+    await user.press(screen.getByRole('radio', { name: 'Running 1' }));
+
+    await sendUpdate(stoppedComputer);
+
+    expect(screen.queryByText('render-01')).toBeNull();
+  });
+
   it('does not postpone the poll', async () => {
     const { listHandler, sendUpdate } = await openComputerList({ computers: [computer] });
     listHandler.mockClear();

@@ -15,6 +15,8 @@ import { StyleSheet } from 'react-native';
 
 interface ScreenHeaderProps {
   title?: string;
+  /** `middle` keeps the suffix, which often distinguishes one computer's name from another's. */
+  titleEllipsizeMode?: 'tail' | 'middle';
   subtitle?: string;
   /** An avatar before the title. */
   leading?: ReactNode;
@@ -27,6 +29,7 @@ interface ScreenHeaderProps {
 /** The header of a pushed screen. */
 export function ScreenHeader({
   title,
+  titleEllipsizeMode,
   subtitle,
   leading,
   onPressTitle,
@@ -51,6 +54,7 @@ export function ScreenHeader({
               role="heading"
               variant="heading"
               numberOfLines={1}
+              ellipsizeMode={titleEllipsizeMode}
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {title}

@@ -18,8 +18,9 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-// Both at the default text size. In a shorter window, the illustration would displace the buttons.
+// All at the default text size. In a shorter window, the artwork would displace the buttons.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 600;
+const MIN_HEIGHT_FOR_ICON = 350;
 const MAX_COLUMN_WIDTH = 296;
 
 /** Fills the space that it is given, and scrolls when large text needs more. */
@@ -33,17 +34,16 @@ export function EmptyState({
   const { height, fontScale } = useWindowDimensions();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   const columnStyle = [styles.column, { maxWidth: MAX_COLUMN_WIDTH * fontScale }];
+  const hasIllustration = height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale;
+  const hasIcon = !hasIllustration && height >= MIN_HEIGHT_FOR_ICON * fontScale;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.container, { paddingBottom }]}
     >
-      {height >= MIN_HEIGHT_FOR_ILLUSTRATION * fontScale ? (
-        <Illustration icon={icon} tone={tone} />
-      ) : (
-        <IconTile icon={icon} tone={tone} size={52} />
-      )}
+      {hasIllustration && <Illustration icon={icon} tone={tone} />}
+      {hasIcon && <IconTile icon={icon} tone={tone} size={52} />}
       <Column gap="sm" style={columnStyle}>
         <Text role="heading" variant="title" align="center">
           {title}

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -25,6 +26,7 @@ export interface ListRowProps extends Pick<
   /** For a person or an object: its avatar and a semibold title. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  hasCheckmark?: boolean;
   hasChevron?: boolean;
   onPress?: () => void;
 }
@@ -41,6 +43,7 @@ export function ListRow({
   tone = 'muted',
   leading,
   trailing,
+  hasCheckmark,
   hasChevron,
   onPress,
   style,
@@ -68,6 +71,7 @@ export function ListRow({
         </Column>
         {trailing}
       </Row>
+      {hasCheckmark && <Icon glyph={Check} color="accent" />}
       {hasChevron && <Icon glyph={ChevronRight} size={18} color="muted" />}
     </>
   );

@@ -1,6 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { Icon, type IconGlyph } from '../content/Icon';
+import type { IconGlyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { ListRow } from '../layout/ListRow';
 import { Column } from '../layout/Stack';
@@ -65,7 +64,7 @@ export function MenuSheet({
               icon={item.icon}
               tone={item.isDestructive ? 'danger' : 'muted'}
               leading={item.leading}
-              trailing={item.isSelected && <Icon glyph={Check} color="accent" />}
+              hasCheckmark={item.isSelected}
               onPress={() => {
                 onClose();
                 item.onPress();

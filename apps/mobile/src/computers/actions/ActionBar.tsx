@@ -62,4 +62,4 @@ export function ActionBar({ target }: ActionBarProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, gap: 6, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, gap: 6, paddingHorizontal: 0 } });

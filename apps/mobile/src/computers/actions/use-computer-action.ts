@@ -12,7 +12,6 @@ import { getErrorMessage } from '../../i18n/error-message';
 import { useServices } from '../../services/context';
 import { computerQueryKeys } from '../query-keys';
 import { useComputerCache } from '../use-computer-cache';
-import { describeFailure } from './describe-action';
 
 /** Reports a failure in a toast, because the user may have left the confirmation by then. */
 export function useComputerAction(
@@ -39,11 +38,9 @@ export function useComputerAction(
       api.request(runComputerActionEndpoint, { params: { computerId, action } }),
     onSuccess(computer, action) {
       cache.mergeComputers([computer]);
-      const reason = computer.lastAction && describeFailure(computer.lastAction);
-      if (reason) {
-        const failure = t(`computers.actions.${action}.failed`, { name: computer.name });
-        return showFailure(t('computers.failureWithReason', { failure, reason }));
-      }
+      // The provider's reason appears on the computer's card and on its detail screen.
+      if (computer.lastAction?.outcome === 'failed')
+        return showFailure(t(`computers.actions.${action}.failed`, { name: computer.name }));
       playHaptic('success');
       requestNotificationPermission().catch(reportError);
     },

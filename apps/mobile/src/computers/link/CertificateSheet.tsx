@@ -1,4 +1,4 @@
-import { Card, Column, ConfirmSheet, Text } from '@wardroom/design';
+import { Card, Column, ConfirmSheet, MAX_COMPACT_FONT_SCALE, Text } from '@wardroom/design';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,12 @@ export function CertificateSheet({
     >
       <Card>
         <Column gap="sm" align="center">
-          <Text variant="caption" weight="semibold" color="muted">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="muted"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t('computers.link.certificate.fingerprint')}
           </Text>
           <Text selectable maxFontSizeMultiplier={1.2} style={styles.fingerprint}>
@@ -41,6 +46,9 @@ export function CertificateSheet({
           </Text>
         </Column>
       </Card>
+      <Text variant="caption" color="muted">
+        {t('computers.link.certificate.reason')}
+      </Text>
     </ConfirmSheet>
   );
 }

@@ -1,8 +1,16 @@
-import { Column, IconTile, PressableCard, Row, spacing, Text } from '@wardroom/design';
+import {
+  Column,
+  IconTile,
+  PressableCard,
+  Row,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@wardroom/design';
 import Monitor from 'lucide-react-native/icons/monitor';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { isPendingOrFailed } from '../actions/describe-action';
 import { formatSpecs } from '../format';
 import { StateChip } from '../StateChip';
@@ -28,10 +36,14 @@ export const ComputerCard = memo(function ComputerCard({
 }: ComputerCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const computer = useLatestComputer(computerId);
   if (!computer) return null;
 
-  const columnStyle = { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH * fontScale };
+  const columnStyle: ViewStyle = {
+    flexGrow: 1,
+    flexBasis: isLargeText ? '100%' : MIN_COLUMN_WIDTH * fontScale,
+  };
   const { id, state, errorReason, lastAction } = computer;
   return (
     <PressableCard
@@ -40,7 +52,9 @@ export const ComputerCard = memo(function ComputerCard({
       style={styles.card}
     >
       <Row gap="md" style={styles.row}>
-        <IconTile icon={Monitor} tone={state === 'running' ? 'accent' : 'muted'} />
+        {!isLargeText && (
+          <IconTile icon={Monitor} tone={state === 'running' ? 'accent' : 'muted'} />
+        )}
         <Column style={columnStyle}>
           {/* Never truncated, because names often differ only in their suffix. */}
           <Text variant="heading">{computer.name}</Text>
@@ -82,6 +96,6 @@ export const ComputerCard = memo(function ComputerCard({
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginBottom: spacing.md },
+  card: { gap: spacing.md, marginHorizontal: spacing.lg, marginBottom: spacing.md },
   row: { flexWrap: 'wrap' },
 });

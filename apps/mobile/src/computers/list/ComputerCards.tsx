@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { spacing } from '@wardroom/design';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/context';
@@ -78,4 +77,4 @@ export function ComputerCards({
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -23,7 +23,7 @@ export function TeamBar({ role, link, isStale, ...switcherProps }: TeamBarProps)
   const isSingleLine = !isViewOnly && fontScale <= 1;
   return (
     <View style={[styles.bar, isSingleLine && styles.singleLine]}>
-      <Row gap="sm" justify="space-between" style={styles.team}>
+      <Row gap="sm" justify="space-between" isFlexible={isSingleLine} style={styles.team}>
         <TeamSwitcher {...switcherProps} />
         {isViewOnly && (
           <Chip
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  team: { flexShrink: 1, minHeight: 26 },
+  team: { minHeight: 26 },
 });

@@ -93,4 +93,6 @@ export function TeamComputers({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.xs, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

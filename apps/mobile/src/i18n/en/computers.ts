@@ -8,9 +8,9 @@ export const computers = {
     error: 'Error',
   },
   errorReasons: {
-    start_timed_out: 'It didn’t start within 5 minutes',
-    stop_timed_out: 'It didn’t stop within 5 minutes',
-    restart_timed_out: 'It didn’t restart within 5 minutes',
+    start_timed_out: 'It didn’t start within 5\u00A0minutes',
+    stop_timed_out: 'It didn’t stop within 5\u00A0minutes',
+    restart_timed_out: 'It didn’t restart within 5\u00A0minutes',
     paused: 'It’s paused at your provider',
     unknown: 'Your provider doesn’t know its state',
     node_offline: 'The server that hosts it is offline',
@@ -133,7 +133,6 @@ export const computers = {
       failed: '{{name}} didn’t restart',
     },
   },
-  failureWithReason: '{{failure}}. {{reason}}',
   outcomeUnknown: 'Wardroom didn’t answer. Check the computer’s state before you try again.',
   stateChanged: 'Its state has just changed to {{state}}.',
   viewDetails: 'View details',
@@ -141,7 +140,7 @@ export const computers = {
     title: 'It looks busy',
     now: 'CPU is at {{percent}} right now.',
     sustained_one: 'CPU has been above {{percent}} for a minute.',
-    sustained_other: 'CPU has been above {{percent}} for {{count}} minutes.',
+    sustained_other: 'CPU has been above {{percent}} for {{count}}\u00A0minutes.',
   },
   restrictions: {
     role: 'Only owners and admins can control computers',
@@ -183,8 +182,8 @@ export const computers = {
     },
     certificate: {
       title: 'Trust this certificate?',
-      message:
-        'No public authority signed it. Continue only if this fingerprint matches the one in your provider’s console.',
+      message: 'Continue only if your provider’s console shows this fingerprint.',
+      reason: 'We ask because no public authority signed it.',
       fingerprint: 'SHA-256 fingerprint',
       confirm: 'Trust certificate',
     },
