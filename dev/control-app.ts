@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { emailSchema } from '@wardroom/contracts/common';
 import { users } from '@wardroom/server/account/tables';
 import { createAuthSession } from '@wardroom/server/auth/sessions';
 import type { RunningServer } from '@wardroom/server/server';
@@ -20,9 +21,10 @@ interface ControlDependencies {
 }
 
 const RECENT_MAIL_COUNT = 4;
+const IDENTITY_TOKEN_LIFETIME_SECONDS = 600;
 
 const loginSchema = z.object({
-  email: z.email(),
+  email: emailSchema,
   displayName: z.string().default(''),
   discoverable: z.boolean().default(false),
 });
@@ -83,7 +85,7 @@ export function createControlApp({
       email_verified: true,
       nonce: hash('sha256', nonce),
       iat: issuedAtSeconds,
-      exp: issuedAtSeconds + 600,
+      exp: issuedAtSeconds + IDENTITY_TOKEN_LIFETIME_SECONDS,
     });
     return http.json(identityToken);
   });

@@ -13,5 +13,6 @@ export async function callControlApi(path: string, body?: unknown): Promise<unkn
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
   });
+  if (!response.ok) throw new Error(`control API ${path} answered ${response.status}`);
   return response.json();
 }

@@ -18,7 +18,7 @@ async function signInAs(email: string): Promise<void> {
 async function startPreview(): Promise<void> {
   const loginEmail = new URLSearchParams(location.search).get('login');
   history.replaceState(null, '', '/');
-  if (loginEmail) await signInAs(loginEmail);
+  if (loginEmail) await signInAs(loginEmail).catch(reportError);
 
   const container = document.getElementById('root');
   if (!container) throw new Error('index.html has no #root element');

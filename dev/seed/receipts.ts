@@ -51,7 +51,7 @@ const CONFIRMED_PURCHASES: Purchase[] = [
   [5, 5, BISTRO, '6.20', [2, 'Set dinner', '62.00']],
 ];
 
-function describePurchase([monthsAgo, daysAgo, merchant, tax, ...lines]: Purchase): ReceiptDetails {
+function createDetails([monthsAgo, daysAgo, merchant, tax, ...lines]: Purchase): ReceiptDetails {
   const sameDayOfMonth = DateTime.now().minus({ months: monthsAgo });
   const date = sameDayOfMonth.set({ day: Math.max(1, sameDayOfMonth.day - daysAgo) }).toISODate();
   const items = lines.map(([quantity, description, amount]) => ({
@@ -69,7 +69,7 @@ async function storeReceipt(
   purchase: Purchase,
   state: 'review' | 'confirmed',
 ): Promise<void> {
-  const details = describePurchase(purchase);
+  const details = createDetails(purchase);
   const image = await storeAttachment(context, {
     ownerId,
     purpose: 'receipt',
@@ -82,12 +82,21 @@ async function storeReceipt(
   );
 }
 
+/** The team's owner has every purchase, and each teammate has a third of them. */
 export async function seedReceipts(
   { context }: RunningServer,
-  { maya }: SeedPeople,
+  { maya, priya, tomas, hana }: SeedPeople,
 ): Promise<void> {
-  await Promise.all(
-    CONFIRMED_PURCHASES.map(purchase => storeReceipt(context, maya.id, purchase, 'confirmed')),
-  );
+  const storeConfirmedReceipts = (ownerId: string, purchases: Purchase[]): Promise<void[]> =>
+    Promise.all(purchases.map(purchase => storeReceipt(context, ownerId, purchase, 'confirmed')));
+
+  await storeConfirmedReceipts(maya.id, CONFIRMED_PURCHASES);
   await storeReceipt(context, maya.id, UNCONFIRMED_PURCHASE, 'review');
+  const teammates = [priya, tomas, hana];
+  for (const [teammateIndex, { id }] of teammates.entries()) {
+    await storeConfirmedReceipts(
+      id,
+      CONFIRMED_PURCHASES.filter((_, index) => index % teammates.length === teammateIndex),
+    );
+  }
 }

@@ -6,7 +6,7 @@ import { fetchBlob } from './files';
 const JPEG_QUALITY = 0.85;
 const THUMBNAIL_MAX_EDGE_PX = 720;
 
-function describeBlob(blob: Blob, name: string): PickedFile {
+function createPickedFile(blob: Blob, name: string): PickedFile {
   return {
     uri: URL.createObjectURL(blob),
     name,
@@ -48,7 +48,7 @@ async function pickFile(accept: string): Promise<PickResult> {
   });
   const blob = input.files?.[0];
   if (!blob) return { status: 'cancelled' };
-  const file = describeBlob(blob, blob.name);
+  const file = createPickedFile(blob, blob.name);
   // As on a phone, media that cannot be decoded is returned without dimensions.
   return { status: 'picked', file: accept ? await measureMedia(file).catch(() => file) : file };
 }
@@ -65,7 +65,7 @@ async function encodeJpeg(
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
-  return { ...describeBlob(blob, name.replace(/(\.\w+)?$/, '.jpg')), width, height };
+  return { ...createPickedFile(blob, name.replace(/(\.\w+)?$/, '.jpg')), width, height };
 }
 
 export const mediaPicker: MediaPicker = {
