@@ -71,11 +71,6 @@ export function createReceiptsServer(initialFields = []) {
   }
 
   handleLinkRequests(server);
-  server.handleRequest(createAttachmentEndpoint, {
-    id: PHOTO_ATTACHMENT.id,
-    uploadUrl: '/upload',
-    posterUploadUrl: null,
-  });
   server.handleRequest(deleteReceiptEndpoint, ({ params }) => deleteReceipt(params.receiptId));
   return Object.assign(server, {
     initialReceipts: initialFields.map(writeReceipt),
@@ -83,6 +78,11 @@ export function createReceiptsServer(initialFields = []) {
     deleteReceipt,
     listChanges,
     listHandler: server.handleRequest(listReceiptChangesEndpoint, listChanges),
+    uploadHandler: server.handleRequest(createAttachmentEndpoint, {
+      id: PHOTO_ATTACHMENT.id,
+      uploadUrl: '/upload',
+      posterUploadUrl: null,
+    }),
     createHandler: server.handleRequest(createReceiptEndpoint, ({ body }) =>
       writeReceipt({ ...body, ...EMPTY_FIELDS, state: 'uploading' }),
     ),

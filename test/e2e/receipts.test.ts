@@ -1,6 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { createSavedReceipt, fetchReceipts, getField, scanImage } from './support/receipts';
+import {
+  createSavedReceipt,
+  fetchReceipts,
+  getField,
+  getPhoto,
+  IMAGE_URL,
+  scanImage,
+} from './support/receipts';
 import { createUser } from './support/stack';
 
 // A committed image, because a newly drawn one would depend on the machine's fonts.
@@ -58,7 +65,7 @@ test('shows a receipt and its photo offline', async ({ openPhone }) => {
   const phone = await openPhone(user);
   await phone.openTab('Receipts');
   const imageDownload = phone.page.waitForEvent('requestfinished', request =>
-    request.url().includes('/content/original'),
+    IMAGE_URL.test(request.url()),
   );
   await createSavedReceipt(user);
   await imageDownload;
@@ -66,10 +73,23 @@ test('shows a receipt and its photo offline', async ({ openPhone }) => {
   await phone.setAirplaneMode(true);
   await phone.getText('Harbour Bistro').click();
 
-  await expect(phone.getButton('View the photo').locator('img')).toHaveJSProperty(
-    'naturalWidth',
-    600,
-  );
+  await expect(getPhoto(phone)).toHaveJSProperty('naturalWidth', 600);
+});
+
+test('loads an uncached photo when the connection returns', async ({ openPhone }) => {
+  const user = await createUser();
+  const phone = await openPhone(user);
+  await phone.page.route(IMAGE_URL, route => route.abort());
+  await createSavedReceipt(user);
+  await phone.openTab('Receipts');
+  await phone.getText('Harbour Bistro').click();
+  await phone.setAirplaneMode(true);
+  await phone.getText('The photo isn’t on this phone').waitFor();
+  await phone.page.unroute(IMAGE_URL);
+
+  await phone.setAirplaneMode(false);
+
+  await expect(getPhoto(phone)).toHaveJSProperty('naturalWidth', 600);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Asia/Tokyo']) {

@@ -1,7 +1,7 @@
 import { deleteReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
-import { createSavedReceipt } from '../e2e/support/receipts';
+import { createSavedReceipt, getPhoto, IMAGE_URL } from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
 import { captureScreen, captureWithText } from './capture';
 
@@ -70,9 +70,13 @@ test('captures Receipt detail', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await phone.openTab('Receipts');
   await phone.getText('€38.40').click();
-  await expect(phone.getButton('View the photo').locator('img')).toBeAttached();
+  await expect(getPhoto(phone)).toBeAttached();
   await captureScreen(phone, 'receipts-detail');
   await captureScreen(phone, 'receipts-detail-items', { scrollTarget: phone.getText('Currency') });
+
+  await phone.getButton('View the photo').click();
+  await captureScreen(phone, 'receipts-photo');
+  await phone.getButton('Close').click();
 
   await phone.getButton('Edit').click();
   await captureScreen(phone, 'receipts-edit');
@@ -85,7 +89,7 @@ test('captures Receipt detail', async ({ openPhone }) => {
 test('captures Receipt detail without its photo', async ({ openPhone }) => {
   const user = await createUser();
   const phone = await openPhone(user);
-  await phone.page.route(/\/content\/original/, route => route.abort());
+  await phone.page.route(IMAGE_URL, route => route.abort());
   await createSavedReceipt(user);
   await phone.openTab('Receipts');
   await phone.getText('Harbour Bistro').click();
@@ -95,7 +99,7 @@ test('captures Receipt detail without its photo', async ({ openPhone }) => {
   await captureWithText(phone, 'The photo isn’t on this phone', 'receipts-detail-photo-offline');
 
   await phone.getButton('Edit').click();
-  await captureScreen(phone, 'receipts-edit-offline');
+  await captureWithText(phone, 'The photo isn’t on this phone', 'receipts-edit-offline');
 });
 
 test('captures an old receipt with long values, and its deletion elsewhere', async ({

@@ -10,6 +10,8 @@ import { uploadFile } from '../../factories/attachments';
 import { pickFile } from './attachments';
 import { getStackUrls } from './stack';
 
+export const IMAGE_URL = /\/content\/original/;
+
 export const BISTRO_RECEIPT = {
   merchant: 'Harbour Bistro',
   address: '14 Quay Street',
@@ -53,4 +55,8 @@ export async function scanImage(phone, jpeg) {
 
 export function getField(phone, label) {
   return phone.app.getByRole('textbox', { name: label, exact: true });
+}
+
+export function getPhoto(phone) {
+  return phone.getButton('View the photo').locator('img');
 }

@@ -1,4 +1,4 @@
-import { Text } from '@wardroom/design';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { formatMoney } from './format';
 
@@ -14,7 +14,13 @@ export function HeadlineAmount({ amount, currency }: HeadlineAmountProps): React
   const text = formatMoney(amount, currency);
   const variant = text.length > DISPLAY_MAX_LENGTH ? 'title' : 'display';
   return (
-    <Text variant={variant} isTabular numberOfLines={1} adjustsFontSizeToFit>
+    <Text
+      variant={variant}
+      isTabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    >
       {text}
     </Text>
   );

@@ -1,5 +1,5 @@
 import { applyCurrencyScale, type LineItem } from '@wardroom/contracts/receipts';
-import { controlSize, Row, spacing, Text } from '@wardroom/design';
+import { Row, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -14,7 +14,7 @@ const MIN_DESCRIPTION_WIDTH = 80;
 export function LineItemRow({ item, currency }: LineItemRowProps): ReactElement {
   const flexBasis = MIN_DESCRIPTION_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row justify="flex-end" style={styles.row}>
+    <Row align="flex-start" justify="flex-end" style={styles.row}>
       <Text color="muted" isTabular>{`${item.quantity} ×`}</Text>
       <Text style={[styles.description, { flexBasis }]}>{item.description}</Text>
       <Text isTabular>{applyCurrencyScale(item.amount, currency)}</Text>
@@ -23,11 +23,6 @@ export function LineItemRow({ item, currency }: LineItemRowProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexWrap: 'wrap',
-    columnGap: spacing.md,
-    minHeight: controlSize.touchTarget,
-    paddingVertical: spacing.sm,
-  },
+  row: { flexWrap: 'wrap', columnGap: spacing.md, paddingVertical: spacing.md },
   description: { flexGrow: 1, flexShrink: 1 },
 });

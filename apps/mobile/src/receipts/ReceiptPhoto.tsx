@@ -1,23 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { IMAGE_MIME } from '@wardroom/contracts/attachments';
 import type { Receipt } from '@wardroom/contracts/receipts';
-import {
-  createThemedStyles,
-  Icon,
-  radius,
-  spacing,
-  Spinner,
-  Text,
-  Touchable,
-} from '@wardroom/design';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import ImageOff from 'lucide-react-native/icons/image-off';
+import { createThemedStyles, Icon, radius, spacing, Spinner, Touchable } from '@wardroom/design';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useAttachmentUri } from '../attachments/use-attachment-uri';
 import { getListDate } from './dates';
+import { formatCalendarDate } from './format';
+import { PhotoNotice } from './PhotoNotice';
 
 interface ReceiptPhotoProps {
   receipt: Receipt;
@@ -34,36 +26,21 @@ export function ReceiptPhoto({ receipt, size }: ReceiptPhotoProps): ReactElement
   const isLarge = size === 'large';
 
   function openViewer(): void {
+    const date = getListDate(receipt);
     navigation.navigate('MediaViewer', {
       attachmentId: receipt.imageId,
-      name: `receipt-${getListDate(receipt)}.jpg`,
+      name: `receipt-${date}.jpg`,
       mime: IMAGE_MIME,
+      heading: {
+        title: receipt.merchant ?? t('receipts.untitled'),
+        subtitle: formatCalendarDate(date, 'longDate'),
+      },
     });
   }
 
   const frameStyle = [styles.frame, styles[size]];
   if (status === 'offline' || status === 'failed') {
-    const title = t(`receipts.photo.${status}`);
-    const hint = t(`receipts.photo.${status}Hint`);
-    return (
-      <Touchable aria-label={title} accessibilityHint={hint} onPress={retry} style={frameStyle}>
-        <Icon
-          glyph={status === 'offline' ? CloudOff : ImageOff}
-          color="muted"
-          size={isLarge ? 28 : 20}
-        />
-        {isLarge && (
-          <View>
-            <Text weight="semibold" align="center">
-              {title}
-            </Text>
-            <Text variant="caption" color="muted" align="center">
-              {hint}
-            </Text>
-          </View>
-        )}
-      </Touchable>
-    );
+    return <PhotoNotice status={status} hasText={isLarge} onRetry={retry} style={frameStyle} />;
   }
   return (
     <Touchable aria-label={t('receipts.photo.open')} onPress={openViewer} style={frameStyle}>

@@ -1,5 +1,5 @@
 import { Settings } from 'luxon';
-import { formatCalendarDate, formatMoney } from './format';
+import { formatCalendarDate, formatMoney, getCurrencySymbol } from './format';
 
 Settings.defaultLocale = 'en-GB';
 
@@ -17,4 +17,11 @@ it.each([
   ['12.5', '', '12.5'],
 ])('formats %s %j as %s', (amount, currency, expected) => {
   expect(formatMoney(amount, currency)).toBe(expected);
+});
+
+it.each([
+  ['EUR', '€'],
+  ['JOD', 'JOD'],
+])('gives %s the symbol %s', (currency, expected) => {
+  expect(getCurrencySymbol(currency)).toBe(expected);
 });

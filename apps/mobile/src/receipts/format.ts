@@ -34,6 +34,11 @@ function formatZero(currency: string): string {
   return formattedZero;
 }
 
+/** `€`, `CA$`, or the code of a currency that has no symbol. */
+export function getCurrencySymbol(currency: string): string {
+  return formatZero(currency).replace('0', '').trim();
+}
+
 /** `Intl` supplies only the symbol, because Hermes would convert a decimal string to a float. */
 export function formatMoney(amount: string, currency: string): string {
   if (!findCurrency(currency)) return amount;

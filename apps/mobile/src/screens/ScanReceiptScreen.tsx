@@ -1,13 +1,12 @@
-import { Banner, Button } from '@wardroom/design';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Button } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
-import { getErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from '../navigation/routes';
 import { ReceiptFallback } from '../receipts/ReceiptFallback';
 import { ReceiptReview } from '../receipts/review/ReceiptReview';
 import { ScanLayout } from '../receipts/scan/ScanLayout';
+import { UploadFailure } from '../receipts/scan/UploadFailure';
 import { useUploadReceipt } from '../receipts/scan/use-upload-receipt';
 import { useReceipt } from '../receipts/use-receipts';
 
@@ -18,19 +17,12 @@ export function ScanReceiptScreen({ route, navigation }: ScreenProps<'ScanReceip
   const upload = useUploadReceipt(receiptId, image);
   const receipt = useReceipt(receiptId);
 
-  if (receipt) return <ReceiptReview receipt={receipt} readsOnMount />;
+  if (receipt) return <ReceiptReview receipt={receipt} scannedImage={image} />;
   if (upload.isSuccess) return <ReceiptFallback isMissing={receipt === null} />;
   if (upload.error) {
     return (
       <ScanLayout image={image}>
-        <Banner
-          isPinned
-          tone="danger"
-          icon={TriangleAlert}
-          title={t('receipts.scan.uploadFailed')}
-          message={getErrorMessage(upload.error)}
-        />
-        <Button label={t('common.retry')} onPress={upload.retryUpload} />
+        <UploadFailure error={upload.error} onRetry={upload.retryUpload} />
       </ScanLayout>
     );
   }

@@ -12,29 +12,29 @@ const CODE_FENCE = /^```(json)?|```$/g;
 /** A server that ignores the JSON schema may send an amount as a number. */
 const textSchema = z.union([z.string().trim().min(1), z.number().transform(String)]);
 
-function allowInvalid(schema: z.ZodType<string, string>): z.ZodType<string | null> {
+function mapInvalidToNull(schema: z.ZodType<string, string>): z.ZodType<string | null> {
   return textSchema.pipe(schema).nullable().catch(null);
 }
 
-const itemRules = lineItemInputSchema.shape;
+const itemSchemas = lineItemInputSchema.shape;
 const itemSchema = z.object({
-  description: textSchema.pipe(itemRules.description),
-  quantity: textSchema.pipe(itemRules.quantity).catch('1'),
-  amount: textSchema.pipe(itemRules.amount),
+  description: textSchema.pipe(itemSchemas.description),
+  quantity: textSchema.pipe(itemSchemas.quantity).catch('1'),
+  amount: textSchema.pipe(itemSchemas.amount),
 });
 
 function selectValidItems(items: unknown[]): LineItem[] {
   return items.slice(0, LINE_ITEM_MAX_COUNT).flatMap(item => itemSchema.safeParse(item).data ?? []);
 }
 
-const fieldRules = receiptFieldsSchema.shape;
+const fieldSchemas = receiptFieldsSchema.shape;
 const outputSchema = z.object({
-  merchant: allowInvalid(fieldRules.merchant),
-  date: allowInvalid(fieldRules.date),
-  total: allowInvalid(fieldRules.total),
-  tax: allowInvalid(fieldRules.tax),
-  currency: allowInvalid(fieldRules.currency),
-  category: z.string().toLowerCase().pipe(fieldRules.category).catch('other'),
+  merchant: mapInvalidToNull(fieldSchemas.merchant),
+  date: mapInvalidToNull(fieldSchemas.date),
+  total: mapInvalidToNull(fieldSchemas.total),
+  tax: mapInvalidToNull(fieldSchemas.tax),
+  currency: mapInvalidToNull(fieldSchemas.currency),
+  category: z.string().toLowerCase().pipe(fieldSchemas.category).catch('other'),
   items: z.array(z.unknown()).transform(selectValidItems).catch([]),
 });
 

@@ -1,11 +1,11 @@
 import { RECEIPT_CATEGORIES } from '@wardroom/contracts/receipts';
 
-function describeNullableString(description: string): Record<string, unknown> {
+function createNullableStringSchema(description: string): Record<string, unknown> {
   return { type: ['string', 'null'], description };
 }
 
 /** Strict mode requires every property and allows no others. */
-function describeStrictObject(properties: Record<string, unknown>): Record<string, unknown> {
+function createStrictObjectSchema(properties: Record<string, unknown>): Record<string, unknown> {
   return {
     type: 'object',
     properties,
@@ -15,19 +15,19 @@ function describeStrictObject(properties: Record<string, unknown>): Record<strin
 }
 
 /** It has no `$ref` or `anyOf`, which some compatible servers do not support. */
-export const RECEIPT_JSON_SCHEMA = describeStrictObject({
-  merchant: describeNullableString("The seller's name"),
-  date: describeNullableString('The date of purchase as YYYY-MM-DD'),
-  total: describeNullableString('The amount paid, including tax'),
-  tax: describeNullableString('The sum of all taxes'),
-  currency: describeNullableString('The ISO 4217 code'),
-  category: describeNullableString(`One of: ${RECEIPT_CATEGORIES.join(', ')}`),
+export const RECEIPT_JSON_SCHEMA = createStrictObjectSchema({
+  merchant: createNullableStringSchema("The seller's name"),
+  date: createNullableStringSchema('The date of purchase as YYYY-MM-DD'),
+  total: createNullableStringSchema('The amount paid, including tax'),
+  tax: createNullableStringSchema('The sum of all taxes'),
+  currency: createNullableStringSchema('The ISO 4217 code'),
+  category: createNullableStringSchema(`One of: ${RECEIPT_CATEGORIES.join(', ')}`),
   items: {
     type: 'array',
-    items: describeStrictObject({
-      description: describeNullableString('What was bought'),
-      quantity: describeNullableString('The number of units'),
-      amount: describeNullableString('The line total, negative for a discount'),
+    items: createStrictObjectSchema({
+      description: createNullableStringSchema('What was bought'),
+      quantity: createNullableStringSchema('The number of units'),
+      amount: createNullableStringSchema('The line total, negative for a discount'),
     }),
   },
 });

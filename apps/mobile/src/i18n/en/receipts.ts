@@ -22,7 +22,7 @@ export const receipts = {
   },
   empty: {
     title: 'Scan your first receipt',
-    message: 'Take a photo, check the details, and see what you spend each month.',
+    message: 'Take a photo, and see what you spend each month.',
   },
   list: {
     review: 'Review',
@@ -50,7 +50,7 @@ export const receipts = {
     uploading: 'Uploading…',
     reading: 'Reading…',
     uploadFailed: 'The photo didn’t upload',
-    enterManually: 'Enter the details myself',
+    enterManually: 'Enter it myself',
   },
   photo: {
     open: 'View the photo',
@@ -78,7 +78,7 @@ export const receipts = {
     taxIncluded: 'That’s the total, so the prices seem to include tax. You can still save.',
   },
   currencies: {
-    search: 'Name, code or country',
+    search: 'Currency or country',
     noMatches: 'No currency matches that.',
   },
   items: {
@@ -113,18 +113,18 @@ export const receipts = {
     edit: 'Edit',
     export: 'Export CSV',
     missingTitle: 'This receipt was deleted',
-    missingMessage: 'You may have removed it on another device.',
+    missingMessage: 'It’s no longer on any of your devices.',
   },
   deletion: {
     action: 'Delete receipt',
     title: 'Delete this receipt?',
     titleWithMerchant: 'Delete the receipt from {{merchant}}?',
-    message: 'Its photo and details are removed from all your devices. This can’t be undone.',
+    message: 'It’s removed from all your devices, with its photo. This can’t be undone.',
     done: 'Receipt deleted',
   },
   export: {
     title: 'Export a month',
-    message: 'Choose a month to share its receipts as a CSV file.',
+    message: 'Share its receipts as a CSV file.',
   },
 } as const;
 

@@ -7,7 +7,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 const COLUMNS = ['date', 'merchant', 'category', 'currency', 'total', 'tax', 'items'] as const;
 
-function describeItem({ quantity, description, amount }: LineItem): string {
+function formatLineItem({ quantity, description, amount }: LineItem): string {
   return `${quantity} × ${description} (${amount})`;
 }
 
@@ -15,7 +15,7 @@ function createRow(receipt: ConfirmedReceipt): (string | null)[] {
   const cells = {
     ...receipt,
     category: i18n.t(`receipts.categories.${receipt.category}`),
-    items: receipt.items.map(describeItem).join('; '),
+    items: receipt.items.map(formatLineItem).join('; '),
   };
   return COLUMNS.map(column => cells[column]);
 }

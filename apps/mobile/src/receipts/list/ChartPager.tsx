@@ -1,4 +1,4 @@
-import { IconButton, Row, spacing, Text } from '@wardroom/design';
+import { IconButton, MAX_COMPACT_FONT_SCALE, Row, spacing, Text } from '@wardroom/design';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -25,7 +25,13 @@ export function ChartPager({ range, onSelectMonth }: ChartPagerProps): ReactElem
         isDisabled={!earlierMonth}
         onPress={() => earlierMonth && onSelectMonth(earlierMonth)}
       />
-      <Text variant="caption" color="muted" align="center" style={styles.label}>
+      <Text
+        variant="caption"
+        color="muted"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {[firstMonth, lastMonth].map(month => formatCalendarDate(month, 'shortMonth')).join(' – ')}
       </Text>
       <IconButton

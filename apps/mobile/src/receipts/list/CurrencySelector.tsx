@@ -12,6 +12,7 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CurrencyTile } from '../CurrencyTile';
 
 interface CurrencySelectorProps {
   currencies: string[];
@@ -51,6 +52,7 @@ export function CurrencySelector({
         title={t('receipts.summary.currencyTitle')}
         message={t('receipts.summary.currencyMessage')}
         items={currencies.map(code => ({
+          leading: <CurrencyTile currency={code} />,
           label: code,
           description: findCurrency(code)?.name,
           isSelected: code === currency,

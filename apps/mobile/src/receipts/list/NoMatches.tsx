@@ -29,4 +29,4 @@ export function NoMatches(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingTop: spacing.xxxl } });
+const styles = StyleSheet.create({ container: { paddingTop: spacing.xl } });

@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { isConfirmed, type Receipt } from '@wardroom/contracts/receipts';
-import { Card, Chip, Divider, ListRow, Spinner, Text } from '@wardroom/design';
+import {
+  Card,
+  Chip,
+  Divider,
+  ListRow,
+  MAX_COMPACT_FONT_SCALE,
+  Spinner,
+  Text,
+} from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,7 +27,12 @@ function TotalOrState({ receipt }: Pick<ReceiptRowProps, 'receipt'>): ReactEleme
   const { t } = useTranslation();
   if (isConfirmed(receipt)) {
     return (
-      <Text variant="heading" isTabular>
+      <Text
+        variant="heading"
+        isTabular
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.total}
+      >
         {formatMoney(receipt.total, receipt.currency)}
       </Text>
     );
@@ -52,6 +65,7 @@ export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): React
 }
 
 const styles = StyleSheet.create({
+  total: { flexShrink: 1 },
   card: { paddingVertical: 0 },
   // The padding replaces the border. FlashList leaves a gap between rows that differ by one point.
   openTop: { paddingTop: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },

@@ -1,4 +1,4 @@
-import { Card, Column, Row, Text } from '@wardroom/design';
+import { Card, Column, MAX_COMPACT_FONT_SCALE, Row, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { i18n } from '../../i18n/i18n';
@@ -20,7 +20,7 @@ interface TotalsCardProps {
 }
 
 /** The month's totals in other currencies, or its receipt count when it has none. */
-function describeMonth(summary: MonthSummary, selectedCurrency: string): string {
+function formatMonthCaption(summary: MonthSummary, selectedCurrency: string): string {
   const otherTotals = [...summary.totalsByCurrency]
     .filter(([currency]) => currency !== selectedCurrency)
     .map(([currency, total]) => formatMoney(total, currency));
@@ -51,7 +51,12 @@ export function TotalsCard({ subtotals, currencies, currency }: TotalsCardProps)
       <Column gap="md">
         <Column>
           <Row gap="sm" justify="space-between">
-            <Text variant="caption" color="muted" style={styles.month}>
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.month}
+            >
               {formatCalendarDate(selectedMonth, 'month')}
             </Text>
             <CurrencySelector
@@ -62,7 +67,7 @@ export function TotalsCard({ subtotals, currencies, currency }: TotalsCardProps)
           </Row>
           <HeadlineAmount amount={getTotal(selectedMonth)} currency={currency} />
           <Text variant="caption" color="muted">
-            {describeMonth(summarizeMonth(subtotals, selectedMonth), currency)}
+            {formatMonthCaption(summarizeMonth(subtotals, selectedMonth), currency)}
           </Text>
         </Column>
         <TotalsChart

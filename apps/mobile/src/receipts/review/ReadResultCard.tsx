@@ -1,9 +1,10 @@
 import type { Receipt } from '@wardroom/contracts/receipts';
-import { Icon, ListGroup, ListRow, TextButton } from '@wardroom/design';
+import { Icon, ListGroup, ListRow, TextButton, useIsLargeText } from '@wardroom/design';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
+import { useIsOnline } from '../../api/hooks';
 import { useAttachmentUri } from '../../attachments/use-attachment-uri';
 import { getErrorMessage } from '../../i18n/error-message';
 import { ReceiptPhoto } from '../ReceiptPhoto';
@@ -26,6 +27,8 @@ const TITLE_KEYS_BY_STATE = {
 /** The photo, and why the form below it is filled in or empty. */
 export function ReadResultCard({ receipt, readError, onRead }: ReadResultCardProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const { state } = receipt;
   const photoStatus = useAttachmentUri(receipt.imageId).status;
 
@@ -38,9 +41,10 @@ export function ReadResultCard({ receipt, readError, onRead }: ReadResultCardPro
   }
 
   function renderTrailing(): ReactNode {
-    if (state === 'review') return <Icon glyph={Sparkles} color="accentSecondary" />;
+    if (state === 'review')
+      return !isLargeText && <Icon glyph={Sparkles} color="accentSecondary" />;
     const isUnavailable = hasErrorCode(readError, 'ai_unavailable', 'receipt_read_limit_reached');
-    if (!onRead || isUnavailable || state === 'confirmed') return null;
+    if (!onRead || !isOnline || isUnavailable || state === 'confirmed') return null;
     const isRetry = state === 'failed' || readError !== null;
     return (
       <TextButton label={t(isRetry ? 'common.retry' : 'receipts.review.read')} onPress={onRead} />

@@ -25,13 +25,17 @@ export function ScanSourceSheet({ isOpen, onClose }: ScanSourceSheetProps): Reac
         accepts="photo"
         onPicked={image => navigation.navigate('ScanReceipt', { image })}
       />
-      <Sheet isOpen={isOpen && !isOnline} onClose={onClose} label={t('common.offline')}>
+      <Sheet
+        isOpen={isOpen && !isOnline}
+        onClose={onClose}
+        label={t('common.offline')}
+        footer={<Button label={t('common.close')} variant="secondary" onPress={onClose} />}
+      >
         <IconTile icon={WifiOff} tone="warning" size={52} />
         <Text role="heading" variant="title">
           {t('common.offline')}
         </Text>
         <Text color="muted">{t('receipts.scan.offline')}</Text>
-        <Button label={t('common.close')} variant="secondary" onPress={onClose} />
       </Sheet>
     </>
   );

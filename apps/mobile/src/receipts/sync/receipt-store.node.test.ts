@@ -180,6 +180,16 @@ describe('images', () => {
     expect(files.downloadFile).toHaveBeenCalledTimes(2);
   });
 
+  it('skips the image of the 501st newest receipt', async () => {
+    const device = await createSyncedDevice([{ date: '2020-01-01' }, ...Array(500).fill({})]);
+
+    await device.runPrefetch();
+
+    const cachedPaths = [...device.files.contentsByPath.keys()];
+    expect(cachedPaths).toHaveLength(500);
+    expect(cachedPaths.join()).not.toContain(device.firstReceipt.imageId);
+  });
+
   it('continues after an image that no longer exists', async () => {
     const { files, runPrefetch } = await createSyncedDevice([{}, {}]);
     files.downloadFile.mockResolvedValueOnce({ status: 404 });

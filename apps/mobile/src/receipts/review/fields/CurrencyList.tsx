@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { CurrencyTile } from '../../CurrencyTile';
 import { rankCurrencies } from '../../subtotals';
 import { useSubtotals } from '../../use-receipts';
 import { searchCurrencies } from './currency-search';
@@ -38,6 +39,7 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
             <ListRow
               role="radio"
               aria-checked={code === selectedCode}
+              leading={<CurrencyTile currency={code} />}
               title={code}
               subtitle={name}
               trailing={code === selectedCode && <Icon glyph={Check} color="accent" />}

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { lineItemInputSchema, type LineItem } from '@wardroom/contracts/receipts';
-import { Button, Row, Sheet, Text, TextButton } from '@wardroom/design';
+import { Button, MAX_COMPACT_FONT_SCALE, Row, Sheet, Text, TextButton } from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,18 @@ export function LineItemSheet({
 
   return (
     // Dismissing the sheet keeps what was typed. Only Cancel discards it.
-    <Sheet isOpen={isOpen} onClose={formState.isDirty ? submitItem : onClose} label={title}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={formState.isDirty ? submitItem : onClose}
+      label={title}
+      footer={
+        <Button
+          label={t('common.done')}
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+          onPress={submitItem}
+        />
+      }
+    >
       <Row justify="space-between">
         <Text role="heading" variant="title">
           {title}
@@ -55,11 +66,11 @@ export function LineItemSheet({
         <TextButton label={t('common.cancel')} onPress={onClose} />
       </Row>
       <LineItemFields form={form} currency={currency} />
-      <Button label={t('common.done')} onPress={submitItem} />
       {onRemove && (
         <Button
           label={t('receipts.items.remove')}
           variant="dangerSubtle"
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
           onPress={() => {
             onRemove();
             onClose();

@@ -75,5 +75,5 @@ export function LineItemsField({ control }: LineItemsFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   noItems: { paddingVertical: spacing.md },
-  error: { paddingBottom: spacing.sm },
+  error: { marginTop: -spacing.sm, paddingBottom: spacing.md },
 });
