@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { ReadableStream } from 'node:stream/web';
 import {
   DATA_EXPORT_FILE_NAME,
   DATA_EXPORT_MIME,
@@ -38,7 +38,8 @@ export async function exportAccountData(
 
   const archive = createZipStream(entryLists.flat());
   archive.on('error', error => logger.warn({ error }, 'data export interrupted'));
-  return new Response(Readable.toWeb(archive), {
+  // Iteration joins the archive's small chunks, each of which would otherwise be a socket write.
+  return new Response(ReadableStream.from(archive), {
     headers: {
       'Content-Type': DATA_EXPORT_MIME,
       'Content-Disposition': `attachment; filename="${DATA_EXPORT_FILE_NAME}"`,

@@ -18,8 +18,9 @@ export function createZipStream(entries: ExportEntry[]): Readable {
     if ('json' in entry) {
       zipFile.addBuffer(Buffer.from(JSON.stringify(entry.json, null, 2)), entry.path);
     } else {
-      // Photos and videos are already compressed.
-      zipFile.addReadStreamLazy(entry.path, { compress: false }, provideStream => {
+      // The user's files are mostly photos and videos, which are already compressed.
+      const compress = entry.path.endsWith('.jsonl');
+      zipFile.addReadStreamLazy(entry.path, { compress }, provideStream => {
         if (output.destroyed) return;
         currentFile = entry.openStream().on('error', abortArchive);
         provideStream(null, currentFile);

@@ -118,7 +118,8 @@ export function clearAssistantHistory(
   return database.transaction(async transaction => {
     const conversationId = await findConversationId(transaction, [userId]);
     if (!conversationId) return;
-    await eraseMessages(transaction, await lockConversation(transaction, conversationId), 'hidden');
+    await lockConversation(transaction, conversationId);
+    await eraseMessages(transaction, [conversationId], 'hidden');
     await recordAuditEvent(transaction, {
       action: 'assistant_history.cleared',
       actorId: userId,

@@ -4,9 +4,10 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { AppError } from '../app-error';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
+import { matchAnyId } from '../database/rows';
 import { deleteMatchingAttachments } from './deletion';
 import { getFileKey, readEncryptedFile } from './encrypted-files';
-import { decryptAttachment, matchAttachmentIds } from './rows';
+import { decryptAttachment } from './rows';
 import { attachments } from './tables';
 import { detectKind, detectMime } from './uploads/content-type';
 import { insertAttachment, receiveContent } from './uploads/uploads';
@@ -57,7 +58,10 @@ export async function loadAttachments(
   attachmentIds: string[],
 ): Promise<Map<string, Attachment>> {
   if (attachmentIds.length === 0) return new Map();
-  const rows = await database.select().from(attachments).where(matchAttachmentIds(attachmentIds));
+  const rows = await database
+    .select()
+    .from(attachments)
+    .where(matchAnyId(attachments.id, attachmentIds));
   return new Map(rows.map(row => [row.id, decryptAttachment(keyring, row)]));
 }
 
@@ -67,7 +71,7 @@ export async function deleteAttachments(
   attachmentIds: string[],
 ): Promise<void> {
   if (attachmentIds.length === 0) return;
-  await deleteMatchingAttachments(executor, matchAttachmentIds(attachmentIds));
+  await deleteMatchingAttachments(executor, matchAnyId(attachments.id, attachmentIds));
 }
 
 /** Streams the decrypted original. It checks no access rule. */

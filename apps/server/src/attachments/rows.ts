@@ -1,14 +1,9 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
 import type { Keyring } from '../encryption/keyring';
 import { decryptText } from '../encryption/text-cipher';
 import { attachments, type AttachmentRow } from './tables';
-
-/** Binds one array, because a statement takes at most 65,535 parameters. */
-export function matchAttachmentIds(attachmentIds: string[]): SQL {
-  return sql`${attachments.id} = ANY(${sql.param(attachmentIds)}::uuid[])`;
-}
 
 export async function findAttachmentRow(
   executor: Executor,

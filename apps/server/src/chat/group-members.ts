@@ -54,9 +54,9 @@ export function removeGroupMember(
 ): Promise<void> {
   return database.transaction(async transaction => {
     const requiredRole = userId === callerId ? 'member' : 'admin';
-    const group = await lockGroup(transaction, conversationId, callerId, requiredRole);
+    await lockGroup(transaction, conversationId, callerId, requiredRole);
     await requireMembership(transaction, conversationId, userId);
-    await removeMember(transaction, group, userId, clock.now());
+    await removeMember(transaction, [conversationId], userId, clock.now());
   });
 }
 

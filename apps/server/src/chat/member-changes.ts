@@ -1,11 +1,21 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import type { ConversationUpdatedEvent } from '@wardroom/contracts/chat';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { deleteAttachments } from '../attachments/attachments';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { Executor } from '../database/connection';
-import { notifyConversationUpdated } from './events';
-import { listMemberIds, matchMembership } from './membership';
+import { matchAnyId } from '../database/rows';
+import { broadcastEvents } from '../realtime/broadcast';
+import { matchMembership } from './membership';
 import { getAttachmentIds } from './messages/message-rows';
 import { conversations, memberships, messages, type ConversationRow } from './tables';
+
+interface MemberSummary {
+  conversationId: string;
+  kind: ConversationRow['kind'];
+  /** Longest-standing first. */
+  memberIds: string[];
+  hasAdmin: boolean;
+}
 
 export async function grantAdminRole(
   transaction: Executor,
@@ -18,12 +28,24 @@ export async function grantAdminRole(
     .where(matchMembership(conversationId, userId));
 }
 
-async function hasAdmin(executor: Executor, conversationId: string): Promise<boolean> {
-  const isAdmin = and(
-    eq(memberships.conversationId, conversationId),
-    eq(memberships.role, 'admin'),
-  );
-  return (await executor.$count(memberships, isAdmin)) > 0;
+function listMemberSummaries(
+  executor: Executor,
+  conversationIds: string[],
+): Promise<MemberSummary[]> {
+  const { userId, joinedAt, role } = memberships;
+  return executor
+    .select({
+      conversationId: conversations.id,
+      kind: conversations.kind,
+      memberIds: sql<
+        string[]
+      >`array_remove(array_agg(${userId} ORDER BY ${joinedAt}, ${userId}), NULL)`,
+      hasAdmin: sql<boolean>`bool_or(${role} = 'admin') IS TRUE`,
+    })
+    .from(conversations)
+    .leftJoin(memberships, eq(memberships.conversationId, conversations.id))
+    .where(matchAnyId(conversations.id, conversationIds))
+    .groupBy(conversations.id);
 }
 
 async function deleteConversation(transaction: Executor, conversationId: string): Promise<void> {
@@ -36,26 +58,38 @@ async function deleteConversation(transaction: Executor, conversationId: string)
 }
 
 /**
- * `conversation` is locked. A group that loses its last admin gets its longest-standing member as
- * one, and a conversation that loses its last member is deleted.
+ * The conversations are locked. A group that loses its last admin gets its longest-standing member
+ * as one, and a conversation that loses its last member is deleted.
  */
 export async function removeMember(
   transaction: Executor,
-  { id: conversationId, kind }: ConversationRow,
+  conversationIds: string[],
   userId: string,
   now: Date,
 ): Promise<void> {
-  await transaction.delete(memberships).where(matchMembership(conversationId, userId));
-  const remainingIds = await listMemberIds(transaction, conversationId);
-  const [earliestMemberId] = remainingIds;
-  if (!earliestMemberId) await deleteConversation(transaction, conversationId);
-  else if (kind === 'group' && !(await hasAdmin(transaction, conversationId))) {
-    await grantAdminRole(transaction, conversationId, earliestMemberId);
-    await recordAuditEvent(transaction, {
-      action: 'group_member.promoted',
-      subjectId: earliestMemberId,
-      createdAt: now,
-    });
+  await transaction
+    .delete(memberships)
+    .where(
+      and(matchAnyId(memberships.conversationId, conversationIds), eq(memberships.userId, userId)),
+    );
+  const summaries = await listMemberSummaries(transaction, conversationIds);
+  for (const { conversationId, kind, memberIds, hasAdmin } of summaries) {
+    const [earliestMemberId] = memberIds;
+    if (!earliestMemberId) await deleteConversation(transaction, conversationId);
+    else if (kind === 'group' && !hasAdmin) {
+      await grantAdminRole(transaction, conversationId, earliestMemberId);
+      await recordAuditEvent(transaction, {
+        action: 'group_member.promoted',
+        subjectId: earliestMemberId,
+        createdAt: now,
+      });
+    }
   }
-  await notifyConversationUpdated(transaction, [userId, ...remainingIds], conversationId);
+  await broadcastEvents<ConversationUpdatedEvent>(
+    transaction,
+    summaries.map(({ conversationId, memberIds }) => ({
+      userIds: [userId, ...memberIds],
+      event: { type: 'conversation.updated', conversationId },
+    })),
+  );
 }

@@ -1,5 +1,9 @@
 import { text } from 'node:stream/consumers';
-import { removeGroupMemberEndpoint, renameGroupEndpoint } from '@wardroom/contracts/chat';
+import {
+  createGroupEndpoint,
+  removeGroupMemberEndpoint,
+  renameGroupEndpoint,
+} from '@wardroom/contracts/chat';
 import { expect, it } from 'vitest';
 import {
   createDirectConversation,
@@ -34,6 +38,20 @@ it("gives each of a deleted user's messages a tombstone with its own sequence nu
     { state: 'hidden', body: '', sequence: 3 },
     { state: 'hidden', body: '', sequence: 4 },
   ]);
+});
+
+it("continues each conversation's own sequence", async () => {
+  const { admin, member, conversationId } = await createGroup(server);
+  const { id: otherId } = await admin.request(createGroupEndpoint, {
+    body: { name: 'Other Group', memberIds: [member.id] },
+  });
+  await storeNumberedMessages(server, admin, conversationId, 1);
+  await storeNumberedMessages(server, admin, otherId, 2);
+
+  await detachUser(admin);
+
+  expect(await fetchConversation(member, conversationId)).toMatchObject({ sequence: 2 });
+  expect(await fetchConversation(member, otherId)).toMatchObject({ sequence: 4 });
 });
 
 it("keeps the peer's own messages", async () => {

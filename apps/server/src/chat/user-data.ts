@@ -26,19 +26,18 @@ function matchInvolvedConversations(executor: Executor, userId: string): SQL {
 async function detachUser(transaction: Executor, userId: string, now: Date): Promise<void> {
   // Locking in id order, as send_messages does, prevents a deadlock.
   const lockedConversations = await transaction
-    .select()
+    .select({ id: conversations.id })
     .from(conversations)
     .where(matchInvolvedConversations(transaction, userId))
     .orderBy(conversations.id)
     .for('no key update');
-  for (const conversation of lockedConversations) {
-    await eraseMessages(transaction, conversation, 'hidden', eq(messages.senderId, userId));
-    await removeMember(transaction, conversation, userId, now);
-  }
+  const conversationIds = lockedConversations.map(conversation => conversation.id);
+  await eraseMessages(transaction, conversationIds, 'hidden', eq(messages.senderId, userId));
+  await removeMember(transaction, conversationIds, userId, now);
   await transaction.delete(hiddenMessages).where(eq(hiddenMessages.userId, userId));
 }
 
-/** Yields one JSON line for each message that the user, or the user's assistant, wrote. */
+/** Yields pages of JSON lines, one for each message that the user, or the user's assistant, wrote. */
 async function* generateMessageLines(
   context: ServerContext,
   userId: string,
@@ -58,8 +57,8 @@ async function* generateMessageLines(
         .where(and(eq(messages.conversationId, conversationId), isAfterPage, isExported))
         .orderBy(messages.sequence)
         .limit(CHANGE_PAGE_SIZE);
-      for (const message of await decodeMessages(context, rows))
-        yield `${JSON.stringify(message)}\n`;
+      const page = await decodeMessages(context, rows);
+      yield page.map(message => `${JSON.stringify(message)}\n`).join('');
     } while (rows.length === CHANGE_PAGE_SIZE);
   }
 }

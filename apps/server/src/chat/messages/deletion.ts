@@ -68,7 +68,7 @@ export function deleteMessageForEveryone(
       const reason = `message ${messageId} is older than ${DELETE_FOR_EVERYONE_WINDOW_MS} ms`;
       throw new AppError('deletion_window_expired', reason);
     }
-    await eraseMessages(transaction, conversation, 'deleted', eq(messages.id, messageId));
+    await eraseMessages(transaction, [conversation.id], 'deleted', eq(messages.id, messageId));
     await recordAuditEvent(transaction, {
       action: 'message.deleted',
       actorId: userId,

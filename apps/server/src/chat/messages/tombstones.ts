@@ -1,7 +1,8 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, max, ne, sql, type SQL } from 'drizzle-orm';
 import { deleteAttachments } from '../../attachments/attachments';
 import type { Executor } from '../../database/connection';
-import { conversations, messages, type ConversationRow } from '../tables';
+import { matchAnyId } from '../../database/rows';
+import { conversations, messages } from '../tables';
 import { getAttachmentIds } from './message-rows';
 
 export async function saveSequence(
@@ -15,31 +16,43 @@ export async function saveSequence(
     .where(eq(conversations.id, conversationId));
 }
 
+async function advanceSequences(transaction: Executor, conversationIds: string[]): Promise<void> {
+  const lastMessageSequence = transaction
+    .select({ sequence: max(messages.sequence) })
+    .from(messages)
+    .where(eq(messages.conversationId, conversations.id));
+  await transaction
+    .update(conversations)
+    .set({ sequence: sql`greatest(${conversations.sequence}, ${lastMessageSequence})` })
+    .where(matchAnyId(conversations.id, conversationIds));
+}
+
 /**
- * Replaces the messages of the locked `conversation` that match `condition` with tombstones, each
+ * Replaces the messages of the locked conversations that match `condition` with tombstones, each
  * with its own sequence number, and deletes their attachments.
  */
 export async function eraseMessages(
   transaction: Executor,
-  conversation: ConversationRow,
+  conversationIds: string[],
   state: 'deleted' | 'hidden',
   condition?: SQL,
 ): Promise<void> {
-  const rowNumber = sql`row_number() OVER (ORDER BY ${messages.createdAt})`.as('row_number');
+  const nextSequence = sql`${conversations.sequence} + row_number()
+    OVER (PARTITION BY ${conversations.id} ORDER BY ${messages.createdAt})`.as('next_sequence');
   const targets = transaction
-    .select({ id: messages.id, attachmentId: messages.attachmentId, rowNumber })
+    .select({ id: messages.id, attachmentId: messages.attachmentId, nextSequence })
     .from(messages)
+    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
     .where(
-      and(eq(messages.conversationId, conversation.id), ne(messages.state, 'hidden'), condition),
+      and(matchAnyId(conversations.id, conversationIds), ne(messages.state, 'hidden'), condition),
     )
     .as('targets');
-  const sequence = sql`${conversation.sequence} + ${targets.rowNumber}`;
   const erasedRows = await transaction
     .update(messages)
-    .set({ state, sequence, encryptedBody: null, attachmentId: null })
+    .set({ state, sequence: sql`${targets.nextSequence}`, encryptedBody: null, attachmentId: null })
     .from(targets)
     .where(eq(messages.id, targets.id))
     .returning({ attachmentId: targets.attachmentId });
-  await saveSequence(transaction, conversation.id, conversation.sequence + erasedRows.length);
+  await advanceSequences(transaction, conversationIds);
   await deleteAttachments(transaction, getAttachmentIds(erasedRows));
 }
