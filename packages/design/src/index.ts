@@ -7,6 +7,7 @@ export * from './content/Logo';
 export * from './content/Meter';
 export * from './content/Text';
 export * from './controls/Button';
+export * from './controls/DoubleTapGuard';
 export * from './controls/Field';
 export * from './controls/IconButton';
 export * from './controls/Input';

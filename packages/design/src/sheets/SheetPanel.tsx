@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '../controls/DoubleTapGuard';
 import { createThemedStyles } from '../theme/theme';
 import { motionDurationMs, radius, spacing } from '../theme/tokens';
 
@@ -46,7 +47,7 @@ export function SheetPanel({ isOpen, onClose, label, children }: SheetPanelProps
   }
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.layer, !isOpen && styles.closing]}>
+    <View aria-hidden={!isOpen} style={styles.layer}>
       <Animated.View style={[styles.layer, styles.backdrop, fade]} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -80,13 +81,13 @@ export function SheetPanel({ isOpen, onClose, label, children }: SheetPanelProps
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard key={String(isOpen)} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  closing: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
   outside: { flexGrow: 1 },
   panel: {

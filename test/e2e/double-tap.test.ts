@@ -1,0 +1,36 @@
+import { expect, test } from './support/fixtures';
+import { createUser } from './support/stack';
+import { createTeam } from './support/teams';
+
+async function openTeamDetail(openPhone) {
+  const owner = await createUser();
+  const team = await createTeam({ owner });
+  return openPhone(owner, { link: `wardroom://teams/${team.id}` });
+}
+
+/** Taps one point twice with the page's timers paused, so that a slow machine cannot end a guard. */
+async function doubleTap({ page }, button) {
+  await button.hover();
+  const { x, y, width, height } = await button.boundingBox();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.mouse.dblclick(x + width / 2, y + height / 2);
+  await page.clock.resume();
+}
+
+test('goes back one screen after a double tap on Back', async ({ openPhone }) => {
+  const phone = await openTeamDetail(openPhone);
+  await phone.getButton('Invite by e-mail').click();
+
+  await doubleTap(phone, phone.getButton('Back'));
+
+  await expect(phone.getText('Members')).toBeVisible();
+});
+
+test('keeps a sheet open after a double tap on its button', async ({ openPhone }) => {
+  const phone = await openTeamDetail(openPhone);
+
+  await doubleTap(phone, phone.getButton('More options'));
+
+  await expect(phone.getButton('Delete team')).toBeVisible();
+});
