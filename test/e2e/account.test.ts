@@ -1,6 +1,8 @@
+import { listAuthSessionsEndpoint } from '@wardroom/contracts/auth';
 import { createEmailAddress } from '../factories/auth';
 import { createDirectChat, postMessages } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { dumpSavedDatabase } from './support/phone-storage';
 import { createSavedReceipt } from './support/receipts';
 import { completeProfileSetup, signInWithCode } from './support/sign-in';
 import { createUser } from './support/stack';
@@ -47,7 +49,7 @@ test(
     await phone.openTab('Settings');
     await phone.getButton('Delete account').click();
     await phone.getButton('Delete my account').click();
-    await phone.getButton('Delete account').click();
+    await phone.confirmAction('Delete account');
     await expect(phone.getText('Your account is deleted')).toBeVisible();
     await phone.getButton('Done').click();
     await signInWithCode(phone, user.email);
@@ -64,10 +66,27 @@ test('shows the next user no chats or receipts of the previous one', async ({ op
 
   await phone.openTab('Settings');
   await phone.getButton('Sign out').click();
-  await phone.sheet.getByRole('button', { name: 'Sign out' }).click();
+  await phone.confirmAction('Sign out');
   await signInWithCode(phone, nextUser.email);
 
   await expectNoChatsOrReceipts(phone);
+});
+
+test('revokes the auth session of an offline sign-out after a restart', async ({ openPhone }) => {
+  const user = await createUser();
+  const countDevices = async () => (await user.request(listAuthSessionsEndpoint)).length;
+  const phone = await openPhone(user);
+  await phone.openTab('Settings');
+  await phone.setAirplaneMode(true);
+  await phone.getButton('Sign out').click();
+  await phone.confirmAction('Sign out');
+  await phone.getText('Welcome to Wardroom').waitFor();
+  await expect.poll(() => dumpSavedDatabase(phone)).toMatch(/unrevokedTokenHashes\W+\w{64}/);
+  await phone.page.reload();
+
+  await phone.setAirplaneMode(false);
+
+  await expect.poll(countDevices).toBe(1);
 });
 
 test('signs a device out from another one', async ({ openPhone }) => {
@@ -79,7 +98,7 @@ test('signs a device out from another one', async ({ openPhone }) => {
   await phone.openTab('Settings');
   await phone.getButton('Signed-in devices').click();
   await phone.getButton(/^Sign out ./).click();
-  await phone.sheet.getByRole('button', { name: 'Sign out' }).click();
+  await phone.confirmAction('Sign out');
 
   await expect(lostPhone.getText(/^You’ve been signed out/)).toBeVisible();
 });

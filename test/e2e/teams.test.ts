@@ -65,8 +65,7 @@ test('closes a team on the phone of a member who is removed', async ({ openPhone
 
   await ownerPhone.getText('Rui Costa').click();
   await ownerPhone.getButton('Remove from team').click();
-  await ownerPhone.getText('Remove Rui Costa?').waitFor();
-  await ownerPhone.getButton('Remove from team').click();
+  await ownerPhone.confirmAction('Remove from team');
 
   await expect(memberPhone.getText('You’re no longer in this team')).toBeVisible();
 });

@@ -1,6 +1,5 @@
-import { setImmediate as flushPromises } from 'node:timers/promises';
 import { getAccountEndpoint } from '@wardroom/contracts/account';
-import { refreshTokensEndpoint, signOutEndpoint } from '@wardroom/contracts/auth';
+import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
 import { SOCKET_CLOSE_CODES } from '@wardroom/contracts/common';
 import { TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { createTestServices, TEST_TOKENS } from '../../../../test/app/test-services';
@@ -83,39 +82,6 @@ describe('sign-out', () => {
     await Promise.all([session.endSession('revoked'), session.endSession()]);
 
     expect(capabilities.reportError).not.toHaveBeenCalled();
-  });
-});
-
-describe('revocation on the server', () => {
-  async function createRevocableDevice() {
-    const device = await createUsedDevice();
-    device.server.handleRequest(refreshTokensEndpoint, {
-      accessToken: 'access-2',
-      refreshToken: 'refresh-2',
-    });
-    const authorization = new Promise(resolve =>
-      device.server.handleRequest(signOutEndpoint, ({ headers }) => resolve(headers.Authorization)),
-    );
-    return { ...device, authorization };
-  }
-
-  it('follows a sign-out', async () => {
-    const { session, authorization } = await createRevocableDevice();
-
-    await session.signOut();
-
-    expect(await authorization).toBe('Bearer access-2');
-  });
-
-  it('follows an offline sign-out once the phone reconnects', async () => {
-    const { session, capabilities, authorization } = await createRevocableDevice();
-    capabilities.network.isOnline.setValue(false);
-    await session.signOut();
-    await flushPromises();
-
-    capabilities.network.isOnline.setValue(true);
-
-    expect(await authorization).toBe('Bearer access-2');
   });
 });
 

@@ -2,12 +2,13 @@ import type { Database } from '@nozbe/watermelondb';
 import type { QueryClient } from '@tanstack/react-query';
 import { accountSchema, type Account } from '@wardroom/contracts/account';
 import type { SignInResult } from '@wardroom/contracts/auth';
-import type { SendRequest } from '../api/http';
 import type { TokenManager } from '../api/token-manager';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 import type { Capabilities } from '../native/capabilities';
+import type { DeviceStorage } from '../services/device-storage';
 import { createStore, type ReadonlyStore } from '../state/store';
-import { revokeAuthSession } from './revoke-auth-session';
+import { createTaskQueue } from '../state/task-queue';
+import type { RevocationQueue } from './revocation-queue';
 
 type SignOutReason = 'revoked' | 'accountDeleted';
 
@@ -33,8 +34,9 @@ export interface Session {
 interface SessionDependencies {
   capabilities: Capabilities;
   database: Database;
+  deviceStorage: DeviceStorage;
   queryClient: QueryClient;
-  sendRequest: SendRequest;
+  revocations: RevocationQueue;
   tokens: TokenManager;
 }
 
@@ -48,12 +50,13 @@ const OWNER: Preference<Account | null> = {
 export function createSession({
   capabilities,
   database,
+  deviceStorage,
   queryClient,
-  sendRequest,
+  revocations,
   tokens,
 }: SessionDependencies): Session {
   const state = createStore<SessionState>({ status: 'loading' });
-  let lastTransition = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function clearDevice(): Promise<void> {
     state.setValue({ status: 'loading' });
@@ -61,7 +64,7 @@ export function createSession({
     await Promise.all([tokens.clearTokens(), database.localStorage.remove(OWNER.key)]);
     await capabilities.deviceLock.disableLock();
     await capabilities.files.deleteAllFiles();
-    await database.write(() => database.unsafeResetDatabase());
+    await deviceStorage.resetDatabase();
     await capabilities.notifications.cancelAllNotifications();
     await capabilities.notifications.setBadgeCount(0);
     queryClient.clear();
@@ -69,14 +72,15 @@ export function createSession({
 
   /** Transitions run one at a time, because a database reset aborts every other database call. */
   function enqueueTransition(transition: () => Promise<SessionState>): Promise<void> {
-    lastTransition = lastTransition
-      .then(transition)
-      .then(state.setValue)
-      .catch((error: unknown) => {
+    return enqueueTask(async () => {
+      try {
+        state.setValue(await transition());
+        revocations.sendRevocations();
+      } catch (error) {
         capabilities.reportError(error);
         state.setValue({ status: 'storageUnavailable' });
-      });
-    return lastTransition;
+      }
+    });
   }
 
   function endSession(reason?: SignOutReason): Promise<void> {
@@ -93,11 +97,13 @@ export function createSession({
   return {
     state,
     endSession,
-    async signOut() {
-      const refreshToken = tokens.getRefreshToken();
-      await endSession();
-      if (refreshToken) void revokeAuthSession(capabilities, sendRequest, refreshToken);
-    },
+    signOut: () =>
+      enqueueTransition(async () => {
+        const refreshToken = tokens.getRefreshToken();
+        if (refreshToken) await revocations.addRevocation(refreshToken);
+        await clearDevice();
+        return { status: 'signedOut' };
+      }),
     restoreSession: () =>
       enqueueTransition(async () => {
         const account = await readPreference(database, OWNER);

@@ -6,17 +6,18 @@ import {
 import { useCloseSheets } from '@wardroom/design';
 import { useEffect } from 'react';
 import { appModules } from '../modules';
-import { useStore, type Store } from '../state/store';
+import { useServices } from '../services/context';
+import { useStore } from '../state/store';
 
 interface PendingLinkOpenerProps {
-  pendingLink: Store<string | null>;
   navigationRef: NavigationContainerRef<ReactNavigation.RootParamList>;
 }
 
 const linkPaths = appModules.reduce((all, module) => ({ ...all, ...module.linkPaths }), {});
 
 /** Pushes the screen of each deep link. Render it once the navigator is ready. */
-export function PendingLinkOpener({ pendingLink, navigationRef }: PendingLinkOpenerProps): null {
+export function PendingLinkOpener({ navigationRef }: PendingLinkOpenerProps): null {
+  const { pendingLink } = useServices();
   const linkPath = useStore(pendingLink);
   const closeSheets = useCloseSheets();
 

@@ -15,7 +15,7 @@ import { StorageUnavailableScreen } from '../screens/StorageUnavailableScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 import { StackNavigator } from './StackNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
-import { usePendingLink } from './use-pending-link';
+import { useReceiveLinks } from './use-receive-links';
 
 const SIGN_IN_SCREENS: ScreenMap = {
   SignIn: SignInScreen,
@@ -30,8 +30,7 @@ const PROFILE_SETUP_SCREENS: ScreenMap = { ProfileSetup: ProfileSetupScreen };
 
 export function RootNavigator(): ReactElement {
   const sessionState = useSessionState();
-  // Held above every navigator, so that a link survives sign-in and Profile setup.
-  const pendingLink = usePendingLink();
+  useReceiveLinks();
 
   switch (sessionState.status) {
     case 'loading':
@@ -55,7 +54,7 @@ export function RootNavigator(): ReactElement {
           <AppLockGate>
             <ToastProvider>
               {sessionState.account.displayName ? (
-                <SignedInNavigator pendingLink={pendingLink} />
+                <SignedInNavigator />
               ) : (
                 <EntryNavigator screens={PROFILE_SETUP_SCREENS} />
               )}

@@ -2,15 +2,10 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useState, type ReactElement } from 'react';
 import { appModules } from '../modules';
 import type { AppModule, ScreenMap } from '../modules/app-module';
-import type { Store } from '../state/store';
 import { PendingLinkOpener } from './PendingLinkOpener';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
-
-interface SignedInNavigatorProps {
-  pendingLink: Store<string | null>;
-}
 
 const screens = appModules.reduce<ScreenMap>((all, module) => ({ ...all, ...module.screens }), {
   Tabs: TabNavigator,
@@ -20,13 +15,13 @@ function wrapInProvider(children: ReactElement, { Provider }: AppModule): ReactE
   return Provider ? <Provider>{children}</Provider> : children;
 }
 
-export function SignedInNavigator({ pendingLink }: SignedInNavigatorProps): ReactElement {
+export function SignedInNavigator(): ReactElement {
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const navigator = (
     <StackNavigator screens={screens}>
-      {isReady && <PendingLinkOpener pendingLink={pendingLink} navigationRef={navigationRef} />}
+      {isReady && <PendingLinkOpener navigationRef={navigationRef} />}
     </StackNavigator>
   );
 

@@ -5,30 +5,55 @@ import { createRequestSender } from '../api/http';
 import { createQueryClient } from '../api/query-client';
 import { SocketClient } from '../api/socket-client';
 import { TokenManager } from '../api/token-manager';
+import { createRevocationQueue } from '../auth/revocation-queue';
 import { createSession, type Session } from '../auth/session';
 import { openDatabase } from '../database/database';
 import type { Capabilities } from '../native/capabilities';
+import { createPendingLink, type PendingLink } from '../navigation/pending-link';
+import { createDeviceStorage, type DeviceStorage } from './device-storage';
 
 /** The objects that live as long as the app's process. */
 export interface Services {
   serverUrl: string;
   capabilities: Capabilities;
   database: Database;
+  deviceStorage: DeviceStorage;
   queryClient: QueryClient;
   api: ApiClient;
   socket: SocketClient;
   session: Session;
+  pendingLink: PendingLink;
 }
 
 export function createServices(serverUrl: string, capabilities: Capabilities): Services {
   const database = openDatabase(capabilities.createDatabaseAdapter);
+  const deviceStorage = createDeviceStorage(database);
   const queryClient = createQueryClient(capabilities);
   const sendRequest = createRequestSender(serverUrl, capabilities.network.httpAdapter);
   const tokens = new TokenManager(capabilities.keychain, sendRequest);
   const api = createApiClient(sendRequest, tokens);
   const socket = new SocketClient(serverUrl, tokens, capabilities);
-  const session = createSession({ capabilities, database, queryClient, sendRequest, tokens });
+  const revocations = createRevocationQueue(capabilities, deviceStorage, sendRequest);
+  const session = createSession({
+    capabilities,
+    database,
+    deviceStorage,
+    queryClient,
+    revocations,
+    tokens,
+  });
+  const pendingLink = createPendingLink(capabilities, deviceStorage);
 
   session.state.subscribe(({ status }) => (status === 'signedIn' ? socket.start() : socket.stop()));
-  return { serverUrl, capabilities, database, queryClient, api, socket, session };
+  return {
+    serverUrl,
+    capabilities,
+    database,
+    deviceStorage,
+    queryClient,
+    api,
+    socket,
+    session,
+    pendingLink,
+  };
 }

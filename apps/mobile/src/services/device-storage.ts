@@ -1,0 +1,46 @@
+import type { Database } from '@nozbe/watermelondb';
+import { z } from 'zod';
+import { readPreference, writePreference, type Preference } from '../database/preferences';
+import { createTaskQueue } from '../state/task-queue';
+
+const deviceStateSchema = z.object({
+  /** The path of an invite link that the app has not shown yet. */
+  inviteLinkPath: z.string().nullable(),
+  /** Hashes of the refresh tokens whose sign-out has not reached the server yet. */
+  unrevokedTokenHashes: z.array(z.string()),
+});
+type DeviceState = z.infer<typeof deviceStateSchema>;
+
+const DEVICE_STATE: Preference<DeviceState> = {
+  key: 'deviceState',
+  schema: deviceStateSchema,
+  defaultValue: { inviteLinkPath: null, unrevokedTokenHashes: [] },
+};
+
+/** Holds the only stored values that outlive sign-in and sign-out. */
+export interface DeviceStorage {
+  readState: () => Promise<DeviceState>;
+  updateState: (getChanges: (state: DeviceState) => Partial<DeviceState>) => Promise<void>;
+  /** Erases everything else in the database. */
+  resetDatabase: () => Promise<void>;
+}
+
+export function createDeviceStorage(database: Database): DeviceStorage {
+  // The database rejects every call during a reset.
+  const enqueueTask = createTaskQueue();
+  const readState = (): Promise<DeviceState> => readPreference(database, DEVICE_STATE);
+  return {
+    readState: () => enqueueTask(readState),
+    updateState: getChanges =>
+      enqueueTask(async () => {
+        const state = await readState();
+        await writePreference(database, DEVICE_STATE, { ...state, ...getChanges(state) });
+      }),
+    resetDatabase: () =>
+      enqueueTask(async () => {
+        const state = await readState();
+        await database.write(() => database.unsafeResetDatabase());
+        await writePreference(database, DEVICE_STATE, state);
+      }),
+  };
+}
