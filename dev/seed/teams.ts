@@ -11,6 +11,7 @@ import type { SeedPeople } from './people';
 // An id selects its avatar's tone.
 export const NORTHLIGHT_TEAM_ID = 'b0000000-0000-4000-8000-000000000002';
 const FILM_CLUB_TEAM_ID = 'b0000000-0000-4000-8000-000000000003';
+const SOUND_TEAM_ID = 'b0000000-0000-4000-8000-000000000004';
 
 interface SeedTeam {
   id: string;
@@ -37,6 +38,17 @@ async function insertTeam(
   );
 }
 
+async function insertInvite(
+  { database, clock }: ServerContext,
+  invite: { teamId: string; inviterId: string; email: string },
+): Promise<void> {
+  await database.insert(invites).values({
+    ...invite,
+    tokenHash: hashToken(generateToken()),
+    expiresAt: addMilliseconds(clock.now(), 5 * DAY_MS),
+  });
+}
+
 export async function seedTeams(
   { context }: RunningServer,
   { maya, jonas }: SeedPeople,
@@ -48,12 +60,10 @@ export async function seedTeams(
     ageDays: 120,
     members: Object.values(TEST_LOGINS),
   });
-  await context.database.insert(invites).values({
+  await insertInvite(context, {
     teamId: NORTHLIGHT_TEAM_ID,
     inviterId: maya.id,
     email: jonas.email,
-    tokenHash: hashToken(generateToken()),
-    expiresAt: addMilliseconds(context.clock.now(), 5 * DAY_MS),
   });
   await insertTeam(context, {
     id: FILM_CLUB_TEAM_ID,
@@ -65,4 +75,12 @@ export async function seedTeams(
       { id: jonas.id, role: 'member' },
     ],
   });
+  await insertTeam(context, {
+    id: SOUND_TEAM_ID,
+    name: 'Lowtide Sound',
+    ownerId: jonas.id,
+    ageDays: 6,
+    members: [{ id: jonas.id, role: 'owner' }],
+  });
+  await insertInvite(context, { teamId: SOUND_TEAM_ID, inviterId: jonas.id, email: maya.email });
 }

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@wardroom/contracts/common';
+import { listTeamSuccessionsEndpoint } from '@wardroom/contracts/teams';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { createDirectChat, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
-import { captureScreen } from './capture';
+import { captureScreen, captureWithText } from './capture';
+import { captureQueryStates } from './query-states';
 
 function createAuthSession(name, platform, ageHours) {
   const timestamp = new Date(Date.now() - ageHours * HOUR_MS).toISOString();
@@ -37,6 +39,23 @@ test('captures Settings', async ({ openPhone }) => {
 
   await phone.getButton('Sign out').click();
   await captureScreen(phone, 'account-sign-out');
+});
+
+test('captures a long name and address', async ({ openPhone }) => {
+  const user = await createUser({
+    displayName: 'Maximiliana Featherstonehaugh-Cholmondel',
+    email: 'maximiliana.cholmondel@production.example.com',
+  });
+  const phone = await openPhone(user);
+  await phone.openTab('Settings');
+  await captureWithText(phone, user.email, 'account-settings-long-names');
+
+  await phone.getText(user.email).click();
+  await phone.setAirplaneMode(true);
+  await phone.getButton('Save').click();
+  await captureScreen(phone, 'account-edit-profile-offline', {
+    scrollTarget: phone.getText(user.email),
+  });
 });
 
 test('captures Sign out with an unsent message', async ({ openPhone }) => {
@@ -99,6 +118,20 @@ test('captures Delete account', async ({ openPhone }) => {
   await phone.getButton('Delete account').click();
   await expect(phone.getText('Your account is deleted')).toBeVisible();
   await captureScreen(phone, 'account-deleted');
+});
+
+test("captures Delete account's other states", async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  async function openScreen() {
+    await phone.openTab('Settings');
+    await phone.getButton('Delete account').click();
+  }
+  await openScreen();
+  await phone.getText('Straight away').waitFor();
+  await captureQueryStates(phone, 'account-delete', {
+    path: listTeamSuccessionsEndpoint.path,
+    openScreen,
+  });
 });
 
 test('captures the lock screen', async ({ openPhone }) => {

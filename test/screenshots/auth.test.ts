@@ -1,9 +1,10 @@
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
+import { SIGN_IN_MAX_FAILURE_COUNT } from '@wardroom/contracts/auth';
 import { expect, test } from '../e2e/support/fixtures';
 import { requestCode, signInWithCode } from '../e2e/support/sign-in';
 import { createUser } from '../e2e/support/stack';
 import { getWrongCode } from '../factories/auth';
-import { captureScreen } from './capture';
+import { captureScreen, captureWithText } from './capture';
 
 test('captures Sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -26,6 +27,22 @@ test('captures Sign-in after a revocation', async ({ openPhone }) => {
   await user.request(deleteAccountEndpoint);
   await phone.getText('Welcome to Wardroom').waitFor();
   await captureScreen(phone, 'auth-sign-in-revoked');
+});
+
+test('captures Sign-in from an invite link', async ({ openPhone }) => {
+  const phone = await openPhone(null, { link: 'wardroom://invites/unknown' });
+  await captureWithText(phone, 'Welcome to Wardroom', 'auth-sign-in-invite');
+});
+
+test('captures a locked long address', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const code = await requestCode(phone, 'alexandra.papadopoulos@production.example.com');
+  const codeField = phone.app.getByLabel('Six-digit code');
+  for (let attemptIndex = 0; attemptIndex < SIGN_IN_MAX_FAILURE_COUNT; attemptIndex++) {
+    await codeField.fill(getWrongCode(code));
+    await expect(codeField).toBeEmpty();
+  }
+  await captureWithText(phone, /^Too many wrong codes/, 'auth-code-locked');
 });
 
 test('captures the code screen', async ({ openPhone }) => {

@@ -4,15 +4,17 @@ import { TEST_LOGINS } from '../../dev/test-logins';
 import { test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
 import { createInviteLink, createTeam } from '../e2e/support/teams';
-import { captureScreen } from './capture';
+import { captureScreen, captureWithText } from './capture';
 import { captureQueryStates } from './query-states';
 
 const NORTHLIGHT_LINK = `wardroom://teams/${NORTHLIGHT_TEAM_ID}`;
+const LONG_USER_NAME = 'Maximiliana Featherstonehaugh-Cholmondel';
+const LONG_TEAM_NAME = 'International Association of Stop-Motion Animation Studios';
 
-async function setUpInvite() {
-  const inviter = await createUser({ displayName: 'Elena Rossi' });
+async function setUpInvite({ inviterName = 'Elena Rossi', teamName = 'Harbour Lab' } = {}) {
+  const inviter = await createUser({ displayName: inviterName });
   const recipient = await createUser({ displayName: 'Rui Costa' });
-  const team = await createTeam({ owner: inviter, name: 'Harbour Lab' });
+  const team = await createTeam({ owner: inviter, name: teamName });
   return { recipient, link: await createInviteLink({ team, inviter, email: recipient.email }) };
 }
 
@@ -76,10 +78,9 @@ test('captures Team detail for a member', async ({ openPhone }) => {
 });
 
 test('captures long names, and a team after removal', async ({ openPhone }) => {
-  const owner = await createUser({ displayName: 'Maximiliana Featherstonehaugh-Cholmondel' });
+  const owner = await createUser({ displayName: LONG_USER_NAME });
   const admin = await createUser({ displayName: 'Rui Costa' });
-  const name = 'International Association of Stop-Motion Animation Studios';
-  const team = await createTeam({ owner, admins: [admin], name });
+  const team = await createTeam({ owner, admins: [admin], name: LONG_TEAM_NAME });
   await createInviteLink({
     team,
     inviter: owner,
@@ -88,6 +89,19 @@ test('captures long names, and a team after removal', async ({ openPhone }) => {
   const phone = await openPhone(admin, { link: `wardroom://teams/${team.id}` });
   await phone.getText('Pending invites').waitFor();
   await captureScreen(phone, 'teams-detail-long-names');
+  await captureScreen(phone, 'teams-members-long-names', {
+    scrollTarget: phone.getText('Members'),
+  });
+  await captureScreen(phone, 'teams-pending-invites', {
+    scrollTarget: phone.getText('Pending invites'),
+  });
+  await phone.getButton(/^Revoke the invite/).click();
+  await captureScreen(phone, 'teams-revoke');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('More options').click();
+  await phone.getButton('Leave team').click();
+  await captureScreen(phone, 'teams-leave');
+  await phone.getButton('Cancel').click();
   await owner.request(removeTeamMemberEndpoint, {
     params: { teamId: team.id, memberId: admin.id },
   });
@@ -109,6 +123,18 @@ test('captures a received invite', async ({ openPhone }) => {
   await captureScreen(phone, 'teams-web-page');
   await phone.page.goto(`${link}-unknown`);
   await captureScreen(phone, 'teams-web-page-invalid');
+});
+
+test('captures a received invite with long names', async ({ openPhone }) => {
+  const { recipient, link } = await setUpInvite({
+    inviterName: LONG_USER_NAME,
+    teamName: LONG_TEAM_NAME,
+  });
+  const phone = await openPhone(recipient, { link });
+  await captureWithText(phone, 'Join team', 'teams-accept-long-names');
+  await phone.getButton('Back').click();
+  await phone.openTab('Teams');
+  await captureWithText(phone, 'Invites', 'teams-list-long-names');
 });
 
 test('captures invites that cannot be accepted', async ({ openPhone }) => {

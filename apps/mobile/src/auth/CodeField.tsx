@@ -1,6 +1,6 @@
-import { SIGN_IN_CODE_LENGTH } from '@wardroom/contracts/auth';
-import { normalizeDigits } from '@wardroom/contracts/common';
-import { Column, createThemedStyles, Input, radius, Row, Text } from '@wardroom/design';
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from '@wardroom/contracts/auth';
+import { MINUTE_MS, normalizeDigits } from '@wardroom/contracts/common';
+import { Column, createThemedStyles, FooterNote, Input, radius, Row, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,11 +51,10 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {Boolean(error) && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      <FooterNote
+        hint={t('auth.code.hint', { minuteCount: SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS })}
+        error={error}
+      />
     </Column>
   );
 }

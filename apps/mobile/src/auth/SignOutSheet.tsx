@@ -19,7 +19,6 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
     <ConfirmSheet
       isOpen={isOpen}
       isDestructive={unsentCount > 0}
-
       icon={LogOut}
       title={t('auth.signOut.title')}
       message={t('auth.signOut.message')}

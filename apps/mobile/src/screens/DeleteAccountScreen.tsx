@@ -1,4 +1,4 @@
-import { ListGroup, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import { ListGroup, Screen, ScreenBody, ScreenFooter, SkeletonRows, Text } from '@wardroom/design';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,15 @@ import { useTeamSuccessions } from '../teams/use-teams';
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useTeamSuccessions();
+  const intro = <Text color="muted">{t('account.deletion.message')}</Text>;
+  const skeleton = (
+    <>
+      {intro}
+      <ListGroup>
+        <SkeletonRows rowCount={3} />
+      </ListGroup>
+    </>
+  );
   return (
     <Screen>
       <ScreenHeader title={t('account.deletion.title')} />
@@ -20,7 +29,7 @@ export function DeleteAccountScreen(): ReactElement {
         <>
           <ScreenBody>
             <StaleDataBanner query={query} />
-            <Text color="muted">{t('account.deletion.message')}</Text>
+            {intro}
             <DeletionSummary successions={query.data} />
             <ListGroup>
               <NavigationRow
@@ -36,7 +45,7 @@ export function DeleteAccountScreen(): ReactElement {
           </ScreenFooter>
         </>
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={skeleton} />
       )}
     </Screen>
   );

@@ -1,7 +1,9 @@
-import { ListGroup, ListRow, Screen, ScreenBody, useShowToast } from '@wardroom/design';
+import { ListGroup, ListRow, Screen, ScreenBody, spacing, useShowToast } from '@wardroom/design';
 import Mail from 'lucide-react-native/icons/mail';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatEmail } from '../account/format-email';
 import { ProfileFields } from '../account/profile/ProfileFields';
 import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
@@ -29,10 +31,14 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   return (
     <Screen>
       <ScreenHeader title={t('account.profile.title')} />
-      <ScreenBody>
-        <ProfileFields control={control} />
-        <ListGroup title={t('auth.email.label')}>
-          <ListRow icon={Mail} title={account.email} subtitle={t('account.profile.emailHint')} />
+      <ScreenBody contentContainerStyle={styles.body}>
+        <ProfileFields control={control} nameHint={t('account.profile.purpose')} />
+        <ListGroup>
+          <ListRow
+            icon={Mail}
+            title={formatEmail(account.email)}
+            subtitle={t('account.profile.emailHint')}
+          />
         </ListGroup>
       </ScreenBody>
       <ProfileFooter
@@ -44,3 +50,5 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { gap: spacing.xl } });

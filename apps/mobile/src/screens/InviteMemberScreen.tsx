@@ -21,20 +21,15 @@ export function InviteMemberScreen({
   const { teamId } = route.params;
   const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
   const form = useForm({ resolver: zodResolver(newInviteSchema), defaultValues: { email: '' } });
-  const {
-    mutate: createInvite,
-    reset: clearError,
-    error,
-    isPending,
-    isSuccess,
-  } = useCreateInvite(teamId);
+  const createInvite = useCreateInvite(teamId);
   const submitForm = form.handleSubmit(invite => {
-    if (!isPending) createInvite(invite);
+    if (!createInvite.isPending) createInvite.mutate(invite);
   });
 
+  const isSent = createInvite.isSuccess;
   useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [navigation, isSuccess]);
+    if (isSent) navigation.goBack();
+  }, [navigation, isSent]);
 
   return (
     <Screen>
@@ -49,25 +44,25 @@ export function InviteMemberScreen({
           placeholder={t('teams.invite.placeholder')}
           hint={t('teams.invite.hint', { dayCount: INVITE_LIFETIME_DAYS })}
           invalidMessage={t('teams.invite.invalidEmail')}
-          error={getOptionalErrorMessage(error)}
+          error={getOptionalErrorMessage(createInvite.error)}
           autoFocus
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
           keyboardType="email-address"
           returnKeyType="send"
-          onChange={error ? clearError : undefined}
+          onChange={createInvite.isError ? createInvite.reset : undefined}
           onSubmitEditing={() => void submitForm()}
         />
       </ScreenBody>
       <ScreenFooter>
         <Button
           label={t('teams.invite.send')}
-          isLoading={isPending}
+          isLoading={createInvite.isPending}
           onPress={() => void submitForm()}
         />
       </ScreenFooter>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSuccess} />
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSent} />
     </Screen>
   );
 }

@@ -3,9 +3,10 @@ import { AppState } from 'react-native';
 import { createFakeChatServer, TOMAS } from '../../../../test/app/fake-chat-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { getRestartOptions } from '../../../../test/app/restart';
 import { APP_LOCK_TIMEOUT_MS } from '../account/app-lock/use-app-lock';
 
-const PRIVATE_TEXT = 'maya@example.com';
+const PRIVATE_TEXT = 'Maya Lindqvist';
 
 async function toggleAppLock(user) {
   await openTab('Settings');
@@ -43,11 +44,10 @@ it.each([
 });
 
 it('locks when the app restarts on the same database and keychain', async () => {
-  const { server, capabilities, services } = await renderWithAppLock();
+  const app = await renderWithAppLock();
   screen.unmount();
-  capabilities.createDatabaseAdapter = () => services.database.adapter.underlyingAdapter;
 
-  await renderApp({ server, capabilities, isSignedIn: false });
+  await renderApp(getRestartOptions(app));
 
   expect(await screen.findByText('Wardroom is locked')).toBeOnTheScreen();
 });
@@ -69,11 +69,11 @@ it('hides the content in the app switcher', async () => {
 });
 
 it('returns to the same screen after unlocking', async () => {
-  const { user, capabilities } = await renderWithAppLock();
+  const { capabilities } = await renderWithAppLock();
   await simulateBackground(capabilities, APP_LOCK_TIMEOUT_MS);
   capabilities.deviceLock.authenticateUser.mockResolvedValue(true);
 
-  await user.press(await screen.findByRole('button', { name: 'Unlock', disabled: false }));
+  await pressButton('Unlock');
 
   expect(await screen.findByText(PRIVATE_TEXT)).toBeOnTheScreen();
 });
@@ -93,11 +93,11 @@ it('leaves a message unread in the conversation under the lock screen', async ()
 });
 
 it('signs out from the lock screen', async () => {
-  const { user, capabilities } = await renderWithAppLock();
+  const { capabilities } = await renderWithAppLock();
   await simulateBackground(capabilities, APP_LOCK_TIMEOUT_MS);
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   expect(await screen.findByText('Welcome to Wardroom')).toBeOnTheScreen();
 });

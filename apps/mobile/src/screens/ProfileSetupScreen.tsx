@@ -29,8 +29,8 @@ export function ProfileSetupScreen(): ReactElement {
         <SignOutLink />
       </Row>
       <ScreenBody contentContainerStyle={styles.body}>
-        <ScreenIntro title={t('account.setup.title')} message={t('account.setup.message')} />
-        <ProfileFields control={control} />
+        <ScreenIntro title={t('account.setup.title')} message={t('account.profile.purpose')} />
+        <ProfileFields control={control} nameHint={t('account.setup.nameHint')} />
         <ListGroup>
           <SwitchRow
             icon={Compass}

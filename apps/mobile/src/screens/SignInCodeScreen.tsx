@@ -1,9 +1,8 @@
-import { SIGN_IN_CODE_LIFETIME_MS } from '@wardroom/contracts/auth';
-import { MINUTE_MS } from '@wardroom/contracts/common';
-import { Screen, ScreenBody, spacing } from '@wardroom/design';
+import { Column, Screen, ScreenBody, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatEmail } from '../account/format-email';
 import { CodeForm } from '../auth/CodeForm';
 import type { ScreenProps } from '../navigation/routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
@@ -16,13 +15,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
     <Screen>
       <ScreenHeader />
       <ScreenBody contentContainerStyle={styles.body}>
-        <ScreenIntro
-          title={t('auth.code.title')}
-          message={t('auth.code.message', {
-            email,
-            minuteCount: SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS,
-          })}
-        />
+        <Column>
+          <ScreenIntro title={t('auth.code.title')} message={t('auth.code.message')} />
+          <Text variant="heading">{formatEmail(email)}</Text>
+        </Column>
         <CodeForm email={email} />
       </ScreenBody>
     </Screen>

@@ -6,11 +6,15 @@ import {
   SIGN_IN_CODE_RESEND_DELAY_MS,
   verifyCodeEndpoint,
 } from '@wardroom/contracts/auth';
+import { lookUpInviteEndpoint } from '@wardroom/contracts/teams';
 import { createFakeCapabilities } from '../../../../test/app/fake-capabilities';
 import { createFakeServer, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { getRestartOptions } from '../../../../test/app/restart';
+import { openInviteLink, RECEIVED_INVITE } from '../../../../test/app/teams';
 import { TEST_TOKENS } from '../../../../test/app/test-services';
+import { formatEmail } from '../account/format-email';
 
 const NEW_ACCOUNT = { ...TEST_ACCOUNT, displayName: '' };
 
@@ -30,6 +34,13 @@ async function renderSignIn({ account = TEST_ACCOUNT, platformSignIn = null } = 
 async function submitEmail(email) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   await pressButton('Send code');
+}
+
+async function submitName(server, displayName) {
+  const updateAccount = server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
+  fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
+  await pressButton('Continue');
+  return updateAccount;
 }
 
 async function renderCodeScreen() {
@@ -149,27 +160,23 @@ describe('platform sign-in', () => {
 
     await pressButton('Continue with Google');
 
-    expect(await screen.findByText(/We sent a code to maya@example.com/)).toBeOnTheScreen();
+    expect(await screen.findByText(formatEmail('maya@example.com'))).toBeOnTheScreen();
   });
 });
 
 describe('Profile setup', () => {
-  async function submitName(displayName) {
-    const { server } = await renderApp({ server: createFakeServer(NEW_ACCOUNT) });
-    const updateAccount = server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
-    fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
-    await pressButton('Continue');
-    return updateAccount;
-  }
+  const renderProfileSetup = () => renderApp({ server: createFakeServer(NEW_ACCOUNT) });
 
   it('reappears at launch until a name is saved', async () => {
-    await renderApp({ server: createFakeServer(NEW_ACCOUNT) });
+    await renderProfileSetup();
 
     expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
   });
 
   it('saves an undiscoverable profile by default', async () => {
-    const updateAccount = await submitName(' Maya ');
+    const { server } = await renderProfileSetup();
+
+    const updateAccount = await submitName(server, ' Maya ');
 
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
     expect(updateAccount.mock.lastCall[0].body).toEqual({
@@ -180,10 +187,55 @@ describe('Profile setup', () => {
   });
 
   it('rejects a name of one character', async () => {
-    const updateAccount = await submitName('M');
+    const { server } = await renderProfileSetup();
+
+    const updateAccount = await submitName(server, 'M');
 
     expect(await screen.findByText('Enter a name of 2 to 40 characters.')).toBeOnTheScreen();
     expect(updateAccount).not.toHaveBeenCalled();
+  });
+});
+
+describe('an opened invite link', () => {
+  async function restartAfterInviteLink(app) {
+    app.server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    await openInviteLink(app.capabilities);
+    // Waits for the queued writes.
+    await act(app.services.deviceStorage.readState);
+    screen.unmount();
+    await renderApp(getRestartOptions(app));
+  }
+
+  it('is mentioned on Sign-in', async () => {
+    const { capabilities } = await renderSignIn();
+
+    await openInviteLink(capabilities);
+
+    expect(screen.getByText(/^To see your team invite/)).toBeOnTheScreen();
+  });
+
+  it('survives a restart during sign-in', async () => {
+    await restartAfterInviteLink(await renderSignIn());
+
+    await submitEmail('maya@example.com');
+    fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '123456');
+
+    expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
+  });
+
+  it('survives a restart during Profile setup', async () => {
+    const server = createFakeServer(NEW_ACCOUNT);
+    await restartAfterInviteLink(await renderApp({ server }));
+
+    await submitName(server, 'Maya');
+
+    expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
+  });
+
+  it('does not reopen after it has been shown', async () => {
+    await restartAfterInviteLink(await renderApp());
+
+    expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
   });
 });
 

@@ -1,12 +1,11 @@
-import { Banner, Column, Logo, Screen, ScreenBody, spacing } from '@wardroom/design';
-import LogOut from 'lucide-react-native/icons/log-out';
+import { Column, Logo, Screen, ScreenBody, spacing } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
 import { EmailForm } from '../auth/EmailForm';
 import { PlatformSignInSection } from '../auth/PlatformSignInSection';
-import { useSessionState } from '../auth/use-session-state';
+import { SignInNotice } from '../auth/SignInNotice';
 import type { ScreenProps } from '../navigation/routes';
 import { useServices } from '../services/context';
 import { ScreenIntro } from '../shell/ScreenIntro';
@@ -14,8 +13,6 @@ import { ScreenIntro } from '../shell/ScreenIntro';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { platformSignIn } = useServices().capabilities;
-  const sessionState = useSessionState();
-  const wasRevoked = sessionState.status === 'signedOut' && sessionState.reason === 'revoked';
   return (
     <Screen>
       <ScreenBody contentContainerStyle={styles.body}>
@@ -23,9 +20,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Logo />
         <ScreenIntro title={t('auth.welcome.title')} message={t('auth.welcome.message')} />
         <Column gap="lg" style={styles.form}>
-          {wasRevoked && (
-            <Banner tone="warning" icon={LogOut} message={t('errors.invalid_refresh_token')} />
-          )}
+          <SignInNotice />
           <EmailForm onCodeSent={email => navigation.navigate('SignInCode', { email })} />
           {platformSignIn && <PlatformSignInSection platformSignIn={platformSignIn} />}
         </Column>

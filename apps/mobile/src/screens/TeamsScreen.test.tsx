@@ -16,37 +16,18 @@ import {
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
 import { v4 as generateUuid } from 'uuid';
-import { MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import { PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { createFakeServer, createServerError } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
-
-const TEAM_ID = generateUuid();
-const EXPIRES_AT = '2100-01-01T00:00:00.000Z';
-const SENT_INVITE = { id: generateUuid(), email: 'jonas@example.com', expiresAt: EXPIRES_AT };
-const RECEIVED_INVITE = {
-  id: generateUuid(),
-  teamId: TEAM_ID,
-  teamName: 'Harbour Lab',
-  inviterName: 'Elena Rossi',
-  expiresAt: EXPIRES_AT,
-};
-
-function buildTeam(role) {
-  const members = [
-    { ...MAYA, role },
-    { ...PRIYA, role: 'admin' },
-    { ...TOMAS, role: 'member' },
-  ];
-  return {
-    id: TEAM_ID,
-    name: 'Harbour Lab',
-    role,
-    memberCount: 3,
-    members,
-    invites: [SENT_INVITE],
-  };
-}
+import {
+  buildTeam,
+  openInviteLink,
+  RECEIVED_INVITE,
+  SENT_INVITE,
+  TEAM_ID,
+} from '../../../../test/app/teams';
+import { formatEmail } from '../account/format-email';
 
 async function renderTeamsTab({ teams = [], invites = [] } = {}) {
   const server = createFakeServer();
@@ -142,7 +123,7 @@ describe('Team detail', () => {
   it('gives a member no control over invites', async () => {
     await renderTeamDetail('member');
 
-    expect(screen.getByText('jonas@example.com')).toBeOnTheScreen();
+    expect(screen.getByText(formatEmail('jonas@example.com'))).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Invite by e-mail|Revoke/ })).not.toBeOnTheScreen();
   });
 
@@ -291,19 +272,26 @@ describe('Invite by e-mail', () => {
 });
 
 describe('an invite link', () => {
-  function openInviteLink({ links }) {
-    act(() => links.emitUrl('https://wardroom.example/invites/token-1'));
-  }
-
   it('shows the invite without accepting it', async () => {
     const { server, capabilities } = await renderApp();
     server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
     const acceptInvite = server.handleRequest(acceptInviteEndpoint);
 
-    openInviteLink(capabilities);
+    await openInviteLink(capabilities);
 
     expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
     expect(acceptInvite).not.toHaveBeenCalled();
+  });
+
+  it('says that the phone is offline', async () => {
+    const { server, capabilities } = await renderApp();
+    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    await openInviteLink(capabilities);
+    await screen.findByText('Join Harbour Lab');
+
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   });
 
   it('closes a sheet that would cover the invite', async () => {
@@ -313,7 +301,7 @@ describe('an invite link', () => {
     await pressButton('Sign out');
     await screen.findByText('Sign out of Wardroom?');
 
-    openInviteLink(capabilities);
+    await openInviteLink(capabilities);
 
     expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
     expect(screen.queryByText('Sign out of Wardroom?')).not.toBeOnTheScreen();
@@ -324,7 +312,7 @@ describe('an invite link', () => {
     server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
     server.handleRequest(acceptInviteEndpoint, buildTeam('member'));
     server.handleRequest(getTeamEndpoint, buildTeam('member'));
-    openInviteLink(capabilities);
+    await openInviteLink(capabilities);
 
     await pressButton('Join team');
 
@@ -334,7 +322,7 @@ describe('an invite link', () => {
   it('shows an invite as invalid when it is revoked before Join team', async () => {
     const { server, capabilities } = await renderApp();
     server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
-    openInviteLink(capabilities);
+    await openInviteLink(capabilities);
     await screen.findByText('Join Harbour Lab');
     server.rejectRequest(lookUpInviteEndpoint, 'invite_invalid');
     server.rejectRequest(acceptInviteEndpoint, 'invite_invalid');
@@ -353,7 +341,7 @@ describe('an invite link', () => {
     const { server, capabilities } = await renderApp();
     server.rejectRequest(lookUpInviteEndpoint, code);
 
-    openInviteLink(capabilities);
+    await openInviteLink(capabilities);
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
+import { formatEmail } from '../format-email';
 import { useAccount } from '../use-account';
 import { useDeleteAccount } from './use-delete-account';
 
@@ -26,7 +27,7 @@ export function DeleteAccountButton(): ReactElement {
         mutation={deleteAccount}
         icon={Trash}
         title={t('account.deletion.confirmTitle')}
-        message={t('account.deletion.confirmMessage', { email })}
+        message={t('account.deletion.confirmMessage', { email: formatEmail(email) })}
         confirmLabel={t('account.deletion.title')}
         onConfirm={deleteAccount.mutate}
         onClose={() => setIsConfirming(false)}

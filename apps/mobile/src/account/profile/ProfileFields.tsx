@@ -9,9 +9,10 @@ import { useAccount } from '../use-account';
 
 interface ProfileFieldsProps {
   control: Control<Profile>;
+  nameHint: string;
 }
 
-export function ProfileFields({ control }: ProfileFieldsProps): ReactElement {
+export function ProfileFields({ control, nameHint }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { id } = useAccount();
   const displayName = useWatch({ control, name: 'displayName' });
@@ -26,7 +27,7 @@ export function ProfileFields({ control }: ProfileFieldsProps): ReactElement {
         control={control}
         name="displayName"
         label={t('account.profile.name')}
-        hint={t('account.profile.nameHint')}
+        hint={nameHint}
         invalidMessage={t('common.invalidName', DISPLAY_NAME_LENGTH)}
         autoComplete="name"
         autoCapitalize="words"

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Column, Icon, PressableCard, Row, Text } from '@wardroom/design';
+import { Column, Icon, MediaObject, PressableCard, Row, Text } from '@wardroom/design';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../attachments/UserAvatar';
+import { formatEmail } from '../format-email';
 import { useAccount } from '../use-account';
 
 export function ProfileCard(): ReactElement {
@@ -16,14 +17,13 @@ export function ProfileCard(): ReactElement {
       onPress={() => navigation.navigate('EditProfile')}
     >
       <Row gap="md">
-        <UserAvatar profile={account} size={56} />
         <Column isFlexible>
-          <Text variant="heading" numberOfLines={2}>
-            {account.displayName}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
-            {account.email}
-          </Text>
+          <MediaObject gap="md" leading={<UserAvatar profile={account} size={56} />}>
+            <Text variant="heading">{account.displayName}</Text>
+            <Text variant="caption" color="muted">
+              {formatEmail(account.email)}
+            </Text>
+          </MediaObject>
         </Column>
         <Icon glyph={ChevronRight} size={18} color="muted" />
       </Row>

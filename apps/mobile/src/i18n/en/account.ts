@@ -1,13 +1,13 @@
 export const account = {
   setup: {
     title: 'Set up your profile',
-    message: 'This is how you appear in chats and teams.',
+    nameHint: 'You can change this at any time.',
     submit: 'Continue',
   },
   profile: {
     title: 'Edit profile',
     name: 'Display name',
-    nameHint: 'You can change this at any time.',
+    purpose: 'This is how you appear in chats and teams.',
     emailHint: 'You sign in with this address. Only your teammates can see it.',
     uploadingPhoto: 'Uploading your photo…',
     saved: 'Profile saved',
@@ -85,11 +85,9 @@ export const account = {
     exportFirst: 'Export my data first',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage:
-      'The account for {{email}} will be deleted for good, with its messages, attachments and receipts.',
+    confirmMessage: 'The account for {{email}} and everything in it will be deleted for good.',
     doneTitle: 'Your account is deleted',
-    doneMessage:
-      'No one can see your messages any more. They’ll be erased from the server, with your attachments and receipts, within 30 days.',
+    doneMessage: 'Your messages, attachments and receipts will be erased within 30 days.',
   },
   dataHandling: {
     title: 'How Wardroom handles your data',

@@ -2,6 +2,7 @@ export const auth = {
   welcome: {
     title: 'Welcome to Wardroom',
     message: 'Your chats, cloud computers and receipts, in one private place.',
+    pendingInvite: 'To see your team invite, sign in with the invited address.',
   },
   email: {
     label: 'E-mail',
@@ -17,7 +18,8 @@ export const auth = {
   },
   code: {
     title: 'Check your inbox',
-    message: 'We sent a code to {{email}}. It works for {{minuteCount}} minutes.',
+    message: 'We sent a code to',
+    hint: 'Enter all six digits within {{minuteCount}} minutes.',
     label: 'Six-digit code',
     submit: 'Sign in',
     wrong_one: 'That code is wrong or has expired. {{count}} try left.',
@@ -36,8 +38,7 @@ export const auth = {
   },
   storage: {
     title: 'Can’t open your data',
-    message:
-      'Wardroom couldn’t reach this phone’s secure storage. Check that the phone has free space, then try again.',
+    message: 'This phone’s storage didn’t respond. Check that it has free space, then try again.',
     signOutMessage:
       'Everything that Wardroom keeps on this phone is removed, including any messages that haven’t been sent.',
   },

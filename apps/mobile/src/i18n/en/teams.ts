@@ -54,7 +54,7 @@ export const teams = {
     },
     revoke: {
       title: 'Revoke this invite?',
-      message: 'The link sent to {{name}} will stop working.',
+      message: '{{name}} won’t be able to use it to join the team.',
       action: 'Revoke invite',
       done: 'Invite revoked',
     },
@@ -74,8 +74,7 @@ export const teams = {
   },
   invite: {
     title: 'Invite by e-mail',
-    message:
-      'They’ll join as a member, who can see the team’s computers and message teammates. You can make them an admin later.',
+    message: 'They’ll join as a member. You can make them an admin later.',
     placeholder: 'name@example.com',
     hint: 'The invite works once, for this address, within {{dayCount}} days.',
     invalidEmail: 'Enter an e-mail address, such as name@example.com.',
@@ -96,8 +95,7 @@ export const teams = {
     accepted: 'You joined {{name}}',
     declined: 'Invite declined',
     invalidMessage: 'It may have been used, revoked or left to expire. Ask the team for a new one.',
-    mismatchMessage:
-      'You’re signed in as {{email}}. Sign in with the invited address, and you’ll find the invite under Teams.',
+    mismatchMessage: 'You’re signed in as {{email}}. The invited account will find it under Teams.',
   },
   showTeams: 'Go to Teams',
 } as const;

@@ -2,6 +2,7 @@ import { TEAM_MANAGER_ROLES, type TeamMember, type TeamRole } from '@wardroom/co
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../account/format-email';
 import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
 import { PersonSheet } from '../../discovery/PersonSheet';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
@@ -39,7 +40,7 @@ export function MemberMenu({
   return (
     <PersonSheet
       profile={selectedMember}
-      subtitle={member.email}
+      subtitle={formatEmail(member.email)}
       onClose={onClose}
       items={[
         !isBlocked && {

@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import type { TeamInvite } from '@wardroom/contracts/teams';
-import { IconTile, ListGroup, ListRow, TextButton } from '@wardroom/design';
+import { IconTile, ListGroup, ListRow, TextButton, useIsLargeText } from '@wardroom/design';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../account/format-email';
 import { formatExpiry } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
 import type { TeamChange } from './team-change';
@@ -20,14 +21,15 @@ export function PendingInviteList({
   onSelectChange,
 }: PendingInviteListProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const nowMs = useNow(MINUTE_MS);
   return (
     <ListGroup title={t('teams.detail.pendingInvites')}>
       {invites.map(({ id, email, expiresAt }) => (
         <ListRow
           key={id}
-          leading={<IconTile icon={Mail} tone="muted" shape="circle" />}
-          title={email}
+          leading={!isLargeText && <IconTile icon={Mail} tone="muted" shape="circle" />}
+          title={formatEmail(email)}
           subtitle={formatExpiry(Date.parse(expiresAt) - nowMs)}
           trailing={
             canRevoke && (
@@ -36,7 +38,7 @@ export function PendingInviteList({
                 accessibilityLabel={t('teams.detail.revokeLabel', { email })}
                 tone="danger"
                 onPress={() =>
-                  onSelectChange({ type: 'revoke', subjectId: id, subjectName: email })
+                  onSelectChange({ type: 'revoke', subjectId: id, subjectName: formatEmail(email) })
                 }
               />
             )

@@ -3,6 +3,7 @@ import { IconButton, MenuSheet } from '@wardroom/design';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../account/format-email';
 import { UserAvatar } from '../../attachments/UserAvatar';
 import { createChangeMenuItem, type TeamChange, type TeamChangeType } from './team-change';
 
@@ -45,7 +46,7 @@ export function TeamMenu({ team, onSelectChange }: TeamMenuProps): ReactElement 
         title={t('teams.detail.chooseOwner')}
         items={ownerCandidates.map(member => ({
           label: member.displayName,
-          description: member.email,
+          description: formatEmail(member.email),
           leading: <UserAvatar profile={member} />,
           onPress: () =>
             onSelectChange({

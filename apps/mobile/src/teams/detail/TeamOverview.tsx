@@ -7,6 +7,7 @@ import {
   ListGroup,
   MediaObject,
   radius,
+  Row,
   ScreenFooter,
   Skeleton,
   SkeletonRows,
@@ -97,11 +98,15 @@ function TeamHeading({ team }: { team: TeamDetail }): ReactElement {
 }
 
 function TeamSkeleton(): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
-      <SkeletonRows rowCount={1} avatarSize={AVATAR_SIZE} />
+      <Row gap="lg">
+        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.card} />
+        <Skeleton width="50%" height={20} />
+      </Row>
       <Skeleton height={88} borderRadius={radius.card} />
-      <ListGroup>
+      <ListGroup title={t('members.title')}>
         <SkeletonRows rowCount={4} />
       </ListGroup>
     </>

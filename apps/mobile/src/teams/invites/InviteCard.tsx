@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import type { ReceivedInvite } from '@wardroom/contracts/teams';
-import { Avatar, Card, ListRow, spacing } from '@wardroom/design';
+import { Avatar, Card, MediaObject, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,14 +17,22 @@ export function InviteCard({ invite }: InviteCardProps): ReactElement {
   const expiry = formatExpiry(Date.parse(invite.expiresAt) - useNow(MINUTE_MS));
   return (
     <Card style={styles.card}>
-      <ListRow
+      <MediaObject
+        accessible
+        gap="md"
         leading={<Avatar id={invite.teamId} name={invite.teamName} shape="square" size={48} />}
-        title={invite.teamName}
-        subtitle={`${t('teams.received.invitedBy', { name: invite.inviterName })}\n${expiry}`}
-      />
+      >
+        <Text variant="heading">{invite.teamName}</Text>
+        <Text variant="caption" color="muted">
+          {t('teams.received.invitedBy', { name: invite.inviterName })}
+        </Text>
+        <Text variant="caption" color="muted">
+          {expiry}
+        </Text>
+      </MediaObject>
       <InviteAnswerButtons invite={invite} isCompact />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.xs, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -1,11 +1,22 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Column, EmptyState, radius, ScreenFooter, Skeleton } from '@wardroom/design';
+import {
+  Column,
+  controlSize,
+  EmptyState,
+  radius,
+  ScreenBody,
+  ScreenFooter,
+  Skeleton,
+  spacing,
+} from '@wardroom/design';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../api/api-error';
 import type { Answer } from '../../shell/AnswerButtons';
 import { QueryFallback } from '../../shell/QueryFallback';
+import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { ShowTeamsButton } from '../ShowTeamsButton';
 import { InviteAnswerButtons } from './InviteAnswerButtons';
 import { InviteMismatch } from './InviteMismatch';
@@ -45,7 +56,10 @@ export function InviteLookup({ token }: InviteLookupProps): ReactElement {
 
   return (
     <>
-      <InviteSummary invite={query.data} />
+      <ScreenBody>
+        <StaleDataBanner query={query} />
+        <InviteSummary invite={query.data} />
+      </ScreenBody>
       <ScreenFooter>
         <InviteAnswerButtons invite={query.data} onAnswered={leaveScreen} />
       </ScreenFooter>
@@ -55,11 +69,17 @@ export function InviteLookup({ token }: InviteLookupProps): ReactElement {
 
 function InviteSkeleton(): ReactElement {
   return (
-    <Column gap="lg" align="center" justify="center" isFlexible>
+    <Column gap="lg" align="center" justify="center" isFlexible style={styles.skeleton}>
       <Skeleton width={80} height={80} borderRadius={radius.sheet} />
       <Skeleton width="60%" height={20} />
       <Skeleton width="45%" />
+      <Skeleton width="30%" height={26} borderRadius={radius.full} />
       <Skeleton height={152} borderRadius={radius.card} />
     </Column>
   );
 }
+
+// The padding stands for the footer, so that the summary appears where its skeleton was.
+const styles = StyleSheet.create({
+  skeleton: { paddingBottom: controlSize.height + spacing.xxxl },
+});

@@ -2,6 +2,7 @@ import { Button, EmptyState } from '@wardroom/design';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../account/format-email';
 import { useAccount } from '../../account/use-account';
 import { SignOutSheet } from '../../auth/SignOutSheet';
 
@@ -15,7 +16,7 @@ export function InviteMismatch(): ReactElement {
       icon={AtSign}
       tone="warning"
       title={t('errors.invite_email_mismatch')}
-      message={t('teams.received.mismatchMessage', { email })}
+      message={t('teams.received.mismatchMessage', { email: formatEmail(email) })}
     >
       <Button
         label={t('teams.received.switchAccount')}

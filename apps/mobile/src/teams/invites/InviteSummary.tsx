@@ -1,15 +1,6 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import type { ReceivedInvite } from '@wardroom/contracts/teams';
-import {
-  Avatar,
-  Chip,
-  Column,
-  ListGroup,
-  ListRow,
-  ScreenBody,
-  spacing,
-  Text,
-} from '@wardroom/design';
+import { Avatar, Chip, Column, ListGroup, ListRow, Text } from '@wardroom/design';
 import Eye from 'lucide-react-native/icons/eye';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Monitor from 'lucide-react-native/icons/monitor';
@@ -27,7 +18,7 @@ export function InviteSummary({ invite }: InviteSummaryProps): ReactElement {
   const { t } = useTranslation();
   const remainingMs = Date.parse(invite.expiresAt) - useNow(MINUTE_MS);
   return (
-    <ScreenBody contentContainerStyle={styles.body}>
+    <Column gap="xl" justify="center" style={styles.summary}>
       <Column gap="md" align="center">
         <Avatar id={invite.teamId} name={invite.teamName} shape="square" size={80} />
         <Column gap="xs">
@@ -45,8 +36,8 @@ export function InviteSummary({ invite }: InviteSummaryProps): ReactElement {
         <ListRow icon={MessageCircle} tone="success" title={t('teams.received.chat')} />
         <ListRow icon={Eye} title={t('teams.received.visibility')} />
       </ListGroup>
-    </ScreenBody>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ body: { justifyContent: 'center', gap: spacing.xl } });
+const styles = StyleSheet.create({ summary: { flexGrow: 1 } });

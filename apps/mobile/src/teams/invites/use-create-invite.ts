@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createInviteEndpoint, type NewInvite, type TeamInvite } from '@wardroom/contracts/teams';
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
+import { formatEmail } from '../../account/format-email';
 import { useServices } from '../../services/context';
 import { useRefreshTeams } from '../use-refresh-teams';
 
@@ -15,7 +16,7 @@ export function useCreateInvite(teamId: string): UseMutationResult<TeamInvite, E
       api.request(createInviteEndpoint, { params: { teamId }, body }),
     async onSuccess({ email }) {
       await refreshTeams();
-      showToast(t('teams.invite.done', { email }));
+      showToast(t('teams.invite.done', { email: formatEmail(email) }));
     },
   });
 }

@@ -13,6 +13,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatEmail } from '../../account/format-email';
 import { useAccount } from '../../account/use-account';
 import { UserAvatar } from '../../attachments/UserAvatar';
 
@@ -48,8 +49,8 @@ export function MemberRow({ member, isFirst, isLast, onPress }: MemberRowProps):
       <ListRow
         leading={<UserAvatar profile={member} />}
         title={isUser ? t('members.ownName', { name }) : name}
-        subtitle={member.email}
-        subtitleLineCount={isLargeText ? 2 : 1}
+        subtitle={member.email && formatEmail(member.email)}
+        subtitleLineCount={isLargeText ? undefined : 1}
         trailing={<Chip label={t(`members.roles.${member.role}`)} tone={ROLE_TONES[member.role]} />}
         onPress={isUser ? undefined : onPress}
       />

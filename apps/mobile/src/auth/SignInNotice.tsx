@@ -1,0 +1,21 @@
+import { Banner } from '@wardroom/design';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isInviteLink } from '../navigation/pending-link';
+import { useServices } from '../services/context';
+import { useStore } from '../state/store';
+import { useSessionState } from './use-session-state';
+
+/** Says why Sign-in has appeared, when the user expected another screen. */
+export function SignInNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const sessionState = useSessionState();
+  const linkPath = useStore(useServices().pendingLink);
+  if (sessionState.status === 'signedOut' && sessionState.reason === 'revoked')
+    return <Banner tone="warning" icon={LogOut} message={t('errors.invalid_refresh_token')} />;
+  if (isInviteLink(linkPath))
+    return <Banner tone="accent" icon={Users} message={t('auth.welcome.pendingInvite')} />;
+  return null;
+}
