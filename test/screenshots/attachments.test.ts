@@ -121,7 +121,7 @@ test('captures videos that cannot be played or are slow to compress', async ({ o
   // The preview's compressor draws the poster with this function.
   await phone.page.evaluate('void (createImageBitmap = () => new Promise(() => {}))');
   await attachFile(phone, 'Photo library', video);
-  await captureWithText(phone, 'Getting it ready…', 'attachments-compressing');
+  await captureWithText(phone, 'Preparing your video…', 'attachments-compressing');
 });
 
 test('captures downloads that are slow or fail', async ({ openPhone }) => {

@@ -67,7 +67,7 @@ export function MediaPickerSheet({
           },
         ]}
       />
-      <CompressionSheet isOpen={picker.isCompressingVideo} onCancel={picker.cancelCompression} />
+      <CompressionSheet progress={picker.compressionProgress} onCancel={picker.cancelCompression} />
       <PickFailureSheet
         failure={picker.failure}
         onPickFromSource={picker.pickFromSource}

@@ -61,19 +61,45 @@ describe('the picker', () => {
     expect(await screen.findByText(/100 MB limit applies/)).toBeOnTheScreen();
     expect(screen.getByText('100.1 MB')).toBeOnTheScreen();
   });
+});
 
-  it('stops compressing a video on Cancel', async () => {
+describe('video compression', () => {
+  /** Picks a video whose compression never ends. */
+  async function startCompression() {
     const { capabilities } = await renderConversation();
     const file = createPickedFile({ mime: 'video/mp4' });
     capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({ status: 'picked', file });
     capabilities.mediaCompressor.compressVideo.mockReturnValue(new Promise(jest.fn()));
     await pressButton('Attach');
     await pressButton('Photo library');
+    await screen.findByText('Preparing your video…');
+    const [, signal, reportProgress] = capabilities.mediaCompressor.compressVideo.mock.lastCall;
+    return { signal, reportProgress };
+  }
+
+  it('shows its progress', async () => {
+    const { reportProgress } = await startCompression();
+
+    act(() => reportProgress(0.42));
+
+    expect(screen.getByText('42%')).toBeOnTheScreen();
+  });
+
+  it('stops on Cancel', async () => {
+    const { signal } = await startCompression();
 
     await pressButton('Cancel');
 
-    const [, signal] = capabilities.mediaCompressor.compressVideo.mock.lastCall;
     expect(signal.aborted).toBe(true);
+  });
+
+  it('ignores progress that is reported after Cancel', async () => {
+    const { reportProgress } = await startCompression();
+    await pressButton('Cancel');
+
+    act(() => reportProgress(0.42));
+
+    expect(screen.queryByText('42%')).not.toBeOnTheScreen();
   });
 });
 
@@ -103,6 +129,15 @@ describe('the viewer', () => {
     await pressButton('Open photo');
     return { capabilities };
   }
+
+  it('has the sender as its title', async () => {
+    await renderConversation(PHOTO_ATTACHMENT);
+
+    await pressButton('Open photo');
+
+    await screen.findByRole('button', { name: 'Share' });
+    expect(screen.getByRole('heading')).toHaveTextContent('Tomás Ortega');
+  });
 
   it('shares the downloaded photo under its name', async () => {
     const { capabilities } = await renderConversation(PHOTO_ATTACHMENT);

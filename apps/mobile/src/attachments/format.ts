@@ -1,5 +1,6 @@
 import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
 import { Duration } from 'luxon';
+import { formatClockTime, formatDay } from '../i18n/format-time';
 import { i18n } from '../i18n/i18n';
 import { getFileExtension } from './file-name';
 
@@ -37,7 +38,18 @@ export function formatTransferredSize(fraction: number, sizeBytes: number): stri
   });
 }
 
+export function formatProgress(fraction: number): string {
+  return i18n.t('attachments.percent', { value: Math.round(fraction * 100) });
+}
+
 export function formatVideoDuration(durationSec: number): string {
   const duration = Duration.fromObject({ seconds: durationSec });
   return duration.toFormat(duration.as('hours') >= 1 ? 'h:mm:ss' : 'm:ss');
+}
+
+export function formatSentTime(timeMs: number, nowMs: number): string {
+  return i18n.t('attachments.viewer.sentTime', {
+    day: formatDay(timeMs, nowMs),
+    time: formatClockTime(timeMs),
+  });
 }

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatProgress } from '../format';
 import { ProgressRing } from './ProgressRing';
 
 interface CancelUploadButtonProps {
@@ -20,7 +21,7 @@ export function CancelUploadButton({
   return (
     <Touchable
       aria-label={t('attachments.cancelUpload')}
-      aria-valuetext={t('attachments.percent', { value: Math.round(uploadProgress * 100) })}
+      aria-valuetext={formatProgress(uploadProgress)}
       onPress={() => onPress()}
       style={styles.button}
     >

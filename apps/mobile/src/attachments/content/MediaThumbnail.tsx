@@ -3,6 +3,7 @@ import { createThemedStyles, radius, Touchable } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { formatSentTime } from '../format';
 import { useAttachmentUri } from '../use-attachment-uri';
 import type { AttachmentContentProps } from './content-props';
 import { getThumbnailSize } from './thumbnail-size';
@@ -10,7 +11,7 @@ import { ThumbnailOverlay } from './ThumbnailOverlay';
 import { ThumbnailPlaceholder } from './ThumbnailPlaceholder';
 
 export function MediaThumbnail(props: AttachmentContentProps): ReactElement {
-  const { attachment, viewerHeading, onLongPress } = props;
+  const { attachment, senderName, sentAtMs, onLongPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -22,7 +23,8 @@ export function MediaThumbnail(props: AttachmentContentProps): ReactElement {
 
   function openViewer(attachmentId: string): void {
     if (status === 'failed') retry();
-    navigation.navigate('MediaViewer', { attachmentId, name, mime, heading: viewerHeading });
+    const heading = { title: senderName, subtitle: formatSentTime(sentAtMs, Date.now()) };
+    navigation.navigate('MediaViewer', { attachmentId, name, mime, heading });
   }
 
   return (

@@ -1,7 +1,6 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 import type { ReactElement } from 'react';
 import type { LocalAttachment } from '../local-attachment';
-import type { ViewerHeading } from '../routes';
 
 export interface AttachmentContentProps {
   attachment: Attachment | LocalAttachment;
@@ -9,8 +8,9 @@ export interface AttachmentContentProps {
   isOutgoing: boolean;
   /** The message's time, for the bottom right corner. Over a picture it must be white. */
   messageStatus?: ReactElement;
-  /** The sender and the time, for the viewer's header. */
-  viewerHeading?: ViewerHeading;
+  /** These two appear in the viewer's header. */
+  senderName: string;
+  sentAtMs: number;
   /** From 0 to 1, and set only while the upload runs. */
   uploadProgress?: number;
   onCancelUpload: () => void;

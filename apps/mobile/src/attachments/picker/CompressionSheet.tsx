@@ -1,28 +1,35 @@
-import { Button, Row, Sheet, Spinner, Text } from '@wardroom/design';
+import { Button, Column, Meter, Row, Sheet, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { formatProgress } from '../format';
 
 interface CompressionSheetProps {
-  isOpen: boolean;
+  /** From 0 to 1. Null closes the sheet. */
+  progress: number | null;
   onCancel: () => void;
 }
 
-export function CompressionSheet({ isOpen, onCancel }: CompressionSheetProps): ReactElement {
+export function CompressionSheet({ progress, onCancel }: CompressionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const title = t('attachments.picker.preparingTitle');
+  const title = t('attachments.picker.compressionTitle');
+  const fraction = progress ?? 0;
   return (
-    <Sheet isOpen={isOpen} onClose={onCancel} label={title}>
-      <Row gap="md">
-        <Spinner size={24} color="accent" />
-        <Text role="heading" variant="title" style={styles.title}>
+    <Sheet isOpen={progress !== null} onClose={onCancel} label={title}>
+      <Column gap="xs">
+        <Text role="heading" variant="title">
           {title}
         </Text>
+        <Text color="muted">{t('attachments.picker.compressionMessage')}</Text>
+      </Column>
+      <Row gap="md">
+        <Column isFlexible>
+          <Meter percent={fraction * 100} />
+        </Column>
+        <Text variant="caption" weight="semibold" isTabular>
+          {formatProgress(fraction)}
+        </Text>
       </Row>
-      <Text color="muted">{t('attachments.picker.preparingMessage')}</Text>
       <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ title: { flexShrink: 1 } });

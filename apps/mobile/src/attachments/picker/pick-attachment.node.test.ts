@@ -15,7 +15,7 @@ async function setUpPicker(fileFields) {
       source,
       accepts: 'any',
       signal: controller.signal,
-      onVideoCompressionStart: jest.fn(),
+      onProgress: jest.fn(),
     });
   return { ...capabilities, controller, pickFromSource };
 }

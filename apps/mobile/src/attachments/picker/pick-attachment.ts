@@ -4,7 +4,7 @@ import type { Services } from '../../services/services';
 import { deleteLocalAttachment } from '../attachment-cache';
 import { createMediaFileName } from '../file-name';
 import type { LocalAttachment } from '../local-attachment';
-import { prepareAttachment } from './prepare-attachment';
+import { prepareAttachment, type CompressionOptions } from './prepare-attachment';
 
 export type MediaSource = 'photoCamera' | 'videoCamera' | 'library' | 'files';
 export type AcceptedMedia = 'photo' | 'any';
@@ -21,11 +21,9 @@ type PickOutcome =
   | { status: 'failed'; failure: PickFailure }
   | { status: 'cancelled' };
 
-interface PickOptions {
+interface PickOptions extends Required<CompressionOptions> {
   source: MediaSource;
   accepts: AcceptedMedia;
-  signal: AbortSignal;
-  onVideoCompressionStart: () => void;
 }
 
 function launchPicker(picker: MediaPicker, { source, accepts }: PickOptions): Promise<PickResult> {
@@ -68,8 +66,7 @@ async function acceptFile(
     return { status: 'failed', failure: { reason: 'tooLarge', nextSource: source, file } };
   }
 
-  if (kind === 'video') options.onVideoCompressionStart();
-  const attachment = await prepareAttachment(services, file, kind, signal).catch(() => null);
+  const attachment = await prepareAttachment(services, file, kind, options).catch(() => null);
   if (signal.aborted) {
     if (attachment) await deleteLocalAttachment(services, attachment);
     return { status: 'cancelled' };

@@ -12,6 +12,12 @@ import { deleteLocalAttachment } from '../attachment-cache';
 import { getAttachmentPath } from '../attachment-paths';
 import type { LocalAttachment } from '../local-attachment';
 
+export interface CompressionOptions {
+  signal?: AbortSignal;
+  /** Called for a video only. `fraction` runs from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
 interface CompressedFiles {
   original: PickedFile;
   thumbnail?: PickedFile;
@@ -21,7 +27,7 @@ async function compressFile(
   compressor: MediaCompressor,
   file: PickedFile,
   kind: AttachmentKind,
-  signal?: AbortSignal,
+  { signal, onProgress }: CompressionOptions,
 ): Promise<CompressedFiles> {
   switch (kind) {
     case 'document':
@@ -32,7 +38,8 @@ async function compressFile(
       return { original, thumbnail };
     }
     case 'video': {
-      const original = await compressor.compressVideo(file, signal);
+      onProgress?.(0);
+      const original = await compressor.compressVideo(file, signal, onProgress);
       // A video without a poster can still be sent and played.
       const thumbnail = await compressor.createVideoThumbnail(original).catch(() => undefined);
       return { original, thumbnail };
@@ -50,10 +57,10 @@ export async function prepareAttachment(
   services: Services,
   file: PickedFile,
   kind: AttachmentKind,
-  signal?: AbortSignal,
+  options: CompressionOptions = {},
 ): Promise<LocalAttachment> {
   const { files, mediaCompressor } = services.capabilities;
-  const { original, thumbnail } = await compressFile(mediaCompressor, file, kind, signal);
+  const { original, thumbnail } = await compressFile(mediaCompressor, file, kind, options);
   const attachment: LocalAttachment = {
     localId: generateUuid(),
     kind,

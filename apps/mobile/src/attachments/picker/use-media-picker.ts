@@ -10,7 +10,8 @@ import {
 
 interface MediaPickerFlow {
   pickFromSource: (source: MediaSource) => void;
-  isCompressingVideo: boolean;
+  /** From 0 to 1 while a video is being compressed, and null otherwise. */
+  compressionProgress: number | null;
   cancelCompression: () => void;
   failure: PickFailure | null;
   dismissFailure: () => void;
@@ -22,7 +23,7 @@ export function useMediaPicker(
 ): MediaPickerFlow {
   const services = useServices();
   const controllerRef = useRef<AbortController | null>(null);
-  const [isCompressingVideo, setIsCompressingVideo] = useState(false);
+  const [compressionProgress, setCompressionProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<PickFailure | null>(null);
 
   // After an unmount no one would own the picked file, so the abort deletes it.
@@ -30,25 +31,29 @@ export function useMediaPicker(
 
   async function runPicker(source: MediaSource): Promise<void> {
     controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setFailure(null);
     const outcome = await pickAttachment(services, {
       source,
       accepts,
-      signal: controllerRef.current.signal,
-      onVideoCompressionStart: () => setIsCompressingVideo(true),
+      signal,
+      onProgress(fraction) {
+        // A late event must not reopen the sheet after Cancel.
+        if (!signal.aborted) setCompressionProgress(fraction);
+      },
     });
     if (outcome.status === 'cancelled') return;
-    setIsCompressingVideo(false);
+    setCompressionProgress(null);
     if (outcome.status === 'picked') onPicked(outcome.attachment);
     else setFailure(outcome.failure);
   }
 
   return {
     pickFromSource: source => void runPicker(source).catch(services.capabilities.reportError),
-    isCompressingVideo,
+    compressionProgress,
     cancelCompression() {
       controllerRef.current?.abort();
-      setIsCompressingVideo(false);
+      setCompressionProgress(null);
     },
     failure,
     dismissFailure: () => setFailure(null),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import type { AttachmentReference } from '../attachment-paths';
 import { ProgressRing } from '../content/ProgressRing';
+import { formatProgress } from '../format';
 import { useAttachmentUri, useDownloadProgress } from '../use-attachment-uri';
 
 interface DownloadProgressProps {
@@ -15,7 +16,7 @@ export function DownloadProgress({ attachment }: DownloadProgressProps): ReactEl
   const { t } = useTranslation();
   const { uri } = useAttachmentUri(attachment, 'thumbnail');
   const fraction = useDownloadProgress(attachment);
-  const percentText = t('attachments.percent', { value: Math.round(fraction * 100) });
+  const percentText = formatProgress(fraction);
   return (
     <Column
       accessible

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAppLocked } from '../../account/app-lock/use-is-app-locked';
 import { useServices } from '../../services/context';
 import { VIEWER_HEADER_HEIGHT } from './ViewerHeader';
 import { ViewerNotice } from './ViewerNotice';
@@ -9,10 +10,13 @@ interface ViewerVideoProps {
 }
 
 /** Inset, so that the header and the home indicator cover none of the player's controls. */
-export function ViewerVideo({ uri }: ViewerVideoProps): ReactElement {
+export function ViewerVideo({ uri }: ViewerVideoProps): ReactElement | null {
   const { VideoPlayer } = useServices().capabilities;
   const { top, bottom } = useSafeAreaInsets();
   const [hasFailed, setHasFailed] = useState(false);
+  const isAppLocked = useIsAppLocked();
+  // The player resumes in the foreground, and would be audible behind the lock screen.
+  if (isAppLocked) return null;
   if (hasFailed) return <ViewerNotice reason="unplayable" />;
   return (
     <VideoPlayer

@@ -4,6 +4,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getDisplayName } from '../../account/display-name';
 import { PersonSheet } from '../../discovery/PersonSheet';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { getConversationTitle } from '../conversation-text';
@@ -45,9 +46,10 @@ export function ConversationMessages({
   const renderMessage = useCallback(
     (item: GroupedMessage) => {
       const { senderId } = item.message;
+      const profile = findSender(conversation, senderId);
       const needsSender = conversation.kind === 'group' && senderId !== null && senderId !== userId;
       const sender = needsSender
-        ? (findSender(conversation, senderId) ?? { id: senderId, displayName: '', avatarId: null })
+        ? (profile ?? { id: senderId, displayName: '', avatarId: null })
         : undefined;
       if (sender && isCollapsed(item.message)) {
         return <BlockedMessagesNotice onReveal={() => revealSender(sender.id)} />;
@@ -55,6 +57,7 @@ export function ConversationMessages({
       return (
         <MessageRow
           {...item}
+          senderName={getDisplayName(profile)}
           sender={sender}
           onSelectMessage={setSelectedLocalId}
           onSelectSender={setSelectedProfile}

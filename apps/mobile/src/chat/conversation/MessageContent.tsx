@@ -17,6 +17,7 @@ import { useChatEngine } from '../use-chat-engine';
 
 interface MessageContentProps {
   message: LocalMessage;
+  senderName: string;
   isOutgoing: boolean;
   onLongPress: () => void;
 }
@@ -52,7 +53,7 @@ function AttachmentMessage({
   attachment,
   ...props
 }: MessageContentProps & { attachment: Attachment | LocalAttachment }): ReactElement {
-  const { message, isOutgoing, onLongPress } = props;
+  const { message, senderName, isOutgoing, onLongPress } = props;
   const engine = useChatEngine();
   const uploadProgress = useStoreSelector(
     engine.uploadProgress,
@@ -64,6 +65,8 @@ function AttachmentMessage({
     <Column gap="xs" style={[styles.attachment, { width: getContentWidth(attachment) }]}>
       <AttachmentContent
         attachment={attachment}
+        senderName={senderName}
+        sentAtMs={message.createdAtMs}
         isOutgoing={isOutgoing}
         messageStatus={
           hasCaption ? undefined : <MessageStatus {...props} isOverPicture={isOverPicture} />

@@ -12,6 +12,7 @@ import { isUncaptionedPicture, MessageContent } from './MessageContent';
 import { FailureNotice } from './MessageNotices';
 
 interface MessageRowProps extends GroupedMessage {
+  senderName: string;
   /** Set for another person's message in a group. */
   sender?: PublicProfile;
   onSelectMessage: (localId: string) => void;
@@ -25,6 +26,7 @@ export function MessageRow({
   message,
   isFirstInGroup,
   isLastInGroup,
+  senderName,
   sender,
   onSelectMessage,
   onSelectSender,
@@ -73,7 +75,12 @@ export function MessageRow({
               {getFirstName(sender)}
             </Text>
           )}
-          <MessageContent message={message} isOutgoing={isOutgoing} onLongPress={selectMessage} />
+          <MessageContent
+            message={message}
+            senderName={senderName}
+            isOutgoing={isOutgoing}
+            onLongPress={selectMessage}
+          />
         </Bubble>
         {message.state === 'failed' && <FailureNotice message={message} />}
       </Column>

@@ -25,8 +25,8 @@ export const attachments = {
   },
   picker: {
     limit: 'Each file can be up to {{limit}}.',
-    preparingTitle: 'Getting it ready…',
-    preparingMessage: 'Making your video smaller, so that it sends faster.',
+    compressionTitle: 'Preparing your video…',
+    compressionMessage: 'Making it smaller, so that it sends faster.',
     chooseFromLibrary: 'Choose from library',
     chooseAnother: 'Choose another',
     openSettings: 'Allow the camera in Settings',
@@ -52,6 +52,7 @@ export const attachments = {
   },
   avatar: { add: 'Add a photo', change: 'Change photo' },
   viewer: {
+    sentTime: '{{day}}, {{time}}',
     share: 'Share',
     photo: 'Photo. Pinch or double-tap to zoom.',
     offlinePreview: 'Offline. Showing a preview.',
