@@ -5,7 +5,7 @@ import { storeQuestion, storeReply } from '@wardroom/server/assistant/history';
 import { markConversationRead } from '@wardroom/server/chat/read-state';
 import type { RunningServer } from '@wardroom/server/server';
 import { backdateContext } from './chat';
-import type { SeedPeople } from './people';
+import type { SeedUsers } from './users';
 
 const EXCHANGES = [
   {
@@ -27,7 +27,7 @@ const EXCHANGES = [
   },
 ];
 
-export async function seedAssistant(server: RunningServer, { maya }: SeedPeople): Promise<void> {
+export async function seedAssistant(server: RunningServer, { maya }: SeedUsers): Promise<void> {
   await maya.request(updateAccountEndpoint, { body: { hasAiConsent: true } });
   for (const { ageMs, body, reply } of EXCHANGES) {
     const context = backdateContext(server.context, ageMs);

@@ -1,18 +1,18 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import { SEED_FILES, type SeedFile } from './chat-files';
-import type { SeedPeople } from './people';
+import type { SeedUsers } from './users';
 
-type Person = keyof SeedPeople;
+type UserKey = keyof SeedUsers;
 
-type SampleMessage = [ageMs: number, sender: Person, body: string, file?: SeedFile];
+type SampleMessage = [ageMs: number, sender: UserKey, body: string, file?: SeedFile];
 
 export interface SampleConversation {
   /** The id is fixed so that the group keeps its avatar colour. A direct conversation has none. */
   group?: { id: string; name: string };
   /** The first member is the creator. */
-  members: [Person, Person, ...Person[]];
+  members: [UserKey, UserKey, ...UserKey[]];
   /** The number of newest messages that a member has not read. */
-  unreadCounts?: Partial<Record<Person, number>>;
+  unreadCounts?: Partial<Record<UserKey, number>>;
   messages: SampleMessage[];
 }
 

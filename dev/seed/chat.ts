@@ -11,7 +11,7 @@ import { addMilliseconds } from '@wardroom/server/clock';
 import type { ServerContext } from '@wardroom/server/context';
 import type { RunningServer } from '@wardroom/server/server';
 import { SAMPLE_CONVERSATIONS, type SampleConversation } from './chat-samples';
-import type { SeedPeople } from './people';
+import type { SeedUsers } from './users';
 
 const CONVERSATION_AGE_MS = 30 * DAY_MS;
 
@@ -22,14 +22,13 @@ export function backdateContext(context: ServerContext, ageMs: number): ServerCo
 
 async function insertConversation(
   { database, clock }: ServerContext,
-  people: SeedPeople,
+  users: SeedUsers,
   { group, members }: SampleConversation,
 ): Promise<string> {
   const createdAt = addMilliseconds(clock.now(), -CONVERSATION_AGE_MS);
-  const createdBy = people[members[0]].id;
-  if (!group)
-    return ensureDirectConversation(database, createdBy, people[members[1]].id, createdAt);
-  const memberIds = members.map(member => people[member].id);
+  const createdBy = users[members[0]].id;
+  if (!group) return ensureDirectConversation(database, createdBy, users[members[1]].id, createdAt);
+  const memberIds = members.map(member => users[member].id);
   await database
     .insert(conversations)
     .values({ ...group, kind: 'group', createdBy, lastMessageAt: createdAt });
@@ -40,13 +39,13 @@ async function insertConversation(
 
 async function seedConversation(
   context: ServerContext,
-  people: SeedPeople,
+  users: SeedUsers,
   sample: SampleConversation,
 ): Promise<void> {
-  const conversationId = await insertConversation(context, people, sample);
+  const conversationId = await insertConversation(context, users, sample);
   const messageIds: string[] = [];
   for (const [ageMs, sender, body, file] of sample.messages) {
-    const senderId = people[sender].id;
+    const senderId = users[sender].id;
     const attachment =
       file &&
       (await storeAttachment(context, {
@@ -61,10 +60,10 @@ async function seedConversation(
   }
   for (const member of sample.members) {
     const messageId = messageIds.at(-1 - (sample.unreadCounts?.[member] ?? 0));
-    await markConversationRead(context, people[member].id, { conversationId, messageId });
+    await markConversationRead(context, users[member].id, { conversationId, messageId });
   }
 }
 
-export async function seedChat({ context }: RunningServer, people: SeedPeople): Promise<void> {
-  for (const sample of SAMPLE_CONVERSATIONS) await seedConversation(context, people, sample);
+export async function seedChat({ context }: RunningServer, users: SeedUsers): Promise<void> {
+  for (const sample of SAMPLE_CONVERSATIONS) await seedConversation(context, users, sample);
 }

@@ -14,8 +14,8 @@ import type { RunningServer } from '@wardroom/server/server';
 import { and, eq } from 'drizzle-orm';
 import { FAKE_PROVIDER_TOKEN, type FakeProvider } from '../fake-provider/server';
 import { TEST_LOGINS } from '../test-logins';
-import type { SeedPeople } from './people';
 import { NORTHLIGHT_TEAM_ID } from './teams';
+import type { SeedUsers } from './users';
 
 interface SeedAction {
   actor: keyof typeof TEST_LOGINS;
@@ -101,7 +101,7 @@ async function insertAction(
 
 export async function seedComputers(
   { context }: RunningServer,
-  { maya }: SeedPeople,
+  { maya }: SeedUsers,
   provider: FakeProvider,
 ): Promise<void> {
   await maya.request(linkProviderEndpoint, {

@@ -5,14 +5,14 @@ import { chatRequests, type ChatRequestRow } from '@wardroom/server/discovery/ta
 import { encryptText } from '@wardroom/server/encryption/text-cipher';
 import type { RunningServer } from '@wardroom/server/server';
 import { createSignedInUser } from '../signed-in-user';
-import type { SeedPeople } from './people';
+import type { SeedUsers } from './users';
 
 interface SeedRequest extends Pick<ChatRequestRow, 'fromId' | 'toId' | 'state'> {
   ageMs: number;
   note?: string;
 }
 
-/** Discoverable people to whom every test login can send a request. An id selects an avatar's tone. */
+/** Discoverable users to whom every test login can send a request. An id selects an avatar's tone. */
 const UNRELATED_PEOPLE = [
   {
     id: 'a0000000-0000-4000-8000-000000000021',
@@ -36,8 +36,8 @@ const UNRELATED_PEOPLE = [
   },
 ];
 
-async function seedRequests({ context }: RunningServer, people: SeedPeople): Promise<void> {
-  const { maya, jonas, amara, ingrid, lea, sam, noor } = people;
+async function seedRequests({ context }: RunningServer, users: SeedUsers): Promise<void> {
+  const { maya, jonas, amara, ingrid, lea, sam, noor } = users;
   const requests: SeedRequest[] = [
     { fromId: maya.id, toId: jonas.id, state: 'accepted', ageMs: 90 * DAY_MS },
     { fromId: amara.id, toId: maya.id, state: 'accepted', ageMs: 60 * DAY_MS },
@@ -69,9 +69,9 @@ async function seedRequests({ context }: RunningServer, people: SeedPeople): Pro
   }
 }
 
-export async function seedDiscovery(server: RunningServer, people: SeedPeople): Promise<void> {
+export async function seedDiscovery(server: RunningServer, users: SeedUsers): Promise<void> {
   for (const person of UNRELATED_PEOPLE) {
     await createSignedInUser(server, { ...person, discoverable: true });
   }
-  await seedRequests(server, people);
+  await seedRequests(server, users);
 }

@@ -8,7 +8,7 @@ import { updateReceipt } from '@wardroom/server/receipts/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { DateTime } from 'luxon';
 import { drawReceipt } from '../samples/draw-receipt';
-import type { SeedPeople } from './people';
+import type { SeedUsers } from './users';
 
 type Merchant = Pick<ReceiptDetails, 'merchant' | 'category' | 'currency'>;
 type Item = [quantity: number, description: string, amount: string];
@@ -85,7 +85,7 @@ async function storeReceipt(
 /** The team's owner has every purchase, and each teammate has a third of them. */
 export async function seedReceipts(
   { context }: RunningServer,
-  { maya, priya, tomas, hana }: SeedPeople,
+  { maya, priya, tomas, hana }: SeedUsers,
 ): Promise<void> {
   const storeConfirmedReceipts = (ownerId: string, purchases: Purchase[]): Promise<void[]> =>
     Promise.all(purchases.map(purchase => storeReceipt(context, ownerId, purchase, 'confirmed')));

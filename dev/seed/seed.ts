@@ -5,18 +5,18 @@ import { seedAssistant } from './assistant';
 import { seedChat } from './chat';
 import { seedComputers } from './computers';
 import { seedDiscovery } from './discovery';
-import { seedPeople } from './people';
 import { seedReceipts } from './receipts';
 import { seedTeams } from './teams';
+import { seedUsers } from './users';
 
 /** Does nothing when the database already has users. */
 export async function seedDatabase(server: RunningServer, provider: FakeProvider): Promise<void> {
   if ((await server.context.database.$count(users)) > 0) return;
-  const people = await seedPeople(server);
-  await seedTeams(server, people);
-  await seedComputers(server, people, provider);
-  await seedDiscovery(server, people);
-  await seedChat(server, people);
-  await seedAssistant(server, people);
-  await seedReceipts(server, people);
+  const seededUsers = await seedUsers(server);
+  await seedTeams(server, seededUsers);
+  await seedComputers(server, seededUsers, provider);
+  await seedDiscovery(server, seededUsers);
+  await seedChat(server, seededUsers);
+  await seedAssistant(server, seededUsers);
+  await seedReceipts(server, seededUsers);
 }

@@ -6,7 +6,7 @@ import { generateToken, hashToken } from '@wardroom/server/encryption/tokens';
 import type { RunningServer } from '@wardroom/server/server';
 import { invites, teamMembers, teams } from '@wardroom/server/teams/tables';
 import { TEST_LOGINS } from '../test-logins';
-import type { SeedPeople } from './people';
+import type { SeedUsers } from './users';
 
 // An id selects its avatar's tone.
 export const NORTHLIGHT_TEAM_ID = 'b0000000-0000-4000-8000-000000000002';
@@ -51,7 +51,7 @@ async function insertInvite(
 
 export async function seedTeams(
   { context }: RunningServer,
-  { maya, jonas }: SeedPeople,
+  { maya, jonas }: SeedUsers,
 ): Promise<void> {
   await insertTeam(context, {
     id: NORTHLIGHT_TEAM_ID,

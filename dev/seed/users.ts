@@ -12,18 +12,18 @@ const COMMUNITY_USER_IDS = {
   lea: 'a0000000-0000-4000-8000-000000000014',
 };
 
-type CommunityName = keyof typeof COMMUNITY_USER_IDS;
+type CommunityUserKey = keyof typeof COMMUNITY_USER_IDS;
 
-/** The test logins, and discoverable people outside their team. */
-export type SeedPeople = Record<keyof typeof TEST_LOGINS | CommunityName, SignedInUser>;
+/** The test logins, and discoverable users outside their team. */
+export type SeedUsers = Record<keyof typeof TEST_LOGINS | CommunityUserKey, SignedInUser>;
 
-export async function seedPeople(server: RunningServer): Promise<SeedPeople> {
+export async function seedUsers(server: RunningServer): Promise<SeedUsers> {
   const createTeammate = ({ id, email, displayName }: TestLogin): Promise<SignedInUser> =>
     createSignedInUser(server, { id, email, displayName });
-  const createCommunityUser = (name: CommunityName, displayName: string): Promise<SignedInUser> =>
+  const createCommunityUser = (key: CommunityUserKey, displayName: string): Promise<SignedInUser> =>
     createSignedInUser(server, {
-      id: COMMUNITY_USER_IDS[name],
-      email: `${name}@example.com`,
+      id: COMMUNITY_USER_IDS[key],
+      email: `${key}@example.com`,
       displayName,
       discoverable: true,
     });
