@@ -183,7 +183,7 @@ export const computers = {
     certificate: {
       title: 'Trust this certificate?',
       message: 'Continue only if your provider’s console shows this fingerprint.',
-      reason: 'We ask because no public authority signed it.',
+      reason: 'We couldn’t verify it automatically.',
       fingerprint: 'SHA-256 fingerprint',
       confirm: 'Trust certificate',
     },
