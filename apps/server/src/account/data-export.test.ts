@@ -1,6 +1,6 @@
 import { DATA_EXPORTS_PER_HOUR, exportDataEndpoint } from '@wardroom/contracts/account';
 import { strFromU8, unzipSync } from 'fflate';
-import { expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { fetchEndpoint } from '../../../../dev/api-client';
 import {
   createDirectConversation,
@@ -9,6 +9,7 @@ import {
 } from '../../../../test/factories/chat';
 import { createReceipt } from '../../../../test/factories/receipts';
 import { setUpTestServer } from '../../../../test/server/test-server';
+import { getFileKey } from '../attachments/encrypted-files';
 
 const server = await setUpTestServer();
 
@@ -67,6 +68,27 @@ it('exports a receipt and its image', async () => {
 
   expect(JSON.parse(archive['receipts.json'])).toMatchObject([{ id, imageId }]);
   expect(Object.keys(archive)).toContainEqual(expect.stringContaining(`files/${imageId}/`));
+});
+
+describe('when a stored file is missing', () => {
+  async function downloadIncompleteArchive() {
+    const user = await server.createUser();
+    const { imageId } = await createReceipt(server, user);
+    await server.context.fileStore.deleteFile(getFileKey(imageId, 'original'));
+    return (await requestExport(user)).arrayBuffer();
+  }
+
+  it('fails the transfer', async () => {
+    await expect(downloadIncompleteArchive()).rejects.toThrow(TypeError);
+  });
+
+  it("does not print the error's message", async () => {
+    const printError = vi.spyOn(console, 'error');
+
+    await Promise.allSettled([downloadIncompleteArchive()]);
+
+    expect(printError).not.toHaveBeenCalled();
+  });
 });
 
 it('limits the exports of one user per hour', async () => {

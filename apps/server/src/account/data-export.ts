@@ -1,4 +1,3 @@
-import { ReadableStream } from 'node:stream/web';
 import {
   DATA_EXPORT_FILE_NAME,
   DATA_EXPORT_MIME,
@@ -8,12 +7,15 @@ import { HOUR_MS } from '@wardroom/contracts/common';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { ServerContext } from '../context';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
+import { createResponseStream } from '../http/response-stream';
+import type { HttpContext } from '../http/route';
 import { enforceRateLimit } from '../rate-limits/rate-limits';
 import { getAccount } from './profile';
 import { createZipStream } from './zip-archive';
 
 export async function exportAccountData(
   { database, clock, logger }: ServerContext,
+  http: HttpContext,
   handlers: UserDataHandler[],
   userId: string,
 ): Promise<Response> {
@@ -36,13 +38,13 @@ export async function exportAccountData(
     createdAt: now,
   });
 
-  const archive = createZipStream(entryLists.flat());
-  archive.on('error', error => logger.warn({ error }, 'data export interrupted'));
-  // Iteration joins the archive's small chunks, each of which would otherwise be a socket write.
-  return new Response(ReadableStream.from(archive), {
-    headers: {
-      'Content-Type': DATA_EXPORT_MIME,
-      'Content-Disposition': `attachment; filename="${DATA_EXPORT_FILE_NAME}"`,
-    },
+  const archive = createResponseStream(
+    http,
+    () => createZipStream(entryLists.flat()),
+    error => logger.warn({ error }, 'data export interrupted'),
+  );
+  return http.body(archive, 200, {
+    'Content-Type': DATA_EXPORT_MIME,
+    'Content-Disposition': `attachment; filename="${DATA_EXPORT_FILE_NAME}"`,
   });
 }

@@ -25,8 +25,8 @@ export function createAccountModule(
       handleEndpoint(updateAccountEndpoint, ({ caller, body }) =>
         updateAccount(context, userDataHandlers, caller.userId, body),
       ),
-      handleRawEndpoint(exportDataEndpoint, ({ caller }) =>
-        exportAccountData(context, userDataHandlers, caller.userId),
+      handleRawEndpoint(exportDataEndpoint, ({ caller, http }) =>
+        exportAccountData(context, http, userDataHandlers, caller.userId),
       ),
       handleEndpoint(deleteAccountEndpoint, ({ caller }) =>
         deleteAccount(context, userDataHandlers, caller.userId),

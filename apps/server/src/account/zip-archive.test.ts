@@ -13,6 +13,18 @@ it('writes a streamed file under its Unicode path', async () => {
   expect(strFromU8(files['files/café.txt'])).toBe('one two');
 });
 
+it('writes more files than it reads ahead, empty ones included', async () => {
+  const contents = Array.from({ length: 30 }, (_, index) => 'x'.repeat((index % 3) * 50_000));
+  const entries = contents.map((content, index) => ({
+    path: `${index}.txt`,
+    openStream: () => Readable.from([content], { objectMode: false }),
+  }));
+
+  const files = unzipSync(await buffer(createZipStream(entries)));
+
+  expect(Object.values(files).map(bytes => strFromU8(bytes))).toEqual(contents);
+});
+
 it('fails when a file cannot be read', async () => {
   const openStream = () => new PassThrough().destroy(new Error('disk failure'));
 

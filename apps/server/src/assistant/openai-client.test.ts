@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { sendChunks, sendCompletion, startModelServer } from '../../../../test/fakes/model-server';
 import { createConfiguredAiClient } from './openai-client';
 

@@ -1,4 +1,3 @@
-import { ReadableStream } from 'node:stream/web';
 import {
   downloadAttachmentEndpoint,
   IMAGE_MIME,
@@ -10,6 +9,7 @@ import { recordAuditEvent } from '../audit/audit-log';
 import { canSeeAttachmentMessage } from '../chat/message-visibility';
 import type { ServerContext } from '../context';
 import type { Executor } from '../database/connection';
+import { createResponseStream } from '../http/response-stream';
 import type { HttpContext } from '../http/route';
 import { getFileKey, readEncryptedFile } from './encrypted-files';
 import { formatContentDisposition } from './file-names';
@@ -65,20 +65,6 @@ export async function issueDownloadLink(
   return signUrl(context, downloadAttachmentEndpoint, params);
 }
 
-/** The status line has been sent by the time a read fails, so a broken connection reports it. */
-async function* streamFile(
-  context: ServerContext,
-  http: HttpContext,
-  fileKey: string,
-): AsyncGenerator<Buffer> {
-  try {
-    yield* readEncryptedFile(context, fileKey);
-  } catch (error) {
-    context.logger.error({ error, fileKey }, 'stored file cannot be read');
-    http.env.outgoing.destroy();
-  }
-}
-
 /** The app's middleware adds `X-Content-Type-Options: nosniff` and `Cache-Control: no-store`. */
 export async function createDownloadResponse(
   context: ServerContext,
@@ -94,5 +80,11 @@ export async function createDownloadResponse(
     http.header('Content-Disposition', formatContentDisposition(dispositionType, name));
     http.header('Content-Length', String(sizeBytes));
   }
-  return http.body(ReadableStream.from(streamFile(context, http, getFileKey(id, params.variant))));
+  const fileKey = getFileKey(id, params.variant);
+  const content = createResponseStream(
+    http,
+    () => readEncryptedFile(context, fileKey),
+    error => context.logger.error({ error, fileKey }, 'stored file cannot be read'),
+  );
+  return http.body(content);
 }
