@@ -1,5 +1,6 @@
 import { getAccountEndpoint } from '@wardroom/contracts/account';
 import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
+import { SOCKET_CLOSE_CODES } from '@wardroom/contracts/common';
 import { createServerError, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { createTestServices } from '../../../../test/app/test-services';
 
@@ -20,7 +21,7 @@ it('refreshes once when five requests and the socket are rejected together', asy
   const { server, refreshHandler, getAccount } = await setUpExpiredAccessToken();
 
   const requests = Array.from({ length: 5 }, getAccount);
-  server.closeSockets(4401);
+  server.closeSockets(SOCKET_CLOSE_CODES.unauthenticated);
 
   expect(await Promise.all(requests)).toEqual(Array(5).fill(TEST_ACCOUNT));
   expect(refreshHandler).toHaveBeenCalledTimes(1);
@@ -31,6 +32,15 @@ it('stays signed in when the refresh gets no response', async () => {
   refreshHandler.mockRejectedValue(new Error('timeout'));
 
   await expect(getAccount()).rejects.toMatchObject({ code: 'network_error' });
+
+  expect(services.session.state.getValue().status).toBe('signedIn');
+});
+
+it('stays signed in when the keychain cannot save the new tokens', async () => {
+  const { services, capabilities, getAccount } = await setUpExpiredAccessToken();
+  capabilities.keychain.writeSecret.mockRejectedValueOnce(new Error('keychain is locked'));
+
+  await expect(getAccount()).rejects.toThrow('keychain is locked');
 
   expect(services.session.state.getValue().status).toBe('signedIn');
 });

@@ -1,4 +1,5 @@
 import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
+import { SOCKET_CLOSE_CODES } from '@wardroom/contracts/common';
 import { createTestServices } from '../../../../test/app/test-services';
 
 jest.useFakeTimers();
@@ -25,7 +26,7 @@ it('reconnects with a refreshed token after close code 4401', async () => {
     refreshToken: 'refresh-2',
   });
 
-  server.closeSockets(4401);
+  server.closeSockets(SOCKET_CLOSE_CODES.unauthenticated);
   await jest.advanceTimersByTimeAsync(500);
 
   expect(getAuthTokens()).toEqual(['access-1', 'access-2']);

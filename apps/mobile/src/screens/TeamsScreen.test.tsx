@@ -1,4 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import {
   acceptInviteEndpoint,
   changeTeamRoleEndpoint,
@@ -252,6 +259,30 @@ describe('Invite by e-mail', () => {
     expect(createInvite.mock.lastCall[0].body).toEqual({ email: 'jonas@example.com' });
   });
 
+  it('sends one invite for a double tap and the return key', async () => {
+    const { server, user } = await renderInviteForm();
+    const createInvite = server.handleRequest(createInviteEndpoint, () => new Promise(() => {}));
+    const sendButton = screen.getByRole('button', { name: 'Send invite' });
+
+    await user.press(sendButton);
+    await user.press(sendButton);
+    await fireEventAsync(screen.getByLabelText('E-mail'), 'submitEditing');
+
+    expect(createInvite).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens one form for a double tap', async () => {
+    await renderTeamDetail('admin');
+    const inviteButton = screen.getByRole('button', { name: 'Invite by e-mail' });
+
+    fireEvent.press(inviteButton);
+    fireEvent.press(inviteButton);
+
+    expect(await screen.findAllByText('Send invite', { includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  });
+
   it('keeps the address when the server refuses it', async () => {
     const { server } = await renderInviteForm();
     server.rejectRequest(createInviteEndpoint, 'already_team_member');
@@ -272,22 +303,25 @@ describe('Invite by e-mail', () => {
 });
 
 describe('an invite link', () => {
-  it('shows the invite without accepting it', async () => {
-    const { server, capabilities } = await renderApp();
+  async function renderInvite(server = createFakeServer()) {
     server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    const app = await renderApp({ server });
+    await openInviteLink(app.capabilities);
+    await screen.findByText('Join Harbour Lab');
+    return app;
+  }
+
+  it('shows the invite without accepting it', async () => {
+    const server = createFakeServer();
     const acceptInvite = server.handleRequest(acceptInviteEndpoint);
 
-    await openInviteLink(capabilities);
+    await renderInvite(server);
 
-    expect(await screen.findByText('Join Harbour Lab')).toBeOnTheScreen();
     expect(acceptInvite).not.toHaveBeenCalled();
   });
 
   it('says that the phone is offline', async () => {
-    const { server, capabilities } = await renderApp();
-    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
-    await openInviteLink(capabilities);
-    await screen.findByText('Join Harbour Lab');
+    const { capabilities } = await renderInvite();
 
     act(() => capabilities.network.isOnline.setValue(false));
 
@@ -308,11 +342,9 @@ describe('an invite link', () => {
   });
 
   it('leads to the team after Join team', async () => {
-    const { server, capabilities } = await renderApp();
-    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
+    const { server } = await renderInvite();
     server.handleRequest(acceptInviteEndpoint, buildTeam('member'));
     server.handleRequest(getTeamEndpoint, buildTeam('member'));
-    await openInviteLink(capabilities);
 
     await pressButton('Join team');
 
@@ -320,10 +352,7 @@ describe('an invite link', () => {
   });
 
   it('shows an invite as invalid when it is revoked before Join team', async () => {
-    const { server, capabilities } = await renderApp();
-    server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
-    await openInviteLink(capabilities);
-    await screen.findByText('Join Harbour Lab');
+    const { server } = await renderInvite();
     server.rejectRequest(lookUpInviteEndpoint, 'invite_invalid');
     server.rejectRequest(acceptInviteEndpoint, 'invite_invalid');
 

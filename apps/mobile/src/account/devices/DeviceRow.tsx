@@ -17,16 +17,14 @@ export function DeviceRow({ authSession, onSignOut }: DeviceRowProps): ReactElem
   const nowMs = useNow(MINUTE_MS);
   const { device, isCurrent, createdAt, lastActiveAt } = authSession;
   const platform = t(`account.devices.platforms.${device.platform}`);
-  const subtitle = isCurrent
-    ? t('account.devices.signedIn', { platform, age: formatAge(nowMs - Date.parse(createdAt)) })
-    : t('account.devices.lastActive', {
-        platform,
-        age: formatAge(nowMs - Date.parse(lastActiveAt)),
-      });
+  const age = formatAge(nowMs - Date.parse(isCurrent ? createdAt : lastActiveAt));
   return (
     <ListRow
       title={device.name}
-      subtitle={subtitle}
+      subtitle={t(isCurrent ? 'account.devices.signedIn' : 'account.devices.lastActive', {
+        platform,
+        age,
+      })}
       leading={<IconTile icon={Smartphone} tone={isCurrent ? 'success' : 'muted'} />}
       trailing={
         onSignOut && (
