@@ -45,6 +45,7 @@ export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {
     status,
     listQuestions,
     sendReplyEvent,
+    storeReply,
     storeExchange(question, reply) {
       conversation.addMessage(account, question);
       storeReply(reply);

@@ -6,8 +6,6 @@ export const JSON_COLUMN = 'json';
 
 export type QueryColumns = Record<string, string | number | null>;
 
-type ValueRecord<Value> = Model & { value: Value };
-
 /** A record whose `value` is stored in the JSON column. */
 export abstract class JsonRecord<Value> extends Model {
   protected abstract readonly valueSchema: z.ZodType<Value>;
@@ -42,8 +40,8 @@ export async function fetchRecordsById<Record extends Model>(
 
 /** Returns the operation for `database.batch`, or undefined when `record` already holds `value`. */
 export function prepareUpsert<Value>(
-  collection: Pick<Collection<ValueRecord<Value>>, 'prepareCreate'>,
-  record: ValueRecord<Value> | undefined,
+  collection: Pick<Collection<JsonRecord<Value>>, 'prepareCreate'>,
+  record: JsonRecord<Value> | undefined,
   id: string,
   value: Value,
 ): Model | undefined {
@@ -61,7 +59,7 @@ export function prepareUpsert<Value>(
 
 /** Calls `listener` with the query's values, and again after each change to them. */
 export function subscribeToValues<Value>(
-  query: Pick<Query<ValueRecord<Value>>, 'observeWithColumns'>,
+  query: Pick<Query<JsonRecord<Value>>, 'observeWithColumns'>,
   listener: (values: Value[]) => void,
 ): Unsubscribe {
   const subscription = query

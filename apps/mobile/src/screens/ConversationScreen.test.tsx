@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   DELETE_FOR_EVERYONE_WINDOW_MS,
   deleteMessageEndpoint,
+  HISTORY_PAGE_SIZE,
   MESSAGE_MAX_LENGTH,
 } from '@wardroom/contracts/chat';
 import { DAY_MS } from '@wardroom/contracts/common';
@@ -35,6 +36,7 @@ function findHostAncestor(element, propName) {
 /** `messages` holds `[sender, body]` pairs. The other options are the conversation's fields. */
 async function openConversation({
   messages = [],
+  isRead = false,
   blockedUsers = [],
   incoming = [],
   outgoing = [],
@@ -44,6 +46,7 @@ async function openConversation({
   const chatServer = createFakeChatServer();
   const conversation = chatServer.createConversation(fields);
   for (const [sender, body] of messages) conversation.addMessage(sender, body);
+  if (isRead) conversation.markAsRead(conversation.messages.at(-1).id, MAYA);
   const server = chatServer.createDeviceServer();
   server.handleRequest(listBlockedUsersEndpoint, blockedUsers);
   server.handleRequest(listChatRequestsEndpoint, { incoming, outgoing });
@@ -186,9 +189,19 @@ describe('messages', () => {
     expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
   });
 
+  it('removes the unread divider when the user replies', async () => {
+    const { user } = await openConversation({ messages: [[TOMAS, 'one']] });
+    await screen.findByText('1 unread message');
+    typeMessage('hello');
+
+    await user.press(getButton('Send'));
+
+    await waitFor(() => expect(screen.queryByText('1 unread message')).toBeNull());
+  });
+
   it('opens at the divider of more unread messages than one page holds', async () => {
     const unreadCount = 2 * NEWER_PAGE_SIZE;
-    const messages = Array.from({ length: unreadCount }, () => [TOMAS, 'hello']);
+    const messages = Array(unreadCount).fill([TOMAS, 'hello']);
 
     await openConversation({ messages, rowName: new RegExp(`${unreadCount} unread`) });
 
@@ -278,6 +291,19 @@ describe('messages', () => {
     await screen.findByText('first');
 
     expect(screen.getAllByText('Messages from someone you blocked')).toHaveLength(1);
+  });
+
+  it('loads the messages before several pages of collapsed ones', async () => {
+    const collapsedMessages = Array(4 * HISTORY_PAGE_SIZE).fill([PRIYA, 'unwelcome']);
+
+    await openConversation({
+      ...GROUP,
+      blockedUsers: [PRIYA],
+      messages: [[TOMAS, 'first'], ...collapsedMessages],
+      isRead: true,
+    });
+
+    expect(await screen.findByText('first')).toBeOnTheScreen();
   });
 
   it('sends a refused message again on Retry', async () => {

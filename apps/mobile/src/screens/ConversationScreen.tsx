@@ -1,5 +1,5 @@
 import { Screen } from '@wardroom/design';
-import { useReducer, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ConnectionStrip } from '../chat/conversation/ConnectionStrip';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
 import { ConversationFooter } from '../chat/conversation/ConversationFooter';
@@ -7,6 +7,7 @@ import { ConversationHeader } from '../chat/conversation/ConversationHeader';
 import { ConversationMessages } from '../chat/conversation/ConversationMessages';
 import { useConversationSync } from '../chat/conversation/use-conversation-sync';
 import type { ConversationDetails } from '../chat/local-conversation';
+import type { MessageListHandle } from '../chat/messages/MessageList';
 import { useConversationDetails } from '../chat/use-conversations';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -19,13 +20,16 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 }
 
 function StoredConversation({ conversation }: { conversation: ConversationDetails }): ReactElement {
-  const [writtenCount, incrementWrittenCount] = useReducer((count: number) => count + 1, 0);
+  const listRef = useRef<MessageListHandle>(null);
   return (
     <Screen>
       <ConversationHeader conversation={conversation} />
       <ConnectionStrip />
-      <ConversationMessages conversation={conversation} writtenCount={writtenCount} />
-      <ConversationFooter conversation={conversation} onMessageWritten={incrementWrittenCount} />
+      <ConversationMessages conversation={conversation} listRef={listRef} />
+      <ConversationFooter
+        conversation={conversation}
+        onMessageWritten={() => listRef.current?.showLatestMessage()}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { MenuSheet } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReadTracking } from '../../chat/conversation/use-read-tracking';
 import type { LocalMessage } from '../../chat/local-message';
 import type { GroupedMessage } from '../../chat/messages/message-items';
-import { MessageList } from '../../chat/messages/MessageList';
+import { MessageList, type MessageListHandle } from '../../chat/messages/MessageList';
 import { useCopyText } from '../../chat/messages/use-copy-text';
 import { useMessageHistory } from '../../chat/messages/use-message-history';
 import { useStore } from '../../state/store';
@@ -41,15 +41,19 @@ export function AssistantMessages({ availability, onAsk }: AssistantMessagesProp
     [],
   );
 
+  const listRef = useRef<MessageListHandle>(null);
+  const questionId = exchange?.question.clientId;
+  useEffect(() => listRef.current?.showLatestMessage(), [questionId]);
+
   if (!hasHistory && !exchange)
     return <AssistantEmptyState availability={availability} onAsk={onAsk} />;
   return (
     <>
       <MessageList
+        ref={listRef}
         history={history}
         selectMessages={appendExchange}
         renderMessage={renderMessage}
-        scrollToEndKey={exchange?.question.clientId}
         footer={
           <ReplyNotice history={history} canAsk={availability === 'available'} onAsk={onAsk} />
         }

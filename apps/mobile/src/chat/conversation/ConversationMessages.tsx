@@ -2,7 +2,7 @@ import type { PublicProfile } from '@wardroom/contracts/common';
 import { EmptyState } from '@wardroom/design';
 import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../account/display-name';
 import { PersonSheet } from '../../discovery/PersonSheet';
@@ -10,7 +10,7 @@ import { useStoreSelector } from '../../state/use-store-selector';
 import { getConversationTitle } from '../conversation-text';
 import { findSender, type ConversationDetails } from '../local-conversation';
 import type { GroupedMessage } from '../messages/message-items';
-import { MessageList } from '../messages/MessageList';
+import { MessageList, type MessageListHandle } from '../messages/MessageList';
 import { useChatEngine } from '../use-chat-engine';
 import { MessageActions } from './MessageActions';
 import { BlockedMessagesNotice } from './MessageNotices';
@@ -21,19 +21,19 @@ import { useReadTracking } from './use-read-tracking';
 
 interface ConversationMessagesProps {
   conversation: ConversationDetails;
-  /** How many messages the user has written on this screen. Each one scrolls to the end. */
-  writtenCount: number;
+  listRef: Ref<MessageListHandle>;
 }
 
 export function ConversationMessages({
   conversation,
-  writtenCount,
+  listRef,
 }: ConversationMessagesProps): ReactElement {
   const { t } = useTranslation();
   const { userId } = useChatEngine();
   const { history, unreadRange, isEmpty } = useConversationHistory(conversation.id);
   const { collapseMessages, isCollapsed, revealSender } = useBlockedMessages(
     conversation,
+    history,
     unreadRange?.firstLocalId,
   );
   useReadTracking(conversation.id);
@@ -85,11 +85,11 @@ export function ConversationMessages({
   return (
     <>
       <MessageList
+        ref={listRef}
         history={history}
         selectMessages={collapseMessages}
         renderMessage={renderMessage}
-        unreadRange={writtenCount === 0 ? unreadRange : undefined}
-        scrollToEndKey={writtenCount}
+        unreadRange={unreadRange}
         securityNotice={t('chat.conversation.securityNotice')}
       />
       <MessageActions message={selectedMessage} onClose={() => setSelectedLocalId(null)} />

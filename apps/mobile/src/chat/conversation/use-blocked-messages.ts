@@ -1,7 +1,10 @@
-import { useCallback, useState } from 'react';
+import { HISTORY_PAGE_SIZE } from '@wardroom/contracts/chat';
+import { useCallback, useEffect, useState } from 'react';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
+import { useStoreSelector } from '../../state/use-store-selector';
 import type { ConversationDetails } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
+import type { MessageHistory } from '../messages/message-history';
 
 interface BlockedMessages {
   /** Of consecutive collapsed messages from one sender, only the first remains. */
@@ -14,6 +17,7 @@ interface BlockedMessages {
 /** Collapses the messages of blocked users in a group. The row of `firstUnreadId` always remains. */
 export function useBlockedMessages(
   { kind }: ConversationDetails,
+  history: MessageHistory,
   firstUnreadId: string | undefined,
 ): BlockedMessages {
   const blockedUserIds = useBlockedUserIds();
@@ -27,6 +31,18 @@ export function useBlockedMessages(
       !revealedUserIds.includes(senderId),
     [kind, blockedUserIds, revealedUserIds],
   );
+
+  // A mostly collapsed page adds too few rows for the list to request the page before it.
+  const collapsedPageStartMs = useStoreSelector(history.messageWindow, loaded => {
+    const oldestPage = loaded?.messages.slice(0, HISTORY_PAGE_SIZE) ?? [];
+    return oldestPage.filter(isCollapsed).length > HISTORY_PAGE_SIZE / 2
+      ? loaded?.startMs
+      : undefined;
+  });
+  useEffect(() => {
+    if (collapsedPageStartMs !== undefined) history.loadOlderMessages();
+  }, [history, collapsedPageStartMs]);
+
   const revealSender = useCallback(
     (senderId: string) => setRevealedUserIds(userIds => [...userIds, senderId]),
     [],

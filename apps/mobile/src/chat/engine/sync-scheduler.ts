@@ -11,6 +11,7 @@ import { teamUpdatedEvent } from '@wardroom/contracts/teams';
 import { z } from 'zod';
 import { readPreference, writePreference, type Preference } from '../../database/preferences';
 import { createStore, type Unsubscribe } from '../../state/store';
+import { createTaskQueue } from '../../state/task-queue';
 import { reportUnexpectedError, runInBackground, runWriter, type ChatContext } from './context';
 import { prefetchRecentHistory } from './history';
 import { advanceReadMarker } from './read-marker';
@@ -34,7 +35,7 @@ interface SyncStatus {
 /** Runs syncs and live events one at a time, so that an older response never overwrites a newer one. */
 export class SyncScheduler {
   readonly status = createStore<SyncStatus>({ syncedAtMs: null, isSyncing: false, error: null });
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createTaskQueue();
   /** A full sync that has not begun, which further requests share. */
   private queuedFullSync: Promise<void> | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -108,14 +109,9 @@ export class SyncScheduler {
     runInBackground(context, prefetchRecentHistory(context));
   }
 
-  private async enqueueTask(task: () => Promise<unknown>): Promise<void> {
-    this.lastTask = Promise.allSettled([this.lastTask]).then(task);
-    await this.lastTask;
-  }
-
   /** A failed task may have dropped a change, so a full sync follows it. */
-  private runTask(task: () => Promise<unknown>): Promise<void> {
-    return this.enqueueTask(task).catch((error: Error) => {
+  private async runTask(task: () => Promise<unknown>): Promise<void> {
+    await this.enqueueTask(task).catch((error: Error) => {
       reportUnexpectedError(this.context, error);
       this.updateStatus({ isSyncing: false, error });
       clearTimeout(this.retryTimer);

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText } from '@wardroom/contracts/common';
 import { EmptyState, SkeletonRows } from '@wardroom/design';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
@@ -84,7 +84,7 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
 }
 
 /** An empty database means that there are no conversations only after the first sync. */
-function EmptyListContent(): ReactElement {
+const EmptyListContent = memo(function EmptyListContent(): ReactElement {
   const { sync } = useChatEngine();
   const { syncedAtMs, isSyncing, error } = useStore(sync.status);
   if (syncedAtMs !== null) return <ChatsEmptyState />;
@@ -94,6 +94,6 @@ function EmptyListContent(): ReactElement {
       skeleton={<SkeletonRows rowCount={7} avatarSize={ROW_AVATAR_SIZE} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   },
   titleLine: { flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  preview: { flex: 1 },
+  preview: { flex: 1, marginRight: spacing.xs },
   previewLine: { paddingTop: 2 },
 });

@@ -1,6 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { Column } from '@wardroom/design';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +31,10 @@ export interface UnreadRange {
   count: number;
 }
 
+export type MessageListHandle = Pick<ScrollController, 'showLatestMessage'>;
+
 interface MessageListProps {
+  ref: Ref<MessageListHandle>;
   history: MessageHistory;
   /** Maps the history's messages to those that get a row. */
   selectMessages: (messages: LocalMessage[]) => LocalMessage[];
@@ -32,8 +42,6 @@ interface MessageListProps {
   renderMessage: (item: GroupedMessage) => ReactElement;
   /** Gets a divider, at which the list opens. */
   unreadRange?: UnreadRange;
-  /** The list scrolls to its end when this changes, as it does for a message just written. */
-  scrollToEndKey?: string | number;
   securityNotice?: string;
   footer?: ReactElement;
 }
@@ -49,16 +57,17 @@ export function MessageList(props: MessageListProps): ReactElement {
 }
 
 function LoadedMessageList({
+  ref,
   history,
   selectMessages,
   renderMessage,
   unreadRange,
-  scrollToEndKey,
   securityNotice,
   footer,
 }: MessageListProps): ReactElement {
   const { messages = [], startMs = 0, end } = useStore(history.messageWindow) ?? {};
   const items = buildMessageItems(selectMessages(messages), startMs > 0);
+  // A message after this time has arrived since the list opened.
   const [openedAtMs] = useState(end ? Date.now() : (items.at(-1)?.message.createdAtMs ?? 0));
   const [unreadIndex] = useState(() =>
     items.findIndex(({ message }) => message.localId === unreadRange?.firstLocalId),
@@ -69,10 +78,7 @@ function LoadedMessageList({
     () => <MessageListHeader history={history} securityNotice={securityNotice} />,
     [history, securityNotice],
   );
-
-  useEffect(() => {
-    if (scrollToEndKey) controller.showLatestMessage();
-  }, [controller, scrollToEndKey]);
+  useImperativeHandle(ref, () => controller, [controller]);
 
   const renderItem = useCallback(
     ({ item }: { item: MessageItem }) => (

@@ -42,6 +42,6 @@ export function MessageListHeader({
 }
 
 const styles = StyleSheet.create({
-  // It has one height in every state, so that the last page does not move the rows.
+  // It keeps its height without the spinner, so that the last page does not move the rows.
   header: { minHeight: 48, paddingHorizontal: spacing.sm },
 });

@@ -11,14 +11,17 @@ function createController(messageWindow = {}) {
   controller.listRef.current = {
     scrollToEnd,
     props: { data: [1, 2, 3].map(createdAtMs => ({ message: { createdAtMs } })) },
+    getFirstItemOffset: () => 0,
+    getChildContainerDimensions: () => ({ height: END_OFFSET + VIEWPORT_HEIGHT }),
+    getWindowSize: () => ({ height: VIEWPORT_HEIGHT }),
     computeVisibleIndices: () => ({ endIndex: 1 }),
   };
 
-  function scrollTo(offset) {
+  function scrollTo(offset, { endOffset = END_OFFSET } = {}) {
     controller.handleScroll({
       nativeEvent: {
         contentOffset: { y: offset },
-        contentSize: { height: END_OFFSET + VIEWPORT_HEIGHT },
+        contentSize: { height: endOffset + VIEWPORT_HEIGHT },
         layoutMeasurement: { height: VIEWPORT_HEIGHT },
       },
     });
@@ -33,17 +36,37 @@ it.each([
   ['does not scroll after the user has scrolled back', [END_OFFSET, END_OFFSET - 200], []],
 ])('on a resize, %s', (_title, offsets, expectedCalls) => {
   const { controller, scrollTo, scrollToEnd } = createController();
-  offsets.forEach(scrollTo);
+  for (const offset of offsets) scrollTo(offset);
 
   controller.handleResize();
 
   expect(scrollToEnd.mock.calls).toEqual(expectedCalls);
 });
 
+it('stays pinned when a layout change lowers the offset', () => {
+  const { controller, scrollTo } = createController();
+  scrollTo(END_OFFSET);
+
+  scrollTo(0, { endOffset: 300 });
+
+  expect(controller.unseenCount.getValue()).toBeNull();
+});
+
+it('pins a list that has shrunk to fit the screen', () => {
+  const { controller, scrollTo } = createController();
+  scrollTo(0);
+  controller.listRef.current.getChildContainerDimensions = () => ({ height: VIEWPORT_HEIGHT });
+
+  controller.handleResize();
+
+  expect(controller.unseenCount.getValue()).toBeNull();
+});
+
 it('detects a scroll back by less than the height of the open keyboard', () => {
   const { controller, scrollTo, scrollToEnd } = createController();
   controller.scrollViewProps.onContentInsetChange({ bottom: 300 });
-  [END_OFFSET + 300, END_OFFSET + 100].forEach(scrollTo);
+  scrollTo(END_OFFSET + 300);
+  scrollTo(END_OFFSET + 100);
 
   controller.handleResize();
 

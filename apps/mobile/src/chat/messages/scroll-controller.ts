@@ -7,8 +7,13 @@ import type { MessageItem } from './message-items';
 
 /** Scroll offsets are rounded to pixels. */
 const END_TOLERANCE = 2;
-/** A closing keyboard or a shrinking row also lowers the offset, but stays this near the end. */
+/** A closing keyboard also lowers the offset, but stays this near the end. */
 const MIN_SCROLL_BACK_DISTANCE = 80;
+
+function measureEndOffset(list: FlashListRef<MessageItem>): number {
+  const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  return contentHeight - list.getWindowSize().height;
+}
 
 /** Keeps a message list at its end, until the user scrolls back. */
 export class ScrollController {
@@ -23,7 +28,7 @@ export class ScrollController {
   };
   private isPinned = false;
   private offset = 0;
-  private distanceToEnd = 0;
+  private endOffset = 0;
   private keyboardInset = 0;
   private newestSeenMs = 0;
 
@@ -36,39 +41,43 @@ export class ScrollController {
   readonly handleLoad = (): void => {
     const list = this.listRef.current;
     if (!list) return;
-    const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
-    const offset = list.getAbsoluteLastScrollOffset();
-    const distanceToEnd = contentHeight - offset - list.getWindowSize().height;
-    this.updatePosition(this.offset, this.opensAtEnd ? 0 : distanceToEnd);
+    const distanceToEnd = measureEndOffset(list) - list.getAbsoluteLastScrollOffset();
+    this.setPinned(this.isPinned || this.opensAtEnd || distanceToEnd <= END_TOLERANCE);
     this.handleResize();
   };
 
   readonly handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     const endOffset = contentSize.height + this.keyboardInset - layoutMeasurement.height;
-    this.updatePosition(contentOffset.y, endOffset - contentOffset.y);
+    const distanceToEnd = endOffset - contentOffset.y;
+    // When the end has moved too, the cause is a layout change and not the user.
+    const isScrollingBack = contentOffset.y < this.offset && endOffset === this.endOffset;
+    const hasLeftEnd = isScrollingBack && distanceToEnd > MIN_SCROLL_BACK_DISTANCE;
+    this.offset = contentOffset.y;
+    this.endOffset = endOffset;
+    this.setPinned(distanceToEnd <= END_TOLERANCE || (this.isPinned && !hasLeftEnd));
   };
 
   readonly handleResize = (): void => {
-    // Restarting an unfinished animation would fall behind a burst or a streamed reply.
-    const animated = this.distanceToEnd <= END_TOLERANCE;
-    if (this.isPinned) this.listRef.current?.scrollToEnd({ animated });
-    else if (this.unseenCount.getValue() !== null) this.updateUnseenCount();
+    const list = this.listRef.current;
+    if (this.isPinned) {
+      // Restarting an unfinished animation would fall behind a burst or a streamed reply.
+      list?.scrollToEnd({ animated: this.endOffset - this.offset <= END_TOLERANCE });
+    } else if (list && this.unseenCount.getValue() !== null) {
+      const fitsScreen = measureEndOffset(list) <= END_TOLERANCE;
+      this.setPinned(fitsScreen);
+    }
   };
 
   readonly showLatestMessage = (): void => {
     if (this.countUnloadedMessages() > 0) return this.history.skipToLatest();
-    this.isPinned = true;
-    this.updateUnseenCount();
+    this.setPinned(true);
     this.listRef.current?.scrollToEnd({ animated: true });
   };
 
-  private updatePosition(offset: number, distanceToEnd: number): void {
-    const isScrollingBack = offset < this.offset && distanceToEnd > MIN_SCROLL_BACK_DISTANCE;
-    if (distanceToEnd <= END_TOLERANCE) this.isPinned = this.countUnloadedMessages() === 0;
-    else if (isScrollingBack) this.isPinned = false;
-    this.offset = offset;
-    this.distanceToEnd = distanceToEnd;
+  /** The end of the loaded messages is not the end of the conversation while newer ones remain. */
+  private setPinned(isPinned: boolean): void {
+    this.isPinned = isPinned && this.countUnloadedMessages() === 0;
     this.updateUnseenCount();
   }
 
