@@ -61,6 +61,16 @@ body {
   position: absolute;
   pointer-events: none;
 }
+/* The browser ignores StatusBar's style. Inversion shows on black, but not on a sheet's backdrop. */
+@media (prefers-color-scheme: light) {
+  .phone:not(:has([aria-modal='true'])) :is(.status-bar, .home-indicator) {
+    color: #fff;
+    mix-blend-mode: difference;
+  }
+}
+.status-bar svg * {
+  stroke: currentColor;
+}
 .status-bar {
   top: 0;
   right: 32px;

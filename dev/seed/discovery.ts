@@ -13,7 +13,7 @@ interface SeedRequest extends Pick<ChatRequestRow, 'fromId' | 'toId' | 'state'> 
 }
 
 /** Discoverable users to whom every test login can send a request. An id selects an avatar's tone. */
-const UNRELATED_PEOPLE = [
+const UNRELATED_USERS = [
   {
     id: 'a0000000-0000-4000-8000-000000000021',
     email: 'bruno@example.com',
@@ -70,8 +70,8 @@ async function seedRequests({ context }: RunningServer, users: SeedUsers): Promi
 }
 
 export async function seedDiscovery(server: RunningServer, users: SeedUsers): Promise<void> {
-  for (const person of UNRELATED_PEOPLE) {
-    await createSignedInUser(server, { ...person, discoverable: true });
+  for (const user of UNRELATED_USERS) {
+    await createSignedInUser(server, { ...user, discoverable: true });
   }
   await seedRequests(server, users);
 }

@@ -29,8 +29,8 @@ const UNCONFIRMED_PURCHASE: Purchase = [0, 0, STATIONER, '4.60', [4, 'Sketch pad
 const CONFIRMED_PURCHASES: Purchase[] = [
   [0, 1, CAFE, '3.20', [2, 'Lunch special', '28.00'], [2, 'Flat white', '7.20']],
   [0, 2, RAIL, '19.50', [2, 'Return ticket', '195.40']],
-  [0, 4, FRAMEKIT, '0.00', [4, 'Editor seat', '48.00']],
   [0, 5, HOTEL, '35.00', [2, 'Double room', '318.00'], [2, 'Breakfast', '36.00']],
+  [0, 4, FRAMEKIT, '0.00', [4, 'Editor seat', '48.00']],
   [0, 6, FOUNDRY, '290', [1, 'Font licence', '2910']],
   [1, 1, CAFE, '24.60', [4, 'Set dinner', '246.00']],
   [1, 3, HOTEL, '50.10', [3, 'Double room', '501.00']],
