@@ -12,6 +12,11 @@ function interceptRequest({ page }, url) {
   return new Promise(resolve => page.route(url, resolve, { times: 1 }));
 }
 
+function refuseNextRequest({ page }, url, code) {
+  const json = { error: { code, message: 'limit reached' } };
+  return page.route(url, route => route.fulfill({ status: 429, json }), { times: 1 });
+}
+
 test('captures a scan and its review', async ({ openPhone }) => {
   const phone = await openPhone(await createUser());
   await phone.openTab('Receipts');
@@ -49,6 +54,10 @@ test('captures a scan and its review', async ({ openPhone }) => {
   await phone.getButton('Currency, EUR').click();
   await captureScreen(phone, 'receipts-review-currency');
 
+  await phone.sheet.getByRole('textbox').fill('doubloon');
+  await captureScreen(phone, 'receipts-review-currency-no-matches');
+
+  await phone.sheet.getByRole('textbox').fill('Japan');
   await phone.sheet.getByRole('radio', { name: 'JPY' }).click();
   await getField(phone, 'Total').fill('1,234');
   await phone.getButton('Save receipt').click();
@@ -76,6 +85,23 @@ test('captures manual entry after a failed read', async ({ openPhone }) => {
   await captureScreen(phone, 'receipts-review-offline');
 
   await phone.setAirplaneMode(false);
+  await phone.getButton('Save receipt').click();
+  await captureScreen(phone, 'receipts-review-required', { scrollTarget: phone.getText('Date') });
+
   await phone.getButton('Back').click();
   await captureScreen(phone, 'receipts-unconfirmed');
+});
+
+test('captures the daily limits', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  const jpeg = await drawReceipt(BISTRO_RECEIPT);
+  await phone.openTab('Receipts');
+  await refuseNextRequest(phone, /\/attachments$/, 'upload_limit_reached');
+  await scanImage(phone, jpeg);
+  await captureWithText(phone, 'The photo didn’t upload', 'receipts-scan-upload-limit');
+  await phone.getButton('Close').click();
+
+  await refuseNextRequest(phone, /\/read$/, 'receipt_read_limit_reached');
+  await scanImage(phone, jpeg);
+  await captureWithText(phone, 'Enter the details', 'receipts-review-read-limit');
 });

@@ -39,7 +39,7 @@ export const receipts = {
     receiptCount_other: '{{count}} receipts',
     currencyButton: 'Chart currency, {{currency}}',
     currencyTitle: 'Show totals in',
-    currencyMessage: 'Each currency is added up separately. Nothing is converted.',
+    currencyMessage: 'Currencies are never converted.',
     chart: 'Monthly totals',
     earlierMonths: 'Earlier months',
     laterMonths: 'Later months',
@@ -113,7 +113,7 @@ export const receipts = {
     edit: 'Edit',
     export: 'Export CSV',
     missingTitle: 'This receipt was deleted',
-    missingMessage: 'It’s no longer on any of your devices.',
+    missingMessage: 'Its photo and details are gone.',
   },
   deletion: {
     action: 'Delete receipt',
@@ -129,5 +129,5 @@ export const receipts = {
 } as const;
 
 export const receiptsErrors = {
-  receipt_read_limit_reached: 'That’s all the receipts we can read for you today.',
+  receipt_read_limit_reached: 'We can’t read any more receipts today.',
 } as const;

@@ -66,7 +66,7 @@ export function CurrencySelector({
 const useStyles = createThemedStyles(colors => ({
   button: {
     minHeight: 30,
-    marginBottom: -spacing.xs,
+    marginTop: -spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

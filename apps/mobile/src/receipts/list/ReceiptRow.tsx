@@ -52,6 +52,7 @@ export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): React
   const routeName = isConfirmed(receipt) ? 'ReceiptDetail' : 'ReviewReceipt';
   return (
     <Card style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {!isFirst && <Divider />}
       <ListRow
         leading={<CategoryTile category={receipt.category} />}
         title={receipt.merchant ?? t('receipts.untitled')}
@@ -59,7 +60,6 @@ export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): React
         trailing={<TotalOrState receipt={receipt} />}
         onPress={() => navigation.navigate(routeName, { receiptId: receipt.id })}
       />
-      {!isLast && <Divider />}
     </Card>
   );
 }
@@ -67,7 +67,12 @@ export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): React
 const styles = StyleSheet.create({
   total: { flexShrink: 1 },
   card: { paddingVertical: 0 },
-  // The padding replaces the border. FlashList leaves a gap between rows that differ by one point.
-  openTop: { paddingTop: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: {
+    // Replaces the border, because FlashList ignores a difference of one point between rows.
+    paddingBottom: 1,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
 });

@@ -66,7 +66,7 @@ export function TotalsCard({ subtotals, currencies, currency }: TotalsCardProps)
             />
           </Row>
           <HeadlineAmount amount={getTotal(selectedMonth)} currency={currency} />
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {formatMonthCaption(summarizeMonth(subtotals, selectedMonth), currency)}
           </Text>
         </Column>

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Icon, ListRow, SearchField, spacing, Text } from '@wardroom/design';
-import Check from 'lucide-react-native/icons/check';
+import { ListRow, SearchField, spacing, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +41,7 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
               leading={<CurrencyTile currency={code} />}
               title={code}
               subtitle={name}
-              trailing={code === selectedCode && <Icon glyph={Check} color="accent" />}
+              hasCheckmark={code === selectedCode}
               onPress={() => onSelect(code)}
             />
           )}
