@@ -31,7 +31,7 @@ export function handleLinkRequests(server) {
 }
 
 /** Makes the next call of a `Files` transfer mock hang until its abort. Resolves when it starts. */
-export function holdNextTransfer(transferMock) {
+export function stallNextTransfer(transferMock) {
   return new Promise(resolveStart => {
     transferMock.mockImplementationOnce((_url, _path, { signal }) => {
       resolveStart();

@@ -1,6 +1,6 @@
 import {
   handleLinkRequests,
-  holdNextTransfer,
+  stallNextTransfer,
   PHOTO_ATTACHMENT,
 } from '../../../../test/app/attachment-fixtures';
 import { createTestServices } from '../../../../test/app/test-services';
@@ -75,7 +75,7 @@ it('keeps no file when the attachment is deleted during its download', async () 
 
 it('aborts a download when the user signs out', async () => {
   const { services, files } = await setUpCache();
-  const downloadStart = holdNextTransfer(files.downloadFile);
+  const downloadStart = stallNextTransfer(files.downloadFile);
   const settledDownload = Promise.allSettled([cacheAttachment(services, attachmentId)]);
   await downloadStart;
 

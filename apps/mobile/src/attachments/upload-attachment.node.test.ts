@@ -2,7 +2,7 @@ import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   createPickedFile,
   handleLinkRequests,
-  holdNextTransfer,
+  stallNextTransfer,
   PHOTO_ATTACHMENT,
 } from '../../../../test/app/attachment-fixtures';
 import { createTestServices } from '../../../../test/app/test-services';
@@ -77,7 +77,7 @@ it('uploads the poster before the video', async () => {
 it('stops the transfer when the signal aborts', async () => {
   const { files, runUpload } = await setUpUpload();
   const controller = new AbortController();
-  const uploadStart = holdNextTransfer(files.uploadFile);
+  const uploadStart = stallNextTransfer(files.uploadFile);
   const upload = runUpload({ signal: controller.signal });
   await uploadStart;
 

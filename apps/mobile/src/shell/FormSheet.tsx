@@ -12,6 +12,8 @@ interface FormSheetProps {
   submitLabel: string;
   /** The mutation that `onSubmit` starts. */
   mutation: SheetMutation;
+  /** A validation error that must stay visible. It replaces the mutation's error. */
+  error?: string;
   onSubmit: () => void;
   /** Called before `onClose` when the user presses Cancel. */
   onCancel?: () => void;
@@ -25,6 +27,7 @@ export function FormSheet({
   label,
   submitLabel,
   mutation,
+  error,
   onSubmit,
   onCancel,
   onClose,
@@ -40,7 +43,7 @@ export function FormSheet({
 
   const footer = (
     <>
-      <FooterNote error={getOptionalErrorMessage(mutation.error)} />
+      <FooterNote error={error ?? getOptionalErrorMessage(mutation.error)} />
       <Row gap="sm" style={styles.buttons}>
         <Button
           label={t('common.cancel')}

@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getAttachmentLabel } from '../../chat/conversation-text';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
 import { formatFileSize, formatRejectedFileSize } from '../format';
@@ -54,7 +55,7 @@ export function PickFailureSheet({
         <Banner
           tone="danger"
           icon={TriangleAlert}
-          title={file.name}
+          title={getAttachmentLabel(file)}
           message={formatRejectedFileSize(file.sizeBytes)}
         />
       )}

@@ -47,7 +47,7 @@ it('compresses a photo to 2,048 px', async () => {
 
   await pickFromSource('library');
 
-  expect(mediaCompressor.compressImage).toHaveBeenCalledWith(expect.anything(), 2048);
+  expect(mediaCompressor.compressImage).toHaveBeenCalledWith(createPickedFile(), 2048);
 });
 
 it('copies the compressed video into app storage', async () => {
@@ -96,6 +96,12 @@ it('keeps the name of a document', async () => {
   const { pickFromSource } = await setUpPicker({ name: 'Shot list.pdf' });
 
   expect((await pickFromSource('files')).attachment.name).toBe('Shot list.pdf');
+});
+
+it('cuts the start of a document name that exceeds 255 characters', async () => {
+  const { pickFromSource } = await setUpPicker({ name: `${'a'.repeat(300)}.pdf` });
+
+  expect((await pickFromSource('files')).attachment.name).toBe(`${'a'.repeat(251)}.pdf`);
 });
 
 it('keeps no partial file when the disk is full', async () => {

@@ -2,7 +2,6 @@ import { ATTACHMENT_MAX_BYTES, type AttachmentKind } from '@wardroom/contracts/a
 import type { MediaPicker, PickedFile, PickResult } from '../../native/media-picker';
 import type { Services } from '../../services/services';
 import { deleteLocalAttachment } from '../attachment-cache';
-import { createMediaFileName } from '../file-name';
 import type { LocalAttachment } from '../local-attachment';
 import { prepareAttachment, type CompressionOptions } from './prepare-attachment';
 
@@ -13,7 +12,7 @@ export interface PickFailure {
   reason: 'cameraDenied' | 'cameraUnavailable' | 'tooLarge' | 'unreadable';
   /** The source to offer next. */
   nextSource: MediaSource;
-  file?: PickedFile;
+  file?: PickedFile & { kind: AttachmentKind };
 }
 
 type PickOutcome =
@@ -60,13 +59,12 @@ async function acceptFile(
 ): Promise<PickOutcome> {
   const { source, signal } = options;
   const kind = getAttachmentKind(pickedFile, options);
-  const name = kind === 'document' ? pickedFile.name : createMediaFileName(kind, pickedFile.name);
-  const file = { ...pickedFile, name };
+  const file = { ...pickedFile, kind };
   if (file.sizeBytes > ATTACHMENT_MAX_BYTES) {
     return { status: 'failed', failure: { reason: 'tooLarge', nextSource: source, file } };
   }
 
-  const attachment = await prepareAttachment(services, file, kind, options).catch(() => null);
+  const attachment = await prepareAttachment(services, pickedFile, kind, options).catch(() => null);
   if (signal.aborted) {
     if (attachment) await deleteLocalAttachment(services, attachment);
     return { status: 'cancelled' };

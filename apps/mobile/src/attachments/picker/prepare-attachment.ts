@@ -1,5 +1,4 @@
 import {
-  ATTACHMENT_NAME_LENGTH,
   IMAGE_MAX_EDGE_PX,
   THUMBNAIL_MAX_EDGE_PX,
   type AttachmentKind,
@@ -10,6 +9,7 @@ import type { PickedFile } from '../../native/media-picker';
 import type { Services } from '../../services/services';
 import { deleteLocalAttachment } from '../attachment-cache';
 import { getAttachmentPath } from '../attachment-paths';
+import { createAttachmentName } from '../file-name';
 import type { LocalAttachment } from '../local-attachment';
 
 export interface CompressionOptions {
@@ -64,8 +64,7 @@ export async function prepareAttachment(
   const attachment: LocalAttachment = {
     localId: generateUuid(),
     kind,
-    // The end of a long name holds its extension.
-    name: Array.from(original.name).slice(-ATTACHMENT_NAME_LENGTH.max).join(''),
+    name: createAttachmentName(kind, original.name),
     mime: original.mime,
     sizeBytes: original.sizeBytes,
     width: roundMeasurement(original.width ?? thumbnail?.width),

@@ -23,7 +23,7 @@ interface ViewerHeaderProps extends ViewerHeading {
   onClose: () => void;
 }
 
-export const VIEWER_HEADER_HEIGHT = 56;
+export const VIEWER_HEADER_HEIGHT = 64;
 
 /** Overlays the image. */
 export function ViewerHeader({

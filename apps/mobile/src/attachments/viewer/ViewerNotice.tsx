@@ -19,7 +19,7 @@ export function ViewerNotice({ reason, onRetry }: ViewerNoticeProps): ReactEleme
   const { t } = useTranslation();
   return (
     <Column gap="lg" align="center" justify="center" isFlexible style={styles.notice}>
-      <View style={styles.disc}>
+      <View style={styles.iconCircle}>
         <Icon glyph={ICONS[reason]} size={32} color="white" />
       </View>
       <Column gap="sm" aria-live="polite">
@@ -37,7 +37,7 @@ export function ViewerNotice({ reason, onRetry }: ViewerNoticeProps): ReactEleme
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.xl },
-  disc: {
+  iconCircle: {
     padding: spacing.xl,
     borderRadius: radius.full,
     backgroundColor: darkColors.surfaceRaised,

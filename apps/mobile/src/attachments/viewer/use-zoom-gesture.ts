@@ -38,7 +38,7 @@ export function useZoomGesture(
 ): { gesture: ComposedGesture; zoom: SharedValue<Zoom> } {
   const zoom = useSharedValue<Zoom>(FITTED_ZOOM);
 
-  const settleZoom = (target: Zoom): void => {
+  const animateZoom = (target: Zoom): void => {
     'worklet';
     zoom.set(withTiming({ ...constrainZoom(target, image, viewport) }, TIMING));
   };
@@ -48,7 +48,7 @@ export function useZoomGesture(
       const scale = zoom.get().scale * scaleChange;
       zoom.set(scaleAroundPoint(zoom.get(), scale, { x: focalX, y: focalY }, viewport));
     },
-    onDeactivate: () => settleZoom(zoom.get()),
+    onDeactivate: () => animateZoom(zoom.get()),
   });
 
   const pan = usePanGesture({
@@ -65,7 +65,7 @@ export function useZoomGesture(
         y: y + velocityY * FLING_DURATION_SEC,
       };
       if (scale === 1 && target.y > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
-      else settleZoom(target);
+      else animateZoom(target);
     },
   });
 
@@ -74,7 +74,7 @@ export function useZoomGesture(
     maxDistance: TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) => {
       const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
-      settleZoom(scaleAroundPoint(zoom.get(), scale, { x, y }, viewport));
+      animateZoom(scaleAroundPoint(zoom.get(), scale, { x, y }, viewport));
     },
   });
 

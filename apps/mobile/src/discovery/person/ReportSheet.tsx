@@ -6,7 +6,6 @@ import {
   REPORT_REASONS,
 } from '@wardroom/contracts/discovery';
 import { Column, Pill, Row, Text } from '@wardroom/design';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,6 +54,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
       label={title}
       submitLabel={t('discovery.report.send')}
       mutation={mutation}
+      error={fieldState.invalid ? t('discovery.report.missingReason') : undefined}
       onSubmit={() => void submitForm()}
       onClose={onClose}
     >
@@ -74,11 +74,6 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
           />
         ))}
       </Row>
-      {fieldState.invalid && (
-        <Text role="alert" variant="caption" color="danger">
-          {t('discovery.report.missingReason')}
-        </Text>
-      )}
       <FormTextField
         control={form.control}
         name="comment"
