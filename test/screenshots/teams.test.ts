@@ -38,7 +38,7 @@ test('captures creating a team and inviting to it', async ({ openPhone }) => {
   await phone.app.getByLabel('Team name').fill('Harbour Lab');
   await captureScreen(phone, 'teams-create');
   await phone.getButton('Create team').click();
-  await phone.getText('Members').waitFor();
+  await phone.getText('Elena Rossi (you)').waitFor();
   await captureScreen(phone, 'teams-detail-new');
   await phone.getButton('Invite by e-mail').click();
   await phone.getText('Harbour Lab created').waitFor({ state: 'hidden' });

@@ -1,5 +1,4 @@
-import { Banner, ConfirmSheet } from '@wardroom/design';
-import Clock from 'lucide-react-native/icons/clock';
+import { ConfirmSheet } from '@wardroom/design';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,20 +19,17 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
       isOpen={isOpen}
       isDestructive={unsentCount > 0}
       icon={LogOut}
-      title={t('auth.signOut.title')}
+      // The warning is in the title, which large text cannot push out of sight.
+      title={
+        unsentCount > 0
+          ? t('auth.signOut.unsentTitle', { count: unsentCount })
+          : t('auth.signOut.title')
+      }
       message={t('auth.signOut.message')}
       confirmLabel={t('auth.signOut.action')}
       cancelLabel={t('common.cancel')}
       onConfirm={() => void session.signOut()}
       onClose={onClose}
-    >
-      {unsentCount > 0 && (
-        <Banner
-          tone="warning"
-          icon={Clock}
-          message={t('auth.signOut.unsent', { count: unsentCount })}
-        />
-      )}
-    </ConfirmSheet>
+    />
   );
 }

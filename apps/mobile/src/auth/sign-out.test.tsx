@@ -76,5 +76,5 @@ it('warns about an unsent message', async () => {
 
   await pressButton('Sign out');
 
-  expect(await screen.findByText(/^1 message hasn’t been sent/)).toBeOnTheScreen();
+  expect(await screen.findByText('Sign out and lose 1 unsent message?')).toBeOnTheScreen();
 });

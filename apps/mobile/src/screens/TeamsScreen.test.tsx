@@ -49,7 +49,7 @@ async function renderTeamDetail(role, teamFields) {
   const app = await renderApp();
   app.server.handleRequest(getTeamEndpoint, { ...buildTeam(role), ...teamFields });
   act(() => app.capabilities.links.emitUrl(`wardroom://teams/${TEAM_ID}`));
-  await screen.findByText('Members');
+  await screen.findByRole('heading', { name: 'Harbour Lab' });
   return app;
 }
 
@@ -261,13 +261,19 @@ describe('Invite by e-mail', () => {
 
   it('sends one invite for a double tap and the return key', async () => {
     const { server, user } = await renderInviteForm();
-    const createInvite = server.handleRequest(createInviteEndpoint, () => new Promise(() => {}));
+    let finishRequest;
+    const createInvite = server.handleRequest(
+      createInviteEndpoint,
+      () => new Promise(resolve => (finishRequest = resolve)),
+    );
     const sendButton = screen.getByRole('button', { name: 'Send invite' });
 
     await user.press(sendButton);
     await user.press(sendButton);
     await fireEventAsync(screen.getByLabelText('E-mail'), 'submitEditing');
+    finishRequest(SENT_INVITE);
 
+    await screen.findByText('Pending invites');
     expect(createInvite).toHaveBeenCalledTimes(1);
   });
 

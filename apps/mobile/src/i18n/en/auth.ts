@@ -33,8 +33,8 @@ export const auth = {
     title: 'Sign out of Wardroom?',
     message:
       'Your chats, files and receipts are removed from this phone. They’ll be back when you sign in again.',
-    unsent_one: '{{count}} message hasn’t been sent. It will be lost if you sign out now.',
-    unsent_other: '{{count}} messages haven’t been sent. They will be lost if you sign out now.',
+    unsentTitle_one: 'Sign out and lose {{count}} unsent message?',
+    unsentTitle_other: 'Sign out and lose {{count}} unsent messages?',
   },
   storage: {
     title: 'Can’t open your data',

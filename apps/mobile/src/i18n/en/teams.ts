@@ -67,7 +67,7 @@ export const teams = {
     delete: {
       title: 'Delete {{name}}?',
       message:
-        'Everyone loses access and the provider account is unlinked. The computers themselves aren’t touched. This can’t be undone.',
+        'This can’t be undone. Everyone loses access and the provider account is unlinked. The computers themselves aren’t touched.',
       action: 'Delete team',
       done: '{{name}} deleted',
     },
