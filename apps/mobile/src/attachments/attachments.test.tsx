@@ -8,6 +8,7 @@ import {
 import { createFakeChatServer, TOMAS } from '../../../../test/app/fake-chat-server';
 import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { deleteCachedAttachment } from './attachment-cache';
 
 const VIDEO_ATTACHMENT = {
   ...PHOTO_ATTACHMENT,
@@ -28,9 +29,9 @@ async function renderConversation(attachment = null) {
   conversation.addMessage(TOMAS, 'Have a look', { attachment });
   const server = chatServer.createDeviceServer();
   handleLinkRequests(server);
-  const { capabilities } = await renderApp({ server });
+  const { capabilities, services } = await renderApp({ server });
   await pressButton(/Tomás Ortega/);
-  return { server, capabilities };
+  return { server, capabilities, services };
 }
 
 describe('the picker', () => {
@@ -179,6 +180,16 @@ describe('the viewer', () => {
     act(() => capabilities.network.isOnline.setValue(true));
 
     await waitFor(() => expect(getViewerUri()).toBe(`file:///${CACHE_DIRECTORY}/original.jpg`));
+  });
+
+  it('hides a photo that is deleted while it is open', async () => {
+    const { services } = await renderConversation(PHOTO_ATTACHMENT);
+    await pressButton('Open photo');
+    await screen.findByLabelText(/^Photo\. Pinch/);
+
+    await act(() => deleteCachedAttachment(services, PHOTO_ATTACHMENT.id));
+
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
   });
 
   it('says that a deleted photo is no longer available', async () => {

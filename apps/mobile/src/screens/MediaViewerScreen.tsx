@@ -4,15 +4,18 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import type { AttachmentReference } from '../attachments/attachment-paths';
 import { useAttachmentUri } from '../attachments/use-attachment-uri';
 import { useShareAttachment } from '../attachments/use-share-attachment';
+import { useIsAttachmentDeleted } from '../attachments/viewer/use-is-attachment-deleted';
 import { ViewerContent } from '../attachments/viewer/ViewerContent';
 import { ViewerHeader } from '../attachments/viewer/ViewerHeader';
+import { ViewerNotice } from '../attachments/viewer/ViewerNotice';
 import type { ScreenProps } from '../navigation/routes';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
   const { attachmentId, name, mime, heading = { title: name } } = route.params;
   const kind = mime.startsWith('video/') ? 'video' : 'image';
   const attachment: AttachmentReference = { id: attachmentId, kind };
-  const { status } = useAttachmentUri(attachment);
+  const isDeleted = useIsAttachmentDeleted(attachmentId);
+  const { status } = useAttachmentUri(isDeleted ? null : attachment);
   const { shareAttachment } = useShareAttachment();
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
   const toggleHeader = (): void => setIsHeaderVisible(isVisible => !isVisible);
@@ -29,7 +32,11 @@ export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewe
           onClose={closeViewer}
         />
       )}
-      <ViewerContent attachment={attachment} onSingleTap={toggleHeader} onDismiss={closeViewer} />
+      {isDeleted ? (
+        <ViewerNotice reason="missing" />
+      ) : (
+        <ViewerContent attachment={attachment} onSingleTap={toggleHeader} onDismiss={closeViewer} />
+      )}
     </View>
   );
 }
