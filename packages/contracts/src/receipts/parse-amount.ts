@@ -1,9 +1,14 @@
 import Big from 'big.js';
 import { normalizeDigits } from '../common';
 
-const CURRENCY_MARK = '(?:[A-Z]{0,2}[$£¥฿\\u20A0-\\u20C0]|[A-Z]{3})';
+const CURRENCY_SYMBOL = '[A-Z]{0,2}[$£¥฿円元원\\u20A0-\\u20C0]';
+const CURRENCY_ABBREVIATION = '(?:[Kk]r|zł|Kč|Ft|lei|Fr|R[Mps]?)\\.?';
+const CURRENCY_MARK = `(?:${CURRENCY_SYMBOL}|[A-Z]{3}|${CURRENCY_ABBREVIATION})`;
 const LEADING_CURRENCY_MARK = new RegExp(`^(-?) ?${CURRENCY_MARK} ?`);
 const TRAILING_CURRENCY_MARK = new RegExp(` ?${CURRENCY_MARK}$`);
+
+/** As in `12,-` and `12.–`. */
+const DASH_FRACTION = /([.,])[-–—]{1,2}$/;
 
 /** `1,200` has thousands in English and decimals in German. With `1.200` it is the reverse. */
 const AMBIGUOUS_COMMA = /^-?[1-9]\d{0,2},\d{3}$/;
@@ -25,7 +30,8 @@ function normalizeAmountText(text: string): string {
     .replace('\u066B', '.')
     .replace('−', '-')
     .replace(LEADING_CURRENCY_MARK, '$1')
-    .replace(TRAILING_CURRENCY_MARK, '');
+    .replace(TRAILING_CURRENCY_MARK, '')
+    .replace(DASH_FRACTION, (_match, separator: string) => `${separator}00`);
 }
 
 /**
