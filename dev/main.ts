@@ -9,6 +9,8 @@ import { Mailbox } from './stand-ins/mailbox';
 import { TEST_LOGINS } from './test-logins';
 
 await runProcess(async () => {
+  // Registered first, so that Ctrl-C cannot leave a partial seed.
+  const shutdownSignal = waitForShutdownSignal();
   const port = Number(process.env.PORT || 3000);
   const previewPort = Number(process.env.PREVIEW_PORT || 5173);
   const databaseName = getDatabaseName(getDatabaseUrl());
@@ -33,7 +35,7 @@ Wardroom is running. Ctrl-C stops it.
   Test logins    ${logins.join('\n                 ')}
 `);
 
-  await waitForShutdownSignal();
+  await shutdownSignal;
   await preview.close();
   await backend.stop();
 });
