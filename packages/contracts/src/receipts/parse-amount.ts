@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { normalizeDigits } from '../common';
 
 const CURRENCY_SYMBOL = '[A-Z]{0,2}[$£¥฿円元원\\u20A0-\\u20C0]';
-const CURRENCY_ABBREVIATION = '(?:[Kk]r|zł|Kč|Ft|lei|Fr|R[Mps]?)\\.?';
+const CURRENCY_ABBREVIATION = '(?:[Kk]r|Fr|Rp|Rs)\\.?|zł|Kč|Ft|lei|RM|R';
 const CURRENCY_MARK = `(?:${CURRENCY_SYMBOL}|[A-Z]{3}|${CURRENCY_ABBREVIATION})`;
 const LEADING_CURRENCY_MARK = new RegExp(`^(-?) ?${CURRENCY_MARK} ?`);
 const TRAILING_CURRENCY_MARK = new RegExp(` ?${CURRENCY_MARK}$`);
