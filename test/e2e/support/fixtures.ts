@@ -3,6 +3,10 @@ import { getStackUrls } from './stack';
 
 export { expect };
 
+/** Playwright scrolls the page when it retries a click, which would fail `toBeInViewport`. */
+const RESTORE_PAGE_SCROLL_SCRIPT =
+  "addEventListener('click', ({ target }) => target.closest('main') && scrollTo(0, 0), true)";
+
 function describePhone(page) {
   const app = page.getByRole('main');
   const panel = page.getByRole('complementary');
@@ -42,6 +46,7 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack));
+      await page.addInitScript(RESTORE_PAGE_SCROLL_SCRIPT);
       const query = new URLSearchParams({
         ...(user && { login: user.email }),
         ...(link && { link }),
