@@ -12,7 +12,6 @@ import { createPickedFile } from '../../../../test/app/attachment-fixtures';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { renderApp } from '../../../../test/app/render-app';
 import * as linkSegments from '../chat/messages/link-segments';
-import { NEWER_PAGE_SIZE } from '../chat/messages/message-history';
 
 const GROUP = { kind: 'group', name: 'Launch crew', members: [MAYA, TOMAS, PRIYA] };
 const REQUEST = {
@@ -200,7 +199,7 @@ describe('messages', () => {
   });
 
   it('opens at the divider of more unread messages than one page holds', async () => {
-    const unreadCount = 2 * NEWER_PAGE_SIZE;
+    const unreadCount = 6 * HISTORY_PAGE_SIZE;
     const messages = Array(unreadCount).fill([TOMAS, 'hello']);
 
     await openConversation({ messages, rowName: new RegExp(`${unreadCount} unread`) });

@@ -1,9 +1,10 @@
 import { createThemedStyles, Divider, Row, spacing, Text } from '@wardroom/design';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { getTextAlignment } from '../../chat/messages/text-alignment';
 import { MarkdownTable } from './MarkdownTable';
 import { CodeBlock, MarkdownSpan } from './MarkdownText';
-import { parseMarkdown, type Block } from './parse-markdown';
+import { joinSpans, parseMarkdown, type Block } from './parse-markdown';
 
 interface MarkdownProps {
   text: string;
@@ -55,7 +56,11 @@ function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }
   if (block.kind === 'table') return <MarkdownTable rows={block.rows} />;
   const isHeading = block.kind === 'heading';
   return (
-    <Text role={isHeading ? 'heading' : undefined} variant={isHeading ? 'heading' : 'message'}>
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      variant={isHeading ? 'heading' : 'message'}
+      align={getTextAlignment(joinSpans(block.spans))}
+    >
       {block.spans.map((span, index) => (
         <MarkdownSpan key={index} {...span} />
       ))}

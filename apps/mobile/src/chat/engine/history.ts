@@ -2,6 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 import { HISTORY_PAGE_SIZE, listMessagesEndpoint } from '@wardroom/contracts/chat';
 import {
   findConversation,
+  findMessage,
   getConversationCollection,
   queryVisibleMessages,
 } from '../../database/chat/queries';
@@ -15,6 +16,8 @@ import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
 const PREFETCHED_CONVERSATION_COUNT = 20;
+/** A badge shows no larger count, and an exact one would read every later row. */
+const MAX_REMAINING_COUNT = 100;
 
 interface StoredPage {
   /** The time of the page's oldest message, or 0 when no message precedes the page. */
@@ -26,23 +29,22 @@ interface StoredPage {
 export interface PageEnd {
   /** That of the first message after the page. */
   sortKey: number;
-  /** How many messages follow the page. */
+  /** How many messages follow the page, up to `MAX_REMAINING_COUNT`. */
   remainingCount: number;
 }
 
-/** Locates the `pageSize` stored messages that precede `beforeMs`, by reading one row. */
+/** Locates the page of stored messages that precedes `beforeMs`, by reading one row. */
 export async function findStoredPage(
   { services: { database } }: ChatContext,
   conversationId: string,
   beforeMs: number,
-  pageSize: number,
 ): Promise<StoredPage> {
   const historyStartMs = (await findConversation(database, conversationId))?.historyStartMs ?? 0;
   const [oldestRecord] = await queryVisibleMessages(database, conversationId, historyStartMs)
     .extend(
       Q.where('sort_key', Q.lt(beforeMs)),
       Q.sortBy('sort_key', Q.desc),
-      Q.skip(pageSize - 1),
+      Q.skip(HISTORY_PAGE_SIZE - 1),
       Q.take(1),
     )
     .fetch();
@@ -50,20 +52,18 @@ export async function findStoredPage(
   return { startMs: historyStartMs, isComplete: historyStartMs === 0 };
 }
 
-/** Locates the end of `pageSize` messages from `fromSortKey` on. Undefined when none follows them. */
+/** Locates the end of the page that starts at `fromSortKey`. Undefined for the last page. */
 export async function findNewerPage(
   { services: { database } }: ChatContext,
   conversationId: string,
   fromSortKey: number,
-  pageSize: number,
 ): Promise<PageEnd | undefined> {
-  const query = queryVisibleMessages(database, conversationId, fromSortKey);
-  const [nextRecord] = await query
-    .extend(Q.sortBy('sort_key'), Q.skip(pageSize), Q.take(1))
-    .fetch();
-  if (!nextRecord) return undefined;
-  const remainingCount = (await query.fetchCount()) - pageSize;
-  return { sortKey: getSortKey(nextRecord.value), remainingCount };
+  const remainingIds = await queryVisibleMessages(database, conversationId, fromSortKey)
+    .extend(Q.sortBy('sort_key'), Q.skip(HISTORY_PAGE_SIZE), Q.take(MAX_REMAINING_COUNT))
+    .fetchIds();
+  const nextMessage = remainingIds[0] && (await findMessage(database, remainingIds[0]));
+  if (!nextMessage) return undefined;
+  return { sortKey: getSortKey(nextMessage), remainingCount: remainingIds.length };
 }
 
 /** Extends the stored history by one page from the server. */
@@ -103,7 +103,7 @@ export async function prefetchRecentHistory(context: ChatContext): Promise<void>
   const records = await getConversationCollection(context.services.database).query().fetch();
   const conversations = sortConversations(records.map(record => record.value));
   for (const { id } of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
-    const page = await findStoredPage(context, id, PENDING_SORT_OFFSET, HISTORY_PAGE_SIZE);
+    const page = await findStoredPage(context, id, PENDING_SORT_OFFSET);
     if (context.isStopped) return;
     if (!page.isComplete) await fetchOlderMessages(context, id);
   }

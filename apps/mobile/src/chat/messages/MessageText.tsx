@@ -7,14 +7,13 @@ import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
 import { splitLinkSegments } from './link-segments';
 import { MessageStatus, StatusSpacer, type MessageStatusProps } from './MessageStatus';
+import { getTextAlignment } from './text-alignment';
 
 interface MessageTextProps extends MessageStatusProps {
   message: MessageStatusProps['message'] & { body: string };
   /** A link takes the touch from the bubble, so it needs the bubble's handler. */
   onLongPress?: () => void;
 }
-
-const FIRST_LETTER = /\p{L}/u;
 
 /** A message's text with tappable links. Its status shares the last line when there is room. */
 export function MessageText({ message, isOutgoing, onLongPress }: MessageTextProps): ReactElement {
@@ -38,7 +37,6 @@ export function MessageText({ message, isOutgoing, onLongPress }: MessageTextPro
       text
     ),
   );
-  const isRightToLeft = RIGHT_TO_LEFT_CHARACTER.test(FIRST_LETTER.exec(message.body)?.[0] ?? '');
   // A right-to-left line ends on the left, so an inline status would cover its first words.
   const isStatusInline = !RIGHT_TO_LEFT_CHARACTER.test(message.body);
   return (
@@ -46,7 +44,7 @@ export function MessageText({ message, isOutgoing, onLongPress }: MessageTextPro
       <Text
         variant="message"
         color={isOutgoing ? 'white' : 'text'}
-        align={isRightToLeft ? 'right' : 'left'}
+        align={getTextAlignment(message.body)}
         accessibilityActions={
           onLongPress && [{ name: 'showActions', label: t('chat.actions.open') }]
         }

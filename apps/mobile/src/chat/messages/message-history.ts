@@ -1,14 +1,10 @@
 import { Q } from '@nozbe/watermelondb';
-import { HISTORY_PAGE_SIZE } from '@wardroom/contracts/chat';
 import { queryVisibleMessages } from '../../database/chat/queries';
 import { subscribeToValues } from '../../database/json-column';
 import { createStore, type Unsubscribe } from '../../state/store';
 import { reportUnexpectedError, runInBackground, type ChatContext } from '../engine/context';
 import { fetchOlderMessages, findNewerPage, findStoredPage, type PageEnd } from '../engine/history';
 import { PENDING_SORT_OFFSET, sortMessages, type LocalMessage } from '../local-message';
-
-/** Most conversations have fewer unread messages, and so are loaded to their end at once. */
-export const NEWER_PAGE_SIZE = 200;
 
 interface MessageRange {
   /** 0 when no message precedes the range. */
@@ -68,7 +64,7 @@ export class MessageHistory {
     if (!range || range.isLoading || range.startMs === 0) return;
     const { conversationId, startMs: beforeMs } = range;
     const showStoredPage = async (): Promise<{ isComplete: boolean }> => {
-      const page = await findStoredPage(context, conversationId, beforeMs, HISTORY_PAGE_SIZE);
+      const page = await findStoredPage(context, conversationId, beforeMs);
       range.startMs = page.startMs;
       if (range === this.range) this.observeRange();
       return page;
@@ -91,7 +87,7 @@ export class MessageHistory {
   private async extendEnd(fromSortKey: number): Promise<void> {
     const { context, range } = this;
     if (!range) return;
-    range.end = await findNewerPage(context, range.conversationId, fromSortKey, NEWER_PAGE_SIZE);
+    range.end = await findNewerPage(context, range.conversationId, fromSortKey);
   }
 
   private observeRange(): void {

@@ -10,7 +10,7 @@ export const assistant = {
   offline: 'Offline. The assistant needs a connection.',
   placeholders: {
     available: 'Ask anything',
-    offline: 'No connection',
+    offline: 'You’re offline',
     limitReached: 'Limit reached',
     unavailable: 'Not available',
   },
