@@ -194,6 +194,7 @@ test('captures the notices that replace the composer', async ({ openPhone }) => 
   await user.request(blockUserEndpoint, { params: { userId: peer.id } });
   await captureWithText(phone, 'Unblock', 'chat-conversation-blocked');
   await peer.request(deleteAccountEndpoint);
+  await expect(phone.getText(/^That’s my last day/)).toBeHidden();
   await captureWithText(phone, 'Deleted account', 'chat-conversation-deleted-account');
 });
 

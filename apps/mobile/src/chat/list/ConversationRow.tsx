@@ -31,7 +31,7 @@ interface ConversationRowProps {
 
 export const ROW_AVATAR_SIZE = 52;
 /** At the default text size. The time moves below a title that would be narrower. */
-const MIN_TITLE_WIDTH = 85;
+const MIN_TITLE_WIDTH = 90;
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,

@@ -60,13 +60,14 @@ export class ScrollController {
 
   readonly handleResize = (): void => {
     const list = this.listRef.current;
-    if (this.isPinned) {
-      // Restarting an unfinished animation would fall behind a burst or a streamed reply.
-      list?.scrollToEnd({ animated: this.endOffset - this.offset <= END_TOLERANCE });
-    } else if (list && this.unseenCount.getValue() !== null) {
+    if (!list) return;
+    if (this.unseenCount.getValue() !== null) {
       const fitsScreen = measureEndOffset(list) <= END_TOLERANCE;
       this.setPinned(fitsScreen);
     }
+    // Restarting an unfinished animation would fall behind a burst or a streamed reply.
+    const animated = this.endOffset - this.offset <= END_TOLERANCE;
+    if (this.isPinned) list.scrollToEnd({ animated });
   };
 
   readonly showLatestMessage = (): void => {
