@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { fetchBodies } from '../factories/chat';
 import {
   attachFile,
+  disablePageZoom,
   getSentStatuses,
   getViewerPhoto,
   performPinch,
@@ -101,17 +102,18 @@ test('delivers a document unchanged after a failed upload and Retry', async ({ o
 test('zooms into a photo on a pinch', async ({ openPhone }) => {
   const { user, link } = await createDirectChat();
   const phone = await openPhone(user, { link, hasTouch: true });
+  await disablePageZoom(phone);
   await sendFile(phone, 'Photo library', await createPhoto({ width: 800, height: 600 }));
   await getSentStatuses(phone).waitFor();
   await phone.getButton('Open photo').click();
-  // Until the viewer has been painted, Chromium takes the pinch and zooms the whole page.
-  await getViewerPhoto(phone).screenshot();
   const getImageWidth = async () => (await getViewerPhoto(phone).boundingBox()).width;
   const fittedWidth = await getImageWidth();
 
-  await performPinch(phone);
-
-  await expect.poll(getImageWidth).toBeGreaterThan(1.5 * fittedWidth);
+  // Raw touch events do not wait until their target is ready, so the pinch is retried.
+  await expect(async () => {
+    await performPinch(phone);
+    expect(await getImageWidth()).toBeGreaterThan(1.5 * fittedWidth);
+  }).toPass();
 });
 
 test('shows a saved avatar in a teammate’s chat list', async ({ openPhone }) => {

@@ -41,8 +41,15 @@ export function getViewerPhoto(phone) {
   return phone.app.getByLabel(/^Photo\. Pinch/);
 }
 
+/** Otherwise Chromium handles a pinch itself until it has painted the viewer's `touch-action`. */
+export function disablePageZoom({ page }) {
+  return page.addStyleTag({ content: '* { touch-action: none }' });
+}
+
 /** Moves two fingers from 80 to 320 points apart, around the centre of the screen. */
 export async function performPinch({ page }) {
+  // Playwright's clicks can scroll the page down to the preview's panel.
+  await page.evaluate('scrollTo(0, 0)');
   const session = await page.context().newCDPSession(page);
   const { width, height } = page.viewportSize();
   const dispatchTouches = (type, offsets) =>
