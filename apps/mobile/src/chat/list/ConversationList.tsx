@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText } from '@wardroom/contracts/common';
 import { EmptyState, SkeletonRows } from '@wardroom/design';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -8,6 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { QueryFallback } from '../../shell/QueryFallback';
+import { VirtualList } from '../../shell/VirtualList';
 import { useStore } from '../../state/store';
 import { getConversationTitle } from '../conversation-text';
 import { isListedConversation, type LocalConversation } from '../local-conversation';
@@ -70,15 +70,13 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={matches}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
       ListHeaderComponent={normalizedText === '' ? ChatsShortcuts : null}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Column } from '@wardroom/design';
 import {
   useCallback,
@@ -11,6 +10,7 @@ import {
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { VirtualList } from '../../shell/VirtualList';
 import { useStore } from '../../state/store';
 import { useStoreSelector } from '../../state/use-store-selector';
 import type { LocalMessage } from '../local-message';
@@ -94,7 +94,7 @@ function LoadedMessageList({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={controller.listRef}
         data={items}
         keyExtractor={({ message }) => message.localId}
@@ -119,7 +119,6 @@ function LoadedMessageList({
         onLayout={controller.handleResize}
         onContentSizeChange={controller.handleResize}
         keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
       />
       <JumpToLatestButton controller={controller} />
     </>

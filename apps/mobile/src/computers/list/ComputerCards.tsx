@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
+import { VirtualList } from '../../shell/VirtualList';
 import type { ActionTarget } from '../actions/use-action-restriction';
 import { ComputerCard } from './ComputerCard';
 import { ComputerMenu } from './ComputerMenu';
@@ -44,7 +45,7 @@ export function ComputerCards({
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={ref}
         data={computerIds}
         keyExtractor={computerId => computerId}
@@ -61,8 +62,6 @@ export function ComputerCards({
         // Otherwise a cleared filter keeps the previous first row at the top and hides those above it.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {menu && (

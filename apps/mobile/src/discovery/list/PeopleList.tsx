@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { SkeletonRows, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
+import { VirtualList } from '../../shell/VirtualList';
 
 interface PeopleListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -23,11 +24,9 @@ export function PeopleList<Item extends { id: string }>({
 }: PeopleListProps<Item>): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       keyExtractor={item => item.id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       // Anchoring would leave a new first row above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

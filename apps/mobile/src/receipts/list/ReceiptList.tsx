@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { Column, spacing } from '@wardroom/design';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
+import { VirtualList } from '../../shell/VirtualList';
 import { useReceiptFilter } from '../receipt-filter';
 import { rankCurrencies, type Subtotal } from '../subtotals';
 import type { ReceiptSync } from '../sync/use-receipt-sync';
@@ -35,7 +35,7 @@ export function ReceiptList({ subtotals, sync }: ReceiptListProps): ReactElement
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={item => (item.type === 'header' ? item.month : item.receipt.id)}
       getItemType={item => item.type}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { Column, SectionHeader, spacing } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { VirtualList } from '../../shell/VirtualList';
 import { MemberRow, type Member } from './MemberRow';
 
 interface MemberListProps extends Pick<ScrollViewProps, 'refreshControl'> {
@@ -25,7 +25,7 @@ export function MemberList({
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
 
   return (
-    <FlashList
+    <VirtualList
       data={members}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { normalizeSearchText, type PublicProfile } from '@wardroom/contracts/common';
 import { Column, SearchField, SectionHeader, spacing } from '@wardroom/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContacts } from '../../../discovery/use-contacts';
 import { StaleDataBanner } from '../../../shell/StaleDataBanner';
+import { VirtualList } from '../../../shell/VirtualList';
 import { ContactListFallback } from './ContactListFallback';
 import { ContactsEmptyState } from './ContactsEmptyState';
 
@@ -50,7 +50,7 @@ export function ContactList({
     return <ContactsEmptyState hasContacts={query.data.length > 0} />;
   return (
     <>
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.row}>{renderContact(item)}</View>}
@@ -74,8 +74,6 @@ export function ContactList({
         renderScrollComponent={ContactScrollView}
         contentContainerStyle={{ paddingBottom }}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
       />
       {footer}
     </>

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { ListRow, SearchField, spacing, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { VirtualList } from '../../../shell/VirtualList';
 import { CurrencyTile } from '../../CurrencyTile';
 import { rankCurrencies } from '../../subtotals';
 import { useSubtotals } from '../../use-receipts';
@@ -31,7 +31,7 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
         clearLabel={t('common.clearSearch')}
       />
       <View style={{ height }}>
-        <FlashList
+        <VirtualList
           data={searchCurrencies(searchText, usedCodes)}
           keyExtractor={currency => currency.code}
           renderItem={({ item: { code, name } }) => (
@@ -51,7 +51,6 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
             </Text>
           }
           maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           nestedScrollEnabled
         />
       </View>
