@@ -17,8 +17,6 @@ const VARIANTS = [
 export async function captureScreen({ page }, name, { scrollTarget } = {}) {
   for (const { directory, colorScheme, viewport } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
-    // Chromium reports a new colour scheme on the next frame, unless a resize reads it first.
-    await page.evaluate('new Promise(requestAnimationFrame)');
     await page.setViewportSize(viewport);
     await page.evaluate('scrollTo(0, 0)');
     await page.waitForTimeout(ANIMATION_DURATION_MS);

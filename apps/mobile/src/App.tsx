@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createThemedStyles, useIsDarkTheme } from '@wardroom/design';
+import { createThemedStyles, ThemeProvider, useIsDarkTheme } from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
@@ -16,6 +16,14 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps): ReactElement {
+  return (
+    <ThemeProvider>
+      <ThemedApp services={services} />
+    </ThemeProvider>
+  );
+}
+
+function ThemedApp({ services }: AppProps): ReactElement {
   const styles = useStyles();
   const isDarkTheme = useIsDarkTheme();
   useEffect(() => void services.session.restoreSession(), [services]);

@@ -1,8 +1,17 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
+const IsDarkThemeContext = createContext(false);
+
+/** Holds the app's one subscription to the system theme, so that every component changes together. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const isDarkTheme = useColorScheme() === 'dark';
+  return <IsDarkThemeContext value={isDarkTheme}>{children}</IsDarkThemeContext>;
+}
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkThemeContext);
 }
 
 export function useColors(): Colors {
