@@ -3,6 +3,7 @@ export * from './content/Chip';
 export * from './content/CountBadge';
 export * from './content/Icon';
 export * from './content/IconTile';
+export * from './content/IntroIcon';
 export * from './content/Logo';
 export * from './content/Meter';
 export * from './content/Text';

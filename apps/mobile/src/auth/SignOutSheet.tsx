@@ -25,7 +25,7 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
           ? t('auth.signOut.unsentTitle', { count: unsentCount })
           : t('auth.signOut.title')
       }
-      message={t('auth.signOut.message')}
+      message={t(unsentCount > 0 ? 'auth.signOut.unsentMessage' : 'auth.signOut.message')}
       confirmLabel={t('auth.signOut.action')}
       cancelLabel={t('common.cancel')}
       onConfirm={() => void session.signOut()}

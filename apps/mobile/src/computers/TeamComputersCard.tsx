@@ -9,6 +9,7 @@ import {
   Skeleton,
   spacing,
   useColors,
+  useIsLargeText,
   type Tone,
 } from '@wardroom/design';
 import Monitor from 'lucide-react-native/icons/monitor';
@@ -45,6 +46,7 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { data: list, isLoading } = useComputerList(teamId);
   const computers = list?.computers ?? [];
   const stateTones = useLatestComputers(computers, latestComputers =>
@@ -63,7 +65,7 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
       }
     >
       <ListRow
-        leading={<IconTile icon={Monitor} />}
+        leading={!isLargeText && <IconTile icon={Monitor} />}
         title={
           computers.length > 0
             ? t('computers.teamCard.count', { count: computers.length })

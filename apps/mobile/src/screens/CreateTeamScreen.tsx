@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newTeamSchema, TEAM_NAME_LENGTH } from '@wardroom/contracts/teams';
-import { Button, IconTile, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import { Button, IntroIcon, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -33,7 +33,7 @@ export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'
     <Screen>
       <ScreenHeader title={t('teams.newTeam')} />
       <ScreenBody>
-        <IconTile icon={Users} size={52} />
+        <IntroIcon icon={Users} />
         <Text color="muted">{t('teams.create.message')}</Text>
         <FormTextField
           control={form.control}

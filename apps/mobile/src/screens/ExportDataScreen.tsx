@@ -2,7 +2,7 @@ import {
   Banner,
   Button,
   FooterNote,
-  IconTile,
+  IntroIcon,
   ListGroup,
   Screen,
   ScreenBody,
@@ -39,7 +39,7 @@ export function ExportDataScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('account.export.title')} />
       <ScreenBody>
-        <IconTile icon={Download} tone="accentSecondary" size={52} />
+        <IntroIcon icon={Download} tone="accentSecondary" />
         <Text color="muted">{t('account.export.message')}</Text>
         <ListGroup>
           {CONTENTS.map(({ name, ...tile }) => (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { INVITE_LIFETIME_DAYS, newInviteSchema } from '@wardroom/contracts/teams';
-import { Button, IconTile, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import { Button, IntroIcon, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -35,7 +35,7 @@ export function InviteMemberScreen({
     <Screen>
       <ScreenHeader title={t('teams.invite.title')} subtitle={teamName} />
       <ScreenBody>
-        <IconTile icon={UserPlus} size={52} />
+        <IntroIcon icon={UserPlus} />
         <Text color="muted">{t('teams.invite.message')}</Text>
         <FormTextField
           control={form.control}

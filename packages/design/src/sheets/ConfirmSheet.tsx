@@ -3,12 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconGlyph } from '../content/Icon';
-import { IconTile } from '../content/IconTile';
+import { IntroIcon } from '../content/IntroIcon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
-import { useIsLargeText } from '../theme/use-is-large-text';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {
@@ -47,7 +46,6 @@ export function ConfirmSheet({
   error,
   children,
 }: ConfirmSheetProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const footer = (
     <>
       {Boolean(error) && <Banner tone="danger" icon={TriangleAlert} message={error} isPinned />}
@@ -73,9 +71,7 @@ export function ConfirmSheet({
   );
   return (
     <Sheet isOpen={isOpen} onClose={onClose} label={title} footer={footer}>
-      {!isLargeText && (
-        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={52} />
-      )}
+      <IntroIcon icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
       <Text role="heading" variant="title">
         {title}
       </Text>

@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../attachments/UserAvatar';
-import { formatEmail } from '../format-email';
 import { useAccount } from '../use-account';
 
 export function ProfileCard(): ReactElement {
@@ -19,9 +18,11 @@ export function ProfileCard(): ReactElement {
       <Row gap="md">
         <Column isFlexible>
           <MediaObject gap="md" leading={<UserAvatar profile={account} size={56} />}>
-            <Text variant="heading">{account.displayName}</Text>
-            <Text variant="caption" color="muted">
-              {formatEmail(account.email)}
+            <Text variant="heading" numberOfLines={2}>
+              {account.displayName}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+              {account.email}
             </Text>
           </MediaObject>
         </Column>

@@ -1,14 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ProviderLink } from '@wardroom/contracts/computers';
-import {
-  Banner,
-  Button,
-  IconTile,
-  ScreenBody,
-  ScreenFooter,
-  Text,
-  useIsLargeText,
-} from '@wardroom/design';
+import { Banner, Button, IntroIcon, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
 import Plug from 'lucide-react-native/icons/plug';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -30,7 +22,6 @@ interface LinkFormProps {
 export function LinkForm({ teamId, teamName, currentLink }: LinkFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const linkForm = useLinkForm(teamId, currentLink?.endpoint ?? '');
   const removal = useRemoveProviderLink(teamId);
   const { form, serverErrors, isSubmitting, submitForm } = linkForm;
@@ -43,7 +34,7 @@ export function LinkForm({ teamId, teamName, currentLink }: LinkFormProps): Reac
   return (
     <>
       <ScreenBody>
-        {!isLargeText && <IconTile icon={Plug} size={52} />}
+        <IntroIcon icon={Plug} />
         <Text color="muted">
           {t(currentLink ? 'computers.link.replaceIntroduction' : 'computers.link.introduction')}
         </Text>

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { UserAvatar } from '../../attachments/UserAvatar';
 import { formatAge, formatExpiry } from '../../i18n/format-time';
+import { i18n } from '../../i18n/i18n';
 
 export interface RequestHeadingProps {
   request: ChatRequest;
@@ -15,7 +16,7 @@ export interface RequestHeadingProps {
 function formatRequestTime({ createdAt, expiresAt }: ChatRequest, nowMs: number): string {
   const ageMs = nowMs - Date.parse(createdAt);
   return ageMs < REQUEST_LIFETIME_MS / 2
-    ? formatAge(ageMs)
+    ? i18n.t('discovery.requests.sent', { age: formatAge(ageMs) })
     : formatExpiry(Date.parse(expiresAt) - nowMs);
 }
 

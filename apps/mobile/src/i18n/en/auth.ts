@@ -35,6 +35,7 @@ export const auth = {
       'Your chats, files and receipts are removed from this phone. They’ll be back when you sign in again.',
     unsentTitle_one: 'Sign out and lose {{count}} unsent message?',
     unsentTitle_other: 'Sign out and lose {{count}} unsent messages?',
+    unsentMessage: 'Your other messages, files and receipts will be back when you sign in again.',
   },
   storage: {
     title: 'Can’t open your data',

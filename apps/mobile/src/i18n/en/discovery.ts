@@ -34,6 +34,7 @@ export const discovery = {
     accept: 'Accept',
     decline: 'Decline',
     tabWithCount: '{{title}} {{requestCount}}',
+    sent: 'Sent {{age}}',
     optionsLabel: 'More options for {{name}}',
     incoming: {
       tab: 'Incoming',

@@ -1,4 +1,4 @@
-import { Button, Column, IconTile, spacing, Text } from '@wardroom/design';
+import { Button, Column, IntroIcon, spacing, Text } from '@wardroom/design';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ export function NoMatches(): ReactElement {
   const [, updateFilter] = useReceiptFilter();
   return (
     <Column gap="md" align="center" style={styles.container}>
-      <IconTile icon={SearchX} tone="muted" size={52} />
+      <IntroIcon icon={SearchX} tone="muted" />
       <Column gap="xs">
         <Text variant="heading" align="center">
           {t('receipts.list.noMatches')}

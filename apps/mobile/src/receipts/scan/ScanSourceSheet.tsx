@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, IconTile, Sheet, Text } from '@wardroom/design';
+import { Button, IntroIcon, Sheet, Text } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function ScanSourceSheet({ isOpen, onClose }: ScanSourceSheetProps): Reac
         label={t('common.offline')}
         footer={<Button label={t('common.close')} variant="secondary" onPress={onClose} />}
       >
-        <IconTile icon={WifiOff} tone="warning" size={52} />
+        <IntroIcon icon={WifiOff} tone="warning" />
         <Text role="heading" variant="title">
           {t('common.offline')}
         </Text>
