@@ -25,3 +25,11 @@ it('rejects a modified ciphertext', () => {
 
   expect(() => decryptText(keyring, encryptedText, 'record-1')).toThrow('unable to authenticate');
 });
+
+it('encrypts the same value differently each time', () => {
+  const encryptedTexts = Array.from({ length: 1000 }, () =>
+    encryptText(keyring, 'hello', 'record-1').toString('hex'),
+  );
+
+  expect(new Set(encryptedTexts).size).toBe(1000);
+});

@@ -13,11 +13,18 @@ export interface Connection extends Caller {
   stream: Writable;
 }
 
+const corkedStreams: Writable[] = [];
+
+function uncorkStreams(): void {
+  for (const stream of corkedStreams.splice(0)) stream.uncork();
+}
+
 /** Makes the writes of this tick, such as a message and its ack, one system call and one packet. */
 function corkUntilNextTick(stream: Writable): void {
   if (stream.writableCorked) return;
   stream.cork();
-  process.nextTick(() => stream.uncork());
+  if (corkedStreams.length === 0) process.nextTick(uncorkStreams);
+  corkedStreams.push(stream);
 }
 
 /** Disconnects a client that has stopped reading; it syncs when it reconnects. */
