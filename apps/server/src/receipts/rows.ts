@@ -1,8 +1,8 @@
 import type { LineItem, Receipt } from '@wardroom/contracts/receipts';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { AppError } from '../app-error';
 import type { Executor } from '../database/connection';
-import { getFirstRow } from '../database/rows';
+import { getFirstRow, matchAnyId } from '../database/rows';
 import { receiptLineItems, receipts, type ReceiptRow } from './tables';
 
 export interface ReceiptKey {
@@ -29,15 +29,18 @@ export async function lockReceipt(
 
 /** Converts rows to the API's form, with their line items. */
 export async function loadReceipts(executor: Executor, rows: ReceiptRow[]): Promise<Receipt[]> {
-  const itemsByReceiptId = new Map<string, LineItem[]>(rows.map(row => [row.id, []]));
+  const { receiptId, description, quantity, amount, position } = receiptLineItems;
+  const receiptIds = rows.map(row => row.id);
+  // The casts keep the amounts as decimal strings.
+  const items = sql<LineItem[]>`json_agg(json_build_object(
+    'description', ${description}, 'quantity', ${quantity}::text, 'amount', ${amount}::text
+  ) ORDER BY ${position})`;
   const itemRows = await executor
-    .select()
+    .select({ receiptId, items })
     .from(receiptLineItems)
-    .where(inArray(receiptLineItems.receiptId, [...itemsByReceiptId.keys()]))
-    .orderBy(receiptLineItems.position);
-  for (const { receiptId, description, quantity, amount } of itemRows) {
-    itemsByReceiptId.get(receiptId)?.push({ description, quantity, amount });
-  }
+    .where(matchAnyId(receiptId, receiptIds))
+    .groupBy(receiptId);
+  const itemsByReceiptId = new Map(itemRows.map(row => [row.receiptId, row.items]));
   return rows.map(({ ownerId, readStartedAt, createdAt, ...fields }) => ({
     ...fields,
     items: itemsByReceiptId.get(fields.id) ?? [],
