@@ -5,7 +5,7 @@ import {
   type CpuHistory,
   type CpuSample,
 } from '@wardroom/contracts/computers';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../clock';
 import { lockComputer, requireViewAccess, type ComputerRequest } from './computer-rows';
 import type { ComputersContext } from './context';
@@ -57,6 +57,8 @@ export async function getCpuHistory(
 
   const history = { samples: resampleCpuHistory(providerSamples, now), fetchedAt: now };
   await database.transaction(async transaction => {
+    // A lost copy is fetched again, so the response does not wait for the disk.
+    await transaction.execute(sql`SET LOCAL synchronous_commit = off`);
     if (!(await lockComputer(transaction, computer.id))) return;
     await transaction
       .insert(cpuHistories)
