@@ -106,14 +106,14 @@ test('zooms into a photo on a pinch', async ({ openPhone }) => {
   await sendFile(phone, 'Photo library', await createPhoto({ width: 800, height: 600 }));
   await getSentStatuses(phone).waitFor();
   await phone.getButton('Open photo').click();
+  // Unlike raw touch events, `hover` waits until the new screen's DoubleTapGuard has gone.
+  await getViewerPhoto(phone).hover();
   const getImageWidth = async () => (await getViewerPhoto(phone).boundingBox()).width;
   const fittedWidth = await getImageWidth();
 
-  // Raw touch events do not wait until their target is ready, so the pinch is retried.
-  await expect(async () => {
-    await performPinch(phone);
-    expect(await getImageWidth()).toBeGreaterThan(1.5 * fittedWidth);
-  }).toPass();
+  await performPinch(phone);
+
+  await expect.poll(getImageWidth).toBeGreaterThan(1.5 * fittedWidth);
 });
 
 test('shows a saved avatar in a teammate’s chat list', async ({ openPhone }) => {
