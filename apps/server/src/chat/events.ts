@@ -1,19 +1,29 @@
 import type { ConversationUpdatedEvent } from '@wardroom/contracts/chat';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Executor } from '../database/connection';
-import { broadcastEvent, broadcastEvents } from '../realtime/broadcast';
+import { broadcastEvents } from '../realtime/broadcast';
 import { listMemberIds } from './membership';
 import { memberships } from './tables';
+
+export function notifyConversationsUpdated(
+  executor: Executor,
+  updates: { conversationId: string; userIds: string[] }[],
+): Promise<void> {
+  return broadcastEvents<ConversationUpdatedEvent>(
+    executor,
+    updates.map(({ conversationId, userIds }) => ({
+      userIds,
+      event: { type: 'conversation.updated', conversationId },
+    })),
+  );
+}
 
 export function notifyConversationUpdated(
   executor: Executor,
   userIds: string[],
   conversationId: string,
 ): Promise<void> {
-  return broadcastEvent<ConversationUpdatedEvent>(executor, userIds, {
-    type: 'conversation.updated',
-    conversationId,
-  });
+  return notifyConversationsUpdated(executor, [{ conversationId, userIds }]);
 }
 
 export async function notifyMembers(transaction: Executor, conversationId: string): Promise<void> {
@@ -29,15 +39,9 @@ export async function notifyProfileChanged(transaction: Executor, userId: string
     .from(memberships)
     .where(eq(memberships.userId, userId));
   const rows = await transaction
-    .select({ conversationId, memberIds: sql<string[]>`json_agg(${memberships.userId})` })
+    .select({ conversationId, userIds: sql<string[]>`json_agg(${memberships.userId})` })
     .from(memberships)
     .where(inArray(conversationId, userConversationIds))
     .groupBy(conversationId);
-  await broadcastEvents<ConversationUpdatedEvent>(
-    transaction,
-    rows.map(row => ({
-      userIds: row.memberIds,
-      event: { type: 'conversation.updated', conversationId: row.conversationId },
-    })),
-  );
+  await notifyConversationsUpdated(transaction, rows);
 }

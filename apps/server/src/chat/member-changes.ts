@@ -1,10 +1,9 @@
-import type { ConversationUpdatedEvent } from '@wardroom/contracts/chat';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { deleteAttachments } from '../attachments/attachments';
 import { recordAuditEvent } from '../audit/audit-log';
 import type { Executor } from '../database/connection';
 import { matchAnyId } from '../database/rows';
-import { broadcastEvents } from '../realtime/broadcast';
+import { notifyConversationsUpdated } from './events';
 import { matchMembership } from './membership';
 import { getAttachmentIds } from './messages/message-rows';
 import { conversations, memberships, messages, type ConversationRow } from './tables';
@@ -85,11 +84,11 @@ export async function removeMember(
       });
     }
   }
-  await broadcastEvents<ConversationUpdatedEvent>(
+  await notifyConversationsUpdated(
     transaction,
     summaries.map(({ conversationId, memberIds }) => ({
+      conversationId,
       userIds: [userId, ...memberIds],
-      event: { type: 'conversation.updated', conversationId },
     })),
   );
 }
