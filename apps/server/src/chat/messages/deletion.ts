@@ -11,6 +11,7 @@ import type { Executor } from '../../database/connection';
 import { broadcastEvent } from '../../realtime/broadcast';
 import { lockConversation } from '../membership';
 import {
+  conversations,
   hiddenMessages,
   memberships,
   messages,
@@ -19,7 +20,7 @@ import {
 } from '../tables';
 import { publishMessageChange } from './delivery';
 import { buildMessage, toHiddenRow } from './message-rows';
-import { eraseMessages, saveSequence } from './tombstones';
+import { eraseMessages } from './tombstones';
 
 /** Finds hidden messages too, so that a repeated deletion succeeds. */
 async function requireMessage(
@@ -88,7 +89,10 @@ export function hideMessage(
   return database.transaction(async transaction => {
     const { conversation, message } = await lockMessage(transaction, userId, messageId);
     const sequence = conversation.sequence + 1;
-    await saveSequence(transaction, conversation.id, sequence);
+    await transaction
+      .update(conversations)
+      .set({ sequence })
+      .where(eq(conversations.id, conversation.id));
     await transaction
       .insert(hiddenMessages)
       .values({ messageId, userId, conversationId: conversation.id, sequence })

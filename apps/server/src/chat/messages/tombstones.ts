@@ -5,17 +5,6 @@ import { matchAnyId } from '../../database/rows';
 import { conversations, messages } from '../tables';
 import { getAttachmentIds } from './message-rows';
 
-export async function saveSequence(
-  transaction: Executor,
-  conversationId: string,
-  sequence: number,
-): Promise<void> {
-  await transaction
-    .update(conversations)
-    .set({ sequence })
-    .where(eq(conversations.id, conversationId));
-}
-
 async function advanceSequences(transaction: Executor, conversationIds: string[]): Promise<void> {
   const lastMessageSequence = transaction
     .select({ sequence: max(messages.sequence) })
