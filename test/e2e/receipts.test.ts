@@ -6,6 +6,7 @@ import {
   getField,
   getPhoto,
   IMAGE_URL,
+  openReceiptWithoutPhoto,
   scanImage,
 } from './support/receipts';
 import { createUser } from './support/stack';
@@ -77,12 +78,7 @@ test('shows a receipt and its photo offline', async ({ openPhone }) => {
 });
 
 test('loads an uncached photo when the connection returns', async ({ openPhone }) => {
-  const user = await createUser();
-  const phone = await openPhone(user);
-  await phone.page.route(IMAGE_URL, route => route.abort());
-  await createSavedReceipt(user);
-  await phone.openTab('Receipts');
-  await phone.getText('Harbour Bistro').click();
+  const phone = await openReceiptWithoutPhoto(openPhone);
   await phone.setAirplaneMode(true);
   await phone.getText('The photo isn’t on this phone').waitFor();
   await phone.page.unroute(IMAGE_URL);

@@ -1,7 +1,7 @@
 import { deleteReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
-import { createSavedReceipt, getPhoto, IMAGE_URL } from '../e2e/support/receipts';
+import { createSavedReceipt, getPhoto, openReceiptWithoutPhoto } from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
 import { captureScreen, captureWithText } from './capture';
 
@@ -87,12 +87,7 @@ test('captures Receipt detail', async ({ openPhone }) => {
 });
 
 test('captures Receipt detail without its photo', async ({ openPhone }) => {
-  const user = await createUser();
-  const phone = await openPhone(user);
-  await phone.page.route(IMAGE_URL, route => route.abort());
-  await createSavedReceipt(user);
-  await phone.openTab('Receipts');
-  await phone.getText('Harbour Bistro').click();
+  const phone = await openReceiptWithoutPhoto(openPhone);
   await captureWithText(phone, 'The photo didn’t load', 'receipts-detail-photo-failed');
 
   await phone.setAirplaneMode(true);

@@ -8,7 +8,7 @@ import { DateTime } from 'luxon';
 import { drawReceipt } from '../../../dev/samples/draw-receipt';
 import { uploadFile } from '../../factories/attachments';
 import { pickFile } from './attachments';
-import { getStackUrls } from './stack';
+import { createUser, getStackUrls } from './stack';
 
 export const IMAGE_URL = /\/content\/original/;
 
@@ -59,4 +59,15 @@ export function getField(phone, label) {
 
 export function getPhoto(phone) {
   return phone.getButton('View the photo').locator('img');
+}
+
+/** Opens a new user's receipt while every request to `IMAGE_URL` fails. */
+export async function openReceiptWithoutPhoto(openPhone) {
+  const user = await createUser();
+  const phone = await openPhone(user);
+  await phone.page.route(IMAGE_URL, route => route.abort());
+  await createSavedReceipt(user);
+  await phone.openTab('Receipts');
+  await phone.getText('Harbour Bistro').click();
+  return phone;
 }
