@@ -19,6 +19,27 @@ const IMPORT_ZONES = [
   { target: './dev', from: ['./test', './bench'] },
 ];
 
+// Inside each of these directories, an entry imports only the entries that are listed before it.
+const IMPORT_ORDERS = {
+  'apps/server/src': 'infrastructure domains cli',
+  'apps/server/src/infrastructure':
+    'encryption config database ai file-store audit rate-limits mail http realtime jobs',
+  'apps/server/src/domains':
+    'account auth attachments teams discovery chat assistant receipts computers',
+  'apps/mobile/src': `state native api i18n database services shell notifications
+    auth attachments account discovery chat assistant teams receipts computers
+    screens modules navigation`,
+};
+
+const ORDER_ZONES = Object.entries(IMPORT_ORDERS).flatMap(([parentDirectory, order]) => {
+  const directories = order.split(/\s+/).map(name => `./${parentDirectory}/${name}`);
+  return directories.slice(0, -1).map((target, index) => ({
+    target,
+    from: directories.slice(index + 1),
+    message: 'It is against IMPORT_ORDERS in eslint.config.js.',
+  }));
+});
+
 // Node and Chromium have these APIs, so no test fails on them. Hermes and React Native lack them,
 // or, as with URL, implement only a part.
 const HERMES_MESSAGE = 'It is missing or incomplete on the phone.';
@@ -91,7 +112,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'import-x/no-restricted-paths': ['error', { zones: [...IMPORT_ZONES, ...ORDER_ZONES] }],
     },
   },
   {

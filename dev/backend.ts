@@ -1,7 +1,7 @@
-import { createDiskFileStore } from '@wardroom/server/attachments/file-store';
-import { systemClock } from '@wardroom/server/clock';
-import { createEndpointPolicy } from '@wardroom/server/computers/providers/endpoint-policy';
-import { createLogger } from '@wardroom/server/logger';
+import { createDiskFileStore } from '@wardroom/server/infrastructure/file-store/file-store';
+import { systemClock } from '@wardroom/server/infrastructure/clock';
+import { createEndpointPolicy } from '@wardroom/server/infrastructure/http/endpoint-policy';
+import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { startServer } from '@wardroom/server/server';
 import { createControlApp } from './control-app';
 import { createDevConfig, type DevConfigOptions } from './dev-config';

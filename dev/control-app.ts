@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { emailSchema } from '@wardroom/contracts/common';
-import { users } from '@wardroom/server/account/tables';
-import { createAuthSession } from '@wardroom/server/auth/sessions';
+import { users } from '@wardroom/server/domains/account/tables';
+import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
 import type { RunningServer } from '@wardroom/server/server';
 import { eq } from 'drizzle-orm';
 import { Hono } from 'hono';

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { parseConfig, type Config } from '@wardroom/server/config/config';
+import { parseConfig, type Config } from '@wardroom/server/infrastructure/config/config';
 
 export const DEV_APPLE_CLIENT_ID = 'app.wardroom';
 export const DEV_TOKEN_SECRET = hash('sha256', 'wardroom dev token secret', 'base64');

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { runProcess, waitForShutdownSignal } from '@wardroom/server/process';
+import { runProcess, waitForShutdownSignal } from '@wardroom/server/infrastructure/process';
 import { createServer } from 'vite';
 import { startDevBackend } from './backend';
 import { FAKE_PROVIDER_TOKEN } from './fake-provider/server';

@@ -1,5 +1,5 @@
-import { ConfigError } from '@wardroom/server/config/config';
-import { createConnectionOptions } from '@wardroom/server/database/connection';
+import { ConfigError } from '@wardroom/server/infrastructure/config/config';
+import { createConnectionOptions } from '@wardroom/server/infrastructure/database/connection';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/wardroom_dev';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
-import { listenOnPort } from '@wardroom/server/http/listen';
+import { listenOnPort } from '@wardroom/server/infrastructure/http/listen';
 
 export interface LoopbackServer {
   url: string;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { SignInResult } from '@wardroom/contracts/auth';
-import { users } from '@wardroom/server/account/tables';
-import { signAccessToken, verifyAccessToken } from '@wardroom/server/auth/access-tokens';
-import { createAuthSession } from '@wardroom/server/auth/sessions';
-import { getFirstRow } from '@wardroom/server/database/rows';
+import { users } from '@wardroom/server/domains/account/tables';
+import { signAccessToken, verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
+import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
+import { getFirstRow } from '@wardroom/server/infrastructure/database/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { createApiClient, type ApiClient } from './api-client';
 

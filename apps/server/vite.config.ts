@@ -7,7 +7,7 @@ export default defineConfig({
     target: 'node20',
     sourcemap: true,
     rolldownOptions: {
-      input: { main: 'src/main.ts', reencrypt: 'src/encryption/rotation/main.ts' },
+      input: { main: 'src/main.ts', reencrypt: 'src/cli/key-rotation/main.ts' },
     },
   },
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { actionKindSchema } from '@wardroom/contracts/computers';
-import type { Clock } from '@wardroom/server/clock';
+import type { Clock } from '@wardroom/server/infrastructure/clock';
 import { Hono } from 'hono';
 import type { FakeAccount } from './account';
 

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { systemClock, type Clock } from '@wardroom/server/clock';
+import { systemClock, type Clock } from '@wardroom/server/infrastructure/clock';
 import { serveApp, type LoopbackServer } from '../serve-app';
 import { createAccount, type FakeAccount } from './account';
 import { DEFAULT_FLEET, type ComputerDefinition } from './fleet';

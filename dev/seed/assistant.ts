@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { storeQuestion, storeReply } from '@wardroom/server/assistant/history';
-import { markConversationRead } from '@wardroom/server/chat/read-state';
+import { storeQuestion, storeReply } from '@wardroom/server/domains/assistant/history';
+import { markConversationRead } from '@wardroom/server/domains/chat/read-state';
 import type { RunningServer } from '@wardroom/server/server';
 import { backdateContext } from './chat';
 import type { SeedUsers } from './users';

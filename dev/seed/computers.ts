@@ -6,10 +6,14 @@ import {
   type ActionOutcome,
   type ExternalChangeKind,
 } from '@wardroom/contracts/computers';
-import { addMilliseconds } from '@wardroom/server/clock';
-import { computerActions, computers, externalChanges } from '@wardroom/server/computers/tables';
-import type { ServerContext } from '@wardroom/server/context';
-import { getFirstRow } from '@wardroom/server/database/rows';
+import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
+import {
+  computerActions,
+  computers,
+  externalChanges,
+} from '@wardroom/server/domains/computers/tables';
+import type { ServerContext } from '@wardroom/server/domains/context';
+import { getFirstRow } from '@wardroom/server/infrastructure/database/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { and, eq } from 'drizzle-orm';
 import { FAKE_PROVIDER_TOKEN, type FakeProvider } from '../fake-provider/server';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@wardroom/contracts/common';
-import { addMilliseconds } from '@wardroom/server/clock';
-import { chatRequests, type ChatRequestRow } from '@wardroom/server/discovery/tables';
-import { encryptText } from '@wardroom/server/encryption/text-cipher';
+import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
+import { chatRequests, type ChatRequestRow } from '@wardroom/server/domains/discovery/tables';
+import { encryptText } from '@wardroom/server/infrastructure/encryption/text-cipher';
 import type { RunningServer } from '@wardroom/server/server';
 import { createSignedInUser } from '../signed-in-user';
 import type { SeedUsers } from './users';

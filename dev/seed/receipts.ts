@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { applyCurrencyScale, sumAmounts, type ReceiptDetails } from '@wardroom/contracts/receipts';
-import { storeAttachment } from '@wardroom/server/attachments/attachments';
-import type { ServerContext } from '@wardroom/server/context';
-import { runReceiptChange } from '@wardroom/server/receipts/changes';
-import { createReceipt } from '@wardroom/server/receipts/receipts';
-import { updateReceipt } from '@wardroom/server/receipts/rows';
+import { storeAttachment } from '@wardroom/server/domains/attachments/attachments';
+import type { ServerContext } from '@wardroom/server/domains/context';
+import { runReceiptChange } from '@wardroom/server/domains/receipts/changes';
+import { createReceipt } from '@wardroom/server/domains/receipts/receipts';
+import { updateReceipt } from '@wardroom/server/domains/receipts/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { DateTime } from 'luxon';
 import { drawReceipt } from '../samples/draw-receipt';

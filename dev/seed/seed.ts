@@ -1,4 +1,4 @@
-import { users } from '@wardroom/server/account/tables';
+import { users } from '@wardroom/server/domains/account/tables';
 import type { RunningServer } from '@wardroom/server/server';
 import type { FakeProvider } from '../fake-provider/server';
 import { seedAssistant } from './assistant';

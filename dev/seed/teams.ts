@@ -1,10 +1,10 @@
 import { DAY_MS } from '@wardroom/contracts/common';
 import type { TeamRole } from '@wardroom/contracts/teams';
-import { addMilliseconds } from '@wardroom/server/clock';
-import type { ServerContext } from '@wardroom/server/context';
-import { generateToken, hashToken } from '@wardroom/server/encryption/tokens';
+import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
+import type { ServerContext } from '@wardroom/server/domains/context';
+import { generateToken, hashToken } from '@wardroom/server/infrastructure/encryption/tokens';
 import type { RunningServer } from '@wardroom/server/server';
-import { invites, teamMembers, teams } from '@wardroom/server/teams/tables';
+import { invites, teamMembers, teams } from '@wardroom/server/domains/teams/tables';
 import { TEST_LOGINS } from '../test-logins';
 import type { SeedUsers } from './users';
 

@@ -1,6 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import type { AiClient } from '@wardroom/server/assistant/ai-client';
-import { createConfiguredAiClient, type AiConfig } from '@wardroom/server/assistant/openai-client';
+import type { AiClient } from '@wardroom/server/infrastructure/ai/ai-client';
+import {
+  createConfiguredAiClient,
+  type AiConfig,
+} from '@wardroom/server/infrastructure/ai/openai-client';
 import { extractReceiptFields } from './receipt-reader/extract-fields';
 import { recognizeLines } from './receipt-reader/ocr';
 

@@ -1,4 +1,4 @@
-import type { IdentityKeys } from '@wardroom/server/auth/identity-keys';
+import type { IdentityKeys } from '@wardroom/server/infrastructure/identity-keys';
 import { generateKeyPair, SignJWT, type GenerateKeyPairResult, type JWTPayload } from 'jose';
 
 const ALGORITHM = 'RS256';

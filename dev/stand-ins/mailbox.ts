@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '@wardroom/server/mail/mailer';
+import type { Mail, Mailer } from '@wardroom/server/infrastructure/mail/mailer';
 
 /** A `Mailer` that keeps mail in memory. */
 export class Mailbox implements Mailer {

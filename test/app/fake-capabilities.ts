@@ -34,6 +34,7 @@ export function createFakeCapabilities(server) {
   const isOnline = createStore(true);
   return {
     device: { name: 'Test phone', platform: 'ios' },
+    clock: { now: () => Date.now() },
     isForeground: createStore(true),
     network: {
       isOnline,

@@ -3,7 +3,7 @@ import {
   createAttachmentEndpoint,
   getAttachmentLinkEndpoint,
 } from '@wardroom/contracts/attachments';
-import { claimAttachment } from '@wardroom/server/attachments/attachments';
+import { claimAttachment } from '@wardroom/server/domains/attachments/attachments';
 import { createJpeg, PDF_BYTES } from './attachment-files';
 
 export function requestUpload(user, fields = {}) {

@@ -6,7 +6,7 @@ import {
   recheckComputerEndpoint,
   runComputerActionEndpoint,
 } from '@wardroom/contracts/computers';
-import { providerLinks } from '@wardroom/server/computers/tables';
+import { providerLinks } from '@wardroom/server/domains/computers/tables';
 import { eq } from 'drizzle-orm';
 import { onTestFinished } from 'vitest';
 import { startFakeProxmox } from '../fakes/proxmox-server';

@@ -1,6 +1,6 @@
 import { sendChatRequestEndpoint } from '@wardroom/contracts/discovery';
-import { blocks, chatRequests } from '@wardroom/server/discovery/tables';
-import { broadcastEvent } from '@wardroom/server/realtime/broadcast';
+import { blocks, chatRequests } from '@wardroom/server/domains/discovery/tables';
+import { broadcastEvent } from '@wardroom/server/infrastructure/realtime/broadcast';
 
 /** Makes two users contacts, without creating their conversation. */
 export async function createAcceptedRequest(server, sender, recipient) {

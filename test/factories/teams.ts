@@ -1,5 +1,5 @@
 import { createInviteEndpoint } from '@wardroom/contracts/teams';
-import { teamMembers, teams } from '@wardroom/server/teams/tables';
+import { teamMembers, teams } from '@wardroom/server/domains/teams/tables';
 
 /** Inserts a team and returns its row. Users join in the order given, 1 ms apart. */
 export async function createTeam(server, { owner, admins = [], members = [], name = 'Test Team' }) {

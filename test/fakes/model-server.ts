@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { listenOnPort } from '@wardroom/server/http/listen';
+import { listenOnPort } from '@wardroom/server/infrastructure/http/listen';
 import { onTestFinished } from 'vitest';
 
 /** A loopback Chat Completions endpoint for the current test. `writeResponse` writes each response. */

@@ -1,5 +1,5 @@
-import { listenOnPort } from '@wardroom/server/http/listen';
-import type { Mailer } from '@wardroom/server/mail/mailer';
+import { listenOnPort } from '@wardroom/server/infrastructure/http/listen';
+import type { Mailer } from '@wardroom/server/infrastructure/mail/mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { LoopbackServer } from '../../dev/serve-app';

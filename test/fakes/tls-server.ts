@@ -1,5 +1,5 @@
 import { createServer } from 'node:https';
-import { listenOnPort } from '@wardroom/server/http/listen';
+import { listenOnPort } from '@wardroom/server/infrastructure/http/listen';
 import { onTestFinished } from 'vitest';
 import { createCertificate } from './certificate';
 

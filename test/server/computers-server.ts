@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { JOB_LEASE_MS } from '@wardroom/server/computers/jobs';
-import { computerActions, providerLinks } from '@wardroom/server/computers/tables';
-import { sweepOverdueJobs } from '@wardroom/server/computers/sweep';
+import { JOB_LEASE_MS } from '@wardroom/server/domains/computers/jobs';
+import { computerActions, providerLinks } from '@wardroom/server/domains/computers/tables';
+import { sweepOverdueJobs } from '@wardroom/server/domains/computers/sweep';
 import { gte, lte, or } from 'drizzle-orm';
 import { vi } from 'vitest';
 import { createTestEndpointPolicy } from '../fakes/endpoint-policy';

@@ -1,7 +1,7 @@
-import { connectDatabase } from '@wardroom/server/database/connection';
-import { migrateDatabase } from '@wardroom/server/database/migrate';
-import { createLogger } from '@wardroom/server/logger';
-import { runProcess } from '@wardroom/server/process';
+import { connectDatabase } from '@wardroom/server/infrastructure/database/connection';
+import { migrateDatabase } from '@wardroom/server/infrastructure/database/migrate';
+import { createLogger } from '@wardroom/server/infrastructure/logger';
+import { runProcess } from '@wardroom/server/infrastructure/process';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';
 import { createDatabaseName } from './temporary-storage';
 

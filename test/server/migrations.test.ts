@@ -1,9 +1,9 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { connectDatabase } from '@wardroom/server/database/connection';
-import { migrateDatabase } from '@wardroom/server/database/migrate';
-import { discoverProfiles } from '@wardroom/server/discovery/discover';
-import { createLogger } from '@wardroom/server/logger';
+import { connectDatabase } from '@wardroom/server/infrastructure/database/connection';
+import { migrateDatabase } from '@wardroom/server/infrastructure/database/migrate';
+import { discoverProfiles } from '@wardroom/server/domains/discovery/discover';
+import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { expect, it, onTestFinished } from 'vitest';
 import { createTemporaryStorage } from './temporary-storage';

@@ -1,6 +1,6 @@
-import { createDiskFileStore } from '@wardroom/server/attachments/file-store';
-import { parseConfig } from '@wardroom/server/config/config';
-import { createLogger } from '@wardroom/server/logger';
+import { createDiskFileStore } from '@wardroom/server/infrastructure/file-store/file-store';
+import { parseConfig } from '@wardroom/server/infrastructure/config/config';
+import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { startServer } from '@wardroom/server/server';
 import { afterAll, inject, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/api-client';

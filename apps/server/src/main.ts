@@ -1,12 +1,12 @@
-import { createConfiguredAiClient } from './assistant/openai-client';
-import { createDiskFileStore } from './attachments/file-store';
-import { createPublishedIdentityKeys } from './auth/identity-keys';
-import { systemClock } from './clock';
-import { createEndpointPolicy } from './computers/providers/endpoint-policy';
-import { parseConfig } from './config/config';
-import { createLogger } from './logger';
-import { createSmtpMailer } from './mail/mailer';
-import { runProcess, waitForShutdownSignal } from './process';
+import { createConfiguredAiClient } from './infrastructure/ai/openai-client';
+import { createDiskFileStore } from './infrastructure/file-store/file-store';
+import { createPublishedIdentityKeys } from './infrastructure/identity-keys';
+import { systemClock } from './infrastructure/clock';
+import { createEndpointPolicy } from './infrastructure/http/endpoint-policy';
+import { parseConfig } from './infrastructure/config/config';
+import { createLogger } from './infrastructure/logger';
+import { createSmtpMailer } from './infrastructure/mail/mailer';
+import { runProcess, waitForShutdownSignal } from './infrastructure/process';
 import { startServer } from './server';
 
 await runProcess(async () => {

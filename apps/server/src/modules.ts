@@ -1,15 +1,15 @@
-import { createAccountModule } from './account/module';
-import { createAssistantModule } from './assistant/module';
-import { createAttachmentsModule } from './attachments/module';
-import { createAuthModule } from './auth/module';
-import { createChatModule } from './chat/module';
-import { createComputersModule } from './computers/module';
-import type { ServerContext } from './context';
-import { createDiscoveryModule } from './discovery/module';
-import type { DomainModule } from './domain-module';
-import { createJobsModule } from './jobs/module';
-import { createReceiptsModule } from './receipts/module';
-import { createTeamsModule } from './teams/module';
+import { createAccountModule } from './domains/account/module';
+import { createAssistantModule } from './domains/assistant/module';
+import { createAttachmentsModule } from './domains/attachments/module';
+import { createAuthModule } from './domains/auth/module';
+import { createChatModule } from './domains/chat/module';
+import { createComputersModule } from './domains/computers/module';
+import type { ServerContext } from './domains/context';
+import { createDiscoveryModule } from './domains/discovery/module';
+import type { DomainModule } from './domains/domain-module';
+import { createJobsModule } from './jobs-module';
+import { createReceiptsModule } from './domains/receipts/module';
+import { createTeamsModule } from './domains/teams/module';
 
 export function createModules(context: ServerContext): DomainModule[] {
   // Account deletion takes its locks in this order. Attachments are last: other rows refer to them.

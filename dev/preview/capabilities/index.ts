@@ -17,6 +17,7 @@ document.addEventListener('visibilitychange', () => isForeground.setValue(!docum
 
 export const browserCapabilities: Capabilities = {
   device: { name: 'Browser preview', platform: 'ios' },
+  clock: { now: () => Date.now() },
   isForeground,
   network,
   notifications,

@@ -1,5 +1,5 @@
 import { findCurrency, parseAmount, sumAmounts, type LineItem } from '@wardroom/contracts/receipts';
-import type { ReceiptFields } from '@wardroom/server/receipts/fields';
+import type { ReceiptFields } from '@wardroom/server/domains/receipts/fields';
 import { extractDate } from './extract-date';
 
 interface PricedLine {

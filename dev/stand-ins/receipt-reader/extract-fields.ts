@@ -1,5 +1,5 @@
 import { findCurrency, type ReceiptCategory } from '@wardroom/contracts/receipts';
-import type { ReceiptFields } from '@wardroom/server/receipts/fields';
+import type { ReceiptFields } from '@wardroom/server/domains/receipts/fields';
 import { extractAmounts, TOTAL_LABEL } from './extract-amounts';
 import { extractDate } from './extract-date';
 

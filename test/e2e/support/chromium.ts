@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { loadEnvironmentFile } from '@wardroom/server/process';
+import { loadEnvironmentFile } from '@wardroom/server/infrastructure/process';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MACOS_EXECUTABLE_PATHS = [

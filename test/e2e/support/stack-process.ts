@@ -1,7 +1,7 @@
 // Runs the dev backend and a built preview on a new database, until the parent process disconnects.
 import { once } from 'node:events';
 import path from 'node:path';
-import { runProcess, waitForShutdownSignal } from '@wardroom/server/process';
+import { runProcess, waitForShutdownSignal } from '@wardroom/server/infrastructure/process';
 import { build, preview } from 'vite';
 import { startDevBackend } from '../../../dev/backend';
 import { createPreviewConfig } from '../../../dev/preview-config';

@@ -1,7 +1,7 @@
 import { deleteMessageEndpoint, renameGroupEndpoint } from '@wardroom/contracts/chat';
 import { runComputerActionEndpoint } from '@wardroom/contracts/computers';
 import { ERROR_STATUSES } from '@wardroom/contracts/errors';
-import { createApp } from '@wardroom/server/http/create-app';
+import { createApp } from '@wardroom/server/infrastructure/http/create-app';
 import { describe, expect, it, vi } from 'vitest';
 import { buildSendEvent } from '../../factories/chat';
 import { collectBroadcastEvents } from '../../factories/discovery';

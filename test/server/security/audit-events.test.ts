@@ -1,5 +1,5 @@
 import { removeGroupMemberEndpoint } from '@wardroom/contracts/chat';
-import { auditEvents } from '@wardroom/server/audit/tables';
+import { auditEvents } from '@wardroom/server/infrastructure/audit/tables';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { createGroup } from '../../factories/chat';

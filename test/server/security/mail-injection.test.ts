@@ -1,5 +1,5 @@
 import { createInviteEndpoint } from '@wardroom/contracts/teams';
-import { createSmtpMailer } from '@wardroom/server/mail/mailer';
+import { createSmtpMailer } from '@wardroom/server/infrastructure/mail/mailer';
 import { expect, it, onTestFinished } from 'vitest';
 import { Mailbox } from '../../../dev/stand-ins/mailbox';
 import { createEmailAddress } from '../../factories/auth';

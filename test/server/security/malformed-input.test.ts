@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
 import { JSON_BODY_MAX_BYTES } from '@wardroom/contracts/common';
-import { createLogger } from '@wardroom/server/logger';
+import { createLogger } from '@wardroom/server/infrastructure/logger';
 import fc from 'fast-check';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImage } from '../../factories/attachment-files';

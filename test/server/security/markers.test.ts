@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { createLogger } from '@wardroom/server/logger';
+import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { expect, it } from 'vitest';
 import { createMarkedUser } from './support/marked-user';
 import { setUpFullServer } from './support/scenario';

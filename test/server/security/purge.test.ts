@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
-import { auditEvents } from '@wardroom/server/audit/tables';
+import { auditEvents } from '@wardroom/server/infrastructure/audit/tables';
 import { and, eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { createMarkedUser } from './support/marked-user';

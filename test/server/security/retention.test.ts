@@ -1,6 +1,6 @@
 import { DAY_MS } from '@wardroom/contracts/common';
-import { deleteExpiredData } from '@wardroom/server/jobs/retention';
-import { createLogger } from '@wardroom/server/logger';
+import { deleteExpiredData } from '@wardroom/server/retention';
+import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { expect, it, vi } from 'vitest';
 import { uploadFile } from '../../factories/attachments';
 import { createEmailAddress, sendCode } from '../../factories/auth';

@@ -1,6 +1,6 @@
-import { isLoopbackUrl } from '@wardroom/server/config/fields';
-import { createConnectionOptions } from '@wardroom/server/database/connection';
-import { createSmtpMailer } from '@wardroom/server/mail/mailer';
+import { isLoopbackUrl } from '@wardroom/server/infrastructure/config/fields';
+import { createConnectionOptions } from '@wardroom/server/infrastructure/database/connection';
+import { createSmtpMailer } from '@wardroom/server/infrastructure/mail/mailer';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { Mailbox } from '../../../dev/stand-ins/mailbox';

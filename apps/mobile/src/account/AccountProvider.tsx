@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { accountUpdatedEvent, getAccountEndpoint, type Account } from '@wardroom/contracts/account';
 import type { ReactElement, ReactNode } from 'react';
-import { useSocketEvent, useSocketReady } from '../api/hooks';
+import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 import { AccountContext } from './use-account';

@@ -3,7 +3,7 @@ import { useIsLargeText } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../api/hooks';
+import { useIsOnline } from '../services/api-hooks';
 import { ConnectionStrip } from '../chat/conversation/ConnectionStrip';
 import { StatusStrip } from '../chat/conversation/StatusStrip';
 import { ScreenHeader } from '../shell/ScreenHeader';

@@ -5,7 +5,7 @@ import {
   type AssistantStatus,
 } from '@wardroom/contracts/assistant';
 import { errorEvent, SECOND_MS } from '@wardroom/contracts/common';
-import { useIsOnline, useSocketEvent, useSocketReady } from '../api/hooks';
+import { useIsOnline, useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
 
 export type Availability = 'available' | 'offline' | 'unavailable' | 'limitReached';

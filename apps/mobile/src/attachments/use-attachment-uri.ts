@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { AttachmentVariant } from '@wardroom/contracts/attachments';
 import { hasErrorCode } from '../api/api-error';
-import { useIsOnline } from '../api/hooks';
+import { useIsOnline } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { createFileQuery, getFileQueryKey } from './attachment-cache';
 import type { AttachmentSource } from './attachment-paths';

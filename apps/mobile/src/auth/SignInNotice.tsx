@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isInviteLink } from '../navigation/pending-link';
+import { isInviteLink } from '../services/pending-link';
 import { useServices } from '../services/context';
 import { useStore } from '../state/store';
 import { useSessionState } from './use-session-state';

@@ -2,7 +2,7 @@ import { computersChangedEvent, computerUpdatedEvent } from '@wardroom/contracts
 import { teamUpdatedEvent } from '@wardroom/contracts/teams';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAccount } from '../account/use-account';
-import { useSocketEvent, useSocketReady } from '../api/hooks';
+import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 import { createActionNotifier } from './actions/action-notifier';

@@ -1,6 +1,6 @@
 import { contactsUpdatedEvent, requestNewEvent } from '@wardroom/contracts/discovery';
 import { useEffect, type ReactNode } from 'react';
-import { useSocketEvent, useSocketReady } from '../api/hooks';
+import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { REQUEST_NOTIFICATION_ID, showRequestNotification } from './requests/request-notification';
 import { useRefreshRelationships } from './use-refresh-relationships';

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { refreshQueries } from '../api/query-client';
 import type { Preference } from '../database/preferences';
-import { usePreference } from '../database/use-preference';
+import { usePreference } from '../services/use-preference';
 import { useServices } from '../services/context';
 import { useShowError } from '../shell/use-show-error';
 import { discoveryQueryKeys } from './query-keys';

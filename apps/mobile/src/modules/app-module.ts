@@ -1,6 +1,6 @@
 import type { IconGlyph } from '@wardroom/design';
 import type { ComponentType, ReactNode } from 'react';
-import type { ScreenProps, StackParams, TabParams } from '../navigation/routes';
+import type { ScreenProps, StackParams, TabParams } from '../screens/routes';
 
 export type ScreenMap = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 

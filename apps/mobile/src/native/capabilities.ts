@@ -20,11 +20,17 @@ export interface DatabaseDefinition {
   migrations: SchemaMigrations;
 }
 
+export interface Clock {
+  /** The phone's time in milliseconds since the epoch. It can differ from the server's. */
+  now: () => number;
+}
+
 export type HapticKind = 'selection' | 'impact' | 'success' | 'error';
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export interface Capabilities {
   device: Device;
+  clock: Clock;
   /** False in the background. On Android that includes a system picker or prompt over the app. */
   isForeground: ReadonlyStore<boolean>;
   network: Network;

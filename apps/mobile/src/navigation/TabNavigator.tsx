@@ -3,7 +3,7 @@ import { createThemedStyles, spacing } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { appModules } from '../modules';
-import type { TabParams } from './routes';
+import type { TabParams } from '../screens/routes';
 import { TabBarItem } from './TabBarItem';
 
 const Tab = createBottomTabNavigator<TabParams>();

@@ -1,6 +1,6 @@
 import { receiptsChangedEvent } from '@wardroom/contracts/receipts';
 import { useEffect, useReducer, type ReactElement, type ReactNode } from 'react';
-import { useSocketEvent, useSocketReady } from '../api/hooks';
+import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { ReceiptFilterContext, type ReceiptFilter } from './receipt-filter';
 import { prefetchImages } from './sync/prefetch-images';

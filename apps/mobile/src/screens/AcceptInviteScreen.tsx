@@ -1,7 +1,7 @@
 import { Screen } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { InviteLookup } from '../teams/invites/InviteLookup';
 

@@ -2,7 +2,7 @@ import { Button, EmptyState, Screen } from '@wardroom/design';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 
 export function AccountDeletedScreen({ navigation }: ScreenProps<'AccountDeleted'>): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { memberSelectionSchema } from '../chat/groups/form-schemas';
 import { useAddGroupMembers } from '../chat/groups/use-change-group';
 import { useConversation } from '../chat/use-conversations';
 import { getOptionalErrorMessage } from '../i18n/error-message';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function AddGroupMembersScreen({

@@ -7,7 +7,7 @@ import { ComputerRemovedState } from '../computers/detail/ComputerRemovedState';
 import { DetailSkeleton } from '../computers/detail/DetailSkeleton';
 import { useComputerDetail } from '../computers/detail/use-computer-detail';
 import { StateChip } from '../computers/StateChip';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 

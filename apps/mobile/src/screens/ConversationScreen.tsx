@@ -9,7 +9,7 @@ import { useConversationSync } from '../chat/conversation/use-conversation-sync'
 import type { ConversationDetails } from '../chat/local-conversation';
 import type { MessageListHandle } from '../chat/messages/MessageList';
 import { useConversationDetails } from '../chat/use-conversations';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { conversationId } = route.params;

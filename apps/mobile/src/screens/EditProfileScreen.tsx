@@ -9,7 +9,7 @@ import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useAccount } from '../account/use-account';
 import { useUpdateAccount } from '../account/use-update-account';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
 import { ScreenHeader } from '../shell/ScreenHeader';
 

@@ -20,7 +20,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FactRow } from '../account/personal-data/FactRow';
 import { useExportData } from '../account/personal-data/use-export-data';
-import { useIsOnline } from '../api/hooks';
+import { useIsOnline } from '../services/api-hooks';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import { ScreenHeader } from '../shell/ScreenHeader';
 

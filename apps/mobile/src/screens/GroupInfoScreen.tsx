@@ -2,12 +2,12 @@ import { Screen } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../api/hooks';
+import { useIsOnline } from '../services/api-hooks';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
 import { StatusStrip } from '../chat/conversation/StatusStrip';
 import { GroupOverview } from '../chat/groups/info/GroupOverview';
 import { useConversation } from '../chat/use-conversations';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactElement {

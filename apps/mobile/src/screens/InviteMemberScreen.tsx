@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getOptionalErrorMessage } from '../i18n/error-message';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkForm } from '../computers/link/LinkForm';
 import { useComputerList } from '../computers/use-computer-list';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { useTeams } from '../teams/use-teams';

@@ -8,7 +8,7 @@ import { useIsAttachmentDeleted } from '../attachments/viewer/use-is-attachment-
 import { ViewerContent } from '../attachments/viewer/ViewerContent';
 import { ViewerHeader } from '../attachments/viewer/ViewerHeader';
 import { ViewerNotice } from '../attachments/viewer/ViewerNotice';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 
 export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
   const { attachmentId, name, mime, heading = { title: name } } = route.params;

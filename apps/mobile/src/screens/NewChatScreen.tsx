@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../attachments/UserAvatar';
 import { ContactList } from '../chat/groups/contacts/ContactList';
 import { useOpenDirectConversation } from '../chat/use-open-direct-conversation';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElement {

@@ -8,7 +8,7 @@ import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
 import { newGroupFormSchema } from '../chat/groups/form-schemas';
 import { useCreateGroup } from '../chat/groups/use-create-group';
 import { getOptionalErrorMessage } from '../i18n/error-message';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';

@@ -11,7 +11,7 @@ import {
   MESSAGE_NOTIFICATIONS_ENABLED,
   MESSAGE_PREVIEWS_ENABLED,
 } from '../chat/notifications/preferences';
-import { usePreference } from '../database/use-preference';
+import { usePreference } from '../services/use-preference';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function NotificationSettingsScreen(): ReactElement {

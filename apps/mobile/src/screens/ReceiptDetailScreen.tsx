@@ -14,7 +14,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { DeleteReceiptSheet } from '../receipts/DeleteReceiptSheet';
 import { useShareReceiptCsv } from '../receipts/export/use-share-csv';
 import { ReceiptFallback } from '../receipts/ReceiptFallback';

@@ -8,7 +8,7 @@ import { ListControls } from '../discovery/list/ListControls';
 import { PersonSheet } from '../discovery/PersonSheet';
 import { RequestList } from '../discovery/requests/RequestList';
 import { useRequests } from '../discovery/use-requests';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
 

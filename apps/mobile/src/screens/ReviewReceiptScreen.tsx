@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ReceiptFallback } from '../receipts/ReceiptFallback';
 import { ReceiptReview } from '../receipts/review/ReceiptReview';
 import { useReceipt } from '../receipts/use-receipts';

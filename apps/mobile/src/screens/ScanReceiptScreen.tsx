@@ -2,7 +2,7 @@ import { Button } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ReceiptFallback } from '../receipts/ReceiptFallback';
 import { ReceiptReview } from '../receipts/review/ReceiptReview';
 import { ScanLayout } from '../receipts/scan/ScanLayout';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatEmail } from '../account/format-email';
 import { CodeForm } from '../auth/CodeForm';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { ScreenIntro } from '../shell/ScreenIntro';
 

@@ -6,7 +6,7 @@ import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
 import { EmailForm } from '../auth/EmailForm';
 import { PlatformSignInSection } from '../auth/PlatformSignInSection';
 import { SignInNotice } from '../auth/SignInNotice';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { useServices } from '../services/context';
 import { ScreenIntro } from '../shell/ScreenIntro';
 

@@ -3,7 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/api-error';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import type { TeamChange } from '../teams/detail/team-change';
 import { TeamChangeSheet } from '../teams/detail/TeamChangeSheet';

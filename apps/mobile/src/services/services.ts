@@ -5,11 +5,11 @@ import { createRequestSender } from '../api/http';
 import { createQueryClient } from '../api/query-client';
 import { SocketClient } from '../api/socket-client';
 import { TokenManager } from '../api/token-manager';
-import { createRevocationQueue } from '../auth/revocation-queue';
-import { createSession, type Session } from '../auth/session';
+import { createRevocationQueue } from './revocation-queue';
+import { createSession, type Session } from './session';
 import { openDatabase } from '../database/database';
 import type { Capabilities } from '../native/capabilities';
-import { createPendingLink, type PendingLink } from '../navigation/pending-link';
+import { createPendingLink, type PendingLink } from './pending-link';
 import { createDeviceStorage, type DeviceStorage } from './device-storage';
 
 /** The objects that live as long as the app's process. */

@@ -1,7 +1,7 @@
 import { useColors } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useIsOnline } from '../api/hooks';
+import { useIsOnline } from '../services/api-hooks';
 
 interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
   onRefresh: () => Promise<unknown>;

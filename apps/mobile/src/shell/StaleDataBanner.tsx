@@ -3,7 +3,7 @@ import { Banner, MAX_COMPACT_FONT_SCALE, TextButton } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../api/hooks';
+import { useIsOnline } from '../services/api-hooks';
 import { formatLastSeen } from '../i18n/format-time';
 
 interface StaleDataBannerProps {

@@ -1,6 +1,6 @@
 import { invitesUpdatedEvent, teamUpdatedEvent } from '@wardroom/contracts/teams';
 import type { ReactNode } from 'react';
-import { useSocketEvent, useSocketReady } from '../api/hooks';
+import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useRefreshTeams } from './use-refresh-teams';
 
 interface TeamsProviderProps {

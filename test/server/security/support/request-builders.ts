@@ -2,8 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { addGroupMembersEndpoint } from '@wardroom/contracts/chat';
 import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts/computers';
-import { verifyAccessToken } from '@wardroom/server/auth/access-tokens';
-import { createAuthSession } from '@wardroom/server/auth/sessions';
+import { verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
+import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
 import { createEmailAddress, sendCode, TEST_DEVICE } from '../../../factories/auth';
 import { sendChatRequest } from '../../../factories/discovery';
 import { createReceipt, RECEIPT_DETAILS, storeReceiptImage } from '../../../factories/receipts';

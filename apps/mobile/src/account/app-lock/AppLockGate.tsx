@@ -1,7 +1,7 @@
 import { Column } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePreference } from '../../database/use-preference';
+import { usePreference } from '../../services/use-preference';
 import { LaunchScreen } from '../../screens/LaunchScreen';
 import { LockScreen } from '../../screens/LockScreen';
 import { APP_LOCK_ENABLED } from './preference';

@@ -3,7 +3,7 @@ import { SwitchRow, useShowToast } from '@wardroom/design';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreference } from '../../database/use-preference';
+import { usePreference } from '../../services/use-preference';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
 import { APP_LOCK_ENABLED } from './preference';

@@ -3,7 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../api/hooks';
+import { useIsOnline } from '../../services/api-hooks';
 import { useServices } from '../../services/context';
 import { useHasElapsed } from '../../shell/use-has-elapsed';
 import { useStore } from '../../state/store';

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { useSocketReady } from '../../api/hooks';
+import { useSocketReady } from '../../services/api-hooks';
 import { useChatEngine } from '../use-chat-engine';
 import { MessageHistory } from './message-history';
 

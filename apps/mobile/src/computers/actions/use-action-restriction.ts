@@ -1,6 +1,6 @@
 import { canControlComputers, type ComputerDetail } from '@wardroom/contracts/computers';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../api/hooks';
+import { useIsOnline } from '../../services/api-hooks';
 
 export type ActionTarget = Pick<ComputerDetail, 'computer' | 'role' | 'link' | 'teamName'>;
 

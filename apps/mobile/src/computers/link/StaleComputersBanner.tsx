@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ProviderLink } from '@wardroom/contracts/computers';
 import type { TeamRole } from '@wardroom/contracts/teams';
 import type { ReactElement } from 'react';
-import { useIsOnline } from '../../api/hooks';
+import { useIsOnline } from '../../services/api-hooks';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { usePhoneTimeMs } from '../server-time';
 import { LinkFailureBanner } from './LinkFailureBanner';

@@ -8,8 +8,8 @@ import type { Team } from '@wardroom/contracts/teams';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import type { Preference } from '../../database/preferences';
-import { usePreference } from '../../database/use-preference';
-import type { TabParams } from '../../navigation/routes';
+import { usePreference } from '../../services/use-preference';
+import type { TabParams } from '../../screens/routes';
 
 const SELECTED_TEAM_ID: Preference<string | null> = {
   key: 'selectedTeamId',

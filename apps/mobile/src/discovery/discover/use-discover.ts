@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { discoverProfilesEndpoint } from '@wardroom/contracts/discovery';
-import { useIsOnline } from '../../api/hooks';
+import { useIsOnline } from '../../services/api-hooks';
 import { useServices } from '../../services/context';
 import { discoveryQueryKeys } from '../query-keys';
 

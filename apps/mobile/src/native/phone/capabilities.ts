@@ -26,6 +26,7 @@ export function createPhoneCapabilities(settings: Settings, appVersion: string):
   deleteTemporaryFiles().catch(reportError);
   return {
     device: describeDevice(),
+    clock: { now: () => Date.now() },
     isForeground: observeForeground(),
     network: createNetwork(),
     keychain,

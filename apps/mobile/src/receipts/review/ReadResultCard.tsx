@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
-import { useIsOnline } from '../../api/hooks';
+import { useIsOnline } from '../../services/api-hooks';
 import { useAttachmentUri } from '../../attachments/use-attachment-uri';
 import { getErrorMessage } from '../../i18n/error-message';
 import { ReceiptPhoto } from '../ReceiptPhoto';

@@ -1,7 +1,7 @@
 import { Button, FooterNote, ScreenFooter } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../api/hooks';
+import { useIsOnline } from '../../services/api-hooks';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
 
 interface SaveFooterProps {

@@ -3,7 +3,7 @@ import { Button, IntroIcon, Sheet, Text } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../api/hooks';
+import { useIsOnline } from '../../services/api-hooks';
 import { MediaPickerSheet } from '../../attachments/MediaPickerSheet';
 
 interface ScanSourceSheetProps {

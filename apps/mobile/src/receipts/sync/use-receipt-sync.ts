@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 import type { Preference } from '../../database/preferences';
-import { usePreference } from '../../database/use-preference';
+import { usePreference } from '../../services/use-preference';
 import { useServices } from '../../services/context';
 import { syncReceipts } from './receipt-store';
 

@@ -1,0 +1,26 @@
+import type { Capabilities } from '../native/capabilities';
+import type { DeviceStorage } from './device-storage';
+import { createStore, type Store } from '../state/store';
+
+/** The path of the last deep link, until the user is signed in and the navigator opens it. */
+export type PendingLink = Store<string | null>;
+
+export function isInviteLink(linkPath: string | null): boolean {
+  return linkPath !== null && linkPath.startsWith('invites/');
+}
+
+/** An invite link is stored, because the system may end the app while the user reads their code. */
+export function createPendingLink(
+  { reportError }: Capabilities,
+  deviceStorage: DeviceStorage,
+): PendingLink {
+  const pendingLink = createStore<string | null>(null);
+  deviceStorage.readState().then(({ inviteLinkPath }) => {
+    if (pendingLink.getValue() === null) pendingLink.setValue(inviteLinkPath);
+  }, reportError);
+  pendingLink.subscribe(linkPath => {
+    const inviteLinkPath = isInviteLink(linkPath) ? linkPath : null;
+    deviceStorage.updateState(() => ({ inviteLinkPath })).catch(reportError);
+  });
+  return pendingLink;
+}

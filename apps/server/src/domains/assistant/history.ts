@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, isNull, or } from 'drizzle-orm';
+import { lockAccount } from '../account/locks';
+import { AppError } from '../../infrastructure/app-error';
+import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
+import { ensureConversation, findConversationId } from '../chat/direct-conversations';
+import { notifyConversationUpdated } from '../chat/events';
+import { getNextTimestamp, lockConversation } from '../chat/membership';
+import { publishMessageChange } from '../chat/messages/delivery';
+import { eraseMessages } from '../chat/messages/tombstones';
+import { conversations, messages, type ConversationRow, type MessageRow } from '../chat/tables';
+import type { ServerContext } from '../context';
+import type { Executor } from '../../infrastructure/database/connection';
+import { getFirstRow } from '../../infrastructure/database/rows';
+import { encryptText } from '../../infrastructure/encryption/text-cipher';
+import { enforceRateLimit } from '../../infrastructure/rate-limits/rate-limits';
+import { publishToTopic } from '../../infrastructure/realtime/topics';
+import { stopRepliesTopic } from './active-replies';
+import { acquireReplyLease } from './reply-leases';
+import { getDailyLimit } from './status';
+
+interface Exchange {
+  question: MessageRow;
+  /** False once the question has a reply or has been erased. */
+  needsReply: boolean;
+}
+
+interface StoredQuestion {
+  question: MessageRow;
+  /** With `leased`, the caller holds the reply's lease and has to answer the question. */
+  replyState: 'leased' | 'leased_elsewhere' | 'finished';
+}
+
+async function findExchange(
+  executor: Executor,
+  { id: conversationId, createdBy: userId }: ConversationRow,
+  clientId: string,
+): Promise<Exchange | undefined> {
+  const isReply = and(isNull(messages.senderId), eq(messages.conversationId, conversationId));
+  const rows = await executor
+    .select()
+    .from(messages)
+    .where(and(eq(messages.clientId, clientId), or(eq(messages.senderId, userId), isReply)));
+  const question = rows.find(row => row.senderId === userId);
+  if (!question) return undefined;
+  if (question.conversationId !== conversationId)
+    throw new AppError('invalid_request', `clientId ${clientId} is used in another conversation`);
+  const hasReply = rows.length > 1;
+  return { question, needsReply: !hasReply && question.state === 'sent' };
+}
+
+async function appendMessage(
+  { keyring, clock }: ServerContext,
+  transaction: Executor,
+  conversation: ConversationRow,
+  { body, ...sender }: { senderId: string | null; clientId: string; body: string },
+): Promise<MessageRow> {
+  const id = randomUUID();
+  const sequence = conversation.sequence + 1;
+  const createdAt = getNextTimestamp(conversation, clock.now());
+  const encryptedBody = encryptText(keyring, body, id);
+  await transaction
+    .update(conversations)
+    .set({ sequence, lastMessageAt: createdAt })
+    .where(eq(conversations.id, conversation.id));
+  await publishMessageChange(transaction, id);
+  return transaction
+    .insert(messages)
+    .values({ ...sender, id, conversationId: conversation.id, encryptedBody, sequence, createdAt })
+    .returning()
+    .then(getFirstRow);
+}
+
+/** Counts the question at `askedAt` if it acquires the lease. A refusal stores nothing. */
+export function storeQuestion(
+  context: ServerContext,
+  userId: string,
+  { clientId, body }: { clientId: string; body: string },
+  askedAt: Date,
+): Promise<StoredQuestion> {
+  return context.database.transaction(async transaction => {
+    await lockAccount(transaction, userId);
+    const conversationId = await ensureConversation(transaction, 'ai', [userId], askedAt);
+    const conversation = await lockConversation(transaction, conversationId);
+    const existingExchange = await findExchange(transaction, conversation, clientId);
+    if (existingExchange && !existingExchange.needsReply)
+      return { question: existingExchange.question, replyState: 'finished' };
+
+    const fields = { senderId: userId, clientId, body };
+    const question =
+      existingExchange?.question ??
+      (await appendMessage(context, transaction, conversation, fields));
+    if (!(await acquireReplyLease(transaction, question.id, askedAt)))
+      return { question, replyState: 'leased_elsewhere' };
+    await enforceRateLimit(transaction, getDailyLimit(userId), askedAt);
+    return { question, replyState: 'leased' };
+  });
+}
+
+/** Stores nothing if the history was cleared, or another instance has replied, in the meantime. */
+export function storeReply(
+  context: ServerContext,
+  { conversationId, clientId }: MessageRow,
+  body: string,
+): Promise<void> {
+  return context.database.transaction(async transaction => {
+    const conversation = await lockConversation(transaction, conversationId);
+    const exchange = await findExchange(transaction, conversation, clientId);
+    if (exchange?.needsReply)
+      await appendMessage(context, transaction, conversation, { senderId: null, clientId, body });
+  });
+}
+
+export function clearAssistantHistory(
+  { database, clock }: ServerContext,
+  userId: string,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    const conversationId = await findConversationId(transaction, [userId]);
+    if (!conversationId) return;
+    await lockConversation(transaction, conversationId);
+    await eraseMessages(transaction, [conversationId], 'hidden');
+    await recordAuditEvent(transaction, {
+      action: 'assistant_history.cleared',
+      actorId: userId,
+      subjectId: conversationId,
+      createdAt: clock.now(),
+    });
+    await publishToTopic(transaction, stopRepliesTopic, { userId });
+    await notifyConversationUpdated(transaction, [userId], conversationId);
+  });
+}

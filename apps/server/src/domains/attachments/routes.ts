@@ -1,0 +1,36 @@
+import {
+  createAttachmentEndpoint,
+  downloadAttachmentEndpoint,
+  getAttachmentLinkEndpoint,
+  uploadAttachmentEndpoint,
+  uploadPosterEndpoint,
+} from '@wardroom/contracts/attachments';
+import type { ServerContext } from '../context';
+import { createRoute, createRawRoute, type Route } from '../../infrastructure/http/route';
+import { createDownloadResponse, issueDownloadLink } from './downloads';
+import { verifySignedUrl } from './signed-urls';
+import { readRequestBody } from './uploads/request-body';
+import { createUpload, receiveContent, receivePoster } from './uploads/uploads';
+
+export function createAttachmentRoutes(context: ServerContext): Route[] {
+  return [
+    createRoute(createAttachmentEndpoint, ({ caller, body }) =>
+      createUpload(context, caller.userId, body),
+    ),
+    createRoute(uploadAttachmentEndpoint, ({ params, query, http }) => {
+      verifySignedUrl(context, uploadAttachmentEndpoint, params, query);
+      return receiveContent(context, params.attachmentId, readRequestBody(http.env.incoming));
+    }),
+    createRoute(uploadPosterEndpoint, ({ params, query, http }) => {
+      verifySignedUrl(context, uploadPosterEndpoint, params, query);
+      return receivePoster(context, params.attachmentId, readRequestBody(http.env.incoming));
+    }),
+    createRoute(getAttachmentLinkEndpoint, ({ caller, params, query }) =>
+      issueDownloadLink(context, caller.userId, { ...params, ...query }),
+    ),
+    createRawRoute(downloadAttachmentEndpoint, ({ params, query, http }) => {
+      verifySignedUrl(context, downloadAttachmentEndpoint, params, query);
+      return createDownloadResponse(context, http, params);
+    }),
+  ];
+}

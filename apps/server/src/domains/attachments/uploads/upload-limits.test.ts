@@ -1,0 +1,67 @@
+import { UPLOAD_BYTES_PER_DAY, UPLOADS_PER_DAY } from '@wardroom/contracts/attachments';
+import { DAY_MS } from '@wardroom/contracts/common';
+import { eq } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { putContent, requestUpload } from '../../../../../../test/factories/attachments';
+import { createFrozenClock } from '../../../../../../test/fakes/test-clock';
+import { setUpTestServer } from '../../../../../../test/server/test-server';
+import { rateLimits } from '../../../infrastructure/rate-limits/tables';
+import { enforceUploadLimits } from './upload-limits';
+
+const REMAINING_BYTES = 5000;
+const LIMIT_REACHED = { status: 429, code: 'upload_limit_reached' };
+
+const server = await setUpTestServer({ clock: createFrozenClock() });
+
+async function createUserNearSizeLimit() {
+  const user = await server.createUser();
+  await enforceUploadLimits(server.context, user.id, UPLOAD_BYTES_PER_DAY - REMAINING_BYTES);
+  return user;
+}
+
+function requestRemainingBytes(user) {
+  return requestUpload(user, { sizeBytes: REMAINING_BYTES });
+}
+
+it('accepts the upload that reaches the daily size limit', async () => {
+  const user = await createUserNearSizeLimit();
+
+  await expect(requestRemainingBytes(user)).resolves.toHaveProperty('uploadUrl');
+});
+
+it('refuses an upload that exceeds the daily size limit by one byte', async () => {
+  const user = await createUserNearSizeLimit();
+
+  const request = requestUpload(user, { sizeBytes: REMAINING_BYTES + 1 });
+
+  await expect(request).rejects.toMatchObject(LIMIT_REACHED);
+});
+
+it('resets the size limit on the next day', async () => {
+  const user = await createUserNearSizeLimit();
+  await requestRemainingBytes(user);
+
+  server.clock.advanceTime(DAY_MS);
+
+  await expect(requestRemainingBytes(user)).resolves.toHaveProperty('uploadUrl');
+});
+
+it('does not count the size of a failed upload', async () => {
+  const user = await createUserNearSizeLimit();
+  const { uploadUrl } = await requestRemainingBytes(user);
+
+  await expect(putContent(server, uploadUrl, 'truncated')).rejects.toMatchObject({ status: 400 });
+
+  await expect(requestRemainingBytes(user)).resolves.toHaveProperty('uploadUrl');
+});
+
+it('refuses an upload past the daily count', async () => {
+  const user = await server.createUser();
+  await requestUpload(user);
+  await server.database
+    .update(rateLimits)
+    .set({ usedCount: UPLOADS_PER_DAY })
+    .where(eq(rateLimits.key, `uploads:${user.id}`));
+
+  await expect(requestUpload(user)).rejects.toMatchObject(LIMIT_REACHED);
+});

@@ -1,0 +1,70 @@
+import type { AuthSession, Device, SignInResult } from '@wardroom/contracts/auth';
+import { desc, eq } from 'drizzle-orm';
+import { lockAccount } from '../account/locks';
+import { AppError } from '../../infrastructure/app-error';
+import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
+import type { ServerContext } from '../context';
+import type { Executor } from '../../infrastructure/database/connection';
+import { getFirstRow } from '../../infrastructure/database/rows';
+import type { Caller } from '../../infrastructure/http/caller';
+import { issueTokenPair } from './refresh-tokens';
+import { revokeAuthSessions } from './revocation';
+import { authSessions } from './tables';
+
+/** Signs `userId` in on `device`. The caller has already verified the user's identity. */
+export function createAuthSession(
+  context: ServerContext,
+  userId: string,
+  device: Device,
+): Promise<SignInResult> {
+  const now = context.clock.now();
+  return context.database.transaction(async transaction => {
+    const account = await lockAccount(transaction, userId);
+    const { id: authSessionId } = await transaction
+      .insert(authSessions)
+      .values({
+        userId,
+        deviceName: device.name,
+        platform: device.platform,
+        createdAt: now,
+        lastActiveAt: now,
+      })
+      .returning()
+      .then(getFirstRow);
+    await recordAuditEvent(transaction, {
+      action: 'auth_session.created',
+      actorId: userId,
+      subjectId: authSessionId,
+      createdAt: now,
+    });
+    const grant = { userId, authSessionId, parentTokenHash: null };
+    return { ...(await issueTokenPair(context, transaction, grant)), account };
+  });
+}
+
+export async function listAuthSessions(executor: Executor, caller: Caller): Promise<AuthSession[]> {
+  const rows = await executor
+    .select()
+    .from(authSessions)
+    .where(eq(authSessions.userId, caller.userId))
+    .orderBy(desc(authSessions.lastActiveAt));
+  return rows.map(row => ({
+    id: row.id,
+    device: { name: row.deviceName, platform: row.platform },
+    isCurrent: row.id === caller.authSessionId,
+    createdAt: row.createdAt.toISOString(),
+    lastActiveAt: row.lastActiveAt.toISOString(),
+  }));
+}
+
+export async function signOutDevice(
+  { database, clock }: ServerContext,
+  userId: string,
+  authSessionId: string,
+): Promise<void> {
+  const revokedCount = await database.transaction(transaction =>
+    revokeAuthSessions(transaction, { userId, authSessionId }, clock.now()),
+  );
+  if (revokedCount === 0)
+    throw new AppError('not_found', `auth session ${authSessionId} does not exist`);
+}

@@ -1,0 +1,79 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import { AppError } from '../../infrastructure/app-error';
+import type { Executor } from '../../infrastructure/database/connection';
+import { conversations, memberships, type ConversationRow, type MembershipRow } from './tables';
+
+export function createConversationNotFoundError(conversationId: string): AppError {
+  return new AppError('not_found', `conversation ${conversationId} does not exist`);
+}
+
+export function matchMembership(conversationId: string, userId: string): SQL | undefined {
+  return and(eq(memberships.conversationId, conversationId), eq(memberships.userId, userId));
+}
+
+/** Check membership after taking this lock: a member can be removed until then. */
+export async function lockConversation(
+  transaction: Executor,
+  conversationId: string,
+): Promise<ConversationRow> {
+  const [conversation] = await transaction
+    .select()
+    .from(conversations)
+    .where(eq(conversations.id, conversationId))
+    .for('no key update');
+  if (!conversation) throw createConversationNotFoundError(conversationId);
+  return conversation;
+}
+
+/** Later than every message and join in the conversation, even when this server's clock is behind. */
+export function getNextTimestamp({ lastMessageAt }: ConversationRow, now: Date): Date {
+  return new Date(Math.max(now.getTime(), lastMessageAt.getTime() + 1));
+}
+
+export async function requireMembership(
+  executor: Executor,
+  conversationId: string,
+  userId: string,
+): Promise<MembershipRow> {
+  const [membership] = await executor
+    .select()
+    .from(memberships)
+    .where(matchMembership(conversationId, userId));
+  if (!membership) throw createConversationNotFoundError(conversationId);
+  return membership;
+}
+
+/** Longest-standing first. */
+export async function listMemberIds(executor: Executor, conversationId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(eq(memberships.conversationId, conversationId))
+    .orderBy(memberships.joinedAt, memberships.userId);
+  return rows.map(row => row.userId);
+}
+
+export async function insertMemberships(
+  transaction: Executor,
+  conversationId: string,
+  userIds: string[],
+  joinedAt: Date,
+): Promise<void> {
+  await transaction
+    .insert(memberships)
+    .values(userIds.map(userId => ({ conversationId, userId, joinedAt, lastReadAt: joinedAt })));
+}
+
+export async function lockGroup(
+  transaction: Executor,
+  conversationId: string,
+  callerId: string,
+  requiredRole: 'admin' | 'member',
+): Promise<ConversationRow> {
+  const conversation = await lockConversation(transaction, conversationId);
+  const { role } = await requireMembership(transaction, conversationId, callerId);
+  if (conversation.kind !== 'group') throw createConversationNotFoundError(conversationId);
+  if (requiredRole === 'admin' && role !== 'admin')
+    throw new AppError('forbidden', `the caller is not an admin of group ${conversationId}`);
+  return conversation;
+}

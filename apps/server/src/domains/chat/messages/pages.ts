@@ -1,0 +1,122 @@
+import {
+  CHANGE_PAGE_SIZE,
+  HISTORY_PAGE_SIZE,
+  type ChangePage,
+  type MessagePage,
+} from '@wardroom/contracts/chat';
+import { and, desc, eq, gt, inArray, lt } from 'drizzle-orm';
+import { publicProfileColumns, users } from '../../account/tables';
+import type { ServerContext } from '../../context';
+import type { Executor } from '../../../infrastructure/database/connection';
+import { getFirstRow } from '../../../infrastructure/database/rows';
+import { requireMembership } from '../membership';
+import { excludeMessagesHiddenBy, matchVisibleMessages } from '../message-visibility';
+import {
+  conversations,
+  hiddenMessages,
+  messages,
+  type MembershipRow,
+  type MessageRow,
+} from '../tables';
+import { decodeMessages, toHiddenRow } from './message-rows';
+
+/** `rows` is longer than `pageSize` when there is another page. */
+async function buildPage(
+  context: ServerContext,
+  rows: MessageRow[],
+  pageSize: number,
+): Promise<MessagePage> {
+  const pageRows = rows.slice(0, pageSize);
+  const senderIds = new Set(pageRows.flatMap(row => row.senderId ?? []));
+  return {
+    messages: await decodeMessages(context, pageRows),
+    senders: await context.database
+      .select(publicProfileColumns)
+      .from(users)
+      .where(inArray(users.id, [...senderIds])),
+    hasMore: rows.length > pageSize,
+  };
+}
+
+export async function listMessages(
+  context: ServerContext,
+  userId: string,
+  conversationId: string,
+  before?: string,
+): Promise<MessagePage> {
+  const membership = await requireMembership(context.database, conversationId, userId);
+  // No message is older than the Unix epoch, and PostgreSQL rejects the year 0.
+  const isBefore = before
+    ? lt(messages.createdAt, new Date(Math.max(Date.parse(before), 0)))
+    : undefined;
+  const rows = await context.database
+    .select()
+    .from(messages)
+    .where(and(matchVisibleMessages(membership), isBefore))
+    .orderBy(desc(messages.createdAt))
+    .limit(HISTORY_PAGE_SIZE + 1);
+  return buildPage(context, rows, HISTORY_PAGE_SIZE);
+}
+
+/** Merges the changes that every member sees with the member's own "Delete for me". */
+async function selectChangedRows(
+  executor: Executor,
+  { conversationId, userId, joinedAt }: MembershipRow,
+  after: number,
+): Promise<MessageRow[]> {
+  const sharedRows = await executor
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        gt(messages.sequence, after),
+        gt(messages.createdAt, joinedAt),
+        excludeMessagesHiddenBy(userId),
+      ),
+    )
+    .orderBy(messages.sequence)
+    .limit(CHANGE_PAGE_SIZE + 1);
+  const hidden = await executor
+    .select({ message: messages, sequence: hiddenMessages.sequence })
+    .from(hiddenMessages)
+    .innerJoin(messages, eq(messages.id, hiddenMessages.messageId))
+    .where(
+      and(
+        eq(hiddenMessages.userId, userId),
+        eq(hiddenMessages.conversationId, conversationId),
+        gt(hiddenMessages.sequence, after),
+      ),
+    )
+    .orderBy(hiddenMessages.sequence)
+    .limit(CHANGE_PAGE_SIZE + 1);
+  const hiddenRows = hidden.map(({ message, sequence }) => toHiddenRow(message, sequence));
+  return [...sharedRows, ...hiddenRows].sort((left, right) => left.sequence - right.sequence);
+}
+
+export async function listChanges(
+  context: ServerContext,
+  userId: string,
+  conversationId: string,
+  after: number,
+): Promise<ChangePage> {
+  // One snapshot, so that a change that commits meanwhile is in neither the page nor its cursor.
+  const { rows, latestSequence } = await context.database.transaction(
+    async snapshot => {
+      const membership = await requireMembership(snapshot, conversationId, userId);
+      const conversation = await snapshot
+        .select()
+        .from(conversations)
+        .where(eq(conversations.id, conversationId))
+        .then(getFirstRow);
+      return {
+        rows: await selectChangedRows(snapshot, membership, after),
+        latestSequence: conversation.sequence,
+      };
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+  const page = await buildPage(context, rows, CHANGE_PAGE_SIZE);
+  const lastMessage = page.messages.at(-1);
+  return { ...page, cursor: page.hasMore && lastMessage ? lastMessage.sequence : latestSequence };
+}

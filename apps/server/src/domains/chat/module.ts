@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addGroupAdminEndpoint,
+  addGroupMembersEndpoint,
+  createGroupEndpoint,
+  deleteMessageEndpoint,
+  getConversationEndpoint,
+  hideMessageEndpoint,
+  listChangesEndpoint,
+  listConversationsEndpoint,
+  listMessagesEndpoint,
+  openDirectConversationEndpoint,
+  readEvent,
+  removeGroupMemberEndpoint,
+  renameGroupEndpoint,
+  sendMessageEvent,
+} from '@wardroom/contracts/chat';
+import type { ServerContext } from '../context';
+import type { DomainModule } from '../domain-module';
+import { createRoute } from '../../infrastructure/http/route';
+import { sendEvent } from '../../infrastructure/realtime/connection';
+import { createEventHandler } from '../../infrastructure/realtime/event-handler';
+import { getConversation, listConversations, openDirectConversation } from './conversations';
+import { addGroupAdmin, addGroupMembers, removeGroupMember } from './group-members';
+import { createGroup, renameGroup } from './groups';
+import { deleteMessageForEveryone, hideMessage } from './messages/deletion';
+import { createDeliverySubscription } from './messages/delivery';
+import { listChanges, listMessages } from './messages/pages';
+import { createMessageSender } from './messages/sending';
+import { markConversationRead } from './read-state';
+import { createChatUserDataHandler } from './user-data';
+
+export function createChatModule(context: ServerContext): DomainModule {
+  const instanceId = randomUUID();
+  const sendMessage = createMessageSender(context, instanceId);
+  return {
+    routes: [
+      createRoute(listConversationsEndpoint, ({ caller, query }) =>
+        listConversations(context, caller.userId, query.cursor),
+      ),
+      createRoute(getConversationEndpoint, ({ caller, params }) =>
+        getConversation(context, caller.userId, params.conversationId),
+      ),
+      createRoute(openDirectConversationEndpoint, ({ caller, body }) =>
+        openDirectConversation(context, caller.userId, body.peerId),
+      ),
+      createRoute(listMessagesEndpoint, ({ caller, params, query }) =>
+        listMessages(context, caller.userId, params.conversationId, query.before),
+      ),
+      createRoute(listChangesEndpoint, ({ caller, params, query }) =>
+        listChanges(context, caller.userId, params.conversationId, query.after),
+      ),
+      createRoute(deleteMessageEndpoint, ({ caller, params }) =>
+        deleteMessageForEveryone(context, caller.userId, params.messageId),
+      ),
+      createRoute(hideMessageEndpoint, ({ caller, params }) =>
+        hideMessage(context, caller.userId, params.messageId),
+      ),
+      createRoute(createGroupEndpoint, ({ caller, body }) =>
+        createGroup(context, caller.userId, body),
+      ),
+      createRoute(renameGroupEndpoint, ({ caller, params, body }) =>
+        renameGroup(context, caller.userId, params.conversationId, body.name),
+      ),
+      createRoute(addGroupMembersEndpoint, ({ caller, params, body }) =>
+        addGroupMembers(context, caller.userId, params.conversationId, body.memberIds),
+      ),
+      createRoute(removeGroupMemberEndpoint, ({ caller, params }) =>
+        removeGroupMember(context, caller.userId, params),
+      ),
+      createRoute(addGroupAdminEndpoint, ({ caller, params }) =>
+        addGroupAdmin(context, caller.userId, params),
+      ),
+    ],
+    eventHandlers: [
+      createEventHandler(sendMessageEvent, async (event, connection) =>
+        sendEvent(connection, await sendMessage(connection.userId, event)),
+      ),
+      createEventHandler(readEvent, (event, { userId }) =>
+        markConversationRead(context, userId, event),
+      ),
+    ],
+    subscriptions: [createDeliverySubscription(context, instanceId)],
+    userData: createChatUserDataHandler(context),
+  };
+}

@@ -1,0 +1,90 @@
+import { CONVERSATION_KINDS, MEMBER_ROLES, MESSAGE_STATES } from '@wardroom/contracts/chat';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../account/tables';
+import { bytea, timestamptz } from '../../infrastructure/database/columns';
+
+/** Every change to a conversation's messages or members holds the lock of its row. */
+export const conversations = pgTable('conversations', {
+  id: uuid().primaryKey().defaultRandom(),
+  kind: text({ enum: CONVERSATION_KINDS }).notNull(),
+  name: text(),
+  createdBy: uuid()
+    .notNull()
+    .references(() => users.id),
+  /** The sorted member ids of a direct or assistant conversation, of which only one may exist. */
+  fixedMemberIds: uuid().array().unique(),
+  /** The sequence number of the latest change. */
+  sequence: integer().notNull().default(0),
+  /** The next message is later than this. A join advances it too, to the new `joinedAt`. */
+  lastMessageAt: timestamptz().notNull(),
+});
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text({ enum: MEMBER_ROLES }).notNull().default('member'),
+    joinedAt: timestamptz().notNull(),
+    lastReadAt: timestamptz().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.conversationId, table.userId] }),
+    index('memberships_user_index').on(table.userId, table.conversationId),
+  ],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: uuid().primaryKey(),
+    conversationId: uuid()
+      .notNull()
+      .references(() => conversations.id, { onDelete: 'cascade' }),
+    /** Null for the assistant. A foreign key would lock the user's row on every send. */
+    senderId: uuid(),
+    clientId: text().notNull(),
+    /** Null in a tombstone. */
+    encryptedBody: bytea(),
+    attachmentId: uuid(),
+    /** Here `hidden` applies to every member; `hiddenMessages` holds "Delete for me". */
+    state: text({ enum: MESSAGE_STATES }).notNull().default('sent'),
+    sequence: integer().notNull(),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [
+    uniqueIndex('messages_client_id_index').on(table.senderId, table.clientId),
+    index('messages_history_index').on(table.conversationId, table.createdAt),
+    index('messages_change_index').on(table.conversationId, table.sequence),
+    uniqueIndex('messages_attachment_index')
+      .on(table.attachmentId)
+      .where(sql`attachment_id IS NOT NULL`),
+  ],
+);
+
+export const hiddenMessages = pgTable(
+  'hidden_messages',
+  {
+    messageId: uuid()
+      .notNull()
+      .references(() => messages.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    conversationId: uuid().notNull(),
+    sequence: integer().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.messageId, table.userId] }),
+    index('hidden_messages_change_index').on(table.userId, table.conversationId, table.sequence),
+  ],
+);
+
+export type ConversationRow = typeof conversations.$inferSelect;
+export type MembershipRow = typeof memberships.$inferSelect;
+export type MessageRow = typeof messages.$inferSelect;

@@ -1,0 +1,97 @@
+import { Readable } from 'node:stream';
+import { CHANGE_PAGE_SIZE } from '@wardroom/contracts/chat';
+import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import type { Executor } from '../../infrastructure/database/connection';
+import type { ExportEntry, UserDataHandler } from '../domain-module';
+import { notifyProfileChanged } from './events';
+import { removeMember } from './member-changes';
+import { decodeMessages } from './messages/message-rows';
+import { eraseMessages } from './messages/tombstones';
+import { conversations, hiddenMessages, memberships, messages, type MessageRow } from './tables';
+
+/** The user's conversations, and those that the user has written in and left. */
+function matchInvolvedConversations(executor: Executor, userId: string): SQL {
+  const idsByMembership = executor
+    .select({ id: memberships.conversationId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  const idsBySentMessage = executor
+    .select({ id: messages.conversationId })
+    .from(messages)
+    .where(eq(messages.senderId, userId));
+  return inArray(conversations.id, idsByMembership.union(idsBySentMessage));
+}
+
+async function detachUser(transaction: Executor, userId: string, now: Date): Promise<void> {
+  // Locking in id order, as send_messages does, prevents a deadlock.
+  const lockedConversations = await transaction
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(matchInvolvedConversations(transaction, userId))
+    .orderBy(conversations.id)
+    .for('no key update');
+  const conversationIds = lockedConversations.map(conversation => conversation.id);
+  await eraseMessages(transaction, conversationIds, 'hidden', eq(messages.senderId, userId));
+  await removeMember(transaction, conversationIds, userId, now);
+  await transaction.delete(hiddenMessages).where(eq(hiddenMessages.userId, userId));
+}
+
+/** Yields pages of JSON lines, one for each message that the user, or the user's assistant, wrote. */
+async function* generateMessageLines(
+  context: ServerContext,
+  userId: string,
+  conversationIds: string[],
+): AsyncGenerator<string> {
+  const isExported = and(
+    eq(messages.state, 'sent'),
+    or(eq(messages.senderId, userId), isNull(messages.senderId)),
+  );
+  for (const conversationId of conversationIds) {
+    let rows: MessageRow[] = [];
+    do {
+      const isAfterPage = gt(messages.sequence, rows.at(-1)?.sequence ?? 0);
+      rows = await context.database
+        .select()
+        .from(messages)
+        .where(and(eq(messages.conversationId, conversationId), isAfterPage, isExported))
+        .orderBy(messages.sequence)
+        .limit(CHANGE_PAGE_SIZE);
+      const page = await decodeMessages(context, rows);
+      yield page.map(message => `${JSON.stringify(message)}\n`).join('');
+    } while (rows.length === CHANGE_PAGE_SIZE);
+  }
+}
+
+async function exportUser(context: ServerContext, userId: string): Promise<ExportEntry[]> {
+  // A group may have been renamed since the user left it.
+  const name = sql`CASE WHEN ${memberships.userId} IS NOT NULL THEN ${conversations.name} END`;
+  const rows = await context.database
+    .select({ id: conversations.id, kind: conversations.kind, name })
+    .from(conversations)
+    .leftJoin(
+      memberships,
+      and(eq(memberships.conversationId, conversations.id), eq(memberships.userId, userId)),
+    )
+    .where(matchInvolvedConversations(context.database, userId));
+  const conversationIds = rows.map(row => row.id);
+  return [
+    { path: 'conversations.json', json: rows },
+    {
+      path: 'messages.jsonl',
+      openStream: () =>
+        Readable.from(generateMessageLines(context, userId, conversationIds), {
+          objectMode: false,
+        }),
+    },
+  ];
+}
+
+/** Covers the assistant conversation too. Tombstones stay, so that offline devices erase their copies. */
+export function createChatUserDataHandler(context: ServerContext): UserDataHandler {
+  return {
+    notifyProfileChanged,
+    detachUser: (transaction, userId) => detachUser(transaction, userId, context.clock.now()),
+    exportUser: userId => exportUser(context, userId),
+  };
+}

@@ -1,0 +1,78 @@
+import { canControlComputers } from '@wardroom/contracts/computers';
+import type { TeamRole } from '@wardroom/contracts/teams';
+import { and, eq } from 'drizzle-orm';
+import { AppError } from '../../infrastructure/app-error';
+import type { Executor } from '../../infrastructure/database/connection';
+import { teamMembers, teams } from '../teams/tables';
+import { publishComputerUpdates } from './events';
+import { computers, providerLinks, type ComputerRow, type ProviderLinkRow } from './tables';
+
+export interface ComputerRequest {
+  computerId: string;
+  userId: string;
+}
+
+interface ComputerAccess {
+  computer: ComputerRow;
+  link: ProviderLinkRow;
+  teamName: string;
+  role: TeamRole;
+}
+
+/** Throws the same `not_found` for a missing computer and for a user outside its team. */
+export async function requireViewAccess(
+  executor: Executor,
+  { computerId, userId }: ComputerRequest,
+): Promise<ComputerAccess> {
+  const [access] = await executor
+    .select({
+      computer: computers,
+      link: providerLinks,
+      teamName: teams.name,
+      role: teamMembers.role,
+    })
+    .from(computers)
+    .innerJoin(providerLinks, eq(providerLinks.teamId, computers.teamId))
+    .innerJoin(teams, eq(teams.id, computers.teamId))
+    .innerJoin(teamMembers, eq(teamMembers.teamId, computers.teamId))
+    .where(and(eq(computers.id, computerId), eq(teamMembers.userId, userId)));
+  if (!access) throw new AppError('not_found', `computer ${computerId} does not exist`);
+  return access;
+}
+
+export async function requireControlAccess(
+  executor: Executor,
+  request: ComputerRequest,
+): Promise<ComputerAccess> {
+  const access = await requireViewAccess(executor, request);
+  if (!canControlComputers(access.role))
+    throw new AppError('forbidden', `role ${access.role} cannot control computers`);
+  return access;
+}
+
+/** Every change to a computer or its actions holds this lock. Undefined when the row is deleted. */
+export async function lockComputer(
+  transaction: Executor,
+  computerId: string,
+): Promise<ComputerRow | undefined> {
+  const [computer] = await transaction
+    .select()
+    .from(computers)
+    .where(eq(computers.id, computerId))
+    .for('no key update');
+  return computer;
+}
+
+/** Writes a new revision of a locked computer, and sends it to the team on commit. */
+export async function updateComputer(
+  transaction: Executor,
+  computer: ComputerRow,
+  changes: Partial<ComputerRow>,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .update(computers)
+    .set({ ...changes, revision: computer.revision + 1, updatedAt: now })
+    .where(eq(computers.id, computer.id));
+  await publishComputerUpdates(transaction, computer.teamId, [computer.id]);
+}

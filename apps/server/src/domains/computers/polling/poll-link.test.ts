@@ -1,0 +1,257 @@
+import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
+import { eq, sql } from 'drizzle-orm';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createLinkedTeam } from '../../../../../../test/factories/computers';
+import { TRANSITION_MS } from '../../../../../../test/fakes/test-provider';
+import {
+  advanceAndRunJobs,
+  setUpComputersServer,
+} from '../../../../../../test/server/computers-server';
+import { enqueuePoll } from '../jobs';
+import { sweepOverdueJobs } from '../sweep';
+import { providerLinks } from '../tables';
+import { RUNNER_CONCURRENCY } from '../worker';
+
+const LISTING_REQUEST = 'GET /computers';
+
+const server = await setUpComputersServer();
+
+/** Excludes the listing that tested the link. */
+function countPolls(provider) {
+  return provider.countRequests(LISTING_REQUEST) - 1;
+}
+
+/** Makes the next listing read the provider's state at once, but answer only after the release. */
+function holdListing(provider) {
+  let releaseListing;
+  const released = new Promise(resolve => (releaseListing = resolve));
+  provider.overrides.set(LISTING_REQUEST, async handleRequest => {
+    const response = await handleRequest();
+    await released;
+    return response;
+  });
+  return releaseListing;
+}
+
+async function advanceAndEnqueueJobs(durationMs) {
+  server.clock.advanceTime(durationMs);
+  await sweepOverdueJobs(server.context);
+}
+
+describe('schedule', () => {
+  it.each([
+    { elapsedMs: 5 * SECOND_MS - 1, expected: 0 },
+    { elapsedMs: 5 * SECOND_MS, expected: 1 },
+  ])(
+    'makes $expected listings within $elapsedMs ms for 10 concurrent refreshes',
+    async ({ elapsedMs, expected }) => {
+      const { team, provider } = await createLinkedTeam(server);
+
+      await Promise.all(
+        Array.from({ length: 10 }, () => team.listComputers(team.member, { refresh: true })),
+      );
+      await advanceAndRunJobs(server, elapsedMs);
+
+      expect(countPolls(provider)).toBe(expected);
+    },
+  );
+
+  it.each([
+    { elapsedMs: MINUTE_MS - 1, expected: 0 },
+    { elapsedMs: MINUTE_MS, expected: 1 },
+  ])(
+    'makes $expected listings within $elapsedMs ms without a viewer',
+    async ({ elapsedMs, expected }) => {
+      const { provider } = await createLinkedTeam(server);
+      await advanceAndRunJobs(server, MINUTE_MS);
+      const previousCount = countPolls(provider);
+
+      await advanceAndRunJobs(server, elapsedMs);
+
+      expect(countPolls(provider) - previousCount).toBe(expected);
+    },
+  );
+
+  it('does not let the sweep replace the job of a link that is being rescheduled', async () => {
+    const { database } = server;
+    const { team } = await createLinkedTeam(server);
+    const selectJobs = async linkId =>
+      (
+        await database.execute(
+          sql`SELECT run_at FROM graphile_worker.jobs WHERE key LIKE ${`%${linkId}`}`,
+        )
+      ).rows;
+
+    await database.transaction(async transaction => {
+      const [link] = await transaction
+        .select()
+        .from(providerLinks)
+        .where(eq(providerLinks.teamId, team.id))
+        .for('no key update');
+      await enqueuePoll(database, link.id, MINUTE_MS);
+      const [successor] = await selectJobs(link.id);
+
+      await advanceAndEnqueueJobs(5 * SECOND_MS);
+
+      expect(await selectJobs(link.id)).toEqual([successor]);
+    });
+  });
+
+  it('lists at once when an idle list is opened', async () => {
+    const { team } = await createLinkedTeam(server);
+    await advanceAndRunJobs(server, MINUTE_MS);
+    server.clock.advanceTime(10 * SECOND_MS);
+
+    expect((await team.getLink()).isRefreshing).toBe(true);
+    await expect
+      .poll(team.getLink)
+      .toMatchObject({ isRefreshing: false, lastSuccessAt: server.clock.now().toISOString() });
+  });
+});
+
+describe('a failing provider', () => {
+  it('sets the link to failing and keeps the last values with their time', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const { link, computers } = await team.listComputers();
+
+    provider.account.isDown = true;
+    await advanceAndRunJobs(server);
+
+    expect(await team.listComputers()).toMatchObject({
+      link: { status: 'failing', failureReason: 'unreachable', lastSuccessAt: link.lastSuccessAt },
+      computers,
+    });
+  });
+
+  it('returns to ok on the next successful listing', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    provider.account.isDown = true;
+    await advanceAndRunJobs(server);
+
+    provider.account.isDown = false;
+    await advanceAndRunJobs(server);
+
+    expect(await team.getLink()).toMatchObject({ status: 'ok', failureReason: null });
+  });
+
+  it('starts every listing although more of them hang than the runner has workers', async () => {
+    const linkedTeams = await Promise.all(
+      Array.from({ length: RUNNER_CONCURRENCY + 1 }, () => createLinkedTeam(server)),
+    );
+    for (const { provider } of linkedTeams) holdListing(provider);
+
+    await advanceAndEnqueueJobs(5 * SECOND_MS);
+
+    await expect
+      .poll(() => linkedTeams.every(({ provider }) => countPolls(provider) === 1))
+      .toBe(true);
+    // A listing that had freed its worker by timing out would have failed its link.
+    const links = await Promise.all(linkedTeams.map(({ team }) => team.getLink()));
+    expect(links.map(link => link.status)).not.toContain('failing');
+  });
+});
+
+describe('applying a listing', () => {
+  it('does not overwrite a state that was observed after the listing was requested', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const releaseListing = holdListing(provider);
+    await advanceAndEnqueueJobs(5 * SECOND_MS);
+    await expect.poll(() => countPolls(provider)).toBe(1);
+    await team.runAction('render-01', 'stop');
+    await advanceAndEnqueueJobs(TRANSITION_MS);
+    await expect.poll(() => team.getComputer('render-01')).toMatchObject({ state: 'stopped' });
+
+    releaseListing();
+    await advanceAndRunJobs(server, 0);
+
+    expect((await team.getComputer('render-01')).state).toBe('stopped');
+  });
+
+  it('does not write the state during an action', async () => {
+    const { team, provider } = await createLinkedTeam(server, { getTransitionMs: () => MINUTE_MS });
+    await team.runAction('render-02', 'start');
+
+    await advanceAndRunJobs(server, 5 * SECOND_MS);
+
+    expect(countPolls(provider)).toBe(1);
+    expect((await team.getComputer('render-02')).state).toBe('starting');
+  });
+
+  it('updates the metrics as a new revision', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const { revision } = await team.getComputer('render-01');
+
+    provider.setListing([{ ...provider.getReport('render-01'), cpuPct: 12.5 }]);
+    await advanceAndRunJobs(server);
+
+    expect(await team.getComputer('render-01')).toMatchObject({
+      cpuPct: 12.5,
+      revision: revision + 1,
+      updatedAt: server.clock.now().toISOString(),
+    });
+  });
+
+  it('removes a computer that a complete listing omits', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.account.computersById.delete('render-01');
+    await advanceAndRunJobs(server);
+
+    expect(await team.getComputer('render-01')).toBeUndefined();
+  });
+
+  it('removes no computer when a row cannot be identified', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.setListing([{ name: 'render-01' }]);
+    await advanceAndRunJobs(server);
+
+    expect((await team.listComputers()).computers).toHaveLength(8);
+  });
+
+  it('stores one computer for a repeated id', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.setListing([{ id: 'duplicate' }, { id: 'duplicate' }]);
+    await advanceAndRunJobs(server);
+
+    expect((await team.listComputers()).computers).toHaveLength(1);
+  });
+
+  it('fails the link when the listing exceeds the limit on computers', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+
+    provider.setListing(
+      Array.from({ length: COMPUTERS_PER_TEAM_MAX_COUNT + 1 }, (_, index) => ({ id: `${index}` })),
+    );
+    await advanceAndRunJobs(server);
+
+    expect((await team.getLink()).failureReason).toBe('response_invalid');
+  });
+
+  it('lists every computer whatever its optional fields hold', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const value = fc.oneof(
+      fc.jsonValue({ maxDepth: 1 }),
+      fc.constantFrom('\0', '\uD800', -1, 1e308, 2 ** 31, 5e-324),
+    );
+    const state = fc.oneof(fc.constant('running'), value);
+    const fields = fc.record({
+      name: value,
+      state,
+      vcpus: value,
+      memoryGb: value,
+      cpuPct: value,
+      memPct: value,
+      uptimeSeconds: value,
+    });
+    const rows = fc.sample(fields, { seed: 1, numRuns: 200 });
+
+    provider.setListing(rows.map((row, index) => ({ ...row, id: `${index}` })));
+    await advanceAndRunJobs(server);
+
+    expect((await team.listComputers()).computers).toHaveLength(rows.length);
+  });
+});

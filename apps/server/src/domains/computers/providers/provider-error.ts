@@ -1,0 +1,59 @@
+import type { LinkFailureReason } from '@wardroom/contracts/computers';
+import { AppError } from '../../../infrastructure/app-error';
+
+interface ProviderErrorDetails {
+  /** The HTTP status, when the provider answered. */
+  status?: number;
+  /** The provider's own text, sanitised. */
+  providerMessage?: string | null;
+  /** The request may have been carried out, although no usable response arrived. */
+  isOutcomeUnknown?: boolean;
+  fingerprint?: string;
+  missingPrivileges?: string[];
+}
+
+export class ProviderError extends Error {
+  constructor(
+    readonly reason: LinkFailureReason,
+    readonly details: ProviderErrorDetails = {},
+    options?: ErrorOptions,
+  ) {
+    super(`provider request failed: ${reason}`, options);
+    this.name = 'ProviderError';
+  }
+
+  /** A 4xx response other than 401 concerns one request and says nothing about the link. */
+  get isRefusal(): boolean {
+    const { status = 0 } = this.details;
+    return status >= 400 && status < 500 && status !== 401;
+  }
+}
+
+/** Resolves to the result of `request` or to its `ProviderError`. Other errors still reject. */
+export async function catchProviderError<Result>(
+  request: Promise<Result>,
+): Promise<Result | ProviderError> {
+  try {
+    return await request;
+  } catch (error) {
+    if (error instanceof ProviderError) return error;
+    throw error;
+  }
+}
+
+/** Resolves to the result of `request`, and converts its `ProviderError` to an API error. */
+export async function requireProviderResult<Result>(request: Promise<Result>): Promise<Result> {
+  const result = await catchProviderError(request);
+  if (!(result instanceof ProviderError)) return result;
+  const { fingerprint, missingPrivileges } = result.details;
+  throw new AppError(`provider_${result.reason}`, result.message, {
+    fingerprint,
+    missingPrivileges,
+  });
+}
+
+/** For a request about one computer, whose failure must not affect the link or other computers. */
+export async function getResultOrNull<Result>(request: Promise<Result>): Promise<Result | null> {
+  const result = await catchProviderError(request);
+  return result instanceof ProviderError ? null : result;
+}

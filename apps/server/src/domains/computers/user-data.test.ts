@@ -1,0 +1,58 @@
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
+import { deleteTeamEndpoint } from '@wardroom/contracts/teams';
+import { expect, it } from 'vitest';
+import { createLinkedTeam } from '../../../../../test/factories/computers';
+import { setUpComputersServer } from '../../../../../test/server/computers-server';
+import { findLink } from './links/link-status';
+import { createComputersUserDataHandler } from './user-data';
+
+const server = await setUpComputersServer();
+
+it("destroys the provider token with the owner's account", async () => {
+  const { team } = await createLinkedTeam(server);
+
+  await team.owner.request(deleteAccountEndpoint);
+
+  expect(await team.listComputers(team.admin)).toMatchObject({
+    role: 'owner',
+    link: null,
+    computers: [],
+  });
+});
+
+it('destroys the provider token with the team', async () => {
+  const { team } = await createLinkedTeam(server);
+
+  await team.owner.request(deleteTeamEndpoint, { params: { teamId: team.id } });
+
+  expect(await findLink(server.database, team.id)).toBeUndefined();
+});
+
+it("keeps the link when a member's account is deleted", async () => {
+  const { team } = await createLinkedTeam(server);
+
+  await team.member.request(deleteAccountEndpoint);
+
+  expect((await team.getLink()).status).toBe('ok');
+});
+
+it("keeps a deleted user's action in the activity, without the name", async () => {
+  const { team } = await createLinkedTeam(server);
+  await team.runAction('render-02', 'start', team.admin);
+
+  await team.admin.request(deleteAccountEndpoint);
+
+  const { computers } = await team.listComputers(team.owner);
+  const { lastAction } = computers.find(computer => computer.name === 'render-02');
+  expect(lastAction).toMatchObject({ kind: 'start', actor: { displayName: '' } });
+});
+
+it("exports the user's own actions", async () => {
+  const { team } = await createLinkedTeam(server);
+  await team.runAction('render-02', 'start', team.admin);
+  await team.runAction('render-01', 'stop', team.owner);
+
+  const entries = await createComputersUserDataHandler(server.context).exportUser(team.admin.id);
+
+  expect(entries).toMatchObject([{ json: [{ computerName: 'render-02', kind: 'start' }] }]);
+});

@@ -1,0 +1,66 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import type { ContactsUpdatedEvent } from '@wardroom/contracts/discovery';
+import { and, eq, inArray, ne, notInArray, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { publicProfileColumns, users } from '../account/tables';
+import { AppError } from '../../infrastructure/app-error';
+import type { Executor } from '../../infrastructure/database/connection';
+import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
+import { teamMembers } from '../teams/tables';
+import { blocks, chatRequests } from './tables';
+
+/** Matches the other rows of `users` that have no block with `userId`, in either direction. */
+export function matchUnblockedPeers(executor: Executor, userId: string): SQL | undefined {
+  const blockPeerIds = unionAll(
+    executor.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, userId)),
+    executor.select({ id: blocks.blockerId }).from(blocks).where(eq(blocks.blockedId, userId)),
+  );
+  return and(ne(users.id, userId), notInArray(users.id, blockPeerIds));
+}
+
+function matchContacts(executor: Executor, userId: string): SQL | undefined {
+  const isAccepted = eq(chatRequests.state, 'accepted');
+  const teamIds = executor
+    .select({ id: teamMembers.teamId })
+    .from(teamMembers)
+    .where(eq(teamMembers.userId, userId));
+  const consentingIds = unionAll(
+    executor
+      .select({ id: chatRequests.toId })
+      .from(chatRequests)
+      .where(and(eq(chatRequests.fromId, userId), isAccepted)),
+    executor
+      .select({ id: chatRequests.fromId })
+      .from(chatRequests)
+      .where(and(eq(chatRequests.toId, userId), isAccepted)),
+    executor
+      .select({ id: teamMembers.userId })
+      .from(teamMembers)
+      .where(inArray(teamMembers.teamId, teamIds)),
+  );
+  return and(inArray(users.id, consentingIds), matchUnblockedPeers(executor, userId));
+}
+
+/** Contacts are accepted-request peers and current teammates, minus blocks in either direction. */
+export function listContacts(executor: Executor, userId: string): Promise<PublicProfile[]> {
+  return executor
+    .select(publicProfileColumns)
+    .from(users)
+    .where(matchContacts(executor, userId))
+    .orderBy(users.searchName, users.id);
+}
+
+/** `candidateIds` has no duplicates. A block, a stranger and an unknown id get the same error. */
+export async function requireContacts(
+  executor: Executor,
+  userId: string,
+  candidateIds: string[],
+): Promise<void> {
+  const isContact = and(inArray(users.id, candidateIds), matchContacts(executor, userId));
+  if ((await executor.$count(users, isContact)) < candidateIds.length)
+    throw new AppError('not_a_contact', 'every chosen user must be a contact of the caller');
+}
+
+export function notifyContactsUpdated(executor: Executor, userIds: string[]): Promise<void> {
+  return broadcastEvent<ContactsUpdatedEvent>(executor, userIds, { type: 'contacts.updated' });
+}

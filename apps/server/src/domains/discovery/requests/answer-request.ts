@@ -1,0 +1,60 @@
+import { and, eq, or } from 'drizzle-orm';
+import { AppError } from '../../../infrastructure/app-error';
+import { ensureDirectConversation } from '../../chat/direct-conversations';
+import type { ServerContext } from '../../context';
+import type { Executor } from '../../../infrastructure/database/connection';
+import { hasBlockBetween } from '../blocks';
+import { notifyContactsUpdated } from '../contacts';
+import { chatRequests, type ChatRequestRow } from '../tables';
+import { lockUserPair } from '../user-pair';
+import { matchOpenRequests } from './expiry';
+
+function createNotFoundError(requestId: string): AppError {
+  return new AppError('not_found', `request ${requestId} is not pending for the caller`);
+}
+
+/** Returns the id of the pair's direct conversation. Requires the pair's lock. */
+export async function markRequestAccepted(
+  transaction: Executor,
+  { id, fromId, toId }: ChatRequestRow,
+  now: Date,
+): Promise<string> {
+  await transaction.update(chatRequests).set({ state: 'accepted' }).where(eq(chatRequests.id, id));
+  await notifyContactsUpdated(transaction, [fromId, toId]);
+  return ensureDirectConversation(transaction, toId, fromId, now);
+}
+
+/** Accepting again returns the same conversation, so a client may retry after a lost response. */
+export function acceptChatRequest(
+  { database, clock }: ServerContext,
+  userId: string,
+  requestId: string,
+): Promise<{ conversationId: string }> {
+  return database.transaction(async transaction => {
+    const now = clock.now();
+    const isAcceptable = or(matchOpenRequests(now), eq(chatRequests.state, 'accepted'));
+    const [request] = await transaction
+      .select()
+      .from(chatRequests)
+      .where(and(eq(chatRequests.id, requestId), eq(chatRequests.toId, userId), isAcceptable));
+    if (!request) throw createNotFoundError(requestId);
+    const sender = await lockUserPair(transaction, userId, request.fromId);
+    if (!sender || (await hasBlockBetween(transaction, userId, sender.id)))
+      throw createNotFoundError(requestId);
+    return { conversationId: await markRequestAccepted(transaction, request, now) };
+  });
+}
+
+export async function declineChatRequest(
+  { database, clock }: ServerContext,
+  userId: string,
+  requestId: string,
+): Promise<void> {
+  const isOpen = matchOpenRequests(clock.now());
+  const { rowCount } = await database
+    .update(chatRequests)
+    .set({ state: 'declined' })
+    .where(and(eq(chatRequests.id, requestId), eq(chatRequests.toId, userId), isOpen));
+  if (rowCount === 0) throw createNotFoundError(requestId);
+  await notifyContactsUpdated(database, [userId]);
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@wardroom/contracts/common';
+import {
+  PENDING_REQUESTS_PER_DAY,
+  type NewChatRequest,
+  type RequestNewEvent,
+  type SendRequestResult,
+} from '@wardroom/contracts/discovery';
+import { and, eq, gte, inArray } from 'drizzle-orm';
+import { AppError } from '../../../infrastructure/app-error';
+import { findConversationId } from '../../chat/direct-conversations';
+import type { ServerContext } from '../../context';
+import type { Executor } from '../../../infrastructure/database/connection';
+import { encryptText } from '../../../infrastructure/encryption/text-cipher';
+import { broadcastEvent } from '../../../infrastructure/realtime/broadcast';
+import { hasBlockBetween } from '../blocks';
+import { notifyContactsUpdated } from '../contacts';
+import { chatRequests, type ChatRequestRow } from '../tables';
+import { lockUserPair } from '../user-pair';
+import { markRequestAccepted } from './answer-request';
+import { deleteExpiredRequests, matchOpenRequests } from './expiry';
+
+/** One error for every cause, so that it does not reveal a block. */
+function createUnavailableError(): AppError {
+  return new AppError('recipient_unavailable', 'toId cannot receive a request from the caller');
+}
+
+/** Deletes the pair's expired requests, which frees their unique key, and returns the others. */
+async function prunePairRequests(
+  transaction: Executor,
+  pairIds: [string, string],
+  now: Date,
+): Promise<ChatRequestRow[]> {
+  const isInPair = and(inArray(chatRequests.fromId, pairIds), inArray(chatRequests.toId, pairIds));
+  await deleteExpiredRequests(transaction, now, isInPair);
+  return transaction.select().from(chatRequests).where(isInPair);
+}
+
+async function enforceDailyQuota(transaction: Executor, fromId: string, now: Date): Promise<void> {
+  const utcDayStart = new Date(now.getTime() - (now.getTime() % DAY_MS));
+  const pendingCount = await transaction.$count(
+    chatRequests,
+    and(
+      eq(chatRequests.fromId, fromId),
+      gte(chatRequests.createdAt, utcDayStart),
+      matchOpenRequests(now),
+    ),
+  );
+  if (pendingCount >= PENDING_REQUESTS_PER_DAY)
+    throw new AppError('request_limit_reached', `${pendingCount} requests sent today are pending`);
+}
+
+export function sendChatRequest(
+  { database, clock, keyring }: ServerContext,
+  fromId: string,
+  { toId, note }: NewChatRequest,
+): Promise<SendRequestResult> {
+  return database.transaction(async transaction => {
+    const now = clock.now();
+    const recipient = await lockUserPair(transaction, fromId, toId);
+    const requests = await prunePairRequests(transaction, [fromId, toId], now);
+
+    // Answered before the block check, because the sender's list also shows this request as pending.
+    const earlierRequest = requests.find(request => request.fromId === fromId);
+    if (earlierRequest && earlierRequest.state !== 'accepted')
+      return { state: 'pending', requestId: earlierRequest.id };
+
+    if (!recipient || (await hasBlockBetween(transaction, fromId, toId)))
+      throw createUnavailableError();
+
+    // Any other request is the recipient's own or an accepted one, so both users have consented.
+    const [mutualRequest] = requests;
+    if (mutualRequest) {
+      const conversationId = await markRequestAccepted(transaction, mutualRequest, now);
+      return { state: 'accepted', conversationId };
+    }
+
+    // Former teammates who share a conversation can ask each other without being discoverable.
+    if (!recipient.discoverable && !(await findConversationId(transaction, [fromId, toId])))
+      throw createUnavailableError();
+    await enforceDailyQuota(transaction, fromId, now);
+
+    const requestId = randomUUID();
+    const encryptedNote = note ? encryptText(keyring, note, requestId) : null;
+    await transaction
+      .insert(chatRequests)
+      .values({ id: requestId, fromId, toId, encryptedNote, createdAt: now });
+    await broadcastEvent<RequestNewEvent>(transaction, [toId], { type: 'request.new', requestId });
+    await notifyContactsUpdated(transaction, [fromId]);
+    return { state: 'pending', requestId };
+  });
+}

@@ -1,0 +1,87 @@
+import { REPORT_REASONS } from '@wardroom/contracts/discovery';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../account/tables';
+import { bytea, byteOrderedText, timestamptz } from '../../infrastructure/database/columns';
+
+/** Where in its name a suffix starts. Matches of a lower rank are listed first. */
+export const SUFFIX_RANKS = { wholeName: 0, wordStart: 1, insideWord: 2 };
+
+/**
+ * Discover's search index: every suffix of every discoverable name. A name contains a search term
+ * when one of its suffixes starts with it, so a page of matches is one short range of the primary
+ * key. A trigger on `users` writes the rows; see migrations/0006_index_names.sql.
+ */
+export const nameSuffixes = pgTable(
+  'name_suffixes',
+  {
+    rank: smallint().notNull(),
+    suffix: byteOrderedText().notNull(),
+    searchName: byteOrderedText().notNull(),
+    userId: uuid().notNull(),
+  },
+  table => [primaryKey({ columns: [table.rank, table.suffix, table.searchName, table.userId] })],
+);
+
+/** An accepted request is kept, because it records the consent to a direct conversation. */
+export const chatRequests = pgTable(
+  'chat_requests',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    fromId: uuid()
+      .notNull()
+      .references(() => users.id),
+    toId: uuid()
+      .notNull()
+      .references(() => users.id),
+    encryptedNote: bytea(),
+    /** Expiry is not a stored state: it follows from `createdAt` and `REQUEST_LIFETIME_MS`. */
+    state: text({ enum: ['pending', 'accepted', 'declined'] })
+      .notNull()
+      .default('pending'),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [
+    uniqueIndex().on(table.fromId, table.toId),
+    index().on(table.toId, table.state),
+    index('chat_requests_expiry_index')
+      .on(table.createdAt)
+      .where(sql`state <> 'accepted'`),
+  ],
+);
+
+export type ChatRequestRow = typeof chatRequests.$inferSelect;
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId),
+  ],
+);
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey(),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
+    reportedId: uuid()
+      .notNull()
+      .references(() => users.id),
+    reason: text({ enum: REPORT_REASONS }).notNull(),
+    encryptedComment: bytea(),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [index().on(table.reporterId), index().on(table.reportedId)],
+);

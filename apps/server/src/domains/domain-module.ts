@@ -1,0 +1,37 @@
+import type { Readable } from 'node:stream';
+import type { TaskList } from 'graphile-worker';
+import type { Executor } from '../infrastructure/database/connection';
+import type { Route } from '../infrastructure/http/route';
+import type { EventHandler } from '../infrastructure/realtime/event-handler';
+import type { Subscription } from '../infrastructure/realtime/topics';
+
+export interface BackgroundWorker {
+  stop(): Promise<void>;
+}
+
+/** One file of a user's data export. */
+export type ExportEntry = { path: string } & ({ json: unknown } | { openStream: () => Readable });
+
+/** A domain's part in profile changes, account deletion and data export. */
+export interface UserDataHandler {
+  /** Runs in the transaction that changes the user's name or avatar, and notifies who can see them. */
+  notifyProfileChanged?(transaction: Executor, userId: string): Promise<void>;
+  /** Runs in the deletion's transaction, and removes the user from what others can see. */
+  detachUser?(transaction: Executor, userId: string): Promise<void>;
+  /** Runs later in a job that may be retried, and deletes the user's remaining rows and files. */
+  purgeUser?(userId: string): Promise<void>;
+  exportUser?(userId: string): Promise<ExportEntry[]>;
+}
+
+/** Everything that one domain adds to a server instance. */
+export interface DomainModule {
+  routes?: Route[];
+  eventHandlers?: EventHandler[];
+  subscriptions?: Subscription[];
+  userData?: UserDataHandler;
+  /** Job handlers for the runner that the domains share. */
+  tasks?: TaskList;
+  startWorker?(): Promise<BackgroundWorker>;
+  /** Runs hourly. */
+  deleteExpiredData?(): Promise<void>;
+}

@@ -1,0 +1,81 @@
+import {
+  RECEIPT_SYNC_PAGE_SIZE,
+  type ReceiptChanges,
+  type ReceiptsChangedEvent,
+} from '@wardroom/contracts/receipts';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import type { Database, Executor } from '../../infrastructure/database/connection';
+import { getFirstRow } from '../../infrastructure/database/rows';
+import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
+import { loadReceipts } from './rows';
+import { receipts, receiptSequences, receiptTombstones } from './tables';
+
+/**
+ * Runs `applyChange` in a transaction with the owner's next sequence number, and notifies the owner's
+ * devices. The counter's row stays locked until the commit. One owner's changes therefore run one at
+ * a time and commit in sequence order, so a sync cursor never passes an uncommitted change.
+ */
+export function runReceiptChange<Result>(
+  database: Database,
+  ownerId: string,
+  applyChange: (transaction: Executor, sequence: number) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(async transaction => {
+    const { lastSequence } = await transaction
+      .insert(receiptSequences)
+      .values({ ownerId, lastSequence: 1 })
+      .onConflictDoUpdate({
+        target: receiptSequences.ownerId,
+        set: { lastSequence: sql`${receiptSequences.lastSequence} + 1` },
+      })
+      .returning()
+      .then(getFirstRow);
+    const event: ReceiptsChangedEvent = { type: 'receipts.changed' };
+    await broadcastEvent(transaction, [ownerId], event);
+    return applyChange(transaction, lastSequence);
+  });
+}
+
+async function selectChanges(
+  snapshot: Executor,
+  ownerId: string,
+  after: number,
+): Promise<ReceiptChanges> {
+  const rows = await snapshot
+    .select()
+    .from(receipts)
+    .where(and(eq(receipts.ownerId, ownerId), gt(receipts.sequence, after)))
+    .orderBy(receipts.sequence)
+    .limit(RECEIPT_SYNC_PAGE_SIZE);
+  const hasMore = rows.length === RECEIPT_SYNC_PAGE_SIZE;
+  const lastRowSequence = rows.at(-1)?.sequence ?? after;
+  const tombstones = await snapshot
+    .select()
+    .from(receiptTombstones)
+    .where(
+      and(
+        eq(receiptTombstones.ownerId, ownerId),
+        gt(receiptTombstones.sequence, after),
+        hasMore ? lte(receiptTombstones.sequence, lastRowSequence) : undefined,
+      ),
+    )
+    .orderBy(receiptTombstones.sequence);
+  return {
+    receipts: await loadReceipts(snapshot, rows),
+    deletedIds: tombstones.map(tombstone => tombstone.receiptId),
+    cursor: Math.max(lastRowSequence, tombstones.at(-1)?.sequence ?? after),
+    hasMore,
+  };
+}
+
+export function listReceiptChanges(
+  database: Database,
+  ownerId: string,
+  after: number,
+): Promise<ReceiptChanges> {
+  // Without one snapshot, a tombstone could move the cursor past a receipt that the page missed.
+  return database.transaction(snapshot => selectChanges(snapshot, ownerId, after), {
+    isolationLevel: 'repeatable read',
+    accessMode: 'read only',
+  });
+}

@@ -1,0 +1,92 @@
+import {
+  acceptInviteEndpoint,
+  changeTeamRoleEndpoint,
+  createInviteEndpoint,
+  createTeamEndpoint,
+  declineInviteEndpoint,
+  deleteTeamEndpoint,
+  getTeamEndpoint,
+  leaveTeamEndpoint,
+  listReceivedInvitesEndpoint,
+  listTeamsEndpoint,
+  listTeamSuccessionsEndpoint,
+  lookUpInviteEndpoint,
+  removeTeamMemberEndpoint,
+  revokeInviteEndpoint,
+  transferTeamEndpoint,
+} from '@wardroom/contracts/teams';
+import type { ServerContext } from '../context';
+import type { DomainModule } from '../domain-module';
+import { createRoute, type Route } from '../../infrastructure/http/route';
+import { acceptInvite, declineInvite } from './invites/answer-invite';
+import { createInviteLinkRoutes } from './invites/link-routes';
+import { deleteExpiredInvites } from './invites/pending-invites';
+import { listReceivedInvites, lookUpInvite } from './invites/received-invites';
+import { createInvite, revokeInvite } from './invites/sent-invites';
+import { changeTeamRole, leaveTeam, removeTeamMember, transferTeam } from './members';
+import { listTeamSuccessions } from './successions';
+import { createTeam, deleteTeam, getTeamDetail, listTeams } from './teams';
+import { createTeamsUserDataHandler } from './user-data';
+
+function createTeamRoutes(context: ServerContext): Route[] {
+  return [
+    createRoute(listTeamsEndpoint, ({ caller }) => listTeams(context.database, caller.userId)),
+    createRoute(createTeamEndpoint, ({ caller, body }) => createTeam(context, caller.userId, body)),
+    createRoute(getTeamEndpoint, ({ caller, params }) =>
+      getTeamDetail(context, caller.userId, params.teamId),
+    ),
+    createRoute(deleteTeamEndpoint, ({ caller, params }) =>
+      deleteTeam(context, caller.userId, params.teamId),
+    ),
+    createRoute(changeTeamRoleEndpoint, ({ caller, params, body }) =>
+      changeTeamRole(context, caller.userId, params, body.role),
+    ),
+    createRoute(removeTeamMemberEndpoint, ({ caller, params }) =>
+      removeTeamMember(context, caller.userId, params),
+    ),
+    createRoute(transferTeamEndpoint, ({ caller, params }) =>
+      transferTeam(context, caller.userId, params),
+    ),
+    createRoute(leaveTeamEndpoint, ({ caller, params }) =>
+      leaveTeam(context, caller.userId, params.teamId),
+    ),
+    createRoute(listTeamSuccessionsEndpoint, ({ caller }) =>
+      listTeamSuccessions(context.database, caller.userId),
+    ),
+  ];
+}
+
+function createInviteRoutes(context: ServerContext): Route[] {
+  return [
+    createRoute(createInviteEndpoint, ({ caller, params, body }) =>
+      createInvite(context, { teamId: params.teamId, inviterId: caller.userId, email: body.email }),
+    ),
+    createRoute(revokeInviteEndpoint, ({ caller, params }) =>
+      revokeInvite(context, caller.userId, params),
+    ),
+    createRoute(listReceivedInvitesEndpoint, ({ caller }) =>
+      listReceivedInvites(context, caller.userId),
+    ),
+    createRoute(lookUpInviteEndpoint, ({ caller, body }) =>
+      lookUpInvite(context, caller.userId, body.token),
+    ),
+    createRoute(acceptInviteEndpoint, ({ caller, params }) =>
+      acceptInvite(context, caller.userId, params.inviteId),
+    ),
+    createRoute(declineInviteEndpoint, ({ caller, params }) =>
+      declineInvite(context, caller.userId, params.inviteId),
+    ),
+  ];
+}
+
+export function createTeamsModule(context: ServerContext): DomainModule {
+  return {
+    routes: [
+      ...createTeamRoutes(context),
+      ...createInviteRoutes(context),
+      ...createInviteLinkRoutes(context),
+    ],
+    userData: createTeamsUserDataHandler(context),
+    deleteExpiredData: () => deleteExpiredInvites(context.database, context.clock.now()),
+  };
+}

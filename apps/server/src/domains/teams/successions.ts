@@ -1,0 +1,53 @@
+import type { PublicProfile } from '@wardroom/contracts/common';
+import type { TeamSuccession } from '@wardroom/contracts/teams';
+import { and, desc, eq, ne } from 'drizzle-orm';
+import { publicProfileColumns, users } from '../account/tables';
+import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
+import { deleteLink } from '../computers/links/remove-link';
+import type { Executor } from '../../infrastructure/database/connection';
+import { setTeamOwner } from './members';
+import { teamMembers, teams, type TeamRow } from './tables';
+import { deleteTeamRows, listTeams } from './teams';
+
+/** The longest-standing admin, else the longest-standing member. */
+async function findSuccessor(executor: Executor, teamId: string): Promise<PublicProfile | null> {
+  const [successor] = await executor
+    .select(publicProfileColumns)
+    .from(teamMembers)
+    .innerJoin(users, eq(users.id, teamMembers.userId))
+    .where(and(eq(teamMembers.teamId, teamId), ne(teamMembers.role, 'owner')))
+    .orderBy(desc(eq(teamMembers.role, 'admin')), teamMembers.joinedAt, teamMembers.userId)
+    .limit(1);
+  return successor ?? null;
+}
+
+export async function listTeamSuccessions(
+  executor: Executor,
+  ownerId: string,
+): Promise<TeamSuccession[]> {
+  const successions: TeamSuccession[] = [];
+  for (const team of await listTeams(executor, ownerId, eq(teams.ownerId, ownerId))) {
+    const successor = await findSuccessor(executor, team.id);
+    successions.push({ teamId: team.id, teamName: team.name, successor });
+  }
+  return successions;
+}
+
+/** For the deletion of the owner's account, whose provider token must not pass to a successor. */
+export async function transferOrDeleteTeam(
+  transaction: Executor,
+  { id: teamId, ownerId }: TeamRow,
+  now: Date,
+): Promise<void> {
+  await deleteLink(transaction, { teamId, userId: ownerId }, now);
+  const successor = await findSuccessor(transaction, teamId);
+  if (successor) await setTeamOwner(transaction, teamId, successor.id);
+  else await deleteTeamRows(transaction, teamId);
+  await recordAuditEvent(transaction, {
+    action: successor ? 'team.transferred' : 'team.deleted',
+    actorId: ownerId,
+    subjectId: successor?.id,
+    teamId,
+    createdAt: now,
+  });
+}

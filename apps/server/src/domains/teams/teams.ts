@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import {
+  TEAM_ROLES,
+  type NewTeam,
+  type Team,
+  type TeamDetail,
+  type TeamMember,
+} from '@wardroom/contracts/teams';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { lockAccount } from '../account/locks';
+import { publicProfileColumns, users } from '../account/tables';
+import { AppError } from '../../infrastructure/app-error';
+import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
+import type { ServerContext } from '../context';
+import type { Executor } from '../../infrastructure/database/connection';
+import { notifyMembershipChanged, notifyTeamUpdated } from './events';
+import { listTeamInvites, revokeTeamInvites } from './invites/pending-invites';
+import { lockTeam, requireTeamRole } from './membership';
+import { teamMembers, teams } from './tables';
+
+export function listTeams(executor: Executor, userId: string, condition?: SQL): Promise<Team[]> {
+  const membership = alias(teamMembers, 'membership');
+  return executor
+    .select({
+      id: teams.id,
+      name: teams.name,
+      role: membership.role,
+      memberCount: executor.$count(teamMembers, eq(teamMembers.teamId, teams.id)),
+    })
+    .from(membership)
+    .innerJoin(teams, eq(teams.id, membership.teamId))
+    .where(and(eq(membership.userId, userId), condition))
+    .orderBy(membership.joinedAt, teams.id);
+}
+
+export async function getTeam(executor: Executor, userId: string, teamId: string): Promise<Team> {
+  const [team] = await listTeams(executor, userId, eq(teams.id, teamId));
+  if (!team) throw new AppError('not_found', `user ${userId} is not in team ${teamId}`);
+  return team;
+}
+
+/** Sorted by role, then by the time of joining. */
+async function listTeamMembers(executor: Executor, teamId: string): Promise<TeamMember[]> {
+  const members = await executor
+    .select({ ...publicProfileColumns, email: users.email, role: teamMembers.role })
+    .from(teamMembers)
+    .innerJoin(users, eq(users.id, teamMembers.userId))
+    .where(eq(teamMembers.teamId, teamId))
+    .orderBy(teamMembers.joinedAt, teamMembers.userId);
+  return members
+    .map(member => ({ ...member, email: member.email ?? '' }))
+    .sort((first, second) => TEAM_ROLES.indexOf(first.role) - TEAM_ROLES.indexOf(second.role));
+}
+
+export async function getTeamDetail(
+  { database, clock }: ServerContext,
+  userId: string,
+  teamId: string,
+): Promise<TeamDetail> {
+  return {
+    ...(await getTeam(database, userId, teamId)),
+    members: await listTeamMembers(database, teamId),
+    invites: await listTeamInvites(database, teamId, clock.now()),
+  };
+}
+
+export function createTeam(
+  { database, clock }: ServerContext,
+  userId: string,
+  { id: teamId = randomUUID(), name }: NewTeam,
+): Promise<Team> {
+  return database.transaction(async transaction => {
+    await lockAccount(transaction, userId);
+    const now = clock.now();
+    const { rowCount } = await transaction
+      .insert(teams)
+      .values({ id: teamId, name, ownerId: userId, createdAt: now })
+      .onConflictDoNothing();
+    if (rowCount === 1) {
+      await transaction
+        .insert(teamMembers)
+        .values({ teamId, userId, role: 'owner', joinedAt: now });
+      await notifyTeamUpdated(transaction, teamId);
+    }
+    return getTeam(transaction, userId, teamId);
+  });
+}
+
+/** The team's members, invites, provider link and computers cascade. Requires the team's lock. */
+export async function deleteTeamRows(transaction: Executor, teamId: string): Promise<void> {
+  await revokeTeamInvites(transaction, teamId);
+  await notifyMembershipChanged(transaction, teamId);
+  await transaction.delete(teams).where(eq(teams.id, teamId));
+}
+
+export function deleteTeam(
+  { database, clock }: ServerContext,
+  userId: string,
+  teamId: string,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    await lockTeam(transaction, teamId);
+    await requireTeamRole(transaction, teamId, userId, ['owner']);
+    await deleteTeamRows(transaction, teamId);
+    await recordAuditEvent(transaction, {
+      action: 'team.deleted',
+      actorId: userId,
+      teamId,
+      createdAt: clock.now(),
+    });
+  });
+}

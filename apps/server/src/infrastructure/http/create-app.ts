@@ -1,0 +1,70 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { getHealthEndpoint } from '@wardroom/contracts/common';
+import { sql } from 'drizzle-orm';
+import { secureHeaders } from 'hono/secure-headers';
+import { AppError } from '../app-error';
+import type { ServerContext } from '../../domains/context';
+import {
+  createErrorResponse,
+  createRequestLogger,
+  disableCaching,
+  limitJsonBody,
+} from './middleware';
+import { BEARER_SCHEME_NAME, describeEndpoint } from './openapi';
+import { validateRequest } from './request';
+import { createRoute, type HttpEnvironment, type Route } from './route';
+
+function createHealthRoute({ database }: ServerContext): Route {
+  return createRoute(getHealthEndpoint, async () => {
+    await database.execute(sql`SELECT 1`);
+    return { status: 'ok' as const };
+  });
+}
+
+export function createApp(context: ServerContext, routes: Route[]): OpenAPIHono<HttpEnvironment> {
+  const app = new OpenAPIHono<HttpEnvironment>();
+  app.use(
+    createRequestLogger(context.logger),
+    secureHeaders({ strictTransportSecurity: 'max-age=63072000; includeSubDomains' }),
+    disableCaching,
+  );
+
+  for (const route of [createHealthRoute(context), ...routes]) {
+    const { endpoint } = route;
+    const routePattern = endpoint.path.replace(/\{(\w+)\}/g, ':$1');
+    if (endpoint.body) app.on(endpoint.method, routePattern, limitJsonBody);
+    app.on(endpoint.method, routePattern, async http =>
+      route.handleRequest(await validateRequest(context, endpoint, http)),
+    );
+    app.openAPIRegistry.registerPath(describeEndpoint(endpoint));
+  }
+
+  app.openAPIRegistry.registerComponent('securitySchemes', BEARER_SCHEME_NAME, {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  // Generating the document blocks the event loop, and anyone can request it.
+  let document: object | undefined;
+  app.get('/openapi.json', http => {
+    document ??= app.getOpenAPI31Document({
+      openapi: '3.1.0',
+      info: { title: 'Wardroom', version: '1' },
+    });
+    return http.json(document);
+  });
+
+  app.notFound(http =>
+    createErrorResponse(http, new AppError('not_found', 'route does not exist')),
+  );
+  app.onError((error, http) => {
+    if (error instanceof AppError) return createErrorResponse(http, error);
+    if (error === http.env.incoming.errored)
+      return createErrorResponse(
+        http,
+        new AppError('invalid_request', 'the connection closed before the body was complete'),
+      );
+    context.logger.error({ error }, 'request failed');
+    return createErrorResponse(http, new AppError('internal_error', 'internal server error'));
+  });
+  return app;
+}

@@ -1,0 +1,25 @@
+import type { TaskList } from 'graphile-worker';
+import type { ServerContext } from './domains/context';
+import type { DomainModule } from './domains/domain-module';
+import { startJobRunner } from './infrastructure/jobs/jobs';
+import { deleteExpiredData } from './retention';
+
+const RUNNER_CONCURRENCY = 4;
+
+/**
+ * Runs the `tasks` of `modules`, and deletes expired data hourly on one instance. They share a
+ * runner, because each runner holds a LISTEN connection that PostgreSQL wakes for every NOTIFY.
+ */
+export function createJobsModule(context: ServerContext, modules: DomainModule[]): DomainModule {
+  const taskList = modules.reduce<TaskList>((all, module) => ({ ...all, ...module.tasks }), {
+    delete_expired_data: () => deleteExpiredData(context, modules),
+  });
+  return {
+    startWorker: () =>
+      startJobRunner(context, {
+        taskList,
+        concurrency: RUNNER_CONCURRENCY,
+        crontab: '17 * * * * delete_expired_data',
+      }),
+  };
+}
