@@ -5,6 +5,7 @@ import { createAuthModule } from './domains/auth/module';
 import { createChatModule } from './domains/chat/module';
 import { createComputersModule } from './domains/computers/module';
 import type { ServerContext } from './domains/context';
+import { listBlockedIds } from './domains/discovery/blocks';
 import { createDiscoveryModule } from './domains/discovery/module';
 import type { DomainModule } from './domains/domain-module';
 import { createJobsModule } from './jobs-module';
@@ -12,14 +13,18 @@ import { createReceiptsModule } from './domains/receipts/module';
 import { createTeamsModule } from './domains/teams/module';
 
 export function createModules(context: ServerContext): DomainModule[] {
-  // Account deletion takes its locks in this order. Attachments are last: other rows refer to them.
-  const domainModules = [
-    createAuthModule(context),
-    createTeamsModule(context),
+  const teamDependentModules = [
     createComputersModule(context),
     createDiscoveryModule(context),
     createAssistantModule(context),
     createChatModule(context),
+  ];
+  const teamChangeHandlers = teamDependentModules.flatMap(module => module.handleTeamChange ?? []);
+  // Account deletion takes its locks in this order. Attachments are last: other rows refer to them.
+  const domainModules = [
+    createAuthModule(context),
+    createTeamsModule({ ...context, teamChangeHandlers, listBlockedIds }),
+    ...teamDependentModules,
     createReceiptsModule(context),
     createAttachmentsModule(context),
   ];

@@ -23,12 +23,26 @@ export interface UserDataHandler {
   exportUser?(userId: string): Promise<ExportEntry[]>;
 }
 
+/** `actorId` made the change, and `userId` is the member whom it affects. */
+export type TeamChange = { teamId: string; actorId: string } & (
+  | { type: 'created' | 'renamed' | 'deleted' }
+  | { type: 'member_joined' | 'role_changed'; userId: string }
+  | { type: 'member_left'; userId: string; wasOwner?: boolean }
+);
+
+/**
+ * Runs in the change's transaction, under the team's lock. The change is already written, except
+ * for `deleted`, which precedes the deletion of the team's rows.
+ */
+export type TeamChangeHandler = (transaction: Executor, change: TeamChange) => Promise<void>;
+
 /** Everything that one domain adds to a server instance. */
 export interface DomainModule {
   routes?: Route[];
   eventHandlers?: EventHandler[];
   subscriptions?: Subscription[];
   userData?: UserDataHandler;
+  handleTeamChange?: TeamChangeHandler;
   /** Job handlers for the runner that the domains share. */
   tasks?: TaskList;
   startWorker?(): Promise<BackgroundWorker>;

@@ -17,7 +17,7 @@ import { deleteExpiredActivity } from './activity';
 import { getCpuHistory } from './cpu-history';
 import { subscribeToComputerUpdates } from './events';
 import { createProviderCache } from './links/provider-cache';
-import { removeProviderLink } from './links/remove-link';
+import { deleteLink, removeProviderLink } from './links/remove-link';
 import { linkProvider, trustCertificate } from './links/save-link';
 import { getComputerDetail, listComputers } from './queries';
 import { createComputersUserDataHandler } from './user-data';
@@ -54,6 +54,11 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
     ],
     subscriptions: [subscribeToComputerUpdates(context)],
     userData: createComputersUserDataHandler(context),
+    async handleTeamChange(transaction, change) {
+      // The owner's provider token must not pass to the next owner.
+      if (change.type === 'member_left' && change.wasOwner)
+        await deleteLink(transaction, change, context.clock.now());
+    },
     startWorker: () => startComputersWorker(context),
     deleteExpiredData: () => deleteExpiredActivity(context.database, context.clock.now()),
   };

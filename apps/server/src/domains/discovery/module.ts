@@ -21,6 +21,7 @@ import { acceptChatRequest, declineChatRequest } from './requests/answer-request
 import { deleteExpiredRequests } from './requests/expiry';
 import { listChatRequests } from './requests/list-requests';
 import { sendChatRequest } from './requests/send-request';
+import { notifyTeammates } from './team-changes';
 import { createDiscoveryUserDataHandler } from './user-data';
 
 export function createDiscoveryModule(context: ServerContext): DomainModule {
@@ -57,6 +58,7 @@ export function createDiscoveryModule(context: ServerContext): DomainModule {
       ),
     ],
     userData: createDiscoveryUserDataHandler(context),
+    handleTeamChange: notifyTeammates,
     tasks: createReportTasks(context),
     deleteExpiredData: () => deleteExpiredRequests(database, clock.now()),
   };

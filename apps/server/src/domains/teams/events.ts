@@ -2,25 +2,29 @@ import type { InvitesUpdatedEvent, TeamUpdatedEvent } from '@wardroom/contracts/
 import { inArray } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Executor } from '../../infrastructure/database/connection';
-import { notifyContactsUpdated } from '../discovery/contacts';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
+import type { TeamChange } from '../domain-module';
+import type { TeamsContext } from './context';
 import { listTeamMemberIds } from './membership';
 
-export async function notifyTeamUpdated(executor: Executor, teamId: string): Promise<void> {
-  const memberIds = await listTeamMemberIds(executor, teamId);
-  await broadcastEvent<TeamUpdatedEvent>(executor, memberIds, { type: 'team.updated', teamId });
+export async function notifyTeamUpdated(
+  executor: Executor,
+  teamId: string,
+  formerMemberIds: string[] = [],
+): Promise<void> {
+  const userIds = [...(await listTeamMemberIds(executor, teamId)), ...formerMemberIds];
+  await broadcastEvent<TeamUpdatedEvent>(executor, userIds, { type: 'team.updated', teamId });
 }
 
-/**
- * Teammates are contacts, so a membership change updates both. Events are sent on commit: call this
- * after adding a member and before removing one, so that it reaches that member too.
- */
-export async function notifyMembershipChanged(
+/** Runs the higher domains' handlers, and notifies the members. Requires the team's lock. */
+export async function publishTeamChange(
+  { teamChangeHandlers }: TeamsContext,
   transaction: Executor,
-  teamId: string,
+  change: TeamChange,
 ): Promise<void> {
-  await notifyTeamUpdated(transaction, teamId);
-  await notifyContactsUpdated(transaction, await listTeamMemberIds(transaction, teamId));
+  for (const handleTeamChange of teamChangeHandlers) await handleTeamChange(transaction, change);
+  const formerMemberIds = change.type === 'member_left' ? [change.userId] : [];
+  await notifyTeamUpdated(transaction, change.teamId, formerMemberIds);
 }
 
 /** Reaches the recipients who already have an account. */

@@ -4,40 +4,52 @@ import {
   type TeamMemberParams,
   type TeamRole,
 } from '@wardroom/contracts/teams';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent, type AuditEvent } from '../../infrastructure/audit/audit-log';
-import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import { notifyMembershipChanged, notifyTeamUpdated } from './events';
+import type { TeamsContext } from './context';
+import { publishTeamChange } from './events';
 import { revokeTeamInvites } from './invites/pending-invites';
 import { lockTeam, matchTeamMember, requireTeamRole } from './membership';
 import { invites, teamMembers, teams } from './tables';
 
 const NON_OWNER_ROLES: AssignableRole[] = ['admin', 'member'];
 
-interface MemberChange extends TeamMemberParams {
+interface MemberChange {
+  teamId: string;
+  actorId: string;
+  userId: string;
+  wasOwner?: boolean;
+}
+
+interface MemberRequest extends TeamMemberParams {
   actorId: string;
   actorRoles: readonly TeamRole[];
   action: AuditEvent['action'];
 }
 
-/** The previous owner becomes an admin. Requires the team's lock. */
-export async function setTeamOwner(
+async function setTeamRole(
+  context: TeamsContext,
   transaction: Executor,
-  teamId: string,
-  ownerId: string,
+  change: MemberChange,
+  role: TeamRole,
 ): Promise<void> {
-  await transaction
-    .update(teamMembers)
-    .set({ role: 'admin' })
-    .where(and(eq(teamMembers.teamId, teamId), eq(teamMembers.role, 'owner')));
-  await transaction
-    .update(teamMembers)
-    .set({ role: 'owner' })
-    .where(matchTeamMember(teamId, ownerId));
-  await transaction.update(teams).set({ ownerId }).where(eq(teams.id, teamId));
-  await notifyTeamUpdated(transaction, teamId);
+  const isMember = matchTeamMember(change.teamId, change.userId);
+  await transaction.update(teamMembers).set({ role }).where(isMember);
+  await publishTeamChange(context, transaction, { ...change, type: 'role_changed' });
+}
+
+/** The actor is the previous owner, and becomes an admin. Requires the team's lock. */
+export async function setTeamOwner(
+  context: TeamsContext,
+  transaction: Executor,
+  change: MemberChange,
+): Promise<void> {
+  const { teamId, actorId, userId } = change;
+  await transaction.update(teams).set({ ownerId: userId }).where(eq(teams.id, teamId));
+  await setTeamRole(context, transaction, { ...change, userId: actorId }, 'admin');
+  await setTeamRole(context, transaction, change, 'owner');
 }
 
 /**
@@ -45,27 +57,28 @@ export async function setTeamOwner(
  * the team's lock.
  */
 export async function deleteMembership(
+  context: TeamsContext,
   transaction: Executor,
-  teamId: string,
-  memberId: string,
+  change: MemberChange,
 ): Promise<void> {
-  await revokeTeamInvites(transaction, teamId, eq(invites.inviterId, memberId));
-  await notifyMembershipChanged(transaction, teamId);
-  await transaction.delete(teamMembers).where(matchTeamMember(teamId, memberId));
+  const { teamId, userId } = change;
+  await revokeTeamInvites(transaction, teamId, eq(invites.inviterId, userId));
+  const { rowCount } = await transaction.delete(teamMembers).where(matchTeamMember(teamId, userId));
+  if (rowCount) await publishTeamChange(context, transaction, { ...change, type: 'member_left' });
 }
 
 /** Runs `applyChange` under the team's lock. The member is neither the actor nor the owner. */
 function runMemberChange(
-  { database, clock }: ServerContext,
-  { teamId, memberId, actorId, actorRoles, action }: MemberChange,
-  applyChange: (transaction: Executor, teamId: string, memberId: string) => Promise<void>,
+  { database, clock }: TeamsContext,
+  { teamId, memberId, actorId, actorRoles, action }: MemberRequest,
+  applyChange: (transaction: Executor, change: MemberChange) => Promise<void>,
 ): Promise<void> {
   return database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
     await requireTeamRole(transaction, teamId, actorId, actorRoles);
     if (memberId === actorId) throw new AppError('forbidden', 'memberId is the caller');
     await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
-    await applyChange(transaction, teamId, memberId);
+    await applyChange(transaction, { teamId, actorId, userId: memberId });
     await recordAuditEvent(transaction, {
       action,
       actorId,
@@ -77,7 +90,7 @@ function runMemberChange(
 }
 
 export function changeTeamRole(
-  context: ServerContext,
+  context: TeamsContext,
   actorId: string,
   params: TeamMemberParams,
   role: AssignableRole,
@@ -86,51 +99,44 @@ export function changeTeamRole(
   return runMemberChange(
     context,
     { ...params, actorId, actorRoles: TEAM_MANAGER_ROLES, action },
-    async (transaction, teamId, memberId) => {
-      await transaction.update(teamMembers).set({ role }).where(matchTeamMember(teamId, memberId));
-      await notifyTeamUpdated(transaction, teamId);
-    },
+    (transaction, change) => setTeamRole(context, transaction, change, role),
   );
 }
 
 export function removeTeamMember(
-  context: ServerContext,
+  context: TeamsContext,
   actorId: string,
   params: TeamMemberParams,
 ): Promise<void> {
   return runMemberChange(
     context,
     { ...params, actorId, actorRoles: ['owner'], action: 'team_member.removed' },
-    deleteMembership,
+    (transaction, change) => deleteMembership(context, transaction, change),
   );
 }
 
 export function transferTeam(
-  context: ServerContext,
+  context: TeamsContext,
   actorId: string,
   params: TeamMemberParams,
 ): Promise<void> {
   return runMemberChange(
     context,
     { ...params, actorId, actorRoles: ['owner'], action: 'team.transferred' },
-    setTeamOwner,
+    (transaction, change) => setTeamOwner(context, transaction, change),
   );
 }
 
-export async function leaveTeam(
-  { database, clock }: ServerContext,
-  userId: string,
-  teamId: string,
-): Promise<void> {
-  await database.transaction(async transaction => {
+export function leaveTeam(context: TeamsContext, userId: string, teamId: string): Promise<void> {
+  return context.database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
     await requireTeamRole(transaction, teamId, userId, NON_OWNER_ROLES);
-    await deleteMembership(transaction, teamId, userId);
+    await deleteMembership(context, transaction, { teamId, actorId: userId, userId });
     await recordAuditEvent(transaction, {
       action: 'team.left',
       actorId: userId,
       teamId,
-      createdAt: clock.now(),
+      createdAt: context.clock.now(),
     });
   });
 }

@@ -15,9 +15,9 @@ import {
   revokeInviteEndpoint,
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
-import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
 import { createRoute, type Route } from '../../infrastructure/http/route';
+import type { TeamsContext } from './context';
 import { acceptInvite, declineInvite } from './invites/answer-invite';
 import { createInviteLinkRoutes } from './invites/link-routes';
 import { deleteExpiredInvites } from './invites/pending-invites';
@@ -28,7 +28,7 @@ import { listTeamSuccessions } from './successions';
 import { createTeam, deleteTeam, getTeamDetail, listTeams } from './teams';
 import { createTeamsUserDataHandler } from './user-data';
 
-function createTeamRoutes(context: ServerContext): Route[] {
+function createTeamRoutes(context: TeamsContext): Route[] {
   return [
     createRoute(listTeamsEndpoint, ({ caller }) => listTeams(context.database, caller.userId)),
     createRoute(createTeamEndpoint, ({ caller, body }) => createTeam(context, caller.userId, body)),
@@ -56,7 +56,7 @@ function createTeamRoutes(context: ServerContext): Route[] {
   ];
 }
 
-function createInviteRoutes(context: ServerContext): Route[] {
+function createInviteRoutes(context: TeamsContext): Route[] {
   return [
     createRoute(createInviteEndpoint, ({ caller, params, body }) =>
       createInvite(context, { teamId: params.teamId, inviterId: caller.userId, email: body.email }),
@@ -79,7 +79,7 @@ function createInviteRoutes(context: ServerContext): Route[] {
   ];
 }
 
-export function createTeamsModule(context: ServerContext): DomainModule {
+export function createTeamsModule(context: TeamsContext): DomainModule {
   return {
     routes: [
       ...createTeamRoutes(context),

@@ -3,8 +3,8 @@ import type { TeamSuccession } from '@wardroom/contracts/teams';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { publicProfileColumns, users } from '../account/tables';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
-import { deleteLink } from '../computers/links/remove-link';
 import type { Executor } from '../../infrastructure/database/connection';
+import type { TeamsContext } from './context';
 import { setTeamOwner } from './members';
 import { teamMembers, teams, type TeamRow } from './tables';
 import { deleteTeamRows, listTeams } from './teams';
@@ -33,21 +33,21 @@ export async function listTeamSuccessions(
   return successions;
 }
 
-/** For the deletion of the owner's account, whose provider token must not pass to a successor. */
+/** Runs when the owner's account is deleted. */
 export async function transferOrDeleteTeam(
+  context: TeamsContext,
   transaction: Executor,
   { id: teamId, ownerId }: TeamRow,
-  now: Date,
 ): Promise<void> {
-  await deleteLink(transaction, { teamId, userId: ownerId }, now);
+  const change = { teamId, actorId: ownerId };
   const successor = await findSuccessor(transaction, teamId);
-  if (successor) await setTeamOwner(transaction, teamId, successor.id);
-  else await deleteTeamRows(transaction, teamId);
+  if (successor) await setTeamOwner(context, transaction, { ...change, userId: successor.id });
+  else await deleteTeamRows(context, transaction, change);
   await recordAuditEvent(transaction, {
     action: successor ? 'team.transferred' : 'team.deleted',
     actorId: ownerId,
     subjectId: successor?.id,
     teamId,
-    createdAt: now,
+    createdAt: context.clock.now(),
   });
 }

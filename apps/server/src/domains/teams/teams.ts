@@ -14,7 +14,8 @@ import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import { notifyMembershipChanged, notifyTeamUpdated } from './events';
+import type { TeamsContext } from './context';
+import { publishTeamChange } from './events';
 import { listTeamInvites, revokeTeamInvites } from './invites/pending-invites';
 import { lockTeam, requireTeamRole } from './membership';
 import { teamMembers, teams } from './tables';
@@ -66,13 +67,13 @@ export async function getTeamDetail(
 }
 
 export function createTeam(
-  { database, clock }: ServerContext,
+  context: TeamsContext,
   userId: string,
   { id: teamId = randomUUID(), name }: NewTeam,
 ): Promise<Team> {
-  return database.transaction(async transaction => {
+  return context.database.transaction(async transaction => {
     await lockAccount(transaction, userId);
-    const now = clock.now();
+    const now = context.clock.now();
     const { rowCount } = await transaction
       .insert(teams)
       .values({ id: teamId, name, ownerId: userId, createdAt: now })
@@ -81,33 +82,33 @@ export function createTeam(
       await transaction
         .insert(teamMembers)
         .values({ teamId, userId, role: 'owner', joinedAt: now });
-      await notifyTeamUpdated(transaction, teamId);
+      await publishTeamChange(context, transaction, { type: 'created', teamId, actorId: userId });
     }
     return getTeam(transaction, userId, teamId);
   });
 }
 
 /** The team's members, invites, provider link and computers cascade. Requires the team's lock. */
-export async function deleteTeamRows(transaction: Executor, teamId: string): Promise<void> {
+export async function deleteTeamRows(
+  context: TeamsContext,
+  transaction: Executor,
+  { teamId, actorId }: { teamId: string; actorId: string },
+): Promise<void> {
   await revokeTeamInvites(transaction, teamId);
-  await notifyMembershipChanged(transaction, teamId);
+  await publishTeamChange(context, transaction, { type: 'deleted', teamId, actorId });
   await transaction.delete(teams).where(eq(teams.id, teamId));
 }
 
-export function deleteTeam(
-  { database, clock }: ServerContext,
-  userId: string,
-  teamId: string,
-): Promise<void> {
-  return database.transaction(async transaction => {
+export function deleteTeam(context: TeamsContext, userId: string, teamId: string): Promise<void> {
+  return context.database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
     await requireTeamRole(transaction, teamId, userId, ['owner']);
-    await deleteTeamRows(transaction, teamId);
+    await deleteTeamRows(context, transaction, { teamId, actorId: userId });
     await recordAuditEvent(transaction, {
       action: 'team.deleted',
       actorId: userId,
       teamId,
-      createdAt: clock.now(),
+      createdAt: context.clock.now(),
     });
   });
 }

@@ -1,8 +1,8 @@
 import { eq, inArray, or, type SQL } from 'drizzle-orm';
 import { users } from '../account/tables';
-import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { UserDataHandler } from '../domain-module';
+import type { TeamsContext } from './context';
 import { notifyTeamUpdated } from './events';
 import { deleteMembership } from './members';
 import { transferOrDeleteTeam } from './successions';
@@ -33,7 +33,8 @@ function lockUserTeams(transaction: Executor, userId: string): Promise<TeamRow[]
     .for('no key update');
 }
 
-export function createTeamsUserDataHandler({ database, clock }: ServerContext): UserDataHandler {
+export function createTeamsUserDataHandler(context: TeamsContext): UserDataHandler {
+  const { database } = context;
   return {
     async notifyProfileChanged(transaction, userId) {
       for (const team of await listTeams(transaction, userId))
@@ -41,8 +42,12 @@ export function createTeamsUserDataHandler({ database, clock }: ServerContext): 
     },
     async detachUser(transaction, userId) {
       for (const team of await lockUserTeams(transaction, userId)) {
-        if (team.ownerId === userId) await transferOrDeleteTeam(transaction, team, clock.now());
-        await deleteMembership(transaction, team.id, userId);
+        const wasOwner = team.ownerId === userId;
+        if (wasOwner) await transferOrDeleteTeam(context, transaction, team);
+        const change = { teamId: team.id, actorId: userId, userId, wasOwner };
+        await deleteMembership(context, transaction, change);
+        // The team may only have invited the user.
+        await notifyTeamUpdated(transaction, team.id);
       }
       await transaction.delete(invites).where(matchUserInvites(transaction, userId));
     },

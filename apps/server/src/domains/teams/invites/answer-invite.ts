@@ -5,7 +5,8 @@ import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { notifyInviteRecipients, notifyMembershipChanged, notifyTeamUpdated } from '../events';
+import type { TeamsContext } from '../context';
+import { notifyInviteRecipients, notifyTeamUpdated, publishTeamChange } from '../events';
 import { lockTeam } from '../membership';
 import { invites, teamMembers } from '../tables';
 import { getTeam } from '../teams';
@@ -44,15 +45,20 @@ async function consumeInvite(
 }
 
 export function acceptInvite(
-  { database, clock }: ServerContext,
+  context: TeamsContext,
   userId: string,
   inviteId: string,
 ): Promise<Team> {
-  return database.transaction(async transaction => {
-    const now = clock.now();
+  return context.database.transaction(async transaction => {
+    const now = context.clock.now();
     const teamId = await consumeInvite(transaction, { userId, inviteId, state: 'accepted' }, now);
     await transaction.insert(teamMembers).values({ teamId, userId, role: 'member', joinedAt: now });
-    await notifyMembershipChanged(transaction, teamId);
+    await publishTeamChange(context, transaction, {
+      type: 'member_joined',
+      teamId,
+      actorId: userId,
+      userId,
+    });
     return getTeam(transaction, userId, teamId);
   });
 }

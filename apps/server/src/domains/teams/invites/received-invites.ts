@@ -5,8 +5,8 @@ import { users } from '../../account/tables';
 import { AppError } from '../../../infrastructure/app-error';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { listBlockedIds } from '../../discovery/blocks';
 import { hashToken } from '../../../infrastructure/encryption/tokens';
+import type { TeamsContext } from '../context';
 import { invites, teams } from '../tables';
 import { matchPendingInvites } from './pending-invites';
 
@@ -69,7 +69,7 @@ export async function lookUpInvite(
 }
 
 export async function listReceivedInvites(
-  { database, clock }: ServerContext,
+  { database, clock, listBlockedIds }: TeamsContext,
   userId: string,
 ): Promise<ReceivedInvite[]> {
   const { email } = await getAccount(database, userId);

@@ -14,10 +14,10 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
-import { listBlockedIds } from '../../discovery/blocks';
 import { generateToken, hashToken } from '../../../infrastructure/encryption/tokens';
 import { sendRateLimitedMail } from '../../../infrastructure/mail/rate-limited-mail';
 import { enforceRateLimit, type RateLimit } from '../../../infrastructure/rate-limits/rate-limits';
+import type { TeamsContext } from '../context';
 import { notifyInviteRecipients, notifyTeamUpdated } from '../events';
 import { lockTeam, requireTeamRole } from '../membership';
 import { invites, teamMembers } from '../tables';
@@ -86,11 +86,11 @@ function storeInvite(
 
 /** Sends nothing to someone who has blocked the inviter. The quota does not reveal the block. */
 async function sendInviteMail(
-  context: ServerContext,
+  context: TeamsContext,
   { teamId, inviterId, email }: InviteFields,
   token: string,
 ): Promise<void> {
-  const { database, config, clock } = context;
+  const { database, config, clock, listBlockedIds } = context;
   const limit = getInviteLimit(inviterId);
   const blockedIds = await listBlockedIds(database, email);
   if (blockedIds.includes(inviterId)) return enforceRateLimit(database, limit, clock.now());
@@ -107,7 +107,7 @@ async function sendInviteMail(
 }
 
 export async function createInvite(
-  context: ServerContext,
+  context: TeamsContext,
   fields: InviteFields,
 ): Promise<TeamInvite> {
   await validateInvite(context.database, fields);
