@@ -1,7 +1,7 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { connectDatabase } from '@wardroom/server/infrastructure/database/connection';
-import { migrateDatabase } from '@wardroom/server/infrastructure/database/migrate';
+import { migrateDatabase } from '@wardroom/server/infrastructure/migrate';
 import { discoverProfiles } from '@wardroom/server/domains/discovery/discover';
 import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';

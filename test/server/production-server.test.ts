@@ -20,10 +20,9 @@ const smtpServer = await startSmtpServer(mailbox);
 beforeAll(() => promisify(execFile)('npm', ['run', 'build']));
 afterAll(() => Promise.all([smtpServer.stop(), deleteStorage()]));
 
-/** Runs the `start` script without npm, so that the exit status is the server's own. */
+/** Runs the `start` script in a shell, as npm does. */
 function spawnServer(variables) {
-  const [command, ...commandArguments] = scripts.start.split(' ');
-  const serverProcess = spawn(command, commandArguments, {
+  const serverProcess = spawn('sh', ['-c', scripts.start], {
     env: {
       ...createTestEnvironment(),
       PATH: process.env.PATH,

@@ -2,9 +2,22 @@ import type { TaskList } from 'graphile-worker';
 import type { ServerContext } from './domains/context';
 import type { DomainModule } from './domains/domain-module';
 import { startJobRunner } from './infrastructure/jobs/jobs';
-import { deleteExpiredData } from './retention';
+import { deleteExpiredRateLimits } from './infrastructure/rate-limits/rate-limits';
 
 const RUNNER_CONCURRENCY = 4;
+
+export async function deleteExpiredData(
+  context: ServerContext,
+  modules: DomainModule[],
+): Promise<void> {
+  await deleteExpiredRateLimits(context.database, context.clock.now());
+  // One domain's failure must not suspend the retention of the others.
+  for (const module of modules) {
+    await module
+      .deleteExpiredData?.()
+      .catch((error: unknown) => context.logger.error({ error }, 'retention failed'));
+  }
+}
 
 /**
  * Runs the `tasks` of `modules`, and deletes expired data hourly on one instance. They share a

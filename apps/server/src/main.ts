@@ -1,31 +1,23 @@
-import { createConfiguredAiClient } from './infrastructure/ai/openai-client';
-import { createDiskFileStore } from './infrastructure/file-store/file-store';
-import { createPublishedIdentityKeys } from './infrastructure/identity-keys';
-import { systemClock } from './infrastructure/clock';
-import { createEndpointPolicy } from './infrastructure/http/endpoint-policy';
+import { createDependencies } from './dependencies';
 import { parseConfig } from './infrastructure/config/config';
-import { createLogger } from './infrastructure/logger';
-import { createSmtpMailer } from './infrastructure/mail/mailer';
 import { runProcess, waitForShutdownSignal } from './infrastructure/process';
-import { startServer } from './server';
+import { SHUTDOWN_GRACE_PERIOD_MS, startServer } from './server';
+
+const SHUTDOWN_TIMEOUT_MS = SHUTDOWN_GRACE_PERIOD_MS + 5000;
 
 await runProcess(async () => {
   const config = parseConfig(process.env);
-  const logger = createLogger(config.LOG_LEVEL);
-  const server = await startServer({
-    config,
-    logger,
-    clock: systemClock,
-    mailer: createSmtpMailer(config),
-    identityKeys: createPublishedIdentityKeys(),
-    endpointPolicy: createEndpointPolicy(config.PROVIDER_ALLOWED_CIDRS),
-    fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
-    aiClient: createConfiguredAiClient(config),
-  });
+  const server = await startServer(await createDependencies(config));
+  const { logger } = server.context;
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ host: config.HOST, port: server.port }, 'server started');
 
   await shutdownSignal;
+  // A query to a frozen database never ends, and `stop` waits for it.
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await server.stop();
   logger.info('server stopped');
 });

@@ -1,32 +1,28 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
-import type { ServerContext, ServerDependencies } from './domains/context';
-import { connectDatabase } from './infrastructure/database/connection';
-import { migrateDatabase } from './infrastructure/database/migrate';
+import { createAuthenticator } from './domains/auth/access-tokens';
+import type { ServerDependencies } from './domains/context';
 import type { DomainModule } from './domains/domain-module';
-import { createKeyring } from './infrastructure/encryption/keyring';
 import { createApp } from './infrastructure/http/create-app';
 import { listenOnPort } from './infrastructure/http/listen';
-import { createModules } from './modules';
+import type { TransportContext } from './infrastructure/http/transport-context';
 import { createBroadcastSubscriptions } from './infrastructure/realtime/broadcast';
-import { ConnectionRegistry } from './infrastructure/realtime/connection-registry';
 import { attachSocketServer, type SocketServer } from './infrastructure/realtime/socket-server';
 import { startTopicListener } from './infrastructure/realtime/topic-listener';
+import { openInstance, type Instance } from './instance';
 
 const HEADERS_TIMEOUT_MS = 30_000;
 const IDLE_TIMEOUT_MS = 90_000;
-const SHUTDOWN_GRACE_PERIOD_MS = 10_000;
+export const SHUTDOWN_GRACE_PERIOD_MS = 10_000;
 
-export interface RunningServer {
+export interface RunningServer extends Instance {
   port: number;
-  context: ServerContext;
-  modules: DomainModule[];
   /** Lets requests and jobs in flight finish, then releases every resource. */
   stop(): Promise<void>;
 }
 
-function createHttpServer(context: ServerContext, modules: DomainModule[]): Server {
+function createHttpServer(context: TransportContext, modules: DomainModule[]): Server {
   const app = createApp(
     context,
     modules.flatMap(module => module.routes ?? []),
@@ -60,19 +56,14 @@ async function drainConnections(httpServer: Server, socketServer: SocketServer):
 
 /** Migrates the database, then serves HTTP and WebSockets on one port and runs the jobs. */
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
-  const { config, logger } = dependencies;
-  const database = connectDatabase(config.DATABASE_URL, logger);
-  await migrateDatabase(database, logger);
+  const { context, modules } = await openInstance(dependencies);
+  const { config, logger, database, connections } = context;
 
-  const connections = new ConnectionRegistry();
-  const keyring = createKeyring(config.ENCRYPTION_KEYS);
-  const context: ServerContext = { ...dependencies, database, keyring, connections };
-  const modules = createModules(context);
-
-  const httpServer = createHttpServer(context, modules);
+  const transportContext = { ...context, authenticator: createAuthenticator(context) };
+  const httpServer = createHttpServer(transportContext, modules);
   const socketServer = attachSocketServer(
     httpServer,
-    context,
+    transportContext,
     modules.flatMap(module => module.eventHandlers ?? []),
   );
   const topicListener = await startTopicListener({

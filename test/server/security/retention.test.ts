@@ -1,5 +1,5 @@
 import { DAY_MS } from '@wardroom/contracts/common';
-import { deleteExpiredData } from '@wardroom/server/retention';
+import { deleteExpiredData } from '@wardroom/server/jobs-module';
 import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { expect, it, vi } from 'vitest';
 import { uploadFile } from '../../factories/attachments';

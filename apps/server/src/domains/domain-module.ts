@@ -1,13 +1,11 @@
 import type { Readable } from 'node:stream';
 import type { TaskList } from 'graphile-worker';
 import type { Executor } from '../infrastructure/database/connection';
+import type { EncryptedColumn } from '../infrastructure/database/encrypted-columns';
 import type { Route } from '../infrastructure/http/route';
+import type { BackgroundWorker } from '../infrastructure/jobs/periodic-task';
 import type { EventHandler } from '../infrastructure/realtime/event-handler';
 import type { Subscription } from '../infrastructure/realtime/topics';
-
-export interface BackgroundWorker {
-  stop(): Promise<void>;
-}
 
 /** One file of a user's data export. */
 export type ExportEntry = { path: string } & ({ json: unknown } | { openStream: () => Readable });
@@ -43,6 +41,8 @@ export interface DomainModule {
   subscriptions?: Subscription[];
   userData?: UserDataHandler;
   handleTeamChange?: TeamChangeHandler;
+  /** For key rotation. A test fails when no module declares one of the schema's `bytea` columns. */
+  encryptedColumns?: EncryptedColumn[];
   /** Job handlers for the runner that the domains share. */
   tasks?: TaskList;
   startWorker?(): Promise<BackgroundWorker>;

@@ -1,8 +1,11 @@
-import { and, getTableName, gt, sql, type SQL } from 'drizzle-orm';
+import { and, gt, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import {
+  getColumnName,
+  type EncryptedColumn,
+} from '../../infrastructure/database/encrypted-columns';
 import { decryptText, encryptText } from '../../infrastructure/encryption/text-cipher';
 import { BATCH_SIZE, iterateBatches } from './batches';
-import type { EncryptedColumn } from './encrypted-columns';
 import type { RotationContext, RotationTarget } from './rotation-target';
 
 interface EncryptedValue {
@@ -61,9 +64,9 @@ export function createColumnTarget(
   context: RotationContext,
   column: EncryptedColumn,
 ): RotationTarget {
-  const { table, name } = column.valueColumn;
+  const { table } = column.valueColumn;
   return {
-    name: `${getTableName(table)}.${toSnakeCase(name)}`,
+    name: getColumnName(column),
     async reencryptStaleValues() {
       let valueCount = 0;
       for await (const rows of iterateBatches(lastId => reencryptBatch(context, column, lastId))) {

@@ -41,7 +41,8 @@ function removeOldKeys() {
 /** Resolves to the results by name. */
 async function runReencryption() {
   const results = {};
-  for await (const result of reencryptAllData(server.context)) results[result.name] = result;
+  for await (const result of reencryptAllData(server.context, server.modules))
+    results[result.name] = result;
   return results;
 }
 
@@ -110,7 +111,7 @@ it('re-encrypts more rows than one batch holds', async () => {
 it('resumes an interrupted run without repeating its work', async () => {
   await writeEncryptedData();
   await addActiveKey();
-  const { value: finishedResult } = await reencryptAllData(server.context).next();
+  const { value: finishedResult } = await reencryptAllData(server.context, server.modules).next();
 
   const results = await runReencryption();
 

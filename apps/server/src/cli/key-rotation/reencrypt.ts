@@ -1,5 +1,5 @@
+import type { DomainModule } from '../../domains/domain-module';
 import { createColumnTarget } from './column-target';
-import { ENCRYPTED_COLUMNS } from './encrypted-columns';
 import { createFileTarget } from './file-target';
 import type { RotationContext } from './rotation-target';
 
@@ -14,9 +14,13 @@ interface RotationResult {
  * Re-encrypts every stored value under the active key, and yields a result for each column and for
  * the files. Each value records its key id, so an interrupted run resumes by starting again.
  */
-export async function* reencryptAllData(context: RotationContext): AsyncGenerator<RotationResult> {
+export async function* reencryptAllData(
+  context: RotationContext,
+  modules: DomainModule[],
+): AsyncGenerator<RotationResult> {
+  const columns = modules.flatMap(module => module.encryptedColumns ?? []);
   const targets = [
-    ...ENCRYPTED_COLUMNS.map(column => createColumnTarget(context, column)),
+    ...columns.map(column => createColumnTarget(context, column)),
     createFileTarget(context),
   ];
   for (const target of targets) {

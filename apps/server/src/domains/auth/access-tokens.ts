@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { AppError } from '../../infrastructure/app-error';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../context';
-import type { Caller } from '../../infrastructure/http/caller';
+import type { Authenticator, Caller } from '../../infrastructure/http/caller';
 import { authSessions } from './tables';
 
 const ALGORITHM = 'HS256';
@@ -38,10 +38,17 @@ export async function verifyAccessToken(
   return { userId: sub, authSessionId: sid, expiresAtMs: exp * SECOND_MS };
 }
 
-export async function requireActiveAuthSession(
+async function requireActiveAuthSession(
   { database }: ServerContext,
   { authSessionId }: Caller,
 ): Promise<void> {
   const sessionCount = await database.$count(authSessions, eq(authSessions.id, authSessionId));
   if (sessionCount === 0) throw new AppError('unauthenticated', 'auth session is revoked');
+}
+
+export function createAuthenticator(context: ServerContext): Authenticator {
+  return {
+    verifyAccessToken: accessToken => verifyAccessToken(context, accessToken),
+    requireActiveAuthSession: caller => requireActiveAuthSession(context, caller),
+  };
 }

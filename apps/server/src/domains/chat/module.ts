@@ -29,6 +29,7 @@ import { listChanges, listMessages } from './messages/pages';
 import { createMessageSender } from './messages/sending';
 import { markConversationRead } from './read-state';
 import { createChatUserDataHandler } from './user-data';
+import { messages } from './tables';
 
 export function createChatModule(context: ServerContext): DomainModule {
   const instanceId = randomUUID();
@@ -81,6 +82,7 @@ export function createChatModule(context: ServerContext): DomainModule {
       ),
     ],
     subscriptions: [createDeliverySubscription(context, instanceId)],
+    encryptedColumns: [{ valueColumn: messages.encryptedBody, idColumn: messages.id }],
     userData: createChatUserDataHandler(context),
   };
 }

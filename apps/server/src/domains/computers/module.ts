@@ -22,6 +22,7 @@ import { linkProvider, trustCertificate } from './links/save-link';
 import { getComputerDetail, listComputers } from './queries';
 import { createComputersUserDataHandler } from './user-data';
 import { startComputersWorker } from './worker';
+import { providerLinks } from './tables';
 
 export function createComputersModule(serverContext: ServerContext): DomainModule {
   const context = { ...serverContext, providers: createProviderCache(serverContext) };
@@ -53,6 +54,7 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
       ),
     ],
     subscriptions: [subscribeToComputerUpdates(context)],
+    encryptedColumns: [{ valueColumn: providerLinks.encryptedToken, idColumn: providerLinks.id }],
     userData: createComputersUserDataHandler(context),
     async handleTeamChange(transaction, change) {
       // The owner's provider token must not pass to the next owner.

@@ -3,7 +3,7 @@ import { and, eq, lte } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import type { BackgroundWorker } from '../domain-module';
+import type { BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
 import { startPeriodicTask } from '../../infrastructure/jobs/periodic-task';
 import { enqueueActionCheck, enqueuePoll } from './jobs';
 import { computerActions, providerLinks } from './tables';

@@ -1,4 +1,4 @@
-import type { BackgroundWorker } from '../domain-module';
+import type { BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
 import { createTask, startJobRunner } from '../../infrastructure/jobs/jobs';
 import { checkAction, claimActionCheck } from './actions/track-action';
 import type { ComputersContext } from './context';

@@ -23,6 +23,7 @@ import { listChatRequests } from './requests/list-requests';
 import { sendChatRequest } from './requests/send-request';
 import { notifyTeammates } from './team-changes';
 import { createDiscoveryUserDataHandler } from './user-data';
+import { chatRequests, reports } from './tables';
 
 export function createDiscoveryModule(context: ServerContext): DomainModule {
   const { database, clock } = context;
@@ -56,6 +57,10 @@ export function createDiscoveryModule(context: ServerContext): DomainModule {
       createRoute(reportUserEndpoint, ({ caller, body }) =>
         reportUser(context, caller.userId, body),
       ),
+    ],
+    encryptedColumns: [
+      { valueColumn: chatRequests.encryptedNote, idColumn: chatRequests.id },
+      { valueColumn: reports.encryptedComment, idColumn: reports.id },
     ],
     userData: createDiscoveryUserDataHandler(context),
     handleTeamChange: notifyTeammates,

@@ -2,13 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
+import { ConfigError } from '../config/config';
 import { deleteStaleFiles } from './stale-files';
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 
 /** Stores opaque bytes under keys that the server generates. */
 export interface FileStore {
+  /** The variable that configures this store, for error messages. */
+  variableName: string;
   /** Atomic: after a failure, `key` holds what it held before. */
   writeFile(key: string, content: AsyncIterable<Buffer>): Promise<void>;
   /** Iteration fails with the code `ENOENT` when `key` does not exist. */
@@ -19,9 +24,22 @@ export interface FileStore {
   deletePartialFiles(): Promise<void>;
 }
 
+/** Writes, reads and deletes one small file. */
+export async function checkFileStore(fileStore: FileStore): Promise<void> {
+  const key = `${randomUUID()}.check`;
+  try {
+    await fileStore.writeFile(key, Readable.from([Buffer.from(key)]));
+    await buffer(fileStore.readFile(key));
+    await fileStore.deleteFile(key);
+  } catch (error) {
+    throw new ConfigError(`Cannot store files in ${fileStore.variableName}: ${String(error)}`);
+  }
+}
+
 export async function createDiskFileStore(directory: string): Promise<FileStore> {
   await mkdir(directory, { recursive: true, mode: 0o700 });
   return {
+    variableName: 'FILE_DIRECTORY',
     async writeFile(key, content) {
       const temporaryPath = path.join(directory, randomUUID() + PARTIAL_FILE_SUFFIX);
       try {

@@ -4,3 +4,10 @@ export interface Caller {
   authSessionId: string;
   expiresAtMs: number;
 }
+
+/** Both functions reject with `unauthenticated`. */
+export interface Authenticator {
+  /** Checks the signature and the expiry, without a query. */
+  verifyAccessToken(accessToken: string): Promise<Caller>;
+  requireActiveAuthSession(caller: Caller): Promise<void>;
+}

@@ -3,7 +3,6 @@ import { getHealthEndpoint } from '@wardroom/contracts/common';
 import { sql } from 'drizzle-orm';
 import { secureHeaders } from 'hono/secure-headers';
 import { AppError } from '../app-error';
-import type { ServerContext } from '../../domains/context';
 import {
   createErrorResponse,
   createRequestLogger,
@@ -13,15 +12,19 @@ import {
 import { BEARER_SCHEME_NAME, describeEndpoint } from './openapi';
 import { validateRequest } from './request';
 import { createRoute, type HttpEnvironment, type Route } from './route';
+import type { TransportContext } from './transport-context';
 
-function createHealthRoute({ database }: ServerContext): Route {
+function createHealthRoute({ database }: TransportContext): Route {
   return createRoute(getHealthEndpoint, async () => {
     await database.execute(sql`SELECT 1`);
     return { status: 'ok' as const };
   });
 }
 
-export function createApp(context: ServerContext, routes: Route[]): OpenAPIHono<HttpEnvironment> {
+export function createApp(
+  context: TransportContext,
+  routes: Route[],
+): OpenAPIHono<HttpEnvironment> {
   const app = new OpenAPIHono<HttpEnvironment>();
   app.use(
     createRequestLogger(context.logger),

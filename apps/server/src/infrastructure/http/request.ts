@@ -1,22 +1,21 @@
 import type { Endpoint } from '@wardroom/contracts/common';
 import { AppError } from '../app-error';
-import { requireActiveAuthSession, verifyAccessToken } from '../../domains/auth/access-tokens';
 import type { Caller } from './caller';
-import type { ServerContext } from '../../domains/context';
 import { resolveClientAddress } from './client-address';
 import type { HttpContext, ValidatedRequest } from './route';
 import { parseJson, validateInput } from './validation';
+import type { TransportContext } from './transport-context';
 
-async function authenticateRequest(context: ServerContext, http: HttpContext): Promise<Caller> {
+async function authenticateRequest(context: TransportContext, http: HttpContext): Promise<Caller> {
   const accessToken = http.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   if (!accessToken) throw new AppError('unauthenticated', 'Authorization has no bearer token');
-  const caller = await verifyAccessToken(context, accessToken);
-  await requireActiveAuthSession(context, caller);
+  const caller = await context.authenticator.verifyAccessToken(accessToken);
+  await context.authenticator.requireActiveAuthSession(caller);
   return caller;
 }
 
 export async function validateRequest(
-  context: ServerContext,
+  context: TransportContext,
   { isPublic, params, query, body }: Endpoint,
   http: HttpContext,
 ): Promise<ValidatedRequest> {

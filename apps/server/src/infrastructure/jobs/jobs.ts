@@ -2,10 +2,10 @@ import { sql } from 'drizzle-orm';
 import { run, type TaskList } from 'graphile-worker';
 import type { z } from 'zod';
 import type { Database, Executor } from '../database/connection';
-import type { BackgroundWorker } from '../../domains/domain-module';
 import type { Logger } from '../logger';
 import { createJobLogger } from './job-logger';
 import { superviseRunner } from './supervisor';
+import type { BackgroundWorker } from './periodic-task';
 
 const POLL_INTERVAL_MS = 200;
 

@@ -1,5 +1,8 @@
-import type { BackgroundWorker } from '../../domains/domain-module';
 import type { Logger } from '../logger';
+
+export interface BackgroundWorker {
+  stop(): Promise<void>;
+}
 
 /** Runs `task` on this instance every `intervalMs`, one run at a time, and logs its failures. */
 export function startPeriodicTask(

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 import type { Runner } from 'graphile-worker';
-import type { BackgroundWorker } from '../../domains/domain-module';
 import type { Logger } from '../logger';
+import type { BackgroundWorker } from './periodic-task';
 
 const FIRST_FETCH_TIMEOUT_MS = 3000;
 const RESTART_DELAY_MS = 500;

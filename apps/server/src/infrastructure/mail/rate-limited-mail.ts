@@ -1,11 +1,20 @@
 import { AppError } from '../app-error';
-import type { ServerContext } from '../../domains/context';
+import type { Clock } from '../clock';
+import type { Database } from '../database/connection';
+import type { Logger } from '../logger';
 import { enforceRateLimit, refundRateLimit, type RateLimit } from '../rate-limits/rate-limits';
-import type { Mail } from './mailer';
+import type { Mail, Mailer } from './mailer';
+
+interface MailContext {
+  database: Database;
+  clock: Clock;
+  mailer: Mailer;
+  logger: Logger;
+}
 
 /** Counts `mail` against `limit`, unless the mail server does not accept it. */
 export async function sendRateLimitedMail(
-  { database, clock, mailer, logger }: ServerContext,
+  { database, clock, mailer, logger }: MailContext,
   limit: RateLimit,
   mail: Mail,
 ): Promise<void> {

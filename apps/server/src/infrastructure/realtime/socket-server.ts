@@ -7,10 +7,9 @@ import {
   SOCKET_PATH,
 } from '@wardroom/contracts/common';
 import { WebSocketServer, type WebSocket } from 'ws';
-import type { ServerContext } from '../../domains/context';
 import { sendEvent } from './connection';
 import { createEventHandler, type EventHandler } from './event-handler';
-import { SocketSession } from './socket-session';
+import { SocketSession, type SocketContext } from './socket-session';
 
 const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 
@@ -27,7 +26,7 @@ const pingHandler = createEventHandler(pingEvent, (_event, connection) =>
 
 export function attachSocketServer(
   httpServer: Server,
-  context: ServerContext,
+  context: SocketContext,
   eventHandlers: EventHandler[],
 ): SocketServer {
   const handlersByType = new Map(

@@ -11,10 +11,10 @@ import {
 import type { WebSocket } from 'ws';
 import { z } from 'zod';
 import { AppError } from '../app-error';
-import { requireActiveAuthSession, verifyAccessToken } from '../../domains/auth/access-tokens';
-import type { ServerContext } from '../../domains/context';
+import type { TransportContext } from '../http/transport-context';
 import { parseJson, validateInput } from '../http/validation';
 import { sendEvent, type Connection } from './connection';
+import type { ConnectionRegistry } from './connection-registry';
 import type { EventHandler } from './event-handler';
 
 const IDLE_TIMEOUT_MS = 3 * SOCKET_HEARTBEAT_INTERVAL_MS;
@@ -22,6 +22,10 @@ const IDLE_TIMEOUT_MS = 3 * SOCKET_HEARTBEAT_INTERVAL_MS;
 const RATE_LIMIT_CLOSE_FACTOR = 5;
 
 const envelopeSchema = z.object({ type: z.string(), clientId: clientIdSchema.optional() });
+
+export interface SocketContext extends TransportContext {
+  connections: ConnectionRegistry;
+}
 
 /** One socket's lifecycle: authentication in the first frame, then rate-limited event dispatch. */
 export class SocketSession {
@@ -32,7 +36,7 @@ export class SocketSession {
   #windowFrameCount = 0;
 
   constructor(
-    private readonly context: ServerContext,
+    private readonly context: SocketContext,
     private readonly handlersByType: Map<string, EventHandler>,
     readonly socket: WebSocket,
     private readonly stream: Writable,
@@ -67,13 +71,13 @@ export class SocketSession {
     this.#hasReceivedAuthFrame = true;
     try {
       const { accessToken } = validateInput(authenticateEvent, parseJson(text, 'frame'), 'frame');
-      const caller = await verifyAccessToken(this.context, accessToken);
-      await requireActiveAuthSession(this.context, caller);
+      const caller = await this.context.authenticator.verifyAccessToken(accessToken);
+      await this.context.authenticator.requireActiveAuthSession(caller);
       if (this.socket.readyState !== this.socket.OPEN) return;
       this.#connection = { socket: this.socket, stream: this.stream, ...caller };
       this.context.connections.addConnection(this.#connection);
       // A revocation that was broadcast during the first check found no connection to close.
-      await requireActiveAuthSession(this.context, caller);
+      await this.context.authenticator.requireActiveAuthSession(caller);
       sendEvent(this.#connection, { type: 'ready' });
     } catch (error) {
       if (error instanceof AppError) return this.socket.close(SOCKET_CLOSE_CODES.unauthenticated);

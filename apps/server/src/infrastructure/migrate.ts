@@ -3,10 +3,10 @@ import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import { ConfigError } from '../config/config';
-import { createJobLogger } from '../jobs/job-logger';
-import type { Logger } from '../logger';
-import type { Database } from './connection';
+import { ConfigError } from './config/config';
+import { createJobLogger } from './jobs/job-logger';
+import type { Logger } from './logger';
+import type { Database } from './database/connection';
 
 // Resolved through the package, because this file's location differs between src/ and dist/.
 const PACKAGE_FILE = createRequire(import.meta.url).resolve('@wardroom/server/package.json');

@@ -1,0 +1,23 @@
+import type { ServerDependencies } from './domains/context';
+import { createConfiguredAiClient } from './infrastructure/ai/openai-client';
+import { systemClock } from './infrastructure/clock';
+import type { Config } from './infrastructure/config/config';
+import { createDiskFileStore } from './infrastructure/file-store/file-store';
+import { createEndpointPolicy } from './infrastructure/http/endpoint-policy';
+import { createPublishedIdentityKeys } from './infrastructure/identity-keys';
+import { createLogger } from './infrastructure/logger';
+import { createSmtpMailer } from './infrastructure/mail/mailer';
+
+/** The production implementations, for the server and the operator's commands. */
+export async function createDependencies(config: Config): Promise<ServerDependencies> {
+  return {
+    config,
+    logger: createLogger(config.LOG_LEVEL),
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    identityKeys: createPublishedIdentityKeys(),
+    endpointPolicy: createEndpointPolicy(config.PROVIDER_ALLOWED_CIDRS),
+    fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
+    aiClient: createConfiguredAiClient(config),
+  };
+}

@@ -1,0 +1,32 @@
+import type { ServerContext, ServerDependencies } from './domains/context';
+import type { DomainModule } from './domains/domain-module';
+import { connectDatabase } from './infrastructure/database/connection';
+import { checkEncryptionKeys } from './infrastructure/database/encrypted-columns';
+import { migrateDatabase } from './infrastructure/migrate';
+import { createKeyring } from './infrastructure/encryption/keyring';
+import { checkFileStore } from './infrastructure/file-store/file-store';
+import { ConnectionRegistry } from './infrastructure/realtime/connection-registry';
+import { createModules } from './modules';
+
+export interface Instance {
+  context: ServerContext;
+  modules: DomainModule[];
+}
+
+/**
+ * Migrates the database and composes the domains, without serving or running jobs. Rejects with a
+ * `ConfigError` when the database, the keys or the file store are unusable.
+ */
+export async function openInstance(dependencies: ServerDependencies): Promise<Instance> {
+  const { config, logger, fileStore } = dependencies;
+  const database = connectDatabase(config.DATABASE_URL, logger);
+  const keyring = createKeyring(config.ENCRYPTION_KEYS);
+  const context = { ...dependencies, database, keyring, connections: new ConnectionRegistry() };
+  const modules = createModules(context);
+  const encryptedColumns = modules.flatMap(module => module.encryptedColumns ?? []);
+
+  await checkFileStore(fileStore);
+  await migrateDatabase(database, logger);
+  await checkEncryptionKeys(database, keyring, encryptedColumns);
+  return { context, modules };
+}
