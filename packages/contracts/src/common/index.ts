@@ -4,3 +4,4 @@ export * from './fields';
 export * from './health';
 export * from './socket';
 export * from './text';
+export * from './tolerant-schemas';
