@@ -8,6 +8,9 @@ export const TEST_ACCOUNT = {
   displayName: 'Maya Lindqvist',
   avatarId: null,
   discoverable: false,
+  readReceiptsEnabled: true,
+  alertEmailsEnabled: true,
+  unreadEmailsEnabled: true,
   hasAiConsent: false,
   createdAt: '2027-01-01T00:00:00.000Z',
 };

@@ -1,7 +1,8 @@
 import type { Database } from '@nozbe/watermelondb';
 import type { QueryClient } from '@tanstack/react-query';
-import { accountSchema, type Account } from '@wardroom/contracts/account';
+import type { Account } from '@wardroom/contracts/account';
 import type { SignInResult } from '@wardroom/contracts/auth';
+import { z } from 'zod';
 import type { TokenManager } from '../api/token-manager';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 import type { Capabilities } from '../native/capabilities';
@@ -43,7 +44,19 @@ interface SessionDependencies {
 /** The account that owns the local database. */
 const OWNER: Preference<Account | null> = {
   key: 'owner',
-  schema: accountSchema,
+  schema: z.object({
+    id: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    avatarId: z.string().nullable(),
+    discoverable: z.boolean(),
+    hasAiConsent: z.boolean(),
+    createdAt: z.string(),
+    // A field that an earlier release did not store needs a default.
+    readReceiptsEnabled: z.boolean().default(true),
+    alertEmailsEnabled: z.boolean().default(true),
+    unreadEmailsEnabled: z.boolean().default(true),
+  }),
   defaultValue: null,
 };
 

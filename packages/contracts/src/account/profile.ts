@@ -11,13 +11,23 @@ export const DISPLAY_NAME_LENGTH = { min: 2, max: 40 };
 
 const displayNameSchema = createSingleLineSchema(DISPLAY_NAME_LENGTH);
 
+/** The user's on-or-off choices. Each is the `users` column of the same name. */
+export const accountSwitchesSchema = z.object({
+  discoverable: z.boolean(),
+  /** Also covers typing indicators, and applies in both directions. */
+  readReceiptsEnabled: z.boolean(),
+  alertEmailsEnabled: z.boolean(),
+  unreadEmailsEnabled: z.boolean(),
+});
+export type AccountSwitch = keyof z.infer<typeof accountSwitchesSchema>;
+
 export const accountSchema = z.object({
   id: idSchema,
   email: z.string(),
   /** Empty until Profile setup is complete. */
   displayName: z.string(),
   avatarId: idSchema.nullable(),
-  discoverable: z.boolean(),
+  ...accountSwitchesSchema.shape,
   hasAiConsent: z.boolean(),
   createdAt: timestampSchema,
 });
@@ -30,7 +40,7 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 
 const accountUpdateSchema = profileSchema
-  .extend({ discoverable: z.boolean(), hasAiConsent: z.boolean() })
+  .extend({ ...accountSwitchesSchema.shape, hasAiConsent: z.boolean() })
   .partial();
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
 

@@ -1,4 +1,4 @@
-import type { Account } from '@wardroom/contracts/account';
+import { accountSwitchesSchema, type Account } from '@wardroom/contracts/account';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
@@ -12,7 +12,7 @@ export function requireAccount(user: UserRow | undefined): Account {
     email: user.email,
     displayName: user.displayName,
     avatarId: user.avatarId,
-    discoverable: user.discoverable,
+    ...accountSwitchesSchema.parse(user),
     hasAiConsent: user.aiConsentAt !== null,
     createdAt: user.createdAt.toISOString(),
   };

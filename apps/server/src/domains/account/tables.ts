@@ -15,8 +15,13 @@ export const users = pgTable(
       .generatedAlwaysAs(sql`normalize_search_text(display_name)`),
     avatarId: uuid(),
     discoverable: boolean().notNull().default(false),
+    readReceiptsEnabled: boolean().notNull().default(true),
+    alertEmailsEnabled: boolean().notNull().default(true),
+    unreadEmailsEnabled: boolean().notNull().default(true),
     aiConsentAt: timestamptz(),
     createdAt: timestamptz().notNull(),
+    /** Set while the operator bars the user from signing in. */
+    suspendedAt: timestamptz(),
     /** A deleted account keeps its row, without personal data, so that references stay valid. */
     deletedAt: timestamptz(),
     /** Set when every domain has deleted the account's rows. */
