@@ -1,6 +1,7 @@
 export type AccountRouteParams = {
   ProfileSetup: undefined;
   EditProfile: undefined;
+  NotificationSettings: undefined;
   Devices: undefined;
   ExportData: undefined;
   DataHandling: undefined;

@@ -1,4 +1,3 @@
 export type ChatRouteParams = {
   Conversation: { conversationId: string };
-  NotificationSettings: undefined;
 };

@@ -1,11 +1,15 @@
 import type { Database } from '@nozbe/watermelondb';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** A small value in the local database. Sign-out clears it with the rest. */
 export interface Preference<Value> {
   key: string;
   schema: z.ZodType<Value>;
   defaultValue: Value;
+}
+
+export function defineSwitchPreference(key: string, defaultValue: boolean): Preference<boolean> {
+  return { key, schema: z.boolean(), defaultValue };
 }
 
 export async function readPreference<Value>(

@@ -1,8 +1,9 @@
 import { contactsUpdatedEvent, requestNewEvent } from '@wardroom/contracts/discovery';
 import { useEffect, type ReactNode } from 'react';
+import { cancelNotification } from '../notifications/notifications';
 import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
-import { REQUEST_NOTIFICATION_ID, showRequestNotification } from './requests/request-notification';
+import { showRequestNotification } from './requests/request-notification';
 import { useRefreshRelationships } from './use-refresh-relationships';
 import { useRequests } from './use-requests';
 
@@ -24,8 +25,7 @@ export function DiscoveryProvider({ children }: DiscoveryProviderProps): ReactNo
 
   useEffect(() => {
     if (!hasNoIncomingRequests) return;
-    const { notifications, reportError } = services.capabilities;
-    notifications.cancelNotification(REQUEST_NOTIFICATION_ID).catch(reportError);
+    cancelNotification(services, { kind: 'request' }).catch(services.capabilities.reportError);
   }, [services, hasNoIncomingRequests]);
 
   return children;

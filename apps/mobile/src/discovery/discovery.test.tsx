@@ -197,7 +197,7 @@ describe('Requests', () => {
     act(() => server.sendEvent({ type: 'contacts.updated' }));
 
     await screen.findByText('No requests');
-    expect(capabilities.notifications.cancelNotification.mock.calls).toEqual([['chat-requests']]);
+    expect(capabilities.notifications.cancelNotification.mock.calls).toEqual([['request']]);
   });
 
   it('opens the new conversation on Accept', async () => {

@@ -4,6 +4,7 @@ import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DevicesScreen } from '../screens/DevicesScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
 import { ExportDataScreen } from '../screens/ExportDataScreen';
+import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { AppModule } from './app-module';
 
@@ -11,6 +12,7 @@ export const accountModule: AppModule = {
   tab: { name: 'Settings', icon: Settings, component: SettingsScreen },
   screens: {
     EditProfile: EditProfileScreen,
+    NotificationSettings: NotificationSettingsScreen,
     Devices: DevicesScreen,
     ExportData: ExportDataScreen,
     DataHandling: DataHandlingScreen,

@@ -1,6 +1,7 @@
 import type { IconGlyph } from '@wardroom/design';
 import type { ComponentType, ReactNode } from 'react';
 import type { ScreenProps, StackParams, TabParams } from '../screens/routes';
+import type { Services } from '../services/services';
 
 export type ScreenMap = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
 
@@ -8,6 +9,8 @@ export interface TabDefinition {
   name: keyof TabParams;
   icon: IconGlyph;
   component: ComponentType;
+  /** The deep link pattern that selects the tab. */
+  linkPath?: string;
   useBadgeCount?: () => number;
 }
 
@@ -19,4 +22,6 @@ export interface AppModule {
   linkPaths?: { [Name in keyof StackParams]?: string };
   /** Mounted around the navigator for as long as the user is signed in. */
   Provider?: ComponentType<{ children: ReactNode }>;
+  /** Runs in a background fetch, without React or a socket: syncs, and notifies about what is new. */
+  syncInBackground?: (services: Services, userId: string) => Promise<void>;
 }

@@ -3,7 +3,6 @@ import { ChatProvider } from '../chat/ChatProvider';
 import { useUnreadMessageCount } from '../chat/use-conversations';
 import { ChatsScreen } from '../screens/ChatsScreen';
 import { ConversationScreen } from '../screens/ConversationScreen';
-import { NotificationSettingsScreen } from '../screens/NotificationSettingsScreen';
 import type { AppModule } from './app-module';
 
 export const chatModule: AppModule = {
@@ -13,7 +12,7 @@ export const chatModule: AppModule = {
     component: ChatsScreen,
     useBadgeCount: useUnreadMessageCount,
   },
-  screens: { Conversation: ConversationScreen, NotificationSettings: NotificationSettingsScreen },
+  screens: { Conversation: ConversationScreen },
   linkPaths: { Conversation: 'conversations/:conversationId' },
   Provider: ChatProvider,
 };

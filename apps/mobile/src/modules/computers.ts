@@ -6,7 +6,12 @@ import { LinkProviderScreen } from '../screens/LinkProviderScreen';
 import type { AppModule } from './app-module';
 
 export const computersModule: AppModule = {
-  tab: { name: 'Computers', icon: Monitor, component: ComputersScreen },
+  tab: {
+    name: 'Computers',
+    icon: Monitor,
+    component: ComputersScreen,
+    linkPath: 'teams/:teamId/computers',
+  },
   screens: { ComputerDetail: ComputerDetailScreen, LinkProvider: LinkProviderScreen },
   linkPaths: { ComputerDetail: 'computers/:computerId' },
   Provider: ComputersProvider,

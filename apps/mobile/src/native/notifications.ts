@@ -6,7 +6,7 @@ export interface LocalNotification {
   /** A notification replaces an earlier one with the same id. */
   id: string;
   /** Android shows the channel's name in the system settings. */
-  channel: { id: 'messages' | 'computers'; name: string };
+  channel: { id: string; name: string };
   title: string;
   body: string;
   /** The deep link path that a press opens, such as `computers/<id>`. */

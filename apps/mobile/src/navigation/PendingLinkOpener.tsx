@@ -13,9 +13,15 @@ interface PendingLinkOpenerProps {
   navigationRef: NavigationContainerRef<ReactNavigation.RootParamList>;
 }
 
-const linkPaths = appModules.reduce((all, module) => ({ ...all, ...module.linkPaths }), {});
+const tabLinkPaths = Object.fromEntries(
+  appModules.flatMap(({ tab }) => (tab?.linkPath ? [[tab.name, tab.linkPath]] : [])),
+);
+const linkPaths = appModules.reduce(
+  (all, module) => ({ ...all, ...module.linkPaths }),
+  tabLinkPaths,
+);
 
-/** Pushes the screen of each deep link. Render it once the navigator is ready. */
+/** Opens the screen or tab of each deep link. Render it once the navigator is ready. */
 export function PendingLinkOpener({ navigationRef }: PendingLinkOpenerProps): null {
   const { pendingLink } = useServices();
   const linkPath = useStore(pendingLink);
@@ -28,6 +34,12 @@ export function PendingLinkOpener({ navigationRef }: PendingLinkOpenerProps): nu
     if (!route) return;
     // A sheet is drawn above the navigator, so it would cover the linked screen.
     closeSheets();
+    if (route.name in tabLinkPaths) {
+      navigationRef.dispatch(
+        StackActions.popTo('Tabs', { screen: route.name, params: route.params }),
+      );
+      return;
+    }
     const currentRoute = navigationRef.getCurrentRoute();
     const isOpen =
       currentRoute?.name === route.name &&

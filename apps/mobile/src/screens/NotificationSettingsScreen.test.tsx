@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../../../test/app/render-app';
-import { MESSAGE_PREVIEWS_ENABLED } from '../chat/notifications/preferences';
+import { MESSAGE_PREVIEWS_ENABLED } from '../notifications/kinds';
 import { readPreference } from '../database/preferences';
 
 async function openNotificationSettings(permission) {

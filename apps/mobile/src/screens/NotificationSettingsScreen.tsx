@@ -1,62 +1,55 @@
-import { ListGroup, Screen, ScreenBody, SwitchRow, Text } from '@wardroom/design';
+import { ListGroup, Screen, ScreenBody, spacing, SwitchRow, Text } from '@wardroom/design';
 import Eye from 'lucide-react-native/icons/eye';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Monitor from 'lucide-react-native/icons/monitor';
+import Mail from 'lucide-react-native/icons/mail';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotificationExample } from '../chat/notifications/NotificationExample';
-import { PermissionPrompt } from '../chat/notifications/PermissionPrompt';
-import {
-  COMPUTER_NOTIFICATIONS_ENABLED,
-  MESSAGE_NOTIFICATIONS_ENABLED,
-  MESSAGE_PREVIEWS_ENABLED,
-} from '../chat/notifications/preferences';
+import { StyleSheet } from 'react-native';
+import { AccountSwitchRow } from '../account/settings/AccountSwitchRow';
+import { ChannelSwitches } from '../notifications/ChannelSwitches';
+import { MESSAGE_PREVIEWS_ENABLED } from '../notifications/kinds';
+import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { usePreference } from '../services/use-preference';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [areMessagesOn = true, setMessagesOn] = usePreference(MESSAGE_NOTIFICATIONS_ENABLED);
-  const [areComputersOn = true, setComputersOn] = usePreference(COMPUTER_NOTIFICATIONS_ENABLED);
   const [arePreviewsOn = false, setPreviewsOn] = usePreference(MESSAGE_PREVIEWS_ENABLED);
   return (
     <Screen>
-      <ScreenHeader title={t('chat.notifications.title')} />
+      <ScreenHeader title={t('notifications.title')} />
       <ScreenBody>
         <PermissionPrompt />
-        <ListGroup title={t('chat.notifications.notifyAbout')}>
-          <SwitchRow
-            icon={MessageCircle}
+        <ChannelSwitches />
+        <Text variant="caption" color="muted" style={styles.footnote}>
+          {t('notifications.timing')}
+        </Text>
+        <ListGroup title={t('notifications.byEmail')}>
+          <AccountSwitchRow
+            name="unreadEmailsEnabled"
+            icon={Mail}
             tone="accent"
-            title={t('chat.notifications.messages')}
-            subtitle={t('chat.notifications.messagesDescription')}
-            isOn={areMessagesOn}
-            onChange={setMessagesOn}
+            {...t('notifications.unreadEmails', { returnObjects: true })}
           />
-          <SwitchRow
-            icon={Monitor}
-            tone="success"
-            title={t('chat.notifications.computers')}
-            subtitle={t('chat.notifications.computersDescription')}
-            isOn={areComputersOn}
-            onChange={setComputersOn}
+          <AccountSwitchRow
+            name="alertEmailsEnabled"
+            icon={MailWarning}
+            tone="danger"
+            {...t('notifications.alertEmails', { returnObjects: true })}
           />
         </ListGroup>
-        <ListGroup title={t('chat.notifications.privacy')}>
+        <ListGroup title={t('notifications.privacy')}>
           <SwitchRow
             icon={Eye}
             tone="accentSecondary"
-            title={t('chat.notifications.previews')}
-            subtitle={t('chat.notifications.previewsDescription')}
+            {...t('notifications.previews', { returnObjects: true })}
             isOn={arePreviewsOn}
             onChange={setPreviewsOn}
           />
         </ListGroup>
-        <NotificationExample hasPreview={arePreviewsOn} />
-        <Text variant="caption" color="muted" align="center">
-          {t('chat.notifications.footnote')}
-        </Text>
       </ScreenBody>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footnote: { paddingHorizontal: spacing.xs } });

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListGroup, ListRow, Screen, ScreenBody, TabHeader } from '@wardroom/design';
+import { ListGroup, ListRow, Screen, ScreenBody, TabHeader, useShowToast } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import Compass from 'lucide-react-native/icons/compass';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -10,8 +11,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppLockRow } from '../account/app-lock/AppLockRow';
 import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
+import { AccountSwitchRow } from '../account/settings/AccountSwitchRow';
 import { AiConsentRow } from '../account/settings/AiConsentRow';
-import { DiscoverableRow } from '../account/settings/DiscoverableRow';
 import { NavigationRow } from '../account/settings/NavigationRow';
 import { ProfileCard } from '../account/settings/ProfileCard';
 import { SignOutSheet } from '../auth/SignOutSheet';
@@ -19,6 +20,7 @@ import { SignOutSheet } from '../auth/SignOutSheet';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showToast = useShowToast();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <Screen>
@@ -26,7 +28,15 @@ export function SettingsScreen(): ReactElement {
       <ScreenBody>
         <ProfileCard />
         <ListGroup title={t('account.settings.privacy')}>
-          <DiscoverableRow />
+          <AccountSwitchRow
+            name="discoverable"
+            icon={Compass}
+            tone="accent"
+            title={t('account.discoverable.title')}
+            onSaved={isOn =>
+              showToast(t(`account.discoverable.${isOn ? 'turnedOn' : 'turnedOff'}`))
+            }
+          />
           <NavigationRow
             route="BlockedPeople"
             icon={Ban}
@@ -50,7 +60,7 @@ export function SettingsScreen(): ReactElement {
             route="NotificationSettings"
             icon={Bell}
             tone="warning"
-            title={t('chat.notifications.title')}
+            title={t('notifications.title')}
           />
           <AppLockRow />
           <AiConsentRow />

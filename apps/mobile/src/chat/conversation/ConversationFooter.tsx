@@ -6,7 +6,7 @@ import type { Draft } from '../draft';
 import { runInBackground } from '../engine/context';
 import { enqueueMessage } from '../engine/unsent-messages';
 import { findPeer, type ConversationDetails } from '../local-conversation';
-import { requestPermissionOnce } from '../notifications/permission';
+import { requestPermissionOnce } from '../../notifications/permission';
 import { useChatEngine } from '../use-chat-engine';
 import { BlockedNotice, ComposerNotice, RequestNotice } from './ComposerNotices';
 

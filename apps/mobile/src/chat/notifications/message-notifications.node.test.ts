@@ -1,8 +1,8 @@
 import { advanceTime, startDeviceWithConversation } from '../../../../../test/app/chat-device';
 import { MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
 import { writePreference } from '../../database/preferences';
+import { CHANNEL_PREFERENCES, MESSAGE_PREVIEWS_ENABLED } from '../../notifications/kinds';
 import { startMessageNotifications, startUnreadIndicators } from './message-notifications';
-import { MESSAGE_NOTIFICATIONS_ENABLED, MESSAGE_PREVIEWS_ENABLED } from './preferences';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -43,7 +43,7 @@ it('shows the text when previews are on', async () => {
 
 it('shows none when message notifications are off', async () => {
   const { device, receiveMessage, showNotification } = await startNotifyingDevice();
-  await writePreference(device.services.database, MESSAGE_NOTIFICATIONS_ENABLED, false);
+  await writePreference(device.services.database, CHANNEL_PREFERENCES.messages, false);
 
   await receiveMessage();
 
@@ -95,7 +95,7 @@ it('removes the notification when its message is deleted', async () => {
   conversation.deleteMessage((await receiveMessage()).id);
   await advanceTime();
 
-  expect(cancelNotification).toHaveBeenCalledWith(conversation.id);
+  expect(cancelNotification).toHaveBeenCalledWith(`message:${conversation.id}`);
 });
 
 it('removes the notification when the conversation is read', async () => {
@@ -104,7 +104,7 @@ it('removes the notification when the conversation is read', async () => {
   conversation.markAsRead((await receiveMessage()).id, MAYA);
   await advanceTime();
 
-  expect(cancelNotification).toHaveBeenCalledWith(conversation.id);
+  expect(cancelNotification).toHaveBeenCalledWith(`message:${conversation.id}`);
 });
 
 it('sets the app badge to the number of unread messages', async () => {

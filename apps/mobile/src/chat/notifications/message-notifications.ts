@@ -1,18 +1,18 @@
 import { findConversation, findMessage } from '../../database/chat/queries';
 import { readPreference } from '../../database/preferences';
 import { i18n } from '../../i18n/i18n';
+import { MESSAGE_PREVIEWS_ENABLED } from '../../notifications/kinds';
+import { cancelNotification, showNotification } from '../../notifications/notifications';
 import type { Unsubscribe } from '../../state/store';
 import { formatPreview, getConversationTitle } from '../conversation-text';
 import type { ChatEngine } from '../engine/chat-engine';
 import { runInBackground, type ReceivedChanges } from '../engine/context';
 import { countUnreadMessages } from '../local-conversation';
 import { getLocalId, isUnread } from '../local-message';
-import { MESSAGES_CHANNEL } from './channel';
-import { MESSAGE_NOTIFICATIONS_ENABLED, MESSAGE_PREVIEWS_ENABLED } from './preferences';
 
 type IsBlocked = (userId: string) => boolean;
 
-/** Keeps at most one notification per conversation, under that conversation's id. */
+/** Keeps at most one notification per conversation. */
 export function startMessageNotifications(engine: ChatEngine, isBlocked: IsBlocked): Unsubscribe {
   return engine.receivedChanges.subscribe(changes =>
     runInBackground(engine, handleChanges(engine, changes, isBlocked)),
@@ -34,7 +34,11 @@ export function startUnreadIndicators(engine: ChatEngine): Unsubscribe {
       conversations.filter(({ unreadCount }) => unreadCount > 0).map(({ id }) => id),
     );
     for (const id of previousUnreadIds) {
-      if (!unreadIds.has(id)) runInBackground(engine, notifications.cancelNotification(id));
+      if (!unreadIds.has(id))
+        runInBackground(
+          engine,
+          cancelNotification(engine.services, { kind: 'message', subjectId: id }),
+        );
     }
     previousUnreadIds = unreadIds;
   });
@@ -45,10 +49,14 @@ async function handleChanges(
   { messages, isLive }: ReceivedChanges,
   isBlocked: IsBlocked,
 ): Promise<void> {
-  const { notifications, isForeground } = engine.services.capabilities;
+  const { isForeground } = engine.services.capabilities;
   const tombstone = messages.find(({ state }) => state !== 'sent');
   // The notification may be showing the deleted text.
-  if (tombstone) await notifications.cancelNotification(tombstone.conversationId);
+  if (tombstone)
+    await cancelNotification(engine.services, {
+      kind: 'message',
+      subjectId: tombstone.conversationId,
+    });
 
   // Someone who has just opened the app sees what they missed in the list.
   if (!isLive && isForeground.getValue()) return;
@@ -59,22 +67,20 @@ async function handleChanges(
 }
 
 async function notifyIfUnread(engine: ChatEngine, localId: string): Promise<void> {
-  const { database, capabilities } = engine.services;
-  const isEnabled = await readPreference(database, MESSAGE_NOTIFICATIONS_ENABLED);
+  const { database } = engine.services;
   const hasPreview = await readPreference(database, MESSAGE_PREVIEWS_ENABLED);
   const message = await findMessage(database, localId);
   const conversation = message && (await findConversation(database, message.conversationId));
-  if (!isEnabled || !message || !conversation || engine.isStopped) return;
+  if (!message || !conversation || engine.isStopped) return;
   if (!isUnread(message, engine.userId, conversation.lastReadAtMs)) return;
   if (engine.openConversationId.getValue() === conversation.id) return;
 
-  await capabilities.notifications.showNotification({
-    id: conversation.id,
-    channel: MESSAGES_CHANNEL,
+  await showNotification(engine.services, {
+    kind: 'message',
+    subjectId: conversation.id,
     title: getConversationTitle(conversation, engine.userId),
     body: hasPreview
       ? formatPreview(conversation, message, engine.userId)
       : i18n.t('chat.notifications.newMessages', { count: conversation.unreadCount }),
-    linkPath: `conversations/${conversation.id}`,
   });
 }

@@ -1,7 +1,6 @@
 import type { Computer, ComputerAction } from '@wardroom/contracts/computers';
-import { COMPUTER_NOTIFICATIONS_ENABLED } from '../../chat/notifications/preferences';
-import { readPreference } from '../../database/preferences';
 import { i18n } from '../../i18n/i18n';
+import { showNotification } from '../../notifications/notifications';
 import type { Services } from '../../services/services';
 import { describeAction, describeFailure } from './describe-action';
 
@@ -11,23 +10,18 @@ interface ActionNotifier {
 }
 
 /** Shows one local notification when an action of `userId` that was seen pending ends. */
-export function createActionNotifier(
-  { capabilities, database }: Services,
-  userId: string,
-): ActionNotifier {
+export function createActionNotifier(services: Services, userId: string): ActionNotifier {
   const pendingActionIds = new Map<string, string>();
 
   async function showOutcome({ id, name }: Computer, action: ComputerAction): Promise<void> {
-    if (!(await readPreference(database, COMPUTER_NOTIFICATIONS_ENABLED))) return;
     const failure = describeFailure(action);
-    await capabilities.notifications.showNotification({
-      id: `computer-${id}`,
-      channel: { id: 'computers', name: i18n.t('computers.notificationChannel') },
+    await showNotification(services, {
+      kind: 'computerAction',
+      subjectId: id,
       title: i18n.t(`computers.actions.${action.kind}.${failure ? 'failed' : 'succeeded'}`, {
         name,
       }),
       body: failure ?? describeAction(action, userId),
-      linkPath: `computers/${id}`,
     });
   }
 
@@ -40,7 +34,7 @@ export function createActionNotifier(
       if (action?.actor.id !== userId) return;
       if (action.outcome === 'pending') pendingActionIds.set(computer.id, action.id);
       else if (action.id === pendingActionId)
-        showOutcome(computer, action).catch(capabilities.reportError);
+        showOutcome(computer, action).catch(services.capabilities.reportError);
     },
   };
 }

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
 import { refreshQueries } from '../../api/query-client';
 import { getErrorMessage } from '../../i18n/error-message';
+import { requestPermissionOnce } from '../../notifications/permission';
 import { useServices } from '../../services/context';
 import { computerQueryKeys } from '../query-keys';
 import { useComputerCache } from '../use-computer-cache';
@@ -18,15 +19,11 @@ export function useComputerAction(
   computerId: string,
 ): UseMutationResult<Computer, Error, ActionKind> {
   const { t } = useTranslation();
-  const { api, queryClient, capabilities } = useServices();
-  const { notifications, playHaptic, reportError } = capabilities;
+  const services = useServices();
+  const { api, queryClient, capabilities } = services;
+  const { playHaptic, reportError } = capabilities;
   const cache = useComputerCache();
   const showToast = useShowToast();
-
-  async function requestNotificationPermission(): Promise<void> {
-    if ((await notifications.getPermission()) === 'undetermined')
-      await notifications.requestPermission();
-  }
 
   function showFailure(message: string): void {
     playHaptic('error');
@@ -42,7 +39,7 @@ export function useComputerAction(
       if (computer.lastAction?.outcome === 'failed')
         return showFailure(t(`computers.actions.${action}.failed`, { name: computer.name }));
       playHaptic('success');
-      requestNotificationPermission().catch(reportError);
+      requestPermissionOnce(services).catch(reportError);
     },
     onError(error) {
       const isOutcomeUnknown = hasErrorCode(error, 'network_error');

@@ -151,7 +151,6 @@ export const computers = {
     restarting: 'Available once it has restarted',
     error: 'Available once it’s running or stopped',
   },
-  notificationChannel: 'Cloud computers',
   link: {
     title: 'Link provider account',
     manage: 'Provider account',

@@ -9,6 +9,7 @@ import { computers, computersErrors } from './computers';
 import { discovery, discoveryErrors } from './discovery';
 import { groups } from './groups';
 import { members } from './members';
+import { notifications } from './notifications';
 import { receipts, receiptsErrors } from './receipts';
 import { teams, teamsErrors } from './teams';
 
@@ -31,6 +32,7 @@ export const en = {
   errors,
   auth,
   account,
+  notifications,
   teams,
   computers,
   chat,

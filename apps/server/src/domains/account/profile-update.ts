@@ -1,4 +1,8 @@
-import { accountSwitchesSchema, type Account, type AccountUpdate } from '@wardroom/contracts/account';
+import {
+  accountSwitchesSchema,
+  type Account,
+  type AccountUpdate,
+} from '@wardroom/contracts/account';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import { claimAttachment, deleteAttachments } from '../attachments/attachments';
@@ -56,7 +60,10 @@ export function updateAccount(
     if (discoverable && !displayName)
       throw new AppError('invalid_request', 'body.discoverable: requires a displayName');
 
-    await transaction.update(users).set({ displayName, ...accountSwitchesSchema.parse(updatedUser) }).where(eq(users.id, userId));
+    await transaction
+      .update(users)
+      .set({ displayName, ...accountSwitchesSchema.parse(updatedUser) })
+      .where(eq(users.id, userId));
     if (avatarId !== previousUser.avatarId)
       await replaceAvatar(transaction, previousUser, avatarId, now);
     if (hasAiConsent !== previousUser.hasAiConsent)

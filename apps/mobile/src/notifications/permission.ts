@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import type { NotificationPermission } from '../../native/notifications';
-import { useServices } from '../../services/context';
-import type { Services } from '../../services/services';
+import type { NotificationPermission } from '../native/notifications';
+import { useServices } from '../services/context';
+import type { Services } from '../services/services';
 
 const PERMISSION_QUERY_KEY = ['notificationPermission'];
 

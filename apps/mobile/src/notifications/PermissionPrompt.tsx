@@ -3,8 +3,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/context';
-import { useShowError } from '../../shell/use-show-error';
+import { useServices } from '../services/context';
+import { useShowError } from '../shell/use-show-error';
 import { requestPermissionOnce, useNotificationPermission } from './permission';
 
 /** Explains a missing permission, and offers the way to grant it. */
@@ -19,12 +19,12 @@ export function PermissionPrompt(): ReactElement | null {
       <Banner
         tone="warning"
         icon={BellOff}
-        title={t('chat.notifications.deniedTitle')}
-        message={t('chat.notifications.deniedMessage')}
+        title={t('notifications.deniedTitle')}
+        message={t('notifications.deniedMessage')}
       />
       {permission === 'denied' ? (
         <Button
-          label={t('chat.notifications.openSettings')}
+          label={t('notifications.openSettings')}
           variant="secondary"
           onPress={() =>
             void services.capabilities.notifications.openSystemSettings().catch(showError)
@@ -33,7 +33,7 @@ export function PermissionPrompt(): ReactElement | null {
       ) : (
         <Button
           icon={Bell}
-          label={t('chat.notifications.allow')}
+          label={t('notifications.allow')}
           onPress={() => void requestPermissionOnce(services).catch(showError)}
         />
       )}

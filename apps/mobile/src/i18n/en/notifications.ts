@@ -1,0 +1,30 @@
+export const notifications = {
+  title: 'Notifications',
+  onThisPhone: 'On this phone',
+  channels: {
+    messages: { title: 'Messages and requests', subtitle: 'Except in muted chats' },
+    alerts: { title: 'Computer alerts', subtitle: 'When a team’s computer needs attention' },
+    computers: {
+      title: 'Your computer actions',
+      subtitle: 'When a start, stop or restart of yours finishes',
+    },
+  },
+  privacy: 'Privacy',
+  previews: { title: 'Show message text', subtitle: 'Anyone who sees your screen can read it' },
+  byEmail: 'By e-mail',
+  unreadEmails: {
+    title: 'Unread messages',
+    subtitle:
+      'One e-mail, with no names or text, when a direct message or mention waits 10 minutes while you’re away',
+  },
+  alertEmails: {
+    title: 'Alerts',
+    subtitle: 'Straight away, for teams where you’re an owner or admin',
+  },
+  deniedTitle: 'Notifications are off for Wardroom',
+  deniedMessage: 'You’ll still see unread counts inside the app.',
+  openSettings: 'Open phone settings',
+  allow: 'Allow notifications',
+  timing:
+    'These arrive at once while Wardroom is open. When it’s closed, your phone decides when to check: every 15 minutes at best, and perhaps not at all after you force-quit it.',
+} as const;
