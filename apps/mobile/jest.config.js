@@ -22,9 +22,12 @@ const UNCOMPILED_PACKAGES = [
   'internmap',
   'lucide-react-native',
   'marked',
+  'mime',
+  'p-limit',
   'react-native',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
 ];
 
 const sharedOptions = {
