@@ -1,4 +1,5 @@
 import { createDiskFileStore } from '@wardroom/server/infrastructure/file-store/file-store';
+import { createConfiguredAiClient } from '@wardroom/server/infrastructure/ai/openai-client';
 import { systemClock } from '@wardroom/server/infrastructure/clock';
 import { createEndpointPolicy } from '@wardroom/server/infrastructure/http/endpoint-policy';
 import { createLogger } from '@wardroom/server/infrastructure/logger';
@@ -9,9 +10,9 @@ import { startFakeProvider } from './fake-provider/server';
 import { seedDatabase } from './seed/seed';
 import { serveApp } from './serve-app';
 import { getServerUrl } from './signed-in-user';
-import { createDevAiClient } from './stand-ins/ai-client';
 import { createIdentityIssuer } from './stand-ins/identity-issuer';
 import type { Mailbox } from './stand-ins/mailbox';
+import { startStandInModel } from './stand-ins/model-server';
 
 export interface DevBackendOptions extends DevConfigOptions {
   providerPort: number;
@@ -34,6 +35,7 @@ export async function startDevBackend({
   const config = createDevConfig(configOptions);
   const identityIssuer = createIdentityIssuer();
   const provider = await startFakeProvider({ port: providerPort });
+  const model = await startStandInModel();
   const server = await startServer({
     config,
     clock: systemClock,
@@ -45,7 +47,7 @@ export async function startDevBackend({
       trustedOrigins: [provider.url],
     },
     fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
-    aiClient: createDevAiClient(config),
+    aiClient: createConfiguredAiClient(config) ?? createConfiguredAiClient(model.aiConfig),
   });
   await seedDatabase(server, provider);
   const control = await serveApp(createControlApp({ server, provider, mailbox, identityIssuer }));
@@ -58,6 +60,7 @@ export async function startDevBackend({
       await control.stop();
       await server.stop();
       await provider.stop();
+      await model.stop();
     },
   };
 }

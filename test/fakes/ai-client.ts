@@ -40,7 +40,8 @@ export function createFakeAiClient() {
   }
 
   return {
-    /** `{ messages, signal }` for a reply, and `{ prompt, jpeg, jsonSchema, signal }` for an image. */
+    providerName: 'Test AI',
+    /** `{ messages, signal }` for a reply, and `{ prompt, jpegs, jsonSchema, signal }` for images. */
     requests,
     queueControlledResponse,
     queueResponse(...fragments) {
@@ -51,7 +52,7 @@ export function createFakeAiClient() {
     queueFailure: () => queueControlledResponse().fail(),
 
     streamReply: (messages, signal) => streamResponse({ messages, signal }),
-    async readImage(request, signal) {
+    async readImages(request, signal) {
       let output = '';
       for await (const fragment of streamResponse({ ...request, signal })) output += fragment;
       return output;

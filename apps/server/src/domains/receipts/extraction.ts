@@ -23,8 +23,8 @@ export async function extractReceiptFields(
   let output: string | undefined;
   try {
     const jpeg = await buffer(openAttachmentStream(context, imageId));
-    output = await aiClient.readImage(
-      { prompt: RECEIPT_PROMPT, jpeg, jsonSchema: RECEIPT_JSON_SCHEMA },
+    output = await aiClient.readImages(
+      { prompt: RECEIPT_PROMPT, jpegs: [jpeg], jsonSchema: RECEIPT_JSON_SCHEMA },
       signal,
     );
     const fields = parseModelOutput(output, getLatestCalendarDate(context.clock.now()));

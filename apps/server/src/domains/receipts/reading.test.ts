@@ -59,7 +59,7 @@ it("returns the model's fields for review", async () => {
 
 it('sends the image as a JPEG', async () => {
   await readReceipt();
-  expect(await sharp(aiClient.requests[0].jpeg).metadata()).toMatchObject({ format: 'jpeg' });
+  expect(await sharp(aiClient.requests[0].jpegs[0]).metadata()).toMatchObject({ format: 'jpeg' });
 });
 
 it('repeats the JSON schema in the prompt', async () => {

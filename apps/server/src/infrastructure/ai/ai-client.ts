@@ -5,20 +5,25 @@ export interface AiMessage {
 
 interface ImageReadRequest {
   prompt: string;
-  jpeg: Buffer;
+  jpegs: Buffer[];
   /** A strict JSON Schema for the reply. */
   jsonSchema: Record<string, unknown>;
 }
 
-/** Both methods throw on a transport error, an incomplete response, a refusal or an abort. */
+/**
+ * Both methods omit the model's reasoning, and throw on a transport error, an incomplete response,
+ * a refusal or an abort.
+ */
 export interface AiClient {
+  /** The recipient of users' content, as the consent names it. */
+  providerName: string;
   /** Yields the reply's text fragments in order. */
   streamReply(messages: AiMessage[], signal: AbortSignal): AsyncIterable<string>;
   /** Resolves to the model's unvalidated output. */
-  readImage(request: ImageReadRequest, signal: AbortSignal): Promise<string>;
+  readImages(request: ImageReadRequest, signal: AbortSignal): Promise<string>;
 }
 
-/** The endpoint answered, but not with a usable reply. The log records `code`. */
+/** The endpoint responded, but not with a usable reply. The log records `code`. */
 export class AiResponseError extends Error {
   readonly code: 'refused' | 'incomplete';
 

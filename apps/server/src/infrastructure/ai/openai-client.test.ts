@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import { queryObjects } from 'node:v8';
 import { describe, expect, it, vi } from 'vitest';
 import {
   sendChunks,
@@ -8,9 +10,15 @@ import {
 import { createConfiguredAiClient } from './openai-client';
 
 const MESSAGES = [{ role: 'user', content: 'Hello' }];
-const IMAGE_REQUEST = { prompt: 'Read', jpeg: Buffer.from('jpeg'), jsonSchema: { type: 'object' } };
+const IMAGE_REQUEST = {
+  prompt: 'Read',
+  jpegs: [Buffer.from('one'), Buffer.from('two')],
+  jsonSchema: { type: 'object' },
+};
 const FIRST_CHUNK = { delta: { content: 'Good ' } };
 const LAST_CHUNK = { delta: { content: 'morning' }, finish_reason: 'stop' };
+
+const THINKING_PART = { type: 'thinking', thinking: [{ type: 'text', text: 'Hmm' }] };
 
 const sendReply = response =>
   sendChunks(response, [FIRST_CHUNK, LAST_CHUNK]).end('data: [DONE]\n\n');
@@ -33,12 +41,25 @@ async function collectReply(client) {
   return fragments;
 }
 
+/** `queryObjects` runs a full collection, and finalizers run in a later task. */
+async function collectGarbage() {
+  queryObjects(AbortController);
+  await setImmediate();
+}
+
 describe('configuration', () => {
   it.each([
     ['zero retention is not confirmed', { AI_ZERO_RETENTION_CONFIRMED: false }],
     ['no endpoint is set', { AI_BASE_URL: undefined }],
   ])('creates no client when %s', async (_description, overrides) => {
     expect((await setUpClient(sendReply, overrides)).client).toBeNull();
+  });
+
+  it.each([
+    ['AI_PROVIDER_NAME', { AI_PROVIDER_NAME: 'Mistral' }, 'Mistral'],
+    ["the endpoint's host by default", {}, '127.0.0.1'],
+  ])('names the provider by %s', async (_description, overrides, expectedName) => {
+    expect((await setUpClient(sendReply, overrides)).client.providerName).toBe(expectedName);
   });
 
   it('authenticates with AI_API_KEY', async () => {
@@ -66,13 +87,26 @@ describe('streamReply', () => {
     expect(await collectReply(client)).toEqual(['Good ', 'morning']);
   });
 
-  it('asks the endpoint not to store the conversation', async () => {
+  it('sends only the fields that every compatible endpoint accepts', async () => {
     const { client, requests } = await setUpClient(sendReply);
     await collectReply(client);
-    expect(requests[0]).toMatchObject({
-      path: '/v1/chat/completions',
-      body: { model: 'test-model', messages: MESSAGES, store: false, stream: true },
-    });
+    expect(requests[0].body).toEqual({ model: 'test-model', messages: MESSAGES, stream: true });
+  });
+
+  it.each([
+    ['an array of parts', [[THINKING_PART], [{ type: 'text', text: 'Hi' }]], 'Hi'],
+    ['reasoning in one fragment', ['<think>Hmm</think>\n\nHi'], 'Hi'],
+    ['reasoning in split tags', ['\n<th', 'ink>Hmm</', 'think', '>\n', 'Hi', ' you'], 'Hi you'],
+    ['reasoning that never ends', ['<think>Hmm'], ''],
+    ['a reply about the tag', ['Use ', '`<think>`', ' here'], 'Use `<think>` here'],
+    ['a reply that starts with another tag', ['<t', 'able>'], '<table>'],
+  ])("yields only the reply's text from %s", async (_description, contents, expectedText) => {
+    const choices = [
+      ...contents.map(content => ({ delta: { content } })),
+      { finish_reason: 'stop' },
+    ];
+    const { client } = await setUpClient(response => sendChunks(response, choices).end());
+    expect((await collectReply(client)).join('')).toBe(expectedText);
   });
 
   it.each([429, 500])('throws on status %i without a retry', async status => {
@@ -91,6 +125,11 @@ describe('streamReply', () => {
 
   it.each([
     ['ends halfway', [FIRST_CHUNK], 'incomplete'],
+    ...['length', 'error', 'abort'].map(reason => [
+      `finishes with ${reason}`,
+      [FIRST_CHUNK, { finish_reason: reason }],
+      'incomplete',
+    ]),
     ['holds a refusal', [{ delta: { refusal: 'No.' }, finish_reason: 'stop' }], 'refused'],
     ['is filtered', [FIRST_CHUNK, { finish_reason: 'content_filter' }], 'refused'],
   ])('throws when the stream %s', async (_description, choices, code) => {
@@ -105,12 +144,14 @@ describe('streamReply', () => {
     await expect(collectReply(client)).rejects.toThrow();
   });
 
-  it('closes the connection and throws on abort', async () => {
+  it('closes the connection and throws on an abort after garbage collections', async () => {
     const { client, requests } = await setUpClient(response => sendChunks(response, [FIRST_CHUNK]));
     const controller = new AbortController();
     const fragments = client.streamReply(MESSAGES, controller.signal);
     await fragments.next();
     const connectionClosed = once(requests[0].response, 'close');
+    await collectGarbage();
+    await collectGarbage();
 
     controller.abort();
 
@@ -119,22 +160,39 @@ describe('streamReply', () => {
   });
 });
 
-describe('readImage', () => {
-  const readImage = client => client.readImage(IMAGE_REQUEST, new AbortController().signal);
+describe('readImages', () => {
+  const readImages = client => client.readImages(IMAGE_REQUEST, new AbortController().signal);
   const sendOutput = response => sendCompletion(response, { message: { content: '{"a":1}' } });
 
-  it("returns the model's output", async () => {
-    const { client } = await setUpClient(sendOutput);
-    expect(await readImage(client)).toBe('{"a":1}');
+  it.each([
+    ['a string', '{"a":1}'],
+    ['a string with reasoning', '<think>{"a":2}?</think>\n{"a":1}'],
+    ['an array of parts', [THINKING_PART, { type: 'text', text: '{"a":1}' }]],
+  ])("returns the model's output from %s", async (_description, content) => {
+    const { client } = await setUpClient(response =>
+      sendCompletion(response, { message: { content } }),
+    );
+    expect(await readImages(client)).toBe('{"a":1}');
   });
 
-  it('sends one JPEG data URL and a strict schema, not to be stored', async () => {
+  it('sends no store field', async () => {
     const { client, requests } = await setUpClient(sendOutput);
-    await readImage(client);
+    await readImages(client);
+    expect(requests[0].body).not.toHaveProperty('store');
+  });
+
+  it('sends a data URL for each JPEG, and a strict schema', async () => {
+    const { client, requests } = await setUpClient(sendOutput);
+    await readImages(client);
     expect(requests[0].body).toMatchObject({
-      store: false,
       messages: [
-        { content: [{ text: 'Read' }, { image_url: { url: 'data:image/jpeg;base64,anBlZw==' } }] },
+        {
+          content: [
+            { text: 'Read' },
+            { image_url: { url: 'data:image/jpeg;base64,b25l' } },
+            { image_url: { url: 'data:image/jpeg;base64,dHdv' } },
+          ],
+        },
       ],
       response_format: { json_schema: { strict: true, schema: IMAGE_REQUEST.jsonSchema } },
     });
@@ -145,17 +203,17 @@ describe('readImage', () => {
     ['incomplete', { message: { content: '{"a":' }, finish_reason: 'length' }],
   ])('throws when the response is %s', async (code, choice) => {
     const { client } = await setUpClient(response => sendCompletion(response, choice));
-    await expect(readImage(client)).rejects.toMatchObject({ code });
+    await expect(readImages(client)).rejects.toMatchObject({ code });
   });
 
   it.each([429, 500])('throws on status %i', async status => {
     const { client } = await setUpClient(response => response.writeHead(status).end());
-    await expect(readImage(client)).rejects.toMatchObject({ status });
+    await expect(readImages(client)).rejects.toMatchObject({ status });
   });
 
   it('throws on abort', async () => {
     const controller = new AbortController();
     const { client } = await setUpClient(() => controller.abort());
-    await expect(client.readImage(IMAGE_REQUEST, controller.signal)).rejects.toThrow();
+    await expect(client.readImages(IMAGE_REQUEST, controller.signal)).rejects.toThrow();
   });
 });

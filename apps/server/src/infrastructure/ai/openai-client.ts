@@ -1,11 +1,15 @@
 import OpenAI from 'openai';
 import type { Config } from '../config/config';
 import { AiResponseError, type AiClient } from './ai-client';
+import { getContentText, removeReasoning, skipReasoning } from './model-text';
 
 export type AiConfig = Pick<
   Config,
-  'AI_BASE_URL' | 'AI_API_KEY' | 'AI_MODEL' | 'AI_ZERO_RETENTION_CONFIRMED'
+  'AI_BASE_URL' | 'AI_API_KEY' | 'AI_MODEL' | 'AI_PROVIDER_NAME' | 'AI_ZERO_RETENTION_CONFIRMED'
 >;
+
+/** OpenAI defines only `length`. Mistral adds `model_length` and `error`, and vLLM adds `abort`. */
+const INCOMPLETE_FINISH_REASONS = ['length', 'model_length', 'error', 'abort'];
 
 function createSdkClient(baseUrl: string, apiKey: string | undefined): OpenAI {
   const headers = {
@@ -18,8 +22,10 @@ function createSdkClient(baseUrl: string, apiKey: string | undefined): OpenAI {
     // The SDK requires a key even for an endpoint that takes none.
     apiKey: apiKey ?? 'none',
     // The SDK adds headers from OPENAI_* variables, which belong to another vendor's account. A
-    // redirect would take the content to an endpoint whose retention no one has confirmed.
-    fetch: (url, init) => fetch(url, { ...init, headers, redirect: 'error' }),
+    // redirect would take the content to an endpoint whose retention no one has confirmed: the SDK
+    // rejects its 3xx status. With `redirect: 'error'`, Node's fetch loses the abort signal at the
+    // next garbage collection.
+    fetch: (url, init) => fetch(url, { ...init, headers, redirect: 'manual' }),
     // The SDK's log holds request and response bodies.
     logLevel: 'off',
     // The SDK's wait between retries ignores the abort signal, and the user has a Retry button.
@@ -27,42 +33,50 @@ function createSdkClient(baseUrl: string, apiKey: string | undefined): OpenAI {
   });
 }
 
-function createOpenAiClient(sdkClient: OpenAI, model: string): AiClient {
+function requireCompleteResponse(finishReason: string | null | undefined): void {
+  if (finishReason === 'content_filter') throw new AiResponseError('refused');
+  if (!finishReason || INCOMPLETE_FINISH_REASONS.includes(finishReason))
+    throw new AiResponseError('incomplete');
+}
+
+async function* readFragments(
+  chunks: AsyncIterable<OpenAI.ChatCompletionChunk>,
+  signal: AbortSignal,
+): AsyncGenerator<string> {
+  let finishReason: string | undefined;
+  for await (const chunk of chunks) {
+    const [choice] = chunk.choices;
+    if (choice?.delta?.refusal) throw new AiResponseError('refused');
+    const text = getContentText(choice?.delta?.content);
+    if (text) yield text;
+    finishReason = choice?.finish_reason ?? finishReason;
+  }
+  // The SDK ends an aborted stream, and one that the endpoint closes early, without an error.
+  signal.throwIfAborted();
+  requireCompleteResponse(finishReason);
+}
+
+function createImagePart(jpeg: Buffer): OpenAI.ChatCompletionContentPartImage {
+  const url = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+  return { type: 'image_url', image_url: { url } };
+}
+
+function createOpenAiClient(sdkClient: OpenAI, model: string, providerName: string): AiClient {
   const { completions } = sdkClient.chat;
   return {
+    providerName,
+
     async *streamReply(messages, signal) {
-      const stream = await completions.create(
-        { model, messages, store: false, stream: true },
-        { signal },
-      );
-      let finishReason: string | null = null;
-      for await (const chunk of stream) {
-        const [choice] = chunk.choices;
-        if (choice?.delta?.refusal) throw new AiResponseError('refused');
-        if (choice?.delta?.content) yield choice.delta.content;
-        finishReason = choice?.finish_reason ?? finishReason;
-      }
-      // The SDK ends an aborted stream, and one that the endpoint closes early, without an error.
-      signal.throwIfAborted();
-      if (!finishReason) throw new AiResponseError('incomplete');
-      if (finishReason === 'content_filter') throw new AiResponseError('refused');
+      const chunks = await completions.create({ model, messages, stream: true }, { signal });
+      yield* skipReasoning(readFragments(chunks, signal));
     },
 
-    async readImage({ prompt, jpeg, jsonSchema }, signal) {
-      const url = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+    async readImages({ prompt, jpegs, jsonSchema }, signal) {
+      const content = [{ type: 'text', text: prompt } as const, ...jpegs.map(createImagePart)];
       const completion = await completions.create(
         {
           model,
-          store: false,
-          messages: [
-            {
-              role: 'user',
-              content: [
-                { type: 'text', text: prompt },
-                { type: 'image_url', image_url: { url } },
-              ],
-            },
-          ],
+          messages: [{ role: 'user', content }],
           response_format: {
             type: 'json_schema',
             json_schema: { name: 'image_fields', strict: true, schema: jsonSchema },
@@ -71,13 +85,11 @@ function createOpenAiClient(sdkClient: OpenAI, model: string): AiClient {
         { signal },
       );
       const [choice] = completion.choices;
-      if (choice?.message.refusal || choice?.finish_reason === 'content_filter') {
-        throw new AiResponseError('refused');
-      }
-      if (!choice?.message.content || choice.finish_reason === 'length') {
-        throw new AiResponseError('incomplete');
-      }
-      return choice.message.content;
+      if (choice?.message.refusal) throw new AiResponseError('refused');
+      requireCompleteResponse(choice?.finish_reason);
+      const output = removeReasoning(getContentText(choice?.message.content));
+      if (!output) throw new AiResponseError('incomplete');
+      return output;
     },
   };
 }
@@ -91,5 +103,6 @@ export function createConfiguredAiClient(config: AiConfig): AiClient | null {
   return createOpenAiClient(
     createSdkClient(config.AI_BASE_URL, config.AI_API_KEY),
     config.AI_MODEL,
+    config.AI_PROVIDER_NAME ?? new URL(config.AI_BASE_URL).hostname,
   );
 }

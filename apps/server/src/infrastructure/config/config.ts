@@ -32,6 +32,7 @@ const configSchema = z
       .optional(),
     AI_API_KEY: z.string().optional(),
     AI_MODEL: z.string().optional(),
+    AI_PROVIDER_NAME: z.string().optional(),
     AI_ZERO_RETENTION_CONFIRMED: z.stringbool().default(false),
     SOCKET_EVENTS_PER_SECOND: positiveIntegerSchema.default(30),
     SIGN_IN_CODES_PER_IP_PER_HOUR: positiveIntegerSchema.default(60),
