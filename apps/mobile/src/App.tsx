@@ -1,5 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createThemedStyles, ThemeProvider, useIsDarkTheme } from '@wardroom/design';
+import {
+  createThemedStyles,
+  DoubleTapGuard,
+  ThemeProvider,
+  useIsDarkTheme,
+} from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
@@ -36,7 +41,9 @@ function ThemedApp({ services }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <KeyboardProvider>
               <ErrorBoundary onError={services.capabilities.reportError}>
-                <RootNavigator />
+                <DoubleTapGuard>
+                  <RootNavigator />
+                </DoubleTapGuard>
               </ErrorBoundary>
             </KeyboardProvider>
           </I18nextProvider>

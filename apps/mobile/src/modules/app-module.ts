@@ -1,4 +1,4 @@
-import type { IconGlyph } from '@wardroom/design';
+import type { IconGlyph, IllustrationName } from '@wardroom/design';
 import type { ComponentType, ReactNode } from 'react';
 import type { ScreenProps, StackParams, TabParams } from '../screens/routes';
 import type { Services } from '../services/services';
@@ -18,6 +18,8 @@ export interface TabDefinition {
 export interface AppModule {
   tab?: TabDefinition;
   screens: ScreenMap;
+  /** For the empty and error states of the tab and the screens. */
+  illustration?: IllustrationName;
   /** Deep link patterns, such as `computers/:computerId`. */
   linkPaths?: { [Name in keyof StackParams]?: string };
   /** Mounted around the navigator for as long as the user is signed in. */

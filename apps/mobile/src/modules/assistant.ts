@@ -3,6 +3,7 @@ import { AssistantScreen } from '../screens/AssistantScreen';
 import type { AppModule } from './app-module';
 
 export const assistantModule: AppModule = {
+  illustration: 'chats',
   screens: { Assistant: AssistantScreen },
   Provider: AssistantProvider,
 };

@@ -6,6 +6,7 @@ import { ConversationScreen } from '../screens/ConversationScreen';
 import type { AppModule } from './app-module';
 
 export const chatModule: AppModule = {
+  illustration: 'chats',
   tab: {
     name: 'Chats',
     icon: MessageCircle,

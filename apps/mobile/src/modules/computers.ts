@@ -6,6 +6,7 @@ import { LinkProviderScreen } from '../screens/LinkProviderScreen';
 import type { AppModule } from './app-module';
 
 export const computersModule: AppModule = {
+  illustration: 'computers',
   tab: {
     name: 'Computers',
     icon: Monitor,

@@ -5,6 +5,7 @@ import { RequestsScreen } from '../screens/RequestsScreen';
 import type { AppModule } from './app-module';
 
 export const discoveryModule: AppModule = {
+  illustration: 'people',
   screens: {
     Discover: DiscoverScreen,
     Requests: RequestsScreen,

@@ -5,6 +5,7 @@ import { NewGroupScreen } from '../screens/NewGroupScreen';
 import type { AppModule } from './app-module';
 
 export const groupsModule: AppModule = {
+  illustration: 'people',
   screens: {
     NewChat: NewChatScreen,
     NewGroup: NewGroupScreen,

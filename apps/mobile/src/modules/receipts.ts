@@ -7,6 +7,7 @@ import { ScanReceiptScreen } from '../screens/ScanReceiptScreen';
 import type { AppModule } from './app-module';
 
 export const receiptsModule: AppModule = {
+  illustration: 'receipts',
   tab: { name: 'Receipts', icon: ReceiptText, component: ReceiptsScreen },
   screens: {
     ScanReceipt: ScanReceiptScreen,

@@ -9,6 +9,7 @@ import { TeamsProvider } from '../teams/TeamsProvider';
 import type { AppModule } from './app-module';
 
 export const teamsModule: AppModule = {
+  illustration: 'people',
   tab: {
     name: 'Teams',
     icon: Users,

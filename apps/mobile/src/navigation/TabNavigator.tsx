@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { appModules } from '../modules';
 import type { TabParams } from '../screens/routes';
+import { provideIllustration } from './provide-illustration';
 import { TabBarItem } from './TabBarItem';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -11,7 +12,11 @@ const tabs = appModules.flatMap(module => module.tab ?? []);
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={provideIllustration}
+      tabBar={props => <TabBar {...props} />}
+    >
       {tabs.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

@@ -1,6 +1,6 @@
 import { ListGroup, ListRow, Screen, ScreenBody, spacing, useShowToast } from '@wardroom/design';
 import Mail from 'lucide-react-native/icons/mail';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatEmail } from '../account/format-email';
@@ -9,11 +9,10 @@ import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useAccount } from '../account/use-account';
 import { useUpdateAccount } from '../account/use-update-account';
-import type { ScreenProps } from './routes';
-import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { FormGuard } from '../shell/FormGuard';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const account = useAccount();
@@ -23,30 +22,26 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     updateAccount.mutate(profile, { onSuccess: () => showToast(t('account.profile.saved')) }),
   );
 
-  const isSaved = updateAccount.isSuccess;
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
-
   return (
     <Screen>
       <ScreenHeader title={t('account.profile.title')} />
-      <ScreenBody contentContainerStyle={styles.body}>
-        <ProfileFields control={control} nameHint={t('account.profile.purpose')} />
-        <ListGroup>
-          <ListRow
-            icon={Mail}
-            title={formatEmail(account.email)}
-            subtitle={t('account.profile.emailHint')}
-          />
-        </ListGroup>
-      </ScreenBody>
-      <ProfileFooter
-        submitLabel={t('common.save')}
-        mutation={updateAccount}
-        onSubmit={() => void submitForm()}
-      />
-      <DiscardChangesGuard hasChanges={formState.isDirty && !isSaved} />
+      <FormGuard hasChanges={formState.isDirty} mutation={updateAccount}>
+        <ScreenBody contentContainerStyle={styles.body}>
+          <ProfileFields control={control} nameHint={t('account.profile.purpose')} />
+          <ListGroup>
+            <ListRow
+              icon={Mail}
+              title={formatEmail(account.email)}
+              subtitle={t('account.profile.emailHint')}
+            />
+          </ListGroup>
+        </ScreenBody>
+        <ProfileFooter
+          submitLabel={t('common.save')}
+          mutation={updateAccount}
+          onSubmit={() => void submitForm()}
+        />
+      </FormGuard>
     </Screen>
   );
 }

@@ -1,4 +1,11 @@
-import { Button, FooterNote, MAX_COMPACT_FONT_SCALE, Row, Sheet } from '@wardroom/design';
+import {
+  Button,
+  ControlsLockContext,
+  FooterNote,
+  MAX_COMPACT_FONT_SCALE,
+  Row,
+  Sheet,
+} from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -65,7 +72,7 @@ export function FormSheet({
   );
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} label={label} footer={footer}>
-      {children}
+      <ControlsLockContext value={mutation.isPending}>{children}</ControlsLockContext>
     </Sheet>
   );
 }

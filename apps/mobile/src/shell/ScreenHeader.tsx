@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   Column,
+  ControlsLockContext,
   IconButton,
   MAX_COMPACT_FONT_SCALE,
   Row,
@@ -39,7 +40,14 @@ export function ScreenHeader({
   const navigation = useNavigation();
   return (
     <Row style={styles.header}>
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+      {/* Never locked, so that `FormGuard` can say why the screen stays open. */}
+      <ControlsLockContext value={false}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      </ControlsLockContext>
       <Touchable
         accessible={false}
         role="none"

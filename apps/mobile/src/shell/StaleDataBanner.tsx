@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../services/api-hooks';
+import { useServices } from '../services/context';
 import { formatLastSeen } from '../i18n/format-time';
 
 interface StaleDataBannerProps {
@@ -14,6 +15,7 @@ interface StaleDataBannerProps {
 export function StaleDataBanner({ query }: StaleDataBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { clock } = useServices().capabilities;
   if (isOnline && !query.isError) return null;
   return (
     <Banner
@@ -21,7 +23,7 @@ export function StaleDataBanner({ query }: StaleDataBannerProps): ReactElement |
       icon={WifiOff}
       isPinned
       title={t(isOnline ? 'common.refreshFailed' : 'common.offline')}
-      message={formatLastSeen(query.dataUpdatedAt, Date.now())}
+      message={formatLastSeen(query.dataUpdatedAt, clock.now())}
       trailing={
         isOnline && (
           <TextButton

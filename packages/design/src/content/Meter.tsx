@@ -14,7 +14,7 @@ interface MeterProps {
 /** Decorative: show the value as text beside it. */
 export function Meter({ percent, tone = 'accent' }: MeterProps): ReactElement {
   const styles = useStyles();
-  const backgroundColor = useColors()[tone];
+  const backgroundColor = useColors()[tone === 'warning' ? 'warningFill' : tone];
   const widthStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%` as const, { duration: motionDurationMs.slow }),
   }));

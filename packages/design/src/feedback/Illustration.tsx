@@ -1,55 +1,48 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { createContext, use, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconGlyph } from '../content/Icon';
 import type { Tone } from '../theme/colors';
-import { createThemedStyles, useColors } from '../theme/theme';
-import { radius, spacing } from '../theme/tokens';
+import { useColors } from '../theme/theme';
+import { radius } from '../theme/tokens';
+import { DRAWING_SIZE, DRAWINGS } from './drawings';
+
+export type IllustrationName = keyof typeof DRAWINGS;
 
 interface IllustrationProps {
   icon: IconGlyph;
   tone: Tone;
 }
 
+/** Selects the drawing of every `EmptyState` below it. */
+export const IllustrationContext = createContext<IllustrationName>('account');
+
+/** The drawing shows the screen's subject, and the badge its state. */
 export function Illustration({ icon, tone }: IllustrationProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
+  const Drawing = DRAWINGS[use(IllustrationContext)];
   return (
-    <View aria-hidden style={[styles.disc, { backgroundColor: colors[`${tone}Subtle`] }]}>
-      <View style={styles.card}>
-        <View style={styles.line} />
-        <View style={[styles.line, styles.shortLine]} />
-      </View>
+    <View aria-hidden>
+      <Svg {...DRAWING_SIZE}>
+        <Circle cx={88} cy={66} r={66} fill={colors[`${tone}Subtle`]} />
+        <Drawing colors={colors} tint={colors[tone]} />
+      </Svg>
       <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
-        <Icon glyph={icon} size={26} color="onAccent" />
+        <Icon glyph={icon} size={22} color="onAccent" />
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  disc: { width: 120, height: 120, borderRadius: radius.full },
-  card: {
-    position: 'absolute',
-    top: 20,
-    left: -14,
-    width: 100,
-    gap: 6,
-    padding: spacing.md,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  line: { height: 6, borderRadius: radius.full, backgroundColor: colors.border },
-  shortLine: { width: '60%' },
+const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: 50,
-    right: -8,
-    width: 60,
-    height: 54,
+    right: 10,
+    bottom: 8,
+    width: 46,
+    height: 46,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.message,
+    borderRadius: radius.card,
   },
-}));
+});

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import {
   createContext,
   use,
@@ -14,6 +15,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { TextButton } from '../controls/TextButton';
 import { createThemedStyles } from '../theme/theme';
 import {
   controlSize,
@@ -23,10 +25,18 @@ import {
   spacing,
 } from '../theme/tokens';
 
-type ToastTone = 'success' | 'danger';
-type ShowToast = (message: string, tone?: ToastTone) => void;
+const TONE_ICONS = { success: CircleCheck, accent: Info, danger: CircleAlert };
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 5000;
 
-const VISIBLE_DURATION_MS: Record<ToastTone, number> = { success: 2500, danger: 5000 };
+interface Toast {
+  message: string;
+  tone: keyof typeof TONE_ICONS;
+  /** Such as Undo. Pressing it also hides the toast. */
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (message: string, tone?: Toast['tone'], action?: Toast['action']) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -40,34 +50,37 @@ export function useShowToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + spacing.xs;
-  const [toast, setToast] = useState<{ message: string; tone: ToastTone } | null>(null);
+  const [toast, setToast] = useState<Toast | null>(null);
 
-  const showToast = useCallback<ShowToast>((message, tone = 'success') => {
-    setToast({ message, tone });
+  const showToast = useCallback<ShowToast>((message, tone = 'success', action) => {
+    setToast({ message, tone, action });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS[toast.tone]);
+    const durationMs =
+      toast.tone === 'danger' || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
 
   return (
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.layer, { top }]}>
+        <View style={[styles.layer, { top, pointerEvents: toast.action ? 'auto' : 'none' }]}>
           <Animated.View
             role="status"
             entering={FadeInUp.duration(motionDurationMs.normal)}
             style={styles.toast}
           >
-            <Icon
-              glyph={toast.tone === 'success' ? CircleCheck : CircleAlert}
-              size={18}
-              color={toast.tone}
-            />
+            <Icon glyph={TONE_ICONS[toast.tone]} size={18} color={toast.tone} />
             <Text
               weight="medium"
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
@@ -75,6 +88,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
             >
               {toast.message}
             </Text>
+            {toast.action && (
+              <TextButton
+                label={toast.action.label}
+                maxFontScale={MAX_COMPACT_FONT_SCALE}
+                onPress={runAction}
+              />
+            )}
           </Animated.View>
         </View>
       )}
@@ -87,7 +107,6 @@ const useStyles = createThemedStyles(colors => ({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    pointerEvents: 'none',
   },
   toast: {
     minHeight: controlSize.height,
@@ -102,5 +121,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px -8px ${colors.backdrop}`,
   },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
 }));

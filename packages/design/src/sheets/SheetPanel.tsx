@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
+import { Touchable } from '../controls/Touchable';
 import { createThemedStyles } from '../theme/theme';
 import { motionDurationMs, radius, spacing } from '../theme/tokens';
 
@@ -54,7 +54,8 @@ export function SheetPanel({ isOpen, onClose, label, children }: SheetPanelProps
         keyboardVerticalOffset={-insets.bottom}
         style={styles.layer}
       >
-        <Pressable
+        <Touchable
+          role="none"
           aria-hidden
           onPress={onClose}
           style={[styles.outside, { minHeight: insets.top + spacing.lg }]}
@@ -81,7 +82,7 @@ export function SheetPanel({ isOpen, onClose, label, children }: SheetPanelProps
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-      <DoubleTapGuard key={String(isOpen)} />
+      {!isOpen && <View collapsable={false} style={styles.layer} />}
     </View>
   );
 }

@@ -14,6 +14,8 @@ export const darkColors = {
   success: '#4ADE80',
   successSubtle: '#173326',
   warning: '#FBBF24',
+  /** For bars and lines. The light theme's `warning` is dark enough for text, and so looks brown. */
+  warningFill: '#FBBF24',
   warningSubtle: '#342D16',
   danger: '#F98080',
   dangerSubtle: '#382428',
@@ -42,6 +44,7 @@ export const lightColors: Colors = {
   success: '#147A3A',
   successSubtle: '#DCFAE6',
   warning: '#AD4E08',
+  warningFill: '#F28100',
   warningSubtle: '#FEF1C7',
   danger: '#BE1C1C',
   dangerSubtle: '#FEE4E2',

@@ -12,6 +12,11 @@ export const common = {
   },
   done: 'Done',
   invalidName: 'Enter a name of {{min}} to {{max}} characters.',
+  leaveUnconfirmed: {
+    title: 'Leave without trying again?',
+    message: 'Wardroom didn’t answer, so what you entered may or may not have been saved.',
+    confirm: 'Leave',
+  },
   loadFailed: 'That didn’t load',
   loading: 'Loading',
   moreOptions: 'More options',
@@ -20,7 +25,9 @@ export const common = {
   refreshFailed: 'Couldn’t refresh',
   retry: 'Retry',
   save: 'Save',
+  stillSaving: 'Still saving. You can leave once it’s done.',
   tabWithBadge: '{{title}}, {{count}} new',
+  undo: 'Undo',
   you: 'You',
 } as const;
 
