@@ -42,8 +42,19 @@ it.each(['٠١٩', '۰۱۹', '０１９'])('converts the digits %j to ASCII', di
   expect(normalizeDigits(digits)).toBe('019');
 });
 
-it('does not count zero-width spaces towards the length of a name', () => {
-  expect(createSingleLineSchema({ min: 2, max: 40 }).safeParse('\u200B\u200B').success).toBe(false);
+it.each(['\u200B\u200B', '\u3164\u3164', '\u2800\u2800', '\u200D\u00AD\uFE0F', 'A\u3164'])(
+  'does not count the blank characters of the name %j',
+  name => {
+    expect(createSingleLineSchema({ min: 2, max: 40 }).safeParse(name).success).toBe(false);
+  },
+);
+
+it.each(['\u200B', '\u3164\n\u2060'])('parses the blank text %j as empty', text => {
+  expect(createTextSchema({ min: 0, max: 10 }).parse(text)).toBe('');
+});
+
+it.each(['👩‍👩‍👧', '❤️', 'می‌روم', '김하나'])('keeps the joiners and letters of %j', text => {
+  expect(createSingleLineSchema({ min: 1, max: 40 }).parse(text)).toBe(text);
 });
 
 it.each(['\u202Aada@example.com\u202C', '\u200E Ada@example.com', 'ada@example.com\u200B'])(

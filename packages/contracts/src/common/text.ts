@@ -11,6 +11,10 @@ const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 // Zero-width spaces and direction marks. Emoji and Persian need the joiners U+200C and U+200D.
 const INVISIBLE_CHARACTER = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 
+// Hangul fillers and the empty Braille pattern are letters and symbols that render as a space.
+const SPACE_RUN = /[\s\u115F\u1160\u2800\u3164\uFFA0]+/g;
+const VISIBLE_CHARACTER = /[^\s\u2800\p{Control}\p{Default_Ignorable_Code_Point}]/u;
+
 /** Common characters in names that Unicode does not decompose. iOS types `’` for an apostrophe. */
 const SEARCH_REPLACEMENTS: Record<string, string> = {
   æ: 'ae',
@@ -28,6 +32,11 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTER, '');
 }
 
+/** True when `text` renders as nothing but space. */
+export function isBlankText(text: string): boolean {
+  return !VISIBLE_CHARACTER.test(text);
+}
+
 /** Counts Unicode code points, the unit of every text limit. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -35,6 +44,7 @@ export function countCharacters(text: string): number {
 
 function constrainText(schema: z.ZodString, { min, max }: LengthRange): z.ZodString {
   return schema
+    .overwrite(text => (isBlankText(text) ? '' : text))
     .refine(text => !UNSTORABLE_CHARACTER.test(text), 'must not contain NUL or unpaired surrogates')
     .refine(text => {
       const characterCount = countCharacters(text);
@@ -43,7 +53,7 @@ function constrainText(schema: z.ZodString, { min, max }: LengthRange): z.ZodStr
     .meta({ minLength: min, maxLength: max });
 }
 
-/** Trimmed text that may span lines. */
+/** Trimmed text that may span lines. Blank text becomes empty. */
 export function createTextSchema(lengthRange: LengthRange): z.ZodString {
   return constrainText(z.string().trim(), lengthRange);
 }
@@ -52,7 +62,7 @@ export function createTextSchema(lengthRange: LengthRange): z.ZodString {
 export function createSingleLineSchema(lengthRange: LengthRange): z.ZodString {
   const singleLineSchema = z
     .string()
-    .overwrite(text => removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim());
+    .overwrite(text => removeInvisibleCharacters(text).replace(SPACE_RUN, ' ').trim());
   return constrainText(singleLineSchema, lengthRange);
 }
 
