@@ -21,7 +21,7 @@ import { PullToRefresh } from '../../shell/PullToRefresh';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { formatTeamSummary } from '../format';
-import { MemberList } from '../members/MemberList';
+import { MemberList } from '../../discovery/list/MemberList';
 import { MemberMenu } from './MemberMenu';
 import { PendingInviteList } from './PendingInviteList';
 import type { TeamChange } from './team-change';

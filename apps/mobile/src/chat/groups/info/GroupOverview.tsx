@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../account/use-account';
-import { MemberList } from '../../../teams/members/MemberList';
+import { MemberList } from '../../../discovery/list/MemberList';
 import { ConversationAvatar } from '../../ConversationAvatar';
 import type { ConversationDetails } from '../../local-conversation';
 import { GroupActions } from './GroupActions';
