@@ -7,7 +7,3 @@ type NamedProfile = Pick<PublicProfile, 'displayName'> | null | undefined;
 export function getDisplayName(profile: NamedProfile): string {
   return profile?.displayName || i18n.t('common.deletedAccount');
 }
-
-export function getFirstName(profile: NamedProfile): string {
-  return profile?.displayName.split(' ')[0] || i18n.t('common.deletedAccount');
-}

@@ -1,5 +1,5 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
-import { getDisplayName, getFirstName } from '../account/display-name';
+import { getDisplayName } from '../account/display-name';
 import { i18n } from '../i18n/i18n';
 import type { Draft } from './draft';
 import { findPeer, findSender, type ConversationDetails } from './local-conversation';
@@ -41,6 +41,6 @@ export function formatPreview(
   if (!isOutgoing && conversation.kind !== 'group') return text;
   const sender = isOutgoing
     ? i18n.t('common.you')
-    : getFirstName(findSender(conversation, message.senderId));
+    : getDisplayName(findSender(conversation, message.senderId));
   return i18n.t('chat.preview.withSender', { sender, text });
 }

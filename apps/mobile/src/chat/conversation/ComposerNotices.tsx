@@ -4,7 +4,7 @@ import type { ChatRequest } from '@wardroom/contracts/discovery';
 import { Button, FooterNote, ScreenFooter } from '@wardroom/design';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFirstName } from '../../account/display-name';
+import { getDisplayName } from '../../account/display-name';
 import { SendRequestSheet } from '../../discovery/SendRequestSheet';
 import { useUnblockUser } from '../../discovery/use-blocks';
 import { useRequests } from '../../discovery/use-requests';
@@ -32,7 +32,7 @@ export function BlockedNotice({ peer }: PeerProps): ReactElement {
   const { t } = useTranslation();
   const unblockUser = useUnblockUser();
   return (
-    <ComposerNotice text={t('chat.conversation.peerBlocked', { name: getFirstName(peer) })}>
+    <ComposerNotice text={t('chat.conversation.peerBlocked', { name: getDisplayName(peer) })}>
       <Button
         label={t('discovery.unblock.action')}
         variant="secondary"
@@ -48,7 +48,7 @@ export function RequestNotice({ peer }: PeerProps): ReactElement {
   const navigation = useNavigation();
   const requests = useRequests().data;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const name = getFirstName(peer);
+  const name = getDisplayName(peer);
   const isWithPeer = (request: ChatRequest): boolean => request.peer.id === peer.id;
 
   if (requests?.incoming.some(isWithPeer)) {

@@ -3,7 +3,7 @@ import { Column, getIdentityTone, Row, Text, Touchable } from '@wardroom/design'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getFirstName } from '../../account/display-name';
+import { getDisplayName } from '../../account/display-name';
 import { UserAvatar } from '../../attachments/UserAvatar';
 import { Bubble } from '../messages/Bubble';
 import type { GroupedMessage } from '../messages/message-items';
@@ -47,7 +47,7 @@ export function MessageRow({
         <View style={styles.avatar}>
           {isLastInGroup && (
             <Touchable
-              aria-label={t('chat.messages.senderProfile', { name: getFirstName(sender) })}
+              aria-label={t('chat.messages.senderProfile', { name: getDisplayName(sender) })}
               disabled={sender.displayName === ''}
               hitSlop={AVATAR_HIT_SLOP}
               onPress={() => onSelectSender(sender)}
@@ -72,7 +72,7 @@ export function MessageRow({
               color={getIdentityTone(sender.id)}
               numberOfLines={1}
             >
-              {getFirstName(sender)}
+              {getDisplayName(sender)}
             </Text>
           )}
           <MessageContent

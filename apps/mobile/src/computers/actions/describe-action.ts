@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import type { ComputerAction } from '@wardroom/contracts/computers';
-import { getFirstName } from '../../account/display-name';
+import { getDisplayName } from '../../account/display-name';
 import { i18n } from '../../i18n/i18n';
 
 /** After this long, a failure appears only in the activity list. */
@@ -26,7 +26,7 @@ export function describeFailure({
 }
 
 export function describeAction(action: ComputerAction, userId: string): string {
-  const actor = action.actor.id === userId ? i18n.t('common.you') : getFirstName(action.actor);
+  const actor = action.actor.id === userId ? i18n.t('common.you') : getDisplayName(action.actor);
   const group = describeFailure(action) ? 'attempts' : 'actions';
   return i18n.t(`computers.activity.${group}.${action.kind}`, { actor });
 }

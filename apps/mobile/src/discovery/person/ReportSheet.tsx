@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getFirstName } from '../../account/display-name';
+import { getDisplayName } from '../../account/display-name';
 import { FormSheet } from '../../shell/FormSheet';
 import { FormTextField } from '../../shell/FormTextField';
 import { formatCharacterCount } from './format-character-count';
@@ -62,7 +62,7 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="muted">{t('discovery.report.message', { name: getFirstName(profile) })}</Text>
+        <Text color="muted">{t('discovery.report.message', { name: getDisplayName(profile) })}</Text>
       </Column>
       <Row role="radiogroup" style={styles.reasons}>
         {REPORT_REASONS.map(reason => (

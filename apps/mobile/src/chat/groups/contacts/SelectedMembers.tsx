@@ -12,7 +12,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFirstName } from '../../../account/display-name';
+import { getDisplayName } from '../../../account/display-name';
 import { UserAvatar } from '../../../attachments/UserAvatar';
 
 interface SelectedMembersProps {
@@ -44,7 +44,7 @@ export function SelectedMembers({ members, onDeselect }: SelectedMembersProps): 
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.name}
           >
-            {getFirstName(member)}
+            {getDisplayName(member)}
           </Text>
           <Icon glyph={X} size={14} color="muted" />
         </Touchable>
