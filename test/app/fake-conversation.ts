@@ -5,7 +5,9 @@ export class FakeConversation {
   id = randomUUID();
   kind = 'direct';
   name = null;
+  avatarId = null;
   sendPermission = 'allowed';
+  preferences = { mutedUntil: null, isPinned: false, archivedThrough: null };
   joinedAt = '2020-01-01T00:00:00.000Z';
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs = 0;
@@ -97,6 +99,8 @@ export class FakeConversation {
       sequence,
       joinedAt,
       lastReadAt,
+      avatarId: this.avatarId,
+      ...this.preferences,
       members: this.members.map(member => ({ ...member, role: 'member' })),
       lastMessage: messages.at(-1) ?? null,
       lastMessageSender: null,

@@ -1,6 +1,5 @@
-import { getIdentityTone, IconTile } from '@wardroom/design';
+import { IconTile } from '@wardroom/design';
 import UserX from 'lucide-react-native/icons/user-x';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useAccount } from '../account/use-account';
 import { UserAvatar } from '../attachments/UserAvatar';
@@ -13,11 +12,9 @@ interface ConversationAvatarProps {
 
 export function ConversationAvatar({ conversation, size }: ConversationAvatarProps): ReactElement {
   const peer = findPeer(conversation, useAccount().id);
-  if (conversation.kind === 'group') {
-    return (
-      <IconTile icon={Users} tone={getIdentityTone(conversation.id)} shape="circle" size={size} />
-    );
-  }
+  const { id, name, avatarId } = conversation;
+  if (name !== null)
+    return <UserAvatar profile={{ id, displayName: name, avatarId }} size={size} />;
   if (!peer?.displayName) return <IconTile icon={UserX} tone="muted" shape="circle" size={size} />;
   return <UserAvatar profile={peer} size={size} />;
 }

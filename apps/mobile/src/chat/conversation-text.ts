@@ -4,6 +4,7 @@ import { i18n } from '../i18n/i18n';
 import type { Draft } from './draft';
 import { findPeer, findSender, type ConversationDetails } from './local-conversation';
 import type { LocalMessage } from './local-message';
+import { formatSystemMessage } from './system/system-text';
 
 type NamedAttachment = Pick<Attachment, 'kind' | 'name'>;
 
@@ -36,6 +37,7 @@ export function formatPreview(
   message: LocalMessage,
   userId: string,
 ): string {
+  if (message.systemEvent) return formatSystemMessage(conversation, message, userId);
   const text = summarizeMessage(message);
   const isOutgoing = message.senderId === userId;
   if (!isOutgoing && conversation.kind !== 'group') return text;

@@ -6,6 +6,10 @@ import { localMessageSchema } from './local-message';
 export const localConversationSchema = conversationSchema
   .pick({ id: true, kind: true, name: true, members: true, sendPermission: true, joinedAt: true })
   .extend({
+    avatarId: z.string().nullable().default(null),
+    mutedUntil: z.string().nullable().default(null),
+    isPinned: z.boolean().default(false),
+    archivedThrough: z.string().nullable().default(null),
     /** People whose stored messages still need a name. */
     formerMembers: z.array(publicProfileSchema),
     /** Every change up to this sequence number has been applied. */
@@ -24,7 +28,7 @@ export type LocalConversation = z.infer<typeof localConversationSchema>;
 /** The part of a conversation that a new message does not change. */
 export type ConversationDetails = Pick<
   LocalConversation,
-  'id' | 'kind' | 'name' | 'members' | 'formerMembers' | 'sendPermission'
+  'id' | 'kind' | 'name' | 'avatarId' | 'members' | 'formerMembers' | 'sendPermission'
 >;
 
 export function getLastActivityMs({ lastMessage, joinedAt }: LocalConversation): number {

@@ -16,6 +16,8 @@ export const localMessageSchema = z.object({
   clientId: z.string(),
   body: z.string(),
   attachment: attachmentSchema.nullable(),
+  /** Set on a system message. Its other fields are parsed when it is shown. */
+  systemEvent: z.looseObject({ kind: z.string() }).optional(),
   /** The picked file. It is kept until the message is sent, so that Retry can upload it again. */
   localAttachment: localAttachmentSchema.nullable(),
   state: z.enum(['pending', 'failed', ...MESSAGE_STATES]),
@@ -42,6 +44,7 @@ export function toLocalMessage(message: Message): LocalMessage {
     clientId: message.clientId,
     body: message.body,
     attachment: message.attachment,
+    systemEvent: message.systemEvent,
     localAttachment: null,
     state: message.state,
     failureCode: null,
@@ -54,6 +57,7 @@ export function isUnsent({ state }: LocalMessage): boolean {
 }
 
 export function isUnread(message: LocalMessage, userId: string, lastReadAtMs: number): boolean {
+  if (message.systemEvent && message.senderId === null) return false;
   return (
     message.state === 'sent' && message.senderId !== userId && message.createdAtMs > lastReadAtMs
   );

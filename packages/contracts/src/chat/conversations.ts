@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoint, idSchema, publicProfileSchema, timestampSchema } from '../common';
 import { messageSchema, sequenceSchema } from './messages';
+import { conversationPreferencesSchema, preferenceUpdateSchema } from './preferences';
 
 export const CONVERSATION_KINDS = ['direct', 'group', 'ai'] as const;
 
@@ -22,9 +23,12 @@ export const conversationSchema = z.object({
   kind: z.enum(CONVERSATION_KINDS),
   /** Null unless it is a group. */
   name: z.string().nullable(),
+  /** A group's photo. */
+  avatarId: idSchema.nullable(),
   /** Longest-standing first, the caller included. A deleted peer has an empty `displayName`. */
   members: z.array(conversationMemberSchema),
   sendPermission: sendPermissionSchema,
+  ...conversationPreferencesSchema.shape,
   /** The sequence number of the latest change, or 0. */
   sequence: sequenceSchema,
   /** The newest message that is not hidden. */
@@ -60,6 +64,14 @@ export const getConversationEndpoint = defineEndpoint({
   summary: 'Get one conversation',
   params: conversationParamsSchema,
   response: conversationSchema,
+});
+
+export const updateConversationPreferencesEndpoint = defineEndpoint({
+  method: 'patch',
+  path: '/conversations/{conversationId}/preferences',
+  summary: "Mute, pin or archive a conversation on all of the caller's devices",
+  params: conversationParamsSchema,
+  body: preferenceUpdateSchema,
 });
 
 export const openDirectConversationEndpoint = defineEndpoint({

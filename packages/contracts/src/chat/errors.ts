@@ -3,4 +3,5 @@ export const chatErrorStatuses = {
   not_a_contact: 403,
   deletion_window_expired: 409,
   group_full: 409,
+  group_limit_reached: 409,
 } as const;

@@ -13,7 +13,7 @@ const memberIdsSchema = z
   .max(GROUP_MAX_MEMBER_COUNT - 1);
 
 export const newGroupSchema = groupDetailsSchema.extend({
-  /** Makes the request idempotent: repeating it returns the group that it created. */
+  /** A repeat with this id creates no second group, and applies its own name and members. */
   id: idSchema.optional(),
   memberIds: memberIdsSchema,
 });
@@ -35,6 +35,14 @@ export const renameGroupEndpoint = defineEndpoint({
   summary: 'Rename a group (admins)',
   params: conversationParamsSchema,
   body: groupDetailsSchema,
+});
+
+export const setGroupPhotoEndpoint = defineEndpoint({
+  method: 'put',
+  path: '/groups/{conversationId}/photo',
+  summary: "Set a group's photo to an uploaded avatar, or remove it (admins)",
+  params: conversationParamsSchema,
+  body: z.object({ avatarId: idSchema.nullable() }),
 });
 
 export const addGroupMembersEndpoint = defineEndpoint({

@@ -3,4 +3,6 @@ export * from './events';
 export * from './groups';
 export * from './limits';
 export * from './messages';
+export * from './preferences';
 export * from './sync';
+export * from './system-events';

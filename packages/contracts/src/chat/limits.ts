@@ -5,6 +5,8 @@ export const DELETE_FOR_EVERYONE_WINDOW_MS = 15 * MINUTE_MS;
 export const GROUP_NAME_LENGTH = { min: 1, max: 60 };
 /** Includes the creator. */
 export const GROUP_MAX_MEMBER_COUNT = 256;
+/** Counts the existing groups that the user created, so that no one else can use it up. */
+export const GROUPS_PER_USER = 500;
 /** The server stops counting a conversation's unread messages here. */
 export const MAX_UNREAD_COUNT = 999;
 

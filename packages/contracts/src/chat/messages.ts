@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attachmentSchema } from '../attachments';
 import { clientIdSchema, defineEndpoint, idSchema, timestampSchema } from '../common';
 import { DELETE_FOR_EVERYONE_WINDOW_MS } from './limits';
+import { anySystemEventSchema } from './system-events';
 
 /**
  * A message only moves forward in this list, so of two copies the one with the later state wins.
@@ -17,13 +18,15 @@ export const sequenceSchema = z.int32().nonnegative();
 export const messageSchema = z.object({
   id: idSchema,
   conversationId: idSchema,
-  /** Null for the assistant's replies. */
+  /** Null for the assistant's replies and for system messages. */
   senderId: idSchema.nullable(),
   senderType: z.enum(['user', 'ai']),
   /** Unique per sender. An assistant reply has the `clientId` of its question. */
   clientId: clientIdSchema,
   body: z.string(),
   attachment: attachmentSchema.nullable(),
+  /** Set on a system message, whose `body` is a plain-text summary of it. */
+  systemEvent: anySystemEventSchema.optional(),
   state: z.enum(MESSAGE_STATES),
   /** The display order. It is strictly increasing in a conversation, and never changes. */
   createdAt: timestampSchema,

@@ -11,6 +11,7 @@ import { getConversationTitle } from '../conversation-text';
 import { findSender, type ConversationDetails } from '../local-conversation';
 import type { GroupedMessage } from '../messages/message-items';
 import { MessageList, type MessageListHandle } from '../messages/MessageList';
+import { SystemMessageRow } from '../system/SystemMessageRow';
 import { useChatEngine } from '../use-chat-engine';
 import { MessageActions } from './MessageActions';
 import { BlockedMessagesNotice } from './MessageNotices';
@@ -45,7 +46,9 @@ export function ConversationMessages({
 
   const renderMessage = useCallback(
     (item: GroupedMessage) => {
-      const { senderId } = item.message;
+      const { senderId, systemEvent } = item.message;
+      if (systemEvent)
+        return <SystemMessageRow conversation={conversation} message={item.message} />;
       const profile = findSender(conversation, senderId);
       const needsSender = conversation.kind === 'group' && senderId !== null && senderId !== userId;
       const sender = needsSender

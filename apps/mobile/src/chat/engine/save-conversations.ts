@@ -4,7 +4,11 @@ import { deleteLocalAttachment } from '../../attachments/attachment-cache';
 import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
 import { getConversationCollection, getMessageCollection } from '../../database/chat/queries';
 import { EMPTY_DRAFT, readDrafts, writeDraft } from '../draft';
-import { selectFormerMembers, type LocalConversation } from '../local-conversation';
+import {
+  localConversationSchema,
+  selectFormerMembers,
+  type LocalConversation,
+} from '../local-conversation';
 import { isUnread, toLocalMessage } from '../local-message';
 import { runWriter, type ChatContext } from './context';
 import { deleteUnusedFiles } from './message-files';
@@ -72,16 +76,25 @@ export async function removeConversation(
   });
 }
 
+/** The fields that every sync takes from the server as they are. */
+const serverFieldsSchema = localConversationSchema.pick({
+  name: true,
+  avatarId: true,
+  members: true,
+  sendPermission: true,
+  mutedUntil: true,
+  isPinned: true,
+  archivedThrough: true,
+});
+
 function toLocalConversation(conversation: Conversation, userId: string): LocalConversation {
-  const { id, kind, name, members, sendPermission, joinedAt, lastMessageSender } = conversation;
+  const { id, kind, members, joinedAt, lastMessageSender } = conversation;
   const lastMessage = conversation.lastMessage && toLocalMessage(conversation.lastMessage);
   const lastReadAtMs = Date.parse(conversation.lastReadAt);
   return {
     id,
     kind,
-    name,
-    members,
-    sendPermission,
+    ...serverFieldsSchema.parse(conversation),
     joinedAt,
     formerMembers: selectFormerMembers(lastMessageSender ? [lastMessageSender] : [], members),
     cursor: conversation.sequence,
@@ -95,11 +108,11 @@ function toLocalConversation(conversation: Conversation, userId: string): LocalC
 
 function mergeDetails(
   storedConversation: LocalConversation,
-  { name, members, sendPermission }: Conversation,
+  conversation: Conversation,
 ): LocalConversation {
   const formerMembers = selectFormerMembers(
     [...storedConversation.formerMembers, ...storedConversation.members],
-    members,
+    conversation.members,
   );
-  return { ...storedConversation, name, members, sendPermission, formerMembers };
+  return { ...storedConversation, ...serverFieldsSchema.parse(conversation), formerMembers };
 }

@@ -44,12 +44,13 @@ export function queryVisibleMessages(
 
 export function queryUnreadMessages(
   database: Database,
-  { id, lastReadAtMs }: LocalConversation,
+  { id, kind, lastReadAtMs }: LocalConversation,
   userId: string,
 ): Query<MessageRecord> {
   return queryVisibleMessages(database, id, lastReadAtMs + 1).extend(
     Q.where('state', 'sent'),
-    Q.where('sender_id', Q.notEq(userId)),
+    // `notIn` also excludes null, which outside the assistant's conversation is a system message.
+    Q.where('sender_id', kind === 'ai' ? Q.notEq(userId) : Q.notIn([userId])),
   );
 }
 

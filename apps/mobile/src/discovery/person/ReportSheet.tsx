@@ -62,7 +62,9 @@ export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): Rea
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="muted">{t('discovery.report.message', { name: getDisplayName(profile) })}</Text>
+        <Text color="muted">
+          {t('discovery.report.message', { name: getDisplayName(profile) })}
+        </Text>
       </Column>
       <Row role="radiogroup" style={styles.reasons}>
         {REPORT_REASONS.map(reason => (

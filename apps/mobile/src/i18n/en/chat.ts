@@ -92,5 +92,7 @@ export const chatErrors = {
   message_not_allowed: 'You can’t message this person.',
   not_a_contact: 'You can only choose people in your contacts.',
   deletion_window_expired: 'Messages can only be deleted for everyone within 15 minutes.',
+  group_limit_reached:
+    'You’ve created {{maxCount}} groups, which is the limit. A group stops counting once everyone has left it.',
   group_full: 'A group can have up to 256 people.',
 } as const;

@@ -11,6 +11,7 @@ import { groups } from './groups';
 import { members } from './members';
 import { notifications } from './notifications';
 import { receipts, receiptsErrors } from './receipts';
+import { systemMessages } from './system-messages';
 import { teams, teamsErrors } from './teams';
 
 const errors: Record<ApiErrorCode, string> = {
@@ -37,6 +38,7 @@ export const en = {
   computers,
   chat,
   groups,
+  systemMessages,
   members,
   discovery,
   attachments,

@@ -1,18 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, or } from 'drizzle-orm';
 import { lockAccount } from '../account/locks';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import { ensureConversation, findConversationId } from '../chat/direct-conversations';
 import { notifyConversationUpdated } from '../chat/events';
-import { getNextTimestamp, lockConversation } from '../chat/membership';
-import { publishMessageChange } from '../chat/messages/delivery';
+import { lockConversation } from '../chat/membership';
+import { appendMessage } from '../chat/messages/append-message';
 import { eraseMessages } from '../chat/messages/tombstones';
-import { conversations, messages, type ConversationRow, type MessageRow } from '../chat/tables';
+import { messages, type ConversationRow, type MessageRow } from '../chat/tables';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import { getFirstRow } from '../../infrastructure/database/rows';
-import { encryptText } from '../../infrastructure/encryption/text-cipher';
 import { enforceRateLimit } from '../../infrastructure/rate-limits/rate-limits';
 import { publishToTopic } from '../../infrastructure/realtime/topics';
 import { stopRepliesTopic } from './active-replies';
@@ -47,28 +44,6 @@ async function findExchange(
     throw new AppError('invalid_request', `clientId ${clientId} is used in another conversation`);
   const hasReply = rows.length > 1;
   return { question, needsReply: !hasReply && question.state === 'sent' };
-}
-
-async function appendMessage(
-  { keyring, clock }: ServerContext,
-  transaction: Executor,
-  conversation: ConversationRow,
-  { body, ...sender }: { senderId: string | null; clientId: string; body: string },
-): Promise<MessageRow> {
-  const id = randomUUID();
-  const sequence = conversation.sequence + 1;
-  const createdAt = getNextTimestamp(conversation, clock.now());
-  const encryptedBody = encryptText(keyring, body, id);
-  await transaction
-    .update(conversations)
-    .set({ sequence, lastMessageAt: createdAt })
-    .where(eq(conversations.id, conversation.id));
-  await publishMessageChange(transaction, id);
-  return transaction
-    .insert(messages)
-    .values({ ...sender, id, conversationId: conversation.id, encryptedBody, sequence, createdAt })
-    .returning()
-    .then(getFirstRow);
 }
 
 /** Counts the question at `askedAt` if it acquires the lease. A refusal stores nothing. */

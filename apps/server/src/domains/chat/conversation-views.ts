@@ -5,11 +5,12 @@ import {
   type ConversationMember,
   type SendPermission,
 } from '@wardroom/contracts/chat';
-import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { publicProfileColumns, users } from '../account/tables';
 import type { ServerContext } from '../context';
 import { matchVisibleMessages } from './message-visibility';
 import { decodeMessages } from './messages/message-rows';
+import { getPreferences } from './preferences';
 import { conversations, memberships, messages, type ConversationRow } from './tables';
 
 const sendPermission = sql<SendPermission>`CASE
@@ -26,6 +27,7 @@ const isUnread = and(
   matchVisibleMessages(memberships),
   gt(messages.createdAt, memberships.lastReadAt),
   eq(messages.state, 'sent'),
+  or(isNotNull(messages.senderId), isNull(messages.systemEvent)),
   sql`${messages.senderId} IS DISTINCT FROM ${memberships.userId}`,
 );
 
@@ -74,7 +76,7 @@ export async function loadConversationViews(
   const rows = await database
     .select({
       conversation: conversations,
-      membership: { joinedAt: memberships.joinedAt, lastReadAt: memberships.lastReadAt },
+      membership: memberships,
       lastMessage: {
         id: lastMessages.id,
         conversationId: lastMessages.conversationId,
@@ -82,6 +84,7 @@ export async function loadConversationViews(
         clientId: lastMessages.clientId,
         encryptedBody: lastMessages.encryptedBody,
         attachmentId: lastMessages.attachmentId,
+        systemEvent: lastMessages.systemEvent,
         state: lastMessages.state,
         sequence: lastMessages.sequence,
         createdAt: lastMessages.createdAt,
@@ -107,7 +110,9 @@ export async function loadConversationViews(
     id: conversation.id,
     kind: conversation.kind,
     name: conversation.name,
+    avatarId: conversation.avatarId,
     members: addDeletedPeer(conversation, computedFields.members),
+    ...getPreferences(membership),
     sequence: conversation.sequence,
     lastMessage: decodedMessages.find(message => message.id === lastMessage?.id) ?? null,
     lastMessageAt: (lastMessage?.createdAt ?? membership.joinedAt).toISOString(),

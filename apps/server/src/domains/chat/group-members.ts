@@ -1,8 +1,9 @@
 import { GROUP_MAX_MEMBER_COUNT } from '@wardroom/contracts/chat';
 import { eq } from 'drizzle-orm';
-import { lockUsers } from '../account/locks';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
+import type { Executor } from '../../infrastructure/database/connection';
+import { lockUsers } from '../account/locks';
 import type { ServerContext } from '../context';
 import { requireContacts } from '../discovery/contacts';
 import { notifyMembers } from './events';
@@ -11,9 +12,11 @@ import {
   getNextTimestamp,
   insertMemberships,
   listMemberIds,
+  lockConversation,
   lockGroup,
   requireMembership,
 } from './membership';
+import { postSystemMessage } from './system-messages';
 import { conversations } from './tables';
 
 interface MemberParams {
@@ -21,42 +24,81 @@ interface MemberParams {
   userId: string;
 }
 
+/**
+ * Adds `userIds`, who are locked and not yet members, and posts the system message. `actorId` is
+ * null when they join by themselves.
+ */
+export async function insertGroupMembers(
+  context: ServerContext,
+  transaction: Executor,
+  conversationId: string,
+  { actorId, userIds }: { actorId: string | null; userIds: string[] },
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const group = await lockConversation(transaction, conversationId);
+  const memberIds = await listMemberIds(transaction, conversationId);
+  if (memberIds.length + userIds.length > GROUP_MAX_MEMBER_COUNT)
+    throw new AppError('group_full', `a group has at most ${GROUP_MAX_MEMBER_COUNT} members`);
+
+  const joinedAt = getNextTimestamp(group, context.clock.now());
+  await transaction
+    .update(conversations)
+    .set({ lastMessageAt: joinedAt })
+    .where(eq(conversations.id, conversationId));
+  await insertMemberships(transaction, conversationId, userIds, joinedAt);
+  await notifyMembers(transaction, conversationId);
+  await postSystemMessage(context, transaction, {
+    conversationId,
+    event: { kind: 'members_added', actorId, userIds },
+    body: userIds.length === 1 ? 'A member joined' : `${userIds.length} members joined`,
+  });
+}
+
+/** Removes a member and posts the system message. Does nothing when `userId` is not a member. */
+export async function deleteGroupMember(
+  context: ServerContext,
+  transaction: Executor,
+  conversationId: string,
+  { actorId, userId }: { actorId: string; userId: string },
+): Promise<void> {
+  await lockConversation(transaction, conversationId);
+  if (!(await listMemberIds(transaction, conversationId)).includes(userId)) return;
+  const hasLeft = userId === actorId;
+  await postSystemMessage(context, transaction, {
+    conversationId,
+    event: hasLeft
+      ? { kind: 'member_left', actorId }
+      : { kind: 'member_removed', actorId, userIds: [userId] },
+    body: hasLeft ? 'A member left' : 'A member was removed',
+  });
+  await removeMember(transaction, [conversationId], userId, context.clock.now());
+}
+
 export function addGroupMembers(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   callerId: string,
   conversationId: string,
-  userIds: string[],
+  candidateIds: string[],
 ): Promise<void> {
-  return database.transaction(async transaction => {
-    await lockUsers(transaction, userIds);
-    const group = await lockGroup(transaction, conversationId, callerId, 'admin');
+  return context.database.transaction(async transaction => {
+    await lockUsers(transaction, candidateIds);
+    await lockGroup(transaction, conversationId, callerId, 'admin');
     const memberIds = await listMemberIds(transaction, conversationId);
-    const addedIds = [...new Set(userIds)].filter(id => !memberIds.includes(id));
-    if (addedIds.length === 0) return;
-    if (memberIds.length + addedIds.length > GROUP_MAX_MEMBER_COUNT)
-      throw new AppError('group_full', `a group has at most ${GROUP_MAX_MEMBER_COUNT} members`);
-    await requireContacts(transaction, callerId, addedIds);
-
-    const joinedAt = getNextTimestamp(group, clock.now());
-    await transaction
-      .update(conversations)
-      .set({ lastMessageAt: joinedAt })
-      .where(eq(conversations.id, conversationId));
-    await insertMemberships(transaction, conversationId, addedIds, joinedAt);
-    await notifyMembers(transaction, conversationId);
+    const userIds = [...new Set(candidateIds)].filter(id => !memberIds.includes(id));
+    await requireContacts(transaction, callerId, userIds);
+    await insertGroupMembers(context, transaction, conversationId, { actorId: callerId, userIds });
   });
 }
 
 export function removeGroupMember(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   callerId: string,
   { conversationId, userId }: MemberParams,
 ): Promise<void> {
-  return database.transaction(async transaction => {
+  return context.database.transaction(async transaction => {
     const requiredRole = userId === callerId ? 'member' : 'admin';
     await lockGroup(transaction, conversationId, callerId, requiredRole);
-    await requireMembership(transaction, conversationId, userId);
-    await removeMember(transaction, [conversationId], userId, clock.now());
+    await deleteGroupMember(context, transaction, conversationId, { actorId: callerId, userId });
   });
 }
 

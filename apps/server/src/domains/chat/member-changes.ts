@@ -52,8 +52,11 @@ async function deleteConversation(transaction: Executor, conversationId: string)
     .select({ attachmentId: messages.attachmentId })
     .from(messages)
     .where(and(eq(messages.conversationId, conversationId), isNotNull(messages.attachmentId)));
-  await transaction.delete(conversations).where(eq(conversations.id, conversationId));
-  await deleteAttachments(transaction, getAttachmentIds(rows));
+  const photoRows = await transaction
+    .delete(conversations)
+    .where(eq(conversations.id, conversationId))
+    .returning({ attachmentId: conversations.avatarId });
+  await deleteAttachments(transaction, getAttachmentIds([...rows, ...photoRows]));
 }
 
 /**

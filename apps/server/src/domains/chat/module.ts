@@ -14,6 +14,8 @@ import {
   removeGroupMemberEndpoint,
   renameGroupEndpoint,
   sendMessageEvent,
+  setGroupPhotoEndpoint,
+  updateConversationPreferencesEndpoint,
 } from '@wardroom/contracts/chat';
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
@@ -22,11 +24,12 @@ import { sendEvent } from '../../infrastructure/realtime/connection';
 import { createEventHandler } from '../../infrastructure/realtime/event-handler';
 import { getConversation, listConversations, openDirectConversation } from './conversations';
 import { addGroupAdmin, addGroupMembers, removeGroupMember } from './group-members';
-import { createGroup, renameGroup } from './groups';
+import { createGroup, renameGroup, setGroupPhoto } from './groups';
 import { deleteMessageForEveryone, hideMessage } from './messages/deletion';
 import { createDeliverySubscription } from './messages/delivery';
 import { listChanges, listMessages } from './messages/pages';
 import { createMessageSender } from './messages/sending';
+import { updateConversationPreferences } from './preferences';
 import { markConversationRead } from './read-state';
 import { createChatUserDataHandler } from './user-data';
 import { messages } from './tables';
@@ -41,6 +44,9 @@ export function createChatModule(context: ServerContext): DomainModule {
       ),
       createRoute(getConversationEndpoint, ({ caller, params }) =>
         getConversation(context, caller.userId, params.conversationId),
+      ),
+      createRoute(updateConversationPreferencesEndpoint, ({ caller, params, body }) =>
+        updateConversationPreferences(context, caller.userId, params.conversationId, body),
       ),
       createRoute(openDirectConversationEndpoint, ({ caller, body }) =>
         openDirectConversation(context, caller.userId, body.peerId),
@@ -62,6 +68,9 @@ export function createChatModule(context: ServerContext): DomainModule {
       ),
       createRoute(renameGroupEndpoint, ({ caller, params, body }) =>
         renameGroup(context, caller.userId, params.conversationId, body.name),
+      ),
+      createRoute(setGroupPhotoEndpoint, ({ caller, params, body }) =>
+        setGroupPhoto(context, caller.userId, params.conversationId, body.avatarId),
       ),
       createRoute(addGroupMembersEndpoint, ({ caller, params, body }) =>
         addGroupMembers(context, caller.userId, params.conversationId, body.memberIds),

@@ -1,24 +1,51 @@
-import { CONVERSATION_KINDS, MEMBER_ROLES, MESSAGE_STATES } from '@wardroom/contracts/chat';
+import {
+  CONVERSATION_KINDS,
+  MEMBER_ROLES,
+  MESSAGE_STATES,
+  type SystemEvent,
+} from '@wardroom/contracts/chat';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
 import { bytea, timestamptz } from '../../infrastructure/database/columns';
 
 /** Every change to a conversation's messages or members holds the lock of its row. */
-export const conversations = pgTable('conversations', {
-  id: uuid().primaryKey().defaultRandom(),
-  kind: text({ enum: CONVERSATION_KINDS }).notNull(),
-  name: text(),
-  createdBy: uuid()
-    .notNull()
-    .references(() => users.id),
-  /** The sorted member ids of a direct or assistant conversation, of which only one may exist. */
-  fixedMemberIds: uuid().array().unique(),
-  /** The sequence number of the latest change. */
-  sequence: integer().notNull().default(0),
-  /** The next message is later than this. A join advances it too, to the new `joinedAt`. */
-  lastMessageAt: timestamptz().notNull(),
-});
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    kind: text({ enum: CONVERSATION_KINDS }).notNull(),
+    name: text(),
+    avatarId: uuid(),
+    createdBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The sorted member ids of a direct or assistant conversation, of which only one may exist. */
+    fixedMemberIds: uuid().array().unique(),
+    /** The sequence number of the latest change. */
+    sequence: integer().notNull().default(0),
+    /** The next message is later than this. A join advances it too, to the new `joinedAt`. */
+    lastMessageAt: timestamptz().notNull(),
+  },
+  table => [
+    index('conversations_group_creator_index')
+      .on(table.createdBy)
+      .where(sql`kind = 'group'`),
+    index('conversations_avatar_index')
+      .on(table.avatarId)
+      .where(sql`avatar_id IS NOT NULL`),
+  ],
+);
 
 export const memberships = pgTable(
   'memberships',
@@ -32,6 +59,10 @@ export const memberships = pgTable(
     role: text({ enum: MEMBER_ROLES }).notNull().default('member'),
     joinedAt: timestamptz().notNull(),
     lastReadAt: timestamptz().notNull(),
+    mutedUntil: timestamptz(),
+    isPinned: boolean().notNull().default(false),
+    /** A time instead of a flag, so that a send unarchives without writing a membership. */
+    archivedThrough: timestamptz(),
   },
   table => [
     primaryKey({ columns: [table.conversationId, table.userId] }),
@@ -46,12 +77,13 @@ export const messages = pgTable(
     conversationId: uuid()
       .notNull()
       .references(() => conversations.id, { onDelete: 'cascade' }),
-    /** Null for the assistant. A foreign key would lock the user's row on every send. */
+    /** Null for the assistant and the system. A foreign key would lock the user on every send. */
     senderId: uuid(),
     clientId: text().notNull(),
     /** Null in a tombstone. */
     encryptedBody: bytea(),
     attachmentId: uuid(),
+    systemEvent: jsonb().$type<SystemEvent>(),
     /** Here `hidden` applies to every member; `hiddenMessages` holds "Delete for me". */
     state: text({ enum: MESSAGE_STATES }).notNull().default('sent'),
     sequence: integer().notNull(),

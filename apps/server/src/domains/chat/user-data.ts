@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
 import { notifyProfileChanged } from './events';
+import { removeGroupPhotos } from './groups';
 import { removeMember } from './member-changes';
 import { decodeMessages } from './messages/message-rows';
 import { eraseMessages } from './messages/tombstones';
@@ -34,6 +35,7 @@ async function detachUser(transaction: Executor, userId: string, now: Date): Pro
   const conversationIds = lockedConversations.map(conversation => conversation.id);
   await eraseMessages(transaction, conversationIds, 'hidden', eq(messages.senderId, userId));
   await removeMember(transaction, conversationIds, userId, now);
+  await removeGroupPhotos(transaction, userId);
   await transaction.delete(hiddenMessages).where(eq(hiddenMessages.userId, userId));
 }
 
@@ -45,7 +47,7 @@ async function* generateMessageLines(
 ): AsyncGenerator<string> {
   const isExported = and(
     eq(messages.state, 'sent'),
-    or(eq(messages.senderId, userId), isNull(messages.senderId)),
+    or(eq(messages.senderId, userId), and(isNull(messages.senderId), isNull(messages.systemEvent))),
   );
   for (const conversationId of conversationIds) {
     let rows: MessageRow[] = [];

@@ -22,6 +22,7 @@ export function buildMessage(
     clientId: row.clientId,
     body,
     attachment: (row.attachmentId && attachmentsById?.get(row.attachmentId)) || null,
+    systemEvent: (row.state === 'sent' && row.systemEvent) || undefined,
     state: row.state,
     createdAt: row.createdAt.toISOString(),
     sequence: row.sequence,

@@ -20,6 +20,10 @@ import {
 } from '../tables';
 import { decodeMessages, toHiddenRow } from './message-rows';
 
+function listNamedUserIds({ senderId, systemEvent }: MessageRow): string[] {
+  return [senderId ?? [], systemEvent?.actorId ?? [], systemEvent?.userIds ?? []].flat();
+}
+
 /** `rows` is longer than `pageSize` when there is another page. */
 async function buildPage(
   context: ServerContext,
@@ -27,7 +31,7 @@ async function buildPage(
   pageSize: number,
 ): Promise<MessagePage> {
   const pageRows = rows.slice(0, pageSize);
-  const senderIds = new Set(pageRows.flatMap(row => row.senderId ?? []));
+  const senderIds = new Set(pageRows.flatMap(listNamedUserIds));
   return {
     messages: await decodeMessages(context, pageRows),
     senders: await context.database

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { idSchema } from '../common';
+
+const peopleShape = {
+  /** Null when no person caused the event. */
+  actorId: idSchema.nullable(),
+  /** The other people whom the event names. */
+  userIds: z.array(idSchema).optional(),
+};
+
+function defineKind<const Kind extends string, Shape extends z.ZodRawShape>(
+  kind: Kind,
+  shape: Shape,
+): z.ZodObject<{ kind: z.ZodLiteral<Kind> } & typeof peopleShape & Shape> {
+  return z.object({ kind: z.literal(kind), ...peopleShape, ...shape });
+}
+
+/** What a system message reports. It names people by id, and is stored without encryption. */
+export const systemEventSchema = z.discriminatedUnion('kind', [
+  /** `userIds` joined by themselves when `actorId` is null. */
+  defineKind('members_added', {}),
+  defineKind('member_removed', {}),
+  defineKind('member_left', {}),
+  defineKind('group_renamed', { name: z.string() }),
+  defineKind('group_photo_changed', { hasPhoto: z.boolean() }),
+]);
+export type SystemEvent = z.infer<typeof systemEventSchema>;
+
+/** Also accepts the kinds of a newer server, for which a client shows the message's `body`. */
+export const anySystemEventSchema = z.looseObject({ kind: z.string(), ...peopleShape });
+export type AnySystemEvent = z.infer<typeof anySystemEventSchema>;
