@@ -19,7 +19,6 @@ import { StyleSheet, View } from 'react-native';
 import { i18n } from '../i18n/i18n';
 import { STATE_TONES } from './StateChip';
 import { useComputerList } from './use-computer-list';
-import { useLatestComputers } from './use-latest-computers';
 
 interface TeamComputersCardProps {
   teamId: string;
@@ -49,9 +48,7 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
   const isLargeText = useIsLargeText();
   const { data: list, isLoading } = useComputerList(teamId);
   const computers = list?.computers ?? [];
-  const stateTones = useLatestComputers(computers, latestComputers =>
-    latestComputers.map(({ state }) => STATE_TONES[state]),
-  );
+  const stateTones = computers.map(({ state }) => STATE_TONES[state]);
   const segments = SEGMENT_TONES.map(tone => ({
     tone,
     count: countTone(stateTones, tone),

@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
+import { useServices } from '../services/context';
 import { useNow } from '../shell/use-now';
 import { useStore } from '../state/store';
-import { useComputerCache } from './use-computer-cache';
 
 function useClockOffsetMs(): number {
-  return useStore(useComputerCache().clockOffsetMs);
+  return useStore(useServices().serverClock.offsetMs);
 }
 
 /** The current time on the server's clock, updated every `intervalMs`. */

@@ -1,30 +1,78 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { matchQuery, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import {
-  COMPUTER_POLL_INTERVAL_MS,
   listComputersEndpoint,
+  type Computer,
   type ComputerList,
 } from '@wardroom/contracts/computers';
+import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
+import type { Services } from '../services/services';
 import { computerQueryKeys } from './query-keys';
-import { useComputerCache } from './use-computer-cache';
 
-/**
- * Polls while the screen is focused and the app is in the foreground. Socket events do not change
- * `computers`, so read them through `useLatestComputers`.
- */
-export function useComputerList(teamId: string): UseQueryResult<ComputerList> {
-  const { api } = useServices();
-  const cache = useComputerCache();
-  return useQuery({
-    queryKey: computerQueryKeys.getListKey(teamId),
+// A team's list query holds the app's only copy of each computer. Events and other responses are
+// merged into it. They can arrive in any order, so the higher `revision` wins.
+
+function applyNewerRevisions(list: ComputerList, candidates: Computer[]): ComputerList {
+  const candidatesById = new Map(candidates.map(candidate => [candidate.id, candidate]));
+  const computers = list.computers.map(computer => {
+    const candidate = candidatesById.get(computer.id);
+    return candidate && candidate.revision > computer.revision ? candidate : computer;
+  });
+  return { ...list, computers };
+}
+
+export function mergeComputer(queryClient: QueryClient, computer: Computer): void {
+  const queryKey = computerQueryKeys.getListKey(computer.teamId);
+  const query = queryClient.getQueryCache().find<ComputerList>({ queryKey });
+  // `setQueryData` would count as a successful poll, and clear the error of a failed one.
+  if (query?.state.data)
+    query.setState({ data: applyNewerRevisions(query.state.data, [computer]) });
+  else void refreshQueries(queryClient, queryKey);
+}
+
+export function getCachedComputers(queryClient: QueryClient): Computer[] {
+  return queryClient
+    .getQueriesData<ComputerList>({ queryKey: computerQueryKeys.lists })
+    .flatMap(([, list]) => list?.computers ?? []);
+}
+
+/** Calls `listener` with every cached computer whenever a list changes. */
+export function subscribeToComputers(
+  queryClient: QueryClient,
+  listener: (computer: Computer) => void,
+): () => void {
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'updated' && matchQuery({ queryKey: computerQueryKeys.lists }, query))
+      getCachedComputers(queryClient).forEach(listener);
+  });
+}
+
+export function createListQuery(
+  { api, queryClient, serverClock }: Services,
+  teamId: string,
+): { queryKey: string[]; queryFn: () => Promise<ComputerList>; gcTime: number } {
+  const queryKey = computerQueryKeys.getListKey(teamId);
+  return {
+    queryKey,
     async queryFn() {
       const list = await api.request(listComputersEndpoint, { params: { teamId }, query: {} });
-      cache.recordServerTime(list.serverTime);
-      cache.mergeComputers(list.computers);
-      return list;
+      serverClock.recordServerTime(list.serverTime);
+      const cachedList = queryClient.getQueryData<ComputerList>(queryKey);
+      return applyNewerRevisions(list, cachedList?.computers ?? []);
     },
-    enabled: useIsFocused(),
-    refetchInterval: COMPUTER_POLL_INTERVAL_MS,
+    gcTime: Infinity,
+  };
+}
+
+/** Fetches when the screen gains focus with data older than `staleTime`, unless `teamId` is unknown. */
+export function useComputerList(
+  teamId: string | undefined,
+  staleTime = 0,
+): UseQueryResult<ComputerList> {
+  return useQuery({
+    ...createListQuery(useServices(), teamId ?? ''),
+    staleTime,
+    enabled: useIsFocused() && teamId !== undefined,
   });
 }

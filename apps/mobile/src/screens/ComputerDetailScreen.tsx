@@ -7,15 +7,16 @@ import { ComputerRemovedState } from '../computers/detail/ComputerRemovedState';
 import { DetailSkeleton } from '../computers/detail/DetailSkeleton';
 import { useComputerDetail } from '../computers/detail/use-computer-detail';
 import { StateChip } from '../computers/StateChip';
-import type { ScreenProps } from './routes';
+import { useComputerPolling } from '../computers/use-polling';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import type { ScreenProps } from './routes';
 
 export function ComputerDetailScreen({ route }: ScreenProps<'ComputerDetail'>): ReactElement {
-  const query = useComputerDetail(route.params.computerId);
-  const detail = query.data;
+  const { access, detail, query } = useComputerDetail(route.params.computerId);
+  useComputerPolling();
 
-  if (!detail) {
+  if (!access || detail === null) {
     return (
       <Screen>
         <ScreenHeader />
@@ -30,16 +31,16 @@ export function ComputerDetailScreen({ route }: ScreenProps<'ComputerDetail'>): 
   return (
     <Screen>
       <ScreenHeader
-        title={detail.computer.name}
+        title={access.computer.name}
         titleEllipsizeMode="middle"
-        subtitle={detail.teamName}
+        subtitle={access.teamName}
       >
         <View aria-live="polite" style={styles.chip}>
-          <StateChip state={detail.computer.state} />
+          <StateChip state={access.computer.state} />
         </View>
       </ScreenHeader>
-      <ComputerOverview detail={detail} query={query} />
-      <ActionBar target={detail} />
+      <ComputerOverview access={access} activity={detail?.activity} query={query} />
+      <ActionBar target={access} />
     </Screen>
   );
 }

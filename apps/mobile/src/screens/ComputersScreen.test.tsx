@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
+import { RefreshControl } from 'react-native';
 import {
   buildAction,
   buildComputer,
@@ -44,6 +45,15 @@ describe('list', () => {
     listHandler.mockClear();
 
     await advanceTime(COMPUTER_POLL_INTERVAL_MS);
+
+    expect(listHandler).toHaveBeenCalledTimes(1);
+  });
+
+  it('downloads the list once for a pull to refresh', async () => {
+    const { listHandler } = await openComputerList();
+    listHandler.mockClear();
+
+    await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 
     expect(listHandler).toHaveBeenCalledTimes(1);
   });
@@ -171,6 +181,15 @@ describe('events', () => {
     await sendUpdate(stoppedComputer);
 
     expect(screen.queryByText('render-01')).toBeNull();
+  });
+
+  it('keeps the state of an event that is newer than the next response', async () => {
+    const { sendUpdate } = await openComputerList({ computers: [computer] });
+    await sendUpdate(stoppedComputer);
+
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS);
+
+    expect(await findCard()).toHaveTextContent(/Stopped/);
   });
 
   it('does not postpone the poll', async () => {

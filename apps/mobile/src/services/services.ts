@@ -6,6 +6,7 @@ import { createQueryClient } from '../api/query-client';
 import { SocketClient } from '../api/socket-client';
 import { TokenManager } from '../api/token-manager';
 import { createRevocationQueue } from './revocation-queue';
+import { createServerClock, type ServerClock } from './server-clock';
 import { createSession, type Session } from './session';
 import { openDatabase } from '../database/database';
 import type { Capabilities } from '../native/capabilities';
@@ -21,6 +22,7 @@ export interface Services {
   queryClient: QueryClient;
   api: ApiClient;
   socket: SocketClient;
+  serverClock: ServerClock;
   session: Session;
   pendingLink: PendingLink;
 }
@@ -53,6 +55,7 @@ export function createServices(serverUrl: string, capabilities: Capabilities): S
     queryClient,
     api,
     socket,
+    serverClock: createServerClock(capabilities.clock),
     session,
     pendingLink,
   };

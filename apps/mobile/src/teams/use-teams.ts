@@ -10,9 +10,13 @@ import {
 import { useServices } from '../services/context';
 import { teamQueryKeys } from './query-keys';
 
-export function useTeams(): UseQueryResult<Team[]> {
+export function useTeams(staleTime = 0): UseQueryResult<Team[]> {
   const { api } = useServices();
-  return useQuery({ queryKey: teamQueryKeys.list, queryFn: () => api.request(listTeamsEndpoint) });
+  return useQuery({
+    queryKey: teamQueryKeys.list,
+    queryFn: () => api.request(listTeamsEndpoint),
+    staleTime,
+  });
 }
 
 export function useTeamDetail(teamId: string): UseQueryResult<TeamDetail> {

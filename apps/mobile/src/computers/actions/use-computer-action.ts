@@ -12,7 +12,7 @@ import { getErrorMessage } from '../../i18n/error-message';
 import { requestPermissionOnce } from '../../notifications/permission';
 import { useServices } from '../../services/context';
 import { computerQueryKeys } from '../query-keys';
-import { useComputerCache } from '../use-computer-cache';
+import { mergeComputer } from '../use-computer-list';
 
 /** Reports a failure in a toast, because the user may have left the confirmation by then. */
 export function useComputerAction(
@@ -22,7 +22,6 @@ export function useComputerAction(
   const services = useServices();
   const { api, queryClient, capabilities } = services;
   const { playHaptic, reportError } = capabilities;
-  const cache = useComputerCache();
   const showToast = useShowToast();
 
   function showFailure(message: string): void {
@@ -34,7 +33,7 @@ export function useComputerAction(
     mutationFn: (action: ActionKind) =>
       api.request(runComputerActionEndpoint, { params: { computerId, action } }),
     onSuccess(computer, action) {
-      cache.mergeComputers([computer]);
+      mergeComputer(queryClient, computer);
       // The provider's reason appears on the computer's card and on its detail screen.
       if (computer.lastAction?.outcome === 'failed')
         return showFailure(t(`computers.actions.${action}.failed`, { name: computer.name }));

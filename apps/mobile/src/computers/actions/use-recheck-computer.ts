@@ -4,17 +4,16 @@ import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
-import { useComputerCache } from '../use-computer-cache';
+import { mergeComputer } from '../use-computer-list';
 
 export function useRecheckComputer(computerId: string): UseMutationResult<Computer, Error, void> {
   const { t } = useTranslation();
-  const { api } = useServices();
-  const cache = useComputerCache();
+  const { api, queryClient } = useServices();
   const showToast = useShowToast();
   return useMutation<Computer>({
     mutationFn: () => api.request(recheckComputerEndpoint, { params: { computerId } }),
     onSuccess(computer) {
-      cache.mergeComputers([computer]);
+      mergeComputer(queryClient, computer);
       if (computer.state === 'error') showToast(t('computers.detail.recheckUnchanged'), 'danger');
     },
     onError: useShowError(),

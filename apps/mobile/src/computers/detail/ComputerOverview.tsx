@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { canControlComputers } from '@wardroom/contracts/computers';
+import { canControlComputers, type ActivityEntry } from '@wardroom/contracts/computers';
 import { Card, ListGroup, ScreenBody, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,24 +9,26 @@ import { DataAge } from '../DataAge';
 import { formatMemory, formatQuantity } from '../format';
 import { StaleComputersBanner, useIsStale } from '../link/StaleComputersBanner';
 import { UsageMeter } from '../UsageMeter';
-import { useRequestListing } from '../use-request-listing';
+import type { ComputerAccess } from '../use-computer';
+import { useRefreshComputers } from '../use-polling';
 import { ActivityRow } from './ActivityRow';
 import { CpuCard } from './CpuCard';
 import { SpecsCard } from './SpecsCard';
 import { StateBanner } from './StateBanner';
-import type { CachedDetail } from './use-computer-detail';
 
 interface ComputerOverviewProps {
-  detail: CachedDetail;
+  access: ComputerAccess;
+  activity: ActivityEntry[] | undefined;
   query: UseQueryResult;
 }
 
 export function ComputerOverview({
-  detail: { computer, link, role, activity },
+  access: { computer, link, role },
+  activity,
   query,
 }: ComputerOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const requestListing = useRequestListing(computer.teamId);
+  const refreshComputers = useRefreshComputers();
   const isStale = useIsStale(query, link);
   const { memPct, memoryGb } = computer;
   const memoryAmount =
@@ -38,7 +40,7 @@ export function ComputerOverview({
         });
 
   return (
-    <ScreenBody refreshControl={<PullToRefresh onRefresh={requestListing} />}>
+    <ScreenBody refreshControl={<PullToRefresh onRefresh={refreshComputers} />}>
       {isStale && (
         <StaleComputersBanner query={query} link={link} role={role} teamId={computer.teamId} />
       )}

@@ -1,80 +1,48 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
-import {
-  COMPUTER_POLL_INTERVAL_MS,
-  getComputerEndpoint,
-  type ActivityEntry,
-  type ComputerDetail,
-  type ComputerList,
-} from '@wardroom/contracts/computers';
-import type { Team } from '@wardroom/contracts/teams';
-import type { ApiClient } from '../../api/api-client';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getComputerEndpoint, type ComputerDetail } from '@wardroom/contracts/computers';
 import { hasErrorCode } from '../../api/api-error';
 import { useServices } from '../../services/context';
-import { teamQueryKeys } from '../../teams/query-keys';
-import type { ComputerCache } from '../cache';
 import { computerQueryKeys } from '../query-keys';
-import { useComputerCache } from '../use-computer-cache';
-import { useLatestComputer } from '../use-latest-computers';
+import { useComputer, type ComputerAccess } from '../use-computer';
+import { getCachedComputers, mergeComputer } from '../use-computer-list';
 
-export interface CachedDetail extends Omit<ComputerDetail, 'activity'> {
-  /** Undefined until the first response. */
-  activity?: ActivityEntry[];
+/** What the detail screen shows beyond the team's list. */
+export type DetailFields = Pick<ComputerDetail, 'activity'> & { teamId: string };
+
+interface ComputerDetailState {
+  access: ComputerAccess | undefined;
+  /** Null when the computer does not exist or the user may not see it. */
+  detail: DetailFields | null | undefined;
+  /** The query whose failure or loading state the screen shows. */
+  query: UseQueryResult;
 }
 
-/** Its data is null when the computer does not exist or the user may not see it. */
-export function createDetailQuery(
-  api: ApiClient,
-  cache: ComputerCache,
-  computerId: string,
-): { queryKey: string[]; queryFn: () => Promise<CachedDetail | null> } {
-  return {
+/** A computer in a cached list is available at once, also offline. */
+export function useComputerDetail(computerId: string): ComputerDetailState {
+  const { api, queryClient } = useServices();
+  const detailQuery = useQuery({
     queryKey: computerQueryKeys.getDetailKey(computerId),
     async queryFn() {
       try {
         const params = { computerId };
-        const detail = await api.request(getComputerEndpoint, { params, query: {} });
-        cache.recordServerTime(detail.serverTime);
-        cache.mergeComputers([detail.computer]);
-        return detail;
+        const { computer, activity } = await api.request(getComputerEndpoint, {
+          params,
+          query: {},
+        });
+        mergeComputer(queryClient, computer);
+        return { teamId: computer.teamId, activity };
       } catch (error) {
         // A deep link can carry a malformed id.
         if (hasErrorCode(error, 'not_found', 'invalid_request')) return null;
         throw error;
       }
     },
-  };
-}
-
-function findDetailInLists(queryClient: QueryClient, computerId: string): CachedDetail | undefined {
-  for (const team of queryClient.getQueryData<Team[]>(teamQueryKeys.list) ?? []) {
-    const list = queryClient.getQueryData<ComputerList>(computerQueryKeys.getListKey(team.id));
-    const computer = list?.computers.find(({ id }) => id === computerId);
-    if (!list?.link || !computer) continue;
-    const { link, role, serverTime } = list;
-    return { computer, link, role, serverTime, teamName: team.name };
-  }
-  return undefined;
-}
-
-/** Uses the cached list until a newer response arrives, so the screen opens at once, also offline. */
-export function useComputerDetail(computerId: string): UseQueryResult<CachedDetail | null> {
-  const { api, queryClient } = useServices();
-  const cache = useComputerCache();
-  const computer = useLatestComputer(computerId);
-  const listedDetail = findDetailInLists(queryClient, computerId);
-
-  function selectNewestValues(detail: CachedDetail | null): CachedDetail | null {
-    if (!detail) return null;
-    const isListNewer = listedDetail && listedDetail.serverTime > detail.serverTime;
-    return { ...detail, ...(isListNewer && listedDetail), computer: computer ?? detail.computer };
-  }
-
-  return useQuery({
-    ...createDetailQuery(api, cache, computerId),
-    initialData: listedDetail,
-    select: selectNewestValues,
     enabled: useIsFocused(),
-    refetchInterval: COMPUTER_POLL_INTERVAL_MS,
   });
+  const detail = detailQuery.data;
+  const { teamId } =
+    detail ?? getCachedComputers(queryClient).find(({ id }) => id === computerId) ?? {};
+  const { access, listQuery } = useComputer(teamId, computerId);
+  return { access, detail, query: listQuery.isError ? listQuery : detailQuery };
 }

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { formatLastSeen } from '../../i18n/format-time';
 import { useShowError } from '../../shell/use-show-error';
 import { usePhoneTimeMs } from '../server-time';
-import { useRequestListing } from '../use-request-listing';
+import { useRefreshComputers } from '../use-polling';
 import { CertificateSheet } from './CertificateSheet';
 import { useTrustCertificate } from './mutations';
 
@@ -22,7 +22,7 @@ export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showError = useShowError();
-  const requestListing = useRequestListing(teamId);
+  const refreshComputers = useRefreshComputers();
   const trustCertificate = useTrustCertificate(teamId);
   const [fingerprint, setFingerprint] = useState<string | null>(null);
   const lastSeen = formatLastSeen(usePhoneTimeMs(link.lastSuccessAt), Date.now());
@@ -49,7 +49,7 @@ export function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps
         onPress: () => navigation.navigate('LinkProvider', { teamId }),
       };
     }
-    return { label: t('common.retry'), onPress: () => void requestListing() };
+    return { label: t('common.retry'), onPress: () => void refreshComputers() };
   }
 
   return (

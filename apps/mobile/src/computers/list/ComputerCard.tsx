@@ -1,3 +1,4 @@
+import type { Computer } from '@wardroom/contracts/computers';
 import {
   Column,
   IconTile,
@@ -15,11 +16,10 @@ import { isPendingOrFailed } from '../actions/describe-action';
 import { formatSpecs } from '../format';
 import { StateChip } from '../StateChip';
 import { UsageMeter } from '../UsageMeter';
-import { useLatestComputer } from '../use-latest-computers';
 import { LastActionSummary } from './LastActionSummary';
 
 interface ComputerCardProps {
-  computerId: string;
+  computer: Computer;
   isStale: boolean;
   onPress: (computerId: string) => void;
   onLongPress: (computerId: string) => void;
@@ -29,17 +29,14 @@ interface ComputerCardProps {
 const MIN_COLUMN_WIDTH = 88;
 
 export const ComputerCard = memo(function ComputerCard({
-  computerId,
+  computer,
   isStale,
   onPress,
   onLongPress,
-}: ComputerCardProps): ReactElement | null {
+}: ComputerCardProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const computer = useLatestComputer(computerId);
-  if (!computer) return null;
-
   const columnStyle: ViewStyle = {
     flexGrow: 1,
     flexBasis: isLargeText ? '100%' : MIN_COLUMN_WIDTH * fontScale,

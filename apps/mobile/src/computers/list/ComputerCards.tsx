@@ -1,35 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
+import type { Computer } from '@wardroom/contracts/computers';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { VirtualList } from '../../shell/VirtualList';
-import type { ActionTarget } from '../actions/use-action-restriction';
+import { ActionMenu } from '../actions/ActionMenu';
+import { useComputer } from '../use-computer';
+import { useRefreshComputers } from '../use-polling';
 import { ComputerCard } from './ComputerCard';
-import { ComputerMenu } from './ComputerMenu';
 
-interface ComputerCardsProps extends Omit<ActionTarget, 'computer'> {
-  ref: Ref<FlashListRef<string>>;
-  computerIds: string[];
+interface ComputerCardsProps {
+  ref: Ref<FlashListRef<Computer>>;
+  teamId: string;
+  computers: Computer[];
   isStale: boolean;
   header: ReactElement;
   emptyState: ReactElement;
-  onRefresh: () => Promise<void>;
 }
 
 export function ComputerCards({
   ref,
-  computerIds,
+  teamId,
+  computers,
   isStale,
   header,
   emptyState,
-  onRefresh,
-  ...teamAccess
 }: ComputerCardsProps): ReactElement {
   const navigation = useNavigation();
   const { playHaptic } = useServices().capabilities;
   const [menu, setMenu] = useState<{ computerId: string; isOpen: boolean } | null>(null);
+  const { access } = useComputer(teamId, menu?.computerId ?? '');
+  const refreshComputers = useRefreshComputers();
 
   const openDetail = useCallback(
     (computerId: string) => navigation.navigate('ComputerDetail', { computerId }),
@@ -47,11 +50,11 @@ export function ComputerCards({
     <>
       <VirtualList
         ref={ref}
-        data={computerIds}
-        keyExtractor={computerId => computerId}
+        data={computers}
+        keyExtractor={computer => computer.id}
         renderItem={({ item }) => (
           <ComputerCard
-            computerId={item}
+            computer={item}
             isStale={isStale}
             onPress={openDetail}
             onLongPress={openMenu}
@@ -61,13 +64,13 @@ export function ComputerCards({
         ListEmptyComponent={emptyState}
         // Otherwise a cleared filter keeps the previous first row at the top and hides those above it.
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        refreshControl={<PullToRefresh onRefresh={refreshComputers} />}
         contentContainerStyle={styles.content}
       />
-      {menu && (
-        <ComputerMenu
-          {...menu}
-          teamAccess={teamAccess}
+      {menu && access && (
+        <ActionMenu
+          target={access}
+          isOpen={menu.isOpen}
           onOpenDetail={openDetail}
           onClose={() => setMenu({ ...menu, isOpen: false })}
         />

@@ -2,7 +2,6 @@ import type { Computer } from '@wardroom/contracts/computers';
 import { Pill, PillRow } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLatestComputers } from '../use-latest-computers';
 import { filterByState, STATE_FILTERS, type StateFilter } from './filter-computers';
 
 interface StateFiltersProps {
@@ -17,12 +16,10 @@ export function StateFilters({
   onSelect,
 }: StateFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const totals = useLatestComputers(computers, latestComputers =>
-    STATE_FILTERS.map(filter => ({ filter, total: filterByState(latestComputers, filter).length })),
-  );
   return (
     <PillRow>
-      {totals.map(({ filter, total }) => {
+      {STATE_FILTERS.map(filter => {
+        const total = filterByState(computers, filter).length;
         const isSelected = filter === selectedFilter;
         if (filter === 'error' && total === 0 && !isSelected) return null;
         return (

@@ -1,12 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
+import type { Computer } from '@wardroom/contracts/computers';
 import { Column, spacing } from '@wardroom/design';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleComputersBanner, useIsStale } from '../link/StaleComputersBanner';
 import { useComputerList } from '../use-computer-list';
-import { useLatestComputers } from '../use-latest-computers';
-import { useRequestListing } from '../use-request-listing';
+import { useComputerPolling } from '../use-polling';
 import { ComputerCards } from './ComputerCards';
 import { NoComputersState, NoLinkState, NoMatchesState } from './EmptyStates';
 import { filterByName, filterByState, type StateFilter } from './filter-computers';
@@ -27,17 +27,14 @@ export function TeamComputers({
 }: TeamComputersProps): ReactElement {
   const { team } = switcherProps;
   const query = useComputerList(team.id);
-  const requestListing = useRequestListing(team.id);
+  useComputerPolling();
   const [filter, setFilter] = useState<StateFilter>('all');
   const { link = null, computers = [], role = team.role } = query.data ?? {};
   const isStale = useIsStale(query, link);
   const searchResults = filterByName(computers, searchText);
-  const visibleIds = useLatestComputers(searchResults, latestComputers =>
-    filterByState(latestComputers, filter).map(({ id }) => id),
-  );
   const hasComputers = computers.length > 0;
 
-  const listRef = useRef<FlashListRef<string>>(null);
+  const listRef = useRef<FlashListRef<Computer>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
 
   function resetFilters(): void {
@@ -51,12 +48,9 @@ export function TeamComputers({
     return (
       <ComputerCards
         ref={listRef}
-        computerIds={visibleIds}
-        role={role}
-        link={link}
-        teamName={team.name}
+        teamId={team.id}
+        computers={filterByState(searchResults, filter)}
         isStale={isStale}
-        onRefresh={requestListing}
         header={
           <Column gap="md" style={styles.header}>
             {isStale && (
@@ -76,8 +70,8 @@ export function TeamComputers({
             <NoMatchesState onReset={resetFilters} />
           ) : (
             <NoComputersState
-              isRefreshing={link.isRefreshing && !isStale}
-              onRefresh={() => void requestListing()}
+              isRefreshing={query.isFetching}
+              onRefresh={() => void query.refetch()}
             />
           )
         }

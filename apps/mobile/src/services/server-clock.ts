@@ -1,0 +1,18 @@
+import type { Clock } from '../native/capabilities';
+import { createStore, type ReadonlyStore } from '../state/store';
+
+/** The server's time, for comparisons with its timestamps. The phone's clock may be wrong. */
+export interface ServerClock extends Clock {
+  /** The server's time minus the phone's. It is 0 until a server time has been recorded. */
+  offsetMs: ReadonlyStore<number>;
+  recordServerTime: (serverTime: string) => void;
+}
+
+export function createServerClock(phoneClock: Clock): ServerClock {
+  const offsetMs = createStore(0);
+  return {
+    offsetMs,
+    now: () => phoneClock.now() + offsetMs.getValue(),
+    recordServerTime: serverTime => offsetMs.setValue(Date.parse(serverTime) - phoneClock.now()),
+  };
+}
