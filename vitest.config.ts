@@ -2,7 +2,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{apps/server,packages/contracts,dev,test/server}/**/*.test.ts'],
+    include: [
+      '{apps/server,packages/contracts,dev,test/server}/**/*.test.ts',
+      'test/upgrade/server/*.test.ts',
+    ],
     globalSetup: 'test/server/global-setup.ts',
     // Each worker runs servers with connection pools, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,

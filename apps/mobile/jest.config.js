@@ -32,7 +32,12 @@ const UNCOMPILED_PACKAGES = [
 
 const sharedOptions = {
   rootDir,
-  roots: ['<rootDir>/apps/mobile/src', '<rootDir>/packages/design/src', '<rootDir>/test/app'],
+  roots: [
+    '<rootDir>/apps/mobile/src',
+    '<rootDir>/packages/design/src',
+    '<rootDir>/test/app',
+    '<rootDir>/test/upgrade/phone',
+  ],
   setupFiles: ['<rootDir>/test/app/set-locale.ts'],
   transform,
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],

@@ -17,10 +17,9 @@ import { connectTestSocket } from './test-socket';
  * Starts a server on a new database, and removes both after the file's tests. Await it at the top
  * level of a test file. `overrides` replaces dependencies, and `overrides.config` single settings.
  */
-export async function setUpTestServer(overrides = {}) {
-  const { databaseUrl, directory, deleteStorage } = await createTemporaryStorage(
-    inject('templateName'),
-  );
+export async function setUpTestServer(overrides = {}, existingStorage) {
+  const { databaseUrl, directory, deleteStorage } =
+    existingStorage ?? (await createTemporaryStorage(inject('templateName')));
   const identityIssuer = createIdentityIssuer();
   const dependencies = {
     clock: createTestClock(),
