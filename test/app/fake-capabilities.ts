@@ -85,6 +85,7 @@ export function createFakeCapabilities(server) {
     files: createFakeFiles(),
     shareSheet: { shareFile: createAsyncMock() },
     DatePicker: jest.fn(() => null),
+    TimePicker: jest.fn(() => null),
     VideoPlayer: jest.fn(() => null),
     createDatabaseAdapter: definition =>
       new LokiJSAdapter({

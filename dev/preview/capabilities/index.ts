@@ -8,7 +8,7 @@ import { files } from './files';
 import { mediaCompressor, mediaPicker } from './media';
 import { network } from './network';
 import { notifications } from './notifications';
-import { DatePicker, VideoPlayer } from './views';
+import { DatePicker, TimePicker, VideoPlayer } from './views';
 
 const KEYCHAIN_KEY = 'keychain';
 
@@ -25,6 +25,7 @@ export const browserCapabilities: Capabilities = {
   mediaCompressor,
   files,
   DatePicker,
+  TimePicker,
   VideoPlayer,
   keychain: {
     readSecret: () => Promise.resolve(localStorage.getItem(KEYCHAIN_KEY)),

@@ -1,21 +1,31 @@
 import { Button, Sheet, Text } from '@wardroom/design';
-import type { DatePickerProps, VideoPlayerProps } from '@wardroom/mobile/src/native/views';
+import type {
+  DatePickerProps,
+  PickerProps,
+  TimePickerProps,
+  VideoPlayerProps,
+} from '@wardroom/mobile/src/native/views';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-export function DatePicker({
+interface InputPickerProps extends PickerProps {
+  type: 'date' | 'time';
+  defaultValue: string;
+  max?: string;
+}
+
+function InputPicker({
   isOpen,
   title,
   confirmLabel,
-  date,
-  maximumDate,
   onConfirm,
   onClose,
-}: DatePickerProps): ReactElement {
+  ...inputProps
+}: InputPickerProps): ReactElement {
   const inputRef = useRef<HTMLInputElement>(null);
 
-  function confirmDate(): void {
-    onConfirm(inputRef.current?.value || date);
+  function confirmValue(): void {
+    onConfirm(inputRef.current?.value || inputProps.defaultValue);
     onClose();
   }
 
@@ -24,10 +34,8 @@ export function DatePicker({
       <Text variant="title">{title}</Text>
       <input
         ref={inputRef}
-        type="date"
+        {...inputProps}
         aria-label={title}
-        defaultValue={date}
-        max={maximumDate}
         style={{
           padding: 14,
           border: '1px solid var(--border)',
@@ -36,9 +44,17 @@ export function DatePicker({
           font: '16px Inter-Regular',
         }}
       />
-      <Button label={confirmLabel} onPress={confirmDate} />
+      <Button label={confirmLabel} onPress={confirmValue} />
     </Sheet>
   );
+}
+
+export function DatePicker({ date, maximumDate, ...pickerProps }: DatePickerProps): ReactElement {
+  return <InputPicker {...pickerProps} type="date" defaultValue={date} max={maximumDate} />;
+}
+
+export function TimePicker({ time, ...pickerProps }: TimePickerProps): ReactElement {
+  return <InputPicker {...pickerProps} type="time" defaultValue={time} />;
 }
 
 export function VideoPlayer({ uri, onError, style }: VideoPlayerProps): ReactElement {

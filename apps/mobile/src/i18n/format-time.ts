@@ -13,16 +13,41 @@ export function formatClockTime(timeMs: number): string {
   return DateTime.fromMillis(timeMs).toLocaleString(DateTime.TIME_SIMPLE);
 }
 
-/** `Today`, `Yesterday`, a weekday within the last week, and a date before that. */
-export function formatDay(timeMs: number, nowMs: number): string {
+/** The number of calendar days from `nowMs` to `timeMs`, which is negative for an earlier day. */
+export function getDayOffset(timeMs: number, nowMs: number): number {
   const day = DateTime.fromMillis(timeMs).startOf('day');
-  const today = DateTime.fromMillis(nowMs).startOf('day');
-  const dayCount = Math.round(today.diff(day, 'days').days);
-  if (dayCount === 0) return i18n.t('time.today');
-  if (dayCount === 1) return i18n.t('time.yesterday');
-  if (dayCount > 1 && dayCount < 7) return day.toLocaleString({ weekday: 'long' });
-  const year = day.year === today.year ? undefined : 'numeric';
+  return Math.round(day.diff(DateTime.fromMillis(nowMs).startOf('day'), 'days').days);
+}
+
+function formatWeekdayOrDate(timeMs: number, nowMs: number): string {
+  const day = DateTime.fromMillis(timeMs);
+  if (Math.abs(getDayOffset(timeMs, nowMs)) < 7) return day.toLocaleString({ weekday: 'long' });
+  const year = day.year === DateTime.fromMillis(nowMs).year ? undefined : 'numeric';
   return day.toLocaleString({ day: 'numeric', month: 'short', year });
+}
+
+/** `Today`, `Yesterday`, a weekday within a week, and otherwise a date. */
+export function formatDay(timeMs: number, nowMs: number): string {
+  const dayOffset = getDayOffset(timeMs, nowMs);
+  if (dayOffset === 0) return i18n.t('time.today');
+  return dayOffset === -1 ? i18n.t('time.yesterday') : formatWeekdayOrDate(timeMs, nowMs);
+}
+
+/** Within a sentence: `yesterday`, `today`, `tomorrow`, a weekday or a date. */
+export function formatRelativeDay(timeMs: number, nowMs: number): string {
+  const dayName = (['yesterday', 'today', 'tomorrow'] as const)[getDayOffset(timeMs, nowMs) + 1];
+  return dayName ? i18n.t(`time.relativeDays.${dayName}`) : formatWeekdayOrDate(timeMs, nowMs);
+}
+
+/** Within a sentence: `today at 18:00` or `Monday at 8:00`. */
+export function formatDayAndTime(timeMs: number, nowMs: number): string {
+  const day = formatRelativeDay(timeMs, nowMs);
+  return i18n.t('time.dayAndTime', { day, time: formatClockTime(timeMs) });
+}
+
+/** After "since" or "until": `18:00` today, and otherwise `tomorrow at 8:00`. */
+export function formatRelativeTime(timeMs: number, nowMs: number): string {
+  return isSameDay(timeMs, nowMs) ? formatClockTime(timeMs) : formatDayAndTime(timeMs, nowMs);
 }
 
 /** For a list row: the time today, and the day otherwise. */

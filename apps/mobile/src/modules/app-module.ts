@@ -1,4 +1,4 @@
-import type { IconGlyph, IllustrationName } from '@wardroom/design';
+import type { IconGlyph, IllustrationName, Tone } from '@wardroom/design';
 import type { ComponentType, ReactNode } from 'react';
 import type { ScreenProps, StackParams, TabParams } from '../screens/routes';
 import type { Services } from '../services/services';
@@ -12,6 +12,7 @@ export interface TabDefinition {
   /** The deep link pattern that selects the tab. */
   linkPath?: string;
   useBadgeCount?: () => number;
+  badgeTone?: Tone;
 }
 
 /** Everything that one domain adds to the signed-in app. */

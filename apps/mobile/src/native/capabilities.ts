@@ -13,7 +13,7 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PlatformSignIn } from './platform-sign-in';
 import type { ShareSheet } from './share-sheet';
-import type { DatePickerProps, VideoPlayerProps } from './views';
+import type { DatePickerProps, TimePickerProps, VideoPlayerProps } from './views';
 
 export interface DatabaseDefinition {
   schema: AppSchema;
@@ -45,6 +45,7 @@ export interface Capabilities {
   files: Files;
   shareSheet: ShareSheet;
   DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   createDatabaseAdapter: (definition: DatabaseDefinition) => DatabaseAdapter;
   playHaptic: (kind: HapticKind) => void;

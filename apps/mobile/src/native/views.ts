@@ -1,15 +1,23 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** Dates are calendar dates in the form `YYYY-MM-DD`. */
-export interface DatePickerProps {
+export interface PickerProps {
   isOpen: boolean;
   title: string;
   confirmLabel: string;
+  /** Called before `onClose` when the user confirms a value. */
+  onConfirm: (value: string) => void;
+  onClose: () => void;
+}
+
+/** Dates are calendar dates in the form `YYYY-MM-DD`. */
+export interface DatePickerProps extends PickerProps {
   date: string;
   maximumDate: string;
-  /** Called before `onClose` when the user confirms a date. */
-  onConfirm: (date: string) => void;
-  onClose: () => void;
+}
+
+/** Times are times of day in the form `HH:mm`. */
+export interface TimePickerProps extends PickerProps {
+  time: string;
 }
 
 export interface VideoPlayerProps {

@@ -29,7 +29,7 @@ export function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): React
         {title}
       </Text>
       <View style={styles.badge}>
-        <CountBadge count={badgeCount} />
+        <CountBadge count={badgeCount} tone={tab.badgeTone} />
       </View>
     </Touchable>
   );

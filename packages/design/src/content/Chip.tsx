@@ -3,20 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '../theme/tokens';
+import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 
 interface ChipProps {
   label: string;
   tone?: Tone;
+  icon?: IconGlyph;
   leading?: ReactNode;
 }
 
 /** A state or a role. For something pressable, use `Pill`. */
-export function Chip({ label, tone = 'muted', leading }: ChipProps): ReactElement {
+export function Chip({ label, tone = 'muted', icon, leading }: ChipProps): ReactElement {
   const backgroundColor = useColors()[`${tone}Subtle`];
   return (
     <View style={[styles.chip, { backgroundColor }]}>
-      {leading}
+      {icon ? <Icon glyph={icon} size={13} color={tone} /> : leading}
       <Text
         variant="caption"
         weight="semibold"

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../theme/theme';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { useColors } from '../theme/theme';
 import { MAX_COMPACT_FONT_SCALE, radius } from '../theme/tokens';
 import { Text } from './Text';
 
 interface CountBadgeProps {
   count: number;
+  tone?: Tone;
 }
 
 const MAX_DISPLAYED_COUNT = 99;
 
-export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
-  const styles = useStyles();
+export function CountBadge({ count, tone = 'accent' }: CountBadgeProps): ReactElement | null {
+  const backgroundColor = useColors()[tone];
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, { backgroundColor }]}>
       <Text
         variant="micro"
         weight="bold"
@@ -28,7 +30,7 @@ export function CountBadge({ count }: CountBadgeProps): ReactElement | null {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   badge: {
     minWidth: 20,
     minHeight: 20,
@@ -36,6 +38,5 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,
-    backgroundColor: colors.accent,
   },
-}));
+});

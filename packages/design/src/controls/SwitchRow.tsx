@@ -20,12 +20,6 @@ export function SwitchRow({
   isDisabled,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motionDurationMs.fast }) },
-    ],
-  }));
   return (
     <ListRow
       {...rowProps}
@@ -33,12 +27,26 @@ export function SwitchRow({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      trailing={
-        <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.disabled]}>
-          <Animated.View style={[styles.thumb, thumbPosition]} />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={isOn} isDisabled={isDisabled} />}
     />
+  );
+}
+
+/** Only the picture of a switch. Its pressable parent has the `switch` role. */
+export function SwitchIndicator({
+  isOn,
+  isDisabled,
+}: Pick<SwitchRowProps, 'isOn' | 'isDisabled'>): ReactElement {
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motionDurationMs.fast }) },
+    ],
+  }));
+  return (
+    <View style={[styles.track, isOn && styles.trackOn, isDisabled && styles.disabled]}>
+      <Animated.View style={[styles.thumb, thumbPosition]} />
+    </View>
   );
 }
 

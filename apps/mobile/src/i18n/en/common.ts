@@ -42,6 +42,8 @@ export const tabs = {
 export const time = {
   today: 'Today',
   yesterday: 'Yesterday',
+  relativeDays: { yesterday: 'yesterday', today: 'today', tomorrow: 'tomorrow' },
+  dayAndTime: '{{day}} at {{time}}',
   lastSeenToday: 'Showing what we last saw, at {{time}}.',
   lastSeenEarlier: 'Showing what we last saw ({{day}}, {{time}}).',
   justNow: 'just now',

@@ -17,7 +17,7 @@ import { deviceLock } from './security/device-lock';
 import { keychain } from './security/keychain';
 import { createPlatformSignIn } from './security/platform-sign-in';
 import type { Settings } from './settings';
-import { DatePicker } from './views/DatePicker';
+import { DatePicker, TimePicker } from './views/DatePicker';
 import { VideoPlayer } from './views/VideoPlayer';
 
 /** Registers listeners that last as long as the process, so call it once. */
@@ -39,6 +39,7 @@ export function createPhoneCapabilities(settings: Settings, appVersion: string):
     files,
     shareSheet,
     DatePicker,
+    TimePicker,
     VideoPlayer,
     createDatabaseAdapter: definition =>
       new SecureDeleteAdapter('wardroom', definition, reportError),

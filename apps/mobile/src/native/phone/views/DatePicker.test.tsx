@@ -4,7 +4,7 @@ import { SheetHost } from '@wardroom/design';
 import { Settings } from 'luxon';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DatePicker } from './DatePicker';
+import { DatePicker, TimePicker } from './DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -17,15 +17,16 @@ const METRICS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-function renderDatePicker(isOpen = true) {
+function renderPicker(isOpen = true, Picker = DatePicker) {
   const callbacks = { onConfirm: jest.fn(), onClose: jest.fn() };
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
       <SheetHost>
-        <DatePicker
+        <Picker
           isOpen={isOpen}
           title="Date"
           confirmLabel="Done"
+          time="08:00"
           date="2024-09-01"
           maximumDate="2024-09-10"
           {...callbacks}
@@ -45,13 +46,13 @@ beforeEach(() => {
 });
 
 it('shows nothing while closed', () => {
-  renderDatePicker(false);
+  renderPicker(false);
 
   expect(nativePicker).not.toHaveBeenCalled();
 });
 
 it('passes its dates in local time', () => {
-  renderDatePicker();
+  renderPicker();
 
   expect(getNativeProps()).toMatchObject({
     value: new Date(2024, 8, 1),
@@ -61,7 +62,7 @@ it('passes its dates in local time', () => {
 
 it.each(['en-GB', 'ar-EG'])('confirms the local calendar date in the locale %s', locale => {
   Settings.defaultLocale = locale;
-  const { onConfirm } = renderDatePicker();
+  const { onConfirm } = renderPicker();
 
   act(() => getNativeProps().onValueChange({}, new Date(2024, 8, 3, 23, 30)));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));
@@ -70,11 +71,20 @@ it.each(['en-GB', 'ar-EG'])('confirms the local calendar date in the locale %s',
 });
 
 it('closes without a date when dismissed', () => {
-  const { onConfirm, onClose } = renderDatePicker();
+  const { onConfirm, onClose } = renderPicker();
 
   if (Platform.OS === 'ios') fireEvent(screen.getByLabelText('Date'), 'accessibilityEscape');
   else getNativeProps().onDismiss();
 
   expect(onClose).toHaveBeenCalled();
   expect(onConfirm).not.toHaveBeenCalled();
+});
+
+it('confirms a time of day on the 24-hour clock', () => {
+  const { onConfirm } = renderPicker(true, TimePicker);
+
+  act(() => getNativeProps().onValueChange({}, new Date(2025, 0, 1, 19, 5)));
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));
+
+  expect(onConfirm).toHaveBeenCalledWith('19:05');
 });

@@ -3,25 +3,32 @@ import { Button, Sheet, Text, useColors } from '@wardroom/design';
 import { DateTime } from 'luxon';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import type { DatePickerProps } from '../../views';
+import type { DatePickerProps, PickerProps, TimePickerProps } from '../../views';
 
-/** The native pickers work in local time, and `new Date('2024-09-01')` is midnight in UTC. */
-function parseCalendarDate(date: string): Date {
-  return DateTime.fromISO(date).toJSDate();
+interface NativePickerProps extends PickerProps {
+  mode: 'date' | 'time';
+  value: string;
+  maximumDate?: string;
 }
 
-function parseEndOfDay(date: string): Date {
-  return DateTime.fromISO(date).endOf('day').toJSDate();
+/** The native pickers work in local time, and `new Date('2024-09-01')` is midnight in UTC. */
+function parseValue(value: string): Date {
+  return DateTime.fromISO(value).toJSDate();
+}
+
+function parseEndOfDay(date: string | undefined): Date | undefined {
+  return date === undefined ? undefined : DateTime.fromISO(date).endOf('day').toJSDate();
 }
 
 /** The phone's own locale can have other digits. */
-function formatCalendarDate(date: Date): string {
-  return DateTime.fromJSDate(date).toFormat('yyyy-MM-dd', { locale: 'en-US' });
+function formatValue(date: Date, mode: NativePickerProps['mode']): string {
+  const format = mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm';
+  return DateTime.fromJSDate(date).toFormat(format, { locale: 'en-US' });
 }
 
-function AndroidDialog({ date, maximumDate, onConfirm, onClose }: DatePickerProps): null {
-  const confirmDate = useEffectEvent((selectedDate: Date) => {
-    onConfirm(formatCalendarDate(selectedDate));
+function AndroidDialog({ mode, value, maximumDate, onConfirm, onClose }: NativePickerProps): null {
+  const confirmValue = useEffectEvent((selectedDate: Date) => {
+    onConfirm(formatValue(selectedDate, mode));
     onClose();
   });
   const closeDialog = useEffectEvent(onClose);
@@ -29,31 +36,32 @@ function AndroidDialog({ date, maximumDate, onConfirm, onClose }: DatePickerProp
   // The library's component resets the selection whenever a callback prop changes.
   useEffect(() => {
     DateTimePickerAndroid.open({
-      mode: 'date',
-      value: parseCalendarDate(date),
+      mode,
+      value: parseValue(value),
       maximumDate: parseEndOfDay(maximumDate),
-      onValueChange: (_event, selectedDate) => confirmDate(selectedDate),
+      onValueChange: (_event, selectedDate) => confirmValue(selectedDate),
       onDismiss: () => closeDialog(),
     });
-    return () => void DateTimePickerAndroid.dismiss('date');
-  }, [date, maximumDate]);
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode, value, maximumDate]);
 
   return null;
 }
 
-function IosCalendar({
+function IosPicker({
   title,
   confirmLabel,
-  date,
+  mode,
+  value,
   maximumDate,
   onConfirm,
   onClose,
-}: DatePickerProps): ReactElement {
+}: NativePickerProps): ReactElement {
   const colors = useColors();
-  const [selectedDate, setSelectedDate] = useState(date);
+  const [selectedDate, setSelectedDate] = useState(() => parseValue(value));
 
-  function confirmDate(): void {
-    onConfirm(selectedDate);
+  function confirmValue(): void {
+    onConfirm(formatValue(selectedDate, mode));
     onClose();
   }
 
@@ -61,28 +69,35 @@ function IosCalendar({
     <>
       <Text variant="title">{title}</Text>
       <DateTimePicker
-        mode="date"
-        display="inline"
-        value={parseCalendarDate(selectedDate)}
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={selectedDate}
         maximumDate={parseEndOfDay(maximumDate)}
-        onValueChange={(_event, value) => setSelectedDate(formatCalendarDate(value))}
+        onValueChange={(_event, date) => setSelectedDate(date)}
         accentColor={colors.accent}
-        style={styles.calendar}
+        style={styles.picker}
       />
-      <Button label={confirmLabel} onPress={confirmDate} />
+      <Button label={confirmLabel} onPress={confirmValue} />
     </>
   );
 }
 
-export function DatePicker(props: DatePickerProps): ReactElement | null {
+function NativePicker(props: NativePickerProps): ReactElement | null {
   if (Platform.OS === 'android') return props.isOpen ? <AndroidDialog {...props} /> : null;
   return (
     <Sheet isOpen={props.isOpen} onClose={props.onClose} label={props.title}>
-      <IosCalendar {...props} />
+      <IosPicker {...props} />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  calendar: { alignSelf: 'center' },
-});
+export function DatePicker({ date, ...pickerProps }: DatePickerProps): ReactElement {
+  return <NativePicker {...pickerProps} mode="date" value={date} />;
+}
+
+/** The date is fixed, because a daylight-saving change can remove an hour from today. */
+export function TimePicker({ time, ...pickerProps }: TimePickerProps): ReactElement {
+  return <NativePicker {...pickerProps} mode="time" value={`2025-01-01T${time}`} />;
+}
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });
