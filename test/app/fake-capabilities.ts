@@ -13,6 +13,8 @@ function createFakeFiles() {
     importFile: async (sourceUri, path) => void contentsByPath.set(path, sourceUri),
     writeTextFile: async (path, text) => void contentsByPath.set(path, text),
     getFileUri: async path => (contentsByPath.has(path) ? `file:///${path}` : null),
+    listFiles: createAsyncMock([]),
+    readLastBytes: createAsyncMock([...Buffer.from('PK\x05\x06'.padEnd(22, '\0'))]),
     async deleteFile(path) {
       for (const key of contentsByPath.keys())
         if (`${key}/`.startsWith(`${path}/`)) contentsByPath.delete(key);
@@ -75,15 +77,16 @@ export function createFakeCapabilities(server) {
     mediaPicker: {
       captureMedia: createAsyncMock({ status: 'cancelled' }),
       pickFromLibrary: createAsyncMock({ status: 'cancelled' }),
-      pickDocument: createAsyncMock({ status: 'cancelled' }),
+      pickDocuments: createAsyncMock({ status: 'cancelled' }),
     },
     mediaCompressor: {
+      measureImage: async ({ width = 3000, height = 4000 }) => ({ width, height }),
       compressImage: jest.fn(async file => file),
       compressVideo: jest.fn(async file => file),
       createVideoThumbnail: jest.fn(async file => ({ ...file, mime: 'image/jpeg' })),
     },
     files: createFakeFiles(),
-    shareSheet: { shareFile: createAsyncMock() },
+    shareSheet: { shareFile: createAsyncMock(), previewFile: createAsyncMock() },
     DatePicker: jest.fn(() => null),
     TimePicker: jest.fn(() => null),
     VideoPlayer: jest.fn(() => null),

@@ -10,7 +10,7 @@ export async function openReceiptsTab(initialFields) {
   });
   capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({
     status: 'picked',
-    file: createPickedFile(),
+    files: [createPickedFile()],
   });
   capabilities.files.uploadFile.mockResolvedValue({
     status: 200,

@@ -1,4 +1,5 @@
 import type { Files } from '@wardroom/mobile/src/native/files';
+import type { SharedFile, ShareSheet } from '@wardroom/mobile/src/native/share-sheet';
 import axios from 'axios';
 import { network } from './network';
 
@@ -12,7 +13,10 @@ function getCacheKey(path: string): string {
 
 async function writeBlob(path: string, blob: Blob): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
-  await cache.put(getCacheKey(path), new Response(blob));
+  await cache.put(
+    getCacheKey(path),
+    new Response(blob, { headers: { Date: new Date().toISOString() } }),
+  );
 }
 
 async function readBlob(path: string): Promise<Blob | undefined> {
@@ -31,6 +35,26 @@ export const files: Files = {
   async getFileUri(path) {
     const blob = await readBlob(path);
     return blob ? URL.createObjectURL(blob) : null;
+  },
+  async listFiles(directory) {
+    const cache = await caches.open(CACHE_NAME);
+    const requests = (await cache.keys()).filter(({ url }) =>
+      url.startsWith(`${getCacheKey(directory)}/`),
+    );
+    return Promise.all(
+      requests.map(async request => {
+        const response = (await cache.match(request)) ?? new Response();
+        return {
+          path: decodeURIComponent(new URL(request.url).pathname.slice(1)),
+          sizeBytes: (await response.blob()).size,
+          modifiedAtMs: new Date(response.headers.get('Date') ?? 0).getTime(),
+        };
+      }),
+    );
+  },
+  async readLastBytes(path, byteCount) {
+    const blob = (await readBlob(path)) ?? new Blob();
+    return [...new Uint8Array(await blob.slice(-byteCount).arrayBuffer())];
   },
   async deleteFile(path) {
     const cache = await caches.open(CACHE_NAME);
@@ -61,3 +85,10 @@ export const files: Files = {
     return { status };
   },
 };
+
+async function saveToDownloads({ path, name }: SharedFile): Promise<void> {
+  const href = await files.getFileUri(path);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+export const shareSheet: ShareSheet = { shareFile: saveToDownloads, previewFile: saveToDownloads };

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { callControlApi } from '../control-client';
 import { deviceState } from '../device-state';
 import { BrowserDatabaseAdapter } from './database-adapter';
-import { files } from './files';
+import { files, shareSheet } from './files';
 import { mediaCompressor, mediaPicker } from './media';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -59,14 +59,7 @@ export const browserCapabilities: Capabilities = {
       };
     },
   },
-  shareSheet: {
-    async shareFile({ path, name }) {
-      Object.assign(document.createElement('a'), {
-        href: await files.getFileUri(path),
-        download: name,
-      }).click();
-    },
-  },
+  shareSheet,
   createDatabaseAdapter: definition =>
     new BrowserDatabaseAdapter({
       ...definition,

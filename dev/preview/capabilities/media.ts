@@ -40,17 +40,18 @@ async function measureMedia(file: PickedFile): Promise<PickedFile> {
   return { ...file, width, height };
 }
 
-async function pickFile(accept: string): Promise<PickResult> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+async function pickFiles(accept: string, multiple = false): Promise<PickResult> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple });
   await new Promise(resolve => {
     input.onchange = input.oncancel = resolve;
     input.click();
   });
-  const blob = input.files?.[0];
-  if (!blob) return { status: 'cancelled' };
-  const file = createPickedFile(blob, blob.name);
+  const files = Array.from(input.files ?? [], blob => createPickedFile(blob, blob.name));
+  if (files.length === 0) return { status: 'cancelled' };
+  if (!accept) return { status: 'picked', files };
   // As on a phone, media that cannot be decoded is returned without dimensions.
-  return { status: 'picked', file: accept ? await measureMedia(file).catch(() => file) : file };
+  const measuredFiles = await Promise.all(files.map(file => measureMedia(file).catch(() => file)));
+  return { status: 'picked', files: measuredFiles };
 }
 
 async function encodeJpeg(
@@ -71,13 +72,15 @@ async function encodeJpeg(
 export const mediaPicker: MediaPicker = {
   captureMedia: async mediaType =>
     deviceState.isCameraAllowed.getValue()
-      ? pickFile(mediaType === 'photo' ? 'image/*' : 'video/*')
+      ? pickFiles(mediaType === 'photo' ? 'image/*' : 'video/*')
       : { status: 'denied' },
-  pickFromLibrary: mediaType => pickFile(mediaType === 'photo' ? 'image/*' : 'image/*,video/*'),
-  pickDocument: () => pickFile(''),
+  pickFromLibrary: (mediaType, maxCount) =>
+    pickFiles(mediaType === 'photo' ? 'image/*' : 'image/*,video/*', maxCount > 1),
+  pickDocuments: fileType => pickFiles(fileType === 'any' ? '' : 'application/pdf,image/*', true),
 };
 
 export const mediaCompressor: MediaCompressor = {
+  measureImage: async file => createImageBitmap(await fetchBlob(file.uri)),
   compressImage: async (file, maxEdgePx) =>
     encodeJpeg(await fetchBlob(file.uri), file.name, maxEdgePx),
   // The preview does not transcode.

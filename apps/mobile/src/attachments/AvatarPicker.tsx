@@ -71,7 +71,7 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
         onClose={() => setIsPickerOpen(false)}
         title={label}
         accepts="photo"
-        onPicked={photo => upload.mutate(photo, { onSuccess: ({ id }) => onChange(id) })}
+        onPicked={([photo]) => upload.mutate(photo, { onSuccess: ({ id }) => onChange(id) })}
         onRemove={profile.avatarId ? () => onChange(null) : undefined}
       />
     </>

@@ -1,4 +1,4 @@
-import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
+import { ATTACHMENT_MAX_BYTES, PICK_MAX_COUNT } from '@wardroom/contracts/attachments';
 import { IconTile, MenuSheet, type IconGlyph, type MenuItem, type Tone } from '@wardroom/design';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -8,19 +8,15 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFileSize } from './format';
-import type { LocalAttachment } from './local-attachment';
 import { CompressionSheet } from './picker/CompressionSheet';
-import type { AcceptedMedia, MediaSource } from './picker/pick-attachment';
+import type { MediaSource } from './picker/pick-attachments';
 import { PickFailureSheet } from './picker/PickFailureSheet';
-import { useMediaPicker } from './picker/use-media-picker';
+import { useMediaPicker, type MediaPickerOptions } from './picker/use-media-picker';
 
-interface MediaPickerSheetProps {
+interface MediaPickerSheetProps extends MediaPickerOptions {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  accepts: AcceptedMedia;
-  /** The receiver owns the file, and calls `deleteLocalAttachment` when it is done with it. */
-  onPicked: (attachment: LocalAttachment) => void;
   /** Adds a "Remove photo" item. */
   onRemove?: () => void;
 }
@@ -30,14 +26,13 @@ export function MediaPickerSheet({
   isOpen,
   onClose,
   title,
-  accepts,
-  onPicked,
   onRemove,
+  ...options
 }: MediaPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const picker = useMediaPicker(accepts, onPicked);
-  const acceptsAnyFile = accepts === 'any';
-  const limit = formatFileSize(ATTACHMENT_MAX_BYTES);
+  const picker = useMediaPicker(options);
+  const { accepts } = options;
+  const limits = { limit: formatFileSize(ATTACHMENT_MAX_BYTES), maxCount: PICK_MAX_COUNT };
 
   function createSourceItem(source: MediaSource, icon: IconGlyph, tone: Tone): MenuItem {
     return {
@@ -53,12 +48,14 @@ export function MediaPickerSheet({
         isOpen={isOpen}
         onClose={onClose}
         title={title}
-        message={acceptsAnyFile ? t('attachments.picker.limit', { limit }) : undefined}
+        message={
+          accepts === 'photo' ? undefined : t(`attachments.picker.limits.${accepts}`, limits)
+        }
         items={[
           createSourceItem('photoCamera', Camera, 'accent'),
-          acceptsAnyFile && createSourceItem('videoCamera', Video, 'warning'),
+          accepts === 'any' && createSourceItem('videoCamera', Video, 'warning'),
           createSourceItem('library', Images, 'accentSecondary'),
-          acceptsAnyFile && createSourceItem('files', FileText, 'success'),
+          accepts !== 'photo' && createSourceItem('files', FileText, 'success'),
           onRemove !== undefined && {
             label: t('attachments.picker.removePhoto'),
             leading: <IconTile icon={Trash} tone="danger" />,

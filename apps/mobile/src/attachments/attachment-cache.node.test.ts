@@ -4,7 +4,7 @@ import {
   PHOTO_ATTACHMENT,
 } from '../../../../test/app/attachment-fixtures';
 import { createTestServices } from '../../../../test/app/test-services';
-import { cacheAttachment, deleteCachedAttachment } from './attachment-cache';
+import { cacheAttachment, deleteCachedAttachment, trimCache } from './attachment-cache';
 
 const attachmentId = PHOTO_ATTACHMENT.id;
 
@@ -84,4 +84,22 @@ it('aborts a download when the user signs out', async () => {
 
   const [, , { signal }] = files.downloadFile.mock.calls[0];
   expect(signal.aborted).toBe(true);
+});
+
+it('deletes the oldest downloads above 1 GB', async () => {
+  const { services, files } = await setUpCache();
+  const cachedFiles = [3, 1, 2].map(modifiedAtMs => ({
+    path: `attachments/${modifiedAtMs}/original.mp4`,
+    sizeBytes: 400_000_000,
+    modifiedAtMs,
+  }));
+  for (const { path } of cachedFiles) files.contentsByPath.set(path, '');
+  files.listFiles.mockResolvedValue(cachedFiles);
+
+  await trimCache(services);
+
+  expect([...files.contentsByPath.keys()]).toEqual([
+    'attachments/3/original.mp4',
+    'attachments/2/original.mp4',
+  ]);
 });

@@ -1,8 +1,8 @@
-import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
+import { ATTACHMENT_MAX_BYTES, type Attachment } from '@wardroom/contracts/attachments';
 import { Duration } from 'luxon';
 import { formatClockTime, formatDay } from '../i18n/format-time';
 import { i18n } from '../i18n/i18n';
-import { getFileExtension } from './file-name';
+import { getFileExtension, shortenFileName } from './file-name';
 
 const SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes'] as const;
 const MEGABYTE_PRECISION_BYTES = 100_000;
@@ -24,7 +24,11 @@ export function formatRejectedFileSize(sizeBytes: number): string {
   return formatFileSize(Math.ceil(sizeBytes / MEGABYTE_PRECISION_BYTES) * MEGABYTE_PRECISION_BYTES);
 }
 
-/** Repeats the extension, which the ellipsis of a long name hides. */
+/** A document's name. A photo or a video has only a generated one. */
+export function getAttachmentLabel({ kind, name }: Pick<Attachment, 'kind' | 'name'>): string {
+  return kind === 'document' ? shortenFileName(name) : i18n.t(`attachments.kinds.${kind}`);
+}
+
 export function formatDocumentDetails(name: string, sizeBytes: number): string {
   const extension = getFileExtension(name);
   const size = formatFileSize(sizeBytes);

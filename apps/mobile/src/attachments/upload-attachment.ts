@@ -9,7 +9,7 @@ import { ApiError, parseApiError } from '../api/api-error';
 import type { Services } from '../services/services';
 import { cacheAttachment } from './attachment-cache';
 import { getAttachmentPath } from './attachment-paths';
-import type { LocalAttachment } from './local-attachment';
+import type { LocalAttachment } from '../database/stored-attachment';
 import { runTransfer } from './run-transfer';
 
 interface UploadOptions {

@@ -1,5 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { AttachmentVariant } from '@wardroom/contracts/attachments';
+import { useEffect, useState } from 'react';
+import { Image, type ImageSize } from 'react-native';
 import { hasErrorCode } from '../api/api-error';
 import { useIsOnline } from '../services/api-hooks';
 import { useServices } from '../services/context';
@@ -45,4 +47,14 @@ export function useAttachmentUri(
 export function useDownloadProgress(source: AttachmentSource): number {
   const queryKey = getFileQueryKey(source, 'original', 'downloadProgress');
   return useQuery<number>({ queryKey, queryFn: skipToken }).data ?? 0;
+}
+
+/** Null until the image at `uri` has been measured. */
+export function useImageSize(uri: string | undefined): ImageSize | null {
+  const { reportError } = useServices().capabilities;
+  const [size, setSize] = useState<ImageSize | null>(null);
+  useEffect(() => {
+    if (uri) Image.getSize(uri, (width, height) => setSize({ width, height }), reportError);
+  }, [uri, reportError]);
+  return size;
 }

@@ -3,7 +3,7 @@ import type { Attachment } from '@wardroom/contracts/attachments';
 import { useServices } from '../services/context';
 import { useShowError } from '../shell/use-show-error';
 import { deleteLocalAttachment } from './attachment-cache';
-import type { LocalAttachment } from './local-attachment';
+import type { LocalAttachment } from '../database/stored-attachment';
 import { uploadAttachment } from './upload-attachment';
 
 const MUTATION_KEY = ['avatarUpload'];

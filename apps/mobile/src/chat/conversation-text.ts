@@ -1,5 +1,6 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 import { getDisplayName } from '../account/display-name';
+import { getAttachmentLabel } from '../attachments/format';
 import { i18n } from '../i18n/i18n';
 import type { Draft } from './draft';
 import { findPeer, findSender, type ConversationDetails } from './local-conversation';
@@ -10,10 +11,6 @@ type NamedAttachment = Pick<Attachment, 'kind' | 'name'>;
 
 export function getConversationTitle(conversation: ConversationDetails, userId: string): string {
   return conversation.name ?? getDisplayName(findPeer(conversation, userId));
-}
-
-export function getAttachmentLabel({ kind, name }: NamedAttachment): string {
-  return kind === 'document' ? name : i18n.t(`chat.preview.${kind}`);
 }
 
 /** `text` on one line, or else a name for `attachment`. */

@@ -1,6 +1,6 @@
 import type { Database } from '@nozbe/watermelondb';
 import { z } from 'zod';
-import { localAttachmentSchema } from '../attachments/local-attachment';
+import { localAttachmentSchema } from '../database/stored-attachment';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 
 const draftSchema = z.object({ text: z.string(), attachment: localAttachmentSchema.nullable() });

@@ -1,7 +1,7 @@
 import { attachmentSchema } from '@wardroom/contracts/attachments';
 import { MESSAGE_STATES, type Message } from '@wardroom/contracts/chat';
 import { z } from 'zod';
-import { localAttachmentSchema } from '../attachments/local-attachment';
+import { localAttachmentSchema } from '../database/stored-attachment';
 
 /** Larger than any timestamp, so that pending messages sort last whatever the phone's clock says. */
 export const PENDING_SORT_OFFSET = 1e14;

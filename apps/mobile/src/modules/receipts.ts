@@ -2,6 +2,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { ReceiptsProvider } from '../receipts/ReceiptsProvider';
 import { ReceiptDetailScreen } from '../screens/ReceiptDetailScreen';
 import { ReceiptsScreen } from '../screens/ReceiptsScreen';
+import { ReceiptViewerScreen } from '../screens/ReceiptViewerScreen';
 import { ReviewReceiptScreen } from '../screens/ReviewReceiptScreen';
 import { ScanReceiptScreen } from '../screens/ScanReceiptScreen';
 import type { AppModule } from './app-module';
@@ -12,6 +13,7 @@ export const receiptsModule: AppModule = {
   screens: {
     ScanReceipt: ScanReceiptScreen,
     ReviewReceipt: ReviewReceiptScreen,
+    ReceiptViewer: ReceiptViewerScreen,
     ReceiptDetail: ReceiptDetailScreen,
   },
   Provider: ReceiptsProvider,

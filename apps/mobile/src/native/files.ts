@@ -5,6 +5,12 @@ export interface TransferOptions {
   onProgress?: (fraction: number) => void;
 }
 
+export interface StoredFile {
+  path: string;
+  sizeBytes: number;
+  modifiedAtMs: number;
+}
+
 /**
  * The app's private storage. A `path` is relative to it, because the absolute location changes when
  * iOS updates the app. Writing creates missing directories. A transfer rejects on a network failure
@@ -16,6 +22,9 @@ export interface Files {
   writeTextFile(path: string, text: string): Promise<void>;
   /** Resolves to a URI for an image or video view, or to null when the file does not exist. */
   getFileUri(path: string): Promise<string | null>;
+  /** Includes subdirectories. Resolves to an empty list when `directory` does not exist. */
+  listFiles(directory: string): Promise<StoredFile[]>;
+  readLastBytes(path: string, byteCount: number): Promise<number[]>;
   /** Deletes a file or a directory. Succeeds when `path` does not exist. */
   deleteFile(path: string): Promise<void>;
   deleteAllFiles(): Promise<void>;

@@ -1,6 +1,8 @@
 import type { PickedFile } from './media-picker';
 
 export interface MediaCompressor {
+  /** Resolves to the upright size in pixels, which the document picker does not report. */
+  measureImage(file: PickedFile): Promise<{ width: number; height: number }>;
   /**
    * Resolves to an upright JPEG whose long edge is at most `maxEdgePx`, with its EXIF data. Android
    * resolves to the source when the JPEG would have more bytes. Rejects an undecodable image.

@@ -11,10 +11,11 @@ export interface PickedFile {
 }
 
 export type PickResult =
-  { status: 'picked'; file: PickedFile } | { status: 'cancelled' | 'denied' | 'unavailable' };
+  { status: 'picked'; files: PickedFile[] } | { status: 'cancelled' | 'denied' | 'unavailable' };
 
 export interface MediaPicker {
   captureMedia(mediaType: 'photo' | 'video'): Promise<PickResult>;
-  pickFromLibrary(mediaType: 'photo' | 'mixed'): Promise<PickResult>;
-  pickDocument(): Promise<PickResult>;
+  pickFromLibrary(mediaType: 'photo' | 'mixed', maxCount: number): Promise<PickResult>;
+  /** The system's picker cannot limit the number of files. */
+  pickDocuments(fileType: 'any' | 'pdfOrImage'): Promise<PickResult>;
 }

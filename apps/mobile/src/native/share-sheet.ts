@@ -1,4 +1,4 @@
-interface SharedFile {
+export interface SharedFile {
   /** A path in `Files`. */
   path: string;
   /** The file name that the receiving app sees. */
@@ -9,4 +9,6 @@ interface SharedFile {
 export interface ShareSheet {
   /** Also resolves when the user cancels. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Opens the system's preview, or the share sheet when no app can show the file's type. */
+  previewFile(file: SharedFile): Promise<void>;
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { IMAGE_MIME } from '@wardroom/contracts/attachments';
 import type { Receipt } from '@wardroom/contracts/receipts';
 import { createThemedStyles, Icon, radius, spacing, Spinner, Touchable } from '@wardroom/design';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
@@ -7,8 +6,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useAttachmentUri } from '../attachments/use-attachment-uri';
-import { getListDate } from './dates';
-import { formatCalendarDate } from './format';
 import { PhotoNotice } from './PhotoNotice';
 
 interface ReceiptPhotoProps {
@@ -26,16 +23,7 @@ export function ReceiptPhoto({ receipt, size }: ReceiptPhotoProps): ReactElement
   const isLarge = size === 'large';
 
   function openViewer(): void {
-    const date = getListDate(receipt);
-    navigation.navigate('MediaViewer', {
-      attachmentId: receipt.imageId,
-      name: `receipt-${date}.jpg`,
-      mime: IMAGE_MIME,
-      heading: {
-        title: receipt.merchant ?? t('receipts.untitled'),
-        subtitle: formatCalendarDate(date, 'longDate'),
-      },
-    });
+    navigation.navigate('ReceiptViewer', { receiptId: receipt.id, pageId: receipt.imageId });
   }
 
   const frameStyle = [styles.frame, styles[size]];

@@ -108,13 +108,13 @@ describe('composer', () => {
     const { user, capabilities } = await openConversation();
     const deleteFile = jest.spyOn(capabilities.files, 'deleteFile');
     let finishPick;
-    capabilities.mediaPicker.pickDocument.mockReturnValue(
+    capabilities.mediaPicker.pickDocuments.mockReturnValue(
       new Promise(resolve => (finishPick = resolve)),
     );
     for (const name of ['Attach', 'Choose a file', 'Back'])
       await user.press(await findButton(name));
 
-    finishPick({ status: 'picked', file: createPickedFile() });
+    finishPick({ status: 'picked', files: [createPickedFile()] });
 
     await waitFor(() => expect(deleteFile).toHaveBeenCalled());
     expect(capabilities.files.contentsByPath.size).toBe(0);

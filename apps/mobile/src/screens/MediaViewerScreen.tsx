@@ -1,46 +1,36 @@
-import { darkColors } from '@wardroom/design';
-import { useState, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
-import type { AttachmentReference } from '../attachments/attachment-paths';
-import { useAttachmentUri } from '../attachments/use-attachment-uri';
-import { useShareAttachment } from '../attachments/use-share-attachment';
-import { useIsAttachmentDeleted } from '../attachments/viewer/use-is-attachment-deleted';
-import { ViewerContent } from '../attachments/viewer/ViewerContent';
-import { ViewerHeader } from '../attachments/viewer/ViewerHeader';
-import { ViewerNotice } from '../attachments/viewer/ViewerNotice';
+import { useMemo, type ReactElement } from 'react';
+import { getDisplayName } from '../account/display-name';
+import { formatSentTime } from '../attachments/format';
+import { MediaViewer, type ViewerHeading } from '../attachments/viewer/MediaViewer';
+import { findSender } from '../chat/local-conversation';
+import { sortMessages, type LocalMessage } from '../chat/local-message';
+import { useConversationDetails } from '../chat/use-conversations';
+import { queryVisibleMessages } from '../database/chat/queries';
+import { useQueryValues } from '../database/use-query-values';
+import { useServices } from '../services/context';
 import type { ScreenProps } from './routes';
 
-export function MediaViewerScreen({ route, navigation }: ScreenProps<'MediaViewer'>): ReactElement {
-  const { attachmentId, name, mime, heading = { title: name } } = route.params;
-  const kind = mime.startsWith('video/') ? 'video' : 'image';
-  const attachment: AttachmentReference = { id: attachmentId, kind };
-  const isDeleted = useIsAttachmentDeleted(attachmentId);
-  const { status } = useAttachmentUri(isDeleted ? null : attachment);
-  const { shareAttachment } = useShareAttachment();
-  const [isHeaderVisible, setIsHeaderVisible] = useState(true);
-  const toggleHeader = (): void => setIsHeaderVisible(isVisible => !isVisible);
-  const closeViewer = (): void => navigation.goBack();
-
-  return (
-    <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
-      {isHeaderVisible && (
-        <ViewerHeader
-          {...heading}
-          canShare={status === 'ready'}
-          onShare={() => shareAttachment({ ...attachment, name, mime })}
-          onClose={closeViewer}
-        />
-      )}
-      {isDeleted ? (
-        <ViewerNotice reason="missing" />
-      ) : (
-        <ViewerContent attachment={attachment} onSingleTap={toggleHeader} onDismiss={closeViewer} />
-      )}
-    </View>
+export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactElement {
+  const { conversationId, attachmentId } = route.params;
+  const { database, capabilities } = useServices();
+  const conversation = useConversationDetails(conversationId);
+  const query = useMemo(
+    () => queryVisibleMessages(database, conversationId, 0),
+    [database, conversationId],
   );
-}
+  const messages = useQueryValues<LocalMessage>(query);
+  const items =
+    messages &&
+    sortMessages(messages).flatMap(({ attachment, senderId, createdAtMs }) =>
+      attachment && attachment.kind !== 'document' ? { ...attachment, senderId, createdAtMs } : [],
+    );
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: darkColors.black },
-});
+  function getHeading(item: Pick<LocalMessage, 'senderId' | 'createdAtMs'>): ViewerHeading {
+    return {
+      title: getDisplayName(conversation && findSender(conversation, item.senderId)),
+      subtitle: formatSentTime(item.createdAtMs, capabilities.clock.now()),
+    };
+  }
+
+  return <MediaViewer items={items} initialId={attachmentId} getHeading={getHeading} />;
+}

@@ -38,7 +38,7 @@ describe('the profile', () => {
     capabilities.files.uploadFile.mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
     capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({
       status: 'picked',
-      file: createPickedFile(),
+      files: [createPickedFile()],
     });
     server.handleRequest(createAttachmentEndpoint, {
       id: PHOTO_ATTACHMENT.id,

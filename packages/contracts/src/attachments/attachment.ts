@@ -14,8 +14,10 @@ export const ATTACHMENT_VARIANTS = ['original', 'thumbnail'] as const;
 export const attachmentVariantSchema = z.enum(ATTACHMENT_VARIANTS);
 export type AttachmentVariant = z.infer<typeof attachmentVariantSchema>;
 
-/** Every stored image and thumbnail has this type. */
+/** Every stored image and thumbnail has this type, except the original of an animated GIF. */
 export const IMAGE_MIME = 'image/jpeg';
+export const GIF_MIME = 'image/gif';
+export const PDF_MIME = 'application/pdf';
 
 export const attachmentSchema = z.object({
   id: idSchema,

@@ -4,6 +4,8 @@ import { DAY_MS, MINUTE_MS } from '../common';
 export const ATTACHMENT_MAX_BYTES = 100_000_000;
 export const POSTER_MAX_BYTES = 5_000_000;
 export const ATTACHMENT_NAME_LENGTH = { min: 1, max: 255 };
+/** The files in one pick, one album or one batch of receipts. */
+export const PICK_MAX_COUNT = 20;
 export const UPLOADS_PER_DAY = 1000;
 export const UPLOAD_BYTES_PER_DAY = 5_000_000_000;
 export const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;

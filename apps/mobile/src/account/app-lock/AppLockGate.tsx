@@ -6,7 +6,7 @@ import { LaunchScreen } from '../../screens/LaunchScreen';
 import { LockScreen } from '../../screens/LockScreen';
 import { APP_LOCK_ENABLED } from './preference';
 import { useAppLock } from './use-app-lock';
-import { IsAppLockedContext } from './use-is-app-locked';
+import { IsAppLockedContext } from '../../shell/use-is-app-locked';
 
 interface AppLockGateProps {
   children: ReactNode;

@@ -1,7 +1,6 @@
 import {
   Column,
   controlSize,
-  Icon,
   IconTile,
   MAX_COMPACT_FONT_SCALE,
   Row,
@@ -9,21 +8,22 @@ import {
   Text,
   Touchable,
 } from '@wardroom/design';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/context';
+import { cancelDownload } from '../attachment-cache';
+import { shortenFileName } from '../file-name';
 import { formatDocumentDetails, formatFileSize, formatTransferredSize } from '../format';
 import { useDownloadProgress } from '../use-attachment-uri';
-import { useShareAttachment } from '../use-share-attachment';
-import { CancelUploadButton } from './CancelUploadButton';
+import { useOpenAttachment } from '../use-open-attachment';
+import { CancelTransferButton } from './CancelTransferButton';
 import type { AttachmentContentProps } from './content-props';
 import { getDocumentIcon } from './document-icon';
-import { ProgressRing } from './ProgressRing';
 
 const TILE_SIZE = controlSize.touchTarget;
 
-/** A tap opens the system share sheet, which previews, saves or opens the file in another app. */
+/** A tap downloads the file and opens it in the system's preview. */
 export function DocumentRow({
   attachment,
   isOutgoing,
@@ -33,34 +33,40 @@ export function DocumentRow({
   onLongPress,
 }: AttachmentContentProps): ReactElement {
   const { t } = useTranslation();
-  const { shareAttachment, isDownloading } = useShareAttachment();
+  const services = useServices();
+  const { openAttachment, isDownloading } = useOpenAttachment('previewFile');
   const downloadProgress = useDownloadProgress(attachment);
   const { name, sizeBytes } = attachment;
   const size = formatFileSize(sizeBytes);
   const progress = isDownloading ? downloadProgress : uploadProgress;
-  const ringColor = isOutgoing ? 'white' : 'accent';
 
   return (
     <Row gap="md">
       {uploadProgress !== undefined && (
-        <CancelUploadButton uploadProgress={uploadProgress} onPress={onCancelUpload} />
+        <CancelTransferButton
+          direction="upload"
+          fraction={uploadProgress}
+          onPress={onCancelUpload}
+        />
+      )}
+      {isDownloading && (
+        <CancelTransferButton
+          direction="download"
+          fraction={downloadProgress}
+          onPress={() => void cancelDownload(services, attachment)}
+        />
       )}
       <Touchable
         aria-label={t('attachments.openDocument', { name, size })}
         aria-busy={progress !== undefined}
-        onPress={progress === undefined ? () => shareAttachment(attachment) : undefined}
+        onPress={progress === undefined ? () => openAttachment(attachment) : undefined}
         onLongPress={onLongPress}
         style={styles.button}
       >
         {progress === undefined && <IconTile icon={getDocumentIcon(name)} size={TILE_SIZE} />}
-        {isDownloading && (
-          <ProgressRing fraction={downloadProgress} size={TILE_SIZE} color={ringColor}>
-            <Icon glyph={ArrowDown} size={18} color={ringColor} />
-          </ProgressRing>
-        )}
         <Column isFlexible>
-          <Text weight="semibold" color={isOutgoing ? 'white' : 'text'} numberOfLines={2}>
-            {name}
+          <Text weight="semibold" color={isOutgoing ? 'white' : 'text'}>
+            {shortenFileName(name)}
           </Text>
           <View style={styles.details}>
             <Text

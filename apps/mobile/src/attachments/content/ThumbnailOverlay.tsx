@@ -2,29 +2,27 @@ import { darkColors, radius, spacing, Text } from '@wardroom/design';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatFileSize, formatTransferredSize, formatVideoDuration } from '../format';
-import { CancelUploadButton } from './CancelUploadButton';
+import { CancelTransferButton } from './CancelTransferButton';
 import type { AttachmentContentProps } from './content-props';
 
-interface ThumbnailOverlayProps extends AttachmentContentProps {
-  hasPlayIcon: boolean;
-}
-
-function getBadgeText({ attachment, uploadProgress }: AttachmentContentProps): string | null {
-  const { kind, sizeBytes, durationSec } = attachment;
-  if (uploadProgress !== undefined) return formatTransferredSize(uploadProgress, sizeBytes);
-  if (kind !== 'video') return null;
-  const size = formatFileSize(sizeBytes);
-  return durationSec === null ? size : `${formatVideoDuration(durationSec)} · ${size}`;
+interface ThumbnailOverlayProps extends Partial<
+  Pick<AttachmentContentProps, 'messageStatus' | 'uploadProgress' | 'onCancelUpload'>
+> {
+  badgeText?: string;
+  hasPlayIcon?: boolean;
 }
 
 /** White on a dark scrim in both themes, because it overlays an image. */
-export function ThumbnailOverlay(props: ThumbnailOverlayProps): ReactElement {
-  const { uploadProgress, onCancelUpload, hasPlayIcon, messageStatus } = props;
-  const badgeText = getBadgeText(props);
+export function ThumbnailOverlay({
+  badgeText,
+  hasPlayIcon,
+  messageStatus,
+  uploadProgress,
+  onCancelUpload,
+}: ThumbnailOverlayProps): ReactElement {
   return (
     <View style={styles.overlay}>
-      {badgeText !== null && (
+      {badgeText !== undefined && (
         <View style={[styles.scrim, styles.badge, styles.topLeft]}>
           <Text variant="micro" color="white" isTabular maxFontSizeMultiplier={1.3}>
             {badgeText}
@@ -34,10 +32,14 @@ export function ThumbnailOverlay(props: ThumbnailOverlayProps): ReactElement {
       {messageStatus && (
         <View style={[styles.scrim, styles.badge, styles.bottomRight]}>{messageStatus}</View>
       )}
-      {uploadProgress !== undefined && (
-        <CancelUploadButton uploadProgress={uploadProgress} onPress={onCancelUpload} />
+      {uploadProgress !== undefined && onCancelUpload && (
+        <CancelTransferButton
+          direction="upload"
+          fraction={uploadProgress}
+          onPress={onCancelUpload}
+        />
       )}
-      {uploadProgress === undefined && hasPlayIcon && (
+      {hasPlayIcon && (
         <View aria-hidden style={[styles.scrim, styles.playIcon]}>
           <Play size={22} color={darkColors.white} fill={darkColors.white} />
         </View>

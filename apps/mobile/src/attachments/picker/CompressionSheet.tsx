@@ -2,24 +2,25 @@ import { Button, Column, Meter, Row, Sheet, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatProgress } from '../format';
+import type { PickProgress } from './pick-attachments';
 
 interface CompressionSheetProps {
-  /** From 0 to 1. Null closes the sheet. */
-  progress: number | null;
+  /** Null closes the sheet. */
+  progress: PickProgress | null;
   onCancel: () => void;
 }
 
 export function CompressionSheet({ progress, onCancel }: CompressionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const title = t('attachments.picker.compressionTitle');
-  const fraction = progress ?? 0;
+  const { fraction = 0, fileCount: count = 1 } = progress ?? {};
+  const title = t('attachments.picker.compressionTitle', { count });
   return (
     <Sheet isOpen={progress !== null} onClose={onCancel} label={title}>
       <Column gap="xs">
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="muted">{t('attachments.picker.compressionMessage')}</Text>
+        <Text color="muted">{t('attachments.picker.compressionMessage', { count })}</Text>
       </Column>
       <Row gap="md">
         <Column isFlexible>

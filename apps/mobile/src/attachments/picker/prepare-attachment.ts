@@ -1,4 +1,6 @@
 import {
+  getReceiptImageMaxEdge,
+  GIF_MIME,
   IMAGE_MAX_EDGE_PX,
   THUMBNAIL_MAX_EDGE_PX,
   type AttachmentKind,
@@ -10,9 +12,13 @@ import type { Services } from '../../services/services';
 import { deleteLocalAttachment } from '../attachment-cache';
 import { getAttachmentPath } from '../attachment-paths';
 import { createAttachmentName } from '../file-name';
-import type { LocalAttachment } from '../local-attachment';
+import type { LocalAttachment } from '../../database/stored-attachment';
 
-export interface CompressionOptions {
+/** `receipt` is a photo or a PDF. */
+export type AcceptedMedia = 'photo' | 'receipt' | 'any';
+
+interface CompressionOptions {
+  accepts?: AcceptedMedia;
   signal?: AbortSignal;
   /** Called for a video only. `fraction` runs from 0 to 1. */
   onProgress?: (fraction: number) => void;
@@ -23,17 +29,31 @@ interface CompressedFiles {
   thumbnail?: PickedFile;
 }
 
+async function compressImage(
+  compressor: MediaCompressor,
+  file: PickedFile,
+  accepts: AcceptedMedia,
+): Promise<PickedFile> {
+  // Compression would keep only the first frame.
+  if (accepts === 'any' && file.mime === GIF_MIME) return file;
+  const maxEdgePx =
+    accepts === 'receipt'
+      ? getReceiptImageMaxEdge(await compressor.measureImage(file))
+      : IMAGE_MAX_EDGE_PX;
+  return compressor.compressImage(file, maxEdgePx);
+}
+
 async function compressFile(
   compressor: MediaCompressor,
   file: PickedFile,
   kind: AttachmentKind,
-  { signal, onProgress }: CompressionOptions,
+  { accepts = 'any', signal, onProgress }: CompressionOptions,
 ): Promise<CompressedFiles> {
   switch (kind) {
     case 'document':
       return { original: file };
     case 'image': {
-      const original = await compressor.compressImage(file, IMAGE_MAX_EDGE_PX);
+      const original = await compressImage(compressor, file, accepts);
       const thumbnail = await compressor.compressImage(original, THUMBNAIL_MAX_EDGE_PX);
       return { original, thumbnail };
     }
@@ -59,12 +79,12 @@ export async function prepareAttachment(
   kind: AttachmentKind,
   options: CompressionOptions = {},
 ): Promise<LocalAttachment> {
-  const { files, mediaCompressor } = services.capabilities;
+  const { clock, files, mediaCompressor } = services.capabilities;
   const { original, thumbnail } = await compressFile(mediaCompressor, file, kind, options);
   const attachment: LocalAttachment = {
     localId: generateUuid(),
     kind,
-    name: createAttachmentName(kind, original.name),
+    name: createAttachmentName(kind, original.name, clock.now()),
     mime: original.mime,
     sizeBytes: original.sizeBytes,
     width: roundMeasurement(original.width ?? thumbnail?.width),

@@ -1,51 +1,64 @@
 import { useEffect, useRef, useState } from 'react';
+import type { LocalAttachment } from '../../database/stored-attachment';
 import { useServices } from '../../services/context';
-import type { LocalAttachment } from '../local-attachment';
 import {
-  pickAttachment,
-  type AcceptedMedia,
+  pickAttachments,
   type MediaSource,
   type PickFailure,
-} from './pick-attachment';
+  type PickProgress,
+} from './pick-attachments';
+import type { AcceptedMedia } from './prepare-attachment';
+
+export interface MediaPickerOptions {
+  accepts: AcceptedMedia;
+  /** Defaults to 1. */
+  maxCount?: number;
+  /** The receiver owns the files, and calls `deleteLocalAttachment` when it is done with one. */
+  onPicked: (attachments: [LocalAttachment, ...LocalAttachment[]]) => void;
+}
 
 interface MediaPickerFlow {
   pickFromSource: (source: MediaSource) => void;
-  /** From 0 to 1 while a video is being compressed, and null otherwise. */
-  compressionProgress: number | null;
+  /** Null unless files are being compressed. */
+  compressionProgress: PickProgress | null;
   cancelCompression: () => void;
   failure: PickFailure | null;
+  /** Shows the pick's next failure, if it has one. */
   dismissFailure: () => void;
 }
 
-export function useMediaPicker(
-  accepts: AcceptedMedia,
-  onPicked: (attachment: LocalAttachment) => void,
-): MediaPickerFlow {
+export function useMediaPicker({
+  accepts,
+  maxCount = 1,
+  onPicked,
+}: MediaPickerOptions): MediaPickerFlow {
   const services = useServices();
   const controllerRef = useRef<AbortController | null>(null);
-  const [compressionProgress, setCompressionProgress] = useState<number | null>(null);
-  const [failure, setFailure] = useState<PickFailure | null>(null);
+  const [compressionProgress, setCompressionProgress] = useState<PickProgress | null>(null);
+  const [failures, setFailures] = useState<PickFailure[]>([]);
 
-  // After an unmount no one would own the picked file, so the abort deletes it.
+  // After an unmount no one would own the picked files, so the abort deletes them.
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function runPicker(source: MediaSource): Promise<void> {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    setFailure(null);
-    const outcome = await pickAttachment(services, {
+    setFailures([]);
+    const outcome = await pickAttachments(services, {
       source,
       accepts,
+      maxCount,
       signal,
-      onProgress(fraction) {
+      onProgress(progress) {
         // A late event must not reopen the sheet after Cancel.
-        if (!signal.aborted) setCompressionProgress(fraction);
+        if (!signal.aborted) setCompressionProgress(progress);
       },
     });
-    if (outcome.status === 'cancelled') return;
+    if (signal.aborted) return;
     setCompressionProgress(null);
-    if (outcome.status === 'picked') onPicked(outcome.attachment);
-    else setFailure(outcome.failure);
+    setFailures(outcome.failures);
+    const [firstAttachment, ...otherAttachments] = outcome.attachments;
+    if (firstAttachment) onPicked([firstAttachment, ...otherAttachments]);
   }
 
   return {
@@ -55,7 +68,7 @@ export function useMediaPicker(
       controllerRef.current?.abort();
       setCompressionProgress(null);
     },
-    failure,
-    dismissFailure: () => setFailure(null),
+    failure: failures[0] ?? null,
+    dismissFailure: () => setFailures(failures.slice(1)),
   };
 }

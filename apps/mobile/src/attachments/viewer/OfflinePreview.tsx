@@ -14,23 +14,24 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AttachmentReference } from '../attachment-paths';
 import { useAttachmentUri } from '../use-attachment-uri';
-import type { ZoomGestureHandlers } from './use-zoom-gesture';
+import type { ZoomGestureProps } from './use-zoom-gesture';
+import { VIEWER_BAR_HEIGHT } from './ViewerHeader';
 import { ViewerNotice } from './ViewerNotice';
 import { ZoomableImage } from './ZoomableImage';
 
-interface OfflinePreviewProps extends ZoomGestureHandlers {
+interface OfflinePreviewProps extends ZoomGestureProps {
   attachment: AttachmentReference;
 }
 
 /** Shows a photo's cached thumbnail in place of an original that cannot be downloaded. */
-export function OfflinePreview({ attachment, ...handlers }: OfflinePreviewProps): ReactElement {
+export function OfflinePreview({ attachment, ...gestureProps }: OfflinePreviewProps): ReactElement {
   const { t } = useTranslation();
-  const bottom = useSafeAreaInsets().bottom + spacing.lg;
+  const bottom = useSafeAreaInsets().bottom + VIEWER_BAR_HEIGHT;
   const { uri } = useAttachmentUri(attachment.kind === 'image' ? attachment : null, 'thumbnail');
   if (!uri) return <ViewerNotice reason="offline" />;
   return (
     <>
-      <ZoomableImage uri={uri} {...handlers} />
+      <ZoomableImage uri={uri} {...gestureProps} />
       <Row gap="sm" aria-live="polite" style={[styles.badge, { bottom }]}>
         <Icon glyph={WifiOff} size={16} color="white" />
         <Text variant="caption" color="white" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>

@@ -15,15 +15,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ViewerHeading } from '../routes';
 
-interface ViewerHeaderProps extends ViewerHeading {
+interface ViewerHeaderProps {
+  title?: string;
+  subtitle?: string;
   canShare: boolean;
   onShare: () => void;
   onClose: () => void;
 }
 
-export const VIEWER_HEADER_HEIGHT = 64;
+export const VIEWER_BAR_HEIGHT = 64;
 
 /** Overlays the image. */
 export function ViewerHeader({
@@ -88,5 +89,5 @@ const styles = StyleSheet.create({
     zIndex: 1,
     backgroundColor: darkColors.backdrop,
   },
-  bar: { height: VIEWER_HEADER_HEIGHT, paddingHorizontal: spacing.xs },
+  bar: { height: VIEWER_BAR_HEIGHT, paddingHorizontal: spacing.xs },
 });

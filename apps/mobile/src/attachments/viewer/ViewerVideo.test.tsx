@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { IsAppLockedContext } from '../../account/app-lock/use-is-app-locked';
+import { IsAppLockedContext } from '../../shell/use-is-app-locked';
 import { ServicesContext } from '../../services/context';
 import { ViewerVideo } from './ViewerVideo';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsAppLocked } from '../../account/app-lock/use-is-app-locked';
+import { useIsAppLocked } from '../../shell/use-is-app-locked';
 import { useServices } from '../../services/context';
-import { VIEWER_HEADER_HEIGHT } from './ViewerHeader';
+import { VIEWER_BAR_HEIGHT } from './ViewerHeader';
 import { ViewerNotice } from './ViewerNotice';
 
 interface ViewerVideoProps {
   uri: string;
 }
 
-/** Inset, so that the header and the home indicator cover none of the player's controls. */
+/** Inset, so that the header and the footer cover none of the player's controls. */
 export function ViewerVideo({ uri }: ViewerVideoProps): ReactElement | null {
   const { VideoPlayer } = useServices().capabilities;
   const { top, bottom } = useSafeAreaInsets();
@@ -22,7 +22,11 @@ export function ViewerVideo({ uri }: ViewerVideoProps): ReactElement | null {
     <VideoPlayer
       uri={uri}
       onError={() => setHasFailed(true)}
-      style={{ flex: 1, marginTop: top + VIEWER_HEADER_HEIGHT, marginBottom: bottom }}
+      style={{
+        flex: 1,
+        marginTop: top + VIEWER_BAR_HEIGHT,
+        marginBottom: bottom + VIEWER_BAR_HEIGHT,
+      }}
     />
   );
 }

@@ -1,31 +1,21 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useServices } from '../../services/context';
-import { useZoomGesture, type ZoomGestureHandlers } from './use-zoom-gesture';
-import type { Size } from './zoom';
+import { useImageSize } from '../use-attachment-uri';
+import { useZoomGesture, type ZoomGestureProps } from './use-zoom-gesture';
 
-interface ZoomableImageProps extends ZoomGestureHandlers {
+interface ZoomableImageProps extends ZoomGestureProps {
   uri: string;
 }
 
-function useImageSize(uri: string): Size | null {
-  const { reportError } = useServices().capabilities;
-  const [size, setSize] = useState<Size | null>(null);
-  useEffect(() => {
-    Image.getSize(uri, (width, height) => setSize({ width, height }), reportError);
-  }, [uri, reportError]);
-  return size;
-}
-
 /** Fills the screen. */
-export function ZoomableImage({ uri, ...handlers }: ZoomableImageProps): ReactElement {
+export function ZoomableImage({ uri, ...gestureProps }: ZoomableImageProps): ReactElement {
   const { t } = useTranslation();
   const viewport = useSafeAreaFrame();
-  const { gesture, zoom } = useZoomGesture(useImageSize(uri) ?? viewport, viewport, handlers);
+  const { gesture, zoom } = useZoomGesture(useImageSize(uri) ?? viewport, viewport, gestureProps);
   const zoomStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };

@@ -19,12 +19,16 @@ import {
 } from './zoom';
 
 const TIMING = { duration: motionDurationMs.slow, easing: Easing.out(Easing.cubic) };
+/** The distance after which a drag counts as horizontal or as vertical. */
+export const DRAG_THRESHOLD = 12;
 const DISMISS_DISTANCE = 140;
 const TAP_MAX_DISTANCE = 24;
 /** A released drag travels as far as its velocity would take it in this time. */
-const FLING_DURATION_SEC = 0.12;
+export const FLING_DURATION_SEC = 0.12;
 
-export interface ZoomGestureHandlers {
+export interface ZoomGestureProps {
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
   onSingleTap: () => void;
   /** Called after a downward drag on the fitted image. */
   onDismiss: () => void;
@@ -34,13 +38,14 @@ export interface ZoomGestureHandlers {
 export function useZoomGesture(
   image: Size,
   viewport: Size,
-  { onSingleTap, onDismiss }: ZoomGestureHandlers,
+  { isZoomed, onZoomChange, onSingleTap, onDismiss }: ZoomGestureProps,
 ): { gesture: ComposedGesture; zoom: SharedValue<Zoom> } {
   const zoom = useSharedValue<Zoom>(FITTED_ZOOM);
 
   const animateZoom = (target: Zoom): void => {
     'worklet';
     zoom.set(withTiming({ ...constrainZoom(target, image, viewport) }, TIMING));
+    scheduleOnRN(onZoomChange, target.scale > 1);
   };
 
   const pinch = usePinchGesture({
@@ -53,6 +58,9 @@ export function useZoomGesture(
 
   const pan = usePanGesture({
     averageTouches: true,
+    // A horizontal drag on the fitted image belongs to the pager.
+    activeOffsetX: isZoomed ? [-DRAG_THRESHOLD, DRAG_THRESHOLD] : [-viewport.width, viewport.width],
+    activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onUpdate: ({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();
       zoom.set({ scale, x: scale === 1 ? 0 : x + changeX, y: y + changeY });

@@ -2,7 +2,7 @@ import { IconButton } from '@wardroom/design';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocalAttachment } from '../../attachments/local-attachment';
+import type { LocalAttachment } from '../../database/stored-attachment';
 import { MediaPickerSheet } from '../../attachments/MediaPickerSheet';
 
 interface AttachButtonProps {
@@ -22,7 +22,7 @@ export const AttachButton = memo(function AttachButton({
         isOpen={isOpen}
         title={label}
         accepts="any"
-        onPicked={onPicked}
+        onPicked={([attachment]) => onPicked(attachment)}
         onClose={() => setIsOpen(false)}
       />
     </>

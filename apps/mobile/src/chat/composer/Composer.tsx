@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
-import type { LocalAttachment } from '../../attachments/local-attachment';
+import type { LocalAttachment } from '../../database/stored-attachment';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
 import { EMPTY_DRAFT, isEmptyDraft, type Draft } from '../draft';
 import { AttachButton } from './AttachButton';
 import { CharacterCounter } from './CharacterCounter';
-import { DraftAttachment } from './DraftAttachment';
+import { PickedAttachments } from '../../attachments/PickedAttachments';
 import { StopButton } from './StopButton';
 import { useDraft } from './use-draft';
 
@@ -71,7 +71,10 @@ export function Composer({
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Column gap="xs" style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
         {draft.attachment && (
-          <DraftAttachment attachment={draft.attachment} onRemove={() => replaceAttachment(null)} />
+          <PickedAttachments
+            attachments={[draft.attachment]}
+            onRemove={() => replaceAttachment(null)}
+          />
         )}
         <CharacterCounter count={characterCount} />
         <Row gap="sm" align="flex-end">

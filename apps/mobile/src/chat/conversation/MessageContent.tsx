@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Attachment } from '@wardroom/contracts/attachments';
 import { Column, Icon, Row, spacing, Text } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AttachmentContent } from '../../attachments/AttachmentContent';
 import { getContentWidth } from '../../attachments/content/thumbnail-size';
-import type { LocalAttachment } from '../../attachments/local-attachment';
+import type { LocalAttachment } from '../../database/stored-attachment';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { runInBackground } from '../engine/context';
 import { cancelMessage } from '../engine/unsent-messages';
@@ -53,7 +54,8 @@ function AttachmentMessage({
   attachment,
   ...props
 }: MessageContentProps & { attachment: Attachment | LocalAttachment }): ReactElement {
-  const { message, senderName, isOutgoing, onLongPress } = props;
+  const { message, isOutgoing, onLongPress } = props;
+  const navigation = useNavigation();
   const engine = useChatEngine();
   const uploadProgress = useStoreSelector(
     engine.uploadProgress,
@@ -65,8 +67,12 @@ function AttachmentMessage({
     <Column gap="xs" style={[styles.attachment, { width: getContentWidth(attachment) }]}>
       <AttachmentContent
         attachment={attachment}
-        senderName={senderName}
-        sentAtMs={message.createdAtMs}
+        onOpenMedia={attachmentId =>
+          navigation.navigate('MediaViewer', {
+            conversationId: message.conversationId,
+            attachmentId,
+          })
+        }
         isOutgoing={isOutgoing}
         messageStatus={
           hasCaption ? undefined : <MessageStatus {...props} isOverPicture={isOverPicture} />

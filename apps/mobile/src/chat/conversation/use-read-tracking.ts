@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useIsAppLocked } from '../../account/app-lock/use-is-app-locked';
+import { useIsAppLocked } from '../../shell/use-is-app-locked';
 import { useStore } from '../../state/store';
 import { useChatEngine } from '../use-chat-engine';
 

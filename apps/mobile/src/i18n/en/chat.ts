@@ -16,8 +16,6 @@ export const chat = {
     blocked: 'Message from someone you blocked',
     draft: 'Draft:',
     withSender: '{{sender}}: {{text}}',
-    image: 'Photo',
-    video: 'Video',
   },
   conversation: {
     groupInfo: 'Group info',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
 import { AiConsentSheet } from '../../assistant/AiConsentSheet';
-import type { LocalAttachment } from '../../attachments/local-attachment';
+import type { LocalAttachment } from '../../database/stored-attachment';
 import { ScanLayout } from '../scan/ScanLayout';
 import { useReadReceipt } from '../scan/use-read-receipt';
 import { ReceiptForm } from './ReceiptForm';

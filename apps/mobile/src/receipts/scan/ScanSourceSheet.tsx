@@ -23,7 +23,7 @@ export function ScanSourceSheet({ isOpen, onClose }: ScanSourceSheetProps): Reac
         onClose={onClose}
         title={t('receipts.scan.title')}
         accepts="photo"
-        onPicked={image => navigation.navigate('ScanReceipt', { image })}
+        onPicked={([image]) => navigation.navigate('ScanReceipt', { image })}
       />
       <Sheet
         isOpen={isOpen && !isOnline}

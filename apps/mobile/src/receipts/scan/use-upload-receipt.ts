@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { createReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { useEffect, useRef, useState } from 'react';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
-import type { LocalAttachment } from '../../attachments/local-attachment';
+import type { LocalAttachment } from '../../database/stored-attachment';
 import { uploadAttachment } from '../../attachments/upload-attachment';
 import { useServices } from '../../services/context';
 import { storeReceipt } from '../sync/receipt-store';

@@ -1,3 +1,4 @@
+import { CancelledError } from '@tanstack/react-query';
 import { ApiError } from '../../api/api-error';
 import { cacheAttachment } from '../../attachments/attachment-cache';
 import { queryReceipts } from '../../database/receipts/receipt-record';
@@ -14,6 +15,7 @@ export async function prefetchImages(services: Services, signal: AbortSignal): P
     try {
       await cacheAttachment(services, record.value.imageId);
     } catch (error) {
+      if (error instanceof CancelledError) continue;
       if (!(error instanceof ApiError)) throw error;
       // Any other failure would repeat for each image. The next sync starts the prefetch again.
       if (error.code !== 'not_found') return;

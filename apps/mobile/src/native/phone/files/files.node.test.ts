@@ -10,12 +10,17 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { viewDocument } from '@react-native-documents/viewer';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { files } from './files';
 import { shareSheet } from './share-sheet';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+jest.mock('@react-native-documents/viewer', () => ({
+  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
+  viewDocument: jest.fn(),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 // Each function fails wherever the library's does on either platform.
 jest.mock('react-native-blob-util', () => {
@@ -116,4 +121,17 @@ describe('shareSheet', () => {
   it('does not treat a cancellation as a failure', async () => {
     expect(await shareFile('a.csv')).toMatchObject({ failOnCancel: false });
   });
+});
+
+it('opens the share sheet when no app can preview the file', async () => {
+  await files.importFile(createPickedFile(), 'attachments/1/original.bin');
+  viewDocument.mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+
+  await shareSheet.previewFile({
+    path: 'attachments/1/original.bin',
+    name: 'a.csv',
+    mime: 'text/csv',
+  });
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject({ url: expect.stringMatching(/a\.csv$/) });
 });

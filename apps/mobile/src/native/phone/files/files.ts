@@ -1,14 +1,42 @@
 import BlobUtil from 'react-native-blob-util';
-import type { Files } from '../../files';
+import { z } from 'zod';
+import type { Files, StoredFile } from '../../files';
 import {
   convertPathToUri,
   convertUriToPath,
   copyFile,
   deletePath,
+  getFileSize,
   resolveStoragePath,
 } from './file-system';
-import { deleteTemporaryFiles } from './temporary-files';
+import { createTemporaryPath, deleteTemporaryFiles } from './temporary-files';
 import { downloadFile, uploadFile } from './transfers';
+
+async function listFiles(directory: string): Promise<StoredFile[]> {
+  const absolutePath = resolveStoragePath(directory);
+  if (!(await BlobUtil.fs.exists(absolutePath))) return [];
+  const storedFiles: StoredFile[] = [];
+  for (const { filename, type, size, lastModified } of await BlobUtil.fs.lstat(absolutePath)) {
+    const path = `${directory}/${filename}`;
+    if (type === 'directory') storedFiles.push(...(await listFiles(path)));
+    // The native modules return both numbers as strings.
+    else storedFiles.push({ path, sizeBytes: Number(size), modifiedAtMs: Number(lastModified) });
+  }
+  return storedFiles;
+}
+
+/** The library reads only whole files, so the range is copied into one. */
+async function readLastBytes(path: string, byteCount: number): Promise<number[]> {
+  const absolutePath = resolveStoragePath(path);
+  const sizeBytes = await getFileSize(absolutePath);
+  const slicePath = createTemporaryPath();
+  try {
+    await BlobUtil.fs.slice(absolutePath, slicePath, Math.max(0, sizeBytes - byteCount), sizeBytes);
+    return z.array(z.number()).parse(await BlobUtil.fs.readFile(slicePath, 'ascii'));
+  } finally {
+    await deletePath(slicePath);
+  }
+}
 
 export const files: Files = {
   importFile: (sourceUri, path) => copyFile(convertUriToPath(sourceUri), resolveStoragePath(path)),
@@ -19,6 +47,8 @@ export const files: Files = {
     const absolutePath = resolveStoragePath(path);
     return (await BlobUtil.fs.exists(absolutePath)) ? convertPathToUri(absolutePath) : null;
   },
+  listFiles,
+  readLastBytes,
   deleteFile: path => deletePath(resolveStoragePath(path)),
   async deleteAllFiles() {
     await deletePath(resolveStoragePath(''));

@@ -1,5 +1,7 @@
+import { errorCodes, viewDocument } from '@react-native-documents/viewer';
 import Share from 'react-native-share';
-import type { ShareSheet } from '../../share-sheet';
+import type { SharedFile, ShareSheet } from '../../share-sheet';
+import { hasNativeErrorCode } from '../error-code';
 import { convertPathToUri, copyFile, resolveStoragePath } from './file-system';
 import { createTemporaryPath } from './temporary-files';
 
@@ -16,12 +18,29 @@ function sanitizeFileName(name: string): string {
   return characters.join('');
 }
 
+/**
+ * The receiving app shows the name on disk. It can read the copy after the sheet has closed, so the
+ * copy stays until `deleteTemporaryFiles` runs. Resolves to the copy's URI.
+ */
+async function createNamedCopy({ path, name }: SharedFile): Promise<string> {
+  const copyPath = `${createTemporaryPath()}/${sanitizeFileName(name)}`;
+  await copyFile(resolveStoragePath(path), copyPath);
+  return convertPathToUri(copyPath);
+}
+
+async function openShareSheet(uri: string, mime: string): Promise<void> {
+  await Share.open({ url: uri, type: mime, failOnCancel: false });
+}
+
 export const shareSheet: ShareSheet = {
-  async shareFile({ path, name, mime }) {
-    // The receiving app shows the name on disk. It can read the copy after the sheet has closed, so
-    // the copy stays until `deleteTemporaryFiles` runs.
-    const copyPath = `${createTemporaryPath()}/${sanitizeFileName(name)}`;
-    await copyFile(resolveStoragePath(path), copyPath);
-    await Share.open({ url: convertPathToUri(copyPath), type: mime, failOnCancel: false });
+  shareFile: async file => openShareSheet(await createNamedCopy(file), file.mime),
+  async previewFile(file) {
+    const uri = await createNamedCopy(file);
+    try {
+      await viewDocument({ uri, mimeType: file.mime });
+    } catch (error) {
+      if (!hasNativeErrorCode(error, [errorCodes.UNABLE_TO_OPEN_FILE_TYPE])) throw error;
+      await openShareSheet(uri, file.mime);
+    }
   },
 };

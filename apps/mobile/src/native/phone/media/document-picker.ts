@@ -2,6 +2,7 @@ import {
   errorCodes,
   keepLocalCopy,
   pick,
+  types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
@@ -29,10 +30,13 @@ async function copyDocument({
   return { ...metadata, uri: copy.localUri, sizeBytes };
 }
 
-export async function pickDocument(): Promise<PickResult> {
+export async function pickDocuments(fileType: 'any' | 'pdfOrImage'): Promise<PickResult> {
   try {
-    const [document] = await pick();
-    return { status: 'picked', file: await copyDocument(document) };
+    const documents = await pick({
+      allowMultiSelection: true,
+      type: fileType === 'any' ? [types.allFiles] : [types.pdf, types.images],
+    });
+    return { status: 'picked', files: await Promise.all(documents.map(copyDocument)) };
   } catch (error) {
     if (hasNativeErrorCode(error, [errorCodes.OPERATION_CANCELED])) return { status: 'cancelled' };
     if (hasNativeErrorCode(error, [errorCodes.UNABLE_TO_OPEN_FILE_TYPE]))

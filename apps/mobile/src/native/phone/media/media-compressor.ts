@@ -108,6 +108,7 @@ async function compressVideo(
 }
 
 export const mediaCompressor: MediaCompressor = {
+  measureImage: file => Image.getSize(file.uri),
   compressImage,
   compressVideo,
   createVideoThumbnail,

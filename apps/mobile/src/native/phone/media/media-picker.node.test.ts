@@ -22,6 +22,7 @@ jest.mock('@react-native-documents/picker', () => ({
   },
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
+  types: {},
 }));
 
 const ASSET = {
@@ -44,7 +45,7 @@ describe('captureMedia', () => {
   it('describes the photo', async () => {
     launchCamera.mockResolvedValue({ assets: [ASSET] });
 
-    expect((await mediaPicker.captureMedia('photo')).file).toEqual({
+    expect((await mediaPicker.captureMedia('photo')).files[0]).toEqual({
       uri: 'file:///tmp/a.jpg',
       name: 'a.jpg',
       mime: 'image/jpeg',
@@ -84,7 +85,7 @@ describe('pickFromLibrary', () => {
   it('rounds the duration of a video', async () => {
     launchImageLibrary.mockResolvedValue({ assets: [{ ...ASSET, duration: 12.6 }] });
 
-    expect((await mediaPicker.pickFromLibrary('mixed')).file.durationSec).toBe(13);
+    expect((await mediaPicker.pickFromLibrary('mixed')).files[0].durationSec).toBe(13);
   });
 
   it('rejects when the library fails', async () => {
@@ -94,12 +95,12 @@ describe('pickFromLibrary', () => {
   });
 });
 
-describe('pickDocument', () => {
+describe('pickDocuments', () => {
   it('describes a local copy under the original name', async () => {
     pick.mockResolvedValue([DOCUMENT]);
     keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/1/document' }]);
 
-    expect((await mediaPicker.pickDocument()).file).toEqual({
+    expect((await mediaPicker.pickDocuments('any')).files[0]).toEqual({
       uri: 'file:///cache/1/document',
       name: 'Plan.pdf',
       mime: 'application/pdf',
@@ -110,7 +111,7 @@ describe('pickDocument', () => {
   it('does not copy a file that is over the attachment limit', async () => {
     pick.mockResolvedValue([{ ...DOCUMENT, size: 150_000_000 }]);
 
-    expect((await mediaPicker.pickDocument()).file.sizeBytes).toBe(150_000_000);
+    expect((await mediaPicker.pickDocuments('any')).files[0].sizeBytes).toBe(150_000_000);
     expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
@@ -120,13 +121,13 @@ describe('pickDocument', () => {
   ])('maps the error %s to %s', async (code, status) => {
     pick.mockRejectedValue({ code });
 
-    expect(await mediaPicker.pickDocument()).toEqual({ status });
+    expect(await mediaPicker.pickDocuments('any')).toEqual({ status });
   });
 
   it('rejects when the copy fails', async () => {
     pick.mockResolvedValue([DOCUMENT]);
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);
 
-    await expect(mediaPicker.pickDocument()).rejects.toThrow('No space left');
+    await expect(mediaPicker.pickDocuments('any')).rejects.toThrow('No space left');
   });
 });

@@ -6,27 +6,30 @@ import { StyleSheet } from 'react-native';
 import { formatProgress } from '../format';
 import { ProgressRing } from './ProgressRing';
 
-interface CancelUploadButtonProps {
-  uploadProgress: number;
+interface CancelTransferButtonProps {
+  direction: 'upload' | 'download';
+  /** From 0 to 1. */
+  fraction: number;
   onPress: () => void;
 }
 
 const RING_INSET = 3;
 
-export function CancelUploadButton({
-  uploadProgress,
+export function CancelTransferButton({
+  direction,
+  fraction,
   onPress,
-}: CancelUploadButtonProps): ReactElement {
+}: CancelTransferButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={t('attachments.cancelUpload')}
-      aria-valuetext={formatProgress(uploadProgress)}
+      aria-label={t(`attachments.cancel.${direction}`)}
+      aria-valuetext={formatProgress(fraction)}
       onPress={() => onPress()}
       style={styles.button}
     >
       <ProgressRing
-        fraction={uploadProgress}
+        fraction={fraction}
         size={controlSize.touchTarget - 2 * RING_INSET}
         color="white"
       >
