@@ -2,6 +2,7 @@ import { createAccountModule } from './domains/account/module';
 import { createAssistantModule } from './domains/assistant/module';
 import { createAttachmentsModule } from './domains/attachments/module';
 import { createAuthModule } from './domains/auth/module';
+import { ensureDirectConversation, findConversationId } from './domains/chat/direct-conversations';
 import { createChatModule } from './domains/chat/module';
 import { createComputersModule } from './domains/computers/module';
 import type { ServerContext } from './domains/context';
@@ -15,7 +16,7 @@ import { createTeamsModule } from './domains/teams/module';
 export function createModules(context: ServerContext): DomainModule[] {
   const teamDependentModules = [
     createComputersModule(context),
-    createDiscoveryModule(context),
+    createDiscoveryModule({ ...context, findConversationId, ensureDirectConversation }),
     createAssistantModule(context),
     createChatModule(context),
   ];

@@ -10,14 +10,14 @@ import {
   sendChatRequestEndpoint,
   unblockUserEndpoint,
 } from '@wardroom/contracts/discovery';
-import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
 import { createRoute } from '../../infrastructure/http/route';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 import { listContacts } from './contacts';
+import type { DiscoveryContext } from './context';
 import { discoverProfiles } from './discover';
 import { reportUser, createReportTasks } from './reports';
-import { acceptChatRequest, declineChatRequest } from './requests/answer-request';
+import { acceptChatRequest, declineChatRequest } from './requests/request-changes';
 import { deleteExpiredRequests } from './requests/expiry';
 import { listChatRequests } from './requests/list-requests';
 import { sendChatRequest } from './requests/send-request';
@@ -25,7 +25,7 @@ import { notifyTeammates } from './team-changes';
 import { createDiscoveryUserDataHandler } from './user-data';
 import { chatRequests, reports } from './tables';
 
-export function createDiscoveryModule(context: ServerContext): DomainModule {
+export function createDiscoveryModule(context: DiscoveryContext): DomainModule {
   const { database, clock } = context;
   return {
     routes: [

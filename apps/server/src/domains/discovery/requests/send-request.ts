@@ -8,16 +8,15 @@ import {
 } from '@wardroom/contracts/discovery';
 import { and, eq, gte, inArray } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
-import { findConversationId } from '../../chat/direct-conversations';
-import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import { broadcastEvent } from '../../../infrastructure/realtime/broadcast';
 import { hasBlockBetween } from '../blocks';
 import { notifyContactsUpdated } from '../contacts';
+import type { DiscoveryContext } from '../context';
 import { chatRequests, type ChatRequestRow } from '../tables';
 import { lockUserPair } from '../user-pair';
-import { markRequestAccepted } from './answer-request';
+import { markRequestAccepted } from './request-changes';
 import { deleteExpiredRequests, matchOpenRequests } from './expiry';
 
 /** One error for every cause, so that it does not reveal a block. */
@@ -51,16 +50,17 @@ async function enforceDailyQuota(transaction: Executor, fromId: string, now: Dat
 }
 
 export function sendChatRequest(
-  { database, clock, keyring }: ServerContext,
+  context: DiscoveryContext,
   fromId: string,
   { toId, note }: NewChatRequest,
 ): Promise<SendRequestResult> {
+  const { database, clock, keyring, findConversationId } = context;
   return database.transaction(async transaction => {
     const now = clock.now();
     const recipient = await lockUserPair(transaction, fromId, toId);
     const requests = await prunePairRequests(transaction, [fromId, toId], now);
 
-    // Answered before the block check, because the sender's list also shows this request as pending.
+    // Returned before the block check, because the sender's list also shows this request as pending.
     const earlierRequest = requests.find(request => request.fromId === fromId);
     if (earlierRequest && earlierRequest.state !== 'accepted')
       return { state: 'pending', requestId: earlierRequest.id };
@@ -71,7 +71,7 @@ export function sendChatRequest(
     // Any other request is the recipient's own or an accepted one, so both users have consented.
     const [mutualRequest] = requests;
     if (mutualRequest) {
-      const conversationId = await markRequestAccepted(transaction, mutualRequest, now);
+      const conversationId = await markRequestAccepted(context, transaction, mutualRequest);
       return { state: 'accepted', conversationId };
     }
 

@@ -1,10 +1,10 @@
 import { and, eq, or } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
-import { ensureDirectConversation } from '../../chat/direct-conversations';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { hasBlockBetween } from '../blocks';
 import { notifyContactsUpdated } from '../contacts';
+import type { DiscoveryContext } from '../context';
 import { chatRequests, type ChatRequestRow } from '../tables';
 import { lockUserPair } from '../user-pair';
 import { matchOpenRequests } from './expiry';
@@ -15,24 +15,23 @@ function createNotFoundError(requestId: string): AppError {
 
 /** Returns the id of the pair's direct conversation. Requires the pair's lock. */
 export async function markRequestAccepted(
+  { clock, ensureDirectConversation }: DiscoveryContext,
   transaction: Executor,
   { id, fromId, toId }: ChatRequestRow,
-  now: Date,
 ): Promise<string> {
   await transaction.update(chatRequests).set({ state: 'accepted' }).where(eq(chatRequests.id, id));
   await notifyContactsUpdated(transaction, [fromId, toId]);
-  return ensureDirectConversation(transaction, toId, fromId, now);
+  return ensureDirectConversation(transaction, toId, fromId, clock.now());
 }
 
 /** Accepting again returns the same conversation, so a client may retry after a lost response. */
 export function acceptChatRequest(
-  { database, clock }: ServerContext,
+  context: DiscoveryContext,
   userId: string,
   requestId: string,
 ): Promise<{ conversationId: string }> {
-  return database.transaction(async transaction => {
-    const now = clock.now();
-    const isAcceptable = or(matchOpenRequests(now), eq(chatRequests.state, 'accepted'));
+  return context.database.transaction(async transaction => {
+    const isAcceptable = or(matchOpenRequests(context.clock.now()), eq(chatRequests.state, 'accepted'));
     const [request] = await transaction
       .select()
       .from(chatRequests)
@@ -41,7 +40,7 @@ export function acceptChatRequest(
     const sender = await lockUserPair(transaction, userId, request.fromId);
     if (!sender || (await hasBlockBetween(transaction, userId, sender.id)))
       throw createNotFoundError(requestId);
-    return { conversationId: await markRequestAccepted(transaction, request, now) };
+    return { conversationId: await markRequestAccepted(context, transaction, request) };
   });
 }
 
