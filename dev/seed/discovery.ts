@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@wardroom/contracts/common';
 import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
+import { setBio } from '@wardroom/server/domains/discovery/bios';
 import { chatRequests, type ChatRequestRow } from '@wardroom/server/domains/discovery/tables';
 import { encryptText } from '@wardroom/server/infrastructure/encryption/text-cipher';
 import type { RunningServer } from '@wardroom/server/server';
@@ -18,11 +19,13 @@ const UNRELATED_USERS = [
     id: 'a0000000-0000-4000-8000-000000000021',
     email: 'bruno@example.com',
     displayName: 'Bruno Teixeira',
+    bio: 'Sound designer in Porto',
   },
   {
     id: 'a0000000-0000-4000-8000-000000000022',
     email: 'elif@example.com',
     displayName: 'Elif Demir',
+    bio: 'Pipeline engineer. Ask me about render farms.',
   },
   {
     id: 'a0000000-0000-4000-8000-000000000024',
@@ -33,6 +36,7 @@ const UNRELATED_USERS = [
     id: 'a0000000-0000-4000-8000-000000000025',
     email: 'rosa@example.com',
     displayName: 'Rosa Marín',
+    bio: 'Storyboards and character design',
   },
 ];
 
@@ -70,8 +74,10 @@ async function seedRequests({ context }: RunningServer, users: SeedUsers): Promi
 }
 
 export async function seedDiscovery(server: RunningServer, users: SeedUsers): Promise<void> {
-  for (const user of UNRELATED_USERS) {
+  for (const { bio = '', ...user } of UNRELATED_USERS) {
     await createSignedInUser(server, { ...user, discoverable: true });
+    await setBio(server.context, user.id, bio);
   }
+  await setBio(server.context, users.jonas.id, 'Freelance editor, usually on a train');
   await seedRequests(server, users);
 }

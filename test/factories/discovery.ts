@@ -1,4 +1,4 @@
-import { sendChatRequestEndpoint } from '@wardroom/contracts/discovery';
+import { ensureContactLinkEndpoint, sendChatRequestEndpoint } from '@wardroom/contracts/discovery';
 import { blocks, chatRequests } from '@wardroom/server/domains/discovery/tables';
 import { broadcastEvent } from '@wardroom/server/infrastructure/realtime/broadcast';
 
@@ -26,6 +26,11 @@ export function createDiscoverableUsers(server, count) {
 
 export function sendChatRequest(sender, recipient, note) {
   return sender.request(sendChatRequestEndpoint, { body: { toId: recipient.id, note } });
+}
+
+export async function createContactToken(user) {
+  const { url } = await user.request(ensureContactLinkEndpoint);
+  return url.split('/').at(-1);
 }
 
 /** Two new discoverable users, and the `params` of a pending request between them. */

@@ -1,4 +1,5 @@
 export * from './blocks';
+export * from './contact-links';
 export * from './limits';
 export * from './people';
 export * from './reports';

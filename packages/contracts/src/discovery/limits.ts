@@ -2,6 +2,7 @@ import { DAY_MS } from '../common';
 
 export const DISCOVER_PAGE_SIZE = 30;
 export const DISCOVER_SEARCH_LENGTH = { min: 0, max: 100 };
+export const BIO_LENGTH = { min: 0, max: 80 };
 export const REQUEST_NOTE_LENGTH = { min: 0, max: 200 };
 export const REQUEST_LIFETIME_DAYS = 14;
 export const REQUEST_LIFETIME_MS = REQUEST_LIFETIME_DAYS * DAY_MS;

@@ -32,6 +32,8 @@ export const newChatRequestSchema = z.object({
   toId: idSchema,
   /** Line breaks become spaces, so that a note cannot push Accept and Decline off the screen. */
   note: createSingleLineSchema(REQUEST_NOTE_LENGTH).optional(),
+  /** From the recipient's contact link. It reaches a recipient who is not discoverable. */
+  contactToken: z.string().optional(),
 });
 export type NewChatRequest = z.infer<typeof newChatRequestSchema>;
 
@@ -68,6 +70,20 @@ export const declineChatRequestEndpoint = defineEndpoint({
   method: 'post',
   path: '/requests/{requestId}/decline',
   summary: 'Hide an incoming request without telling its sender',
+  params: requestParamsSchema,
+});
+
+export const restoreChatRequestEndpoint = defineEndpoint({
+  method: 'delete',
+  path: '/requests/{requestId}/decline',
+  summary: 'Undo a decline, so that the request is listed again',
+  params: requestParamsSchema,
+});
+
+export const withdrawChatRequestEndpoint = defineEndpoint({
+  method: 'delete',
+  path: '/requests/{requestId}',
+  summary: "Withdraw an outgoing request, which still counts towards the day's limit",
   params: requestParamsSchema,
 });
 

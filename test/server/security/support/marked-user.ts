@@ -3,14 +3,18 @@ import { exportDataEndpoint, updateAccountEndpoint } from '@wardroom/contracts/a
 import { refreshTokensEndpoint, verifyCodeEndpoint } from '@wardroom/contracts/auth';
 import { createGroupEndpoint } from '@wardroom/contracts/chat';
 import { linkProviderEndpoint } from '@wardroom/contracts/computers';
-import { discoverProfilesEndpoint, reportUserEndpoint } from '@wardroom/contracts/discovery';
+import {
+  discoverProfilesEndpoint,
+  reportUserEndpoint,
+  setBioEndpoint,
+} from '@wardroom/contracts/discovery';
 import { readReceiptEndpoint, saveReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { createApiClient, fetchEndpoint } from '../../../../dev/api-client';
 import { uploadAvatar } from '../../../factories/account';
 import { requestLink, uploadFile } from '../../../factories/attachments';
 import { sendCode } from '../../../factories/auth';
 import { buildSendEvent } from '../../../factories/chat';
-import { sendChatRequest } from '../../../factories/discovery';
+import { createContactToken, sendChatRequest } from '../../../factories/discovery';
 import { createReceipt, RECEIPT_DETAILS } from '../../../factories/receipts';
 import { createInvite, createTeam } from '../../../factories/teams';
 import { startTestProvider } from '../../../fakes/test-provider';
@@ -57,6 +61,8 @@ async function addTeamData(server, user, peer, { secret, personal }) {
 
 async function addDiscoveryData(user, peer, { secret }) {
   await user.request(discoverProfilesEndpoint, { query: { search: secret.searchText } });
+  await user.request(setBioEndpoint, { body: { bio: secret.bio } });
+  secret.contactToken = await createContactToken(user);
   await sendChatRequest(user, peer, secret.requestNote);
   await user.request(reportUserEndpoint, {
     body: { reportedId: peer.id, reason: 'other', comment: secret.reportComment },
@@ -106,6 +112,7 @@ export async function createMarkedUser(server) {
       'fileContent',
       'assistantQuestion',
       'assistantReply',
+      'bio',
       'requestNote',
       'reportComment',
       'searchText',

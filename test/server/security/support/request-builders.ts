@@ -5,7 +5,7 @@ import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts
 import { verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
 import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
 import { createEmailAddress, sendCode, TEST_DEVICE } from '../../../factories/auth';
-import { sendChatRequest } from '../../../factories/discovery';
+import { createContactToken, sendChatRequest } from '../../../factories/discovery';
 import { createReceipt, RECEIPT_DETAILS, storeReceiptImage } from '../../../factories/receipts';
 import { createInvite, createTeam } from '../../../factories/teams';
 import { startTestProvider } from '../../../fakes/test-provider';
@@ -71,6 +71,16 @@ export async function buildCertificateChange(scenario) {
 export async function buildGroupMember({ owner, teammate, ids }) {
   await owner.request(addGroupMembersEndpoint, { params: ids, body: { memberIds: [teammate.id] } });
   return { params: { userId: teammate.id } };
+}
+
+export async function buildContactLink({ teammate }) {
+  const token = await createContactToken(teammate);
+  return { params: { token }, body: { token } };
+}
+
+export async function buildOutgoingChatRequest({ server, member }) {
+  const recipient = await server.createUser({ discoverable: true });
+  return { params: { requestId: (await sendChatRequest(member, recipient)).requestId } };
 }
 
 export async function buildMemberChatRequest({ server, member }) {

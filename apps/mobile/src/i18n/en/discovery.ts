@@ -87,5 +87,6 @@ export const discovery = {
 
 export const discoveryErrors = {
   recipient_unavailable: 'This person isn’t taking requests right now.',
+  contact_link_invalid: 'It may have been reset. Ask them for their new link.',
   request_limit_reached: 'You’ve sent as many requests as you can today.',
 } as const;

@@ -1,20 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import {
   addGroupAdminEndpoint,
   addGroupMembersEndpoint,
   createGroupEndpoint,
   GROUP_MAX_MEMBER_COUNT,
+  GROUPS_PER_USER,
   removeGroupMemberEndpoint,
   renameGroupEndpoint,
+  setGroupPhotoEndpoint,
 } from '@wardroom/contracts/chat';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { uploadAvatar } from '../../../../../test/factories/account';
 import {
   createDirectConversation,
   createGroup,
   fetchBodies,
   fetchChanges,
   fetchConversation,
+  fetchHistory,
   storeDocument,
   storeMessage,
 } from '../../../../../test/factories/chat';
@@ -23,7 +28,7 @@ import { createTeam } from '../../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { users } from '../account/tables';
 import { loadAttachments } from '../attachments/attachments';
-import { messages } from './tables';
+import { conversations, messages } from './tables';
 
 const server = await setUpTestServer();
 
@@ -56,7 +61,28 @@ describe('creating', () => {
     expect(await admin.request(createGroupEndpoint, { body })).toEqual(group);
   });
 
-  it("answers 404 for the id of other people's group", async () => {
+  it('applies the name and members of a retry', async () => {
+    const { admin, contact, conversationId } = await createGroup(server);
+    const body = { id: conversationId, name: 'Crew', memberIds: [contact.id] };
+
+    const group = await admin.request(createGroupEndpoint, { body });
+
+    expect(group).toMatchObject({ name: 'Crew', members: [{ id: admin.id }, { id: contact.id }] });
+  });
+
+  it('refuses a group past the limit, and names the limit', async () => {
+    const { admin, member } = await createGroup(server);
+    const row = { kind: 'group', createdBy: admin.id, lastMessageAt: server.clock.now() };
+    await server.database.insert(conversations).values(Array(GROUPS_PER_USER - 1).fill(row));
+    const body = { name: 'Crew', memberIds: [member.id] };
+
+    await expect(admin.request(createGroupEndpoint, { body })).rejects.toMatchObject({
+      code: 'group_limit_reached',
+      details: { maxCount: 500 },
+    });
+  });
+
+  it("returns 404 for the id of other people's group", async () => {
     const { conversationId } = await createGroup(server);
     const { admin, member } = await createGroup(server);
     const body = { id: conversationId, name: 'Crew', memberIds: [member.id] };
@@ -98,8 +124,9 @@ describe('adding members', () => {
     await addMember(admin, conversationId, contact);
     await storeMessage(server, admin, conversationId, { body: 'after' });
 
-    expect(await fetchBodies(contact, conversationId)).toEqual(['after']);
+    expect(await fetchBodies(contact, conversationId)).toEqual(['A member joined', 'after']);
     expect((await fetchChanges(contact, conversationId)).messages).toMatchObject([
+      { body: 'A member joined' },
       { body: 'after' },
     ]);
   });
@@ -176,7 +203,93 @@ describe('administering', () => {
   });
 });
 
+describe('system messages', () => {
+  async function fetchEvents(user, conversationId) {
+    const { messages } = await fetchHistory(user, conversationId);
+    return messages.map(message => message.systemEvent).reverse();
+  }
+
+  it('name who added, removed, renamed and left', async () => {
+    const { admin, member, contact, conversationId } = await createGroup(server);
+
+    await addMember(admin, conversationId, contact);
+    await removeMember(admin, conversationId, contact);
+    await admin.request(renameGroupEndpoint, {
+      params: { conversationId },
+      body: { name: 'Crew' },
+    });
+    await removeMember(admin, conversationId, admin);
+
+    expect(await fetchEvents(member, conversationId)).toEqual([
+      { kind: 'members_added', actorId: admin.id, userIds: [contact.id] },
+      { kind: 'member_removed', actorId: admin.id, userIds: [contact.id] },
+      { kind: 'group_renamed', actorId: admin.id, name: 'Crew' },
+      { kind: 'member_left', actorId: admin.id },
+    ]);
+  });
+
+  it('raise no unread count', async () => {
+    const { admin, member, contact, conversationId } = await createGroup(server);
+
+    await addMember(admin, conversationId, contact);
+
+    expect((await fetchConversation(member, conversationId)).unreadCount).toBe(0);
+  });
+
+  it("come with a removed member's profile", async () => {
+    const { admin, member, conversationId } = await createGroup(server);
+
+    await removeMember(admin, conversationId, member);
+
+    const { senders } = await fetchHistory(admin, conversationId);
+    expect(senders.map(({ displayName }) => displayName).sort()).toEqual(['Admin', 'Member']);
+  });
+});
+
+describe('the photo', () => {
+  async function setPhoto(admin, conversationId) {
+    const avatarId = await uploadAvatar(server, admin);
+    await admin.request(setGroupPhotoEndpoint, { params: { conversationId }, body: { avatarId } });
+    return avatarId;
+  }
+
+  it('reaches the members', async () => {
+    const { admin, member, conversationId } = await createGroup(server);
+
+    const avatarId = await setPhoto(admin, conversationId);
+
+    expect(await fetchConversation(member, conversationId)).toMatchObject({ avatarId });
+  });
+
+  it('is deleted when it is replaced', async () => {
+    const { admin, conversationId } = await createGroup(server);
+    const previousId = await setPhoto(admin, conversationId);
+
+    await setPhoto(admin, conversationId);
+
+    expect(await loadAttachments(server.context, [previousId])).toEqual(new Map());
+  });
+
+  it("is removed with its uploader's account", async () => {
+    const { admin, member, conversationId } = await createGroup(server);
+    await setPhoto(admin, conversationId);
+
+    await admin.request(deleteAccountEndpoint);
+
+    expect(await fetchConversation(member, conversationId)).toMatchObject({ avatarId: null });
+  });
+});
+
 describe('leaving and removal', () => {
+  it('succeeds without a second system message when a removal is repeated', async () => {
+    const { admin, member, conversationId } = await createGroup(server);
+    await removeMember(admin, conversationId, member);
+
+    await removeMember(admin, conversationId, member);
+
+    expect(await fetchBodies(admin, conversationId)).toEqual(['A member was removed']);
+  });
+
   it('notifies a removed member, whose access has ended', async () => {
     const { admin, member, conversationId } = await createGroup(server);
     const socket = await member.connectSocket();

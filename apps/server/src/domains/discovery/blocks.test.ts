@@ -77,13 +77,15 @@ it("keeps the blocked user's request in their outgoing list", async () => {
   expect(await sender.request(listChatRequestsEndpoint)).toEqual(expectedLists);
 });
 
-it("keeps the blocked user's request hidden after an unblock", async () => {
+it("lists the blocked user's request again after an unblock", async () => {
   const { sender, recipient } = await createPendingRequest(server);
   await blockUser(recipient, sender);
 
   await unblockUser(recipient, sender);
 
-  expect(await recipient.request(listChatRequestsEndpoint)).toMatchObject({ incoming: [] });
+  expect(await recipient.request(listChatRequestsEndpoint)).toMatchObject({
+    incoming: [{ peer: { id: sender.id } }],
+  });
 });
 
 it("stops the blocked user from accepting the blocker's earlier request", async () => {
@@ -102,7 +104,7 @@ it('rejects blocking oneself', async () => {
   await expect(blockUser(user, user)).rejects.toMatchObject({ status: 400 });
 });
 
-it('answers 404 for an unknown user', async () => {
+it('returns 404 for an unknown user', async () => {
   const user = await server.createUser();
 
   await expect(blockUser(user, { id: randomUUID() })).rejects.toMatchObject({ status: 404 });

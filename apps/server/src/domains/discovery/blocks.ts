@@ -5,7 +5,7 @@ import { AppError } from '../../infrastructure/app-error';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import { notifyContactsUpdated } from './contacts';
-import { blocks, chatRequests } from './tables';
+import { blocks } from './tables';
 import { lockUserPair } from './user-pair';
 
 export async function hasBlockBetween(
@@ -37,7 +37,7 @@ export function listBlockedUsers(executor: Executor, userId: string): Promise<Pu
     .orderBy(users.searchName, users.id);
 }
 
-/** Also declines the blocked user's pending request, so that it does not return after an unblock. */
+/** A pending request between the two is only hidden, and returns after an unblock. */
 export function blockUser(
   { database, clock }: ServerContext,
   blockerId: string,
@@ -50,16 +50,6 @@ export function blockUser(
       .insert(blocks)
       .values({ blockerId, blockedId, createdAt: clock.now() })
       .onConflictDoNothing();
-    await transaction
-      .update(chatRequests)
-      .set({ state: 'declined' })
-      .where(
-        and(
-          eq(chatRequests.fromId, blockedId),
-          eq(chatRequests.toId, blockerId),
-          eq(chatRequests.state, 'pending'),
-        ),
-      );
     await notifyContactsUpdated(transaction, [blockerId]);
   });
 }

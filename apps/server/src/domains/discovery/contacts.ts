@@ -1,6 +1,6 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { ContactsUpdatedEvent } from '@wardroom/contracts/discovery';
-import { and, eq, inArray, ne, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { publicProfileColumns, users } from '../account/tables';
 import { AppError } from '../../infrastructure/app-error';
@@ -18,12 +18,15 @@ export function matchUnblockedPeers(executor: Executor, userId: string): SQL | u
   return and(ne(users.id, userId), notInArray(users.id, blockPeerIds));
 }
 
-function matchContacts(executor: Executor, userId: string): SQL | undefined {
-  const isAccepted = eq(chatRequests.state, 'accepted');
-  const teamIds = executor
+export function selectTeamIds(executor: Executor, userId: string): SQLWrapper {
+  return executor
     .select({ id: teamMembers.teamId })
     .from(teamMembers)
     .where(eq(teamMembers.userId, userId));
+}
+
+function matchContacts(executor: Executor, userId: string): SQL | undefined {
+  const isAccepted = eq(chatRequests.state, 'accepted');
   const consentingIds = unionAll(
     executor
       .select({ id: chatRequests.toId })
@@ -36,7 +39,7 @@ function matchContacts(executor: Executor, userId: string): SQL | undefined {
     executor
       .select({ id: teamMembers.userId })
       .from(teamMembers)
-      .where(inArray(teamMembers.teamId, teamIds)),
+      .where(inArray(teamMembers.teamId, selectTeamIds(executor, userId))),
   );
   return and(inArray(users.id, consentingIds), matchUnblockedPeers(executor, userId));
 }

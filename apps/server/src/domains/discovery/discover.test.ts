@@ -1,5 +1,9 @@
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
-import { DISCOVER_PAGE_SIZE, discoverProfilesEndpoint } from '@wardroom/contracts/discovery';
+import {
+  DISCOVER_PAGE_SIZE,
+  discoverProfilesEndpoint,
+  setBioEndpoint,
+} from '@wardroom/contracts/discovery';
 import { beforeEach, expect, it } from 'vitest';
 import { createBlock } from '../../../../../test/factories/discovery';
 import { setUpTestServer } from '../../../../../test/server/test-server';
@@ -34,6 +38,29 @@ it('returns only the id, name and avatar', async () => {
     profiles: [{ id, displayName: 'Léa Fontaine', avatarId: null }],
     nextCursor: null,
   });
+});
+
+it('includes a bio as one line', async () => {
+  const user = await createProfile('Léa Fontaine');
+
+  await user.request(setBioEndpoint, { body: { bio: ' Animator\nin Lyon ' } });
+
+  expect((await fetchPage({})).profiles).toMatchObject([{ bio: 'Animator in Lyon' }]);
+});
+
+it('does not search bios', async () => {
+  const user = await createProfile('Léa Fontaine');
+
+  await user.request(setBioEndpoint, { body: { bio: 'Animator' } });
+
+  expect(await searchNames('animator')).toEqual([]);
+});
+
+it('requires every word of the search', async () => {
+  await createProfile('Béa Brandt');
+  await createProfile('Isabel Brandt');
+
+  expect(await searchNames('brandt be')).toEqual(['Béa Brandt']);
 });
 
 it('omits a user who is not discoverable', async () => {
@@ -79,6 +106,11 @@ it.each([
   ['soren', 'Søren Holm'],
   ['nguyen', 'Nguyễn An'],
   ['田中', '田中 花子'],
+  ['lu', 'Jean-Luc Moreau'],
+  ['jean luc', 'Jean-Luc Moreau'],
+  ['br', 'Ada O’Brien'],
+  ['brandt bea', 'Béa Brandt'],
+  ['Brandt, B', 'Béa Brandt'],
 ])('finds by %s the name %s', async (search, displayName) => {
   await createProfile(displayName);
 

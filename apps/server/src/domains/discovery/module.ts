@@ -3,36 +3,67 @@ import {
   blockUserEndpoint,
   declineChatRequestEndpoint,
   discoverProfilesEndpoint,
+  ensureContactLinkEndpoint,
+  getBioEndpoint,
+  getContactEndpoint,
   listBlockedUsersEndpoint,
   listChatRequestsEndpoint,
   listContactsEndpoint,
+  lookUpContactLinkEndpoint,
   reportUserEndpoint,
+  restoreChatRequestEndpoint,
+  revokeContactLinkEndpoint,
   sendChatRequestEndpoint,
+  setBioEndpoint,
   unblockUserEndpoint,
+  withdrawChatRequestEndpoint,
 } from '@wardroom/contracts/discovery';
 import type { DomainModule } from '../domain-module';
 import { createRoute } from '../../infrastructure/http/route';
+import { findBio, setBio } from './bios';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
+import { getContactDetails } from './contact-details';
+import { ensureContactLink, lookUpContactLink, revokeContactLink } from './contact-links';
+import { createContactPageRoute } from './contact-page';
 import { listContacts } from './contacts';
 import type { DiscoveryContext } from './context';
 import { discoverProfiles } from './discover';
 import { reportUser, createReportTasks } from './reports';
-import { acceptChatRequest, declineChatRequest } from './requests/request-changes';
+import {
+  acceptChatRequest,
+  setIncomingRequestState,
+  withdrawChatRequest,
+} from './requests/request-changes';
 import { deleteExpiredRequests } from './requests/expiry';
 import { listChatRequests } from './requests/list-requests';
 import { sendChatRequest } from './requests/send-request';
 import { notifyTeammates } from './team-changes';
 import { createDiscoveryUserDataHandler } from './user-data';
-import { chatRequests, reports } from './tables';
+import { bios, chatRequests, contactLinks, reports } from './tables';
 
 export function createDiscoveryModule(context: DiscoveryContext): DomainModule {
   const { database, clock } = context;
   return {
     routes: [
       createRoute(discoverProfilesEndpoint, ({ caller, query }) =>
-        discoverProfiles(database, caller.userId, query),
+        discoverProfiles(context, caller.userId, query),
       ),
       createRoute(listContactsEndpoint, ({ caller }) => listContacts(database, caller.userId)),
+      createRoute(getContactEndpoint, ({ caller, params }) =>
+        getContactDetails(context, caller.userId, params.userId),
+      ),
+      createRoute(getBioEndpoint, async ({ caller }) => ({
+        bio: (await findBio(context, caller.userId)) ?? '',
+      })),
+      createRoute(setBioEndpoint, ({ caller, body }) => setBio(context, caller.userId, body.bio)),
+      createRoute(ensureContactLinkEndpoint, ({ caller }) =>
+        ensureContactLink(context, caller.userId),
+      ),
+      createRoute(revokeContactLinkEndpoint, ({ caller }) =>
+        revokeContactLink(database, caller.userId),
+      ),
+      createRoute(lookUpContactLinkEndpoint, ({ body }) => lookUpContactLink(context, body.token)),
+      createContactPageRoute(context),
       createRoute(listChatRequestsEndpoint, ({ caller }) =>
         listChatRequests(context, caller.userId),
       ),
@@ -43,7 +74,13 @@ export function createDiscoveryModule(context: DiscoveryContext): DomainModule {
         acceptChatRequest(context, caller.userId, params.requestId),
       ),
       createRoute(declineChatRequestEndpoint, ({ caller, params }) =>
-        declineChatRequest(context, caller.userId, params.requestId),
+        setIncomingRequestState(context, caller.userId, params.requestId, 'declined'),
+      ),
+      createRoute(restoreChatRequestEndpoint, ({ caller, params }) =>
+        setIncomingRequestState(context, caller.userId, params.requestId, 'pending'),
+      ),
+      createRoute(withdrawChatRequestEndpoint, ({ caller, params }) =>
+        withdrawChatRequest(context, caller.userId, params.requestId),
       ),
       createRoute(listBlockedUsersEndpoint, ({ caller }) =>
         listBlockedUsers(database, caller.userId),
@@ -59,6 +96,8 @@ export function createDiscoveryModule(context: DiscoveryContext): DomainModule {
       ),
     ],
     encryptedColumns: [
+      { valueColumn: bios.encryptedText, idColumn: bios.userId },
+      { valueColumn: contactLinks.encryptedToken, idColumn: contactLinks.userId },
       { valueColumn: chatRequests.encryptedNote, idColumn: chatRequests.id },
       { valueColumn: reports.encryptedComment, idColumn: reports.id },
     ],

@@ -1,6 +1,15 @@
 import { REPORT_REASONS } from '@wardroom/contracts/discovery';
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
 import { bytea, byteOrderedText, timestamptz } from '../../infrastructure/database/columns';
 
@@ -39,10 +48,15 @@ export const chatRequests = pgTable(
     state: text({ enum: ['pending', 'accepted', 'declined'] })
       .notNull()
       .default('pending'),
+    /** The row stays until it expires, because the daily quota and a resend depend on it. */
+    isWithdrawn: boolean().notNull().default(false),
     createdAt: timestamptz().notNull(),
   },
   table => [
-    uniqueIndex().on(table.fromId, table.toId),
+    index().on(table.fromId, table.toId),
+    uniqueIndex('chat_requests_pair_index')
+      .on(table.fromId, table.toId)
+      .where(sql`NOT is_withdrawn`),
     index().on(table.toId, table.state),
     index('chat_requests_expiry_index')
       .on(table.createdAt)
@@ -51,6 +65,22 @@ export const chatRequests = pgTable(
 );
 
 export type ChatRequestRow = typeof chatRequests.$inferSelect;
+
+export const bios = pgTable('bios', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  encryptedText: bytea().notNull(),
+});
+
+export const contactLinks = pgTable('contact_links', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  tokenHash: text().notNull().unique(),
+  /** Lets each of the owner's devices show the same link. */
+  encryptedToken: bytea().notNull(),
+});
 
 export const blocks = pgTable(
   'blocks',

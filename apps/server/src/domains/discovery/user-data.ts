@@ -3,10 +3,11 @@ import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
 import { decryptText } from '../../infrastructure/encryption/text-cipher';
+import { findBio } from './bios';
 import { listBlockedUsers } from './blocks';
 import { listContacts, notifyContactsUpdated } from './contacts';
 import { selectChatRequests } from './requests/list-requests';
-import { blocks, chatRequests, reports } from './tables';
+import { bios, blocks, chatRequests, contactLinks, reports } from './tables';
 
 async function notifyProfileChanged(transaction: Executor, userId: string): Promise<void> {
   const contactIds = (await listContacts(transaction, userId)).map(contact => contact.id);
@@ -14,6 +15,8 @@ async function notifyProfileChanged(transaction: Executor, userId: string): Prom
 }
 
 async function detachUser(transaction: Executor, userId: string): Promise<void> {
+  await transaction.delete(bios).where(eq(bios.userId, userId));
+  await transaction.delete(contactLinks).where(eq(contactLinks.userId, userId));
   const deletedRequests = await transaction
     .delete(chatRequests)
     .where(or(eq(chatRequests.fromId, userId), eq(chatRequests.toId, userId)))
@@ -37,6 +40,8 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
   const { database, keyring } = context;
   const sentReports = await database.select().from(reports).where(eq(reports.reporterId, userId));
   const json = {
+    bio: (await findBio(context, userId)) ?? null,
+    hasContactLink: (await database.$count(contactLinks, eq(contactLinks.userId, userId))) > 0,
     contacts: await listContacts(database, userId),
     incomingRequests: await selectChatRequests(context, userId, 'incoming'),
     outgoingRequests: await selectChatRequests(context, userId, 'outgoing'),

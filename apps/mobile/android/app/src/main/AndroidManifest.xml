@@ -51,6 +51,7 @@
                 <data android:scheme="https" />
                 <data android:host="${serverHost}" />
                 <data android:pathPrefix="/invites/" />
+                <data android:pathPrefix="/contact/" />
             </intent-filter>
         </activity>
 

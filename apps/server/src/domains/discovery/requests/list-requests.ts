@@ -29,7 +29,7 @@ export async function selectChatRequests(
     .select({ request: chatRequests, peer: publicProfileColumns })
     .from(chatRequests)
     .innerJoin(users, eq(users.id, peerColumn))
-    .where(and(eq(userColumn, userId), condition))
+    .where(and(eq(userColumn, userId), eq(chatRequests.isWithdrawn, false), condition))
     .orderBy(desc(chatRequests.createdAt), chatRequests.id);
   return rows.map(({ request: { id, encryptedNote, createdAt }, peer }) => ({
     id,
@@ -46,17 +46,14 @@ export async function listChatRequests(
 ): Promise<ChatRequestLists> {
   const { database, clock } = context;
   const isOpen = matchOpenRequests(clock.now());
-  const isAnswerable = and(
-    eq(chatRequests.state, 'pending'),
-    matchUnblockedPeers(database, userId),
-  );
+  const isUndecided = and(eq(chatRequests.state, 'pending'), matchUnblockedPeers(database, userId));
   // A request to someone who has blocked the sender stays listed, or it would reveal the block.
   const isNotBlockedByUser = notInArray(
     users.id,
     database.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, userId)),
   );
   return {
-    incoming: await selectChatRequests(context, userId, 'incoming', and(isOpen, isAnswerable)),
+    incoming: await selectChatRequests(context, userId, 'incoming', and(isOpen, isUndecided)),
     outgoing: await selectChatRequests(
       context,
       userId,

@@ -5,6 +5,7 @@ import {
   declineChatRequestEndpoint,
   listChatRequestsEndpoint,
   PENDING_REQUESTS_PER_DAY,
+  withdrawChatRequestEndpoint,
 } from '@wardroom/contracts/discovery';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
@@ -64,6 +65,16 @@ describe('sending a request', () => {
     ]);
 
     expect(second).toEqual(first);
+  });
+
+  it('stores the edited note of a retry', async () => {
+    const { sender, recipient } = await createPendingRequest(server, 'Helo');
+
+    await sendChatRequest(sender, recipient, 'Hello');
+
+    expect(await recipient.request(listChatRequestsEndpoint)).toMatchObject({
+      incoming: [{ note: 'Hello' }],
+    });
   });
 
   it('refuses a recipient who has stopped being discoverable', async () => {
@@ -138,6 +149,14 @@ describe('the daily quota', async () => {
     const { sender, params } = await exhaustQuota();
 
     await recipients[0].request(declineChatRequestEndpoint, { params });
+
+    await expect(sendChatRequest(sender, extraRecipient)).rejects.toMatchObject({ status: 429 });
+  });
+
+  it('still counts a withdrawn request', async () => {
+    const { sender, params } = await exhaustQuota();
+
+    await sender.request(withdrawChatRequestEndpoint, { params });
 
     await expect(sendChatRequest(sender, extraRecipient)).rejects.toMatchObject({ status: 429 });
   });

@@ -70,7 +70,10 @@ describe('the app association files', () => {
     const response = await fetch(configuredServer.url + APPLE_PATH);
 
     expect((await response.json()).applinks.details).toEqual([
-      { appIDs: ['ABCDE12345.app.wardroom'], components: [{ '/': '/invites/*' }] },
+      {
+        appIDs: ['ABCDE12345.app.wardroom'],
+        components: [{ '/': '/invites/*' }, { '/': '/contact/*' }],
+      },
     ]);
   });
 

@@ -2,12 +2,9 @@ import { defineEndpoint } from '@wardroom/contracts/common';
 import { z } from 'zod';
 import type { Config } from '../../../infrastructure/config/config';
 import type { ServerContext } from '../../context';
+import { PAGE_SECURITY_POLICY } from '../../../infrastructure/http/page';
 import { createRawRoute, type Route } from '../../../infrastructure/http/route';
-import {
-  INVITE_PAGE_SECURITY_POLICY,
-  renderInvalidInvitePage,
-  renderInvitePage,
-} from './invite-page';
+import { renderInvalidInvitePage, renderInvitePage } from './invite-page';
 import { findInviteByToken } from './received-invites';
 
 /** The iOS bundle identifier and the Android application id. */
@@ -24,21 +21,21 @@ const getInvitePageEndpoint = defineEndpoint({
 const getAppleAssociationEndpoint = defineEndpoint({
   method: 'get',
   path: '/.well-known/apple-app-site-association',
-  summary: 'Get the file that lets iOS open invite links in the app',
+  summary: 'Get the file that lets iOS open invite and contact links in the app',
   isPublic: true,
 });
 
 const getAndroidAssetLinksEndpoint = defineEndpoint({
   method: 'get',
   path: '/.well-known/assetlinks.json',
-  summary: 'Get the file that lets Android open invite links in the app',
+  summary: 'Get the file that lets Android open invite and contact links in the app',
   isPublic: true,
 });
 
 function createInvitePageRoute(context: ServerContext): Route {
   return createRawRoute(getInvitePageEndpoint, async ({ params: { token }, http }) => {
     const match = await findInviteByToken(context, token);
-    http.header('Content-Security-Policy', INVITE_PAGE_SECURITY_POLICY);
+    http.header('Content-Security-Policy', PAGE_SECURITY_POLICY);
     if (!match) return http.html(renderInvalidInvitePage(), 410);
     return http.html(renderInvitePage(match.invite, token));
   });
@@ -48,7 +45,10 @@ function createAppleAssociationRoute({ APPLE_TEAM_ID }: Config): Route {
   return createRawRoute(getAppleAssociationEndpoint, ({ http }) => {
     if (!APPLE_TEAM_ID) return http.notFound();
     const details = [
-      { appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`], components: [{ '/': '/invites/*' }] },
+      {
+        appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`],
+        components: [{ '/': '/invites/*' }, { '/': '/contact/*' }],
+      },
     ];
     return http.json({ applinks: { details } });
   });

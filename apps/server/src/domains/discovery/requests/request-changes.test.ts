@@ -4,6 +4,8 @@ import {
   declineChatRequestEndpoint,
   listChatRequestsEndpoint,
   REQUEST_LIFETIME_MS,
+  restoreChatRequestEndpoint,
+  withdrawChatRequestEndpoint,
 } from '@wardroom/contracts/discovery';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -24,6 +26,7 @@ const server = await setUpTestServer();
 const listRequests = caller => caller.request(listChatRequestsEndpoint);
 const acceptRequest = (caller, params) => caller.request(acceptChatRequestEndpoint, { params });
 const declineRequest = (caller, params) => caller.request(declineChatRequestEndpoint, { params });
+const withdrawRequest = (caller, params) => caller.request(withdrawChatRequestEndpoint, { params });
 const countRequestRows = ({ requestId }) =>
   server.database.$count(chatRequests, eq(chatRequests.id, requestId));
 
@@ -56,7 +59,7 @@ describe('accepting', () => {
     expect(await acceptRequest(recipient, params)).toEqual(expectedResult);
   });
 
-  it("answers 404 to the request's sender", async () => {
+  it("returns 404 for the request's sender", async () => {
     const { sender, params } = await createPendingRequest(server);
 
     await expect(acceptRequest(sender, params)).rejects.toMatchObject({ status: 404 });
@@ -91,11 +94,20 @@ describe('declining', () => {
     expect(events).toEqual([]);
   });
 
-  it('answers a repeated send with the same pending request', async () => {
+  it('returns the same pending request for a repeated send', async () => {
     const { sender, recipient, params } = await createPendingRequest(server);
     await declineRequest(recipient, params);
 
     expect(await sendChatRequest(sender, recipient)).toEqual({ state: 'pending', ...params });
+  });
+
+  it('lists the request again after an undo', async () => {
+    const { recipient, params } = await createPendingRequest(server, 'Hello');
+    await declineRequest(recipient, params);
+
+    await recipient.request(restoreChatRequestEndpoint, { params });
+
+    expect((await listRequests(recipient)).incoming).toMatchObject([{ note: 'Hello' }]);
   });
 
   it('cannot undo an acceptance', async () => {
@@ -103,6 +115,63 @@ describe('declining', () => {
     await acceptRequest(recipient, params);
 
     await expect(declineRequest(recipient, params)).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('withdrawing', () => {
+  it('removes the request from both lists', async () => {
+    const { sender, recipient, params } = await createPendingRequest(server);
+
+    await withdrawRequest(sender, params);
+
+    expect(await listRequests(sender)).toEqual(EMPTY_LISTS);
+    expect(await listRequests(recipient)).toEqual(EMPTY_LISTS);
+  });
+
+  it('succeeds when repeated', async () => {
+    const { sender, params } = await createPendingRequest(server);
+    await withdrawRequest(sender, params);
+
+    await expect(withdrawRequest(sender, params)).resolves.toBeUndefined();
+  });
+
+  it('prevents acceptance', async () => {
+    const { sender, recipient, params } = await createPendingRequest(server);
+
+    await withdrawRequest(sender, params);
+
+    await expect(acceptRequest(recipient, params)).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('ends the consent that a crossed request would use', async () => {
+    const { sender, recipient, params } = await createPendingRequest(server);
+
+    await withdrawRequest(sender, params);
+
+    expect(await sendChatRequest(recipient, sender)).toMatchObject({ state: 'pending' });
+  });
+
+  it('lets the sender send again with another note', async () => {
+    const { sender, recipient, params } = await createPendingRequest(server, 'Helo');
+    await withdrawRequest(sender, params);
+
+    await sendChatRequest(sender, recipient, 'Hello');
+
+    expect((await listRequests(recipient)).incoming).toMatchObject([{ note: 'Hello' }]);
+  });
+
+  it('shows a resend after a decline to its sender only', async () => {
+    const { sender, recipient, params } = await createPendingRequest(server);
+    await declineRequest(recipient, params);
+    await withdrawRequest(sender, params);
+
+    const events = await collectBroadcastEvents(server, recipient, () =>
+      sendChatRequest(sender, recipient),
+    );
+
+    expect(events).toEqual([]);
+    expect(await listRequests(recipient)).toEqual(EMPTY_LISTS);
+    expect((await listRequests(sender)).outgoing).toHaveLength(1);
   });
 });
 
@@ -142,15 +211,15 @@ describe('expiry', () => {
     expect((await listRequests(recipient)).incoming).toHaveLength(1);
   });
 
-  it('deletes an unanswered request but not an accepted one', async () => {
-    const unanswered = await createPendingRequest(server);
+  it('deletes a pending request but not an accepted one', async () => {
+    const pending = await createPendingRequest(server);
     const accepted = await createPendingRequest(server);
     await acceptRequest(accepted.recipient, accepted.params);
     server.clock.advanceTime(REQUEST_LIFETIME_MS);
 
     await deleteExpiredRequests(server.database, server.clock.now());
 
-    expect(await countRequestRows(unanswered.params)).toBe(0);
+    expect(await countRequestRows(pending.params)).toBe(0);
     expect(await countRequestRows(accepted.params)).toBe(1);
   });
 });

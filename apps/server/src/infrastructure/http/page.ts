@@ -1,0 +1,66 @@
+import { hash } from 'node:crypto';
+import { html, raw } from 'hono/html';
+
+export type Markup = ReturnType<typeof html>;
+
+const STYLE_SHEET = `
+:root { color-scheme: light dark; --background: #F3F6F8; --surface: #FFFFFF; --border: #DCE4EA;
+  --text: #101820; --muted: #55646F; --accent: #0369A1; --on-accent: #FFFFFF; }
+@media (prefers-color-scheme: dark) {
+  :root { --background: #0E1318; --surface: #151C22; --border: #26313A;
+    --text: #F4F8FB; --muted: #9AA8B3; --accent: #7DD3FC; --on-accent: #06202E; }
+}
+* { box-sizing: border-box; margin: 0; }
+body { display: grid; place-items: center; min-height: 100vh; padding: 16px; color: var(--text);
+  background: var(--background); font: 1rem/1.5 Inter, system-ui, sans-serif; }
+main { display: grid; gap: 16px; justify-items: center; width: 100%; max-width: 400px;
+  padding: 32px 24px; border: 1px solid var(--border); border-radius: 24px;
+  background: var(--surface); text-align: center; overflow-wrap: anywhere; }
+h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.02em; }
+p, small { color: var(--muted); }
+a { width: 100%; margin-top: 8px; padding: 13px; border-radius: 14px; color: var(--on-accent);
+  background: var(--accent); font-weight: 600; text-decoration: none; }
+a:active { opacity: 0.65; }
+`;
+
+/** Allows the one style sheet and nothing else. */
+export const PAGE_SECURITY_POLICY = [
+  "default-src 'none'",
+  `style-src 'sha256-${hash('sha256', STYLE_SHEET, 'base64')}'`,
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const LOGO = html`<svg width="64" height="64" viewBox="0 0 64 64" role="img" aria-label="Wardroom">
+  <rect width="64" height="64" rx="17" fill="#0B5578" />
+  <path d="M32 11 50 17.5V31C50 42 42.5 50 32 54 21.5 50 14 42 14 31V17.5Z" fill="#7DD3FC" />
+  <path
+    d="M22.5 25 27 39 32 28.5 37 39 41.5 25"
+    fill="none"
+    stroke="#06202E"
+    stroke-width="3.6"
+    stroke-linecap="round"
+    stroke-linejoin="round"
+  />
+</svg>`;
+
+export function renderPage(heading: string, content: Markup): Markup {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="robots" content="noindex" />
+        <title>${heading} · Wardroom</title>
+        ${raw(`<style>${STYLE_SHEET}</style>`)}
+      </head>
+      <body>
+        <main>
+          ${LOGO}
+          <h1>${heading}</h1>
+          ${content}
+        </main>
+      </body>
+    </html>`;
+}
