@@ -1,7 +1,10 @@
 import { createDiskFileStore } from '@wardroom/server/infrastructure/file-store/file-store';
 import { createConfiguredAiClient } from '@wardroom/server/infrastructure/ai/openai-client';
 import { systemClock } from '@wardroom/server/infrastructure/clock';
-import { createEndpointPolicy } from '@wardroom/server/infrastructure/http/endpoint-policy';
+import {
+  createEndpointPolicy,
+  type EndpointPolicy,
+} from '@wardroom/server/infrastructure/http/endpoint-policy';
 import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { startServer } from '@wardroom/server/server';
 import { createControlApp } from './control-app';
@@ -17,6 +20,8 @@ import { startStandInModel } from './stand-ins/model-server';
 export interface DevBackendOptions extends DevConfigOptions {
   providerPort: number;
   mailbox: Mailbox;
+  /** Replaces DNS for provider endpoints. */
+  resolveHost?: EndpointPolicy['resolveHost'];
 }
 
 export interface DevBackend {
@@ -30,22 +35,22 @@ export interface DevBackend {
 export async function startDevBackend({
   providerPort,
   mailbox,
+  resolveHost,
   ...configOptions
 }: DevBackendOptions): Promise<DevBackend> {
   const config = createDevConfig(configOptions);
   const identityIssuer = createIdentityIssuer();
   const provider = await startFakeProvider({ port: providerPort });
   const model = await startStandInModel();
+  // The fake provider listens on loopback.
+  const endpointPolicy = createEndpointPolicy([...config.PROVIDER_ALLOWED_CIDRS, '127.0.0.1/32']);
   const server = await startServer({
     config,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: mailbox,
     identityKeys: identityIssuer.identityKeys,
-    endpointPolicy: {
-      ...createEndpointPolicy(config.PROVIDER_ALLOWED_CIDRS),
-      trustedOrigins: [provider.url],
-    },
+    endpointPolicy: { ...endpointPolicy, resolveHost: resolveHost ?? endpointPolicy.resolveHost },
     fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
     aiClient: createConfiguredAiClient(config) ?? createConfiguredAiClient(model.aiConfig),
   });

@@ -8,7 +8,8 @@ import { Hono } from 'hono';
 import { csrf } from 'hono/csrf';
 import { z } from 'zod';
 import { DEV_APPLE_CLIENT_ID } from './dev-config';
-import { FAKE_PROVIDER_TOKEN, type FakeProvider } from './fake-provider/server';
+import { createProviderControlApi, getProviderStatus } from './fake-provider/control-api';
+import type { FakeProvider } from './fake-provider/server';
 import { createSignedInUser } from './signed-in-user';
 import type { IdentityIssuer } from './stand-ins/identity-issuer';
 import type { Mailbox } from './stand-ins/mailbox';
@@ -28,10 +29,6 @@ const loginSchema = z.object({
   displayName: z.string().default(''),
   discoverable: z.boolean().default(false),
 });
-const outageSchema = z.object({
-  isDown: z.boolean(),
-  token: z.string().default(FAKE_PROVIDER_TOKEN),
-});
 
 /** The API behind the preview's panel and the browser tests. It is separate from the product's server. */
 export function createControlApp({
@@ -43,15 +40,12 @@ export function createControlApp({
   const { context } = server;
   const app = new Hono();
   app.use(csrf());
+  app.route('/provider', createProviderControlApi(provider));
 
   app.get('/status', http =>
     http.json({
       mails: mailbox.mails.slice(-RECENT_MAIL_COUNT).reverse(),
-      provider: {
-        url: provider.url,
-        token: FAKE_PROVIDER_TOKEN,
-        isDown: provider.hasOutage(FAKE_PROVIDER_TOKEN),
-      },
+      provider: getProviderStatus(provider),
     }),
   );
 
@@ -66,12 +60,6 @@ export function createControlApp({
     return http.json(
       await createAuthSession(context, user.id, { name: 'Browser preview', platform: 'ios' }),
     );
-  });
-
-  app.post('/outage', async http => {
-    const { token, isDown } = outageSchema.parse(await http.req.json());
-    provider.setOutage(token, isDown);
-    return http.json(null);
   });
 
   app.post('/identity-tokens', async http => {

@@ -2,7 +2,6 @@ import path from 'node:path';
 import { runProcess, waitForShutdownSignal } from '@wardroom/server/infrastructure/process';
 import { createServer } from 'vite';
 import { startDevBackend } from './backend';
-import { FAKE_PROVIDER_TOKEN } from './fake-provider/server';
 import { ensureDatabase, getDatabaseName, getDatabaseUrl } from './postgres';
 import { createPreviewConfig } from './preview-config';
 import { Mailbox } from './stand-ins/mailbox';
@@ -31,7 +30,7 @@ Wardroom is running. Ctrl-C stops it.
 
   Preview        http://localhost:${previewPort}
   Server         ${backend.serverUrl}
-  Fake provider  ${backend.providerUrl} (access token: ${FAKE_PROVIDER_TOKEN})
+  Fake provider  ${backend.providerUrl} (credentials are in the preview's panel)
   Test logins    ${logins.join('\n                 ')}
 `);
 

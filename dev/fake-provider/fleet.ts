@@ -11,6 +11,11 @@ export interface ComputerDefinition {
   bootedAgoMs: number;
   stoppedAgoMs?: number;
   neverFinishesStarting?: boolean;
+  machineType?: string;
+  /** An NVIDIA model. */
+  gpu?: string;
+  /** In the provider's currency. */
+  hourlyPrice?: string;
 }
 
 export const DEFAULT_FLEET: ComputerDefinition[] = [
@@ -83,3 +88,47 @@ export const DEFAULT_FLEET: ComputerDefinition[] = [
     bootedAgoMs: 41 * DAY_MS,
   },
 ];
+
+function copyDefinition(
+  name: string,
+  changes: Partial<ComputerDefinition> = {},
+): ComputerDefinition {
+  const definition = DEFAULT_FLEET.find(candidate => candidate.name === name);
+  if (!definition) throw new Error(`DEFAULT_FLEET has no computer named ${name}`);
+  return { ...definition, ...changes };
+}
+
+const G5_4XLARGE = { machineType: 'g5.4xlarge', gpu: 'A10G', hourlyPrice: '1.624' };
+
+/** By account name: the sample team's accounts, then those that the preview's panel offers to link. */
+export const SAMPLE_FLEETS: Record<string, ComputerDefinition[]> = {
+  'dev-northlight-aws': [
+    copyDefinition('render-01', G5_4XLARGE),
+    copyDefinition('render-03', G5_4XLARGE),
+    copyDefinition('design-priya', {
+      machineType: 'g5.2xlarge',
+      gpu: 'A10G',
+      hourlyPrice: '1.212',
+      cpuProfile: [2, 1.5, 2.5],
+      bootedAgoMs: 6 * HOUR_MS + 20 * MINUTE_MS,
+      stoppedAgoMs: undefined,
+    }),
+  ],
+  'dev-northlight-rack': ['qa-windows', 'render-02', 'review-server', 'vpn-gateway'].map(name =>
+    copyDefinition(name),
+  ),
+  'dev-northlight-hetzner': [copyDefinition('build-linux')],
+  'dev-ec2': [copyDefinition('render-01', { ...G5_4XLARGE, name: 'simulation-01' })],
+  'dev-digitalocean': [
+    copyDefinition('review-server', { name: 'website' }),
+    copyDefinition('render-02', {
+      name: 'training-gpu',
+      machineType: 'gpu-h100x1-80gb',
+      gpu: 'H100',
+      hourlyPrice: '3.39',
+    }),
+  ],
+  'dev-hetzner': [copyDefinition('build-linux', { name: 'ci-runner' })],
+  'dev-proxmox': [copyDefinition('review-server', { name: 'file-server' })],
+  'dev-wardroom': [copyDefinition('render-03', { name: 'edit-suite' })],
+};

@@ -2,7 +2,19 @@ import { z } from 'zod';
 
 export const controlStatusSchema = z.object({
   mails: z.array(z.object({ to: z.string(), subject: z.string(), text: z.string() })),
-  provider: z.object({ url: z.string(), token: z.string(), isDown: z.boolean() }),
+  provider: z.object({
+    isDown: z.boolean(),
+    linkInputs: z.array(z.record(z.string(), z.string())),
+    computers: z.array(
+      z.object({
+        accountName: z.string(),
+        computerName: z.string(),
+        isRunning: z.boolean(),
+        ignoresShutdown: z.boolean(),
+        isBackingUp: z.boolean(),
+      }),
+    ),
+  }),
 });
 export type ControlStatus = z.infer<typeof controlStatusSchema>;
 
@@ -13,6 +25,6 @@ export async function callControlApi(path: string, body?: unknown): Promise<unkn
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
   });
-  if (!response.ok) throw new Error(`control API ${path} answered ${response.status}`);
+  if (!response.ok) throw new Error(`control API ${path} returned status ${response.status}`);
   return response.json();
 }

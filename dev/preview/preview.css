@@ -145,7 +145,16 @@ body {
 .panel button:hover {
   border-color: var(--accent);
 }
-.panel article button {
+.panel select {
+  max-width: 210px;
+  font: inherit;
+}
+.panel summary {
+  padding: 4px 0 8px;
+  color: var(--accent);
+  cursor: pointer;
+}
+.panel :is(article, section) button {
   margin: 6px 0 4px;
   color: var(--accent);
 }

@@ -16,7 +16,7 @@ import type { ServerContext } from '@wardroom/server/domains/context';
 import { getFirstRow } from '@wardroom/server/infrastructure/database/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { and, eq } from 'drizzle-orm';
-import { FAKE_PROVIDER_TOKEN, type FakeProvider } from '../fake-provider/server';
+import type { FakeProvider } from '../fake-provider/server';
 import { TEST_LOGINS } from '../test-logins';
 import { NORTHLIGHT_TEAM_ID } from './teams';
 import type { SeedUsers } from './users';
@@ -110,7 +110,7 @@ export async function seedComputers(
 ): Promise<void> {
   await maya.request(linkProviderEndpoint, {
     params: { teamId: NORTHLIGHT_TEAM_ID },
-    body: { endpoint: provider.url, token: FAKE_PROVIDER_TOKEN },
+    body: provider.getLinkInput('wardroom', 'dev-northlight'),
   });
   for (const [name, actions] of Object.entries(ACTIONS_BY_COMPUTER)) {
     const computerId = await getComputerId(context, name);

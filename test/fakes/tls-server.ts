@@ -1,7 +1,7 @@
 import { createServer } from 'node:https';
 import { listenOnPort } from '@wardroom/server/infrastructure/http/listen';
 import { onTestFinished } from 'vitest';
-import { createCertificate } from './certificate';
+import { createCertificate } from '../../dev/certificate';
 
 /** Serves HTTPS on loopback with a self-signed certificate, until the current test ends. */
 export async function startTlsServer(handleRequest) {

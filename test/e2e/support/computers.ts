@@ -10,6 +10,7 @@ export function createProviderToken(prefix = 'dev') {
 
 export async function createLinkedTeam({
   token = createProviderToken(),
+  kind = 'wardroom',
   name = 'Northlight Studio',
 } = {}) {
   const [owner, admin, member] = await Promise.all(
@@ -18,10 +19,12 @@ export async function createLinkedTeam({
   const team = await createTeam({ owner, admins: [admin], members: [member], name });
   await owner.request(linkProviderEndpoint, {
     params: { teamId: team.id },
-    body: { endpoint: getStackUrls().providerUrl, token },
+    body: await callControlApi(`/provider/link-inputs/${kind}/${token}`),
   });
-  const setOutage = isDown => callControlApi('/outage', { token, isDown });
-  return { team, owner, admin, member, setOutage };
+  const setOutage = isDown => callControlApi('/provider/outage', { accountName: token, isDown });
+  const changeComputer = (computerName, change) =>
+    callControlApi('/provider/computer', { accountName: token, computerName, ...change });
+  return { team, owner, admin, member, setOutage, changeComputer };
 }
 
 export function getComputerCard(phone, name) {
@@ -43,6 +46,7 @@ export async function submitLinkForm(phone, token) {
   await phone.app.getByLabel('Endpoint').fill(getStackUrls().providerUrl);
   await phone.app.getByLabel('Access token').fill(token);
   await phone.getButton('Test and link').click();
+  await phone.getButton('Trust certificate').click();
 }
 
 /** Drags across the chart and keeps the pointer down. */

@@ -19,6 +19,8 @@ await runProcess(async () => {
       fileDirectory: path.join(directory, 'files'),
       environment: {},
       mailbox: new Mailbox(),
+      // No test can then reach a public cloud's default endpoint.
+      resolveHost: async () => [],
     });
     const viteConfig = {
       ...createPreviewConfig(backend, 0),

@@ -4,7 +4,7 @@ import { createSmtpMailer } from '@wardroom/server/infrastructure/mail/mailer';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { Mailbox } from '../../../dev/stand-ins/mailbox';
-import { createCertificate } from '../../fakes/certificate';
+import { createCertificate } from '../../../dev/certificate';
 import { startSmtpServer } from '../../fakes/smtp-server';
 
 it.each([

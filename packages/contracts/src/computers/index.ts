@@ -4,4 +4,5 @@ export * from './endpoints';
 export * from './events';
 export * from './limits';
 export * from './provider-link';
+export * from './providers';
 export * from './rules';

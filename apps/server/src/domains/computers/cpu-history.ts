@@ -9,7 +9,7 @@ import { eq, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../../infrastructure/clock';
 import { lockComputer, requireViewAccess, type ComputerRequest } from './computer-rows';
 import type { ComputersContext } from './context';
-import type { ProviderCpuSample } from './providers/provider';
+import type { MetricSample } from './providers/provider';
 import { getResultOrNull } from './providers/provider-error';
 import { cpuHistories } from './tables';
 
@@ -17,7 +17,7 @@ const CACHE_LIFETIME_MS = 30 * SECOND_MS;
 const SAMPLE_COUNT = CPU_HISTORY_WINDOW_MS / CPU_SAMPLE_INTERVAL_MS;
 
 /** Averages `providerSamples` over each of the last 60 complete minutes. */
-function resampleCpuHistory(providerSamples: ProviderCpuSample[], now: Date): CpuSample[] {
+function resampleCpuHistory(providerSamples: MetricSample[], now: Date): CpuSample[] {
   const lastEndMs = Math.floor(now.getTime() / CPU_SAMPLE_INTERVAL_MS) * CPU_SAMPLE_INTERVAL_MS;
   return Array.from({ length: SAMPLE_COUNT }, (_, index) => {
     const endMs = lastEndMs - (SAMPLE_COUNT - 1 - index) * CPU_SAMPLE_INTERVAL_MS;
@@ -50,12 +50,11 @@ export async function getCpuHistory(
   const isFresh = cached && addMilliseconds(cached.fetchedAt, CACHE_LIFETIME_MS) > now;
   if (isFresh || link.failureReason) return lastCopy;
 
-  const providerSamples = await getResultOrNull(
-    providers.getProvider(link).getCpuHistory(computer),
-  );
-  if (!providerSamples) return lastCopy;
+  const range = { startMs: now.getTime() - CPU_HISTORY_WINDOW_MS, endMs: now.getTime() };
+  const metrics = await getResultOrNull(providers.getProvider(link).getMetrics(computer, range));
+  if (!metrics) return lastCopy;
 
-  const history = { samples: resampleCpuHistory(providerSamples, now), fetchedAt: now };
+  const history = { samples: resampleCpuHistory(metrics.samples, now), fetchedAt: now };
   await database.transaction(async transaction => {
     // A lost copy is fetched again, so the response does not wait for the disk.
     await transaction.execute(sql`SET LOCAL synchronous_commit = off`);

@@ -1,6 +1,7 @@
-import type { ComputerStatus } from './providers/provider';
+import type { ComputerStatus as ProviderStatus } from './providers/provider';
 import type { ComputerRow } from './tables';
 
+type ComputerStatus = Omit<ProviderStatus, 'lock'>;
 type StatusColumns = Pick<ComputerRow, keyof ComputerStatus | 'state' | 'errorReason'>;
 
 /** The columns of a computer that has `status` and no action in progress. */
@@ -13,8 +14,8 @@ export function toStatusColumns({
   if (reportedState === 'running')
     return { reportedState, cpuPct, memPct, uptimeSeconds, state: 'running', errorReason: null };
   const inactiveStatus = { reportedState, cpuPct: null, memPct: null, uptimeSeconds: null };
-  if (reportedState === 'stopped')
-    return { ...inactiveStatus, state: 'stopped', errorReason: null };
+  if (reportedState === 'stopped' || reportedState === 'starting' || reportedState === 'stopping')
+    return { ...inactiveStatus, state: reportedState, errorReason: null };
   return { ...inactiveStatus, state: 'error', errorReason: reportedState };
 }
 

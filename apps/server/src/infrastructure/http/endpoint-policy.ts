@@ -9,15 +9,12 @@ const IPV6_GLOBAL_UNICAST_CIDR = '2000::/3';
 export interface EndpointPolicy {
   /** Address ranges that are allowed although they are not public. */
   allowedCidrs: string[];
-  /** Origins that are allowed whatever their scheme and address. */
-  trustedOrigins: string[];
   resolveHost: (hostname: string) => Promise<string[]>;
 }
 
 export function createEndpointPolicy(allowedCidrs: string[]): EndpointPolicy {
   return {
     allowedCidrs,
-    trustedOrigins: [],
     async resolveHost(hostname) {
       const records = await lookup(hostname, { all: true });
       return records.map(record => record.address);
@@ -26,15 +23,15 @@ export function createEndpointPolicy(allowedCidrs: string[]): EndpointPolicy {
 }
 
 /** Reduces an endpoint, as typed or pasted from a web console, to its origin. */
-export function normalizeEndpoint(policy: EndpointPolicy, endpoint: string): string {
+export function normalizeEndpoint(endpoint: string): string {
   const text = endpoint.replace(/\s/g, '');
   const href = /^[a-z][a-z\d+.-]*:\//i.test(text) ? text : `https://${text}`;
   if (!URL.canParse(href)) throw new AppError('provider_endpoint_invalid', 'endpoint is not a URL');
   const { origin, protocol, username, password } = new URL(href);
   if (username || password)
     throw new AppError('provider_endpoint_invalid', 'endpoint must not contain credentials');
-  if (protocol !== 'https:' && !policy.trustedOrigins.includes(origin))
-    throw new AppError('provider_endpoint_invalid', 'endpoint must use https://');
+  if (protocol !== 'https:')
+    throw new AppError('provider_endpoint_invalid', `endpoint must use https:, not ${protocol}`);
   return origin;
 }
 

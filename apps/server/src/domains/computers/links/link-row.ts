@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
-import type { ProviderCredentials } from '../providers/provider-connection';
+import type { ProviderCredentials } from '../providers/provider';
 import type { ProviderLinkRow } from '../tables';
 import { OK_LINK_STATUS } from './link-status';
 
@@ -9,7 +9,7 @@ import { OK_LINK_STATUS } from './link-status';
 export function createLinkRow(
   { keyring, clock }: ServerContext,
   teamId: string,
-  { endpoint, token, pinnedFingerprint }: ProviderCredentials,
+  { endpoint, token, pinnedFingerprint }: Omit<ProviderCredentials, 'kind'>,
 ): ProviderLinkRow {
   const id = randomUUID();
   const now = clock.now();

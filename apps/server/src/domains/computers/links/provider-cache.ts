@@ -3,10 +3,8 @@ import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../../context';
 import { decryptText } from '../../../infrastructure/encryption/text-cipher';
 import type { ComputerProvider } from '../providers/provider';
-import {
-  createProviderConnection,
-  type ProviderConnection,
-} from '../providers/provider-connection';
+import { createProviderConnection, type ProviderConnection } from '../providers/adapters';
+import { isProxmoxToken } from '../providers/proxmox/adapter';
 import type { ProviderLinkRow } from '../tables';
 
 const MAX_CONNECTION_COUNT = 1000;
@@ -19,7 +17,11 @@ export interface ProviderCache {
   closeConnections(): void;
 }
 
-export function createProviderCache({ endpointPolicy, keyring }: ServerContext): ProviderCache {
+export function createProviderCache({
+  endpointPolicy,
+  keyring,
+  clock,
+}: ServerContext): ProviderCache {
   const connections = new LRUCache<string, ProviderConnection>({
     max: MAX_CONNECTION_COUNT,
     ttl: CONNECTION_IDLE_TIMEOUT_MS,
@@ -32,7 +34,10 @@ export function createProviderCache({ endpointPolicy, keyring }: ServerContext):
       const cachedConnection = connections.get(link.id);
       if (cachedConnection) return cachedConnection;
       const token = decryptText(keyring, link.encryptedToken, link.id);
-      const connection = createProviderConnection(endpointPolicy, { ...link, token });
+      const connection = createProviderConnection(
+        { endpointPolicy, clock },
+        { ...link, kind: isProxmoxToken(token) ? 'proxmox' : 'wardroom', token },
+      );
       connections.set(link.id, connection);
       return connection;
     },

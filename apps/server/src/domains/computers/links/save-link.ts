@@ -17,10 +17,9 @@ import { applyListing } from '../polling/apply-listing';
 import { fetchListing, type TimedListing } from '../polling/fetch-listing';
 import { schedulePoll } from '../polling/schedule';
 import { normalizeEndpoint } from '../../../infrastructure/http/endpoint-policy';
-import {
-  createProviderConnection,
-  type ProviderCredentials,
-} from '../providers/provider-connection';
+import { createProviderConnection } from '../providers/adapters';
+import type { ProviderCredentials } from '../providers/provider';
+import { isProxmoxToken } from '../providers/proxmox/adapter';
 import { requireProviderResult } from '../providers/provider-error';
 import { providerLinks } from '../tables';
 import { createLinkRow } from './link-row';
@@ -34,7 +33,7 @@ export interface LinkRequest {
 async function testCredentials(
   context: ServerContext,
   { teamId, userId }: LinkRequest,
-  credentials: ProviderCredentials,
+  credentials: Omit<ProviderCredentials, 'kind'>,
 ): Promise<TimedListing> {
   const limit = {
     key: `link-attempts:${userId}`,
@@ -43,9 +42,11 @@ async function testCredentials(
   };
   await enforceRateLimit(context.database, limit, context.clock.now());
 
-  const connection = createProviderConnection(context.endpointPolicy, credentials);
+  const connection = createProviderConnection(context, {
+    ...credentials,
+    kind: isProxmoxToken(credentials.token) ? 'proxmox' : 'wardroom',
+  });
   try {
-    await requireProviderResult(connection.checkPrivileges());
     return await requireProviderResult(fetchListing(context, connection, teamId));
   } finally {
     await connection.close();
@@ -55,7 +56,7 @@ async function testCredentials(
 async function testAndSaveLink(
   context: ServerContext,
   request: LinkRequest,
-  credentials: ProviderCredentials,
+  credentials: Omit<ProviderCredentials, 'kind'>,
 ): Promise<ProviderLink> {
   const { teamId, userId } = request;
   const listing = await testCredentials(context, request, credentials);
@@ -95,7 +96,7 @@ export async function linkProvider(
 ): Promise<ProviderLink> {
   await requireTeamRole(context.database, request.teamId, request.userId, LINK_MANAGER_ROLES);
   return testAndSaveLink(context, request, {
-    endpoint: normalizeEndpoint(context.endpointPolicy, endpoint),
+    endpoint: normalizeEndpoint(endpoint),
     token,
     pinnedFingerprint: fingerprint ?? null,
   });

@@ -40,7 +40,9 @@ export async function fetchListing(
         gt(computers.liveObservedAt, addMilliseconds(requestedAt, -LISTING_MAX_LAG_MS)),
       ),
     );
-  const observedById = new Map(recentlyObserved.map(row => [row.providerComputerId, row]));
+  const observedById = new Map(
+    recentlyObserved.map(row => [row.providerComputerId, { ...row, lock: null }]),
+  );
 
   async function confirmStatus(listed: ListedComputer): Promise<ListedComputer> {
     const observed = observedById.get(listed.providerComputerId);

@@ -44,6 +44,7 @@ export function detectExternalChange(
   const { reportedState } = current;
   if (reportedState === previous.reportedState)
     return hasUptimeReset(previous, current) ? 'restarted' : null;
+  if (reportedState === 'starting' || reportedState === 'stopping') return null;
   if (reportedState !== 'running' && reportedState !== 'stopped') return reportedState;
   if (previous.state === 'error' && previous.errorReason !== 'paused') return 'recovered';
   return reportedState === 'running' ? 'started' : 'stopped';

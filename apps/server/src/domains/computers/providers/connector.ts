@@ -6,13 +6,13 @@ import {
   isAddressAllowed,
   type EndpointPolicy,
 } from '../../../infrastructure/http/endpoint-policy';
+import type { ProviderCredentials } from './provider';
 import { ProviderError } from './provider-error';
 
-export interface ConnectionOptions {
-  /** An origin, as `normalizeEndpoint` returns it. */
-  endpoint: string;
-  /** When set, this is the only certificate accepted. Otherwise a trusted CA must have signed it. */
-  pinnedFingerprint: string | null;
+export interface ConnectionOptions extends Pick<
+  ProviderCredentials,
+  'endpoint' | 'pinnedFingerprint'
+> {
   timeoutMs: number;
 }
 
@@ -21,11 +21,16 @@ async function resolveAllowedAddresses(
   hostname: string,
 ): Promise<LookupAddress[]> {
   const addresses = await policy.resolveHost(hostname);
-  if (addresses.length === 0) throw new ProviderError('unreachable');
+  if (addresses.length === 0)
+    throw new ProviderError('unreachable', `hostname ${hostname} has no address`);
   const allowedAddresses = addresses.filter(address =>
     isAddressAllowed(address, policy.allowedCidrs),
   );
-  if (allowedAddresses.length === 0) throw new ProviderError('address_not_allowed');
+  if (allowedAddresses.length === 0)
+    throw new ProviderError(
+      'address_not_allowed',
+      `hostname ${hostname} has no address that is public or in PROVIDER_ALLOWED_CIDRS`,
+    );
   return allowedAddresses.map(address => ({ address, family: isIP(address) }));
 }
 
@@ -33,13 +38,26 @@ function getCertificateError(
   socket: Socket,
   pinnedFingerprint: string | null,
 ): ProviderError | null {
-  if (!(socket instanceof TLSSocket)) return new ProviderError('address_not_allowed');
+  if (!(socket instanceof TLSSocket))
+    return new ProviderError('unreachable', 'endpoint does not use TLS');
   const fingerprint = socket.getPeerCertificate().fingerprint256;
   const isTrusted = pinnedFingerprint ? fingerprint === pinnedFingerprint : socket.authorized;
-  return isTrusted ? null : new ProviderError('certificate_untrusted', { fingerprint });
+  if (isTrusted) return null;
+  return new ProviderError('certificate_untrusted', `certificate ${fingerprint} is not trusted`, {
+    fingerprint,
+  });
 }
 
-function createValidatingConnector(
+function toConnectionError(cause: Error, hostname: string): ProviderError {
+  if (cause instanceof ProviderError) return cause;
+  return new ProviderError('unreachable', `connection to ${hostname} failed`, {}, { cause });
+}
+
+/**
+ * Checks the address and the certificate of each new connection before undici writes to it, so the
+ * token reaches no unverified peer. Every failure to connect is a `ProviderError`.
+ */
+export function createConnector(
   policy: EndpointPolicy,
   { pinnedFingerprint, timeoutMs }: ConnectionOptions,
 ): buildConnector.connector {
@@ -62,33 +80,18 @@ function createValidatingConnector(
 
   return (options, callback) => {
     // Node does not call `lookup` for an IP literal.
-    if (isIP(options.hostname) && !isAddressAllowed(options.hostname, policy.allowedCidrs))
-      return queueMicrotask(() => callback(new ProviderError('address_not_allowed'), null));
+    if (isIP(options.hostname) && !isAddressAllowed(options.hostname, policy.allowedCidrs)) {
+      const message = `address ${options.hostname} is neither public nor in PROVIDER_ALLOWED_CIDRS`;
+      return queueMicrotask(() =>
+        callback(new ProviderError('address_not_allowed', message), null),
+      );
+    }
     connectSocket(options, (error, socket) => {
-      if (error) return callback(error, null);
+      if (error) return callback(toConnectionError(error, options.hostname), null);
       const certificateError = getCertificateError(socket, pinnedFingerprint);
       if (!certificateError) return callback(null, socket);
       socket.destroy();
       callback(certificateError, null);
     });
   };
-}
-
-/**
- * Checks the address and the certificate of each new connection before undici writes to it, so the
- * token reaches no unverified peer. Every failure to connect is a `ProviderError`.
- */
-export function createConnector(
-  policy: EndpointPolicy,
-  connectionOptions: ConnectionOptions,
-): buildConnector.connector {
-  const connectSocket = policy.trustedOrigins.includes(connectionOptions.endpoint)
-    ? buildConnector({ timeout: connectionOptions.timeoutMs })
-    : createValidatingConnector(policy, connectionOptions);
-  return (options, callback) =>
-    connectSocket(options, (error, socket) => {
-      if (!error) callback(null, socket);
-      else if (error instanceof ProviderError) callback(error, null);
-      else callback(new ProviderError('unreachable', {}, { cause: error }), null);
-    });
 }

@@ -1,16 +1,22 @@
+import { isIP } from 'node:net';
 import {
   COMPUTER_NAME_MAX_LENGTH,
   COMPUTERS_PER_TEAM_MAX_COUNT,
   FAILURE_REASON_MAX_LENGTH,
+  PRICE_MAX_DECIMAL_COUNT,
+  type ComputerAddress,
 } from '@wardroom/contracts/computers';
+import Big from 'big.js';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
-import type { ListedComputer, Listing } from './provider';
-import { ProviderError } from './provider-error';
 
 // A provider's responses are untrusted. A malformed optional field becomes null, so that it affects
 // no other field or computer.
 
 const POSTGRES_INTEGER_MAX = 2 ** 31 - 1;
+const ADDRESS_MAX_COUNT = 8;
+const PRIVATE_ADDRESS_RANGES = ['private', 'uniqueLocal', 'carrierGradeNat'];
+const LOCAL_ADDRESS_RANGES = ['loopback', 'linkLocal', 'unspecified'];
 
 /** One line of at most `maxLength` characters, without control or direction-changing characters. */
 function sanitizeText(text: string, maxLength: number): string | null {
@@ -45,11 +51,35 @@ export const uptimeSchema = quantitySchema.transform(seconds =>
   seconds === null || seconds > POSTGRES_INTEGER_MAX ? null : Math.floor(seconds),
 );
 
+/** Rounded, because DigitalOcean sends 0.00744 as 0.00743999984115362. */
+export const priceAmountSchema = quantitySchema.transform(amount =>
+  amount === null ? null : new Big(amount).round(PRICE_MAX_DECIMAL_COUNT).toFixed(),
+);
+
+/** Keeps the IP addresses that another machine can reach, the public ones first. */
+export function toAddresses(values: unknown[]): ComputerAddress[] {
+  return [...new Set(values)]
+    .flatMap(address => {
+      if (typeof address !== 'string' || !isIP(address) || address.includes('%')) return [];
+      const range = ipaddr.process(address).range();
+      if (LOCAL_ADDRESS_RANGES.includes(range)) return [];
+      return { address, isPublic: !PRIVATE_ADDRESS_RANGES.includes(range) };
+    })
+    .sort((first, second) => Number(second.isPublic) - Number(first.isPublic))
+    .slice(0, ADDRESS_MAX_COUNT);
+}
+
+export function formatGpu(model: string | null, count: number | null): string | null {
+  return model && count && count > 1 ? `${count} × ${model}` : model;
+}
+
 /** `used` as a percentage of `total`, to one decimal and at most 100. */
 export function toPercent(used: number | null, total: number | null): number | null {
   if (used === null || !total) return null;
   return Math.min(100, Math.round((used / total) * 1000) / 10);
 }
+
+export const percentSchema = quantitySchema.transform(percent => toPercent(percent, 100));
 
 /** Returns the rows that match `rowSchema`. */
 export function parseRows<Row>(rowSchema: z.ZodType<Row>, rows: unknown[]): Row[] {
@@ -61,10 +91,3 @@ export function parseRows<Row>(rowSchema: z.ZodType<Row>, rows: unknown[]): Row[
 
 /** Bounds the rows that one response can make the server parse. */
 export const rowsSchema = z.array(z.unknown()).max(4 * COMPUTERS_PER_TEAM_MAX_COUNT);
-
-/** Of two computers with the same id, the later one is kept. */
-export function createListing(computers: ListedComputer[], isComplete: boolean): Listing {
-  if (computers.length > COMPUTERS_PER_TEAM_MAX_COUNT) throw new ProviderError('response_invalid');
-  const computersById = new Map(computers.map(computer => [computer.providerComputerId, computer]));
-  return { computers: [...computersById.values()], isComplete };
-}

@@ -1,5 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
+import { createFrozenClock } from '../../../../../../test/fakes/test-clock';
 import { startTlsServer } from '../../../../../../test/fakes/tls-server';
 import {
   createProviderHttpClient,
@@ -16,19 +17,22 @@ async function setUpClient({
   const server = await startTlsServer(handleRequest);
   const policy = {
     allowedCidrs: ['127.0.0.1/32'],
-    trustedOrigins: [],
     resolveHost: async () => ['127.0.0.1'],
   };
-  const client = createProviderHttpClient(policy, {
-    endpoint: `https://${hostname}:${server.port}`,
-    pinnedFingerprint: server.fingerprint,
-    timeoutMs: PROVIDER_TIMEOUT_MS,
-    ...connectionOptions,
-  });
+  const clock = createFrozenClock();
+  const client = createProviderHttpClient(
+    { endpointPolicy: policy, clock },
+    {
+      endpoint: `https://${hostname}:${server.port}`,
+      pinnedFingerprint: server.fingerprint,
+      timeoutMs: PROVIDER_TIMEOUT_MS,
+      ...connectionOptions,
+    },
+  );
   onTestFinished(client.close);
-  const sendRequest = () =>
-    client.requestJson({ method: 'POST', path: '/', headers: {} }, z.object({}));
-  return { server, policy, sendRequest };
+  const sendRequest = options =>
+    client.sendRequest({ method: 'POST', path: '/', headers: {}, ...options }, z.object({}));
+  return { server, policy, clock, sendRequest };
 }
 
 describe('addresses', () => {

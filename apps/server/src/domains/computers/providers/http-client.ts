@@ -1,61 +1,95 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import type { LinkFailureReason } from '@wardroom/contracts/computers';
-import { Agent, errors, type Dispatcher } from 'undici';
+import { Agent, errors } from 'undici';
 import { z } from 'zod';
+import type { ServerContext } from '../../context';
+import { createBackoff } from './backoff';
 import { createConnector, type ConnectionOptions } from './connector';
-import type { EndpointPolicy } from '../../../infrastructure/http/endpoint-policy';
 import { failureReasonSchema } from './fields';
 import { ProviderError } from './provider-error';
 
 export const PROVIDER_TIMEOUT_MS = 10_000;
 export const PROVIDER_RESPONSE_MAX_BYTES = 10_000_000;
 
-/** A proxy answers with these when it got no response. 596 is Proxmox VE's, between two nodes. */
+/** A proxy returns these when it got no response. 596 is Proxmox VE's, between two nodes. */
 const LOST_RESPONSE_STATUSES = [502, 504, 596];
 
-const errorBodySchema = z.object({ message: failureReasonSchema }).catch({ message: null });
+export interface ResponseFormat {
+  parseBody: (text: string) => unknown;
+  errorSchema: z.ZodType<{ code?: string; message: string | null }>;
+  /** The standard status of each error that the provider sends with another one. */
+  statusesByErrorCode?: Map<string, number>;
+}
+
+export const JSON_FORMAT: ResponseFormat = {
+  parseBody: JSON.parse,
+  errorSchema: z.object({ message: failureReasonSchema }),
+};
 
 export interface ProviderRequest {
   method: 'GET' | 'POST';
+  /** By default the link's endpoint. */
+  origin?: string;
   path: string;
   headers: Record<string, string>;
   body?: string;
+  format?: ResponseFormat;
+  /** The privilege that a 403 response shows to be missing. */
+  privilege?: string;
+  /** Not sent while the provider reports that little of its quota remains. */
+  isDeferrable?: boolean;
 }
 
 export interface ProviderHttpClient {
   /** Follows no redirect and never retries. Rejects only with a `ProviderError`. */
-  requestJson<Body>(request: ProviderRequest, bodySchema: z.ZodType<Body>): Promise<Body>;
+  sendRequest<Body>(request: ProviderRequest, bodySchema: z.ZodType<Body>): Promise<Body>;
   /** Resolves when the requests in flight have ended. */
   close(): Promise<void>;
 }
 
 interface ProviderResponse {
   status: number;
-  statusText: string;
-  /** Undefined when the body is not JSON. */
-  json: unknown;
+  headers: IncomingHttpHeaders;
+  /** Undefined when the body is not in the expected format. */
+  body: unknown;
+  errorMessage?: string | null;
 }
 
-function parseOptionalJson(text: string): unknown {
+export function parseOptionalBody(format: ResponseFormat, text: string): unknown {
   try {
-    return JSON.parse(text);
+    return format.parseBody(text);
   } catch {
     return undefined;
   }
 }
 
-async function sendRequest(
+async function fetchResponse(
   agent: Agent,
-  options: Dispatcher.RequestOptions,
+  { endpoint, timeoutMs }: ConnectionOptions,
+  { method, origin = endpoint, path, headers, body, format = JSON_FORMAT }: ProviderRequest,
 ): Promise<ProviderResponse> {
   try {
-    const { statusCode, statusText, body } = await agent.request(options);
-    return { status: statusCode, statusText, json: parseOptionalJson(await body.text()) };
+    const signal = AbortSignal.timeout(timeoutMs);
+    const response = await agent.request({ method, origin, path, headers, body, signal });
+    const result = {
+      status: response.statusCode,
+      headers: response.headers,
+      body: parseOptionalBody(format, await response.body.text()),
+    };
+    if (result.status < 300) return result;
+    const { code = '', message } = format.errorSchema.safeParse(result.body).data ?? {};
+    return {
+      ...result,
+      status: format.statusesByErrorCode?.get(code) ?? result.status,
+      errorMessage: message ?? failureReasonSchema.parse(response.statusText),
+    };
   } catch (error) {
     // The connector's errors occur before the request is written; any other may occur after.
     if (error instanceof ProviderError) throw error;
     const isTooLarge = error instanceof errors.ResponseExceededMaxSizeError;
     throw new ProviderError(
       isTooLarge ? 'response_invalid' : 'unreachable',
+      `${method} ${path} got no complete response`,
       { isOutcomeUnknown: true },
       { cause: error },
     );
@@ -64,36 +98,61 @@ async function sendRequest(
 
 function getFailureReason(status: number): LinkFailureReason {
   if (status === 401 || status === 403) return 'token_rejected';
-  return status >= 500 || status === 429 ? 'unreachable' : 'response_invalid';
+  return status >= 500 ? 'unreachable' : 'response_invalid';
 }
 
-function createStatusError({ status, statusText, json }: ProviderResponse): ProviderError {
-  return new ProviderError(getFailureReason(status), {
+function createStatusError(
+  { method, path, privilege }: ProviderRequest,
+  { status, errorMessage }: ProviderResponse,
+): ProviderError {
+  const message = `${method} ${path} returned status ${status}`;
+  const details = {
     status,
-    providerMessage: errorBodySchema.parse(json).message ?? failureReasonSchema.parse(statusText),
+    providerMessage: errorMessage,
     isOutcomeUnknown: LOST_RESPONSE_STATUSES.includes(status),
+  };
+  if (status === 403 && privilege)
+    return new ProviderError('privileges_missing', message, {
+      ...details,
+      missingPrivileges: [privilege],
+    });
+  return new ProviderError(getFailureReason(status), message, details);
+}
+
+function createRateLimitError(retryAfterMs: number): ProviderError {
+  return new ProviderError('unreachable', `rate limit allows no request for ${retryAfterMs} ms`, {
+    status: 429,
+    providerMessage: 'Too many requests. Try again later.',
+    retryAfterMs,
   });
 }
 
 export function createProviderHttpClient(
-  policy: EndpointPolicy,
+  { endpointPolicy, clock }: Pick<ServerContext, 'endpointPolicy' | 'clock'>,
   options: ConnectionOptions,
 ): ProviderHttpClient {
   const agent = new Agent({
-    connect: createConnector(policy, options),
+    connect: createConnector(endpointPolicy, options),
     maxResponseSize: PROVIDER_RESPONSE_MAX_BYTES,
   });
+  const backoff = createBackoff(clock);
   return {
-    async requestJson(request, bodySchema) {
-      const response = await sendRequest(agent, {
-        ...request,
-        origin: options.endpoint,
-        signal: AbortSignal.timeout(options.timeoutMs),
-      });
-      if (response.status >= 300) throw createStatusError(response);
-      const result = bodySchema.safeParse(response.json);
-      if (!result.success) throw new ProviderError('response_invalid', { isOutcomeUnknown: true });
-      return result.data;
+    async sendRequest(request, bodySchema) {
+      const delayMs = backoff.getDelayMs(request.isDeferrable);
+      if (delayMs > 0) throw createRateLimitError(delayMs);
+
+      const response = await fetchResponse(agent, options, request);
+      backoff.recordResponse(response.status, response.headers);
+      if (response.status === 429) throw createRateLimitError(backoff.getDelayMs());
+      if (response.status >= 300) throw createStatusError(request, response);
+
+      const result = bodySchema.safeParse(response.body);
+      if (result.success) return result.data;
+      throw new ProviderError(
+        'response_invalid',
+        `${request.method} ${request.path} returned a malformed body`,
+        { isOutcomeUnknown: true },
+      );
     },
     close: () => agent.close(),
   };

@@ -2,12 +2,14 @@ import type { LinkFailureReason } from '@wardroom/contracts/computers';
 import { AppError } from '../../../infrastructure/app-error';
 
 interface ProviderErrorDetails {
-  /** The HTTP status, when the provider answered. */
+  /** The HTTP status of the response, or the standard one for its error code. */
   status?: number;
   /** The provider's own text, sanitised. */
   providerMessage?: string | null;
   /** The request may have been carried out, although no usable response arrived. */
   isOutcomeUnknown?: boolean;
+  /** Set when a rate limit was reached: the delay before the next request. */
+  retryAfterMs?: number;
   fingerprint?: string;
   missingPrivileges?: string[];
 }
@@ -15,10 +17,11 @@ interface ProviderErrorDetails {
 export class ProviderError extends Error {
   constructor(
     readonly reason: LinkFailureReason,
+    message: string,
     readonly details: ProviderErrorDetails = {},
     options?: ErrorOptions,
   ) {
-    super(`provider request failed: ${reason}`, options);
+    super(message, options);
     this.name = 'ProviderError';
   }
 
@@ -27,6 +30,14 @@ export class ProviderError extends Error {
     const { status = 0 } = this.details;
     return status >= 400 && status < 500 && status !== 401;
   }
+}
+
+/** A refusal of one action, for a provider that does not express it as a 4xx status. */
+export function createRefusalError(providerMessage: string | null = null): ProviderError {
+  return new ProviderError('response_invalid', `action was refused: ${providerMessage}`, {
+    status: 409,
+    providerMessage,
+  });
 }
 
 /** Resolves to the result of `request` or to its `ProviderError`. Other errors still reject. */
@@ -56,4 +67,16 @@ export async function requireProviderResult<Result>(request: Promise<Result>): P
 export async function getResultOrNull<Result>(request: Promise<Result>): Promise<Result | null> {
   const result = await catchProviderError(request);
   return result instanceof ProviderError ? null : result;
+}
+
+/** Resolves to the result of `request`, or to that of `handleError` when it fails with `status`. */
+export async function catchStatus<Result>(
+  request: Promise<Result>,
+  status: number,
+  handleError: (error: ProviderError) => Result | Promise<Result>,
+): Promise<Result> {
+  const result = await catchProviderError(request);
+  if (!(result instanceof ProviderError)) return result;
+  if (result.details.status === status) return handleError(result);
+  throw result;
 }

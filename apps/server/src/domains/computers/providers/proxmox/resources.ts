@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  createListing,
   nameSchema,
   parseRows,
   providerIdSchema,
@@ -8,6 +7,7 @@ import {
   toPercent,
   uptimeSchema,
 } from '../fields';
+import { createListing, EMPTY_DETAILS } from '../listing';
 import type { ComputerStatus, ListedComputer, Listing, ReportedState } from '../provider';
 
 const GIB_BYTES = 2 ** 30;
@@ -27,6 +27,9 @@ const guestSchema = z.object({
   status: z.string().catch('unknown'),
   template: quantitySchema,
   name: nameSchema,
+  lock: nameSchema,
+  /** Set for a guest under high availability. */
+  hastate: nameSchema,
   cpu: quantitySchema,
   maxcpu: quantitySchema,
   mem: quantitySchema,
@@ -41,11 +44,12 @@ function toReportedState(runState: string): ReportedState {
 
 /** The response of `status/current`. Its `cpu` is ignored, because it can falsely read 0. */
 export const liveStatusSchema = guestSchema
-  .pick({ mem: true, maxmem: true, uptime: true })
+  .pick({ lock: true, mem: true, maxmem: true, uptime: true })
   .extend({ status: z.string(), qmpstatus: z.string().optional() })
   .transform((guest): ComputerStatus => ({
     // A paused VM reads `status: running` with `qmpstatus: paused`.
     reportedState: toReportedState(guest.qmpstatus ?? guest.status),
+    lock: guest.lock,
     cpuPct: null,
     memPct: toPercent(guest.mem, guest.maxmem),
     uptimeSeconds: guest.uptime,
@@ -55,15 +59,26 @@ function toListedComputer(
   guest: z.infer<typeof guestSchema>,
   isNodeOffline: boolean,
 ): ListedComputer {
+  const isHighlyAvailable = guest.hastate !== null && guest.hastate !== 'ignored';
+  // The HA manager stops a guest to relocate it, and holds no lock meanwhile.
+  const isRelocating = guest.hastate === 'migrate' || guest.hastate === 'relocate';
   return {
     providerComputerId: String(guest.vmid),
     providerPath: `/nodes/${encodeURIComponent(guest.node)}/${guest.type}/${guest.vmid}`,
     name: guest.name,
     vcpus: guest.maxcpu || null,
     memoryGb: guest.maxmem ? guest.maxmem / GIB_BYTES : null,
+    details: {
+      ...EMPTY_DETAILS,
+      node: guest.node,
+      machineType: guest.type === 'qemu' ? 'VM' : 'Container',
+      addresses: null,
+      stopWarnings: isHighlyAvailable ? ['high_availability_forces'] : [],
+    },
     status: {
       // The guests of a failed node keep their last state for 300 s.
       reportedState: isNodeOffline ? 'node_offline' : toReportedState(guest.status),
+      lock: guest.lock ?? (isRelocating ? 'migrate' : null),
       cpuPct: toPercent(guest.cpu, 1),
       memPct: toPercent(guest.mem, guest.maxmem),
       uptimeSeconds: guest.uptime,

@@ -1,0 +1,128 @@
+import { findCurrency } from '@wardroom/contracts/receipts';
+import { z } from 'zod';
+import {
+  failureReasonSchema,
+  nameSchema,
+  parseRows,
+  percentSchema,
+  priceAmountSchema,
+  providerIdSchema,
+  quantitySchema,
+  rowsSchema,
+  toAddresses,
+  uptimeSchema,
+} from '../fields';
+import type { ProviderHttpClient, ProviderRequest } from '../http-client';
+import { createListing, EMPTY_DETAILS } from '../listing';
+import {
+  createMetrics,
+  type ComputerProvider,
+  type ListedComputer,
+  type ProviderCredentials,
+} from '../provider';
+
+const BASE_PATH = '/wardroom/v1';
+const ACTION_PATHS = { start: 'start', stop: 'stop', restart: 'restart', force_stop: 'force-stop' };
+
+const computerSchema = z
+  .object({
+    id: providerIdSchema,
+    name: nameSchema,
+    state: z
+      .enum(['running', 'stopped', 'starting', 'stopping', 'paused', 'unknown'])
+      .catch('unknown'),
+    lock: nameSchema,
+    vcpus: quantitySchema,
+    memoryGb: quantitySchema,
+    cpuPct: percentSchema,
+    memPct: percentSchema,
+    uptimeSeconds: uptimeSchema,
+    region: nameSchema,
+    type: nameSchema,
+    gpu: nameSchema,
+    addresses: rowsSchema.catch([]),
+    hourlyPrice: z
+      .object({
+        amount: priceAmountSchema.pipe(z.string()),
+        currency: z.string().refine(findCurrency),
+      })
+      .nullable()
+      .catch(null),
+  })
+  .transform((computer): ListedComputer => {
+    const { id, state, lock, cpuPct, memPct, uptimeSeconds, region, gpu, hourlyPrice } = computer;
+    const addresses = toAddresses(computer.addresses);
+    return {
+      providerComputerId: id,
+      providerPath: `/computers/${encodeURIComponent(id)}`,
+      name: computer.name,
+      vcpus: computer.vcpus || null,
+      memoryGb: computer.memoryGb || null,
+      details: {
+        ...EMPTY_DETAILS,
+        region,
+        machineType: computer.type,
+        gpu,
+        addresses,
+        hourlyPrice,
+      },
+      status: { reportedState: state, lock, cpuPct, memPct, uptimeSeconds },
+    };
+  });
+
+const listingSchema = z.object({ computers: rowsSchema, isViewOnly: z.boolean().catch(false) });
+const acceptedActionSchema = z.object({ taskId: providerIdSchema });
+const taskSchema = z.object({
+  status: z.enum(['running', 'succeeded', 'failed']),
+  message: failureReasonSchema,
+});
+const historySchema = z.object({ samples: rowsSchema });
+const sampleSchema = z
+  .object({ time: z.iso.datetime({ offset: true }), cpuPct: percentSchema, memPct: percentSchema })
+  .transform(({ time, ...values }) => ({ timeMs: Date.parse(time), ...values }));
+
+/** The adapter for Wardroom's own protocol, which docs/providers.md specifies. */
+export function createWardroomAdapter(
+  client: ProviderHttpClient,
+  { token }: ProviderCredentials,
+): ComputerProvider {
+  const headers = { Authorization: `Bearer ${token}` };
+  const sendRequest = <Body>(
+    method: ProviderRequest['method'],
+    path: string,
+    bodySchema: z.ZodType<Body>,
+  ): Promise<Body> => client.sendRequest({ method, path: BASE_PATH + path, headers }, bodySchema);
+  /** From the latest listing. */
+  let isViewOnly = false;
+
+  return {
+    checkAccess: () => Promise.resolve({ isViewOnly }),
+
+    async listComputers() {
+      const body = await sendRequest('GET', '/computers', listingSchema);
+      isViewOnly = body.isViewOnly;
+      const computers = parseRows(computerSchema, body.computers);
+      return createListing(computers, computers.length === body.computers.length);
+    },
+
+    async getStatus({ providerPath }) {
+      return (await sendRequest('GET', providerPath, computerSchema)).status;
+    },
+
+    async requestAction({ providerPath }, action) {
+      const path = `${providerPath}/${ACTION_PATHS[action]}`;
+      return (await sendRequest('POST', path, acceptedActionSchema)).taskId;
+    },
+
+    async getTaskStatus(taskId) {
+      const task = await sendRequest('GET', `/tasks/${encodeURIComponent(taskId)}`, taskSchema);
+      return { status: task.status, failureReason: task.message };
+    },
+
+    // The protocol has the last hour only.
+    async getMetrics({ providerPath }) {
+      const history = await sendRequest('GET', `${providerPath}/cpu-history`, historySchema);
+      return createMetrics(parseRows(sampleSchema, history.samples));
+    },
+  };
+}
