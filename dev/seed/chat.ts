@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@wardroom/contracts/common';
-import { storeAttachment } from '@wardroom/server/domains/attachments/attachments';
 import { ensureDirectConversation } from '@wardroom/server/domains/chat/direct-conversations';
 import { grantAdminRole } from '@wardroom/server/domains/chat/member-changes';
 import { insertMemberships } from '@wardroom/server/domains/chat/membership';
@@ -10,6 +9,7 @@ import { conversations } from '@wardroom/server/domains/chat/tables';
 import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import type { RunningServer } from '@wardroom/server/server';
+import { storeAttachment } from '../store-attachment';
 import { SAMPLE_CONVERSATIONS, type SampleConversation } from './chat-samples';
 import type { SeedUsers } from './users';
 

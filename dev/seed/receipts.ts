@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { applyCurrencyScale, sumAmounts, type ReceiptDetails } from '@wardroom/contracts/receipts';
-import { storeAttachment } from '@wardroom/server/domains/attachments/attachments';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import { runReceiptChange } from '@wardroom/server/domains/receipts/changes';
 import { createReceipt } from '@wardroom/server/domains/receipts/receipts';
 import { updateReceipt } from '@wardroom/server/domains/receipts/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { DateTime } from 'luxon';
+import { storeAttachment } from '../store-attachment';
 import { drawReceipt } from '../samples/draw-receipt';
 import type { SeedUsers } from './users';
 

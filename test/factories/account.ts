@@ -1,4 +1,4 @@
-import { storeAttachment } from '@wardroom/server/domains/attachments/attachments';
+import { storeAttachment } from '../../dev/store-attachment';
 import { createJpeg } from './attachment-files';
 
 /** Resolves to the id of an upload that no profile uses yet. */

@@ -6,9 +6,9 @@ import {
   listMessagesEndpoint,
   openDirectConversationEndpoint,
 } from '@wardroom/contracts/chat';
-import { storeAttachment } from '@wardroom/server/domains/attachments/attachments';
 import { createMessageSender } from '@wardroom/server/domains/chat/messages/sending';
 import { ConnectionRegistry } from '@wardroom/server/infrastructure/realtime/connection-registry';
+import { storeAttachment } from '../../dev/store-attachment';
 import { createAcceptedRequest } from './discovery';
 import { createTeam } from './teams';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReceiptEndpoint, listReceiptChangesEndpoint } from '@wardroom/contracts/receipts';
-import { storeAttachment } from '@wardroom/server/domains/attachments/attachments';
+import { storeAttachment } from '../../dev/store-attachment';
 import { createImage } from './attachment-files';
 
 export const RECEIPT_DETAILS = {

@@ -9,8 +9,6 @@ import { deleteMatchingAttachments } from './deletion';
 import { getFileKey, readEncryptedFile } from './encrypted-files';
 import { decryptAttachment } from './rows';
 import { attachments } from './tables';
-import { detectKind, detectMime } from './uploads/content-type';
-import { insertAttachment, receiveContent } from './uploads/uploads';
 
 // The functions that other domains call.
 
@@ -18,13 +16,6 @@ interface AttachmentClaim {
   attachmentId: string;
   ownerId: string;
   purpose: AttachmentPurpose;
-}
-
-interface AttachmentFile {
-  ownerId: string;
-  purpose: AttachmentPurpose;
-  name: string;
-  content: Buffer;
 }
 
 /**
@@ -78,14 +69,4 @@ export async function deleteAttachments(
 export function openAttachmentStream(context: ServerContext, attachmentId: string): Readable {
   const plaintext = readEncryptedFile(context, getFileKey(attachmentId, 'original'));
   return Readable.from(plaintext, { objectMode: false });
-}
-
-/** Stores a file that is already in memory as a completed, unattached upload. */
-export async function storeAttachment(
-  context: ServerContext,
-  { ownerId, purpose, name, content }: AttachmentFile,
-): Promise<Attachment> {
-  const kind = detectKind(await detectMime(content));
-  const request = { purpose, kind, name, sizeBytes: content.length };
-  return receiveContent(context, await insertAttachment(context, ownerId, request), [content]);
 }
