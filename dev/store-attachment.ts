@@ -1,6 +1,9 @@
 import type { Attachment, AttachmentPurpose } from '@wardroom/contracts/attachments';
 import { detectKind, detectMime } from '@wardroom/server/domains/attachments/uploads/content-type';
-import { insertAttachment, receiveContent } from '@wardroom/server/domains/attachments/uploads/uploads';
+import {
+  insertAttachment,
+  receiveContent,
+} from '@wardroom/server/domains/attachments/uploads/uploads';
 import type { ServerContext } from '@wardroom/server/domains/context';
 
 interface AttachmentFile {

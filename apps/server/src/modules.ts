@@ -21,13 +21,14 @@ export function createModules(context: ServerContext): DomainModule[] {
     createChatModule(context),
   ];
   const teamChangeHandlers = teamDependentModules.flatMap(module => module.handleTeamChange ?? []);
+  const accessChecks = teamDependentModules.flatMap(module => module.canSeeAttachment ?? []);
   // Account deletion takes its locks in this order. Attachments are last: other rows refer to them.
   const domainModules = [
     createAuthModule(context),
     createTeamsModule({ ...context, teamChangeHandlers, listBlockedIds }),
     ...teamDependentModules,
     createReceiptsModule(context),
-    createAttachmentsModule(context),
+    createAttachmentsModule(context, accessChecks),
   ];
   const userDataHandlers = domainModules.flatMap(module => module.userData ?? []);
   const modules = [...domainModules, createAccountModule(context, userDataHandlers)];

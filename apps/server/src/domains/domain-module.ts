@@ -34,12 +34,20 @@ export type TeamChange = { teamId: string; actorId: string } & (
  */
 export type TeamChangeHandler = (transaction: Executor, change: TeamChange) => Promise<void>;
 
+/** Resolves to true when the domain shows another user's attachment to `userId`. */
+export type AttachmentAccessCheck = (
+  executor: Executor,
+  userId: string,
+  attachmentId: string,
+) => Promise<boolean>;
+
 /** Everything that one domain adds to a server instance. */
 export interface DomainModule {
   routes?: Route[];
   eventHandlers?: EventHandler[];
   subscriptions?: Subscription[];
   userData?: UserDataHandler;
+  canSeeAttachment?: AttachmentAccessCheck;
   handleTeamChange?: TeamChangeHandler;
   /** For key rotation. A test fails when no module declares one of the schema's `bytea` columns. */
   encryptedColumns?: EncryptedColumn[];

@@ -8,6 +8,12 @@ import {
 } from './attachment';
 import { ATTACHMENT_NAME_LENGTH } from './limits';
 
+const KINDS_BY_PURPOSE = {
+  message: ['image', 'video', 'document'],
+  avatar: ['image'],
+  receipt: ['image', 'document'],
+};
+
 const attachmentParamsSchema = z.object({ attachmentId: idSchema });
 
 const urlSignatureSchema = z.object({ expires: z.string(), signature: z.string() });
@@ -21,16 +27,16 @@ const uploadRequestSchema = z
     /** An image is re-encoded. A document is stored unchanged, even when its bytes are an image. */
     kind: attachmentKindSchema,
     name: createSingleLineSchema(ATTACHMENT_NAME_LENGTH),
-    /** The exact size of the upload. Above `ATTACHMENT_MAX_BYTES` the server answers 413. */
+    /** The exact size of the upload. Above `ATTACHMENT_MAX_BYTES` the server returns 413. */
     sizeBytes: z.int().nonnegative(),
     /** These three apply to a video, which the server does not decode. */
     width: z.int32().positive().nullish(),
     height: z.int32().positive().nullish(),
     durationSec: z.int32().nonnegative().nullish(),
   })
-  .refine(({ purpose, kind }) => purpose === 'message' || kind === 'image', {
+  .refine(({ purpose, kind }) => KINDS_BY_PURPOSE[purpose].includes(kind), {
     path: ['kind'],
-    error: 'must be image when purpose is avatar or receipt',
+    error: 'must be image for an avatar, and image or document for a receipt',
   });
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
 
@@ -84,8 +90,8 @@ export const getAttachmentLinkEndpoint = defineEndpoint({
 export const downloadAttachmentEndpoint = defineEndpoint({
   method: 'get',
   path: '/attachments/{attachmentId}/content/{variant}',
-  summary: 'Download an attachment through a signed link',
+  summary: 'Download an attachment through a signed link, while its user can still see it',
   isPublic: true,
   params: attachmentParamsSchema.extend({ variant: attachmentVariantSchema }),
-  query: urlSignatureSchema,
+  query: urlSignatureSchema.extend({ userId: idSchema }),
 });

@@ -8,6 +8,7 @@ export const ATTACHMENT_NAME_LENGTH = { min: 1, max: 255 };
 export const PICK_MAX_COUNT = 20;
 export const UPLOADS_PER_DAY = 1000;
 export const UPLOAD_BYTES_PER_DAY = 5_000_000_000;
+export const STORAGE_BYTES_PER_USER = 50_000_000_000;
 export const SIGNED_URL_LIFETIME_MS = 15 * MINUTE_MS;
 export const UNATTACHED_UPLOAD_LIFETIME_MS = DAY_MS;
 

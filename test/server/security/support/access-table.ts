@@ -25,7 +25,11 @@ const withQuery = query => () => ({ query });
 const withTeammate =
   buildBody =>
   ({ teammate }) => ({ body: buildBody(teammate.id) });
-const withForgedSignature = withQuery({ expires: '9999999999999', signature: 'forged' });
+const withForgedSignature = withQuery({
+  expires: '9999999999999',
+  userId: crypto.randomUUID(),
+  signature: 'forged',
+});
 const UPLOAD = {
   purpose: 'message',
   kind: 'video',

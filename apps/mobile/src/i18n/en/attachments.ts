@@ -90,5 +90,7 @@ export const attachmentsErrors = {
   attachment_too_large: 'This file is over the 100 MB limit.',
   image_unreadable: 'This photo is damaged, or in a format that Wardroom can’t read.',
   image_dimensions_too_large: 'This photo has too many pixels. Choose a smaller one.',
+  storage_limit_reached:
+    'You’ve reached your {{limitGb}} GB storage limit. It covers your receipts and the files you’ve sent.',
   upload_limit_reached: 'You’ve uploaded as much as you can today.',
 } as const;

@@ -9,7 +9,7 @@ import type { Executor } from '../../infrastructure/database/connection';
 import { enqueueJob, createTask } from '../../infrastructure/jobs/jobs';
 import { deleteAttachmentFiles } from './encrypted-files';
 import { attachments } from './tables';
-import { deleteStaleImageSpools } from './uploads/images';
+import { deleteStaleImageSpools } from './uploads/image-queue';
 
 const deleteFilesJob = {
   name: 'delete_attachment_files',

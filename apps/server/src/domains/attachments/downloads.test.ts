@@ -26,7 +26,7 @@ import { getFileKey } from './encrypted-files';
 
 const server = await setUpTestServer({ logger: createLogger('silent') });
 const owner = await server.createUser();
-const outsider = await server.createUser();
+const otherUser = await server.createUser();
 
 const fetchStatus = async url => (await fetch(server.url + url)).status;
 
@@ -77,29 +77,29 @@ describe('access', () => {
   it('serves an avatar to any signed-in user', async () => {
     const { id } = await uploadAttachedImage(server, owner, 'avatar');
 
-    await expect(requestLink(outsider, id)).resolves.toHaveProperty('url');
+    await expect(requestLink(otherUser, id)).resolves.toHaveProperty('url');
   });
 
   it('refuses an avatar that its owner has not saved', async () => {
     const content = await createJpeg();
     const { id } = await uploadFile(server, owner, { purpose: 'avatar', kind: 'image', content });
 
-    await expect(requestLink(outsider, id)).rejects.toMatchObject({ status: 404 });
+    await expect(requestLink(otherUser, id)).rejects.toMatchObject({ status: 404 });
   });
 
   it('refuses the receipt image of another user', async () => {
     const { id } = await uploadAttachedImage(server, owner, 'receipt');
 
-    await expect(requestLink(outsider, id)).rejects.toMatchObject({ status: 404 });
+    await expect(requestLink(otherUser, id)).rejects.toMatchObject({ status: 404 });
   });
 
-  it('answers 404 before the upload is complete', async () => {
+  it('returns 404 before the upload is complete', async () => {
     const { id } = await requestUpload(owner);
 
     await expect(requestLink(owner, id)).rejects.toMatchObject({ status: 404 });
   });
 
-  it('answers 404 for the thumbnail of a document', async () => {
+  it('returns 404 for the thumbnail of a document', async () => {
     const { id } = await uploadFile(server, owner);
 
     await expect(requestLink(owner, id, 'thumbnail')).rejects.toMatchObject({ status: 404 });
@@ -120,7 +120,7 @@ describe('signed link', () => {
   it.each([
     [200, 14 * MINUTE_MS],
     [403, SIGNED_URL_LIFETIME_MS],
-  ])('answers %i after %i ms', async (expectedStatus, elapsedMs) => {
+  ])('returns %i after %i ms', async (expectedStatus, elapsedMs) => {
     const { url } = await createOwnLink();
     server.clock.advanceTime(elapsedMs);
 
@@ -129,12 +129,24 @@ describe('signed link', () => {
 
   it.each([
     ['attachment id', ({ url, id }) => url.replace(id, randomUUID())],
+    ['user id', ({ url }) => url.replace(owner.id, otherUser.id)],
     ['variant', ({ url }) => url.replace('original', 'thumbnail')],
     ['expiry', ({ url }) => url.replace('expires=', 'expires=9')],
     ['signature', ({ url }) => url.replace(/signature=..../, 'signature=AAAA')],
     ['signature length', ({ url }) => url.slice(0, -1)],
   ])('is refused with an altered %s', async (_part, alterLink) => {
     expect(await fetchStatus(alterLink(await createOwnLink()))).toBe(403);
+  });
+
+  it('stops working when its user is removed from the group', async () => {
+    const { admin, member, conversationId, attachmentId } = await sendFileToGroup();
+    const { url } = await requestLink(member, attachmentId);
+
+    await admin.request(removeGroupMemberEndpoint, {
+      params: { conversationId, userId: member.id },
+    });
+
+    expect(await fetchStatus(url)).toBe(404);
   });
 
   it('stops working when the message is deleted for everyone', async () => {

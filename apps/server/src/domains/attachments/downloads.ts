@@ -6,9 +6,8 @@ import {
 } from '@wardroom/contracts/attachments';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
-import { canSeeAttachmentMessage } from '../chat/message-visibility';
 import type { ServerContext } from '../context';
-import type { Executor } from '../../infrastructure/database/connection';
+import type { AttachmentAccessCheck } from '../domain-module';
 import { createResponseStream } from '../../infrastructure/http/response-stream';
 import type { HttpContext } from '../../infrastructure/http/route';
 import { getFileKey, readEncryptedFile } from './encrypted-files';
@@ -19,59 +18,57 @@ import type { AttachmentRow } from './tables';
 
 type FileParams = { attachmentId: string; variant: AttachmentVariant };
 
-function createNotFoundError({ attachmentId, variant }: FileParams): AppError {
-  return new AppError('not_found', `attachment ${attachmentId} has no ${variant} file`);
-}
-
-async function requireStoredFile(executor: Executor, params: FileParams): Promise<AttachmentRow> {
-  const row = await findAttachmentRow(executor, params.attachmentId);
-  if (!row?.uploadedAt || (params.variant === 'thumbnail' && !row.hasThumbnail)) {
-    throw createNotFoundError(params);
-  }
-  return row;
+export interface DownloadContext extends ServerContext {
+  accessChecks: AttachmentAccessCheck[];
 }
 
 async function canSeeAttachment(
-  executor: Executor,
+  { database, accessChecks }: DownloadContext,
   userId: string,
   { id, ownerId, purpose, attachedAt }: AttachmentRow,
 ): Promise<boolean> {
   if (ownerId === userId) return true;
-  switch (purpose) {
-    case 'avatar':
-      // The id cannot be guessed, and reaches only users who are shown the profile.
-      return attachedAt !== null;
-    case 'message':
-      return canSeeAttachmentMessage(executor, userId, id);
-    case 'receipt':
-      return false;
-  }
+  // The id cannot be guessed, and reaches only users who are shown the profile.
+  if (purpose === 'avatar') return attachedAt !== null;
+  const results = await Promise.all(accessChecks.map(check => check(database, userId, id)));
+  return results.includes(true);
+}
+
+async function requireVisibleFile(
+  context: DownloadContext,
+  userId: string,
+  { attachmentId, variant }: FileParams,
+): Promise<AttachmentRow> {
+  const row = await findAttachmentRow(context.database, attachmentId);
+  const isStored = row?.uploadedAt && (variant === 'original' || row.hasThumbnail);
+  if (isStored && (await canSeeAttachment(context, userId, row))) return row;
+  throw new AppError('not_found', `attachment ${attachmentId} has no ${variant} file`);
 }
 
 export async function issueDownloadLink(
-  context: ServerContext,
+  context: DownloadContext,
   userId: string,
   params: FileParams,
 ): Promise<AttachmentLink> {
   const { database, clock } = context;
-  const row = await requireStoredFile(database, params);
-  if (!(await canSeeAttachment(database, userId, row))) throw createNotFoundError(params);
+  const row = await requireVisibleFile(context, userId, params);
   await recordAuditEvent(database, {
     action: 'attachment_link.issued',
     actorId: userId,
     subjectId: row.id,
     createdAt: clock.now(),
   });
-  return signUrl(context, downloadAttachmentEndpoint, params);
+  return signUrl(context, downloadAttachmentEndpoint, params, userId);
 }
 
 /** The app's middleware adds `X-Content-Type-Options: nosniff` and `Cache-Control: no-store`. */
 export async function createDownloadResponse(
-  context: ServerContext,
+  context: DownloadContext,
   http: HttpContext,
+  userId: string,
   params: FileParams,
 ): Promise<Response> {
-  const row = await requireStoredFile(context.database, params);
+  const row = await requireVisibleFile(context, userId, params);
   const { id, kind, name, mime, sizeBytes } = decryptAttachment(context.keyring, row);
   http.header('Content-Security-Policy', "default-src 'none'; sandbox");
   http.header('Content-Type', params.variant === 'original' ? mime : IMAGE_MIME);

@@ -17,22 +17,25 @@ function computeSignature(
   { method, path }: Endpoint,
   params: PathParams,
   expires: string,
+  userId = '',
 ): string {
-  const signedText = `${method} ${buildPath(path, params)} ${expires}`;
+  const signedText = `${method} ${buildPath(path, params)} ${userId} ${expires}`;
   return computeKeyedHash(config.TOKEN_SECRET, 'signed-url', signedText);
 }
 
-/** The signature covers the method, the path and the expiry. */
+/** The signature covers the method, the path, `userId` and the expiry. */
 export function signUrl(
   context: ServerContext,
   endpoint: Endpoint,
   params: PathParams,
+  userId?: string,
 ): AttachmentLink {
   const expiresAt = addMilliseconds(context.clock.now(), SIGNED_URL_LIFETIME_MS);
   const expires = String(expiresAt.getTime());
-  const signature = computeSignature(context, endpoint, params, expires);
+  const signature = computeSignature(context, endpoint, params, expires, userId);
+  const query = new URLSearchParams({ expires, ...(userId && { userId }), signature });
   return {
-    url: `${buildPath(endpoint.path, params)}?expires=${expires}&signature=${signature}`,
+    url: `${buildPath(endpoint.path, params)}?${query.toString()}`,
     expiresAt: expiresAt.toISOString(),
   };
 }
@@ -41,9 +44,11 @@ export function verifySignedUrl(
   context: ServerContext,
   endpoint: Endpoint,
   params: PathParams,
-  { expires, signature }: UrlSignature,
+  { expires, userId, signature }: UrlSignature & { userId?: string },
 ): void {
-  const expectedSignature = Buffer.from(computeSignature(context, endpoint, params, expires));
+  const expectedSignature = Buffer.from(
+    computeSignature(context, endpoint, params, expires, userId),
+  );
   const receivedSignature = Buffer.from(signature);
   const isAuthentic =
     receivedSignature.length === expectedSignature.length &&

@@ -31,6 +31,7 @@ import { listChanges, listMessages } from './messages/pages';
 import { createMessageSender } from './messages/sending';
 import { updateConversationPreferences } from './preferences';
 import { markConversationRead } from './read-state';
+import { canSeeAttachmentMessage } from './message-visibility';
 import { createChatUserDataHandler } from './user-data';
 import { messages } from './tables';
 
@@ -92,6 +93,7 @@ export function createChatModule(context: ServerContext): DomainModule {
     ],
     subscriptions: [createDeliverySubscription(context, instanceId)],
     encryptedColumns: [{ valueColumn: messages.encryptedBody, idColumn: messages.id }],
+    canSeeAttachment: canSeeAttachmentMessage,
     userData: createChatUserDataHandler(context),
   };
 }

@@ -40,7 +40,7 @@ beforeEach(async () => {
 
 const readReceipt = (user = owner) => user.request(readReceiptEndpoint, { params });
 
-/** Starts a read that the model answers only when the returned function is called. */
+/** Starts a read that the model completes only when the returned function is called. */
 async function startPendingRead() {
   const response = aiClient.queueControlledResponse();
   const result = readReceipt();
@@ -76,7 +76,7 @@ it('does not call the model without consent', async () => {
   expect(aiClient.requests).toEqual([]);
 });
 
-it('answers 404 to another user', async () => {
+it('returns 404 for another user', async () => {
   const otherUser = await server.createUser({ aiConsentAt: server.clock.now() });
   await expect(readReceipt(otherUser)).rejects.toMatchObject({ status: 404 });
 });

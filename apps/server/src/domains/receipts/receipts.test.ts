@@ -138,7 +138,7 @@ describe('saving', () => {
     expect((await saveReceipt({ date: '2027-03-02' })).date).toBe('2027-03-02');
   });
 
-  it('answers 404 to another user', async () => {
+  it('returns 404 for another user', async () => {
     await expect(saveReceipt({}, await server.createUser())).rejects.toMatchObject({ status: 404 });
   });
 });
@@ -158,7 +158,7 @@ describe('deletion', () => {
     ).toMatchObject([{ action: 'receipt.deleted', actorId: owner.id }]);
   });
 
-  it('answers 404 to another user', async () => {
+  it('returns 404 for another user', async () => {
     await expect(deleteReceipt(await server.createUser())).rejects.toMatchObject({ status: 404 });
   });
 });

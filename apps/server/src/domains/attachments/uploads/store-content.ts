@@ -1,30 +1,57 @@
 import {
+  getReceiptImageMaxEdge,
+  GIF_MIME,
   IMAGE_MAX_EDGE_PX,
-  IMAGE_MIME,
   THUMBNAIL_MAX_EDGE_PX,
+  type AttachmentPurpose,
 } from '@wardroom/contracts/attachments';
 import type { ServerContext } from '../../context';
 import type { ByteStream } from '../../../infrastructure/encryption/file-cipher';
+import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import { getFileKey, writeEncryptedFile } from '../encrypted-files';
+import { replaceExtension } from '../file-names';
+import { decryptAttachment } from '../rows';
 import type { AttachmentRow } from '../tables';
 import { detectKind, detectMime } from './content-type';
-import { encodeJpeg, normalizeImage } from './images';
+import { processUploadedImage } from './image-queue';
+import { encodeAnimatedGif, encodeJpeg, inspectImage, type EncodedImage } from './images';
 
 const TYPE_DETECTION_BYTES = 64 * 1024;
 
 /** The columns whose declared values the stored bytes replace. */
 type ObservedColumns = Partial<AttachmentRow>;
 
-export async function storeImage(
+async function encodeOriginal(input: Buffer, purpose: AttachmentPurpose): Promise<EncodedImage> {
+  const { format, pages: frameCount = 1, autoOrient: uprightSize } = await inspectImage(input);
+  if (purpose === 'receipt') return encodeJpeg(input, getReceiptImageMaxEdge(uprightSize));
+  const isAnimated = purpose === 'message' && format === 'gif' && frameCount > 1;
+  return (isAnimated ? encodeAnimatedGif : encodeJpeg)(input, IMAGE_MAX_EDGE_PX);
+}
+
+export async function writeImageFiles(
   context: ServerContext,
-  { id }: AttachmentRow,
+  attachmentId: string,
+  { bytes, ...columns }: EncodedImage,
+): Promise<ObservedColumns> {
+  const thumbnail = await encodeJpeg(bytes, THUMBNAIL_MAX_EDGE_PX);
+  await writeEncryptedFile(context, getFileKey(attachmentId, 'original'), [bytes]);
+  await writeEncryptedFile(context, getFileKey(attachmentId, 'thumbnail'), [thumbnail.bytes]);
+  return { ...columns, sizeBytes: bytes.length, hasThumbnail: true };
+}
+
+export function storeImage(
+  context: ServerContext,
+  row: AttachmentRow,
   content: ByteStream,
 ): Promise<ObservedColumns> {
-  const { bytes, width, height } = await normalizeImage(content, IMAGE_MAX_EDGE_PX);
-  const thumbnail = await encodeJpeg(bytes, THUMBNAIL_MAX_EDGE_PX);
-  await writeEncryptedFile(context, getFileKey(id, 'original'), [bytes]);
-  await writeEncryptedFile(context, getFileKey(id, 'thumbnail'), [thumbnail.bytes]);
-  return { mime: IMAGE_MIME, sizeBytes: bytes.length, width, height, hasThumbnail: true };
+  const { keyring } = context;
+  return processUploadedImage(keyring, row.ownerId, content, async input => {
+    const image = await encodeOriginal(input, row.purpose);
+    const extension = image.mime === GIF_MIME ? 'gif' : 'jpg';
+    const name = replaceExtension(decryptAttachment(keyring, row).name, extension);
+    const columns = await writeImageFiles(context, row.id, image);
+    return { ...columns, encryptedName: encryptText(keyring, name, row.id) };
+  });
 }
 
 /** A declared video whose bytes are not a video becomes a document. */
@@ -57,10 +84,13 @@ export async function storeUnchanged(
 
 export async function storePoster(
   context: ServerContext,
-  { id }: AttachmentRow,
+  { id, ownerId }: AttachmentRow,
   content: ByteStream,
 ): Promise<ObservedColumns> {
-  const { bytes } = await normalizeImage(content, THUMBNAIL_MAX_EDGE_PX);
+  const { bytes } = await processUploadedImage(context.keyring, ownerId, content, async input => {
+    await inspectImage(input);
+    return encodeJpeg(input, THUMBNAIL_MAX_EDGE_PX);
+  });
   await writeEncryptedFile(context, getFileKey(id, 'thumbnail'), [bytes]);
   return { hasThumbnail: true };
 }

@@ -2,10 +2,15 @@ import { UPLOAD_BYTES_PER_DAY, UPLOADS_PER_DAY } from '@wardroom/contracts/attac
 import { DAY_MS } from '@wardroom/contracts/common';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { putContent, requestUpload } from '../../../../../../test/factories/attachments';
+import {
+  putContent,
+  requestUpload,
+  uploadFile,
+} from '../../../../../../test/factories/attachments';
 import { createFrozenClock } from '../../../../../../test/fakes/test-clock';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
 import { rateLimits } from '../../../infrastructure/rate-limits/tables';
+import { attachments } from '../tables';
 import { enforceUploadLimits } from './upload-limits';
 
 const REMAINING_BYTES = 5000;
@@ -64,4 +69,18 @@ it('refuses an upload past the daily count', async () => {
     .where(eq(rateLimits.key, `uploads:${user.id}`));
 
   await expect(requestUpload(user)).rejects.toMatchObject(LIMIT_REACHED);
+});
+
+it('refuses an upload once 50 GB are stored, and names the limit', async () => {
+  const user = await server.createUser();
+  for (let index = 0; index < 25; index++) await uploadFile(server, user);
+  await server.database
+    .update(attachments)
+    .set({ sizeBytes: 2_000_000_000 })
+    .where(eq(attachments.ownerId, user.id));
+
+  await expect(requestUpload(user, { sizeBytes: 1 })).rejects.toMatchObject({
+    code: 'storage_limit_reached',
+    details: { limitGb: 50 },
+  });
 });

@@ -33,7 +33,7 @@ describe('size limit', () => {
   });
 
   it.each([100_000_001, Number.MAX_SAFE_INTEGER])(
-    'answers 413 to a declared size of %i bytes',
+    'returns 413 for a declared size of %i bytes',
     async sizeBytes => {
       await expect(requestUpload(user, { sizeBytes })).rejects.toMatchObject({
         status: 413,
@@ -42,7 +42,7 @@ describe('size limit', () => {
     },
   );
 
-  it('answers 413 to a stream that is one byte longer than declared', async () => {
+  it('returns 413 for a stream that is one byte longer than declared', async () => {
     const { uploadUrl } = await requestUpload(user, { sizeBytes: 2_000_000 });
 
     const upload = putContent(server, uploadUrl, generateBytes(2_000_001));
@@ -84,7 +84,7 @@ describe('upload URL', () => {
     await expect(putContent(server, uploadUrl, PDF_BYTES)).rejects.toMatchObject({ status: 403 });
   });
 
-  it('answers 404 when its owner is purged during the upload', async () => {
+  it('returns 404 when its owner is purged during the upload', async () => {
     const owner = await server.createUser();
     const { fileStore } = server.context;
     const { writeFile } = fileStore;
@@ -181,7 +181,7 @@ describe('videos', () => {
     expect(headers.get('Content-Type')).toBe('image/jpeg');
   });
 
-  it('answers 413 to a poster of more than 5,000,000 bytes', async () => {
+  it('returns 413 for a poster of more than 5,000,000 bytes', async () => {
     const { posterUploadUrl } = await requestUpload(await server.createUser(), { kind: 'video' });
 
     const upload = putContent(server, posterUploadUrl, Buffer.alloc(5_000_001));

@@ -19,8 +19,10 @@ import { decryptAttachment, findAttachmentRow } from '../rows';
 import { signUrl } from '../signed-urls';
 import { attachments, type AttachmentRow } from '../tables';
 import { UNKNOWN_MIME } from './content-type';
+import { enqueueImageTask } from './image-queue';
+import type { EncodedImage } from './images';
 import { limitSize } from './request-body';
-import { storeImage, storePoster, storeUnchanged } from './store-content';
+import { storeImage, storePoster, storeUnchanged, writeImageFiles } from './store-content';
 import { enforceUploadLimits, refundUploadSize } from './upload-limits';
 
 /** Resolves to the id of a new attachment that has no content yet. */
@@ -30,14 +32,11 @@ export async function insertAttachment(
   { name, ...declaredColumns }: UploadRequest,
 ): Promise<string> {
   const id = randomUUID();
-  const safeName = sanitizeFileName(name);
-  const storedName =
-    declaredColumns.kind === 'image' ? replaceExtension(safeName, 'jpg') : safeName;
   await database.insert(attachments).values({
     ...declaredColumns,
     id,
     ownerId,
-    encryptedName: encryptText(keyring, storedName, id),
+    encryptedName: encryptText(keyring, sanitizeFileName(name), id),
     mime: UNKNOWN_MIME,
     createdAt: clock.now(),
   });
@@ -103,6 +102,20 @@ export async function receiveContent(
   );
   const columns = { ...observedColumns, uploadedAt: clock.now() };
   return decryptAttachment(keyring, await recordStoredFiles(context, attachmentId, columns));
+}
+
+/** Stores an image that the server has rendered as an unattached upload, and resolves to its id. */
+export async function storeRenderedImage(
+  context: ServerContext,
+  ownerId: string,
+  { purpose, name }: Pick<UploadRequest, 'purpose' | 'name'>,
+  image: EncodedImage,
+): Promise<string> {
+  const sizeBytes = image.bytes.length;
+  const id = await insertAttachment(context, ownerId, { purpose, name, kind: 'image', sizeBytes });
+  const columns = await enqueueImageTask(ownerId, () => writeImageFiles(context, id, image));
+  await recordStoredFiles(context, id, { ...columns, uploadedAt: context.clock.now() });
+  return id;
 }
 
 export async function receivePoster(
