@@ -4,6 +4,7 @@ import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import { generateToken, hashToken } from '@wardroom/server/infrastructure/encryption/tokens';
 import type { RunningServer } from '@wardroom/server/server';
+import { createTeamConversation } from '@wardroom/server/domains/chat/team-conversations';
 import { invites, teamMembers, teams } from '@wardroom/server/domains/teams/tables';
 import { TEST_LOGINS } from '../test-logins';
 import type { SeedUsers } from './users';
@@ -36,6 +37,7 @@ async function insertTeam(
       joinedAt: addMilliseconds(createdAt, index * DAY_MS),
     })),
   );
+  await createTeamConversation(database, team.id);
 }
 
 async function insertInvite(

@@ -7,6 +7,7 @@ const EXPIRES_AT = '2100-01-01T00:00:00.000Z';
 export const SENT_INVITE = {
   id: generateUuid(),
   email: 'jonas@example.com',
+  role: 'member',
   expiresAt: EXPIRES_AT,
 };
 export const RECEIVED_INVITE = {
@@ -14,6 +15,7 @@ export const RECEIVED_INVITE = {
   teamId: TEAM_ID,
   teamName: 'Harbour Lab',
   inviterName: 'Elena Rossi',
+  role: 'member',
   expiresAt: EXPIRES_AT,
 };
 

@@ -10,7 +10,6 @@ import { createMessageSender } from '@wardroom/server/domains/chat/messages/send
 import { ConnectionRegistry } from '@wardroom/server/infrastructure/realtime/connection-registry';
 import { storeAttachment } from '../../dev/store-attachment';
 import { createAcceptedRequest } from './discovery';
-import { createTeam } from './teams';
 
 /** Two new users with an accepted request, and their conversation. */
 export async function createDirectConversation(server) {
@@ -22,12 +21,14 @@ export async function createDirectConversation(server) {
   return { sender, recipient, conversationId: id };
 }
 
-/** Three new teammates, and a group of the first two. */
+/** Three new users who are each other's contacts, and a group of the first two. */
 export async function createGroup(server) {
   const admin = await server.createUser({ displayName: 'Admin' });
   const member = await server.createUser({ displayName: 'Member' });
   const contact = await server.createUser({ displayName: 'Contact' });
-  await createTeam(server, { owner: admin, members: [member, contact] });
+  await createAcceptedRequest(server, admin, member);
+  await createAcceptedRequest(server, admin, contact);
+  await createAcceptedRequest(server, member, contact);
   const body = { name: 'Test Group', memberIds: [member.id] };
   const { id } = await admin.request(createGroupEndpoint, { body });
   return { admin, member, contact, conversationId: id };

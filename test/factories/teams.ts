@@ -1,4 +1,5 @@
 import { createInviteEndpoint } from '@wardroom/contracts/teams';
+import { createTeamConversation } from '@wardroom/server/domains/chat/team-conversations';
 import { teamMembers, teams } from '@wardroom/server/domains/teams/tables';
 
 /** Inserts a team and returns its row. Users join in the order given, 1 ms apart. */
@@ -20,6 +21,7 @@ export async function createTeam(server, { owner, admins = [], members = [], nam
       joinedAt: new Date(createdAtMs + index),
     })),
   );
+  await createTeamConversation(server.database, team.id);
   return team;
 }
 
@@ -28,10 +30,10 @@ export function getInviteToken(mail) {
 }
 
 /** Sends an invite over REST, and returns it with the `token` from its e-mail. */
-export async function createInvite(server, { team, inviter, email }) {
+export async function createInvite(server, { team, inviter, email, role }) {
   const invite = await inviter.request(createInviteEndpoint, {
     params: { teamId: team.id },
-    body: { email },
+    body: { email, role },
   });
   return { ...invite, token: getInviteToken(server.mailbox.getLastMail(invite.email)) };
 }

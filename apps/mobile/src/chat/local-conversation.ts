@@ -7,6 +7,8 @@ export const localConversationSchema = conversationSchema
   .pick({ id: true, kind: true, name: true, members: true, sendPermission: true, joinedAt: true })
   .extend({
     avatarId: z.string().nullable().default(null),
+    teamId: z.string().nullable().default(null),
+    aiEnabledAt: z.string().nullable().default(null),
     mutedUntil: z.string().nullable().default(null),
     isPinned: z.boolean().default(false),
     archivedThrough: z.string().nullable().default(null),
@@ -28,7 +30,15 @@ export type LocalConversation = z.infer<typeof localConversationSchema>;
 /** The part of a conversation that a new message does not change. */
 export type ConversationDetails = Pick<
   LocalConversation,
-  'id' | 'kind' | 'name' | 'avatarId' | 'members' | 'formerMembers' | 'sendPermission'
+  | 'id'
+  | 'kind'
+  | 'name'
+  | 'avatarId'
+  | 'teamId'
+  | 'aiEnabledAt'
+  | 'members'
+  | 'formerMembers'
+  | 'sendPermission'
 >;
 
 export function getLastActivityMs({ lastMessage, joinedAt }: LocalConversation): number {

@@ -18,6 +18,7 @@ export const localMessageSchema = z.object({
   attachment: attachmentSchema.nullable(),
   /** Set on a system message. Its other fields are parsed when it is shown. */
   systemEvent: z.looseObject({ kind: z.string() }).optional(),
+  replyOutcome: z.enum(['completed', 'stopped', 'failed']).optional(),
   /** The picked file. It is kept until the message is sent, so that Retry can upload it again. */
   localAttachment: localAttachmentSchema.nullable(),
   state: z.enum(['pending', 'failed', ...MESSAGE_STATES]),
@@ -45,6 +46,7 @@ export function toLocalMessage(message: Message): LocalMessage {
     body: message.body,
     attachment: message.attachment,
     systemEvent: message.systemEvent,
+    replyOutcome: message.replyOutcome,
     localAttachment: null,
     state: message.state,
     failureCode: null,

@@ -18,8 +18,28 @@ export function useConversationDetails(conversationId: string): ConversationDeta
   return useStoreSelector(useChatEngine().conversations, conversations => {
     const conversation = conversations?.find(({ id }) => id === conversationId);
     if (!conversation) return undefined;
-    const { id, kind, name, avatarId, members, formerMembers, sendPermission } = conversation;
-    return { id, kind, name, avatarId, members, formerMembers, sendPermission };
+    const {
+      id,
+      kind,
+      name,
+      avatarId,
+      teamId,
+      aiEnabledAt,
+      members,
+      formerMembers,
+      sendPermission,
+    } = conversation;
+    return {
+      id,
+      kind,
+      name,
+      avatarId,
+      teamId,
+      aiEnabledAt,
+      members,
+      formerMembers,
+      sendPermission,
+    };
   });
 }
 

@@ -25,6 +25,10 @@ export const conversationSchema = z.object({
   name: z.string().nullable(),
   /** A group's photo. */
   avatarId: idSchema.nullable(),
+  /** Set on a team's group, whose name, members and admins follow the team. */
+  teamId: idSchema.optional(),
+  /** Set while AI is on. Only messages that were sent after it can reach the model. */
+  aiEnabledAt: timestampSchema.optional(),
   /** Longest-standing first, the caller included. A deleted peer has an empty `displayName`. */
   members: z.array(conversationMemberSchema),
   sendPermission: sendPermissionSchema,
@@ -80,4 +84,20 @@ export const openDirectConversationEndpoint = defineEndpoint({
   summary: 'Get the direct conversation with a user, creating it if that user is a contact',
   body: z.object({ peerId: idSchema }),
   response: conversationSchema,
+});
+
+export const joinTeamConversationEndpoint = defineEndpoint({
+  method: 'post',
+  path: '/teams/{teamId}/conversation/join',
+  summary: "Get a team's conversation, joining it if the caller is not in it",
+  params: z.object({ teamId: idSchema }),
+  response: conversationSchema,
+});
+
+export const setConversationAiEndpoint = defineEndpoint({
+  method: 'put',
+  path: '/conversations/{conversationId}/ai',
+  summary: 'Turn AI on or off (admins, in a group)',
+  params: conversationParamsSchema,
+  body: z.object({ isEnabled: z.boolean() }),
 });

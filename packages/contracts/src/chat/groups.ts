@@ -16,6 +16,7 @@ export const newGroupSchema = groupDetailsSchema.extend({
   /** A repeat with this id creates no second group, and applies its own name and members. */
   id: idSchema.optional(),
   memberIds: memberIdsSchema,
+  isAiEnabled: z.boolean().optional(),
 });
 export type NewGroup = z.infer<typeof newGroupSchema>;
 

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { attachmentSchema } from '../attachments';
-import { clientIdSchema, defineEndpoint, idSchema, timestampSchema } from '../common';
+import {
+  clientIdSchema,
+  createTolerantEnumSchema,
+  defineEndpoint,
+  idSchema,
+  timestampSchema,
+} from '../common';
 import { DELETE_FOR_EVERYONE_WINDOW_MS } from './limits';
 import { anySystemEventSchema } from './system-events';
 
@@ -12,6 +18,8 @@ import { anySystemEventSchema } from './system-events';
  * Both are tombstones: `body` is empty and `attachment` is null.
  */
 export const MESSAGE_STATES = ['sent', 'deleted', 'hidden'] as const;
+
+export const REPLY_OUTCOMES = ['completed', 'stopped', 'failed'] as const;
 
 export const sequenceSchema = z.int32().nonnegative();
 
@@ -27,6 +35,8 @@ export const messageSchema = z.object({
   attachment: attachmentSchema.nullable(),
   /** Set on a system message, whose `body` is a plain-text summary of it. */
   systemEvent: anySystemEventSchema.optional(),
+  /** How an assistant reply ended. A reply without it is complete. */
+  replyOutcome: createTolerantEnumSchema(REPLY_OUTCOMES, 'failed').optional(),
   state: z.enum(MESSAGE_STATES),
   /** The display order. It is strictly increasing in a conversation, and never changes. */
   createdAt: timestampSchema,

@@ -23,6 +23,8 @@ export const systemEventSchema = z.discriminatedUnion('kind', [
   defineKind('member_left', {}),
   defineKind('group_renamed', { name: z.string() }),
   defineKind('group_photo_changed', { hasPhoto: z.boolean() }),
+  /** Without `actorId`, it informs new members that AI is already on. */
+  defineKind('ai_changed', { isEnabled: z.boolean() }),
 ]);
 export type SystemEvent = z.infer<typeof systemEventSchema>;
 

@@ -9,3 +9,4 @@ export const REQUEST_LIFETIME_MS = REQUEST_LIFETIME_DAYS * DAY_MS;
 export const PENDING_REQUESTS_PER_DAY = 20;
 export const REPORT_COMMENT_LENGTH = { min: 0, max: 1000 };
 export const REPORTS_PER_DAY = 20;
+export const REPORTED_TEXT_RETENTION_MS = 90 * DAY_MS;

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 import { defineEndpoint, defineEvent, emailSchema, idSchema, timestampSchema } from '../common';
+import { assignableRoleSchema } from './roles';
 import { teamInviteSchema, teamParamsSchema, teamSchema } from './teams';
 
 const inviteParamsSchema = z.object({ inviteId: idSchema });
 
-export const newInviteSchema = z.object({ email: emailSchema });
+export const newInviteSchema = z.object({
+  email: emailSchema,
+  role: assignableRoleSchema.default('member'),
+});
 export type NewInvite = z.infer<typeof newInviteSchema>;
 
 /** A pending invite as its recipient sees it. */
@@ -13,6 +17,7 @@ const receivedInviteSchema = z.object({
   teamId: idSchema,
   teamName: z.string(),
   inviterName: z.string(),
+  role: assignableRoleSchema,
   expiresAt: timestampSchema,
 });
 export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;

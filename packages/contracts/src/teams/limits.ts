@@ -4,3 +4,5 @@ export const TEAM_NAME_LENGTH = { min: 1, max: 60 };
 export const INVITE_LIFETIME_DAYS = 7;
 export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 export const INVITES_PER_DAY = 50;
+/** Counts the teams that a user owns, so that it never blocks an invite. */
+export const OWNED_TEAMS_PER_USER = 50;

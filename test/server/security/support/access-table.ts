@@ -18,6 +18,7 @@ const MANAGERS = [401, 404, 404, 403, OK, OK];
 const OWNER = [401, 404, 404, 403, 403, OK];
 const PERSONAL = [401, 404, 404, OK, 404, 404];
 const SENDER = [401, 404, 404, OK, 403, 403];
+const NON_SENDERS = [401, 404, 404, 400, OK, OK];
 const INVITEE = [401, 403, 403, OK, 403, 403];
 
 const withBody = body => () => ({ body });
@@ -67,12 +68,18 @@ export const ROUTE_ROWS = [
   ['POST /teams', SIGNED_IN, withBody({ name: 'Studio' })],
   ['GET /team-successions', SIGNED_IN],
   ['GET /teams/{teamId}', MEMBERS],
+  ['PATCH /teams/{teamId}', MANAGERS, withBody({ name: 'Studio' })],
+  ['POST /teams/{teamId}/conversation/join', MEMBERS],
   ['DELETE /teams/{teamId}', OWNER],
   ['POST /teams/{teamId}/leave', NON_OWNERS],
   ['PATCH /teams/{teamId}/members/{memberId}', MANAGERS, withBody({ role: 'admin' })],
   ['DELETE /teams/{teamId}/members/{memberId}', OWNER],
   ['POST /teams/{teamId}/members/{memberId}/ownership', OWNER],
-  ['POST /teams/{teamId}/invites', MANAGERS, withBody({ email: 'invited@example.com' })],
+  [
+    'POST /teams/{teamId}/invites',
+    MANAGERS,
+    withBody({ email: 'invited@example.com', role: 'admin' }),
+  ],
   ['DELETE /teams/{teamId}/invites/{inviteId}', MANAGERS, builders.buildSentInvite],
   ['GET /invites', SIGNED_IN],
   ['GET /invites/{token}', EVERYONE, builders.buildSentInvite],
@@ -131,6 +138,12 @@ export const ROUTE_ROWS = [
   ['POST /groups/{conversationId}/members', MANAGERS, withTeammate(id => ({ memberIds: [id] }))],
   ['DELETE /groups/{conversationId}/members/{userId}', MANAGERS, builders.buildGroupMember],
   ['PUT /groups/{conversationId}/admins/{userId}', MANAGERS],
+  ['PUT /conversations/{conversationId}/ai', MANAGERS, withBody({ isEnabled: true })],
+  [
+    'POST /messages/{messageId}/report',
+    NON_SENDERS,
+    withBody({ reason: 'spam', includesText: true }),
+  ],
   ['GET /assistant', SIGNED_IN],
   ['DELETE /assistant/messages', SIGNED_IN],
 

@@ -80,6 +80,8 @@ export async function removeConversation(
 const serverFieldsSchema = localConversationSchema.pick({
   name: true,
   avatarId: true,
+  teamId: true,
+  aiEnabledAt: true,
   members: true,
   sendPermission: true,
   mutedUntil: true,

@@ -3,6 +3,7 @@ import type { IconGlyph } from '@wardroom/design';
 import Image from 'lucide-react-native/icons/image';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -23,6 +24,7 @@ const ICONS: Record<SystemEvent['kind'], IconGlyph> = {
   member_left: LogOut,
   group_renamed: Pencil,
   group_photo_changed: Image,
+  ai_changed: Sparkles,
 };
 
 export function SystemMessageRow({ conversation, message }: SystemMessageRowProps): ReactElement {

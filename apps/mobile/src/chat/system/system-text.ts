@@ -17,6 +17,9 @@ function formatEvent(event: SystemEvent, names: Names): string {
       return i18n.t('systemMessages.removed', names);
     case 'member_left':
       return i18n.t('systemMessages.left', names);
+    case 'ai_changed':
+      if (!event.actorId) return i18n.t('chatAi.notices.alreadyOn');
+      return i18n.t(`chatAi.notices.${event.isEnabled ? 'turnedOn' : 'turnedOff'}`, names);
     case 'group_renamed':
       return i18n.t('systemMessages.renamed', { ...names, name: event.name });
     case 'group_photo_changed':

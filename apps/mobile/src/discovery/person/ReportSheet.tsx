@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import {
-  newReportSchema,
+  reportUserEndpoint,
   REPORT_COMMENT_LENGTH,
   REPORT_REASONS,
 } from '@wardroom/contracts/discovery';
@@ -22,7 +22,7 @@ interface ReportSheetProps {
   onClose: () => void;
 }
 
-const formSchema = newReportSchema.required();
+const formSchema = reportUserEndpoint.body.required({ comment: true });
 
 export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();

@@ -53,8 +53,19 @@ export const assistant = {
   },
 } as const;
 
+export const chatAi = {
+  notices: {
+    turnedOn: '{{actor}} turned on AI. New messages can go to the AI model when someone here asks.',
+    alreadyOn: 'AI is on. Messages can go to the AI model when someone here asks.',
+    turnedOff: '{{actor}} turned off AI',
+  },
+} as const;
+
 export const assistantErrors = {
   assistant_limit_reached: 'Daily limit reached',
   ai_consent_required: 'Agree to use the AI model first.',
+  ai_disabled: 'AI is turned off in this chat.',
+  ai_no_messages: 'There’s nothing to read yet. AI only sees messages sent after it was turned on.',
+  ai_messages_disappear: 'AI isn’t available with disappearing messages.',
   ai_unavailable: 'The AI model isn’t available.',
 } as const;

@@ -75,6 +75,8 @@ export const discovery = {
       spam: 'Spam or scam',
       harassment: 'Harassment',
       impersonation: 'Impersonation',
+      harmful: 'Harmful or offensive',
+      inaccurate: 'Wrong or misleading',
       other: 'Something else',
     },
     missingReason: 'Choose a reason.',

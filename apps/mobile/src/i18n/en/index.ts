@@ -1,6 +1,6 @@
 import type { ApiErrorCode } from '../../api/api-error';
 import { account } from './account';
-import { assistant, assistantErrors } from './assistant';
+import { assistant, assistantErrors, chatAi } from './assistant';
 import { attachments, attachmentsErrors } from './attachments';
 import { auth, authErrors } from './auth';
 import { chat, chatErrors } from './chat';
@@ -43,5 +43,6 @@ export const en = {
   discovery,
   attachments,
   assistant,
+  chatAi,
   receipts,
 };

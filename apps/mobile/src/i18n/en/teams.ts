@@ -102,6 +102,7 @@ export const teams = {
 
 export const teamsErrors = {
   already_team_member: 'That person is already in the team.',
+  team_limit_reached: 'You can own up to {{maxCount}} teams. Delete or transfer one first.',
   invite_email_mismatch: 'Invite for another address',
   invite_invalid: 'Invite no longer valid',
   invite_limit_reached: 'You’ve sent as many invites as you can today.',

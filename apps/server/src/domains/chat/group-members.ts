@@ -6,6 +6,7 @@ import type { Executor } from '../../infrastructure/database/connection';
 import { lockUsers } from '../account/locks';
 import type { ServerContext } from '../context';
 import { requireContacts } from '../discovery/contacts';
+import { postAiNotice } from './ai-setting';
 import { notifyMembers } from './events';
 import { grantAdminRole, removeMember } from './member-changes';
 import {
@@ -14,6 +15,7 @@ import {
   listMemberIds,
   lockConversation,
   lockGroup,
+  rejectTeamConversation,
   requireMembership,
 } from './membership';
 import { postSystemMessage } from './system-messages';
@@ -52,6 +54,9 @@ export async function insertGroupMembers(
     event: { kind: 'members_added', actorId, userIds },
     body: userIds.length === 1 ? 'A member joined' : `${userIds.length} members joined`,
   });
+  // The new members cannot see the message that announced it.
+  if (group.aiEnabledAt)
+    await postAiNotice(context, transaction, { conversationId, actorId: null, isEnabled: true });
 }
 
 /** Removes a member and posts the system message. Does nothing when `userId` is not a member. */
@@ -82,7 +87,7 @@ export function addGroupMembers(
 ): Promise<void> {
   return context.database.transaction(async transaction => {
     await lockUsers(transaction, candidateIds);
-    await lockGroup(transaction, conversationId, callerId, 'admin');
+    rejectTeamConversation(await lockGroup(transaction, conversationId, callerId, 'admin'));
     const memberIds = await listMemberIds(transaction, conversationId);
     const userIds = [...new Set(candidateIds)].filter(id => !memberIds.includes(id));
     await requireContacts(transaction, callerId, userIds);
@@ -97,7 +102,8 @@ export function removeGroupMember(
 ): Promise<void> {
   return context.database.transaction(async transaction => {
     const requiredRole = userId === callerId ? 'member' : 'admin';
-    await lockGroup(transaction, conversationId, callerId, requiredRole);
+    const group = await lockGroup(transaction, conversationId, callerId, requiredRole);
+    if (userId !== callerId) rejectTeamConversation(group);
     await deleteGroupMember(context, transaction, conversationId, { actorId: callerId, userId });
   });
 }
@@ -108,7 +114,7 @@ export function addGroupAdmin(
   { conversationId, userId }: MemberParams,
 ): Promise<void> {
   return database.transaction(async transaction => {
-    await lockGroup(transaction, conversationId, callerId, 'admin');
+    rejectTeamConversation(await lockGroup(transaction, conversationId, callerId, 'admin'));
     await requireMembership(transaction, conversationId, userId);
     await grantAdminRole(transaction, conversationId, userId);
     await recordAuditEvent(transaction, {

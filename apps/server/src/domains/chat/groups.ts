@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { GROUPS_PER_USER, type Conversation, type NewGroup } from '@wardroom/contracts/chat';
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
 import { lockUsers } from '../account/locks';
@@ -8,29 +8,38 @@ import { claimAttachment, deleteAttachments } from '../attachments/attachments';
 import { attachments } from '../attachments/tables';
 import type { ServerContext } from '../context';
 import { requireContacts } from '../discovery/contacts';
+import { updateAiSetting } from './ai-setting';
 import { getConversation } from './conversations';
 import { notifyMembers } from './events';
 import { deleteGroupMember, insertGroupMembers } from './group-members';
 import { grantAdminRole } from './member-changes';
-import { insertMemberships, listMemberIds, lockGroup, requireMembership } from './membership';
+import {
+  insertMemberships,
+  listMemberIds,
+  lockGroup,
+  rejectTeamConversation,
+  requireMembership,
+} from './membership';
 import { postSystemMessage } from './system-messages';
 import { conversations, memberships } from './tables';
 
 async function enforceGroupLimit(transaction: Executor, creatorId: string): Promise<void> {
-  const isCounted = and(eq(conversations.kind, 'group'), eq(conversations.createdBy, creatorId));
+  const isCounted = and(
+    eq(conversations.kind, 'group'),
+    eq(conversations.createdBy, creatorId),
+    isNull(conversations.teamId),
+  );
   if ((await transaction.$count(conversations, isCounted)) <= GROUPS_PER_USER) return;
   const message = `user ${creatorId} has created the maximum of ${GROUPS_PER_USER} groups`;
   throw new AppError('group_limit_reached', message, { maxCount: GROUPS_PER_USER });
 }
 
-async function updateName(
+export async function writeGroupName(
   context: ServerContext,
   transaction: Executor,
   conversationId: string,
   { actorId, name }: { actorId: string; name: string },
 ): Promise<void> {
-  const group = await lockGroup(transaction, conversationId, actorId, 'admin');
-  if (group.name === name) return;
   await transaction.update(conversations).set({ name }).where(eq(conversations.id, conversationId));
   await notifyMembers(transaction, conversationId);
   await postSystemMessage(context, transaction, {
@@ -38,6 +47,18 @@ async function updateName(
     event: { kind: 'group_renamed', actorId, name },
     body: `The group was renamed to “${name}”`,
   });
+}
+
+async function updateName(
+  context: ServerContext,
+  transaction: Executor,
+  conversationId: string,
+  change: { actorId: string; name: string },
+): Promise<void> {
+  const group = await lockGroup(transaction, conversationId, change.actorId, 'admin');
+  rejectTeamConversation(group);
+  if (group.name !== change.name)
+    await writeGroupName(context, transaction, conversationId, change);
 }
 
 /** Applies the edits that a retried creation carries. Members who were added since then stay. */
@@ -69,7 +90,7 @@ async function applyRetriedCreation(
 export async function createGroup(
   context: ServerContext,
   callerId: string,
-  { id = randomUUID(), name, ...group }: NewGroup,
+  { id = randomUUID(), name, isAiEnabled = false, ...group }: NewGroup,
 ): Promise<Conversation> {
   const now = context.clock.now();
   const memberIds = [...new Set(group.memberIds)];
@@ -88,6 +109,8 @@ export async function createGroup(
       await grantAdminRole(transaction, id, callerId);
       await notifyMembers(transaction, id);
     }
+    const aiSetting = { conversationId: id, actorId: callerId, isEnabled: isAiEnabled };
+    await updateAiSetting(context, transaction, aiSetting);
   });
   return getConversation(context, callerId, id);
 }

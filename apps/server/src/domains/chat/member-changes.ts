@@ -11,6 +11,7 @@ import { conversations, memberships, messages, type ConversationRow } from './ta
 interface MemberSummary {
   conversationId: string;
   kind: ConversationRow['kind'];
+  teamId: string | null;
   /** Longest-standing first. */
   memberIds: string[];
   hasAdmin: boolean;
@@ -36,6 +37,7 @@ function listMemberSummaries(
     .select({
       conversationId: conversations.id,
       kind: conversations.kind,
+      teamId: conversations.teamId,
       memberIds: sql<
         string[]
       >`array_remove(array_agg(${userId} ORDER BY ${joinedAt}, ${userId}), NULL)`,
@@ -47,7 +49,10 @@ function listMemberSummaries(
     .groupBy(conversations.id);
 }
 
-async function deleteConversation(transaction: Executor, conversationId: string): Promise<void> {
+export async function deleteConversation(
+  transaction: Executor,
+  conversationId: string,
+): Promise<void> {
   const rows = await transaction
     .select({ attachmentId: messages.attachmentId })
     .from(messages)
@@ -61,7 +66,7 @@ async function deleteConversation(transaction: Executor, conversationId: string)
 
 /**
  * The conversations are locked. A group that loses its last admin gets its longest-standing member
- * as one, and a conversation that loses its last member is deleted.
+ * as one, and a conversation that loses its last member is deleted, unless it is a team's.
  */
 export async function removeMember(
   transaction: Executor,
@@ -75,7 +80,8 @@ export async function removeMember(
       and(matchAnyId(memberships.conversationId, conversationIds), eq(memberships.userId, userId)),
     );
   const summaries = await listMemberSummaries(transaction, conversationIds);
-  for (const { conversationId, kind, memberIds, hasAdmin } of summaries) {
+  for (const { conversationId, kind, teamId, memberIds, hasAdmin } of summaries) {
+    if (teamId) continue;
     const [earliestMemberId] = memberIds;
     if (!earliestMemberId) await deleteConversation(transaction, conversationId);
     else if (kind === 'group' && !hasAdmin) {

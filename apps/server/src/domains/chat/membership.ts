@@ -77,3 +77,8 @@ export async function lockGroup(
     throw new AppError('forbidden', `the caller is not an admin of group ${conversationId}`);
   return conversation;
 }
+
+/** The name, members and admins of a team's conversation change only with the team's. */
+export function rejectTeamConversation({ id, teamId }: ConversationRow): void {
+  if (teamId) throw new AppError('forbidden', `group ${id} follows team ${teamId}`);
+}

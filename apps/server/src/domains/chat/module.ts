@@ -6,6 +6,7 @@ import {
   deleteMessageEndpoint,
   getConversationEndpoint,
   hideMessageEndpoint,
+  joinTeamConversationEndpoint,
   listChangesEndpoint,
   listConversationsEndpoint,
   listMessagesEndpoint,
@@ -14,24 +15,29 @@ import {
   removeGroupMemberEndpoint,
   renameGroupEndpoint,
   sendMessageEvent,
+  setConversationAiEndpoint,
   setGroupPhotoEndpoint,
   updateConversationPreferencesEndpoint,
 } from '@wardroom/contracts/chat';
+import { reportMessageEndpoint } from '@wardroom/contracts/discovery';
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
 import { createRoute } from '../../infrastructure/http/route';
 import { sendEvent } from '../../infrastructure/realtime/connection';
 import { createEventHandler } from '../../infrastructure/realtime/event-handler';
+import { setConversationAi } from './ai-setting';
 import { getConversation, listConversations, openDirectConversation } from './conversations';
 import { addGroupAdmin, addGroupMembers, removeGroupMember } from './group-members';
 import { createGroup, renameGroup, setGroupPhoto } from './groups';
 import { deleteMessageForEveryone, hideMessage } from './messages/deletion';
 import { createDeliverySubscription } from './messages/delivery';
 import { listChanges, listMessages } from './messages/pages';
+import { reportMessage } from './messages/reporting';
 import { createMessageSender } from './messages/sending';
 import { updateConversationPreferences } from './preferences';
 import { markConversationRead } from './read-state';
 import { canSeeAttachmentMessage } from './message-visibility';
+import { applyTeamChange, joinTeamConversation } from './team-conversations';
 import { createChatUserDataHandler } from './user-data';
 import { messages } from './tables';
 
@@ -51,6 +57,15 @@ export function createChatModule(context: ServerContext): DomainModule {
       ),
       createRoute(openDirectConversationEndpoint, ({ caller, body }) =>
         openDirectConversation(context, caller.userId, body.peerId),
+      ),
+      createRoute(joinTeamConversationEndpoint, ({ caller, params }) =>
+        joinTeamConversation(context, { ...params, userId: caller.userId }),
+      ),
+      createRoute(setConversationAiEndpoint, ({ caller, params, body }) =>
+        setConversationAi(context, { ...params, ...body, actorId: caller.userId }),
+      ),
+      createRoute(reportMessageEndpoint, ({ caller, params, body }) =>
+        reportMessage(context, caller.userId, params.messageId, body),
       ),
       createRoute(listMessagesEndpoint, ({ caller, params, query }) =>
         listMessages(context, caller.userId, params.conversationId, query.before),
@@ -94,6 +109,7 @@ export function createChatModule(context: ServerContext): DomainModule {
     subscriptions: [createDeliverySubscription(context, instanceId)],
     encryptedColumns: [{ valueColumn: messages.encryptedBody, idColumn: messages.id }],
     canSeeAttachment: canSeeAttachmentMessage,
+    handleTeamChange: (transaction, change) => applyTeamChange(context, transaction, change),
     userData: createChatUserDataHandler(context),
   };
 }

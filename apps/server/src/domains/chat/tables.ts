@@ -2,6 +2,7 @@ import {
   CONVERSATION_KINDS,
   MEMBER_ROLES,
   MESSAGE_STATES,
+  REPLY_OUTCOMES,
   type SystemEvent,
 } from '@wardroom/contracts/chat';
 import { sql } from 'drizzle-orm';
@@ -17,6 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
+import { teams } from '../teams/tables';
 import { bytea, timestamptz } from '../../infrastructure/database/columns';
 
 /** Every change to a conversation's messages or members holds the lock of its row. */
@@ -30,6 +32,11 @@ export const conversations = pgTable(
     createdBy: uuid()
       .notNull()
       .references(() => users.id),
+    teamId: uuid()
+      .unique('conversations_team_id_unique')
+      .references(() => teams.id, { onDelete: 'cascade' }),
+    /** Null while AI is off. Only messages with a later `createdAt` can reach the model. */
+    aiEnabledAt: timestamptz(),
     /** The sorted member ids of a direct or assistant conversation, of which only one may exist. */
     fixedMemberIds: uuid().array().unique(),
     /** The sequence number of the latest change. */
@@ -84,6 +91,7 @@ export const messages = pgTable(
     encryptedBody: bytea(),
     attachmentId: uuid(),
     systemEvent: jsonb().$type<SystemEvent>(),
+    replyOutcome: text({ enum: REPLY_OUTCOMES }),
     /** Here `hidden` applies to every member; `hiddenMessages` holds "Delete for me". */
     state: text({ enum: MESSAGE_STATES }).notNull().default('sent'),
     sequence: integer().notNull(),

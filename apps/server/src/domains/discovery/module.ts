@@ -28,7 +28,7 @@ import { createContactPageRoute } from './contact-page';
 import { listContacts } from './contacts';
 import type { DiscoveryContext } from './context';
 import { discoverProfiles } from './discover';
-import { reportUser, createReportTasks } from './reports';
+import { createReportTasks, eraseExpiredReportedTexts, storeReport } from './reports';
 import {
   acceptChatRequest,
   setIncomingRequestState,
@@ -92,7 +92,7 @@ export function createDiscoveryModule(context: DiscoveryContext): DomainModule {
         unblockUser(database, caller.userId, params.userId),
       ),
       createRoute(reportUserEndpoint, ({ caller, body }) =>
-        reportUser(context, caller.userId, body),
+        storeReport(context, caller.userId, body),
       ),
     ],
     encryptedColumns: [
@@ -100,10 +100,14 @@ export function createDiscoveryModule(context: DiscoveryContext): DomainModule {
       { valueColumn: contactLinks.encryptedToken, idColumn: contactLinks.userId },
       { valueColumn: chatRequests.encryptedNote, idColumn: chatRequests.id },
       { valueColumn: reports.encryptedComment, idColumn: reports.id },
+      { valueColumn: reports.encryptedMessageText, idColumn: reports.id },
     ],
     userData: createDiscoveryUserDataHandler(context),
     handleTeamChange: notifyTeammates,
     tasks: createReportTasks(context),
-    deleteExpiredData: () => deleteExpiredRequests(database, clock.now()),
+    async deleteExpiredData() {
+      await deleteExpiredRequests(database, clock.now());
+      await eraseExpiredReportedTexts(database, clock.now());
+    },
   };
 }

@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, idSchema } from '@wardroom/contracts/common';
-import { REPORTS_PER_DAY, type NewReport } from '@wardroom/contracts/discovery';
-import { eq } from 'drizzle-orm';
+import {
+  REPORTED_TEXT_RETENTION_MS,
+  REPORTS_PER_DAY,
+  type ReportDetails,
+} from '@wardroom/contracts/discovery';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import type { TaskList } from 'graphile-worker';
 import { z } from 'zod';
+import { lockAccount } from '../account/locks';
 import { getAccount } from '../account/profile';
 import { AppError } from '../../infrastructure/app-error';
+import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
+import type { Keyring } from '../../infrastructure/encryption/keyring';
 import { decryptText, encryptText } from '../../infrastructure/encryption/text-cipher';
 import { enqueueJob, createTask } from '../../infrastructure/jobs/jobs';
 import { renderMail } from '../../infrastructure/mail/layout';
@@ -21,25 +28,61 @@ const sendReportMailJob = {
   payloadSchema: z.object({ reportId: idSchema }),
 };
 
-export async function reportUser(
+interface NewReport extends ReportDetails {
+  /** Null for an assistant reply. */
+  reportedId: string | null;
+  messageId?: string;
+  messageText?: string;
+}
+
+export async function storeReport(
   { database, clock, keyring }: ServerContext,
   reporterId: string,
-  { reportedId, reason, comment }: NewReport,
+  { id = randomUUID(), comment, messageText, ...fields }: NewReport,
 ): Promise<void> {
+  const { reportedId } = fields;
+  const encryptField = (text?: string): Buffer | null =>
+    text ? encryptText(keyring, text, id) : null;
   await database.transaction(async transaction => {
     const now = clock.now();
-    const reportedUser = await lockUserPair(transaction, reporterId, reportedId);
-    if (!reportedUser) throw new AppError('not_found', `user ${reportedId} does not exist`);
+    if (!reportedId) await lockAccount(transaction, reporterId);
+    else if (!(await lockUserPair(transaction, reporterId, reportedId)))
+      throw new AppError('not_found', `user ${reportedId} does not exist`);
+
+    const { rowCount } = await transaction
+      .insert(reports)
+      .values({
+        ...fields,
+        id,
+        reporterId,
+        encryptedComment: encryptField(comment),
+        encryptedMessageText: encryptField(messageText),
+        createdAt: now,
+      })
+      .onConflictDoNothing();
+    if (rowCount === 0) return;
     const limit = { key: `reports:${reporterId}`, maxCount: REPORTS_PER_DAY, windowMs: DAY_MS };
     await enforceRateLimit(transaction, limit, now);
-
-    const reportId = randomUUID();
-    const encryptedComment = comment ? encryptText(keyring, comment, reportId) : null;
-    await transaction
-      .insert(reports)
-      .values({ id: reportId, reporterId, reportedId, reason, encryptedComment, createdAt: now });
-    await enqueueJob(transaction, sendReportMailJob, { reportId });
+    await enqueueJob(transaction, sendReportMailJob, { reportId: id });
   });
+}
+
+export function decryptReportTexts(
+  keyring: Keyring,
+  { id, encryptedComment, encryptedMessageText }: typeof reports.$inferSelect,
+): { comment: string | null; messageText: string | null } {
+  return {
+    comment: encryptedComment && decryptText(keyring, encryptedComment, id),
+    messageText: encryptedMessageText && decryptText(keyring, encryptedMessageText, id),
+  };
+}
+
+export async function eraseExpiredReportedTexts(executor: Executor, now: Date): Promise<void> {
+  const isExpired = lte(reports.createdAt, addMilliseconds(now, -REPORTED_TEXT_RETENTION_MS));
+  await executor
+    .update(reports)
+    .set({ encryptedMessageText: null })
+    .where(and(isExpired, isNotNull(reports.encryptedMessageText)));
 }
 
 async function describeUser(executor: Executor, userId: string): Promise<string> {
@@ -54,17 +97,18 @@ async function sendReportMail(
   const [report] = await database.select().from(reports).where(eq(reports.id, reportId));
   // Deleting either account deletes the report.
   if (!report) return;
-  const comment =
-    report.encryptedComment && decryptText(keyring, report.encryptedComment, reportId);
+  const { reportedId, messageId } = report;
+  const { comment, messageText } = decryptReportTexts(keyring, report);
   const mail = await renderMail({
     to: config.OPERATOR_EMAIL,
     subject: `Wardroom report: ${report.reason}`,
-    heading: 'Someone has been reported',
+    heading: messageId ? 'A message has been reported' : 'Someone has been reported',
     paragraphs: [
-      `Reported: ${await describeUser(database, report.reportedId)}`,
+      `Reported: ${reportedId ? await describeUser(database, reportedId) : 'the assistant'}`,
       `By: ${await describeUser(database, report.reporterId)}`,
       `Reason: ${report.reason}`,
       `Comment: ${comment ?? 'none'}`,
+      ...(messageId ? [`Message ${messageId}: ${messageText ?? 'text not included'}`] : []),
     ],
     footnote: `Report ${reportId}, received ${report.createdAt.toISOString()}`,
   });

@@ -106,9 +106,11 @@ export const reports = pgTable(
     reporterId: uuid()
       .notNull()
       .references(() => users.id),
-    reportedId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** Null in a report on an assistant reply. */
+    reportedId: uuid().references(() => users.id),
+    /** Without a foreign key, because the report outlives the message. */
+    messageId: uuid(),
+    encryptedMessageText: bytea(),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     encryptedComment: bytea(),
     createdAt: timestamptz().notNull(),

@@ -2,10 +2,10 @@ import { eq, or } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
-import { decryptText } from '../../infrastructure/encryption/text-cipher';
 import { findBio } from './bios';
 import { listBlockedUsers } from './blocks';
 import { listContacts, notifyContactsUpdated } from './contacts';
+import { decryptReportTexts } from './reports';
 import { selectChatRequests } from './requests/list-requests';
 import { bios, blocks, chatRequests, contactLinks, reports } from './tables';
 
@@ -46,11 +46,11 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
     incomingRequests: await selectChatRequests(context, userId, 'incoming'),
     outgoingRequests: await selectChatRequests(context, userId, 'outgoing'),
     blockedPeople: await listBlockedUsers(database, userId),
-    reports: sentReports.map(({ id, reportedId, reason, encryptedComment, createdAt }) => ({
-      reportedId,
-      reason,
-      comment: encryptedComment && decryptText(keyring, encryptedComment, id),
-      createdAt,
+    reports: sentReports.map(report => ({
+      reportedId: report.reportedId,
+      reason: report.reason,
+      ...decryptReportTexts(keyring, report),
+      createdAt: report.createdAt,
     })),
   };
   return [{ path: 'contacts.json', json }];

@@ -85,6 +85,13 @@ describe('removing a member', () => {
     await expect(getTeam(member, team)).rejects.toMatchObject({ status: 404 });
   });
 
+  it('succeeds when it is repeated', async () => {
+    const { team, owner, member } = await createTeamWithRoles(server);
+    await removeMember(owner, team, member);
+
+    await expect(removeMember(owner, team, member)).resolves.toBeUndefined();
+  });
+
   it('sends team.updated to the removed member', async () => {
     const { team, owner, member } = await createTeamWithRoles(server);
     const socket = await member.connectSocket();

@@ -4,7 +4,7 @@ import {
   type TeamMemberParams,
   type TeamRole,
 } from '@wardroom/contracts/teams';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent, type AuditEvent } from '../../infrastructure/audit/audit-log';
 import type { Executor } from '../../infrastructure/database/connection';
@@ -21,6 +21,7 @@ interface MemberChange {
   actorId: string;
   userId: string;
   wasOwner?: boolean;
+  isAccountDeleted?: boolean;
 }
 
 interface MemberRequest extends TeamMemberParams {
@@ -35,8 +36,11 @@ async function setTeamRole(
   change: MemberChange,
   role: TeamRole,
 ): Promise<void> {
-  const isMember = matchTeamMember(change.teamId, change.userId);
-  await transaction.update(teamMembers).set({ role }).where(isMember);
+  const { teamId, userId } = change;
+  await transaction.update(teamMembers).set({ role }).where(matchTeamMember(teamId, userId));
+  // With a pending admin invite, a demoted admin could regain the role under another address.
+  const isOwnInvite = and(eq(invites.teamId, teamId), eq(invites.inviterId, userId));
+  if (role === 'member') await transaction.update(invites).set({ role }).where(isOwnInvite);
   await publishTeamChange(context, transaction, { ...change, type: 'role_changed' });
 }
 
@@ -77,6 +81,8 @@ function runMemberChange(
     await lockTeam(transaction, teamId);
     await requireTeamRole(transaction, teamId, actorId, actorRoles);
     if (memberId === actorId) throw new AppError('forbidden', 'memberId is the caller');
+    const isMember = (await transaction.$count(teamMembers, matchTeamMember(teamId, memberId))) > 0;
+    if (!isMember && action === 'team_member.removed') return;
     await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
     await applyChange(transaction, { teamId, actorId, userId: memberId });
     await recordAuditEvent(transaction, {

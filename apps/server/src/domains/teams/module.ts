@@ -12,6 +12,7 @@ import {
   listTeamSuccessionsEndpoint,
   lookUpInviteEndpoint,
   removeTeamMemberEndpoint,
+  renameTeamEndpoint,
   revokeInviteEndpoint,
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
@@ -25,7 +26,7 @@ import { listReceivedInvites, lookUpInvite } from './invites/received-invites';
 import { createInvite, revokeInvite } from './invites/sent-invites';
 import { changeTeamRole, leaveTeam, removeTeamMember, transferTeam } from './members';
 import { listTeamSuccessions } from './successions';
-import { createTeam, deleteTeam, getTeamDetail, listTeams } from './teams';
+import { createTeam, deleteTeam, getTeamDetail, listTeams, renameTeam } from './teams';
 import { createTeamsUserDataHandler } from './user-data';
 
 function createTeamRoutes(context: TeamsContext): Route[] {
@@ -34,6 +35,9 @@ function createTeamRoutes(context: TeamsContext): Route[] {
     createRoute(createTeamEndpoint, ({ caller, body }) => createTeam(context, caller.userId, body)),
     createRoute(getTeamEndpoint, ({ caller, params }) =>
       getTeamDetail(context, caller.userId, params.teamId),
+    ),
+    createRoute(renameTeamEndpoint, ({ caller, params, body }) =>
+      renameTeam(context, caller.userId, params.teamId, body.name),
     ),
     createRoute(deleteTeamEndpoint, ({ caller, params }) =>
       deleteTeam(context, caller.userId, params.teamId),
@@ -59,7 +63,7 @@ function createTeamRoutes(context: TeamsContext): Route[] {
 function createInviteRoutes(context: TeamsContext): Route[] {
   return [
     createRoute(createInviteEndpoint, ({ caller, params, body }) =>
-      createInvite(context, { teamId: params.teamId, inviterId: caller.userId, email: body.email }),
+      createInvite(context, { ...body, teamId: params.teamId, inviterId: caller.userId }),
     ),
     createRoute(revokeInviteEndpoint, ({ caller, params }) =>
       revokeInvite(context, caller.userId, params),

@@ -1,4 +1,4 @@
-import { TEAM_ROLES } from '@wardroom/contracts/teams';
+import { TEAM_ROLES, type AssignableRole } from '@wardroom/contracts/teams';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
@@ -52,6 +52,7 @@ export const invites = pgTable(
       .notNull()
       .references(() => users.id),
     email: text().notNull(),
+    role: text().$type<AssignableRole>().notNull().default('member'),
     tokenHash: text().notNull().unique('invites_token_hash_unique'),
     /** Expiry is not a stored state: a `pending` invite is valid only until `expiresAt`. */
     state: text({ enum: ['pending', 'accepted', 'declined', 'revoked'] })

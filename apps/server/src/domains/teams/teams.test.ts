@@ -4,6 +4,7 @@ import {
   deleteTeamEndpoint,
   getTeamEndpoint,
   listTeamsEndpoint,
+  OWNED_TEAMS_PER_USER,
 } from '@wardroom/contracts/teams';
 import { describe, expect, it } from 'vitest';
 import { createTeamWithRoles } from '../../../../../test/factories/teams';
@@ -30,6 +31,28 @@ describe('creating a team', () => {
     await user.request(createTeamEndpoint, { body });
 
     expect(await user.request(listTeamsEndpoint)).toMatchObject([body]);
+  });
+
+  it('applies the corrected name of a repeated request', async () => {
+    const user = await server.createUser();
+    const id = randomUUID();
+    await user.request(createTeamEndpoint, { body: { id, name: 'Nortlight' } });
+
+    const team = await user.request(createTeamEndpoint, { body: { id, name: 'Northlight' } });
+
+    expect(team.name).toBe('Northlight');
+  });
+
+  it('rejects only the team beyond the limit, among concurrent requests', async () => {
+    const user = await server.createUser();
+
+    const results = await Promise.allSettled(
+      Array.from({ length: OWNED_TEAMS_PER_USER + 1 }, () =>
+        user.request(createTeamEndpoint, { body: { name: 'Northlight' } }),
+      ),
+    );
+
+    expect(results.flatMap(result => result.reason?.code ?? [])).toEqual(['team_limit_reached']);
   });
 
   it("answers 404 for the id of another user's team", async () => {

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import {
+  OWNED_TEAMS_PER_USER,
+  TEAM_MANAGER_ROLES,
   TEAM_ROLES,
   type NewTeam,
   type Team,
   type TeamDetail,
   type TeamMember,
 } from '@wardroom/contracts/teams';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { lockAccount } from '../account/locks';
 import { publicProfileColumns, users } from '../account/tables';
@@ -66,6 +68,37 @@ export async function getTeamDetail(
   };
 }
 
+async function updateTeamName(
+  context: TeamsContext,
+  transaction: Executor,
+  { teamId, actorId, name }: { teamId: string; actorId: string; name: string },
+): Promise<void> {
+  await lockTeam(transaction, teamId);
+  await requireTeamRole(transaction, teamId, actorId, TEAM_MANAGER_ROLES);
+  const { rowCount } = await transaction
+    .update(teams)
+    .set({ name })
+    .where(and(eq(teams.id, teamId), ne(teams.name, name)));
+  if (rowCount) await publishTeamChange(context, transaction, { type: 'renamed', teamId, actorId });
+}
+
+export function renameTeam(
+  context: TeamsContext,
+  actorId: string,
+  teamId: string,
+  name: string,
+): Promise<void> {
+  return context.database.transaction(transaction =>
+    updateTeamName(context, transaction, { teamId, actorId, name }),
+  );
+}
+
+async function enforceTeamLimit(transaction: Executor, ownerId: string): Promise<void> {
+  if ((await transaction.$count(teams, eq(teams.ownerId, ownerId))) <= OWNED_TEAMS_PER_USER) return;
+  const message = `user ${ownerId} owns the maximum of ${OWNED_TEAMS_PER_USER} teams`;
+  throw new AppError('team_limit_reached', message, { maxCount: OWNED_TEAMS_PER_USER });
+}
+
 export function createTeam(
   context: TeamsContext,
   userId: string,
@@ -78,7 +111,10 @@ export function createTeam(
       .insert(teams)
       .values({ id: teamId, name, ownerId: userId, createdAt: now })
       .onConflictDoNothing();
-    if (rowCount === 1) {
+    if (rowCount === 0) {
+      await updateTeamName(context, transaction, { teamId, actorId: userId, name });
+    } else {
+      await enforceTeamLimit(transaction, userId);
       await transaction
         .insert(teamMembers)
         .values({ teamId, userId, role: 'owner', joinedAt: now });

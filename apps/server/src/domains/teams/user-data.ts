@@ -44,7 +44,13 @@ export function createTeamsUserDataHandler(context: TeamsContext): UserDataHandl
       for (const team of await lockUserTeams(transaction, userId)) {
         const wasOwner = team.ownerId === userId;
         if (wasOwner) await transferOrDeleteTeam(context, transaction, team);
-        const change = { teamId: team.id, actorId: userId, userId, wasOwner };
+        const change = {
+          teamId: team.id,
+          actorId: userId,
+          userId,
+          wasOwner,
+          isAccountDeleted: true,
+        };
         await deleteMembership(context, transaction, change);
         // The team may only have invited the user.
         await notifyTeamUpdated(transaction, team.id);

@@ -23,6 +23,7 @@ export function buildMessage(
     body,
     attachment: (row.attachmentId && attachmentsById?.get(row.attachmentId)) || null,
     systemEvent: (row.state === 'sent' && row.systemEvent) || undefined,
+    replyOutcome: row.replyOutcome ?? undefined,
     state: row.state,
     createdAt: row.createdAt.toISOString(),
     sequence: row.sequence,

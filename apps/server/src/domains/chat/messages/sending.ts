@@ -66,7 +66,14 @@ async function sendBatch(
     // A resend has the id of the original message, which is already delivered.
     if (result.refusal || result.id !== request?.id) continue;
     const { sequence, createdAt } = result;
-    const row = { sequence, createdAt, state: 'sent' as const, systemEvent: null, ...request };
+    const row = {
+      sequence,
+      createdAt,
+      state: 'sent' as const,
+      systemEvent: null,
+      replyOutcome: null,
+      ...request,
+    };
     deliverMessage(context, result.memberIds, buildMessage(row, request.body, attachmentsById));
   }
   return results;

@@ -1,4 +1,4 @@
-import type { Team } from '@wardroom/contracts/teams';
+import type { ReceivedInvite, Team } from '@wardroom/contracts/teams';
 import { and, eq } from 'drizzle-orm';
 import { lockAccount } from '../../account/locks';
 import { AppError } from '../../../infrastructure/app-error';
@@ -12,21 +12,22 @@ import { invites, teamMembers } from '../tables';
 import { getTeam } from '../teams';
 import { listPendingInvites, requireRecipient } from './received-invites';
 
-interface InviteAnswer {
+interface InviteResponse {
   userId: string;
   inviteId: string;
   state: 'accepted' | 'declined';
 }
 
-/** Ends the invite and returns its team's id. Of concurrent answers and revocations, one wins. */
+/** Of concurrent acceptances, declines and revocations, one succeeds. */
 async function consumeInvite(
   transaction: Executor,
-  { userId, inviteId, state }: InviteAnswer,
+  { userId, inviteId, state }: InviteResponse,
   now: Date,
-): Promise<string> {
+): Promise<ReceivedInvite> {
   const { email } = await lockAccount(transaction, userId);
   const [match] = await listPendingInvites(transaction, eq(invites.id, inviteId), now);
-  const { teamId } = requireRecipient(match, email);
+  const invite = requireRecipient(match, email);
+  const { teamId } = invite;
   await lockTeam(transaction, teamId);
   const { rowCount } = await transaction
     .update(invites)
@@ -41,7 +42,7 @@ async function consumeInvite(
     teamId,
     createdAt: now,
   });
-  return teamId;
+  return invite;
 }
 
 export function acceptInvite(
@@ -51,8 +52,12 @@ export function acceptInvite(
 ): Promise<Team> {
   return context.database.transaction(async transaction => {
     const now = context.clock.now();
-    const teamId = await consumeInvite(transaction, { userId, inviteId, state: 'accepted' }, now);
-    await transaction.insert(teamMembers).values({ teamId, userId, role: 'member', joinedAt: now });
+    const { teamId, role } = await consumeInvite(
+      transaction,
+      { userId, inviteId, state: 'accepted' },
+      now,
+    );
+    await transaction.insert(teamMembers).values({ teamId, userId, role, joinedAt: now });
     await publishTeamChange(context, transaction, {
       type: 'member_joined',
       teamId,
@@ -70,7 +75,11 @@ export async function declineInvite(
 ): Promise<void> {
   await database.transaction(async transaction => {
     const now = clock.now();
-    const teamId = await consumeInvite(transaction, { userId, inviteId, state: 'declined' }, now);
+    const { teamId } = await consumeInvite(
+      transaction,
+      { userId, inviteId, state: 'declined' },
+      now,
+    );
     await notifyTeamUpdated(transaction, teamId);
   });
 }

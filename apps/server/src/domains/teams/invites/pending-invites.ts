@@ -8,8 +8,13 @@ export function matchPendingInvites(now: Date): SQL | undefined {
   return and(eq(invites.state, 'pending'), gt(invites.expiresAt, now));
 }
 
-export function toTeamInvite({ id, email, expiresAt }: typeof invites.$inferSelect): TeamInvite {
-  return { id, email, expiresAt: expiresAt.toISOString() };
+export function toTeamInvite({
+  id,
+  email,
+  role,
+  expiresAt,
+}: typeof invites.$inferSelect): TeamInvite {
+  return { id, email, role, expiresAt: expiresAt.toISOString() };
 }
 
 export async function listTeamInvites(

@@ -38,7 +38,14 @@ it('lists an invite that was sent before the account existed', async () => {
   const recipient = await server.createUser({ email });
 
   expect(await recipient.request(listReceivedInvitesEndpoint)).toEqual([
-    { id, teamId: team.id, teamName: team.name, inviterName: owner.displayName, expiresAt },
+    {
+      id,
+      teamId: team.id,
+      teamName: team.name,
+      inviterName: owner.displayName,
+      role: 'member',
+      expiresAt,
+    },
   ]);
 });
 

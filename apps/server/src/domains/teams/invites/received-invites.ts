@@ -27,6 +27,7 @@ export async function listPendingInvites(
       teamId: teams.id,
       teamName: teams.name,
       inviterName: users.displayName,
+      role: invites.role,
       expiresAt: invites.expiresAt,
     })
     .from(invites)

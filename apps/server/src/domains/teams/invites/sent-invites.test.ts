@@ -1,5 +1,10 @@
 import { DAY_MS } from '@wardroom/contracts/common';
-import { getTeamEndpoint, INVITES_PER_DAY, revokeInviteEndpoint } from '@wardroom/contracts/teams';
+import {
+  changeTeamRoleEndpoint,
+  getTeamEndpoint,
+  INVITES_PER_DAY,
+  revokeInviteEndpoint,
+} from '@wardroom/contracts/teams';
 import { describe, expect, it, vi } from 'vitest';
 import { createInvite, createTeamWithRoles } from '../../../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
@@ -33,6 +38,16 @@ describe('inviting', () => {
       subject: 'Adam Admin invited you to Test Team on Wardroom',
       text: expect.stringContaining(`https://wardroom.example/invites/${token}`),
     });
+  });
+
+  it("lowers an admin invite to a member's when its sender is demoted", async () => {
+    const { team, owner, admin } = await createTeamWithRoles(server);
+    await createInvite(server, { team, inviter: admin, email: 'kai@example.com', role: 'admin' });
+    const params = { teamId: team.id, memberId: admin.id };
+
+    await owner.request(changeTeamRoleEndpoint, { params, body: { role: 'member' } });
+
+    expect(await listInvites(owner, team)).toMatchObject([{ role: 'member' }]);
   });
 
   it('does not store the token', async () => {

@@ -3,6 +3,7 @@ import {
   INVITE_LIFETIME_MS,
   INVITES_PER_DAY,
   TEAM_MANAGER_ROLES,
+  type NewInvite,
   type TeamInvite,
 } from '@wardroom/contracts/teams';
 import { and, eq } from 'drizzle-orm';
@@ -25,10 +26,9 @@ import { getTeam } from '../teams';
 import { renderInviteMail } from './invite-mail';
 import { revokeTeamInvites, toTeamInvite } from './pending-invites';
 
-interface InviteFields {
+interface InviteFields extends NewInvite {
   teamId: string;
   inviterId: string;
-  email: string;
 }
 
 async function validateInvite(

@@ -1,0 +1,67 @@
+import { eq } from 'drizzle-orm';
+import { AppError } from '../../infrastructure/app-error';
+import type { Executor } from '../../infrastructure/database/connection';
+import type { ServerContext } from '../context';
+import { requireContacts } from '../discovery/contacts';
+import { notifyMembers } from './events';
+import { lockConversation, lockGroup, requireMembership } from './membership';
+import { postSystemMessage } from './system-messages';
+import { conversations, type ConversationRow, type MessageRow } from './tables';
+
+interface AiSetting<ActorId = string> {
+  conversationId: string;
+  actorId: ActorId;
+  isEnabled: boolean;
+}
+
+export function postAiNotice(
+  context: ServerContext,
+  transaction: Executor,
+  { conversationId, actorId, isEnabled }: AiSetting<string | null>,
+): Promise<MessageRow> {
+  return postSystemMessage(context, transaction, {
+    conversationId,
+    event: { kind: 'ai_changed', actorId, isEnabled },
+    body: isEnabled
+      ? 'AI is on. New messages can be sent to the AI model when someone here asks.'
+      : 'AI was turned off',
+  });
+}
+
+async function requireAiPermitted(
+  { aiClient }: ServerContext,
+  transaction: Executor,
+  conversation: ConversationRow,
+  actorId: string,
+): Promise<void> {
+  if (!aiClient) throw new AppError('ai_unavailable', 'no AI model is configured');
+  // Otherwise a blocked user could reach the blocker with the system message.
+  const peerIds = conversation.fixedMemberIds?.filter(id => id !== actorId);
+  if (peerIds) await requireContacts(transaction, actorId, peerIds);
+}
+
+export async function updateAiSetting(
+  context: ServerContext,
+  transaction: Executor,
+  setting: AiSetting,
+): Promise<void> {
+  const { conversationId, actorId, isEnabled } = setting;
+  const conversation = await lockConversation(transaction, conversationId);
+  if (conversation.kind === 'direct') await requireMembership(transaction, conversationId, actorId);
+  else await lockGroup(transaction, conversationId, actorId, 'admin');
+  if (isEnabled === (conversation.aiEnabledAt !== null)) return;
+  if (isEnabled) await requireAiPermitted(context, transaction, conversation, actorId);
+
+  const notice = await postAiNotice(context, transaction, setting);
+  await transaction
+    .update(conversations)
+    .set({ aiEnabledAt: isEnabled ? notice.createdAt : null })
+    .where(eq(conversations.id, conversationId));
+  await notifyMembers(transaction, conversationId);
+}
+
+export function setConversationAi(context: ServerContext, setting: AiSetting): Promise<void> {
+  return context.database.transaction(transaction =>
+    updateAiSetting(context, transaction, setting),
+  );
+}
