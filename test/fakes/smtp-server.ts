@@ -4,6 +4,8 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { LoopbackServer } from '../../dev/serve-app';
 
+export const UNKNOWN_RECIPIENT = 'unknown@example.com';
+
 /**
  * An SMTP server on loopback that delivers to `mailbox`. It greets each connection after 100 ms, and
  * offers STARTTLS only when it has a `certificate`.
@@ -17,6 +19,10 @@ export async function startSmtpServer(
     authOptional: true,
     disabledCommands: certificate ? [] : ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, respond) {
+      if (address !== UNKNOWN_RECIPIENT) return respond();
+      respond(Object.assign(new Error('no such mailbox'), { responseCode: 550 }));
+    },
     async onData(stream, { envelope }, acceptMessage) {
       const { subject = '', text = '', html } = await simpleParser(stream);
       for (const { address } of envelope.rcptTo)

@@ -5,6 +5,8 @@ export type { Logger };
 interface SerializedError {
   type: string;
   code?: unknown;
+  /** An SMTP server's reply code. */
+  responseCode?: unknown;
   stackFrames?: string[];
   cause?: SerializedError;
 }
@@ -19,6 +21,7 @@ function serializeError(error: unknown): SerializedError {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
+    responseCode: 'responseCode' in error ? error.responseCode : undefined,
     stackFrames: stackLines.map(line => line.trim()).filter(line => line.startsWith('at ')),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };

@@ -4,5 +4,6 @@ export const authErrorStatuses = {
   invalid_identity_token: 401,
   email_code_required: 403,
   sign_in_locked: 429,
+  mail_rejected: 422,
   mail_unavailable: 503,
 } as const;

@@ -52,5 +52,6 @@ export const authErrors = {
   email_code_required:
     'That account doesn’t confirm your e-mail address. Sign in with a code instead.',
   sign_in_locked: 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
+  mail_rejected: 'That address can’t receive e-mail. Check the spelling.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
 } as const;

@@ -3,7 +3,11 @@ import type { Clock } from '../clock';
 import type { Database } from '../database/connection';
 import type { Logger } from '../logger';
 import { enforceRateLimit, refundRateLimit, type RateLimit } from '../rate-limits/rate-limits';
-import type { Mail, Mailer } from './mailer';
+import { waitWithTimeout } from '../timeout';
+import { isRejectedAddressError, SMTP_CONNECT_TIMEOUT_MS, type Mail, type Mailer } from './mailer';
+
+/** Longer than an unreachable mail server takes to fail, and shorter than the app's timeout. */
+const ACKNOWLEDGEMENT_WAIT_MS = SMTP_CONNECT_TIMEOUT_MS + 2000;
 
 interface MailContext {
   database: Database;
@@ -12,7 +16,10 @@ interface MailContext {
   logger: Logger;
 }
 
-/** Counts `mail` against `limit`, unless the mail server does not accept it. */
+/**
+ * Counts `mail` against `limit`, unless the mail server does not accept it. A delivery that is slow
+ * counts as accepted and continues, so that the code or link in it works when it arrives.
+ */
 export async function sendRateLimitedMail(
   { database, clock, mailer, logger }: MailContext,
   limit: RateLimit,
@@ -20,11 +27,14 @@ export async function sendRateLimitedMail(
 ): Promise<void> {
   const now = clock.now();
   await enforceRateLimit(database, limit, now);
+  const delivery = mailer.sendMail(mail);
+  delivery.catch((error: unknown) => logger.error({ error }, 'mail delivery failed'));
   try {
-    await mailer.sendMail(mail);
+    await waitWithTimeout(delivery, ACKNOWLEDGEMENT_WAIT_MS);
   } catch (error) {
-    logger.error({ error }, 'mail delivery failed');
     await refundRateLimit(database, limit, now);
+    if (isRejectedAddressError(error))
+      throw new AppError('mail_rejected', 'the mail server rejected the recipient address');
     throw new AppError('mail_unavailable', 'the mail server did not accept the message');
   }
 }
