@@ -14,6 +14,8 @@ import type { RotationContext, RotationTarget } from './rotation-target';
 interface StoredFile {
   attachmentId: string;
   fileKey: string;
+  /** Null when the file is missing. */
+  keyId: number | null;
 }
 
 /** Resolves to null when the file does not exist. */
@@ -26,11 +28,8 @@ async function readKeyId({ fileStore }: RotationContext, fileKey: string): Promi
   }
 }
 
-/**
- * A completed upload whose original is missing counts as stale. Otherwise a wrong FILE_DIRECTORY
- * would report that the old key is unused.
- */
-async function* findStaleFiles(context: RotationContext): AsyncGenerator<StoredFile> {
+/** Yields each existing file, and each completed upload's original even when it is missing. */
+async function* listFiles(context: RotationContext): AsyncGenerator<StoredFile> {
   const batches = iterateBatches(lastId =>
     context.database
       .select({ id: attachments.id, uploadedAt: attachments.uploadedAt })
@@ -45,8 +44,7 @@ async function* findStaleFiles(context: RotationContext): AsyncGenerator<StoredF
         const fileKey = getFileKey(id, variant);
         const keyId = await readKeyId(context, fileKey);
         const isRequired = variant === 'original' && uploadedAt !== null;
-        const isStale = keyId === null ? isRequired : keyId !== context.keyring.activeKeyId;
-        if (isStale) yield { attachmentId: id, fileKey };
+        if (keyId !== null || isRequired) yield { attachmentId: id, fileKey, keyId };
       }
     }
   }
@@ -73,11 +71,13 @@ function reencryptFile(
 }
 
 export function createFileTarget(context: RotationContext): RotationTarget {
+  const { activeKeyId } = context.keyring;
   return {
     name: 'files',
     async reencryptStaleValues() {
       let fileCount = 0;
-      for await (const file of findStaleFiles(context)) {
+      for await (const file of listFiles(context)) {
+        if (file.keyId === null || file.keyId === activeKeyId) continue;
         try {
           if (await reencryptFile(context, file)) fileCount += 1;
         } catch (error) {
@@ -87,10 +87,20 @@ export function createFileTarget(context: RotationContext): RotationTarget {
       return fileCount;
     },
     async countStaleValues() {
-      const staleFiles = findStaleFiles(context);
-      let fileCount = 0;
-      while (!(await staleFiles.next()).done) fileCount += 1;
-      return fileCount;
+      let existingCount = 0;
+      let missingCount = 0;
+      let staleCount = 0;
+      for await (const { fileKey, keyId } of listFiles(context)) {
+        if (keyId === null) {
+          missingCount += 1;
+          context.logger.warn({ fileKey }, 'file is missing');
+        } else {
+          existingCount += 1;
+          if (keyId !== activeKeyId) staleCount += 1;
+        }
+      }
+      // A lost file needs no key. When most are missing, they are in another store and may need one.
+      return missingCount > existingCount ? staleCount + missingCount : staleCount;
     },
   };
 }

@@ -25,7 +25,7 @@ await runProcess(async () => {
   if (totalStaleCount > 0) {
     throw new ConfigError(
       `Values not yet under key ${keyring.activeKeyId}: ${totalStaleCount}. Keep the old keys, check ` +
-        'that this command and every server have the same ENCRYPTION_KEYS and FILE_DIRECTORY, ' +
+        'that this command and every server have the same ENCRYPTION_KEYS and file store, ' +
         'and run it again.',
     );
   }

@@ -21,6 +21,7 @@ import { setUpTestServer } from '../../../../../test/server/test-server';
 import { deleteAttachments } from '../../domains/attachments/attachments';
 import { getFileKey } from '../../domains/attachments/encrypted-files';
 import { attachments } from '../../domains/attachments/tables';
+import { createDiskFileStore } from '../../infrastructure/file-store/file-store';
 import { createLogger } from '../../infrastructure/logger';
 import { BATCH_SIZE } from './batches';
 import { reencryptAllData } from './reencrypt';
@@ -39,9 +40,10 @@ function removeOldKeys() {
 }
 
 /** Resolves to the results by name. */
-async function runReencryption() {
+async function runReencryption(contextOverrides) {
+  const context = { ...server.context, ...contextOverrides };
   const results = {};
-  for await (const result of reencryptAllData(server.context, server.modules))
+  for await (const result of reencryptAllData(context, server.modules))
     results[result.name] = result;
   return results;
 }
@@ -150,9 +152,20 @@ it('reports a damaged file, and re-encrypts the others', async () => {
   expect((await runReencryption()).files.staleCount).toBe(1);
 });
 
-it('reports a file that is missing from the file directory', async () => {
+it('finishes although one file is missing', async () => {
+  await writeEncryptedData();
   const { filePath } = await uploadTemporaryFile();
   await rm(filePath);
+  await addActiveKey();
 
-  expect((await runReencryption()).files.staleCount).toBe(1);
+  expect((await runReencryption()).files.staleCount).toBe(0);
+});
+
+it('does not finish on another file directory than the server uses', async () => {
+  await writeEncryptedData();
+  const fileStore = await createDiskFileStore(path.join(server.fileDirectory, 'other'));
+
+  const results = await runReencryption({ fileStore });
+
+  expect(results.files.staleCount).toBe(await server.database.$count(attachments));
 });

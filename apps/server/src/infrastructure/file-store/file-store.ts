@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { chown, mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { ConfigError } from '../config/config';
-import { deleteStaleFiles } from './stale-files';
+import { deleteStaleFiles, isMissingFileError } from './stale-files';
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 
@@ -36,6 +36,16 @@ export async function checkFileStore(fileStore: FileStore): Promise<void> {
   }
 }
 
+/** Keeps the replaced file's owner, so that the server can read what a command wrote as root. */
+async function replaceFile(sourcePath: string, targetPath: string): Promise<void> {
+  try {
+    await chown(sourcePath, (await stat(targetPath)).uid, -1);
+  } catch (error) {
+    if (!isMissingFileError(error)) throw error;
+  }
+  await rename(sourcePath, targetPath);
+}
+
 export async function createDiskFileStore(directory: string): Promise<FileStore> {
   await mkdir(directory, { recursive: true, mode: 0o700 });
   return {
@@ -44,7 +54,7 @@ export async function createDiskFileStore(directory: string): Promise<FileStore>
       const temporaryPath = path.join(directory, randomUUID() + PARTIAL_FILE_SUFFIX);
       try {
         await pipeline(content, createWriteStream(temporaryPath, { mode: 0o600, flush: true }));
-        await rename(temporaryPath, path.join(directory, key));
+        await replaceFile(temporaryPath, path.join(directory, key));
       } finally {
         await rm(temporaryPath, { force: true });
       }
