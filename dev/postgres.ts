@@ -7,8 +7,10 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/wardro
 /** Returns DATABASE_URL, or the URL of `databaseName` on the same server. */
 export function getDatabaseUrl(databaseName?: string): string {
   const configuredUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
-  if (!URL.canParse(configuredUrl)) throw new ConfigError('DATABASE_URL must be a postgres:// URL');
-  const url = new URL(configuredUrl);
+  // `URL` needs a host after the credentials. With a Unix socket, pg ignores it for `?host=`.
+  const href = configuredUrl.replace('@/', '@localhost/');
+  if (!URL.canParse(href)) throw new ConfigError('DATABASE_URL must be a postgres:// URL');
+  const url = new URL(href);
   if (databaseName) url.pathname = databaseName;
   return url.href;
 }

@@ -9,6 +9,7 @@ import { getServerUrl } from '../../dev/signed-in-user';
 import { Mailbox } from '../../dev/stand-ins/mailbox';
 import { scripts } from '../../package.json';
 import { signInByEmail } from '../factories/auth';
+import { startDatabaseProxy } from '../fakes/database-proxy';
 import { startSmtpServer } from '../fakes/smtp-server';
 import { createTemporaryStorage } from './temporary-storage';
 import { createTestEnvironment } from './test-config';
@@ -67,4 +68,26 @@ it('refuses to start with a weak secret, and names the variable', async () => {
   const serverProcess = spawnServer({ TOKEN_SECRET: 'secret' });
 
   await expect(waitForServerUrl(serverProcess)).rejects.toThrow('TOKEN_SECRET');
+});
+
+async function spawnServerOnFrozenDatabase() {
+  const proxy = await startDatabaseProxy(databaseUrl);
+  const serverProcess = spawnServer({ DATABASE_URL: proxy.url });
+  const url = await waitForServerUrl(serverProcess);
+  proxy.freezeConnections();
+  return { serverProcess, healthResponse: await fetch(`${url}/health`) };
+}
+
+it('fails its health check when the database is frozen', async () => {
+  const { healthResponse } = await spawnServerOnFrozenDatabase();
+
+  expect(healthResponse.status).toBe(500);
+});
+
+it('exits with status 1 on SIGTERM when the database is frozen', { timeout: 60_000 }, async () => {
+  const { serverProcess } = await spawnServerOnFrozenDatabase();
+
+  serverProcess.kill('SIGTERM');
+
+  expect(await once(serverProcess, 'exit')).toEqual([1, null]);
 });

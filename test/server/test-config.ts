@@ -12,6 +12,7 @@ export function createTestEnvironment() {
     SMTP_URL: 'smtp://localhost/unused',
     MAIL_FROM: 'Wardroom <no-reply@wardroom.example>',
     OPERATOR_EMAIL: 'operator@wardroom.example',
+    REQUESTS_PER_USER_PER_SECOND: '10000',
     SOCKET_EVENTS_PER_SECOND: '10000',
     SIGN_IN_CODES_PER_IP_PER_HOUR: '10000',
     LOG_LEVEL: 'error',

@@ -24,6 +24,10 @@ it.each([
   ['postgres://localhost/wardroom?host=database.example', true],
   ['postgres://database.example/wardroom?sslmode=disable', false],
   ['postgres://localhost/wardroom', false],
+  ['postgres://[::1]/wardroom', false],
+  ['postgres:///wardroom?host=/var/run/postgresql', false],
+  ['postgres://wardroom@/wardroom?host=/var/run/postgresql', false],
+  ['postgres://%2Fvar%2Frun%2Fpostgresql/wardroom', false],
 ])('uses verified TLS for the database %s: %s', (databaseUrl, expected) => {
   const unconnectedClient = new pg.Client(createConnectionOptions(databaseUrl));
 
@@ -49,4 +53,12 @@ describe('a mail server that is not on loopback', () => {
       'self-signed certificate',
     );
   });
+});
+
+it('requires TLS of a loopback mail server when SMTP_URL sets requireTLS', async () => {
+  const { url, stop } = await startSmtpServer(new Mailbox());
+  onTestFinished(stop);
+  const mailer = createSmtpMailer({ SMTP_URL: `${url}?requireTLS=true`, MAIL_FROM: '' });
+
+  await expect(mailer.checkConnection()).rejects.toMatchObject({ code: 'ETLS' });
 });

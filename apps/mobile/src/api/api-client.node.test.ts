@@ -66,3 +66,23 @@ it('discards a response that arrives after sign-out', async () => {
     code: 'unauthenticated',
   });
 });
+
+it('repeats a request that the request limit refused', async () => {
+  const { server, services } = await createTestServices();
+  server
+    .handleRequest(getAccountEndpoint, TEST_ACCOUNT)
+    .mockRejectedValueOnce(createServerError('rate_limited', { retryAfterSeconds: 0 }));
+
+  expect(await services.api.request(getAccountEndpoint)).toEqual(TEST_ACCOUNT);
+});
+
+it('does not repeat a request that exceeded a quota', async () => {
+  const { server, services } = await createTestServices();
+  server
+    .handleRequest(getAccountEndpoint, TEST_ACCOUNT)
+    .mockRejectedValueOnce(createServerError('rate_limited'));
+
+  await expect(services.api.request(getAccountEndpoint)).rejects.toMatchObject({
+    code: 'rate_limited',
+  });
+});

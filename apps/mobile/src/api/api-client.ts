@@ -1,4 +1,9 @@
-import type { Endpoint, EndpointInput, EndpointResponse } from '@wardroom/contracts/common';
+import {
+  SECOND_MS,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from '@wardroom/contracts/common';
 import { ApiError, hasErrorCode } from './api-error';
 import type { RequestOptions, SendRequest } from './http';
 import type { TokenManager } from './token-manager';
@@ -14,6 +19,22 @@ export interface ApiClient {
   runAuthenticated: <Result>(
     operation: (accessToken: string) => Promise<Result>,
   ) => Promise<Result>;
+}
+
+const MAX_THROTTLED_ATTEMPTS = 10;
+
+/** Repeats a request that the server's request limit refused, which it does before any work. */
+async function retryWhileThrottled<Result>(operation: () => Promise<Result>): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await operation();
+    } catch (error) {
+      const isThrottled = error instanceof ApiError && error.code === 'rate_limited';
+      const delaySeconds = isThrottled ? error.details.retryAfterSeconds : undefined;
+      if (typeof delaySeconds !== 'number' || attemptCount === MAX_THROTTLED_ATTEMPTS) throw error;
+      await new Promise<void>(resolve => setTimeout(resolve, delaySeconds * SECOND_MS));
+    }
+  }
 }
 
 export function createApiClient(sendRequest: SendRequest, tokens: TokenManager): ApiClient {
@@ -43,7 +64,7 @@ export function createApiClient(sendRequest: SendRequest, tokens: TokenManager):
       endpoint.isPublic
         ? sendRequest(endpoint, input, options)
         : runAuthenticated(accessToken =>
-            sendRequest(endpoint, input, { ...options, accessToken }),
+            retryWhileThrottled(() => sendRequest(endpoint, input, { ...options, accessToken })),
           ),
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { removeInvisibleCharacters } from './text';
 
 export const JSON_BODY_MAX_BYTES = 256 * 1024;
+export const MAX_PENDING_REQUESTS_PER_USER = 100;
 const EMAIL_MAX_LENGTH = 254;
 
 /** Lower-cased, because PostgreSQL accepts both cases and application code compares ids as strings. */

@@ -21,3 +21,15 @@ it('removes the trailing slash of PUBLIC_URL', () => {
 
   expect(config.PUBLIC_URL).toBe('https://a.example');
 });
+
+it('trusts a proxy on loopback by default', () => {
+  const config = parseConfig(createTestEnvironment());
+
+  expect(config.TRUSTED_PROXY_CIDRS).toEqual(['127.0.0.0/8', '::1/128']);
+});
+
+it('accepts a Unix socket in DATABASE_URL', () => {
+  const DATABASE_URL = 'postgres://wardroom@/wardroom?host=/var/run/postgresql';
+
+  expect(parseConfig({ ...createTestEnvironment(), DATABASE_URL })).toMatchObject({ DATABASE_URL });
+});

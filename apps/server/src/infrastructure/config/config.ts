@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cidrListSchema, encryptionKeysSchema, isLoopbackUrl, secretSchema } from './fields';
+import { cidrListSchema, encryptionKeysSchema, secretSchema, serviceUrlSchema } from './fields';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
@@ -10,30 +10,26 @@ const configSchema = z
     PUBLIC_URL: z
       .url({ protocol: /^https$/, error: 'must be an https:// URL' })
       .transform(url => url.replace(/\/+$/, '')),
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+    // `z.url` would refuse a Unix socket's form, `postgres://user@/name?host=/directory`.
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
     TOKEN_SECRET: secretSchema,
     ENCRYPTION_KEYS: encryptionKeysSchema,
     FILE_DIRECTORY: z.string(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
     MAIL_FROM: z.string(),
     OPERATOR_EMAIL: z.email(),
-    TRUSTED_PROXY_CIDRS: cidrListSchema,
-    PROVIDER_ALLOWED_CIDRS: cidrListSchema,
+    TRUSTED_PROXY_CIDRS: cidrListSchema.default(['127.0.0.0/8', '::1/128']),
+    PROVIDER_ALLOWED_CIDRS: cidrListSchema.default([]),
     APPLE_CLIENT_ID: z.string().optional(),
     GOOGLE_CLIENT_ID: z.string().optional(),
     APPLE_TEAM_ID: z.string().optional(),
     ANDROID_CERTIFICATE_SHA256: z.string().optional(),
-    AI_BASE_URL: z
-      .url({ protocol: /^https?$/, abort: true })
-      .refine(
-        url => new URL(url).protocol === 'https:' || isLoopbackUrl(url),
-        'must use https:// unless it is on loopback',
-      )
-      .optional(),
+    AI_BASE_URL: serviceUrlSchema.optional(),
     AI_API_KEY: z.string().optional(),
     AI_MODEL: z.string().optional(),
     AI_PROVIDER_NAME: z.string().optional(),
     AI_ZERO_RETENTION_CONFIRMED: z.stringbool().default(false),
+    REQUESTS_PER_USER_PER_SECOND: positiveIntegerSchema.default(50),
     SOCKET_EVENTS_PER_SECOND: positiveIntegerSchema.default(30),
     SIGN_IN_CODES_PER_IP_PER_HOUR: positiveIntegerSchema.default(60),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -5,11 +5,22 @@ import { ENCRYPTION_KEY_BYTES, MAX_KEY_ID } from '../encryption/keyring';
 const SECRET_MIN_LENGTH = 32;
 const SECRET_MIN_DISTINCT_VALUES = 12;
 
-export function isLoopbackUrl(url: string): boolean {
-  const hostname = new URL(url).hostname.replace(/^\[|\]$/g, '');
+export function isLoopbackHost(host: string): boolean {
+  const hostname = host.replace(/^\[|\]$/g, '');
   if (ipaddr.isValid(hostname)) return ipaddr.process(hostname).range() === 'loopback';
   return hostname === 'localhost';
 }
+
+export function isLoopbackUrl(url: string): boolean {
+  return isLoopbackHost(new URL(url).hostname);
+}
+
+export const serviceUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine(
+    url => new URL(url).protocol === 'https:' || isLoopbackUrl(url),
+    'must use https:// unless it is on loopback',
+  );
 
 function hasMinDistinctValues(secret: Iterable<unknown>): boolean {
   return new Set(secret).size >= SECRET_MIN_DISTINCT_VALUES;
@@ -22,15 +33,13 @@ const commaSeparatedSchema = z.string().transform(list =>
     .filter(Boolean),
 );
 
-export const cidrListSchema = commaSeparatedSchema
-  .pipe(
-    z.array(
-      z
-        .string()
-        .refine(cidr => ipaddr.isValidCIDR(cidr), 'must list CIDR ranges, such as 10.0.0.0/8'),
-    ),
-  )
-  .default([]);
+export const cidrListSchema = commaSeparatedSchema.pipe(
+  z.array(
+    z
+      .string()
+      .refine(cidr => ipaddr.isValidCIDR(cidr), 'must list CIDR ranges, such as 10.0.0.0/8'),
+  ),
+);
 
 export const secretSchema = z
   .string()

@@ -1,7 +1,7 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import { isLoopbackUrl } from '../config/fields';
+import { isLoopbackHost } from '../config/fields';
 import type { Logger } from '../logger';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -16,13 +16,14 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or an open transaction. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
-/** Requires verified TLS except on loopback. pg lets an `sslmode` in the URL override `ssl`. */
+/** Requires verified TLS except on this machine. pg lets an `sslmode` in the URL override `ssl`. */
 export function createConnectionOptions(databaseUrl: string): pg.ClientConfig {
-  // pg prefers a `host` query parameter to the URL's own host.
-  const hasHostParameter = new URL(databaseUrl).searchParams.has('host');
+  // The host as pg resolves it: a `host` query parameter wins, and a path is a Unix socket.
+  const { host } = new pg.Client(databaseUrl);
+  const isLocal = host.startsWith('/') || isLoopbackHost(host);
   return {
     connectionString: databaseUrl,
-    ssl: hasHostParameter || !isLoopbackUrl(databaseUrl),
+    ssl: !isLocal,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,

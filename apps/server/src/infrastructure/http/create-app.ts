@@ -3,6 +3,7 @@ import { getHealthEndpoint } from '@wardroom/contracts/common';
 import { sql } from 'drizzle-orm';
 import { secureHeaders } from 'hono/secure-headers';
 import { AppError } from '../app-error';
+import { waitWithTimeout } from '../timeout';
 import {
   createErrorResponse,
   createRequestLogger,
@@ -10,13 +11,21 @@ import {
   limitJsonBody,
 } from './middleware';
 import { BEARER_SCHEME_NAME, describeEndpoint } from './openapi';
-import { validateRequest } from './request';
+import { createRequestHandler } from './request';
+import { RequestLimiter } from './request-limiter';
 import { createRoute, type HttpEnvironment, type Route } from './route';
 import type { TransportContext } from './transport-context';
 
+const HEALTH_TIMEOUT_MS = 2000;
+
 function createHealthRoute({ database }: TransportContext): Route {
   return createRoute(getHealthEndpoint, async () => {
-    await database.execute(sql`SELECT 1`);
+    const isReachable = await waitWithTimeout(database.execute(sql`SELECT 1`), HEALTH_TIMEOUT_MS);
+    if (!isReachable)
+      throw new AppError(
+        'internal_error',
+        `no response from the database in ${HEALTH_TIMEOUT_MS} ms`,
+      );
     return { status: 'ok' as const };
   });
 }
@@ -32,13 +41,12 @@ export function createApp(
     disableCaching,
   );
 
+  const limiter = new RequestLimiter(context.config.REQUESTS_PER_USER_PER_SECOND, context.clock);
   for (const route of [createHealthRoute(context), ...routes]) {
     const { endpoint } = route;
     const routePattern = endpoint.path.replace(/\{(\w+)\}/g, ':$1');
     if (endpoint.body) app.on(endpoint.method, routePattern, limitJsonBody);
-    app.on(endpoint.method, routePattern, async http =>
-      route.handleRequest(await validateRequest(context, endpoint, http)),
-    );
+    app.on(endpoint.method, routePattern, createRequestHandler(context, limiter, route));
     app.openAPIRegistry.registerPath(describeEndpoint(endpoint));
   }
 

@@ -10,6 +10,8 @@ export function createErrorResponse(
   http: Context,
   { code, message, details, status }: AppError,
 ): Response {
+  if (typeof details?.retryAfterSeconds === 'number')
+    http.header('Retry-After', String(details.retryAfterSeconds));
   return http.json({ error: { code, message, details } } satisfies ErrorResponse, status);
 }
 

@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, it } from 'vitest';
+import { uploadFile } from '../../../test/factories/attachments';
+import { setUpTestServer } from '../../../test/server/test-server';
+import { createDiskFileStore } from './infrastructure/file-store/file-store';
+import { openInstance } from './instance';
+
+const server = await setUpTestServer();
+
+it.each([
+  ['another secret under the same id', 1],
+  ['no key with the id that the data uses', 2],
+])('refuses ENCRYPTION_KEYS with %s', async (_title, id) => {
+  await uploadFile(server, await server.createUser());
+  const config = { ...server.context.config, ENCRYPTION_KEYS: [{ id, secret: randomBytes(32) }] };
+
+  await expect(openInstance({ ...server.context, config })).rejects.toThrow(
+    'ENCRYPTION_KEYS lacks the key 1',
+  );
+});
+
+it('refuses a file directory that cannot be written', async () => {
+  const directory = path.join(server.fileDirectory, 'removed');
+  const fileStore = await createDiskFileStore(directory);
+  await rm(directory, { recursive: true });
+
+  await expect(openInstance({ ...server.context, fileStore })).rejects.toThrow(
+    'Cannot store files in FILE_DIRECTORY',
+  );
+});
