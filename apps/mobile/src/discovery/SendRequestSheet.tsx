@@ -9,7 +9,7 @@ import { FormTextField } from '../shell/FormTextField';
 import { useLastValue } from '../shell/use-last-value';
 import { formatCharacterCount } from './person/format-character-count';
 import { PersonHeading } from './person/PersonHeading';
-import { useSendRequest } from './requests/use-send-request';
+import { useSendRequest } from './requests/use-request-changes';
 
 interface SendRequestSheetProps {
   profile: PublicProfile | null;

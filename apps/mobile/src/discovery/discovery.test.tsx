@@ -92,7 +92,7 @@ describe('Discover', () => {
     expect(screen.getByLabelText('Note (optional)')).toBeOnTheScreen();
   });
 
-  it('says when a search has no result', async () => {
+  it('shows an empty state when a search has no result', async () => {
     await renderScreen('discover');
 
     fireEvent.changeText(screen.getByLabelText('Search by name'), 'Zebedee');
@@ -223,7 +223,7 @@ describe('Requests', () => {
     expect(declineRequest.mock.lastCall[0].params).toEqual({ requestId: REQUEST.id });
   });
 
-  it('keeps an answer pending while another request is answered', async () => {
+  it('tracks the pending mutation of each request separately', async () => {
     const incoming = [REQUEST, { ...REQUEST, id: generateUuid(), peer: PRIYA }];
     const { server, user } = await renderScreen('requests', { incoming });
     deferResponse(server, declineChatRequestEndpoint);

@@ -12,6 +12,7 @@ import { useConversation } from '../chat/use-conversations';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function AddGroupMembersScreen({
   navigation,
@@ -37,6 +38,7 @@ export function AddGroupMembersScreen({
       <MemberPicker
         members={field.value}
         onChangeMembers={field.onChange}
+        emptyAction={<InviteTeamButton />}
         excludedIds={group.members.map(({ id }) => id)}
         maxCount={GROUP_MAX_MEMBER_COUNT - group.members.length}
         error={

@@ -3,8 +3,11 @@ import { IconButton, Screen } from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AssistantCard } from '../assistant/AssistantCard';
+import { ChatsShortcuts } from '../chat/list/ChatsShortcuts';
 import { ConversationList } from '../chat/list/ConversationList';
 import { SearchableTabHeader } from '../shell/SearchableTabHeader';
+import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +28,15 @@ export function ChatsScreen(): ReactElement {
           onPress={() => navigation.navigate('Discover')}
         />
       </SearchableTabHeader>
-      <ConversationList searchText={searchText} />
+      <ConversationList
+        searchText={searchText}
+        header={
+          <ChatsShortcuts>
+            <AssistantCard />
+          </ChatsShortcuts>
+        }
+        emptyAction={<InviteTeamButton />}
+      />
     </Screen>
   );
 }

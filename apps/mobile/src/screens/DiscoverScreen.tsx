@@ -4,15 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useOpenDirectConversation } from '../chat/use-open-direct-conversation';
 import { DiscoverResults } from '../discovery/discover/DiscoverResults';
-import { useDebouncedSearch } from '../discovery/discover/use-debounced-search';
-import { useDiscover } from '../discovery/discover/use-discover';
+import { useDebouncedSearch, useDiscover } from '../discovery/discover/use-discover';
 import { useGetPersonAction } from '../discovery/discover/use-get-person-action';
 import { ListControls } from '../discovery/list/ListControls';
 import { PersonSheet } from '../discovery/PersonSheet';
 import { SendRequestSheet } from '../discovery/SendRequestSheet';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
+import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function DiscoverScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function DiscoverScreen(): ReactElement {
   const [recipient, setRecipient] = useState<PublicProfile | null>(null);
   const search = useDebouncedSearch(searchText);
   const query = useDiscover(search);
-  const getPersonAction = useGetPersonAction(setRecipient);
+  const getPersonAction = useGetPersonAction(setRecipient, useOpenDirectConversation().mutate);
   const selectedAction = selectedProfile && getPersonAction(selectedProfile);
 
   return (
@@ -41,6 +42,7 @@ export function DiscoverScreen(): ReactElement {
           query={query}
           search={search}
           getPersonAction={getPersonAction}
+          emptyAction={<InviteTeamButton />}
           onSelectPerson={setSelectedProfile}
         />
       </KeyboardAvoidingView>

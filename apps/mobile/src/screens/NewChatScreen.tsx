@@ -9,6 +9,7 @@ import { ContactList } from '../chat/groups/contacts/ContactList';
 import { useOpenDirectConversation } from '../chat/use-open-direct-conversation';
 import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
       <ScreenHeader title={t('chat.list.newChat')} />
       <ContactList
         renderContact={renderContact}
+        emptyAction={<InviteTeamButton />}
         shortcuts={
           <ListGroup>
             <ListRow

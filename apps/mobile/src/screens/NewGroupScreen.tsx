@@ -6,12 +6,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
 import { newGroupFormSchema } from '../chat/groups/form-schemas';
-import { useCreateGroup } from '../chat/groups/use-create-group';
+import { useCreateGroup } from '../chat/groups/use-change-group';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
 import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
       <MemberPicker
         members={field.value}
         onChangeMembers={field.onChange}
+        emptyAction={<InviteTeamButton />}
         maxCount={GROUP_MAX_MEMBER_COUNT - 1}
         error={
           fieldState.error

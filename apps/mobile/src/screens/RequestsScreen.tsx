@@ -4,6 +4,7 @@ import { IconButton, Screen, SegmentedControl } from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenDirectConversation } from '../chat/use-open-direct-conversation';
 import { ListControls } from '../discovery/list/ListControls';
 import { PersonSheet } from '../discovery/PersonSheet';
 import { RequestList } from '../discovery/requests/RequestList';
@@ -17,6 +18,7 @@ const DIRECTIONS = ['incoming', 'outgoing'] as const;
 export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactElement {
   const { t } = useTranslation();
   const query = useRequests();
+  const { mutate: openConversation } = useOpenDirectConversation();
   const [direction, setDirection] = useState<keyof ChatRequestLists>('incoming');
   const [selectedProfile, setSelectedProfile] = useState<PublicProfile | null>(null);
   const options = DIRECTIONS.map(value => {
@@ -39,7 +41,11 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactEl
         <SegmentedControl options={options} value={direction} onChange={setDirection} />
         {query.data && <StaleDataBanner query={query} />}
       </ListControls>
-      <RequestList direction={direction} onSelectPerson={setSelectedProfile} />
+      <RequestList
+        direction={direction}
+        onSelectPerson={setSelectedProfile}
+        onAccepted={openConversation}
+      />
       <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)} />
     </Screen>
   );

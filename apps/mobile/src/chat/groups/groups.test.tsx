@@ -68,7 +68,7 @@ describe('New chat', () => {
     expect(screen.getByText(/Tomás|Priya/)).toHaveTextContent('Tomás Ortega');
   });
 
-  it('says that it is offline when the contacts have never loaded', async () => {
+  it('shows the offline state when the contacts have never loaded', async () => {
     const { capabilities } = await openChats();
     act(() => capabilities.network.isOnline.setValue(false));
 
@@ -233,7 +233,7 @@ describe('Group info', () => {
     expect(screen.queryAllByText(adminActions, { includeHiddenElements: true })).toEqual([]);
   });
 
-  it('tells the last admin who takes over', async () => {
+  it("shows the next admin's name", async () => {
     await openGroupInfo({ members: [MAYA, TOMAS, PRIYA] });
 
     await pressButton('Leave group');

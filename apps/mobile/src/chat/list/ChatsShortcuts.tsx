@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Column, Pill, PillRow, spacing } from '@wardroom/design';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AssistantCard } from '../../assistant/AssistantCard';
 import { useIncomingRequestCount } from '../../discovery/use-requests';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { useStore } from '../../state/store';
@@ -14,8 +13,8 @@ import { useChatEngine } from '../use-chat-engine';
 /** At the default text size. On a narrower screen, icons would push the Requests badge out of view. */
 const MIN_WIDTH_FOR_ICONS = 380;
 
-/** Everything above the conversations: the pills, the offline banner and the assistant. */
-export const ChatsShortcuts = memo(function ChatsShortcuts(): ReactElement {
+/** Everything above the conversations: the pills, the offline banner and `children`. */
+export function ChatsShortcuts({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestCount = useIncomingRequestCount();
@@ -46,10 +45,10 @@ export const ChatsShortcuts = memo(function ChatsShortcuts(): ReactElement {
       {syncedAtMs !== null && (
         <StaleDataBanner query={{ dataUpdatedAt: syncedAtMs, isError: error !== null, refetch }} />
       )}
-      <AssistantCard />
+      {children}
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   shortcuts: { paddingHorizontal: spacing.lg, paddingVertical: 6 },

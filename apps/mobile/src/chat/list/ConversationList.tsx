@@ -1,9 +1,11 @@
 import { normalizeSearchText } from '@wardroom/contracts/common';
 import { EmptyState, SkeletonRows } from '@wardroom/design';
+import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { DiscoverPeopleButton } from '../../discovery/DiscoverPeopleButton';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { QueryFallback } from '../../shell/QueryFallback';
@@ -12,19 +14,23 @@ import { useStore } from '../../state/store';
 import { getConversationTitle } from '../conversation-text';
 import { isListedConversation, type LocalConversation } from '../local-conversation';
 import { useChatEngine } from '../use-chat-engine';
-import { ChatsEmptyState } from './ChatsEmptyState';
-import { ChatsShortcuts } from './ChatsShortcuts';
 import { ConversationRow, ROW_AVATAR_SIZE } from './ConversationRow';
 import { useDrafts } from './use-drafts';
 
 interface ConversationListProps {
   searchText: string;
+  header: ReactElement;
+  emptyAction: ReactElement;
 }
 
 /** Otherwise a conversation that moves to the top would be inserted above the viewport. */
 const CONTENT_POSITION = { disabled: true };
 
-export function ConversationList({ searchText }: ConversationListProps): ReactElement | null {
+export function ConversationList({
+  searchText,
+  header,
+  emptyAction,
+}: ConversationListProps): ReactElement | null {
   const { t } = useTranslation();
   const engine = useChatEngine();
   const blockedUserIds = useBlockedUserIds();
@@ -64,8 +70,8 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
   if (matches.length === 0) {
     return (
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
-        <ChatsShortcuts />
-        <EmptyListContent />
+        {header}
+        <EmptyListContent>{emptyAction}</EmptyListContent>
       </ScrollView>
     );
   }
@@ -74,7 +80,7 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
       data={matches}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
-      ListHeaderComponent={normalizedText === '' ? ChatsShortcuts : null}
+      ListHeaderComponent={normalizedText === '' ? header : null}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={CONTENT_POSITION}
     />
@@ -82,16 +88,28 @@ export function ConversationList({ searchText }: ConversationListProps): ReactEl
 }
 
 /** An empty database means that there are no conversations only after the first sync. */
-const EmptyListContent = memo(function EmptyListContent(): ReactElement {
+function EmptyListContent({ children }: { children: ReactElement }): ReactElement {
+  const { t } = useTranslation();
   const { sync } = useChatEngine();
   const { syncedAtMs, isSyncing, error } = useStore(sync.status);
-  if (syncedAtMs !== null) return <ChatsEmptyState />;
+  if (syncedAtMs !== null) {
+    return (
+      <EmptyState
+        icon={MessageCircleMore}
+        title={t('chat.list.emptyTitle')}
+        message={t('chat.list.emptyMessage')}
+      >
+        <DiscoverPeopleButton />
+        {children}
+      </EmptyState>
+    );
+  }
   return (
     <QueryFallback
       query={{ error, isFetching: isSyncing, refetch: () => sync.syncAllConversations() }}
       skeleton={<SkeletonRows rowCount={7} avatarSize={ROW_AVATAR_SIZE} />}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

@@ -6,7 +6,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../shell/QueryFallback';
-import { InviteTeamButton } from '../InviteTeamButton';
 import { PeopleList } from '../list/PeopleList';
 import { PersonRow } from '../list/PersonRow';
 import { RowButton } from '../list/RowButton';
@@ -17,6 +16,8 @@ interface DiscoverResultsProps {
   query: UseInfiniteQueryResult<PublicProfile[]>;
   search: string;
   getPersonAction: GetPersonAction;
+  /** Shown when no one is discoverable. */
+  emptyAction: ReactElement;
   onSelectPerson: (profile: PublicProfile) => void;
 }
 
@@ -24,6 +25,7 @@ export function DiscoverResults({
   query,
   search,
   getPersonAction,
+  emptyAction,
   onSelectPerson,
 }: DiscoverResultsProps): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +53,7 @@ export function DiscoverResults({
         title={t(`discovery.discover.${state}.title`)}
         message={t(`discovery.discover.${state}.message`)}
       >
-        {state === 'empty' && <InviteTeamButton />}
+        {state === 'empty' && emptyAction}
       </EmptyState>
     );
   }

@@ -4,10 +4,23 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { discoverProfilesEndpoint } from '@wardroom/contracts/discovery';
+import { DISCOVER_SEARCH_LENGTH, discoverProfilesEndpoint } from '@wardroom/contracts/discovery';
+import { useEffect, useState } from 'react';
 import { useIsOnline } from '../../services/api-hooks';
 import { useServices } from '../../services/context';
 import { discoveryQueryKeys } from '../query-keys';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+/** `text` once typing pauses, trimmed and cut to the length that the server accepts. */
+export function useDebouncedSearch(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return Array.from(debouncedText.trim()).slice(0, DISCOVER_SEARCH_LENGTH.max).join('');
+}
 
 export function useDiscover(search: string): UseInfiniteQueryResult<PublicProfile[]> {
   const { api } = useServices();

@@ -4,7 +4,6 @@ import type { IconGlyph, Tone } from '@wardroom/design';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
 import { i18n } from '../../i18n/i18n';
 import { useContacts } from '../use-contacts';
 import { useRequests } from '../use-requests';
@@ -41,16 +40,16 @@ function createAction(
 
 export function useGetPersonAction(
   onSendRequest: (profile: PublicProfile) => void,
+  onMessage: (peerId: string) => void,
 ): GetPersonAction {
   const navigation = useNavigation();
-  const { mutate: openConversation } = useOpenDirectConversation();
   const contacts = useContacts().data;
   const requests = useRequests().data;
   const showRequests = (): void => navigation.navigate('Requests');
 
   return profile => {
     if (contacts?.some(({ id }) => id === profile.id))
-      return createAction('message', profile, () => openConversation(profile.id));
+      return createAction('message', profile, () => onMessage(profile.id));
     if (requests?.incoming.some(({ peer }) => peer.id === profile.id))
       return createAction('viewRequest', profile, showRequests);
     if (requests?.outgoing.some(({ peer }) => peer.id === profile.id)) return null;

@@ -5,21 +5,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnswerButtons } from '../../shell/AnswerButtons';
 import { RequestCard } from './RequestCard';
-import { useAnswerRequest } from './use-answer-request';
+import { useRespondToRequest } from './use-request-changes';
 
 interface IncomingRequestCardProps {
   request: ChatRequest;
   nowMs: number;
   onOpenOptions: () => void;
+  onAccepted: (peerId: string) => void;
 }
 
 export function IncomingRequestCard({
   request,
   nowMs,
   onOpenOptions,
+  onAccepted,
 }: IncomingRequestCardProps): ReactElement {
   const { t } = useTranslation();
-  const mutation = useAnswerRequest(request);
+  const mutation = useRespondToRequest(request, onAccepted);
   const optionsButton = (
     <IconButton
       icon={Ellipsis}

@@ -21,9 +21,14 @@ import { RequestCard } from './RequestCard';
 interface RequestListProps {
   direction: keyof ChatRequestLists;
   onSelectPerson: (profile: PublicProfile) => void;
+  onAccepted: (peerId: string) => void;
 }
 
-export function RequestList({ direction, onSelectPerson }: RequestListProps): ReactElement {
+export function RequestList({
+  direction,
+  onSelectPerson,
+  onAccepted,
+}: RequestListProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow(MINUTE_MS);
   const query = useRequests();
@@ -34,11 +39,12 @@ export function RequestList({ direction, onSelectPerson }: RequestListProps): Re
       return <RequestCard request={request} nowMs={nowMs} trailing={<PendingChip />} />;
     return (
       <IncomingRequestCard
-        // The key keeps a recycled row from showing another request's pending answer.
+        // The key keeps a recycled row from showing another request's pending mutation.
         key={request.id}
         request={request}
         nowMs={nowMs}
         onOpenOptions={() => onSelectPerson(request.peer)}
+        onAccepted={onAccepted}
       />
     );
   }

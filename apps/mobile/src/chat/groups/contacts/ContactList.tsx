@@ -1,15 +1,16 @@
 import { normalizeSearchText, type PublicProfile } from '@wardroom/contracts/common';
-import { Column, SearchField, SectionHeader, spacing } from '@wardroom/design';
+import { Column, EmptyState, SearchField, SectionHeader, spacing } from '@wardroom/design';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DiscoverPeopleButton } from '../../../discovery/DiscoverPeopleButton';
 import { useContacts } from '../../../discovery/use-contacts';
 import { StaleDataBanner } from '../../../shell/StaleDataBanner';
 import { VirtualList } from '../../../shell/VirtualList';
 import { ContactListFallback } from './ContactListFallback';
-import { ContactsEmptyState } from './ContactsEmptyState';
 
 export interface ContactListProps {
   renderContact: (contact: PublicProfile) => ReactElement;
@@ -21,6 +22,8 @@ export interface ContactListProps {
   titleAccessory?: ReactNode;
   /** Stays below the list. */
   footer?: ReactNode;
+  /** Follows Discover people when there is no contact to list. */
+  emptyAction: ReactNode;
 }
 
 /** Space between the keyboard and the focused field, for a footer and the first match. */
@@ -35,6 +38,7 @@ export function ContactList({
   shortcuts,
   titleAccessory,
   footer,
+  emptyAction,
 }: ContactListProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
@@ -46,8 +50,19 @@ export function ContactList({
     normalizeSearchText(displayName).includes(normalizedText),
   );
 
-  if (query.data && contacts.length === 0)
-    return <ContactsEmptyState hasContacts={query.data.length > 0} />;
+  if (query.data && contacts.length === 0) {
+    const state = query.data.length > 0 ? 'allExcluded' : 'empty';
+    return (
+      <EmptyState
+        icon={Users}
+        title={t(`groups.contacts.${state}.title`)}
+        message={t(`groups.contacts.${state}.message`)}
+      >
+        <DiscoverPeopleButton />
+        {emptyAction}
+      </EmptyState>
+    );
+  }
   return (
     <>
       <VirtualList

@@ -7,7 +7,10 @@ import { ContactList, type ContactListProps } from './ContactList';
 import { SelectedMembers } from './SelectedMembers';
 import { SelectionIndicator } from './SelectionIndicator';
 
-interface MemberPickerProps extends Pick<ContactListProps, 'header' | 'excludedIds'> {
+interface MemberPickerProps extends Pick<
+  ContactListProps,
+  'header' | 'excludedIds' | 'emptyAction'
+> {
   members: PublicProfile[];
   onChangeMembers: (members: PublicProfile[]) => void;
   maxCount: number;

@@ -15,7 +15,7 @@ interface LeaveGroupRowProps {
 }
 
 /** `remainingMembers` starts with the longest-standing one. */
-function describeConsequence(remainingMembers: ConversationMember[]): string {
+function getConfirmationMessage(remainingMembers: ConversationMember[]): string {
   const [successor] = remainingMembers;
   if (!successor) return i18n.t('groups.leave.lastMemberMessage');
   if (remainingMembers.some(({ role }) => role === 'admin')) return i18n.t('groups.leave.message');
@@ -42,7 +42,7 @@ export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
         isDestructive
         icon={LogOut}
         title={t('groups.leave.title', { name: getConversationTitle(group, userId) })}
-        message={describeConsequence(group.members.filter(({ id }) => id !== userId))}
+        message={getConfirmationMessage(group.members.filter(({ id }) => id !== userId))}
         confirmLabel={t('groups.leave.action')}
         mutation={mutation}
         onConfirm={() => mutation.mutate()}

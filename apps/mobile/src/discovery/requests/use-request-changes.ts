@@ -1,21 +1,44 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { PublicProfile } from '@wardroom/contracts/common';
 import {
   acceptChatRequestEndpoint,
   declineChatRequestEndpoint,
+  sendChatRequestEndpoint,
   type ChatRequest,
+  type SendRequestResult,
 } from '@wardroom/contracts/discovery';
-import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
+import { useShowToast } from '@wardroom/design';
+import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import type { Answer } from '../../shell/AnswerButtons';
 import { useShowError } from '../../shell/use-show-error';
 import { useRefreshRelationships } from '../use-refresh-relationships';
 
-/** Accepting opens the new conversation. */
-export function useAnswerRequest(request: ChatRequest): UseMutationResult<void, Error, Answer> {
+/** The mutation takes the note. */
+export function useSendRequest(
+  recipient: PublicProfile,
+): UseMutationResult<SendRequestResult, Error, string> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const showToast = useShowToast();
+  const refreshRelationships = useRefreshRelationships();
+  return useMutation({
+    mutationFn: (note: string) =>
+      api.request(sendChatRequestEndpoint, { body: { toId: recipient.id, note } }),
+    async onSuccess({ state }) {
+      await refreshRelationships();
+      showToast(t(`discovery.send.${state}`, { name: recipient.displayName }));
+    },
+  });
+}
+
+export function useRespondToRequest(
+  request: ChatRequest,
+  onAccepted: (peerId: string) => void,
+): UseMutationResult<void, Error, Answer> {
   const { api } = useServices();
   const showError = useShowError();
   const refreshRelationships = useRefreshRelationships();
-  const { mutate: openConversation } = useOpenDirectConversation();
   return useMutation({
     async mutationFn(answer: Answer) {
       const endpoint =
@@ -23,7 +46,7 @@ export function useAnswerRequest(request: ChatRequest): UseMutationResult<void, 
       await api.request(endpoint, { params: { requestId: request.id } });
     },
     async onSuccess(_result, answer) {
-      if (answer === 'accepted') openConversation(request.peer.id);
+      if (answer === 'accepted') onAccepted(request.peer.id);
       await refreshRelationships();
     },
     onError(error) {

@@ -2,7 +2,7 @@ import { Button } from '@wardroom/design';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStartTeamInvite } from '../teams/use-start-team-invite';
+import { useStartTeamInvite } from './use-start-team-invite';
 
 export function InviteTeamButton(): ReactElement {
   const { t } = useTranslation();
