@@ -86,7 +86,11 @@ export function createFakeCapabilities(server) {
       createVideoThumbnail: jest.fn(async file => ({ ...file, mime: 'image/jpeg' })),
     },
     files: createFakeFiles(),
-    shareSheet: { shareFile: createAsyncMock(), previewFile: createAsyncMock() },
+    shareSheet: {
+      shareFile: createAsyncMock(),
+      shareText: createAsyncMock(),
+      previewFile: createAsyncMock(),
+    },
     DatePicker: jest.fn(() => null),
     TimePicker: jest.fn(() => null),
     VideoPlayer: jest.fn(() => null),

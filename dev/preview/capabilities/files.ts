@@ -91,4 +91,8 @@ async function saveToDownloads({ path, name }: SharedFile): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
-export const shareSheet: ShareSheet = { shareFile: saveToDownloads, previewFile: saveToDownloads };
+export const shareSheet: ShareSheet = {
+  shareFile: saveToDownloads,
+  shareText: text => navigator.clipboard.writeText(text),
+  previewFile: saveToDownloads,
+};

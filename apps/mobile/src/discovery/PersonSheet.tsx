@@ -1,4 +1,4 @@
-import type { PublicProfile } from '@wardroom/contracts/common';
+import type { ProfileWithBio } from '@wardroom/contracts/discovery';
 import { MenuSheet, type MenuItem } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
@@ -12,8 +12,9 @@ import { ReportSheet } from './person/ReportSheet';
 import { useBlockedUserIds, useUnblockUser } from './use-blocks';
 
 interface PersonSheetProps {
-  profile: PublicProfile | null;
+  profile: ProfileWithBio | null;
   onClose: () => void;
+  /** Replaces the bio. */
   subtitle?: string;
   /** Listed before Report and Block. A `false` entry is skipped. */
   items?: (MenuItem | false)[];
@@ -59,7 +60,7 @@ export function PersonSheet({
         header={
           <PersonHeading
             profile={person}
-            subtitle={isBlocked ? t('discovery.block.status') : subtitle}
+            subtitle={isBlocked ? t('discovery.block.status') : (subtitle ?? person.bio)}
           />
         }
         items={[...items, reportItem, blockItem]}

@@ -13,19 +13,23 @@ import { useSendRequest } from './requests/use-request-changes';
 
 interface SendRequestSheetProps {
   profile: PublicProfile | null;
+  /** From the person's contact link. */
+  contactToken?: string;
   onClose: () => void;
 }
 
-interface RequestFormProps {
+interface RequestFormProps extends Omit<SendRequestSheetProps, 'profile'> {
   recipient: PublicProfile;
   isOpen: boolean;
-  onClose: () => void;
 }
 
 const formSchema = newChatRequestSchema.pick({ note: true }).required();
 
 /** Keeps an unsent note until the sheet is opened for someone else. */
-export function SendRequestSheet({ profile, onClose }: SendRequestSheetProps): ReactElement | null {
+export function SendRequestSheet({
+  profile,
+  ...formProps
+}: SendRequestSheetProps): ReactElement | null {
   const recipient = useLastValue(profile);
   if (!recipient) return null;
   return (
@@ -33,14 +37,14 @@ export function SendRequestSheet({ profile, onClose }: SendRequestSheetProps): R
       key={recipient.id}
       recipient={recipient}
       isOpen={profile !== null}
-      onClose={onClose}
+      {...formProps}
     />
   );
 }
 
-function RequestForm({ recipient, isOpen, onClose }: RequestFormProps): ReactElement {
+function RequestForm({ recipient, contactToken, isOpen, onClose }: RequestFormProps): ReactElement {
   const { t } = useTranslation();
-  const mutation = useSendRequest(recipient);
+  const mutation = useSendRequest(recipient, contactToken);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { note: '' },

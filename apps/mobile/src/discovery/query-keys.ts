@@ -4,6 +4,10 @@ export const discoveryQueryKeys = {
   contacts: ['relationships', 'contacts'],
   requests: ['relationships', 'requests'],
   blockedUsers: ['relationships', 'blocked-users'],
+  bio: ['relationships', 'bio'],
+  contactLink: ['relationships', 'contact-link'],
+  getContactKey: (userId: string) => ['relationships', 'contact', userId],
+  getLinkOwnerKey: (token: string) => ['contact-link-owner', token],
   searches: ['discover'],
   getSearchKey: (search: string) => ['discover', search],
 } as const;

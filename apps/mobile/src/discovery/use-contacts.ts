@@ -1,6 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { listContactsEndpoint } from '@wardroom/contracts/discovery';
+import {
+  getContactEndpoint,
+  listContactsEndpoint,
+  type ContactDetails,
+} from '@wardroom/contracts/discovery';
 import { useServices } from '../services/context';
 import { discoveryQueryKeys } from './query-keys';
 
@@ -9,5 +13,13 @@ export function useContacts(): UseQueryResult<PublicProfile[]> {
   return useQuery({
     queryKey: discoveryQueryKeys.contacts,
     queryFn: () => api.request(listContactsEndpoint),
+  });
+}
+
+export function useContactDetails(userId: string): UseQueryResult<ContactDetails> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: discoveryQueryKeys.getContactKey(userId),
+    queryFn: () => api.request(getContactEndpoint, { params: { userId } }),
   });
 }

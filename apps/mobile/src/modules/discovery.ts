@@ -1,6 +1,8 @@
 import { DiscoveryProvider } from '../discovery/DiscoveryProvider';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
+import { ContactLinkScreen } from '../screens/ContactLinkScreen';
 import { DiscoverScreen } from '../screens/DiscoverScreen';
+import { MyContactLinkScreen } from '../screens/MyContactLinkScreen';
 import { RequestsScreen } from '../screens/RequestsScreen';
 import type { AppModule } from './app-module';
 
@@ -10,7 +12,9 @@ export const discoveryModule: AppModule = {
     Discover: DiscoverScreen,
     Requests: RequestsScreen,
     BlockedPeople: BlockedPeopleScreen,
+    MyContactLink: MyContactLinkScreen,
+    ContactLink: ContactLinkScreen,
   },
-  linkPaths: { Discover: 'discover', Requests: 'requests' },
+  linkPaths: { Discover: 'discover', Requests: 'requests', ContactLink: 'contact/:token' },
   Provider: DiscoveryProvider,
 };

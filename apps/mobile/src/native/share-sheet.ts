@@ -9,6 +9,8 @@ export interface SharedFile {
 export interface ShareSheet {
   /** Also resolves when the user cancels. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Also resolves when the user cancels. */
+  shareText(text: string): Promise<void>;
   /** Opens the system's preview, or the share sheet when no app can show the file's type. */
   previewFile(file: SharedFile): Promise<void>;
 }

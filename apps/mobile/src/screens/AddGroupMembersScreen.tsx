@@ -11,13 +11,11 @@ import { useAddGroupMembers } from '../chat/groups/use-change-group';
 import { useConversation } from '../chat/use-conversations';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
+import { FormGuard } from '../shell/FormGuard';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { InviteTeamButton } from '../teams/InviteTeamButton';
 
-export function AddGroupMembersScreen({
-  navigation,
-  route,
-}: ScreenProps<'AddGroupMembers'>): ReactElement {
+export function AddGroupMembersScreen({ route }: ScreenProps<'AddGroupMembers'>): ReactElement {
   const { t } = useTranslation();
   const { conversationId } = route.params;
   const group = useConversation(conversationId);
@@ -27,31 +25,33 @@ export function AddGroupMembersScreen({
   });
   const { field, fieldState } = useController({ control: form.control, name: 'members' });
   const addMembers = useAddGroupMembers(conversationId);
-  const submitForm = form.handleSubmit(({ members }) =>
-    addMembers.mutate(members, { onSuccess: () => navigation.goBack() }),
-  );
+  const submitForm = form.handleSubmit(({ members }) => addMembers.mutate(members));
   if (!group) return <ConversationFallback conversationId={conversationId} />;
 
   return (
     <Screen>
       <ScreenHeader title={t('groups.add.title')} subtitle={group.name ?? undefined} />
-      <MemberPicker
-        members={field.value}
-        onChangeMembers={field.onChange}
-        emptyAction={<InviteTeamButton />}
-        excludedIds={group.members.map(({ id }) => id)}
-        maxCount={GROUP_MAX_MEMBER_COUNT - group.members.length}
-        error={
-          fieldState.error ? t('groups.picker.required') : getOptionalErrorMessage(addMembers.error)
-        }
-        header={<Text color="muted">{t('groups.add.note')}</Text>}
-      >
-        <Button
-          label={t('groups.add.submit', { count: field.value.length })}
-          isLoading={addMembers.isPending}
-          onPress={() => void submitForm()}
-        />
-      </MemberPicker>
+      <FormGuard hasChanges={form.formState.isDirty} mutation={addMembers}>
+        <MemberPicker
+          members={field.value}
+          onChangeMembers={field.onChange}
+          emptyAction={<InviteTeamButton />}
+          excludedIds={group.members.map(({ id }) => id)}
+          maxCount={GROUP_MAX_MEMBER_COUNT - group.members.length}
+          error={
+            fieldState.error
+              ? t('groups.picker.required')
+              : getOptionalErrorMessage(addMembers.error)
+          }
+          header={<Text color="muted">{t('groups.add.note')}</Text>}
+        >
+          <Button
+            label={t('groups.add.submit', { count: field.value.length })}
+            isLoading={addMembers.isPending}
+            onPress={() => void submitForm()}
+          />
+        </MemberPicker>
+      </FormGuard>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { Screen, SearchField } from '@wardroom/design';
+import { IconButton, Screen, SearchField } from '@wardroom/design';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,8 +15,9 @@ import { SendRequestSheet } from '../discovery/SendRequestSheet';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
 import { InviteTeamButton } from '../teams/InviteTeamButton';
+import type { ScreenProps } from './routes';
 
-export function DiscoverScreen(): ReactElement {
+export function DiscoverScreen({ navigation }: ScreenProps<'Discover'>): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedProfile, setSelectedProfile] = useState<PublicProfile | null>(null);
@@ -27,7 +29,13 @@ export function DiscoverScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('discovery.discover.title')} />
+      <ScreenHeader title={t('discovery.discover.title')}>
+        <IconButton
+          icon={QrCode}
+          label={t('discovery.contactLink.title')}
+          onPress={() => navigation.navigate('MyContactLink')}
+        />
+      </ScreenHeader>
       <ListControls>
         <SearchField
           value={searchText}

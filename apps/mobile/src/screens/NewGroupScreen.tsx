@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { GROUP_MAX_MEMBER_COUNT, GROUP_NAME_LENGTH } from '@wardroom/contracts/chat';
 import { Button, Screen } from '@wardroom/design';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
@@ -9,7 +9,7 @@ import { newGroupFormSchema } from '../chat/groups/form-schemas';
 import { useCreateGroup } from '../chat/groups/use-change-group';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
-import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { InviteTeamButton } from '../teams/InviteTeamButton';
@@ -26,43 +26,44 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
     createGroup.mutate({ name, memberIds: members }),
   );
 
-  const conversationId = createGroup.data?.id;
-  useEffect(() => {
-    if (conversationId) navigation.replace('Conversation', { conversationId });
-  }, [navigation, conversationId]);
+  function openGroup(): void {
+    if (createGroup.data)
+      navigation.replace('Conversation', { conversationId: createGroup.data.id });
+  }
 
   return (
     <Screen>
       <ScreenHeader title={t('chat.list.newGroup')} />
-      <MemberPicker
-        members={field.value}
-        onChangeMembers={field.onChange}
-        emptyAction={<InviteTeamButton />}
-        maxCount={GROUP_MAX_MEMBER_COUNT - 1}
-        error={
-          fieldState.error
-            ? t('groups.picker.required')
-            : getOptionalErrorMessage(createGroup.error)
-        }
-        header={
-          <FormTextField
-            control={form.control}
-            name="name"
-            label={t('groups.name.label')}
-            placeholder={t('groups.name.placeholder')}
-            invalidMessage={t('common.invalidName', GROUP_NAME_LENGTH)}
-            autoComplete="off"
-            returnKeyType="done"
+      <FormGuard hasChanges={form.formState.isDirty} mutation={createGroup} onSaved={openGroup}>
+        <MemberPicker
+          members={field.value}
+          onChangeMembers={field.onChange}
+          emptyAction={<InviteTeamButton />}
+          maxCount={GROUP_MAX_MEMBER_COUNT - 1}
+          error={
+            fieldState.error
+              ? t('groups.picker.required')
+              : getOptionalErrorMessage(createGroup.error)
+          }
+          header={
+            <FormTextField
+              control={form.control}
+              name="name"
+              label={t('groups.name.label')}
+              placeholder={t('groups.name.placeholder')}
+              invalidMessage={t('common.invalidName', GROUP_NAME_LENGTH)}
+              autoComplete="off"
+              returnKeyType="done"
+            />
+          }
+        >
+          <Button
+            label={t('groups.create')}
+            isLoading={createGroup.isPending}
+            onPress={() => void submitForm()}
           />
-        }
-      >
-        <Button
-          label={t('groups.create')}
-          isLoading={createGroup.isPending}
-          onPress={() => void submitForm()}
-        />
-      </MemberPicker>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !createGroup.isSuccess} />
+        </MemberPicker>
+      </FormGuard>
     </Screen>
   );
 }

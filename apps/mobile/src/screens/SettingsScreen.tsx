@@ -5,6 +5,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Compass from 'lucide-react-native/icons/compass';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -16,6 +17,7 @@ import { AiConsentRow } from '../account/settings/AiConsentRow';
 import { NavigationRow } from '../account/settings/NavigationRow';
 import { ProfileCard } from '../account/settings/ProfileCard';
 import { SignOutSheet } from '../auth/SignOutSheet';
+import { BioRow } from '../discovery/BioRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +38,13 @@ export function SettingsScreen(): ReactElement {
             onSaved={isOn =>
               showToast(t(`account.discoverable.${isOn ? 'turnedOn' : 'turnedOff'}`))
             }
+          />
+          <BioRow />
+          <NavigationRow
+            route="MyContactLink"
+            icon={QrCode}
+            tone="accent"
+            title={t('discovery.contactLink.title')}
           />
           <NavigationRow
             route="BlockedPeople"

@@ -9,7 +9,7 @@ export function isInviteLink(linkPath: string | null): boolean {
   return linkPath !== null && linkPath.startsWith('invites/');
 }
 
-/** An invite link is stored, because the system may end the app while the user reads their code. */
+/** Invite and contact links are stored: the system may end the app while the user reads their code. */
 export function createPendingLink(
   { reportError }: Capabilities,
   deviceStorage: DeviceStorage,
@@ -19,7 +19,8 @@ export function createPendingLink(
     if (pendingLink.getValue() === null) pendingLink.setValue(inviteLinkPath);
   }, reportError);
   pendingLink.subscribe(linkPath => {
-    const inviteLinkPath = isInviteLink(linkPath) ? linkPath : null;
+    const isStored = isInviteLink(linkPath) || linkPath?.startsWith('contact/');
+    const inviteLinkPath = isStored ? linkPath : null;
     deviceStorage.updateState(() => ({ inviteLinkPath })).catch(reportError);
   });
   return pendingLink;

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { EmptyState } from '@wardroom/design';
+import { Button, EmptyState } from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +31,7 @@ export function DiscoverResults({
   onSelectPerson,
 }: DiscoverResultsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   function renderPerson(profile: PublicProfile): ReactElement {
     const action = getPersonAction(profile);
@@ -54,6 +57,12 @@ export function DiscoverResults({
         message={t(`discovery.discover.${state}.message`)}
       >
         {state === 'empty' && emptyAction}
+        <Button
+          icon={QrCode}
+          label={t('discovery.contactLink.title')}
+          variant="secondary"
+          onPress={() => navigation.navigate('MyContactLink')}
+        />
       </EmptyState>
     );
   }

@@ -1,11 +1,11 @@
-import type { PublicProfile } from '@wardroom/contracts/common';
+import type { ProfileWithBio } from '@wardroom/contracts/discovery';
 import { Column, Row, spacing, Text, Touchable } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { UserAvatar } from '../../attachments/UserAvatar';
 
 interface PersonRowProps {
-  profile: PublicProfile;
+  profile: ProfileWithBio;
   onPress: () => void;
   /** The row's action, which wraps below the name when large text needs the width. */
   children: ReactNode;
@@ -26,6 +26,11 @@ export function PersonRow({ profile, onPress, children }: PersonRowProps): React
           <Text variant="heading" numberOfLines={2}>
             {profile.displayName}
           </Text>
+          {profile.bio !== undefined && (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {profile.bio}
+            </Text>
+          )}
         </Column>
       </Touchable>
       {children}

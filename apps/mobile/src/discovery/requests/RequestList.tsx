@@ -15,8 +15,7 @@ import { DiscoverPeopleButton } from '../DiscoverPeopleButton';
 import { PeopleList } from '../list/PeopleList';
 import { useRequests } from '../use-requests';
 import { IncomingRequestCard } from './IncomingRequestCard';
-import { PendingChip } from './PendingChip';
-import { RequestCard } from './RequestCard';
+import { OutgoingRequestCard } from './OutgoingRequestCard';
 
 interface RequestListProps {
   direction: keyof ChatRequestLists;
@@ -34,12 +33,12 @@ export function RequestList({
   const query = useRequests();
   const requests = query.data?.[direction];
 
+  // The keys keep a recycled row from showing another request's pending mutation.
   function renderRequest(request: ChatRequest): ReactElement {
     if (direction === 'outgoing')
-      return <RequestCard request={request} nowMs={nowMs} trailing={<PendingChip />} />;
+      return <OutgoingRequestCard key={request.id} request={request} nowMs={nowMs} />;
     return (
       <IncomingRequestCard
-        // The key keeps a recycled row from showing another request's pending mutation.
         key={request.id}
         request={request}
         nowMs={nowMs}

@@ -3,7 +3,9 @@ import type { PublicProfile } from '@wardroom/contracts/common';
 import {
   acceptChatRequestEndpoint,
   declineChatRequestEndpoint,
+  restoreChatRequestEndpoint,
   sendChatRequestEndpoint,
+  withdrawChatRequestEndpoint,
   type ChatRequest,
   type SendRequestResult,
 } from '@wardroom/contracts/discovery';
@@ -14,9 +16,17 @@ import type { Answer } from '../../shell/AnswerButtons';
 import { useShowError } from '../../shell/use-show-error';
 import { useRefreshRelationships } from '../use-refresh-relationships';
 
+const CHANGE_ENDPOINTS = {
+  accepted: acceptChatRequestEndpoint,
+  declined: declineChatRequestEndpoint,
+  restored: restoreChatRequestEndpoint,
+  withdrawn: withdrawChatRequestEndpoint,
+};
+
 /** The mutation takes the note. */
 export function useSendRequest(
   recipient: PublicProfile,
+  contactToken?: string,
 ): UseMutationResult<SendRequestResult, Error, string> {
   const { t } = useTranslation();
   const { api } = useServices();
@@ -24,7 +34,7 @@ export function useSendRequest(
   const refreshRelationships = useRefreshRelationships();
   return useMutation({
     mutationFn: (note: string) =>
-      api.request(sendChatRequestEndpoint, { body: { toId: recipient.id, note } }),
+      api.request(sendChatRequestEndpoint, { body: { toId: recipient.id, note, contactToken } }),
     async onSuccess({ state }) {
       await refreshRelationships();
       showToast(t(`discovery.send.${state}`, { name: recipient.displayName }));
@@ -32,27 +42,45 @@ export function useSendRequest(
   });
 }
 
+/** Shows its own failure. */
+function useChangeRequest<Change extends keyof typeof CHANGE_ENDPOINTS>(
+  requestId: string,
+  onChanged: (change: Change) => void,
+): UseMutationResult<void, Error, Change> {
+  const { api } = useServices();
+  return useMutation<void, Error, Change>({
+    async mutationFn(change: keyof typeof CHANGE_ENDPOINTS) {
+      await api.request(CHANGE_ENDPOINTS[change], { params: { requestId } });
+    },
+    onSuccess: (_result, change) => onChanged(change),
+    onError: useShowError(),
+    // Also after a failure: expiry sends no event, so an expired request may still be listed.
+    onSettled: useRefreshRelationships(),
+  });
+}
+
 export function useRespondToRequest(
-  request: ChatRequest,
+  { id: requestId, peer }: ChatRequest,
   onAccepted: (peerId: string) => void,
 ): UseMutationResult<void, Error, Answer> {
-  const { api } = useServices();
-  const showError = useShowError();
-  const refreshRelationships = useRefreshRelationships();
-  return useMutation({
-    async mutationFn(answer: Answer) {
-      const endpoint =
-        answer === 'accepted' ? acceptChatRequestEndpoint : declineChatRequestEndpoint;
-      await api.request(endpoint, { params: { requestId: request.id } });
-    },
-    async onSuccess(_result, answer) {
-      if (answer === 'accepted') onAccepted(request.peer.id);
-      await refreshRelationships();
-    },
-    onError(error) {
-      showError(error);
-      // Expiry sends no event, so an expired request may still be listed.
-      void refreshRelationships();
-    },
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const restoration = useChangeRequest<'restored'>(requestId, () =>
+    showToast(t('discovery.requests.restored')),
+  );
+  return useChangeRequest<Answer>(requestId, change => {
+    if (change === 'accepted') return onAccepted(peer.id);
+    showToast(t('discovery.requests.declined'), 'success', {
+      label: t('common.undo'),
+      onPress: () => restoration.mutate('restored'),
+    });
   });
+}
+
+export function useWithdrawRequest(requestId: string): UseMutationResult<void, Error, 'withdrawn'> {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  return useChangeRequest<'withdrawn'>(requestId, () =>
+    showToast(t('discovery.requests.withdrawn')),
+  );
 }

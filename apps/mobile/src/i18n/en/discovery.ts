@@ -18,8 +18,36 @@ export const discovery = {
     },
     noMatches: {
       title: 'No one found',
-      message: 'Check the spelling. Only people who choose to be discoverable appear here.',
+      message:
+        'Only people who choose to be discoverable appear here. Anyone else can reach you through your contact link.',
     },
+  },
+  bio: {
+    title: 'Bio',
+    none: 'Add a line about yourself',
+    message: 'Your contacts see it, and so does everyone in Discover while you’re discoverable.',
+    label: 'One line about you (optional)',
+    placeholder: 'e.g. Colourist in Lisbon',
+    saved: 'Bio saved',
+  },
+  contactLink: {
+    title: 'My contact link',
+    qrCode: 'QR code of your contact link',
+    explanation:
+      'Anyone with this link can send you a chat request, even while you aren’t discoverable.',
+    copy: 'Copy',
+    copied: 'Link copied',
+    share: 'Share',
+    reset: {
+      action: 'Reset link',
+      title: 'Reset your contact link?',
+      message:
+        'The current link and QR code stop working. Your chats and requests stay as they are.',
+      done: 'Link reset',
+    },
+    openedTitle: 'Contact link',
+    invalidTitle: 'Link no longer valid',
+    ownLink: 'This is your own link. Share it with someone you’d like to chat with.',
   },
   send: {
     title: 'Send request',
@@ -33,6 +61,11 @@ export const discovery = {
     title: 'Requests',
     accept: 'Accept',
     decline: 'Decline',
+    declined: 'Request declined',
+    restored: 'Request restored',
+    withdraw: 'Withdraw',
+    withdrawLabel: 'Withdraw request to {{name}}',
+    withdrawn: 'Request withdrawn',
     tabWithCount: '{{title}} {{requestCount}}',
     sent: 'Sent {{age}}',
     optionsLabel: 'More options for {{name}}',

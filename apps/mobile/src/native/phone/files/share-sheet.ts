@@ -34,6 +34,9 @@ async function openShareSheet(uri: string, mime: string): Promise<void> {
 
 export const shareSheet: ShareSheet = {
   shareFile: async file => openShareSheet(await createNamedCopy(file), file.mime),
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
+  },
   async previewFile(file) {
     const uri = await createNamedCopy(file);
     try {

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import {
+  BIO_LENGTH,
+  bioSchema,
+  getBioEndpoint,
+  setBioEndpoint,
+  type Bio,
+} from '@wardroom/contracts/discovery';
+import { Column, ListRow, Text, useShowToast } from '@wardroom/design';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../services/context';
+import { FormSheet } from '../shell/FormSheet';
+import { FormTextField } from '../shell/FormTextField';
+import { formatCharacterCount } from './person/format-character-count';
+import { discoveryQueryKeys } from './query-keys';
+
+/** The user's own bio in Settings, with the sheet that edits it. */
+export function BioRow(): ReactElement {
+  const { t } = useTranslation();
+  const { api, queryClient } = useServices();
+  const showToast = useShowToast();
+  const [isEditing, setIsEditing] = useState(false);
+  const queryKey = discoveryQueryKeys.bio;
+  const savedBio = useQuery({ queryKey, queryFn: () => api.request(getBioEndpoint) }).data?.bio;
+  const mutation = useMutation({
+    mutationFn: (body: Bio) => api.request(setBioEndpoint, { body }),
+    onSuccess(_result, body) {
+      queryClient.setQueryData(queryKey, body);
+      setIsEditing(false);
+      showToast(t('discovery.bio.saved'));
+    },
+  });
+  const form = useForm({
+    resolver: zodResolver(bioSchema),
+    values: { bio: savedBio ?? '' },
+    mode: 'onChange',
+  });
+  const characterCount = formatCharacterCount(form.watch('bio'), BIO_LENGTH);
+  const submitForm = form.handleSubmit(body => mutation.mutate(body));
+
+  return (
+    <>
+      <ListRow
+        icon={PenLine}
+        tone="accent"
+        title={t('discovery.bio.title')}
+        subtitle={savedBio === '' ? t('discovery.bio.none') : savedBio}
+        subtitleLineCount={1}
+        hasChevron
+        onPress={() => setIsEditing(true)}
+      />
+      <FormSheet
+        isOpen={isEditing}
+        label={t('discovery.bio.title')}
+        submitLabel={t('common.save')}
+        mutation={mutation}
+        onSubmit={() => void submitForm()}
+        onCancel={() => form.reset()}
+        onClose={() => setIsEditing(false)}
+      >
+        <Column gap="xs">
+          <Text role="heading" variant="title">
+            {t('discovery.bio.title')}
+          </Text>
+          <Text color="muted">{t('discovery.bio.message')}</Text>
+        </Column>
+        <FormTextField
+          control={form.control}
+          name="bio"
+          label={t('discovery.bio.label')}
+          placeholder={t('discovery.bio.placeholder')}
+          hint={characterCount}
+          invalidMessage={t('discovery.tooLong', { characterCount })}
+          autoFocus
+          autoComplete="off"
+          returnKeyType="done"
+          onSubmitEditing={() => void submitForm()}
+        />
+      </FormSheet>
+    </>
+  );
+}
