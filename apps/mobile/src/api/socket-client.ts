@@ -8,7 +8,7 @@ import {
 import { z } from 'zod';
 import type { Capabilities } from '../native/capabilities';
 import type { Socket } from '../native/network';
-import { createStore, type Unsubscribe } from '../state/store';
+import { createEmitter, createStore, type Unsubscribe } from '../state/store';
 import type { TokenManager } from './token-manager';
 
 const RESPONSE_TIMEOUT_MS = 10_000;
@@ -23,10 +23,12 @@ type SocketCapabilities = Pick<Capabilities, 'network' | 'isForeground' | 'repor
 export class SocketClient {
   /** Events may have been missed whenever this becomes true, so subscribers sync then. */
   readonly isReady = createStore(false);
-  private readonly listeners = new Set<(event: SocketEvent) => void>();
+  private readonly events = createEmitter<SocketEvent>();
   private socket: Socket | null = null;
-  /** Either the next connection attempt, the next ping, or the deadline for a response. */
+  /** Either the next connection attempt, or the deadline for a response. */
   private timer: ReturnType<typeof setTimeout> | undefined;
+  /** Received frames do not postpone a ping: the server closes a socket that sends nothing. */
+  private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private failureCount = 0;
   private isStarted = false;
 
@@ -68,15 +70,14 @@ export class SocketClient {
     return true;
   }
 
+  /** An event type without a subscriber is ignored, and unknown fields are dropped. */
   subscribeToEvent<Event extends SocketEvent>(
     schema: EventSchema<Event>,
     listener: (event: Event) => void,
   ): Unsubscribe {
-    const handleEvent = (event: SocketEvent): void => {
+    return this.events.subscribe(event => {
       if (event.type === schema.shape.type.value) listener(schema.parse(event));
-    };
-    this.listeners.add(handleEvent);
-    return () => this.listeners.delete(handleEvent);
+    });
   }
 
   private connectSocket(): void {
@@ -93,14 +94,15 @@ export class SocketClient {
   }
 
   private handleFrame(frame: string): void {
-    this.setTimer(() => this.sendPing(), SOCKET_HEARTBEAT_INTERVAL_MS);
     try {
       const event = envelopeSchema.parse(JSON.parse(frame));
+      if (event.type === 'ready' || this.isReady.getValue()) clearTimeout(this.timer);
       if (event.type === 'ready') {
         this.failureCount = 0;
+        this.heartbeatTimer ??= setInterval(() => this.sendPing(), SOCKET_HEARTBEAT_INTERVAL_MS);
         this.isReady.setValue(true);
       }
-      this.listeners.forEach(listener => listener(event));
+      this.events.emit(event);
     } catch (error) {
       this.capabilities.reportError(error);
     }
@@ -121,6 +123,8 @@ export class SocketClient {
 
   private closeSocket(): void {
     clearTimeout(this.timer);
+    clearInterval(this.heartbeatTimer);
+    this.heartbeatTimer = undefined;
     this.socket?.close();
     this.socket = null;
     this.isReady.setValue(false);

@@ -5,6 +5,8 @@ export const SOCKET_PATH = '/socket';
 export const SOCKET_FRAME_MAX_BYTES = 64 * 1024;
 export const SOCKET_AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 export const SOCKET_HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
+/** The server terminates a socket that has sent no frame for this long. */
+export const SOCKET_IDLE_TIMEOUT_MS = 3 * SOCKET_HEARTBEAT_INTERVAL_MS;
 const CLIENT_ID_MAX_LENGTH = 64;
 
 export const SOCKET_CLOSE_CODES = {

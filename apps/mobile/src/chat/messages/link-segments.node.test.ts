@@ -7,6 +7,10 @@ it.each([
   ['file:///notes.txt', []],
   ['javascript:alert(1)', []],
   ['Storyboard-v4.pdf', []],
+  ['Run deploy.sh, then main.py:12 and README.md', []],
+  ['final.mov is in assets.zip', []],
+  ['https://bun.sh and docs.rs/serde', ['https://bun.sh', 'https://docs.rs/serde']],
+  ['www.onet.pl or ola@onet.pl', ['https://www.onet.pl', 'mailto:ola@onet.pl']],
 ])('finds the links in %j', (text, expectedUrls) => {
   expect(splitLinkSegments(text).flatMap(({ url }) => url ?? [])).toEqual(expectedUrls);
 });

@@ -7,13 +7,14 @@ interface TextSegment {
 
 /** Other schemes, such as `file:`, would let a sender open something on the reader's phone. */
 const ALLOWED_SCHEME = /^(https?|mailto):/i;
+/** These top-level domains are more often file extensions, so they need a scheme, `www.` or a path. */
+const FILE_NAME =
+  /^(?!www\.)[^/@]+\.(cc|java|md|mk|ml|mm|mov|pl|pm|properties|ps|pub|py|rs|sh|so|tf|zip)(:\d+)?$/i;
 
 export function splitLinkSegments(text: string): TextSegment[] {
   return tokenize(text).map(token => {
     const url = token.toHref('https');
-    return {
-      text: token.toString(),
-      url: token.isLink && ALLOWED_SCHEME.test(url) ? url : undefined,
-    };
+    const isLink = token.isLink && ALLOWED_SCHEME.test(url) && !FILE_NAME.test(token.toString());
+    return { text: token.toString(), url: isLink ? url : undefined };
   });
 }

@@ -5,7 +5,7 @@ import {
   SECOND_MS,
   SOCKET_AUTH_TIMEOUT_MS,
   SOCKET_CLOSE_CODES,
-  SOCKET_HEARTBEAT_INTERVAL_MS,
+  SOCKET_IDLE_TIMEOUT_MS,
   type SocketErrorEvent,
 } from '@wardroom/contracts/common';
 import type { WebSocket } from 'ws';
@@ -17,7 +17,6 @@ import { sendEvent, type Connection } from './connection';
 import type { ConnectionRegistry } from './connection-registry';
 import type { EventHandler } from './event-handler';
 
-const IDLE_TIMEOUT_MS = 3 * SOCKET_HEARTBEAT_INTERVAL_MS;
 /** A client that exceeds the rate limit by this factor is closed instead of answered. */
 const RATE_LIMIT_CLOSE_FACTOR = 5;
 
@@ -59,7 +58,7 @@ export class SocketSession {
     const isUnauthenticated = this.#connection
       ? this.#isExpired(this.#connection)
       : idleMs > SOCKET_AUTH_TIMEOUT_MS;
-    if (idleMs > IDLE_TIMEOUT_MS) this.socket.terminate();
+    if (idleMs > SOCKET_IDLE_TIMEOUT_MS) this.socket.terminate();
     else if (isUnauthenticated) this.socket.close(SOCKET_CLOSE_CODES.unauthenticated);
   }
 
