@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ChatEngine } from '../../apps/mobile/src/chat/engine/chat-engine';
-import { enqueueMessage } from '../../apps/mobile/src/chat/engine/unsent-messages';
+import { enqueueDraft } from '../../apps/mobile/src/chat/engine/unsent-messages';
 import { sortMessages } from '../../apps/mobile/src/chat/local-message';
 import {
   findConversation,
@@ -49,8 +49,8 @@ export async function startDevice(server) {
       capabilities.network.isOnline.setValue(isOnline);
       await advanceTime();
     },
-    async sendMessage({ id }, text, attachment = null) {
-      await Promise.all([enqueueMessage(device.engine, id, { text, attachment }), advanceTime()]);
+    async sendMessage({ id }, text, ...attachments) {
+      await Promise.all([enqueueDraft(device.engine, id, { text, attachments }), advanceTime()]);
     },
     getConversation: ({ id }) => findConversation(device.services.database, id),
     async listMessages({ id }) {

@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 import {
   CHANGE_PAGE_SIZE,
   deleteMessageEndpoint,
+  editMessageEndpoint,
   getConversationEndpoint,
+  getMessageEndpoint,
   hideMessageEndpoint,
   HISTORY_PAGE_SIZE,
+  isWithinChangeWindow,
   listChangesEndpoint,
   listConversationsEndpoint,
   listMessagesEndpoint,
+  setReactionEndpoint,
 } from '@wardroom/contracts/chat';
 import { FakeConversation } from './fake-conversation';
 import { createFakeServer, createServerError, TEST_ACCOUNT } from './fake-server';
@@ -56,6 +60,15 @@ function addChatHandlers(server, listConversations) {
     return conversation;
   }
 
+  function requireMessage(params, states = ['sent', 'deleted']) {
+    const conversation = requireConversation(params);
+    const message = conversation.findVisibleMessage(params.messageId, account);
+    if (!states.includes(message?.state)) throw createServerError('not_found');
+    const isRecent = isWithinChangeWindow(Date.parse(message.createdAt), conversation.getTimeMs());
+    return { conversation, message, isRecent };
+  }
+
+  server.getTimeMs = () => listConversations()[0]?.getTimeMs() ?? Date.now();
   server.handleRequest(listConversationsEndpoint, () => ({
     conversations: listConversations().map(conversation => conversation.getSnapshot(account)),
     nextCursor: null,
@@ -63,8 +76,25 @@ function addChatHandlers(server, listConversations) {
   server.handleRequest(getConversationEndpoint, ({ params }) =>
     requireConversation(params).getSnapshot(account),
   );
-  server.handleRequest(deleteMessageEndpoint, ({ params }) =>
-    requireConversation(params).deleteMessage(params.messageId),
+  server.handleRequest(getMessageEndpoint, ({ params }) => requireMessage(params).message);
+  server.handleRequest(deleteMessageEndpoint, ({ params }) => {
+    const { conversation, message, isRecent } = requireMessage(params);
+    if (message.state !== 'sent') return message;
+    if (!isRecent) throw createServerError('deletion_window_expired');
+    return conversation.deleteMessage(message.id);
+  });
+  server.editMessage = server.handleRequest(editMessageEndpoint, ({ params, body }) => {
+    const { conversation, message, isRecent } = requireMessage(params, ['sent']);
+    if (message.body === body.body) return message;
+    if (!isRecent) throw createServerError('edit_window_expired');
+    return conversation.editMessage(message.id, body);
+  });
+  server.setReaction = server.handleRequest(setReactionEndpoint, ({ params, body }) =>
+    requireMessage(params, ['sent']).conversation.setReaction(
+      params.messageId,
+      account,
+      body.emoji,
+    ),
   );
   server.handleRequest(hideMessageEndpoint, ({ params }) =>
     requireConversation(params).hideMessage(params.messageId, account),
@@ -74,10 +104,17 @@ function addChatHandlers(server, listConversations) {
     const messages = requireConversation(params)
       .listMessages(account)
       .filter(({ state, createdAt }) => state !== 'hidden' && createdAt < query.before);
-    return createPage(messages.reverse(), HISTORY_PAGE_SIZE);
+    return createPage(messages.reverse(), query.limit ?? HISTORY_PAGE_SIZE);
   });
   server.listChanges = server.handleRequest(listChangesEndpoint, ({ params, query }) => {
     const conversation = requireConversation(params);
+    const hasLastChange = conversation
+      .listMessages(account)
+      .some(
+        ({ id, sequence }) => id === query.lastChangeId && sequence >= query.lastChangeSequence,
+      );
+    if (query.after > conversation.sequence || (query.lastChangeId && !hasLastChange))
+      throw createServerError('cursor_invalid');
     const changes = conversation
       .listMessages(account)
       .filter(({ sequence }) => sequence > query.after)
@@ -89,12 +126,26 @@ function addChatHandlers(server, listConversations) {
     };
   });
 
-  server.acceptMessage = ({ conversationId, clientId, body, attachmentId }) => {
+  server.acceptMessage = ({
+    conversationId,
+    clientId,
+    body,
+    attachmentId,
+    replyToId,
+    mentions,
+    albumId,
+  }) => {
     const conversation = requireConversation({ conversationId });
     const attachment = attachmentId ? createDocument({ id: attachmentId }) : null;
     const { id, createdAt } =
       conversation.messages.find(message => message.clientId === clientId) ??
-      conversation.addMessage(account, body, { clientId, attachment });
+      conversation.addMessage(account, body, {
+        clientId,
+        attachment,
+        replyToId,
+        mentions,
+        albumId,
+      });
     server.sendEvent({ type: 'message.ack', clientId, id, createdAt });
   };
   server.handleEvent('message.send', server.acceptMessage);

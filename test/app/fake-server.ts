@@ -1,5 +1,8 @@
 import { getAccountEndpoint } from '@wardroom/contracts/account';
-import { listConversationsEndpoint } from '@wardroom/contracts/chat';
+import {
+  listConversationsEndpoint,
+  listConversationVersionsEndpoint,
+} from '@wardroom/contracts/chat';
 import { ERROR_STATUSES } from '@wardroom/contracts/errors';
 
 export const TEST_ACCOUNT = {
@@ -35,6 +38,9 @@ export function createFakeServer(account = TEST_ACCOUNT) {
     account,
     /** Every frame that the app has sent. */
     receivedEvents: [],
+    /** The path of every request that the app has made. */
+    requestedPaths: [],
+    getTimeMs: () => Date.now(),
 
     /** Answers `endpoint` with `response`, or with its result for `{ params, query, body, headers }`. Returns a Jest mock. */
     handleRequest(endpoint, response) {
@@ -49,6 +55,7 @@ export function createFakeServer(account = TEST_ACCOUNT) {
     closeSockets: code => [...sockets].forEach(listeners => listeners.onClose(code)),
 
     async httpAdapter(config) {
+      server.requestedPaths.push(config.url);
       try {
         const route = routes.find(({ endpoint }) => matchPath(endpoint, config));
         if (!route) throw createServerError('not_found');
@@ -86,6 +93,17 @@ export function createFakeServer(account = TEST_ACCOUNT) {
 
   server.handleRequest(getAccountEndpoint, () => server.account);
   server.handleRequest(listConversationsEndpoint, { conversations: [], nextCursor: null });
+  server.handleRequest(listConversationVersionsEndpoint, async () => {
+    const { handler } = routes.find(({ endpoint }) => endpoint === listConversationsEndpoint);
+    const { conversations } = await handler({ query: {} });
+    return {
+      serverTime: new Date(server.getTimeMs()).toISOString(),
+      versions: conversations.map(conversation => ({
+        ...conversation,
+        lastMessageId: conversation.lastMessage?.id ?? null,
+      })),
+    };
+  });
   server.handleEvent('auth', () => server.sendEvent({ type: 'ready' }));
   server.handleEvent('ping', () => server.sendEvent({ type: 'pong' }));
   return server;

@@ -53,7 +53,7 @@ describe.each(['1.0.0'])('a phone that ran %s', release => {
 
     expect(drafts[recording.draftConversationId]).toMatchObject({
       text: 'Half a thought',
-      attachment: { name: 'Agenda.txt' },
+      attachments: [{ name: 'Agenda.txt' }],
     });
   });
 });

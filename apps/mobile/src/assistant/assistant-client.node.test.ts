@@ -2,7 +2,7 @@ import { createFakeAssistant } from '../../../../test/app/fake-assistant';
 import { createFakeCapabilities } from '../../../../test/app/fake-capabilities';
 import { SocketClient } from '../api/socket-client';
 import { ACK_TIMEOUT_MS } from '../chat/engine/outbox';
-import { createStore } from '../state/store';
+import { createEmitter } from '../state/store';
 import { AssistantClient } from './assistant-client';
 
 jest.useFakeTimers();
@@ -14,7 +14,7 @@ async function startClient() {
   const assistant = createFakeAssistant();
   const capabilities = createFakeCapabilities(assistant.server);
   const socket = new SocketClient('', { getAccessToken: () => 'token' }, capabilities);
-  const receivedChanges = createStore({ messages: [] });
+  const receivedChanges = createEmitter();
   const client = new AssistantClient(socket, receivedChanges);
 
   async function setOnline(isOnline) {
@@ -97,7 +97,7 @@ describe('the clientId of a second question', () => {
 
   it('is new when the unacked question has been cleared from the history', async () => {
     const { client, clientId, listQuestions, receivedChanges } = await askWithoutAck();
-    receivedChanges.setValue({ messages: [{ clientId, state: 'hidden' }] });
+    receivedChanges.emit({ messages: [{ clientId, state: 'hidden' }] });
 
     await expect(client.askQuestion(QUESTION)).rejects.toThrow();
 
@@ -138,7 +138,7 @@ it('discards the exchange when another device clears the history', async () => {
   const { client, receivedChanges, listQuestions } = await startReply();
   const [{ clientId }] = listQuestions();
 
-  receivedChanges.setValue({ messages: [{ clientId, state: 'hidden' }] });
+  receivedChanges.emit({ messages: [{ clientId, state: 'hidden' }] });
 
   expect(client.exchange.getValue()).toBeNull();
 });

@@ -11,7 +11,7 @@ import { ApiError, type ApiErrorCode } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { ReceivedChanges } from '../chat/engine/context';
 import { ACK_TIMEOUT_MS } from '../chat/engine/outbox';
-import { createStore, type ReadonlyStore, type Unsubscribe } from '../state/store';
+import { createStore, type Emitter, type Unsubscribe } from '../state/store';
 import type { Exchange, Question } from './exchange';
 
 interface PendingAck {
@@ -33,7 +33,7 @@ export class AssistantClient {
 
   constructor(
     private readonly socket: SocketClient,
-    private readonly receivedChanges: ReadonlyStore<ReceivedChanges>,
+    private readonly receivedChanges: Emitter<ReceivedChanges>,
   ) {}
 
   /** Returns the function that stops the client. */

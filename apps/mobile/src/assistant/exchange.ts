@@ -43,6 +43,7 @@ function buildMessage(
     attachment: null,
     localAttachment: null,
     failureCode: null,
+    sequence: 0,
     createdAtMs: askedAtMs,
   };
 }

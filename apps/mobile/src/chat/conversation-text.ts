@@ -19,8 +19,8 @@ function summarizeContent(text: string, attachment: NamedAttachment | null): str
   return line === '' && attachment ? getAttachmentLabel(attachment) : line;
 }
 
-export function summarizeDraft({ text, attachment }: Draft): string {
-  return summarizeContent(text, attachment);
+export function summarizeDraft({ text, attachments, edit }: Draft): string {
+  return summarizeContent(edit?.text ?? text, attachments[0] ?? null);
 }
 
 export function summarizeMessage(message: LocalMessage): string {

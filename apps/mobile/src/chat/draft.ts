@@ -1,15 +1,35 @@
 import type { Database } from '@nozbe/watermelondb';
+import { isBlankText } from '@wardroom/contracts/common';
 import { z } from 'zod';
-import { localAttachmentSchema } from '../database/stored-attachment';
+import { localAttachmentSchema, type LocalAttachment } from '../database/stored-attachment';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 
-const draftSchema = z.object({ text: z.string(), attachment: localAttachmentSchema.nullable() });
-export type Draft = z.infer<typeof draftSchema>;
+export interface Draft {
+  text: string;
+  attachments: LocalAttachment[];
+  /** The server id of the quoted message. */
+  replyToId?: string;
+  /** While it is set, the composer shows it in place of the other fields. */
+  edit?: { localId: string; text: string; isCaption: boolean };
+}
+
+const draftSchema = z
+  .object({
+    text: z.string(),
+    attachments: z.array(localAttachmentSchema).default([]),
+    replyToId: z.string().optional(),
+    edit: z.object({ localId: z.string(), text: z.string(), isCaption: z.boolean() }).optional(),
+    /** Release 1.0.0 stored one file. */
+    attachment: localAttachmentSchema.nullish(),
+  })
+  .transform(({ attachment, ...draft }) =>
+    attachment ? { ...draft, attachments: [attachment] } : draft,
+  );
 
 /** A conversation's draft has the conversation's id as its key. Empty drafts are left out. */
 export type DraftsByKey = Record<string, Draft>;
 
-export const EMPTY_DRAFT: Draft = { text: '', attachment: null };
+export const EMPTY_DRAFT: Draft = { text: '', attachments: [] };
 
 const DRAFTS: Preference<DraftsByKey> = {
   key: 'drafts',
@@ -17,15 +37,22 @@ const DRAFTS: Preference<DraftsByKey> = {
   defaultValue: {},
 };
 
-export function isEmptyDraft({ text, attachment }: Draft): boolean {
-  return text.trim() === '' && attachment === null;
+/** The text as it is sent. It is empty when no character is visible. */
+export function getDraftBody(text: string): string {
+  return isBlankText(text) ? '' : text.trim();
+}
+
+export function isEmptyDraft({ text, attachments }: Draft): boolean {
+  return isBlankText(text) && attachments.length === 0;
 }
 
 /** Puts a draft that could not be sent before whatever the user has typed since. */
 export function mergeDrafts(unsentDraft: Draft, currentDraft = EMPTY_DRAFT): Draft {
   return {
+    ...currentDraft,
     text: [unsentDraft.text, currentDraft.text].filter(Boolean).join('\n'),
-    attachment: currentDraft.attachment ?? unsentDraft.attachment,
+    attachments: [...unsentDraft.attachments, ...currentDraft.attachments],
+    replyToId: currentDraft.replyToId ?? unsentDraft.replyToId,
   };
 }
 
@@ -40,6 +67,6 @@ export async function writeDraft(
   draft: Draft,
 ): Promise<void> {
   const { [draftKey]: _previous, ...drafts } = await readDrafts(database);
-  if (!isEmptyDraft(draft)) drafts[draftKey] = draft;
+  if (!isEmptyDraft(draft) || draft.edit) drafts[draftKey] = draft;
   await writePreference(database, DRAFTS, drafts);
 }

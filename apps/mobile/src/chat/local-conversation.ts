@@ -1,31 +1,7 @@
-import { conversationSchema } from '@wardroom/contracts/chat';
-import { publicProfileSchema, type PublicProfile } from '@wardroom/contracts/common';
-import { z } from 'zod';
-import { localMessageSchema } from './local-message';
+import type { PublicProfile } from '@wardroom/contracts/common';
+import type { LocalConversation } from '../database/chat/conversation-record';
 
-export const localConversationSchema = conversationSchema
-  .pick({ id: true, kind: true, name: true, members: true, sendPermission: true, joinedAt: true })
-  .extend({
-    avatarId: z.string().nullable().default(null),
-    teamId: z.string().nullable().default(null),
-    aiEnabledAt: z.string().nullable().default(null),
-    mutedUntil: z.string().nullable().default(null),
-    isPinned: z.boolean().default(false),
-    archivedThrough: z.string().nullable().default(null),
-    /** People whose stored messages still need a name. */
-    formerMembers: z.array(publicProfileSchema),
-    /** Every change up to this sequence number has been applied. */
-    cursor: z.number(),
-    /** Every message from this time on is stored. It is 0 when the whole history is. */
-    historyStartMs: z.number(),
-    lastReadAtMs: z.number(),
-    /** The last message read on this device, kept until the server can be told. */
-    lastReadMessageId: z.string().nullable(),
-    /** Derived from the stored messages on every write, as is `unreadCount`. It may be unsent. */
-    lastMessage: localMessageSchema.nullable(),
-    unreadCount: z.number(),
-  });
-export type LocalConversation = z.infer<typeof localConversationSchema>;
+export type { LocalConversation };
 
 /** The part of a conversation that a new message does not change. */
 export type ConversationDetails = Pick<
@@ -39,10 +15,23 @@ export type ConversationDetails = Pick<
   | 'members'
   | 'formerMembers'
   | 'sendPermission'
+  | 'expiryDays'
 >;
+
+export function selectDetails(conversation: LocalConversation): ConversationDetails {
+  const { id, kind, name, avatarId, members, formerMembers } = conversation;
+  const { teamId, aiEnabledAt, sendPermission, expiryDays } = conversation;
+  const settings = { teamId, aiEnabledAt, sendPermission, expiryDays };
+  return { id, kind, name, avatarId, members, formerMembers, ...settings };
+}
 
 export function getLastActivityMs({ lastMessage, joinedAt }: LocalConversation): number {
   return lastMessage?.createdAtMs ?? Date.parse(joinedAt);
+}
+
+/** True until a first sync has stored the first unread message. `unreadCount` is too low until then. */
+export function lacksUnreadMessages(conversation: LocalConversation): boolean {
+  return conversation.hadOlderUnread && conversation.historyStartMs > conversation.lastReadAtMs;
 }
 
 /** Most recent first. */

@@ -1,35 +1,7 @@
-import { attachmentSchema } from '@wardroom/contracts/attachments';
-import { MESSAGE_STATES, type Message } from '@wardroom/contracts/chat';
-import { z } from 'zod';
-import { localAttachmentSchema } from '../database/stored-attachment';
+import type { Message } from '@wardroom/contracts/chat';
+import { getSortKey, type LocalMessage } from '../database/chat/message-record';
 
-/** Larger than any timestamp, so that pending messages sort last whatever the phone's clock says. */
-export const PENDING_SORT_OFFSET = 1e14;
-
-export const localMessageSchema = z.object({
-  localId: z.string(),
-  /** Null until the server has stored the message. */
-  serverId: z.string().nullable(),
-  conversationId: z.string(),
-  /** Null for the assistant's replies. */
-  senderId: z.string().nullable(),
-  clientId: z.string(),
-  body: z.string(),
-  attachment: attachmentSchema.nullable(),
-  /** Set on a system message. Its other fields are parsed when it is shown. */
-  systemEvent: z.looseObject({ kind: z.string() }).optional(),
-  replyOutcome: z.enum(['completed', 'stopped', 'failed']).optional(),
-  /** The picked file. It is kept until the message is sent, so that Retry can upload it again. */
-  localAttachment: localAttachmentSchema.nullable(),
-  state: z.enum(['pending', 'failed', ...MESSAGE_STATES]),
-  /** The error code of a `failed` message. */
-  failureCode: z.string().nullable(),
-  /** The server's time, or the phone's while the message is unsent. */
-  createdAtMs: z.number(),
-});
-export type LocalMessage = z.infer<typeof localMessageSchema>;
-
-const STATE_RANKS = { pending: 0, failed: 0, sent: 1, deleted: 2, hidden: 3 };
+export type { LocalMessage };
 
 /** The row id. The outbox, an ack, a live event and a sync all derive the same one. */
 export function getLocalId({ senderId, clientId }: Pick<Message, 'senderId' | 'clientId'>): string {
@@ -48,9 +20,16 @@ export function toLocalMessage(message: Message): LocalMessage {
     systemEvent: message.systemEvent,
     replyOutcome: message.replyOutcome,
     localAttachment: null,
+    replyToId: message.replyToId,
+    mentions: message.mentions,
+    albumId: message.albumId,
+    reactions: message.reactions,
+    isEdited: message.editedAt ? true : undefined,
     state: message.state,
+    sequence: message.sequence,
     failureCode: null,
     createdAtMs: Date.parse(message.createdAt),
+    expiresAtMs: message.expiresAt ? Date.parse(message.expiresAt) : undefined,
   };
 }
 
@@ -65,14 +44,48 @@ export function isUnread(message: LocalMessage, userId: string, lastReadAtMs: nu
   );
 }
 
-/** True when `incoming` is older than `stored`, such as the text of a message since deleted. */
-export function isStaleCopy(incoming: LocalMessage, stored: LocalMessage): boolean {
-  return STATE_RANKS[incoming.state] < STATE_RANKS[stored.state];
+export function isMentioned(
+  { mentions = [] }: Pick<LocalMessage, 'mentions'>,
+  userId: string,
+): boolean {
+  return mentions.some(mention => mention.userId === userId);
 }
 
-/** A failed message keeps its time, so that it does not stay the conversation's last message. */
-export function getSortKey(message: LocalMessage): number {
-  return message.createdAtMs + (message.state === 'pending' ? PENDING_SORT_OFFSET : 0);
+/** Keeps the message's identity and position, and none of its content. */
+export function toTombstone(message: LocalMessage, state: 'deleted' | 'hidden'): LocalMessage {
+  const { localId, serverId, conversationId, senderId, clientId, sequence, createdAtMs } = message;
+  const identity = { localId, serverId, conversationId, senderId, clientId, sequence, createdAtMs };
+  return {
+    ...identity,
+    state,
+    body: '',
+    attachment: null,
+    localAttachment: null,
+    failureCode: null,
+  };
+}
+
+/** The higher sequence number wins. The user's pending changes stay until the message is erased. */
+export function mergeMessage(stored: LocalMessage, incoming: LocalMessage): LocalMessage {
+  const isFinal = stored.state === 'hidden' && stored.serverId !== null;
+  if (isFinal || incoming.sequence < stored.sequence) return stored;
+  if (incoming.state !== 'sent') return incoming;
+  const { pendingChanges, changeFailureCode } = stored;
+  return { pendingChanges, changeFailureCode, ...incoming };
+}
+
+/** The message as the user sees it: the server's copy, with the changes that are on their way. */
+export function applyPendingChanges(message: LocalMessage): LocalMessage {
+  if (!message.pendingChanges) return message;
+  const { deletion, edit, reaction } = message.pendingChanges;
+  if (deletion) return toTombstone(message, 'deleted');
+  const editedMessage = edit
+    ? { ...message, body: edit.body, mentions: edit.mentions, isEdited: true }
+    : message;
+  if (!reaction) return editedMessage;
+  const { [reaction.userId]: _previous, ...reactions } = message.reactions ?? {};
+  if (reaction.emoji) reactions[reaction.userId] = reaction.emoji;
+  return { ...editedMessage, reactions };
 }
 
 /** Oldest first. */

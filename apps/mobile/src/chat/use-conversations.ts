@@ -2,6 +2,7 @@ import { useStore } from '../state/store';
 import { useStoreSelector } from '../state/use-store-selector';
 import {
   countUnreadMessages,
+  selectDetails,
   type ConversationDetails,
   type LocalConversation,
 } from './local-conversation';
@@ -17,29 +18,7 @@ export function useConversation(conversationId: string): LocalConversation | und
 export function useConversationDetails(conversationId: string): ConversationDetails | undefined {
   return useStoreSelector(useChatEngine().conversations, conversations => {
     const conversation = conversations?.find(({ id }) => id === conversationId);
-    if (!conversation) return undefined;
-    const {
-      id,
-      kind,
-      name,
-      avatarId,
-      teamId,
-      aiEnabledAt,
-      members,
-      formerMembers,
-      sendPermission,
-    } = conversation;
-    return {
-      id,
-      kind,
-      name,
-      avatarId,
-      teamId,
-      aiEnabledAt,
-      members,
-      formerMembers,
-      sendPermission,
-    };
+    return conversation && selectDetails(conversation);
   });
 }
 

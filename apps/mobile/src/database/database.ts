@@ -1,16 +1,22 @@
 import { appSchema, Database } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Capabilities } from '../native/capabilities';
-import { chatModels, chatTables } from './chat';
+import { ConversationRecord, conversationsTable } from './chat/conversation-record';
+import { MessageRecord, messagesTable, messageVersion2Steps } from './chat/message-record';
 import { receiptModels, receiptTables } from './receipts';
 
 // WatermelonDB erases the database when the version rises without a migration to that version.
-const schema = appSchema({ version: 1, tables: [...chatTables, ...receiptTables] });
-const migrations = schemaMigrations({ migrations: [] });
+const schema = appSchema({
+  version: 2,
+  tables: [conversationsTable, messagesTable, ...receiptTables],
+});
+const migrations = schemaMigrations({
+  migrations: [{ toVersion: 2, steps: [...messageVersion2Steps] }],
+});
 
 export function openDatabase(createAdapter: Capabilities['createDatabaseAdapter']): Database {
   return new Database({
     adapter: createAdapter({ schema, migrations }),
-    modelClasses: [...chatModels, ...receiptModels],
+    modelClasses: [ConversationRecord, MessageRecord, ...receiptModels],
   });
 }

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../state/store';
 
 export const JSON_COLUMN = 'json';
 
-export type QueryColumns = Record<string, string | number | null>;
+export type QueryColumns = Record<string, string | number | boolean | null>;
 
 /** A record whose `value` is stored in the JSON column. */
 export abstract class JsonRecord<Value> extends Model {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  DELETE_FOR_EVERYONE_WINDOW_MS,
+  MESSAGE_CHANGE_WINDOW_MS,
   deleteMessageEndpoint,
   HISTORY_PAGE_SIZE,
   MESSAGE_MAX_LENGTH,
@@ -364,7 +364,7 @@ describe('long press', () => {
     ['another person’s message', { messages: [[TOMAS, 'hello']] }],
     [
       'a message older than 15 minutes',
-      { messages: [[MAYA, 'hello']], clockOffsetMs: -DELETE_FOR_EVERYONE_WINDOW_MS },
+      { messages: [[MAYA, 'hello']], clockOffsetMs: -MESSAGE_CHANGE_WINDOW_MS },
     ],
   ])('does not offer Delete for everyone on %s', async (_title, options) => {
     await openConversation(options);

@@ -1,10 +1,10 @@
 import type { Clock } from '../native/capabilities';
-import { createStore, type ReadonlyStore } from '../state/store';
+import { createStore, type Store } from '../state/store';
 
 /** The server's time, for comparisons with its timestamps. The phone's clock may be wrong. */
 export interface ServerClock extends Clock {
   /** The server's time minus the phone's. It is 0 until a server time has been recorded. */
-  offsetMs: ReadonlyStore<number>;
+  offsetMs: Store<number>;
   recordServerTime: (serverTime: string) => void;
 }
 

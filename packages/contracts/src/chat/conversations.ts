@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoint, idSchema, publicProfileSchema, timestampSchema } from '../common';
+import { MESSAGE_EXPIRY_DAYS } from './limits';
 import { messageSchema, sequenceSchema } from './messages';
 import { conversationPreferencesSchema, preferenceUpdateSchema } from './preferences';
 
@@ -33,6 +34,12 @@ export const conversationSchema = z.object({
   members: z.array(conversationMemberSchema),
   sendPermission: sendPermissionSchema,
   ...conversationPreferencesSchema.shape,
+  /** New messages expire this many days after they are sent. Null keeps them. */
+  expiryDays: z.int().nullable(),
+  /** The members of a group whom the caller has blocked. Their messages are never unread. */
+  blockedMemberIds: z.array(idSchema),
+  /** Changes with the name, the members and every setting, and not with messages. */
+  detailsHash: z.string(),
   /** The sequence number of the latest change, or 0. */
   sequence: sequenceSchema,
   /** The newest message that is not hidden. */
@@ -44,6 +51,8 @@ export const conversationSchema = z.object({
   /** The caller sees only later messages. It changes when a former member is added again. */
   joinedAt: timestampSchema,
   lastReadAt: timestampSchema,
+  /** Every other member has read up to this time. Null while the caller has read receipts off. */
+  readByAllAt: timestampSchema.nullable(),
   /** Counts other senders' `sent` messages with `createdAt > lastReadAt`. */
   unreadCount: z.int(),
 });
@@ -76,6 +85,15 @@ export const updateConversationPreferencesEndpoint = defineEndpoint({
   summary: "Mute, pin or archive a conversation on all of the caller's devices",
   params: conversationParamsSchema,
   body: preferenceUpdateSchema,
+});
+
+export const setMessageExpiryEndpoint = defineEndpoint({
+  method: 'put',
+  path: '/conversations/{conversationId}/expiry',
+  summary:
+    'Set after how many days new messages disappear, or null to keep them (admins in a group)',
+  params: conversationParamsSchema,
+  body: z.object({ expiryDays: z.literal(MESSAGE_EXPIRY_DAYS).nullable() }),
 });
 
 export const openDirectConversationEndpoint = defineEndpoint({

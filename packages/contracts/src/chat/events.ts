@@ -1,13 +1,6 @@
 import type { z } from 'zod';
-import {
-  clientIdSchema,
-  createTextSchema,
-  defineEvent,
-  idSchema,
-  timestampSchema,
-} from '../common';
-import { MESSAGE_MAX_LENGTH } from './limits';
-import { messageSchema } from './messages';
+import { clientIdSchema, defineEvent, idSchema, timestampSchema } from '../common';
+import { mentionsSchema, messageBodySchema, messageSchema } from './messages';
 
 /**
  * Client to server. It is answered by `message.ack` or by `error {code, clientId}`. Send it again
@@ -16,8 +9,11 @@ import { messageSchema } from './messages';
 export const sendMessageEvent = defineEvent('message.send', {
   clientId: clientIdSchema,
   conversationId: idSchema,
-  body: createTextSchema({ min: 0, max: MESSAGE_MAX_LENGTH }),
+  body: messageBodySchema,
   attachmentId: idSchema.nullish(),
+  replyToId: idSchema.optional(),
+  mentions: mentionsSchema.optional(),
+  albumId: idSchema.optional(),
 }).refine(event => event.body !== '' || Boolean(event.attachmentId), {
   path: ['body'],
   error: 'must not be empty without attachmentId',
@@ -31,6 +27,10 @@ export const readEvent = defineEvent('read', {
 });
 export type ReadEvent = z.infer<typeof readEvent>;
 
+/** Client to server, every `TYPING_INTERVAL_MS` while the user types. It has no response. */
+export const typingEvent = defineEvent('typing', { conversationId: idSchema });
+export type TypingEvent = z.infer<typeof typingEvent>;
+
 /** To the sending socket, after the commit. A resend gets the original ack and no `message.new`. */
 export const messageAckEvent = defineEvent('message.ack', {
   clientId: clientIdSchema,
@@ -41,6 +41,9 @@ export type MessageAckEvent = z.infer<typeof messageAckEvent>;
 
 /** To every socket of every member, the sending one included. It may precede the ack. */
 export const newMessageEvent = defineEvent('message.new', { message: messageSchema });
+
+/** Carries the whole message after an edit or a reaction, to every member who can see it. */
+export const messageUpdatedEvent = defineEvent('message.updated', { message: messageSchema });
 
 /** Carries the tombstone: to every member if it is `deleted`, and to one user if it is `hidden`. */
 export const messageDeletedEvent = defineEvent('message.deleted', { message: messageSchema });
@@ -60,3 +63,17 @@ export const conversationReadEvent = defineEvent('conversation.read', {
   lastReadAt: timestampSchema,
 });
 export type ConversationReadEvent = z.infer<typeof conversationReadEvent>;
+
+/** To the members with read receipts on, when their `readByAllAt` has moved. */
+export const readByAllEvent = defineEvent('conversation.read_by_all', {
+  conversationId: idSchema,
+  readByAllAt: timestampSchema,
+});
+export type ReadByAllEvent = z.infer<typeof readByAllEvent>;
+
+/** To the other members with read receipts on. */
+export const memberTypingEvent = defineEvent('conversation.typing', {
+  conversationId: idSchema,
+  userId: idSchema,
+});
+export type MemberTypingEvent = z.infer<typeof memberTypingEvent>;

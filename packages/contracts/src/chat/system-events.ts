@@ -25,6 +25,7 @@ export const systemEventSchema = z.discriminatedUnion('kind', [
   defineKind('group_photo_changed', { hasPhoto: z.boolean() }),
   /** Without `actorId`, it informs new members that AI is already on. */
   defineKind('ai_changed', { isEnabled: z.boolean() }),
+  defineKind('expiry_changed', { expiryDays: z.int().nullable() }),
 ]);
 export type SystemEvent = z.infer<typeof systemEventSchema>;
 

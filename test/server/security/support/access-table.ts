@@ -130,6 +130,15 @@ export const ROUTE_ROWS = [
   ],
   ['GET /conversations/{conversationId}/messages', MEMBERS, withQuery({ before: undefined })],
   ['GET /conversations/{conversationId}/changes', MEMBERS, withQuery({ after: 0 })],
+  ['GET /conversation-versions', SIGNED_IN],
+  ['PUT /conversations/{conversationId}/expiry', MANAGERS, withBody({ expiryDays: 7 })],
+  ['GET /messages/{messageId}', MEMBERS],
+  [
+    'PATCH /messages/{messageId}',
+    SENDER,
+    withTeammate(userId => ({ body: '@Kai', mentions: [{ userId, offset: 0, length: 4 }] })),
+  ],
+  ['PUT /messages/{messageId}/reaction', MEMBERS, withBody({ emoji: '👍' })],
   ['DELETE /messages/{messageId}', SENDER],
   ['POST /messages/{messageId}/hide', MEMBERS],
   ['POST /groups', CONTACTS, withTeammate(id => ({ name: 'Crew', memberIds: [id] }))],
@@ -173,6 +182,7 @@ export const EVENT_ROWS = [
   ['ping', SIGNED_IN, 'pong'],
   ['message.send', MEMBERS, 'message.ack', buildMessage],
   ['read', MEMBERS, 'conversation.read', buildRead],
+  ['typing', MEMBERS, null, ({ ids: { conversationId } }) => ({ conversationId })],
   ['ai.ask', SIGNED_IN, 'ai.done', buildQuestion],
   ['ai.stop', SIGNED_IN, null],
 ];

@@ -1,4 +1,5 @@
-import { IconButton } from '@wardroom/design';
+import { PICK_MAX_COUNT } from '@wardroom/contracts/attachments';
+import { IconButton, useShowToast } from '@wardroom/design';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,23 +7,33 @@ import type { LocalAttachment } from '../../database/stored-attachment';
 import { MediaPickerSheet } from '../../attachments/MediaPickerSheet';
 
 interface AttachButtonProps {
-  onPicked: (attachment: LocalAttachment) => void;
+  pickedCount: number;
+  onPicked: (attachments: LocalAttachment[]) => void;
 }
 
 export const AttachButton = memo(function AttachButton({
+  pickedCount,
   onPicked,
 }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('chat.composer.attach');
+  const showToast = useShowToast();
+
+  function openPicker(): void {
+    if (pickedCount < PICK_MAX_COUNT) setIsOpen(true);
+    else showToast(t('chat.composer.tooManyFiles', { max: PICK_MAX_COUNT }), 'accent');
+  }
+
   return (
     <>
-      <IconButton icon={Plus} variant="raised" label={label} onPress={() => setIsOpen(true)} />
+      <IconButton icon={Plus} variant="raised" label={label} onPress={openPicker} />
       <MediaPickerSheet
         isOpen={isOpen}
         title={label}
         accepts="any"
-        onPicked={([attachment]) => onPicked(attachment)}
+        maxCount={PICK_MAX_COUNT - pickedCount}
+        onPicked={onPicked}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -2,7 +2,7 @@ import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
 import { countCharacters } from '@wardroom/contracts/common';
 import { Column, createThemedStyles, IconButton, Input, Row, spacing } from '@wardroom/design';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +43,7 @@ export function Composer({
   const insets = useSafeAreaInsets();
   const services = useServices();
   const showError = useShowError();
-  const { draft, updateDraft, restoreDraft } = useDraft(draftKey);
+  const { draft, updateDraft, addAttachments, restoreDraft } = useDraft(draftKey);
   const characterCount = countCharacters(draft.text.trim());
 
   async function sendDraft(): Promise<void> {
@@ -57,32 +57,26 @@ export function Composer({
     }
   }
 
-  const replaceAttachment = useCallback(
-    (attachment: LocalAttachment | null) => {
-      if (draft.attachment) {
-        deleteLocalAttachment(services, draft.attachment).catch(services.capabilities.reportError);
-      }
-      updateDraft({ attachment });
-    },
-    [services, draft.attachment, updateDraft],
-  );
+  function removeAttachment(attachment: LocalAttachment): void {
+    deleteLocalAttachment(services, attachment).catch(services.capabilities.reportError);
+    updateDraft({ attachments: draft.attachments.filter(other => other !== attachment) });
+  }
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Column gap="xs" style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
-        {draft.attachment && (
-          <PickedAttachments
-            attachments={[draft.attachment]}
-            onRemove={() => replaceAttachment(null)}
-          />
-        )}
+        <PickedAttachments attachments={draft.attachments} onRemove={removeAttachment} />
         <CharacterCounter count={characterCount} />
         <Row gap="sm" align="flex-end">
-          {canAttach && <AttachButton onPicked={replaceAttachment} />}
+          {canAttach && (
+            <AttachButton pickedCount={draft.attachments.length} onPicked={addAttachments} />
+          )}
           <Input
             multiline
             aria-label={t('chat.composer.placeholder')}
-            placeholder={draft.attachment ? t('chat.composer.captionPlaceholder') : placeholder}
+            placeholder={
+              draft.attachments.length > 0 ? t('chat.composer.captionPlaceholder') : placeholder
+            }
             value={draft.text}
             onChangeText={text => updateDraft({ text })}
             readOnly={isDisabled}

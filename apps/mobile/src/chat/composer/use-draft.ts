@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import type { LocalAttachment } from '../../database/stored-attachment';
 import {
   EMPTY_DRAFT,
   mergeDrafts,
@@ -13,6 +14,7 @@ import { useChatEngine } from '../use-chat-engine';
 interface DraftState {
   draft: Draft;
   updateDraft: (fields: Partial<Draft>) => void;
+  addAttachments: (attachments: LocalAttachment[]) => void;
   restoreDraft: (unsentDraft: Draft) => void;
 }
 
@@ -38,6 +40,15 @@ export function useDraft(draftKey: string): DraftState {
     [],
   );
 
+  const addAttachments = useCallback(
+    (attachments: LocalAttachment[]) =>
+      setDraft((current = EMPTY_DRAFT) => ({
+        ...current,
+        attachments: [...current.attachments, ...attachments],
+      })),
+    [],
+  );
+
   function restoreDraft(unsentDraft: Draft): void {
     setDraft(current => mergeDrafts(unsentDraft, current));
     // The state is not saved if the user has left the screen during the send.
@@ -48,5 +59,5 @@ export function useDraft(draftKey: string): DraftState {
     runInBackground(engine, runWriter(engine, saveDraft));
   }
 
-  return { draft: draft ?? EMPTY_DRAFT, updateDraft, restoreDraft };
+  return { draft: draft ?? EMPTY_DRAFT, updateDraft, addAttachments, restoreDraft };
 }

@@ -4,7 +4,7 @@ import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { Composer } from '../composer/Composer';
 import type { Draft } from '../draft';
 import { runInBackground } from '../engine/context';
-import { enqueueMessage } from '../engine/unsent-messages';
+import { enqueueDraft } from '../engine/unsent-messages';
 import { findPeer, type ConversationDetails } from '../local-conversation';
 import { requestPermissionOnce } from '../../notifications/permission';
 import { useChatEngine } from '../use-chat-engine';
@@ -27,7 +27,7 @@ export function ConversationFooter({
   const { id, sendPermission } = conversation;
 
   async function sendDraft(draft: Draft): Promise<boolean> {
-    await enqueueMessage(engine, id, draft);
+    await enqueueDraft(engine, id, draft);
     onMessageWritten();
     // Someone who has just written expects a reply, so the reason for the prompt is evident.
     runInBackground(engine, requestPermissionOnce(engine.services));

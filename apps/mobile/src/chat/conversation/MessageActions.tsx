@@ -1,4 +1,4 @@
-import { isWithinDeletionWindow } from '@wardroom/contracts/chat';
+import { isWithinChangeWindow } from '@wardroom/contracts/chat';
 import { MenuSheet, type MenuItem } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
@@ -42,7 +42,7 @@ export function MessageActions({ message, onClose }: MessageActionsProps): React
     const canDeleteForEveryone =
       senderId === engine.userId &&
       state === 'sent' &&
-      isWithinDeletionWindow(createdAtMs, engine.estimateServerTimeMs());
+      isWithinChangeWindow(createdAtMs, engine.services.serverClock.now());
     return [
       body !== '' && { label: t('chat.actions.copy'), icon: Copy, onPress: () => copyText(body) },
       serverId !== null && createDeletionItem('deleteForMe', serverId),

@@ -1,11 +1,13 @@
 import type { Message } from '@wardroom/contracts/chat';
 import { ApiError } from '../../api/api-error';
 import type { Services } from '../../services/services';
-import type { Store } from '../../state/store';
+import type { Emitter } from '../../state/store';
 
 /** Changes to one conversation that have just been stored. */
 export interface ReceivedChanges {
   messages: Message[];
+  /** Those of `messages` that have just arrived, without the edited and deleted ones. */
+  newMessages: Message[];
   /** True for a socket event, false for changes that a sync fetched. */
   isLive: boolean;
 }
@@ -14,7 +16,7 @@ export interface ChatContext {
   services: Services;
   userId: string;
   isStopped: boolean;
-  receivedChanges: Store<ReceivedChanges>;
+  receivedChanges: Emitter<ReceivedChanges>;
 }
 
 /** Skips `operation` once the engine has stopped, so that nothing is written after sign-out. */
@@ -35,4 +37,9 @@ export function reportUnexpectedError(context: ChatContext, error: unknown): voi
 
 export function runInBackground(context: ChatContext, task: Promise<unknown>): void {
   task.catch((error: unknown) => reportUnexpectedError(context, error));
+}
+
+/** The same request can succeed later, so the outbox keeps it. */
+export function isTransientErrorCode(code: string): boolean {
+  return ['network_error', 'internal_error', 'rate_limited', 'unauthenticated'].includes(code);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { advanceTime, startDevice } from '../../../../../test/app/chat-device';
 import { createFakeChatServer, MAYA, TOMAS } from '../../../../../test/app/fake-chat-server';
-import { enqueueMessage } from './unsent-messages';
+import { enqueueDraft } from './unsent-messages';
 
 jest.useFakeTimers();
 // Removes the jitter from the socket's backoff, so that a seed always replays the same run.
@@ -12,7 +12,7 @@ const DEVICE_ACCOUNTS = [MAYA, MAYA, TOMAS];
 const ACTIONS = {
   sendMessage({ device, conversation, stepIndex }) {
     const text = `step ${stepIndex}`;
-    return enqueueMessage(device.engine, conversation.id, { text, attachment: null }).then(() =>
+    return enqueueDraft(device.engine, conversation.id, { text, attachments: [] }).then(() =>
       device.writtenBodies.push(text),
     );
   },

@@ -1,9 +1,14 @@
 import { Q } from '@nozbe/watermelondb';
-import { HISTORY_PAGE_SIZE, listMessagesEndpoint } from '@wardroom/contracts/chat';
+import {
+  CHANGE_PAGE_SIZE,
+  HISTORY_PAGE_SIZE,
+  listMessagesEndpoint,
+} from '@wardroom/contracts/chat';
+import { getSortKey, PENDING_SORT_OFFSET } from '../../database/chat/message-record';
 import {
   findConversation,
   findMessage,
-  getConversationCollection,
+  listConversations,
   queryVisibleMessages,
 } from '../../database/chat/queries';
 import {
@@ -11,7 +16,7 @@ import {
   sortConversations,
   type LocalConversation,
 } from '../local-conversation';
-import { getSortKey, PENDING_SORT_OFFSET, toLocalMessage } from '../local-message';
+import { toLocalMessage } from '../local-message';
 import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
@@ -70,6 +75,7 @@ export async function findNewerPage(
 export async function fetchOlderMessages(
   context: ChatContext,
   conversationId: string,
+  limit = HISTORY_PAGE_SIZE,
 ): Promise<LocalConversation | undefined> {
   const { api, database } = context.services;
   const conversation = await findConversation(database, conversationId);
@@ -77,7 +83,7 @@ export async function fetchOlderMessages(
 
   const page = await api.request(listMessagesEndpoint, {
     params: { conversationId },
-    query: { before: new Date(conversation.historyStartMs).toISOString() },
+    query: { before: new Date(conversation.historyStartMs).toISOString(), limit },
   });
   const messages = page.messages.map(toLocalMessage);
   const oldestMessage = messages.at(-1);
@@ -98,10 +104,20 @@ export async function fetchOlderMessages(
   );
 }
 
+/** Extends the stored history until it includes `timeMs`. */
+export async function fetchHistoryFrom(
+  context: ChatContext,
+  conversationId: string,
+  timeMs: number,
+): Promise<void> {
+  let conversation = await findConversation(context.services.database, conversationId);
+  while (conversation && conversation.historyStartMs > timeMs)
+    conversation = await fetchOlderMessages(context, conversationId, CHANGE_PAGE_SIZE);
+}
+
 /** Stores a first page of the most recent conversations, so that they can be read offline. */
 export async function prefetchRecentHistory(context: ChatContext): Promise<void> {
-  const records = await getConversationCollection(context.services.database).query().fetch();
-  const conversations = sortConversations(records.map(record => record.value));
+  const conversations = sortConversations(await listConversations(context.services.database));
   for (const { id } of conversations.slice(0, PREFETCHED_CONVERSATION_COUNT)) {
     const page = await findStoredPage(context, id, PENDING_SORT_OFFSET);
     if (context.isStopped) return;

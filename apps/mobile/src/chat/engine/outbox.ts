@@ -6,13 +6,14 @@ import {
 import { errorEvent, SECOND_MS, type SocketErrorEvent } from '@wardroom/contracts/common';
 import type { ReadonlyStore, Unsubscribe } from '../../state/store';
 import { needsUpload, type LocalMessage } from '../local-message';
-import { runInBackground, type ChatContext } from './context';
+import { isTransientErrorCode, runInBackground, type ChatContext } from './context';
 import { updateUnsentMessage } from './unsent-messages';
 
 export const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 export const RESEND_DELAY_MS = 2 * SECOND_MS;
-
-const TRANSIENT_ERROR_CODES = ['internal_error', 'rate_limited', 'unauthenticated'];
+/** How much connected time a text message waits for the uploads before it. */
+export const MAX_UPLOAD_WAIT_MS = 10 * SECOND_MS;
+const WAIT_TICK_MS = 500;
 
 interface Attempt {
   message: LocalMessage;
@@ -27,6 +28,35 @@ export function startOutbox(
 ): Unsubscribe {
   const { socket } = context.services;
   const attemptsByConversationId = new Map<string, Attempt>();
+  let waitedMsByLocalId = new Map<string, number>();
+  let waitTimer: ReturnType<typeof setInterval> | undefined;
+
+  /** The messages behind an upload in their conversation. */
+  function listQueuedBehindUploads(): LocalMessage[] {
+    const uploadingConversationIds = new Set<string>();
+    return pendingMessages.getValue().filter(message => {
+      if (!needsUpload(message)) return uploadingConversationIds.has(message.conversationId);
+      uploadingConversationIds.add(message.conversationId);
+      return false;
+    });
+  }
+
+  const getWaitedMs = ({ localId }: LocalMessage): number => waitedMsByLocalId.get(localId) ?? 0;
+
+  function handleWaitTick(): void {
+    waitedMsByLocalId = new Map(
+      listQueuedBehindUploads().map(message => [
+        message.localId,
+        getWaitedMs(message) + WAIT_TICK_MS,
+      ]),
+    );
+    sendNextMessages();
+  }
+
+  function stopWaitTimer(): void {
+    clearInterval(waitTimer);
+    waitTimer = undefined;
+  }
 
   function sendNextMessages(): void {
     const messages = socket.isReady.getValue() ? pendingMessages.getValue() : [];
@@ -34,14 +64,20 @@ export function startOutbox(
     for (const attempt of attemptsByConversationId.values()) {
       if (!pendingIds.has(attempt.message.localId)) endAttempt(attempt);
     }
+    const waitingMessages = listQueuedBehindUploads().filter(
+      message => getWaitedMs(message) < MAX_UPLOAD_WAIT_MS,
+    );
     for (const message of messages) {
-      if (needsUpload(message) || attemptsByConversationId.has(message.conversationId)) continue;
-      startAttempt(message);
+      if (needsUpload(message) || waitingMessages.includes(message)) continue;
+      if (!attemptsByConversationId.has(message.conversationId)) startAttempt(message);
     }
+    if (socket.isReady.getValue() && waitingMessages.length > 0)
+      waitTimer ??= setInterval(handleWaitTick, WAIT_TICK_MS);
+    else stopWaitTimer();
   }
 
   function startAttempt(message: LocalMessage): void {
-    const { clientId, conversationId, body, attachment } = message;
+    const { clientId, conversationId, body, attachment, replyToId, mentions, albumId } = message;
     const timer = setTimeout(() => socket.scheduleReconnect(), ACK_TIMEOUT_MS);
     attemptsByConversationId.set(conversationId, { message, timer });
     socket.sendEvent<SendMessageEvent>({
@@ -50,6 +86,9 @@ export function startOutbox(
       conversationId,
       body,
       attachmentId: attachment?.id,
+      replyToId,
+      mentions,
+      albumId,
     });
   }
 
@@ -79,7 +118,7 @@ export function startOutbox(
   function handleError({ clientId, code }: SocketErrorEvent): void {
     const attempt = findAttempt(clientId);
     if (!attempt) return;
-    if (!TRANSIENT_ERROR_CODES.includes(code)) {
+    if (!isTransientErrorCode(code)) {
       return saveOutcome(attempt, { state: 'failed', failureCode: code });
     }
     clearTimeout(attempt.timer);
@@ -95,5 +134,6 @@ export function startOutbox(
   return () => {
     subscriptions.forEach(unsubscribe => unsubscribe());
     attemptsByConversationId.forEach(endAttempt);
+    stopWaitTimer();
   };
 }

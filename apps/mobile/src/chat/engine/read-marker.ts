@@ -1,44 +1,19 @@
-import { Q } from '@nozbe/watermelondb';
 import type { ReadEvent } from '@wardroom/contracts/chat';
-import { queryUnreadMessages } from '../../database/chat/queries';
-import type { ReadonlyStore, Unsubscribe } from '../../state/store';
-import type { LocalConversation } from '../local-conversation';
-import { runInBackground, type ChatContext } from './context';
+import { lacksUnreadMessages, type LocalConversation } from '../local-conversation';
+import type { LocalMessage } from '../local-message';
+import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
-/** Marks the messages of the open conversation as read, including those that arrive. */
-export function startReadTracker(
-  context: ChatContext,
-  conversations: ReadonlyStore<LocalConversation[] | undefined>,
-  openConversationId: ReadonlyStore<string | null>,
-): Unsubscribe {
-  function markOpenConversation(): void {
-    const openId = openConversationId.getValue();
-    const conversation = conversations.getValue()?.find(({ id }) => id === openId);
-    if (conversation?.unreadCount) runInBackground(context, markAsRead(context, conversation.id));
-  }
-
-  const subscriptions = [conversations, openConversationId].map(store =>
-    store.subscribe(markOpenConversation),
-  );
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
-}
-
-/** Offline, the next sync tells the server. */
-async function markAsRead(context: ChatContext, conversationId: string): Promise<void> {
-  const conversation = await updateConversation(context, conversationId, async stored => {
-    const [lastRecord] = await queryUnreadMessages(
-      context.services.database,
-      stored,
-      context.userId,
-    )
-      .extend(Q.sortBy('sort_key', Q.desc), Q.take(1))
-      .fetch();
-    if (!lastRecord) return null;
-    const { createdAtMs, serverId } = lastRecord.value;
-    return { fields: { lastReadAtMs: createdAtMs, lastReadMessageId: serverId } };
+/** Moves the read marker to a message that was on screen. Offline, the next sync tells the server. */
+export async function markAsRead(context: ChatContext, message: LocalMessage): Promise<void> {
+  const { conversationId, senderId, serverId, createdAtMs } = message;
+  await updateConversation(context, conversationId, stored => {
+    if (createdAtMs <= stored.lastReadAtMs || lacksUnreadMessages(stored)) return null;
+    if (senderId === context.userId && stored.unreadCount === 0) return null;
+    const fields = { lastReadAtMs: createdAtMs, lastReadMessageId: serverId };
+    sendReadMarker(context, { ...stored, ...fields });
+    return { fields };
   });
-  if (conversation) sendReadMarker(context, conversation);
 }
 
 /** Moves whichever marker is behind, the device's or the server's, up to the other. */
@@ -60,6 +35,16 @@ export function advanceReadMarker(
 ): Promise<LocalConversation | undefined> {
   return updateConversation(context, conversationId, stored =>
     lastReadAtMs > stored.lastReadAtMs ? { fields: { lastReadAtMs } } : null,
+  );
+}
+
+export function advanceReadByAll(
+  context: ChatContext,
+  conversationId: string,
+  readByAllAt: string,
+): Promise<LocalConversation | undefined> {
+  return updateConversation(context, conversationId, stored =>
+    readByAllAt > (stored.readByAllAt ?? '') ? { fields: { readByAllAt } } : null,
   );
 }
 

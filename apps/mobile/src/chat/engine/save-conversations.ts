@@ -1,98 +1,140 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Conversation } from '@wardroom/contracts/chat';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
-import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
+import { serverFieldsSchema } from '../../database/chat/conversation-record';
 import { getConversationCollection, getMessageCollection } from '../../database/chat/queries';
+import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
 import { EMPTY_DRAFT, readDrafts, writeDraft } from '../draft';
+import { selectFormerMembers, type LocalConversation } from '../local-conversation';
 import {
-  localConversationSchema,
-  selectFormerMembers,
-  type LocalConversation,
-} from '../local-conversation';
-import { isUnread, toLocalMessage } from '../local-message';
+  isMentioned,
+  isUnread,
+  isUnsent,
+  toLocalMessage,
+  type LocalMessage,
+} from '../local-message';
+import { toLastChange } from './changes';
 import { runWriter, type ChatContext } from './context';
-import { deleteUnusedFiles } from './message-files';
+import { deleteUnusedFiles, updateConversation } from './update-conversation';
 
-/** Stores the conversations that are new to the device, and updates the details of the others. */
-export async function saveConversations(
+/** Stores the conversations that are new to the device, in one transaction. */
+export async function saveNewConversations(
   context: ChatContext,
   conversations: Conversation[],
-): Promise<LocalConversation[]> {
+): Promise<void> {
   const { database } = context.services;
   const collection = getConversationCollection(database);
-  const ids = conversations.map(({ id }) => id);
-  const records = await fetchRecordsById(collection, ids);
-
-  for (const { id, joinedAt } of conversations) {
-    const hasRejoined = records.has(id) && records.get(id)?.value.joinedAt !== joinedAt;
-    if (!hasRejoined) continue;
-    await removeConversation(context, id);
-    records.delete(id);
-  }
-
-  const savedConversations = await runWriter(context, async () => {
-    const values = conversations.map(conversation => {
-      const storedConversation = records.get(conversation.id)?.value;
-      return storedConversation
-        ? mergeDetails(storedConversation, conversation)
-        : toLocalConversation(conversation, context.userId);
-    });
-    const newMessages = values
+  await runWriter(context, async () => {
+    const records = await fetchRecordsById(
+      collection,
+      conversations.map(({ id }) => id),
+    );
+    const operations = conversations
       .filter(({ id }) => !records.has(id))
-      .flatMap(({ lastMessage }) => lastMessage ?? []);
-    const operations = [
-      ...values.map(value => prepareUpsert(collection, records.get(value.id), value.id, value)),
-      ...newMessages.map(message =>
-        prepareUpsert(getMessageCollection(database), undefined, message.localId, message),
-      ),
-    ];
-    await database.batch(operations.filter(operation => operation !== undefined));
-    return values;
+      .map(conversation => toLocalConversation(conversation, context.userId))
+      .flatMap(value => [
+        prepareUpsert(collection, undefined, value.id, value),
+        value.lastMessage &&
+          prepareUpsert(
+            getMessageCollection(database),
+            undefined,
+            value.lastMessage.localId,
+            value.lastMessage,
+          ),
+      ]);
+    await database.batch(operations.flatMap(operation => operation ?? []));
   });
-  return savedConversations ?? [];
 }
 
-/** Removes the conversation with its messages, draft and files. */
+export function saveDetails(
+  context: ChatContext,
+  conversation: Conversation,
+): Promise<LocalConversation | undefined> {
+  return updateConversation(context, conversation.id, ({ formerMembers, members }) => ({
+    fields: {
+      ...serverFieldsSchema.parse(conversation),
+      formerMembers: selectFormerMembers([...formerMembers, ...members], conversation.members),
+    },
+  }));
+}
+
+/** Starts the local copy again from `conversation`. Messages that the server never had are kept. */
+export async function resetConversation(
+  context: ChatContext,
+  conversation: Conversation,
+): Promise<LocalConversation | undefined> {
+  await runWriter(context, () =>
+    deleteMessages(context, conversation.id, ({ serverId }) => serverId === null),
+  );
+  const fields = toLocalConversation(conversation, context.userId);
+  const messages = fields.lastMessage ? [fields.lastMessage] : [];
+  return updateConversation(context, conversation.id, () => ({ fields, messages }));
+}
+
+/**
+ * Removes the conversation with its messages, draft and files. While it has unsent messages, it
+ * stays with those alone, marked as failed, so that the user learns that they were not sent.
+ */
 export async function removeConversation(
   context: ChatContext,
   conversationId: string,
 ): Promise<void> {
   const { services } = context;
   const { database } = services;
-  await runWriter(context, async () => {
-    const records = await fetchRecordsById(getConversationCollection(database), [conversationId]);
-    const messageRecords = await getMessageCollection(database)
-      .query(Q.where('conversation_id', conversationId))
-      .fetch();
-
-    // The rows are deleted last, so that the next sync repeats an interrupted removal.
-    for (const record of messageRecords) await deleteUnusedFiles(services, record.value);
+  await updateConversation(context, conversationId, async ({ kind, members }) => {
+    const unsentMessages = await deleteMessages(context, conversationId, isUnsent);
     const draft = (await readDrafts(database))[conversationId];
-    if (draft?.attachment) await deleteLocalAttachment(services, draft.attachment);
+    for (const attachment of draft?.attachments ?? [])
+      await deleteLocalAttachment(services, attachment);
     await writeDraft(database, conversationId, EMPTY_DRAFT);
-    await database.batch(
-      [...records.values(), ...messageRecords].map(record => record.prepareDestroyPermanently()),
-    );
+
+    if (unsentMessages.length > 0) {
+      return {
+        fields: {
+          sendPermission: 'removed',
+          members: kind === 'group' ? [] : members,
+          formerMembers: [],
+          historyStartMs: 0,
+        },
+        messages: unsentMessages.map(message => ({
+          ...message,
+          state: 'failed',
+          failureCode: 'not_found',
+        })),
+      };
+    }
+    // The row is deleted last, so that the next sync repeats an interrupted removal.
+    const record = await getConversationCollection(database).find(conversationId);
+    await record.destroyPermanently();
+    return null;
   });
 }
 
-/** The fields that every sync takes from the server as they are. */
-const serverFieldsSchema = localConversationSchema.pick({
-  name: true,
-  avatarId: true,
-  teamId: true,
-  aiEnabledAt: true,
-  members: true,
-  sendPermission: true,
-  mutedUntil: true,
-  isPinned: true,
-  archivedThrough: true,
-});
+/** Call it inside a writer. Resolves to the messages that remain. */
+async function deleteMessages(
+  context: ChatContext,
+  conversationId: string,
+  isKept: (message: LocalMessage) => boolean,
+): Promise<LocalMessage[]> {
+  const { database } = context.services;
+  const records = await getMessageCollection(database)
+    .query(Q.where('conversation_id', conversationId))
+    .fetch();
+  const deletedRecords = records.filter(record => !isKept(record.value));
+  for (const record of deletedRecords) await deleteUnusedFiles(context, record.value);
+  await database.batch(deletedRecords.map(record => record.prepareDestroyPermanently()));
+  return records.map(record => record.value).filter(isKept);
+}
 
 function toLocalConversation(conversation: Conversation, userId: string): LocalConversation {
   const { id, kind, members, joinedAt, lastMessageSender } = conversation;
   const lastMessage = conversation.lastMessage && toLocalMessage(conversation.lastMessage);
   const lastReadAtMs = Date.parse(conversation.lastReadAt);
+  const isLastUnread =
+    lastMessage !== null &&
+    conversation.unreadCount > 0 &&
+    isUnread(lastMessage, userId, lastReadAtMs);
+  const unreadCount = isLastUnread ? 1 : 0;
   return {
     id,
     kind,
@@ -100,21 +142,13 @@ function toLocalConversation(conversation: Conversation, userId: string): LocalC
     joinedAt,
     formerMembers: selectFormerMembers(lastMessageSender ? [lastMessageSender] : [], members),
     cursor: conversation.sequence,
+    lastChange: toLastChange(conversation.lastMessage),
     historyStartMs: lastMessage?.createdAtMs ?? 0,
+    hadOlderUnread: conversation.unreadCount > unreadCount,
     lastReadAtMs,
     lastReadMessageId: null,
     lastMessage,
-    unreadCount: lastMessage && isUnread(lastMessage, userId, lastReadAtMs) ? 1 : 0,
+    unreadCount,
+    hasUnreadMention: isLastUnread && isMentioned(lastMessage, userId),
   };
-}
-
-function mergeDetails(
-  storedConversation: LocalConversation,
-  conversation: Conversation,
-): LocalConversation {
-  const formerMembers = selectFormerMembers(
-    [...storedConversation.formerMembers, ...storedConversation.members],
-    conversation.members,
-  );
-  return { ...storedConversation, ...serverFieldsSchema.parse(conversation), formerMembers };
 }

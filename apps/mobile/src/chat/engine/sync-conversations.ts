@@ -1,24 +1,45 @@
 /** The device's side of the protocol in `@wardroom/contracts/chat` (sync.ts). */
 import {
+  CHANGE_PAGE_SIZE,
   getConversationEndpoint,
+  HISTORY_PAGE_SIZE,
   listConversationsEndpoint,
+  listConversationVersionsEndpoint,
   type Conversation,
+  type ConversationVersion,
   type Message,
 } from '@wardroom/contracts/chat';
+import pLimit from 'p-limit';
 import { hasErrorCode } from '../../api/api-error';
-import { getConversationCollection } from '../../database/chat/queries';
-import type { LocalConversation } from '../local-conversation';
-import { applyLiveChange, fetchChanges } from './changes';
+import { findConversation, listConversations } from '../../database/chat/queries';
+import { lacksUnreadMessages, type LocalConversation } from '../local-conversation';
+import { applyLiveChanges, fetchChanges } from './changes';
 import type { ChatContext } from './context';
 import { fetchOlderMessages } from './history';
 import { reconcileReadMarker } from './read-marker';
-import { removeConversation, saveConversations } from './save-conversations';
+import {
+  removeConversation,
+  resetConversation,
+  saveDetails,
+  saveNewConversations,
+} from './save-conversations';
 
 const MAX_CONCURRENT_CONVERSATION_COUNT = 6;
 
+export interface MessageEvent {
+  type: string;
+  message: Message;
+}
+
+/** Uses HTTP only. With nothing new, it makes one request. */
 export async function syncAllConversations(context: ChatContext): Promise<void> {
-  const { api, database } = context.services;
-  const unlistedIds = new Set(await getConversationCollection(database).query().fetchIds());
+  const { api, database, serverClock } = context.services;
+  const locals = await listConversations(database);
+  const { versions, serverTime } = await api.request(listConversationVersionsEndpoint);
+  serverClock.recordServerTime(serverTime);
+  if (isUpToDate(locals, versions)) return;
+
+  const unlistedIds = new Set(locals.map(({ id }) => id));
   let cursor: string | undefined;
   do {
     const page = await api.request(listConversationsEndpoint, { query: { cursor } });
@@ -37,52 +58,99 @@ export function syncConversation(context: ChatContext, conversationId: string): 
   });
 }
 
-export async function syncLiveMessage(context: ChatContext, message: Message): Promise<void> {
-  const conversation = await applyLiveChange(context, message);
-  // Without a last message the event hid the only stored one, and the preview needs an older one.
-  const isUpToDate = conversation?.lastMessage && conversation.cursor >= message.sequence;
-  if (!isUpToDate) await syncConversation(context, message.conversationId);
-  context.receivedChanges.setValue({ messages: [message], isLive: true });
-}
-
-async function applyConversations(context: ChatContext, remotes: Conversation[]): Promise<void> {
-  const locals = await saveConversations(context, remotes);
-
-  async function runWorker(): Promise<void> {
-    const local = locals.pop();
-    const remote = remotes.find(({ id }) => id === local?.id);
-    if (!local || !remote) return;
-    await removeIfNotFound(context, local.id, () => syncMessages(context, local, remote));
-    await runWorker();
+/** Writes the events of each conversation in one transaction. */
+export async function syncLiveEvents(context: ChatContext, events: MessageEvent[]): Promise<void> {
+  for (const conversationId of new Set(events.map(({ message }) => message.conversationId))) {
+    const ownEvents = events.filter(({ message }) => message.conversationId === conversationId);
+    const messages = ownEvents.map(({ message }) => message);
+    const conversation = await applyLiveChanges(context, conversationId, messages);
+    // Without a last message an event hid the only stored one, and the preview needs an older one.
+    const isApplied =
+      conversation?.lastMessage &&
+      messages.every(({ sequence }) => sequence <= conversation.cursor);
+    if (!isApplied) await syncConversation(context, conversationId);
+    const newMessages = ownEvents.flatMap(({ type, message }) =>
+      type === 'message.new' ? [message] : [],
+    );
+    context.receivedChanges.emit({ messages, newMessages, isLive: true });
   }
-
-  const workers = Array.from({ length: MAX_CONCURRENT_CONVERSATION_COUNT }, runWorker);
-  // Every worker ends before a failure is thrown, so that none overlaps the next sync.
-  await Promise.allSettled(workers);
-  await Promise.all(workers);
 }
 
-async function syncMessages(
-  context: ChatContext,
+function isUpToDate(locals: LocalConversation[], versions: ConversationVersion[]): boolean {
+  const versionsById = new Map(versions.map(version => [version.id, version]));
+  const joinedLocals = locals.filter(({ sendPermission }) => sendPermission !== 'removed');
+  return (
+    joinedLocals.length === versions.length &&
+    joinedLocals.every(local => {
+      const version = versionsById.get(local.id);
+      return (
+        version !== undefined &&
+        hasSameDetails(local, version) &&
+        hasSameMessages(local, version.sequence, version.lastMessageId) &&
+        local.lastReadAtMs === Date.parse(version.lastReadAt) &&
+        !needsOlderMessages(local)
+      );
+    })
+  );
+}
+
+function hasSameDetails(
   local: LocalConversation,
-  remote: Conversation,
-): Promise<void> {
-  let current = await reconcileReadMarker(context, local, remote.lastReadAt);
-  if (current && current.cursor < remote.sequence) current = await fetchChanges(context, current);
-  while (current && needsOlderMessages(current, remote)) {
-    current = await fetchOlderMessages(context, current.id);
-  }
+  remote: Conversation | ConversationVersion,
+): boolean {
+  return (
+    local.detailsHash === remote.detailsHash &&
+    local.sendPermission === remote.sendPermission &&
+    local.readByAllAt === remote.readByAllAt
+  );
+}
+
+/** After a restore, the same sequence number can stand for other messages. */
+function hasSameMessages(
+  local: LocalConversation,
+  sequence: number,
+  lastMessageId: string | null = null,
+): boolean {
+  return local.cursor === sequence && (local.lastMessage?.serverId ?? null) === lastMessageId;
 }
 
 /** The preview and the unread count derive from stored messages, so those have to be stored. */
-function needsOlderMessages(local: LocalConversation, remote: Conversation): boolean {
-  if (local.historyStartMs === 0) return false;
-  const lacksUnreadMessages =
-    local.historyStartMs > local.lastReadAtMs && local.unreadCount < remote.unreadCount;
-  return lacksUnreadMessages || local.lastMessage === null;
+function needsOlderMessages(local: LocalConversation): boolean {
+  return lacksUnreadMessages(local) || (local.lastMessage === null && local.historyStartMs > 0);
 }
 
-/** The server answers 404 once the user is no longer a member. */
+async function applyConversations(context: ChatContext, remotes: Conversation[]): Promise<void> {
+  await saveNewConversations(context, remotes);
+  const runLimited = pLimit(MAX_CONCURRENT_CONVERSATION_COUNT);
+  const tasks = remotes.map(remote =>
+    runLimited(() =>
+      removeIfNotFound(context, remote.id, () => applyConversation(context, remote)),
+    ),
+  );
+  // Every task ends before a failure is thrown, so that none overlaps the next sync.
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
+}
+
+async function applyConversation(context: ChatContext, remote: Conversation): Promise<void> {
+  let local = await findConversation(context.services.database, remote.id);
+  const hasRejoined = local?.joinedAt !== remote.joinedAt || local.sendPermission === 'removed';
+  if (hasRejoined) local = await resetConversation(context, remote);
+  if (local && !hasSameDetails(local, remote)) local = await saveDetails(context, remote);
+  // The marker moves first, so that messages read on another device never count as unread here.
+  if (local) local = await reconcileReadMarker(context, local, remote.lastReadAt);
+  if (local && !hasSameMessages(local, remote.sequence, remote.lastMessage?.id)) {
+    local = await fetchChanges(context, local).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'cursor_invalid')) throw error;
+      return resetConversation(context, remote);
+    });
+  }
+  const pageSize = Math.min(remote.unreadCount + HISTORY_PAGE_SIZE, CHANGE_PAGE_SIZE);
+  while (local && needsOlderMessages(local))
+    local = await fetchOlderMessages(context, local.id, pageSize);
+}
+
+/** The server returns 404 once the user is no longer a member. */
 async function removeIfNotFound(
   context: ChatContext,
   conversationId: string,

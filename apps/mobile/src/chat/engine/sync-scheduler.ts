@@ -2,8 +2,9 @@ import {
   conversationReadEvent,
   conversationUpdatedEvent,
   messageDeletedEvent,
+  messageUpdatedEvent,
   newMessageEvent,
-  type Message,
+  readByAllEvent,
 } from '@wardroom/contracts/chat';
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { contactsUpdatedEvent } from '@wardroom/contracts/discovery';
@@ -13,9 +14,15 @@ import { readPreference, writePreference, type Preference } from '../../database
 import { createStore, type Unsubscribe } from '../../state/store';
 import { createTaskQueue } from '../../state/task-queue';
 import { reportUnexpectedError, runInBackground, runWriter, type ChatContext } from './context';
+import { eraseExpiredMessages, EXPIRY_CHECK_INTERVAL_MS } from './expiry';
 import { prefetchRecentHistory } from './history';
-import { advanceReadMarker } from './read-marker';
-import { syncAllConversations, syncConversation, syncLiveMessage } from './sync-conversations';
+import { advanceReadByAll, advanceReadMarker } from './read-marker';
+import {
+  syncAllConversations,
+  syncConversation,
+  syncLiveEvents,
+  type MessageEvent,
+} from './sync-conversations';
 
 export const SYNC_RETRY_DELAY_MS = 10 * SECOND_MS;
 
@@ -23,6 +30,13 @@ const LAST_SYNC_TIME: Preference<number | null> = {
   key: 'chatSyncedAtMs',
   schema: z.number(),
   defaultValue: null,
+};
+
+/** Stored, so that a wrong phone clock does not erase messages early after an offline launch. */
+const SERVER_CLOCK_OFFSET: Preference<number> = {
+  key: 'serverClockOffsetMs',
+  schema: z.number(),
+  defaultValue: 0,
 };
 
 interface SyncStatus {
@@ -38,24 +52,36 @@ export class SyncScheduler {
   private readonly enqueueTask = createTaskQueue();
   /** A full sync that has not begun, which further requests share. */
   private queuedFullSync: Promise<void> | null = null;
+  /** The events that arrive during a write form the next batch. */
+  private readonly queuedEvents: MessageEvent[] = [];
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly context: ChatContext) {}
 
   start(): Unsubscribe {
     const { context } = this;
-    const { socket } = context.services;
-    const handleMessage = ({ message }: { message: Message }): void =>
-      void this.runTask(() => syncLiveMessage(context, message));
+    const { socket, capabilities } = context.services;
+    const handleMessage = (event: MessageEvent): void => {
+      this.queuedEvents.push(event);
+      if (this.queuedEvents.length === 1)
+        void this.runTask(() => syncLiveEvents(context, this.queuedEvents.splice(0)));
+    };
+    const checkExpiry = (): void => runInBackground(context, eraseExpiredMessages(context));
+    const expiryTimer = setInterval(checkExpiry, EXPIRY_CHECK_INTERVAL_MS);
     const subscriptions = [
+      capabilities.isForeground.subscribe(checkExpiry),
       socket.isReady.subscribe(isReady => this.handleConnectionChange(isReady)),
       socket.subscribeToEvent(newMessageEvent, handleMessage),
+      socket.subscribeToEvent(messageUpdatedEvent, handleMessage),
       socket.subscribeToEvent(messageDeletedEvent, handleMessage),
       socket.subscribeToEvent(conversationUpdatedEvent, ({ conversationId }) => {
         void this.runTask(() => syncConversation(context, conversationId));
       }),
       socket.subscribeToEvent(conversationReadEvent, ({ conversationId, lastReadAt }) => {
         void this.runTask(() => advanceReadMarker(context, conversationId, Date.parse(lastReadAt)));
+      }),
+      socket.subscribeToEvent(readByAllEvent, ({ conversationId, readByAllAt }) => {
+        void this.runTask(() => advanceReadByAll(context, conversationId, readByAllAt));
       }),
       // Contacts and teams decide the `sendPermission` of direct conversations.
       socket.subscribeToEvent(contactsUpdatedEvent, () => void this.syncAllConversations()),
@@ -65,6 +91,7 @@ export class SyncScheduler {
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       clearTimeout(this.retryTimer);
+      clearInterval(expiryTimer);
     };
   }
 
@@ -80,7 +107,9 @@ export class SyncScheduler {
   }
 
   private async restoreStatus(): Promise<void> {
-    const { database, socket } = this.context.services;
+    const { database, socket, serverClock } = this.context.services;
+    serverClock.offsetMs.setValue(await readPreference(database, SERVER_CLOCK_OFFSET));
+    await eraseExpiredMessages(this.context);
     const syncedAtMs = await readPreference(database, LAST_SYNC_TIME);
     this.updateStatus({ syncedAtMs });
     // The first sync does not wait for the socket, so that an unreachable server shows as an error.
@@ -91,7 +120,8 @@ export class SyncScheduler {
     const { isSyncing, error } = this.status.getValue();
     if (isReady) void this.syncAllConversations();
     // Live events have kept the device up to date until now.
-    else if (!isSyncing && !error) this.updateStatus({ syncedAtMs: Date.now() });
+    else if (!isSyncing && !error)
+      this.updateStatus({ syncedAtMs: this.context.services.capabilities.clock.now() });
   }
 
   private async runFullSync(): Promise<void> {
@@ -101,10 +131,12 @@ export class SyncScheduler {
     clearTimeout(this.retryTimer);
     this.updateStatus({ isSyncing: true });
     await syncAllConversations(context);
-    const syncedAtMs = Date.now();
-    await runWriter(context, () =>
-      writePreference(context.services.database, LAST_SYNC_TIME, syncedAtMs),
-    );
+    const { database, capabilities, serverClock } = context.services;
+    const syncedAtMs = capabilities.clock.now();
+    await runWriter(context, async () => {
+      await writePreference(database, LAST_SYNC_TIME, syncedAtMs);
+      await writePreference(database, SERVER_CLOCK_OFFSET, serverClock.offsetMs.getValue());
+    });
     this.updateStatus({ syncedAtMs, isSyncing: false, error: null });
     runInBackground(context, prefetchRecentHistory(context));
   }

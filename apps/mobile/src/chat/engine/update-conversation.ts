@@ -1,7 +1,10 @@
 import { Q } from '@nozbe/watermelondb';
+import { deleteCachedAttachment, deleteLocalAttachment } from '../../attachments/attachment-cache';
 import type { ConversationRecord } from '../../database/chat/conversation-record';
+import { getSortKey } from '../../database/chat/message-record';
 import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
 import {
+  findMessage,
   getConversationCollection,
   getMessageCollection,
   queryUnreadMessages,
@@ -9,19 +12,18 @@ import {
 } from '../../database/chat/queries';
 import type { LocalConversation } from '../local-conversation';
 import {
-  getSortKey,
-  isStaleCopy,
+  applyPendingChanges,
+  isMentioned,
   isUnread,
+  mergeMessage,
   sortMessages,
   type LocalMessage,
 } from '../local-message';
 import { runInBackground, runWriter, type ChatContext } from './context';
-import { deleteUnusedFiles } from './message-files';
 
 interface ConversationUpdate {
   fields?: Partial<LocalConversation>;
   messages?: LocalMessage[];
-  removedLocalIds?: string[];
 }
 
 type BuildUpdate = (
@@ -47,19 +49,32 @@ export function updateConversation(
   });
 }
 
+/** Replaces the stored copy of `message` with the result of `buildMessage`, unless that is null. */
+export function updateMessage(
+  context: ChatContext,
+  { conversationId, localId }: Pick<LocalMessage, 'conversationId' | 'localId'>,
+  buildMessage: (stored: LocalMessage, conversation: LocalConversation) => LocalMessage | null,
+): Promise<LocalConversation | undefined> {
+  return updateConversation(context, conversationId, async conversation => {
+    const storedMessage = await findMessage(context.services.database, localId);
+    const message = storedMessage && buildMessage(storedMessage, conversation);
+    return message ? { messages: [message] } : null;
+  });
+}
+
 async function commitUpdate(
   context: ChatContext,
   conversationRecord: ConversationRecord,
-  { fields, messages = [], removedLocalIds = [] }: ConversationUpdate,
+  { fields, messages = [] }: ConversationUpdate,
 ): Promise<void> {
   const { database } = context.services;
   const messageCollection = getMessageCollection(database);
-  const changedIds = [...messages.map(({ localId }) => localId), ...removedLocalIds];
+  const changedIds = messages.map(({ localId }) => localId);
   const records = await fetchRecordsById(messageCollection, changedIds);
-  const previousMessages = [...records.values()].map(record => record.value);
-  const currentMessages = messages.map(message => {
-    const storedMessage = records.get(message.localId)?.value;
-    return storedMessage && isStaleCopy(message, storedMessage) ? storedMessage : message;
+  const previousMessages = changedIds.map(localId => records.get(localId)?.value);
+  const currentMessages = messages.map((message, index) => {
+    const storedMessage = previousMessages[index];
+    return storedMessage ? mergeMessage(storedMessage, message) : message;
   });
   const conversation = { ...conversationRecord.value, ...fields };
   const summary = await summarizeMessages(context, conversation, changedIds, currentMessages);
@@ -68,7 +83,6 @@ async function commitUpdate(
     ...currentMessages.map(message =>
       prepareUpsert(messageCollection, records.get(message.localId), message.localId, message),
     ),
-    ...removedLocalIds.map(localId => records.get(localId)?.prepareDestroyPermanently()),
     prepareUpsert(getConversationCollection(database), conversationRecord, conversation.id, {
       ...conversation,
       ...summary,
@@ -76,10 +90,22 @@ async function commitUpdate(
   ];
   await database.batch(operations.filter(operation => operation !== undefined));
 
-  for (const previous of previousMessages) {
-    const current = currentMessages.find(({ localId }) => localId === previous.localId);
-    runInBackground(context, deleteUnusedFiles(context.services, previous, current));
+  for (const [index, previous] of previousMessages.entries()) {
+    if (previous)
+      runInBackground(context, deleteUnusedFiles(context, previous, currentMessages[index]));
   }
+}
+
+/** Deletes the files that `previous` refers to and `current` does not. */
+export async function deleteUnusedFiles(
+  { services }: ChatContext,
+  previous: LocalMessage,
+  current?: LocalMessage,
+): Promise<void> {
+  if (previous.localAttachment && !current?.localAttachment)
+    await deleteLocalAttachment(services, previous.localAttachment);
+  if (previous.attachment && !current?.attachment)
+    await deleteCachedAttachment(services, previous.attachment.id);
 }
 
 /** The summary after the write: the stored rows other than `changedIds`, plus `changedMessages`. */
@@ -88,23 +114,33 @@ async function summarizeMessages(
   conversation: LocalConversation,
   changedIds: string[],
   changedMessages: LocalMessage[],
-): Promise<Pick<LocalConversation, 'lastMessage' | 'unreadCount'>> {
-  const { id, historyStartMs, lastReadAtMs } = conversation;
+): Promise<Pick<LocalConversation, 'lastMessage' | 'unreadCount' | 'hasUnreadMention'>> {
+  const { id, historyStartMs, lastReadAtMs, blockedMemberIds } = conversation;
   const isUnchanged = Q.where('id', Q.notIn(changedIds));
   const newestRecords = await queryVisibleMessages(services.database, id, historyStartMs)
     .extend(isUnchanged, Q.sortBy('sort_key', Q.desc), Q.take(1))
     .fetch();
-  const unchangedUnreadCount = await queryUnreadMessages(services.database, conversation, userId)
-    .extend(isUnchanged)
-    .fetchCount();
+  const unchangedUnread = queryUnreadMessages(services.database, conversation, userId).extend(
+    isUnchanged,
+  );
+  const unchangedUnreadCount = await unchangedUnread.fetchCount();
+  const hasUnchangedMention =
+    unchangedUnreadCount > 0 &&
+    (await unchangedUnread.extend(Q.where('mentioned_ids', Q.includes(userId))).fetchCount()) > 0;
 
   const visibleMessages = changedMessages.filter(
     message => message.state !== 'hidden' && getSortKey(message) >= historyStartMs,
   );
-  const unreadMessages = visibleMessages.filter(message => isUnread(message, userId, lastReadAtMs));
+  const unreadMessages = visibleMessages.filter(
+    message =>
+      isUnread(message, userId, lastReadAtMs) && !blockedMemberIds.includes(message.senderId ?? ''),
+  );
   const candidates = [...newestRecords.map(record => record.value), ...visibleMessages];
+  const lastMessage = sortMessages(candidates).at(-1);
   return {
-    lastMessage: sortMessages(candidates).at(-1) ?? null,
+    lastMessage: lastMessage ? applyPendingChanges(lastMessage) : null,
     unreadCount: unchangedUnreadCount + unreadMessages.length,
+    hasUnreadMention:
+      hasUnchangedMention || unreadMessages.some(message => isMentioned(message, userId)),
   };
 }

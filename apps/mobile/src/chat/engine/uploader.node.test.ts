@@ -3,6 +3,7 @@ import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import { advanceTime, startDeviceWithConversation } from '../../../../../test/app/chat-device';
 import { createDocument } from '../../../../../test/app/fake-chat-server';
 import { getAttachmentPath } from '../../attachments/attachment-paths';
+import { MAX_UPLOAD_WAIT_MS } from './outbox';
 import { cancelMessage, retryMessage } from './unsent-messages';
 
 jest.useFakeTimers();
@@ -60,13 +61,47 @@ it('sends a file that was picked offline after a restart and a reconnection', as
   expect(conversation.messages).toMatchObject([{ attachment: { name: 'Shot list.pdf' } }]);
 });
 
-it('sends later text during an upload', async () => {
+it('sends text, a file and text that were written offline in that order', async () => {
+  const { device, conversation, sendFile, finishLastUpload } = await startUploadingDevice();
+  await device.setOnline(false);
+  await device.sendMessage(conversation, '1');
+  await sendFile('2');
+  await device.sendMessage(conversation, '3');
+  await advanceTime(2 * MAX_UPLOAD_WAIT_MS);
+
+  await device.setOnline(true);
+  await finishLastUpload();
+
+  expect(conversation.messages.map(({ body }) => body)).toEqual(['1', '2', '3']);
+});
+
+it('sends later text once it has waited 10 s for an upload', async () => {
   const { device, conversation, sendFile } = await startUploadingDevice();
   await sendFile();
-
   await device.sendMessage(conversation, 'on its way');
 
+  await advanceTime(MAX_UPLOAD_WAIT_MS);
+
   expect(conversation.messages).toMatchObject([{ body: 'on its way' }]);
+});
+
+it.each([
+  ['in the background', [false], [true]],
+  ['just after the return from the background', [false, true], []],
+])('restarts an upload that fails %s', async (_title, statesBefore, statesAfter) => {
+  const { device, conversation, uploads, sendFile, finishLastUpload } =
+    await startUploadingDevice();
+  const { isForeground } = device.capabilities;
+  await sendFile('caption');
+  statesBefore.forEach(isForeground.setValue);
+
+  uploads[0].fail();
+  await advanceTime();
+  statesAfter.forEach(isForeground.setValue);
+  await advanceTime();
+  await finishLastUpload();
+
+  expect(conversation.messages).toMatchObject([{ body: 'caption' }]);
 });
 
 it('sends two files in the order picked', async () => {

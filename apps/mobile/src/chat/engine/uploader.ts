@@ -11,6 +11,8 @@ export type UploadProgress = Record<string, number>;
 interface Upload {
   message: LocalMessage;
   controller: AbortController;
+  /** iOS ends a transfer when it suspends the app, which is no failure of the message. */
+  wasInBackground: boolean;
 }
 
 /** Uploads the files of `pendingMessages`, one per conversation so that they arrive in order. */
@@ -20,6 +22,7 @@ export function startUploader(
   progress: Store<UploadProgress>,
 ): Unsubscribe {
   const { services } = context;
+  const { isForeground } = services.capabilities;
   const { isOnline } = services.capabilities.network;
   const uploadsByConversationId = new Map<string, Upload>();
 
@@ -27,20 +30,27 @@ export function startUploader(
     const messages = isOnline.getValue() ? pendingMessages.getValue().filter(needsUpload) : [];
     const waitingIds = new Set(messages.map(({ localId }) => localId));
     for (const upload of uploadsByConversationId.values()) {
+      upload.wasInBackground ||= !isForeground.getValue();
       if (!waitingIds.has(upload.message.localId)) endUpload(upload);
     }
     // A ready socket shows that the server is reachable. A running upload does not depend on it.
     if (!services.socket.isReady.getValue()) return;
     for (const message of messages) {
       if (uploadsByConversationId.has(message.conversationId)) continue;
-      const controller = new AbortController();
-      uploadsByConversationId.set(message.conversationId, { message, controller });
-      runInBackground(context, uploadFile(message, controller.signal));
+      const upload = {
+        message,
+        controller: new AbortController(),
+        wasInBackground: !isForeground.getValue(),
+      };
+      uploadsByConversationId.set(message.conversationId, upload);
+      runInBackground(context, uploadFile(upload));
     }
   }
 
   /** Storing either outcome removes the message from the upload queue, which ends its upload. */
-  async function uploadFile(message: LocalMessage, signal: AbortSignal): Promise<void> {
+  async function uploadFile(upload: Upload): Promise<void> {
+    const { message } = upload;
+    const { signal } = upload.controller;
     if (!message.localAttachment) return;
     const onProgress = (fraction: number): void => {
       if (!signal.aborted)
@@ -55,8 +65,15 @@ export function startUploader(
       if (signal.aborted) return;
       reportUnexpectedError(context, error);
       const failureCode = error instanceof ApiError ? error.code : 'internal_error';
+      if (failureCode === 'network_error' && upload.wasInBackground) return restartUpload(upload);
       await updateUnsentMessage(context, message, { state: 'failed', failureCode });
     }
+  }
+
+  /** In the background it would fail again, so the return to the foreground restarts it. */
+  function restartUpload(upload: Upload): void {
+    endUpload(upload);
+    if (isForeground.getValue()) startNextUploads();
   }
 
   function endUpload({ message, controller }: Upload): void {
@@ -66,8 +83,8 @@ export function startUploader(
     progress.setValue(remaining);
   }
 
-  const subscriptions = [pendingMessages, isOnline, services.socket.isReady].map(store =>
-    store.subscribe(startNextUploads),
+  const subscriptions = [pendingMessages, isOnline, isForeground, services.socket.isReady].map(
+    store => store.subscribe(startNextUploads),
   );
   return () => {
     subscriptions.forEach(unsubscribe => unsubscribe());

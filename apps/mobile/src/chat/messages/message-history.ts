@@ -1,10 +1,11 @@
 import { Q } from '@nozbe/watermelondb';
+import { PENDING_SORT_OFFSET } from '../../database/chat/message-record';
 import { queryVisibleMessages } from '../../database/chat/queries';
 import { subscribeToValues } from '../../database/json-column';
 import { createStore, type Unsubscribe } from '../../state/store';
 import { reportUnexpectedError, runInBackground, type ChatContext } from '../engine/context';
 import { fetchOlderMessages, findNewerPage, findStoredPage, type PageEnd } from '../engine/history';
-import { PENDING_SORT_OFFSET, sortMessages, type LocalMessage } from '../local-message';
+import { sortMessages, type LocalMessage } from '../local-message';
 
 interface MessageRange {
   /** 0 when no message precedes the range. */

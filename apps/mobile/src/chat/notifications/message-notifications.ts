@@ -46,7 +46,7 @@ export function startUnreadIndicators(engine: ChatEngine): Unsubscribe {
 
 async function handleChanges(
   engine: ChatEngine,
-  { messages, isLive }: ReceivedChanges,
+  { messages, newMessages, isLive }: ReceivedChanges,
   isBlocked: IsBlocked,
 ): Promise<void> {
   const { isForeground } = engine.services.capabilities;
@@ -60,7 +60,7 @@ async function handleChanges(
 
   // Someone who has just opened the app sees what they missed in the list.
   if (!isLive && isForeground.getValue()) return;
-  const newestMessage = messages
+  const newestMessage = newMessages
     .filter(({ state, senderId }) => state === 'sent' && senderId !== null && !isBlocked(senderId))
     .at(-1);
   if (newestMessage) await notifyIfUnread(engine, getLocalId(newestMessage));

@@ -4,6 +4,7 @@ import Image from 'lucide-react-native/icons/image';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Timer from 'lucide-react-native/icons/timer';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
@@ -22,6 +23,7 @@ const ICONS: Record<SystemEvent['kind'], IconGlyph> = {
   members_added: UserPlus,
   member_removed: UserMinus,
   member_left: LogOut,
+  expiry_changed: Timer,
   group_renamed: Pencil,
   group_photo_changed: Image,
   ai_changed: Sparkles,

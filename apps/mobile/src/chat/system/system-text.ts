@@ -20,6 +20,10 @@ function formatEvent(event: SystemEvent, names: Names): string {
     case 'ai_changed':
       if (!event.actorId) return i18n.t('chatAi.notices.alreadyOn');
       return i18n.t(`chatAi.notices.${event.isEnabled ? 'turnedOn' : 'turnedOff'}`, names);
+    case 'expiry_changed':
+      return event.expiryDays
+        ? i18n.t('systemMessages.expiryOn', { ...names, count: event.expiryDays })
+        : i18n.t('systemMessages.expiryOff', names);
     case 'group_renamed':
       return i18n.t('systemMessages.renamed', { ...names, name: event.name });
     case 'group_photo_changed':

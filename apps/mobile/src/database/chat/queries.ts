@@ -1,9 +1,7 @@
 import { Q, type Collection, type Database, type Query } from '@nozbe/watermelondb';
-import type { LocalConversation } from '../../chat/local-conversation';
-import type { LocalMessage } from '../../chat/local-message';
 import { fetchRecordsById } from '../json-column';
-import { ConversationRecord } from './conversation-record';
-import { MessageRecord } from './message-record';
+import { ConversationRecord, type LocalConversation } from './conversation-record';
+import { MessageRecord, type LocalMessage } from './message-record';
 
 export function getConversationCollection(database: Database): Collection<ConversationRecord> {
   return database.get<ConversationRecord>(ConversationRecord.table);
@@ -19,6 +17,11 @@ export async function findConversation(
 ): Promise<LocalConversation | undefined> {
   const records = await fetchRecordsById(getConversationCollection(database), [conversationId]);
   return records.get(conversationId)?.value;
+}
+
+export async function listConversations(database: Database): Promise<LocalConversation[]> {
+  const records = await getConversationCollection(database).query().fetch();
+  return records.map(record => record.value);
 }
 
 export async function findMessage(
@@ -44,13 +47,13 @@ export function queryVisibleMessages(
 
 export function queryUnreadMessages(
   database: Database,
-  { id, kind, lastReadAtMs }: LocalConversation,
+  { id, kind, lastReadAtMs, blockedMemberIds }: LocalConversation,
   userId: string,
 ): Query<MessageRecord> {
   return queryVisibleMessages(database, id, lastReadAtMs + 1).extend(
     Q.where('state', 'sent'),
     // `notIn` also excludes null, which outside the assistant's conversation is a system message.
-    Q.where('sender_id', kind === 'ai' ? Q.notEq(userId) : Q.notIn([userId])),
+    Q.where('sender_id', kind === 'ai' ? Q.notEq(userId) : Q.notIn([userId, ...blockedMemberIds])),
   );
 }
 

@@ -75,6 +75,7 @@ export const chat = {
     send: 'Send',
     stop: 'Stop',
     attach: 'Attach',
+    tooManyFiles: 'You can send up to {{max}} files at a time.',
     removeAttachment: 'Remove attachment',
     counter: '{{count, number}} / {{max, number}}',
     tooLong_one: '{{count, number}} character too many to send',
@@ -90,6 +91,8 @@ export const chatErrors = {
   message_not_allowed: 'You can’t message this person.',
   not_a_contact: 'You can only choose people in your contacts.',
   deletion_window_expired: 'Messages can only be deleted for everyone within 15 minutes.',
+  edit_window_expired: 'Messages can only be edited within 15 minutes.',
+  cursor_invalid: 'This chat is loading again. Try again in a moment.',
   group_limit_reached:
     'You’ve created {{maxCount}} groups, which is the limit. A group stops counting once everyone has left it.',
   group_full: 'A group can have up to 256 people.',

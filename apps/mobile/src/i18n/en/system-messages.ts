@@ -9,5 +9,8 @@ export const systemMessages = {
   left: '{{actor}} left',
   renamed: '{{actor}} renamed the group to “{{name}}”',
   photoChanged: '{{actor}} changed the group photo',
+  expiryOn_one: '{{actor}} set new messages to disappear after {{count}} day',
+  expiryOn_other: '{{actor}} set new messages to disappear after {{count}} days',
+  expiryOff: '{{actor}} turned off disappearing messages',
   photoRemoved: '{{actor}} removed the group photo',
 } as const;

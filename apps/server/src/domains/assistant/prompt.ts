@@ -21,7 +21,7 @@ export async function buildPrompt(
   question: MessageRow,
 ): Promise<AiMessage[]> {
   const before = addMilliseconds(question.createdAt, 1).toISOString();
-  const page = await listMessages(context, userId, question.conversationId, before);
+  const page = await listMessages(context, userId, question.conversationId, { before });
   const newestMessages = page.messages
     .filter(message => message.state === 'sent')
     .slice(0, ASSISTANT_HISTORY_MAX_MESSAGE_COUNT);

@@ -3,48 +3,70 @@ import {
   MAX_UNREAD_COUNT,
   type Conversation,
   type ConversationMember,
+  type ConversationVersion,
   type SendPermission,
 } from '@wardroom/contracts/chat';
-import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { publicProfileColumns, users } from '../account/tables';
 import type { ServerContext } from '../context';
-import { matchVisibleMessages } from './message-visibility';
+import { blocks } from '../discovery/tables';
+import { matchUnreadMessages, matchVisibleMessages } from './message-visibility';
 import { decodeMessages } from './messages/message-rows';
 import { getPreferences } from './preferences';
 import { conversations, memberships, messages, type ConversationRow } from './tables';
 
 const sendPermission = sql<SendPermission>`CASE
   WHEN ${conversations.kind} <> 'direct' THEN 'allowed'
-  WHEN (
-    SELECT count(*) FROM ${memberships} WHERE ${memberships.conversationId} = ${conversations.id}
-  ) < 2 THEN 'peer_deleted'
+  WHEN cardinality(member_summary.ids) < 2 THEN 'peer_deleted'
   WHEN has_chat_consent(${conversations.fixedMemberIds}[1], ${conversations.fixedMemberIds}[2])
     THEN 'allowed'
   ELSE 'request_required'
 END`;
 
-const isUnread = and(
-  matchVisibleMessages(memberships),
-  gt(messages.createdAt, memberships.lastReadAt),
-  eq(messages.state, 'sent'),
-  or(isNotNull(messages.senderId), isNull(messages.systemEvent)),
-  sql`${messages.senderId} IS DISTINCT FROM ${memberships.userId}`,
-);
-
-const unreadCount = sql<number>`(
-  SELECT count(*)::integer
-  FROM (SELECT FROM ${messages} WHERE ${isUnread} LIMIT ${MAX_UNREAD_COUNT}) AS unread
-)`;
-
-const members = sql<ConversationMember[]>`(
-  SELECT json_agg(
-    json_build_object('id', profile.id, 'displayName', profile.display_name,
-      'avatarId', profile.avatar_id, 'role', member.role)
-    ORDER BY member.joined_at, member.user_id
-  )
+/** The members of each conversation of `memberships`, as that membership's user sees them. */
+const memberSummary = sql`(
+  SELECT
+    json_agg(
+      json_build_object('id', profile.id, 'displayName', profile.display_name,
+        'avatarId', profile.avatar_id, 'role', member.role)
+      ORDER BY member.joined_at, member.user_id
+    ) AS members,
+    array_agg(member.user_id) AS ids,
+    CASE WHEN bool_or(profile.read_receipts_enabled AND profile.id = ${memberships.userId})
+      THEN min(coalesce(member.shared_read_at, member.joined_at))
+        FILTER (WHERE profile.id <> ${memberships.userId})
+    END AS read_by_all_at
   FROM ${memberships} member JOIN ${users} profile ON profile.id = member.user_id
   WHERE member.conversation_id = ${conversations.id}
+) member_summary`;
+
+const blockedMemberIds = sql<string[]>`ARRAY(
+  SELECT ${blocks.blockedId} FROM ${blocks}
+  WHERE ${conversations.kind} = 'group' AND ${blocks.blockerId} = ${memberships.userId}
+    AND ${blocks.blockedId} = ANY(member_summary.ids)
+  ORDER BY 1
 )`;
+
+const versionFields = {
+  sendPermission,
+  // It covers whole rows, so that a new setting needs no change here.
+  detailsHash: sql<string>`md5(concat(
+    to_jsonb(${conversations}) - 'sequence' - 'last_message_at',
+    to_jsonb(${memberships}) - 'last_read_at' - 'shared_read_at',
+    member_summary.members, ${blockedMemberIds}
+  ))`,
+  readByAllAt: sql`member_summary.read_by_all_at`.mapWith((time: string): string | null =>
+    new Date(time).toISOString(),
+  ),
+};
+
+function selectLastMessageId(now: Date | SQLWrapper): SQL<string | null> {
+  return sql`(
+    SELECT ${messages.id} FROM ${messages} WHERE ${matchVisibleMessages(memberships, now)}
+    ORDER BY ${messages.createdAt} DESC LIMIT 1
+  )`;
+}
 
 /** A deleted account has no membership, but a direct conversation still shows it as the peer. */
 function addDeletedPeer(
@@ -66,38 +88,27 @@ export async function loadConversationViews(
   condition: SQL | undefined,
 ): Promise<Conversation[]> {
   const { database } = context;
-  const lastMessages = database
-    .select()
-    .from(messages)
-    .where(matchVisibleMessages(memberships))
-    .orderBy(desc(messages.createdAt))
-    .limit(1)
-    .as('last_messages');
+  const now = context.clock.now();
+  const unreadCount = sql<number>`(
+    SELECT count(*)::integer
+    FROM (SELECT FROM ${messages} WHERE ${matchUnreadMessages(now)} LIMIT ${MAX_UNREAD_COUNT}) AS unread
+  )`;
+  const lastMessages = alias(messages, 'last_messages');
   const rows = await database
     .select({
       conversation: conversations,
       membership: memberships,
-      lastMessage: {
-        id: lastMessages.id,
-        conversationId: lastMessages.conversationId,
-        senderId: lastMessages.senderId,
-        clientId: lastMessages.clientId,
-        encryptedBody: lastMessages.encryptedBody,
-        attachmentId: lastMessages.attachmentId,
-        systemEvent: lastMessages.systemEvent,
-        replyOutcome: lastMessages.replyOutcome,
-        state: lastMessages.state,
-        sequence: lastMessages.sequence,
-        createdAt: lastMessages.createdAt,
-      },
+      lastMessage: lastMessages,
       lastMessageSender: publicProfileColumns,
-      members,
-      sendPermission,
+      members: sql<ConversationMember[]>`member_summary.members`,
+      blockedMemberIds,
+      ...versionFields,
       unreadCount,
     })
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
-    .leftJoinLateral(lastMessages, sql`true`)
+    .crossJoinLateral(memberSummary)
+    .leftJoin(lastMessages, eq(lastMessages.id, selectLastMessageId(now)))
     .leftJoin(users, eq(users.id, lastMessages.senderId))
     .where(and(eq(memberships.userId, userId), condition))
     .orderBy(memberships.conversationId)
@@ -116,10 +127,40 @@ export async function loadConversationViews(
     aiEnabledAt: conversation.aiEnabledAt?.toISOString(),
     members: addDeletedPeer(conversation, computedFields.members),
     ...getPreferences(membership),
+    expiryDays: conversation.expiryDays,
     sequence: conversation.sequence,
     lastMessage: decodedMessages.find(message => message.id === lastMessage?.id) ?? null,
     lastMessageAt: (lastMessage?.createdAt ?? membership.joinedAt).toISOString(),
     joinedAt: membership.joinedAt.toISOString(),
     lastReadAt: membership.lastReadAt.toISOString(),
   }));
+}
+
+/** Every reconnection runs this query, and building and planning it cost more than running it. */
+export function prepareVersionQuery({
+  database,
+  clock,
+}: ServerContext): (
+  userId: string,
+) => Promise<{ serverTime: string; versions: ConversationVersion[] }> {
+  const query = database
+    .select({
+      id: conversations.id,
+      sequence: conversations.sequence,
+      lastReadAt: memberships.lastReadAt,
+      lastMessageId: selectLastMessageId(sql.placeholder('now')),
+      ...versionFields,
+    })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .crossJoinLateral(memberSummary)
+    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .prepare('list_conversation_versions');
+
+  return async userId => {
+    const serverTime = clock.now().toISOString();
+    const rows = await query.execute({ userId, now: serverTime });
+    const versions = rows.map(row => ({ ...row, lastReadAt: row.lastReadAt.toISOString() }));
+    return { serverTime, versions };
+  };
 }

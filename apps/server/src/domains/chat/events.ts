@@ -1,5 +1,5 @@
 import type { ConversationUpdatedEvent } from '@wardroom/contracts/chat';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database/connection';
 import { broadcastEvents } from '../../infrastructure/realtime/broadcast';
 import { listMemberIds } from './membership';
@@ -31,17 +31,25 @@ export async function notifyMembers(transaction: Executor, conversationId: strin
   await notifyConversationUpdated(transaction, memberIds, conversationId);
 }
 
-/** Notifies the members of each of the user's conversations. */
-export async function notifyProfileChanged(transaction: Executor, userId: string): Promise<void> {
+/** Notifies the members of each conversation that `condition` selects in `memberships`. */
+export async function notifyMatchingConversations(
+  executor: Executor,
+  condition: SQL,
+): Promise<void> {
+  const { conversationId } = memberships;
+  const rows = await executor
+    .select({ conversationId, userIds: sql<string[]>`json_agg(${memberships.userId})` })
+    .from(memberships)
+    .where(condition)
+    .groupBy(conversationId);
+  await notifyConversationsUpdated(executor, rows);
+}
+
+export function notifyProfileChanged(transaction: Executor, userId: string): Promise<void> {
   const { conversationId } = memberships;
   const userConversationIds = transaction
     .select({ conversationId })
     .from(memberships)
     .where(eq(memberships.userId, userId));
-  const rows = await transaction
-    .select({ conversationId, userIds: sql<string[]>`json_agg(${memberships.userId})` })
-    .from(memberships)
-    .where(inArray(conversationId, userConversationIds))
-    .groupBy(conversationId);
-  await notifyConversationsUpdated(transaction, rows);
+  return notifyMatchingConversations(transaction, inArray(conversationId, userConversationIds));
 }

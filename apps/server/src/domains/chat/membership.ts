@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
+import { areContacts } from '../discovery/contacts';
 import { conversations, memberships, type ConversationRow, type MembershipRow } from './tables';
 
 export function createConversationNotFoundError(conversationId: string): AppError {
@@ -23,6 +24,17 @@ export async function lockConversation(
     .for('no key update');
   if (!conversation) throw createConversationNotFoundError(conversationId);
   return conversation;
+}
+
+/** Locks in id order, as send_messages does, which prevents a deadlock. Resolves to the ids. */
+export async function lockConversations(transaction: Executor, condition: SQL): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(condition)
+    .orderBy(conversations.id)
+    .for('no key update');
+  return rows.map(row => row.id);
 }
 
 /** Later than every message and join in the conversation, even when this server's clock is behind. */
@@ -81,4 +93,16 @@ export async function lockGroup(
 /** The name, members and admins of a team's conversation change only with the team's. */
 export function rejectTeamConversation({ id, teamId }: ConversationRow): void {
   if (teamId) throw new AppError('forbidden', `group ${id} follows team ${teamId}`);
+}
+
+/** The rule of send_messages, for the other changes that reach the peer of a direct conversation. */
+export async function requireConsent(
+  transaction: Executor,
+  { id, kind, fixedMemberIds }: ConversationRow,
+  userId: string,
+): Promise<void> {
+  if (kind === 'group') return;
+  const peerId = fixedMemberIds?.find(memberId => memberId !== userId);
+  if (!peerId || !(await areContacts(transaction, userId, [peerId])))
+    throw new AppError('message_not_allowed', `the caller cannot write in conversation ${id}`);
 }

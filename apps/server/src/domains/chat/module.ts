@@ -4,11 +4,14 @@ import {
   addGroupMembersEndpoint,
   createGroupEndpoint,
   deleteMessageEndpoint,
+  editMessageEndpoint,
   getConversationEndpoint,
+  getMessageEndpoint,
   hideMessageEndpoint,
   joinTeamConversationEndpoint,
   listChangesEndpoint,
   listConversationsEndpoint,
+  listConversationVersionsEndpoint,
   listMessagesEndpoint,
   openDirectConversationEndpoint,
   readEvent,
@@ -17,6 +20,9 @@ import {
   sendMessageEvent,
   setConversationAiEndpoint,
   setGroupPhotoEndpoint,
+  setMessageExpiryEndpoint,
+  setReactionEndpoint,
+  typingEvent,
   updateConversationPreferencesEndpoint,
 } from '@wardroom/contracts/chat';
 import { reportMessageEndpoint } from '@wardroom/contracts/discovery';
@@ -26,28 +32,38 @@ import { createRoute } from '../../infrastructure/http/route';
 import { sendEvent } from '../../infrastructure/realtime/connection';
 import { createEventHandler } from '../../infrastructure/realtime/event-handler';
 import { setConversationAi } from './ai-setting';
+import { prepareVersionQuery } from './conversation-views';
 import { getConversation, listConversations, openDirectConversation } from './conversations';
 import { addGroupAdmin, addGroupMembers, removeGroupMember } from './group-members';
 import { createGroup, renameGroup, setGroupPhoto } from './groups';
+import { setMessageExpiry } from './message-expiry';
+import { eraseExpiredMessages } from './messages/bulk-erasure';
 import { deleteMessageForEveryone, hideMessage } from './messages/deletion';
 import { createDeliverySubscription } from './messages/delivery';
+import { getMessage } from './messages/message-access';
 import { listChanges, listMessages } from './messages/pages';
 import { reportMessage } from './messages/reporting';
 import { createMessageSender } from './messages/sending';
+import { editMessage, setReaction } from './messages/updates';
 import { updateConversationPreferences } from './preferences';
-import { markConversationRead } from './read-state';
 import { canSeeAttachmentMessage } from './message-visibility';
 import { applyTeamChange, joinTeamConversation } from './team-conversations';
+import { markConversationRead, sendTypingIndicator } from './read-state';
 import { createChatUserDataHandler } from './user-data';
 import { messages } from './tables';
 
 export function createChatModule(context: ServerContext): DomainModule {
   const instanceId = randomUUID();
   const sendMessage = createMessageSender(context, instanceId);
+  const listVersions = prepareVersionQuery(context);
   return {
     routes: [
       createRoute(listConversationsEndpoint, ({ caller, query }) =>
         listConversations(context, caller.userId, query.cursor),
+      ),
+      createRoute(listConversationVersionsEndpoint, ({ caller }) => listVersions(caller.userId)),
+      createRoute(setMessageExpiryEndpoint, ({ caller, params, body }) =>
+        setMessageExpiry(context, caller.userId, params.conversationId, body.expiryDays),
       ),
       createRoute(getConversationEndpoint, ({ caller, params }) =>
         getConversation(context, caller.userId, params.conversationId),
@@ -68,10 +84,19 @@ export function createChatModule(context: ServerContext): DomainModule {
         reportMessage(context, caller.userId, params.messageId, body),
       ),
       createRoute(listMessagesEndpoint, ({ caller, params, query }) =>
-        listMessages(context, caller.userId, params.conversationId, query.before),
+        listMessages(context, caller.userId, params.conversationId, query),
       ),
       createRoute(listChangesEndpoint, ({ caller, params, query }) =>
-        listChanges(context, caller.userId, params.conversationId, query.after),
+        listChanges(context, caller.userId, params.conversationId, query),
+      ),
+      createRoute(getMessageEndpoint, ({ caller, params }) =>
+        getMessage(context, caller.userId, params.messageId),
+      ),
+      createRoute(editMessageEndpoint, ({ caller, params, body }) =>
+        editMessage(context, caller.userId, params.messageId, body),
+      ),
+      createRoute(setReactionEndpoint, ({ caller, params, body }) =>
+        setReaction(context, caller.userId, params.messageId, body.emoji),
       ),
       createRoute(deleteMessageEndpoint, ({ caller, params }) =>
         deleteMessageForEveryone(context, caller.userId, params.messageId),
@@ -102,14 +127,19 @@ export function createChatModule(context: ServerContext): DomainModule {
       createEventHandler(sendMessageEvent, async (event, connection) =>
         sendEvent(connection, await sendMessage(connection.userId, event)),
       ),
+      createEventHandler(typingEvent, ({ conversationId }, { userId }) =>
+        sendTypingIndicator(context, userId, conversationId),
+      ),
       createEventHandler(readEvent, (event, { userId }) =>
         markConversationRead(context, userId, event),
       ),
     ],
     subscriptions: [createDeliverySubscription(context, instanceId)],
     encryptedColumns: [{ valueColumn: messages.encryptedBody, idColumn: messages.id }],
-    canSeeAttachment: canSeeAttachmentMessage,
+    canSeeAttachment: (executor, userId, attachmentId) =>
+      canSeeAttachmentMessage(executor, userId, attachmentId, context.clock.now()),
     handleTeamChange: (transaction, change) => applyTeamChange(context, transaction, change),
+    deleteExpiredData: () => eraseExpiredMessages(context.database, context.clock.now()),
     userData: createChatUserDataHandler(context),
   };
 }

@@ -3,6 +3,7 @@ import {
   MEMBER_ROLES,
   MESSAGE_STATES,
   REPLY_OUTCOMES,
+  type Mention,
   type SystemEvent,
 } from '@wardroom/contracts/chat';
 import { sql } from 'drizzle-orm';
@@ -39,6 +40,8 @@ export const conversations = pgTable(
     aiEnabledAt: timestamptz(),
     /** The sorted member ids of a direct or assistant conversation, of which only one may exist. */
     fixedMemberIds: uuid().array().unique(),
+    /** Applies to new messages only. */
+    expiryDays: integer(),
     /** The sequence number of the latest change. */
     sequence: integer().notNull().default(0),
     /** The next message is later than this. A join advances it too, to the new `joinedAt`. */
@@ -66,6 +69,8 @@ export const memberships = pgTable(
     role: text({ enum: MEMBER_ROLES }).notNull().default('member'),
     joinedAt: timestamptz().notNull(),
     lastReadAt: timestamptz().notNull(),
+    /** What others may know of `lastReadAt`. It moves only while the user has read receipts on. */
+    sharedReadAt: timestamptz(),
     mutedUntil: timestamptz(),
     isPinned: boolean().notNull().default(false),
     /** A time instead of a flag, so that a send unarchives without writing a membership. */
@@ -92,6 +97,13 @@ export const messages = pgTable(
     attachmentId: uuid(),
     systemEvent: jsonb().$type<SystemEvent>(),
     replyOutcome: text({ enum: REPLY_OUTCOMES }),
+    replyToId: uuid(),
+    mentions: jsonb().$type<Mention[]>(),
+    albumId: uuid(),
+    /** Each reacting user's emoji, by user id. */
+    reactions: jsonb().$type<Record<string, string>>(),
+    editedAt: timestamptz(),
+    expiresAt: timestamptz(),
     /** Here `hidden` applies to every member; `hiddenMessages` holds "Delete for me". */
     state: text({ enum: MESSAGE_STATES }).notNull().default('sent'),
     sequence: integer().notNull(),
@@ -99,7 +111,16 @@ export const messages = pgTable(
   },
   table => [
     uniqueIndex('messages_client_id_index').on(table.senderId, table.clientId),
-    index('messages_history_index').on(table.conversationId, table.createdAt),
+    // Expired messages leave tombstones, which a page of history must not have to skip.
+    index('messages_visible_index')
+      .on(table.conversationId, table.createdAt)
+      .where(sql`state <> 'hidden'`),
+    index('messages_expiry_index')
+      .on(table.expiresAt)
+      .where(sql`expires_at IS NOT NULL`),
+    index('messages_reaction_index')
+      .using('gin', table.reactions)
+      .where(sql`reactions IS NOT NULL`),
     index('messages_change_index').on(table.conversationId, table.sequence),
     uniqueIndex('messages_attachment_index')
       .on(table.attachmentId)

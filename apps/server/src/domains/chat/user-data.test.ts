@@ -3,7 +3,9 @@ import {
   createGroupEndpoint,
   removeGroupMemberEndpoint,
   renameGroupEndpoint,
+  setReactionEndpoint,
 } from '@wardroom/contracts/chat';
+import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import {
   createDirectConversation,
@@ -15,13 +17,28 @@ import {
   storeNumberedMessages,
 } from '../../../../../test/factories/chat';
 import { setUpTestServer } from '../../../../../test/server/test-server';
+import { users } from '../account/tables';
+import { ERASURE_BATCH_SIZE } from './messages/bulk-erasure';
+import { messages } from './tables';
 import { createChatUserDataHandler } from './user-data';
 
 const server = await setUpTestServer();
 const userData = createChatUserDataHandler(server.context);
 
+/** The deletion's own transaction, without the purge job. */
 function detachUser(user) {
-  return server.database.transaction(transaction => userData.detachUser(transaction, user.id));
+  return server.database.transaction(async transaction => {
+    await userData.detachUser(transaction, user.id);
+    await transaction
+      .update(users)
+      .set({ deletedAt: server.clock.now() })
+      .where(eq(users.id, user.id));
+  });
+}
+
+async function deleteUser(user) {
+  await detachUser(user);
+  await userData.purgeUser(user.id);
 }
 
 function leaveGroup(user, conversationId) {
@@ -32,7 +49,7 @@ it("gives each of a deleted user's messages a tombstone with its own sequence nu
   const { sender, recipient, conversationId } = await createDirectConversation(server);
   await storeNumberedMessages(server, sender, conversationId, 2);
 
-  await detachUser(sender);
+  await deleteUser(sender);
 
   expect((await fetchChanges(recipient, conversationId, 2)).messages).toMatchObject([
     { state: 'hidden', body: '', sequence: 3 },
@@ -48,10 +65,68 @@ it("continues each conversation's own sequence", async () => {
   await storeNumberedMessages(server, admin, conversationId, 1);
   await storeNumberedMessages(server, admin, otherId, 2);
 
-  await detachUser(admin);
+  await deleteUser(admin);
 
   expect(await fetchConversation(member, conversationId)).toMatchObject({ sequence: 2 });
   expect(await fetchConversation(member, otherId)).toMatchObject({ sequence: 4 });
+});
+
+it("hides a deleted user's messages before the purge", async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  await storeMessage(server, sender, conversationId);
+
+  await detachUser(sender);
+
+  expect(await fetchBodies(recipient, conversationId)).toEqual([]);
+  expect((await fetchChanges(recipient, conversationId)).messages).toEqual([]);
+});
+
+it('erases a bounded number of messages in each transaction', async () => {
+  const { sender, conversationId } = await createDirectConversation(server);
+  await storeNumberedMessages(server, sender, conversationId, ERASURE_BATCH_SIZE + 1);
+
+  await deleteUser(sender);
+
+  const countsByTransaction = await server.database
+    .select({ count: sql`count(*) FILTER (WHERE state = 'hidden')::integer` })
+    .from(messages)
+    .where(eq(messages.conversationId, conversationId))
+    .groupBy(sql`xmin::text`)
+    .orderBy(sql`1`);
+  expect(countsByTransaction).toEqual([{ count: 1 }, { count: ERASURE_BATCH_SIZE }]);
+});
+
+async function createReaction() {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const { id: messageId } = await storeMessage(server, sender, conversationId);
+  await recipient.request(setReactionEndpoint, { params: { messageId }, body: { emoji: '👍' } });
+  return { sender, recipient, conversationId, messageId };
+}
+
+it("removes a deleted user's reactions", async () => {
+  const { sender, recipient, conversationId } = await createReaction();
+
+  await deleteUser(recipient);
+
+  const [message] = (await fetchChanges(sender, conversationId, 2)).messages;
+  expect(message).not.toHaveProperty('reactions');
+});
+
+it("exports the user's reactions", async () => {
+  const { recipient, conversationId, messageId } = await createReaction();
+
+  expect(await userData.exportUser(recipient.id)).toContainEqual({
+    path: 'reactions.json',
+    json: [{ messageId, conversationId, emoji: '👍' }],
+  });
+});
+
+it('exports the peer of a direct conversation', async () => {
+  const { sender, recipient } = await createDirectConversation(server);
+
+  const [{ json }] = await userData.exportUser(sender.id);
+
+  expect(json).toMatchObject([{ peer: { id: recipient.id, displayName: 'Recipient' } }]);
 });
 
 it("keeps the peer's own messages", async () => {
@@ -59,7 +134,7 @@ it("keeps the peer's own messages", async () => {
   await storeMessage(server, sender, conversationId, { body: 'question' });
   await storeMessage(server, recipient, conversationId, { body: 'answer' });
 
-  await detachUser(sender);
+  await deleteUser(sender);
 
   expect(await fetchBodies(recipient, conversationId)).toEqual(['answer']);
 });
@@ -67,7 +142,7 @@ it("keeps the peer's own messages", async () => {
 it('shows a deleted peer without a name', async () => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
 
-  await detachUser(sender);
+  await deleteUser(sender);
 
   expect(await fetchConversation(recipient, conversationId)).toMatchObject({
     sendPermission: 'peer_deleted',
@@ -78,7 +153,7 @@ it('shows a deleted peer without a name', async () => {
 it('refuses a message to a deleted peer', async () => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
 
-  await detachUser(recipient);
+  await deleteUser(recipient);
 
   await expect(storeMessage(server, sender, conversationId)).rejects.toMatchObject({
     code: 'message_not_allowed',
@@ -90,15 +165,15 @@ it('erases the messages in a group that the user had left', async () => {
   await storeMessage(server, member, conversationId);
   await leaveGroup(member, conversationId);
 
-  await detachUser(member);
+  await deleteUser(member);
 
-  expect(await fetchBodies(admin, conversationId)).toEqual([]);
+  expect(await fetchBodies(admin, conversationId)).toEqual(['A member left']);
 });
 
 it("promotes a member when the only admin's account is deleted", async () => {
   const { admin, member, conversationId } = await createGroup(server);
 
-  await detachUser(admin);
+  await deleteUser(admin);
 
   const { members } = await fetchConversation(member, conversationId);
   expect(members).toMatchObject([{ id: member.id, role: 'admin' }]);
@@ -133,7 +208,7 @@ it('does not export the name that a group got after the user left', async () => 
 
   expect(entries).toContainEqual({
     path: 'conversations.json',
-    json: [{ id: conversationId, kind: 'group', name: null }],
+    json: [{ id: conversationId, kind: 'group', name: null, peer: null }],
   });
 });
 
@@ -142,6 +217,6 @@ it("exports the name of the user's current group", async () => {
 
   expect(await userData.exportUser(member.id)).toContainEqual({
     path: 'conversations.json',
-    json: [{ id: conversationId, kind: 'group', name: 'Test Group' }],
+    json: [{ id: conversationId, kind: 'group', name: 'Test Group', peer: null }],
   });
 });

@@ -1,39 +1,40 @@
 import { Readable } from 'node:stream';
 import { CHANGE_PAGE_SIZE } from '@wardroom/contracts/chat';
-import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { users } from '../account/tables';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ExportEntry, UserDataHandler } from '../domain-module';
 import { notifyProfileChanged } from './events';
 import { removeGroupPhotos } from './groups';
 import { removeMember } from './member-changes';
+import { lockConversations } from './membership';
+import { eraseUserContent } from './messages/bulk-erasure';
 import { decodeMessages } from './messages/message-rows';
-import { eraseMessages } from './messages/tombstones';
 import { conversations, hiddenMessages, memberships, messages, type MessageRow } from './tables';
 
-/** The user's conversations, and those that the user has written in and left. */
-function matchInvolvedConversations(executor: Executor, userId: string): SQL {
-  const idsByMembership = executor
+function selectJoinedIds(executor: Executor, userId: string): SQLWrapper {
+  return executor
     .select({ id: memberships.conversationId })
     .from(memberships)
     .where(eq(memberships.userId, userId));
+}
+
+/** The user's conversations, and those that the user has written in and left. */
+function matchInvolvedConversations(executor: Executor, userId: string): SQL {
   const idsBySentMessage = executor
     .select({ id: messages.conversationId })
     .from(messages)
     .where(eq(messages.senderId, userId));
-  return inArray(conversations.id, idsByMembership.union(idsBySentMessage));
+  return sql`${conversations.id} IN (${selectJoinedIds(executor, userId)} UNION ${idsBySentMessage})`;
 }
 
+/** The user's messages are hidden from now on, and `purgeUser` erases them without a long lock. */
 async function detachUser(transaction: Executor, userId: string, now: Date): Promise<void> {
-  // Locking in id order, as send_messages does, prevents a deadlock.
-  const lockedConversations = await transaction
-    .select({ id: conversations.id })
-    .from(conversations)
-    .where(matchInvolvedConversations(transaction, userId))
-    .orderBy(conversations.id)
-    .for('no key update');
-  const conversationIds = lockedConversations.map(conversation => conversation.id);
-  await eraseMessages(transaction, conversationIds, 'hidden', eq(messages.senderId, userId));
+  const conversationIds = await lockConversations(
+    transaction,
+    inArray(conversations.id, selectJoinedIds(transaction, userId)),
+  );
   await removeMember(transaction, conversationIds, userId, now);
   await removeGroupPhotos(transaction, userId);
   await transaction.delete(hiddenMessages).where(eq(hiddenMessages.userId, userId));
@@ -69,16 +70,34 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
   // A group may have been renamed since the user left it.
   const name = sql`CASE WHEN ${memberships.userId} IS NOT NULL THEN ${conversations.name} END`;
   const rows = await context.database
-    .select({ id: conversations.id, kind: conversations.kind, name })
+    .select({
+      id: conversations.id,
+      kind: conversations.kind,
+      name,
+      peer: { id: users.id, displayName: users.displayName },
+    })
     .from(conversations)
     .leftJoin(
       memberships,
       and(eq(memberships.conversationId, conversations.id), eq(memberships.userId, userId)),
     )
+    .leftJoin(
+      users,
+      and(sql`${users.id} = ANY(${conversations.fixedMemberIds})`, ne(users.id, userId)),
+    )
     .where(matchInvolvedConversations(context.database, userId));
   const conversationIds = rows.map(row => row.id);
+  const reactions = await context.database
+    .select({
+      messageId: messages.id,
+      conversationId: messages.conversationId,
+      emoji: sql`${messages.reactions} ->> ${userId}::text`,
+    })
+    .from(messages)
+    .where(sql`${messages.reactions} ? ${userId}`);
   return [
     { path: 'conversations.json', json: rows },
+    { path: 'reactions.json', json: reactions },
     {
       path: 'messages.jsonl',
       openStream: () =>
@@ -94,6 +113,7 @@ export function createChatUserDataHandler(context: ServerContext): UserDataHandl
   return {
     notifyProfileChanged,
     detachUser: (transaction, userId) => detachUser(transaction, userId, context.clock.now()),
+    purgeUser: userId => eraseUserContent(context.database, userId),
     exportUser: userId => exportUser(context, userId),
   };
 }

@@ -53,14 +53,23 @@ export function listContacts(executor: Executor, userId: string): Promise<Public
     .orderBy(users.searchName, users.id);
 }
 
-/** `candidateIds` has no duplicates. A block, a stranger and an unknown id get the same error. */
+/** `candidateIds` has no duplicates. */
+export async function areContacts(
+  executor: Executor,
+  userId: string,
+  candidateIds: string[],
+): Promise<boolean> {
+  const isContact = and(inArray(users.id, candidateIds), matchContacts(executor, userId));
+  return (await executor.$count(users, isContact)) === candidateIds.length;
+}
+
+/** A block, a stranger and an unknown id get the same error. */
 export async function requireContacts(
   executor: Executor,
   userId: string,
   candidateIds: string[],
 ): Promise<void> {
-  const isContact = and(inArray(users.id, candidateIds), matchContacts(executor, userId));
-  if ((await executor.$count(users, isContact)) < candidateIds.length)
+  if (!(await areContacts(executor, userId, candidateIds)))
     throw new AppError('not_a_contact', 'every chosen user must be a contact of the caller');
 }
 

@@ -25,11 +25,15 @@ const revocationTopic = {
   payloadSchema: z.object({ userId: z.string(), authSessionId: z.string() }),
 };
 
-function splitBroadcast({ userIds, event }: Broadcast): Broadcast[] {
-  const parts = [];
+export function splitUserIds(userIds: string[]): string[][] {
+  const chunks = [];
   for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_NOTIFICATION)
-    parts.push({ userIds: userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION), event });
-  return parts;
+    chunks.push(userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION));
+  return chunks;
+}
+
+function splitBroadcast({ userIds, event }: Broadcast): Broadcast[] {
+  return splitUserIds(userIds).map(chunk => ({ userIds: chunk, event }));
 }
 
 /** Sends events that hold only ids to their users' sockets on every server instance. */

@@ -27,10 +27,11 @@ export async function appendMessage(
     .update(conversations)
     .set({ sequence, lastMessageAt: createdAt })
     .where(eq(conversations.id, conversation.id));
-  await publishMessageChange(transaction, id);
-  return transaction
+  const row = await transaction
     .insert(messages)
     .values({ ...fields, id, conversationId: conversation.id, encryptedBody, sequence, createdAt })
     .returning()
     .then(getFirstRow);
+  await publishMessageChange(transaction, id);
+  return row;
 }

@@ -1,5 +1,5 @@
 import {
-  DELETE_FOR_EVERYONE_WINDOW_MS,
+  MESSAGE_CHANGE_WINDOW_MS,
   deleteMessageEndpoint,
   hideMessageEndpoint,
 } from '@wardroom/contracts/chat';
@@ -86,7 +86,7 @@ describe('Delete for everyone', () => {
 
   it('is refused after 15 minutes', async () => {
     const { sender, params } = await createSentMessage();
-    server.clock.advanceTime(DELETE_FOR_EVERYONE_WINDOW_MS + 1);
+    server.clock.advanceTime(MESSAGE_CHANGE_WINDOW_MS + 1);
 
     const deletion = sender.request(deleteMessageEndpoint, { params });
 
@@ -136,8 +136,17 @@ describe('Delete for me', () => {
 
     await recipient.request(hideMessageEndpoint, { params });
 
-    expect(await canSeeAttachmentMessage(server.database, recipient.id, attachmentId)).toBe(false);
-    expect(await canSeeAttachmentMessage(server.database, sender.id, attachmentId)).toBe(true);
+    expect(
+      await canSeeAttachmentMessage(
+        server.database,
+        recipient.id,
+        attachmentId,
+        server.clock.now(),
+      ),
+    ).toBe(false);
+    expect(
+      await canSeeAttachmentMessage(server.database, sender.id, attachmentId, server.clock.now()),
+    ).toBe(true);
   });
 });
 

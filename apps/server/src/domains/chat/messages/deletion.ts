@@ -1,58 +1,19 @@
 import {
-  DELETE_FOR_EVERYONE_WINDOW_MS,
-  isWithinDeletionWindow,
+  MESSAGE_CHANGE_WINDOW_MS,
+  isWithinChangeWindow,
   type Message,
 } from '@wardroom/contracts/chat';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { broadcastEvent } from '../../../infrastructure/realtime/broadcast';
-import { lockConversation } from '../membership';
-import {
-  conversations,
-  hiddenMessages,
-  memberships,
-  messages,
-  type ConversationRow,
-  type MessageRow,
-} from '../tables';
+import { hiddenMessages, messages } from '../tables';
 import { publishMessageChange } from './delivery';
+import { lockMessage, requireMessage, takeNextSequence } from './message-access';
 import { buildMessage, toHiddenRow } from './message-rows';
 import { eraseMessages } from './tombstones';
-
-/** Finds hidden messages too, so that a repeated deletion succeeds. */
-async function requireMessage(
-  executor: Executor,
-  userId: string,
-  messageId: string,
-): Promise<MessageRow> {
-  const [row] = await executor
-    .select({ message: messages })
-    .from(messages)
-    .innerJoin(memberships, eq(memberships.conversationId, messages.conversationId))
-    .where(
-      and(
-        eq(messages.id, messageId),
-        eq(memberships.userId, userId),
-        gt(messages.createdAt, memberships.joinedAt),
-      ),
-    );
-  if (!row) throw new AppError('not_found', `message ${messageId} does not exist`);
-  return row.message;
-}
-
-async function lockMessage(
-  transaction: Executor,
-  userId: string,
-  messageId: string,
-): Promise<{ conversation: ConversationRow; message: MessageRow }> {
-  const { conversationId } = await requireMessage(transaction, userId, messageId);
-  const conversation = await lockConversation(transaction, conversationId);
-  // The message or the membership may have changed before the lock was granted.
-  return { conversation, message: await requireMessage(transaction, userId, messageId) };
-}
 
 export function deleteMessageForEveryone(
   { database, clock }: ServerContext,
@@ -65,8 +26,8 @@ export function deleteMessageForEveryone(
     if (message.senderId !== userId)
       throw new AppError('forbidden', `the caller did not send message ${messageId}`);
     if (message.state !== 'sent') return buildMessage(message, '');
-    if (!isWithinDeletionWindow(message.createdAt.getTime(), now.getTime())) {
-      const reason = `message ${messageId} is older than ${DELETE_FOR_EVERYONE_WINDOW_MS} ms`;
+    if (!isWithinChangeWindow(message.createdAt.getTime(), now.getTime())) {
+      const reason = `message ${messageId} is older than ${MESSAGE_CHANGE_WINDOW_MS} ms`;
       throw new AppError('deletion_window_expired', reason);
     }
     await eraseMessages(transaction, [conversation.id], 'deleted', eq(messages.id, messageId));
@@ -88,11 +49,7 @@ export function hideMessage(
 ): Promise<Message> {
   return database.transaction(async transaction => {
     const { conversation, message } = await lockMessage(transaction, userId, messageId);
-    const sequence = conversation.sequence + 1;
-    await transaction
-      .update(conversations)
-      .set({ sequence })
-      .where(eq(conversations.id, conversation.id));
+    const sequence = await takeNextSequence(transaction, conversation);
     await transaction
       .insert(hiddenMessages)
       .values({ messageId, userId, conversationId: conversation.id, sequence })

@@ -2,15 +2,17 @@ import {
   CHANGE_PAGE_SIZE,
   HISTORY_PAGE_SIZE,
   type ChangePage,
+  type ChangeQuery,
   type MessagePage,
 } from '@wardroom/contracts/chat';
-import { and, desc, eq, gt, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, or } from 'drizzle-orm';
+import { AppError } from '../../../infrastructure/app-error';
 import { publicProfileColumns, users } from '../../account/tables';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import { requireMembership } from '../membership';
-import { excludeMessagesHiddenBy, matchVisibleMessages } from '../message-visibility';
+import { matchSyncedMessages, matchVisibleMessages } from '../message-visibility';
 import {
   conversations,
   hiddenMessages,
@@ -46,7 +48,7 @@ export async function listMessages(
   context: ServerContext,
   userId: string,
   conversationId: string,
-  before?: string,
+  { before, limit = HISTORY_PAGE_SIZE }: { before?: string; limit?: number } = {},
 ): Promise<MessagePage> {
   const membership = await requireMembership(context.database, conversationId, userId);
   // No message is older than the Unix epoch, and PostgreSQL rejects the year 0.
@@ -56,29 +58,23 @@ export async function listMessages(
   const rows = await context.database
     .select()
     .from(messages)
-    .where(and(matchVisibleMessages(membership), isBefore))
+    .where(and(matchVisibleMessages(membership, context.clock.now()), isBefore))
     .orderBy(desc(messages.createdAt))
-    .limit(HISTORY_PAGE_SIZE + 1);
-  return buildPage(context, rows, HISTORY_PAGE_SIZE);
+    .limit(limit + 1);
+  return buildPage(context, rows, limit);
 }
 
 /** Merges the changes that every member sees with the member's own "Delete for me". */
 async function selectChangedRows(
   executor: Executor,
-  { conversationId, userId, joinedAt }: MembershipRow,
+  membership: MembershipRow,
   after: number,
 ): Promise<MessageRow[]> {
+  const { conversationId, userId } = membership;
   const sharedRows = await executor
     .select()
     .from(messages)
-    .where(
-      and(
-        eq(messages.conversationId, conversationId),
-        gt(messages.sequence, after),
-        gt(messages.createdAt, joinedAt),
-        excludeMessagesHiddenBy(userId),
-      ),
-    )
+    .where(and(matchSyncedMessages(membership), gt(messages.sequence, after)))
     .orderBy(messages.sequence)
     .limit(CHANGE_PAGE_SIZE + 1);
   const hidden = await executor
@@ -98,12 +94,40 @@ async function selectChangedRows(
   return [...sharedRows, ...hiddenRows].sort((left, right) => left.sequence - right.sequence);
 }
 
+/** A restore reissues sequence numbers, so a cursor alone does not prove a shared history. */
+async function hasLastChange(
+  executor: Executor,
+  { conversationId, userId }: MembershipRow,
+  { lastChangeId, lastChangeSequence = 0 }: ChangeQuery,
+): Promise<boolean> {
+  if (!lastChangeId) return true;
+  const rows = await executor
+    .select({ id: messages.id })
+    .from(messages)
+    .leftJoin(
+      hiddenMessages,
+      and(eq(hiddenMessages.messageId, messages.id), eq(hiddenMessages.userId, userId)),
+    )
+    .where(
+      and(
+        eq(messages.id, lastChangeId),
+        eq(messages.conversationId, conversationId),
+        or(
+          gte(messages.sequence, lastChangeSequence),
+          gte(hiddenMessages.sequence, lastChangeSequence),
+        ),
+      ),
+    );
+  return rows.length > 0;
+}
+
 export async function listChanges(
   context: ServerContext,
   userId: string,
   conversationId: string,
-  after: number,
+  query: ChangeQuery,
 ): Promise<ChangePage> {
+  const { after } = query;
   // One snapshot, so that a change that commits meanwhile is in neither the page nor its cursor.
   const { rows, latestSequence } = await context.database.transaction(
     async snapshot => {
@@ -113,6 +137,11 @@ export async function listChanges(
         .from(conversations)
         .where(eq(conversations.id, conversationId))
         .then(getFirstRow);
+      if (after > conversation.sequence || !(await hasLastChange(snapshot, membership, query)))
+        throw new AppError(
+          'cursor_invalid',
+          `query.after: the server lacks changes up to ${after}`,
+        );
       return {
         rows: await selectChangedRows(snapshot, membership, after),
         latestSequence: conversation.sequence,

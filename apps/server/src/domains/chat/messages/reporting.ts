@@ -19,7 +19,10 @@ export async function reportMessage(
     .from(messages)
     .innerJoin(
       memberships,
-      and(eq(memberships.userId, reporterId), matchVisibleMessages(memberships)),
+      and(
+        eq(memberships.userId, reporterId),
+        matchVisibleMessages(memberships, context.clock.now()),
+      ),
     )
     .where(and(eq(messages.id, messageId), eq(messages.state, 'sent')));
   const [message] = await decodeMessages(

@@ -4,26 +4,27 @@ import { AppError } from '../../../infrastructure/app-error';
 import { loadAttachments } from '../../attachments/attachments';
 import type { ServerContext } from '../../context';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
+import type { MessageRow } from '../tables';
 import { createBatchQueue } from './batch-queue';
 import { deliverIfStored, deliverMessage } from './delivery';
 import { buildMessage, getAttachmentIds } from './message-rows';
 
-/** The ids of one batch must fit a notification's 8,000 bytes. */
 const MAX_BATCH_SIZE = 64;
+/** One writer delivers while the other waits for PostgreSQL. */
+const WRITER_COUNT = 2;
 
-interface SendRequest {
+interface SendRequest extends Omit<SendMessageEvent, 'type'> {
   id: string;
-  conversationId: string;
   senderId: string;
-  clientId: string;
-  body: string;
-  attachmentId: string | null;
 }
 
-/** A row of the send_messages function, which is in migrations/0003_send_messages.sql. */
+/** A row of the send_messages function, whose latest version is in the migrations. */
 type SendResult =
-  | { refusal: 'not_found' | 'message_not_allowed' }
-  | { refusal: null; id: string; sequence: number; createdAt: Date; memberIds: string[] };
+  | { errorCode: 'not_found' | 'message_not_allowed' }
+  | ({ errorCode: null; memberIds: string[] } & Pick<
+      MessageRow,
+      'id' | 'sequence' | 'createdAt' | 'expiresAt'
+    >);
 
 export type MessageSender = (
   senderId: string,
@@ -38,8 +39,8 @@ async function storeBatch(
   const { rows } = await database.$client.query<SendResult>({
     // A named statement is prepared once per connection.
     name: 'send_messages',
-    text: `SELECT * FROM send_messages($1, $2, $3, $4, $5, $6, $7, $8)
-      AS result (refusal, id, sequence, "createdAt", "memberIds")`,
+    text: `SELECT * FROM send_messages($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+      AS result ("errorCode", id, sequence, "createdAt", "expiresAt", "memberIds")`,
     values: [
       requests.map(request => request.id),
       requests.map(request => request.conversationId),
@@ -47,6 +48,9 @@ async function storeBatch(
       requests.map(request => request.clientId),
       requests.map(request => encryptText(keyring, request.body, request.id)),
       requests.map(request => request.attachmentId),
+      requests.map(request => request.replyToId),
+      requests.map(request => request.mentions && JSON.stringify(request.mentions)),
+      requests.map(request => request.albumId),
       clock.now(),
       instanceId,
     ],
@@ -64,38 +68,41 @@ async function sendBatch(
   for (const [index, result] of results.entries()) {
     const request = requests[index];
     // A resend has the id of the original message, which is already delivered.
-    if (result.refusal || result.id !== request?.id) continue;
-    const { sequence, createdAt } = result;
-    const row = {
-      sequence,
-      createdAt,
-      state: 'sent' as const,
-      systemEvent: null,
-      replyOutcome: null,
-      ...request,
-    };
-    deliverMessage(context, result.memberIds, buildMessage(row, request.body, attachmentsById));
+    if (result.errorCode || result.id !== request?.id) continue;
+    const { sequence, createdAt, expiresAt, memberIds } = result;
+    const row = { sequence, createdAt, expiresAt, ...request };
+    deliverMessage(context, buildMessage(row, request.body, attachmentsById), {
+      userIds: memberIds,
+    });
   }
   return results;
 }
 
 /** The returned function resolves once the message is committed and delivered on this instance. */
 export function createMessageSender(context: ServerContext, instanceId: string): MessageSender {
-  const createWriter = (): ((request: SendRequest) => Promise<SendResult>) =>
-    createBatchQueue(MAX_BATCH_SIZE, requests => sendBatch(context, instanceId, requests));
-  // One writer delivers while the other waits for PostgreSQL. Each has half of the conversation
-  // ids, so a conversation's messages stay in order.
-  const lowerWriter = createWriter();
-  const upperWriter = createWriter();
+  const writers: ((request: SendRequest) => Promise<SendResult>)[] = [];
 
-  return async (senderId, { conversationId, clientId, body, attachmentId = null }) => {
-    const writer = conversationId < '8' ? lowerWriter : upperWriter;
-    const request = { id: randomUUID(), conversationId, senderId, clientId, body, attachmentId };
-    const result = await writer(request).catch(async (error: unknown) => {
+  /** A conversation always uses the same writer, so that its messages stay in order. */
+  function enqueueRequest(request: SendRequest): Promise<SendResult> {
+    const writerIndex = Number.parseInt(request.conversationId.slice(-2), 16) % WRITER_COUNT;
+    writers[writerIndex] ??= createBatchQueue(MAX_BATCH_SIZE, requests =>
+      sendBatch(context, instanceId, requests),
+    );
+    return writers[writerIndex](request);
+  }
+
+  return async (senderId, event) => {
+    const { clientId, conversationId } = event;
+    const request = { id: randomUUID(), senderId, ...event };
+    const result = await enqueueRequest(request).catch(async (error: unknown) => {
       await deliverIfStored(context, request.id);
       throw error;
     });
-    if (result.refusal) throw new AppError(result.refusal, `message ${clientId} was refused`);
+    if (result.errorCode)
+      throw new AppError(
+        result.errorCode,
+        `conversation ${conversationId} rejected message ${clientId}`,
+      );
     const createdAt = result.createdAt.toISOString();
     return { type: 'message.ack', clientId, id: result.id, createdAt };
   };

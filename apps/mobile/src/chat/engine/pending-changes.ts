@@ -1,0 +1,132 @@
+import { Q } from '@nozbe/watermelondb';
+import {
+  deleteMessageEndpoint,
+  editMessageEndpoint,
+  reactionEmojiSchema,
+  setReactionEndpoint,
+  type Message,
+} from '@wardroom/contracts/chat';
+import { ApiError } from '../../api/api-error';
+import type { PendingChanges } from '../../database/chat/message-record';
+import { getMessageCollection } from '../../database/chat/queries';
+import { subscribeToValues } from '../../database/json-column';
+import type { Unsubscribe } from '../../state/store';
+import { createTaskQueue } from '../../state/task-queue';
+import { getDraftBody } from '../draft';
+import {
+  applyPendingChanges,
+  mergeMessage,
+  toLocalMessage,
+  type LocalMessage,
+} from '../local-message';
+import { findMentions } from '../mentions';
+import { isTransientErrorCode, reportUnexpectedError, type ChatContext } from './context';
+import { RESEND_DELAY_MS } from './outbox';
+import { updateMessage } from './update-conversation';
+
+type MessageKey = Pick<LocalMessage, 'conversationId' | 'localId'>;
+
+function addPendingChanges(stored: LocalMessage, changes: PendingChanges): LocalMessage | null {
+  if (stored.state !== 'sent') return null;
+  const pendingChanges = { ...stored.pendingChanges, ...changes };
+  return { ...stored, pendingChanges, changeFailureCode: undefined };
+}
+
+export async function editMessage(
+  context: ChatContext,
+  message: MessageKey,
+  text: string,
+): Promise<void> {
+  const body = getDraftBody(text);
+  await updateMessage(context, message, (stored, conversation) =>
+    body === applyPendingChanges(stored).body
+      ? null
+      : addPendingChanges(stored, { edit: { body, mentions: findMentions(body, conversation) } }),
+  );
+}
+
+/** A null `emoji` removes the user's reaction. */
+export async function setReaction(
+  context: ChatContext,
+  message: MessageKey,
+  emoji: string | null,
+): Promise<void> {
+  const reaction = { userId: context.userId, emoji };
+  await updateMessage(context, message, stored => addPendingChanges(stored, { reaction }));
+}
+
+export async function dismissChangeFailure(
+  context: ChatContext,
+  message: MessageKey,
+): Promise<void> {
+  await updateMessage(context, message, stored => ({ ...stored, changeFailureCode: undefined }));
+}
+
+/** Each request is idempotent, so it is safe to repeat after a lost response. */
+function requestNextChange(
+  { services: { api } }: ChatContext,
+  messageId: string,
+  { deletion, edit, reaction }: PendingChanges,
+): { kind: keyof PendingChanges; response: Promise<Message> } {
+  const params = { messageId };
+  if (deletion)
+    return { kind: 'deletion', response: api.request(deleteMessageEndpoint, { params }) };
+  if (edit)
+    return { kind: 'edit', response: api.request(editMessageEndpoint, { params, body: edit }) };
+  const body = { emoji: reactionEmojiSchema.nullable().parse(reaction?.emoji) };
+  return { kind: 'reaction', response: api.request(setReactionEndpoint, { params, body }) };
+}
+
+/** Sends one change. It stays pending after a transient error, and if the user has replaced it. */
+async function sendNextChange(context: ChatContext, message: LocalMessage): Promise<void> {
+  const { serverId, pendingChanges: sentChanges } = message;
+  if (!serverId || !sentChanges) return;
+  const { kind, response } = requestNextChange(context, serverId, sentChanges);
+  const result = await response.catch((error: unknown) => {
+    if (error instanceof ApiError && !isTransientErrorCode(error.code)) return error;
+    throw error;
+  });
+
+  await updateMessage(context, message, stored => {
+    const { [kind]: latestChange, ...otherChanges } = stored.pendingChanges ?? {};
+    const isReplaced = JSON.stringify(latestChange) !== JSON.stringify(sentChanges[kind]);
+    if (isReplaced) return null;
+    const pendingChanges = Object.keys(otherChanges).length > 0 ? otherChanges : undefined;
+    return result instanceof ApiError
+      ? { ...stored, pendingChanges, changeFailureCode: result.code }
+      : mergeMessage({ ...stored, pendingChanges }, toLocalMessage(result));
+  });
+}
+
+/** The outbox of edits, reactions and the deletions of cancelled messages. */
+export function startChangeSender(context: ChatContext): Unsubscribe {
+  const { database, socket } = context.services;
+  const query = getMessageCollection(database).query(Q.where('has_pending_changes', true));
+  const enqueueTask = createTaskQueue();
+  let nextMessage: LocalMessage | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** Storing the outcome changes the query's result, which schedules the next send. */
+  function scheduleSend(): void {
+    enqueueTask(async () => {
+      if (nextMessage && socket.isReady.getValue() && !context.isStopped)
+        await sendNextChange(context, nextMessage);
+    }).catch((error: unknown) => {
+      reportUnexpectedError(context, error);
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(scheduleSend, RESEND_DELAY_MS);
+    });
+  }
+
+  const subscriptions = [
+    socket.isReady.subscribe(scheduleSend),
+    subscribeToValues(query, messages => {
+      nextMessage = messages[0];
+      scheduleSend();
+    }),
+  ];
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    clearTimeout(retryTimer);
+  };
+}

@@ -1,0 +1,93 @@
+import {
+  isWithinChangeWindow,
+  MESSAGE_CHANGE_WINDOW_MS,
+  type Message,
+  type MessageEdit,
+} from '@wardroom/contracts/chat';
+import { and, eq, isNull } from 'drizzle-orm';
+import { AppError } from '../../../infrastructure/app-error';
+import type { Executor } from '../../../infrastructure/database/connection';
+import { getFirstRow } from '../../../infrastructure/database/rows';
+import { encryptText } from '../../../infrastructure/encryption/text-cipher';
+import type { ServerContext } from '../../context';
+import { requireConsent } from '../membership';
+import { matchVisibleMessages } from '../message-visibility';
+import { memberships, messages, type MessageRow } from '../tables';
+import { publishMessageChange } from './delivery';
+import { lockMessage, takeNextSequence, type LockedMessage } from './message-access';
+import { decodeMessage, decryptBody } from './message-rows';
+
+/** Gives the message the next sequence number, and sends `message.updated` on commit. */
+export async function updateMessage(
+  transaction: Executor,
+  { conversation, message }: LockedMessage,
+  fields: Partial<MessageRow>,
+): Promise<MessageRow> {
+  const sequence = await takeNextSequence(transaction, conversation);
+  await publishMessageChange(transaction, message.id, { isUpdate: true });
+  return transaction
+    .update(messages)
+    .set({ ...fields, sequence })
+    .where(eq(messages.id, message.id))
+    .returning()
+    .then(getFirstRow);
+}
+
+/** `getFields` returns null when the message already has the requested value, as after a retry. */
+async function changeVisibleMessage(
+  context: ServerContext,
+  userId: string,
+  messageId: string,
+  getFields: (message: MessageRow) => Partial<MessageRow> | null,
+): Promise<Message> {
+  const isChangeable = and(
+    matchVisibleMessages(memberships, context.clock.now()),
+    eq(messages.state, 'sent'),
+    isNull(messages.systemEvent),
+  );
+  const row = await context.database.transaction(async transaction => {
+    const locked = await lockMessage(transaction, userId, messageId, isChangeable);
+    const fields = getFields(locked.message);
+    if (!fields) return locked.message;
+    await requireConsent(transaction, locked.conversation, userId);
+    return updateMessage(transaction, locked, fields);
+  });
+  return decodeMessage(context, row);
+}
+
+export function editMessage(
+  context: ServerContext,
+  userId: string,
+  messageId: string,
+  { body, mentions }: MessageEdit,
+): Promise<Message> {
+  const { keyring, clock } = context;
+  const editedAt = clock.now();
+  return changeVisibleMessage(context, userId, messageId, message => {
+    if (message.senderId !== userId)
+      throw new AppError('forbidden', `the caller did not send message ${messageId}`);
+    if (body === decryptBody(keyring, message)) return null;
+    if (body === '' && !message.attachmentId)
+      throw new AppError('invalid_request', 'body.body: must not be empty without an attachment');
+    if (!isWithinChangeWindow(message.createdAt.getTime(), editedAt.getTime())) {
+      const reason = `message ${messageId} is older than ${MESSAGE_CHANGE_WINDOW_MS} ms`;
+      throw new AppError('edit_window_expired', reason);
+    }
+    const encryptedBody = encryptText(keyring, body, messageId);
+    return { encryptedBody, mentions: mentions ?? null, editedAt };
+  });
+}
+
+export function setReaction(
+  context: ServerContext,
+  userId: string,
+  messageId: string,
+  emoji: string | null,
+): Promise<Message> {
+  return changeVisibleMessage(context, userId, messageId, message => {
+    const { [userId]: previousEmoji = null, ...reactions } = message.reactions ?? {};
+    if (emoji === previousEmoji) return null;
+    if (emoji) reactions[userId] = emoji;
+    return { reactions: Object.keys(reactions).length > 0 ? reactions : null };
+  });
+}
