@@ -33,7 +33,7 @@ export async function seedAssistant(server: RunningServer, { maya }: SeedUsers):
     const context = backdateContext(server.context, ageMs);
     const event = { clientId: randomUUID(), body };
     const { question } = await storeQuestion(context, maya.id, event, context.clock.now());
-    await storeReply(context, question, reply);
+    await storeReply(context, question, { body: reply, replyOutcome: 'completed' });
     await markConversationRead(context, maya.id, { conversationId: question.conversationId });
   }
 }

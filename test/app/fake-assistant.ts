@@ -14,6 +14,8 @@ export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {
   const server = chatServer.createDeviceServer(account);
   const status = {
     isAvailable: true,
+    providerName: 'Test AI',
+    activeClientIds: [],
     remainingCount: ASSISTANT_MESSAGES_PER_DAY,
     resetsAt: new Date(Date.now() + DAY_MS).toISOString(),
     ...statusFields,

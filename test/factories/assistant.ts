@@ -5,12 +5,12 @@ import {
 } from '@wardroom/contracts/assistant';
 import { listConversationsEndpoint } from '@wardroom/contracts/chat';
 import { CANNED_REPLY_FRAGMENTS } from '../fakes/ai-client';
-import { fetchBodies } from './chat';
+import { fetchBodies, fetchHistory } from './chat';
 
 export const CANNED_REPLY = CANNED_REPLY_FRAGMENTS.join('');
 
 /** Without `user`, connects a new user who has given AI consent. */
-export async function connectAsker(server, user, instanceUrl) {
+export async function connectAssistantClient(server, user, instanceUrl) {
   user ??= await server.createUser({ aiConsentAt: server.clock.now() });
   const socket = await user.connectSocket(instanceUrl);
   const sendQuestion = (body = 'Hi', clientId = randomUUID()) =>
@@ -25,12 +25,12 @@ export async function connectAsker(server, user, instanceUrl) {
 
 /** Asks "Hi", and resolves once the model has sent "Half" and is still writing. */
 export async function startReply(server) {
-  const asker = await connectAsker(server);
+  const client = await connectAssistantClient(server);
   const response = server.context.aiClient.queueControlledResponse();
   response.sendText('Half');
-  asker.sendQuestion('Hi', 'question');
-  await asker.socket.waitForEvent('ai.delta');
-  return { ...asker, response };
+  client.sendQuestion('Hi', 'question');
+  await client.socket.waitForEvent('ai.delta');
+  return { ...client, response };
 }
 
 export async function fetchAssistantConversationId(user) {
@@ -40,6 +40,10 @@ export async function fetchAssistantConversationId(user) {
 
 export async function fetchAssistantBodies(user) {
   return fetchBodies(user, await fetchAssistantConversationId(user));
+}
+
+export async function fetchLastAssistantMessage(user) {
+  return (await fetchHistory(user, await fetchAssistantConversationId(user))).messages[0];
 }
 
 export async function fetchUsedCount(user) {

@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { defineEndpoint, timestampSchema } from '../common';
+import { clientIdSchema, defineEndpoint, timestampSchema } from '../common';
 
 const assistantStatusSchema = z.object({
   /** False when the server has no model. */
   isAvailable: z.boolean(),
+  /** Who receives the content that is sent to the model. Null without a model. */
+  providerName: z.string().nullable(),
+  /** The `clientId` of each question whose reply is in progress. */
+  activeClientIds: z.array(clientIdSchema),
   remainingCount: z.int(),
   resetsAt: timestampSchema,
 });

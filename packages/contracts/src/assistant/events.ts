@@ -9,7 +9,7 @@
  * and stores the reply. Every event, and the reply, carries the question's `clientId`.
  */
 import { z } from 'zod';
-import { MESSAGE_MAX_LENGTH } from '../chat';
+import { MESSAGE_MAX_LENGTH, REPLY_OUTCOMES } from '../chat';
 import { clientIdSchema, createTextSchema, defineEvent } from '../common';
 
 /**
@@ -24,8 +24,9 @@ export const askAssistantEvent = defineEvent('ai.ask', {
 });
 export type AskAssistantEvent = z.infer<typeof askAssistantEvent>;
 
-/** Client to server. Ends the user's replies in progress, and stores their text so far. */
-export const stopAssistantEvent = defineEvent('ai.stop', {});
+/** Client to server. Ends the reply to `clientId`, or else all of the user's replies in progress. */
+export const stopAssistantEvent = defineEvent('ai.stop', { clientId: clientIdSchema.optional() });
+export type StopAssistantEvent = z.infer<typeof stopAssistantEvent>;
 
 /** `text` is appended to the reply. */
 export const assistantDeltaEvent = defineEvent('ai.delta', {
@@ -34,10 +35,10 @@ export const assistantDeltaEvent = defineEvent('ai.delta', {
 });
 export type AssistantDeltaEvent = z.infer<typeof assistantDeltaEvent>;
 
-/** Whatever the outcome, a reply that has any text is stored. */
+/** Whatever the outcome, a reply that has any text is stored with it, and counted. */
 export const assistantDoneEvent = defineEvent('ai.done', {
   clientId: clientIdSchema,
-  outcome: z.enum(['completed', 'stopped', 'failed']),
+  outcome: z.enum(REPLY_OUTCOMES),
 });
 export type AssistantDoneEvent = z.infer<typeof assistantDoneEvent>;
 export type ReplyOutcome = AssistantDoneEvent['outcome'];

@@ -1,3 +1,4 @@
 export * from './endpoints';
 export * from './events';
 export * from './limits';
+export * from './tasks';

@@ -19,6 +19,7 @@ const OWNER = [401, 404, 404, 403, 403, OK];
 const PERSONAL = [401, 404, 404, OK, 404, 404];
 const SENDER = [401, 404, 404, OK, 403, 403];
 const NON_SENDERS = [401, 404, 404, 400, OK, OK];
+const AI_OFF = [401, 404, 404, 403, 403, 403];
 const INVITEE = [401, 403, 403, OK, 403, 403];
 
 const withBody = body => () => ({ body });
@@ -175,6 +176,8 @@ const buildMessage = ({ ids: { conversationId } }) => ({
   conversationId,
   attachmentId: null,
 });
+const buildAiTask = ({ ids: { conversationId } }) => ({
+ clientId: randomUUID(), task: { kind: 'summarize', conversationId }, language: 'en' });
 const buildRead = ({ ids: { conversationId, messageId } }) => ({ conversationId, messageId });
 
 /** `[type, expectedStatuses, replyType, buildFields?]`. `replyType` is null if success is silent. */
@@ -184,5 +187,6 @@ export const EVENT_ROWS = [
   ['read', MEMBERS, 'conversation.read', buildRead],
   ['typing', MEMBERS, null, ({ ids: { conversationId } }) => ({ conversationId })],
   ['ai.ask', SIGNED_IN, 'ai.done', buildQuestion],
+  ['ai.task', AI_OFF, 'ai.done', buildAiTask],
   ['ai.stop', SIGNED_IN, null],
 ];

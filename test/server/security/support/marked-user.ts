@@ -5,7 +5,7 @@ import { createGroupEndpoint } from '@wardroom/contracts/chat';
 import { linkProviderEndpoint } from '@wardroom/contracts/computers';
 import {
   discoverProfilesEndpoint,
-  reportUserEndpoint,
+  reportMessageEndpoint, reportUserEndpoint,
   setBioEndpoint,
 } from '@wardroom/contracts/discovery';
 import { readReceiptEndpoint, saveReceiptEndpoint } from '@wardroom/contracts/receipts';
@@ -77,7 +77,8 @@ async function addChatData(server, user, peer, { secret }) {
   const { id: attachmentId } = await uploadFile(server, user, file);
   const socket = await connectTestSocket(server.url, secret.accessToken);
   socket.sendEvent(buildSendEvent(group.id, { body: secret.messageBody, attachmentId }));
-  await socket.waitForEvent('message.ack');
+  const { id: messageId } = await socket.waitForEvent('message.ack');
+  await peer.request(reportMessageEndpoint, { params: { messageId }, body: { reason: 'spam', includesText: true } });
 
   const link = new URL((await requestLink(peer, attachmentId)).url, server.url);
   secret.linkSignature = link.searchParams.get('signature');
@@ -85,6 +86,11 @@ async function addChatData(server, user, peer, { secret }) {
 
   server.context.aiClient.queueResponse(secret.assistantReply);
   socket.sendEvent({ type: 'ai.ask', clientId: randomUUID(), body: secret.assistantQuestion });
+  await socket.waitForEvent('ai.done');
+
+  server.context.aiClient.queueResponse(secret.aiTaskResult);
+  const task = { kind: 'improve_draft', draft: secret.aiTaskDraft };
+  socket.sendEvent({ type: 'ai.task', clientId: randomUUID(), task, language: 'en' });
   await socket.waitForEvent('ai.done');
 }
 
@@ -112,6 +118,8 @@ export async function createMarkedUser(server) {
       'fileContent',
       'assistantQuestion',
       'assistantReply',
+      'aiTaskDraft',
+      'aiTaskResult',
       'bio',
       'requestNote',
       'reportComment',

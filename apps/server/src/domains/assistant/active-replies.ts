@@ -2,51 +2,42 @@ import { z } from 'zod';
 import type { Connection } from '../../infrastructure/realtime/connection';
 import { ReplyStream } from './reply-stream';
 
-/** The reply may be running on another instance than the one that receives the request to stop. */
-export const stopRepliesTopic = {
-  channel: 'assistant_stop',
-  payloadSchema: z.object({ userId: z.string() }),
-};
+const stopRequestSchema = z.object({ userId: z.string(), clientId: z.string().optional() });
 
-interface ActiveReply {
-  stream: ReplyStream;
-  controller: AbortController;
-  completion: Promise<void>;
-}
+/** The reply may be running on another instance than the one that receives the request to stop. */
+export const stopRepliesTopic = { channel: 'assistant_stop', payloadSchema: stopRequestSchema };
 
 /** The replies in progress on this server instance. */
 export class ActiveReplies {
-  readonly #repliesByKey = new Map<string, ActiveReply>();
+  readonly #repliesByKey = new Map<string, { stream: ReplyStream; completion: Promise<void> }>();
 
-  /** While the same question is already being answered, moves its stream to `connection` instead. */
+  /** While a reply for `clientId` is already in progress, moves its stream to `connection` instead. */
   async runReply(
     connection: Connection,
     clientId: string,
-    answer: (stream: ReplyStream, stopSignal: AbortSignal) => Promise<void>,
+    generateReply: (stream: ReplyStream) => Promise<void>,
   ): Promise<void> {
     const key = `${connection.userId}:${clientId}`;
     const activeReply = this.#repliesByKey.get(key);
     if (activeReply) return activeReply.stream.resumeStream(connection);
 
     const stream = new ReplyStream(connection, clientId);
-    const controller = new AbortController();
-    const completion = answer(stream, controller.signal).finally(() =>
-      this.#repliesByKey.delete(key),
-    );
-    this.#repliesByKey.set(key, { stream, controller, completion });
+    const completion = generateReply(stream).finally(() => this.#repliesByKey.delete(key));
+    this.#repliesByKey.set(key, { stream, completion });
     await completion;
   }
 
-  stopUserReplies(userId: string): void {
-    for (const reply of this.#repliesByKey.values()) {
-      if (reply.stream.userId === userId) reply.controller.abort();
+  stopReplies({ userId, clientId }: z.infer<typeof stopRequestSchema>): void {
+    for (const { stream } of this.#repliesByKey.values()) {
+      if (stream.userId === userId && (!clientId || stream.clientId === clientId))
+        stream.abortReply('stopped');
     }
   }
 
   /** Resolves once the text so far of every reply is stored. */
-  async stopAllReplies(): Promise<void> {
+  async abortAllReplies(): Promise<void> {
     const replies = [...this.#repliesByKey.values()];
-    replies.forEach(reply => reply.controller.abort());
+    for (const { stream } of replies) stream.abortReply('failed');
     await Promise.allSettled(replies.map(reply => reply.completion));
   }
 }

@@ -3,7 +3,7 @@ import { clearAssistantHistoryEndpoint } from '@wardroom/contracts/assistant';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
-  connectAsker,
+  connectAssistantClient,
   fetchAssistantBodies,
   fetchAssistantConversationId,
   fetchUsedCount,
@@ -16,7 +16,7 @@ import { messages } from '../chat/tables';
 const server = await setUpTestServer({ aiClient: createFakeAiClient() });
 
 it("deletes the questions and the replies with the user's account", async () => {
-  const { user, askQuestion } = await connectAsker(server);
+  const { user, askQuestion } = await connectAssistantClient(server);
   await askQuestion();
   const conversationId = await fetchAssistantConversationId(user);
 
@@ -29,7 +29,7 @@ it("deletes the questions and the replies with the user's account", async () => 
 
 describe('Clear history', () => {
   it('erases the messages', async () => {
-    const { user, askQuestion } = await connectAsker(server);
+    const { user, askQuestion } = await connectAssistantClient(server);
     await askQuestion();
 
     await user.request(clearAssistantHistoryEndpoint);
@@ -38,7 +38,7 @@ describe('Clear history', () => {
   });
 
   it('keeps the daily count', async () => {
-    const { user, askQuestion } = await connectAsker(server);
+    const { user, askQuestion } = await connectAssistantClient(server);
     await askQuestion();
 
     await user.request(clearAssistantHistoryEndpoint);

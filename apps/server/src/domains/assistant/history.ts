@@ -1,3 +1,4 @@
+import type { ReplyOutcome } from '@wardroom/contracts/assistant';
 import { and, eq, isNull, or } from 'drizzle-orm';
 import { lockAccount } from '../account/locks';
 import { AppError } from '../../infrastructure/app-error';
@@ -10,22 +11,21 @@ import { eraseMessages } from '../chat/messages/tombstones';
 import { messages, type ConversationRow, type MessageRow } from '../chat/tables';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import { enforceRateLimit } from '../../infrastructure/rate-limits/rate-limits';
 import { publishToTopic } from '../../infrastructure/realtime/topics';
 import { stopRepliesTopic } from './active-replies';
 import { acquireReplyLease } from './reply-leases';
-import { getDailyLimit } from './status';
+import { countAssistantMessage } from './status';
 
 interface Exchange {
   question: MessageRow;
-  /** False once the question has a reply or has been erased. */
-  needsReply: boolean;
+  /** Undefined until the question has a reply or has been erased. */
+  outcome?: ReplyOutcome;
 }
 
 interface StoredQuestion {
   question: MessageRow;
-  /** With `leased`, the caller holds the reply's lease and has to answer the question. */
-  replyState: 'leased' | 'leased_elsewhere' | 'finished';
+  /** With `leased`, the caller holds the reply's lease and has to generate the reply. */
+  replyState: 'leased' | 'leased_elsewhere' | ReplyOutcome;
 }
 
 async function findExchange(
@@ -42,8 +42,9 @@ async function findExchange(
   if (!question) return undefined;
   if (question.conversationId !== conversationId)
     throw new AppError('invalid_request', `clientId ${clientId} is used in another conversation`);
-  const hasReply = rows.length > 1;
-  return { question, needsReply: !hasReply && question.state === 'sent' };
+  const reply = rows.find(row => row !== question);
+  if (!reply && question.state === 'sent') return { question };
+  return { question, outcome: reply?.replyOutcome ?? 'completed' };
 }
 
 /** Counts the question at `askedAt` if it acquires the lease. A refusal stores nothing. */
@@ -58,8 +59,8 @@ export function storeQuestion(
     const conversationId = await ensureConversation(transaction, 'ai', [userId], askedAt);
     const conversation = await lockConversation(transaction, conversationId);
     const existingExchange = await findExchange(transaction, conversation, clientId);
-    if (existingExchange && !existingExchange.needsReply)
-      return { question: existingExchange.question, replyState: 'finished' };
+    if (existingExchange?.outcome)
+      return { question: existingExchange.question, replyState: existingExchange.outcome };
 
     const fields = { senderId: userId, clientId, body };
     const question =
@@ -67,7 +68,7 @@ export function storeQuestion(
       (await appendMessage(context, transaction, conversation, fields));
     if (!(await acquireReplyLease(transaction, question.id, askedAt)))
       return { question, replyState: 'leased_elsewhere' };
-    await enforceRateLimit(transaction, getDailyLimit(userId), askedAt);
+    await countAssistantMessage(transaction, userId, askedAt);
     return { question, replyState: 'leased' };
   });
 }
@@ -76,13 +77,13 @@ export function storeQuestion(
 export function storeReply(
   context: ServerContext,
   { conversationId, clientId }: MessageRow,
-  body: string,
+  reply: { body: string; replyOutcome: ReplyOutcome },
 ): Promise<void> {
   return context.database.transaction(async transaction => {
     const conversation = await lockConversation(transaction, conversationId);
     const exchange = await findExchange(transaction, conversation, clientId);
-    if (exchange?.needsReply)
-      await appendMessage(context, transaction, conversation, { senderId: null, clientId, body });
+    if (exchange && !exchange.outcome)
+      await appendMessage(context, transaction, conversation, { ...reply, senderId: null, clientId });
   });
 }
 

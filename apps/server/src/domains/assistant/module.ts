@@ -1,4 +1,5 @@
 import {
+  aiTaskEvent,
   askAssistantEvent,
   clearAssistantHistoryEndpoint,
   getAssistantStatusEndpoint,
@@ -10,9 +11,10 @@ import { createRoute } from '../../infrastructure/http/route';
 import { createEventHandler } from '../../infrastructure/realtime/event-handler';
 import { publishToTopic, subscribeToTopic } from '../../infrastructure/realtime/topics';
 import { ActiveReplies, stopRepliesTopic } from './active-replies';
-import { answerQuestion } from './answer-question';
+import { generateReply } from './generate-reply';
 import { clearAssistantHistory } from './history';
 import { getAssistantStatus } from './status';
+import { runAiTask } from './tasks/run-task';
 
 /** The chat module deletes and exports the assistant conversation with the user's others. */
 export function createAssistantModule(context: ServerContext): DomainModule {
@@ -28,17 +30,18 @@ export function createAssistantModule(context: ServerContext): DomainModule {
     ],
     eventHandlers: [
       createEventHandler(askAssistantEvent, (event, connection) =>
-        activeReplies.runReply(connection, event.clientId, (stream, stopSignal) =>
-          answerQuestion(context, stream, event, stopSignal),
-        ),
+        activeReplies.runReply(connection, event.clientId, stream => generateReply(context, stream, event)),
       ),
-      createEventHandler(stopAssistantEvent, (_event, { userId }) =>
-        publishToTopic(context.database, stopRepliesTopic, { userId }),
+      createEventHandler(aiTaskEvent, (event, connection) =>
+        activeReplies.runReply(connection, event.clientId, stream => runAiTask(context, stream, event)),
+      ),
+      createEventHandler(stopAssistantEvent, ({ clientId }, { userId }) =>
+        publishToTopic(context.database, stopRepliesTopic, { userId, clientId }),
       ),
     ],
     subscriptions: [
-      subscribeToTopic(stopRepliesTopic, ({ userId }) => activeReplies.stopUserReplies(userId)),
+      subscribeToTopic(stopRepliesTopic, request => activeReplies.stopReplies(request)),
     ],
-    startWorker: () => Promise.resolve({ stop: () => activeReplies.stopAllReplies() }),
+    startWorker: () => Promise.resolve({ stop: () => activeReplies.abortAllReplies() }),
   };
 }

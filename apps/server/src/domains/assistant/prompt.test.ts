@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { CANNED_REPLY, connectAsker } from '../../../../../test/factories/assistant';
+import { CANNED_REPLY, connectAssistantClient } from '../../../../../test/factories/assistant';
 import { createDirectConversation, storeMessage } from '../../../../../test/factories/chat';
 import { createFakeAiClient } from '../../../../../test/fakes/ai-client';
 import { setUpTestServer } from '../../../../../test/server/test-server';
@@ -16,7 +16,7 @@ it("sends the assistant conversation and none of the user's other chats", async 
   const { sender, conversationId } = await createDirectConversation(server);
   await server.database.update(users).set({ aiConsentAt: server.clock.now() });
   await storeMessage(server, sender, conversationId, { body: 'private' });
-  const { askQuestion } = await connectAsker(server, sender);
+  const { askQuestion } = await connectAssistantClient(server, sender);
 
   await askQuestion('First');
   await askQuestion('Second');
@@ -29,7 +29,7 @@ it("sends the assistant conversation and none of the user's other chats", async 
 });
 
 it('merges a question without a reply into the next, so that roles alternate', async () => {
-  const { askQuestion } = await connectAsker(server);
+  const { askQuestion } = await connectAssistantClient(server);
   aiClient.queueFailure();
   await askQuestion('First');
 
@@ -42,7 +42,7 @@ it.each([
   ['count', 'Hi', 19],
   ['length', 'x'.repeat(4000), 9],
 ])('bounds the history by %s', async (_limit, body, expectedCount) => {
-  const { askQuestion } = await connectAsker(server);
+  const { askQuestion } = await connectAssistantClient(server);
 
   for (let index = 0; index < 11; index++) await askQuestion(body);
 

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@wardroom/contracts/common';
 import { expect, it } from 'vitest';
 import {
   CANNED_REPLY,
-  connectAsker,
+  connectAssistantClient,
   fetchAssistantBodies,
   fetchUsedCount,
   startReply,
@@ -19,10 +19,10 @@ async function resendToSecondInstance() {
   const instance = await server.startInstance();
   const { user, socket, response } = await startReply(server);
   socket.webSocket.terminate();
-  const asker = await connectAsker(server, user, instance.url);
-  asker.sendQuestion('Hi', 'question');
-  await asker.socket.waitForEvent('message.ack');
-  return { ...asker, response };
+  const client = await connectAssistantClient(server, user, instance.url);
+  client.sendQuestion('Hi', 'question');
+  await client.socket.waitForEvent('message.ack');
+  return { ...client, response };
 }
 
 it("keeps the first instance's reply when the question is resent to a second", async () => {
@@ -51,8 +51,8 @@ it('does not count a question that is resent to a second instance', async () => 
   expect(await fetchUsedCount(user)).toBe(1);
 });
 
-it('answers a resent question once the lease of a crashed instance expires', async () => {
-  const { user, socket, sendQuestion, waitForOutcome } = await connectAsker(server);
+it('replies to a resent question once the lease of a crashed instance expires', async () => {
+  const { user, socket, sendQuestion, waitForOutcome } = await connectAssistantClient(server);
   const event = { clientId: 'question', body: 'Hi' };
   await storeQuestion(server.context, user.id, event, server.clock.now());
   sendQuestion('Hi', 'question');

@@ -1,10 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { eq, lte } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import { startPeriodicTask } from '../../infrastructure/jobs/periodic-task';
+import { messages } from '../chat/tables';
 import { replyLeases } from './tables';
 
 const LEASE_DURATION_MS = 10 * SECOND_MS;
@@ -27,6 +28,16 @@ export async function acquireReplyLease(
       setWhere: lte(replyLeases.expiresAt, now),
     });
   return rowCount === 1;
+}
+
+/** Returns the `clientId` of each of the user's questions whose reply is in progress. */
+export async function listLeasedClientIds(executor: Executor, userId: string, now: Date): Promise<string[]> {
+  const questions = await executor
+    .select({ clientId: messages.clientId })
+    .from(replyLeases)
+    .innerJoin(messages, eq(messages.id, replyLeases.questionId))
+    .where(and(eq(messages.senderId, userId), gt(replyLeases.expiresAt, now)));
+  return questions.map(question => question.clientId);
 }
 
 /** Renews an acquired lease until `operation` ends, and then releases it. */

@@ -5,7 +5,7 @@ import {
 import { describe, expect, it } from 'vitest';
 import {
   CANNED_REPLY,
-  connectAsker,
+  connectAssistantClient,
   fetchAssistantBodies,
   fetchUsedCount,
   startReply,
@@ -28,8 +28,8 @@ async function setUsedCount(user, usedCount) {
 }
 
 describe('the daily limit', () => {
-  it('answers only one of two concurrent questions when one is left', async () => {
-    const { user, socket, sendQuestion, askQuestion } = await connectAsker(server);
+  it('accepts only one of two concurrent questions when one is left', async () => {
+    const { user, socket, sendQuestion, askQuestion } = await connectAssistantClient(server);
     await setUsedCount(user, ASSISTANT_MESSAGES_PER_DAY - 1);
 
     sendQuestion();
@@ -50,11 +50,32 @@ describe('the daily limit', () => {
   });
 
   it('does not count a failure before the first token', async () => {
-    const { user, askQuestion } = await connectAsker(server);
+    const { user, askQuestion } = await connectAssistantClient(server);
     aiClient.queueFailure();
 
     expect(await askQuestion()).toBe('failed');
 
+    expect(await fetchUsedCount(user)).toBe(0);
+  });
+
+  it('does not count a reply of whitespace', async () => {
+    const { user, askQuestion } = await connectAssistantClient(server);
+    aiClient.queueResponse('\n', ' ');
+
+    await askQuestion();
+
+    expect(await fetchUsedCount(user)).toBe(0);
+  });
+
+  it('does not count a reply that is stopped before the first token', async () => {
+    const { user, socket, sendQuestion, waitForOutcome } = await connectAssistantClient(server);
+    const response = aiClient.queueControlledResponse();
+    sendQuestion();
+    await response.waitForRequest();
+
+    socket.sendEvent({ type: 'ai.stop' });
+
+    await waitForOutcome();
     expect(await fetchUsedCount(user)).toBe(0);
   });
 

@@ -2,7 +2,7 @@ import { pgTable, uuid } from 'drizzle-orm/pg-core';
 import { messages } from '../chat/tables';
 import { timestamptz } from '../../infrastructure/database/columns';
 
-/** A question that an instance is answering. The lease expires only if that instance crashes. */
+/** A question whose reply an instance is generating. The lease expires only if that instance crashes. */
 export const replyLeases = pgTable('reply_leases', {
   questionId: uuid()
     .primaryKey()

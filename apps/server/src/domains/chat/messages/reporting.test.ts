@@ -3,12 +3,11 @@ import { REPORTED_TEXT_RETENTION_MS, reportMessageEndpoint } from '@wardroom/con
 import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import {
-  connectAsker,
-  fetchAssistantConversationId,
+  connectAssistantClient,
+  fetchLastAssistantMessage,
 } from '../../../../../../test/factories/assistant';
 import {
   createDirectConversation,
-  fetchHistory,
   storeMessage,
 } from '../../../../../../test/factories/chat';
 import { createFakeAiClient } from '../../../../../../test/fakes/ai-client';
@@ -48,10 +47,9 @@ it.each([true, false])('e-mails the text only with agreement (%s)', async includ
 });
 
 it('reports an assistant reply', async () => {
-  const { user, askQuestion } = await connectAsker(server);
+  const { user, askQuestion } = await connectAssistantClient(server);
   await askQuestion();
-  const { messages } = await fetchHistory(user, await fetchAssistantConversationId(user));
-  const target = { reporter: user, messageId: messages[0].id };
+  const target = { reporter: user, messageId: (await fetchLastAssistantMessage(user)).id };
 
   await reportMessage(target, { reason: 'harmful' });
 

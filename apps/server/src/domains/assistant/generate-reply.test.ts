@@ -5,9 +5,10 @@ import {
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   CANNED_REPLY,
-  connectAsker,
+  connectAssistantClient,
   fetchAssistantBodies,
   fetchAssistantConversationId,
+  fetchLastAssistantMessage,
   startReply,
 } from '../../../../../test/factories/assistant';
 import { storeMessage } from '../../../../../test/factories/chat';
@@ -19,7 +20,7 @@ const server = await setUpTestServer({ aiClient });
 
 describe('replies', () => {
   it('streams the reply in fragments', async () => {
-    const { socket, askQuestion } = await connectAsker(server);
+    const { socket, askQuestion } = await connectAssistantClient(server);
 
     expect(await askQuestion()).toBe('completed');
 
@@ -27,7 +28,7 @@ describe('replies', () => {
   });
 
   it("delivers the stored reply with the question's clientId", async () => {
-    const { socket, sendQuestion } = await connectAsker(server);
+    const { socket, sendQuestion } = await connectAssistantClient(server);
 
     sendQuestion('Hi', 'question');
 
@@ -41,7 +42,7 @@ describe('replies', () => {
   it('finishes and stores the reply after the socket drops', async () => {
     const { user, socket, response } = await startReply(server);
     socket.webSocket.terminate();
-    const otherDevice = await connectAsker(server, user);
+    const otherDevice = await connectAssistantClient(server, user);
 
     response.sendText(' and the rest');
     response.finish();
@@ -53,7 +54,7 @@ describe('replies', () => {
   it('resumes the stream on a new socket that resends the question', async () => {
     const { user, socket, response } = await startReply(server);
     socket.webSocket.terminate();
-    const { socket: newSocket, sendQuestion, waitForOutcome } = await connectAsker(server, user);
+    const { socket: newSocket, sendQuestion, waitForOutcome } = await connectAssistantClient(server, user);
 
     sendQuestion('Hi', 'question');
     await newSocket.waitForEvent('message.ack');
@@ -79,7 +80,7 @@ describe('replies', () => {
 
     await server.restartServer();
 
-    expect(await fetchAssistantBodies(user)).toEqual(['Hi', 'Half']);
+    expect(await fetchLastAssistantMessage(user)).toMatchObject({ body: 'Half', replyOutcome: 'failed' });
   });
 
   it('fails a reply that times out', async () => {
@@ -101,8 +102,8 @@ describe('replies', () => {
     expect((await fetchAssistantBodies(user))[1]).toHaveLength(ASSISTANT_REPLY_MAX_LENGTH);
   });
 
-  it('answers a failed question on retry without repeating it', async () => {
-    const { user, askQuestion } = await connectAsker(server);
+  it('replies to a retried question without storing it twice', async () => {
+    const { user, askQuestion } = await connectAssistantClient(server);
     aiClient.queueFailure();
     await askQuestion('Hi', 'question');
 
@@ -112,9 +113,38 @@ describe('replies', () => {
   });
 });
 
+describe('outcomes', () => {
+  it.each([
+    ['completed', ({ response }) => response.finish()],
+    ['failed', ({ response }) => response.fail()],
+    ['stopped', ({ socket }) => socket.sendEvent({ type: 'ai.stop', clientId: 'question' })],
+  ])('stores %s with the reply', async (replyOutcome, endReply) => {
+    const client = await startReply(server);
+
+    endReply(client);
+
+    await client.waitForOutcome();
+    expect(await fetchLastAssistantMessage(client.user)).toMatchObject({ body: 'Half', replyOutcome });
+  });
+
+  it('repeats the stored outcome for a resent question', async () => {
+    const { response, waitForOutcome, askQuestion } = await startReply(server);
+    response.fail();
+    await waitForOutcome();
+
+    expect(await askQuestion('Hi', 'question')).toBe('failed');
+  });
+
+  it('lists a reply in progress in the status', async () => {
+    const { user } = await startReply(server);
+
+    expect((await user.request(getAssistantStatusEndpoint)).activeClientIds).toEqual(['question']);
+  });
+});
+
 describe('refusals', () => {
   it('refuses and stores nothing without consent', async () => {
-    const { user, socket, sendQuestion } = await connectAsker(server, await server.createUser());
+    const { user, socket, sendQuestion } = await connectAssistantClient(server, await server.createUser());
 
     sendQuestion();
 
@@ -123,7 +153,7 @@ describe('refusals', () => {
   });
 
   it('is unavailable without a model', async () => {
-    const { user, socket, sendQuestion } = await connectAsker(server);
+    const { user, socket, sendQuestion } = await connectAssistantClient(server);
     server.context.aiClient = null;
     onTestFinished(() => void (server.context.aiClient = aiClient));
 
@@ -134,7 +164,7 @@ describe('refusals', () => {
   });
 
   it('refuses message.send in the assistant conversation', async () => {
-    const { user, askQuestion } = await connectAsker(server);
+    const { user, askQuestion } = await connectAssistantClient(server);
     await askQuestion();
 
     const sendAttempt = storeMessage(server, user, await fetchAssistantConversationId(user));
