@@ -16,13 +16,17 @@ const QUOTED_MESSAGE_COUNT = 3;
 const taskInputSchema = z.object({
   task: z.enum(['summarize', 'draft_reply', 'translate', 'improve_draft']),
   draft: z.string().default(''),
-  messages: z.array(z.object({ author: z.string(), isFromReader: z.boolean(), text: z.string() })).default([]),
+  messages: z
+    .array(z.object({ author: z.string(), isFromReader: z.boolean(), text: z.string() }))
+    .default([]),
 });
 type TaskInput = z.infer<typeof taskInputSchema>;
 
 /** Quotes the last statements, and the last question to the reader. */
 function createSummary(messages: TaskInput['messages']): string {
-  const question = messages.findLast(({ isFromReader, text }) => !isFromReader && text.endsWith('?'));
+  const question = messages.findLast(
+    ({ isFromReader, text }) => !isFromReader && text.endsWith('?'),
+  );
   const lines = messages
     .filter(message => message.text && message !== question)
     .slice(-QUOTED_MESSAGE_COUNT)

@@ -7,11 +7,21 @@
  */
 import { z } from 'zod';
 import { MESSAGE_MAX_LENGTH } from '../chat';
-import { clientIdSchema, createTextSchema, defineEvent, idSchema, timestampSchema } from '../common';
+import {
+  clientIdSchema,
+  createTextSchema,
+  defineEvent,
+  idSchema,
+  timestampSchema,
+} from '../common';
 
 const aiTaskSchema = z.discriminatedUnion('kind', [
   /** Covers the messages that were created at `since` or later, or else the newest. */
-  z.object({ kind: z.literal('summarize'), conversationId: idSchema, since: timestampSchema.optional() }),
+  z.object({
+    kind: z.literal('summarize'),
+    conversationId: idSchema,
+    since: timestampSchema.optional(),
+  }),
   z.object({ kind: z.literal('draft_reply'), conversationId: idSchema }),
   z.object({ kind: z.literal('translate'), conversationId: idSchema, messageId: idSchema }),
   /** Reads no conversation, so it works wherever AI is off. */

@@ -177,7 +177,10 @@ const buildMessage = ({ ids: { conversationId } }) => ({
   attachmentId: null,
 });
 const buildAiTask = ({ ids: { conversationId } }) => ({
- clientId: randomUUID(), task: { kind: 'summarize', conversationId }, language: 'en' });
+  clientId: randomUUID(),
+  task: { kind: 'summarize', conversationId },
+  language: 'en',
+});
 const buildRead = ({ ids: { conversationId, messageId } }) => ({ conversationId, messageId });
 
 /** `[type, expectedStatuses, replyType, buildFields?]`. `replyType` is null if success is silent. */

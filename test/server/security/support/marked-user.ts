@@ -5,7 +5,8 @@ import { createGroupEndpoint } from '@wardroom/contracts/chat';
 import { linkProviderEndpoint } from '@wardroom/contracts/computers';
 import {
   discoverProfilesEndpoint,
-  reportMessageEndpoint, reportUserEndpoint,
+  reportMessageEndpoint,
+  reportUserEndpoint,
   setBioEndpoint,
 } from '@wardroom/contracts/discovery';
 import { readReceiptEndpoint, saveReceiptEndpoint } from '@wardroom/contracts/receipts';
@@ -78,7 +79,10 @@ async function addChatData(server, user, peer, { secret }) {
   const socket = await connectTestSocket(server.url, secret.accessToken);
   socket.sendEvent(buildSendEvent(group.id, { body: secret.messageBody, attachmentId }));
   const { id: messageId } = await socket.waitForEvent('message.ack');
-  await peer.request(reportMessageEndpoint, { params: { messageId }, body: { reason: 'spam', includesText: true } });
+  await peer.request(reportMessageEndpoint, {
+    params: { messageId },
+    body: { reason: 'spam', includesText: true },
+  });
 
   const link = new URL((await requestLink(peer, attachmentId)).url, server.url);
   secret.linkSignature = link.searchParams.get('signature');

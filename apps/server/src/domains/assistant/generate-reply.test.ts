@@ -54,7 +54,11 @@ describe('replies', () => {
   it('resumes the stream on a new socket that resends the question', async () => {
     const { user, socket, response } = await startReply(server);
     socket.webSocket.terminate();
-    const { socket: newSocket, sendQuestion, waitForOutcome } = await connectAssistantClient(server, user);
+    const {
+      socket: newSocket,
+      sendQuestion,
+      waitForOutcome,
+    } = await connectAssistantClient(server, user);
 
     sendQuestion('Hi', 'question');
     await newSocket.waitForEvent('message.ack');
@@ -80,7 +84,10 @@ describe('replies', () => {
 
     await server.restartServer();
 
-    expect(await fetchLastAssistantMessage(user)).toMatchObject({ body: 'Half', replyOutcome: 'failed' });
+    expect(await fetchLastAssistantMessage(user)).toMatchObject({
+      body: 'Half',
+      replyOutcome: 'failed',
+    });
   });
 
   it('fails a reply that times out', async () => {
@@ -124,7 +131,10 @@ describe('outcomes', () => {
     endReply(client);
 
     await client.waitForOutcome();
-    expect(await fetchLastAssistantMessage(client.user)).toMatchObject({ body: 'Half', replyOutcome });
+    expect(await fetchLastAssistantMessage(client.user)).toMatchObject({
+      body: 'Half',
+      replyOutcome,
+    });
   });
 
   it('repeats the stored outcome for a resent question', async () => {
@@ -144,7 +154,10 @@ describe('outcomes', () => {
 
 describe('refusals', () => {
   it('refuses and stores nothing without consent', async () => {
-    const { user, socket, sendQuestion } = await connectAssistantClient(server, await server.createUser());
+    const { user, socket, sendQuestion } = await connectAssistantClient(
+      server,
+      await server.createUser(),
+    );
 
     sendQuestion();
 

@@ -1,4 +1,8 @@
-import type { AskAssistantEvent, AssistantDoneEvent, ReplyOutcome } from '@wardroom/contracts/assistant';
+import type {
+  AskAssistantEvent,
+  AssistantDoneEvent,
+  ReplyOutcome,
+} from '@wardroom/contracts/assistant';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
 import type { ServerContext } from '../context';
 import { requireAiClient } from './ai-access';

@@ -83,7 +83,11 @@ export function storeReply(
     const conversation = await lockConversation(transaction, conversationId);
     const exchange = await findExchange(transaction, conversation, clientId);
     if (exchange && !exchange.outcome)
-      await appendMessage(context, transaction, conversation, { ...reply, senderId: null, clientId });
+      await appendMessage(context, transaction, conversation, {
+        ...reply,
+        senderId: null,
+        clientId,
+      });
   });
 }
 

@@ -30,10 +30,14 @@ export function createAssistantModule(context: ServerContext): DomainModule {
     ],
     eventHandlers: [
       createEventHandler(askAssistantEvent, (event, connection) =>
-        activeReplies.runReply(connection, event.clientId, stream => generateReply(context, stream, event)),
+        activeReplies.runReply(connection, event.clientId, stream =>
+          generateReply(context, stream, event),
+        ),
       ),
       createEventHandler(aiTaskEvent, (event, connection) =>
-        activeReplies.runReply(connection, event.clientId, stream => runAiTask(context, stream, event)),
+        activeReplies.runReply(connection, event.clientId, stream =>
+          runAiTask(context, stream, event),
+        ),
       ),
       createEventHandler(stopAssistantEvent, ({ clientId }, { userId }) =>
         publishToTopic(context.database, stopRepliesTopic, { userId, clientId }),

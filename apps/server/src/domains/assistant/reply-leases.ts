@@ -31,7 +31,11 @@ export async function acquireReplyLease(
 }
 
 /** Returns the `clientId` of each of the user's questions whose reply is in progress. */
-export async function listLeasedClientIds(executor: Executor, userId: string, now: Date): Promise<string[]> {
+export async function listLeasedClientIds(
+  executor: Executor,
+  userId: string,
+  now: Date,
+): Promise<string[]> {
   const questions = await executor
     .select({ clientId: messages.clientId })
     .from(replyLeases)

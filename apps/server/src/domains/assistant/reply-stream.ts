@@ -56,7 +56,11 @@ export class ReplyStream {
   }
 
   /** Continues when the socket closes. */
-  async relayModelReply(aiClient: AiClient, prompt: AiMessage[], logger: Logger): Promise<ReplyOutcome> {
+  async relayModelReply(
+    aiClient: AiClient,
+    prompt: AiMessage[],
+    logger: Logger,
+  ): Promise<ReplyOutcome> {
     const timeoutSignal = AbortSignal.timeout(ASSISTANT_REPLY_TIMEOUT_MS);
     const signal = AbortSignal.any([this.abortSignal, timeoutSignal]);
     try {

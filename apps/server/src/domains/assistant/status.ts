@@ -1,8 +1,17 @@
-import { ASSISTANT_MESSAGES_PER_DAY, MODEL_REQUESTS_PER_DAY, type AssistantStatus } from '@wardroom/contracts/assistant';
+import {
+  ASSISTANT_MESSAGES_PER_DAY,
+  MODEL_REQUESTS_PER_DAY,
+  type AssistantStatus,
+} from '@wardroom/contracts/assistant';
 import { DAY_MS } from '@wardroom/contracts/common';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import { enforceRateLimit, getRateLimitStatus, refundRateLimit, type RateLimit } from '../../infrastructure/rate-limits/rate-limits';
+import {
+  enforceRateLimit,
+  getRateLimitStatus,
+  refundRateLimit,
+  type RateLimit,
+} from '../../infrastructure/rate-limits/rate-limits';
 import { listLeasedClientIds } from './reply-leases';
 
 export function getDailyLimit(userId: string): RateLimit {
@@ -14,13 +23,25 @@ export function getDailyLimit(userId: string): RateLimit {
   };
 }
 
-export async function countAssistantMessage(transaction: Executor, userId: string, now: Date): Promise<void> {
-  const requestLimit = { key: `model-requests:${userId}`, maxCount: MODEL_REQUESTS_PER_DAY, windowMs: DAY_MS };
+export async function countAssistantMessage(
+  transaction: Executor,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const requestLimit = {
+    key: `model-requests:${userId}`,
+    maxCount: MODEL_REQUESTS_PER_DAY,
+    windowMs: DAY_MS,
+  };
   await enforceRateLimit(transaction, getDailyLimit(userId), now);
   await enforceRateLimit(transaction, requestLimit, now);
 }
 
-export function refundAssistantMessage(executor: Executor, userId: string, countedAt: Date): Promise<void> {
+export function refundAssistantMessage(
+  executor: Executor,
+  userId: string,
+  countedAt: Date,
+): Promise<void> {
   return refundRateLimit(executor, getDailyLimit(userId), countedAt);
 }
 

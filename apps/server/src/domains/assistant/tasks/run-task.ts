@@ -53,7 +53,11 @@ async function loadTaskInput(
   return { task: task.kind, reader: { name: displayName, language }, messages };
 }
 
-export async function runAiTask(context: ServerContext, stream: ReplyStream, event: AiTaskEvent): Promise<void> {
+export async function runAiTask(
+  context: ServerContext,
+  stream: ReplyStream,
+  event: AiTaskEvent,
+): Promise<void> {
   const { database, clock, logger } = context;
   const { userId, clientId } = stream;
   const aiClient = await requireAiClient(context, userId);

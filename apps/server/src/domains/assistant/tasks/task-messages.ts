@@ -1,4 +1,8 @@
-import { AI_TASK_MAX_MESSAGE_COUNTS, ASSISTANT_HISTORY_MAX_LENGTH, type AiTask } from '@wardroom/contracts/assistant';
+import {
+  AI_TASK_MAX_MESSAGE_COUNTS,
+  ASSISTANT_HISTORY_MAX_LENGTH,
+  type AiTask,
+} from '@wardroom/contracts/assistant';
 import { and, desc, eq, gt, gte, isNull, notInArray, type SQL } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { getFirstRow } from '../../../infrastructure/database/rows';
@@ -33,8 +37,12 @@ async function matchPermittedMessages(
     .from(conversations)
     .where(eq(conversations.id, conversationId))
     .then(getFirstRow);
-  if (!aiEnabledAt) throw new AppError('ai_disabled', `AI is off in conversation ${conversationId}`);
-  const blockedIds = database.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, userId));
+  if (!aiEnabledAt)
+    throw new AppError('ai_disabled', `AI is off in conversation ${conversationId}`);
+  const blockedIds = database
+    .select({ id: blocks.blockedId })
+    .from(blocks)
+    .where(eq(blocks.blockerId, userId));
   return and(
     matchVisibleMessages(membership),
     gt(messages.createdAt, aiEnabledAt),
@@ -67,7 +75,10 @@ export async function selectTaskMessages(
   if (rows.length === 0)
     throw new AppError('ai_no_messages', `no message is permitted for the task ${task.kind}`);
 
-  const decodedMessages = await decodeMessages(context, rows.map(row => row.message));
+  const decodedMessages = await decodeMessages(
+    context,
+    rows.map(row => row.message),
+  );
   const taskMessages: TaskMessage[] = [];
   let totalLength = 0;
   for (const [index, { senderId, body, attachment }] of decodedMessages.entries()) {

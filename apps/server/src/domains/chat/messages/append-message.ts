@@ -8,7 +8,10 @@ import { getNextTimestamp } from '../membership';
 import { conversations, messages, type ConversationRow, type MessageRow } from '../tables';
 import { publishMessageChange } from './delivery';
 
-type NewMessage = Pick<typeof messages.$inferInsert, 'senderId' | 'clientId' | 'systemEvent' | 'replyOutcome'> & {
+type NewMessage = Pick<
+  typeof messages.$inferInsert,
+  'senderId' | 'clientId' | 'systemEvent' | 'replyOutcome'
+> & {
   body: string;
 };
 

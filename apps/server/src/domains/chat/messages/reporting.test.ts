@@ -6,10 +6,7 @@ import {
   connectAssistantClient,
   fetchLastAssistantMessage,
 } from '../../../../../../test/factories/assistant';
-import {
-  createDirectConversation,
-  storeMessage,
-} from '../../../../../../test/factories/chat';
+import { createDirectConversation, storeMessage } from '../../../../../../test/factories/chat';
 import { createFakeAiClient } from '../../../../../../test/fakes/ai-client';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
 import { addMilliseconds } from '../../../infrastructure/clock';
