@@ -7,7 +7,13 @@ export default defineConfig({
     target: 'node20',
     sourcemap: true,
     rolldownOptions: {
-      input: { main: 'src/main.ts', reencrypt: 'src/cli/key-rotation/main.ts' },
+      input: {
+        main: 'src/main.ts',
+        'pdf-renderer': 'src/domains/receipts/pdf-renderer.js',
+        reencrypt: 'src/cli/key-rotation/main.ts',
+      },
+      // Every chunk is beside pdf-renderer.js, which the server finds relative to its own file.
+      output: { chunkFileNames: '[name]-[hash].js' },
     },
   },
 });

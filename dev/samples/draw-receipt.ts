@@ -2,7 +2,7 @@ import type { ReceiptDetails } from '@wardroom/contracts/receipts';
 import { DateTime } from 'luxon';
 import sharp from 'sharp';
 
-export interface PrintedReceipt extends ReceiptDetails {
+export interface PrintedReceipt extends Omit<ReceiptDetails, 'note'> {
   address: string;
 }
 

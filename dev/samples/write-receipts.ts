@@ -1,5 +1,6 @@
 // Redraws the sample receipts in this directory: npx tsx dev/samples/write-receipts.ts
 import { writeFile } from 'node:fs/promises';
+import { drawInvoice } from './draw-invoice';
 import { drawReceipt, type PrintedReceipt } from './draw-receipt';
 
 const RECEIPTS_BY_FILE_NAME: Record<string, PrintedReceipt> = {
@@ -46,6 +47,21 @@ const RECEIPTS_BY_FILE_NAME: Record<string, PrintedReceipt> = {
   },
 };
 
+const INVOICE: PrintedReceipt = {
+  merchant: 'Framekit',
+  address: '90 Foundry Lane',
+  date: '2027-01-04',
+  total: '57.60',
+  tax: '9.60',
+  currency: 'USD',
+  category: 'software',
+  items: [{ description: 'Studio subscription', quantity: '4', amount: '48.00' }],
+};
+
+await writeFile(
+  new URL('invoice-two-pages.pdf', import.meta.url),
+  await drawInvoice(INVOICE, { pageCount: 2 }),
+);
 for (const [fileName, receipt] of Object.entries(RECEIPTS_BY_FILE_NAME)) {
   await writeFile(new URL(fileName, import.meta.url), await drawReceipt(receipt));
 }

@@ -2,21 +2,28 @@ import { randomUUID } from 'node:crypto';
 import { applyCurrencyScale, sumAmounts, type ReceiptDetails } from '@wardroom/contracts/receipts';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import { runReceiptChange } from '@wardroom/server/domains/receipts/changes';
+import { normalizeFields } from '@wardroom/server/domains/receipts/fields';
 import { createReceipt } from '@wardroom/server/domains/receipts/receipts';
 import { updateReceipt } from '@wardroom/server/domains/receipts/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { DateTime } from 'luxon';
 import { storeAttachment } from '../store-attachment';
+import { drawInvoice } from '../samples/draw-invoice';
 import { drawReceipt } from '../samples/draw-receipt';
 import type { SeedUsers } from './users';
 
-type Merchant = Pick<ReceiptDetails, 'merchant' | 'category' | 'currency'>;
+type Merchant = Pick<ReceiptDetails, 'merchant' | 'category' | 'currency'> & { note?: string };
 type Item = [quantity: number, description: string, amount: string];
 type Purchase = [monthsAgo: number, daysAgo: number, merchant: Merchant, tax: string, ...Item[]];
 
 const CAFE: Merchant = { merchant: 'Café Marlow', category: 'meals', currency: 'EUR' };
 const RAIL: Merchant = { merchant: 'Coastline Rail', category: 'travel', currency: 'EUR' };
-const HOTEL: Merchant = { merchant: 'Hotel Alder', category: 'travel', currency: 'EUR' };
+const HOTEL: Merchant = {
+  merchant: 'Hotel Alder',
+  category: 'travel',
+  currency: 'EUR',
+  note: 'Location shoot. Bill to the client.',
+};
 const STATIONER: Merchant = { merchant: 'Paper & Ink', category: 'supplies', currency: 'EUR' };
 const COURIER: Merchant = { merchant: 'Swift Couriers', category: 'other', currency: 'EUR' };
 const BISTRO: Merchant = { merchant: 'Harbour Bistro', category: 'meals', currency: 'EUR' };
@@ -24,7 +31,11 @@ const TAXI: Merchant = { merchant: 'Northside Taxi', category: 'travel', currenc
 const FRAMEKIT: Merchant = { merchant: 'Framekit', category: 'software', currency: 'USD' };
 const FOUNDRY: Merchant = { merchant: 'Moji Type', category: 'software', currency: 'JPY' };
 
-const UNCONFIRMED_PURCHASE: Purchase = [0, 0, STATIONER, '4.60', [4, 'Sketch pad', '23.00']];
+/** The second is a PDF, and a duplicate of a confirmed purchase. */
+const UNCONFIRMED_PURCHASES: Purchase[] = [
+  [0, 0, STATIONER, '4.60', [4, 'Sketch pad', '23.00']],
+  [0, 4, FRAMEKIT, '0.00', [4, 'Editor seat', '48.00']],
+];
 
 const CONFIRMED_PURCHASES: Purchase[] = [
   [0, 1, CAFE, '3.20', [2, 'Lunch special', '28.00'], [2, 'Flat white', '7.20']],
@@ -60,7 +71,14 @@ function createDetails([monthsAgo, daysAgo, merchant, tax, ...lines]: Purchase):
     amount,
   }));
   const total = sumAmounts([tax, ...items.map(item => item.amount)]);
-  return { ...merchant, date, tax, items, total: applyCurrencyScale(total, merchant.currency) };
+  return {
+    note: '',
+    ...merchant,
+    date,
+    tax,
+    items,
+    total: applyCurrencyScale(total, merchant.currency),
+  };
 }
 
 async function storeReceipt(
@@ -70,15 +88,24 @@ async function storeReceipt(
   state: 'review' | 'confirmed',
 ): Promise<void> {
   const details = createDetails(purchase);
-  const image = await storeAttachment(context, {
+  const printedReceipt = { ...details, address: '8 Harbour Road' };
+  const isPdf = details.category === 'software' && state === 'review';
+  const upload = await storeAttachment(context, {
     ownerId,
     purpose: 'receipt',
-    name: 'receipt.jpg',
-    content: await drawReceipt({ ...details, address: '8 Harbour Road' }),
+    name: isPdf ? 'invoice.pdf' : 'receipt.jpg',
+    content: await (isPdf
+      ? drawInvoice(printedReceipt, { pageCount: 2 })
+      : drawReceipt(printedReceipt)),
   });
-  const { id } = await createReceipt(context, ownerId, { id: randomUUID(), imageId: image.id });
+  const id = randomUUID();
+  await createReceipt(context, ownerId, { id, [isPdf ? 'documentId' : 'imageId']: upload.id });
   await runReceiptChange(context.database, ownerId, (transaction, sequence) =>
-    updateReceipt(transaction, id, { ...details, state, sequence }),
+    updateReceipt(transaction, context.keyring, id, {
+      fields: normalizeFields(details),
+      state,
+      sequence,
+    }),
   );
 }
 
@@ -91,7 +118,8 @@ export async function seedReceipts(
     Promise.all(purchases.map(purchase => storeReceipt(context, ownerId, purchase, 'confirmed')));
 
   await storeConfirmedReceipts(maya.id, CONFIRMED_PURCHASES);
-  await storeReceipt(context, maya.id, UNCONFIRMED_PURCHASE, 'review');
+  for (const purchase of UNCONFIRMED_PURCHASES)
+    await storeReceipt(context, maya.id, purchase, 'review');
   const teammates = [priya, tomas, hana];
   for (const [teammateIndex, { id }] of teammates.entries()) {
     await storeConfirmedReceipts(

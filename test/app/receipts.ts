@@ -23,10 +23,12 @@ export const READ_FIELDS = {
   items: [{ description: 'Set lunch', quantity: '2', amount: '42.00' }],
 };
 
-export function buildReceipt(fields) {
+export function buildReceipt({ imageId = randomUUID(), ...fields } = {}) {
   return {
     id: randomUUID(),
-    imageId: randomUUID(),
+    imageId,
+    pageIds: [imageId],
+    documentId: null,
     state: 'confirmed',
     merchant: 'Café Marlow',
     date: '2024-09-01',
@@ -35,6 +37,7 @@ export function buildReceipt(fields) {
     currency: 'EUR',
     category: 'meals',
     items: [],
+    note: null,
     createdAt: '2024-09-10T12:00:00.000Z',
     sequence: 1,
     ...fields,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReceiptEndpoint, listReceiptChangesEndpoint } from '@wardroom/contracts/receipts';
 import { storeAttachment } from '../../dev/store-attachment';
 import { createImage } from './attachment-files';
+import { uploadFile } from './attachments';
 
 export const RECEIPT_DETAILS = {
   merchant: 'Café Marlow',
@@ -35,4 +36,11 @@ export function listChanges(owner, after = 0) {
 
 export async function listReceipts(owner) {
   return (await listChanges(owner)).receipts;
+}
+
+/** Uploads `content` over REST, and creates a receipt from it. */
+export async function uploadReceipt(server, owner, kind, content) {
+  const { id } = await uploadFile(server, owner, { purpose: 'receipt', kind, content });
+  const body = { id: randomUUID(), [kind === 'image' ? 'imageId' : 'documentId']: id };
+  return owner.request(createReceiptEndpoint, { body });
 }

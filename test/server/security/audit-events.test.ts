@@ -41,6 +41,7 @@ it.each([
   ['GET /attachments/{attachmentId}/link', 'attachment_link.issued'],
   ['GET /account/export', 'account.exported'],
   ['DELETE /messages/{messageId}', 'message.deleted'],
+  ['GET /receipts/export', 'receipts.exported'],
   ['DELETE /receipts/{receiptId}', 'receipt.deleted'],
   ['DELETE /teams/{teamId}', 'team.deleted'],
   ['DELETE /account', 'account.deleted'],

@@ -1,7 +1,6 @@
 import { expect, it } from 'vitest';
 import { createReceiptSaveSchema } from './details';
 
-const schema = createReceiptSaveSchema('2024-09-01');
 const ITEM = { description: 'Flat white', quantity: '2', amount: '7.20' };
 const DETAILS = {
   merchant: 'Café Marlow',
@@ -11,11 +10,17 @@ const DETAILS = {
   currency: 'EUR',
   category: 'meals',
   items: [],
+  note: '',
 };
+
+function parseDetails(overrides) {
+  const details = { ...DETAILS, ...overrides };
+  return createReceiptSaveSchema(details.currency, '2024-09-01').safeParse(details);
+}
 
 /** Maps each invalid field to its first issue, as a form shows them. */
 function getIssues(overrides) {
-  const issues = schema.safeParse({ ...DETAILS, ...overrides }).error?.issues ?? [];
+  const issues = parseDetails(overrides).error?.issues ?? [];
   return Object.fromEntries(
     issues.toReversed().map(issue => [issue.path.join('.'), issue.message]),
   );
@@ -26,13 +31,15 @@ it.each([
   ['three decimals of JOD', { total: '12.345', currency: 'JOD' }, { total: '12.345' }],
   ['trailing zeros of JOD', { total: '15.000', currency: 'JOD' }, { total: '15.000' }],
   ['zero decimals of JPY', { total: '15.00', currency: 'JPY' }, { total: '15.00' }],
+  ['thousands of JPY', { total: '¥4,620', currency: 'JPY' }, { total: '4620' }],
+  ['a dollar sign in CAD', { total: '$12.50', currency: 'CAD' }, { total: '12.50' }],
   ['a blank tax as 0', { tax: ' ' }, { tax: '0' }],
   ['a tax equal to the total', { tax: '12.5' }, { tax: '12.5' }],
   ['a blank merchant', { merchant: '' }, { merchant: '' }],
   ['a negative line total', { items: [{ ...ITEM, amount: '-2' }] }, { items: [{ amount: '-2' }] }],
   ['a blank quantity as 1', { items: [{ ...ITEM, quantity: '' }] }, { items: [{ quantity: '1' }] }],
 ])('accepts %s', (_description, overrides, expected) => {
-  expect(schema.parse({ ...DETAILS, ...overrides })).toMatchObject(expected);
+  expect(parseDetails(overrides).data).toMatchObject(expected);
 });
 
 it.each([
@@ -41,6 +48,8 @@ it.each([
   [{ total: '1,234' }, { total: 'amount_ambiguous' }],
   [{ total: '1.200' }, { total: 'amount_ambiguous' }],
   [{ total: '15.000', currency: 'CLP' }, { total: 'amount_ambiguous' }],
+  [{ total: '99.00 USD' }, { total: 'amount_in_other_currency' }],
+  [{ tax: '£1' }, { tax: 'amount_in_other_currency' }],
   [{ total: 'twelve' }, { total: 'amount_invalid' }],
   [{ total: '1000000000000' }, { total: 'amount_too_large' }],
   [{ total: '12.345' }, { total: 'amount_has_excess_decimals' }],

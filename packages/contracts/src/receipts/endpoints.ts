@@ -5,11 +5,19 @@ import { receiptSchema } from './receipt';
 
 const receiptParamsSchema = z.object({ receiptId: idSchema });
 
+const newReceiptSchema = z
+  .object({ id: idSchema, imageId: idSchema.optional(), documentId: idSchema.optional() })
+  .refine(
+    ({ imageId, documentId }) => !imageId !== !documentId,
+    'must have either imageId or documentId',
+  );
+export type NewReceipt = z.infer<typeof newReceiptSchema>;
+
 export const createReceiptEndpoint = defineEndpoint({
   method: 'post',
   path: '/receipts',
-  summary: 'Create a receipt from an uploaded image, or return the one that has this id',
-  body: receiptSchema.pick({ id: true, imageId: true }),
+  summary: 'Create a receipt from an uploaded image or PDF, or return the one that has this id',
+  body: newReceiptSchema,
   response: receiptSchema,
 });
 
@@ -26,21 +34,41 @@ export const saveReceiptEndpoint = defineEndpoint({
   path: '/receipts/{receiptId}',
   summary: "Replace a receipt's details and confirm it",
   params: receiptParamsSchema,
-  body: receiptDetailsSchema,
+  body: receiptDetailsSchema.partial({ note: true }),
   response: receiptSchema,
+});
+
+export const updateReceiptEndpoint = defineEndpoint({
+  method: 'patch',
+  path: '/receipts/{receiptId}',
+  summary: 'Change the given details of a receipt, keep the others, and confirm it',
+  params: receiptParamsSchema,
+  body: receiptDetailsSchema.partial(),
+  response: receiptSchema,
+});
+
+const dateRangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
+/** Both dates are included. */
+export type DateRange = z.infer<typeof dateRangeSchema>;
+
+export const exportReceiptsEndpoint = defineEndpoint({
+  method: 'get',
+  path: '/receipts/export',
+  summary: 'Download the confirmed receipts of a date range as a ZIP of a CSV and the originals',
+  query: dateRangeSchema,
 });
 
 export const deleteReceiptEndpoint = defineEndpoint({
   method: 'delete',
   path: '/receipts/{receiptId}',
-  summary: 'Delete a receipt and its image',
+  summary: 'Delete a receipt and its files',
   params: receiptParamsSchema,
 });
 
 const receiptChangesSchema = z.object({
   receipts: z.array(receiptSchema),
   deletedIds: z.array(idSchema),
-  /** The `after` of the next request. */
+  /** The `after` of the next request. It is below `after` when the server was restored from a backup. */
   cursor: z.int(),
   hasMore: z.boolean(),
 });

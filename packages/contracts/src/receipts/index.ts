@@ -1,3 +1,4 @@
+export * from './csv';
 export * from './currencies';
 export * from './details';
 export * from './endpoints';

@@ -25,8 +25,12 @@ export type LineItem = z.infer<typeof lineItemSchema>;
 
 export const receiptSchema = z.object({
   id: idSchema,
-  /** An attachment's id. */
+  /** The attachment id of page one. */
   imageId: idSchema,
+  /** The attachment ids of every page's image, in order. */
+  pageIds: z.array(idSchema),
+  /** The attachment id of the PDF that the pages were rendered from. Null for a photo. */
+  documentId: idSchema.nullable(),
   state: receiptStateSchema,
   merchant: z.string().nullable(),
   /** A calendar date, without a time zone. */
@@ -36,6 +40,7 @@ export const receiptSchema = z.object({
   currency: z.string().nullable(),
   category: receiptCategorySchema,
   items: z.array(lineItemSchema),
+  note: z.string().nullable(),
   createdAt: timestampSchema,
   /** Orders the changes to one user's receipts. */
   sequence: z.int(),

@@ -167,6 +167,8 @@ export const ROUTE_ROWS = [
   ['POST /receipts', PERSONAL, builders.buildMemberReceiptImage],
   ['POST /receipts/{receiptId}/read', PERSONAL, builders.buildMemberReceipt],
   ['PUT /receipts/{receiptId}', PERSONAL, builders.buildMemberReceiptDetails],
+  ['PATCH /receipts/{receiptId}', PERSONAL, builders.buildMemberReceiptDetails],
+  ['GET /receipts/export', SIGNED_IN, withQuery({ from: '2024-01-01', to: '2024-12-31' })],
   ['DELETE /receipts/{receiptId}', PERSONAL, builders.buildMemberReceipt],
 ];
 

@@ -98,15 +98,15 @@ async function addChatData(server, user, peer, { secret }) {
   await socket.waitForEvent('ai.done');
 }
 
-async function addReceiptData(server, user, { secret, personal }) {
+async function addReceiptData(server, user, { secret }) {
   const { params } = await createReceipt(server, user);
   // Libraries quote their input in error messages.
   server.context.aiClient.queueControlledResponse().fail(new Error(secret.errorMessage));
   await user.request(readReceiptEndpoint, { params });
-  const items = [{ description: personal.lineItem, quantity: '1', amount: '10.00' }];
+  const items = [{ description: secret.lineItem, quantity: '1', amount: '10.00' }];
   await user.request(saveReceiptEndpoint, {
     params,
-    body: { ...RECEIPT_DETAILS, merchant: personal.merchant, items },
+    body: { ...RECEIPT_DETAILS, merchant: secret.merchant, note: secret.receiptNote, items },
   });
 }
 
@@ -130,6 +130,9 @@ export async function createMarkedUser(server) {
       'searchText',
       'providerToken',
       'errorMessage',
+      'merchant',
+      'lineItem',
+      'receiptNote',
     ]),
     personal: createMarkers([
       'email',
@@ -137,8 +140,6 @@ export async function createMarkedUser(server) {
       'deviceName',
       'invitedEmail',
       'unsharedTeamName',
-      'merchant',
-      'lineItem',
     ]),
   };
   const peer = await server.createUser({ discoverable: true });

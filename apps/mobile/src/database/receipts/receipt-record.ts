@@ -1,5 +1,6 @@
 import { Q, tableSchema, type Collection, type Database, type Query } from '@nozbe/watermelondb';
-import { receiptSchema, type Receipt, type ReceiptCategory } from '@wardroom/contracts/receipts';
+import type { Receipt, ReceiptCategory } from '@wardroom/contracts/receipts';
+import { z } from 'zod';
 import { getListDate, getMonth } from '../../receipts/dates';
 import { JSON_COLUMN, JsonRecord, type QueryColumns } from '../json-column';
 
@@ -8,6 +9,28 @@ interface ReceiptQueryOptions {
   category?: ReceiptCategory | null;
   limit?: number;
 }
+
+export const storedCategorySchema = z.enum(['travel', 'meals', 'supplies', 'software', 'other']);
+
+const storedReceiptSchema = z
+  .object({
+    id: z.string(),
+    imageId: z.string(),
+    pageIds: z.array(z.string()).optional(),
+    documentId: z.string().nullable().default(null),
+    state: z.enum(['uploading', 'reading', 'review', 'confirmed', 'failed']),
+    merchant: z.string().nullable(),
+    date: z.string().nullable(),
+    total: z.string().nullable(),
+    tax: z.string().nullable(),
+    currency: z.string().nullable(),
+    category: storedCategorySchema,
+    items: z.array(z.object({ description: z.string(), quantity: z.string(), amount: z.string() })),
+    note: z.string().nullable().default(null),
+    createdAt: z.string(),
+    sequence: z.number(),
+  })
+  .transform(receipt => ({ ...receipt, pageIds: receipt.pageIds ?? [receipt.imageId] }));
 
 export const receiptsTable = tableSchema({
   name: 'receipts',
@@ -21,7 +44,7 @@ export const receiptsTable = tableSchema({
 
 export class ReceiptRecord extends JsonRecord<Receipt> {
   static override table = receiptsTable.name;
-  protected readonly valueSchema = receiptSchema;
+  protected readonly valueSchema = storedReceiptSchema;
 
   protected override getQueryColumns(receipt: Receipt): QueryColumns {
     const date = getListDate(receipt);

@@ -96,6 +96,7 @@ export const receipts = {
     amountAmbiguousInteger:
       'That could mean thousands or decimals. For thousands, type {{integer}}.',
     amount_invalid: 'Enter a number, such as 12.50.',
+    amount_in_other_currency: 'That isn’t in {{currency}}. Change the currency or the amount.',
     amount_too_large: 'That number is too long.',
     amount_not_positive: 'Enter a number above 0.',
     amount_has_excess_decimals_zero: '{{currency}} has no decimals.',
@@ -129,5 +130,10 @@ export const receipts = {
 } as const;
 
 export const receiptsErrors = {
+  pdf_password_protected: 'This PDF is locked with a password. Add a copy without one.',
+  pdf_unreadable: 'This file is damaged, or isn’t a PDF.',
+  pdf_too_many_pages:
+    'This PDF has {{pageCount}} pages. A receipt can have up to {{maxPageCount}}.',
+  pdf_too_complex: 'This PDF is too complex to open. Add a photo or a screenshot of it instead.',
   receipt_read_limit_reached: 'We can’t read any more receipts today.',
 } as const;

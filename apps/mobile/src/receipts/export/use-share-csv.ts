@@ -1,10 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { isConfirmed, type ConfirmedReceipt } from '@wardroom/contracts/receipts';
+import {
+  createReceiptsCsv,
+  isConfirmed,
+  type ConfirmedReceipt,
+} from '@wardroom/contracts/receipts';
 import { queryReceipts } from '../../database/receipts/receipt-record';
 import { useServices } from '../../services/context';
 import type { Services } from '../../services/services';
 import { useShowError } from '../../shell/use-show-error';
-import { createReceiptsCsv } from './receipts-csv';
 
 const CSV_PATH = 'exports/receipts.csv';
 

@@ -43,6 +43,6 @@ export function getIssueMessage(
         count: findCurrency(currency)?.decimalCount ?? 0,
       });
     default:
-      return i18n.t(`receipts.issues.${issue}`);
+      return i18n.t(`receipts.issues.${issue}`, { currency });
   }
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   createReceiptSaveSchema,
+  getReceiptDetails,
   type Receipt,
   type ReceiptDetails,
 } from '@wardroom/contracts/receipts';
@@ -9,15 +10,8 @@ import { getToday } from '../dates';
 
 export function useReceiptForm(receipt: Receipt): UseFormReturn<ReceiptDetails> {
   return useForm<ReceiptDetails>({
-    resolver: zodResolver(createReceiptSaveSchema(getToday())),
-    defaultValues: {
-      merchant: receipt.merchant ?? '',
-      date: receipt.date ?? '',
-      total: receipt.total ?? '',
-      tax: receipt.tax ?? '',
-      currency: receipt.currency ?? '',
-      category: receipt.category,
-      items: receipt.items,
-    },
+    resolver: (values, ...options) =>
+      zodResolver(createReceiptSaveSchema(values.currency, getToday()))(values, ...options),
+    defaultValues: getReceiptDetails(receipt),
   });
 }

@@ -28,8 +28,8 @@ function insertReceipts(receiptCount) {
       SELECT gen_random_uuid(), ${owner.id}, 'receipt', 'image', '', 'image/jpeg', 0, now()
       FROM generate_series(1, ${receiptCount}) RETURNING id
     )
-    INSERT INTO receipts (id, owner_id, image_id, created_at, sequence)
-    SELECT gen_random_uuid(), ${owner.id}, id, now(), row_number() OVER () FROM images`);
+    INSERT INTO receipts (id, owner_id, original_id, page_ids, created_at, sequence)
+    SELECT gen_random_uuid(), ${owner.id}, id, ARRAY[id], now(), row_number() OVER () FROM images`);
 }
 
 it('lists only the receipts that changed after the cursor', async () => {
@@ -65,7 +65,7 @@ it('misses no change when a later one is sent before an earlier one commits', as
     server.database,
     owner.id,
     async (transaction, sequence) => {
-      await updateReceipt(transaction, earlier.id, { merchant: 'Uncommitted', sequence });
+      await updateReceipt(transaction, server.context.keyring, earlier.id, { sequence });
       const laterSave = saveReceipt(later);
       await expect.poll(() => countBlockedQueries(server.database)).toBe(1);
       return { laterSave, cursor: (await listChanges(owner)).cursor };
@@ -88,6 +88,11 @@ it('pages through 10,000 receipts without a gap or a repeat', async () => {
   }
 
   expect(sequences).toEqual(Array.from({ length: 10_000 }, (_, index) => index + 1));
+});
+
+it('returns its own cursor for one that is ahead of it', async () => {
+  await createReceipt(server, owner);
+  expect((await listChanges(owner, 99)).cursor).toBe(1);
 });
 
 it.each(['-1', 'abc', '1.5', '1e30'])('rejects the cursor %s', async cursor => {

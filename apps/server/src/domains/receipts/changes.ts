@@ -6,8 +6,10 @@ import {
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../infrastructure/database/connection';
 import { getFirstRow } from '../../infrastructure/database/rows';
+import type { Keyring } from '../../infrastructure/encryption/keyring';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
-import { loadReceipts } from './rows';
+import type { ServerContext } from '../context';
+import { decryptReceipt } from './rows';
 import { receipts, receiptSequences, receiptTombstones } from './tables';
 
 /**
@@ -36,8 +38,17 @@ export function runReceiptChange<Result>(
   });
 }
 
+async function getLastSequence(executor: Executor, ownerId: string): Promise<number> {
+  const [row] = await executor
+    .select()
+    .from(receiptSequences)
+    .where(eq(receiptSequences.ownerId, ownerId));
+  return row?.lastSequence ?? 0;
+}
+
 async function selectChanges(
   snapshot: Executor,
+  keyring: Keyring,
   ownerId: string,
   after: number,
 ): Promise<ReceiptChanges> {
@@ -61,20 +72,20 @@ async function selectChanges(
     )
     .orderBy(receiptTombstones.sequence);
   return {
-    receipts: await loadReceipts(snapshot, rows),
+    receipts: rows.map(row => decryptReceipt(keyring, row)),
     deletedIds: tombstones.map(tombstone => tombstone.receiptId),
-    cursor: Math.max(lastRowSequence, tombstones.at(-1)?.sequence ?? after),
+    cursor: hasMore ? lastRowSequence : await getLastSequence(snapshot, ownerId),
     hasMore,
   };
 }
 
 export function listReceiptChanges(
-  database: Database,
+  { database, keyring }: ServerContext,
   ownerId: string,
   after: number,
 ): Promise<ReceiptChanges> {
   // Without one snapshot, a tombstone could move the cursor past a receipt that the page missed.
-  return database.transaction(snapshot => selectChanges(snapshot, ownerId, after), {
+  return database.transaction(snapshot => selectChanges(snapshot, keyring, ownerId, after), {
     isolationLevel: 'repeatable read',
     accessMode: 'read only',
   });

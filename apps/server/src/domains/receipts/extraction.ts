@@ -8,8 +8,8 @@ import { parseModelOutput } from './model-output';
 import { RECEIPT_JSON_SCHEMA, RECEIPT_PROMPT } from './model-request';
 
 interface Extraction {
-  /** Null when the model fails, times out or finds no receipt in the image. */
-  fields: ReceiptFields | null;
+  /** Undefined when the model fails, times out or finds no receipt on the pages. */
+  fields?: ReceiptFields;
   /** False when the request failed before the model worked on it, as in an outage. */
   hasModelRun: boolean;
 }
@@ -17,22 +17,22 @@ interface Extraction {
 export async function extractReceiptFields(
   context: ServerContext,
   aiClient: AiClient,
-  imageId: string,
+  pageIds: string[],
 ): Promise<Extraction> {
   const signal = AbortSignal.timeout(RECEIPT_READ_TIMEOUT_MS);
   let output: string | undefined;
   try {
-    const jpeg = await buffer(openAttachmentStream(context, imageId));
+    const jpegs = await Promise.all(pageIds.map(id => buffer(openAttachmentStream(context, id))));
     output = await aiClient.readImages(
-      { prompt: RECEIPT_PROMPT, jpegs: [jpeg], jsonSchema: RECEIPT_JSON_SCHEMA },
+      { prompt: RECEIPT_PROMPT, jpegs, jsonSchema: RECEIPT_JSON_SCHEMA },
       signal,
     );
     const fields = parseModelOutput(output, getLatestCalendarDate(context.clock.now()));
     const isReceipt = fields.merchant || fields.date || fields.total;
-    return { fields: isReceipt ? normalizeFields(fields) : null, hasModelRun: true };
+    return { fields: isReceipt ? normalizeFields(fields) : undefined, hasModelRun: true };
   } catch (error) {
     context.logger.warn({ error }, 'receipt read failed');
     const hasModelRun = output !== undefined || error instanceof AiResponseError || signal.aborted;
-    return { fields: null, hasModelRun };
+    return { hasModelRun };
   }
 }

@@ -1,45 +1,57 @@
 import {
+  createLineItemSchema,
+  createReceiptFieldsSchema,
+  currencyCodeSchema,
   LINE_ITEM_MAX_COUNT,
-  lineItemInputSchema,
-  receiptFieldsSchema,
   type LineItem,
 } from '@wardroom/contracts/receipts';
 import { z } from 'zod';
 import type { ReceiptFields } from './fields';
 
-const CODE_FENCE = /^```(json)?|```$/g;
+const TIME_OF_DAY = /[T ]\d\d:\d\d.*$/;
+
+const objectSchema = z.record(z.string(), z.unknown());
 
 /** A server that ignores the JSON schema may send an amount as a number. */
 const textSchema = z.union([z.string().trim().min(1), z.number().transform(String)]);
 
-function mapInvalidToNull(schema: z.ZodType<string, string>): z.ZodType<string | null> {
-  return textSchema.pipe(schema).nullable().catch(null);
+function parseField<Value>(schema: z.ZodType<Value>, value: unknown): Value | null {
+  return schema.safeParse(textSchema.safeParse(value).data).data ?? null;
 }
 
-const itemSchemas = lineItemInputSchema.shape;
-const itemSchema = z.object({
-  description: textSchema.pipe(itemSchemas.description),
-  quantity: textSchema.pipe(itemSchemas.quantity).catch('1'),
-  amount: textSchema.pipe(itemSchemas.amount),
-});
-
-function selectValidItems(items: unknown[]): LineItem[] {
-  return items.slice(0, LINE_ITEM_MAX_COUNT).flatMap(item => itemSchema.safeParse(item).data ?? []);
+function parseLineItems(value: unknown, currency: string): LineItem[] {
+  const schemas = createLineItemSchema(currency).shape;
+  const items = z.array(objectSchema.catch({})).catch([]).parse(value);
+  return items.slice(0, LINE_ITEM_MAX_COUNT).flatMap(item => {
+    const description = parseField(schemas.description, item.description);
+    const quantity = parseField(schemas.quantity, item.quantity) ?? '1';
+    const amount = parseField(schemas.amount, item.amount);
+    return description && amount ? { description, quantity, amount } : [];
+  });
 }
 
-const fieldSchemas = receiptFieldsSchema.shape;
-const outputSchema = z.object({
-  merchant: mapInvalidToNull(fieldSchemas.merchant),
-  date: mapInvalidToNull(fieldSchemas.date),
-  total: mapInvalidToNull(fieldSchemas.total),
-  tax: mapInvalidToNull(fieldSchemas.tax),
-  currency: mapInvalidToNull(fieldSchemas.currency),
-  category: z.string().toLowerCase().pipe(fieldSchemas.category).catch('other'),
-  items: z.array(z.unknown()).transform(selectValidItems).catch([]),
-});
-
-/** An invalid field becomes null. Throws when `output` is not a JSON object. */
+/**
+ * An invalid field becomes null. A code fence or a sentence around the JSON is ignored. Throws when
+ * `output` holds no JSON object.
+ */
 export function parseModelOutput(output: string, today: string): ReceiptFields {
-  const fields = outputSchema.parse(JSON.parse(output.trim().replace(CODE_FENCE, '')));
-  return { ...fields, date: fields.date && fields.date <= today ? fields.date : null };
+  const json = output.slice(output.search(/\{\s*["}]/), output.lastIndexOf('}') + 1);
+  const values = objectSchema.parse(JSON.parse(json));
+  const currency = parseField(currencyCodeSchema, values.currency);
+  const schemas = createReceiptFieldsSchema(currency ?? '').shape;
+  const date = parseField(
+    schemas.date,
+    parseField(z.string(), values.date)?.replace(TIME_OF_DAY, ''),
+  );
+  const category = parseField(z.string().toLowerCase(), values.category);
+  return {
+    merchant: parseField(schemas.merchant, values.merchant),
+    date: date && date <= today ? date : null,
+    total: parseField(schemas.total, values.total),
+    tax: parseField(schemas.tax, values.tax),
+    currency,
+    category: parseField(schemas.category, category) ?? 'other',
+    items: parseLineItems(values.items, currency ?? ''),
+    note: null,
+  };
 }

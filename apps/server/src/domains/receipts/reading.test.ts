@@ -117,7 +117,11 @@ describe('failure', () => {
   ])('at start-up, marks a read that is %d minutes old as %s', async (ageMinutes, state) => {
     const readStartedAt = server.clock.now();
     await runReceiptChange(server.database, owner.id, (transaction, sequence) =>
-      updateReceipt(transaction, params.receiptId, { state: 'reading', readStartedAt, sequence }),
+      updateReceipt(transaction, server.context.keyring, params.receiptId, {
+        state: 'reading',
+        readStartedAt,
+        sequence,
+      }),
     );
     server.clock.advanceTime(ageMinutes * MINUTE_MS);
 

@@ -10,7 +10,7 @@ import {
 import { runReceiptChange } from './changes';
 import { extractReceiptFields } from './extraction';
 import type { ReceiptFields } from './fields';
-import { loadReceipt, lockReceipt, updateReceipt, type ReceiptKey } from './rows';
+import { decryptReceipt, lockReceipt, updateReceipt, type ReceiptKey } from './rows';
 
 function getReadLimit(ownerId: string): RateLimit {
   return {
@@ -22,17 +22,17 @@ function getReadLimit(ownerId: string): RateLimit {
 }
 
 function startRead(
-  { database }: ServerContext,
+  { database, keyring }: ServerContext,
   key: ReceiptKey,
   now: Date,
 ): Promise<{ isStarted: boolean; receipt: Receipt }> {
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
     const row = await lockReceipt(transaction, key);
     if (row.state !== 'uploading' && row.state !== 'failed') {
-      return { isStarted: false, receipt: await loadReceipt(transaction, row) };
+      return { isStarted: false, receipt: decryptReceipt(keyring, row) };
     }
     await enforceRateLimit(transaction, getReadLimit(key.ownerId), now);
-    const receipt = await updateReceipt(transaction, row.id, {
+    const receipt = await updateReceipt(transaction, keyring, row.id, {
       state: 'reading',
       readStartedAt: now,
       sequence,
@@ -43,15 +43,15 @@ function startRead(
 
 /** Applies only while the state is `reading`, so that it never overwrites what the user has saved. */
 function finishRead(
-  { database }: ServerContext,
+  { database, keyring }: ServerContext,
   key: ReceiptKey,
-  fields: ReceiptFields | null,
+  fields: ReceiptFields | undefined,
 ): Promise<Receipt> {
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
     const row = await lockReceipt(transaction, key);
-    if (row.state !== 'reading') return loadReceipt(transaction, row);
+    if (row.state !== 'reading') return decryptReceipt(keyring, row);
     const state = fields ? 'review' : 'failed';
-    return updateReceipt(transaction, row.id, { ...fields, state, sequence });
+    return updateReceipt(transaction, keyring, row.id, { fields, state, sequence });
   });
 }
 
@@ -60,7 +60,7 @@ export async function readReceipt(context: ServerContext, key: ReceiptKey): Prom
   const startedAt = context.clock.now();
   const { isStarted, receipt } = await startRead(context, key, startedAt);
   if (!isStarted) return receipt;
-  const { fields, hasModelRun } = await extractReceiptFields(context, aiClient, receipt.imageId);
+  const { fields, hasModelRun } = await extractReceiptFields(context, aiClient, receipt.pageIds);
   if (!hasModelRun) await refundRateLimit(context.database, getReadLimit(key.ownerId), startedAt);
   return finishRead(context, key, fields);
 }

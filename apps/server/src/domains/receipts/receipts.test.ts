@@ -8,6 +8,7 @@ import {
   deleteReceiptEndpoint,
   readReceiptEndpoint,
   saveReceiptEndpoint,
+  updateReceiptEndpoint,
 } from '@wardroom/contracts/receipts';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -140,6 +141,29 @@ describe('saving', () => {
 
   it('returns 404 for another user', async () => {
     await expect(saveReceipt({}, await server.createUser())).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('updating', () => {
+  const updateReceipt = body =>
+    owner.request(updateReceiptEndpoint, { params: receipt.params, body });
+
+  it('keeps the total that another device saved', async () => {
+    await saveReceipt({ total: '200.50' });
+    expect(await updateReceipt({ note: 'Team lunch' })).toMatchObject({
+      total: '200.50',
+      note: 'Team lunch',
+    });
+  });
+
+  it('validates a change together with the stored details', async () => {
+    await saveReceipt();
+    await expect(updateReceipt({ tax: '99' })).rejects.toThrow('tax_exceeds_total');
+  });
+
+  it('keeps the note when a client that has no note field saves', async () => {
+    await updateReceipt({ ...RECEIPT_DETAILS, note: 'Team lunch' });
+    expect((await saveReceipt()).note).toBe('Team lunch');
   });
 });
 

@@ -1,52 +1,82 @@
 import {
   createReceiptSaveSchema,
+  getReceiptDetails,
+  type NewReceipt,
   type Receipt,
   type ReceiptDetails,
 } from '@wardroom/contracts/receipts';
 import { eq } from 'drizzle-orm';
 import { claimAttachment, deleteAttachments } from '../attachments/attachments';
+import { findAttachmentRow } from '../attachments/rows';
+import type { AttachmentRow } from '../attachments/tables';
+import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../context';
 import { validateInput } from '../../infrastructure/http/validation';
 import { runReceiptChange } from './changes';
 import { getLatestCalendarDate, normalizeFields } from './fields';
-import { loadReceipt, lockReceipt, updateReceipt, type ReceiptKey } from './rows';
+import { storePages } from './pages';
+import { decryptReceipt, lockReceipt, updateReceipt, type ReceiptKey } from './rows';
 import { receipts, receiptTombstones } from './tables';
 
-/** Idempotent. Answers `not_found` when another user has the id, or another receipt has the image. */
-export function createReceipt(
-  { database, clock }: ServerContext,
+async function requireUpload(
+  { database }: ServerContext,
   ownerId: string,
-  { id, imageId }: Pick<Receipt, 'id' | 'imageId'>,
+  { imageId, documentId }: NewReceipt,
+): Promise<AttachmentRow> {
+  const attachmentId = imageId ?? documentId;
+  const kind = imageId ? 'image' : 'document';
+  const row = attachmentId ? await findAttachmentRow(database, attachmentId) : undefined;
+  const isOwnUpload = row?.ownerId === ownerId && row.uploadedAt !== null;
+  if (isOwnUpload && row.purpose === 'receipt' && row.kind === kind) return row;
+  throw new AppError('not_found', `caller has no uploaded receipt ${kind} ${attachmentId}`);
+}
+
+/** Idempotent. Throws `not_found` when another user has the id, or another receipt has the upload. */
+export async function createReceipt(
+  context: ServerContext,
+  ownerId: string,
+  newReceipt: NewReceipt,
 ): Promise<Receipt> {
+  const { database, keyring, clock } = context;
+  const { id } = newReceipt;
+  const original = await requireUpload(context, ownerId, newReceipt);
+  // An attached upload already has its receipt, which is this one when the request is a retry.
+  const pageIds = original.attachedAt ? null : await storePages(context, original);
+
   return runReceiptChange(database, ownerId, async (transaction, sequence) => {
-    const isNew = (await transaction.$count(receipts, eq(receipts.id, id))) === 0;
-    if (isNew) {
-      const now = clock.now();
-      await claimAttachment(
-        transaction,
-        { attachmentId: imageId, ownerId, purpose: 'receipt' },
-        now,
-      );
+    if (pageIds && (await transaction.$count(receipts, eq(receipts.id, id))) === 0) {
+      const createdAt = clock.now();
+      for (const attachmentId of new Set([original.id, ...pageIds])) {
+        await claimAttachment(
+          transaction,
+          { attachmentId, ownerId, purpose: 'receipt' },
+          createdAt,
+        );
+      }
+      const isPdf = original.kind === 'document';
       await transaction
         .insert(receipts)
-        .values({ id, ownerId, imageId, sequence, createdAt: now })
+        .values({ id, ownerId, originalId: original.id, isPdf, pageIds, sequence, createdAt })
         .onConflictDoNothing();
     }
-    return loadReceipt(transaction, await lockReceipt(transaction, { ownerId, receiptId: id }));
+    return decryptReceipt(keyring, await lockReceipt(transaction, { ownerId, receiptId: id }));
   });
 }
 
+/** Applies `changes` to the stored details, and confirms the receipt. */
 export function saveReceipt(
-  { database, clock }: ServerContext,
+  { database, keyring, clock }: ServerContext,
   key: ReceiptKey,
-  details: ReceiptDetails,
+  changes: Partial<ReceiptDetails>,
 ): Promise<Receipt> {
-  validateInput(createReceiptSaveSchema(getLatestCalendarDate(clock.now())), details, 'body');
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
-    const { id } = await lockReceipt(transaction, key);
-    return updateReceipt(transaction, id, {
-      ...normalizeFields(details),
+    const receipt = decryptReceipt(keyring, await lockReceipt(transaction, key));
+    const details = { ...getReceiptDetails(receipt), ...changes };
+    const schema = createReceiptSaveSchema(details.currency, getLatestCalendarDate(clock.now()));
+    const fields = normalizeFields(validateInput(schema, details, 'body'));
+    return updateReceipt(transaction, keyring, receipt.id, {
+      fields,
       state: 'confirmed',
       sequence,
     });
@@ -55,10 +85,10 @@ export function saveReceipt(
 
 export function deleteReceipt({ database, clock }: ServerContext, key: ReceiptKey): Promise<void> {
   return runReceiptChange(database, key.ownerId, async (transaction, sequence) => {
-    const { id, imageId } = await lockReceipt(transaction, key);
+    const { id, originalId, pageIds } = await lockReceipt(transaction, key);
     await transaction.delete(receipts).where(eq(receipts.id, id));
     await transaction.insert(receiptTombstones).values({ ...key, sequence });
-    await deleteAttachments(transaction, [imageId]);
+    await deleteAttachments(transaction, [originalId, ...pageIds]);
     await recordAuditEvent(transaction, {
       action: 'receipt.deleted',
       actorId: key.ownerId,

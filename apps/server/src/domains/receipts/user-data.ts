@@ -1,23 +1,23 @@
 import type { Receipt } from '@wardroom/contracts/receipts';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import type { Database } from '../../infrastructure/database/connection';
 import type { UserDataHandler } from '../domain-module';
 import { listReceiptChanges } from './changes';
 import { receipts, receiptSequences, receiptTombstones } from './tables';
 
-async function listAllReceipts(database: Database, ownerId: string): Promise<Receipt[]> {
-  let page = await listReceiptChanges(database, ownerId, 0);
+async function listAllReceipts(context: ServerContext, ownerId: string): Promise<Receipt[]> {
+  let page = await listReceiptChanges(context, ownerId, 0);
   const allReceipts = page.receipts;
   while (page.hasMore) {
-    page = await listReceiptChanges(database, ownerId, page.cursor);
+    page = await listReceiptChanges(context, ownerId, page.cursor);
     allReceipts.push(...page.receipts);
   }
   return allReceipts;
 }
 
-/** The attachments domain exports and purges the images. */
-export function createReceiptsUserDataHandler({ database }: ServerContext): UserDataHandler {
+/** The attachments domain exports and purges the files. */
+export function createReceiptsUserDataHandler(context: ServerContext): UserDataHandler {
+  const { database } = context;
   return {
     async purgeUser(userId) {
       await database.delete(receipts).where(eq(receipts.ownerId, userId));
@@ -25,7 +25,7 @@ export function createReceiptsUserDataHandler({ database }: ServerContext): User
       await database.delete(receiptSequences).where(eq(receiptSequences.ownerId, userId));
     },
     async exportUser(userId) {
-      return [{ path: 'receipts.json', json: await listAllReceipts(database, userId) }];
+      return [{ path: 'receipts.json', json: await listAllReceipts(context, userId) }];
     },
   };
 }

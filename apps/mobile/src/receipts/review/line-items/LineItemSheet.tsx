@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { lineItemInputSchema, type LineItem } from '@wardroom/contracts/receipts';
+import { createLineItemSchema, type LineItem } from '@wardroom/contracts/receipts';
 import { Button, MAX_COMPACT_FONT_SCALE, Row, Sheet, Text, TextButton } from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -29,7 +29,7 @@ export function LineItemSheet({
   const { t } = useTranslation();
   const title = t(item ? 'receipts.items.edit' : 'receipts.items.add');
   const form = useForm<LineItem>({
-    resolver: zodResolver(lineItemInputSchema),
+    resolver: (...parameters) => zodResolver(createLineItemSchema(currency))(...parameters),
     defaultValues: NEW_ITEM,
   });
   const { reset, formState } = form;

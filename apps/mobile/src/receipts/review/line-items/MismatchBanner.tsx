@@ -1,11 +1,11 @@
 import {
+  createReceiptFieldsSchema,
   findLineItemMismatch,
-  receiptFieldsSchema,
   type ReceiptDetails,
 } from '@wardroom/contracts/receipts';
 import { Banner } from '@wardroom/design';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../format';
@@ -14,14 +14,16 @@ interface MismatchBannerProps {
   control: Control<ReceiptDetails>;
 }
 
-const amountsSchema = receiptFieldsSchema.pick({ total: true, tax: true, items: true });
-
 export function MismatchBanner({ control }: MismatchBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const [total, tax, items, currency] = useWatch({
     control,
     name: ['total', 'tax', 'items', 'currency'],
   });
+  const amountsSchema = useMemo(
+    () => createReceiptFieldsSchema(currency).pick({ total: true, tax: true, items: true }),
+    [currency],
+  );
   const amounts = amountsSchema.safeParse({ total, tax, items }).data;
   const mismatch = amounts && findLineItemMismatch(amounts);
   if (!mismatch) return null;
