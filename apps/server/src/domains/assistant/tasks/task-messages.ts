@@ -27,7 +27,7 @@ export interface TaskMessage {
 
 /** Matches what the user can see, of what people whom they have not blocked wrote with AI on. */
 async function matchPermittedMessages(
-  { database }: ServerContext,
+  { database, clock }: ServerContext,
   userId: string,
   conversationId: string,
 ): Promise<SQL | undefined> {
@@ -44,7 +44,7 @@ async function matchPermittedMessages(
     .from(blocks)
     .where(eq(blocks.blockerId, userId));
   return and(
-    matchVisibleMessages(membership),
+    matchVisibleMessages(membership, clock.now()),
     gt(messages.createdAt, aiEnabledAt),
     eq(messages.state, 'sent'),
     isNull(messages.systemEvent),
