@@ -1,5 +1,7 @@
+import { isArchived, isMuted } from '@wardroom/contracts/chat';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { LocalConversation } from '../database/chat/conversation-record';
+import type { LocalMessage } from './local-message';
 
 export type { LocalConversation };
 
@@ -46,10 +48,33 @@ export function isListedConversation({ kind }: LocalConversation): boolean {
   return kind !== 'ai';
 }
 
-export function countUnreadMessages(conversations: LocalConversation[]): number {
+/** An unread mention brings back a muted conversation too. An unsent message does not count yet. */
+export function isArchivedConversation(conversation: LocalConversation, nowMs: number): boolean {
+  const { lastMessage, hasUnreadMention } = conversation;
+  const preferences = hasUnreadMention ? { ...conversation, mutedUntil: null } : conversation;
+  return isArchived(preferences, lastMessage?.serverId ? lastMessage.createdAtMs : 0, nowMs);
+}
+
+/** For badges. A muted conversation counts as one message, and only while it has an unread mention. */
+export function countUnreadMessages(conversations: LocalConversation[], nowMs: number): number {
   return conversations
-    .filter(isListedConversation)
-    .reduce((total, { unreadCount }) => total + unreadCount, 0);
+    .filter(
+      conversation =>
+        isListedConversation(conversation) && !isArchivedConversation(conversation, nowMs),
+    )
+    .map(conversation =>
+      isMuted(conversation, nowMs)
+        ? Number(conversation.hasUnreadMention)
+        : conversation.unreadCount,
+    )
+    .reduce((total, count) => total + count, 0);
+}
+
+export function isFromBlockedMember(
+  { kind, blockedMemberIds }: LocalConversation,
+  { senderId }: LocalMessage,
+): boolean {
+  return kind === 'group' && senderId !== null && blockedMemberIds.includes(senderId);
 }
 
 /** The other person of a direct conversation. */

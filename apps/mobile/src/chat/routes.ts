@@ -1,3 +1,7 @@
 export type ChatRouteParams = {
-  Conversation: { conversationId: string };
+  ArchivedChats: undefined;
+  ConversationInfo: { conversationId: string };
+  SearchConversation: { conversationId: string };
+  SharedMedia: { conversationId: string; initialGroup: 'pictures' | 'documents' };
+  Conversation: { conversationId: string; messageAtMs?: number };
 };

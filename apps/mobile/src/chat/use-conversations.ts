@@ -1,7 +1,9 @@
+import { useIncomingRequestCount } from '../discovery/use-requests';
 import { useStore } from '../state/store';
 import { useStoreSelector } from '../state/use-store-selector';
 import {
   countUnreadMessages,
+  isListedConversation,
   selectDetails,
   type ConversationDetails,
   type LocalConversation,
@@ -22,11 +24,22 @@ export function useConversationDetails(conversationId: string): ConversationDeta
   });
 }
 
-/** Leaves out the open conversation, whose messages are read as they arrive. */
-export function useUnreadMessageCount(): number {
-  const engine = useChatEngine();
-  const openConversationId = useStore(engine.openConversationId);
-  return useStoreSelector(engine.conversations, (conversations = []) =>
-    countUnreadMessages(conversations.filter(({ id }) => id !== openConversationId)),
+export function useHasConversations(): boolean {
+  return useStoreSelector(useChatEngine().conversations, (conversations = []) =>
+    conversations.some(isListedConversation),
   );
+}
+
+/** Incoming requests, and the unread messages outside the open conversation. */
+export function useChatsBadgeCount(): number {
+  const engine = useChatEngine();
+  const { clock } = engine.services.capabilities;
+  const openConversationId = useStore(engine.openConversationId);
+  const messageCount = useStoreSelector(engine.conversations, (conversations = []) =>
+    countUnreadMessages(
+      conversations.filter(({ id }) => id !== openConversationId),
+      clock.now(),
+    ),
+  );
+  return messageCount + useIncomingRequestCount();
 }

@@ -1,5 +1,4 @@
 import { AddGroupMembersScreen } from '../screens/AddGroupMembersScreen';
-import { GroupInfoScreen } from '../screens/GroupInfoScreen';
 import { NewChatScreen } from '../screens/NewChatScreen';
 import { NewGroupScreen } from '../screens/NewGroupScreen';
 import type { AppModule } from './app-module';
@@ -9,7 +8,6 @@ export const groupsModule: AppModule = {
   screens: {
     NewChat: NewChatScreen,
     NewGroup: NewGroupScreen,
-    GroupInfo: GroupInfoScreen,
     AddGroupMembers: AddGroupMembersScreen,
   },
 };

@@ -9,6 +9,8 @@ export interface LocalNotification {
   channel: { id: string; name: string };
   title: string;
   body: string;
+  /** Corrects a notification without alerting the user again. */
+  isSilent?: boolean;
   /** The deep link path that a press opens, such as `computers/<id>`. */
   linkPath: string;
 }

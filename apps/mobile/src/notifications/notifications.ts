@@ -16,6 +16,7 @@ interface NotificationKey {
 interface AppNotification extends NotificationKey {
   title: string;
   body: string;
+  isSilent?: boolean;
   /** For an event that can be seen again, as after a restart: it notifies only the first time. */
   eventId?: string;
 }
@@ -48,7 +49,7 @@ export async function showNotification(
   { database, capabilities }: Services,
   notification: AppNotification,
 ): Promise<void> {
-  const { kind, subjectId, title, body, eventId } = notification;
+  const { kind, subjectId, title, body, isSilent, eventId } = notification;
   const { channel, pathTemplate } = NOTIFICATION_KINDS[kind];
   if (eventId && !(await claimEvent(database, eventId))) return;
   if (!(await readPreference(database, CHANNEL_PREFERENCES[channel]))) return;
@@ -57,6 +58,7 @@ export async function showNotification(
     channel: { id: channel, name: i18n.t(`notifications.channels.${channel}.title`) },
     title,
     body,
+    isSilent,
     linkPath: buildPath(pathTemplate, { subjectId }),
   });
 }

@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { isBlankText } from '@wardroom/contracts/common';
 import { IconButton, Screen } from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssistantCard } from '../assistant/AssistantCard';
+import { ChatsEmptyState } from '../chat/list/ChatsEmptyState';
 import { ChatsShortcuts } from '../chat/list/ChatsShortcuts';
 import { ConversationList } from '../chat/list/ConversationList';
+import { SearchResults } from '../chat/search/SearchResults';
+import { useHasConversations } from '../chat/use-conversations';
 import { SearchableTabHeader } from '../shell/SearchableTabHeader';
 import { InviteTeamButton } from '../teams/InviteTeamButton';
 
@@ -18,6 +22,7 @@ export function ChatsScreen(): ReactElement {
       <SearchableTabHeader
         title={t('tabs.Chats')}
         searchLabel={t('chat.list.search')}
+        canSearch={useHasConversations()}
         searchText={searchText}
         onChangeSearchText={setSearchText}
       >
@@ -28,15 +33,22 @@ export function ChatsScreen(): ReactElement {
           onPress={() => navigation.navigate('Discover')}
         />
       </SearchableTabHeader>
-      <ConversationList
-        searchText={searchText}
-        header={
-          <ChatsShortcuts>
-            <AssistantCard />
-          </ChatsShortcuts>
-        }
-        emptyAction={<InviteTeamButton />}
-      />
+      {isBlankText(searchText) ? (
+        <ConversationList
+          header={
+            <ChatsShortcuts>
+              <AssistantCard />
+            </ChatsShortcuts>
+          }
+          emptyState={
+            <ChatsEmptyState>
+              <InviteTeamButton />
+            </ChatsEmptyState>
+          }
+        />
+      ) : (
+        <SearchResults searchText={searchText} />
+      )}
     </Screen>
   );
 }

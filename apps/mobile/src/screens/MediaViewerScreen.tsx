@@ -5,7 +5,7 @@ import { MediaViewer, type ViewerHeading } from '../attachments/viewer/MediaView
 import { findSender } from '../chat/local-conversation';
 import { sortMessages, type LocalMessage } from '../chat/local-message';
 import { useConversationDetails } from '../chat/use-conversations';
-import { queryVisibleMessages } from '../database/chat/queries';
+import { queryAttachmentMessages } from '../database/chat/search-queries';
 import { useQueryValues } from '../database/use-query-values';
 import { useServices } from '../services/context';
 import type { ScreenProps } from './routes';
@@ -15,7 +15,7 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactE
   const { database, capabilities } = useServices();
   const conversation = useConversationDetails(conversationId);
   const query = useMemo(
-    () => queryVisibleMessages(database, conversationId, 0),
+    () => queryAttachmentMessages(database, conversationId, ['image', 'video']),
     [database, conversationId],
   );
   const messages = useQueryValues<LocalMessage>(query);

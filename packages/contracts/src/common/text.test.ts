@@ -32,6 +32,8 @@ it('collapses line breaks in single-line text', () => {
 
 it.each([
   [' Léa ', 'lea'],
+  ['ﾃﾞｰﾀ　ＰＤＦ', 'データ pdf'],
+  ['ΟΔΌΣ', 'οδοσ'],
   ['Łukasz  Sørensen', 'lukasz sorensen'],
   ['O’Brien', "o'brien"],
 ])('normalises the search text %j to %j', (text, expected) => {

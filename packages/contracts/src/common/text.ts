@@ -15,6 +15,9 @@ const INVISIBLE_CHARACTER = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069
 const SPACE_RUN = /[\s\u115F\u1160\u2800\u3164\uFFA0]+/g;
 const VISIBLE_CHARACTER = /[^\s\u2800\p{Control}\p{Default_Ignorable_Code_Point}]/u;
 
+// Accents, and the vowel points of Hebrew and Arabic.
+const OPTIONAL_MARK = /[\u0300-\u036F\u05B0-\u05BD\u064B-\u0652]/g;
+
 /** Common characters in names that Unicode does not decompose. iOS types `’` for an apostrophe. */
 const SEARCH_REPLACEMENTS: Record<string, string> = {
   æ: 'ae',
@@ -24,6 +27,7 @@ const SEARCH_REPLACEMENTS: Record<string, string> = {
   ø: 'o',
   œ: 'oe',
   ß: 'ss',
+  ς: 'σ',
   '’': "'",
 };
 
@@ -73,13 +77,17 @@ export function normalizeDigits(text: string): string {
   );
 }
 
-/** Removes case, accents and extra spaces, so that a search for `lea` matches `Léa`. */
+/**
+ * Removes case, accents, extra spaces and the width of Japanese characters, so that a search for
+ * `lea` matches `Léa`. Kana keep their voicing marks, and Hangul its syllables.
+ */
 export function normalizeSearchText(text: string): string {
   return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFKD')
+    .replace(OPTIONAL_MARK, '')
+    .normalize('NFC')
     .toLowerCase()
-    .replace(/./g, character => SEARCH_REPLACEMENTS[character] ?? character)
+    .replace(/[^ -~]/g, character => SEARCH_REPLACEMENTS[character] ?? character)
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -21,6 +21,10 @@ import { CancelTransferButton } from './CancelTransferButton';
 import type { AttachmentContentProps } from './content-props';
 import { getDocumentIcon } from './document-icon';
 
+interface DocumentRowProps extends Omit<AttachmentContentProps, 'onOpenMedia' | 'onCancelUpload'> {
+  onCancelUpload?: () => void;
+}
+
 const TILE_SIZE = controlSize.touchTarget;
 
 /** A tap downloads the file and opens it in the system's preview. */
@@ -31,7 +35,7 @@ export function DocumentRow({
   uploadProgress,
   onCancelUpload,
   onLongPress,
-}: AttachmentContentProps): ReactElement {
+}: DocumentRowProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { openAttachment, isDownloading } = useOpenAttachment('previewFile');
@@ -42,7 +46,7 @@ export function DocumentRow({
 
   return (
     <Row gap="md">
-      {uploadProgress !== undefined && (
+      {uploadProgress !== undefined && onCancelUpload && (
         <CancelTransferButton
           direction="upload"
           fraction={uploadProgress}

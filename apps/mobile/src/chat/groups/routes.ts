@@ -1,6 +1,5 @@
 export type GroupRouteParams = {
   NewChat: undefined;
   NewGroup: undefined;
-  GroupInfo: { conversationId: string };
   AddGroupMembers: { conversationId: string };
 };

@@ -6,6 +6,7 @@ import {
   createGroupEndpoint,
   removeGroupMemberEndpoint,
   renameGroupEndpoint,
+  setGroupPhotoEndpoint,
   type Conversation,
   type GroupDetails,
   type NewGroup,
@@ -14,8 +15,10 @@ import type { PublicProfile } from '@wardroom/contracts/common';
 import { useShowToast } from '@wardroom/design';
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
+import { hasErrorCode } from '../../api/api-error';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
+import { useShowError } from '../../shell/use-show-error';
 import { getConversationTitle } from '../conversation-text';
 import { runInBackground } from '../engine/context';
 import type { ConversationDetails } from '../local-conversation';
@@ -60,6 +63,19 @@ export function useRenameGroup(conversationId: string): GroupMutation<GroupDetai
   });
 }
 
+/** Takes the id of an uploaded avatar, or null. It shows its own failure. */
+export function useSetGroupPhoto(conversationId: string): GroupMutation<string | null> {
+  const { api } = useServices();
+  const finishChange = useFinishChange(conversationId);
+  return useMutation<void, Error, string | null>({
+    mutationFn: avatarId =>
+      api.request(setGroupPhotoEndpoint, { params: { conversationId }, body: { avatarId } }),
+    onSuccess: (_result, avatarId) =>
+      finishChange(i18n.t(avatarId ? 'groups.photo.saved' : 'groups.photo.removed')),
+    onError: useShowError(),
+  });
+}
+
 export function useAddGroupMembers(conversationId: string): GroupMutation<string[]> {
   const { api } = useServices();
   const finishChange = useFinishChange(conversationId);
@@ -89,7 +105,12 @@ export function useLeaveGroup(group: ConversationDetails): GroupMutation<void> {
   const finishChange = useFinishChange(conversationId);
   return useMutation({
     mutationFn: () =>
-      services.api.request(removeGroupMemberEndpoint, { params: { conversationId, userId } }),
+      services.api
+        .request(removeGroupMemberEndpoint, { params: { conversationId, userId } })
+        .catch((error: unknown) => {
+          // The user is no longer a member, as after a lost response.
+          if (!hasErrorCode(error, 'not_found')) throw error;
+        }),
     // Not a callback of `mutate`, which is skipped when `conversation.updated` unmounts the caller.
     onSuccess() {
       navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });

@@ -1,114 +1,90 @@
-import { normalizeSearchText } from '@wardroom/contracts/common';
-import { EmptyState, SkeletonRows } from '@wardroom/design';
-import MessageCircleMore from 'lucide-react-native/icons/message-circle-more';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { DiscoverPeopleButton } from '../../discovery/DiscoverPeopleButton';
-import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { PullToRefresh } from '../../shell/PullToRefresh';
-import { QueryFallback } from '../../shell/QueryFallback';
 import { VirtualList } from '../../shell/VirtualList';
 import { useStore } from '../../state/store';
-import { getConversationTitle } from '../conversation-text';
-import { isListedConversation, type LocalConversation } from '../local-conversation';
+import {
+  isArchivedConversation,
+  isListedConversation,
+  type LocalConversation,
+} from '../local-conversation';
 import { useChatEngine } from '../use-chat-engine';
-import { ConversationRow, ROW_AVATAR_SIZE } from './ConversationRow';
+import { ArchiveRow } from './ArchiveRow';
+import { ConversationMenu } from './ConversationMenu';
+import { ConversationRow } from './ConversationRow';
 import { useDrafts } from './use-drafts';
 
 interface ConversationListProps {
-  searchText: string;
-  header: ReactElement;
-  emptyAction: ReactElement;
+  /** Lists the archived conversations in place of the others. */
+  isArchive?: boolean;
+  header?: ReactElement;
+  emptyState: ReactElement;
 }
 
 /** Otherwise a conversation that moves to the top would be inserted above the viewport. */
 const CONTENT_POSITION = { disabled: true };
 
 export function ConversationList({
-  searchText,
+  isArchive = false,
   header,
-  emptyAction,
+  emptyState,
 }: ConversationListProps): ReactElement | null {
-  const { t } = useTranslation();
   const engine = useChatEngine();
-  const blockedUserIds = useBlockedUserIds();
+  const { clock, playHaptic } = engine.services.capabilities;
   const drafts = useDrafts();
-  const conversations = useStore(engine.conversations);
+  const conversations = useStore(engine.conversations)?.filter(isListedConversation);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const rows = (conversations ?? [])
+    .filter(conversation => isArchivedConversation(conversation, clock.now()) === isArchive)
+    .sort((left, right) => Number(right.isPinned) - Number(left.isPinned));
+  const archivedCount = isArchive || !conversations ? 0 : conversations.length - rows.length;
+
+  const openMenu = useCallback(
+    (conversationId: string) => {
+      playHaptic('impact');
+      setSelectedId(conversationId);
+    },
+    [playHaptic],
+  );
   const renderItem = useCallback(
     ({ item }: { item: LocalConversation }) => (
-      <ConversationRow
-        conversation={item}
-        draft={drafts?.[item.id]}
-        blockedUserIds={blockedUserIds}
-      />
+      <ConversationRow conversation={item} draft={drafts?.[item.id]} onOpenMenu={openMenu} />
     ),
-    [drafts, blockedUserIds],
+    [drafts, openMenu],
   );
   const refreshControl = useMemo(
     () => <PullToRefresh onRefresh={() => engine.sync.syncAllConversations()} />,
     [engine],
   );
+  const footer = useMemo(
+    () => (archivedCount > 0 ? <ArchiveRow count={archivedCount} /> : null),
+    [archivedCount],
+  );
   if (!conversations) return null;
 
-  const normalizedText = normalizeSearchText(searchText);
-  const isMatch = (conversation: LocalConversation): boolean =>
-    normalizedText === '' ||
-    normalizeSearchText(getConversationTitle(conversation, engine.userId)).includes(normalizedText);
-  const matches = conversations.filter(isListedConversation).filter(isMatch);
-
-  if (matches.length === 0 && normalizedText !== '') {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('chat.list.noMatchTitle')}
-        message={t('chat.list.noMatchMessage', { searchText })}
+  return (
+    <>
+      {rows.length + archivedCount === 0 ? (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
+          {header}
+          {emptyState}
+        </ScrollView>
+      ) : (
+        <VirtualList
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={renderItem}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          refreshControl={refreshControl}
+          maintainVisibleContentPosition={CONTENT_POSITION}
+        />
+      )}
+      <ConversationMenu
+        conversation={conversations.find(({ id }) => id === selectedId) ?? null}
+        onClose={() => setSelectedId(null)}
       />
-    );
-  }
-  if (matches.length === 0) {
-    return (
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
-        {header}
-        <EmptyListContent>{emptyAction}</EmptyListContent>
-      </ScrollView>
-    );
-  }
-  return (
-    <VirtualList
-      data={matches}
-      keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      ListHeaderComponent={normalizedText === '' ? header : null}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={CONTENT_POSITION}
-    />
-  );
-}
-
-/** An empty database means that there are no conversations only after the first sync. */
-function EmptyListContent({ children }: { children: ReactElement }): ReactElement {
-  const { t } = useTranslation();
-  const { sync } = useChatEngine();
-  const { syncedAtMs, isSyncing, error } = useStore(sync.status);
-  if (syncedAtMs !== null) {
-    return (
-      <EmptyState
-        icon={MessageCircleMore}
-        title={t('chat.list.emptyTitle')}
-        message={t('chat.list.emptyMessage')}
-      >
-        <DiscoverPeopleButton />
-        {children}
-      </EmptyState>
-    );
-  }
-  return (
-    <QueryFallback
-      query={{ error, isFetching: isSyncing, refetch: () => sync.syncAllConversations() }}
-      skeleton={<SkeletonRows rowCount={7} avatarSize={ROW_AVATAR_SIZE} />}
-    />
+    </>
   );
 }
 

@@ -1,60 +1,63 @@
 import { useNavigation } from '@react-navigation/native';
+import { isMuted } from '@wardroom/contracts/chat';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import {
-  Column,
-  CountBadge,
-  Icon,
-  MAX_COMPACT_FONT_SCALE,
-  Row,
-  spacing,
-  Text,
-  Touchable,
-} from '@wardroom/design';
+import { CountBadge, Icon, Text } from '@wardroom/design';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { formatTimeOrDay } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
 import { formatPreview, getConversationTitle, summarizeDraft } from '../conversation-text';
 import { ConversationAvatar } from '../ConversationAvatar';
 import type { Draft } from '../draft';
-import { getLastActivityMs, type LocalConversation } from '../local-conversation';
+import {
+  getLastActivityMs,
+  isFromBlockedMember,
+  type LocalConversation,
+} from '../local-conversation';
+import { PreviewRow, PreviewText } from './PreviewRow';
 
 interface ConversationRowProps {
   conversation: LocalConversation;
   draft?: Draft;
-  blockedUserIds: ReadonlySet<string>;
+  onOpenMenu?: (conversationId: string) => void;
 }
 
 export const ROW_AVATAR_SIZE = 52;
-/** At the default text size. The time moves below a title that would be narrower. */
-const MIN_TITLE_WIDTH = 90;
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
   draft,
-  blockedUserIds,
+  onOpenMenu,
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userId = useAccount().id;
-  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
-  const { id: conversationId, kind, lastMessage, unreadCount } = conversation;
+  const nowMs = useNow(MINUTE_MS);
+  const { id: conversationId, lastMessage, unreadCount, hasUnreadMention, isPinned } = conversation;
   const title = getConversationTitle(conversation, userId);
-  const time = formatTimeOrDay(getLastActivityMs(conversation), useNow(MINUTE_MS));
+  const time = formatTimeOrDay(getLastActivityMs(conversation), nowMs);
   const hasUnread = unreadCount > 0;
-  // Without a composer, the user could neither send nor clear the draft.
-  const showsDraft = draft !== undefined && !hasUnread && conversation.sendPermission === 'allowed';
+  const showsMute = isMuted(conversation, nowMs);
+  const isEmphasized = hasUnread && (!showsMute || hasUnreadMention);
+  const showsDraft =
+    draft !== undefined &&
+    !hasUnread &&
+    lastMessage?.state !== 'failed' &&
+    // Without a composer, the user could neither send nor clear the draft.
+    conversation.sendPermission === 'allowed';
   const state = showsDraft ? undefined : lastMessage?.state;
+  const openMenu = onOpenMenu && ((): void => onOpenMenu(conversationId));
 
   function getPreview(): string {
     if (showsDraft) return summarizeDraft(draft);
     if (!lastMessage) return t('chat.preview.empty');
-    const isCollapsed = kind === 'group' && blockedUserIds.has(lastMessage.senderId ?? '');
-    return isCollapsed
+    return isFromBlockedMember(conversation, lastMessage)
       ? t('chat.preview.blocked')
       : formatPreview(conversation, lastMessage, userId);
   }
@@ -63,60 +66,38 @@ export const ConversationRow = memo(function ConversationRow({
   const labelParts = [
     title,
     hasUnread && t('chat.list.unreadCount', { count: unreadCount }),
+    hasUnreadMention && t('conversations.mentioned'),
     (state === 'pending' || state === 'failed') && t(`chat.messages.${state}`),
     showsDraft && t('chat.preview.draft'),
     preview,
     time,
+    showsMute && t('conversations.mute.status'),
+    isPinned && t('conversations.pin.status'),
   ];
   return (
-    <Touchable
+    <PreviewRow
       aria-label={labelParts.filter(Boolean).join(', ')}
+      leading={<ConversationAvatar conversation={conversation} size={ROW_AVATAR_SIZE} />}
+      title={title}
+      time={time}
+      isUnread={isEmphasized}
       onPress={() => navigation.navigate('Conversation', { conversationId })}
-      style={styles.row}
+      onLongPress={openMenu}
+      accessibilityActions={openMenu && [{ name: 'longpress', label: t('conversations.options') }]}
+      onAccessibilityAction={openMenu}
     >
-      <ConversationAvatar conversation={conversation} size={ROW_AVATAR_SIZE} />
-      <Column isFlexible>
-        <Row style={styles.titleLine}>
-          <Text variant="heading" numberOfLines={1} style={[styles.title, { flexBasis }]}>
-            {title}
-          </Text>
-          <Text
-            variant="caption"
-            color={hasUnread ? 'accent' : 'muted'}
-            weight={hasUnread ? 'semibold' : 'regular'}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {time}
-          </Text>
-        </Row>
-        <Row gap="xs" style={styles.previewLine}>
-          {state === 'pending' && <Icon glyph={Clock} size={14} color="muted" />}
-          {state === 'failed' && <Icon glyph={CircleAlert} size={14} color="danger" />}
-          {showsDraft && (
-            <Text color="accent" weight="medium">
-              {t('chat.preview.draft')}
-            </Text>
-          )}
-          <Text color="muted" numberOfLines={1} style={styles.preview}>
-            {preview}
-          </Text>
-          <CountBadge count={unreadCount} />
-        </Row>
-      </Column>
-    </Touchable>
+      {state === 'pending' && <Icon glyph={Clock} size={14} color="muted" />}
+      {state === 'failed' && <Icon glyph={CircleAlert} size={14} color="danger" />}
+      {showsDraft && (
+        <Text color="accent" weight="medium">
+          {t('chat.preview.draft')}
+        </Text>
+      )}
+      <PreviewText>{preview}</PreviewText>
+      {showsMute && <Icon glyph={BellOff} size={16} color="muted" />}
+      {isPinned && <Icon glyph={Pin} size={16} color="muted" />}
+      {hasUnreadMention && <Icon glyph={AtSign} size={18} color="accent" />}
+      <CountBadge count={unreadCount} tone={isEmphasized ? 'accent' : 'muted'} />
+    </PreviewRow>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  titleLine: { flexWrap: 'wrap', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
-  preview: { flex: 1, marginRight: spacing.xs },
-  previewLine: { paddingTop: 2 },
 });

@@ -1,4 +1,6 @@
-import { findConversation, findMessage } from '../../database/chat/queries';
+import { Q } from '@nozbe/watermelondb';
+import { CHANGE_PAGE_SIZE, isMuted } from '@wardroom/contracts/chat';
+import { findConversation, queryUnreadMessages } from '../../database/chat/queries';
 import { readPreference } from '../../database/preferences';
 import { i18n } from '../../i18n/i18n';
 import { MESSAGE_PREVIEWS_ENABLED } from '../../notifications/kinds';
@@ -7,25 +9,28 @@ import type { Unsubscribe } from '../../state/store';
 import { formatPreview, getConversationTitle } from '../conversation-text';
 import type { ChatEngine } from '../engine/chat-engine';
 import { runInBackground, type ReceivedChanges } from '../engine/context';
-import { countUnreadMessages } from '../local-conversation';
-import { getLocalId, isUnread } from '../local-message';
-
-type IsBlocked = (userId: string) => boolean;
+import {
+  countUnreadMessages,
+  isFromBlockedMember,
+  isListedConversation,
+  type LocalConversation,
+} from '../local-conversation';
+import { isMentioned, isUnread, toLocalMessage, type LocalMessage } from '../local-message';
 
 /** Keeps at most one notification per conversation. */
-export function startMessageNotifications(engine: ChatEngine, isBlocked: IsBlocked): Unsubscribe {
+export function startMessageNotifications(engine: ChatEngine): Unsubscribe {
   return engine.receivedChanges.subscribe(changes =>
-    runInBackground(engine, handleChanges(engine, changes, isBlocked)),
+    runInBackground(engine, handleChanges(engine, changes)),
   );
 }
 
 /** Sets the app badge, and removes the notification of a conversation that was read or left. */
 export function startUnreadIndicators(engine: ChatEngine): Unsubscribe {
-  const { notifications } = engine.services.capabilities;
+  const { notifications, clock } = engine.services.capabilities;
   let previousCount: number | undefined;
   let previousUnreadIds = new Set<string>();
   return engine.conversations.subscribe((conversations = []) => {
-    const badgeCount = countUnreadMessages(conversations);
+    const badgeCount = countUnreadMessages(conversations, clock.now());
     if (badgeCount !== previousCount)
       runInBackground(engine, notifications.setBadgeCount(badgeCount));
     previousCount = badgeCount;
@@ -44,43 +49,51 @@ export function startUnreadIndicators(engine: ChatEngine): Unsubscribe {
   });
 }
 
-async function handleChanges(
+/** A mention breaks through mute. */
+function isNotifiable(
   engine: ChatEngine,
-  { messages, newMessages, isLive }: ReceivedChanges,
-  isBlocked: IsBlocked,
-): Promise<void> {
-  const { isForeground } = engine.services.capabilities;
-  const tombstone = messages.find(({ state }) => state !== 'sent');
-  // The notification may be showing the deleted text.
-  if (tombstone)
-    await cancelNotification(engine.services, {
-      kind: 'message',
-      subjectId: tombstone.conversationId,
-    });
-
-  // Someone who has just opened the app sees what they missed in the list.
-  if (!isLive && isForeground.getValue()) return;
-  const newestMessage = newMessages
-    .filter(({ state, senderId }) => state === 'sent' && senderId !== null && !isBlocked(senderId))
-    .at(-1);
-  if (newestMessage) await notifyIfUnread(engine, getLocalId(newestMessage));
+  conversation: LocalConversation,
+  message: LocalMessage,
+): boolean {
+  const { userId, services } = engine;
+  return (
+    isListedConversation(conversation) &&
+    engine.openConversationId.getValue() !== conversation.id &&
+    isUnread(message, userId, conversation.lastReadAtMs) &&
+    !isFromBlockedMember(conversation, message) &&
+    (!isMuted(conversation, services.capabilities.clock.now()) || isMentioned(message, userId))
+  );
 }
 
-async function notifyIfUnread(engine: ChatEngine, localId: string): Promise<void> {
-  const { database } = engine.services;
-  const hasPreview = await readPreference(database, MESSAGE_PREVIEWS_ENABLED);
-  const message = await findMessage(database, localId);
-  const conversation = message && (await findConversation(database, message.conversationId));
-  if (!message || !conversation || engine.isStopped) return;
-  if (!isUnread(message, engine.userId, conversation.lastReadAtMs)) return;
-  if (engine.openConversationId.getValue() === conversation.id) return;
+async function handleChanges(engine: ChatEngine, changes: ReceivedChanges): Promise<void> {
+  const { database, capabilities } = engine.services;
+  const conversationId = changes.messages[0]?.conversationId;
+  const conversation = conversationId && (await findConversation(database, conversationId));
+  if (!conversation) return;
+  const canNotify = (message: LocalMessage): boolean => isNotifiable(engine, conversation, message);
 
+  // A sync in the foreground does not notify, because the list shows its results.
+  const hasNewMessage =
+    (changes.isLive || !capabilities.isForeground.getValue()) &&
+    changes.newMessages.map(toLocalMessage).some(canNotify);
+  const hasUnreadDeletion = changes.messages.some(
+    ({ state, createdAt }) => state !== 'sent' && Date.parse(createdAt) > conversation.lastReadAtMs,
+  );
+  if (!hasNewMessage && !hasUnreadDeletion) return;
+
+  const unreadRecords = await queryUnreadMessages(database, conversation, engine.userId)
+    .extend(Q.sortBy('sort_key', Q.desc), Q.take(CHANGE_PAGE_SIZE))
+    .fetch();
+  const message = unreadRecords.find(record => canNotify(record.value))?.value;
+  const hasPreview = await readPreference(database, MESSAGE_PREVIEWS_ENABLED);
+  const key = { kind: 'message', subjectId: conversation.id } as const;
+  if (!message || engine.isStopped) return cancelNotification(engine.services, key);
   await showNotification(engine.services, {
-    kind: 'message',
-    subjectId: conversation.id,
+    ...key,
     title: getConversationTitle(conversation, engine.userId),
     body: hasPreview
       ? formatPreview(conversation, message, engine.userId)
       : i18n.t('chat.notifications.newMessages', { count: conversation.unreadCount }),
+    isSilent: !hasNewMessage,
   });
 }

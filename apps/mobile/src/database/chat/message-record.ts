@@ -1,5 +1,6 @@
 import { tableSchema, type ColumnSchema } from '@nozbe/watermelondb';
 import { addColumns, unsafeExecuteSql } from '@nozbe/watermelondb/Schema/migrations';
+import { normalizeSearchText } from '@wardroom/contracts/common';
 import { z } from 'zod';
 import { JSON_COLUMN, JsonRecord, type QueryColumns } from '../json-column';
 import { localAttachmentSchema, storedAttachmentSchema } from '../stored-attachment';
@@ -59,12 +60,32 @@ export function getSortKey(message: LocalMessage): number {
   return message.createdAtMs + (message.state === 'pending' ? PENDING_SORT_OFFSET : 0);
 }
 
+function getSearchColumns(message: LocalMessage): QueryColumns {
+  if (message.systemEvent || message.pendingChanges?.deletion)
+    return { search_text: '', attachment_kind: null };
+  const file = message.attachment ?? message.localAttachment;
+  // A photo or a video has only a generated name.
+  const fileName = file?.kind === 'document' ? file.name : '';
+  return {
+    search_text: normalizeSearchText(`${message.body} ${fileName}`),
+    attachment_kind: file?.kind ?? null,
+  };
+}
+
 const VERSION_2_COLUMNS: ColumnSchema[] = [
   { name: 'server_id', type: 'string', isOptional: true, isIndexed: true },
   { name: 'expires_at', type: 'number', isOptional: true, isIndexed: true },
   { name: 'has_pending_changes', type: 'boolean', isIndexed: true },
   { name: 'mentioned_ids', type: 'string', isOptional: true },
+  { name: 'search_text', type: 'string', isOptional: true },
+  { name: 'attachment_kind', type: 'string', isOptional: true },
 ];
+
+/** `messages_search` covers a search's filters, so that only its matches are read from the table. */
+const VERSION_2_INDEXES = `
+  create index messages_search on messages (sort_key, search_text, attachment_kind, conversation_id);
+  create index messages_attachments on messages (conversation_id, attachment_kind, sort_key)
+    where attachment_kind is not null;`;
 
 export const messagesTable = tableSchema({
   name: 'messages',
@@ -77,11 +98,13 @@ export const messagesTable = tableSchema({
     ...VERSION_2_COLUMNS,
   ],
   // `isIndexed` cannot declare a composite index.
-  unsafeSql: sql => `${sql}create index messages_page on messages (conversation_id, sort_key);`,
+  unsafeSql: sql =>
+    `${sql}create index messages_page on messages (conversation_id, sort_key);${VERSION_2_INDEXES}`,
 });
 
 export const messageVersion2Steps = [
   addColumns({ table: messagesTable.name, columns: VERSION_2_COLUMNS }),
+  unsafeExecuteSql(VERSION_2_INDEXES),
   // Android's SQLite may lack `json_extract`. The key with its quotes has 12 characters, a UUID 36.
   unsafeExecuteSql(`update messages set server_id = substr(json, instr(json, '"serverId":"') + 12, 36)
     where state not in ('pending', 'failed');`),
@@ -101,6 +124,7 @@ export class MessageRecord extends JsonRecord<LocalMessage> {
       expires_at: message.expiresAtMs ?? null,
       has_pending_changes: Boolean(message.serverId && message.pendingChanges),
       mentioned_ids: message.mentions?.map(({ userId }) => userId).join() ?? null,
+      ...getSearchColumns(message),
     };
   }
 }

@@ -8,6 +8,8 @@ import { MemberRow, type Member } from './MemberRow';
 
 interface MemberListProps extends Pick<ScrollViewProps, 'refreshControl'> {
   members: Member[];
+  /** When false, an ordinary member has no role chip. */
+  showsEveryRole?: boolean;
   header: ReactNode;
   footer: ReactNode;
   onSelectMember: (memberId: string) => void;
@@ -16,6 +18,7 @@ interface MemberListProps extends Pick<ScrollViewProps, 'refreshControl'> {
 /** The scrolling body of Team detail and Group info. */
 export function MemberList({
   members,
+  showsEveryRole = true,
   header,
   footer,
   refreshControl,
@@ -31,6 +34,7 @@ export function MemberList({
       renderItem={({ item, index }) => (
         <MemberRow
           member={item}
+          showsEveryRole={showsEveryRole}
           isFirst={index === 0}
           isLast={index === members.length - 1}
           onPress={() => onSelectMember(item.id)}

@@ -25,6 +25,7 @@ export interface Member extends PublicProfile {
 
 interface MemberRowProps {
   member: Member;
+  showsEveryRole: boolean;
   isFirst: boolean;
   isLast: boolean;
   onPress: () => void;
@@ -37,7 +38,13 @@ const ROLE_TONES: Record<TeamRole, Tone> = {
 };
 
 /** Draws its own part of the card, because a `ListGroup` would mount every member at once. */
-export function MemberRow({ member, isFirst, isLast, onPress }: MemberRowProps): ReactElement {
+export function MemberRow({
+  member,
+  showsEveryRole,
+  isFirst,
+  isLast,
+  onPress,
+}: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isUser = member.id === useAccount().id;
@@ -51,7 +58,11 @@ export function MemberRow({ member, isFirst, isLast, onPress }: MemberRowProps):
         title={isUser ? t('members.ownName', { name }) : name}
         subtitle={member.email && formatEmail(member.email)}
         subtitleLineCount={isLargeText ? undefined : 1}
-        trailing={<Chip label={t(`members.roles.${member.role}`)} tone={ROLE_TONES[member.role]} />}
+        trailing={
+          (member.role !== 'member' || showsEveryRole) && (
+            <Chip label={t(`members.roles.${member.role}`)} tone={ROLE_TONES[member.role]} />
+          )
+        }
         onPress={isUser ? undefined : onPress}
       />
     </View>

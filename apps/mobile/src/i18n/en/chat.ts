@@ -8,8 +8,6 @@ export const chat = {
     emptyMessage: 'Find people in the community, or bring your team along.',
     discoverPeople: 'Discover people',
     inviteTeam: 'Invite your team',
-    noMatchTitle: 'No chats found',
-    noMatchMessage: 'No person or group in your chats matches “{{searchText}}”.',
   },
   preview: {
     empty: 'No messages yet',
@@ -19,7 +17,7 @@ export const chat = {
   },
   conversation: {
     groupInfo: 'Group info',
-    profile: 'View profile',
+    contactInfo: 'Contact info',
     offline: 'Offline. Messages send when you reconnect.',
     connecting: 'Connecting…',
     emptyTitle: 'No messages yet',

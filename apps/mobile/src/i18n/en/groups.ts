@@ -35,6 +35,7 @@ export const groups = {
     note: 'New members see messages sent from now on.',
   },
   rename: { title: 'Rename group', done: 'Group renamed' },
+  photo: { saved: 'Group photo changed', removed: 'Group photo removed' },
   info: {
     adminsOnly: 'Only admins can rename the group and add or remove members.',
     offline: 'Offline. Changes need a connection.',

@@ -6,6 +6,7 @@ import { auth, authErrors } from './auth';
 import { chat, chatErrors } from './chat';
 import { common, commonErrors, tabs, time } from './common';
 import { computers, computersErrors } from './computers';
+import { conversations } from './conversations';
 import { discovery, discoveryErrors } from './discovery';
 import { groups } from './groups';
 import { members } from './members';
@@ -37,6 +38,7 @@ export const en = {
   teams,
   computers,
   chat,
+  conversations,
   groups,
   systemMessages,
   members,

@@ -22,16 +22,17 @@ async function getSystemPermission(): Promise<NotificationPermission> {
 
 async function showNotification(notification: LocalNotification): Promise<void> {
   if ((await getSystemPermission()) !== 'granted') return;
-  const { id, channel, title, body, linkPath } = notification;
+  const { id, channel, title, body, linkPath, isSilent } = notification;
   await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' });
   await notifee.displayNotification({
     id,
     title: escapeMarkup(title),
     body: escapeMarkup(body),
     data: { linkPath },
-    ios: { sound: 'default' },
+    ios: isSilent ? { interruptionLevel: 'passive' } : { sound: 'default' },
     android: {
       channelId: channel.id,
+      onlyAlertOnce: isSilent === true,
       smallIcon: 'ic_notification',
       color: lightColors.accent,
       visibility: AndroidVisibility.PRIVATE,

@@ -1,17 +1,23 @@
 import type { ConversationMember } from '@wardroom/contracts/chat';
-import { Column, spacing, Text } from '@wardroom/design';
-import { useMemo, useState, type ReactElement } from 'react';
+import { spacing, Text } from '@wardroom/design';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../../account/use-account';
+import { AvatarPicker } from '../../../attachments/AvatarPicker';
 import { MemberList } from '../../../discovery/list/MemberList';
+import { ProfileSummary, SUMMARY_AVATAR_SIZE } from '../../../discovery/person/ProfileSummary';
+import { getConversationTitle } from '../../conversation-text';
 import { ConversationAvatar } from '../../ConversationAvatar';
 import type { ConversationDetails } from '../../local-conversation';
+import { useSetGroupPhoto } from '../use-change-group';
 import { GroupActions } from './GroupActions';
 import { MemberSheet } from './MemberSheet';
 
 interface GroupOverviewProps {
   group: ConversationDetails;
+  /** The sections that a direct conversation has too. */
+  children: ReactNode;
 }
 
 /** The user, then the admins, then the others, each by name. */
@@ -26,27 +32,38 @@ function sortMembers(members: ConversationMember[], userId: string): Conversatio
   );
 }
 
-export function GroupOverview({ group }: GroupOverviewProps): ReactElement {
+export function GroupOverview({ group, children }: GroupOverviewProps): ReactElement {
   const { t } = useTranslation();
   const userId = useAccount().id;
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const members = useMemo(() => sortMembers(group.members, userId), [group.members, userId]);
+  const { mutate: setPhoto } = useSetGroupPhoto(group.id);
+  const name = getConversationTitle(group, userId);
   const isAdmin = members.some(({ id, role }) => id === userId && role === 'admin');
 
   return (
     <>
       <MemberList
         members={members}
+        showsEveryRole={false}
         onSelectMember={setSelectedId}
         header={
           <>
-            <Column align="center" gap="xs" style={styles.summary}>
-              <ConversationAvatar conversation={group} size={80} />
-              <Text role="heading" variant="title" align="center" style={styles.name}>
-                {group.name}
-              </Text>
-              <Text color="muted">{t('members.count', { count: members.length })}</Text>
-            </Column>
+            <ProfileSummary
+              avatar={
+                isAdmin ? (
+                  <AvatarPicker
+                    profile={{ id: group.id, displayName: name, avatarId: group.avatarId }}
+                    onChange={setPhoto}
+                  />
+                ) : (
+                  <ConversationAvatar conversation={group} size={SUMMARY_AVATAR_SIZE} />
+                )
+              }
+              name={name}
+              subtitle={t('members.count', { count: members.length })}
+            />
+            {children}
             <GroupActions group={group} isAdmin={isAdmin} />
           </>
         }
@@ -69,7 +86,5 @@ export function GroupOverview({ group }: GroupOverviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  name: { paddingTop: spacing.sm },
   footnote: { paddingHorizontal: spacing.xs },
 });

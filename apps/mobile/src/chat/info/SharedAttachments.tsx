@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import { radius, Text } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { DocumentRow } from '../../attachments/content/DocumentRow';
+import { MediaTile } from '../../attachments/content/MediaTile';
+import { formatTimeOrDay } from '../../i18n/format-time';
+import { useNow } from '../../shell/use-now';
+import type { LocalMessage } from '../local-message';
+
+interface SharedAttachmentProps {
+  message: LocalMessage;
+}
+
+export const PICTURE_MARGIN = 3;
+
+/** The returned function opens the conversation at `message`. */
+function useShowInConversation({ conversationId, createdAtMs }: LocalMessage): () => void {
+  const navigation = useNavigation();
+  return () => navigation.navigate('Conversation', { conversationId, messageAtMs: createdAtMs });
+}
+
+/** A square that fills its parent's width. */
+export function SharedPicture({ message }: SharedAttachmentProps): ReactElement | null {
+  const navigation = useNavigation();
+  const showInConversation = useShowInConversation(message);
+  const { conversationId, attachment } = message;
+  if (!attachment) return null;
+  return (
+    <MediaTile
+      attachment={attachment}
+      onPress={() =>
+        navigation.navigate('MediaViewer', { conversationId, attachmentId: attachment.id })
+      }
+      onLongPress={showInConversation}
+      style={styles.picture}
+    />
+  );
+}
+
+export function SharedDocument({ message }: SharedAttachmentProps): ReactElement | null {
+  const showInConversation = useShowInConversation(message);
+  const time = formatTimeOrDay(message.createdAtMs, useNow(MINUTE_MS));
+  if (!message.attachment) return null;
+  return (
+    <DocumentRow
+      // The key keeps a recycled row from showing another file's download.
+      key={message.localId}
+      attachment={message.attachment}
+      isOutgoing={false}
+      messageStatus={
+        <Text variant="caption" color="muted" align="right">
+          {time}
+        </Text>
+      }
+      onLongPress={showInConversation}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 1, margin: PICTURE_MARGIN, borderRadius: radius.field },
+});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import { IconTile } from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getDisplayName } from '../../account/display-name';
+import { useAccount } from '../../account/use-account';
+import { getDocumentIcon } from '../../attachments/content/document-icon';
+import { formatFileSize } from '../../attachments/format';
+import { UserAvatar } from '../../attachments/UserAvatar';
+import { formatTimeOrDay } from '../../i18n/format-time';
+import { useNow } from '../../shell/use-now';
+import { getConversationTitle } from '../conversation-text';
+import { ConversationAvatar } from '../ConversationAvatar';
+import { PreviewRow, PreviewText } from '../list/PreviewRow';
+import { findSender, type ConversationDetails } from '../local-conversation';
+import type { LocalMessage } from '../local-message';
+import { HighlightedText } from './HighlightedText';
+
+interface MessageResultRowProps {
+  conversation: ConversationDetails;
+  message: LocalMessage;
+  terms: string[];
+  /** In the search of one conversation, the sender takes the place of the conversation. */
+  isTitledBySender: boolean;
+}
+
+const AVATAR_SIZE = 44;
+
+export function MessageResultRow({
+  conversation,
+  message,
+  terms,
+  isTitledBySender,
+}: MessageResultRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const userId = useAccount().id;
+  const { conversationId, senderId, body, createdAtMs } = message;
+  const file = message.attachment ?? message.localAttachment;
+  const sender = findSender(conversation, senderId);
+  const senderName = senderId === userId ? t('common.you') : getDisplayName(sender);
+  const text = <HighlightedText text={body} terms={terms} />;
+  const rowProps = {
+    time: formatTimeOrDay(createdAtMs, useNow(MINUTE_MS)),
+    onPress: () =>
+      navigation.navigate('Conversation', { conversationId, messageAtMs: createdAtMs }),
+  };
+
+  if (file?.kind === 'document') {
+    return (
+      <PreviewRow
+        {...rowProps}
+        leading={<IconTile icon={getDocumentIcon(file.name)} size={AVATAR_SIZE} />}
+        title={<HighlightedText text={file.name} terms={terms} />}
+      >
+        <PreviewText lineCount={2}>
+          {senderName} · {body ? text : formatFileSize(file.sizeBytes)}
+        </PreviewText>
+      </PreviewRow>
+    );
+  }
+  if (isTitledBySender && sender) {
+    return (
+      <PreviewRow
+        {...rowProps}
+        leading={<UserAvatar profile={sender} size={AVATAR_SIZE} />}
+        title={senderName}
+      >
+        <PreviewText lineCount={2}>{text}</PreviewText>
+      </PreviewRow>
+    );
+  }
+  return (
+    <PreviewRow
+      {...rowProps}
+      leading={<ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />}
+      title={getConversationTitle(conversation, userId)}
+    >
+      <PreviewText lineCount={2}>
+        {(conversation.kind === 'group' || senderId === userId) &&
+          t('chat.preview.withSender', { sender: senderName, text: '' })}
+        {text}
+      </PreviewText>
+    </PreviewRow>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import {
+  queryMatchingMessages,
+  SEARCH_PAGE_SIZE,
+  type MessageSearch,
+} from '../../database/chat/search-queries';
+import { useQueryValues } from '../../database/use-query-values';
+import { useStoreSelector } from '../../state/use-store-selector';
+import type { LocalMessage } from '../local-message';
+import { useChatEngine } from '../use-chat-engine';
+
+interface MessageMatches {
+  /** Newest first. Undefined until the first read. */
+  messages: LocalMessage[] | undefined;
+  /** Undefined when every match is listed. */
+  loadNextPage?: () => void;
+}
+
+/** Memoise `terms`. The matches follow edits, deletions and downloads. */
+export function useMessageSearch(
+  section: MessageSearch['section'],
+  terms: string[],
+  conversationId?: string,
+): MessageMatches {
+  const { services, conversations } = useChatEngine();
+  const [paging, setPaging] = useState({ terms, limit: SEARCH_PAGE_SIZE });
+  const limit = paging.terms === terms ? paging.limit : SEARCH_PAGE_SIZE;
+  const excludedId = useStoreSelector(
+    conversations,
+    list => list?.find(({ kind }) => kind === 'ai')?.id,
+  );
+  const query = useMemo(
+    // The extra row shows whether another page follows.
+    () =>
+      queryMatchingMessages(services.database, {
+        section,
+        terms,
+        conversationId,
+        excludedId,
+        limit: limit + 1,
+      }),
+    [services, section, terms, conversationId, excludedId, limit],
+  );
+  const messages = useQueryValues<LocalMessage>(query);
+  if (!messages || messages.length <= limit) return { messages };
+  return {
+    messages: messages.slice(0, limit),
+    loadNextPage: () => setPaging({ terms, limit: limit + SEARCH_PAGE_SIZE }),
+  };
+}
