@@ -1,4 +1,5 @@
 import { ListGroup, SwitchRow, type IconGlyph, type Tone } from '@wardroom/design';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Monitor from 'lucide-react-native/icons/monitor';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -13,6 +14,7 @@ const CHANNEL_TILES: Record<NotificationChannel, { icon: IconGlyph; tone: Tone }
   messages: { icon: MessageCircle, tone: 'accent' },
   alerts: { icon: TriangleAlert, tone: 'danger' },
   computers: { icon: Monitor, tone: 'success' },
+  reservations: { icon: Bookmark, tone: 'accentSecondary' },
 };
 
 export function ChannelSwitches(): ReactElement {

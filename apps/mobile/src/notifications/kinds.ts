@@ -5,6 +5,7 @@ export const CHANNEL_PREFERENCES = {
   messages: defineSwitchPreference('messageNotificationsEnabled', true),
   alerts: defineSwitchPreference('alertNotificationsEnabled', true),
   computers: defineSwitchPreference('computerNotificationsEnabled', true),
+  reservations: defineSwitchPreference('reservationNotificationsEnabled', true),
 };
 export type NotificationChannel = keyof typeof CHANNEL_PREFERENCES;
 
@@ -22,5 +23,6 @@ export const NOTIFICATION_KINDS = {
   computerAlert: { channel: 'alerts', pathTemplate: 'computers/{subjectId}' },
   teamAlert: { channel: 'alerts', pathTemplate: 'teams/{subjectId}/computers' },
   computerAction: { channel: 'computers', pathTemplate: 'computers/{subjectId}' },
+  computerNotice: { channel: 'reservations', pathTemplate: 'computers/{subjectId}' },
 } satisfies Record<string, KindDefinition>;
 export type NotificationKind = keyof typeof NOTIFICATION_KINDS;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../common';
+import { idSchema, timestampSchema } from '../common';
 
 const peopleShape = {
   /** Null when no person caused the event. */
@@ -26,6 +26,16 @@ export const systemEventSchema = z.discriminatedUnion('kind', [
   /** Without `actorId`, it informs new members that AI is already on. */
   defineKind('ai_changed', { isEnabled: z.boolean() }),
   defineKind('expiry_changed', { expiryDays: z.int().nullable() }),
+  // In a team's conversation. A client shows the first two as cards, which it loads by their ids.
+  defineKind('computer_alert', { alertId: idSchema }),
+  defineKind('start_requested', { computerId: idSchema, requestId: idSchema }),
+  defineKind('computer_reserved', { computerName: z.string(), endsAt: timestampSchema }),
+  defineKind('reservation_ended', { computerName: z.string() }),
+  defineKind('stop_warning', {
+    computerId: idSchema,
+    computerName: z.string(),
+    stopsAt: timestampSchema,
+  }),
 ]);
 export type SystemEvent = z.infer<typeof systemEventSchema>;
 

@@ -1,5 +1,6 @@
 import { systemEventSchema, type SystemEvent } from '@wardroom/contracts/chat';
 import { getDisplayName } from '../../account/display-name';
+import { formatClockTime, formatRelativeTime } from '../../i18n/format-time';
 import { i18n } from '../../i18n/i18n';
 import { findSender, type ConversationDetails } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
@@ -9,7 +10,7 @@ type Names = { actor: string; people: string };
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-function formatEvent(event: SystemEvent, names: Names): string {
+function formatEvent(event: SystemEvent, names: Names, message: LocalMessage): string {
   switch (event.kind) {
     case 'members_added':
       return i18n.t(event.actorId ? 'systemMessages.added' : 'systemMessages.joined', names);
@@ -28,6 +29,20 @@ function formatEvent(event: SystemEvent, names: Names): string {
       return i18n.t('systemMessages.renamed', { ...names, name: event.name });
     case 'group_photo_changed':
       return i18n.t(`systemMessages.${event.hasPhoto ? 'photoChanged' : 'photoRemoved'}`, names);
+    case 'computer_alert':
+      return message.body;
+    case 'start_requested':
+      return `${names.actor}: ${message.body}`;
+    case 'computer_reserved': {
+      const time = formatRelativeTime(Date.parse(event.endsAt), message.createdAtMs);
+      return i18n.t('systemMessages.reserved', { ...names, name: event.computerName, time });
+    }
+    case 'reservation_ended':
+      return i18n.t('systemMessages.reservationEnded', { ...names, name: event.computerName });
+    case 'stop_warning': {
+      const time = formatClockTime(Date.parse(event.stopsAt));
+      return i18n.t('systemMessages.stopWarning', { name: event.computerName, time });
+    }
   }
 }
 
@@ -64,8 +79,6 @@ export function formatSystemMessage(
   const people = (event.userIds ?? []).map((id, index) =>
     getName(id, index === 0 && !event.actorId ? 'subject' : 'object'),
   );
-  return formatEvent(event, {
-    actor: getName(event.actorId, 'subject'),
-    people: formatNameList(people),
-  });
+  const actor = getName(event.actorId, 'subject');
+  return formatEvent(event, { actor, people: formatNameList(people) }, message);
 }

@@ -8,6 +8,10 @@ export const notifications = {
       title: 'Your computer actions',
       subtitle: 'When a start, stop or restart of yours finishes',
     },
+    reservations: {
+      title: 'Reservations and schedules',
+      subtitle: 'Your reservations and start requests, and 15\u00A0minutes before a scheduled stop',
+    },
   },
   privacy: 'Privacy',
   previews: { title: 'Show message text', subtitle: 'Anyone who sees your screen can read it' },

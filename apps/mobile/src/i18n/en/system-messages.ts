@@ -13,4 +13,7 @@ export const systemMessages = {
   expiryOn_other: '{{actor}} set new messages to disappear after {{count}} days',
   expiryOff: '{{actor}} turned off disappearing messages',
   photoRemoved: '{{actor}} removed the group photo',
+  reserved: '{{actor}} reserved {{name}} until {{time}}',
+  reservationEnded: '{{actor}} ended the reservation of {{name}}',
+  stopWarning: '{{name}} is scheduled to stop at {{time}}',
 } as const;
