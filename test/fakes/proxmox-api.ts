@@ -67,15 +67,17 @@ export function createProxmoxApi(cluster) {
   );
 
   app.get(`${GUEST_PATH}/status/current`, http => {
-    const { type, status, maxcpu, mem, maxmem, uptime } = getGuest(http);
+    const { type, status, lock, hastate, maxcpu, mem, maxmem, uptime } = getGuest(http);
     const runState = {
       status: status === 'stopped' ? 'stopped' : 'running',
       qmpstatus: type === 'qemu' ? status : undefined,
+      lock,
+      ha: { managed: hastate ? 1 : 0 },
     };
     return http.json({ data: { ...runState, cpu: 0, cpus: String(maxcpu), mem, maxmem, uptime } });
   });
 
-  app.post(`${GUEST_PATH}/status/:command{start|shutdown|reboot}`, async http => {
+  app.post(`${GUEST_PATH}/status/:command{start|shutdown|reboot|stop}`, async http => {
     const guest = getGuest(http);
     const { command } = http.req.param();
     const form = await http.req.text();
@@ -83,6 +85,12 @@ export function createProxmoxApi(cluster) {
       throwApiError(500, { message: 'malformed JSON string' });
     if (guest.type === 'lxc' && command === 'start' && form.includes('timeout'))
       throwApiError(400, { errors: { timeout: 'property is not defined in schema' } });
+    if (form.includes('overrule-shutdown') && (guest.hastate || cluster.majorVersion < 8))
+      throwApiError(400, { errors: { 'overrule-shutdown': 'property is not applicable' } });
+    if (guest.type === 'lxc' && command !== 'start' && guest.status === 'stopped')
+      throwApiError(500, { message: `CT ${guest.vmid} not running\n` });
+    if (command === 'shutdown' && guest.status === 'paused')
+      throwApiError(500, { message: 'VM is paused - cannot shutdown\n' });
     const upid = `UPID:${guest.node}:0000A${cluster.tasks.length}:01B2:6A3F:qm${command}:${guest.vmid}:ops@example.com@pve!wardroom:`;
     cluster.tasks.push({ upid, node: guest.node, guest, command, form });
     return http.json({ data: upid });
@@ -99,9 +107,22 @@ export function createProxmoxApi(cluster) {
   });
 
   app.get(`${GUEST_PATH}/rrddata`, http => {
-    if (http.req.query('timeframe') !== 'hour')
+    if (!['hour', 'day', 'week'].includes(http.req.query('timeframe')))
       throwApiError(400, { errors: { timeframe: 'property is missing' } });
     return http.json({ data: cluster.historyRows ?? throwApiError(500, { message: 'RRD error' }) });
+  });
+
+  app.get(`${GUEST_PATH}/interfaces`, http =>
+    http.json({ data: getGuest(http).interfaces ?? null }),
+  );
+
+  app.get(`${GUEST_PATH}/agent/network-get-interfaces`, http => {
+    if (!cluster.privileges.includes('VM.GuestAgent.Audit'))
+      throwApiError(403, { message: 'Permission check failed' });
+    const result =
+      getGuest(http).interfaces ??
+      throwApiError(500, { message: 'QEMU guest agent is not running' });
+    return http.json({ data: { result } });
   });
 
   return app;

@@ -9,13 +9,48 @@ interface ProviderKindProperties {
   /** Null for a self-hosted provider. `{region}` stands for the link's region. */
   defaultEndpoint: string | null;
   isBilledWhileStopped: boolean;
+  /** The least privileges that a link needs, in the form in which its owner grants them. */
+  privileges?: string;
 }
 
+const EC2_POLICY = `{
+ "Version": "2012-10-17",
+ "Statement": [{
+  "Effect": "Allow",
+  "Resource": "*",
+  "Action": [
+   "ec2:DescribeInstances",
+   "ec2:DescribeInstanceTypes",
+   "ec2:StartInstances",
+   "ec2:StopInstances",
+   "ec2:RebootInstances",
+   "cloudwatch:GetMetricStatistics",
+   "pricing:GetProducts"
+  ]
+ }]
+}`;
+
+const DIGITALOCEAN_SCOPES =
+  'droplet:read droplet:update monitoring:read regions:read sizes:read actions:read image:read';
+
+const PROXMOX_COMMANDS = `pveum role add Wardroom --privs VM.Audit,VM.PowerMgmt
+pveum user add wardroom@pve
+pveum acl modify /vms --users wardroom@pve --roles Wardroom
+pveum user token add wardroom@pve app --privsep 0`;
+
 export const PROVIDER_KINDS: Record<ProviderKind, ProviderKindProperties> = {
-  ec2: { defaultEndpoint: 'https://ec2.{region}.amazonaws.com', isBilledWhileStopped: false },
-  digitalocean: { defaultEndpoint: 'https://api.digitalocean.com', isBilledWhileStopped: true },
+  ec2: {
+    defaultEndpoint: 'https://ec2.{region}.amazonaws.com',
+    isBilledWhileStopped: false,
+    privileges: EC2_POLICY,
+  },
+  digitalocean: {
+    defaultEndpoint: 'https://api.digitalocean.com',
+    isBilledWhileStopped: true,
+    privileges: DIGITALOCEAN_SCOPES,
+  },
   hetzner: { defaultEndpoint: 'https://api.hetzner.cloud', isBilledWhileStopped: true },
-  proxmox: { defaultEndpoint: null, isBilledWhileStopped: false },
+  proxmox: { defaultEndpoint: null, isBilledWhileStopped: false, privileges: PROXMOX_COMMANDS },
   wardroom: { defaultEndpoint: null, isBilledWhileStopped: false },
 };
 
