@@ -10,6 +10,7 @@ export * from './content/Text';
 export * from './controls/Button';
 export * from './controls/controls-lock';
 export * from './controls/DoubleTapGuard';
+export * from './controls/DropdownButton';
 export * from './controls/Field';
 export * from './controls/IconButton';
 export * from './controls/Input';

@@ -1,15 +1,5 @@
 import { findCurrency } from '@wardroom/contracts/receipts';
-import {
-  createThemedStyles,
-  Icon,
-  MAX_COMPACT_FONT_SCALE,
-  MenuSheet,
-  radius,
-  spacing,
-  Text,
-  Touchable,
-} from '@wardroom/design';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { DropdownButton, MenuSheet } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrencyTile } from '../CurrencyTile';
@@ -26,26 +16,14 @@ export function CurrencySelector({
   onSelect,
 }: CurrencySelectorProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Touchable
-        aria-label={t('receipts.summary.currencyButton', { currency })}
-        hitSlop={spacing.sm}
+      <DropdownButton
+        label={currency}
+        accessibilityLabel={t('receipts.summary.currencyButton', { currency })}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
-      >
-        <Text
-          variant="caption"
-          weight="semibold"
-          color="muted"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {currency}
-        </Text>
-        <Icon glyph={ChevronDown} size={15} color="muted" />
-      </Touchable>
+      />
       <MenuSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
@@ -62,17 +40,3 @@ export function CurrencySelector({
     </>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  button: {
-    minHeight: 30,
-    marginTop: -spacing.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.full,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-}));

@@ -10,18 +10,34 @@ interface CurrencyFieldProps {
   control: Control<ReceiptDetails>;
 }
 
+interface CurrencySelectProps {
+  value: string;
+  error?: string;
+  onChange: (code: string) => void;
+}
+
 export function CurrencyField({ control }: CurrencyFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { field, fieldState } = useController({
     control,
     name: 'currency',
     rules: { deps: ['total', 'tax', 'items'] },
   });
+  return (
+    <CurrencySelect
+      value={field.value}
+      error={getIssueMessage(fieldState.error)}
+      onChange={field.onChange}
+    />
+  );
+}
+
+export function CurrencySelect({ value, error, onChange }: CurrencySelectProps): ReactElement {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('receipts.fields.currency');
 
   function selectCurrency(code: string): void {
-    field.onChange(code);
+    onChange(code);
     setIsOpen(false);
   }
 
@@ -30,15 +46,15 @@ export function CurrencyField({ control }: CurrencyFieldProps): ReactElement {
       <SelectField
         label={label}
         placeholder={t('receipts.review.choose')}
-        value={field.value}
-        error={getIssueMessage(fieldState.error)}
+        value={value}
+        error={error}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} label={label}>
         <Text role="heading" variant="title">
           {label}
         </Text>
-        <CurrencyList selectedCode={field.value} onSelect={selectCurrency} />
+        <CurrencyList selectedCode={value} onSelect={selectCurrency} />
       </Sheet>
     </>
   );
