@@ -15,6 +15,12 @@ interface ListGroupProps extends Partial<SectionHeaderProps> {
   children: ReactNode;
 }
 
+interface ListGroupItemProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
 export function SectionHeader({ title, accessory }: SectionHeaderProps): ReactElement {
   const styles = useStyles();
   return (
@@ -51,8 +57,27 @@ export function ListGroup({ title, accessory, children }: ListGroupProps): React
   );
 }
 
+/** One row's part of the card, for a virtual list: a `ListGroup` would mount every row at once. */
+export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {!isFirst && <Divider />}
+      {children}
+    </Card>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
   header: { flexWrap: 'wrap', paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   card: { paddingVertical: 0 },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: {
+    // Replaces the border, because FlashList ignores a difference of one point between rows.
+    paddingBottom: 1,
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -19,16 +19,19 @@ describe('actions', () => {
     expect(cluster.tasks).toMatchObject([{ command: 'reboot', form: 'timeout=120' }]);
   });
 
-  it.each(['restart', 'force_stop'])('refuses a %s when a backup began after the listing', async action => {
-    const { adapter, cluster, computer } = await setUpGuest();
-    cluster.guests[0].lock = 'backup';
+  it.each(['restart', 'force_stop'])(
+    'refuses a %s when a backup began after the listing',
+    async action => {
+      const { adapter, cluster, computer } = await setUpGuest();
+      cluster.guests[0].lock = 'backup';
 
-    await expect(adapter.requestAction(computer, action)).rejects.toMatchObject({
-      isRefusal: true,
-      details: { providerMessage: 'The computer is locked (backup)' },
-    });
-    expect(cluster.tasks).toEqual([]);
-  });
+      await expect(adapter.requestAction(computer, action)).rejects.toMatchObject({
+        isRefusal: true,
+        details: { providerMessage: 'The computer is locked (backup)' },
+      });
+      expect(cluster.tasks).toEqual([]);
+    },
+  );
 
   it.each([
     { description: 'a guest', expected: 'overrule-shutdown=1' },
@@ -74,7 +77,9 @@ describe('addresses', () => {
     ];
     const { adapter, computer } = await setUpGuest({ type: 'lxc', interfaces });
 
-    expect(await adapter.getAddresses(computer)).toEqual([{ address: '10.0.0.5', isPublic: false }]);
+    expect(await adapter.getAddresses(computer)).toEqual([
+      { address: '10.0.0.5', isPublic: false },
+    ]);
   });
 
   it.each([
