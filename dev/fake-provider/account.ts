@@ -79,10 +79,10 @@ export function createLinkInput(
       region: FAKE_REGION,
       accessKeyId: accountName,
       secretAccessKey: FAKE_SECRET_ACCESS_KEY,
-    } as never;
+    };
   return {
     ...fields,
     kind,
     token: kind === 'proxmox' ? `wardroom@pve!app=${accountName}` : accountName,
-  } as never;
+  };
 }

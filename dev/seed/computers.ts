@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import {
   ACTION_TIMEOUT_MS,
@@ -109,7 +110,7 @@ export async function seedComputers(
   provider: FakeProvider,
 ): Promise<void> {
   await maya.request(linkProviderEndpoint, {
-    params: { teamId: NORTHLIGHT_TEAM_ID },
+    params: { teamId: NORTHLIGHT_TEAM_ID, linkId: randomUUID() },
     body: provider.getLinkInput('wardroom', 'dev-northlight'),
   });
   for (const [name, actions] of Object.entries(ACTIONS_BY_COMPUTER)) {

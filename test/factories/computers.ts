@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import {
   getComputerEndpoint,
   getCpuHistoryEndpoint,
   linkProviderEndpoint,
+  listActivityEndpoint,
+  listAlertsEndpoint,
   listComputersEndpoint,
   recheckComputerEndpoint,
   runComputerActionEndpoint,
+  silenceComputerEndpoint,
 } from '@wardroom/contracts/computers';
 import { providerLinks } from '@wardroom/server/domains/computers/tables';
 import { eq } from 'drizzle-orm';
@@ -22,28 +26,41 @@ export async function createComputersTeam(server) {
   onTestFinished(() => server.database.delete(providerLinks).where(eq(providerLinks.teamId, id)));
 
   const params = { teamId: id };
+  const linkId = randomUUID();
   const listComputers = (user = admin, query = {}) =>
     user.request(listComputersEndpoint, { params, query });
   const getComputer = async name =>
     (await listComputers()).computers.find(computer => computer.name === name);
-  const requestComputer = async (user, endpoint, name, otherParams = {}) =>
+  const requestComputer = async (user, endpoint, name, input = {}) =>
     user.request(endpoint, {
-      params: { computerId: (await getComputer(name)).id, ...otherParams },
+      ...input,
+      params: { computerId: (await getComputer(name)).id, ...input.params },
     });
 
   return {
     id,
+    /** The id of the link that `linkProvider` saves by default. */
+    linkId,
     owner,
     admin,
     member,
     listComputers,
     getComputer,
-    getLink: async user => (await listComputers(user)).link,
-    linkProvider: (body, user = owner) => user.request(linkProviderEndpoint, { params, body }),
+    getLink: async user => (await listComputers(user)).links.find(link => link.id === linkId),
+    linkProvider: (body, user = owner) =>
+      user.request(linkProviderEndpoint, { params: { ...params, linkId }, body }),
+    addLink: body =>
+      owner.request(linkProviderEndpoint, { params: { ...params, linkId: randomUUID() }, body }),
+    listAlerts: async (user = member) => (await user.request(listAlertsEndpoint)).alerts,
+    listActivity: (name, query = {}) =>
+      requestComputer(member, listActivityEndpoint, name, { query }),
+    silenceComputer: (name, isSilenced = true) =>
+      requestComputer(admin, silenceComputerEndpoint, name, { body: { isSilenced } }),
     getDetail: (name, user = admin) => requestComputer(user, getComputerEndpoint, name),
-    getCpuHistory: (name, user = admin) => requestComputer(user, getCpuHistoryEndpoint, name),
+    getCpuHistory: (name, query = {}) =>
+      requestComputer(admin, getCpuHistoryEndpoint, name, { query }),
     runAction: (name, action, user = admin) =>
-      requestComputer(user, runComputerActionEndpoint, name, { action }),
+      requestComputer(user, runComputerActionEndpoint, name, { params: { action } }),
     recheckComputer: (name, user = admin) => requestComputer(user, recheckComputerEndpoint, name),
   };
 }

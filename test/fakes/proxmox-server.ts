@@ -51,7 +51,13 @@ export async function startFakeProxmox(guests = [createGuest(), createStoppedGue
   return {
     ...server,
     cluster,
-    credentials: { endpoint: server.url, token: PROXMOX_TOKEN, fingerprint: server.fingerprint },
+    credentials: {
+      kind: 'proxmox',
+      name: 'Studio rack',
+      endpoint: server.url,
+      token: PROXMOX_TOKEN,
+      fingerprint: server.fingerprint,
+    },
     /** Ends the latest task. */
     finishTask({ exitstatus = 'OK', changesGuest = true } = {}) {
       const task = cluster.tasks.at(-1);

@@ -1,8 +1,13 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { JOB_LEASE_MS } from '@wardroom/server/domains/computers/jobs';
-import { computerActions, providerLinks } from '@wardroom/server/domains/computers/tables';
-import { sweepOverdueJobs } from '@wardroom/server/domains/computers/sweep';
-import { gte, lte, or } from 'drizzle-orm';
+import { ACTION_LEASE_MS } from '@wardroom/server/domains/computers/actions/track-action';
+import { MAIL_LEASE_MS } from '@wardroom/server/domains/computers/alerts/mail-queue';
+import { LINK_LEASE_MS } from '@wardroom/server/domains/computers/links/link-rows';
+import {
+  alertMails,
+  computerActions,
+  providerLinks,
+} from '@wardroom/server/domains/computers/tables';
+import { eq, lte, or } from 'drizzle-orm';
 import { vi } from 'vitest';
 import { createTestEndpointPolicy } from '../fakes/endpoint-policy';
 import { createFrozenClock } from '../fakes/test-clock';
@@ -17,25 +22,28 @@ export function setUpComputersServer(overrides = {}) {
   });
 }
 
-async function countDueOrRunningJobs({ database, clock }) {
+/** The clock is frozen, so a row whose time is exactly one lease away has been claimed. */
+const LEASES_MS = [
+  [providerLinks.nextPollAt, LINK_LEASE_MS],
+  [providerLinks.nextReadAt, LINK_LEASE_MS],
+  [computerActions.nextCheckAt, ACTION_LEASE_MS],
+  [alertMails.nextAttemptAt, MAIL_LEASE_MS],
+];
+
+async function hasDueOrClaimedRows({ database, clock }) {
   const now = clock.now();
-  const { nextPollAt, isPolling } = providerLinks;
-  const { nextCheckAt } = computerActions;
-  const leaseEnd = new Date(now.getTime() + JOB_LEASE_MS);
-  return (
-    (await database.$count(providerLinks, or(lte(nextPollAt, now), isPolling))) +
-    (await database.$count(computerActions, or(lte(nextCheckAt, now), gte(nextCheckAt, leaseEnd))))
-  );
+  for (const [column, leaseMs] of LEASES_MS) {
+    const isDueOrClaimed = or(lte(column, now), eq(column, new Date(now.getTime() + leaseMs)));
+    if ((await database.$count(column.table, isDueOrClaimed)) > 0) return true;
+  }
+  return false;
 }
 
-/** Advances the clock, and resolves when the listings and checks that became due have ended. */
+/** Advances the clock, and resolves when the claim loops have processed the rows that became due. */
 export async function advanceAndRunJobs(server, durationMs = MINUTE_MS) {
   server.clock.advanceTime(durationMs);
-  await vi.waitUntil(
-    async () => {
-      await sweepOverdueJobs(server.context);
-      return (await countDueOrRunningJobs(server)) === 0;
-    },
-    { timeout: 20_000, interval: 10 },
-  );
+  await vi.waitUntil(async () => !(await hasDueOrClaimedRows(server)), {
+    timeout: 20_000,
+    interval: 25,
+  });
 }

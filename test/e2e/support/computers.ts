@@ -18,7 +18,7 @@ export async function createLinkedTeam({
   );
   const team = await createTeam({ owner, admins: [admin], members: [member], name });
   await owner.request(linkProviderEndpoint, {
-    params: { teamId: team.id },
+    params: { teamId: team.id, linkId: randomUUID() },
     body: await callControlApi(`/provider/link-inputs/${kind}/${token}`),
   });
   const setOutage = isDown => callControlApi('/provider/outage', { accountName: token, isDown });

@@ -8,6 +8,8 @@ export interface Endpoint {
   summary: string;
   /** Without this flag the endpoint requires an access token. */
   isPublic?: true;
+  /** The response is sent with gzip to a client that accepts it. */
+  isCompressed?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

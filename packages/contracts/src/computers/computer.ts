@@ -1,55 +1,64 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../common';
+import {
+  createTolerantArraySchema,
+  createTolerantEnumSchema,
+  idSchema,
+  timestampSchema,
+} from '../common';
 import { computerActionSchema } from './activity';
+import { stopWarningSchema } from './providers';
 
-const computerStateSchema = z.enum([
-  'running',
-  'stopped',
-  'starting',
-  'stopping',
-  'restarting',
+const computerStateSchema = createTolerantEnumSchema(
+  ['running', 'stopped', 'starting', 'stopping', 'restarting', 'error'],
   'error',
-]);
+);
 export type ComputerState = z.infer<typeof computerStateSchema>;
 
-const computerErrorReasonSchema = z.enum([
-  'start_timed_out',
-  'stop_timed_out',
-  'restart_timed_out',
-  'paused',
+const computerErrorReasonSchema = createTolerantEnumSchema(
+  ['start_timed_out', 'stop_timed_out', 'restart_timed_out', 'paused', 'unknown', 'node_offline'],
   'unknown',
-  'node_offline',
-]);
+);
 export type ComputerErrorReason = z.infer<typeof computerErrorReasonSchema>;
 
-const percentSchema = z.number().min(0).max(100);
+export const percentSchema = z.number().min(0).max(100);
 
 export const computerSchema = z.object({
   id: idSchema,
   teamId: idSchema,
+  linkId: idSchema,
   /** `#<the provider's id>` when the provider reports no name. */
   name: z.string(),
-  /** `starting`, `stopping` or `restarting` exactly while `lastAction.outcome` is `pending`. */
+  /** Transitional while `lastAction` is pending, or while the provider reports a transition. */
   state: computerStateSchema,
   /** Set exactly while `state` is `error`. */
   errorReason: computerErrorReasonSchema.nullable(),
+  /**
+   * When the provider's state last changed, or null if it has not since the first listing. It equals
+   * `lastAction.finishedAt` when that action changed it.
+   */
+  stateChangedAt: timestampSchema.nullable(),
+  /** Why the provider has the computer locked, in its own term, such as `backup`. */
+  lock: z.string().nullable(),
   vcpus: z.number().nullable(),
   memoryGb: z.number().nullable(),
-  /** Like `memPct` and `uptimeSeconds`, null unless the computer is running and reports it. */
+  /** Like `memPct` and `uptimeSeconds`, null unless the provider reports it for a running computer. */
   cpuPct: percentSchema.nullable(),
   memPct: percentSchema.nullable(),
   uptimeSeconds: z.number().nullable(),
-  /** The action in progress, or else the most recent one. */
-  lastAction: computerActionSchema.nullable(),
+  /** When the CPU became low. Null until it has stayed low for `IDLE_DURATION_MS`. */
+  idleSince: timestampSchema.nullable(),
+  /** The action in progress, or else the most recent one. Null for a kind that is unknown here. */
+  lastAction: z.preprocess(
+    action => computerActionSchema.safeParse(action).data ?? null,
+    computerActionSchema.nullable(),
+  ),
+  /** Set by a Stop that the provider accepted and did not finish. See `canForceStop`. */
+  forceStopUntil: timestampSchema.nullable(),
+  stopWarnings: createTolerantArraySchema(stopWarningSchema),
+  /** A silenced computer raises no alert. */
+  isSilenced: z.boolean(),
   /** Increases with every change. Of two copies of a computer, keep the one with the higher value. */
   revision: z.int(),
   updatedAt: timestampSchema,
 });
 export type Computer = z.infer<typeof computerSchema>;
-
-/** `cpuPct` is the average over the minute that ends at `time`, or null for a gap. */
-export const cpuSampleSchema = z.object({
-  time: timestampSchema,
-  cpuPct: percentSchema.nullable(),
-});
-export type CpuSample = z.infer<typeof cpuSampleSchema>;

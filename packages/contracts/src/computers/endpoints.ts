@@ -1,39 +1,64 @@
 import { z } from 'zod';
-import { defineEndpoint, idSchema, timestampSchema } from '../common';
+import {
+  createTolerantArraySchema,
+  createTolerantEnumSchema,
+  defineEndpoint,
+  idSchema,
+  timestampSchema,
+} from '../common';
 import { teamRoleSchema } from '../teams';
-import { actionKindSchema, activityEntrySchema } from './activity';
-import { computerSchema, cpuSampleSchema } from './computer';
+import { actionCommandSchema, activityEntrySchema } from './activity';
+import { computerSchema } from './computer';
 import { providerLinkSchema } from './provider-link';
+import { computerAddressSchema, missingMetricReasonSchema } from './providers';
 
 const computerListSchema = z.object({
-  /** Null when the team has no provider link. */
+  /** The first of `links`. */
   link: providerLinkSchema.nullable(),
+  /** In natural order by name, like `computers`: `render-2` precedes `render-10`. */
+  links: z.array(providerLinkSchema),
   role: teamRoleSchema,
-  /** In natural order by name: `render-2` precedes `render-10`. */
   computers: z.array(computerSchema),
   /** Ages are measured from this time, because the phone's clock may be wrong. */
   serverTime: timestampSchema,
 });
 export type ComputerList = z.infer<typeof computerListSchema>;
 
+const missingReasonSchema = createTolerantEnumSchema(
+  missingMetricReasonSchema.options,
+  'not_provided',
+).nullable();
+
 const computerDetailSchema = z.object({
   computer: computerSchema,
+  node: z.string().nullable(),
+  region: z.string().nullable(),
+  machineType: z.string().nullable(),
+  gpu: z.string().nullable(),
+  addresses: z.array(computerAddressSchema),
+  missingCpuReason: missingReasonSchema,
+  missingMemoryReason: missingReasonSchema,
   teamName: z.string(),
   link: providerLinkSchema,
   role: teamRoleSchema,
-  /** Newest first. */
-  activity: z.array(activityEntrySchema),
+  /** The newest entries of the types `action` and `external`. */
+  activity: createTolerantArraySchema(activityEntrySchema),
   serverTime: timestampSchema,
 });
 export type ComputerDetail = z.infer<typeof computerDetailSchema>;
 
-const cpuHistorySchema = z.object({
-  /** One sample for each minute of the hour before `fetchedAt`, oldest first. */
-  samples: z.array(cpuSampleSchema),
-  /** Null, with no samples, when the provider is failing and no earlier copy exists. */
-  fetchedAt: timestampSchema.nullable(),
+const activityPageSchema = z.object({
+  activity: createTolerantArraySchema(activityEntrySchema),
+  nextCursor: z.string().nullable(),
 });
-export type CpuHistory = z.infer<typeof cpuHistorySchema>;
+export type ActivityPage = z.infer<typeof activityPageSchema>;
+
+/** `<time>_<id>` of the last entry of the previous page. */
+const activityCursorSchema = z
+  .string()
+  .transform(cursor => ({ time: cursor.split('_')[0], id: cursor.split('_')[1] }) as unknown)
+  .pipe(z.object({ time: timestampSchema.regex(/^2/), id: idSchema }));
+export type ActivityCursor = z.infer<typeof activityCursorSchema>;
 
 const computerParams = z.object({ computerId: idSchema });
 
@@ -43,7 +68,8 @@ const refreshQuery = z.object({ refresh: z.stringbool().default(false) });
 export const listComputersEndpoint = defineEndpoint({
   method: 'get',
   path: '/teams/{teamId}/computers',
-  summary: "List the team's computers from the cache",
+  summary: "List the team's links and computers from the cache",
+  isCompressed: true,
   params: z.object({ teamId: idSchema }),
   query: refreshQuery,
   response: computerListSchema,
@@ -52,18 +78,19 @@ export const listComputersEndpoint = defineEndpoint({
 export const getComputerEndpoint = defineEndpoint({
   method: 'get',
   path: '/computers/{computerId}',
-  summary: 'Get a computer and its activity from the cache',
+  summary: 'Get a computer and its recent activity from the cache',
   params: computerParams,
   query: refreshQuery,
   response: computerDetailSchema,
 });
 
-export const getCpuHistoryEndpoint = defineEndpoint({
+export const listActivityEndpoint = defineEndpoint({
   method: 'get',
-  path: '/computers/{computerId}/cpu-history',
-  summary: "Get a computer's CPU usage over the last hour",
+  path: '/computers/{computerId}/activity',
+  summary: "List a page of a computer's activity, newest first",
   params: computerParams,
-  response: cpuHistorySchema,
+  query: z.object({ cursor: activityCursorSchema.optional() }),
+  response: activityPageSchema,
 });
 
 export const recheckComputerEndpoint = defineEndpoint({
@@ -78,7 +105,7 @@ export const recheckComputerEndpoint = defineEndpoint({
 export const runComputerActionEndpoint = defineEndpoint({
   method: 'post',
   path: '/computers/{computerId}/{action}',
-  summary: 'Start, stop or restart a computer',
-  params: computerParams.extend({ action: actionKindSchema }),
+  summary: 'Start, stop, restart or force-stop a computer',
+  params: computerParams.extend({ action: actionCommandSchema }),
   response: computerSchema,
 });

@@ -1,16 +1,27 @@
 import { z } from 'zod';
-import { createTextSchema, defineEndpoint, idSchema, timestampSchema } from '../common';
-import { PROVIDER_ENDPOINT_LENGTH, PROVIDER_TOKEN_MAX_LENGTH } from './limits';
+import {
+  createSingleLineSchema,
+  createTextSchema,
+  createTolerantEnumSchema,
+  defineEndpoint,
+  idSchema,
+  timestampSchema,
+} from '../common';
+import { LINK_NAME_LENGTH, PROVIDER_ENDPOINT_LENGTH, PROVIDER_TOKEN_MAX_LENGTH } from './limits';
+import { accessKeyIdSchema, ec2RegionSchema, providerKindSchema } from './providers';
 
 /** Each reason has the error code `provider_<reason>`. */
-const linkFailureReasonSchema = z.enum([
-  'address_not_allowed',
+const linkFailureReasonSchema = createTolerantEnumSchema(
+  [
+    'address_not_allowed',
+    'unreachable',
+    'certificate_untrusted',
+    'token_rejected',
+    'privileges_missing',
+    'response_invalid',
+  ],
   'unreachable',
-  'certificate_untrusted',
-  'token_rejected',
-  'privileges_missing',
-  'response_invalid',
-]);
+);
 export type LinkFailureReason = z.infer<typeof linkFailureReasonSchema>;
 
 /** A certificate's SHA-256 digest, as 32 colon-separated pairs of upper-case hexadecimal digits. */
@@ -18,38 +29,82 @@ const fingerprintSchema = z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/);
 
 export const untrustedCertificateDetailsSchema = z.object({ fingerprint: fingerprintSchema });
 
+/** `replacedCount` computers would lose their history, reservation and schedule. */
+export const computersDifferDetailsSchema = z.object({ replacedCount: z.int() });
+
 export const providerLinkSchema = z.object({
-  status: z.enum(['ok', 'failing']),
+  id: idSchema,
+  kind: createTolerantEnumSchema(providerKindSchema.options, 'wardroom'),
+  name: z.string(),
+  /** Set for `ec2`. */
+  region: z.string().nullable(),
+  computerCount: z.int(),
+  status: createTolerantEnumSchema(['ok', 'failing'], 'failing'),
   failureReason: linkFailureReasonSchema.nullable(),
+  /** The user who entered the secret has left the team. `failureReason` is then `token_rejected`. */
+  isSecretDestroyed: z.boolean(),
+  /** The credentials cannot start or stop anything. */
+  isViewOnly: z.boolean(),
+  isMetricsEnabled: z.boolean(),
   /** The time of the last successful listing, which gives the age of the data. */
   lastSuccessAt: timestampSchema,
   /** A requested listing has not ended yet. `computers.changed` follows when it does. */
   isRefreshing: z.boolean(),
-  /** Null unless the caller is the owner. */
+  /** Like `accessKeyId` and `untrustedFingerprint`, null unless the caller is the owner. */
   endpoint: z.string().nullable(),
-  /** The changed certificate that awaits confirmation. Null unless the caller is the owner. */
+  accessKeyId: z.string().nullable(),
+  /** The changed certificate that awaits confirmation. */
   untrustedFingerprint: fingerprintSchema.nullable(),
 });
 export type ProviderLink = z.infer<typeof providerLinkSchema>;
 
-export const providerLinkInputSchema = z.object({
-  endpoint: createTextSchema(PROVIDER_ENDPOINT_LENGTH),
-  token: z
-    .string()
-    .trim()
-    .max(PROVIDER_TOKEN_MAX_LENGTH)
-    .regex(/^[!-~]+$/, 'must be printable ASCII without spaces'),
+export const linkNameSchema = createSingleLineSchema(LINK_NAME_LENGTH);
+export const providerEndpointSchema = createTextSchema(PROVIDER_ENDPOINT_LENGTH);
+export const providerSecretSchema = z
+  .string()
+  .trim()
+  .max(PROVIDER_TOKEN_MAX_LENGTH)
+  .regex(/^[!-~]+$/, 'must be printable ASCII without spaces');
+
+const commonInputSchema = z.object({
+  name: linkNameSchema,
   /** Pins the certificate that the owner confirmed after `provider_certificate_untrusted`. */
   fingerprint: fingerprintSchema.optional(),
+  /** The owner's confirmation after `provider_computers_differ`. */
+  replaceComputers: z.boolean().optional(),
 });
+
+/** An edit may omit the secret while the kind, endpoint, region and access key id stay the same. */
+export const providerLinkInputSchema = z.discriminatedUnion('kind', [
+  commonInputSchema.extend({
+    kind: z.enum(['proxmox', 'wardroom']),
+    endpoint: providerEndpointSchema,
+    token: providerSecretSchema.optional(),
+  }),
+  commonInputSchema.extend({
+    kind: z.enum(['hetzner', 'digitalocean']),
+    endpoint: providerEndpointSchema.optional(),
+    token: providerSecretSchema.optional(),
+  }),
+  commonInputSchema.extend({
+    kind: z.literal('ec2'),
+    endpoint: providerEndpointSchema.optional(),
+    region: ec2RegionSchema,
+    accessKeyId: accessKeyIdSchema,
+    secretAccessKey: providerSecretSchema.optional(),
+    /** AWS bills metric reads. Defaults to the link's current value, or else to true. */
+    isMetricsEnabled: z.boolean().optional(),
+  }),
+]);
 export type ProviderLinkInput = z.infer<typeof providerLinkInputSchema>;
 
-const params = z.object({ teamId: idSchema });
+/** The client generates `linkId`, so that a repeated request creates no second link. */
+const params = z.object({ teamId: idSchema, linkId: idSchema });
 
 export const linkProviderEndpoint = defineEndpoint({
   method: 'put',
-  path: '/teams/{teamId}/provider-link',
-  summary: "Test a provider account, then create or replace the team's link and list its computers",
+  path: '/teams/{teamId}/provider-links/{linkId}',
+  summary: 'Test a provider account, then create or edit the link and list its computers',
   params,
   body: providerLinkInputSchema,
   response: providerLinkSchema,
@@ -57,8 +112,8 @@ export const linkProviderEndpoint = defineEndpoint({
 
 export const trustCertificateEndpoint = defineEndpoint({
   method: 'put',
-  path: '/teams/{teamId}/provider-link/certificate',
-  summary: "Pin the provider's changed certificate, keeping the stored token",
+  path: '/teams/{teamId}/provider-links/{linkId}/certificate',
+  summary: "Pin the provider's changed certificate, keeping the stored secret",
   params,
   body: z.object({ fingerprint: fingerprintSchema }),
   response: providerLinkSchema,
@@ -66,7 +121,7 @@ export const trustCertificateEndpoint = defineEndpoint({
 
 export const removeProviderLinkEndpoint = defineEndpoint({
   method: 'delete',
-  path: '/teams/{teamId}/provider-link',
-  summary: "Remove the team's link with its token, computers and activity",
+  path: '/teams/{teamId}/provider-links/{linkId}',
+  summary: 'Remove a link with its secret, computers and history',
   params,
 });

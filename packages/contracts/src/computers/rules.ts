@@ -1,6 +1,6 @@
 import { TEAM_MANAGER_ROLES, type TeamRole } from '../teams';
 import type { ActionKind } from './activity';
-import type { ComputerState } from './computer';
+import type { Computer, ComputerState } from './computer';
 
 /** The state that each action requires, shows while it runs, and ends in. */
 export const ACTION_TRANSITIONS = {
@@ -15,6 +15,13 @@ export function isActionAllowed(action: ActionKind, state: ComputerState): boole
 
 export function isTransitionalState(state: ComputerState): boolean {
   return state === 'starting' || state === 'stopping' || state === 'restarting';
+}
+
+export function canForceStop(
+  { forceStopUntil, lock }: Pick<Computer, 'forceStopUntil' | 'lock'>,
+  nowMs: number,
+): boolean {
+  return forceStopUntil !== null && nowMs < Date.parse(forceStopUntil) && lock === null;
 }
 
 export function canControlComputers(role: TeamRole): boolean {

@@ -57,7 +57,10 @@ async function addTeamData(server, user, peer, { secret, personal }) {
 
   const { credentials } = await startTestProvider(server);
   const body = { ...credentials, token: `dev-${secret.providerToken}` };
-  await user.request(linkProviderEndpoint, { params: { teamId: team.id }, body });
+  await user.request(linkProviderEndpoint, {
+    params: { teamId: team.id, linkId: randomUUID() },
+    body,
+  });
 }
 
 async function addDiscoveryData(user, peer, { secret }) {

@@ -4,6 +4,9 @@ import { addGroupMembersEndpoint } from '@wardroom/contracts/chat';
 import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts/computers';
 import { verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
 import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
+import { raiseAlert } from '@wardroom/server/domains/computers/alerts/raise-alert';
+import { providerLinks } from '@wardroom/server/domains/computers/tables';
+import { eq } from 'drizzle-orm';
 import { createEmailAddress, sendCode, TEST_DEVICE } from '../../../factories/auth';
 import { createContactToken, sendChatRequest } from '../../../factories/discovery';
 import { createReceipt, RECEIPT_DETAILS, storeReceiptImage } from '../../../factories/receipts';
@@ -51,21 +54,40 @@ export async function buildMemberInvite({ server, member, teammate }) {
 }
 
 export async function buildProviderCredentials({ server }) {
-  return { body: (await startTestProvider(server)).credentials };
+  return { params: { linkId: randomUUID() }, body: (await startTestProvider(server)).credentials };
 }
 
 export async function buildRunningComputer(scenario) {
   const { owner, ids } = scenario;
-  const { body } = await buildProviderCredentials(scenario);
-  await owner.request(linkProviderEndpoint, { params: ids, body });
+  const { params, body } = await buildProviderCredentials(scenario);
+  await owner.request(linkProviderEndpoint, { params: { ...ids, ...params }, body });
   const { computers } = await owner.request(listComputersEndpoint, { params: ids });
   const { id } = computers.find(({ state }) => state === 'running');
-  return { params: { computerId: id, action: 'stop' } };
+  return { params: { ...params, computerId: id, action: 'stop' } };
 }
 
 export async function buildCertificateChange(scenario) {
-  await buildRunningComputer(scenario);
-  return { body: { fingerprint: Array(32).fill('AB').join(':') } };
+  const { params } = await buildRunningComputer(scenario);
+  const [link] = await scenario.server.database
+    .select()
+    .from(providerLinks)
+    .where(eq(providerLinks.id, params.linkId));
+  return { params, body: { fingerprint: link.pinnedFingerprint } };
+}
+
+export async function buildSparklinesQuery(scenario) {
+  return { query: { ids: (await buildRunningComputer(scenario)).params.computerId } };
+}
+
+export async function buildSilenceChange(scenario) {
+  return { ...(await buildRunningComputer(scenario)), body: { isSilenced: true } };
+}
+
+export async function buildAlert(scenario) {
+  const { server, ids } = scenario;
+  const { linkId, computerId } = (await buildRunningComputer(scenario)).params;
+  const alert = { teamId: ids.teamId, linkId, kind: 'stopped', computerIds: [computerId] };
+  return { params: { alertId: await raiseAlert(server.database, server.context, alert) } };
 }
 
 export async function buildGroupMember({ owner, teammate, ids }) {

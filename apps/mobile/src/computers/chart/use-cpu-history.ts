@@ -22,7 +22,7 @@ export function useCpuHistory(computerId: string, isEnabled: boolean): CpuHistor
   const { api } = useServices();
   const query = useQuery({
     queryKey: computerQueryKeys.getHistoryKey(computerId),
-    queryFn: () => api.request(getCpuHistoryEndpoint, { params: { computerId } }),
+    queryFn: () => api.request(getCpuHistoryEndpoint, { params: { computerId }, query: {} }),
     enabled: isEnabled,
     refetchInterval: COMPUTER_POLL_INTERVAL_MS,
   });

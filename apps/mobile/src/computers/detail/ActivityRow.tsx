@@ -43,10 +43,11 @@ function getActionTone({ kind, outcome }: ComputerAction): Tone {
   return outcome === 'pending' ? 'warning' : 'danger';
 }
 
-export function ActivityRow({ entry }: ActivityRowProps): ReactElement {
+export function ActivityRow({ entry }: ActivityRowProps): ReactElement | null {
   const { t } = useTranslation();
   const userId = useAccount().id;
   const nowMs = useServerNow(MINUTE_MS);
+  if (entry.type === 'event') return null;
   const isPending = entry.type === 'action' && entry.outcome === 'pending';
   const timeMs = Date.parse(entry.type === 'action' ? entry.startedAt : entry.observedAt);
   const time = (

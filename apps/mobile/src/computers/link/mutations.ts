@@ -3,10 +3,13 @@ import {
   linkProviderEndpoint,
   removeProviderLinkEndpoint,
   trustCertificateEndpoint,
-  type ProviderLinkInput,
+  listComputersEndpoint,
+  providerEndpointSchema,
+  providerSecretSchema,
 } from '@wardroom/contracts/computers';
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import type { ApiClient } from '../../api/api-client';
 import { refreshQueries } from '../../api/query-client';
 import { useServices } from '../../services/context';
@@ -33,24 +36,45 @@ function useLinkMutation<Input>(
   });
 }
 
-export function useLinkProvider(teamId: string): LinkMutation<ProviderLinkInput> {
-  return useLinkMutation('linked', (api, body) =>
-    api.request(linkProviderEndpoint, { params: { teamId }, body }, LINK_TEST_OPTIONS),
-  );
+export const linkFormSchema = z.object({
+  endpoint: providerEndpointSchema,
+  token: providerSecretSchema,
+  fingerprint: z.string().optional(),
+});
+export type LinkFormValues = z.infer<typeof linkFormSchema>;
+
+/** Selects the team's first link, or a new one. */
+async function getLinkParams(
+  api: ApiClient,
+  teamId: string,
+): Promise<{ teamId: string; linkId: string }> {
+  const { links } = await api.request(listComputersEndpoint, { params: { teamId }, query: {} });
+  return { teamId, linkId: links[0]?.id ?? teamId };
+}
+
+export function useLinkProvider(teamId: string): LinkMutation<LinkFormValues> {
+  return useLinkMutation('linked', async (api, values) => {
+    const kind = values.token.includes('!') ? 'proxmox' : 'wardroom';
+    return api.request(
+      linkProviderEndpoint,
+      { params: await getLinkParams(api, teamId), body: { ...values, kind, name: kind } },
+      LINK_TEST_OPTIONS,
+    );
+  });
 }
 
 export function useTrustCertificate(teamId: string): LinkMutation<string> {
-  return useLinkMutation('trusted', (api, fingerprint) =>
+  return useLinkMutation('trusted', async (api, fingerprint) =>
     api.request(
       trustCertificateEndpoint,
-      { params: { teamId }, body: { fingerprint } },
+      { params: await getLinkParams(api, teamId), body: { fingerprint } },
       LINK_TEST_OPTIONS,
     ),
   );
 }
 
 export function useRemoveProviderLink(teamId: string): LinkMutation<void> {
-  return useLinkMutation('removed', api =>
-    api.request(removeProviderLinkEndpoint, { params: { teamId } }),
+  return useLinkMutation('removed', async api =>
+    api.request(removeProviderLinkEndpoint, { params: await getLinkParams(api, teamId) }),
   );
 }

@@ -1,19 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  providerLinkInputSchema,
-  untrustedCertificateDetailsSchema,
-  type ProviderLinkInput,
-} from '@wardroom/contracts/computers';
+import { untrustedCertificateDetailsSchema } from '@wardroom/contracts/computers';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { ApiError, hasErrorCode } from '../../api/api-error';
 import { getErrorMessage } from '../../i18n/error-message';
-import { useLinkProvider } from './mutations';
+import { linkFormSchema, useLinkProvider, type LinkFormValues } from './mutations';
 
 type ErrorLocation = 'endpoint' | 'token' | 'form';
 
 export interface LinkFormState {
-  form: UseFormReturn<ProviderLinkInput>;
+  form: UseFormReturn<LinkFormValues>;
   serverErrors: Partial<Record<ErrorLocation, string>>;
   isSubmitting: boolean;
   isLinked: boolean;
@@ -40,7 +36,7 @@ export function useLinkForm(teamId: string, currentEndpoint: string): LinkFormSt
   // A retry with a corrected token does not ask about the same certificate again.
   const confirmedFingerprintsByEndpoint = useRef(new Map<string, string>());
   const form = useForm({
-    resolver: zodResolver(providerLinkInputSchema),
+    resolver: zodResolver(linkFormSchema),
     defaultValues: { endpoint: currentEndpoint, token: '' },
   });
 
@@ -53,7 +49,7 @@ export function useLinkForm(teamId: string, currentEndpoint: string): LinkFormSt
     if (location !== 'form') form.setFocus(location);
   }
 
-  function linkProvider({ endpoint, token, fingerprint }: ProviderLinkInput): void {
+  function linkProvider({ endpoint, token, fingerprint }: LinkFormValues): void {
     // The keyboard's return key stays enabled during a request.
     if (isPending) return;
     const fingerprints = confirmedFingerprintsByEndpoint.current;

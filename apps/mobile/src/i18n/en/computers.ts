@@ -210,6 +210,12 @@ export const computers = {
 
 export const computersErrors = {
   invalid_computer_state: 'This computer’s state has just changed.',
+  provider_link_view_only: 'This provider account is view only.',
+  provider_link_limit_reached: 'A team can link up to 10 provider accounts. Remove one first.',
+  computer_limit_reached:
+    'A team can have up to 5,000 computers, and this account would exceed that.',
+  provider_computers_differ: 'These details reach different computers.',
+  provider_secret_required: 'Enter the secret again to save this change.',
   provider_link_failing: 'Your provider isn’t answering, so nothing was changed.',
   provider_endpoint_invalid: 'Enter an HTTPS address, without a user name or password in it.',
   provider_address_not_allowed:

@@ -1,45 +1,118 @@
 import {
-  ACTIVITY_MAX_COUNT,
-  ACTIVITY_RETENTION_MS,
+  ACTIVITY_PAGE_SIZE,
+  getActivityTime,
+  type ActivityCursor,
   type ActivityEntry,
+  type ActivityPage,
 } from '@wardroom/contracts/computers';
-import { desc, eq, lt } from 'drizzle-orm';
-import { addMilliseconds } from '../../infrastructure/clock';
+import { and, desc, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database/connection';
-import { loadRecentActions } from './computer-views';
-import { computerActions, externalChanges } from './tables';
+import { publicProfileColumns, users } from '../account/tables';
+import { requireViewAccess, type ComputerRequest } from './computer-rows';
+import { toComputerAction } from './computer-views';
+import { computerActions, computerEvents, externalChanges } from './tables';
 
-function getEntryTimeMs(entry: ActivityEntry): number {
-  return Date.parse(entry.type === 'action' ? entry.startedAt : entry.observedAt);
+/** One more than a page, which shows whether another page follows. */
+const QUERY_LIMIT = ACTIVITY_PAGE_SIZE + 1;
+
+interface ActivityQuery {
+  computerId: string;
+  cursor?: ActivityCursor;
 }
 
-/** The computer's most recent actions and external changes, newest first. */
-export async function listActivity(
+function matchPage(
+  table: { id: Column; computerId: Column },
+  timeColumn: Column,
+  { computerId, cursor }: ActivityQuery,
+): SQL | undefined {
+  return and(
+    eq(table.computerId, computerId),
+    cursor && sql`(${timeColumn}, ${table.id}) < (${cursor.time}, ${cursor.id})`,
+  );
+}
+
+async function loadActions(executor: Executor, query: ActivityQuery): Promise<ActivityEntry[]> {
+  const rows = await executor
+    .select({ action: computerActions, actor: publicProfileColumns })
+    .from(computerActions)
+    .innerJoin(users, eq(users.id, computerActions.actorId))
+    .where(matchPage(computerActions, computerActions.startedAt, query))
+    .orderBy(desc(computerActions.startedAt), desc(computerActions.id))
+    .limit(QUERY_LIMIT);
+  return rows.map(({ action, actor }) => ({ type: 'action', ...toComputerAction(action, actor) }));
+}
+
+async function loadChanges(executor: Executor, query: ActivityQuery): Promise<ActivityEntry[]> {
+  const rows = await executor
+    .select({ change: externalChanges, action: computerActions, actor: publicProfileColumns })
+    .from(externalChanges)
+    .leftJoin(computerActions, eq(computerActions.id, externalChanges.lateActionId))
+    .leftJoin(users, eq(users.id, computerActions.actorId))
+    .where(matchPage(externalChanges, externalChanges.observedAt, query))
+    .orderBy(desc(externalChanges.observedAt), desc(externalChanges.id))
+    .limit(QUERY_LIMIT);
+  return rows.map(({ change, action, actor }) => ({
+    type: 'external',
+    id: change.id,
+    kind: change.kind,
+    observedAt: change.observedAt.toISOString(),
+    lateAction: action && actor && toComputerAction(action, actor),
+  }));
+}
+
+async function loadEvents(executor: Executor, query: ActivityQuery): Promise<ActivityEntry[]> {
+  const rows = await executor
+    .select({ event: computerEvents, actor: publicProfileColumns })
+    .from(computerEvents)
+    .leftJoin(users, eq(users.id, computerEvents.actorId))
+    .where(matchPage(computerEvents, computerEvents.occurredAt, query))
+    .orderBy(desc(computerEvents.occurredAt), desc(computerEvents.id))
+    .limit(QUERY_LIMIT);
+  return rows.map(({ event, actor }) => ({
+    type: 'event',
+    id: event.id,
+    kind: event.kind,
+    actor,
+    occurredAt: event.occurredAt.toISOString(),
+  }));
+}
+
+function getCursor(entry: ActivityEntry): string {
+  return `${getActivityTime(entry)}_${entry.id}`;
+}
+
+function createPage(entries: ActivityEntry[]): ActivityPage {
+  const activity = entries
+    .toSorted((first, second) => (getCursor(first) < getCursor(second) ? 1 : -1))
+    .slice(0, ACTIVITY_PAGE_SIZE);
+  const lastEntry = entries.length > ACTIVITY_PAGE_SIZE && activity.at(-1);
+  return { activity, nextCursor: lastEntry ? getCursor(lastEntry) : null };
+}
+
+/** Omits events, whose type a client of 1.0.0 cannot parse. */
+export async function listRecentStateActivity(
   executor: Executor,
   computerId: string,
 ): Promise<ActivityEntry[]> {
-  const actions = await loadRecentActions(executor, computerId, ACTIVITY_MAX_COUNT);
-  const changes = await executor
-    .select()
-    .from(externalChanges)
-    .where(eq(externalChanges.computerId, computerId))
-    .orderBy(desc(externalChanges.observedAt))
-    .limit(ACTIVITY_MAX_COUNT);
-
-  const actionEntries = actions.map<ActivityEntry>(action => ({ type: 'action', ...action }));
-  const changeEntries = changes.map<ActivityEntry>(({ id, kind, observedAt }) => ({
-    type: 'external',
-    id,
-    kind,
-    observedAt: observedAt.toISOString(),
-  }));
-  return [...actionEntries, ...changeEntries]
-    .sort((first, second) => getEntryTimeMs(second) - getEntryTimeMs(first))
-    .slice(0, ACTIVITY_MAX_COUNT);
+  const actions = await loadActions(executor, { computerId });
+  return createPage([...actions, ...(await loadChanges(executor, { computerId }))]).activity;
 }
 
-export async function deleteExpiredActivity(executor: Executor, now: Date): Promise<void> {
-  const cutoff = addMilliseconds(now, -ACTIVITY_RETENTION_MS);
-  await executor.delete(computerActions).where(lt(computerActions.finishedAt, cutoff));
-  await executor.delete(externalChanges).where(lt(externalChanges.observedAt, cutoff));
+export async function listActivity(
+  executor: Executor,
+  request: ComputerRequest & ActivityQuery,
+): Promise<ActivityPage> {
+  await requireViewAccess(executor, request);
+  return createPage([
+    ...(await loadActions(executor, request)),
+    ...(await loadChanges(executor, request)),
+    ...(await loadEvents(executor, request)),
+  ]);
+}
+
+export async function recordComputerEvent(
+  executor: Executor,
+  event: typeof computerEvents.$inferInsert,
+): Promise<void> {
+  await executor.insert(computerEvents).values(event);
 }

@@ -1,6 +1,6 @@
 import { canControlComputers } from '@wardroom/contracts/computers';
 import type { TeamRole } from '@wardroom/contracts/teams';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
 import { teamMembers, teams } from '../teams/tables';
@@ -12,14 +12,17 @@ export interface ComputerRequest {
   userId: string;
 }
 
-interface ComputerAccess {
+export interface LinkedComputer {
   computer: ComputerRow;
   link: ProviderLinkRow;
+}
+
+interface ComputerAccess extends LinkedComputer {
   teamName: string;
   role: TeamRole;
 }
 
-/** Throws the same `not_found` for a missing computer and for a user outside its team. */
+/** Throws the same `not_found` for a missing or hidden computer and for a user outside its team. */
 export async function requireViewAccess(
   executor: Executor,
   { computerId, userId }: ComputerRequest,
@@ -32,10 +35,12 @@ export async function requireViewAccess(
       role: teamMembers.role,
     })
     .from(computers)
-    .innerJoin(providerLinks, eq(providerLinks.teamId, computers.teamId))
+    .innerJoin(providerLinks, eq(providerLinks.id, computers.linkId))
     .innerJoin(teams, eq(teams.id, computers.teamId))
     .innerJoin(teamMembers, eq(teamMembers.teamId, computers.teamId))
-    .where(and(eq(computers.id, computerId), eq(teamMembers.userId, userId)));
+    .where(
+      and(eq(computers.id, computerId), isNull(computers.hiddenAt), eq(teamMembers.userId, userId)),
+    );
   if (!access) throw new AppError('not_found', `computer ${computerId} does not exist`);
   return access;
 }
@@ -48,6 +53,18 @@ export async function requireControlAccess(
   if (!canControlComputers(access.role))
     throw new AppError('forbidden', `role ${access.role} cannot control computers`);
   return access;
+}
+
+export async function findLinkedComputer(
+  executor: Executor,
+  computerId: string,
+): Promise<LinkedComputer | undefined> {
+  const [linkedComputer] = await executor
+    .select({ computer: computers, link: providerLinks })
+    .from(computers)
+    .innerJoin(providerLinks, eq(providerLinks.id, computers.linkId))
+    .where(eq(computers.id, computerId));
+  return linkedComputer;
 }
 
 /** Every change to a computer or its actions holds this lock. Undefined when the row is deleted. */
@@ -70,9 +87,10 @@ export async function updateComputer(
   changes: Partial<ComputerRow>,
   now: Date,
 ): Promise<void> {
+  const revision = computer.revision + 1;
   await transaction
     .update(computers)
-    .set({ ...changes, revision: computer.revision + 1, updatedAt: now })
+    .set({ ...changes, revision, publishedRevision: revision, updatedAt: now })
     .where(eq(computers.id, computer.id));
   await publishComputerUpdates(transaction, computer.teamId, [computer.id]);
 }

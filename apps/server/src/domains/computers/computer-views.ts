@@ -1,113 +1,78 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { Computer, ComputerAction } from '@wardroom/contracts/computers';
-import { eq, sql, type Column, type SQL } from 'drizzle-orm';
-import { users } from '../account/tables';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
-import { computerActions, computers } from './tables';
+import { publicProfileColumns, users } from '../account/tables';
+import { computerActions, computers, type ComputerActionRow } from './tables';
 
-// These queries return the driver's rows, because Drizzle's mapping of each column would block the
-// event loop for about 25 ms for every list of 1,000 computers.
+export const computerName = sql<string>`coalesce(${computers.name}, '#' || ${computers.providerComputerId})`;
 
-type ActionFields = Omit<ComputerAction, 'id' | 'actor'> &
-  Omit<PublicProfile, 'id'> & { actionId: string; actorId: string };
-type ComputerFields = Omit<Computer, 'lastAction'>;
-type ComputerViewRow = ComputerFields & (ActionFields | { actionId: null });
+const naturalCollator = new Intl.Collator('en', { numeric: true });
 
-function buildColumnList<Fields>(columns: Record<keyof Fields, Column | SQL>): SQL {
-  const aliasedColumns = Object.entries(columns).map(
-    ([alias, column]) => sql`${column} AS ${sql.identifier(alias)}`,
-  );
-  return sql.join(aliasedColumns, sql`, `);
+/** Natural order: `render-2` precedes `render-10`. */
+export function compareByName(
+  first: { id: string; name: string },
+  second: { id: string; name: string },
+): number {
+  return naturalCollator.compare(first.name, second.name) || first.id.localeCompare(second.id);
 }
 
-function formatIsoTime(column: Column): SQL {
-  return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
-/** The row keeps its metrics during an action, in case the action fails. */
-function selectWhileRunning(column: Column): SQL {
-  return sql`CASE WHEN ${computers.state} = 'running' THEN ${column} END`;
-}
-
-const actionColumns = buildColumnList<ActionFields>({
-  actionId: computerActions.id,
-  kind: computerActions.kind,
-  actorId: users.id,
-  displayName: users.displayName,
-  avatarId: users.avatarId,
-  startedAt: formatIsoTime(computerActions.startedAt),
-  finishedAt: formatIsoTime(computerActions.finishedAt),
-  outcome: computerActions.outcome,
-  failureReason: computerActions.failureReason,
-});
-
-const computerColumns = buildColumnList<ComputerFields>({
-  id: computers.id,
-  teamId: computers.teamId,
-  name: sql`coalesce(${computers.name}, '#' || ${computers.providerComputerId})`,
-  state: computers.state,
-  errorReason: computers.errorReason,
-  vcpus: computers.vcpus,
-  memoryGb: computers.memoryGb,
-  cpuPct: selectWhileRunning(computers.cpuPct),
-  memPct: selectWhileRunning(computers.memPct),
-  uptimeSeconds: selectWhileRunning(computers.uptimeSeconds),
-  revision: computers.revision,
-  updatedAt: formatIsoTime(computers.updatedAt),
-});
-
-function selectActions(condition: SQL): SQL {
-  return sql`
-    SELECT ${actionColumns} FROM ${computerActions}
-    JOIN ${users} ON ${users.id} = ${computerActions.actorId}
-    WHERE ${condition}`;
-}
-
-function toComputerAction(row: ActionFields): ComputerAction {
-  const { actionId, kind, startedAt, finishedAt, outcome, failureReason } = row;
-  const actor = { id: row.actorId, displayName: row.displayName, avatarId: row.avatarId };
-  return { id: actionId, kind, actor, startedAt, finishedAt, outcome, failureReason };
-}
-
-function toComputer(row: ComputerViewRow): Computer {
+export function toComputerAction(action: ComputerActionRow, actor: PublicProfile): ComputerAction {
   return {
-    id: row.id,
-    teamId: row.teamId,
-    name: row.name,
-    state: row.state,
-    errorReason: row.errorReason,
-    vcpus: row.vcpus,
-    memoryGb: row.memoryGb,
-    cpuPct: row.cpuPct,
-    memPct: row.memPct,
-    uptimeSeconds: row.uptimeSeconds,
-    lastAction: row.actionId === null ? null : toComputerAction(row),
-    revision: row.revision,
-    updatedAt: row.updatedAt,
+    id: action.id,
+    kind: action.kind,
+    actor,
+    startedAt: action.startedAt.toISOString(),
+    finishedAt: action.finishedAt?.toISOString() ?? null,
+    outcome: action.outcome,
+    failureReason: action.failureReason,
+    isForced: action.isForced,
+    isScheduled: action.isScheduled,
+    isUnconfirmed: action.isUnconfirmed,
+    isRequestedOnly: action.isRequestedOnly,
   };
 }
 
-/** Newest first. */
-export async function loadRecentActions(
-  executor: Executor,
-  computerId: string,
-  maxCount: number,
-): Promise<ComputerAction[]> {
-  const { rows } = await executor.execute<ActionFields>(sql`
-    ${selectActions(eq(computerActions.computerId, computerId))}
-    ORDER BY ${computerActions.startedAt} DESC LIMIT ${maxCount}`);
-  return rows.map(toComputerAction);
-}
-
+/** Omits hidden computers. */
 export async function loadComputers(executor: Executor, condition: SQL): Promise<Computer[]> {
-  // Without the limit, PostgreSQL may read every team's actions into a hash table for the join.
-  const lastAction = sql`${selectActions(eq(computerActions.id, computers.lastActionId))} LIMIT 1`;
-  const { rows } = await executor.execute<ComputerViewRow>(sql`
-    SELECT ${computerColumns}, last_action.* FROM ${computers}
-    LEFT JOIN LATERAL (${lastAction}) AS last_action ON true
-    WHERE ${condition}`);
-  return rows.map(toComputer);
+  const rows = await executor
+    .select({
+      id: computers.id,
+      teamId: computers.teamId,
+      linkId: computers.linkId,
+      name: computerName,
+      state: computers.state,
+      errorReason: computers.errorReason,
+      stateChangedAt: computers.stateChangedAt,
+      lock: computers.lock,
+      vcpus: computers.vcpus,
+      memoryGb: computers.memoryGb,
+      cpuPct: computers.cpuPct,
+      memPct: computers.memPct,
+      uptimeSeconds: computers.uptimeSeconds,
+      idleSince: computers.idleSince,
+      forceStopUntil: computers.forceStopUntil,
+      isSilenced: computers.isSilenced,
+      revision: computers.revision,
+      updatedAt: computers.updatedAt,
+      details: computers.details,
+      action: computerActions,
+      actor: publicProfileColumns,
+    })
+    .from(computers)
+    .leftJoin(computerActions, eq(computerActions.id, computers.lastActionId))
+    .leftJoin(users, eq(users.id, computerActions.actorId))
+    .where(and(condition, isNull(computers.hiddenAt)));
+  return rows.map(({ details, action, actor, ...row }) => ({
+    ...row,
+    stateChangedAt: row.stateChangedAt?.toISOString() ?? null,
+    idleSince: row.idleSince?.toISOString() ?? null,
+    forceStopUntil: row.forceStopUntil?.toISOString() ?? null,
+    updatedAt: row.updatedAt.toISOString(),
+    stopWarnings: details.stopWarnings,
+    lastAction: action && actor && toComputerAction(action, actor),
+  }));
 }
 
 export async function loadComputer(executor: Executor, computerId: string): Promise<Computer> {

@@ -83,7 +83,9 @@ describe('computers.changed', () => {
     {
       cause: 'a removed link',
       triggerChange: ({ team }) =>
-        team.owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id } }),
+        team.owner.request(removeProviderLinkEndpoint, {
+          params: { teamId: team.id, linkId: team.linkId },
+        }),
     },
   ])('follows $cause', async ({ triggerChange }) => {
     const { team, provider } = await createLinkedTeam(server);

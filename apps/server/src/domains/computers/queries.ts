@@ -1,52 +1,73 @@
-import type { Computer, ComputerDetail, ComputerList } from '@wardroom/contracts/computers';
-import { eq } from 'drizzle-orm';
+import type { ComputerDetail, ComputerList } from '@wardroom/contracts/computers';
+import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../infrastructure/database/connection';
 import type { ServerContext } from '../context';
 import { requireTeamRole } from '../teams/membership';
-import { listActivity } from './activity';
+import { listRecentStateActivity } from './activity';
 import { requireViewAccess, type ComputerRequest } from './computer-rows';
-import { loadComputer, loadComputers } from './computer-views';
-import { findLink, toProviderLink } from './links/link-status';
-import { recordView } from './polling/schedule';
-import { computers } from './tables';
+import { compareByName, loadComputer } from './computer-views';
+import { listLinks, toProviderLink } from './links/link-rows';
+import type { ComputerListLoader } from './list-cache';
+import { providerLinks, type ProviderLinkRow } from './tables';
 
-// Both queries read only the cache, so a slow provider never delays them. They read the link before
-// the computers, so that `lastSuccessAt` never overstates how fresh the computers are.
+// Both queries read only the cache, so a slow provider never delays them. They read the links before
+// the computers, so that `lastSuccessAt` never overstates how fresh the states are.
 
-const naturalCollator = new Intl.Collator('en', { numeric: true });
-
-function compareComputers(first: Computer, second: Computer): number {
-  return naturalCollator.compare(first.name, second.name) || first.id.localeCompare(second.id);
+/** Listings already run as often as the provider allows, so this only requests the next one's event. */
+function requestRefresh(executor: Executor, condition: SQL): Promise<ProviderLinkRow[]> {
+  return executor
+    .update(providerLinks)
+    .set({ isRefreshRequested: true })
+    .where(
+      and(condition, isNotNull(providerLinks.nextPollAt), not(providerLinks.isRefreshRequested)),
+    )
+    .returning();
 }
 
-export async function listComputers(
-  context: ServerContext,
+/** Resolves to a `ComputerList` as JSON. */
+export async function encodeComputerList(
+  { database, clock }: ServerContext,
+  loadList: ComputerListLoader,
   { teamId, userId, refresh }: { teamId: string; userId: string; refresh: boolean },
-): Promise<ComputerList> {
-  const { database, clock } = context;
+): Promise<Buffer<ArrayBuffer>> {
   const role = await requireTeamRole(database, teamId, userId);
-  const storedLink = await findLink(database, teamId);
-  const link = storedLink && (await recordView(context, storedLink, refresh));
-  const teamComputers = await loadComputers(database, eq(computers.teamId, teamId));
-  return {
-    link: link ? toProviderLink(link, role) : null,
+  if (refresh) await requestRefresh(database, eq(providerLinks.teamId, teamId));
+  const linkRows = await listLinks(database, teamId);
+  const links = linkRows.sort(compareByName).map(link => toProviderLink(link, role));
+  const computersJson = await loadList(teamId);
+  const otherFields: Omit<ComputerList, 'computers'> = {
+    link: links[0] ?? null,
+    links,
     role,
-    computers: teamComputers.sort(compareComputers),
     serverTime: clock.now().toISOString(),
   };
+  const prefix = `${JSON.stringify(otherFields).slice(0, -1)},"computers":`;
+  return Buffer.concat([Buffer.from(prefix), computersJson, Buffer.from('}')]);
 }
 
 export async function getComputerDetail(
-  context: ServerContext,
+  { database, clock }: ServerContext,
   request: ComputerRequest & { refresh: boolean },
 ): Promise<ComputerDetail> {
-  const { database, clock } = context;
-  const { link, role, teamName } = await requireViewAccess(database, request);
+  const { computer, link, role, teamName } = await requireViewAccess(database, request);
+  const [refreshedLink] = request.refresh
+    ? await requestRefresh(database, eq(providerLinks.id, link.id))
+    : [];
+  const { node, region, machineType, gpu, addresses } = computer.details;
   return {
-    link: toProviderLink(await recordView(context, link, request.refresh), role),
+    link: toProviderLink(refreshedLink ?? link, role),
     role,
     teamName,
-    computer: await loadComputer(database, request.computerId),
-    activity: await listActivity(database, request.computerId),
+    computer: await loadComputer(database, computer.id),
+    node,
+    region,
+    machineType,
+    gpu,
+    addresses: addresses ?? [],
+    missingCpuReason: link.isMetricsEnabled ? computer.missingCpuReason : 'disabled',
+    missingMemoryReason:
+      computer.missingMemoryReason ?? (link.isMetricsEnabled ? null : 'disabled'),
+    activity: await listRecentStateActivity(database, computer.id),
     serverTime: clock.now().toISOString(),
   };
 }

@@ -1,25 +1,42 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { UserDataHandler } from '../domain-module';
-import { computerActions, computers } from './tables';
+import { alertMails, alerts, computerActions, computerEvents, computers } from './tables';
 
-/** A deleted user's actions stay in the team's activity, where they name only the blank account. */
+/** A deleted user's entries stay in the team's activity, where they name only the blank account. */
 export function createComputersUserDataHandler({ database }: ServerContext): UserDataHandler {
   return {
+    async purgeUser(userId) {
+      await database.delete(alertMails).where(eq(alertMails.userId, userId));
+    },
     async exportUser(userId) {
+      const computerColumns = { teamId: computers.teamId, computerName: computers.name };
+      const { kind, outcome, startedAt } = computerActions;
       const actions = await database
-        .select({
-          teamId: computers.teamId,
-          computerName: computers.name,
-          kind: computerActions.kind,
-          outcome: computerActions.outcome,
-          startedAt: computerActions.startedAt,
-        })
+        .select({ ...computerColumns, kind, outcome, startedAt })
         .from(computerActions)
         .innerJoin(computers, eq(computers.id, computerActions.computerId))
         .where(eq(computerActions.actorId, userId))
-        .orderBy(computerActions.startedAt);
-      return [{ path: 'computer-actions.json', json: actions }];
+        .orderBy(startedAt);
+      const events = await database
+        .select({
+          ...computerColumns,
+          kind: computerEvents.kind,
+          occurredAt: computerEvents.occurredAt,
+        })
+        .from(computerEvents)
+        .innerJoin(computers, eq(computers.id, computerEvents.computerId))
+        .where(eq(computerEvents.actorId, userId))
+        .orderBy(computerEvents.occurredAt);
+      const acknowledgedAlerts = await database
+        .select({ kind: alerts.kind, acknowledgedAt: alerts.acknowledgedAt })
+        .from(alerts)
+        .where(eq(alerts.acknowledgedById, userId))
+        .orderBy(alerts.acknowledgedAt);
+      return [
+        { path: 'computer-actions.json', json: actions },
+        { path: 'computer-events.json', json: { events, acknowledgedAlerts } },
+      ];
     },
   };
 }

@@ -1,34 +1,55 @@
+import { SECOND_MS } from '@wardroom/contracts/common';
+import { startClaimLoop } from '../../infrastructure/jobs/claim-loop';
 import type { BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
-import { createTask, startJobRunner } from '../../infrastructure/jobs/jobs';
-import { checkAction, claimActionCheck } from './actions/track-action';
+import { checkAction, claimActionChecks } from './actions/track-action';
+import { claimAlertMails, sendAlertMail } from './alerts/mail-queue';
 import type { ComputersContext } from './context';
-import { JobTracker } from './job-tracker';
-import { checkActionJob, pollLinkJob } from './jobs';
-import { claimPoll, pollLink } from './polling/poll-link';
-import { startSweep } from './sweep';
+import { claimLinks } from './links/link-rows';
+import { assignUpgradedLinkKinds } from './links/secrets';
+import { pollLink } from './polling/poll-link';
+import { readNextComputer } from './polling/read-computer';
 
-export const RUNNER_CONCURRENCY = 16;
+/** A request that hangs costs only a socket, so the limit is high enough that it delays no other. */
+const PROVIDER_CONCURRENCY = 2000;
+const MAIL_CONCURRENCY = 10;
+const SHORT_INTERVAL_MS = 200;
 
-/** Listings and action checks have separate runners, so that a backlog of listings delays no action. */
+/** Each kind of work has its own loop, so that a backlog of listings delays no action. */
 export async function startComputersWorker(context: ComputersContext): Promise<BackgroundWorker> {
-  const tracker = new JobTracker(context.logger);
-  const pollTasks = createTask(pollLinkJob, async ({ linkId }) => {
-    const link = await claimPoll(context, linkId);
-    if (link) await tracker.trackJob(pollLink(context, link));
-  });
-  const checkTasks = createTask(checkActionJob, async ({ actionId }) => {
-    const action = await claimActionCheck(context, actionId);
-    if (action) await tracker.trackJob(checkAction(context, action));
-  });
-  const workers = [
-    await startJobRunner(context, { taskList: pollTasks, concurrency: RUNNER_CONCURRENCY }),
-    await startJobRunner(context, { taskList: checkTasks, concurrency: RUNNER_CONCURRENCY }),
-    startSweep(context),
+  await assignUpgradedLinkKinds(context);
+  const loops = [
+    startClaimLoop(context.logger, {
+      name: 'listing',
+      concurrency: PROVIDER_CONCURRENCY,
+      intervalMs: SHORT_INTERVAL_MS,
+      claimRows: maxCount => claimLinks(context, 'nextPollAt', maxCount),
+      processRow: link => pollLink(context, link),
+    }),
+    startClaimLoop(context.logger, {
+      name: 'action check',
+      concurrency: PROVIDER_CONCURRENCY,
+      intervalMs: SHORT_INTERVAL_MS,
+      claimRows: maxCount => claimActionChecks(context, maxCount),
+      processRow: action => checkAction(context, action),
+    }),
+    startClaimLoop(context.logger, {
+      name: 'computer read',
+      concurrency: PROVIDER_CONCURRENCY,
+      intervalMs: SHORT_INTERVAL_MS,
+      claimRows: maxCount => claimLinks(context, 'nextReadAt', maxCount),
+      processRow: link => readNextComputer(context, link),
+    }),
+    startClaimLoop(context.logger, {
+      name: 'alert mail',
+      concurrency: MAIL_CONCURRENCY,
+      intervalMs: SECOND_MS / 2,
+      claimRows: maxCount => claimAlertMails(context, maxCount),
+      processRow: mail => sendAlertMail(context, mail),
+    }),
   ];
   return {
     async stop() {
-      await Promise.all(workers.map(worker => worker.stop()));
-      await tracker.waitForJobs();
+      await Promise.all(loops.map(loop => loop.stop()));
       context.providers.closeConnections();
     },
   };

@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { getHealthEndpoint } from '@wardroom/contracts/common';
 import { sql } from 'drizzle-orm';
+import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { AppError } from '../app-error';
 import { waitWithTimeout } from '../timeout';
@@ -45,6 +46,8 @@ export function createApp(
   for (const route of [createHealthRoute(context), ...routes]) {
     const { endpoint } = route;
     const routePattern = endpoint.path.replace(/\{(\w+)\}/g, ':$1');
+    if (endpoint.isCompressed)
+      app.on(endpoint.method, routePattern, compress({ encoding: 'gzip' }));
     if (endpoint.body) app.on(endpoint.method, routePattern, limitJsonBody);
     app.on(endpoint.method, routePattern, createRequestHandler(context, limiter, route));
     app.openAPIRegistry.registerPath(describeEndpoint(endpoint));

@@ -1,28 +1,11 @@
 import type { Computer } from '@wardroom/contracts/computers';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
-import {
-  lockComputer,
-  requireControlAccess,
-  updateComputer,
-  type ComputerRequest,
-} from '../computer-rows';
+import { lockComputer, requireControlAccess, type ComputerRequest } from '../computer-rows';
+import { fillMissingMetrics, observeStatus } from '../computer-state';
 import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
-import type { ComputerProvider, ComputerStatus } from '../providers/provider';
 import { getResultOrNull, requireProviderResult } from '../providers/provider-error';
-import { toLiveStatusColumns } from '../status-columns';
-import type { ComputerRow } from '../tables';
-
-function fetchLiveStatus(
-  provider: ComputerProvider,
-  computer: ComputerRow,
-): Promise<ComputerStatus | null> {
-  const request = provider.getStatus(computer);
-  // An offline node cannot answer, so a failure only confirms the error.
-  return computer.errorReason === 'node_offline'
-    ? getResultOrNull(request)
-    : requireProviderResult(request);
-}
+import { saveUpdates } from '../save-updates';
 
 /** "Check again". A computer that has already left the error state is returned unchanged. */
 export async function recheckComputer(
@@ -31,18 +14,21 @@ export async function recheckComputer(
 ): Promise<Computer> {
   const { computer, link } = await requireControlAccess(database, request);
   if (computer.state !== 'error') return loadComputer(database, computer.id);
-  const liveStatus = await fetchLiveStatus(providers.getProvider(link), computer);
+  const statusRequest = providers.callProvider(link, provider => provider.getStatus(computer));
+  // An offline node cannot respond, so a failure only confirms the error.
+  const liveStatus =
+    computer.errorReason === 'node_offline'
+      ? await getResultOrNull(statusRequest)
+      : await requireProviderResult(statusRequest);
+  if (!liveStatus) return loadComputer(database, computer.id);
 
   await database.transaction(async transaction => {
-    const lockedComputer = await lockComputer(transaction, computer.id);
-    if (lockedComputer?.state !== 'error') return;
+    const previous = await lockComputer(transaction, computer.id);
+    if (previous?.state !== 'error') return;
     const now = clock.now();
-    await updateComputer(
-      transaction,
-      lockedComputer,
-      toLiveStatusColumns(lockedComputer, liveStatus, now),
-      now,
-    );
+    const update = observeStatus(previous, fillMissingMetrics(liveStatus, previous), now);
+    update.current.liveObservedAt = now;
+    await saveUpdates(transaction, computer.teamId, [update], now);
     await recordAuditEvent(transaction, {
       action: 'computer.rechecked',
       actorId: request.userId,

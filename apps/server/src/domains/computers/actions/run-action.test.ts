@@ -1,4 +1,8 @@
-import { FAILURE_REASON_MAX_LENGTH } from '@wardroom/contracts/computers';
+import {
+  ACTION_TIMEOUT_MS,
+  FAILURE_REASON_MAX_LENGTH,
+  TIMEOUT_RECOVERY_MS,
+} from '@wardroom/contracts/computers';
 import { changeTeamRoleEndpoint } from '@wardroom/contracts/teams';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -9,6 +13,8 @@ import {
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
 import { auditEvents } from '../../../infrastructure/audit/tables';
+import { beginAction } from './run-action';
+import { ACTION_LEASE_MS } from './track-action';
 
 const START_REQUEST = 'POST /computers/render-02/start';
 
@@ -50,7 +56,7 @@ it.each([
   });
 });
 
-it('answers 403 to a member', async () => {
+it('returns 403 for a member', async () => {
   const { team } = await createLinkedTeam(server);
 
   await expect(team.runAction('render-01', 'stop', team.member)).rejects.toMatchObject({
@@ -58,7 +64,7 @@ it('answers 403 to a member', async () => {
   });
 });
 
-it('answers 403 to an admin who has just been made a member', async () => {
+it('returns 403 for an admin who has just been made a member', async () => {
   const { team } = await createLinkedTeam(server);
   const params = { teamId: team.id, memberId: team.admin.id };
   await team.owner.request(changeTeamRoleEndpoint, { params, body: { role: 'member' } });
@@ -68,11 +74,11 @@ it('answers 403 to an admin who has just been made a member', async () => {
   });
 });
 
-it('answers 404 to a user outside the team', async () => {
+it('returns 404 for a user outside the team', async () => {
   const { team } = await createLinkedTeam(server);
-  const outsider = await server.createUser();
+  const nonMember = await server.createUser();
 
-  await expect(team.runAction('render-01', 'stop', outsider)).rejects.toMatchObject({
+  await expect(team.runAction('render-01', 'stop', nonMember)).rejects.toMatchObject({
     status: 404,
   });
 });
@@ -112,7 +118,7 @@ it('records an audit event', async () => {
   ]);
 });
 
-describe('when the provider answers with an error', () => {
+describe('when the provider responds with an error', () => {
   async function startWithResponse(status, message) {
     const { team, provider } = await createLinkedTeam(server);
     provider.overrides.set(START_REQUEST, () => Response.json({ message }, { status }));
@@ -168,4 +174,82 @@ it('tracks an action whose response was lost, without repeating the request', as
 
   expect((await team.getComputer('render-02')).lastAction.outcome).toBe('succeeded');
   expect(provider.countRequests(START_REQUEST)).toBe(1);
+});
+
+describe('when the provider does not confirm a Stop', () => {
+  async function createTeamWithUnconfirmedStop() {
+    const { team, provider } = await createLinkedTeam(server);
+    provider.overrides.set(
+      'POST /computers/render-01/stop',
+      () => new Response(null, { status: 502 }),
+    );
+    return { team, provider, computer: await team.runAction('render-01', 'stop') };
+  }
+
+  it('marks the pending action as unconfirmed', async () => {
+    const { computer } = await createTeamWithUnconfirmedStop();
+
+    expect(computer).toMatchObject({
+      state: 'stopping',
+      lastAction: { outcome: 'pending', isUnconfirmed: true },
+    });
+  });
+
+  it('keeps updating the metrics', async () => {
+    const { team, provider } = await createTeamWithUnconfirmedStop();
+
+    provider.setListing([{ ...provider.getReport('render-01'), cpuPct: 12.5 }]);
+    await advanceAndRunJobs(server);
+
+    expect(await team.getComputer('render-01')).toMatchObject({ state: 'stopping', cpuPct: 12.5 });
+  });
+
+  it('returns to running by itself, without offering Force stop', async () => {
+    const { team } = await createTeamWithUnconfirmedStop();
+
+    await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
+    await advanceAndRunJobs(server, TIMEOUT_RECOVERY_MS);
+
+    expect(await team.getComputer('render-01')).toMatchObject({
+      state: 'running',
+      forceStopUntil: null,
+    });
+  });
+});
+
+it('never sends an action whose instance died after the commit', async () => {
+  const { team, provider } = await createLinkedTeam(server);
+  const { id: computerId } = await team.getComputer('render-02');
+  const request = { computerId, actorId: team.admin.id, command: 'start' };
+
+  await server.database.transaction(transaction =>
+    beginAction(transaction, request, server.clock.now()),
+  );
+  await advanceAndRunJobs(server, ACTION_LEASE_MS);
+
+  expect(provider.countRequests(START_REQUEST)).toBe(0);
+  expect((await team.getComputer('render-02')).lastAction.isUnconfirmed).toBe(true);
+});
+
+it('keeps the link ok when Proxmox VE refuses with status 500', async () => {
+  const { team, provider } = await createLinkedTeam(server, { kind: 'proxmox' });
+  provider.changeExternally('render-01', 'stop');
+
+  await team.runAction('render-01', 'stop');
+
+  expect(await team.getDetail('render-01')).toMatchObject({
+    link: { status: 'ok' },
+    computer: { state: 'stopped', lastAction: { outcome: 'failed' } },
+  });
+});
+
+it('rejects an action on a view-only link', async () => {
+  const { team } = await createLinkedTeam(server, {
+    kind: 'proxmox',
+    accountName: 'dev-view-only',
+  });
+
+  await expect(team.runAction('render-01', 'stop')).rejects.toMatchObject({
+    code: 'provider_link_view_only',
+  });
 });

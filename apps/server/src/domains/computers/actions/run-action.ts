@@ -1,113 +1,159 @@
 import {
   ACTION_TRANSITIONS,
+  canForceStop,
   isActionAllowed,
-  type ActionKind,
+  type ActionCommand,
   type Computer,
 } from '@wardroom/contracts/computers';
-import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import { addMilliseconds } from '../../../infrastructure/clock';
-import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import {
+  findLinkedComputer,
   lockComputer,
   requireControlAccess,
   updateComputer,
   type ComputerRequest,
+  type LinkedComputer,
 } from '../computer-rows';
 import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
-import { notifyComputersChanged } from '../events';
-import { JOB_LEASE_MS } from '../jobs';
-import { toFailingLinkStatus } from '../links/link-status';
+import { lockLink, markLinkFailing } from '../links/link-rows';
 import { catchProviderError, getResultOrNull, ProviderError } from '../providers/provider-error';
-import {
-  computerActions,
-  providerLinks,
-  type ComputerActionRow,
-  type ProviderLinkRow,
-} from '../tables';
-import { finishAction, scheduleActionCheck } from './track-action';
+import { computerActions, type ComputerActionRow } from '../tables';
+import { finishAction } from './finish-action';
+import { ACTION_LEASE_MS, markUnconfirmed, scheduleActionCheck } from './track-action';
 
-/** A compare-and-set on the computer's state: of concurrent actions, one succeeds. */
-function beginAction(
-  { database, clock }: ServerContext,
-  { computerId, userId }: ComputerRequest,
-  kind: ActionKind,
-): Promise<ComputerActionRow> {
-  return database.transaction(async transaction => {
-    const computer = await lockComputer(transaction, computerId);
-    if (!computer) throw new AppError('not_found', `computer ${computerId} does not exist`);
-    if (!isActionAllowed(kind, computer.state))
-      throw new AppError('invalid_computer_state', `cannot ${kind} in state ${computer.state}`);
-
-    const now = clock.now();
-    const action = await transaction
-      .insert(computerActions)
-      .values({
-        computerId,
-        actorId: userId,
-        kind,
-        outcome: 'pending',
-        startedAt: now,
-        // If this process dies during the provider request, the sweep starts the tracking.
-        nextCheckAt: addMilliseconds(now, JOB_LEASE_MS),
-      })
-      .returning()
-      .then(getFirstRow);
-    const changes = { state: ACTION_TRANSITIONS[kind].during, lastActionId: action.id };
-    await updateComputer(transaction, computer, changes, now);
-    await recordAuditEvent(transaction, {
-      action: `computer.${kind}_requested`,
-      actorId: userId,
-      subjectId: computerId,
-      teamId: computer.teamId,
-      createdAt: now,
-    });
-    return action;
-  });
+interface ActionRequest {
+  computerId: string;
+  actorId: string;
+  command: ActionCommand;
+  isScheduled?: boolean;
 }
 
-async function markLinkFailing(
-  executor: Executor,
-  link: ProviderLinkRow,
+function requireActionAllowed(
+  { computer, link }: LinkedComputer,
+  command: ActionCommand,
+  now: Date,
+): void {
+  if (link.isViewOnly)
+    throw new AppError('provider_link_view_only', `link ${link.id} is view only`);
+  if (link.failureReason)
+    throw new AppError(
+      'provider_link_failing',
+      `link ${link.id} is failing: ${link.failureReason}`,
+    );
+  const { state, lock, isActionPending } = computer;
+  const forceStopUntil = computer.forceStopUntil?.toISOString() ?? null;
+  const isAllowed =
+    command === 'force-stop'
+      ? !isActionPending && canForceStop({ forceStopUntil, lock }, now.getTime())
+      : isActionAllowed(command, state);
+  if (!isAllowed)
+    throw new AppError('invalid_computer_state', `cannot ${command} in state ${state}`);
+}
+
+/**
+ * A compare-and-set on the computer's state: of concurrent actions, one succeeds, and the others
+ * throw before they write. Call `sendAction` after the commit.
+ */
+export async function beginAction(
+  transaction: Executor,
+  { computerId, actorId, command, isScheduled }: ActionRequest,
+  now: Date,
+): Promise<ComputerActionRow> {
+  await lockComputer(transaction, computerId);
+  const target = await findLinkedComputer(transaction, computerId);
+  if (!target || target.computer.hiddenAt)
+    throw new AppError('not_found', `computer ${computerId} does not exist`);
+  requireActionAllowed(target, command, now);
+
+  const isForced = command === 'force-stop';
+  const kind = isForced ? 'stop' : command;
+  const action = await transaction
+    .insert(computerActions)
+    .values({
+      computerId,
+      actorId,
+      kind,
+      isForced,
+      isScheduled,
+      outcome: 'pending',
+      startedAt: now,
+      // If this process dies during the provider request, the tracking begins when this lease ends.
+      nextCheckAt: addMilliseconds(now, ACTION_LEASE_MS),
+    })
+    .returning()
+    .then(getFirstRow);
+  const state = ACTION_TRANSITIONS[kind].during;
+  const changes = { state, errorReason: null, isActionPending: true, lastActionId: action.id };
+  await updateComputer(transaction, target.computer, changes, now);
+  await recordAuditEvent(transaction, {
+    action: `computer.${isForced ? 'force_stop' : kind}_requested`,
+    actorId,
+    subjectId: computerId,
+    teamId: target.computer.teamId,
+    createdAt: now,
+  });
+  return action;
+}
+
+async function handleRequestError(
+  context: ComputersContext,
+  { computer, link }: LinkedComputer,
+  action: ComputerActionRow,
   error: ProviderError,
 ): Promise<void> {
-  await executor
-    .update(providerLinks)
-    .set(toFailingLinkStatus(error))
-    .where(eq(providerLinks.id, link.id));
-  await notifyComputersChanged(executor, link.teamId);
+  const { database, clock, providers } = context;
+  if (!error.isRefusal) {
+    await database.transaction(async transaction => {
+      const lockedLink = await lockLink(transaction, link.id);
+      if (lockedLink?.credentialsVersion === link.credentialsVersion)
+        await markLinkFailing(transaction, lockedLink, error, clock.now());
+    });
+  }
+  if (error.details.isOutcomeUnknown) {
+    await markUnconfirmed(context, action);
+    return scheduleActionCheck(context, link, action, action.startedAt);
+  }
+  // An error response often means that the cached state was out of date.
+  const hasResponded = error.details.status !== undefined;
+  const liveStatus = hasResponded
+    ? await getResultOrNull(providers.callProvider(link, provider => provider.getStatus(computer)))
+    : null;
+  const failureReason = error.details.providerMessage ?? null;
+  await finishAction(context, action, { outcome: 'failed', failureReason, liveStatus });
 }
 
-/** Sends the action to the provider once. No job ever repeats the request. */
+/** Sends a begun action to the provider. Nothing ever repeats the request. */
+export async function sendAction(
+  context: ComputersContext,
+  action: ComputerActionRow,
+): Promise<void> {
+  const target = await findLinkedComputer(context.database, action.computerId);
+  if (!target) return;
+  const result = await catchProviderError(
+    context.providers.callProvider(target.link, provider =>
+      provider.requestAction(target.computer, action.isForced ? 'force_stop' : action.kind),
+    ),
+  );
+  if (result instanceof ProviderError) return handleRequestError(context, target, action, result);
+  const acceptedAction = { ...action, providerTaskId: result };
+  await scheduleActionCheck(context, target.link, acceptedAction, action.startedAt);
+}
+
 export async function runComputerAction(
   context: ComputersContext,
-  request: ComputerRequest,
-  kind: ActionKind,
+  { computerId, userId }: ComputerRequest,
+  command: ActionCommand,
 ): Promise<Computer> {
-  const { database, providers } = context;
-  const { computer, link } = await requireControlAccess(database, request);
-  if (link.failureReason)
-    throw new AppError('provider_link_failing', `link is failing: ${link.failureReason}`);
-  const provider = providers.getProvider(link);
-  const action = await beginAction(context, request, kind);
-
-  async function handleRequestError(error: ProviderError): Promise<void> {
-    if (!error.isRefusal) await markLinkFailing(database, link, error);
-    if (error.details.isOutcomeUnknown)
-      return scheduleActionCheck(context, action, action.startedAt);
-    // An error response often means that the cached state was out of date.
-    const hasResponded = error.details.status !== undefined;
-    const liveStatus = hasResponded ? await getResultOrNull(provider.getStatus(computer)) : null;
-    const failureReason = error.details.providerMessage ?? null;
-    await finishAction(context, action, { outcome: 'failed', failureReason, liveStatus });
-  }
-
-  const result = await catchProviderError(provider.requestAction(computer, kind));
-  if (result instanceof ProviderError) await handleRequestError(result);
-  else await scheduleActionCheck(context, { ...action, providerTaskId: result }, action.startedAt);
-  return loadComputer(database, computer.id);
+  const { database, clock } = context;
+  await requireControlAccess(database, { computerId, userId });
+  const action = await database.transaction(transaction =>
+    beginAction(transaction, { computerId, actorId: userId, command }, clock.now()),
+  );
+  await sendAction(context, action);
+  return loadComputer(database, computerId);
 }

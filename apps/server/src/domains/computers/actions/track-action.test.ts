@@ -1,5 +1,9 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { ACTION_TIMEOUT_MS } from '@wardroom/contracts/computers';
+import {
+  ACTION_TIMEOUT_MS,
+  TIMEOUT_RECOVERY_MS,
+  UNFINISHED_ACTION_WINDOW_MS,
+} from '@wardroom/contracts/computers';
 import { describe, expect, it } from 'vitest';
 import { createLinkedTeam } from '../../../../../../test/factories/computers';
 import { TRANSITION_MS } from '../../../../../../test/fakes/test-provider';
@@ -7,9 +11,7 @@ import {
   advanceAndRunJobs,
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
-import { JOB_LEASE_MS } from '../jobs';
-import { sweepOverdueJobs } from '../sweep';
-import { RUNNER_CONCURRENCY } from '../worker';
+import { ACTION_LEASE_MS } from './track-action';
 
 const server = await setUpComputersServer();
 
@@ -45,18 +47,17 @@ it('finishes an action whose check never returned, once the lease expires', asyn
   await team.runAction('render-02', 'start');
   provider.overrides.set('GET /computers/render-02', () => new Promise(() => {}));
   server.clock.advanceTime(SECOND_MS);
-  await sweepOverdueJobs(server.context);
   await expect.poll(() => provider.countRequests('GET /computers/render-02')).toBe(1);
   provider.overrides.clear();
 
-  await advanceAndRunJobs(server, JOB_LEASE_MS);
+  await advanceAndRunJobs(server, ACTION_LEASE_MS);
 
   expect((await team.getComputer('render-02')).state).toBe('running');
 });
 
-it('starts every check although more of them hang than the runner has workers', async () => {
+it('starts every check although the earlier ones hang', async () => {
   const { team, provider } = await createLinkedTeam(server);
-  const names = Array.from({ length: RUNNER_CONCURRENCY + 1 }, (_, index) => `node-${index}`);
+  const names = Array.from({ length: 21 }, (_, index) => `node-${index}`);
   provider.setListing(names.map(name => ({ id: name, name, state: 'stopped' })));
   await advanceAndRunJobs(server);
   provider.overrides.set('GET /tasks/hanging', () => new Promise(() => {}));
@@ -68,7 +69,6 @@ it('starts every check although more of them hang than the runner has workers', 
   }
 
   server.clock.advanceTime(SECOND_MS);
-  await sweepOverdueJobs(server.context);
 
   await expect.poll(() => provider.countRequests('GET /tasks/hanging')).toBe(names.length);
 });
@@ -137,10 +137,61 @@ describe('after a timeout', () => {
 
     await advanceAndRunJobs(server);
 
-    const { computer, activity } = await team.getDetail('qa-windows');
-    expect(computer).toMatchObject({ state: 'running', errorReason: null });
-    expect(activity[0]).toMatchObject({ type: 'external', kind: 'recovered' });
+    expect(await team.getComputer('qa-windows')).toMatchObject({
+      state: 'running',
+      errorReason: null,
+    });
   });
+
+  it.each([
+    { elapsedMs: TIMEOUT_RECOVERY_MS - 1, state: 'error' },
+    { elapsedMs: TIMEOUT_RECOVERY_MS, state: 'stopped' },
+  ])(
+    'is $state when the provider has reported stopped for $elapsedMs ms',
+    async ({ elapsedMs, state }) => {
+      const { team } = await createTeamWithTimeout();
+
+      await advanceAndRunJobs(server, elapsedMs);
+
+      expect(await team.getComputer('qa-windows')).toMatchObject({
+        state,
+        lastAction: { outcome: 'timed_out' },
+      });
+    },
+  );
+
+  it('does not count the time of an outage toward the recovery', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    await team.runAction('qa-windows', 'start');
+    provider.account.isDown = true;
+    await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
+
+    provider.account.isDown = false;
+    await advanceAndRunJobs(server, TIMEOUT_RECOVERY_MS);
+
+    expect((await team.getComputer('qa-windows')).state).toBe('error');
+  });
+
+  it.each([
+    {
+      elapsedMs: UNFINISHED_ACTION_WINDOW_MS - 1,
+      lateAction: { kind: 'start', actor: { displayName: 'Admin' } },
+    },
+    { elapsedMs: UNFINISHED_ACTION_WINDOW_MS, lateAction: null },
+  ])(
+    'logs a start after $elapsedMs ms with the late action $lateAction',
+    async ({ elapsedMs, lateAction }) => {
+      const { team, provider } = await createTeamWithTimeout();
+      provider.setListing([{ id: 'qa-windows', state: 'running' }]);
+
+      await advanceAndRunJobs(server, elapsedMs);
+
+      expect((await team.getDetail('qa-windows')).activity).toMatchObject([
+        { type: 'external', kind: 'started', lateAction },
+        { type: 'action', outcome: 'timed_out' },
+      ]);
+    },
+  );
 
   it("adopts the provider's state on a recheck", async () => {
     const { team } = await createTeamWithTimeout();
@@ -151,7 +202,7 @@ describe('after a timeout', () => {
     });
   });
 
-  it("answers 403 to a member's recheck", async () => {
+  it("returns 403 for a member's recheck", async () => {
     const { team } = await createTeamWithTimeout();
 
     await expect(team.recheckComputer('qa-windows', team.member)).rejects.toMatchObject({
@@ -175,3 +226,22 @@ it('a recheck does not interrupt an action', async () => {
 
   expect((await team.recheckComputer('render-02')).state).toBe('starting');
 });
+
+it.each([
+  { kind: 'proxmox', isRequestedOnly: false },
+  { kind: 'hetzner', isRequestedOnly: true },
+  { kind: 'ec2', isRequestedOnly: true },
+])(
+  'finishes a restart on $kind with isRequestedOnly $isRequestedOnly',
+  async ({ kind, isRequestedOnly }) => {
+    const { team } = await createLinkedTeam(server, { kind });
+
+    await team.runAction('render-01', 'restart');
+    await advanceAndRunJobs(server, 10 * SECOND_MS);
+
+    expect((await team.getComputer('render-01')).lastAction).toMatchObject({
+      outcome: 'succeeded',
+      isRequestedOnly,
+    });
+  },
+);

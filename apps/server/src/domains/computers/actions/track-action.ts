@@ -1,80 +1,88 @@
-import { SECOND_MS } from '@wardroom/contracts/common';
-import type { ActionOutcome } from '@wardroom/contracts/computers';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { ACTION_TIMEOUT_MS } from '@wardroom/contracts/computers';
+import { and, eq, gt } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
+import type { Executor } from '../../../infrastructure/database/connection';
+import { matchAnyId } from '../../../infrastructure/database/rows';
+import { matchDueRows } from '../../../infrastructure/jobs/claim-loop';
 import type { ServerContext } from '../../context';
-import { lockComputer, updateComputer } from '../computer-rows';
+import { findLinkedComputer, lockComputer, updateComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
-import { enqueueActionCheck, JOB_LEASE_MS } from '../jobs';
-import type { ComputerStatus } from '../providers/provider';
+import { getActionCheckIntervalMs } from '../polling/intervals';
+import { PROVIDER_ADAPTERS } from '../providers/adapters';
+import { PROVIDER_TIMEOUT_MS } from '../providers/http-client';
 import { getResultOrNull } from '../providers/provider-error';
-import { toLiveStatusColumns } from '../status-columns';
-import { computerActions, computers, providerLinks, type ComputerActionRow } from '../tables';
+import {
+  computerActions,
+  computers,
+  type ComputerActionRow,
+  type ProviderLinkRow,
+} from '../tables';
+import { finishAction, matchPendingAction } from './finish-action';
 import { getActionOutcome } from './outcome';
 
-const CHECK_INTERVAL_MS = SECOND_MS;
-
-interface ActionResult {
-  outcome: Exclude<ActionOutcome, 'pending'>;
-  failureReason: string | null;
-  liveStatus: ComputerStatus | null;
-}
-
-function matchPendingAction(actionId: string): SQL | undefined {
-  return and(eq(computerActions.id, actionId), eq(computerActions.outcome, 'pending'));
-}
+/** Outlasts the two consecutive provider requests of an action or of a check. */
+export const ACTION_LEASE_MS = 3 * PROVIDER_TIMEOUT_MS;
 
 /** The interval runs from `requestedAt`, so that the provider's response time does not add to it. */
 export async function scheduleActionCheck(
-  { database, clock }: ServerContext,
-  { id, providerTaskId }: ComputerActionRow,
+  { database }: ServerContext,
+  link: ProviderLinkRow,
+  { id, providerTaskId, startedAt }: ComputerActionRow,
   requestedAt: Date,
 ): Promise<void> {
-  const now = clock.now();
-  const delayMs = Math.max(0, requestedAt.getTime() + CHECK_INTERVAL_MS - now.getTime());
+  const pendingCount = await database.$count(
+    computers,
+    and(eq(computers.linkId, link.id), computers.isActionPending),
+  );
+  const nextCheckMs = Math.min(
+    requestedAt.getTime() + getActionCheckIntervalMs(link, pendingCount),
+    startedAt.getTime() + ACTION_TIMEOUT_MS,
+  );
   await database
     .update(computerActions)
-    .set({ providerTaskId, nextCheckAt: addMilliseconds(now, delayMs) })
+    .set({ providerTaskId, nextCheckAt: new Date(nextCheckMs) })
     .where(matchPendingAction(id));
-  await enqueueActionCheck(database, id, delayMs);
 }
 
-export function finishAction(
+/** For computers that a listing shows in their final state, and whose next check is far off. */
+export async function expediteActionChecks(
+  executor: Executor,
+  computerIds: string[],
+  now: Date,
+): Promise<void> {
+  if (computerIds.length === 0) return;
+  const isNotClaimed = gt(computerActions.nextCheckAt, addMilliseconds(now, ACTION_LEASE_MS));
+  await executor
+    .update(computerActions)
+    .set({ nextCheckAt: now })
+    .where(and(matchAnyId(computerActions.computerId, computerIds), isNotClaimed));
+}
+
+export function markUnconfirmed(
   { database, clock }: ServerContext,
   action: ComputerActionRow,
-  { outcome, failureReason, liveStatus }: ActionResult,
 ): Promise<void> {
-  const now = clock.now();
   return database.transaction(async transaction => {
     const computer = await lockComputer(transaction, action.computerId);
-    const [finishedAction] = await transaction
+    if (!computer) return;
+    await transaction
       .update(computerActions)
-      .set({ outcome, failureReason, finishedAt: now, nextCheckAt: null })
-      .where(matchPendingAction(action.id))
-      .returning();
-    if (!computer || !finishedAction) return;
-
-    const changes = toLiveStatusColumns(computer, liveStatus, now);
-    if (outcome === 'timed_out') {
-      changes.state = 'error';
-      changes.errorReason = `${action.kind}_timed_out`;
-    }
-    await updateComputer(transaction, computer, changes, now);
+      .set({ isUnconfirmed: true })
+      .where(matchPendingAction(action.id));
+    await updateComputer(transaction, computer, {}, clock.now());
   });
 }
 
-/** Takes the lease on the action's next check. Resolves to undefined when no check is due. */
-export async function claimActionCheck(
+export function claimActionChecks(
   { database, clock }: ServerContext,
-  actionId: string,
-): Promise<ComputerActionRow | undefined> {
+  maxCount: number,
+): Promise<ComputerActionRow[]> {
   const now = clock.now();
-  const [action] = await database
+  return database
     .update(computerActions)
-    .set({ nextCheckAt: addMilliseconds(now, JOB_LEASE_MS) })
-    .where(and(matchPendingAction(actionId), lte(computerActions.nextCheckAt, now)))
+    .set({ nextCheckAt: addMilliseconds(now, ACTION_LEASE_MS) })
+    .where(matchDueRows(database, computerActions.id, computerActions.nextCheckAt, now, maxCount))
     .returning();
-  return action;
 }
 
 /**
@@ -87,24 +95,33 @@ export async function checkAction(
 ): Promise<void> {
   const { database, clock, providers } = context;
   const requestedAt = clock.now();
-  const [target] = await database
-    .select({ computer: computers, link: providerLinks })
-    .from(computers)
-    .innerJoin(providerLinks, eq(providerLinks.teamId, computers.teamId))
-    .where(eq(computers.id, action.computerId));
+  const target = await findLinkedComputer(database, action.computerId);
   if (!target) return;
 
+  const { computer, link } = target;
   const { kind, providerTaskId, startedAt } = action;
-  const provider = providers.getProvider(target.link);
+  // The instance that sent the request died before it stored the response.
+  if (!providerTaskId && !action.isUnconfirmed) await markUnconfirmed(context, action);
   // The task comes first, so that the status is at least as new as the task's result.
   const task = providerTaskId
-    ? await getResultOrNull(provider.getTaskStatus(providerTaskId))
+    ? await getResultOrNull(
+        providers.callProvider(link, provider => provider.getTaskStatus(providerTaskId)),
+      )
     : null;
-  const liveStatus = await getResultOrNull(provider.getStatus(target.computer));
+  const liveStatus = await getResultOrNull(
+    providers.callProvider(link, provider => provider.getStatus(computer)),
+  );
 
   const elapsedMs = clock.now().getTime() - startedAt.getTime();
   const outcome = getActionOutcome({ kind, elapsedMs, task, liveStatus });
-  if (outcome === 'pending') return scheduleActionCheck(context, action, requestedAt);
-  const failureReason = task?.status === 'failed' ? task.failureReason : null;
-  await finishAction(context, action, { outcome, failureReason, liveStatus });
+  if (outcome === 'pending') return scheduleActionCheck(context, link, action, requestedAt);
+  await finishAction(context, action, {
+    outcome,
+    failureReason: task?.status === 'failed' ? task.failureReason : null,
+    isRequestedOnly:
+      kind === 'restart' &&
+      outcome === 'succeeded' &&
+      !PROVIDER_ADAPTERS[link.kind].canProveRestart,
+    liveStatus,
+  });
 }

@@ -1,40 +1,92 @@
 import { HOUR_MS } from '@wardroom/contracts/common';
 import {
+  COMPUTERS_PER_TEAM_MAX_COUNT,
   LINK_ATTEMPTS_PER_HOUR,
   LINK_MANAGER_ROLES,
+  LINKS_PER_TEAM_MAX_COUNT,
   type ProviderLink,
-  type ProviderLinkInput,
 } from '@wardroom/contracts/computers';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
-import type { ServerContext } from '../../context';
-import { decryptText } from '../../../infrastructure/encryption/text-cipher';
+import type { Executor } from '../../../infrastructure/database/connection';
+import { matchAnyId } from '../../../infrastructure/database/rows';
+import type { Keyring } from '../../../infrastructure/encryption/keyring';
+import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import { enforceRateLimit } from '../../../infrastructure/rate-limits/rate-limits';
+import type { ServerContext } from '../../context';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
+import { deleteEmptyAlerts } from '../alerts/resolve-alerts';
 import { notifyComputersChanged } from '../events';
 import { applyListing } from '../polling/apply-listing';
-import { fetchListing, type TimedListing } from '../polling/fetch-listing';
-import { schedulePoll } from '../polling/schedule';
-import { normalizeEndpoint } from '../../../infrastructure/http/endpoint-policy';
+import { fetchListing, type ConfirmedListing } from '../polling/fetch-listing';
 import { createProviderConnection } from '../providers/adapters';
 import type { ProviderCredentials } from '../providers/provider';
-import { isProxmoxToken } from '../providers/proxmox/adapter';
 import { requireProviderResult } from '../providers/provider-error';
-import { providerLinks } from '../tables';
-import { createLinkRow } from './link-row';
-import { findLink, toProviderLink } from './link-status';
+import { computers, providerLinks, type ProviderLinkRow } from '../tables';
+import { listLinks, toProviderLink } from './link-rows';
+import { dropCredentials, readCredentials } from './provider-cache';
+import { findReplacedComputers } from './replaced-computers';
+
+/** These select where a secret is sent, so a stored secret is valid for their stored values only. */
+const DESTINATION_KEYS = ['kind', 'endpoint', 'region', 'accessKeyId'] as const;
 
 export interface LinkRequest {
   teamId: string;
+  linkId: string;
   userId: string;
+}
+
+interface LinkInput extends Pick<ProviderLinkRow, 'name' | (typeof DESTINATION_KEYS)[number]> {
+  token?: string;
+  fingerprint?: string;
+  isMetricsEnabled?: boolean;
+  replaceComputers?: boolean;
+}
+
+interface LinkChange {
+  storedLink: ProviderLinkRow | undefined;
+  otherLinks: ProviderLinkRow[];
+  credentials: Required<ProviderCredentials>;
+  /** False when the secret and its destination are the stored ones. */
+  hasNewSecret: boolean;
+}
+
+/** Merges `input` with the stored link, and checks what needs no provider request. */
+async function prepareChange(
+  executor: Executor,
+  keyring: Keyring,
+  { teamId, linkId }: LinkRequest,
+  input: LinkInput,
+): Promise<LinkChange> {
+  const links = await listLinks(executor, teamId);
+  const storedLink = links.find(link => link.id === linkId);
+  const otherLinks = links.filter(link => link !== storedLink);
+  if (otherLinks.length >= LINKS_PER_TEAM_MAX_COUNT)
+    throw new AppError('provider_link_limit_reached', `team ${teamId} has ${links.length} links`);
+
+  const isSameDestination =
+    storedLink && DESTINATION_KEYS.every(key => storedLink[key] === input[key]);
+  const stored = isSameDestination ? readCredentials(keyring, storedLink) : null;
+  const { kind, endpoint, region, accessKeyId, token = stored?.token } = input;
+  if (!token)
+    throw new AppError('provider_secret_required', `link ${linkId} has no secret for ${endpoint}`);
+  // Entering the secret again is how an owner returns from a pinned certificate to a trusted CA.
+  const pinnedFingerprint =
+    input.fingerprint ?? (input.token ? null : stored?.pinnedFingerprint) ?? null;
+  return {
+    storedLink,
+    otherLinks,
+    credentials: { kind, endpoint, region, accessKeyId, token, pinnedFingerprint },
+    hasNewSecret: token !== stored?.token,
+  };
 }
 
 async function testCredentials(
   context: ServerContext,
-  { teamId, userId }: LinkRequest,
-  credentials: Omit<ProviderCredentials, 'kind'>,
-): Promise<TimedListing> {
+  { linkId, userId }: LinkRequest,
+  credentials: ProviderCredentials,
+): Promise<{ listing: ConfirmedListing; isViewOnly: boolean }> {
   const limit = {
     key: `link-attempts:${userId}`,
     maxCount: LINK_ATTEMPTS_PER_HOUR,
@@ -42,77 +94,101 @@ async function testCredentials(
   };
   await enforceRateLimit(context.database, limit, context.clock.now());
 
-  const connection = createProviderConnection(context, {
-    ...credentials,
-    kind: isProxmoxToken(credentials.token) ? 'proxmox' : 'wardroom',
-  });
+  const connection = createProviderConnection(context, credentials);
   try {
-    return await requireProviderResult(fetchListing(context, connection, teamId));
+    const link = { id: linkId, kind: credentials.kind };
+    const listing = await requireProviderResult(fetchListing(context, connection, link));
+    return { listing, ...(await requireProviderResult(connection.checkAccess(listing))) };
   } finally {
     await connection.close();
   }
 }
 
-async function testAndSaveLink(
+function requireComputerCapacity({ otherLinks }: LinkChange, listing: ConfirmedListing): void {
+  const computerCount = otherLinks.reduce(
+    (total, link) => total + link.computerCount,
+    listing.computers.length,
+  );
+  if (computerCount > COMPUTERS_PER_TEAM_MAX_COUNT)
+    throw new AppError('computer_limit_reached', `the team would have ${computerCount} computers`);
+}
+
+/** Deletes the computers that a new secret does not continue, once the owner has confirmed it. */
+async function deleteReplacedComputers(
+  transaction: Executor,
+  { id: linkId, kind }: ProviderLinkRow,
+  input: LinkInput,
+  listing: ConfirmedListing,
+): Promise<void> {
+  const replaced = await findReplacedComputers(transaction, linkId, listing, kind === input.kind);
+  const replacedCount = replaced.filter(computer => !computer.hiddenAt).length;
+  if (replacedCount > 0 && !input.replaceComputers) {
+    const message = `${replacedCount} computers would be replaced, and replaceComputers is not true`;
+    throw new AppError('provider_computers_differ', message, { replacedCount });
+  }
+  const replacedIds = replaced.map(computer => computer.id);
+  await transaction.delete(computers).where(matchAnyId(computers.id, replacedIds));
+  await deleteEmptyAlerts(transaction, linkId);
+  // A computer that the new secret cannot see has not disappeared, so the listing raises no alert.
+  await transaction
+    .update(computers)
+    .set({ isExpectedRunning: false })
+    .where(eq(computers.linkId, linkId));
+}
+
+export async function testAndSaveLink(
   context: ServerContext,
   request: LinkRequest,
-  credentials: Omit<ProviderCredentials, 'kind'>,
+  input: LinkInput,
 ): Promise<ProviderLink> {
-  const { teamId, userId } = request;
-  const listing = await testCredentials(context, request, credentials);
-  const link = createLinkRow(context, teamId, credentials);
-  const now = context.clock.now();
+  const { database, keyring, clock } = context;
+  const { teamId, linkId, userId } = request;
+  const testedChange = await prepareChange(database, keyring, request, input);
+  const { listing, isViewOnly } = await testCredentials(context, request, testedChange.credentials);
 
-  return context.database.transaction(async transaction => {
+  return database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
-    // The team may have changed owner during the test.
+    // The owner, the links and the stored secret may all have changed during the test.
     const role = await requireTeamRole(transaction, teamId, userId, LINK_MANAGER_ROLES);
-    // At another endpoint the same ids name other computers, so the cached ones are deleted.
-    await transaction
-      .delete(providerLinks)
-      .where(and(eq(providerLinks.teamId, teamId), ne(providerLinks.endpoint, link.endpoint)));
-    await transaction
+    const change = await prepareChange(transaction, keyring, request, input);
+    requireComputerCapacity(change, listing);
+
+    const { storedLink, hasNewSecret } = change;
+    const { token, ...destination } = change.credentials;
+    const now = clock.now();
+    const columns = {
+      ...destination,
+      name: input.name,
+      encryptedToken: encryptText(keyring, token, linkId),
+      tokenOwnerId: input.token ? userId : storedLink?.tokenOwnerId,
+      credentialsVersion: (storedLink?.credentialsVersion ?? 0) + 1,
+      isViewOnly,
+      isMetricsEnabled: input.isMetricsEnabled,
+      nextReadAt: now,
+    };
+    const [link] = await transaction
       .insert(providerLinks)
-      .values(link)
-      .onConflictDoUpdate({ target: providerLinks.teamId, set: link });
-    await applyListing(transaction, teamId, listing, now);
-    await schedulePoll(transaction, link, now);
+      .values({ ...columns, id: linkId, teamId, lastSuccessAt: now })
+      .onConflictDoUpdate({
+        target: providerLinks.id,
+        set: columns,
+        setWhere: eq(providerLinks.teamId, teamId),
+      })
+      .returning();
+    if (!link) throw new AppError('not_found', `team ${teamId} has no link ${linkId}`);
+
+    if (storedLink) await dropCredentials(transaction, storedLink);
+    if (storedLink && hasNewSecret)
+      await deleteReplacedComputers(transaction, storedLink, input, listing);
+    const listedLink = await applyListing(transaction, context, link, listing);
     await recordAuditEvent(transaction, {
       action: 'provider_link.saved',
       actorId: userId,
-      subjectId: link.id,
+      subjectId: linkId,
       teamId,
       createdAt: now,
     });
     await notifyComputersChanged(transaction, teamId);
-    return toProviderLink(link, role);
-  });
-}
-
-export async function linkProvider(
-  context: ServerContext,
-  request: LinkRequest,
-  { endpoint, token, fingerprint }: ProviderLinkInput,
-): Promise<ProviderLink> {
-  await requireTeamRole(context.database, request.teamId, request.userId, LINK_MANAGER_ROLES);
-  return testAndSaveLink(context, request, {
-    endpoint: normalizeEndpoint(endpoint),
-    token,
-    pinnedFingerprint: fingerprint ?? null,
-  });
-}
-
-export async function trustCertificate(
-  context: ServerContext,
-  request: LinkRequest,
-  fingerprint: string,
-): Promise<ProviderLink> {
-  await requireTeamRole(context.database, request.teamId, request.userId, LINK_MANAGER_ROLES);
-  const link = await findLink(context.database, request.teamId);
-  if (!link) throw new AppError('not_found', `team ${request.teamId} has no provider link`);
-  return testAndSaveLink(context, request, {
-    endpoint: link.endpoint,
-    token: decryptText(context.keyring, link.encryptedToken, link.id),
-    pinnedFingerprint: fingerprint,
+    return toProviderLink(listedLink, role);
   });
 }

@@ -1,97 +1,152 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
-import { eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { publishComputerUpdates } from '../events';
+import { matchAnyId } from '../../../infrastructure/database/rows';
+import type { ServerContext } from '../../context';
+import { expediteActionChecks } from '../actions/track-action';
+import { detectFailure, raiseFailureAlerts } from '../alerts/detect-failures';
+import { deleteEmptyAlerts, resolveLinkAlerts } from '../alerts/resolve-alerts';
+import { fillMissingMetrics, type ComputerUpdate } from '../computer-state';
+import { notifyComputersChanged } from '../events';
+import { appendAverages } from '../history/averages';
+import { trackListedCpu } from '../history/cpu-tracking';
+import { updateLink } from '../links/link-rows';
 import type { ListedComputer, Listing } from '../providers/provider';
-import { toStatusColumns } from '../status-columns';
-import { computers, externalChanges, type ComputerRow } from '../tables';
-import type { TimedListing } from './fetch-listing';
-import { detectExternalChange, reconcileComputer } from './reconcile';
-import { insertComputers, updateListedColumns, type NewComputerRow } from './write-computers';
+import { saveUpdates, upsertComputers } from '../save-updates';
+import { computers, type ComputerRow, type ProviderLinkRow } from '../tables';
+import type { ConfirmedListing } from './fetch-listing';
+import { getListingIntervalMs, hasListedMetrics } from './intervals';
+import { createComputerRow, reconcileComputer } from './reconcile';
 
-interface RowUpdate {
-  previous: ComputerRow;
-  current: ComputerRow;
-}
+type ListedById = Map<string, ListedComputer>;
 
-function createComputerRow(
-  teamId: string,
-  { status, ...description }: ListedComputer,
-  now: Date,
-): NewComputerRow {
-  return {
-    id: randomUUID(),
-    teamId,
-    ...description,
-    ...toStatusColumns(status),
-    revision: 1,
-    updatedAt: now,
-  };
-}
-
-async function saveUpdates(
+/** Omits the hidden computers that the listing cannot affect. */
+async function lockComputers(
   transaction: Executor,
-  teamId: string,
-  updates: RowUpdate[],
-  now: Date,
-): Promise<void> {
-  const rows = updates.map(({ current }) => current);
-  await updateListedColumns(transaction, rows, now);
-
-  const changes = updates.flatMap(({ previous, current }) => {
-    const kind = detectExternalChange(previous, current);
-    return kind ? { computerId: current.id, kind, observedAt: now } : [];
-  });
-  if (changes.length > 0) await transaction.insert(externalChanges).values(changes);
-
-  // Metrics wait for the app's next poll, except the first ones after a start.
-  const firstMetricsIds = updates
-    .filter(({ previous, current }) => previous.cpuPct === null && current.cpuPct !== null)
-    .map(({ current }) => current.id);
-  const publishedIds = new Set([...changes.map(change => change.computerId), ...firstMetricsIds]);
-  await publishComputerUpdates(transaction, teamId, [...publishedIds]);
-}
-
-function findRemovedIds(storedRows: ComputerRow[], listing: Listing): string[] {
-  const listedIds = new Set(listing.computers.map(listed => listed.providerComputerId));
-  const absentRows = storedRows.filter(row => !listedIds.has(row.providerComputerId));
-  // Without the limit, a series of incomplete listings could grow the cache indefinitely.
-  const isOverLimit = listedIds.size + absentRows.length > COMPUTERS_PER_TEAM_MAX_COUNT;
-  return listing.isComplete || isOverLimit ? absentRows.map(row => row.id) : [];
-}
-
-/** Writes `listing` to the team's cache. The caller holds a lock on the team's link. */
-export async function applyListing(
-  transaction: Executor,
-  teamId: string,
-  listing: TimedListing,
-  now: Date,
-): Promise<{ hasAddedOrRemoved: boolean }> {
-  const storedRows = await transaction
+  linkId: string,
+  listedById: ListedById,
+): Promise<ComputerRow[]> {
+  const isListed = sql`${computers.providerComputerId} = ANY(${sql.param([...listedById.keys()])}::text[])`;
+  const rows = await transaction
     .select()
     .from(computers)
-    .where(eq(computers.teamId, teamId))
+    .where(
+      and(
+        eq(computers.linkId, linkId),
+        or(isNull(computers.hiddenAt), computers.isExpectedRunning, isListed),
+      ),
+    )
     .for('no key update');
-  const storedById = new Map(storedRows.map(row => [row.providerComputerId, row]));
 
+  // Proxmox VE gives a deleted guest's id to the next new one, which must inherit nothing.
+  function isIdReused({ hiddenAt, providerComputerId, name }: ComputerRow): boolean {
+    return hiddenAt !== null && (listedById.get(providerComputerId)?.name ?? name) !== name;
+  }
+  const replacedIds = rows.filter(isIdReused).map(row => row.id);
+  if (replacedIds.length > 0) {
+    await transaction.delete(computers).where(matchAnyId(computers.id, replacedIds));
+    await deleteEmptyAlerts(transaction, linkId);
+  }
+  return rows.filter(row => !isIdReused(row));
+}
+
+function isListedInFinalState(computer: ComputerRow, listedById: ListedById): boolean {
+  const listedState = listedById.get(computer.providerComputerId)?.status.reportedState;
+  const finalState = computer.state === 'stopping' ? 'stopped' : 'running';
+  return (
+    computer.isActionPending && listedState === finalState && listedState !== computer.reportedState
+  );
+}
+
+/** Without the limit, a series of incomplete listings could grow the list indefinitely. */
+function shouldHideAbsent(listing: Listing, rows: ComputerRow[]): boolean {
+  const visibleCount = rows.filter(row => !row.hiddenAt).length;
+  return listing.isComplete || visibleCount > COMPUTERS_PER_TEAM_MAX_COUNT;
+}
+
+/** Bounds the storage that a provider with ever new ids can take. */
+async function deleteExcessHiddenComputers(transaction: Executor, linkId: string): Promise<void> {
+  const excessIds = transaction
+    .select({ id: computers.id })
+    .from(computers)
+    .where(and(eq(computers.linkId, linkId), isNotNull(computers.hiddenAt)))
+    .orderBy(desc(computers.hiddenAt))
+    .offset(COMPUTERS_PER_TEAM_MAX_COUNT);
+  await transaction.delete(computers).where(inArray(computers.id, excessIds));
+}
+
+async function markLinkListed(
+  transaction: Executor,
+  link: ProviderLinkRow,
+  { requestedAt }: ConfirmedListing,
+  now: Date,
+): Promise<ProviderLinkRow> {
+  const changes = {
+    computerCount: link.computerCount,
+    failureReason: null,
+    untrustedFingerprint: null,
+    failureAlertAt: null,
+    lastSuccessAt: now,
+    isRefreshRequested: false,
+    nextPollAt: addMilliseconds(requestedAt, getListingIntervalMs(link)),
+  };
+  await updateLink(transaction, link.id, changes);
+  if (link.failureReason) await resolveLinkAlerts(transaction, link.id, now);
+  return { ...link, ...changes };
+}
+
+/** Writes a successful listing of a locked link, and resolves to the link's new row. */
+export async function applyListing(
+  transaction: Executor,
+  context: ServerContext,
+  link: ProviderLinkRow,
+  listing: ConfirmedListing,
+): Promise<ProviderLinkRow> {
+  const now = context.clock.now();
+  const listedById = new Map(listing.computers.map(listed => [listed.providerComputerId, listed]));
+  const storedRows = await lockComputers(transaction, link.id, listedById);
+  const storedIds = new Set(storedRows.map(row => row.providerComputerId));
   const newRows = listing.computers
-    .filter(listed => !storedById.has(listed.providerComputerId))
-    .map(listed => createComputerRow(teamId, listed, now));
-  await insertComputers(transaction, newRows);
+    .filter(listed => !storedIds.has(listed.providerComputerId))
+    .map(listed => createComputerRow(link, listed, now));
+  const hiddenAt = shouldHideAbsent(listing, [...storedRows, ...newRows]) ? now : null;
+  const areMetricsListed = hasListedMetrics(link);
 
-  const updates = listing.computers.flatMap(listed => {
-    const previous = storedById.get(listed.providerComputerId);
-    if (!previous) return [];
-    const current = reconcileComputer(previous, listed, listing.requestedAt);
-    return isDeepStrictEqual(previous, current) ? [] : { previous, current };
-  });
-  await saveUpdates(transaction, teamId, updates, now);
+  function reconcileRow(stored: ComputerRow): ComputerUpdate {
+    const listed = listedById.get(stored.providerComputerId);
+    if (!listed)
+      return { previous: stored, current: { ...stored, hiddenAt: stored.hiddenAt ?? hiddenAt } };
+    const keepsMetrics = !areMetricsListed && link.isMetricsEnabled;
+    const status = keepsMetrics ? fillMissingMetrics(listed.status, stored) : listed.status;
+    return reconcileComputer(
+      stored,
+      { ...listed, status },
+      { requestedAt: listing.requestedAt, now },
+    );
+  }
 
-  const removedIds = findRemovedIds(storedRows, listing);
-  if (removedIds.length > 0)
-    await transaction.delete(computers).where(inArray(computers.id, removedIds));
+  const updates = storedRows.map(reconcileRow);
+  const rows = updates.map(update => update.current);
+  const averages = areMetricsListed ? rows.flatMap(row => trackListedCpu(row, now) ?? []) : [];
+  const failures = rows.flatMap(row => detectFailure(row, listing, now) ?? []);
+  for (const { computer } of failures) computer.isExpectedRunning = false;
 
-  return { hasAddedOrRemoved: newRows.length > 0 || removedIds.length > 0 };
+  const changed = updates.filter(({ previous, current }) => !isDeepStrictEqual(previous, current));
+  await upsertComputers(transaction, newRows);
+  await saveUpdates(transaction, link.teamId, changed, now);
+  await appendAverages(transaction, averages);
+  const settledIds = rows.filter(row => isListedInFinalState(row, listedById)).map(row => row.id);
+  await expediteActionChecks(transaction, settledIds, now);
+  await raiseFailureAlerts(transaction, context, link, failures);
+
+  const hasListChanged =
+    newRows.length > 0 ||
+    changed.some(({ previous, current }) => previous.hiddenAt !== current.hiddenAt);
+  if (hasListChanged) await deleteExcessHiddenComputers(transaction, link.id);
+  if (hasListChanged || link.failureReason || link.isRefreshRequested)
+    await notifyComputersChanged(transaction, link.teamId);
+  const computerCount = newRows.length + rows.filter(row => !row.hiddenAt).length;
+  return markLinkListed(transaction, { ...link, computerCount }, listing, now);
 }

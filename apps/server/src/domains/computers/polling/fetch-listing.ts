@@ -1,7 +1,9 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, not, or, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { ServerContext } from '../../context';
+import { PROVIDER_ADAPTERS } from '../providers/adapters';
 import {
   LISTING_MAX_LAG_MS,
   type ComputerProvider,
@@ -10,10 +12,16 @@ import {
   type Listing,
 } from '../providers/provider';
 import { getResultOrNull } from '../providers/provider-error';
-import { computers } from '../tables';
+import { computers, type ComputerRow, type ProviderLinkRow } from '../tables';
 
-export interface TimedListing extends Listing {
+const CONFIRMATION_CONCURRENCY = 8;
+/** No confirmation begins after this time, so that the listing ends within its lease. */
+const CONFIRMATION_TIMEOUT_MS = 5 * SECOND_MS;
+
+export interface ConfirmedListing extends Listing {
   requestedAt: Date;
+  /** The provider's ids of the computers whose status is known not to be stale. */
+  confirmedIds: Set<string>;
 }
 
 function isStatusConflict(listed: ComputerStatus, observed: ComputerStatus): boolean {
@@ -23,37 +31,66 @@ function isStatusConflict(listed: ComputerStatus, observed: ComputerStatus): boo
   return uptimeDeltaMs > LISTING_MAX_LAG_MS;
 }
 
-/** Lists the computers. A row that contradicts a recent live status is confirmed with a new one. */
+/** A guest of an offline node is not suspect, because that node cannot confirm anything. */
+function isSuspectedFailure({ status: { reportedState, lock } }: ListedComputer): boolean {
+  return lock === null && ['stopped', 'paused', 'unknown'].includes(reportedState);
+}
+
+/**
+ * Lists the computers. A listing lags, so the live status replaces each row that would raise an
+ * alert or that contradicts a recent live status.
+ */
 export async function fetchListing(
   { database, clock }: ServerContext,
   provider: ComputerProvider,
-  teamId: string,
-): Promise<TimedListing> {
+  link: Pick<ProviderLinkRow, 'id' | 'kind'>,
+): Promise<ConfirmedListing> {
   const requestedAt = clock.now();
   const listing = await provider.listComputers();
-  const recentlyObserved = await database
+  const lagStart = addMilliseconds(requestedAt, -LISTING_MAX_LAG_MS);
+  const suspectIds = listing.computers
+    .filter(isSuspectedFailure)
+    .map(listed => listed.providerComputerId);
+  const isSuspect = sql`${computers.providerComputerId} = ANY(${sql.param(suspectIds)}::text[])`;
+  const storedRows = await database
     .select()
     .from(computers)
     .where(
       and(
-        eq(computers.teamId, teamId),
-        gt(computers.liveObservedAt, addMilliseconds(requestedAt, -LISTING_MAX_LAG_MS)),
+        eq(computers.linkId, link.id),
+        not(computers.isActionPending),
+        or(gt(computers.liveObservedAt, lagStart), and(computers.isExpectedRunning, isSuspect)),
       ),
     );
-  const observedById = new Map(
-    recentlyObserved.map(row => [row.providerComputerId, { ...row, lock: null }]),
-  );
+  const storedById = new Map(storedRows.map(row => [row.providerComputerId, row]));
 
-  async function confirmStatus(listed: ListedComputer): Promise<ListedComputer> {
-    const observed = observedById.get(listed.providerComputerId);
-    if (!observed || !isStatusConflict(listed.status, observed)) return listed;
-    const liveStatus = await getResultOrNull(provider.getStatus(listed));
-    return { ...listed, status: liveStatus ?? observed };
+  const confirmedIds = new Set<string>();
+  const deadline = addMilliseconds(clock.now(), CONFIRMATION_TIMEOUT_MS);
+
+  async function confirmStatus(
+    listed: ListedComputer,
+    stored: ComputerRow,
+  ): Promise<ListedComputer> {
+    const isRecent = stored.liveObservedAt !== null && stored.liveObservedAt > lagStart;
+    const liveStatus =
+      clock.now() < deadline ? await getResultOrNull(provider.getStatus(listed)) : null;
+    if (!liveStatus) return isRecent ? { ...listed, status: stored } : listed;
+    // Just after an action, a public cloud's live status can be as stale as its listing.
+    if (!isRecent || PROVIDER_ADAPTERS[link.kind].canProveRestart)
+      confirmedIds.add(listed.providerComputerId);
+    return { ...listed, status: liveStatus };
   }
 
-  return {
-    ...listing,
-    requestedAt,
-    computers: await Promise.all(listing.computers.map(confirmStatus)),
-  };
+  const limitConcurrency = pLimit(CONFIRMATION_CONCURRENCY);
+  const confirmedComputers = await Promise.all(
+    listing.computers.map(async listed => {
+      const stored = storedById.get(listed.providerComputerId);
+      if (!stored) return listed;
+      const needsConfirmation =
+        isStatusConflict(listed.status, stored) ||
+        (stored.isExpectedRunning && isSuspectedFailure(listed));
+      return needsConfirmation ? limitConcurrency(confirmStatus, listed, stored) : listed;
+    }),
+  );
+  return { ...listing, computers: confirmedComputers, requestedAt, confirmedIds };
 }

@@ -1,87 +1,66 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { SECOND_MS } from '@wardroom/contracts/common';
+import { LINK_ALERT_DELAY_MS } from '@wardroom/contracts/computers';
 import { addMilliseconds } from '../../../infrastructure/clock';
-import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { getFirstRow } from '../../../infrastructure/database/rows';
+import type { ServerContext } from '../../context';
+import { raiseAlert } from '../alerts/raise-alert';
 import type { ComputersContext } from '../context';
 import { notifyComputersChanged } from '../events';
-import { JOB_LEASE_MS } from '../jobs';
-import { OK_LINK_STATUS, toFailingLinkStatus, type LinkStatusColumns } from '../links/link-status';
+import { lockLink, markLinkFailing, updateLink } from '../links/link-rows';
 import { catchProviderError, ProviderError } from '../providers/provider-error';
-import { providerLinks, type ProviderLinkRow } from '../tables';
+import type { ProviderLinkRow } from '../tables';
 import { applyListing } from './apply-listing';
 import { fetchListing } from './fetch-listing';
-import { schedulePoll } from './schedule';
+import { getListingIntervalMs } from './intervals';
 
-/** Takes the lease on the link's listing. Resolves to undefined when no listing is due. */
-export async function claimPoll(
-  { database, clock }: ServerContext,
-  linkId: string,
-): Promise<ProviderLinkRow | undefined> {
-  const now = clock.now();
-  const [link] = await database
-    .update(providerLinks)
-    .set({ isPolling: true, pollStartedAt: now, nextPollAt: addMilliseconds(now, JOB_LEASE_MS) })
-    .where(and(eq(providerLinks.id, linkId), lte(providerLinks.nextPollAt, now)))
-    .returning();
-  return link;
-}
+const LASTING_FAILURE_INTERVAL_MS = 15 * SECOND_MS;
 
-/**
- * False when the link was replaced or removed, or a later poll has begun. `KEY SHARE` prevents
- * replacement and removal until the commit, and does not block a viewer's write of `lastViewedAt`.
- */
-async function isClaimCurrent(
+async function recordListingError(
   transaction: Executor,
-  { id, pollStartedAt }: ProviderLinkRow,
-): Promise<boolean> {
-  const rows = await transaction
-    .select({ id: providerLinks.id })
-    .from(providerLinks)
-    .where(and(eq(providerLinks.id, id), eq(providerLinks.pollStartedAt, pollStartedAt)))
-    .for('key share');
-  return rows.length > 0;
-}
-
-async function finishPoll(
-  transaction: Executor,
-  linkId: string,
-  status: LinkStatusColumns,
-  now: Date,
+  context: ServerContext,
+  link: ProviderLinkRow,
+  error: ProviderError,
 ): Promise<void> {
-  const isThisLink = eq(providerLinks.id, linkId);
-  const link = await transaction
-    .select()
-    .from(providerLinks)
-    .where(isThisLink)
-    .for('no key update')
-    .then(getFirstRow);
-  const changes = {
-    ...status,
-    lastSuccessAt: status.failureReason ? link.lastSuccessAt : now,
-    isPolling: false,
+  const { id: linkId, teamId } = link;
+  const now = context.clock.now();
+  const { retryAfterMs } = error.details;
+  const isLasting = addMilliseconds(link.lastSuccessAt, LINK_ALERT_DELAY_MS) <= now;
+  // A rate limit that passes soon is not a failure.
+  if (retryAfterMs === undefined || isLasting) await markLinkFailing(transaction, link, error, now);
+
+  const isAlertDue = link.failureAlertAt !== null && link.failureAlertAt <= now;
+  const delayMs = Math.max(
+    getListingIntervalMs(link),
+    retryAfterMs ?? 0,
+    isLasting ? LASTING_FAILURE_INTERVAL_MS : 0,
+  );
+  await updateLink(transaction, linkId, {
+    nextPollAt: addMilliseconds(now, delayMs),
     isRefreshRequested: false,
-  };
-  await transaction.update(providerLinks).set(changes).where(isThisLink);
-  await schedulePoll(transaction, { ...link, ...changes }, now);
-  if (link.isRefreshRequested || link.failureReason !== status.failureReason)
-    await notifyComputersChanged(transaction, link.teamId);
+    ...(isAlertDue && { failureAlertAt: null }),
+  });
+  if (isAlertDue) await raiseAlert(transaction, context, { teamId, linkId, kind: 'link_failing' });
+  if (link.isRefreshRequested) await notifyComputersChanged(transaction, teamId);
 }
 
 /** Lists the computers of a claimed link into the cache, and schedules the next listing. */
-export async function pollLink(context: ComputersContext, link: ProviderLinkRow): Promise<void> {
+export async function pollLink(
+  context: ComputersContext,
+  claimedLink: ProviderLinkRow,
+): Promise<void> {
   const { database, clock, providers } = context;
+  const requestedAt = clock.now();
   const result = await catchProviderError(
-    fetchListing(context, providers.getProvider(link), link.teamId),
+    providers.callProvider(claimedLink, provider => fetchListing(context, provider, claimedLink)),
   );
 
   await database.transaction(async transaction => {
-    if (!(await isClaimCurrent(transaction, link))) return;
+    const link = await lockLink(transaction, claimedLink.id);
+    // The link was edited or removed, or the lease ended and a later listing has succeeded.
+    if (link?.credentialsVersion !== claimedLink.credentialsVersion) return;
+    if (link.lastSuccessAt > claimedLink.lastSuccessAt && link.lastSuccessAt > requestedAt) return;
     if (result instanceof ProviderError)
-      return finishPoll(transaction, link.id, toFailingLinkStatus(result), clock.now());
-    const { hasAddedOrRemoved } = await applyListing(transaction, link.teamId, result, clock.now());
-    // PostgreSQL merges this with an identical notification from `finishPoll`.
-    if (hasAddedOrRemoved) await notifyComputersChanged(transaction, link.teamId);
-    await finishPoll(transaction, link.id, OK_LINK_STATUS, clock.now());
+      await recordListingError(transaction, context, link, result);
+    else await applyListing(transaction, context, link, result);
   });
 }

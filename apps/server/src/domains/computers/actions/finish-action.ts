@@ -1,0 +1,98 @@
+import {
+  ACTION_TRANSITIONS,
+  TIMEOUT_RECOVERY_MS,
+  UNFINISHED_ACTION_WINDOW_MS,
+  type ActionOutcome,
+} from '@wardroom/contracts/computers';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { addMilliseconds } from '../../../infrastructure/clock';
+import type { ServerContext } from '../../context';
+import { raiseScheduleAlert } from '../alerts/raise-alert';
+import { lockComputer } from '../computer-rows';
+import {
+  adoptStatus,
+  fillMissingMetrics,
+  observeStatus,
+  type ComputerUpdate,
+} from '../computer-state';
+import type { ComputerStatus } from '../providers/provider';
+import { saveUpdates } from '../save-updates';
+import { computerActions, type ComputerActionRow, type ComputerRow } from '../tables';
+
+interface ActionResult {
+  outcome: Exclude<ActionOutcome, 'pending'>;
+  failureReason: string | null;
+  isRequestedOnly?: boolean;
+  /** Without it, the computer returns to its last settled state. */
+  liveStatus: ComputerStatus | null;
+}
+
+export function matchPendingAction(actionId: string): SQL | undefined {
+  return and(eq(computerActions.id, actionId), eq(computerActions.outcome, 'pending'));
+}
+
+/** The columns that an action leaves behind when the provider may still complete it. */
+function toUnfinishedColumns(
+  { id, kind, providerTaskId }: ComputerActionRow,
+  now: Date,
+): Partial<ComputerRow> {
+  const windowEnd = addMilliseconds(now, UNFINISHED_ACTION_WINDOW_MS);
+  const isAcceptedStop = kind === 'stop' && providerTaskId !== null;
+  return {
+    unfinishedAction: { id, kind, expiresAtMs: windowEnd.getTime() },
+    ...(isAcceptedStop && { forceStopUntil: windowEnd }),
+  };
+}
+
+function applyResult(
+  previous: ComputerRow,
+  action: ComputerActionRow,
+  { outcome, liveStatus }: ActionResult,
+  now: Date,
+): ComputerUpdate {
+  const observed = liveStatus ? { ...previous, liveObservedAt: now } : previous;
+  const status = fillMissingMetrics(liveStatus ?? previous, previous);
+  // A refused action changed nothing, so a new state has another cause.
+  const isRefused = action.providerTaskId === null && !action.isUnconfirmed;
+  if (isRefused) return observeStatus(observed, status, now);
+
+  const current = adoptStatus(observed, status, now);
+  current.isExpectedRunning = status.reportedState === 'running';
+  if (outcome === 'succeeded') {
+    const stateChangedAt = action.isRequestedOnly ? previous.stateChangedAt : now;
+    Object.assign(current, { stateChangedAt, unfinishedAction: null, forceStopUntil: null });
+  } else if (outcome === 'timed_out') {
+    Object.assign(current, toUnfinishedColumns(action, now));
+    current.state = 'error';
+    current.errorReason = `${action.kind}_timed_out`;
+    current.recoversAt = liveStatus && addMilliseconds(now, TIMEOUT_RECOVERY_MS);
+  } else if (action.kind === 'stop' && status.reportedState !== 'stopped') {
+    // A guest keeps shutting down after the provider's task has stopped waiting for it.
+    Object.assign(current, toUnfinishedColumns(action, now));
+  }
+  return { previous, current };
+}
+
+export function finishAction(
+  context: ServerContext,
+  { id, computerId }: ComputerActionRow,
+  result: ActionResult,
+): Promise<void> {
+  const now = context.clock.now();
+  const { outcome, failureReason, isRequestedOnly } = result;
+  return context.database.transaction(async transaction => {
+    const computer = await lockComputer(transaction, computerId);
+    const [action] = await transaction
+      .update(computerActions)
+      .set({ outcome, failureReason, isRequestedOnly, finishedAt: now, nextCheckAt: null })
+      .where(matchPendingAction(id))
+      .returning();
+    if (!computer || !action) return;
+
+    const update = applyResult(computer, action, result, now);
+    await saveUpdates(transaction, computer.teamId, [update], now);
+    const hasReachedState = update.current.state === ACTION_TRANSITIONS[action.kind].to;
+    if (action.isScheduled && action.kind !== 'restart' && !hasReachedState)
+      await raiseScheduleAlert(transaction, context, computer, action.kind);
+  });
+}

@@ -1,0 +1,107 @@
+import type { Alert, Computer } from '@wardroom/contracts/computers';
+import { TEAM_MANAGER_ROLES } from '@wardroom/contracts/teams';
+import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { AppError } from '../../../infrastructure/app-error';
+import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
+import type { Executor } from '../../../infrastructure/database/connection';
+import type { ServerContext } from '../../context';
+import { requireTeamRole } from '../../teams/membership';
+import { teamMembers } from '../../teams/tables';
+import { recordComputerEvent } from '../activity';
+import {
+  lockComputer,
+  requireControlAccess,
+  updateComputer,
+  type ComputerRequest,
+} from '../computer-rows';
+import { loadComputer } from '../computer-views';
+import { alerts, providerLinks } from '../tables';
+import { loadAlerts, publishAlerts } from './alert-views';
+
+interface AlertRequest {
+  alertId: string;
+  userId: string;
+}
+
+const isOpen = and(isNull(alerts.acknowledgedAt), isNull(alerts.resolvedAt));
+
+function matchUserTeams(executor: Executor, userId: string): SQL {
+  const teamIds = executor
+    .select({ teamId: teamMembers.teamId })
+    .from(teamMembers)
+    .where(eq(teamMembers.userId, userId));
+  return inArray(providerLinks.teamId, teamIds);
+}
+
+export async function listOpenAlerts(
+  executor: Executor,
+  userId: string,
+): Promise<{ alerts: Alert[] }> {
+  return { alerts: await loadAlerts(executor, and(matchUserTeams(executor, userId), isOpen)) };
+}
+
+export async function getAlert(
+  executor: Executor,
+  { alertId, userId }: AlertRequest,
+): Promise<Alert> {
+  const [alert] = await loadAlerts(
+    executor,
+    and(eq(alerts.id, alertId), matchUserTeams(executor, userId)),
+  );
+  if (!alert) throw new AppError('not_found', `alert ${alertId} does not exist`);
+  return alert;
+}
+
+/** An alert that is already acknowledged or resolved is returned unchanged. */
+export function acknowledgeAlert(
+  { database, clock }: ServerContext,
+  request: AlertRequest,
+): Promise<Alert> {
+  const { alertId, userId } = request;
+  return database.transaction(async transaction => {
+    const { teamId } = await getAlert(transaction, request);
+    await requireTeamRole(transaction, teamId, userId, TEAM_MANAGER_ROLES);
+    const now = clock.now();
+    const { rowCount } = await transaction
+      .update(alerts)
+      .set({ acknowledgedAt: now, acknowledgedById: userId })
+      .where(and(eq(alerts.id, alertId), isOpen));
+    if (rowCount === 1) {
+      await publishAlerts(transaction, 'alert.updated', [alertId]);
+      await recordAuditEvent(transaction, {
+        action: 'alert.acknowledged',
+        actorId: userId,
+        subjectId: alertId,
+        teamId,
+        createdAt: now,
+      });
+    }
+    return getAlert(transaction, request);
+  });
+}
+
+export function silenceComputer(
+  { database, clock }: ServerContext,
+  request: ComputerRequest,
+  isSilenced: boolean,
+): Promise<Computer> {
+  const { computerId, userId: actorId } = request;
+  return database.transaction(async transaction => {
+    await requireControlAccess(transaction, request);
+    const computer = await lockComputer(transaction, computerId);
+    if (computer && computer.isSilenced !== isSilenced) {
+      const now = clock.now();
+      const kind = isSilenced ? 'silenced' : 'unsilenced';
+      await updateComputer(transaction, computer, { isSilenced }, now);
+      await recordComputerEvent(transaction, { computerId, kind, actorId, occurredAt: now });
+      await recordAuditEvent(transaction, {
+        action: `computer.${kind}`,
+        actorId,
+        subjectId: computerId,
+        teamId: computer.teamId,
+        createdAt: now,
+      });
+    }
+    return loadComputer(transaction, computerId);
+  });
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import type { AlertKind } from '@wardroom/contracts/computers';
+import type { Executor } from '../../../infrastructure/database/connection';
+import type { ServerContext } from '../../context';
+import { alertComputers, alerts, type ComputerRow } from '../tables';
+import { publishAlerts } from './alert-views';
+import { enqueueAlertMails } from './mail-queue';
+
+export interface NewAlert {
+  teamId: string;
+  linkId: string;
+  kind: AlertKind;
+  node?: string | null;
+  computerIds?: string[];
+}
+
+/** Call it in the transaction that records the cause, so that it is neither lost nor repeated. */
+export async function raiseAlert(
+  transaction: Executor,
+  context: ServerContext,
+  { teamId, linkId, kind, node, computerIds = [] }: NewAlert,
+): Promise<string> {
+  const alertId = randomUUID();
+  const now = context.clock.now();
+  await transaction.insert(alerts).values({ id: alertId, linkId, kind, node, raisedAt: now });
+  const computerRows = computerIds.map(computerId => ({ alertId, computerId }));
+  if (computerRows.length > 0) await transaction.insert(alertComputers).values(computerRows);
+  await enqueueAlertMails(transaction, teamId, alertId, now);
+  await publishAlerts(transaction, 'alert.raised', [alertId]);
+  return alertId;
+}
+
+export async function raiseScheduleAlert(
+  transaction: Executor,
+  context: ServerContext,
+  { id, teamId, linkId, isSilenced }: ComputerRow,
+  action: 'start' | 'stop',
+): Promise<void> {
+  if (isSilenced) return;
+  const kind = `scheduled_${action}_failed` as const;
+  await raiseAlert(transaction, context, { teamId, linkId, kind, computerIds: [id] });
+}

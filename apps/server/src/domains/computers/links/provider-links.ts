@@ -1,0 +1,68 @@
+import {
+  getDefaultEndpoint,
+  LINK_MANAGER_ROLES,
+  type ProviderLink,
+  type ProviderLinkInput,
+} from '@wardroom/contracts/computers';
+import { and, eq } from 'drizzle-orm';
+import { AppError } from '../../../infrastructure/app-error';
+import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
+import { normalizeEndpoint } from '../../../infrastructure/http/endpoint-policy';
+import type { ServerContext } from '../../context';
+import { lockTeam, requireTeamRole } from '../../teams/membership';
+import { notifyComputersChanged } from '../events';
+import { providerLinks } from '../tables';
+import { listLinks } from './link-rows';
+import { dropCredentials } from './provider-cache';
+import { testAndSaveLink, type LinkRequest } from './save-link';
+
+export async function linkProvider(
+  context: ServerContext,
+  request: LinkRequest,
+  input: ProviderLinkInput,
+): Promise<ProviderLink> {
+  await requireTeamRole(context.database, request.teamId, request.userId, LINK_MANAGER_ROLES);
+  const account =
+    input.kind === 'ec2'
+      ? { ...input, token: input.secretAccessKey }
+      : { ...input, region: null, accessKeyId: null, isMetricsEnabled: true };
+  const endpoint = input.endpoint ?? getDefaultEndpoint(input.kind, account.region) ?? '';
+  return testAndSaveLink(context, request, { ...account, endpoint: normalizeEndpoint(endpoint) });
+}
+
+export async function trustCertificate(
+  context: ServerContext,
+  request: LinkRequest,
+  fingerprint: string,
+): Promise<ProviderLink> {
+  const { teamId, linkId, userId } = request;
+  await requireTeamRole(context.database, teamId, userId, LINK_MANAGER_ROLES);
+  const link = (await listLinks(context.database, teamId)).find(({ id }) => id === linkId);
+  if (!link) throw new AppError('not_found', `team ${teamId} has no link ${linkId}`);
+  return testAndSaveLink(context, request, { ...link, fingerprint });
+}
+
+/** Succeeds when the link is already removed. Its computers and their history cascade. */
+export function removeProviderLink(
+  { database, clock }: ServerContext,
+  { teamId, linkId, userId }: LinkRequest,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    await lockTeam(transaction, teamId);
+    await requireTeamRole(transaction, teamId, userId, LINK_MANAGER_ROLES);
+    const [link] = await transaction
+      .delete(providerLinks)
+      .where(and(eq(providerLinks.teamId, teamId), eq(providerLinks.id, linkId)))
+      .returning();
+    if (!link) return;
+    await dropCredentials(transaction, link);
+    await recordAuditEvent(transaction, {
+      action: 'provider_link.removed',
+      actorId: userId,
+      subjectId: linkId,
+      teamId,
+      createdAt: clock.now(),
+    });
+    await notifyComputersChanged(transaction, teamId);
+  });
+}

@@ -1,0 +1,45 @@
+import { SECOND_MS } from '@wardroom/contracts/common';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { getFirstRow } from '../../infrastructure/database/rows';
+import type { ServerContext } from '../context';
+import { compareByName, loadComputers } from './computer-views';
+import { computers } from './tables';
+
+const CACHED_LIST_MIN_COUNT = 200;
+const CACHED_LIST_MAX_COUNT = 20;
+const METRICS_MAX_AGE_MS = 20 * SECOND_MS;
+
+/** Resolves to the team's computers in natural order, as a JSON array. */
+export type ComputerListLoader = (teamId: string) => Promise<Buffer>;
+
+/**
+ * Encoding 1,000 computers occupies the event loop for about 30 ms, so the viewers of a long list
+ * share one copy. Any change but that of a metric replaces it at once.
+ */
+export function createComputerListLoader({ database }: ServerContext): ComputerListLoader {
+  const listsByTeamId = new LRUCache<string, { version: string; json: Buffer }>({
+    max: CACHED_LIST_MAX_COUNT,
+    ttl: METRICS_MAX_AGE_MS,
+    ttlAutopurge: true,
+  });
+
+  return async teamId => {
+    const isInTeam = eq(computers.teamId, teamId);
+    const { computerCount, version } = await database
+      .select({
+        computerCount: count(),
+        version: sql<string>`sum(uuid_hash_extended(${computers.id}, ${computers.publishedRevision}))`,
+      })
+      .from(computers)
+      .where(and(isInTeam, isNull(computers.hiddenAt)))
+      .then(getFirstRow);
+    const cachedList = listsByTeamId.get(teamId);
+    if (cachedList?.version === version) return cachedList.json;
+
+    const teamComputers = await loadComputers(database, isInTeam);
+    const json = Buffer.from(JSON.stringify(teamComputers.sort(compareByName)));
+    if (computerCount >= CACHED_LIST_MIN_COUNT) listsByTeamId.set(teamId, { version, json });
+    return json;
+  };
+}

@@ -1,0 +1,43 @@
+import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { PROVIDER_ADAPTERS, type PollingIntervals } from '../providers/adapters';
+import type { ProviderLinkRow } from '../tables';
+
+/** Keeps one link's listings at about 2% of the event loop. It applies above 1,250 computers. */
+const LISTING_INTERVAL_PER_COMPUTER_MS = 4;
+const ADDRESS_INTERVAL_MS = 5 * MINUTE_MS;
+/** Lets a small link read all its computers soon after it is saved, within any limit per minute. */
+const READ_MAX_SPACING_MS = 2 * SECOND_MS;
+const ACTION_CHECK_MIN_INTERVAL_MS = 250;
+/** Without a provider's limit, this keeps one link's actions from delaying other links' checks. */
+const ACTION_CHECK_MIN_SPACING_MS = 20;
+
+type PacedLink = Pick<ProviderLinkRow, 'kind' | 'computerCount'>;
+
+function getBudget({ kind, computerCount }: PacedLink): PollingIntervals {
+  return PROVIDER_ADAPTERS[kind].getPollingIntervals(computerCount);
+}
+
+export function hasListedMetrics(link: PacedLink): boolean {
+  return getBudget(link).metricsMs === null;
+}
+
+export function getListingIntervalMs(link: PacedLink): number {
+  return Math.max(getBudget(link).listingMs, link.computerCount * LISTING_INTERVAL_PER_COMPUTER_MS);
+}
+
+/** Between two reads of one computer. */
+export function getReadIntervalMs(link: PacedLink): number {
+  return getBudget(link).metricsMs ?? ADDRESS_INTERVAL_MS;
+}
+
+/** Between the reads of two computers. */
+export function getReadSpacingMs(link: PacedLink): number {
+  const { metricsMs } = getBudget(link);
+  return Math.min(READ_MAX_SPACING_MS, (metricsMs ?? Infinity) / link.computerCount);
+}
+
+/** Between two checks of one action. A link's pending actions share its budget. */
+export function getActionCheckIntervalMs(link: PacedLink, pendingCount: number): number {
+  const spacingMs = getBudget(link).actionCheckMs ?? ACTION_CHECK_MIN_SPACING_MS;
+  return Math.max(ACTION_CHECK_MIN_INTERVAL_MS, pendingCount * spacingMs);
+}

@@ -1,0 +1,151 @@
+import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { HISTORY_RANGES } from '@wardroom/contracts/computers';
+import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { addMilliseconds } from '../../../infrastructure/clock';
+import type { Executor } from '../../../infrastructure/database/connection';
+import { lockComputer } from '../computer-rows';
+import type { ComputersContext } from '../context';
+import { appendAverages } from '../history/averages';
+import { trackSampledCpu } from '../history/cpu-tracking';
+import type { ComputerProvider, MetricSample } from '../providers/provider';
+import { catchProviderError, ProviderError } from '../providers/provider-error';
+import { saveUpdates } from '../save-updates';
+import { computers, providerLinks, type ComputerRow, type ProviderLinkRow } from '../tables';
+import { getReadIntervalMs, getReadSpacingMs, hasListedMetrics } from './intervals';
+
+// What a listing lacks is read for one running computer at a time: a public cloud's metrics, or
+// Proxmox VE's addresses.
+
+/** Samples arrive late, so each read overlaps the previous one. */
+const METRICS_OVERLAP_MS = 15 * MINUTE_MS;
+/** An older sample is not shown as the current value. */
+const SAMPLE_MAX_AGE_MS = 20 * MINUTE_MS;
+const NOTHING_DUE_DELAY_MS = 10 * SECOND_MS;
+
+/** Sets `lastReadAt` before the request, so that a crash cannot repeat a billed read. */
+async function claimComputer(
+  executor: Executor,
+  link: ProviderLinkRow,
+  now: Date,
+): Promise<ComputerRow | undefined> {
+  const dueBefore = addMilliseconds(now, -getReadIntervalMs(link));
+  const dueId = executor
+    .select({ id: computers.id })
+    .from(computers)
+    .where(
+      and(
+        eq(computers.linkId, link.id),
+        eq(computers.reportedState, 'running'),
+        isNull(computers.hiddenAt),
+        or(isNull(computers.lastReadAt), lte(computers.lastReadAt, dueBefore)),
+      ),
+    )
+    .orderBy(sql`${computers.lastReadAt} NULLS FIRST`)
+    .limit(1);
+  const [computer] = await executor
+    .update(computers)
+    .set({ lastReadAt: now })
+    .where(inArray(computers.id, dueId))
+    .returning();
+  return computer;
+}
+
+function getCurrentValue(
+  computer: ComputerRow,
+  samples: MetricSample[],
+  key: 'cpuPct' | 'memPct',
+  now: Date,
+): number | null {
+  if (computer.reportedState !== 'running') return null;
+  const minTimeMs = Math.max(
+    now.getTime() - SAMPLE_MAX_AGE_MS,
+    computer.stateChangedAt?.getTime() ?? 0,
+  );
+  return (
+    samples.findLast(sample => sample.timeMs > minTimeMs && sample[key] !== null)?.[key] ?? null
+  );
+}
+
+async function readMetrics(
+  { database, clock }: ComputersContext,
+  provider: ComputerProvider,
+  computer: ComputerRow,
+): Promise<void> {
+  const now = clock.now();
+  const earliestMs = now.getTime() - HISTORY_RANGES.day.durationMs;
+  const startMs = Math.max(
+    earliestMs,
+    (computer.cpuAveragedUntil?.getTime() ?? 0) - METRICS_OVERLAP_MS,
+  );
+  const range = { startMs, endMs: now.getTime() };
+  const result = await catchProviderError(provider.getMetrics(computer, range));
+  // After a failure the values are unknown, and the last ones must not pass for current.
+  const { samples, ...missingReasons } = result instanceof ProviderError ? { samples: [] } : result;
+
+  await database.transaction(async transaction => {
+    const previous = await lockComputer(transaction, computer.id);
+    if (!previous) return;
+    const current = {
+      ...previous,
+      ...missingReasons,
+      cpuPct: getCurrentValue(previous, samples, 'cpuPct', now),
+      memPct: getCurrentValue(previous, samples, 'memPct', now),
+    };
+    await appendAverages(transaction, [trackSampledCpu(current, samples, range)]);
+    await saveUpdates(transaction, computer.teamId, [{ previous, current }], now);
+  });
+  if (result instanceof ProviderError) throw result;
+}
+
+async function readAddresses(
+  { database }: ComputersContext,
+  provider: ComputerProvider,
+  computer: ComputerRow,
+): Promise<void> {
+  const addresses = await provider.getAddresses?.(computer);
+  await database
+    .update(computers)
+    .set({ details: sql`${computers.details} || ${JSON.stringify({ addresses })}::jsonb` })
+    .where(eq(computers.id, computer.id));
+}
+
+/** Resolves to the delay before the link's next read, or to null when it has nothing to read. */
+async function readDueComputer(
+  context: ComputersContext,
+  provider: ComputerProvider,
+  link: ProviderLinkRow,
+): Promise<number | null> {
+  const readsMetrics = !hasListedMetrics(link) && link.isMetricsEnabled;
+  if (!readsMetrics && !provider.getAddresses) return null;
+  const computer =
+    !link.failureReason && (await claimComputer(context.database, link, context.clock.now()));
+  if (!computer) return NOTHING_DUE_DELAY_MS;
+  if (readsMetrics) await readMetrics(context, provider, computer);
+  else await readAddresses(context, provider, computer);
+  return getReadSpacingMs(link);
+}
+
+/** Reads the most overdue computer of a claimed link, and schedules the next read. */
+export async function readNextComputer(
+  context: ComputersContext,
+  link: ProviderLinkRow,
+): Promise<void> {
+  const { database, clock, providers } = context;
+  const requestedAt = clock.now();
+  const result = await catchProviderError(
+    providers.callProvider(link, provider => readDueComputer(context, provider, link)),
+  );
+  const delayMs =
+    result instanceof ProviderError
+      ? Math.max(result.details.retryAfterMs ?? 0, getReadSpacingMs(link))
+      : result;
+  await database
+    .update(providerLinks)
+    .set({ nextReadAt: delayMs === null ? null : addMilliseconds(requestedAt, delayMs) })
+    .where(
+      and(
+        eq(providerLinks.id, link.id),
+        eq(providerLinks.credentialsVersion, link.credentialsVersion),
+      ),
+    );
+}
