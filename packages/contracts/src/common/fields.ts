@@ -1,21 +1,12 @@
 import { z } from 'zod';
-import { removeInvisibleCharacters } from './text';
 
 export const JSON_BODY_MAX_BYTES = 256 * 1024;
 export const MAX_PENDING_REQUESTS_PER_USER = 100;
-const EMAIL_MAX_LENGTH = 254;
 
 /** Lower-cased, because PostgreSQL accepts both cases and application code compares ids as strings. */
 export const idSchema = z.uuid().toLowerCase();
 
 export const timestampSchema = z.iso.datetime();
-
-export const emailSchema = z
-  .string()
-  .overwrite(removeInvisibleCharacters)
-  .trim()
-  .toLowerCase()
-  .pipe(z.email().max(EMAIL_MAX_LENGTH));
 
 /** The part of a user that other users may see. */
 export const publicProfileSchema = z.object({

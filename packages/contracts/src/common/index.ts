@@ -1,4 +1,5 @@
 export * from './durations';
+export * from './email';
 export * from './endpoint';
 export * from './fields';
 export * from './health';

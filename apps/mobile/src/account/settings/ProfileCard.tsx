@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { decodeEmail } from '@wardroom/contracts/common';
 import { Column, Icon, MediaObject, PressableCard, Row, Text } from '@wardroom/design';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -22,7 +23,7 @@ export function ProfileCard(): ReactElement {
               {account.displayName}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
-              {account.email}
+              {decodeEmail(account.email)}
             </Text>
           </MediaObject>
         </Column>
