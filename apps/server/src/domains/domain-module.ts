@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import type { Account } from '@wardroom/contracts/account';
 import type { TaskList } from 'graphile-worker';
 import type { Executor } from '../infrastructure/database/connection';
 import type { EncryptedColumn } from '../infrastructure/database/encrypted-columns';
@@ -12,6 +13,8 @@ export type ExportEntry = { path: string } & ({ json: unknown } | { openStream: 
 
 /** A domain's part in profile changes, account deletion and data export. */
 export interface UserDataHandler {
+  /** Runs in the transaction that replaces `account.avatarId` with `avatarId`. */
+  replaceAvatar?(transaction: Executor, account: Account, avatarId: string | null): Promise<void>;
   /** Runs in the transaction that changes the user's name or avatar, and notifies who can see them. */
   notifyProfileChanged?(transaction: Executor, userId: string): Promise<void>;
   /** Runs in the deletion's transaction, and removes the user from what others can see. */

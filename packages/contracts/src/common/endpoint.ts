@@ -13,7 +13,7 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** Without a response schema the endpoint answers 204. */
+  /** Without a response schema the endpoint returns 204. */
   response?: z.ZodType;
 }
 

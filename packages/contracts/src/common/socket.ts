@@ -42,7 +42,7 @@ export const clientIdSchema = z
 
 export const authenticateEvent = defineEvent('auth', { accessToken: z.string() });
 export const readyEvent = defineEvent('ready', {});
-/** The server answers with `pong`. */
+/** The server responds with `pong`. */
 export const pingEvent = defineEvent('ping', {});
 export const errorEvent = defineEvent('error', {
   code: z.string(),

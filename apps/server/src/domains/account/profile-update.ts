@@ -5,7 +5,6 @@ import {
 } from '@wardroom/contracts/account';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
-import { claimAttachment, deleteAttachments } from '../attachments/attachments';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
@@ -13,22 +12,6 @@ import type { UserDataHandler } from '../domain-module';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
 import { lockAccount } from './locks';
 import { users } from './tables';
-
-async function replaceAvatar(
-  transaction: Executor,
-  account: Account,
-  avatarId: string | null,
-  now: Date,
-): Promise<void> {
-  if (avatarId)
-    await claimAttachment(
-      transaction,
-      { attachmentId: avatarId, ownerId: account.id, purpose: 'avatar' },
-      now,
-    );
-  await transaction.update(users).set({ avatarId }).where(eq(users.id, account.id));
-  if (account.avatarId) await deleteAttachments(transaction, [account.avatarId]);
-}
 
 async function saveAiConsent(
   transaction: Executor,
@@ -62,10 +45,11 @@ export function updateAccount(
 
     await transaction
       .update(users)
-      .set({ displayName, ...accountSwitchesSchema.parse(updatedUser) })
+      .set({ displayName, avatarId, ...accountSwitchesSchema.parse(updatedUser) })
       .where(eq(users.id, userId));
-    if (avatarId !== previousUser.avatarId)
-      await replaceAvatar(transaction, previousUser, avatarId, now);
+    if (avatarId !== previousUser.avatarId) {
+for (const handler of handlers) await handler.replaceAvatar?.(transaction, previousUser, avatarId);
+}
     if (hasAiConsent !== previousUser.hasAiConsent)
       await saveAiConsent(transaction, updatedUser, now);
     await broadcastEvent(transaction, [userId], { type: 'account.updated' });

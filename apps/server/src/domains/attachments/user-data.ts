@@ -1,7 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { UserDataHandler } from '../domain-module';
-import { openAttachmentStream } from './attachments';
+import { claimAttachment, deleteAttachments, openAttachmentStream } from './attachments';
 import { deleteMatchingAttachments } from './deletion';
 import { deleteAttachmentFiles } from './encrypted-files';
 import { decryptAttachment } from './rows';
@@ -10,6 +10,14 @@ import { attachments } from './tables';
 export function createAttachmentsUserDataHandler(context: ServerContext): UserDataHandler {
   const { database, keyring } = context;
   return {
+    async replaceAvatar(transaction, account, avatarId) {
+      if (avatarId) {
+        const claim = { attachmentId: avatarId, ownerId: account.id, purpose: 'avatar' } as const;
+        await claimAttachment(transaction, claim, context.clock.now());
+      }
+      if (account.avatarId) await deleteAttachments(transaction, [account.avatarId]);
+    },
+
     // Only the owner can see an unattached avatar. Other files disappear with their messages.
     async detachUser(transaction, userId) {
       await transaction

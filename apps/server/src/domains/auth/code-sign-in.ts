@@ -44,7 +44,7 @@ function renderCodeMail(email: string, code: string): Promise<Mail> {
   });
 }
 
-/** Never reads the `users` table, so the answer is the same for an address without an account. */
+/** Never reads the `users` table, so the response is the same for an address without an account. */
 export async function sendSignInCode(
   context: ServerContext,
   email: string,

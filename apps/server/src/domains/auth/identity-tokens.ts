@@ -9,8 +9,8 @@ import type { ServerContext } from '../context';
 interface VerifiedIdentity {
   subject: string;
   email: string | undefined;
-  /** True when the provider proves that the user owns `email`. */
-  isEmailProven: boolean;
+  /** True when the provider has verified that the user owns `email`. */
+  isEmailVerified: boolean;
 }
 
 interface ExpectedClaims {
@@ -46,7 +46,7 @@ async function verifyClaims(
   })
     .then(({ payload }) => claimsSchema.parse(payload))
     .catch((error: unknown) => {
-      // The error's code tells the operator a wrong client id from an unreachable key set.
+      // The error's code distinguishes a wrong client id from an unreachable key set.
       logger.warn({ error, provider }, 'identity token rejected');
       throw new AppError('invalid_identity_token', 'identityToken failed verification');
     });
@@ -66,7 +66,7 @@ async function verifyAppleToken(
     audience: context.config.APPLE_CLIENT_ID,
     nonce: hash('sha256', request.nonce),
   });
-  return { subject: sub, email, isEmailProven: email_verified };
+  return { subject: sub, email, isEmailVerified: email_verified };
 }
 
 async function verifyGoogleToken(
@@ -80,7 +80,7 @@ async function verifyGoogleToken(
   });
   // Google verified any other address only once, and its mailbox may have a new owner by now.
   const isHostedByGoogle = Boolean(hd || email?.endsWith('@gmail.com'));
-  return { subject: sub, email, isEmailProven: email_verified && isHostedByGoogle };
+  return { subject: sub, email, isEmailVerified: email_verified && isHostedByGoogle };
 }
 
 export function verifyIdentityToken(

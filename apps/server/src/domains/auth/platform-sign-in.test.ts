@@ -84,7 +84,7 @@ it('rejects a token signed with another key', async () => {
   await expect(signInWith('apple', {}, { identityToken })).rejects.toMatchObject(INVALID_TOKEN);
 });
 
-it('signs in to the existing account of a proven address', async () => {
+it('signs in to the existing account of a verified address', async () => {
   const user = await server.createUser();
 
   const { account } = await signInWith('apple', { email: user.email.toUpperCase() });

@@ -14,15 +14,15 @@ export async function signInWithPlatform(
 ): Promise<SignInResult> {
   const { database, clock } = context;
   const { provider, device } = request;
-  const { subject, email, isEmailProven } = await verifyIdentityToken(context, request);
+  const { subject, email, isEmailVerified } = await verifyIdentityToken(context, request);
   const [identity] = await database
     .select()
     .from(platformIdentities)
     .where(and(eq(platformIdentities.provider, provider), eq(platformIdentities.subject, subject)));
   if (identity) return createAuthSession(context, identity.userId, device);
 
-  if (!email || !isEmailProven)
-    throw new AppError('email_code_required', 'identityToken proves no e-mail address', { email });
+  if (!email || !isEmailVerified)
+    throw new AppError('email_code_required', 'identityToken has no verified e-mail address', { email });
   const userId = await database.transaction(async transaction => {
     const createdAt = clock.now();
     const id = await ensureUser(transaction, email, createdAt);

@@ -76,11 +76,11 @@ describe('devices', () => {
     expect(await socket.waitForClose()).toBe(SOCKET_CLOSE_CODES.unauthenticated);
   });
 
-  it("answers 404 for another user's device", async () => {
+  it("returns 404 for another user's device", async () => {
     const { authSessionId } = await server.createUser();
-    const outsider = await server.createUser();
+    const otherUser = await server.createUser();
 
-    const revocation = outsider.request(revokeAuthSessionEndpoint, { params: { authSessionId } });
+    const revocation = otherUser.request(revokeAuthSessionEndpoint, { params: { authSessionId } });
 
     await expect(revocation).rejects.toMatchObject({ status: 404 });
   });

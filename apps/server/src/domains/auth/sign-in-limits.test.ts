@@ -123,7 +123,7 @@ describe('rate limits', () => {
     ['203.0.113.1', '203.0.113.2', 204],
     ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
     ['2001:db8:0:1::1', '2001:db8:0:2::1', 204],
-  ])('after %s reaches its limit, answers %s with %i', async (first, second, expected) => {
+  ])('after %s reaches its limit, responds to %s with %i', async (first, second, expected) => {
     await Promise.all(Array.from({ length: CODES_PER_CLIENT }, () => sendCodeFrom(first)));
 
     expect(await sendCodeFrom(second)).toBe(expected);
