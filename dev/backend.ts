@@ -50,6 +50,7 @@ export async function startDevBackend({
     logger: createLogger(config.LOG_LEVEL),
     mailer: mailbox,
     identityKeys: identityIssuer.identityKeys,
+    appleClient: null,
     endpointPolicy: { ...endpointPolicy, resolveHost: resolveHost ?? endpointPolicy.resolveHost },
     fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
     aiClient: createConfiguredAiClient(config) ?? createConfiguredAiClient(model.aiConfig),

@@ -23,9 +23,9 @@ export async function sendCode(server, email) {
   return server.mailbox.getLastCode(email);
 }
 
-export function verifyCode(server, email, code) {
+export function verifyCode(server, email, code, idempotencyKey) {
   return server.anonymous.request(verifyCodeEndpoint, {
-    body: { email, code, device: TEST_DEVICE },
+    body: { email, code, idempotencyKey, device: TEST_DEVICE },
   });
 }
 

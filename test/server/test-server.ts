@@ -26,6 +26,7 @@ export async function setUpTestServer(overrides = {}, existingStorage) {
     logger: createLogger('error'),
     mailer: new Mailbox(),
     identityKeys: identityIssuer.identityKeys,
+    appleClient: null,
     endpointPolicy: createTestEndpointPolicy(),
     fileStore: await createDiskFileStore(directory),
     aiClient: null,

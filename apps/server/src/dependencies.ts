@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './domains/context';
 import { createConfiguredAiClient } from './infrastructure/ai/openai-client';
+import { APPLE_ID_ORIGIN, createAppleClient } from './infrastructure/apple-client';
 import { systemClock } from './infrastructure/clock';
 import type { Config } from './infrastructure/config/config';
 import { createDiskFileStore } from './infrastructure/file-store/file-store';
@@ -16,6 +17,7 @@ export async function createDependencies(config: Config): Promise<ServerDependen
     clock: systemClock,
     mailer: createSmtpMailer(config),
     identityKeys: createPublishedIdentityKeys(),
+    appleClient: createAppleClient(config, systemClock, APPLE_ID_ORIGIN),
     endpointPolicy: createEndpointPolicy(config.PROVIDER_ALLOWED_CIDRS),
     fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
     aiClient: createConfiguredAiClient(config),

@@ -1,4 +1,5 @@
 import type { AiClient } from '../infrastructure/ai/ai-client';
+import type { AppleClient } from '../infrastructure/apple-client';
 import type { FileStore } from '../infrastructure/file-store/file-store';
 import type { IdentityKeys } from '../infrastructure/identity-keys';
 import type { Clock } from '../infrastructure/clock';
@@ -17,6 +18,8 @@ export interface ServerDependencies {
   logger: Logger;
   mailer: Mailer;
   identityKeys: IdentityKeys;
+  /** Null when no Sign in with Apple key is configured. */
+  appleClient: AppleClient | null;
   endpointPolicy: EndpointPolicy;
   fileStore: FileStore;
   /** Null when no model is configured. */

@@ -1,2 +1,3 @@
+export * from './operator';
 export * from './personal-data';
 export * from './profile';

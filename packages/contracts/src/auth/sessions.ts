@@ -15,6 +15,10 @@ export type TokenPair = z.infer<typeof tokenPairSchema>;
 export const signInResultSchema = tokenPairSchema.extend({ account: accountSchema });
 export type SignInResult = z.infer<typeof signInResultSchema>;
 
+/** `details.reason` of `invalid_refresh_token`, when a change to the account revoked the token. */
+export const REVOCATION_REASONS = ['account_deleted', 'account_suspended'] as const;
+export type RevocationReason = (typeof REVOCATION_REASONS)[number];
+
 export const refreshTokensEndpoint = defineEndpoint({
   method: 'post',
   path: '/auth/refresh',

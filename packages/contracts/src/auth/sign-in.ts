@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEndpoint, emailSchema } from '../common';
+import { defineEndpoint, emailSchema, idSchema } from '../common';
 import { SIGN_IN_CODE_LENGTH } from './limits';
 import { deviceSchema, signInResultSchema } from './sessions';
 
@@ -23,7 +23,13 @@ export const verifyCodeEndpoint = defineEndpoint({
   path: '/auth/verify',
   summary: 'Sign in with a code, creating the account if it is new',
   isPublic: true,
-  body: z.object({ email: emailSchema, code: signInCodeSchema, device: deviceSchema }),
+  body: z.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    device: deviceSchema,
+    /** A random secret. A request that repeats it can use the code again after a lost response. */
+    idempotencyKey: idSchema.optional(),
+  }),
   response: signInResultSchema,
 });
 export type CodeSignInRequest = z.infer<typeof verifyCodeEndpoint.body>;
@@ -41,6 +47,8 @@ export const platformSignInEndpoint = defineEndpoint({
     identityToken: z.string(),
     /** Required for Apple, whose token holds its SHA-256 digest. */
     nonce: z.string().optional(),
+    /** Apple's, with which the server can revoke the sign-in when the account is deleted. */
+    authorizationCode: z.string().max(1000).optional(),
     device: deviceSchema,
   }),
   response: signInResultSchema,

@@ -64,6 +64,11 @@ export const ROUTE_ROWS = [
   ['PATCH /account', SIGNED_IN, withBody({ displayName: 'Kai', avatarId: null })],
   ['GET /account/export', SIGNED_IN],
   ['DELETE /account', SIGNED_IN],
+  ['GET /delete-account', EVERYONE],
+  ['POST /delete-account', Array(ROLES.length).fill(400)], // The request has no form.
+  ['GET /unsubscribe/{token}', EVERYONE, builders.buildUnsubscribeLink],
+  ['POST /unsubscribe/{token}', EVERYONE, builders.buildUnsubscribeLink],
+  ['GET /operator-links', EVERYONE],
 
   ['GET /teams', SIGNED_IN],
   ['POST /teams', SIGNED_IN, withBody({ name: 'Studio' })],

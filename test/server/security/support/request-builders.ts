@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { addGroupMembersEndpoint } from '@wardroom/contracts/chat';
 import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts/computers';
+import { getUnsubscribeUrl } from '@wardroom/server/domains/account/unsubscribe';
 import { verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
 import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
 import { raiseAlert } from '@wardroom/server/domains/computers/alerts/raise-alert';
@@ -35,6 +36,11 @@ export async function buildMemberSession({ server: { context }, member }) {
   const { accessToken } = await createAuthSession(context, member.id, TEST_DEVICE);
   const { authSessionId } = await verifyAccessToken(context, accessToken);
   return { params: { authSessionId } };
+}
+
+export function buildUnsubscribeLink({ server, member }) {
+  const url = getUnsubscribeUrl(server.context.config, member.id, 'unreadEmailsEnabled');
+  return { params: { token: url.split('/').at(-1) } };
 }
 
 export async function buildSentInvite({ server, owner, ids }) {

@@ -51,6 +51,9 @@ export const authErrors = {
   invalid_identity_token: 'That sign-in didn’t work. Try again, or use your e-mail.',
   email_code_required:
     'That account doesn’t confirm your e-mail address. Sign in with a code instead.',
+  account_suspended: 'This account is suspended. Contact support to find out more.',
+  sign_up_restricted:
+    'New accounts here are by invitation. Ask your team to invite this address, or use your work e-mail.',
   sign_in_locked: 'Too many wrong codes. Try again in {{retryAfterMinutes}} min.',
   mail_rejected: 'That address can’t receive e-mail. Check the spelling.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',

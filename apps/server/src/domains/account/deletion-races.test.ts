@@ -48,7 +48,10 @@ async function runDuringTransaction(takeLocks, operations) {
 
 async function runDuringDeletion(user, operation) {
   const deleteUser = database =>
-    deleteAccount({ ...server.context, database }, userDataHandlers, user.id);
+    deleteAccount({ ...server.context, database }, userDataHandlers, {
+      userId: user.id,
+      actorId: user.id,
+    });
   const [outcome] = await runDuringTransaction(deleteUser, [operation]);
   return outcome;
 }

@@ -31,14 +31,17 @@ it("rejects the user's access token at once", async () => {
   await expect(user.request(getAccountEndpoint)).rejects.toMatchObject({ status: 401 });
 });
 
-it("rejects the refresh token of the user's other device", async () => {
+it('names the deletion when another device refreshes its token', async () => {
   const user = await server.createUser();
   const { refreshToken } = await signInByEmail(server, user.email);
 
   await user.request(deleteAccountEndpoint);
 
   const refresh = server.anonymous.request(refreshTokensEndpoint, { body: { refreshToken } });
-  await expect(refresh).rejects.toMatchObject({ code: 'invalid_refresh_token' });
+  await expect(refresh).rejects.toMatchObject({
+    code: 'invalid_refresh_token',
+    details: { reason: 'account_deleted' },
+  });
 });
 
 it("closes the user's sockets", async () => {

@@ -13,6 +13,12 @@ export const purgeAccountJob = {
   payloadSchema: z.object({ userId: z.uuid() }),
 };
 
+interface AccountDeletion {
+  userId: string;
+  /** Null for the operator. */
+  actorId: string | null;
+}
+
 const BLANK_PROFILE = {
   email: null,
   displayName: '',
@@ -29,7 +35,7 @@ function enqueuePurge(executor: Executor, userId: string): Promise<void> {
 export function deleteAccount(
   { database, clock }: ServerContext,
   handlers: UserDataHandler[],
-  userId: string,
+  { userId, actorId }: AccountDeletion,
 ): Promise<void> {
   const now = clock.now();
   return database.transaction(async transaction => {
@@ -42,7 +48,7 @@ export function deleteAccount(
       .where(eq(users.id, userId));
     await recordAuditEvent(transaction, {
       action: 'account.deleted',
-      actorId: userId,
+      actorId,
       subjectId: userId,
       createdAt: now,
     });

@@ -2,6 +2,7 @@ import {
   deleteAccountEndpoint,
   exportDataEndpoint,
   getAccountEndpoint,
+  getOperatorLinksEndpoint,
   updateAccountEndpoint,
 } from '@wardroom/contracts/account';
 import type { ServerContext } from '../context';
@@ -12,6 +13,7 @@ import { exportAccountData } from './data-export';
 import { deleteAccount, enqueueUnfinishedPurges, purgeAccount, purgeAccountJob } from './deletion';
 import { getAccount } from './profile';
 import { updateAccount } from './profile-update';
+import { createUnsubscribeRoutes } from './unsubscribe';
 
 export function createAccountModule(
   context: ServerContext,
@@ -27,8 +29,16 @@ export function createAccountModule(
         exportAccountData(context, http, userDataHandlers, caller.userId),
       ),
       createRoute(deleteAccountEndpoint, ({ caller }) =>
-        deleteAccount(context, userDataHandlers, caller.userId),
+        deleteAccount(context, userDataHandlers, { userId: caller.userId, actorId: caller.userId }),
       ),
+      createRoute(getOperatorLinksEndpoint, () =>
+        Promise.resolve({
+          privacyPolicyUrl: context.config.PRIVACY_POLICY_URL ?? null,
+          termsUrl: context.config.TERMS_URL ?? null,
+          supportUrl: context.config.SUPPORT_URL ?? null,
+        }),
+      ),
+      ...createUnsubscribeRoutes(context),
     ],
     tasks: createTask(purgeAccountJob, ({ userId }) =>
       purgeAccount(context, userDataHandlers, userId),

@@ -48,8 +48,9 @@ export function updateAccount(
       .set({ displayName, avatarId, ...accountSwitchesSchema.parse(updatedUser) })
       .where(eq(users.id, userId));
     if (avatarId !== previousUser.avatarId) {
-for (const handler of handlers) await handler.replaceAvatar?.(transaction, previousUser, avatarId);
-}
+      for (const handler of handlers)
+        await handler.replaceAvatar?.(transaction, previousUser, avatarId);
+    }
     if (hasAiConsent !== previousUser.hasAiConsent)
       await saveAiConsent(transaction, updatedUser, now);
     await broadcastEvent(transaction, [userId], { type: 'account.updated' });

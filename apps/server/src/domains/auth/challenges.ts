@@ -13,9 +13,16 @@ import { signInChallenges } from './tables';
 
 type Challenge = typeof signInChallenges.$inferSelect;
 
-export interface HashedCode {
+interface HashedCode {
   emailHash: string;
   codeHash: string;
+}
+
+interface CodeSubmission extends HashedCode {
+  /** Covers the code and the request's idempotency key. Null for a request without a key. */
+  retryHash: string | null;
+  /** The auth session that the request creates. */
+  authSessionId?: string;
 }
 
 function throwIfLocked({ lockedUntil }: Challenge, now: Date): void {
@@ -49,6 +56,7 @@ export async function storeCode(
 ): Promise<void> {
   const fields = {
     codeHash,
+    authSessionId: null,
     codeExpiresAt: addMilliseconds(now, SIGN_IN_CODE_LIFETIME_MS),
     updatedAt: now,
   };
@@ -86,21 +94,32 @@ async function recordFailure(
   return SIGN_IN_MAX_FAILURE_COUNT - failureCount;
 }
 
-/** Deletes a matching code, or counts the failure and throws `invalid_code`. */
+/**
+ * Leaves a matching code valid only for retries of the same request, and resolves to the auth
+ * session that an earlier try created. Otherwise counts the failure and throws `invalid_code`.
+ */
 export async function consumeCode(
   executor: Executor,
-  { emailHash, codeHash }: HashedCode,
+  { emailHash, codeHash, retryHash, authSessionId }: CodeSubmission,
   now: Date,
-): Promise<void> {
+): Promise<{ previousAuthSessionId: string | null }> {
   // A failure is returned from the transaction, because throwing would roll its count back.
-  const failure = await executor.transaction(async transaction => {
+  const result = await executor.transaction(async transaction => {
     const challenge = await lockChallenge(transaction, emailHash, now);
     throwIfLocked(challenge, now);
     const isExpired = !challenge.codeExpiresAt || challenge.codeExpiresAt <= now;
-    if (isExpired || challenge.codeHash !== codeHash)
-      return { remainingAttemptCount: await recordFailure(transaction, challenge, now) };
-    await transaction.delete(signInChallenges).where(eq(signInChallenges.emailHash, emailHash));
-    return null;
+    const isMatch =
+      challenge.codeHash !== null && [codeHash, retryHash].includes(challenge.codeHash);
+    if (isExpired || !isMatch) {
+      const remainingAttemptCount = await recordFailure(transaction, challenge, now);
+      return new AppError('invalid_code', 'code is wrong or expired', { remainingAttemptCount });
+    }
+    await transaction
+      .update(signInChallenges)
+      .set({ codeHash: retryHash, authSessionId, failureCount: 0 })
+      .where(eq(signInChallenges.emailHash, emailHash));
+    return { previousAuthSessionId: challenge.authSessionId };
   });
-  if (failure) throw new AppError('invalid_code', 'code is wrong or expired', failure);
+  if (result instanceof AppError) throw result;
+  return result;
 }

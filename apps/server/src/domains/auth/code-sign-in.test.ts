@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { getAccountEndpoint } from '@wardroom/contracts/account';
 import { sendCodeEndpoint, SIGN_IN_CODE_LIFETIME_MS } from '@wardroom/contracts/auth';
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { expect, it, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createApiClient, fetchEndpoint } from '../../../../../dev/api-client';
 import {
   createEmailAddress,
+  getAccessStatus,
   getWrongCode,
   sendCode,
   signInByEmail,
@@ -142,4 +144,52 @@ it('records a sign-in in the audit log', async () => {
     [account.id],
   );
   expect(rows).toEqual([{ action: 'auth_session.created' }]);
+});
+
+it('signs in to one account with both spellings of an address', async () => {
+  const user = await server.createUser({ email: "o'brien@xn--mller-kva.de" });
+  await sendCode(server, 'O’Brien@müller.de');
+
+  const { account } = await verifyCode(
+    server,
+    'o’brien@müller.de',
+    server.mailbox.getLastCode(user.email),
+  );
+
+  expect(account.id).toBe(user.id);
+});
+
+describe('after a lost response', () => {
+  async function signInOnce() {
+    const request = { ...(await sendCodeToNewAddress()), idempotencyKey: randomUUID() };
+    return {
+      ...request,
+      lostTokens: await verifyCode(server, request.email, request.code, request.idempotencyKey),
+    };
+  }
+
+  it('accepts the code again with the same idempotency key', async () => {
+    const { email, code, idempotencyKey } = await signInOnce();
+
+    const tokens = await verifyCode(server, email, code, idempotencyKey);
+
+    expect(await getAccessStatus(server, tokens)).toBe(200);
+  });
+
+  it('revokes the auth session of the lost response', async () => {
+    const { email, code, idempotencyKey, lostTokens } = await signInOnce();
+
+    await verifyCode(server, email, code, idempotencyKey);
+
+    expect(await getAccessStatus(server, lostTokens)).toBe(401);
+  });
+
+  it.each([
+    ['another', randomUUID()],
+    ['no', undefined],
+  ])('rejects the code with %s idempotency key', async (_title, otherKey) => {
+    const { email, code } = await signInOnce();
+
+    await expect(verifyCode(server, email, code, otherKey)).rejects.toMatchObject(INVALID_CODE);
+  });
 });

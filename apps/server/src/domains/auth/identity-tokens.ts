@@ -4,6 +4,7 @@ import { emailSchema } from '@wardroom/contracts/common';
 import { jwtVerify } from 'jose';
 import { z } from 'zod';
 import { AppError } from '../../infrastructure/app-error';
+import { APPLE_ID_ORIGIN } from '../../infrastructure/apple-client';
 import type { ServerContext } from '../context';
 
 interface VerifiedIdentity {
@@ -62,7 +63,7 @@ async function verifyAppleToken(
   if (!request.nonce)
     throw new AppError('invalid_identity_token', 'provider apple requires a nonce');
   const { sub, email, email_verified } = await verifyClaims(context, request, {
-    issuer: ['https://appleid.apple.com'],
+    issuer: [APPLE_ID_ORIGIN],
     audience: context.config.APPLE_CLIENT_ID,
     nonce: hash('sha256', request.nonce),
   });

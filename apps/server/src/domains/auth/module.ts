@@ -8,20 +8,23 @@ import {
   signOutEndpoint,
   verifyCodeEndpoint,
 } from '@wardroom/contracts/auth';
-import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
 import { createRoute } from '../../infrastructure/http/route';
-import { sendSignInCode, signInWithCode } from './code-sign-in';
+import { createTask } from '../../infrastructure/jobs/jobs';
+import { revokeAppleTokens, revokeAppleTokensJob } from './apple-tokens';
+import { sendCode, signInWithCode } from './code-sign-in';
 import { signInWithPlatform } from './platform-sign-in';
 import { exchangeRefreshToken, revokeRefreshToken } from './refresh-tokens';
 import { listAuthSessions, signOutDevice } from './sessions';
+import type { SignUpContext } from './sign-up';
+import { appleTokens } from './tables';
 import { createAuthUserDataHandler, deleteExpiredAuthData } from './user-data';
 
-export function createAuthModule(context: ServerContext): DomainModule {
+export function createAuthModule(context: SignUpContext): DomainModule {
   return {
     routes: [
       createRoute(sendCodeEndpoint, ({ body, clientAddress }) =>
-        sendSignInCode(context, body.email, clientAddress),
+        sendCode(context, { purpose: 'sign-in-code', email: body.email, clientAddress }),
       ),
       createRoute(verifyCodeEndpoint, ({ body, clientAddress }) =>
         signInWithCode(context, body, clientAddress),
@@ -43,6 +46,8 @@ export function createAuthModule(context: ServerContext): DomainModule {
         signOutDevice(context, caller.userId, params.authSessionId),
       ),
     ],
+    tasks: createTask(revokeAppleTokensJob, ({ userId }) => revokeAppleTokens(context, userId)),
+    encryptedColumns: [{ valueColumn: appleTokens.encryptedToken, idColumn: appleTokens.id }],
     userData: createAuthUserDataHandler(context),
     deleteExpiredData: () => deleteExpiredAuthData(context),
   };

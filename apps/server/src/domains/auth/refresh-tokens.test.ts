@@ -109,6 +109,17 @@ describe('revocation by hash', () => {
     expect(await getAccessStatus(server, otherDevice)).toBe(200);
   });
 
+  it('accepts no value that the database holds', async () => {
+    const tokens = await signInByEmail(server);
+
+    for (const { tokenHash } of await server.database.select().from(refreshTokens)) {
+      const body = { refreshTokenHash: Buffer.from(tokenHash, 'base64url').toString('hex') };
+      await server.anonymous.request(revokeRefreshTokenEndpoint, { body });
+    }
+
+    expect(await getAccessStatus(server, tokens)).toBe(200);
+  });
+
   it('succeeds for an unknown token', async () => {
     await expect(revokeToken({ refreshToken: 'unknown' })).resolves.toBeUndefined();
   });

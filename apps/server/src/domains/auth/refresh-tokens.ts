@@ -8,12 +8,17 @@ import type { Executor } from '../../infrastructure/database/connection';
 import { generateToken, hashToken } from '../../infrastructure/encryption/tokens';
 import { signAccessToken } from './access-tokens';
 import { revokeAuthSessions } from './revocation';
-import { authSessions, refreshTokens } from './tables';
+import { authSessions, refreshTokens, revokedTokens } from './tables';
 
 interface TokenGrant {
   userId: string;
   authSessionId: string;
   parentTokenHash: string | null;
+}
+
+/** Hashes twice, because `/auth/revoke` accepts the first hash, which the database must not hold. */
+function hashRefreshToken(refreshToken: string): string {
+  return hashToken(hashToken(refreshToken));
 }
 
 export async function issueTokenPair(
@@ -23,7 +28,7 @@ export async function issueTokenPair(
 ): Promise<TokenPair> {
   const refreshToken = generateToken();
   await transaction.insert(refreshTokens).values({
-    tokenHash: hashToken(refreshToken),
+    tokenHash: hashRefreshToken(refreshToken),
     parentTokenHash,
     authSessionId,
     expiresAt: addMilliseconds(context.clock.now(), REFRESH_TOKEN_LIFETIME_MS),
@@ -84,12 +89,20 @@ export async function exchangeRefreshToken(
   context: ServerContext,
   refreshToken: string,
 ): Promise<TokenPair> {
+  const tokenHash = hashRefreshToken(refreshToken);
   const tokenPair = await context.database.transaction(transaction =>
-    rotateRefreshToken(context, transaction, hashToken(refreshToken)),
+    rotateRefreshToken(context, transaction, tokenHash),
   );
-  if (!tokenPair)
-    throw new AppError('invalid_refresh_token', 'refreshToken is unknown, expired or revoked');
-  return tokenPair;
+  if (tokenPair) return tokenPair;
+  const [details] = await context.database
+    .select({ reason: revokedTokens.reason })
+    .from(revokedTokens)
+    .where(eq(revokedTokens.tokenHash, tokenHash));
+  throw new AppError(
+    'invalid_refresh_token',
+    'refreshToken is unknown, expired or revoked',
+    details,
+  );
 }
 
 /** A replaced token counts too. An unknown `hexTokenHash` succeeds, so that a retry does. */
@@ -97,7 +110,7 @@ export function revokeRefreshToken(
   { database, clock }: ServerContext,
   hexTokenHash: string,
 ): Promise<void> {
-  const tokenHash = Buffer.from(hexTokenHash, 'hex').toString('base64url');
+  const tokenHash = hashToken(Buffer.from(hexTokenHash, 'hex').toString('base64url'));
   return database.transaction(async transaction => {
     const [revocation] = await transaction
       .select({ userId: authSessions.userId, authSessionId: authSessions.id })

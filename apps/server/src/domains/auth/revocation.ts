@@ -1,8 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import type { RevocationReason } from '@wardroom/contracts/auth';
+import { and, eq, sql } from 'drizzle-orm';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { Executor } from '../../infrastructure/database/connection';
 import { broadcastRevocation } from '../../infrastructure/realtime/broadcast';
-import { authSessions } from './tables';
+import { authSessions, refreshTokens, revokedTokens } from './tables';
 
 interface Revocation {
   userId: string;
@@ -35,4 +36,22 @@ export async function revokeAuthSessions(
     });
   }
   return revokedSessions.length;
+}
+
+/** Revokes all of the user's auth sessions. Each device gets `reason` at its next refresh. */
+export async function revokeAllAuthSessions(
+  transaction: Executor,
+  userId: string,
+  reason: RevocationReason,
+  now: Date,
+): Promise<void> {
+  const { tokenHash, expiresAt } = refreshTokens;
+  await transaction.insert(revokedTokens).select(
+    transaction
+      .select({ tokenHash, reason: sql`${reason}`.as('reason'), expiresAt })
+      .from(refreshTokens)
+      .innerJoin(authSessions, eq(authSessions.id, refreshTokens.authSessionId))
+      .where(eq(authSessions.userId, userId)),
+  );
+  await revokeAuthSessions(transaction, { userId }, now);
 }

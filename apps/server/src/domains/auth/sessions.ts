@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import type { AuthSession, Device, SignInResult } from '@wardroom/contracts/auth';
 import { desc, eq } from 'drizzle-orm';
-import { lockAccount } from '../account/locks';
+import { lockUsers } from '../account/locks';
+import { requireAccount } from '../account/profile';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import { getFirstRow } from '../../infrastructure/database/rows';
 import type { Caller } from '../../infrastructure/http/caller';
 import { issueTokenPair } from './refresh-tokens';
 import { revokeAuthSessions } from './revocation';
@@ -16,21 +17,21 @@ export function createAuthSession(
   context: ServerContext,
   userId: string,
   device: Device,
+  authSessionId: string = randomUUID(),
 ): Promise<SignInResult> {
   const now = context.clock.now();
   return context.database.transaction(async transaction => {
-    const account = await lockAccount(transaction, userId);
-    const { id: authSessionId } = await transaction
-      .insert(authSessions)
-      .values({
-        userId,
-        deviceName: device.name,
-        platform: device.platform,
-        createdAt: now,
-        lastActiveAt: now,
-      })
-      .returning()
-      .then(getFirstRow);
+    const [user] = await lockUsers(transaction, [userId]);
+    if (user?.suspendedAt) throw new AppError('account_suspended', `user ${userId} is suspended`);
+    const account = requireAccount(user);
+    await transaction.insert(authSessions).values({
+      id: authSessionId,
+      userId,
+      deviceName: device.name,
+      platform: device.platform,
+      createdAt: now,
+      lastActiveAt: now,
+    });
     await recordAuditEvent(transaction, {
       action: 'auth_session.created',
       actorId: userId,

@@ -1,7 +1,7 @@
-import { IDENTITY_PROVIDERS } from '@wardroom/contracts/auth';
+import { IDENTITY_PROVIDERS, REVOCATION_REASONS } from '@wardroom/contracts/auth';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../account/tables';
-import { timestamptz } from '../../infrastructure/database/columns';
+import { bytea, timestamptz } from '../../infrastructure/database/columns';
 
 /** One signed-in device. Revocation deletes the row. */
 export const authSessions = pgTable(
@@ -36,11 +36,20 @@ export const refreshTokens = pgTable(
   table => [index().on(table.authSessionId), index().on(table.expiresAt)],
 );
 
+/** Lets a device learn why it was signed out. It holds no reference to the user. */
+export const revokedTokens = pgTable('revoked_tokens', {
+  tokenHash: text().primaryKey(),
+  reason: text({ enum: REVOCATION_REASONS }).notNull(),
+  expiresAt: timestamptz().notNull(),
+});
+
 /** The current code and the failed attempts of one e-mail address, with or without an account. */
 export const signInChallenges = pgTable('sign_in_challenges', {
   emailHash: text().primaryKey(),
   codeHash: text(),
   codeExpiresAt: timestamptz(),
+  /** The auth session that the code created, which a retry of that request replaces. */
+  authSessionId: uuid(),
   failureCount: integer().notNull().default(0),
   lockedUntil: timestamptz(),
   updatedAt: timestamptz().notNull(),
@@ -58,4 +67,17 @@ export const platformIdentities = pgTable(
     createdAt: timestamptz().notNull(),
   },
   table => [primaryKey({ columns: [table.provider, table.subject] }), index().on(table.userId)],
+);
+
+/** Apple's refresh tokens, stored only to be revoked when the account is deleted. */
+export const appleTokens = pgTable(
+  'apple_tokens',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    encryptedToken: bytea().notNull(),
+  },
+  table => [index().on(table.userId)],
 );

@@ -4,8 +4,15 @@ import { eq, lte } from 'drizzle-orm';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../context';
 import type { UserDataHandler } from '../domain-module';
-import { revokeAuthSessions } from './revocation';
-import { authSessions, platformIdentities, refreshTokens, signInChallenges } from './tables';
+import { deleteUnrevokedAppleTokens, enqueueAppleRevocation } from './apple-tokens';
+import { revokeAllAuthSessions } from './revocation';
+import {
+  authSessions,
+  platformIdentities,
+  refreshTokens,
+  revokedTokens,
+  signInChallenges,
+} from './tables';
 
 /** Far longer than the lock, so waiting for a failure count to be deleted gains no attempts. */
 const CHALLENGE_RETENTION_MS = DAY_MS;
@@ -13,7 +20,8 @@ const CHALLENGE_RETENTION_MS = DAY_MS;
 export function createAuthUserDataHandler({ database, clock }: ServerContext): UserDataHandler {
   return {
     async detachUser(transaction, userId) {
-      await revokeAuthSessions(transaction, { userId }, clock.now());
+      await revokeAllAuthSessions(transaction, userId, 'account_deleted', clock.now());
+      await enqueueAppleRevocation(transaction, userId);
       await transaction.delete(platformIdentities).where(eq(platformIdentities.userId, userId));
     },
     async exportUser(userId) {
@@ -40,4 +48,6 @@ export async function deleteExpiredAuthData({ database, clock }: ServerContext):
     .delete(authSessions)
     .where(lte(authSessions.lastActiveAt, addMilliseconds(now, -REFRESH_TOKEN_LIFETIME_MS)));
   await database.delete(refreshTokens).where(lte(refreshTokens.expiresAt, now));
+  await database.delete(revokedTokens).where(lte(revokedTokens.expiresAt, now));
+  await deleteUnrevokedAppleTokens(database, now);
 }

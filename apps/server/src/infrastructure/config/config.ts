@@ -1,15 +1,21 @@
 import { z } from 'zod';
-import { cidrListSchema, encryptionKeysSchema, secretSchema, serviceUrlSchema } from './fields';
+import {
+  cidrListSchema,
+  encryptionKeysSchema,
+  privateKeySchema,
+  secretSchema,
+  serviceUrlSchema,
+  signUpAllowlistSchema,
+} from './fields';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
+const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
 
 const configSchema = z
   .object({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    PUBLIC_URL: z
-      .url({ protocol: /^https$/, error: 'must be an https:// URL' })
-      .transform(url => url.replace(/\/+$/, '')),
+    PUBLIC_URL: httpsUrlSchema.transform(url => url.replace(/\/+$/, '')),
     // `z.url` would refuse a Unix socket's form, `postgres://user@/name?host=/directory`.
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
     TOKEN_SECRET: secretSchema,
@@ -18,11 +24,19 @@ const configSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
     MAIL_FROM: z.string(),
     OPERATOR_EMAIL: z.email(),
+    PRIVACY_POLICY_URL: httpsUrlSchema.optional(),
+    TERMS_URL: httpsUrlSchema.optional(),
+    SUPPORT_URL: z
+      .url({ protocol: /^(https|mailto)$/, error: 'must be an https:// or mailto: URL' })
+      .optional(),
+    SIGN_UP_ALLOWLIST: signUpAllowlistSchema.optional(),
     TRUSTED_PROXY_CIDRS: cidrListSchema.default(['127.0.0.0/8', '::1/128']),
     PROVIDER_ALLOWED_CIDRS: cidrListSchema.default([]),
     APPLE_CLIENT_ID: z.string().optional(),
     GOOGLE_CLIENT_ID: z.string().optional(),
     APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: privateKeySchema.optional(),
     ANDROID_CERTIFICATE_SHA256: z.string().optional(),
     AI_BASE_URL: serviceUrlSchema.optional(),
     AI_API_KEY: z.string().optional(),
@@ -34,6 +48,15 @@ const configSchema = z
     SIGN_IN_CODES_PER_IP_PER_HOUR: positiveIntegerSchema.default(60),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   })
+  .refine(
+    config =>
+      !config.APPLE_PRIVATE_KEY ||
+      (config.APPLE_CLIENT_ID && config.APPLE_TEAM_ID && config.APPLE_KEY_ID),
+    {
+      path: ['APPLE_PRIVATE_KEY'],
+      error: 'requires APPLE_CLIENT_ID, APPLE_TEAM_ID and APPLE_KEY_ID',
+    },
+  )
   .refine(config => Boolean(config.AI_BASE_URL) === Boolean(config.AI_MODEL), {
     path: ['AI_MODEL'],
     error: 'must be set together with AI_BASE_URL',

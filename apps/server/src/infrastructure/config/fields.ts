@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+import { emailSchema } from '@wardroom/contracts/common';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { ENCRYPTION_KEY_BYTES, MAX_KEY_ID } from '../encryption/keyring';
@@ -67,3 +69,18 @@ export const encryptionKeysSchema = commaSeparatedSchema
     keys => new Set(keys.map(key => key.id)).size === keys.length,
     'must not repeat a key id',
   );
+
+/** Outputs canonical addresses, in which `*` stands for every local part of a listed domain. */
+export const signUpAllowlistSchema = commaSeparatedSchema
+  .transform(entries => entries.map(entry => entry.replace(/^@?(?=[^@]*$)/, '*@')))
+  .pipe(z.array(emailSchema));
+
+/** PEM, whose line breaks may be written as `\n`. */
+export const privateKeySchema = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must be a private key in PEM format');
+    return z.NEVER;
+  }
+});

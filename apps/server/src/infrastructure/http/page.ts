@@ -5,10 +5,10 @@ export type Markup = ReturnType<typeof html>;
 
 const STYLE_SHEET = `
 :root { color-scheme: light dark; --background: #F3F6F8; --surface: #FFFFFF; --border: #DCE4EA;
-  --text: #101820; --muted: #55646F; --accent: #0369A1; --on-accent: #FFFFFF; }
+  --text: #101820; --muted: #55646F; --accent: #0369A1; --on-accent: #FFFFFF; --danger: #BE1C1C; }
 @media (prefers-color-scheme: dark) {
   :root { --background: #0E1318; --surface: #151C22; --border: #26313A;
-    --text: #F4F8FB; --muted: #9AA8B3; --accent: #7DD3FC; --on-accent: #06202E; }
+    --text: #F4F8FB; --muted: #9AA8B3; --accent: #7DD3FC; --on-accent: #06202E; --danger: #F98080; }
 }
 * { box-sizing: border-box; margin: 0; }
 body { display: grid; place-items: center; min-height: 100vh; padding: 16px; color: var(--text);
@@ -18,17 +18,27 @@ main { display: grid; gap: 16px; justify-items: center; width: 100%; max-width: 
   background: var(--surface); text-align: center; overflow-wrap: anywhere; }
 h1 { font-size: 1.5rem; line-height: 1.25; letter-spacing: -0.02em; }
 p, small { color: var(--muted); }
-a { width: 100%; margin-top: 8px; padding: 13px; border-radius: 14px; color: var(--on-accent);
-  background: var(--accent); font-weight: 600; text-decoration: none; }
-a:active { opacity: 0.65; }
+a, button { width: 100%; margin-top: 8px; padding: 13px; border: 0; border-radius: 14px;
+  color: var(--on-accent); background: var(--accent); font: inherit; font-weight: 600;
+  text-decoration: none; cursor: pointer; }
+a:active, button:active { opacity: 0.65; }
+.danger { background: var(--danger); }
+.secondary { margin: -8px 0 -16px; color: var(--accent); background: none; }
+strong { color: var(--text); }
+form { display: grid; gap: 6px; width: 100%; text-align: left; }
+label { color: var(--muted); font-size: 0.8125rem; font-weight: 600; }
+input { min-width: 0; padding: 12px 14px; border: 1px solid var(--border); border-radius: 12px;
+  color: inherit; background: var(--background); font: inherit; }
+input:focus { outline: 2px solid var(--accent); }
+[role=alert] { color: var(--danger); font-size: 0.8125rem; }
 `;
 
-/** Allows the one style sheet and nothing else. */
+/** Allows only the one style sheet, and forms that post to this server. */
 export const PAGE_SECURITY_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${hash('sha256', STYLE_SHEET, 'base64')}'`,
   "base-uri 'none'",
-  "form-action 'none'",
+  "form-action 'self'",
   "frame-ancestors 'none'",
 ].join('; ');
 

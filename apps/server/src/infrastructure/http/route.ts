@@ -9,7 +9,7 @@ export interface HttpEnvironment {
 
 export type HttpContext = Context<HttpEnvironment>;
 
-type RouteRequest<E extends Endpoint> = ParsedEndpointInput<E> & {
+export type RouteRequest<E extends Endpoint> = ParsedEndpointInput<E> & {
   caller: E extends { isPublic: true } ? undefined : Caller;
   clientAddress: string;
   http: HttpContext;

@@ -49,3 +49,13 @@ export async function revokeTeamInvites(
 export async function deleteExpiredInvites(executor: Executor, now: Date): Promise<void> {
   await executor.delete(invites).where(lte(invites.expiresAt, now));
 }
+
+export async function hasPendingInvite(
+  executor: Executor,
+  email: string,
+  now: Date,
+): Promise<boolean> {
+  return (
+    (await executor.$count(invites, and(eq(invites.email, email), matchPendingInvites(now)))) > 0
+  );
+}
