@@ -1,18 +1,8 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { TeamRole } from '@wardroom/contracts/teams';
-import {
-  Chip,
-  createThemedStyles,
-  Divider,
-  ListRow,
-  radius,
-  spacing,
-  type Tone,
-  useIsLargeText,
-} from '@wardroom/design';
+import { Chip, ListGroupItem, ListRow, type Tone, useIsLargeText } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatEmail } from '../../account/format-email';
 import { useAccount } from '../../account/use-account';
 import { UserAvatar } from '../../attachments/UserAvatar';
@@ -37,7 +27,6 @@ const ROLE_TONES: Record<TeamRole, Tone> = {
   member: 'muted',
 };
 
-/** Draws its own part of the card, because a `ListGroup` would mount every member at once. */
 export function MemberRow({
   member,
   showsEveryRole,
@@ -46,13 +35,11 @@ export function MemberRow({
   onPress,
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isUser = member.id === useAccount().id;
   const isLargeText = useIsLargeText();
   const name = member.displayName;
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
+    <ListGroupItem isFirst={isFirst} isLast={isLast}>
       <ListRow
         leading={<UserAvatar profile={member} />}
         title={isUser ? t('members.ownName', { name }) : name}
@@ -65,22 +52,6 @@ export function MemberRow({
         }
         onPress={isUser ? undefined : onPress}
       />
-    </View>
+    </ListGroupItem>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-}));

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isConfirmed, type Receipt } from '@wardroom/contracts/receipts';
 import {
-  Card,
   Chip,
-  Divider,
+  ListGroupItem,
   ListRow,
   MAX_COMPACT_FONT_SCALE,
   Spinner,
@@ -51,8 +50,7 @@ export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): React
   const day = date === getToday() ? t('time.today') : formatCalendarDate(date, 'day');
   const routeName = isConfirmed(receipt) ? 'ReceiptDetail' : 'ReviewReceipt';
   return (
-    <Card style={[styles.card, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
-      {!isFirst && <Divider />}
+    <ListGroupItem isFirst={isFirst} isLast={isLast}>
       <ListRow
         leading={<CategoryTile category={receipt.category} />}
         title={receipt.merchant ?? t('receipts.untitled')}
@@ -60,19 +58,10 @@ export function ReceiptRow({ receipt, isFirst, isLast }: ReceiptRowProps): React
         trailing={<TotalOrState receipt={receipt} />}
         onPress={() => navigation.navigate(routeName, { receiptId: receipt.id })}
       />
-    </Card>
+    </ListGroupItem>
   );
 }
 
 const styles = StyleSheet.create({
   total: { flexShrink: 1 },
-  card: { paddingVertical: 0 },
-  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  openBottom: {
-    // Replaces the border, because FlashList ignores a difference of one point between rows.
-    paddingBottom: 1,
-    borderBottomWidth: 0,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
 });
