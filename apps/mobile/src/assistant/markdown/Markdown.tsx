@@ -1,15 +1,17 @@
-import { createThemedStyles, Divider, Row, spacing, Text } from '@wardroom/design';
+import { createThemedStyles, Divider, Icon, Row, spacing, Text } from '@wardroom/design';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTextAlignment } from '../../chat/messages/text-alignment';
 import { MarkdownTable } from './MarkdownTable';
 import { CodeBlock, MarkdownSpan } from './MarkdownText';
-import { joinSpans, parseMarkdown, type Block } from './parse-markdown';
+import { joinSpans, parseMarkdown, TASK_MARKERS, type Block } from './parse-markdown';
 
 interface MarkdownProps {
   text: string;
   /** An inline view that follows the last word. */
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 const LIST_INDENT = 20;
@@ -22,7 +24,7 @@ function isTextBlock(block: Block | undefined): boolean {
 export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps): ReactElement {
   const styles = useStyles();
   const blocks = parseMarkdown(text);
-  if (!isTextBlock(blocks.at(-1))) blocks.push(EMPTY_PARAGRAPH);
+  if (trailing && !isTextBlock(blocks.at(-1))) blocks.push(EMPTY_PARAGRAPH);
 
   return (
     <View>
@@ -36,11 +38,7 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
             block.isQuoted && styles.quote,
           ]}
         >
-          {block.marker !== undefined && (
-            <Text variant="message" isTabular style={styles.marker}>
-              {block.marker}
-            </Text>
-          )}
+          {block.marker !== undefined && <ListMarker marker={block.marker} />}
           <View style={[styles.content, !isTextBlock(block) && styles.fullWidth]}>
             <BlockContent block={block} trailing={index === blocks.length - 1 && trailing} />
           </View>
@@ -49,6 +47,23 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
     </View>
   );
 });
+
+function ListMarker({ marker }: { marker: string }): ReactElement {
+  const styles = useStyles();
+  const isChecked = marker === TASK_MARKERS.checked;
+  if (isChecked || marker === TASK_MARKERS.unchecked) {
+    return (
+      <View accessible role="checkbox" aria-checked={isChecked} style={styles.checkbox}>
+        <Icon glyph={isChecked ? SquareCheck : Square} size={18} color={isChecked ? 'success' : 'muted'} />
+      </View>
+    );
+  }
+  return (
+    <Text variant="message" isTabular style={styles.marker}>
+      {marker}
+    </Text>
+  );
+}
 
 function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }): ReactElement {
   if (block.kind === 'rule') return <Divider />;
@@ -71,6 +86,7 @@ function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }
 
 const useStyles = createThemedStyles(colors => ({
   marker: { minWidth: LIST_INDENT, flexShrink: 0, paddingLeft: 2, paddingRight: 6 },
+  checkbox: { paddingTop: 2, paddingRight: spacing.sm },
   content: { flexShrink: 1 },
   fullWidth: { flexGrow: 1 },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.accentSecondary },

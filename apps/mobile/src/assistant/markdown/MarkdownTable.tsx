@@ -11,12 +11,14 @@ interface MarkdownTableProps {
 
 const CELL_PADDING = 10;
 const CHARACTER_WIDTH = 8.5;
+/** Capitals, symbols and scripts other than Latin, which can be twice as wide as the average. */
+const WIDE_CHARACTER = /[^\d\sa-ln-vx-z.,:-]/g;
 /** A longer cell wraps. */
 const MAX_TEXT_WIDTH = 160;
 
 /** React Native has no table layout, so a column's width is estimated from its longest cell. */
 function estimateTextWidth(rows: TableCell[][], columnIndex: number): number {
-  const lengths = rows.map(cells => joinSpans(cells[columnIndex] ?? []).length);
+  const lengths = rows.map(cells => joinSpans(cells[columnIndex] ?? []).replace(WIDE_CHARACTER, '__').length);
   return Math.min(Math.max(...lengths) * CHARACTER_WIDTH, MAX_TEXT_WIDTH);
 }
 
@@ -57,5 +59,5 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row' },
   header: { backgroundColor: colors.surfaceRaised },
   body: { borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { paddingHorizontal: CELL_PADDING, paddingVertical: spacing.sm },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: spacing.sm },
 }));

@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities/lib/decode.js';
 import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import { splitLinkSegments } from '../../chat/messages/link-segments';
 
@@ -7,7 +8,10 @@ export interface Span {
   isItalic?: boolean;
   isStrikethrough?: boolean;
   isCode?: boolean;
+  /** Only an address that a chat message could link to is tappable. */
   url?: string;
+  /** On a link's last span, unless its text is its address. A copy appends it. */
+  hiddenAddress?: string;
 }
 
 export type TableCell = Span[];
@@ -26,6 +30,8 @@ export type Block = BlockContent & {
   marker?: string;
   isQuoted?: boolean;
 };
+
+export const TASK_MARKERS = { checked: '☑', unchecked: '☐' };
 
 export function joinSpans(spans: Span[]): string {
   return spans.map(span => span.text).join('');
@@ -67,10 +73,18 @@ function parseBlocks(tokens: Token[], listDepth: number): Block[] {
   });
 }
 
+function getMarker({ task, checked }: Tokens.ListItem, listMarker: string): string {
+  if (!task) return listMarker;
+  return checked ? TASK_MARKERS.checked : TASK_MARKERS.unchecked;
+}
+
 function parseList({ items, start }: Tokens.List, listDepth: number): Block[] {
-  return items.flatMap((item, itemIndex) => {
-    const marker = start === '' ? '•' : `${start + itemIndex}.`;
+  return items.flatMap((item, itemIndex): Block | Block[] => {
     const blocks = parseBlocks(item.tokens, listDepth);
+    // A number that ends a sentence, such as `443.`, parses as an empty item.
+    if (blocks.length === 0)
+      return { kind: 'paragraph', spans: [{ text: item.raw.trim() }], listDepth: listDepth - 1 };
+    const marker = getMarker(item, start === '' ? '•' : `${start + itemIndex}.`);
     return blocks.map((block, blockIndex) => (blockIndex === 0 ? { ...block, marker } : block));
   });
 }
@@ -79,8 +93,19 @@ function parseTableRows({ header, rows }: Tokens.Table): TableCell[][] {
   return [header, ...rows].map(cells => cells.map(cell => parseSpans(cell.tokens)));
 }
 
+function parseLink({ tokens, href }: Tokens.Link, style: Omit<Span, 'text'>): Span[] {
+  const spans = parseSpans(tokens, { ...style, url: splitLinkSegments(href)[0]?.url });
+  const lastSpan = spans.at(-1);
+  const isAddressShown = [href, href.replace(/^(https?:\/\/|mailto:)/, '')].includes(joinSpans(spans));
+  if (lastSpan && !isAddressShown) lastSpan.hiddenAddress = href;
+  return spans;
+}
+
 function parseSpans(tokens: Token[] | undefined, style: Omit<Span, 'text'> = {}): Span[] {
-  return narrowTokens(tokens).flatMap((token): Span | Span[] => {
+  return narrowTokens(tokens).flatMap((token, index, siblings): Span | Span[] => {
+    // Markdown would read the operators of `2*3*4` as emphasis.
+    const isOperator = token.raw.startsWith('*') && /[\w)]$/.test(siblings[index - 1]?.raw ?? '');
+    if (isOperator) return { ...style, text: token.raw };
     switch (token.type) {
       case 'strong':
         return parseSpans(token.tokens, { ...style, isBold: true });
@@ -89,8 +114,11 @@ function parseSpans(tokens: Token[] | undefined, style: Omit<Span, 'text'> = {})
       case 'del':
         return parseSpans(token.tokens, { ...style, isStrikethrough: true });
       case 'link':
-        // Only a target that a chat message could link to is tappable.
-        return parseSpans(token.tokens, { ...style, url: splitLinkSegments(token.href)[0]?.url });
+        return parseLink(token, style);
+      case 'text':
+        return { ...style, text: decodeHTMLStrict(token.raw) };
+      case 'checkbox':
+        return [];
       case 'codespan':
         return { ...style, text: token.text, isCode: true };
       case 'br':

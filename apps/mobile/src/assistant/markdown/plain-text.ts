@@ -1,16 +1,20 @@
 import type { LocalMessage } from '../../chat/local-message';
-import { joinSpans, parseMarkdown, type Block } from './parse-markdown';
+import { parseMarkdown, type Block, type Span } from './parse-markdown';
+
+function formatSpans(spans: Span[]): string {
+  return spans.map(({ text, hiddenAddress }) => (hiddenAddress ? `${text} (${hiddenAddress})` : text)).join('');
+}
 
 function getBlockText(block: Block): string {
   switch (block.kind) {
     case 'paragraph':
     case 'heading':
-      return joinSpans(block.spans);
+      return formatSpans(block.spans);
     case 'code':
       return block.code;
     case 'table':
       // A spreadsheet splits pasted text at tabs.
-      return block.rows.map(cells => cells.map(joinSpans).join('\t')).join('\n');
+      return block.rows.map(cells => cells.map(formatSpans).join('\t')).join('\n');
     case 'rule':
       return '';
   }
@@ -24,10 +28,13 @@ function formatBlock(block: Block): string {
   return `\n${'  '.repeat(listDepth - 1)}${marker ?? ' '} ${text}`;
 }
 
+export function removeMarkdown(markdown: string): string {
+  return parseMarkdown(markdown).map(formatBlock).join('').trim();
+}
+
 /** The message as it reads on screen. Only the assistant's replies are Markdown. */
 export function getPlainText({ senderId, body }: Pick<LocalMessage, 'senderId' | 'body'>): string {
-  if (senderId !== null) return body;
-  return parseMarkdown(body).map(formatBlock).join('').trim();
+  return senderId === null ? removeMarkdown(body) : body;
 }
 
 export function getFirstLine(message: LocalMessage): string {
