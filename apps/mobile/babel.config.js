@@ -21,5 +21,10 @@ module.exports = {
   // zod uses `export * as`. The worklets plugin has to be last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
   // Metro also loads this without a file name, for which a RegExp as `test` would throw.
-  overrides: [{ test: (filename = '') => /node_modules[\\/]marked[\\/]/.test(filename), plugins: [keepUnicodeRegExps] }],
+  overrides: [
+    {
+      test: (filename = '') => /node_modules[\\/]marked[\\/]/.test(filename),
+      plugins: [keepUnicodeRegExps],
+    },
+  ],
 };

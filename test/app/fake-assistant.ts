@@ -1,9 +1,4 @@
-import {
-  ASSISTANT_MESSAGES_PER_DAY,
-  clearAssistantHistoryEndpoint,
-  getAssistantStatusEndpoint,
-} from '@wardroom/contracts/assistant';
-import { DAY_MS } from '@wardroom/contracts/common';
+import { clearAssistantHistoryEndpoint } from '@wardroom/contracts/assistant';
 import { createFakeChatServer, MAYA } from './fake-chat-server';
 
 /** The server's side of the assistant. It stores and acks each question, and the test replies. */
@@ -12,24 +7,16 @@ export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {
   const chatServer = createFakeChatServer();
   const conversation = chatServer.createConversation({ kind: 'ai', members: [account] });
   const server = chatServer.createDeviceServer(account);
-  const status = {
-    isAvailable: true,
-    providerName: 'Test AI',
-    activeClientIds: [],
-    remainingCount: ASSISTANT_MESSAGES_PER_DAY,
-    resetsAt: new Date(Date.now() + DAY_MS).toISOString(),
-    ...statusFields,
-  };
+  const status = Object.assign(server.assistantStatus, statusFields);
   const listQuestions = () => server.receivedEvents.filter(({ type }) => type === 'ai.ask');
   const sendReplyEvent = event =>
     server.sendEvent({ ...event, clientId: listQuestions().at(-1).clientId });
 
-  function storeReply(body) {
+  function storeReply(body, replyOutcome) {
     const { clientId } = conversation.messages.at(-1);
-    conversation.addMessage({ id: null }, body, { clientId, senderType: 'ai' });
+    conversation.addMessage({ id: null }, body, { clientId, senderType: 'ai', replyOutcome });
   }
 
-  server.handleRequest(getAssistantStatusEndpoint, status);
   server.handleRequest(clearAssistantHistoryEndpoint, () =>
     conversation.messages.forEach(({ id }) => conversation.hideMessage(id, account)),
   );
@@ -48,12 +35,12 @@ export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {
     listQuestions,
     sendReplyEvent,
     storeReply,
-    storeExchange(question, reply) {
+    storeExchange(question, reply, outcome) {
       conversation.addMessage(account, question);
-      storeReply(reply);
+      if (reply) storeReply(reply, outcome);
     },
     finishReply(body, outcome = 'completed') {
-      if (body !== '') storeReply(body);
+      if (body !== '') storeReply(body, outcome);
       sendReplyEvent({ type: 'ai.done', outcome });
     },
   };

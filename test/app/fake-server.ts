@@ -1,8 +1,13 @@
 import { getAccountEndpoint } from '@wardroom/contracts/account';
 import {
+  ASSISTANT_MESSAGES_PER_DAY,
+  getAssistantStatusEndpoint,
+} from '@wardroom/contracts/assistant';
+import {
   listConversationsEndpoint,
   listConversationVersionsEndpoint,
 } from '@wardroom/contracts/chat';
+import { DAY_MS } from '@wardroom/contracts/common';
 import { ERROR_STATUSES } from '@wardroom/contracts/errors';
 
 export const TEST_ACCOUNT = {
@@ -36,6 +41,13 @@ export function createFakeServer(account = TEST_ACCOUNT) {
 
   const server = {
     account,
+    assistantStatus: {
+      isAvailable: true,
+      providerName: 'Test AI',
+      activeClientIds: [],
+      remainingCount: ASSISTANT_MESSAGES_PER_DAY,
+      resetsAt: new Date(Date.now() + DAY_MS).toISOString(),
+    },
     /** Every frame that the app has sent. */
     receivedEvents: [],
     /** The path of every request that the app has made. */
@@ -92,6 +104,7 @@ export function createFakeServer(account = TEST_ACCOUNT) {
   };
 
   server.handleRequest(getAccountEndpoint, () => server.account);
+  server.handleRequest(getAssistantStatusEndpoint, server.assistantStatus);
   server.handleRequest(listConversationsEndpoint, { conversations: [], nextCursor: null });
   server.handleRequest(listConversationVersionsEndpoint, async () => {
     const { handler } = routes.find(({ endpoint }) => endpoint === listConversationsEndpoint);

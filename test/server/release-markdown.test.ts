@@ -18,5 +18,8 @@ function loadReleaseBuild(packageName) {
 it('parses bold text that ends in an emoji in the release build of marked', () => {
   const [paragraph] = loadReleaseBuild('marked').lexer('**Great job 🎉** next');
 
-  expect(paragraph.tokens).toMatchObject([{ type: 'strong', text: 'Great job 🎉' }, { text: ' next' }]);
+  expect(paragraph.tokens).toMatchObject([
+    { type: 'strong', text: 'Great job 🎉' },
+    { text: ' next' },
+  ]);
 });

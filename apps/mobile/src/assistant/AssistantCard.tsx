@@ -12,7 +12,7 @@ import { useStore } from '../state/store';
 import { AssistantAvatar } from './AssistantAvatar';
 import { isInProgress } from './exchange';
 import { getFirstLine } from './markdown/plain-text';
-import { useAssistantClient } from './use-assistant-client';
+import { useAssistantClient } from './AssistantProvider';
 import { useAssistantConversation } from './use-assistant-conversation';
 
 function getPreview(conversation: LocalConversation | undefined, userId: string): string {

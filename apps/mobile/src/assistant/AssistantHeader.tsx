@@ -15,14 +15,17 @@ interface AssistantHeaderProps {
   status: AssistantStatus | undefined;
 }
 
+const MAX_SHOWN_REMAINING_COUNT = 10;
+
 export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const conversationId = useAssistantConversation(({ id }) => id);
   const countKey = useIsLargeText() ? 'remainingCountShort' : 'remainingCount';
-  const subtitle = status?.isAvailable
-    ? t(`assistant.${countKey}`, { count: status.remainingCount })
-    : undefined;
+  const subtitle =
+    status?.isAvailable && status.remainingCount <= MAX_SHOWN_REMAINING_COUNT
+      ? t(`assistant.${countKey}`, { count: status.remainingCount })
+      : undefined;
   return (
     <>
       <ScreenHeader

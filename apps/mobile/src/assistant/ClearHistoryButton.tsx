@@ -1,13 +1,31 @@
-import { IconButton } from '@wardroom/design';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { clearAssistantHistoryEndpoint } from '@wardroom/contracts/assistant';
+import { IconButton, useShowToast } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useChatEngine } from '../chat/use-chat-engine';
 import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 import { useHasAssistantHistory } from './use-assistant-conversation';
-import { useClearHistory } from './use-clear-history';
 
 interface ClearHistoryButtonProps {
   conversationId: string;
+}
+
+function useClearHistory(conversationId: string): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
+  const { services, sync } = useChatEngine();
+  const showToast = useShowToast();
+  return useMutation({
+    async mutationFn() {
+      await services.api.request(clearAssistantHistoryEndpoint);
+      await sync.syncConversation(conversationId);
+    },
+    onSuccess() {
+      services.capabilities.playHaptic('success');
+      showToast(t('assistant.clearHistory.done'));
+    },
+  });
 }
 
 export function ClearHistoryButton({ conversationId }: ClearHistoryButtonProps): ReactElement {

@@ -15,7 +15,7 @@ async function startClient() {
   const capabilities = createFakeCapabilities(assistant.server);
   const socket = new SocketClient('', { getAccessToken: () => 'token' }, capabilities);
   const receivedChanges = createEmitter();
-  const client = new AssistantClient(socket, receivedChanges);
+  const client = new AssistantClient(socket, receivedChanges, capabilities.clock);
 
   async function setOnline(isOnline) {
     capabilities.network.isOnline.setValue(isOnline);
@@ -122,6 +122,17 @@ it('resumes a reply after reconnecting, without repeating its text', async () =>
   sendReplyEvent({ type: 'ai.delta', text: 'Half and more' });
 
   expect(client.replyText.getValue()).toBe('Half and more');
+});
+
+it('sends a Stop from during a reconnection once it is connected', async () => {
+  const { client, server, setOnline, listQuestions } = await startReply();
+  const [{ clientId }] = listQuestions();
+  await setOnline(false);
+  client.stopReply(clientId);
+
+  await setOnline(true);
+
+  expect(server.receivedEvents.at(-1)).toEqual({ type: 'ai.stop', clientId });
 });
 
 it('completes a reply that finished while the socket was down', async () => {

@@ -2,6 +2,7 @@ import {
   assistantDeltaEvent,
   assistantDoneEvent,
   type AskAssistantEvent,
+  type StopAssistantEvent,
 } from '@wardroom/contracts/assistant';
 import { messageAckEvent, type MessageAckEvent } from '@wardroom/contracts/chat';
 import { errorEvent, type EventSchema, type SocketEvent } from '@wardroom/contracts/common';
@@ -11,6 +12,7 @@ import { ApiError, type ApiErrorCode } from '../api/api-error';
 import type { SocketClient } from '../api/socket-client';
 import type { ReceivedChanges } from '../chat/engine/context';
 import { ACK_TIMEOUT_MS } from '../chat/engine/outbox';
+import type { Clock } from '../native/capabilities';
 import { createStore, type Emitter, type Unsubscribe } from '../state/store';
 import type { Exchange, Question } from './exchange';
 
@@ -30,10 +32,13 @@ export class AssistantClient {
   private pendingAck: PendingAck | undefined;
   /** The server may have stored it, so asking it again must reuse its `clientId`. */
   private unackedQuestion: Question | undefined;
+  /** Its `ai.stop` is repeated after a reconnection, because the server may not have received it. */
+  private stoppedClientId: string | undefined;
 
   constructor(
     private readonly socket: SocketClient,
     private readonly receivedChanges: Emitter<ReceivedChanges>,
+    private readonly clock: Clock,
   ) {}
 
   /** Returns the function that stops the client. */
@@ -61,16 +66,18 @@ export class AssistantClient {
     const question = { body, clientId };
     if (!this.sendQuestion(question)) return Promise.reject(new ApiError('network_error'));
     this.unackedQuestion = question;
+    this.stoppedClientId = undefined;
     this.replyText.setValue('');
-    this.exchange.setValue({ question, askedAtMs: Date.now(), status: 'sending' });
+    this.exchange.setValue({ question, askedAtMs: this.clock.now(), status: 'sending' });
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => this.socket.scheduleReconnect(), ACK_TIMEOUT_MS);
       this.pendingAck = { timer, resolve, reject };
     });
   }
 
-  stopReply(): void {
-    this.socket.sendEvent({ type: 'ai.stop' });
+  stopReply(clientId: string): void {
+    this.stoppedClientId = clientId;
+    this.socket.sendEvent<StopAssistantEvent>({ type: 'ai.stop', clientId });
   }
 
   private chooseClientId(body: string): string {
@@ -111,8 +118,9 @@ export class AssistantClient {
   private handleConnectionChange(isReady: boolean): void {
     const exchange = this.exchange.getValue();
     if (!isReady && this.pendingAck) this.failExchange('network_error');
-    // The server resumes the stream, or answers that the reply is complete.
+    // The server resumes the stream, or reports the reply's outcome.
     if (isReady && exchange?.status === 'streaming') this.sendQuestion(exchange.question);
+    if (isReady && this.stoppedClientId) this.stopReply(this.stoppedClientId);
   }
 
   /** Discards the exchange when the history is cleared, on this device or another. */

@@ -1,4 +1,8 @@
-import type { AskAssistantEvent, ReplyOutcome } from '@wardroom/contracts/assistant';
+import type {
+  AskAssistantEvent,
+  AssistantStatus,
+  ReplyOutcome,
+} from '@wardroom/contracts/assistant';
 import { getLocalId, type LocalMessage } from '../chat/local-message';
 
 export type Question = Omit<AskAssistantEvent, 'type'>;
@@ -12,6 +16,16 @@ export interface Exchange {
 
 export function isInProgress(exchange: Exchange | null): boolean {
   return exchange?.status === 'sending' || exchange?.status === 'streaming';
+}
+
+/** The question whose reply is in progress, on this device or another. */
+export function findActiveClientId(
+  exchange: Exchange | null,
+  status: AssistantStatus | undefined,
+): string | undefined {
+  const ownClientId = exchange?.question.clientId;
+  if (isInProgress(exchange)) return ownClientId;
+  return status?.activeClientIds.find(clientId => clientId !== ownClientId);
 }
 
 /**

@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { useAccount } from '../account/use-account';
 import { hasErrorCode } from '../api/api-error';
-import { useAssistantClient } from './use-assistant-client';
+import { useServices } from '../services/context';
+import { useAssistantClient } from './AssistantProvider';
+import { keepQuestionWhileSending } from './unsent-question';
 
 /** Resolves to false when the user declines consent. Pass a question's `clientId` to retry it. */
 export type AskAssistant = (body: string, clientId?: string) => Promise<boolean>;
 
-interface AssistantAsking {
+interface AskAssistantResult {
   askAssistant: AskAssistant;
   isConsentRequested: boolean;
-  answerConsentRequest: (isGranted: boolean) => void;
+  resolveConsentRequest: (isGranted: boolean) => void;
 }
 
-export function useAskAssistant(): AssistantAsking {
+export function useAskAssistant(): AskAssistantResult {
   const client = useAssistantClient();
+  const { database } = useServices();
   const { hasAiConsent } = useAccount();
   const [consentRequest, setConsentRequest] = useState<{ resolve: (isGranted: boolean) => void }>();
 
@@ -23,7 +26,7 @@ export function useAskAssistant(): AssistantAsking {
     return isGranted;
   }
 
-  async function askAssistant(body: string, clientId?: string): Promise<boolean> {
+  async function sendQuestion(body: string, clientId?: string): Promise<boolean> {
     if (!hasAiConsent) return askAfterConsent(body, clientId);
     try {
       await client.askQuestion(body, clientId);
@@ -35,10 +38,14 @@ export function useAskAssistant(): AssistantAsking {
     }
   }
 
-  function answerConsentRequest(isGranted: boolean): void {
+  function askAssistant(body: string, clientId?: string): Promise<boolean> {
+    return keepQuestionWhileSending(database, body, () => sendQuestion(body, clientId));
+  }
+
+  function resolveConsentRequest(isGranted: boolean): void {
     consentRequest?.resolve(isGranted);
     setConsentRequest(undefined);
   }
 
-  return { askAssistant, isConsentRequested: consentRequest !== undefined, answerConsentRequest };
+  return { askAssistant, isConsentRequested: consentRequest !== undefined, resolveConsentRequest };
 }

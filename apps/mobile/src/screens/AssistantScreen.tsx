@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AiConsentSheet } from '../assistant/AiConsentSheet';
 import { AssistantBanner } from '../assistant/AssistantBanner';
 import { AssistantHeader } from '../assistant/AssistantHeader';
-import { isInProgress } from '../assistant/exchange';
+import { findActiveClientId } from '../assistant/exchange';
 import { AssistantMessages } from '../assistant/messages/AssistantMessages';
+import { ASSISTANT_DRAFT_KEY } from '../assistant/unsent-question';
 import { useAskAssistant } from '../assistant/use-ask-assistant';
-import { useAssistantClient } from '../assistant/use-assistant-client';
+import { useAssistantClient } from '../assistant/AssistantProvider';
 import { useAssistantStatus, useAvailability } from '../assistant/use-assistant-status';
 import { Composer } from '../chat/composer/Composer';
 import { useStore } from '../state/store';
@@ -17,25 +18,29 @@ export function AssistantScreen(): ReactElement {
   const client = useAssistantClient();
   const status = useAssistantStatus();
   const availability = useAvailability(status);
-  const { askAssistant, isConsentRequested, answerConsentRequest } = useAskAssistant();
-  const canStop = isInProgress(useStore(client.exchange)) && availability !== 'offline';
+  const { askAssistant, isConsentRequested, resolveConsentRequest } = useAskAssistant();
+  const activeClientId = findActiveClientId(useStore(client.exchange), status);
 
   return (
     <Screen>
       <AssistantHeader status={status} />
       <AssistantBanner availability={availability} status={status} />
-      <AssistantMessages availability={availability} onAsk={askAssistant} />
+      <AssistantMessages
+        availability={availability}
+        isReplying={activeClientId !== undefined}
+        onAsk={askAssistant}
+      />
       <Composer
-        draftKey="assistant"
+        draftKey={ASSISTANT_DRAFT_KEY}
         placeholder={t(`assistant.placeholders.${availability}`)}
         isDisabled={availability !== 'available'}
         onSend={({ text }) => askAssistant(text.trim())}
-        onStop={canStop ? () => client.stopReply() : undefined}
+        onStop={activeClientId ? () => client.stopReply(activeClientId) : undefined}
       />
       <AiConsentSheet
         isOpen={isConsentRequested}
-        onConsent={() => answerConsentRequest(true)}
-        onClose={() => answerConsentRequest(false)}
+        onConsent={() => resolveConsentRequest(true)}
+        onClose={() => resolveConsentRequest(false)}
       />
     </Screen>
   );

@@ -54,7 +54,11 @@ function ListMarker({ marker }: { marker: string }): ReactElement {
   if (isChecked || marker === TASK_MARKERS.unchecked) {
     return (
       <View accessible role="checkbox" aria-checked={isChecked} style={styles.checkbox}>
-        <Icon glyph={isChecked ? SquareCheck : Square} size={18} color={isChecked ? 'success' : 'muted'} />
+        <Icon
+          glyph={isChecked ? SquareCheck : Square}
+          size={18}
+          color={isChecked ? 'success' : 'muted'}
+        />
       </View>
     );
   }

@@ -18,7 +18,9 @@ const MAX_TEXT_WIDTH = 160;
 
 /** React Native has no table layout, so a column's width is estimated from its longest cell. */
 function estimateTextWidth(rows: TableCell[][], columnIndex: number): number {
-  const lengths = rows.map(cells => joinSpans(cells[columnIndex] ?? []).replace(WIDE_CHARACTER, '__').length);
+  const lengths = rows.map(
+    cells => joinSpans(cells[columnIndex] ?? []).replace(WIDE_CHARACTER, '__').length,
+  );
   return Math.min(Math.max(...lengths) * CHARACTER_WIDTH, MAX_TEXT_WIDTH);
 }
 

@@ -57,7 +57,10 @@ it.each([
   ['R&amp;D &#8212; `&amp;` &amp;lt;', 'R&D — &amp; &lt;'],
   ['2*3*4 and (a+b)**2**n', '2*3*4 and (a+b)**2**n'],
   ['See [the **docs**](https://example.com/docs).', 'See the docs (https://example.com/docs).'],
-  ['https://example.com/a?b=1&c=2 or kai@example.com', 'https://example.com/a?b=1&c=2 or kai@example.com'],
+  [
+    'https://example.com/a?b=1&c=2 or kai@example.com',
+    'https://example.com/a?b=1&c=2 or kai@example.com',
+  ],
 ])('converts %j to the plain text %j', (markdown, expectedText) => {
   expect(removeMarkdown(markdown)).toBe(expectedText);
 });

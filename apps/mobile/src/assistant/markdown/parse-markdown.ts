@@ -96,7 +96,9 @@ function parseTableRows({ header, rows }: Tokens.Table): TableCell[][] {
 function parseLink({ tokens, href }: Tokens.Link, style: Omit<Span, 'text'>): Span[] {
   const spans = parseSpans(tokens, { ...style, url: splitLinkSegments(href)[0]?.url });
   const lastSpan = spans.at(-1);
-  const isAddressShown = [href, href.replace(/^(https?:\/\/|mailto:)/, '')].includes(joinSpans(spans));
+  const isAddressShown = [href, href.replace(/^(https?:\/\/|mailto:)/, '')].includes(
+    joinSpans(spans),
+  );
   if (lastSpan && !isAddressShown) lastSpan.hiddenAddress = href;
   return spans;
 }

@@ -2,7 +2,9 @@ import type { LocalMessage } from '../../chat/local-message';
 import { parseMarkdown, type Block, type Span } from './parse-markdown';
 
 function formatSpans(spans: Span[]): string {
-  return spans.map(({ text, hiddenAddress }) => (hiddenAddress ? `${text} (${hiddenAddress})` : text)).join('');
+  return spans
+    .map(({ text, hiddenAddress }) => (hiddenAddress ? `${text} (${hiddenAddress})` : text))
+    .join('');
 }
 
 function getBlockText(block: Block): string {

@@ -11,6 +11,8 @@ import { useCopyText } from '../../chat/messages/use-copy-text';
 import { useServices } from '../../services/context';
 import { Markdown } from '../markdown/Markdown';
 import { getPlainText } from '../markdown/plain-text';
+import { useAssistantConversation } from '../use-assistant-conversation';
+import { IncompleteNotice } from './ReplyNotice';
 import { StreamingReply } from './StreamingReply';
 
 interface AssistantMessageRowProps {
@@ -46,25 +48,36 @@ export function AssistantMessageRow({
     );
   }
   return (
-    <Row align="flex-end">
-      <Bubble isOutgoing={false} onLongPress={selectMessage}>
-        <Markdown
-          text={message.body}
-          trailing={<StatusSpacer message={message} isOutgoing={false} />}
-        />
-        <View style={styles.status}>
-          <MessageStatus message={message} isOutgoing={false} />
-        </View>
-      </Bubble>
-      <Touchable
-        aria-label={t('assistant.copyReply')}
-        onPress={() => copyText(getPlainText(message))}
-        style={styles.copyButton}
-      >
-        <Icon glyph={Copy} size={16} color="muted" />
-      </Touchable>
-    </Row>
+    <>
+      <Row align="flex-end">
+        <Bubble isOutgoing={false} onLongPress={selectMessage}>
+          <Markdown
+            text={message.body}
+            trailing={<StatusSpacer message={message} isOutgoing={false} />}
+          />
+          <View style={styles.status}>
+            <MessageStatus message={message} isOutgoing={false} />
+          </View>
+        </Bubble>
+        <Touchable
+          aria-label={t('assistant.copyReply')}
+          onPress={() => copyText(getPlainText(message))}
+          style={styles.copyButton}
+        >
+          <Icon glyph={Copy} size={16} color="muted" />
+        </Touchable>
+      </Row>
+      <EarlierReplyNotice reply={message} />
+    </>
   );
+}
+
+/** The list's footer has the notice of the last reply, with Retry. */
+function EarlierReplyNotice({ reply }: { reply: LocalMessage }): ReactElement | null {
+  const { localId, replyOutcome = 'completed' } = reply;
+  const isLast = useAssistantConversation(({ lastMessage }) => lastMessage?.localId === localId);
+  if (isLast || replyOutcome === 'completed') return null;
+  return <IncompleteNotice outcome={replyOutcome} hasText />;
 }
 
 const styles = StyleSheet.create({

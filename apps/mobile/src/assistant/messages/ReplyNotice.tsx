@@ -1,70 +1,105 @@
+import type { ReplyOutcome } from '@wardroom/contracts/assistant';
 import { spacing } from '@wardroom/design';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LocalMessage } from '../../chat/local-message';
+import { Bubble } from '../../chat/messages/Bubble';
 import { InlineNotice } from '../../chat/messages/InlineNotice';
 import type { MessageHistory } from '../../chat/messages/message-history';
 import { useShowError } from '../../shell/use-show-error';
 import { useStore } from '../../state/store';
 import { useStoreSelector } from '../../state/use-store-selector';
-import { isInProgress, type Exchange } from '../exchange';
+import { useAssistantClient } from '../AssistantProvider';
+import { isInProgress } from '../exchange';
 import type { AskAssistant } from '../use-ask-assistant';
-import { useAssistantClient } from '../use-assistant-client';
+import { useIsRefreshingStatus } from '../use-assistant-status';
+import { StreamingMarkdown } from './StreamingReply';
 import { useAppendExchange } from './use-append-exchange';
 
 interface ReplyNoticeProps {
   history: MessageHistory;
+  isReplying: boolean;
   canAsk: boolean;
   onAsk: AskAssistant;
 }
 
-type Ending = 'failed' | 'interrupted' | 'stopped' | 'missing';
-
-function getEnding({ senderId, clientId }: LocalMessage, exchange: Exchange | null): Ending | null {
-  const hasReply = senderId === null;
-  const status = exchange?.question.clientId === clientId ? exchange.status : undefined;
-  if (status === 'stopped') return 'stopped';
-  if (status === 'failed') return hasReply ? 'interrupted' : 'failed';
-  return hasReply || status === 'completed' ? null : 'missing';
+interface IncompleteNoticeProps {
+  /** Undefined when this device does not know how the reply ended. */
+  outcome: Exclude<ReplyOutcome, 'completed'> | undefined;
+  hasText: boolean;
+  onRetry?: () => void;
 }
 
-/** Says why the last question has no complete reply, and offers Retry. */
-export function ReplyNotice({ history, canAsk, onAsk }: ReplyNoticeProps): ReactElement | null {
+export function IncompleteNotice({
+  outcome,
+  hasText,
+  onRetry,
+}: IncompleteNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const isFailure = outcome === 'failed';
+  const reason = isFailure && hasText ? 'interrupted' : (outcome ?? 'missing');
+  return (
+    <InlineNotice
+      icon={isFailure ? CircleAlert : undefined}
+      color={isFailure ? 'danger' : 'muted'}
+      text={t(`assistant.incompleteReasons.${reason}`)}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+/** Shows why the last question has no complete reply, and offers Retry. */
+export function ReplyNotice({
+  history,
+  isReplying,
+  canAsk,
+  onAsk,
+}: ReplyNoticeProps): ReactElement | null {
   const showError = useShowError();
+  const isRefreshingStatus = useIsRefreshingStatus();
   const exchange = useStore(useAssistantClient().exchange);
   const appendExchange = useAppendExchange(exchange);
-  const lastMessage = useStoreSelector(history.messageWindow, loaded =>
-    isInProgress(exchange) ? undefined : appendExchange(loaded?.messages ?? []).at(-1),
+  const [lastMessage, previousMessage] = useStoreSelector(history.messageWindow, loaded =>
+    appendExchange(loaded?.messages ?? [])
+      .slice(-2)
+      .reverse(),
   );
-  const ending = lastMessage && getEnding(lastMessage, exchange);
-  if (!ending) return null;
-  const isFailure = ending === 'failed' || ending === 'interrupted';
+  if (!lastMessage || isInProgress(exchange)) return null;
+
+  const hasText = lastMessage.senderId === null;
+  const ownStatus =
+    exchange?.question.clientId === lastMessage.clientId ? exchange.status : undefined;
+  const outcome = lastMessage.replyOutcome ?? ownStatus;
+  const isIncomplete = outcome === 'stopped' || outcome === 'failed';
+  // Without an outcome, only the status tells a reply in progress from a missing one.
+  if (!isIncomplete && (hasText || outcome || (isRefreshingStatus && !isReplying))) return null;
 
   /** A question has at most one reply, so after a partial one it is asked as a new message. */
-  function retryQuestion({ senderId, body, clientId }: LocalMessage): Promise<boolean> {
-    return senderId === null && exchange ? onAsk(exchange.question.body) : onAsk(body, clientId);
+  function retryQuestion({ body, clientId }: LocalMessage): void {
+    const request =
+      hasText && previousMessage ? onAsk(previousMessage.body) : onAsk(body, clientId);
+    request.catch(showError);
   }
 
   return (
     <View aria-live="polite" style={styles.notice}>
-      <InlineNotice
-        icon={isFailure ? CircleAlert : undefined}
-        color={isFailure ? 'danger' : 'muted'}
-        text={t(`assistant.endings.${ending}`)}
-        action={
-          canAsk && {
-            label: t('common.retry'),
-            onPress: () => void retryQuestion(lastMessage).catch(showError),
-          }
-        }
-      />
+      {isReplying ? (
+        <Bubble isOutgoing={false}>
+          <StreamingMarkdown text="" />
+        </Bubble>
+      ) : (
+        <IncompleteNotice
+          outcome={isIncomplete ? outcome : undefined}
+          hasText={hasText}
+          onRetry={canAsk ? () => retryQuestion(lastMessage) : undefined}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+  notice: { alignItems: 'flex-start', paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

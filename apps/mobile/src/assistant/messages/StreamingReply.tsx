@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useStore } from '../../state/store';
 import { Markdown } from '../markdown/Markdown';
-import { useAssistantClient } from '../use-assistant-client';
+import { useAssistantClient } from '../AssistantProvider';
 
 const PULSE_DURATION_MS = 600;
 /** One element for every render, so that `Markdown` can skip those that do not change its text. */
@@ -18,10 +18,14 @@ const CURSOR = <Cursor />;
 
 /** The only subscriber to the reply's text. */
 export function StreamingReply(): ReactElement {
+  return <StreamingMarkdown text={useStore(useAssistantClient().replyText)} />;
+}
+
+export function StreamingMarkdown({ text: latestText }: { text: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   // Tokens that arrive faster than the phone can parse and render them are shown together.
-  const text = useDeferredValue(useStore(useAssistantClient().replyText));
+  const text = useDeferredValue(latestText);
   if (text.trim() !== '') return <Markdown text={text} trailing={CURSOR} />;
   return (
     <View accessible role="progressbar" aria-label={t('assistant.replying')} style={styles.line}>

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useAccount } from '../../account/use-account';
 import type { LocalMessage } from '../../chat/local-message';
 import { buildExchangeMessages, isInProgress, type Exchange } from '../exchange';
-import { useAssistantClient } from '../use-assistant-client';
+import { useAssistantClient } from '../AssistantProvider';
 
 type AppendExchange = (storedMessages: LocalMessage[]) => LocalMessage[];
 

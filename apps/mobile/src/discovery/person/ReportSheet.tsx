@@ -1,20 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import {
+  reportMessageEndpoint,
   reportUserEndpoint,
-  REPORT_COMMENT_LENGTH,
-  REPORT_REASONS,
+  type ReportDetails,
 } from '@wardroom/contracts/discovery';
-import { Column, Pill, Row, Text } from '@wardroom/design';
-import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { ListGroup, spacing, SwitchRow, Text } from '@wardroom/design';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getDisplayName } from '../../account/display-name';
-import { FormSheet } from '../../shell/FormSheet';
-import { FormTextField } from '../../shell/FormTextField';
-import { formatCharacterCount } from './format-character-count';
-import { useReportUser } from './use-report-user';
+import { useServices } from '../../services/context';
+import { useLastValue } from '../../shell/use-last-value';
+import { ReportForm } from './ReportForm';
 
 interface ReportSheetProps {
   profile: PublicProfile;
@@ -22,70 +18,82 @@ interface ReportSheetProps {
   onClose: () => void;
 }
 
-const formSchema = reportUserEndpoint.body.required({ comment: true });
+export interface ReportedMessage {
+  id: string;
+  text: string;
+  /** Null for the assistant. */
+  sender: PublicProfile | null;
+}
 
-export function ReportSheet({ profile, isOpen, onClose }: ReportSheetProps): ReactElement {
+interface ReportMessageSheetProps {
+  /** Null closes the sheet. */
+  message: ReportedMessage | null;
+  onClose: () => void;
+}
+
+const PERSON_REASONS: ReportDetails['reason'][] = ['spam', 'harassment', 'impersonation', 'other'];
+const REPLY_REASONS: ReportDetails['reason'][] = ['harmful', 'inaccurate', 'other'];
+
+export function ReportSheet({ profile, ...sheetProps }: ReportSheetProps): ReactElement {
   const { t } = useTranslation();
-  const mutation = useReportUser();
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { reportedId: profile.id, comment: '' },
-    mode: 'onChange',
-  });
-  const { field: reasonField, fieldState } = useController({
-    control: form.control,
-    name: 'reason',
-  });
-  const title = t('discovery.report.title', { name: profile.displayName });
-  const characterCount = formatCharacterCount(form.watch('comment'), REPORT_COMMENT_LENGTH);
-
-  function finishReport(): void {
-    onClose();
-    form.reset();
-  }
-
-  const submitForm = form.handleSubmit(report =>
-    mutation.mutate(report, { onSuccess: finishReport }),
-  );
-
+  const { api } = useServices();
+  const { id: reportedId, displayName: name } = profile;
   return (
-    <FormSheet
-      isOpen={isOpen}
-      label={title}
-      submitLabel={t('discovery.report.send')}
-      mutation={mutation}
-      error={fieldState.invalid ? t('discovery.report.missingReason') : undefined}
-      onSubmit={() => void submitForm()}
-      onClose={onClose}
-    >
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="muted">
-          {t('discovery.report.message', { name: getDisplayName(profile) })}
-        </Text>
-      </Column>
-      <Row role="radiogroup" style={styles.reasons}>
-        {REPORT_REASONS.map(reason => (
-          <Pill
-            key={reason}
-            label={t(`discovery.report.reasons.${reason}`)}
-            isSelected={reason === reasonField.value}
-            onPress={() => reasonField.onChange(reason)}
-          />
-        ))}
-      </Row>
-      <FormTextField
-        control={form.control}
-        name="comment"
-        label={t('discovery.report.comment')}
-        placeholder={t('discovery.report.placeholder')}
-        invalidMessage={t('discovery.tooLong', { characterCount })}
-        multiline
-      />
-    </FormSheet>
+    <ReportForm
+      {...sheetProps}
+      title={t('discovery.report.title', { name })}
+      message={t('discovery.report.message', { name })}
+      reasons={PERSON_REASONS}
+      commentPlaceholder={t('discovery.report.placeholder')}
+      sendReport={details => api.request(reportUserEndpoint, { body: { ...details, reportedId } })}
+    />
   );
 }
 
-const styles = StyleSheet.create({ reasons: { flexWrap: 'wrap', gap: 10 } });
+export function ReportMessageSheet({
+  message,
+  onClose,
+}: ReportMessageSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const [includesText, setIncludesText] = useState(true);
+  const shownMessage = useLastValue(message);
+  if (!shownMessage) return null;
+  const { id: messageId, text, sender } = shownMessage;
+
+  return (
+    <ReportForm
+      key={messageId}
+      isOpen={message !== null}
+      title={t(sender ? 'discovery.report.messageTitle' : 'discovery.report.replyTitle')}
+      message={
+        sender
+          ? t('discovery.report.message', { name: sender.displayName })
+          : t('discovery.report.replyMessage')
+      }
+      reasons={sender ? PERSON_REASONS : REPLY_REASONS}
+      sendReport={details =>
+        api.request(reportMessageEndpoint, {
+          params: { messageId },
+          body: { ...details, includesText },
+        })
+      }
+      onClose={onClose}
+    >
+      {text !== '' && (
+        <ListGroup>
+          <Text color="muted" numberOfLines={3} style={styles.quote}>
+            {text}
+          </Text>
+          <SwitchRow
+            title={t('discovery.report.includeText')}
+            isOn={includesText}
+            onChange={setIncludesText}
+          />
+        </ListGroup>
+      )}
+    </ReportForm>
+  );
+}
+
+const styles = StyleSheet.create({ quote: { marginVertical: spacing.md } });

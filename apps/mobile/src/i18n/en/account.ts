@@ -107,7 +107,7 @@ export const account = {
       },
       ai: {
         title: 'AI only with your consent',
-        text: 'Once you agree, your assistant chat and the receipts you scan go to an AI model whose provider is set not to keep them. Your other chats never do. You can turn this off in Settings.',
+        text: 'Once you agree, your assistant chat and the receipts you scan go to an AI model whose provider is set not to keep them. So does a draft that you ask it to improve. In a chat where AI is turned on, later messages and their senders’ names go too, when someone there asks for AI help. You can withdraw your agreement in Settings.',
       },
       device: {
         title: 'On this phone',

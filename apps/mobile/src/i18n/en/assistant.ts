@@ -1,7 +1,8 @@
 export const assistant = {
   title: 'Assistant',
   tagline: 'Ask, draft or summarise',
-  notice: 'Messages you write here are sent to the AI model. Your other chats are not.',
+  notice:
+    'Messages you write here are sent to the AI model. The assistant can’t see your other chats.',
   remainingCount_one: '{{count}} message left today',
   remainingCount_other: '{{count}} messages left today',
   remainingCountShort: '{{count}} left today',
@@ -31,7 +32,7 @@ export const assistant = {
     explain: 'Explain what a vCPU is in plain words',
     plan: 'Make a packing checklist for a three-day business trip',
   },
-  endings: {
+  incompleteReasons: {
     failed: 'The assistant couldn’t answer.',
     interrupted: 'The reply was cut short.',
     stopped: 'You stopped this reply.',
@@ -47,7 +48,10 @@ export const assistant = {
   consent: {
     title: 'Use the AI model?',
     message:
-      'Messages you write to the assistant and receipts you scan are sent to an AI model. Your other chats are not. The model’s provider is set to keep none of it.',
+      'Your assistant messages and the receipts you scan are sent to an AI model. In other chats, your draft or the chat’s messages are sent only when you ask for AI help.',
+    provider: 'Provider: {{providerName}}',
+    retention: 'It’s set to keep none of it.',
+    loading: 'Checking who provides the model…',
     confirm: 'Agree and continue',
     cancel: 'Not now',
   },

@@ -104,6 +104,10 @@ export const discovery = {
     action: 'Report',
     title: 'Report {{name}}',
     message: 'This goes to the people who run this Wardroom server. {{name}} won’t be told.',
+    messageTitle: 'Report this message',
+    replyTitle: 'Report this reply',
+    replyMessage: 'This goes to the people who run this Wardroom server.',
+    includeText: 'Send this text with the report',
     reasons: {
       spam: 'Spam or scam',
       harassment: 'Harassment',

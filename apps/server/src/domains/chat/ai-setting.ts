@@ -2,9 +2,8 @@ import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ServerContext } from '../context';
-import { requireContacts } from '../discovery/contacts';
 import { notifyMembers } from './events';
-import { lockConversation, lockGroup, requireMembership } from './membership';
+import { lockConversation, lockGroup, requireConsent, requireMembership } from './membership';
 import { postSystemMessage } from './system-messages';
 import { conversations, type ConversationRow, type MessageRow } from './tables';
 
@@ -35,9 +34,9 @@ async function requireAiPermitted(
   actorId: string,
 ): Promise<void> {
   if (!aiClient) throw new AppError('ai_unavailable', 'no AI model is configured');
-  // Otherwise a blocked user could reach the blocker with the system message.
-  const peerIds = conversation.fixedMemberIds?.filter(id => id !== actorId);
-  if (peerIds) await requireContacts(transaction, actorId, peerIds);
+  if (conversation.expiryDays)
+    throw new AppError('ai_messages_disappear', `expiryDays is ${conversation.expiryDays}`);
+  await requireConsent(transaction, conversation, actorId);
 }
 
 export async function updateAiSetting(

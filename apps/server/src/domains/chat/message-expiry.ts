@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { ServerContext } from '../context';
+import { updateAiSetting } from './ai-setting';
 import { notifyMembers } from './events';
 import { lockConversation, requireConsent, requireMembership } from './membership';
 import { postSystemMessage } from './system-messages';
@@ -20,6 +21,12 @@ export function setMessageExpiry(
       throw new AppError('forbidden', `the caller is not an admin of group ${conversationId}`);
     await requireConsent(transaction, conversation, userId);
     if (conversation.expiryDays === expiryDays) return;
+    // AI is unavailable with disappearing messages.
+    await updateAiSetting(context, transaction, {
+      conversationId,
+      actorId: userId,
+      isEnabled: false,
+    });
 
     await transaction
       .update(conversations)

@@ -6,6 +6,7 @@ import {
   deleteMessageEndpoint,
   hideMessageEndpoint,
   setConversationAiEndpoint,
+  setMessageExpiryEndpoint,
 } from '@wardroom/contracts/chat';
 import { blockUserEndpoint } from '@wardroom/contracts/discovery';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
@@ -264,6 +265,26 @@ describe('the AI setting', () => {
     await setAi(recipient, conversationId, false);
 
     expect(await fetchConversation(sender, conversationId)).not.toHaveProperty('aiEnabledAt');
+  });
+
+  const setExpiry = (user, conversationId) =>
+    user.request(setMessageExpiryEndpoint, { params: { conversationId }, body: { expiryDays: 7 } });
+
+  it('is turned off by disappearing messages', async () => {
+    const { admin, conversationId } = await createAiGroup();
+
+    await setExpiry(admin, conversationId);
+
+    expect(await fetchConversation(admin, conversationId)).not.toHaveProperty('aiEnabledAt');
+  });
+
+  it('cannot be turned on with disappearing messages', async () => {
+    const { admin, conversationId } = await createGroup(server);
+    await setExpiry(admin, conversationId);
+
+    await expect(setAi(admin, conversationId, true)).rejects.toMatchObject({
+      code: 'ai_messages_disappear',
+    });
   });
 
   it('cannot be turned on by a blocked user', async () => {
