@@ -2,6 +2,10 @@ import { MINUTE_MS } from '@wardroom/contracts/common';
 import { ACTION_LEASE_MS } from '@wardroom/server/domains/computers/actions/track-action';
 import { MAIL_LEASE_MS } from '@wardroom/server/domains/computers/alerts/mail-queue';
 import { LINK_LEASE_MS } from '@wardroom/server/domains/computers/links/link-rows';
+import { EXPIRY_LEASE_MS } from '@wardroom/server/domains/computers/reservations/reservations';
+import { reservations } from '@wardroom/server/domains/computers/reservations/tables';
+import { SCHEDULE_LEASE_MS } from '@wardroom/server/domains/computers/schedules/run-schedule';
+import { schedules } from '@wardroom/server/domains/computers/schedules/tables';
 import {
   alertMails,
   computerActions,
@@ -26,6 +30,8 @@ export function setUpComputersServer(overrides = {}) {
 const LEASES_MS = [
   [providerLinks.nextPollAt, LINK_LEASE_MS],
   [providerLinks.nextReadAt, LINK_LEASE_MS],
+  [reservations.nextCheckAt, EXPIRY_LEASE_MS],
+  [schedules.nextCheckAt, SCHEDULE_LEASE_MS],
   [computerActions.nextCheckAt, ACTION_LEASE_MS],
   [alertMails.nextAttemptAt, MAIL_LEASE_MS],
 ];

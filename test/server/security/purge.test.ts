@@ -48,6 +48,7 @@ it('leaves the user’s id only in the tables that docs/security.md names', asyn
 
   expect(await listTablesWithValue(value => String(value).includes(user.id))).toEqual([
     'public.audit_events',
+    'public.computer_events',
     'public.conversations',
     'public.messages',
     'public.rate_limits',

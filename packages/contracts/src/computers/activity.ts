@@ -50,7 +50,17 @@ const externalChangeKindSchema = z.enum([
 ]);
 export type ExternalChangeKind = z.infer<typeof externalChangeKindSchema>;
 
-const computerEventKindSchema = z.enum(['silenced', 'unsilenced']);
+const computerEventKindSchema = z.enum([
+  'silenced',
+  'unsilenced',
+  'reserved',
+  'reservation_ended',
+  'schedule_changed',
+  'schedule_removed',
+  'start_skipped',
+  'stop_skipped',
+  'stop_postponed',
+]);
 export type ComputerEventKind = z.infer<typeof computerEventKindSchema>;
 
 /** An action taken in Wardroom, a change that a listing revealed, or an event without a change of state. */

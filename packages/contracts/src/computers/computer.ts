@@ -7,6 +7,8 @@ import {
 } from '../common';
 import { computerActionSchema } from './activity';
 import { stopWarningSchema } from './providers';
+import { reservationSchema, startRequestSchema } from './reservations';
+import { scheduleSchema } from './schedules';
 
 const computerStateSchema = createTolerantEnumSchema(
   ['running', 'stopped', 'starting', 'stopping', 'restarting', 'error'],
@@ -57,6 +59,10 @@ export const computerSchema = z.object({
   stopWarnings: createTolerantArraySchema(stopWarningSchema),
   /** A silenced computer raises no alert. */
   isSilenced: z.boolean(),
+  reservation: reservationSchema.nullable(),
+  /** The pending request, if any. */
+  startRequest: startRequestSchema.nullable(),
+  schedule: scheduleSchema.nullable(),
   /** Increases with every change. Of two copies of a computer, keep the one with the higher value. */
   revision: z.int(),
   updatedAt: timestampSchema,

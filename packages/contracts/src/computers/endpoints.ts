@@ -11,10 +11,9 @@ import { actionCommandSchema, activityEntrySchema } from './activity';
 import { computerSchema } from './computer';
 import { providerLinkSchema } from './provider-link';
 import { computerAddressSchema, missingMetricReasonSchema } from './providers';
+import { scheduleSettingsSchema } from './schedules';
 
 const computerListSchema = z.object({
-  /** The first of `links`. */
-  link: providerLinkSchema.nullable(),
   /** In natural order by name, like `computers`: `render-2` precedes `render-10`. */
   links: z.array(providerLinkSchema),
   role: teamRoleSchema,
@@ -97,6 +96,23 @@ export const recheckComputerEndpoint = defineEndpoint({
   method: 'post',
   path: '/computers/{computerId}/state/recheck',
   summary: "Adopt the provider's current state for a computer in the error state",
+  params: computerParams,
+  response: computerSchema,
+});
+
+export const saveScheduleEndpoint = defineEndpoint({
+  method: 'patch',
+  path: '/computers/{computerId}/schedule',
+  summary: "Create a computer's schedule, or change the given fields of it",
+  params: computerParams,
+  body: scheduleSettingsSchema.partial(),
+  response: computerSchema,
+});
+
+export const removeScheduleEndpoint = defineEndpoint({
+  method: 'delete',
+  path: '/computers/{computerId}/schedule',
+  summary: "Remove a computer's schedule, if it has one",
   params: computerParams,
   response: computerSchema,
 });

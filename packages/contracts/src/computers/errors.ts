@@ -1,5 +1,7 @@
 export const computersErrorStatuses = {
   invalid_computer_state: 409,
+  computer_reserved: 409,
+  start_already_requested: 409,
   provider_link_failing: 409,
   provider_link_view_only: 409,
   provider_link_limit_reached: 409,

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { exportDataEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
 import { refreshTokensEndpoint, verifyCodeEndpoint } from '@wardroom/contracts/auth';
 import { createGroupEndpoint } from '@wardroom/contracts/chat';
-import { linkProviderEndpoint } from '@wardroom/contracts/computers';
+import {
+  linkProviderEndpoint,
+  listComputersEndpoint,
+  requestStartEndpoint,
+  reserveComputerEndpoint,
+} from '@wardroom/contracts/computers';
 import {
   discoverProfilesEndpoint,
   reportMessageEndpoint,
@@ -61,6 +66,15 @@ async function addTeamData(server, user, peer, { secret, personal }) {
     params: { teamId: team.id, linkId: randomUUID() },
     body,
   });
+
+  const { computers } = await user.request(listComputersEndpoint, { params: { teamId: team.id } });
+  const computerId = computers.find(({ state }) => state === 'stopped').id;
+  const reservation = {
+    params: { computerId, reservationId: randomUUID(), requestId: randomUUID() },
+    body: { durationMinutes: 60, note: secret.reservationNote },
+  };
+  await user.request(reserveComputerEndpoint, reservation);
+  await user.request(requestStartEndpoint, reservation);
 }
 
 async function addDiscoveryData(user, peer, { secret }) {
@@ -132,6 +146,7 @@ export async function createMarkedUser(server) {
       'reportComment',
       'searchText',
       'providerToken',
+      'reservationNote',
       'errorMessage',
       'merchant',
       'lineItem',

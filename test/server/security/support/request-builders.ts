@@ -1,8 +1,13 @@
 // Each function creates the resources of one valid request, and resolves to the request's parts.
 import { randomUUID } from 'node:crypto';
 import { addGroupMembersEndpoint } from '@wardroom/contracts/chat';
-import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts/computers';
 import { getUnsubscribeUrl } from '@wardroom/server/domains/account/unsubscribe';
+import {
+  linkProviderEndpoint,
+  listComputersEndpoint,
+  requestStartEndpoint,
+  reserveComputerEndpoint,
+} from '@wardroom/contracts/computers';
 import { verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
 import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
 import { raiseAlert } from '@wardroom/server/domains/computers/alerts/raise-alert';
@@ -63,13 +68,38 @@ export async function buildProviderCredentials({ server }) {
   return { params: { linkId: randomUUID() }, body: (await startTestProvider(server)).credentials };
 }
 
-export async function buildRunningComputer(scenario) {
+async function buildComputer(scenario, expectedState) {
   const { owner, ids } = scenario;
   const { params, body } = await buildProviderCredentials(scenario);
   await owner.request(linkProviderEndpoint, { params: { ...ids, ...params }, body });
   const { computers } = await owner.request(listComputersEndpoint, { params: ids });
-  const { id } = computers.find(({ state }) => state === 'running');
+  const { id } = computers.find(({ state }) => state === expectedState);
   return { params: { ...params, computerId: id, action: 'stop' } };
+}
+
+export function buildRunningComputer(scenario) {
+  return buildComputer(scenario, 'running');
+}
+
+/** Also a valid start request. */
+export async function buildReservation(scenario) {
+  const { computerId } = (await buildComputer(scenario, 'stopped')).params;
+  return {
+    params: { computerId, reservationId: randomUUID(), requestId: randomUUID() },
+    body: { durationMinutes: 60, note: 'Render' },
+  };
+}
+
+export async function buildTeammateReservation(scenario) {
+  const { params, body } = await buildReservation(scenario);
+  await scenario.teammate.request(reserveComputerEndpoint, { params, body });
+  await scenario.teammate.request(requestStartEndpoint, { params, body });
+  return { params };
+}
+
+export async function buildSchedule(scenario) {
+  const body = { startTime: '08:00', stopTime: '19:00', weekdays: [1], timeZone: 'UTC' };
+  return { ...(await buildRunningComputer(scenario)), body };
 }
 
 export async function buildCertificateChange(scenario) {

@@ -1,9 +1,11 @@
-import { canControlComputers } from '@wardroom/contracts/computers';
+import { canControlComputers, type Computer } from '@wardroom/contracts/computers';
 import type { TeamRole } from '@wardroom/contracts/teams';
 import { and, eq, isNull } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
+import type { ServerContext } from '../context';
 import { teamMembers, teams } from '../teams/tables';
+import { loadComputer } from './computer-views';
 import { publishComputerUpdates } from './events';
 import { computers, providerLinks, type ComputerRow, type ProviderLinkRow } from './tables';
 
@@ -93,4 +95,17 @@ export async function updateComputer(
     .set({ ...changes, revision, publishedRevision: revision, updatedAt: now })
     .where(eq(computers.id, computer.id));
   await publishComputerUpdates(transaction, computer.teamId, [computer.id]);
+}
+
+/** Runs a team member's change under the computer's lock, and resolves to the changed computer. */
+export async function changeComputer(
+  context: ServerContext,
+  request: ComputerRequest,
+  applyChange: (transaction: Executor, access: ComputerAccess) => Promise<void>,
+): Promise<Computer> {
+  await context.database.transaction(async transaction => {
+    await lockComputer(transaction, request.computerId);
+    await applyChange(transaction, await requireViewAccess(transaction, request));
+  });
+  return loadComputer(context, request.computerId);
 }

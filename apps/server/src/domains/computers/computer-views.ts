@@ -2,11 +2,18 @@ import type { PublicProfile } from '@wardroom/contracts/common';
 import type { Computer, ComputerAction } from '@wardroom/contracts/computers';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
-import type { Executor } from '../../infrastructure/database/connection';
 import { publicProfileColumns, users } from '../account/tables';
-import { computerActions, computers, type ComputerActionRow } from './tables';
+import type { ServerContext } from '../context';
+import { startRequests } from './reservations/tables';
+import { loadReservations, loadStartRequests } from './reservations/views';
+import { loadSchedules } from './schedules/views';
+import { computerActions, computers, type ComputerActionRow, type ComputerRow } from './tables';
 
 export const computerName = sql<string>`coalesce(${computers.name}, '#' || ${computers.providerComputerId})`;
+
+export function getComputerName({ name, providerComputerId }: ComputerRow): string {
+  return name ?? `#${providerComputerId}`;
+}
 
 const naturalCollator = new Intl.Collator('en', { numeric: true });
 
@@ -35,8 +42,8 @@ export function toComputerAction(action: ComputerActionRow, actor: PublicProfile
 }
 
 /** Omits hidden computers. */
-export async function loadComputers(executor: Executor, condition: SQL): Promise<Computer[]> {
-  const rows = await executor
+export async function loadComputers(context: ServerContext, condition: SQL): Promise<Computer[]> {
+  const rows = await context.database
     .select({
       id: computers.id,
       teamId: computers.teamId,
@@ -64,6 +71,11 @@ export async function loadComputers(executor: Executor, condition: SQL): Promise
     .leftJoin(computerActions, eq(computerActions.id, computers.lastActionId))
     .leftJoin(users, eq(users.id, computerActions.actorId))
     .where(and(condition, isNull(computers.hiddenAt)));
+  // Read after the computers, so that no revision is newer than these values.
+  const reservations = await loadReservations(context, condition);
+  const schedules = await loadSchedules(context, condition);
+  const isPending = eq(startRequests.state, 'pending');
+  const pendingRequests = new Map(await loadStartRequests(context, condition, isPending));
   return rows.map(({ details, action, actor, ...row }) => ({
     ...row,
     stateChangedAt: row.stateChangedAt?.toISOString() ?? null,
@@ -72,11 +84,14 @@ export async function loadComputers(executor: Executor, condition: SQL): Promise
     updatedAt: row.updatedAt.toISOString(),
     stopWarnings: details.stopWarnings,
     lastAction: action && actor && toComputerAction(action, actor),
+    reservation: reservations.get(row.id) ?? null,
+    startRequest: pendingRequests.get(row.id) ?? null,
+    schedule: schedules.get(row.id) ?? null,
   }));
 }
 
-export async function loadComputer(executor: Executor, computerId: string): Promise<Computer> {
-  const [computer] = await loadComputers(executor, eq(computers.id, computerId));
+export async function loadComputer(context: ServerContext, computerId: string): Promise<Computer> {
+  const [computer] = await loadComputers(context, eq(computers.id, computerId));
   if (!computer) throw new AppError('not_found', `computer ${computerId} does not exist`);
   return computer;
 }

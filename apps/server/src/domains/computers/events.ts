@@ -42,9 +42,10 @@ export async function notifyComputersChanged(executor: Executor, teamId: string)
 }
 
 /** Reads the members at delivery, so that a removed member receives nothing further. */
-export function subscribeToComputerUpdates({ database, connections }: ServerContext): Subscription {
+export function subscribeToComputerUpdates(context: ServerContext): Subscription {
+  const { database, connections } = context;
   return subscribeToTopic(computerUpdateTopic, async ({ teamId, computerIds }) => {
-    const updatedComputers = await loadComputers(database, inArray(computers.id, computerIds));
+    const updatedComputers = await loadComputers(context, inArray(computers.id, computerIds));
     const memberIds = await listTeamMemberIds(database, teamId);
     for (const computer of updatedComputers) {
       connections.sendToUsers<ComputerUpdatedEvent>(memberIds, {

@@ -17,7 +17,7 @@ export type ComputerListLoader = (teamId: string) => Promise<Buffer>;
  * Encoding 1,000 computers occupies the event loop for about 30 ms, so the viewers of a long list
  * share one copy. Any change but that of a metric replaces it at once.
  */
-export function createComputerListLoader({ database }: ServerContext): ComputerListLoader {
+export function createComputerListLoader(context: ServerContext): ComputerListLoader {
   const listsByTeamId = new LRUCache<string, { version: string; json: Buffer }>({
     max: CACHED_LIST_MAX_COUNT,
     ttl: METRICS_MAX_AGE_MS,
@@ -26,7 +26,7 @@ export function createComputerListLoader({ database }: ServerContext): ComputerL
 
   return async teamId => {
     const isInTeam = eq(computers.teamId, teamId);
-    const { computerCount, version } = await database
+    const { computerCount, version } = await context.database
       .select({
         computerCount: count(),
         version: sql<string>`sum(uuid_hash_extended(${computers.id}, ${computers.publishedRevision}))`,
@@ -37,7 +37,7 @@ export function createComputerListLoader({ database }: ServerContext): ComputerL
     const cachedList = listsByTeamId.get(teamId);
     if (cachedList?.version === version) return cachedList.json;
 
-    const teamComputers = await loadComputers(database, isInTeam);
+    const teamComputers = await loadComputers(context, isInTeam);
     const json = Buffer.from(JSON.stringify(teamComputers.sort(compareByName)));
     if (computerCount >= CACHED_LIST_MIN_COUNT) listsByTeamId.set(teamId, { version, json });
     return json;

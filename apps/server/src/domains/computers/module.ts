@@ -6,14 +6,18 @@ import {
   linkProviderEndpoint,
   listActivityEndpoint,
   listAlertsEndpoint,
+  listComputerNoticesEndpoint,
   listComputersEndpoint,
   listSparklinesEndpoint,
   recheckComputerEndpoint,
   removeProviderLinkEndpoint,
+  removeScheduleEndpoint,
   runComputerActionEndpoint,
+  saveScheduleEndpoint,
   silenceComputerEndpoint,
   trustCertificateEndpoint,
 } from '@wardroom/contracts/computers';
+import { eq } from 'drizzle-orm';
 import { createRawRoute, createRoute } from '../../infrastructure/http/route';
 import { createTask } from '../../infrastructure/jobs/jobs';
 import type { ServerContext } from '../context';
@@ -33,8 +37,13 @@ import {
   sendSecretDestroyedMail,
 } from './links/secrets';
 import { createComputerListLoader } from './list-cache';
+import { listNotices } from './notices/notices';
 import { encodeComputerList, getComputerDetail } from './queries';
+import { createReservationRoutes } from './reservations/routes';
+import { reservations, startRequests } from './reservations/tables';
+import { releaseMemberComputers } from './reservations/user-data';
 import { deleteExpiredHistory } from './retention';
+import { removeSchedule, saveSchedule } from './schedules/schedules';
 import { providerLinks } from './tables';
 import { createComputersUserDataHandler } from './user-data';
 import { startComputersWorker } from './worker';
@@ -86,16 +95,33 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
       createRoute(silenceComputerEndpoint, ({ caller: { userId }, params, body }) =>
         silenceComputer(context, { ...params, userId }, body.isSilenced),
       ),
+      createRoute(saveScheduleEndpoint, ({ caller: { userId }, params, body }) =>
+        saveSchedule(context, { ...params, userId }, body),
+      ),
+      createRoute(removeScheduleEndpoint, ({ caller: { userId }, params }) =>
+        removeSchedule(context, { ...params, userId }),
+      ),
+      createRoute(listComputerNoticesEndpoint, ({ caller }) => listNotices(context, caller.userId)),
+      ...createReservationRoutes(context),
     ],
     subscriptions: [
       subscribeToComputerUpdates(context),
       subscribeToAlerts(context),
       context.providers.subscription,
     ],
-    encryptedColumns: [{ valueColumn: providerLinks.encryptedToken, idColumn: providerLinks.id }],
+    encryptedColumns: [
+      { valueColumn: providerLinks.encryptedToken, idColumn: providerLinks.id },
+      { valueColumn: reservations.encryptedNote, idColumn: reservations.id },
+      { valueColumn: startRequests.encryptedNote, idColumn: startRequests.id },
+    ],
     userData: createComputersUserDataHandler(context),
     async handleTeamChange(transaction, change) {
-      if (change.type === 'member_left') await destroyMemberSecrets(transaction, context, change);
+      // Links and computers are locked before the team's conversation, which chat deletes next.
+      if (change.type === 'deleted')
+        await transaction.delete(providerLinks).where(eq(providerLinks.teamId, change.teamId));
+      if (change.type !== 'member_left') return;
+      await destroyMemberSecrets(transaction, context, change);
+      await releaseMemberComputers(transaction, change, clock.now());
     },
     tasks: createTask(secretDestroyedMailJob, notice => sendSecretDestroyedMail(context, notice)),
     startWorker: () => startComputersWorker(context),

@@ -36,7 +36,6 @@ export async function encodeComputerList(
   const links = linkRows.sort(compareByName).map(link => toProviderLink(link, role));
   const computersJson = await loadList(teamId);
   const otherFields: Omit<ComputerList, 'computers'> = {
-    link: links[0] ?? null,
     links,
     role,
     serverTime: clock.now().toISOString(),
@@ -46,9 +45,10 @@ export async function encodeComputerList(
 }
 
 export async function getComputerDetail(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   request: ComputerRequest & { refresh: boolean },
 ): Promise<ComputerDetail> {
+  const { database, clock } = context;
   const { computer, link, role, teamName } = await requireViewAccess(database, request);
   const [refreshedLink] = request.refresh
     ? await requestRefresh(database, eq(providerLinks.id, link.id))
@@ -58,7 +58,7 @@ export async function getComputerDetail(
     link: toProviderLink(refreshedLink ?? link, role),
     role,
     teamName,
-    computer: await loadComputer(database, computer.id),
+    computer: await loadComputer(context, computer.id),
     node,
     region,
     machineType,

@@ -9,6 +9,8 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { Executor } from '../../infrastructure/database/connection';
 import { deleteEmptyAlerts } from './alerts/resolve-alerts';
+import { computerNotices } from './notices/tables';
+import { startRequests } from './reservations/tables';
 import {
   alertMails,
   alerts,
@@ -27,6 +29,8 @@ const RETENTIONS_MS: [PgColumn, number][] = [
   [cpuAverages.dayStart, HISTORY_RANGES.week.durationMs + DAY_MS],
   [alerts.raisedAt, ACTIVITY_RETENTION_MS],
   [alertMails.createdAt, DAY_MS],
+  [startRequests.expiresAt, ACTIVITY_RETENTION_MS],
+  [computerNotices.expiresAt, 0],
 ];
 
 export async function deleteExpiredHistory(executor: Executor, now: Date): Promise<void> {

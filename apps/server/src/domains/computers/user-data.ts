@@ -1,13 +1,19 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { UserDataHandler } from '../domain-module';
+import { computerNotices } from './notices/tables';
+import { startRequests } from './reservations/tables';
+import { exportReservationData } from './reservations/user-data';
 import { alertMails, alerts, computerActions, computerEvents, computers } from './tables';
 
 /** A deleted user's entries stay in the team's activity, where they name only the blank account. */
-export function createComputersUserDataHandler({ database }: ServerContext): UserDataHandler {
+export function createComputersUserDataHandler(context: ServerContext): UserDataHandler {
+  const { database } = context;
   return {
     async purgeUser(userId) {
       await database.delete(alertMails).where(eq(alertMails.userId, userId));
+      await database.delete(startRequests).where(eq(startRequests.requesterId, userId));
+      await database.delete(computerNotices).where(eq(computerNotices.recipientId, userId));
     },
     async exportUser(userId) {
       const computerColumns = { teamId: computers.teamId, computerName: computers.name };
@@ -36,6 +42,7 @@ export function createComputersUserDataHandler({ database }: ServerContext): Use
       return [
         { path: 'computer-actions.json', json: actions },
         { path: 'computer-events.json', json: { events, acknowledgedAlerts } },
+        await exportReservationData(context, userId),
       ];
     },
   };

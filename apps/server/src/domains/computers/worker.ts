@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { startClaimLoop } from '../../infrastructure/jobs/claim-loop';
-import type { BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
+import { startPeriodicTask, type BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
 import { checkAction, claimActionChecks } from './actions/track-action';
 import { claimAlertMails, sendAlertMail } from './alerts/mail-queue';
 import type { ComputersContext } from './context';
@@ -8,10 +8,14 @@ import { claimLinks } from './links/link-rows';
 import { assignUpgradedLinkKinds } from './links/secrets';
 import { pollLink } from './polling/poll-link';
 import { readNextComputer } from './polling/read-computer';
+import { claimExpiredReservations, expireReservation } from './reservations/reservations';
+import { settleStartRequests } from './reservations/start-requests';
+import { claimDueSchedules, runSchedule } from './schedules/run-schedule';
 
 /** A request that hangs costs only a socket, so the limit is high enough that it delays no other. */
 const PROVIDER_CONCURRENCY = 2000;
 const MAIL_CONCURRENCY = 10;
+const EXPIRY_CONCURRENCY = 10;
 const SHORT_INTERVAL_MS = 200;
 
 /** Each kind of work has its own loop, so that a backlog of listings delays no action. */
@@ -46,6 +50,23 @@ export async function startComputersWorker(context: ComputersContext): Promise<B
       claimRows: maxCount => claimAlertMails(context, maxCount),
       processRow: mail => sendAlertMail(context, mail),
     }),
+    startClaimLoop(context.logger, {
+      name: 'schedule',
+      concurrency: PROVIDER_CONCURRENCY,
+      intervalMs: SHORT_INTERVAL_MS,
+      claimRows: maxCount => claimDueSchedules(context, maxCount),
+      processRow: ({ computerId }) => runSchedule(context, computerId),
+    }),
+    startClaimLoop(context.logger, {
+      name: 'reservation expiry',
+      concurrency: EXPIRY_CONCURRENCY,
+      intervalMs: SECOND_MS,
+      claimRows: maxCount => claimExpiredReservations(context, maxCount),
+      processRow: ({ computerId }) => expireReservation(context, computerId),
+    }),
+    startPeriodicTask(context.logger, 'start requests', SECOND_MS, () =>
+      settleStartRequests(context),
+    ),
   ];
   return {
     async stop() {

@@ -9,18 +9,19 @@ import { saveUpdates } from '../save-updates';
 
 /** "Check again". A computer that has already left the error state is returned unchanged. */
 export async function recheckComputer(
-  { database, clock, providers }: ComputersContext,
+  context: ComputersContext,
   request: ComputerRequest,
 ): Promise<Computer> {
+  const { database, clock, providers } = context;
   const { computer, link } = await requireControlAccess(database, request);
-  if (computer.state !== 'error') return loadComputer(database, computer.id);
+  if (computer.state !== 'error') return loadComputer(context, computer.id);
   const statusRequest = providers.callProvider(link, provider => provider.getStatus(computer));
   // An offline node cannot respond, so a failure only confirms the error.
   const liveStatus =
     computer.errorReason === 'node_offline'
       ? await getResultOrNull(statusRequest)
       : await requireProviderResult(statusRequest);
-  if (!liveStatus) return loadComputer(database, computer.id);
+  if (!liveStatus) return loadComputer(context, computer.id);
 
   await database.transaction(async transaction => {
     const previous = await lockComputer(transaction, computer.id);
@@ -37,5 +38,5 @@ export async function recheckComputer(
       createdAt: now,
     });
   });
-  return loadComputer(database, computer.id);
+  return loadComputer(context, computer.id);
 }

@@ -22,6 +22,7 @@ import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
 import { lockLink, markLinkFailing } from '../links/link-rows';
 import { catchProviderError, getResultOrNull, ProviderError } from '../providers/provider-error';
+import { notifyHolderOfAction } from '../reservations/reservations';
 import { computerActions, type ComputerActionRow } from '../tables';
 import { finishAction } from './finish-action';
 import { ACTION_LEASE_MS, markUnconfirmed, scheduleActionCheck } from './track-action';
@@ -90,6 +91,7 @@ export async function beginAction(
   const state = ACTION_TRANSITIONS[kind].during;
   const changes = { state, errorReason: null, isActionPending: true, lastActionId: action.id };
   await updateComputer(transaction, target.computer, changes, now);
+  await notifyHolderOfAction(transaction, target.computer, action);
   await recordAuditEvent(transaction, {
     action: `computer.${isForced ? 'force_stop' : kind}_requested`,
     actorId,
@@ -155,5 +157,5 @@ export async function runComputerAction(
     beginAction(transaction, { computerId, actorId: userId, command }, clock.now()),
   );
   await sendAction(context, action);
-  return loadComputer(database, computerId);
+  return loadComputer(context, computerId);
 }

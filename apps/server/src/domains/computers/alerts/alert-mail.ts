@@ -17,7 +17,7 @@ const TITLE_FORMATS: Record<AlertKind, (subject: string, alert: Alert) => string
   link_failing: (_subject, { linkName }) => `Wardroom lost contact with ${linkName}`,
 };
 
-function formatTitle(alert: Alert): string {
+export function formatAlertTitle(alert: Alert): string {
   const { computers } = alert;
   const subject =
     computers.length === 1 ? getFirstRow(computers).name : `${computers.length} computers`;
@@ -54,14 +54,14 @@ function formatDetails({
 export function renderAlertMail(to: string, alerts: Alert[]): Promise<Mail> {
   const firstAlert = getFirstRow(alerts);
   const isSingle = alerts.length === 1;
-  const title = formatTitle(firstAlert);
+  const title = formatAlertTitle(firstAlert);
   return renderMail({
     to,
     subject: `${firstAlert.teamName}: ${title}${isSingle ? '' : `, and ${alerts.length - 1} more`}`,
     heading: isSingle ? title : `${alerts.length} alerts in ${firstAlert.teamName}`,
     paragraphs: [
       ...alerts.map(alert =>
-        isSingle ? formatDetails(alert) : `${formatTitle(alert)}. ${formatDetails(alert)}`,
+        isSingle ? formatDetails(alert) : `${formatAlertTitle(alert)}. ${formatDetails(alert)}`,
       ),
       'Open Computers in Wardroom to see how things stand now.',
     ],

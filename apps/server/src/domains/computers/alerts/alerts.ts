@@ -9,12 +9,11 @@ import { requireTeamRole } from '../../teams/membership';
 import { teamMembers } from '../../teams/tables';
 import { recordComputerEvent } from '../activity';
 import {
-  lockComputer,
+  changeComputer,
   requireControlAccess,
   updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
-import { loadComputer } from '../computer-views';
 import { alerts, providerLinks } from '../tables';
 import { loadAlerts, publishAlerts } from './alert-views';
 
@@ -81,27 +80,24 @@ export function acknowledgeAlert(
 }
 
 export function silenceComputer(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   request: ComputerRequest,
   isSilenced: boolean,
 ): Promise<Computer> {
   const { computerId, userId: actorId } = request;
-  return database.transaction(async transaction => {
-    await requireControlAccess(transaction, request);
-    const computer = await lockComputer(transaction, computerId);
-    if (computer && computer.isSilenced !== isSilenced) {
-      const now = clock.now();
-      const kind = isSilenced ? 'silenced' : 'unsilenced';
-      await updateComputer(transaction, computer, { isSilenced }, now);
-      await recordComputerEvent(transaction, { computerId, kind, actorId, occurredAt: now });
-      await recordAuditEvent(transaction, {
-        action: `computer.${kind}`,
-        actorId,
-        subjectId: computerId,
-        teamId: computer.teamId,
-        createdAt: now,
-      });
-    }
-    return loadComputer(transaction, computerId);
+  return changeComputer(context, request, async transaction => {
+    const { computer } = await requireControlAccess(transaction, request);
+    if (computer.isSilenced === isSilenced) return;
+    const now = context.clock.now();
+    const kind = isSilenced ? 'silenced' : 'unsilenced';
+    await updateComputer(transaction, computer, { isSilenced }, now);
+    await recordComputerEvent(transaction, { computerId, kind, actorId, occurredAt: now });
+    await recordAuditEvent(transaction, {
+      action: `computer.${kind}`,
+      actorId,
+      subjectId: computerId,
+      teamId: computer.teamId,
+      createdAt: now,
+    });
   });
 }

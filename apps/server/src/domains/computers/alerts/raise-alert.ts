@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { AlertKind } from '@wardroom/contracts/computers';
+import { eq } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/database/connection';
+import { getFirstRow } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
+import { postTeamMessage } from '../notices/notices';
 import { alertComputers, alerts, type ComputerRow } from '../tables';
-import { publishAlerts } from './alert-views';
+import { formatAlertTitle } from './alert-mail';
+import { loadAlerts, publishAlerts } from './alert-views';
 import { enqueueAlertMails } from './mail-queue';
 
 export interface NewAlert {
@@ -27,6 +31,10 @@ export async function raiseAlert(
   if (computerRows.length > 0) await transaction.insert(alertComputers).values(computerRows);
   await enqueueAlertMails(transaction, teamId, alertId, now);
   await publishAlerts(transaction, 'alert.raised', [alertId]);
+  await postTeamMessage(context, transaction, teamId, {
+    event: { kind: 'computer_alert', actorId: null, alertId },
+    body: formatAlertTitle(getFirstRow(await loadAlerts(transaction, eq(alerts.id, alertId)))),
+  });
   return alertId;
 }
 
