@@ -1,11 +1,29 @@
-import { computersChangedEvent, computerUpdatedEvent } from '@wardroom/contracts/computers';
+import { useQuery } from '@tanstack/react-query';
+import {
+  alertRaisedEvent,
+  alertUpdatedEvent,
+  computerNoticeEvent,
+  computersChangedEvent,
+  computerUpdatedEvent,
+  isAlertOpen,
+} from '@wardroom/contracts/computers';
 import { teamUpdatedEvent } from '@wardroom/contracts/teams';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useAccount } from '../account/use-account';
 import { refreshQueries } from '../api/query-client';
+import { SystemCardContext } from '../chat/system/SystemMessageRow';
 import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
-import { createActionNotifier } from './actions/action-notifier';
+import { mergeAlert, useOpenAlerts } from './alerts/use-alerts';
+import { ComputerMessage } from './conversation/ComputerMessage';
+import {
+  cancelAlertNotification,
+  createActionNotifier,
+  isOwnAction,
+  notifyOfAlerts,
+  notifyOfNotices,
+} from './notifications';
+import { keepOfflineCopy } from './offline-copy';
 import { computerQueryKeys } from './query-keys';
 import {
   createListQuery,
@@ -14,37 +32,64 @@ import {
   subscribeToComputers,
 } from './use-computer-list';
 
-/** Keeps cached computers current from socket events, whichever screen is open. */
-export function ComputersProvider({ children }: { children: ReactNode }): ReactNode {
+/** Keeps cached computers and alerts current from socket events, whichever screen is open. */
+function useComputerSync(): void {
   const services = useServices();
   const { queryClient } = services;
-  const userId = useAccount().id;
-
-  useEffect(
-    () => subscribeToComputers(queryClient, createActionNotifier(services, userId).observeComputer),
-    [queryClient, services, userId],
-  );
+  useEffect(() => keepOfflineCopy(services), [services]);
 
   function refreshTeam({ teamId }: { teamId: string }): void {
-    void refreshQueries(queryClient, computerQueryKeys.getListKey(teamId));
-    void refreshQueries(queryClient, computerQueryKeys.details);
+    const { getListKey, details, alerts } = computerQueryKeys;
+    for (const queryKey of [getListKey(teamId), details, alerts])
+      void refreshQueries(queryClient, queryKey);
   }
 
   useSocketEvent(computersChangedEvent, refreshTeam);
   useSocketEvent(teamUpdatedEvent, refreshTeam);
+  useSocketEvent(alertRaisedEvent, ({ alert }) => mergeAlert(queryClient, alert));
+  useSocketEvent(alertUpdatedEvent, ({ alert }) => mergeAlert(queryClient, alert));
   useSocketEvent(computerUpdatedEvent, ({ computer }) => {
     mergeComputer(queryClient, computer);
-    // The event does not carry the activity list.
     void refreshQueries(queryClient, computerQueryKeys.getDetailKey(computer.id));
   });
+  useSocketReady(() => void refreshQueries(queryClient, computerQueryKeys.all));
+}
+
+function useComputerNotifications(): void {
+  const services = useServices();
+  const { queryClient, capabilities } = services;
+  const userId = useAccount().id;
+
+  useEffect(
+    () => subscribeToComputers(queryClient, createActionNotifier(services, userId)),
+    [queryClient, services, userId],
+  );
+  // The user's action may have ended while the socket was closed, in a list that no screen shows.
   useSocketReady(() => {
-    void refreshQueries(queryClient, computerQueryKeys.all);
-    // An action may have ended while the socket was closed, in a list that no screen shows.
     for (const { teamId, lastAction } of getCachedComputers(queryClient)) {
-      if (lastAction?.outcome === 'pending')
+      if (isOwnAction(lastAction, userId) && lastAction.outcome === 'pending')
         void queryClient.prefetchQuery(createListQuery(services, teamId));
     }
   });
 
-  return children;
+  const alerts = useOpenAlerts();
+  useEffect(() => {
+    notifyOfAlerts(services, alerts).catch(services.capabilities.reportError);
+  }, [services, alerts]);
+  useSocketEvent(alertUpdatedEvent, ({ alert }) => {
+    if (!isAlertOpen(alert))
+      cancelAlertNotification(services, alert).catch(capabilities.reportError);
+  });
+
+  useQuery({ queryKey: computerQueryKeys.notices, queryFn: () => notifyOfNotices(services) });
+  useSocketEvent(
+    computerNoticeEvent,
+    () => void refreshQueries(queryClient, computerQueryKeys.notices),
+  );
+}
+
+export function ComputersProvider({ children }: { children: ReactNode }): ReactElement {
+  useComputerSync();
+  useComputerNotifications();
+  return <SystemCardContext value={ComputerMessage}>{children}</SystemCardContext>;
 }

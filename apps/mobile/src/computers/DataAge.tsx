@@ -1,18 +1,27 @@
+import { SECOND_MS } from '@wardroom/contracts/common';
 import type { ProviderLink } from '@wardroom/contracts/computers';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAge } from '../i18n/format-time';
-import { useElapsedMs } from './server-time';
+import { useServerNow } from './server-time';
 
 interface DataAgeProps {
-  link: ProviderLink;
-  isStale: boolean;
+  links: ProviderLink[];
+  isDisconnected: boolean;
 }
 
-export function DataAge({ link, isStale }: DataAgeProps): ReactElement {
+/** The time of the oldest listing. A failing link counts only if all fail, since its banner has its age. */
+export function getListedAtMs(links: ProviderLink[]): number {
+  const workingLinks = links.filter(({ status }) => status === 'ok');
+  const countedLinks = workingLinks.length > 0 ? workingLinks : links;
+  return Math.min(...countedLinks.map(({ lastSuccessAt }) => Date.parse(lastSuccessAt)));
+}
+
+export function DataAge({ links, isDisconnected }: DataAgeProps): ReactElement {
   const { t } = useTranslation();
-  const age = formatAge(useElapsedMs(link.lastSuccessAt));
+  const age = formatAge(useServerNow(SECOND_MS) - getListedAtMs(links));
+  const isStale = isDisconnected || links.every(({ status }) => status === 'failing');
   return (
     <Text
       variant="caption"
@@ -20,7 +29,7 @@ export function DataAge({ link, isStale }: DataAgeProps): ReactElement {
       isTabular
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
-      {link.isRefreshing && !isStale ? t('computers.updating') : t('computers.updated', { age })}
+      {t('computers.updated', { age })}
     </Text>
   );
 }

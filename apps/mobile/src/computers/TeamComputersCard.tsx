@@ -30,9 +30,10 @@ function countTone(stateTones: Tone[], tone: Tone): number {
   return stateTones.filter(stateTone => stateTone === tone).length;
 }
 
-function describeList({ link, computers }: ComputerList, stateTones: Tone[]): string {
-  if (!link) return i18n.t('computers.list.noLink.title');
-  if (link.failureReason) return i18n.t(`computers.link.failures.${link.failureReason}`);
+function formatListSummary({ links, computers }: ComputerList, stateTones: Tone[]): string {
+  if (links.length === 0) return i18n.t('computers.list.noLink.title');
+  const { name = '', failureReason } = links.find(link => link.failureReason) ?? {};
+  if (failureReason) return i18n.t(`computers.linkFailures.${failureReason}`, { name });
   if (computers.length === 0) return i18n.t('computers.list.noComputers.title');
   const running = i18n.t('computers.teamCard.running', { total: countTone(stateTones, 'success') });
   const errorCount = countTone(stateTones, 'danger');
@@ -68,7 +69,7 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
             ? t('computers.teamCard.count', { count: computers.length })
             : t('computers.teamCard.title')
         }
-        subtitle={list && describeList(list, stateTones)}
+        subtitle={list && formatListSummary(list, stateTones)}
         hasChevron
       />
       {(isLoading || segments.length > 0) && (

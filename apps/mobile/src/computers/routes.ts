@@ -1,4 +1,6 @@
 export type ComputersRouteParams = {
   ComputerDetail: { computerId: string };
-  LinkProvider: { teamId: string };
+  ComputerActivity: { computerId: string };
+  Schedule: { computerId: string };
+  LinkProvider: { teamId: string; linkId?: string };
 };

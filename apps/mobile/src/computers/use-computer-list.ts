@@ -51,7 +51,7 @@ export function subscribeToComputers(
 export function createListQuery(
   { api, queryClient, serverClock }: Services,
   teamId: string,
-): { queryKey: string[]; queryFn: () => Promise<ComputerList>; gcTime: number } {
+): { queryKey: string[]; queryFn: () => Promise<ComputerList> } {
   const queryKey = computerQueryKeys.getListKey(teamId);
   return {
     queryKey,
@@ -61,7 +61,6 @@ export function createListQuery(
       const cachedList = queryClient.getQueryData<ComputerList>(queryKey);
       return applyNewerRevisions(list, cachedList?.computers ?? []);
     },
-    gcTime: Infinity,
   };
 }
 

@@ -1,8 +1,12 @@
 import Monitor from 'lucide-react-native/icons/monitor';
+import { useOpenAlertCount } from '../computers/alerts/use-alerts';
 import { ComputersProvider } from '../computers/ComputersProvider';
+import { syncComputerNotifications } from '../computers/notifications';
+import { ComputerActivityScreen } from '../screens/ComputerActivityScreen';
 import { ComputerDetailScreen } from '../screens/ComputerDetailScreen';
 import { ComputersScreen } from '../screens/ComputersScreen';
 import { LinkProviderScreen } from '../screens/LinkProviderScreen';
+import { ScheduleScreen } from '../screens/ScheduleScreen';
 import type { AppModule } from './app-module';
 
 export const computersModule: AppModule = {
@@ -12,8 +16,16 @@ export const computersModule: AppModule = {
     icon: Monitor,
     component: ComputersScreen,
     linkPath: 'teams/:teamId/computers',
+    useBadgeCount: useOpenAlertCount,
+    badgeTone: 'danger',
   },
-  screens: { ComputerDetail: ComputerDetailScreen, LinkProvider: LinkProviderScreen },
+  screens: {
+    ComputerDetail: ComputerDetailScreen,
+    ComputerActivity: ComputerActivityScreen,
+    Schedule: ScheduleScreen,
+    LinkProvider: LinkProviderScreen,
+  },
   linkPaths: { ComputerDetail: 'computers/:computerId' },
   Provider: ComputersProvider,
+  syncInBackground: syncComputerNotifications,
 };

@@ -2,45 +2,35 @@ import { Screen, spacing } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../computers/actions/ActionBar';
+import { ComputerFallback } from '../computers/detail/ComputerFallback';
 import { ComputerOverview } from '../computers/detail/ComputerOverview';
-import { ComputerRemovedState } from '../computers/detail/ComputerRemovedState';
-import { DetailSkeleton } from '../computers/detail/DetailSkeleton';
 import { useComputerDetail } from '../computers/detail/use-computer-detail';
+import { joinDetails } from '../computers/format';
 import { StateChip } from '../computers/StateChip';
 import { useComputerPolling } from '../computers/use-polling';
-import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import type { ScreenProps } from './routes';
 
 export function ComputerDetailScreen({ route }: ScreenProps<'ComputerDetail'>): ReactElement {
-  const { access, detail, query } = useComputerDetail(route.params.computerId);
+  const { access, detail, isRemoved, query } = useComputerDetail(route.params.computerId);
   useComputerPolling();
+  if (!access) return <ComputerFallback isRemoved={isRemoved} query={query} />;
 
-  if (!access || detail === null) {
-    return (
-      <Screen>
-        <ScreenHeader />
-        {detail === null ? (
-          <ComputerRemovedState />
-        ) : (
-          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-        )}
-      </Screen>
-    );
-  }
+  const { computer, link } = access;
   return (
-    <Screen>
+    // A notification can replace the route's computer, whose open confirmation must not carry over.
+    <Screen key={computer.id}>
       <ScreenHeader
-        title={access.computer.name}
+        title={computer.name}
         titleEllipsizeMode="middle"
-        subtitle={access.teamName}
+        subtitle={joinDetails(link.name, detail?.node, detail?.region, detail?.machineType)}
       >
         <View aria-live="polite" style={styles.chip}>
-          <StateChip state={access.computer.state} />
+          <StateChip state={computer.state} />
         </View>
       </ScreenHeader>
-      <ComputerOverview access={access} activity={detail?.activity} query={query} />
-      <ActionBar target={access} />
+      <ComputerOverview access={access} detail={detail} query={query} />
+      <ActionBar access={access} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
+import { acknowledgeAlertEndpoint, COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
 import { RefreshControl } from 'react-native';
 import {
   buildAction,
+  buildAlert,
   buildComputer,
   buildLink,
   createComputersServer,
@@ -29,6 +30,17 @@ describe('list', () => {
     await user.press(screen.getByRole('radio', { name: 'Stopped 1' }));
 
     expect(screen.queryByText('render-01')).toBeNull();
+  });
+
+  it('filters for idle computers', async () => {
+    const idleSince = new Date(Date.now() - 370 * MINUTE_MS).toISOString();
+    const { user } = await openComputerList({
+      computers: [buildComputer({ idleSince }), ...computers],
+    });
+
+    await user.press(screen.getByRole('radio', { name: 'Idle 1' }));
+
+    expect(await findCard()).toHaveTextContent(/Idle 6 h/);
   });
 
   it('searches names without case or accents', async () => {
@@ -156,7 +168,7 @@ describe('list', () => {
   it('refers an admin to the owner when the token is rejected', async () => {
     const link = buildLink({ status: 'failing', failureReason: 'token_rejected' });
 
-    await openComputerList({ role: 'admin', link });
+    await openComputerList({ role: 'admin', links: [link] });
 
     expect(screen.getByText(/The team’s owner can fix this/)).toBeOnTheScreen();
   });
@@ -225,6 +237,40 @@ describe('events', () => {
     await act(async () => server.sendEvent({ type: 'computers.changed', teamId: TEAM_ID }));
 
     expect(await findCard()).toBeOnTheScreen();
+  });
+});
+
+describe('alerts', () => {
+  const computer = buildComputer({ state: 'stopped' });
+
+  it('counts an open alert in the tab badge', async () => {
+    await openComputerList({ computers: [computer], alerts: [buildAlert([computer])] });
+
+    expect(await screen.findByRole('tab', { name: /^Computers, 1/ })).toBeOnTheScreen();
+  });
+
+  it('removes the card of an acknowledged alert', async () => {
+    const alerts = [buildAlert([computer])];
+    const { server } = await openComputerList({ computers: [computer], alerts });
+    server.handleRequest(acknowledgeAlertEndpoint, () => ({
+      ...alerts.pop(),
+      acknowledgedAt: computer.updatedAt,
+    }));
+
+    await pressButton('Acknowledge');
+
+    await waitFor(() => expect(screen.queryByText(/no one here stopped it/)).toBeNull());
+  });
+
+  it('shows a member the card without buttons', async () => {
+    await openComputerList({
+      role: 'member',
+      computers: [computer],
+      alerts: [buildAlert([computer])],
+    });
+    await screen.findByText(/no one here stopped it/);
+
+    expect(screen.queryByRole('button', { name: /^(Acknowledge|Start)$/ })).toBeNull();
   });
 });
 

@@ -8,6 +8,7 @@ import { NoTeamState } from '../computers/list/EmptyStates';
 import { ListSkeleton } from '../computers/list/ListSkeleton';
 import { TeamComputers } from '../computers/list/TeamComputers';
 import { useSelectedTeam } from '../computers/list/use-selected-team';
+import { useComputerList } from '../computers/use-computer-list';
 import { QueryFallback } from '../shell/QueryFallback';
 import { SearchableTabHeader } from '../shell/SearchableTabHeader';
 import { useTeams } from '../teams/use-teams';
@@ -18,6 +19,7 @@ export function ComputersScreen(): ReactElement {
   const teamsQuery = useTeams();
   const teams = teamsQuery.data ?? [];
   const [team, selectTeam] = useSelectedTeam(teams);
+  const hasComputers = Boolean(useComputerList(team?.id).data?.computers.length);
   const [searchText, setSearchText] = useState('');
 
   function renderContent(): ReactElement {
@@ -42,7 +44,7 @@ export function ComputersScreen(): ReactElement {
       <SearchableTabHeader
         title={t('tabs.Computers')}
         searchLabel={t('computers.list.search')}
-        canSearch={team !== undefined}
+        canSearch={hasComputers}
         searchText={searchText}
         onChangeSearchText={setSearchText}
       >

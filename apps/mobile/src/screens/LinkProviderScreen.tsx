@@ -16,11 +16,11 @@ export function LinkProviderScreen({ route }: ScreenProps<'LinkProvider'>): Reac
   return (
     <Screen>
       <ScreenHeader
-        title={t(query.data?.link ? 'computers.link.manage' : 'computers.link.title')}
+        title={t(query.data?.links[0] ? 'computers.link.manage' : 'computers.link.title')}
         subtitle={teamName}
       />
       {query.data ? (
-        <LinkForm teamId={teamId} teamName={teamName} currentLink={query.data.link} />
+        <LinkForm teamId={teamId} teamName={teamName} currentLink={query.data.links[0] ?? null} />
       ) : (
         <QueryFallback query={query} />
       )}

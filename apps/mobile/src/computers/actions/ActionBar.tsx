@@ -1,65 +1,95 @@
-import { isActionAllowed, type ActionKind } from '@wardroom/contracts/computers';
+import { canControlComputers, type ActionCommand } from '@wardroom/contracts/computers';
 import {
   Button,
-  type ButtonVariant,
   FooterNote,
   MAX_COMPACT_FONT_SCALE,
   Row,
   ScreenFooter,
+  spacing,
+  TextButton,
 } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ACTION_DISPLAY_ORDER, ACTION_ICONS } from './action-appearance';
+import { ReservationSheet } from '../reservations/ReservationSheet';
+import type { ComputerAccess } from '../use-computer';
+import { ACTION_DISPLAY_ORDER, COMMAND_APPEARANCES, useAvailableCommands } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
-import { useActionRestriction, type ActionTarget } from './use-action-restriction';
-
-interface ActionBarProps {
-  target: ActionTarget;
-}
 
 /** At the default text size. */
 const MIN_WIDTH_FOR_ICONS = 360;
 
-const BUTTON_VARIANTS: Record<ActionKind, ButtonVariant> = {
-  start: 'primary',
-  restart: 'secondary',
-  stop: 'dangerSubtle',
-};
-
-export function ActionBar({ target }: ActionBarProps): ReactElement {
+export function ActionBar({ access }: { access: ComputerAccess }): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
-  const [selectedAction, setSelectedAction] = useState<ActionKind | null>(null);
-  const restriction = useActionRestriction(target);
+  const [selectedCommand, setSelectedCommand] = useState<ActionCommand | null>(null);
+  const [isRequestOpen, setIsRequestOpen] = useState(false);
+  const { commands, restriction } = useAvailableCommands(access);
+  const { computer, link, role } = access;
+  const canForceStop = commands.includes('force-stop');
+  const canRequestStart =
+    !canControlComputers(role) &&
+    !link.isViewOnly &&
+    computer.state === 'stopped' &&
+    !computer.startRequest;
+  const hint = canForceStop ? t('computers.forceStopHint') : restriction;
 
   return (
     <ScreenFooter>
-      <FooterNote hint={restriction} />
+      {hint !== undefined && (
+        <Row
+          justify={canForceStop || canRequestStart ? 'space-between' : 'center'}
+          style={styles.note}
+        >
+          <FooterNote hint={hint} />
+          {canForceStop && (
+            <TextButton
+              tone="danger"
+              label={t('computers.actions.force-stop.label')}
+              maxFontScale={MAX_COMPACT_FONT_SCALE}
+              onPress={() => setSelectedCommand('force-stop')}
+            />
+          )}
+          {canRequestStart && (
+            <TextButton
+              label={t('reservations.request.label')}
+              maxFontScale={MAX_COMPACT_FONT_SCALE}
+              onPress={() => setIsRequestOpen(true)}
+            />
+          )}
+        </Row>
+      )}
       <Row gap="sm">
-        {ACTION_DISPLAY_ORDER.map(action => (
+        {ACTION_DISPLAY_ORDER.map(kind => (
           <Button
-            key={action}
-            label={t(`computers.actions.${action}.label`)}
-            icon={hasIcons ? ACTION_ICONS[action] : undefined}
+            key={kind}
+            label={t(`computers.actions.${kind}.label`)}
+            icon={hasIcons ? COMMAND_APPEARANCES[kind].icon : undefined}
             maxFontScale={MAX_COMPACT_FONT_SCALE}
-            variant={BUTTON_VARIANTS[action]}
-            isDisabled={
-              restriction !== undefined || !isActionAllowed(action, target.computer.state)
-            }
-            onPress={() => setSelectedAction(action)}
+            variant={COMMAND_APPEARANCES[kind].buttonVariant}
+            isDisabled={!commands.includes(kind)}
+            onPress={() => setSelectedCommand(kind)}
             style={styles.button}
           />
         ))}
       </Row>
       <ConfirmActionSheet
-        target={target}
-        action={selectedAction}
-        onClose={() => setSelectedAction(null)}
+        access={access}
+        command={selectedCommand}
+        onClose={() => setSelectedCommand(null)}
+      />
+      <ReservationSheet
+        purpose="request"
+        computer={computer}
+        isOpen={isRequestOpen}
+        onClose={() => setIsRequestOpen(false)}
       />
     </ScreenFooter>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, gap: 6, paddingHorizontal: 0 } });
+const styles = StyleSheet.create({
+  note: { flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  button: { flexGrow: 1, gap: 6, paddingHorizontal: 0 },
+});

@@ -1,14 +1,16 @@
-import { isActionAllowed, type ActionKind } from '@wardroom/contracts/computers';
+import type { ActionCommand } from '@wardroom/contracts/computers';
 import { MenuSheet } from '@wardroom/design';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACTION_DISPLAY_ORDER, ACTION_ICONS } from './action-appearance';
+import { ReservationSheet } from '../reservations/ReservationSheet';
+import type { ComputerAccess } from '../use-computer';
+import { COMMAND_APPEARANCES, useAvailableCommands } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
-import { useActionRestriction, type ActionTarget } from './use-action-restriction';
 
 interface ActionMenuProps {
-  target: ActionTarget;
+  access: ComputerAccess;
   isOpen: boolean;
   onOpenDetail: (computerId: string) => void;
   onClose: () => void;
@@ -16,40 +18,53 @@ interface ActionMenuProps {
 
 /** The menu that a long press on a computer opens. */
 export function ActionMenu({
-  target,
+  access,
   isOpen,
   onOpenDetail,
   onClose,
 }: ActionMenuProps): ReactElement {
   const { t } = useTranslation();
-  const [selectedAction, setSelectedAction] = useState<ActionKind | null>(null);
-  const restriction = useActionRestriction(target);
-  const { id, name, state } = target.computer;
-  const actions = restriction
-    ? []
-    : ACTION_DISPLAY_ORDER.filter(action => isActionAllowed(action, state));
+  const [selectedCommand, setSelectedCommand] = useState<ActionCommand | null>(null);
+  const [isReservationOpen, setIsReservationOpen] = useState(false);
+  const { commands, restriction } = useAvailableCommands(access);
+  const { computer } = access;
 
   return (
     <>
       <MenuSheet
         isOpen={isOpen}
-        title={name}
-        message={restriction}
+        title={computer.name}
+        message={commands.length === 0 ? restriction : undefined}
         items={[
-          ...actions.map(action => ({
-            label: t(`computers.actions.${action}.label`),
-            icon: ACTION_ICONS[action],
-            isDestructive: action === 'stop',
-            onPress: () => setSelectedAction(action),
+          ...commands.map(command => ({
+            label: t(`computers.actions.${command}.label`),
+            icon: COMMAND_APPEARANCES[command].icon,
+            isDestructive: command === 'stop' || command === 'force-stop',
+            onPress: () => setSelectedCommand(command),
           })),
-          { label: t('computers.viewDetails'), icon: ChartLine, onPress: () => onOpenDetail(id) },
+          !computer.reservation && {
+            label: t('reservations.reserve.label'),
+            icon: Bookmark,
+            onPress: () => setIsReservationOpen(true),
+          },
+          {
+            label: t('computers.viewDetails'),
+            icon: ChartLine,
+            onPress: () => onOpenDetail(computer.id),
+          },
         ]}
         onClose={onClose}
       />
       <ConfirmActionSheet
-        target={target}
-        action={selectedAction}
-        onClose={() => setSelectedAction(null)}
+        access={access}
+        command={selectedCommand}
+        onClose={() => setSelectedCommand(null)}
+      />
+      <ReservationSheet
+        purpose="reserve"
+        computer={computer}
+        isOpen={isReservationOpen}
+        onClose={() => setIsReservationOpen(false)}
       />
     </>
   );

@@ -1,35 +1,40 @@
-import { isActionAllowed, type ActionKind } from '@wardroom/contracts/computers';
+import type { ActionCommand } from '@wardroom/contracts/computers';
 import { ConfirmSheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACTION_ICONS } from './action-appearance';
-import { BusyWarning } from './BusyWarning';
-import { useActionRestriction, type ActionTarget } from './use-action-restriction';
+import { useAccount } from '../../account/use-account';
+import type { ComputerAccess } from '../use-computer';
+import { ActionWarnings } from './ActionWarnings';
+import { COMMAND_APPEARANCES, useAvailableCommands } from './commands';
 import { useComputerAction } from './use-computer-action';
 
 interface ConfirmActionSheetProps {
-  target: ActionTarget;
+  access: ComputerAccess;
   /** Null closes the sheet. */
-  action: ActionKind | null;
+  command: ActionCommand | null;
   onClose: () => void;
 }
 
 export function ConfirmActionSheet({
-  target,
-  action,
+  access,
+  command: selectedCommand,
   onClose,
 }: ConfirmActionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { computer, teamName } = target;
-  const mutation = useComputerAction(computer.id);
-  const restriction = useActionRestriction(target);
-  const kind = action ?? 'start';
+  const userId = useAccount().id;
+  const { id, name, state, lock, reservation } = access.computer;
+  const mutation = useComputerAction(id);
+  const { commands, restriction } = useAvailableCommands(access);
+  const command = selectedCommand ?? 'start';
+  const overridesReservation =
+    command !== 'start' && reservation && reservation.holder.id !== userId;
 
   function getDisabledReason(): string | undefined {
     // The event for the user's own action arrives before its response.
-    if (mutation.isPending) return undefined;
-    if (isActionAllowed(kind, computer.state)) return restriction;
-    return t('computers.stateChanged', { state: t(`computers.states.${computer.state}`) });
+    if (mutation.isPending || commands.includes(command)) return undefined;
+    if (command === 'force-stop' && lock) return t('computers.locked', { lock });
+    if (restriction && (state === 'running' || state === 'stopped')) return restriction;
+    return t('computers.stateChanged', { state: t(`computers.states.${state}`) });
   }
 
   function closeSheet(): void {
@@ -39,19 +44,23 @@ export function ConfirmActionSheet({
 
   return (
     <ConfirmSheet
-      isOpen={action !== null}
-      icon={ACTION_ICONS[kind]}
-      isDestructive={kind !== 'start'}
-      title={t(`computers.actions.${kind}.title`, { name: computer.name })}
-      message={t(`computers.actions.${kind}.message`, { teamName })}
-      confirmLabel={t(`computers.actions.${kind}.confirm`)}
+      isOpen={selectedCommand !== null}
+      icon={COMMAND_APPEARANCES[command].icon}
+      isDestructive={command !== 'start'}
+      title={t(`computers.actions.${command}.title`, { name })}
+      message={t(`computers.actions.${command}.message`, { teamName: access.teamName })}
+      confirmLabel={
+        overridesReservation
+          ? t(`computers.actions.${command}.override`)
+          : t(`computers.actions.${command}.confirm`)
+      }
       cancelLabel={t('common.cancel')}
       isLoading={mutation.isPending}
       disabledReason={getDisabledReason()}
-      onConfirm={() => mutation.mutate(kind, { onSettled: closeSheet })}
+      onConfirm={() => mutation.mutate(command, { onSettled: closeSheet })}
       onClose={closeSheet}
     >
-      <BusyWarning computer={computer} />
+      <ActionWarnings access={access} command={command} />
     </ConfirmSheet>
   );
 }

@@ -1,28 +1,35 @@
-import { MINUTE_MS } from '@wardroom/contracts/common';
-import type { Computer, CpuSample } from '@wardroom/contracts/computers';
+import type { CpuHistory, HistoryRange } from '@wardroom/contracts/computers';
 import { Column, Row, Text } from '@wardroom/design';
+import { DateTime, type DateTimeFormatOptions } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { formatClockTime } from '../../i18n/format-time';
 import { formatPercent } from '../format';
-import { useServerNow } from '../server-time';
 import { createChartScales, GRID_PERCENTS, PLOT_HEIGHT } from './chart-scales';
-import { getLastStoppedTimeMs, summarizeSamples } from './cpu-statistics';
+import { summarizeSamples } from './cpu-statistics';
 import { CpuPlot } from './CpuPlot';
 import { SampleMarker } from './SampleMarker';
 
 interface CpuChartProps {
-  computer: Computer;
-  samples: CpuSample[];
+  history: CpuHistory;
+  range: HistoryRange;
   /** Ends the time axis with the last sample's time instead of "Now". */
   isStale: boolean;
 }
 
-export function CpuChart({ computer, samples, isStale }: CpuChartProps): ReactElement {
+const WEEKDAY_AND_TIME: DateTimeFormatOptions = { ...DateTime.TIME_SIMPLE, weekday: 'short' };
+
+const TIME_FORMATS: Record<HistoryRange, Record<'axis' | 'sample', DateTimeFormatOptions>> = {
+  hour: { axis: DateTime.TIME_SIMPLE, sample: DateTime.TIME_SIMPLE },
+  day: { axis: WEEKDAY_AND_TIME, sample: DateTime.TIME_SIMPLE },
+  week: { axis: { weekday: 'short', day: 'numeric' }, sample: WEEKDAY_AND_TIME },
+};
+
+export function CpuChart({ history, range, isStale }: CpuChartProps): ReactElement {
   const { t } = useTranslation();
-  const lastStoppedTimeMs = getLastStoppedTimeMs(computer, useServerNow(MINUTE_MS));
+  const { samples, markers } = history;
+  const formats = TIME_FORMATS[range];
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
 
@@ -44,32 +51,34 @@ export function CpuChart({ computer, samples, isStale }: CpuChartProps): ReactEl
     samples[0],
     samples[Math.floor(samples.length / 2)],
     samples.at(-1),
-  ].map(sample => sample && formatClockTime(Date.parse(sample.time)));
+  ].map(sample => sample && DateTime.fromISO(sample.time).toLocaleString(formats.axis));
 
   return (
     <Row
       accessible
       role="img"
       aria-label={t('computers.detail.chartSummary', {
+        period: t(`computers.detail.ranges.${range}.period`),
+        stops: markers.filter(({ kind }) => kind === 'stopped').length,
+        starts: markers.filter(({ kind }) => kind === 'started').length,
         average: formatPercent(average),
         peak: formatPercent(peak),
       })}
       gap="sm"
       align="flex-start"
     >
-      <Column isFlexible>
+      <Column isFlexible gap="xs">
         <GestureDetector gesture={scrubGesture}>
           <View
             collapsable={false}
             style={styles.plot}
             onLayout={event => setWidth(event.nativeEvent.layout.width)}
           >
-            {width > 0 && (
-              <CpuPlot samples={samples} width={width} lastStoppedTimeMs={lastStoppedTimeMs} />
-            )}
+            {width > 0 && <CpuPlot history={history} width={width} />}
             {selectedSample && (
               <SampleMarker
-                sample={selectedSample}
+                cpuPct={selectedSample.cpuPct}
+                time={DateTime.fromISO(selectedSample.time).toLocaleString(formats.sample)}
                 x={xScale(selectedIndex)}
                 plotWidth={width}
                 yScale={yScale}

@@ -1,14 +1,14 @@
-import type { CpuSample } from '@wardroom/contracts/computers';
 import { createThemedStyles, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatClockTime } from '../../i18n/format-time';
 import { formatPercent } from '../format';
 import type { ChartScales } from './chart-scales';
 
 interface SampleMarkerProps {
-  sample: CpuSample;
+  cpuPct: number | null;
+  /** Already formatted. */
+  time: string;
   x: number;
   plotWidth: number;
   yScale: ChartScales['yScale'];
@@ -18,7 +18,8 @@ const DOT_RADIUS = 7;
 
 /** The line, dot and label of the sample under the finger. */
 export function SampleMarker({
-  sample: { time, cpuPct },
+  cpuPct,
+  time,
   x,
   plotWidth,
   yScale,
@@ -44,7 +45,7 @@ export function SampleMarker({
           isTabular
           maxFontSizeMultiplier={1.2}
         >
-          {t('computers.detail.sample', { percent, time: formatClockTime(Date.parse(time)) })}
+          {t('computers.detail.sample', { percent, time })}
         </Text>
       </View>
     </View>

@@ -1,13 +1,11 @@
-import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
-import type { Computer, CpuSample } from '@wardroom/contracts/computers';
+import type { CpuHistory, CpuSample } from '@wardroom/contracts/computers';
 
-/** Exceeds the sum of the sample interval, the server's cache lifetime and the poll interval. */
-const SAMPLE_TIME_TOLERANCE_MS = 3 * MINUTE_MS;
-
-/** A run of missing samples. Both indexes are inclusive. */
+/** A run of missing samples with the same cause. Both indexes are inclusive. */
 interface Gap {
   firstIndex: number;
   lastIndex: number;
+  /** The computer was observed to be off. Otherwise the cause is unknown. */
+  wasStopped: boolean;
 }
 
 /** Missing samples count towards neither figure. */
@@ -30,27 +28,18 @@ export function countTrailingSamplesAbove(samples: CpuSample[], thresholdPercent
   );
 }
 
-export function findGaps(samples: CpuSample[]): Gap[] {
+export function findGaps({ samples, stoppedPeriods, intervalMs }: CpuHistory): Gap[] {
   const gaps: Gap[] = [];
-  samples.forEach(({ cpuPct }, index) => {
+  samples.forEach(({ time, cpuPct }, index) => {
     if (cpuPct !== null) return;
+    const endMs = Date.parse(time);
+    const wasStopped = stoppedPeriods.some(
+      ({ start, end }) => Date.parse(start) < endMs && Date.parse(end) > endMs - intervalMs,
+    );
     const lastGap = gaps.at(-1);
-    if (lastGap?.lastIndex === index - 1) lastGap.lastIndex = index;
-    else gaps.push({ firstIndex: index, lastIndex: index });
+    if (lastGap?.lastIndex === index - 1 && lastGap.wasStopped === wasStopped)
+      lastGap.lastIndex = index;
+    else gaps.push({ firstIndex: index, lastIndex: index, wasStopped });
   });
   return gaps;
-}
-
-export function isSampleNear(sample: CpuSample | undefined, timeMs: number | null): boolean {
-  if (!sample || timeMs === null) return false;
-  return Math.abs(Date.parse(sample.time) - timeMs) <= SAMPLE_TIME_TOLERANCE_MS;
-}
-
-/** The latest time at which the computer is known to have been off: now, or else its boot. */
-export function getLastStoppedTimeMs(
-  { state, uptimeSeconds, updatedAt }: Computer,
-  nowMs: number,
-): number | null {
-  if (state === 'stopped' || state === 'starting') return nowMs;
-  return uptimeSeconds === null ? null : Date.parse(updatedAt) - uptimeSeconds * SECOND_MS;
 }

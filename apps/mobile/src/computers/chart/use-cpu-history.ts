@@ -1,31 +1,39 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import {
-  COMPUTER_POLL_INTERVAL_MS,
   getCpuHistoryEndpoint,
   type CpuHistory,
   type CpuSample,
+  type HistoryRange,
 } from '@wardroom/contracts/computers';
 import { useServices } from '../../services/context';
 import { computerQueryKeys } from '../query-keys';
 import { useServerNow } from '../server-time';
-import { isSampleNear } from './cpu-statistics';
 
 interface CpuHistoryState {
   query: UseQueryResult<CpuHistory>;
   samples: CpuSample[];
-  /** False for an old copy, which the server returns when it cannot get one from the provider. */
+  /** False for an old copy, which remains while the server or the provider cannot be reached. */
   isCurrent: boolean;
 }
 
-export function useCpuHistory(computerId: string, isEnabled: boolean): CpuHistoryState {
+/** Exceeds the sum of the server's cache lifetime and the poll interval. */
+const CURRENT_HISTORY_MAX_AGE_MS = 3 * MINUTE_MS;
+
+export function useCpuHistory(
+  computerId: string,
+  range: HistoryRange,
+  isEnabled: boolean,
+): CpuHistoryState {
   const { api } = useServices();
+  const nowMs = useServerNow(MINUTE_MS);
   const query = useQuery({
-    queryKey: computerQueryKeys.getHistoryKey(computerId),
-    queryFn: () => api.request(getCpuHistoryEndpoint, { params: { computerId }, query: {} }),
+    queryKey: computerQueryKeys.getDetailKey(computerId, 'history', range),
+    queryFn: () => api.request(getCpuHistoryEndpoint, { params: { computerId }, query: { range } }),
     enabled: isEnabled,
-    refetchInterval: COMPUTER_POLL_INTERVAL_MS,
   });
-  const samples = query.data?.samples ?? [];
-  return { query, samples, isCurrent: isSampleNear(samples.at(-1), useServerNow(MINUTE_MS)) };
+  const { samples = [], fetchedAt } = query.data ?? {};
+  const isCurrent =
+    fetchedAt !== undefined && nowMs - Date.parse(fetchedAt) <= CURRENT_HISTORY_MAX_AGE_MS;
+  return { query, samples, isCurrent };
 }

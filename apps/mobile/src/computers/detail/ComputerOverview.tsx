@@ -1,80 +1,127 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { canControlComputers, type ActivityEntry } from '@wardroom/contracts/computers';
-import { Card, ListGroup, ScreenBody, spacing, Text } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { canControlComputers, type ComputerAddress } from '@wardroom/contracts/computers';
+import { Column, Icon, ListGroup, ListRow, ScreenBody, useShowToast } from '@wardroom/design';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Copy from 'lucide-react-native/icons/copy';
+import Globe from 'lucide-react-native/icons/globe';
+import Gpu from 'lucide-react-native/icons/gpu';
+import Network from 'lucide-react-native/icons/network';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useAccount } from '../../account/use-account';
+import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
+import { RecentActivity } from '../activity/RecentActivity';
+import { AlertBanners } from '../alerts/AlertBanners';
+import { AlertsRow } from '../alerts/AlertsRow';
+import { ConnectionBanners, useIsDisconnected } from '../ConnectionBanners';
 import { DataAge } from '../DataAge';
-import { formatMemory, formatQuantity } from '../format';
-import { StaleComputersBanner, useIsStale } from '../link/StaleComputersBanner';
-import { UsageMeter } from '../UsageMeter';
+import { ReservationBanners } from '../reservations/ReservationBanner';
+import { ReserveRow } from '../reservations/ReserveRow';
+import { ScheduleRow } from '../schedules/ScheduleRow';
 import type { ComputerAccess } from '../use-computer';
 import { useRefreshComputers } from '../use-polling';
-import { ActivityRow } from './ActivityRow';
 import { CpuCard } from './CpuCard';
 import { SpecsCard } from './SpecsCard';
-import { StateBanner } from './StateBanner';
+import { StateBanners } from './StateBanners';
+import { StoppedCard } from './StoppedCard';
+import type { DetailFields } from './use-computer-detail';
 
 interface ComputerOverviewProps {
   access: ComputerAccess;
-  activity: ActivityEntry[] | undefined;
+  detail: DetailFields | undefined;
   query: UseQueryResult;
 }
 
-export function ComputerOverview({
-  access: { computer, link, role },
-  activity,
-  query,
-}: ComputerOverviewProps): ReactElement {
+export function ComputerOverview({ access, detail, query }: ComputerOverviewProps): ReactElement {
   const { t } = useTranslation();
+  const { computer, link, role } = access;
+  const userId = useAccount().id;
   const refreshComputers = useRefreshComputers();
-  const isStale = useIsStale(query, link);
-  const { memPct, memoryGb } = computer;
-  const memoryAmount =
-    memPct === null || memoryGb === null
-      ? undefined
-      : t('computers.detail.memoryUsage', {
-          used: formatQuantity((memPct / 100) * memoryGb),
-          total: formatMemory(memoryGb),
-        });
+  const isDisconnected = useIsDisconnected(query);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const isStale = isDisconnected || link.status === 'failing';
+  const isAdmin = canControlComputers(role);
+  const isStopped = computer.state === 'stopped';
+  const hasChart = !isStopped || isHistoryOpen;
 
   return (
     <ScreenBody refreshControl={<PullToRefresh onRefresh={refreshComputers} />}>
-      {isStale && (
-        <StaleComputersBanner query={query} link={link} role={role} teamId={computer.teamId} />
-      )}
-      <StateBanner computer={computer} canRecheck={canControlComputers(role) && !isStale} />
-      <CpuCard computer={computer} isStale={isStale} />
-      {computer.state === 'running' && (
-        <Card>
-          <UsageMeter
-            label={t('computers.memory')}
-            amount={memoryAmount}
-            percent={memPct}
-            tone="accentSecondary"
-            isStale={isStale}
-          />
-        </Card>
+      <ConnectionBanners query={query} links={[link]} role={role} teamId={computer.teamId} />
+      <AlertBanners access={access} />
+      <StateBanners computer={computer} canRecheck={isAdmin && !isStale} />
+      <ReservationBanners access={access} />
+      {isStopped && <StoppedCard computer={computer} />}
+      {hasChart && (
+        <CpuCard
+          computer={computer}
+          detail={detail}
+          initialRange={isStopped ? 'week' : 'hour'}
+          isStale={isStale}
+        />
       )}
       <SpecsCard computer={computer} />
-      {activity && (
-        <ListGroup
-          title={t('computers.activity.title')}
-          accessory={<DataAge link={link} isStale={isStale} />}
-        >
-          {activity.map(entry => (
-            <ActivityRow key={entry.id} entry={entry} />
-          ))}
-          {activity.length === 0 && (
-            <Text variant="caption" color="muted" align="center" style={styles.empty}>
-              {t('computers.activity.empty')}
-            </Text>
+      {detail && (detail.gpu !== null || detail.addresses.length > 0) && (
+        <ListGroup>
+          {detail.gpu !== null && (
+            <ListRow
+              icon={Gpu}
+              tone="accentSecondary"
+              title={detail.gpu}
+              subtitle={t('computers.detail.gpu')}
+            />
           )}
+          {detail.addresses.map(address => (
+            <AddressRow key={address.address} {...address} />
+          ))}
         </ListGroup>
       )}
+      <ListGroup>
+        {!hasChart && (
+          <ListRow
+            icon={ChartLine}
+            tone="accent"
+            title={t('computers.detail.history')}
+            hasChevron
+            onPress={() => setIsHistoryOpen(true)}
+          />
+        )}
+        {(!computer.reservation || computer.reservation.holder.id === userId) && (
+          <ReserveRow computer={computer} />
+        )}
+        {(computer.schedule || (isAdmin && !link.isViewOnly)) && (
+          <ScheduleRow computer={computer} />
+        )}
+        {(isAdmin || computer.isSilenced) && <AlertsRow access={access} />}
+      </ListGroup>
+      <RecentActivity computerId={computer.id} />
+      <Column align="center">
+        <DataAge links={[link]} isDisconnected={isDisconnected} />
+      </Column>
     </ScreenBody>
   );
 }
 
-const styles = StyleSheet.create({ empty: { paddingVertical: spacing.lg } });
+function AddressRow({ address, isPublic }: ComputerAddress): ReactElement {
+  const { t } = useTranslation();
+  const { copyText } = useServices().capabilities;
+  const showToast = useShowToast();
+  const kind = t(isPublic ? 'computers.detail.publicAddress' : 'computers.detail.privateAddress');
+
+  function copyAddress(): void {
+    copyText(address);
+    showToast(t('computers.detail.addressCopied'));
+  }
+
+  return (
+    <ListRow
+      icon={isPublic ? Globe : Network}
+      tone="accent"
+      title={address}
+      subtitle={kind}
+      aria-label={t('computers.detail.copyAddress', { address, kind })}
+      trailing={<Icon glyph={Copy} size={18} color="muted" />}
+      onPress={copyAddress}
+    />
+  );
+}

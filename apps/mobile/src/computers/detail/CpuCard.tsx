@@ -1,41 +1,58 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Computer } from '@wardroom/contracts/computers';
+import { MINUTE_MS } from '@wardroom/contracts/common';
+import { HISTORY_RANGES, type Computer, type HistoryRange } from '@wardroom/contracts/computers';
 import {
   Card,
   Column,
   createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
   radius,
+  Row,
+  SegmentedControl,
   Skeleton,
   spacing,
   Text,
   TextButton,
   typography,
 } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { formatAge } from '../../i18n/format-time';
 import { PLOT_HEIGHT } from '../chart/chart-scales';
+import { summarizeSamples } from '../chart/cpu-statistics';
 import { CpuChart } from '../chart/CpuChart';
 import { useCpuHistory } from '../chart/use-cpu-history';
-import { useElapsedMs } from '../server-time';
-import { CpuSummary } from './CpuSummary';
+import { formatPercent } from '../format';
+import { useServerNow } from '../server-time';
+import { MemoryMeter } from './MemoryMeter';
+import type { DetailFields } from './use-computer-detail';
 
 interface CpuCardProps {
   computer: Computer;
+  detail: DetailFields | undefined;
+  initialRange: HistoryRange;
   isStale: boolean;
 }
 
-const CHART_HEIGHT = PLOT_HEIGHT + typography.micro.lineHeight;
+const CHART_HEIGHT = PLOT_HEIGHT + spacing.xs + typography.micro.lineHeight;
+const RANGES = Object.keys(HISTORY_RANGES) as HistoryRange[];
 
-export function CpuCard({ computer, isStale }: CpuCardProps): ReactElement {
+export function CpuCard({ computer, detail, initialRange, isStale }: CpuCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { query, samples, isCurrent } = useCpuHistory(computer.id, useIsFocused());
-  const fetchedAt = query.data?.fetchedAt;
+  const nowMs = useServerNow(MINUTE_MS);
+  const [range, setRange] = useState(initialRange);
+  const { id, state, cpuPct, memPct } = computer;
+  const { query, samples, isCurrent } = useCpuHistory(id, range, useIsFocused());
+  const history = query.data;
+  const { average, peak } = summarizeSamples(samples);
+  const missingReason = cpuPct === null ? detail?.missingCpuReason : null;
 
-  function renderChart(): ReactElement {
-    if (samples.length > 0)
-      return <CpuChart computer={computer} samples={samples} isStale={isStale || !isCurrent} />;
+  function renderChart(): ReactElement | null {
+    if (missingReason && average === null) return null;
+    if (history && samples.length > 0)
+      return <CpuChart history={history} range={range} isStale={isStale || !isCurrent} />;
     if (query.isFetching) return <Skeleton height={CHART_HEIGHT} />;
     return (
       <Column gap="sm" align="center" justify="center" style={styles.unavailable}>
@@ -48,26 +65,65 @@ export function CpuCard({ computer, isStale }: CpuCardProps): ReactElement {
   }
 
   return (
-    <Card>
-      <Column gap="md">
-        <CpuSummary cpuPct={computer.cpuPct} samples={samples} isStale={isStale} />
-        {renderChart()}
-        {!isCurrent && fetchedAt ? <ChartAge fetchedAt={fetchedAt} /> : null}
-      </Column>
+    <Card style={styles.card}>
+      <Row gap="sm" align="flex-start" justify="space-between" style={styles.header}>
+        <Column>
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {t(isStale ? 'computers.detail.cpuLastSeen' : 'computers.detail.cpuNow')}
+          </Text>
+          <Text variant="display" color={cpuPct === null || isStale ? 'muted' : 'text'} isTabular>
+            {formatPercent(cpuPct)}
+          </Text>
+        </Column>
+        <Column gap="xs" align="flex-end">
+          <View style={styles.ranges}>
+            <SegmentedControl
+              options={RANGES.map(value => ({
+                value,
+                label: t(`computers.detail.ranges.${value}.label`),
+              }))}
+              value={range}
+              onChange={setRange}
+            />
+          </View>
+          <Text variant="micro" weight="regular" color="muted" isTabular style={styles.summary}>
+            {average !== null &&
+              t('computers.detail.summary', {
+                average: formatPercent(average),
+                peak: formatPercent(peak),
+              })}
+          </Text>
+        </Column>
+      </Row>
+      {missingReason && (
+        <Text variant="caption" color="muted">
+          {t(`computers.detail.missingMetrics.${missingReason}`)}
+        </Text>
+      )}
+      {renderChart()}
+      {history && !isCurrent && (
+        <Text variant="caption" color="warning">
+          {t('computers.detail.chartAge', {
+            age: formatAge(nowMs - Date.parse(history.fetchedAt)),
+          })}
+        </Text>
+      )}
+      {(state === 'running' || memPct !== null) && (
+        <MemoryMeter
+          computer={computer}
+          missingReason={detail?.missingMemoryReason}
+          isStale={isStale}
+        />
+      )}
     </Card>
   );
 }
 
-function ChartAge({ fetchedAt }: { fetchedAt: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Text variant="caption" color="warning">
-      {t('computers.detail.chartAge', { age: formatAge(useElapsedMs(fetchedAt)) })}
-    </Text>
-  );
-}
-
 const useStyles = createThemedStyles(colors => ({
+  card: { gap: spacing.sm },
+  header: { flexWrap: 'wrap' },
+  ranges: { width: 144 },
+  summary: { minHeight: typography.micro.lineHeight },
   unavailable: {
     minHeight: CHART_HEIGHT,
     padding: spacing.md,

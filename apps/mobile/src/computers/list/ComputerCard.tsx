@@ -1,88 +1,80 @@
+import { HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import type { Computer } from '@wardroom/contracts/computers';
-import {
-  Column,
-  IconTile,
-  PressableCard,
-  Row,
-  spacing,
-  Text,
-  useIsLargeText,
-} from '@wardroom/design';
+import { Chip, Column, IconTile, PressableCard, Row, spacing, Text } from '@wardroom/design';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Monitor from 'lucide-react-native/icons/monitor';
+import Moon from 'lucide-react-native/icons/moon';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { isPendingOrFailed } from '../actions/describe-action';
-import { formatSpecs } from '../format';
-import { StateChip } from '../StateChip';
-import { UsageMeter } from '../UsageMeter';
-import { LastActionSummary } from './LastActionSummary';
+import { StyleSheet } from 'react-native';
+import { useAccount } from '../../account/use-account';
+import { LastActionSummary } from '../actions/LastActionSummary';
+import { ComputerHeading } from '../ComputerHeading';
+import { formatActor, formatPercent } from '../format';
+import { useServerNow } from '../server-time';
+import { Sparkline } from './Sparkline';
 
 interface ComputerCardProps {
   computer: Computer;
+  linkName: string | undefined;
+  sparklineBatchIds: string;
   isStale: boolean;
   onPress: (computerId: string) => void;
   onLongPress: (computerId: string) => void;
 }
 
-/** At the default text size. The name and each meter take a whole line when they have less. */
-const MIN_COLUMN_WIDTH = 88;
-
 export const ComputerCard = memo(function ComputerCard({
   computer,
+  linkName,
+  sparklineBatchIds,
   isStale,
   onPress,
   onLongPress,
 }: ComputerCardProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
-  const columnStyle: ViewStyle = {
-    flexGrow: 1,
-    flexBasis: isLargeText ? '100%' : MIN_COLUMN_WIDTH * fontScale,
-  };
-  const { id, state, errorReason, lastAction } = computer;
+  const userId = useAccount().id;
+  const { id, state, cpuPct, memPct, errorReason, idleSince, reservation, startRequest } = computer;
+  // A computer that is stopping, or whose Stop timed out, still reports metrics.
+  const hasMetrics = state === 'running' || cpuPct !== null;
+
   return (
     <PressableCard
       onPress={() => onPress(id)}
       onLongPress={() => onLongPress(id)}
       style={styles.card}
     >
-      <Row gap="md" style={styles.row}>
-        {!isLargeText && (
-          <IconTile icon={Monitor} tone={state === 'running' ? 'accent' : 'muted'} />
-        )}
-        <Column style={columnStyle}>
-          {/* Never truncated, because names often differ only in their suffix. */}
-          <Text variant="heading">{computer.name}</Text>
-          <Text variant="caption" color="muted">
-            {formatSpecs(computer)}
-          </Text>
-        </Column>
-        <StateChip key={id} state={state} />
-      </Row>
-      {state === 'running' && (
-        // The key stops a recycled row from animating from another computer's values.
-        <Row key={id} gap="lg" style={styles.row}>
-          <View style={columnStyle}>
-            <UsageMeter
-              label={t('computers.cpu')}
-              percent={computer.cpuPct}
-              tone="accent"
-              isStale={isStale}
-            />
-          </View>
-          <View style={columnStyle}>
-            <UsageMeter
-              label={t('computers.memory')}
-              percent={computer.memPct}
+      <ComputerHeading
+        computer={computer}
+        linkName={linkName}
+        leading={
+          <IconTile icon={Monitor} tone={state === 'running' && !isStale ? 'accent' : 'muted'} />
+        }
+      />
+      {(hasMetrics || reservation) && (
+        <Row style={styles.metrics}>
+          {hasMetrics && (
+            <>
+              <Metric label={t('computers.cpu')} percent={cpuPct} isStale={isStale} />
+              <Metric label={t('computers.memory')} percent={memPct} isStale={isStale} />
+              <Sparkline computer={computer} batchIds={sparklineBatchIds} isStale={isStale} />
+            </>
+          )}
+          {idleSince !== null && <IdleChip idleSince={idleSince} />}
+          {reservation && (
+            <Chip
               tone="accentSecondary"
-              isStale={isStale}
+              icon={Bookmark}
+              label={formatActor(reservation.holder, userId)}
             />
-          </View>
+          )}
         </Row>
       )}
-      {isPendingOrFailed(lastAction) && <LastActionSummary action={lastAction} />}
+      <LastActionSummary computer={computer} />
+      {startRequest && state === 'stopped' && (
+        <Text variant="caption" color="accent">
+          {t('reservations.request.summary', { name: formatActor(startRequest.requester, userId) })}
+        </Text>
+      )}
       {errorReason !== null && (
         <Text variant="caption" color="danger">
           {t(`computers.errorReasons.${errorReason}`)}
@@ -92,7 +84,39 @@ export const ComputerCard = memo(function ComputerCard({
   );
 });
 
+function Metric({
+  label,
+  percent,
+  isStale,
+}: {
+  label: string;
+  percent: number | null;
+  isStale: boolean;
+}): ReactElement {
+  return (
+    <Column style={styles.metric}>
+      <Text variant="micro" color="muted">
+        {label}
+      </Text>
+      <Text variant="heading" color={isStale || percent === null ? 'muted' : 'text'} isTabular>
+        {formatPercent(percent)}
+      </Text>
+    </Column>
+  );
+}
+
+function IdleChip({ idleSince }: { idleSince: string }): ReactElement {
+  const { t } = useTranslation();
+  const hours = Math.floor((useServerNow(MINUTE_MS) - Date.parse(idleSince)) / HOUR_MS);
+  const label =
+    hours < 48
+      ? t('computers.list.idleHours', { hours })
+      : t('computers.list.idleDays', { days: Math.floor(hours / 24) });
+  return <Chip tone="warning" icon={Moon} label={label} />;
+}
+
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  row: { flexWrap: 'wrap' },
+  card: { gap: 10 },
+  metrics: { flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  metric: { minWidth: 46 },
 });

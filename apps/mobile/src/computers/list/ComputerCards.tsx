@@ -1,21 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Computer } from '@wardroom/contracts/computers';
+import type { ComputerList } from '@wardroom/contracts/computers';
+import { spacing } from '@wardroom/design';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { VirtualList } from '../../shell/VirtualList';
 import { ActionMenu } from '../actions/ActionMenu';
+import { AlertCard } from '../alerts/AlertCard';
 import { useComputer } from '../use-computer';
 import { useRefreshComputers } from '../use-polling';
 import { ComputerCard } from './ComputerCard';
+import type { ListRow } from './list-rows';
+import { groupSparklineIds } from './Sparkline';
 
 interface ComputerCardsProps {
-  ref: Ref<FlashListRef<Computer>>;
+  ref: Ref<FlashListRef<ListRow>>;
   teamId: string;
-  computers: Computer[];
-  isStale: boolean;
+  list: ComputerList;
+  rows: ListRow[];
+  isDisconnected: boolean;
   header: ReactElement;
   emptyState: ReactElement;
 }
@@ -23,16 +28,18 @@ interface ComputerCardsProps {
 export function ComputerCards({
   ref,
   teamId,
-  computers,
-  isStale,
+  list,
+  rows,
+  isDisconnected,
   header,
   emptyState,
 }: ComputerCardsProps): ReactElement {
   const navigation = useNavigation();
   const { playHaptic } = useServices().capabilities;
   const [menu, setMenu] = useState<{ computerId: string; isOpen: boolean } | null>(null);
-  const { access } = useComputer(teamId, menu?.computerId ?? '');
+  const { access } = useComputer(teamId, menu?.computerId);
   const refreshComputers = useRefreshComputers();
+  const sparklineBatches = groupSparklineIds(list.computers);
 
   const openDetail = useCallback(
     (computerId: string) => navigation.navigate('ComputerDetail', { computerId }),
@@ -46,20 +53,29 @@ export function ComputerCards({
     [playHaptic],
   );
 
+  function renderCard(row: ListRow): ReactElement {
+    // The key stops a recycled row from keeping another alert's open confirmation.
+    if ('raisedAt' in row) return <AlertCard key={row.id} alert={row} isInList />;
+    const link = list.links.find(({ id }) => id === row.linkId);
+    return (
+      <ComputerCard
+        computer={row}
+        linkName={link?.name}
+        sparklineBatchIds={sparklineBatches.get(row.id) ?? row.id}
+        isStale={isDisconnected || link?.status === 'failing'}
+        onPress={openDetail}
+        onLongPress={openMenu}
+      />
+    );
+  }
+
   return (
     <>
       <VirtualList
         ref={ref}
-        data={computers}
-        keyExtractor={computer => computer.id}
-        renderItem={({ item }) => (
-          <ComputerCard
-            computer={item}
-            isStale={isStale}
-            onPress={openDetail}
-            onLongPress={openMenu}
-          />
-        )}
+        data={rows}
+        keyExtractor={row => row.id}
+        renderItem={({ item }) => <View style={styles.row}>{renderCard(item)}</View>}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         // Otherwise a cleared filter keeps the previous first row at the top and hides those above it.
@@ -69,7 +85,8 @@ export function ComputerCards({
       />
       {menu && access && (
         <ActionMenu
-          target={access}
+          key={menu.computerId}
+          access={access}
           isOpen={menu.isOpen}
           onOpenDetail={openDetail}
           onClose={() => setMenu({ ...menu, isOpen: false })}
@@ -79,4 +96,7 @@ export function ComputerCards({
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -2,7 +2,7 @@ import type { Computer } from '@wardroom/contracts/computers';
 import { Pill, PillRow } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterByState, STATE_FILTERS, type StateFilter } from './filter-computers';
+import { filterByState, STATE_FILTERS, type StateFilter } from './list-rows';
 
 interface StateFiltersProps {
   computers: Computer[];
@@ -21,7 +21,7 @@ export function StateFilters({
       {STATE_FILTERS.map(filter => {
         const total = filterByState(computers, filter).length;
         const isSelected = filter === selectedFilter;
-        if (filter === 'error' && total === 0 && !isSelected) return null;
+        if ((filter === 'idle' || filter === 'error') && total === 0 && !isSelected) return null;
         return (
           <Pill
             key={filter}

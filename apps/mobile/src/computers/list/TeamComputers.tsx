@@ -1,15 +1,21 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Computer } from '@wardroom/contracts/computers';
 import { Column, spacing } from '@wardroom/design';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { QueryFallback } from '../../shell/QueryFallback';
-import { StaleComputersBanner, useIsStale } from '../link/StaleComputersBanner';
+import { useOpenAlerts } from '../alerts/use-alerts';
+import { ConnectionBanners, useIsDisconnected } from '../ConnectionBanners';
 import { useComputerList } from '../use-computer-list';
 import { useComputerPolling } from '../use-polling';
 import { ComputerCards } from './ComputerCards';
 import { NoComputersState, NoLinkState, NoMatchesState } from './EmptyStates';
-import { filterByName, filterByState, type StateFilter } from './filter-computers';
+import {
+  buildListRows,
+  filterByState,
+  searchComputers,
+  type ListRow,
+  type StateFilter,
+} from './list-rows';
 import { ListSkeleton } from './ListSkeleton';
 import { StateFilters } from './StateFilters';
 import { TeamBar } from './TeamBar';
@@ -27,14 +33,13 @@ export function TeamComputers({
 }: TeamComputersProps): ReactElement {
   const { team } = switcherProps;
   const query = useComputerList(team.id);
+  const list = query.data;
   useComputerPolling();
+  const alerts = useOpenAlerts().filter(({ teamId }) => teamId === team.id);
+  const isDisconnected = useIsDisconnected(query);
   const [filter, setFilter] = useState<StateFilter>('all');
-  const { link = null, computers = [], role = team.role } = query.data ?? {};
-  const isStale = useIsStale(query, link);
-  const searchResults = filterByName(computers, searchText);
-  const hasComputers = computers.length > 0;
 
-  const listRef = useRef<FlashListRef<Computer>>(null);
+  const listRef = useRef<FlashListRef<ListRow>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
 
   function resetFilters(): void {
@@ -43,19 +48,21 @@ export function TeamComputers({
   }
 
   function renderContent(): ReactElement {
-    if (!query.data) return <QueryFallback query={query} skeleton={<ListSkeleton />} />;
-    if (!link) return <NoLinkState team={team} />;
+    if (!list) return <QueryFallback query={query} skeleton={<ListSkeleton />} />;
+    if (list.links.length === 0) return <NoLinkState team={team} />;
+    const hasComputers = list.computers.length > 0;
+    const searchResults = searchComputers(list, searchText);
+    const computers = filterByState(searchResults, filter);
     return (
       <ComputerCards
         ref={listRef}
         teamId={team.id}
-        computers={filterByState(searchResults, filter)}
-        isStale={isStale}
+        list={list}
+        rows={buildListRows(computers, alerts, computers.length < list.computers.length)}
+        isDisconnected={isDisconnected}
         header={
           <Column gap="md" style={styles.header}>
-            {isStale && (
-              <StaleComputersBanner query={query} link={link} role={role} teamId={team.id} />
-            )}
+            <ConnectionBanners query={query} links={list.links} role={list.role} teamId={team.id} />
             {hasComputers && (
               <StateFilters
                 computers={searchResults}
@@ -81,7 +88,7 @@ export function TeamComputers({
 
   return (
     <>
-      <TeamBar {...switcherProps} role={role} link={link} isStale={isStale} />
+      <TeamBar {...switcherProps} links={list?.links ?? []} isDisconnected={isDisconnected} />
       {renderContent()}
     </>
   );

@@ -10,6 +10,7 @@ import { conversations } from './conversations';
 import { discovery, discoveryErrors } from './discovery';
 import { groups } from './groups';
 import { members } from './members';
+import { alerts, reservations, schedules } from './monitoring';
 import { notifications } from './notifications';
 import { receipts, receiptsErrors } from './receipts';
 import { systemMessages } from './system-messages';
@@ -37,6 +38,9 @@ export const en = {
   notifications,
   teams,
   computers,
+  alerts,
+  reservations,
+  schedules,
   chat,
   conversations,
   groups,

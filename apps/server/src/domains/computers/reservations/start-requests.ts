@@ -88,16 +88,14 @@ export function requestStart(
     await requireReservable(transaction, params, now);
 
     const expiresAt = addMilliseconds(now, START_REQUEST_LIFETIME_MS);
-    await transaction
-      .insert(startRequests)
-      .values({
-        id: requestId,
-        computerId,
-        requesterId: userId,
-        state: 'pending',
-        expiresAt,
-        ...terms,
-      });
+    await transaction.insert(startRequests).values({
+      id: requestId,
+      computerId,
+      requesterId: userId,
+      state: 'pending',
+      expiresAt,
+      ...terms,
+    });
     await updateComputer(transaction, computer, {}, now);
     await postTeamMessage(context, transaction, computer.teamId, {
       event: { kind: 'start_requested', actorId: userId, computerId, requestId },

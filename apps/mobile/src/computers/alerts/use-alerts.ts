@@ -1,0 +1,69 @@
+import {
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  acknowledgeAlertEndpoint,
+  getAlertEndpoint,
+  isAlertOpen,
+  listAlertsEndpoint,
+  type Alert,
+} from '@wardroom/contracts/computers';
+import type { ApiClient } from '../../api/api-client';
+import { refreshQueries } from '../../api/query-client';
+import { useServices } from '../../services/context';
+import { useShowError } from '../../shell/use-show-error';
+import { computerQueryKeys } from '../query-keys';
+
+const NO_ALERTS: Alert[] = [];
+
+export async function fetchOpenAlerts(api: ApiClient): Promise<Alert[]> {
+  return (await api.request(listAlertsEndpoint)).alerts;
+}
+
+/** The alerts of all the user's teams, newest first. Events and reconnections keep them current. */
+export function useOpenAlerts(): Alert[] {
+  const { api } = useServices();
+  const { data } = useQuery({
+    queryKey: computerQueryKeys.openAlerts,
+    queryFn: () => fetchOpenAlerts(api),
+    staleTime: Infinity,
+  });
+  return data ?? NO_ALERTS;
+}
+
+export function useOpenAlertCount(): number {
+  return useOpenAlerts().length;
+}
+
+export function useAlert(alertId: string): UseQueryResult<Alert> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: computerQueryKeys.getAlertKey(alertId),
+    queryFn: () => api.request(getAlertEndpoint, { params: { alertId } }),
+    staleTime: Infinity,
+  });
+}
+
+/** Shows `alert` at once. An alert has no revision, so a refetch corrects one that was out of order. */
+export function mergeAlert(queryClient: QueryClient, alert: Alert): void {
+  const alertKey = computerQueryKeys.getAlertKey(alert.id);
+  queryClient.setQueryData(alertKey, alert);
+  queryClient.setQueryData<Alert[]>(computerQueryKeys.openAlerts, (alerts = []) =>
+    [alert, ...alerts.filter(({ id }) => id !== alert.id)].filter(isAlertOpen),
+  );
+  void refreshQueries(queryClient, alertKey);
+  void refreshQueries(queryClient, computerQueryKeys.openAlerts);
+}
+
+export function useAcknowledgeAlert(alertId: string): UseMutationResult<Alert, Error, void> {
+  const { api, queryClient } = useServices();
+  return useMutation<Alert>({
+    mutationFn: () => api.request(acknowledgeAlertEndpoint, { params: { alertId } }),
+    onSuccess: alert => mergeAlert(queryClient, alert),
+    onError: useShowError(),
+  });
+}

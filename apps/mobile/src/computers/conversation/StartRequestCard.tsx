@@ -1,0 +1,175 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import {
+  canControlComputers,
+  getStartRequestEndpoint,
+  type Computer,
+  type StartRequest,
+} from '@wardroom/contracts/computers';
+import {
+  Card,
+  Column,
+  createThemedStyles,
+  getIdentityTone,
+  radius,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getDisplayName } from '../../account/display-name';
+import { useAccount } from '../../account/use-account';
+import { UserAvatar } from '../../attachments/UserAvatar';
+import { findSender } from '../../chat/local-conversation';
+import type { SystemCardProps } from '../../chat/system/SystemMessageRow';
+import { formatClockTime } from '../../i18n/format-time';
+import { useServices } from '../../services/context';
+import { CardButtons } from '../actions/CardButtons';
+import { LastActionSummary } from '../actions/LastActionSummary';
+import { ComputerHeading } from '../ComputerHeading';
+import { formatActor, formatRequestTerms } from '../format';
+import { computerQueryKeys } from '../query-keys';
+import { ReservationBanner } from '../reservations/ReservationBanner';
+import { useCancelStartRequest } from '../reservations/use-reservations';
+import { useComputer } from '../use-computer';
+
+interface StartRequestCardProps extends Pick<SystemCardProps, 'message' | 'conversation'> {
+  teamId: string;
+  computerId: string;
+  requestId: string;
+}
+
+export function StartRequestCard({
+  teamId,
+  computerId,
+  requestId,
+  message,
+  conversation,
+}: StartRequestCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { api } = useServices();
+  const userId = useAccount().id;
+  const { access } = useComputer(teamId, computerId);
+  const cancelRequest = useCancelStartRequest(computerId);
+  const { data: request } = useQuery({
+    queryKey: computerQueryKeys.getDetailKey(computerId, 'request', requestId),
+    queryFn: () => api.request(getStartRequestEndpoint, { params: { computerId, requestId } }),
+    staleTime: Infinity,
+  });
+  const requester = findSender(conversation, message.senderId);
+  const isRequester = message.senderId === userId;
+  const isAdmin = access !== undefined && canControlComputers(access.role);
+  const isPending = access?.computer.startRequest?.id === requestId;
+
+  return (
+    <Row
+      gap="sm"
+      align="flex-end"
+      justify={isRequester ? 'flex-end' : 'flex-start'}
+      style={styles.row}
+    >
+      {!isRequester && requester && <UserAvatar profile={requester} size={30} />}
+      <Card style={styles.card}>
+        <Column>
+          <Row gap="sm" justify="space-between">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={requester ? getIdentityTone(requester.id) : 'muted'}
+              style={styles.name}
+            >
+              {isRequester ? t('common.you') : getDisplayName(requester)}
+            </Text>
+            <Text variant="micro" color="muted">
+              {formatClockTime(message.createdAtMs)}
+            </Text>
+          </Row>
+          <Text variant="message">{access ? t('reservations.request.asked') : message.body}</Text>
+        </Column>
+        {access && (
+          <Touchable
+            onPress={() => navigation.navigate('ComputerDetail', { computerId })}
+            style={styles.computer}
+          >
+            <ComputerHeading computer={access.computer} />
+            {isPending && <LastActionSummary computer={access.computer} />}
+          </Touchable>
+        )}
+        {request && <RequestStatus request={request} computer={access?.computer} />}
+        {(isAdmin || isRequester) && isPending && (
+          <CardButtons
+            startTarget={isAdmin ? access : undefined}
+            secondaryButton={
+              access.computer.state !== 'starting' && {
+                label: t(
+                  isRequester ? 'reservations.request.withdraw' : 'reservations.request.decline',
+                ),
+                isLoading: cancelRequest.isPending,
+                onPress: () => cancelRequest.mutate(requestId),
+              }
+            }
+          />
+        )}
+      </Card>
+    </Row>
+  );
+}
+
+function RequestStatus({
+  request,
+  computer,
+}: {
+  request: StartRequest;
+  computer: Computer | undefined;
+}): ReactElement {
+  const { t } = useTranslation();
+  const userId = useAccount().id;
+  const { id, state, closedBy } = request;
+  // A fulfilled request's reservation has the request's id.
+  if (computer?.reservation?.id === id)
+    return <ReservationBanner reservation={computer.reservation} />;
+  return (
+    <Column gap="xs">
+      <Text variant="caption" color="muted">
+        {formatRequestTerms(request)}
+      </Text>
+      {state !== 'pending' && (
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={state === 'fulfilled' ? 'success' : 'muted'}
+        >
+          {t(
+            `reservations.request.states.${state === 'fulfilled' && !closedBy ? 'startedElsewhere' : state}`,
+            {
+              actor: formatActor(closedBy, userId),
+            },
+          )}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  card: {
+    flex: 1,
+    maxWidth: 300,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.message,
+  },
+  name: { flexShrink: 1 },
+  computer: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.field,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,58 @@
+import { normalizeSearchText } from '@wardroom/contracts/common';
+import type { Alert, Computer, ComputerList } from '@wardroom/contracts/computers';
+import { getAlertComputerId } from '../alerts/alert-text';
+
+const FILTER_PREDICATES = {
+  all: () => true,
+  running: ({ state }) => state === 'running',
+  idle: ({ idleSince }) => idleSince !== null,
+  stopped: ({ state }) => state === 'stopped',
+  error: ({ state }) => state === 'error',
+} satisfies Record<string, (computer: Computer) => boolean>;
+
+export type StateFilter = keyof typeof FILTER_PREDICATES;
+export const STATE_FILTERS = Object.keys(FILTER_PREDICATES) as StateFilter[];
+
+export type ListRow = Alert | Computer;
+
+export function filterByState(computers: Computer[], filter: StateFilter): Computer[] {
+  return computers.filter(FILTER_PREDICATES[filter]);
+}
+
+/** Matches the name of a computer or of its link. */
+export function searchComputers(
+  { computers, links }: ComputerList,
+  searchText: string,
+): Computer[] {
+  const term = normalizeSearchText(searchText);
+  if (!term) return computers;
+  const matchesName = ({ name }: { name: string }): boolean =>
+    normalizeSearchText(name).includes(term);
+  const linkIds = links.filter(matchesName).map(({ id }) => id);
+  return computers.filter(computer => linkIds.includes(computer.linkId) || matchesName(computer));
+}
+
+/**
+ * Alerts, then computers with a problem, then the rest in their given order. An alert about one
+ * computer replaces that computer's row. A search or filter keeps only the alerts of its results.
+ */
+export function buildListRows(
+  computers: Computer[],
+  alerts: Alert[],
+  isFiltered: boolean,
+): ListRow[] {
+  const computerIds = new Set(computers.map(({ id }) => id));
+  const replacedIds = new Set(alerts.map(getAlertComputerId));
+  const alertedIds = new Set(
+    alerts.flatMap(alert =>
+      alert.computers.filter(({ isResolved }) => !isResolved).map(({ id }) => id),
+    ),
+  );
+  const hasProblem = ({ id, state }: Computer): boolean => state === 'error' || alertedIds.has(id);
+  const remainingComputers = computers.filter(({ id }) => !replacedIds.has(id));
+  return [
+    ...alerts.filter(alert => !isFiltered || alert.computers.some(({ id }) => computerIds.has(id))),
+    ...remainingComputers.filter(hasProblem),
+    ...remainingComputers.filter(computer => !hasProblem(computer)),
+  ];
+}

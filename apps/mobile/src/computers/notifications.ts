@@ -1,0 +1,92 @@
+import {
+  listComputerNoticesEndpoint,
+  type Alert,
+  type Computer,
+  type ComputerAction,
+  type ComputerNotice,
+} from '@wardroom/contracts/computers';
+import { getDisplayName } from '../account/display-name';
+import { formatRelativeTime } from '../i18n/format-time';
+import { i18n } from '../i18n/i18n';
+import { cancelNotification, showNotification } from '../notifications/notifications';
+import type { Services } from '../services/services';
+import { formatAction, formatActionNote, formatActionOutcome } from './actions/action-text';
+import { formatAlertTitle, getAlertComputerId } from './alerts/alert-text';
+import { fetchOpenAlerts } from './alerts/use-alerts';
+import { joinDetails } from './format';
+
+function getAlertNotificationKey(alert: Alert): Parameters<typeof cancelNotification>[1] {
+  const computerId = getAlertComputerId(alert);
+  return computerId
+    ? { kind: 'computerAlert', subjectId: computerId }
+    : { kind: 'teamAlert', subjectId: alert.teamId };
+}
+
+/** Each alert notifies once. `alerts` are newest first, and a later notification replaces an earlier. */
+export async function notifyOfAlerts(services: Services, alerts: Alert[]): Promise<void> {
+  for (const alert of [...alerts].reverse()) {
+    await showNotification(services, {
+      ...getAlertNotificationKey(alert),
+      eventId: alert.id,
+      title: formatAlertTitle(alert),
+      body: joinDetails(alert.teamName, alert.linkName),
+    });
+  }
+}
+
+export function cancelAlertNotification(services: Services, alert: Alert): Promise<void> {
+  return cancelNotification(services, getAlertNotificationKey(alert));
+}
+
+/** Fetches the user's notices, of which each notifies once. */
+export async function notifyOfNotices(services: Services): Promise<ComputerNotice[]> {
+  const { notices } = await services.api.request(listComputerNoticesEndpoint);
+  for (const { id, kind, computerId, computerName, actor, expiresAt } of [...notices].reverse()) {
+    const values = {
+      name: computerName,
+      actor: getDisplayName(actor),
+      time: formatRelativeTime(Date.parse(expiresAt), services.serverClock.now()),
+    };
+    await showNotification(services, {
+      kind: 'computerNotice',
+      subjectId: computerId,
+      eventId: id,
+      title: i18n.t(`computers.notices.${kind}.title`, values),
+      body: i18n.t(`computers.notices.${kind}.body`, values),
+    });
+  }
+  return notices;
+}
+
+export async function syncComputerNotifications(services: Services): Promise<void> {
+  await notifyOfAlerts(services, await fetchOpenAlerts(services.api));
+  await notifyOfNotices(services);
+}
+
+export function isOwnAction(
+  action: ComputerAction | null,
+  userId: string,
+): action is ComputerAction {
+  return action?.actor.id === userId && !action.isScheduled;
+}
+
+/** Returns an observer that notifies when an action of `userId` that it saw pending has ended. */
+export function createActionNotifier(
+  services: Services,
+  userId: string,
+): (computer: Computer) => void {
+  const pendingActionIds = new Set<string>();
+  return ({ id, name, lastAction }) => {
+    if (!isOwnAction(lastAction, userId)) return;
+    if (lastAction.outcome === 'pending') pendingActionIds.add(lastAction.id);
+    else if (pendingActionIds.delete(lastAction.id)) {
+      showNotification(services, {
+        kind: 'computerAction',
+        subjectId: id,
+        eventId: lastAction.id,
+        title: formatActionOutcome(lastAction, name),
+        body: formatActionNote(lastAction) ?? formatAction(lastAction, userId),
+      }).catch(services.capabilities.reportError);
+    }
+  };
+}

@@ -1,0 +1,65 @@
+import { matchQuery, type QueryKey } from '@tanstack/react-query';
+import { listComputersEndpoint, type ComputerList } from '@wardroom/contracts/computers';
+import { listTeamsEndpoint, type Team } from '@wardroom/contracts/teams';
+import { z } from 'zod';
+import { readPreference, writePreference, type Preference } from '../database/preferences';
+import type { Services } from '../services/services';
+import type { Unsubscribe } from '../state/store';
+import { teamQueryKeys } from '../teams/query-keys';
+import { computerQueryKeys } from './query-keys';
+
+const offlineCopySchema = z.object({
+  savedAtMs: z.number(),
+  teams: listTeamsEndpoint.response,
+  listsByTeamId: z.record(z.string(), listComputersEndpoint.response.optional()),
+});
+
+/** Only a cache, so a copy that today's wire schemas reject is dropped instead of migrated. */
+const OFFLINE_COPY: Preference<z.infer<typeof offlineCopySchema> | null> = {
+  key: 'computerLists',
+  schema: offlineCopySchema.nullable().catch(null),
+  defaultValue: null,
+};
+
+async function saveOfflineCopy({ database, queryClient, capabilities }: Services): Promise<void> {
+  const teams = queryClient.getQueryData<Team[]>(teamQueryKeys.list);
+  if (!teams) return;
+  const listsByTeamId = Object.fromEntries(
+    teams.map(({ id }) => [
+      id,
+      queryClient.getQueryData<ComputerList>(computerQueryKeys.getListKey(id)),
+    ]),
+  );
+  const savedAtMs = capabilities.clock.now();
+  await writePreference(database, OFFLINE_COPY, { savedAtMs, teams, listsByTeamId });
+}
+
+async function restoreOfflineCopy({ database, queryClient }: Services): Promise<void> {
+  const copy = await readPreference(database, OFFLINE_COPY);
+  if (!copy) return;
+  const { savedAtMs, teams, listsByTeamId } = copy;
+
+  function restoreQuery(queryKey: QueryKey, data: unknown): void {
+    if (queryClient.getQueryData(queryKey) !== undefined) return;
+    queryClient.setQueryData(queryKey, data, { updatedAt: savedAtMs });
+    void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  }
+
+  restoreQuery(teamQueryKeys.list, teams);
+  for (const { id } of teams) restoreQuery(computerQueryKeys.getListKey(id), listsByTeamId[id]);
+}
+
+/** Restores the teams and their computers for a start without a network, and saves each response. */
+export function keepOfflineCopy(services: Services): Unsubscribe {
+  const { queryClient, capabilities } = services;
+  const queryKeys = [teamQueryKeys.list, computerQueryKeys.lists];
+  for (const queryKey of queryKeys) queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
+  restoreOfflineCopy(services).catch(capabilities.reportError);
+
+  return queryClient.getQueryCache().subscribe(event => {
+    const isResponse =
+      event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+    if (isResponse && queryKeys.some(queryKey => matchQuery({ queryKey }, event.query)))
+      saveOfflineCopy(services).catch(capabilities.reportError);
+  });
+}

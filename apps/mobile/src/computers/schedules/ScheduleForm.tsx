@@ -1,0 +1,117 @@
+import {
+  canControlComputers,
+  findScheduleIssue,
+  removeScheduleEndpoint,
+  saveScheduleEndpoint,
+  type ScheduleSettings,
+} from '@wardroom/contracts/computers';
+import {
+  Banner,
+  Button,
+  ControlsLockContext,
+  FooterNote,
+  ListGroup,
+  ScreenBody,
+  ScreenFooter,
+  useShowToast,
+} from '@wardroom/design';
+import Bell from 'lucide-react-native/icons/bell';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getOptionalErrorMessage } from '../../i18n/error-message';
+import { FormGuard } from '../../shell/FormGuard';
+import { useComputerMutation, type ComputerAccess } from '../use-computer';
+import { DEFAULT_TIMES, TimeRow, WeekdayPicker } from './ScheduleFields';
+import { ScheduleSummary } from './ScheduleSummary';
+import { getPhoneTimeZone } from './time-zones';
+import { TimeZoneRow } from './TimeZoneRow';
+
+function createDefaultSettings(): ScheduleSettings {
+  return {
+    startTime: DEFAULT_TIMES.start,
+    stopTime: DEFAULT_TIMES.stop,
+    weekdays: [1, 2, 3, 4, 5],
+    timeZone: getPhoneTimeZone(),
+  };
+}
+
+/**
+ * Holds only the user's `changes`, over the live schedule, so that a save never reverts what another
+ * admin changed. Turning both times off removes the schedule.
+ */
+export function ScheduleForm({ access }: { access: ComputerAccess }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { id: computerId, schedule } = access.computer;
+  const [changes, setChanges] = useState<Partial<ScheduleSettings>>({});
+  const settings = { ...(schedule ?? createDefaultSettings()), ...changes };
+  const issue = findScheduleIssue(settings);
+  const isRemoval = issue === 'no_times';
+  const canEdit = canControlComputers(access.role);
+
+  const params = { computerId };
+  const mutation = useComputerMutation(
+    api =>
+      isRemoval
+        ? api.request(removeScheduleEndpoint, { params })
+        : api.request(saveScheduleEndpoint, { params, body: schedule ? changes : settings }),
+    {
+      onSuccess: computer =>
+        showToast(t(computer.schedule ? 'schedules.saved' : 'schedules.removed')),
+    },
+  );
+
+  function changeSettings(newChanges: Partial<ScheduleSettings>): void {
+    setChanges({ ...changes, ...newChanges });
+  }
+
+  function getDisabledReason(): string | undefined {
+    if (!canEdit) return t('schedules.adminsOnly');
+    return issue && !isRemoval ? t(`schedules.issues.${issue}`) : undefined;
+  }
+
+  return (
+    <FormGuard hasChanges={Object.keys(changes).length > 0} mutation={mutation}>
+      <ScreenBody>
+        <ControlsLockContext value={!canEdit || mutation.isPending}>
+          <ListGroup>
+            <TimeRow
+              action="start"
+              time={settings.startTime}
+              onChange={startTime => changeSettings({ startTime })}
+            />
+            <TimeRow
+              action="stop"
+              time={settings.stopTime}
+              onChange={stopTime => changeSettings({ stopTime })}
+            />
+            <WeekdayPicker
+              weekdays={settings.weekdays}
+              onChange={weekdays => changeSettings({ weekdays })}
+            />
+            <TimeZoneRow
+              timeZone={settings.timeZone}
+              onChange={timeZone => changeSettings({ timeZone })}
+            />
+          </ListGroup>
+        </ControlsLockContext>
+        {!issue && <ScheduleSummary access={access} settings={settings} />}
+        {settings.stopTime !== null && (
+          <Banner tone="accent" icon={Bell} message={t('schedules.warningNote')} />
+        )}
+      </ScreenBody>
+      <ScreenFooter>
+        <FooterNote hint={getDisabledReason()} error={getOptionalErrorMessage(mutation.error)} />
+        {canEdit && (
+          <Button
+            label={t(isRemoval ? 'schedules.remove' : 'schedules.save')}
+            variant={isRemoval ? 'dangerSubtle' : 'primary'}
+            isDisabled={getDisabledReason() !== undefined}
+            isLoading={mutation.isPending}
+            onPress={mutation.mutate}
+          />
+        )}
+      </ScreenFooter>
+    </FormGuard>
+  );
+}

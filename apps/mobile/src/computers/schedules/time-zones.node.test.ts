@@ -1,0 +1,10 @@
+import { searchTimeZones } from './time-zones';
+
+it.each([
+  ['mumbai', 'Asia/Kolkata'],
+  ['são paulo', 'America/Sao_Paulo'],
+  ['sweden', 'Europe/Stockholm'],
+  ['utc', 'UTC'],
+])('finds "%s" as %s', (searchText, expected) => {
+  expect(searchTimeZones(searchText, [])[0].name).toBe(expected);
+});

@@ -1,0 +1,83 @@
+import {
+  isOvernightSchedule,
+  type Price,
+  type ScheduleSettings,
+} from '@wardroom/contracts/computers';
+import Big from 'big.js';
+import { DateTime, Duration } from 'luxon';
+import { i18n } from '../../i18n/i18n';
+
+/** In hours after midnight. */
+interface DayPeriod {
+  startHour: number;
+  endHour: number;
+}
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const HOURS_PER_WEEK = 168;
+const HOURS_PER_MONTH = 730;
+
+/** A Monday, in a zone without daylight saving. */
+const REFERENCE_MONDAY = DateTime.utc(2024, 1, 1);
+
+function toHours(time: string): number {
+  return Duration.fromISOTime(time).as('hours');
+}
+
+export function formatTimeOfDay(time: string): string {
+  return REFERENCE_MONDAY.plus(Duration.fromISOTime(time)).toLocaleString(DateTime.TIME_SIMPLE);
+}
+
+export function formatWeekday(weekday: number, width: 'narrow' | 'short' | 'long'): string {
+  return REFERENCE_MONDAY.plus({ days: weekday - 1 }).toLocaleString({ weekday: width });
+}
+
+function formatWeekdays(weekdays: number[]): string {
+  const digits = weekdays.join('');
+  if (digits === '1234567') return i18n.t('schedules.everyDay');
+  if (digits === '12345') return i18n.t('schedules.weekdays');
+  return weekdays.map(weekday => formatWeekday(weekday, 'short')).join(', ');
+}
+
+/** Such as `Weekdays, 8:00 to 19:00`. */
+export function formatSchedule({ weekdays, startTime, stopTime }: ScheduleSettings): string {
+  const days = formatWeekdays(weekdays);
+  const [start, stop] = [startTime, stopTime].map(time => time && formatTimeOfDay(time));
+  if (start && stop) return i18n.t('schedules.summary.both', { days, start, stop });
+  return start
+    ? i18n.t('schedules.summary.start', { days, start })
+    : i18n.t('schedules.summary.stop', { days, stop: stop ?? '' });
+}
+
+/** When the computer runs on `weekday`. A schedule with one time gives a period without length. */
+export function getRunningPeriods(settings: ScheduleSettings, weekday: number): DayPeriod[] {
+  const { weekdays, startTime, stopTime } = settings;
+  const firstTime = startTime ?? stopTime;
+  if (firstTime === null) return [];
+  const startHour = toHours(firstTime);
+  const endHour = toHours(stopTime ?? firstTime);
+  if (!isOvernightSchedule(settings))
+    return weekdays.includes(weekday) ? [{ startHour, endHour }] : [];
+  return [
+    ...(weekdays.includes(weekday === 1 ? 7 : weekday - 1) ? [{ startHour: 0, endHour }] : []),
+    ...(weekdays.includes(weekday) ? [{ startHour, endHour: 24 }] : []),
+  ];
+}
+
+/** Null unless the schedule both starts and stops the computer. */
+export function getWeeklyRunningHours(settings: ScheduleSettings): number | null {
+  if (!settings.startTime || !settings.stopTime) return null;
+  return WEEKDAYS.flatMap(weekday => getRunningPeriods(settings, weekday)).reduce(
+    (sum, { startHour, endHour }) => sum + endHour - startHour,
+    0,
+  );
+}
+
+/** Compared with a computer that never stops. */
+export function estimateMonthlySaving(
+  { amount, currency }: Price,
+  weeklyRunningHours: number,
+): Price {
+  const stoppedHours = HOURS_PER_MONTH * (1 - weeklyRunningHours / HOURS_PER_WEEK);
+  return { amount: new Big(amount).times(stoppedHours).toFixed(), currency };
+}

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { removeScheduleEndpoint, saveScheduleEndpoint } from '@wardroom/contracts/computers';
+import { buildComputer } from '../../../../test/app/computers';
+import { openComputerDetail } from '../../../../test/app/computers-app';
+import { pressButton } from '../../../../test/app/interactions';
+
+jest.useFakeTimers({ advanceTimers: 1 });
+
+const computer = buildComputer({
+  schedule: {
+    startTime: null,
+    stopTime: '19:00',
+    weekdays: [1, 2, 3, 4, 5],
+    timeZone: 'Europe/Stockholm',
+    nextStartAt: null,
+    nextStopAt: new Date().toISOString(),
+    stopStatus: 'planned',
+  },
+});
+
+async function openSchedule(options) {
+  const app = await openComputerDetail({ computers: [computer], ...options });
+  await pressButton(/Weekdays/);
+  await screen.findByText('Time zone');
+  return app;
+}
+
+it('sends only the field that was changed', async () => {
+  const { server, user } = await openSchedule();
+  const saveHandler = server.handleRequest(saveScheduleEndpoint, computer);
+
+  await user.press(screen.getByRole('checkbox', { name: 'Friday' }));
+  await pressButton('Save schedule');
+  await screen.findByText('Schedule saved');
+
+  expect(saveHandler.mock.lastCall[0].body).toEqual({ weekdays: [1, 2, 3, 4] });
+});
+
+it('removes a schedule whose times are both off', async () => {
+  const { server, user } = await openSchedule();
+  server.handleRequest(removeScheduleEndpoint, { ...computer, schedule: null, revision: 2 });
+
+  await user.press(screen.getByRole('switch', { name: 'Stop automatically' }));
+  await pressButton('Remove schedule');
+
+  expect(await screen.findByText('Start and stop it automatically')).toBeOnTheScreen();
+});
+
+it('is read-only for a member', async () => {
+  await openSchedule({ role: 'member' });
+
+  expect(screen.getByRole('switch', { name: 'Stop automatically' })).toBeDisabled();
+});
