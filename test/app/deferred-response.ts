@@ -1,4 +1,4 @@
-/** Leaves requests to `endpoint` unanswered until the test calls the result's `resolve` or `reject`. */
+/** Leaves requests to `endpoint` pending until the test calls the result's `resolve` or `reject`. */
 export function deferResponse(server, endpoint) {
   const deferred = {};
   const response = new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject }));

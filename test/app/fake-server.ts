@@ -23,7 +23,7 @@ export const TEST_ACCOUNT = {
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
-/** Throw the result from a handler to answer with the error `code`. */
+/** Throw the result from a handler to respond with the error `code`. */
 export function createServerError(code, details) {
   return Object.assign(new Error(code), { code, details });
 }
@@ -54,7 +54,7 @@ export function createFakeServer(account = TEST_ACCOUNT) {
     requestedPaths: [],
     getTimeMs: () => Date.now(),
 
-    /** Answers `endpoint` with `response`, or with its result for `{ params, query, body, headers }`. Returns a Jest mock. */
+    /** Responds to `endpoint` with `response`, or with its result for `{ params, query, body, headers }`. Returns a Jest mock. */
     handleRequest(endpoint, response) {
       const handler = jest.fn(typeof response === 'function' ? response : () => response);
       routes.unshift({ endpoint, handler });

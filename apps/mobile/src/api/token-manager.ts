@@ -1,5 +1,5 @@
 import { refreshTokensEndpoint, tokenPairSchema, type TokenPair } from '@wardroom/contracts/auth';
-import type { Keychain } from '../native/keychain';
+import type { Keychain } from '../native/capabilities';
 import { createStore } from '../state/store';
 import { ApiError, hasErrorCode } from './api-error';
 import type { SendRequest } from './http';

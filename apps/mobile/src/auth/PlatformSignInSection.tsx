@@ -5,7 +5,7 @@ import { Button, Column, Divider, Row, Text, useColors } from '@wardroom/design'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SvgXml } from 'react-native-svg';
-import type { PlatformSignIn } from '../native/platform-sign-in';
+import type { PlatformSignIn } from '../native/capabilities';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { usePlatformSignIn } from './use-sign-in';
 

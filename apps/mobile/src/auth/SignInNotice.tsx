@@ -4,11 +4,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isInviteLink } from '../services/pending-link';
-import { useServices } from '../services/context';
+import { useServices, useSessionState } from '../services/context';
 import { useStore } from '../state/store';
-import { useSessionState } from './use-session-state';
 
-/** Says why Sign-in has appeared, when the user expected another screen. */
+/** Shows the reason for Sign-in, when the user expected another screen. */
 export function SignInNotice(): ReactElement | null {
   const { t } = useTranslation();
   const sessionState = useSessionState();

@@ -7,7 +7,7 @@ import {
 } from '@wardroom/contracts/auth';
 import { emailSchema } from '@wardroom/contracts/common';
 import { ApiError } from '../api/api-error';
-import type { PlatformSignIn } from '../native/platform-sign-in';
+import type { PlatformSignIn } from '../native/capabilities';
 import { useServices } from '../services/context';
 
 export function useSendCode(): UseMutationResult<void, Error, string> {
@@ -28,12 +28,12 @@ export function useVerifyCode(email: string): UseMutationResult<void, Error, str
   });
 }
 
-function getUnprovenEmail(error: unknown): string | undefined {
+function getUnverifiedEmail(error: unknown): string | undefined {
   if (!(error instanceof ApiError) || error.code !== 'email_code_required') return undefined;
   return emailSchema.safeParse(error.details.email).data;
 }
 
-/** Continues on the code screen when the platform does not prove the user's e-mail address. */
+/** Continues on the code screen when the platform has not verified the user's e-mail address. */
 export function usePlatformSignIn(
   platformSignIn: PlatformSignIn,
 ): UseMutationResult<void, Error, void> {
@@ -56,7 +56,7 @@ export function usePlatformSignIn(
           displayName,
         );
       } catch (error) {
-        const email = getUnprovenEmail(error);
+        const email = getUnverifiedEmail(error);
         if (!email) throw error;
         await api.request(sendCodeEndpoint, { body: { email } });
         navigation.navigate('SignInCode', { email });

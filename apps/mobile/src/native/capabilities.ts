@@ -2,16 +2,12 @@ import type { AppSchema, DatabaseAdapter } from '@nozbe/watermelondb';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { Device } from '@wardroom/contracts/auth';
 import type { ComponentType } from 'react';
-import type { ReadonlyStore } from '../state/store';
-import type { DeviceLock } from './device-lock';
+import type { ReadonlyStore, Unsubscribe } from '../state/store';
 import type { Files } from './files';
-import type { Keychain } from './keychain';
-import type { Links } from './links';
 import type { MediaCompressor } from './media-compressor';
 import type { MediaPicker } from './media-picker';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
-import type { PlatformSignIn } from './platform-sign-in';
 import type { ShareSheet } from './share-sheet';
 import type { DatePickerProps, TimePickerProps, VideoPlayerProps } from './views';
 
@@ -23,6 +19,45 @@ export interface DatabaseDefinition {
 export interface Clock {
   /** The phone's time in milliseconds since the epoch. It can differ from the server's. */
   now: () => number;
+}
+
+/** App lock's keychain item, which only biometrics or the device passcode can read. */
+export interface DeviceLock {
+  /** False when the device has no passcode, and before Android 11. */
+  isAvailable(): Promise<boolean>;
+  /** Creates the item. Resolves to false when the user cancels the prompt. */
+  enableLock(promptTitle: string): Promise<boolean>;
+  /** Resolves to false when the user cancels or fails the prompt. */
+  authenticateUser(promptTitle: string): Promise<boolean>;
+  disableLock(): Promise<void>;
+}
+
+/** Holds the auth session's tokens. Every method rejects when the keychain is unavailable. */
+export interface Keychain {
+  readSecret(): Promise<string | null>;
+  writeSecret(secret: string): Promise<void>;
+  deleteSecret(): Promise<void>;
+}
+
+export interface Links {
+  /** Reports each URL that opens the app, the one that launched it included. */
+  subscribeToUrls(listener: (url: string) => void): Unsubscribe;
+  openUrl(url: string): Promise<void>;
+  /** Opens Wardroom's page in the system settings. */
+  openAppSettings(): Promise<void>;
+}
+
+export interface PlatformCredential {
+  identityToken: string;
+  /** The raw nonce. Apple's token holds its SHA-256 digest in hex. */
+  nonce?: string;
+  displayName?: string;
+}
+
+export interface PlatformSignIn {
+  provider: 'apple' | 'google';
+  /** Resolves to null when the user cancels. */
+  requestCredential(): Promise<PlatformCredential | null>;
 }
 
 export type HapticKind = 'selection' | 'impact' | 'success' | 'error';

@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { ToastProvider } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { AccountProvider } from '../account/AccountProvider';
-import { AppLockGate } from '../account/app-lock/AppLockGate';
-import { useSessionState } from '../auth/use-session-state';
+import { AppLockGate } from './AppLockGate';
+import { useSessionState } from '../services/context';
 import type { ScreenMap } from '../modules/app-module';
 import { AccountDeletedScreen } from '../screens/AccountDeletedScreen';
 import { DataHandlingScreen } from '../screens/DataHandlingScreen';
@@ -15,7 +15,7 @@ import { StorageUnavailableScreen } from '../screens/StorageUnavailableScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 import { StackNavigator } from './StackNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
-import { useReceiveLinks } from './use-receive-links';
+import { useReceiveLinks } from './PendingLinkOpener';
 
 const SIGN_IN_SCREENS: ScreenMap = {
   SignIn: SignInScreen,

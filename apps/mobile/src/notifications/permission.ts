@@ -5,7 +5,7 @@ import type { Services } from '../services/services';
 
 const PERMISSION_QUERY_KEY = ['notificationPermission'];
 
-/** Shows the system's prompt unless the user has already answered it. */
+/** Shows the system's prompt while the permission is undetermined. */
 export async function requestPermissionOnce({
   capabilities,
   queryClient,

@@ -11,7 +11,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FactRow } from '../account/personal-data/FactRow';
+import { DescriptionRow } from '../account/personal-data/DescriptionRow';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { ScreenIntro } from '../shell/ScreenIntro';
 
@@ -39,7 +39,7 @@ export function DataHandlingScreen(): ReactElement {
         />
         <ListGroup>
           {TOPICS.map(({ name, ...tile }) => (
-            <FactRow
+            <DescriptionRow
               key={name}
               {...tile}
               {...t(`account.dataHandling.topics.${name}`, { returnObjects: true })}

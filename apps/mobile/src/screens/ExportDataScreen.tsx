@@ -18,7 +18,7 @@ import Share from 'lucide-react-native/icons/share';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FactRow } from '../account/personal-data/FactRow';
+import { DescriptionRow } from '../account/personal-data/DescriptionRow';
 import { useExportData } from '../account/personal-data/use-export-data';
 import { useIsOnline } from '../services/api-hooks';
 import { getOptionalErrorMessage } from '../i18n/error-message';
@@ -43,7 +43,7 @@ export function ExportDataScreen(): ReactElement {
         <Text color="muted">{t('account.export.message')}</Text>
         <ListGroup>
           {CONTENTS.map(({ name, ...tile }) => (
-            <FactRow
+            <DescriptionRow
               key={name}
               {...tile}
               {...t(`account.export.contents.${name}`, { returnObjects: true })}

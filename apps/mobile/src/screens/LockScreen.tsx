@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet } from 'react-native';
 import { useUnlockPrompt } from '../account/app-lock/use-unlock-prompt';
-import { SignOutLink } from '../auth/SignOutLink';
+import { SignOutLink } from './SignOutSheet';
 
 interface LockScreenProps {
   onUnlock: () => void;

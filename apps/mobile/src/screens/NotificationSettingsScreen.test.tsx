@@ -19,7 +19,7 @@ it('stores the choice to show message text', async () => {
   expect(await readPreference(services.database, MESSAGE_PREVIEWS_ENABLED)).toBe(true);
 });
 
-it('asks for a permission that has not been answered', async () => {
+it('requests an undetermined permission', async () => {
   const { user, capabilities } = await openNotificationSettings('undetermined');
 
   await user.press(await screen.findByRole('button', { name: 'Allow notifications' }));
@@ -27,7 +27,7 @@ it('asks for a permission that has not been answered', async () => {
   expect(capabilities.notifications.requestPermission).toHaveBeenCalled();
 });
 
-it('leads to the system settings when permission is denied', async () => {
+it('opens the system settings when permission is denied', async () => {
   const { user, capabilities } = await openNotificationSettings('denied');
 
   await user.press(await screen.findByRole('button', { name: 'Open phone settings' }));

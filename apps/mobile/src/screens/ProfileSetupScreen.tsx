@@ -7,8 +7,8 @@ import { ProfileFields } from '../account/profile/ProfileFields';
 import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useUpdateAccount } from '../account/use-update-account';
-import { SignOutLink } from '../auth/SignOutLink';
-import { useSessionState } from '../auth/use-session-state';
+import { SignOutLink } from './SignOutSheet';
+import { useSessionState } from '../services/context';
 import { ScreenIntro } from '../shell/ScreenIntro';
 
 export function ProfileSetupScreen(): ReactElement {

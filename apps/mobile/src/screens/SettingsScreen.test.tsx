@@ -32,7 +32,8 @@ describe('the profile', () => {
     expect(await screen.findByRole('button', { name: /Maya Berg/ })).toBeOnTheScreen();
   });
 
-  it('offers Save only once a new photo is uploaded', async () => {
+  /** Resolves to the function that finishes the upload. */
+  async function startPhotoUpload() {
     const { server, capabilities } = await renderSettings();
     let finishUpload;
     capabilities.files.uploadFile.mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
@@ -47,11 +48,22 @@ describe('the profile', () => {
     });
     await pressButton(/Maya Lindqvist/);
     await pressButton('Add a photo');
-
     await pressButton('Photo library');
-    expect(await screen.findByRole('button', { name: 'Uploading your photo…' })).toBeDisabled();
+    await screen.findByText('Uploading your photo…');
+    return () => finishUpload({ status: 200, body: JSON.stringify(PHOTO_ATTACHMENT) });
+  }
 
-    finishUpload({ status: 200, body: JSON.stringify(PHOTO_ATTACHMENT) });
+  it('disables saving while a photo is uploaded', async () => {
+    await startPhotoUpload();
+
+    expect(screen.getByRole('button', { name: 'Uploading your photo…' })).toBeDisabled();
+  });
+
+  it('enables Save once the photo is uploaded', async () => {
+    const finishUpload = await startPhotoUpload();
+
+    finishUpload();
+
     expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled();
   });
 

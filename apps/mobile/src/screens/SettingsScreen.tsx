@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next';
 import { AppLockRow } from '../account/app-lock/AppLockRow';
 import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
 import { AccountSwitchRow } from '../account/settings/AccountSwitchRow';
-import { AiConsentRow } from '../account/settings/AiConsentRow';
+import { AiConsentRow } from '../assistant/AiConsentRow';
 import { NavigationRow } from '../account/settings/NavigationRow';
 import { ProfileCard } from '../account/settings/ProfileCard';
-import { SignOutSheet } from '../auth/SignOutSheet';
+import { SignOutSheet } from './SignOutSheet';
 import { BioRow } from '../discovery/BioRow';
 
 export function SettingsScreen(): ReactElement {

@@ -69,7 +69,7 @@ describe('Sign-in', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
   });
 
-  it('states the limits of the privacy claims', async () => {
+  it('shows the limits of the privacy claims', async () => {
     await renderSignIn();
 
     await pressButton('How Wardroom handles your data');
@@ -97,7 +97,7 @@ describe('the code screen', () => {
     [1, 'That code is wrong or has expired. 1 try left.'],
     [0, 'Too many wrong codes. Try again in 15 min.'],
   ])(
-    'explains a wrong code with %i attempts remaining',
+    'shows the error for a wrong code with %i attempts remaining',
     async (remainingAttemptCount, expected) => {
       const { server, codeField } = await renderCodeScreen();
       server.rejectRequest(verifyCodeEndpoint, 'invalid_code', { remainingAttemptCount });
@@ -152,7 +152,7 @@ describe('platform sign-in', () => {
     expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Maya Berg');
   });
 
-  it('sends a code when the address is not proven', async () => {
+  it('sends a code when the address is not verified', async () => {
     const { server } = await renderSignIn({ platformSignIn });
     server.rejectRequest(platformSignInEndpoint, 'email_code_required', {
       email: 'maya@example.com',
@@ -206,7 +206,7 @@ describe('an opened invite link', () => {
     await renderApp(getRestartOptions(app));
   }
 
-  it('is mentioned on Sign-in', async () => {
+  it('shows a banner on Sign-in', async () => {
     const { capabilities } = await renderSignIn();
 
     await openInviteLink(capabilities);

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../services/use-preference';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
-import { APP_LOCK_ENABLED } from './preference';
+import { APP_LOCK_ENABLED } from './use-app-lock';
 
 export function AppLockRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,28 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
+import { MINUTE_MS } from '@wardroom/contracts/common';
 import { Button } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/context';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { formatEmail } from '../format-email';
 import { useAccount } from '../use-account';
-import { useDeleteAccount } from './use-delete-account';
+
+/** The server hides every message of the account before it responds. */
+const DELETION_TIMEOUT_MS = MINUTE_MS;
+
+function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { api, session, capabilities } = useServices();
+  return useMutation({
+    mutationFn: () => api.request(deleteAccountEndpoint, {}, { timeoutMs: DELETION_TIMEOUT_MS }),
+    onSuccess() {
+      capabilities.playHaptic('success');
+      return session.endSession('accountDeleted');
+    },
+  });
+}
 
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation();

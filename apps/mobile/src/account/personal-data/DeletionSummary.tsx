@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FactRow } from './FactRow';
+import { DescriptionRow } from './DescriptionRow';
 
 interface DeletionSummaryProps {
   successions: TeamSuccession[];
@@ -15,12 +15,12 @@ export function DeletionSummary({ successions }: DeletionSummaryProps): ReactEle
   return (
     <>
       <ListGroup>
-        <FactRow
+        <DescriptionRow
           icon={EyeOff}
           tone="warning"
           {...t('account.deletion.immediate', { returnObjects: true })}
         />
-        <FactRow
+        <DescriptionRow
           icon={Trash}
           tone="danger"
           {...t('account.deletion.purge', { returnObjects: true })}

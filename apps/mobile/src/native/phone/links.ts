@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import type { Links } from '../links';
+import type { Links } from '../capabilities';
 
 export const links: Links = {
   subscribeToUrls(listener) {

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatEmail } from '../../account/format-email';
 import { useAccount } from '../../account/use-account';
-import { SignOutSheet } from '../../auth/SignOutSheet';
+import { SignOutSheet } from '../../screens/SignOutSheet';
 
 /** For an invite to an address other than the signed-in one. */
 export function InviteMismatch(): ReactElement {

@@ -8,7 +8,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { DeviceLock } from '../../device-lock';
+import type { DeviceLock } from '../../capabilities';
 import { hasNativeErrorCode } from '../error-code';
 import { recentsScreen } from '../specs/NativeRecentsScreen';
 

@@ -5,7 +5,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { Keychain } from '../../keychain';
+import type { Keychain } from '../../capabilities';
 
 const SERVICE = 'app.wardroom.session';
 

@@ -1,5 +1,5 @@
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import type { PlatformCredential, PlatformSignIn } from '../../platform-sign-in';
+import type { PlatformCredential, PlatformSignIn } from '../../capabilities';
 import type { Settings } from '../settings';
 
 async function requestCredential(): Promise<PlatformCredential | null> {

@@ -1,4 +1,4 @@
-import type { PlatformSignIn } from '../../platform-sign-in';
+import type { PlatformSignIn } from '../../capabilities';
 import type { Settings } from '../settings';
 
 /** Null when `settings` does not configure this platform's provider. Metro selects the file. */

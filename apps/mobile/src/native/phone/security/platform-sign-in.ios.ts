@@ -1,5 +1,5 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
-import type { PlatformCredential, PlatformSignIn } from '../../platform-sign-in';
+import type { PlatformCredential, PlatformSignIn } from '../../capabilities';
 import { hasNativeErrorCode } from '../error-code';
 import type { Settings } from '../settings';
 

@@ -2,7 +2,7 @@ import { type IconGlyph, IconTile, MediaObject, Text, type Tone } from '@wardroo
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-interface FactRowProps {
+interface DescriptionRowProps {
   icon: IconGlyph;
   tone: Tone;
   title: string;
@@ -10,7 +10,7 @@ interface FactRowProps {
 }
 
 /** A `ListGroup` row that explains something in a sentence or a paragraph. */
-export function FactRow({ icon, tone, title, text }: FactRowProps): ReactElement {
+export function DescriptionRow({ icon, tone, title, text }: DescriptionRowProps): ReactElement {
   return (
     <MediaObject
       accessible

@@ -1,12 +1,11 @@
 import { Column } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePreference } from '../../services/use-preference';
-import { LaunchScreen } from '../../screens/LaunchScreen';
-import { LockScreen } from '../../screens/LockScreen';
-import { APP_LOCK_ENABLED } from './preference';
-import { useAppLock } from './use-app-lock';
-import { IsAppLockedContext } from '../../shell/use-is-app-locked';
+import { usePreference } from '../services/use-preference';
+import { LaunchScreen } from '../screens/LaunchScreen';
+import { LockScreen } from '../screens/LockScreen';
+import { APP_LOCK_ENABLED, useAppLock } from '../account/app-lock/use-app-lock';
+import { IsAppLockedContext } from '../shell/use-is-app-locked';
 
 interface AppLockGateProps {
   children: ReactNode;

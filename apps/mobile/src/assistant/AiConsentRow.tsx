@@ -2,10 +2,10 @@ import { SwitchRow, useShowToast } from '@wardroom/design';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AiConsentSheet } from '../../assistant/AiConsentSheet';
-import { useShowError } from '../../shell/use-show-error';
-import { useAccount } from '../use-account';
-import { useUpdateAccount } from '../use-update-account';
+import { AiConsentSheet } from './AiConsentSheet';
+import { useShowError } from '../shell/use-show-error';
+import { useAccount } from '../account/use-account';
+import { useUpdateAccount } from '../account/use-update-account';
 
 export function AiConsentRow(): ReactElement {
   const { t } = useTranslation();

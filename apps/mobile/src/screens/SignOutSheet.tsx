@@ -1,6 +1,6 @@
-import { ConfirmSheet } from '@wardroom/design';
+import { ConfirmSheet, TextButton } from '@wardroom/design';
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsentMessageCount } from '../chat/use-unsent-count';
 import { useServices } from '../services/context';
@@ -31,5 +31,17 @@ export function SignOutSheet({ isOpen, onClose }: SignOutSheetProps): ReactEleme
       onConfirm={() => void session.signOut()}
       onClose={onClose}
     />
+  );
+}
+
+/** For the signed-in screens from which Settings cannot be reached. */
+export function SignOutLink(): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <TextButton label={t('auth.signOut.action')} onPress={() => setIsConfirming(true)} />
+      <SignOutSheet isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
+    </>
   );
 }

@@ -57,7 +57,7 @@ it.each([
   );
 });
 
-it('explains a revocation on Sign-in', async () => {
+it('shows a banner on Sign-in after a revocation', async () => {
   await revokeAuthSession(await renderUsedApp());
 
   expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
