@@ -1,4 +1,5 @@
 import { text } from 'node:stream/consumers';
+import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import {
   createGroupEndpoint,
   removeGroupMemberEndpoint,
@@ -168,6 +169,18 @@ it('erases the messages in a group that the user had left', async () => {
   await deleteUser(member);
 
   expect(await fetchBodies(admin, conversationId)).toEqual(['A member left']);
+});
+
+it('replaces the name in system messages on devices that have synced them', async () => {
+  const { admin, member, conversationId } = await createGroup(server);
+  await leaveGroup(member, conversationId);
+  const { sequence } = await fetchConversation(admin, conversationId);
+
+  await member.request(deleteAccountEndpoint);
+  await userData.purgeUser(member.id);
+
+  const { senders } = await fetchChanges(admin, conversationId, sequence);
+  expect(senders).toEqual([{ id: member.id, displayName: '', avatarId: null }]);
 });
 
 it("promotes a member when the only admin's account is deleted", async () => {

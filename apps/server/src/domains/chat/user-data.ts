@@ -9,7 +9,7 @@ import { notifyProfileChanged } from './events';
 import { removeGroupPhotos } from './groups';
 import { removeMember } from './member-changes';
 import { lockConversations } from './membership';
-import { eraseUserContent } from './messages/bulk-erasure';
+import { eraseUserContent, republishSystemMessages } from './messages/bulk-erasure';
 import { decodeMessages } from './messages/message-rows';
 import { conversations, hiddenMessages, memberships, messages, type MessageRow } from './tables';
 
@@ -113,7 +113,10 @@ export function createChatUserDataHandler(context: ServerContext): UserDataHandl
   return {
     notifyProfileChanged,
     detachUser: (transaction, userId) => detachUser(transaction, userId, context.clock.now()),
-    purgeUser: userId => eraseUserContent(context.database, userId),
+    async purgeUser(userId) {
+      await eraseUserContent(context.database, userId);
+      await republishSystemMessages(context.database, userId);
+    },
     exportUser: userId => exportUser(context, userId),
   };
 }

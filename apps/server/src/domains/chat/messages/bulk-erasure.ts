@@ -98,3 +98,16 @@ export async function eraseUserContent(executor: Executor, userId: string): Prom
       updateMessages(transaction, conversationIds, { reactions }, condition),
   );
 }
+
+/** Makes devices fetch the system messages that name a deleted user again, with the blank profile. */
+export function republishSystemMessages(executor: Executor, userId: string): Promise<void> {
+  const namesUser = sql`${messages.systemEvent} IS NOT NULL AND strpos(${messages.systemEvent}::text, ${userId}) > 0`;
+  return changeInBatches(
+    executor,
+    previousBatch => {
+      const isAfterBatch = gt(messages.clientId, previousBatch.at(-1)?.clientId ?? '');
+      return selectBatch(executor, and(namesUser, isAfterBatch), messages.clientId);
+    },
+    (transaction, conversationIds, condition) => updateMessages(transaction, conversationIds, {}, condition),
+  );
+}

@@ -1,0 +1,1 @@
+CREATE INDEX "messages_system_index" ON "messages" USING btree ("client_id") WHERE system_event IS NOT NULL;
