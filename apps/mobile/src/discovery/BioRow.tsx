@@ -12,11 +12,15 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useServices } from '../services/context';
 import { FormSheet } from '../shell/FormSheet';
 import { FormTextField } from '../shell/FormTextField';
+import { useStoredForm } from '../shell/use-stored-form';
 import { formatCharacterCount } from './person/format-character-count';
 import { discoveryQueryKeys } from './query-keys';
+
+const storedFormSchema = z.object({ bio: z.string() });
 
 /** The user's own bio in Settings, with the sheet that edits it. */
 export function BioRow(): ReactElement {
@@ -39,6 +43,7 @@ export function BioRow(): ReactElement {
     values: { bio: savedBio ?? '' },
     mode: 'onChange',
   });
+  useStoredForm(form, isEditing ? 'bio' : null, storedFormSchema);
   const characterCount = formatCharacterCount(form.watch('bio'), BIO_LENGTH);
   const submitForm = form.handleSubmit(body => mutation.mutate(body));
 

@@ -4,9 +4,11 @@ import { newChatRequestSchema, REQUEST_NOTE_LENGTH } from '@wardroom/contracts/d
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { FormSheet } from '../shell/FormSheet';
 import { FormTextField } from '../shell/FormTextField';
 import { useLastValue } from '../shell/use-last-value';
+import { useStoredForm } from '../shell/use-stored-form';
 import { formatCharacterCount } from './person/format-character-count';
 import { PersonHeading } from './person/PersonHeading';
 import { useSendRequest } from './requests/use-request-changes';
@@ -24,6 +26,7 @@ interface RequestFormProps extends Omit<SendRequestSheetProps, 'profile'> {
 }
 
 const formSchema = newChatRequestSchema.pick({ note: true }).required();
+const storedFormSchema = z.object({ note: z.string() });
 
 /** Keeps an unsent note until the sheet is opened for someone else. */
 export function SendRequestSheet({
@@ -50,6 +53,7 @@ function RequestForm({ recipient, contactToken, isOpen, onClose }: RequestFormPr
     defaultValues: { note: '' },
     mode: 'onChange',
   });
+  useStoredForm(form, isOpen ? `request:${recipient.id}` : null, storedFormSchema);
   const characterCount = formatCharacterCount(form.watch('note'), REQUEST_NOTE_LENGTH);
   const submitForm = form.handleSubmit(({ note }) => mutation.mutate(note, { onSuccess: onClose }));
 

@@ -6,13 +6,14 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
 import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
-import { memberSelectionSchema } from '../chat/groups/form-schemas';
+import { memberSelectionSchema, storedSelectionSchema } from '../chat/groups/form-schemas';
 import { useAddGroupMembers } from '../chat/groups/use-change-group';
 import { useConversation } from '../chat/use-conversations';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
 import { FormGuard } from '../shell/FormGuard';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { useStoredForm } from '../shell/use-stored-form';
 import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function AddGroupMembersScreen({ route }: ScreenProps<'AddGroupMembers'>): ReactElement {
@@ -23,6 +24,7 @@ export function AddGroupMembersScreen({ route }: ScreenProps<'AddGroupMembers'>)
     resolver: zodResolver(memberSelectionSchema),
     defaultValues: { members: [] },
   });
+  useStoredForm(form, `groupMembers:${conversationId}`, storedSelectionSchema);
   const { field, fieldState } = useController({ control: form.control, name: 'members' });
   const addMembers = useAddGroupMembers(conversationId);
   const submitForm = form.handleSubmit(({ members }) => addMembers.mutate(members));

@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
-import { newGroupFormSchema } from '../chat/groups/form-schemas';
+import { newGroupFormSchema, storedNewGroupSchema } from '../chat/groups/form-schemas';
 import { useCreateGroup } from '../chat/groups/use-change-group';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
 import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { useStoredForm } from '../shell/use-stored-form';
 import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
@@ -20,6 +21,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
     resolver: zodResolver(newGroupFormSchema),
     defaultValues: { name: '', members: [] },
   });
+  useStoredForm(form, 'newGroup', storedNewGroupSchema);
   const { field, fieldState } = useController({ control: form.control, name: 'members' });
   const createGroup = useCreateGroup();
   const submitForm = form.handleSubmit(({ name, members }) =>

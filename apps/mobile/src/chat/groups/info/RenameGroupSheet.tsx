@@ -4,8 +4,10 @@ import { Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { FormSheet } from '../../../shell/FormSheet';
 import { FormTextField } from '../../../shell/FormTextField';
+import { useStoredForm } from '../../../shell/use-stored-form';
 import type { ConversationDetails } from '../../local-conversation';
 import { useRenameGroup } from '../use-change-group';
 
@@ -15,6 +17,8 @@ interface RenameGroupSheetProps {
   onClose: () => void;
 }
 
+const storedFormSchema = z.object({ name: z.string() });
+
 /** Only Cancel discards the typed name. It survives a tap on the backdrop. */
 export function RenameGroupSheet({ group, isOpen, onClose }: RenameGroupSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +27,7 @@ export function RenameGroupSheet({ group, isOpen, onClose }: RenameGroupSheetPro
     resolver: zodResolver(groupDetailsSchema),
     values: { name: group.name ?? '' },
   });
+  useStoredForm(form, isOpen ? `groupName:${group.id}` : null, storedFormSchema);
   const submitForm = form.handleSubmit(details => {
     if (!mutation.isPending) mutation.mutate(details, { onSuccess: onClose });
   });
