@@ -1,4 +1,8 @@
-import { discoverProfilesEndpoint, listChatRequestsEndpoint, unblockUserEndpoint } from '@wardroom/contracts/discovery';
+import {
+  discoverProfilesEndpoint,
+  listChatRequestsEndpoint,
+  unblockUserEndpoint,
+} from '@wardroom/contracts/discovery';
 import { expect, it } from 'vitest';
 import { setUpUpgradedServer } from './upgraded-server';
 

@@ -9,8 +9,10 @@ import {
   listChatRequestsEndpoint,
   listContactsEndpoint,
   reportUserEndpoint,
+  restoreChatRequestEndpoint,
   sendChatRequestEndpoint,
   unblockUserEndpoint,
+  withdrawChatRequestEndpoint,
 } from '@wardroom/contracts/discovery';
 import { v4 as generateUuid } from 'uuid';
 import { deferResponse } from '../../../../test/app/deferred-response';
@@ -30,11 +32,11 @@ const REQUEST = {
 };
 
 /** Priya is a contact, and Tomás is not. Both are discoverable. */
-async function renderScreen(linkPath, { incoming = [], blockedUsers = [] } = {}) {
+async function renderScreen(linkPath, { incoming = [], outgoing = [], blockedUsers = [] } = {}) {
   const chatServer = createFakeChatServer();
   const server = chatServer.createDeviceServer();
   server.handleRequest(listContactsEndpoint, [PRIYA]);
-  server.handleRequest(listChatRequestsEndpoint, { ...NO_REQUESTS, incoming });
+  server.handleRequest(listChatRequestsEndpoint, { incoming, outgoing });
   server.handleRequest(listBlockedUsersEndpoint, blockedUsers);
   server.handleRequest(discoverProfilesEndpoint, ({ query }) => ({
     profiles: [PRIYA, TOMAS].filter(({ displayName }) => displayName.includes(query.search)),
@@ -221,6 +223,29 @@ describe('Requests', () => {
 
     expect(await screen.findByText('No requests')).toBeOnTheScreen();
     expect(declineRequest.mock.lastCall[0].params).toEqual({ requestId: REQUEST.id });
+  });
+
+  it('restores a declined request on Undo', async () => {
+    const { server } = await renderScreen('requests', { incoming: [REQUEST] });
+    server.handleRequest(declineChatRequestEndpoint);
+    const restoreRequest = server.handleRequest(restoreChatRequestEndpoint);
+    await pressButton('Decline');
+
+    await pressButton('Undo');
+
+    await screen.findByText('Request restored');
+    expect(restoreRequest.mock.lastCall[0].params).toEqual({ requestId: REQUEST.id });
+  });
+
+  it('withdraws an outgoing request', async () => {
+    const { server } = await renderScreen('requests', { outgoing: [REQUEST] });
+    const withdrawRequest = server.handleRequest(withdrawChatRequestEndpoint);
+    await openTab('Outgoing');
+
+    await pressButton('Withdraw request to Tomás Ortega');
+
+    await screen.findByText('Request withdrawn');
+    expect(withdrawRequest.mock.lastCall[0].params).toEqual({ requestId: REQUEST.id });
   });
 
   it('tracks the pending mutation of each request separately', async () => {

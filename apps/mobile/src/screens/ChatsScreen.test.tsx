@@ -1,23 +1,32 @@
-import { act, screen } from '@testing-library/react-native';
-import { listConversationsEndpoint } from '@wardroom/contracts/chat';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  listConversationsEndpoint,
+  updateConversationPreferencesEndpoint,
+} from '@wardroom/contracts/chat';
 import { HOUR_MS } from '@wardroom/contracts/common';
-import { listBlockedUsersEndpoint } from '@wardroom/contracts/discovery';
+import { listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
 import { listTeamsEndpoint } from '@wardroom/contracts/teams';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { createFakeServer } from '../../../../test/app/fake-server';
+import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
 /** A direct conversation with two unread messages, and a more recent group with one. */
-async function renderChats({ blockedUsers = [] } = {}) {
+async function renderChats({ blockedMemberIds = [], incoming = [] } = {}) {
   const chatServer = createFakeChatServer();
   const direct = chatServer.createConversation({ clockOffsetMs: -HOUR_MS });
   direct.addMessages(TOMAS, 2);
   direct.clockOffsetMs = 0;
   chatServer
-    .createConversation({ kind: 'group', name: 'Launch crew', members: [MAYA, PRIYA] })
+    .createConversation({
+      kind: 'group',
+      name: 'Launch crew',
+      members: [MAYA, PRIYA],
+      blockedMemberIds,
+    })
     .addMessage(PRIYA, 'Final frame\nis out');
   const server = chatServer.createDeviceServer();
-  server.handleRequest(listBlockedUsersEndpoint, blockedUsers);
+  server.handleRequest(listChatRequestsEndpoint, { incoming, outgoing: [] });
   const app = await renderApp({ server });
   await screen.findByRole('button', { name: /^Tomás Ortega, 2 unread/ });
   return { ...app, direct };
@@ -55,11 +64,11 @@ it('recovers from a failed first sync on Retry', async () => {
 it('previews a group message on one line after its sender', async () => {
   await renderChats();
 
-  expect(screen.getByText('Priya: Final frame is out')).toBeOnTheScreen();
+  expect(screen.getByText('Priya Nair: Final frame is out')).toBeOnTheScreen();
 });
 
 it('does not preview a blocked person’s group message', async () => {
-  await renderChats({ blockedUsers: [PRIYA] });
+  await renderChats({ blockedMemberIds: [PRIYA.id] });
 
   expect(await screen.findByText('Message from someone you blocked')).toBeOnTheScreen();
 });
@@ -76,6 +85,45 @@ it('counts every unread message on the tab', async () => {
   await renderChats();
 
   expect(screen.getByRole('tab', { name: 'Chats, 3 new' })).toBeOnTheScreen();
+});
+
+it('counts an incoming request on the tab', async () => {
+  const { id, createdAt } = PRIYA;
+  await renderChats({
+    incoming: [{ id, peer: PRIYA, note: null, createdAt, expiresAt: createdAt }],
+  });
+
+  expect(await screen.findByRole('tab', { name: 'Chats, 4 new' })).toBeOnTheScreen();
+});
+
+it('shows a failed message in place of a draft', async () => {
+  const { server, direct } = await renderChats();
+  direct.markAsRead(direct.messages.at(-1).id, MAYA);
+  server.handleEvent('message.send', ({ clientId }) =>
+    server.sendEvent({ type: 'error', code: 'message_not_allowed', clientId }),
+  );
+  await pressButton(/^Tomás Ortega/);
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Refused');
+  await pressButton('Send');
+  await screen.findByText('You can’t message this person.');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'A draft');
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: /^Tomás Ortega, Failed, You: Refused/ }),
+  ).toBeOnTheScreen();
+});
+
+it('reverts a pin that the server did not store', async () => {
+  const { server } = await renderChats();
+  server.rejectRequest(updateConversationPreferencesEndpoint, 'internal_error');
+  fireEvent(screen.getByRole('button', { name: /^Tomás Ortega/ }), 'longPress');
+
+  await pressButton('Pin');
+
+  await screen.findByText(/^Something went wrong/);
+  expect(screen.queryByRole('button', { name: /^Tomás Ortega.*Pinned$/ })).toBeNull();
 });
 
 it('searches by name, ignoring case and accents', async () => {

@@ -16,7 +16,9 @@ export const memberSelectionSchema = z.object({
 export const newGroupFormSchema = groupDetailsSchema.extend(memberSelectionSchema.shape);
 
 export const storedSelectionSchema = z.object({
-  members: z.array(z.object({ id: z.string(), displayName: z.string(), avatarId: z.string().nullable() })),
+  members: z.array(
+    z.object({ id: z.string(), displayName: z.string(), avatarId: z.string().nullable() }),
+  ),
 });
 
 export const storedNewGroupSchema = storedSelectionSchema.extend({ name: z.string() });

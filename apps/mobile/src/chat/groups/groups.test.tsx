@@ -165,7 +165,10 @@ describe('New group', () => {
 describe('Group info', () => {
   it('renames the group', async () => {
     const { server, group } = await openGroupInfo();
-    server.handleRequest(renameGroupEndpoint, ({ body }) => void Object.assign(group, body));
+    server.handleRequest(
+      renameGroupEndpoint,
+      ({ body }) => void Object.assign(group, body, { detailsHash: 'renamed' }),
+    );
     await pressButton('Rename group');
     typeName('Cousins');
 
@@ -239,6 +242,16 @@ describe('Group info', () => {
     await pressButton('Leave group');
 
     expect(screen.getByText(/Tomás Ortega takes over/)).toBeOnTheScreen();
+  });
+
+  it('confirms leaving when the membership has already ended', async () => {
+    const { server } = await openGroupInfo();
+    server.rejectRequest(removeGroupMemberEndpoint, 'not_found');
+    await pressButton('Leave group');
+
+    await pressButton('Leave group');
+
+    expect(await screen.findByText('You left Family')).toBeOnTheScreen();
   });
 
   it('returns to Chats without the group after leaving', async () => {

@@ -1,3 +1,4 @@
+import { MUTED_FOREVER } from '@wardroom/contracts/chat';
 import { advanceTime, startDeviceWithConversation } from '../../../../../test/app/chat-device';
 import { MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
 import { writePreference } from '../../database/preferences';
@@ -7,14 +8,13 @@ import { startMessageNotifications, startUnreadIndicators } from './message-noti
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-/** Maya has blocked Priya. */
 async function startNotifyingDevice(conversationFields) {
   const { device, conversation } = await startDeviceWithConversation(conversationFields);
-  startMessageNotifications(device.engine, userId => userId === PRIYA.id);
+  startMessageNotifications(device.engine);
   startUnreadIndicators(device.engine);
 
-  async function receiveMessage(sender = TOMAS) {
-    const message = conversation.addMessage(sender, 'The render is done');
+  async function receiveMessage(sender = TOMAS, fields) {
+    const message = conversation.addMessage(sender, 'The render is done', fields);
     await advanceTime();
     return message;
   }
@@ -61,7 +61,11 @@ it('shows none for the open conversation', async () => {
 
 it.each([
   ["the user's other device", MAYA, {}],
-  ['a blocked person in a group', PRIYA, { kind: 'group', name: 'Crew', members: [MAYA, PRIYA] }],
+  [
+    'a blocked person in a group',
+    PRIYA,
+    { kind: 'group', name: 'Crew', members: [MAYA, PRIYA], blockedMemberIds: [PRIYA.id] },
+  ],
   ['the assistant', { id: null }, { kind: 'ai', members: [MAYA] }],
 ])('shows none for a message from %s', async (_title, sender, conversationFields) => {
   const { receiveMessage, showNotification } = await startNotifyingDevice(conversationFields);
@@ -88,14 +92,61 @@ it.each([
   },
 );
 
-it('removes the notification when its message is deleted', async () => {
+it('removes the notification when its only message is deleted', async () => {
   const { conversation, receiveMessage, cancelNotification } = await startNotifyingDevice();
-  await receiveMessage();
 
   conversation.deleteMessage((await receiveMessage()).id);
   await advanceTime();
 
   expect(cancelNotification).toHaveBeenCalledWith(`message:${conversation.id}`);
+});
+
+it('silently shows the remaining messages when one of three is deleted', async () => {
+  const { conversation, receiveMessage, showNotification } = await startNotifyingDevice();
+  conversation.addMessages(TOMAS, 2);
+
+  conversation.deleteMessage((await receiveMessage()).id);
+  await advanceTime();
+
+  expect(showNotification.mock.lastCall).toMatchObject([
+    { body: '2 new messages', isSilent: true },
+  ]);
+});
+
+describe('a muted conversation', () => {
+  const preferences = { mutedUntil: MUTED_FOREVER, isPinned: false, archivedThrough: null };
+
+  it('raises no notification and no badge', async () => {
+    const { receiveMessage, showNotification, setBadgeCount } = await startNotifyingDevice({
+      preferences,
+    });
+
+    await receiveMessage();
+
+    expect(showNotification).not.toHaveBeenCalled();
+    expect(setBadgeCount).toHaveBeenLastCalledWith(0);
+  });
+
+  it('notifies of a mention', async () => {
+    const { receiveMessage, showNotification } = await startNotifyingDevice({
+      kind: 'group',
+      name: 'Crew',
+      preferences,
+    });
+
+    await receiveMessage(TOMAS, { mentions: [{ userId: MAYA.id, offset: 0, length: 3 }] });
+
+    expect(showNotification.mock.calls).toMatchObject([[{ title: 'Crew' }]]);
+  });
+});
+
+it('counts no system message as unread', async () => {
+  const { receiveMessage, setBadgeCount } = await startNotifyingDevice();
+  await receiveMessage({ id: null }, { systemEvent: { kind: 'member_left', actorId: PRIYA.id } });
+
+  await receiveMessage();
+
+  expect(setBadgeCount).toHaveBeenLastCalledWith(1);
 });
 
 it('removes the notification when the conversation is read', async () => {

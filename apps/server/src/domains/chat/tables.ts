@@ -121,7 +121,9 @@ export const messages = pgTable(
     index('messages_reaction_index')
       .using('gin', table.reactions)
       .where(sql`reactions IS NOT NULL`),
-    index('messages_system_index').on(table.clientId).where(sql`system_event IS NOT NULL`),
+    index('messages_system_index')
+      .on(table.clientId)
+      .where(sql`system_event IS NOT NULL`),
     index('messages_change_index').on(table.conversationId, table.sequence),
     uniqueIndex('messages_attachment_index')
       .on(table.attachmentId)

@@ -108,6 +108,7 @@ export function republishSystemMessages(executor: Executor, userId: string): Pro
       const isAfterBatch = gt(messages.clientId, previousBatch.at(-1)?.clientId ?? '');
       return selectBatch(executor, and(namesUser, isAfterBatch), messages.clientId);
     },
-    (transaction, conversationIds, condition) => updateMessages(transaction, conversationIds, {}, condition),
+    (transaction, conversationIds, condition) =>
+      updateMessages(transaction, conversationIds, {}, condition),
   );
 }
