@@ -60,8 +60,10 @@ function detectChange(previous: ComputerRow, current: ComputerRow): ExternalChan
   if (to === 'starting' || to === 'stopping') return null;
   if (to !== 'running' && to !== 'stopped') return to;
   if (from === 'unknown' || from === 'node_offline') return 'recovered';
-  if (to === 'running') return from === 'stopping' ? null : 'started';
-  return from === 'starting' ? null : 'stopped';
+  if (to === 'stopped') return from === 'starting' ? null : 'stopped';
+  // Hetzner reports a live migration as a transition.
+  const hasKeptRunning = from === 'stopping' || (from === 'starting' && previous.isExpectedRunning);
+  return hasKeptRunning ? null : 'started';
 }
 
 /** Adopts a status that was observed outside an action, and describes the change. */

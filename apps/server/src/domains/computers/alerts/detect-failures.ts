@@ -15,6 +15,9 @@ const ALERT_KINDS: Record<ReportedState, AlertKind | null> = {
   node_offline: 'node_offline',
 };
 
+/** Proxmox VE keeps this lock for as long as the guest is off. */
+const HIBERNATION_LOCK = 'suspended';
+
 interface Failure {
   computer: ComputerRow;
   kind: AlertKind;
@@ -32,7 +35,9 @@ export function detectFailure(
 ): Failure | null {
   const { isExpectedRunning, isActionPending, hiddenAt, lock } = computer;
   const kind = hiddenAt ? 'disappeared' : ALERT_KINDS[computer.reportedState];
-  if (!kind || !isExpectedRunning || isActionPending || (lock && !hiddenAt)) return null;
+  if (!kind || !isExpectedRunning || isActionPending) return null;
+  if ((kind === 'stopped' || kind === 'error') && lock !== null && lock !== HIBERNATION_LOCK)
+    return null;
 
   const isConfirmed = kind === 'node_offline' || confirmedIds.has(computer.providerComputerId);
   const durationMs = now.getTime() - (hiddenAt ?? computer.stateChangedAt ?? now).getTime();

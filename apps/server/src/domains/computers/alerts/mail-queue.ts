@@ -6,6 +6,8 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
 import { matchDueRows } from '../../../infrastructure/jobs/claim-loop';
+import { isRejectedAddressError } from '../../../infrastructure/mail/mailer';
+import { waitWithTimeout } from '../../../infrastructure/timeout';
 import { lockUsers } from '../../account/locks';
 import { users } from '../../account/tables';
 import type { ServerContext } from '../../context';
@@ -18,8 +20,10 @@ import { loadAlerts } from './alert-views';
 export const MAIL_BATCH_DELAY_MS = 15 * SECOND_MS;
 /** Keeps one incident from using up the hour's e-mails in its first minute. */
 export const TEAM_MAIL_INTERVAL_MS = 5 * MINUTE_MS;
-/** Longer than a delivery can take. It is also the delay before a failed one is retried. */
-export const MAIL_LEASE_MS = 2 * MINUTE_MS;
+/** Also the delay before a failed delivery is retried. */
+export const MAIL_LEASE_MS = MINUTE_MS;
+/** A slower delivery continues and counts as sent, so that the lease's end cannot repeat it. */
+const ACKNOWLEDGEMENT_WAIT_MS = MAIL_LEASE_MS / 2;
 
 function listRecipients(
   executor: Executor,
@@ -118,7 +122,7 @@ function beginAttempt(
 
 /** Sends a claimed e-mail. If the delivery fails, it is due again when the lease ends. */
 export async function sendAlertMail(context: ServerContext, mail: AlertMailRow): Promise<void> {
-  const { database, mailer } = context;
+  const { database, mailer, logger } = context;
   const alertIds = await beginAttempt(context, mail);
   if (!alertIds) return;
 
@@ -131,6 +135,12 @@ export async function sendAlertMail(context: ServerContext, mail: AlertMailRow):
     await database.delete(alertMails).where(isThisMail);
     return;
   }
-  await mailer.sendMail(await renderAlertMail(recipient.email, mailAlerts.reverse()));
+  const content = await renderAlertMail(recipient.email, mailAlerts.reverse());
+  try {
+    await waitWithTimeout(mailer.sendMail(content), ACKNOWLEDGEMENT_WAIT_MS);
+  } catch (error) {
+    if (!isRejectedAddressError(error)) throw error;
+    logger.warn({ error, userId: mail.userId }, 'alert mail recipient was rejected');
+  }
   await database.update(alertMails).set({ nextAttemptAt: null }).where(isThisMail);
 }

@@ -34,7 +34,7 @@ function splitByDay({ computerId, startMs, cpuPcts }: AverageSeries): DaySeries[
   ];
 }
 
-/** Takes at most one series for each computer. An average before a day's last one is ignored. */
+/** Takes at most one series for each computer. A stored average is never replaced. */
 export async function appendAverages(executor: Executor, series: AverageSeries[]): Promise<void> {
   const days = series.flatMap(splitByDay);
   if (days.length === 0) return;
@@ -43,8 +43,10 @@ export async function appendAverages(executor: Executor, series: AverageSeries[]
     SELECT "computerId", "dayStart", array_fill(NULL::smallint, ARRAY["startIndex"]) || "cpuPermilles"
     FROM json_to_recordset(${JSON.stringify(days)})
       AS ("computerId" uuid, "dayStart" timestamptz, "startIndex" integer, "cpuPermilles" smallint[])
-    ON CONFLICT (computer_id, day_start) DO UPDATE SET cpu_permilles =
-      stored.cpu_permilles || excluded.cpu_permilles[cardinality(stored.cpu_permilles) + 1:]`);
+    ON CONFLICT (computer_id, day_start) DO UPDATE SET cpu_permilles = ARRAY(
+      SELECT coalesce(stored_value, new_value)
+      FROM unnest(stored.cpu_permilles, excluded.cpu_permilles) AS pair (stored_value, new_value)
+    )`);
 }
 
 /** The average of the interval in progress, which is not stored yet. */

@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import {
-  CPU_AVERAGE_INTERVAL_MS,
   HISTORY_RANGES,
   type CpuHistory,
   type CpuSample,
@@ -24,18 +23,9 @@ import { getResultOrNull } from '../providers/provider-error';
 import { computers, cpuHistories } from '../tables';
 import { loadAverages } from './averages';
 import { loadMarkers } from './markers';
-import { floorTime, resampleCpu, type TimeGrid } from './resample';
+import { createGrid, resampleCpu, SPARKLINE_RANGE, type TimeGrid } from './resample';
 
 const CACHE_LIFETIME_MS = 30 * SECOND_MS;
-
-/** The complete intervals of the `durationMs` before `now`. */
-function createGrid(
-  { durationMs, intervalMs }: { durationMs: number; intervalMs: number },
-  now: Date,
-): TimeGrid {
-  const startMs = floorTime(now.getTime(), intervalMs) - durationMs;
-  return { startMs, intervalMs, count: durationMs / intervalMs };
-}
 
 function toSamples(cpuPcts: (number | null)[], { startMs, intervalMs }: TimeGrid): CpuSample[] {
   return cpuPcts.map((cpuPct, index) => ({
@@ -122,6 +112,7 @@ export async function listSparklines(
         matchAnyId(computers.id, computerIds),
       ),
     );
-  const hour = { ...HISTORY_RANGES.hour, intervalMs: CPU_AVERAGE_INTERVAL_MS };
-  return { sparklines: await loadAverages(database, rows, createGrid(hour, clock.now())) };
+  return {
+    sparklines: await loadAverages(database, rows, createGrid(SPARKLINE_RANGE, clock.now())),
+  };
 }

@@ -1,8 +1,11 @@
-import { MINUTE_MS } from '@wardroom/contracts/common';
+import { HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
+import { CPU_AVERAGE_INTERVAL_MS } from '@wardroom/contracts/computers';
 import type { MetricSample } from '../providers/provider';
 
 /** A wider spacing is a gap, not a coarse resolution. */
 const SAMPLE_MAX_DURATION_MS = 10 * MINUTE_MS;
+
+export const SPARKLINE_RANGE = { durationMs: HOUR_MS, intervalMs: CPU_AVERAGE_INTERVAL_MS };
 
 export type CpuPoint = Pick<MetricSample, 'timeMs' | 'cpuPct'>;
 
@@ -17,8 +20,13 @@ export function floorTime(timeMs: number, intervalMs: number): number {
   return Math.floor(timeMs / intervalMs) * intervalMs;
 }
 
-export function roundPercent(percent: number): number {
-  return Math.round(percent * 10) / 10;
+/** The complete intervals of the range that ends at `now`. */
+export function createGrid(
+  { durationMs, intervalMs }: typeof SPARKLINE_RANGE,
+  now: Date,
+): TimeGrid {
+  const startMs = floorTime(now.getTime(), intervalMs) - durationMs;
+  return { startMs, intervalMs, count: durationMs / intervalMs };
 }
 
 /** The median spacing, because providers do not state their resolution. */
@@ -56,6 +64,6 @@ export function resampleCpu(
     }
   }
   return totals.map(({ weightedSum, durationMs }) =>
-    durationMs > 0 ? roundPercent(weightedSum / durationMs) : null,
+    durationMs > 0 ? Math.round((weightedSum / durationMs) * 10) / 10 : null,
   );
 }

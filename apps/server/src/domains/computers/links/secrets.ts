@@ -94,6 +94,7 @@ export async function destroyMemberSecrets(
   for (const link of links) {
     await markLinkFailing(transaction, link, { reason: 'token_rejected' }, now);
     await updateLink(transaction, link.id, {
+      accessKeyId: null,
       encryptedToken: null,
       tokenOwnerId: null,
       credentialsVersion: link.credentialsVersion + 1,

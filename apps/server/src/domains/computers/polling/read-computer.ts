@@ -1,52 +1,53 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import { HISTORY_RANGES } from '@wardroom/contracts/computers';
-import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { lockComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
 import { appendAverages } from '../history/averages';
 import { trackSampledCpu } from '../history/cpu-tracking';
+import { createGrid, resampleCpu, SPARKLINE_RANGE } from '../history/resample';
 import type { ComputerProvider, MetricSample } from '../providers/provider';
 import { catchProviderError, ProviderError } from '../providers/provider-error';
 import { saveUpdates } from '../save-updates';
 import { computers, providerLinks, type ComputerRow, type ProviderLinkRow } from '../tables';
 import { getReadIntervalMs, getReadSpacingMs, hasListedMetrics } from './intervals';
 
-// What a listing lacks is read for one running computer at a time: a public cloud's metrics, or
-// Proxmox VE's addresses.
+// What a listing lacks is read for one running computer at a time: a public cloud's metrics,
+// Proxmox VE's addresses, and the hour before a computer was first listed.
 
 /** Samples arrive late, so each read overlaps the previous one. */
 const METRICS_OVERLAP_MS = 15 * MINUTE_MS;
 /** An older sample is not shown as the current value. */
 const SAMPLE_MAX_AGE_MS = 20 * MINUTE_MS;
+/** Only for a provider without a rate limit. */
+const FIRST_READ_SPACING_MS = 100;
 const NOTHING_DUE_DELAY_MS = 10 * SECOND_MS;
 
 /** Sets `lastReadAt` before the request, so that a crash cannot repeat a billed read. */
 async function claimComputer(
   executor: Executor,
   link: ProviderLinkRow,
+  isRepeated: boolean,
   now: Date,
 ): Promise<ComputerRow | undefined> {
-  const dueBefore = addMilliseconds(now, -getReadIntervalMs(link));
-  const dueId = executor
-    .select({ id: computers.id })
+  const isOverdue = lte(computers.lastReadAt, addMilliseconds(now, -getReadIntervalMs(link)));
+  const [computer] = await executor
+    .select()
     .from(computers)
     .where(
       and(
         eq(computers.linkId, link.id),
         eq(computers.reportedState, 'running'),
         isNull(computers.hiddenAt),
-        or(isNull(computers.lastReadAt), lte(computers.lastReadAt, dueBefore)),
+        or(isNull(computers.lastReadAt), isRepeated ? isOverdue : undefined),
       ),
     )
     .orderBy(sql`${computers.lastReadAt} NULLS FIRST`)
     .limit(1);
-  const [computer] = await executor
-    .update(computers)
-    .set({ lastReadAt: now })
-    .where(inArray(computers.id, dueId))
-    .returning();
+  if (computer)
+    await executor.update(computers).set({ lastReadAt: now }).where(eq(computers.id, computer.id));
   return computer;
 }
 
@@ -97,12 +98,32 @@ async function readMetrics(
   if (result instanceof ProviderError) throw result;
 }
 
+async function readPastHour(
+  { database, clock }: ComputersContext,
+  provider: ComputerProvider,
+  computer: ComputerRow,
+): Promise<void> {
+  const grid = createGrid(SPARKLINE_RANGE, clock.now());
+  const { startMs } = grid;
+  const { samples } = await provider.getMetrics(computer, {
+    startMs,
+    endMs: clock.now().getTime(),
+  });
+  await database.transaction(async transaction => {
+    if (!(await lockComputer(transaction, computer.id))) return;
+    await appendAverages(transaction, [
+      { computerId: computer.id, startMs, cpuPcts: resampleCpu(samples, grid) },
+    ]);
+  });
+}
+
 async function readAddresses(
   { database }: ComputersContext,
   provider: ComputerProvider,
   computer: ComputerRow,
 ): Promise<void> {
   const addresses = await provider.getAddresses?.(computer);
+  if (!addresses) return;
   await database
     .update(computers)
     .set({ details: sql`${computers.details} || ${JSON.stringify({ addresses })}::jsonb` })
@@ -115,14 +136,17 @@ async function readDueComputer(
   provider: ComputerProvider,
   link: ProviderLinkRow,
 ): Promise<number | null> {
-  const readsMetrics = !hasListedMetrics(link) && link.isMetricsEnabled;
-  if (!readsMetrics && !provider.getAddresses) return null;
-  const computer =
-    !link.failureReason && (await claimComputer(context.database, link, context.clock.now()));
-  if (!computer) return NOTHING_DUE_DELAY_MS;
-  if (readsMetrics) await readMetrics(context, provider, computer);
-  else await readAddresses(context, provider, computer);
-  return getReadSpacingMs(link);
+  if (!link.isMetricsEnabled) return null;
+  if (link.failureReason) return NOTHING_DUE_DELAY_MS;
+  const isRepeated = !hasListedMetrics(link) || provider.getAddresses !== undefined;
+  const computer = await claimComputer(context.database, link, isRepeated, context.clock.now());
+  if (!computer) return isRepeated ? NOTHING_DUE_DELAY_MS : null;
+
+  const readsPastHour = hasListedMetrics(link) && computer.lastReadAt === null;
+  if (readsPastHour) await readPastHour(context, provider, computer);
+  if (!hasListedMetrics(link)) await readMetrics(context, provider, computer);
+  await readAddresses(context, provider, computer);
+  return readsPastHour ? FIRST_READ_SPACING_MS : getReadSpacingMs(link);
 }
 
 /** Reads the most overdue computer of a claimed link, and schedules the next read. */
