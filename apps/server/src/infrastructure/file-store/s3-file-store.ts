@@ -1,0 +1,142 @@
+import { DAY_MS } from '@wardroom/contracts/common';
+import { AwsClient } from 'aws4fetch';
+import { XMLBuilder, XMLParser } from 'fast-xml-parser';
+import { z } from 'zod';
+import type { Clock } from '../clock';
+import type { FileStore } from './file-store';
+
+/** The protocol's minimum. A write holds about this much in memory. */
+export const PART_BYTES = 5 * 1024 * 1024;
+const RETRY_COUNT = 3;
+
+const xmlParser = new XMLParser({ parseTagValue: false, isArray: name => name === 'Upload' });
+const errorSchema = z.object({ Error: z.object({ Code: z.string() }) });
+const newUploadSchema = z.object({
+  InitiateMultipartUploadResult: z.object({ UploadId: z.string() }),
+});
+const uploadListSchema = z.object({
+  ListMultipartUploadsResult: z.object({
+    Upload: z
+      .array(z.object({ Key: z.string(), UploadId: z.string(), Initiated: z.string().optional() }))
+      .default([]),
+  }),
+});
+
+export interface S3Bucket {
+  /** Path style, `https://host/bucket`, or virtual-hosted, `https://bucket.host`. */
+  url: string;
+  region: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+type SendRequest = (
+  method: string,
+  key: string,
+  query?: Record<string, string>,
+  body?: Buffer | string,
+) => Promise<Response>;
+
+class S3Error extends Error {
+  readonly code: string;
+
+  constructor(status: number, errorCode = 'an unknown error') {
+    super(`the S3 server returned ${status} with ${errorCode}`);
+    this.code = errorCode === 'NoSuchKey' ? 'ENOENT' : errorCode;
+  }
+}
+
+/** Also rejects for an error in the body of a 200, which completing an upload can return. */
+async function parseResponse(response: Response): Promise<unknown> {
+  const document: unknown = xmlParser.parse(await response.text());
+  const errorCode = errorSchema.safeParse(document).data?.Error.Code;
+  if (errorCode || !response.ok) throw new S3Error(response.status, errorCode);
+  return document;
+}
+
+function createRequestSender({ url, ...credentials }: S3Bucket): SendRequest {
+  const client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
+  return async (method, key, query, body) => {
+    const objectUrl = new URL(key, url.replace(/\/*$/, '/'));
+    objectUrl.search = new URLSearchParams(query).toString();
+    const response = await client.fetch(objectUrl.href, { method, body, redirect: 'manual' });
+    if (!response.ok) await parseResponse(response);
+    return response;
+  };
+}
+
+/** Every part but the last has exactly `PART_BYTES`, as Cloudflare R2 requires. */
+async function* splitIntoParts(
+  content: AsyncIterable<Buffer>,
+): AsyncGenerator<{ bytes: Buffer; isLast: boolean }> {
+  let chunks: Buffer[] = [];
+  let byteCount = 0;
+  for await (const chunk of content) {
+    chunks.push(chunk);
+    byteCount += chunk.length;
+    while (byteCount > PART_BYTES) {
+      const bytes = Buffer.concat(chunks);
+      yield { bytes: bytes.subarray(0, PART_BYTES), isLast: false };
+      chunks = [bytes.subarray(PART_BYTES)];
+      byteCount -= PART_BYTES;
+    }
+  }
+  yield { bytes: Buffer.concat(chunks), isLast: true };
+}
+
+/** The length of `content` is unknown, so anything longer than one part is a multipart upload. */
+async function putObject(
+  sendRequest: SendRequest,
+  key: string,
+  content: AsyncIterable<Buffer>,
+): Promise<void> {
+  let uploadId: string | undefined;
+  const parts: { PartNumber: string; ETag: string | null }[] = [];
+  try {
+    for await (const { bytes, isLast } of splitIntoParts(content)) {
+      if (isLast && !uploadId) {
+        await sendRequest('PUT', key, {}, bytes);
+        return;
+      }
+      uploadId ??= await createUpload(sendRequest, key);
+      const partNumber = String(parts.length + 1);
+      const { headers } = await sendRequest('PUT', key, { uploadId, partNumber }, bytes);
+      parts.push({ PartNumber: partNumber, ETag: headers.get('ETag') });
+      if (isLast) {
+        const body = new XMLBuilder().build({ CompleteMultipartUpload: { Part: parts } });
+        await parseResponse(await sendRequest('POST', key, { uploadId }, body));
+      }
+    }
+  } catch (error) {
+    // When this fails too, `deletePartialFiles` removes the parts.
+    if (uploadId) await Promise.allSettled([sendRequest('DELETE', key, { uploadId })]);
+    throw error;
+  }
+}
+
+async function createUpload(sendRequest: SendRequest, key: string): Promise<string> {
+  const document = await parseResponse(await sendRequest('POST', key, { uploads: '' }));
+  return newUploadSchema.parse(document).InitiateMultipartUploadResult.UploadId;
+}
+
+export function createS3FileStore(bucket: S3Bucket, clock: Clock): FileStore {
+  const sendRequest = createRequestSender(bucket);
+  return {
+    variableName: 'S3_URL',
+    writeFile: (key, content) => putObject(sendRequest, key, content),
+    async *readFile(key) {
+      const { body } = await sendRequest('GET', key);
+      for await (const chunk of body ?? []) yield Buffer.from(chunk as Uint8Array);
+    },
+    async deleteFile(key) {
+      await sendRequest('DELETE', key);
+    },
+    async deletePartialFiles() {
+      const document = await parseResponse(await sendRequest('GET', '', { uploads: '' }));
+      for (const upload of uploadListSchema.parse(document).ListMultipartUploadsResult.Upload) {
+        const ageMs = upload.Initiated ? clock.now().getTime() - Date.parse(upload.Initiated) : 0;
+        if (ageMs > DAY_MS) await sendRequest('DELETE', upload.Key, { uploadId: upload.UploadId });
+      }
+    },
+  };
+}
