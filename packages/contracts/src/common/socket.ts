@@ -3,6 +3,7 @@ import { SECOND_MS } from './durations';
 
 export const SOCKET_PATH = '/socket';
 export const SOCKET_FRAME_MAX_BYTES = 64 * 1024;
+export const MAX_SOCKETS_PER_USER = 10;
 export const SOCKET_AUTH_TIMEOUT_MS = 10 * SECOND_MS;
 export const SOCKET_HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 /** The server terminates a socket that has sent no frame for this long. */
@@ -14,6 +15,7 @@ export const SOCKET_CLOSE_CODES = {
   serviceRestart: 1012,
   /** The access token is invalid, expired or revoked. The client refreshes it, then reconnects. */
   unauthenticated: 4401,
+  /** The socket sent too many events, or its user has too many sockets. */
   rateLimited: 4429,
 } as const;
 

@@ -1,5 +1,5 @@
 import { ACCESS_TOKEN_LIFETIME_MS } from '@wardroom/contracts/auth';
-import { SOCKET_FRAME_MAX_BYTES } from '@wardroom/contracts/common';
+import { MAX_SOCKETS_PER_USER, SOCKET_FRAME_MAX_BYTES } from '@wardroom/contracts/common';
 import { expect, it } from 'vitest';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { openTestSocket } from '../../../../../test/server/test-socket';
@@ -97,4 +97,14 @@ it('closes sockets with 1012 after the LISTEN connection is re-established', asy
     WHERE datname = current_database() AND pid <> pg_backend_pid()`);
 
   expect(await socket.waitForClose()).toBe(1012);
+});
+
+it("closes with 4429 a socket beyond its user's limit", async () => {
+  const user = await server.createUser();
+  await Promise.all(Array.from({ length: MAX_SOCKETS_PER_USER }, () => user.connectSocket()));
+  const socket = await openTestSocket(server.url);
+
+  socket.sendEvent({ type: 'auth', accessToken: await user.getAccessToken() });
+
+  expect(await socket.waitForClose()).toBe(4429);
 });

@@ -2,6 +2,7 @@ import type { Writable } from 'node:stream';
 import {
   authenticateEvent,
   clientIdSchema,
+  MAX_SOCKETS_PER_USER,
   SECOND_MS,
   SOCKET_AUTH_TIMEOUT_MS,
   SOCKET_CLOSE_CODES,
@@ -73,6 +74,10 @@ export class SocketSession {
       const caller = await this.context.authenticator.verifyAccessToken(accessToken);
       await this.context.authenticator.requireActiveAuthSession(caller);
       if (this.socket.readyState !== this.socket.OPEN) return;
+      if (this.context.connections.getConnections(caller.userId).length >= MAX_SOCKETS_PER_USER) {
+        const reason = `more than ${MAX_SOCKETS_PER_USER} sockets for one user`;
+        return this.socket.close(SOCKET_CLOSE_CODES.rateLimited, reason);
+      }
       this.#connection = { socket: this.socket, stream: this.stream, ...caller };
       this.context.connections.addConnection(this.#connection);
       // A revocation that was broadcast during the first check found no connection to close.
