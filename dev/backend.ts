@@ -52,7 +52,7 @@ export async function startDevBackend({
     identityKeys: identityIssuer.identityKeys,
     appleClient: null,
     endpointPolicy: { ...endpointPolicy, resolveHost: resolveHost ?? endpointPolicy.resolveHost },
-    fileStore: await createDiskFileStore(config.FILE_DIRECTORY),
+    fileStore: await createDiskFileStore(configOptions.fileDirectory),
     aiClient: createConfiguredAiClient(config) ?? createConfiguredAiClient(model.aiConfig),
   });
   await seedDatabase(server, provider);

@@ -40,14 +40,17 @@ export function testFileStoreContract(fileStore) {
     expect(await text(fileStore.readFile(key))).toBe('new');
   });
 
-  it.each([1, PART_BYTES + 1])('keeps a file when its replacement fails at %i bytes', async size => {
-    const key = await writeText('old');
-    const content = streamWithCallback(size, () => Promise.reject(new Error('source failed')));
+  it.each([1, PART_BYTES + 1])(
+    'keeps a file when its replacement fails at %i bytes',
+    async size => {
+      const key = await writeText('old');
+      const content = streamWithCallback(size, () => Promise.reject(new Error('source failed')));
 
-    await expect(fileStore.writeFile(key, content)).rejects.toThrow('source failed');
+      await expect(fileStore.writeFile(key, content)).rejects.toThrow('source failed');
 
-    expect(await text(fileStore.readFile(key))).toBe('old');
-  });
+      expect(await text(fileStore.readFile(key))).toBe('old');
+    },
+  );
 
   it('fails with ENOENT for a deleted file', async () => {
     const key = await writeText('old');
@@ -64,7 +67,10 @@ export function testFileStoreContract(fileStore) {
   it('keeps a write in progress when it deletes partial files', async () => {
     const key = randomUUID();
 
-    await fileStore.writeFile(key, streamWithCallback(PART_BYTES + 1, fileStore.deletePartialFiles));
+    await fileStore.writeFile(
+      key,
+      streamWithCallback(PART_BYTES + 1, fileStore.deletePartialFiles),
+    );
 
     expect((await buffer(fileStore.readFile(key))).length).toBe(PART_BYTES + 1);
   });

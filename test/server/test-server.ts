@@ -75,8 +75,8 @@ export async function setUpTestServer(overrides = {}, existingStorage) {
       server = await startServer({ ...dependencies, config });
     },
     /** Starts another instance on the same database, until the current test ends. */
-    async startInstance() {
-      const instance = await startServer(dependencies);
+    async startInstance(instanceOverrides = {}) {
+      const instance = await startServer({ ...dependencies, ...instanceOverrides });
       onTestFinished(() => instance.stop());
       return { url: getServerUrl(instance), context: instance.context };
     },

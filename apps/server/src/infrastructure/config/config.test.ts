@@ -11,6 +11,8 @@ it.each([
   ['PUBLIC_URL', 'http://wardroom.example'],
   ['AI_BASE_URL', 'http://model.example/v1'],
   ['AI_BASE_URL', 'not a url'],
+  ['FILE_DIRECTORY', ''],
+  ['S3_URL', 'https://s3.example/bucket-without-credentials'],
   ['TRUSTED_PROXY_CIDRS', '10.0.0.0/99'],
 ])('names %s when its value is %j', (name, value) => {
   expect(() => parseConfig({ ...createTestEnvironment(), [name]: value })).toThrow(`${name}: `);

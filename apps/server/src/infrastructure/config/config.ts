@@ -20,7 +20,11 @@ const configSchema = z
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
     TOKEN_SECRET: secretSchema,
     ENCRYPTION_KEYS: encryptionKeysSchema,
-    FILE_DIRECTORY: z.string(),
+    FILE_DIRECTORY: z.string().optional(),
+    S3_URL: serviceUrlSchema.optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().default(''),
+    S3_SECRET_ACCESS_KEY: z.string().default(''),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
     MAIL_FROM: z.string(),
     OPERATOR_EMAIL: z.email(),
@@ -57,6 +61,14 @@ const configSchema = z
       error: 'requires APPLE_CLIENT_ID, APPLE_TEAM_ID and APPLE_KEY_ID',
     },
   )
+  .refine(config => Boolean(config.FILE_DIRECTORY) !== Boolean(config.S3_URL), {
+    path: ['FILE_DIRECTORY'],
+    error: 'either this or S3_URL must be set, and not both',
+  })
+  .refine(config => !config.S3_URL || (config.S3_ACCESS_KEY_ID && config.S3_SECRET_ACCESS_KEY), {
+    path: ['S3_URL'],
+    error: 'requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
+  })
   .refine(config => Boolean(config.AI_BASE_URL) === Boolean(config.AI_MODEL), {
     path: ['AI_MODEL'],
     error: 'must be set together with AI_BASE_URL',

@@ -3,6 +3,7 @@ import { AwsClient } from 'aws4fetch';
 import { XMLBuilder, XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { Clock } from '../clock';
+import type { Config } from '../config/config';
 import type { FileStore } from './file-store';
 
 /** The protocol's minimum. A write holds about this much in memory. */
@@ -22,13 +23,7 @@ const uploadListSchema = z.object({
   }),
 });
 
-export interface S3Bucket {
-  /** Path style, `https://host/bucket`, or virtual-hosted, `https://bucket.host`. */
-  url: string;
-  region: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-}
+type S3Config = Pick<Config, 'S3_URL' | 'S3_REGION' | 'S3_ACCESS_KEY_ID' | 'S3_SECRET_ACCESS_KEY'>;
 
 type SendRequest = (
   method: string,
@@ -54,10 +49,16 @@ async function parseResponse(response: Response): Promise<unknown> {
   return document;
 }
 
-function createRequestSender({ url, ...credentials }: S3Bucket): SendRequest {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
+function createRequestSender(config: S3Config): SendRequest {
+  const client = new AwsClient({
+    accessKeyId: config.S3_ACCESS_KEY_ID,
+    secretAccessKey: config.S3_SECRET_ACCESS_KEY,
+    region: config.S3_REGION,
+    service: 's3',
+    retries: RETRY_COUNT,
+  });
   return async (method, key, query, body) => {
-    const objectUrl = new URL(key, url.replace(/\/*$/, '/'));
+    const objectUrl = new URL(key, config.S3_URL?.replace(/\/*$/, '/'));
     objectUrl.search = new URLSearchParams(query).toString();
     const response = await client.fetch(objectUrl.href, { method, body, redirect: 'manual' });
     if (!response.ok) await parseResponse(response);
@@ -119,8 +120,8 @@ async function createUpload(sendRequest: SendRequest, key: string): Promise<stri
   return newUploadSchema.parse(document).InitiateMultipartUploadResult.UploadId;
 }
 
-export function createS3FileStore(bucket: S3Bucket, clock: Clock): FileStore {
-  const sendRequest = createRequestSender(bucket);
+export function createS3FileStore(config: S3Config, clock: Clock): FileStore {
+  const sendRequest = createRequestSender(config);
   return {
     variableName: 'S3_URL',
     writeFile: (key, content) => putObject(sendRequest, key, content),
