@@ -46,6 +46,20 @@ function buildPdf(lines: string[]): Buffer {
   return Buffer.from(body + crossReferences + trailer);
 }
 
+const GRADE_COLORS: LandscapeColors[] = [
+  { sky: '#7C74A0', horizon: '#F2AC7C', farRidge: '#4B4B7A', nearRidge: '#262B4D' },
+  { sky: '#8A8068', horizon: '#6FD6D0', farRidge: '#64492A', nearRidge: '#2B1E10' },
+  { sky: '#82906A', horizon: '#CDD46A', farRidge: '#6A4478', nearRidge: '#3A2048' },
+  { sky: '#8A80A8', horizon: '#F9A0D0', farRidge: '#1F5A5A', nearRidge: '#0C3430' },
+  { sky: '#4FA3DC', horizon: '#DDF1F7', farRidge: '#5E9486', nearRidge: '#2B5D4F' },
+  { sky: '#1B2447', horizon: '#C0607A', farRidge: '#33305C', nearRidge: '#151730' },
+];
+
+export const COLOR_GRADES: SeedFile[] = GRADE_COLORS.map((colors, index) => ({
+  name: `Grade ${index + 1}.jpg`,
+  createContent: () => drawLandscape(colors),
+}));
+
 export const SEED_FILES = {
   finalFrame: {
     name: 'Final frame.jpg',

@@ -1,10 +1,35 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
-import { SEED_FILES, type SeedFile } from './chat-files';
+import { COLOR_GRADES, SEED_FILES, type SeedFile } from './chat-files';
 import type { SeedUsers } from './users';
 
 type UserKey = keyof SeedUsers;
 
-type SampleMessage = [ageMs: number, sender: UserKey, body: string, file?: SeedFile];
+interface MessageDetails {
+  file?: SeedFile;
+  albumId?: string;
+  repliesToPrevious?: boolean;
+  editedBody?: string;
+  reactions?: [UserKey, emoji: string][];
+}
+
+export type SampleMessage = [
+  ageMs: number,
+  sender: UserKey,
+  body: string,
+  details?: MessageDetails,
+];
+
+const GRADE_ALBUM = COLOR_GRADES.map((file, index): SampleMessage => {
+  const details = { file, albumId: 'a0000000-0000-4000-8000-000000000001' };
+  if (index < COLOR_GRADES.length - 1) return [16 * MINUTE_MS, 'priya', '', details];
+  const reactions: MessageDetails['reactions'] = [
+    ['maya', '❤️'],
+    ['hana', '❤️'],
+    ['amara', '❤️'],
+    ['jonas', '👏'],
+  ];
+  return [16 * MINUTE_MS, 'priya', 'Six grades to choose from', { ...details, reactions }];
+});
 
 export interface SampleConversation {
   /** The id is fixed so that the group keeps its avatar colour. A direct conversation has none. */
@@ -13,6 +38,8 @@ export interface SampleConversation {
   members: [UserKey, UserKey, ...UserKey[]];
   /** The number of newest messages that a member has not read. */
   unreadCounts?: Partial<Record<UserKey, number>>;
+  /** Set by the creator just before the first message. */
+  expiryDays?: number;
   messages: SampleMessage[];
 }
 
@@ -28,9 +55,16 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
       [DAY_MS + 30 * MINUTE_MS, 'priya', 'Please leave render-01 running.'],
       [21 * MINUTE_MS, 'tomas', 'Is the overnight render done?'],
       [19 * MINUTE_MS, 'maya', 'Nearly. render-01 is on the last shot now.'],
-      [17 * MINUTE_MS, 'tomas', 'Perfect, thanks'],
-      [11 * MINUTE_MS, 'hana', '', SEED_FILES.shotList],
-      [3 * MINUTE_MS, 'priya', 'Final frame is out', SEED_FILES.finalFrame],
+      ...GRADE_ALBUM,
+      [
+        14 * MINUTE_MS,
+        'maya',
+        'The second one',
+        { repliesToPrevious: true, editedBody: 'The second one, by a mile' },
+      ],
+      [12 * MINUTE_MS, 'tomas', '@Maya Lindqvist shall I send it today?'],
+      [11 * MINUTE_MS, 'hana', '', { file: SEED_FILES.shotList }],
+      [3 * MINUTE_MS, 'priya', 'Final frame is out', { file: SEED_FILES.finalFrame }],
     ],
   },
   {
@@ -50,7 +84,7 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
       [2 * HOUR_MS, 'ingrid', 'Grandma turns 90 on Sunday. Lunch is at one.'],
       [118 * MINUTE_MS, 'ingrid', 'Could you bring the cake?'],
       [97 * MINUTE_MS, 'maya', 'Already ordered. Princess cake, of course.'],
-      [96 * MINUTE_MS, 'maya', 'See you Sunday 🎂'],
+      [96 * MINUTE_MS, 'maya', 'See you Sunday 🎂', { reactions: [['ingrid', '❤️']] }],
     ],
   },
   {
@@ -58,11 +92,12 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     messages: [
       [DAY_MS + 25 * MINUTE_MS, 'maya', 'Could you send me the latest storyboard?'],
       [DAY_MS + MINUTE_MS, 'priya', 'Here it is. The ending is new.'],
-      [DAY_MS, 'priya', '', SEED_FILES.storyboard],
+      [DAY_MS, 'priya', '', { file: SEED_FILES.storyboard }],
     ],
   },
   {
     members: ['hana', 'maya'],
+    expiryDays: 30,
     messages: [
       [2 * DAY_MS + 40 * MINUTE_MS, 'hana', 'My cloud computer has frozen. Could you take a look?'],
       [2 * DAY_MS + 36 * MINUTE_MS, 'maya', 'Restarting it now. Give it a minute.'],
@@ -74,7 +109,7 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     messages: [
       [4 * DAY_MS + HOUR_MS, 'jonas', 'How was the hike?'],
       [4 * DAY_MS + MINUTE_MS, 'maya', 'Steep, but look at this view.'],
-      [4 * DAY_MS, 'maya', '', SEED_FILES.mountainView],
+      [4 * DAY_MS, 'maya', '', { file: SEED_FILES.mountainView }],
     ],
   },
   {

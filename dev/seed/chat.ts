@@ -3,14 +3,16 @@ import { DAY_MS } from '@wardroom/contracts/common';
 import { ensureDirectConversation } from '@wardroom/server/domains/chat/direct-conversations';
 import { grantAdminRole } from '@wardroom/server/domains/chat/member-changes';
 import { insertMemberships } from '@wardroom/server/domains/chat/membership';
+import { setMessageExpiry } from '@wardroom/server/domains/chat/message-expiry';
 import { createMessageSender } from '@wardroom/server/domains/chat/messages/sending';
+import { editMessage, setReaction } from '@wardroom/server/domains/chat/messages/updates';
 import { markConversationRead } from '@wardroom/server/domains/chat/read-state';
 import { conversations } from '@wardroom/server/domains/chat/tables';
 import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import type { RunningServer } from '@wardroom/server/server';
 import { storeAttachment } from '../store-attachment';
-import { SAMPLE_CONVERSATIONS, type SampleConversation } from './chat-samples';
+import { SAMPLE_CONVERSATIONS, type SampleConversation, type SampleMessage } from './chat-samples';
 import type { SeedUsers } from './users';
 
 const CONVERSATION_AGE_MS = 30 * DAY_MS;
@@ -37,27 +39,65 @@ async function insertConversation(
   return group.id;
 }
 
+/** Resolves to the message's id. */
+async function seedMessage(
+  currentContext: ServerContext,
+  users: SeedUsers,
+  conversationId: string,
+  [ageMs, sender, body, details = {}]: SampleMessage,
+  previousId: string | undefined,
+): Promise<string> {
+  const { file, albumId, repliesToPrevious, editedBody, reactions = [] } = details;
+  const context = backdateContext(currentContext, ageMs);
+  const senderId = users[sender].id;
+  const attachment =
+    file &&
+    (await storeAttachment(currentContext, {
+      ownerId: senderId,
+      purpose: 'message',
+      name: file.name,
+      content: await file.createContent(),
+    }));
+  const mentions = Object.values(users)
+    .map(({ id, displayName }) => ({
+      userId: id,
+      offset: body.indexOf(`@${displayName}`),
+      length: displayName.length + 1,
+    }))
+    .filter(({ offset }) => offset >= 0);
+  const { id } = await createMessageSender(context, randomUUID())(senderId, {
+    conversationId,
+    clientId: randomUUID(),
+    body,
+    attachmentId: attachment?.id,
+    replyToId: repliesToPrevious ? previousId : undefined,
+    mentions,
+    albumId,
+  });
+  if (editedBody) await editMessage(context, senderId, id, { body: editedBody });
+  for (const [member, emoji] of reactions) await setReaction(context, users[member].id, id, emoji);
+  return id;
+}
+
 async function seedConversation(
   context: ServerContext,
   users: SeedUsers,
   sample: SampleConversation,
 ): Promise<void> {
   const conversationId = await insertConversation(context, users, sample);
-  const messageIds: string[] = [];
-  for (const [ageMs, sender, body, file] of sample.messages) {
-    const senderId = users[sender].id;
-    const attachment =
-      file &&
-      (await storeAttachment(context, {
-        ownerId: senderId,
-        purpose: 'message',
-        name: file.name,
-        content: await file.createContent(),
-      }));
-    const sendMessage = createMessageSender(backdateContext(context, ageMs), randomUUID());
-    const event = { conversationId, clientId: randomUUID(), body, attachmentId: attachment?.id };
-    messageIds.push((await sendMessage(senderId, event)).id);
+  if (sample.expiryDays) {
+    const firstAgeMs = sample.messages[0]?.[0] ?? 0;
+    const creatorId = users[sample.members[0]].id;
+    await setMessageExpiry(
+      backdateContext(context, firstAgeMs),
+      creatorId,
+      conversationId,
+      sample.expiryDays,
+    );
   }
+  const messageIds: string[] = [];
+  for (const message of sample.messages)
+    messageIds.push(await seedMessage(context, users, conversationId, message, messageIds.at(-1)));
   for (const member of sample.members) {
     const messageId = messageIds.at(-1 - (sample.unreadCounts?.[member] ?? 0));
     await markConversationRead(context, users[member].id, { conversationId, messageId });

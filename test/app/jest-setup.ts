@@ -1,5 +1,6 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -8,6 +9,9 @@ jest.mock('react-native-keyboard-controller', () =>
 
 // React Native's preset uses `jest.fn(Date.now)`, which records each of React's many calls.
 performance.now = Date.now;
+
+// React Native's mock of a view lacks this method.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 0, height: 0 });
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

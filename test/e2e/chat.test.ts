@@ -1,4 +1,4 @@
-import { fetchBodies } from '../factories/chat';
+import { fetchBodies, fetchConversation } from '../factories/chat';
 import { getSentStatuses } from './support/attachments';
 import {
   createDirectChat,
@@ -7,6 +7,8 @@ import {
   postMessages,
   scrollToOldest,
   sendMessage,
+  setForeground,
+  swipeToReply,
 } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { dumpSavedDatabase, expireAccessToken } from './support/phone-storage';
@@ -45,6 +47,54 @@ test('lets two people chat', async ({ openPhone }) => {
   await sendMessage(peerPhone, 'Nearly');
 
   await expect(phone.getText('Nearly')).toBeVisible();
+});
+
+test('shows typing, a read receipt, a reply, a reaction and an edit on the other phone', async ({
+  openPhone,
+}) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  await postMessages(user, conversationId, ['Lunch at one?']);
+  const phone = await openPhone(user, { link });
+  const peerPhone = await openPhone(peer, { link });
+  await expect(phone.app.getByLabel(/^Sent at .*, read$/)).toBeVisible();
+
+  await swipeToReply(peerPhone, 'Lunch at one?');
+  await getComposer(peerPhone).fill('Make it two');
+  await expect(phone.getText('Typing…')).toBeVisible();
+  await peerPhone.getButton('Send').click();
+  await expect(phone.getButton('You Lunch at one?')).toBeVisible();
+
+  await phone.setAirplaneMode(true);
+  await openMessageMenu(phone, 'Make it two');
+  await phone.getButton('React with 👍').dblclick();
+  await openMessageMenu(peerPhone, 'Make it two');
+  await peerPhone.getButton('Edit').click();
+  await getComposer(peerPhone).fill('Make it half past two');
+  await peerPhone.getButton('Save edit').click();
+  await phone.setAirplaneMode(false);
+
+  await expect(phone.getText('Make it half past two')).toBeVisible();
+  await expect(peerPhone.getButton('Reactions: 👍 1')).toBeVisible();
+});
+
+test('returns from the background to the first unread message, and reads only what is on screen', async ({
+  openPhone,
+}) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  await postMessages(user, conversationId, ['Any news?']);
+  const phone = await openPhone(user, { link });
+  await phone.getText('Any news?').waitFor();
+  const fetchUnreadCount = async () => (await fetchConversation(user, conversationId)).unreadCount;
+  await setForeground(phone, false);
+  await phone.setAirplaneMode(true);
+  await postMessages(peer, conversationId, createBodies(60));
+
+  await setForeground(phone, true);
+  await phone.setAirplaneMode(false);
+
+  await expect(phone.getText('60 unread')).toBeInViewport();
+  await expect.poll(fetchUnreadCount).toBeLessThan(60);
+  expect(await fetchUnreadCount()).toBeGreaterThan(40);
 });
 
 test('deletes a message on the phone of its recipient', async ({ openPhone }) => {
@@ -98,7 +148,7 @@ for (const unreadCount of [30, 60]) {
     const { user, peer, conversationId } = await createDirectChat();
     await postMessages(peer, conversationId, createBodies(unreadCount));
     const phone = await openPhone(user);
-    const divider = phone.getText(`${unreadCount} unread messages`);
+    const divider = phone.getText(`${unreadCount} unread`);
 
     await phone.getButton(new RegExp(`^Kai Moreno, ${unreadCount} unread`)).click();
     await expect(divider).toBeInViewport();

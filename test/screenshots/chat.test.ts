@@ -105,12 +105,12 @@ test('captures Chats without conversations', async ({ openPhone }) => {
   const phone = await openPhone(user);
   await captureWithText(phone, 'No conversations yet', 'chat-list-empty');
 
-  await phone.page.route('**/server/conversations', () => undefined);
+  await phone.page.route('**/server/conversation-versions', () => undefined);
   await phone.page.goto(`${phone.page.url()}?login=${user.email}`);
   await expect(phone.app.getByRole('progressbar')).toBeVisible();
   await captureScreen(phone, 'chat-list-loading');
 
-  await phone.page.route('**/server/conversations', route => route.abort());
+  await phone.page.route('**/server/conversation-versions', route => route.abort());
   await phone.page.reload();
   await captureWithText(phone, 'That didn’t load', 'chat-list-error');
 });
@@ -169,7 +169,7 @@ test('captures a group conversation', async ({ openPhone }) => {
   );
   const phone = await openPhone(user);
   await phone.app.getByRole('button', { name: /24 unread/ }).click();
-  await captureWithText(phone, '24 unread messages', 'chat-conversation-unread');
+  await captureWithText(phone, '24 unread', 'chat-conversation-unread');
 
   await user.request(blockUserEndpoint, { params: { userId: peer.id } });
   await sendMessage(phone, 'Thanks, everyone');
@@ -203,12 +203,12 @@ test('captures a conversation that is not stored yet', async ({ openPhone }) => 
   const phone = await openPhone();
   const url = `${phone.page.url()}?${new URLSearchParams({ login: user.email, link })}`;
 
-  await phone.page.route(/server\/conversations/, () => undefined);
+  await phone.page.route(/server\/conversation/, () => undefined);
   await phone.page.goto(url);
   await expect(phone.getButton('Back')).toBeVisible();
   await captureScreen(phone, 'chat-conversation-loading');
 
-  await phone.page.route(/server\/conversations/, route => route.abort());
+  await phone.page.route(/server\/conversation/, route => route.abort());
   await phone.page.goto(url);
   await captureWithText(phone, 'That didn’t load', 'chat-conversation-error');
 });

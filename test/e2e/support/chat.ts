@@ -28,7 +28,7 @@ function describeConversation(conversationId) {
 }
 
 /** Sends each body as `user` without a browser, and resolves after the last ack. */
-export async function postMessages(user, conversationId, bodies) {
+export async function postMessages(user, conversationId, bodies, fields) {
   for (const body of bodies) {
     const socket = new WebSocket(getStackUrls().serverUrl.replace('http', 'ws') + SOCKET_PATH);
     const sendEvent = event => socket.send(JSON.stringify(event));
@@ -39,7 +39,13 @@ export async function postMessages(user, conversationId, bodies) {
       if (type === 'error') throw new Error(`message.send failed with code ${code}`);
       if (type === 'message.ack') break;
       if (type === 'ready')
-        sendEvent({ type: 'message.send', clientId: randomUUID(), conversationId, body });
+        sendEvent({
+          type: 'message.send',
+          clientId: randomUUID(),
+          conversationId,
+          body,
+          ...fields,
+        });
     }
     socket.close();
   }
@@ -65,4 +71,18 @@ export async function scrollToOldest(phone, oldestText) {
     await phone.page.mouse.wheel(0, -1000);
     await expect(phone.getText(oldestText)).toBeInViewport({ timeout: 500, ratio: 1 });
   }).toPass();
+}
+
+export async function swipeToReply(phone, text) {
+  const { x, y } = await phone.getText(text).boundingBox();
+  await phone.page.mouse.move(x + 20, y + 10);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + 130, y + 10, { steps: 10 });
+  await phone.page.mouse.up();
+}
+
+export function setForeground({ page }, isForeground) {
+  return page.evaluate(`
+    Object.defineProperty(document, 'hidden', { value: ${!isForeground}, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'))`);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useAccount } from '../account/use-account';
 import { useServices } from '../services/context';
 import { ChatEngine } from './engine/chat-engine';
@@ -16,9 +16,15 @@ import { ChatEngineContext } from './use-chat-engine';
 
 export function ChatProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
-  const userId = useAccount().id;
+  const { id: userId, readReceiptsEnabled } = useAccount();
   const engine = useMemo(() => new ChatEngine(services, userId), [services, userId]);
   useEffect(() => engine.start(), [engine]);
+  // The server withholds read receipts while the switch is off, so turning it on needs a sync.
+  const wasEnabled = useRef(readReceiptsEnabled);
+  useEffect(() => {
+    if (readReceiptsEnabled && !wasEnabled.current) void engine.sync.syncAllConversations();
+    wasEnabled.current = readReceiptsEnabled;
+  }, [engine, readReceiptsEnabled]);
   useEffect(() => startMessageNotifications(engine), [engine]);
   useEffect(() => startUnreadIndicators(engine), [engine]);
   useEffect(() => {

@@ -10,7 +10,7 @@ export interface Draft {
   /** The server id of the quoted message. */
   replyToId?: string;
   /** While it is set, the composer shows it in place of the other fields. */
-  edit?: { localId: string; text: string; isCaption: boolean };
+  edit?: { localId: string; serverId: string; text: string; isCaption: boolean };
 }
 
 const draftSchema = z
@@ -18,7 +18,14 @@ const draftSchema = z
     text: z.string(),
     attachments: z.array(localAttachmentSchema).default([]),
     replyToId: z.string().optional(),
-    edit: z.object({ localId: z.string(), text: z.string(), isCaption: z.boolean() }).optional(),
+    edit: z
+      .object({
+        localId: z.string(),
+        serverId: z.string(),
+        text: z.string(),
+        isCaption: z.boolean(),
+      })
+      .optional(),
     /** Release 1.0.0 stored one file. */
     attachment: localAttachmentSchema.nullish(),
   })

@@ -18,12 +18,13 @@ export type ConversationDetails = Pick<
   | 'formerMembers'
   | 'sendPermission'
   | 'expiryDays'
+  | 'blockedMemberIds'
 >;
 
 export function selectDetails(conversation: LocalConversation): ConversationDetails {
   const { id, kind, name, avatarId, members, formerMembers } = conversation;
-  const { teamId, aiEnabledAt, sendPermission, expiryDays } = conversation;
-  const settings = { teamId, aiEnabledAt, sendPermission, expiryDays };
+  const { teamId, aiEnabledAt, sendPermission, expiryDays, blockedMemberIds } = conversation;
+  const settings = { teamId, aiEnabledAt, sendPermission, expiryDays, blockedMemberIds };
   return { id, kind, name, avatarId, members, formerMembers, ...settings };
 }
 

@@ -96,3 +96,9 @@ export function sortMessages(messages: LocalMessage[]): LocalMessage[] {
 export function needsUpload({ localAttachment, attachment }: LocalMessage): boolean {
   return localAttachment !== null && attachment === null;
 }
+
+/** True for a photo or a video. */
+export function hasMedia({ localAttachment, attachment }: LocalMessage): boolean {
+  const kind = (localAttachment ?? attachment)?.kind;
+  return kind === 'image' || kind === 'video';
+}

@@ -3,5 +3,6 @@ export type ChatRouteParams = {
   ConversationInfo: { conversationId: string };
   SearchConversation: { conversationId: string };
   SharedMedia: { conversationId: string; initialGroup: 'pictures' | 'documents' };
+  /** `messageAtMs` is the `createdAtMs` of a message to open at and highlight. */
   Conversation: { conversationId: string; messageAtMs?: number };
 };

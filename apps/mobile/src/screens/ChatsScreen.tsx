@@ -5,6 +5,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssistantCard } from '../assistant/AssistantCard';
+import { SyncFailureStrip } from '../chat/conversation/ConnectionStrip';
 import { ChatsEmptyState } from '../chat/list/ChatsEmptyState';
 import { ChatsShortcuts } from '../chat/list/ChatsShortcuts';
 import { ConversationList } from '../chat/list/ConversationList';
@@ -17,12 +18,13 @@ export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
+  const hasConversations = useHasConversations();
   return (
     <Screen>
       <SearchableTabHeader
         title={t('tabs.Chats')}
         searchLabel={t('chat.list.search')}
-        canSearch={useHasConversations()}
+        canSearch={hasConversations}
         searchText={searchText}
         onChangeSearchText={setSearchText}
       >
@@ -33,6 +35,7 @@ export function ChatsScreen(): ReactElement {
           onPress={() => navigation.navigate('Discover')}
         />
       </SearchableTabHeader>
+      {hasConversations && <SyncFailureStrip />}
       {isBlankText(searchText) ? (
         <ConversationList
           header={

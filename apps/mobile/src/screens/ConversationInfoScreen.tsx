@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../account/use-account';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
+import { DisappearingMessagesRow } from '../chat/info/DisappearingMessagesRow';
 import { StatusStrip } from '../chat/conversation/StatusStrip';
 import { GroupOverview } from '../chat/groups/info/GroupOverview';
 import { ContactOverview } from '../chat/info/ContactOverview';
@@ -63,6 +64,7 @@ function SharedSections({ conversation }: { conversation: LocalConversation }): 
       <MuteBanner preferences={conversation} />
       <SharedMediaPreview conversationId={conversationId} />
       <ListGroup>
+        <DisappearingMessagesRow conversation={conversation} />
         <ListRow icon={archive.icon} title={archive.label} onPress={archive.onPress} />
       </ListGroup>
       {muteSheet}

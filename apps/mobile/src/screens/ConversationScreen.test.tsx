@@ -185,17 +185,17 @@ describe('messages', () => {
 
     await waitFor(() => expect(conversation.getSnapshot(MAYA).unreadCount).toBe(0));
 
-    expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+    expect(screen.getByText('2 unread')).toBeOnTheScreen();
   });
 
   it('removes the unread divider when the user replies', async () => {
     const { user } = await openConversation({ messages: [[TOMAS, 'one']] });
-    await screen.findByText('1 unread message');
+    await screen.findByText('1 unread');
     typeMessage('hello');
 
     await user.press(getButton('Send'));
 
-    await waitFor(() => expect(screen.queryByText('1 unread message')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull());
   });
 
   it('opens at the divider of more unread messages than one page holds', async () => {
@@ -204,7 +204,7 @@ describe('messages', () => {
 
     await openConversation({ messages, rowName: new RegExp(`${unreadCount} unread`) });
 
-    expect(await screen.findByText(`${unreadCount} unread messages`)).toBeOnTheScreen();
+    expect(await screen.findByText(`${unreadCount} unread`)).toBeOnTheScreen();
   });
 
   it('says above the first message that messages are encrypted', async () => {

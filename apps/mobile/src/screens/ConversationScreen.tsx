@@ -1,5 +1,6 @@
 import { Screen } from '@wardroom/design';
 import { useRef, type ReactElement } from 'react';
+import type { ComposerHandle } from '../chat/composer/Composer';
 import { ConnectionStrip } from '../chat/conversation/ConnectionStrip';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
 import { ConversationFooter } from '../chat/conversation/ConversationFooter';
@@ -11,23 +12,41 @@ import type { MessageListHandle } from '../chat/messages/MessageList';
 import { useConversationDetails } from '../chat/use-conversations';
 import type { ScreenProps } from './routes';
 
+interface StoredConversationProps {
+  conversation: ConversationDetails;
+  messageAtMs: number | undefined;
+}
+
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
-  const { conversationId } = route.params;
+  const { conversationId, messageAtMs } = route.params;
   const conversation = useConversationDetails(conversationId);
   useConversationSync(conversationId);
   if (!conversation) return <ConversationFallback conversationId={conversationId} />;
-  return <StoredConversation key={conversationId} conversation={conversation} />;
+  return (
+    <StoredConversation
+      key={conversationId}
+      conversation={conversation}
+      messageAtMs={messageAtMs}
+    />
+  );
 }
 
-function StoredConversation({ conversation }: { conversation: ConversationDetails }): ReactElement {
+function StoredConversation({ conversation, messageAtMs }: StoredConversationProps): ReactElement {
   const listRef = useRef<MessageListHandle>(null);
+  const composerRef = useRef<ComposerHandle>(null);
   return (
     <Screen>
       <ConversationHeader conversation={conversation} />
       <ConnectionStrip />
-      <ConversationMessages conversation={conversation} listRef={listRef} />
+      <ConversationMessages
+        conversation={conversation}
+        messageAtMs={messageAtMs}
+        listRef={listRef}
+        composerRef={composerRef}
+      />
       <ConversationFooter
         conversation={conversation}
+        composerRef={composerRef}
         onMessageWritten={() => listRef.current?.showLatestMessage()}
       />
     </Screen>

@@ -1,29 +1,56 @@
 import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
-import { countCharacters } from '@wardroom/contracts/common';
+import { countCharacters, isBlankText, type PublicProfile } from '@wardroom/contracts/common';
 import { Column, createThemedStyles, IconButton, Input, Row, spacing } from '@wardroom/design';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { type ReactElement } from 'react';
+import Check from 'lucide-react-native/icons/check';
+import Square from 'lucide-react-native/icons/square';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { deleteLocalAttachment } from '../../attachments/attachment-cache';
-import type { LocalAttachment } from '../../database/stored-attachment';
-import { useServices } from '../../services/context';
+import { PickedAttachments } from '../../attachments/PickedAttachments';
 import { useShowError } from '../../shell/use-show-error';
 import { EMPTY_DRAFT, isEmptyDraft, type Draft } from '../draft';
+import { editMessage } from '../engine/pending-changes';
+import type { ConversationDetails } from '../local-conversation';
+import type { LocalMessage } from '../local-message';
+import { completeMention, suggestMembers } from '../mentions';
+import { useChatEngine } from '../use-chat-engine';
 import { AttachButton } from './AttachButton';
 import { CharacterCounter } from './CharacterCounter';
-import { PickedAttachments } from '../../attachments/PickedAttachments';
-import { StopButton } from './StopButton';
+import { DraftQuote } from './DraftQuote';
+import { MentionSuggestions } from './MentionSuggestions';
 import { useDraft } from './use-draft';
 
+export interface ComposerHandle {
+  getText: () => string;
+  setText: (text: string) => void;
+  startReply: (message: LocalMessage) => void;
+  startEdit: (message: LocalMessage) => void;
+  /** Puts a draft before whatever the user has typed. */
+  restoreDraft: (draft: Draft) => void;
+}
+
 interface ComposerProps {
+  ref?: Ref<ComposerHandle>;
   /** Identifies the stored draft. It must not change while the composer is mounted. */
   draftKey: string;
   /** When the composer is disabled, it gives the reason. */
   placeholder: string;
   isDisabled?: boolean;
-  canAttach?: boolean;
+  /** Enables files, replies, edits and mentions. */
+  conversation?: ConversationDetails;
+  /** Drawn between the field and Send. */
+  renderAccessory?: (text: string) => ReactNode;
+  onType?: () => void;
   /** The draft returns to the composer when the result is false or a rejection. */
   onSend: (draft: Draft) => boolean | Promise<boolean>;
   /** While it is set, Stop replaces Send. */
@@ -31,67 +58,132 @@ interface ComposerProps {
 }
 
 export function Composer({
+  ref,
   draftKey,
   placeholder,
   isDisabled,
-  canAttach,
+  conversation,
+  renderAccessory,
+  onType,
   onSend,
   onStop,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const services = useServices();
+  const engine = useChatEngine();
   const showError = useShowError();
-  const { draft, updateDraft, addAttachments, restoreDraft } = useDraft(draftKey);
-  const characterCount = countCharacters(draft.text.trim());
+  const inputRef = useRef<TextInput>(null);
+  const [cursorIndex, setCursorIndex] = useState(Infinity);
+  const { draft, updateDraft, addAttachments, removeAttachment, restoreDraft } = useDraft(draftKey);
+  const { edit } = draft;
+  const text = edit?.text ?? draft.text;
+  const quotedId = edit?.serverId ?? draft.replyToId;
+  const characterCount = countCharacters(text.trim());
+  const isEmpty = edit ? isBlankText(text) && !edit.isCaption : isEmptyDraft(draft);
+  const hasFiles = edit ? edit.isCaption : draft.attachments.length > 0;
+  const suggestedMembers =
+    conversation?.kind === 'group'
+      ? suggestMembers(text, cursorIndex, conversation.members).filter(
+          ({ id }) => id !== engine.userId,
+        )
+      : [];
+
+  function setText(newText: string): void {
+    updateDraft(edit ? { edit: { ...edit, text: newText } } : { text: newText });
+  }
+
+  function handleTextChange(newText: string): void {
+    setText(newText);
+    if (!edit && newText !== '') onType?.();
+  }
+
+  function mentionMember(member: PublicProfile): void {
+    const newText = completeMention(text, cursorIndex, member);
+    setCursorIndex(cursorIndex + newText.length - text.length);
+    setText(newText);
+  }
+
+  useImperativeHandle(ref, () => ({
+    getText: (): string => text,
+    setText,
+    restoreDraft,
+    startReply({ serverId }): void {
+      updateDraft({ replyToId: serverId ?? undefined, edit: undefined });
+      inputRef.current?.focus();
+    },
+    startEdit({ localId, serverId, body, attachment }): void {
+      if (serverId)
+        updateDraft({ edit: { localId, serverId, text: body, isCaption: attachment !== null } });
+      inputRef.current?.focus();
+    },
+  }));
 
   async function sendDraft(): Promise<void> {
     // Cleared first, so that a second tap cannot send it twice.
-    updateDraft(EMPTY_DRAFT);
+    updateDraft({ ...EMPTY_DRAFT, replyToId: undefined });
     try {
       if (!(await onSend(draft))) restoreDraft(draft);
     } catch (error) {
       restoreDraft(draft);
-      showError(error);
+      throw error;
     }
   }
 
-  function removeAttachment(attachment: LocalAttachment): void {
-    deleteLocalAttachment(services, attachment).catch(services.capabilities.reportError);
-    updateDraft({ attachments: draft.attachments.filter(other => other !== attachment) });
+  async function saveEdit(localId: string): Promise<void> {
+    await editMessage(engine, { conversationId: draftKey, localId }, text);
+    updateDraft({ edit: undefined });
   }
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Column gap="xs" style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
-        <PickedAttachments attachments={draft.attachments} onRemove={removeAttachment} />
+        {suggestedMembers.length > 0 && (
+          <MentionSuggestions members={suggestedMembers} onSelect={mentionMember} />
+        )}
+        {conversation && quotedId !== undefined && (
+          <DraftQuote
+            conversation={conversation}
+            messageId={quotedId}
+            kind={edit ? 'edit' : 'reply'}
+            updateDraft={updateDraft}
+          />
+        )}
+        {!edit && hasFiles && (
+          <PickedAttachments attachments={draft.attachments} onRemove={removeAttachment} />
+        )}
         <CharacterCounter count={characterCount} />
         <Row gap="sm" align="flex-end">
-          {canAttach && (
+          {conversation && !edit && (
             <AttachButton pickedCount={draft.attachments.length} onPicked={addAttachments} />
           )}
           <Input
+            ref={inputRef}
             multiline
             aria-label={t('chat.composer.placeholder')}
-            placeholder={
-              draft.attachments.length > 0 ? t('chat.composer.captionPlaceholder') : placeholder
-            }
-            value={draft.text}
-            onChangeText={text => updateDraft({ text })}
+            placeholder={hasFiles ? t('chat.composer.captionPlaceholder') : placeholder}
+            value={text}
+            onChangeText={handleTextChange}
+            onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
             readOnly={isDisabled}
             hitSlop={2}
             style={styles.input}
           />
+          {renderAccessory?.(text)}
           {onStop ? (
-            <StopButton onPress={onStop} />
+            <IconButton
+              icon={Square}
+              variant="primary"
+              label={t('chat.composer.stop')}
+              onPress={onStop}
+            />
           ) : (
             <IconButton
-              icon={ArrowUp}
+              icon={edit ? Check : ArrowUp}
               variant="primary"
-              label={t('chat.composer.send')}
-              isDisabled={isDisabled || isEmptyDraft(draft) || characterCount > MESSAGE_MAX_LENGTH}
-              onPress={() => void sendDraft()}
+              label={t(edit ? 'chat.composer.saveEdit' : 'chat.composer.send')}
+              isDisabled={isDisabled || isEmpty || characterCount > MESSAGE_MAX_LENGTH}
+              onPress={() => void (edit ? saveEdit(edit.localId) : sendDraft()).catch(showError)}
             />
           )}
         </Row>

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { deleteLocalAttachment } from '../../attachments/attachment-cache';
 import type { LocalAttachment } from '../../database/stored-attachment';
 import {
   EMPTY_DRAFT,
@@ -15,6 +16,7 @@ interface DraftState {
   draft: Draft;
   updateDraft: (fields: Partial<Draft>) => void;
   addAttachments: (attachments: LocalAttachment[]) => void;
+  removeAttachment: (attachment: LocalAttachment) => void;
   restoreDraft: (unsentDraft: Draft) => void;
 }
 
@@ -49,6 +51,11 @@ export function useDraft(draftKey: string): DraftState {
     [],
   );
 
+  function removeAttachment(attachment: LocalAttachment): void {
+    updateDraft({ attachments: draft?.attachments.filter(other => other !== attachment) ?? [] });
+    runInBackground(engine, deleteLocalAttachment(engine.services, attachment));
+  }
+
   function restoreDraft(unsentDraft: Draft): void {
     setDraft(current => mergeDrafts(unsentDraft, current));
     // The state is not saved if the user has left the screen during the send.
@@ -59,5 +66,11 @@ export function useDraft(draftKey: string): DraftState {
     runInBackground(engine, runWriter(engine, saveDraft));
   }
 
-  return { draft: draft ?? EMPTY_DRAFT, updateDraft, addAttachments, restoreDraft };
+  return {
+    draft: draft ?? EMPTY_DRAFT,
+    updateDraft,
+    addAttachments,
+    removeAttachment,
+    restoreDraft,
+  };
 }

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -7,6 +8,8 @@ import { useIsOnline } from '../../services/api-hooks';
 import { useServices } from '../../services/context';
 import { useHasElapsed } from '../../shell/use-has-elapsed';
 import { useStore } from '../../state/store';
+import { useStoreSelector } from '../../state/use-store-selector';
+import { useChatEngine } from '../use-chat-engine';
 import { StatusStrip } from './StatusStrip';
 
 /** A routine reconnection is over sooner, and shows nothing. */
@@ -18,7 +21,7 @@ export function ConnectionStrip(): ReactElement | null {
   const isSocketReady = useStore(useServices().socket.isReady);
   if (!isOnline)
     return <StatusStrip icon={WifiOff} tone="warning" text={t('chat.conversation.offline')} />;
-  return isSocketReady ? null : <ConnectingStrip />;
+  return isSocketReady ? <SyncFailureStrip /> : <ConnectingStrip />;
 }
 
 function ConnectingStrip(): ReactElement | null {
@@ -26,4 +29,14 @@ function ConnectingStrip(): ReactElement | null {
   const isVisible = useHasElapsed(CONNECTING_DELAY_MS);
   if (!isVisible) return null;
   return <StatusStrip icon={RefreshCw} tone="muted" text={t('chat.conversation.connecting')} />;
+}
+
+/** Shows from a failed catch-up until a retry succeeds. Without a connection, nothing retries. */
+export function SyncFailureStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const { sync, services } = useChatEngine();
+  const hasFailed = useStoreSelector(sync.status, ({ error }) => error !== null);
+  const isSocketReady = useStore(services.socket.isReady);
+  if (!hasFailed || !isSocketReady) return null;
+  return <StatusStrip icon={CloudAlert} tone="warning" text={t('chat.conversation.syncFailed')} />;
 }

@@ -1,49 +1,83 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '@wardroom/design';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
-import { Composer } from '../composer/Composer';
+import { Composer, type ComposerHandle } from '../composer/Composer';
 import type { Draft } from '../draft';
 import { runInBackground } from '../engine/context';
+import { removeConversation } from '../engine/save-conversations';
 import { enqueueDraft } from '../engine/unsent-messages';
 import { findPeer, type ConversationDetails } from '../local-conversation';
 import { requestPermissionOnce } from '../../notifications/permission';
 import { useChatEngine } from '../use-chat-engine';
 import { BlockedNotice, ComposerNotice, RequestNotice } from './ComposerNotices';
+import { useTypingReporter } from './use-typing';
 
 interface ConversationFooterProps {
   conversation: ConversationDetails;
+  composerRef: Ref<ComposerHandle>;
+  /** Drawn between the composer's field and Send. */
+  renderAccessory?: (text: string) => ReactNode;
   onMessageWritten: () => void;
 }
 
 /** The composer, or the reason that the user cannot write here. */
 export function ConversationFooter({
   conversation,
+  composerRef,
+  renderAccessory,
   onMessageWritten,
 }: ConversationFooterProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
   const blockedUserIds = useBlockedUserIds();
   const peer = findPeer(conversation, engine.userId);
-  const { id, sendPermission } = conversation;
+  const { id, sendPermission, expiryDays } = conversation;
+  const { reportTyping, resetTyping } = useTypingReporter(id);
 
   async function sendDraft(draft: Draft): Promise<boolean> {
     await enqueueDraft(engine, id, draft);
+    resetTyping();
     onMessageWritten();
     // Someone who has just written expects a reply, so the reason for the prompt is evident.
     runInBackground(engine, requestPermissionOnce(engine.services));
     return true;
   }
 
+  if (sendPermission === 'removed') return <RemovedNotice conversationId={id} />;
   if (sendPermission === 'peer_deleted')
     return <ComposerNotice text={t('chat.conversation.peerDeleted')} />;
   if (peer && blockedUserIds.has(peer.id)) return <BlockedNotice peer={peer} />;
   if (peer && sendPermission === 'request_required') return <RequestNotice peer={peer} />;
   return (
     <Composer
+      ref={composerRef}
       draftKey={id}
-      placeholder={t('chat.composer.placeholder')}
-      canAttach
+      placeholder={t(
+        expiryDays ? 'chat.composer.expiringPlaceholder' : 'chat.composer.placeholder',
+      )}
+      conversation={conversation}
+      renderAccessory={renderAccessory}
+      onType={reportTyping}
       onSend={sendDraft}
     />
+  );
+}
+
+function RemovedNotice({ conversationId }: { conversationId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const engine = useChatEngine();
+
+  function deleteChat(): void {
+    navigation.goBack();
+    runInBackground(engine, removeConversation(engine, conversationId, { keepsUnsent: false }));
+  }
+
+  return (
+    <ComposerNotice text={t('chat.conversation.removed')}>
+      <Button label={t('chat.conversation.deleteChat')} variant="secondary" onPress={deleteChat} />
+    </ComposerNotice>
   );
 }

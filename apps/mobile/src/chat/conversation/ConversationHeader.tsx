@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createThemedStyles, IconButton } from '@wardroom/design';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../account/use-account';
@@ -9,18 +9,25 @@ import { ScreenHeader } from '../../shell/ScreenHeader';
 import { getConversationTitle } from '../conversation-text';
 import { ConversationAvatar } from '../ConversationAvatar';
 import type { ConversationDetails } from '../local-conversation';
+import { useTypingText } from './use-typing';
 
 interface ConversationHeaderProps {
   conversation: ConversationDetails;
+  /** Buttons before the info button. */
+  children?: ReactNode;
 }
 
-export function ConversationHeader({ conversation }: ConversationHeaderProps): ReactElement {
+export function ConversationHeader({
+  conversation,
+  children,
+}: ConversationHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const userId = useAccount().id;
   const isGroup = conversation.kind === 'group';
   const memberCount = t('members.count', { count: conversation.members.length });
+  const typingText = useTypingText(conversation);
   const hasDetails = conversation.sendPermission !== 'removed';
 
   function openDetails(): void {
@@ -31,10 +38,11 @@ export function ConversationHeader({ conversation }: ConversationHeaderProps): R
     <View style={styles.header}>
       <ScreenHeader
         title={getConversationTitle(conversation, userId)}
-        subtitle={isGroup && hasDetails ? memberCount : undefined}
+        subtitle={typingText ?? (isGroup && hasDetails ? memberCount : undefined)}
         leading={<ConversationAvatar conversation={conversation} size={36} />}
         onPressTitle={hasDetails ? openDetails : undefined}
       >
+        {children}
         {hasDetails && (
           <IconButton
             icon={Info}

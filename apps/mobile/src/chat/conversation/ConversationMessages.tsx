@@ -1,14 +1,28 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { EmptyState } from '@wardroom/design';
+import { EmptyState, type MenuItem } from '@wardroom/design';
 import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useCallback, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDisplayName } from '../../account/display-name';
 import { PersonSheet } from '../../discovery/PersonSheet';
+import { useBlockedUserIds } from '../../discovery/use-blocks';
+import { useShowError } from '../../shell/use-show-error';
 import { useStoreSelector } from '../../state/use-store-selector';
+import type { ComposerHandle } from '../composer/Composer';
 import { getConversationTitle } from '../conversation-text';
-import { findSender, type ConversationDetails } from '../local-conversation';
+import { runInBackground } from '../engine/context';
+import { setReaction } from '../engine/pending-changes';
+import { cancelMessage } from '../engine/unsent-messages';
+import { findPeer, type ConversationDetails } from '../local-conversation';
+import { applyPendingChanges, isUnsent, type LocalMessage } from '../local-message';
+import type { MessageHistory } from '../messages/message-history';
 import type { GroupedMessage } from '../messages/message-items';
 import { MessageList, type MessageListHandle } from '../messages/MessageList';
 import { SystemMessageRow } from '../system/SystemMessageRow';
@@ -16,63 +30,119 @@ import { useChatEngine } from '../use-chat-engine';
 import { MessageActions } from './MessageActions';
 import { BlockedMessagesNotice } from './MessageNotices';
 import { MessageRow } from './MessageRow';
+import { ReactionsSheet } from './Reactions';
+import type { RowHandlers, SelectedRow } from './row-handlers';
+import type { UnreadRange } from './unread-tracker';
+import { UnreadDivider } from './UnreadDivider';
 import { useBlockedMessages } from './use-blocked-messages';
 import { useConversationHistory } from './use-conversation-history';
-import { useReadTracking } from './use-read-tracking';
 
 interface ConversationMessagesProps {
   conversation: ConversationDetails;
-  listRef: Ref<MessageListHandle>;
+  /** The time of the message at which to open, in place of the first unread one. */
+  messageAtMs?: number;
+  listRef: RefObject<MessageListHandle | null>;
+  composerRef: RefObject<ComposerHandle | null>;
+  /** Drawn beside the unread count. Keep it stable. */
+  renderUnreadAction?: (range: UnreadRange) => ReactNode;
+  /** More items for the menu of a sent message. */
+  getMenuItems?: (message: LocalMessage) => (MenuItem | false)[];
+}
+
+/** Follows the message, so that a menu or a sheet closes when it is hidden. */
+function useLoadedMessage(
+  history: MessageHistory,
+  localId: string | undefined,
+): LocalMessage | undefined {
+  return useStoreSelector(history.messageWindow, loaded => {
+    const message = localId ? loaded?.messages.find(other => other.localId === localId) : undefined;
+    return message && applyPendingChanges(message);
+  });
 }
 
 export function ConversationMessages({
   conversation,
+  messageAtMs,
   listRef,
+  composerRef,
+  renderUnreadAction,
+  getMenuItems,
 }: ConversationMessagesProps): ReactElement {
   const { t } = useTranslation();
-  const { userId } = useChatEngine();
-  const { history, unreadRange, isEmpty } = useConversationHistory(conversation.id);
+  const engine = useChatEngine();
+  const showError = useShowError();
+  const { history, unreadRange, isEmpty, markAsSeen } = useConversationHistory(
+    conversation.id,
+    messageAtMs,
+  );
   const { collapseMessages, isCollapsed, revealSender } = useBlockedMessages(
     conversation,
     history,
-    unreadRange?.firstLocalId,
+    unreadRange?.firstMessage.localId,
   );
-  useReadTracking(conversation.id);
-  const [selectedLocalId, setSelectedLocalId] = useState<string | null>(null);
-  const selectedMessage = useStoreSelector(history.messageWindow, loaded =>
-    loaded?.messages.find(({ localId }) => localId === selectedLocalId),
-  );
+  const isPeerBlocked = useBlockedUserIds().has(findPeer(conversation, engine.userId)?.id ?? '');
+  const canWrite = conversation.sendPermission === 'allowed' && !isPeerBlocked;
+  const [selectedRow, setSelectedRow] = useState<SelectedRow>();
+  const selectedMessage = useLoadedMessage(history, selectedRow?.message.localId);
+  const [reactedLocalId, setReactedLocalId] = useState<string>();
+  const reactedMessage = useLoadedMessage(history, reactedLocalId);
   const [selectedProfile, setSelectedProfile] = useState<PublicProfile | null>(null);
+
+  const handlers = useMemo<RowHandlers>(
+    () => ({
+      openMenu: setSelectedRow,
+      showSender: setSelectedProfile,
+      showReactions: setReactedLocalId,
+      showOriginal: async message => listRef.current?.showMessage(message),
+      startReply: canWrite
+        ? (message): void => composerRef.current?.startReply(message)
+        : undefined,
+      cancelUpload(messages): void {
+        for (const message of messages.filter(isUnsent)) {
+          runInBackground(engine, cancelMessage(engine, message));
+          composerRef.current?.restoreDraft({
+            text: message.body,
+            attachments: [],
+            replyToId: message.replyToId,
+          });
+        }
+      },
+    }),
+    [engine, listRef, composerRef, canWrite],
+  );
 
   const renderMessage = useCallback(
     (item: GroupedMessage) => {
       const { senderId, systemEvent } = item.message;
       if (systemEvent)
         return <SystemMessageRow conversation={conversation} message={item.message} />;
-      const profile = findSender(conversation, senderId);
-      const needsSender = conversation.kind === 'group' && senderId !== null && senderId !== userId;
-      const sender = needsSender
-        ? (profile ?? { id: senderId, displayName: '', avatarId: null })
-        : undefined;
-      if (sender && isCollapsed(item.message)) {
-        return <BlockedMessagesNotice onReveal={() => revealSender(sender.id)} />;
-      }
-      return (
-        <MessageRow
-          {...item}
-          senderName={getDisplayName(profile)}
-          sender={sender}
-          onSelectMessage={setSelectedLocalId}
-          onSelectSender={setSelectedProfile}
-        />
-      );
+      if (senderId && isCollapsed(item.message))
+        return <BlockedMessagesNotice onReveal={() => revealSender(senderId)} />;
+      return <MessageRow {...item} conversation={conversation} handlers={handlers} />;
     },
-    [conversation, userId, isCollapsed, revealSender],
+    [conversation, handlers, isCollapsed, revealSender],
   );
 
+  const divider = useMemo(
+    () =>
+      unreadRange && {
+        atMs: unreadRange.firstMessage.createdAtMs,
+        element: (
+          <UnreadDivider count={unreadRange.count}>
+            {renderUnreadAction?.(unreadRange)}
+          </UnreadDivider>
+        ),
+      },
+    [unreadRange, renderUnreadAction],
+  );
+
+  function removeReaction(): void {
+    setReactedLocalId(undefined);
+    if (reactedMessage) setReaction(engine, reactedMessage, null).catch(showError);
+  }
+
   if (isEmpty) {
-    const name = getConversationTitle(conversation, userId);
-    const canWrite = conversation.sendPermission === 'allowed';
+    const name = getConversationTitle(conversation, engine.userId);
     return (
       <EmptyState
         icon={canWrite ? Hand : MessageCircle}
@@ -92,10 +162,24 @@ export function ConversationMessages({
         history={history}
         selectMessages={collapseMessages}
         renderMessage={renderMessage}
-        unreadRange={unreadRange}
+        divider={divider}
+        onMessageSeen={markAsSeen}
         securityNotice={t('chat.conversation.securityNotice')}
       />
-      <MessageActions message={selectedMessage} onClose={() => setSelectedLocalId(null)} />
+      <MessageActions
+        conversation={conversation}
+        row={selectedRow && selectedMessage && { ...selectedRow, message: selectedMessage }}
+        handlers={handlers}
+        getExtraItems={getMenuItems}
+        onEdit={message => composerRef.current?.startEdit(message)}
+        onClose={() => setSelectedRow(undefined)}
+      />
+      <ReactionsSheet
+        conversation={conversation}
+        reactions={reactedMessage?.reactions}
+        onRemove={canWrite ? removeReaction : undefined}
+        onClose={() => setReactedLocalId(undefined)}
+      />
       <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)} />
     </>
   );

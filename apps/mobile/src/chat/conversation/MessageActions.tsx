@@ -1,86 +1,134 @@
 import { isWithinChangeWindow } from '@wardroom/contracts/chat';
-import { MenuSheet, type MenuItem } from '@wardroom/design';
+import type { MenuItem } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
-import { summarizeMessage } from '../conversation-text';
-import { runInBackground } from '../engine/context';
+import { useShowError } from '../../shell/use-show-error';
+import { setReaction } from '../engine/pending-changes';
 import { cancelMessage } from '../engine/unsent-messages';
+import type { ConversationDetails } from '../local-conversation';
 import { isUnsent, type LocalMessage } from '../local-message';
+import { listRowMessages } from '../messages/message-items';
 import { useCopyText } from '../messages/use-copy-text';
 import { useChatEngine } from '../use-chat-engine';
-import { useDeleteMessage, type MessageDeletion } from './use-delete-message';
+import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
+import { MessageMenu } from './MessageMenu';
+import { AVATAR_INDENT, findShownSender, MessageBubble } from './MessageRow';
+import { ReactionPicker } from './Reactions';
+import type { RowHandlers, SelectedRow } from './row-handlers';
 
 interface MessageActionsProps {
-  /** The menu is open while it is set. */
-  message: LocalMessage | undefined;
+  conversation: ConversationDetails;
+  /** The menu is open while it is set. Its message has its pending changes applied. */
+  row: SelectedRow | undefined;
+  handlers: RowHandlers;
+  getExtraItems: ((message: LocalMessage) => (MenuItem | false)[]) | undefined;
+  onEdit: (message: LocalMessage) => void;
   onClose: () => void;
 }
 
-export function MessageActions({ message, onClose }: MessageActionsProps): ReactElement {
+export function MessageActions({
+  conversation,
+  row,
+  handlers,
+  getExtraItems,
+  onEdit,
+  onClose,
+}: MessageActionsProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
+  const { userId, services } = engine;
   const copyText = useCopyText();
-  const deleteMessage = useDeleteMessage();
+  const showError = useShowError();
   const [deletion, setDeletion] = useState<MessageDeletion | null>(null);
-  const deletionKind = deletion?.kind ?? 'deleteForMe';
-  const closeConfirmation = (): void => setDeletion(null);
+  const isOutgoing = row?.message.senderId === userId;
+  const canRespond = row?.message.state === 'sent' && handlers.startReply !== undefined;
 
-  function createDeletionItem(kind: MessageDeletion['kind'], messageId: string): MenuItem {
-    return {
+  function createItems(selected: SelectedRow): MenuItem[] {
+    const { message } = selected;
+    const messages = listRowMessages(selected);
+    const isSent = message.state === 'sent';
+    const canChange =
+      isOutgoing &&
+      isSent &&
+      messages.every(({ createdAtMs }) =>
+        isWithinChangeWindow(createdAtMs, services.serverClock.now()),
+      );
+    const createDeletionItem = (kind: MessageDeletion['kind']): MenuItem => ({
       label: t(`chat.actions.${kind}.label`),
       icon: Trash,
       isDestructive: true,
-      onPress: () => setDeletion({ kind, messageId }),
-    };
-  }
-
-  function createItems(selected: LocalMessage): (MenuItem | false)[] {
-    const { body, serverId, senderId, state, createdAtMs } = selected;
-    const canDeleteForEveryone =
-      senderId === engine.userId &&
-      state === 'sent' &&
-      isWithinChangeWindow(createdAtMs, engine.services.serverClock.now());
-    return [
-      body !== '' && { label: t('chat.actions.copy'), icon: Copy, onPress: () => copyText(body) },
-      serverId !== null && createDeletionItem('deleteForMe', serverId),
-      serverId !== null &&
-        canDeleteForEveryone &&
-        createDeletionItem('deleteForEveryone', serverId),
-      isUnsent(selected) && {
+      onPress: () =>
+        setDeletion({ kind, messageIds: messages.flatMap(({ serverId }) => serverId ?? []) }),
+    });
+    const items = [
+      canRespond && {
+        label: t('chat.actions.reply'),
+        icon: Reply,
+        onPress: () => handlers.startReply?.(message),
+      },
+      canRespond &&
+        canChange && {
+          label: t('chat.actions.edit'),
+          icon: Pencil,
+          onPress: () => onEdit(message),
+        },
+      message.body !== '' && {
+        label: t('chat.actions.copy'),
+        icon: Copy,
+        onPress: () => copyText(message.body),
+      },
+      ...((isSent && getExtraItems?.(message)) || []),
+      !isUnsent(message) && createDeletionItem('deleteForMe'),
+      canChange && createDeletionItem('deleteForEveryone'),
+      isUnsent(message) && {
         label: t('chat.actions.cancel'),
-        description: t('chat.actions.cancelDescription'),
         icon: Trash,
         isDestructive: true,
-        onPress: () => runInBackground(engine, cancelMessage(engine, selected)),
+        onPress: () =>
+          void Promise.all(messages.map(item => cancelMessage(engine, item))).catch(showError),
       },
     ];
+    return items.filter(item => item !== false);
+  }
+
+  function selectReaction(message: LocalMessage, emoji: string | null): void {
+    onClose();
+    services.capabilities.playHaptic('selection');
+    setReaction(engine, message, emoji).catch(showError);
   }
 
   return (
     <>
-      <MenuSheet
-        isOpen={message !== undefined}
-        title={t('chat.actions.title')}
-        message={message && summarizeMessage(message)}
-        items={message ? createItems(message) : []}
-        onClose={onClose}
-      />
-      <ConfirmMutationSheet
-        isOpen={deletion !== null}
-        isDestructive
-        icon={Trash}
-        title={t(`chat.actions.${deletionKind}.title`)}
-        message={t(`chat.actions.${deletionKind}.message`)}
-        confirmLabel={t(`chat.actions.${deletionKind}.label`)}
-        mutation={deleteMessage}
-        onConfirm={() =>
-          deletion && deleteMessage.mutate(deletion, { onSuccess: closeConfirmation })
-        }
-        onClose={closeConfirmation}
-      />
+      {row && (
+        <MessageMenu
+          bubble={
+            <MessageBubble
+              {...row}
+              conversation={conversation}
+              handlers={handlers}
+              onLongPress={onClose}
+            />
+          }
+          windowY={row.windowY}
+          indent={findShownSender(conversation, row.message, userId) ? AVATAR_INDENT : 0}
+          isOutgoing={isOutgoing}
+          reactionPicker={
+            canRespond && (
+              <ReactionPicker
+                selectedEmoji={row.message.reactions?.[userId]}
+                onSelect={emoji => selectReaction(row.message, emoji)}
+              />
+            )
+          }
+          items={createItems(row)}
+          onClose={onClose}
+        />
+      )}
+      <DeleteMessagesSheet deletion={deletion} onClose={() => setDeletion(null)} />
     </>
   );
 }

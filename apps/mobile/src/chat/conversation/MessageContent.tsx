@@ -1,38 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Attachment } from '@wardroom/contracts/attachments';
 import { Column, Icon, Row, spacing, Text } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AttachmentContent } from '../../attachments/AttachmentContent';
+import type { AttachmentContentProps } from '../../attachments/content/content-props';
 import { getContentWidth } from '../../attachments/content/thumbnail-size';
-import type { LocalAttachment } from '../../database/stored-attachment';
+import { MEDIA_GRID_WIDTH, MediaGrid } from '../../attachments/MediaGrid';
 import { useStoreSelector } from '../../state/use-store-selector';
-import { runInBackground } from '../engine/context';
-import { cancelMessage } from '../engine/unsent-messages';
-import type { LocalMessage } from '../local-message';
+import type { UploadProgress } from '../engine/uploader';
+import { hasMedia, needsUpload, type LocalMessage } from '../local-message';
+import { listRowMessages, type GroupedMessage } from '../messages/message-items';
 import { MessageStatus } from '../messages/MessageStatus';
 import { MessageText } from '../messages/MessageText';
 import { useChatEngine } from '../use-chat-engine';
 
-interface MessageContentProps {
-  message: LocalMessage;
-  senderName: string;
+type RowContent = Pick<GroupedMessage, 'message' | 'album'>;
+type ShownAttachment = AttachmentContentProps['attachment'];
+
+interface MessageContentProps extends RowContent {
   isOutgoing: boolean;
   onLongPress: () => void;
+  onCancelUpload: () => void;
 }
 
-export function isUncaptionedPicture({ localAttachment, attachment, body }: LocalMessage): boolean {
-  const kind = (localAttachment ?? attachment)?.kind;
-  return body === '' && (kind === 'image' || kind === 'video');
+function getShownAttachment({ localAttachment, attachment }: LocalMessage): ShownAttachment | null {
+  return localAttachment ?? attachment;
 }
 
-/** What a bubble shows below its sender's name. */
+export function getAttachmentWidth({ message, album }: RowContent): number | undefined {
+  if (album) return MEDIA_GRID_WIDTH;
+  const attachment = getShownAttachment(message);
+  return attachment ? getContentWidth(attachment) : undefined;
+}
+
+/** The mean over `messages`. Undefined unless one of them is uploading. */
+function getMeanProgress(messages: LocalMessage[], progress: UploadProgress): number | undefined {
+  if (!messages.some(({ localId }) => localId in progress)) return undefined;
+  const fractions = messages.map(message =>
+    needsUpload(message) ? (progress[message.localId] ?? 0) : 1,
+  );
+  return fractions.reduce((sum, fraction) => sum + fraction) / messages.length;
+}
+
+/** What a bubble shows below its sender's name and its quote. */
 export function MessageContent(props: MessageContentProps): ReactElement {
-  const { message } = props;
-  const attachment = message.localAttachment ?? message.attachment;
-  if (message.state === 'deleted') return <DeletedMessage {...props} />;
+  const attachment = getShownAttachment(props.message);
+  if (props.message.state === 'deleted') return <DeletedMessage {...props} />;
   if (attachment) return <AttachmentMessage {...props} attachment={attachment} />;
   return <MessageText {...props} />;
 }
@@ -53,34 +68,33 @@ function DeletedMessage({ message }: MessageContentProps): ReactElement {
 function AttachmentMessage({
   attachment,
   ...props
-}: MessageContentProps & { attachment: Attachment | LocalAttachment }): ReactElement {
-  const { message, isOutgoing, onLongPress } = props;
+}: MessageContentProps & { attachment: ShownAttachment }): ReactElement {
+  const { message, album, isOutgoing, onLongPress, onCancelUpload } = props;
   const navigation = useNavigation();
-  const engine = useChatEngine();
-  const uploadProgress = useStoreSelector(
-    engine.uploadProgress,
-    progress => progress[message.localId],
+  const uploadProgress = useStoreSelector(useChatEngine().uploadProgress, progress =>
+    getMeanProgress(listRowMessages(props), progress),
   );
   const hasCaption = message.body !== '';
-  const isOverPicture = attachment.kind !== 'document';
+  const contentProps = {
+    messageStatus: hasCaption ? undefined : (
+      <MessageStatus {...props} isOverPicture={hasMedia(message)} />
+    ),
+    uploadProgress,
+    onOpenMedia: (attachmentId: string): void =>
+      navigation.navigate('MediaViewer', { conversationId: message.conversationId, attachmentId }),
+    onCancelUpload,
+    onLongPress,
+  };
   return (
-    <Column gap="xs" style={[styles.attachment, { width: getContentWidth(attachment) }]}>
-      <AttachmentContent
-        attachment={attachment}
-        onOpenMedia={attachmentId =>
-          navigation.navigate('MediaViewer', {
-            conversationId: message.conversationId,
-            attachmentId,
-          })
-        }
-        isOutgoing={isOutgoing}
-        messageStatus={
-          hasCaption ? undefined : <MessageStatus {...props} isOverPicture={isOverPicture} />
-        }
-        uploadProgress={uploadProgress}
-        onCancelUpload={() => runInBackground(engine, cancelMessage(engine, message))}
-        onLongPress={onLongPress}
-      />
+    <Column gap="xs" style={[styles.attachment, { width: getAttachmentWidth(props) }]}>
+      {album ? (
+        <MediaGrid
+          {...contentProps}
+          attachments={album.flatMap(item => getShownAttachment(item) ?? [])}
+        />
+      ) : (
+        <AttachmentContent {...contentProps} attachment={attachment} isOutgoing={isOutgoing} />
+      )}
       {hasCaption && <MessageText {...props} />}
     </Column>
   );

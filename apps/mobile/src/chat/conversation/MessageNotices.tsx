@@ -3,17 +3,23 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../shell/use-show-error';
+import { dismissChangeFailure } from '../engine/pending-changes';
 import { retryMessage } from '../engine/unsent-messages';
 import type { LocalMessage } from '../local-message';
 import { InlineNotice } from '../messages/InlineNotice';
 import { useChatEngine } from '../use-chat-engine';
 
+interface FailureNoticeProps {
+  failureCode: string | null;
+  /** More than one for an album. */
+  messages: LocalMessage[];
+}
+
 /** Says why a message failed, and offers Retry. */
-export function FailureNotice({ message }: { message: LocalMessage }): ReactElement {
+export function FailureNotice({ failureCode, messages }: FailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
   const showError = useShowError();
-  const { failureCode } = message;
   return (
     <InlineNotice
       color="danger"
@@ -25,7 +31,29 @@ export function FailureNotice({ message }: { message: LocalMessage }): ReactElem
       }
       action={{
         label: t('common.retry'),
-        onPress: () => void retryMessage(engine, message).catch(showError),
+        onPress: () =>
+          void Promise.all(messages.map(message => retryMessage(engine, message))).catch(showError),
+      }}
+    />
+  );
+}
+
+/** Says why an edit, a reaction or the deletion of a cancelled message was reverted. */
+export function ChangeFailureNotice({ message }: { message: LocalMessage }): ReactElement {
+  const { t } = useTranslation();
+  const engine = useChatEngine();
+  const showError = useShowError();
+  const code = message.changeFailureCode;
+  const reason =
+    code === 'edit_window_expired' || code === 'deletion_window_expired' ? code : 'other';
+  return (
+    <InlineNotice
+      color="danger"
+      align={message.senderId === engine.userId ? 'right' : 'left'}
+      text={t(`chat.changeFailures.${reason}`)}
+      action={{
+        label: t('chat.changeFailures.dismiss'),
+        onPress: () => void dismissChangeFailure(engine, message).catch(showError),
       }}
     />
   );

@@ -1,91 +1,146 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { Column, getIdentityTone, Row, Text, Touchable } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { getIdentityTone, spacing, Text, Touchable } from '@wardroom/design';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDisplayName } from '../../account/display-name';
 import { UserAvatar } from '../../attachments/UserAvatar';
+import { findSender, type ConversationDetails } from '../local-conversation';
+import { applyPendingChanges, hasMedia, type LocalMessage } from '../local-message';
 import { Bubble } from '../messages/Bubble';
-import type { GroupedMessage } from '../messages/message-items';
+import { listRowMessages, type GroupedMessage } from '../messages/message-items';
+import { Quote } from '../messages/Quote';
 import { useChatEngine } from '../use-chat-engine';
-import { isUncaptionedPicture, MessageContent } from './MessageContent';
-import { FailureNotice } from './MessageNotices';
+import { getAttachmentWidth, MessageContent } from './MessageContent';
+import { ChangeFailureNotice, FailureNotice } from './MessageNotices';
+import { ReactionPills } from './Reactions';
+import type { RowHandlers } from './row-handlers';
+import { SwipeToReply } from './SwipeToReply';
 
 interface MessageRowProps extends GroupedMessage {
-  senderName: string;
-  /** Set for another person's message in a group. */
-  sender?: PublicProfile;
-  onSelectMessage: (localId: string) => void;
-  onSelectSender: (sender: PublicProfile) => void;
+  conversation: ConversationDetails;
+  handlers: RowHandlers;
 }
 
 const AVATAR_SIZE = 30;
 const AVATAR_HIT_SLOP = 7;
+export const AVATAR_INDENT = AVATAR_SIZE + spacing.sm;
 
-export function MessageRow({
-  message,
-  isFirstInGroup,
-  isLastInGroup,
-  senderName,
-  sender,
-  onSelectMessage,
-  onSelectSender,
-}: MessageRowProps): ReactElement {
+/** The sender to name beside a message: another person, in a group. */
+export function findShownSender(
+  conversation: ConversationDetails,
+  { senderId }: LocalMessage,
+  userId: string,
+): PublicProfile | undefined {
+  if (conversation.kind !== 'group' || senderId === null || senderId === userId) return undefined;
+  return findSender(conversation, senderId) ?? { id: senderId, displayName: '', avatarId: null };
+}
+
+export function MessageRow({ conversation, handlers, ...item }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const { services, userId } = useChatEngine();
-  const isOutgoing = message.senderId === userId;
-  const hasSenderName = sender && isFirstInGroup;
+  const bubbleRef = useRef<View>(null);
+  const message = applyPendingChanges(item.message);
+  const sender = findShownSender(conversation, message, userId);
+  const startReply = message.state === 'sent' ? handlers.startReply : undefined;
 
-  function selectMessage(): void {
+  function openMenu(): void {
     services.capabilities.playHaptic('impact');
-    onSelectMessage(message.localId);
+    handlers.openMenu({ ...item, windowY: bubbleRef.current?.getBoundingClientRect().y ?? 0 });
   }
 
   return (
-    <Row gap="sm" align="flex-end">
-      {sender && (
-        <View style={styles.avatar}>
-          {isLastInGroup && (
-            <Touchable
-              aria-label={t('chat.messages.senderProfile', { name: getDisplayName(sender) })}
-              disabled={sender.displayName === ''}
-              hitSlop={AVATAR_HIT_SLOP}
-              onPress={() => onSelectSender(sender)}
-            >
-              <UserAvatar profile={sender} size={AVATAR_SIZE} />
-            </Touchable>
-          )}
+    <SwipeToReply onReply={startReply && (() => startReply(message))}>
+      <View ref={bubbleRef} collapsable={false} style={sender && styles.indented}>
+        {sender && item.isLastInGroup && (
+          <Touchable
+            aria-label={t('chat.messages.senderProfile', { name: getDisplayName(sender) })}
+            disabled={sender.displayName === ''}
+            hitSlop={AVATAR_HIT_SLOP}
+            onPress={() => handlers.showSender(sender)}
+            style={styles.avatar}
+          >
+            <UserAvatar profile={sender} size={AVATAR_SIZE} />
+          </Touchable>
+        )}
+        <MessageBubble
+          {...item}
+          message={message}
+          conversation={conversation}
+          handlers={handlers}
+          onLongPress={openMenu}
+        />
+      </View>
+      {message.reactions && (
+        <View style={sender && styles.indented}>
+          <ReactionPills
+            reactions={message.reactions}
+            isOutgoing={message.senderId === userId}
+            onPress={() => handlers.showReactions(message.localId)}
+          />
         </View>
       )}
-      <Column isFlexible>
-        <Bubble
-          isOutgoing={isOutgoing}
-          isOutlined={message.state === 'deleted'}
-          hasTail={isLastInGroup}
-          isPictureOnly={!hasSenderName && isUncaptionedPicture(message)}
-          onLongPress={selectMessage}
-        >
-          {hasSenderName && (
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={getIdentityTone(sender.id)}
-              numberOfLines={1}
-            >
-              {getDisplayName(sender)}
-            </Text>
-          )}
-          <MessageContent
-            message={message}
-            senderName={senderName}
-            isOutgoing={isOutgoing}
-            onLongPress={selectMessage}
-          />
-        </Bubble>
-        {message.state === 'failed' && <FailureNotice message={message} />}
-      </Column>
-    </Row>
+      {message.state === 'failed' && conversation.sendPermission !== 'removed' && (
+        <FailureNotice failureCode={message.failureCode} messages={listRowMessages(item)} />
+      )}
+      {message.changeFailureCode !== undefined && <ChangeFailureNotice message={message} />}
+    </SwipeToReply>
   );
 }
 
-const styles = StyleSheet.create({ avatar: { width: AVATAR_SIZE } });
+/** The menu draws a second copy of it. `message` has its pending changes applied. */
+export function MessageBubble({
+  conversation,
+  handlers,
+  onLongPress,
+  isFirstInGroup,
+  isLastInGroup,
+  ...content
+}: MessageRowProps & { onLongPress: () => void }): ReactElement {
+  const { userId } = useChatEngine();
+  const { message } = content;
+  const isOutgoing = message.senderId === userId;
+  const sender = isFirstInGroup ? findShownSender(conversation, message, userId) : undefined;
+  return (
+    <Bubble
+      isOutgoing={isOutgoing}
+      isOutlined={message.state === 'deleted'}
+      hasTail={isLastInGroup}
+      isPictureOnly={hasMedia(message) && message.body === '' && !sender && !message.replyToId}
+      onLongPress={onLongPress}
+    >
+      {sender && (
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={getIdentityTone(sender.id)}
+          numberOfLines={1}
+        >
+          {getDisplayName(sender)}
+        </Text>
+      )}
+      {message.replyToId !== undefined && (
+        <Quote
+          conversation={conversation}
+          messageId={message.replyToId}
+          variant={isOutgoing ? 'outgoing' : 'incoming'}
+          onPress={handlers.showOriginal}
+          onLongPress={onLongPress}
+          style={[styles.quote, { maxWidth: getAttachmentWidth(content) }]}
+        />
+      )}
+      <MessageContent
+        {...content}
+        isOutgoing={isOutgoing}
+        onLongPress={onLongPress}
+        onCancelUpload={() => handlers.cancelUpload(listRowMessages(content))}
+      />
+    </Bubble>
+  );
+}
+
+const styles = StyleSheet.create({
+  indented: { paddingLeft: AVATAR_INDENT },
+  avatar: { position: 'absolute', left: 0, bottom: 0 },
+  quote: { marginTop: spacing.xs, marginBottom: 6 },
+});

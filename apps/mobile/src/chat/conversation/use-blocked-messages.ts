@@ -7,7 +7,7 @@ import type { LocalMessage } from '../local-message';
 import type { MessageHistory } from '../messages/message-history';
 
 interface BlockedMessages {
-  /** Of consecutive collapsed messages from one sender, only the first remains. */
+  /** Of consecutive collapsed messages from one sender, only the last remains, so that seeing it marks all as read. */
   collapseMessages: (messages: LocalMessage[]) => LocalMessage[];
   isCollapsed: (message: LocalMessage) => boolean;
   /** Shows the sender's messages until the screen closes. */
@@ -51,7 +51,7 @@ export function useBlockedMessages(
     messages.filter(
       (message, index) =>
         !isCollapsed(message) ||
-        message.senderId !== messages[index - 1]?.senderId ||
+        message.senderId !== messages[index + 1]?.senderId ||
         message.localId === firstUnreadId,
     );
   return { collapseMessages, isCollapsed, revealSender };

@@ -1,5 +1,5 @@
 import type { ReadEvent } from '@wardroom/contracts/chat';
-import { lacksUnreadMessages, type LocalConversation } from '../local-conversation';
+import type { LocalConversation } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
 import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
@@ -8,7 +8,7 @@ import { updateConversation } from './update-conversation';
 export async function markAsRead(context: ChatContext, message: LocalMessage): Promise<void> {
   const { conversationId, senderId, serverId, createdAtMs } = message;
   await updateConversation(context, conversationId, stored => {
-    if (createdAtMs <= stored.lastReadAtMs || lacksUnreadMessages(stored)) return null;
+    if (createdAtMs <= stored.lastReadAtMs) return null;
     if (senderId === context.userId && stored.unreadCount === 0) return null;
     const fields = { lastReadAtMs: createdAtMs, lastReadMessageId: serverId };
     sendReadMarker(context, { ...stored, ...fields });

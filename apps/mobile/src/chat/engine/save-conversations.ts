@@ -78,11 +78,16 @@ export async function resetConversation(
 export async function removeConversation(
   context: ChatContext,
   conversationId: string,
+  { keepsUnsent = true } = {},
 ): Promise<void> {
   const { services } = context;
   const { database } = services;
   await updateConversation(context, conversationId, async ({ kind, members }) => {
-    const unsentMessages = await deleteMessages(context, conversationId, isUnsent);
+    const unsentMessages = await deleteMessages(
+      context,
+      conversationId,
+      message => keepsUnsent && isUnsent(message),
+    );
     const draft = (await readDrafts(database))[conversationId];
     for (const attachment of draft?.attachments ?? [])
       await deleteLocalAttachment(services, attachment);

@@ -97,6 +97,7 @@ export class SyncScheduler {
 
   /** Never rejects: a failure appears in `status` and is retried. */
   syncAllConversations(): Promise<void> {
+    this.updateStatus({ isSyncing: true });
     this.queuedFullSync ??= this.runTask(() => this.runFullSync());
     return this.queuedFullSync;
   }
@@ -129,7 +130,6 @@ export class SyncScheduler {
     this.queuedFullSync = null;
     if (context.isStopped) return;
     clearTimeout(this.retryTimer);
-    this.updateStatus({ isSyncing: true });
     await syncAllConversations(context);
     const { database, capabilities, serverClock } = context.services;
     const syncedAtMs = capabilities.clock.now();
@@ -137,7 +137,7 @@ export class SyncScheduler {
       await writePreference(database, LAST_SYNC_TIME, syncedAtMs);
       await writePreference(database, SERVER_CLOCK_OFFSET, serverClock.offsetMs.getValue());
     });
-    this.updateStatus({ syncedAtMs, isSyncing: false, error: null });
+    this.updateStatus({ syncedAtMs, isSyncing: this.queuedFullSync !== null, error: null });
     runInBackground(context, prefetchRecentHistory(context));
   }
 

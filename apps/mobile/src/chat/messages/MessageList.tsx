@@ -1,6 +1,7 @@
 import { Column } from '@wardroom/design';
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useState,
@@ -10,6 +11,7 @@ import {
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../services/context';
 import { VirtualList } from '../../shell/VirtualList';
 import { useStore } from '../../state/store';
 import { useStoreSelector } from '../../state/use-store-selector';
@@ -19,6 +21,7 @@ import type { MessageHistory } from './message-history';
 import {
   buildMessageItems,
   getSizeClass,
+  includesMessageAt,
   type GroupedMessage,
   type MessageItem,
 } from './message-items';
@@ -26,12 +29,7 @@ import { MessageListHeader } from './MessageListHeader';
 import { MessageListRow } from './MessageListRow';
 import { ScrollController } from './scroll-controller';
 
-export interface UnreadRange {
-  firstLocalId: string;
-  count: number;
-}
-
-export type MessageListHandle = Pick<ScrollController, 'showLatestMessage'>;
+export type MessageListHandle = Pick<ScrollController, 'showLatestMessage' | 'showMessage'>;
 
 interface MessageListProps {
   ref: Ref<MessageListHandle>;
@@ -40,8 +38,10 @@ interface MessageListProps {
   selectMessages: (messages: LocalMessage[]) => LocalMessage[];
   /** A new function re-renders every row, so keep it stable. */
   renderMessage: (item: GroupedMessage) => ReactElement;
-  /** Gets a divider, at which the list opens. */
-  unreadRange?: UnreadRange;
+  /** Drawn above the message that was created at `atMs`. Keep it stable. */
+  divider?: { atMs: number; element: ReactElement };
+  /** Reports the newest sent message on screen. A new function is called at once. */
+  onMessageSeen?: (message: LocalMessage) => void;
   securityNotice?: string;
   footer?: ReactElement;
 }
@@ -49,6 +49,8 @@ interface MessageListProps {
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** By default the list opens at the top of its last row, which can be taller than the screen. */
 const END_OF_LAST_ROW = { viewOffset: 100_000 };
+const BELOW_EARLIER_ROWS = { viewOffset: -120 };
+const VIEWABILITY = { minimumViewTime: 150, viewAreaCoveragePercentThreshold: 4 };
 
 export function MessageList(props: MessageListProps): ReactElement {
   // FlashList takes its initial position from its first data.
@@ -61,18 +63,22 @@ function LoadedMessageList({
   history,
   selectMessages,
   renderMessage,
-  unreadRange,
+  divider,
+  onMessageSeen,
   securityNotice,
   footer,
 }: MessageListProps): ReactElement {
-  const { messages = [], startMs = 0, end } = useStore(history.messageWindow) ?? {};
+  const { messages = [], startMs = 0, end, anchorMs } = useStore(history.messageWindow) ?? {};
+  const highlightedAtMs = useStore(history.highlightedAtMs);
+  const { serverClock } = useServices();
   const items = buildMessageItems(selectMessages(messages), startMs > 0);
   // A message after this time has arrived since the list opened.
-  const [openedAtMs] = useState(end ? Date.now() : (items.at(-1)?.message.createdAtMs ?? 0));
-  const [unreadIndex] = useState(() =>
-    items.findIndex(({ message }) => message.localId === unreadRange?.firstLocalId),
+  const [openedAtMs] = useState(end ? serverClock.now() : (items.at(-1)?.message.createdAtMs ?? 0));
+  const [anchorIndex] = useState(() =>
+    items.findIndex(({ message }) => anchorMs !== undefined && message.createdAtMs >= anchorMs),
   );
-  const opensAtEnd = unreadIndex < 0;
+  const opensAtEnd = anchorIndex < 0;
+  const anchorPosition = highlightedAtMs === null ? undefined : BELOW_EARLIER_ROWS;
   const [controller] = useState(() => new ScrollController(history, opensAtEnd));
   const header = useMemo(
     () => <MessageListHeader history={history} securityNotice={securityNotice} />,
@@ -80,16 +86,34 @@ function LoadedMessageList({
   );
   useImperativeHandle(ref, () => controller, [controller]);
 
+  // FlashList reports only a change of the visible indices, which a growing album does not cause.
+  const lastAlbum = items.at(-1)?.album;
+  useEffect(
+    () => controller.listRef.current?.recomputeViewableItems(),
+    [controller, onMessageSeen, lastAlbum],
+  );
+  const endHighlight = useCallback(() => history.highlightedAtMs.setValue(null), [history]);
+
+  function reportSeenMessage({ viewableItems }: { viewableItems: { item?: MessageItem }[] }): void {
+    const message = viewableItems
+      .map(({ item }) => item?.message)
+      .filter(seen => seen?.serverId)
+      .at(-1);
+    if (message) onMessageSeen?.(message);
+  }
+
   const renderItem = useCallback(
     ({ item }: { item: MessageItem }) => (
       <MessageListRow
         {...item}
-        unreadCount={item.message.localId === unreadRange?.firstLocalId ? unreadRange.count : 0}
+        divider={includesMessageAt(item, divider?.atMs) ? divider?.element : undefined}
+        isHighlighted={includesMessageAt(item, highlightedAtMs)}
+        onHighlightEnd={endHighlight}
         isNew={item.message.createdAtMs > openedAtMs}
         renderMessage={renderMessage}
       />
     ),
-    [unreadRange, openedAtMs, renderMessage],
+    [divider, highlightedAtMs, endHighlight, openedAtMs, renderMessage],
   );
 
   return (
@@ -97,7 +121,7 @@ function LoadedMessageList({
       <VirtualList
         ref={controller.listRef}
         data={items}
-        keyExtractor={({ message }) => message.localId}
+        keyExtractor={({ message, album }) => (album?.[0] ?? message).localId}
         // FlashList estimates a row's height from its type, and remounts a row whose type changes.
         getItemType={({ message }) =>
           message.createdAtMs > openedAtMs ? 'new' : getSizeClass(message)
@@ -107,13 +131,15 @@ function LoadedMessageList({
         overrideProps={controller.scrollViewProps}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        initialScrollIndex={opensAtEnd ? undefined : unreadIndex}
-        initialScrollIndexParams={opensAtEnd ? END_OF_LAST_ROW : undefined}
+        initialScrollIndex={opensAtEnd ? undefined : anchorIndex}
+        initialScrollIndexParams={opensAtEnd ? END_OF_LAST_ROW : anchorPosition}
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
         onEndReached={history.loadNewerMessages}
         onEndReachedThreshold={2}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={reportSeenMessage}
         onLoad={controller.handleLoad}
         onScroll={controller.handleScroll}
         onLayout={controller.handleResize}

@@ -1,26 +1,29 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { createThemedStyles, motionDurationMs, Row, spacing, Text } from '@wardroom/design';
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { createThemedStyles, motionDurationMs, spacing, Text } from '@wardroom/design';
+import { memo, useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { formatDay } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
 import type { GroupedMessage, MessageItem } from './message-items';
 
 interface MessageListRowProps extends MessageItem {
-  /** Above 0 for the first unread message only, which gets the divider. */
-  unreadCount: number;
+  divider: ReactElement | undefined;
+  isHighlighted: boolean;
+  onHighlightEnd: () => void;
   /** True when the message arrived after the list opened. */
   isNew: boolean;
   renderMessage: (item: GroupedMessage) => ReactElement;
 }
 
+const HIGHLIGHT_DURATION_MS = 2000;
 const FADE_IN = FadeIn.duration(motionDurationMs.normal);
 
 export const MessageListRow = memo(function MessageListRow({
   isFirstOfDay,
-  unreadCount,
+  divider,
+  isHighlighted,
+  onHighlightEnd,
   isNew,
   renderMessage,
   ...item
@@ -28,11 +31,12 @@ export const MessageListRow = memo(function MessageListRow({
   const styles = useStyles();
   return (
     <View style={[styles.row, item.isLastInGroup && styles.lastInGroup]}>
+      {isHighlighted && <Highlight onEnd={onHighlightEnd} />}
       {isFirstOfDay && <DaySeparator timeMs={item.message.createdAtMs} />}
-      {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
+      {divider}
       {isNew ? (
         // The key remounts a recycled row, which starts the animation.
-        <Animated.View key={item.message.localId} entering={FADE_IN}>
+        <Animated.View key={(item.album?.[0] ?? item.message).localId} entering={FADE_IN}>
           {renderMessage(item)}
         </Animated.View>
       ) : (
@@ -52,23 +56,18 @@ function DaySeparator({ timeMs }: { timeMs: number }): ReactElement {
   );
 }
 
-function UnreadDivider({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation();
+function Highlight({ onEnd }: { onEnd: () => void }): ReactElement {
   const styles = useStyles();
-  return (
-    <Row gap="md" style={styles.separator}>
-      <View style={styles.line} />
-      <Text variant="micro" weight="semibold" color="accent">
-        {t('chat.messages.unreadDivider', { count })}
-      </Text>
-      <View style={styles.line} />
-    </Row>
-  );
+  useEffect(() => {
+    const timer = setTimeout(onEnd, HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [onEnd]);
+  return <Animated.View entering={FADE_IN} testID="message-highlight" style={styles.highlight} />;
 }
 
 const useStyles = createThemedStyles(colors => ({
   row: { paddingHorizontal: spacing.md, paddingBottom: 3 },
   lastInGroup: { paddingBottom: 10 },
   separator: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  line: { flex: 1, height: 1, backgroundColor: colors.accent, opacity: 0.35 },
+  highlight: { ...StyleSheet.absoluteFill, top: -spacing.xs, backgroundColor: colors.accentSubtle },
 }));

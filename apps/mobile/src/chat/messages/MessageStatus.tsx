@@ -1,31 +1,46 @@
 import { Icon, type IconGlyph, MAX_COMPACT_FONT_SCALE, Row, spacing, Text } from '@wardroom/design';
 import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useAccount } from '../../account/use-account';
 import { formatClockTime } from '../../i18n/format-time';
 import { i18n } from '../../i18n/i18n';
+import { useStoreSelector } from '../../state/use-store-selector';
 import type { LocalMessage } from '../local-message';
+import { useChatEngine } from '../use-chat-engine';
 
 export interface MessageStatusProps {
-  message: Pick<LocalMessage, 'state' | 'createdAtMs'>;
+  message: Pick<LocalMessage, 'state' | 'createdAtMs'> & Partial<LocalMessage>;
   isOutgoing: boolean;
   isOverPicture?: boolean;
 }
 
-const DELIVERY_ICONS: Partial<Record<LocalMessage['state'], IconGlyph>> = {
+const DELIVERY_ICONS: Partial<Record<LocalMessage['state'] | 'read', IconGlyph>> = {
   pending: Clock,
   failed: CircleAlert,
   sent: Check,
+  read: CheckCheck,
 };
 const ICON_SIZE = 14;
 const AVERAGE_CHARACTER_WIDTH = 6.5;
 
-function getStatusLabel({ state, createdAtMs }: MessageStatusProps['message']): string {
+function getStatusLabel({ state, createdAtMs, isEdited }: MessageStatusProps['message']): string {
   if (state === 'pending' || state === 'failed') return i18n.t(`chat.messages.${state}`);
-  return formatClockTime(createdAtMs);
+  const time = formatClockTime(createdAtMs);
+  return isEdited ? i18n.t('chat.messages.editedAt', { time }) : time;
+}
+
+function useIsReadByAll({ message, isOutgoing }: MessageStatusProps): boolean {
+  const { readReceiptsEnabled } = useAccount();
+  return useStoreSelector(useChatEngine().conversations, conversations => {
+    if (!readReceiptsEnabled || !isOutgoing || message.state !== 'sent') return false;
+    const readByAllAt = conversations?.find(({ id }) => id === message.conversationId)?.readByAllAt;
+    return readByAllAt ? message.createdAtMs <= Date.parse(readByAllAt) : false;
+  });
 }
 
 /**
@@ -47,13 +62,20 @@ export function MessageStatus({
 }: MessageStatusProps): ReactElement {
   const { t } = useTranslation();
   const label = getStatusLabel(message);
-  const icon = isOutgoing && DELIVERY_ICONS[message.state];
+  const isRead = useIsReadByAll({ message, isOutgoing });
+  const storedState = isRead ? 'read' : message.state;
+  const state = message.pendingChanges?.edit ? 'pending' : storedState;
+  const icon = isOutgoing && DELIVERY_ICONS[state];
   const color = isOutgoing || isOverPicture ? 'white' : 'muted';
   const isSent = isOutgoing && message.state === 'sent';
   return (
     <Row gap="xs" justify="flex-end">
       <Text
-        aria-label={isSent ? t('chat.messages.sentAt', { time: label }) : undefined}
+        aria-label={
+          isSent
+            ? t(isRead ? 'chat.messages.readSentAt' : 'chat.messages.sentAt', { time: label })
+            : undefined
+        }
         variant="micro"
         color={color}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

@@ -5,7 +5,7 @@ import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { RIGHT_TO_LEFT_CHARACTER } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
-import { splitLinkSegments } from './link-segments';
+import { splitMessageSegments } from './link-segments';
 import { MessageStatus, StatusSpacer, type MessageStatusProps } from './MessageStatus';
 import { getTextAlignment } from './text-alignment';
 
@@ -20,22 +20,35 @@ export function MessageText({ message, isOutgoing, onLongPress }: MessageTextPro
   const { t } = useTranslation();
   const { links } = useServices().capabilities;
   const showError = useShowError();
-  const segments = splitLinkSegments(message.body).map(({ text, url }, index) =>
-    url ? (
-      <Text
-        key={index}
-        role="link"
-        variant="message"
-        color={isOutgoing ? 'white' : 'accent'}
-        onPress={() => void links.openUrl(url).catch(showError)}
-        onLongPress={onLongPress}
-        style={styles.link}
-      >
-        {text}
-      </Text>
-    ) : (
-      text
-    ),
+  const segments = splitMessageSegments(message.body, message.mentions).map(
+    ({ text, url, isMention }, index) => {
+      if (isMention)
+        return (
+          <Text
+            key={index}
+            variant="message"
+            weight="semibold"
+            color={isOutgoing ? 'white' : 'accent'}
+          >
+            {text}
+          </Text>
+        );
+      return url ? (
+        <Text
+          key={index}
+          role="link"
+          variant="message"
+          color={isOutgoing ? 'white' : 'accent'}
+          onPress={() => void links.openUrl(url).catch(showError)}
+          onLongPress={onLongPress}
+          style={styles.link}
+        >
+          {text}
+        </Text>
+      ) : (
+        text
+      );
+    },
   );
   // A right-to-left line ends on the left, so an inline status would cover its first words.
   const isStatusInline = !RIGHT_TO_LEFT_CHARACTER.test(message.body);

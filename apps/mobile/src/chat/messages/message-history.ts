@@ -4,7 +4,13 @@ import { queryVisibleMessages } from '../../database/chat/queries';
 import { subscribeToValues } from '../../database/json-column';
 import { createStore, type Unsubscribe } from '../../state/store';
 import { reportUnexpectedError, runInBackground, type ChatContext } from '../engine/context';
-import { fetchOlderMessages, findNewerPage, findStoredPage, type PageEnd } from '../engine/history';
+import {
+  fetchHistoryFrom,
+  fetchOlderMessages,
+  findNewerPage,
+  findStoredPage,
+  type PageEnd,
+} from '../engine/history';
 import { sortMessages, type LocalMessage } from '../local-message';
 
 interface MessageRange {
@@ -12,6 +18,8 @@ interface MessageRange {
   startMs: number;
   /** Undefined when the range reaches the newest message, and includes those that arrive. */
   end?: PageEnd;
+  /** The time of the message at which the list opens. Undefined opens it at the end. */
+  anchorMs?: number;
 }
 
 export interface MessageWindow extends MessageRange {
@@ -24,6 +32,10 @@ export class MessageHistory {
   /** Undefined until the first page has been read. */
   readonly messageWindow = createStore<MessageWindow | undefined>(undefined);
   readonly hasOlderPageFailed = createStore(false);
+  /** The time of the message that a jump has just revealed. */
+  readonly highlightedAtMs = createStore<number | null>(null);
+  /** Whether the list follows new messages. Its scroll controller keeps this current. */
+  isAtEnd = true;
   /** Each `open` replaces the object, so that a page that finishes loading later has no effect. */
   private range: (MessageRange & { conversationId: string; isLoading?: boolean }) | undefined;
   private unsubscribeFromRange: Unsubscribe | undefined;
@@ -33,9 +45,14 @@ export class MessageHistory {
   /** Loads a page on each side of `anchorMs`, or without it the newest page. */
   open(conversationId: string, anchorMs?: number): void {
     this.close();
-    this.range = { conversationId, startMs: anchorMs ?? PENDING_SORT_OFFSET };
-    if (anchorMs === undefined) this.loadOlderMessages();
-    else runInBackground(this.context, this.extendEnd(anchorMs).then(this.loadOlderMessages));
+    this.range = { conversationId, anchorMs, startMs: anchorMs ?? PENDING_SORT_OFFSET };
+    this.isAtEnd = anchorMs === undefined;
+    if (anchorMs === undefined) return this.loadOlderMessages();
+    // A quoted message can be stored without the ones after it. Offline, the list opens after the gap.
+    const task = Promise.allSettled([fetchHistoryFrom(this.context, conversationId, anchorMs)])
+      .then(() => this.extendEnd(anchorMs))
+      .then(this.loadOlderMessages);
+    runInBackground(this.context, task);
   }
 
   close(): void {
@@ -43,11 +60,27 @@ export class MessageHistory {
     this.range = undefined;
   }
 
+  /** Unmounts the list, so that the next `open` sets its position. */
+  clear(): void {
+    this.close();
+    this.messageWindow.setValue(undefined);
+  }
+
   /** Replaces the window with the newest page, without loading the messages in between. */
   skipToLatest(): void {
     if (!this.range) return;
-    this.messageWindow.setValue(undefined);
-    this.open(this.range.conversationId);
+    const { conversationId } = this.range;
+    this.clear();
+    this.open(conversationId);
+  }
+
+  /** Replaces the window with the pages around a message, after downloading those that are missing. */
+  async skipToMessage(conversationId: string, createdAtMs: number): Promise<void> {
+    await fetchHistoryFrom(this.context, conversationId, createdAtMs);
+    if (!this.range) return;
+    this.clear();
+    this.open(conversationId, createdAtMs);
+    this.highlightedAtMs.setValue(createdAtMs);
   }
 
   readonly loadOlderMessages = (): void => void this.extendStart();
@@ -93,12 +126,13 @@ export class MessageHistory {
 
   private observeRange(): void {
     if (!this.range) return;
-    const { conversationId, startMs, end } = this.range;
+    const { conversationId, startMs, end, anchorMs } = this.range;
     const query = queryVisibleMessages(this.context.services.database, conversationId, startMs);
     this.unsubscribeFromRange?.();
     this.unsubscribeFromRange = subscribeToValues(
       end ? query.extend(Q.where('sort_key', Q.lt(end.sortKey))) : query,
-      values => this.messageWindow.setValue({ startMs, end, messages: sortMessages(values) }),
+      values =>
+        this.messageWindow.setValue({ startMs, end, anchorMs, messages: sortMessages(values) }),
     );
   }
 }

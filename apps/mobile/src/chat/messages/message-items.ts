@@ -1,13 +1,16 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import type { LocalMessage } from '../local-message';
+import { hasMedia, type LocalMessage } from '../local-message';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 const CHARACTERS_PER_LINE = 32;
 
 /** A group is a run of one sender's messages that are close in time. */
 export interface GroupedMessage {
+  /** For an album, its last message, which has the caption and takes replies and reactions. */
   message: LocalMessage;
+  /** Every message of an album that is drawn as one grid. */
+  album?: LocalMessage[];
   isFirstInGroup: boolean;
   isLastInGroup: boolean;
 }
@@ -29,6 +32,49 @@ function isSameGroup(earlier?: LocalMessage, later?: LocalMessage): boolean {
   );
 }
 
+/** A message with its own caption or reactions ends a grid, so that those stay visible. */
+function isSameGrid(earlier: LocalMessage, later: LocalMessage): boolean {
+  return (
+    earlier.albumId !== undefined &&
+    earlier.albumId === later.albumId &&
+    earlier.senderId === later.senderId &&
+    earlier.body === '' &&
+    !earlier.reactions &&
+    (earlier.state === 'failed') === (later.state === 'failed') &&
+    [earlier, later].every(message => hasMedia(message) && !message.pendingChanges?.deletion)
+  );
+}
+
+function groupAlbums(messages: LocalMessage[]): Pick<GroupedMessage, 'message' | 'album'>[] {
+  const rows: Pick<GroupedMessage, 'message' | 'album'>[] = [];
+  for (const message of messages) {
+    const row = rows.at(-1);
+    if (row && isSameGrid(row.message, message))
+      Object.assign(row, { message, album: [...listRowMessages(row), message] });
+    else rows.push({ message });
+  }
+  return rows;
+}
+
+export function listRowMessages({
+  message,
+  album,
+}: Pick<GroupedMessage, 'message' | 'album'>): LocalMessage[] {
+  return album ?? [message];
+}
+
+/** `createdAtMs` identifies a sent message within its conversation. */
+export function includesMessageAt(
+  item: GroupedMessage,
+  createdAtMs: number | null | undefined,
+): boolean {
+  return listRowMessages(item).some(message => message.createdAtMs === createdAtMs);
+}
+
+export function findItemIndex(items: readonly GroupedMessage[], createdAtMs: number): number {
+  return items.findIndex(item => includesMessageAt(item, createdAtMs));
+}
+
 const itemsByMessage = new WeakMap<LocalMessage, MessageItem>();
 
 /** An unchanged item keeps its identity, so that FlashList skips its cell. */
@@ -36,12 +82,13 @@ export function buildMessageItems(
   messages: LocalMessage[],
   hasOlderMessages: boolean,
 ): MessageItem[] {
-  return messages.map((message, index) => {
-    const previous = messages[index - 1];
+  return groupAlbums(messages).map(({ message, album }, index, rows) => {
+    const previous = rows[index - 1]?.message;
     const item = replaceEqualDeep(itemsByMessage.get(message), {
       message,
+      album,
       isFirstInGroup: !isSameGroup(previous, message),
-      isLastInGroup: !isSameGroup(message, messages[index + 1]),
+      isLastInGroup: !isSameGroup(message, rows[index + 1]?.message),
       // A separator that the next page removed would move the rows below it.
       isFirstOfDay: previous ? !isSameDay(previous, message) : !hasOlderMessages,
     });

@@ -2,8 +2,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { createRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { createStore } from '../../state/store';
+import type { LocalMessage } from '../local-message';
 import type { MessageHistory } from './message-history';
-import type { MessageItem } from './message-items';
+import { findItemIndex, type MessageItem } from './message-items';
 
 /** Scroll offsets are rounded to pixels. */
 const END_TOLERANCE = 2;
@@ -76,9 +77,27 @@ export class ScrollController {
     this.listRef.current?.scrollToEnd({ animated: true });
   };
 
+  /** Scrolls to a message and highlights it. Rejects when it has to be downloaded and cannot be. */
+  readonly showMessage = async ({
+    conversationId,
+    createdAtMs,
+  }: Pick<LocalMessage, 'conversationId' | 'createdAtMs'>): Promise<void> => {
+    const list = this.listRef.current;
+    const index = findItemIndex(list?.props.data ?? [], createdAtMs);
+    if (!list || index < 0) return this.history.skipToMessage(conversationId, createdAtMs);
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    const isOnScreen = index > startIndex && index < endIndex;
+    if (!isOnScreen && measureEndOffset(list) > END_TOLERANCE) {
+      this.setPinned(false);
+      await list.scrollToIndex({ index, viewPosition: 0.3 });
+    }
+    this.history.highlightedAtMs.setValue(createdAtMs);
+  };
+
   /** The end of the loaded messages is not the end of the conversation while newer ones remain. */
   private setPinned(isPinned: boolean): void {
     this.isPinned = isPinned && this.countUnloadedMessages() === 0;
+    this.history.isAtEnd = this.isPinned;
     this.updateUnseenCount();
   }
 

@@ -3,20 +3,23 @@ import { useSocketReady } from '../../services/api-hooks';
 import { useChatEngine } from '../use-chat-engine';
 import { MessageHistory } from './message-history';
 
-/** The history is empty without `conversationId`. Its changes do not re-render the caller. */
-export function useMessageHistory(conversationId?: string, anchorMs?: number): MessageHistory {
+/** The caller opens it. Its changes do not re-render the caller. */
+export function useUnopenedHistory(): MessageHistory {
   const engine = useChatEngine();
   const history = useMemo(() => new MessageHistory(engine), [engine]);
-
-  useEffect(() => {
-    if (conversationId) history.open(conversationId, anchorMs);
-    else history.messageWindow.setValue({ startMs: 0, messages: [] });
-    return () => history.close();
-  }, [history, conversationId, anchorMs]);
-
   useSocketReady(() => {
     if (history.hasOlderPageFailed.getValue()) history.loadOlderMessages();
   });
+  return history;
+}
 
+/** Opens at the newest message. The history is empty without `conversationId`. */
+export function useMessageHistory(conversationId: string | undefined): MessageHistory {
+  const history = useUnopenedHistory();
+  useEffect(() => {
+    if (conversationId) history.open(conversationId);
+    else history.messageWindow.setValue({ startMs: 0, messages: [] });
+    return () => history.close();
+  }, [history, conversationId]);
   return history;
 }

@@ -1,0 +1,204 @@
+import { REACTION_EMOJIS } from '@wardroom/contracts/chat';
+import {
+  Column,
+  controlSize,
+  createThemedStyles,
+  ListRow,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  Row,
+  Sheet,
+  spacing,
+  Text,
+  Touchable,
+} from '@wardroom/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UserAvatar } from '../../attachments/UserAvatar';
+import { findSender, type ConversationDetails } from '../local-conversation';
+import { useChatEngine } from '../use-chat-engine';
+
+/** Each reacting user's emoji, by user id. */
+type Reactions = Record<string, string>;
+
+interface ReactionPillsProps {
+  reactions: Reactions;
+  isOutgoing: boolean;
+  onPress: () => void;
+}
+
+interface ReactionPickerProps {
+  selectedEmoji: string | undefined;
+  /** Pressing the selected emoji passes null. */
+  onSelect: (emoji: string | null) => void;
+}
+
+interface ReactionsSheetProps {
+  conversation: ConversationDetails;
+  /** The sheet is open while there are any. */
+  reactions: Reactions | undefined;
+  /** Undefined when the user cannot write in the conversation. */
+  onRemove: (() => void) | undefined;
+  onClose: () => void;
+}
+
+export const REACTION_PICKER_HEIGHT = 52;
+const PILLS_HIT_SLOP = 10;
+
+/** The most frequent first. */
+function countEmojis(reactions: Reactions): [emoji: string, count: number][] {
+  const counts = new Map<string, number>();
+  for (const emoji of Object.values(reactions).sort())
+    counts.set(emoji, (counts.get(emoji) ?? 0) + 1);
+  return [...counts].sort(([, left], [, right]) => right - left);
+}
+
+/** Overlaps the bottom of the bubble before it. */
+export function ReactionPills({
+  reactions,
+  isOutgoing,
+  onPress,
+}: ReactionPillsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const ownEmoji = reactions[useChatEngine().userId];
+  const counts = countEmojis(reactions);
+  if (counts.length === 0) return null;
+  return (
+    <Touchable
+      aria-label={t('chat.reactions.summary', {
+        counts: counts.map(entry => entry.join(' ')).join(', '),
+      })}
+      hitSlop={PILLS_HIT_SLOP}
+      onPress={onPress}
+      style={[styles.pills, isOutgoing && styles.outgoingPills]}
+    >
+      {counts.map(([emoji, count]) => (
+        <Row key={emoji} style={[styles.pill, emoji === ownEmoji && styles.selected]}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color={emoji === ownEmoji ? 'accent' : 'text'}
+            isTabular
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {`${emoji} ${count}`}
+          </Text>
+        </Row>
+      ))}
+    </Touchable>
+  );
+}
+
+export function ReactionPicker({ selectedEmoji, onSelect }: ReactionPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row style={styles.picker}>
+      {REACTION_EMOJIS.map(emoji => (
+        <Touchable
+          key={emoji}
+          aria-label={t(
+            emoji === selectedEmoji ? 'chat.reactions.removeEmoji' : 'chat.reactions.add',
+            { emoji },
+          )}
+          onPress={() => onSelect(emoji === selectedEmoji ? null : emoji)}
+          style={[styles.option, emoji === selectedEmoji && styles.selectedOption]}
+        >
+          <Text allowFontScaling={false} style={styles.emoji}>
+            {emoji}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+/** Lists who reacted, the user first. */
+export function ReactionsSheet({
+  conversation,
+  reactions = {},
+  onRemove,
+  onClose,
+}: ReactionsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { userId } = useChatEngine();
+  const entries = Object.entries(reactions).sort(
+    ([left], [right]) => Number(right === userId) - Number(left === userId),
+  );
+  const title = t('chat.reactions.title');
+  return (
+    <Sheet isOpen={entries.length > 0} onClose={onClose} label={title}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Column>
+        {entries.map(([id, emoji]) => {
+          const profile = findSender(conversation, id) ?? {
+            id,
+            displayName: t('chat.reactions.formerMember'),
+            avatarId: null,
+          };
+          const onPress = id === userId ? onRemove : undefined;
+          return (
+            <ListRow
+              key={id}
+              leading={<UserAvatar profile={profile} size={40} />}
+              title={id === userId ? t('common.you') : profile.displayName}
+              subtitle={onPress && t('chat.reactions.remove')}
+              trailing={
+                <Text allowFontScaling={false} style={styles.emoji}>
+                  {emoji}
+                </Text>
+              }
+              onPress={onPress}
+            />
+          );
+        })}
+      </Column>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'flex-start',
+    gap: 2,
+    marginTop: -7,
+    marginHorizontal: spacing.sm,
+  },
+  outgoingPills: { alignSelf: 'flex-end' },
+  pill: {
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selected: { backgroundColor: colors.accentSubtle },
+  picker: {
+    height: REACTION_PICKER_HEIGHT,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  option: {
+    width: controlSize.touchTarget,
+    height: controlSize.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  selectedOption: {
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentSubtle,
+  },
+  emoji: { fontSize: 24, lineHeight: 32 },
+}));

@@ -1,0 +1,156 @@
+import { removeGroupMemberEndpoint, setReactionEndpoint } from '@wardroom/contracts/chat';
+import { COLOR_GRADES } from '../../dev/seed/chat-files';
+import { attachFile, getSentStatuses } from '../e2e/support/attachments';
+import {
+  createDirectChat,
+  createGroupChat,
+  getComposer,
+  openMessageMenu,
+  postMessages,
+  sendMessage,
+} from '../e2e/support/chat';
+import { expect, test } from '../e2e/support/fixtures';
+import { createUser } from '../e2e/support/stack';
+import { createTeam } from '../e2e/support/teams';
+import { fetchConversation } from '../factories/chat';
+import { captureScreen, captureWithText } from './capture';
+
+async function createCrew() {
+  const [maya, priya, tomas, hana] = await Promise.all(
+    ['Maya Lind', 'Priya Nair', 'Tomás Ortega', 'Hana Kim'].map(displayName =>
+      createUser({ displayName }),
+    ),
+  );
+  await createTeam({ owner: maya, members: [priya, tomas, hana] });
+  return {
+    maya,
+    priya,
+    tomas,
+    hana,
+    ...(await createGroupChat(maya, [priya, tomas, hana], 'Launch crew')),
+  };
+}
+
+function createGradeFiles() {
+  return Promise.all(
+    COLOR_GRADES.map(async ({ name, createContent }) => ({
+      name,
+      mimeType: 'image/jpeg',
+      buffer: await createContent(),
+    })),
+  );
+}
+
+test('captures an album, reactions, a reply, an edit and mentions', async ({ openPhone }) => {
+  const { maya, priya, tomas, hana, conversationId, link } = await createCrew();
+  await postMessages(hana, conversationId, ['The client signed off the edit']);
+  const senderPhone = await openPhone(priya, { link });
+  await attachFile(senderPhone, 'Photo library', await createGradeFiles());
+  await expect(senderPhone.getButton('Remove attachment')).toHaveCount(6);
+  await getComposer(senderPhone).fill('Six grades to choose from');
+  await captureScreen(senderPhone, 'messages-album-draft');
+  await senderPhone.getButton('Send').click();
+  await expect
+    .poll(async () => (await fetchConversation(maya, conversationId)).lastMessage.body)
+    .toBe('Six grades to choose from');
+  await expect(getSentStatuses(senderPhone)).toHaveCount(1);
+  const params = { messageId: (await fetchConversation(maya, conversationId)).lastMessage.id };
+  for (const [member, emoji] of [
+    [maya, '❤️'],
+    [hana, '❤️'],
+    [tomas, '👏'],
+  ])
+    await member.request(setReactionEndpoint, { params, body: { emoji } });
+
+  const phone = await openPhone(maya, { link });
+  await captureWithText(phone, '7 unread', 'messages-album');
+  await phone.getButton(/^Reactions:/).click();
+  await captureWithText(phone, 'Tap to remove', 'messages-reactions');
+  await phone.page.mouse.click(20, 120);
+  await openMessageMenu(phone, 'Six grades to choose from');
+  await captureWithText(phone, 'Copy', 'messages-menu-album');
+  await phone.getButton('Reply').click();
+  await sendMessage(phone, 'The second one');
+  await expect(getSentStatuses(phone)).toHaveCount(1);
+  await openMessageMenu(phone, 'The second one');
+  await captureWithText(phone, 'Edit', 'messages-menu');
+  await phone.getButton('Edit').click();
+  await getComposer(phone).fill('The second one, by a mile');
+  await captureWithText(phone, 'Editing message', 'messages-edit');
+  await phone.getButton('Save edit').click();
+
+  await getComposer(senderPhone).pressSequentially('@');
+  await captureWithText(senderPhone, 'Tomás Ortega', 'messages-mention-suggestions');
+  await senderPhone.getButton('Mention Maya Lind').click();
+  await getComposer(senderPhone).pressSequentially('shall I send it today?');
+  await senderPhone.getButton('Send').click();
+  await openMessageMenu(phone, '@Maya Lind shall I send it today?');
+  await phone.getButton('Reply').click();
+  await getComposer(senderPhone).fill('And');
+  await captureWithText(phone, 'Priya Nair is typing…', 'messages-reply');
+});
+
+test('captures a jump to the original of a quote', async ({ openPhone }) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  const listShots = count =>
+    Array.from({ length: count }, (_, index) => `Shot ${index + 1} has rendered`);
+  await postMessages(user, conversationId, [...listShots(20), 'Which shots are left?']);
+  const replyToId = (await fetchConversation(user, conversationId)).lastMessage.id;
+  await postMessages(user, conversationId, listShots(130));
+  await postMessages(peer, conversationId, ['None, by the look of it'], { replyToId });
+  const phone = await openPhone(user, { link });
+
+  await phone.getButton('You Which shots are left?').click();
+  await expect(phone.app.getByTestId('message-highlight')).toBeInViewport();
+  await captureScreen(phone, 'messages-quote-jump');
+});
+
+test('captures disappearing messages', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await phone.getButton('Contact info').click();
+  await phone.getText('Disappearing messages').click();
+  await captureWithText(phone, '30 days', 'messages-expiry-options');
+  await phone.getText('7 days').click();
+  await phone.getText('30 days').waitFor({ state: 'hidden' });
+  await captureWithText(phone, '7 days', 'messages-expiry-row');
+  await phone.getButton('Back').click();
+  await sendMessage(phone, 'The door code is 4821');
+  await captureWithText(phone, /disappear after 7 days/, 'messages-expiry');
+});
+
+test('captures a late edit, a failed catch-up and a removal with an unsent message', async ({
+  openPhone,
+}) => {
+  const { maya, priya, conversationId, link } = await createCrew();
+  await postMessages(maya, conversationId, ['Is this still right?'], {
+    replyToId: crypto.randomUUID(),
+  });
+  await postMessages(priya, conversationId, ['We deliver on Thursday']);
+  const phone = await openPhone(priya, { link });
+  await phone.page.route(/\/messages\/[\w-]+$/, route =>
+    route.request().method() === 'PATCH'
+      ? route.fulfill({
+          status: 409,
+          json: { error: { code: 'edit_window_expired', message: '' } },
+        })
+      : route.continue(),
+  );
+  await openMessageMenu(phone, 'We deliver on Thursday');
+  await phone.getButton('Edit').click();
+  await getComposer(phone).fill('We deliver on Friday');
+  await phone.getButton('Save edit').click();
+  await captureWithText(phone, /^Not edited/, 'messages-edit-reverted');
+
+  await phone.setAirplaneMode(true);
+  await postMessages(maya, conversationId, ['Thanks']);
+  await phone.page.route(/\/changes\?/, route => route.abort());
+  await phone.setAirplaneMode(false);
+  await captureWithText(phone, /^Couldn’t get new messages/, 'messages-sync-failed');
+
+  await phone.setAirplaneMode(true);
+  await sendMessage(phone, 'I’ll bring the drives');
+  await maya.request(removeGroupMemberEndpoint, { params: { conversationId, userId: priya.id } });
+  await phone.setAirplaneMode(false);
+  await captureWithText(phone, 'Delete chat', 'messages-removed');
+});
