@@ -1,28 +1,41 @@
 import { Screen } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkForm } from '../computers/link/LinkForm';
+import { LinkMenu } from '../computers/link/LinkMenu';
 import { useComputerList } from '../computers/use-computer-list';
-import type { ScreenProps } from './routes';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
-import { useTeams } from '../teams/use-teams';
+import type { ScreenProps } from './routes';
 
-export function LinkProviderScreen({ route }: ScreenProps<'LinkProvider'>): ReactElement {
+export function LinkProviderScreen({ route: { params }, navigation }: ScreenProps<'LinkProvider'>): ReactElement {
   const { t } = useTranslation();
-  const { teamId } = route.params;
-  const teamName = useTeams().data?.find(team => team.id === teamId)?.name ?? '';
+  const { teamId, linkId } = params;
   const query = useComputerList(teamId);
+  const links = query.data?.links;
+  const link = links?.find(({ id }) => id === linkId);
+  const kind = link?.kind ?? params.kind;
+  const isRemoved = links !== undefined && !kind;
+
+  useEffect(() => {
+    if (isRemoved) navigation.goBack();
+  }, [isRemoved, navigation]);
+
   return (
     <Screen>
-      <ScreenHeader
-        title={t(query.data?.links[0] ? 'computers.link.manage' : 'computers.link.title')}
-        subtitle={teamName}
-      />
-      {query.data ? (
-        <LinkForm teamId={teamId} teamName={teamName} currentLink={query.data.links[0] ?? null} />
-      ) : (
-        <QueryFallback query={query} />
+      <ScreenHeader title={linkId ? link?.name : t('providers.add')} subtitle={kind && t(`providers.kinds.${kind}.title`)}>
+        {link && <LinkMenu teamId={teamId} link={link} />}
+      </ScreenHeader>
+      {!links && <QueryFallback query={query} />}
+      {links && kind && (
+        <LinkForm
+          teamId={teamId}
+          kind={kind}
+          links={links}
+          link={link}
+          // A new link also closes Provider accounts, so that its computers are seen.
+          onSaved={() => navigation.pop(link ? 1 : 2)}
+        />
       )}
     </Screen>
   );

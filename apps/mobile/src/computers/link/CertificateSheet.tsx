@@ -2,7 +2,7 @@ import { Card, Column, ConfirmSheet, MAX_COMPACT_FONT_SCALE, Text } from '@wardr
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { MONOSPACE_STYLE } from './LinkSteps';
 
 interface CertificateSheetProps {
   /** Null closes the sheet. */
@@ -25,9 +25,9 @@ export function CertificateSheet({
       {...sheetProps}
       isOpen={fingerprint !== null}
       icon={ShieldAlert}
-      title={t('computers.link.certificate.title')}
-      message={t('computers.link.certificate.message')}
-      confirmLabel={t('computers.link.certificate.confirm')}
+      title={t('providers.certificate.title')}
+      message={t('providers.certificate.message')}
+      confirmLabel={t('providers.certificate.confirm')}
       cancelLabel={t('common.cancel')}
       onConfirm={() => fingerprint && onConfirm(fingerprint)}
     >
@@ -39,20 +39,16 @@ export function CertificateSheet({
             color="muted"
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {t('computers.link.certificate.fingerprint')}
+            {t('providers.certificate.fingerprint')}
           </Text>
-          <Text selectable maxFontSizeMultiplier={1.2} style={styles.fingerprint}>
+          <Text selectable maxFontSizeMultiplier={1.2} style={MONOSPACE_STYLE}>
             {fingerprint?.match(EIGHT_BYTES)?.join('\n')}
           </Text>
         </Column>
       </Card>
       <Text variant="caption" color="muted">
-        {t('computers.link.certificate.reason')}
+        {t('providers.certificate.reason')}
       </Text>
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fingerprint: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
-});

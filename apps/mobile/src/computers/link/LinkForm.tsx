@@ -1,60 +1,78 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ProviderLink } from '@wardroom/contracts/computers';
-import { Banner, Button, IntroIcon, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
-import Plug from 'lucide-react-native/icons/plug';
+import { Banner, Button, ConfirmSheet, ListGroup, ListRow, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Eye from 'lucide-react-native/icons/eye';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardChangesGuard } from '../../shell/DiscardChangesGuard';
+import { FormGuard } from '../../shell/FormGuard';
+import { useLastValue } from '../../shell/use-last-value';
 import { CertificateSheet } from './CertificateSheet';
+import { getSecretKind } from './link-values';
 import { LinkFields } from './LinkFields';
-import { useRemoveProviderLink } from './mutations';
-import { RemoveLinkButton } from './RemoveLinkButton';
-import { useLinkForm } from './use-link-form';
+import { LinkSteps } from './LinkSteps';
+import { getLinkFailure } from './ProviderRows';
+import { useLinkForm, type LinkFormOptions } from './use-link-form';
 
-interface LinkFormProps {
-  teamId: string;
-  teamName: string;
-  currentLink: ProviderLink | null;
-}
-
-export function LinkForm({ teamId, teamName, currentLink }: LinkFormProps): ReactElement {
+export function LinkForm({ onSaved, ...options }: LinkFormOptions & { onSaved?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const linkForm = useLinkForm(teamId, currentLink?.endpoint ?? '');
-  const removal = useRemoveProviderLink(teamId);
-  const { form, serverErrors, isSubmitting, submitForm } = linkForm;
-  const isFinished = linkForm.isLinked || removal.isSuccess;
-
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+  const { kind, link } = options;
+  const [areStepsVisible, setAreStepsVisible] = useState(!link);
+  const linkForm = useLinkForm(options);
+  const { form, mutation, serverErrors, clearServerErrors, submitForm } = linkForm;
+  const replacedCount = useLastValue(linkForm.replacedCount) ?? 0;
 
   return (
-    <>
+    <FormGuard hasChanges={form.formState.isDirty} mutation={mutation} onSaved={onSaved}>
       <ScreenBody>
-        <IntroIcon icon={Plug} />
-        <Text color="muted">
-          {t(currentLink ? 'computers.link.replaceIntroduction' : 'computers.link.introduction')}
-        </Text>
-        <LinkFields linkForm={linkForm} />
-        <Banner tone="accent" icon={ShieldCheck} message={t('computers.link.storageNote')} />
-        {currentLink && <RemoveLinkButton removal={removal} teamName={teamName} />}
+        {link && <LinkStatusBanner link={link} />}
+        {areStepsVisible ? (
+          <LinkSteps kind={kind} />
+        ) : (
+          <ListGroup>
+            <ListRow icon={KeyRound} title={t('providers.form.showSteps')} hasChevron onPress={() => setAreStepsVisible(true)} />
+          </ListGroup>
+        )}
+        <LinkFields kind={kind} linkForm={linkForm} computerCount={link?.computerCount ?? 0} />
+        <Banner tone="accent" icon={ShieldCheck} message={t(`providers.form.${getSecretKind(kind)}.storageNote`)} />
       </ScreenBody>
       <ScreenFooter>
-        {serverErrors.form !== undefined && (
-          <Banner isPinned tone="danger" icon={TriangleAlert} message={serverErrors.form} />
-        )}
-        <Button label={t('computers.link.submit')} isLoading={isSubmitting} onPress={submitForm} />
+        {serverErrors.form !== undefined && <Banner isPinned tone="danger" icon={TriangleAlert} message={serverErrors.form} />}
+        <Button label={t(link ? 'providers.form.save' : 'providers.form.link')} isLoading={mutation.isPending} onPress={submitForm} />
       </ScreenFooter>
       <CertificateSheet
         fingerprint={linkForm.untrustedFingerprint}
-        isLoading={isSubmitting}
-        onConfirm={submitForm}
-        onClose={linkForm.dismissCertificate}
+        isLoading={mutation.isPending}
+        onConfirm={fingerprint => submitForm({ fingerprint })}
+        onClose={clearServerErrors}
       />
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isFinished} />
-    </>
+      <ConfirmSheet
+        isOpen={linkForm.replacedCount !== null}
+        isDestructive
+        isLoading={mutation.isPending}
+        icon={ArrowLeftRight}
+        title={t('providers.replace.title')}
+        message={t('providers.replace.message', { count: replacedCount, name: form.getValues('name') })}
+        confirmLabel={t('providers.replace.confirm')}
+        cancelLabel={t('common.cancel')}
+        onConfirm={() => submitForm({ replaceComputers: true })}
+        onClose={clearServerErrors}
+      >
+        <Text variant="caption" color="muted">
+          {t('providers.replace.alternative')}
+        </Text>
+      </ConfirmSheet>
+    </FormGuard>
   );
+}
+
+function LinkStatusBanner({ link }: { link: ProviderLink }): ReactElement | null {
+  const { t } = useTranslation();
+  const failure = getLinkFailure(link);
+  if (failure)
+    return <Banner tone="danger" icon={TriangleAlert} title={t(`providers.failures.${failure}`)} message={t(`providers.remedies.${failure}`)} />;
+  if (!link.isViewOnly) return null;
+  return <Banner tone="muted" icon={Eye} title={t('providers.viewOnly')} message={t('providers.form.viewOnlyNote')} />;
 }

@@ -1,76 +1,132 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { untrustedCertificateDetailsSchema } from '@wardroom/contracts/computers';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  computersDifferDetailsSchema,
+  linkProviderEndpoint,
+  untrustedCertificateDetailsSchema,
+  type ProviderKind,
+  type ProviderLink,
+  type ProviderLinkInput,
+} from '@wardroom/contracts/computers';
+import { useShowToast } from '@wardroom/design';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { ApiError, hasErrorCode } from '../../api/api-error';
+import { v4 as generateUuid } from 'uuid';
+import { hasErrorCode, type ApiError } from '../../api/api-error';
+import { refreshQueries } from '../../api/query-client';
 import { getErrorMessage } from '../../i18n/error-message';
-import { linkFormSchema, useLinkProvider, type LinkFormValues } from './mutations';
+import { i18n } from '../../i18n/i18n';
+import { useServices } from '../../services/context';
+import { computerQueryKeys } from '../query-keys';
+import { createLinkValuesSchema, getNewLinkValues, getSecretKind, toLinkInput, toLinkValues, type LinkValues } from './link-values';
 
-type ErrorLocation = 'endpoint' | 'token' | 'form';
+/** Testing a link takes several provider requests, each with its own timeout on the server. */
+const LINK_TEST_OPTIONS = { timeoutMs: 60_000 };
+
+export interface LinkFormOptions {
+  teamId: string;
+  kind: ProviderKind;
+  links: ProviderLink[];
+  /** Undefined for a new link. */
+  link?: ProviderLink;
+}
+
+type ErrorLocation = 'endpoint' | 'secret' | 'form';
+type Confirmations = Pick<ProviderLinkInput, 'fingerprint' | 'replaceComputers'>;
+type SaveLinkMutation = UseMutationResult<ProviderLink, Error, ProviderLinkInput>;
 
 export interface LinkFormState {
-  form: UseFormReturn<LinkFormValues>;
+  form: UseFormReturn<LinkValues>;
+  mutation: SaveLinkMutation;
+  canKeepSecret: boolean;
   serverErrors: Partial<Record<ErrorLocation, string>>;
-  isSubmitting: boolean;
-  isLinked: boolean;
-  /** The certificate that the owner has to confirm before the token is sent to the provider. */
+  /** The certificate that the owner has to confirm before the secret is sent to the provider. */
   untrustedFingerprint: string | null;
+  /** The number of computers whose replacement the owner has to confirm. */
+  replacedCount: number | null;
   clearServerErrors: () => void;
-  dismissCertificate: () => void;
-  submitForm: (fingerprint?: string) => void;
+  submitForm: (confirmations?: Confirmations) => void;
 }
 
-function getErrorLocation(error: Error): ErrorLocation {
-  if (hasErrorCode(error, 'provider_token_rejected', 'provider_privileges_missing')) return 'token';
-  return error instanceof ApiError && error.code.startsWith('provider_') ? 'endpoint' : 'form';
+function getErrorLocation(error: Error, { endpoint }: ProviderLinkInput): ErrorLocation {
+  if (hasErrorCode(error, 'provider_token_rejected', 'provider_privileges_missing', 'provider_secret_required')) return 'secret';
+  const isEndpointError = hasErrorCode(error, 'provider_endpoint_invalid', 'provider_address_not_allowed', 'provider_unreachable', 'provider_response_invalid');
+  return isEndpointError && endpoint ? 'endpoint' : 'form';
 }
 
-function getUntrustedFingerprint(error: Error | null): string | null {
-  if (!(error instanceof ApiError)) return null;
-  return untrustedCertificateDetailsSchema.safeParse(error.details).data?.fingerprint ?? null;
+function getLinkErrorMessage(error: Error, { kind, endpoint }: ProviderLinkInput): string {
+  if (hasErrorCode(error, 'provider_secret_required')) return i18n.t(`providers.form.${getSecretKind(kind)}.requiredAgain`);
+  if (hasErrorCode(error, 'provider_token_rejected') && kind === 'ec2') return i18n.t('providers.form.accessKey.rejected');
+  if (hasErrorCode(error, 'provider_unreachable') && !endpoint)
+    return i18n.t(kind === 'ec2' ? 'providers.form.regionUnreachable' : 'providers.form.cloudUnreachable');
+  return getErrorMessage(error);
 }
 
-export function useLinkForm(teamId: string, currentEndpoint: string): LinkFormState {
-  const { mutate, reset, error, isPending, isSuccess } = useLinkProvider(teamId);
-  const [untrustedFingerprint, setUntrustedFingerprint] = useState<string | null>(null);
-  // A retry with a corrected token does not ask about the same certificate again.
+function isConfirmationRequest(error: Error | null): error is ApiError {
+  return hasErrorCode(error, 'provider_certificate_untrusted', 'provider_computers_differ');
+}
+
+function useSaveLink(teamId: string, storedLinkId?: string): SaveLinkMutation {
+  const { api, queryClient } = useServices();
+  const showToast = useShowToast();
+  // A retry after a lost response edits the link that the first request created.
+  const [linkId] = useState(() => storedLinkId ?? generateUuid());
+  return useMutation({
+    mutationFn: (body: ProviderLinkInput) => api.request(linkProviderEndpoint, { params: { teamId, linkId }, body }, LINK_TEST_OPTIONS),
+    async onSuccess({ name, computerCount, isViewOnly }) {
+      await refreshQueries(queryClient, computerQueryKeys.all);
+      const computers = i18n.t('providers.computerCount', { count: computerCount });
+      showToast(i18n.t(isViewOnly ? 'providers.form.savedViewOnly' : 'providers.form.saved', { name, computers }));
+    },
+  });
+}
+
+export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): LinkFormState {
+  const mutation = useSaveLink(teamId, link?.id);
+  // Unlike the mutation's error, it stays set while the confirmed request is under way.
+  const [confirmationDetails, setConfirmationDetails] = useState<unknown>(null);
+  // A retry with a corrected secret does not ask about the same certificate again.
   const confirmedFingerprintsByEndpoint = useRef(new Map<string, string>());
+  const canKeepSecret = link !== undefined && !link.isSecretDestroyed;
   const form = useForm({
-    resolver: zodResolver(linkFormSchema),
-    defaultValues: { endpoint: currentEndpoint, token: '' },
+    resolver: zodResolver(createLinkValuesSchema(kind, canKeepSecret)),
+    defaultValues: link ? toLinkValues(link) : getNewLinkValues(kind, links),
+    // A field that the owner has not edited follows another device's change.
+    values: link && toLinkValues(link),
+    resetOptions: { keepDirtyValues: true },
   });
 
-  function showOutcome(failure: Error | null): void {
-    const fingerprint = getUntrustedFingerprint(failure);
-    setUntrustedFingerprint(fingerprint);
-    if (!failure || fingerprint) return;
-    const location = getErrorLocation(failure);
+  function showOutcome(error: Error | null, input: ProviderLinkInput): void {
+    if (isConfirmationRequest(error)) return setConfirmationDetails(error.details);
+    setConfirmationDetails(null);
+    const location = error && getErrorLocation(error, input);
     // Focus scrolls the field and its error into view.
-    if (location !== 'form') form.setFocus(location);
+    if (location && location !== 'form') form.setFocus(location);
   }
 
-  function linkProvider({ endpoint, token, fingerprint }: LinkFormValues): void {
+  function saveLink(values: LinkValues, { fingerprint, replaceComputers }: Confirmations = {}): void {
     // The keyboard's return key stays enabled during a request.
-    if (isPending) return;
+    if (mutation.isPending) return;
     const fingerprints = confirmedFingerprintsByEndpoint.current;
-    if (fingerprint) fingerprints.set(endpoint, fingerprint);
-    mutate(
-      { endpoint, token, fingerprint: fingerprints.get(endpoint) },
-      { onSettled: (_link, failure) => showOutcome(failure) },
-    );
+    if (fingerprint) fingerprints.set(values.endpoint, fingerprint);
+    const input = { ...toLinkInput(kind, values), fingerprint: fingerprints.get(values.endpoint), replaceComputers };
+    mutation.mutate(input, { onSettled: (_link, error) => showOutcome(error, input) });
   }
 
+  const { error, variables } = mutation;
+  const hasFailed = error && variables && !isConfirmationRequest(error);
   return {
     form,
-    serverErrors: error ? { [getErrorLocation(error)]: getErrorMessage(error) } : {},
-    isSubmitting: isPending,
-    isLinked: isSuccess,
-    untrustedFingerprint,
+    mutation,
+    canKeepSecret,
+    serverErrors: hasFailed ? { [getErrorLocation(error, variables)]: getLinkErrorMessage(error, variables) } : {},
+    untrustedFingerprint: untrustedCertificateDetailsSchema.safeParse(confirmationDetails).data?.fingerprint ?? null,
+    replacedCount: computersDifferDetailsSchema.safeParse(confirmationDetails).data?.replacedCount ?? null,
     clearServerErrors() {
-      if (error) reset();
+      setConfirmationDetails(null);
+      // After a lost response, `FormGuard` must still say that the link may have been saved.
+      if (error && !hasErrorCode(error, 'network_error')) mutation.reset();
     },
-    dismissCertificate: () => setUntrustedFingerprint(null),
-    submitForm: fingerprint =>
-      void form.handleSubmit(input => linkProvider({ ...input, fingerprint }))(),
+    submitForm: confirmations => void form.handleSubmit(values => saveLink(values, confirmations))(),
   };
 }
