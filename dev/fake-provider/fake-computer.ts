@@ -1,6 +1,8 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import type { ProviderAction } from '@wardroom/server/domains/computers/providers/provider';
 import type { ComputerDefinition } from './fleet';
+
+export const HISTORY_DAY_COUNT = 40;
 
 interface RunPeriod {
   startMs: number;
@@ -39,6 +41,13 @@ export function getCpuPct(cpuProfile: number[], offsetMs: number): number {
   return Math.min(100, cpuPct + Math.min(4, cpuPct / 2) * getNoise(offsetMs));
 }
 
+function listEarlierPeriods(bootTimeMs: number, dailyHours: number[]): RunPeriod[] {
+  return Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => {
+    const startMs = bootTimeMs - (index + 1) * DAY_MS;
+    return { startMs, endMs: startMs + (dailyHours[index % dailyHours.length] ?? 0) * HOUR_MS };
+  });
+}
+
 /** The state is a function of time, so it needs no timers and follows an injected clock. */
 export class FakeComputer {
   readonly #runPeriods: RunPeriod[];
@@ -55,9 +64,13 @@ export class FakeComputer {
     readonly definition: ComputerDefinition,
     private readonly createdAtMs: number,
   ) {
-    const { bootedAgoMs, stoppedAgoMs } = definition;
+    const { bootedAgoMs, stoppedAgoMs, dailyHours } = definition;
+    const startMs = createdAtMs - bootedAgoMs;
     const endMs = stoppedAgoMs === undefined ? Infinity : createdAtMs - stoppedAgoMs;
-    this.#runPeriods = [{ startMs: createdAtMs - bootedAgoMs, endMs }];
+    this.#runPeriods = [
+      { startMs, endMs },
+      ...(dailyHours ? listEarlierPeriods(startMs, dailyHours) : []),
+    ];
   }
 
   /** In the range that RFC 5737 reserves for documentation. */

@@ -10,6 +10,8 @@ export interface ComputerDefinition {
   /** The times of the last boot and shutdown, before the account's creation. */
   bootedAgoMs: number;
   stoppedAgoMs?: number;
+  /** The hours that it ran on each day before that boot, the latest day first. They repeat. */
+  dailyHours?: number[];
   neverFinishesStarting?: boolean;
   machineType?: string;
   /** An NVIDIA model. */
@@ -103,8 +105,8 @@ const G5_4XLARGE = { machineType: 'g5.4xlarge', gpu: 'A10G', hourlyPrice: '1.624
 /** By account name: the sample team's accounts, then those that the preview's panel offers to link. */
 export const SAMPLE_FLEETS: Record<string, ComputerDefinition[]> = {
   'dev-northlight-aws': [
-    copyDefinition('render-01', G5_4XLARGE),
-    copyDefinition('render-03', G5_4XLARGE),
+    copyDefinition('render-01', { ...G5_4XLARGE, dailyHours: [14, 17, 12, 15, 0, 2, 11] }),
+    copyDefinition('render-03', { ...G5_4XLARGE, dailyHours: [9, 3, 8, 5, 0, 0, 4, 6] }),
     copyDefinition('design-priya', {
       machineType: 'g5.2xlarge',
       gpu: 'A10G',
@@ -112,6 +114,7 @@ export const SAMPLE_FLEETS: Record<string, ComputerDefinition[]> = {
       cpuProfile: [2, 1.5, 2.5],
       bootedAgoMs: 6 * HOUR_MS + 20 * MINUTE_MS,
       stoppedAgoMs: undefined,
+      dailyHours: [20, 16, 22, 14, 4, 6, 10],
     }),
   ],
   'dev-northlight-rack': ['qa-windows', 'render-02', 'review-server', 'vpn-gateway'].map(name =>

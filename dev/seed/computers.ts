@@ -12,6 +12,7 @@ import {
   computerActions,
   computers,
   externalChanges,
+  type ComputerRow,
 } from '@wardroom/server/domains/computers/tables';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import { getFirstRow } from '@wardroom/server/infrastructure/database/rows';
@@ -20,6 +21,7 @@ import { and, eq } from 'drizzle-orm';
 import type { FakeProvider } from '../fake-provider/server';
 import { TEST_LOGINS } from '../test-logins';
 import { NORTHLIGHT_TEAM_ID } from './teams';
+import { seedUsage } from './usage';
 import type { SeedUsers } from './users';
 
 interface SeedAction {
@@ -29,6 +31,12 @@ interface SeedAction {
   outcome?: ActionOutcome;
   failureReason?: string;
 }
+
+const LINKS = [
+  { name: 'AWS', kind: 'ec2', accountName: 'dev-northlight-aws' },
+  { name: 'Studio rack', kind: 'proxmox', accountName: 'dev-northlight-rack' },
+  { name: 'Hetzner', kind: 'hetzner', accountName: 'dev-northlight-hetzner' },
+] as const;
 
 const ACTION_DURATION_MS = 24 * SECOND_MS;
 
@@ -41,13 +49,10 @@ const ACTIONS_BY_COMPUTER: Record<string, SeedAction[]> = {
       kind: 'stop',
       ageMs: 20 * HOUR_MS,
       outcome: 'failed',
-      failureReason: 'VM is locked (backup)',
+      failureReason: 'server is locked',
     },
   ],
-  'design-priya': [
-    { actor: 'priya', kind: 'stop', ageMs: 19 * HOUR_MS },
-    { actor: 'priya', kind: 'start', ageMs: 4 * HOUR_MS },
-  ],
+  'design-priya': [{ actor: 'priya', kind: 'start', ageMs: 6 * HOUR_MS + 20 * MINUTE_MS }],
   'qa-windows': [
     { actor: 'tomas', kind: 'start', ageMs: 3 * DAY_MS },
     { actor: 'maya', kind: 'stop', ageMs: 2 * DAY_MS },
@@ -55,7 +60,7 @@ const ACTIONS_BY_COMPUTER: Record<string, SeedAction[]> = {
   ],
   'render-01': [
     { actor: 'tomas', kind: 'restart', ageMs: 3 * DAY_MS },
-    { actor: 'maya', kind: 'stop', ageMs: DAY_MS },
+    { actor: 'maya', kind: 'stop', ageMs: 13 * HOUR_MS + 12 * MINUTE_MS },
     { actor: 'priya', kind: 'start', ageMs: 3 * HOUR_MS + 12 * MINUTE_MS },
   ],
   'render-02': [
@@ -66,16 +71,16 @@ const ACTIONS_BY_COMPUTER: Record<string, SeedAction[]> = {
 };
 
 const EXTERNAL_CHANGES: { name: string; kind: ExternalChangeKind; ageMs: number }[] = [
-  { name: 'design-priya', kind: 'stopped', ageMs: 31 * MINUTE_MS },
+  { name: 'design-priya', kind: 'stopped', ageMs: 10 * HOUR_MS + 20 * MINUTE_MS },
   { name: 'review-server', kind: 'restarted', ageMs: 19 * DAY_MS },
 ];
 
-async function getComputerId({ database }: ServerContext, name: string): Promise<string> {
+async function getComputer({ database }: ServerContext, name: string): Promise<ComputerRow> {
   const rows = await database
     .select()
     .from(computers)
     .where(and(eq(computers.teamId, NORTHLIGHT_TEAM_ID), eq(computers.name, name)));
-  return getFirstRow(rows).id;
+  return getFirstRow(rows);
 }
 
 async function insertAction(
@@ -99,6 +104,7 @@ async function insertAction(
     .update(computers)
     .set({
       lastActionId: action.id,
+      ...(outcome === 'succeeded' && { stateChangedAt: finishedAt }),
       ...(isTimedOut && { state: 'error', errorReason: `${kind}_timed_out` }),
     })
     .where(eq(computers.id, computerId));
@@ -109,17 +115,25 @@ export async function seedComputers(
   { maya }: SeedUsers,
   provider: FakeProvider,
 ): Promise<void> {
-  await maya.request(linkProviderEndpoint, {
-    params: { teamId: NORTHLIGHT_TEAM_ID, linkId: randomUUID() },
-    body: provider.getLinkInput('wardroom', 'dev-northlight'),
-  });
+  for (const { name, kind, accountName } of LINKS) {
+    await maya.request(linkProviderEndpoint, {
+      params: { teamId: NORTHLIGHT_TEAM_ID, linkId: randomUUID() },
+      body: { ...provider.getLinkInput(kind, accountName), name },
+    });
+    for (const fakeComputer of provider.getAccount(accountName).computers)
+      await seedUsage(
+        context,
+        await getComputer(context, fakeComputer.definition.name),
+        fakeComputer,
+      );
+  }
   for (const [name, actions] of Object.entries(ACTIONS_BY_COMPUTER)) {
-    const computerId = await getComputerId(context, name);
+    const computerId = (await getComputer(context, name)).id;
     for (const action of actions) await insertAction(context, computerId, action);
   }
   for (const { name, kind, ageMs } of EXTERNAL_CHANGES) {
     await context.database.insert(externalChanges).values({
-      computerId: await getComputerId(context, name),
+      computerId: (await getComputer(context, name)).id,
       kind,
       observedAt: addMilliseconds(context.clock.now(), -ageMs),
     });

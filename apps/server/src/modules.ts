@@ -6,6 +6,7 @@ import { createAuthModule } from './domains/auth/module';
 import { ensureDirectConversation, findConversationId } from './domains/chat/direct-conversations';
 import { createChatModule } from './domains/chat/module';
 import { createComputersModule } from './domains/computers/module';
+import { createUsageModule } from './domains/computers/usage/module';
 import type { ServerContext } from './domains/context';
 import { listBlockedIds } from './domains/discovery/blocks';
 import { createDiscoveryModule } from './domains/discovery/module';
@@ -18,6 +19,7 @@ import { createTeamsModule } from './domains/teams/module';
 export function createModules(context: ServerContext): DomainModule[] {
   const teamDependentModules = [
     createComputersModule(context),
+    createUsageModule(context),
     createDiscoveryModule({ ...context, findConversationId, ensureDirectConversation }),
     createAssistantModule(context),
     createChatModule(context),

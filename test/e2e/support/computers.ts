@@ -43,6 +43,7 @@ export async function confirmAction(phone, label) {
 }
 
 export async function submitLinkForm(phone, token) {
+  await phone.app.getByRole('button', { name: 'Another provider' }).click();
   await phone.app.getByLabel('Endpoint').fill(getStackUrls().providerUrl);
   await phone.app.getByLabel('Access token').fill(token);
   await phone.getButton('Test and link').click();

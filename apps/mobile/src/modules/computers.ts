@@ -6,7 +6,9 @@ import { ComputerActivityScreen } from '../screens/ComputerActivityScreen';
 import { ComputerDetailScreen } from '../screens/ComputerDetailScreen';
 import { ComputersScreen } from '../screens/ComputersScreen';
 import { LinkProviderScreen } from '../screens/LinkProviderScreen';
+import { ProviderAccountsScreen } from '../screens/ProviderAccountsScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
+import { UsageScreen } from '../screens/UsageScreen';
 import type { AppModule } from './app-module';
 
 export const computersModule: AppModule = {
@@ -24,6 +26,8 @@ export const computersModule: AppModule = {
     ComputerActivity: ComputerActivityScreen,
     Schedule: ScheduleScreen,
     LinkProvider: LinkProviderScreen,
+    ProviderAccounts: ProviderAccountsScreen,
+    Usage: UsageScreen,
   },
   linkPaths: { ComputerDetail: 'computers/:computerId' },
   Provider: ComputersProvider,

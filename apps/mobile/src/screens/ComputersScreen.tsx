@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { canManageProviderLink } from '@wardroom/contracts/computers';
 import { IconButton, Screen } from '@wardroom/design';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plug from 'lucide-react-native/icons/plug';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,12 +49,20 @@ export function ComputersScreen(): ReactElement {
         searchText={searchText}
         onChangeSearchText={setSearchText}
       >
+        {team && hasComputers && (
+          <IconButton
+            icon={ChartColumn}
+            variant="raised"
+            label={t('usage.title')}
+            onPress={() => navigation.navigate('Usage', { teamId: team.id })}
+          />
+        )}
         {team && canManageProviderLink(team.role) && (
           <IconButton
             icon={Plug}
             variant="raised"
-            label={t('computers.link.manage')}
-            onPress={() => navigation.navigate('LinkProvider', { teamId: team.id })}
+            label={t('providers.title')}
+            onPress={() => navigation.navigate('ProviderAccounts', { teamId: team.id })}
           />
         )}
       </SearchableTabHeader>

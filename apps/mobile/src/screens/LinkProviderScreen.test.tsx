@@ -18,13 +18,14 @@ it.each([
   ['reuses a confirmed fingerprint for the same endpoint', 'pve.test', FINGERPRINT],
   ['does not pin a confirmed fingerprint for another endpoint', 'other.test', undefined],
 ])('%s', async (_title, endpoint, expectedFingerprint) => {
-  const { server } = await openComputerList({ link: null, computers: [] });
+  const { server } = await openComputerList({ links: [], computers: [] });
   const linkHandler = server.handleRequest(linkProviderEndpoint, ({ body }) => {
     throw body.fingerprint
       ? createServerError('provider_token_rejected')
       : createServerError('provider_certificate_untrusted', { fingerprint: FINGERPRINT });
   });
   await pressButton('Link provider account');
+  await pressButton(/Another provider/);
   await submitForm('pve.test', 'expired');
   await pressButton('Trust certificate');
   await screen.findByText(/didn’t accept this token/);

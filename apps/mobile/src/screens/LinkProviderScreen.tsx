@@ -8,7 +8,10 @@ import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import type { ScreenProps } from './routes';
 
-export function LinkProviderScreen({ route: { params }, navigation }: ScreenProps<'LinkProvider'>): ReactElement {
+export function LinkProviderScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'LinkProvider'>): ReactElement {
   const { t } = useTranslation();
   const { teamId, linkId } = params;
   const query = useComputerList(teamId);
@@ -23,7 +26,10 @@ export function LinkProviderScreen({ route: { params }, navigation }: ScreenProp
 
   return (
     <Screen>
-      <ScreenHeader title={linkId ? link?.name : t('providers.add')} subtitle={kind && t(`providers.kinds.${kind}.title`)}>
+      <ScreenHeader
+        title={linkId ? link?.name : t('providers.add')}
+        subtitle={kind && t(`providers.kinds.${kind}.title`)}
+      >
         {link && <LinkMenu teamId={teamId} link={link} />}
       </ScreenHeader>
       {!links && <QueryFallback query={query} />}

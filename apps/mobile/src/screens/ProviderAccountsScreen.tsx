@@ -1,4 +1,8 @@
-import { canManageProviderLink, LINKS_PER_TEAM_MAX_COUNT, providerKindSchema } from '@wardroom/contracts/computers';
+import {
+  canManageProviderLink,
+  LINKS_PER_TEAM_MAX_COUNT,
+  providerKindSchema,
+} from '@wardroom/contracts/computers';
 import { FooterNote, ListGroup, Screen, ScreenBody } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +15,19 @@ import { StaleDataBanner } from '../shell/StaleDataBanner';
 import { useTeams } from '../teams/use-teams';
 import type { ScreenProps } from './routes';
 
-export function ProviderAccountsScreen({ route, navigation }: ScreenProps<'ProviderAccounts'>): ReactElement {
+export function ProviderAccountsScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProviderAccounts'>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
   const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
   const query = useComputerList(teamId);
   const { links = [], role = 'member' } = query.data ?? {};
   const isOwner = canManageProviderLink(role);
-  const restriction = isOwner ? t('providers.limitReached', { count: LINKS_PER_TEAM_MAX_COUNT }) : t('providers.ownerOnly');
+  const restriction = isOwner
+    ? t('providers.limitReached', { count: LINKS_PER_TEAM_MAX_COUNT })
+    : t('providers.ownerOnly');
 
   return (
     <Screen>
@@ -29,14 +38,26 @@ export function ProviderAccountsScreen({ route, navigation }: ScreenProps<'Provi
           {links.length > 0 && (
             <ListGroup title={t('providers.linked')}>
               {links.map(link => (
-                <LinkRow key={link.id} link={link} onPress={isOwner ? () => navigation.navigate('LinkProvider', { teamId, linkId: link.id }) : undefined} />
+                <LinkRow
+                  key={link.id}
+                  link={link}
+                  onPress={
+                    isOwner
+                      ? () => navigation.navigate('LinkProvider', { teamId, linkId: link.id })
+                      : undefined
+                  }
+                />
               ))}
             </ListGroup>
           )}
           {isOwner && links.length < LINKS_PER_TEAM_MAX_COUNT ? (
             <ListGroup title={t('providers.add')}>
               {providerKindSchema.options.map(kind => (
-                <ProviderKindRow key={kind} kind={kind} onPress={() => navigation.navigate('LinkProvider', { teamId, kind })} />
+                <ProviderKindRow
+                  key={kind}
+                  kind={kind}
+                  onPress={() => navigation.navigate('LinkProvider', { teamId, kind })}
+                />
               ))}
             </ListGroup>
           ) : (

@@ -12,3 +12,4 @@ export * from './reservation-endpoints';
 export * from './reservations';
 export * from './rules';
 export * from './schedules';
+export * from './usage';

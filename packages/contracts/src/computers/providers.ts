@@ -58,6 +58,11 @@ export function getDefaultEndpoint(kind: ProviderKind, region?: string | null): 
   return PROVIDER_KINDS[kind].defaultEndpoint?.replace('{region}', region ?? '') ?? null;
 }
 
+/** Matches `USER@REALM!TOKENID=SECRET`, with or without the `PVEAPIToken=` prefix. */
+export function isProxmoxToken(token: string): boolean {
+  return /^[^!]+@[^@!]+![^!=]+=.+$/.test(token);
+}
+
 /** It becomes part of a host name. */
 export const ec2RegionSchema = z
   .string()

@@ -93,6 +93,8 @@ export const ROUTE_ROWS = [
   ['POST /invites/{inviteId}/accept', INVITEE, builders.buildMemberInvite],
   ['POST /invites/{inviteId}/decline', INVITEE, builders.buildMemberInvite],
 
+  ['GET /teams/{teamId}/usage', MEMBERS, withQuery({ month: '2025-03', computerId: undefined })],
+  ['PUT /computers/{computerId}/price', MANAGERS, builders.buildPriceChange],
   ['GET /teams/{teamId}/computers', MEMBERS, withQuery({ refresh: true })],
   ['PUT /teams/{teamId}/provider-links/{linkId}', OWNER, builders.buildProviderCredentials],
   [

@@ -77,6 +77,11 @@ async function buildComputer(scenario, expectedState) {
   return { params: { ...params, computerId: id, action: 'stop' } };
 }
 
+export async function buildPriceChange(scenario) {
+  const hourlyPrice = { amount: '0.45', currency: 'EUR' };
+  return { ...(await buildRunningComputer(scenario)), body: { hourlyPrice } };
+}
+
 export function buildRunningComputer(scenario) {
   return buildComputer(scenario, 'running');
 }

@@ -21,6 +21,7 @@ import { ReserveRow } from '../reservations/ReserveRow';
 import { ScheduleRow } from '../schedules/ScheduleRow';
 import type { ComputerAccess } from '../use-computer';
 import { useRefreshComputers } from '../use-polling';
+import { UsageRow } from '../usage/UsageRow';
 import { CpuCard } from './CpuCard';
 import { SpecsCard } from './SpecsCard';
 import { StateBanners } from './StateBanners';
@@ -93,6 +94,7 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
           <ScheduleRow computer={computer} />
         )}
         {(isAdmin || computer.isSilenced) && <AlertsRow access={access} />}
+        <UsageRow computer={computer} />
       </ListGroup>
       <RecentActivity computerId={computer.id} />
       <Column align="center">

@@ -1,4 +1,9 @@
-import { estimateEc2MetricsCostUsd, getDefaultEndpoint, LINK_NAME_LENGTH, type ProviderKind } from '@wardroom/contracts/computers';
+import {
+  estimateEc2MetricsCostUsd,
+  getDefaultEndpoint,
+  LINK_NAME_LENGTH,
+  type ProviderKind,
+} from '@wardroom/contracts/computers';
 import { IconButton, ListGroup, SwitchRow, TextButton } from '@wardroom/design';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -42,7 +47,9 @@ export function LinkFields({ kind, linkForm, computerCount }: LinkFieldsProps): 
           {...credentialProps}
           name="endpoint"
           label={t('providers.form.endpoint')}
-          placeholder={t(`providers.form.endpointPlaceholders.${kind === 'proxmox' ? kind : 'other'}`)}
+          placeholder={t(
+            `providers.form.endpointPlaceholders.${kind === 'proxmox' ? kind : 'other'}`,
+          )}
           invalidMessage={t('providers.form.endpointRequired')}
           error={serverErrors.endpoint}
           autoFocus={hasRequestedEndpoint}
@@ -100,12 +107,23 @@ export function LinkFields({ kind, linkForm, computerCount }: LinkFieldsProps): 
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
-      {!isEndpointVisible && <TextButton label={t('providers.form.customEndpoint')} onPress={() => setHasRequestedEndpoint(true)} />}
+      {!isEndpointVisible && (
+        <TextButton
+          label={t('providers.form.customEndpoint')}
+          onPress={() => setHasRequestedEndpoint(true)}
+        />
+      )}
     </>
   );
 }
 
-function MetricsSwitch({ control, computerCount }: { control: Control<LinkValues>; computerCount: number }): ReactElement {
+function MetricsSwitch({
+  control,
+  computerCount,
+}: {
+  control: Control<LinkValues>;
+  computerCount: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'isMetricsEnabled' });
   const cost = formatMoney(estimateEc2MetricsCostUsd(computerCount || 1), 'USD');
@@ -114,7 +132,12 @@ function MetricsSwitch({ control, computerCount }: { control: Control<LinkValues
     : t('providers.form.metricsEstimate', { cost });
   return (
     <ListGroup>
-      <SwitchRow title={t('providers.form.metrics')} subtitle={estimate} isOn={field.value} onChange={field.onChange} />
+      <SwitchRow
+        title={t('providers.form.metrics')}
+        subtitle={estimate}
+        isOn={field.value}
+        onChange={field.onChange}
+      />
     </ListGroup>
   );
 }

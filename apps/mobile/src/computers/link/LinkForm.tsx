@@ -1,5 +1,14 @@
 import type { ProviderLink } from '@wardroom/contracts/computers';
-import { Banner, Button, ConfirmSheet, ListGroup, ListRow, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
+import {
+  Banner,
+  Button,
+  ConfirmSheet,
+  ListGroup,
+  ListRow,
+  ScreenBody,
+  ScreenFooter,
+  Text,
+} from '@wardroom/design';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eye from 'lucide-react-native/icons/eye';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -16,13 +25,16 @@ import { LinkSteps } from './LinkSteps';
 import { getLinkFailure } from './ProviderRows';
 import { useLinkForm, type LinkFormOptions } from './use-link-form';
 
-export function LinkForm({ onSaved, ...options }: LinkFormOptions & { onSaved?: () => void }): ReactElement {
+export function LinkForm({
+  onSaved,
+  ...options
+}: LinkFormOptions & { onSaved?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { kind, link } = options;
   const [areStepsVisible, setAreStepsVisible] = useState(!link);
   const linkForm = useLinkForm(options);
   const { form, mutation, serverErrors, clearServerErrors, submitForm } = linkForm;
-  const replacedCount = useLastValue(linkForm.replacedCount) ?? 0;
+  const replacedCount = useLastValue(linkForm.replacement)?.replacedCount ?? 0;
 
   return (
     <FormGuard hasChanges={form.formState.isDirty} mutation={mutation} onSaved={onSaved}>
@@ -32,15 +44,30 @@ export function LinkForm({ onSaved, ...options }: LinkFormOptions & { onSaved?: 
           <LinkSteps kind={kind} />
         ) : (
           <ListGroup>
-            <ListRow icon={KeyRound} title={t('providers.form.showSteps')} hasChevron onPress={() => setAreStepsVisible(true)} />
+            <ListRow
+              icon={KeyRound}
+              title={t('providers.form.showSteps')}
+              hasChevron
+              onPress={() => setAreStepsVisible(true)}
+            />
           </ListGroup>
         )}
         <LinkFields kind={kind} linkForm={linkForm} computerCount={link?.computerCount ?? 0} />
-        <Banner tone="accent" icon={ShieldCheck} message={t(`providers.form.${getSecretKind(kind)}.storageNote`)} />
+        <Banner
+          tone="accent"
+          icon={ShieldCheck}
+          message={t(`providers.form.${getSecretKind(kind)}.storageNote`)}
+        />
       </ScreenBody>
       <ScreenFooter>
-        {serverErrors.form !== undefined && <Banner isPinned tone="danger" icon={TriangleAlert} message={serverErrors.form} />}
-        <Button label={t(link ? 'providers.form.save' : 'providers.form.link')} isLoading={mutation.isPending} onPress={submitForm} />
+        {serverErrors.form !== undefined && (
+          <Banner isPinned tone="danger" icon={TriangleAlert} message={serverErrors.form} />
+        )}
+        <Button
+          label={t(link ? 'providers.form.save' : 'providers.form.link')}
+          isLoading={mutation.isPending}
+          onPress={submitForm}
+        />
       </ScreenFooter>
       <CertificateSheet
         fingerprint={linkForm.untrustedFingerprint}
@@ -49,12 +76,15 @@ export function LinkForm({ onSaved, ...options }: LinkFormOptions & { onSaved?: 
         onClose={clearServerErrors}
       />
       <ConfirmSheet
-        isOpen={linkForm.replacedCount !== null}
+        isOpen={linkForm.replacement !== null}
         isDestructive
         isLoading={mutation.isPending}
         icon={ArrowLeftRight}
         title={t('providers.replace.title')}
-        message={t('providers.replace.message', { count: replacedCount, name: form.getValues('name') })}
+        message={t('providers.replace.message', {
+          count: replacedCount,
+          name: form.getValues('name'),
+        })}
         confirmLabel={t('providers.replace.confirm')}
         cancelLabel={t('common.cancel')}
         onConfirm={() => submitForm({ replaceComputers: true })}
@@ -72,7 +102,21 @@ function LinkStatusBanner({ link }: { link: ProviderLink }): ReactElement | null
   const { t } = useTranslation();
   const failure = getLinkFailure(link);
   if (failure)
-    return <Banner tone="danger" icon={TriangleAlert} title={t(`providers.failures.${failure}`)} message={t(`providers.remedies.${failure}`)} />;
+    return (
+      <Banner
+        tone="danger"
+        icon={TriangleAlert}
+        title={t(`providers.failures.${failure}`)}
+        message={t(`providers.remedies.${failure}`)}
+      />
+    );
   if (!link.isViewOnly) return null;
-  return <Banner tone="muted" icon={Eye} title={t('providers.viewOnly')} message={t('providers.form.viewOnlyNote')} />;
+  return (
+    <Banner
+      tone="muted"
+      icon={Eye}
+      title={t('providers.viewOnly')}
+      message={t('providers.form.viewOnlyNote')}
+    />
+  );
 }

@@ -21,7 +21,8 @@ export function LinkMenu({ teamId, link }: LinkMenuProps): ReactElement {
   const showToast = useShowToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'removal' | null>(null);
   const removal = useMutation({
-    mutationFn: () => api.request(removeProviderLinkEndpoint, { params: { teamId, linkId: link.id } }),
+    mutationFn: () =>
+      api.request(removeProviderLinkEndpoint, { params: { teamId, linkId: link.id } }),
     async onSuccess() {
       await refreshQueries(queryClient, computerQueryKeys.all);
       showToast(t('providers.remove.done'));
@@ -30,11 +31,22 @@ export function LinkMenu({ teamId, link }: LinkMenuProps): ReactElement {
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('common.moreOptions')} onPress={() => setOpenSheet('menu')} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreOptions')}
+        onPress={() => setOpenSheet('menu')}
+      />
       <MenuSheet
         isOpen={openSheet === 'menu'}
         title={link.name}
-        items={[{ icon: Unplug, label: t('providers.remove.label'), isDestructive: true, onPress: () => setOpenSheet('removal') }]}
+        items={[
+          {
+            icon: Unplug,
+            label: t('providers.remove.label'),
+            isDestructive: true,
+            onPress: () => setOpenSheet('removal'),
+          },
+        ]}
         onClose={() => setOpenSheet(null)}
       />
       <ConfirmMutationSheet

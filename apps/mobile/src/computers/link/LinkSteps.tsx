@@ -1,12 +1,24 @@
 import { PROVIDER_KINDS, type ProviderKind } from '@wardroom/contracts/computers';
-import { Card, Column, createThemedStyles, IconButton, radius, Row, spacing, Text, useShowToast } from '@wardroom/design';
+import {
+  Card,
+  Column,
+  createThemedStyles,
+  IconButton,
+  radius,
+  Row,
+  spacing,
+  Text,
+  useShowToast,
+} from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { useServices } from '../../services/context';
 
-export const MONOSPACE_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
+export const MONOSPACE_STYLE = {
+  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+};
 
 const NUMBER_SIZE = 22;
 /** Cuts a line in half, which shows that the text scrolls. */
@@ -52,7 +64,11 @@ function CopyableCode({ code }: { code: string }): ReactElement {
 
   return (
     <Row align="flex-start" style={styles.code}>
-      <ScrollView nestedScrollEnabled style={styles.codeViewport} contentContainerStyle={styles.codeContent}>
+      <ScrollView
+        nestedScrollEnabled
+        style={styles.codeViewport}
+        contentContainerStyle={styles.codeContent}
+      >
         <Text variant="caption" color="muted" style={[MONOSPACE_STYLE, styles.codeText]}>
           {code}
         </Text>

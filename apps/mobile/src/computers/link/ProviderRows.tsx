@@ -23,10 +23,20 @@ export function getLinkFailure(link: ProviderLink): LinkFailureReason | 'secret_
   return link.isSecretDestroyed ? 'secret_destroyed' : link.failureReason;
 }
 
-export function LinkRow({ link, onPress }: { link: ProviderLink; onPress?: () => void }): ReactElement {
+export function LinkRow({
+  link,
+  onPress,
+}: {
+  link: ProviderLink;
+  onPress?: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const failure = getLinkFailure(link);
-  const rowProps = { leading: <IconTile {...KIND_TILES[link.kind]} size={TILE_SIZE} />, title: link.name, onPress };
+  const rowProps = {
+    leading: <IconTile {...KIND_TILES[link.kind]} size={TILE_SIZE} />,
+    title: link.name,
+    onPress,
+  };
   if (failure) {
     return (
       <ListRow
@@ -47,7 +57,13 @@ export function LinkRow({ link, onPress }: { link: ProviderLink; onPress?: () =>
   );
 }
 
-export function ProviderKindRow({ kind, onPress }: { kind: ProviderKind; onPress: () => void }): ReactElement {
+export function ProviderKindRow({
+  kind,
+  onPress,
+}: {
+  kind: ProviderKind;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ListRow

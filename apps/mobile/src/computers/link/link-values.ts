@@ -41,10 +41,24 @@ function suggestName(kind: ProviderKind, links: ProviderLink[]): string {
 }
 
 export function getNewLinkValues(kind: ProviderKind, links: ProviderLink[]): LinkValues {
-  return { name: suggestName(kind, links), endpoint: '', region: '', accessKeyId: '', secret: '', isMetricsEnabled: true };
+  return {
+    name: suggestName(kind, links),
+    endpoint: '',
+    region: '',
+    accessKeyId: '',
+    secret: '',
+    isMetricsEnabled: true,
+  };
 }
 
-export function toLinkValues({ kind, name, endpoint, region, accessKeyId, isMetricsEnabled }: ProviderLink): LinkValues {
+export function toLinkValues({
+  kind,
+  name,
+  endpoint,
+  region,
+  accessKeyId,
+  isMetricsEnabled,
+}: ProviderLink): LinkValues {
   return {
     name,
     endpoint: endpoint === getDefaultEndpoint(kind, region) ? '' : (endpoint ?? ''),
@@ -63,11 +77,20 @@ function createSecretSchema(kind: ProviderKind, canKeepSecret: boolean): z.ZodTy
       secret => (secret ? providerSecretSchema.safeParse(secret).success : canKeepSecret),
       i18n.t(`providers.form.${getSecretKind(kind)}.invalid`),
     )
-    .refine(secret => !secret || kind !== 'proxmox' || isProxmoxToken(secret), i18n.t('providers.form.proxmoxTokenInvalid'));
+    .refine(
+      secret => !secret || kind !== 'proxmox' || isProxmoxToken(secret),
+      i18n.t('providers.form.proxmoxTokenInvalid'),
+    );
 }
 
-export function createLinkValuesSchema(kind: ProviderKind, canKeepSecret: boolean): z.ZodType<LinkValues, LinkValues> {
-  const regionSchema = z.string().transform(text => REGION_CODE_PATTERN.exec(text)?.[0] ?? text).pipe(ec2RegionSchema);
+export function createLinkValuesSchema(
+  kind: ProviderKind,
+  canKeepSecret: boolean,
+): z.ZodType<LinkValues, LinkValues> {
+  const regionSchema = z
+    .string()
+    .transform(text => REGION_CODE_PATTERN.exec(text)?.[0] ?? text)
+    .pipe(ec2RegionSchema);
   return z.object({
     name: linkNameSchema,
     endpoint: getDefaultEndpoint(kind) ? z.string().trim() : providerEndpointSchema,
@@ -78,9 +101,14 @@ export function createLinkValuesSchema(kind: ProviderKind, canKeepSecret: boolea
   });
 }
 
-export function toLinkInput(kind: ProviderKind, { name, endpoint, secret, ...ec2Values }: LinkValues): ProviderLinkInput {
+export function toLinkInput(
+  kind: ProviderKind,
+  { name, endpoint, secret, ...ec2Values }: LinkValues,
+): ProviderLinkInput {
   const token = secret || undefined;
   if (kind === 'proxmox' || kind === 'wardroom') return { kind, name, endpoint, token };
   const fields = { name, endpoint: endpoint || undefined };
-  return kind === 'ec2' ? { kind, ...fields, ...ec2Values, secretAccessKey: token } : { kind, ...fields, token };
+  return kind === 'ec2'
+    ? { kind, ...fields, ...ec2Values, secretAccessKey: token }
+    : { kind, ...fields, token };
 }

@@ -18,7 +18,14 @@ import { getErrorMessage } from '../../i18n/error-message';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
 import { computerQueryKeys } from '../query-keys';
-import { createLinkValuesSchema, getNewLinkValues, getSecretKind, toLinkInput, toLinkValues, type LinkValues } from './link-values';
+import {
+  createLinkValuesSchema,
+  getNewLinkValues,
+  getSecretKind,
+  toLinkInput,
+  toLinkValues,
+  type LinkValues,
+} from './link-values';
 
 /** Testing a link takes several provider requests, each with its own timeout on the server. */
 const LINK_TEST_OPTIONS = { timeoutMs: 60_000 };
@@ -42,23 +49,41 @@ export interface LinkFormState {
   serverErrors: Partial<Record<ErrorLocation, string>>;
   /** The certificate that the owner has to confirm before the secret is sent to the provider. */
   untrustedFingerprint: string | null;
-  /** The number of computers whose replacement the owner has to confirm. */
-  replacedCount: number | null;
+  /** Set while the owner has to confirm that other computers replace the link's. */
+  replacement: { replacedCount: number } | null;
   clearServerErrors: () => void;
   submitForm: (confirmations?: Confirmations) => void;
 }
 
 function getErrorLocation(error: Error, { endpoint }: ProviderLinkInput): ErrorLocation {
-  if (hasErrorCode(error, 'provider_token_rejected', 'provider_privileges_missing', 'provider_secret_required')) return 'secret';
-  const isEndpointError = hasErrorCode(error, 'provider_endpoint_invalid', 'provider_address_not_allowed', 'provider_unreachable', 'provider_response_invalid');
+  if (
+    hasErrorCode(
+      error,
+      'provider_token_rejected',
+      'provider_privileges_missing',
+      'provider_secret_required',
+    )
+  )
+    return 'secret';
+  const isEndpointError = hasErrorCode(
+    error,
+    'provider_endpoint_invalid',
+    'provider_address_not_allowed',
+    'provider_unreachable',
+    'provider_response_invalid',
+  );
   return isEndpointError && endpoint ? 'endpoint' : 'form';
 }
 
 function getLinkErrorMessage(error: Error, { kind, endpoint }: ProviderLinkInput): string {
-  if (hasErrorCode(error, 'provider_secret_required')) return i18n.t(`providers.form.${getSecretKind(kind)}.requiredAgain`);
-  if (hasErrorCode(error, 'provider_token_rejected') && kind === 'ec2') return i18n.t('providers.form.accessKey.rejected');
+  if (hasErrorCode(error, 'provider_secret_required'))
+    return i18n.t(`providers.form.${getSecretKind(kind)}.requiredAgain`);
+  if (hasErrorCode(error, 'provider_token_rejected') && kind === 'ec2')
+    return i18n.t('providers.form.accessKey.rejected');
   if (hasErrorCode(error, 'provider_unreachable') && !endpoint)
-    return i18n.t(kind === 'ec2' ? 'providers.form.regionUnreachable' : 'providers.form.cloudUnreachable');
+    return i18n.t(
+      kind === 'ec2' ? 'providers.form.regionUnreachable' : 'providers.form.cloudUnreachable',
+    );
   return getErrorMessage(error);
 }
 
@@ -72,11 +97,17 @@ function useSaveLink(teamId: string, storedLinkId?: string): SaveLinkMutation {
   // A retry after a lost response edits the link that the first request created.
   const [linkId] = useState(() => storedLinkId ?? generateUuid());
   return useMutation({
-    mutationFn: (body: ProviderLinkInput) => api.request(linkProviderEndpoint, { params: { teamId, linkId }, body }, LINK_TEST_OPTIONS),
+    mutationFn: (body: ProviderLinkInput) =>
+      api.request(linkProviderEndpoint, { params: { teamId, linkId }, body }, LINK_TEST_OPTIONS),
     async onSuccess({ name, computerCount, isViewOnly }) {
       await refreshQueries(queryClient, computerQueryKeys.all);
       const computers = i18n.t('providers.computerCount', { count: computerCount });
-      showToast(i18n.t(isViewOnly ? 'providers.form.savedViewOnly' : 'providers.form.saved', { name, computers }));
+      showToast(
+        i18n.t(isViewOnly ? 'providers.form.savedViewOnly' : 'providers.form.saved', {
+          name,
+          computers,
+        }),
+      );
     },
   });
 }
@@ -104,12 +135,19 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
     if (location && location !== 'form') form.setFocus(location);
   }
 
-  function saveLink(values: LinkValues, { fingerprint, replaceComputers }: Confirmations = {}): void {
+  function saveLink(
+    values: LinkValues,
+    { fingerprint, replaceComputers }: Confirmations = {},
+  ): void {
     // The keyboard's return key stays enabled during a request.
     if (mutation.isPending) return;
     const fingerprints = confirmedFingerprintsByEndpoint.current;
     if (fingerprint) fingerprints.set(values.endpoint, fingerprint);
-    const input = { ...toLinkInput(kind, values), fingerprint: fingerprints.get(values.endpoint), replaceComputers };
+    const input = {
+      ...toLinkInput(kind, values),
+      fingerprint: fingerprints.get(values.endpoint),
+      replaceComputers,
+    };
     mutation.mutate(input, { onSettled: (_link, error) => showOutcome(error, input) });
   }
 
@@ -119,14 +157,18 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
     form,
     mutation,
     canKeepSecret,
-    serverErrors: hasFailed ? { [getErrorLocation(error, variables)]: getLinkErrorMessage(error, variables) } : {},
-    untrustedFingerprint: untrustedCertificateDetailsSchema.safeParse(confirmationDetails).data?.fingerprint ?? null,
-    replacedCount: computersDifferDetailsSchema.safeParse(confirmationDetails).data?.replacedCount ?? null,
+    serverErrors: hasFailed
+      ? { [getErrorLocation(error, variables)]: getLinkErrorMessage(error, variables) }
+      : {},
+    untrustedFingerprint:
+      untrustedCertificateDetailsSchema.safeParse(confirmationDetails).data?.fingerprint ?? null,
+    replacement: computersDifferDetailsSchema.safeParse(confirmationDetails).data ?? null,
     clearServerErrors() {
       setConfirmationDetails(null);
       // After a lost response, `FormGuard` must still say that the link may have been saved.
       if (error && !hasErrorCode(error, 'network_error')) mutation.reset();
     },
-    submitForm: confirmations => void form.handleSubmit(values => saveLink(values, confirmations))(),
+    submitForm: confirmations =>
+      void form.handleSubmit(values => saveLink(values, confirmations))(),
   };
 }

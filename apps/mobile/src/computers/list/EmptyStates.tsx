@@ -45,8 +45,8 @@ export function NoLinkState({ team }: { team: Team }): ReactElement {
     >
       {canLink ? (
         <Button
-          label={t('computers.link.title')}
-          onPress={() => navigation.navigate('LinkProvider', params)}
+          label={t('providers.add')}
+          onPress={() => navigation.navigate('ProviderAccounts', params)}
         />
       ) : (
         <Button

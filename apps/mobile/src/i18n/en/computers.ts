@@ -261,53 +261,6 @@ export const computers = {
     restarting: 'Available once it has restarted',
     error: 'Available once it’s running or stopped',
   },
-  link: {
-    title: 'Link provider account',
-    manage: 'Provider account',
-    introduction: 'Enter the address of your Proxmox VE server or another compatible provider.',
-    replaceIntroduction:
-      'Enter a token to replace the current link. Nothing changes unless the new one works.',
-    endpoint: 'Endpoint',
-    endpointPlaceholder: 'https://pve.example.com:8006',
-    endpointRequired: 'Enter your provider’s address.',
-    token: 'Access token',
-    tokenHint: 'For Proxmox VE: user@realm!name=secret',
-    tokenRequired: 'Paste the whole token, with no spaces inside it.',
-    showToken: 'Show token',
-    hideToken: 'Hide token',
-    storageNote:
-      'The token is stored encrypted on the server. It’s never kept on a phone or shown again.',
-    submit: 'Test and link',
-    outcomes: {
-      linked: 'Provider linked',
-      trusted: 'Certificate trusted',
-      removed: 'Link removed',
-    },
-    remove: {
-      label: 'Remove link',
-      title: 'Remove the link for {{teamName}}?',
-      message:
-        'The token and the activity history are deleted. The computers keep running at your provider.',
-    },
-    certificate: {
-      title: 'Trust this certificate?',
-      message: 'Continue only if your provider’s console shows this fingerprint.',
-      reason: 'We couldn’t verify it automatically.',
-      fingerprint: 'SHA-256 fingerprint',
-      confirm: 'Trust certificate',
-    },
-    failures: {
-      unreachable: 'Can’t reach your provider',
-      address_not_allowed: 'Your provider’s address isn’t allowed',
-      certificate_untrusted: 'Your provider’s certificate has changed',
-      token_rejected: 'Your provider rejected the token',
-      privileges_missing: 'The token has lost its privileges',
-      response_invalid: 'Can’t read your provider’s reply',
-    },
-    askOwner: '{{lastSeen}} The team’s owner can fix this.',
-    review: 'Review',
-    fix: 'Fix',
-  },
   linkFailures: {
     unreachable: 'Can’t reach {{name}}',
     address_not_allowed: 'The address of {{name}} isn’t allowed',

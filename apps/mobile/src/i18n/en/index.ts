@@ -12,9 +12,11 @@ import { groups } from './groups';
 import { members } from './members';
 import { alerts, reservations, schedules } from './monitoring';
 import { notifications } from './notifications';
+import { providers } from './providers';
 import { receipts, receiptsErrors } from './receipts';
 import { systemMessages } from './system-messages';
 import { teams, teamsErrors } from './teams';
+import { usage } from './usage';
 
 const errors: Record<ApiErrorCode, string> = {
   ...commonErrors,
@@ -41,6 +43,8 @@ export const en = {
   alerts,
   reservations,
   schedules,
+  providers,
+  usage,
   chat,
   conversations,
   groups,

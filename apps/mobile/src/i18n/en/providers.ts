@@ -85,7 +85,10 @@ export const providers = {
     name: 'Name',
     nameHint: 'Your team sees it beside each computer.',
     endpoint: 'Endpoint',
-    endpointPlaceholders: { proxmox: 'https://pve.example.com:8006', other: 'https://provider.example.com' },
+    endpointPlaceholders: {
+      proxmox: 'https://pve.example.com:8006',
+      other: 'https://provider.example.com',
+    },
     endpointRequired: 'Enter your provider’s address.',
     customEndpoint: 'Use another endpoint',
     region: 'Region',
@@ -102,7 +105,8 @@ export const providers = {
       requiredAgain: 'Enter the token again for the new endpoint.',
       show: 'Show token',
       hide: 'Hide token',
-      storageNote: 'The token is stored encrypted on the server. It’s never kept on a phone or shown again.',
+      storageNote:
+        'The token is stored encrypted on the server. It’s never kept on a phone or shown again.',
     },
     accessKey: {
       label: 'Secret access key',
@@ -112,7 +116,8 @@ export const providers = {
       rejected: 'AWS didn’t accept this key. Check both parts, and that the region is enabled.',
       show: 'Show secret',
       hide: 'Hide secret',
-      storageNote: 'The secret is stored encrypted on the server. It’s never kept on a phone or shown again.',
+      storageNote:
+        'The secret is stored encrypted on the server. It’s never kept on a phone or shown again.',
     },
     proxmoxTokenInvalid: 'Include the token’s ID, as in wardroom@pve!app=secret.',
     metrics: 'Show CPU use',

@@ -1,3 +1,4 @@
+import { isProxmoxToken } from '@wardroom/contracts/computers';
 import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
@@ -11,7 +12,6 @@ import { teams } from '../../teams/tables';
 import { raiseAlert } from '../alerts/raise-alert';
 import { resolveLinkAlerts } from '../alerts/resolve-alerts';
 import { notifyComputersChanged } from '../events';
-import { isProxmoxToken } from '../providers/proxmox/adapter';
 import { providerLinks, type ProviderLinkRow } from '../tables';
 import { markLinkFailing, updateLink } from './link-rows';
 import { dropCredentials, readCredentials } from './provider-cache';

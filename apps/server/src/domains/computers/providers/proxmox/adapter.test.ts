@@ -102,6 +102,24 @@ describe('actions', () => {
     expect(proxmox.cluster.tasks).toMatchObject([{ command: 'shutdown', form: 'timeout=120' }]);
   });
 
+  it.each([
+    { changes: { type: 'lxc', status: 'stopped' }, expected: 'CT 101 not running' },
+    { changes: { type: 'qemu', status: 'paused' }, expected: 'VM is paused - cannot shutdown' },
+  ])(
+    'fails only the action when status 500 has the message $expected',
+    async ({ changes, expected }) => {
+      const { team, proxmox } = await createProxmoxTeam(server, [
+        createGuest({ type: changes.type }),
+      ]);
+      proxmox.cluster.guests[0].status = changes.status;
+
+      const { lastAction } = await team.runAction('render-01', 'stop');
+
+      expect(lastAction).toMatchObject({ outcome: 'failed', failureReason: expected });
+      expect((await team.getLink()).status).toBe('ok');
+    },
+  );
+
   it('starts a container', async () => {
     const { team, proxmox } = await createProxmoxTeam(server, [
       createStoppedGuest({ type: 'lxc' }),
@@ -147,7 +165,7 @@ describe('actions', () => {
     expect(lastAction.failureReason).toBe("Configuration file '101.conf' does not exist");
   });
 
-  it("fails at once when status 595 says that the guest's node was not reached", async () => {
+  it("fails at once on status 595, when the guest's node was not reached", async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
     proxmox.cluster.offlineNodes = ['pve1'];
 

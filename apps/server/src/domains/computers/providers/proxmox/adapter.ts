@@ -68,11 +68,6 @@ const containerAddressesSchema = rowsSchema.catch([]).transform(rows =>
     .map(cidr => cidr?.split('/')[0]),
 );
 
-/** Matches `USER@REALM!TOKENID=SECRET`, with or without the `PVEAPIToken=` prefix. */
-export function isProxmoxToken(token: string): boolean {
-  return /^[^!]+@[^@!]+![^!=]+=.+$/.test(token);
-}
-
 /** A range that is a few minutes longer than a timeframe still gets its finer steps. */
 function getTimeframe({ startMs, endMs }: TimeRange): string {
   const durationMs = endMs - startMs - 10 * MINUTE_MS;

@@ -1,0 +1,28 @@
+import type { Price } from '@wardroom/contracts/computers';
+import { eq } from 'drizzle-orm';
+import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
+import type { ServerContext } from '../../context';
+import { lockComputer, requireControlAccess, type ComputerRequest } from '../computer-rows';
+import { customPrices } from './tables';
+
+/** Null returns to the provider's price. */
+export function setCustomPrice(
+  { database, clock }: ServerContext,
+  request: ComputerRequest,
+  price: Price | null,
+): Promise<void> {
+  const { computerId, userId } = request;
+  return database.transaction(async transaction => {
+    await lockComputer(transaction, computerId);
+    const { computer } = await requireControlAccess(transaction, request);
+    await transaction.delete(customPrices).where(eq(customPrices.computerId, computerId));
+    if (price) await transaction.insert(customPrices).values({ computerId, ...price });
+    await recordAuditEvent(transaction, {
+      action: 'computer.price_changed',
+      actorId: userId,
+      subjectId: computerId,
+      teamId: computer.teamId,
+      createdAt: clock.now(),
+    });
+  });
+}

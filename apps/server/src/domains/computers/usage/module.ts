@@ -1,0 +1,22 @@
+import { getUsageEndpoint, setComputerPriceEndpoint } from '@wardroom/contracts/computers';
+import { createRoute } from '../../../infrastructure/http/route';
+import type { ServerContext } from '../../context';
+import type { DomainModule } from '../../domain-module';
+import { setCustomPrice } from './custom-prices';
+import { deleteExpiredUsage, startUsageRecorder } from './record-usage';
+import { getUsageReport } from './usage-report';
+
+export function createUsageModule(context: ServerContext): DomainModule {
+  return {
+    routes: [
+      createRoute(getUsageEndpoint, ({ caller: { userId }, params, query }) =>
+        getUsageReport(context, { ...params, ...query, userId }),
+      ),
+      createRoute(setComputerPriceEndpoint, ({ caller: { userId }, params, body }) =>
+        setCustomPrice(context, { ...params, userId }, body.hourlyPrice),
+      ),
+    ],
+    startWorker: () => Promise.resolve(startUsageRecorder(context)),
+    deleteExpiredData: () => deleteExpiredUsage(context.database, context.clock.now()),
+  };
+}
