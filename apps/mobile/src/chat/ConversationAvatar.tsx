@@ -1,4 +1,4 @@
-import { IconTile } from '@wardroom/design';
+import { Avatar, IconTile } from '@wardroom/design';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useAccount } from '../account/use-account';
@@ -12,7 +12,8 @@ interface ConversationAvatarProps {
 
 export function ConversationAvatar({ conversation, size }: ConversationAvatarProps): ReactElement {
   const peer = findPeer(conversation, useAccount().id);
-  const { id, name, avatarId } = conversation;
+  const { id, name, avatarId, teamId } = conversation;
+  if (teamId) return <Avatar id={teamId} name={name ?? ''} shape="square" size={size} />;
   if (name !== null)
     return <UserAvatar profile={{ id, displayName: name, avatarId }} size={size} />;
   if (!peer?.displayName) return <IconTile icon={UserX} tone="muted" shape="circle" size={size} />;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../state/store';
-import { teamQueryKeys } from '../teams/query-keys';
+import { teamQueryKeys } from '../teams/use-teams';
 import { computerQueryKeys } from './query-keys';
 
 const offlineCopySchema = z.object({

@@ -2,19 +2,29 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newTeamSchema, TEAM_NAME_LENGTH } from '@wardroom/contracts/teams';
 import { Button, IntroIcon, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
-import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { useStoredForm } from '../shell/use-stored-form';
 import { useCreateTeam } from '../teams/use-create-team';
+
+const storedFormSchema = z.object({ id: z.string(), name: z.string() });
 
 export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'>): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(newTeamSchema), defaultValues: { name: '' } });
+  const form = useForm({
+    resolver: zodResolver(newTeamSchema),
+    // One id for every attempt, so that a retry after a lost response creates no second team.
+    defaultValues: { id: generateUuid(), name: '' },
+  });
+  useStoredForm(form, 'newTeam', storedFormSchema);
   const createTeam = useCreateTeam();
   const submitForm = form.handleSubmit(team => {
     if (!createTeam.isPending) createTeam.mutate(team);
@@ -22,41 +32,42 @@ export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'
 
   const next = route.params?.next;
   const teamId = createTeam.data?.id;
-  useEffect(() => {
+  function openNextScreen(): void {
     if (!teamId) return;
     if (next === 'back') return navigation.goBack();
     navigation.replace('TeamDetail', { teamId });
     if (next === 'invite') navigation.navigate('InviteMember', { teamId });
-  }, [navigation, next, teamId]);
+  }
 
   return (
     <Screen>
       <ScreenHeader title={t('teams.newTeam')} />
-      <ScreenBody>
-        <IntroIcon icon={Users} />
-        <Text color="muted">{t('teams.create.message')}</Text>
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('teams.create.name')}
-          hint={t('teams.create.hint')}
-          invalidMessage={t('common.invalidName', TEAM_NAME_LENGTH)}
-          error={getOptionalErrorMessage(createTeam.error)}
-          autoFocus
-          autoCapitalize="words"
-          autoComplete="off"
-          returnKeyType="done"
-          onSubmitEditing={() => void submitForm()}
-        />
-      </ScreenBody>
-      <ScreenFooter>
-        <Button
-          label={t('teams.create.title')}
-          isLoading={createTeam.isPending}
-          onPress={() => void submitForm()}
-        />
-      </ScreenFooter>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !createTeam.isSuccess} />
+      <FormGuard hasChanges={form.formState.isDirty} mutation={createTeam} onSaved={openNextScreen}>
+        <ScreenBody>
+          <IntroIcon icon={Users} />
+          <Text color="muted">{t('teams.create.message')}</Text>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('teams.create.name')}
+            hint={t('teams.create.hint')}
+            invalidMessage={t('common.invalidName', TEAM_NAME_LENGTH)}
+            error={getOptionalErrorMessage(createTeam.error)}
+            autoFocus
+            autoCapitalize="words"
+            autoComplete="off"
+            returnKeyType="done"
+            onSubmitEditing={() => void submitForm()}
+          />
+        </ScreenBody>
+        <ScreenFooter>
+          <Button
+            label={t('teams.create.title')}
+            isLoading={createTeam.isPending}
+            onPress={() => void submitForm()}
+          />
+        </ScreenFooter>
+      </FormGuard>
     </Screen>
   );
 }

@@ -1,68 +1,93 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { INVITE_LIFETIME_DAYS, newInviteSchema } from '@wardroom/contracts/teams';
-import { Button, IntroIcon, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useEffect, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { INVITE_LIFETIME_DAYS, INVITES_PER_DAY } from '@wardroom/contracts/teams';
+import {
+  Button,
+  FooterNote,
+  ListGroup,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  Text,
+} from '@wardroom/design';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOptionalErrorMessage } from '../i18n/error-message';
-import type { ScreenProps } from './routes';
-import { DiscardChangesGuard } from '../shell/DiscardChangesGuard';
+import { hasErrorCode } from '../api/api-error';
+import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
-import { useCreateInvite } from '../teams/invites/use-create-invite';
+import { InviteeRow } from '../teams/invites/InviteeRow';
+import { useInviteForm } from '../teams/invites/use-invite-form';
 import { useTeams } from '../teams/use-teams';
+import type { ScreenProps } from './routes';
 
-export function InviteMemberScreen({
-  navigation,
-  route,
-}: ScreenProps<'InviteMember'>): ReactElement {
+export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
   const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
-  const form = useForm({ resolver: zodResolver(newInviteSchema), defaultValues: { email: '' } });
-  const createInvite = useCreateInvite(teamId);
-  const submitForm = form.handleSubmit(invite => {
-    if (!createInvite.isPending) createInvite.mutate(invite);
-  });
+  const { control, invitees, updateInvitee, mutation } = useInviteForm(teamId);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isOverLimit = invitees.length > INVITES_PER_DAY;
+  // The last entry may still be being typed.
+  const listedInvitees = isSubmitted || invitees.at(-1)?.isValid ? invitees : invitees.slice(0, -1);
+  const unsentInvitees = invitees.filter(({ isSent }) => !isSent);
+  const sendableCount = unsentInvitees.filter(({ isValid }) => isValid).length;
 
-  const isSent = createInvite.isSuccess;
-  useEffect(() => {
-    if (isSent) navigation.goBack();
-  }, [navigation, isSent]);
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (invitees.length > 0 && !isOverLimit) mutation.mutate();
+  }
+
+  function getFieldError(): string | undefined {
+    if (isOverLimit) return t('teams.invite.tooMany', { maxCount: INVITES_PER_DAY });
+    return isSubmitted && invitees.length === 0 ? t('teams.invite.missingEmail') : undefined;
+  }
+
+  function getSubmissionError(): string | undefined {
+    if (!mutation.isError || unsentInvitees.length === 0) return undefined;
+    if (hasErrorCode(mutation.error, 'network_error')) return t('errors.network_error');
+    return t('teams.invite.notSent', { count: unsentInvitees.length });
+  }
 
   return (
     <Screen>
       <ScreenHeader title={t('teams.invite.title')} subtitle={teamName} />
-      <ScreenBody>
-        <IntroIcon icon={UserPlus} />
-        <Text color="muted">{t('teams.invite.message')}</Text>
-        <FormTextField
-          control={form.control}
-          name="email"
-          label={t('auth.email.label')}
-          placeholder={t('teams.invite.placeholder')}
-          hint={t('teams.invite.hint', { dayCount: INVITE_LIFETIME_DAYS })}
-          invalidMessage={t('teams.invite.invalidEmail')}
-          error={getOptionalErrorMessage(createInvite.error)}
-          autoFocus
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          keyboardType="email-address"
-          returnKeyType="send"
-          onChange={createInvite.isError ? createInvite.reset : undefined}
-          onSubmitEditing={() => void submitForm()}
-        />
-      </ScreenBody>
-      <ScreenFooter>
-        <Button
-          label={t('teams.invite.send')}
-          isLoading={createInvite.isPending}
-          onPress={() => void submitForm()}
-        />
-      </ScreenFooter>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isSent} />
+      <FormGuard hasChanges={unsentInvitees.length > 0} mutation={mutation}>
+        <ScreenBody>
+          <Text color="muted">{t('teams.invite.message')}</Text>
+          <FormTextField
+            control={control}
+            name="text"
+            label={t('teams.invite.label')}
+            placeholder={t('teams.invite.placeholder')}
+            hint={t('teams.invite.hint', { dayCount: INVITE_LIFETIME_DAYS })}
+            error={getFieldError()}
+            multiline
+            autoFocus
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            keyboardType="email-address"
+          />
+          {listedInvitees.length > 0 && !isOverLimit && (
+            <ListGroup>
+              {listedInvitees.map(invitee => (
+                <InviteeRow
+                  key={invitee.email}
+                  invitee={invitee}
+                  onChangeRole={role => updateInvitee(invitee.email, { role })}
+                />
+              ))}
+            </ListGroup>
+          )}
+        </ScreenBody>
+        <ScreenFooter>
+          <FooterNote error={getSubmissionError()} />
+          <Button
+            label={t('teams.invite.send', { count: Math.max(sendableCount, 1) })}
+            isLoading={mutation.isPending}
+            onPress={submitForm}
+          />
+        </ScreenFooter>
+      </FormGuard>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/api-error';
+import { TeamComputersCard } from '../computers/TeamComputersCard';
 import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import type { TeamChange } from '../teams/detail/team-change';
@@ -10,6 +11,7 @@ import { TeamChangeSheet } from '../teams/detail/TeamChangeSheet';
 import { TeamMenu } from '../teams/detail/TeamMenu';
 import { TeamOverview } from '../teams/detail/TeamOverview';
 import { ShowTeamsButton } from '../teams/ShowTeamsButton';
+import { TeamChatCard } from '../teams/TeamChat';
 import { useTeamDetail } from '../teams/use-teams';
 
 export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactElement {
@@ -25,7 +27,10 @@ export function TeamDetailScreen({ route }: ScreenProps<'TeamDetail'>): ReactEle
         {hasAccess && query.data && <TeamMenu team={query.data} onSelectChange={setChange} />}
       </ScreenHeader>
       {hasAccess ? (
-        <TeamOverview query={query} onSelectChange={setChange} />
+        <TeamOverview query={query} onSelectChange={setChange}>
+          <TeamChatCard teamId={teamId} />
+          <TeamComputersCard teamId={teamId} />
+        </TeamOverview>
       ) : (
         <EmptyState
           icon={UserX}

@@ -3,11 +3,13 @@ import { IconButton, Screen, TabHeader } from '@wardroom/design';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TeamComputerChips, useComputerSummaries } from '../computers/TeamComputerChips';
 import { TeamList } from '../teams/TeamList';
 
 export function TeamsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const summaries = useComputerSummaries();
   return (
     <Screen>
       <TabHeader title={t('tabs.Teams')}>
@@ -18,7 +20,11 @@ export function TeamsScreen(): ReactElement {
           onPress={() => navigation.navigate('CreateTeam')}
         />
       </TabHeader>
-      <TeamList />
+      <TeamList
+        renderTeamStatus={teamId => (
+          <TeamComputerChips summary={summaries?.find(summary => summary.teamId === teamId)} />
+        )}
+      />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '@wardroom/design';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PullToRefresh } from '../shell/PullToRefresh';
@@ -23,12 +23,15 @@ import { StaleDataBanner } from '../shell/StaleDataBanner';
 import { formatTeamSummary } from './format';
 import { InviteCard } from './invites/InviteCard';
 import { useReceivedInvites } from './invites/use-received-invites';
-import { useRefreshTeams } from './use-refresh-teams';
-import { useTeams } from './use-teams';
+import { useRefreshTeams, useTeams } from './use-teams';
+
+interface TeamListProps {
+  renderTeamStatus: (teamId: string) => ReactNode;
+}
 
 const AVATAR_SIZE = 48;
 
-export function TeamList(): ReactElement {
+export function TeamList({ renderTeamStatus }: TeamListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refreshTeams = useRefreshTeams();
@@ -58,13 +61,15 @@ export function TeamList(): ReactElement {
       ))}
       {hasInvites && teams.length > 0 && <SectionHeader title={t('teams.yourTeams')} />}
       {teams.map(team => (
-        <TeamCard key={team.id} team={team} />
+        <TeamCard key={team.id} team={team}>
+          {renderTeamStatus(team.id)}
+        </TeamCard>
       ))}
     </ScreenBody>
   );
 }
 
-function TeamCard({ team }: { team: Team }): ReactElement {
+function TeamCard({ team, children }: { team: Team; children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   return (
     <PressableCard
@@ -77,6 +82,7 @@ function TeamCard({ team }: { team: Team }): ReactElement {
         subtitle={formatTeamSummary(team)}
         hasChevron
       />
+      {children}
     </PressableCard>
   );
 }

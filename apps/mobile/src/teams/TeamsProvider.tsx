@@ -1,7 +1,7 @@
 import { invitesUpdatedEvent, teamUpdatedEvent } from '@wardroom/contracts/teams';
 import type { ReactNode } from 'react';
 import { useSocketEvent, useSocketReady } from '../services/api-hooks';
-import { useRefreshTeams } from './use-refresh-teams';
+import { useRefreshTeams } from './use-teams';
 
 interface TeamsProviderProps {
   children: ReactNode;

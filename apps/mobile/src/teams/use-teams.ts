@@ -7,8 +7,25 @@ import {
   type TeamDetail,
   type TeamSuccession,
 } from '@wardroom/contracts/teams';
+import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
-import { teamQueryKeys } from './query-keys';
+
+export const teamQueryKeys = {
+  all: ['teams'],
+  list: ['teams', 'list'],
+  successions: ['teams', 'successions'],
+  receivedInvites: ['teams', 'received-invites'],
+  /** Outside `all`, whose refresh after an acceptance would report the invite as used. */
+  inviteLookups: ['invite-lookup'],
+  getInviteLookupKey: (token: string) => ['invite-lookup', token],
+  getDetailKey: (teamId: string) => ['teams', 'detail', teamId],
+} as const;
+
+/** The returned function resolves when the team queries in use have been fetched again. */
+export function useRefreshTeams(): () => Promise<void> {
+  const { queryClient } = useServices();
+  return () => refreshQueries(queryClient, teamQueryKeys.all);
+}
 
 export function useTeams(staleTime = 0): UseQueryResult<Team[]> {
   const { api } = useServices();

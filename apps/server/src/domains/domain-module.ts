@@ -28,7 +28,7 @@ export interface UserDataHandler {
 export type TeamChange = { teamId: string; actorId: string } & (
   | { type: 'created' | 'renamed' | 'deleted' }
   | { type: 'member_joined' | 'role_changed'; userId: string }
-  | { type: 'member_left'; userId: string; wasOwner?: boolean; isAccountDeleted?: boolean }
+  | { type: 'member_left'; userId: string; isAccountDeleted?: boolean }
 );
 
 /**

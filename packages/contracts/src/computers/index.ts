@@ -13,3 +13,4 @@ export * from './reservations';
 export * from './rules';
 export * from './schedules';
 export * from './usage';
+export * from './summaries';

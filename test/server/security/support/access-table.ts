@@ -72,6 +72,7 @@ export const ROUTE_ROWS = [
 
   ['GET /teams', SIGNED_IN],
   ['POST /teams', SIGNED_IN, withBody({ name: 'Studio' })],
+  ['GET /computer-summaries', SIGNED_IN],
   ['GET /team-successions', SIGNED_IN],
   ['GET /teams/{teamId}', MEMBERS],
   ['PATCH /teams/{teamId}', MANAGERS, withBody({ name: 'Studio' })],

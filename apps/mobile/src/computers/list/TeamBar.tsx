@@ -4,6 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { TeamChatButton } from '../../teams/TeamChat';
 import { DataAge } from '../DataAge';
 import { TeamSwitcher, type TeamSwitcherProps } from './TeamSwitcher';
 
@@ -27,6 +28,7 @@ export function TeamBar({ links, isDisconnected, ...switcherProps }: TeamBarProp
         {links.length > 0 && <DataAge links={links} isDisconnected={isDisconnected} />}
       </Column>
       {isViewOnly && <Chip icon={Eye} label={t('computers.list.viewOnly')} />}
+      <TeamChatButton teamId={team.id} />
     </Row>
   );
 }

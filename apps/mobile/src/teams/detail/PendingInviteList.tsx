@@ -25,12 +25,17 @@ export function PendingInviteList({
   const nowMs = useNow(MINUTE_MS);
   return (
     <ListGroup title={t('teams.detail.pendingInvites')}>
-      {invites.map(({ id, email, expiresAt }) => (
+      {invites.map(({ id, email, role, expiresAt }) => (
         <ListRow
           key={id}
           leading={!isLargeText && <IconTile icon={Mail} tone="muted" shape="circle" />}
           title={formatEmail(email)}
-          subtitle={formatExpiry(Date.parse(expiresAt) - nowMs)}
+          subtitle={[
+            role === 'admin' && t('members.roles.admin'),
+            formatExpiry(Date.parse(expiresAt) - nowMs),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           trailing={
             canRevoke && (
               <TextButton

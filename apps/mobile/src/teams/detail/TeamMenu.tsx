@@ -1,11 +1,14 @@
-import type { TeamDetail } from '@wardroom/contracts/teams';
+import { TEAM_MANAGER_ROLES, TEAM_NAME_LENGTH, type TeamDetail } from '@wardroom/contracts/teams';
 import { IconButton, MenuSheet } from '@wardroom/design';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatEmail } from '../../account/format-email';
 import { UserAvatar } from '../../attachments/UserAvatar';
+import { RenameSheet } from '../../shell/RenameSheet';
 import { createChangeMenuItem, type TeamChange, type TeamChangeType } from './team-change';
+import { useRenameTeam } from './use-change-team';
 
 interface TeamMenuProps {
   team: TeamDetail;
@@ -14,7 +17,8 @@ interface TeamMenuProps {
 
 export function TeamMenu({ team, onSelectChange }: TeamMenuProps): ReactElement {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'newOwner' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'newOwner' | 'rename' | null>(null);
+  const renameTeam = useRenameTeam(team.id);
   const isOwner = team.role === 'owner';
   const ownerCandidates = team.members.filter(member => member.role !== 'owner');
   const canTransfer = isOwner && ownerCandidates.length > 0;
@@ -36,6 +40,11 @@ export function TeamMenu({ team, onSelectChange }: TeamMenuProps): ReactElement 
         title={team.name}
         message={canTransfer ? t('teams.detail.ownerCannotLeave') : undefined}
         items={[
+          TEAM_MANAGER_ROLES.includes(team.role) && {
+            label: t('teams.rename.title'),
+            icon: Pencil,
+            onPress: () => setOpenSheet('rename'),
+          },
           canTransfer && createChangeMenuItem('transfer', () => setOpenSheet('newOwner')),
           createChangeMenuItem(isOwner ? 'delete' : 'leave', selectChange),
         ]}
@@ -55,6 +64,16 @@ export function TeamMenu({ team, onSelectChange }: TeamMenuProps): ReactElement 
               subjectName: member.displayName,
             }),
         }))}
+      />
+      <RenameSheet
+        id={team.id}
+        isOpen={openSheet === 'rename'}
+        title={t('teams.rename.title')}
+        label={t('teams.create.name')}
+        name={team.name}
+        nameLength={TEAM_NAME_LENGTH}
+        mutation={renameTeam}
+        onClose={() => setOpenSheet(null)}
       />
     </>
   );

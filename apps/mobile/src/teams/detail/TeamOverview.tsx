@@ -14,9 +14,8 @@ import {
   Text,
 } from '@wardroom/design';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TeamComputersCard } from '../../computers/TeamComputersCard';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
@@ -29,11 +28,13 @@ import type { TeamChange } from './team-change';
 interface TeamOverviewProps {
   query: UseQueryResult<TeamDetail>;
   onSelectChange: (change: TeamChange) => void;
+  /** The cards below the team's name. */
+  children: ReactNode;
 }
 
 const AVATAR_SIZE = 60;
 
-export function TeamOverview({ query, onSelectChange }: TeamOverviewProps): ReactElement {
+export function TeamOverview({ query, onSelectChange, children }: TeamOverviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -51,7 +52,7 @@ export function TeamOverview({ query, onSelectChange }: TeamOverviewProps): Reac
           <>
             <StaleDataBanner query={query} />
             <TeamHeading team={team} />
-            <TeamComputersCard teamId={team.id} />
+            {children}
           </>
         }
         footer={

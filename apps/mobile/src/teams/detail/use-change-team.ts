@@ -2,16 +2,19 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import {
   changeTeamRoleEndpoint,
   deleteTeamEndpoint,
+  getTeamEndpoint,
   leaveTeamEndpoint,
   removeTeamMemberEndpoint,
+  renameTeamEndpoint,
   revokeInviteEndpoint,
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
 import type { ApiClient } from '../../api/api-client';
+import { hasErrorCode } from '../../api/api-error';
 import { useServices } from '../../services/context';
-import { useRefreshTeams } from '../use-refresh-teams';
+import { useRefreshTeams } from '../use-teams';
 import type { TeamChange } from './team-change';
 
 function requestChange(
@@ -41,17 +44,48 @@ function requestChange(
   }
 }
 
+/** The server refuses a retry whose first attempt succeeded and lost its response. */
+async function isAlreadyApplied(
+  api: ApiClient,
+  teamId: string,
+  { type, subjectId }: TeamChange,
+  error: unknown,
+): Promise<boolean> {
+  if (type === 'leave' || type === 'delete') return hasErrorCode(error, 'not_found');
+  if (type !== 'transfer' || !hasErrorCode(error, 'forbidden')) return false;
+  const { members } = await api.request(getTeamEndpoint, { params: { teamId } });
+  return members.some(({ id, role }) => id === subjectId && role === 'owner');
+}
+
 export function useChangeTeam(teamId: string): UseMutationResult<void, Error, TeamChange> {
   const { t } = useTranslation();
   const { api, capabilities } = useServices();
   const showToast = useShowToast();
   const refreshTeams = useRefreshTeams();
   return useMutation({
-    mutationFn: (change: TeamChange) => requestChange(api, teamId, change),
+    mutationFn: (change: TeamChange) =>
+      requestChange(api, teamId, change).catch(async (error: unknown) => {
+        if (!(await isAlreadyApplied(api, teamId, change, error))) throw error;
+      }),
     onSuccess(_result, { type, subjectName }) {
       capabilities.playHaptic('success');
       showToast(t(`teams.changes.${type}.done`, { name: subjectName }));
       void refreshTeams();
+    },
+  });
+}
+
+export function useRenameTeam(teamId: string): UseMutationResult<void, Error, { name: string }> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const showToast = useShowToast();
+  const refreshTeams = useRefreshTeams();
+  return useMutation({
+    mutationFn: (body: { name: string }) =>
+      api.request(renameTeamEndpoint, { params: { teamId }, body }),
+    async onSuccess() {
+      await refreshTeams();
+      showToast(t('teams.rename.done'));
     },
   });
 }

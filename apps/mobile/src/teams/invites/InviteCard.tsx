@@ -24,7 +24,7 @@ export function InviteCard({ invite }: InviteCardProps): ReactElement {
       >
         <Text variant="heading">{invite.teamName}</Text>
         <Text variant="caption" color="muted">
-          {t('teams.received.invitedBy', { name: invite.inviterName })}
+          {t(`teams.received.invitedBy.${invite.role}`, { name: invite.inviterName })}
         </Text>
         <Text variant="caption" color="muted">
           {expiry}

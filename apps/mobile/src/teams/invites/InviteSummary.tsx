@@ -26,7 +26,7 @@ export function InviteSummary({ invite }: InviteSummaryProps): ReactElement {
             {t('teams.received.heading', { name: invite.teamName })}
           </Text>
           <Text color="muted" align="center">
-            {t('teams.received.invitedBy', { name: invite.inviterName })}
+            {t(`teams.received.invitedBy.${invite.role}`, { name: invite.inviterName })}
           </Text>
         </Column>
         <Chip label={formatExpiry(remainingMs)} />

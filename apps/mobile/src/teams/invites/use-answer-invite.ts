@@ -2,15 +2,16 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import {
   acceptInviteEndpoint,
   declineInviteEndpoint,
+  listTeamsEndpoint,
   type ReceivedInvite,
 } from '@wardroom/contracts/teams';
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/api-error';
 import { useServices } from '../../services/context';
 import type { Answer } from '../../shell/AnswerButtons';
 import { useShowError } from '../../shell/use-show-error';
-import { teamQueryKeys } from '../query-keys';
-import { useRefreshTeams } from '../use-refresh-teams';
+import { teamQueryKeys, useRefreshTeams } from '../use-teams';
 
 export function useAnswerInvite(invite: ReceivedInvite): UseMutationResult<void, Error, Answer> {
   const { t } = useTranslation();
@@ -21,7 +22,16 @@ export function useAnswerInvite(invite: ReceivedInvite): UseMutationResult<void,
   return useMutation({
     async mutationFn(answer: Answer) {
       const endpoint = answer === 'accepted' ? acceptInviteEndpoint : declineInviteEndpoint;
-      await api.request(endpoint, { params: { inviteId: invite.id } });
+      try {
+        await api.request(endpoint, { params: { inviteId: invite.id } });
+      } catch (error) {
+        if (!hasErrorCode(error, 'invite_invalid')) throw error;
+        // An attempt whose response was lost, or another device, may have used the invite.
+        const isMember = (await api.request(listTeamsEndpoint)).some(
+          ({ id }) => id === invite.teamId,
+        );
+        if (isMember !== (answer === 'accepted')) throw error;
+      }
     },
     async onSuccess(_result, answer) {
       await refreshTeams();
@@ -29,6 +39,7 @@ export function useAnswerInvite(invite: ReceivedInvite): UseMutationResult<void,
     },
     onError(error) {
       showError(error);
+      if (hasErrorCode(error, 'network_error')) return;
       // The invite may have expired or been revoked since it was fetched.
       void refreshTeams();
       void queryClient.invalidateQueries({ queryKey: teamQueryKeys.inviteLookups });

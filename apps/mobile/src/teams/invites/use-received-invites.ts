@@ -5,7 +5,7 @@ import {
   type ReceivedInvite,
 } from '@wardroom/contracts/teams';
 import { useServices } from '../../services/context';
-import { teamQueryKeys } from '../query-keys';
+import { teamQueryKeys } from '../use-teams';
 
 export function useReceivedInvites(): UseQueryResult<ReceivedInvite[]> {
   const { api } = useServices();
@@ -24,6 +24,8 @@ export function useInviteLookup(token: string): UseQueryResult<ReceivedInvite> {
   return useQuery({
     queryKey: teamQueryKeys.getInviteLookupKey(token),
     queryFn: () => api.request(lookUpInviteEndpoint, { body: { token } }),
+    // A refetch after an acceptance whose response was lost would report the invite as used.
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

@@ -135,6 +135,7 @@ export function setGroupPhoto(
   return context.database.transaction(async transaction => {
     await lockUsers(transaction, [callerId]);
     const group = await lockGroup(transaction, conversationId, callerId, 'admin');
+    rejectTeamConversation(group);
     if (group.avatarId === avatarId) return;
     if (avatarId) {
       const claim = { attachmentId: avatarId, ownerId: callerId, purpose: 'avatar' } as const;

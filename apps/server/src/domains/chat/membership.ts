@@ -90,7 +90,7 @@ export async function lockGroup(
   return conversation;
 }
 
-/** The name, members and admins of a team's conversation change only with the team's. */
+/** The name, avatar, members and admins of a team's conversation change only with the team's. */
 export function rejectTeamConversation({ id, teamId }: ConversationRow): void {
   if (teamId) throw new AppError('forbidden', `group ${id} follows team ${teamId}`);
 }

@@ -8,6 +8,7 @@ import {
   listAlertsEndpoint,
   listComputerNoticesEndpoint,
   listComputersEndpoint,
+  listComputerSummariesEndpoint,
   listSparklinesEndpoint,
   recheckComputerEndpoint,
   removeProviderLinkEndpoint,
@@ -44,6 +45,7 @@ import { reservations, startRequests } from './reservations/tables';
 import { releaseMemberComputers } from './reservations/user-data';
 import { deleteExpiredHistory } from './retention';
 import { removeSchedule, saveSchedule } from './schedules/schedules';
+import { listComputerSummaries } from './summaries';
 import { providerLinks } from './tables';
 import { createComputersUserDataHandler } from './user-data';
 import { startComputersWorker } from './worker';
@@ -58,6 +60,9 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
         const json = await encodeComputerList(context, loadList, { ...params, ...query, userId });
         return http.body(json, 200, { 'Content-Type': 'application/json' });
       }),
+      createRoute(listComputerSummariesEndpoint, ({ caller }) =>
+        listComputerSummaries(database, caller.userId),
+      ),
       createRoute(getComputerEndpoint, ({ caller: { userId }, params, query }) =>
         getComputerDetail(context, { ...params, ...query, userId }),
       ),

@@ -20,7 +20,6 @@ interface MemberChange {
   teamId: string;
   actorId: string;
   userId: string;
-  wasOwner?: boolean;
   isAccountDeleted?: boolean;
 }
 

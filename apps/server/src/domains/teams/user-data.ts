@@ -42,15 +42,8 @@ export function createTeamsUserDataHandler(context: TeamsContext): UserDataHandl
     },
     async detachUser(transaction, userId) {
       for (const team of await lockUserTeams(transaction, userId)) {
-        const wasOwner = team.ownerId === userId;
-        if (wasOwner) await transferOrDeleteTeam(context, transaction, team);
-        const change = {
-          teamId: team.id,
-          actorId: userId,
-          userId,
-          wasOwner,
-          isAccountDeleted: true,
-        };
+        if (team.ownerId === userId) await transferOrDeleteTeam(context, transaction, team);
+        const change = { teamId: team.id, actorId: userId, userId, isAccountDeleted: true };
         await deleteMembership(context, transaction, change);
         // The team may only have invited the user.
         await notifyTeamUpdated(transaction, team.id);

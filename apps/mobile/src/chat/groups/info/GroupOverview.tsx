@@ -40,6 +40,7 @@ export function GroupOverview({ group, children }: GroupOverviewProps): ReactEle
   const { mutate: setPhoto } = useSetGroupPhoto(group.id);
   const name = getConversationTitle(group, userId);
   const isAdmin = members.some(({ id, role }) => id === userId && role === 'admin');
+  const canManage = isAdmin && !group.teamId;
 
   return (
     <>
@@ -51,7 +52,7 @@ export function GroupOverview({ group, children }: GroupOverviewProps): ReactEle
           <>
             <ProfileSummary
               avatar={
-                isAdmin ? (
+                canManage ? (
                   <AvatarPicker
                     profile={{ id: group.id, displayName: name, avatarId: group.avatarId }}
                     onChange={setPhoto}
@@ -64,13 +65,13 @@ export function GroupOverview({ group, children }: GroupOverviewProps): ReactEle
               subtitle={t('members.count', { count: members.length })}
             />
             {children}
-            <GroupActions group={group} isAdmin={isAdmin} />
+            <GroupActions group={group} canManage={canManage} />
           </>
         }
         footer={
-          !isAdmin && (
+          !canManage && (
             <Text variant="caption" color="muted" style={styles.footnote}>
-              {t('groups.info.adminsOnly')}
+              {t(group.teamId ? 'teams.chat.followsTeam' : 'groups.info.adminsOnly')}
             </Text>
           )
         }
@@ -78,7 +79,7 @@ export function GroupOverview({ group, children }: GroupOverviewProps): ReactEle
       <MemberSheet
         conversationId={group.id}
         selectedMember={members.find(({ id }) => id === selectedId) ?? null}
-        canManage={isAdmin}
+        canManage={canManage}
         onClose={() => setSelectedId(null)}
       />
     </>

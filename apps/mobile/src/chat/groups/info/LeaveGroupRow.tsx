@@ -26,6 +26,7 @@ export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
   const { t } = useTranslation();
   const userId = useAccount().id;
   const mutation = useLeaveGroup(group);
+  const label = t(group.teamId ? 'teams.chat.leave' : 'groups.leave.action');
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -33,7 +34,7 @@ export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
       <ListRow
         icon={LogOut}
         tone="danger"
-        title={t('groups.leave.action')}
+        title={label}
         titleColor="danger"
         onPress={() => setIsConfirming(true)}
       />
@@ -41,9 +42,17 @@ export function LeaveGroupRow({ group }: LeaveGroupRowProps): ReactElement {
         isOpen={isConfirming}
         isDestructive
         icon={LogOut}
-        title={t('groups.leave.title', { name: getConversationTitle(group, userId) })}
-        message={getConfirmationMessage(group.members.filter(({ id }) => id !== userId))}
-        confirmLabel={t('groups.leave.action')}
+        title={
+          group.teamId
+            ? t('teams.chat.leaveTitle')
+            : t('groups.leave.title', { name: getConversationTitle(group, userId) })
+        }
+        message={
+          group.teamId
+            ? t('teams.chat.leaveMessage')
+            : getConfirmationMessage(group.members.filter(({ id }) => id !== userId))
+        }
+        confirmLabel={label}
         mutation={mutation}
         onConfirm={() => mutation.mutate()}
         onClose={() => setIsConfirming(false)}

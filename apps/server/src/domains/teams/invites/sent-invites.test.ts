@@ -144,6 +144,15 @@ describe('revoking', () => {
     await expect(revokeInvite(member, team, invite)).rejects.toMatchObject({ status: 403 });
   });
 
+  it('succeeds when it is repeated', async () => {
+    const { team, owner } = await createTeamWithRoles(server);
+    const invite = await createInvite(server, { team, inviter: owner, email });
+    const params = { teamId: team.id, inviteId: invite.id };
+    await owner.request(revokeInviteEndpoint, { params });
+
+    await expect(owner.request(revokeInviteEndpoint, { params })).resolves.toBeUndefined();
+  });
+
   it("cannot reach another team's invite", async () => {
     const { team, owner } = await createTeamWithRoles(server);
     const other = await createTeamWithRoles(server);

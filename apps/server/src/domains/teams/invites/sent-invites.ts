@@ -125,6 +125,12 @@ export async function revokeInvite(
   await database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
     await requireTeamRole(transaction, teamId, actorId, TEAM_MANAGER_ROLES);
+    const isRevoked = and(
+      eq(invites.id, inviteId),
+      eq(invites.teamId, teamId),
+      eq(invites.state, 'revoked'),
+    );
+    if ((await transaction.$count(invites, isRevoked)) > 0) return;
     const revokedCount = await revokeTeamInvites(transaction, teamId, eq(invites.id, inviteId));
     if (revokedCount === 0)
       throw new AppError('invite_invalid', `invite ${inviteId} is not pending`);
