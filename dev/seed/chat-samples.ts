@@ -40,6 +40,7 @@ export interface SampleConversation {
   unreadCounts?: Partial<Record<UserKey, number>>;
   /** Set by the creator just before the first message. */
   expiryDays?: number;
+  isAiEnabled?: boolean;
   messages: SampleMessage[];
 }
 
@@ -48,6 +49,7 @@ export const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     group: { id: 'c0000000-0000-4000-8000-000000000001', name: 'Launch crew' },
     members: ['maya', 'priya', 'tomas', 'hana', 'jonas', 'amara'],
     unreadCounts: { maya: 3, tomas: 2, hana: 1 },
+    isAiEnabled: true,
     messages: [
       [DAY_MS + 50 * MINUTE_MS, 'maya', 'The client signed off on the cut. We deliver tomorrow.'],
       [DAY_MS + 47 * MINUTE_MS, 'jonas', 'Great news! The sound mix is ready when you are.'],

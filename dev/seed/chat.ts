@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@wardroom/contracts/common';
+import { setConversationAi } from '@wardroom/server/domains/chat/ai-setting';
 import { ensureDirectConversation } from '@wardroom/server/domains/chat/direct-conversations';
 import { grantAdminRole } from '@wardroom/server/domains/chat/member-changes';
 import { insertMemberships } from '@wardroom/server/domains/chat/membership';
@@ -85,16 +86,12 @@ async function seedConversation(
   sample: SampleConversation,
 ): Promise<void> {
   const conversationId = await insertConversation(context, users, sample);
-  if (sample.expiryDays) {
-    const firstAgeMs = sample.messages[0]?.[0] ?? 0;
-    const creatorId = users[sample.members[0]].id;
-    await setMessageExpiry(
-      backdateContext(context, firstAgeMs),
-      creatorId,
-      conversationId,
-      sample.expiryDays,
-    );
-  }
+  const startContext = backdateContext(context, sample.messages[0]?.[0] ?? 0);
+  const actorId = users[sample.members[0]].id;
+  if (sample.expiryDays)
+    await setMessageExpiry(startContext, actorId, conversationId, sample.expiryDays);
+  if (sample.isAiEnabled)
+    await setConversationAi(startContext, { conversationId, actorId, isEnabled: true });
   const messageIds: string[] = [];
   for (const message of sample.messages)
     messageIds.push(await seedMessage(context, users, conversationId, message, messageIds.at(-1)));

@@ -5,11 +5,12 @@ import {
   REPLY_END,
   REPLY_START,
 } from './support/assistant';
-import { sendMessage } from './support/chat';
+import { getComposer, sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { waitUntilStored } from './support/phone-storage';
 import { createUser } from './support/stack';
 
-test('answers the first question once the user consents', async ({ openPhone }) => {
+test('replies to the first question once the user consents', async ({ openPhone }) => {
   const phone = await openPhone(await createUser());
   await openAssistant(phone);
 
@@ -17,6 +18,18 @@ test('answers the first question once the user consents', async ({ openPhone }) 
   await phone.getButton('Agree and continue').click();
 
   await expect(phone.getText(REPLY_END)).toBeInViewport();
+});
+
+test('keeps a question when the app is killed at the consent sheet', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await openAssistant(phone);
+  await sendMessage(phone, 'Unsent question');
+  await waitUntilStored(phone, 'unsentQuestion');
+
+  await phone.page.reload();
+  await openAssistant(phone);
+
+  await expect(getComposer(phone)).toHaveValue('Unsent question');
 });
 
 test('completes a reply after a reconnection', async ({ openPhone }) => {

@@ -3,6 +3,7 @@ import {
   createConsentingUser,
   interceptQuestions,
   openAssistant,
+  REPLY_END,
   REPLY_START,
 } from '../e2e/support/assistant';
 import { openMessageMenu, sendMessage } from '../e2e/support/chat';
@@ -30,6 +31,15 @@ const TABLE_REPLY = ` fails.
 | **render-01** | 16 | Overnight renders and the weekly export |
 | build-02 | 8 | Builds |`;
 
+const TASK_LIST_REPLY = `
+
+- [x] Ask R&amp;D about 2*3*4
+- [ ] Restart it
+
+| GPU | OK |
+| --- | --- |
+| W | 是的 |`;
+
 function overrideStatus({ page }, fields) {
   return page.route('**/assistant', async route => {
     const response = await route.fetch();
@@ -44,7 +54,7 @@ test('captures the first use', async ({ openPhone }) => {
   await phone.getButton(/^Explain/).click();
   await captureWithText(phone, 'Use the AI model?', 'assistant-consent');
   await phone.getButton('Agree and continue').click();
-  await captureWithText(phone, /^49 messages/, 'assistant-stand-in');
+  await captureWithText(phone, REPLY_END, 'assistant-stand-in');
 
   await sendMessage(phone, 'And in one sentence?');
   await expect(phone.getText(REPLY_START)).toHaveCount(2);
@@ -59,7 +69,9 @@ test('captures a history', async ({ openPhone }) => {
   await captureWithText(phone, 'What does a vCPU mean?', 'assistant-history');
   await openMessageMenu(phone, 'Maintenance on Friday');
   await captureWithText(phone, 'Copy', 'assistant-menu');
-  await phone.page.mouse.click(10, 60);
+  await phone.getButton('Report').click();
+  await captureWithText(phone, 'Report this reply', 'assistant-report');
+  await phone.getButton('Cancel').click();
   await phone.getButton('Clear history').click();
   await captureWithText(phone, 'Clear the assistant’s history?', 'assistant-clear-history');
   await phone.getButton('Cancel').click();
@@ -83,6 +95,8 @@ test('captures a reply in progress and its failures', async ({ openPhone }) => {
   await captureWithText(phone, 'the runbook', 'assistant-streaming');
   await sendReplyEvent({ type: 'ai.delta', text: TABLE_REPLY });
   await captureWithText(phone, 'build-02', 'assistant-table');
+  await sendReplyEvent({ type: 'ai.delta', text: TASK_LIST_REPLY });
+  await captureWithText(phone, '是的', 'assistant-task-list');
 });
 
 test('captures the daily limit and a server without a model', async ({ openPhone }) => {

@@ -30,7 +30,8 @@ test('captures the Teams tab', async ({ openPhone }) => {
 });
 
 test('captures creating a team and inviting to it', async ({ openPhone }) => {
-  const phone = await openPhone(await createUser({ displayName: 'Elena Rossi' }));
+  const owner = await createUser({ displayName: 'Elena Rossi' });
+  const phone = await openPhone(owner);
   await phone.openTab('Teams');
   await phone.getText('No teams yet').waitFor();
   await captureScreen(phone, 'teams-empty');
@@ -43,9 +44,15 @@ test('captures creating a team and inviting to it', async ({ openPhone }) => {
   await phone.getButton('Invite by e-mail').click();
   await phone.getText('Harbour Lab created').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'teams-invite');
-  await phone.app.getByLabel('E-mail').fill('rui@example');
-  await phone.getButton('Send invite').click();
-  await captureScreen(phone, 'teams-invite-invalid');
+  await phone.app
+    .getByLabel('E-mail')
+    .fill(`Rui Costa <rui@example.com>; ines@example, ${owner.email}`);
+  await captureScreen(phone, 'teams-invite-list');
+  await phone.getButton('Member').first().click();
+  await captureWithText(phone, 'Invite as', 'teams-invite-role');
+  await phone.getText('Admin').click();
+  await phone.getButton('Send 2 invites').click();
+  await captureWithText(phone, '2 invites haven’t been sent.', 'teams-invite-results');
 });
 
 test('captures Team detail for its owner', async ({ openPhone }) => {
@@ -63,6 +70,10 @@ test('captures Team detail for its owner', async ({ openPhone }) => {
   await captureScreen(phone, 'teams-delete');
   await phone.getButton('Cancel').click();
   await phone.getButton('More options').click();
+  await phone.getButton('Rename team').click();
+  await captureWithText(phone, 'Team name', 'teams-rename');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('More options').click();
   await phone.getButton('Transfer ownership').click();
   await captureScreen(phone, 'teams-choose-owner');
 });
@@ -75,6 +86,29 @@ test('captures Team detail for a member', async ({ openPhone }) => {
     path: `/teams/${NORTHLIGHT_TEAM_ID}`,
     link: NORTHLIGHT_LINK,
   });
+});
+
+test('captures leaving and rejoining the team chat', async ({ openPhone }) => {
+  const owner = await createUser({ displayName: 'Elena Rossi' });
+  const member = await createUser({ displayName: 'Rui Costa' });
+  const team = await createTeam({ owner, members: [member], name: 'Harbour Lab' });
+  const phone = await openPhone(owner, { link: `wardroom://teams/${team.id}` });
+  await phone.getText('Team chat').click();
+  await captureWithText(phone, 'Team · 2 members', 'teams-chat');
+  await phone.getButton('Group info').click();
+  await captureWithText(phone, 'View team', 'teams-chat-info');
+  await phone.getButton('Leave chat').click();
+  await captureWithText(phone, 'Leave the team chat?', 'teams-chat-leave');
+  await phone.confirmAction('Leave chat');
+  await phone.openTab('Teams');
+  await phone.getText('Harbour Lab').click();
+  await phone.getText('Team chat').click();
+  await captureWithText(phone, 'Join the team chat?', 'teams-chat-join');
+  await phone.page.route('**/conversation/join', route =>
+    route.fulfill({ status: 409, json: { error: { code: 'group_full', message: '' } } }),
+  );
+  await phone.confirmAction('Join chat');
+  await captureWithText(phone, /^The chat is full/, 'teams-chat-full');
 });
 
 test('captures long names, and a team after removal', async ({ openPhone }) => {

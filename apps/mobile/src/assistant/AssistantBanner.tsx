@@ -18,7 +18,7 @@ interface AssistantBannerProps {
   status: AssistantStatus | undefined;
 }
 
-/** Says where the user's messages go, or why none can be sent. */
+/** Shows where the user's messages go, or why none can be sent. */
 export function AssistantBanner({
   availability,
   status,
@@ -45,7 +45,7 @@ export function AssistantBanner({
   );
 }
 
-function LimitBanner({ resetsAt }: Pick<AssistantStatus, 'resetsAt'>): ReactElement {
+export function LimitBanner({ resetsAt }: Pick<AssistantStatus, 'resetsAt'>): ReactElement {
   const { t } = useTranslation();
   const now = DateTime.fromMillis(useNow(MINUTE_MS));
   const resetTime = DateTime.fromISO(resetsAt);

@@ -5,6 +5,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../account/use-account';
+import { AiSettingRow } from '../assistant/tasks/AiSetting';
+import { useAiProviderName } from '../assistant/use-assistant-status';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
 import { DisappearingMessagesRow } from '../chat/info/DisappearingMessagesRow';
 import { StatusStrip } from '../chat/conversation/StatusStrip';
@@ -53,6 +55,7 @@ function SharedSections({ conversation }: { conversation: LocalConversation }): 
   const navigation = useNavigation();
   const conversationId = conversation.id;
   const { mute, pin, archive, muteSheet } = usePreferenceActions(conversation);
+  const hasModel = Boolean(useAiProviderName());
   const search = {
     label: t('conversations.search.action'),
     icon: Search,
@@ -65,6 +68,9 @@ function SharedSections({ conversation }: { conversation: LocalConversation }): 
       <SharedMediaPreview conversationId={conversationId} />
       <ListGroup>
         <DisappearingMessagesRow conversation={conversation} />
+        {(hasModel || conversation.aiEnabledAt !== null) && (
+          <AiSettingRow conversation={conversation} />
+        )}
         <ListRow icon={archive.icon} title={archive.label} onPress={archive.onPress} />
       </ListGroup>
       {muteSheet}

@@ -1,5 +1,6 @@
 import { Screen } from '@wardroom/design';
 import { useRef, type ReactElement } from 'react';
+import { useConversationAi } from '../assistant/tasks/use-conversation-ai';
 import type { ComposerHandle } from '../chat/composer/Composer';
 import { ConnectionStrip } from '../chat/conversation/ConnectionStrip';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
@@ -7,6 +8,7 @@ import { ConversationFooter } from '../chat/conversation/ConversationFooter';
 import { ConversationHeader } from '../chat/conversation/ConversationHeader';
 import { ConversationMessages } from '../chat/conversation/ConversationMessages';
 import { useConversationSync } from '../chat/conversation/use-conversation-sync';
+import { useReportMessage } from '../chat/conversation/use-report-message';
 import type { ConversationDetails } from '../chat/local-conversation';
 import type { MessageListHandle } from '../chat/messages/MessageList';
 import { useConversationDetails } from '../chat/use-conversations';
@@ -34,21 +36,28 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 function StoredConversation({ conversation, messageAtMs }: StoredConversationProps): ReactElement {
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
+  const ai = useConversationAi(conversation, composerRef);
+  const { getReportItem, reportSheet } = useReportMessage();
   return (
     <Screen>
-      <ConversationHeader conversation={conversation} />
+      <ConversationHeader conversation={conversation}>{ai.headerButton}</ConversationHeader>
       <ConnectionStrip />
       <ConversationMessages
         conversation={conversation}
         messageAtMs={messageAtMs}
         listRef={listRef}
         composerRef={composerRef}
+        renderUnreadAction={ai.renderUnreadAction}
+        getMenuItems={message => [ai.getTranslateItem(message), getReportItem(message)]}
       />
       <ConversationFooter
         conversation={conversation}
         composerRef={composerRef}
+        renderAccessory={ai.renderComposerAccessory}
         onMessageWritten={() => listRef.current?.showLatestMessage()}
       />
+      {ai.taskSheet}
+      {reportSheet}
     </Screen>
   );
 }

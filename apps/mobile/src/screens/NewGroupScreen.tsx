@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { GROUP_MAX_MEMBER_COUNT, GROUP_NAME_LENGTH } from '@wardroom/contracts/chat';
-import { Button, Screen } from '@wardroom/design';
+import { Button, ListGroup, Screen } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AiSwitchRow } from '../assistant/tasks/AiSetting';
+import { useAiProviderName } from '../assistant/use-assistant-status';
 import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
 import { newGroupFormSchema, storedNewGroupSchema } from '../chat/groups/form-schemas';
 import { useCreateGroup } from '../chat/groups/use-change-group';
@@ -19,13 +21,15 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(newGroupFormSchema),
-    defaultValues: { name: '', members: [] },
+    defaultValues: { name: '', members: [], isAiEnabled: false },
   });
   useStoredForm(form, 'newGroup', storedNewGroupSchema);
   const { field, fieldState } = useController({ control: form.control, name: 'members' });
+  const { field: aiField } = useController({ control: form.control, name: 'isAiEnabled' });
+  const providerName = useAiProviderName();
   const createGroup = useCreateGroup();
-  const submitForm = form.handleSubmit(({ name, members }) =>
-    createGroup.mutate({ name, memberIds: members }),
+  const submitForm = form.handleSubmit(({ members, ...fields }) =>
+    createGroup.mutate({ ...fields, memberIds: members }),
   );
 
   function openGroup(): void {
@@ -48,15 +52,28 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
               : getOptionalErrorMessage(createGroup.error)
           }
           header={
-            <FormTextField
-              control={form.control}
-              name="name"
-              label={t('groups.name.label')}
-              placeholder={t('groups.name.placeholder')}
-              invalidMessage={t('common.invalidName', GROUP_NAME_LENGTH)}
-              autoComplete="off"
-              returnKeyType="done"
-            />
+            <>
+              <FormTextField
+                control={form.control}
+                name="name"
+                label={t('groups.name.label')}
+                placeholder={t('groups.name.placeholder')}
+                invalidMessage={t('common.invalidName', GROUP_NAME_LENGTH)}
+                autoComplete="off"
+                returnKeyType="done"
+              />
+              {providerName && (
+                <ListGroup>
+                  <AiSwitchRow
+                    isOn={aiField.value}
+                    subtitle={
+                      aiField.value ? t('chatAi.newGroupNotice', { providerName }) : undefined
+                    }
+                    onChange={aiField.onChange}
+                  />
+                </ListGroup>
+              )}
+            </>
           }
         >
           <Button

@@ -1,11 +1,10 @@
 import { MenuSheet } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
-import Flag from 'lucide-react-native/icons/flag';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocalMessage } from '../../chat/local-message';
 import { useCopyText } from '../../chat/messages/use-copy-text';
-import { ReportMessageSheet, type ReportedMessage } from '../../discovery/person/ReportSheet';
+import { useReportMessage } from '../../chat/conversation/use-report-message';
 import { useLastValue } from '../../shell/use-last-value';
 import { getFirstLine, getPlainText } from '../markdown/plain-text';
 
@@ -21,10 +20,9 @@ export function AssistantMessageMenu({
 }: AssistantMessageMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const copyText = useCopyText();
-  const [reportedMessage, setReportedMessage] = useState<ReportedMessage | null>(null);
+  const { getReportItem, reportSheet } = useReportMessage();
   const message = useLastValue(selectedMessage ?? null);
   if (!message) return null;
-  const { serverId, senderId } = message;
 
   return (
     <>
@@ -38,17 +36,11 @@ export function AssistantMessageMenu({
             icon: Copy,
             onPress: () => copyText(getPlainText(message)),
           },
-          senderId === null &&
-            serverId !== null && {
-              label: t('discovery.report.action'),
-              icon: Flag,
-              onPress: () =>
-                setReportedMessage({ id: serverId, text: getPlainText(message), sender: null }),
-            },
+          getReportItem(message, getPlainText(message)),
         ]}
         onClose={onClose}
       />
-      <ReportMessageSheet message={reportedMessage} onClose={() => setReportedMessage(null)} />
+      {reportSheet}
     </>
   );
 }

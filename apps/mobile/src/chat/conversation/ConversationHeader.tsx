@@ -27,6 +27,9 @@ export function ConversationHeader({
   const userId = useAccount().id;
   const isGroup = conversation.kind === 'group';
   const memberCount = t('members.count', { count: conversation.members.length });
+  const groupSummary = conversation.teamId
+    ? t('teams.chat.subtitle', { members: memberCount })
+    : memberCount;
   const typingText = useTypingText(conversation);
   const hasDetails = conversation.sendPermission !== 'removed';
 
@@ -38,7 +41,7 @@ export function ConversationHeader({
     <View style={styles.header}>
       <ScreenHeader
         title={getConversationTitle(conversation, userId)}
-        subtitle={typingText ?? (isGroup && hasDetails ? memberCount : undefined)}
+        subtitle={typingText ?? (isGroup && hasDetails ? groupSummary : undefined)}
         leading={<ConversationAvatar conversation={conversation} size={36} />}
         onPressTitle={hasDetails ? openDetails : undefined}
       >

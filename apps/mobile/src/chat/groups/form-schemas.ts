@@ -13,7 +13,10 @@ export const memberSelectionSchema = z.object({
     .pipe(newGroupSchema.shape.memberIds),
 });
 
-export const newGroupFormSchema = groupDetailsSchema.extend(memberSelectionSchema.shape);
+export const newGroupFormSchema = groupDetailsSchema.extend({
+  ...memberSelectionSchema.shape,
+  isAiEnabled: z.boolean(),
+});
 
 export const storedSelectionSchema = z.object({
   members: z.array(
@@ -21,4 +24,7 @@ export const storedSelectionSchema = z.object({
   ),
 });
 
-export const storedNewGroupSchema = storedSelectionSchema.extend({ name: z.string() });
+export const storedNewGroupSchema = storedSelectionSchema.extend({
+  name: z.string(),
+  isAiEnabled: z.boolean(),
+});

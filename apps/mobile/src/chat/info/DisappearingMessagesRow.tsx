@@ -5,7 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../shell/use-show-error';
-import type { ConversationDetails } from '../local-conversation';
+import { canChangeSettings, type ConversationDetails } from '../local-conversation';
 import { useChatEngine } from '../use-chat-engine';
 
 const OPTIONS = [null, ...MESSAGE_EXPIRY_DAYS];
@@ -18,8 +18,8 @@ export function DisappearingMessagesRow({
   const { t } = useTranslation();
   const { services, sync, userId } = useChatEngine();
   const [isOpen, setIsOpen] = useState(false);
-  const { id: conversationId, kind, members, sendPermission } = conversation;
-  const needsAdmin = kind === 'group' && members.find(({ id }) => id === userId)?.role !== 'admin';
+  const { id: conversationId, sendPermission } = conversation;
+  const needsAdmin = !canChangeSettings(conversation, userId);
   const canChange = sendPermission === 'allowed' && !needsAdmin;
   const setExpiry = useMutation({
     async mutationFn(expiryDays: (typeof OPTIONS)[number]) {

@@ -21,8 +21,7 @@ interface ReportSheetProps {
 export interface ReportedMessage {
   id: string;
   text: string;
-  /** Null for the assistant. */
-  sender: PublicProfile | null;
+  isAssistantReply: boolean;
 }
 
 interface ReportMessageSheetProps {
@@ -59,19 +58,16 @@ export function ReportMessageSheet({
   const [includesText, setIncludesText] = useState(true);
   const shownMessage = useLastValue(message);
   if (!shownMessage) return null;
-  const { id: messageId, text, sender } = shownMessage;
+  const { id: messageId, text, isAssistantReply } = shownMessage;
+  const key = `discovery.report.${isAssistantReply ? 'ofReply' : 'ofMessage'}` as const;
 
   return (
     <ReportForm
       key={messageId}
       isOpen={message !== null}
-      title={t(sender ? 'discovery.report.messageTitle' : 'discovery.report.replyTitle')}
-      message={
-        sender
-          ? t('discovery.report.message', { name: sender.displayName })
-          : t('discovery.report.replyMessage')
-      }
-      reasons={sender ? PERSON_REASONS : REPLY_REASONS}
+      title={t(`${key}.title`)}
+      message={t(`${key}.message`)}
+      reasons={isAssistantReply ? REPLY_REASONS : PERSON_REASONS}
       sendReport={details =>
         api.request(reportMessageEndpoint, {
           params: { messageId },

@@ -58,6 +58,41 @@ export const assistant = {
 } as const;
 
 export const chatAi = {
+  title: 'AI in this chat',
+  menuMessage: 'Only you see the results. To translate a message, press and hold it.',
+  adminsOnly: 'Only admins can turn AI on or off.',
+  newGroupNotice:
+    'Messages go to {{providerName}} when a member asks for a summary, reply or translation.',
+  draftReplaced: 'Draft replaced',
+  tasks: {
+    summarize: { action: 'Summarise', title: 'Summary' },
+    draft_reply: { action: 'Draft a reply', title: 'Suggested reply' },
+    translate: { action: 'Translate', title: 'Translation' },
+    improve_draft: { action: 'Improve my draft', title: 'Improved draft' },
+  },
+  result: {
+    private: 'Only you see this',
+    messageCount_one: '{{count}} message · only you see this',
+    messageCount_other: 'Last {{count}} messages · only you see this',
+    unreadCount_one: '{{count}} unread message · only you see this',
+    unreadCount_other: '{{count}} unread messages · only you see this',
+    working: 'Working on it…',
+    waiting: 'Waiting for you',
+    disclaimer: 'AI can make mistakes.',
+    use: 'Use as draft',
+  },
+  turnOn: {
+    title: 'Turn on AI in this chat?',
+    message:
+      'Anyone here can get summaries, suggested replies and translations. When they ask, messages sent from now on go to the AI model with their senders’ names. Earlier messages and files never do. Everyone here is told.',
+    action: 'Turn on AI',
+  },
+  turnOff: {
+    title: 'Turn off AI in this chat?',
+    message:
+      'No one can send this chat’s messages to the AI model any more. Everyone here is told.',
+    action: 'Turn off AI',
+  },
   notices: {
     turnedOn: '{{actor}} turned on AI. New messages can go to the AI model when someone here asks.',
     alreadyOn: 'AI is on. Messages can go to the AI model when someone here asks.',

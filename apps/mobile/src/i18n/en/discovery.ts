@@ -104,9 +104,14 @@ export const discovery = {
     action: 'Report',
     title: 'Report {{name}}',
     message: 'This goes to the people who run this Wardroom server. {{name}} won’t be told.',
-    messageTitle: 'Report this message',
-    replyTitle: 'Report this reply',
-    replyMessage: 'This goes to the people who run this Wardroom server.',
+    ofMessage: {
+      title: 'Report this message',
+      message: 'This goes to the people who run this Wardroom server. The sender won’t be told.',
+    },
+    ofReply: {
+      title: 'Report this reply',
+      message: 'This goes to the people who run this Wardroom server.',
+    },
     includeText: 'Send this text with the report',
     reasons: {
       spam: 'Spam or scam',

@@ -1,0 +1,86 @@
+import type { AiTask } from '@wardroom/contracts/assistant';
+import { Banner, Column, IconTile, MediaObject, Skeleton, Text } from '@wardroom/design';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LimitBanner } from '../AssistantBanner';
+import { Markdown } from '../markdown/Markdown';
+import { removeMarkdown } from '../markdown/plain-text';
+import { StreamingMarkdown } from '../messages/StreamingReply';
+import { useAssistantStatusQuery } from '../use-assistant-status';
+import type { AiTaskState } from './use-ai-task';
+
+interface AiTaskResultProps {
+  task: AiTask;
+  state: AiTaskState;
+}
+
+export function AiTaskResult({ task, state }: AiTaskResultProps): ReactElement {
+  const { t } = useTranslation();
+  const { text, messageCount, outcome } = state;
+  const subtitle =
+    task.kind === 'summarize' && messageCount
+      ? t(task.since ? 'chatAi.result.unreadCount' : 'chatAi.result.messageCount', {
+          count: messageCount,
+        })
+      : t('chatAi.result.private');
+  return (
+    <>
+      <MediaObject gap="md" leading={<IconTile icon={Sparkles} tone="accentSecondary" size={44} />}>
+        <Text role="heading" variant="title">
+          {t(`chatAi.tasks.${task.kind}.title`)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      </MediaObject>
+      {text === '' && !outcome && (
+        <Column gap="md" accessible role="progressbar" aria-label={t('chatAi.result.working')}>
+          <Skeleton />
+          <Skeleton />
+          <Skeleton width="60%" />
+        </Column>
+      )}
+      {text !== '' &&
+        (task.kind === 'summarize' ? (
+          <Summary {...state} />
+        ) : (
+          <Text variant="message">{text}</Text>
+        ))}
+      {outcome && outcome !== 'completed' && <FailureBanner {...state} />}
+      {text !== '' && (
+        <Text variant="caption" color="muted">
+          {t('chatAi.result.disclaimer')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** The prompt asks the model to end with what awaits the reader, as a blockquote. */
+function Summary({ text, outcome }: AiTaskState): ReactElement {
+  const { t } = useTranslation();
+  const [points = '', ...quotedLines] = text.split(/^>/m);
+  const request = removeMarkdown(quotedLines.join(''));
+  return (
+    <>
+      {outcome || request ? <Markdown text={points} /> : <StreamingMarkdown text={points} />}
+      {request !== '' && (
+        <Banner tone="accent" icon={AtSign} title={t('chatAi.result.waiting')} message={request} />
+      )}
+    </>
+  );
+}
+
+function FailureBanner({ text, errorCode }: AiTaskState): ReactElement {
+  const { t } = useTranslation();
+  const isLimitReached = errorCode === 'assistant_limit_reached';
+  const status = useAssistantStatusQuery({ enabled: isLimitReached }).data;
+  if (isLimitReached && status) return <LimitBanner resetsAt={status.resetsAt} />;
+  const message = errorCode
+    ? t(`errors.${errorCode}`, { replace: {} })
+    : t(`assistant.incompleteReasons.${text ? 'interrupted' : 'failed'}`);
+  return <Banner tone="warning" icon={TriangleAlert} message={message} />;
+}

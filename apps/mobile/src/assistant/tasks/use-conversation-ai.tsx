@@ -1,0 +1,97 @@
+import type { AiTask } from '@wardroom/contracts/assistant';
+import { isBlankText } from '@wardroom/contracts/common';
+import { IconButton, TextButton, useShowToast, type MenuItem } from '@wardroom/design';
+import Languages from 'lucide-react-native/icons/languages';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useCallback, useState, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../account/use-account';
+import type { ComposerHandle } from '../../chat/composer/Composer';
+import { findPeer, type ConversationDetails } from '../../chat/local-conversation';
+import type { LocalMessage } from '../../chat/local-message';
+import { useBlockedUserIds } from '../../discovery/use-blocks';
+import { useAiProviderName } from '../use-assistant-status';
+import { AiMenuButton } from './AiMenuButton';
+import { AiTaskSheet } from './AiTaskSheet';
+
+/** The contents of the conversation screen's slots. */
+interface ConversationAi {
+  headerButton: ReactNode;
+  renderUnreadAction: (range: { firstMessage: LocalMessage }) => ReactNode;
+  renderComposerAccessory: (draft: string) => ReactNode;
+  getTranslateItem: (message: LocalMessage) => MenuItem | false;
+  taskSheet: ReactNode;
+}
+
+export function useConversationAi(
+  conversation: ConversationDetails,
+  composerRef: RefObject<ComposerHandle | null>,
+): ConversationAi {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const hasModel = Boolean(useAiProviderName());
+  const peer = findPeer(conversation, useAccount().id);
+  const isPeerBlocked = useBlockedUserIds().has(peer?.id ?? '');
+  const [task, setTask] = useState<AiTask | null>(null);
+  const { id: conversationId, aiEnabledAt, sendPermission } = conversation;
+  const isOn = aiEnabledAt !== null && sendPermission !== 'removed';
+  const canWrite = sendPermission === 'allowed' && !isPeerBlocked;
+
+  function acceptDraft(text: string): void {
+    const typedText = composerRef.current?.getText() ?? '';
+    composerRef.current?.setText(text);
+    setTask(null);
+    if (isBlankText(typedText)) return;
+    const onPress = (): void => composerRef.current?.setText(typedText);
+    showToast(t('chatAi.draftReplaced'), 'success', { label: t('common.undo'), onPress });
+  }
+
+  return {
+    headerButton: (isOn || (hasModel && canWrite)) && (
+      <AiMenuButton conversation={conversation} canWrite={canWrite} onStartTask={setTask} />
+    ),
+    renderUnreadAction: useCallback(
+      ({ firstMessage }) => {
+        const since = new Date(firstMessage.createdAtMs).toISOString();
+        return (
+          isOn && (
+            <TextButton
+              tone="accentSecondary"
+              label={t('chatAi.tasks.summarize.action')}
+              onPress={() => setTask({ kind: 'summarize', conversationId, since })}
+            />
+          )
+        );
+      },
+      [isOn, conversationId, t],
+    ),
+    renderComposerAccessory: draft =>
+      hasModel &&
+      !isBlankText(draft) && (
+        <IconButton
+          icon={WandSparkles}
+          variant="raised"
+          color="accentSecondary"
+          label={t('chatAi.tasks.improve_draft.action')}
+          onPress={() => setTask({ kind: 'improve_draft', draft })}
+        />
+      ),
+    getTranslateItem({ serverId: messageId, body, createdAtMs }) {
+      if (!isOn || !messageId || body === '' || createdAtMs <= Date.parse(aiEnabledAt))
+        return false;
+      return {
+        label: t('chatAi.tasks.translate.action'),
+        icon: Languages,
+        onPress: () => setTask({ kind: 'translate', conversationId, messageId }),
+      };
+    },
+    taskSheet: (
+      <AiTaskSheet
+        task={task}
+        canWrite={canWrite}
+        onChangeTask={setTask}
+        onAcceptDraft={acceptDraft}
+      />
+    ),
+  };
+}
