@@ -50,7 +50,7 @@ export function createFakeCapabilities(server) {
       deleteSecret: jest.fn(async () => secret.setValue(null)),
     },
     deviceLock: {
-      isAvailable: createAsyncMock(true),
+      getAvailability: createAsyncMock('available'),
       enableLock: createAsyncMock(true),
       authenticateUser: createAsyncMock(true),
       disableLock: createAsyncMock(),

@@ -33,7 +33,7 @@ export const browserCapabilities: Capabilities = {
     deleteSecret: () => Promise.resolve(localStorage.removeItem(KEYCHAIN_KEY)),
   },
   deviceLock: {
-    isAvailable: () => Promise.resolve(true),
+    getAvailability: () => Promise.resolve('available'),
     enableLock: promptTitle => Promise.resolve(confirm(promptTitle)),
     authenticateUser: promptTitle => Promise.resolve(confirm(promptTitle)),
     disableLock: () => Promise.resolve(),

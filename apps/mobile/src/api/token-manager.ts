@@ -1,13 +1,21 @@
-import { refreshTokensEndpoint, tokenPairSchema, type TokenPair } from '@wardroom/contracts/auth';
+import {
+  refreshTokensEndpoint,
+  REVOCATION_REASONS,
+  tokenPairSchema,
+  type RevocationReason,
+  type TokenPair,
+} from '@wardroom/contracts/auth';
 import type { Keychain } from '../native/capabilities';
 import { createStore } from '../state/store';
-import { ApiError, hasErrorCode } from './api-error';
+import { ApiError } from './api-error';
 import type { SendRequest } from './http';
+
+export type SignOutReason = RevocationReason | 'invalid_refresh_token';
 
 /** Holds the auth session's tokens, and keeps at most one refresh in flight. */
 export class TokenManager {
-  /** Becomes true when the server rejects the refresh token. */
-  readonly isRevoked = createStore(false);
+  /** Set when the server rejects the refresh token. */
+  readonly signOutReason = createStore<SignOutReason | null>(null);
   /** Changes at every sign-out, so that work for a previous user can be recognised. */
   generation = 0;
   private tokens: TokenPair | null = null;
@@ -34,7 +42,7 @@ export class TokenManager {
   async clearTokens(): Promise<void> {
     this.generation++;
     this.tokens = null;
-    this.isRevoked.setValue(false);
+    this.signOutReason.setValue(null);
     await this.keychain.deleteSecret();
   }
 
@@ -62,8 +70,11 @@ export class TokenManager {
       const newTokens = await this.sendRequest(refreshTokensEndpoint, { body });
       if (this.tokens === tokens) await this.saveTokens(newTokens);
     } catch (error) {
-      if (this.tokens === tokens && hasErrorCode(error, 'invalid_refresh_token'))
-        this.isRevoked.setValue(true);
+      const isRevoked = error instanceof ApiError && error.code === 'invalid_refresh_token';
+      if (isRevoked && this.tokens === tokens) {
+        const reason = REVOCATION_REASONS.find(knownReason => knownReason === error.details.reason);
+        this.signOutReason.setValue(reason ?? 'invalid_refresh_token');
+      }
       throw error;
     }
   }

@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, hasErrorCode } from '../api/api-error';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import { i18n } from '../i18n/i18n';
+import type { CodeRequest } from '../services/device-storage';
 import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 import { useVerifyCode } from './use-sign-in';
 
 interface CodeFormProps {
-  email: string;
+  codeRequest: CodeRequest;
+  onResent: (codeRequest: CodeRequest) => void;
 }
 
 function getCodeErrorMessage(error: Error | null): string | undefined {
@@ -25,10 +27,10 @@ function getCodeErrorMessage(error: Error | null): string | undefined {
 }
 
 /** Submits as soon as the last digit is entered. */
-export function CodeForm({ email }: CodeFormProps): ReactElement {
+export function CodeForm({ codeRequest, onResent }: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const verifyCode = useVerifyCode(email);
+  const verifyCode = useVerifyCode(codeRequest);
 
   function submitCode(completeCode: string): void {
     verifyCode.mutate(completeCode, {
@@ -45,7 +47,8 @@ export function CodeForm({ email }: CodeFormProps): ReactElement {
     else verifyCode.reset();
   }
 
-  function resetForm(): void {
+  function handleResent(newRequest: CodeRequest): void {
+    onResent(newRequest);
     setCode('');
     verifyCode.reset();
   }
@@ -61,7 +64,11 @@ export function CodeForm({ email }: CodeFormProps): ReactElement {
         isLoading={verifyCode.isPending}
         onPress={() => submitCode(code)}
       />
-      <ResendCodeButton email={email} onSent={resetForm} />
+      <ResendCodeButton
+        codeRequest={codeRequest}
+        isDisabled={verifyCode.isPending}
+        onSent={handleResent}
+      />
     </Column>
   );
 }

@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/api-error';
+import type { CodeRequest } from '../services/device-storage';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { FormTextField } from '../shell/FormTextField';
 import { useSendCode } from './use-sign-in';
 
 interface EmailFormProps {
-  onCodeSent: (email: string) => void;
+  onCodeSent: (codeRequest: CodeRequest) => void;
 }
 
 export function EmailForm({ onCodeSent }: EmailFormProps): ReactElement {
@@ -21,7 +22,8 @@ export function EmailForm({ onCodeSent }: EmailFormProps): ReactElement {
     defaultValues: { email: '' },
   });
   const submitForm = handleSubmit(({ email }) => {
-    if (!sendCode.isPending) sendCode.mutate(email, { onSuccess: () => onCodeSent(email) });
+    if (!sendCode.isPending)
+      sendCode.mutate(email, { onSuccess: codeRequest => onCodeSent(codeRequest) });
   });
   const canRetry = hasErrorCode(sendCode.error, 'network_error', 'mail_unavailable');
 
@@ -38,6 +40,7 @@ export function EmailForm({ onCodeSent }: EmailFormProps): ReactElement {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        editable={!sendCode.isPending}
         returnKeyType="send"
         onSubmitEditing={() => void submitForm()}
       />

@@ -12,8 +12,9 @@ export function SignInNotice(): ReactElement | null {
   const { t } = useTranslation();
   const sessionState = useSessionState();
   const linkPath = useStore(useServices().pendingLink);
-  if (sessionState.status === 'signedOut' && sessionState.reason === 'revoked')
-    return <Banner tone="warning" icon={LogOut} message={t('errors.invalid_refresh_token')} />;
+  const reason = sessionState.status === 'signedOut' ? sessionState.reason : undefined;
+  if (reason && reason !== 'account_deleted')
+    return <Banner tone="warning" icon={LogOut} message={t(`errors.${reason}`)} />;
   if (isInviteLink(linkPath))
     return <Banner tone="accent" icon={Users} message={t('auth.welcome.pendingInvite')} />;
   return null;

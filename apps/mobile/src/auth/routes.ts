@@ -1,4 +1,6 @@
+import type { CodeRequest } from '../services/device-storage';
+
 export type AuthRouteParams = {
   SignIn: undefined;
-  SignInCode: { email: string };
+  SignInCode: CodeRequest;
 };

@@ -6,22 +6,37 @@ import {
   verifyCodeEndpoint,
 } from '@wardroom/contracts/auth';
 import { emailSchema } from '@wardroom/contracts/common';
+import { v4 as generateUuid } from 'uuid';
 import { ApiError } from '../api/api-error';
 import type { PlatformSignIn } from '../native/capabilities';
 import { useServices } from '../services/context';
+import type { CodeRequest } from '../services/device-storage';
+import type { Services } from '../services/services';
 
-export function useSendCode(): UseMutationResult<void, Error, string> {
-  const { api } = useServices();
-  return useMutation({
-    mutationFn: (email: string) => api.request(sendCodeEndpoint, { body: { email } }),
-  });
+/** Stores the request, because the system may end the app while the user reads the e-mail. */
+async function sendCode(
+  { api, capabilities, deviceStorage }: Services,
+  email: string,
+): Promise<CodeRequest> {
+  await api.request(sendCodeEndpoint, { body: { email } });
+  const codeRequest = { email, sentAtMs: capabilities.clock.now(), idempotencyKey: generateUuid() };
+  await deviceStorage.updateState(() => ({ codeRequest }));
+  return codeRequest;
 }
 
-export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
+export function useSendCode(): UseMutationResult<CodeRequest, Error, string> {
+  const services = useServices();
+  return useMutation({ mutationFn: (email: string) => sendCode(services, email) });
+}
+
+export function useVerifyCode({
+  email,
+  idempotencyKey,
+}: CodeRequest): UseMutationResult<void, Error, string> {
   const { api, session, capabilities } = useServices();
   return useMutation({
     async mutationFn(code: string) {
-      const body = { email, code, device: capabilities.device };
+      const body = { email, code, idempotencyKey, device: capabilities.device };
       await session.startSession(await api.request(verifyCodeEndpoint, { body }));
     },
     onError: () => capabilities.playHaptic('error'),
@@ -37,17 +52,17 @@ function getUnverifiedEmail(error: unknown): string | undefined {
 export function usePlatformSignIn(
   platformSignIn: PlatformSignIn,
 ): UseMutationResult<void, Error, void> {
-  const { api, session, capabilities } = useServices();
+  const services = useServices();
+  const { api, session, capabilities } = services;
   const navigation = useNavigation();
   return useMutation({
     async mutationFn() {
       const credential = await platformSignIn.requestCredential();
       if (!credential) return;
-      const { identityToken, nonce, displayName } = credential;
+      const { displayName, ...tokens } = credential;
       const body = {
         provider: platformSignIn.provider,
-        identityToken,
-        nonce,
+        ...tokens,
         device: capabilities.device,
       };
       try {
@@ -58,8 +73,7 @@ export function usePlatformSignIn(
       } catch (error) {
         const email = getUnverifiedEmail(error);
         if (!email) throw error;
-        await api.request(sendCodeEndpoint, { body: { email } });
-        navigation.navigate('SignInCode', { email });
+        navigation.navigate('SignInCode', await sendCode(services, email));
       }
     },
   });

@@ -23,8 +23,8 @@ export interface Clock {
 
 /** App lock's keychain item, which only biometrics or the device passcode can read. */
 export interface DeviceLock {
-  /** False when the device has no passcode, and before Android 11. */
-  isAvailable(): Promise<boolean>;
+  /** `unsupported` before Android 11, whose keystore prompt cannot accept the passcode. */
+  getAvailability(): Promise<'available' | 'needsPasscode' | 'unsupported'>;
   /** Creates the item. Resolves to false when the user cancels the prompt. */
   enableLock(promptTitle: string): Promise<boolean>;
   /** Resolves to false when the user cancels or fails the prompt. */
@@ -51,6 +51,7 @@ export interface PlatformCredential {
   identityToken: string;
   /** The raw nonce. Apple's token holds its SHA-256 digest in hex. */
   nonce?: string;
+  authorizationCode?: string;
   displayName?: string;
 }
 

@@ -42,7 +42,7 @@ export function RootNavigator(): ReactElement {
         <ToastProvider>
           <EntryNavigator
             screens={
-              sessionState.reason === 'accountDeleted' ? ACCOUNT_DELETED_SCREENS : SIGN_IN_SCREENS
+              sessionState.reason === 'account_deleted' ? ACCOUNT_DELETED_SCREENS : SIGN_IN_SCREENS
             }
           />
         </ToastProvider>

@@ -3,29 +3,30 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatEmail } from '../account/format-email';
+import { formatEmail } from '../i18n/format-email';
 import { ProfileFields } from '../account/profile/ProfileFields';
 import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useAccount } from '../account/use-account';
-import { useUpdateAccount } from '../account/use-update-account';
 import { FormGuard } from '../shell/FormGuard';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import type { ScreenProps } from './routes';
 
-export function EditProfileScreen(): ReactElement {
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const account = useAccount();
-  const { control, handleSubmit, formState } = useProfileForm(account);
-  const updateAccount = useUpdateAccount();
-  const submitForm = handleSubmit(profile =>
-    updateAccount.mutate(profile, { onSuccess: () => showToast(t('account.profile.saved')) }),
-  );
+  const { control, hasChanges, mutation, submitForm } = useProfileForm();
+
+  function closeScreen(): void {
+    showToast(t('account.profile.saved'));
+    navigation.goBack();
+  }
 
   return (
     <Screen>
       <ScreenHeader title={t('account.profile.title')} />
-      <FormGuard hasChanges={formState.isDirty} mutation={updateAccount}>
+      <FormGuard hasChanges={hasChanges} mutation={mutation} onSaved={closeScreen}>
         <ScreenBody contentContainerStyle={styles.body}>
           <ProfileFields control={control} nameHint={t('account.profile.purpose')} />
           <ListGroup>
@@ -36,11 +37,7 @@ export function EditProfileScreen(): ReactElement {
             />
           </ListGroup>
         </ScreenBody>
-        <ProfileFooter
-          submitLabel={t('common.save')}
-          mutation={updateAccount}
-          onSubmit={() => void submitForm()}
-        />
+        <ProfileFooter submitLabel={t('common.save')} mutation={mutation} onSubmit={submitForm} />
       </FormGuard>
     </Screen>
   );

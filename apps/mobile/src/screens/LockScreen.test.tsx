@@ -110,12 +110,23 @@ it('stays on when the prompt to turn it off is cancelled', async () => {
   expect(await screen.findByRole('switch', { name: 'App lock', disabled: false })).toBeChecked();
 });
 
-it('cannot be turned on without a device passcode', async () => {
+it('warns that sign-out turns App lock off', async () => {
+  await renderWithAppLock();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/App lock will be turned off/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['needsPasscode', /Set a passcode/],
+  ['unsupported', /needs Android 11/],
+])('stays off when its availability is %s', async (availability, expectedMessage) => {
   const { user, capabilities } = await renderApp();
-  capabilities.deviceLock.isAvailable.mockResolvedValue(false);
+  capabilities.deviceLock.getAvailability.mockResolvedValue(availability);
 
   await toggleAppLock(user);
 
-  expect(await screen.findByText(/Set a passcode/)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
 });

@@ -1,4 +1,12 @@
-import { ListGroup, Row, Screen, ScreenBody, spacing, SwitchRow } from '@wardroom/design';
+import {
+  ControlsLockContext,
+  ListGroup,
+  Row,
+  Screen,
+  ScreenBody,
+  spacing,
+  SwitchRow,
+} from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +14,6 @@ import { StyleSheet } from 'react-native';
 import { ProfileFields } from '../account/profile/ProfileFields';
 import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
-import { useUpdateAccount } from '../account/use-update-account';
 import { SignOutLink } from './SignOutSheet';
 import { useSessionState } from '../services/context';
 import { ScreenIntro } from '../shell/ScreenIntro';
@@ -15,37 +22,34 @@ export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const sessionState = useSessionState();
   const suggestedName = sessionState.status === 'signedIn' ? sessionState.suggestedName : undefined;
-  const { control, handleSubmit } = useProfileForm({
-    displayName: suggestedName ?? '',
-    avatarId: null,
-  });
+  const { control, mutation, submitForm } = useProfileForm(suggestedName);
   const [discoverable, setDiscoverable] = useState(false);
-  const updateAccount = useUpdateAccount();
-  const submitForm = handleSubmit(profile => updateAccount.mutate({ ...profile, discoverable }));
 
   return (
     <Screen>
-      <Row justify="flex-end" style={styles.header}>
-        <SignOutLink />
-      </Row>
-      <ScreenBody contentContainerStyle={styles.body}>
-        <ScreenIntro title={t('account.setup.title')} message={t('account.profile.purpose')} />
-        <ProfileFields control={control} nameHint={t('account.setup.nameHint')} />
-        <ListGroup>
-          <SwitchRow
-            icon={Compass}
-            tone="accent"
-            title={t('account.discoverable.title')}
-            subtitle={t('account.discoverable.hint')}
-            isOn={discoverable}
-            onChange={setDiscoverable}
-          />
-        </ListGroup>
-      </ScreenBody>
+      <ControlsLockContext value={mutation.isPending}>
+        <Row justify="flex-end" style={styles.header}>
+          <SignOutLink />
+        </Row>
+        <ScreenBody contentContainerStyle={styles.body}>
+          <ScreenIntro title={t('account.setup.title')} message={t('account.profile.purpose')} />
+          <ProfileFields control={control} nameHint={t('account.setup.nameHint')} />
+          <ListGroup>
+            <SwitchRow
+              icon={Compass}
+              tone="accent"
+              title={t('account.discoverable.title')}
+              subtitle={t('account.discoverable.hint')}
+              isOn={discoverable}
+              onChange={setDiscoverable}
+            />
+          </ListGroup>
+        </ScreenBody>
+      </ControlsLockContext>
       <ProfileFooter
         submitLabel={t('account.setup.submit')}
-        mutation={updateAccount}
-        onSubmit={() => void submitForm()}
+        mutation={mutation}
+        onSubmit={() => submitForm({ discoverable })}
       />
     </Screen>
   );

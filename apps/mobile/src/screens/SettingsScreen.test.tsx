@@ -1,5 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { deleteAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
+import {
+  deleteAccountEndpoint,
+  getOperatorLinksEndpoint,
+  updateAccountEndpoint,
+} from '@wardroom/contracts/account';
 import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   listAuthSessionsEndpoint,
@@ -9,6 +13,7 @@ import {
 import { listTeamSuccessionsEndpoint } from '@wardroom/contracts/teams';
 import { v4 as generateUuid } from 'uuid';
 import { createPickedFile, PHOTO_ATTACHMENT } from '../../../../test/app/attachment-fixtures';
+import { deferResponse } from '../../../../test/app/deferred-response';
 import { createFakeServer, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
@@ -22,12 +27,74 @@ async function renderSettings(accountFields) {
 }
 
 describe('the profile', () => {
-  it('shows a new name after it is saved', async () => {
-    await renderSettings();
+  async function renderProfile() {
+    const app = await renderSettings();
     await pressButton(/Maya Lindqvist/);
-    fireEvent.changeText(screen.getByLabelText('Display name'), 'Maya Berg');
+    return app;
+  }
 
+  async function saveName(displayName) {
+    fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
     await pressButton('Save');
+  }
+
+  async function saveNameWithLostResponse() {
+    const { server } = await renderProfile();
+    const updateAccount = server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
+    updateAccount.mockRejectedValueOnce(new Error('connection reset'));
+    await saveName('Maya Berg');
+    await screen.findByText(/Can’t reach Wardroom/);
+    return updateAccount;
+  }
+
+  async function saveNameWithSlowResponse() {
+    deferResponse((await renderProfile()).server, updateAccountEndpoint);
+    await saveName('Maya Berg');
+    await screen.findByRole('button', { name: 'Save', busy: true });
+  }
+
+  it('sends only the field that was changed', async () => {
+    const updateAccount = await saveNameWithLostResponse();
+
+    expect(updateAccount.mock.lastCall[0].body).toEqual({ displayName: 'Maya Berg' });
+  });
+
+  it('sends a name that was changed back after a lost response', async () => {
+    const updateAccount = await saveNameWithLostResponse();
+
+    await saveName('Maya Lindqvist');
+
+    await screen.findByText('Profile saved');
+    expect(updateAccount.mock.lastCall[0].body).toEqual({ displayName: 'Maya Lindqvist' });
+  });
+
+  it('calls the outcome unknown on Back after a lost response', async () => {
+    await saveNameWithLostResponse();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/may or may not have been saved/)).toBeOnTheScreen();
+  });
+
+  it('locks the name while it is being saved', async () => {
+    await saveNameWithSlowResponse();
+
+    expect(screen.getByLabelText('Display name')).toBeDisabled();
+  });
+
+  it('offers no Discard while it is being saved', async () => {
+    await saveNameWithSlowResponse();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/^Still saving/)).toBeOnTheScreen();
+    expect(screen.queryByText('Discard')).not.toBeOnTheScreen();
+  });
+
+  it('shows a new name after it is saved', async () => {
+    await renderProfile();
+
+    await saveName('Maya Berg');
 
     expect(await screen.findByRole('button', { name: /Maya Berg/ })).toBeOnTheScreen();
   });
@@ -105,8 +172,7 @@ it('withdraws AI consent', async () => {
   expect(screen.getByRole('switch', { name: 'AI features' })).not.toBeChecked();
 });
 
-it('signs out another device after a confirmation', async () => {
-  const { server } = await renderSettings();
+describe('Signed-in devices', () => {
   const authSession = {
     id: generateUuid(),
     device: { name: 'Pixel 9', platform: 'android' },
@@ -114,15 +180,47 @@ it('signs out another device after a confirmation', async () => {
     createdAt: TEST_ACCOUNT.createdAt,
     lastActiveAt: TEST_ACCOUNT.createdAt,
   };
-  server.handleRequest(listAuthSessionsEndpoint, [authSession]);
-  const revokeAuthSession = server.handleRequest(revokeAuthSessionEndpoint);
-  await pressButton('Signed-in devices');
-  await pressButton('Sign out Pixel 9');
 
-  await pressButton('Sign out');
+  async function signOutDevice(server) {
+    server.handleRequest(listAuthSessionsEndpoint, [authSession]);
+    await pressButton('Signed-in devices');
+    await pressButton('Sign out Pixel 9');
+    await pressButton('Sign out');
+  }
 
-  await screen.findByText('Pixel 9 is signed out');
-  expect(revokeAuthSession.mock.lastCall[0].params).toEqual({ authSessionId: authSession.id });
+  it('signs out another device after a confirmation', async () => {
+    const { server } = await renderSettings();
+    const revokeAuthSession = server.handleRequest(revokeAuthSessionEndpoint);
+
+    await signOutDevice(server);
+
+    await screen.findByText('Pixel 9 is signed out');
+    expect(revokeAuthSession.mock.lastCall[0].params).toEqual({ authSessionId: authSession.id });
+  });
+
+  it('reports success for a device that is already signed out', async () => {
+    const { server } = await renderSettings();
+    server.rejectRequest(revokeAuthSessionEndpoint, 'not_found');
+
+    await signOutDevice(server);
+
+    expect(await screen.findByText('Pixel 9 is signed out')).toBeOnTheScreen();
+  });
+});
+
+it("opens the operator's privacy policy", async () => {
+  const { server, capabilities, user } = await renderApp();
+  const privacyPolicyUrl = 'https://studio.example/privacy';
+  server.handleRequest(getOperatorLinksEndpoint, {
+    privacyPolicyUrl,
+    termsUrl: null,
+    supportUrl: null,
+  });
+  await openTab('Settings');
+
+  await user.press(await screen.findByRole('link', { name: 'Privacy policy' }));
+
+  expect(capabilities.links.openUrl).toHaveBeenCalledWith(privacyPolicyUrl);
 });
 
 describe('Export my data', () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow, Screen, ScreenBody, TabHeader, useShowToast } from '@wardroom/design';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Compass from 'lucide-react-native/icons/compass';
 import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -10,8 +11,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AboutGroup } from '../account/AboutLinks';
 import { AppLockRow } from '../account/app-lock/AppLockRow';
-import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
 import { AccountSwitchRow } from '../account/settings/AccountSwitchRow';
 import { AiConsentRow } from '../assistant/AiConsentRow';
 import { NavigationRow } from '../account/settings/NavigationRow';
@@ -46,22 +47,16 @@ export function SettingsScreen(): ReactElement {
             tone="accent"
             title={t('discovery.contactLink.title')}
           />
+          <AccountSwitchRow
+            name="readReceiptsEnabled"
+            icon={CheckCheck}
+            tone="success"
+            {...t('account.settings.readReceipts', { returnObjects: true })}
+          />
           <NavigationRow
             route="BlockedPeople"
             icon={Ban}
             title={t('discovery.blockedPeople.title')}
-          />
-          <NavigationRow
-            route="Devices"
-            icon={Smartphone}
-            tone="success"
-            title={t('account.devices.title')}
-          />
-          <NavigationRow
-            route="ExportData"
-            icon={Download}
-            tone="accentSecondary"
-            title={t('account.export.title')}
           />
         </ListGroup>
         <ListGroup title={t('account.settings.app')}>
@@ -75,6 +70,18 @@ export function SettingsScreen(): ReactElement {
           <AiConsentRow />
         </ListGroup>
         <ListGroup title={t('account.settings.account')}>
+          <NavigationRow
+            route="Devices"
+            icon={Smartphone}
+            tone="success"
+            title={t('account.devices.title')}
+          />
+          <NavigationRow
+            route="ExportData"
+            icon={Download}
+            tone="accentSecondary"
+            title={t('account.export.title')}
+          />
           <ListRow
             icon={LogOut}
             title={t('auth.signOut.action')}
@@ -88,7 +95,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </ListGroup>
-        <DataHandlingLink />
+        <AboutGroup />
       </ScreenBody>
       <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
     </Screen>

@@ -2,13 +2,13 @@ import { Column, Screen, ScreenBody, spacing, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatEmail } from '../account/format-email';
+import { formatEmail } from '../i18n/format-email';
 import { CodeForm } from '../auth/CodeForm';
 import type { ScreenProps } from './routes';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { ScreenIntro } from '../shell/ScreenIntro';
 
-export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
+export function SignInCodeScreen({ route, navigation }: ScreenProps<'SignInCode'>): ReactElement {
   const { t } = useTranslation();
   const { email } = route.params;
   return (
@@ -19,7 +19,10 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactEle
           <ScreenIntro title={t('auth.code.title')} message={t('auth.code.message')} />
           <Text variant="heading">{formatEmail(email)}</Text>
         </Column>
-        <CodeForm email={email} />
+        <CodeForm
+          codeRequest={route.params}
+          onResent={codeRequest => navigation.setParams(codeRequest)}
+        />
       </ScreenBody>
     </Screen>
   );

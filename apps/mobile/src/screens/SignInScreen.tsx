@@ -2,9 +2,10 @@ import { Column, Logo, Screen, ScreenBody, spacing } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DataHandlingLink } from '../account/personal-data/DataHandlingLink';
+import { AboutLinks } from '../account/AboutLinks';
 import { EmailForm } from '../auth/EmailForm';
 import { PlatformSignInSection } from '../auth/PlatformSignInSection';
+import { SentCodeBanner } from '../auth/SentCodeBanner';
 import { SignInNotice } from '../auth/SignInNotice';
 import type { ScreenProps } from './routes';
 import { useServices } from '../services/context';
@@ -21,10 +22,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <ScreenIntro title={t('auth.welcome.title')} message={t('auth.welcome.message')} />
         <Column gap="lg" style={styles.form}>
           <SignInNotice />
-          <EmailForm onCodeSent={email => navigation.navigate('SignInCode', { email })} />
+          <SentCodeBanner />
+          <EmailForm onCodeSent={codeRequest => navigation.navigate('SignInCode', codeRequest)} />
           {platformSignIn && <PlatformSignInSection platformSignIn={platformSignIn} />}
         </Column>
-        <DataHandlingLink />
+        <AboutLinks />
       </ScreenBody>
     </Screen>
   );

@@ -63,7 +63,7 @@ it('shows a banner on Sign-in after a revocation', async () => {
   expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
 });
 
-it('warns about an unsent message', async () => {
+it('warns about an unsent message and a draft', async () => {
   const { capabilities } = await renderUsedApp();
   act(() => capabilities.network.isOnline.setValue(false));
   await openTab('Chats');
@@ -71,10 +71,13 @@ it('warns about an unsent message', async () => {
   fireEvent.changeText(await screen.findByLabelText('Message'), 'Thanks');
   await pressButton('Send');
   await screen.findByText('Thanks');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'One more thing');
   await pressButton('Back');
   await openTab('Settings');
 
   await pressButton('Sign out');
 
-  expect(await screen.findByText('Sign out and lose 1 unsent message?')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Sign out and lose 1 unsent message and 1 draft?'),
+  ).toBeOnTheScreen();
 });

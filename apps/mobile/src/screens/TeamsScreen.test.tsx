@@ -27,7 +27,7 @@ import {
   SENT_INVITE,
   TEAM_ID,
 } from '../../../../test/app/teams';
-import { formatEmail } from '../account/format-email';
+import { formatEmail } from '../i18n/format-email';
 
 async function renderTeamsTab({ teams = [], invites = [] } = {}) {
   const server = createFakeServer();

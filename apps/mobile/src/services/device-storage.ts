@@ -3,7 +3,16 @@ import { z } from 'zod';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 import { createTaskQueue } from '../state/task-queue';
 
+const codeRequestSchema = z.object({
+  email: z.string(),
+  sentAtMs: z.number(),
+  idempotencyKey: z.string(),
+});
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
 const deviceStateSchema = z.object({
+  /** The sign-in code that was sent last, until a sign-in succeeds. */
+  codeRequest: codeRequestSchema.nullable().default(null),
   /** The path of an invite link that the app has not shown yet. */
   inviteLinkPath: z.string().nullable(),
   /** Hashes of the refresh tokens whose sign-out has not reached the server yet. */
@@ -14,7 +23,7 @@ type DeviceState = z.infer<typeof deviceStateSchema>;
 const DEVICE_STATE: Preference<DeviceState> = {
   key: 'deviceState',
   schema: deviceStateSchema,
-  defaultValue: { inviteLinkPath: null, unrevokedTokenHashes: [] },
+  defaultValue: { codeRequest: null, inviteLinkPath: null, unrevokedTokenHashes: [] },
 };
 
 /** Holds the only stored values that outlive sign-in and sign-out. */

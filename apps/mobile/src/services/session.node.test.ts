@@ -78,7 +78,7 @@ describe('sign-out', () => {
   it('runs two concurrent sign-outs without a storage error', async () => {
     const { session, capabilities } = await createUsedDevice();
 
-    await Promise.all([session.endSession('revoked'), session.signOut()]);
+    await Promise.all([session.endSession('invalid_refresh_token'), session.signOut()]);
 
     expect(capabilities.reportError).not.toHaveBeenCalled();
   });
@@ -98,7 +98,7 @@ it("removes the user's data when the auth session is revoked", async () => {
 
   server.closeSockets(SOCKET_CLOSE_CODES.unauthenticated);
 
-  expect(await waitForSignOut(session)).toMatchObject({ reason: 'revoked' });
+  expect(await waitForSignOut(session)).toMatchObject({ reason: 'invalid_refresh_token' });
   expect(await readUserData()).toEqual(NO_USER_DATA);
 });
 
@@ -121,4 +121,26 @@ it('keeps the session and its data when the keychain cannot be read', async () =
 
   expect(session.state.getValue()).toEqual({ status: 'signedIn', account: TEST_ACCOUNT });
   expect((await readUserData()).row).toBe('private');
+});
+
+it('reaches Sign-in at first launch although the badge cannot be set', async () => {
+  const { services, capabilities } = await createTestServices({ isSignedIn: false });
+  capabilities.notifications.setBadgeCount.mockRejectedValue(new Error('not allowed'));
+
+  await services.session.restoreSession();
+
+  expect(services.session.state.getValue().status).toBe('signedOut');
+});
+
+it.each([
+  ['account_deleted', 'account_deleted'],
+  ['account_suspended', 'account_suspended'],
+  ['reason_of_a_newer_server', 'invalid_refresh_token'],
+])('maps the revocation reason %s to %s', async (reason, expected) => {
+  const { session, server } = await createUsedDevice();
+  server.rejectRequest(refreshTokensEndpoint, 'invalid_refresh_token', { reason });
+
+  server.closeSockets(SOCKET_CLOSE_CODES.unauthenticated);
+
+  expect(await waitForSignOut(session)).toMatchObject({ reason: expected });
 });

@@ -3,15 +3,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Account } from '@wardroom/contracts/account';
 import type { SignInResult } from '@wardroom/contracts/auth';
 import { z } from 'zod';
-import type { TokenManager } from '../api/token-manager';
+import type { SignOutReason, TokenManager } from '../api/token-manager';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 import type { Capabilities } from '../native/capabilities';
 import type { DeviceStorage } from './device-storage';
 import { createStore, type ReadonlyStore } from '../state/store';
 import { createTaskQueue } from '../state/task-queue';
 import type { RevocationQueue } from './revocation-queue';
-
-type SignOutReason = 'revoked' | 'accountDeleted';
 
 export type SessionState =
   | { status: 'loading' }
@@ -78,8 +76,9 @@ export function createSession({
     await capabilities.deviceLock.disableLock();
     await capabilities.files.deleteAllFiles();
     await deviceStorage.resetDatabase();
-    await capabilities.notifications.cancelAllNotifications();
-    await capabilities.notifications.setBadgeCount(0);
+    // Neither is storage, so their failure must not block sign-in.
+    await capabilities.notifications.cancelAllNotifications().catch(capabilities.reportError);
+    await capabilities.notifications.setBadgeCount(0).catch(capabilities.reportError);
     queryClient.clear();
   }
 
@@ -103,8 +102,8 @@ export function createSession({
     });
   }
 
-  tokens.isRevoked.subscribe(isRevoked => {
-    if (isRevoked) void endSession('revoked');
+  tokens.signOutReason.subscribe(reason => {
+    if (reason) void endSession(reason);
   });
 
   return {
@@ -128,6 +127,7 @@ export function createSession({
     startSession: ({ account, ...tokenPair }, suggestedName) =>
       enqueueTransition(async () => {
         await clearDevice();
+        await deviceStorage.updateState(() => ({ codeRequest: null }));
         await tokens.saveTokens(tokenPair);
         await writePreference(database, OWNER, account);
         return { status: 'signedIn', account, suggestedName };

@@ -1,6 +1,7 @@
 import { ConfirmSheet } from '@wardroom/design';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../api/api-error';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import { useCloseMutationSheet, type SheetMutation } from './use-close-mutation-sheet';
 
@@ -11,25 +12,29 @@ interface ConfirmMutationSheetProps extends Omit<
   /** The mutation that `onConfirm` starts. */
   mutation: SheetMutation;
   cancelLabel?: string;
+  /** Replaces the error when no response arrived, so that the outcome is unknown. */
+  unconfirmedMessage?: string;
 }
 
 /** Shows the mutation's failure in the sheet, or as a toast if the sheet has been dismissed. */
 export function ConfirmMutationSheet({
   mutation,
   cancelLabel,
+  unconfirmedMessage,
   isOpen,
   onClose,
   ...sheetProps
 }: ConfirmMutationSheetProps): ReactElement {
   const { t } = useTranslation();
   const closeSheet = useCloseMutationSheet(mutation, isOpen, onClose);
+  const isUnconfirmed = hasErrorCode(mutation.error, 'network_error');
 
   return (
     <ConfirmSheet
       {...sheetProps}
       isOpen={isOpen}
       isLoading={mutation.isPending}
-      error={getOptionalErrorMessage(mutation.error)}
+      error={(isUnconfirmed && unconfirmedMessage) || getOptionalErrorMessage(mutation.error)}
       cancelLabel={cancelLabel ?? t('common.cancel')}
       onClose={closeSheet}
     />

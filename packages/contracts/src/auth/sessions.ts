@@ -45,7 +45,7 @@ export const revokeRefreshTokenEndpoint = defineEndpoint({
 
 const authSessionSchema = z.object({
   id: idSchema,
-  device: deviceSchema,
+  device: z.object({ name: z.string(), platform: z.string() }),
   isCurrent: z.boolean(),
   createdAt: timestampSchema,
   /** The time of the last token refresh, so it may be `ACCESS_TOKEN_LIFETIME_MS` behind. */

@@ -16,8 +16,9 @@ export function AppLockRow(): ReactElement {
   const [isEnabled = false, setIsEnabled] = usePreference(APP_LOCK_ENABLED);
 
   async function enableAppLock(): Promise<void> {
-    if (!(await deviceLock.isAvailable()))
-      return showToast(t('account.appLock.needsPasscode'), 'danger');
+    const availability = await deviceLock.getAvailability();
+    if (availability !== 'available')
+      return showToast(t(`account.appLock.${availability}`), 'danger');
     if (!(await deviceLock.enableLock(t('account.appLock.enablePrompt')))) return;
     setIsEnabled(true);
     showToast(t('account.appLock.enabled'));

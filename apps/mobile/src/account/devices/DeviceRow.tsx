@@ -2,6 +2,7 @@ import type { AuthSession } from '@wardroom/contracts/auth';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { IconTile, ListRow, TextButton } from '@wardroom/design';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAge } from '../../i18n/format-time';
@@ -16,13 +17,13 @@ export function DeviceRow({ authSession, onSignOut }: DeviceRowProps): ReactElem
   const { t } = useTranslation();
   const nowMs = useNow(MINUTE_MS);
   const { device, isCurrent, createdAt, lastActiveAt } = authSession;
-  const platform = t(`account.devices.platforms.${device.platform}`);
-  const age = formatAge(nowMs - Date.parse(isCurrent ? createdAt : lastActiveAt));
+  const date = DateTime.fromISO(createdAt).toLocaleString(DateTime.DATE_MED);
+  const age = formatAge(nowMs - Date.parse(lastActiveAt));
   return (
     <ListRow
       title={device.name}
       subtitle={t(isCurrent ? 'account.devices.signedIn' : 'account.devices.lastActive', {
-        platform,
+        date,
         age,
       })}
       leading={<IconTile icon={Smartphone} tone={isCurrent ? 'success' : 'muted'} />}

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
-import { formatEmail } from '../format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { useAccount } from '../use-account';
 
 /** The server hides every message of the account before it responds. */
@@ -19,7 +19,7 @@ function useDeleteAccount(): UseMutationResult<void, Error, void> {
     mutationFn: () => api.request(deleteAccountEndpoint, {}, { timeoutMs: DELETION_TIMEOUT_MS }),
     onSuccess() {
       capabilities.playHaptic('success');
-      return session.endSession('accountDeleted');
+      return session.endSession('account_deleted');
     },
   });
 }
@@ -45,6 +45,7 @@ export function DeleteAccountButton(): ReactElement {
         icon={Trash}
         title={t('account.deletion.confirmTitle')}
         message={t('account.deletion.confirmMessage', { email: formatEmail(email) })}
+        unconfirmedMessage={t('account.deletion.unconfirmed')}
         confirmLabel={t('account.deletion.title')}
         onConfirm={deleteAccount.mutate}
         onClose={() => setIsConfirming(false)}

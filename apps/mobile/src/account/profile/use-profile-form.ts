@@ -1,10 +1,42 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { profileSchema, type Profile } from '@wardroom/contracts/account';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { profileSchema, type AccountUpdate, type Profile } from '@wardroom/contracts/account';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useAccount } from '../use-account';
+import { useUpdateAccount } from '../use-update-account';
 
-export function useProfileForm({ displayName, avatarId }: Profile): UseFormReturn<Profile> {
-  return useForm({
+interface ProfileForm {
+  control: Control<Profile>;
+  hasChanges: boolean;
+  mutation: ReturnType<typeof useUpdateAccount>;
+  submitForm: (otherFields?: AccountUpdate) => void;
+}
+
+/** Saves only the fields that the user changed, which keeps another device's changes. */
+export function useProfileForm(suggestedName?: string): ProfileForm {
+  const [initialProfile] = useState(useAccount());
+  const { displayName, avatarId } = initialProfile;
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName, avatarId },
+    defaultValues: { displayName: suggestedName ?? displayName, avatarId },
   });
+  const mutation = useUpdateAccount();
+
+  function saveProfile(profile: Profile, otherFields?: AccountUpdate): void {
+    // An earlier try may have been saved although its response was lost, so its fields are resent.
+    const isChanged = (field: keyof Profile): boolean =>
+      profile[field] !== initialProfile[field] || mutation.variables?.[field] !== undefined;
+    mutation.mutate({
+      ...(isChanged('displayName') && { displayName: profile.displayName }),
+      ...(isChanged('avatarId') && { avatarId: profile.avatarId }),
+      ...otherFields,
+    });
+  }
+
+  return {
+    control,
+    hasChanges: formState.isDirty,
+    mutation,
+    submitForm: otherFields => void handleSubmit(profile => saveProfile(profile, otherFields))(),
+  };
 }

@@ -3,7 +3,13 @@ import { ListRow, type ListRowProps } from '@wardroom/design';
 import type { ReactElement } from 'react';
 
 interface NavigationRowProps extends Pick<ListRowProps, 'title' | 'icon' | 'tone'> {
-  route: 'BlockedPeople' | 'Devices' | 'ExportData' | 'MyContactLink' | 'NotificationSettings';
+  route:
+    | 'BlockedPeople'
+    | 'DataHandling'
+    | 'Devices'
+    | 'ExportData'
+    | 'MyContactLink'
+    | 'NotificationSettings';
 }
 
 export function NavigationRow({ route, ...rowProps }: NavigationRowProps): ReactElement {

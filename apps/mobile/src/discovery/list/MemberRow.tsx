@@ -3,7 +3,7 @@ import type { TeamRole } from '@wardroom/contracts/teams';
 import { Chip, ListGroupItem, ListRow, type Tone, useIsLargeText } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatEmail } from '../../account/format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { useAccount } from '../../account/use-account';
 import { UserAvatar } from '../../attachments/UserAvatar';
 

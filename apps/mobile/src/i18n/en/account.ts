@@ -22,8 +22,19 @@ export const account = {
     privacy: 'Privacy',
     app: 'App',
     account: 'Account',
+    readReceipts: {
+      title: 'Typing and read receipts',
+      subtitle: 'Turn them off, and you won’t see other people’s either',
+    },
     ai: 'AI features',
     aiTurnedOff: 'Nothing more is sent to the AI model',
+  },
+  about: {
+    title: 'About',
+    privacyPolicyUrl: 'Privacy policy',
+    termsUrl: 'Terms',
+    supportUrl: 'Support',
+    linkCopied: 'No app can open that, so its address was copied',
   },
   appLock: {
     title: 'App lock',
@@ -32,6 +43,7 @@ export const account = {
     unlockPrompt: 'Unlock Wardroom',
     enabled: 'Wardroom locks after a minute away',
     needsPasscode: 'Set a passcode on this phone to use App lock.',
+    unsupported: 'App lock needs Android 11 or later.',
     lockedTitle: 'Wardroom is locked',
     lockedMessage: 'Unlock it the way you unlock your phone.',
     unlock: 'Unlock',
@@ -42,9 +54,8 @@ export const account = {
     current: 'This device',
     others: 'Other devices',
     noOthers: 'You’re not signed in anywhere else.',
-    platforms: { ios: 'iOS', android: 'Android' },
-    signedIn: '{{platform}} · Signed in {{age}}',
-    lastActive: '{{platform}} · Active {{age}}',
+    signedIn: 'Signed in {{date}}',
+    lastActive: 'Signed in {{date}}\nActive {{age}}',
     expiry: 'A device is signed out after {{dayCount}} days without use.',
     signOutLabel: 'Sign out {{name}}',
     confirmTitle: 'Sign out {{name}}?',
@@ -86,6 +97,8 @@ export const account = {
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'The account for {{email}} and everything in it will be deleted for good.',
+    unconfirmed:
+      'Wardroom didn’t answer, so we can’t tell whether your account was deleted. Check your connection and try again.',
     doneTitle: 'Your account is deleted',
     doneMessage: 'Your messages, attachments and receipts will be erased within 30 days.',
   },
@@ -115,7 +128,7 @@ export const account = {
       },
       notifications: {
         title: 'Notifications stay on your phone',
-        text: 'No push service sees them, which also means that they arrive only while Wardroom is running.',
+        text: 'No push service sees them, so while Wardroom is closed they arrive only when your phone lets it check. An e-mail about unread messages holds no names or text.',
       },
       logs: {
         title: 'Logs without content',

@@ -2,7 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import type { Capabilities } from '../capabilities';
 import { startCrashReporter } from './crash-reporter';
 import { SecureDeleteAdapter } from './database-adapter';
-import { describeDevice } from './device';
+import { getDevice } from './device';
 import { files } from './files/files';
 import { shareSheet } from './files/share-sheet';
 import { deleteTemporaryFiles } from './files/temporary-files';
@@ -25,7 +25,7 @@ export function createPhoneCapabilities(settings: Settings, appVersion: string):
   const reportError = startCrashReporter(settings.sentryDsn, appVersion);
   deleteTemporaryFiles().catch(reportError);
   return {
-    device: describeDevice(),
+    device: getDevice(),
     clock: { now: () => Date.now() },
     isForeground: observeForeground(),
     network: createNetwork(),

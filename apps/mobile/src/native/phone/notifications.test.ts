@@ -139,3 +139,11 @@ describe('subscribeToPresses', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 });
+
+it('sets no badge before permission is granted', async () => {
+  setStatus(AuthorizationStatus.NOT_DETERMINED);
+
+  await createNotifications().setBadgeCount(0);
+
+  expect(notifee.setBadgeCount).not.toHaveBeenCalled();
+});

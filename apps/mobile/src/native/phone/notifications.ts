@@ -99,7 +99,10 @@ export function createNotifications(): Notifications {
     showNotification,
     cancelNotification: id => notifee.cancelDisplayedNotification(id),
     cancelAllNotifications: () => notifee.cancelDisplayedNotifications(),
-    setBadgeCount: count => notifee.setBadgeCount(count),
+    async setBadgeCount(count) {
+      // iOS rejects the call until the user has allowed notifications.
+      if ((await getSystemPermission()) === 'granted') await notifee.setBadgeCount(count);
+    },
     subscribeToPresses: listenForPresses(),
   };
 }

@@ -2,7 +2,7 @@ import { TEAM_MANAGER_ROLES, type TeamMember, type TeamRole } from '@wardroom/co
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatEmail } from '../../account/format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { useOpenDirectConversation } from '../../chat/use-open-direct-conversation';
 import { PersonSheet } from '../../discovery/PersonSheet';
 import { useBlockedUserIds } from '../../discovery/use-blocks';

@@ -4,7 +4,7 @@ import { IconTile, ListGroup, ListRow, TextButton, useIsLargeText } from '@wardr
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatEmail } from '../../account/format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { formatExpiry } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
 import type { TeamChange } from './team-change';

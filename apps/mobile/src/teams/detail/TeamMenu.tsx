@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatEmail } from '../../account/format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { UserAvatar } from '../../attachments/UserAvatar';
 import { RenameSheet } from '../../shell/RenameSheet';
 import { createChangeMenuItem, type TeamChange, type TeamChangeType } from './team-change';

@@ -2,7 +2,7 @@ import { Button, EmptyState } from '@wardroom/design';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatEmail } from '../../account/format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { useAccount } from '../../account/use-account';
 import { SignOutSheet } from '../../screens/SignOutSheet';
 

@@ -5,7 +5,7 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatEmail } from '../../account/format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { getErrorMessage } from '../../i18n/error-message';
 import type { Invitee } from './use-invite-form';
 

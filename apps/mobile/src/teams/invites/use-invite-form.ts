@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { formatEmail } from '../../account/format-email';
+import { formatEmail } from '../../i18n/format-email';
 import { ApiError, hasErrorCode } from '../../api/api-error';
 import { useServices } from '../../services/context';
 import { useStoredForm } from '../../shell/use-stored-form';

@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { recentsScreen } from '../specs/NativeRecentsScreen';
 import { deviceLock } from './device-lock';
 
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('react-native-keychain', () => ({
   ACCESS_CONTROL: { BIOMETRY_ANY_OR_DEVICE_PASSCODE: 'BiometryAnyOrDevicePasscode' },
   ACCESSIBLE: {},
@@ -24,6 +26,16 @@ beforeEach(() => {
   jest.resetAllMocks();
   Keychain.isPasscodeAuthAvailable.mockResolvedValue(true);
   Keychain.getGenericPassword.mockResolvedValue({ password: 'lock' });
+});
+
+it.each([
+  [29, 'unsupported'],
+  [30, 'needsPasscode'],
+])('reports no passcode prompt at Android API level %i as %s', async (apiLevel, expected) => {
+  Platform.Version = apiLevel;
+  Keychain.isPasscodeAuthAvailable.mockResolvedValue(false);
+
+  expect(await deviceLock.getAvailability()).toBe(expected);
 });
 
 it('unlocks by reading its own item with biometrics or the passcode', async () => {

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
@@ -13,6 +14,7 @@ import { hasNativeErrorCode } from '../error-code';
 import { recentsScreen } from '../specs/NativeRecentsScreen';
 
 const SERVICE = 'app.wardroom.lock';
+const ANDROID_MIN_API_LEVEL = 30;
 
 const PROMPT_FAILURE_CODES = [
   ERROR_CODE.AUTH_CANCELED,
@@ -48,7 +50,10 @@ async function promptUser(title: string): Promise<boolean> {
 }
 
 export const deviceLock: DeviceLock = {
-  isAvailable: isPasscodeAuthAvailable,
+  async getAvailability() {
+    if (Platform.OS === 'android' && Platform.Version < ANDROID_MIN_API_LEVEL) return 'unsupported';
+    return (await isPasscodeAuthAvailable()) ? 'available' : 'needsPasscode';
+  },
   async enableLock(promptTitle) {
     const isEnabled = await promptUser(promptTitle);
     recentsScreen?.setContentHidden(isEnabled);

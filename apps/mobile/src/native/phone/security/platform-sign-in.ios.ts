@@ -6,14 +6,19 @@ import type { Settings } from '../settings';
 async function requestCredential(): Promise<PlatformCredential | null> {
   try {
     // The library generates the nonce, and sends its SHA-256 digest to Apple.
-    const { identityToken, nonce, fullName } = await appleAuth.performRequest({
+    const { identityToken, nonce, authorizationCode, fullName } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
       requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
     });
     if (!identityToken) throw new Error('Apple returned no identityToken');
     // Apple shares the name only at the first sign-in.
     const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { identityToken, nonce, displayName: displayName || undefined };
+    return {
+      identityToken,
+      nonce,
+      authorizationCode: authorizationCode ?? undefined,
+      displayName: displayName || undefined,
+    };
   } catch (error) {
     if (hasNativeErrorCode(error, [appleAuth.Error.CANCELED])) return null;
     throw error;

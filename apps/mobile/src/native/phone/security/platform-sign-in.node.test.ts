@@ -25,13 +25,19 @@ describe('Apple', () => {
     expect(createAppleSignIn({ isAppleSignInEnabled: false })).toBeNull();
   });
 
-  it('returns the token, the raw nonce and the name', async () => {
+  it('returns the token, the raw nonce, the authorization code and the name', async () => {
     const fullName = { givenName: 'Maya', familyName: 'Chen' };
-    appleAuth.performRequest.mockResolvedValue({ identityToken: 'token', nonce: 'raw', fullName });
+    appleAuth.performRequest.mockResolvedValue({
+      identityToken: 'token',
+      nonce: 'raw',
+      authorizationCode: 'code',
+      fullName,
+    });
 
     expect(await requestCredential()).toEqual({
       identityToken: 'token',
       nonce: 'raw',
+      authorizationCode: 'code',
       displayName: 'Maya Chen',
     });
   });
