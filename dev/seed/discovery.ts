@@ -78,6 +78,7 @@ export async function seedDiscovery(server: RunningServer, users: SeedUsers): Pr
     await createSignedInUser(server, { ...user, discoverable: true });
     await setBio(server.context, user.id, bio);
   }
+  await setBio(server.context, users.priya.id, 'Lighting and compositing');
   await setBio(server.context, users.jonas.id, 'Freelance editor, usually on a train');
   await seedRequests(server, users);
 }

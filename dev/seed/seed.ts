@@ -5,6 +5,7 @@ import { seedAssistant } from './assistant';
 import { seedChat } from './chat';
 import { seedComputers } from './computers';
 import { seedDiscovery } from './discovery';
+import { seedGroups } from './groups';
 import { seedReceipts } from './receipts';
 import { seedTeams } from './teams';
 import { seedUsers } from './users';
@@ -17,6 +18,7 @@ export async function seedDatabase(server: RunningServer, provider: FakeProvider
   await seedComputers(server, seededUsers, provider);
   await seedDiscovery(server, seededUsers);
   await seedChat(server, seededUsers);
+  await seedGroups(server, seededUsers);
   await seedAssistant(server, seededUsers);
   await seedReceipts(server, seededUsers);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sendChatRequest } from '../factories/discovery';
+import { createContactToken, sendChatRequest } from '../factories/discovery';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/stack';
 
@@ -64,4 +64,18 @@ test('lists someone blocked from a request under Blocked people', async ({ openP
   await phone.getButton('Blocked people').click();
 
   await expect(phone.getButton(`Unblock ${sender.displayName}`)).toBeVisible();
+});
+
+test('sends a request to someone who is not discoverable through their link', async ({
+  openPhone,
+}) => {
+  const owner = await createUser({ discoverable: false });
+  const ownerPhone = await openPhone(owner);
+  const link = `wardroom://contact/${await createContactToken(owner)}`;
+  const phone = await openPhone(await createUser(), { link });
+
+  await phone.getButton('Send request').click();
+  await phone.sheet.getByRole('button', { name: 'Send request' }).click();
+
+  await expect(ownerPhone.app.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
 });

@@ -45,7 +45,7 @@ test('captures Chats', async ({ openPhone }) => {
   await phone.app.getByPlaceholder('Search chats').fill('na');
   await captureWithText(phone, 'Hana Kim', 'chat-list-search');
   await phone.app.getByPlaceholder('Search chats').fill('Zelda');
-  await captureWithText(phone, 'No chats found', 'chat-list-no-match');
+  await captureWithText(phone, 'Nothing found', 'chat-list-no-match');
 });
 
 test('captures long and right-to-left names', async ({ openPhone }) => {

@@ -1,8 +1,8 @@
 import { blockUserEndpoint } from '@wardroom/contracts/discovery';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { test } from '../e2e/support/fixtures';
-import { createUser } from '../e2e/support/stack';
-import { sendChatRequest } from '../factories/discovery';
+import { createUser, getStackUrls } from '../e2e/support/stack';
+import { createContactToken, sendChatRequest } from '../factories/discovery';
 import { captureScreen, captureWithText } from './capture';
 import { captureQueryStates } from './query-states';
 
@@ -80,6 +80,9 @@ test('captures a request with the longest name', async ({ openPhone }) => {
   await captureScreen(phone, 'discovery-person-long-name');
   await phone.getButton('Block').click();
   await captureScreen(phone, 'discovery-block-long-name');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Decline').click();
+  await captureWithText(phone, 'Undo', 'discovery-requests-declined');
 });
 
 test('captures Block and Report', async ({ openPhone }) => {
@@ -113,4 +116,37 @@ test('captures Blocked people', async ({ openPhone }) => {
     path: '/blocks',
     openScreen: openBlockedPeople,
   });
+});
+
+test('captures the bio and My contact link', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  async function openContactLink() {
+    await phone.openTab('Settings');
+    await phone.getButton('My contact link').click();
+  }
+  await phone.openTab('Settings');
+  await phone.getButton(/^Bio/).click();
+  await phone.sheet.getByRole('textbox').fill('Producer at Northlight Studio');
+  await captureScreen(phone, 'discovery-bio');
+  await phone.getButton('Cancel').click();
+  await openContactLink();
+  await captureWithText(phone, 'Reset link', 'discovery-my-link');
+  await phone.getButton('Reset link').click();
+  await captureScreen(phone, 'discovery-my-link-reset');
+  await phone.getButton('Cancel').click();
+  await captureQueryStates(phone, 'discovery-my-link', {
+    path: '/contact-link',
+    openScreen: openContactLink,
+  });
+});
+
+test('captures an opened contact link', async ({ openPhone }) => {
+  const token = await createContactToken(await createUser(TEST_LOGINS.priya));
+  const user = await createUser();
+  const phone = await openPhone(user, { link: `wardroom://contact/${token}` });
+  await captureWithText(phone, 'Send request', 'discovery-link');
+  await phone.page.goto(`${getStackUrls().serverUrl}/contact/${token}`);
+  await captureScreen(phone, 'discovery-link-page');
+  const otherPhone = await openPhone(user, { link: 'wardroom://contact/unknown' });
+  await captureWithText(otherPhone, 'Link no longer valid', 'discovery-link-invalid');
 });

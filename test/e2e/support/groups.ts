@@ -24,3 +24,12 @@ export function getNameField(phone) {
 export function toggleContact(phone, name) {
   return phone.app.getByRole('checkbox', { name }).click();
 }
+
+export function openConversationMenu(phone, title) {
+  return phone.getButton(new RegExp(`^${title},`)).click({ delay: 700 });
+}
+
+export async function searchChats(phone, searchText) {
+  await phone.getButton('Search chats').click();
+  await phone.app.getByPlaceholder('Search chats').fill(searchText);
+}
