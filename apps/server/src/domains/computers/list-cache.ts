@@ -1,14 +1,13 @@
-import { SECOND_MS } from '@wardroom/contracts/common';
 import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { getFirstRow } from '../../infrastructure/database/rows';
 import type { ServerContext } from '../context';
 import { compareByName, loadComputers } from './computer-views';
+import { REFRESH_INTERVAL_PER_COMPUTER_MS } from './polling/intervals';
 import { computers } from './tables';
 
 const CACHED_LIST_MIN_COUNT = 200;
 const CACHED_LIST_MAX_COUNT = 20;
-const METRICS_MAX_AGE_MS = 20 * SECOND_MS;
 
 /** Resolves to the team's computers in natural order, as a JSON array. */
 export type ComputerListLoader = (teamId: string) => Promise<Buffer>;
@@ -20,16 +19,16 @@ export type ComputerListLoader = (teamId: string) => Promise<Buffer>;
 export function createComputerListLoader(context: ServerContext): ComputerListLoader {
   const listsByTeamId = new LRUCache<string, { version: string; json: Buffer }>({
     max: CACHED_LIST_MAX_COUNT,
-    ttl: METRICS_MAX_AGE_MS,
     ttlAutopurge: true,
   });
 
   return async teamId => {
+    const { id, publishedRevision } = computers;
     const isInTeam = eq(computers.teamId, teamId);
     const { computerCount, version } = await context.database
       .select({
         computerCount: count(),
-        version: sql<string>`sum(uuid_hash_extended(${computers.id}, ${computers.publishedRevision}))`,
+        version: sql<string>`md5(array_agg((${id}, ${publishedRevision}) ORDER BY ${id})::text)`,
       })
       .from(computers)
       .where(and(isInTeam, isNull(computers.hiddenAt)))
@@ -39,7 +38,8 @@ export function createComputerListLoader(context: ServerContext): ComputerListLo
 
     const teamComputers = await loadComputers(context, isInTeam);
     const json = Buffer.from(JSON.stringify(teamComputers.sort(compareByName)));
-    if (computerCount >= CACHED_LIST_MIN_COUNT) listsByTeamId.set(teamId, { version, json });
+    const ttl = computerCount * REFRESH_INTERVAL_PER_COMPUTER_MS;
+    if (computerCount >= CACHED_LIST_MIN_COUNT) listsByTeamId.set(teamId, { version, json }, { ttl });
     return json;
   };
 }

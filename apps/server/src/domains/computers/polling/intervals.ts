@@ -2,8 +2,8 @@ import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import { PROVIDER_ADAPTERS, type PollingIntervals } from '../providers/adapters';
 import type { ProviderLinkRow } from '../tables';
 
-/** Keeps one link's listings at about 2% of the event loop. It applies above 1,250 computers. */
-const LISTING_INTERVAL_PER_COMPUTER_MS = 4;
+/** Keeps the listing and encoding of many computers at about 2% of the event loop. */
+export const REFRESH_INTERVAL_PER_COMPUTER_MS = 6;
 const ADDRESS_INTERVAL_MS = 5 * MINUTE_MS;
 /** Lets a small link read all its computers soon after it is saved, within any limit per minute. */
 const READ_MAX_SPACING_MS = 2 * SECOND_MS;
@@ -22,7 +22,7 @@ export function hasListedMetrics(link: PacedLink): boolean {
 }
 
 export function getListingIntervalMs(link: PacedLink): number {
-  return Math.max(getBudget(link).listingMs, link.computerCount * LISTING_INTERVAL_PER_COMPUTER_MS);
+  return Math.max(getBudget(link).listingMs, link.computerCount * REFRESH_INTERVAL_PER_COMPUTER_MS);
 }
 
 /** Between two reads of one computer. */
