@@ -35,7 +35,6 @@ it.each([
   ['POST /teams/{teamId}/members/{memberId}/ownership', 'team.transferred'],
   ['PUT /groups/{conversationId}/admins/{userId}', 'group_member.promoted'],
   ['PUT /teams/{teamId}/provider-links/{linkId}', 'provider_link.saved'],
-  ['PUT /teams/{teamId}/provider-links/{linkId}/certificate', 'provider_link.saved'],
   ['DELETE /teams/{teamId}/provider-links/{linkId}', 'provider_link.removed'],
   ['POST /alerts/{alertId}/acknowledge', 'alert.acknowledged'],
   ['PUT /computers/{computerId}/silence', 'computer.silenced'],

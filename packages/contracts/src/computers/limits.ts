@@ -13,8 +13,6 @@ export const FAILURE_REASON_MAX_LENGTH = 200;
 export const ACTIVITY_PAGE_SIZE = 20;
 export const ACTIVITY_RETENTION_MS = 90 * DAY_MS;
 
-export const CPU_HISTORY_WINDOW_MS = HOUR_MS;
-export const CPU_SAMPLE_INTERVAL_MS = MINUTE_MS;
 export const CPU_AVERAGE_INTERVAL_MS = 5 * MINUTE_MS;
 export const SPARKLINES_MAX_COUNT = 50;
 export const IDLE_CPU_PCT = 5;

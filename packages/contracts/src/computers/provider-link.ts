@@ -110,15 +110,6 @@ export const linkProviderEndpoint = defineEndpoint({
   response: providerLinkSchema,
 });
 
-export const trustCertificateEndpoint = defineEndpoint({
-  method: 'put',
-  path: '/teams/{teamId}/provider-links/{linkId}/certificate',
-  summary: "Pin the provider's changed certificate, keeping the stored secret",
-  params,
-  body: z.object({ fingerprint: fingerprintSchema }),
-  response: providerLinkSchema,
-});
-
 export const removeProviderLinkEndpoint = defineEndpoint({
   method: 'delete',
   path: '/teams/{teamId}/provider-links/{linkId}',

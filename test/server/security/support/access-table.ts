@@ -98,11 +98,6 @@ export const ROUTE_ROWS = [
   ['PUT /computers/{computerId}/price', MANAGERS, builders.buildPriceChange],
   ['GET /teams/{teamId}/computers', MEMBERS, withQuery({ refresh: true })],
   ['PUT /teams/{teamId}/provider-links/{linkId}', OWNER, builders.buildProviderCredentials],
-  [
-    'PUT /teams/{teamId}/provider-links/{linkId}/certificate',
-    OWNER,
-    builders.buildCertificateChange,
-  ],
   ['DELETE /teams/{teamId}/provider-links/{linkId}', OWNER, builders.buildRunningComputer],
   ['GET /computers/{computerId}', MEMBERS, builders.buildRunningComputer],
   ['GET /computers/{computerId}/cpu-history', MEMBERS, builders.buildRunningComputer],

@@ -11,8 +11,6 @@ import {
 import { verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
 import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
 import { raiseAlert } from '@wardroom/server/domains/computers/alerts/raise-alert';
-import { providerLinks } from '@wardroom/server/domains/computers/tables';
-import { eq } from 'drizzle-orm';
 import { createEmailAddress, sendCode, TEST_DEVICE } from '../../../factories/auth';
 import { createContactToken, sendChatRequest } from '../../../factories/discovery';
 import { createReceipt, RECEIPT_DETAILS, storeReceiptImage } from '../../../factories/receipts';
@@ -105,15 +103,6 @@ export async function buildTeammateReservation(scenario) {
 export async function buildSchedule(scenario) {
   const body = { startTime: '08:00', stopTime: '19:00', weekdays: [1], timeZone: 'UTC' };
   return { ...(await buildRunningComputer(scenario)), body };
-}
-
-export async function buildCertificateChange(scenario) {
-  const { params } = await buildRunningComputer(scenario);
-  const [link] = await scenario.server.database
-    .select()
-    .from(providerLinks)
-    .where(eq(providerLinks.id, params.linkId));
-  return { params, body: { fingerprint: link.pinnedFingerprint } };
 }
 
 export async function buildSparklinesQuery(scenario) {

@@ -16,7 +16,6 @@ import {
   runComputerActionEndpoint,
   saveScheduleEndpoint,
   silenceComputerEndpoint,
-  trustCertificateEndpoint,
 } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
 import { createRawRoute, createRoute } from '../../infrastructure/http/route';
@@ -31,7 +30,7 @@ import { acknowledgeAlert, getAlert, listOpenAlerts, silenceComputer } from './a
 import { subscribeToComputerUpdates } from './events';
 import { getCpuHistory, listSparklines } from './history/cpu-history';
 import { createProviderCache } from './links/provider-cache';
-import { linkProvider, removeProviderLink, trustCertificate } from './links/provider-links';
+import { linkProvider, removeProviderLink } from './links/provider-links';
 import {
   destroyMemberSecrets,
   secretDestroyedMailJob,
@@ -83,9 +82,6 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
       ),
       createRoute(linkProviderEndpoint, ({ caller: { userId }, params, body }) =>
         linkProvider(context, { ...params, userId }, body),
-      ),
-      createRoute(trustCertificateEndpoint, ({ caller: { userId }, params, body }) =>
-        trustCertificate(context, { ...params, userId }, body.fingerprint),
       ),
       createRoute(removeProviderLinkEndpoint, ({ caller: { userId }, params }) =>
         removeProviderLink(context, { ...params, userId }),

@@ -4,7 +4,6 @@ import {
   linkProviderEndpoint,
   LINKS_PER_TEAM_MAX_COUNT,
   removeProviderLinkEndpoint,
-  trustCertificateEndpoint,
 } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -167,10 +166,7 @@ describe('certificates', () => {
     const fingerprint = await proxmox.replaceCertificate();
     await advanceAndRunJobs(server);
 
-    await team.owner.request(trustCertificateEndpoint, {
-      params: { teamId: team.id, linkId: team.linkId },
-      body: { fingerprint },
-    });
+    await team.linkProvider({ ...proxmox.credentials, token: undefined, fingerprint });
     await advanceAndRunJobs(server);
 
     expect((await team.getLink()).status).toBe('ok');

@@ -5,14 +5,12 @@ import {
   type ProviderLinkInput,
 } from '@wardroom/contracts/computers';
 import { and, eq } from 'drizzle-orm';
-import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import { normalizeEndpoint } from '../../../infrastructure/http/endpoint-policy';
 import type { ServerContext } from '../../context';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
 import { notifyComputersChanged } from '../events';
 import { providerLinks } from '../tables';
-import { listLinks } from './link-rows';
 import { dropCredentials } from './provider-cache';
 import { testAndSaveLink, type LinkRequest } from './save-link';
 
@@ -28,18 +26,6 @@ export async function linkProvider(
       : { ...input, region: null, accessKeyId: null, isMetricsEnabled: true };
   const endpoint = input.endpoint ?? getDefaultEndpoint(input.kind, account.region) ?? '';
   return testAndSaveLink(context, request, { ...account, endpoint: normalizeEndpoint(endpoint) });
-}
-
-export async function trustCertificate(
-  context: ServerContext,
-  request: LinkRequest,
-  fingerprint: string,
-): Promise<ProviderLink> {
-  const { teamId, linkId, userId } = request;
-  await requireTeamRole(context.database, teamId, userId, LINK_MANAGER_ROLES);
-  const link = (await listLinks(context.database, teamId)).find(({ id }) => id === linkId);
-  if (!link) throw new AppError('not_found', `team ${teamId} has no link ${linkId}`);
-  return testAndSaveLink(context, request, { ...link, fingerprint });
 }
 
 /** Succeeds when the link is already removed. Its computers and their history cascade. */
