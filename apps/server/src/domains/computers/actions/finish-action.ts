@@ -31,45 +31,38 @@ export function matchPendingAction(actionId: string): SQL | undefined {
   return and(eq(computerActions.id, actionId), eq(computerActions.outcome, 'pending'));
 }
 
-/** The columns that an action leaves behind when the provider may still complete it. */
-function toUnfinishedColumns(
-  { id, kind, providerTaskId }: ComputerActionRow,
-  now: Date,
-): Partial<ComputerRow> {
+/** What an action that the provider may have received adds to the computer's status. */
+function toOutcomeColumns(action: ComputerActionRow, liveStatus: ComputerStatus | null, now: Date): Partial<ComputerRow> {
+  const { id, kind, outcome } = action;
+  if (outcome === 'succeeded')
+    return { unfinishedAction: null, forceStopUntil: null, ...(!action.isRequestedOnly && { stateChangedAt: now }) };
+
   const windowEnd = addMilliseconds(now, UNFINISHED_ACTION_WINDOW_MS);
-  const isAcceptedStop = kind === 'stop' && providerTaskId !== null;
-  return {
+  const isAcceptedStop = kind === 'stop' && action.providerTaskId !== null;
+  const unfinishedColumns = {
     unfinishedAction: { id, kind, expiresAtMs: windowEnd.getTime() },
     ...(isAcceptedStop && { forceStopUntil: windowEnd }),
   };
+  if (outcome === 'timed_out') {
+    const recoversAt = liveStatus && addMilliseconds(now, TIMEOUT_RECOVERY_MS);
+    return { ...unfinishedColumns, state: 'error', errorReason: `${kind}_timed_out`, recoversAt };
+  }
+  // A guest keeps shutting down after the provider's task has stopped waiting for it.
+  return kind === 'stop' && liveStatus?.reportedState !== 'stopped' ? unfinishedColumns : {};
 }
 
-function applyResult(
-  previous: ComputerRow,
-  action: ComputerActionRow,
-  { outcome, liveStatus }: ActionResult,
-  now: Date,
-): ComputerUpdate {
+function applyOutcome(previous: ComputerRow, action: ComputerActionRow, liveStatus: ComputerStatus | null, now: Date): ComputerUpdate {
   const observed = liveStatus ? { ...previous, liveObservedAt: now } : previous;
   const status = fillMissingMetrics(liveStatus ?? previous, previous);
   // A refused action changed nothing, so a new state has another cause.
   const isRefused = action.providerTaskId === null && !action.isUnconfirmed;
   if (isRefused) return observeStatus(observed, status, now);
 
-  const current = adoptStatus(observed, status, now);
-  current.isExpectedRunning = status.reportedState === 'running';
-  if (outcome === 'succeeded') {
-    const stateChangedAt = action.isRequestedOnly ? previous.stateChangedAt : now;
-    Object.assign(current, { stateChangedAt, unfinishedAction: null, forceStopUntil: null });
-  } else if (outcome === 'timed_out') {
-    Object.assign(current, toUnfinishedColumns(action, now));
-    current.state = 'error';
-    current.errorReason = `${action.kind}_timed_out`;
-    current.recoversAt = liveStatus && addMilliseconds(now, TIMEOUT_RECOVERY_MS);
-  } else if (action.kind === 'stop' && status.reportedState !== 'stopped') {
-    // A guest keeps shutting down after the provider's task has stopped waiting for it.
-    Object.assign(current, toUnfinishedColumns(action, now));
-  }
+  const current = {
+    ...adoptStatus(observed, status, now),
+    ...toOutcomeColumns(action, liveStatus, now),
+    isExpectedRunning: status.reportedState === 'running',
+  };
   return { previous, current };
 }
 
@@ -89,7 +82,7 @@ export function finishAction(
       .returning();
     if (!computer || !action) return;
 
-    const update = applyResult(computer, action, result, now);
+    const update = applyOutcome(computer, action, result.liveStatus, now);
     await saveUpdates(transaction, computer.teamId, [update], now);
     const hasReachedState = update.current.state === ACTION_TRANSITIONS[action.kind].to;
     if (action.isScheduled && action.kind !== 'restart' && !hasReachedState)

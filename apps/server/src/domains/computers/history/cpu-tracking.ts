@@ -47,8 +47,12 @@ function completeInterval(computer: ComputerRow, intervalStartMs: number): Avera
   const series = { computerId, startMs, cpuPcts: [cpuCount > 0 ? cpuSum / cpuCount : null] };
   trackLowCpu(computer, series);
   const hasGap = startMs + CPU_AVERAGE_INTERVAL_MS < intervalStartMs || cpuCount === 0;
-  if (hasGap) Object.assign(computer, { lowCpuSince: null, cpuAveragedUntil: null });
-  Object.assign(computer, { cpuSum: 0, cpuCount: 0 });
+  if (hasGap) {
+    computer.lowCpuSince = null;
+    computer.cpuAveragedUntil = null;
+  }
+  computer.cpuSum = 0;
+  computer.cpuCount = 0;
   return series;
 }
 

@@ -10,23 +10,21 @@ import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { matchAnyId } from '../../../infrastructure/database/rows';
 import type { Keyring } from '../../../infrastructure/encryption/keyring';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import { enforceRateLimit } from '../../../infrastructure/rate-limits/rate-limits';
 import type { ServerContext } from '../../context';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
-import { deleteEmptyAlerts } from '../alerts/resolve-alerts';
 import { notifyComputersChanged } from '../events';
 import { applyListing } from '../polling/apply-listing';
 import { fetchListing, type ConfirmedListing } from '../polling/fetch-listing';
 import { createProviderConnection } from '../providers/adapters';
 import type { ProviderCredentials } from '../providers/provider';
 import { requireProviderResult } from '../providers/provider-error';
-import { computers, providerLinks, type ProviderLinkRow } from '../tables';
+import { providerLinks, type ProviderLinkRow } from '../tables';
 import { listLinks, toProviderLink } from './link-rows';
 import { dropCredentials, readCredentials } from './provider-cache';
-import { findReplacedComputers } from './replaced-computers';
+import { deleteReplacedComputers } from './replaced-computers';
 
 /** These select where a secret is sent, so a stored secret is valid for their stored values only. */
 const DESTINATION_KEYS = ['kind', 'endpoint', 'region', 'accessKeyId'] as const;
@@ -113,29 +111,6 @@ function requireComputerCapacity({ otherLinks }: LinkChange, listing: ConfirmedL
     throw new AppError('computer_limit_reached', `the team would have ${computerCount} computers`);
 }
 
-/** Deletes the computers that a new secret does not continue, once the owner has confirmed it. */
-async function deleteReplacedComputers(
-  transaction: Executor,
-  { id: linkId, kind }: ProviderLinkRow,
-  input: LinkInput,
-  listing: ConfirmedListing,
-): Promise<void> {
-  const replaced = await findReplacedComputers(transaction, linkId, listing, kind === input.kind);
-  const replacedCount = replaced.filter(computer => !computer.hiddenAt).length;
-  if (replacedCount > 0 && !input.replaceComputers) {
-    const message = `${replacedCount} computers would be replaced, and replaceComputers is not true`;
-    throw new AppError('provider_computers_differ', message, { replacedCount });
-  }
-  const replacedIds = replaced.map(computer => computer.id);
-  await transaction.delete(computers).where(matchAnyId(computers.id, replacedIds));
-  await deleteEmptyAlerts(transaction, linkId);
-  // A computer that the new secret cannot see has not disappeared, so the listing raises no alert.
-  await transaction
-    .update(computers)
-    .set({ isExpectedRunning: false })
-    .where(eq(computers.linkId, linkId));
-}
-
 export async function testAndSaveLink(
   context: ServerContext,
   request: LinkRequest,
@@ -179,7 +154,7 @@ export async function testAndSaveLink(
 
     if (storedLink) await dropCredentials(transaction, storedLink);
     if (storedLink && hasNewSecret)
-      await deleteReplacedComputers(transaction, storedLink, input, listing);
+      await deleteReplacedComputers(transaction, storedLink, input, listing, now);
     const listedLink = await applyListing(transaction, context, link, listing);
     await recordAuditEvent(transaction, {
       action: 'provider_link.saved',
