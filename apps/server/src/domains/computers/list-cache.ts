@@ -39,7 +39,8 @@ export function createComputerListLoader(context: ServerContext): ComputerListLo
     const teamComputers = await loadComputers(context, isInTeam);
     const json = Buffer.from(JSON.stringify(teamComputers.sort(compareByName)));
     const ttl = computerCount * REFRESH_INTERVAL_PER_COMPUTER_MS;
-    if (computerCount >= CACHED_LIST_MIN_COUNT) listsByTeamId.set(teamId, { version, json }, { ttl });
+    if (computerCount >= CACHED_LIST_MIN_COUNT)
+      listsByTeamId.set(teamId, { version, json }, { ttl });
     return json;
   };
 }

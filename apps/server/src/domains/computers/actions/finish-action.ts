@@ -32,10 +32,18 @@ export function matchPendingAction(actionId: string): SQL | undefined {
 }
 
 /** What an action that the provider may have received adds to the computer's status. */
-function toOutcomeColumns(action: ComputerActionRow, liveStatus: ComputerStatus | null, now: Date): Partial<ComputerRow> {
+function toOutcomeColumns(
+  action: ComputerActionRow,
+  liveStatus: ComputerStatus | null,
+  now: Date,
+): Partial<ComputerRow> {
   const { id, kind, outcome } = action;
   if (outcome === 'succeeded')
-    return { unfinishedAction: null, forceStopUntil: null, ...(!action.isRequestedOnly && { stateChangedAt: now }) };
+    return {
+      unfinishedAction: null,
+      forceStopUntil: null,
+      ...(!action.isRequestedOnly && { stateChangedAt: now }),
+    };
 
   const windowEnd = addMilliseconds(now, UNFINISHED_ACTION_WINDOW_MS);
   const isAcceptedStop = kind === 'stop' && action.providerTaskId !== null;
@@ -51,7 +59,12 @@ function toOutcomeColumns(action: ComputerActionRow, liveStatus: ComputerStatus 
   return kind === 'stop' && liveStatus?.reportedState !== 'stopped' ? unfinishedColumns : {};
 }
 
-function applyOutcome(previous: ComputerRow, action: ComputerActionRow, liveStatus: ComputerStatus | null, now: Date): ComputerUpdate {
+function applyOutcome(
+  previous: ComputerRow,
+  action: ComputerActionRow,
+  liveStatus: ComputerStatus | null,
+  now: Date,
+): ComputerUpdate {
   const observed = liveStatus ? { ...previous, liveObservedAt: now } : previous;
   const status = fillMissingMetrics(liveStatus ?? previous, previous);
   // A refused action changed nothing, so a new state has another cause.

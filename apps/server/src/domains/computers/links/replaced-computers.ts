@@ -12,7 +12,11 @@ import { computers, type ComputerRow, type ProviderLinkRow } from '../tables';
 // Proxmox VE's 100 does, and so do the names of two clusters that were built from one template.
 
 /** True when the uptime has outrun the clock, or has fallen without a restart in `elapsedMs`. */
-function isUptimeImpossible(stored: ComputerRow, { status }: ListedComputer, elapsedMs: number): boolean {
+function isUptimeImpossible(
+  stored: ComputerRow,
+  { status }: ListedComputer,
+  elapsedMs: number,
+): boolean {
   // The uptime is not updated while an action is pending or the computer is hidden.
   if (stored.isActionPending || stored.hiddenAt) return false;
   if (stored.uptimeSeconds === null || status.uptimeSeconds === null) return false;
@@ -23,7 +27,11 @@ function isUptimeImpossible(stored: ComputerRow, { status }: ListedComputer, ela
 }
 
 /** When at most half of the computers match, it is another account and the matches are coincidences. */
-function listReplacedComputers(rows: ComputerRow[], listing: Listing, elapsedMs: number): ComputerRow[] {
+function listReplacedComputers(
+  rows: ComputerRow[],
+  listing: Listing,
+  elapsedMs: number,
+): ComputerRow[] {
   const listedById = new Map(listing.computers.map(listed => [listed.providerComputerId, listed]));
 
   function isMatch(stored: ComputerRow): boolean {
@@ -53,7 +61,8 @@ export async function deleteReplacedComputers(
     .where(eq(computers.linkId, storedLink.id))
     .returning();
   const elapsedMs = now.getTime() - storedLink.lastSuccessAt.getTime();
-  const replaced = storedLink.kind === input.kind ? listReplacedComputers(rows, listing, elapsedMs) : rows;
+  const replaced =
+    storedLink.kind === input.kind ? listReplacedComputers(rows, listing, elapsedMs) : rows;
   const replacedCount = replaced.filter(row => !row.hiddenAt).length;
   if (replacedCount > 0 && !input.replaceComputers) {
     const message = `${replacedCount} computers would be replaced, and replaceComputers is not true`;

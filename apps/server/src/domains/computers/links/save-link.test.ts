@@ -99,16 +99,22 @@ describe('an edit with new credentials', () => {
     { uptime: 30, expected: 'saved' },
     { uptime: 500, expected: 'provider_computers_differ' },
     { uptime: 50_000, expected: 'provider_computers_differ' },
-  ])('gives $expected when an uptime of 11,520 s reads $uptime s a minute later', async ({ uptime, expected }) => {
-    const { team, proxmox } = await createProxmoxTeam(server, [createGuest({ uptime: 11_520 })]);
-    await proxmox.replaceCertificate();
-    await advanceAndRunJobs(server);
-    const { credentials } = await startFakeProxmox([createGuest({ uptime })]);
+  ])(
+    'gives $expected when an uptime of 11,520 s reads $uptime s a minute later',
+    async ({ uptime, expected }) => {
+      const { team, proxmox } = await createProxmoxTeam(server, [createGuest({ uptime: 11_520 })]);
+      await proxmox.replaceCertificate();
+      await advanceAndRunJobs(server);
+      const { credentials } = await startFakeProxmox([createGuest({ uptime })]);
 
-    const result = await team.linkProvider(credentials).then(() => 'saved', error => error.code);
+      const result = await team.linkProvider(credentials).then(
+        () => 'saved',
+        error => error.code,
+      );
 
-    expect(result).toBe(expected);
-  });
+      expect(result).toBe(expected);
+    },
+  );
 
   it("lets another account's computer inherit nothing, although its id and name are equal", async () => {
     const team = await createTeamWithHistory();
