@@ -7,6 +7,7 @@ const searchParams = new URLSearchParams(location.search);
 export const deviceState = {
   // Kept across a reload, so that a cold start without a network can be tried.
   isOnline: createStore(sessionStorage.getItem('isOnline') !== 'false'),
+  isForeground: createStore(!document.hidden),
   isCameraAllowed: createStore(true),
   areNotificationsAllowed: createStore(true),
   notifications: createStore<LocalNotification[]>([]),
@@ -17,3 +18,4 @@ export const deviceState = {
 };
 
 deviceState.isOnline.subscribe(isOnline => sessionStorage.setItem('isOnline', String(isOnline)));
+document.addEventListener('visibilitychange', () => deviceState.isForeground.setValue(!document.hidden));

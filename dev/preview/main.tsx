@@ -1,5 +1,7 @@
 import { signInResultSchema } from '@wardroom/contracts/auth';
 import { App } from '@wardroom/mobile/src/App';
+import { appModules } from '@wardroom/mobile/src/modules';
+import { startBackgroundFetch } from '@wardroom/mobile/src/modules/background-fetch';
 import { createServices } from '@wardroom/mobile/src/services/services';
 import { createRoot } from 'react-dom/client';
 import { browserCapabilities } from './capabilities';
@@ -8,6 +10,7 @@ import { Panel } from './panel/Panel';
 import { PhoneFrame } from './PhoneFrame';
 
 const services = createServices(`${location.origin}/server`, browserCapabilities);
+startBackgroundFetch(services, appModules);
 
 async function signInAs(email: string): Promise<void> {
   const result = signInResultSchema.parse(await callControlApi('/logins', { email }));

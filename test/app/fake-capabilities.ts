@@ -101,6 +101,7 @@ export function createFakeCapabilities(server) {
         useIncrementalIndexedDB: true,
         extraLokiOptions: { autosave: false },
       }),
+    registerBackgroundFetch: jest.fn(),
     playHaptic: jest.fn(),
     copyText: jest.fn(),
     reportError: jest.fn(),

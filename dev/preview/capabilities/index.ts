@@ -1,5 +1,4 @@
 import type { Capabilities } from '@wardroom/mobile/src/native/capabilities';
-import { createStore } from '@wardroom/mobile/src/state/store';
 import { z } from 'zod';
 import { callControlApi } from '../control-client';
 import { deviceState } from '../device-state';
@@ -11,14 +10,12 @@ import { notifications } from './notifications';
 import { DatePicker, TimePicker, VideoPlayer } from './views';
 
 const KEYCHAIN_KEY = 'keychain';
-
-const isForeground = createStore(!document.hidden);
-document.addEventListener('visibilitychange', () => isForeground.setValue(!document.hidden));
+const BACKGROUND_FETCH_INTERVAL_MS = 5000;
 
 export const browserCapabilities: Capabilities = {
   device: { name: 'Browser preview', platform: 'ios' },
   clock: { now: () => Date.now() },
-  isForeground,
+  isForeground: deviceState.isForeground,
   network,
   notifications,
   mediaPicker,
@@ -68,6 +65,11 @@ export const browserCapabilities: Capabilities = {
       useIncrementalIndexedDB: true,
       extraLokiOptions: { autosaveInterval: 50 },
     }),
+  registerBackgroundFetch(task) {
+    // A phone waits at least 15 minutes.
+    setInterval(() => void task(), BACKGROUND_FETCH_INTERVAL_MS);
+    deviceState.isForeground.subscribe(() => void task());
+  },
   playHaptic: kind => console.debug(`haptic: ${kind}`),
   copyText: text => void navigator.clipboard.writeText(text),
   reportError: error => reportError(error),

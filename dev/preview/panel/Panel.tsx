@@ -37,6 +37,7 @@ export function Panel({ onLogin }: PanelProps): ReactElement {
       <h2>Phone</h2>
       <section>
         <InvertedCheckbox label="Airplane mode" store={deviceState.isOnline} />
+        <InvertedCheckbox label="App in the background (checks every 5 s)" store={deviceState.isForeground} />
         <InvertedCheckbox label="Deny camera access" store={deviceState.isCameraAllowed} />
         <InvertedCheckbox label="Deny notifications" store={deviceState.areNotificationsAllowed} />
       </section>

@@ -3,7 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { cancelNotification } from '../notifications/notifications';
 import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
-import { showRequestNotification } from './requests/request-notification';
+import { useStore } from '../state/store';
+import { markRequestsSeen, showRequestNotification } from './requests/request-notification';
 import { useRefreshRelationships } from './use-refresh-relationships';
 import { useRequests } from './use-requests';
 
@@ -15,7 +16,8 @@ interface DiscoveryProviderProps {
 export function DiscoveryProvider({ children }: DiscoveryProviderProps): ReactNode {
   const services = useServices();
   const refreshRelationships = useRefreshRelationships();
-  const hasNoIncomingRequests = useRequests().data?.incoming.length === 0;
+  const incomingRequests = useRequests().data?.incoming;
+  const isForeground = useStore(services.capabilities.isForeground);
   useSocketReady(() => void refreshRelationships());
   useSocketEvent(contactsUpdatedEvent, () => void refreshRelationships());
   useSocketEvent(requestNewEvent, () => {
@@ -24,9 +26,12 @@ export function DiscoveryProvider({ children }: DiscoveryProviderProps): ReactNo
   });
 
   useEffect(() => {
-    if (!hasNoIncomingRequests) return;
-    cancelNotification(services, { kind: 'request' }).catch(services.capabilities.reportError);
-  }, [services, hasNoIncomingRequests]);
+    // In the background, a request is left for the background fetch to announce.
+    if (!incomingRequests || !isForeground) return;
+    const { reportError } = services.capabilities;
+    if (incomingRequests.length > 0) markRequestsSeen(services, incomingRequests).catch(reportError);
+    else cancelNotification(services, { kind: 'request' }).catch(reportError);
+  }, [services, incomingRequests, isForeground]);
 
   return children;
 }

@@ -1,5 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { ChatProvider } from '../chat/ChatProvider';
+import { syncChatsInBackground } from '../chat/notifications/background-sync';
 import { useChatsBadgeCount } from '../chat/use-conversations';
 import { ArchivedChatsScreen } from '../screens/ArchivedChatsScreen';
 import { ChatsScreen } from '../screens/ChatsScreen';
@@ -26,4 +27,5 @@ export const chatModule: AppModule = {
   },
   linkPaths: { Conversation: 'conversations/:conversationId' },
   Provider: ChatProvider,
+  syncInBackground: syncChatsInBackground,
 };

@@ -1,4 +1,5 @@
 import { DiscoveryProvider } from '../discovery/DiscoveryProvider';
+import { notifyOfNewRequests } from '../discovery/requests/request-notification';
 import { BlockedPeopleScreen } from '../screens/BlockedPeopleScreen';
 import { ContactLinkScreen } from '../screens/ContactLinkScreen';
 import { DiscoverScreen } from '../screens/DiscoverScreen';
@@ -17,4 +18,5 @@ export const discoveryModule: AppModule = {
   },
   linkPaths: { Discover: 'discover', Requests: 'requests', ContactLink: 'contact/:token' },
   Provider: DiscoveryProvider,
+  syncInBackground: notifyOfNewRequests,
 };

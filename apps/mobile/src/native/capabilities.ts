@@ -84,6 +84,8 @@ export interface Capabilities {
   TimePicker: ComponentType<TimePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   createDatabaseAdapter: (definition: DatabaseDefinition) => DatabaseAdapter;
+  /** Has the system run `task` from time to time while the app is closed. Call it once, at start-up. */
+  registerBackgroundFetch: (task: () => Promise<void>) => void;
   playHaptic: (kind: HapticKind) => void;
   copyText: (text: string) => void;
   /** Sends an unexpected error to the crash reporter. */

@@ -33,13 +33,14 @@ function getNotificationId({ kind, subjectId }: NotificationKey): string {
   return subjectId ? `${kind}:${subjectId}` : kind;
 }
 
-/** Records `eventId` as notified. Resolves to false when it already was. */
-export function claimEvent(database: Database, eventId: string): Promise<boolean> {
+/** Records `eventIds` as notified. Resolves to false when all of them already were. */
+export function claimEvents(database: Database, eventIds: string[]): Promise<boolean> {
   return database.write(async () => {
-    const eventIds = await readPreference(database, NOTIFIED_EVENT_IDS);
-    if (eventIds.includes(eventId)) return false;
-    const latestEventIds = [...eventIds, eventId].slice(-MAX_STORED_EVENT_COUNT);
-    await writePreference(database, NOTIFIED_EVENT_IDS, latestEventIds);
+    const storedIds = await readPreference(database, NOTIFIED_EVENT_IDS);
+    const newIds = eventIds.filter(eventId => !storedIds.includes(eventId));
+    if (newIds.length === 0) return false;
+    const latestIds = [...storedIds, ...newIds].slice(-MAX_STORED_EVENT_COUNT);
+    await writePreference(database, NOTIFIED_EVENT_IDS, latestIds);
     return true;
   });
 }
@@ -51,7 +52,7 @@ export async function showNotification(
 ): Promise<void> {
   const { kind, subjectId, title, body, isSilent, eventId } = notification;
   const { channel, pathTemplate } = NOTIFICATION_KINDS[kind];
-  if (eventId && !(await claimEvent(database, eventId))) return;
+  if (eventId && !(await claimEvents(database, [eventId]))) return;
   if (!(await readPreference(database, CHANNEL_PREFERENCES[channel]))) return;
   await capabilities.notifications.showNotification({
     id: getNotificationId(notification),

@@ -46,7 +46,14 @@ export function createServices(serverUrl: string, capabilities: Capabilities): S
   });
   const pendingLink = createPendingLink(capabilities, deviceStorage);
 
-  session.state.subscribe(({ status }) => (status === 'signedIn' ? socket.start() : socket.stop()));
+  // A process that the system starts in the background opens no socket.
+  function updateSocket(): void {
+    if (session.state.getValue().status !== 'signedIn') socket.stop();
+    else if (capabilities.isForeground.getValue()) socket.start();
+  }
+
+  session.state.subscribe(updateSocket);
+  capabilities.isForeground.subscribe(updateSocket);
   return {
     serverUrl,
     capabilities,

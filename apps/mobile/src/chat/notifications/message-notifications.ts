@@ -65,7 +65,7 @@ function isNotifiable(
   );
 }
 
-async function handleChanges(engine: ChatEngine, changes: ReceivedChanges): Promise<void> {
+export async function handleChanges(engine: ChatEngine, changes: ReceivedChanges): Promise<void> {
   const { database, capabilities } = engine.services;
   const conversationId = changes.messages[0]?.conversationId;
   const conversation = conversationId && (await findConversation(database, conversationId));
@@ -79,12 +79,16 @@ async function handleChanges(engine: ChatEngine, changes: ReceivedChanges): Prom
   const hasUnreadDeletion = changes.messages.some(
     ({ state, createdAt }) => state !== 'sent' && Date.parse(createdAt) > conversation.lastReadAtMs,
   );
-  if (!hasNewMessage && !hasUnreadDeletion) return;
+  if (hasNewMessage || hasUnreadDeletion) await updateNotification(engine, conversation, { isSilent: !hasNewMessage });
+}
 
+/** Shows the conversation's newest notifiable message, or removes its notification. */
+export async function updateNotification(engine: ChatEngine, conversation: LocalConversation, { isSilent } = { isSilent: false }): Promise<void> {
+  const { database } = engine.services;
   const unreadRecords = await queryUnreadMessages(database, conversation, engine.userId)
     .extend(Q.sortBy('sort_key', Q.desc), Q.take(CHANGE_PAGE_SIZE))
     .fetch();
-  const message = unreadRecords.find(record => canNotify(record.value))?.value;
+  const message = unreadRecords.find(record => isNotifiable(engine, conversation, record.value))?.value;
   const hasPreview = await readPreference(database, MESSAGE_PREVIEWS_ENABLED);
   const key = { kind: 'message', subjectId: conversation.id } as const;
   if (!message || engine.isStopped) return cancelNotification(engine.services, key);
@@ -94,6 +98,6 @@ async function handleChanges(engine: ChatEngine, changes: ReceivedChanges): Prom
     body: hasPreview
       ? formatPreview(conversation, message, engine.userId)
       : i18n.t('chat.notifications.newMessages', { count: conversation.unreadCount }),
-    isSilent: !hasNewMessage,
+    isSilent,
   });
 }

@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import type { Capabilities } from '../capabilities';
+import { registerBackgroundFetch } from './background-fetch';
 import { startCrashReporter } from './crash-reporter';
 import { SecureDeleteAdapter } from './database-adapter';
 import { getDevice } from './device';
@@ -43,6 +44,7 @@ export function createPhoneCapabilities(settings: Settings, appVersion: string):
     VideoPlayer,
     createDatabaseAdapter: definition =>
       new SecureDeleteAdapter('wardroom', definition, reportError),
+    registerBackgroundFetch: task => registerBackgroundFetch(task, reportError),
     playHaptic,
     copyText: text => Clipboard.setString(text),
     reportError,
