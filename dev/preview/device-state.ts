@@ -18,4 +18,6 @@ export const deviceState = {
 };
 
 deviceState.isOnline.subscribe(isOnline => sessionStorage.setItem('isOnline', String(isOnline)));
-document.addEventListener('visibilitychange', () => deviceState.isForeground.setValue(!document.hidden));
+document.addEventListener('visibilitychange', () =>
+  deviceState.isForeground.setValue(!document.hidden),
+);

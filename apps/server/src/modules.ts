@@ -5,6 +5,7 @@ import { createDeletionPageModule } from './domains/auth/deletion-page/module';
 import { createAuthModule } from './domains/auth/module';
 import { ensureDirectConversation, findConversationId } from './domains/chat/direct-conversations';
 import { createChatModule } from './domains/chat/module';
+import { createUnreadMailModule } from './domains/chat/unread-mail/module';
 import { createComputersModule } from './domains/computers/module';
 import { createUsageModule } from './domains/computers/usage/module';
 import type { ServerContext } from './domains/context';
@@ -31,6 +32,7 @@ export function createModules(context: ServerContext): DomainModule[] {
     createAuthModule({ ...context, hasPendingInvite }),
     createTeamsModule({ ...context, teamChangeHandlers, listBlockedIds }),
     ...teamDependentModules,
+    createUnreadMailModule(context),
     createReceiptsModule(context),
     createAttachmentsModule(context, accessChecks),
   ];

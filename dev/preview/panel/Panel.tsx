@@ -37,7 +37,10 @@ export function Panel({ onLogin }: PanelProps): ReactElement {
       <h2>Phone</h2>
       <section>
         <InvertedCheckbox label="Airplane mode" store={deviceState.isOnline} />
-        <InvertedCheckbox label="App in the background (checks every 5 s)" store={deviceState.isForeground} />
+        <InvertedCheckbox
+          label="App in the background (checks every 5 s)"
+          store={deviceState.isForeground}
+        />
         <InvertedCheckbox label="Deny camera access" store={deviceState.isCameraAllowed} />
         <InvertedCheckbox label="Deny notifications" store={deviceState.areNotificationsAllowed} />
       </section>

@@ -29,7 +29,8 @@ export function DiscoveryProvider({ children }: DiscoveryProviderProps): ReactNo
     // In the background, a request is left for the background fetch to announce.
     if (!incomingRequests || !isForeground) return;
     const { reportError } = services.capabilities;
-    if (incomingRequests.length > 0) markRequestsSeen(services, incomingRequests).catch(reportError);
+    if (incomingRequests.length > 0)
+      markRequestsSeen(services, incomingRequests).catch(reportError);
     else cancelNotification(services, { kind: 'request' }).catch(reportError);
   }, [services, incomingRequests, isForeground]);
 

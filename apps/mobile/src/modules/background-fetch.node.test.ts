@@ -8,7 +8,9 @@ import { listConversations } from '../database/chat/queries';
 import { notifyOfNewRequests } from '../discovery/requests/request-notification';
 import { startBackgroundFetch } from './background-fetch';
 
-const MODULES = [notifyOfNewRequests, syncChatsInBackground].map(syncInBackground => ({ syncInBackground }));
+const MODULES = [notifyOfNewRequests, syncChatsInBackground].map(syncInBackground => ({
+  syncInBackground,
+}));
 
 /** Starts a new process in the background, on a phone that has synced one conversation. */
 async function startHeadlessProcess() {
@@ -31,7 +33,9 @@ it('stores a new message', async () => {
 
   await runFetch();
 
-  expect(await listConversations(services.database)).toMatchObject([{ lastMessage: { body: 'The render is done' } }]);
+  expect(await listConversations(services.database)).toMatchObject([
+    { lastMessage: { body: 'The render is done' } },
+  ]);
 });
 
 it('notifies once about new messages', async () => {
@@ -41,7 +45,9 @@ it('notifies once about new messages', async () => {
   await runFetch();
   await runFetch();
 
-  expect(showNotification.mock.calls).toMatchObject([[{ title: 'Tomás Ortega', body: '2 new messages' }]]);
+  expect(showNotification.mock.calls).toMatchObject([
+    [{ title: 'Tomás Ortega', body: '2 new messages' }],
+  ]);
 });
 
 it('notifies about the first message of a new conversation', async () => {
@@ -54,7 +60,8 @@ it('notifies about the first message of a new conversation', async () => {
 });
 
 it('removes the notification and the badge after a read on another device', async () => {
-  const { conversation, runFetch, cancelNotification, setBadgeCount } = await startHeadlessProcess();
+  const { conversation, runFetch, cancelNotification, setBadgeCount } =
+    await startHeadlessProcess();
   const message = conversation.addMessage(TOMAS, 'The render is done');
   await runFetch();
   conversation.markAsRead(message.id, MAYA);

@@ -16,7 +16,8 @@ async function runBackgroundFetch(services: Services, modules: AppModule[]): Pro
     modules.flatMap(module => module.syncInBackground?.(services, state.account.id) ?? []),
   );
   for (const result of results) {
-    if (result.status === 'rejected' && !(result.reason instanceof ApiError)) capabilities.reportError(result.reason);
+    if (result.status === 'rejected' && !(result.reason instanceof ApiError))
+      capabilities.reportError(result.reason);
   }
 }
 

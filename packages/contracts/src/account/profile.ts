@@ -4,10 +4,12 @@ import {
   defineEndpoint,
   defineEvent,
   idSchema,
+  MINUTE_MS,
   timestampSchema,
 } from '../common';
 
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 40 };
+export const UNREAD_MAIL_DELAY_MS = 10 * MINUTE_MS;
 
 const displayNameSchema = createSingleLineSchema(DISPLAY_NAME_LENGTH);
 

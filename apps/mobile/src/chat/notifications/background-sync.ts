@@ -16,7 +16,8 @@ async function updateIndicators(engine: ChatEngine, previous: LocalConversation[
   for (const conversation of conversations) {
     const { id, unreadCount } = conversation;
     if (unreadCount > 0 && !previousCounts.has(id)) await updateNotification(engine, conversation);
-    if (unreadCount === 0 && previousCounts.get(id)) await cancelNotification(services, { kind: 'message', subjectId: id });
+    if (unreadCount === 0 && previousCounts.get(id))
+      await cancelNotification(services, { kind: 'message', subjectId: id });
   }
   await notifications.setBadgeCount(countUnreadMessages(conversations, clock.now()));
 }
@@ -32,7 +33,9 @@ export async function syncChatsInBackground(services: Services, userId: string):
     services.capabilities.isForeground.subscribe(() => (engine.isStopped = true)),
   ];
   // What was stored before a failure still notifies, because the next sync does not repeat it.
-  await syncAllConversations(engine).catch((error: unknown) => reportUnexpectedError(engine, error));
+  await syncAllConversations(engine).catch((error: unknown) =>
+    reportUnexpectedError(engine, error),
+  );
   subscriptions.forEach(unsubscribe => unsubscribe());
   if (engine.isStopped) return;
   for (const changes of receivedChanges) await handleChanges(engine, changes);

@@ -79,16 +79,23 @@ export async function handleChanges(engine: ChatEngine, changes: ReceivedChanges
   const hasUnreadDeletion = changes.messages.some(
     ({ state, createdAt }) => state !== 'sent' && Date.parse(createdAt) > conversation.lastReadAtMs,
   );
-  if (hasNewMessage || hasUnreadDeletion) await updateNotification(engine, conversation, { isSilent: !hasNewMessage });
+  if (hasNewMessage || hasUnreadDeletion)
+    await updateNotification(engine, conversation, { isSilent: !hasNewMessage });
 }
 
 /** Shows the conversation's newest notifiable message, or removes its notification. */
-export async function updateNotification(engine: ChatEngine, conversation: LocalConversation, { isSilent } = { isSilent: false }): Promise<void> {
+export async function updateNotification(
+  engine: ChatEngine,
+  conversation: LocalConversation,
+  { isSilent } = { isSilent: false },
+): Promise<void> {
   const { database } = engine.services;
   const unreadRecords = await queryUnreadMessages(database, conversation, engine.userId)
     .extend(Q.sortBy('sort_key', Q.desc), Q.take(CHANGE_PAGE_SIZE))
     .fetch();
-  const message = unreadRecords.find(record => isNotifiable(engine, conversation, record.value))?.value;
+  const message = unreadRecords.find(record =>
+    isNotifiable(engine, conversation, record.value),
+  )?.value;
   const hasPreview = await readPreference(database, MESSAGE_PREVIEWS_ENABLED);
   const key = { kind: 'message', subjectId: conversation.id } as const;
   if (!message || engine.isStopped) return cancelNotification(engine.services, key);

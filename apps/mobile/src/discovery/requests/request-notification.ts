@@ -1,6 +1,10 @@
 import { listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
 import { i18n } from '../../i18n/i18n';
-import { claimEvents, showNotification } from '../../notifications/notifications';
+import {
+  cancelNotification,
+  claimEvents,
+  showNotification,
+} from '../../notifications/notifications';
 import type { Services } from '../../services/services';
 
 /** Omits the sender and the note, so that a stranger cannot put text on the lock screen. */
@@ -13,8 +17,14 @@ export function showRequestNotification(services: Services): Promise<void> {
 }
 
 /** Records that the user knows of `requests`. Resolves to true when one of them is new. */
-export function markRequestsSeen({ database }: Services, requests: { id: string }[]): Promise<boolean> {
-  return claimEvents(database, requests.map(request => request.id));
+export function markRequestsSeen(
+  { database }: Services,
+  requests: { id: string }[],
+): Promise<boolean> {
+  return claimEvents(
+    database,
+    requests.map(request => request.id),
+  );
 }
 
 export async function notifyOfNewRequests(services: Services): Promise<void> {

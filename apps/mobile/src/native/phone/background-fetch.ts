@@ -20,7 +20,10 @@ interface FetchEvent {
   timeout?: boolean;
 }
 
-export function registerBackgroundFetch(task: () => Promise<void>, reportError: Capabilities['reportError']): void {
+export function registerBackgroundFetch(
+  task: () => Promise<void>,
+  reportError: Capabilities['reportError'],
+): void {
   async function handleFetch({ taskId, timeout }: FetchEvent): Promise<void> {
     if (!timeout) await task().catch(reportError);
     BackgroundFetch.finish(taskId);
@@ -35,7 +38,9 @@ export function registerBackgroundFetch(task: () => Promise<void>, reportError: 
 
   BackgroundFetch.registerHeadlessTask(handleFetch);
   AppRegistry.registerHeadlessTask(PAUSED_APP_TASK_NAME, () => handleFetch);
-  BackgroundFetch.configure(FETCH_CONFIG, startFetch, taskId => BackgroundFetch.finish(taskId)).catch((error: unknown) => {
+  BackgroundFetch.configure(FETCH_CONFIG, startFetch, taskId =>
+    BackgroundFetch.finish(taskId),
+  ).catch((error: unknown) => {
     // iOS rejects with this code while Background App Refresh is off.
     if (!hasNativeErrorCode(error, ['configure'])) reportError(error);
   });

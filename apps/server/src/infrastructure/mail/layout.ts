@@ -9,6 +9,8 @@ interface MailContent {
   code?: string;
   button?: { label: string; url: string };
   footnote?: string;
+  /** Accepts RFC 8058's one-click POST. */
+  unsubscribeUrl?: string;
 }
 
 type Markup = ReturnType<typeof html>;
@@ -53,16 +55,29 @@ function renderDocument(content: MailContent): Markup {
             <td style="${STYLES.card}">${renderCard(content)}</td>
           </tr>
           <tr>
-            <td style="${STYLES.footnote}">${content.footnote}</td>
+            <td style="${STYLES.footnote}">
+              ${content.footnote}
+              ${content.unsubscribeUrl && html`<a href="${content.unsubscribeUrl}" style="color:inherit">Unsubscribe</a>`}
+            </td>
           </tr>
         </table>
       </body>
     </html>`;
 }
 
-function renderText({ heading, paragraphs, code, button, footnote }: MailContent): string {
+function renderText({
+  heading,
+  paragraphs,
+  code,
+  button,
+  footnote,
+  unsubscribeUrl,
+}: MailContent): string {
   const link = button && `${button.label}: ${button.url}`;
-  return [heading, ...paragraphs, code, link, footnote].filter(Boolean).join('\n\n');
+  const unsubscribeLink = unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`;
+  return [heading, ...paragraphs, code, link, footnote, unsubscribeLink]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 /** `=?` opens an RFC 2047 encoded word, which a mail client would decode into any other text. */
@@ -77,5 +92,11 @@ export async function renderMail(content: MailContent): Promise<Mail> {
     subject: formatSubject(content.subject),
     text: renderText(content),
     html: String(await renderDocument(content)),
+    ...(content.unsubscribeUrl && {
+      headers: {
+        'List-Unsubscribe': `<${content.unsubscribeUrl}>`,
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      },
+    }),
   };
 }

@@ -5,6 +5,7 @@ import { encodeFrame } from './frames';
 /** The authenticated sockets of one server instance. To reach every instance, publish to a topic. */
 export class ConnectionRegistry {
   readonly #connectionsByUserId = new Map<string, Connection[]>();
+  readonly #disconnectedUserIds = new Set<string>();
 
   addConnection(connection: Connection): void {
     const { userId } = connection;
@@ -13,6 +14,7 @@ export class ConnectionRegistry {
 
   removeConnection(connection: Connection): void {
     const { userId } = connection;
+    this.#disconnectedUserIds.add(userId);
     const otherConnections = this.getConnections(userId).filter(other => other !== connection);
     if (otherConnections.length > 0) this.#connectionsByUserId.set(userId, otherConnections);
     else this.#connectionsByUserId.delete(userId);
@@ -20,6 +22,13 @@ export class ConnectionRegistry {
 
   getConnections(userId: string): readonly Connection[] {
     return this.#connectionsByUserId.get(userId) ?? [];
+  }
+
+  /** The users who have had a socket at any time since the previous call. */
+  takeRecentUserIds(): string[] {
+    const userIds = new Set([...this.#disconnectedUserIds, ...this.#connectionsByUserId.keys()]);
+    this.#disconnectedUserIds.clear();
+    return [...userIds];
   }
 
   sendToUsers<Event extends SocketEvent>(userIds: Iterable<string>, event: Event): void {

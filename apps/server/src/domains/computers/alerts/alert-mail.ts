@@ -51,12 +51,17 @@ function formatDetails({
 }
 
 /** `alerts` are of one team, oldest first. */
-export function renderAlertMail(to: string, alerts: Alert[]): Promise<Mail> {
+export function renderAlertMail(
+  to: string,
+  alerts: Alert[],
+  unsubscribeUrl: string,
+): Promise<Mail> {
   const firstAlert = getFirstRow(alerts);
   const isSingle = alerts.length === 1;
   const title = formatAlertTitle(firstAlert);
   return renderMail({
     to,
+    unsubscribeUrl,
     subject: `${firstAlert.teamName}: ${title}${isSingle ? '' : `, and ${alerts.length - 1} more`}`,
     heading: isSingle ? title : `${alerts.length} alerts in ${firstAlert.teamName}`,
     paragraphs: [

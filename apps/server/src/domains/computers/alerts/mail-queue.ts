@@ -10,6 +10,7 @@ import { isRejectedAddressError } from '../../../infrastructure/mail/mailer';
 import { waitWithTimeout } from '../../../infrastructure/timeout';
 import { lockUsers } from '../../account/locks';
 import { users } from '../../account/tables';
+import { getUnsubscribeUrl } from '../../account/unsubscribe';
 import type { ServerContext } from '../../context';
 import { teamMembers } from '../../teams/tables';
 import { alertMails, alerts, type AlertMailRow } from '../tables';
@@ -135,7 +136,8 @@ export async function sendAlertMail(context: ServerContext, mail: AlertMailRow):
     await database.delete(alertMails).where(isThisMail);
     return;
   }
-  const content = await renderAlertMail(recipient.email, mailAlerts.reverse());
+  const unsubscribeUrl = getUnsubscribeUrl(context.config, mail.userId, 'alertEmailsEnabled');
+  const content = await renderAlertMail(recipient.email, mailAlerts.reverse(), unsubscribeUrl);
   try {
     await waitWithTimeout(mailer.sendMail(content), ACKNOWLEDGEMENT_WAIT_MS);
   } catch (error) {
