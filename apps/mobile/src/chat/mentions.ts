@@ -3,7 +3,7 @@ import { normalizeSearchText, type PublicProfile } from '@wardroom/contracts/com
 import type { ConversationDetails } from './local-conversation';
 
 /** An `@` that starts a word, so that an e-mail address mentions no one. */
-const MENTION_START = /(?<![\p{L}\p{N}])@/gu;
+const MENTION_START = /\B@/g;
 const WORD_CHARACTER = /^[\p{Lu}\p{Ll}\p{N}]/u;
 
 function listMentionOffsets(text: string): number[] {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   MESSAGE_CHANGE_WINDOW_MS,
   deleteMessageEndpoint,
@@ -32,7 +33,7 @@ function findHostAncestor(element, propName) {
   return isMatch ? element : findHostAncestor(element.parent, propName);
 }
 
-/** `messages` holds `[sender, body]` pairs. The other options are the conversation's fields. */
+/** `messages` holds the arguments of `addMessage`. The other options are the conversation's fields. */
 async function openConversation({
   messages = [],
   isRead = false,
@@ -44,7 +45,7 @@ async function openConversation({
 } = {}) {
   const chatServer = createFakeChatServer();
   const conversation = chatServer.createConversation(fields);
-  for (const [sender, body] of messages) conversation.addMessage(sender, body);
+  for (const message of messages) conversation.addMessage(...message);
   if (isRead) conversation.markAsRead(conversation.messages.at(-1).id, MAYA);
   const server = chatServer.createDeviceServer();
   server.handleRequest(listBlockedUsersEndpoint, blockedUsers);
@@ -118,6 +119,27 @@ describe('composer', () => {
 
     await waitFor(() => expect(deleteFile).toHaveBeenCalled());
     expect(capabilities.files.contentsByPath.size).toBe(0);
+  });
+
+  it('cannot send a zero-width space', async () => {
+    await openConversation();
+
+    typeMessage('\u200B');
+
+    expect(getButton('Send')).toBeDisabled();
+  });
+
+  it('gets its caption back when the upload is cancelled', async () => {
+    const { user, server, capabilities } = await openConversation();
+    server.handleRequest(createAttachmentEndpoint, () => new Promise(() => undefined));
+    capabilities.mediaPicker.pickDocuments.mockResolvedValue({ status: 'picked', files: [createPickedFile()] });
+    for (const name of ['Attach', 'Choose a file']) await user.press(await findButton(name));
+    fireEvent.changeText(await screen.findByPlaceholderText('Add a caption'), 'The final cut');
+    await user.press(getButton('Send'));
+
+    await user.press(await findButton('Cancel upload'));
+
+    expect(await screen.findByDisplayValue('The final cut')).toBeOnTheScreen();
   });
 
   it('accepts 4,000 emoji and shows the count', async () => {
@@ -252,6 +274,28 @@ describe('messages', () => {
     expect(conversation.getSnapshot(MAYA).unreadCount).toBe(1);
   });
 
+  it('removes the text of a deleted message from its quote', async () => {
+    const { conversation } = await openConversation({ messages: [[TOMAS, 'secret']] });
+    const replyToId = conversation.messages[0].id;
+    conversation.addMessage(MAYA, 'reply', { replyToId });
+    await findButton(/secret/);
+
+    conversation.deleteMessage(replyToId);
+
+    await waitFor(() => expect(screen.queryByText('secret')).toBeNull());
+  });
+
+  it('shows a notice after a failed catch-up', async () => {
+    const { server, capabilities, conversation } = await openConversation();
+    act(() => capabilities.network.isOnline.setValue(false));
+    conversation.addMessage(TOMAS, 'hello');
+    server.listChanges.mockRejectedValue(new Error('connection reset'));
+
+    act(() => capabilities.network.isOnline.setValue(true));
+
+    expect(await screen.findByText(/^Couldn’t get new messages/)).toBeOnTheScreen();
+  });
+
   it('opens a tapped link', async () => {
     const { user, capabilities } = await openConversation({
       messages: [[TOMAS, 'See example.com/notes.']],
@@ -323,13 +367,13 @@ describe('messages', () => {
   it('renders no earlier row again for a keystroke or a new message', async () => {
     const { conversation } = await openConversation({ messages: [[MAYA, 'earlier']] });
     await screen.findByText('earlier');
-    const splitLinkSegments = jest.spyOn(linkSegments, 'splitLinkSegments');
+    const splitMessageSegments = jest.spyOn(linkSegments, 'splitMessageSegments');
 
     typeMessage('h');
     conversation.addMessage(TOMAS, 'later');
     await screen.findByText('later');
 
-    expect(splitLinkSegments.mock.calls).toEqual([['later']]);
+    expect(splitMessageSegments.mock.calls).toEqual([['later', undefined]]);
   });
 
   it('says that the chat is unavailable when the user is removed from it', async () => {
@@ -364,7 +408,7 @@ describe('long press', () => {
     ['another person’s message', { messages: [[TOMAS, 'hello']] }],
     [
       'a message older than 15 minutes',
-      { messages: [[MAYA, 'hello']], clockOffsetMs: -MESSAGE_CHANGE_WINDOW_MS },
+      { messages: [[MAYA, 'hello', { createdAt: new Date(Date.now() - MESSAGE_CHANGE_WINDOW_MS).toISOString() }]] },
     ],
   ])('does not offer Delete for everyone on %s', async (_title, options) => {
     await openConversation(options);
@@ -376,8 +420,7 @@ describe('long press', () => {
   });
 
   it('offers Delete for everyone when the phone’s clock is a day ahead', async () => {
-    const { conversation } = await openConversation({ clockOffsetMs: -DAY_MS });
-    conversation.addMessage(MAYA, 'hello');
+    await openConversation({ clockOffsetMs: -DAY_MS, messages: [[MAYA, 'hello']] });
 
     await openMessageMenu('hello');
 

@@ -92,7 +92,7 @@ function MenuLayer({
       <View
         style={[
           styles.content,
-          { paddingTop, paddingBottom: insets.bottom + spacing.sm, marginLeft: indent },
+          { paddingTop, paddingBottom: insets.bottom + spacing.sm },
         ]}
       >
         <View
@@ -103,12 +103,12 @@ function MenuLayer({
         )}
         <View
           onLayout={({ nativeEvent }) => liftedY.set(nativeEvent.layout.y)}
-          style={styles.bubble}
+          style={[styles.bubble, { marginLeft: indent }]}
         >
           <Animated.View style={[styles.clip, lift]}>{bubble}</Animated.View>
           <Touchable role="none" aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
-        <Animated.View style={[styles.menu, side, fade]}>
+        <Animated.View style={[styles.menu, side, { marginLeft: indent }, fade]}>
           <ScrollView alwaysBounceVertical={false}>
             {items.map(({ label, icon, isDestructive, onPress }, index) => (
               <Touchable

@@ -44,6 +44,8 @@ interface ReactionsSheetProps {
 
 export const REACTION_PICKER_HEIGHT = 52;
 const PILLS_HIT_SLOP = 10;
+/** Variation selector 16 prefers the colour glyph when a text font has the character too. */
+const COLOR_PRESENTATION = '\uFE0F';
 
 /** The most frequent first. */
 function countEmojis(reactions: Reactions): [emoji: string, count: number][] {
@@ -82,7 +84,7 @@ export function ReactionPills({
             isTabular
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
-            {`${emoji} ${count}`}
+            {`${emoji}${COLOR_PRESENTATION} ${count}`}
           </Text>
         </Row>
       ))}
@@ -106,7 +108,7 @@ export function ReactionPicker({ selectedEmoji, onSelect }: ReactionPickerProps)
           style={[styles.option, emoji === selectedEmoji && styles.selectedOption]}
         >
           <Text allowFontScaling={false} style={styles.emoji}>
-            {emoji}
+            {emoji + COLOR_PRESENTATION}
           </Text>
         </Touchable>
       ))}
@@ -149,7 +151,7 @@ export function ReactionsSheet({
               subtitle={onPress && t('chat.reactions.remove')}
               trailing={
                 <Text allowFontScaling={false} style={styles.emoji}>
-                  {emoji}
+                  {emoji + COLOR_PRESENTATION}
                 </Text>
               }
               onPress={onPress}

@@ -106,6 +106,67 @@ describe('missed messages', () => {
   });
 });
 
+it('makes one request on reconnection when nothing is new', async () => {
+  const { device, server, conversation } = await startDeviceWithConversation();
+  conversation.markAsRead(conversation.addMessage(TOMAS, 'hello').id, MAYA);
+  await device.sendMessage(conversation, 'hi');
+  conversation.markAsRead(conversation.messages[1].id, TOMAS);
+  await device.setOnline(false);
+  server.requestedPaths.length = 0;
+
+  await device.setOnline(true);
+
+  expect(server.requestedPaths).toEqual(['/conversation-versions']);
+});
+
+it('writes a burst of live messages in one batch', async () => {
+  const { device, conversation } = await startDeviceWithConversation();
+  const unreadCounts = [];
+  device.engine.conversations.subscribe(([{ unreadCount }]) => unreadCounts.push(unreadCount));
+
+  conversation.addMessages(TOMAS, 700);
+  await advanceTime();
+
+  expect(unreadCounts).toEqual([700]);
+});
+
+it.each([
+  ['an unread mention is followed by another message', true, () => undefined],
+  ['the mention is read', false, (conversation, id) => conversation.markAsRead(id, MAYA)],
+  ['the mention is deleted', false, (conversation, id) => conversation.deleteMessage(id)],
+])('when %s, hasUnreadMention is %s', async (_title, hasUnreadMention, changeMention) => {
+  const { device, conversation } = await startDeviceWithConversation(GROUP);
+  const { id } = conversation.addMessage(TOMAS, '@Maya', { mentions: [{ userId: MAYA.id, offset: 0, length: 5 }] });
+  await advanceTime();
+
+  conversation.addMessage(PRIYA, 'later');
+  changeMention(conversation, id);
+  await advanceTime();
+
+  expect(await device.getConversation(conversation)).toMatchObject({ hasUnreadMention });
+});
+
+describe('a server that was restored from a backup', () => {
+  it.each([
+    ['is behind', 1],
+    ['has reached', 3],
+    ['has passed', 6],
+  ])("replaces the lost messages and sends the unsent one when it %s the phone's cursor", async (_title, messageCount) => {
+    const { device, conversation } = await startDeviceWithConversation();
+    conversation.addMessage(TOMAS, 'backed up');
+    const restoreBackup = conversation.createBackup();
+    for (let index = 0; index < 4; index++) conversation.addMessage(TOMAS, 'lost');
+    await device.setOnline(false);
+    await device.sendMessage(conversation, 'unsent');
+    restoreBackup();
+    const newBodies = conversation.addMessages(TOMAS, messageCount);
+
+    await device.setOnline(true);
+
+    expect(await device.listBodies(conversation)).toEqual(['backed up', ...newBodies, 'unsent']);
+  });
+});
+
 describe('deleted messages', () => {
   it.each([
     ['online', true],
@@ -254,6 +315,19 @@ describe('membership', () => {
     await device.setOnline(true);
 
     expect(await device.listBodies(conversation)).toEqual(['after']);
+  });
+
+  it('keeps only an unsent message, as failed, when its author was removed', async () => {
+    const { device, server, conversation } = await startDeviceWithConversation(GROUP);
+    conversation.addMessage(TOMAS, 'hello');
+    await device.setOnline(false);
+    await device.sendMessage(conversation, 'unsent');
+    server.handleEvent('message.send', jest.fn());
+
+    conversation.updateDetails({ members: [TOMAS, PRIYA] });
+    await device.setOnline(true);
+
+    expect(await device.listMessages(conversation)).toMatchObject([{ body: 'unsent', state: 'failed' }]);
   });
 
   it('keeps the name of a member who has left', async () => {

@@ -24,7 +24,7 @@ export const chat = {
     peerTyping: 'Typing…',
     typing_one: '{{name}} is typing…',
     typing_other: '{{count}} people are typing…',
-    removed: 'You’re no longer in this chat, so these messages can’t be sent.',
+    removed: 'Not sent, because you’re no longer in this chat.',
     deleteChat: 'Delete chat',
     emptyTitle: 'No messages yet',
     emptyMessage: 'Say hello to {{name}}.',
@@ -74,7 +74,7 @@ export const chat = {
     formerMember: 'Former member',
   },
   changeFailures: {
-    edit_window_expired: 'Not edited. Your change arrived after the 15-minute limit.',
+    edit_window_expired: 'Not edited: the 15 minutes had passed.',
     deletion_window_expired: 'This was already sent, and it’s too late to delete it for everyone.',
     other: 'Your change to this message wasn’t saved.',
     dismiss: 'OK',

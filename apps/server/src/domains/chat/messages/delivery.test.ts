@@ -1,0 +1,89 @@
+import { GROUP_MAX_MEMBER_COUNT } from '@wardroom/contracts/chat';
+import { afterEach, expect, it, vi } from 'vitest';
+import { buildSendEvent, createDirectConversation, createGroup, storeMessage, storeNumberedMessages } from '../../../../../../test/factories/chat';
+import { setUpTestServer } from '../../../../../../test/server/test-server';
+import { createLogger } from '../../../infrastructure/logger';
+import { users } from '../../account/tables';
+import { insertMemberships } from '../membership';
+
+const server = await setUpTestServer({ logger: createLogger('silent') });
+
+afterEach(() => vi.restoreAllMocks());
+
+/** Matching statements commit and then fail, as when the connection is lost at that moment. */
+function dropQueryResults(statementPattern, maxCount = Infinity) {
+  let droppedCount = 0;
+  const pool = server.database.$client;
+  const runQuery = pool.query.bind(pool);
+  vi.spyOn(pool, 'query').mockImplementation(async (query, values) => {
+    const result = await runQuery(query, values);
+    if (statementPattern.test(query.text) && droppedCount++ < maxCount) throw new Error('connection terminated');
+    return result;
+  });
+}
+
+async function connectPair() {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const senderSocket = await sender.connectSocket();
+  return {
+    sendMessage: () => senderSocket.sendEvent(buildSendEvent(conversationId)),
+    recipientSocket: await recipient.connectSocket(),
+  };
+}
+
+it('delivers a committed message whose result was lost', async () => {
+  const { sendMessage, recipientSocket } = await connectPair();
+  dropQueryResults(/send_messages/);
+
+  sendMessage();
+
+  expect((await recipientSocket.waitForEvent('message.new')).message.body).toBe('hello');
+});
+
+it('closes sockets with 1012 when it cannot find out whether a message was committed', async () => {
+  const { sendMessage, recipientSocket } = await connectPair();
+  dropQueryResults(/send_messages|from "messages"/);
+
+  sendMessage();
+
+  expect(await recipientSocket.waitForClose()).toBe(1012);
+});
+
+const MESSAGE_LOOKUP = /from "messages" where "messages"\."id" = ANY/;
+
+it('retries a failed lookup instead of closing sockets', async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const socket = await recipient.connectSocket();
+  dropQueryResults(MESSAGE_LOOKUP, 1);
+
+  await storeMessage(server, sender, conversationId);
+
+  expect((await socket.waitForEvent('message.new')).message.body).toBe('hello');
+});
+
+it('loads only the messages whose recipients have a socket on the instance', async () => {
+  const unconnected = await createDirectConversation(server);
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const socket = await recipient.connectSocket();
+  const runQuery = vi.spyOn(server.database.$client, 'query');
+
+  await storeMessage(server, unconnected.sender, unconnected.conversationId);
+  const { id } = await storeMessage(server, sender, conversationId);
+
+  await socket.waitForEvent('message.new');
+  const lookups = runQuery.mock.calls.filter(([query]) => MESSAGE_LOOKUP.test(query.text));
+  expect(lookups.map(([, [ids]]) => ids)).toEqual([[id]]);
+});
+
+it("delivers another instance's batch once and in order to a member of a full group", async () => {
+  const { admin, member, conversationId } = await createGroup(server);
+  const createdAt = server.clock.now();
+  const otherUsers = await server.database.insert(users).values(Array(GROUP_MAX_MEMBER_COUNT - 2).fill({ createdAt })).returning();
+  await insertMemberships(server.database, conversationId, otherUsers.map(({ id }) => id), createdAt);
+  const socket = await member.connectSocket();
+
+  const acks = await storeNumberedMessages(server, admin, conversationId, 70);
+
+  await socket.waitForEvent('message.new', ({ message }) => message.body === '70');
+  expect(socket.events.flatMap(({ message }) => message?.id ?? [])).toEqual(acks.map(({ id }) => id));
+});
