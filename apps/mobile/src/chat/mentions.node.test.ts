@@ -1,6 +1,9 @@
 import { completeMention, findMentions, suggestMembers } from './mentions';
 
-const members = ['Alex', 'Alex Kim', 'Béa Brandt', '李雷'].map(displayName => ({ id: displayName, displayName }));
+const members = ['Alex', 'Alex Kim', 'Béa Brandt', '李雷'].map(displayName => ({
+  id: displayName,
+  displayName,
+}));
 
 it.each([
   ['@Alex Kim, and @Alex', ['Alex Kim', 'Alex']],
@@ -11,7 +14,9 @@ it.each([
 ])('finds the mentions in %j', (body, expectedIds) => {
   const mentions = findMentions(body, { kind: 'group', members });
 
-  expect(mentions?.map(({ offset, length }) => body.slice(offset + 1, offset + length))).toEqual(expectedIds);
+  expect(mentions?.map(({ offset, length }) => body.slice(offset + 1, offset + length))).toEqual(
+    expectedIds,
+  );
 });
 
 it.each([

@@ -132,7 +132,10 @@ describe('composer', () => {
   it('gets its caption back when the upload is cancelled', async () => {
     const { user, server, capabilities } = await openConversation();
     server.handleRequest(createAttachmentEndpoint, () => new Promise(() => undefined));
-    capabilities.mediaPicker.pickDocuments.mockResolvedValue({ status: 'picked', files: [createPickedFile()] });
+    capabilities.mediaPicker.pickDocuments.mockResolvedValue({
+      status: 'picked',
+      files: [createPickedFile()],
+    });
     for (const name of ['Attach', 'Choose a file']) await user.press(await findButton(name));
     fireEvent.changeText(await screen.findByPlaceholderText('Add a caption'), 'The final cut');
     await user.press(getButton('Send'));
@@ -408,7 +411,15 @@ describe('long press', () => {
     ['another person’s message', { messages: [[TOMAS, 'hello']] }],
     [
       'a message older than 15 minutes',
-      { messages: [[MAYA, 'hello', { createdAt: new Date(Date.now() - MESSAGE_CHANGE_WINDOW_MS).toISOString() }]] },
+      {
+        messages: [
+          [
+            MAYA,
+            'hello',
+            { createdAt: new Date(Date.now() - MESSAGE_CHANGE_WINDOW_MS).toISOString() },
+          ],
+        ],
+      },
     ],
   ])('does not offer Delete for everyone on %s', async (_title, options) => {
     await openConversation(options);

@@ -89,12 +89,7 @@ function MenuLayer({
     >
       <Animated.View style={[styles.backdrop, fade]} />
       <Touchable aria-label={t('common.close')} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View
-        style={[
-          styles.content,
-          { paddingTop, paddingBottom: insets.bottom + spacing.sm },
-        ]}
-      >
+      <View style={[styles.content, { paddingTop, paddingBottom: insets.bottom + spacing.sm }]}>
         <View
           style={[styles.spacer, { flexBasis: Math.max(originalY - paddingTop - pickerHeight, 0) }]}
         />

@@ -68,7 +68,9 @@ it('stays at the end for a message that arrives while the user is looking', asyn
 });
 
 it("moves to the server's first unread message when another device has read further", async () => {
-  const { device, conversation, getPosition } = await openConversation(({ conversation }) => conversation.addMessages(TOMAS, 300));
+  const { device, conversation, getPosition } = await openConversation(({ conversation }) =>
+    conversation.addMessages(TOMAS, 300),
+  );
   await device.setOnline(false);
   conversation.markAsRead(conversation.messages[199].id, MAYA);
 
@@ -81,7 +83,9 @@ describe('on a new phone whose history has not loaded', () => {
   function delayHistory({ conversation, server }) {
     conversation.addMessages(TOMAS, 1200);
     const listMessages = server.listMessages.getMockImplementation();
-    server.listMessages.mockImplementation(request => new Promise(resolve => setTimeout(resolve, 3000, listMessages(request))));
+    server.listMessages.mockImplementation(
+      request => new Promise(resolve => setTimeout(resolve, 3000, listMessages(request))),
+    );
   }
 
   it('marks nothing as read for the last message', async () => {

@@ -24,7 +24,10 @@ const ACTIONS = {
   },
   async editMessage({ device, conversation, stepIndex, targetIndex }) {
     const isOwn = ({ senderId }) => senderId === device.engine.userId;
-    const message = selectTarget((await device.listMessages(conversation)).filter(isOwn), targetIndex);
+    const message = selectTarget(
+      (await device.listMessages(conversation)).filter(isOwn),
+      targetIndex,
+    );
     if (message) await editMessage(device.engine, message, `edit ${stepIndex}`);
   },
   async setReaction({ device, conversation, stepIndex, targetIndex }) {
@@ -32,7 +35,10 @@ const ACTIONS = {
     if (message) await setReaction(device.engine, message, ['👍', '❤️', null][stepIndex % 3]);
   },
   async cancelMessage({ device, conversation, targetIndex }) {
-    const message = selectTarget((await device.listMessages(conversation)).filter(isUnsent), targetIndex);
+    const message = selectTarget(
+      (await device.listMessages(conversation)).filter(isUnsent),
+      targetIndex,
+    );
     if (!message) return;
     await cancelMessage(device.engine, message);
     device.writtenBodies = device.writtenBodies.filter(body => body !== message.body);
@@ -43,9 +49,11 @@ const ACTIONS = {
   },
   hideMessage({ device: { server }, conversation, targetIndex }) {
     const { id } = selectTarget(conversation.messages, targetIndex) ?? {};
-    if (conversation.findVisibleMessage(id, server.account)) conversation.hideMessage(id, server.account);
+    if (conversation.findVisibleMessage(id, server.account))
+      conversation.hideMessage(id, server.account);
   },
-  toggleExpiry: ({ conversation }) => conversation.updateDetails({ expiryDays: conversation.expiryDays ? null : 1 }),
+  toggleExpiry: ({ conversation }) =>
+    conversation.updateDetails({ expiryDays: conversation.expiryDays ? null : 1 }),
   advanceOneDay: () => jest.setSystemTime(Date.now() + DAY_MS),
   eraseExpiredOnServer: ({ conversation }) => conversation.eraseExpiredMessages(),
   toggleNetwork({ device }) {
@@ -60,7 +68,10 @@ const ACTIONS = {
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(DEVICE_ACCOUNTS.length - 1),
-  actionName: fc.oneof(fc.constantFrom('sendMessage', 'sendMessage', 'editMessage', 'setReaction'), fc.constantFrom(...Object.keys(ACTIONS))),
+  actionName: fc.oneof(
+    fc.constantFrom('sendMessage', 'sendMessage', 'editMessage', 'setReaction'),
+    fc.constantFrom(...Object.keys(ACTIONS)),
+  ),
   targetIndex: fc.nat(2),
   delayMs: fc.constantFrom(0, 0, 1, 3, 600, 11_000),
 });
@@ -132,7 +143,15 @@ it('converges on every device after sends, edits, reactions, deletions and expir
           .listMessages(account)
           .filter(({ state }) => state !== 'hidden')
           .map(({ id, body, state, reactions }) => ({ serverId: id, body, state, reactions }));
-        const storedMessages = (await device.listMessages(conversation)).map(({ serverId, body, state, reactions, pendingChanges }) => ({ serverId, body, state, reactions, pendingChanges }));
+        const storedMessages = (await device.listMessages(conversation)).map(
+          ({ serverId, body, state, reactions, pendingChanges }) => ({
+            serverId,
+            body,
+            state,
+            reactions,
+            pendingChanges,
+          }),
+        );
         expect(storedMessages).toEqual(expectedMessages);
         expect(await device.getConversation(conversation)).toMatchObject({
           lastMessage: expectedMessages.length > 0 ? { body: expectedMessages.at(-1).body } : null,

@@ -35,7 +35,10 @@ it('erases at launch a message that expired while the app was closed', async () 
   await device.restartApp();
   await advanceTime(10);
 
-  expect(await device.getConversation(conversation)).toMatchObject({ lastMessage: null, unreadCount: 0 });
+  expect(await device.getConversation(conversation)).toMatchObject({
+    lastMessage: null,
+    unreadCount: 0,
+  });
 });
 
 it("keeps a message after an offline launch when the phone's clock is two days ahead", async () => {

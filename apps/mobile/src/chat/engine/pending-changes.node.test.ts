@@ -1,4 +1,8 @@
-import { editMessageEndpoint, MESSAGE_CHANGE_WINDOW_MS, setReactionEndpoint } from '@wardroom/contracts/chat';
+import {
+  editMessageEndpoint,
+  MESSAGE_CHANGE_WINDOW_MS,
+  setReactionEndpoint,
+} from '@wardroom/contracts/chat';
 import { advanceTime, startDeviceWithConversation } from '../../../../../test/app/chat-device';
 import { MAYA, TOMAS } from '../../../../../test/app/fake-chat-server';
 import { applyPendingChanges } from '../local-message';
@@ -15,7 +19,8 @@ async function sendMessage({ losesAck = false } = {}) {
   if (losesAck) sendEvent.mockReturnValue();
   await device.sendMessage(conversation, 'helo');
   sendEvent.mockRestore();
-  const getShownMessage = async () => applyPendingChanges((await device.listMessages(conversation))[0]);
+  const getShownMessage = async () =>
+    applyPendingChanges((await device.listMessages(conversation))[0]);
   return { device, server, conversation, getShownMessage, message: await getShownMessage() };
 }
 
@@ -26,7 +31,11 @@ it('shows an edit and a reaction at once while offline', async () => {
   await editMessage(device.engine, message, 'hello');
   await setReaction(device.engine, message, '👍');
 
-  expect(await getShownMessage()).toMatchObject({ body: 'hello', isEdited: true, reactions: { [MAYA.id]: '👍' } });
+  expect(await getShownMessage()).toMatchObject({
+    body: 'hello',
+    isEdited: true,
+    reactions: { [MAYA.id]: '👍' },
+  });
 });
 
 it("sends offline changes after a restart, and keeps another user's reaction", async () => {
@@ -39,7 +48,9 @@ it("sends offline changes after a restart, and keeps another user's reaction", a
   await device.restartApp();
   await device.setOnline(true);
 
-  expect(conversation.messages).toMatchObject([{ body: 'hello', reactions: { [MAYA.id]: '👍', [TOMAS.id]: '😂' } }]);
+  expect(conversation.messages).toMatchObject([
+    { body: 'hello', reactions: { [MAYA.id]: '👍', [TOMAS.id]: '😂' } },
+  ]);
 });
 
 it('reverts an edit that arrives too late, with a notice', async () => {
@@ -50,7 +61,10 @@ it('reverts an edit that arrives too late, with a notice', async () => {
 
   await device.setOnline(true);
 
-  expect(await getShownMessage()).toMatchObject({ body: 'helo', changeFailureCode: 'edit_window_expired' });
+  expect(await getShownMessage()).toMatchObject({
+    body: 'helo',
+    changeFailureCode: 'edit_window_expired',
+  });
 });
 
 it('repeats an edit whose request failed', async () => {
@@ -114,6 +128,10 @@ describe('a pending message that the server already has', () => {
 
     await device.setOnline(true);
 
-    expect(await getShownMessage()).toMatchObject({ state: 'sent', body: 'helo', changeFailureCode: 'deletion_window_expired' });
+    expect(await getShownMessage()).toMatchObject({
+      state: 'sent',
+      body: 'helo',
+      changeFailureCode: 'deletion_window_expired',
+    });
   });
 });

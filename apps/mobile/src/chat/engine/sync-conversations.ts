@@ -113,7 +113,11 @@ function hasSameMessages(
 ): boolean {
   // An ack carries no sequence number, so its message proves nothing about the changes before it.
   const isOnlyAcked = local.lastChange !== undefined && local.lastMessage?.sequence === 0;
-  return local.cursor === sequence && (local.lastMessage?.serverId ?? null) === lastMessageId && !isOnlyAcked;
+  return (
+    local.cursor === sequence &&
+    (local.lastMessage?.serverId ?? null) === lastMessageId &&
+    !isOnlyAcked
+  );
 }
 
 /** The preview and the unread count derive from stored messages, so those have to be stored. */

@@ -136,7 +136,9 @@ it.each([
   ['the mention is deleted', false, (conversation, id) => conversation.deleteMessage(id)],
 ])('when %s, hasUnreadMention is %s', async (_title, hasUnreadMention, changeMention) => {
   const { device, conversation } = await startDeviceWithConversation(GROUP);
-  const { id } = conversation.addMessage(TOMAS, '@Maya', { mentions: [{ userId: MAYA.id, offset: 0, length: 5 }] });
+  const { id } = conversation.addMessage(TOMAS, '@Maya', {
+    mentions: [{ userId: MAYA.id, offset: 0, length: 5 }],
+  });
   await advanceTime();
 
   conversation.addMessage(PRIYA, 'later');
@@ -151,20 +153,23 @@ describe('a server that was restored from a backup', () => {
     ['is behind', 1],
     ['has reached', 3],
     ['has passed', 6],
-  ])("replaces the lost messages and sends the unsent one when it %s the phone's cursor", async (_title, messageCount) => {
-    const { device, conversation } = await startDeviceWithConversation();
-    conversation.addMessage(TOMAS, 'backed up');
-    const restoreBackup = conversation.createBackup();
-    for (let index = 0; index < 4; index++) conversation.addMessage(TOMAS, 'lost');
-    await device.setOnline(false);
-    await device.sendMessage(conversation, 'unsent');
-    restoreBackup();
-    const newBodies = conversation.addMessages(TOMAS, messageCount);
+  ])(
+    "replaces the lost messages and sends the unsent one when it %s the phone's cursor",
+    async (_title, messageCount) => {
+      const { device, conversation } = await startDeviceWithConversation();
+      conversation.addMessage(TOMAS, 'backed up');
+      const restoreBackup = conversation.createBackup();
+      for (let index = 0; index < 4; index++) conversation.addMessage(TOMAS, 'lost');
+      await device.setOnline(false);
+      await device.sendMessage(conversation, 'unsent');
+      restoreBackup();
+      const newBodies = conversation.addMessages(TOMAS, messageCount);
 
-    await device.setOnline(true);
+      await device.setOnline(true);
 
-    expect(await device.listBodies(conversation)).toEqual(['backed up', ...newBodies, 'unsent']);
-  });
+      expect(await device.listBodies(conversation)).toEqual(['backed up', ...newBodies, 'unsent']);
+    },
+  );
 });
 
 describe('deleted messages', () => {
@@ -327,7 +332,9 @@ describe('membership', () => {
     conversation.updateDetails({ members: [TOMAS, PRIYA] });
     await device.setOnline(true);
 
-    expect(await device.listMessages(conversation)).toMatchObject([{ body: 'unsent', state: 'failed' }]);
+    expect(await device.listMessages(conversation)).toMatchObject([
+      { body: 'unsent', state: 'failed' },
+    ]);
   });
 
   it('keeps the name of a member who has left', async () => {

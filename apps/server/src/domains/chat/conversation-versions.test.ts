@@ -8,7 +8,12 @@ import {
   updateConversationPreferencesEndpoint,
 } from '@wardroom/contracts/chat';
 import { describe, expect, it } from 'vitest';
-import { createGroup, fetchConversation, storeMessage, storeNumberedMessages } from '../../../../../test/factories/chat';
+import {
+  createGroup,
+  fetchConversation,
+  storeMessage,
+  storeNumberedMessages,
+} from '../../../../../test/factories/chat';
 import { createBlock } from '../../../../../test/factories/discovery';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { markConversationRead } from './read-state';
@@ -26,15 +31,44 @@ it('lists the values that the conversation has', async () => {
 
   const { lastMessageId, ...fields } = await fetchVersion(member, conversationId);
 
-  expect(await fetchConversation(member, conversationId)).toMatchObject({ ...fields, lastMessage: { id: lastMessageId } });
+  expect(await fetchConversation(member, conversationId)).toMatchObject({
+    ...fields,
+    lastMessage: { id: lastMessageId },
+  });
 });
 
 it.each([
-  ['a message', false, ({ member, conversationId }) => storeMessage(server, member, conversationId)],
-  ['a read', false, ({ admin, conversationId }) => markConversationRead(server.context, admin.id, { conversationId })],
-  ['a new name', true, ({ admin, conversationId }) => admin.request(renameGroupEndpoint, { params: { conversationId }, body: { name: 'Crew' } })],
-  ['a pin', true, ({ admin, conversationId }) => admin.request(updateConversationPreferencesEndpoint, { params: { conversationId }, body: { isPinned: true } })],
-  ["a member's new name", true, ({ member }) => member.request(updateAccountEndpoint, { body: { displayName: 'Kai' } })],
+  [
+    'a message',
+    false,
+    ({ member, conversationId }) => storeMessage(server, member, conversationId),
+  ],
+  [
+    'a read',
+    false,
+    ({ admin, conversationId }) =>
+      markConversationRead(server.context, admin.id, { conversationId }),
+  ],
+  [
+    'a new name',
+    true,
+    ({ admin, conversationId }) =>
+      admin.request(renameGroupEndpoint, { params: { conversationId }, body: { name: 'Crew' } }),
+  ],
+  [
+    'a pin',
+    true,
+    ({ admin, conversationId }) =>
+      admin.request(updateConversationPreferencesEndpoint, {
+        params: { conversationId },
+        body: { isPinned: true },
+      }),
+  ],
+  [
+    "a member's new name",
+    true,
+    ({ member }) => member.request(updateAccountEndpoint, { body: { displayName: 'Kai' } }),
+  ],
   ['a block by the caller', true, ({ admin, member }) => createBlock(server, admin, member)],
   ['a block of the caller', false, ({ admin, member }) => createBlock(server, member, admin)],
 ])('after %s, a changed detailsHash is %s', async (_title, isChangeExpected, changeGroup) => {
@@ -45,7 +79,9 @@ it.each([
 
   await changeGroup(group);
 
-  expect((await fetchVersion(admin, conversationId)).detailsHash !== detailsHash).toBe(isChangeExpected);
+  expect((await fetchVersion(admin, conversationId)).detailsHash !== detailsHash).toBe(
+    isChangeExpected,
+  );
 });
 
 it("does not count a blocked member's group messages as unread", async () => {
@@ -54,19 +90,31 @@ it("does not count a blocked member's group messages as unread", async () => {
 
   await createBlock(server, admin, member);
 
-  expect(await fetchConversation(admin, conversationId)).toMatchObject({ unreadCount: 0, blockedMemberIds: [member.id] });
+  expect(await fetchConversation(admin, conversationId)).toMatchObject({
+    unreadCount: 0,
+    blockedMemberIds: [member.id],
+  });
 });
 
 describe('a cursor from before a restore', () => {
   it.each([
     ['is ahead', () => ({ after: 4 })],
-    ['ends at a message that the server lacks', () => ({ after: 2, lastChangeId: randomUUID(), lastChangeSequence: 2 })],
-    ['ends at an edit that the server lacks', firstId => ({ after: 2, lastChangeId: firstId, lastChangeSequence: 2 })],
+    [
+      'ends at a message that the server lacks',
+      () => ({ after: 2, lastChangeId: randomUUID(), lastChangeSequence: 2 }),
+    ],
+    [
+      'ends at an edit that the server lacks',
+      firstId => ({ after: 2, lastChangeId: firstId, lastChangeSequence: 2 }),
+    ],
   ])('is rejected when it %s', async (_title, buildQuery) => {
     const { admin, conversationId } = await createGroup(server);
     const [{ id }] = await storeNumberedMessages(server, admin, conversationId, 3);
 
-    const page = admin.request(listChangesEndpoint, { params: { conversationId }, query: buildQuery(id) });
+    const page = admin.request(listChangesEndpoint, {
+      params: { conversationId },
+      query: buildQuery(id),
+    });
 
     await expect(page).rejects.toMatchObject({ code: 'cursor_invalid' });
   });
@@ -78,5 +126,7 @@ it('accepts a cursor that ends at a "Delete for me"', async () => {
   const { sequence } = await admin.request(hideMessageEndpoint, { params: { messageId: id } });
   const query = { after: sequence, lastChangeId: id, lastChangeSequence: sequence };
 
-  expect(await admin.request(listChangesEndpoint, { params: { conversationId }, query })).toMatchObject({ messages: [], cursor: sequence });
+  expect(
+    await admin.request(listChangesEndpoint, { params: { conversationId }, query }),
+  ).toMatchObject({ messages: [], cursor: sequence });
 });

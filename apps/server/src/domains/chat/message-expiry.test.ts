@@ -22,7 +22,10 @@ const server = await setUpTestServer({ clock: createFrozenClock() });
 const ANNOUNCEMENT = 'Disappearing messages were turned on';
 
 function setExpiry(user, conversationId, expiryDays) {
-  return user.request(setMessageExpiryEndpoint, { params: { conversationId }, body: { expiryDays } });
+  return user.request(setMessageExpiryEndpoint, {
+    params: { conversationId },
+    body: { expiryDays },
+  });
 }
 
 it('announces a repeated change once', async () => {
@@ -52,7 +55,12 @@ it('expires only the messages that were sent while it was on', async () => {
 
   server.clock.advanceTime(DAY_MS);
 
-  expect(await fetchBodies(recipient, conversationId)).toEqual(['before', ANNOUNCEMENT, 'Disappearing messages were turned off', 'after']);
+  expect(await fetchBodies(recipient, conversationId)).toEqual([
+    'before',
+    ANNOUNCEMENT,
+    'Disappearing messages were turned off',
+    'after',
+  ]);
 });
 
 describe('a message with a file', () => {
@@ -77,14 +85,18 @@ describe('a message with a file', () => {
   it('is a tombstone in the changes before the hourly task has run', async () => {
     const { recipient, conversationId } = await createAgedMessage();
 
-    expect((await fetchChanges(recipient, conversationId, 1)).messages).toMatchObject([{ state: 'hidden', body: '', attachment: null }]);
+    expect((await fetchChanges(recipient, conversationId, 1)).messages).toMatchObject([
+      { state: 'hidden', body: '', attachment: null },
+    ]);
   });
 
   it('gets no download link before the hourly task has run', async () => {
     const { recipient, attachmentId } = await createAgedMessage();
     const input = { params: { attachmentId }, query: { variant: 'original' } };
 
-    await expect(recipient.request(getAttachmentLinkEndpoint, input)).rejects.toMatchObject({ status: 404 });
+    await expect(recipient.request(getAttachmentLinkEndpoint, input)).rejects.toMatchObject({
+      status: 404,
+    });
   });
 
   it('loses its text and its file in the hourly task', async () => {
@@ -92,7 +104,9 @@ describe('a message with a file', () => {
 
     await eraseExpiredMessages(server.database, server.clock.now());
 
-    expect(await server.database.select().from(messages).where(eq(messages.id, id))).toMatchObject([{ state: 'hidden', encryptedBody: null, sequence: 3 }]);
+    expect(await server.database.select().from(messages).where(eq(messages.id, id))).toMatchObject([
+      { state: 'hidden', encryptedBody: null, sequence: 3 },
+    ]);
     expect((await loadAttachments(server.context, [attachmentId])).size).toBe(0);
   });
 });

@@ -61,13 +61,20 @@ it('never moves lastReadAt back', async () => {
 async function createGroupMessage() {
   const group = await createGroup(server);
   const { admin, contact, conversationId } = group;
-  await admin.request(addGroupMembersEndpoint, { params: { conversationId }, body: { memberIds: [contact.id] } });
+  await admin.request(addGroupMembersEndpoint, {
+    params: { conversationId },
+    body: { memberIds: [contact.id] },
+  });
   const { createdAt } = await storeMessage(server, admin, conversationId);
   return {
     ...group,
     createdAt,
-    markAsRead: (...readers) => Promise.all(readers.map(({ id }) => markConversationRead(server.context, id, { conversationId }))),
-    isReadByAll: async () => (await fetchConversation(admin, conversationId)).readByAllAt === createdAt,
+    markAsRead: (...readers) =>
+      Promise.all(
+        readers.map(({ id }) => markConversationRead(server.context, id, { conversationId })),
+      ),
+    isReadByAll: async () =>
+      (await fetchConversation(admin, conversationId)).readByAllAt === createdAt,
   };
 }
 
@@ -130,7 +137,9 @@ describe('typing indicators', () => {
     await sendTypingIndicator(server.context, admin.id, conversationId);
     await storeMessage(server, admin, conversationId);
     await socket.waitForEvent('message.new');
-    return socket.events.some(({ type, userId }) => type === 'conversation.typing' && userId === admin.id);
+    return socket.events.some(
+      ({ type, userId }) => type === 'conversation.typing' && userId === admin.id,
+    );
   }
 
   it('reach the other members', async () => {

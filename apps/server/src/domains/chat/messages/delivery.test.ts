@@ -1,6 +1,12 @@
 import { GROUP_MAX_MEMBER_COUNT } from '@wardroom/contracts/chat';
 import { afterEach, expect, it, vi } from 'vitest';
-import { buildSendEvent, createDirectConversation, createGroup, storeMessage, storeNumberedMessages } from '../../../../../../test/factories/chat';
+import {
+  buildSendEvent,
+  createDirectConversation,
+  createGroup,
+  storeMessage,
+  storeNumberedMessages,
+} from '../../../../../../test/factories/chat';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
 import { createLogger } from '../../../infrastructure/logger';
 import { users } from '../../account/tables';
@@ -17,7 +23,8 @@ function dropQueryResults(statementPattern, maxCount = Infinity) {
   const runQuery = pool.query.bind(pool);
   vi.spyOn(pool, 'query').mockImplementation(async (query, values) => {
     const result = await runQuery(query, values);
-    if (statementPattern.test(query.text) && droppedCount++ < maxCount) throw new Error('connection terminated');
+    if (statementPattern.test(query.text) && droppedCount++ < maxCount)
+      throw new Error('connection terminated');
     return result;
   });
 }
@@ -78,12 +85,22 @@ it('loads only the messages whose recipients have a socket on the instance', asy
 it("delivers another instance's batch once and in order to a member of a full group", async () => {
   const { admin, member, conversationId } = await createGroup(server);
   const createdAt = server.clock.now();
-  const otherUsers = await server.database.insert(users).values(Array(GROUP_MAX_MEMBER_COUNT - 2).fill({ createdAt })).returning();
-  await insertMemberships(server.database, conversationId, otherUsers.map(({ id }) => id), createdAt);
+  const otherUsers = await server.database
+    .insert(users)
+    .values(Array(GROUP_MAX_MEMBER_COUNT - 2).fill({ createdAt }))
+    .returning();
+  await insertMemberships(
+    server.database,
+    conversationId,
+    otherUsers.map(({ id }) => id),
+    createdAt,
+  );
   const socket = await member.connectSocket();
 
   const acks = await storeNumberedMessages(server, admin, conversationId, 70);
 
   await socket.waitForEvent('message.new', ({ message }) => message.body === '70');
-  expect(socket.events.flatMap(({ message }) => message?.id ?? [])).toEqual(acks.map(({ id }) => id));
+  expect(socket.events.flatMap(({ message }) => message?.id ?? [])).toEqual(
+    acks.map(({ id }) => id),
+  );
 });

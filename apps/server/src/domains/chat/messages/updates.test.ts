@@ -29,7 +29,8 @@ async function createMessage() {
   return {
     ...conversation,
     params,
-    editMessage: body => conversation.sender.request(editMessageEndpoint, { params, body: { body } }),
+    editMessage: body =>
+      conversation.sender.request(editMessageEndpoint, { params, body: { body } }),
     setReaction: (user, emoji) => user.request(setReactionEndpoint, { params, body: { emoji } }),
   };
 }
@@ -151,8 +152,13 @@ describe('replies and mentions', () => {
   it("returns 404 for a quoted message that precedes the reader's joining", async () => {
     const { admin, contact, conversationId } = await createGroup(server);
     const { id: messageId } = await storeMessage(server, admin, conversationId);
-    await admin.request(addGroupMembersEndpoint, { params: { conversationId }, body: { memberIds: [contact.id] } });
+    await admin.request(addGroupMembersEndpoint, {
+      params: { conversationId },
+      body: { memberIds: [contact.id] },
+    });
 
-    await expect(contact.request(getMessageEndpoint, { params: { messageId } })).rejects.toMatchObject({ status: 404 });
+    await expect(
+      contact.request(getMessageEndpoint, { params: { messageId } }),
+    ).rejects.toMatchObject({ status: 404 });
   });
 });
