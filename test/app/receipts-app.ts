@@ -17,7 +17,7 @@ export async function openReceiptsTab(initialFields) {
     body: JSON.stringify(PHOTO_ATTACHMENT),
   });
   await user.press(screen.getByRole('tab', { name: 'Receipts' }));
-  await screen.findByText(/^All$|Scan your first receipt/);
+  await screen.findAllByText(/^All$|^To review$|Scan your first receipt/);
 
   const pressButton = async name => user.press((await screen.findAllByRole('button', { name }))[0]);
   return {

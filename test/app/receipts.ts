@@ -6,7 +6,7 @@ import {
   listReceiptChangesEndpoint,
   readReceiptEndpoint,
   RECEIPT_SYNC_PAGE_SIZE,
-  saveReceiptEndpoint,
+  updateReceiptEndpoint,
 } from '@wardroom/contracts/receipts';
 import { handleLinkRequests, PHOTO_ATTACHMENT } from './attachment-fixtures';
 import { createFakeServer, createServerError } from './fake-server';
@@ -74,13 +74,13 @@ export function createReceiptsServer(initialFields = []) {
   }
 
   handleLinkRequests(server);
-  server.handleRequest(deleteReceiptEndpoint, ({ params }) => deleteReceipt(params.receiptId));
   return Object.assign(server, {
     initialReceipts: initialFields.map(writeReceipt),
     writeReceipt,
     deleteReceipt,
     listChanges,
     listHandler: server.handleRequest(listReceiptChangesEndpoint, listChanges),
+    deleteHandler: server.handleRequest(deleteReceiptEndpoint, ({ params }) => deleteReceipt(params.receiptId)),
     uploadHandler: server.handleRequest(createAttachmentEndpoint, {
       id: PHOTO_ATTACHMENT.id,
       uploadUrl: '/upload',
@@ -92,7 +92,7 @@ export function createReceiptsServer(initialFields = []) {
     readHandler: server.handleRequest(readReceiptEndpoint, ({ params }) =>
       writeReceipt({ ...READ_FIELDS, id: params.receiptId, state: 'review' }),
     ),
-    saveHandler: server.handleRequest(saveReceiptEndpoint, ({ params, body }) =>
+    saveHandler: server.handleRequest(updateReceiptEndpoint, ({ params, body }) =>
       writeReceipt({ ...body, id: params.receiptId, state: 'confirmed' }),
     ),
   });

@@ -1,12 +1,18 @@
 import { readFile } from 'node:fs/promises';
+import { updateAccountEndpoint } from '@wardroom/contracts/account';
+import { unzipSync } from 'fflate';
+import { drawInvoice, drawScannedInvoice } from '../../dev/samples/draw-invoice';
 import { expect, test } from './support/fixtures';
 import {
+  BISTRO_RECEIPT,
+  createPdfFile,
   createSavedReceipt,
   fetchReceipts,
   getField,
   getPhoto,
   IMAGE_URL,
   openReceiptWithoutPhoto,
+  scanFiles,
   scanImage,
 } from './support/receipts';
 import { createUser } from './support/stack';
@@ -60,6 +66,44 @@ test(
     expect(await fetchReceipts(user)).toEqual(receiptsBeforeSave);
   },
 );
+
+test('reads and saves a batch of text, scanned, rotated and two-page PDFs', async ({ openPhone }) => {
+  const user = await createUser();
+  await user.request(updateAccountEndpoint, { body: { hasAiConsent: true } });
+  const phone = await openPhone(user);
+  await phone.openTab('Receipts');
+  const drawPdf = (total, options) => drawInvoice({ ...BISTRO_RECEIPT, total }, options);
+
+  await scanFiles(phone, [
+    createPdfFile('text.pdf', await drawPdf('46.20')),
+    createPdfFile('scanned.pdf', await drawScannedInvoice(await readFile(SAMPLE_URL))),
+    createPdfFile('rotated.pdf', await drawPdf('57.30', { isRotated: true })),
+    createPdfFile('two-pages.pdf', await drawPdf('68.40', { pageCount: 2 })),
+  ]);
+  await phone.getButton('Review 4').click({ timeout: 90_000 });
+  for (const position of [1, 2, 3, 4]) {
+    await phone.getText(`${position} of 4`).waitFor();
+    await phone.getButton(position < 4 ? 'Save and next' : 'Save receipt').click();
+  }
+
+  await phone.getButton('Export receipts').waitFor();
+  const receipts = (await fetchReceipts(user)).filter(({ state }) => state === 'confirmed');
+  expect(receipts.map(({ total }) => total).sort()).toEqual(['31.86', '46.20', '57.30', '68.40']);
+});
+
+test('exports a quarter with its originals', async ({ openPhone }) => {
+  const user = await createUser();
+  await createSavedReceipt(user, { date: '2024-09-01' });
+  const phone = await openPhone(user);
+  await phone.openTab('Receipts');
+  const download = phone.page.waitForEvent('download');
+
+  await phone.getButton('Export receipts').click();
+  await phone.getButton('Export').click();
+
+  const files = unzipSync(await readFile(await (await download).path()));
+  expect(Object.keys(files)).toEqual(['receipts.csv', 'originals/2024-09-01 Harbour Bistro.jpg']);
+});
 
 test('shows a receipt and its photo offline', async ({ openPhone }) => {
   const user = await createUser();

@@ -1,16 +1,13 @@
 import sharp from 'sharp';
+import { drawInvoice } from '../../dev/samples/draw-invoice';
 import { drawReceipt } from '../../dev/samples/draw-receipt';
+import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
-import { BISTRO_RECEIPT, getField, scanImage } from '../e2e/support/receipts';
+import { BISTRO_RECEIPT, createPdfFile, getField, interceptRequest, scanFiles, scanImage } from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
 import { captureScreen, captureWithText } from './capture';
 
 const READ_TIMEOUT = { timeout: 60_000 };
-
-/** Resolves to the next request for `url`, which waits until the test continues or aborts it. */
-function interceptRequest({ page }, url) {
-  return new Promise(resolve => page.route(url, resolve, { times: 1 }));
-}
 
 function refuseNextRequest({ page }, url, code) {
   const json = { error: { code, message: 'limit reached' } };
@@ -59,7 +56,7 @@ test('captures a scan and its review', async ({ openPhone }) => {
 
   await phone.sheet.getByRole('textbox').fill('Japan');
   await phone.sheet.getByRole('radio', { name: 'JPY' }).click();
-  await getField(phone, 'Total').fill('1,234');
+  await getField(phone, 'Total').fill('99.00 USD');
   await phone.getButton('Save receipt').click();
   await captureScreen(phone, 'receipts-review-invalid', { scrollTarget: phone.getText('Total') });
 });
@@ -98,10 +95,33 @@ test('captures the daily limits', async ({ openPhone }) => {
   await phone.openTab('Receipts');
   await refuseNextRequest(phone, /\/attachments$/, 'upload_limit_reached');
   await scanImage(phone, jpeg);
-  await captureWithText(phone, 'The photo didn’t upload', 'receipts-scan-upload-limit');
-  await phone.getButton('Close').click();
+  await captureWithText(phone, 'The upload didn’t finish', 'receipts-scan-upload-limit');
+  await phone.getButton('Discard').click();
+  await captureScreen(phone, 'receipts-scan-discard');
+  await phone.confirmAction('Discard');
 
   await refuseNextRequest(phone, /\/read$/, 'receipt_read_limit_reached');
   await scanImage(phone, jpeg);
   await captureWithText(phone, 'Enter the details', 'receipts-review-read-limit');
+});
+
+test('captures a batch and the review of a PDF', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Receipts');
+  await scanFiles(phone, createPdfFile('Statement.pdf', await drawInvoice(BISTRO_RECEIPT, { password: 'secret' })));
+  await captureWithText(phone, /locked with a password/, 'receipts-scan-pdf-refused');
+  await phone.getButton('Back').click();
+
+  await phone.page.route(/\/content\?/, () => {});
+  const pdf = await drawInvoice(BISTRO_RECEIPT);
+  await scanFiles(phone, [createPdfFile('Invoice 20417.pdf', pdf), createPdfFile('Hosting.pdf', pdf)]);
+  await phone.getText('Hosting.pdf').waitFor();
+  await captureScreen(phone, 'receipts-batch', { scrollTarget: phone.getText('To review') });
+
+  await phone.getButton(/PDF, 2 pages/).click();
+  await captureWithText(phone, 'You may have saved this already', 'receipts-review-pdf');
+
+  await phone.getButton('View full screen').click();
+  await phone.getButton('Next').click();
+  await captureWithText(phone, '2 of 2', 'receipts-pdf-page');
 });

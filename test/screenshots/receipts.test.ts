@@ -1,7 +1,7 @@
 import { deleteReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
-import { createSavedReceipt, getPhoto, openReceiptWithoutPhoto } from '../e2e/support/receipts';
+import { createSavedReceipt, getField, getPhoto, interceptRequest, openReceiptWithoutPhoto } from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
 import { captureScreen, captureWithText } from './capture';
 
@@ -9,10 +9,6 @@ test('captures the Receipts tab', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await phone.openTab('Receipts');
   await captureWithText(phone, 'Review', 'receipts-list');
-
-  await phone.getButton('Export a month').click();
-  await captureScreen(phone, 'receipts-export');
-  await phone.sheet.getByRole('button').first().click();
 
   await phone.getButton('Chart currency, EUR').click();
   await captureScreen(phone, 'receipts-chart-currency');
@@ -36,11 +32,42 @@ test('captures the Receipts tab', async ({ openPhone }) => {
   await captureScreen(phone, 'receipts-scan-offline');
 });
 
+test('captures search', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Receipts');
+  await phone.getButton('Search receipts').click();
+  await getField(phone, 'Search receipts').fill('editor seat');
+  await captureScreen(phone, 'receipts-search');
+
+  await getField(phone, 'Search receipts').fill('999.99');
+  await captureWithText(phone, 'No receipts match', 'receipts-search-no-matches');
+});
+
+test('captures the export', async ({ openPhone }) => {
+  const phone = await openPhone(TEST_LOGINS.maya);
+  await phone.openTab('Receipts');
+  await phone.getButton('Export receipts').click();
+  await captureScreen(phone, 'receipts-export');
+
+  const request = interceptRequest(phone, /\/receipts\/export/);
+  await phone.getButton('Export').click();
+  await captureWithText(phone, 'Cancel export', 'receipts-export-progress');
+
+  await (await request).fulfill({ body: 'PK truncated' });
+  await captureWithText(phone, /nothing was shared/, 'receipts-export-failed');
+
+  await phone.sheet.getByRole('tab', { name: 'Month' }).click();
+  await phone.getButton('Later period').click();
+  await phone.sheet.getByRole('tab', { name: 'Dates' }).click();
+  await phone.setAirplaneMode(true);
+  await captureWithText(phone, /are left out/, 'receipts-export-dates-offline');
+});
+
 test('captures the rows of the Receipts tab', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await phone.openTab('Receipts');
-  await expect(phone.getText('Review')).toBeVisible();
-  await captureScreen(phone, 'receipts-list-rows', { scrollTarget: phone.getButton(/Review$/) });
+  await expect(phone.getText('To review')).toBeVisible();
+  await captureScreen(phone, 'receipts-list-rows', { scrollTarget: phone.getText('To review') });
 });
 
 test('captures the Receipts tab without receipts', async ({ openPhone }) => {

@@ -58,7 +58,7 @@ export function getField(phone, label) {
 }
 
 export function getPhoto(phone) {
-  return phone.getButton('View the photo').locator('img');
+  return phone.getButton('View the photo').first().locator('img');
 }
 
 /** Opens a new user's receipt while every request to `IMAGE_URL` fails. */
@@ -71,3 +71,19 @@ export async function openReceiptWithoutPhoto(openPhone) {
   await phone.getText('Harbour Bistro').click();
   return phone;
 }
+
+export function createPdfFile(name, buffer) {
+  return { name, mimeType: 'application/pdf', buffer };
+}
+
+/** Starts scans from the Receipts tab, with `files` as the choice in the document picker. */
+export async function scanFiles(phone, files) {
+  await phone.getButton('Scan receipt').click();
+  await pickFile(phone, 'Choose a file', files);
+}
+
+/** Resolves to the next request for `url`, which waits until the test continues or aborts it. */
+export function interceptRequest({ page }, url) {
+  return new Promise(resolve => page.route(url, resolve, { times: 1 }));
+}
+

@@ -4,14 +4,12 @@ import { ReceiptDetailScreen } from '../screens/ReceiptDetailScreen';
 import { ReceiptsScreen } from '../screens/ReceiptsScreen';
 import { ReceiptViewerScreen } from '../screens/ReceiptViewerScreen';
 import { ReviewReceiptScreen } from '../screens/ReviewReceiptScreen';
-import { ScanReceiptScreen } from '../screens/ScanReceiptScreen';
 import type { AppModule } from './app-module';
 
 export const receiptsModule: AppModule = {
   illustration: 'receipts',
   tab: { name: 'Receipts', icon: ReceiptText, component: ReceiptsScreen },
   screens: {
-    ScanReceipt: ScanReceiptScreen,
     ReviewReceipt: ReviewReceiptScreen,
     ReceiptViewer: ReceiptViewerScreen,
     ReceiptDetail: ReceiptDetailScreen,

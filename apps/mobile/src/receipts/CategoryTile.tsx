@@ -12,7 +12,7 @@ interface CategoryTileProps {
   size?: number;
 }
 
-const CATEGORY_TILES: Record<ReceiptCategory, { icon: IconGlyph; tone: Tone }> = {
+export const CATEGORY_TILES: Record<ReceiptCategory, { icon: IconGlyph; tone: Tone }> = {
   travel: { icon: Plane, tone: 'accent' },
   meals: { icon: Utensils, tone: 'warning' },
   supplies: { icon: Package, tone: 'success' },

@@ -1,31 +1,40 @@
-import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import type { Receipt } from '@wardroom/contracts/receipts';
 import { useShowToast } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../services/context';
 import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
-import { useDeleteReceipt } from './use-delete-receipt';
+import { useScanQueue } from './scan/use-scans';
+import { deleteReceipt } from './sync/receipt-store';
 
 interface DeleteReceiptSheetProps {
   receipt: Receipt;
   isOpen: boolean;
   onClose: () => void;
+  /** Called before the stored receipt disappears. */
+  onDeleted: () => void;
 }
 
-/** Leaves the receipt's screen after the deletion. */
 export function DeleteReceiptSheet({
   receipt,
   isOpen,
   onClose,
+  onDeleted,
 }: DeleteReceiptSheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const services = useServices();
+  const scanQueue = useScanQueue();
   const showToast = useShowToast();
   const { id, merchant } = receipt;
-  const deleteReceipt = useDeleteReceipt(id, () => {
-    showToast(t('receipts.deletion.done'));
-    if (navigation.isFocused()) navigation.goBack();
+  const deletion = useMutation({
+    mutationFn: () =>
+      deleteReceipt(services, id, () => {
+        scanQueue.removeScan(id);
+        showToast(t('receipts.deletion.done'));
+        onDeleted();
+      }),
   });
 
   return (
@@ -40,8 +49,8 @@ export function DeleteReceiptSheet({
       }
       message={t('receipts.deletion.message')}
       confirmLabel={t('receipts.deletion.action')}
-      mutation={deleteReceipt}
-      onConfirm={deleteReceipt.mutate}
+      mutation={deletion}
+      onConfirm={() => deletion.mutate()}
       onClose={onClose}
     />
   );

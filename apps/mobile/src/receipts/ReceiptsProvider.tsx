@@ -1,9 +1,12 @@
 import { receiptsChangedEvent } from '@wardroom/contracts/receipts';
-import { useEffect, useReducer, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useReducer, useState, type ReactElement, type ReactNode } from 'react';
 import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { ReceiptFilterContext, type ReceiptFilter } from './receipt-filter';
+import { ScanQueue } from './scan/scan-queue';
+import { ScanQueueContext } from './scan/use-scans';
 import { prefetchImages } from './sync/prefetch-images';
+import { upgradeStoredReceipts } from './sync/receipt-store';
 import { useReceiptSync } from './sync/use-receipt-sync';
 
 const DEFAULT_FILTER: ReceiptFilter = { month: null, category: null, currency: null };
@@ -29,10 +32,20 @@ function BackgroundSync(): null {
 
 export function ReceiptsProvider({ children }: { children: ReactNode }): ReactElement {
   const filterState = useReducer(mergeFilter, DEFAULT_FILTER);
+  const services = useServices();
+  const [scanQueue] = useState(() => new ScanQueue(services));
+  useSocketReady(() => scanQueue.retryScansWithError('network_error', 'rate_limited', 'internal_error'));
+  useEffect(() => {
+    // The sync also upgrades, but it does not run offline.
+    upgradeStoredReceipts(services).catch(services.capabilities.reportError);
+    scanQueue.resumeStoredScans().catch(services.capabilities.reportError);
+    return () => scanQueue.abortScans();
+  }, [services, scanQueue]);
+
   return (
     <ReceiptFilterContext value={filterState}>
       <BackgroundSync />
-      {children}
+      <ScanQueueContext value={scanQueue}>{children}</ScanQueueContext>
     </ReceiptFilterContext>
   );
 }

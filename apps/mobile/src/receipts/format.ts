@@ -1,5 +1,6 @@
 import { applyCurrencyScale, findCurrency } from '@wardroom/contracts/receipts';
 import { DateTime, type DateTimeFormatOptions } from 'luxon';
+import { getCalendarDate } from '../i18n/calendar-dates';
 import { i18n } from '../i18n/i18n';
 
 const DATE_FORMATS = {
@@ -7,8 +8,10 @@ const DATE_FORMATS = {
   date: DateTime.DATE_MED,
   longDate: DateTime.DATE_FULL,
   month: { month: 'long', year: 'numeric' },
+  year: { year: 'numeric' },
   shortMonth: { month: 'short', year: 'numeric' },
   monthName: { month: 'short' },
+  longMonthName: { month: 'long' },
 } satisfies Record<string, DateTimeFormatOptions>;
 
 /** Takes a calendar date or a month. */
@@ -47,4 +50,18 @@ export function formatMoney(amount: string, currency: string): string {
     integer.replace(/\B(?=(\d{3})+$)/g, ','),
   );
   return sign + formatZero(currency).replace('0', digits);
+}
+
+/** `€1.00, $2.00 and ¥3`, from pairs of a currency and its total. */
+export function formatTotals(totals: [string, string][]): string {
+  const amounts = totals.map(([currency, total]) => formatMoney(total, currency));
+  const last = amounts.pop() ?? '';
+  return amounts.length === 0 ? last : i18n.t('receipts.summary.totals', { others: amounts.join(', '), last });
+}
+
+/** `Today`, a day of this year, or a date with its year. */
+export function formatReceiptDay(date: string, nowMs: number): string {
+  const today = getCalendarDate(nowMs);
+  if (date === today) return i18n.t('time.today');
+  return formatCalendarDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'date');
 }

@@ -1,8 +1,6 @@
-import type { LocalAttachment } from '../database/stored-attachment';
-
 export type ReceiptsRouteParams = {
-  ScanReceipt: { image: LocalAttachment };
-  ReviewReceipt: { receiptId: string };
+  /** With `isBatch`, the screen continues with the other receipts under "To review". */
+  ReviewReceipt: { receiptId: string; isBatch?: boolean };
   ReceiptViewer: { receiptId: string; pageId: string };
   ReceiptDetail: { receiptId: string };
 };

@@ -1,18 +1,9 @@
-import { receiptCategorySchema, sumAmounts } from '@wardroom/contracts/receipts';
-import { z } from 'zod';
+import { sumAmounts, type ConfirmedReceipt } from '@wardroom/contracts/receipts';
+import type { Subtotal } from '../database/receipts/subtotal-record';
+import { getMonth } from '../i18n/calendar-dates';
 import { groupBy } from './group-by';
 
-/** The sum of the confirmed receipts that share a month, a category and a currency. */
-export const subtotalSchema = z.object({
-  month: z.string(),
-  category: receiptCategorySchema,
-  currency: z.string(),
-  amount: z.string(),
-  receiptCount: z.int(),
-});
-export type Subtotal = z.infer<typeof subtotalSchema>;
-
-export interface MonthSummary {
+export interface Summary {
   receiptCount: number;
   totalsByCurrency: Map<string, string>;
 }
@@ -39,15 +30,22 @@ export function listMonths(subtotals: Subtotal[]): string[] {
   return [...new Set(subtotals.map(subtotal => subtotal.month))].sort().reverse();
 }
 
-export function summarizeMonth(subtotals: Subtotal[], month: string): MonthSummary {
-  const monthSubtotals = subtotals.filter(subtotal => subtotal.month === month);
+export function createSubtotal({ date, category, currency, total }: ConfirmedReceipt): Subtotal {
+  return { month: getMonth(date), category, currency, amount: total, receiptCount: 1 };
+}
+
+export function summarizeSubtotals(subtotals: Subtotal[]): Summary {
   return {
-    receiptCount: countReceipts(monthSubtotals),
+    receiptCount: countReceipts(subtotals),
     totalsByCurrency: new Map(
-      groupByCurrency(monthSubtotals).map(([currency, group]) => [
+      groupByCurrency(subtotals).map(([currency, group]) => [
         currency,
         sumAmounts(group.map(subtotal => subtotal.amount)),
       ]),
     ),
   };
+}
+
+export function summarizeMonth(subtotals: Subtotal[], month: string): Summary {
+  return summarizeSubtotals(subtotals.filter(subtotal => subtotal.month === month));
 }

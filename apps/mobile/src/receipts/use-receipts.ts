@@ -1,24 +1,21 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Receipt } from '@wardroom/contracts/receipts';
 import { useMemo } from 'react';
-import { getReceiptCollection, queryReceipts } from '../database/receipts/receipt-record';
-import { getSubtotalCollection } from '../database/receipts/subtotal-record';
+import { getReceiptCollection, queryReceipts, type ReceiptQueryOptions } from '../database/receipts/receipt-record';
+import { getSubtotalCollection, type Subtotal } from '../database/receipts/subtotal-record';
 import { useQueryValues } from '../database/use-query-values';
 import { useServices } from '../services/context';
-import type { ReceiptFilter } from './receipt-filter';
-import type { Subtotal } from './subtotals';
 
 // Each hook returns undefined until its first read of the local database.
 
-export function useNewestReceipts(
-  limit: number,
-  { month, category }: Partial<ReceiptFilter> = {},
-): Receipt[] | undefined {
+export function useReceipts(options: ReceiptQueryOptions): Receipt[] | undefined {
   const { database } = useServices();
-  const query = useMemo(
-    () => queryReceipts(database, { month, category, limit }),
-    [database, month, category, limit],
-  );
+  const { isConfirmed, month, category, searchText, limit } = options;
+  const { from, to } = options.range ?? {};
+  const query = useMemo(() => {
+    const range = from && to ? { from, to } : undefined;
+    return queryReceipts(database, { isConfirmed, month, range, category, searchText, limit });
+  }, [database, isConfirmed, month, from, to, category, searchText, limit]);
   return useQueryValues<Receipt>(query);
 }
 

@@ -16,7 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from './routes';
 import { DeleteReceiptSheet } from '../receipts/DeleteReceiptSheet';
-import { useShareReceiptCsv } from '../receipts/export/use-share-csv';
+import { useShareReceiptCsv } from '../receipts/export/use-export-receipts';
 import { ReceiptFallback } from '../receipts/ReceiptFallback';
 import { ReceiptSummary } from '../receipts/ReceiptSummary';
 import { useReceipt } from '../receipts/use-receipts';
@@ -69,6 +69,7 @@ export function ReceiptDetailScreen({
         receipt={receipt}
         isOpen={isDeleteOpen}
         onClose={() => setIsDeleteOpen(false)}
+        onDeleted={() => navigation.isFocused() && navigation.goBack()}
       />
     </Screen>
   );

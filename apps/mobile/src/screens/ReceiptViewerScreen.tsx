@@ -7,14 +7,14 @@ import {
   type ViewerItem,
 } from '../attachments/viewer/MediaViewer';
 import { i18n } from '../i18n/i18n';
-import { getListDate } from '../receipts/dates';
+import { getListDate } from '../database/receipts/receipt-record';
 import { formatCalendarDate } from '../receipts/format';
 import { useReceipt } from '../receipts/use-receipts';
 import type { ScreenProps } from './routes';
 
 function listPages(receipt: Receipt): (ViewerItem & ViewerHeading)[] {
   const date = getListDate(receipt);
-  return [receipt.imageId].map(id => ({
+  return receipt.pageIds.map(id => ({
     id,
     kind: 'image',
     name: `receipt-${date}.jpg`,

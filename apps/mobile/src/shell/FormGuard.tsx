@@ -11,6 +11,8 @@ interface FormGuardProps {
   mutation: { isPending: boolean; isSuccess: boolean; error?: Error | null };
   /** Leaves the screen once the mutation has succeeded. By default it goes back. */
   onSaved?: () => void;
+  /** Called when the user agrees to leave unsaved input. */
+  onDiscarded?: () => void;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function FormGuard({
   hasChanges,
   mutation,
   onSaved,
+  onDiscarded,
   children,
 }: FormGuardProps): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +45,7 @@ export function FormGuard({
   }, [isSuccess]);
 
   function discardChanges(): void {
+    onDiscarded?.();
     if (blockedAction) navigation.dispatch(blockedAction);
     setBlockedAction(null);
   }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../common';
+import { createTolerantEnumSchema, idSchema, timestampSchema } from '../common';
 import { DECIMAL_PATTERN } from './money';
 
 /**
@@ -7,7 +7,6 @@ import { DECIMAL_PATTERN } from './money';
  * moves it from any state to `confirmed`.
  */
 export const RECEIPT_STATES = ['uploading', 'reading', 'review', 'confirmed', 'failed'] as const;
-const receiptStateSchema = z.enum(RECEIPT_STATES);
 
 export const RECEIPT_CATEGORIES = ['travel', 'meals', 'supplies', 'software', 'other'] as const;
 export const receiptCategorySchema = z.enum(RECEIPT_CATEGORIES);
@@ -31,14 +30,14 @@ export const receiptSchema = z.object({
   pageIds: z.array(idSchema),
   /** The attachment id of the PDF that the pages were rendered from. Null for a photo. */
   documentId: idSchema.nullable(),
-  state: receiptStateSchema,
+  state: createTolerantEnumSchema(RECEIPT_STATES, 'review'),
   merchant: z.string().nullable(),
   /** A calendar date, without a time zone. */
   date: z.iso.date().nullable(),
   total: decimalSchema.nullable(),
   tax: decimalSchema.nullable(),
   currency: z.string().nullable(),
-  category: receiptCategorySchema,
+  category: createTolerantEnumSchema(RECEIPT_CATEGORIES, 'other'),
   items: z.array(lineItemSchema),
   note: z.string().nullable(),
   createdAt: timestampSchema,

@@ -1,7 +1,7 @@
-import { Button, Column, Meter, Row, Sheet, Text } from '@wardroom/design';
+import { Button, Column, Sheet, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatProgress } from '../format';
+import { ProgressBar } from '../ProgressBar';
 import type { PickProgress } from './pick-attachments';
 
 interface CompressionSheetProps {
@@ -22,14 +22,7 @@ export function CompressionSheet({ progress, onCancel }: CompressionSheetProps):
         </Text>
         <Text color="muted">{t('attachments.picker.compressionMessage', { count })}</Text>
       </Column>
-      <Row gap="md">
-        <Column isFlexible>
-          <Meter percent={fraction * 100} />
-        </Column>
-        <Text variant="caption" weight="semibold" isTabular>
-          {formatProgress(fraction)}
-        </Text>
-      </Row>
+      <ProgressBar label={title} fraction={fraction} />
       <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
     </Sheet>
   );

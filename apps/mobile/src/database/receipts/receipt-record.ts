@@ -1,12 +1,17 @@
-import { Q, tableSchema, type Collection, type Database, type Query } from '@nozbe/watermelondb';
-import type { Receipt, ReceiptCategory } from '@wardroom/contracts/receipts';
+import { Q, tableSchema, type Collection, type ColumnSchema, type Database, type Query } from '@nozbe/watermelondb';
+import { addColumns } from '@nozbe/watermelondb/Schema/migrations';
+import type { DateRange, Receipt, ReceiptCategory } from '@wardroom/contracts/receipts';
 import { z } from 'zod';
-import { getListDate, getMonth } from '../../receipts/dates';
+import { getCalendarDate, getMonth } from '../../i18n/calendar-dates';
 import { JSON_COLUMN, JsonRecord, type QueryColumns } from '../json-column';
+import { createSearchText, matchSearchText } from './receipt-search';
 
-interface ReceiptQueryOptions {
+export interface ReceiptQueryOptions {
+  isConfirmed?: boolean;
   month?: string | null;
+  range?: DateRange;
   category?: ReceiptCategory | null;
+  searchText?: string;
   limit?: number;
 }
 
@@ -32,6 +37,14 @@ const storedReceiptSchema = z
   })
   .transform(receipt => ({ ...receipt, pageIds: receipt.pageIds ?? [receipt.imageId] }));
 
+/** Null in the rows that version 1 stored, until `upgradeStoredReceipts` has run. */
+const VERSION_2_COLUMNS: ColumnSchema[] = [
+  { name: 'state', type: 'string', isOptional: true, isIndexed: true },
+  { name: 'search_text', type: 'string', isOptional: true },
+];
+
+const DRAFT_STATES = ['uploading', 'reading', 'review', 'failed'];
+
 export const receiptsTable = tableSchema({
   name: 'receipts',
   columns: [
@@ -39,8 +52,16 @@ export const receiptsTable = tableSchema({
     { name: 'month', type: 'string', isIndexed: true },
     { name: 'category', type: 'string' },
     { name: JSON_COLUMN, type: 'string' },
+    ...VERSION_2_COLUMNS,
   ],
 });
+
+export const receiptVersion2Steps = [addColumns({ table: receiptsTable.name, columns: VERSION_2_COLUMNS })];
+
+/** A receipt that has no date yet is listed under the day of its scan. */
+export function getListDate(receipt: Receipt): string {
+  return receipt.date ?? getCalendarDate(Date.parse(receipt.createdAt));
+}
 
 export class ReceiptRecord extends JsonRecord<Receipt> {
   static override table = receiptsTable.name;
@@ -52,6 +73,8 @@ export class ReceiptRecord extends JsonRecord<Receipt> {
       sort_key: `${date} ${receipt.createdAt}`,
       month: getMonth(date),
       category: receipt.category,
+      state: receipt.state,
+      search_text: createSearchText(receipt),
     };
   }
 }
@@ -63,11 +86,17 @@ export function getReceiptCollection(database: Database): Collection<ReceiptReco
 /** Newest first. */
 export function queryReceipts(
   database: Database,
-  { month, category, limit }: ReceiptQueryOptions,
+  { isConfirmed, month, range, category, searchText, limit }: ReceiptQueryOptions,
 ): Query<ReceiptRecord> {
   const clauses: Q.Clause[] = [Q.sortBy('sort_key', Q.desc)];
+  // An equality would make SQLite use the index on `state`, and then sort nearly every row.
+  if (isConfirmed) clauses.push(Q.where('state', Q.notIn(DRAFT_STATES)));
+  if (isConfirmed === false) clauses.push(Q.where('state', Q.oneOf(DRAFT_STATES)));
   if (month) clauses.push(Q.where('month', month));
+  // A key continues after its date with a space, which sorts before `~`.
+  if (range) clauses.push(Q.where('sort_key', Q.gte(range.from)), Q.where('sort_key', Q.lt(`${range.to}~`)));
   if (category) clauses.push(Q.where('category', category));
+  if (searchText) clauses.push(...matchSearchText(searchText));
   if (limit) clauses.push(Q.take(limit));
   return getReceiptCollection(database).query(clauses);
 }

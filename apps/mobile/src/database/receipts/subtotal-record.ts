@@ -1,6 +1,17 @@
 import { tableSchema, type Collection, type Database } from '@nozbe/watermelondb';
-import { subtotalSchema, type Subtotal } from '../../receipts/subtotals';
+import { z } from 'zod';
 import { JSON_COLUMN, JsonRecord } from '../json-column';
+import { storedCategorySchema } from './receipt-record';
+
+/** The sum of the confirmed receipts that share a month, a category and a currency. */
+const subtotalSchema = z.object({
+  month: z.string(),
+  category: storedCategorySchema,
+  currency: z.string(),
+  amount: z.string(),
+  receiptCount: z.int(),
+});
+export type Subtotal = z.infer<typeof subtotalSchema>;
 
 /** Derived from `receipts`, so that showing totals does not load every receipt. */
 export const subtotalsTable = tableSchema({

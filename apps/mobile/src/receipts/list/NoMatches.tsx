@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReceiptFilter } from '../receipt-filter';
 
-export function NoMatches(): ReactElement {
+export function NoMatches({ isSearch }: { isSearch: boolean }): ReactElement {
   const { t } = useTranslation();
   const [, updateFilter] = useReceiptFilter();
   return (
@@ -13,18 +13,18 @@ export function NoMatches(): ReactElement {
       <IntroIcon icon={SearchX} tone="muted" />
       <Column gap="xs">
         <Text variant="heading" align="center">
-          {t('receipts.list.noMatches')}
+          {t(isSearch ? 'receipts.search.noMatches' : 'receipts.list.noMatches')}
         </Text>
         <Text color="muted" align="center">
-          {t('receipts.list.noMatchesMessage')}
+          {t(isSearch ? 'receipts.search.hint' : 'receipts.list.noMatchesMessage')}
         </Text>
       </Column>
-      <Button
+      {!isSearch && <Button
         label={t('receipts.list.clearFilters')}
         variant="secondary"
         isCompact
         onPress={() => updateFilter({ month: null, category: null })}
-      />
+      />}
     </Column>
   );
 }

@@ -1,61 +1,79 @@
-import { Column, spacing } from '@wardroom/design';
+import { Column, controlSize, spacing } from '@wardroom/design';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Subtotal } from '../../database/receipts/subtotal-record';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { VirtualList } from '../../shell/VirtualList';
 import { useReceiptFilter } from '../receipt-filter';
-import { rankCurrencies, type Subtotal } from '../subtotals';
+import type { ReceiptDraft } from '../scan/use-scans';
 import type { ReceiptSync } from '../sync/use-receipt-sync';
-import { useNewestReceipts } from '../use-receipts';
+import { useReceipts } from '../use-receipts';
 import { CategoryFilter } from './CategoryFilter';
-import { createListItems } from './list-items';
-import { MonthHeader } from './MonthHeader';
+import { DraftRow } from './DraftRow';
+import { createListItems, type ListItem } from './list-items';
+import { DraftsHeader, MonthHeader } from './ListHeaders';
 import { NoMatches } from './NoMatches';
 import { ReceiptRow } from './ReceiptRow';
 import { TotalsCard } from './TotalsCard';
 
 interface ReceiptListProps {
   subtotals: Subtotal[];
+  drafts: ReceiptDraft[];
+  /** When it is not empty, its matches replace the totals and the filters. */
+  searchText: string;
   sync: ReceiptSync;
 }
 
 const PAGE_SIZE = 100;
 
-export function ReceiptList({ subtotals, sync }: ReceiptListProps): ReactElement {
+export function ReceiptList({ subtotals, drafts, searchText, sync }: ReceiptListProps): ReactElement {
   const [filter] = useReceiptFilter();
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const receipts = useNewestReceipts(limit, filter);
-  const items = useMemo(() => createListItems(receipts ?? []), [receipts]);
-
-  const currencies = rankCurrencies(subtotals);
-  const currency = currencies.find(code => code === filter.currency) ?? currencies[0];
+  const isSearch = searchText !== '';
+  const receipts = useReceipts(isSearch ? { searchText, limit } : { ...filter, isConfirmed: true, limit });
+  const items = useMemo(() => {
+    const matchingDrafts = drafts.filter(
+      draft => !isSearch || receipts?.some(receipt => receipt.id === draft.receiptId),
+    );
+    return createListItems(matchingDrafts, receipts ?? []);
+  }, [drafts, isSearch, receipts]);
+  const hasFilters = !isSearch && subtotals.length > 0;
   const categorySubtotals = subtotals.filter(
     ({ category }) => !filter.category || category === filter.category,
   );
 
+  function renderItem(item: ListItem): ReactElement {
+    switch (item.type) {
+      case 'draftsHeader':
+        return <DraftsHeader drafts={item.drafts} />;
+      case 'draft':
+        return <DraftRow draft={item.draft} position={item.position} />;
+      case 'monthHeader':
+        return <MonthHeader month={item.month} subtotals={isSearch ? undefined : categorySubtotals} />;
+      case 'receipt':
+        return <ReceiptRow receipt={item.receipt} position={item.position} />;
+    }
+  }
+
   return (
     <VirtualList
+      // A new list starts at the top.
+      key={String(isSearch)}
       data={items}
-      keyExtractor={item => (item.type === 'header' ? item.month : item.receipt.id)}
+      keyExtractor={item => item.key}
       getItemType={item => item.type}
-      renderItem={({ item }) =>
-        item.type === 'header' ? (
-          <MonthHeader month={item.month} subtotals={categorySubtotals} currency={currency} />
-        ) : (
-          <ReceiptRow receipt={item.receipt} isFirst={item.isFirst} isLast={item.isLast} />
-        )
-      }
+      renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           <StaleDataBanner query={sync} />
-          {currency !== undefined && (
-            <TotalsCard subtotals={categorySubtotals} currencies={currencies} currency={currency} />
-          )}
-          <CategoryFilter />
+          {hasFilters && <TotalsCard allSubtotals={subtotals} subtotals={categorySubtotals} />}
+          {hasFilters && <CategoryFilter />}
         </Column>
       }
-      ListEmptyComponent={receipts && <NoMatches />}
+      ListFooterComponent={
+        receipts?.length === 0 && (isSearch || hasFilters) ? <NoMatches isSearch={isSearch} /> : null
+      }
       onEndReached={() => receipts?.length === limit && setLimit(limit + PAGE_SIZE)}
       onEndReachedThreshold={2}
       // Otherwise a filter that adds rows above the first visible one scrolls the chart away.
@@ -67,6 +85,7 @@ export function ReceiptList({ subtotals, sync }: ReceiptListProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  // The last row scrolls clear of the Scan button.
+  content: { paddingHorizontal: spacing.lg, paddingBottom: controlSize.height + 2 * spacing.lg },
   header: { paddingTop: spacing.xs },
 });

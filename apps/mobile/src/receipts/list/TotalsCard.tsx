@@ -3,43 +3,44 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
-import { getMonth, getToday } from '../dates';
-import { formatCalendarDate, formatMoney } from '../format';
+import type { Subtotal } from '../../database/receipts/subtotal-record';
+import { getCalendarDate, getMonth } from '../../i18n/calendar-dates';
+import { formatCalendarDate, formatTotals } from '../format';
 import { HeadlineAmount } from '../HeadlineAmount';
 import { useReceiptFilter } from '../receipt-filter';
-import { listMonths, summarizeMonth, type MonthSummary, type Subtotal } from '../subtotals';
+import { listMonths, rankCurrencies, summarizeMonth, type Summary } from '../subtotals';
+import { CategoryBreakdown } from './CategoryBreakdown';
 import { getChartRange } from './chart-range';
 import { ChartPager } from './ChartPager';
 import { CurrencySelector } from './CurrencySelector';
 import { TotalsChart } from './TotalsChart';
 
 interface TotalsCardProps {
+  allSubtotals: Subtotal[];
+  /** Those of the selected category. */
   subtotals: Subtotal[];
-  currencies: string[];
-  currency: string;
 }
 
 /** The month's totals in other currencies, or its receipt count when it has none. */
-function formatMonthCaption(summary: MonthSummary, selectedCurrency: string): string {
-  const otherTotals = [...summary.totalsByCurrency]
-    .filter(([currency]) => currency !== selectedCurrency)
-    .map(([currency, total]) => formatMoney(total, currency));
-  const last = otherTotals.pop();
-  if (!last) return i18n.t('receipts.summary.receiptCount', { count: summary.receiptCount });
-  if (otherTotals.length === 0) return i18n.t('receipts.summary.otherCurrency', { last });
-  return i18n.t('receipts.summary.otherCurrencies', { others: otherTotals.join(', '), last });
+function formatMonthCaption(summary: Summary, selectedCurrency: string): string {
+  const otherTotals = [...summary.totalsByCurrency].filter(([currency]) => currency !== selectedCurrency);
+  if (otherTotals.length > 0) return i18n.t('receipts.summary.otherTotals', { totals: formatTotals(otherTotals) });
+  return i18n.t('receipts.summary.receiptCount', { count: summary.receiptCount });
 }
 
-export function TotalsCard({ subtotals, currencies, currency }: TotalsCardProps): ReactElement {
-  const { playHaptic } = useServices().capabilities;
+/** Renders nothing until a receipt is confirmed. */
+export function TotalsCard({ allSubtotals, subtotals }: TotalsCardProps): ReactElement | null {
+  const { clock, playHaptic } = useServices().capabilities;
   const [filter, updateFilter] = useReceiptFilter();
-  const currentMonth = getMonth(getToday());
+  const currentMonth = getMonth(getCalendarDate(clock.now()));
   const selectedMonth = filter.month ?? currentMonth;
   const range = getChartRange(selectedMonth, currentMonth, listMonths(subtotals));
+  const currencies = rankCurrencies(allSubtotals);
+  const currency = currencies.find(code => code === filter.currency) ?? currencies[0];
+  if (!currency) return null;
 
-  function getTotal(month: string): string {
-    return summarizeMonth(subtotals, month).totalsByCurrency.get(currency) ?? '0';
-  }
+  const getTotal = (month: string): string =>
+    summarizeMonth(subtotals, month).totalsByCurrency.get(currency) ?? '0';
 
   function toggleMonth(month: string): void {
     playHaptic('selection');
@@ -77,6 +78,7 @@ export function TotalsCard({ subtotals, currencies, currency }: TotalsCardProps)
           onSelectMonth={toggleMonth}
         />
         <ChartPager range={range} onSelectMonth={toggleMonth} />
+        <CategoryBreakdown subtotals={allSubtotals.filter(subtotal => subtotal.month === selectedMonth && subtotal.currency === currency)} selectedCategory={filter.category} />
       </Column>
     </Card>
   );

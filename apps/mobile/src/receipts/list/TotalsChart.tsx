@@ -12,7 +12,7 @@ interface TotalsChartProps {
   onSelectMonth: (month: string) => void;
 }
 
-const CHART_HEIGHT = 84;
+const CHART_HEIGHT = 66;
 const BAR_MARGIN = 6;
 const BAR_RADIUS = 8;
 const EMPTY_BAR_HEIGHT = 2;

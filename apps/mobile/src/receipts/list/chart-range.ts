@@ -1,4 +1,4 @@
-import { addMonths, countMonthsBetween } from '../dates';
+import { addMonths, countMonthsBetween } from '../../i18n/calendar-dates';
 
 const CHART_MONTH_COUNT = 6;
 

@@ -1,21 +1,36 @@
-import type { Receipt } from '@wardroom/contracts/receipts';
-import { getListDate, getMonth } from '../dates';
+import { isConfirmed, type ConfirmedReceipt, type Receipt } from '@wardroom/contracts/receipts';
+import { getMonth } from '../../i18n/calendar-dates';
 import { groupBy } from '../group-by';
+import type { ReceiptDraft } from '../scan/use-scans';
 
-type ListItem =
-  | { type: 'header'; month: string }
-  | { type: 'receipt'; receipt: Receipt; isFirst: boolean; isLast: boolean };
+/** The rows of one section join to form one card. */
+export interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
 
-/** Puts a header before each month's receipts. */
-export function createListItems(receipts: Receipt[]): ListItem[] {
-  const receiptsByMonth = groupBy(receipts, receipt => getMonth(getListDate(receipt)));
-  return [...receiptsByMonth].flatMap(([month, monthReceipts]): ListItem[] => [
-    { type: 'header', month },
-    ...monthReceipts.map((receipt, index): ListItem => ({
-      type: 'receipt',
-      receipt,
-      isFirst: index === 0,
-      isLast: index === monthReceipts.length - 1,
-    })),
-  ]);
+export type ListItem = { key: string } & (
+  | { type: 'draftsHeader'; drafts: ReceiptDraft[] }
+  | { type: 'draft'; draft: ReceiptDraft; position: RowPosition }
+  | { type: 'monthHeader'; month: string }
+  | { type: 'receipt'; receipt: ConfirmedReceipt; position: RowPosition }
+);
+
+function getPosition(index: number, section: unknown[]): RowPosition {
+  return { isFirst: index === 0, isLast: index === section.length - 1 };
+}
+
+/** The drafts, then each month's receipts, with a header before each section. */
+export function createListItems(drafts: ReceiptDraft[], receipts: Receipt[]): ListItem[] {
+  const items: ListItem[] = drafts.length > 0 ? [{ type: 'draftsHeader', key: 'drafts', drafts }] : [];
+  drafts.forEach((draft, index) =>
+    items.push({ type: 'draft', key: `draft.${draft.receiptId}`, draft, position: getPosition(index, drafts) }),
+  );
+  for (const [month, section] of groupBy(receipts.filter(isConfirmed), ({ date }) => getMonth(date))) {
+    items.push({ type: 'monthHeader', key: month, month });
+    section.forEach((receipt, index) =>
+      items.push({ type: 'receipt', key: receipt.id, receipt, position: getPosition(index, section) }),
+    );
+  }
+  return items;
 }

@@ -1,76 +1,87 @@
-import { useNavigation } from '@react-navigation/native';
 import { isConfirmed, type Receipt } from '@wardroom/contracts/receipts';
 import { IconButton, Screen, ScreenBody } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DiscardChangesGuard } from '../../shell/DiscardChangesGuard';
+import { FormGuard } from '../../shell/FormGuard';
 import { ScreenHeader } from '../../shell/ScreenHeader';
 import { DeleteReceiptSheet } from '../DeleteReceiptSheet';
+import { ReceiptPages } from '../ReceiptPages';
+import { DuplicateBanner } from './DuplicateBanner';
 import { ReceiptFields } from './fields/ReceiptFields';
 import { LineItemsField } from './line-items/LineItemsField';
 import { MismatchBanner } from './line-items/MismatchBanner';
-import { ReadResultCard } from './ReadResultCard';
+import { ReadStatusBanner } from './ReadStatusBanner';
 import { SaveFooter } from './SaveFooter';
+import type { FormChanges } from './unsaved-changes';
 import { useReceiptForm } from './use-receipt-form';
 import { useSaveReceipt } from './use-save-receipt';
 
-interface ReceiptFormProps {
-  /** Read once, so that a late read result or a sync never replaces what the user has typed. */
-  initialReceipt: Receipt;
-  readError: Error | null;
-  onRead: () => void;
+/** Counts from 1. */
+export interface ReviewPosition {
+  current: number;
+  total: number;
 }
 
-export function ReceiptForm({ initialReceipt, readError, onRead }: ReceiptFormProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [receipt] = useState(initialReceipt);
-  const isEdit = isConfirmed(receipt);
-  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const form = useReceiptForm(receipt);
-  const saveReceipt = useSaveReceipt(receipt);
-  const { isDirty, isSubmitted, errors } = form.formState;
-  const submitForm = form.handleSubmit(details => saveReceipt.mutate(details));
+interface ReceiptFormProps {
+  receipt: Receipt;
+  initialChanges: FormChanges;
+  isReading: boolean;
+  position: ReviewPosition;
+  onFinished: () => void;
+}
 
-  useEffect(() => {
-    if (saveReceipt.isSuccess) navigation.goBack();
-  }, [saveReceipt.isSuccess, navigation]);
+export function ReceiptForm({ receipt, initialChanges, isReading, position, onFinished }: ReceiptFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [isEdit] = useState(isConfirmed(receipt));
+  const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  const { form, hasChanges, selectChanges, deleteChanges } = useReceiptForm(receipt, initialChanges);
+  const saveReceipt = useSaveReceipt(receipt.id, isEdit);
+  const { isSubmitted, errors } = form.formState;
+  const submitForm = form.handleSubmit(details =>
+    saveReceipt.mutate(selectChanges(details), { onSuccess: deleteChanges }),
+  );
+
+  function getSubtitle(): string | undefined {
+    if (position.total > 1) return t('receipts.review.position', { ...position });
+    return receipt.state === 'review' ? t('receipts.review.checkDetails') : undefined;
+  }
 
   return (
     <Screen>
-      <ScreenHeader title={t(isEdit ? 'receipts.review.editTitle' : 'receipts.review.title')}>
-        {!isEdit && (
-          <IconButton
-            icon={Trash}
-            color="muted"
-            label={t('receipts.deletion.action')}
-            onPress={() => setIsDeleteOpen(true)}
-          />
-        )}
-      </ScreenHeader>
-      <ScreenBody>
-        <ReadResultCard
-          receipt={receipt}
-          readError={readError}
-          onRead={isDirty ? undefined : onRead}
+      <FormGuard
+        hasChanges={hasChanges && !isDeleteOpen}
+        mutation={saveReceipt}
+        onSaved={onFinished}
+        onDiscarded={deleteChanges}
+      >
+        <ScreenHeader title={t(isEdit ? 'receipts.review.editTitle' : 'receipts.review.title')} subtitle={getSubtitle()}>
+          {!isEdit && (
+            <IconButton icon={Trash} label={t('receipts.deletion.action')} onPress={() => setIsDeleteOpen(true)} />
+          )}
+        </ScreenHeader>
+        <ScreenBody>
+          <ReceiptPages receipt={receipt} />
+          <ReadStatusBanner receipt={receipt} isReading={isReading} />
+          <DuplicateBanner receiptId={receipt.id} control={form.control} />
+          <ReceiptFields control={form.control} />
+          <LineItemsField control={form.control} />
+          <MismatchBanner control={form.control} />
+        </ScreenBody>
+        <SaveFooter
+          isInvalid={isSubmitted && Object.keys(errors).length > 0}
+          isSaving={saveReceipt.isPending}
+          error={saveReceipt.error}
+          onSave={() => void submitForm()}
+          onSkip={position.current < position.total ? onFinished : undefined}
         />
-        <ReceiptFields control={form.control} />
-        <LineItemsField control={form.control} />
-        <MismatchBanner control={form.control} />
-      </ScreenBody>
-      <SaveFooter
-        isInvalid={isSubmitted && Object.keys(errors).length > 0}
-        isSaving={saveReceipt.isPending}
-        error={saveReceipt.error}
-        onSave={() => void submitForm()}
-      />
+      </FormGuard>
       <DeleteReceiptSheet
         receipt={receipt}
         isOpen={isDeleteOpen}
         onClose={() => setIsDeleteOpen(false)}
+        onDeleted={onFinished}
       />
-      <DiscardChangesGuard hasChanges={isDirty && !isDeleteOpen && !saveReceipt.isSuccess} />
     </Screen>
   );
 }

@@ -1,38 +1,57 @@
-import type { Receipt } from '@wardroom/contracts/receipts';
+import { useQuery } from '@tanstack/react-query';
 import { Button } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
-import { AiConsentSheet } from '../../assistant/AiConsentSheet';
-import type { LocalAttachment } from '../../database/stored-attachment';
+import { readPreference } from '../../database/preferences';
+import { useServices } from '../../services/context';
+import { ReceiptFallback } from '../ReceiptFallback';
 import { ScanLayout } from '../scan/ScanLayout';
-import { useReadReceipt } from '../scan/use-read-receipt';
-import { ReceiptForm } from './ReceiptForm';
+import { ScanUpload } from '../scan/ScanUpload';
+import { useScan } from '../scan/use-scans';
+import { useReceipt } from '../use-receipts';
+import { ReceiptForm, type ReviewPosition } from './ReceiptForm';
+import { getUnsavedChangesPreference } from './unsaved-changes';
 
 interface ReceiptReviewProps {
-  receipt: Receipt;
-  /** The photo of a new scan, which is read at once and shown without a download. */
-  scannedImage?: LocalAttachment;
+  receiptId: string;
+  position: ReviewPosition;
+  /** Called after a save, a skip or a deletion. */
+  onFinished: () => void;
 }
 
-/** Shows "Reading…" while the model reads the receipt, and the form otherwise. */
-export function ReceiptReview({ receipt, scannedImage }: ReceiptReviewProps): ReactElement {
+/** Shows the upload, then "Reading…", then the form. */
+export function ReceiptReview({ receiptId, ...formProps }: ReceiptReviewProps): ReactElement {
   const { t } = useTranslation();
-  const { isReading, error, startRead, skipRead } = useReadReceipt(receipt, Boolean(scannedImage));
-  const needsConsent = hasErrorCode(error, 'ai_consent_required');
+  const { database } = useServices();
+  const scan = useScan(receiptId);
+  const receipt = useReceipt(receiptId);
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const { data: unsavedChanges } = useQuery({
+    queryKey: ['receipts', 'unsavedChanges', receiptId],
+    queryFn: () => readPreference(database, getUnsavedChangesPreference(receiptId)),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+
+  if (scan?.file && scan.step === 'uploading') {
+    return <ScanUpload scan={scan} file={scan.file} onDiscarded={formProps.onFinished} />;
+  }
+  if (!receipt || !unsavedChanges) return <ReceiptFallback isMissing={receipt === null && !scan} />;
+
+  const needsConsent = hasErrorCode(scan?.error, 'ai_consent_required');
+  const isReading = scan ? !scan.error : receipt.state === 'reading';
+  if (isFormOpen) {
+    return <ReceiptForm {...formProps} receipt={receipt} initialChanges={unsavedChanges} isReading={isReading} />;
+  }
+  // Once open, the form stays through a later read, which fills the fields that are still untouched.
+  if (!isReading && !needsConsent) setIsFormOpen(true);
   return (
-    <>
-      {isReading || needsConsent ? (
-        <ScanLayout
-          image={scannedImage ?? receipt.imageId}
-          step={isReading ? 'reading' : undefined}
-        >
-          <Button label={t('receipts.scan.enterManually')} variant="secondary" onPress={skipRead} />
-        </ScanLayout>
-      ) : (
-        <ReceiptForm initialReceipt={receipt} readError={error} onRead={startRead} />
-      )}
-      <AiConsentSheet isOpen={needsConsent} onConsent={startRead} onClose={skipRead} />
-    </>
+    <ScanLayout
+      image={scan?.file?.kind === 'image' ? scan.file : receipt.imageId}
+      step={isReading ? 'reading' : undefined}
+    >
+      <Button label={t('receipts.scan.enterManually')} variant="secondary" onPress={() => setIsFormOpen(true)} />
+    </ScanLayout>
   );
 }

@@ -1,6 +1,7 @@
-import { Button, FooterNote, ScreenFooter } from '@wardroom/design';
+import { Button, FooterNote, MAX_COMPACT_FONT_SCALE, Row, ScreenFooter } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../services/api-hooks';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
 
@@ -10,9 +11,11 @@ interface SaveFooterProps {
   isSaving: boolean;
   error: Error | null;
   onSave: () => void;
+  /** Set while another receipt follows this one. */
+  onSkip?: () => void;
 }
 
-export function SaveFooter({ isInvalid, isSaving, error, onSave }: SaveFooterProps): ReactElement {
+export function SaveFooter({ isInvalid, isSaving, error, onSave, onSkip }: SaveFooterProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const errorMessage = isInvalid ? t('receipts.review.invalid') : getOptionalErrorMessage(error);
@@ -23,12 +26,18 @@ export function SaveFooter({ isInvalid, isSaving, error, onSave }: SaveFooterPro
       ) : (
         <FooterNote hint={t('receipts.review.offline')} />
       )}
+      <Row gap="sm" align="stretch">
+      {onSkip && <Button label={t('receipts.review.skip')} variant="secondary" maxFontScale={MAX_COMPACT_FONT_SCALE} onPress={onSkip} style={styles.skip} />}
       <Button
-        label={t('receipts.review.save')}
+        label={t(onSkip ? 'receipts.review.saveAndNext' : 'receipts.review.save')}
         isDisabled={!isOnline}
         isLoading={isSaving}
+        maxFontScale={MAX_COMPACT_FONT_SCALE}
         onPress={onSave}
-      />
+        style={styles.save}
+      /></Row>
     </ScreenFooter>
   );
 }
+
+const styles = StyleSheet.create({ skip: { minWidth: 96 }, save: { flex: 1 } });

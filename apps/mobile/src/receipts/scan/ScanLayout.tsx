@@ -1,6 +1,8 @@
 import {
   Card,
+  Column,
   createThemedStyles,
+  IconTile,
   Meter,
   radius,
   Row,
@@ -10,6 +12,7 @@ import {
   Spinner,
   Text,
 } from '@wardroom/design';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -19,7 +22,9 @@ import { ScreenHeader } from '../../shell/ScreenHeader';
 import { ScanLine } from './ScanLine';
 
 interface ScanLayoutProps {
-  image: AttachmentSource;
+  /** Null for a PDF that has no rendered page yet. */
+  image: AttachmentSource | null;
+  fileName?: string;
   step?: 'uploading' | 'reading';
   /** From 0 to 1. */
   progress?: number;
@@ -28,7 +33,7 @@ interface ScanLayoutProps {
 }
 
 /** The Scan receipt screen: the image, with the current step over it. */
-export function ScanLayout({ image, step, progress, children }: ScanLayoutProps): ReactElement {
+export function ScanLayout({ image, fileName, step, progress, children }: ScanLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { uri } = useAttachmentUri(image);
@@ -39,13 +44,21 @@ export function ScanLayout({ image, step, progress, children }: ScanLayoutProps)
         {uri !== undefined && (
           <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
         )}
+        {image === null && (
+          <Column gap="md" align="center" justify="center" style={styles.document}>
+            <IconTile icon={FileText} tone="accentSecondary" size={72} />
+            <Text variant="heading" align="center">
+              {fileName}
+            </Text>
+          </Column>
+        )}
         {step !== undefined && (
           <View style={styles.overlay}>
             {step === 'reading' && <ScanLine />}
             <Card accessible role="progressbar" aria-live="polite" style={styles.status}>
               <Row gap="sm" justify="center">
                 <Spinner size={18} color="accent" />
-                <Text variant="heading">{t(`receipts.scan.${step}`)}</Text>
+                <Text variant="heading">{t(`receipts.statuses.${step}`)}</Text>
               </Row>
               {progress !== undefined && <Meter percent={progress * 100} />}
             </Card>
@@ -66,6 +79,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surfaceRaised,
   },
+  document: { ...StyleSheet.absoluteFill, padding: spacing.xl },
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   status: { gap: spacing.md, margin: spacing.lg, paddingHorizontal: spacing.xl },
 }));

@@ -10,10 +10,11 @@ const PREFETCHED_IMAGE_COUNT = 500;
 /** Downloads the newest receipts' images, one at a time, so that they can be viewed offline. */
 export async function prefetchImages(services: Services, signal: AbortSignal): Promise<void> {
   const records = await queryReceipts(services.database, { limit: PREFETCHED_IMAGE_COUNT }).fetch();
-  for (const record of records) {
+  const pageIds = records.flatMap(record => record.value.pageIds);
+  for (const pageId of pageIds.slice(0, PREFETCHED_IMAGE_COUNT)) {
     if (signal.aborted) return;
     try {
-      await cacheAttachment(services, record.value.imageId);
+      await cacheAttachment(services, pageId);
     } catch (error) {
       if (error instanceof CancelledError) continue;
       if (!(error instanceof ApiError)) throw error;

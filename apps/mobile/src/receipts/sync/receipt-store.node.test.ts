@@ -67,6 +67,15 @@ describe('sync', () => {
     expect(await listReceipts()).toEqual([]);
   });
 
+  it('starts again when the server was restored to an earlier cursor', async () => {
+    const { server, firstReceipt, runSync, listReceipts } = await createSyncedDevice([{}, {}]);
+    server.listHandler.mockImplementation(createReceiptsServer([firstReceipt]).listChanges);
+
+    await runSync();
+
+    expect(await listReceipts()).toEqual([firstReceipt]);
+  });
+
   it('ignores a response that is older than the stored receipt', async () => {
     const { server, storeResponse, listReceipts } = await createDevice();
     const readResult = server.writeReceipt({ state: 'review' });
@@ -111,6 +120,32 @@ describe('list', () => {
       expect(await listReceipts({ month: '2024-09' })).toHaveLength(1);
     },
   );
+});
+
+describe('search', () => {
+  const RECEIPTS = [
+    { merchant: 'Café Marlow', total: '38.40', note: 'Lunch with Tomás' },
+    { merchant: 'Paper & Ink', total: '1238.40', items: [{ description: 'Sketch pad', quantity: '1', amount: '23.00' }] },
+    { merchant: '東京タクシー', total: '3200', currency: 'JPY' },
+  ];
+
+  it.each([
+    ['marlow CAFE', ['Café Marlow']],
+    ['tomas', ['Café Marlow']],
+    ['€38,40', ['Café Marlow']],
+    ['sketch', ['Paper & Ink']],
+    ['paper & ink', ['Paper & Ink']],
+    ['1 238,40', ['Paper & Ink']],
+    ['東京', ['東京タクシー']],
+    ['¥3,200', ['東京タクシー']],
+    ['m%w', []],
+  ])('finds %j in %j', async (searchText, expectedMerchants) => {
+    const { listReceipts } = await createSyncedDevice(RECEIPTS);
+
+    const receipts = await listReceipts({ searchText });
+
+    expect(receipts.map(receipt => receipt.merchant)).toEqual(expectedMerchants);
+  });
 });
 
 describe('subtotals', () => {

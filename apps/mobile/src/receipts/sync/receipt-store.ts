@@ -1,15 +1,18 @@
-import type { Database } from '@nozbe/watermelondb';
+import { Q, type Database } from '@nozbe/watermelondb';
 import {
+  deleteReceiptEndpoint,
   listReceiptChangesEndpoint,
   type Receipt,
   type ReceiptChanges,
 } from '@wardroom/contracts/receipts';
 import { z } from 'zod';
+import { hasErrorCode } from '../../api/api-error';
 import { deleteCachedAttachment } from '../../attachments/attachment-cache';
 import { fetchRecordsById } from '../../database/json-column';
 import { readPreference, writePreference, type Preference } from '../../database/preferences';
 import { getReceiptCollection } from '../../database/receipts/receipt-record';
 import type { Services } from '../../services/services';
+import { deleteUnsavedChanges } from '../review/unsaved-changes';
 import { replaceRecords } from './replace-records';
 
 /** The local database reflects every change up to this sequence number. */
@@ -28,7 +31,7 @@ async function upsertRecords(database: Database, receipts: Receipt[]): Promise<v
     receipts.map(receipt => receipt.id),
   );
   const newerReceipts = receipts.filter(
-    ({ id, sequence }) => sequence > (recordsById.get(id)?.value.sequence ?? cursor),
+    ({ id, sequence }) => sequence >= (recordsById.get(id)?.value.sequence ?? cursor + 1),
   );
   const outdatedRecords = newerReceipts.flatMap(({ id }) => recordsById.get(id) ?? []);
   await replaceRecords(database, outdatedRecords, newerReceipts);
@@ -39,7 +42,10 @@ async function deleteRecords(services: Services, receiptIds: string[]): Promise<
   const recordsById = await fetchRecordsById(getReceiptCollection(database), receiptIds);
   const records = [...recordsById.values()];
   await replaceRecords(database, records, []);
-  await Promise.all(records.map(record => deleteCachedAttachment(services, record.value.imageId)));
+  for (const { id, pageIds, documentId } of records.map(record => record.value)) {
+    await deleteUnsavedChanges(database, id);
+    await Promise.all(pageIds.concat(documentId ?? []).map(fileId => deleteCachedAttachment(services, fileId)));
+  }
 }
 
 function applyChanges(services: Services, changes: ReceiptChanges): Promise<void> {
@@ -57,8 +63,45 @@ export function storeReceipt({ database }: Services, receipt: Receipt): Promise<
   return database.write(() => upsertRecords(database, [receipt]));
 }
 
-export function deleteStoredReceipt(services: Services, receiptId: string): Promise<void> {
-  return services.database.write(() => deleteRecords(services, [receiptId]));
+/** Deletes the receipt on the server, calls `onDeleted`, and then deletes the stored copy. */
+export async function deleteReceipt(services: Services, receiptId: string, onDeleted?: () => void): Promise<void> {
+  try {
+    await services.api.request(deleteReceiptEndpoint, { params: { receiptId } });
+  } catch (error) {
+    // Another device, or an attempt whose response was lost, has already deleted it.
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  }
+  onDeleted?.();
+  await services.database.write(() => deleteRecords(services, [receiptId]));
+}
+
+export async function findStoredReceipt({ database }: Services, receiptId: string): Promise<Receipt | undefined> {
+  const recordsById = await fetchRecordsById(getReceiptCollection(database), [receiptId]);
+  return recordsById.get(receiptId)?.value;
+}
+
+/**
+ * Fills the query columns of the rows that version 1 stored. That version also dropped the fields
+ * that it did not know, so the next sync starts from the beginning.
+ */
+export function upgradeStoredReceipts({ database }: Services): Promise<void> {
+  return database.write(async () => {
+    const records = await getReceiptCollection(database).query(Q.where('state', null)).fetch();
+    if (records.length === 0) return;
+    await writePreference(database, SYNC_CURSOR, 0);
+    await database.batch(
+      records.map(record => record.prepareUpdate(() => (record.value = { ...record.value }))),
+    );
+  });
+}
+
+/** For a server that was restored from a backup, and so is behind this phone. */
+function deleteAllReceipts(services: Services): Promise<void> {
+  const { database } = services;
+  return database.write(async () => {
+    await deleteRecords(services, await getReceiptCollection(database).query().fetchIds());
+    await writePreference(database, SYNC_CURSOR, 0);
+  });
 }
 
 /** Fetches and stores the changes after the stored cursor, one page at a time. */
@@ -68,6 +111,10 @@ export async function syncReceipts(services: Services, signal?: AbortSignal): Pr
   do {
     const after = await readPreference(database, SYNC_CURSOR);
     changes = await api.request(listReceiptChangesEndpoint, { query: { after } }, { signal });
+    if (changes.cursor < after) {
+      await deleteAllReceipts(services);
+      return syncReceipts(services, signal);
+    }
     await applyChanges(services, changes);
   } while (changes.hasMore);
 }

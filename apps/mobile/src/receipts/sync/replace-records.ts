@@ -2,19 +2,12 @@ import type { Database, Model } from '@nozbe/watermelondb';
 import { isConfirmed, sumAmounts, type Receipt } from '@wardroom/contracts/receipts';
 import { fetchRecordsById, prepareUpsert } from '../../database/json-column';
 import { getReceiptCollection, type ReceiptRecord } from '../../database/receipts/receipt-record';
-import { getSubtotalCollection } from '../../database/receipts/subtotal-record';
-import { getMonth } from '../dates';
+import { getSubtotalCollection, type Subtotal } from '../../database/receipts/subtotal-record';
 import { groupBy } from '../group-by';
-import type { Subtotal } from '../subtotals';
+import { createSubtotal } from '../subtotals';
 
-function createDeltas(receipts: Receipt[], sign: 1 | -1): Subtotal[] {
-  return receipts.filter(isConfirmed).map(({ date, category, currency, total }) => ({
-    month: getMonth(date),
-    category,
-    currency,
-    amount: sign === 1 ? total : `-${total}`,
-    receiptCount: sign,
-  }));
+function negateSubtotal(subtotal: Subtotal): Subtotal {
+  return { ...subtotal, amount: `-${subtotal.amount}`, receiptCount: -subtotal.receiptCount };
 }
 
 function getSubtotalId({ month, category, currency }: Subtotal): string {
@@ -57,7 +50,9 @@ export async function replaceRecords(
   receipts: Receipt[],
 ): Promise<void> {
   const oldReceipts = records.map(record => record.value);
-  const deltas = [...createDeltas(oldReceipts, -1), ...createDeltas(receipts, 1)];
+  const deltas = [
+...oldReceipts.filter(isConfirmed).map(createSubtotal).map(negateSubtotal),
+...receipts.filter(isConfirmed).map(createSubtotal)];
   const deltasById = groupBy(deltas, getSubtotalId);
   const subtotals = getSubtotalCollection(database);
   const subtotalRecordsById = await fetchRecordsById(subtotals, [...deltasById.keys()]);

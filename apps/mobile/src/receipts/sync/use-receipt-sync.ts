@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Preference } from '../../database/preferences';
 import { usePreference } from '../../services/use-preference';
 import { useServices } from '../../services/context';
-import { syncReceipts } from './receipt-store';
+import { syncReceipts, upgradeStoredReceipts } from './receipt-store';
 
 /** `dataUpdatedAt` is the time of the last complete sync on this device, or 0 before the first. */
 export type ReceiptSync = Pick<
@@ -24,8 +24,10 @@ export function useReceiptSync(): ReceiptSync {
   const { error, isError, isFetching, refetch } = useQuery({
     queryKey: ['receipts', 'sync'],
     async queryFn({ signal }) {
+      // The sync must not read its cursor before the upgrade has reset it.
+      await upgradeStoredReceipts(services);
       await syncReceipts(services, signal);
-      setLastSyncTimeMs(Date.now());
+      setLastSyncTimeMs(services.capabilities.clock.now());
       return null;
     },
     // Without data, `refetch` would join a sync in flight, which may predate the announced change.

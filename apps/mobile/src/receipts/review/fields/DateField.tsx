@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../services/context';
-import { getToday } from '../../dates';
+import { getCalendarDate } from '../../../i18n/calendar-dates';
 import { formatCalendarDate } from '../../format';
 import { getIssueMessage } from '../issue-message';
 
@@ -15,10 +15,10 @@ interface DateFieldProps {
 
 export function DateField({ control }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { DatePicker } = useServices().capabilities;
+  const { clock, DatePicker } = useServices().capabilities;
   const { field, fieldState } = useController({ control, name: 'date' });
   const [isOpen, setIsOpen] = useState(false);
-  const today = getToday();
+  const today = getCalendarDate(clock.now());
   return (
     <>
       <SelectField

@@ -1,4 +1,4 @@
-import { MERCHANT_LENGTH, type ReceiptDetails } from '@wardroom/contracts/receipts';
+import { MERCHANT_LENGTH, NOTE_LENGTH, type ReceiptDetails } from '@wardroom/contracts/receipts';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function ReceiptFields({ control }: ReceiptFieldsProps): ReactElement {
         control={control}
         name="merchant"
         label={t('receipts.fields.merchant')}
-        invalidMessage={t('receipts.issues.merchant', MERCHANT_LENGTH)}
+        invalidMessage={t('receipts.issues.tooLong', MERCHANT_LENGTH)}
         autoCapitalize="words"
         autoComplete="off"
         returnKeyType="done"
@@ -50,6 +50,14 @@ export function ReceiptFields({ control }: ReceiptFieldsProps): ReactElement {
         />
       </FieldPair>
       <CategoryField control={control} />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('receipts.fields.note')}
+        placeholder={t('receipts.review.notePlaceholder')}
+        invalidMessage={t('receipts.issues.tooLong', NOTE_LENGTH)}
+        multiline
+      />
     </>
   );
 }

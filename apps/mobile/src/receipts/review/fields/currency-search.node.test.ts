@@ -5,6 +5,10 @@ it.each([
   ['yen', 'JPY'],
   ['Sweden', 'SEK'],
   ['all', 'ALL'],
+  ['usa', 'USD'],
+  ['dollars', 'USD'],
+  ['€', 'EUR'],
+  ['British pounds', 'GBP'],
 ])('finds %j as %s first', (searchText, expected) => {
   expect(searchCurrencies(searchText, [])[0].code).toBe(expected);
 });

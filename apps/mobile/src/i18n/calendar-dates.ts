@@ -1,18 +1,17 @@
-import type { Receipt } from '@wardroom/contracts/receipts';
 import { DateTime } from 'luxon';
 
 // A date is `YYYY-MM-DD` and a month is `YYYY-MM`, so both sort as strings. Neither has a time zone:
 // Luxon parses and formats them in the phone's zone, where `new Date()` would parse them as UTC.
 
-export function getToday(): string {
-  return DateTime.now().toISODate();
+export function getCalendarDate(timeMs: number): string {
+  return formatIsoDate(DateTime.fromMillis(timeMs));
 }
 
 export function getMonth(date: string): string {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
-function formatIsoDate(dateTime: DateTime): string {
+export function formatIsoDate(dateTime: DateTime): string {
   const date = dateTime.toISODate();
   if (date === null) throw new RangeError(`dateTime is invalid: ${dateTime.invalidReason}`);
   return date;
@@ -25,9 +24,4 @@ export function addMonths(month: string, monthCount: number): string {
 export function countMonthsBetween(earlierMonth: string, laterMonth: string): number {
   const [earlier, later] = [DateTime.fromISO(earlierMonth), DateTime.fromISO(laterMonth)];
   return (later.year - earlier.year) * 12 + later.month - earlier.month;
-}
-
-/** A receipt that has no date yet is listed under the day of its scan. */
-export function getListDate(receipt: Receipt): string {
-  return receipt.date ?? formatIsoDate(DateTime.fromISO(receipt.createdAt));
 }

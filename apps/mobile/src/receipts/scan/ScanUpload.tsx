@@ -1,0 +1,82 @@
+import { Banner, Button, ConfirmSheet } from '@wardroom/design';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode, type ApiErrorCode } from '../../api/api-error';
+import { getAttachmentLabel } from '../../attachments/format';
+import type { LocalAttachment } from '../../database/stored-attachment';
+import { getErrorMessage } from '../../i18n/error-message';
+import type { Scan } from './scan-queue';
+import { ScanLayout } from './ScanLayout';
+import { useScanQueue } from './use-scans';
+
+interface ScanUploadProps {
+  scan: Scan;
+  file: LocalAttachment;
+  onDiscarded: () => void;
+}
+
+/** The server would refuse the same file again. */
+const FILE_ERROR_CODES: ApiErrorCode[] = [
+  'attachment_too_large',
+  'image_dimensions_too_large',
+  'image_unreadable',
+  'pdf_password_protected',
+  'pdf_too_complex',
+  'pdf_too_many_pages',
+  'pdf_unreadable',
+];
+
+/** A scan whose file is not a receipt yet. Leaving the screen keeps it under "To review". */
+export function ScanUpload({ scan, file, onDiscarded }: ScanUploadProps): ReactElement {
+  const { t } = useTranslation();
+  const scanQueue = useScanQueue();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { receiptId, error, uploadProgress = 0 } = scan;
+  const hasFailed = error !== undefined;
+  const isFileRefused = hasErrorCode(error, ...FILE_ERROR_CODES);
+
+  function discardScan(): void {
+    onDiscarded();
+    scanQueue.removeScan(receiptId);
+  }
+
+  return (
+    <ScanLayout
+      image={file.kind === 'image' ? file : null}
+      fileName={getAttachmentLabel(file)}
+      step={hasFailed ? undefined : 'uploading'}
+      progress={uploadProgress}
+    >
+      {hasFailed && (
+        <Banner
+          isPinned
+          tone="danger"
+          icon={TriangleAlert}
+          title={t(isFileRefused ? 'receipts.scan.fileRefused' : 'receipts.scan.uploadFailed')}
+          message={getErrorMessage(error)}
+        />
+      )}
+      {hasFailed && !isFileRefused && (
+        <Button label={t('common.retry')} onPress={() => scanQueue.retryScan(receiptId)} />
+      )}
+      <Button
+        label={t('receipts.scan.discard')}
+        variant="secondary"
+        onPress={isFileRefused ? discardScan : () => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        isDestructive
+        icon={Trash}
+        title={t('receipts.scan.discardTitle')}
+        message={t('receipts.scan.discardMessage')}
+        confirmLabel={t('receipts.scan.discard')}
+        cancelLabel={t('receipts.scan.keep')}
+        onConfirm={discardScan}
+        onClose={() => setIsConfirming(false)}
+      />
+    </ScanLayout>
+  );
+}
