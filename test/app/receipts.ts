@@ -80,7 +80,9 @@ export function createReceiptsServer(initialFields = []) {
     deleteReceipt,
     listChanges,
     listHandler: server.handleRequest(listReceiptChangesEndpoint, listChanges),
-    deleteHandler: server.handleRequest(deleteReceiptEndpoint, ({ params }) => deleteReceipt(params.receiptId)),
+    deleteHandler: server.handleRequest(deleteReceiptEndpoint, ({ params }) =>
+      deleteReceipt(params.receiptId),
+    ),
     uploadHandler: server.handleRequest(createAttachmentEndpoint, {
       id: PHOTO_ATTACHMENT.id,
       uploadUrl: '/upload',

@@ -67,7 +67,9 @@ test(
   },
 );
 
-test('reads and saves a batch of text, scanned, rotated and two-page PDFs', async ({ openPhone }) => {
+test('reads and saves a batch of text, scanned, rotated and two-page PDFs', async ({
+  openPhone,
+}) => {
   const user = await createUser();
   await user.request(updateAccountEndpoint, { body: { hasAiConsent: true } });
   const phone = await openPhone(user);

@@ -3,7 +3,14 @@ import { drawInvoice } from '../../dev/samples/draw-invoice';
 import { drawReceipt } from '../../dev/samples/draw-receipt';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
-import { BISTRO_RECEIPT, createPdfFile, getField, interceptRequest, scanFiles, scanImage } from '../e2e/support/receipts';
+import {
+  BISTRO_RECEIPT,
+  createPdfFile,
+  getField,
+  interceptRequest,
+  scanFiles,
+  scanImage,
+} from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
 import { captureScreen, captureWithText } from './capture';
 
@@ -108,13 +115,19 @@ test('captures the daily limits', async ({ openPhone }) => {
 test('captures a batch and the review of a PDF', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
   await phone.openTab('Receipts');
-  await scanFiles(phone, createPdfFile('Statement.pdf', await drawInvoice(BISTRO_RECEIPT, { password: 'secret' })));
+  await scanFiles(
+    phone,
+    createPdfFile('Statement.pdf', await drawInvoice(BISTRO_RECEIPT, { password: 'secret' })),
+  );
   await captureWithText(phone, /locked with a password/, 'receipts-scan-pdf-refused');
   await phone.getButton('Back').click();
 
   await phone.page.route(/\/content\?/, () => {});
   const pdf = await drawInvoice(BISTRO_RECEIPT);
-  await scanFiles(phone, [createPdfFile('Invoice 20417.pdf', pdf), createPdfFile('Hosting.pdf', pdf)]);
+  await scanFiles(phone, [
+    createPdfFile('Invoice 20417.pdf', pdf),
+    createPdfFile('Hosting.pdf', pdf),
+  ]);
   await phone.getText('Hosting.pdf').waitFor();
   await captureScreen(phone, 'receipts-batch', { scrollTarget: phone.getText('To review') });
 

@@ -1,7 +1,13 @@
 import { deleteReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect, test } from '../e2e/support/fixtures';
-import { createSavedReceipt, getField, getPhoto, interceptRequest, openReceiptWithoutPhoto } from '../e2e/support/receipts';
+import {
+  createSavedReceipt,
+  getField,
+  getPhoto,
+  interceptRequest,
+  openReceiptWithoutPhoto,
+} from '../e2e/support/receipts';
 import { createUser } from '../e2e/support/stack';
 import { captureScreen, captureWithText } from './capture';
 

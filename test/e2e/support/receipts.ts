@@ -86,4 +86,3 @@ export async function scanFiles(phone, files) {
 export function interceptRequest({ page }, url) {
   return new Promise(resolve => page.route(url, resolve, { times: 1 }));
 }
-

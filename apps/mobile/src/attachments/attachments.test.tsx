@@ -60,7 +60,7 @@ describe('the picker', () => {
     await pressButton('Choose a file');
 
     expect(await screen.findByText(/100 MB limit applies/)).toBeOnTheScreen();
-    expect(screen.getByText('100.1 MB')).toBeOnTheScreen();
+    expect(screen.getByText('100.1 MB · Not added')).toBeOnTheScreen();
   });
 });
 

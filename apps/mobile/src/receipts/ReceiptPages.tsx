@@ -66,7 +66,11 @@ function Page({ pageId, placeholderHeight, onPress }: PageProps): ReactElement {
 }
 
 /** The pages at the screen's width, in a frame that scrolls. A tap opens the full-screen viewer. */
-export function ReceiptPages({ receipt: { id, imageId, pageIds } }: { receipt: Receipt }): ReactElement {
+export function ReceiptPages({
+  receipt: { id, imageId, pageIds },
+}: {
+  receipt: Receipt;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -78,7 +82,9 @@ export function ReceiptPages({ receipt: { id, imageId, pageIds } }: { receipt: R
   }
 
   function updatePageIndex({ contentOffset, contentSize }: NativeScrollEvent): void {
-    const index = Math.floor(((contentOffset.y + height / 2) / contentSize.height) * pageIds.length);
+    const index = Math.floor(
+      ((contentOffset.y + height / 2) / contentSize.height) * pageIds.length,
+    );
     setPageIndex(Math.min(Math.max(index, 0), pageIds.length - 1));
   }
 
@@ -92,12 +98,23 @@ export function ReceiptPages({ receipt: { id, imageId, pageIds } }: { receipt: R
         contentContainerStyle={styles.pages}
       >
         {pageIds.map(pageId => (
-          <Page key={pageId} pageId={pageId} placeholderHeight={height - 2 * spacing.lg} onPress={() => openViewer(pageId)} />
+          <Page
+            key={pageId}
+            pageId={pageId}
+            placeholderHeight={height - 2 * spacing.lg}
+            onPress={() => openViewer(pageId)}
+          />
         ))}
       </ScrollView>
       {pageIds.length > 1 && (
         <View style={[styles.badge, styles.position]}>
-          <Text variant="caption" weight="semibold" color="white" isTabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="white"
+            isTabular
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t('receipts.photo.page', { current: pageIndex + 1, total: pageIds.length })}
           </Text>
         </View>
@@ -125,7 +142,17 @@ const useStyles = createThemedStyles(colors => ({
   pages: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   page: { width: '100%', borderRadius: spacing.xs },
   placeholder: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  badge: { position: 'absolute', bottom: spacing.sm, borderRadius: radius.full, backgroundColor: darkColors.backdrop },
-  position: { left: spacing.sm, paddingHorizontal: 10, paddingVertical: spacing.xs, pointerEvents: 'none' },
+  badge: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: darkColors.backdrop,
+  },
+  position: {
+    left: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    pointerEvents: 'none',
+  },
   expandButton: { right: spacing.sm, padding: spacing.sm },
 }));

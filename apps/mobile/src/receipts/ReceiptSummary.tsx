@@ -47,7 +47,14 @@ export function ReceiptSummary({ receipt }: ReceiptSummaryProps): ReactElement {
             title={t('receipts.detail.openPdf')}
             trailing={isDownloading && <Spinner size={18} />}
             hasChevron
-            onPress={() => openAttachment({ id: documentId, kind: 'document', name: `receipt-${date}.pdf`, mime: PDF_MIME })}
+            onPress={() =>
+              openAttachment({
+                id: documentId,
+                kind: 'document',
+                name: `receipt-${date}.pdf`,
+                mime: PDF_MIME,
+              })
+            }
           />
         )}
         {fields.map(({ label, value }) => (
@@ -59,7 +66,9 @@ export function ReceiptSummary({ receipt }: ReceiptSummaryProps): ReactElement {
       </ListGroup>
       {note !== null && (
         <ListGroup title={t('receipts.fields.note')}>
-          <Text selectable style={styles.field}>{note}</Text>
+          <Text selectable style={styles.field}>
+            {note}
+          </Text>
         </ListGroup>
       )}
       {items.length > 0 && (

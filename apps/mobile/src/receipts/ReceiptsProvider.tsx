@@ -34,7 +34,9 @@ export function ReceiptsProvider({ children }: { children: ReactNode }): ReactEl
   const filterState = useReducer(mergeFilter, DEFAULT_FILTER);
   const services = useServices();
   const [scanQueue] = useState(() => new ScanQueue(services));
-  useSocketReady(() => scanQueue.retryScansWithError('network_error', 'rate_limited', 'internal_error'));
+  useSocketReady(() =>
+    scanQueue.retryScansWithError('network_error', 'rate_limited', 'internal_error'),
+  );
   useEffect(() => {
     // The sync also upgrades, but it does not run offline.
     upgradeStoredReceipts(services).catch(services.capabilities.reportError);

@@ -56,7 +56,9 @@ export function formatMoney(amount: string, currency: string): string {
 export function formatTotals(totals: [string, string][]): string {
   const amounts = totals.map(([currency, total]) => formatMoney(total, currency));
   const last = amounts.pop() ?? '';
-  return amounts.length === 0 ? last : i18n.t('receipts.summary.totals', { others: amounts.join(', '), last });
+  return amounts.length === 0
+    ? last
+    : i18n.t('receipts.summary.totals', { others: amounts.join(', '), last });
 }
 
 /** `Today`, a day of this year, or a date with its year. */

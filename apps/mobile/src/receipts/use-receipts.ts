@@ -1,7 +1,11 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Receipt } from '@wardroom/contracts/receipts';
 import { useMemo } from 'react';
-import { getReceiptCollection, queryReceipts, type ReceiptQueryOptions } from '../database/receipts/receipt-record';
+import {
+  getReceiptCollection,
+  queryReceipts,
+  type ReceiptQueryOptions,
+} from '../database/receipts/receipt-record';
 import { getSubtotalCollection, type Subtotal } from '../database/receipts/subtotal-record';
 import { useQueryValues } from '../database/use-query-values';
 import { useServices } from '../services/context';

@@ -12,6 +12,7 @@ import { useReportMessage } from '../chat/conversation/use-report-message';
 import type { ConversationDetails } from '../chat/local-conversation';
 import type { MessageListHandle } from '../chat/messages/MessageList';
 import { useConversationDetails } from '../chat/use-conversations';
+import { useSaveAsReceipt } from '../receipts/scan/use-save-as-receipt';
 import type { ScreenProps } from './routes';
 
 interface StoredConversationProps {
@@ -37,6 +38,7 @@ function StoredConversation({ conversation, messageAtMs }: StoredConversationPro
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
   const ai = useConversationAi(conversation, composerRef);
+  const getReceiptItem = useSaveAsReceipt();
   const { getReportItem, reportSheet } = useReportMessage();
   return (
     <Screen>
@@ -48,7 +50,11 @@ function StoredConversation({ conversation, messageAtMs }: StoredConversationPro
         listRef={listRef}
         composerRef={composerRef}
         renderUnreadAction={ai.renderUnreadAction}
-        getMenuItems={message => [ai.getTranslateItem(message), getReportItem(message)]}
+        getMenuItems={message => [
+          getReceiptItem(message.attachment),
+          ai.getTranslateItem(message),
+          getReportItem(message),
+        ]}
       />
       <ConversationFooter
         conversation={conversation}

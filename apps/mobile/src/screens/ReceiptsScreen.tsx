@@ -1,4 +1,13 @@
-import { Button, createThemedStyles, EmptyState, IconButton, MAX_COMPACT_FONT_SCALE, radius, Screen, spacing } from '@wardroom/design';
+import {
+  Button,
+  createThemedStyles,
+  EmptyState,
+  IconButton,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  Screen,
+  spacing,
+} from '@wardroom/design';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
@@ -32,7 +41,14 @@ export function ReceiptsScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (!isLoaded) return <QueryFallback query={sync} skeleton={<ReceiptsSkeleton />} />;
     if (!isEmpty) {
-      return <ReceiptList subtotals={subtotals} drafts={drafts} searchText={searchText.trim()} sync={sync} />;
+      return (
+        <ReceiptList
+          subtotals={subtotals}
+          drafts={drafts}
+          searchText={searchText.trim()}
+          sync={sync}
+        />
+      );
     }
     return (
       <EmptyState
@@ -40,7 +56,11 @@ export function ReceiptsScreen(): ReactElement {
         title={t('receipts.empty.title')}
         message={t('receipts.empty.message')}
       >
-        <Button icon={ScanLine} label={t('receipts.scan.title')} onPress={() => setOpenSheet('scan')} />
+        <Button
+          icon={ScanLine}
+          label={t('receipts.scan.title')}
+          onPress={() => setOpenSheet('scan')}
+        />
       </EmptyState>
     );
   }
@@ -55,7 +75,12 @@ export function ReceiptsScreen(): ReactElement {
         onChangeSearchText={setSearchText}
       >
         {isLoaded && subtotals.length > 0 && (
-          <IconButton icon={Share} variant="raised" label={t('receipts.export.title')} onPress={() => setOpenSheet('export')} />
+          <IconButton
+            icon={Share}
+            variant="raised"
+            label={t('receipts.export.title')}
+            onPress={() => setOpenSheet('export')}
+          />
         )}
       </SearchableTabHeader>
       {renderContent()}
@@ -72,7 +97,12 @@ export function ReceiptsScreen(): ReactElement {
       <ScanSourceSheet isOpen={openSheet === 'scan'} onClose={closeSheet} />
       <ScanConsentSheet />
       {isLoaded && (
-        <ExportSheet isOpen={openSheet === 'export'} receiptMonths={listMonths(subtotals)} drafts={drafts} onClose={closeSheet} />
+        <ExportSheet
+          isOpen={openSheet === 'export'}
+          receiptMonths={listMonths(subtotals)}
+          drafts={drafts}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

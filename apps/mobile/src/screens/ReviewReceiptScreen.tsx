@@ -4,7 +4,10 @@ import { ScanConsentSheet } from '../receipts/scan/ScanConsentSheet';
 import { useReceiptDrafts } from '../receipts/scan/use-scans';
 import type { ScreenProps } from './routes';
 
-export function ReviewReceiptScreen({ route, navigation }: ScreenProps<'ReviewReceipt'>): ReactElement {
+export function ReviewReceiptScreen({
+  route,
+  navigation,
+}: ScreenProps<'ReviewReceipt'>): ReactElement {
   const { receiptId, isBatch } = route.params;
   const [previousIds, setPreviousIds] = useState<string[]>([]);
   const drafts = useReceiptDrafts() ?? [];

@@ -7,7 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { APP_LOCK_ENABLED } from '../account/app-lock/use-app-lock';
 import { readDrafts } from '../chat/draft';
 import { queryUnsentMessages } from '../database/chat/queries';
+import { readPreference } from '../database/preferences';
 import { i18n } from '../i18n/i18n';
+import { STORED_SCANS } from '../receipts/scan/scan-queue';
 import { useServices } from '../services/context';
 import { usePreference } from '../services/use-preference';
 
@@ -18,8 +20,10 @@ interface SignOutSheetProps {
 
 /** Lists what exists only on this phone, such as `1 unsent message and 2 drafts`. */
 async function formatUnsavedItems(database: Database): Promise<string | null> {
+  const scans = await readPreference(database, STORED_SCANS);
   const counts = [
     ['unsentMessages', await queryUnsentMessages(database).fetchCount()],
+    ['receipts', scans.filter(scan => scan.step === 'uploading').length],
     ['drafts', Object.keys(await readDrafts(database)).length],
   ] as const;
   const items = counts

@@ -1,4 +1,11 @@
-import { Q, tableSchema, type Collection, type ColumnSchema, type Database, type Query } from '@nozbe/watermelondb';
+import {
+  Q,
+  tableSchema,
+  type Collection,
+  type ColumnSchema,
+  type Database,
+  type Query,
+} from '@nozbe/watermelondb';
 import { addColumns } from '@nozbe/watermelondb/Schema/migrations';
 import type { DateRange, Receipt, ReceiptCategory } from '@wardroom/contracts/receipts';
 import { z } from 'zod';
@@ -56,7 +63,9 @@ export const receiptsTable = tableSchema({
   ],
 });
 
-export const receiptVersion2Steps = [addColumns({ table: receiptsTable.name, columns: VERSION_2_COLUMNS })];
+export const receiptVersion2Steps = [
+  addColumns({ table: receiptsTable.name, columns: VERSION_2_COLUMNS }),
+];
 
 /** A receipt that has no date yet is listed under the day of its scan. */
 export function getListDate(receipt: Receipt): string {
@@ -94,7 +103,8 @@ export function queryReceipts(
   if (isConfirmed === false) clauses.push(Q.where('state', Q.oneOf(DRAFT_STATES)));
   if (month) clauses.push(Q.where('month', month));
   // A key continues after its date with a space, which sorts before `~`.
-  if (range) clauses.push(Q.where('sort_key', Q.gte(range.from)), Q.where('sort_key', Q.lt(`${range.to}~`)));
+  if (range)
+    clauses.push(Q.where('sort_key', Q.gte(range.from)), Q.where('sort_key', Q.lt(`${range.to}~`)));
   if (category) clauses.push(Q.where('category', category));
   if (searchText) clauses.push(...matchSearchText(searchText));
   if (limit) clauses.push(Q.take(limit));

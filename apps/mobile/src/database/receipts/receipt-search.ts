@@ -19,7 +19,9 @@ export function createSearchText({ merchant, note, total, currency, items }: Rec
 
 /** Matches `term` anywhere as text, or as the start of an amount in any notation. */
 function matchTerm(term: string): Q.Where {
-  const amounts = [parseAmount(term), findAmbiguousValues(term)?.integer].flatMap(amount => amount ?? []);
+  const amounts = [parseAmount(term), findAmbiguousValues(term)?.integer].flatMap(
+    amount => amount ?? [],
+  );
   const patterns = [normalizeText(term), ...amounts.map(amount => ` ${normalizeText(amount)}`)];
   return Q.or(patterns.map(pattern => Q.where('search_text', Q.like(`%${pattern}%`))));
 }

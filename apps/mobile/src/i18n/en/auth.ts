@@ -39,6 +39,8 @@ export const auth = {
     lastItem: '{{items}} and {{item}}',
     unsentMessages_one: '{{count}} unsent message',
     unsentMessages_other: '{{count}} unsent messages',
+    receipts_one: '{{count}} new receipt',
+    receipts_other: '{{count}} new receipts',
     drafts_one: '{{count}} draft',
     drafts_other: '{{count}} drafts',
     appLock: 'App lock will be turned off.',

@@ -25,7 +25,12 @@ export const receipts = {
     title: 'Scan your first receipt',
     message: 'Add a photo or a PDF, and see what you spend each month.',
   },
-  statuses: { uploading: 'Uploading…', uploadFailed: 'Failed', reading: 'Reading…', ready: 'Review' },
+  statuses: {
+    uploading: 'Uploading…',
+    uploadFailed: 'Failed',
+    reading: 'Reading…',
+    ready: 'Review',
+  },
   search: {
     label: 'Search receipts',
     noMatches: 'No receipts match',

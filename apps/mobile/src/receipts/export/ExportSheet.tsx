@@ -47,7 +47,9 @@ const FORMAT_OPTIONS = [
 ] as const;
 
 function formatSummary(receipts: Receipt[]): string {
-  const { receiptCount, totalsByCurrency } = summarizeSubtotals(receipts.filter(isConfirmed).map(createSubtotal));
+  const { receiptCount, totalsByCurrency } = summarizeSubtotals(
+    receipts.filter(isConfirmed).map(createSubtotal),
+  );
   const countText = i18n.t('receipts.summary.receiptCount', { count: receiptCount });
   return receiptCount === 0 ? countText : `${countText} · ${formatTotals([...totalsByCurrency])}`;
 }
@@ -64,7 +66,12 @@ function setBound(period: ExportPeriod, bound: RangeBound, date: string): Export
   return newPeriod.from <= newPeriod.to ? newPeriod : { ...period, from: date, to: date };
 }
 
-export function ExportSheet({ isOpen, receiptMonths, drafts, onClose }: ExportSheetProps): ReactElement {
+export function ExportSheet({
+  isOpen,
+  receiptMonths,
+  drafts,
+  onClose,
+}: ExportSheetProps): ReactElement {
   const { t } = useTranslation();
   const { clock, DatePicker } = useServices().capabilities;
   const isOnline = useIsOnline();
@@ -74,7 +81,8 @@ export function ExportSheet({ isOpen, receiptMonths, drafts, onClose }: ExportSh
   const [format, setFormat] = useState<ExportFormat>('zip');
   const [editedBound, setEditedBound] = useState<RangeBound | null>(null);
   // The limit keeps a closed sheet from loading a quarter's receipts with the tab.
-  const receipts = useReceipts({ isConfirmed: true, range: period, limit: isOpen ? undefined : 1 }) ?? [];
+  const receipts =
+    useReceipts({ isConfirmed: true, range: period, limit: isOpen ? undefined : 1 }) ?? [];
   const { startExport, cancelExport, progress, error } = useExportReceipts(onClose);
   const draftCount = countDrafts(drafts, period);
   const needsConnection = format === 'zip' && !isOnline;
@@ -95,7 +103,9 @@ export function ExportSheet({ isOpen, receiptMonths, drafts, onClose }: ExportSh
       <>
         <FooterNote
           hint={needsConnection ? t('receipts.export.offline') : undefined}
-          error={error ? t('receipts.export.failed', { reason: getErrorMessage(error) }) : undefined}
+          error={
+            error ? t('receipts.export.failed', { reason: getErrorMessage(error) }) : undefined
+          }
         />
         <Button
           icon={Share}
@@ -108,19 +118,41 @@ export function ExportSheet({ isOpen, receiptMonths, drafts, onClose }: ExportSh
     ) : (
       <>
         <ProgressBar label={t('receipts.export.running')} fraction={progress} />
-        <Button label={t('receipts.export.cancel')} variant="secondary" maxFontScale={MAX_COMPACT_FONT_SCALE} onPress={cancelExport} />
+        <Button
+          label={t('receipts.export.cancel')}
+          variant="secondary"
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+          onPress={cancelExport}
+        />
       </>
     );
 
   return (
     <>
-      <Sheet isOpen={isOpen} onClose={closeSheet} label={t('receipts.export.title')} footer={footer}>
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        label={t('receipts.export.title')}
+        footer={footer}
+      >
         <Text role="heading" variant="title">
           {t('receipts.export.title')}
         </Text>
         <ControlsLockContext value={progress !== null}>
-          <PeriodPicker period={period} today={today} summary={formatSummary(receipts)} onChange={setPeriod} onPressDate={setEditedBound} />
-          {draftCount > 0 && <Banner tone="warning" icon={Info} message={t('receipts.export.draftsLeftOut', { count: draftCount })} />}
+          <PeriodPicker
+            period={period}
+            today={today}
+            summary={formatSummary(receipts)}
+            onChange={setPeriod}
+            onPressDate={setEditedBound}
+          />
+          {draftCount > 0 && (
+            <Banner
+              tone="warning"
+              icon={Info}
+              message={t('receipts.export.draftsLeftOut', { count: draftCount })}
+            />
+          )}
           <ListGroup>
             {FORMAT_OPTIONS.map(({ value, ...tile }) => (
               <ListRow
@@ -130,7 +162,13 @@ export function ExportSheet({ isOpen, receiptMonths, drafts, onClose }: ExportSh
                 aria-checked={value === format}
                 title={t(`receipts.export.formats.${value}.title`)}
                 subtitle={t(`receipts.export.formats.${value}.description`)}
-                trailing={value === format ? <Icon glyph={CircleCheck} size={24} color="accent" /> : <Icon glyph={Circle} size={24} color="muted" />}
+                trailing={
+                  value === format ? (
+                    <Icon glyph={CircleCheck} size={24} color="accent" />
+                  ) : (
+                    <Icon glyph={Circle} size={24} color="muted" />
+                  )
+                }
                 onPress={() => setFormat(value)}
               />
             ))}

@@ -1,4 +1,12 @@
-import { Column, IconButton, Row, SegmentedControl, SelectField, spacing, Text } from '@wardroom/design';
+import {
+  Column,
+  IconButton,
+  Row,
+  SegmentedControl,
+  SelectField,
+  spacing,
+  Text,
+} from '@wardroom/design';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -7,7 +15,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCalendarDate } from '../format';
 import { FieldPair } from '../review/fields/FieldPair';
-import { formatPeriod, getPeriod, PERIOD_UNITS, type ExportPeriod, type PeriodUnit } from './export-period';
+import {
+  formatPeriod,
+  getPeriod,
+  PERIOD_UNITS,
+  type ExportPeriod,
+  type PeriodUnit,
+} from './export-period';
 
 export type RangeBound = 'from' | 'to';
 
@@ -22,7 +36,13 @@ interface PeriodPickerProps {
 
 const DATE_FIELD_MIN_WIDTH = 150;
 
-export function PeriodPicker({ period, today, summary, onChange, onPressDate }: PeriodPickerProps): ReactElement {
+export function PeriodPicker({
+  period,
+  today,
+  summary,
+  onChange,
+  onPressDate,
+}: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const { unit, from, to } = period;
   const summaryText = (
@@ -33,7 +53,9 @@ export function PeriodPicker({ period, today, summary, onChange, onPressDate }: 
 
   function selectUnit(newUnit: PeriodUnit): void {
     const lastDate = to < today ? to : today;
-    onChange(newUnit === 'dates' ? { unit: newUnit, from, to: lastDate } : getPeriod(newUnit, lastDate));
+    onChange(
+      newUnit === 'dates' ? { unit: newUnit, from, to: lastDate } : getPeriod(newUnit, lastDate),
+    );
   }
 
   function renderDateField(bound: RangeBound): ReactElement {
@@ -65,7 +87,11 @@ export function PeriodPicker({ period, today, summary, onChange, onPressDate }: 
         </Column>
       ) : (
         <Row style={styles.stepper}>
-          <IconButton icon={ChevronLeft} label={t('receipts.export.earlier')} onPress={() => onChange(getPeriod(unit, from, -1))} />
+          <IconButton
+            icon={ChevronLeft}
+            label={t('receipts.export.earlier')}
+            onPress={() => onChange(getPeriod(unit, from, -1))}
+          />
           <Column isFlexible>
             <Text variant="heading" align="center">
               {formatPeriod(unit, period)}
@@ -84,4 +110,6 @@ export function PeriodPicker({ period, today, summary, onChange, onPressDate }: 
   );
 }
 
-const styles = StyleSheet.create({ stepper: { marginHorizontal: -spacing.sm, marginVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  stepper: { marginHorizontal: -spacing.sm, marginVertical: spacing.xs },
+});

@@ -16,7 +16,9 @@ const FILE_NAME_FORMATS = { month: 'yyyy-MM', quarter: "yyyy-'Q'q", year: 'yyyy'
 
 /** The period that is `offset` units after the one that holds `date`. */
 export function getPeriod(unit: CalendarUnit, date: string, offset = 0): ExportPeriod {
-  const start = DateTime.fromISO(date).startOf(unit).plus({ [unit]: offset });
+  const start = DateTime.fromISO(date)
+    .startOf(unit)
+    .plus({ [unit]: offset });
   return { unit, from: formatIsoDate(start), to: formatIsoDate(start.endOf(unit)) };
 }
 
@@ -26,7 +28,9 @@ export function getPeriod(unit: CalendarUnit, date: string, offset = 0): ExportP
  */
 export function getDefaultPeriod(today: string, receiptMonths: string[]): ExportPeriod {
   const lastQuarter = getPeriod('quarter', today, -1);
-  const hasReceipts = receiptMonths.some(month => month >= getMonth(lastQuarter.from) && month <= getMonth(lastQuarter.to));
+  const hasReceipts = receiptMonths.some(
+    month => month >= getMonth(lastQuarter.from) && month <= getMonth(lastQuarter.to),
+  );
   return hasReceipts ? lastQuarter : getPeriod('quarter', receiptMonths[0] ?? today);
 }
 

@@ -1,5 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { createReceiptsCsv, exportReceiptsEndpoint, isConfirmed, type ConfirmedReceipt } from '@wardroom/contracts/receipts';
+import {
+  createReceiptsCsv,
+  exportReceiptsEndpoint,
+  isConfirmed,
+  type ConfirmedReceipt,
+} from '@wardroom/contracts/receipts';
 import { useRef, useState } from 'react';
 import { downloadArchive } from '../../attachments/download-archive';
 import { queryReceipts } from '../../database/receipts/receipt-record';
@@ -34,13 +39,21 @@ async function shareExport(
   const path = `exports/receipts.${format}`;
   try {
     await writeFile(path);
-    await capabilities.shareSheet.shareFile({ path, name: `${baseName}.${format}`, mime: MIMES_BY_FORMAT[format] });
+    await capabilities.shareSheet.shareFile({
+      path,
+      name: `${baseName}.${format}`,
+      mime: MIMES_BY_FORMAT[format],
+    });
   } finally {
     await capabilities.files.deleteFile(path);
   }
 }
 
-function shareCsv(services: Services, baseName: string, receipts: ConfirmedReceipt[]): Promise<void> {
+function shareCsv(
+  services: Services,
+  baseName: string,
+  receipts: ConfirmedReceipt[],
+): Promise<void> {
   return shareExport(services, baseName, 'csv', path =>
     services.capabilities.files.writeTextFile(path, createReceiptsCsv(receipts)),
   );
@@ -66,7 +79,9 @@ export function useExportReceipts(onShared: () => void): ReceiptsExport {
       }
       const urlPath = `${exportReceiptsEndpoint.path}?from=${period.from}&to=${period.to}`;
       const options = { signal: controller.current?.signal, onProgress: setProgress };
-      return shareExport(services, getExportName(period), format, path => downloadArchive(services, urlPath, path, options));
+      return shareExport(services, getExportName(period), format, path =>
+        downloadArchive(services, urlPath, path, options),
+      );
     },
   });
 

@@ -1,5 +1,13 @@
 import type { ReceiptCategory } from '@wardroom/contracts/receipts';
-import { Column, MAX_COMPACT_FONT_SCALE, radius, Row, spacing, Text, useColors } from '@wardroom/design';
+import {
+  Column,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  Row,
+  spacing,
+  Text,
+  useColors,
+} from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +23,10 @@ interface CategoryBreakdownProps {
 const BAR_HEIGHT = 6;
 
 /** Each category's share of a total, largest first. */
-export function CategoryBreakdown({ subtotals, selectedCategory }: CategoryBreakdownProps): ReactElement | null {
+export function CategoryBreakdown({
+  subtotals,
+  selectedCategory,
+}: CategoryBreakdownProps): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
   if (subtotals.length === 0) return null;

@@ -25,7 +25,10 @@ const TONES_BY_STATUS: Record<ReceiptDraft['status'], Tone> = {
   ready: 'warning',
 };
 
-export function DraftRow({ draft: { receiptId, receipt, status }, position }: DraftRowProps): ReactElement {
+export function DraftRow({
+  draft: { receiptId, receipt, status },
+  position,
+}: DraftRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useServices().capabilities;
@@ -43,20 +46,30 @@ export function DraftRow({ draft: { receiptId, receipt, status }, position }: Dr
     if (status === 'uploadFailed') return getErrorMessage(error);
     if (!receipt) return file ? formatTransferredSize(uploadProgress, file.sizeBytes) : '';
     const day = formatReceiptDay(getListDate(receipt), clock.now());
-    if (receipt.documentId) return `${day} · ${t('receipts.list.pdf', { count: receipt.pageIds.length })}`;
-    return receipt.state === 'review' ? `${day} · ${t(`receipts.categories.${receipt.category}`)}` : day;
+    if (receipt.documentId)
+      return `${day} · ${t('receipts.list.pdf', { count: receipt.pageIds.length })}`;
+    return receipt.state === 'review'
+      ? `${day} · ${t(`receipts.categories.${receipt.category}`)}`
+      : day;
   }
 
   return (
-    <ListGroupItem {...position}><ListRow
-      leading={renderTile()}
-      title={receipt?.merchant ?? pdfName ?? t('receipts.list.newReceipt')}
-      subtitle={getSubtitle()}
-      trailing={
-        <Chip
-          label={t(`receipts.statuses.${status}`)}
-          tone={TONES_BY_STATUS[status]}
-          leading={isBusy && <Spinner size={12} color="accent" />}
-        />
-      }
-      onPress={() => navigation.navigate('ReviewReceipt', { receiptId, isBatch: status !== 'uploadFailed' })}/></ListGroupItem>);}
+    <ListGroupItem {...position}>
+      <ListRow
+        leading={renderTile()}
+        title={receipt?.merchant ?? pdfName ?? t('receipts.list.newReceipt')}
+        subtitle={getSubtitle()}
+        trailing={
+          <Chip
+            label={t(`receipts.statuses.${status}`)}
+            tone={TONES_BY_STATUS[status]}
+            leading={isBusy && <Spinner size={12} color="accent" />}
+          />
+        }
+        onPress={() =>
+          navigation.navigate('ReviewReceipt', { receiptId, isBatch: status !== 'uploadFailed' })
+        }
+      />
+    </ListGroupItem>
+  );
+}

@@ -19,12 +19,14 @@ export function NoMatches({ isSearch }: { isSearch: boolean }): ReactElement {
           {t(isSearch ? 'receipts.search.hint' : 'receipts.list.noMatchesMessage')}
         </Text>
       </Column>
-      {!isSearch && <Button
-        label={t('receipts.list.clearFilters')}
-        variant="secondary"
-        isCompact
-        onPress={() => updateFilter({ month: null, category: null })}
-      />}
+      {!isSearch && (
+        <Button
+          label={t('receipts.list.clearFilters')}
+          variant="secondary"
+          isCompact
+          onPress={() => updateFilter({ month: null, category: null })}
+        />
+      )}
     </Column>
   );
 }

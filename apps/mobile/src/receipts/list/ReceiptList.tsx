@@ -27,11 +27,18 @@ interface ReceiptListProps {
 
 const PAGE_SIZE = 100;
 
-export function ReceiptList({ subtotals, drafts, searchText, sync }: ReceiptListProps): ReactElement {
+export function ReceiptList({
+  subtotals,
+  drafts,
+  searchText,
+  sync,
+}: ReceiptListProps): ReactElement {
   const [filter] = useReceiptFilter();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const isSearch = searchText !== '';
-  const receipts = useReceipts(isSearch ? { searchText, limit } : { ...filter, isConfirmed: true, limit });
+  const receipts = useReceipts(
+    isSearch ? { searchText, limit } : { ...filter, isConfirmed: true, limit },
+  );
   const items = useMemo(() => {
     const matchingDrafts = drafts.filter(
       draft => !isSearch || receipts?.some(receipt => receipt.id === draft.receiptId),
@@ -50,7 +57,9 @@ export function ReceiptList({ subtotals, drafts, searchText, sync }: ReceiptList
       case 'draft':
         return <DraftRow draft={item.draft} position={item.position} />;
       case 'monthHeader':
-        return <MonthHeader month={item.month} subtotals={isSearch ? undefined : categorySubtotals} />;
+        return (
+          <MonthHeader month={item.month} subtotals={isSearch ? undefined : categorySubtotals} />
+        );
       case 'receipt':
         return <ReceiptRow receipt={item.receipt} position={item.position} />;
     }
@@ -72,7 +81,9 @@ export function ReceiptList({ subtotals, drafts, searchText, sync }: ReceiptList
         </Column>
       }
       ListFooterComponent={
-        receipts?.length === 0 && (isSearch || hasFilters) ? <NoMatches isSearch={isSearch} /> : null
+        receipts?.length === 0 && (isSearch || hasFilters) ? (
+          <NoMatches isSearch={isSearch} />
+        ) : null
       }
       onEndReached={() => receipts?.length === limit && setLimit(limit + PAGE_SIZE)}
       onEndReachedThreshold={2}

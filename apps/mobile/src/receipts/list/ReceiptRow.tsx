@@ -19,16 +19,24 @@ export function ReceiptRow({ receipt, position }: ReceiptRowProps): ReactElement
   const navigation = useNavigation();
   const day = formatReceiptDay(receipt.date, useServices().capabilities.clock.now());
   return (
-    <ListGroupItem {...position}><ListRow
-      leading={<CategoryTile category={receipt.category} />}
-      title={receipt.merchant ?? t('receipts.untitled')}
-      subtitle={`${day} · ${t(`receipts.categories.${receipt.category}`)}`}
-      trailing={
-        <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.total}>
-          {formatMoney(receipt.total, receipt.currency)}
-        </Text>
-      }
-      onPress={() => navigation.navigate('ReceiptDetail', { receiptId: receipt.id })} /></ListGroupItem>
+    <ListGroupItem {...position}>
+      <ListRow
+        leading={<CategoryTile category={receipt.category} />}
+        title={receipt.merchant ?? t('receipts.untitled')}
+        subtitle={`${day} · ${t(`receipts.categories.${receipt.category}`)}`}
+        trailing={
+          <Text
+            variant="heading"
+            isTabular
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.total}
+          >
+            {formatMoney(receipt.total, receipt.currency)}
+          </Text>
+        }
+        onPress={() => navigation.navigate('ReceiptDetail', { receiptId: receipt.id })}
+      />
+    </ListGroupItem>
   );
 }
 

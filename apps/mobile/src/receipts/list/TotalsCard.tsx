@@ -23,8 +23,11 @@ interface TotalsCardProps {
 
 /** The month's totals in other currencies, or its receipt count when it has none. */
 function formatMonthCaption(summary: Summary, selectedCurrency: string): string {
-  const otherTotals = [...summary.totalsByCurrency].filter(([currency]) => currency !== selectedCurrency);
-  if (otherTotals.length > 0) return i18n.t('receipts.summary.otherTotals', { totals: formatTotals(otherTotals) });
+  const otherTotals = [...summary.totalsByCurrency].filter(
+    ([currency]) => currency !== selectedCurrency,
+  );
+  if (otherTotals.length > 0)
+    return i18n.t('receipts.summary.otherTotals', { totals: formatTotals(otherTotals) });
   return i18n.t('receipts.summary.receiptCount', { count: summary.receiptCount });
 }
 
@@ -78,7 +81,12 @@ export function TotalsCard({ allSubtotals, subtotals }: TotalsCardProps): ReactE
           onSelectMonth={toggleMonth}
         />
         <ChartPager range={range} onSelectMonth={toggleMonth} />
-        <CategoryBreakdown subtotals={allSubtotals.filter(subtotal => subtotal.month === selectedMonth && subtotal.currency === currency)} selectedCategory={filter.category} />
+        <CategoryBreakdown
+          subtotals={allSubtotals.filter(
+            subtotal => subtotal.month === selectedMonth && subtotal.currency === currency,
+          )}
+          selectedCategory={filter.category}
+        />
       </Column>
     </Card>
   );

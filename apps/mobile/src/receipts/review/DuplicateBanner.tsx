@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { applyCurrencyScale, EARLIEST_RECEIPT_DATE, parseAmount, type ReceiptDetails } from '@wardroom/contracts/receipts';
+import {
+  applyCurrencyScale,
+  EARLIEST_RECEIPT_DATE,
+  parseAmount,
+  type ReceiptDetails,
+} from '@wardroom/contracts/receipts';
 import { Banner, TextButton } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
@@ -17,7 +22,10 @@ interface DuplicateBannerProps {
 export function DuplicateBanner({ receiptId, control }: DuplicateBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [chosenDate, typedTotal, currency] = useWatch({ control, name: ['date', 'total', 'currency'] });
+  const [chosenDate, typedTotal, currency] = useWatch({
+    control,
+    name: ['date', 'total', 'currency'],
+  });
   const date = chosenDate || EARLIEST_RECEIPT_DATE;
   const total = applyCurrencyScale(parseAmount(typedTotal, currency) ?? '0', currency);
   const duplicate = useReceipts({ isConfirmed: true, range: { from: date, to: date } })?.find(

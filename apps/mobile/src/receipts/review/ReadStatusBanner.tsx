@@ -14,14 +14,24 @@ interface ReadStatusBannerProps {
 }
 
 /** Explains why the form is empty. Renders nothing for a receipt that has been read or saved. */
-export function ReadStatusBanner({ receipt: { id, state }, isReading }: ReadStatusBannerProps): ReactElement | null {
+export function ReadStatusBanner({
+  receipt: { id, state },
+  isReading,
+}: ReadStatusBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const scanQueue = useScanQueue();
   const error = useScan(id)?.error;
   if (state === 'review' || state === 'confirmed') return null;
   if (isReading) {
-    return <Banner tone="accent" icon="spinner" title={t('receipts.statuses.reading')} message={t('receipts.review.readingHint')} />;
+    return (
+      <Banner
+        tone="accent"
+        icon="spinner"
+        title={t('receipts.statuses.reading')}
+        message={t('receipts.review.readingHint')}
+      />
+    );
   }
 
   const hasFailed = state === 'failed';

@@ -31,11 +31,20 @@ interface ReceiptFormProps {
   onFinished: () => void;
 }
 
-export function ReceiptForm({ receipt, initialChanges, isReading, position, onFinished }: ReceiptFormProps): ReactElement {
+export function ReceiptForm({
+  receipt,
+  initialChanges,
+  isReading,
+  position,
+  onFinished,
+}: ReceiptFormProps): ReactElement {
   const { t } = useTranslation();
   const [isEdit] = useState(isConfirmed(receipt));
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
-  const { form, hasChanges, selectChanges, deleteChanges } = useReceiptForm(receipt, initialChanges);
+  const { form, hasChanges, selectChanges, deleteChanges } = useReceiptForm(
+    receipt,
+    initialChanges,
+  );
   const saveReceipt = useSaveReceipt(receipt.id, isEdit);
   const { isSubmitted, errors } = form.formState;
   const submitForm = form.handleSubmit(details =>
@@ -55,9 +64,16 @@ export function ReceiptForm({ receipt, initialChanges, isReading, position, onFi
         onSaved={onFinished}
         onDiscarded={deleteChanges}
       >
-        <ScreenHeader title={t(isEdit ? 'receipts.review.editTitle' : 'receipts.review.title')} subtitle={getSubtitle()}>
+        <ScreenHeader
+          title={t(isEdit ? 'receipts.review.editTitle' : 'receipts.review.title')}
+          subtitle={getSubtitle()}
+        >
           {!isEdit && (
-            <IconButton icon={Trash} label={t('receipts.deletion.action')} onPress={() => setIsDeleteOpen(true)} />
+            <IconButton
+              icon={Trash}
+              label={t('receipts.deletion.action')}
+              onPress={() => setIsDeleteOpen(true)}
+            />
           )}
         </ScreenHeader>
         <ScreenBody>

@@ -42,7 +42,14 @@ export function ReceiptReview({ receiptId, ...formProps }: ReceiptReviewProps): 
   const needsConsent = hasErrorCode(scan?.error, 'ai_consent_required');
   const isReading = scan ? !scan.error : receipt.state === 'reading';
   if (isFormOpen) {
-    return <ReceiptForm {...formProps} receipt={receipt} initialChanges={unsavedChanges} isReading={isReading} />;
+    return (
+      <ReceiptForm
+        {...formProps}
+        receipt={receipt}
+        initialChanges={unsavedChanges}
+        isReading={isReading}
+      />
+    );
   }
   // Once open, the form stays through a later read, which fills the fields that are still untouched.
   if (!isReading && !needsConsent) setIsFormOpen(true);
@@ -51,7 +58,11 @@ export function ReceiptReview({ receiptId, ...formProps }: ReceiptReviewProps): 
       image={scan?.file?.kind === 'image' ? scan.file : receipt.imageId}
       step={isReading ? 'reading' : undefined}
     >
-      <Button label={t('receipts.scan.enterManually')} variant="secondary" onPress={() => setIsFormOpen(true)} />
+      <Button
+        label={t('receipts.scan.enterManually')}
+        variant="secondary"
+        onPress={() => setIsFormOpen(true)}
+      />
     </ScanLayout>
   );
 }

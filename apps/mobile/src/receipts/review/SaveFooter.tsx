@@ -15,7 +15,13 @@ interface SaveFooterProps {
   onSkip?: () => void;
 }
 
-export function SaveFooter({ isInvalid, isSaving, error, onSave, onSkip }: SaveFooterProps): ReactElement {
+export function SaveFooter({
+  isInvalid,
+  isSaving,
+  error,
+  onSave,
+  onSkip,
+}: SaveFooterProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const errorMessage = isInvalid ? t('receipts.review.invalid') : getOptionalErrorMessage(error);
@@ -27,15 +33,24 @@ export function SaveFooter({ isInvalid, isSaving, error, onSave, onSkip }: SaveF
         <FooterNote hint={t('receipts.review.offline')} />
       )}
       <Row gap="sm" align="stretch">
-      {onSkip && <Button label={t('receipts.review.skip')} variant="secondary" maxFontScale={MAX_COMPACT_FONT_SCALE} onPress={onSkip} style={styles.skip} />}
-      <Button
-        label={t(onSkip ? 'receipts.review.saveAndNext' : 'receipts.review.save')}
-        isDisabled={!isOnline}
-        isLoading={isSaving}
-        maxFontScale={MAX_COMPACT_FONT_SCALE}
-        onPress={onSave}
-        style={styles.save}
-      /></Row>
+        {onSkip && (
+          <Button
+            label={t('receipts.review.skip')}
+            variant="secondary"
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
+            onPress={onSkip}
+            style={styles.skip}
+          />
+        )}
+        <Button
+          label={t(onSkip ? 'receipts.review.saveAndNext' : 'receipts.review.save')}
+          isDisabled={!isOnline}
+          isLoading={isSaving}
+          maxFontScale={MAX_COMPACT_FONT_SCALE}
+          onPress={onSave}
+          style={styles.save}
+        />
+      </Row>
     </ScreenFooter>
   );
 }

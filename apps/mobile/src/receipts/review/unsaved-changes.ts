@@ -17,7 +17,11 @@ const storedChangesSchema = z
 
 /** Keeps what the user typed through a restart of the app, and through Skip. */
 export function getUnsavedChangesPreference(receiptId: string): Preference<FormChanges> {
-  return { key: `receipts.unsavedChanges.${receiptId}`, schema: storedChangesSchema, defaultValue: {} };
+  return {
+    key: `receipts.unsavedChanges.${receiptId}`,
+    schema: storedChangesSchema,
+    defaultValue: {},
+  };
 }
 
 export function deleteUnsavedChanges(database: Database, receiptId: string): Promise<void> {

@@ -11,7 +11,11 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { writePreference } from '../../database/preferences';
 import { getCalendarDate } from '../../i18n/calendar-dates';
 import { useServices } from '../../services/context';
-import { deleteUnsavedChanges, getUnsavedChangesPreference, type FormChanges } from './unsaved-changes';
+import {
+  deleteUnsavedChanges,
+  getUnsavedChangesPreference,
+  type FormChanges,
+} from './unsaved-changes';
 
 interface ReceiptFormState {
   form: UseFormReturn<ReceiptDetails>;
@@ -32,7 +36,10 @@ function pickFields(details: ReceiptDetails, isPicked: (name: FieldName) => bool
 
 function findChanges(receipt: Receipt, values: ReceiptDetails): FormChanges {
   const storedDetails = getReceiptDetails(receipt);
-  return pickFields(values, name => JSON.stringify(values[name]) !== JSON.stringify(storedDetails[name]));
+  return pickFields(
+    values,
+    name => JSON.stringify(values[name]) !== JSON.stringify(storedDetails[name]),
+  );
 }
 
 /** The fields that the user has not changed follow `receipt`, through a read or another device's save. */

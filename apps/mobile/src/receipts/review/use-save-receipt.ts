@@ -10,7 +10,10 @@ import { useScanQueue } from '../scan/use-scans';
 import { storeReceipt } from '../sync/receipt-store';
 import type { FormChanges } from './unsaved-changes';
 
-export function useSaveReceipt(receiptId: string, isEdit: boolean): UseMutationResult<Receipt, Error, FormChanges> {
+export function useSaveReceipt(
+  receiptId: string,
+  isEdit: boolean,
+): UseMutationResult<Receipt, Error, FormChanges> {
   const { t } = useTranslation();
   const services = useServices();
   const { clock, playHaptic } = services.capabilities;
@@ -30,7 +33,8 @@ export function useSaveReceipt(receiptId: string, isEdit: boolean): UseMutationR
   }
 
   return useMutation({
-    mutationFn: (body: FormChanges) => services.api.request(updateReceiptEndpoint, { params: { receiptId }, body }),
+    mutationFn: (body: FormChanges) =>
+      services.api.request(updateReceiptEndpoint, { params: { receiptId }, body }),
     async onSuccess(receipt) {
       await storeReceipt(services, receipt);
       scanQueue.removeScan(receiptId);

@@ -33,7 +33,13 @@ interface ScanLayoutProps {
 }
 
 /** The Scan receipt screen: the image, with the current step over it. */
-export function ScanLayout({ image, fileName, step, progress, children }: ScanLayoutProps): ReactElement {
+export function ScanLayout({
+  image,
+  fileName,
+  step,
+  progress,
+  children,
+}: ScanLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { uri } = useAttachmentUri(image);

@@ -1,4 +1,8 @@
-import { createPickedFile, PHOTO_ATTACHMENT, stallNextTransfer } from '../../../../../test/app/attachment-fixtures';
+import {
+  createPickedFile,
+  PHOTO_ATTACHMENT,
+  stallNextTransfer,
+} from '../../../../../test/app/attachment-fixtures';
 import { createServerError } from '../../../../../test/app/fake-server';
 import { createReceiptsServer } from '../../../../../test/app/receipts';
 import { createTestServices } from '../../../../../test/app/test-services';
@@ -17,19 +21,24 @@ async function setUpQueue() {
     services,
     files,
     queue,
-    scanFile: async (kind = 'image') => queue.scanFile(await prepareAttachment(services, createPickedFile(), kind)),
+    scanFile: async (kind = 'image') =>
+      queue.scanFile(await prepareAttachment(services, createPickedFile(), kind)),
     getState: async receiptId => (await findStoredReceipt(services, receiptId))?.state,
   };
 }
 
 /** Resolves once every scan has finished or failed. */
 function waitUntilIdle({ scans }) {
-  return new Promise(resolve => scans.subscribe(values => values.every(scan => scan.error) && resolve()));
+  return new Promise(resolve =>
+    scans.subscribe(values => values.every(scan => scan.error) && resolve()),
+  );
 }
 
 it('reads each of 20 files', async () => {
   const { services, queue, getState } = await setUpQueue();
-  const files = await Promise.all(Array.from({ length: 20 }, () => prepareAttachment(services, createPickedFile(), 'image')));
+  const files = await Promise.all(
+    Array.from({ length: 20 }, () => prepareAttachment(services, createPickedFile(), 'image')),
+  );
 
   const receiptIds = files.map(file => queue.scanFile(file));
   await waitUntilIdle(queue);
@@ -43,7 +52,10 @@ it('sends a PDF as documentId', async () => {
   const id = await scanFile('document');
   await waitUntilIdle(queue);
 
-  expect(server.createHandler.mock.lastCall[0].body).toEqual({ id, documentId: PHOTO_ATTACHMENT.id });
+  expect(server.createHandler.mock.lastCall[0].body).toEqual({
+    id,
+    documentId: PHOTO_ATTACHMENT.id,
+  });
 });
 
 it('resumes an interrupted upload after a restart', async () => {

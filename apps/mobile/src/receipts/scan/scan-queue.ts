@@ -117,7 +117,9 @@ export class ScanQueue {
 
   private updateScan(receiptId: string, update: Partial<Scan>): void {
     this.scans.setValue(
-      this.scans.getValue().map(scan => (scan.receiptId === receiptId ? { ...scan, ...update } : scan)),
+      this.scans
+        .getValue()
+        .map(scan => (scan.receiptId === receiptId ? { ...scan, ...update } : scan)),
     );
   }
 
@@ -148,7 +150,11 @@ export class ScanQueue {
     }
   }
 
-  private async uploadFile(receiptId: string, file: LocalAttachment, signal: AbortSignal): Promise<string> {
+  private async uploadFile(
+    receiptId: string,
+    file: LocalAttachment,
+    signal: AbortSignal,
+  ): Promise<string> {
     const { id: attachmentId } = await uploadAttachment(this.services, file, {
       purpose: 'receipt',
       signal,
@@ -158,11 +164,16 @@ export class ScanQueue {
     return attachmentId;
   }
 
-  private async createReceipt(scan: Scan, file: LocalAttachment, signal: AbortSignal): Promise<void> {
+  private async createReceipt(
+    scan: Scan,
+    file: LocalAttachment,
+    signal: AbortSignal,
+  ): Promise<void> {
     const { services } = this;
     const { receiptId: id } = scan;
     const attachmentId = scan.attachmentId ?? (await this.uploadFile(id, file, signal));
-    const body = file.kind === 'image' ? { id, imageId: attachmentId } : { id, documentId: attachmentId };
+    const body =
+      file.kind === 'image' ? { id, imageId: attachmentId } : { id, documentId: attachmentId };
     // The server renders one of a user's PDFs at a time. An abort could not recall the request.
     const timeoutMs = CONCURRENCY * PDF_RENDER_TIMEOUT_MS + TIMEOUT_MARGIN_MS;
     const receipt = await services.api.request(createReceiptEndpoint, { body }, { timeoutMs });
@@ -179,7 +190,11 @@ export class ScanQueue {
     const state = (await findStoredReceipt(services, receiptId))?.state;
     if (state !== 'uploading' && state !== 'failed') return;
     const options = { signal, timeoutMs: RECEIPT_READ_TIMEOUT_MS + TIMEOUT_MARGIN_MS };
-    const receipt = await services.api.request(readReceiptEndpoint, { params: { receiptId } }, options);
+    const receipt = await services.api.request(
+      readReceiptEndpoint,
+      { params: { receiptId } },
+      options,
+    );
     await storeReceipt(services, receipt);
   }
 }

@@ -21,7 +21,9 @@ export function useScanQueue(): ScanQueue {
 }
 
 export function useScan(receiptId: string): Scan | undefined {
-  return useStoreSelector(useScanQueue().scans, scans => scans.find(scan => scan.receiptId === receiptId));
+  return useStoreSelector(useScanQueue().scans, scans =>
+    scans.find(scan => scan.receiptId === receiptId),
+  );
 }
 
 function getScanStatus({ step, error }: Scan): ReceiptDraft['status'] {
@@ -37,7 +39,9 @@ export function useReceiptDrafts(): ReceiptDraft[] | undefined {
   );
   return useMemo(() => {
     if (!receipts) return undefined;
-    const oldestFirst = [...receipts].sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1));
+    const oldestFirst = [...receipts].sort((first, second) =>
+      first.createdAt < second.createdAt ? -1 : 1,
+    );
     const draftsById = new Map<string, ReceiptDraft>();
     for (const receipt of oldestFirst) {
       const status = receipt.state === 'reading' ? 'reading' : 'ready';

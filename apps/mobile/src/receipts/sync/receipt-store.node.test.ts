@@ -125,7 +125,11 @@ describe('list', () => {
 describe('search', () => {
   const RECEIPTS = [
     { merchant: 'Café Marlow', total: '38.40', note: 'Lunch with Tomás' },
-    { merchant: 'Paper & Ink', total: '1238.40', items: [{ description: 'Sketch pad', quantity: '1', amount: '23.00' }] },
+    {
+      merchant: 'Paper & Ink',
+      total: '1238.40',
+      items: [{ description: 'Sketch pad', quantity: '1', amount: '23.00' }],
+    },
     { merchant: '東京タクシー', total: '3200', currency: 'JPY' },
   ];
 

@@ -44,7 +44,9 @@ async function deleteRecords(services: Services, receiptIds: string[]): Promise<
   await replaceRecords(database, records, []);
   for (const { id, pageIds, documentId } of records.map(record => record.value)) {
     await deleteUnsavedChanges(database, id);
-    await Promise.all(pageIds.concat(documentId ?? []).map(fileId => deleteCachedAttachment(services, fileId)));
+    await Promise.all(
+      pageIds.concat(documentId ?? []).map(fileId => deleteCachedAttachment(services, fileId)),
+    );
   }
 }
 
@@ -64,7 +66,11 @@ export function storeReceipt({ database }: Services, receipt: Receipt): Promise<
 }
 
 /** Deletes the receipt on the server, calls `onDeleted`, and then deletes the stored copy. */
-export async function deleteReceipt(services: Services, receiptId: string, onDeleted?: () => void): Promise<void> {
+export async function deleteReceipt(
+  services: Services,
+  receiptId: string,
+  onDeleted?: () => void,
+): Promise<void> {
   try {
     await services.api.request(deleteReceiptEndpoint, { params: { receiptId } });
   } catch (error) {
@@ -75,7 +81,10 @@ export async function deleteReceipt(services: Services, receiptId: string, onDel
   await services.database.write(() => deleteRecords(services, [receiptId]));
 }
 
-export async function findStoredReceipt({ database }: Services, receiptId: string): Promise<Receipt | undefined> {
+export async function findStoredReceipt(
+  { database }: Services,
+  receiptId: string,
+): Promise<Receipt | undefined> {
   const recordsById = await fetchRecordsById(getReceiptCollection(database), [receiptId]);
   return recordsById.get(receiptId)?.value;
 }

@@ -51,8 +51,9 @@ export async function replaceRecords(
 ): Promise<void> {
   const oldReceipts = records.map(record => record.value);
   const deltas = [
-...oldReceipts.filter(isConfirmed).map(createSubtotal).map(negateSubtotal),
-...receipts.filter(isConfirmed).map(createSubtotal)];
+    ...oldReceipts.filter(isConfirmed).map(createSubtotal).map(negateSubtotal),
+    ...receipts.filter(isConfirmed).map(createSubtotal),
+  ];
   const deltasById = groupBy(deltas, getSubtotalId);
   const subtotals = getSubtotalCollection(database);
   const subtotalRecordsById = await fetchRecordsById(subtotals, [...deltasById.keys()]);

@@ -1,5 +1,10 @@
 import { normalizeSearchText } from '@wardroom/contracts/common';
-import { CURRENCIES, findCurrency, findCurrencyCodes, type Currency } from '@wardroom/contracts/receipts';
+import {
+  CURRENCIES,
+  findCurrency,
+  findCurrencyCodes,
+  type Currency,
+} from '@wardroom/contracts/receipts';
 
 const COMMON_CURRENCY_CODES = ['USD', 'EUR', 'GBP', 'JPY', 'CAD', 'AUD', 'CHF'];
 
@@ -19,14 +24,18 @@ export function searchCurrencies(searchText: string, usedCodes: string[]): Curre
   const term = normalizeSearchText(searchText).replaceAll('.', '');
   const singularWords = term.split(' ').map(word => word.replace(/(...)s$/, '$1'));
   const symbolCodes = findCurrencyCodes(searchText.trim()) ?? [];
-  const preferredCurrencies = [...usedCodes, ...COMMON_CURRENCY_CODES].flatMap(code => findCurrency(code) ?? []);
+  const preferredCurrencies = [...usedCodes, ...COMMON_CURRENCY_CODES].flatMap(
+    code => findCurrency(code) ?? [],
+  );
   const currencies = [...preferredCurrencies, ...CURRENCIES];
 
   const exactMatches = currencies.filter(
     ({ code }) => symbolCodes.includes(code) || ALIASES_BY_CODE[code]?.includes(term),
   );
   const partialMatches = currencies.filter(({ code, name, countries }) => {
-    const text = normalizeSearchText([code, name, ...countries, ...(ALIASES_BY_CODE[code] ?? [])].join(' '));
+    const text = normalizeSearchText(
+      [code, name, ...countries, ...(ALIASES_BY_CODE[code] ?? [])].join(' '),
+    );
     return singularWords.every(word => text.includes(word));
   });
   return [...new Set([...exactMatches, ...partialMatches])];
