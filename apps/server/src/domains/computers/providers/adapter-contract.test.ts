@@ -58,7 +58,7 @@ describe.each(providerKindSchema.options)('the %s adapter', kind => {
     });
   });
 
-  it.each([0, 1001])('lists all of %i computers', async computerCount => {
+  it.each([0, 201])('lists all of %i computers', async computerCount => {
     const { adapter } = await setUpAdapter(kind, { fleet: createFleet(computerCount) });
 
     const { computers, isComplete } = await adapter.listComputers();

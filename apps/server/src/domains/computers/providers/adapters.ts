@@ -3,7 +3,7 @@ import { EC2_METRICS_INTERVAL_MS, type ProviderKind } from '@wardroom/contracts/
 import type { Clock } from '../../../infrastructure/clock';
 import type { ServerContext } from '../../context';
 import { createDigitalOceanAdapter, DIGITALOCEAN_PAGE_SIZE } from './digitalocean/adapter';
-import { createEc2Adapter } from './ec2/adapter';
+import { createEc2Adapter, EC2_PAGE_SIZE } from './ec2/adapter';
 import { createHetznerAdapter, HETZNER_PAGE_SIZE } from './hetzner/adapter';
 import {
   createProviderHttpClient,
@@ -54,8 +54,8 @@ export const PROVIDER_ADAPTERS: Record<ProviderKind, ProviderAdapter> = {
   ec2: {
     createProvider: createEc2Adapter,
     canProveRestart: false,
-    getPollingIntervals: () => ({
-      listingMs: LISTING_PAGE_INTERVAL_MS,
+    getPollingIntervals: computerCount => ({
+      listingMs: countPages(computerCount, EC2_PAGE_SIZE) * LISTING_PAGE_INTERVAL_MS,
       metricsMs: EC2_METRICS_INTERVAL_MS,
       actionCheckMs: SECOND_MS,
     }),

@@ -10,7 +10,7 @@ import type {
 import { ProviderError } from './provider-error';
 
 const PAGE_MAX_COUNT = 100;
-const PAGINATION_TIMEOUT_MS = 20 * SECOND_MS;
+const PAGINATION_TIMEOUT_MS = 30 * SECOND_MS;
 
 export const EMPTY_DETAILS: ComputerDetails = {
   node: null,

@@ -41,6 +41,16 @@ it.each(['007', 'R&D <gpu>'])('reads the name %s as text', async name => {
   expect((await listInstance({ fields: { name } })).name).toBe(name);
 });
 
+it('decodes a numeric character reference in a name', async () => {
+  expect((await listInstance({ replacement: ['render-01', 'caf&#233;'] })).name).toBe('café');
+});
+
+it('rejects a listing whose pages never end', async () => {
+  const replacement = ['</reservationSet>', '</reservationSet><nextToken>0</nextToken>'];
+
+  await expect(listInstance({ replacement })).rejects.toMatchObject({ reason: 'response_invalid' });
+});
+
 it('omits a terminated instance', async () => {
   expect(await listInstance({ replacement: ['running', 'terminated'] })).toBeUndefined();
 });

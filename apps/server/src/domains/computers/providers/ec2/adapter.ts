@@ -26,6 +26,7 @@ import {
 import { fetchMetrics } from './metrics';
 import { fetchListPrice } from './prices';
 
+export const EC2_PAGE_SIZE = 200;
 /** A policy can limit actions to some instances, so the access check tries several. */
 const ACCESS_CHECK_MAX_INSTANCE_COUNT = 20;
 
@@ -79,7 +80,7 @@ export function createEc2Adapter(
   }
 
   async function fetchPage(cursor: string | null): Promise<ListingPage> {
-    const parameters = { MaxResults: '1000', ...(cursor && { NextToken: cursor }) };
+    const parameters = { MaxResults: String(EC2_PAGE_SIZE), ...(cursor && { NextToken: cursor }) };
     const { rows, nextToken } = await aws.callEc2(
       'DescribeInstances',
       parameters,

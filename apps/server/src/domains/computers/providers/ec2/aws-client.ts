@@ -8,10 +8,14 @@ import type { ProviderHttpClient, ProviderRequest, ResponseFormat } from '../htt
 import type { ProviderCredentials } from '../provider';
 
 const PRICING_REGION = 'us-east-1';
+/** Parsing XML blocks the event loop far longer than parsing JSON of the same size. */
+const XML_MAX_LENGTH = 4_000_000;
 
 const xmlParser = new XMLParser({
   ignoreDeclaration: true,
   parseTagValue: false,
+  // Decodes numeric character references.
+  htmlEntities: true,
   isArray: tagName => tagName === 'item' || tagName === 'member',
 });
 
@@ -20,7 +24,7 @@ const errorSchema = z
   .transform(body => ({ code: body.Error.Code, message: body.Error.Message }));
 
 const XML_FORMAT: ResponseFormat = {
-  parseBody: text => xmlParser.parse(text),
+  parseBody: (text): unknown => (text.length <= XML_MAX_LENGTH ? xmlParser.parse(text) : undefined),
   errorSchema: z.union([
     z
       .object({ Response: z.object({ Errors: errorSchema }) })

@@ -37,20 +37,23 @@ describe('listing', () => {
     });
   });
 
-  it('shows a guest on an offline node as an error while the node is offline', async () => {
+  it('shows a guest on an offline node as an error, even after a recheck', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
     proxmox.cluster.offlineNodes = ['pve1'];
     await advanceAndRunJobs(server);
-    const whileOffline = await team.recheckComputer('render-01');
+
+    expect(await team.recheckComputer('render-01')).toMatchObject({ state: 'error', errorReason: 'node_offline', cpuPct: null });
+  });
+
+  it('shows a guest as running when its node is online again', async () => {
+    const { team, proxmox } = await createProxmoxTeam(server);
+    proxmox.cluster.offlineNodes = ['pve1'];
+    await advanceAndRunJobs(server);
+
     proxmox.cluster.offlineNodes = [];
     await advanceAndRunJobs(server);
 
-    expect(whileOffline).toMatchObject({
-      state: 'error',
-      errorReason: 'node_offline',
-      cpuPct: null,
-    });
     expect((await team.getComputer('render-01')).state).toBe('running');
   });
 
