@@ -27,15 +27,15 @@ function toDailyUsage(
   { id, details }: ComputerRow,
   dayStart: Date,
   reports: ComputerReport[],
+  isIdle: boolean,
 ): typeof dailyUsage.$inferInsert {
-  const countMinutes = (isCounted: (report: ComputerReport) => boolean): number =>
-    reports.filter(isCounted).length;
+  const runningMinutes = reports.filter(({ state }) => state === 'running').length;
   return {
     computerId: id,
     day: dayStart.toISOString().slice(0, 10),
-    runningMinutes: countMinutes(({ state }) => state === 'running'),
-    idleMinutes: countMinutes(({ cpuPct = 100 }) => cpuPct < IDLE_CPU_PCT),
-    stoppedMinutes: countMinutes(({ state }) => state === 'stopped'),
+    runningMinutes,
+    idleMinutes: isIdle ? runningMinutes : 0,
+    stoppedMinutes: reports.length - runningMinutes,
     hourlyAmount: details.hourlyPrice?.amount,
     currency: details.hourlyPrice?.currency,
     maxMonthlyCost: details.maxMonthlyCost,
@@ -50,6 +50,7 @@ export function seedUsage(
   fakeComputer: FakeComputer,
 ): Promise<void> {
   const nowMs = clock.now().getTime();
+  const isIdle = Math.max(...fakeComputer.definition.cpuProfile) < IDLE_CPU_PCT;
   const todayMs = floorTime(nowMs, DAY_MS);
   const days = Array.from({ length: HISTORY_DAY_COUNT + 1 }, (_, daysAgo) => {
     const startMs = todayMs - daysAgo * DAY_MS;
@@ -59,7 +60,7 @@ export function seedUsage(
       Math.min(startMs + DAY_MS, nowMs),
       MINUTE_MS,
     );
-    return toDailyUsage(computer, new Date(startMs), reports);
+    return toDailyUsage(computer, new Date(startMs), reports, isIdle);
   });
   const weekStartMs = todayMs - HISTORY_RANGES.week.durationMs;
   const cpuPcts = fakeComputer

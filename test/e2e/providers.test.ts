@@ -1,7 +1,13 @@
 import { listComputersEndpoint } from '@wardroom/contracts/computers';
 import { createLinkedTeam } from './support/computers';
 import { expect, test } from './support/fixtures';
-import { chooseProvider, fillLinkForm, getField, openProviderAccounts, submitAndTrust } from './support/providers';
+import {
+  chooseProvider,
+  fillLinkForm,
+  getField,
+  openProviderAccounts,
+  submitAndTrust,
+} from './support/providers';
 
 test('links EC2 once, with the corrected name, after a lost response', async ({ openPhone }) => {
   const { team, owner } = await createLinkedTeam();
@@ -11,7 +17,9 @@ test('links EC2 once, with the corrected name, after a lost response', async ({ 
   await fillLinkForm(phone, 'ec2', 'dev-ec2');
   await phone.getButton('Test and link').click();
   await phone.getButton('Trust certificate').waitFor();
-  await phone.page.route('**/provider-links/*', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.page.route('**/provider-links/*', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await phone.getButton('Trust certificate').click();
   await phone.getText(/Can’t reach Wardroom/).waitFor();
 
@@ -36,7 +44,7 @@ test("asks before another account's computers replace a link's", async ({ openPh
   await expect(phone.getText('1 computer · Hetzner Cloud')).toBeVisible();
 });
 
-test("shows a member the price that an admin set", async ({ openPhone }) => {
+test('shows a member the price that an admin set', async ({ openPhone }) => {
   const { admin, member } = await createLinkedTeam({ kind: 'proxmox', token: 'dev-proxmox' });
   const [adminPhone, memberPhone] = await Promise.all([admin, member].map(user => openPhone(user)));
   await adminPhone.openTab('Computers');
@@ -45,7 +53,7 @@ test("shows a member the price that an admin set", async ({ openPhone }) => {
   await adminPhone.getText('Set a price').click();
   await getField(adminPhone, 'Price per hour').fill('0,45');
   await adminPhone.getButton(/^Currency/).click();
-  await adminPhone.app.getByRole('searchbox').fill('EUR');
+  await adminPhone.app.getByPlaceholder('Currency or country').fill('EUR');
   await adminPhone.app.getByRole('radio', { name: 'EUR Euro' }).click();
   await adminPhone.getButton('Save').click();
   await adminPhone.getText('Price saved').waitFor();

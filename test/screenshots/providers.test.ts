@@ -2,7 +2,13 @@ import { FAKE_SECRET_ACCESS_KEY } from '../../dev/fake-provider/account';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { createLinkedTeam, createProviderToken } from '../e2e/support/computers';
 import { test } from '../e2e/support/fixtures';
-import { chooseProvider, fillLinkForm, getField, openProviderAccounts, submitAndTrust } from '../e2e/support/providers';
+import {
+  chooseProvider,
+  fillLinkForm,
+  getField,
+  openProviderAccounts,
+  submitAndTrust,
+} from '../e2e/support/providers';
 import { captureScreen, captureWithText } from './capture';
 import { captureQueryStates } from './query-states';
 
@@ -74,9 +80,14 @@ test('captures usage', async ({ openPhone }) => {
   await phone.getButton('Cancel').click();
   await phone.getButton('Back').click();
 
-  await captureScreen(phone, 'usage-unpriced', { scrollTarget: phone.getText(/^Estimates leave out/) });
+  await captureScreen(phone, 'usage-unpriced', {
+    scrollTarget: phone.getText(/^Estimates leave out/),
+  });
   await phone.getButton(/^Month/).click();
-  await phone.sheet.getByText(/\d{4}$/).nth(1).click();
+  await phone.sheet
+    .getByText(/\d{4}$/)
+    .nth(1)
+    .click();
   await phone.getText('Estimated cost').waitFor();
   await phone.app.getByRole('tab', { name: 'By day' }).click();
   await captureScreen(phone, 'usage-by-day');

@@ -1,8 +1,20 @@
 import { getDefaultEndpoint } from '@wardroom/contracts/computers';
 import { callControlApi } from './stack';
 
-const KIND_TITLES = { ec2: 'Amazon EC2', digitalocean: 'DigitalOcean', hetzner: 'Hetzner Cloud', proxmox: 'Proxmox VE', wardroom: 'Another provider' };
-const FIELD_LABELS = { endpoint: 'Endpoint', region: 'Region', accessKeyId: 'Access key ID', secretAccessKey: 'Secret access key', token: 'Access token' };
+const KIND_TITLES = {
+  ec2: 'Amazon EC2',
+  digitalocean: 'DigitalOcean',
+  hetzner: 'Hetzner Cloud',
+  proxmox: 'Proxmox VE',
+  wardroom: 'Another provider',
+};
+const FIELD_LABELS = {
+  endpoint: 'Endpoint',
+  region: 'Region',
+  accessKeyId: 'Access key ID',
+  secretAccessKey: 'Secret access key',
+  token: 'Access token',
+};
 
 export function getField(phone, label) {
   return phone.app.getByLabel(label, { exact: true });

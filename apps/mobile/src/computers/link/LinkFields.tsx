@@ -8,7 +8,7 @@ import { IconButton, ListGroup, SwitchRow, TextButton } from '@wardroom/design';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../receipts/format';
 import { FormTextField } from '../../shell/FormTextField';
@@ -26,9 +26,9 @@ export function LinkFields({ kind, linkForm, computerCount }: LinkFieldsProps): 
   const { t } = useTranslation();
   const { form, serverErrors, clearServerErrors, submitForm } = linkForm;
   const [isSecretVisible, setIsSecretVisible] = useState(false);
-  const [hasRequestedEndpoint, setHasRequestedEndpoint] = useState(false);
-  const [hasOwnEndpoint] = useState(!getDefaultEndpoint(kind) || form.getValues('endpoint') !== '');
-  const isEndpointVisible = hasOwnEndpoint || hasRequestedEndpoint;
+  const [isEndpointEdited, setIsEndpointEdited] = useState(false);
+  const endpoint = useWatch({ control: form.control, name: 'endpoint' });
+  const isEndpointVisible = !getDefaultEndpoint(kind) || endpoint !== '' || isEndpointEdited;
   const secretKey = `providers.form.${getSecretKind(kind)}` as const;
   const credentialProps = {
     control: form.control,
@@ -52,7 +52,8 @@ export function LinkFields({ kind, linkForm, computerCount }: LinkFieldsProps): 
           )}
           invalidMessage={t('providers.form.endpointRequired')}
           error={serverErrors.endpoint}
-          autoFocus={hasRequestedEndpoint}
+          autoFocus={isEndpointEdited}
+          onFocus={() => setIsEndpointEdited(true)}
           keyboardType="url"
           autoComplete="url"
           onSubmitEditing={() => form.setFocus(kind === 'ec2' ? 'region' : 'secret')}
@@ -110,7 +111,7 @@ export function LinkFields({ kind, linkForm, computerCount }: LinkFieldsProps): 
       {!isEndpointVisible && (
         <TextButton
           label={t('providers.form.customEndpoint')}
-          onPress={() => setHasRequestedEndpoint(true)}
+          onPress={() => setIsEndpointEdited(true)}
         />
       )}
     </>

@@ -9,23 +9,23 @@ import {
   type ProviderLinkInput,
 } from '@wardroom/contracts/computers';
 import { useShowToast } from '@wardroom/design';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { hasErrorCode, type ApiError } from '../../api/api-error';
 import { refreshQueries } from '../../api/query-client';
-import { getErrorMessage } from '../../i18n/error-message';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
 import { computerQueryKeys } from '../query-keys';
+import { getErrorLocation, getLinkErrorMessage, type ErrorLocation } from './link-errors';
 import {
   createLinkValuesSchema,
   getNewLinkValues,
-  getSecretKind,
   toLinkInput,
   toLinkValues,
   type LinkValues,
 } from './link-values';
+import { useLinkDraft } from './use-link-draft';
 
 /** Testing a link takes several provider requests, each with its own timeout on the server. */
 const LINK_TEST_OPTIONS = { timeoutMs: 60_000 };
@@ -38,7 +38,6 @@ export interface LinkFormOptions {
   link?: ProviderLink;
 }
 
-type ErrorLocation = 'endpoint' | 'secret' | 'form';
 type Confirmations = Pick<ProviderLinkInput, 'fingerprint' | 'replaceComputers'>;
 type SaveLinkMutation = UseMutationResult<ProviderLink, Error, ProviderLinkInput>;
 
@@ -53,38 +52,6 @@ export interface LinkFormState {
   replacement: { replacedCount: number } | null;
   clearServerErrors: () => void;
   submitForm: (confirmations?: Confirmations) => void;
-}
-
-function getErrorLocation(error: Error, { endpoint }: ProviderLinkInput): ErrorLocation {
-  if (
-    hasErrorCode(
-      error,
-      'provider_token_rejected',
-      'provider_privileges_missing',
-      'provider_secret_required',
-    )
-  )
-    return 'secret';
-  const isEndpointError = hasErrorCode(
-    error,
-    'provider_endpoint_invalid',
-    'provider_address_not_allowed',
-    'provider_unreachable',
-    'provider_response_invalid',
-  );
-  return isEndpointError && endpoint ? 'endpoint' : 'form';
-}
-
-function getLinkErrorMessage(error: Error, { kind, endpoint }: ProviderLinkInput): string {
-  if (hasErrorCode(error, 'provider_secret_required'))
-    return i18n.t(`providers.form.${getSecretKind(kind)}.requiredAgain`);
-  if (hasErrorCode(error, 'provider_token_rejected') && kind === 'ec2')
-    return i18n.t('providers.form.accessKey.rejected');
-  if (hasErrorCode(error, 'provider_unreachable') && !endpoint)
-    return i18n.t(
-      kind === 'ec2' ? 'providers.form.regionUnreachable' : 'providers.form.cloudUnreachable',
-    );
-  return getErrorMessage(error);
 }
 
 function isConfirmationRequest(error: Error | null): error is ApiError {
@@ -116,6 +83,10 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
   const mutation = useSaveLink(teamId, link?.id);
   // Unlike the mutation's error, it stays set while the confirmed request is under way.
   const [confirmationDetails, setConfirmationDetails] = useState<unknown>(null);
+  const replacement = useMemo(
+    () => computersDifferDetailsSchema.safeParse(confirmationDetails).data ?? null,
+    [confirmationDetails],
+  );
   // A retry with a corrected secret does not ask about the same certificate again.
   const confirmedFingerprintsByEndpoint = useRef(new Map<string, string>());
   const canKeepSecret = link !== undefined && !link.isSecretDestroyed;
@@ -126,6 +97,7 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
     values: link && toLinkValues(link),
     resetOptions: { keepDirtyValues: true },
   });
+  useLinkDraft(form, link?.id ?? `${teamId}:${kind}`);
 
   function showOutcome(error: Error | null, input: ProviderLinkInput): void {
     if (isConfirmationRequest(error)) return setConfirmationDetails(error.details);
@@ -162,7 +134,7 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
       : {},
     untrustedFingerprint:
       untrustedCertificateDetailsSchema.safeParse(confirmationDetails).data?.fingerprint ?? null,
-    replacement: computersDifferDetailsSchema.safeParse(confirmationDetails).data ?? null,
+    replacement,
     clearServerErrors() {
       setConfirmationDetails(null);
       // After a lost response, `FormGuard` must still say that the link may have been saved.

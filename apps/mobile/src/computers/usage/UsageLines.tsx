@@ -32,6 +32,7 @@ interface ComputerLineProps {
 }
 
 function UsageLine({ title, subtitle, totals, percent, trailing }: UsageLineProps): ReactElement {
+  const otherCosts = totals.costs.slice(1).filter(cost => Number(cost.amount) > 0);
   return (
     <Column gap="sm" style={styles.line}>
       <Row gap="md">
@@ -52,11 +53,8 @@ function UsageLine({ title, subtitle, totals, percent, trailing }: UsageLineProp
             style={styles.cost}
           >
             {formatCosts(totals.costs.slice(0, 1)) || '–'}
-            {totals.costs.length > 1 && (
-              <Text
-                variant="caption"
-                color="muted"
-              >{`\n+ ${formatCosts(totals.costs.slice(1))}`}</Text>
+            {otherCosts.length > 0 && (
+              <Text variant="caption" color="muted">{`\n+ ${formatCosts(otherCosts)}`}</Text>
             )}
           </Text>
         )}

@@ -42,7 +42,8 @@ export function UsageSummary({ report, onSelectMonth }: UsageSummaryProps): Reac
     report.month === report.availableMonths[0] ? 'usage.estimatedSoFar' : 'usage.estimated';
   const caption = joinDetails(
     otherCosts.length > 0 ? t('usage.otherCosts', { costs: formatCosts(otherCosts) }) : null,
-    mainCost ? formatRunningTime(report) : t('usage.noPrice'),
+    mainCost && formatRunningTime(report),
+    mainCost || report.computers.some(usage => usage.hourlyPrice) ? null : t('usage.noPrice'),
     formatTimePart('unknown', report.unknownMinutes),
   );
 

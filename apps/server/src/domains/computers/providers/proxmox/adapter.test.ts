@@ -43,7 +43,11 @@ describe('listing', () => {
     proxmox.cluster.offlineNodes = ['pve1'];
     await advanceAndRunJobs(server);
 
-    expect(await team.recheckComputer('render-01')).toMatchObject({ state: 'error', errorReason: 'node_offline', cpuPct: null });
+    expect(await team.recheckComputer('render-01')).toMatchObject({
+      state: 'error',
+      errorReason: 'node_offline',
+      cpuPct: null,
+    });
   });
 
   it('shows a guest as running when its node is online again', async () => {
