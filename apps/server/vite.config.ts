@@ -9,6 +9,7 @@ export default defineConfig({
     rolldownOptions: {
       input: {
         main: 'src/main.ts',
+        operator: 'src/cli/operator/main.ts',
         'pdf-renderer': 'src/domains/receipts/pdf-renderer.js',
         reencrypt: 'src/cli/key-rotation/main.ts',
       },

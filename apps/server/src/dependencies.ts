@@ -10,7 +10,7 @@ import { createPublishedIdentityKeys } from './infrastructure/identity-keys';
 import { createLogger } from './infrastructure/logger';
 import { createSmtpMailer } from './infrastructure/mail/mailer';
 
-async function createFileStore(config: Config): Promise<FileStore> {
+export async function createFileStore(config: Config): Promise<FileStore> {
   if (config.FILE_DIRECTORY) return createDiskFileStore(config.FILE_DIRECTORY);
   return createS3FileStore(config, systemClock);
 }

@@ -13,16 +13,22 @@ export interface Instance {
   modules: DomainModule[];
 }
 
+/** Composes the domains. The database is not connected to until its first query. */
+export function createInstance(dependencies: ServerDependencies): Instance {
+  const { config, logger } = dependencies;
+  const database = connectDatabase(config.DATABASE_URL, logger);
+  const keyring = createKeyring(config.ENCRYPTION_KEYS);
+  const context = { ...dependencies, database, keyring, connections: new ConnectionRegistry() };
+  return { context, modules: createModules(context) };
+}
+
 /**
  * Migrates the database and composes the domains, without serving or running jobs. Rejects with a
  * `ConfigError` when the database, the keys or the file store are unusable.
  */
 export async function openInstance(dependencies: ServerDependencies): Promise<Instance> {
-  const { config, logger, fileStore } = dependencies;
-  const database = connectDatabase(config.DATABASE_URL, logger);
-  const keyring = createKeyring(config.ENCRYPTION_KEYS);
-  const context = { ...dependencies, database, keyring, connections: new ConnectionRegistry() };
-  const modules = createModules(context);
+  const { context, modules } = createInstance(dependencies);
+  const { database, keyring, logger, fileStore } = context;
   const encryptedColumns = modules.flatMap(module => module.encryptedColumns ?? []);
 
   await checkFileStore(fileStore);

@@ -1,7 +1,7 @@
 import { listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
 import { v4 as generateUuid } from 'uuid';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
-import { getRestartOptions } from '../../../../test/app/restart';
+import { createSqliteCapabilities } from '../../../../test/app/sqlite-capabilities';
 import { createTestServices } from '../../../../test/app/test-services';
 import { syncChatsInBackground } from '../chat/notifications/background-sync';
 import { listConversations } from '../database/chat/queries';
@@ -16,11 +16,17 @@ const MODULES = [notifyOfNewRequests, syncChatsInBackground].map(syncInBackgroun
 async function startHeadlessProcess() {
   const chatServer = createFakeChatServer();
   const conversation = chatServer.createConversation();
-  const previousProcess = await createTestServices({ server: chatServer.createDeviceServer() });
+  const server = chatServer.createDeviceServer();
+  const capabilities = createSqliteCapabilities(
+    server,
+    `file:${generateUuid()}?mode=memory&cache=shared`,
+  );
+  const previousProcess = await createTestServices({ server, capabilities });
   await syncChatsInBackground(previousProcess.services, MAYA.id);
   previousProcess.services.socket.stop();
+  capabilities.notifications.setBadgeCount.mockClear();
 
-  const app = await createTestServices(getRestartOptions(previousProcess));
+  const app = await createTestServices({ server, capabilities, isSignedIn: false });
   app.capabilities.isForeground.setValue(false);
   startBackgroundFetch(app.services, MODULES);
   const [runFetch] = app.capabilities.registerBackgroundFetch.mock.lastCall;
