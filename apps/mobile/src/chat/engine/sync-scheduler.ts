@@ -25,6 +25,8 @@ import {
 } from './sync-conversations';
 
 export const SYNC_RETRY_DELAY_MS = 10 * SECOND_MS;
+/** A live event is written at once, and those that follow within this time form one batch. */
+const EVENT_BATCH_INTERVAL_MS = 50;
 
 const LAST_SYNC_TIME: Preference<number | null> = {
   key: 'chatSyncedAtMs',
@@ -52,8 +54,8 @@ export class SyncScheduler {
   private readonly enqueueTask = createTaskQueue();
   /** A full sync that has not begun, which further requests share. */
   private queuedFullSync: Promise<void> | null = null;
-  /** The events that arrive during a write form the next batch. */
   private readonly queuedEvents: MessageEvent[] = [];
+  private batchTimer: ReturnType<typeof setTimeout> | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly context: ChatContext) {}
@@ -63,8 +65,7 @@ export class SyncScheduler {
     const { socket, capabilities } = context.services;
     const handleMessage = (event: MessageEvent): void => {
       this.queuedEvents.push(event);
-      if (this.queuedEvents.length === 1)
-        void this.runTask(() => syncLiveEvents(context, this.queuedEvents.splice(0)));
+      if (this.batchTimer === undefined) this.flushEvents();
     };
     const checkExpiry = (): void => runInBackground(context, eraseExpiredMessages(context));
     const expiryTimer = setInterval(checkExpiry, EXPIRY_CHECK_INTERVAL_MS);
@@ -92,6 +93,7 @@ export class SyncScheduler {
       subscriptions.forEach(unsubscribe => unsubscribe());
       clearTimeout(this.retryTimer);
       clearInterval(expiryTimer);
+      this.queuedEvents.length = 0;
     };
   }
 
@@ -105,6 +107,13 @@ export class SyncScheduler {
   /** Removes the local copy when the user is not a member. Rejects when a request fails. */
   syncConversation(conversationId: string): Promise<void> {
     return this.enqueueTask(() => syncConversation(this.context, conversationId));
+  }
+
+  private flushEvents(): void {
+    this.batchTimer = undefined;
+    if (this.queuedEvents.length === 0) return;
+    void this.runTask(() => syncLiveEvents(this.context, this.queuedEvents.splice(0)));
+    this.batchTimer = setTimeout(() => this.flushEvents(), EVENT_BATCH_INTERVAL_MS);
   }
 
   private async restoreStatus(): Promise<void> {
