@@ -32,7 +32,7 @@ it('reconnects with a refreshed token after close code 4401', async () => {
   expect(getAuthTokens()).toEqual(['access-1', 'access-2']);
 });
 
-it('keeps a connection that answers its pings', async () => {
+it('keeps a connection that returns a pong for each ping', async () => {
   const { getAuthTokens } = await connectSocket();
 
   await jest.advanceTimersByTimeAsync(120_000);
@@ -40,7 +40,7 @@ it('keeps a connection that answers its pings', async () => {
   expect(getAuthTokens()).toHaveLength(1);
 });
 
-it('reconnects when a ping gets no answer', async () => {
+it('reconnects when a ping gets no response', async () => {
   const { server, getAuthTokens } = await connectSocket();
   server.handleEvent('ping', jest.fn());
 

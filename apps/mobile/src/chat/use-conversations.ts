@@ -1,3 +1,4 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIncomingRequestCount } from '../discovery/use-requests';
 import { useStore } from '../state/store';
 import { useStoreSelector } from '../state/use-store-selector';
@@ -42,4 +43,17 @@ export function useChatsBadgeCount(): number {
     ),
   );
   return messageCount + useIncomingRequestCount();
+}
+
+/** Syncs the conversation on mount, without waiting for the socket. */
+export function useConversationSync(conversationId: string): UseQueryResult<null> {
+  const { sync } = useChatEngine();
+  return useQuery({
+    queryKey: ['conversationSync', conversationId],
+    async queryFn() {
+      await sync.syncConversation(conversationId);
+      return null;
+    },
+    refetchOnWindowFocus: false,
+  });
 }

@@ -152,7 +152,7 @@ describe('composer', () => {
     expect(getButton('Send')).toBeEnabled();
   });
 
-  it('refuses 4,001 characters and says why', async () => {
+  it('disables Send at 4,001 characters and shows the excess', async () => {
     await openConversation();
 
     typeMessage('a'.repeat(MESSAGE_MAX_LENGTH + 1));
@@ -230,7 +230,7 @@ describe('messages', () => {
     expect(await screen.findByText(`${unreadCount} unread`)).toBeOnTheScreen();
   });
 
-  it('says above the first message that messages are encrypted', async () => {
+  it('shows the encryption notice above the first message', async () => {
     await openConversation({ messages: [[TOMAS, 'hello']] });
 
     expect(await screen.findByText('Encrypted in transit and at rest')).toBeOnTheScreen();
@@ -350,7 +350,7 @@ describe('messages', () => {
     expect(await screen.findByText('first')).toBeOnTheScreen();
   });
 
-  it('sends a refused message again on Retry', async () => {
+  it('sends a rejected message again on Retry', async () => {
     const { user, server, conversation } = await openConversation();
     server.handleEvent('message.send', ({ clientId }) =>
       server.sendEvent({ type: 'error', code: 'message_not_allowed', clientId }),
@@ -377,7 +377,7 @@ describe('messages', () => {
     expect(splitMessageSegments.mock.calls).toEqual([['later', undefined]]);
   });
 
-  it('says that the chat is unavailable when the user is removed from it', async () => {
+  it('shows the unavailable state when the user is removed', async () => {
     const { conversation } = await openConversation(GROUP);
 
     conversation.updateDetails({ members: [TOMAS, PRIYA] });
@@ -448,7 +448,7 @@ describe('long press', () => {
     expect(await screen.findByText('Say hello to Tomás Ortega.')).toBeOnTheScreen();
   });
 
-  it('explains a deletion that the server refuses', async () => {
+  it('shows the error of a rejected deletion', async () => {
     const { user, server } = await openConversation({ messages: [[MAYA, 'hello']] });
     server.rejectRequest(deleteMessageEndpoint, 'deletion_window_expired');
     await openMessageMenu('hello');

@@ -7,11 +7,10 @@ import { ConversationFallback } from '../chat/conversation/ConversationFallback'
 import { ConversationFooter } from '../chat/conversation/ConversationFooter';
 import { ConversationHeader } from '../chat/conversation/ConversationHeader';
 import { ConversationMessages } from '../chat/conversation/ConversationMessages';
-import { useConversationSync } from '../chat/conversation/use-conversation-sync';
 import { useReportMessage } from '../chat/conversation/use-report-message';
 import type { ConversationDetails } from '../chat/local-conversation';
 import type { MessageListHandle } from '../chat/messages/MessageList';
-import { useConversationDetails } from '../chat/use-conversations';
+import { useConversationDetails, useConversationSync } from '../chat/use-conversations';
 import { useSaveAsReceipt } from '../receipts/scan/use-save-as-receipt';
 import type { ScreenProps } from './routes';
 

@@ -3,8 +3,8 @@ import { clientIdSchema, defineEvent, idSchema, timestampSchema } from '../commo
 import { mentionsSchema, messageBodySchema, messageSchema } from './messages';
 
 /**
- * Client to server. It is answered by `message.ack` or by `error {code, clientId}`. Send it again
- * after `internal_error` or `rate_limited`; any other code is a refusal.
+ * Client to server. The response is `message.ack` or `error {code, clientId}`. Send it again
+ * after `internal_error` or `rate_limited`; any other code is permanent.
  */
 export const sendMessageEvent = defineEvent('message.send', {
   clientId: clientIdSchema,

@@ -1,27 +1,4 @@
-/**
- * The sync protocol.
- *
- * Each change to a conversation's messages (new, edited, reacted to, deleted, hidden, expired) takes
- * that conversation's next sequence number: 1, 2, 3 and so on, in commit order. A device stores one
- * cursor per conversation, and has applied every change up to it. It writes messages and cursor in
- * one transaction.
- *
- * 1. After the socket's `ready`, fetch `listConversationVersionsEndpoint`, and stop if it matches
- *    what is stored. Otherwise fetch every page of `GET /conversations`. Remove a conversation that
- *    was stored before the listing began and is not in it.
- * 2. For a conversation that is new to the device, store `lastMessage` and take `sequence` as the
- *    cursor. Older messages come from `listMessagesEndpoint`, which never moves the cursor. A
- *    conversation whose `joinedAt` has changed is removed first, and then counts as new.
- * 3. For a known one whose `sequence` or last message differs, fetch `listChangesEndpoint` until
- *    `hasMore` is false. After `cursor_invalid` it counts as new.
- * 4. On `message.new`, `message.updated` or `message.deleted`, compare `message.sequence` with the
- *    cursor. At cursor + 1, apply it and advance. At or below the cursor, ignore it. Above, do step
- *    3: gaps are normal, because another member's "Delete for me" takes a number too.
- * 5. On `conversation.updated`, or an event for an unknown conversation, fetch
- *    `GET /conversations/{id}` and do step 2 or 3. A 404 removes the local copy.
- *
- * An ack, or a response that holds one message, never moves the cursor.
- */
+// The endpoints of the sync protocol, which docs/api.md describes.
 import { z } from 'zod';
 import { defineEndpoint, idSchema, publicProfileSchema, timestampSchema } from '../common';
 import { conversationParamsSchema, conversationSchema } from './conversations';

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { hasErrorCode } from '../../api/api-error';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { ScreenHeader } from '../../shell/ScreenHeader';
-import { useConversationSync } from './use-conversation-sync';
+import { useConversationSync } from '../use-conversations';
 
 interface ConversationFallbackProps {
   conversationId: string;

@@ -40,7 +40,7 @@ export function ConversationFooter({
     await enqueueDraft(engine, id, draft);
     resetTyping();
     onMessageWritten();
-    // Someone who has just written expects a reply, so the reason for the prompt is evident.
+    // Requests notification permission after a send, when the user expects a reply.
     runInBackground(engine, requestPermissionOnce(engine.services));
     return true;
   }

@@ -16,9 +16,14 @@ import { useCopyText } from '../messages/use-copy-text';
 import { useChatEngine } from '../use-chat-engine';
 import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
 import { MessageMenu } from './MessageMenu';
-import { AVATAR_INDENT, findShownSender, MessageBubble } from './MessageRow';
+import {
+  AVATAR_INDENT,
+  findShownSender,
+  MessageBubble,
+  type RowHandlers,
+  type SelectedRow,
+} from './MessageRow';
 import { ReactionPicker } from './Reactions';
-import type { RowHandlers, SelectedRow } from './row-handlers';
 
 interface MessageActionsProps {
   conversation: ConversationDetails;

@@ -77,7 +77,7 @@ function AttachmentMessage({
   const hasCaption = message.body !== '';
   const contentProps = {
     messageStatus: hasCaption ? undefined : (
-      <MessageStatus {...props} isOverPicture={hasMedia(message)} />
+      <MessageStatus {...props} isOverMedia={hasMedia(message)} />
     ),
     uploadProgress,
     onOpenMedia: (attachmentId: string): void =>

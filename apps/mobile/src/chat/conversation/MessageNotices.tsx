@@ -15,7 +15,7 @@ interface FailureNoticeProps {
   messages: LocalMessage[];
 }
 
-/** Says why a message failed, and offers Retry. */
+/** The cause of a failed send, with Retry. */
 export function FailureNotice({ failureCode, messages }: FailureNoticeProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
@@ -38,7 +38,7 @@ export function FailureNotice({ failureCode, messages }: FailureNoticeProps): Re
   );
 }
 
-/** Says why an edit, a reaction or the deletion of a cancelled message was reverted. */
+/** The cause of a reverted edit, reaction or deletion of a cancelled message. */
 export function ChangeFailureNotice({ message }: { message: LocalMessage }): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();

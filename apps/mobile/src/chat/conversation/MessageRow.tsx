@@ -14,8 +14,24 @@ import { useChatEngine } from '../use-chat-engine';
 import { getAttachmentWidth, MessageContent } from './MessageContent';
 import { ChangeFailureNotice, FailureNotice } from './MessageNotices';
 import { ReactionPills } from './Reactions';
-import type { RowHandlers } from './row-handlers';
 import { SwipeToReply } from './SwipeToReply';
+
+export interface SelectedRow extends GroupedMessage {
+  /** The top of the bubble, in the window. */
+  windowY: number;
+}
+
+/** What a row can ask of its screen. The object is stable, so that it re-renders no row. */
+export interface RowHandlers {
+  openMenu: (row: SelectedRow) => void;
+  showSender: (sender: PublicProfile) => void;
+  showReactions: (localId: string) => void;
+  showOriginal: (message: LocalMessage) => Promise<void>;
+  /** Undefined when the user cannot write in the conversation. */
+  startReply: ((message: LocalMessage) => void) | undefined;
+  /** Cancels the messages, and returns their caption to the composer. */
+  cancelUpload: (messages: LocalMessage[]) => void;
+}
 
 interface MessageRowProps extends GroupedMessage {
   conversation: ConversationDetails;
@@ -106,7 +122,7 @@ export function MessageBubble({
       isOutgoing={isOutgoing}
       isOutlined={message.state === 'deleted'}
       hasTail={isLastInGroup}
-      isPictureOnly={hasMedia(message) && message.body === '' && !sender && !message.replyToId}
+      isMediaOnly={hasMedia(message) && message.body === '' && !sender && !message.replyToId}
       onLongPress={onLongPress}
     >
       {sender && (

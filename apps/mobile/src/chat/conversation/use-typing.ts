@@ -35,7 +35,7 @@ export function useTypingReporter(conversationId: string): TypingReporter {
   };
 }
 
-/** Says who is typing. Undefined when no one is. */
+/** The typing indicator's text. Undefined while no member is typing. */
 export function useTypingText({ id, kind, members }: ConversationDetails): string | undefined {
   const { t } = useTranslation();
   const [timersByUserId] = useState(() => new Map<string | null, ReturnType<typeof setTimeout>>());

@@ -120,7 +120,7 @@ it.each(['internal_error', 'rate_limited'])('resends in order after %s', async c
   expect(listServerBodies(conversation)).toEqual(['1', '2']);
 });
 
-it('fails a refused message without blocking the next one', async () => {
+it('fails a rejected message without blocking the next one', async () => {
   const { device, server, conversation } = await startDeviceWithConversation();
   refuseNextSend(server, 'message_not_allowed');
 

@@ -1,4 +1,4 @@
-/** The device's side of the protocol in `@wardroom/contracts/chat` (sync.ts). */
+// The device's side of the sync protocol in docs/api.md.
 import {
   CHANGE_PAGE_SIZE,
   getConversationEndpoint,

@@ -262,7 +262,7 @@ describe('read markers', () => {
     expect(conversation.getSnapshot(MAYA).unreadCount).toBe(287);
   });
 
-  it('tells the server what was read offline', async () => {
+  it('sends the read marker that moved while offline', async () => {
     const { device, conversation } = await startDeviceWithConversation();
     conversation.addMessage(TOMAS, 'seen');
     await device.setOnline(false);

@@ -10,7 +10,7 @@ import {
   queryUnreadMessages,
   queryVisibleMessages,
 } from '../../database/chat/queries';
-import type { LocalConversation } from '../local-conversation';
+import { isFromBlockedMember, type LocalConversation } from '../local-conversation';
 import {
   applyPendingChanges,
   isMentioned,
@@ -115,7 +115,7 @@ async function summarizeMessages(
   changedIds: string[],
   changedMessages: LocalMessage[],
 ): Promise<Pick<LocalConversation, 'lastMessage' | 'unreadCount' | 'hasUnreadMention'>> {
-  const { id, historyStartMs, lastReadAtMs, blockedMemberIds } = conversation;
+  const { id, historyStartMs, lastReadAtMs } = conversation;
   const isUnchanged = Q.where('id', Q.notIn(changedIds));
   const newestRecords = await queryVisibleMessages(services.database, id, historyStartMs)
     .extend(isUnchanged, Q.sortBy('sort_key', Q.desc), Q.take(1))
@@ -133,7 +133,7 @@ async function summarizeMessages(
   );
   const unreadMessages = visibleMessages.filter(
     message =>
-      isUnread(message, userId, lastReadAtMs) && !blockedMemberIds.includes(message.senderId ?? ''),
+      isUnread(message, userId, lastReadAtMs) && !isFromBlockedMember(conversation, message),
   );
   const candidates = [...newestRecords.map(record => record.value), ...visibleMessages];
   const lastMessage = sortMessages(candidates).at(-1);

@@ -8,8 +8,8 @@ interface BubbleProps {
   isOutlined?: boolean;
   /** The square corner that ends a group of bubbles. */
   hasTail?: boolean;
-  /** Leaves only a thin frame around a picture. */
-  isPictureOnly?: boolean;
+  /** Leaves only a thin frame around a photo or a video. */
+  isMediaOnly?: boolean;
   onLongPress?: () => void;
   children: ReactNode;
 }
@@ -23,7 +23,7 @@ export function Bubble({
   isOutgoing,
   isOutlined,
   hasTail = true,
-  isPictureOnly,
+  isMediaOnly,
   onLongPress,
   children,
 }: BubbleProps): ReactElement {
@@ -35,7 +35,7 @@ export function Bubble({
     styles.bubble,
     sideStyle,
     isOutlined && styles.outlined,
-    isPictureOnly && styles.pictureOnly,
+    isMediaOnly && styles.mediaOnly,
   ];
   if (!onLongPress) return <View style={style}>{children}</View>;
   return (
@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
   },
   // An attachment has vertical padding of its own.
-  pictureOnly: { paddingHorizontal: spacing.xs, paddingVertical: 0 },
+  mediaOnly: { paddingHorizontal: spacing.xs, paddingVertical: 0 },
   incoming: {
     alignSelf: 'flex-start',
     borderColor: colors.border,

@@ -16,7 +16,7 @@ import { useChatEngine } from '../use-chat-engine';
 export interface MessageStatusProps {
   message: Pick<LocalMessage, 'state' | 'createdAtMs'> & Partial<LocalMessage>;
   isOutgoing: boolean;
-  isOverPicture?: boolean;
+  isOverMedia?: boolean;
 }
 
 const DELIVERY_ICONS: Partial<Record<LocalMessage['state'] | 'read', IconGlyph>> = {
@@ -58,7 +58,7 @@ export function StatusSpacer({ message, isOutgoing }: MessageStatusProps): React
 export function MessageStatus({
   message,
   isOutgoing,
-  isOverPicture,
+  isOverMedia,
 }: MessageStatusProps): ReactElement {
   const { t } = useTranslation();
   const label = getStatusLabel(message);
@@ -66,7 +66,7 @@ export function MessageStatus({
   const storedState = isRead ? 'read' : message.state;
   const state = message.pendingChanges?.edit ? 'pending' : storedState;
   const icon = isOutgoing && DELIVERY_ICONS[state];
-  const color = isOutgoing || isOverPicture ? 'white' : 'muted';
+  const color = isOutgoing || isOverMedia ? 'white' : 'muted';
   const isSent = isOutgoing && message.state === 'sent';
   return (
     <Row gap="xs" justify="flex-end">

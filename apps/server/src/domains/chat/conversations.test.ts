@@ -67,7 +67,7 @@ describe('direct conversations', () => {
     expect(await socket.waitForEvent('conversation.updated')).toMatchObject({ conversationId: id });
   });
 
-  it('refuses a stranger, the caller and a teammate who blocked the caller alike', async () => {
+  it('rejects a non-contact, the caller and a teammate who blocked the caller alike', async () => {
     const { user, teammate } = await createTeammates();
     await createBlock(server, teammate, user);
 
@@ -142,7 +142,7 @@ describe('the conversation list', () => {
     expect(second.nextCursor).toBeNull();
   });
 
-  it("answers 404 for another user's conversation", async () => {
+  it("returns 404 for another user's conversation", async () => {
     const { contact, conversationId } = await createGroup(server);
 
     await expect(fetchConversation(contact, conversationId)).rejects.toMatchObject({ status: 404 });

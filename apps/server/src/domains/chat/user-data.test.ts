@@ -151,7 +151,7 @@ it('shows a deleted peer without a name', async () => {
   });
 });
 
-it('refuses a message to a deleted peer', async () => {
+it('rejects a message to a deleted peer', async () => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
 
   await deleteUser(recipient);

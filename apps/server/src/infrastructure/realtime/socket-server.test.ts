@@ -32,7 +32,7 @@ it('closes with 4401 when the access token expires', async () => {
   expect(await socket.waitForClose()).toBe(4401);
 });
 
-it.each(['{', 'null', '{"type":"unknown"}'])('answers the frame %s with an error', async frame => {
+it.each(['{', 'null', '{"type":"unknown"}'])('returns an error for the frame %s', async frame => {
   const { socket } = await connectNewUser();
 
   socket.webSocket.send(frame);

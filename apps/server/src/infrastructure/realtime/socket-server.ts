@@ -16,7 +16,7 @@ const TIMEOUT_CHECK_INTERVAL_MS = 1000;
 export interface SocketServer {
   /** Closes every socket with `serviceRestart`, which makes clients reconnect and sync. */
   closeSockets: () => void;
-  /** Destroys the sockets whose clients have not answered the close frame. */
+  /** Destroys the sockets whose clients have not acknowledged the close frame. */
   terminateSockets: () => void;
 }
 

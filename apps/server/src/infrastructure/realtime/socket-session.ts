@@ -18,7 +18,7 @@ import { sendEvent, type Connection } from './connection';
 import type { ConnectionRegistry } from './connection-registry';
 import type { EventHandler } from './event-handler';
 
-/** A client that exceeds the rate limit by this factor is closed instead of answered. */
+/** A client that exceeds the rate limit by this factor is closed instead of receiving errors. */
 const RATE_LIMIT_CLOSE_FACTOR = 5;
 
 const envelopeSchema = z.object({ type: z.string(), clientId: clientIdSchema.optional() });

@@ -84,7 +84,7 @@ describe('Delete for everyone', () => {
     expect(await sender.request(deleteMessageEndpoint, { params })).toMatchObject(TOMBSTONE);
   });
 
-  it('is refused after 15 minutes', async () => {
+  it('is rejected after 15 minutes', async () => {
     const { sender, params } = await createSentMessage();
     server.clock.advanceTime(MESSAGE_CHANGE_WINDOW_MS + 1);
 
@@ -93,7 +93,7 @@ describe('Delete for everyone', () => {
     await expect(deletion).rejects.toMatchObject({ code: 'deletion_window_expired' });
   });
 
-  it('is refused to the recipient', async () => {
+  it('is rejected for the recipient', async () => {
     const { recipient, params } = await createSentMessage();
 
     const deletion = recipient.request(deleteMessageEndpoint, { params });
@@ -151,11 +151,11 @@ describe('Delete for me', () => {
 });
 
 it.each([deleteMessageEndpoint, hideMessageEndpoint])(
-  'answers 404 to a non-member at $path',
+  'returns 404 for a non-member at $path',
   async endpoint => {
     const { params } = await createSentMessage();
-    const outsider = await server.createUser();
+    const nonMember = await server.createUser();
 
-    await expect(outsider.request(endpoint, { params })).rejects.toMatchObject({ status: 404 });
+    await expect(nonMember.request(endpoint, { params })).rejects.toMatchObject({ status: 404 });
   },
 );

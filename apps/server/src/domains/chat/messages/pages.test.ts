@@ -129,7 +129,7 @@ it('names a sender who has left the group', async () => {
 it.each([
   ['history', fetchHistory],
   ['changes', fetchChanges],
-])("answers 404 to a non-member's request for %s", async (_name, fetchPage) => {
+])("returns 404 for a non-member's request for %s", async (_name, fetchPage) => {
   const { contact, conversationId } = await createGroup(server);
 
   await expect(fetchPage(contact, conversationId)).rejects.toMatchObject({ status: 404 });

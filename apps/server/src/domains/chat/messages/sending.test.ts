@@ -19,11 +19,11 @@ import { createMessageSender } from './sending';
 
 const server = await setUpTestServer();
 
-/** Sends `event` on a new socket, and resolves to the answer of type `answerType`. */
-async function sendOnNewSocket(user, event, answerType = 'message.ack') {
+/** Sends `event` on a new socket, and resolves to the response of type `responseType`. */
+async function sendOnNewSocket(user, event, responseType = 'message.ack') {
   const socket = await user.connectSocket();
   socket.sendEvent(event);
-  return socket.waitForEvent(answerType);
+  return socket.waitForEvent(responseType);
 }
 
 async function receiveBodies(socket, count) {
@@ -210,12 +210,12 @@ describe('one batch', () => {
   });
 });
 
-describe('refusals', () => {
+describe('rejections', () => {
   it.each([
     ['is blank', ' \n '],
     ['has 4,001 characters', 'x'.repeat(4001)],
     ['holds NUL', 'a\0b'],
-  ])('refuses a body that %s', async (_case, body) => {
+  ])('rejects a body that %s', async (_case, body) => {
     const { sender, conversationId } = await createDirectConversation(server);
     const event = buildSendEvent(conversationId, { body });
 
@@ -233,14 +233,14 @@ describe('refusals', () => {
     expect(await fetchBodies(sender, conversationId)).toEqual([body]);
   });
 
-  it('refuses a non-member as it refuses an unknown conversation', async () => {
+  it('rejects a non-member as it rejects an unknown conversation', async () => {
     const { contact, conversationId } = await createGroup(server);
 
     for (const id of [conversationId, randomUUID()])
       await expect(storeMessage(server, contact, id)).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  it('refuses direct messages in both directions after a block', async () => {
+  it('rejects direct messages in both directions after a block', async () => {
     const { sender, recipient, conversationId } = await createDirectConversation(server);
     await createBlock(server, recipient, sender);
 
@@ -271,7 +271,7 @@ describe('attachments', () => {
     expect(message.attachment).toEqual(attachment);
   });
 
-  it("refuses another user's attachment", async () => {
+  it("rejects another user's attachment", async () => {
     const { sender, recipient, conversationId } = await createDirectConversation(server);
     const { id: attachmentId } = await storeDocument(server, recipient);
 
@@ -280,7 +280,7 @@ describe('attachments', () => {
     await expect(sendAttempt).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  it('refuses an attachment that another message has', async () => {
+  it('rejects an attachment that another message has', async () => {
     const { sender, conversationId } = await createDirectConversation(server);
     const { id: attachmentId } = await storeDocument(server, sender);
     await storeMessage(server, sender, conversationId, { attachmentId });
