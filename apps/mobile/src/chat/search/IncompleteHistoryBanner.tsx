@@ -1,19 +1,18 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { Banner } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListControls } from '../../discovery/list/ListControls';
 import { useIsOnline } from '../../services/api-hooks';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { useChatEngine } from '../use-chat-engine';
-import { findIncompleteConversation, startHistoryDownload } from './history-download';
+import { findIncompleteConversation, FOREGROUND_DOWNLOAD, startHistoryDownload } from './history-download';
 
 interface IncompleteHistoryBannerProps {
   /** Without it, the banner covers every conversation. */
   conversationId?: string;
 }
-
-const PAGE_INTERVAL_MS = 200;
 
 /** Shows while older messages are not on the phone, and downloads them without a limit meanwhile. */
 export function IncompleteHistoryBanner({
@@ -26,15 +25,7 @@ export function IncompleteHistoryBanner({
     engine.conversations,
     conversations => !findIncompleteConversation(conversations, conversationId),
   );
-  useEffect(
-    () =>
-      startHistoryDownload(engine, {
-        conversationId,
-        intervalMs: PAGE_INTERVAL_MS,
-        maxPageCount: Infinity,
-      }),
-    [engine, conversationId],
-  );
+  useFocusEffect(useCallback(() => startHistoryDownload(engine, { ...FOREGROUND_DOWNLOAD, conversationId }), [engine, conversationId]));
 
   if (isComplete) return null;
   return (

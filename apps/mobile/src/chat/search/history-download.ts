@@ -24,6 +24,9 @@ export const BACKGROUND_DOWNLOAD: DownloadOptions = {
   maxPageCount: 100,
 };
 
+/** For a screen whose content is waiting for the history. */
+export const FOREGROUND_DOWNLOAD: DownloadOptions = { intervalMs: 200, maxPageCount: Infinity };
+
 export function findIncompleteConversation(
   conversations: LocalConversation[] | undefined,
   conversationId?: string,

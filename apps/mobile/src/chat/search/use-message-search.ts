@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import {
   queryMatchingMessages,
   SEARCH_PAGE_SIZE,
   type MessageSearch,
 } from '../../database/chat/search-queries';
-import { useQueryValues } from '../../database/use-query-values';
+import { subscribeToValues } from '../../database/json-column';
 import { useStoreSelector } from '../../state/use-store-selector';
 import type { LocalMessage } from '../local-message';
 import { useChatEngine } from '../use-chat-engine';
@@ -29,19 +30,15 @@ export function useMessageSearch(
     conversations,
     list => list?.find(({ kind }) => kind === 'ai')?.id,
   );
-  const query = useMemo(
-    // The extra row shows whether another page follows.
-    () =>
-      queryMatchingMessages(services.database, {
-        section,
-        terms,
-        conversationId,
-        excludedId,
-        limit: limit + 1,
-      }),
-    [services, section, terms, conversationId, excludedId, limit],
+  const [messages, setMessages] = useState<LocalMessage[]>();
+  // Each stored message repeats the scan, so it pauses while a conversation covers the results.
+  useFocusEffect(
+    useCallback(() => {
+      // The extra row shows whether another page follows.
+      const search = { section, terms, conversationId, excludedId, limit: limit + 1 };
+      return subscribeToValues(queryMatchingMessages(services.database, search), setMessages);
+    }, [services, section, terms, conversationId, excludedId, limit]),
   );
-  const messages = useQueryValues<LocalMessage>(query);
   if (!messages || messages.length <= limit) return { messages };
   return {
     messages: messages.slice(0, limit),

@@ -32,7 +32,8 @@ export const conversations = {
   },
   media: {
     title: 'Photos and files',
-    seeAll: 'See all {{count, number}}',
+    seeAll_one: 'See all',
+    seeAll_other: 'See all {{count, number}}',
     pictures: { tab: 'Photos and videos', emptyTitle: 'No photos or videos' },
     documents: { tab: 'Files', emptyTitle: 'No files' },
     emptyMessage: 'What’s shared in this chat appears here.',

@@ -25,7 +25,7 @@ export const discovery = {
   bio: {
     title: 'Bio',
     none: 'Add a line about yourself',
-    message: 'Your contacts see it, and so does everyone in Discover while you’re discoverable.',
+    message: 'Your contacts and anyone with your contact link can see it. It also shows in Discover while you’re discoverable.',
     label: 'One line about you (optional)',
     placeholder: 'e.g. Colourist in Lisbon',
     saved: 'Bio saved',
@@ -46,6 +46,7 @@ export const discovery = {
       done: 'Link reset',
     },
     openedTitle: 'Contact link',
+    openedMessage: 'Shared their contact link with you',
     invalidTitle: 'Link no longer valid',
     ownLink: 'This is your own link. Share it with someone you’d like to chat with.',
   },
