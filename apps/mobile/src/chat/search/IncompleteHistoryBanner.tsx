@@ -7,7 +7,11 @@ import { ListControls } from '../../discovery/list/ListControls';
 import { useIsOnline } from '../../services/api-hooks';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { useChatEngine } from '../use-chat-engine';
-import { findIncompleteConversation, FOREGROUND_DOWNLOAD, startHistoryDownload } from './history-download';
+import {
+  findIncompleteConversation,
+  FOREGROUND_DOWNLOAD,
+  startHistoryDownload,
+} from './history-download';
 
 interface IncompleteHistoryBannerProps {
   /** Without it, the banner covers every conversation. */
@@ -25,7 +29,12 @@ export function IncompleteHistoryBanner({
     engine.conversations,
     conversations => !findIncompleteConversation(conversations, conversationId),
   );
-  useFocusEffect(useCallback(() => startHistoryDownload(engine, { ...FOREGROUND_DOWNLOAD, conversationId }), [engine, conversationId]));
+  useFocusEffect(
+    useCallback(
+      () => startHistoryDownload(engine, { ...FOREGROUND_DOWNLOAD, conversationId }),
+      [engine, conversationId],
+    ),
+  );
 
   if (isComplete) return null;
   return (

@@ -25,7 +25,8 @@ export const discovery = {
   bio: {
     title: 'Bio',
     none: 'Add a line about yourself',
-    message: 'Your contacts and anyone with your contact link can see it. It also shows in Discover while you’re discoverable.',
+    message:
+      'Your contacts and anyone with your contact link can see it. It also shows in Discover while you’re discoverable.',
     label: 'One line about you (optional)',
     placeholder: 'e.g. Colourist in Lisbon',
     saved: 'Bio saved',
