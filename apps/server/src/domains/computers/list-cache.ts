@@ -1,4 +1,4 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { getFirstRow } from '../../infrastructure/database/rows';
 import type { ServerContext } from '../context';
@@ -12,12 +12,17 @@ const CACHED_LIST_MAX_COUNT = 20;
 /** Resolves to the team's computers in natural order, as a JSON array. */
 export type ComputerListLoader = (teamId: string) => Promise<Buffer>;
 
+async function encodeComputers(context: ServerContext, condition: SQL): Promise<Buffer> {
+  const teamComputers = await loadComputers(context, condition);
+  return Buffer.from(JSON.stringify(teamComputers.sort(compareByName)));
+}
+
 /**
  * Encoding 1,000 computers occupies the event loop for about 30 ms, so the viewers of a long list
  * share one copy. Any change but that of a metric replaces it at once.
  */
 export function createComputerListLoader(context: ServerContext): ComputerListLoader {
-  const listsByTeamId = new LRUCache<string, { version: string; json: Buffer }>({
+  const listsByTeamId = new LRUCache<string, { version: string; json: Promise<Buffer> }>({
     max: CACHED_LIST_MAX_COUNT,
     ttlAutopurge: true,
   });
@@ -36,8 +41,8 @@ export function createComputerListLoader(context: ServerContext): ComputerListLo
     const cachedList = listsByTeamId.get(teamId);
     if (cachedList?.version === version) return cachedList.json;
 
-    const teamComputers = await loadComputers(context, isInTeam);
-    const json = Buffer.from(JSON.stringify(teamComputers.sort(compareByName)));
+    const json = encodeComputers(context, isInTeam);
+    json.catch(() => listsByTeamId.delete(teamId));
     const ttl = computerCount * REFRESH_INTERVAL_PER_COMPUTER_MS;
     if (computerCount >= CACHED_LIST_MIN_COUNT)
       listsByTeamId.set(teamId, { version, json }, { ttl });

@@ -18,7 +18,6 @@ describe('the list', () => {
     const team = await createComputersTeam(server);
 
     expect(await team.listComputers(team.member)).toEqual({
-      link: null,
       links: [],
       role: 'member',
       computers: [],

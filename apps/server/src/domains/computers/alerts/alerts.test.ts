@@ -8,6 +8,7 @@ import {
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
+import { createFleet } from '../../../../../../test/factories/providers';
 import { createGuest } from '../../../../../../test/fakes/proxmox-server';
 import {
   advanceAndRunJobs,
@@ -193,6 +194,22 @@ describe('no alert is raised', () => {
 
     await team.runAction('render-01', 'stop');
     await runListing();
+    await advanceAndRunJobs(server);
+
+    expect(await countAlerts(team)).toBe(0);
+  });
+
+  it('when EC2 reads running once more just after a Wardroom stop', async () => {
+    const { team, provider } = await createLinkedTeam(server, { kind: 'ec2', fleet: createFleet(1) });
+    await team.runAction('render-01', 'stop');
+    await runListing();
+
+    provider.overrides.set('DescribeInstances', async handleRequest => {
+      const xml = await (await handleRequest()).text();
+      return new Response(xml.replaceAll('>stopped<', '>running<'));
+    });
+    await runListing();
+    provider.overrides.clear();
     await advanceAndRunJobs(server);
 
     expect(await countAlerts(team)).toBe(0);

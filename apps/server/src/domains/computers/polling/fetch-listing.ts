@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
+import { PROVIDER_KINDS } from '@wardroom/contracts/computers';
 import { and, eq, gt, not, or, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { ServerContext } from '../../context';
-import { PROVIDER_ADAPTERS } from '../providers/adapters';
 import {
   LISTING_MAX_LAG_MS,
   type ComputerProvider,
@@ -64,6 +64,7 @@ export async function fetchListing(
     );
   const storedById = new Map(storedRows.map(row => [row.providerComputerId, row]));
 
+  const isPublicCloud = PROVIDER_KINDS[link.kind].defaultEndpoint !== null;
   const confirmedIds = new Set<string>();
   const deadline = addMilliseconds(clock.now(), CONFIRMATION_TIMEOUT_MS);
 
@@ -72,12 +73,12 @@ export async function fetchListing(
     stored: ComputerRow,
   ): Promise<ListedComputer> {
     const isRecent = stored.liveObservedAt !== null && stored.liveObservedAt > lagStart;
+    // Just after an action, a public cloud's live status can be as stale as its listing.
+    if (isRecent && isPublicCloud) return { ...listed, status: stored };
     const liveStatus =
       clock.now() < deadline ? await getResultOrNull(provider.getStatus(listed)) : null;
     if (!liveStatus) return isRecent ? { ...listed, status: stored } : listed;
-    // Just after an action, a public cloud's live status can be as stale as its listing.
-    if (!isRecent || PROVIDER_ADAPTERS[link.kind].canProveRestart)
-      confirmedIds.add(listed.providerComputerId);
+    confirmedIds.add(listed.providerComputerId);
     return { ...listed, status: liveStatus };
   }
 
