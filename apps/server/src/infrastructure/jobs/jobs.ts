@@ -17,8 +17,6 @@ interface JobType<Payload> {
 interface EnqueueOptions {
   /** A waiting job with the same key is replaced. */
   jobKey?: string;
-  /** Measured on PostgreSQL's clock, which is the one that graphile-worker polls by. */
-  delayMs?: number;
   maxAttempts?: number;
 }
 
@@ -26,13 +24,12 @@ export async function enqueueJob<Payload>(
   executor: Executor,
   jobType: JobType<Payload>,
   payload: Payload,
-  { jobKey, delayMs = 0, maxAttempts }: EnqueueOptions = {},
+  { jobKey, maxAttempts }: EnqueueOptions = {},
 ): Promise<void> {
   await executor.execute(sql`
     SELECT graphile_worker.add_job(
       ${jobType.name}::text,
       payload => ${JSON.stringify(payload)}::json,
-      run_at => clock_timestamp() + ${delayMs} * interval '1 millisecond',
       max_attempts => ${maxAttempts ?? null}::int,
       job_key => ${jobKey ?? null}::text
     )`);

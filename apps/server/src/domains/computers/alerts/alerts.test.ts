@@ -200,7 +200,10 @@ describe('no alert is raised', () => {
   });
 
   it('when EC2 reads running once more just after a Wardroom stop', async () => {
-    const { team, provider } = await createLinkedTeam(server, { kind: 'ec2', fleet: createFleet(1) });
+    const { team, provider } = await createLinkedTeam(server, {
+      kind: 'ec2',
+      fleet: createFleet(1),
+    });
     await team.runAction('render-01', 'stop');
     await runListing();
 
