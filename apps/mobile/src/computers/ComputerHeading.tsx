@@ -1,5 +1,5 @@
 import type { Computer } from '@wardroom/contracts/computers';
-import { Column, Row, Text, useIsLargeText } from '@wardroom/design';
+import { Column, Row, spacing, Text, useIsLargeText } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatSpecs, joinDetails } from './format';
@@ -12,30 +12,29 @@ interface ComputerHeadingProps {
   leading?: ReactNode;
 }
 
-/** The first row of a card: the computer's name, size and state. */
-export function ComputerHeading({
-  computer,
-  linkName,
-  leading,
-}: ComputerHeadingProps): ReactElement {
+/** The top of a card: the computer's name, state and size. */
+export function ComputerHeading({ computer, linkName, leading }: ComputerHeadingProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md">
       {!isLargeText && leading}
-      <Column style={isLargeText ? styles.fullWidthText : styles.text}>
-        {/* Never truncated, because names often differ only in their suffix. */}
-        <Text variant="heading">{computer.name}</Text>
+      <Column isFlexible>
+        <Row style={styles.titleRow}>
+          {/* Never truncated, because names often differ only in their suffix. */}
+          <Text variant="heading" style={styles.name}>
+            {computer.name}
+          </Text>
+          <StateChip key={computer.id} state={computer.state} />
+        </Row>
         <Text variant="caption" color="muted">
           {joinDetails(linkName, formatSpecs(computer))}
         </Text>
       </Column>
-      <StateChip key={computer.id} state={computer.state} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
-  text: { flexGrow: 1, flexBasis: 88 },
-  fullWidthText: { flexBasis: '100%' },
+  titleRow: { flexWrap: 'wrap', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,10 @@
 import { formatElapsedTime, formatSpecs, formatUptime } from './format';
 
 it.each([
-  [0.5, 0.5, '0.5 vCPU · 0.5\u00A0GB'],
-  [1, 0.25, '1 vCPU · 0.25\u00A0GB'],
-  [8, 31.9, '8 vCPUs · 32\u00A0GB'],
-  [null, null, '– vCPUs · –\u00A0GB'],
+  [0.5, 0.5, '0.5\u00A0vCPU · 0.5\u00A0GB'],
+  [1, 0.25, '1\u00A0vCPU · 0.25\u00A0GB'],
+  [8, 31.9, '8\u00A0vCPUs · 32\u00A0GB'],
+  [null, null, '–\u00A0vCPUs · –\u00A0GB'],
 ])('formats %p vCPUs and %p GB as "%s"', (vcpus, memoryGb, expected) => {
   expect(formatSpecs({ vcpus, memoryGb })).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import {
+  listAlertsEndpoint,
   listComputerNoticesEndpoint,
   type Alert,
   type Computer,
@@ -12,7 +13,6 @@ import { cancelNotification, showNotification } from '../notifications/notificat
 import type { Services } from '../services/services';
 import { formatAction, formatActionNote, formatActionOutcome } from './actions/action-text';
 import { formatAlertTitle, getAlertComputerId } from './alerts/alert-text';
-import { fetchOpenAlerts } from './alerts/use-alerts';
 import { joinDetails } from './format';
 
 function getAlertNotificationKey(alert: Alert): Parameters<typeof cancelNotification>[1] {
@@ -59,7 +59,8 @@ export async function notifyOfNotices(services: Services): Promise<ComputerNotic
 }
 
 export async function syncComputerNotifications(services: Services): Promise<void> {
-  await notifyOfAlerts(services, await fetchOpenAlerts(services.api));
+  const { alerts } = await services.api.request(listAlertsEndpoint);
+  await notifyOfAlerts(services, alerts);
   await notifyOfNotices(services);
 }
 

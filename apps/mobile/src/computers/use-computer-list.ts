@@ -56,10 +56,12 @@ export function createListQuery(
   return {
     queryKey,
     async queryFn() {
+      const earlierCopies = new Set(getCachedComputers(queryClient));
       const list = await api.request(listComputersEndpoint, { params: { teamId }, query: {} });
       serverClock.recordServerTime(list.serverTime);
-      const cachedList = queryClient.getQueryData<ComputerList>(queryKey);
-      return applyNewerRevisions(list, cachedList?.computers ?? []);
+      // Only a copy that arrived meanwhile can be newer. A restored backup lowers the revisions.
+      const laterCopies = getCachedComputers(queryClient).filter(copy => !earlierCopies.has(copy));
+      return applyNewerRevisions(list, laterCopies);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@wardroom/contracts/common';
 import { ACTIVITY_RETENTION_MS } from '@wardroom/contracts/computers';
-import { Column, Divider, Screen, spacing, Spinner, Text } from '@wardroom/design';
+import { Column, ListGroupItem, Screen, spacing, Spinner, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,9 +30,9 @@ export function ComputerActivityScreen({ route }: ScreenProps<'ComputerActivity'
         <VirtualList
           data={query.data}
           keyExtractor={entry => entry.id}
-          renderItem={({ item }) => <ActivityRow entry={item} />}
-          ItemSeparatorComponent={Divider}
+          renderItem={({ item, index }) => (<ListGroupItem isFirst={index === 0} isLast={index === query.data.length - 1}><ActivityRow entry={item} /></ListGroupItem>)}
           ListHeaderComponent={<StaleDataBanner query={query} />}
+          ListHeaderComponentStyle={styles.header}
           ListFooterComponent={
             <Column align="center" style={styles.footer}>
               {query.isFetchingNextPage && <Spinner />}
@@ -57,5 +57,6 @@ export function ComputerActivityScreen({ route }: ScreenProps<'ComputerActivity'
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
+  header: { paddingBottom: spacing.sm },
   footer: { paddingVertical: spacing.xl },
 });

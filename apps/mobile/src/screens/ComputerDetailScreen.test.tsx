@@ -76,7 +76,7 @@ describe('content', () => {
   });
 
   it('names who stopped a stopped computer', async () => {
-    const finishedAt = new Date().toISOString();
+    const finishedAt = new Date(Date.now() - 2 * DAY_MS).toISOString();
     const lastAction = buildAction({ actor: TEAMMATE, outcome: 'succeeded', finishedAt });
 
     await openComputerDetail({

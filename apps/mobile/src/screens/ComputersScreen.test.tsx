@@ -195,13 +195,26 @@ describe('events', () => {
     expect(screen.queryByText('render-01')).toBeNull();
   });
 
-  it('keeps the state of an event that is newer than the next response', async () => {
+  it('keeps the state of an event that arrives before an older response', async () => {
+    const { listHandler, sendUpdate } = await openComputerList({ computers: [computer] });
+    const olderResponse = listHandler.mock.results.at(-1).value;
+    let resolveResponse;
+    listHandler.mockReturnValue(new Promise(resolve => (resolveResponse = resolve)));
+    await advanceTime(COMPUTER_POLL_INTERVAL_MS);
+    await sendUpdate(stoppedComputer);
+
+    await act(async () => resolveResponse(olderResponse));
+
+    expect(await findCard()).toHaveTextContent(/Stopped/);
+  });
+
+  it('adopts a lower revision from a later request, as after a restored backup', async () => {
     const { sendUpdate } = await openComputerList({ computers: [computer] });
     await sendUpdate(stoppedComputer);
 
     await advanceTime(COMPUTER_POLL_INTERVAL_MS);
 
-    expect(await findCard()).toHaveTextContent(/Stopped/);
+    expect(await findCard()).toHaveTextContent(/Running/);
   });
 
   it('does not postpone the poll', async () => {

@@ -4,7 +4,7 @@ import { CountBadge } from '../content/CountBadge';
 import { Icon, type IconGlyph } from '../content/Icon';
 import { Text } from '../content/Text';
 import { createThemedStyles } from '../theme/theme';
-import { MAX_COMPACT_FONT_SCALE, radius, spacing } from '../theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_REGULAR_WINDOW_WIDTH, radius, spacing } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface PillProps {
@@ -23,7 +23,6 @@ interface PillRowProps {
 }
 
 const VERTICAL_HIT_SLOP = 5;
-const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 export function Pill({
   label,

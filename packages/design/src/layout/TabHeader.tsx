@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from '../content/Text';
-import { spacing } from '../theme/tokens';
+import { MIN_REGULAR_WINDOW_WIDTH, spacing } from '../theme/tokens';
 import { Row } from './Stack';
 
 interface TabHeaderProps {
@@ -13,14 +13,15 @@ interface TabHeaderProps {
 export const TAB_HEADER_HEIGHT = 60;
 
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
+  const isNarrowWindow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   return (
     <Row gap="sm" style={styles.header}>
       <Text
         role="heading"
         variant="display"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.title}
+        maxFontSizeMultiplier={isNarrowWindow ? 1 : 1.2}
+        style={[styles.title, isNarrowWindow && styles.narrowTitle]}
       >
         {title}
       </Text>
@@ -36,4 +37,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   title: { flex: 1 },
+  // Leaves room for three buttons.
+  narrowTitle: { fontSize: 26 },
 });

@@ -11,6 +11,8 @@ export const radius = {
 
 export const controlSize = { touchTarget: 44, height: 50 } as const;
 
+export const MIN_REGULAR_WINDOW_WIDTH = 360;
+
 export const motionDurationMs = { fast: 120, normal: 200, slow: 320 } as const;
 
 /** Inter's PostScript names. Each weight is a family, because Android selects a font by file name. */

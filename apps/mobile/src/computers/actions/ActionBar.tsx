@@ -3,6 +3,7 @@ import {
   Button,
   FooterNote,
   MAX_COMPACT_FONT_SCALE,
+  MIN_REGULAR_WINDOW_WIDTH,
   Row,
   ScreenFooter,
   spacing,
@@ -16,13 +17,10 @@ import type { ComputerAccess } from '../use-computer';
 import { ACTION_DISPLAY_ORDER, COMMAND_APPEARANCES, useAvailableCommands } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
-/** At the default text size. */
-const MIN_WIDTH_FOR_ICONS = 360;
-
 export function ActionBar({ access }: { access: ComputerAccess }): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width >= MIN_WIDTH_FOR_ICONS * fontScale;
+  const hasIcons = width >= MIN_REGULAR_WINDOW_WIDTH * fontScale;
   const [selectedCommand, setSelectedCommand] = useState<ActionCommand | null>(null);
   const [isRequestOpen, setIsRequestOpen] = useState(false);
   const { commands, restriction } = useAvailableCommands(access);

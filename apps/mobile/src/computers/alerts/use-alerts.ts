@@ -12,7 +12,6 @@ import {
   listAlertsEndpoint,
   type Alert,
 } from '@wardroom/contracts/computers';
-import type { ApiClient } from '../../api/api-client';
 import { refreshQueries } from '../../api/query-client';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
@@ -20,16 +19,12 @@ import { computerQueryKeys } from '../query-keys';
 
 const NO_ALERTS: Alert[] = [];
 
-export async function fetchOpenAlerts(api: ApiClient): Promise<Alert[]> {
-  return (await api.request(listAlertsEndpoint)).alerts;
-}
-
 /** The alerts of all the user's teams, newest first. Events and reconnections keep them current. */
 export function useOpenAlerts(): Alert[] {
   const { api } = useServices();
   const { data } = useQuery({
     queryKey: computerQueryKeys.openAlerts,
-    queryFn: () => fetchOpenAlerts(api),
+    queryFn: async () => (await api.request(listAlertsEndpoint)).alerts,
     staleTime: Infinity,
   });
   return data ?? NO_ALERTS;

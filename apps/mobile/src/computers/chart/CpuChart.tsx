@@ -1,13 +1,13 @@
 import type { CpuHistory, HistoryRange } from '@wardroom/contracts/computers';
 import { Column, Row, Text } from '@wardroom/design';
 import { DateTime, type DateTimeFormatOptions } from 'luxon';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { formatPercent } from '../format';
 import { createChartScales, GRID_PERCENTS, PLOT_HEIGHT } from './chart-scales';
-import { summarizeSamples } from './cpu-statistics';
+import { mergeRepeatedSamples, summarizeSamples } from './cpu-statistics';
 import { CpuPlot } from './CpuPlot';
 import { SampleMarker } from './SampleMarker';
 
@@ -26,8 +26,9 @@ const TIME_FORMATS: Record<HistoryRange, Record<'axis' | 'sample', DateTimeForma
   week: { axis: { weekday: 'short', day: 'numeric' }, sample: WEEKDAY_AND_TIME },
 };
 
-export function CpuChart({ history, range, isStale }: CpuChartProps): ReactElement {
+export function CpuChart({ history: serverHistory, range, isStale }: CpuChartProps): ReactElement {
   const { t } = useTranslation();
+  const history = useMemo(() => mergeRepeatedSamples(serverHistory), [serverHistory]);
   const { samples, markers } = history;
   const formats = TIME_FORMATS[range];
   const [width, setWidth] = useState(0);

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { buildHistory } from '../../../../../test/app/computers';
-import { countTrailingSamplesAbove, findGaps, summarizeSamples } from './cpu-statistics';
+import { countTrailingSamplesAbove, findGaps, mergeRepeatedSamples, summarizeSamples } from './cpu-statistics';
 
 it('excludes missing samples from the average', () => {
   expect(summarizeSamples(buildHistory([0, null, 60]).samples)).toEqual({ average: 30, peak: 60 });
@@ -24,6 +24,18 @@ it('marks only the minute of a short stop as stopped in an hour without samples'
   const stoppedGaps = findGaps({ ...history, stoppedPeriods }).filter(gap => gap.wasStopped);
 
   expect(stoppedGaps).toEqual([{ firstIndex: 58, lastIndex: 58, wasStopped: true }]);
+});
+
+it('merges the repeated minutes of five-minute values', () => {
+  const history = buildHistory([20, 20, 20, 20, 20, 70, 70, 70, 70, 70], 10 * MINUTE_MS);
+
+  expect(mergeRepeatedSamples(history).samples.map(sample => sample.cpuPct)).toEqual([20, 70]);
+});
+
+it('keeps the values of a provider that reports each minute', () => {
+  const history = buildHistory([20, 21, 20, 20, 20], 5 * MINUTE_MS);
+
+  expect(mergeRepeatedSamples(history)).toBe(history);
 });
 
 it('stops counting busy samples at a gap', () => {

@@ -1,4 +1,4 @@
-import type { CpuHistory, CpuSample } from '@wardroom/contracts/computers';
+import { CPU_AVERAGE_INTERVAL_MS, type CpuHistory, type CpuSample } from '@wardroom/contracts/computers';
 
 /** A run of missing samples with the same cause. Both indexes are inclusive. */
 interface Gap {
@@ -26,6 +26,22 @@ export function countTrailingSamplesAbove(samples: CpuSample[], thresholdPercent
     (count, { cpuPct }) => (cpuPct !== null && cpuPct > thresholdPercent ? count + 1 : 0),
     0,
   );
+}
+
+/**
+ * The server repeats a provider's five-minute value for each of its minutes, which would draw as
+ * steps. Returns such a history with one sample for each value, and any other unchanged.
+ */
+export function mergeRepeatedSamples(history: CpuHistory): CpuHistory {
+  if (history.intervalMs >= CPU_AVERAGE_INTERVAL_MS) return history;
+  const samplesByPeriod = new Map<number, CpuSample>();
+  for (const sample of history.samples) {
+    const period = Math.ceil(Date.parse(sample.time) / CPU_AVERAGE_INTERVAL_MS);
+    const periodCpuPct = samplesByPeriod.get(period)?.cpuPct ?? sample.cpuPct;
+    if (sample.cpuPct !== null && sample.cpuPct !== periodCpuPct) return history;
+    samplesByPeriod.set(period, { ...sample, cpuPct: periodCpuPct });
+  }
+  return { ...history, samples: [...samplesByPeriod.values()], intervalMs: CPU_AVERAGE_INTERVAL_MS };
 }
 
 export function findGaps({ samples, stoppedPeriods, intervalMs }: CpuHistory): Gap[] {

@@ -4,6 +4,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { hasErrorCode } from '../../api/api-error';
 import type { SystemCardProps } from '../../chat/system/SystemMessageRow';
 import { formatRelativeTime } from '../../i18n/format-time';
 import { AlertCard, AlertHeading } from '../alerts/AlertCard';
@@ -57,11 +58,11 @@ function AlertMessage({
   alertId,
   message,
 }: { alertId: string } & Pick<SystemCardProps, 'message'>): ReactElement {
-  const alert = useAlert(alertId).data;
+  const { data: alert, error } = useAlert(alertId);
   const time = formatRelativeTime(message.createdAtMs, useServerNow(MINUTE_MS));
   return (
     <View style={styles.alert}>
-      {alert ? (
+      {alert && !hasErrorCode(error, 'not_found') ? (
         <AlertCard alert={alert} />
       ) : (
         <Card>
@@ -105,6 +106,6 @@ function KeepRunningButton({
 }
 
 const styles = StyleSheet.create({
-  alert: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  alert: { paddingVertical: spacing.xs },
   button: { paddingBottom: spacing.sm },
 });

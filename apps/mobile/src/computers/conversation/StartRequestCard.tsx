@@ -156,7 +156,7 @@ function RequestStatus({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  row: { paddingVertical: spacing.xs },
   card: {
     flex: 1,
     maxWidth: 300,

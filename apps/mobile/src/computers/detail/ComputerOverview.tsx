@@ -62,21 +62,6 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
         />
       )}
       <SpecsCard computer={computer} />
-      {detail && (detail.gpu !== null || detail.addresses.length > 0) && (
-        <ListGroup>
-          {detail.gpu !== null && (
-            <ListRow
-              icon={Gpu}
-              tone="accentSecondary"
-              title={detail.gpu}
-              subtitle={t('computers.detail.gpu')}
-            />
-          )}
-          {detail.addresses.map(address => (
-            <AddressRow key={address.address} {...address} />
-          ))}
-        </ListGroup>
-      )}
       <ListGroup>
         {!hasChart && (
           <ListRow
@@ -93,9 +78,24 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
         {(computer.schedule || (isAdmin && !link.isViewOnly)) && (
           <ScheduleRow computer={computer} />
         )}
-        {(isAdmin || computer.isSilenced) && <AlertsRow access={access} />}
         <UsageRow computer={computer} />
+        {(isAdmin || computer.isSilenced) && <AlertsRow access={access} />}
       </ListGroup>
+      {detail && (detail.gpu !== null || detail.addresses.length > 0) && (
+        <ListGroup>
+          {detail.gpu !== null && (
+            <ListRow
+              icon={Gpu}
+              tone="accentSecondary"
+              title={detail.gpu}
+              subtitle={t('computers.detail.gpu')}
+            />
+          )}
+          {detail.addresses.map(address => (
+            <AddressRow key={address.address} {...address} />
+          ))}
+        </ListGroup>
+      )}
       <RecentActivity computerId={computer.id} />
       <Column align="center">
         <DataAge links={[link]} isDisconnected={isDisconnected} />

@@ -12,6 +12,8 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMemory, formatQuantity, formatUptime } from '../format';
+import { formatUsageTime } from '../usage/usage-text';
+import { useComputerUsage } from '../usage/use-usage';
 
 interface SpecsCardProps {
   computer: Computer;
@@ -21,10 +23,13 @@ export function SpecsCard({ computer }: SpecsCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const usage = useComputerUsage(computer);
   const specs = [
     { label: t('computers.detail.vcpus'), value: formatQuantity(computer.vcpus) },
     { label: t('computers.memory'), value: formatMemory(computer.memoryGb) },
-    { label: t('computers.detail.uptime'), value: formatUptime(computer.uptimeSeconds) },
+    usage && computer.uptimeSeconds === null
+ ? { label: t('computers.detail.thisMonth'), value: formatUsageTime(usage.runningMinutes) }
+ : { label: t('computers.detail.uptime'), value: formatUptime(computer.uptimeSeconds) },
   ];
   if (isLargeText) {
     return (

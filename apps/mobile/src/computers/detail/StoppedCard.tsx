@@ -34,7 +34,8 @@ export function StoppedCard({
     if (!stateChangedAt) return t('computers.detail.offUnknown', { returnObjects: true });
     const timeMs = Date.parse(stateChangedAt);
     const time = formatClockTime(timeMs);
-    const since = getDayOffset(timeMs, nowMs) === 0 ? time : formatRelativeDay(timeMs, nowMs);
+    const isToday = getDayOffset(timeMs, nowMs) === 0;
+    const since = isToday ? time : formatRelativeDay(timeMs, nowMs);
     const entry = findStopEntry(
       lastAction ? [{ type: 'action', ...lastAction }, ...activity] : activity,
       stateChangedAt,
@@ -44,7 +45,7 @@ export function StoppedCard({
       : t('computers.detail.seenOff');
     return {
       title: t('computers.detail.offSince', { since }),
-      subtitle: t('computers.detail.stoppedAt', { description, time }),
+      subtitle: isToday ? description : t('computers.detail.stoppedAt', { description, time }),
     };
   }
 

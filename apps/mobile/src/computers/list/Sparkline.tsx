@@ -56,6 +56,9 @@ export function Sparkline({
     enabled: useIsFocused(),
   });
   const averages = data?.sparklines.find(({ computerId }) => computerId === id)?.cpuPcts ?? [];
+  // A cloud's latest averages arrive minutes late, which is not a gap.
+  const reportedCount = averages.map(average => average !== null).lastIndexOf(true) + 1;
+  const cpuPcts = [...averages.slice(0, reportedCount), cpuPct];
 
   return (
     <View
@@ -63,11 +66,11 @@ export function Sparkline({
       style={styles.frame}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      {width > 0 && averages.some(average => average !== null) && (
+      {width > 0 && cpuPcts.length > 1 && (
         <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
           <CpuArea
-            cpuPcts={[...averages, cpuPct]}
-            xScale={scaleLinear([0, averages.length], [STROKE_WIDTH, width - STROKE_WIDTH])}
+            cpuPcts={cpuPcts}
+            xScale={scaleLinear([0, cpuPcts.length - 1], [STROKE_WIDTH, width - STROKE_WIDTH])}
             yScale={scaleLinear([0, 100], [HEIGHT - STROKE_WIDTH, STROKE_WIDTH])}
             stroke={color}
             strokeWidth={STROKE_WIDTH}

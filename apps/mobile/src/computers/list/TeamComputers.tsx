@@ -2,6 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { Column, spacing } from '@wardroom/design';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { requestPermissionOnce } from '../../notifications/permission';
+import { useServices } from '../../services/context';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { useOpenAlerts } from '../alerts/use-alerts';
 import { ConnectionBanners, useIsDisconnected } from '../ConnectionBanners';
@@ -39,6 +41,13 @@ export function TeamComputers({
   const isDisconnected = useIsDisconnected(query);
   const [filter, setFilter] = useState<StateFilter>('all');
 
+  // Alerts are on by default, and cannot notify without the permission.
+  const services = useServices();
+  const hasComputers = Boolean(list?.computers.length);
+  useEffect(() => {
+    if (hasComputers) requestPermissionOnce(services).catch(services.capabilities.reportError);
+  }, [hasComputers, services]);
+
   const listRef = useRef<FlashListRef<ListRow>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
 
@@ -50,7 +59,6 @@ export function TeamComputers({
   function renderContent(): ReactElement {
     if (!list) return <QueryFallback query={query} skeleton={<ListSkeleton />} />;
     if (list.links.length === 0) return <NoLinkState team={team} />;
-    const hasComputers = list.computers.length > 0;
     const searchResults = searchComputers(list, searchText);
     const computers = filterByState(searchResults, filter);
     return (

@@ -1,6 +1,7 @@
 import type { Team } from '@wardroom/contracts/teams';
 import {
   Avatar,
+  CountBadge,
   Icon,
   MAX_COMPACT_FONT_SCALE,
   MenuSheet,
@@ -12,6 +13,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOpenAlerts } from '../alerts/use-alerts';
 
 export interface TeamSwitcherProps {
   team: Team;
@@ -22,6 +24,7 @@ export interface TeamSwitcherProps {
 export function TeamSwitcher({ team, teams, onSelectTeam }: TeamSwitcherProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const alertTeamIds = useOpenAlerts().map(({ teamId }) => teamId);
   const teamName = (
     <Text
       variant="heading"
@@ -44,6 +47,7 @@ export function TeamSwitcher({ team, teams, onSelectTeam }: TeamSwitcherProps): 
       >
         {teamName}
         <Icon glyph={ChevronDown} size={18} color="muted" />
+        <CountBadge tone="danger" count={alertTeamIds.filter(id => id !== team.id).length} />
       </Touchable>
       <MenuSheet
         isOpen={isOpen}
@@ -51,6 +55,7 @@ export function TeamSwitcher({ team, teams, onSelectTeam }: TeamSwitcherProps): 
         title={t('computers.list.switchTeam')}
         items={teams.map(({ id, name }) => ({
           label: name,
+          description: alertTeamIds.includes(id) ? t('alerts.teamNeedsAttention') : undefined,
           leading: <Avatar id={id} name={name} shape="square" />,
           isSelected: id === team.id,
           onPress: () => onSelectTeam(id),

@@ -6,12 +6,15 @@ import {
   type Computer,
 } from '@wardroom/contracts/computers';
 import { Column, FieldLabel, Pill, PillRow, Text } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
 import { formatRelativeTime } from '../../i18n/format-time';
 import { FormSheet } from '../../shell/FormSheet';
 import { FormTextField } from '../../shell/FormTextField';
+import { useStoredForm } from '../../shell/use-stored-form';
 import { useServerNow } from '../server-time';
 import { useSubmitReservation, type ReservationPurpose } from './use-reservations';
 
@@ -27,6 +30,7 @@ const DURATION_HOURS = [1, 2, 4, 8, 24];
 const DEFAULT_DURATION_MINUTES = 120;
 
 const formSchema = reservationInputSchema.required();
+const storedFormSchema = z.object({ durationMinutes: z.number(), note: z.string() });
 
 export function ReservationSheet({
   purpose,
@@ -38,14 +42,23 @@ export function ReservationSheet({
   const { t } = useTranslation();
   const nowMs = useServerNow(MINUTE_MS);
   const mutation = useSubmitReservation(purpose, computer.id);
-  const { control, handleSubmit } = useForm({
+  // A retry keeps the id, so a lost response creates no second reservation or request.
+  const [id, setId] = useState(() => generateUuid());
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { durationMinutes: DEFAULT_DURATION_MINUTES, note: initialNote },
     mode: 'onChange',
   });
+  useStoredForm(form, isOpen ? `${purpose}:${computer.id}` : null, storedFormSchema);
+  const { control, handleSubmit } = form;
   const duration = useController({ control, name: 'durationMinutes' }).field;
-  const submitForm = handleSubmit(input => mutation.mutate(input, { onSuccess: onClose }));
+  const submitForm = handleSubmit(input => mutation.mutate({ ...input, id }, { onSuccess: closeSheet }));
   const title = t(`reservations.${purpose}.title`, { name: computer.name });
+
+  function closeSheet(): void {
+    setId(generateUuid());
+    onClose();
+  }
 
   return (
     <FormSheet
@@ -54,7 +67,7 @@ export function ReservationSheet({
       submitLabel={t(`reservations.${purpose}.submit`)}
       mutation={mutation}
       onSubmit={() => void submitForm()}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <Column gap="xs">
         <Text role="heading" variant="title">

@@ -6,9 +6,7 @@ import {
   type ReservationInput,
 } from '@wardroom/contracts/computers';
 import { useShowToast } from '@wardroom/design';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { requestPermissionOnce } from '../../notifications/permission';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
@@ -17,23 +15,20 @@ import { useComputerMutation, type ComputerMutation } from '../use-computer';
 /** `request` asks for the computer to be started, and reserves it once it runs. */
 export type ReservationPurpose = 'reserve' | 'request';
 
-/** A retry keeps its id, so a lost response creates no second reservation or request. */
 export function useSubmitReservation(
   purpose: ReservationPurpose,
   computerId: string,
-): ComputerMutation<ReservationInput> {
+): ComputerMutation<ReservationInput & { id: string }> {
   const { t } = useTranslation();
   const services = useServices();
   const showToast = useShowToast();
-  const [id, setId] = useState(() => generateUuid());
   return useComputerMutation(
-    (api, body) =>
+    (api, { id, ...body }) =>
       purpose === 'reserve'
         ? api.request(reserveComputerEndpoint, { params: { computerId, reservationId: id }, body })
         : api.request(requestStartEndpoint, { params: { computerId, requestId: id }, body }),
     {
       onSuccess() {
-        setId(generateUuid());
         showToast(t(`reservations.${purpose}.done`));
         requestPermissionOnce(services).catch(services.capabilities.reportError);
       },

@@ -3,6 +3,7 @@ import {
   createThemedStyles,
   ListRow,
   MAX_COMPACT_FONT_SCALE,
+  MIN_REGULAR_WINDOW_WIDTH,
   radius,
   Row,
   spacing,
@@ -12,6 +13,7 @@ import {
 } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useServices } from '../../services/context';
 import { COMMAND_APPEARANCES } from '../actions/commands';
 import { formatTimeOfDay, formatWeekday, WEEKDAYS } from './weekly-schedule';
@@ -37,6 +39,7 @@ export function TimeRow({ action, time, onChange }: TimeRowProps): ReactElement 
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [previousTime, setPreviousTime] = useState(DEFAULT_TIMES[action]);
   const { icon, tone } = COMMAND_APPEARANCES[action];
+  const hasIcon = useWindowDimensions().width >= MIN_REGULAR_WINDOW_WIDTH;
   const label = t(`schedules.times.${action}.label`);
 
   function toggleTime(): void {
@@ -71,7 +74,7 @@ export function TimeRow({ action, time, onChange }: TimeRowProps): ReactElement 
   );
   return (
     <>
-      <ListRow icon={icon} tone={tone} title={label} trailing={controls} />
+      <ListRow icon={hasIcon ? icon : undefined} tone={tone} title={label} trailing={controls} />
       <TimePicker
         isOpen={isPickerOpen}
         title={label}

@@ -3,6 +3,7 @@ import {
   findScheduleIssue,
   removeScheduleEndpoint,
   saveScheduleEndpoint,
+  scheduleSettingsSchema,
   type ScheduleSettings,
 } from '@wardroom/contracts/computers';
 import {
@@ -16,15 +17,19 @@ import {
   useShowToast,
 } from '@wardroom/design';
 import Bell from 'lucide-react-native/icons/bell';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
 import { FormGuard } from '../../shell/FormGuard';
+import { useStoredForm } from '../../shell/use-stored-form';
 import { useComputerMutation, type ComputerAccess } from '../use-computer';
 import { DEFAULT_TIMES, TimeRow, WeekdayPicker } from './ScheduleFields';
 import { ScheduleSummary } from './ScheduleSummary';
 import { getPhoneTimeZone } from './time-zones';
 import { TimeZoneRow } from './TimeZoneRow';
+
+const changesSchema = scheduleSettingsSchema.partial();
 
 function createDefaultSettings(): ScheduleSettings {
   return {
@@ -43,16 +48,17 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { id: computerId, schedule } = access.computer;
-  const [changes, setChanges] = useState<Partial<ScheduleSettings>>({});
+  const form = useForm<Partial<ScheduleSettings>>();
+  useStoredForm(form, `schedule:${computerId}`, changesSchema);
+  const changes = form.watch();
   const settings = { ...(schedule ?? createDefaultSettings()), ...changes };
   const issue = findScheduleIssue(settings);
-  const isRemoval = issue === 'no_times';
   const canEdit = canControlComputers(access.role);
 
   const params = { computerId };
   const mutation = useComputerMutation(
     api =>
-      isRemoval
+      issue === 'no_times'
         ? api.request(removeScheduleEndpoint, { params })
         : api.request(saveScheduleEndpoint, { params, body: schedule ? changes : settings }),
     {
@@ -60,10 +66,8 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
         showToast(t(computer.schedule ? 'schedules.saved' : 'schedules.removed')),
     },
   );
-
-  function changeSettings(newChanges: Partial<ScheduleSettings>): void {
-    setChanges({ ...changes, ...newChanges });
-  }
+  // After a lost response the schedule is already gone, and Remove must still be able to succeed.
+  const isRemoval = issue === 'no_times' && (schedule !== null || !mutation.isIdle);
 
   function getDisabledReason(): string | undefined {
     if (!canEdit) return t('schedules.adminsOnly');
@@ -78,20 +82,20 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
             <TimeRow
               action="start"
               time={settings.startTime}
-              onChange={startTime => changeSettings({ startTime })}
+              onChange={startTime => form.setValue('startTime', startTime)}
             />
             <TimeRow
               action="stop"
               time={settings.stopTime}
-              onChange={stopTime => changeSettings({ stopTime })}
+              onChange={stopTime => form.setValue('stopTime', stopTime)}
             />
             <WeekdayPicker
               weekdays={settings.weekdays}
-              onChange={weekdays => changeSettings({ weekdays })}
+              onChange={weekdays => form.setValue('weekdays', weekdays)}
             />
             <TimeZoneRow
               timeZone={settings.timeZone}
-              onChange={timeZone => changeSettings({ timeZone })}
+              onChange={timeZone => form.setValue('timeZone', timeZone)}
             />
           </ListGroup>
         </ControlsLockContext>

@@ -1,4 +1,4 @@
-import { PROVIDER_KINDS, type Price, type ScheduleSettings } from '@wardroom/contracts/computers';
+import { PROVIDER_KINDS, type ScheduleSettings } from '@wardroom/contracts/computers';
 import {
   Card,
   Column,
@@ -12,9 +12,10 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useComputerUsage } from '../usage/use-usage';
 import type { ComputerAccess } from '../use-computer';
 import {
-  estimateMonthlySaving,
+  formatMonthlySaving,
   formatWeekday,
   getRunningPeriods,
   getWeeklyRunningHours,
@@ -29,17 +30,17 @@ interface ScheduleSummaryProps {
 
 /** The week that `settings` produce, and what it saves where stopping saves anything. */
 export function ScheduleSummary({
-  access: { link },
+  access: { computer, link },
   settings,
 }: ScheduleSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hourlyPrice = null as Price | null;
+  const hourlyPrice = useComputerUsage(computer)?.hourlyPrice;
   const { isBilledWhileStopped } = PROVIDER_KINDS[link.kind];
   const weeklyHours = getWeeklyRunningHours(settings);
   const saving =
     hourlyPrice && weeklyHours && !isBilledWhileStopped
-      ? estimateMonthlySaving(hourlyPrice, weeklyHours)
+      ? formatMonthlySaving(hourlyPrice, weeklyHours)
       : undefined;
   const runningTime =
     weeklyHours === null
@@ -52,13 +53,13 @@ export function ScheduleSummary({
   return (
     <Card style={styles.card}>
       <Column>
-        {saving && (
+        {saving !== undefined && (
           <Text variant="caption" color="muted">
             {runningTime}
           </Text>
         )}
         <Text variant={saving ? 'title' : 'heading'}>
-          {saving ? t('schedules.saving', { amount: saving.amount }) : runningTime}
+          {saving ? t('schedules.saving', { amount: saving }) : runningTime}
         </Text>
       </Column>
       <Column aria-hidden gap="xs">
@@ -89,7 +90,7 @@ export function ScheduleSummary({
           </Row>
         ))}
       </Column>
-      {(saving || isBilledWhileStopped) && (
+      {(saving !== undefined || isBilledWhileStopped) && (
         <Text variant="caption" color="muted">
           {t(saving ? 'schedules.comparison' : 'computers.billedWhileStopped')}
         </Text>

@@ -21,7 +21,7 @@ export function formatTimeZone(name: string): string {
 export function searchTimeZones(searchText: string, firstNames: string[]): TimeZoneOption[] {
   const term = normalizeSearchText(searchText);
   const names = new Set([...firstNames, 'UTC', ...rawTimeZones.map(({ name }) => name)]);
-  return [...names].flatMap(name => {
+  const options = [...names].flatMap(name => {
     const zone = rawTimeZones.find(({ group }) => group.includes(name));
     const description = joinDetails(zone?.countryName, zone?.alternativeName);
     const keywords = [
@@ -33,4 +33,6 @@ export function searchTimeZones(searchText: string, firstNames: string[]): TimeZ
     ];
     return normalizeSearchText(keywords.join()).includes(term) ? { name, description } : [];
   });
+  const isNameMatch = ({ name }: TimeZoneOption): boolean => normalizeSearchText(formatTimeZone(name)).includes(term);
+  return [...options.filter(isNameMatch), ...options.filter(option => !isNameMatch(option))];
 }

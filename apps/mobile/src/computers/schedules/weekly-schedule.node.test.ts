@@ -1,4 +1,4 @@
-import { estimateMonthlySaving, getRunningPeriods, getWeeklyRunningHours } from './weekly-schedule';
+import { formatMonthlySaving, getRunningPeriods, getWeeklyRunningHours } from './weekly-schedule';
 
 it.each([
   ['08:00', '19:00', 55],
@@ -15,7 +15,5 @@ it("continues Sunday's overnight period on Monday", () => {
 });
 
 it('estimates the saving from the stopped share of a 730-hour month', () => {
-  const { amount } = estimateMonthlySaving({ amount: '1.624', currency: 'USD' }, 84);
-
-  expect(amount).toBe('592.76');
+  expect(formatMonthlySaving({ amount: '1.624', currency: 'USD' }, 84)).toBe('$593');
 });

@@ -6,6 +6,7 @@ import {
 import Big from 'big.js';
 import { DateTime, Duration } from 'luxon';
 import { i18n } from '../../i18n/i18n';
+import { formatMoney } from '../../receipts/format';
 
 /** In hours after midnight. */
 interface DayPeriod {
@@ -73,11 +74,12 @@ export function getWeeklyRunningHours(settings: ScheduleSettings): number | null
   );
 }
 
-/** Compared with a computer that never stops. */
-export function estimateMonthlySaving(
+/** Compared with a computer that never stops. It is an estimate, so it has no decimals. */
+export function formatMonthlySaving(
   { amount, currency }: Price,
   weeklyRunningHours: number,
-): Price {
+): string | undefined {
   const stoppedHours = HOURS_PER_MONTH * (1 - weeklyRunningHours / HOURS_PER_WEEK);
-  return { amount: new Big(amount).times(stoppedHours).toFixed(), currency };
+  const saving = new Big(amount).times(stoppedHours).toFixed(0);
+  return saving === '0' ? undefined : formatMoney(saving, currency).replace(/\.0+/, '');
 }

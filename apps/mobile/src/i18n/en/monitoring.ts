@@ -19,6 +19,7 @@ export const alerts = {
     scheduled_stop_failed: 'Its scheduled stop failed {{time}}',
   },
   moreNames: '{{names}} and {{total}} more',
+  teamNeedsAttention: 'A computer needs attention',
   raised: 'Noticed {{time}}',
   acknowledge: 'Acknowledge',
   acknowledged: 'Acknowledged by {{name}}',
@@ -112,6 +113,7 @@ export const schedules = {
     'The team is warned 15\u00A0minutes before it stops. A reservation keeps it running.',
   keepRunning: 'Keep running',
   issues: {
+    no_times: 'Turn on a start or a stop',
     equal_times: 'Choose different times to start and to stop',
     no_weekdays: 'Choose at least one day',
   },

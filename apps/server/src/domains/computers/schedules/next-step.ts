@@ -85,6 +85,7 @@ function getStopStep(
     return finishStop(schedule, stopAt, getMissEffect(conditions));
   // Finishing at `now` also covers the occurrences that passed during a postponement.
   if (state === 'stopped') return stopAt <= now ? finishStop(schedule, now, 'none') : null;
+  if (state === 'stopping') return null;
 
   if (reservedUntil && reservedUntil > stopAt && reservedUntil > now) {
     const changes = { warnedStopAt: null, isStopPostponed: true };
