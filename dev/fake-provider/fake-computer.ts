@@ -50,7 +50,7 @@ function listEarlierPeriods(bootTimeMs: number, dailyHours: number[]): RunPeriod
 
 /** The state is a function of time, so it needs no timers and follows an injected clock. */
 export class FakeComputer {
-  readonly #runPeriods: RunPeriod[];
+  readonly runPeriods: RunPeriod[];
   /** When the latest action completes. */
   transitionEndMs = 0;
   #lastAction: ProviderAction | null = null;
@@ -67,7 +67,7 @@ export class FakeComputer {
     const { bootedAgoMs, stoppedAgoMs, dailyHours } = definition;
     const startMs = createdAtMs - bootedAgoMs;
     const endMs = stoppedAgoMs === undefined ? Infinity : createdAtMs - stoppedAgoMs;
-    this.#runPeriods = [
+    this.runPeriods = [
       { startMs, endMs },
       ...(dailyHours ? listEarlierPeriods(startMs, dailyHours) : []),
     ];
@@ -134,10 +134,10 @@ export class FakeComputer {
     const period = this.#findRunPeriod(nowMs);
     if (period) period.endMs = this.transitionEndMs;
     if ((action === 'start' || action === 'restart') && !this.definition.neverFinishesStarting)
-      this.#runPeriods.push({ startMs: this.transitionEndMs, endMs: Infinity });
+      this.runPeriods.push({ startMs: this.transitionEndMs, endMs: Infinity });
   }
 
   #findRunPeriod(timeMs: number): RunPeriod | undefined {
-    return this.#runPeriods.find(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs);
+    return this.runPeriods.find(({ startMs, endMs }) => startMs <= timeMs && timeMs < endMs);
   }
 }

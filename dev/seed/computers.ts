@@ -5,19 +5,18 @@ import {
   linkProviderEndpoint,
   type ActionKind,
   type ActionOutcome,
-  type ExternalChangeKind,
 } from '@wardroom/contracts/computers';
 import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
 import {
   computerActions,
   computers,
-  externalChanges,
   type ComputerRow,
 } from '@wardroom/server/domains/computers/tables';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import { getFirstRow } from '@wardroom/server/infrastructure/database/rows';
 import type { RunningServer } from '@wardroom/server/server';
 import { and, eq } from 'drizzle-orm';
+import type { FakeComputer } from '../fake-provider/fake-computer';
 import type { FakeProvider } from '../fake-provider/server';
 import { TEST_LOGINS } from '../test-logins';
 import { NORTHLIGHT_TEAM_ID } from './teams';
@@ -40,42 +39,36 @@ const LINKS = [
 
 const ACTION_DURATION_MS = 24 * SECOND_MS;
 
-/** Oldest first. The latest entries agree with the boot times of the fake provider's fleet. */
-const ACTIONS_BY_COMPUTER: Record<string, SeedAction[]> = {
-  'build-linux': [
-    { actor: 'tomas', kind: 'restart', ageMs: 2 * DAY_MS + 5 * HOUR_MS },
-    {
-      actor: 'priya',
-      kind: 'stop',
-      ageMs: 20 * HOUR_MS,
-      outcome: 'failed',
-      failureReason: 'server is locked',
-    },
-  ],
-  'design-priya': [{ actor: 'priya', kind: 'start', ageMs: 6 * HOUR_MS + 20 * MINUTE_MS }],
-  'qa-windows': [
-    { actor: 'tomas', kind: 'start', ageMs: 3 * DAY_MS },
-    { actor: 'maya', kind: 'stop', ageMs: 2 * DAY_MS },
-    { actor: 'tomas', kind: 'start', ageMs: 48 * MINUTE_MS, outcome: 'timed_out' },
-  ],
-  'render-01': [
-    { actor: 'tomas', kind: 'restart', ageMs: 3 * DAY_MS },
-    { actor: 'maya', kind: 'stop', ageMs: 13 * HOUR_MS + 12 * MINUTE_MS },
-    { actor: 'priya', kind: 'start', ageMs: 3 * HOUR_MS + 12 * MINUTE_MS },
-  ],
-  'render-02': [
-    { actor: 'maya', kind: 'start', ageMs: 30 * HOUR_MS },
-    { actor: 'tomas', kind: 'stop', ageMs: 15 * HOUR_MS },
-  ],
-  'render-03': [{ actor: 'maya', kind: 'start', ageMs: 7 * HOUR_MS + 40 * MINUTE_MS }],
+/** Who starts and stops each computer. Tomás runs the others. */
+const OPERATORS: Record<string, SeedAction['actor']> = {
+  'design-priya': 'priya',
+  'render-01': 'priya',
+  'render-03': 'maya',
 };
 
-const EXTERNAL_CHANGES: { name: string; kind: ExternalChangeKind; ageMs: number }[] = [
-  { name: 'design-priya', kind: 'stopped', ageMs: 10 * HOUR_MS + 20 * MINUTE_MS },
-  { name: 'review-server', kind: 'restarted', ageMs: 19 * DAY_MS },
-];
+const OTHER_ACTIONS: Record<string, SeedAction[]> = {
+  'build-linux': [
+    { actor: 'priya', kind: 'stop', ageMs: 20 * HOUR_MS, outcome: 'failed', failureReason: 'server is locked' },
+  ],
+  'qa-windows': [{ actor: 'tomas', kind: 'start', ageMs: ACTION_TIMEOUT_MS, outcome: 'timed_out' }],
+  'render-01': [{ actor: 'tomas', kind: 'restart', ageMs: 3 * DAY_MS }],
+};
 
-async function getComputer({ database }: ServerContext, name: string): Promise<ComputerRow> {
+/** Oldest first. The starts and stops are those of the fake computer, and so agree with its charts. */
+function listActions({ definition: { name }, runPeriods }: FakeComputer, nowMs: number): SeedAction[] {
+  const actor = OPERATORS[name] ?? 'tomas';
+  return runPeriods
+    .filter(({ startMs, endMs }) => endMs > startMs)
+    .flatMap<SeedAction>(({ startMs, endMs }) => [
+      { actor, kind: 'start', ageMs: nowMs - startMs },
+      { actor, kind: 'stop', ageMs: nowMs - endMs },
+    ])
+    .concat(OTHER_ACTIONS[name] ?? [])
+    .filter(({ ageMs }) => ageMs > 0)
+    .sort((first, second) => second.ageMs - first.ageMs);
+}
+
+export async function getComputer({ database }: ServerContext, name: string): Promise<ComputerRow> {
   const rows = await database
     .select()
     .from(computers)
@@ -120,22 +113,11 @@ export async function seedComputers(
       params: { teamId: NORTHLIGHT_TEAM_ID, linkId: randomUUID() },
       body: { ...provider.getLinkInput(kind, accountName), name },
     });
-    for (const fakeComputer of provider.getAccount(accountName).computers)
-      await seedUsage(
-        context,
-        await getComputer(context, fakeComputer.definition.name),
-        fakeComputer,
-      );
-  }
-  for (const [name, actions] of Object.entries(ACTIONS_BY_COMPUTER)) {
-    const computerId = (await getComputer(context, name)).id;
-    for (const action of actions) await insertAction(context, computerId, action);
-  }
-  for (const { name, kind, ageMs } of EXTERNAL_CHANGES) {
-    await context.database.insert(externalChanges).values({
-      computerId: (await getComputer(context, name)).id,
-      kind,
-      observedAt: addMilliseconds(context.clock.now(), -ageMs),
-    });
+    for (const fakeComputer of provider.getAccount(accountName).computers) {
+      const computer = await getComputer(context, fakeComputer.definition.name);
+      await seedUsage(context, computer, fakeComputer);
+      for (const action of listActions(fakeComputer, context.clock.now().getTime()))
+        await insertAction(context, computer.id, action);
+    }
   }
 }

@@ -7,6 +7,7 @@ import { seedComputers } from './computers';
 import { seedDiscovery } from './discovery';
 import { seedGroups } from './groups';
 import { seedReceipts } from './receipts';
+import { seedReservations } from './reservations';
 import { seedTeams } from './teams';
 import { seedUsers } from './users';
 
@@ -16,6 +17,7 @@ export async function seedDatabase(server: RunningServer, provider: FakeProvider
   const seededUsers = await seedUsers(server);
   await seedTeams(server, seededUsers);
   await seedComputers(server, seededUsers, provider);
+  await seedReservations(server, seededUsers);
   await seedDiscovery(server, seededUsers);
   await seedChat(server, seededUsers);
   await seedGroups(server, seededUsers);
