@@ -1,5 +1,4 @@
 import {
-  listComputersEndpoint,
   removeProviderLinkEndpoint,
   runComputerActionEndpoint,
 } from '@wardroom/contracts/computers';
@@ -11,10 +10,9 @@ import {
   getComputerCard,
   openComputer,
   scrubChart,
-  submitLinkForm,
 } from '../e2e/support/computers';
 import { test } from '../e2e/support/fixtures';
-import { createUser, getStackUrls } from '../e2e/support/stack';
+import { createUser } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
 
@@ -26,6 +24,7 @@ test('captures the list', async ({ openPhone }) => {
   await phone.openTab('Computers');
   await captureWithText(phone, 'render-01', 'computers-list');
 
+  await captureScreen(phone, 'computers-list-scrolled', { scrollTarget: getComputerCard(phone, 'render-02') });
   await getComputerCard(phone, 'build-linux').click({ delay: 800 });
   await captureWithText(phone, 'View details', 'computers-list-menu');
   await phone.page.mouse.click(10, 60);
@@ -42,7 +41,7 @@ test('captures the list', async ({ openPhone }) => {
   await phone.setAirplaneMode(true);
   await captureWithText(phone, 'You’re offline', 'computers-list-offline');
   await getComputerCard(phone, 'build-linux').click();
-  await captureWithText(phone, 'CPU, last hour', 'computers-detail-offline');
+  await captureWithText(phone, 'CPU, last seen', 'computers-detail-offline');
 });
 
 test('captures the detail', async ({ openPhone }) => {
@@ -51,40 +50,65 @@ test('captures the detail', async ({ openPhone }) => {
   await scrubChart(phone);
   await captureWithText(phone, /% at /, 'computers-detail');
   await phone.page.mouse.up();
-  await captureScreen(phone, 'computers-detail-activity', { scrollTarget: phone.getText(/of 64/) });
+  await phone.app.getByRole('tab', { name: '24 h' }).click();
+  await captureWithText(phone, /^Average/, 'computers-detail-day');
+  await phone.app.getByRole('tab', { name: '7 d' }).click();
+  await captureWithText(phone, /^Average/, 'computers-detail-week');
+  await captureScreen(phone, 'computers-detail-rows', { scrollTarget: phone.getText(/^Updated/) });
+  await phone.getButton('See all').click();
+  await captureWithText(phone, /^Activity is kept/, 'computers-activity');
+  await phone.getButton('Back').click();
 
   await phone.getButton('Stop').click();
   await captureWithText(phone, 'Stop render-01?', 'computers-detail-confirmation');
   await phone.getButton('Cancel').click();
   await phone.getButton('Back').click();
 
-  await openComputer(phone, 'qa-windows');
-  await captureWithText(phone, 'Check again', 'computers-detail-timed-out');
+  await openComputer(phone, 'render-02');
+  await captureWithText(phone, /^Off since/, 'computers-detail-stopped');
+  await phone.getButton('CPU history').click();
+  await captureWithText(phone, /^Average/, 'computers-detail-stopped-history');
 });
 
+// The real states take five minutes, or a provider that drops its response.
+for (const [name, expectedText, computerFields, actionFields] of [
+  ['timed-out', 'Check again', { state: 'error', errorReason: 'stop_timed_out' }, { outcome: 'timed_out' }],
+  ['unconfirmed', /didn’t confirm/, { state: 'stopping' }, { outcome: 'pending', isUnconfirmed: true, finishedAt: null }],
+]) {
+  test(`captures a Stop that is ${name}`, async ({ openPhone }) => {
+    const phone = await openPhone(TEST_LOGINS.maya);
+    await phone.page.route(LIST_URL, async route => {
+      const json = await (await route.fetch()).json();
+      const computer = json.computers.find(candidate => candidate.name === 'build-linux');
+      Object.assign(computer, computerFields, { revision: 1e9 });
+      Object.assign(computer.lastAction, actionFields, { startedAt: json.serverTime });
+      await route.fulfill({ json });
+    });
+    await openComputer(phone, 'build-linux');
+    await captureWithText(phone, expectedText, `computers-detail-${name}`);
+  });
+}
+
 test('captures a transition', async ({ openPhone }) => {
-  const { team, owner } = await createLinkedTeam();
+  const { team, owner, link } = await createLinkedTeam();
   const phone = await openPhone(owner);
   await openComputer(phone, 'qa-windows');
   await confirmAction(phone, 'Start');
   await captureWithText(phone, 'Waiting for your provider.', 'computers-detail-starting');
   await phone.getButton('Back').click();
-  await captureWithText(phone, /^You started it/, 'computers-list-starting');
+  await captureWithText(phone, /^You asked to start it/, 'computers-list-starting');
 
   await openComputer(phone, 'design-priya');
-  await captureWithText(phone, /^Peak/, 'computers-detail-stopped');
-  await owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id } });
+  await owner.request(removeProviderLinkEndpoint, { params: { teamId: team.id, linkId: link.id } });
   await captureWithText(phone, 'Computer not found', 'computers-detail-removed');
 });
 
 test('captures actions that cannot complete', async ({ openPhone }) => {
-  const token = createProviderToken();
-  const { team, owner, admin } = await createLinkedTeam({ token });
+  const { owner, admin, changeComputer, getComputerId } = await createLinkedTeam();
   const phone = await openPhone(owner);
   await openComputer(phone, 'review-server');
   await phone.getButton('Stop').click();
-  const { computers } = await admin.request(listComputersEndpoint, { params: { teamId: team.id } });
-  const computerId = computers.find(({ name }) => name === 'review-server').id;
+  const computerId = await getComputerId('review-server');
   await admin.request(runComputerActionEndpoint, { params: { computerId, action: 'stop' } });
   await captureWithText(
     phone,
@@ -95,18 +119,11 @@ test('captures actions that cannot complete', async ({ openPhone }) => {
   await phone.getButton('Back').click();
 
   await openComputer(phone, 'build-linux');
-  // The provider refuses Stop during a restart that began outside Wardroom.
-  await phone.page.route('**/stop', async route => {
-    await fetch(`${getStackUrls().providerUrl}/wardroom/v1/computers/build-linux/restart`, {
-      method: 'POST',
-      headers: { Authorization: `Bearer ${token}` },
-    });
-    await route.continue();
-  });
+  await changeComputer('build-linux', { isBackingUp: true });
   await confirmAction(phone, 'Stop');
   await captureWithText(phone, 'You tried to stop it', 'computers-detail-refused');
   await phone.getButton('Back').click();
-  await captureWithText(phone, 'Another operation is in progress.', 'computers-list-refused');
+  await captureWithText(phone, /is locked/, 'computers-list-refused');
 });
 
 test('captures a failing provider, seen by a member', async ({ openPhone }) => {
@@ -115,7 +132,7 @@ test('captures a failing provider, seen by a member', async ({ openPhone }) => {
   await phone.openTab('Computers');
   await captureWithText(phone, 'render-01', 'computers-list-member');
   await setOutage(true);
-  await captureWithText(phone, 'Can’t reach your provider', 'computers-list-failing');
+  await captureWithText(phone, /^Can’t reach/, 'computers-list-failing');
   await openComputer(phone, 'build-linux');
   await captureWithText(phone, 'Activity', 'computers-detail-failing');
 });
@@ -132,12 +149,12 @@ test('captures long names', async ({ openPhone }) => {
   await captureWithText(phone, name, 'computers-long-list');
 
   await openComputer(phone, name);
-  await captureWithText(phone, /^Peak/, 'computers-long-detail');
+  await captureWithText(phone, /^Average/, 'computers-long-detail');
   await phone.getButton('Restart').click();
   await captureWithText(phone, `Restart ${name}?`, 'computers-long-confirmation');
 });
 
-test('captures the link form', async ({ openPhone }) => {
+test('captures the empty states', async ({ openPhone }) => {
   const owner = await createUser();
   const phone = await openPhone(owner);
   await phone.openTab('Computers');
@@ -145,26 +162,10 @@ test('captures the link form', async ({ openPhone }) => {
   await createTeam({ owner, name: 'Northlight Studio' });
   await captureWithText(phone, 'No provider linked', 'computers-list-no-link');
 
-  await phone.getButton('Link provider account').click();
-  await submitLinkForm(phone, 'expired-token');
-  await captureWithText(phone, /didn’t accept this token/, 'computers-link-error');
-
-  const fingerprint = Array(4).fill('3F:A2:9C:07:E4:5B:D1:88').join(':');
-  const error = { code: 'provider_certificate_untrusted', message: '', details: { fingerprint } };
-  await phone.page.route(
-    '**/provider-link',
-    route => route.fulfill({ status: 424, json: { error } }),
-    { times: 1 },
-  );
-  await submitLinkForm(phone, createProviderToken('dev-empty'));
-  await captureWithText(phone, 'Trust this certificate?', 'computers-link-certificate');
-  await phone.getButton('Trust certificate').click();
-  await captureWithText(phone, 'No computers yet', 'computers-list-empty');
-
-  await phone.getButton('Provider account').click();
-  await captureWithText(phone, 'Remove link', 'computers-link-replace');
-  await phone.getButton('Remove link').click();
-  await captureWithText(phone, /^Remove the link/, 'computers-link-remove');
+  const { admin } = await createLinkedTeam({ token: createProviderToken('dev-empty') });
+  const adminPhone = await openPhone(admin);
+  await adminPhone.openTab('Computers');
+  await captureWithText(adminPhone, 'No computers yet', 'computers-list-empty');
 });
 
 test('captures the list before it has data', async ({ openPhone }) => {

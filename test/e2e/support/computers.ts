@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { linkProviderEndpoint } from '@wardroom/contracts/computers';
+import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts/computers';
 import { callControlApi, createUser, getStackUrls } from './stack';
 import { createTeam } from './teams';
 
@@ -17,14 +17,18 @@ export async function createLinkedTeam({
     ['Maya Lindqvist', 'Priya Nair', 'Hana Kim'].map(displayName => createUser({ displayName })),
   );
   const team = await createTeam({ owner, admins: [admin], members: [member], name });
-  await owner.request(linkProviderEndpoint, {
+  const link = await owner.request(linkProviderEndpoint, {
     params: { teamId: team.id, linkId: randomUUID() },
     body: await callControlApi(`/provider/link-inputs/${kind}/${token}`),
   });
   const setOutage = isDown => callControlApi('/provider/outage', { accountName: token, isDown });
   const changeComputer = (computerName, change) =>
     callControlApi('/provider/computer', { accountName: token, computerName, ...change });
-  return { team, owner, admin, member, setOutage, changeComputer };
+  async function getComputerId(computerName) {
+    const { computers } = await owner.request(listComputersEndpoint, { params: { teamId: team.id } });
+    return computers.find(computer => computer.name === computerName).id;
+  }
+  return { team, link, owner, admin, member, setOutage, changeComputer, getComputerId };
 }
 
 export function getComputerCard(phone, name) {
@@ -35,6 +39,15 @@ export async function openComputer(phone, name) {
   await phone.openTab('Computers');
   await getComputerCard(phone, name).click();
   await phone.getText('Activity').waitFor();
+}
+
+export async function openTeamConversation(phone) {
+  await phone.openTab('Chats');
+  await phone.getText('Northlight Studio').click();
+}
+
+export function getNotification(phone, title) {
+  return phone.panel.getByRole('button', { name: new RegExp(`^${title}`) });
 }
 
 export async function confirmAction(phone, label) {
