@@ -48,14 +48,23 @@ const OPERATORS: Record<string, SeedAction['actor']> = {
 
 const OTHER_ACTIONS: Record<string, SeedAction[]> = {
   'build-linux': [
-    { actor: 'priya', kind: 'stop', ageMs: 20 * HOUR_MS, outcome: 'failed', failureReason: 'server is locked' },
+    {
+      actor: 'priya',
+      kind: 'stop',
+      ageMs: 20 * HOUR_MS,
+      outcome: 'failed',
+      failureReason: 'server is locked',
+    },
   ],
   'qa-windows': [{ actor: 'tomas', kind: 'start', ageMs: ACTION_TIMEOUT_MS, outcome: 'timed_out' }],
   'render-01': [{ actor: 'tomas', kind: 'restart', ageMs: 3 * DAY_MS }],
 };
 
 /** Oldest first. The starts and stops are those of the fake computer, and so agree with its charts. */
-function listActions({ definition: { name }, runPeriods }: FakeComputer, nowMs: number): SeedAction[] {
+function listActions(
+  { definition: { name }, runPeriods }: FakeComputer,
+  nowMs: number,
+): SeedAction[] {
   const actor = OPERATORS[name] ?? 'tomas';
   return runPeriods
     .filter(({ startMs, endMs }) => endMs > startMs)

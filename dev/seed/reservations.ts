@@ -6,7 +6,14 @@ import { raiseAlert } from '@wardroom/server/domains/computers/alerts/raise-aler
 import { reserveComputer } from '@wardroom/server/domains/computers/reservations/reservations';
 import { requestStart } from '@wardroom/server/domains/computers/reservations/start-requests';
 import { saveSchedule } from '@wardroom/server/domains/computers/schedules/schedules';
-import { alertComputers, alertMails, alerts, computerActions, computerEvents, externalChanges } from '@wardroom/server/domains/computers/tables';
+import {
+  alertComputers,
+  alertMails,
+  alerts,
+  computerActions,
+  computerEvents,
+  externalChanges,
+} from '@wardroom/server/domains/computers/tables';
 import type { ServerContext } from '@wardroom/server/domains/context';
 import { getFirstRow } from '@wardroom/server/infrastructure/database/rows';
 import type { RunningServer } from '@wardroom/server/server';
@@ -18,7 +25,12 @@ import type { SeedUsers } from './users';
 
 /** Turns the computer's latest stop into a crash, which its latest start resolved. */
 async function seedResolvedAlert(context: ServerContext): Promise<void> {
-  const { id: computerId, teamId, linkId, stateChangedAt } = await getComputer(context, 'render-03');
+  const {
+    id: computerId,
+    teamId,
+    linkId,
+    stateChangedAt,
+  } = await getComputer(context, 'render-03');
   const { id: stopId, startedAt: crashedAt } = await context.database
     .select()
     .from(computerActions)
@@ -28,16 +40,33 @@ async function seedResolvedAlert(context: ServerContext): Promise<void> {
   const crashContext = { ...context, clock: { now: () => crashedAt } };
   await context.database.transaction(async transaction => {
     await transaction.delete(computerActions).where(eq(computerActions.id, stopId));
-    await transaction.insert(externalChanges).values({ computerId, kind: 'stopped', observedAt: crashedAt });
-    const alertId = await raiseAlert(transaction, crashContext, { teamId, linkId, kind: 'stopped', computerIds: [computerId] });
-    await transaction.update(alerts).set({ resolvedAt: stateChangedAt }).where(eq(alerts.id, alertId));
-    await transaction.update(alertComputers).set({ isResolved: true }).where(eq(alertComputers.alertId, alertId));
+    await transaction
+      .insert(externalChanges)
+      .values({ computerId, kind: 'stopped', observedAt: crashedAt });
+    const alertId = await raiseAlert(transaction, crashContext, {
+      teamId,
+      linkId,
+      kind: 'stopped',
+      computerIds: [computerId],
+    });
+    await transaction
+      .update(alerts)
+      .set({ resolvedAt: stateChangedAt })
+      .where(eq(alerts.id, alertId));
+    await transaction
+      .update(alertComputers)
+      .set({ isResolved: true })
+      .where(eq(alertComputers.alertId, alertId));
     await transaction.delete(alertMails).where(eq(alertMails.teamId, teamId));
   });
 }
 
 async function seedSchedules(context: ServerContext, userId: string): Promise<void> {
-  const hours = { startTime: '08:00', stopTime: '19:00', timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone };
+  const hours = {
+    startTime: '08:00',
+    stopTime: '19:00',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  };
   const weekdaysByName = { 'render-01': [1, 2, 3, 4, 5], 'render-02': [1] };
   for (const [name, weekdays] of Object.entries(weekdaysByName)) {
     const computerId = (await getComputer(context, name)).id;
@@ -50,7 +79,10 @@ async function seedSchedules(context: ServerContext, userId: string): Promise<vo
 }
 
 /** Also fills the team's conversation, oldest message first. */
-export async function seedReservations({ context }: RunningServer, { maya, priya, hana }: SeedUsers): Promise<void> {
+export async function seedReservations(
+  { context }: RunningServer,
+  { maya, priya, hana }: SeedUsers,
+): Promise<void> {
   await seedResolvedAlert(context);
   await createMessageSender(backdateContext(context, 7.6 * HOUR_MS), randomUUID())(maya.id, {
     conversationId: await getTeamConversationId(context.database, NORTHLIGHT_TEAM_ID),
@@ -59,12 +91,20 @@ export async function seedReservations({ context }: RunningServer, { maya, priya
   });
   await reserveComputer(
     backdateContext(context, 3 * HOUR_MS),
-    { computerId: (await getComputer(context, 'render-01')).id, userId: priya.id, reservationId: randomUUID() },
+    {
+      computerId: (await getComputer(context, 'render-01')).id,
+      userId: priya.id,
+      reservationId: randomUUID(),
+    },
     { durationMinutes: 480, note: 'Final render of shot 42' },
   );
   await requestStart(
     backdateContext(context, 20 * MINUTE_MS),
-    { computerId: (await getComputer(context, 'render-02')).id, userId: hana.id, requestId: randomUUID() },
+    {
+      computerId: (await getComputer(context, 'render-02')).id,
+      userId: hana.id,
+      requestId: randomUUID(),
+    },
     { durationMinutes: 240, note: 'Water simulation' },
   );
   await seedSchedules(context, maya.id);

@@ -24,7 +24,9 @@ test('captures the list', async ({ openPhone }) => {
   await phone.openTab('Computers');
   await captureWithText(phone, 'render-01', 'computers-list');
 
-  await captureScreen(phone, 'computers-list-scrolled', { scrollTarget: getComputerCard(phone, 'render-02') });
+  await captureScreen(phone, 'computers-list-scrolled', {
+    scrollTarget: getComputerCard(phone, 'render-02'),
+  });
   await getComputerCard(phone, 'build-linux').click({ delay: 800 });
   await captureWithText(phone, 'View details', 'computers-list-menu');
   await phone.page.mouse.click(10, 60);
@@ -72,8 +74,18 @@ test('captures the detail', async ({ openPhone }) => {
 
 // The real states take five minutes, or a provider that drops its response.
 for (const [name, expectedText, computerFields, actionFields] of [
-  ['timed-out', 'Check again', { state: 'error', errorReason: 'stop_timed_out' }, { outcome: 'timed_out' }],
-  ['unconfirmed', /didn’t confirm/, { state: 'stopping' }, { outcome: 'pending', isUnconfirmed: true, finishedAt: null }],
+  [
+    'timed-out',
+    'Check again',
+    { state: 'error', errorReason: 'stop_timed_out' },
+    { outcome: 'timed_out' },
+  ],
+  [
+    'unconfirmed',
+    /didn’t confirm/,
+    { state: 'stopping' },
+    { outcome: 'pending', isUnconfirmed: true, finishedAt: null },
+  ],
 ]) {
   test(`captures a Stop that is ${name}`, async ({ openPhone }) => {
     const phone = await openPhone(TEST_LOGINS.maya);

@@ -1,7 +1,13 @@
 import { saveScheduleEndpoint } from '@wardroom/contracts/computers';
 import { DateTime } from 'luxon';
 import { TEST_LOGINS } from '../../dev/test-logins';
-import { confirmAction, createLinkedTeam, getComputerCard, openComputer, openTeamConversation } from '../e2e/support/computers';
+import {
+  confirmAction,
+  createLinkedTeam,
+  getComputerCard,
+  openComputer,
+  openTeamConversation,
+} from '../e2e/support/computers';
 import { test } from '../e2e/support/fixtures';
 import { captureScreen, captureWithText } from './capture';
 
@@ -61,7 +67,9 @@ test('captures an alert', async ({ openPhone }) => {
   await phone.getButton('Acknowledge').waitFor(PROVIDER_WAIT);
   await captureScreen(phone, 'computers-list-alert');
 
-  await Promise.all(['review-server', 'vpn-gateway'].map(name => changeComputer(name, { action: 'force_stop' })));
+  await Promise.all(
+    ['review-server', 'vpn-gateway'].map(name => changeComputer(name, { action: 'force_stop' })),
+  );
   await getComputerCard(phone, 'render-03').click();
   await captureWithText(phone, 'Stopped outside Wardroom', 'computers-detail-alert');
   await phone.getButton('Acknowledge').click();
@@ -84,7 +92,9 @@ test('captures Force stop', async ({ openPhone }) => {
   await captureWithText(phone, 'Force stop computer', 'computers-detail-force-stop');
   await phone.getButton('Cancel').click();
   await phone.getButton('Back').click();
-  await captureScreen(phone, 'computers-list-stop-failed', { scrollTarget: getComputerCard(phone, 'review-server') });
+  await captureScreen(phone, 'computers-list-stop-failed', {
+    scrollTarget: getComputerCard(phone, 'review-server'),
+  });
 });
 
 test('captures a cloud without memory metrics or observable restarts', async ({ openPhone }) => {
@@ -92,7 +102,10 @@ test('captures a cloud without memory metrics or observable restarts', async ({ 
   const phone = await openPhone(admin);
   await openComputer(phone, 'build-linux');
   await confirmAction(phone, 'Restart');
-  await phone.getText(/^Restart requested/).first().waitFor(PROVIDER_WAIT);
+  await phone
+    .getText(/^Restart requested/)
+    .first()
+    .waitFor(PROVIDER_WAIT);
   await captureScreen(phone, 'computers-detail-restart-requested');
 
   await phone.getButton('Stop').click();

@@ -25,7 +25,9 @@ export async function createLinkedTeam({
   const changeComputer = (computerName, change) =>
     callControlApi('/provider/computer', { accountName: token, computerName, ...change });
   async function getComputerId(computerName) {
-    const { computers } = await owner.request(listComputersEndpoint, { params: { teamId: team.id } });
+    const { computers } = await owner.request(listComputersEndpoint, {
+      params: { teamId: team.id },
+    });
     return computers.find(computer => computer.name === computerName).id;
   }
   return { team, link, owner, admin, member, setOutage, changeComputer, getComputerId };

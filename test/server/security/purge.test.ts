@@ -34,7 +34,8 @@ it('leaves no e-mail address, name or receipt text in any table', async () => {
 it('leaves no ciphertext but the bodies of system messages, which name no person', async () => {
   await createPurgedUser();
 
-  const isCiphertext = (value, row) => Buffer.isBuffer(value) && !(row.system_event && !row.sender_id);
+  const isCiphertext = (value, row) =>
+    Buffer.isBuffer(value) && !(row.system_event && !row.sender_id);
   expect(await listTablesWithValue(isCiphertext)).toEqual([]);
 });
 

@@ -13,7 +13,11 @@ interface ComputerHeadingProps {
 }
 
 /** The top of a card: the computer's name, state and size. */
-export function ComputerHeading({ computer, linkName, leading }: ComputerHeadingProps): ReactElement {
+export function ComputerHeading({
+  computer,
+  linkName,
+  leading,
+}: ComputerHeadingProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <Row gap="md">

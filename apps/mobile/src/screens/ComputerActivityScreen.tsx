@@ -30,7 +30,11 @@ export function ComputerActivityScreen({ route }: ScreenProps<'ComputerActivity'
         <VirtualList
           data={query.data}
           keyExtractor={entry => entry.id}
-          renderItem={({ item, index }) => (<ListGroupItem isFirst={index === 0} isLast={index === query.data.length - 1}><ActivityRow entry={item} /></ListGroupItem>)}
+          renderItem={({ item, index }) => (
+            <ListGroupItem isFirst={index === 0} isLast={index === query.data.length - 1}>
+              <ActivityRow entry={item} />
+            </ListGroupItem>
+          )}
           ListHeaderComponent={<StaleDataBanner query={query} />}
           ListHeaderComponentStyle={styles.header}
           ListFooterComponent={

@@ -32,8 +32,8 @@ export const CpuPlot = memo(function CpuPlot({ history, width }: CpuPlotProps): 
         {findGaps(history).map(({ firstIndex, lastIndex, wasStopped }) => {
           const left = xScale(firstIndex - 1);
           // A gap reaches the point where the line resumes, or the next gap.
-const isLineNext = history.samples[lastIndex + 1]?.cpuPct !== null;
-const gapWidth = xScale(isLineNext ? lastIndex + 1 : lastIndex) - left;
+          const isLineNext = history.samples[lastIndex + 1]?.cpuPct !== null;
+          const gapWidth = xScale(isLineNext ? lastIndex + 1 : lastIndex) - left;
           return (
             <G key={firstIndex}>
               <Rect

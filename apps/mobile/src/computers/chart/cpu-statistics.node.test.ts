@@ -1,6 +1,11 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { buildHistory } from '../../../../../test/app/computers';
-import { countTrailingSamplesAbove, findGaps, mergeRepeatedSamples, summarizeSamples } from './cpu-statistics';
+import {
+  countTrailingSamplesAbove,
+  findGaps,
+  mergeRepeatedSamples,
+  summarizeSamples,
+} from './cpu-statistics';
 
 it('excludes missing samples from the average', () => {
   expect(summarizeSamples(buildHistory([0, null, 60]).samples)).toEqual({ average: 30, peak: 60 });

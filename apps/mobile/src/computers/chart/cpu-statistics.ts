@@ -1,4 +1,8 @@
-import { CPU_AVERAGE_INTERVAL_MS, type CpuHistory, type CpuSample } from '@wardroom/contracts/computers';
+import {
+  CPU_AVERAGE_INTERVAL_MS,
+  type CpuHistory,
+  type CpuSample,
+} from '@wardroom/contracts/computers';
 
 /** A run of missing samples with the same cause. Both indexes are inclusive. */
 interface Gap {
@@ -41,7 +45,11 @@ export function mergeRepeatedSamples(history: CpuHistory): CpuHistory {
     if (sample.cpuPct !== null && sample.cpuPct !== periodCpuPct) return history;
     samplesByPeriod.set(period, { ...sample, cpuPct: periodCpuPct });
   }
-  return { ...history, samples: [...samplesByPeriod.values()], intervalMs: CPU_AVERAGE_INTERVAL_MS };
+  return {
+    ...history,
+    samples: [...samplesByPeriod.values()],
+    intervalMs: CPU_AVERAGE_INTERVAL_MS,
+  };
 }
 
 export function findGaps({ samples, stoppedPeriods, intervalMs }: CpuHistory): Gap[] {

@@ -28,8 +28,8 @@ export function SpecsCard({ computer }: SpecsCardProps): ReactElement {
     { label: t('computers.detail.vcpus'), value: formatQuantity(computer.vcpus) },
     { label: t('computers.memory'), value: formatMemory(computer.memoryGb) },
     usage && computer.uptimeSeconds === null
- ? { label: t('computers.detail.thisMonth'), value: formatUsageTime(usage.runningMinutes) }
- : { label: t('computers.detail.uptime'), value: formatUptime(computer.uptimeSeconds) },
+      ? { label: t('computers.detail.thisMonth'), value: formatUsageTime(usage.runningMinutes) }
+      : { label: t('computers.detail.uptime'), value: formatUptime(computer.uptimeSeconds) },
   ];
   if (isLargeText) {
     return (

@@ -52,7 +52,9 @@ export function ReservationSheet({
   useStoredForm(form, isOpen ? `${purpose}:${computer.id}` : null, storedFormSchema);
   const { control, handleSubmit } = form;
   const duration = useController({ control, name: 'durationMinutes' }).field;
-  const submitForm = handleSubmit(input => mutation.mutate({ ...input, id }, { onSuccess: closeSheet }));
+  const submitForm = handleSubmit(input =>
+    mutation.mutate({ ...input, id }, { onSuccess: closeSheet }),
+  );
   const title = t(`reservations.${purpose}.title`, { name: computer.name });
 
   function closeSheet(): void {

@@ -33,6 +33,7 @@ export function searchTimeZones(searchText: string, firstNames: string[]): TimeZ
     ];
     return normalizeSearchText(keywords.join()).includes(term) ? { name, description } : [];
   });
-  const isNameMatch = ({ name }: TimeZoneOption): boolean => normalizeSearchText(formatTimeZone(name)).includes(term);
+  const isNameMatch = ({ name }: TimeZoneOption): boolean =>
+    normalizeSearchText(formatTimeZone(name)).includes(term);
   return [...options.filter(isNameMatch), ...options.filter(option => !isNameMatch(option))];
 }

@@ -63,7 +63,9 @@ it('warns, stops and starts at the scheduled times', () => {
 });
 
 it('neither warns of nor stops a computer that is already stopping', () => {
-  const steps = simulateSchedule({ changes: { 'Mon 18:44': { state: 'stopping' }, 'Mon 18:46': { state: 'stopped' } } });
+  const steps = simulateSchedule({
+    changes: { 'Mon 18:44': { state: 'stopping' }, 'Mon 18:46': { state: 'stopped' } },
+  });
 
   expect(steps).toEqual(['Mon 19:00 none stop', 'Tue 08:00 run start']);
 });
