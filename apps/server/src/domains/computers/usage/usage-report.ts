@@ -178,8 +178,7 @@ export async function getUsageReport(
   const allComputers = await listPricedComputers(database, filter);
   if (computerId && allComputers.length === 0)
     throw new AppError('not_found', `computer ${computerId} does not exist`);
-  const sumsByComputerId = groupByKey(await sumUsage(database, filter, 'computerId'));
-  const daySums = await sumUsage(database, filter, 'day');
+  const sumsByKey = groupByKey(await sumUsage(database, filter));
 
   const usages = allComputers
     .filter(
@@ -189,7 +188,7 @@ export async function getUsageReport(
     .map(computer =>
       toComputerUsage(
         computer,
-        toTotals(sumsByComputerId.get(computer.id) ?? [], [computer], range),
+        toTotals(sumsByKey.get(computer.id) ?? [], [computer], range),
       ),
     );
   const days = Array.from({ length: monthStart.endOf('month').day }, (_, index) =>
@@ -203,7 +202,7 @@ export async function getUsageReport(
       return {
         day,
         ...toTotals(
-          daySums.filter(row => row.key === day),
+          sumsByKey.get(day) ?? [],
           allComputers,
           dayRange,
         ),
@@ -213,7 +212,7 @@ export async function getUsageReport(
   const costs = sumCosts(usages.flatMap(usage => usage.costs));
 
   return {
-    ...toTotals(daySums, allComputers, range),
+    ...toTotals(days.flatMap(({ day }) => sumsByKey.get(day) ?? []), allComputers, range),
     costs,
     month: monthStart.toFormat(MONTH_FORMAT),
     availableMonths: listAvailableMonths(allComputers, now),

@@ -26,11 +26,10 @@ export interface UsageFilter {
   lastDay: string;
 }
 
-/** Sums a month's usage for each currency and each value of `keyName`. Costs are not rounded. */
+/** Sums a month's usage by currency, for each computer and for each day. Costs are not rounded. */
 export function sumUsage(
   executor: Executor,
   { matchComputers, firstDay, lastDay }: UsageFilter,
-  keyName: 'computerId' | 'day',
 ): Promise<UsageSum[]> {
   const { computerId, day, runningMinutes, idleMinutes, stoppedMinutes } = dailyUsage;
   const isBilledWhileStopped = inArray(providerLinks.kind, KINDS_BILLED_WHILE_STOPPED);
@@ -61,7 +60,7 @@ export function sumUsage(
 
   return executor
     .select({
-      key: days[keyName],
+      key: sql<string>`coalesce(${days.computerId}::text, to_char(${days.day}, 'YYYY-MM-DD'))`,
       currency: days.currency,
       cost: sum(days.cost),
       runningMinutes: sum(days.runningMinutes).mapWith(Number),
@@ -69,5 +68,5 @@ export function sumUsage(
       stoppedMinutes: sum(days.stoppedMinutes).mapWith(Number),
     })
     .from(days)
-    .groupBy(days[keyName], sql`${days.currency}`);
+    .groupBy(sql`${days.currency}, GROUPING SETS (${days.computerId}, ${days.day})`);
 }
