@@ -107,7 +107,6 @@ async function insertAction(
     .set({
       lastActionId: action.id,
       ...(outcome === 'succeeded' && { stateChangedAt: finishedAt }),
-      ...(isTimedOut && { state: 'error', errorReason: `${kind}_timed_out` }),
     })
     .where(eq(computers.id, computerId));
 }

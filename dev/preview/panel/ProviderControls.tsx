@@ -47,6 +47,9 @@ function ComputerControls({
       <button onClick={() => changeComputer({ action: isRunning ? 'force_stop' : 'start' })}>
         {isRunning ? 'Crash it' : 'Start it outside Wardroom'}
       </button>
+      {computer.ignoresShutdown && (
+<small>Force stop is offered 10 s after a Stop on Proxmox VE, and after 5 minutes elsewhere.</small>
+)}
     </>
   );
 }
