@@ -88,7 +88,7 @@ it("charts CloudWatch's CPU use", async () => {
   });
   const team = await createMotoTeam();
 
-  await advanceAndRunJobs(server);
+  await advanceAndRunJobs(server, 0);
 
   const { samples } = await team.getCpuHistory('render-01');
   expect(samples.flatMap(sample => sample.cpuPct ?? [])).toEqual(Array(5).fill(42));

@@ -48,8 +48,10 @@ function ComputerControls({
         {isRunning ? 'Crash it' : 'Start it outside Wardroom'}
       </button>
       {computer.ignoresShutdown && (
-<small>Force stop is offered 10 s after a Stop on Proxmox VE, and after 5 minutes elsewhere.</small>
-)}
+        <small>
+          Force stop is offered 10 s after a Stop on Proxmox VE, and after 5 minutes elsewhere.
+        </small>
+      )}
     </>
   );
 }

@@ -102,8 +102,8 @@ it("reads only a running instance's metrics, once in 5 minutes, however often it
   ];
   const { team, provider } = await createLinkedTeam(server, { kind: 'ec2', fleet });
 
-  for (let minute = 0; minute < 5; minute++) {
-    await advanceAndRunJobs(server, 59 * SECOND_MS);
+  for (const delaySeconds of [0, 100, 100, 99]) {
+    await advanceAndRunJobs(server, delaySeconds * SECOND_MS);
     await Promise.all(fleet.map(({ name }) => team.getCpuHistory(name)));
   }
 

@@ -186,10 +186,7 @@ export async function getUsageReport(
         createdAt.getTime() <= range.endMs && (hiddenAt?.getTime() ?? range.endMs) >= range.startMs,
     )
     .map(computer =>
-      toComputerUsage(
-        computer,
-        toTotals(sumsByKey.get(computer.id) ?? [], [computer], range),
-      ),
+      toComputerUsage(computer, toTotals(sumsByKey.get(computer.id) ?? [], [computer], range)),
     );
   const days = Array.from({ length: monthStart.endOf('month').day }, (_, index) =>
     monthStart.plus({ days: index }),
@@ -201,18 +198,18 @@ export async function getUsageReport(
       const dayRange = { startMs, endMs: Math.min(startMs + DAY_MS, range.endMs) };
       return {
         day,
-        ...toTotals(
-          sumsByKey.get(day) ?? [],
-          allComputers,
-          dayRange,
-        ),
+        ...toTotals(sumsByKey.get(day) ?? [], allComputers, dayRange),
       };
     });
   // The sum of the rounded rows, so that the list adds up to it.
   const costs = sumCosts(usages.flatMap(usage => usage.costs));
 
   return {
-    ...toTotals(days.flatMap(({ day }) => sumsByKey.get(day) ?? []), allComputers, range),
+    ...toTotals(
+      days.flatMap(({ day }) => sumsByKey.get(day) ?? []),
+      allComputers,
+      range,
+    ),
     costs,
     month: monthStart.toFormat(MONTH_FORMAT),
     availableMonths: listAvailableMonths(allComputers, now),

@@ -67,8 +67,8 @@ describe('listing', () => {
     proxmox.cluster.privileges = [];
     await advanceAndRunJobs(server);
 
-    const { link, computers } = await team.listComputers();
-    expect(link.failureReason).toBe('privileges_missing');
+    const { links, computers } = await team.listComputers();
+    expect(links[0].failureReason).toBe('privileges_missing');
     expect(computers).toHaveLength(2);
   });
 
