@@ -7,7 +7,7 @@ import {
 } from './support/assistant';
 import { getComposer, sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
-import { waitUntilStored } from './support/phone-storage';
+import { dumpSavedDatabase } from './support/phone-storage';
 import { createUser } from './support/stack';
 
 test('replies to the first question once the user consents', async ({ openPhone }) => {
@@ -24,7 +24,7 @@ test('keeps a question when the app is killed at the consent sheet', async ({ op
   const phone = await openPhone(await createUser());
   await openAssistant(phone);
   await sendMessage(phone, 'Unsent question');
-  await waitUntilStored(phone, 'unsentQuestion');
+  await expect.poll(() => dumpSavedDatabase(phone)).toContain('unsentQuestion');
 
   await phone.page.reload();
   await openAssistant(phone);

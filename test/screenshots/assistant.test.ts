@@ -38,7 +38,7 @@ const TASK_LIST_REPLY = `
 
 | GPU | OK |
 | --- | --- |
-| W | 是的 |`;
+| W | YES |`;
 
 function overrideStatus({ page }, fields) {
   return page.route('**/assistant', async route => {
@@ -96,7 +96,7 @@ test('captures a reply in progress and its failures', async ({ openPhone }) => {
   await sendReplyEvent({ type: 'ai.delta', text: TABLE_REPLY });
   await captureWithText(phone, 'build-02', 'assistant-table');
   await sendReplyEvent({ type: 'ai.delta', text: TASK_LIST_REPLY });
-  await captureWithText(phone, '是的', 'assistant-task-list');
+  await captureWithText(phone, 'YES', 'assistant-task-list');
 });
 
 test('captures the daily limit and a server without a model', async ({ openPhone }) => {

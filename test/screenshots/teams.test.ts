@@ -2,7 +2,7 @@ import { removeTeamMemberEndpoint } from '@wardroom/contracts/teams';
 import { NORTHLIGHT_TEAM_ID } from '../../dev/seed/teams';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { test } from '../e2e/support/fixtures';
-import { createUser } from '../e2e/support/stack';
+import { createUser, getStackUrls } from '../e2e/support/stack';
 import { createInviteLink, createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
 import { captureQueryStates } from './query-states';
@@ -23,10 +23,21 @@ test('captures the Teams tab', async ({ openPhone }) => {
   await phone.openTab('Teams');
   await phone.getText('Sunday Film Club').waitFor();
   await captureScreen(phone, 'teams-list');
-  await captureQueryStates(phone, 'teams-list', {
-    path: '/teams',
-    openScreen: () => phone.openTab('Teams'),
-  });
+  await phone.setAirplaneMode(true);
+  await captureScreen(phone, 'teams-list-offline');
+});
+
+test('captures the Teams tab before its first response', async ({ openPhone }) => {
+  const phone = await openPhone();
+  async function openTeams(handleRoute) {
+    await phone.page.route('**/teams', handleRoute);
+    await phone.page.goto(`${getStackUrls().previewUrl}?login=${TEST_LOGINS.maya.email}`);
+    await phone.openTab('Teams');
+  }
+  await openTeams(() => {});
+  await captureScreen(phone, 'teams-list-loading');
+  await openTeams(route => route.abort());
+  await captureWithText(phone, 'That didn’t load', 'teams-list-error');
 });
 
 test('captures creating a team and inviting to it', async ({ openPhone }) => {
@@ -52,7 +63,7 @@ test('captures creating a team and inviting to it', async ({ openPhone }) => {
   await captureWithText(phone, 'Invite as', 'teams-invite-role');
   await phone.getText('Admin').click();
   await phone.getButton('Send 2 invites').click();
-  await captureWithText(phone, '2 invites haven’t been sent.', 'teams-invite-results');
+  await captureWithText(phone, '1 invite hasn’t been sent.', 'teams-invite-results');
 });
 
 test('captures Team detail for its owner', async ({ openPhone }) => {

@@ -19,7 +19,7 @@ import { useInviteForm } from '../teams/invites/use-invite-form';
 import { useTeams } from '../teams/use-teams';
 import type { ScreenProps } from './routes';
 
-export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): ReactElement {
+export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMember'>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
   const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
@@ -28,7 +28,7 @@ export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): Reac
   const isOverLimit = invitees.length > INVITES_PER_DAY;
   // The last entry may still be being typed.
   const listedInvitees = isSubmitted || invitees.at(-1)?.isValid ? invitees : invitees.slice(0, -1);
-  const unsentInvitees = invitees.filter(({ isSent }) => !isSent);
+  const unsentInvitees = invitees.filter(({ result }) => !result);
   const sendableCount = unsentInvitees.filter(({ isValid }) => isValid).length;
 
   function submitForm(): void {
@@ -81,11 +81,11 @@ export function InviteMemberScreen({ route }: ScreenProps<'InviteMember'>): Reac
         </ScreenBody>
         <ScreenFooter>
           <FooterNote error={getSubmissionError()} />
-          <Button
+{invitees.length > 0 && unsentInvitees.length === 0 && mutation.isError ? <Button label={t('common.done')} onPress={() => navigation.goBack()} /> : <Button
             label={t('teams.invite.send', { count: Math.max(sendableCount, 1) })}
             isLoading={mutation.isPending}
             onPress={submitForm}
-          />
+          />}
         </ScreenFooter>
       </FormGuard>
     </Screen>

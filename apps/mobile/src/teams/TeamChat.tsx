@@ -60,6 +60,11 @@ function useTeamChat(teamId: string): TeamChat {
     navigation.navigate('Conversation', { conversationId }, { pop: true });
   }
 
+  function closeSheet(): void {
+    setIsJoining(false);
+    if (isFull) mutation.reset();
+  }
+
   return {
     conversation,
     openChat: () => (conversation ? showConversation(conversation.id) : setIsJoining(true)),
@@ -75,7 +80,7 @@ function useTeamChat(teamId: string): TeamChat {
         }
         mutation={isFull ? { ...mutation, error: null } : mutation}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: showConversation })}
-        onClose={() => setIsJoining(false)}
+        onClose={closeSheet}
       />
     ),
   };

@@ -12,7 +12,7 @@ export const REPORT_REASONS = [
 ] as const;
 
 export const reportDetailsSchema = z.object({
-  /** A repeat with this id stores no second report. */
+  /** A repeat with this id replaces the report. */
   id: idSchema.optional(),
   reason: z.enum(REPORT_REASONS),
   comment: createTextSchema(REPORT_COMMENT_LENGTH).optional(),

@@ -33,7 +33,7 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
           key={index}
           align="flex-start"
           style={[
-            index > 0 && { marginTop: block.listDepth > 0 ? spacing.xs : spacing.sm },
+            index > 0 && { marginTop: block.listDepth > 0 && isTextBlock(blocks[index - 1]) ? spacing.xs : spacing.sm },
             { marginLeft: LIST_INDENT * (block.listDepth - (block.marker ? 1 : 0)) },
             block.isQuoted && styles.quote,
           ]}

@@ -11,17 +11,21 @@ interface MarkdownTableProps {
 
 const CELL_PADDING = 10;
 const CHARACTER_WIDTH = 8.5;
-/** Capitals, symbols and scripts other than Latin, which can be twice as wide as the average. */
+const WIDE_CHARACTER_WIDTH = 13;
+/** Capitals, `m`, `w`, symbols and scripts other than Latin. */
 const WIDE_CHARACTER = /[^\d\sa-ln-vx-z.,:-]/g;
 /** A longer cell wraps. */
 const MAX_TEXT_WIDTH = 160;
 
+function estimateTextWidth(text: string): number {
+  const wideCount = text.match(WIDE_CHARACTER)?.length ?? 0;
+  return wideCount * WIDE_CHARACTER_WIDTH + (text.length - wideCount) * CHARACTER_WIDTH;
+}
+
 /** React Native has no table layout, so a column's width is estimated from its longest cell. */
-function estimateTextWidth(rows: TableCell[][], columnIndex: number): number {
-  const lengths = rows.map(
-    cells => joinSpans(cells[columnIndex] ?? []).replace(WIDE_CHARACTER, '__').length,
-  );
-  return Math.min(Math.max(...lengths) * CHARACTER_WIDTH, MAX_TEXT_WIDTH);
+function estimateColumnWidth(rows: TableCell[][], columnIndex: number): number {
+  const widths = rows.map(cells => estimateTextWidth(joinSpans(cells[columnIndex] ?? [])));
+  return Math.min(Math.max(...widths), MAX_TEXT_WIDTH);
 }
 
 /** Scrolls horizontally when it is wider than its bubble. */
@@ -30,7 +34,7 @@ export function MarkdownTable({ rows }: MarkdownTableProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [headerCells = []] = rows;
   const columnWidths = headerCells.map(
-    (_cell, columnIndex) => estimateTextWidth(rows, columnIndex) * fontScale + 2 * CELL_PADDING,
+    (_cell, columnIndex) => estimateColumnWidth(rows, columnIndex) * fontScale + 2 * CELL_PADDING,
   );
 
   return (

@@ -5,11 +5,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../api/api-error';
+import { getErrorMessage } from '../../i18n/error-message';
 import { LimitBanner } from '../AssistantBanner';
 import { Markdown } from '../markdown/Markdown';
 import { removeMarkdown } from '../markdown/plain-text';
 import { StreamingMarkdown } from '../messages/StreamingReply';
-import { useAssistantStatusQuery } from '../use-assistant-status';
+import { useAiProviderName, useAssistantStatusQuery } from '../use-assistant-status';
 import type { AiTaskState } from './use-ai-task';
 
 interface AiTaskResultProps {
@@ -19,6 +21,7 @@ interface AiTaskResultProps {
 
 export function AiTaskResult({ task, state }: AiTaskResultProps): ReactElement {
   const { t } = useTranslation();
+  const providerName = useAiProviderName() ?? t('assistant.title');
   const { text, messageCount, outcome } = state;
   const subtitle =
     task.kind === 'summarize' && messageCount
@@ -52,7 +55,7 @@ export function AiTaskResult({ task, state }: AiTaskResultProps): ReactElement {
       {outcome && outcome !== 'completed' && <FailureBanner {...state} />}
       {text !== '' && (
         <Text variant="caption" color="muted">
-          {t('chatAi.result.disclaimer')}
+          {t('chatAi.result.disclaimer', { providerName })}
         </Text>
       )}
     </>
@@ -80,7 +83,7 @@ function FailureBanner({ text, errorCode }: AiTaskState): ReactElement {
   const status = useAssistantStatusQuery({ enabled: isLimitReached }).data;
   if (isLimitReached && status) return <LimitBanner resetsAt={status.resetsAt} />;
   const message = errorCode
-    ? t(`errors.${errorCode}`, { replace: {} })
+    ? getErrorMessage(new ApiError(errorCode))
     : t(`assistant.incompleteReasons.${text ? 'interrupted' : 'failed'}`);
   return <Banner tone="warning" icon={TriangleAlert} message={message} />;
 }

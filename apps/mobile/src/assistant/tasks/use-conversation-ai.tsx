@@ -1,10 +1,11 @@
 import type { AiTask } from '@wardroom/contracts/assistant';
 import { isBlankText } from '@wardroom/contracts/common';
-import { IconButton, TextButton, useShowToast, type MenuItem } from '@wardroom/design';
+import { IconButton, spacing, TextButton, useShowToast, type MenuItem } from '@wardroom/design';
 import Languages from 'lucide-react-native/icons/languages';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import type { ComposerHandle } from '../../chat/composer/Composer';
 import { findPeer, type ConversationDetails } from '../../chat/local-conversation';
@@ -68,13 +69,12 @@ export function useConversationAi(
     renderComposerAccessory: draft =>
       hasModel &&
       !isBlankText(draft) && (
-        <IconButton
+        <View style={styles.accessory}><IconButton
           icon={WandSparkles}
-          variant="raised"
           color="accentSecondary"
           label={t('chatAi.tasks.improve_draft.action')}
           onPress={() => setTask({ kind: 'improve_draft', draft })}
-        />
+        /></View>
       ),
     getTranslateItem({ serverId: messageId, body, createdAtMs }) {
       if (!isOn || !messageId || body === '' || createdAtMs <= Date.parse(aiEnabledAt))
@@ -95,3 +95,6 @@ export function useConversationAi(
     ),
   };
 }
+
+// The button's touch area covers the gaps beside it, which leaves more width for the field.
+const styles = StyleSheet.create({ accessory: { marginHorizontal: -spacing.sm, marginVertical: -2 } });

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import {
   REPORT_COMMENT_LENGTH,
+  REPORT_REASONS,
   reportDetailsSchema,
   type ReportDetails,
 } from '@wardroom/contracts/discovery';
@@ -11,12 +12,16 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
 import { FormSheet } from '../../shell/FormSheet';
 import { FormTextField } from '../../shell/FormTextField';
+import { useStoredForm } from '../../shell/use-stored-form';
 import { formatCharacterCount } from './format-character-count';
 
 interface ReportFormProps {
   isOpen: boolean;
+  /** The id of the reported user or message. */
+  subjectId: string;
   title: string;
   message: string;
   reasons: ReportDetails['reason'][];
@@ -26,10 +31,13 @@ interface ReportFormProps {
   children?: ReactNode;
 }
 
-const formSchema = reportDetailsSchema.required();
+/** `reason` is empty until the user chooses one. */
+const formSchema = reportDetailsSchema.required().extend({ reason: z.string().pipe(z.enum(REPORT_REASONS)) });
+const storedFormSchema = z.object({ id: z.string(), reason: z.string(), comment: z.string() });
 
 export function ReportForm({
   isOpen,
+  subjectId,
   title,
   message,
   reasons,
@@ -42,15 +50,16 @@ export function ReportForm({
   const showToast = useShowToast();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { id: generateUuid(), comment: '' },
+    defaultValues: { id: generateUuid(), reason: '', comment: '' },
     mode: 'onChange',
   });
+  useStoredForm(form, isOpen ? `report:${subjectId}` : null, storedFormSchema);
   const mutation = useMutation({
     mutationFn: sendReport,
     onSuccess() {
       showToast(t('discovery.report.done'));
       onClose();
-      form.reset({ id: generateUuid(), comment: '' });
+      form.reset({ id: generateUuid(), reason: '', comment: '' });
     },
   });
   const { field: reasonField, fieldState } = useController({

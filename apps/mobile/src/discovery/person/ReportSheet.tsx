@@ -40,6 +40,7 @@ export function ReportSheet({ profile, ...sheetProps }: ReportSheetProps): React
   return (
     <ReportForm
       {...sheetProps}
+      subjectId={reportedId}
       title={t('discovery.report.title', { name })}
       message={t('discovery.report.message', { name })}
       reasons={PERSON_REASONS}
@@ -64,6 +65,7 @@ export function ReportMessageSheet({
   return (
     <ReportForm
       key={messageId}
+      subjectId={messageId}
       isOpen={message !== null}
       title={t(`${key}.title`)}
       message={t(`${key}.message`)}
@@ -79,7 +81,7 @@ export function ReportMessageSheet({
       {text !== '' && (
         <ListGroup>
           <Text color="muted" numberOfLines={3} style={styles.quote}>
-            {text}
+            {text.replace(/\s+/g, ' ')}
           </Text>
           <SwitchRow
             title={t('discovery.report.includeText')}

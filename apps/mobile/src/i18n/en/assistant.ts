@@ -48,7 +48,7 @@ export const assistant = {
   consent: {
     title: 'Use the AI model?',
     message:
-      'Your assistant messages and the receipts you scan are sent to an AI model. In other chats, your draft or the chat’s messages are sent only when you ask for AI help.',
+      'Your assistant messages, receipts you scan and drafts you ask to improve are sent to an AI model. In a chat with AI turned on, its messages are sent when someone there asks for help.',
     provider: 'Provider: {{providerName}}',
     retention: 'It’s set to keep none of it.',
     loading: 'Checking who provides the model…',
@@ -78,13 +78,13 @@ export const chatAi = {
     unreadCount_other: '{{count}} unread messages · only you see this',
     working: 'Working on it…',
     waiting: 'Waiting for you',
-    disclaimer: 'AI can make mistakes.',
+    disclaimer: 'From {{providerName}}. AI can make mistakes.',
     use: 'Use as draft',
   },
   turnOn: {
     title: 'Turn on AI in this chat?',
     message:
-      'Anyone here can get summaries, suggested replies and translations. When they ask, messages sent from now on go to the AI model with their senders’ names. Earlier messages and files never do. Everyone here is told.',
+      'Anyone here can get summaries, suggested replies and translations. When they ask, messages sent from now on go to the AI model with their senders’ names. Files and earlier messages never do. Everyone here is told.',
     action: 'Turn on AI',
   },
   turnOff: {

@@ -89,7 +89,7 @@ export const teams = {
     },
     send_one: 'Send invite',
     send_other: 'Send {{count}} invites',
-    sent: 'Sent',
+    results: { sent: 'Sent', alreadyMember: 'Already in the team' },
     notSent_one: '{{count}} invite hasn’t been sent.',
     notSent_other: '{{count}} invites haven’t been sent.',
     done_one: 'Invite sent to {{email}}',

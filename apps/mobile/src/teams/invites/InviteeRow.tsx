@@ -19,8 +19,8 @@ const ROLES: AssignableRole[] = ['member', 'admin'];
 export function InviteeRow({ invitee, onChangeRole }: InviteeRowProps): ReactElement {
   const { t } = useTranslation();
   const [isChoosingRole, setIsChoosingRole] = useState(false);
-  const { email, isValid, isSent, error } = invitee;
-  const hasFailure = !isValid || (!isSent && error !== undefined);
+  const { email, isValid, result, error } = invitee;
+  const hasFailure = !isValid || (!result && error !== undefined);
 
   return (
     <Row gap="sm" style={styles.row}>
@@ -32,8 +32,8 @@ export function InviteeRow({ invitee, onChangeRole }: InviteeRowProps): ReactEle
           </Text>
         )}
       </Column>
-      {isSent && <Chip icon={Check} tone="success" label={t('teams.invite.sent')} />}
-      {isValid && !isSent && (
+      {result && <Chip icon={Check} tone={result === 'sent' ? 'success' : 'muted'} label={t(`teams.invite.results.${result}`)} />}
+      {isValid && !result && (
         <Pill
           icon={ChevronsUpDown}
           label={t(`members.roles.${invitee.role}`)}

@@ -14,7 +14,8 @@ import { parseAddresses, type ParsedAddress } from './parse-addresses';
 
 export interface Invitee extends ParsedAddress {
   role: AssignableRole;
-  isSent?: boolean;
+  /** Set once the address needs no further attempt. */
+  result?: 'sent' | 'alreadyMember';
   /** The failure of the last attempt. */
   error?: unknown;
 }
@@ -51,14 +52,15 @@ export function useInviteForm(teamId: string): InviteForm {
 
   async function sendInvites(): Promise<void> {
     let hasFailure = invitees.some(({ isValid }) => !isValid);
-    for (const { email, role } of invitees.filter(({ isValid, isSent }) => isValid && !isSent)) {
+    for (const { email, role } of invitees.filter(({ isValid, result }) => isValid && !result)) {
       try {
         await api.request(createInviteEndpoint, { params: { teamId }, body: { email, role } });
-        updateInvitee(email, { isSent: true });
+        updateInvitee(email, { result: 'sent' });
       } catch (error) {
         // Each remaining request would wait for the same timeout.
         if (hasErrorCode(error, 'network_error')) throw error;
-        updateInvitee(email, { error });
+        const isMember = hasErrorCode(error, 'already_team_member');
+        updateInvitee(email, isMember ? { result: 'alreadyMember' } : { error });
         hasFailure = true;
       }
     }
@@ -69,8 +71,9 @@ export function useInviteForm(teamId: string): InviteForm {
     mutationFn: sendInvites,
     async onSuccess() {
       await refreshTeams();
-      const email = formatEmail(invitees[0]?.email ?? '');
-      showToast(t('teams.invite.done', { count: invitees.length, email }));
+      const recipients = invitees.filter(({ result }) => result !== 'alreadyMember');
+      const email = formatEmail(recipients[0]?.email ?? '');
+      showToast(t('teams.invite.done', { count: recipients.length, email }));
     },
   });
 
