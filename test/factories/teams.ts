@@ -40,11 +40,11 @@ export async function createInvite(server, { team, inviter, email, role }) {
 
 /** A team with a new user in each role, and a new user outside it. */
 export async function createTeamWithRoles(server) {
-  const [owner, admin, member, outsider] = await Promise.all(
-    ['Olive Owner', 'Adam Admin', 'Mia Member', 'Oscar Outsider'].map(displayName =>
+  const [owner, admin, member, nonMember] = await Promise.all(
+    ['Olive Owner', 'Adam Admin', 'Mia Member', 'Noah Nonmember'].map(displayName =>
       server.createUser({ displayName }),
     ),
   );
   const team = await createTeam(server, { owner, admins: [admin], members: [member] });
-  return { team, owner, admin, member, outsider };
+  return { team, owner, admin, member, nonMember };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@wardroom/contracts/common';
-import { listTeamSuccessionsEndpoint } from '@wardroom/contracts/teams';
+import { listOwnershipTransfersEndpoint } from '@wardroom/contracts/teams';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { createDirectChat, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
@@ -129,7 +129,7 @@ test("captures Delete account's other states", async ({ openPhone }) => {
   await openScreen();
   await phone.getText('Straight away').waitFor();
   await captureQueryStates(phone, 'account-delete', {
-    path: listTeamSuccessionsEndpoint.path,
+    path: listOwnershipTransfersEndpoint.path,
     openScreen,
   });
 });

@@ -8,11 +8,11 @@ import { NavigationRow } from '../account/settings/NavigationRow';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
-import { useTeamSuccessions } from '../teams/use-teams';
+import { useOwnershipTransfers } from '../teams/use-teams';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useTeamSuccessions();
+  const query = useOwnershipTransfers();
   const intro = <Text color="muted">{t('account.deletion.message')}</Text>;
   const skeleton = (
     <>
@@ -30,7 +30,7 @@ export function DeleteAccountScreen(): ReactElement {
           <ScreenBody>
             <StaleDataBanner query={query} />
             {intro}
-            <DeletionSummary successions={query.data} />
+            <DeletionSummary transfers={query.data} />
             <ListGroup>
               <NavigationRow
                 route="ExportData"

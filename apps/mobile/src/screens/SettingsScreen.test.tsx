@@ -10,7 +10,7 @@ import {
   refreshTokensEndpoint,
   revokeAuthSessionEndpoint,
 } from '@wardroom/contracts/auth';
-import { listTeamSuccessionsEndpoint } from '@wardroom/contracts/teams';
+import { listOwnershipTransfersEndpoint } from '@wardroom/contracts/teams';
 import { v4 as generateUuid } from 'uuid';
 import { createPickedFile, PHOTO_ATTACHMENT } from '../../../../test/app/attachment-fixtures';
 import { deferResponse } from '../../../../test/app/deferred-response';
@@ -256,7 +256,7 @@ describe('Delete account', () => {
   it('names what happens to each owned team', async () => {
     const { server } = await renderSettings();
     const successor = { id: generateUuid(), displayName: 'Priya Nair', avatarId: null };
-    server.handleRequest(listTeamSuccessionsEndpoint, [
+    server.handleRequest(listOwnershipTransfersEndpoint, [
       { teamId: generateUuid(), teamName: 'Studio', successor },
       { teamId: generateUuid(), teamName: 'Home lab', successor: null },
     ]);
@@ -269,7 +269,7 @@ describe('Delete account', () => {
 
   async function failDeletion() {
     const app = await renderSettings();
-    app.server.handleRequest(listTeamSuccessionsEndpoint, []);
+    app.server.handleRequest(listOwnershipTransfersEndpoint, []);
     app.server.rejectRequest(deleteAccountEndpoint, 'internal_error');
     await pressButton('Delete account');
     await pressButton('Delete my account');

@@ -303,7 +303,7 @@ describe('Invite by e-mail', () => {
     expect(screen.getByLabelText('E-mail addresses')).toHaveDisplayValue('jonas@example.com');
   });
 
-  it('asks before discarding a typed address', async () => {
+  it('requires a confirmation to discard a typed address', async () => {
     await renderInviteForm();
 
     await pressButton('Back');

@@ -2,10 +2,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   getTeamEndpoint,
   listTeamsEndpoint,
-  listTeamSuccessionsEndpoint,
+  listOwnershipTransfersEndpoint,
   type Team,
   type TeamDetail,
-  type TeamSuccession,
+  type OwnershipTransfer,
 } from '@wardroom/contracts/teams';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
@@ -13,7 +13,7 @@ import { useServices } from '../services/context';
 export const teamQueryKeys = {
   all: ['teams'],
   list: ['teams', 'list'],
-  successions: ['teams', 'successions'],
+  transfers: ['teams', 'transfers'],
   receivedInvites: ['teams', 'received-invites'],
   /** Outside `all`, whose refresh after an acceptance would report the invite as used. */
   inviteLookups: ['invite-lookup'],
@@ -45,10 +45,10 @@ export function useTeamDetail(teamId: string): UseQueryResult<TeamDetail> {
 }
 
 /** Who would own each of the user's teams after the account's deletion. */
-export function useTeamSuccessions(): UseQueryResult<TeamSuccession[]> {
+export function useOwnershipTransfers(): UseQueryResult<OwnershipTransfer[]> {
   const { api } = useServices();
   return useQuery({
-    queryKey: teamQueryKeys.successions,
-    queryFn: () => api.request(listTeamSuccessionsEndpoint),
+    queryKey: teamQueryKeys.transfers,
+    queryFn: () => api.request(listOwnershipTransfersEndpoint),
   });
 }

@@ -50,13 +50,13 @@ export const newTeamSchema = teamNameSchema.extend({
 });
 export type NewTeam = z.infer<typeof newTeamSchema>;
 
-const teamSuccessionSchema = z.object({
+const ownershipTransferSchema = z.object({
   teamId: idSchema,
   teamName: z.string(),
   /** Null when the owner is the only member, so that the team would be deleted. */
   successor: publicProfileSchema.nullable(),
 });
-export type TeamSuccession = z.infer<typeof teamSuccessionSchema>;
+export type OwnershipTransfer = z.infer<typeof ownershipTransferSchema>;
 
 export const listTeamsEndpoint = defineEndpoint({
   method: 'get',
@@ -96,11 +96,11 @@ export const deleteTeamEndpoint = defineEndpoint({
   params: teamParamsSchema,
 });
 
-export const listTeamSuccessionsEndpoint = defineEndpoint({
+export const listOwnershipTransfersEndpoint = defineEndpoint({
   method: 'get',
   path: '/team-successions',
   summary: "List who would own each of the caller's teams after account deletion",
-  response: z.array(teamSuccessionSchema),
+  response: z.array(ownershipTransferSchema),
 });
 
 /** Sent to the members, including one who has just been removed, when a team changes or is deleted. */

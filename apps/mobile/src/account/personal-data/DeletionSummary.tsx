@@ -1,4 +1,4 @@
-import type { TeamSuccession } from '@wardroom/contracts/teams';
+import type { OwnershipTransfer } from '@wardroom/contracts/teams';
 import { Avatar, ListGroup, ListRow, Text } from '@wardroom/design';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { DescriptionRow } from './DescriptionRow';
 
 interface DeletionSummaryProps {
-  successions: TeamSuccession[];
+  transfers: OwnershipTransfer[];
 }
 
-export function DeletionSummary({ successions }: DeletionSummaryProps): ReactElement {
+export function DeletionSummary({ transfers }: DeletionSummaryProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -26,10 +26,10 @@ export function DeletionSummary({ successions }: DeletionSummaryProps): ReactEle
           {...t('account.deletion.purge', { returnObjects: true })}
         />
       </ListGroup>
-      {successions.length > 0 && (
+      {transfers.length > 0 && (
         <>
           <ListGroup title={t('account.deletion.ownedTeams')}>
-            {successions.map(({ teamId, teamName, successor }) => (
+            {transfers.map(({ teamId, teamName, successor }) => (
               <ListRow
                 key={teamId}
                 title={teamName}

@@ -73,7 +73,7 @@ export function ReplyNotice({
     exchange?.question.clientId === lastMessage.clientId ? exchange.status : undefined;
   const outcome = lastMessage.replyOutcome ?? ownStatus;
   const isIncomplete = outcome === 'stopped' || outcome === 'failed';
-  // Without an outcome, only the status tells a reply in progress from a missing one.
+  // Without an outcome, only the status distinguishes a reply in progress from a missing one.
   if (!isIncomplete && (hasText || outcome || (isRefreshingStatus && !isReplying))) return null;
 
   /** A question has at most one reply, so after a partial one it is asked as a new message. */

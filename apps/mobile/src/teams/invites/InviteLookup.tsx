@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import {
+  Button,
   Column,
   controlSize,
   EmptyState,
@@ -9,28 +10,32 @@ import {
   Skeleton,
   spacing,
 } from '@wardroom/design';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '../../account/use-account';
 import { hasErrorCode } from '../../api/api-error';
+import { formatEmail } from '../../i18n/format-email';
 import type { Answer } from '../../shell/AnswerButtons';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { ShowTeamsButton } from '../ShowTeamsButton';
 import { InviteAnswerButtons } from './InviteAnswerButtons';
-import { InviteMismatch } from './InviteMismatch';
 import { InviteSummary } from './InviteSummary';
 import { useInviteLookup } from './use-received-invites';
 
 interface InviteLookupProps {
   token: string;
+  onSwitchAccount: () => void;
 }
 
 /** Shows the invite that a link names, or why it cannot be accepted. */
-export function InviteLookup({ token }: InviteLookupProps): ReactElement {
+export function InviteLookup({ token, onSwitchAccount }: InviteLookupProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { email } = useAccount();
   const query = useInviteLookup(token);
 
   if (hasErrorCode(query.error, 'invite_invalid')) {
@@ -45,7 +50,22 @@ export function InviteLookup({ token }: InviteLookupProps): ReactElement {
       </EmptyState>
     );
   }
-  if (hasErrorCode(query.error, 'invite_email_mismatch')) return <InviteMismatch />;
+  if (hasErrorCode(query.error, 'invite_email_mismatch')) {
+    return (
+      <EmptyState
+        icon={AtSign}
+        tone="warning"
+        title={t('errors.invite_email_mismatch')}
+        message={t('teams.received.mismatchMessage', { email: formatEmail(email) })}
+      >
+        <Button
+          label={t('teams.received.switchAccount')}
+          variant="secondary"
+          onPress={onSwitchAccount}
+        />
+      </EmptyState>
+    );
+  }
   if (!query.data) return <QueryFallback query={query} skeleton={<InviteSkeleton />} />;
 
   const { teamId } = query.data;

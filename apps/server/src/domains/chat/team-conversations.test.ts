@@ -145,7 +145,7 @@ describe('leaving and rejoining', () => {
     expect(await fetchRolesById(member, conversationId)).toEqual({ [member.id]: 'member' });
   });
 
-  it('lets an admin rejoin as an admin after everyone has left', async () => {
+  it('restores the role of an admin who rejoins after everyone has left', async () => {
     const { owner, admin, member, params, conversationId } = await setUpTeam();
     for (const user of [owner, admin, member]) await leaveConversation(user, conversationId);
 

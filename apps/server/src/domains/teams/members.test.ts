@@ -25,7 +25,7 @@ const transferTeam = (caller, team, member) =>
   caller.request(transferTeamEndpoint, { params: getParams(team, member) });
 
 describe('changing a role', () => {
-  it('lets an admin promote a member', async () => {
+  it('allows an admin to promote a member', async () => {
     const { team, admin, member } = await createTeamWithRoles(server);
 
     await changeRole(admin, team, member, 'admin');
@@ -45,9 +45,9 @@ describe('changing a role', () => {
     { caller: 'member', target: 'admin', status: 403 },
     { caller: 'admin', target: 'owner', status: 403 },
     { caller: 'admin', target: 'admin', status: 403 },
-    { caller: 'owner', target: 'outsider', status: 404 },
-    { caller: 'outsider', target: 'admin', status: 404 },
-  ])('answers $status when the $caller demotes the $target', async ({ caller, target, status }) => {
+    { caller: 'owner', target: 'nonMember', status: 404 },
+    { caller: 'nonMember', target: 'admin', status: 404 },
+  ])('returns $status when the $caller demotes the $target', async ({ caller, target, status }) => {
     const { team, ...users } = await createTeamWithRoles(server);
 
     const change = changeRole(users[caller], team, users[target], 'member');

@@ -9,7 +9,7 @@ import {
   leaveTeamEndpoint,
   listReceivedInvitesEndpoint,
   listTeamsEndpoint,
-  listTeamSuccessionsEndpoint,
+  listOwnershipTransfersEndpoint,
   lookUpInviteEndpoint,
   removeTeamMemberEndpoint,
   renameTeamEndpoint,
@@ -19,13 +19,13 @@ import {
 import type { DomainModule } from '../domain-module';
 import { createRoute, type Route } from '../../infrastructure/http/route';
 import type { TeamsContext } from './context';
-import { acceptInvite, declineInvite } from './invites/answer-invite';
+import { acceptInvite, declineInvite } from './invites/consume-invite';
 import { createInviteLinkRoutes } from './invites/link-routes';
 import { deleteExpiredInvites } from './invites/pending-invites';
 import { listReceivedInvites, lookUpInvite } from './invites/received-invites';
 import { createInvite, revokeInvite } from './invites/sent-invites';
 import { changeTeamRole, leaveTeam, removeTeamMember, transferTeam } from './members';
-import { listTeamSuccessions } from './successions';
+import { listOwnershipTransfers } from './ownership-transfers';
 import { createTeam, deleteTeam, getTeamDetail, listTeams, renameTeam } from './teams';
 import { createTeamsUserDataHandler } from './user-data';
 
@@ -54,8 +54,8 @@ function createTeamRoutes(context: TeamsContext): Route[] {
     createRoute(leaveTeamEndpoint, ({ caller, params }) =>
       leaveTeam(context, caller.userId, params.teamId),
     ),
-    createRoute(listTeamSuccessionsEndpoint, ({ caller }) =>
-      listTeamSuccessions(context.database, caller.userId),
+    createRoute(listOwnershipTransfersEndpoint, ({ caller }) =>
+      listOwnershipTransfers(context.database, caller.userId),
     ),
   ];
 }

@@ -55,10 +55,10 @@ describe('creating a team', () => {
     expect(results.flatMap(result => result.reason?.code ?? [])).toEqual(['team_limit_reached']);
   });
 
-  it("answers 404 for the id of another user's team", async () => {
-    const { team, outsider } = await createTeamWithRoles(server);
+  it("returns 404 for the id of another user's team", async () => {
+    const { team, nonMember } = await createTeamWithRoles(server);
 
-    const creation = outsider.request(createTeamEndpoint, { body: { id: team.id, name: 'Mine' } });
+    const creation = nonMember.request(createTeamEndpoint, { body: { id: team.id, name: 'Mine' } });
 
     await expect(creation).rejects.toMatchObject({ status: 404 });
   });
@@ -104,10 +104,10 @@ describe('reading a team', () => {
     ]);
   });
 
-  it('answers 404 to an outsider', async () => {
-    const { team, outsider } = await createTeamWithRoles(server);
+  it('returns 404 for a non-member', async () => {
+    const { team, nonMember } = await createTeamWithRoles(server);
 
-    const lookup = outsider.request(getTeamEndpoint, { params: { teamId: team.id } });
+    const lookup = nonMember.request(getTeamEndpoint, { params: { teamId: team.id } });
 
     await expect(lookup).rejects.toMatchObject({ status: 404 });
   });

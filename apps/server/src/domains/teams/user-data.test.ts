@@ -3,7 +3,7 @@ import {
   changeTeamRoleEndpoint,
   getTeamEndpoint,
   listTeamsEndpoint,
-  listTeamSuccessionsEndpoint,
+  listOwnershipTransfersEndpoint,
 } from '@wardroom/contracts/teams';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -71,11 +71,11 @@ describe('deleting an account', () => {
   });
 
   it('sends team.updated to a team that had invited the user', async () => {
-    const { team, admin, outsider } = await createTeamWithRoles(server);
-    await createInvite(server, { team, inviter: admin, email: outsider.email });
+    const { team, admin, nonMember } = await createTeamWithRoles(server);
+    await createInvite(server, { team, inviter: admin, email: nonMember.email });
 
     const events = await collectBroadcastEvents(server, admin, () =>
-      outsider.request(deleteAccountEndpoint),
+      nonMember.request(deleteAccountEndpoint),
     );
 
     expect(events).toContainEqual({ type: 'team.updated', teamId: team.id });
@@ -84,7 +84,7 @@ describe('deleting an account', () => {
   it.each(['inviter', 'recipient'])(
     'deletes the invites of which the user is the %s',
     async party => {
-      const { team, admin: inviter, outsider: recipient } = await createTeamWithRoles(server);
+      const { team, admin: inviter, nonMember: recipient } = await createTeamWithRoles(server);
       await createInvite(server, { team, inviter, email: recipient.email });
 
       await { inviter, recipient }[party].request(deleteAccountEndpoint);
@@ -99,7 +99,7 @@ it('names the successor of each team that the caller owns', async () => {
   await createTeam(server, { owner: member, admins: [owner] });
   const singleMemberTeam = await createTeam(server, { owner });
 
-  expect(await owner.request(listTeamSuccessionsEndpoint)).toMatchObject([
+  expect(await owner.request(listOwnershipTransfersEndpoint)).toMatchObject([
     { teamId: team.id, successor: { id: admin.id, displayName: admin.displayName } },
     { teamId: singleMemberTeam.id, successor: null },
   ]);

@@ -5,7 +5,7 @@ import type { UserDataHandler } from '../domain-module';
 import type { TeamsContext } from './context';
 import { notifyTeamUpdated } from './events';
 import { deleteMembership } from './members';
-import { transferOrDeleteTeam } from './successions';
+import { transferOrDeleteTeam } from './ownership-transfers';
 import { invites, teamMembers, teams, type TeamRow } from './tables';
 import { listTeams } from './teams';
 

@@ -11,7 +11,7 @@ import { setUpTestServer } from '../../../../../../test/server/test-server';
 const server = await setUpTestServer();
 
 async function inviteBlocker() {
-  const { team, owner: inviter, outsider: blocker } = await createTeamWithRoles(server);
+  const { team, owner: inviter, nonMember: blocker } = await createTeamWithRoles(server);
   await createBlock(server, blocker, inviter);
   const params = { teamId: team.id };
   await inviter.request(createInviteEndpoint, { params, body: { email: blocker.email } });

@@ -57,7 +57,7 @@ describe('the invite page', () => {
     );
   });
 
-  it('says that an unknown invite is no longer valid', async () => {
+  it('returns the invalid-invite page for an unknown token', async () => {
     const response = await fetch(`${server.url}/invites/unknown`);
 
     expect(response.status).toBe(410);
@@ -85,7 +85,7 @@ describe('the app association files', () => {
     ]);
   });
 
-  it.each([APPLE_PATH, ANDROID_PATH])('answer 404 at %s until configured', async path => {
+  it.each([APPLE_PATH, ANDROID_PATH])('return 404 at %s until configured', async path => {
     expect((await fetch(server.url + path)).status).toBe(404);
   });
 });

@@ -30,7 +30,7 @@ export async function listTeamInvites(
   return rows.map(toTeamInvite);
 }
 
-/** Revokes the team's unanswered invites that match `condition`, and returns their count. */
+/** Revokes the team's pending invites that match `condition`, and returns their count. */
 export async function revokeTeamInvites(
   transaction: Executor,
   teamId: string,

@@ -22,7 +22,7 @@ const declineInvite = (caller, { id }) =>
   caller.request(declineInviteEndpoint, { params: { inviteId: id } });
 
 async function setUpInvite() {
-  const { team, owner, outsider: recipient } = await createTeamWithRoles(server);
+  const { team, owner, nonMember: recipient } = await createTeamWithRoles(server);
   const invite = await createInvite(server, { team, inviter: owner, email: recipient.email });
   return { team, owner, recipient, invite };
 }
@@ -84,7 +84,7 @@ it('allows one of two concurrent acceptances', async () => {
   ]);
 });
 
-it('answers invite_invalid for an unknown token', async () => {
+it('returns invite_invalid for an unknown token', async () => {
   const user = await server.createUser();
 
   await expect(lookUpInvite(user, { token: 'unknown\0' })).rejects.toMatchObject({

@@ -59,10 +59,10 @@ describe('inviting', () => {
   });
 
   it('sends invites.updated to a recipient who has an account', async () => {
-    const { team, owner, outsider } = await createTeamWithRoles(server);
-    const socket = await outsider.connectSocket();
+    const { team, owner, nonMember } = await createTeamWithRoles(server);
+    const socket = await nonMember.connectSocket();
 
-    await createInvite(server, { team, inviter: owner, email: outsider.email });
+    await createInvite(server, { team, inviter: owner, email: nonMember.email });
 
     expect(await socket.waitForEvent('invites.updated')).toBeDefined();
   });

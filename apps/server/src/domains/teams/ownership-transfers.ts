@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import type { TeamSuccession } from '@wardroom/contracts/teams';
+import type { OwnershipTransfer } from '@wardroom/contracts/teams';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { publicProfileColumns, users } from '../account/tables';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
@@ -10,7 +10,7 @@ import { teamMembers, teams, type TeamRow } from './tables';
 import { deleteTeamRows, listTeams } from './teams';
 
 /** The longest-standing admin, else the longest-standing member. */
-async function findSuccessor(executor: Executor, teamId: string): Promise<PublicProfile | null> {
+async function findNextOwner(executor: Executor, teamId: string): Promise<PublicProfile | null> {
   const [successor] = await executor
     .select(publicProfileColumns)
     .from(teamMembers)
@@ -21,16 +21,16 @@ async function findSuccessor(executor: Executor, teamId: string): Promise<Public
   return successor ?? null;
 }
 
-export async function listTeamSuccessions(
+export async function listOwnershipTransfers(
   executor: Executor,
   ownerId: string,
-): Promise<TeamSuccession[]> {
-  const successions: TeamSuccession[] = [];
+): Promise<OwnershipTransfer[]> {
+  const transfers: OwnershipTransfer[] = [];
   for (const team of await listTeams(executor, ownerId, eq(teams.ownerId, ownerId))) {
-    const successor = await findSuccessor(executor, team.id);
-    successions.push({ teamId: team.id, teamName: team.name, successor });
+    const successor = await findNextOwner(executor, team.id);
+    transfers.push({ teamId: team.id, teamName: team.name, successor });
   }
-  return successions;
+  return transfers;
 }
 
 /** Runs when the owner's account is deleted. */
@@ -40,7 +40,7 @@ export async function transferOrDeleteTeam(
   { id: teamId, ownerId }: TeamRow,
 ): Promise<void> {
   const change = { teamId, actorId: ownerId };
-  const successor = await findSuccessor(transaction, teamId);
+  const successor = await findNextOwner(transaction, teamId);
   if (successor) await setTeamOwner(context, transaction, { ...change, userId: successor.id });
   else await deleteTeamRows(context, transaction, change);
   await recordAuditEvent(transaction, {
