@@ -1,4 +1,5 @@
 import {
+  SECOND_MS,
   SOCKET_CLOSE_CODES,
   SOCKET_HEARTBEAT_INTERVAL_MS,
   SOCKET_PATH,
@@ -11,6 +12,8 @@ import type { Socket } from '../native/network';
 import { createEmitter, createStore, type Unsubscribe } from '../state/store';
 import type { TokenManager } from './token-manager';
 
+/** How long a sender waits for the server to acknowledge its event. */
+export const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 const RESPONSE_TIMEOUT_MS = 10_000;
 const MIN_BACKOFF_MS = 500;
 const MAX_BACKOFF_MS = 15_000;

@@ -1,11 +1,8 @@
 import type { AssistantStatus } from '@wardroom/contracts/assistant';
 import { useIsLargeText } from '@wardroom/design';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../services/api-hooks';
-import { ConnectionStrip } from '../chat/conversation/ConnectionStrip';
-import { StatusStrip } from '../chat/conversation/StatusStrip';
+import { ConnectionStrip } from '../chat';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { AssistantAvatar } from './AssistantAvatar';
 import { ClearHistoryButton } from './ClearHistoryButton';
@@ -19,7 +16,6 @@ const MAX_SHOWN_REMAINING_COUNT = 10;
 
 export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const conversationId = useAssistantConversation(({ id }) => id);
   const countKey = useIsLargeText() ? 'remainingCountShort' : 'remainingCount';
   const subtitle =
@@ -35,11 +31,7 @@ export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement 
       >
         {conversationId && <ClearHistoryButton conversationId={conversationId} />}
       </ScreenHeader>
-      {isOnline ? (
-        <ConnectionStrip />
-      ) : (
-        <StatusStrip icon={WifiOff} tone="warning" text={t('assistant.offline')} />
-      )}
+      <ConnectionStrip offlineText={t('assistant.offline')} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useChatEngine } from '../chat/use-chat-engine';
+import { useChatEngine } from '../chat';
 import { AssistantClient } from './assistant-client';
 import { restoreUnsentQuestion } from './unsent-question';
 

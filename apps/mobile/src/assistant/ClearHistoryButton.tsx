@@ -4,7 +4,7 @@ import { IconButton, useShowToast } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChatEngine } from '../chat/use-chat-engine';
+import { useChatEngine } from '../chat';
 import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 import { useHasAssistantHistory } from './use-assistant-conversation';
 

@@ -1,7 +1,6 @@
 import { createFakeAssistant } from '../../../../test/app/fake-assistant';
 import { createFakeCapabilities } from '../../../../test/app/fake-capabilities';
-import { SocketClient } from '../api/socket-client';
-import { ACK_TIMEOUT_MS } from '../chat/engine/outbox';
+import { ACK_TIMEOUT_MS, SocketClient } from '../api/socket-client';
 import { createEmitter } from '../state/store';
 import { AssistantClient } from './assistant-client';
 

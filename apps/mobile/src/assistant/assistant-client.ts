@@ -9,9 +9,8 @@ import { errorEvent, type EventSchema, type SocketEvent } from '@wardroom/contra
 import { isErrorCode } from '@wardroom/contracts/errors';
 import { v4 as generateUuid } from 'uuid';
 import { ApiError, type ApiErrorCode } from '../api/api-error';
-import type { SocketClient } from '../api/socket-client';
-import type { ReceivedChanges } from '../chat/engine/context';
-import { ACK_TIMEOUT_MS } from '../chat/engine/outbox';
+import { ACK_TIMEOUT_MS, type SocketClient } from '../api/socket-client';
+import type { ReceivedChanges } from '../chat';
 import type { Clock } from '../native/capabilities';
 import { createStore, type Emitter, type Unsubscribe } from '../state/store';
 import type { Exchange, Question } from './exchange';

@@ -3,7 +3,7 @@ import type {
   AssistantStatus,
   ReplyOutcome,
 } from '@wardroom/contracts/assistant';
-import { getLocalId, type LocalMessage } from '../chat/local-message';
+import { getLocalId, type LocalMessage } from '../chat';
 
 export type Question = Omit<AskAssistantEvent, 'type'>;
 

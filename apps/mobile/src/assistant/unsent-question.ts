@@ -1,7 +1,6 @@
 import type { Database } from '@nozbe/watermelondb';
 import { z } from 'zod';
-import { EMPTY_DRAFT, mergeDrafts, readDrafts, writeDraft } from '../chat/draft';
-import { runWriter, type ChatContext } from '../chat/engine/context';
+import { prependToDraft, type ChatContext } from '../chat';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 
 export const ASSISTANT_DRAFT_KEY = 'assistant';
@@ -33,13 +32,6 @@ export async function restoreUnsentQuestion(context: ChatContext): Promise<void>
   const { database } = context.services;
   const text = await readPreference(database, UNSENT_QUESTION);
   if (!text) return;
-  await runWriter(context, async () => {
-    const typedDraft = (await readDrafts(database))[ASSISTANT_DRAFT_KEY];
-    await writeDraft(
-      database,
-      ASSISTANT_DRAFT_KEY,
-      mergeDrafts({ ...EMPTY_DRAFT, text }, typedDraft),
-    );
-    await writePreference(database, UNSENT_QUESTION, '');
-  });
+  await prependToDraft(context, ASSISTANT_DRAFT_KEY, { text });
+  await writePreference(database, UNSENT_QUESTION, '');
 }

@@ -1,5 +1,4 @@
-import type { LocalConversation } from '../chat/local-conversation';
-import { useChatEngine } from '../chat/use-chat-engine';
+import { useChatEngine, type LocalConversation } from '../chat';
 import { useStoreSelector } from '../state/use-store-selector';
 
 /** Undefined until the user's first question has created the conversation. */

@@ -10,7 +10,7 @@ import { ASSISTANT_DRAFT_KEY } from '../assistant/unsent-question';
 import { useAskAssistant } from '../assistant/use-ask-assistant';
 import { useAssistantClient } from '../assistant/AssistantProvider';
 import { useAssistantStatus, useAvailability } from '../assistant/use-assistant-status';
-import { Composer } from '../chat/composer/Composer';
+import { Composer } from '../chat';
 import { useStore } from '../state/store';
 
 export function AssistantScreen(): ReactElement {

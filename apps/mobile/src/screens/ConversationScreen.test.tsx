@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { createPickedFile } from '../../../../test/app/attachment-fixtures';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { renderApp } from '../../../../test/app/render-app';
-import * as linkSegments from '../chat/messages/link-segments';
+import * as linkSegments from '../shell/link-segments';
 
 const GROUP = { kind: 'group', name: 'Launch crew', members: [MAYA, TOMAS, PRIYA] };
 const REQUEST = {

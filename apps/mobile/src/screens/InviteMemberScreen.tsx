@@ -19,7 +19,10 @@ import { useInviteForm } from '../teams/invites/use-invite-form';
 import { useTeams } from '../teams/use-teams';
 import type { ScreenProps } from './routes';
 
-export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMember'>): ReactElement {
+export function InviteMemberScreen({
+  navigation,
+  route,
+}: ScreenProps<'InviteMember'>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
   const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
@@ -81,11 +84,15 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
         </ScreenBody>
         <ScreenFooter>
           <FooterNote error={getSubmissionError()} />
-{invitees.length > 0 && unsentInvitees.length === 0 && mutation.isError ? <Button label={t('common.done')} onPress={() => navigation.goBack()} /> : <Button
-            label={t('teams.invite.send', { count: Math.max(sendableCount, 1) })}
-            isLoading={mutation.isPending}
-            onPress={submitForm}
-          />}
+          {invitees.length > 0 && unsentInvitees.length === 0 && mutation.isError ? (
+            <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+          ) : (
+            <Button
+              label={t('teams.invite.send', { count: Math.max(sendableCount, 1) })}
+              isLoading={mutation.isPending}
+              onPress={submitForm}
+            />
+          )}
         </ScreenFooter>
       </FormGuard>
     </Screen>

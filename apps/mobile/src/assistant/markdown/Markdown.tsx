@@ -3,7 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getTextAlignment } from '../../chat/messages/text-alignment';
+import { getTextAlignment } from '../../i18n/text-alignment';
 import { MarkdownTable } from './MarkdownTable';
 import { CodeBlock, MarkdownSpan } from './MarkdownText';
 import { joinSpans, parseMarkdown, TASK_MARKERS, type Block } from './parse-markdown';
@@ -33,7 +33,10 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
           key={index}
           align="flex-start"
           style={[
-            index > 0 && { marginTop: block.listDepth > 0 && isTextBlock(blocks[index - 1]) ? spacing.xs : spacing.sm },
+            index > 0 && {
+              marginTop:
+                block.listDepth > 0 && isTextBlock(blocks[index - 1]) ? spacing.xs : spacing.sm,
+            },
             { marginLeft: LIST_INDENT * (block.listDepth - (block.marker ? 1 : 0)) },
             block.isQuoted && styles.quote,
           ]}

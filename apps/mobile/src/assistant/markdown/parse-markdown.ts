@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities/lib/decode.js';
 import { lexer, type MarkedToken, type Token, type Tokens } from 'marked';
-import { splitLinkSegments } from '../../chat/messages/link-segments';
+import { splitLinkSegments } from '../../shell/link-segments';
 
 export interface Span {
   text: string;

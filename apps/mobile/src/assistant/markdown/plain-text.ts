@@ -1,4 +1,4 @@
-import type { LocalMessage } from '../../chat/local-message';
+import type { LocalMessage } from '../../chat';
 import { parseMarkdown, type Block, type Span } from './parse-markdown';
 
 function formatSpans(spans: Span[]): string {

@@ -2,9 +2,8 @@ import { MenuSheet } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocalMessage } from '../../chat/local-message';
-import { useCopyText } from '../../chat/messages/use-copy-text';
-import { useReportMessage } from '../../chat/conversation/use-report-message';
+import { useReportMessage, type LocalMessage } from '../../chat';
+import { useCopyText } from '../../shell/use-copy-text';
 import { useLastValue } from '../../shell/use-last-value';
 import { getFirstLine, getPlainText } from '../markdown/plain-text';
 

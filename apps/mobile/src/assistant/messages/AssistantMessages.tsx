@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useReadTracking } from '../../chat/conversation/use-read-tracking';
-import type { LocalMessage } from '../../chat/local-message';
-import type { GroupedMessage } from '../../chat/messages/message-items';
-import { MessageList, type MessageListHandle } from '../../chat/messages/MessageList';
-import { useMessageHistory } from '../../chat/messages/use-message-history';
+import {
+  MessageList,
+  useLatestMessages,
+  type LocalMessage,
+  type MessageListHandle,
+} from '../../chat';
 import { useStore } from '../../state/store';
 import type { AskAssistant } from '../use-ask-assistant';
 import { useAssistantClient } from '../AssistantProvider';
@@ -28,13 +29,12 @@ export function AssistantMessages({
 }: AssistantMessagesProps): ReactElement {
   const conversationId = useAssistantConversation(({ id }) => id);
   const hasHistory = useHasAssistantHistory();
-  const history = useMessageHistory(conversationId);
-  useReadTracking(conversationId);
+  const history = useLatestMessages(conversationId);
   const exchange = useStore(useAssistantClient().exchange);
   const appendExchange = useAppendExchange(exchange);
   const [selectedMessage, setSelectedMessage] = useState<LocalMessage>();
   const renderMessage = useCallback(
-    ({ message }: GroupedMessage) => (
+    ({ message }: { message: LocalMessage }) => (
       <AssistantMessageRow message={message} onSelectMessage={setSelectedMessage} />
     ),
     [],

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useAccount } from '../../account/use-account';
-import type { LocalMessage } from '../../chat/local-message';
+import type { LocalMessage } from '../../chat';
 import { buildExchangeMessages, isInProgress, type Exchange } from '../exchange';
 import { useAssistantClient } from '../AssistantProvider';
 

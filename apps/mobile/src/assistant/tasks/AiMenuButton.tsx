@@ -7,7 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
-import { canChangeSettings, type ConversationDetails } from '../../chat/local-conversation';
+import { canChangeSettings, type ConversationDetails } from '../../chat';
 import { AiSettingSheet, type AiSettingChange } from './AiSetting';
 
 interface AiMenuButtonProps {

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ApiErrorCode } from '../../api/api-error';
-import { useCopyText } from '../../chat/messages/use-copy-text';
+import { useCopyText } from '../../shell/use-copy-text';
 import { useAccount } from '../../account/use-account';
 import { useLastValue } from '../../shell/use-last-value';
 import { AiConsentSheet } from '../AiConsentSheet';

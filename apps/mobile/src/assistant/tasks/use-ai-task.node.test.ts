@@ -1,7 +1,6 @@
 import { createFakeCapabilities } from '../../../../../test/app/fake-capabilities';
 import { createFakeServer } from '../../../../../test/app/fake-server';
-import { SocketClient } from '../../api/socket-client';
-import { ACK_TIMEOUT_MS } from '../../chat/engine/outbox';
+import { ACK_TIMEOUT_MS, SocketClient } from '../../api/socket-client';
 import { startAiTask } from './use-ai-task';
 
 jest.useFakeTimers();

@@ -12,8 +12,7 @@ import { isErrorCode } from '@wardroom/contracts/errors';
 import { useEffect, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import type { ApiErrorCode } from '../../api/api-error';
-import type { SocketClient } from '../../api/socket-client';
-import { ACK_TIMEOUT_MS } from '../../chat/engine/outbox';
+import { ACK_TIMEOUT_MS, type SocketClient } from '../../api/socket-client';
 import { useServices } from '../../services/context';
 
 export interface AiTaskState {

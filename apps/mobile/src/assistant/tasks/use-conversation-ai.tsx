@@ -7,9 +7,12 @@ import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../account/use-account';
-import type { ComposerHandle } from '../../chat/composer/Composer';
-import { findPeer, type ConversationDetails } from '../../chat/local-conversation';
-import type { LocalMessage } from '../../chat/local-message';
+import {
+  findPeer,
+  type ComposerHandle,
+  type ConversationDetails,
+  type LocalMessage,
+} from '../../chat';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { useAiProviderName } from '../use-assistant-status';
 import { AiMenuButton } from './AiMenuButton';
@@ -69,12 +72,14 @@ export function useConversationAi(
     renderComposerAccessory: draft =>
       hasModel &&
       !isBlankText(draft) && (
-        <View style={styles.accessory}><IconButton
-          icon={WandSparkles}
-          color="accentSecondary"
-          label={t('chatAi.tasks.improve_draft.action')}
-          onPress={() => setTask({ kind: 'improve_draft', draft })}
-        /></View>
+        <View style={styles.accessory}>
+          <IconButton
+            icon={WandSparkles}
+            color="accentSecondary"
+            label={t('chatAi.tasks.improve_draft.action')}
+            onPress={() => setTask({ kind: 'improve_draft', draft })}
+          />
+        </View>
       ),
     getTranslateItem({ serverId: messageId, body, createdAtMs }) {
       if (!isOn || !messageId || body === '' || createdAtMs <= Date.parse(aiEnabledAt))
@@ -97,4 +102,6 @@ export function useConversationAi(
 }
 
 // The button's touch area covers the gaps beside it, which leaves more width for the field.
-const styles = StyleSheet.create({ accessory: { marginHorizontal: -spacing.sm, marginVertical: -2 } });
+const styles = StyleSheet.create({
+  accessory: { marginHorizontal: -spacing.sm, marginVertical: -2 },
+});

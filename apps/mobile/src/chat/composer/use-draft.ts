@@ -9,7 +9,7 @@ import {
   type Draft,
   type DraftsByKey,
 } from '../draft';
-import { runInBackground, runWriter } from '../engine/context';
+import { runInBackground, runWriter, type ChatContext } from '../engine/context';
 import { useChatEngine } from '../use-chat-engine';
 
 interface DraftState {
@@ -18,6 +18,23 @@ interface DraftState {
   addAttachments: (attachments: LocalAttachment[]) => void;
   removeAttachment: (attachment: LocalAttachment) => void;
   restoreDraft: (unsentDraft: Draft) => void;
+}
+
+/** Puts `fields` before whatever the stored draft holds. */
+export function prependToDraft(
+  context: ChatContext,
+  draftKey: string,
+  fields: Partial<Draft>,
+): Promise<void> {
+  const { database } = context.services;
+  return runWriter(context, async () => {
+    const drafts = await readDrafts(database);
+    await writeDraft(
+      database,
+      draftKey,
+      mergeDrafts({ ...EMPTY_DRAFT, ...fields }, drafts[draftKey]),
+    );
+  });
 }
 
 /** Component state that is also stored, so that it survives leaving the screen and a restart. */
@@ -59,11 +76,7 @@ export function useDraft(draftKey: string): DraftState {
   function restoreDraft(unsentDraft: Draft): void {
     setDraft(current => mergeDrafts(unsentDraft, current));
     // The state is not saved if the user has left the screen during the send.
-    const saveDraft = async (): Promise<void> => {
-      const drafts = await readDrafts(database);
-      await writeDraft(database, draftKey, mergeDrafts(unsentDraft, drafts[draftKey]));
-    };
-    runInBackground(engine, runWriter(engine, saveDraft));
+    runInBackground(engine, prependToDraft(engine, draftKey, unsentDraft));
   }
 
   return {

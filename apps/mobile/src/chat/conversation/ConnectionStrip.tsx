@@ -15,12 +15,18 @@ import { StatusStrip } from './StatusStrip';
 /** A routine reconnection is over sooner, and shows nothing. */
 const CONNECTING_DELAY_MS = 2 * SECOND_MS;
 
-export function ConnectionStrip(): ReactElement | null {
+export function ConnectionStrip({ offlineText }: { offlineText?: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isSocketReady = useStore(useServices().socket.isReady);
   if (!isOnline)
-    return <StatusStrip icon={WifiOff} tone="warning" text={t('chat.conversation.offline')} />;
+    return (
+      <StatusStrip
+        icon={WifiOff}
+        tone="warning"
+        text={offlineText ?? t('chat.conversation.offline')}
+      />
+    );
   return isSocketReady ? <SyncFailureStrip /> : <ConnectingStrip />;
 }
 

@@ -12,7 +12,7 @@ import { cancelMessage } from '../engine/unsent-messages';
 import type { ConversationDetails } from '../local-conversation';
 import { isUnsent, type LocalMessage } from '../local-message';
 import { listRowMessages } from '../messages/message-items';
-import { useCopyText } from '../messages/use-copy-text';
+import { useCopyText } from '../../shell/use-copy-text';
 import { useChatEngine } from '../use-chat-engine';
 import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
 import { MessageMenu } from './MessageMenu';

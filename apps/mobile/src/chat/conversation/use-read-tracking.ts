@@ -5,6 +5,8 @@ import { useStore } from '../../state/store';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { runInBackground } from '../engine/context';
 import { markAsRead } from '../engine/read-marker';
+import type { MessageHistory } from '../messages/message-history';
+import { useMessageHistory } from '../messages/use-message-history';
 import { useChatEngine } from '../use-chat-engine';
 
 /** Returns whether the user is looking at the conversation, which then raises no notification. */
@@ -22,8 +24,8 @@ export function useOpenConversation(conversationId: string | undefined): boolean
   return isVisible;
 }
 
-/** Marks every message as read while the user is looking, for a list that always opens at its end. */
-export function useReadTracking(conversationId: string | undefined): void {
+/** Opens the history at its newest message, and marks every message as read while it is visible. */
+export function useLatestMessages(conversationId: string | undefined): MessageHistory {
   const engine = useChatEngine();
   const isVisible = useOpenConversation(conversationId);
   const lastUnreadMessage = useStoreSelector(
@@ -36,4 +38,5 @@ export function useReadTracking(conversationId: string | undefined): void {
     if (isVisible && lastUnreadMessage)
       runInBackground(engine, markAsRead(engine, lastUnreadMessage));
   }, [engine, isVisible, lastUnreadMessage]);
+  return useMessageHistory(conversationId);
 }

@@ -5,7 +5,8 @@ import {
   startDeviceWithConversation,
 } from '../../../../../test/app/chat-device';
 import { MAYA, TOMAS } from '../../../../../test/app/fake-chat-server';
-import { ACK_TIMEOUT_MS, RESEND_DELAY_MS } from './outbox';
+import { ACK_TIMEOUT_MS } from '../../api/socket-client';
+import { RESEND_DELAY_MS } from './outbox';
 import { cancelMessage, retryMessage } from './unsent-messages';
 
 jest.useFakeTimers();

@@ -4,12 +4,12 @@ import {
   type SendMessageEvent,
 } from '@wardroom/contracts/chat';
 import { errorEvent, SECOND_MS, type SocketErrorEvent } from '@wardroom/contracts/common';
+import { ACK_TIMEOUT_MS } from '../../api/socket-client';
 import type { ReadonlyStore, Unsubscribe } from '../../state/store';
 import { needsUpload, type LocalMessage } from '../local-message';
 import { isTransientErrorCode, runInBackground, type ChatContext } from './context';
 import { updateUnsentMessage } from './unsent-messages';
 
-export const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 export const RESEND_DELAY_MS = 2 * SECOND_MS;
 /** How much connected time a text message waits for the uploads before it. */
 export const MAX_UPLOAD_WAIT_MS = 10 * SECOND_MS;

@@ -5,9 +5,9 @@ import { Text as NativeText, StyleSheet, View } from 'react-native';
 import { RIGHT_TO_LEFT_CHARACTER } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
-import { splitMessageSegments } from './link-segments';
+import { splitMessageSegments } from '../../shell/link-segments';
 import { MessageStatus, StatusSpacer, type MessageStatusProps } from './MessageStatus';
-import { getTextAlignment } from './text-alignment';
+import { getTextAlignment } from '../../i18n/text-alignment';
 
 interface MessageTextProps extends MessageStatusProps {
   message: MessageStatusProps['message'] & { body: string };

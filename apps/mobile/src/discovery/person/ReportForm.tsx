@@ -32,7 +32,9 @@ interface ReportFormProps {
 }
 
 /** `reason` is empty until the user chooses one. */
-const formSchema = reportDetailsSchema.required().extend({ reason: z.string().pipe(z.enum(REPORT_REASONS)) });
+const formSchema = reportDetailsSchema
+  .required()
+  .extend({ reason: z.string().pipe(z.enum(REPORT_REASONS)) });
 const storedFormSchema = z.object({ id: z.string(), reason: z.string(), comment: z.string() });
 
 export function ReportForm({

@@ -32,7 +32,13 @@ export function InviteeRow({ invitee, onChangeRole }: InviteeRowProps): ReactEle
           </Text>
         )}
       </Column>
-      {result && <Chip icon={Check} tone={result === 'sent' ? 'success' : 'muted'} label={t(`teams.invite.results.${result}`)} />}
+      {result && (
+        <Chip
+          icon={Check}
+          tone={result === 'sent' ? 'success' : 'muted'}
+          label={t(`teams.invite.results.${result}`)}
+        />
+      )}
       {isValid && !result && (
         <Pill
           icon={ChevronsUpDown}

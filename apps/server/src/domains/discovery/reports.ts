@@ -49,11 +49,19 @@ export async function storeReport(
     else if (!(await lockUserPair(transaction, reporterId, reportedId)))
       throw new AppError('not_found', `user ${reportedId} does not exist`);
 
-    const report = { ...fields, encryptedComment: encryptField(comment), encryptedMessageText: encryptField(messageText) };
+    const report = {
+      ...fields,
+      encryptedComment: encryptField(comment),
+      encryptedMessageText: encryptField(messageText),
+    };
     const { rowCount } = await transaction
       .insert(reports)
       .values({ ...report, id, reporterId, createdAt: now })
-      .onConflictDoUpdate({ target: reports.id, set: report, setWhere: eq(reports.reporterId, reporterId) });
+      .onConflictDoUpdate({
+        target: reports.id,
+        set: report,
+        setWhere: eq(reports.reporterId, reporterId),
+      });
     if (rowCount === 0) throw new AppError('not_found', `report ${id} is another user's`);
     const limit = { key: `reports:${reporterId}`, maxCount: REPORTS_PER_DAY, windowMs: DAY_MS };
     await enforceRateLimit(transaction, limit, now);

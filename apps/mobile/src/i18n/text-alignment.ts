@@ -1,4 +1,4 @@
-import { RIGHT_TO_LEFT_CHARACTER } from '../../i18n/i18n';
+import { RIGHT_TO_LEFT_CHARACTER } from './i18n';
 
 /** As in Unicode's bidirectional algorithm, the first letter decides. */
 export function getTextAlignment(text: string): 'left' | 'right' {

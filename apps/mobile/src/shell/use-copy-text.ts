@@ -1,6 +1,6 @@
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/context';
+import { useServices } from '../services/context';
 
 export function useCopyText(): (text: string) => void {
   const { t } = useTranslation();
