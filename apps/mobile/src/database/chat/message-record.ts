@@ -84,7 +84,7 @@ const VERSION_2_COLUMNS: ColumnSchema[] = [
 /** `messages_search` covers a search's filters, so that only its matches are read from the table. */
 const VERSION_2_INDEXES = `
   create index messages_search on messages (sort_key, search_text, attachment_kind, conversation_id);
-  create index messages_attachments on messages (conversation_id, attachment_kind, sort_key)
+  create index messages_attachments on messages (conversation_id, sort_key)
     where attachment_kind is not null;`;
 
 export const messagesTable = tableSchema({

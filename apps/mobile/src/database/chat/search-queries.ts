@@ -25,10 +25,11 @@ export function queryMatchingMessages(
   { section, terms, conversationId, excludedId, limit }: MessageSearch,
 ): Query<MessageRecord> {
   return getMessageCollection(database).query(
-    Q.where('search_text', Q.notEq('')),
-    ...terms.map(term => Q.where('search_text', Q.includes(term))),
     Q.where('attachment_kind', section === 'files' ? 'document' : Q.notEq('document')),
-    Q.where('conversation_id', conversationId ?? Q.notEq(excludedId ?? null)),
+    // With an equality, SQLite would use `messages_page` and read whole rows, which is 4 times slower.
+    Q.where('conversation_id', conversationId ? Q.includes(conversationId) : Q.notEq(excludedId ?? null)),
+    ...terms.map(term => Q.where('search_text', Q.includes(term))),
+    Q.where('search_text', Q.notEq('')),
     Q.sortBy('sort_key', Q.desc),
     Q.take(limit),
   );
