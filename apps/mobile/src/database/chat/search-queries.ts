@@ -27,7 +27,10 @@ export function queryMatchingMessages(
   return getMessageCollection(database).query(
     Q.where('attachment_kind', section === 'files' ? 'document' : Q.notEq('document')),
     // With an equality, SQLite would use `messages_page` and read whole rows, which is 4 times slower.
-    Q.where('conversation_id', conversationId ? Q.includes(conversationId) : Q.notEq(excludedId ?? null)),
+    Q.where(
+      'conversation_id',
+      conversationId ? Q.includes(conversationId) : Q.notEq(excludedId ?? null),
+    ),
     ...terms.map(term => Q.where('search_text', Q.includes(term))),
     Q.where('search_text', Q.notEq('')),
     Q.sortBy('sort_key', Q.desc),
