@@ -8,6 +8,7 @@ import {
   performPinch,
   pickFile,
   sendFile,
+  swipeLeft,
   throttleUploads,
   UPLOAD_URL,
 } from './support/attachments';
@@ -92,11 +93,28 @@ test('delivers a document unchanged after a failed upload and Retry', async ({ o
 
   await phone.getButton('Retry').click();
 
-  // The preview's share sheet is a browser download.
+  // The preview's document viewer is a browser download.
   const download = peerPhone.page.waitForEvent('download');
   await peerPhone.getButton('Open Shot list.pdf, 2.4 MB').click();
   const sharedBytes = await readFile(await (await download).path());
   expect(sharedBytes.equals(file.buffer)).toBe(true);
+});
+
+test('sends two picks as one album, whose photos the viewer swipes through', async ({ openPhone }) => {
+  const { user, peer, link } = await createDirectChat();
+  const [phone, peerPhone] = await Promise.all([user, peer].map(member => openPhone(member, { link })));
+  const photo = await createPhoto({ width: 400, height: 300 });
+  await attachFile(phone, 'Photo library', Array(4).fill(photo));
+  await attachFile(phone, 'Photo library', Array(2).fill(photo));
+  await expect(phone.getButton('Remove attachment')).toHaveCount(6);
+  await phone.getButton('Send').click();
+  await peerPhone.getText('+3').waitFor();
+  await peerPhone.getButton('Open photo').first().click();
+  await getViewerPhoto(peerPhone).first().hover();
+
+  await swipeLeft(peerPhone);
+
+  await expect(peerPhone.getText('2 of 6')).toBeVisible();
 });
 
 test('zooms into a photo on a pinch', async ({ openPhone }) => {

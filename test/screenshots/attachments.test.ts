@@ -41,10 +41,14 @@ test('captures the picker', async ({ openPhone }) => {
   await captureWithText(phone, 'This file is too large', 'attachments-too-large');
   await phone.getButton('Cancel').click();
 
-  await attachFile(phone, 'Photo library', await createPhoto());
-  await captureWithText(phone, 'Photo', 'attachments-draft');
+  await attachFile(phone, 'Photo library', await createPhoto({ width: 400, height: 300 }));
+  await phone.getButton('Remove attachment').waitFor();
   await attachFile(phone, 'Choose a file', createDocument(LONG_FILE_NAME));
-  await captureWithText(phone, LONG_FILE_NAME, 'attachments-draft-document');
+  await captureWithText(phone, /revisions\.xlsx$/, 'attachments-draft');
+
+  const documents = Array.from({ length: 20 }, (_, index) => createDocument(`Page ${index + 1}.pdf`, 9000));
+  await attachFile(phone, 'Choose a file', documents);
+  await captureWithText(phone, 'That’s too many at once', 'attachments-too-many');
 });
 
 test('captures uploads', async ({ openPhone }) => {

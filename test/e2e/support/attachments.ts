@@ -14,7 +14,7 @@ export async function attachFile(phone, sourceLabel, file) {
 
 export async function sendFile(phone, sourceLabel, file) {
   await attachFile(phone, sourceLabel, file);
-  await phone.getButton('Remove attachment').waitFor();
+  await phone.getButton('Remove attachment').first().waitFor();
   await phone.getButton('Send').click();
 }
 
@@ -61,4 +61,13 @@ export async function performPinch({ page }) {
   for (let offset = 50; offset <= 160; offset += 10)
     await dispatchTouches('touchMove', [-offset, offset]);
   await dispatchTouches('touchEnd', []);
+}
+
+/** Drags from the right of the screen to its left. */
+export async function swipeLeft({ page }) {
+  await page.evaluate('scrollTo(0, 0)');
+  await page.mouse.move(330, 400);
+  await page.mouse.down();
+  await page.mouse.move(60, 400, { steps: 10 });
+  await page.mouse.up();
 }
