@@ -7,6 +7,9 @@ import { hasErrorCode, type ApiErrorCode } from '../../api/api-error';
 import { getAttachmentLabel } from '../../attachments/format';
 import type { LocalAttachment } from '../../database/stored-attachment';
 import { getErrorMessage } from '../../i18n/error-message';
+import { useServices } from '../../services/context';
+import { useShowError } from '../../shell/use-show-error';
+import { deleteReceipt } from '../sync/receipt-store';
 import type { Scan } from './scan-queue';
 import { ScanLayout } from './ScanLayout';
 import { useScanQueue } from './use-scans';
@@ -31,6 +34,8 @@ const FILE_ERROR_CODES: ApiErrorCode[] = [
 /** A scan whose file is not a receipt yet. Leaving the screen keeps it under "To review". */
 export function ScanUpload({ scan, file, onDiscarded }: ScanUploadProps): ReactElement {
   const { t } = useTranslation();
+  const services = useServices();
+  const showError = useShowError();
   const scanQueue = useScanQueue();
   const [isConfirming, setIsConfirming] = useState(false);
   const { receiptId, error, uploadProgress = 0 } = scan;
@@ -40,6 +45,10 @@ export function ScanUpload({ scan, file, onDiscarded }: ScanUploadProps): ReactE
   function discardScan(): void {
     onDiscarded();
     scanQueue.removeScan(receiptId);
+    // A creation whose response was lost may have been applied.
+    if (scan.attachmentId && hasErrorCode(error, 'network_error')) {
+      deleteReceipt(services, receiptId).catch(showError);
+    }
   }
 
   return (
