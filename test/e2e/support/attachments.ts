@@ -1,6 +1,6 @@
 export const UPLOAD_URL = /\/attachments\/[\w-]+\/content\?/;
 
-/** Presses the picker's `sourceLabel` item, and answers the file chooser with `file`. */
+/** Presses the picker's `sourceLabel` item, and sets the file chooser's selection to `file`. */
 export async function pickFile(phone, sourceLabel, file) {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.getButton(sourceLabel).click();

@@ -23,7 +23,7 @@ function parseResponseBody(body: string): unknown {
   try {
     return JSON.parse(body);
   } catch {
-    // Only a proxy or a captive portal answers with something other than JSON.
+    // Only a proxy or a captive portal responds with something other than JSON.
     throw new ApiError('network_error');
   }
 }

@@ -28,7 +28,7 @@ export function deleteMatchingAttachments(executor: Executor, condition: SQL): P
   });
 }
 
-export async function deleteAbandonedUploads(context: ServerContext): Promise<void> {
+export async function deleteUnattachedUploads(context: ServerContext): Promise<void> {
   const cutoff = addMilliseconds(context.clock.now(), -UNATTACHED_UPLOAD_LIFETIME_MS);
   await deleteMatchingAttachments(
     context.database,

@@ -8,7 +8,7 @@ import {
 import type { ServerContext } from '../context';
 import { createRoute, createRawRoute, type Route } from '../../infrastructure/http/route';
 import type { AttachmentAccessCheck, DomainModule } from '../domain-module';
-import { deleteAbandonedUploads, createFileDeletionTasks } from './deletion';
+import { deleteUnattachedUploads, createFileDeletionTasks } from './deletion';
 import { createDownloadResponse, issueDownloadLink } from './downloads';
 import { verifySignedUrl } from './signed-urls';
 import { readRequestBody } from './uploads/request-body';
@@ -45,6 +45,6 @@ export function createAttachmentsModule(
     encryptedColumns: [{ valueColumn: attachments.encryptedName, idColumn: attachments.id }],
     userData: createAttachmentsUserDataHandler(context),
     tasks: createFileDeletionTasks(context),
-    deleteExpiredData: () => deleteAbandonedUploads(context),
+    deleteExpiredData: () => deleteUnattachedUploads(context),
   };
 }

@@ -1,6 +1,9 @@
+import { buffer } from 'node:stream/consumers';
 import { DAY_MS } from '@wardroom/contracts/common';
-import { RECEIPT_READS_PER_DAY, type Receipt } from '@wardroom/contracts/receipts';
+import { RECEIPT_READ_TIMEOUT_MS, RECEIPT_READS_PER_DAY, type Receipt } from '@wardroom/contracts/receipts';
+import { AiResponseError, type AiClient } from '../../infrastructure/ai/ai-client';
 import { requireAiClient } from '../assistant/ai-access';
+import { openAttachmentStream } from '../attachments/attachments';
 import type { ServerContext } from '../context';
 import {
   enforceRateLimit,
@@ -8,9 +11,40 @@ import {
   type RateLimit,
 } from '../../infrastructure/rate-limits/rate-limits';
 import { runReceiptChange } from './changes';
-import { extractReceiptFields } from './extraction';
-import type { ReceiptFields } from './fields';
+import { getLatestCalendarDate, normalizeFields, type ReceiptFields } from './fields';
+import { parseModelOutput } from './model-output';
+import { RECEIPT_JSON_SCHEMA, RECEIPT_PROMPT } from './model-request';
 import { decryptReceipt, lockReceipt, updateReceipt, type ReceiptKey } from './rows';
+
+interface Extraction {
+  /** Undefined when the model fails, times out or finds no receipt on the pages. */
+  fields?: ReceiptFields;
+  /** False when the request failed before the model worked on it, as in an outage. */
+  hasModelRun: boolean;
+}
+
+async function extractReceiptFields(
+  context: ServerContext,
+  aiClient: AiClient,
+  pageIds: string[],
+): Promise<Extraction> {
+  const signal = AbortSignal.timeout(RECEIPT_READ_TIMEOUT_MS);
+  let output: string | undefined;
+  try {
+    const jpegs = await Promise.all(pageIds.map(id => buffer(openAttachmentStream(context, id))));
+    output = await aiClient.readImages(
+      { prompt: RECEIPT_PROMPT, jpegs, jsonSchema: RECEIPT_JSON_SCHEMA },
+      signal,
+    );
+    const fields = parseModelOutput(output, getLatestCalendarDate(context.clock.now()));
+    const isReceipt = fields.merchant || fields.date || fields.total;
+    return { fields: isReceipt ? normalizeFields(fields) : undefined, hasModelRun: true };
+  } catch (error) {
+    context.logger.warn({ error }, 'receipt read failed');
+    const hasModelRun = output !== undefined || error instanceof AiResponseError || signal.aborted;
+    return { hasModelRun };
+  }
+}
 
 function getReadLimit(ownerId: string): RateLimit {
   return {

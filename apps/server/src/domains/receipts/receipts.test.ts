@@ -20,7 +20,7 @@ import {
   storeReceiptImage,
 } from '../../../../../test/factories/receipts';
 import { setUpTestServer } from '../../../../../test/server/test-server';
-import { deleteAbandonedUploads } from '../attachments/deletion';
+import { deleteUnattachedUploads } from '../attachments/deletion';
 import { auditEvents } from '../../infrastructure/audit/tables';
 import { createReceiptsUserDataHandler } from './user-data';
 
@@ -67,7 +67,7 @@ describe('creation', () => {
     await requestCreation(owner, receipt.id, attachmentId);
     server.clock.advanceTime(UNATTACHED_UPLOAD_LIFETIME_MS);
 
-    await deleteAbandonedUploads(server.context);
+    await deleteUnattachedUploads(server.context);
 
     await expect(
       owner.request(getAttachmentLinkEndpoint, { params: { attachmentId } }),

@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createLineItemSchema, type LineItem } from '@wardroom/contracts/receipts';
+import { createLineItemSchema, LINE_ITEM_DESCRIPTION_LENGTH, type LineItem } from '@wardroom/contracts/receipts';
 import { Button, MAX_COMPACT_FONT_SCALE, Row, Sheet, Text, TextButton } from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { LineItemFields } from './LineItemFields';
+import { FormTextField } from '../../../shell/FormTextField';
+import { AmountField } from '../fields/AmountField';
+import { FieldPair } from '../fields/FieldPair';
 
 interface LineItemSheetProps {
   isOpen: boolean;
@@ -32,7 +34,7 @@ export function LineItemSheet({
     resolver: (...parameters) => zodResolver(createLineItemSchema(currency))(...parameters),
     defaultValues: NEW_ITEM,
   });
-  const { reset, formState } = form;
+  const { control, formState, reset, setFocus } = form;
 
   useEffect(() => {
     if (isOpen) reset(item ?? NEW_ITEM);
@@ -65,7 +67,32 @@ export function LineItemSheet({
         </Text>
         <TextButton label={t('common.cancel')} onPress={onClose} />
       </Row>
-      <LineItemFields form={form} currency={currency} />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('receipts.fields.description')}
+        invalidMessage={t('receipts.issues.description', LINE_ITEM_DESCRIPTION_LENGTH)}
+        autoComplete="off"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('quantity')}
+      />
+      <FieldPair>
+        <AmountField
+          control={control}
+          name="quantity"
+          label={t('receipts.fields.quantity')}
+          needsPunctuation
+        />
+        <AmountField
+          control={control}
+          name="amount"
+          label={t('receipts.fields.amount')}
+          currency={currency}
+          hint={t('receipts.items.amountHint')}
+          needsPunctuation
+        />
+      </FieldPair>
       {onRemove && (
         <Button
           label={t('receipts.items.remove')}
