@@ -100,9 +100,13 @@ test('delivers a document unchanged after a failed upload and Retry', async ({ o
   expect(sharedBytes.equals(file.buffer)).toBe(true);
 });
 
-test('sends two picks as one album, whose photos the viewer swipes through', async ({ openPhone }) => {
+test('sends two picks as one album, whose photos the viewer swipes through', async ({
+  openPhone,
+}) => {
   const { user, peer, link } = await createDirectChat();
-  const [phone, peerPhone] = await Promise.all([user, peer].map(member => openPhone(member, { link })));
+  const [phone, peerPhone] = await Promise.all(
+    [user, peer].map(member => openPhone(member, { link })),
+  );
   const photo = await createPhoto({ width: 400, height: 300 });
   await attachFile(phone, 'Photo library', Array(4).fill(photo));
   await attachFile(phone, 'Photo library', Array(2).fill(photo));

@@ -46,7 +46,9 @@ test('captures the picker', async ({ openPhone }) => {
   await attachFile(phone, 'Choose a file', createDocument(LONG_FILE_NAME));
   await captureWithText(phone, /revisions\.xlsx$/, 'attachments-draft');
 
-  const documents = Array.from({ length: 20 }, (_, index) => createDocument(`Page ${index + 1}.pdf`, 9000));
+  const documents = Array.from({ length: 20 }, (_, index) =>
+    createDocument(`Page ${index + 1}.pdf`, 9000),
+  );
   await attachFile(phone, 'Choose a file', documents);
   await captureWithText(phone, 'That’s too many at once', 'attachments-too-many');
 });

@@ -60,7 +60,7 @@ test('captures the export', async ({ openPhone }) => {
   await captureWithText(phone, 'Cancel export', 'receipts-export-progress');
 
   await (await request).fulfill({ body: 'PK truncated' });
-  await captureWithText(phone, /nothing was shared/, 'receipts-export-failed');
+  await captureWithText(phone, /Nothing was shared/, 'receipts-export-failed');
 
   await phone.sheet.getByRole('tab', { name: 'Month' }).click();
   await phone.getButton('Later period').click();

@@ -38,7 +38,6 @@ export function ReceiptDetailScreen({
       <ScreenHeader title={t('receipts.detail.title')}>
         <IconButton
           icon={Trash}
-          color="muted"
           label={t('receipts.deletion.action')}
           onPress={() => setIsDeleteOpen(true)}
         />

@@ -168,13 +168,13 @@ export const receipts = {
       zip: { title: 'Spreadsheet and originals', description: 'A ZIP file for your accountant' },
       csv: { title: 'Spreadsheet only', description: 'A CSV file' },
     },
-    draftsLeftOut_one: '{{count}} receipt that you haven’t reviewed is left out.',
-    draftsLeftOut_other: '{{count}} receipts that you haven’t reviewed are left out.',
-    offline: 'The originals need a connection. The spreadsheet doesn’t.',
+    draftsLeftOut_one: '{{count}} unreviewed receipt is left out.',
+    draftsLeftOut_other: '{{count}} unreviewed receipts are left out.',
+    offline: 'Offline, you can export only the spreadsheet.',
     action: 'Export',
     running: 'Exporting',
     cancel: 'Cancel export',
-    failed: 'The export didn’t finish, so nothing was shared. {{reason}}',
+    failed: '{{reason}} Nothing was shared.',
   },
 } as const;
 

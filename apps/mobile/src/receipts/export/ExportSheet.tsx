@@ -138,6 +138,14 @@ export function ExportSheet({
         <Text role="heading" variant="title">
           {t('receipts.export.title')}
         </Text>
+        {/* Above the picker, so that its arrows stay under the finger when this appears. */}
+        {draftCount > 0 && (
+          <Banner
+            tone="warning"
+            icon={Info}
+            message={t('receipts.export.draftsLeftOut', { count: draftCount })}
+          />
+        )}
         <ControlsLockContext value={progress !== null}>
           <PeriodPicker
             period={period}
@@ -146,13 +154,6 @@ export function ExportSheet({
             onChange={setPeriod}
             onPressDate={setEditedBound}
           />
-          {draftCount > 0 && (
-            <Banner
-              tone="warning"
-              icon={Info}
-              message={t('receipts.export.draftsLeftOut', { count: draftCount })}
-            />
-          )}
           <ListGroup>
             {FORMAT_OPTIONS.map(({ value, ...tile }) => (
               <ListRow

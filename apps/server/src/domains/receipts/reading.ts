@@ -1,6 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import { DAY_MS } from '@wardroom/contracts/common';
-import { RECEIPT_READ_TIMEOUT_MS, RECEIPT_READS_PER_DAY, type Receipt } from '@wardroom/contracts/receipts';
+import {
+  RECEIPT_READ_TIMEOUT_MS,
+  RECEIPT_READS_PER_DAY,
+  type Receipt,
+} from '@wardroom/contracts/receipts';
 import { AiResponseError, type AiClient } from '../../infrastructure/ai/ai-client';
 import { requireAiClient } from '../assistant/ai-access';
 import { openAttachmentStream } from '../attachments/attachments';

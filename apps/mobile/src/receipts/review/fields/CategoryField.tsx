@@ -1,5 +1,5 @@
 import { RECEIPT_CATEGORIES, type ReceiptDetails } from '@wardroom/contracts/receipts';
-import { Column, FieldLabel, Pill, PillRow } from '@wardroom/design';
+import { Column, Pill, PillRow } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,7 @@ export function CategoryField({ control }: CategoryFieldProps): ReactElement {
   // The initial category comes first, where it is visible without scrolling.
   const [categories] = useState(() => [...new Set([field.value, ...RECEIPT_CATEGORIES])]);
   return (
-    <Column gap="sm" role="radiogroup" aria-label={t('receipts.fields.category')}>
-      <FieldLabel label={t('receipts.fields.category')} />
+    <Column role="radiogroup" aria-label={t('receipts.fields.category')}>
       <PillRow>
         {categories.map(category => (
           <Pill

@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { createLineItemSchema, LINE_ITEM_DESCRIPTION_LENGTH, type LineItem } from '@wardroom/contracts/receipts';
+import {
+  createLineItemSchema,
+  LINE_ITEM_DESCRIPTION_LENGTH,
+  type LineItem,
+} from '@wardroom/contracts/receipts';
 import { Button, MAX_COMPACT_FONT_SCALE, Row, Sheet, Text, TextButton } from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
