@@ -1,16 +1,30 @@
+import { subtle, type webcrypto } from 'node:crypto';
 import { ACCESS_TOKEN_LIFETIME_MS } from '@wardroom/contracts/auth';
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import { AppError } from '../../infrastructure/app-error';
 import { addMilliseconds } from '../../infrastructure/clock';
+import { createBatchQueue } from '../../infrastructure/database/batch-queue';
 import type { ServerContext } from '../context';
 import type { Authenticator, Caller } from '../../infrastructure/http/caller';
 import { authSessions } from './tables';
 
 const ALGORITHM = 'HS256';
+const MAX_CHECK_BATCH_SIZE = 200;
 const claimsSchema = z.object({ sub: z.uuid(), sid: z.uuid(), exp: z.number() });
+
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+/** Given the secret's bytes, jose would import them again for every token. */
+function getVerificationKey(secret: string): Promise<webcrypto.CryptoKey> {
+  const key =
+    keysBySecret.get(secret) ??
+    subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['verify']);
+  keysBySecret.set(secret, key);
+  return key;
+}
 
 export function signAccessToken(
   { config, clock }: ServerContext,
@@ -28,7 +42,7 @@ export async function verifyAccessToken(
   { config, clock }: ServerContext,
   accessToken: string,
 ): Promise<Caller> {
-  const { payload } = await jwtVerify(accessToken, Buffer.from(config.TOKEN_SECRET), {
+  const { payload } = await jwtVerify(accessToken, await getVerificationKey(config.TOKEN_SECRET), {
     algorithms: [ALGORITHM],
     currentDate: clock.now(),
   }).catch(() => {
@@ -38,17 +52,25 @@ export async function verifyAccessToken(
   return { userId: sub, authSessionId: sid, expiresAtMs: exp * SECOND_MS };
 }
 
-async function requireActiveAuthSession(
-  { database }: ServerContext,
-  { authSessionId }: Caller,
-): Promise<void> {
-  const sessionCount = await database.$count(authSessions, eq(authSessions.id, authSessionId));
-  if (sessionCount === 0) throw new AppError('unauthenticated', 'auth session is revoked');
+/** Concurrent checks share a query, which starts after each of them was requested. */
+function createAuthSessionCheck({ database }: ServerContext): (caller: Caller) => Promise<void> {
+  const query = database
+    .select({ id: authSessions.id })
+    .from(authSessions)
+    .where(sql`${authSessions.id} = ANY(${sql.placeholder('ids')})`)
+    .prepare('list_active_auth_sessions');
+  const isActive = createBatchQueue(MAX_CHECK_BATCH_SIZE, async (ids: string[]) => {
+    const activeIds = new Set((await query.execute({ ids })).map(row => row.id));
+    return ids.map(id => activeIds.has(id));
+  });
+  return async ({ authSessionId }) => {
+    if (!(await isActive(authSessionId))) throw new AppError('unauthenticated', 'auth session is revoked');
+  };
 }
 
 export function createAuthenticator(context: ServerContext): Authenticator {
   return {
     verifyAccessToken: accessToken => verifyAccessToken(context, accessToken),
-    requireActiveAuthSession: caller => requireActiveAuthSession(context, caller),
+    requireActiveAuthSession: createAuthSessionCheck(context),
   };
 }

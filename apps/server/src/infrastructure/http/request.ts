@@ -31,11 +31,10 @@ export function createRequestHandler(
         params: params && validateInput(params, http.req.param(), 'params'),
         query: query && validateInput(query, http.req.query(), 'query'),
         body: body && validateInput(body, parseJson(bodyText, 'body'), 'body'),
-        clientAddress: resolveClientAddress(
-          peerAddress,
-          http.req.header('X-Forwarded-For'),
-          config.TRUSTED_PROXY_CIDRS,
-        ),
+        // Few routes need it, and parsing addresses is a measurable part of a cheap request.
+        get clientAddress() {
+          return resolveClientAddress(peerAddress, http.req.header('X-Forwarded-For'), config.TRUSTED_PROXY_CIDRS);
+        },
         http,
       });
     if (isPublic) return runRoute();

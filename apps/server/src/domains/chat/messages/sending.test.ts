@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createGroupEndpoint } from '@wardroom/contracts/chat';
 import { DAY_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -64,6 +65,20 @@ describe('delivery', () => {
     await sendOnNewSocket(sender, buildSendEvent(conversationId));
 
     expect(await receiveBodies(otherDevice, 1)).toEqual(['hello']);
+  });
+
+  it('keeps the order of each conversation when both writers are busy', async () => {
+    const { admin, member } = await createGroup(server);
+    const body = { name: 'Crew', memberIds: [member.id] };
+    const groups = [];
+    while (groups.length < 60) groups.push(await admin.request(createGroupEndpoint, { body }));
+    const sendMessage = createMessageSender(server.context, randomUUID());
+
+    await Promise.all(
+      listNumberedBodies(3).flatMap(text => groups.map(({ id }) => sendMessage(admin.id, buildSendEvent(id, { body: text })))),
+    );
+
+    for (const { id } of groups) expect(await fetchBodies(member, id)).toEqual(['1', '2', '3']);
   });
 
   it('delivers a burst once and in order on both of two instances', async () => {

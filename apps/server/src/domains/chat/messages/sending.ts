@@ -5,13 +5,15 @@ import { loadAttachments } from '../../attachments/attachments';
 import type { ServerContext } from '../../context';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import type { MessageRow } from '../tables';
-import { createBatchQueue } from './batch-queue';
+import { createBatchQueue } from '../../../infrastructure/database/batch-queue';
 import { deliverIfStored, deliverMessage } from './delivery';
 import { buildMessage, getAttachmentIds } from './message-rows';
 
 const MAX_BATCH_SIZE = 64;
-/** One writer delivers while the other waits for PostgreSQL. */
-const WRITER_COUNT = 2;
+/** A batch costs as much CPU time as about ten of its messages, so a busy writer collects more. */
+const LINGER_MS = 4;
+/** Beyond this many conversations, a second writer stores while the first delivers. */
+const MIN_WRITER_LOAD = 50;
 
 interface SendRequest extends Omit<SendMessageEvent, 'type'> {
   id: string;
@@ -25,6 +27,12 @@ type SendResult =
       MessageRow,
       'id' | 'sequence' | 'createdAt' | 'expiresAt'
     >);
+
+interface Writer {
+  enqueueRequest: (request: SendRequest) => Promise<SendResult>;
+  /** The last unfinished request of each conversation, by conversation id. */
+  lastRequests: Map<string, SendRequest>;
+}
 
 export type MessageSender = (
   senderId: string,
@@ -80,24 +88,38 @@ async function sendBatch(
 
 /** The returned function resolves once the message is committed and delivered on this instance. */
 export function createMessageSender(context: ServerContext, instanceId: string): MessageSender {
-  const writers: ((request: SendRequest) => Promise<SendResult>)[] = [];
+  const createWriter = (): Writer => ({
+    enqueueRequest: createBatchQueue(MAX_BATCH_SIZE, requests => sendBatch(context, instanceId, requests), LINGER_MS),
+    lastRequests: new Map(),
+  });
+  const firstWriter = createWriter();
+  const secondWriter = createWriter();
 
-  /** A conversation always uses the same writer, so that its messages stay in order. */
-  function enqueueRequest(request: SendRequest): Promise<SendResult> {
-    const writerIndex = Number.parseInt(request.conversationId.slice(-2), 16) % WRITER_COUNT;
-    writers[writerIndex] ??= createBatchQueue(MAX_BATCH_SIZE, requests =>
-      sendBatch(context, instanceId, requests),
-    );
-    return writers[writerIndex](request);
+  /** A conversation stays with one writer while it has requests, so that they stay in order. */
+  function selectWriter(conversationId: string): Writer {
+    if (firstWriter.lastRequests.has(conversationId)) return firstWriter;
+    if (secondWriter.lastRequests.has(conversationId)) return secondWriter;
+    const maxFirstLoad = Math.max(MIN_WRITER_LOAD, secondWriter.lastRequests.size);
+    return firstWriter.lastRequests.size < maxFirstLoad ? firstWriter : secondWriter;
+  }
+
+  async function sendRequest(request: SendRequest): Promise<SendResult> {
+    const { conversationId } = request;
+    const { enqueueRequest, lastRequests } = selectWriter(conversationId);
+    lastRequests.set(conversationId, request);
+    try {
+      return await enqueueRequest(request);
+    } catch (error) {
+      await deliverIfStored(context, request.id);
+      throw error;
+    } finally {
+      if (lastRequests.get(conversationId) === request) lastRequests.delete(conversationId);
+    }
   }
 
   return async (senderId, event) => {
     const { clientId, conversationId } = event;
-    const request = { id: randomUUID(), senderId, ...event };
-    const result = await enqueueRequest(request).catch(async (error: unknown) => {
-      await deliverIfStored(context, request.id);
-      throw error;
-    });
+    const result = await sendRequest({ id: randomUUID(), senderId, ...event });
     if (result.errorCode)
       throw new AppError(
         result.errorCode,

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 interface QueueEntry<Item, Result> {
   item: Item;
   resolve: (result: Result) => void;
@@ -5,13 +7,17 @@ interface QueueEntry<Item, Result> {
 }
 
 /**
- * Returns a function that queues one item. Items are processed in order, one batch at a time and
- * without a timer: those that arrive during a batch form the next. `processBatch` returns one
- * result per item. A failed batch is retried in halves, so one bad item fails alone.
+ * Returns a function that queues one item. Items are processed in order, one batch at a time: those
+ * that arrive during a batch form the next. `processBatch` returns one result per item. A failed
+ * batch is retried in halves, so one bad item fails alone.
+ *
+ * After a batch of several items, the queue waits `lingerMs` for more, unless half a batch is ready.
+ * Items that arrive one at a time never wait.
  */
 export function createBatchQueue<Item, Result>(
   maxBatchSize: number,
   processBatch: (items: Item[]) => Promise<Result[]>,
+  lingerMs = 0,
 ): (item: Item) => Promise<Result> {
   const queue: QueueEntry<Item, Result>[] = [];
   let isDraining = false;
@@ -30,7 +36,11 @@ export function createBatchQueue<Item, Result>(
 
   async function drainQueue(): Promise<void> {
     isDraining = true;
-    while (queue.length > 0) await settleEntries(queue.splice(0, maxBatchSize));
+    while (queue.length > 0) {
+      const entries = queue.splice(0, maxBatchSize);
+      await settleEntries(entries);
+      if (lingerMs > 0 && entries.length > 1 && queue.length < maxBatchSize / 2) await sleep(lingerMs);
+    }
     isDraining = false;
   }
 
