@@ -165,7 +165,10 @@ for (const unreadCount of [30, 60]) {
 test('loads an older page without moving the visible messages', async ({ openPhone }) => {
   const { user, conversationId } = await createDirectChat();
   await postMessages(user, conversationId, createBodies(80));
-  const phone = await openPhone(user);
+  const phone = await openPhone();
+  // The download for search would otherwise store the older page first.
+  await phone.page.route(/\/messages\?.*limit=500/, route => route.abort());
+  await phone.page.goto(`${phone.page.url()}?login=${user.email}`);
   await phone.getText('Kai Moreno').click();
   await expect(phone.getText('message 79')).toBeInViewport();
 

@@ -21,7 +21,9 @@ const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
 function getVerificationKey(secret: string): Promise<webcrypto.CryptoKey> {
   const key =
     keysBySecret.get(secret) ??
-    subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['verify']);
+    subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
+      'verify',
+    ]);
   keysBySecret.set(secret, key);
   return key;
 }
@@ -64,7 +66,8 @@ function createAuthSessionCheck({ database }: ServerContext): (caller: Caller) =
     return ids.map(id => activeIds.has(id));
   });
   return async ({ authSessionId }) => {
-    if (!(await isActive(authSessionId))) throw new AppError('unauthenticated', 'auth session is revoked');
+    if (!(await isActive(authSessionId)))
+      throw new AppError('unauthenticated', 'auth session is revoked');
   };
 }
 

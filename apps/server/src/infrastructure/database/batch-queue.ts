@@ -39,7 +39,8 @@ export function createBatchQueue<Item, Result>(
     while (queue.length > 0) {
       const entries = queue.splice(0, maxBatchSize);
       await settleEntries(entries);
-      if (lingerMs > 0 && entries.length > 1 && queue.length < maxBatchSize / 2) await sleep(lingerMs);
+      if (lingerMs > 0 && entries.length > 1 && queue.length < maxBatchSize / 2)
+        await sleep(lingerMs);
     }
     isDraining = false;
   }

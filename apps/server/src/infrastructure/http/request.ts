@@ -33,7 +33,11 @@ export function createRequestHandler(
         body: body && validateInput(body, parseJson(bodyText, 'body'), 'body'),
         // Few routes need it, and parsing addresses is a measurable part of a cheap request.
         get clientAddress() {
-          return resolveClientAddress(peerAddress, http.req.header('X-Forwarded-For'), config.TRUSTED_PROXY_CIDRS);
+          return resolveClientAddress(
+            peerAddress,
+            http.req.header('X-Forwarded-For'),
+            config.TRUSTED_PROXY_CIDRS,
+          );
         },
         http,
       });

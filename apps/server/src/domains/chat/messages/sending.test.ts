@@ -75,7 +75,9 @@ describe('delivery', () => {
     const sendMessage = createMessageSender(server.context, randomUUID());
 
     await Promise.all(
-      listNumberedBodies(3).flatMap(text => groups.map(({ id }) => sendMessage(admin.id, buildSendEvent(id, { body: text })))),
+      listNumberedBodies(3).flatMap(text =>
+        groups.map(({ id }) => sendMessage(admin.id, buildSendEvent(id, { body: text }))),
+      ),
     );
 
     for (const { id } of groups) expect(await fetchBodies(member, id)).toEqual(['1', '2', '3']);

@@ -89,7 +89,11 @@ async function sendBatch(
 /** The returned function resolves once the message is committed and delivered on this instance. */
 export function createMessageSender(context: ServerContext, instanceId: string): MessageSender {
   const createWriter = (): Writer => ({
-    enqueueRequest: createBatchQueue(MAX_BATCH_SIZE, requests => sendBatch(context, instanceId, requests), LINGER_MS),
+    enqueueRequest: createBatchQueue(
+      MAX_BATCH_SIZE,
+      requests => sendBatch(context, instanceId, requests),
+      LINGER_MS,
+    ),
     lastRequests: new Map(),
   });
   const firstWriter = createWriter();
