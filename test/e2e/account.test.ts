@@ -1,10 +1,10 @@
 import { listAuthSessionsEndpoint } from '@wardroom/contracts/auth';
 import { createEmailAddress } from '../factories/auth';
-import { createDirectChat, postMessages } from './support/chat';
+import { createDirectChat, postMessages, setForeground } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { dumpSavedDatabase } from './support/phone-storage';
 import { createSavedReceipt } from './support/receipts';
-import { completeProfileSetup, signInWithCode } from './support/sign-in';
+import { completeProfileSetup, requestCode, signInWithCode } from './support/sign-in';
 import { createUser } from './support/stack';
 
 /** Opens the phone of a user with a chat and a receipt, and waits until both are stored on it. */
@@ -101,4 +101,56 @@ test('signs a device out from another one', async ({ openPhone }) => {
   await phone.confirmAction('Sign out');
 
   await expect(lostPhone.getText(/^You’ve been signed out/)).toBeVisible();
+});
+
+test('signs in once with a code after a lost response and a restart', async ({ openPhone }) => {
+  const user = await createUser();
+  const phone = await openPhone();
+  const code = await requestCode(phone, user.email);
+  const loseResponse = route => route.fetch().then(() => route.abort());
+  await phone.page.route('**/auth/verify', loseResponse, { times: 1 });
+  await phone.app.getByLabel('Six-digit code').fill(code);
+  await phone.getButton('Retry').waitFor();
+  await expect.poll(() => dumpSavedDatabase(phone)).toContain('idempotencyKey');
+  await phone.page.reload();
+
+  await phone.getButton('Enter code').click();
+  await phone.app.getByLabel('Six-digit code').fill(code);
+
+  await expect(phone.getText('No conversations yet')).toBeVisible();
+  expect(await user.request(listAuthSessionsEndpoint)).toHaveLength(2);
+});
+
+test('keeps a typed name after a restart', async ({ openPhone }) => {
+  const phone = await openPhone({ email: createEmailAddress() });
+  await phone.app.getByLabel('Display name').fill('Ada Novak');
+  await expect.poll(() => dumpSavedDatabase(phone)).toContain('Ada Novak');
+
+  await phone.page.reload();
+
+  await expect(phone.app.getByLabel('Display name')).toHaveValue('Ada Novak');
+});
+
+test('confirms a deletion whose response never arrives', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.openTab('Settings');
+  await phone.getButton('Delete account').click();
+  await phone.getButton('Delete my account').click();
+  await phone.page.route('**/server/account', route => route.fetch());
+
+  await phone.confirmAction('Delete account');
+
+  await expect(phone.getText('Your account is deleted')).toBeVisible();
+});
+
+test('notifies about a message through a background fetch', async ({ openPhone }) => {
+  const { user, peer, conversationId } = await createDirectChat();
+  await postMessages(user, conversationId, ['Is it done?']);
+  const phone = await openPhone(user);
+  await phone.getText('Kai Moreno').waitFor();
+  await setForeground(phone, false);
+
+  await postMessages(peer, conversationId, ['The render is done']);
+
+  await expect(phone.panel.getByRole('button', { name: 'Kai Moreno New message' })).toBeVisible();
 });

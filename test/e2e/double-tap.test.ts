@@ -34,3 +34,14 @@ test('keeps a sheet open after a double tap on its button', async ({ openPhone }
 
   await expect(phone.getButton('Delete team')).toBeVisible();
 });
+
+test('changes a switch once after a double tap', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.openTab('Settings');
+  await phone.getButton('Notifications').click();
+  const previewSwitch = phone.app.getByRole('switch', { name: 'Show message text' });
+
+  await doubleTap(phone, previewSwitch);
+
+  await expect(previewSwitch).toBeChecked();
+});

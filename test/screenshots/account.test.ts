@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@wardroom/contracts/common';
 import { listOwnershipTransfersEndpoint } from '@wardroom/contracts/teams';
+import { getUnsubscribeUrl } from '@wardroom/server/domains/account/unsubscribe';
+import { DEV_TOKEN_SECRET } from '../../dev/dev-config';
 import { TEST_LOGINS } from '../../dev/test-logins';
-import { createDirectChat, sendMessage } from '../e2e/support/chat';
+import { createDirectChat, getComposer, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
-import { createUser } from '../e2e/support/stack';
+import { createUser, getLastMail, getStackUrls } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
 import { captureQueryStates } from './query-states';
@@ -26,6 +28,7 @@ test('captures Settings', async ({ openPhone }) => {
   await phone.openTab('Settings');
   await expect(phone.getText('maya@example.com')).toBeVisible();
   await captureScreen(phone, 'account-settings');
+  await captureScreen(phone, 'account-settings-about', { scrollTarget: phone.getText('Support') });
 
   await phone.getText('maya@example.com').click();
   await captureScreen(phone, 'account-edit-profile');
@@ -64,6 +67,7 @@ test('captures Sign out with an unsent message', async ({ openPhone }) => {
   await phone.getText('No messages yet').waitFor();
   await phone.setAirplaneMode(true);
   await sendMessage(phone, 'On my way');
+  await getComposer(phone).fill('Bring the');
   await phone.getButton('Back').click();
   await phone.openTab('Settings');
   await phone.getButton('Sign out').click();
@@ -85,9 +89,9 @@ test('captures Signed-in devices', async ({ openPhone }) => {
   await captureScreen(phone, 'account-devices-error');
 
   const json = [
-    createAuthSession('iPhone', 'ios', 0),
+    createAuthSession('iPhone 16 Pro', 'ios', 0),
     createAuthSession('Pixel 9', 'android', 3),
-    createAuthSession('iPad', 'ios', 120),
+    createAuthSession('iPhone 13 mini', 'ios', 120),
   ];
   await phone.page.route('**/auth/sessions', route => route.fulfill({ json }));
   await phone.getButton('Retry').click();
@@ -114,6 +118,11 @@ test('captures Delete account', async ({ openPhone }) => {
 
   await phone.getButton('Delete my account').click();
   await captureScreen(phone, 'account-delete-confirm');
+
+  await phone.setAirplaneMode(true);
+  await phone.getButton('Delete account').click();
+  await captureWithText(phone, /can’t tell whether/, 'account-delete-unconfirmed');
+  await phone.setAirplaneMode(false);
 
   await phone.getButton('Delete account').click();
   await expect(phone.getText('Your account is deleted')).toBeVisible();
@@ -154,4 +163,66 @@ test('captures the crash screen', async ({ openPhone }) => {
   await phone.getButton('Signed-in devices').click();
   await expect(phone.getButton('Restart Wardroom')).toBeVisible();
   await captureScreen(phone, 'account-crash');
+});
+
+test('captures Notification settings', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.openTab('Settings');
+  await phone.getText('Notifications').click();
+  await captureWithText(phone, 'On this phone', 'account-notifications');
+
+  await phone.getButton('Back').click();
+  await phone.panel.getByLabel('Deny notifications').check();
+  await phone.getText('Notifications').click();
+  await captureWithText(phone, 'Open phone settings', 'account-notifications-denied');
+});
+
+test('captures a form with a slow and a lost response', async ({ openPhone }) => {
+  const user = await createUser();
+  const phone = await openPhone(user);
+  await phone.openTab('Settings');
+  await phone.getText(user.email).click();
+  await phone.app.getByLabel('Display name').fill('Robin Ashby');
+  const pendingRoutes = [];
+  await phone.page.route('**/server/account', route => pendingRoutes.push(route));
+  await phone.getButton('Save').click();
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'account-edit-profile-saving');
+
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await phone.getText(/^Can’t reach Wardroom/).waitFor();
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'account-edit-profile-unconfirmed');
+});
+
+test("captures each tab's illustration", async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.getText('No conversations yet').waitFor();
+  for (const tab of ['Chats', 'Computers', 'Receipts', 'Teams']) {
+    await phone.openTab(tab);
+    await captureScreen(phone, `account-new-${tab.toLowerCase()}`);
+  }
+});
+
+test('captures the web pages', async ({ page }) => {
+  const { id, email } = await createUser({ email: 'noor@example.com' });
+  const config = { PUBLIC_URL: getStackUrls().serverUrl, TOKEN_SECRET: DEV_TOKEN_SECRET };
+  async function submitForm(expectedText, name) {
+    await page.getByRole('button').click();
+    await page.getByText(expectedText).waitFor();
+    await captureScreen({ page }, name);
+  }
+
+  await page.goto(getUnsubscribeUrl(config, id, 'unreadEmailsEnabled'));
+  await captureScreen({ page }, 'web-unsubscribe');
+  await submitForm('You’re unsubscribed', 'web-unsubscribed');
+
+  await page.goto(`${config.PUBLIC_URL}/delete-account`);
+  await captureScreen({ page }, 'web-delete-account');
+  await page.getByLabel('E-mail').fill(email);
+  await submitForm('We sent a code', 'web-delete-code');
+  await page.getByLabel('Six-digit code').fill('1');
+  await submitForm('That code is wrong', 'web-delete-code-wrong');
+  await page.getByLabel('Six-digit code').fill((await getLastMail(email)).subject.slice(0, 6));
+  await submitForm('Your account is deleted', 'web-deleted');
 });

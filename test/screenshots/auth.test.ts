@@ -1,5 +1,8 @@
-import { deleteAccountEndpoint } from '@wardroom/contracts/account';
-import { SIGN_IN_MAX_FAILURE_COUNT } from '@wardroom/contracts/auth';
+import {
+  listAuthSessionsEndpoint,
+  revokeAuthSessionEndpoint,
+  SIGN_IN_MAX_FAILURE_COUNT,
+} from '@wardroom/contracts/auth';
 import { expect, test } from '../e2e/support/fixtures';
 import { requestCode, signInWithCode } from '../e2e/support/sign-in';
 import { createUser } from '../e2e/support/stack';
@@ -24,7 +27,8 @@ test('captures Sign-in after a revocation', async ({ openPhone }) => {
   const user = await createUser();
   const phone = await openPhone(user);
   await phone.getText('No conversations yet').waitFor();
-  await user.request(deleteAccountEndpoint);
+  const [{ id: authSessionId }] = await user.request(listAuthSessionsEndpoint);
+  await user.request(revokeAuthSessionEndpoint, { params: { authSessionId } });
   await phone.getText('Welcome to Wardroom').waitFor();
   await captureScreen(phone, 'auth-sign-in-revoked');
 });
@@ -55,6 +59,9 @@ test('captures the code screen', async ({ openPhone }) => {
   await codeField.fill(getWrongCode(code));
   await expect(phone.app.getByRole('alert')).toBeVisible();
   await captureScreen(phone, 'auth-code-wrong');
+
+  await phone.getButton('Back').click();
+  await captureWithText(phone, 'Enter code', 'auth-sign-in-code-sent');
 });
 
 test('captures Profile setup', async ({ openPhone }) => {

@@ -90,7 +90,7 @@ export function AboutGroup(): ReactElement {
       <NavigationRow
         route="DataHandling"
         icon={ShieldCheck}
-        title={t('account.dataHandling.title')}
+        title={t('account.about.dataHandling')}
       />
       {operatorLinks.map(link => (
         <ListRow

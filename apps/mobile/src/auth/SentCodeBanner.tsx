@@ -30,7 +30,8 @@ export function SentCodeBanner(): ReactElement | null {
     <Banner
       tone="accent"
       icon={MailCheck}
-      message={t('auth.code.sent', { email: formatEmail(codeRequest.email) })}
+      title={t('auth.code.message')}
+      message={formatEmail(codeRequest.email)}
       trailing={
         <TextButton
           label={t('auth.code.enter')}

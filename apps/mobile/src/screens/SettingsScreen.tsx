@@ -30,6 +30,15 @@ export function SettingsScreen(): ReactElement {
       <TabHeader title={t('tabs.Settings')} />
       <ScreenBody>
         <ProfileCard />
+        <ListGroup>
+          <BioRow />
+          <NavigationRow
+            route="MyContactLink"
+            icon={QrCode}
+            tone="accent"
+            title={t('discovery.contactLink.title')}
+          />
+        </ListGroup>
         <ListGroup title={t('account.settings.privacy')}>
           <AccountSwitchRow
             name="discoverable"
@@ -39,13 +48,6 @@ export function SettingsScreen(): ReactElement {
             onSaved={isOn =>
               showToast(t(`account.discoverable.${isOn ? 'turnedOn' : 'turnedOff'}`))
             }
-          />
-          <BioRow />
-          <NavigationRow
-            route="MyContactLink"
-            icon={QrCode}
-            tone="accent"
-            title={t('discovery.contactLink.title')}
           />
           <AccountSwitchRow
             name="readReceiptsEnabled"

@@ -14,6 +14,9 @@ interface IllustrationProps {
   tone: Tone;
 }
 
+/** In hexadecimal. The border colour is too faint for a drawing in the dark theme. */
+const LINE_ALPHA = '55';
+
 /** Selects the drawing of every `EmptyState` below it. */
 export const IllustrationContext = createContext<IllustrationName>('account');
 
@@ -25,7 +28,7 @@ export function Illustration({ icon, tone }: IllustrationProps): ReactElement {
     <View aria-hidden>
       <Svg {...DRAWING_SIZE}>
         <Circle cx={88} cy={66} r={66} fill={colors[`${tone}Subtle`]} />
-        <Drawing colors={colors} tint={colors[tone]} />
+        <Drawing surface={colors.surface} line={colors.muted + LINE_ALPHA} tint={colors[tone]} />
       </Svg>
       <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
         <Icon glyph={icon} size={22} color="onAccent" />

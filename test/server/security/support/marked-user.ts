@@ -15,6 +15,8 @@ import {
   setBioEndpoint,
 } from '@wardroom/contracts/discovery';
 import { readReceiptEndpoint, saveReceiptEndpoint } from '@wardroom/contracts/receipts';
+import { storeAppleToken } from '@wardroom/server/domains/auth/apple-tokens';
+import { recordPresence } from '@wardroom/server/domains/chat/unread-mail/presence';
 import { createApiClient, fetchEndpoint } from '../../../../dev/api-client';
 import { uploadAvatar } from '../../../factories/account';
 import { requestLink, uploadFile } from '../../../factories/attachments';
@@ -40,10 +42,12 @@ async function signIn(server, { secret, personal }) {
   const { accessToken, refreshToken } = await server.anonymous.request(refreshTokensEndpoint, {
     body: firstTokens,
   });
-  // A used code is deleted, so the marker is a second code that is still stored.
+  // A used code is erased, so the marker is a second code that is still stored.
   Object.assign(secret, { accessToken, refreshToken, code: await sendCode(server, email) });
 
   const user = { ...account, ...createApiClient(server.url, () => accessToken) };
+  const appleClient = { exchangeCode: async () => secret.appleToken };
+  await storeAppleToken({ ...server.context, appleClient }, user.id, 'code');
   const avatarId = await uploadAvatar(server, user);
   await user.request(updateAccountEndpoint, {
     body: { displayName: personal.displayName, avatarId, hasAiConsent: true },
@@ -145,6 +149,7 @@ export async function createMarkedUser(server) {
       'requestNote',
       'reportComment',
       'searchText',
+      'appleToken',
       'providerToken',
       'reservationNote',
       'errorMessage',
@@ -166,6 +171,7 @@ export async function createMarkedUser(server) {
   await addTeamData(server, user, peer, markers);
   await addChatData(server, user, peer, markers);
   await addReceiptData(server, user, markers);
+  await recordPresence(server.context);
   const archive = await fetchEndpoint(
     server.url,
     exportDataEndpoint,

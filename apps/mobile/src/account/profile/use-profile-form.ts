@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useAccount } from '../use-account';
 import { useUpdateAccount } from '../use-update-account';
+import { useProfileDraft } from './use-profile-draft';
 
 interface ProfileForm {
   control: Control<Profile>;
@@ -16,11 +17,13 @@ interface ProfileForm {
 export function useProfileForm(suggestedName?: string): ProfileForm {
   const [initialProfile] = useState(useAccount());
   const { displayName, avatarId } = initialProfile;
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: suggestedName ?? displayName, avatarId },
   });
+  const { control, formState, handleSubmit } = form;
   const mutation = useUpdateAccount();
+  useProfileDraft(form);
 
   function saveProfile(profile: Profile, otherFields?: AccountUpdate): void {
     // An earlier try may have been saved although its response was lost, so its fields are resent.

@@ -24,13 +24,14 @@ export const account = {
     account: 'Account',
     readReceipts: {
       title: 'Typing and read receipts',
-      subtitle: 'Turn them off, and you won’t see other people’s either',
+      subtitle: 'Share yours to see others’',
     },
     ai: 'AI features',
     aiTurnedOff: 'Nothing more is sent to the AI model',
   },
   about: {
     title: 'About',
+    dataHandling: 'How your data is handled',
     privacyPolicyUrl: 'Privacy policy',
     termsUrl: 'Terms',
     supportUrl: 'Support',
@@ -116,7 +117,7 @@ export const account = {
       },
       visibility: {
         title: 'What other people see',
-        text: 'People you chat with see your name and photo. Teammates also see your e-mail address. You’re in Discover only if you turn on Discoverable.',
+        text: 'People you chat with see your name and photo, and when you type and read unless you turn that off. Teammates also see your e-mail address. You’re in Discover only if you turn on Discoverable.',
       },
       ai: {
         title: 'AI only with your consent',

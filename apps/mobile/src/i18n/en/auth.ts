@@ -20,7 +20,6 @@ export const auth = {
     title: 'Check your inbox',
     message: 'We sent a code to',
     hint: 'Enter all six digits within {{minuteCount}} minutes.',
-    sent: 'We sent a code to {{email}}',
     enter: 'Enter code',
     label: 'Six-digit code',
     submit: 'Sign in',

@@ -2,8 +2,8 @@ export const notifications = {
   title: 'Notifications',
   onThisPhone: 'On this phone',
   channels: {
-    messages: { title: 'Messages and requests', subtitle: 'Except in muted chats' },
-    alerts: { title: 'Computer alerts', subtitle: 'When a team’s computer needs attention' },
+    messages: { title: 'Messages and requests', subtitle: 'In muted chats, only mentions' },
+    alerts: { title: 'Computer alerts', subtitle: 'When one needs attention' },
     computers: {
       title: 'Your computer actions',
       subtitle: 'When a start, stop or restart of yours finishes',
@@ -30,5 +30,5 @@ export const notifications = {
   openSettings: 'Open phone settings',
   allow: 'Allow notifications',
   timing:
-    'These arrive at once while Wardroom is open. When it’s closed, your phone decides when to check: every 15 minutes at best, and perhaps not at all after you force-quit it.',
+    'These arrive at once while Wardroom is open. Otherwise your phone checks every 15 minutes at best, and may stop checking if you quit the app.',
 } as const;
