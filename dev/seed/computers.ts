@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@wardroom/contracts/common';
 import {
   ACTION_TIMEOUT_MS,
   linkProviderEndpoint,

@@ -3,6 +3,7 @@ import { PROVIDER_KINDS } from '@wardroom/contracts/computers';
 import { expect, it, onTestFinished } from 'vitest';
 import { createComputersTeam } from '../factories/computers';
 import { createAdapter } from '../factories/providers';
+import { TEST_START_TIME_MS } from '../fakes/test-clock';
 import { advanceAndRunJobs, setUpComputersServer } from '../server/computers-server';
 import { createPolicy, setUpMoto } from './support/moto';
 
@@ -83,7 +84,7 @@ it("charts CloudWatch's CPU use", async () => {
     'MetricData.member.1.MetricName': 'CPUUtilization',
     'MetricData.member.1.Dimensions.member.1.Name': 'InstanceId',
     'MetricData.member.1.Dimensions.member.1.Value': await launchInstance(),
-    'MetricData.member.1.Timestamp': new Date(server.clock.now() - 10 * MINUTE_MS).toISOString(),
+    'MetricData.member.1.Timestamp': new Date(TEST_START_TIME_MS - 10 * MINUTE_MS).toISOString(),
     'MetricData.member.1.Value': '42',
   });
   const team = await createMotoTeam();

@@ -127,7 +127,7 @@ export function createHetznerAdapter(
         start: new Date(startMs).toISOString(),
         end: new Date(endMs).toISOString(),
         step: String(60 * stepMinutes),
-      });
+      }).toString();
       const { metrics } = await sendRequest(`${providerPath}/metrics?${query}`, metricsSchema, {
         isDeferrable: true,
       });
