@@ -6,9 +6,9 @@ import {
   getComputerCard,
   openComputer,
   scrubChart,
-  submitLinkForm,
 } from './support/computers';
 import { expect, test } from './support/fixtures';
+import { chooseProvider, fillLinkForm, submitAndTrust } from './support/providers';
 import { dumpSavedDatabase } from './support/phone-storage';
 import { completeProfileSetup, signInWithCode } from './support/sign-in';
 
@@ -46,7 +46,9 @@ test('takes a new e-mail from Sign-in to a started computer', async ({ openPhone
   await phone.app.getByLabel('Team name').fill('Harbour Lab');
   await phone.getButton('Create team').click();
   await phone.getButton('Link provider account').click();
-  await submitLinkForm(phone, createProviderToken());
+  await chooseProvider(phone, 'wardroom');
+  await fillLinkForm(phone, 'wardroom', createProviderToken());
+  await submitAndTrust(phone);
   await openComputer(phone, 'design-priya');
 
   await confirmAction(phone, 'Start');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { linkProviderEndpoint, listComputersEndpoint } from '@wardroom/contracts/computers';
-import { callControlApi, createUser, getStackUrls } from './stack';
+import { callControlApi, createUser } from './stack';
 import { createTeam } from './teams';
 
 /** Each token that starts with `dev-` is a separate account at the fake provider. */
@@ -55,14 +55,6 @@ export function getNotification(phone, title) {
 export async function confirmAction(phone, label) {
   await phone.getButton(label).click();
   await phone.getButton(`${label} computer`).click();
-}
-
-export async function submitLinkForm(phone, token) {
-  await phone.app.getByRole('button', { name: 'Another provider' }).click();
-  await phone.app.getByLabel('Endpoint').fill(getStackUrls().providerUrl);
-  await phone.app.getByLabel('Access token').fill(token);
-  await phone.getButton('Test and link').click();
-  await phone.getButton('Trust certificate').click();
 }
 
 /** Drags across the chart and keeps the pointer down. */
