@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { matchQuery, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import {
   listComputersEndpoint,
+  LONG_LIST_MIN_COUNT,
   type Computer,
   type ComputerList,
 } from '@wardroom/contracts/computers';
+import type { ApiClient } from '../api/api-client';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 import type { Services } from '../services/services';
@@ -48,6 +50,27 @@ export function subscribeToComputers(
   });
 }
 
+/** For a long list it fetches only the metrics, unless a copy lacks a change other than theirs. */
+async function fetchList(
+  api: ApiClient,
+  teamId: string,
+  copies: Computer[] = [],
+): Promise<ComputerList> {
+  const params = { teamId };
+  if (copies.length >= LONG_LIST_MIN_COUNT) {
+    const query = { metricsOnly: 'true' };
+    const { metrics = [], ...list } = await api.request(listComputersEndpoint, { params, query });
+    const copiesById = new Map(copies.map(copy => [copy.id, copy]));
+    const computers = metrics.flatMap(({ baseRevision, ...values }) => {
+      const copy = copiesById.get(values.id);
+      if (!copy || copy.revision < baseRevision) return [];
+      return copy.revision > values.revision ? copy : { ...copy, ...values };
+    });
+    if (computers.length === metrics.length) return { ...list, computers };
+  }
+  return api.request(listComputersEndpoint, { params, query: {} });
+}
+
 export function createListQuery(
   { api, queryClient, serverClock }: Services,
   teamId: string,
@@ -57,7 +80,8 @@ export function createListQuery(
     queryKey,
     async queryFn() {
       const earlierCopies = new Set(getCachedComputers(queryClient));
-      const list = await api.request(listComputersEndpoint, { params: { teamId }, query: {} });
+      const state = queryClient.getQueryState<ComputerList>(queryKey);
+      const list = await fetchList(api, teamId, state?.isInvalidated ? [] : state?.data?.computers);
       serverClock.recordServerTime(list.serverTime);
       // Only a copy that arrived meanwhile can be newer. A restored backup lowers the revisions.
       const laterCopies = getCachedComputers(queryClient).filter(copy => !earlierCopies.has(copy));

@@ -68,3 +68,16 @@ export const computerSchema = z.object({
   updatedAt: timestampSchema,
 });
 export type Computer = z.infer<typeof computerSchema>;
+
+/** Updates a copy of the computer whose revision is at least `baseRevision`. */
+export const computerMetricsSchema = computerSchema
+  .pick({
+    id: true,
+    cpuPct: true,
+    memPct: true,
+    uptimeSeconds: true,
+    idleSince: true,
+    revision: true,
+  })
+  .extend({ baseRevision: z.int() });
+export type ComputerMetrics = z.infer<typeof computerMetricsSchema>;

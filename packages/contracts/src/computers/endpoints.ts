@@ -8,7 +8,7 @@ import {
 } from '../common';
 import { teamRoleSchema } from '../teams';
 import { actionCommandSchema, activityEntrySchema } from './activity';
-import { computerSchema } from './computer';
+import { computerMetricsSchema, computerSchema } from './computer';
 import { providerLinkSchema } from './provider-link';
 import { computerAddressSchema, missingMetricReasonSchema } from './providers';
 import { scheduleSettingsSchema } from './schedules';
@@ -18,6 +18,8 @@ const computerListSchema = z.object({
   links: z.array(providerLinkSchema),
   role: teamRoleSchema,
   computers: z.array(computerSchema),
+  /** With `metricsOnly`, this lists every computer and `computers` is empty. */
+  metrics: z.array(computerMetricsSchema).optional(),
   /** Ages are measured from this time, because the phone's clock may be wrong. */
   serverTime: timestampSchema,
 });
@@ -70,7 +72,7 @@ export const listComputersEndpoint = defineEndpoint({
   summary: "List the team's links and computers from the cache",
   isCompressed: true,
   params: z.object({ teamId: idSchema }),
-  query: refreshQuery,
+  query: refreshQuery.extend({ metricsOnly: z.stringbool().default(false) }),
   response: computerListSchema,
 });
 

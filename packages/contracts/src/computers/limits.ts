@@ -2,6 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../common';
 
 export const COMPUTER_POLL_INTERVAL_MS = 30 * SECOND_MS;
 export const COMPUTERS_PER_TEAM_MAX_COUNT = 5000;
+/** From this length on, the server caches a list, and the app polls only its metrics. */
+export const LONG_LIST_MIN_COUNT = 200;
 export const COMPUTER_NAME_MAX_LENGTH = 100;
 export const HIDDEN_COMPUTER_RETENTION_MS = 30 * DAY_MS;
 

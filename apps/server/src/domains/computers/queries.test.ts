@@ -63,6 +63,23 @@ describe('the list', () => {
     expect((await team.getComputer('render-01')).state).toBe('stopping');
   });
 
+  it.each([
+    { change: { cpuPct: 12.5 }, baseRevision: 1 },
+    { change: { cpuPct: 12.5, name: 'renamed' }, baseRevision: 2 },
+  ])(
+    'has metrics with base revision $baseRevision after $change',
+    async ({ change, baseRevision }) => {
+      const { team, provider } = await createLinkedTeam(server);
+      provider.setListing([{ ...provider.getReport('render-01'), ...change }]);
+      await advanceAndRunJobs(server);
+
+      expect(await team.listComputers(team.member, { metricsOnly: true })).toMatchObject({
+        computers: [],
+        metrics: [{ cpuPct: 12.5, revision: 2, baseRevision }],
+      });
+    },
+  );
+
   it('shows the endpoint to the owner alone', async () => {
     const { team, provider } = await createLinkedTeam(server);
 

@@ -13,6 +13,13 @@ import { providerLinks, type ProviderLinkRow } from './tables';
 // Both queries read only the cache, so a slow provider never delays them. They read the links before
 // the computers, so that `lastSuccessAt` never overstates how fresh the states are.
 
+interface ListRequest {
+  teamId: string;
+  userId: string;
+  refresh: boolean;
+  metricsOnly: boolean;
+}
+
 /** Listings already run as often as the provider allows, so this only requests the next one's event. */
 function requestRefresh(executor: Executor, condition: SQL): Promise<ProviderLinkRow[]> {
   return executor
@@ -28,20 +35,23 @@ function requestRefresh(executor: Executor, condition: SQL): Promise<ProviderLin
 export async function encodeComputerList(
   { database, clock }: ServerContext,
   loadList: ComputerListLoader,
-  { teamId, userId, refresh }: { teamId: string; userId: string; refresh: boolean },
+  { teamId, userId, refresh, metricsOnly }: ListRequest,
 ): Promise<Buffer<ArrayBuffer>> {
   const role = await requireTeamRole(database, teamId, userId);
   if (refresh) await requestRefresh(database, eq(providerLinks.teamId, teamId));
   const linkRows = await listLinks(database, teamId);
   const links = linkRows.sort(compareByName).map(link => toProviderLink(link, role));
-  const computersJson = await loadList(teamId);
+  const list = await loadList(teamId);
   const otherFields: Omit<ComputerList, 'computers'> = {
     links,
     role,
     serverTime: clock.now().toISOString(),
   };
-  const prefix = `${JSON.stringify(otherFields).slice(0, -1)},"computers":`;
-  return Buffer.concat([Buffer.from(prefix), computersJson, Buffer.from('}')]);
+  const [key, array] = metricsOnly
+    ? ['"computers":[],"metrics"', list.metrics]
+    : ['"computers"', list.computers];
+  const prefix = `${JSON.stringify(otherFields).slice(0, -1)},${key}:`;
+  return Buffer.concat([Buffer.from(prefix), array, Buffer.from('}')]);
 }
 
 export async function getComputerDetail(

@@ -6,6 +6,8 @@ import type { ComputerUpdate } from './computer-state';
 import { publishComputerUpdates } from './events';
 import { computers, externalChanges, type ComputerRow } from './tables';
 
+const PUBLISHED_KEYS = ['state', 'lock', 'name', 'vcpus', 'memoryGb'] as const;
+
 const columns = Object.entries(getTableColumns(computers));
 const columnNames = columns.map(([key]) => toSnakeCase(key));
 const recordDefinition = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
@@ -24,8 +26,8 @@ export async function upsertComputers(executor: Executor, rows: ComputerRow[]): 
 function isPublished({ previous, current, change }: ComputerUpdate): boolean {
   return (
     change !== undefined ||
-    previous.state !== current.state ||
-    previous.lock !== current.lock ||
+    PUBLISHED_KEYS.some(key => previous[key] !== current[key]) ||
+    previous.details.stopWarnings.join() !== current.details.stopWarnings.join() ||
     (previous.cpuPct === null && current.cpuPct !== null)
   );
 }
