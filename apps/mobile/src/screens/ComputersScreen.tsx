@@ -1,4 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
 import { canManageProviderLink } from '@wardroom/contracts/computers';
 import { IconButton, Screen } from '@wardroom/design';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -13,13 +18,15 @@ import { useComputerList } from '../computers/use-computer-list';
 import { QueryFallback } from '../shell/QueryFallback';
 import { SearchableTabHeader } from '../shell/SearchableTabHeader';
 import { useTeams } from '../teams/use-teams';
+import type { TabParams } from './routes';
 
 export function ComputersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const tabNavigation = useNavigation<NavigationProp<TabParams, 'Computers'>>();
   const teamsQuery = useTeams();
   const teams = teamsQuery.data ?? [];
-  const [team, selectTeam] = useSelectedTeam(teams);
+  const team = useSelectedTeam(teams, useRoute<RouteProp<TabParams, 'Computers'>>().params?.teamId);
   const hasComputers = Boolean(useComputerList(team?.id).data?.computers.length);
   const [searchText, setSearchText] = useState('');
 
@@ -30,7 +37,7 @@ export function ComputersScreen(): ReactElement {
           key={team.id}
           team={team}
           teams={teams}
-          onSelectTeam={selectTeam}
+          onSelectTeam={teamId => tabNavigation.setParams({ teamId })}
           searchText={searchText}
           onClearSearch={() => setSearchText('')}
         />
