@@ -58,7 +58,7 @@ test('captures the detail', async ({ openPhone }) => {
   await captureWithText(phone, /^Average/, 'computers-detail-week');
   await captureScreen(phone, 'computers-detail-rows', { scrollTarget: phone.getText(/^Updated/) });
   await phone.getButton('See all').click();
-  await captureWithText(phone, /^Activity is kept/, 'computers-activity');
+  await captureWithText(phone, 'Tomás Ortega restarted it', 'computers-activity');
   await phone.getButton('Back').click();
 
   await phone.getButton('Stop').click();

@@ -50,6 +50,9 @@ test('captures a start request and a scheduled stop', async ({ openPhone }) => {
     params: { computerId: await getComputerId('render-01') },
     body: { stopTime, weekdays: [1, 2, 3, 4, 5, 6, 7], timeZone: 'UTC' },
   });
+  await openComputer(phone, 'render-01');
+  await captureWithText(phone, 'Keep running', 'computers-detail-stop-warning');
+  await phone.getButton('Back').click();
   await openTeamConversation(phone);
   await captureWithText(phone, 'Keep running', 'team-conversation-stop-warning');
   await phone.getButton('Keep running').click();

@@ -86,6 +86,21 @@ describe('content', () => {
     expect(screen.getByText(/^Dr. Sam Lee stopped it at \d/)).toBeOnTheScreen();
   });
 
+  it('shows a late completion with the action that it completed', async () => {
+    const lateAction = buildAction({ actor: TEAMMATE, outcome: 'timed_out' });
+    const entry = {
+      id: randomUUID(),
+      kind: 'stopped',
+      observedAt: lateAction.startedAt,
+      lateAction,
+    };
+
+    await openComputerDetail({ activity: [{ type: 'external', ...entry }] });
+
+    expect(screen.getByText('Stopped late')).toBeOnTheScreen();
+    expect(screen.getByText(/^Dr. Sam Lee asked to stop it \w+ at/)).toBeOnTheScreen();
+  });
+
   it('gives the age of an old chart', async () => {
     await openComputerDetail({ history: buildHistory([10, 20], Date.now() - 2.5 * DAY_MS) });
 
@@ -140,6 +155,18 @@ describe('actions', () => {
     expect(
       screen.getAllByRole('button', { name: /^(Start|Restart|Stop)$/, disabled: true }),
     ).toHaveLength(3);
+  });
+
+  it('enables Stop while another link is failing', async () => {
+    const failingLink = buildLink({
+      id: randomUUID(),
+      status: 'failing',
+      failureReason: 'unreachable',
+    });
+
+    await openComputerDetail({ links: [failingLink, buildLink()] });
+
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeEnabled();
   });
 
   it("adopts the provider's state after Check again", async () => {

@@ -34,6 +34,7 @@ export function Chip({ label, tone = 'muted', icon, leading }: ChipProps): React
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -41,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.full,
   },
-  label: { fontSize: 12 },
+  label: { flexShrink: 1, fontSize: 12 },
 });

@@ -71,7 +71,9 @@ async function buildComputer(scenario, expectedState) {
   const { params, body } = await buildProviderCredentials(scenario);
   await owner.request(linkProviderEndpoint, { params: { ...ids, ...params }, body });
   const { computers } = await owner.request(listComputersEndpoint, { params: ids });
-  const { id } = computers.find(({ state }) => state === expectedState);
+  const { id } = computers.find(
+    ({ state, linkId }) => state === expectedState && linkId === params.linkId,
+  );
   return { params: { ...params, computerId: id, action: 'stop' } };
 }
 

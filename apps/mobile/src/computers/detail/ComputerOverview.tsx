@@ -19,6 +19,7 @@ import { DataAge } from '../DataAge';
 import { ReservationBanners } from '../reservations/ReservationBanner';
 import { ReserveRow } from '../reservations/ReserveRow';
 import { ScheduleRow } from '../schedules/ScheduleRow';
+import { StopWarningBanner } from '../schedules/StopWarningBanner';
 import type { ComputerAccess } from '../use-computer';
 import { useRefreshComputers } from '../use-polling';
 import { UsageRow } from '../usage/UsageRow';
@@ -52,6 +53,7 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
       <AlertBanners access={access} />
       <StateBanners computer={computer} canRecheck={isAdmin && !isStale} />
       <ReservationBanners access={access} />
+      <StopWarningBanner computer={computer} />
       {isStopped && <StoppedCard computer={computer} />}
       {hasChart && (
         <CpuCard

@@ -111,6 +111,7 @@ export const schedules = {
   comparison: 'Compared with leaving it on.',
   warningNote:
     'The team is warned 15\u00A0minutes before it stops. A reservation keeps it running.',
+  stopWarning: 'Scheduled to stop at {{time}}',
   keepRunning: 'Keep running',
   issues: {
     no_times: 'Turn on a start or a stop',
