@@ -51,6 +51,9 @@ export class AssistantClient {
       this.subscribeToExchange(errorEvent, ({ code }) =>
         this.failExchange(isErrorCode(code) ? code : 'internal_error'),
       ),
+      this.socket.subscribeToEvent(assistantDoneEvent, ({ clientId }) => {
+        if (clientId === this.stoppedClientId) this.stoppedClientId = undefined;
+      }),
       this.socket.isReady.subscribe(isReady => this.handleConnectionChange(isReady)),
       this.receivedChanges.subscribe(changes => this.handleChanges(changes)),
     ];

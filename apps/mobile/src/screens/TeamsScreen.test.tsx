@@ -12,6 +12,7 @@ import {
   listTeamsEndpoint,
   lookUpInviteEndpoint,
   removeTeamMemberEndpoint,
+  restoreInviteEndpoint,
   revokeInviteEndpoint,
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
@@ -92,6 +93,17 @@ describe('the Teams tab', () => {
     act(() => server.sendEvent({ type: 'invites.updated' }));
 
     expect(await screen.findByText(/Elena Rossi invited you/)).toBeOnTheScreen();
+  });
+
+  it('restores a declined invite on Undo', async () => {
+    const { server } = await renderTeamsTab({ invites: [RECEIVED_INVITE] });
+    server.handleRequest(declineInviteEndpoint);
+    const restoreInvite = server.handleRequest(restoreInviteEndpoint);
+    await pressButton('Decline');
+
+    await pressButton('Undo');
+
+    await waitFor(() => expect(restoreInvite).toHaveBeenCalled());
   });
 
   it('declines an invite', async () => {

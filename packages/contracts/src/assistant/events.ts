@@ -10,7 +10,7 @@
  */
 import { z } from 'zod';
 import { MESSAGE_MAX_LENGTH, REPLY_OUTCOMES } from '../chat';
-import { clientIdSchema, createTextSchema, defineEvent } from '../common';
+import { clientIdSchema, createTextSchema, createTolerantEnumSchema, defineEvent } from '../common';
 
 /**
  * Client to server. A refusal is `error {code, clientId}` and stores nothing. Sending a `clientId`
@@ -38,7 +38,7 @@ export type AssistantDeltaEvent = z.infer<typeof assistantDeltaEvent>;
 /** Whatever the outcome, a reply that has any text is stored with it, and counted. */
 export const assistantDoneEvent = defineEvent('ai.done', {
   clientId: clientIdSchema,
-  outcome: z.enum(REPLY_OUTCOMES),
+  outcome: createTolerantEnumSchema(REPLY_OUTCOMES, 'failed'),
 });
 export type AssistantDoneEvent = z.infer<typeof assistantDoneEvent>;
 export type ReplyOutcome = AssistantDoneEvent['outcome'];

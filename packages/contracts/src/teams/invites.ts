@@ -68,6 +68,13 @@ export const declineInviteEndpoint = defineEndpoint({
   params: inviteParamsSchema,
 });
 
+export const restoreInviteEndpoint = defineEndpoint({
+  method: 'post',
+  path: '/invites/{inviteId}/restore',
+  summary: 'Undo the decline of an invite, within a minute',
+  params: inviteParamsSchema,
+});
+
 /** Sent to a user when the pending invites for their e-mail address change. */
 export const invitesUpdatedEvent = defineEvent('invites.updated', {});
 export type InvitesUpdatedEvent = z.infer<typeof invitesUpdatedEvent>;

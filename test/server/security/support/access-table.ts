@@ -20,6 +20,7 @@ const PERSONAL = [401, 404, 404, OK, 404, 404];
 const SENDER = [401, 404, 404, OK, 403, 403];
 const NON_SENDERS = [401, 404, 404, 400, OK, OK];
 const AI_OFF = [401, 404, 404, 403, 403, 403];
+const DECLINER = [401, 410, 410, OK, 410, 410];
 const INVITEE = [401, 403, 403, OK, 403, 403];
 
 const withBody = body => () => ({ body });
@@ -93,6 +94,7 @@ export const ROUTE_ROWS = [
   ['POST /invites/lookup', INVITEE, builders.buildMemberInvite],
   ['POST /invites/{inviteId}/accept', INVITEE, builders.buildMemberInvite],
   ['POST /invites/{inviteId}/decline', INVITEE, builders.buildMemberInvite],
+  ['POST /invites/{inviteId}/restore', DECLINER, builders.buildDeclinedInvite],
 
   ['GET /teams/{teamId}/usage', MEMBERS, withQuery({ month: '2025-03', computerId: undefined })],
   ['PUT /computers/{computerId}/price', MANAGERS, builders.buildPriceChange],

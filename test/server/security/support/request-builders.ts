@@ -8,6 +8,7 @@ import {
   requestStartEndpoint,
   reserveComputerEndpoint,
 } from '@wardroom/contracts/computers';
+import { declineInviteEndpoint } from '@wardroom/contracts/teams';
 import { verifyAccessToken } from '@wardroom/server/domains/auth/access-tokens';
 import { createAuthSession } from '@wardroom/server/domains/auth/sessions';
 import { raiseAlert } from '@wardroom/server/domains/computers/alerts/raise-alert';
@@ -60,6 +61,12 @@ export async function buildMemberInvite({ server, member, teammate }) {
     email: member.email,
   });
   return { params: { inviteId: id }, body: { token } };
+}
+
+export async function buildDeclinedInvite(scenario) {
+  const { params } = await buildMemberInvite(scenario);
+  await scenario.member.request(declineInviteEndpoint, { params });
+  return { params };
 }
 
 export async function buildProviderCredentials({ server }) {

@@ -1,5 +1,6 @@
 import type { AiTask } from '@wardroom/contracts/assistant';
-import { isBlankText } from '@wardroom/contracts/common';
+import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
+import { countCharacters, isBlankText } from '@wardroom/contracts/common';
 import { IconButton, spacing, TextButton, useShowToast, type MenuItem } from '@wardroom/design';
 import Languages from 'lucide-react-native/icons/languages';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
@@ -71,7 +72,8 @@ export function useConversationAi(
     ),
     renderComposerAccessory: draft =>
       hasModel &&
-      !isBlankText(draft) && (
+      !isBlankText(draft) &&
+      countCharacters(draft.trim()) <= MESSAGE_MAX_LENGTH && (
         <View style={styles.accessory}>
           <IconButton
             icon={WandSparkles}

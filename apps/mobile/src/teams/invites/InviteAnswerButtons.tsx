@@ -3,6 +3,7 @@ import {
   acceptInviteEndpoint,
   declineInviteEndpoint,
   listTeamsEndpoint,
+  restoreInviteEndpoint,
   type ReceivedInvite,
 } from '@wardroom/contracts/teams';
 import { useShowToast } from '@wardroom/design';
@@ -26,11 +27,17 @@ function useConsumeInvite(invite: ReceivedInvite): UseMutationResult<void, Error
   const showToast = useShowToast();
   const showError = useShowError();
   const refreshTeams = useRefreshTeams();
+  const params = { inviteId: invite.id };
+  const undoAction = {
+    label: t('common.undo'),
+    onPress: (): void =>
+      void api.request(restoreInviteEndpoint, { params }).then(refreshTeams, showError),
+  };
   return useMutation({
     async mutationFn(answer: Answer) {
       const endpoint = answer === 'accepted' ? acceptInviteEndpoint : declineInviteEndpoint;
       try {
-        await api.request(endpoint, { params: { inviteId: invite.id } });
+        await api.request(endpoint, { params });
       } catch (error) {
         if (!hasErrorCode(error, 'invite_invalid')) throw error;
         // An attempt whose response was lost, or another device, may have used the invite.
@@ -42,7 +49,8 @@ function useConsumeInvite(invite: ReceivedInvite): UseMutationResult<void, Error
     },
     async onSuccess(_result, answer) {
       await refreshTeams();
-      showToast(t(`teams.received.${answer}`, { name: invite.teamName }));
+      const message = t(`teams.received.${answer}`, { name: invite.teamName });
+      showToast(message, 'success', answer === 'declined' ? undoAction : undefined);
     },
     onError(error) {
       showError(error);

@@ -13,13 +13,14 @@ import {
   lookUpInviteEndpoint,
   removeTeamMemberEndpoint,
   renameTeamEndpoint,
+  restoreInviteEndpoint,
   revokeInviteEndpoint,
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
 import type { DomainModule } from '../domain-module';
 import { createRoute, type Route } from '../../infrastructure/http/route';
 import type { TeamsContext } from './context';
-import { acceptInvite, declineInvite } from './invites/consume-invite';
+import { acceptInvite, declineInvite, restoreInvite } from './invites/consume-invite';
 import { createInviteLinkRoutes } from './invites/link-routes';
 import { deleteExpiredInvites } from './invites/pending-invites';
 import { listReceivedInvites, lookUpInvite } from './invites/received-invites';
@@ -79,6 +80,9 @@ function createInviteRoutes(context: TeamsContext): Route[] {
     ),
     createRoute(declineInviteEndpoint, ({ caller, params }) =>
       declineInvite(context, caller.userId, params.inviteId),
+    ),
+    createRoute(restoreInviteEndpoint, ({ caller, params }) =>
+      restoreInvite(context, caller.userId, params.inviteId),
     ),
   ];
 }

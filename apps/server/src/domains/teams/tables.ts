@@ -59,6 +59,8 @@ export const invites = pgTable(
       .notNull()
       .default('pending'),
     expiresAt: timestamptz().notNull(),
+    /** When its recipient last accepted or declined it. */
+    consumedAt: timestamptz(),
   },
   table => [
     index().on(table.teamId),

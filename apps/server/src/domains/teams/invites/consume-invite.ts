@@ -1,8 +1,13 @@
-import type { ReceivedInvite, Team } from '@wardroom/contracts/teams';
-import { and, eq } from 'drizzle-orm';
+import {
+  INVITE_RESTORE_WINDOW_MS,
+  type ReceivedInvite,
+  type Team,
+} from '@wardroom/contracts/teams';
+import { and, eq, gt } from 'drizzle-orm';
 import { lockAccount } from '../../account/locks';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
+import { addMilliseconds } from '../../../infrastructure/clock';
 import type { ServerContext } from '../../context';
 import type { Executor } from '../../../infrastructure/database/connection';
 import type { TeamsContext } from '../context';
@@ -11,6 +16,7 @@ import { lockTeam } from '../membership';
 import { invites, teamMembers } from '../tables';
 import { getTeam } from '../teams';
 import { listPendingInvites, requireRecipient } from './received-invites';
+import { validateInvite } from './sent-invites';
 
 interface InviteResponse {
   userId: string;
@@ -31,7 +37,7 @@ async function consumeInvite(
   await lockTeam(transaction, teamId);
   const { rowCount } = await transaction
     .update(invites)
-    .set({ state })
+    .set({ state, consumedAt: now })
     .where(and(eq(invites.id, inviteId), eq(invites.state, 'pending')));
   if (rowCount === 0) throw new AppError('invite_invalid', `invite ${inviteId} is not pending`);
   await notifyInviteRecipients(transaction, [email]);
@@ -80,6 +86,43 @@ export async function declineInvite(
       { userId, inviteId, state: 'declined' },
       now,
     );
+    await notifyTeamUpdated(transaction, teamId);
+  });
+}
+
+export function restoreInvite(
+  { database, clock }: ServerContext,
+  userId: string,
+  inviteId: string,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    const { email } = await lockAccount(transaction, userId);
+    const windowStart = addMilliseconds(clock.now(), -INVITE_RESTORE_WINDOW_MS);
+    const [invite] = await transaction
+      .select()
+      .from(invites)
+      .where(
+        and(
+          eq(invites.id, inviteId),
+          eq(invites.email, email),
+          gt(invites.consumedAt, windowStart),
+        ),
+      );
+    if (invite?.state !== 'declined' && invite?.state !== 'pending')
+      throw new AppError('invite_invalid', `invite ${inviteId} was not declined recently`);
+
+    const { teamId } = invite;
+    await lockTeam(transaction, teamId);
+    await validateInvite(transaction, invite);
+    // This invite is pending after a repeated request, and another if the team has invited again.
+    const isPending = and(
+      eq(invites.teamId, teamId),
+      eq(invites.email, email),
+      eq(invites.state, 'pending'),
+    );
+    if ((await transaction.$count(invites, isPending)) > 0) return;
+    await transaction.update(invites).set({ state: 'pending' }).where(eq(invites.id, inviteId));
+    await notifyInviteRecipients(transaction, [email]);
     await notifyTeamUpdated(transaction, teamId);
   });
 }

@@ -4,8 +4,10 @@ import {
   declineInviteEndpoint,
   deleteTeamEndpoint,
   INVITE_LIFETIME_MS,
+  INVITE_RESTORE_WINDOW_MS,
   listReceivedInvitesEndpoint,
   lookUpInviteEndpoint,
+  restoreInviteEndpoint,
   revokeInviteEndpoint,
 } from '@wardroom/contracts/teams';
 import { describe, expect, it } from 'vitest';
@@ -136,4 +138,30 @@ describe.each([
       await expect(attempt).rejects.toMatchObject({ code: 'invite_invalid' });
     },
   );
+});
+
+describe('undoing a decline', () => {
+  async function setUpDeclinedInvite() {
+    const { recipient, invite } = await setUpInvite();
+    await declineInvite(recipient, invite);
+    const restoreInvite = () =>
+      recipient.request(restoreInviteEndpoint, { params: { inviteId: invite.id } });
+    return { recipient, invite, restoreInvite };
+  }
+
+  it('makes the invite pending again', async () => {
+    const { recipient, invite, restoreInvite } = await setUpDeclinedInvite();
+
+    await restoreInvite();
+
+    expect(await recipient.request(listReceivedInvitesEndpoint)).toMatchObject([{ id: invite.id }]);
+  });
+
+  it('returns invite_invalid after its window', async () => {
+    const { restoreInvite } = await setUpDeclinedInvite();
+
+    server.clock.advanceTime(INVITE_RESTORE_WINDOW_MS);
+
+    await expect(restoreInvite()).rejects.toMatchObject({ code: 'invite_invalid' });
+  });
 });

@@ -1,0 +1,1 @@
+ALTER TABLE "invites" ADD COLUMN "consumed_at" timestamp (3) with time zone;
