@@ -20,8 +20,9 @@ export async function createTestServices({
   isSignedIn = true,
 } = {}) {
   const services = createServices('https://wardroom.example', capabilities);
-  // A garbage collection timer would keep Jest's process alive for five minutes.
+  // A garbage collection timer would keep Jest's process alive after the test.
   services.queryClient.setQueryDefaults([], { gcTime: Infinity, retryDelay: 0 });
+  services.queryClient.getDefaultOptions().mutations.gcTime = Infinity;
   activeServices.push(services);
   if (isSignedIn) await services.session.startSession({ ...TEST_TOKENS, account: server.account });
   return { server, capabilities, services };

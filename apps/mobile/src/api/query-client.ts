@@ -5,6 +5,7 @@ import {
   QueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
+import { SECOND_MS } from '@wardroom/contracts/common';
 import type { Capabilities } from '../native/capabilities';
 import { hasErrorCode } from './api-error';
 
@@ -20,8 +21,12 @@ export function createQueryClient({ network, isForeground }: Capabilities): Quer
       queries: {
         retry: (failureCount, error) => failureCount < 1 && hasErrorCode(error, 'network_error'),
       },
-      // By default an offline mutation waits and runs later, when the user no longer expects it.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: {
+        // By default an offline mutation waits and runs later, when the user no longer expects it.
+        networkMode: 'always',
+        // Short, because variables can hold a secret. With 0, an abandoned request polls without pause.
+        gcTime: SECOND_MS,
+      },
     },
   });
 }

@@ -7,7 +7,7 @@ export interface HttpEnvironment {
   Bindings: HttpBindings;
 }
 
-export type HttpContext = Context<HttpEnvironment>;
+export type HttpContext = Context<HttpEnvironment, string>;
 
 export type RouteRequest<E extends Endpoint> = ParsedEndpointInput<E> & {
   caller: E extends { isPublic: true } ? undefined : Caller;
