@@ -3,7 +3,7 @@ import { PassThrough, Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { createZipStream } from './zip-archive';
+import { calculateZipSize, createZipStream } from './zip-archive';
 
 it('writes a streamed file under its Unicode path', async () => {
   const openStream = () => Readable.from([Buffer.from('one '), Buffer.from('two')]);
@@ -40,4 +40,14 @@ it('closes the open file when the reader disconnects', async () => {
   await once(archive.destroy(), 'close');
 
   expect(file.destroyed).toBe(true);
+});
+
+it('calculates the exact size of an archive of 1,000 files', async () => {
+  const files = Array.from({ length: 1000 }, (_, index) => ({
+    path: `originals/2024-09-01 Café Marlow (${index}).jpg`,
+    sizeBytes: 10,
+    openStream: () => Readable.from(Buffer.alloc(10)),
+  }));
+
+  expect(await buffer(createZipStream(files))).toHaveLength(calculateZipSize(files));
 });

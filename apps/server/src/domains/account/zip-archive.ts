@@ -5,6 +5,22 @@ import type { ExportEntry } from '../domain-module';
 /** For a small file, the latency of opening it is most of its cost. */
 const READ_AHEAD_FILE_COUNT = 8;
 
+/** The local header, data descriptor, directory record and timestamp field that yazl writes. */
+const ENTRY_OVERHEAD_BYTES = 30 + 16 + 46 + 9;
+const END_RECORD_BYTES = 22;
+
+/**
+ * The size of the stream for uncompressed files, or undefined when it needs ZIP64. yazl's own
+ * calculation is 76 bytes too high once the central directory reaches 64 KiB.
+ */
+export function calculateZipSize(files: { path: string; sizeBytes: number }[]): number | undefined {
+  const totalBytes = files.reduce(
+    (sum, { path, sizeBytes }) => sum + ENTRY_OVERHEAD_BYTES + 2 * Buffer.byteLength(path) + sizeBytes,
+    END_RECORD_BYTES,
+  );
+  return totalBytes < 0xffff_ffff && files.length < 0xffff ? totalBytes : undefined;
+}
+
 /**
  * Streams the files with backpressure. A file that fails to read destroys the stream, so an
  * incomplete archive never looks complete.

@@ -8,12 +8,11 @@ import {
   type DateRange,
 } from '@wardroom/contracts/receipts';
 import { and, eq, gt } from 'drizzle-orm';
-import { ZipFile } from 'yazl';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import { createResponseStream } from '../../infrastructure/http/response-stream';
 import type { HttpContext } from '../../infrastructure/http/route';
 import { enforceRateLimit } from '../../infrastructure/rate-limits/rate-limits';
-import { createZipStream } from '../account/zip-archive';
+import { calculateZipSize, createZipStream } from '../account/zip-archive';
 import { openAttachmentStream } from '../attachments/attachments';
 import { formatContentDisposition, sanitizeFileName } from '../attachments/file-names';
 import { attachments } from '../attachments/tables';
@@ -99,15 +98,6 @@ function createArchiveEntries(
   ];
 }
 
-/** The size of an uncompressed archive, which yazl calculates before it opens any entry. */
-function calculateArchiveSize(entries: ArchiveEntry[]): Promise<number | undefined> {
-  const zipFile = new ZipFile();
-  for (const { path, sizeBytes } of entries) {
-    zipFile.addReadStreamLazy(path, { size: sizeBytes, compress: false }, () => undefined);
-  }
-  return new Promise(resolve => zipFile.end(undefined, (sizeBytes?: number) => resolve(sizeBytes)));
-}
-
 export async function exportReceipts(
   context: ServerContext,
   http: HttpContext,
@@ -137,10 +127,10 @@ export async function exportReceipts(
     () => createZipStream(entries),
     error => logger.warn({ error }, 'receipt export interrupted'),
   );
+  // It gives the client its progress, and makes a truncated response an error.
+  http.header('Content-Length', calculateZipSize(entries)?.toString());
   return http.body(archive, 200, {
     'Content-Type': 'application/zip',
-    // It gives the client its progress, and makes a truncated response an error.
-    'Content-Length': String(await calculateArchiveSize(entries)),
     'Content-Disposition': formatContentDisposition(
       'attachment',
       `receipts-${range.from}-to-${range.to}.zip`,
