@@ -15,7 +15,8 @@ const END_RECORD_BYTES = 22;
  */
 export function calculateZipSize(files: { path: string; sizeBytes: number }[]): number | undefined {
   const totalBytes = files.reduce(
-    (sum, { path, sizeBytes }) => sum + ENTRY_OVERHEAD_BYTES + 2 * Buffer.byteLength(path) + sizeBytes,
+    (sum, { path, sizeBytes }) =>
+      sum + ENTRY_OVERHEAD_BYTES + 2 * Buffer.byteLength(path) + sizeBytes,
     END_RECORD_BYTES,
   );
   return totalBytes < 0xffff_ffff && files.length < 0xffff ? totalBytes : undefined;
