@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { subscribeToValues } from '../../database/json-column';
 import { getConversationCollection, queryUnsentMessages } from '../../database/chat/queries';
 import type { Services } from '../../services/services';
@@ -16,7 +17,7 @@ import { startUploader, type UploadProgress } from './uploader';
  */
 export class ChatEngine implements ChatContext {
   isStopped = false;
-  /** Most recent first. Undefined until the database has been read. */
+  /** Most recent first. Undefined until the database has been read. Its cursors may be behind. */
   readonly conversations = createStore<LocalConversation[] | undefined>(undefined);
   readonly uploadProgress = createStore<UploadProgress>({});
   readonly receivedChanges = createEmitter<ReceivedChanges>();
@@ -40,7 +41,7 @@ export class ChatEngine implements ChatContext {
       startUploader(this, pendingMessages, this.uploadProgress),
       startChangeSender(this),
       subscribeToValues(getConversationCollection(database).query(), conversations =>
-        this.conversations.setValue(sortConversations(conversations)),
+        this.publishConversations(conversations),
       ),
       subscribeToValues(queryUnsentMessages(database), messages => {
         pendingMessages.setValue(sortMessages(messages).filter(({ state }) => state === 'pending'));
@@ -50,5 +51,23 @@ export class ChatEngine implements ChatContext {
       this.isStopped = true;
       subscriptions.forEach(unsubscribe => unsubscribe());
     };
+  }
+
+  /** No screen shows the cursor, so a change that only moves it, such as a reaction, is skipped. */
+  private publishConversations(storedConversations: LocalConversation[]): void {
+    const previousList = this.conversations.getValue();
+    const previousById = new Map(previousList?.map(previous => [previous.id, previous]));
+    const list = sortConversations(storedConversations).map(stored => {
+      const previous = previousById.get(stored.id);
+      if (!previous || previous === stored) return stored;
+      const { cursor, lastChange } = previous;
+      return replaceEqualDeep(previous, { ...stored, cursor, lastChange }) === previous
+        ? previous
+        : stored;
+    });
+    const isUnchanged =
+      previousList?.length === list.length &&
+      list.every((item, index) => item === previousList[index]);
+    if (!isUnchanged) this.conversations.setValue(list);
   }
 }

@@ -46,6 +46,7 @@ export function ConversationList({
     },
     [playHaptic],
   );
+  const closeMenu = useCallback(() => setSelectedId(null), []);
   const renderItem = useCallback(
     ({ item }: { item: LocalConversation }) => (
       <ConversationRow conversation={item} draft={drafts?.[item.id]} onOpenMenu={openMenu} />
@@ -82,7 +83,7 @@ export function ConversationList({
       )}
       <ConversationMenu
         conversation={conversations.find(({ id }) => id === selectedId) ?? null}
-        onClose={() => setSelectedId(null)}
+        onClose={closeMenu}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { MenuSheet } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAccount } from '../../account/use-account';
 import { useLastValue } from '../../shell/use-last-value';
 import { getConversationTitle } from '../conversation-text';
@@ -18,7 +18,7 @@ interface ActionMenuProps {
   onClose: () => void;
 }
 
-export function ConversationMenu({
+export const ConversationMenu = memo(function ConversationMenu({
   conversation,
   onClose,
 }: ConversationMenuProps): ReactElement | null {
@@ -32,7 +32,7 @@ export function ConversationMenu({
       onClose={onClose}
     />
   );
-}
+});
 
 function ActionMenu({ conversation, ...sheetProps }: ActionMenuProps): ReactElement {
   const { pin, mute, archive, muteSheet } = usePreferenceActions(conversation);
