@@ -7,6 +7,8 @@ import { Mailbox } from '../../../dev/stand-ins/mailbox';
 import { createCertificate } from '../../../dev/certificate';
 import { startSmtpServer } from '../../fakes/smtp-server';
 
+const MAIL = { to: 'maya@example.com', subject: 'Code', text: '123456', html: '' };
+
 it.each([
   ['smtp://localhost', true],
   ['smtp://127.0.0.1:25', true],
@@ -41,7 +43,7 @@ describe('a mail server that is not on loopback', () => {
     onTestFinished(stop);
     const config = { SMTP_URL: url, MAIL_FROM: 'no-reply@wardroom.example' };
     const mailer = createSmtpMailer(config, { isLoopback: false });
-    return mailer.sendMail({ to: 'maya@example.com', subject: 'Code', text: '123456', html: '' });
+    return mailer.sendMail(MAIL);
   }
 
   it('is refused when it offers no STARTTLS', async () => {
@@ -60,5 +62,5 @@ it('requires TLS of a loopback mail server when SMTP_URL sets requireTLS', async
   onTestFinished(stop);
   const mailer = createSmtpMailer({ SMTP_URL: `${url}?requireTLS=true`, MAIL_FROM: '' });
 
-  await expect(mailer.checkConnection()).rejects.toMatchObject({ code: 'ETLS' });
+  await expect(mailer.sendMail(MAIL)).rejects.toMatchObject({ code: 'ETLS' });
 });

@@ -21,11 +21,6 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-export interface SmtpMailer extends Mailer {
-  /** Connects and authenticates, without sending. */
-  checkConnection(): Promise<void>;
-}
-
 const rejectedAddressSchema = z.object({
   command: z.literal('RCPT TO'),
   responseCode: z.literal(REJECTED_ADDRESS_CODES),
@@ -39,7 +34,7 @@ export function isRejectedAddressError(error: unknown): boolean {
 export function createSmtpMailer(
   config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>,
   { isLoopback } = { isLoopback: isLoopbackUrl(config.SMTP_URL) },
-): SmtpMailer {
+): Mailer {
   // nodemailer reads the options of a URL transport from the URL's query.
   const url = new URL(config.SMTP_URL);
   const defaultOptions = {
@@ -56,9 +51,6 @@ export function createSmtpMailer(
   return {
     async sendMail(mail) {
       await transport.sendMail({ ...mail, from: config.MAIL_FROM });
-    },
-    async checkConnection() {
-      await transport.verify();
     },
   };
 }
