@@ -17,6 +17,8 @@ const PROVIDER_CONCURRENCY = 2000;
 const MAIL_CONCURRENCY = 10;
 const EXPIRY_CONCURRENCY = 10;
 const SHORT_INTERVAL_MS = 200;
+/** 50 listings a second. More links lengthen the interval instead of saturating the instance. */
+const LISTING_BATCH_SIZE = 10;
 
 /** Each kind of work has its own loop, so that a backlog of listings delays no action. */
 export async function startComputersWorker(context: ComputersContext): Promise<BackgroundWorker> {
@@ -26,6 +28,7 @@ export async function startComputersWorker(context: ComputersContext): Promise<B
       name: 'listing',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
+      batchSize: LISTING_BATCH_SIZE,
       claimRows: maxCount => claimLinks(context, 'nextPollAt', maxCount),
       processRow: link => pollLink(context, link),
     }),

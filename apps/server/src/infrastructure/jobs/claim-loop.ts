@@ -7,14 +7,13 @@ import { startPeriodicTask, type BackgroundWorker } from './periodic-task';
 // For work whose schedule is a time column of its own row. A claim moves that time forward by a
 // lease, and the work sets the next one. If its instance dies, the row is due when the lease ends.
 
-/** Spreads a backlog over time, so that it cannot occupy the connection pool. */
-const CLAIM_MAX_COUNT = 20;
-
 interface ClaimLoopOptions<Row> {
   name: string;
   /** The most rows that this instance processes at once. */
   concurrency: number;
   intervalMs: number;
+  /** The most rows of one claim. It spreads a backlog, which would otherwise delay requests. */
+  batchSize?: number;
   claimRows: (maxCount: number) => Promise<Row[]>;
   processRow: (row: Row) => Promise<void>;
 }
@@ -40,11 +39,11 @@ export function matchDueRows(
 
 export function startClaimLoop<Row>(
   logger: Logger,
-  { name, concurrency, intervalMs, claimRows, processRow }: ClaimLoopOptions<Row>,
+  { name, concurrency, intervalMs, batchSize = 20, claimRows, processRow }: ClaimLoopOptions<Row>,
 ): BackgroundWorker {
   const runningTasks = new Set<Promise<void>>();
   const claimTask = startPeriodicTask(logger, `${name} claim`, intervalMs, async () => {
-    const maxCount = Math.min(concurrency - runningTasks.size, CLAIM_MAX_COUNT);
+    const maxCount = Math.min(concurrency - runningTasks.size, batchSize);
     for (const row of await claimRows(maxCount)) {
       const task = processRow(row)
         .catch((error: unknown) => logger.error({ error }, `${name} failed`))

@@ -18,7 +18,7 @@ import { renderAlertMail } from './alert-mail';
 import { loadAlerts } from './alert-views';
 
 /** Collects the alerts of the next listings into a team's first e-mail. */
-export const MAIL_BATCH_DELAY_MS = 15 * SECOND_MS;
+export const MAIL_BATCH_DELAY_MS = 10 * SECOND_MS;
 /** Keeps one incident from using up the hour's e-mails in its first minute. */
 export const TEAM_MAIL_INTERVAL_MS = 5 * MINUTE_MS;
 /** Also the delay before a failed delivery is retried. */
