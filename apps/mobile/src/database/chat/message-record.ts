@@ -85,6 +85,8 @@ const VERSION_2_COLUMNS: ColumnSchema[] = [
 const VERSION_2_INDEXES = `
   create index messages_search on messages (sort_key, search_text, attachment_kind, conversation_id);
   create index messages_attachments on messages (conversation_id, sort_key)
+    where attachment_kind is not null;
+  create index messages_attachment_kinds on messages (attachment_kind, sort_key)
     where attachment_kind is not null;`;
 
 export const messagesTable = tableSchema({

@@ -25,7 +25,8 @@ export function queryMatchingMessages(
   { section, terms, conversationId, excludedId, limit }: MessageSearch,
 ): Query<MessageRecord> {
   return getMessageCollection(database).query(
-    Q.where('attachment_kind', section === 'files' ? 'document' : Q.notEq('document')),
+    // `Q.eq` becomes `is`, for which SQLite does not use a partial index.
+    Q.where('attachment_kind', section === 'files' ? Q.oneOf(['document']) : Q.notEq('document')),
     // With an equality, SQLite would use `messages_page` and read whole rows, which is 4 times slower.
     Q.where(
       'conversation_id',
