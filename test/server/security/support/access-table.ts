@@ -140,7 +140,7 @@ export const ROUTE_ROWS = [
   ['PUT /contact-link', SIGNED_IN],
   ['DELETE /contact-link', SIGNED_IN],
   ['POST /contact-link/lookup', SIGNED_IN, builders.buildContactLink],
-  ['GET /contact/{token}', EVERYONE, builders.buildContactLink],
+  ['GET /contact/{token}', EVERYONE, builders.buildContactPage],
   ['GET /requests', SIGNED_IN],
   ['POST /requests', SIGNED_IN, withTeammate(toId => ({ toId, note: 'Hello' }))],
   ['POST /requests/{requestId}/accept', PERSONAL, builders.buildMemberChatRequest],

@@ -135,8 +135,11 @@ export async function buildGroupMember({ owner, teammate, ids }) {
 }
 
 export async function buildContactLink({ teammate }) {
-  const token = await createContactToken(teammate);
-  return { params: { token }, body: { token } };
+  return { body: { token: await createContactToken(teammate) } };
+}
+
+export async function buildContactPage({ teammate }) {
+  return { params: { token: await createContactToken(teammate) } };
 }
 
 export async function buildOutgoingChatRequest({ server, member }) {

@@ -48,7 +48,7 @@ export function DiscoverResults({
 
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0) {
-    // Placeholder data is the previous search's, so it says nothing about the whole directory.
+    // Placeholder data is the previous search's, so it does not show that the directory is empty.
     const state = search || query.isPlaceholderData ? 'noMatches' : 'empty';
     return (
       <EmptyState

@@ -7,7 +7,7 @@ import {
 } from '../../notifications/notifications';
 import type { Services } from '../../services/services';
 
-/** Omits the sender and the note, so that a stranger cannot put text on the lock screen. */
+/** Omits the sender and the note, so that a non-contact cannot put text on the lock screen. */
 export function showRequestNotification(services: Services): Promise<void> {
   return showNotification(services, {
     kind: 'request',

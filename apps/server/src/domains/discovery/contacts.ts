@@ -63,7 +63,7 @@ export async function areContacts(
   return (await executor.$count(users, isContact)) === candidateIds.length;
 }
 
-/** A block, a stranger and an unknown id get the same error. */
+/** A block, a non-contact and an unknown id get the same error. */
 export async function requireContacts(
   executor: Executor,
   userId: string,
