@@ -275,6 +275,23 @@ describe('alerts', () => {
     await waitFor(() => expect(screen.queryByText(/no one here stopped it/)).toBeNull());
   });
 
+  it('shows no error when an acknowledgement arrives as an event but its response is lost', async () => {
+    const alerts = [buildAlert([computer])];
+    const { server } = await openComputerList({ computers: [computer], alerts });
+    server.handleRequest(acknowledgeAlertEndpoint, () => {
+      server.sendEvent({
+        type: 'alert.updated',
+        alert: { ...alerts.pop(), acknowledgedAt: computer.updatedAt },
+      });
+      throw new Error('timeout');
+    });
+
+    await pressButton('Acknowledge');
+    await advanceTime(100);
+
+    expect(screen.queryByText(/Can’t reach Wardroom/)).toBeNull();
+  });
+
   it('shows a member the card without buttons', async () => {
     await openComputerList({
       role: 'member',

@@ -1,5 +1,10 @@
-import { buildAction, TEAMMATE } from '../../../../../test/app/computers';
-import { formatAction, formatActionNote, formatActionOutcome } from './action-text';
+import { buildAction, buildComputer, TEAMMATE } from '../../../../../test/app/computers';
+import {
+  findUnsettledAction,
+  formatAction,
+  formatActionNote,
+  formatActionOutcome,
+} from './action-text';
 
 it.each([
   [{ outcome: 'pending' }, 'Dr. Sam Lee asked to stop it'],
@@ -28,4 +33,11 @@ it('reports a restart that cannot be observed as requested', () => {
   const action = buildAction({ kind: 'restart', outcome: 'succeeded', isRequestedOnly: true });
 
   expect(formatActionOutcome(action, 'render-01')).toBe('Restart requested for render-01');
+});
+
+it('omits a failed action once the computer has changed state', () => {
+  const lastAction = buildAction({ outcome: 'failed', finishedAt: '2025-03-10T09:00:00.000Z' });
+  const computer = buildComputer({ lastAction, stateChangedAt: '2025-03-10T09:01:00.000Z' });
+
+  expect(findUnsettledAction(computer)).toBeUndefined();
 });

@@ -23,13 +23,16 @@ export function hasActionFailed({ outcome }: ComputerAction): boolean {
   return outcome === 'failed' || outcome === 'timed_out';
 }
 
-/** The last action if it has not completed, unless the computer's `errorReason` already says so. */
+/** The last action if it has not completed, unless `errorReason` or a later state replaces it. */
 export function findUnsettledAction({
   lastAction,
   errorReason,
+  stateChangedAt,
 }: Computer): ComputerAction | undefined {
   if (!lastAction || getActionStatus(lastAction) === 'completed') return undefined;
-  return errorReason && lastAction.outcome === 'timed_out' ? undefined : lastAction;
+  const { outcome, finishedAt } = lastAction;
+  if (finishedAt && stateChangedAt && stateChangedAt > finishedAt) return undefined;
+  return errorReason && outcome === 'timed_out' ? undefined : lastAction;
 }
 
 export function isRecentAction({ finishedAt }: ComputerAction, nowMs: number): boolean {

@@ -56,9 +56,14 @@ export function mergeAlert(queryClient: QueryClient, alert: Alert): void {
 
 export function useAcknowledgeAlert(alertId: string): UseMutationResult<Alert, Error, void> {
   const { api, queryClient } = useServices();
+  const showError = useShowError();
   return useMutation<Alert>({
     mutationFn: () => api.request(acknowledgeAlertEndpoint, { params: { alertId } }),
     onSuccess: alert => mergeAlert(queryClient, alert),
-    onError: useShowError(),
+    onError(error) {
+      // When only the response was lost, the event has already closed the alert.
+      const alert = queryClient.getQueryData<Alert>(computerQueryKeys.getAlertKey(alertId));
+      if (!alert || isAlertOpen(alert)) showError(error);
+    },
   });
 }
