@@ -110,6 +110,7 @@ export function createFakeServer(account = TEST_ACCOUNT) {
     const { handler } = routes.find(({ endpoint }) => endpoint === listConversationsEndpoint);
     const { conversations } = await handler({ query: {} });
     return {
+      nextCursor: null,
       serverTime: new Date(server.getTimeMs()).toISOString(),
       versions: conversations.map(conversation => ({
         ...conversation,

@@ -35,10 +35,12 @@ export const listConversationVersionsEndpoint = defineEndpoint({
   method: 'get',
   path: '/conversation-versions',
   summary: "List the fields that show whether a device's conversations are up to date",
+  query: z.object({ cursor: idSchema.optional() }),
   response: z.object({
     /** Time limits and expiry go by this clock. */
     serverTime: timestampSchema,
     versions: z.array(conversationVersionSchema),
+    nextCursor: idSchema.nullable(),
   }),
 });
 

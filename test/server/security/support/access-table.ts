@@ -166,7 +166,7 @@ export const ROUTE_ROWS = [
   ],
   ['GET /conversations/{conversationId}/messages', MEMBERS, withQuery({ before: undefined })],
   ['GET /conversations/{conversationId}/changes', MEMBERS, withQuery({ after: 0 })],
-  ['GET /conversation-versions', SIGNED_IN],
+  ['GET /conversation-versions', SIGNED_IN, withQuery({ cursor: undefined })],
   ['PUT /conversations/{conversationId}/expiry', MANAGERS, withBody({ expiryDays: 7 })],
   ['GET /messages/{messageId}', MEMBERS],
   [
@@ -225,7 +225,7 @@ export const EVENT_ROWS = [
   ['ping', SIGNED_IN, 'pong'],
   ['message.send', MEMBERS, 'message.ack', buildMessage],
   ['read', MEMBERS, 'conversation.read', buildRead],
-  ['typing', MEMBERS, null, ({ ids: { conversationId } }) => ({ conversationId })],
+  ['typing', SIGNED_IN, null, ({ ids: { conversationId } }) => ({ conversationId })],
   ['ai.ask', SIGNED_IN, 'ai.done', buildQuestion],
   ['ai.task', AI_OFF, 'ai.done', buildAiTask],
   ['ai.stop', SIGNED_IN, null],

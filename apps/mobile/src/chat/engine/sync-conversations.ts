@@ -33,11 +33,9 @@ export interface MessageEvent {
 
 /** Uses HTTP only. With nothing new, it makes one request. */
 export async function syncAllConversations(context: ChatContext): Promise<void> {
-  const { api, database, serverClock } = context.services;
+  const { api, database } = context.services;
   const locals = await listConversations(database);
-  const { versions, serverTime } = await api.request(listConversationVersionsEndpoint);
-  serverClock.recordServerTime(serverTime);
-  if (isUpToDate(locals, versions)) return;
+  if (isUpToDate(locals, await fetchVersions(context))) return;
 
   const unlistedIds = new Set(locals.map(({ id }) => id));
   let cursor: string | undefined;
@@ -74,6 +72,18 @@ export async function syncLiveEvents(context: ChatContext, events: MessageEvent[
     );
     context.receivedChanges.emit({ messages, newMessages, isLive: true });
   }
+}
+
+async function fetchVersions(
+  context: ChatContext,
+  cursor?: string,
+): Promise<ConversationVersion[]> {
+  const { api, serverClock } = context.services;
+  const { versions, nextCursor, serverTime } = await api.request(listConversationVersionsEndpoint, {
+    query: { cursor },
+  });
+  serverClock.recordServerTime(serverTime);
+  return nextCursor ? [...versions, ...(await fetchVersions(context, nextCursor))] : versions;
 }
 
 function isUpToDate(locals: LocalConversation[], versions: ConversationVersion[]): boolean {

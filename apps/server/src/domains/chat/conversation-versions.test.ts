@@ -4,6 +4,7 @@ import {
   hideMessageEndpoint,
   listChangesEndpoint,
   listConversationVersionsEndpoint,
+  openDirectConversationEndpoint,
   renameGroupEndpoint,
   updateConversationPreferencesEndpoint,
 } from '@wardroom/contracts/chat';
@@ -35,6 +36,18 @@ it('lists the values that the conversation has', async () => {
     ...fields,
     lastMessage: { id: lastMessageId },
   });
+});
+
+it('continues after the cursor', async () => {
+  const { admin, member } = await createGroup(server);
+  await member.request(openDirectConversationEndpoint, { body: { peerId: admin.id } });
+  const { versions } = await member.request(listConversationVersionsEndpoint);
+
+  const page = await member.request(listConversationVersionsEndpoint, {
+    query: { cursor: versions[0].id },
+  });
+
+  expect(page).toMatchObject({ versions: [versions[1]], nextCursor: null });
 });
 
 it.each([

@@ -1,12 +1,14 @@
 import {
   CONVERSATION_PAGE_SIZE,
   MAX_UNREAD_COUNT,
+  VERSION_PAGE_SIZE,
   type Conversation,
   type ConversationMember,
-  type ConversationVersion,
+  type listConversationVersionsEndpoint,
   type SendPermission,
 } from '@wardroom/contracts/chat';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { EndpointResponse } from '@wardroom/contracts/common';
+import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { publicProfileColumns, users } from '../account/tables';
 import type { ServerContext } from '../context';
@@ -15,6 +17,8 @@ import { matchUnreadMessages, matchVisibleMessages } from './message-visibility'
 import { decodeMessages } from './messages/message-rows';
 import { getPreferences } from './preferences';
 import { conversations, memberships, messages, type ConversationRow } from './tables';
+
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 const sendPermission = sql<SendPermission>`CASE
   WHEN ${conversations.kind} <> 'direct' THEN 'allowed'
@@ -142,7 +146,8 @@ export function prepareVersionQuery({
   clock,
 }: ServerContext): (
   userId: string,
-) => Promise<{ serverTime: string; versions: ConversationVersion[] }> {
+  cursor?: string,
+) => Promise<EndpointResponse<typeof listConversationVersionsEndpoint>> {
   const query = database
     .select({
       id: conversations.id,
@@ -154,13 +159,20 @@ export function prepareVersionQuery({
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
     .crossJoinLateral(memberSummary)
-    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .where(
+      and(
+        eq(memberships.userId, sql.placeholder('userId')),
+        gt(memberships.conversationId, sql.placeholder('cursor')),
+      ),
+    )
+    .orderBy(memberships.conversationId)
+    .limit(VERSION_PAGE_SIZE)
     .prepare('list_conversation_versions');
 
-  return async userId => {
+  return async (userId, cursor = NIL_UUID) => {
     const serverTime = clock.now().toISOString();
-    const rows = await query.execute({ userId, now: serverTime });
+    const rows = await query.execute({ userId, cursor, now: serverTime });
     const versions = rows.map(row => ({ ...row, lastReadAt: row.lastReadAt.toISOString() }));
-    return { serverTime, versions };
+    return { serverTime, versions, nextCursor: versions[VERSION_PAGE_SIZE - 1]?.id ?? null };
   };
 }

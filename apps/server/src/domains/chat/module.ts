@@ -61,7 +61,9 @@ export function createChatModule(context: ServerContext): DomainModule {
       createRoute(listConversationsEndpoint, ({ caller, query }) =>
         listConversations(context, caller.userId, query.cursor),
       ),
-      createRoute(listConversationVersionsEndpoint, ({ caller }) => listVersions(caller.userId)),
+      createRoute(listConversationVersionsEndpoint, ({ caller, query }) =>
+        listVersions(caller.userId, query.cursor),
+      ),
       createRoute(setMessageExpiryEndpoint, ({ caller, params, body }) =>
         setMessageExpiry(context, caller.userId, params.conversationId, body.expiryDays),
       ),

@@ -131,14 +131,14 @@ describe('read receipts', () => {
 });
 
 describe('typing indicators', () => {
-  /** Resolves to whether the admin's indicator reached the member before a later message. */
-  async function isIndicatorDelivered({ admin, member, conversationId }) {
+  /** Resolves to whether the sender's indicator reached the member before a later message. */
+  async function isIndicatorDelivered({ admin, member, conversationId }, sender = admin) {
     const socket = await member.connectSocket();
-    await sendTypingIndicator(server.context, admin.id, conversationId);
+    await sendTypingIndicator(server.context, sender.id, conversationId);
     await storeMessage(server, admin, conversationId);
     await socket.waitForEvent('message.new');
     return socket.events.some(
-      ({ type, userId }) => type === 'conversation.typing' && userId === admin.id,
+      ({ type, userId }) => type === 'conversation.typing' && userId === sender.id,
     );
   }
 
@@ -151,6 +151,12 @@ describe('typing indicators', () => {
     await setReadReceipts(group[role], false);
 
     expect(await isIndicatorDelivered(group)).toBe(false);
+  });
+
+  it('are dropped when the sender is not a member', async () => {
+    const group = await createGroup(server);
+
+    expect(await isIndicatorDelivered(group, group.contact)).toBe(false);
   });
 
   it('are dropped without an error for a member who has blocked the sender', async () => {

@@ -90,13 +90,12 @@ export async function markConversationRead(
   if (isShared) await sendReadReceipts(database, membership);
 }
 
-/** Skips the members who have blocked the user, which the user cannot observe. */
+/** Does nothing for a non-member, and skips the members who have blocked the user. */
 export async function sendTypingIndicator(
   { database }: ServerContext,
   userId: string,
   conversationId: string,
 ): Promise<void> {
-  await requireMembership(database, conversationId, userId);
   const blockerIds = database
     .select({ id: blocks.blockerId })
     .from(blocks)
