@@ -46,6 +46,19 @@ it('removes a schedule whose times are both off', async () => {
   expect(await screen.findByText('Start and stop it automatically')).toBeOnTheScreen();
 });
 
+it('selects a time zone by searching for a city', async () => {
+  const { server, user } = await openSchedule();
+  const saveHandler = server.handleRequest(saveScheduleEndpoint, computer);
+  await pressButton(/^Time zone/);
+
+  await user.paste(screen.getByPlaceholderText('Search for a city or country'), 'mumbai');
+  await user.press(await screen.findByRole('radio', { name: /Kolkata/ }));
+  await pressButton('Save schedule');
+  await screen.findByText('Schedule saved');
+
+  expect(saveHandler.mock.lastCall[0].body).toEqual({ timeZone: 'Asia/Kolkata' });
+});
+
 it('is read-only for a member', async () => {
   await openSchedule({ role: 'member' });
 
