@@ -57,8 +57,9 @@ export type ActivityPage = z.infer<typeof activityPageSchema>;
 /** `<time>_<id>` of the last entry of the previous page. */
 const activityCursorSchema = z
   .string()
-  .transform(cursor => ({ time: cursor.split('_')[0], id: cursor.split('_')[1] }) as unknown)
-  .pipe(z.object({ time: timestampSchema.regex(/^2/), id: idSchema }));
+  .transform(cursor => ({ time: cursor.split('_')[0], id: cursor.split('_')[1] }))
+  // PostgreSQL rejects the year 0000, which ISO 8601 allows.
+  .pipe(z.object({ time: timestampSchema.regex(/^(?!0000)/), id: idSchema }));
 export type ActivityCursor = z.infer<typeof activityCursorSchema>;
 
 const computerParams = z.object({ computerId: idSchema });
