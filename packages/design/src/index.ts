@@ -8,7 +8,6 @@ export * from './content/Logo';
 export * from './content/Meter';
 export * from './content/Text';
 export * from './controls/Button';
-export * from './controls/controls-lock';
 export * from './controls/DoubleTapGuard';
 export * from './controls/DropdownButton';
 export * from './controls/Field';

@@ -2,7 +2,7 @@ import { use, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '../theme/theme';
 import { fontFamilies, MAX_FONT_SCALE, typography } from '../theme/tokens';
-import { ControlsLockContext } from './controls-lock';
+import { ControlsLockContext } from './Touchable';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -1,4 +1,4 @@
-import { use, type ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,12 +6,14 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { ControlsLockContext } from './controls-lock';
 import { useAcceptTap } from './DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
+
+/** While true, every input below it is read-only and everything pressable is disabled. */
+export const ControlsLockContext = createContext(false);
 
 /** The base of everything pressable: a button role, a pressed state, and one press per double tap. */
 export function Touchable({

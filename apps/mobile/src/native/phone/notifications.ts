@@ -79,8 +79,8 @@ function listenForPresses(): Notifications['subscribeToPresses'] {
 }
 
 export function createNotifications(): Notifications {
-  // Android reports a permission that was never requested as denied. Only a request tells the two
-  // apart, and it shows no prompt once the user has refused twice.
+  // Android reports a permission that was never requested as denied. Only a request distinguishes
+  // them, and it shows no prompt once the user has refused twice.
   let isDenialAmbiguous =
     Platform.OS === 'android' && Platform.Version >= ANDROID_PERMISSION_MIN_API_LEVEL;
 

@@ -110,7 +110,7 @@ it("deletes two accounts concurrently when each is invited to the other's team",
   expect(outcomes).toEqual(['succeeded', 'succeeded']);
 });
 
-it('answers not_found for a receipt that is being purged', async () => {
+it('returns not_found for a receipt that is being purged', async () => {
   const owner = await server.createUser();
   const { params } = await createReceipt(server, owner);
 

@@ -56,7 +56,7 @@ it('rejects discoverable for an account without a name', async () => {
   await expect(updateAccount(user, { discoverable: true })).rejects.toMatchObject({ status: 400 });
 });
 
-it('answers an oversized JSON body with 413', async () => {
+it('returns 413 for an oversized JSON body', async () => {
   const update = updateAccount(await server.createUser(), {
     displayName: 'a'.repeat(JSON_BODY_MAX_BYTES),
   });

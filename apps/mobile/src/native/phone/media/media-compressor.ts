@@ -12,7 +12,7 @@ const VIDEO_MAX_SHORT_EDGE_PX = 720;
 const JPEG = { extension: 'jpg', mime: 'image/jpeg' };
 const MP4 = { extension: 'mp4', mime: 'video/mp4' };
 
-async function describeOutput(
+async function readOutputMetadata(
   outputUri: string,
   sourceName: string,
   format: { extension: string; mime: string },
@@ -44,13 +44,13 @@ async function compressImage(file: PickedFile, maxEdgePx: number): Promise<Picke
     quality: JPEG_QUALITY,
   });
   if (isSameFile(outputUri, file.uri)) return { ...file, ...sourceSize };
-  const output = await describeOutput(outputUri, file.name, JPEG);
+  const output = await readOutputMetadata(outputUri, file.name, JPEG);
   return { ...output, ...(await Image.getSize(output.uri)) };
 }
 
 async function createVideoThumbnail(file: PickedFile): Promise<PickedFile> {
   const { path, width, height } = await Compressor.createVideoThumbnail(file.uri);
-  return { ...(await describeOutput(path, file.name, JPEG)), width, height };
+  return { ...(await readOutputMetadata(path, file.name, JPEG)), width, height };
 }
 
 /** The library limits only the long edge, and 720p also limits the short one. */
@@ -95,7 +95,7 @@ async function compressVideo(
   const isPortrait = firstFrame.height > firstFrame.width;
 
   const outputUri = await transcodeVideo(file.uri, signal, onProgress);
-  const output = await describeOutput(outputUri, file.name, MP4);
+  const output = await readOutputMetadata(outputUri, file.name, MP4);
   const { width, height, duration } = await Compressor.getVideoMetaData(output.uri);
   const shortEdge = Math.min(width, height);
   const longEdge = Math.max(width, height);

@@ -62,7 +62,7 @@ export const deviceLock: DeviceLock = {
   async authenticateUser(promptTitle) {
     // The native setting does not outlive the process, and App lock prompts at every launch.
     recentsScreen?.setContentHidden(true);
-    // Only someone who knows the passcode can remove it, and then there is nothing to ask for.
+    // Removing the passcode requires entering it, and leaves no credential to verify.
     if (!(await isPasscodeAuthAvailable())) return true;
     return promptUser(promptTitle);
   },
