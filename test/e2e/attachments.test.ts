@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { deleteMessageEndpoint, listMessagesEndpoint } from '@wardroom/contracts/chat';
 import { fetchBodies } from '../factories/chat';
 import {
   attachFile,
@@ -119,6 +120,27 @@ test('sends two picks as one album, whose photos the viewer swipes through', asy
   await swipeLeft(peerPhone);
 
   await expect(peerPhone.getText('2 of 6')).toBeVisible();
+});
+
+test('shows Close when a photo is deleted while the viewer’s header is hidden', async ({
+  openPhone,
+}) => {
+  const { user, link, conversationId } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await sendFile(phone, 'Photo library', await createPhoto({ width: 400, height: 300 }));
+  await getSentStatuses(phone).waitFor();
+  await phone.getButton('Open photo').click();
+  await getViewerPhoto(phone).click();
+  await phone.getButton('Close').waitFor({ state: 'hidden' });
+  const { messages } = await user.request(listMessagesEndpoint, {
+    params: { conversationId },
+    query: {},
+  });
+
+  await user.request(deleteMessageEndpoint, { params: { messageId: messages[0].id } });
+
+  await expect(phone.getText('No longer available')).toBeVisible();
+  await expect(phone.getButton('Close')).toBeVisible();
 });
 
 test('zooms into a photo on a pinch', async ({ openPhone }) => {

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import { unzipSync } from 'fflate';
 import { drawInvoice, drawScannedInvoice } from '../../dev/samples/draw-invoice';
+import { sendFile, UPLOAD_URL } from './support/attachments';
+import { createDirectChat, openMessageMenu } from './support/chat';
 import { expect, test } from './support/fixtures';
 import {
   BISTRO_RECEIPT,
@@ -91,6 +93,35 @@ test('reads and saves a batch of text, scanned, rotated and two-page PDFs', asyn
   await phone.getButton('Export receipts').waitFor();
   const receipts = (await fetchReceipts(user)).filter(({ state }) => state === 'confirmed');
   expect(receipts.map(({ total }) => total).sort()).toEqual(['31.86', '46.20', '57.30', '68.40']);
+});
+
+test('keeps a photo through a double tap on Retry, and Back', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.openTab('Receipts');
+  await phone.page.route(UPLOAD_URL, route => route.abort());
+  await scanImage(phone, await readFile(SAMPLE_URL));
+
+  await phone.getButton('Retry').dblclick();
+  await phone.getButton('Back').click();
+
+  await expect(phone.getButton(/^New receipt.*Failed$/)).toBeVisible();
+});
+
+test('saves the PDF of a received message as a receipt', async ({ openPhone }) => {
+  const { user, peer, link } = await createDirectChat();
+  const [phone, peerPhone] = await Promise.all(
+    [user, peer].map(member => openPhone(member, { link })),
+  );
+  await sendFile(
+    peerPhone,
+    'Choose a file',
+    createPdfFile('Invoice.pdf', await drawInvoice(BISTRO_RECEIPT)),
+  );
+
+  await openMessageMenu(phone, 'Invoice.pdf');
+  await phone.getText('Save as receipt').click();
+
+  await expect.poll(() => fetchReceipts(user)).toMatchObject([{ documentId: expect.any(String) }]);
 });
 
 test('exports a quarter with its originals', async ({ openPhone }) => {

@@ -49,6 +49,7 @@ it.each([
   [{ total: '1.200' }, { total: 'amount_ambiguous' }],
   [{ total: '15.000', currency: 'CLP' }, { total: 'amount_ambiguous' }],
   [{ total: '99.00 USD' }, { total: 'amount_in_other_currency' }],
+  [{ total: '$99.00 USD', currency: 'CAD' }, { total: 'amount_in_other_currency' }],
   [{ tax: '£1' }, { tax: 'amount_in_other_currency' }],
   [{ total: 'twelve' }, { total: 'amount_invalid' }],
   [{ total: '1000000000000' }, { total: 'amount_too_large' }],

@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import { normalizeDigits } from '../common';
 import { findCurrency, findCurrencyCodes } from './currencies';
+import { AMOUNT_MAX_LENGTH } from './limits';
 
-const CURRENCY_SIGN = /[$£¥฿\u20A0-\u20C0]/;
+/** The signs that `findCurrencyCodes` may not know, such as `MX$`. The `k€` in `12k€` is not one. */
+const CURRENCY_SIGN = /^(?:[A-Z]{2,3}[$£¥]|[\u20A0-\u20C0])$/;
 
 /** The first run of characters that no number has, as in `€ 12`, `12 kr.`, `Rs.450` and `12€50`. */
 const CURRENCY_MARK = / ?(?:(kr|fr|rp|rs)\.|([^\d\s.,:'’–—-]+)) ?/i;
@@ -35,25 +37,31 @@ function splitAtCurrencyMark(text: string): { before: string; mark: string; afte
   return { before: text.slice(0, match.index), mark, after };
 }
 
-/** Between digits, the mark stands for the decimal separator. */
-function removeCurrencyMark(text: string): string {
+/** Removes every mark, as `$48.00 USD` has two. Between digits, one is the decimal separator. */
+function extractCurrencyMarks(text: string): { numberText: string; marks: string[] } {
   const parts = splitAtCurrencyMark(text);
-  if (!parts) return text;
-  const { before, after } = parts;
-  if (!/\d/.test(before) || after === '') return before + after;
-  return /^\d\d$/.test(after) ? `${before},${after}` : text;
+  if (!parts || text.length > AMOUNT_MAX_LENGTH) return { numberText: text, marks: [] };
+  const { before, mark, after } = parts;
+  if (/\d/.test(before) && /\d/.test(after)) {
+    return { numberText: /^\d\d$/.test(after) ? `${before},${after}` : text, marks: [mark] };
+  }
+  const { numberText, marks } = extractCurrencyMarks(before + after);
+  return { numberText, marks: [mark, ...marks] };
 }
 
 function normalizeAmountText(text: string): string {
-  return removeCurrencyMark(convertToAscii(text)).replace(DASH_FRACTION, (_match, separator) =>
+  const { numberText } = extractCurrencyMarks(convertToAscii(text));
+  return numberText.replace(DASH_FRACTION, (_match, separator) =>
     separator === '.' ? '.00' : ',00',
   );
 }
 
 /** True when `text` has a code or a symbol that cannot stand for `currencyCode`. */
 export function hasOtherCurrencyMark(text: string, currencyCode: string): boolean {
-  const mark = splitAtCurrencyMark(convertToAscii(text))?.mark;
-  return mark !== undefined && findCurrencyCodes(mark)?.includes(currencyCode) === false;
+  return extractCurrencyMarks(convertToAscii(text)).marks.some(mark => {
+    const codes = findCurrencyCodes(mark) ?? findCurrencyCodes(mark.slice(-1));
+    return codes !== undefined && !codes.includes(currencyCode);
+  });
 }
 
 /**

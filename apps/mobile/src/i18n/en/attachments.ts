@@ -92,5 +92,5 @@ export const attachmentsErrors = {
   image_dimensions_too_large: 'This photo has too many pixels. Choose a smaller one.',
   storage_limit_reached:
     'You’ve reached your {{limitGb}} GB storage limit. It covers your receipts and the files you’ve sent.',
-  upload_limit_reached: 'You’ve uploaded as much as you can today.',
+  upload_limit_reached: 'You’ve reached today’s upload limit of 1,000 files or 5 GB.',
 } as const;

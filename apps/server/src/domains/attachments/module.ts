@@ -6,7 +6,7 @@ import {
   uploadPosterEndpoint,
 } from '@wardroom/contracts/attachments';
 import type { ServerContext } from '../context';
-import { createRoute, createRawRoute, type Route } from '../../infrastructure/http/route';
+import { createRoute, createRawRoute } from '../../infrastructure/http/route';
 import type { AttachmentAccessCheck, DomainModule } from '../domain-module';
 import { deleteUnattachedUploads, createFileDeletionTasks } from './deletion';
 import { createDownloadResponse, issueDownloadLink } from './downloads';

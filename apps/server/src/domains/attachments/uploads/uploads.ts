@@ -14,7 +14,7 @@ import type { ServerContext } from '../../context';
 import type { ByteStream } from '../../../infrastructure/encryption/file-cipher';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import { deleteAttachmentFiles } from '../encrypted-files';
-import { replaceExtension, sanitizeFileName } from '../file-names';
+import { sanitizeFileName } from '../file-names';
 import { decryptAttachment, findAttachmentRow } from '../rows';
 import { signUrl } from '../signed-urls';
 import { attachments, type AttachmentRow } from '../tables';
