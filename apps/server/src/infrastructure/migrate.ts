@@ -4,7 +4,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { ConfigError } from './config/config';
-import { createJobLogger } from './jobs/job-logger';
+import { createJobLogger } from './jobs/jobs';
 import type { Logger } from './logger';
 import type { Database } from './database/connection';
 

@@ -5,8 +5,12 @@ import {
   type EncryptedColumn,
 } from '../../infrastructure/database/encrypted-columns';
 import { decryptText, encryptText } from '../../infrastructure/encryption/text-cipher';
-import { BATCH_SIZE, iterateBatches } from './batches';
-import type { RotationContext, RotationTarget } from './rotation-target';
+import {
+  BATCH_SIZE,
+  iterateBatches,
+  type RotationContext,
+  type RotationTarget,
+} from './rotation-target';
 
 interface EncryptedValue {
   id: string;

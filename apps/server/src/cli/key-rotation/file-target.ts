@@ -8,8 +8,12 @@ import {
 } from '../../domains/attachments/encrypted-files';
 import { isMissingFileError } from '../../infrastructure/file-store/stale-files';
 import { attachments } from '../../domains/attachments/tables';
-import { BATCH_SIZE, iterateBatches } from './batches';
-import type { RotationContext, RotationTarget } from './rotation-target';
+import {
+  BATCH_SIZE,
+  iterateBatches,
+  type RotationContext,
+  type RotationTarget,
+} from './rotation-target';
 
 interface StoredFile {
   attachmentId: string;

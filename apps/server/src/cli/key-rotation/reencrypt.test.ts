@@ -23,7 +23,7 @@ import { getFileKey } from '../../domains/attachments/encrypted-files';
 import { attachments } from '../../domains/attachments/tables';
 import { createDiskFileStore } from '../../infrastructure/file-store/file-store';
 import { createLogger } from '../../infrastructure/logger';
-import { BATCH_SIZE } from './batches';
+import { BATCH_SIZE } from './rotation-target';
 import { reencryptAllData } from './reencrypt';
 
 const server = await setUpTestServer({ logger: createLogger('silent') });

@@ -4,7 +4,7 @@ import { html } from 'hono/html';
 import { z } from 'zod';
 import type { Config } from '../../infrastructure/config/config';
 import { computeKeyedHash, hashToken } from '../../infrastructure/encryption/tokens';
-import { createPageRoute, type Page } from '../../infrastructure/http/page-route';
+import { createPageRoute, type Page } from '../../infrastructure/http/page';
 import type { Route } from '../../infrastructure/http/route';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
 import type { ServerContext } from '../context';

@@ -8,7 +8,7 @@ import { AppError } from '../../infrastructure/app-error';
 import { addMilliseconds } from '../../infrastructure/clock';
 import { createBatchQueue } from '../../infrastructure/database/batch-queue';
 import type { ServerContext } from '../context';
-import type { Authenticator, Caller } from '../../infrastructure/http/caller';
+import type { Authenticator, Caller } from '../../infrastructure/http/transport-context';
 import { authSessions } from './tables';
 
 const ALGORITHM = 'HS256';

@@ -7,7 +7,7 @@ import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
-import type { Caller } from '../../infrastructure/http/caller';
+import type { Caller } from '../../infrastructure/http/transport-context';
 import { issueTokenPair } from './refresh-tokens';
 import { revokeAuthSessions } from './revocation';
 import { authSessions } from './tables';

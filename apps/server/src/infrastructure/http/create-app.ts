@@ -9,7 +9,7 @@ import {
   createErrorResponse,
   createRequestLogger,
   disableCaching,
-  limitJsonBody,
+  limitBodySize,
 } from './middleware';
 import { BEARER_SCHEME_NAME, describeEndpoint } from './openapi';
 import { createRequestHandler } from './request';
@@ -48,7 +48,7 @@ export function createApp(
     const routePattern = endpoint.path.replace(/\{(\w+)\}/g, ':$1');
     if (endpoint.isCompressed)
       app.on(endpoint.method, routePattern, compress({ encoding: 'gzip' }));
-    if (endpoint.body) app.on(endpoint.method, routePattern, limitJsonBody);
+    if (endpoint.body) app.on(endpoint.method, routePattern, limitBodySize);
     app.on(endpoint.method, routePattern, createRequestHandler(context, limiter, route));
     app.openAPIRegistry.registerPath(describeEndpoint(endpoint));
   }

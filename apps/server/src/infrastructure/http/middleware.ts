@@ -15,7 +15,7 @@ export function createErrorResponse(
   return http.json({ error: { code, message, details } } satisfies ErrorResponse, status);
 }
 
-export const limitJsonBody: MiddlewareHandler = bodyLimit({
+export const limitBodySize: MiddlewareHandler = bodyLimit({
   maxSize: JSON_BODY_MAX_BYTES,
   onError(http) {
     // The unread body makes the connection unusable for another request.

@@ -1,7 +1,17 @@
 import { hash } from 'node:crypto';
+import type { Endpoint } from '@wardroom/contracts/common';
 import { html, raw } from 'hono/html';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import { limitBodySize } from './middleware';
+import { createRawRoute, type Route, type RouteRequest } from './route';
 
 export type Markup = ReturnType<typeof html>;
+
+export interface Page {
+  heading: string;
+  content: Markup;
+  status?: ContentfulStatusCode;
+}
 
 const STYLE_SHEET = `
 :root { color-scheme: light dark; --background: #F3F6F8; --surface: #FFFFFF; --border: #DCE4EA;
@@ -34,7 +44,7 @@ input:focus { outline: 2px solid var(--accent); }
 `;
 
 /** Allows only the one style sheet, and forms that post to this server. */
-export const PAGE_SECURITY_POLICY = [
+const PAGE_SECURITY_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${hash('sha256', STYLE_SHEET, 'base64')}'`,
   "base-uri 'none'",
@@ -55,7 +65,7 @@ const LOGO = html`<svg width="64" height="64" viewBox="0 0 64 64" role="img" ari
   />
 </svg>`;
 
-export function renderPage(heading: string, content: Markup): Markup {
+function renderDocument({ heading, content }: Page): Markup {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -73,4 +83,19 @@ export function renderPage(heading: string, content: Markup): Markup {
         </main>
       </body>
     </html>`;
+}
+
+/** For a web page. `form` holds the fields of the HTML form that was posted, if any. */
+export function createPageRoute<E extends Endpoint>(
+  endpoint: E,
+  handler: (request: RouteRequest<E> & { form: URLSearchParams }) => Page | Promise<Page>,
+): Route {
+  return createRawRoute(endpoint, async request => {
+    const { http } = request;
+    const errorResponse = await limitBodySize(http, () => Promise.resolve());
+    if (errorResponse) return errorResponse;
+    const page = await handler({ ...request, form: new URLSearchParams(await http.req.text()) });
+    http.header('Content-Security-Policy', PAGE_SECURITY_POLICY);
+    return http.html(renderDocument(page), page.status);
+  });
 }

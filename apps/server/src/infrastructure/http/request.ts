@@ -1,9 +1,8 @@
 import { AppError } from '../app-error';
-import type { Caller } from './caller';
 import { resolveClientAddress } from './client-address';
 import type { RequestLimiter } from './request-limiter';
 import type { HttpContext, Route } from './route';
-import type { TransportContext } from './transport-context';
+import type { Caller, TransportContext } from './transport-context';
 import { parseJson, validateInput } from './validation';
 
 function getBearerToken(http: HttpContext): string {

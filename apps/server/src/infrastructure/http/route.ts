@@ -1,7 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Endpoint, EndpointResponse, ParsedEndpointInput } from '@wardroom/contracts/common';
 import type { Context } from 'hono';
-import type { Caller } from './caller';
+import type { Caller } from './transport-context';
 
 export interface HttpEnvironment {
   Bindings: HttpBindings;

@@ -1,9 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { run, type TaskList } from 'graphile-worker';
+import { Logger as JobLogger, run, type TaskList } from 'graphile-worker';
 import type { z } from 'zod';
 import type { Database, Executor } from '../database/connection';
 import type { Logger } from '../logger';
-import { createJobLogger } from './job-logger';
 import { superviseRunner } from './supervisor';
 import type { BackgroundWorker } from './periodic-task';
 
@@ -41,6 +40,14 @@ export function createTask<Payload>(
   handler: (payload: Payload) => Promise<void>,
 ): TaskList {
   return { [jobType.name]: payload => handler(jobType.payloadSchema.parse(payload)) };
+}
+
+/** Forwards only the error object, because graphile-worker's log text quotes error messages. */
+export function createJobLogger(logger: Logger): JobLogger {
+  return new JobLogger(scope => (level, _text, metadata) => {
+    if (String(level) !== 'error') return;
+    logger.error({ error: metadata?.error, task: scope.taskIdentifier }, 'job runner error');
+  });
 }
 
 interface JobRunnerOptions {

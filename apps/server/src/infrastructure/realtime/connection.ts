@@ -1,7 +1,7 @@
 import type { Writable } from 'node:stream';
 import type { SocketEvent } from '@wardroom/contracts/common';
 import type { WebSocket } from 'ws';
-import type { Caller } from '../http/caller';
+import type { Caller } from '../http/transport-context';
 import { encodeFrame } from './frames';
 
 const MAX_BUFFERED_BYTES = 1024 * 1024;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { defineEndpoint, emailSchema, normalizeDigits } from '@wardroom/contracts/common';
 import { AppError } from '../../../infrastructure/app-error';
-import { createPageRoute, type Page } from '../../../infrastructure/http/page-route';
+import { createPageRoute, type Page } from '../../../infrastructure/http/page';
 import { validateInput } from '../../../infrastructure/http/validation';
 import { deleteAccount } from '../../account/deletion';
 import { findUserByEmail } from '../../account/profile';

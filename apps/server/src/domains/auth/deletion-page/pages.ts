@@ -3,8 +3,7 @@ import { decodeEmail, MINUTE_MS } from '@wardroom/contracts/common';
 import type { ErrorCode } from '@wardroom/contracts/errors';
 import { html } from 'hono/html';
 import type { AppError } from '../../../infrastructure/app-error';
-import type { Markup } from '../../../infrastructure/http/page';
-import type { Page } from '../../../infrastructure/http/page-route';
+import type { Markup, Page } from '../../../infrastructure/http/page';
 
 export const DELETION_PAGE_PATH = '/delete-account';
 

@@ -1,11 +1,19 @@
 import type { ReceivedInvite } from '@wardroom/contracts/teams';
 import { html } from 'hono/html';
-import { renderPage, type Markup } from '../../../infrastructure/http/page';
+import type { Page } from '../../../infrastructure/http/page';
 
-export function renderInvitePage({ teamName, inviterName }: ReceivedInvite, token: string): Markup {
-  return renderPage(
-    `Join ${teamName}`,
-    html`
+export const INVALID_INVITE_PAGE: Page = {
+  status: 410,
+  heading: 'Invite no longer valid',
+  content: html`<p>
+    It may have been used, revoked or left to expire. Ask the team for a new one.
+  </p>`,
+};
+
+export function renderInvitePage({ teamName, inviterName }: ReceivedInvite, token: string): Page {
+  return {
+    heading: `Join ${teamName}`,
+    content: html`
       <p>${inviterName} invited you to their team on Wardroom.</p>
       <a href="wardroom://invites/${token}">Open in Wardroom</a>
       <small>
@@ -13,12 +21,5 @@ export function renderInvitePage({ teamName, inviterName }: ReceivedInvite, toke
         this invite. You’ll find the invite in the Teams tab.
       </small>
     `,
-  );
-}
-
-export function renderInvalidInvitePage(): Markup {
-  return renderPage(
-    'Invite no longer valid',
-    html`<p>It may have been used, revoked or left to expire. Ask the team for a new one.</p>`,
-  );
+  };
 }

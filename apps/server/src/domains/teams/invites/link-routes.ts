@@ -2,9 +2,9 @@ import { defineEndpoint } from '@wardroom/contracts/common';
 import { z } from 'zod';
 import type { Config } from '../../../infrastructure/config/config';
 import type { ServerContext } from '../../context';
-import { PAGE_SECURITY_POLICY } from '../../../infrastructure/http/page';
+import { createPageRoute } from '../../../infrastructure/http/page';
 import { createRawRoute, type Route } from '../../../infrastructure/http/route';
-import { renderInvalidInvitePage, renderInvitePage } from './invite-page';
+import { INVALID_INVITE_PAGE, renderInvitePage } from './invite-page';
 import { findInviteByToken } from './received-invites';
 
 /** The iOS bundle identifier and the Android application id. */
@@ -33,11 +33,9 @@ const getAndroidAssetLinksEndpoint = defineEndpoint({
 });
 
 function createInvitePageRoute(context: ServerContext): Route {
-  return createRawRoute(getInvitePageEndpoint, async ({ params: { token }, http }) => {
+  return createPageRoute(getInvitePageEndpoint, async ({ params: { token } }) => {
     const match = await findInviteByToken(context, token);
-    http.header('Content-Security-Policy', PAGE_SECURITY_POLICY);
-    if (!match) return http.html(renderInvalidInvitePage(), 410);
-    return http.html(renderInvitePage(match.invite, token));
+    return match ? renderInvitePage(match.invite, token) : INVALID_INVITE_PAGE;
   });
 }
 
