@@ -4,8 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AiConsentSheet } from './AiConsentSheet';
 import { useShowError } from '../shell/use-show-error';
-import { useAccount } from '../account/use-account';
-import { useUpdateAccount } from '../account/use-update-account';
+import { useAccount, useUpdateAccount } from '../account/use-account';
 
 export function AiConsentRow(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateAccount } from '../account/use-update-account';
+import { useUpdateAccount } from '../account/use-account';
 import { getErrorMessage } from '../i18n/error-message';
 import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 import { useAssistantStatusQuery } from './use-assistant-status';

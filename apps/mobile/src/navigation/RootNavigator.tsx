@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { ToastProvider } from '@wardroom/design';
 import type { ReactElement } from 'react';
-import { AccountProvider } from '../account/AccountProvider';
+import { AccountProvider } from '../account/use-account';
 import { AppLockGate } from './AppLockGate';
 import { useSessionState } from '../services/context';
 import type { ScreenMap } from '../modules/app-module';

@@ -1,7 +1,7 @@
 import type { Database } from '@nozbe/watermelondb';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
-import { createTaskQueue } from '../state/task-queue';
 
 const codeRequestSchema = z.object({
   email: z.string(),
@@ -36,7 +36,7 @@ export interface DeviceStorage {
 
 export function createDeviceStorage(database: Database): DeviceStorage {
   // The database rejects every call during a reset.
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
   const readState = (): Promise<DeviceState> => readPreference(database, DEVICE_STATE);
   return {
     readState: () => enqueueTask(readState),

@@ -2,13 +2,13 @@ import type { Database } from '@nozbe/watermelondb';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Account } from '@wardroom/contracts/account';
 import type { SignInResult } from '@wardroom/contracts/auth';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { SignOutReason, TokenManager } from '../api/token-manager';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 import type { Capabilities } from '../native/capabilities';
 import type { DeviceStorage } from './device-storage';
 import { createStore, type ReadonlyStore } from '../state/store';
-import { createTaskQueue } from '../state/task-queue';
 import type { RevocationQueue } from './revocation-queue';
 
 export type SessionState =
@@ -67,7 +67,7 @@ export function createSession({
   tokens,
 }: SessionDependencies): Session {
   const state = createStore<SessionState>({ status: 'loading' });
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
 
   async function clearDevice(): Promise<void> {
     state.setValue({ status: 'loading' });

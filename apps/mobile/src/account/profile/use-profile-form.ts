@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema, type AccountUpdate, type Profile } from '@wardroom/contracts/account';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { useAccount } from '../use-account';
-import { useUpdateAccount } from '../use-update-account';
+import { useAccount, useUpdateAccount } from '../use-account';
 import { useProfileDraft } from './use-profile-draft';
 
 interface ProfileForm {

@@ -2,8 +2,7 @@ import type { AccountSwitch } from '@wardroom/contracts/account';
 import { SwitchRow, type ListRowProps } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useShowError } from '../../shell/use-show-error';
-import { useAccount } from '../use-account';
-import { useUpdateAccount } from '../use-update-account';
+import { useAccount, useUpdateAccount } from '../use-account';
 
 interface AccountSwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   name: AccountSwitch;

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
+import pLimit from 'p-limit';
 import { queryUnreadMessages } from '../../database/chat/queries';
 import { createStore, type Unsubscribe } from '../../state/store';
-import { createTaskQueue } from '../../state/task-queue';
 import type { ChatEngine } from '../engine/chat-engine';
 import { runInBackground } from '../engine/context';
 import { markAsRead } from '../engine/read-marker';
@@ -21,7 +21,7 @@ export interface UnreadRange {
 export class UnreadTracker {
   /** Stays after its messages are read, until the user writes. */
   readonly unreadRange = createStore<UnreadRange | undefined>(undefined);
-  private readonly enqueueTask = createTaskQueue();
+  private readonly enqueueTask = pLimit(1);
   private conversation: LocalConversation | undefined;
   /** The read marker before the current absence or catch-up. All of its pages share one range. */
   private rangeStartMs: number | undefined;

@@ -6,12 +6,12 @@ import {
   setReactionEndpoint,
   type Message,
 } from '@wardroom/contracts/chat';
+import pLimit from 'p-limit';
 import { ApiError } from '../../api/api-error';
 import type { PendingChanges } from '../../database/chat/message-record';
 import { getMessageCollection } from '../../database/chat/queries';
 import { subscribeToValues } from '../../database/json-column';
 import type { Unsubscribe } from '../../state/store';
-import { createTaskQueue } from '../../state/task-queue';
 import { getDraftBody } from '../draft';
 import {
   applyPendingChanges,
@@ -102,7 +102,7 @@ async function sendNextChange(context: ChatContext, message: LocalMessage): Prom
 export function startChangeSender(context: ChatContext): Unsubscribe {
   const { database, socket } = context.services;
   const query = getMessageCollection(database).query(Q.where('has_pending_changes', true));
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
   let nextMessage: LocalMessage | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 

@@ -9,10 +9,10 @@ import {
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { contactsUpdatedEvent } from '@wardroom/contracts/discovery';
 import { teamUpdatedEvent } from '@wardroom/contracts/teams';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { readPreference, writePreference, type Preference } from '../../database/preferences';
 import { createStore, type Unsubscribe } from '../../state/store';
-import { createTaskQueue } from '../../state/task-queue';
 import { reportUnexpectedError, runInBackground, runWriter, type ChatContext } from './context';
 import { eraseExpiredMessages, EXPIRY_CHECK_INTERVAL_MS } from './expiry';
 import { prefetchRecentHistory } from './history';
@@ -51,7 +51,7 @@ interface SyncStatus {
 /** Runs syncs and live events one at a time, so that an older response never overwrites a newer one. */
 export class SyncScheduler {
   readonly status = createStore<SyncStatus>({ syncedAtMs: null, isSyncing: false, error: null });
-  private readonly enqueueTask = createTaskQueue();
+  private readonly enqueueTask = pLimit(1);
   /** A full sync that has not begun, which further requests share. */
   private queuedFullSync: Promise<void> | null = null;
   private readonly queuedEvents: MessageEvent[] = [];

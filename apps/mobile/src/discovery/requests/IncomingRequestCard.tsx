@@ -3,7 +3,7 @@ import { IconButton } from '@wardroom/design';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AnswerButtons } from '../../shell/AnswerButtons';
+import { DecisionButtons } from '../../shell/DecisionButtons';
 import { RequestCard } from './RequestCard';
 import { useRespondToRequest } from './use-request-changes';
 
@@ -32,12 +32,12 @@ export function IncomingRequestCard({
   );
   return (
     <RequestCard request={request} nowMs={nowMs} trailing={optionsButton}>
-      <AnswerButtons
+      <DecisionButtons
         acceptLabel={t('discovery.requests.accept')}
         declineLabel={t('discovery.requests.decline')}
-        pendingAnswer={mutation.isPending ? mutation.variables : null}
+        pendingDecision={mutation.isPending ? mutation.variables : null}
         isCompact
-        onAnswer={answer => mutation.mutate(answer)}
+        onDecide={decision => mutation.mutate(decision)}
       />
     </RequestCard>
   );

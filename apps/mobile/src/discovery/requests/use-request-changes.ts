@@ -12,7 +12,7 @@ import {
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
-import type { Answer } from '../../shell/AnswerButtons';
+import type { Decision } from '../../shell/DecisionButtons';
 import { useShowError } from '../../shell/use-show-error';
 import { useRefreshRelationships } from '../use-refresh-relationships';
 
@@ -62,13 +62,13 @@ function useChangeRequest<Change extends keyof typeof CHANGE_ENDPOINTS>(
 export function useRespondToRequest(
   { id: requestId, peer }: ChatRequest,
   onAccepted: (peerId: string) => void,
-): UseMutationResult<void, Error, Answer> {
+): UseMutationResult<void, Error, Decision> {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const restoration = useChangeRequest<'restored'>(requestId, () =>
     showToast(t('discovery.requests.restored')),
   );
-  return useChangeRequest<Answer>(requestId, change => {
+  return useChangeRequest<Decision>(requestId, change => {
     if (change === 'accepted') return onAccepted(peer.id);
     showToast(t('discovery.requests.declined'), 'success', {
       label: t('common.undo'),

@@ -96,7 +96,6 @@ export const chat = {
     reply: 'Reply',
     edit: 'Edit',
     copy: 'Copy',
-    copied: 'Copied',
     cancel: 'Delete',
     deleteForMe: {
       label: 'Delete for me',

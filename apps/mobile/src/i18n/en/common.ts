@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   clearSearch: 'Clear search',
   close: 'Close',
+  copied: 'Copied',
   deletedAccount: 'Deleted account',
   discard: {
     title: 'Discard your changes?',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatExpiry } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
-import { InviteAnswerButtons } from './InviteAnswerButtons';
+import { InviteDecisionButtons } from './InviteDecisionButtons';
 
 interface InviteCardProps {
   invite: ReceivedInvite;
@@ -30,7 +30,7 @@ export function InviteCard({ invite }: InviteCardProps): ReactElement {
           {expiry}
         </Text>
       </MediaObject>
-      <InviteAnswerButtons invite={invite} isCompact />
+      <InviteDecisionButtons invite={invite} isCompact />
     </Card>
   );
 }

@@ -18,11 +18,11 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { hasErrorCode } from '../../api/api-error';
 import { formatEmail } from '../../i18n/format-email';
-import type { Answer } from '../../shell/AnswerButtons';
+import type { Decision } from '../../shell/DecisionButtons';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { ShowTeamsButton } from '../ShowTeamsButton';
-import { InviteAnswerButtons } from './InviteAnswerButtons';
+import { InviteDecisionButtons } from './InviteDecisionButtons';
 import { InviteSummary } from './InviteSummary';
 import { useInviteLookup } from './use-received-invites';
 
@@ -69,8 +69,9 @@ export function InviteLookup({ token, onSwitchAccount }: InviteLookupProps): Rea
   if (!query.data) return <QueryFallback query={query} skeleton={<InviteSkeleton />} />;
 
   const { teamId } = query.data;
-  function leaveScreen(answer: Answer): void {
-    if (answer === 'accepted') navigation.dispatch(StackActions.replace('TeamDetail', { teamId }));
+  function leaveScreen(decision: Decision): void {
+    if (decision === 'accepted')
+      navigation.dispatch(StackActions.replace('TeamDetail', { teamId }));
     else navigation.goBack();
   }
 
@@ -81,7 +82,7 @@ export function InviteLookup({ token, onSwitchAccount }: InviteLookupProps): Rea
         <InviteSummary invite={query.data} />
       </ScreenBody>
       <ScreenFooter>
-        <InviteAnswerButtons invite={query.data} onAnswered={leaveScreen} />
+        <InviteDecisionButtons invite={query.data} onDecided={leaveScreen} />
       </ScreenFooter>
     </>
   );

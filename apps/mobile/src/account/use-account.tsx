@@ -1,10 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
-import { accountUpdatedEvent, getAccountEndpoint, type Account } from '@wardroom/contracts/account';
-import type { ReactElement, ReactNode } from 'react';
-import { useSocketEvent, useSocketReady } from '../services/api-hooks';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import {
+  accountUpdatedEvent,
+  getAccountEndpoint,
+  updateAccountEndpoint,
+  type Account,
+  type AccountUpdate,
+} from '@wardroom/contracts/account';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { refreshQueries } from '../api/query-client';
+import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
-import { AccountContext } from './use-account';
 
 interface AccountProviderProps {
   account: Account;
@@ -12,6 +17,8 @@ interface AccountProviderProps {
 }
 
 const ACCOUNT_QUERY_KEY = ['account'];
+
+const AccountContext = createContext<Account | null>(null);
 
 /** Updates the stored account with changes from the user's other devices. */
 function useAccountSync(): void {
@@ -32,4 +39,18 @@ function useAccountSync(): void {
 export function AccountProvider({ account, children }: AccountProviderProps): ReactElement {
   useAccountSync();
   return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+export function useAccount(): Account {
+  const account = use(AccountContext);
+  if (!account) throw new Error('useAccount requires a signed-in user');
+  return account;
+}
+
+export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
+  const { api, session } = useServices();
+  return useMutation({
+    mutationFn: (body: AccountUpdate) => api.request(updateAccountEndpoint, { body }),
+    onSuccess: account => session.saveAccount(account),
+  });
 }

@@ -2,42 +2,42 @@ import { Button, Row } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-export type Answer = 'accepted' | 'declined';
+export type Decision = 'accepted' | 'declined';
 
-interface AnswerButtonsProps {
+interface DecisionButtonsProps {
   acceptLabel: string;
   declineLabel: string;
-  /** The answer that is being sent. */
-  pendingAnswer: Answer | null;
+  /** The decision that is being sent. */
+  pendingDecision: Decision | null;
   isCompact?: boolean;
-  onAnswer: (answer: Answer) => void;
+  onDecide: (decision: Decision) => void;
 }
 
 /** For a team invite or a chat request. The buttons stack when large text needs the width. */
-export function AnswerButtons({
+export function DecisionButtons({
   acceptLabel,
   declineLabel,
-  pendingAnswer,
+  pendingDecision,
   isCompact,
-  onAnswer,
-}: AnswerButtonsProps): ReactElement {
+  onDecide,
+}: DecisionButtonsProps): ReactElement {
   return (
     <Row gap="sm" style={styles.row}>
       <Button
         label={declineLabel}
         variant="secondary"
         isCompact={isCompact}
-        isLoading={pendingAnswer === 'declined'}
-        isDisabled={pendingAnswer === 'accepted'}
-        onPress={() => onAnswer('declined')}
+        isLoading={pendingDecision === 'declined'}
+        isDisabled={pendingDecision === 'accepted'}
+        onPress={() => onDecide('declined')}
         style={styles.button}
       />
       <Button
         label={acceptLabel}
         isCompact={isCompact}
-        isLoading={pendingAnswer === 'accepted'}
-        isDisabled={pendingAnswer === 'declined'}
-        onPress={() => onAnswer('accepted')}
+        isLoading={pendingDecision === 'accepted'}
+        isDisabled={pendingDecision === 'declined'}
+        onPress={() => onDecide('accepted')}
         style={styles.button}
       />
     </Row>

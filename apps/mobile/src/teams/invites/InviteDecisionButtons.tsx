@@ -11,17 +11,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
 import { useServices } from '../../services/context';
-import { AnswerButtons, type Answer } from '../../shell/AnswerButtons';
+import { DecisionButtons, type Decision } from '../../shell/DecisionButtons';
 import { useShowError } from '../../shell/use-show-error';
 import { teamQueryKeys, useRefreshTeams } from '../use-teams';
 
-interface InviteAnswerButtonsProps {
+interface InviteDecisionButtonsProps {
   invite: ReceivedInvite;
   isCompact?: boolean;
-  onAnswered?: (answer: Answer) => void;
+  onDecided?: (decision: Decision) => void;
 }
 
-function useConsumeInvite(invite: ReceivedInvite): UseMutationResult<void, Error, Answer> {
+function useConsumeInvite(invite: ReceivedInvite): UseMutationResult<void, Error, Decision> {
   const { t } = useTranslation();
   const { api, queryClient } = useServices();
   const showToast = useShowToast();
@@ -34,8 +34,8 @@ function useConsumeInvite(invite: ReceivedInvite): UseMutationResult<void, Error
       void api.request(restoreInviteEndpoint, { params }).then(refreshTeams, showError),
   };
   return useMutation({
-    async mutationFn(answer: Answer) {
-      const endpoint = answer === 'accepted' ? acceptInviteEndpoint : declineInviteEndpoint;
+    async mutationFn(decision: Decision) {
+      const endpoint = decision === 'accepted' ? acceptInviteEndpoint : declineInviteEndpoint;
       try {
         await api.request(endpoint, { params });
       } catch (error) {
@@ -44,13 +44,13 @@ function useConsumeInvite(invite: ReceivedInvite): UseMutationResult<void, Error
         const isMember = (await api.request(listTeamsEndpoint)).some(
           ({ id }) => id === invite.teamId,
         );
-        if (isMember !== (answer === 'accepted')) throw error;
+        if (isMember !== (decision === 'accepted')) throw error;
       }
     },
-    async onSuccess(_result, answer) {
+    async onSuccess(_result, decision) {
       await refreshTeams();
-      const message = t(`teams.received.${answer}`, { name: invite.teamName });
-      showToast(message, 'success', answer === 'declined' ? undoAction : undefined);
+      const message = t(`teams.received.${decision}`, { name: invite.teamName });
+      showToast(message, 'success', decision === 'declined' ? undoAction : undefined);
     },
     onError(error) {
       showError(error);
@@ -62,20 +62,20 @@ function useConsumeInvite(invite: ReceivedInvite): UseMutationResult<void, Error
   });
 }
 
-export function InviteAnswerButtons({
+export function InviteDecisionButtons({
   invite,
   isCompact,
-  onAnswered,
-}: InviteAnswerButtonsProps): ReactElement {
+  onDecided,
+}: InviteDecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const mutation = useConsumeInvite(invite);
   return (
-    <AnswerButtons
+    <DecisionButtons
       acceptLabel={t('teams.received.accept')}
       declineLabel={t('teams.received.decline')}
-      pendingAnswer={mutation.isPending ? mutation.variables : null}
+      pendingDecision={mutation.isPending ? mutation.variables : null}
       isCompact={isCompact}
-      onAnswer={answer => mutation.mutate(answer, { onSuccess: () => onAnswered?.(answer) })}
+      onDecide={decision => mutation.mutate(decision, { onSuccess: () => onDecided?.(decision) })}
     />
   );
 }
