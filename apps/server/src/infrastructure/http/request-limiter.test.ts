@@ -1,5 +1,6 @@
 import { getAccountEndpoint } from '@wardroom/contracts/account';
-import { MAX_PENDING_REQUESTS_PER_USER } from '@wardroom/contracts/common';
+import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
+import { getHealthEndpoint, MAX_PENDING_REQUESTS_PER_USER } from '@wardroom/contracts/common';
 import { describe, expect, it } from 'vitest';
 import { fetchEndpoint } from '../../../../../dev/api-client';
 import { createFrozenClock } from '../../../../../test/fakes/test-clock';
@@ -45,6 +46,23 @@ describe('after a burst of ten times the rate', () => {
 
     expect(await otherUser.request(getAccountEndpoint)).toMatchObject({ id: otherUser.id });
   });
+});
+
+async function countThrottledRequests(endpoint, input) {
+  const responses = await Promise.all(
+    Array.from({ length: 11 }, () => fetchEndpoint(server.url, endpoint, input)),
+  );
+  return responses.filter(response => response.status === 429).length;
+}
+
+it('limits the repetitions of a token refresh', async () => {
+  const { refreshToken } = (await server.createUser()).signInResult;
+
+  expect(await countThrottledRequests(refreshTokensEndpoint, { body: { refreshToken } })).toBe(1);
+});
+
+it('does not limit health checks', async () => {
+  expect(await countThrottledRequests(getHealthEndpoint, {})).toBe(0);
 });
 
 describe('beside requests that never end', () => {

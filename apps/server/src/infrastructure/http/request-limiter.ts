@@ -7,27 +7,27 @@ import { AppError } from '../app-error';
 import type { Clock } from '../clock';
 import { waitWithTimeout } from '../timeout';
 
-const CONCURRENCY_PER_USER = 2;
-/** A request that takes longer waits for a provider or a model, so the user's next one starts. */
+const CONCURRENCY_PER_KEY = 2;
+/** A request that takes longer waits for a provider or a model, so it releases its slot. */
 const SLOT_TIMEOUT_MS = 250;
-/** An idle user saves up this many seconds of the rate, for bursts such as a first sync. */
+/** The bucket's capacity in seconds of the rate, for bursts such as a first sync. */
 const BURST_SECONDS = 10;
-const MAX_REFUSAL_DELAY_MS = 500;
-const MAX_TRACKED_USERS = 10_000;
+const MAX_REJECTION_DELAY_MS = 500;
+const MAX_KEY_COUNT = 10_000;
 
-interface UserQueue {
+interface RequestQueue {
   runInSlot: LimitFunction;
   pendingCount: number;
   tokenCount: number;
   refilledAtMs: number;
 }
 
-/** Keeps one user's requests from delaying another's, with a token bucket and a queue for each. */
+/** Keeps one client from delaying another, with a token bucket and a queue for each key. */
 export class RequestLimiter {
-  readonly #queuesByUserId = new LRUCache<string, UserQueue>({
-    max: MAX_TRACKED_USERS,
+  readonly #queuesByKey = new LRUCache<string, RequestQueue>({
+    max: MAX_KEY_COUNT,
     memoMethod: () => ({
-      runInSlot: pLimit(CONCURRENCY_PER_USER),
+      runInSlot: pLimit(CONCURRENCY_PER_KEY),
       pendingCount: 0,
       tokenCount: 0,
       refilledAtMs: 0,
@@ -39,13 +39,13 @@ export class RequestLimiter {
     private readonly clock: Clock,
   ) {}
 
-  async runRequest(userId: string, handleRequest: () => Promise<Response>): Promise<Response> {
-    const queue = this.#queuesByUserId.memo(userId);
+  async runRequest(key: string, handleRequest: () => Promise<Response>): Promise<Response> {
+    const queue = this.#queuesByKey.memo(key);
     this.#refillTokens(queue);
     if (queue.pendingCount >= MAX_PENDING_REQUESTS_PER_USER)
-      return refuseRequest(`more than ${MAX_PENDING_REQUESTS_PER_USER} requests in flight`);
+      return rejectRequest(`more than ${MAX_PENDING_REQUESTS_PER_USER} requests in flight`);
     if (queue.tokenCount < 1)
-      return refuseRequest(`more than ${this.requestsPerSecond} requests per second`);
+      return rejectRequest(`more than ${this.requestsPerSecond} requests per second`);
 
     queue.tokenCount -= 1;
     queue.pendingCount += 1;
@@ -62,7 +62,7 @@ export class RequestLimiter {
     }
   }
 
-  #refillTokens(queue: UserQueue): void {
+  #refillTokens(queue: RequestQueue): void {
     const nowMs = this.clock.now().getTime();
     const elapsedSeconds = Math.max(0, nowMs - queue.refilledAtMs) / SECOND_MS;
     queue.tokenCount = Math.min(
@@ -74,7 +74,7 @@ export class RequestLimiter {
 }
 
 /** The random delay keeps a client that retries at once from occupying the event loop. */
-async function refuseRequest(message: string): Promise<never> {
-  await waitForDelay(randomInt(MAX_REFUSAL_DELAY_MS));
+async function rejectRequest(message: string): Promise<never> {
+  await waitForDelay(randomInt(MAX_REJECTION_DELAY_MS));
   throw new AppError('rate_limited', message, { retryAfterSeconds: 1 });
 }

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { AppError } from '../app-error';
 import { resolveClientAddress } from './client-address';
 import type { RequestLimiter } from './request-limiter';
@@ -40,7 +41,11 @@ export function createRequestHandler(
         },
         http,
       });
-    if (isPublic) return runRoute();
+    // A public route without input, such as `/health`, is cheap and the same for every client.
+    if (isPublic && !params && !query && !body) return runRoute();
+    // Other public requests have no user, so the repetitions of one share its limits.
+    if (isPublic)
+      return limiter.runRequest(hash('sha256', http.req.url + bodyText), async () => runRoute());
 
     const caller = await authenticator.verifyAccessToken(getBearerToken(http));
     return limiter.runRequest(caller.userId, async () => {
