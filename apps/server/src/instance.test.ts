@@ -1,11 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { uploadFile } from '../../../test/factories/attachments';
 import { setUpTestServer } from '../../../test/server/test-server';
+import { attachments } from './domains/attachments/tables';
 import { createDiskFileStore } from './infrastructure/file-store/file-store';
-import { openInstance } from './instance';
+import { checkInstanceKeys, openInstance } from './instance';
 
 const server = await setUpTestServer();
 
@@ -19,6 +21,18 @@ it.each([
   await expect(openInstance({ ...server.context, config })).rejects.toThrow(
     'ENCRYPTION_KEYS lacks the key 1',
   );
+});
+
+it('accepts the right key although one value is corrupt', async () => {
+  const user = await server.createUser();
+  await uploadFile(server, user);
+  const { id } = await uploadFile(server, user);
+  await server.database
+    .update(attachments)
+    .set({ encryptedName: Buffer.alloc(40, server.context.keyring.activeKeyId) })
+    .where(eq(attachments.id, id));
+
+  await expect(checkInstanceKeys(server)).resolves.toBeUndefined();
 });
 
 it('refuses a file directory that cannot be written', async () => {

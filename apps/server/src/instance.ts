@@ -22,17 +22,20 @@ export function createInstance(dependencies: ServerDependencies): Instance {
   return { context, modules: createModules(context) };
 }
 
+export function checkInstanceKeys({ context, modules }: Instance): Promise<void> {
+  const columns = modules.flatMap(module => module.encryptedColumns ?? []);
+  return checkEncryptionKeys(context.database, context.keyring, columns);
+}
+
 /**
  * Migrates the database and composes the domains, without serving or running jobs. Rejects with a
  * `ConfigError` when the database, the keys or the file store are unusable.
  */
 export async function openInstance(dependencies: ServerDependencies): Promise<Instance> {
-  const { context, modules } = createInstance(dependencies);
-  const { database, keyring, logger, fileStore } = context;
-  const encryptedColumns = modules.flatMap(module => module.encryptedColumns ?? []);
-
+  const instance = createInstance(dependencies);
+  const { database, logger, fileStore } = instance.context;
   await checkFileStore(fileStore);
   await migrateDatabase(database, logger);
-  await checkEncryptionKeys(database, keyring, encryptedColumns);
-  return { context, modules };
+  await checkInstanceKeys(instance);
+  return instance;
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import { ConfigError } from './config/config';
+import { ConfigError, formatRootCause } from './config/config';
 import { createJobLogger } from './jobs/jobs';
 import type { Logger } from './logger';
 import type { Database } from './database/connection';
@@ -14,8 +14,8 @@ const MIGRATION_DIRECTORY = path.join(path.dirname(PACKAGE_FILE), 'migrations');
 
 /** Holds an advisory lock, so that instances that start together migrate one at a time. */
 export async function migrateDatabase(database: Database, logger: Logger): Promise<void> {
-  const client = await database.$client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new ConfigError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
+  const client = await database.$client.connect().catch((error: unknown) => {
+    throw new ConfigError(`Cannot connect to DATABASE_URL: ${formatRootCause(error)}`);
   });
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('wardroom_migrations'))");

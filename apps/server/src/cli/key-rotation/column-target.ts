@@ -3,6 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   getColumnName,
   type EncryptedColumn,
+  type EncryptedValue,
 } from '../../infrastructure/database/encrypted-columns';
 import { decryptText, encryptText } from '../../infrastructure/encryption/text-cipher';
 import {
@@ -11,11 +12,6 @@ import {
   type RotationContext,
   type RotationTarget,
 } from './rotation-target';
-
-interface EncryptedValue {
-  id: string;
-  value: Buffer;
-}
 
 function matchStaleValues({ keyring }: RotationContext, { valueColumn }: EncryptedColumn): SQL {
   return sql`get_byte(${valueColumn}, 0) <> ${keyring.activeKeyId}`;

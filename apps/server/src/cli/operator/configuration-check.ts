@@ -3,18 +3,15 @@ import { SECOND_MS } from '@wardroom/contracts/common';
 import pg from 'pg';
 import { createDependencies, createFileStore } from '../../dependencies';
 import { createConfiguredAiClient } from '../../infrastructure/ai/openai-client';
-import { ConfigError, type Config } from '../../infrastructure/config/config';
+import { ConfigError, formatRootCause, type Config } from '../../infrastructure/config/config';
 import { createConnectionOptions } from '../../infrastructure/database/connection';
-import { checkEncryptionKeys } from '../../infrastructure/database/encrypted-columns';
 import { checkFileStore } from '../../infrastructure/file-store/file-store';
 import { renderMail } from '../../infrastructure/mail/layout';
 import { createSmtpMailer } from '../../infrastructure/mail/mailer';
-import { createInstance } from '../../instance';
+import { checkInstanceKeys, createInstance } from '../../instance';
 
 const DATABASE_TIMEOUT_MS = 10 * SECOND_MS;
 const MODEL_TIMEOUT_MS = 60 * SECOND_MS;
-/** `undefined_table` and `undefined_column`. */
-const UNMIGRATED_ERROR_CODES = ['42P01', '42703'];
 const STORE_VARIABLES = ['PRIVACY_POLICY_URL', 'TERMS_URL', 'SUPPORT_URL'] as const;
 
 interface CheckOutcome {
@@ -48,18 +45,8 @@ async function checkFiles(config: Config): Promise<CheckOutcome> {
 }
 
 async function checkKeys(config: Config): Promise<CheckOutcome> {
-  const { context, modules } = createInstance(await createDependencies(config));
-  const { database, keyring } = context;
-  try {
-    for (const column of modules.flatMap(module => module.encryptedColumns ?? [])) {
-      await checkEncryptionKeys(database, keyring, [column]).catch((error: Error) => {
-        const code = error.cause instanceof pg.DatabaseError ? error.cause.code : undefined;
-        if (!code || !UNMIGRATED_ERROR_CODES.includes(code)) throw error;
-      });
-    }
-  } finally {
-    await database.$client.end();
-  }
+  const instance = createInstance(await createDependencies(config));
+  await checkInstanceKeys(instance).finally(() => instance.context.database.$client.end());
   return { status: 'ok', detail: 'no sampled value needs another key' };
 }
 
@@ -93,13 +80,6 @@ function checkStoreRules(config: Config): CheckOutcome {
   return { status: 'warning', detail: `the app stores require ${unsetNames.join(', ')}` };
 }
 
-/** Libraries put the system's reason, such as ECONNREFUSED, in `cause` or in `errors`. */
-function formatError(error: unknown): string {
-  if (error instanceof AggregateError) return formatError(error.errors[0]);
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? formatError(error.cause) : error.message;
-}
-
 async function runCheck(
   name: string,
   variableNames: string,
@@ -111,7 +91,7 @@ async function runCheck(
     const detail =
       error instanceof ConfigError
         ? error.message
-        : `${formatError(error)}; check ${variableNames}`;
+        : `${formatRootCause(error)}; check ${variableNames}`;
     return { name, status: 'FAILED', detail };
   }
 }

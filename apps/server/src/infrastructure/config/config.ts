@@ -79,6 +79,13 @@ export type Config = z.infer<typeof configSchema>;
 /** A start-up failure that the operator can fix. Its message is printed without a stack trace. */
 export class ConfigError extends Error {}
 
+/** Libraries put the system's reason, such as ECONNREFUSED, in `cause` or in `errors`. */
+export function formatRootCause(error: unknown): string {
+  if (error instanceof AggregateError) return formatRootCause(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? formatRootCause(error.cause) : error.message;
+}
+
 /** An empty variable counts as unset. Throws a `ConfigError` that names each invalid variable. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { ConfigError } from '../config/config';
-import { deleteStaleFiles, isMissingFileError } from './stale-files';
+import { ConfigError, formatRootCause } from '../config/config';
+import { deleteStaleFiles, ignoreMissingFile } from './stale-files';
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 
@@ -32,7 +32,9 @@ export async function checkFileStore(fileStore: FileStore): Promise<void> {
     await buffer(fileStore.readFile(key));
     await fileStore.deleteFile(key);
   } catch (error) {
-    throw new ConfigError(`Cannot store files in ${fileStore.variableName}: ${String(error)}`);
+    throw new ConfigError(
+      `Cannot store files in ${fileStore.variableName}: ${formatRootCause(error)}`,
+    );
   }
 }
 
@@ -41,7 +43,7 @@ async function replaceFile(sourcePath: string, targetPath: string): Promise<void
   try {
     await chown(sourcePath, (await stat(targetPath)).uid, -1);
   } catch (error) {
-    if (!isMissingFileError(error)) throw error;
+    ignoreMissingFile(error);
   }
   await rename(sourcePath, targetPath);
 }

@@ -1,14 +1,18 @@
-import { DAY_MS } from '@wardroom/contracts/common';
+import { DAY_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import { AwsClient } from 'aws4fetch';
 import { XMLBuilder, XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { Clock } from '../clock';
 import type { Config } from '../config/config';
+import { waitWithTimeout } from '../timeout';
 import type { FileStore } from './file-store';
+import { ignoreMissingFile } from './stale-files';
 
 /** The protocol's minimum. A write holds about this much in memory. */
 export const PART_BYTES = 5 * 1024 * 1024;
 const RETRY_COUNT = 3;
+/** `fetch` alone waits 5 minutes for the response headers. */
+export const RESPONSE_TIMEOUT_MS = MINUTE_MS;
 
 const xmlParser = new XMLParser({ parseTagValue: false, isArray: name => name === 'Upload' });
 const errorSchema = z.object({ Error: z.object({ Code: z.string() }) });
@@ -60,7 +64,10 @@ function createRequestSender(config: S3Config): SendRequest {
   return async (method, key, query, body) => {
     const objectUrl = new URL(key, config.S3_URL?.replace(/\/*$/, '/'));
     objectUrl.search = new URLSearchParams(query).toString();
-    const response = await client.fetch(objectUrl.href, { method, body, redirect: 'manual' });
+    const request = client.fetch(objectUrl.href, { method, body, redirect: 'manual' });
+    if (!(await waitWithTimeout(request, RESPONSE_TIMEOUT_MS)))
+      throw new Error(`no response from the S3 server in ${RESPONSE_TIMEOUT_MS} ms`);
+    const response = await request;
     if (!response.ok) await parseResponse(response);
     return response;
   };
@@ -130,7 +137,8 @@ export function createS3FileStore(config: S3Config, clock: Clock): FileStore {
       for await (const chunk of body ?? []) yield Buffer.from(chunk as Uint8Array);
     },
     async deleteFile(key) {
-      await sendRequest('DELETE', key);
+      // Amazon S3 returns 204 for a missing key, and some other servers return NoSuchKey.
+      await sendRequest('DELETE', key).catch(ignoreMissingFile);
     },
     async deletePartialFiles() {
       const document = await parseResponse(await sendRequest('GET', '', { uploads: '' }));

@@ -9,6 +9,11 @@ export function isMissingFileError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ENOENT';
 }
 
+/** Rethrows every other error. */
+export function ignoreMissingFile(error: unknown): void {
+  if (!isMissingFileError(error)) throw error;
+}
+
 /** Deletes the temporary files, named `*<suffix>`, that a crash left in `directory`. */
 export async function deleteStaleFiles(directory: string, suffix: string): Promise<void> {
   for await (const { name } of await opendir(directory)) {
@@ -19,7 +24,7 @@ export async function deleteStaleFiles(directory: string, suffix: string): Promi
       const ageMs = Date.now() - (await stat(filePath)).mtimeMs;
       if (ageMs > STALE_AGE_MS) await rm(filePath);
     } catch (error) {
-      if (!isMissingFileError(error)) throw error;
+      ignoreMissingFile(error);
     }
   }
 }
