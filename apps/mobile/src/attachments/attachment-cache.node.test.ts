@@ -49,6 +49,15 @@ it('stores a video under the extension that iOS needs to play it', async () => {
   expect(await cacheAttachment(services, { id: attachmentId, kind: 'video' })).toMatch(/\.mp4$/);
 });
 
+it('stores a document under its own path after it was cached as an image', async () => {
+  const { services, files } = await setUpCache();
+  await cacheAttachment(services, { id: attachmentId, kind: 'image' });
+
+  await cacheAttachment(services, { id: attachmentId, kind: 'document' });
+
+  expect(files.contentsByPath.has(`attachments/${attachmentId}/original.bin`)).toBe(true);
+});
+
 it('deletes every variant of an attachment', async () => {
   const { services, files } = await setUpCache();
   await cacheAttachment(services, attachmentId, 'original');

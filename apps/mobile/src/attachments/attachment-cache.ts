@@ -26,7 +26,10 @@ export function getFileQueryKey(
   variant: AttachmentVariant,
   field: 'uri' | 'downloadProgress',
 ): QueryKey {
-  return [QUERY_ROOT, source && getAttachmentDirectory(resolveSource(source)), variant, field];
+  if (source === null) return [QUERY_ROOT];
+  const reference = resolveSource(source);
+  const path = getAttachmentPath(reference, variant);
+  return [QUERY_ROOT, getAttachmentDirectory(reference), path, field];
 }
 
 async function downloadFile(
