@@ -9,6 +9,8 @@ it('keeps the end of a long name', () => {
 it.each([
   ['Budget.CSV', 'application/octet-stream', 'text/csv'],
   ['notes.txt', 'application/octet-stream', 'text/plain'],
+  ['Budget.xls', 'application/x-cfb', 'application/vnd.ms-excel'],
+  ['Plan.pages', 'application/zip', 'application/vnd.apple.pages'],
   ['Makefile', 'application/octet-stream', 'application/octet-stream'],
   ['invoice.txt', 'application/pdf', 'application/pdf'],
 ])('resolves %s, stored as %s, to %s', (name, mime, expectedMime) => {

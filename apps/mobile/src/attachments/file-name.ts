@@ -2,7 +2,8 @@ import { ATTACHMENT_NAME_LENGTH, type AttachmentKind } from '@wardroom/contracts
 import { DateTime } from 'luxon';
 import mimeTypes from 'mime';
 
-const UNKNOWN_MIME = 'application/octet-stream';
+/** What a signature gives for text such as CSV, and for Office and iWork files in their containers. */
+const GENERIC_MIMES = ['application/octet-stream', 'application/x-cfb', 'application/zip'];
 const SHORT_NAME_LENGTH = { start: 20, end: 17 };
 
 export function getFileExtension(fileName: string): string | undefined {
@@ -36,7 +37,7 @@ export function shortenFileName(fileName: string): string {
   return [...characters.slice(0, start), '…', ...characters.slice(-end)].join('');
 }
 
-/** The server takes the type from a file's signature, which text formats such as CSV lack. */
+/** The server takes the type from a file's signature. The name refines a generic one. */
 export function resolveMime({ name, mime }: { name: string; mime: string }): string {
-  return mime === UNKNOWN_MIME ? (mimeTypes.getType(name) ?? mime) : mime;
+  return GENERIC_MIMES.includes(mime) ? (mimeTypes.getType(name) ?? mime) : mime;
 }
