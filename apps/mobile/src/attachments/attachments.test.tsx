@@ -62,6 +62,19 @@ describe('the picker', () => {
     expect(await screen.findByText(/100 MB limit applies/)).toBeOnTheScreen();
     expect(screen.getByText('100.1 MB · Not added')).toBeOnTheScreen();
   });
+
+  it('names an unreadable file and keeps the other', async () => {
+    const { capabilities } = await renderConversation();
+    const files = [createPickedFile({ name: 'Plan.pdf', isUnreadable: true }), createPickedFile()];
+    capabilities.mediaPicker.pickDocuments.mockResolvedValue({ status: 'picked', files });
+    await pressButton('Attach');
+
+    await pressButton('Choose a file');
+
+    await screen.findByText('Can’t open this file');
+    expect(screen.getByText('Plan.pdf')).toBeOnTheScreen();
+    expect(screen.getByText('Sunset.jpg', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
 });
 
 describe('video compression', () => {

@@ -8,6 +8,8 @@ export interface PickedFile {
   width?: number;
   height?: number;
   durationSec?: number;
+  /** The picker could not copy it, as with a cloud file while offline. */
+  isUnreadable?: boolean;
 }
 
 export type PickResult =

@@ -82,22 +82,23 @@ async function acceptFiles(
     else failures.push({ reason, nextSource: source, files: [file] });
   }
 
-  async function acceptFile(file: PickedFile, index: number): Promise<void> {
-    const kind = getAttachmentKind(file, options);
-    if (attachments.length === maxCount) return rejectFile({ ...file, kind }, 'tooMany');
+  async function acceptFile(pickedFile: PickedFile, index: number): Promise<void> {
+    const file = { ...pickedFile, kind: getAttachmentKind(pickedFile, options) };
+    if (attachments.length === maxCount) return rejectFile(file, 'tooMany');
+    if (file.isUnreadable) return rejectFile(file, 'unreadable');
     // A recording exists nowhere else. Its length is limited instead, so that it fits once compressed.
     if (file.sizeBytes > ATTACHMENT_MAX_BYTES && source !== 'videoCamera') {
-      return rejectFile({ ...file, kind }, 'tooLarge');
+      return rejectFile(file, 'tooLarge');
     }
     const onProgress = (fraction: number): void =>
       options.onProgress({ fraction: (index + fraction) / files.length, fileCount: files.length });
     if (files.length > 1) onProgress(0);
     try {
       attachments.push(
-        await prepareAttachment(services, file, kind, { accepts, signal, onProgress }),
+        await prepareAttachment(services, pickedFile, file.kind, { accepts, signal, onProgress }),
       );
     } catch {
-      rejectFile({ ...file, kind }, 'unreadable');
+      rejectFile(file, 'unreadable');
     }
   }
 

@@ -25,7 +25,8 @@ async function copyDocument({
     files: [{ uri, fileName: 'document' }],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error') throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  if (copy.status === 'error')
+    return { ...metadata, uri, sizeBytes: size ?? 0, isUnreadable: true };
   const sizeBytes = await getFileSize(convertUriToPath(copy.localUri));
   return { ...metadata, uri: copy.localUri, sizeBytes };
 }

@@ -124,10 +124,14 @@ describe('pickDocuments', () => {
     expect(await mediaPicker.pickDocuments('any')).toEqual({ status });
   });
 
-  it('rejects when the copy fails', async () => {
-    pick.mockResolvedValue([DOCUMENT]);
-    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);
+  it('marks only the file whose copy fails as unreadable', async () => {
+    pick.mockResolvedValue([DOCUMENT, DOCUMENT]);
+    keepLocalCopy
+      .mockResolvedValueOnce([{ status: 'error', copyError: 'No connection' }])
+      .mockResolvedValueOnce([{ status: 'success', localUri: 'file:///cache/1/document' }]);
 
-    await expect(mediaPicker.pickDocuments('any')).rejects.toThrow('No space left');
+    const { files } = await mediaPicker.pickDocuments('any');
+
+    expect(files.map(file => file.isUnreadable)).toEqual([true, undefined]);
   });
 });
