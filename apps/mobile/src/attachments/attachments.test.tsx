@@ -107,6 +107,15 @@ describe('video compression', () => {
     expect(signal.aborted).toBe(true);
   });
 
+  it('continues when the user tries to dismiss its sheet', async () => {
+    const { signal } = await startCompression();
+    const [sheet] = screen.getAllByLabelText('Preparing your video…');
+
+    act(() => sheet.props.onAccessibilityEscape());
+
+    expect(signal.aborted).toBe(false);
+  });
+
   it('ignores progress that is reported after Cancel', async () => {
     const { reportProgress } = await startCompression();
     await pressButton('Cancel');

@@ -15,7 +15,8 @@ export function CompressionSheet({ progress, onCancel }: CompressionSheetProps):
   const { fraction = 0, fileCount: count = 1 } = progress ?? {};
   const title = t('attachments.picker.compressionTitle', { count });
   return (
-    <Sheet isOpen={progress !== null} onClose={onCancel} label={title}>
+    // Only the button cancels, because that discards a recording.
+    <Sheet isOpen={progress !== null} onClose={() => undefined} label={title}>
       <Column gap="xs">
         <Text role="heading" variant="title">
           {title}
