@@ -103,6 +103,7 @@ export function createFakeCapabilities(server) {
       }),
     registerBackgroundFetch: jest.fn(),
     playHaptic: jest.fn(),
+    getLanguage: () => 'de-DE',
     copyText: jest.fn(),
     reportError: jest.fn(),
   };

@@ -70,6 +70,7 @@ export const browserCapabilities: Capabilities = {
     setInterval(() => void task(), BACKGROUND_FETCH_INTERVAL_MS);
     deviceState.isForeground.subscribe(() => void task());
   },
+  getLanguage: () => Intl.DateTimeFormat().resolvedOptions().locale,
   playHaptic: kind => console.debug(`haptic: ${kind}`),
   copyText: text => void navigator.clipboard.writeText(text),
   reportError: error => reportError(error),

@@ -67,6 +67,8 @@ export type HapticKind = 'selection' | 'impact' | 'success' | 'error';
 export interface Capabilities {
   device: Device;
   clock: Clock;
+  /** The BCP 47 tag of the phone's language, which the app may have no translation for. */
+  getLanguage: () => string;
   /** False in the background. On Android that includes a system picker or prompt over the app. */
   isForeground: ReadonlyStore<boolean>;
   network: Network;

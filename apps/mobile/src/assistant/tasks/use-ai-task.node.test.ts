@@ -8,20 +8,22 @@ afterEach(() => jest.clearAllTimers());
 
 async function startTask() {
   const server = createFakeServer();
-  const socket = new SocketClient(
-    '',
-    { getAccessToken: () => 'token' },
-    createFakeCapabilities(server),
-  );
+  const capabilities = createFakeCapabilities(server);
+  const socket = new SocketClient('', { getAccessToken: () => 'token' }, capabilities);
   socket.start();
   await jest.advanceTimersByTimeAsync(0);
   const states = [];
-  const stopTask = startAiTask(socket, { kind: 'improve_draft', draft: 'hi' }, state =>
-    states.push(state),
-  );
+  const task = { kind: 'improve_draft', draft: 'hi' };
+  const stopTask = startAiTask({ socket, capabilities }, task, state => states.push(state));
   const { clientId } = server.receivedEvents.at(-1);
   return { server, states, stopTask, clientId };
 }
+
+it("sends the phone's language", async () => {
+  const { server } = await startTask();
+
+  expect(server.receivedEvents.at(-1).language).toBe('de-DE');
+});
 
 it("ignores the deltas of the assistant's reply", async () => {
   const { server, states, clientId } = await startTask();

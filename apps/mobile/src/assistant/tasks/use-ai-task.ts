@@ -12,8 +12,9 @@ import { isErrorCode } from '@wardroom/contracts/errors';
 import { useEffect, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import type { ApiErrorCode } from '../../api/api-error';
-import { ACK_TIMEOUT_MS, type SocketClient } from '../../api/socket-client';
+import { ACK_TIMEOUT_MS } from '../../api/socket-client';
 import { useServices } from '../../services/context';
+import type { Services } from '../../services/services';
 
 export interface AiTaskState {
   text: string;
@@ -27,7 +28,7 @@ const INITIAL_STATE: AiTaskState = { text: '' };
 
 /** Returns the function that stops the task. */
 export function startAiTask(
-  socket: SocketClient,
+  { socket, capabilities }: Services,
   task: AiTask,
   onChange: (state: AiTaskState) => void,
 ): () => void {
@@ -60,7 +61,7 @@ export function startAiTask(
     }),
     socket.isReady.subscribe(handleNetworkFailure),
   ];
-  const language = Intl.DateTimeFormat().resolvedOptions().locale;
+  const language = capabilities.getLanguage();
   if (!socket.sendEvent<AiTaskEvent>({ type: 'ai.task', clientId, task, language }))
     handleNetworkFailure();
 
@@ -74,10 +75,10 @@ export function startAiTask(
 
 /** Runs each new `task` object once, and stops it when it is replaced. */
 export function useAiTask(task: AiTask | null): AiTaskState {
-  const { socket } = useServices();
+  const services = useServices();
   const [progress, setProgress] = useState<{ task: AiTask; state: AiTaskState }>();
   useEffect(() => {
-    if (task) return startAiTask(socket, task, state => setProgress({ task, state }));
-  }, [socket, task]);
+    if (task) return startAiTask(services, task, state => setProgress({ task, state }));
+  }, [services, task]);
   return progress?.task === task ? progress.state : INITIAL_STATE;
 }

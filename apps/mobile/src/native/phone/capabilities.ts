@@ -3,7 +3,7 @@ import type { Capabilities } from '../capabilities';
 import { registerBackgroundFetch } from './background-fetch';
 import { startCrashReporter } from './crash-reporter';
 import { SecureDeleteAdapter } from './database-adapter';
-import { getDevice } from './device';
+import { getDevice, getLanguage } from './device';
 import { files } from './files/files';
 import { shareSheet } from './files/share-sheet';
 import { deleteTemporaryFiles } from './files/temporary-files';
@@ -28,6 +28,7 @@ export function createPhoneCapabilities(settings: Settings, appVersion: string):
   return {
     device: getDevice(),
     clock: { now: () => Date.now() },
+    getLanguage,
     isForeground: observeForeground(),
     network: createNetwork(),
     keychain,

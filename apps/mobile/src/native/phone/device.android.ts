@@ -7,3 +7,7 @@ export function getDevice(): Device {
   const name = hasBrand ? Model : `${Brand.charAt(0).toUpperCase()}${Brand.slice(1)} ${Model}`;
   return { platform: 'android', name: name.trim().slice(0, DEVICE_NAME_LENGTH.max) || 'Android' };
 }
+
+export function getLanguage(): string {
+  return Intl.DateTimeFormat().resolvedOptions().locale;
+}

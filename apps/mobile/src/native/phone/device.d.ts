@@ -1,4 +1,7 @@
 import type { Device } from '@wardroom/contracts/auth';
 
-/** Names the phone by its model. Metro selects the file. */
+// Metro selects the file.
+
+/** Names the phone by its model. */
 export function getDevice(): Device;
+export function getLanguage(): string;

@@ -1,8 +1,13 @@
 import { DEVICE_NAME_LENGTH } from '@wardroom/contracts/auth';
 import { Platform } from 'react-native';
 import { getDevice } from './device.android';
+import { getLanguage } from './device.ios';
 
-jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+jest.mock('react-native', () => ({
+  Platform: { OS: 'android' },
+  Settings: new Map([['AppleLanguages', ['pt-BR', 'en-BR']]]),
+}));
+jest.mock('react-native-device-info', () => ({}));
 
 it.each([
   ['its brand and model', 'samsung', 'SM-S928B', 'Samsung SM-S928B'],
@@ -13,4 +18,8 @@ it.each([
   Platform.constants = { Brand, Model };
 
   expect(getDevice()).toEqual({ platform: 'android', name: expected });
+});
+
+it("takes an iPhone's language from its first preferred one", () => {
+  expect(getLanguage()).toBe('pt-BR');
 });
