@@ -1,9 +1,9 @@
-import { Platform } from 'react-native';
+import { Platform, Settings } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { recentsScreen } from '../specs/NativeRecentsScreen';
 import { deviceLock } from './device-lock';
 
-jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+jest.mock('react-native', () => ({ Platform: {}, Settings: { set: jest.fn() } }));
 jest.mock('react-native-keychain', () => ({
   ACCESS_CONTROL: { BIOMETRY_ANY_OR_DEVICE_PASSCODE: 'BiometryAnyOrDevicePasscode' },
   ACCESSIBLE: {},
@@ -24,6 +24,7 @@ jest.mock('../specs/NativeRecentsScreen', () => ({
 
 beforeEach(() => {
   jest.resetAllMocks();
+  Platform.OS = 'android';
   Keychain.isPasscodeAuthAvailable.mockResolvedValue(true);
   Keychain.getGenericPassword.mockResolvedValue({ password: 'lock' });
 });
@@ -93,4 +94,12 @@ it('leaves the content in Recents visible after a cancelled enableLock', async (
   await deviceLock.enableLock('Turn on');
 
   expect(recentsScreen.setContentHidden).not.toHaveBeenCalledWith(true);
+});
+
+it('has iOS close a document preview in the background', async () => {
+  Platform.OS = 'ios';
+
+  await deviceLock.enableLock('Turn on');
+
+  expect(Settings.set).toHaveBeenLastCalledWith({ isContentHidden: true });
 });

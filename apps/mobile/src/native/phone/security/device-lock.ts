@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, Settings } from 'react-native';
 import {
   ACCESS_CONTROL,
   ACCESSIBLE,
@@ -49,6 +49,12 @@ async function promptUser(title: string): Promise<boolean> {
   }
 }
 
+/** SceneDelegate.swift reads the iOS setting. */
+function setContentHidden(isContentHidden: boolean): void {
+  if (Platform.OS === 'ios') Settings.set({ isContentHidden });
+  else recentsScreen?.setContentHidden(isContentHidden);
+}
+
 export const deviceLock: DeviceLock = {
   async getAvailability() {
     if (Platform.OS === 'android' && Platform.Version < ANDROID_MIN_API_LEVEL) return 'unsupported';
@@ -56,18 +62,18 @@ export const deviceLock: DeviceLock = {
   },
   async enableLock(promptTitle) {
     const isEnabled = await promptUser(promptTitle);
-    recentsScreen?.setContentHidden(isEnabled);
+    setContentHidden(isEnabled);
     return isEnabled;
   },
   async authenticateUser(promptTitle) {
     // The native setting does not outlive the process, and App lock prompts at every launch.
-    recentsScreen?.setContentHidden(true);
+    setContentHidden(true);
     // Removing the passcode requires entering it, and leaves no credential to verify.
     if (!(await isPasscodeAuthAvailable())) return true;
     return promptUser(promptTitle);
   },
   async disableLock() {
     await resetGenericPassword({ service: SERVICE });
-    recentsScreen?.setContentHidden(false);
+    setContentHidden(false);
   },
 };
