@@ -8,8 +8,12 @@ import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { drawInvoice } from '../../../../../dev/samples/draw-invoice';
 import { createImage } from '../../../../../test/factories/attachment-files';
-import { downloadFile } from '../../../../../test/factories/attachments';
-import { RECEIPT_DETAILS, uploadReceipt } from '../../../../../test/factories/receipts';
+import { downloadFile, uploadFile } from '../../../../../test/factories/attachments';
+import {
+  createReceipt,
+  RECEIPT_DETAILS,
+  uploadReceipt,
+} from '../../../../../test/factories/receipts';
 import { createFakeAiClient } from '../../../../../test/fakes/ai-client';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { attachments } from '../attachments/tables';
@@ -49,6 +53,17 @@ describe('a PDF of two pages', () => {
 
     expect((await owner.request(createReceiptEndpoint, { body })).pageIds).toEqual(receipt.pageIds);
   });
+});
+
+it('stores no page of an upload whose receipt id already exists', async () => {
+  const user = await server.createUser();
+  const { id } = await createReceipt(server, user);
+  const file = { purpose: 'receipt', kind: 'document', content: await createPdf() };
+  const { id: documentId } = await uploadFile(server, user, file);
+
+  await user.request(createReceiptEndpoint, { body: { id, documentId } });
+
+  expect(await server.database.$count(attachments, eq(attachments.ownerId, user.id))).toBe(2);
 });
 
 it('deletes the original and every page with the receipt', async () => {

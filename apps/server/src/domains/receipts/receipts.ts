@@ -12,6 +12,7 @@ import type { AttachmentRow } from '../attachments/tables';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../context';
+import type { Executor } from '../../infrastructure/database/connection';
 import { validateInput } from '../../infrastructure/http/validation';
 import { runReceiptChange } from './changes';
 import { getLatestCalendarDate, normalizeFields } from './fields';
@@ -32,6 +33,10 @@ async function requireUpload(
   throw new AppError('not_found', `caller has no uploaded receipt ${kind} ${attachmentId}`);
 }
 
+async function hasReceipt(executor: Executor, receiptId: string): Promise<boolean> {
+  return (await executor.$count(receipts, eq(receipts.id, receiptId))) > 0;
+}
+
 /** Idempotent. Throws `not_found` when another user has the id, or another receipt has the upload. */
 export async function createReceipt(
   context: ServerContext,
@@ -41,11 +46,12 @@ export async function createReceipt(
   const { database, keyring, clock } = context;
   const { id } = newReceipt;
   const original = await requireUpload(context, ownerId, newReceipt);
-  // An attached upload already has its receipt, which is this one when the request is a retry.
-  const pageIds = original.attachedAt ? null : await storePages(context, original);
+  // A retry can come with a new upload. An attached upload already has its receipt.
+  const isNew = !original.attachedAt && !(await hasReceipt(database, id));
+  const pageIds = isNew ? await storePages(context, original) : null;
 
   return runReceiptChange(database, ownerId, async (transaction, sequence) => {
-    if (pageIds && (await transaction.$count(receipts, eq(receipts.id, id))) === 0) {
+    if (pageIds && !(await hasReceipt(transaction, id))) {
       const createdAt = clock.now();
       for (const attachmentId of new Set([original.id, ...pageIds])) {
         await claimAttachment(
