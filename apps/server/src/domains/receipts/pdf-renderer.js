@@ -1,19 +1,31 @@
-// A child process that reads a PDF from stdin and writes a serialized `RenderResult` to stdout. It is
-// JavaScript so that Node runs it without a loader, from src/ as well as from dist/.
+// A child process that reads a PDF from stdin and writes a serialized `RenderResult` to stdout.
+// Node 20 cannot run TypeScript without a loader, so its types are JSDoc, which tsc checks.
+/** @import { RenderOptions, RenderResult } from './pdf' */
 import { buffer } from 'node:stream/consumers';
 import { serialize } from 'node:v8';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import sharp from 'sharp';
 
-const { maxPageCount, maxEdgePx, longPageSizePx, jpegQuality } = JSON.parse(process.argv[2]);
+/** @type {RenderOptions} */
+const options = JSON.parse(String(process.argv[2]));
+const { maxPageCount, maxEdgePx, longPageSizePx, jpegQuality } = options;
 
-/** A single long page, such as a till roll, gets a legible width. The caller splits it. */
+/**
+ * A single long page, such as a till roll, gets a legible width. The caller splits it.
+ * @param {{ originalWidth: number, originalHeight: number }} pageSize
+ * @param {number} pageCount
+ * @returns {number}
+ */
 function calculateScale({ originalWidth: width, originalHeight: height }, pageCount) {
   const scale = maxEdgePx / Math.max(width, height);
   const longPageScale = Math.min(longPageSizePx.width / width, longPageSizePx.height / height);
   return pageCount === 1 ? Math.max(scale, longPageScale) : scale;
 }
 
+/**
+ * @param {Buffer} pdf
+ * @returns {Promise<RenderResult>}
+ */
 async function renderPages(pdf) {
   const library = await PDFiumLibrary.init();
   const document = await library.loadDocument(pdf);
@@ -31,13 +43,16 @@ async function renderPages(pdf) {
   return { jpegs };
 }
 
-function getErrorCode(error) {
-  // PDFium traps when an allocation exceeds the memory limit.
-  if (error instanceof WebAssembly.RuntimeError) return 'pdf_too_complex';
-  return /password|security/i.test(error.message) ? 'pdf_password_protected' : 'pdf_unreadable';
+/**
+ * @param {Error} error
+ * @returns {RenderResult}
+ */
+function classifyError({ name, message }) {
+  // PDFium traps with a `WebAssembly.RuntimeError` when an allocation exceeds the memory limit.
+  if (name === 'RuntimeError') return { errorCode: 'pdf_too_complex' };
+  if (/password|security/i.test(message)) return { errorCode: 'pdf_password_protected' };
+  return { errorCode: 'pdf_unreadable' };
 }
 
-const result = await renderPages(await buffer(process.stdin)).catch(error => ({
-  errorCode: getErrorCode(error),
-}));
+const result = await renderPages(await buffer(process.stdin)).catch(classifyError);
 process.stdout.write(serialize(result));

@@ -19,18 +19,21 @@ import { JPEG_QUALITY } from '../attachments/uploads/images';
 const MEMORY_LIMIT_BYTES = 512 * 1024 * 1024;
 const WASM_PAGE_BYTES = 64 * 1024;
 
+const RENDER_OPTIONS = {
+  maxPageCount: PDF_MAX_PAGE_COUNT,
+  maxEdgePx: IMAGE_MAX_EDGE_PX,
+  longPageSizePx: {
+    ...LONG_IMAGE_MAX_SIZE_PX,
+    width: IMAGE_MAX_EDGE_PX / LONG_IMAGE_MIN_ASPECT_RATIO,
+  },
+  jpegQuality: JPEG_QUALITY,
+};
+export type RenderOptions = typeof RENDER_OPTIONS;
+
 const RENDERER_ARGUMENTS = [
   `--wasm-max-mem-pages=${MEMORY_LIMIT_BYTES / WASM_PAGE_BYTES}`,
   fileURLToPath(new URL('./pdf-renderer.js', import.meta.url)),
-  JSON.stringify({
-    maxPageCount: PDF_MAX_PAGE_COUNT,
-    maxEdgePx: IMAGE_MAX_EDGE_PX,
-    longPageSizePx: {
-      ...LONG_IMAGE_MAX_SIZE_PX,
-      width: IMAGE_MAX_EDGE_PX / LONG_IMAGE_MIN_ASPECT_RATIO,
-    },
-    jpegQuality: JPEG_QUALITY,
-  }),
+  JSON.stringify(RENDER_OPTIONS),
 ];
 
 const ERROR_MESSAGES = {
@@ -52,7 +55,7 @@ const renderResultSchema = z.union([
     pageCount: z.int().optional(),
   }),
 ]);
-type RenderResult = z.infer<typeof renderResultSchema>;
+export type RenderResult = z.infer<typeof renderResultSchema>;
 
 /** A process, because a worker thread's `resourceLimits` do not cover WebAssembly memory. */
 async function runRenderer(pdf: Readable): Promise<RenderResult> {
