@@ -13,7 +13,7 @@ export class FakeConversation {
   /** How far the server's clock is ahead of the phone's. */
   clockOffsetMs = 0;
   expiryDays = null;
-  blockedMemberIds = [];
+  blockedUserIds = [];
   detailsChangeCount = 0;
   sequence = 0;
   messages = [];
@@ -167,7 +167,7 @@ export class FakeConversation {
     const unreadMessages = messages.filter(
       ({ state, senderId, createdAt }) =>
         state === 'sent' &&
-        ![user.id, ...this.blockedMemberIds].includes(senderId) &&
+        ![user.id, ...this.blockedUserIds].includes(senderId) &&
         createdAt > lastReadAt,
     );
     return {
@@ -180,7 +180,7 @@ export class FakeConversation {
       lastReadAt,
       readByAllAt: this.getReadByAllAt(user),
       expiryDays: this.expiryDays,
-      blockedMemberIds: this.blockedMemberIds,
+      blockedUserIds: this.blockedUserIds,
       detailsHash: String(this.detailsChangeCount),
       avatarId: this.avatarId,
       ...this.preferences,

@@ -18,13 +18,13 @@ export type ConversationDetails = Pick<
   | 'formerMembers'
   | 'sendPermission'
   | 'expiryDays'
-  | 'blockedMemberIds'
+  | 'blockedUserIds'
 >;
 
 export function selectDetails(conversation: LocalConversation): ConversationDetails {
   const { id, kind, name, avatarId, members, formerMembers } = conversation;
-  const { teamId, aiEnabledAt, sendPermission, expiryDays, blockedMemberIds } = conversation;
-  const settings = { teamId, aiEnabledAt, sendPermission, expiryDays, blockedMemberIds };
+  const { teamId, aiEnabledAt, sendPermission, expiryDays, blockedUserIds } = conversation;
+  const settings = { teamId, aiEnabledAt, sendPermission, expiryDays, blockedUserIds };
   return { id, kind, name, avatarId, members, formerMembers, ...settings };
 }
 
@@ -71,11 +71,11 @@ export function countUnreadMessages(conversations: LocalConversation[], nowMs: n
     .reduce((total, count) => total + count, 0);
 }
 
-export function isFromBlockedMember(
-  { kind, blockedMemberIds }: LocalConversation,
+export function isFromBlockedUser(
+  { blockedUserIds }: Pick<LocalConversation, 'blockedUserIds'>,
   { senderId }: LocalMessage,
 ): boolean {
-  return kind === 'group' && senderId !== null && blockedMemberIds.includes(senderId);
+  return senderId !== null && blockedUserIds.includes(senderId);
 }
 
 /** The other person of a direct conversation. */

@@ -12,7 +12,7 @@ import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
 /** A direct conversation with two unread messages, and a more recent group with one. */
-async function renderChats({ blockedMemberIds = [], incoming = [] } = {}) {
+async function renderChats({ blockedUserIds = [], incoming = [] } = {}) {
   const chatServer = createFakeChatServer();
   const direct = chatServer.createConversation({ clockOffsetMs: -HOUR_MS });
   direct.addMessages(TOMAS, 2);
@@ -22,7 +22,7 @@ async function renderChats({ blockedMemberIds = [], incoming = [] } = {}) {
       kind: 'group',
       name: 'Launch crew',
       members: [MAYA, PRIYA],
-      blockedMemberIds,
+      blockedUserIds,
     })
     .addMessage(PRIYA, 'Final frame\nis out');
   const server = chatServer.createDeviceServer();
@@ -68,7 +68,7 @@ it('previews a group message on one line after its sender', async () => {
 });
 
 it('does not preview a blocked person’s group message', async () => {
-  await renderChats({ blockedMemberIds: [PRIYA.id] });
+  await renderChats({ blockedUserIds: [PRIYA.id] });
 
   expect(await screen.findByText('Message from someone you blocked')).toBeOnTheScreen();
 });

@@ -307,16 +307,29 @@ describe('messages', () => {
     expect(capabilities.links.openUrl).toHaveBeenCalledWith('https://example.com/notes');
   });
 
-  it('collapses the message of a blocked person in a group until Show is pressed', async () => {
+  it.each([
+    ['text', {}],
+    ['card', { systemEvent: { kind: 'start_requested', actorId: PRIYA.id } }],
+  ])("collapses a blocked user's %s in a group", async (_title, fields) => {
+    await openConversation({
+      ...GROUP,
+      blockedUserIds: [PRIYA.id],
+      messages: [[PRIYA, 'unwelcome', fields]],
+    });
+
+    await findButton('Show');
+
+    expect(screen.queryByText('unwelcome')).toBeNull();
+  });
+
+  it('expands a collapsed message on Show', async () => {
     const { user } = await openConversation({
       ...GROUP,
-      blockedUsers: [PRIYA],
+      blockedUserIds: [PRIYA.id],
       messages: [[PRIYA, 'unwelcome']],
     });
-    const showButton = await findButton('Show');
-    expect(screen.queryByText('unwelcome')).toBeNull();
 
-    await user.press(showButton);
+    await user.press(await findButton('Show'));
 
     expect(screen.getByText('unwelcome')).toBeOnTheScreen();
   });
@@ -324,7 +337,7 @@ describe('messages', () => {
   it('collapses consecutive messages of a blocked person into one row', async () => {
     await openConversation({
       ...GROUP,
-      blockedUsers: [PRIYA],
+      blockedUserIds: [PRIYA.id],
       messages: [
         [TOMAS, 'first'],
         [PRIYA, 'one'],
@@ -342,7 +355,7 @@ describe('messages', () => {
 
     await openConversation({
       ...GROUP,
-      blockedUsers: [PRIYA],
+      blockedUserIds: [PRIYA.id],
       messages: [[TOMAS, 'first'], ...collapsedMessages],
       isRead: true,
     });

@@ -36,8 +36,8 @@ export const conversationSchema = z.object({
   ...conversationPreferencesSchema.shape,
   /** New messages expire this many days after they are sent. Null keeps them. */
   expiryDays: z.int().nullable(),
-  /** The members of a group whom the caller has blocked. Their messages are never unread. */
-  blockedMemberIds: z.array(idSchema),
+  /** In a group, everyone whom the caller has blocked. Their messages are never unread. */
+  blockedUserIds: z.array(idSchema),
   /** Changes with the name, the members and every setting, and not with messages. */
   detailsHash: z.string(),
   /** The sequence number of the latest change, or 0. */

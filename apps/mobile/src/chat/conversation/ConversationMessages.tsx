@@ -113,10 +113,10 @@ export function ConversationMessages({
   const renderMessage = useCallback(
     (item: GroupedMessage) => {
       const { senderId, systemEvent } = item.message;
-      if (systemEvent)
-        return <SystemMessageRow conversation={conversation} message={item.message} />;
       if (senderId && isCollapsed(item.message))
         return <BlockedMessagesNotice onReveal={() => revealSender(senderId)} />;
+      if (systemEvent)
+        return <SystemMessageRow conversation={conversation} message={item.message} />;
       return <MessageRow {...item} conversation={conversation} handlers={handlers} />;
     },
     [conversation, handlers, isCollapsed, revealSender],

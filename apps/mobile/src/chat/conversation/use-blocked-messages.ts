@@ -1,8 +1,7 @@
 import { HISTORY_PAGE_SIZE } from '@wardroom/contracts/chat';
 import { useCallback, useEffect, useState } from 'react';
-import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { useStoreSelector } from '../../state/use-store-selector';
-import type { ConversationDetails } from '../local-conversation';
+import { isFromBlockedUser, type ConversationDetails } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
 import type { MessageHistory } from '../messages/message-history';
 
@@ -16,20 +15,17 @@ interface BlockedMessages {
 
 /** Collapses the messages of blocked users in a group. The row of `firstUnreadId` always remains. */
 export function useBlockedMessages(
-  { kind }: ConversationDetails,
+  { blockedUserIds }: ConversationDetails,
   history: MessageHistory,
   firstUnreadId: string | undefined,
 ): BlockedMessages {
-  const blockedUserIds = useBlockedUserIds();
   const [revealedUserIds, setRevealedUserIds] = useState<string[]>([]);
 
   const isCollapsed = useCallback(
-    ({ senderId }: LocalMessage) =>
-      kind === 'group' &&
-      senderId !== null &&
-      blockedUserIds.has(senderId) &&
-      !revealedUserIds.includes(senderId),
-    [kind, blockedUserIds, revealedUserIds],
+    (message: LocalMessage) =>
+      isFromBlockedUser({ blockedUserIds }, message) &&
+      !revealedUserIds.some(id => id === message.senderId),
+    [blockedUserIds, revealedUserIds],
   );
 
   // A mostly collapsed page adds too few rows for the list to request the page before it.

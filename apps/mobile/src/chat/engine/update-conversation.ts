@@ -10,7 +10,7 @@ import {
   queryUnreadMessages,
   queryVisibleMessages,
 } from '../../database/chat/queries';
-import { isFromBlockedMember, type LocalConversation } from '../local-conversation';
+import { isFromBlockedUser, type LocalConversation } from '../local-conversation';
 import {
   applyPendingChanges,
   isMentioned,
@@ -132,8 +132,7 @@ async function summarizeMessages(
     message => message.state !== 'hidden' && getSortKey(message) >= historyStartMs,
   );
   const unreadMessages = visibleMessages.filter(
-    message =>
-      isUnread(message, userId, lastReadAtMs) && !isFromBlockedMember(conversation, message),
+    message => isUnread(message, userId, lastReadAtMs) && !isFromBlockedUser(conversation, message),
   );
   const candidates = [...newestRecords.map(record => record.value), ...visibleMessages];
   const lastMessage = sortMessages(candidates).at(-1);

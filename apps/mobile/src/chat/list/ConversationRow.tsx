@@ -17,7 +17,7 @@ import { ConversationAvatar } from '../ConversationAvatar';
 import type { Draft } from '../draft';
 import {
   getLastActivityMs,
-  isFromBlockedMember,
+  isFromBlockedUser,
   type LocalConversation,
 } from '../local-conversation';
 import { PreviewRow, PreviewText } from './PreviewRow';
@@ -57,7 +57,7 @@ export const ConversationRow = memo(function ConversationRow({
   function getPreview(): string {
     if (showsDraft) return summarizeDraft(draft);
     if (!lastMessage) return t('chat.preview.empty');
-    return isFromBlockedMember(conversation, lastMessage)
+    return isFromBlockedUser(conversation, lastMessage)
       ? t('chat.preview.blocked')
       : formatPreview(conversation, lastMessage, userId);
   }

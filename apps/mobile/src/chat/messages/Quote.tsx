@@ -21,7 +21,7 @@ import { useQueryValues } from '../../database/use-query-values';
 import { useShowError } from '../../shell/use-show-error';
 import { summarizeMessage } from '../conversation-text';
 import { updateConversation } from '../engine/update-conversation';
-import { findSender, type ConversationDetails } from '../local-conversation';
+import { findSender, isFromBlockedUser, type ConversationDetails } from '../local-conversation';
 import { applyPendingChanges, toLocalMessage, type LocalMessage } from '../local-message';
 import { useChatEngine } from '../use-chat-engine';
 
@@ -88,7 +88,7 @@ export function Quote({
   const { userId } = useChatEngine();
   const result = useOriginalMessage(conversation.id, messageId);
   const original = typeof result === 'string' ? undefined : result;
-  const isBlocked = conversation.blockedMemberIds.includes(original?.senderId ?? '');
+  const isBlocked = original && isFromBlockedUser(conversation, original);
   const attachment = !isBlocked && original?.attachment?.hasThumbnail ? original.attachment : null;
   const { uri } = useAttachmentUri(attachment, 'thumbnail');
   const jump = useMutation({ mutationFn: onPress, onError: useShowError() });

@@ -64,7 +64,7 @@ it.each([
   [
     'a blocked person in a group',
     PRIYA,
-    { kind: 'group', name: 'Crew', members: [MAYA, PRIYA], blockedMemberIds: [PRIYA.id] },
+    { kind: 'group', name: 'Crew', members: [MAYA, PRIYA], blockedUserIds: [PRIYA.id] },
   ],
   ['the assistant', { id: null }, { kind: 'ai', members: [MAYA] }],
 ])('shows none for a message from %s', async (_title, sender, conversationFields) => {

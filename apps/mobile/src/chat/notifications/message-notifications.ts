@@ -11,7 +11,7 @@ import type { ChatEngine } from '../engine/chat-engine';
 import { runInBackground, type ReceivedChanges } from '../engine/context';
 import {
   countUnreadMessages,
-  isFromBlockedMember,
+  isFromBlockedUser,
   isListedConversation,
   type LocalConversation,
 } from '../local-conversation';
@@ -60,7 +60,7 @@ function isNotifiable(
     isListedConversation(conversation) &&
     engine.openConversationId.getValue() !== conversation.id &&
     isUnread(message, userId, conversation.lastReadAtMs) &&
-    !isFromBlockedMember(conversation, message) &&
+    !isFromBlockedUser(conversation, message) &&
     (!isMuted(conversation, services.capabilities.clock.now()) || isMentioned(message, userId))
   );
 }

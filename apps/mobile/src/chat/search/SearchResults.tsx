@@ -10,7 +10,7 @@ import { useStore } from '../../state/store';
 import { getConversationTitle } from '../conversation-text';
 import { ConversationRow } from '../list/ConversationRow';
 import {
-  isFromBlockedMember,
+  isFromBlockedUser,
   isListedConversation,
   type LocalConversation,
 } from '../local-conversation';
@@ -48,7 +48,7 @@ export function SearchResults({ searchText, conversationId }: SearchResultsProps
 
   function renderMessage(message: LocalMessage): ReactElement | [] {
     const conversation = conversations.find(({ id }) => id === message.conversationId);
-    if (!conversation || isFromBlockedMember(conversation, message)) return [];
+    if (!conversation || isFromBlockedUser(conversation, message)) return [];
     return (
       <MessageResultRow
         key={message.localId}

@@ -22,7 +22,7 @@ export const serverFieldsSchema = z.object({
   isPinned: z.boolean().default(false),
   archivedThrough: z.string().nullable().default(null),
   expiryDays: z.number().nullable().default(null),
-  blockedMemberIds: z.array(z.string()).default([]),
+  blockedUserIds: z.array(z.string()).default([]),
   readByAllAt: z.string().nullable().default(null),
   detailsHash: z.string().default(''),
 });

@@ -47,13 +47,13 @@ export function queryVisibleMessages(
 
 export function queryUnreadMessages(
   database: Database,
-  { id, kind, lastReadAtMs, blockedMemberIds }: LocalConversation,
+  { id, kind, lastReadAtMs, blockedUserIds }: LocalConversation,
   userId: string,
 ): Query<MessageRecord> {
   return queryVisibleMessages(database, id, lastReadAtMs + 1).extend(
     Q.where('state', 'sent'),
     // `notIn` also excludes null, which outside the assistant's conversation is a system message.
-    Q.where('sender_id', kind === 'ai' ? Q.notEq(userId) : Q.notIn([userId, ...blockedMemberIds])),
+    Q.where('sender_id', kind === 'ai' ? Q.notEq(userId) : Q.notIn([userId, ...blockedUserIds])),
   );
 }
 

@@ -22,7 +22,7 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 const sendPermission = sql<SendPermission>`CASE
   WHEN ${conversations.kind} <> 'direct' THEN 'allowed'
-  WHEN cardinality(member_summary.ids) < 2 THEN 'peer_deleted'
+  WHEN member_summary.member_count < 2 THEN 'peer_deleted'
   WHEN has_chat_consent(${conversations.fixedMemberIds}[1], ${conversations.fixedMemberIds}[2])
     THEN 'allowed'
   ELSE 'request_required'
@@ -36,7 +36,7 @@ const memberSummary = sql`(
         'avatarId', profile.avatar_id, 'role', member.role)
       ORDER BY member.joined_at, member.user_id
     ) AS members,
-    array_agg(member.user_id) AS ids,
+    count(*) AS member_count,
     CASE WHEN bool_or(profile.read_receipts_enabled AND profile.id = ${memberships.userId})
       THEN min(coalesce(member.shared_read_at, member.joined_at))
         FILTER (WHERE profile.id <> ${memberships.userId})
@@ -45,10 +45,9 @@ const memberSummary = sql`(
   WHERE member.conversation_id = ${conversations.id}
 ) member_summary`;
 
-const blockedMemberIds = sql<string[]>`ARRAY(
+const blockedUserIds = sql<string[]>`ARRAY(
   SELECT ${blocks.blockedId} FROM ${blocks}
   WHERE ${conversations.kind} = 'group' AND ${blocks.blockerId} = ${memberships.userId}
-    AND ${blocks.blockedId} = ANY(member_summary.ids)
   ORDER BY 1
 )`;
 
@@ -58,7 +57,7 @@ const versionFields = {
   detailsHash: sql<string>`md5(concat(
     to_jsonb(${conversations}) - 'sequence' - 'last_message_at',
     to_jsonb(${memberships}) - 'last_read_at' - 'shared_read_at',
-    member_summary.members, ${blockedMemberIds}
+    member_summary.members, ${blockedUserIds}
   ))`,
   readByAllAt: sql`member_summary.read_by_all_at`.mapWith((time: string): string | null =>
     new Date(time).toISOString(),
@@ -105,7 +104,7 @@ export async function loadConversationViews(
       lastMessage: lastMessages,
       lastMessageSender: publicProfileColumns,
       members: sql<ConversationMember[]>`member_summary.members`,
-      blockedMemberIds,
+      blockedUserIds,
       ...versionFields,
       unreadCount,
     })

@@ -1,5 +1,5 @@
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
-import { addGroupMembersEndpoint } from '@wardroom/contracts/chat';
+import { addGroupMembersEndpoint, removeGroupMemberEndpoint } from '@wardroom/contracts/chat';
 import { describe, expect, it } from 'vitest';
 import {
   createDirectConversation,
@@ -20,6 +20,26 @@ it("does not count the user's own messages", async () => {
   await storeMessage(server, sender, conversationId);
 
   expect((await fetchConversation(sender, conversationId)).unreadCount).toBe(0);
+});
+
+it("does not count a blocked member's group messages", async () => {
+  const { admin, member, conversationId } = await createGroup(server);
+  await storeMessage(server, member, conversationId);
+
+  await createBlock(server, admin, member);
+
+  expect((await fetchConversation(admin, conversationId)).unreadCount).toBe(0);
+});
+
+it('keeps a blocked user who has left the group in blockedUserIds', async () => {
+  const { admin, member, conversationId } = await createGroup(server);
+  await createBlock(server, admin, member);
+
+  await member.request(removeGroupMemberEndpoint, {
+    params: { conversationId, userId: member.id },
+  });
+
+  expect((await fetchConversation(admin, conversationId)).blockedUserIds).toEqual([member.id]);
 });
 
 it("sends conversation.read to the reader's other devices", async () => {
