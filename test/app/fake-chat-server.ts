@@ -108,15 +108,19 @@ function addChatHandlers(server, listConversations) {
   });
   server.listChanges = server.handleRequest(listChangesEndpoint, ({ params, query }) => {
     const conversation = requireConversation(params);
-    const hasLastChange = conversation
-      .listMessages(account)
-      .some(
+    const messages = conversation.listMessages(account);
+    const hasLastChange =
+      !query.lastChangeId ||
+      messages.some(
         ({ id, sequence }) => id === query.lastChangeId && sequence >= query.lastChangeSequence,
       );
-    if (query.after > conversation.sequence || (query.lastChangeId && !hasLastChange))
+    const hasSkippedMessage = messages.some(
+      ({ state, createdAt, sequence }) =>
+        state !== 'hidden' && createdAt > query.lastSentAt && sequence <= query.after,
+    );
+    if (query.after > conversation.sequence || !hasLastChange || hasSkippedMessage)
       throw createServerError('cursor_invalid');
-    const changes = conversation
-      .listMessages(account)
+    const changes = messages
       .filter(({ sequence }) => sequence > query.after)
       .sort((left, right) => left.sequence - right.sequence);
     const page = createPage(changes, CHANGE_PAGE_SIZE);

@@ -32,6 +32,11 @@ export function getLastActivityMs({ lastMessage, joinedAt }: LocalConversation):
   return lastMessage?.createdAtMs ?? Date.parse(joinedAt);
 }
 
+/** A row of release 1.0.0 has no `lastSentAtMs`. */
+export function getLastSentAtMs(conversation: LocalConversation): number {
+  return conversation.lastSentAtMs ?? getLastActivityMs(conversation);
+}
+
 /** True until a first sync has stored the first unread message. `unreadCount` is too low until then. */
 export function lacksUnreadMessages(conversation: LocalConversation): boolean {
   return conversation.hadOlderUnread && conversation.historyStartMs > conversation.lastReadAtMs;
@@ -49,11 +54,11 @@ export function isListedConversation({ kind }: LocalConversation): boolean {
   return kind !== 'ai';
 }
 
-/** An unread mention brings back a muted conversation too. An unsent message does not count yet. */
+/** An unread mention unarchives a muted conversation too. */
 export function isArchivedConversation(conversation: LocalConversation, nowMs: number): boolean {
-  const { lastMessage, hasUnreadMention } = conversation;
+  const { hasUnreadMention } = conversation;
   const preferences = hasUnreadMention ? { ...conversation, mutedUntil: null } : conversation;
-  return isArchived(preferences, lastMessage?.serverId ? lastMessage.createdAtMs : 0, nowMs);
+  return isArchived(preferences, getLastSentAtMs(conversation), nowMs);
 }
 
 /** For badges. A muted conversation counts as one message, and only while it has an unread mention. */

@@ -65,6 +65,8 @@ const changeQuerySchema = z.object({
   /** The message id and sequence number of the last change that the device applied. */
   lastChangeId: idSchema.optional(),
   lastChangeSequence: sequenceParameterSchema.optional(),
+  /** The latest `createdAt` that the device has received. */
+  lastSentAt: timestampSchema.optional(),
 });
 export type ChangeQuery = z.infer<typeof changeQuerySchema>;
 

@@ -33,7 +33,7 @@ export function applyLiveChanges(
 /** Fetches every change after the conversation's cursor, with one transaction for each page. */
 export async function fetchChanges(
   context: ChatContext,
-  { id: conversationId, cursor, lastChange }: LocalConversation,
+  { id: conversationId, cursor, lastChange, lastSentAtMs }: LocalConversation,
 ): Promise<LocalConversation | undefined> {
   const { api, database } = context.services;
   const { messages, ...page } = await api.request(listChangesEndpoint, {
@@ -42,6 +42,7 @@ export async function fetchChanges(
       after: cursor,
       lastChangeId: lastChange?.id,
       lastChangeSequence: lastChange?.sequence,
+      lastSentAt: lastSentAtMs ? new Date(lastSentAtMs).toISOString() : undefined,
     },
   });
   const knownRecords = await fetchRecordsById(

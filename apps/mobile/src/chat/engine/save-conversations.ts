@@ -148,6 +148,7 @@ function toLocalConversation(conversation: Conversation, userId: string): LocalC
     formerMembers: selectFormerMembers(lastMessageSender ? [lastMessageSender] : [], members),
     cursor: conversation.sequence,
     lastChange: toLastChange(conversation.lastMessage),
+    lastSentAtMs: Date.parse(conversation.lastMessageAt),
     historyStartMs: lastMessage?.createdAtMs ?? 0,
     hadOlderUnread: conversation.unreadCount > unreadCount,
     lastReadAtMs,

@@ -7,6 +7,7 @@ import {
 } from '../../../../../test/app/chat-device';
 import { createDocument, MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
 import { getAttachmentPath } from '../../attachments/attachment-paths';
+import { isArchivedConversation } from '../local-conversation';
 import { fetchOlderMessages } from './history';
 import { markAsRead } from './read-marker';
 import { SYNC_RETRY_DELAY_MS } from './sync-scheduler';
@@ -169,6 +170,35 @@ describe('a server that was restored from a backup', () => {
 
       expect(await device.listBodies(conversation)).toEqual(['backed up', ...newBodies, 'unsent']);
     },
+  );
+
+  it('skips no message when a lost reaction is made again', async () => {
+    const { device, conversation } = await startDeviceWithConversation();
+    const { id } = conversation.addMessage(TOMAS, 'backed up');
+    const restoreBackup = conversation.createBackup();
+    conversation.setReaction(id, TOMAS, '👍');
+    await device.setOnline(false);
+    restoreBackup();
+    conversation.addMessage(TOMAS, 'new');
+    conversation.setReaction(id, TOMAS, '👍');
+
+    await device.setOnline(true);
+
+    expect(await device.listBodies(conversation)).toEqual(['backed up', 'new']);
+  });
+});
+
+it('keeps a conversation that a message unarchived out of the archive while a reply is pending', async () => {
+  const { device, conversation } = await startDeviceWithConversation({
+    preferences: { mutedUntil: null, isPinned: false, archivedThrough: new Date().toISOString() },
+  });
+  conversation.addMessage(TOMAS, 'hello');
+  await device.setOnline(false);
+
+  await device.sendMessage(conversation, 'pending');
+
+  expect(isArchivedConversation(await device.getConversation(conversation), Date.now())).toBe(
+    false,
   );
 });
 

@@ -10,7 +10,7 @@ import {
   queryUnreadMessages,
   queryVisibleMessages,
 } from '../../database/chat/queries';
-import { isFromBlockedUser, type LocalConversation } from '../local-conversation';
+import { getLastSentAtMs, isFromBlockedUser, type LocalConversation } from '../local-conversation';
 import {
   applyPendingChanges,
   isMentioned,
@@ -114,7 +114,7 @@ async function summarizeMessages(
   conversation: LocalConversation,
   changedIds: string[],
   changedMessages: LocalMessage[],
-): Promise<Pick<LocalConversation, 'lastMessage' | 'unreadCount' | 'hasUnreadMention'>> {
+): Promise<Partial<LocalConversation>> {
   const { id, historyStartMs, lastReadAtMs } = conversation;
   const isUnchanged = Q.where('id', Q.notIn(changedIds));
   const newestRecords = await queryVisibleMessages(services.database, id, historyStartMs)
@@ -136,7 +136,11 @@ async function summarizeMessages(
   );
   const candidates = [...newestRecords.map(record => record.value), ...visibleMessages];
   const lastMessage = sortMessages(candidates).at(-1);
+  const sentTimesMs = changedMessages
+    .filter(({ sequence }) => sequence > 0)
+    .map(({ createdAtMs }) => createdAtMs);
   return {
+    lastSentAtMs: Math.max(getLastSentAtMs(conversation), ...sentTimesMs),
     lastMessage: lastMessage ? applyPendingChanges(lastMessage) : null,
     unreadCount: unchangedUnreadCount + unreadMessages.length,
     hasUnreadMention:

@@ -19,7 +19,7 @@ import { useShowError } from '../../shell/use-show-error';
 import { runInBackground } from '../engine/context';
 import { updateConversation } from '../engine/update-conversation';
 import {
-  getLastActivityMs,
+  getLastSentAtMs,
   isArchivedConversation,
   type LocalConversation,
 } from '../local-conversation';
@@ -51,7 +51,7 @@ function useUpdatePreferences(conversationId: string): (update: PreferenceUpdate
         const { mutedUntil, isPinned, archivedThrough } = stored;
         previousFields = { mutedUntil, isPinned, archivedThrough };
         const nowMs = capabilities.clock.now();
-        const fields = applyPreferenceUpdate(stored, body, getLastActivityMs(stored), nowMs);
+        const fields = applyPreferenceUpdate(stored, body, getLastSentAtMs(stored), nowMs);
         // Without a hash, the next sync takes the server's values, whatever becomes of the request.
         return { fields: { ...fields, detailsHash: '' } };
       });

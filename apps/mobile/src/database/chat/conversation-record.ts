@@ -38,6 +38,8 @@ const localConversationSchema = serverFieldsSchema.extend({
   cursor: z.number(),
   /** The last change up to `cursor`. A server that lacks it was restored from a backup. */
   lastChange: z.object({ id: z.string(), sequence: z.number() }).optional(),
+  /** The latest `createdAtMs` that the server has delivered. It never decreases. */
+  lastSentAtMs: z.number().optional(),
   /** Every message from this time on is stored. It is 0 when the whole history is. */
   historyStartMs: z.number(),
   /** Whether unread messages preceded the first stored one, when the conversation was new here. */

@@ -106,15 +106,19 @@ describe('a cursor from before a restore', () => {
     ],
     [
       'ends at an edit that the server lacks',
-      firstId => ({ after: 2, lastChangeId: firstId, lastChangeSequence: 2 }),
+      firstAck => ({ after: 2, lastChangeId: firstAck.id, lastChangeSequence: 2 }),
+    ],
+    [
+      'covers a message that the device lacks',
+      firstAck => ({ after: 2, lastSentAt: firstAck.createdAt }),
     ],
   ])('is rejected when it %s', async (_title, buildQuery) => {
     const { admin, conversationId } = await createGroup(server);
-    const [{ id }] = await storeNumberedMessages(server, admin, conversationId, 3);
+    const [firstAck] = await storeNumberedMessages(server, admin, conversationId, 3);
 
     const page = admin.request(listChangesEndpoint, {
       params: { conversationId },
-      query: buildQuery(id),
+      query: buildQuery(firstAck),
     });
 
     await expect(page).rejects.toMatchObject({ code: 'cursor_invalid' });
@@ -130,4 +134,14 @@ it('accepts a cursor that ends at a "Delete for me"', async () => {
   expect(
     await admin.request(listChangesEndpoint, { params: { conversationId }, query }),
   ).toMatchObject({ messages: [], cursor: sequence });
+});
+
+it('accepts a cursor that is behind newer messages', async () => {
+  const { admin, conversationId } = await createGroup(server);
+  const [{ id, createdAt }] = await storeNumberedMessages(server, admin, conversationId, 2);
+  const query = { after: 1, lastChangeId: id, lastChangeSequence: 1, lastSentAt: createdAt };
+
+  expect(
+    await admin.request(listChangesEndpoint, { params: { conversationId }, query }),
+  ).toMatchObject({ messages: [{ body: '2' }] });
 });

@@ -5,7 +5,7 @@ import {
   type ChangeQuery,
   type MessagePage,
 } from '@wardroom/contracts/chat';
-import { and, desc, eq, gt, gte, inArray, lt, or } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, lte, or } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { publicProfileColumns, users } from '../../account/tables';
 import type { ServerContext } from '../../context';
@@ -24,6 +24,11 @@ import { decodeMessages, toHiddenRow } from './message-rows';
 
 function listNamedUserIds({ senderId, systemEvent }: MessageRow): string[] {
   return [senderId ?? [], systemEvent?.actorId ?? [], systemEvent?.userIds ?? []].flat();
+}
+
+/** No message is older than the Unix epoch, and PostgreSQL rejects the year 0. */
+function parseMessageTime(timestamp: string): Date {
+  return new Date(Math.max(Date.parse(timestamp), 0));
 }
 
 /** `rows` is longer than `pageSize` when there is another page. */
@@ -51,10 +56,7 @@ export async function listMessages(
   { before, limit = HISTORY_PAGE_SIZE }: { before?: string; limit?: number } = {},
 ): Promise<MessagePage> {
   const membership = await requireMembership(context.database, conversationId, userId);
-  // No message is older than the Unix epoch, and PostgreSQL rejects the year 0.
-  const isBefore = before
-    ? lt(messages.createdAt, new Date(Math.max(Date.parse(before), 0)))
-    : undefined;
+  const isBefore = before ? lt(messages.createdAt, parseMessageTime(before)) : undefined;
   const rows = await context.database
     .select()
     .from(messages)
@@ -121,6 +123,22 @@ async function hasLastChange(
   return rows.length > 0;
 }
 
+/** True when the cursor covers a message that is newer than all that the device has received. */
+async function hasSkippedMessage(
+  executor: Executor,
+  membership: MembershipRow,
+  { after, lastSentAt }: ChangeQuery,
+  now: Date,
+): Promise<boolean> {
+  if (!lastSentAt) return false;
+  const isSkipped = and(
+    matchVisibleMessages(membership, now),
+    gt(messages.createdAt, parseMessageTime(lastSentAt)),
+    lte(messages.sequence, after),
+  );
+  return (await executor.$count(messages, isSkipped)) > 0;
+}
+
 export async function listChanges(
   context: ServerContext,
   userId: string,
@@ -137,7 +155,11 @@ export async function listChanges(
         .from(conversations)
         .where(eq(conversations.id, conversationId))
         .then(getFirstRow);
-      if (after > conversation.sequence || !(await hasLastChange(snapshot, membership, query)))
+      const isCursorValid =
+        after <= conversation.sequence &&
+        (await hasLastChange(snapshot, membership, query)) &&
+        !(await hasSkippedMessage(snapshot, membership, query, context.clock.now()));
+      if (!isCursorValid)
         throw new AppError(
           'cursor_invalid',
           `query.after: the server lacks changes up to ${after}`,
