@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
@@ -81,6 +82,19 @@ describe('composer', () => {
 
     await user.press(getButton('Back'));
     await user.press(await findButton(/^Tomás Ortega,/));
+
+    expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
+  });
+
+  it('shows the draft that was typed after opening a search result', async () => {
+    const { user } = await openConversation({ messages: [[TOMAS, 'The budget']] });
+    typeMessage('half');
+    for (const name of ['Contact info', 'Search']) await user.press(await findButton(name));
+    fireEvent.changeText(screen.getByPlaceholderText('Search this chat'), 'budget');
+    await user.press(await findButton(/budget/));
+    fireEvent.changeText(await screen.findByDisplayValue('half'), 'half a thought');
+
+    for (let index = 0; index < 3; index++) await user.press(getButton('Back'));
 
     expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
   });
@@ -284,6 +298,15 @@ describe('messages', () => {
     conversation.deleteMessage(replyToId);
 
     await waitFor(() => expect(screen.queryByText('secret')).toBeNull());
+  });
+
+  it('shows the offline state in a quote whose original is not stored', async () => {
+    const { capabilities, conversation } = await openConversation();
+
+    conversation.addMessage(TOMAS, 'reply', { replyToId: randomUUID() });
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    expect(await screen.findByText('Loads when you reconnect')).toBeOnTheScreen();
   });
 
   it('shows a notice after a failed catch-up', async () => {

@@ -1,14 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
 import type { LocalAttachment } from '../../database/stored-attachment';
-import {
-  EMPTY_DRAFT,
-  mergeDrafts,
-  readDrafts,
-  writeDraft,
-  type Draft,
-  type DraftsByKey,
-} from '../draft';
+import { EMPTY_DRAFT, mergeDrafts, readDrafts, writeDraft, type Draft } from '../draft';
 import { runInBackground, runWriter, type ChatContext } from '../engine/context';
 import { useChatEngine } from '../use-chat-engine';
 
@@ -42,11 +36,20 @@ export function useDraft(draftKey: string): DraftState {
   const engine = useChatEngine();
   const { database } = engine.services;
   const [draft, setDraft] = useState<Draft>();
+  const isFocused = useIsFocused();
 
+  const loadDraft = useEffectEvent(async () => {
+    const drafts = await database.read(() => readDrafts(database));
+    // A quote without text is not stored.
+    const storedDraft =
+      drafts[draftKey] ?? (draft && { ...EMPTY_DRAFT, replyToId: draft.replyToId });
+    setDraft(current => (current === draft ? storedDraft : current));
+  });
+
+  // A search result opens a second screen of the conversation, which can change the stored draft.
   useEffect(() => {
-    const loadDraft = (drafts: DraftsByKey): void => setDraft(typed => typed ?? drafts[draftKey]);
-    runInBackground(engine, readDrafts(database).then(loadDraft));
-  }, [engine, database, draftKey]);
+    if (isFocused) runInBackground(engine, loadDraft());
+  }, [engine, isFocused]);
 
   useEffect(() => {
     if (!draft) return;

@@ -54,7 +54,7 @@ function useOriginalMessage(
     [database, messageId],
   );
   const storedMessages = useQueryValues(query);
-  const { error } = useQuery({
+  const { error, isPaused } = useQuery({
     queryKey: ['quotedMessage', conversationId, messageId],
     enabled: storedMessages?.length === 0,
     async queryFn() {
@@ -72,7 +72,7 @@ function useOriginalMessage(
     const isVisible = original.state !== 'hidden' && original.conversationId === conversationId;
     return isVisible ? applyPendingChanges(original) : 'unavailable';
   }
-  if (!error) return 'loading';
+  if (!error && !isPaused) return 'loading';
   return hasErrorCode(error, 'not_found') ? 'unavailable' : 'offline';
 }
 
