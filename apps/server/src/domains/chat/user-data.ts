@@ -75,6 +75,7 @@ async function exportUser(context: ServerContext, userId: string): Promise<Expor
       kind: conversations.kind,
       name,
       peer: { id: users.id, displayName: users.displayName },
+      membership: memberships,
     })
     .from(conversations)
     .leftJoin(

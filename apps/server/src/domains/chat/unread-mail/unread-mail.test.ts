@@ -12,6 +12,7 @@ import { memberships } from '../tables';
 import { checkUnreadMessages } from './module';
 import { recordPresence } from './presence';
 import { unreadMailCursor } from './tables';
+import { sendUnreadMail } from './unread-mail';
 
 const DUE_AGE_MS = UNREAD_MAIL_DELAY_MS + 1000;
 
@@ -128,6 +129,16 @@ it('sends another e-mail after the user has briefly returned', async () => {
   await sendMessage();
 
   expect(await collectMails(recipient)).toHaveLength(2);
+});
+
+it('drops a retried e-mail once the user has connected', async () => {
+  const recipient = await server.createUser();
+  await recipient.connectSocket();
+  await recordPresence(server.context);
+
+  await sendUnreadMail(server.context, recipient.id);
+
+  expect(server.mailbox.getLastMail(recipient.email)).toBeUndefined();
 });
 
 it('mails only the mentioned member of a group', async () => {

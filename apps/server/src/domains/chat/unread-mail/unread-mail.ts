@@ -31,7 +31,7 @@ function listRecipients(
   now: Date,
 ): Promise<{ userId: string }[]> {
   const isUnmuted = or(isNull(memberships.mutedUntil), lte(memberships.mutedUntil, now));
-  const presentOrMailed = executor
+  const connectedOrMailedUsers = executor
     .select({ userId: userPresence.userId })
     .from(userPresence)
     .where(
@@ -51,10 +51,10 @@ function listRecipients(
         gt(conversations.lastMessageAt, checkedThrough),
         gt(messages.createdAt, checkedThrough),
         lte(messages.createdAt, dueThrough),
-        // A mention breaks through mute, as it does for notifications.
+        // A mention overrides mute, as it does for notifications.
         or(and(eq(conversations.kind, 'direct'), isUnmuted), matchMentions(users.id)),
         acceptsUnreadMail,
-        notExists(presentOrMailed),
+        notExists(connectedOrMailedUsers),
       ),
     )
     .orderBy(users.id);
@@ -79,12 +79,8 @@ export function enqueueUnreadMails({ database, clock }: ServerContext): Promise<
       .for('update', { skipLocked: true });
     if (!cursor || cursor.checkedThrough >= dueThrough) return;
 
-    for (const { userId } of await listRecipients(
-      transaction,
-      cursor.checkedThrough,
-      dueThrough,
-      now,
-    )) {
+    const recipients = await listRecipients(transaction, cursor.checkedThrough, dueThrough, now);
+    for (const { userId } of recipients) {
       await transaction
         .insert(userPresence)
         .values({ userId, isUnreadMailSent: true })
@@ -106,9 +102,11 @@ export async function sendUnreadMail(
   userId: string,
 ): Promise<void> {
   const [user] = await database
-    .select()
+    .select({ email: users.email })
     .from(users)
-    .where(and(eq(users.id, userId), acceptsUnreadMail));
+    .innerJoin(userPresence, eq(userPresence.userId, users.id))
+    // The flag is cleared if the user has connected while the job was retried.
+    .where(and(eq(users.id, userId), acceptsUnreadMail, userPresence.isUnreadMailSent));
   if (!user?.email) return;
   const mail = await renderMail({
     to: user.email,
