@@ -167,7 +167,7 @@ test('loads an older page without moving the visible messages', async ({ openPho
   await postMessages(user, conversationId, createBodies(80));
   const phone = await openPhone();
   // The download for search would otherwise store the older page first.
-  await phone.page.route(/\/messages\?.*limit=500/, route => route.abort());
+  await phone.page.route(/\/messages\?.*limit=\d{3}/, route => route.abort());
   await phone.page.goto(`${phone.page.url()}?login=${user.email}`);
   await phone.getText('Kai Moreno').click();
   await expect(phone.getText('message 79')).toBeInViewport();

@@ -1,3 +1,9 @@
+import {
+  blockUserEndpoint,
+  listBlockedUsersEndpoint,
+  listChatRequestsEndpoint,
+} from '@wardroom/contracts/discovery';
+import { sendChatRequest } from '../factories/discovery';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/stack';
 import { createTeam } from './support/teams';
@@ -9,12 +15,14 @@ async function openTeamDetail(openPhone) {
 }
 
 /** Taps one point twice with the page's timers paused, so that a slow machine cannot end a guard. */
-async function doubleTap({ page }, button) {
+async function doubleTap({ page }, button, waitBetweenTaps) {
   await button.hover();
   const { x, y, width, height } = await button.boundingBox();
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 5000);
-  await page.mouse.dblclick(x + width / 2, y + height / 2);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await waitBetweenTaps?.();
+  await page.mouse.click(x + width / 2, y + height / 2);
   await page.clock.resume();
 }
 
@@ -44,4 +52,32 @@ test('changes a switch once after a double tap', async ({ openPhone }) => {
   await doubleTap(phone, previewSwitch);
 
   await expect(previewSwitch).toBeChecked();
+});
+
+test('declines one request when the next row moves under the second tap', async ({ openPhone }) => {
+  const user = await createUser({ discoverable: true });
+  for (const sender of [await createUser(), await createUser()])
+    await sendChatRequest(sender, user);
+  const phone = await openPhone(user, { link: 'wardroom://requests' });
+  const buttons = phone.app.getByRole('button', { name: 'Decline' });
+
+  await doubleTap(phone, buttons.first(), () => expect(buttons).toHaveCount(1));
+
+  await phone.getButton('Back').click();
+  expect((await user.request(listChatRequestsEndpoint)).incoming).toHaveLength(1);
+});
+
+test('unblocks one user when the next row moves under the second tap', async ({ openPhone }) => {
+  const user = await createUser();
+  for (const { id: userId } of [await createUser(), await createUser()])
+    await user.request(blockUserEndpoint, { params: { userId } });
+  const phone = await openPhone(user);
+  await phone.openTab('Settings');
+  await phone.getButton('Blocked people').click();
+  const buttons = phone.app.getByRole('button', { name: /^Unblock/ });
+
+  await doubleTap(phone, buttons.first(), () => expect(buttons).toHaveCount(1));
+
+  await phone.getButton('Back').click();
+  expect(await user.request(listBlockedUsersEndpoint)).toHaveLength(1);
 });

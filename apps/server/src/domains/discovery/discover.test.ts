@@ -214,8 +214,8 @@ it('returns no cursor when the last page is exactly full', async () => {
 
 it.each([
   ['is not JSON', 'garbage'],
-  ['has a malformed id', encodeCursor({ rank: 0, searchName: 'a', id: '1' })],
-  ['contains NUL', encodeCursor({ rank: 0, searchName: '\0', id: viewer.id })],
+  ['has a malformed id', encodeCursor({ rank: 0, suffix: 'a', searchName: 'a', userId: '1' })],
+  ['contains NUL', encodeCursor({ rank: 0, suffix: 'a', searchName: '\0', userId: viewer.id })],
 ])('rejects a cursor that %s', async (_description, cursor) => {
   await expect(fetchPage({ cursor })).rejects.toMatchObject({ code: 'invalid_request' });
 });
