@@ -6,16 +6,21 @@ export function MailList({ mails }: Pick<ControlStatus, 'mails'>): ReactElement 
   return (
     <>
       <h2>Mailbox</h2>
-      {mails.length === 0 && <p className="empty">Sign-in codes and invites arrive here.</p>}
+      {mails.length === 0 && <p className="empty">Codes, invites and alerts arrive here.</p>}
       {mails.map(({ to, subject, text }, index) => {
-        const url = text.match(/https?:\/\/\S+/)?.[0];
+        const urls: string[] = text.match(/https?:\/\/\S+/g) ?? [];
+        const unsubscribeUrl = urls.find(url => url.includes('/unsubscribe/'));
+        const appUrl = urls.find(url => url !== unsubscribeUrl);
         return (
           <article key={index}>
             {subject} <small>To {to}</small>
-            {url && (
-              <button onClick={() => deviceState.openedLink.setValue({ url })}>
+            {appUrl && (
+              <button onClick={() => deviceState.openedLink.setValue({ url: appUrl })}>
                 Open its link in the app
               </button>
+            )}
+            {unsubscribeUrl && (
+              <button onClick={() => open(unsubscribeUrl)}>Open its unsubscribe page</button>
             )}
           </article>
         );
