@@ -17,6 +17,7 @@ import { deferResponse } from '../../../../test/app/deferred-response';
 import { createFakeServer, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { getRestartOptions } from '../../../../test/app/restart';
 
 async function renderSettings(accountFields) {
   const server = createFakeServer({ ...TEST_ACCOUNT, ...accountFields });
@@ -68,7 +69,26 @@ describe('the profile', () => {
     expect(updateAccount.mock.lastCall[0].body).toEqual({ displayName: 'Maya Lindqvist' });
   });
 
-  it('calls the outcome unknown on Back after a lost response', async () => {
+  it("keeps another device's photo when a typed name is restored after a restart", async () => {
+    const app = await renderProfile();
+    fireEvent.changeText(screen.getByLabelText('Display name'), 'Maya Berg');
+    // A killed process runs no clean-up.
+    jest.spyOn(app.services.database.localStorage, 'remove').mockResolvedValue();
+    screen.unmount();
+    app.server.account = { ...app.server.account, avatarId: PHOTO_ATTACHMENT.id };
+    const updateAccount = app.server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
+    await renderApp(getRestartOptions(app));
+    await openTab('Settings');
+    await pressButton(/Maya Lindqvist/);
+    await screen.findByDisplayValue('Maya Berg');
+
+    await pressButton('Save');
+
+    await screen.findByText('Profile saved');
+    expect(updateAccount.mock.lastCall[0].body).toEqual({ displayName: 'Maya Berg' });
+  });
+
+  it('reports an unknown outcome on Back after a lost response', async () => {
     await saveNameWithLostResponse();
 
     await pressButton('Back');
@@ -253,7 +273,7 @@ describe('Export my data', () => {
 });
 
 describe('Delete account', () => {
-  it('names what happens to each owned team', async () => {
+  it('shows the outcome for each owned team', async () => {
     const { server } = await renderSettings();
     const successor = { id: generateUuid(), displayName: 'Priya Nair', avatarId: null };
     server.handleRequest(listOwnershipTransfersEndpoint, [

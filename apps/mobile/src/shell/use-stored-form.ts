@@ -3,16 +3,28 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useServices } from '../services/context';
 
+interface StoredFormOptions {
+  /** For a form that edits saved data: a restored field would revert another device's change. */
+  storesOnlyChanges?: boolean;
+}
+
+function getChangedValues(values: FieldValues, defaultValues: FieldValues = {}): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== defaultValues[name]),
+  );
+}
+
 /**
  * Stores a form's input while `key` is set, and restores it if the app was killed meanwhile. Closing
  * the form deletes it. `schema` is that of the stored values, which may be invalid for the form.
  */
 export function useStoredForm<Values extends FieldValues, Output>(
-  { reset, subscribe }: UseFormReturn<Values, unknown, Output>,
+  { getValues, reset, subscribe }: UseFormReturn<Values, unknown, Output>,
   key: string | null,
-  schema: z.ZodType<NoInfer<Values>>,
+  schema: z.ZodType<Partial<NoInfer<Values>>>,
+  { storesOnlyChanges }: StoredFormOptions = {},
 ): void {
-  const { database, capabilities } = useServices();
+  const { database, session, capabilities } = useServices();
   useEffect(() => {
     if (key === null) return;
     const storageKey = `form:${key}`;
@@ -22,18 +34,31 @@ export function useStoredForm<Values extends FieldValues, Output>(
       const values = schema.safeParse(storedValues).data;
       if (!values || isStored) return;
       isStored = true;
-      reset(values, { keepDefaultValues: true });
+      reset({ ...getValues(), ...values }, { keepDefaultValues: true });
     }, capabilities.reportError);
     const unsubscribe = subscribe({
       formState: { values: true },
-      callback({ values }) {
+      callback({ values, defaultValues }) {
         isStored = true;
-        database.localStorage.set(storageKey, values).catch(capabilities.reportError);
+        const storedValues = storesOnlyChanges ? getChangedValues(values, defaultValues) : values;
+        database.localStorage.set(storageKey, storedValues).catch(capabilities.reportError);
       },
     });
     return () => {
       unsubscribe();
-      if (isStored) database.localStorage.remove(storageKey).catch(capabilities.reportError);
+      // Sign-out resets the database, which rejects every call meanwhile.
+      if (isStored && session.state.getValue().status === 'signedIn')
+        database.localStorage.remove(storageKey).catch(capabilities.reportError);
     };
-  }, [database, capabilities, reset, subscribe, key, schema]);
+  }, [
+    database,
+    session,
+    capabilities,
+    getValues,
+    reset,
+    subscribe,
+    key,
+    schema,
+    storesOnlyChanges,
+  ]);
 }

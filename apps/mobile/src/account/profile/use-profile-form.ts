@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema, type AccountUpdate, type Profile } from '@wardroom/contracts/account';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import { z } from 'zod';
+import { useStoredForm } from '../../shell/use-stored-form';
 import { useAccount, useUpdateAccount } from '../use-account';
-import { useProfileDraft } from './use-profile-draft';
 
 interface ProfileForm {
   control: Control<Profile>;
@@ -11,6 +12,10 @@ interface ProfileForm {
   mutation: ReturnType<typeof useUpdateAccount>;
   submitForm: (otherFields?: AccountUpdate) => void;
 }
+
+const storedFormSchema = z
+  .object({ displayName: z.string(), avatarId: z.string().nullable() })
+  .partial();
 
 /** Saves only the fields that the user changed, which keeps another device's changes. */
 export function useProfileForm(suggestedName?: string): ProfileForm {
@@ -22,10 +27,10 @@ export function useProfileForm(suggestedName?: string): ProfileForm {
   });
   const { control, formState, handleSubmit } = form;
   const mutation = useUpdateAccount();
-  useProfileDraft(form);
+  useStoredForm(form, 'profile', storedFormSchema, { storesOnlyChanges: true });
 
   function saveProfile(profile: Profile, otherFields?: AccountUpdate): void {
-    // An earlier try may have been saved although its response was lost, so its fields are resent.
+    // An earlier attempt may have been saved although its response was lost, so its fields are resent.
     const isChanged = (field: keyof Profile): boolean =>
       profile[field] !== initialProfile[field] || mutation.variables?.[field] !== undefined;
     mutation.mutate({
