@@ -23,7 +23,7 @@ export interface ApiClient {
 
 const MAX_THROTTLED_ATTEMPTS = 10;
 
-/** Repeats a request that the server's request limit refused, which it does before any work. */
+/** Repeats a request that the server's request limit rejected, which it does before any work. */
 async function retryWhileThrottled<Result>(operation: () => Promise<Result>): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {

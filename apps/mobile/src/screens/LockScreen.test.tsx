@@ -22,13 +22,13 @@ async function renderWithAppLock(options) {
   return app;
 }
 
-async function simulateBackground({ isForeground }, durationMs) {
-  const startTimeMs = Date.now();
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(startTimeMs);
+async function simulateBackground({ isForeground, clock }, durationMs) {
+  const startTimeMs = clock.now();
+  const getTime = jest.spyOn(clock, 'now').mockReturnValue(startTimeMs);
   await act(async () => isForeground.setValue(false));
-  clock.mockReturnValue(startTimeMs + durationMs);
+  getTime.mockReturnValue(startTimeMs + durationMs);
   await act(async () => isForeground.setValue(true));
-  clock.mockRestore();
+  getTime.mockRestore();
 }
 
 it.each([

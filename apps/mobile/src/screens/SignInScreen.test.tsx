@@ -142,13 +142,12 @@ describe('the code screen', () => {
   });
 
   it('sends a new code after the resend delay', async () => {
-    const { sendCode } = await renderCodeScreen();
-    const clock = jest
-      .spyOn(Date, 'now')
+    const { sendCode, capabilities } = await renderCodeScreen();
+    jest
+      .spyOn(capabilities.clock, 'now')
       .mockReturnValue(Date.now() + SIGN_IN_CODE_RESEND_DELAY_MS);
 
     await pressButton('Send a new code');
-    clock.mockRestore();
 
     expect(await screen.findByText('We sent you a new code')).toBeOnTheScreen();
     expect(sendCode).toHaveBeenCalledTimes(2);

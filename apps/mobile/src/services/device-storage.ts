@@ -13,7 +13,7 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 const deviceStateSchema = z.object({
   /** The sign-in code that was sent last, until a sign-in succeeds. */
   codeRequest: codeRequestSchema.nullable().default(null),
-  /** The path of an invite link that the app has not shown yet. */
+  /** The path of an invite or contact link that the app has not shown yet. */
   inviteLinkPath: z.string().nullable(),
   /** Hashes of the refresh tokens whose sign-out has not reached the server yet. */
   unrevokedTokenHashes: z.array(z.string()),

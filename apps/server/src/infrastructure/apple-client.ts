@@ -11,7 +11,7 @@ const CLIENT_SECRET_LIFETIME_MS = 5 * MINUTE_MS;
 const tokenResponseSchema = z.object({ refresh_token: z.string() });
 const errorResponseSchema = z.object({ error: z.string() });
 
-/** The Sign in with Apple REST API. A refusal rejects with Apple's error as `code`. */
+/** The Sign in with Apple REST API. An error response rejects with Apple's error as `code`. */
 export interface AppleClient {
   /** Resolves to the user's refresh token. */
   exchangeCode(authorizationCode: string): Promise<string>;

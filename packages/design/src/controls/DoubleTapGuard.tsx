@@ -20,8 +20,8 @@ type AcceptTap = (event: GestureResponderEvent | undefined) => boolean;
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 /** The farthest that the second tap lands from the first, along each axis. */
 const DOUBLE_TAP_SLOP = 24;
-/** Positions are rounded, so the cover reaches a little beyond the slop. */
-const COVER_RADIUS = DOUBLE_TAP_SLOP + 2;
+/** Positions are rounded, so the overlay extends slightly beyond the slop. */
+const OVERLAY_RADIUS = DOUBLE_TAP_SLOP + 2;
 
 const AcceptTapContext = createContext<AcceptTap>(() => true);
 
@@ -34,13 +34,13 @@ function isWithinSlop(first: Point, second: Point): boolean {
 }
 
 /**
- * Briefly covers the point of each press with a view that takes the second tap of a double tap,
- * whatever has moved under the finger. `acceptTap` rejects one that arrives before that view does.
+ * Briefly covers the point of each press with an overlay that absorbs the second tap of a double tap,
+ * whatever has moved under the finger. `acceptTap` rejects one that arrives before the overlay renders.
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
   const containerRef = useRef<View>(null);
   const lastTap = useRef<Point>(null);
-  const [coverCenter, setCoverCenter] = useState<Point | null>(null);
+  const [overlayCenter, setOverlayCenter] = useState<Point | null>(null);
 
   const acceptTap = useCallback<AcceptTap>(event => {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
@@ -51,11 +51,11 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
 
     const origin = containerRef.current.getBoundingClientRect();
     lastTap.current = tap;
-    setCoverCenter({ x: x - origin.x, y: y - origin.y });
+    setOverlayCenter({ x: x - origin.x, y: y - origin.y });
     setTimeout(() => {
       if (lastTap.current !== tap) return;
       lastTap.current = null;
-      setCoverCenter(null);
+      setOverlayCenter(null);
     }, DOUBLE_TAP_TIMEOUT_MS);
     return true;
   }, []);
@@ -63,10 +63,10 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   return (
     <View ref={containerRef} collapsable={false} style={styles.container}>
       <AcceptTapContext value={acceptTap}>{children}</AcceptTapContext>
-      {coverCenter && (
+      {overlayCenter && (
         <View
           collapsable={false}
-          style={[styles.cover, { left: coverCenter.x, top: coverCenter.y }]}
+          style={[styles.overlay, { left: overlayCenter.x, top: overlayCenter.y }]}
         />
       )}
     </View>
@@ -75,10 +75,10 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  cover: {
+  overlay: {
     position: 'absolute',
-    width: 2 * COVER_RADIUS,
-    height: 2 * COVER_RADIUS,
-    margin: -COVER_RADIUS,
+    width: 2 * OVERLAY_RADIUS,
+    height: 2 * OVERLAY_RADIUS,
+    margin: -OVERLAY_RADIUS,
   },
 });

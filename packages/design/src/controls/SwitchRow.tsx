@@ -11,7 +11,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   isDisabled?: boolean;
 }
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 /** The whole row is the switch, so the touch target and the spoken label include the title. */
 export function SwitchRow({
@@ -32,7 +32,7 @@ export function SwitchRow({
   );
 }
 
-/** Only the picture of a switch. Its pressable parent has the `switch` role. */
+/** Presentational. Its pressable parent has the `switch` role. */
 export function SwitchIndicator({
   isOn,
   isDisabled,
@@ -40,7 +40,7 @@ export function SwitchIndicator({
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motionDurationMs.fast }) },
+      { translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: motionDurationMs.fast }) },
     ],
   }));
   return (

@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { darkColors, lightColors, type Colors } from './colors';
 
@@ -11,7 +11,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 export function useIsDarkTheme(): boolean {
-  return useContext(IsDarkThemeContext);
+  return use(IsDarkThemeContext);
 }
 
 export function useColors(): Colors {

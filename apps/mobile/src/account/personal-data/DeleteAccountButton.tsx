@@ -10,7 +10,7 @@ import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { formatEmail } from '../../i18n/format-email';
 import { useAccount } from '../use-account';
 
-/** The server hides every message of the account before it responds. */
+/** The server ends every membership of the account before it responds. */
 const DELETION_TIMEOUT_MS = MINUTE_MS;
 
 function useDeleteAccount(): UseMutationResult<void, Error, void> {

@@ -10,9 +10,9 @@ const USAGE = `Usage: node apps/server/dist/operator.js <command>
 
   check                 Test the database, keys, files, mail and model. It migrates nothing.
   reports [<user>]      List the newest reports, or those about one user
-  suspend <user>        Sign the user out everywhere and refuse further sign-ins
+  suspend <user>        Sign the user out everywhere and reject further sign-ins
   restore <user>        End a suspension
-  delete <user> --yes   Delete the account for good
+  delete <user> --yes   Delete the account permanently
 
 <user> is an e-mail address or a user id. The command reads the server's configuration.`;
 

@@ -66,7 +66,7 @@ export async function runDeleteCommand(
   );
   if (!commandArguments.includes(CONFIRMATION_FLAG))
     throw new ConfigError(
-      `This deletes ${formatUser(user)} for good. Add ${CONFIRMATION_FLAG} to confirm.`,
+      `This deletes ${formatUser(user)} permanently. Add ${CONFIRMATION_FLAG} to confirm.`,
     );
   const handlers = modules.flatMap(module => module.userData ?? []);
   await deleteAccount(context, handlers, { userId: user.id, actorId: null });

@@ -20,7 +20,7 @@ export const users = pgTable(
     unreadEmailsEnabled: boolean().notNull().default(true),
     aiConsentAt: timestamptz(),
     createdAt: timestamptz().notNull(),
-    /** Set while the operator bars the user from signing in. */
+    /** While it is set, sign-in is rejected. */
     suspendedAt: timestamptz(),
     /** A deleted account keeps its row, without personal data, so that references stay valid. */
     deletedAt: timestamptz(),

@@ -96,7 +96,7 @@ async function recordFailure(
 
 /**
  * Leaves a matching code valid only for retries of the same request, and resolves to the auth
- * session that an earlier try created. Otherwise counts the failure and throws `invalid_code`.
+ * session that an earlier attempt created. Otherwise counts the failure and throws `invalid_code`.
  */
 export async function consumeCode(
   executor: Executor,

@@ -22,7 +22,7 @@ async function canSignUp(
 
 /**
  * Resolves to the id of the user with `email`, who is created if missing. Call it only once the
- * address is verified, because a refusal reveals that it has no account.
+ * address is verified, because a rejection reveals that it has no account.
  */
 export async function ensureUser(
   context: SignUpContext,

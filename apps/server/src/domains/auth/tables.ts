@@ -36,7 +36,7 @@ export const refreshTokens = pgTable(
   table => [index().on(table.authSessionId), index().on(table.expiresAt)],
 );
 
-/** Lets a device learn why it was signed out. It holds no reference to the user. */
+/** The revocation reason that a refresh with the token returns. It holds no reference to the user. */
 export const revokedTokens = pgTable('revoked_tokens', {
   tokenHash: text().primaryKey(),
   reason: text({ enum: REVOCATION_REASONS }).notNull(),

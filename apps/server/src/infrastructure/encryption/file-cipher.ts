@@ -14,7 +14,7 @@ export const CHUNK_BYTES = 64 * 1024;
 
 export type ByteStream = AsyncIterable<Buffer> | Iterable<Buffer>;
 
-/** Splits `source` into pieces of `getSize(index)` bytes. The last may be shorter, or empty. */
+/** Splits `source` into chunks of `getSize(index)` bytes. The last may be shorter, or empty. */
 async function* splitStream(
   source: ByteStream,
   getSize: (index: number) => number,
@@ -67,11 +67,11 @@ export async function* decryptStream(
   encrypted: ByteStream,
   associatedData: string,
 ): AsyncGenerator<Buffer> {
-  const pieces = splitStream(encrypted, index =>
+  const chunks = splitStream(encrypted, index =>
     index === 0 ? HEADER_BYTES : CHUNK_BYTES + TAG_BYTES,
   );
   let key: Buffer | undefined;
-  for await (const { bytes, index, isLast } of pieces) {
+  for await (const { bytes, index, isLast } of chunks) {
     if (!key) {
       if (isLast) throw new Error('encrypted file ends before its first chunk');
       key = deriveKey(keyring, bytes, associatedData);

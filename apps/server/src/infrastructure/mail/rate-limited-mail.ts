@@ -7,7 +7,7 @@ import { waitWithTimeout } from '../timeout';
 import { isRejectedAddressError, SMTP_CONNECT_TIMEOUT_MS, type Mail, type Mailer } from './mailer';
 
 /** Longer than an unreachable mail server takes to fail, and shorter than the app's timeout. */
-const ACKNOWLEDGEMENT_WAIT_MS = SMTP_CONNECT_TIMEOUT_MS + 2000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = SMTP_CONNECT_TIMEOUT_MS + 2000;
 
 interface MailContext {
   database: Database;
@@ -30,7 +30,7 @@ export async function sendRateLimitedMail(
   const delivery = mailer.sendMail(mail);
   delivery.catch((error: unknown) => logger.error({ error }, 'mail delivery failed'));
   try {
-    await waitWithTimeout(delivery, ACKNOWLEDGEMENT_WAIT_MS);
+    await waitWithTimeout(delivery, ACKNOWLEDGEMENT_TIMEOUT_MS);
   } catch (error) {
     await refundRateLimit(database, limit, now);
     if (isRejectedAddressError(error))
