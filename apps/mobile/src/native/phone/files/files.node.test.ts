@@ -123,15 +123,23 @@ describe('shareSheet', () => {
   });
 });
 
-it('opens the share sheet when no app can preview the file', async () => {
-  await files.importFile(createPickedFile(), 'attachments/1/original.bin');
-  viewDocument.mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+describe('previewFile', () => {
+  const file = { path: 'attachments/1/original.bin', name: 'a.csv', mime: 'text/csv' };
+  beforeEach(() => files.importFile(createPickedFile(), file.path));
 
-  await shareSheet.previewFile({
-    path: 'attachments/1/original.bin',
-    name: 'a.csv',
-    mime: 'text/csv',
+  it('opens the share sheet when no app can preview the file', async () => {
+    viewDocument.mockRejectedValueOnce({ code: 'UNABLE_TO_OPEN_FILE_TYPE' });
+
+    await shareSheet.previewFile(file);
+
+    expect(Share.open.mock.lastCall[0]).toMatchObject({ url: expect.stringMatching(/a\.csv$/) });
   });
 
-  expect(Share.open.mock.lastCall[0]).toMatchObject({ url: expect.stringMatching(/a\.csv$/) });
+  it('leaves no copy once the attachment is deleted', async () => {
+    await shareSheet.previewFile(file);
+
+    await files.deleteFile('attachments/1');
+
+    expect(existsSync(fileURLToPath(viewDocument.mock.lastCall[0].uri))).toBe(false);
+  });
 });

@@ -9,7 +9,11 @@ import {
   getFileSize,
   resolveStoragePath,
 } from './file-system';
-import { createTemporaryPath, deleteTemporaryFiles } from './temporary-files';
+import {
+  createTemporaryPath,
+  deleteTemporaryFiles,
+  resolvePreviewDirectory,
+} from './temporary-files';
 import { downloadFile, uploadFile } from './transfers';
 
 async function listFiles(directory: string): Promise<StoredFile[]> {
@@ -49,7 +53,10 @@ export const files: Files = {
   },
   listFiles,
   readLastBytes,
-  deleteFile: path => deletePath(resolveStoragePath(path)),
+  async deleteFile(path) {
+    await deletePath(resolveStoragePath(path));
+    await deletePath(resolvePreviewDirectory(path));
+  },
   async deleteAllFiles() {
     await deletePath(resolveStoragePath(''));
     await deleteTemporaryFiles();

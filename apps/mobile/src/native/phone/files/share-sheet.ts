@@ -3,7 +3,7 @@ import Share from 'react-native-share';
 import type { SharedFile, ShareSheet } from '../../share-sheet';
 import { hasNativeErrorCode } from '../error-code';
 import { convertPathToUri, copyFile, resolveStoragePath } from './file-system';
-import { createTemporaryPath } from './temporary-files';
+import { createTemporaryPath, resolvePreviewDirectory } from './temporary-files';
 
 const FILE_NAME_MAX_BYTES = 255;
 
@@ -18,12 +18,9 @@ function sanitizeFileName(name: string): string {
   return characters.join('');
 }
 
-/**
- * The receiving app shows the name on disk. It can read the copy after the sheet has closed, so the
- * copy stays until `deleteTemporaryFiles` runs. Resolves to the copy's URI.
- */
-async function createNamedCopy({ path, name }: SharedFile): Promise<string> {
-  const copyPath = `${createTemporaryPath()}/${sanitizeFileName(name)}`;
+/** The receiving app shows the name on disk. Resolves to the copy's URI. */
+async function createNamedCopy({ path, name }: SharedFile, directory: string): Promise<string> {
+  const copyPath = `${directory}/${sanitizeFileName(name)}`;
   await copyFile(resolveStoragePath(path), copyPath);
   return convertPathToUri(copyPath);
 }
@@ -33,12 +30,14 @@ async function openShareSheet(uri: string, mime: string): Promise<void> {
 }
 
 export const shareSheet: ShareSheet = {
-  shareFile: async file => openShareSheet(await createNamedCopy(file), file.mime),
+  // The receiving app can read the copy after its source is gone, so it stays until the next launch.
+  shareFile: async file =>
+    openShareSheet(await createNamedCopy(file, createTemporaryPath()), file.mime),
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },
   async previewFile(file) {
-    const uri = await createNamedCopy(file);
+    const uri = await createNamedCopy(file, resolvePreviewDirectory(file.path));
     try {
       await viewDocument({ uri, mimeType: file.mime });
     } catch (error) {

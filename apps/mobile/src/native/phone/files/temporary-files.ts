@@ -13,6 +13,11 @@ export function createTemporaryPath(): string {
   return `${fs.dirs.CacheDir}/${generateUuid()}`;
 }
 
+/** Mirrors a path in `Files`, so that the copy for a preview can be deleted with its source. */
+export function resolvePreviewDirectory(path: string): string {
+  return `${fs.dirs.CacheDir}/previews/${path}`;
+}
+
 function listTemporaryDirectories(): string[] {
   if (Platform.OS === 'android') return [fs.dirs.CacheDir];
   return [fs.dirs.CacheDir, fs.dirs.DocumentDir.replace(/Documents$/, 'tmp')];
