@@ -1,3 +1,4 @@
+import { constants, deflateRawSync, deflateSync } from 'node:zlib';
 import {
   createReceiptEndpoint,
   deleteReceiptEndpoint,
@@ -23,6 +24,26 @@ const server = await setUpTestServer({ aiClient });
 const owner = await server.createUser({ aiConsentAt: server.clock.now() });
 
 const createPdf = options => drawInvoice({ ...RECEIPT_DETAILS, address: '' }, options);
+
+/** A PDF without a cross-reference table, which PDFium rebuilds. Sizes are in points. */
+function createBlankPdf(pageSizes, deflatedContent = deflateSync('')) {
+  const pages = pageSizes.map(
+    ([width, height], index) =>
+      `${index + 4} 0 obj <</Type/Page/MediaBox[0 0 ${width} ${height}]/Contents 3 0 R>> endobj`,
+  );
+  const pageReferences = pages.map((_page, index) => `${index + 4} 0 R`).join(' ');
+  const lines = [
+    '%PDF-1.4',
+    '1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj',
+    `2 0 obj <</Type/Pages/Count ${pages.length}/Kids[${pageReferences}]>> endobj`,
+    `3 0 obj <</Filter/FlateDecode/Length ${deflatedContent.length}>> stream`,
+    deflatedContent.toString('latin1'),
+    'endstream endobj',
+    ...pages,
+    'trailer <</Root 1 0 R>>',
+  ];
+  return Buffer.from(lines.join('\n'), 'latin1');
+}
 
 async function readPagesSentToModel({ id }) {
   await owner.request(readReceiptEndpoint, { params: { receiptId: id } });
@@ -82,6 +103,28 @@ it.each([
   ['pdf_unreadable', Buffer.from('Date,Total')],
 ])('refuses a document with %s', async (code, content) => {
   await expect(uploadReceipt(server, owner, 'document', content)).rejects.toMatchObject({ code });
+});
+
+it('refuses a PDF whose page inflates to 600 MiB', async () => {
+  const mebibyte = Buffer.alloc(2 ** 20, ' ');
+  const options = { finishFlush: constants.Z_FULL_FLUSH };
+  const blocks = [
+    deflateSync(mebibyte, options),
+    ...Array(599).fill(deflateRawSync(mebibyte, options)),
+  ];
+  const pdf = createBlankPdf([[595, 842]], Buffer.concat(blocks));
+
+  await expect(uploadReceipt(server, owner, 'document', pdf)).rejects.toMatchObject({
+    code: 'pdf_too_complex',
+  });
+});
+
+it('renders two long PDF pages at a legible width', async () => {
+  const pdf = createBlankPdf(Array(2).fill([200, 800]));
+
+  const pages = await readPagesSentToModel(await uploadReceipt(server, owner, 'document', pdf));
+
+  expect((await pages.at(-1).metadata()).width).toBe(819);
 });
 
 describe('an image of 1,080 by 9,000 px', () => {

@@ -11,15 +11,15 @@ const options = JSON.parse(String(process.argv[2]));
 const { maxPageCount, maxEdgePx, longPageSizePx, jpegQuality } = options;
 
 /**
- * A single long page, such as a till roll, gets a legible width. The caller splits it.
+ * A long page, such as a till roll, gets a legible width. The caller splits it.
  * @param {{ originalWidth: number, originalHeight: number }} pageSize
  * @param {number} pageCount
  * @returns {number}
  */
 function calculateScale({ originalWidth: width, originalHeight: height }, pageCount) {
   const scale = maxEdgePx / Math.max(width, height);
-  const longPageScale = Math.min(longPageSizePx.width / width, longPageSizePx.height / height);
-  return pageCount === 1 ? Math.max(scale, longPageScale) : scale;
+  const maxHeightPx = longPageSizePx.height / pageCount;
+  return Math.max(scale, Math.min(longPageSizePx.width / width, maxHeightPx / height));
 }
 
 /**
