@@ -23,7 +23,7 @@ export const READ_FIELDS = {
   items: [{ description: 'Set lunch', quantity: '2', amount: '42.00' }],
 };
 
-export function buildReceipt({ imageId = randomUUID(), ...fields } = {}) {
+function buildReceipt({ imageId = randomUUID(), ...fields } = {}) {
   return {
     id: randomUUID(),
     imageId,

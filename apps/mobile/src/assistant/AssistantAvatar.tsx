@@ -2,10 +2,6 @@ import { IconTile } from '@wardroom/design';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
-interface AssistantAvatarProps {
-  size: number;
-}
-
-export function AssistantAvatar({ size }: AssistantAvatarProps): ReactElement {
+export function AssistantAvatar({ size }: { size: number }): ReactElement {
   return <IconTile icon={Sparkles} tone="accentSecondary" shape="circle" size={size} />;
 }

@@ -34,7 +34,7 @@ it('serves a cached file offline after a restart', async () => {
   expect(await cacheAttachment(services, attachmentId)).toBe(expectedUri);
 });
 
-it('asks for a new link when the first one is refused', async () => {
+it('requests a new link after a 403', async () => {
   const { services, files, linkHandler } = await setUpCache();
   files.downloadFile.mockResolvedValueOnce({ status: 403 });
 

@@ -27,7 +27,7 @@ export function createAttachmentName(
 }
 
 /**
- * Drops the middle of a long name, because its end tells versions apart. Android's `ellipsizeMode`
+ * Drops the middle of a long name, because its end distinguishes versions. Android's `ellipsizeMode`
  * can do that only for a single line.
  */
 export function shortenFileName(fileName: string): string {

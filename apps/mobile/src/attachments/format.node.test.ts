@@ -21,7 +21,7 @@ it.each([
 it.each([
   ['Budget.v2.xlsx', '86 KB · XLSX'],
   ['Makefile', '86 KB'],
-])('describes the document %s as %s', (name, expectedText) => {
+])('formats the details of %s as %s', (name, expectedText) => {
   expect(formatDocumentDetails(name, 86_000)).toBe(expectedText);
 });
 

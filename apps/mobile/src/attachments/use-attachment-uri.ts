@@ -13,7 +13,7 @@ interface AttachmentUri {
   status: 'loading' | 'ready' | 'offline' | 'failed';
   /** True when `status` is `failed` because the file was deleted, so a retry cannot help. */
   isMissing: boolean;
-  retry: () => void;
+  retryDownload: () => void;
 }
 
 /** The local URI of a file, which is downloaded if needed. A null `source` loads nothing. */
@@ -39,7 +39,7 @@ export function useAttachmentUri(
     uri: data,
     status: getStatus(),
     isMissing: hasErrorCode(error, 'not_found'),
-    retry: () => void refetch(),
+    retryDownload: () => void refetch(),
   };
 }
 

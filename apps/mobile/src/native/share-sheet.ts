@@ -1,7 +1,7 @@
 export interface SharedFile {
   /** A path in `Files`. */
   path: string;
-  /** The file name that the receiving app sees. */
+  /** The file name that the receiving app displays. */
   name: string;
   mime: string;
 }

@@ -32,13 +32,13 @@ const SCREEN_HEIGHT_FRACTION = 0.3;
 function Page({ pageId, placeholderHeight, onPress }: PageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { uri, status, retry } = useAttachmentUri(pageId);
+  const { uri, status, retryDownload } = useAttachmentUri(pageId);
   const size = useImageSize(uri);
   const placeholderStyle = [styles.placeholder, { minHeight: placeholderHeight }];
 
   if (status === 'offline' || status === 'failed') {
     return (
-      <Touchable onPress={retry} style={placeholderStyle}>
+      <Touchable onPress={retryDownload} style={placeholderStyle}>
         <Icon glyph={status === 'offline' ? CloudOff : ImageOff} color="muted" size={28} />
         <Column>
           <Text weight="semibold" align="center">

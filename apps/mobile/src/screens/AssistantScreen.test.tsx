@@ -47,7 +47,7 @@ describe('replies', () => {
 
   it('re-renders no bubble for a token', async () => {
     const renderBubble = jest.spyOn(bubbleModule, 'Bubble');
-    const { sendDelta } = await startReply({ history: [['Earlier', 'An answer']] });
+    const { sendDelta } = await startReply({ history: [['Earlier', 'A reply']] });
     await waitFor(() => expect(renderBubble).toHaveBeenCalled());
     await act(() => jest.advanceTimersByTimeAsync(100));
     renderBubble.mockClear();
@@ -238,7 +238,7 @@ describe('availability', () => {
 });
 
 describe('history', () => {
-  const history = [['Earlier', 'An **answer**']];
+  const history = [['Earlier', 'A **reply**']];
 
   it('opens offline, with a notice that a question needs a connection', async () => {
     const { capabilities } = await openAssistant({ history });
@@ -257,7 +257,7 @@ describe('history', () => {
 
     await pressButton('Copy reply');
 
-    expect(capabilities.copyText).toHaveBeenCalledWith('An answer');
+    expect(capabilities.copyText).toHaveBeenCalledWith('A reply');
   });
 
   it('is empty after Clear history, even during a reply', async () => {

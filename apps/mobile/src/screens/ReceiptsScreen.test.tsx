@@ -372,7 +372,7 @@ describe('form', () => {
     expect(await screen.findByText('You may have saved this already')).toBeOnTheScreen();
   });
 
-  it('asks before it discards typed text', async () => {
+  it('requires a confirmation to discard typed text', async () => {
     const { fillField, pressButton } = await openForm();
     await fillField('Merchant', 'Corner Shop');
 

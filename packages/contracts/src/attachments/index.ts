@@ -1,4 +1,3 @@
 export * from './attachment';
 export * from './endpoints';
 export * from './limits';
-export * from './receipt-image-size';

@@ -44,7 +44,7 @@ it.each(['', '-', '.', '€', '12k', '12k€', '1e5', '1.2.3', '12 50', '1,23.4'
   },
 );
 
-it.each(['1,234', '$12,345'])('does not guess what the ambiguous %j means', text => {
+it.each(['1,234', '$12,345'])('returns null for the ambiguous %j', text => {
   expect(parseAmount(text)).toBeNull();
 });
 

@@ -3,7 +3,7 @@ import { createTolerantEnumSchema, idSchema, timestampSchema } from '../common';
 import { DECIMAL_PATTERN } from './money';
 
 /**
- * A receipt is `uploading` until the app asks for a read, which ends in `review` or `failed`. A save
+ * A receipt is `uploading` until the app requests a read, which ends in `review` or `failed`. A save
  * moves it from any state to `confirmed`.
  */
 export const RECEIPT_STATES = ['uploading', 'reading', 'review', 'confirmed', 'failed'] as const;

@@ -23,7 +23,7 @@ interface ReplyNoticeProps {
 }
 
 interface IncompleteNoticeProps {
-  /** Undefined when this device does not know how the reply ended. */
+  /** Undefined when this device has received no outcome. */
   outcome: Exclude<ReplyOutcome, 'completed'> | undefined;
   hasText: boolean;
   onRetry?: () => void;

@@ -62,7 +62,7 @@ export function AiTaskResult({ task, state }: AiTaskResultProps): ReactElement {
   );
 }
 
-/** The prompt asks the model to end with what awaits the reader, as a blockquote. */
+/** By the prompt, a final blockquote holds the open request to the reader. */
 function Summary({ text, outcome }: AiTaskState): ReactElement {
   const { t } = useTranslation();
   const [points = '', ...quotedLines] = text.split(/^>/m);

@@ -28,7 +28,7 @@ interface SheetAction {
   onPress: () => void;
 }
 
-/** A retry would get the same refusal. */
+/** A retry would get the same error. */
 const FINAL_ERROR_CODES: (ApiErrorCode | undefined)[] = [
   'ai_disabled',
   'ai_no_messages',
@@ -36,7 +36,7 @@ const FINAL_ERROR_CODES: (ApiErrorCode | undefined)[] = [
   'assistant_limit_reached',
 ];
 
-/** Asks for the user's consent if it is missing, then runs `task` and shows its result. */
+/** Requests the user's consent if it is missing, then runs `task` and shows its result. */
 export function AiTaskSheet({
   task,
   canWrite,
@@ -93,7 +93,7 @@ export function AiTaskSheet({
       </Sheet>
       <AiConsentSheet
         isOpen={task !== null && needsConsent}
-        // Without a refusal, the change of `hasAiConsent` starts the task.
+        // Without an `errorCode`, the change of `hasAiConsent` starts the task.
         onConsent={() => state.errorCode && restartTask()}
         onClose={closeSheet}
       />

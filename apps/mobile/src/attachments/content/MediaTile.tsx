@@ -49,7 +49,7 @@ export function MediaTile({
   const hasNotice = status === 'failed' || status === 'offline';
 
   function handlePress(): void {
-    if (status === 'failed') thumbnail.retry();
+    if (status === 'failed') thumbnail.retryDownload();
     onPress();
   }
 

@@ -30,7 +30,7 @@ export function ViewerNotice({ reason, onRetry }: ViewerNoticeProps): ReactEleme
           {t(`attachments.viewer.${reason}.message`)}
         </Text>
       </Column>
-      {onRetry && <Button label={t('common.retry')} onPress={onRetry} style={styles.retry} />}
+      {onRetry && <Button label={t('common.retry')} onPress={onRetry} style={styles.retryButton} />}
     </Column>
   );
 }
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.surfaceRaised,
   },
   message: { color: darkColors.muted },
-  retry: { minWidth: 160 },
+  retryButton: { minWidth: 160 },
 });

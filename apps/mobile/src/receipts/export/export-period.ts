@@ -6,7 +6,7 @@ import { formatCalendarDate } from '../format';
 
 export const PERIOD_UNITS = ['month', 'quarter', 'year', 'dates'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
-export type CalendarUnit = Exclude<PeriodUnit, 'dates'>;
+type CalendarUnit = Exclude<PeriodUnit, 'dates'>;
 
 export interface ExportPeriod extends DateRange {
   unit: PeriodUnit;
@@ -23,7 +23,7 @@ export function getPeriod(unit: CalendarUnit, date: string, offset = 0): ExportP
 }
 
 /**
- * The last complete quarter, which is what an accountant asks for, or else the newest that has
+ * The last complete quarter, which is what an accountant needs, or else the newest that has
  * receipts. `receiptMonths` is newest first.
  */
 export function getDefaultPeriod(today: string, receiptMonths: string[]): ExportPeriod {

@@ -5,7 +5,7 @@ import { AiConsentSheet } from '../../assistant/AiConsentSheet';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { useScanQueue } from './use-scans';
 
-/** Asks once for all the scans that wait for consent, while its screen is focused. */
+/** Requests consent once for all the scans that need it, while its screen is focused. */
 export function ScanConsentSheet(): ReactElement {
   const scanQueue = useScanQueue();
   const isFocused = useIsFocused();

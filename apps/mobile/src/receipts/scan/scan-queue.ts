@@ -24,7 +24,7 @@ const storedScanSchema = z.object({
   step: z.enum(['uploading', 'reading']),
 });
 
-/** A file on its way to becoming a receipt that the model has read. */
+/** The upload of a file, the creation of its receipt, and the model's read. */
 export type Scan = z.infer<typeof storedScanSchema> & {
   /** Kept so that a retry does not upload the file again. */
   attachmentId?: string;
@@ -46,15 +46,12 @@ const TIMEOUT_MARGIN_MS = 10 * SECOND_MS;
 /** Uploads and reads receipts for as long as the user is signed in, whichever screen is open. */
 export class ScanQueue {
   readonly scans = createStore<Scan[]>([]);
-  private readonly services: Services;
   private readonly limitUploads = pLimit(CONCURRENCY);
   private readonly limitReads = pLimit(CONCURRENCY);
   private readonly controllersById = new Map<string, AbortController>();
   private isConsentDeclined = false;
 
-  constructor(services: Services) {
-    this.services = services;
-  }
+  constructor(private readonly services: Services) {}
 
   async resumeStoredScans(): Promise<void> {
     this.enqueueScans(await readPreference(this.services.database, STORED_SCANS));

@@ -37,7 +37,7 @@ afterEach(() => {
 });
 
 describe('sync', () => {
-  it('asks only for the changes after the last sync', async () => {
+  it('requests only the changes after the last sync', async () => {
     const { server, runSync } = await createSyncedDevice([{}, {}]);
 
     await runSync();

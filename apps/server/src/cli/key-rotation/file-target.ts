@@ -3,7 +3,6 @@ import { eq, gt } from 'drizzle-orm';
 import {
   getFileKey,
   readEncryptedFile,
-  readFirstChunk,
   writeEncryptedFile,
 } from '../../domains/attachments/encrypted-files';
 import { isMissingFileError } from '../../infrastructure/file-store/stale-files';
@@ -25,7 +24,8 @@ interface StoredFile {
 /** Resolves to null when the file does not exist. */
 async function readKeyId({ fileStore }: RotationContext, fileKey: string): Promise<number | null> {
   try {
-    return (await readFirstChunk(fileStore.readFile(fileKey))).at(0) ?? null;
+    for await (const chunk of fileStore.readFile(fileKey)) return chunk.at(0) ?? null;
+    return null;
   } catch (error) {
     if (isMissingFileError(error)) return null;
     throw error;

@@ -8,7 +8,7 @@ export async function requireAiClient(
   { aiClient, database }: ServerContext,
   userId: string,
 ): Promise<AiClient> {
-  // Checked first, so that the app does not ask for consent to a model that does not exist.
+  // Checked first, so that the app does not request consent to a model that does not exist.
   if (!aiClient) throw new AppError('ai_unavailable', 'no AI model is configured');
   const { hasAiConsent } = await getAccount(database, userId);
   if (!hasAiConsent) throw new AppError('ai_consent_required', 'account.hasAiConsent is false');

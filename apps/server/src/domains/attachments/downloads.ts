@@ -18,7 +18,7 @@ import type { AttachmentRow } from './tables';
 
 type FileParams = { attachmentId: string; variant: AttachmentVariant };
 
-export interface DownloadContext extends ServerContext {
+interface DownloadContext extends ServerContext {
   accessChecks: AttachmentAccessCheck[];
 }
 

@@ -28,12 +28,6 @@ export async function* readEncryptedFile(
   yield* decryptStream(keyring, fileStore.readFile(fileKey), fileKey);
 }
 
-/** Closes `stream` after its first chunk. */
-export async function readFirstChunk(stream: AsyncIterable<Buffer>): Promise<Buffer> {
-  for await (const chunk of stream) return chunk;
-  return Buffer.alloc(0);
-}
-
 export async function deleteAttachmentFiles(
   { fileStore }: FileContext,
   attachmentIds: string[],

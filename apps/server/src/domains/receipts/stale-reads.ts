@@ -3,8 +3,7 @@ import { RECEIPT_READ_TIMEOUT_MS } from '@wardroom/contracts/receipts';
 import { and, eq, lt } from 'drizzle-orm';
 import { addMilliseconds } from '../../infrastructure/clock';
 import type { ServerContext } from '../context';
-import type { BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
-import { startPeriodicTask } from '../../infrastructure/jobs/periodic-task';
+import { startPeriodicTask, type BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
 import { runReceiptChange } from './changes';
 import { receipts } from './tables';
 

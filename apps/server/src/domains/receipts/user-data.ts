@@ -1,23 +1,14 @@
-import type { Receipt } from '@wardroom/contracts/receipts';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { UserDataHandler } from '../domain-module';
-import { listReceiptChanges } from './changes';
+import { decryptReceipt } from './rows';
 import { receipts, receiptSequences, receiptTombstones } from './tables';
 
-async function listAllReceipts(context: ServerContext, ownerId: string): Promise<Receipt[]> {
-  let page = await listReceiptChanges(context, ownerId, 0);
-  const allReceipts = page.receipts;
-  while (page.hasMore) {
-    page = await listReceiptChanges(context, ownerId, page.cursor);
-    allReceipts.push(...page.receipts);
-  }
-  return allReceipts;
-}
-
 /** The attachments domain exports and purges the files. */
-export function createReceiptsUserDataHandler(context: ServerContext): UserDataHandler {
-  const { database } = context;
+export function createReceiptsUserDataHandler({
+  database,
+  keyring,
+}: ServerContext): UserDataHandler {
   return {
     async purgeUser(userId) {
       await database.delete(receipts).where(eq(receipts.ownerId, userId));
@@ -25,7 +16,9 @@ export function createReceiptsUserDataHandler(context: ServerContext): UserDataH
       await database.delete(receiptSequences).where(eq(receiptSequences.ownerId, userId));
     },
     async exportUser(userId) {
-      return [{ path: 'receipts.json', json: await listAllReceipts(context, userId) }];
+      const isOwned = eq(receipts.ownerId, userId);
+      const rows = await database.select().from(receipts).where(isOwned).orderBy(receipts.sequence);
+      return [{ path: 'receipts.json', json: rows.map(row => decryptReceipt(keyring, row)) }];
     },
   };
 }

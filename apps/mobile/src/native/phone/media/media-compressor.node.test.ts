@@ -24,7 +24,7 @@ beforeEach(() => {
 });
 
 describe('compressImage', () => {
-  it('describes the JPEG that it produced', async () => {
+  it('returns the metadata of the output JPEG', async () => {
     expect(await mediaCompressor.compressImage(PHOTO, 2048)).toEqual({
       uri: 'file:///cache/out.jpg',
       name: 'a.jpg',
@@ -59,7 +59,7 @@ describe('compressImage', () => {
 });
 
 describe('compressVideo', () => {
-  it('describes the MP4 with upright dimensions', async () => {
+  it('returns an MP4 with upright dimensions', async () => {
     expect(await mediaCompressor.compressVideo(VIDEO)).toEqual({
       uri: 'file:///cache/out.mp4',
       name: 'b.mp4',
@@ -116,7 +116,7 @@ describe('compressVideo', () => {
   });
 });
 
-it('describes a video thumbnail as a JPEG with a file URI', async () => {
+it('returns a video thumbnail as a JPEG with a file URI', async () => {
   expect(await mediaCompressor.createVideoThumbnail(VIDEO)).toEqual({
     uri: 'file:///cache/t',
     name: 'b.jpg',

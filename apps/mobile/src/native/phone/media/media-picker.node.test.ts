@@ -42,7 +42,7 @@ beforeEach(() => {
 });
 
 describe('captureMedia', () => {
-  it('describes the photo', async () => {
+  it('converts the asset to a PickedFile', async () => {
     launchCamera.mockResolvedValue({ assets: [ASSET] });
 
     expect((await mediaPicker.captureMedia('photo')).files[0]).toEqual({
@@ -96,7 +96,7 @@ describe('pickFromLibrary', () => {
 });
 
 describe('pickDocuments', () => {
-  it('describes a local copy under the original name', async () => {
+  it('returns a local copy under the original name', async () => {
     pick.mockResolvedValue([DOCUMENT]);
     keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/1/document' }]);
 

@@ -3,8 +3,12 @@ import { SelectField, Sheet, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SearchableOptions } from '../../../shell/SearchableOptions';
+import { CurrencyTile } from '../../CurrencyTile';
+import { rankCurrencies } from '../../subtotals';
+import { useSubtotals } from '../../use-receipts';
 import { getIssueMessage } from '../issue-message';
-import { CurrencyList } from './CurrencyList';
+import { searchCurrencies } from './currency-search';
 
 interface CurrencyFieldProps {
   control: Control<ReceiptDetails>;
@@ -27,6 +31,32 @@ export function CurrencyField({ control }: CurrencyFieldProps): ReactElement {
       value={field.value}
       error={getIssueMessage(fieldState.error)}
       onChange={field.onChange}
+    />
+  );
+}
+
+interface CurrencyListProps {
+  selectedCode: string;
+  onSelect: (code: string) => void;
+}
+
+function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): ReactElement {
+  const { t } = useTranslation();
+  const usedCodes = rankCurrencies(useSubtotals() ?? []);
+  return (
+    <SearchableOptions
+      searchLabel={t('receipts.currencies.search')}
+      noMatchesText={t('receipts.currencies.noMatches')}
+      searchOptions={searchText =>
+        searchCurrencies(searchText, usedCodes).map(({ code, name }) => ({
+          value: code,
+          title: code,
+          subtitle: name,
+          leading: <CurrencyTile currency={code} />,
+        }))
+      }
+      selectedValue={selectedCode}
+      onSelect={onSelect}
     />
   );
 }

@@ -165,8 +165,8 @@ describe("the model's request", () => {
   });
 });
 
-describe('a refusal sends nothing to the model', () => {
-  async function expectRefusal(events, code) {
+describe('a task is rejected before any model request', () => {
+  async function expectErrorWithoutRequest(events, code) {
     expect(await events).toMatchObject([{ type: 'error', code }]);
     expect(modelRequests).toEqual([]);
   }
@@ -175,14 +175,17 @@ describe('a refusal sends nothing to the model', () => {
     const { sender, recipient, conversationId } = await createDirectConversation(server);
     await storeMessage(server, sender, conversationId);
 
-    await expectRefusal(runTask(recipient, { kind: 'summarize', conversationId }), 'ai_disabled');
+    await expectErrorWithoutRequest(
+      runTask(recipient, { kind: 'summarize', conversationId }),
+      'ai_disabled',
+    );
   });
 
   it('for a message from before AI was on', async () => {
     const { member, conversationId, earlierMessage } = await createAiGroup();
     const task = { kind: 'translate', conversationId, messageId: earlierMessage.id };
 
-    await expectRefusal(runTask(member, task), 'ai_no_messages');
+    await expectErrorWithoutRequest(runTask(member, task), 'ai_no_messages');
   });
 
   it("without the user's consent", async () => {
@@ -190,7 +193,7 @@ describe('a refusal sends nothing to the model', () => {
 
     const events = runTask(await server.createUser(), task, { hasAiConsent: false });
 
-    await expectRefusal(events, 'ai_consent_required');
+    await expectErrorWithoutRequest(events, 'ai_consent_required');
   });
 });
 

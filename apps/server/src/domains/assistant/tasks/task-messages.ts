@@ -25,7 +25,7 @@ export interface TaskMessage {
   attachmentKind?: string;
 }
 
-/** Matches what the user can see, of what people whom they have not blocked wrote with AI on. */
+/** Matches the messages after `aiEnabledAt` that are visible to `userId`, from unblocked senders. */
 async function matchPermittedMessages(
   { database, clock }: ServerContext,
   userId: string,

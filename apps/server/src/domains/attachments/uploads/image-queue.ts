@@ -23,7 +23,7 @@ export const enqueueImageTask = createFairQueue(2);
 
 /**
  * sharp needs a whole file, in plaintext. The upload therefore waits in an encrypted temporary file,
- * and is held in memory only during its turn in the queue.
+ * and is held in memory only while its task runs.
  */
 export async function processUploadedImage<Result>(
   keyring: Keyring,
