@@ -15,6 +15,7 @@ export const PROVIDER_RESPONSE_MAX_BYTES = 10_000_000;
 const LOST_RESPONSE_STATUSES = [502, 504, 596];
 
 export interface ResponseFormat {
+  /** May return a promise. */
   parseBody: (text: string) => unknown;
   errorSchema: z.ZodType<{ code?: string; message: string | null }>;
   /** The standard status of each error that the provider sends with another one. */
@@ -55,9 +56,9 @@ interface ProviderResponse {
   errorMessage?: string | null;
 }
 
-export function parseOptionalBody(format: ResponseFormat, text: string): unknown {
+export async function parseOptionalBody(format: ResponseFormat, text: string): Promise<unknown> {
   try {
-    return format.parseBody(text);
+    return await format.parseBody(text);
   } catch {
     return undefined;
   }
@@ -74,7 +75,7 @@ async function fetchResponse(
     const result = {
       status: response.statusCode,
       headers: response.headers,
-      body: parseOptionalBody(format, await response.body.text()),
+      body: await parseOptionalBody(format, await response.body.text()),
     };
     if (result.status < 300) return result;
     const { code = '', message } = format.errorSchema.safeParse(result.body).data ?? {};

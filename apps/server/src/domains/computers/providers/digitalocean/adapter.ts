@@ -35,7 +35,7 @@ const TASK_STATUSES = {
 
 const tokenInfoSchema = z.object({ scopes: z.array(z.string()) });
 const pageSchema = z.object({
-  droplets: rowsSchema,
+  droplets: rowsSchema.max(DIGITALOCEAN_PAGE_SIZE),
   links: z.object({ pages: z.object({ next: z.string().optional() }).optional() }).optional(),
   meta: z.object({ total: quantitySchema }).optional(),
 });

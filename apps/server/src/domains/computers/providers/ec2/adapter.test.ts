@@ -51,6 +51,12 @@ it('rejects a listing whose pages never end', async () => {
   await expect(listInstance({ replacement })).rejects.toMatchObject({ reason: 'response_invalid' });
 });
 
+it('rejects a page of more than 1,000 instances', async () => {
+  const replacement = ['<instancesSet>', `<instancesSet>${'<item/>'.repeat(1000)}`];
+
+  await expect(listInstance({ replacement })).rejects.toMatchObject({ reason: 'response_invalid' });
+});
+
 it('omits a terminated instance', async () => {
   expect(await listInstance({ replacement: ['running', 'terminated'] })).toBeUndefined();
 });

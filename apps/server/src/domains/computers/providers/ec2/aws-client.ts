@@ -1,30 +1,20 @@
 import { getDefaultEndpoint } from '@wardroom/contracts/computers';
 import { AwsV4Signer } from 'aws4fetch';
-import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { Clock } from '../../../../infrastructure/clock';
 import { failureReasonSchema } from '../fields';
 import type { ProviderHttpClient, ProviderRequest, ResponseFormat } from '../http-client';
 import type { ProviderCredentials } from '../provider';
+import { parseXml } from './xml';
 
 const PRICING_REGION = 'us-east-1';
-/** Parsing XML blocks the event loop far longer than parsing JSON of the same size. */
-const XML_MAX_LENGTH = 4_000_000;
-
-const xmlParser = new XMLParser({
-  ignoreDeclaration: true,
-  parseTagValue: false,
-  // Decodes numeric character references.
-  htmlEntities: true,
-  isArray: tagName => tagName === 'item' || tagName === 'member',
-});
 
 const errorSchema = z
   .object({ Error: z.object({ Code: z.string(), Message: failureReasonSchema }) })
   .transform(body => ({ code: body.Error.Code, message: body.Error.Message }));
 
 const XML_FORMAT: ResponseFormat = {
-  parseBody: (text): unknown => (text.length <= XML_MAX_LENGTH ? xmlParser.parse(text) : undefined),
+  parseBody: parseXml,
   errorSchema: z.union([
     z
       .object({ Response: z.object({ Errors: errorSchema }) })

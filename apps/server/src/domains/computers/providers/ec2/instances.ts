@@ -12,6 +12,7 @@ import { createStatus, EMPTY_DETAILS } from '../listing';
 import type { ComputerStatus, ListedComputer } from '../provider';
 
 const MEBIBYTES_PER_GB = 1024;
+const API_MAX_PAGE_SIZE = 1000;
 
 const STATUSES = new Map([
   ['pending', createStatus('starting', null)],
@@ -58,7 +59,8 @@ export const instancePageSchema = z
   .transform(({ reservationSet, nextToken }) => ({
     rows: reservationSet.flatMap(reservation => reservation.instancesSet),
     nextToken: nextToken || null,
-  }));
+  }))
+  .refine(page => page.rows.length <= API_MAX_PAGE_SIZE);
 
 const instanceTypeSchema = z.object({
   vCpuInfo: z.object({ defaultVCpus: quantitySchema }),

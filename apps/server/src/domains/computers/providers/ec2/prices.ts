@@ -28,7 +28,7 @@ export async function fetchListPrice(
     { ServiceCode: 'AmazonEC2', Filters },
     priceListSchema,
   );
-  const documents = PriceList.map(text => parseOptionalBody(JSON_FORMAT, text));
+  const documents = await Promise.all(PriceList.map(text => parseOptionalBody(JSON_FORMAT, text)));
   const amount = parseRows(productSchema, documents)
     .flatMap(({ terms }) => Object.values(terms.OnDemand))
     .flatMap(offer => Object.values(offer.priceDimensions))

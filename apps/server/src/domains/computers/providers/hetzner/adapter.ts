@@ -37,7 +37,7 @@ const RESPONSE_FORMAT: ResponseFormat = {
 };
 
 const pageSchema = z.object({
-  servers: rowsSchema,
+  servers: rowsSchema.max(HETZNER_PAGE_SIZE),
   meta: z.object({
     pagination: z.object({ next_page: z.int().nullable(), total_entries: quantitySchema }),
   }),

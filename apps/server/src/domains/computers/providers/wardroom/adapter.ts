@@ -1,3 +1,4 @@
+import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
 import { findCurrency } from '@wardroom/contracts/receipts';
 import { z } from 'zod';
 import {
@@ -70,7 +71,7 @@ const computerSchema = z
     };
   });
 
-const listingSchema = z.object({ computers: rowsSchema, isViewOnly: z.boolean().catch(false) });
+const listingSchema = z.object({ computers: rowsSchema.max(COMPUTERS_PER_TEAM_MAX_COUNT), isViewOnly: z.boolean().catch(false) });
 const acceptedActionSchema = z.object({ taskId: providerIdSchema });
 const taskSchema = z.object({
   status: z.enum(['running', 'succeeded', 'failed']),
