@@ -23,6 +23,17 @@ import {
 /** A period in which the server was down, so that some time is unknown. */
 const OUTAGE = { daysAgo: 12, durationMs: 3 * HOUR_MS };
 
+/** For a provider with a monthly maximum, which also bills stopped time. Null for any other. */
+function countBilledMinutes(
+  { hourlyPrice, maxMonthlyCost }: ComputerRow['details'],
+  dayStart: Date,
+  observedMinutes: number,
+): number | null {
+  if (!hourlyPrice || !maxMonthlyCost) return null;
+  const maxHours = Number(maxMonthlyCost) / Number(hourlyPrice.amount);
+  return 24 * dayStart.getUTCDate() <= Math.round(maxHours) ? observedMinutes : 0;
+}
+
 function toDailyUsage(
   { id, details }: ComputerRow,
   dayStart: Date,
@@ -36,9 +47,9 @@ function toDailyUsage(
     runningMinutes,
     idleMinutes: isIdle ? runningMinutes : 0,
     stoppedMinutes: reports.length - runningMinutes,
+    billedMinutes: countBilledMinutes(details, dayStart, reports.length) ?? runningMinutes,
     hourlyAmount: details.hourlyPrice?.amount,
     currency: details.hourlyPrice?.currency,
-    maxMonthlyCost: details.maxMonthlyCost,
     recordedAt: dayStart,
   };
 }

@@ -67,6 +67,7 @@ export const getUsageEndpoint = defineEndpoint({
   method: 'get',
   path: '/teams/{teamId}/usage',
   summary: "Get a month's running time and estimated cost, for the team or for one computer",
+  isCompressed: true,
   params: z.object({ teamId: idSchema }),
   query: z.object({ month: monthSchema.optional(), computerId: idSchema.optional() }),
   response: usageReportSchema,

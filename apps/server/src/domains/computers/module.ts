@@ -29,6 +29,7 @@ import { subscribeToAlerts } from './alerts/alert-views';
 import { acknowledgeAlert, getAlert, listOpenAlerts, silenceComputer } from './alerts/alerts';
 import { subscribeToComputerUpdates } from './events';
 import { getCpuHistory, listSparklines } from './history/cpu-history';
+import { createLargeTeamCache } from './large-team-cache';
 import { createProviderCache } from './links/provider-cache';
 import { linkProvider, removeProviderLink } from './links/provider-links';
 import {
@@ -36,9 +37,8 @@ import {
   secretDestroyedMailJob,
   sendSecretDestroyedMail,
 } from './links/secrets';
-import { createComputerListLoader } from './list-cache';
 import { listNotices } from './notices/notices';
-import { encodeComputerList, getComputerDetail } from './queries';
+import { encodeComputerList, getComputerDetail, type EncodedList } from './queries';
 import { createReservationRoutes } from './reservations/routes';
 import { reservations, startRequests } from './reservations/tables';
 import { releaseMemberComputers } from './reservations/user-data';
@@ -52,11 +52,11 @@ import { startComputersWorker } from './worker';
 export function createComputersModule(serverContext: ServerContext): DomainModule {
   const context = { ...serverContext, providers: createProviderCache(serverContext) };
   const { database, clock } = context;
-  const loadList = createComputerListLoader(context);
+  const getCachedList = createLargeTeamCache<EncodedList>(database);
   return {
     routes: [
       createRawRoute(listComputersEndpoint, async ({ caller: { userId }, params, query, http }) => {
-        const json = await encodeComputerList(context, loadList, { ...params, ...query, userId });
+        const json = await encodeComputerList(context, getCachedList, { ...params, ...query, userId });
         return http.body(json, 200, { 'Content-Type': 'application/json' });
       }),
       createRoute(listComputerSummariesEndpoint, ({ caller }) =>

@@ -1,14 +1,14 @@
-import type { ComputerDetail, ComputerList } from '@wardroom/contracts/computers';
+import type { ComputerDetail, ComputerList, ComputerMetrics } from '@wardroom/contracts/computers';
 import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ServerContext } from '../context';
 import { requireTeamRole } from '../teams/membership';
 import { listRecentStateActivity } from './activity';
 import { requireViewAccess, type ComputerRequest } from './computer-rows';
-import { compareByName, loadComputer } from './computer-views';
+import { compareByName, loadComputer, loadComputers } from './computer-views';
+import type { LargeTeamCache } from './large-team-cache';
 import { listLinks, toProviderLink } from './links/link-rows';
-import type { ComputerListLoader } from './list-cache';
-import { providerLinks, type ProviderLinkRow } from './tables';
+import { computers, providerLinks, type ProviderLinkRow } from './tables';
 
 // Both queries read only the cache, so a slow provider never delays them. They read the links before
 // the computers, so that `lastSuccessAt` never overstates how fresh the states are.
@@ -31,22 +31,49 @@ function requestRefresh(executor: Executor, condition: SQL): Promise<ProviderLin
     .returning();
 }
 
+/** A team's computers in natural order, as JSON arrays. */
+export interface EncodedList {
+  computers: Buffer;
+  metrics: Buffer;
+}
+
+async function encodeComputers(context: ServerContext, condition: SQL): Promise<EncodedList> {
+  const teamComputers = (await loadComputers(context, condition)).sort(compareByName);
+  // Read after the computers, so that a change between the two reads makes a client fetch them whole.
+  const rows = await context.database
+    .select({ id: computers.id, publishedRevision: computers.publishedRevision })
+    .from(computers)
+    .where(condition);
+  const baseRevisionsById = new Map(rows.map(row => [row.id, row.publishedRevision]));
+  const metrics = teamComputers.map<ComputerMetrics>(computer => {
+    const { id, cpuPct, memPct, uptimeSeconds, idleSince, revision } = computer;
+    const baseRevision = baseRevisionsById.get(id) ?? revision;
+    return { id, cpuPct, memPct, uptimeSeconds, idleSince, revision, baseRevision };
+  });
+  return {
+    computers: Buffer.from(JSON.stringify(teamComputers)),
+    metrics: Buffer.from(JSON.stringify(metrics)),
+  };
+}
+
 /** Resolves to a `ComputerList` as JSON. */
 export async function encodeComputerList(
-  { database, clock }: ServerContext,
-  loadList: ComputerListLoader,
+  context: ServerContext,
+  getCachedList: LargeTeamCache<EncodedList>,
   { teamId, userId, refresh, metricsOnly }: ListRequest,
 ): Promise<Buffer<ArrayBuffer>> {
+  const { database, clock } = context;
   const role = await requireTeamRole(database, teamId, userId);
   if (refresh) await requestRefresh(database, eq(providerLinks.teamId, teamId));
   const linkRows = await listLinks(database, teamId);
   const links = linkRows.sort(compareByName).map(link => toProviderLink(link, role));
-  const list = await loadList(teamId);
+  const list = await getCachedList({ teamId }, () => encodeComputers(context, eq(computers.teamId, teamId)));
   const otherFields: Omit<ComputerList, 'computers'> = {
     links,
     role,
     serverTime: clock.now().toISOString(),
   };
+  // The cached array is spliced in, because encoding it is the cost that the cache avoids.
   const [key, array] = metricsOnly
     ? ['"computers":[],"metrics"', list.metrics]
     : ['"computers"', list.computers];

@@ -2,7 +2,7 @@ import type { Price } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../../context';
-import { lockComputer, requireControlAccess, type ComputerRequest } from '../computer-rows';
+import { lockComputer, requireControlAccess, updateComputer, type ComputerRequest } from '../computer-rows';
 import { customPrices } from './tables';
 
 /** Null returns to the provider's price. */
@@ -17,6 +17,8 @@ export function setCustomPrice(
     const { computer } = await requireControlAccess(transaction, request);
     await transaction.delete(customPrices).where(eq(customPrices.computerId, computerId));
     if (price) await transaction.insert(customPrices).values({ computerId, ...price });
+    // The new revision replaces a cached usage report on every instance.
+    await updateComputer(transaction, computer, {}, clock.now());
     await recordAuditEvent(transaction, {
       action: 'computer.price_changed',
       actorId: userId,

@@ -2,15 +2,17 @@ import { getUsageEndpoint, setComputerPriceEndpoint } from '@wardroom/contracts/
 import { createRoute } from '../../../infrastructure/http/route';
 import type { ServerContext } from '../../context';
 import type { DomainModule } from '../../domain-module';
+import { createLargeTeamCache } from '../large-team-cache';
 import { setCustomPrice } from './custom-prices';
 import { deleteExpiredUsage, startUsageRecorder } from './record-usage';
-import { getUsageReport } from './usage-report';
+import { getUsageReport, type MonthUsage } from './usage-report';
 
 export function createUsageModule(context: ServerContext): DomainModule {
+  const getCachedUsage = createLargeTeamCache<MonthUsage>(context.database);
   return {
     routes: [
       createRoute(getUsageEndpoint, ({ caller: { userId }, params, query }) =>
-        getUsageReport(context, { ...params, ...query, userId }),
+        getUsageReport(context, getCachedUsage, { ...params, ...query, userId }),
       ),
       createRoute(setComputerPriceEndpoint, ({ caller: { userId }, params, body }) =>
         setCustomPrice(context, { ...params, userId }, body.hourlyPrice),

@@ -10,6 +10,7 @@ import {
 } from '../../../infrastructure/jobs/periodic-task';
 import type { ServerContext } from '../../context';
 import { dailyUsage } from './tables';
+import { isBilledWhileStopped } from './usage-sums';
 
 /** Several runs a minute, so that a late one skips no minute. */
 const RECORD_INTERVAL_MS = 20 * SECOND_MS;
@@ -24,16 +25,20 @@ const LISTING_MAX_AGE_MS = 5 * MINUTE_MS;
 export async function recordUsage(executor: Executor, now: Date): Promise<void> {
   const minuteStart = DateTime.fromJSDate(now).toUTC().startOf('minute');
   const [day, recordedAt] = [minuteStart.toISODate(), minuteStart.toISO()];
+  const isBelowMaxMonthlyCost = sql`(details ->> 'maxMonthlyCost' IS NULL OR
+    (details ->> 'maxMonthlyCost')::numeric > (
+      SELECT coalesce(sum(billed_minutes * hourly_amount) / 60, 0) FROM daily_usage
+      WHERE computer_id = computers.id AND day >= ${minuteStart.startOf('month').toISODate()}))`;
   await executor.execute(sql`
     INSERT INTO daily_usage AS stored (computer_id, day, running_minutes, idle_minutes,
-      stopped_minutes, hourly_amount, currency, max_monthly_cost, recorded_at, idle_since)
+      stopped_minutes, billed_minutes, hourly_amount, currency, recorded_at, idle_since)
     SELECT computers.id, ${day}::date,
       (reported_state = 'running')::integer,
       (reported_state = 'running' AND idle_since IS NOT NULL)::integer,
       (reported_state <> 'running')::integer,
+      ((reported_state = 'running' OR ${isBilledWhileStopped}) AND ${isBelowMaxMonthlyCost})::integer,
       (details -> 'hourlyPrice' ->> 'amount')::numeric,
       details -> 'hourlyPrice' ->> 'currency',
-      (details ->> 'maxMonthlyCost')::numeric,
       ${recordedAt}::timestamptz, idle_since
     FROM computers JOIN provider_links ON provider_links.id = link_id
     WHERE hidden_at IS NULL AND reported_state NOT IN ('unknown', 'node_offline')
@@ -50,9 +55,9 @@ export async function recordUsage(executor: Executor, now: Date): Promise<void> 
           WHEN stored.idle_since = excluded.idle_since THEN 1
           ELSE ${IDLE_DURATION_MS / MINUTE_MS}::integer END),
       stopped_minutes = stored.stopped_minutes + excluded.stopped_minutes,
+      billed_minutes = stored.billed_minutes + excluded.billed_minutes,
       hourly_amount = coalesce(excluded.hourly_amount, stored.hourly_amount),
       currency = coalesce(excluded.currency, stored.currency),
-      max_monthly_cost = excluded.max_monthly_cost,
       recorded_at = excluded.recorded_at,
       idle_since = coalesce(excluded.idle_since, stored.idle_since)
     WHERE stored.recorded_at < excluded.recorded_at`);

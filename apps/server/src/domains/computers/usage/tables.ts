@@ -13,10 +13,11 @@ export const dailyUsage = pgTable(
     runningMinutes: smallint().notNull(),
     idleMinutes: smallint().notNull(),
     stoppedMinutes: smallint().notNull(),
+    /** The minutes that the provider bills. None follows the month's maximum cost. */
+    billedMinutes: smallint().notNull().default(0),
     /** The provider's price on that day, so that a later change of size does not change the past. */
     hourlyAmount: numeric(),
     currency: text(),
-    maxMonthlyCost: numeric(),
     /** The start of the last minute that was counted. */
     recordedAt: timestamptz().notNull(),
     /** The start of the last idle period that was counted. */

@@ -10,16 +10,18 @@ import {
 } from '@wardroom/contracts/computers';
 import { findCurrency, sumAmounts } from '@wardroom/contracts/receipts';
 import Big from 'big.js';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { AppError } from '../../../infrastructure/app-error';
 import type { Executor } from '../../../infrastructure/database/connection';
 import type { ServerContext } from '../../context';
 import { requireTeamRole } from '../../teams/membership';
+import { computerName } from '../computer-views';
+import type { LargeTeamCache } from '../large-team-cache';
 import type { TimeRange } from '../providers/provider';
 import { computers, providerLinks } from '../tables';
-import { customPrices } from './tables';
-import { sumUsage, type UsageFilter, type UsageSum } from './usage-sums';
+import { customPrices, dailyUsage } from './tables';
+import { sumUsage, type UsageSum } from './usage-sums';
 
 const MONTH_FORMAT = 'yyyy-MM';
 const DAY_FORMAT = 'yyyy-MM-dd';
@@ -31,6 +33,8 @@ interface UsageRequest {
   computerId?: string;
 }
 
+export type MonthUsage = Omit<UsageReport, 'role'>;
+
 interface PricedComputer {
   id: string;
   name: string;
@@ -41,11 +45,11 @@ interface PricedComputer {
   customPrice: Price | null;
 }
 
-function listPricedComputers(executor: Executor, filter: UsageFilter): Promise<PricedComputer[]> {
+function listPricedComputers(executor: Executor, condition: SQL | undefined): Promise<PricedComputer[]> {
   return executor
     .select({
       id: computers.id,
-      name: sql<string>`coalesce(${computers.name}, '#' || ${computers.providerComputerId})`,
+      name: computerName,
       kind: providerLinks.kind,
       createdAt: computers.createdAt,
       hiddenAt: computers.hiddenAt,
@@ -55,7 +59,7 @@ function listPricedComputers(executor: Executor, filter: UsageFilter): Promise<P
     .from(computers)
     .innerJoin(providerLinks, eq(providerLinks.id, computers.linkId))
     .leftJoin(customPrices, eq(customPrices.computerId, computers.id))
-    .where(filter.matchComputers)
+    .where(condition)
     .orderBy(computers.name);
 }
 
@@ -63,14 +67,16 @@ function roundCost(amount: Big.BigSource, currency: string): Price {
   return { amount: new Big(amount).toFixed(findCurrency(currency)?.decimalCount), currency };
 }
 
-/** One rounded sum for each currency, the largest amount first. */
+function sortByAmount(costs: Price[]): Price[] {
+  return costs.sort((first, second) => Number(second.amount) - Number(first.amount));
+}
+
 function sumCosts(costs: Price[]): Price[] {
-  return [...new Set(costs.map(cost => cost.currency))]
-    .map(currency => {
-      const amounts = costs.filter(cost => cost.currency === currency).map(cost => cost.amount);
-      return roundCost(sumAmounts(amounts), currency);
-    })
-    .sort((first, second) => new Big(second.amount).cmp(first.amount));
+  const sums = [...new Set(costs.map(cost => cost.currency))].map(currency => {
+    const amounts = costs.filter(cost => cost.currency === currency).map(cost => cost.amount);
+    return roundCost(sumAmounts(amounts), currency);
+  });
+  return sortByAmount(sums);
 }
 
 /** The whole minutes of `range` between a computer's first listing and its removal. */
@@ -87,10 +93,8 @@ function toTotals(
 ): UsageTotals {
   const sumMinutes = (name: 'runningMinutes' | 'idleMinutes' | 'stoppedMinutes'): number =>
     sums.reduce((total, row) => total + row[name], 0);
-  const [runningMinutes, stoppedMinutes] = [
-    sumMinutes('runningMinutes'),
-    sumMinutes('stoppedMinutes'),
-  ];
+  const runningMinutes = sumMinutes('runningMinutes');
+  const stoppedMinutes = sumMinutes('stoppedMinutes');
   const listedMinutes = listedComputers.reduce(
     (total, computer) => total + countListedMinutes(computer, range),
     0,
@@ -100,29 +104,25 @@ function toTotals(
     idleMinutes: sumMinutes('idleMinutes'),
     stoppedMinutes,
     unknownMinutes: Math.max(0, listedMinutes - runningMinutes - stoppedMinutes),
-    costs: sumCosts(
-      sums.flatMap(({ cost, currency }) => (cost && currency ? { amount: cost, currency } : [])),
+    costs: sortByAmount(
+      sums.flatMap(({ cost, currency }) => (cost && currency ? roundCost(cost, currency) : [])),
     ),
   };
 }
 
-function toComputerUsage(computer: PricedComputer, totals: UsageTotals): ComputerUsage {
+function toComputerUsage(computer: PricedComputer, sums: UsageSum[], range: TimeRange): ComputerUsage {
   const { id, name, providerPrice, customPrice } = computer;
-  const { isBilledWhileStopped } = PROVIDER_KINDS[computer.kind];
-  const hourlyPrice = customPrice ?? providerPrice;
-  const idleCost =
-    hourlyPrice &&
-    roundCost(new Big(hourlyPrice.amount).times(totals.idleMinutes).div(60), hourlyPrice.currency);
+  const { idleCost, currency } = sums.find(row => row.idleCost) ?? {};
   return {
-    ...totals,
     id,
     name,
     isRemoved: computer.hiddenAt !== null,
-    isBilledWhileStopped,
-    hourlyPrice,
+    isBilledWhileStopped: PROVIDER_KINDS[computer.kind].isBilledWhileStopped,
+    hourlyPrice: customPrice ?? providerPrice,
     providerPrice,
     hasCustomPrice: customPrice !== null,
-    idleCost: isBilledWhileStopped ? null : idleCost,
+    idleCost: idleCost && currency ? roundCost(idleCost, currency) : null,
+    ...toTotals(sums, [computer], range),
   };
 }
 
@@ -138,12 +138,6 @@ function sortByCost(usages: ComputerUsage[], totalCosts: Price[]): ComputerUsage
   );
 }
 
-function groupByKey(sums: UsageSum[]): Map<string, UsageSum[]> {
-  const groups = new Map<string, UsageSum[]>();
-  for (const row of sums) groups.set(row.key, [...(groups.get(row.key) ?? []), row]);
-  return groups;
-}
-
 function listAvailableMonths(allComputers: PricedComputer[], now: DateTime): string[] {
   const firstListedMs = allComputers.reduce(
     (timeMs, { createdAt }) => Math.min(timeMs, createdAt.getTime()),
@@ -156,29 +150,29 @@ function listAvailableMonths(allComputers: PricedComputer[], now: DateTime): str
     .map(month => month.toFormat(MONTH_FORMAT));
 }
 
-export async function getUsageReport(
+async function loadMonthUsage(
   { database, clock }: ServerContext,
-  { teamId, userId, month, computerId }: UsageRequest,
-): Promise<UsageReport> {
-  const role = await requireTeamRole(database, teamId, userId);
+  { teamId, month, computerId }: UsageRequest,
+): Promise<MonthUsage> {
   const now = DateTime.fromJSDate(clock.now()).toUTC();
   const monthStart = month ? DateTime.fromISO(month, { zone: 'utc' }) : now.startOf('month');
   const range = {
     startMs: monthStart.toMillis(),
     endMs: Math.min(monthStart.plus({ months: 1 }).toMillis(), now.toMillis()),
   };
-  const filter = {
-    matchComputers: and(
-      eq(computers.teamId, teamId),
-      computerId ? eq(computers.id, computerId) : undefined,
-    ),
-    firstDay: monthStart.toFormat(DAY_FORMAT),
-    lastDay: monthStart.endOf('month').toFormat(DAY_FORMAT),
-  };
-  const allComputers = await listPricedComputers(database, filter);
+  const isRequested = and(
+    eq(computers.teamId, teamId),
+    computerId ? eq(computers.id, computerId) : undefined,
+  );
+  const monthEnd = monthStart.endOf('month');
+  const isInMonth = between(dailyUsage.day, monthStart.toFormat(DAY_FORMAT), monthEnd.toFormat(DAY_FORMAT));
+  const [sumsByDay, sumsByComputerId, allComputers] = await Promise.all([
+    sumUsage(database, 'day', and(isRequested, isInMonth)),
+    sumUsage(database, 'computerId', and(isRequested, isInMonth)),
+    listPricedComputers(database, isRequested),
+  ]);
   if (computerId && allComputers.length === 0)
     throw new AppError('not_found', `computer ${computerId} does not exist`);
-  const sumsByKey = groupByKey(await sumUsage(database, filter));
 
   const usages = allComputers
     .filter(
@@ -186,9 +180,9 @@ export async function getUsageReport(
         createdAt.getTime() <= range.endMs && (hiddenAt?.getTime() ?? range.endMs) >= range.startMs,
     )
     .map(computer =>
-      toComputerUsage(computer, toTotals(sumsByKey.get(computer.id) ?? [], [computer], range)),
+      toComputerUsage(computer, sumsByComputerId.get(computer.id) ?? [], range),
     );
-  const days = Array.from({ length: monthStart.endOf('month').day }, (_, index) =>
+  const days = Array.from({ length: monthEnd.day }, (_, index) =>
     monthStart.plus({ days: index }),
   )
     .filter(dayStart => dayStart <= now)
@@ -196,25 +190,30 @@ export async function getUsageReport(
       const day = dayStart.toFormat(DAY_FORMAT);
       const startMs = dayStart.toMillis();
       const dayRange = { startMs, endMs: Math.min(startMs + DAY_MS, range.endMs) };
-      return {
-        day,
-        ...toTotals(sumsByKey.get(day) ?? [], allComputers, dayRange),
-      };
+      return { day, ...toTotals(sumsByDay.get(day) ?? [], allComputers, dayRange) };
     });
   // The sum of the rounded rows, so that the list adds up to it.
   const costs = sumCosts(usages.flatMap(usage => usage.costs));
 
   return {
-    ...toTotals(
-      days.flatMap(({ day }) => sumsByKey.get(day) ?? []),
-      allComputers,
-      range,
-    ),
+    ...toTotals([...sumsByDay.values()].flat(), allComputers, range),
     costs,
     month: monthStart.toFormat(MONTH_FORMAT),
     availableMonths: listAvailableMonths(allComputers, now),
-    role,
     days,
     computers: sortByCost(usages, costs),
   };
+}
+
+export async function getUsageReport(
+  context: ServerContext,
+  getCachedUsage: LargeTeamCache<MonthUsage>,
+  request: UsageRequest,
+): Promise<UsageReport> {
+  const { teamId, userId, month, computerId } = request;
+  const role = await requireTeamRole(context.database, teamId, userId);
+  const usage = computerId
+    ? await loadMonthUsage(context, request)
+    : await getCachedUsage({ teamId, variant: month }, () => loadMonthUsage(context, request));
+  return { ...usage, role };
 }
