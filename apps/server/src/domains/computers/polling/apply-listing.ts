@@ -7,13 +7,14 @@ import { matchAnyId } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
 import { expediteActionChecks } from '../actions/track-action';
 import { detectFailure, raiseFailureAlerts } from '../alerts/detect-failures';
-import { deleteEmptyAlerts, resolveLinkAlerts } from '../alerts/resolve-alerts';
+import { resolveLinkAlerts } from '../alerts/resolve-alerts';
 import { fillMissingMetrics, type ComputerUpdate } from '../computer-state';
 import { notifyComputersChanged } from '../events';
 import { appendAverages } from '../history/averages';
 import { trackListedCpu } from '../history/cpu-tracking';
 import { updateLink } from '../links/link-rows';
 import type { ListedComputer, Listing } from '../providers/provider';
+import { archiveComputers } from '../retention';
 import { saveUpdates, upsertComputers } from '../save-updates';
 import { computers, type ComputerRow, type ProviderLinkRow } from '../tables';
 import type { ConfirmedListing } from './fetch-listing';
@@ -45,10 +46,7 @@ async function lockComputers(
     return hiddenAt !== null && (listedById.get(providerComputerId)?.name ?? name) !== name;
   }
   const replacedIds = rows.filter(isIdReused).map(row => row.id);
-  if (replacedIds.length > 0) {
-    await transaction.delete(computers).where(matchAnyId(computers.id, replacedIds));
-    await deleteEmptyAlerts(transaction, linkId);
-  }
+  if (replacedIds.length > 0) await archiveComputers(transaction, matchAnyId(computers.id, replacedIds));
   return rows.filter(row => !isIdReused(row));
 }
 

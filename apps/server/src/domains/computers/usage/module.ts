@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import type { DomainModule } from '../../domain-module';
 import { createLargeTeamCache } from '../large-team-cache';
 import { setCustomPrice } from './custom-prices';
-import { deleteExpiredUsage, startUsageRecorder } from './record-usage';
+import { startUsageRecorder } from './record-usage';
 import { getUsageReport, type MonthUsage } from './usage-report';
 
 export function createUsageModule(context: ServerContext): DomainModule {
@@ -19,6 +19,5 @@ export function createUsageModule(context: ServerContext): DomainModule {
       ),
     ],
     startWorker: () => Promise.resolve(startUsageRecorder(context)),
-    deleteExpiredData: () => deleteExpiredUsage(context.database, context.clock.now()),
   };
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
-import { IDLE_DURATION_MS, USAGE_RETENTION_MONTHS } from '@wardroom/contracts/computers';
-import { lt, sql } from 'drizzle-orm';
+import { IDLE_DURATION_MS } from '@wardroom/contracts/computers';
+import { sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
@@ -9,7 +9,6 @@ import {
   type BackgroundWorker,
 } from '../../../infrastructure/jobs/periodic-task';
 import type { ServerContext } from '../../context';
-import { dailyUsage } from './tables';
 import { isBilledWhileStopped } from './usage-sums';
 
 /** Several runs a minute, so that a late one skips no minute. */
@@ -67,9 +66,4 @@ export function startUsageRecorder({ database, clock, logger }: ServerContext): 
   return startPeriodicTask(logger, 'usage recording', RECORD_INTERVAL_MS, () =>
     recordUsage(database, clock.now()),
   );
-}
-
-export async function deleteExpiredUsage(executor: Executor, now: Date): Promise<void> {
-  const firstMonth = DateTime.fromJSDate(now).toUTC().minus({ months: USAGE_RETENTION_MONTHS });
-  await executor.delete(dailyUsage).where(lt(dailyUsage.day, firstMonth.toFormat('yyyy-MM-01')));
 }

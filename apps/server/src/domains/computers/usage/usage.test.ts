@@ -15,8 +15,9 @@ import {
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
 import { addMilliseconds } from '../../../infrastructure/clock';
+import { deleteExpiredHistory } from '../retention';
 import { computers } from '../tables';
-import { deleteExpiredUsage, recordUsage } from './record-usage';
+import { recordUsage } from './record-usage';
 import { dailyUsage } from './tables';
 
 const server = await setUpComputersServer();
@@ -148,7 +149,7 @@ describe('recording', () => {
     const { insertDays } = await createUsageTeam();
     await insertDays([{}]);
 
-    await deleteExpiredUsage(server.database, new Date(now));
+    await deleteExpiredHistory(server.database, new Date(now));
 
     expect(await server.database.$count(dailyUsage, eq(dailyUsage.day, '2025-02-01'))).toBe(
       expected,
@@ -241,6 +242,24 @@ describe('the report', () => {
     await setPrice(null);
 
     expect((await getUsage(FEBRUARY)).costs).toEqual([{ amount: '3.00', currency: 'USD' }]);
+  });
+
+  it.each([
+    { cause: 'was removed two months ago', listing: [] },
+    { cause: 'lost its id to a new one', listing: [{ id: 'render-01', name: 'mail' }] },
+  ])('keeps the cost of a computer that $cause', async ({ listing }) => {
+    const { provider, insertDays, getUsage } = await createUsageTeam();
+    await insertDays([createDay(3, '1')]);
+    for (const listedComputers of [[], listing]) {
+      provider.setListing(listedComputers);
+      await advanceAndRunJobs(server);
+    }
+
+    await deleteExpiredHistory(server.database, new Date('2025-05-10'));
+
+    expect((await getUsage(FEBRUARY)).computers).toMatchObject([
+      { name: 'render-01', isRemoved: true, costs: [{ amount: '3.00' }] },
+    ]);
   });
 
   it('offers the months since the first listing', async () => {
