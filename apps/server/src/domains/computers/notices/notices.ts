@@ -43,9 +43,8 @@ export async function sendNotice(
   await transaction
     .insert(computerNotices)
     .values({ computerId, teamId, createdAt: now, expiresAt, ...notice });
-  const userIds = notice.recipientId
-    ? [notice.recipientId]
-    : await listTeamMemberIds(transaction, teamId);
+  const memberIds = await listTeamMemberIds(transaction, teamId);
+  const userIds = memberIds.filter(userId => !notice.recipientId || userId === notice.recipientId);
   await broadcastEvent<ComputerNoticeEvent>(transaction, userIds, {
     type: 'computer.notice',
     computerId,

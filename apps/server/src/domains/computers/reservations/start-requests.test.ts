@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@wardroom/contracts/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
+import { ACTION_TIMEOUT_MS, reserveComputerEndpoint } from '@wardroom/contracts/computers';
 import { leaveTeamEndpoint } from '@wardroom/contracts/teams';
 import { expect, it, vi } from 'vitest';
 import {
@@ -13,8 +14,10 @@ import {
 
 const server = await setUpComputersServer();
 
-async function createPendingRequest() {
-  const team = await createSharedComputer(server, 'render-02');
+const START_REQUEST = 'POST /computers/render-02/start';
+
+async function createPendingRequest(providerOptions) {
+  const team = await createSharedComputer(server, 'render-02', providerOptions);
   await team.requestStart();
   return team;
 }
@@ -86,7 +89,7 @@ it('starts and reserves once with two admins and two instances', async () => {
   await Promise.allSettled([team.admin, team.owner].map(user => team.runAction('start', user)));
   await waitForSettledRequest(team);
 
-  expect(team.provider.countRequests('POST /computers/render-02/start')).toBe(1);
+  expect(team.provider.countRequests(START_REQUEST)).toBe(1);
   expect(await team.listMessages('computer_reserved')).toHaveLength(1);
 });
 
@@ -110,6 +113,54 @@ it('keeps a reservation that another user made after the request', async () => {
 
   expect((await team.getComputer()).reservation.holder.id).toBe(team.owner.id);
   expect(await listNoticeKinds(team.member)).toEqual(['request_started']);
+});
+
+it('names no starter when a refused Start precedes a start outside Wardroom', async () => {
+  const team = await createPendingRequest();
+  team.provider.overrides.set(START_REQUEST, () => new Response(null, { status: 409 }));
+  await team.runAction('start');
+
+  team.provider.changeExternally('render-02', 'start');
+
+  expect(await waitForSettledRequest(team)).toMatchObject({ state: 'fulfilled', closedBy: null });
+});
+
+it('names the admin whose Start completes after its timeout', async () => {
+  const team = await createPendingRequest({ getTransitionMs: () => ACTION_TIMEOUT_MS + MINUTE_MS });
+  await team.runAction('start');
+
+  await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
+
+  expect((await waitForSettledRequest(team)).closedBy).toMatchObject({ id: team.admin.id });
+});
+
+it("fulfills a request whose id is that of another computer's reservation", async () => {
+  const team = await createPendingRequest();
+  const [{ id: computerId }] = (await team.listComputers()).computers;
+  await team.member.request(reserveComputerEndpoint, {
+    params: { computerId, reservationId: team.params.requestId },
+    body: { durationMinutes: 120 },
+  });
+
+  await team.runAction('start');
+
+  expect(await waitForSettledRequest(team)).toMatchObject({ state: 'fulfilled' });
+});
+
+it('sends no reminder to an admin who has left the team', async () => {
+  const team = await createPendingRequest();
+  await team.runAction('start');
+  await waitForSettledRequest(team);
+  await team.admin.request(leaveTeamEndpoint, { params: { teamId: team.id } });
+  const [adminSocket, ownerSocket] = await Promise.all([team.admin, team.owner].map(user => user.connectSocket()));
+
+  team.params.reservationId = team.params.requestId;
+  await team.endReservation(team.member);
+  await ownerSocket.waitForEvent('message.new');
+  adminSocket.sendEvent({ type: 'ping' });
+  await adminSocket.waitForEvent('pong');
+
+  expect(adminSocket.events.map(event => event.type)).not.toContain('computer.notice');
 });
 
 it.each([

@@ -5,7 +5,7 @@ import {
   type ReservationInput,
   type StartRequest,
 } from '@wardroom/contracts/computers';
-import { and, eq, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, lte, not, or, type SQL } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
@@ -20,9 +20,9 @@ import {
 } from '../computer-rows';
 import { getComputerName } from '../computer-views';
 import { postTeamMessage, sendNotice } from '../notices/notices';
-import { computerActions, computers, type ComputerRow } from '../tables';
+import { computerActions, computers, externalChanges, type ComputerRow } from '../tables';
 import { isReservedByOther, requireReservable, writeReservation } from './reservations';
-import { startRequests, type StartRequestRow } from './tables';
+import { reservations, startRequests, type StartRequestRow } from './tables';
 import { loadStartRequests } from './views';
 
 type RequestParams = ComputerRequest & { requestId: string };
@@ -145,18 +145,18 @@ export function cancelStartRequest(
 /** Null when the schedule started the computer, or someone outside Wardroom. */
 async function findStarterId(
   executor: Executor,
-  { lastActionId, stateChangedAt }: ComputerRow,
+  { id: computerId, lastActionId, stateChangedAt }: ComputerRow,
 ): Promise<string | null> {
   if (!lastActionId || !stateChangedAt) return null;
+  const { id, kind, actorId, outcome, finishedAt, isScheduled } = computerActions;
+  const hasSucceeded = and(eq(outcome, 'succeeded'), eq(finishedAt, stateChangedAt));
+  const hasCompletedLate = eq(externalChanges.observedAt, stateChangedAt);
   const [action] = await executor
-    .select()
+    .select({ actorId })
     .from(computerActions)
-    .where(eq(computerActions.id, lastActionId));
-  if (action?.kind !== 'start' || action.isScheduled) return null;
-  // An action that did not succeed in time has completed late.
-  const isEarlierStart =
-    action.outcome === 'succeeded' && action.finishedAt?.getTime() !== stateChangedAt.getTime();
-  return isEarlierStart ? null : action.actorId;
+    .leftJoin(externalChanges, and(eq(externalChanges.computerId, computerId), eq(externalChanges.lateActionId, id)))
+    .where(and(eq(id, lastActionId), eq(kind, 'start'), not(isScheduled), or(hasSucceeded, hasCompletedLate)));
+  return action?.actorId ?? null;
 }
 
 async function fulfillRequest(
@@ -174,7 +174,9 @@ async function fulfillRequest(
     { state: 'fulfilled', closedById: starterId },
     now,
   );
-  if (await isReservedByOther(transaction, { computerId: computer.id, userId: requesterId }))
+  // The reservation takes the request's id, which a client may have used for another one.
+  const isIdInUse = (await transaction.$count(reservations, eq(reservations.id, id))) > 0;
+  if (isIdInUse || (await isReservedByOther(transaction, { computerId: computer.id, userId: requesterId })))
     return sendNotice(
       transaction,
       computer,
