@@ -2,6 +2,7 @@ import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import { deleteTeamEndpoint } from '@wardroom/contracts/teams';
 import { expect, it } from 'vitest';
 import { createLinkedTeam } from '../../../../../test/factories/computers';
+import { createSharedComputer } from '../../../../../test/factories/reservations';
 import { setUpComputersServer } from '../../../../../test/server/computers-server';
 import { listLinks } from './links/link-rows';
 import { createComputersUserDataHandler } from './user-data';
@@ -43,4 +44,15 @@ it("exports the user's own actions", async () => {
   const entries = await createComputersUserDataHandler(server.context).exportUser(team.admin.id);
 
   expect(entries[0].json).toMatchObject([{ computerName: 'render-02', kind: 'start' }]);
+});
+
+it("exports a reservation and a start request with the computer's name", async () => {
+  const { member, reserveComputer, requestStart } = await createSharedComputer(server, 'render-02');
+  await reserveComputer();
+  await requestStart();
+
+  const entries = await createComputersUserDataHandler(server.context).exportUser(member.id);
+
+  const expected = [{ computerName: 'render-02', note: 'Shot 42' }];
+  expect(entries.at(-1).json).toMatchObject({ reservations: expected, startRequests: expected });
 });

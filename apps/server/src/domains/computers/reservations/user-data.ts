@@ -1,14 +1,9 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/database/connection';
-import type { ServerContext } from '../../context';
-import type { ExportEntry } from '../../domain-module';
-import { schedules } from '../schedules/tables';
-import { loadSchedules } from '../schedules/views';
 import { computers } from '../tables';
 import { deleteReservation, findReservation } from './reservations';
 import { findPendingRequest, updatePendingRequest } from './start-requests';
 import { reservations, startRequests } from './tables';
-import { loadReservations, loadStartRequests } from './views';
 
 /** Ends the reservations and withdraws the start requests of a user who has left the team. */
 export async function releaseMemberComputers(
@@ -42,21 +37,4 @@ export async function releaseMemberComputers(
     if ((await findPendingRequest(transaction, computer.id))?.requesterId === userId)
       await updatePendingRequest(transaction, computer, { state: 'withdrawn' }, now);
   }
-}
-
-export async function exportReservationData(
-  context: ServerContext,
-  userId: string,
-): Promise<ExportEntry> {
-  const requests = await loadStartRequests(context, eq(startRequests.requesterId, userId));
-  return {
-    path: 'computer-reservations.json',
-    json: {
-      reservations: [
-        ...(await loadReservations(context, eq(reservations.holderId, userId))).values(),
-      ],
-      startRequests: requests.map(([, request]) => request),
-      schedules: [...(await loadSchedules(context, eq(schedules.updatedById, userId))).values()],
-    },
-  };
 }
