@@ -63,11 +63,11 @@ describe('schedule', () => {
 });
 
 describe('a rate limit', () => {
-  async function createRateLimitedTeam() {
+  async function createRateLimitedTeam(retryAfter = '40') {
     const { team, provider } = await createLinkedTeam(server);
     provider.overrides.set(
       LISTING_REQUEST,
-      () => new Response(null, { status: 429, headers: { 'Retry-After': '40' } }),
+      () => new Response(null, { status: 429, headers: { 'Retry-After': retryAfter } }),
     );
     await advanceAndRunJobs(server, 5 * SECOND_MS);
     return { team, provider };
@@ -97,6 +97,16 @@ describe('a rate limit', () => {
     await advanceAndRunJobs(server, elapsedMs);
 
     expect((await team.getLink()).status).toBe(status);
+  });
+
+  it('raises an alert during a delay of an hour, without another request', async () => {
+    const { team, provider } = await createRateLimitedTeam('3600');
+
+    await advanceAndRunJobs(server, 2 * MINUTE_MS);
+    await advanceAndRunJobs(server, 2 * MINUTE_MS);
+
+    expect(await team.listAlerts()).toMatchObject([{ kind: 'link_failing' }]);
+    expect(countPolls(provider)).toBe(1);
   });
 });
 

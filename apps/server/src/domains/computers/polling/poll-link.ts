@@ -25,13 +25,14 @@ async function recordListingError(
   const now = context.clock.now();
   const { retryAfterMs } = error.details;
   const isLasting = addMilliseconds(link.lastSuccessAt, LINK_ALERT_DELAY_MS) <= now;
-  // A rate limit that passes soon is not a failure.
+  // A short rate limit is not a failure.
   if (retryAfterMs === undefined || isLasting) await markLinkFailing(transaction, link, error, now);
 
   const isAlertDue = link.failureAlertAt !== null && link.failureAlertAt <= now;
   const delayMs = Math.max(
     getListingIntervalMs(link),
-    retryAfterMs ?? 0,
+    // The cap lets a long delay fail the link. The connection still sends nothing until it ends.
+    Math.min(retryAfterMs ?? 0, LINK_ALERT_DELAY_MS),
     isLasting ? LASTING_FAILURE_INTERVAL_MS : 0,
   );
   await updateLink(transaction, linkId, {
