@@ -38,12 +38,9 @@ function toOutcomeColumns(
   now: Date,
 ): Partial<ComputerRow> {
   const { id, kind, outcome } = action;
-  if (outcome === 'succeeded')
-    return {
-      unfinishedAction: null,
-      forceStopUntil: null,
-      ...(!action.isRequestedOnly && { stateChangedAt: now }),
-    };
+  // A hung computer ignores a restart request too, so Force stop stays available.
+  if (action.isRequestedOnly) return {};
+  if (outcome === 'succeeded') return { unfinishedAction: null, forceStopUntil: null, stateChangedAt: now };
 
   const windowEnd = addMilliseconds(now, UNFINISHED_ACTION_WINDOW_MS);
   const isAcceptedStop = kind === 'stop' && action.providerTaskId !== null;

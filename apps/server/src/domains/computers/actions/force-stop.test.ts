@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { ACTION_TIMEOUT_MS, UNFINISHED_ACTION_WINDOW_MS } from '@wardroom/contracts/computers';
+import { ACTION_TIMEOUT_MS, TIMEOUT_RECOVERY_MS, UNFINISHED_ACTION_WINDOW_MS } from '@wardroom/contracts/computers';
 import { expect, it } from 'vitest';
 import { createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
 import {
@@ -17,6 +17,14 @@ async function createTeamWithFailedStop() {
   return { team, proxmox };
 }
 
+async function createTeamWithTimedOutStop() {
+  const { team, provider } = await createLinkedTeam(server, { kind: 'hetzner' });
+  provider.account.computersById.get('render-01').ignoresShutdown = true;
+  await team.runAction('render-01', 'stop');
+  await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
+  return team;
+}
+
 /** Resolves to the computer's state, or to the error code. */
 function forceStop(team) {
   return team.runAction('render-01', 'force-stop').then(
@@ -26,10 +34,7 @@ function forceStop(team) {
 }
 
 it('stops a computer that is in the error state after its Stop timed out', async () => {
-  const { team, provider } = await createLinkedTeam(server, { kind: 'hetzner' });
-  provider.account.computersById.get('render-01').ignoresShutdown = true;
-  await team.runAction('render-01', 'stop');
-  await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
+  const team = await createTeamWithTimedOutStop();
   const { errorReason } = await team.getComputer('render-01');
 
   await forceStop(team);
@@ -56,6 +61,16 @@ it.each([
     expect(await forceStop(team)).toBe(expected);
   },
 );
+
+it('stays available after a restart that was only requested', async () => {
+  const team = await createTeamWithTimedOutStop();
+  await advanceAndRunJobs(server, TIMEOUT_RECOVERY_MS);
+
+  await team.runAction('render-01', 'restart');
+  await advanceAndRunJobs(server);
+
+  expect(await forceStop(team)).toBe('stopping');
+});
 
 it('is rejected without an earlier Stop', async () => {
   const { team } = await createLinkedTeam(server);
