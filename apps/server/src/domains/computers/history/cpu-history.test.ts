@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import { CPU_AVERAGE_INTERVAL_MS, listSparklinesEndpoint } from '@wardroom/contracts/computers';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createLinkedTeam } from '../../../../../../test/factories/computers';
+import { createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
 import { createFleet } from '../../../../../../test/factories/providers';
 import { TRANSITION_MS } from '../../../../../../test/fakes/test-provider';
 import {
@@ -111,6 +111,18 @@ describe('the hour', () => {
       ],
       stoppedPeriods: [{ start, end }],
     });
+  });
+
+  it('does not mark as stopped the time after a Start that found the computer running', async () => {
+    const { team, proxmox } = await createProxmoxTeam(server);
+
+    for (const [action, exitstatus] of [['stop', 'OK'], ['start', 'VM 101 already running'], ['stop', 'OK']]) {
+      await team.runAction('render-01', action);
+      proxmox.finishTask({ exitstatus });
+      await advanceAndRunJobs(server);
+    }
+
+    expect((await team.getCpuHistory('render-01')).stoppedPeriods).toEqual([]);
   });
 
   it('does not mark the time before the first listing as stopped', async () => {

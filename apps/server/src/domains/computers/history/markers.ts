@@ -50,6 +50,8 @@ function listStoppedPeriods(
   const createdAtMs = computer.createdAt.getTime();
   const periods = changes.flatMap(({ kind, timeMs: endMs }, index) => {
     const previousChange = changes[index - 1];
+    // The computer ran before these, even when a failed Start left its start without an entry.
+    if (kind === 'stopped' || kind === 'restarted') return [];
     if (previousChange)
       return previousChange.kind === 'stopped' ? { startMs: previousChange.timeMs, endMs } : [];
     return kind === 'started' && changes.length < CHANGE_MAX_COUNT
