@@ -157,6 +157,12 @@ describe('with a failing link', () => {
     expect(simulateSchedule({ changes })).toContain('Mon 19:04 run stop');
   });
 
+  it('does not fail a missed stop of a computer that is already stopped', () => {
+    const changes = { 'Mon 20:00': { state: 'stopped', isControllable: false } };
+
+    expect(simulateSchedule({ from: 'Mon 20:00', changes })).toContain('Mon 20:00 skip stop');
+  });
+
   it('fails the action after 15 minutes', () => {
     expect(simulateSchedule({ changes: failure })).toContain('Mon 19:15 fail stop');
   });

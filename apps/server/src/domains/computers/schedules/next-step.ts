@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import {
+  ACTION_TRANSITIONS,
   SCHEDULE_MAX_DELAY_MS,
   STOP_WARNING_MS,
   type ComputerState,
@@ -32,8 +33,9 @@ function isMissed(dueAt: Date, now: Date): boolean {
 }
 
 /** A miss is a failure when the computer or its link is the cause, and not Wardroom's own downtime. */
-function getMissEffect({ state, isControllable }: ComputerConditions): ScheduleStep['effect'] {
-  return isControllable && (state === 'running' || state === 'stopped') ? 'skip' : 'fail';
+function getMissEffect(action: ScheduledAction, { state, isControllable }: ComputerConditions): ScheduleStep['effect'] {
+  const { from, to } = ACTION_TRANSITIONS[action];
+  return state === to || (state === from && isControllable) ? 'skip' : 'fail';
 }
 
 function finishStop(
@@ -63,7 +65,7 @@ function getStartStep(
     action: 'start',
     changes: { nextStartAt: getNextOccurrence(schedule, 'start', startAt) },
   } as const;
-  if (isMissed(startAt, now)) return { ...step, effect: getMissEffect(conditions) };
+  if (isMissed(startAt, now)) return { ...step, effect: getMissEffect('start', conditions) };
   if (conditions.state === 'running') return { ...step, effect: 'none' };
   return conditions.state === 'stopped' && conditions.isControllable
     ? { ...step, effect: 'run' }
@@ -82,7 +84,7 @@ function getStopStep(
 
   const stopAt = warnedStopAt ?? nextStopAt;
   if (!isStopPostponed && isMissed(stopAt, now))
-    return finishStop(schedule, stopAt, getMissEffect(conditions));
+    return finishStop(schedule, stopAt, getMissEffect('stop', conditions));
   // Finishing at `now` also covers the occurrences that passed during a postponement.
   if (state === 'stopped') return stopAt <= now ? finishStop(schedule, now, 'none') : null;
   if (state === 'stopping') return null;
