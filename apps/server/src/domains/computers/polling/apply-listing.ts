@@ -39,6 +39,7 @@ async function lockComputers(
         or(isNull(computers.hiddenAt), computers.isExpectedRunning, isListed),
       ),
     )
+    .orderBy(computers.id)
     .for('no key update');
 
   // Proxmox VE gives a deleted guest's id to the next new one, which must inherit nothing.

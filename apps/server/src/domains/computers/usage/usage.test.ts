@@ -16,6 +16,7 @@ import {
 } from '../../../../../../test/server/computers-server';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import { deleteExpiredHistory } from '../retention';
+import { upsertComputers } from '../save-updates';
 import { computers } from '../tables';
 import { recordUsage } from './record-usage';
 import { dailyUsage } from './tables';
@@ -105,6 +106,18 @@ describe('recording', () => {
     await recordUsage(server.database, new Date('2025-02-02'));
 
     expect((await getUsage({ month: '2025-02' })).costs[0].amount).toBe(expected);
+  });
+
+  it('counts a computer that a listing is writing', async () => {
+    const { insertDays, getUsage } = await createUsageTeam();
+    await insertDays([{}]);
+
+    await server.database.transaction(async transaction => {
+      await upsertComputers(transaction, await transaction.select().from(computers));
+      await recordUsage(server.database, new Date('2025-02-02'));
+    });
+
+    expect((await getUsage({ month: '2025-02' })).runningMinutes).toBe(1);
   });
 
   it('reports the time in which no instance ran as unknown', async () => {
