@@ -1,7 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import { describe, expect, it } from 'vitest';
-import { createComputersTeam, createLinkedTeam } from '../../../../../../test/factories/computers';
+import { createComputersTeam, createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
 import { createFleet } from '../../../../../../test/factories/providers';
+import { createGuest } from '../../../../../../test/fakes/proxmox-server';
 import { startTestProvider } from '../../../../../../test/fakes/test-provider';
 import {
   advanceAndRunJobs,
@@ -56,6 +57,16 @@ it("spreads the reads of a link's computers", async () => {
   await advanceAndRunJobs(server, SECOND_MS);
 
   expect(countMetricRequests(provider)).toBe(2);
+});
+
+it("reads the next VM's past hour at once when the token may not read addresses", async () => {
+  const guests = [101, 102].map(vmid => createGuest({ vmid }));
+  const { proxmox } = await createProxmoxTeam(server, guests);
+
+  await advanceAndRunJobs(server, 0);
+  await advanceAndRunJobs(server, 100);
+
+  expect(proxmox.traffic.requests.filter(line => line.includes('rrddata'))).toHaveLength(2);
 });
 
 describe('billed reads of EC2', () => {

@@ -9,7 +9,7 @@ import { appendAverages } from '../history/averages';
 import { trackSampledCpu } from '../history/cpu-tracking';
 import { createGrid, resampleCpu, SPARKLINE_RANGE } from '../history/resample';
 import type { ComputerProvider, MetricSample } from '../providers/provider';
-import { catchProviderError, ProviderError } from '../providers/provider-error';
+import { catchProviderError, getResultOrNull, ProviderError } from '../providers/provider-error';
 import { saveUpdates } from '../save-updates';
 import { computers, providerLinks, type ComputerRow, type ProviderLinkRow } from '../tables';
 import { getReadIntervalMs, getReadSpacingMs, hasListedMetrics } from './intervals';
@@ -122,7 +122,7 @@ async function readAddresses(
   provider: ComputerProvider,
   computer: ComputerRow,
 ): Promise<void> {
-  const addresses = await provider.getAddresses?.(computer);
+  const addresses = provider.getAddresses && (await getResultOrNull(provider.getAddresses(computer)));
   if (!addresses) return;
   await database
     .update(computers)
