@@ -17,7 +17,6 @@ import {
   saveScheduleEndpoint,
   silenceComputerEndpoint,
 } from '@wardroom/contracts/computers';
-import { eq } from 'drizzle-orm';
 import { createRawRoute, createRoute } from '../../infrastructure/http/route';
 import { createTask } from '../../infrastructure/jobs/jobs';
 import type { ServerContext } from '../context';
@@ -31,7 +30,7 @@ import { subscribeToComputerUpdates } from './events';
 import { getCpuHistory, listSparklines } from './history/cpu-history';
 import { createLargeTeamCache } from './large-team-cache';
 import { createProviderCache } from './links/provider-cache';
-import { linkProvider, removeProviderLink } from './links/provider-links';
+import { deleteLinks, linkProvider, removeProviderLink } from './links/provider-links';
 import {
   destroyMemberSecrets,
   secretDestroyedMailJob,
@@ -56,7 +55,11 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
   return {
     routes: [
       createRawRoute(listComputersEndpoint, async ({ caller: { userId }, params, query, http }) => {
-        const json = await encodeComputerList(context, getCachedList, { ...params, ...query, userId });
+        const json = await encodeComputerList(context, getCachedList, {
+          ...params,
+          ...query,
+          userId,
+        });
         return http.body(json, 200, { 'Content-Type': 'application/json' });
       }),
       createRoute(listComputerSummariesEndpoint, ({ caller }) =>
@@ -118,8 +121,7 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
     userData: createComputersUserDataHandler(context),
     async handleTeamChange(transaction, change) {
       // Links and computers are locked before the team's conversation, which chat deletes next.
-      if (change.type === 'deleted')
-        await transaction.delete(providerLinks).where(eq(providerLinks.teamId, change.teamId));
+      if (change.type === 'deleted') await deleteLinks(transaction, change.teamId);
       if (change.type !== 'member_left') return;
       await destroyMemberSecrets(transaction, context, change);
       await releaseMemberComputers(transaction, change, clock.now());

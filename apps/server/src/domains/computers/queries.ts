@@ -67,7 +67,9 @@ export async function encodeComputerList(
   if (refresh) await requestRefresh(database, eq(providerLinks.teamId, teamId));
   const linkRows = await listLinks(database, teamId);
   const links = linkRows.sort(compareByName).map(link => toProviderLink(link, role));
-  const list = await getCachedList({ teamId }, () => encodeComputers(context, eq(computers.teamId, teamId)));
+  const list = await getCachedList({ teamId }, () =>
+    encodeComputers(context, eq(computers.teamId, teamId)),
+  );
   const otherFields: Omit<ComputerList, 'computers'> = {
     links,
     role,

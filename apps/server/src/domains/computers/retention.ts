@@ -56,7 +56,10 @@ export async function deleteExpiredHistory(executor: Executor, now: Date): Promi
 
   const hiddenBefore = addMilliseconds(now, -HIDDEN_COMPUTER_RETENTION_MS);
   await archiveComputers(executor, lt(computers.hiddenAt, hiddenBefore));
-  const usageStart = DateTime.fromJSDate(now).toUTC().minus({ months: USAGE_RETENTION_MONTHS }).startOf('month');
+  const usageStart = DateTime.fromJSDate(now)
+    .toUTC()
+    .minus({ months: USAGE_RETENTION_MONTHS })
+    .startOf('month');
   await executor.delete(dailyUsage).where(lt(dailyUsage.day, usageStart.toFormat('yyyy-MM-dd')));
   await executor.delete(computers).where(lt(computers.hiddenAt, usageStart.toJSDate()));
   await deleteEmptyAlerts(executor);

@@ -12,7 +12,9 @@ const columns = Object.entries(getTableColumns(computers));
 const columnNames = columns.map(([key]) => toSnakeCase(key));
 const recordDefinition = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
 // Assigning a key column would take the lock that blocks foreign keys and the usage recorder.
-const assignments = columnNames.filter(name => !['id', 'link_id', 'provider_computer_id'].includes(name)).map(name => `${name} = excluded.${name}`);
+const assignments = columnNames
+  .filter(name => !['id', 'link_id', 'provider_computer_id'].includes(name))
+  .map(name => `${name} = excluded.${name}`);
 
 /** Sends the rows as one JSON parameter, because binding 1,000 of them by value takes 200 ms. */
 export async function upsertComputers(executor: Executor, rows: ComputerRow[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import { deleteTeamEndpoint } from '@wardroom/contracts/teams';
-import { expect, it } from 'vitest';
+import { Agent } from 'undici';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createLinkedTeam } from '../../../../../test/factories/computers';
 import { createSharedComputer } from '../../../../../test/factories/reservations';
 import { setUpComputersServer } from '../../../../../test/server/computers-server';
@@ -15,6 +16,17 @@ it('destroys the provider token with the team', async () => {
   await team.owner.request(deleteTeamEndpoint, { params: { teamId: team.id } });
 
   expect(await listLinks(server.database, team.id)).toEqual([]);
+});
+
+it('closes the connection that holds the token of a deleted team', async () => {
+  const { team } = await createLinkedTeam(server);
+  await team.getCpuHistory('render-01');
+  const closeAgent = vi.spyOn(Agent.prototype, 'close');
+  onTestFinished(() => closeAgent.mockRestore());
+
+  await team.owner.request(deleteTeamEndpoint, { params: { teamId: team.id } });
+
+  await expect.poll(() => closeAgent).toHaveBeenCalled();
 });
 
 it("keeps the link when a member's account is deleted", async () => {

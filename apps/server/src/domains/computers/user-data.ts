@@ -22,9 +22,15 @@ async function exportReservations(context: ServerContext, userId: string): Promi
   }
 
   return {
-    reservations: await loadReservations(context, eq(reservations.holderId, userId)).then(addComputerNames),
-    startRequests: await loadStartRequests(context, eq(startRequests.requesterId, userId)).then(addComputerNames),
-    schedules: await loadSchedules(context, eq(schedules.updatedById, userId)).then(addComputerNames),
+    reservations: await loadReservations(context, eq(reservations.holderId, userId)).then(
+      addComputerNames,
+    ),
+    startRequests: await loadStartRequests(context, eq(startRequests.requesterId, userId)).then(
+      addComputerNames,
+    ),
+    schedules: await loadSchedules(context, eq(schedules.updatedById, userId)).then(
+      addComputerNames,
+    ),
   };
 }
 

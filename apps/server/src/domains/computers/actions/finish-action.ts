@@ -40,7 +40,8 @@ function toOutcomeColumns(
   const { id, kind, outcome } = action;
   // A hung computer ignores a restart request too, so Force stop stays available.
   if (action.isRequestedOnly) return {};
-  if (outcome === 'succeeded') return { unfinishedAction: null, forceStopUntil: null, stateChangedAt: now };
+  if (outcome === 'succeeded')
+    return { unfinishedAction: null, forceStopUntil: null, stateChangedAt: now };
 
   const windowEnd = addMilliseconds(now, UNFINISHED_ACTION_WINDOW_MS);
   const isAcceptedStop = kind === 'stop' && action.providerTaskId !== null;

@@ -1,5 +1,9 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { ACTION_TIMEOUT_MS, TIMEOUT_RECOVERY_MS, UNFINISHED_ACTION_WINDOW_MS } from '@wardroom/contracts/computers';
+import {
+  ACTION_TIMEOUT_MS,
+  TIMEOUT_RECOVERY_MS,
+  UNFINISHED_ACTION_WINDOW_MS,
+} from '@wardroom/contracts/computers';
 import { expect, it } from 'vitest';
 import { createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
 import {

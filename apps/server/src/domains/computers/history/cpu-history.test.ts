@@ -116,7 +116,11 @@ describe('the hour', () => {
   it('does not mark as stopped the time after a Start that found the computer running', async () => {
     const { team, proxmox } = await createProxmoxTeam(server);
 
-    for (const [action, exitstatus] of [['stop', 'OK'], ['start', 'VM 101 already running'], ['stop', 'OK']]) {
+    for (const [action, exitstatus] of [
+      ['stop', 'OK'],
+      ['start', 'VM 101 already running'],
+      ['stop', 'OK'],
+    ]) {
       await team.runAction('render-01', action);
       proxmox.finishTask({ exitstatus });
       await advanceAndRunJobs(server);

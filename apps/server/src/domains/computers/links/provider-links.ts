@@ -6,6 +6,7 @@ import {
 } from '@wardroom/contracts/computers';
 import { and, eq } from 'drizzle-orm';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
+import type { Executor } from '../../../infrastructure/database/connection';
 import { normalizeEndpoint } from '../../../infrastructure/http/endpoint-policy';
 import type { ServerContext } from '../../context';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
@@ -28,7 +29,21 @@ export async function linkProvider(
   return testAndSaveLink(context, request, { ...account, endpoint: normalizeEndpoint(endpoint) });
 }
 
-/** Succeeds when the link is already removed. Its computers and their history cascade. */
+/** Deletes one link of the team, or else all, with their computers. Resolves to their count. */
+export async function deleteLinks(
+  transaction: Executor,
+  teamId: string,
+  linkId?: string,
+): Promise<number> {
+  const links = await transaction
+    .delete(providerLinks)
+    .where(and(eq(providerLinks.teamId, teamId), linkId ? eq(providerLinks.id, linkId) : undefined))
+    .returning();
+  for (const link of links) await dropCredentials(transaction, link);
+  return links.length;
+}
+
+/** Succeeds when the link is already removed. */
 export function removeProviderLink(
   { database, clock }: ServerContext,
   { teamId, linkId, userId }: LinkRequest,
@@ -36,12 +51,7 @@ export function removeProviderLink(
   return database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
     await requireTeamRole(transaction, teamId, userId, LINK_MANAGER_ROLES);
-    const [link] = await transaction
-      .delete(providerLinks)
-      .where(and(eq(providerLinks.teamId, teamId), eq(providerLinks.id, linkId)))
-      .returning();
-    if (!link) return;
-    await dropCredentials(transaction, link);
+    if ((await deleteLinks(transaction, teamId, linkId)) === 0) return;
     await recordAuditEvent(transaction, {
       action: 'provider_link.removed',
       actorId: userId,

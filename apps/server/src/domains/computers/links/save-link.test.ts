@@ -1,3 +1,4 @@
+import { saveScheduleEndpoint } from '@wardroom/contracts/computers';
 import { describe, expect, it } from 'vitest';
 import { createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
 import { createGuest, startFakeProxmox } from '../../../../../../test/fakes/proxmox-server';
@@ -119,12 +120,17 @@ describe('an edit with new credentials', () => {
   it("lets another account's computer inherit nothing, although its id and name are equal", async () => {
     const team = await createTeamWithHistory();
     const { id } = await team.getComputer('router');
+    await team.admin.request(saveScheduleEndpoint, {
+      params: { computerId: id },
+      body: { stopTime: '19:00', weekdays: [1], timeZone: 'UTC' },
+    });
 
     await linkCluster(team, ['router', 'web', 'database'], { replaceComputers: true });
 
     expect(await team.getComputer('router')).toMatchObject({
       id: expect.not.stringContaining(id),
       isSilenced: false,
+      schedule: null,
     });
   });
 

@@ -47,7 +47,8 @@ async function lockComputers(
     return hiddenAt !== null && (listedById.get(providerComputerId)?.name ?? name) !== name;
   }
   const replacedIds = rows.filter(isIdReused).map(row => row.id);
-  if (replacedIds.length > 0) await archiveComputers(transaction, matchAnyId(computers.id, replacedIds));
+  if (replacedIds.length > 0)
+    await archiveComputers(transaction, matchAnyId(computers.id, replacedIds));
   return rows.filter(row => !isIdReused(row));
 }
 

@@ -1,6 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import { describe, expect, it } from 'vitest';
-import { createComputersTeam, createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
+import {
+  createComputersTeam,
+  createLinkedTeam,
+  createProxmoxTeam,
+} from '../../../../../../test/factories/computers';
 import { createFleet } from '../../../../../../test/factories/providers';
 import { createGuest } from '../../../../../../test/fakes/proxmox-server';
 import { startTestProvider } from '../../../../../../test/fakes/test-provider';

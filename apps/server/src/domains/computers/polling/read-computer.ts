@@ -122,7 +122,8 @@ async function readAddresses(
   provider: ComputerProvider,
   computer: ComputerRow,
 ): Promise<void> {
-  const addresses = provider.getAddresses && (await getResultOrNull(provider.getAddresses(computer)));
+  const addresses =
+    provider.getAddresses && (await getResultOrNull(provider.getAddresses(computer)));
   if (!addresses) return;
   await database
     .update(computers)

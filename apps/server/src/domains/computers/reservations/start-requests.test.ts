@@ -152,7 +152,9 @@ it('sends no reminder to an admin who has left the team', async () => {
   await team.runAction('start');
   await waitForSettledRequest(team);
   await team.admin.request(leaveTeamEndpoint, { params: { teamId: team.id } });
-  const [adminSocket, ownerSocket] = await Promise.all([team.admin, team.owner].map(user => user.connectSocket()));
+  const [adminSocket, ownerSocket] = await Promise.all(
+    [team.admin, team.owner].map(user => user.connectSocket()),
+  );
 
   team.params.reservationId = team.params.requestId;
   await team.endReservation(team.member);

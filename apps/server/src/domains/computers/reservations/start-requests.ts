@@ -154,8 +154,18 @@ async function findStarterId(
   const [action] = await executor
     .select({ actorId })
     .from(computerActions)
-    .leftJoin(externalChanges, and(eq(externalChanges.computerId, computerId), eq(externalChanges.lateActionId, id)))
-    .where(and(eq(id, lastActionId), eq(kind, 'start'), not(isScheduled), or(hasSucceeded, hasCompletedLate)));
+    .leftJoin(
+      externalChanges,
+      and(eq(externalChanges.computerId, computerId), eq(externalChanges.lateActionId, id)),
+    )
+    .where(
+      and(
+        eq(id, lastActionId),
+        eq(kind, 'start'),
+        not(isScheduled),
+        or(hasSucceeded, hasCompletedLate),
+      ),
+    );
   return action?.actorId ?? null;
 }
 
@@ -176,7 +186,10 @@ async function fulfillRequest(
   );
   // The reservation takes the request's id, which a client may have used for another one.
   const isIdInUse = (await transaction.$count(reservations, eq(reservations.id, id))) > 0;
-  if (isIdInUse || (await isReservedByOther(transaction, { computerId: computer.id, userId: requesterId })))
+  if (
+    isIdInUse ||
+    (await isReservedByOther(transaction, { computerId: computer.id, userId: requesterId }))
+  )
     return sendNotice(
       transaction,
       computer,

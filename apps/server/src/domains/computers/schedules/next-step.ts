@@ -33,7 +33,10 @@ function isMissed(dueAt: Date, now: Date): boolean {
 }
 
 /** A miss is a failure when the computer or its link is the cause, and not Wardroom's own downtime. */
-function getMissEffect(action: ScheduledAction, { state, isControllable }: ComputerConditions): ScheduleStep['effect'] {
+function getMissEffect(
+  action: ScheduledAction,
+  { state, isControllable }: ComputerConditions,
+): ScheduleStep['effect'] {
   const { from, to } = ACTION_TRANSITIONS[action];
   return state === to || (state === from && isControllable) ? 'skip' : 'fail';
 }

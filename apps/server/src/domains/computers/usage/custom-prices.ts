@@ -2,7 +2,12 @@ import type { Price } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../../context';
-import { lockComputer, requireControlAccess, updateComputer, type ComputerRequest } from '../computer-rows';
+import {
+  lockComputer,
+  requireControlAccess,
+  updateComputer,
+  type ComputerRequest,
+} from '../computer-rows';
 import { customPrices } from './tables';
 
 /** Null returns to the provider's price. */

@@ -45,7 +45,10 @@ interface PricedComputer {
   customPrice: Price | null;
 }
 
-function listPricedComputers(executor: Executor, condition: SQL | undefined): Promise<PricedComputer[]> {
+function listPricedComputers(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<PricedComputer[]> {
   return executor
     .select({
       id: computers.id,
@@ -110,7 +113,11 @@ function toTotals(
   };
 }
 
-function toComputerUsage(computer: PricedComputer, sums: UsageSum[], range: TimeRange): ComputerUsage {
+function toComputerUsage(
+  computer: PricedComputer,
+  sums: UsageSum[],
+  range: TimeRange,
+): ComputerUsage {
   const { id, name, providerPrice, customPrice } = computer;
   const { idleCost, currency } = sums.find(row => row.idleCost) ?? {};
   return {
@@ -165,7 +172,11 @@ async function loadMonthUsage(
     computerId ? eq(computers.id, computerId) : undefined,
   );
   const monthEnd = monthStart.endOf('month');
-  const isInMonth = between(dailyUsage.day, monthStart.toFormat(DAY_FORMAT), monthEnd.toFormat(DAY_FORMAT));
+  const isInMonth = between(
+    dailyUsage.day,
+    monthStart.toFormat(DAY_FORMAT),
+    monthEnd.toFormat(DAY_FORMAT),
+  );
   const [sumsByDay, sumsByComputerId, allComputers] = await Promise.all([
     sumUsage(database, 'day', and(isRequested, isInMonth)),
     sumUsage(database, 'computerId', and(isRequested, isInMonth)),
@@ -179,12 +190,8 @@ async function loadMonthUsage(
       ({ createdAt, hiddenAt }) =>
         createdAt.getTime() <= range.endMs && (hiddenAt?.getTime() ?? range.endMs) >= range.startMs,
     )
-    .map(computer =>
-      toComputerUsage(computer, sumsByComputerId.get(computer.id) ?? [], range),
-    );
-  const days = Array.from({ length: monthEnd.day }, (_, index) =>
-    monthStart.plus({ days: index }),
-  )
+    .map(computer => toComputerUsage(computer, sumsByComputerId.get(computer.id) ?? [], range));
+  const days = Array.from({ length: monthEnd.day }, (_, index) => monthStart.plus({ days: index }))
     .filter(dayStart => dayStart <= now)
     .map(dayStart => {
       const day = dayStart.toFormat(DAY_FORMAT);

@@ -33,7 +33,10 @@ async function createUsageTeam({ kind = 'wardroom', computerCount = 1, ...fields
   });
   const getComputerId = async (name = 'render-01') => (await team.getComputer(name)).id;
   const updateComputer = async (changes, name) =>
-    server.database.update(computers).set(changes).where(eq(computers.id, await getComputerId(name)));
+    server.database
+      .update(computers)
+      .set(changes)
+      .where(eq(computers.id, await getComputerId(name)));
   return {
     provider,
     getComputerId,
@@ -98,15 +101,20 @@ describe('recording', () => {
   it.each([
     { maxMonthlyCost: '60', expected: '60.00' },
     { maxMonthlyCost: '70', expected: '60.10' },
-  ])('bills $expected with the monthly maximum $maxMonthlyCost', async ({ maxMonthlyCost, expected }) => {
-    const { insertDays, updateComputer, getUsage } = await createUsageTeam();
-    await insertDays([{ billedMinutes: 600, hourlyAmount: '6', currency: 'EUR' }]);
-    await updateComputer({ details: { hourlyPrice: { amount: '6', currency: 'EUR' }, maxMonthlyCost } });
+  ])(
+    'bills $expected with the monthly maximum $maxMonthlyCost',
+    async ({ maxMonthlyCost, expected }) => {
+      const { insertDays, updateComputer, getUsage } = await createUsageTeam();
+      await insertDays([{ billedMinutes: 600, hourlyAmount: '6', currency: 'EUR' }]);
+      await updateComputer({
+        details: { hourlyPrice: { amount: '6', currency: 'EUR' }, maxMonthlyCost },
+      });
 
-    await recordUsage(server.database, new Date('2025-02-02'));
+      await recordUsage(server.database, new Date('2025-02-02'));
 
-    expect((await getUsage({ month: '2025-02' })).costs[0].amount).toBe(expected);
-  });
+      expect((await getUsage({ month: '2025-02' })).costs[0].amount).toBe(expected);
+    },
+  );
 
   it('counts a computer that a listing is writing', async () => {
     const { insertDays, getUsage } = await createUsageTeam();
@@ -214,12 +222,15 @@ describe('the report', () => {
   it.each([
     { kind: 'ec2', expected: { amount: '6.00', currency: 'USD' } },
     { kind: 'hetzner', expected: null },
-  ])('gives the idle cost $expected on $kind, at the price of its day', async ({ kind, expected }) => {
-    const { insertDays, getUsage } = await createUsageTeam({ kind, hourlyPrice: '9' });
-    await insertDays([{ ...createDay(10, '2'), idleMinutes: 180 }]);
+  ])(
+    'gives the idle cost $expected on $kind, at the price of its day',
+    async ({ kind, expected }) => {
+      const { insertDays, getUsage } = await createUsageTeam({ kind, hourlyPrice: '9' });
+      await insertDays([{ ...createDay(10, '2'), idleMinutes: 180 }]);
 
-    expect((await getUsage(FEBRUARY)).computers[0].idleCost).toEqual(expected);
-  });
+      expect((await getUsage(FEBRUARY)).computers[0].idleCost).toEqual(expected);
+    },
+  );
 
   it('gives no cost without a price', async () => {
     const { insertDays, getUsage } = await createUsageTeam();
@@ -238,7 +249,9 @@ describe('the report', () => {
   });
 
   it("applies an admin's price at once to a report that is large enough to be cached", async () => {
-    const { insertDays, getUsage, setPrice } = await createUsageTeam({ computerCount: LONG_LIST_MIN_COUNT });
+    const { insertDays, getUsage, setPrice } = await createUsageTeam({
+      computerCount: LONG_LIST_MIN_COUNT,
+    });
     await insertDays([createDay(3, '1')]);
     await getUsage(FEBRUARY);
 

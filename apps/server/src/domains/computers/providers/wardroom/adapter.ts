@@ -71,7 +71,10 @@ const computerSchema = z
     };
   });
 
-const listingSchema = z.object({ computers: rowsSchema.max(COMPUTERS_PER_TEAM_MAX_COUNT), isViewOnly: z.boolean().catch(false) });
+const listingSchema = z.object({
+  computers: rowsSchema.max(COMPUTERS_PER_TEAM_MAX_COUNT),
+  isViewOnly: z.boolean().catch(false),
+});
 const acceptedActionSchema = z.object({ taskId: providerIdSchema });
 const taskSchema = z.object({
   status: z.enum(['running', 'succeeded', 'failed']),
