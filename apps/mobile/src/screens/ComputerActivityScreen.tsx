@@ -49,7 +49,6 @@ export function ComputerActivityScreen({ route }: ScreenProps<'ComputerActivity'
           }
           onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
           refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         />
       ) : (

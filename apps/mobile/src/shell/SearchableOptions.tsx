@@ -55,7 +55,6 @@ export function SearchableOptions({
               {noMatchesText}
             </Text>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
           nestedScrollEnabled
         />
       </View>

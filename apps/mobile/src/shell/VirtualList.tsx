@@ -6,12 +6,16 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'CellRendere
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** By default FlashList anchors the first visible row, which hides the rows inserted above it. */
+const CONTENT_POSITION = { disabled: true };
+
 /** The app's FlashList, for every list that can be long. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
   return (
     <FlashList
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={CONTENT_POSITION}
       {...props}
       CellRendererComponent={VirtualListCell}
     />

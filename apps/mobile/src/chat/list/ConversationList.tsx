@@ -21,9 +21,6 @@ interface ConversationListProps {
   emptyState: ReactElement;
 }
 
-/** Otherwise a conversation that moves to the top would be inserted above the viewport. */
-const CONTENT_POSITION = { disabled: true };
-
 export function ConversationList({
   isArchive = false,
   header,
@@ -78,7 +75,6 @@ export function ConversationList({
           ListHeaderComponent={header}
           ListFooterComponent={footer}
           refreshControl={refreshControl}
-          maintainVisibleContentPosition={CONTENT_POSITION}
         />
       )}
       <ConversationMenu

@@ -27,9 +27,6 @@ interface SearchResultsProps {
   conversationId?: string;
 }
 
-/** Otherwise the list would scroll to follow a row that the next keystroke moves. */
-const CONTENT_POSITION = { disabled: true };
-
 export function SearchResults({ searchText, conversationId }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
@@ -109,7 +106,6 @@ export function SearchResults({ searchText, conversationId }: SearchResultsProps
           keyExtractor={({ key }) => String(key)}
           renderItem={({ item }) => item}
           contentContainerStyle={{ paddingBottom }}
-          maintainVisibleContentPosition={CONTENT_POSITION}
         />
       )}
     </>

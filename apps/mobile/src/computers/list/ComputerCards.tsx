@@ -78,8 +78,6 @@ export function ComputerCards({
         renderItem={({ item }) => <View style={styles.row}>{renderCard(item)}</View>}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        // Otherwise a cleared filter keeps the previous first row at the top and hides those above it.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={refreshComputers} />}
         contentContainerStyle={styles.content}
       />

@@ -102,7 +102,6 @@ export function UsageList({
         ListFooterComponent={<FooterNote hint={t('usage.note')} />}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={[styles.content, { paddingBottom }]}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       />
       {lastEditedUsage && (

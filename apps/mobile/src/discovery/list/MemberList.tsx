@@ -53,8 +53,6 @@ export function MemberList({
       }
       refreshControl={refreshControl}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
-      // Anchoring would scroll a header that grows out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -27,8 +27,6 @@ export function PeopleList<Item extends { id: string }>({
     <VirtualList
       {...listProps}
       keyExtractor={item => item.id}
-      // Anchoring would leave a new first row above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       ListFooterComponent={

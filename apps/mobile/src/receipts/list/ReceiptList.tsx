@@ -87,8 +87,6 @@ export function ReceiptList({
       }
       onEndReached={() => receipts?.length === limit && setLimit(limit + PAGE_SIZE)}
       onEndReachedThreshold={2}
-      // Otherwise a filter that adds rows above the first visible one scrolls the chart away.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh onRefresh={sync.refetch} />}
       contentContainerStyle={styles.content}
     />

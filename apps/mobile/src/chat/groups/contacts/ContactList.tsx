@@ -28,8 +28,6 @@ export interface ContactListProps {
 
 /** Space between the keyboard and the focused field, for a footer and the first match. */
 const FOCUSED_FIELD_OFFSET = 190;
-/** Otherwise the list would scroll to follow a row that a search moves. */
-const CONTENT_POSITION = { disabled: true };
 
 export function ContactList({
   renderContact,
@@ -88,7 +86,6 @@ export function ContactList({
         ListEmptyComponent={<ContactListFallback query={query} searchText={searchText} />}
         renderScrollComponent={ContactScrollView}
         contentContainerStyle={{ paddingBottom }}
-        maintainVisibleContentPosition={CONTENT_POSITION}
       />
       {footer}
     </>
