@@ -3,7 +3,7 @@ import type {
   AssistantStatus,
   ReplyOutcome,
 } from '@wardroom/contracts/assistant';
-import { getLocalId, type LocalMessage } from '../chat';
+import { createLocalMessage, type LocalMessage } from '../chat';
 
 export type Question = Omit<AskAssistantEvent, 'type'>;
 
@@ -48,16 +48,5 @@ function buildMessage(
   { question: { clientId }, askedAtMs }: Exchange,
   fields: Pick<LocalMessage, 'senderId' | 'body' | 'state'>,
 ): LocalMessage {
-  return {
-    ...fields,
-    localId: getLocalId({ senderId: fields.senderId, clientId }),
-    serverId: null,
-    conversationId: '',
-    clientId,
-    attachment: null,
-    localAttachment: null,
-    failureCode: null,
-    sequence: 0,
-    createdAtMs: askedAtMs,
-  };
+  return createLocalMessage({ ...fields, conversationId: '', clientId, createdAtMs: askedAtMs });
 }

@@ -4,19 +4,16 @@ export { prependToDraft } from './composer/use-draft';
 export { formatPreview } from './conversation-text';
 export { ConnectionStrip } from './conversation/ConnectionStrip';
 export { useLatestMessages } from './conversation/use-read-tracking';
-export { useReportMessage } from './conversation/use-report-message';
 export type { ChatContext, ReceivedChanges } from './engine/context';
 export {
   canChangeSettings,
-  findPeer,
   type ConversationDetails,
   type LocalConversation,
 } from './local-conversation';
-export { getLocalId, type LocalMessage } from './local-message';
+export { createLocalMessage, type LocalMessage } from './local-message';
 export { Bubble } from './messages/Bubble';
-export { InlineNotice } from './messages/InlineNotice';
 export type { MessageHistory } from './messages/message-history';
 export { MessageList, type MessageListHandle } from './messages/MessageList';
-export { MessageStatus, StatusSpacer } from './messages/MessageStatus';
+export { InlineStatus } from './messages/MessageStatus';
 export { MessageText } from './messages/MessageText';
 export { useChatEngine } from './use-chat-engine';

@@ -8,6 +8,24 @@ export function getLocalId({ senderId, clientId }: Pick<Message, 'senderId' | 'c
   return `${senderId ?? 'ai'}.${clientId}`;
 }
 
+/** A pending message, unless `fields` has another state. */
+export function createLocalMessage(
+  fields: Pick<LocalMessage, 'conversationId' | 'senderId' | 'clientId' | 'createdAtMs'> &
+    Partial<LocalMessage>,
+): LocalMessage {
+  return {
+    localId: getLocalId(fields),
+    serverId: null,
+    body: '',
+    attachment: null,
+    localAttachment: null,
+    state: 'pending',
+    failureCode: null,
+    sequence: 0,
+    ...fields,
+  };
+}
+
 export function toLocalMessage(message: Message): LocalMessage {
   return {
     localId: getLocalId(message),
@@ -53,16 +71,9 @@ export function isMentioned(
 
 /** Keeps the message's identity and position, and none of its content. */
 export function toTombstone(message: LocalMessage, state: 'deleted' | 'hidden'): LocalMessage {
-  const { localId, serverId, conversationId, senderId, clientId, sequence, createdAtMs } = message;
-  const identity = { localId, serverId, conversationId, senderId, clientId, sequence, createdAtMs };
-  return {
-    ...identity,
-    state,
-    body: '',
-    attachment: null,
-    localAttachment: null,
-    failureCode: null,
-  };
+  const { serverId, conversationId, senderId, clientId, sequence, createdAtMs } = message;
+  const identity = { serverId, conversationId, senderId, clientId, sequence, createdAtMs };
+  return createLocalMessage({ ...identity, state });
 }
 
 /** The higher sequence number wins. The user's pending changes stay until the message is erased. */

@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIncomingRequestCount } from '../discovery/use-requests';
+import { useBlockedUserIds } from '../discovery/use-blocks';
 import { useStore } from '../state/store';
 import { useStoreSelector } from '../state/use-store-selector';
 import {
   countUnreadMessages,
+  findPeer,
   isListedConversation,
   selectDetails,
   type ConversationDetails,
@@ -23,6 +25,12 @@ export function useConversationDetails(conversationId: string): ConversationDeta
     const conversation = conversations?.find(({ id }) => id === conversationId);
     return conversation && selectDetails(conversation);
   });
+}
+
+export function useCanWrite(conversation: ConversationDetails): boolean {
+  const peer = findPeer(conversation, useChatEngine().userId);
+  const isPeerBlocked = useBlockedUserIds().has(peer?.id ?? '');
+  return conversation.sendPermission === 'allowed' && !isPeerBlocked;
 }
 
 export function useHasConversations(): boolean {

@@ -7,10 +7,14 @@ import { ConversationFallback } from '../chat/conversation/ConversationFallback'
 import { ConversationFooter } from '../chat/conversation/ConversationFooter';
 import { ConversationHeader } from '../chat/conversation/ConversationHeader';
 import { ConversationMessages } from '../chat/conversation/ConversationMessages';
-import { useReportMessage } from '../chat/conversation/use-report-message';
 import type { ConversationDetails } from '../chat/local-conversation';
 import type { MessageListHandle } from '../chat/messages/MessageList';
-import { useConversationDetails, useConversationSync } from '../chat/use-conversations';
+import {
+  useCanWrite,
+  useConversationDetails,
+  useConversationSync,
+} from '../chat/use-conversations';
+import { useReportMessage } from '../discovery/person/ReportSheet';
 import { useSaveAsReceipt } from '../receipts/scan/use-save-as-receipt';
 import type { ScreenProps } from './routes';
 
@@ -36,7 +40,8 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 function StoredConversation({ conversation, messageAtMs }: StoredConversationProps): ReactElement {
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
-  const ai = useConversationAi(conversation, composerRef);
+  const canWrite = useCanWrite(conversation);
+  const ai = useConversationAi(conversation, canWrite, composerRef);
   const getReceiptItem = useSaveAsReceipt();
   const { getReportItem, reportSheet } = useReportMessage();
   return (
@@ -45,6 +50,7 @@ function StoredConversation({ conversation, messageAtMs }: StoredConversationPro
       <ConnectionStrip />
       <ConversationMessages
         conversation={conversation}
+        canWrite={canWrite}
         messageAtMs={messageAtMs}
         listRef={listRef}
         composerRef={composerRef}

@@ -1,11 +1,11 @@
-import { controlSize, Icon, Row, spacing, Touchable } from '@wardroom/design';
+import { controlSize, Icon, Row, Touchable } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Bubble, MessageStatus, MessageText, StatusSpacer, type LocalMessage } from '../../chat';
-import { useCopyText } from '../../shell/use-copy-text';
+import { StyleSheet } from 'react-native';
+import { Bubble, InlineStatus, MessageText, type LocalMessage } from '../../chat';
 import { useServices } from '../../services/context';
+import { useCopyText } from '../../shell/use-copy-text';
 import { Markdown } from '../markdown/Markdown';
 import { getPlainText } from '../markdown/plain-text';
 import { useAssistantConversation } from '../use-assistant-conversation';
@@ -48,13 +48,11 @@ export function AssistantMessageRow({
     <>
       <Row align="flex-end">
         <Bubble isOutgoing={false} onLongPress={selectMessage}>
-          <Markdown
-            text={message.body}
-            trailing={<StatusSpacer message={message} isOutgoing={false} />}
+          <InlineStatus
+            message={message}
+            isOutgoing={false}
+            renderText={spacer => <Markdown text={message.body} trailing={spacer} />}
           />
-          <View style={styles.status}>
-            <MessageStatus message={message} isOutgoing={false} />
-          </View>
         </Bubble>
         <Touchable
           aria-label={t('assistant.copyReply')}
@@ -78,7 +76,6 @@ function EarlierReplyNotice({ reply }: { reply: LocalMessage }): ReactElement | 
 }
 
 const styles = StyleSheet.create({
-  status: { position: 'absolute', right: spacing.md, bottom: 10 },
   copyButton: {
     width: controlSize.touchTarget,
     height: controlSize.touchTarget,

@@ -7,14 +7,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../account/use-account';
-import {
-  findPeer,
-  type ComposerHandle,
-  type ConversationDetails,
-  type LocalMessage,
-} from '../../chat';
-import { useBlockedUserIds } from '../../discovery/use-blocks';
+import type { ComposerHandle, ConversationDetails, LocalMessage } from '../../chat';
 import { useAiProviderName } from '../use-assistant-status';
 import { AiMenuButton } from './AiMenuButton';
 import { AiTaskSheet } from './AiTaskSheet';
@@ -30,17 +23,15 @@ interface ConversationAi {
 
 export function useConversationAi(
   conversation: ConversationDetails,
+  canWrite: boolean,
   composerRef: RefObject<ComposerHandle | null>,
 ): ConversationAi {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const hasModel = Boolean(useAiProviderName());
-  const peer = findPeer(conversation, useAccount().id);
-  const isPeerBlocked = useBlockedUserIds().has(peer?.id ?? '');
   const [task, setTask] = useState<AiTask | null>(null);
   const { id: conversationId, aiEnabledAt, sendPermission } = conversation;
   const isOn = aiEnabledAt !== null && sendPermission !== 'removed';
-  const canWrite = sendPermission === 'allowed' && !isPeerBlocked;
 
   function acceptDraft(text: string): void {
     const typedText = composerRef.current?.getText() ?? '';

@@ -12,7 +12,6 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonSheet } from '../../discovery/PersonSheet';
-import { useBlockedUserIds } from '../../discovery/use-blocks';
 import { useShowError } from '../../shell/use-show-error';
 import { useStoreSelector } from '../../state/use-store-selector';
 import type { ComposerHandle } from '../composer/Composer';
@@ -20,7 +19,7 @@ import { getConversationTitle } from '../conversation-text';
 import { runInBackground } from '../engine/context';
 import { setReaction } from '../engine/pending-changes';
 import { cancelMessage } from '../engine/unsent-messages';
-import { findPeer, type ConversationDetails } from '../local-conversation';
+import type { ConversationDetails } from '../local-conversation';
 import { applyPendingChanges, isUnsent, type LocalMessage } from '../local-message';
 import type { MessageHistory } from '../messages/message-history';
 import type { GroupedMessage } from '../messages/message-items';
@@ -38,6 +37,7 @@ import { useConversationHistory } from './use-conversation-history';
 
 interface ConversationMessagesProps {
   conversation: ConversationDetails;
+  canWrite: boolean;
   /** The time of the message at which to open, in place of the first unread one. */
   messageAtMs?: number;
   listRef: RefObject<MessageListHandle | null>;
@@ -61,6 +61,7 @@ function useLoadedMessage(
 
 export function ConversationMessages({
   conversation,
+  canWrite,
   messageAtMs,
   listRef,
   composerRef,
@@ -79,8 +80,6 @@ export function ConversationMessages({
     history,
     unreadRange?.firstMessage.localId,
   );
-  const isPeerBlocked = useBlockedUserIds().has(findPeer(conversation, engine.userId)?.id ?? '');
-  const canWrite = conversation.sendPermission === 'allowed' && !isPeerBlocked;
   const [selectedRow, setSelectedRow] = useState<SelectedRow>();
   const selectedMessage = useLoadedMessage(history, selectedRow?.message.localId);
   const [reactedLocalId, setReactedLocalId] = useState<string>();

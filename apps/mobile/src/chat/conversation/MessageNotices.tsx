@@ -6,7 +6,7 @@ import { useShowError } from '../../shell/use-show-error';
 import { dismissChangeFailure } from '../engine/pending-changes';
 import { retryMessage } from '../engine/unsent-messages';
 import type { LocalMessage } from '../local-message';
-import { InlineNotice } from '../messages/InlineNotice';
+import { InlineNotice } from '../../shell/InlineNotice';
 import { useChatEngine } from '../use-chat-engine';
 
 interface FailureNoticeProps {

@@ -2,7 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { LocalAttachment } from '../../database/stored-attachment';
 import { getDraftBody, type Draft } from '../draft';
 import { getLastActivityMs, type LocalConversation } from '../local-conversation';
-import { getLocalId, isUnsent, toTombstone, type LocalMessage } from '../local-message';
+import { createLocalMessage, isUnsent, toTombstone, type LocalMessage } from '../local-message';
 import { findMentions } from '../mentions';
 import type { ChatContext } from './context';
 import { removeConversation } from './save-conversations';
@@ -30,24 +30,6 @@ export async function enqueueDraft(
   conversationId: string,
   draft: Draft,
 ): Promise<void> {
-  function createMessage(fields: Partial<LocalMessage>, createdAtMs: number): LocalMessage {
-    const identity = { senderId: context.userId, clientId: generateUuid() };
-    return {
-      ...identity,
-      localId: getLocalId(identity),
-      serverId: null,
-      conversationId,
-      body: '',
-      attachment: null,
-      localAttachment: null,
-      state: 'pending',
-      failureCode: null,
-      sequence: 0,
-      createdAtMs,
-      ...fields,
-    };
-  }
-
   const body = getDraftBody(draft.text);
   const fileFields = listFileFields(draft.attachments);
   await updateConversation(context, conversationId, conversation => {
@@ -59,7 +41,15 @@ export async function enqueueDraft(
     const messageFields = [...fileFields.slice(0, -1), { ...fileFields.at(-1), ...textFields }];
     const firstTimeMs = getNextMessageTimeMs(context, conversation);
     return {
-      messages: messageFields.map((fields, index) => createMessage(fields, firstTimeMs + index)),
+      messages: messageFields.map((fields, index) =>
+        createLocalMessage({
+          ...fields,
+          conversationId,
+          senderId: context.userId,
+          clientId: generateUuid(),
+          createdAtMs: firstTimeMs + index,
+        }),
+      ),
     };
   });
 }

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../services/api-hooks';
 import { useStore } from '../../state/store';
 import { useStoreSelector } from '../../state/use-store-selector';
-import { InlineNotice } from './InlineNotice';
+import { InlineNotice } from '../../shell/InlineNotice';
 import type { MessageHistory } from './message-history';
 
 interface MessageListHeaderProps {

@@ -5,7 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { formatClockTime } from '../../i18n/format-time';
 import { i18n } from '../../i18n/i18n';
@@ -17,6 +17,11 @@ export interface MessageStatusProps {
   message: Pick<LocalMessage, 'state' | 'createdAtMs'> & Partial<LocalMessage>;
   isOutgoing: boolean;
   isOverMedia?: boolean;
+}
+
+interface InlineStatusProps extends MessageStatusProps {
+  /** Renders the message's text, which ends with `spacer`. */
+  renderText: (spacer: ReactElement) => ReactElement;
 }
 
 const DELIVERY_ICONS: Partial<Record<LocalMessage['state'] | 'read', IconGlyph>> = {
@@ -47,7 +52,7 @@ function useIsReadByAll({ message, isOutgoing }: MessageStatusProps): boolean {
  * Reserves the space at the end of a text that its status is drawn over. The width is an estimate,
  * because measuring would need a second layout pass for every row.
  */
-export function StatusSpacer({ message, isOutgoing }: MessageStatusProps): ReactElement {
+function StatusSpacer({ message, isOutgoing }: MessageStatusProps): ReactElement {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
   const labelWidth = getStatusLabel(message).length * AVERAGE_CHARACTER_WIDTH * scale;
   const width = spacing.sm + labelWidth + (isOutgoing ? spacing.xs + ICON_SIZE : 0);
@@ -86,3 +91,17 @@ export function MessageStatus({
     </Row>
   );
 }
+
+/** Draws the status on the last line of a text, or below it when the line is full. */
+export function InlineStatus({ renderText, ...props }: InlineStatusProps): ReactElement {
+  return (
+    <View>
+      {renderText(<StatusSpacer {...props} />)}
+      <View style={styles.inlineStatus}>
+        <MessageStatus {...props} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ inlineStatus: { position: 'absolute', right: 0, bottom: 2 } });

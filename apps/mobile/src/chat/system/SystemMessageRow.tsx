@@ -16,7 +16,7 @@ import { createContext, use, type ComponentType, type ReactElement } from 'react
 import { useAccount } from '../../account/use-account';
 import type { ConversationDetails } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
-import { InlineNotice } from '../messages/InlineNotice';
+import { InlineNotice } from '../../shell/InlineNotice';
 import { formatSystemMessage, parseSystemEvent } from './system-text';
 
 interface SystemMessageRowProps {

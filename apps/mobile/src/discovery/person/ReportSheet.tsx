@@ -4,10 +4,12 @@ import {
   reportUserEndpoint,
   type ReportDetails,
 } from '@wardroom/contracts/discovery';
-import { ListGroup, spacing, SwitchRow, Text } from '@wardroom/design';
+import { ListGroup, spacing, SwitchRow, Text, type MenuItem } from '@wardroom/design';
+import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '../../account/use-account';
 import { useServices } from '../../services/context';
 import { useLastValue } from '../../shell/use-last-value';
 import { ReportForm } from './ReportForm';
@@ -18,7 +20,7 @@ interface ReportSheetProps {
   onClose: () => void;
 }
 
-export interface ReportedMessage {
+interface ReportedMessage {
   id: string;
   text: string;
   isAssistantReply: boolean;
@@ -28,6 +30,15 @@ interface ReportMessageSheetProps {
   /** Null closes the sheet. */
   message: ReportedMessage | null;
   onClose: () => void;
+}
+
+interface MessageReporting {
+  /** `text` is the message as the sheet quotes it. */
+  getReportItem: (
+    message: { serverId: string | null; senderId: string | null; body: string },
+    text?: string,
+  ) => MenuItem | false;
+  reportSheet: ReactElement;
 }
 
 const PERSON_REASONS: ReportDetails['reason'][] = ['spam', 'harassment', 'impersonation', 'other'];
@@ -50,10 +61,7 @@ export function ReportSheet({ profile, ...sheetProps }: ReportSheetProps): React
   );
 }
 
-export function ReportMessageSheet({
-  message,
-  onClose,
-}: ReportMessageSheetProps): ReactElement | null {
+function ReportMessageSheet({ message, onClose }: ReportMessageSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { api } = useServices();
   const [includesText, setIncludesText] = useState(true);
@@ -95,3 +103,19 @@ export function ReportMessageSheet({
 }
 
 const styles = StyleSheet.create({ quote: { marginVertical: spacing.md } });
+
+export function useReportMessage(): MessageReporting {
+  const { t } = useTranslation();
+  const userId = useAccount().id;
+  const [message, setMessage] = useState<ReportedMessage | null>(null);
+  return {
+    getReportItem: ({ serverId, senderId, body }, text = body) =>
+      serverId !== null &&
+      senderId !== userId && {
+        label: t('discovery.report.action'),
+        icon: Flag,
+        onPress: () => setMessage({ id: serverId, text, isAssistantReply: senderId === null }),
+      },
+    reportSheet: <ReportMessageSheet message={message} onClose={() => setMessage(null)} />,
+  };
+}
