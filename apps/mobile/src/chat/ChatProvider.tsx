@@ -1,4 +1,12 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useAccount } from '../account/use-account';
 import { useServices } from '../services/context';
 import { ChatEngine } from './engine/chat-engine';
@@ -12,7 +20,8 @@ import {
   BACKGROUND_DOWNLOAD,
   startHistoryDownload,
 } from './search/history-download';
-import { ChatEngineContext } from './use-chat-engine';
+
+const ChatEngineContext = createContext<ChatEngine | null>(null);
 
 export function ChatProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
@@ -32,4 +41,10 @@ export function ChatProvider({ children }: { children: ReactNode }): ReactElemen
     return startHistoryDownload(engine, BACKGROUND_DOWNLOAD);
   }, [engine]);
   return <ChatEngineContext value={engine}>{children}</ChatEngineContext>;
+}
+
+export function useChatEngine(): ChatEngine {
+  const engine = use(ChatEngineContext);
+  if (!engine) throw new Error('useChatEngine requires a ChatProvider');
+  return engine;
 }

@@ -3,7 +3,7 @@ export { Composer, type ComposerHandle } from './composer/Composer';
 export { prependToDraft } from './composer/use-draft';
 export { formatPreview } from './conversation-text';
 export { ConnectionStrip } from './conversation/ConnectionStrip';
-export { useLatestMessages } from './conversation/use-read-tracking';
+export { useLatestMessages } from './conversation/use-conversation-history';
 export type { ChatContext, ReceivedChanges } from './engine/context';
 export {
   canChangeSettings,
@@ -16,4 +16,4 @@ export type { MessageHistory } from './messages/message-history';
 export { MessageList, type MessageListHandle } from './messages/MessageList';
 export { InlineStatus } from './messages/MessageStatus';
 export { MessageText } from './messages/MessageText';
-export { useChatEngine } from './use-chat-engine';
+export { useChatEngine } from './ChatProvider';

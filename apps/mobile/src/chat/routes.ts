@@ -5,4 +5,7 @@ export type ChatRouteParams = {
   SharedMedia: { conversationId: string; initialGroup: 'pictures' | 'documents' };
   /** `messageAtMs` is the `createdAtMs` of a message to open at and highlight. */
   Conversation: { conversationId: string; messageAtMs?: number };
+  NewChat: undefined;
+  NewGroup: undefined;
+  AddGroupMembers: { conversationId: string };
 };

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIncomingRequestCount } from '../discovery/use-requests';
 import { useBlockedUserIds } from '../discovery/use-blocks';
+import { useIncomingRequestCount } from '../discovery/use-relationships';
 import { useStore } from '../state/store';
 import { useStoreSelector } from '../state/use-store-selector';
+import { useChatEngine } from './ChatProvider';
 import {
   countUnreadMessages,
   findPeer,
@@ -11,7 +12,6 @@ import {
   type ConversationDetails,
   type LocalConversation,
 } from './local-conversation';
-import { useChatEngine } from './use-chat-engine';
 
 export function useConversation(conversationId: string): LocalConversation | undefined {
   return useStoreSelector(useChatEngine().conversations, conversations =>

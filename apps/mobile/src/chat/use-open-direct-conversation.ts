@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { openDirectConversationEndpoint } from '@wardroom/contracts/chat';
 import { useShowError } from '../shell/use-show-error';
+import { useChatEngine } from './ChatProvider';
 import { findPeer } from './local-conversation';
-import { useChatEngine } from './use-chat-engine';
 
 /** Takes the peer's id, and shows its own failure. A stored conversation also opens offline. */
 export function useOpenDirectConversation(

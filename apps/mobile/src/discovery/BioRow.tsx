@@ -18,7 +18,7 @@ import { FormSheet } from '../shell/FormSheet';
 import { FormTextField } from '../shell/FormTextField';
 import { useStoredForm } from '../shell/use-stored-form';
 import { formatCharacterCount } from './person/format-character-count';
-import { discoveryQueryKeys } from './query-keys';
+import { discoveryQueryKeys } from './use-relationships';
 
 const storedFormSchema = z.object({ bio: z.string() });
 

@@ -5,8 +5,7 @@ import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { useStore } from '../state/store';
 import { markRequestsSeen, showRequestNotification } from './requests/request-notification';
-import { useRefreshRelationships } from './use-refresh-relationships';
-import { useRequests } from './use-requests';
+import { useRefreshRelationships, useRequests } from './use-relationships';
 
 interface DiscoveryProviderProps {
   children: ReactNode;

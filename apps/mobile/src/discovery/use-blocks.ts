@@ -16,11 +16,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { refreshQueries } from '../api/query-client';
 import type { Preference } from '../database/preferences';
-import { usePreference } from '../services/use-preference';
 import { useServices } from '../services/context';
+import { usePreference } from '../services/use-preference';
 import { useShowError } from '../shell/use-show-error';
-import { discoveryQueryKeys } from './query-keys';
-import { useRefreshRelationships } from './use-refresh-relationships';
+import { discoveryQueryKeys, useRefreshRelationships } from './use-relationships';
 
 /** Keeps blocked users' messages collapsed after a cold start without a network. */
 const blockedUserIdsPreference: Preference<string[]> = {

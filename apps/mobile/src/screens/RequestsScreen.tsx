@@ -8,10 +8,10 @@ import { useOpenDirectConversation } from '../chat/use-open-direct-conversation'
 import { ListControls } from '../discovery/list/ListControls';
 import { PersonSheet } from '../discovery/PersonSheet';
 import { RequestList } from '../discovery/requests/RequestList';
-import { useRequests } from '../discovery/use-requests';
-import type { ScreenProps } from './routes';
+import { useRequests } from '../discovery/use-relationships';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
+import type { ScreenProps } from './routes';
 
 const DIRECTIONS = ['incoming', 'outgoing'] as const;
 

@@ -4,7 +4,6 @@ import type { AccountRouteParams } from '../account/routes';
 import type { AssistantRouteParams } from '../assistant/routes';
 import type { AttachmentsRouteParams } from '../attachments/routes';
 import type { AuthRouteParams } from '../auth/routes';
-import type { GroupRouteParams } from '../chat/groups/routes';
 import type { ChatRouteParams } from '../chat/routes';
 import type { ComputersRouteParams } from '../computers/routes';
 import type { DiscoveryRouteParams } from '../discovery/routes';
@@ -25,7 +24,6 @@ export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
   TeamsRouteParams &
   ComputersRouteParams &
   ChatRouteParams &
-  GroupRouteParams &
   DiscoveryRouteParams &
   AttachmentsRouteParams &
   AssistantRouteParams &

@@ -16,9 +16,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../account/use-account';
 import { hasErrorCode } from '../api/api-error';
+import { useChatEngine } from '../chat/ChatProvider';
 import { formatPreview } from '../chat/conversation-text';
 import type { LocalConversation } from '../chat/local-conversation';
-import { useChatEngine } from '../chat/use-chat-engine';
 import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 import { useStoreSelector } from '../state/use-store-selector';
 

@@ -41,4 +41,3 @@ export type SystemEvent = z.infer<typeof systemEventSchema>;
 
 /** Also accepts the kinds of a newer server, for which a client shows the message's `body`. */
 export const anySystemEventSchema = z.looseObject({ kind: z.string(), ...peopleShape });
-export type AnySystemEvent = z.infer<typeof anySystemEventSchema>;

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
 import type { LocalAttachment } from '../../database/stored-attachment';
+import { useChatEngine } from '../ChatProvider';
 import { EMPTY_DRAFT, mergeDrafts, readDrafts, writeDraft, type Draft } from '../draft';
 import { runInBackground, runWriter, type ChatContext } from '../engine/context';
-import { useChatEngine } from '../use-chat-engine';
 
 interface DraftState {
   draft: Draft;

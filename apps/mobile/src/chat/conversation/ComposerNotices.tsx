@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../account/display-name';
 import { SendRequestSheet } from '../../discovery/SendRequestSheet';
 import { useUnblockUser } from '../../discovery/use-blocks';
-import { useRequests } from '../../discovery/use-requests';
+import { useRequests } from '../../discovery/use-relationships';
 
 interface ComposerNoticeProps {
   text: string;

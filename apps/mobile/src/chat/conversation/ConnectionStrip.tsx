@@ -9,7 +9,7 @@ import { useServices } from '../../services/context';
 import { useHasElapsed } from '../../shell/use-has-elapsed';
 import { useStore } from '../../state/store';
 import { useStoreSelector } from '../../state/use-store-selector';
-import { useChatEngine } from '../use-chat-engine';
+import { useChatEngine } from '../ChatProvider';
 import { StatusStrip } from './StatusStrip';
 
 /** A routine reconnection is over sooner, and shows nothing. */

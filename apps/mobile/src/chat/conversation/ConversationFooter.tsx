@@ -3,14 +3,14 @@ import { Button } from '@wardroom/design';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
+import { requestPermissionOnce } from '../../notifications/permission';
+import { useChatEngine } from '../ChatProvider';
 import { Composer, type ComposerHandle } from '../composer/Composer';
 import type { Draft } from '../draft';
 import { runInBackground } from '../engine/context';
 import { removeConversation } from '../engine/save-conversations';
 import { enqueueDraft } from '../engine/unsent-messages';
 import { findPeer, type ConversationDetails } from '../local-conversation';
-import { requestPermissionOnce } from '../../notifications/permission';
-import { useChatEngine } from '../use-chat-engine';
 import { BlockedNotice, ComposerNotice, RequestNotice } from './ComposerNotices';
 import { useTypingReporter } from './use-typing';
 

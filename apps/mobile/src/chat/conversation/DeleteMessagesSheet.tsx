@@ -4,9 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
+import { useChatEngine } from '../ChatProvider';
 import { updateConversation } from '../engine/update-conversation';
 import { toLocalMessage } from '../local-message';
-import { useChatEngine } from '../use-chat-engine';
 
 const ENDPOINTS = { deleteForMe: hideMessageEndpoint, deleteForEveryone: deleteMessageEndpoint };
 

@@ -6,14 +6,14 @@ import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCopyText } from '../../shell/use-copy-text';
 import { useShowError } from '../../shell/use-show-error';
+import { useChatEngine } from '../ChatProvider';
 import { setReaction } from '../engine/pending-changes';
 import { cancelMessage } from '../engine/unsent-messages';
 import type { ConversationDetails } from '../local-conversation';
 import { isUnsent, type LocalMessage } from '../local-message';
 import { listRowMessages } from '../messages/message-items';
-import { useCopyText } from '../../shell/use-copy-text';
-import { useChatEngine } from '../use-chat-engine';
 import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
 import { MessageMenu } from './MessageMenu';
 import {

@@ -9,12 +9,12 @@ import type { AttachmentContentProps } from '../../attachments/content/content-p
 import { getContentWidth } from '../../attachments/content/thumbnail-size';
 import { MEDIA_GRID_WIDTH, MediaGrid } from '../../attachments/MediaGrid';
 import { useStoreSelector } from '../../state/use-store-selector';
+import { useChatEngine } from '../ChatProvider';
 import type { UploadProgress } from '../engine/uploader';
 import { hasMedia, needsUpload, type LocalMessage } from '../local-message';
 import { listRowMessages, type GroupedMessage } from '../messages/message-items';
 import { MessageStatus } from '../messages/MessageStatus';
 import { MessageText } from '../messages/MessageText';
-import { useChatEngine } from '../use-chat-engine';
 
 type RowContent = Pick<GroupedMessage, 'message' | 'album'>;
 type ShownAttachment = AttachmentContentProps['attachment'];

@@ -2,12 +2,12 @@ import { isErrorCode } from '@wardroom/contracts/errors';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InlineNotice } from '../../shell/InlineNotice';
 import { useShowError } from '../../shell/use-show-error';
+import { useChatEngine } from '../ChatProvider';
 import { dismissChangeFailure } from '../engine/pending-changes';
 import { retryMessage } from '../engine/unsent-messages';
 import type { LocalMessage } from '../local-message';
-import { InlineNotice } from '../../shell/InlineNotice';
-import { useChatEngine } from '../use-chat-engine';
 
 interface FailureNoticeProps {
   failureCode: string | null;

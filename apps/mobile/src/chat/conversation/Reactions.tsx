@@ -15,8 +15,8 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../attachments/UserAvatar';
+import { useChatEngine } from '../ChatProvider';
 import { findSender, type ConversationDetails } from '../local-conversation';
-import { useChatEngine } from '../use-chat-engine';
 
 /** Each reacting user's emoji, by user id. */
 type Reactions = Record<string, string>;

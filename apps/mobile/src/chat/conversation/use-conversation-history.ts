@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { useSocketReady } from '../../services/api-hooks';
+import { useIsAppLocked } from '../../shell/use-is-app-locked';
 import { useStore } from '../../state/store';
 import { useStoreSelector } from '../../state/use-store-selector';
+import { useChatEngine } from '../ChatProvider';
+import { runInBackground } from '../engine/context';
+import { markAsRead } from '../engine/read-marker';
 import type { LocalMessage } from '../local-message';
-import type { MessageHistory } from '../messages/message-history';
-import { useUnopenedHistory } from '../messages/use-message-history';
-import { useChatEngine } from '../use-chat-engine';
+import { MessageHistory } from '../messages/message-history';
 import { UnreadTracker, type UnreadRange } from './unread-tracker';
-import { useOpenConversation } from './use-read-tracking';
 
 interface ConversationHistory {
   history: MessageHistory;
@@ -14,6 +17,54 @@ interface ConversationHistory {
   isEmpty: boolean;
   /** Undefined while the user is not looking at the conversation. */
   markAsSeen: ((message: LocalMessage) => void) | undefined;
+}
+
+/** The caller opens it. Its changes do not re-render the caller. */
+function useUnopenedHistory(): MessageHistory {
+  const engine = useChatEngine();
+  const history = useMemo(() => new MessageHistory(engine), [engine]);
+  useSocketReady(() => {
+    if (history.hasOlderPageFailed.getValue()) history.loadOlderMessages();
+  });
+  return history;
+}
+
+/** Returns whether the user is looking at the conversation, which then raises no notification. */
+function useOpenConversation(conversationId: string | undefined): boolean {
+  const engine = useChatEngine();
+  const isForeground = useStore(engine.services.capabilities.isForeground);
+  const isAppLocked = useIsAppLocked();
+  const isVisible = useIsFocused() && isForeground && !isAppLocked;
+
+  useEffect(() => {
+    if (!isVisible || !conversationId) return;
+    engine.openConversationId.setValue(conversationId);
+    return () => engine.openConversationId.setValue(null);
+  }, [engine, isVisible, conversationId]);
+  return isVisible;
+}
+
+/** Opens the history at its newest message, and marks every message as read while it is visible. */
+export function useLatestMessages(conversationId: string | undefined): MessageHistory {
+  const engine = useChatEngine();
+  const history = useUnopenedHistory();
+  const isVisible = useOpenConversation(conversationId);
+  const lastUnreadMessage = useStoreSelector(
+    engine.conversations,
+    conversations =>
+      conversations?.find(({ id, unreadCount }) => id === conversationId && unreadCount > 0)
+        ?.lastMessage,
+  );
+  useEffect(() => {
+    if (isVisible && lastUnreadMessage)
+      runInBackground(engine, markAsRead(engine, lastUnreadMessage));
+  }, [engine, isVisible, lastUnreadMessage]);
+  useEffect(() => {
+    if (conversationId) history.open(conversationId);
+    else history.messageWindow.setValue({ startMs: 0, messages: [] });
+    return () => history.close();
+  }, [history, conversationId]);
+  return history;
 }
 
 /** Opens the history at the message that was created at `messageAtMs`, or else at the first unread. */

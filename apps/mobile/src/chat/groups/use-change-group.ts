@@ -19,10 +19,10 @@ import { hasErrorCode } from '../../api/api-error';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
+import { useChatEngine } from '../ChatProvider';
 import { getConversationTitle } from '../conversation-text';
 import { runInBackground } from '../engine/context';
 import type { ConversationDetails } from '../local-conversation';
-import { useChatEngine } from '../use-chat-engine';
 
 const MEMBER_ENDPOINTS = { promote: addGroupAdminEndpoint, remove: removeGroupMemberEndpoint };
 

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../account/display-name';
 import { ProfileSummary, SUMMARY_AVATAR_SIZE } from '../../discovery/person/ProfileSummary';
 import { useSafetyActions } from '../../discovery/person/use-safety-actions';
-import { useContactDetails } from '../../discovery/use-contacts';
+import { useContactDetails } from '../../discovery/use-relationships';
 import { useStoreSelector } from '../../state/use-store-selector';
+import { useChatEngine } from '../ChatProvider';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { selectDetails, type ConversationDetails } from '../local-conversation';
-import { useChatEngine } from '../use-chat-engine';
 
 interface ContactOverviewProps {
   conversation: ConversationDetails;

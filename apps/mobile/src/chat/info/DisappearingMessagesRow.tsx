@@ -5,8 +5,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../shell/use-show-error';
+import { useChatEngine } from '../ChatProvider';
 import { canChangeSettings, type ConversationDetails } from '../local-conversation';
-import { useChatEngine } from '../use-chat-engine';
 
 const OPTIONS = [null, ...MESSAGE_EXPIRY_DAYS];
 

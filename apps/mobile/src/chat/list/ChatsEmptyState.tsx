@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DiscoverPeopleButton } from '../../discovery/DiscoverPeopleButton';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { useStore } from '../../state/store';
-import { useChatEngine } from '../use-chat-engine';
+import { useChatEngine } from '../ChatProvider';
 import { ROW_AVATAR_SIZE } from './ConversationRow';
 
 /** An empty database means that there are no conversations only after the first sync. */

@@ -5,10 +5,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useIncomingRequestCount } from '../../discovery/use-requests';
+import { useIncomingRequestCount } from '../../discovery/use-relationships';
 import { StaleDataBanner } from '../../shell/StaleDataBanner';
 import { useStore } from '../../state/store';
-import { useChatEngine } from '../use-chat-engine';
+import { useChatEngine } from '../ChatProvider';
 
 /** At the default text size. On a narrower screen, icons would push the Requests badge out of view. */
 const MIN_WIDTH_FOR_ICONS = 380;

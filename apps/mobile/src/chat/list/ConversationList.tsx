@@ -1,24 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
 import { VirtualList } from '../../shell/VirtualList';
 import { useStore } from '../../state/store';
+import { useChatEngine } from '../ChatProvider';
+import { readDrafts, type DraftsByKey } from '../draft';
 import {
   isArchivedConversation,
   isListedConversation,
   type LocalConversation,
 } from '../local-conversation';
-import { useChatEngine } from '../use-chat-engine';
 import { ArchiveRow } from './ArchiveRow';
 import { ConversationMenu } from './ConversationMenu';
 import { ConversationRow } from './ConversationRow';
-import { useDrafts } from './use-drafts';
 
 interface ConversationListProps {
   /** Lists the archived conversations in place of the others. */
   isArchive?: boolean;
   header?: ReactElement;
   emptyState: ReactElement;
+}
+
+/** Read when the screen gains focus, so that typing in a conversation renders nothing here. */
+function useDrafts(): DraftsByKey | undefined {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: ['drafts'],
+    // A reader waits for the writer of the last keystroke.
+    queryFn: () => database.read(() => readDrafts(database)),
+    subscribed: useIsFocused(),
+    networkMode: 'always',
+    staleTime: 0,
+  }).data;
 }
 
 export function ConversationList({

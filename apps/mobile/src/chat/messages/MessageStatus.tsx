@@ -1,4 +1,4 @@
-import { Icon, type IconGlyph, MAX_COMPACT_FONT_SCALE, Row, spacing, Text } from '@wardroom/design';
+import { Icon, MAX_COMPACT_FONT_SCALE, Row, spacing, Text, type IconGlyph } from '@wardroom/design';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -10,8 +10,8 @@ import { useAccount } from '../../account/use-account';
 import { formatClockTime } from '../../i18n/format-time';
 import { i18n } from '../../i18n/i18n';
 import { useStoreSelector } from '../../state/use-store-selector';
+import { useChatEngine } from '../ChatProvider';
 import type { LocalMessage } from '../local-message';
-import { useChatEngine } from '../use-chat-engine';
 
 export interface MessageStatusProps {
   message: Pick<LocalMessage, 'state' | 'createdAtMs'> & Partial<LocalMessage>;

@@ -19,11 +19,11 @@ import { useAttachmentUri } from '../../attachments/use-attachment-uri';
 import { getMessageCollection } from '../../database/chat/queries';
 import { useQueryValues } from '../../database/use-query-values';
 import { useShowError } from '../../shell/use-show-error';
+import { useChatEngine } from '../ChatProvider';
 import { summarizeMessage } from '../conversation-text';
 import { updateConversation } from '../engine/update-conversation';
 import { findSender, isFromBlockedUser, type ConversationDetails } from '../local-conversation';
 import { applyPendingChanges, toLocalMessage, type LocalMessage } from '../local-message';
-import { useChatEngine } from '../use-chat-engine';
 
 interface QuoteProps extends Pick<TouchableProps, 'onLongPress' | 'style'> {
   conversation: ConversationDetails;

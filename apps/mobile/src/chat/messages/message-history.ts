@@ -22,7 +22,7 @@ interface MessageRange {
   anchorMs?: number;
 }
 
-export interface MessageWindow extends MessageRange {
+interface MessageWindow extends MessageRange {
   /** Oldest first. */
   messages: LocalMessage[];
 }

@@ -6,9 +6,9 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useChatEngine } from '../ChatProvider';
 import { getConversationTitle } from '../conversation-text';
 import type { ConversationDetails } from '../local-conversation';
-import { useChatEngine } from '../use-chat-engine';
 
 interface MuteSheetProps {
   conversation: ConversationDetails;

@@ -16,6 +16,7 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../shell/use-show-error';
+import { useChatEngine } from '../ChatProvider';
 import { runInBackground } from '../engine/context';
 import { updateConversation } from '../engine/update-conversation';
 import {
@@ -23,7 +24,6 @@ import {
   isArchivedConversation,
   type LocalConversation,
 } from '../local-conversation';
-import { useChatEngine } from '../use-chat-engine';
 import { MuteSheet } from './MuteSheet';
 
 export interface ConversationAction {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListControls } from '../../discovery/list/ListControls';
 import { useIsOnline } from '../../services/api-hooks';
 import { useStoreSelector } from '../../state/use-store-selector';
-import { useChatEngine } from '../use-chat-engine';
+import { useChatEngine } from '../ChatProvider';
 import {
   findIncompleteConversation,
   FOREGROUND_DOWNLOAD,

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { IconTile } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { fontFamilies, IconTile, useColors } from '@wardroom/design';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
 import { getDisplayName } from '../../account/display-name';
 import { useAccount } from '../../account/use-account';
 import { getDocumentIcon } from '../../attachments/content/document-icon';
@@ -15,7 +16,7 @@ import { ConversationAvatar } from '../ConversationAvatar';
 import { PreviewRow, PreviewText } from '../list/PreviewRow';
 import { findSender, type ConversationDetails } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
-import { HighlightedText } from './HighlightedText';
+import { highlightTerms, trimToFirstMatch } from './highlight';
 
 interface MessageResultRowProps {
   conversation: ConversationDetails;
@@ -84,4 +85,14 @@ export function MessageResultRow({
       </PreviewText>
     </PreviewRow>
   );
+}
+
+/** Render it inside a `Text`, whose size the matches inherit. */
+function HighlightedText({ text, terms }: { text: string; terms: string[] }): ReactNode {
+  const matchStyle = { color: useColors().accent, fontFamily: fontFamilies.semibold };
+  return trimToFirstMatch(highlightTerms(text, terms)).map((segment, index) => (
+    <Text key={index} style={segment.isMatch && matchStyle}>
+      {segment.text}
+    </Text>
+  ));
 }

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { VirtualList } from '../../shell/VirtualList';
 import { useStore } from '../../state/store';
+import { useChatEngine } from '../ChatProvider';
 import { getConversationTitle } from '../conversation-text';
 import { ConversationRow } from '../list/ConversationRow';
 import {
@@ -15,7 +16,6 @@ import {
   type LocalConversation,
 } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
-import { useChatEngine } from '../use-chat-engine';
 import { splitSearchTerms } from './highlight';
 import { IncompleteHistoryBanner } from './IncompleteHistoryBanner';
 import { MessageResultRow } from './MessageResultRow';

@@ -7,8 +7,8 @@ import {
 } from '../../database/chat/search-queries';
 import { subscribeToValues } from '../../database/json-column';
 import { useStoreSelector } from '../../state/use-store-selector';
+import { useChatEngine } from '../ChatProvider';
 import type { LocalMessage } from '../local-message';
-import { useChatEngine } from '../use-chat-engine';
 
 interface MessageMatches {
   /** Newest first. Undefined until the first read. */

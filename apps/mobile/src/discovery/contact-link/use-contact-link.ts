@@ -12,7 +12,7 @@ import {
   type ProfileWithBio,
 } from '@wardroom/contracts/discovery';
 import { useServices } from '../../services/context';
-import { discoveryQueryKeys } from '../query-keys';
+import { discoveryQueryKeys } from '../use-relationships';
 
 export function useOwnContactLink(): UseQueryResult<ContactLink> {
   const { api } = useServices();

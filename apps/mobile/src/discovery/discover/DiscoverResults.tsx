@@ -11,7 +11,7 @@ import { QueryFallback } from '../../shell/QueryFallback';
 import { PeopleList } from '../list/PeopleList';
 import { PersonRow } from '../list/PersonRow';
 import { RowButton } from '../list/RowButton';
-import { PendingChip } from '../requests/PendingChip';
+import { PendingChip } from '../requests/RequestCards';
 import type { GetPersonAction } from './use-get-person-action';
 
 interface DiscoverResultsProps {

@@ -8,7 +8,7 @@ import { DISCOVER_SEARCH_LENGTH, discoverProfilesEndpoint } from '@wardroom/cont
 import { useEffect, useState } from 'react';
 import { useIsOnline } from '../../services/api-hooks';
 import { useServices } from '../../services/context';
-import { discoveryQueryKeys } from '../query-keys';
+import { discoveryQueryKeys } from '../use-relationships';
 
 const SEARCH_DEBOUNCE_MS = 250;
 

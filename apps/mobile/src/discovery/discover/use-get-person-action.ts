@@ -5,8 +5,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { i18n } from '../../i18n/i18n';
-import { useContacts } from '../use-contacts';
-import { useRequests } from '../use-requests';
+import { useContacts, useRequests } from '../use-relationships';
 
 interface PersonAction {
   label: string;

@@ -5,8 +5,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBlockedUserIds, useUnblockUser } from '../use-blocks';
-import { BlockSheet } from './BlockSheet';
+import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
+import { useBlockedUserIds, useBlockUser, useUnblockUser } from '../use-blocks';
 import { ReportSheet } from './ReportSheet';
 
 interface SafetyActions {
@@ -20,8 +20,10 @@ interface SafetyActions {
 export function useSafetyActions(person: PublicProfile | null): SafetyActions {
   const { t } = useTranslation();
   const blockedUserIds = useBlockedUserIds();
+  const blockUser = useBlockUser();
   const { mutate: unblockUser } = useUnblockUser();
   const [openSheet, setOpenSheet] = useState<'block' | 'report' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
   if (!person) return { isBlocked: false, items: [], sheets: null };
   const isBlocked = blockedUserIds.has(person.id);
 
@@ -41,16 +43,22 @@ export function useSafetyActions(person: PublicProfile | null): SafetyActions {
 
   const sheets = (
     <>
-      <BlockSheet
-        profile={person}
+      <ConfirmMutationSheet
         isOpen={openSheet === 'block'}
-        onClose={() => setOpenSheet(null)}
+        isDestructive
+        icon={Ban}
+        title={t('discovery.block.title', { name: person.displayName })}
+        message={t('discovery.block.message')}
+        confirmLabel={t('discovery.block.action')}
+        mutation={blockUser}
+        onConfirm={() => blockUser.mutate(person, { onSuccess: closeSheet })}
+        onClose={closeSheet}
       />
       <ReportSheet
         key={person.id}
         profile={person}
         isOpen={openSheet === 'report'}
-        onClose={() => setOpenSheet(null)}
+        onClose={closeSheet}
       />
     </>
   );

@@ -13,9 +13,8 @@ import { QueryFallback } from '../../shell/QueryFallback';
 import { useNow } from '../../shell/use-now';
 import { DiscoverPeopleButton } from '../DiscoverPeopleButton';
 import { PeopleList } from '../list/PeopleList';
-import { useRequests } from '../use-requests';
-import { IncomingRequestCard } from './IncomingRequestCard';
-import { OutgoingRequestCard } from './OutgoingRequestCard';
+import { useRequests } from '../use-relationships';
+import { IncomingRequestCard, OutgoingRequestCard } from './RequestCards';
 
 interface RequestListProps {
   direction: keyof ChatRequestLists;

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import type { Decision } from '../../shell/DecisionButtons';
 import { useShowError } from '../../shell/use-show-error';
-import { useRefreshRelationships } from '../use-refresh-relationships';
+import { useRefreshRelationships } from '../use-relationships';
 
 const CHANGE_ENDPOINTS = {
   accepted: acceptChatRequestEndpoint,

@@ -125,7 +125,6 @@ export const chat = {
     stop: 'Stop',
     attach: 'Attach',
     tooManyFiles: 'You can send up to {{max}} files at a time.',
-    removeAttachment: 'Remove attachment',
     counter: '{{count, number}} / {{max, number}}',
     tooLong_one: '{{count, number}} character too many to send',
     tooLong_other: '{{count, number}} characters too many to send',

@@ -1,5 +1,6 @@
 import { normalizeSearchText, type PublicProfile } from '@wardroom/contracts/common';
 import { Column, EmptyState, SearchField, SectionHeader, spacing } from '@wardroom/design';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +8,10 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiscoverPeopleButton } from '../../../discovery/DiscoverPeopleButton';
-import { useContacts } from '../../../discovery/use-contacts';
+import { useContacts } from '../../../discovery/use-relationships';
+import { QueryFallback } from '../../../shell/QueryFallback';
 import { StaleDataBanner } from '../../../shell/StaleDataBanner';
 import { VirtualList } from '../../../shell/VirtualList';
-import { ContactListFallback } from './ContactListFallback';
 
 export interface ContactListProps {
   renderContact: (contact: PublicProfile) => ReactElement;
@@ -83,7 +84,21 @@ export function ContactList({
             )}
           </Column>
         }
-        ListEmptyComponent={<ContactListFallback query={query} searchText={searchText} />}
+        ListEmptyComponent={
+          <View style={styles.fallback}>
+            {query.data ? (
+              <EmptyState
+                icon={SearchX}
+                title={t('groups.contacts.noMatches.title')}
+                message={t('groups.contacts.noMatches.message', { searchText })}
+              >
+                <DiscoverPeopleButton />
+              </EmptyState>
+            ) : (
+              <QueryFallback query={query} />
+            )}
+          </View>
+        }
         renderScrollComponent={ContactScrollView}
         contentContainerStyle={{ paddingBottom }}
       />
@@ -98,5 +113,6 @@ function ContactScrollView(props: ScrollViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  fallback: { minHeight: 440 },
   row: { paddingHorizontal: spacing.lg },
 });

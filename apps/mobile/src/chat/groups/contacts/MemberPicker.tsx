@@ -1,11 +1,20 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { FooterNote, ListRow, ScreenFooter, Text } from '@wardroom/design';
+import {
+  createThemedStyles,
+  FooterNote,
+  Icon,
+  ListRow,
+  radius,
+  ScreenFooter,
+  Text,
+} from '@wardroom/design';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { UserAvatar } from '../../../attachments/UserAvatar';
 import { ContactList, type ContactListProps } from './ContactList';
 import { SelectedMembers } from './SelectedMembers';
-import { SelectionIndicator } from './SelectionIndicator';
 
 interface MemberPickerProps extends Pick<
   ContactListProps,
@@ -76,3 +85,25 @@ export function MemberPicker({
     />
   );
 }
+
+function SelectionIndicator({ isSelected }: { isSelected: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.circle, isSelected && styles.selected]}>
+      {isSelected && <Icon glyph={Check} size={16} color="onAccent" />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  circle: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+    borderColor: colors.muted,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

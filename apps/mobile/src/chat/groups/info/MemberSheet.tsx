@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../../account/display-name';
 import { PersonSheet } from '../../../discovery/PersonSheet';
-import { useContacts } from '../../../discovery/use-contacts';
+import { useContacts } from '../../../discovery/use-relationships';
 import { ConfirmMutationSheet } from '../../../shell/ConfirmMutationSheet';
 import { useOpenDirectConversation } from '../../use-open-direct-conversation';
 import { useChangeGroupMember, type MemberChange } from '../use-change-group';

@@ -1,5 +1,0 @@
-export type GroupRouteParams = {
-  NewChat: undefined;
-  NewGroup: undefined;
-  AddGroupMembers: { conversationId: string };
-};
