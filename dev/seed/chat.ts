@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@wardroom/contracts/common';
-import { setConversationAi } from '@wardroom/server/domains/chat/ai-setting';
 import { ensureDirectConversation } from '@wardroom/server/domains/chat/direct-conversations';
 import { grantAdminRole } from '@wardroom/server/domains/chat/member-changes';
 import { insertMemberships } from '@wardroom/server/domains/chat/membership';
-import { setMessageExpiry } from '@wardroom/server/domains/chat/message-expiry';
 import { createMessageSender } from '@wardroom/server/domains/chat/messages/sending';
 import { editMessage, setReaction } from '@wardroom/server/domains/chat/messages/updates';
 import { markConversationRead } from '@wardroom/server/domains/chat/read-state';
+import { setConversationAi, setMessageExpiry } from '@wardroom/server/domains/chat/settings';
 import { conversations } from '@wardroom/server/domains/chat/tables';
-import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
 import type { ServerContext } from '@wardroom/server/domains/context';
+import { addMilliseconds } from '@wardroom/server/infrastructure/clock';
 import type { RunningServer } from '@wardroom/server/server';
 import { storeAttachment } from '../store-attachment';
 import { SAMPLE_CONVERSATIONS, type SampleConversation, type SampleMessage } from './chat-samples';

@@ -6,7 +6,6 @@ import type { Executor } from '../../infrastructure/database/connection';
 import { lockUsers } from '../account/locks';
 import type { ServerContext } from '../context';
 import { requireContacts } from '../discovery/contacts';
-import { postAiNotice } from './ai-setting';
 import { notifyMembers } from './events';
 import { grantAdminRole, removeMember } from './member-changes';
 import {
@@ -18,6 +17,7 @@ import {
   rejectTeamConversation,
   requireMembership,
 } from './membership';
+import { postAiNotice } from './settings';
 import { postSystemMessage } from './system-messages';
 import { conversations } from './tables';
 

@@ -8,7 +8,6 @@ import { claimAttachment, deleteAttachments } from '../attachments/attachments';
 import { attachments } from '../attachments/tables';
 import type { ServerContext } from '../context';
 import { requireContacts } from '../discovery/contacts';
-import { updateAiSetting } from './ai-setting';
 import { getConversation } from './conversations';
 import { notifyMembers } from './events';
 import { deleteGroupMember, insertGroupMembers } from './group-members';
@@ -20,6 +19,7 @@ import {
   rejectTeamConversation,
   requireMembership,
 } from './membership';
+import { updateAiSetting } from './settings';
 import { postSystemMessage } from './system-messages';
 import { conversations, memberships } from './tables';
 

@@ -26,17 +26,16 @@ import {
   updateConversationPreferencesEndpoint,
 } from '@wardroom/contracts/chat';
 import { reportMessageEndpoint } from '@wardroom/contracts/discovery';
-import type { ServerContext } from '../context';
-import type { DomainModule } from '../domain-module';
 import { createRoute } from '../../infrastructure/http/route';
 import { sendEvent } from '../../infrastructure/realtime/connection';
 import { createEventHandler } from '../../infrastructure/realtime/event-handler';
-import { setConversationAi } from './ai-setting';
+import type { ServerContext } from '../context';
+import type { DomainModule } from '../domain-module';
 import { prepareVersionQuery } from './conversation-views';
 import { getConversation, listConversations, openDirectConversation } from './conversations';
 import { addGroupAdmin, addGroupMembers, removeGroupMember } from './group-members';
 import { createGroup, renameGroup, setGroupPhoto } from './groups';
-import { setMessageExpiry } from './message-expiry';
+import { canSeeAttachmentMessage } from './message-visibility';
 import { eraseExpiredMessages } from './messages/bulk-erasure';
 import { deleteMessageForEveryone, hideMessage } from './messages/deletion';
 import { createDeliverySubscription } from './messages/delivery';
@@ -46,11 +45,11 @@ import { reportMessage } from './messages/reporting';
 import { createMessageSender } from './messages/sending';
 import { editMessage, setReaction } from './messages/updates';
 import { updateConversationPreferences } from './preferences';
-import { canSeeAttachmentMessage } from './message-visibility';
-import { applyTeamChange, joinTeamConversation } from './team-conversations';
 import { markConversationRead, sendTypingIndicator } from './read-state';
-import { createChatUserDataHandler } from './user-data';
+import { setConversationAi, setMessageExpiry } from './settings';
 import { messages } from './tables';
+import { applyTeamChange, joinTeamConversation } from './team-conversations';
+import { createChatUserDataHandler } from './user-data';
 
 export function createChatModule(context: ServerContext): DomainModule {
   const instanceId = randomUUID();

@@ -2,10 +2,12 @@ import type { PublicProfile } from '@wardroom/contracts/common';
 import type { ContactsUpdatedEvent } from '@wardroom/contracts/discovery';
 import { and, eq, inArray, ne, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
-import { publicProfileColumns, users } from '../account/tables';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
+import { publicProfileColumns, users } from '../account/tables';
+import type { TeamChange } from '../domain-module';
+import { listTeamMemberIds } from '../teams/membership';
 import { teamMembers } from '../teams/tables';
 import { blocks, chatRequests } from './tables';
 
@@ -75,4 +77,12 @@ export async function requireContacts(
 
 export function notifyContactsUpdated(executor: Executor, userIds: string[]): Promise<void> {
   return broadcastEvent<ContactsUpdatedEvent>(executor, userIds, { type: 'contacts.updated' });
+}
+
+/** Teammates are contacts, so a change of a team's members changes their contacts. */
+export async function notifyTeammates(transaction: Executor, change: TeamChange): Promise<void> {
+  if (!['member_joined', 'member_left', 'deleted'].includes(change.type)) return;
+  const userIds = await listTeamMemberIds(transaction, change.teamId);
+  if (change.type === 'member_left') userIds.push(change.userId);
+  await notifyContactsUpdated(transaction, userIds);
 }

@@ -18,28 +18,27 @@ import {
   unblockUserEndpoint,
   withdrawChatRequestEndpoint,
 } from '@wardroom/contracts/discovery';
-import type { DomainModule } from '../domain-module';
 import { createRoute } from '../../infrastructure/http/route';
+import type { DomainModule } from '../domain-module';
 import { findBio, setBio } from './bios';
 import { blockUser, listBlockedUsers, unblockUser } from './blocks';
 import { getContactDetails } from './contact-details';
 import { ensureContactLink, lookUpContactLink, revokeContactLink } from './contact-links';
 import { createContactPageRoute } from './contact-page';
-import { listContacts } from './contacts';
+import { listContacts, notifyTeammates } from './contacts';
 import type { DiscoveryContext } from './context';
 import { discoverProfiles } from './discover';
 import { createReportTasks, eraseExpiredReportedTexts, storeReport } from './reports';
+import { deleteExpiredRequests } from './requests/expiry';
+import { listChatRequests } from './requests/list-requests';
 import {
   acceptChatRequest,
   setIncomingRequestState,
   withdrawChatRequest,
 } from './requests/request-changes';
-import { deleteExpiredRequests } from './requests/expiry';
-import { listChatRequests } from './requests/list-requests';
 import { sendChatRequest } from './requests/send-request';
-import { notifyTeammates } from './team-changes';
-import { createDiscoveryUserDataHandler } from './user-data';
 import { bios, chatRequests, contactLinks, reports } from './tables';
+import { createDiscoveryUserDataHandler } from './user-data';
 
 export function createDiscoveryModule(context: DiscoveryContext): DomainModule {
   const { database, clock } = context;

@@ -4,7 +4,7 @@ import { getFirstRow } from '../../infrastructure/database/rows';
 import { nameSuffixes, SUFFIX_RANKS } from './tables';
 
 /** A condition on `nameSuffixes`, and the last of the `SUFFIX_RANKS` that it can match. */
-export interface NameSearch {
+interface NameSearch {
   condition: SQL | undefined;
   maxRank: number;
 }

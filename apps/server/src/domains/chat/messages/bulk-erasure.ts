@@ -11,6 +11,7 @@ import { eraseMessages, updateMessages } from './tombstones';
 export const ERASURE_BATCH_SIZE = 500;
 
 type Batch = Pick<MessageRow, 'id' | 'conversationId' | 'clientId'>[];
+type SelectNextBatch = (previousBatch: Batch) => Promise<Batch>;
 type ChangeMessages = (
   transaction: Executor,
   conversationIds: string[],
@@ -23,30 +24,27 @@ const hideMessages: ChangeMessages = (transaction, conversationIds, condition) =
 function selectBatch(
   executor: Executor,
   condition: SQL | undefined,
-  ...order: PgColumn[]
+  ...orderColumns: PgColumn[]
 ): Promise<Batch> {
   const { id, conversationId, clientId } = messages;
   return executor
     .select({ id, conversationId, clientId })
     .from(messages)
     .where(and(condition, ne(messages.state, 'hidden')))
-    .orderBy(...order)
+    .orderBy(...orderColumns)
     .limit(ERASURE_BATCH_SIZE);
 }
 
 /** Uses one short transaction for each batch. Members are notified once, at the end. */
 async function changeInBatches(
   executor: Executor,
-  selectNextBatch: (previousBatch: Batch) => Promise<Batch>,
+  selectNextBatch: SelectNextBatch,
   changeMessages: ChangeMessages,
 ): Promise<void> {
   const changedIds = new Set<string>();
   try {
-    for (
-      let batch = await selectNextBatch([]);
-      batch.length > 0;
-      batch = await selectNextBatch(batch)
-    ) {
+    let batch = await selectNextBatch([]);
+    while (batch.length > 0) {
       const conversationIds = batch.map(row => row.conversationId);
       const isInBatch = matchAnyId(
         messages.id,
@@ -60,6 +58,7 @@ async function changeInBatches(
         await changeMessages(transaction, lockedIds, isInBatch);
       });
       for (const id of conversationIds) changedIds.add(id);
+      batch = await selectNextBatch(batch);
     }
   } finally {
     await notifyMatchingConversations(
@@ -78,17 +77,18 @@ export function eraseExpiredMessages(executor: Executor, now: Date): Promise<voi
   );
 }
 
+/** Pages through the matching messages in the order of their `clientId`. */
+function createBatchSelector(executor: Executor, condition: SQL): SelectNextBatch {
+  return previousBatch => {
+    const isAfterBatch = gt(messages.clientId, previousBatch.at(-1)?.clientId ?? '');
+    return selectBatch(executor, and(condition, isAfterBatch), messages.clientId);
+  };
+}
+
 /** Erases the user's messages and reactions, in the groups that the user has left too. */
 export async function eraseUserContent(executor: Executor, userId: string): Promise<void> {
-  function selectSentMessages(previousBatch: Batch): Promise<Batch> {
-    const isAfterBatch = gt(messages.clientId, previousBatch.at(-1)?.clientId ?? '');
-    return selectBatch(
-      executor,
-      and(eq(messages.senderId, userId), isAfterBatch),
-      messages.clientId,
-    );
-  }
-  await changeInBatches(executor, selectSentMessages, hideMessages);
+  const isSentByUser = eq(messages.senderId, userId);
+  await changeInBatches(executor, createBatchSelector(executor, isSentByUser), hideMessages);
 
   const reactions = sql`nullif(${messages.reactions} - ${userId}::text, '{}')`;
   await changeInBatches(
@@ -104,10 +104,7 @@ export function republishSystemMessages(executor: Executor, userId: string): Pro
   const namesUser = sql`${messages.systemEvent} IS NOT NULL AND strpos(${messages.systemEvent}::text, ${userId}) > 0`;
   return changeInBatches(
     executor,
-    previousBatch => {
-      const isAfterBatch = gt(messages.clientId, previousBatch.at(-1)?.clientId ?? '');
-      return selectBatch(executor, and(namesUser, isAfterBatch), messages.clientId);
-    },
+    createBatchSelector(executor, namesUser),
     (transaction, conversationIds, condition) =>
       updateMessages(transaction, conversationIds, {}, condition),
   );

@@ -13,6 +13,19 @@ interface AiSetting<ActorId = string> {
   isEnabled: boolean;
 }
 
+/** Either user of a direct conversation can change its settings, and the admins of a group. */
+async function lockSettings(
+  transaction: Executor,
+  conversationId: string,
+  actorId: string,
+): Promise<ConversationRow> {
+  const conversation = await lockConversation(transaction, conversationId);
+  if (conversation.kind !== 'direct')
+    return lockGroup(transaction, conversationId, actorId, 'admin');
+  await requireMembership(transaction, conversationId, actorId);
+  return conversation;
+}
+
 export function postAiNotice(
   context: ServerContext,
   transaction: Executor,
@@ -45,9 +58,7 @@ export async function updateAiSetting(
   setting: AiSetting,
 ): Promise<void> {
   const { conversationId, actorId, isEnabled } = setting;
-  const conversation = await lockConversation(transaction, conversationId);
-  if (conversation.kind === 'direct') await requireMembership(transaction, conversationId, actorId);
-  else await lockGroup(transaction, conversationId, actorId, 'admin');
+  const conversation = await lockSettings(transaction, conversationId, actorId);
   if (isEnabled === (conversation.aiEnabledAt !== null)) return;
   if (isEnabled) await requireAiPermitted(context, transaction, conversation, actorId);
 
@@ -63,4 +74,35 @@ export function setConversationAi(context: ServerContext, setting: AiSetting): P
   return context.database.transaction(transaction =>
     updateAiSetting(context, transaction, setting),
   );
+}
+
+/** Messages keep the expiry that they were sent with. */
+export function setMessageExpiry(
+  context: ServerContext,
+  userId: string,
+  conversationId: string,
+  expiryDays: number | null,
+): Promise<void> {
+  return context.database.transaction(async transaction => {
+    const conversation = await lockSettings(transaction, conversationId, userId);
+    await requireConsent(transaction, conversation, userId);
+    if (conversation.expiryDays === expiryDays) return;
+    // AI is unavailable with disappearing messages.
+    await updateAiSetting(context, transaction, {
+      conversationId,
+      actorId: userId,
+      isEnabled: false,
+    });
+
+    await transaction
+      .update(conversations)
+      .set({ expiryDays })
+      .where(eq(conversations.id, conversationId));
+    await postSystemMessage(context, transaction, {
+      conversationId,
+      event: { kind: 'expiry_changed', actorId: userId, expiryDays },
+      body: `Disappearing messages were turned ${expiryDays ? 'on' : 'off'}`,
+    });
+    await notifyMembers(transaction, conversationId);
+  });
 }
