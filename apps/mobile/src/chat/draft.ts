@@ -9,7 +9,7 @@ export interface Draft {
   attachments: LocalAttachment[];
   /** The server id of the quoted message. */
   replyToId?: string;
-  /** While it is set, the composer shows it in place of the other fields. */
+  /** While it is set, the composer shows it instead of the other fields. */
   edit?: { localId: string; serverId: string; text: string; isCaption: boolean };
 }
 

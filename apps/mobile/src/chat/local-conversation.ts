@@ -83,7 +83,7 @@ export function isFromBlockedUser(
   return senderId !== null && blockedUserIds.includes(senderId);
 }
 
-/** The other person of a direct conversation. */
+/** The other user of a direct conversation. */
 export function findPeer(
   { kind, members }: ConversationDetails,
   userId: string,

@@ -85,7 +85,7 @@ export function mergeMessage(stored: LocalMessage, incoming: LocalMessage): Loca
   return { pendingChanges, changeFailureCode, ...incoming };
 }
 
-/** The message as the user sees it: the server's copy, with the changes that are on their way. */
+/** The message as the user sees it: the server's copy, with its pending changes. */
 export function applyPendingChanges(message: LocalMessage): LocalMessage {
   if (!message.pendingChanges) return message;
   const { deletion, edit, reaction } = message.pendingChanges;

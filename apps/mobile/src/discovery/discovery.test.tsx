@@ -77,7 +77,7 @@ describe('Discover', () => {
     expect(screen.getByRole('button', { name: 'Invite your team' })).toBeOnTheScreen();
   });
 
-  it("leads to a person's incoming request", async () => {
+  it("opens a user's incoming request", async () => {
     await renderScreen('discover', { incoming: [REQUEST] });
 
     await pressButton('View request from Tomás Ortega');

@@ -39,7 +39,7 @@ it('shows a new user the pinned assistant and the empty state together', async (
   expect(screen.getByText('Assistant')).toBeOnTheScreen();
 });
 
-it('leads Invite to Create team when the user has no team', async () => {
+it('opens Create team from Invite when the user has no team', async () => {
   const server = createFakeServer();
   server.handleRequest(listTeamsEndpoint, []);
   const { user } = await renderApp({ server });
@@ -67,7 +67,7 @@ it('previews a group message on one line after its sender', async () => {
   expect(screen.getByText('Priya Nair: Final frame is out')).toBeOnTheScreen();
 });
 
-it('does not preview a blocked person’s group message', async () => {
+it('does not preview a blocked user’s group message', async () => {
   await renderChats({ blockedUserIds: [PRIYA.id] });
 
   expect(await screen.findByText('Message from someone you blocked')).toBeOnTheScreen();
@@ -96,7 +96,7 @@ it('counts an incoming request on the tab', async () => {
   expect(await screen.findByRole('tab', { name: 'Chats, 4 new' })).toBeOnTheScreen();
 });
 
-it('shows a failed message in place of a draft', async () => {
+it('shows a failed message instead of a draft', async () => {
   const { server, direct } = await renderChats();
   direct.markAsRead(direct.messages.at(-1).id, MAYA);
   server.handleEvent('message.send', ({ clientId }) =>

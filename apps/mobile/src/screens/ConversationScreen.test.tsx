@@ -141,7 +141,7 @@ describe('composer', () => {
     expect(getButton('Send')).toBeDisabled();
   });
 
-  it('gets its caption back when the upload is cancelled', async () => {
+  it('restores its caption when the upload is cancelled', async () => {
     const { user, server, capabilities } = await openConversation();
     server.handleRequest(createAttachmentEndpoint, () => new Promise(() => undefined));
     capabilities.mediaPicker.pickDocuments.mockResolvedValue({
@@ -175,7 +175,7 @@ describe('composer', () => {
     expect(getButton('Send')).toBeDisabled();
   });
 
-  it('asks for notification permission after a message is sent', async () => {
+  it('requests notification permission after a message is sent', async () => {
     const { user, capabilities } = await openConversation();
     capabilities.notifications.getPermission.mockResolvedValue('undetermined');
     typeMessage('hello');
@@ -357,7 +357,7 @@ describe('messages', () => {
     expect(screen.getByText('unwelcome')).toBeOnTheScreen();
   });
 
-  it('collapses consecutive messages of a blocked person into one row', async () => {
+  it('collapses consecutive messages of a blocked user into one row', async () => {
     await openConversation({
       ...GROUP,
       blockedUserIds: [PRIYA.id],

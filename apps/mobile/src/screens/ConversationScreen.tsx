@@ -65,7 +65,7 @@ function StoredConversation({ conversation, messageAtMs }: StoredConversationPro
         conversation={conversation}
         composerRef={composerRef}
         renderAccessory={ai.renderComposerAccessory}
-        onMessageWritten={() => listRef.current?.showLatestMessage()}
+        onMessageEnqueued={() => listRef.current?.showLatestMessage()}
       />
       {ai.taskSheet}
       {reportSheet}

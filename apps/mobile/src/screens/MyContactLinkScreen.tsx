@@ -20,6 +20,7 @@ import { useServices } from '../services/context';
 import { ConfirmMutationSheet } from '../shell/ConfirmMutationSheet';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
+import { useCopyText } from '../shell/use-copy-text';
 import { useShowError } from '../shell/use-show-error';
 
 export function MyContactLinkScreen(): ReactElement {
@@ -72,13 +73,8 @@ export function MyContactLinkScreen(): ReactElement {
 function ShareFooter({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const { capabilities } = useServices();
-  const showToast = useShowToast();
+  const copyText = useCopyText();
   const showError = useShowError();
-
-  function copyLink(): void {
-    capabilities.copyText(url);
-    showToast(t('discovery.contactLink.copied'));
-  }
 
   return (
     <ScreenFooter>
@@ -87,7 +83,7 @@ function ShareFooter({ url }: { url: string }): ReactElement {
           icon={Copy}
           label={t('discovery.contactLink.copy')}
           variant="secondary"
-          onPress={copyLink}
+          onPress={() => copyText(url, t('discovery.contactLink.copied'))}
           style={styles.button}
         />
         <Button

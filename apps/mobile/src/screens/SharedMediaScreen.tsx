@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PICTURE_MARGIN, SharedDocument, SharedPicture } from '../chat/info/SharedAttachments';
+import { TILE_MARGIN, SharedDocument, SharedMediaTile } from '../chat/info/SharedAttachments';
 import { KINDS_BY_GROUP, useAttachmentMessages } from '../chat/info/use-attachment-messages';
 import { IncompleteHistoryBanner } from '../chat/search/IncompleteHistoryBanner';
 import { ListControls } from '../discovery/list/ListControls';
@@ -20,7 +20,7 @@ interface AttachmentListProps {
   group: Group;
 }
 
-const GROUPS: Group[] = ['pictures', 'documents'];
+const GROUPS: Group[] = ['media', 'documents'];
 const GRID_COLUMN_COUNT = 3;
 
 export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactElement {
@@ -44,7 +44,7 @@ function AttachmentList({ conversationId, group }: AttachmentListProps): ReactEl
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom;
   const messages = useAttachmentMessages(conversationId, KINDS_BY_GROUP[group]);
-  const isGrid = group === 'pictures';
+  const isGrid = group === 'media';
   if (messages?.length === 0) {
     return (
       <EmptyState
@@ -61,18 +61,18 @@ function AttachmentList({ conversationId, group }: AttachmentListProps): ReactEl
       keyExtractor={({ localId }) => localId}
       renderItem={({ item }) =>
         isGrid ? (
-          <SharedPicture message={item} />
+          <SharedMediaTile message={item} />
         ) : (
           <View style={styles.document}>
             <SharedDocument message={item} />
           </View>
         )
       }
-      contentContainerStyle={{ paddingHorizontal: spacing.lg - PICTURE_MARGIN, paddingBottom }}
+      contentContainerStyle={{ paddingHorizontal: spacing.lg - TILE_MARGIN, paddingBottom }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  document: { paddingHorizontal: PICTURE_MARGIN, paddingVertical: spacing.sm },
+  document: { paddingHorizontal: TILE_MARGIN, paddingVertical: spacing.sm },
 });

@@ -13,7 +13,7 @@ export type ConversationMember = z.infer<typeof conversationMemberSchema>;
 
 /**
  * Only a direct conversation can be other than `allowed`. Blocks are left out, so that a blocked
- * user cannot detect one: the send is refused with `message_not_allowed`.
+ * user cannot detect one: the send is rejected with `message_not_allowed`.
  */
 const sendPermissionSchema = z.enum(['allowed', 'request_required', 'peer_deleted']);
 export type SendPermission = z.infer<typeof sendPermissionSchema>;

@@ -7,7 +7,7 @@ import { messageSchema, sequenceSchema } from './messages';
 
 const messagePageSchema = z.object({
   messages: z.array(messageSchema),
-  /** The senders of `messages` and the people that they name, former members included. */
+  /** The senders of `messages` and the users that they name, former members included. */
   senders: z.array(publicProfileSchema),
   hasMore: z.boolean(),
 });

@@ -1,21 +1,21 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../common';
 
-const peopleShape = {
-  /** Null when no person caused the event. */
+const userIdsShape = {
+  /** Null when no user caused the event. */
   actorId: idSchema.nullable(),
-  /** The other people whom the event names. */
+  /** The other users whom the event names. */
   userIds: z.array(idSchema).optional(),
 };
 
 function defineKind<const Kind extends string, Shape extends z.ZodRawShape>(
   kind: Kind,
   shape: Shape,
-): z.ZodObject<{ kind: z.ZodLiteral<Kind> } & typeof peopleShape & Shape> {
-  return z.object({ kind: z.literal(kind), ...peopleShape, ...shape });
+): z.ZodObject<{ kind: z.ZodLiteral<Kind> } & typeof userIdsShape & Shape> {
+  return z.object({ kind: z.literal(kind), ...userIdsShape, ...shape });
 }
 
-/** What a system message reports. It names people by id, and is stored without encryption. */
+/** What a system message reports. It names users by id, and is stored without encryption. */
 export const systemEventSchema = z.discriminatedUnion('kind', [
   /** `userIds` joined by themselves when `actorId` is null. */
   defineKind('members_added', {}),
@@ -40,4 +40,4 @@ export const systemEventSchema = z.discriminatedUnion('kind', [
 export type SystemEvent = z.infer<typeof systemEventSchema>;
 
 /** Also accepts the kinds of a newer server, for which a client shows the message's `body`. */
-export const anySystemEventSchema = z.looseObject({ kind: z.string(), ...peopleShape });
+export const anySystemEventSchema = z.looseObject({ kind: z.string(), ...userIdsShape });

@@ -13,7 +13,7 @@ export const listBlockedUsersEndpoint = defineEndpoint({
 export const blockUserEndpoint = defineEndpoint({
   method: 'put',
   path: '/blocks/{userId}',
-  summary: 'Block a user without telling them',
+  summary: 'Block a user without notifying them',
   params: blockParamsSchema,
 });
 

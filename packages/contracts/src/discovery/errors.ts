@@ -1,5 +1,5 @@
 export const discoveryErrorStatuses = {
-  /** The recipient is unknown, not discoverable or blocked. The response does not say which. */
+  /** The recipient is unknown, not discoverable or blocked. The response is the same for each. */
   recipient_unavailable: 404,
   /** The link is unknown or was reset. */
   contact_link_invalid: 410,

@@ -11,7 +11,7 @@ import { REQUEST_NOTE_LENGTH } from './limits';
 
 const requestParamsSchema = z.object({ requestId: idSchema });
 
-/** A pending request. It has no state, so that its sender cannot tell that it was declined. */
+/** A pending request. It has no state, so that its sender cannot detect that it was declined. */
 const chatRequestSchema = z.object({
   id: idSchema,
   /** The sender of an incoming request, and the recipient of an outgoing one. */
@@ -69,7 +69,7 @@ export const acceptChatRequestEndpoint = defineEndpoint({
 export const declineChatRequestEndpoint = defineEndpoint({
   method: 'post',
   path: '/requests/{requestId}/decline',
-  summary: 'Hide an incoming request without telling its sender',
+  summary: 'Hide an incoming request without notifying its sender',
   params: requestParamsSchema,
 });
 

@@ -19,7 +19,7 @@ interface ConversationFooterProps {
   composerRef: Ref<ComposerHandle>;
   /** Drawn between the composer's field and Send. */
   renderAccessory?: (text: string) => ReactNode;
-  onMessageWritten: () => void;
+  onMessageEnqueued: () => void;
 }
 
 /** The composer, or the reason that the user cannot write here. */
@@ -27,7 +27,7 @@ export function ConversationFooter({
   conversation,
   composerRef,
   renderAccessory,
-  onMessageWritten,
+  onMessageEnqueued,
 }: ConversationFooterProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
@@ -39,7 +39,7 @@ export function ConversationFooter({
   async function sendDraft(draft: Draft): Promise<boolean> {
     await enqueueDraft(engine, id, draft);
     resetTyping();
-    onMessageWritten();
+    onMessageEnqueued();
     // Requests notification permission after a send, when the user expects a reply.
     runInBackground(engine, requestPermissionOnce(engine.services));
     return true;

@@ -38,7 +38,7 @@ import { useConversationHistory } from './use-conversation-history';
 interface ConversationMessagesProps {
   conversation: ConversationDetails;
   canWrite: boolean;
-  /** The time of the message at which to open, in place of the first unread one. */
+  /** The time of the message at which to open, instead of the first unread one. */
   messageAtMs?: number;
   listRef: RefObject<MessageListHandle | null>;
   composerRef: RefObject<ComposerHandle | null>;

@@ -59,7 +59,7 @@ export function ChangeFailureNotice({ message }: { message: LocalMessage }): Rea
   );
 }
 
-/** Stands in for a blocked person's consecutive messages in a group. */
+/** Replaces a blocked user's consecutive messages in a group. */
 export function BlockedMessagesNotice({ onReveal }: { onReveal: () => void }): ReactElement {
   const { t } = useTranslation();
   return (

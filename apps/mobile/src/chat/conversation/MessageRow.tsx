@@ -21,7 +21,7 @@ export interface SelectedRow extends GroupedMessage {
   windowY: number;
 }
 
-/** What a row can ask of its screen. The object is stable, so that it re-renders no row. */
+/** A row's callbacks. The object is stable, so that it re-renders no row. */
 export interface RowHandlers {
   openMenu: (row: SelectedRow) => void;
   showSender: (sender: PublicProfile) => void;
@@ -42,7 +42,7 @@ const AVATAR_SIZE = 30;
 const AVATAR_HIT_SLOP = 7;
 export const AVATAR_INDENT = AVATAR_SIZE + spacing.sm;
 
-/** The sender to name beside a message: another person, in a group. */
+/** The sender to name beside a message: another user, in a group. */
 export function findShownSender(
   conversation: ConversationDetails,
   { senderId }: LocalMessage,

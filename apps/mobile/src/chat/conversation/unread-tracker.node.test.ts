@@ -48,7 +48,7 @@ it('moves to the first of the messages that a catch-up of several pages brings',
   expect(getPosition()).toEqual({ count: 700, body: 'message 1' });
 });
 
-it('moves to the messages that arrive while the user is not looking', async () => {
+it('moves to the messages that arrive while the conversation is not visible', async () => {
   const { device, conversation, getPosition } = await openConversation();
   device.engine.openConversationId.setValue(null);
 
@@ -58,7 +58,7 @@ it('moves to the messages that arrive while the user is not looking', async () =
   expect(getPosition()).toEqual({ count: 30, body: 'message 1' });
 });
 
-it('stays at the end for a message that arrives while the user is looking', async () => {
+it('stays at the end for a message that arrives while the conversation is visible', async () => {
   const { conversation, getPosition } = await openConversation();
 
   conversation.addMessage(TOMAS, 'hello');

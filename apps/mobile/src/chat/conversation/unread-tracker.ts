@@ -15,18 +15,18 @@ export interface UnreadRange {
 }
 
 /**
- * Opens a conversation's history at its first unread message. Messages that arrive while the user
- * is away, or with a catch-up, move the list there again instead of scrolling past as read.
+ * Opens a conversation's history at its first unread message. Messages that arrive while it
+ * is not visible, or with a catch-up, move the list there again instead of scrolling past as read.
  */
 export class UnreadTracker {
-  /** Stays after its messages are read, until the user writes. */
+  /** Stays after its messages are read, until the user sends a message. */
   readonly unreadRange = createStore<UnreadRange | undefined>(undefined);
   private readonly enqueueTask = pLimit(1);
   private conversation: LocalConversation | undefined;
   /** The read marker before the current absence or catch-up. All of its pages share one range. */
   private rangeStartMs: number | undefined;
   private newestSeenMs = 0;
-  /** True while the user is looking, and messages arrive as they are sent. */
+  /** True while the conversation is visible, and messages arrive as they are sent. */
   private isLive = false;
 
   constructor(
@@ -45,12 +45,12 @@ export class UnreadTracker {
     ];
     this.updateLiveState();
     this.conversation = this.findConversation();
-    if (anchorMs !== undefined) this.history.open(this.conversationId, anchorMs);
+    if (anchorMs !== undefined) this.history.openConversation(this.conversationId, anchorMs);
     this.updateRange({ movesList: anchorMs === undefined });
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       this.conversation = undefined;
-      this.history.close();
+      this.history.closeConversation();
     };
   }
 
@@ -89,7 +89,7 @@ export class UnreadTracker {
       (lacksUnreadMessages(previous) && !lacksUnreadMessages(current));
     const wasReadElsewhere =
       current.lastReadAtMs > Math.max(previous.lastReadAtMs, this.newestSeenMs);
-    const hasWritten =
+    const hasEnqueuedMessage =
       current.lastMessage?.state === 'pending' &&
       current.lastMessage.localId !== previous.lastMessage?.localId;
 
@@ -98,7 +98,7 @@ export class UnreadTracker {
       this.updateRange({ movesList: true });
     } else if (current.unreadCount > previous.unreadCount && !this.isLive) {
       this.updateRange({ movesList: this.history.isAtEnd && !lacksUnreadMessages(current) });
-    } else if (hasWritten) {
+    } else if (hasEnqueuedMessage) {
       this.rangeStartMs = undefined;
       this.unreadRange.setValue(undefined);
     }
@@ -109,13 +109,13 @@ export class UnreadTracker {
     if (!conversation) return;
     this.rangeStartMs ??= conversation.lastReadAtMs;
     const lastReadAtMs = this.rangeStartMs;
-    if (movesList) history.clear();
+    if (movesList) history.clearWindow();
     const task = this.enqueueTask(async () => {
       const hasRange = conversation.unreadCount > 0 && !lacksUnreadMessages(conversation);
       const range = hasRange ? await this.findRange({ ...conversation, lastReadAtMs }) : undefined;
       if (!this.conversation) return;
       this.unreadRange.setValue(range);
-      if (movesList) history.open(conversation.id, range?.firstMessage.createdAtMs);
+      if (movesList) history.openConversation(conversation.id, range?.firstMessage.createdAtMs);
     });
     runInBackground(engine, task);
   }

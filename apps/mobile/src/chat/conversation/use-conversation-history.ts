@@ -15,7 +15,7 @@ interface ConversationHistory {
   history: MessageHistory;
   unreadRange: UnreadRange | undefined;
   isEmpty: boolean;
-  /** Undefined while the user is not looking at the conversation. */
+  /** Undefined while the conversation is not visible. */
   markAsSeen: ((message: LocalMessage) => void) | undefined;
 }
 
@@ -29,7 +29,7 @@ function useUnopenedHistory(): MessageHistory {
   return history;
 }
 
-/** Returns whether the user is looking at the conversation, which then raises no notification. */
+/** Returns whether the conversation is visible. A visible one raises no notification. */
 function useOpenConversation(conversationId: string | undefined): boolean {
   const engine = useChatEngine();
   const isForeground = useStore(engine.services.capabilities.isForeground);
@@ -60,9 +60,9 @@ export function useLatestMessages(conversationId: string | undefined): MessageHi
       runInBackground(engine, markAsRead(engine, lastUnreadMessage));
   }, [engine, isVisible, lastUnreadMessage]);
   useEffect(() => {
-    if (conversationId) history.open(conversationId);
+    if (conversationId) history.openConversation(conversationId);
     else history.messageWindow.setValue({ startMs: 0, messages: [] });
-    return () => history.close();
+    return () => history.closeConversation();
   }, [history, conversationId]);
   return history;
 }
@@ -81,7 +81,7 @@ export function useConversationHistory(
   const isVisible = useOpenConversation(conversationId);
 
   useEffect(() => {
-    history.clear();
+    history.clearWindow();
     history.highlightedAtMs.setValue(messageAtMs ?? null);
     return tracker.start(messageAtMs);
   }, [history, tracker, messageAtMs]);

@@ -21,7 +21,7 @@ export class ChatEngine implements ChatContext {
   readonly conversations = createStore<LocalConversation[] | undefined>(undefined);
   readonly uploadProgress = createStore<UploadProgress>({});
   readonly receivedChanges = createEmitter<ReceivedChanges>();
-  /** The conversation that the user is looking at. */
+  /** The visible conversation. */
   readonly openConversationId = createStore<string | null>(null);
   readonly sync = new SyncScheduler(this);
 

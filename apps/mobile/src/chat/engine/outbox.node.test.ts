@@ -21,7 +21,7 @@ function interceptNextSend(server, handler) {
   server.handleEvent('message.send', jest.fn(server.acceptMessage).mockImplementationOnce(handler));
 }
 
-function refuseNextSend(server, code) {
+function rejectNextSend(server, code) {
   interceptNextSend(server, ({ clientId }) => server.sendEvent({ type: 'error', code, clientId }));
 }
 
@@ -54,7 +54,7 @@ it('sends the queued messages in order after an app restart', async () => {
   expect(listServerBodies(conversation)).toEqual(['1', '2', '3']);
 });
 
-it('holds one row when the ack is lost and the app reconnects', async () => {
+it('stores one row when the ack is lost and the app reconnects', async () => {
   const { device, server, conversation } = await startDeviceWithConversation();
   interceptNextSend(server, event => acceptWithoutReply(server, event));
 
@@ -66,7 +66,7 @@ it('holds one row when the ack is lost and the app reconnects', async () => {
   expect(await device.listMessages(conversation)).toMatchObject([{ body: 'hello', state: 'sent' }]);
 });
 
-it('holds one row with the original time when it resends 20 minutes later', async () => {
+it('stores one row with the original time when it resends 20 minutes later', async () => {
   const { device, server, conversation } = await startDeviceWithConversation();
   interceptNextSend(server, event => acceptWithoutReply(server, event));
   await device.sendMessage(conversation, 'hello');
@@ -112,7 +112,7 @@ it('has one unacked message per conversation', async () => {
 
 it.each(['internal_error', 'rate_limited'])('resends in order after %s', async code => {
   const { device, server, conversation } = await startDeviceWithConversation();
-  refuseNextSend(server, code);
+  rejectNextSend(server, code);
 
   await device.sendMessage(conversation, '1');
   await device.sendMessage(conversation, '2');
@@ -123,7 +123,7 @@ it.each(['internal_error', 'rate_limited'])('resends in order after %s', async c
 
 it('fails a rejected message without blocking the next one', async () => {
   const { device, server, conversation } = await startDeviceWithConversation();
-  refuseNextSend(server, 'message_not_allowed');
+  rejectNextSend(server, 'message_not_allowed');
 
   await device.sendMessage(conversation, 'refused');
   await device.sendMessage(conversation, 'accepted');
@@ -136,7 +136,7 @@ it('fails a rejected message without blocking the next one', async () => {
 
 it('previews a message that arrives after a failed one', async () => {
   const { device, server, conversation } = await startDeviceWithConversation();
-  refuseNextSend(server, 'message_not_allowed');
+  rejectNextSend(server, 'message_not_allowed');
   await device.sendMessage(conversation, 'refused');
 
   conversation.addMessage(TOMAS, 'later');
@@ -147,7 +147,7 @@ it('previews a message that arrives after a failed one', async () => {
 
 it('keeps the clientId on Retry', async () => {
   const { device, server, conversation } = await startDeviceWithConversation();
-  refuseNextSend(server, 'message_not_allowed');
+  rejectNextSend(server, 'message_not_allowed');
   await device.sendMessage(conversation, 'hello');
   const [failedMessage] = await device.listMessages(conversation);
 

@@ -4,7 +4,7 @@ import type { LocalMessage } from '../local-message';
 import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
-/** Moves the read marker to a message that was on screen. Offline, the next sync tells the server. */
+/** Moves the read marker to a message that was on screen. Offline, the next sync sends it. */
 export async function markAsRead(context: ChatContext, message: LocalMessage): Promise<void> {
   const { conversationId, senderId, serverId, createdAtMs } = message;
   await updateConversation(context, conversationId, stored => {

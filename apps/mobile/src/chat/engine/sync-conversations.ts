@@ -115,7 +115,7 @@ function hasSameDetails(
   );
 }
 
-/** After a restore, the same sequence number can stand for other messages. */
+/** After a restore, the same sequence number can identify other messages. */
 function hasSameMessages(
   local: LocalConversation,
   sequence: number,

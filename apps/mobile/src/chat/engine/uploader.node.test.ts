@@ -124,7 +124,7 @@ it('reports the progress of an upload', async () => {
   expect(device.engine.uploadProgress.getValue()).toEqual({ [message.localId]: 0.4 });
 });
 
-it('gives one message when an upload is cancelled at 40% and the file is sent again', async () => {
+it('sends one message when an upload is cancelled at 40% and the file is sent again', async () => {
   const { device, conversation, uploads, sendFile, finishLastUpload } =
     await startUploadingDevice();
   const message = await sendFile();

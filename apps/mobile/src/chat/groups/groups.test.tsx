@@ -116,7 +116,7 @@ describe('New group', () => {
     expect(await screen.findByRole('heading', { name: 'Book club' })).toBeOnTheScreen();
   });
 
-  it('omits a person who was deselected', async () => {
+  it('omits a contact who was deselected', async () => {
     const { server } = await openShortcut('New group');
     const handler = server.rejectRequest(createGroupEndpoint, 'internal_error');
     typeName('Book club');
@@ -130,7 +130,7 @@ describe('New group', () => {
     expect(handler.mock.lastCall[0].body.memberIds).toEqual([TOMAS.id]);
   });
 
-  it.each([0, 61])('refuses a name of %i characters', async length => {
+  it.each([0, 61])('rejects a name of %i characters', async length => {
     await openShortcut('New group');
     typeName('a'.repeat(length));
 
@@ -139,7 +139,7 @@ describe('New group', () => {
     expect(await screen.findByText('Enter a name of 1 to 60 characters.')).toBeOnTheScreen();
   });
 
-  it('requires a second person', async () => {
+  it('requires a second member', async () => {
     await openShortcut('New group');
 
     await pressButton('Create group');
@@ -201,7 +201,7 @@ describe('Group info', () => {
     expect(handler.mock.lastCall[0].body).toEqual({ memberIds: [PRIYA.id] });
   });
 
-  it('stops the selection at 256 people', async () => {
+  it('stops the selection at 256 members', async () => {
     const members = [MAYA, ...createMembers(GROUP_MAX_MEMBER_COUNT - 2)];
     await openGroupInfo({ members });
     await pressButton('Add members');

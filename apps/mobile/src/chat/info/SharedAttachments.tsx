@@ -13,7 +13,7 @@ interface SharedAttachmentProps {
   message: LocalMessage;
 }
 
-export const PICTURE_MARGIN = 3;
+export const TILE_MARGIN = 3;
 
 /** The returned function opens the conversation at `message`. */
 function useShowInConversation({ conversationId, createdAtMs }: LocalMessage): () => void {
@@ -22,7 +22,7 @@ function useShowInConversation({ conversationId, createdAtMs }: LocalMessage): (
 }
 
 /** A square that fills its parent's width. */
-export function SharedPicture({ message }: SharedAttachmentProps): ReactElement | null {
+export function SharedMediaTile({ message }: SharedAttachmentProps): ReactElement | null {
   const navigation = useNavigation();
   const showInConversation = useShowInConversation(message);
   const { conversationId, attachment } = message;
@@ -34,7 +34,7 @@ export function SharedPicture({ message }: SharedAttachmentProps): ReactElement 
         navigation.navigate('MediaViewer', { conversationId, attachmentId: attachment.id })
       }
       onLongPress={showInConversation}
-      style={styles.picture}
+      style={styles.tile}
     />
   );
 }
@@ -60,5 +60,5 @@ export function SharedDocument({ message }: SharedAttachmentProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 1, margin: PICTURE_MARGIN, borderRadius: radius.field },
+  tile: { aspectRatio: 1, margin: TILE_MARGIN, borderRadius: radius.field },
 });

@@ -3,7 +3,7 @@ import { Card, Column, Row, SectionHeader, TextButton } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PICTURE_MARGIN, SharedDocument, SharedPicture } from './SharedAttachments';
+import { TILE_MARGIN, SharedDocument, SharedMediaTile } from './SharedAttachments';
 import {
   KINDS_BY_GROUP,
   useAttachmentCount,
@@ -12,7 +12,7 @@ import {
 
 const TILE_COUNT = 4;
 
-/** The latest pictures, or else the latest document. It is absent until something is shared. */
+/** The latest photos and videos, or else the latest document. It is absent until something is shared. */
 export function SharedMediaPreview({
   conversationId,
 }: {
@@ -21,9 +21,10 @@ export function SharedMediaPreview({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useAttachmentCount(conversationId);
-  const pictures = useAttachmentMessages(conversationId, KINDS_BY_GROUP.pictures, TILE_COUNT) ?? [];
+  const mediaMessages =
+    useAttachmentMessages(conversationId, KINDS_BY_GROUP.media, TILE_COUNT) ?? [];
   const [latestDocument] = useAttachmentMessages(conversationId, KINDS_BY_GROUP.documents, 1) ?? [];
-  const initialGroup = pictures.length > 0 ? 'pictures' : 'documents';
+  const initialGroup = mediaMessages.length > 0 ? 'media' : 'documents';
   if (count === 0) return null;
   return (
     <Column gap="sm">
@@ -36,15 +37,15 @@ export function SharedMediaPreview({
           />
         }
       />
-      {pictures.length === 0 && latestDocument ? (
+      {mediaMessages.length === 0 && latestDocument ? (
         <Card>
           <SharedDocument message={latestDocument} />
         </Card>
       ) : (
         <Row style={styles.tiles}>
-          {pictures.map(message => (
+          {mediaMessages.map(message => (
             <View key={message.localId} style={styles.tile}>
-              <SharedPicture message={message} />
+              <SharedMediaTile message={message} />
             </View>
           ))}
         </Row>
@@ -54,6 +55,6 @@ export function SharedMediaPreview({
 }
 
 const styles = StyleSheet.create({
-  tiles: { margin: -PICTURE_MARGIN },
+  tiles: { margin: -TILE_MARGIN },
   tile: { width: `${100 / TILE_COUNT}%` },
 });

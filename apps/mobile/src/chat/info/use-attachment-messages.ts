@@ -6,7 +6,7 @@ import { useQueryValues } from '../../database/use-query-values';
 import { useServices } from '../../services/context';
 import type { LocalMessage } from '../local-message';
 
-export const KINDS_BY_GROUP = { pictures: ['image', 'video'], documents: ['document'] } as const;
+export const KINDS_BY_GROUP = { media: ['image', 'video'], documents: ['document'] } as const;
 
 /** Newest first. Undefined until the first read. */
 export function useAttachmentMessages(

@@ -18,7 +18,7 @@ import { ConversationMenu } from './ConversationMenu';
 import { ConversationRow } from './ConversationRow';
 
 interface ConversationListProps {
-  /** Lists the archived conversations in place of the others. */
+  /** Lists the archived conversations instead of the others. */
   isArchive?: boolean;
   header?: ReactElement;
   emptyState: ReactElement;

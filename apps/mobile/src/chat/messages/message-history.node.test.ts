@@ -16,7 +16,7 @@ async function openAtFirstUnread() {
   const unreadBodies = conversation.addMessages(TOMAS, HISTORY_PAGE_SIZE + UNLOADED_COUNT);
   const { engine } = await startDevice(chatServer.createDeviceServer());
   const history = new MessageHistory(engine);
-  history.open(conversation.id, anchorMs);
+  history.openConversation(conversation.id, anchorMs);
   await advanceTime();
 
   async function listBodies() {

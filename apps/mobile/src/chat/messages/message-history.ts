@@ -36,15 +36,15 @@ export class MessageHistory {
   readonly highlightedAtMs = createStore<number | null>(null);
   /** Whether the list follows new messages. Its scroll controller keeps this current. */
   isAtEnd = true;
-  /** Each `open` replaces the object, so that a page that finishes loading later has no effect. */
+  /** `openConversation` replaces the object, so that a page that loads later has no effect. */
   private range: (MessageRange & { conversationId: string; isLoading?: boolean }) | undefined;
   private unsubscribeFromRange: Unsubscribe | undefined;
 
   constructor(private readonly context: ChatContext) {}
 
   /** Loads a page on each side of `anchorMs`, or without it the newest page. */
-  open(conversationId: string, anchorMs?: number): void {
-    this.close();
+  openConversation(conversationId: string, anchorMs?: number): void {
+    this.closeConversation();
     this.range = { conversationId, anchorMs, startMs: anchorMs ?? PENDING_SORT_OFFSET };
     this.isAtEnd = anchorMs === undefined;
     if (anchorMs === undefined) return this.loadOlderMessages();
@@ -55,14 +55,14 @@ export class MessageHistory {
     runInBackground(this.context, task);
   }
 
-  close(): void {
+  closeConversation(): void {
     this.unsubscribeFromRange?.();
     this.range = undefined;
   }
 
-  /** Unmounts the list, so that the next `open` sets its position. */
-  clear(): void {
-    this.close();
+  /** Unmounts the list, so that the next `openConversation` sets its position. */
+  clearWindow(): void {
+    this.closeConversation();
     this.messageWindow.setValue(undefined);
   }
 
@@ -70,16 +70,16 @@ export class MessageHistory {
   skipToLatest(): void {
     if (!this.range) return;
     const { conversationId } = this.range;
-    this.clear();
-    this.open(conversationId);
+    this.clearWindow();
+    this.openConversation(conversationId);
   }
 
   /** Replaces the window with the pages around a message, after downloading those that are missing. */
   async skipToMessage(conversationId: string, createdAtMs: number): Promise<void> {
     await fetchHistoryFrom(this.context, conversationId, createdAtMs);
     if (!this.range) return;
-    this.clear();
-    this.open(conversationId, createdAtMs);
+    this.clearWindow();
+    this.openConversation(conversationId, createdAtMs);
     this.highlightedAtMs.setValue(createdAtMs);
   }
 

@@ -49,7 +49,7 @@ export function startUnreadIndicators(engine: ChatEngine): Unsubscribe {
   });
 }
 
-/** A mention breaks through mute. */
+/** A mention overrides mute. */
 function isNotifiable(
   engine: ChatEngine,
   conversation: LocalConversation,

@@ -22,7 +22,7 @@ interface MessageResultRowProps {
   conversation: ConversationDetails;
   message: LocalMessage;
   terms: string[];
-  /** In the search of one conversation, the sender takes the place of the conversation. */
+  /** In the search of one conversation, the sender is the row's title. */
   isTitledBySender: boolean;
 }
 

@@ -32,7 +32,7 @@ const localConversationSchema = serverFieldsSchema.extend({
   id: z.string(),
   kind: z.enum(['direct', 'group', 'ai']),
   joinedAt: z.string(),
-  /** People whose stored messages still need a name. */
+  /** Users whose stored messages still need a name. */
   formerMembers: z.array(profileSchema),
   /** Every change up to this sequence number has been applied. */
   cursor: z.number(),
@@ -45,7 +45,7 @@ const localConversationSchema = serverFieldsSchema.extend({
   /** Whether unread messages preceded the first stored one, when the conversation was new here. */
   hadOlderUnread: z.boolean().default(false),
   lastReadAtMs: z.number(),
-  /** The last message read on this device, kept until the server can be told. */
+  /** The last message read on this device, kept until it is sent to the server. */
   lastReadMessageId: z.string().nullable(),
   /** Derived from the stored messages on every write, as are the next two. It may be unsent. */
   lastMessage: localMessageSchema.nullable(),

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { JSON_COLUMN, JsonRecord, type QueryColumns } from '../json-column';
 import { localAttachmentSchema, storedAttachmentSchema } from '../stored-attachment';
 
-/** Larger than any timestamp, so that pending messages sort last whatever the phone's clock says. */
+/** Larger than any timestamp, so that pending messages sort last regardless of the phone's clock. */
 export const PENDING_SORT_OFFSET = 1e14;
 
 const mentionsSchema = z.array(

@@ -34,7 +34,7 @@ export const conversations = {
     title: 'Photos and files',
     seeAll_one: 'See all',
     seeAll_other: 'See all {{count, number}}',
-    pictures: { tab: 'Photos and videos', emptyTitle: 'No photos or videos' },
+    media: { tab: 'Photos and videos', emptyTitle: 'No photos or videos' },
     documents: { tab: 'Files', emptyTitle: 'No files' },
     emptyMessage: 'What’s shared in this chat appears here.',
   },

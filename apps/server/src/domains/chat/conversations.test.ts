@@ -47,7 +47,7 @@ async function insertEmptyGroups(user, count) {
 }
 
 describe('direct conversations', () => {
-  it('gives teammates who open it together the same conversation', async () => {
+  it('gives teammates who open it concurrently the same conversation', async () => {
     const { user, teammate } = await createTeammates();
 
     const [first, second] = await Promise.all([

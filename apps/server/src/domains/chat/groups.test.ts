@@ -70,7 +70,7 @@ describe('creating', () => {
     expect(group).toMatchObject({ name: 'Crew', members: [{ id: admin.id }, { id: contact.id }] });
   });
 
-  it('refuses a group past the limit, and names the limit', async () => {
+  it('rejects a group over the limit with maxCount', async () => {
     const { admin, member } = await createGroup(server);
     const row = { kind: 'group', createdBy: admin.id, lastMessageAt: server.clock.now() };
     await server.database.insert(conversations).values(Array(GROUPS_PER_USER - 1).fill(row));
@@ -82,7 +82,7 @@ describe('creating', () => {
     });
   });
 
-  it("returns 404 for the id of other people's group", async () => {
+  it("returns 404 for the id of another user's group", async () => {
     const { conversationId } = await createGroup(server);
     const { admin, member } = await createGroup(server);
     const body = { id: conversationId, name: 'Crew', memberIds: [member.id] };
@@ -106,7 +106,7 @@ describe('creating', () => {
     });
   });
 
-  it('refuses a member who is not a contact', async () => {
+  it('rejects a member who is not a contact', async () => {
     const { admin, member } = await createGroup(server);
     const body = { name: 'Crew', memberIds: [member.id, (await server.createUser()).id] };
 
@@ -149,7 +149,7 @@ describe('adding members', () => {
     });
   });
 
-  it('refuses a 257th member', async () => {
+  it('rejects a 257th member', async () => {
     const admin = await server.createUser();
     const rows = Array(GROUP_MAX_MEMBER_COUNT).fill({ createdAt: server.clock.now() });
     const [lastTeammate, ...teammates] = await server.database

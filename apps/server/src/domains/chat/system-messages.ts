@@ -9,7 +9,7 @@ import type { MessageRow } from './tables';
 interface SystemMessage {
   conversationId: string;
   event: SystemEvent;
-  /** For clients that do not know the event's kind. It outlives accounts, so it names no person. */
+  /** For clients that do not know the event's kind. It outlives accounts, so it names no user. */
   body: string;
   /** Makes it that user's message, which counts as unread and notifies like any other. */
   senderId?: string;

@@ -50,7 +50,7 @@ it('does not let the blocked user remove the block', async () => {
   expect(await user.request(listBlockedUsersEndpoint)).toHaveLength(1);
 });
 
-it("refuses a blocked user's request exactly like one to a user who is not discoverable", async () => {
+it("rejects a blocked user's request exactly like one to a user who is not discoverable", async () => {
   const [user, peer] = await createDiscoverableUsers(server, 2);
   await blockUser(user, peer);
   const expectedError = await sendChatRequest(peer, await server.createUser()).catch(

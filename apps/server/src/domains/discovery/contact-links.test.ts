@@ -62,7 +62,7 @@ describe('a request with a token', () => {
     expect(await sendRequest(sender, owner, token)).toMatchObject({ state: 'pending' });
   });
 
-  it('is refused after a revocation', async () => {
+  it('is rejected after a revocation', async () => {
     const { owner, sender, token } = await createLink();
 
     await owner.request(revokeContactLinkEndpoint);
@@ -70,7 +70,7 @@ describe('a request with a token', () => {
     await expect(sendRequest(sender, owner, token)).rejects.toMatchObject(UNAVAILABLE);
   });
 
-  it('is refused for another recipient', async () => {
+  it('is rejected for another recipient', async () => {
     const { sender, token } = await createLink();
 
     await expect(sendRequest(sender, await server.createUser(), token)).rejects.toMatchObject(
@@ -78,7 +78,7 @@ describe('a request with a token', () => {
     );
   });
 
-  it('is refused from a blocked sender', async () => {
+  it('is rejected from a blocked sender', async () => {
     const { owner, sender, token } = await createLink();
 
     await createBlock(server, owner, sender);

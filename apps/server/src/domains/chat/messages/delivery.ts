@@ -14,7 +14,7 @@ import { matchSyncedMessages } from '../message-visibility';
 import { memberships, messages } from '../tables';
 import { decodeMessages } from './message-rows';
 
-/** A lookup that fails for good closes every socket of the instance, so that its clients sync. */
+/** A lookup that fails on every attempt closes every socket of the instance, so that its clients sync. */
 const RETRY_DELAYS_MS = [50, 250, 1000];
 
 /** The send_messages function publishes here too, with the instance that delivers its batch itself. */

@@ -160,7 +160,7 @@ describe('resending', () => {
     expect(await receiveBodies(recipientSocket, 3)).toEqual(['1', '2', '3']);
   });
 
-  it('stores one row when several instances get the same message together', async () => {
+  it('stores one row when several instances get the same message concurrently', async () => {
     const { sender, conversationId } = await createDirectConversation(server);
     const sendCopy = () => storeMessage(server, sender, conversationId, { clientId: 'same' });
 
@@ -184,7 +184,7 @@ describe('resending', () => {
 
 describe('one batch', () => {
   /** Sends one message with each of `fieldsList`. All but the first share a batch. */
-  function sendTogether(sender, conversationId, fieldsList) {
+  function sendConcurrently(sender, conversationId, fieldsList) {
     const sendMessage = createMessageSender(server.context, randomUUID());
     return Promise.allSettled(
       fieldsList.map(fields => sendMessage(sender.id, buildSendEvent(conversationId, fields))),
@@ -195,7 +195,7 @@ describe('one batch', () => {
     const { sender, conversationId } = await createDirectConversation(server);
     const copy = { clientId: 'same' };
 
-    const [, first, second] = await sendTogether(sender, conversationId, [{}, copy, copy]);
+    const [, first, second] = await sendConcurrently(sender, conversationId, [{}, copy, copy]);
 
     expect(second).toEqual({ status: 'fulfilled', value: first.value });
   });
@@ -204,7 +204,7 @@ describe('one batch', () => {
     const { sender, conversationId } = await createDirectConversation(server);
     const { id: attachmentId } = await storeDocument(server, sender);
 
-    await sendTogether(sender, conversationId, [
+    await sendConcurrently(sender, conversationId, [
       { body: 'before' },
       { body: 'first use', attachmentId },
       { body: 'second use', attachmentId },
@@ -221,7 +221,7 @@ describe('one batch', () => {
   it('gives each message a later createdAt than the one before', async () => {
     const { sender, conversationId } = await createDirectConversation(server);
 
-    const [, first, second] = await sendTogether(sender, conversationId, [{}, {}, {}]);
+    const [, first, second] = await sendConcurrently(sender, conversationId, [{}, {}, {}]);
 
     expect(Date.parse(second.value.createdAt)).toBe(Date.parse(first.value.createdAt) + 1);
   });
@@ -231,7 +231,7 @@ describe('rejections', () => {
   it.each([
     ['is blank', ' \n '],
     ['has 4,001 characters', 'x'.repeat(4001)],
-    ['holds NUL', 'a\0b'],
+    ['contains NUL', 'a\0b'],
   ])('rejects a body that %s', async (_case, body) => {
     const { sender, conversationId } = await createDirectConversation(server);
     const event = buildSendEvent(conversationId, { body });

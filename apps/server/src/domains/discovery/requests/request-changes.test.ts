@@ -201,7 +201,7 @@ describe('expiry', () => {
     await expect(acceptRequest(recipient, params)).rejects.toMatchObject({ status: 404 });
   });
 
-  it('lets a declined sender ask again', async () => {
+  it('lets a declined sender send another request', async () => {
     const { sender, recipient, params } = await createPendingRequest(server);
     await declineRequest(recipient, params);
     server.clock.advanceTime(REQUEST_LIFETIME_MS);

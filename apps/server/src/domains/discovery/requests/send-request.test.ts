@@ -77,7 +77,7 @@ describe('sending a request', () => {
     });
   });
 
-  it('refuses a recipient who has stopped being discoverable', async () => {
+  it('rejects a recipient who has stopped being discoverable', async () => {
     const [sender, recipient] = await createDiscoverableUsers(server, 2);
 
     await recipient.request(updateAccountEndpoint, { body: { discoverable: false } });
@@ -87,7 +87,7 @@ describe('sending a request', () => {
     });
   });
 
-  it('refuses an unknown recipient', async () => {
+  it('rejects an unknown recipient', async () => {
     const sendAttempt = sendChatRequest(await server.createUser(), { id: randomUUID() });
 
     await expect(sendAttempt).rejects.toMatchObject({ code: 'recipient_unavailable' });
