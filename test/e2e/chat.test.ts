@@ -49,20 +49,34 @@ test('lets two people chat', async ({ openPhone }) => {
   await expect(phone.getText('Nearly')).toBeVisible();
 });
 
-test('shows typing, a read receipt, a reply, a reaction and an edit on the other phone', async ({
-  openPhone,
-}) => {
+/** Both users have the conversation open. Its only message is the peer's. */
+async function openOnBothPhones(openPhone, body) {
   const { user, peer, conversationId, link } = await createDirectChat();
-  await postMessages(user, conversationId, ['Lunch at one?']);
-  const phone = await openPhone(user, { link });
-  const peerPhone = await openPhone(peer, { link });
-  await expect(phone.app.getByLabel(/^Sent at .*, read$/)).toBeVisible();
+  await postMessages(peer, conversationId, [body]);
+  return { peerPhone: await openPhone(peer, { link }), phone: await openPhone(user, { link }) };
+}
 
-  await swipeToReply(peerPhone, 'Lunch at one?');
-  await getComposer(peerPhone).fill('Make it two');
-  await expect(phone.getText('Typing…')).toBeVisible();
-  await peerPhone.getButton('Send').click();
-  await expect(phone.getButton('You Lunch at one?')).toBeVisible();
+test('shows the typing indicator of a peer who has read the message', async ({ openPhone }) => {
+  const { phone, peerPhone } = await openOnBothPhones(openPhone, 'Lunch at one?');
+  await peerPhone.app.getByLabel(/^Sent at .*, read$/).waitFor();
+
+  await getComposer(phone).fill('Make it two');
+
+  await expect(peerPhone.getText('Typing…')).toBeVisible();
+});
+
+test('quotes a swiped message on the other phone', async ({ openPhone }) => {
+  const { phone, peerPhone } = await openOnBothPhones(openPhone, 'Lunch at one?');
+
+  await swipeToReply(phone, 'Lunch at one?');
+  await sendMessage(phone, 'Make it two');
+
+  await expect(peerPhone.getButton('You Lunch at one?')).toBeVisible();
+});
+
+test('merges an offline reaction with a concurrent edit', async ({ openPhone }) => {
+  const { phone, peerPhone } = await openOnBothPhones(openPhone, 'Make it two');
+  await phone.getText('Make it two').waitFor();
 
   await phone.setAirplaneMode(true);
   await openMessageMenu(phone, 'Make it two');

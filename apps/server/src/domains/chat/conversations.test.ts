@@ -67,34 +67,17 @@ describe('direct conversations', () => {
     expect(await socket.waitForEvent('conversation.updated')).toMatchObject({ conversationId: id });
   });
 
-  it('rejects a non-contact, the caller and a teammate who blocked the caller alike', async () => {
+  it.each([
+    ['a non-contact', () => server.createUser()],
+    ['the caller', ({ user }) => user],
+    ['a teammate who blocked the caller', ({ teammate }) => teammate],
+  ])('returns not_a_contact for %s', async (_title, selectPeer) => {
     const { user, teammate } = await createTeammates();
     await createBlock(server, teammate, user);
 
-    for (const peer of [await server.createUser(), user, teammate])
-      await expect(openConversation(user, peer)).rejects.toMatchObject({ code: 'not_a_contact' });
-  });
+    const request = openConversation(user, await selectPeer({ user, teammate }));
 
-  it('needs a request once the team is no longer shared', async () => {
-    const { user, teammate, deleteTeam } = await createTeammates();
-    const { id } = await openConversation(user, teammate);
-
-    await deleteTeam();
-
-    expect((await fetchConversation(user, id)).sendPermission).toBe('request_required');
-    await expect(storeMessage(server, user, id)).rejects.toMatchObject({
-      code: 'message_not_allowed',
-    });
-  });
-
-  it('stays readable once the team is no longer shared', async () => {
-    const { user, teammate, deleteTeam } = await createTeammates();
-    const { id } = await openConversation(user, teammate);
-    await storeMessage(server, user, id);
-
-    await deleteTeam();
-
-    expect(await fetchBodies(teammate, id)).toEqual(['hello']);
+    await expect(request).rejects.toMatchObject({ code: 'not_a_contact' });
   });
 
   it('looks unchanged to a user who was blocked', async () => {
@@ -104,6 +87,27 @@ describe('direct conversations', () => {
     await createBlock(server, teammate, user);
 
     expect(await openConversation(user, teammate)).toEqual(conversation);
+  });
+});
+
+describe('the conversation of former teammates', async () => {
+  const { user, teammate, deleteTeam } = await createTeammates();
+  const { id } = await openConversation(user, teammate);
+  await storeMessage(server, user, id);
+  await deleteTeam();
+
+  it('requires a request', async () => {
+    expect((await fetchConversation(user, id)).sendPermission).toBe('request_required');
+  });
+
+  it('rejects a message', async () => {
+    await expect(storeMessage(server, user, id)).rejects.toMatchObject({
+      code: 'message_not_allowed',
+    });
+  });
+
+  it('stays readable', async () => {
+    expect(await fetchBodies(teammate, id)).toEqual(['hello']);
   });
 });
 

@@ -250,21 +250,25 @@ describe('rejections', () => {
     expect(await fetchBodies(sender, conversationId)).toEqual([body]);
   });
 
-  it('rejects a non-member as it rejects an unknown conversation', async () => {
+  it.each([
+    ['a non-member', undefined],
+    ['an unknown conversation', randomUUID()],
+  ])('returns not_found for %s', async (_title, unknownId) => {
     const { contact, conversationId } = await createGroup(server);
 
-    for (const id of [conversationId, randomUUID()])
-      await expect(storeMessage(server, contact, id)).rejects.toMatchObject({ code: 'not_found' });
+    const sendAttempt = storeMessage(server, contact, unknownId ?? conversationId);
+
+    await expect(sendAttempt).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  it('rejects direct messages in both directions after a block', async () => {
-    const { sender, recipient, conversationId } = await createDirectConversation(server);
-    await createBlock(server, recipient, sender);
+  it.each(['sender', 'recipient'])("rejects the %s's direct message after a block", async role => {
+    const conversation = await createDirectConversation(server);
+    await createBlock(server, conversation.recipient, conversation.sender);
+    const event = buildSendEvent(conversation.conversationId);
 
-    for (const user of [sender, recipient]) {
-      const error = await sendOnNewSocket(user, buildSendEvent(conversationId), 'error');
-      expect(error.code).toBe('message_not_allowed');
-    }
+    const error = await sendOnNewSocket(conversation[role], event, 'error');
+
+    expect(error.code).toBe('message_not_allowed');
   });
 
   it("accepts a blocked user's message in a shared group", async () => {
