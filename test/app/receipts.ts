@@ -70,6 +70,7 @@ export function createReceiptsServer(initialFields = []) {
       deletedIds: ids.filter(id => !receiptsById.has(id)),
       cursor,
       hasMore: cursor < changedIds.length,
+      lastChange: cursor > after ? { id: changedIds[cursor - 1], sequence: cursor } : undefined,
     };
   }
 

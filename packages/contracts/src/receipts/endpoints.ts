@@ -71,14 +71,24 @@ const receiptChangesSchema = z.object({
   /** The `after` of the next request. It is below `after` when the server was restored from a backup. */
   cursor: z.int(),
   hasMore: z.boolean(),
+  /** The page's newest change, if it has one. Later requests prove a shared history with it. */
+  lastChange: z.object({ id: idSchema, sequence: z.int() }).optional(),
 });
 export type ReceiptChanges = z.infer<typeof receiptChangesSchema>;
+
+const sequenceParameterSchema = z.coerce.number<number>().int().min(0).default(0);
+const receiptCursorSchema = z.object({
+  after: sequenceParameterSchema,
+  lastChangeId: idSchema.optional(),
+  lastChangeSequence: sequenceParameterSchema,
+});
+export type ReceiptCursor = z.infer<typeof receiptCursorSchema>;
 
 export const listReceiptChangesEndpoint = defineEndpoint({
   method: 'get',
   path: '/receipts',
   summary: "List the caller's receipts that changed after a cursor, oldest change first",
-  query: z.object({ after: z.coerce.number<number>().int().min(0).default(0) }),
+  query: receiptCursorSchema,
   response: receiptChangesSchema,
 });
 

@@ -22,6 +22,12 @@ const SYNC_CURSOR: Preference<number> = {
   defaultValue: 0,
 };
 
+const LAST_CHANGE: Preference<{ id?: string; sequence?: number }> = {
+  key: 'receipts.lastChange',
+  schema: z.object({ id: z.string(), sequence: z.int() }).partial(),
+  defaultValue: {},
+};
+
 /** Responses arrive in any order, so this skips a receipt that has since changed or been deleted. */
 async function upsertRecords(database: Database, receipts: Receipt[]): Promise<void> {
   const collection = getReceiptCollection(database);
@@ -56,6 +62,7 @@ function applyChanges(services: Services, changes: ReceiptChanges): Promise<void
     if (changes.cursor <= (await readPreference(database, SYNC_CURSOR))) return;
     await deleteRecords(services, changes.deletedIds);
     await upsertRecords(database, changes.receipts);
+    if (changes.lastChange) await writePreference(database, LAST_CHANGE, changes.lastChange);
     // Written last: after a crash before this line, the next sync applies the same page again.
     await writePreference(database, SYNC_CURSOR, changes.cursor);
   });
@@ -104,12 +111,13 @@ export function upgradeStoredReceipts({ database }: Services): Promise<void> {
   });
 }
 
-/** For a server that was restored from a backup, and so is behind this phone. */
+/** For a server that was restored from a backup, and so lacks changes that this phone has. */
 function deleteAllReceipts(services: Services): Promise<void> {
   const { database } = services;
   return database.write(async () => {
     await deleteRecords(services, await getReceiptCollection(database).query().fetchIds());
     await writePreference(database, SYNC_CURSOR, 0);
+    await writePreference(database, LAST_CHANGE, {});
   });
 }
 
@@ -119,7 +127,9 @@ export async function syncReceipts(services: Services, signal?: AbortSignal): Pr
   let changes: ReceiptChanges;
   do {
     const after = await readPreference(database, SYNC_CURSOR);
-    changes = await api.request(listReceiptChangesEndpoint, { query: { after } }, { signal });
+    const { id, sequence } = await readPreference(database, LAST_CHANGE);
+    const query = { after, lastChangeId: id, lastChangeSequence: sequence };
+    changes = await api.request(listReceiptChangesEndpoint, { query }, { signal });
     if (changes.cursor < after) {
       await deleteAllReceipts(services);
       return syncReceipts(services, signal);

@@ -1,6 +1,10 @@
-import { deleteReceiptEndpoint, saveReceiptEndpoint } from '@wardroom/contracts/receipts';
+import {
+  deleteReceiptEndpoint,
+  listReceiptChangesEndpoint,
+  saveReceiptEndpoint,
+} from '@wardroom/contracts/receipts';
 import { sql } from 'drizzle-orm';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createReceipt,
   listChanges,
@@ -93,6 +97,29 @@ it('pages through 10,000 receipts without a gap or a repeat', async () => {
 it('returns its own cursor for one that is ahead of it', async () => {
   await createReceipt(server, owner);
   expect((await listChanges(owner, 99)).cursor).toBe(1);
+});
+
+describe("a client's last change", () => {
+  function listChangesSince({ id, sequence }) {
+    const query = { after: sequence, lastChangeId: id, lastChangeSequence: sequence };
+    return owner.request(listReceiptChangesEndpoint, { query });
+  }
+
+  it('resets the cursor when a restore has reissued its sequence number', async () => {
+    const { id } = await createReceipt(server, owner);
+    await saveReceipt(await createReceipt(server, owner));
+
+    expect((await listChangesSince({ id, sequence: 2 })).cursor).toBe(0);
+  });
+
+  it('stays valid after its receipt is deleted', async () => {
+    const { id, params } = await createReceipt(server, owner);
+    const { lastChange } = await listChanges(owner);
+
+    await owner.request(deleteReceiptEndpoint, { params });
+
+    expect((await listChangesSince(lastChange)).lastChange).toEqual({ id, sequence: 2 });
+  });
 });
 
 it.each(['-1', 'abc', '1.5', '1e30'])('rejects the cursor %s', async cursor => {

@@ -1,9 +1,10 @@
 import {
   RECEIPT_SYNC_PAGE_SIZE,
   type ReceiptChanges,
+  type ReceiptCursor,
   type ReceiptsChangedEvent,
 } from '@wardroom/contracts/receipts';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lte, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../infrastructure/database/connection';
 import { getFirstRow } from '../../infrastructure/database/rows';
 import type { Keyring } from '../../infrastructure/encryption/keyring';
@@ -71,21 +72,49 @@ async function selectChanges(
       ),
     )
     .orderBy(receiptTombstones.sequence);
+  const changes = [
+    ...rows.map(({ id, sequence }) => ({ id, sequence })),
+    ...tombstones.map(({ receiptId: id, sequence }) => ({ id, sequence })),
+  ];
   return {
     receipts: rows.map(row => decryptReceipt(keyring, row)),
     deletedIds: tombstones.map(tombstone => tombstone.receiptId),
     cursor: hasMore ? lastRowSequence : await getLastSequence(snapshot, ownerId),
     hasMore,
+    lastChange: changes.sort((first, second) => first.sequence - second.sequence).at(-1),
   };
 }
 
-export function listReceiptChanges(
+/** A restore reissues sequence numbers, so a cursor alone does not prove a shared history. */
+async function hasSharedHistory(
+  executor: Executor,
+  ownerId: string,
+  { after, lastChangeId: id, lastChangeSequence: sequence }: ReceiptCursor,
+): Promise<boolean> {
+  if (after === 0 || !id) return true;
+  const isStored = and(
+    eq(receipts.ownerId, ownerId),
+    eq(receipts.id, id),
+    gte(receipts.sequence, sequence),
+  );
+  if ((await executor.$count(receipts, isStored)) > 0) return true;
+  const isDeleted = and(
+    eq(receiptTombstones.ownerId, ownerId),
+    eq(receiptTombstones.receiptId, id),
+    gte(receiptTombstones.sequence, sequence),
+  );
+  return (await executor.$count(receiptTombstones, isDeleted)) > 0;
+}
+
+export async function listReceiptChanges(
   { database, keyring }: ServerContext,
   ownerId: string,
-  after: number,
+  cursor: ReceiptCursor,
 ): Promise<ReceiptChanges> {
+  if (!(await hasSharedHistory(database, ownerId, cursor)))
+    return { receipts: [], deletedIds: [], cursor: 0, hasMore: false };
   // Without one snapshot, a tombstone could move the cursor past a receipt that the page missed.
-  return database.transaction(snapshot => selectChanges(snapshot, keyring, ownerId, after), {
+  return database.transaction(snapshot => selectChanges(snapshot, keyring, ownerId, cursor.after), {
     isolationLevel: 'repeatable read',
     accessMode: 'read only',
   });

@@ -23,7 +23,7 @@ export function createReceiptsModule(context: ServerContext): DomainModule {
   return {
     routes: [
       createRoute(listReceiptChangesEndpoint, ({ caller, query }) =>
-        listReceiptChanges(context, caller.userId, query.after),
+        listReceiptChanges(context, caller.userId, query),
       ),
       createRoute(createReceiptEndpoint, ({ caller, body }) =>
         createReceipt(context, caller.userId, body),
