@@ -1,5 +1,5 @@
 import { UNREAD_MAIL_DELAY_MS } from '@wardroom/contracts/account';
-import { and, eq, gt, isNull, lte, notExists, or } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, notExists, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
@@ -30,6 +30,7 @@ function listRecipients(
   dueThrough: Date,
   now: Date,
 ): Promise<{ userId: string }[]> {
+  const isDirect = eq(conversations.kind, 'direct');
   const isUnmuted = or(isNull(memberships.mutedUntil), lte(memberships.mutedUntil, now));
   const connectedOrMailedUsers = executor
     .select({ userId: userPresence.userId })
@@ -51,8 +52,10 @@ function listRecipients(
         gt(conversations.lastMessageAt, checkedThrough),
         gt(messages.createdAt, checkedThrough),
         lte(messages.createdAt, dueThrough),
+        // Implied by the next condition, but applied before a message is joined with each member.
+        or(isDirect, isNotNull(messages.mentions)),
         // A mention overrides mute, as it does for notifications.
-        or(and(eq(conversations.kind, 'direct'), isUnmuted), matchMentions(users.id)),
+        or(and(isDirect, isUnmuted), matchMentions(users.id)),
         acceptsUnreadMail,
         notExists(connectedOrMailedUsers),
       ),
