@@ -35,6 +35,8 @@ export const systemEventSchema = z.discriminatedUnion('kind', [
     computerId: idSchema,
     computerName: z.string(),
     stopsAt: timestampSchema,
+    /** The team's other computers that stop at `stopsAt`. They share this message. */
+    otherCount: z.int().default(0),
   }),
 ]);
 export type SystemEvent = z.infer<typeof systemEventSchema>;

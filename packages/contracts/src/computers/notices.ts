@@ -28,6 +28,7 @@ export type NoticeKind = z.infer<typeof noticeKindSchema>;
 const computerNoticeSchema = z.object({
   id: idSchema,
   kind: noticeKindSchema,
+  teamId: idSchema,
   computerId: idSchema,
   computerName: z.string(),
   actor: publicProfileSchema.nullable(),

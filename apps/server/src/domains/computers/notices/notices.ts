@@ -51,24 +51,15 @@ export async function sendNotice(
   });
 }
 
-/** Keeps a phone that checks later from warning of a stop that is no longer ahead. */
-export async function deleteStopWarnings(transaction: Executor, computerId: string): Promise<void> {
-  await transaction
-    .delete(computerNotices)
-    .where(
-      and(eq(computerNotices.computerId, computerId), eq(computerNotices.kind, 'stop_warning')),
-    );
-}
-
 export async function listNotices(
   { database, clock }: ServerContext,
   userId: string,
 ): Promise<{ notices: ComputerNotice[] }> {
-  const { id, kind, computerId, recipientId, expiresAt } = computerNotices;
+  const { id, kind, teamId, computerId, recipientId, expiresAt } = computerNotices;
   const rows = await database
-    .select({ id, kind, computerId, computerName, actor: publicProfileColumns, expiresAt })
+    .select({ id, kind, teamId, computerId, computerName, actor: publicProfileColumns, expiresAt })
     .from(computerNotices)
-    .innerJoin(teamMembers, eq(teamMembers.teamId, computerNotices.teamId))
+    .innerJoin(teamMembers, eq(teamMembers.teamId, teamId))
     .innerJoin(computers, eq(computers.id, computerId))
     .leftJoin(users, eq(users.id, computerNotices.actorId))
     .where(

@@ -8,41 +8,15 @@ import { beginAction, sendAction } from '../actions/run-action';
 import { recordComputerEvent } from '../activity';
 import { raiseScheduleAlert } from '../alerts/raise-alert';
 import { findLinkedComputer, lockComputer, updateComputer } from '../computer-rows';
-import { getComputerName } from '../computer-views';
 import type { ComputersContext } from '../context';
-import { deleteStopWarnings, postTeamMessage, sendNotice } from '../notices/notices';
 import { findReservation } from '../reservations/reservations';
 import type { ComputerActionRow, ComputerRow } from '../tables';
 import { getNextCheckAt, getNextStep, type ScheduleStep } from './next-step';
 import { findSchedule } from './schedules';
+import { deleteStopWarnings, sendStopWarning } from './stop-warnings';
 import { schedules, type ScheduleRow } from './tables';
 
 export const SCHEDULE_LEASE_MS = 20 * SECOND_MS;
-
-async function warnOfStop(
-  context: ServerContext,
-  transaction: Executor,
-  computer: ComputerRow,
-  stopsAt: Date,
-): Promise<void> {
-  const computerName = getComputerName(computer);
-  await sendNotice(
-    transaction,
-    computer,
-    { kind: 'stop_warning', recipientId: null, expiresAt: stopsAt },
-    context.clock.now(),
-  );
-  await postTeamMessage(context, transaction, computer.teamId, {
-    event: {
-      kind: 'stop_warning',
-      actorId: null,
-      computerId: computer.id,
-      computerName,
-      stopsAt: stopsAt.toISOString(),
-    },
-    body: `${computerName} is scheduled to stop in 15 minutes`,
-  });
-}
 
 async function reportStep(
   context: ServerContext,
@@ -53,7 +27,7 @@ async function reportStep(
   const event = { computerId: computer.id, occurredAt: context.clock.now() };
   await updateComputer(transaction, computer, {}, event.occurredAt);
   if (effect === 'warn' && warnedStopAt)
-    await warnOfStop(context, transaction, computer, warnedStopAt);
+    await sendStopWarning(context, transaction, computer, warnedStopAt);
   if (effect === 'postpone') {
     await deleteStopWarnings(transaction, computer.id);
     await recordComputerEvent(transaction, { ...event, kind: 'stop_postponed' });

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
+import { saveScheduleEndpoint } from '@wardroom/contracts/computers';
 import { and, eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
@@ -73,6 +74,21 @@ describe('running', () => {
       { senderId: null, systemEvent: { stopsAt } },
     ]);
     expect(await listNoticeKinds(member)).toEqual(['stop_warning']);
+  });
+
+  it('posts one warning for the running computers that stop at the same time', async () => {
+    const { admin, getComputer, listComputers, listMessages } =
+      await createScheduledComputer('stop');
+    const body = { ...DAILY, stopTime: (await getComputer()).schedule.stopTime };
+    for (const { id: computerId } of (await listComputers()).computers)
+      await admin.request(saveScheduleEndpoint, { params: { computerId }, body });
+
+    await advanceMinutes(45);
+
+    expect(await listMessages('stop_warning')).toMatchObject([
+      { body: '5 computers are scheduled to stop in 15 minutes', systemEvent: { otherCount: 4 } },
+    ]);
+    expect(await listNoticeKinds(admin)).toEqual(Array(5).fill('stop_warning'));
   });
 
   it('records a scheduled stop in the activity and the audit log, without an alert', async () => {

@@ -18,9 +18,9 @@ import {
   updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
-import { deleteStopWarnings } from '../notices/notices';
 import type { ComputerRow } from '../tables';
 import { getNextOccurrence } from './occurrences';
+import { deleteStopWarnings } from './stop-warnings';
 import { schedules, type ScheduleRow } from './tables';
 
 export async function findSchedule(
