@@ -11,7 +11,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeServer, TEST_ACCOUNT } from './fake-server';
 
 export const TEAM_ID = randomUUID();
-export const LINK_ID = randomUUID();
+const LINK_ID = randomUUID();
 export const TEAMMATE = { id: randomUUID(), displayName: 'Dr. Sam Lee', avatarId: null };
 const TEAM_NAME = 'Northlight Studio';
 

@@ -29,7 +29,7 @@ export function useIsDisconnected(query: UseQueryResult): boolean {
   return !useIsOnline() || query.isError;
 }
 
-/** Names the failed connection that is nearest to the user: the phone's, or else each link's. */
+/** One banner while the phone is disconnected, and otherwise one for each failing link. */
 export function ConnectionBanners({
   query,
   links,

@@ -8,7 +8,7 @@ import {
 import type { ApiClient } from '../api/api-client';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
-import { useTeams } from '../teams/use-teams';
+import { useTeamName } from '../teams/use-teams';
 import { computerQueryKeys } from './query-keys';
 import { mergeComputer, useComputerList } from './use-computer-list';
 
@@ -21,7 +21,7 @@ export function useComputer(
   computerId: string | undefined,
 ): { access: ComputerAccess | undefined; listQuery: UseQueryResult<ComputerList> } {
   const listQuery = useComputerList(teamId, COMPUTER_POLL_INTERVAL_MS);
-  const teamName = useTeams(Infinity).data?.find(({ id }) => id === teamId)?.name ?? '';
+  const teamName = useTeamName(teamId) ?? '';
   const { computers, links, role } = listQuery.data ?? {};
   const computer = computers?.find(({ id }) => id === computerId);
   const link = links?.find(({ id }) => id === computer?.linkId);

@@ -57,7 +57,7 @@ describe('content', () => {
     expect(screen.getByText('Stopped')).toBeOnTheScreen();
   });
 
-  it('gives the reason for a metric that the provider lacks', async () => {
+  it('shows the reason for a metric that the provider lacks', async () => {
     await openComputerDetail({
       computers: [buildComputer({ memPct: null })],
       details: { missingMemoryReason: 'agent_missing' },
@@ -75,7 +75,7 @@ describe('content', () => {
     expect(capabilities.copyText).toHaveBeenCalledWith('203.0.113.24');
   });
 
-  it('names who stopped a stopped computer', async () => {
+  it('shows the actor of a stopped computer\'s last Stop', async () => {
     const finishedAt = new Date(Date.now() - 2 * DAY_MS).toISOString();
     const lastAction = buildAction({ actor: TEAMMATE, outcome: 'succeeded', finishedAt });
 
@@ -101,7 +101,7 @@ describe('content', () => {
     expect(screen.getByText(/^Dr. Sam Lee asked to stop it \w+ at/)).toBeOnTheScreen();
   });
 
-  it('gives the age of an old chart', async () => {
+  it('shows the age of a stale chart', async () => {
     await openComputerDetail({ history: buildHistory([10, 20], Date.now() - 2.5 * DAY_MS) });
 
     expect(await screen.findByText('This chart was last updated 2 days ago.')).toBeOnTheScreen();
@@ -128,7 +128,7 @@ describe("when the phone's clock is years ahead", () => {
     expect(screen.getByText('Updated 2 hours ago')).toBeOnTheScreen();
   });
 
-  it("gives activity its day on the server's clock, and its time", async () => {
+  it("shows an activity entry's time, and its day on the server's clock", async () => {
     const action = buildAction({ outcome: 'succeeded', startedAt: '2020-06-09T12:00:00.000Z' });
 
     await openComputerDetail({ activity: [{ type: 'action', ...action }], getServerTime });
@@ -247,7 +247,7 @@ describe('actions', () => {
     expect(await screen.findByText('CPU has been above 50% for 2 minutes.')).toBeOnTheScreen();
   });
 
-  it('ignores an old chart in the busy warning', async () => {
+  it('ignores a stale chart in the busy warning', async () => {
     await openComputerDetail({
       computers: [buildComputer({ cpuPct: 64 })],
       history: buildHistory([70, 80], Date.now() - DAY_MS),

@@ -165,7 +165,7 @@ describe('list', () => {
     expect(await findCard()).toHaveTextContent(/VM is locked \(backup\)/);
   });
 
-  it('refers an admin to the owner when the token is rejected', async () => {
+  it('shows an admin that only the owner can fix a rejected token', async () => {
     const link = buildLink({ status: 'failing', failureReason: 'token_rejected' });
 
     await openComputerList({ role: 'admin', links: [link] });

@@ -13,7 +13,7 @@ import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { useStoredForm } from '../shell/use-stored-form';
-import { useCreateTeam } from '../teams/use-create-team';
+import { useCreateTeam } from '../teams/use-save-team';
 
 const storedFormSchema = z.object({ id: z.string(), name: z.string() });
 

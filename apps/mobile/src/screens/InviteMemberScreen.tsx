@@ -16,7 +16,7 @@ import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { InviteeRow } from '../teams/invites/InviteeRow';
 import { useInviteForm } from '../teams/invites/use-invite-form';
-import { useTeams } from '../teams/use-teams';
+import { useTeamName } from '../teams/use-teams';
 import type { ScreenProps } from './routes';
 
 export function InviteMemberScreen({
@@ -25,7 +25,7 @@ export function InviteMemberScreen({
 }: ScreenProps<'InviteMember'>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
-  const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
+  const teamName = useTeamName(teamId);
   const { control, invitees, updateInvitee, mutation } = useInviteForm(teamId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isOverLimit = invitees.length > INVITES_PER_DAY;

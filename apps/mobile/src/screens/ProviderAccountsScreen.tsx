@@ -12,7 +12,7 @@ import { PullToRefresh } from '../shell/PullToRefresh';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
-import { useTeams } from '../teams/use-teams';
+import { useTeamName } from '../teams/use-teams';
 import type { ScreenProps } from './routes';
 
 export function ProviderAccountsScreen({
@@ -21,7 +21,7 @@ export function ProviderAccountsScreen({
 }: ScreenProps<'ProviderAccounts'>): ReactElement {
   const { t } = useTranslation();
   const { teamId } = route.params;
-  const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
+  const teamName = useTeamName(teamId);
   const query = useComputerList(teamId);
   const { links = [], role = 'member' } = query.data ?? {};
   const isOwner = canManageProviderLink(role);

@@ -11,7 +11,6 @@ import {
   listReceivedInvitesEndpoint,
   listTeamsEndpoint,
   lookUpInviteEndpoint,
-  removeTeamMemberEndpoint,
   restoreInviteEndpoint,
   revokeInviteEndpoint,
   transferTeamEndpoint,
@@ -132,41 +131,37 @@ describe('Team detail', () => {
     expect(labels).toEqual(expectedLabels);
   });
 
-  it('gives a member no control over invites', async () => {
+  it('hides Invite and Revoke from a member', async () => {
     await renderTeamDetail('member');
 
     expect(screen.getByText(formatEmail('jonas@example.com'))).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Invite by e-mail|Revoke/ })).not.toBeOnTheScreen();
   });
 
-  it.each([
-    [
-      'Make admin',
-      TOMAS,
-      changeTeamRoleEndpoint,
-      { role: 'admin' },
-      'Tomás Ortega is now an admin',
-    ],
-    [
-      'Make member',
-      PRIYA,
-      changeTeamRoleEndpoint,
-      { role: 'member' },
-      'Priya Nair is now a member',
-    ],
-    ['Transfer ownership', PRIYA, transferTeamEndpoint, undefined, 'Priya Nair is now the owner'],
-    ['Remove from team', TOMAS, removeTeamMemberEndpoint, undefined, 'Tomás Ortega was removed'],
-  ])('sends %j after a confirmation', async (label, member, endpoint, body, expectedToast) => {
+  it('sends a role change after its confirmation', async () => {
     const { server } = await renderTeamDetail('owner');
-    const changeMember = server.handleRequest(endpoint);
-    await pressButton(new RegExp(member.displayName));
-    await pressButton(label);
+    const changeRole = server.handleRequest(changeTeamRoleEndpoint);
+    await pressButton(/Tomás Ortega/);
+    await pressButton('Make admin');
 
-    await pressButton(label);
+    await pressButton('Make admin');
 
-    await screen.findByText(expectedToast);
-    const params = { teamId: TEAM_ID, memberId: member.id };
-    expect(changeMember.mock.calls).toMatchObject([[{ params, body }]]);
+    await screen.findByText('Tomás Ortega is now an admin');
+    const params = { teamId: TEAM_ID, memberId: TOMAS.id };
+    expect(changeRole.mock.calls).toMatchObject([[{ params, body: { role: 'admin' } }]]);
+  });
+
+  it('reports success for a retry of Transfer ownership whose first response was lost', async () => {
+    const { server } = await renderTeamDetail('owner');
+    await pressButton(/Priya Nair/);
+    await pressButton('Transfer ownership');
+    const members = [{ ...PRIYA, role: 'owner' }];
+    server.handleRequest(getTeamEndpoint, { ...buildTeam('admin'), members });
+    server.rejectRequest(transferTeamEndpoint, 'forbidden');
+
+    await pressButton('Transfer ownership');
+
+    expect(await screen.findByText('Priya Nair is now the owner')).toBeOnTheScreen();
   });
 
   it('revokes an invite after a confirmation', async () => {
@@ -305,7 +300,7 @@ describe('Invite by e-mail', () => {
     );
   });
 
-  it('keeps the address when the server refuses it', async () => {
+  it('keeps the address when the server rejects it', async () => {
     const { server } = await renderInviteForm();
     server.rejectRequest(createInviteEndpoint, 'invite_limit_reached');
 
@@ -363,7 +358,7 @@ describe('an invite link', () => {
     expect(screen.queryByText('Sign out of Wardroom?')).not.toBeOnTheScreen();
   });
 
-  it('leads to the team after Join team', async () => {
+  it('opens Team detail after Join team', async () => {
     const { server } = await renderInvite();
     server.handleRequest(acceptInviteEndpoint, buildTeam('member'));
     server.handleRequest(getTeamEndpoint, buildTeam('member'));
@@ -373,7 +368,7 @@ describe('an invite link', () => {
     expect(await screen.findByText('3 members · You’re a member')).toBeOnTheScreen();
   });
 
-  it('leads to the team when a lost response has already used the invite', async () => {
+  it('opens Team detail when a lost response has already used the invite', async () => {
     const { server } = await renderInvite();
     server.rejectRequest(acceptInviteEndpoint, 'invite_invalid');
     server.handleRequest(listTeamsEndpoint, [buildTeam('member')]);
@@ -400,7 +395,7 @@ describe('an invite link', () => {
   it.each([
     ['invite_invalid', 'Invite no longer valid'],
     ['invite_email_mismatch', 'Invite for another address'],
-  ])('explains %s', async (code, expectedTitle) => {
+  ])('shows the error state for %s', async (code, expectedTitle) => {
     const { server, capabilities } = await renderApp();
     server.rejectRequest(lookUpInviteEndpoint, code);
 

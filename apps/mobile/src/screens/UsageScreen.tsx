@@ -9,7 +9,7 @@ import { useUsageReport } from '../computers/usage/use-usage';
 import { QueryFallback } from '../shell/QueryFallback';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
-import { useTeams } from '../teams/use-teams';
+import { useTeamName } from '../teams/use-teams';
 import type { ScreenProps } from './routes';
 
 const SKELETON_HEIGHTS = [220, 42, 320];
@@ -17,7 +17,7 @@ const SKELETON_HEIGHTS = [220, 42, 320];
 export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactElement {
   const { t } = useTranslation();
   const { teamId, computerId, month } = route.params;
-  const teamName = useTeams().data?.find(team => team.id === teamId)?.name;
+  const teamName = useTeamName(teamId);
   const query = useUsageReport(teamId, { computerId, month });
   const report = query.data;
   const computer = report?.computers.find(({ id }) => id === computerId);

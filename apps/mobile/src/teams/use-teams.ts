@@ -36,6 +36,11 @@ export function useTeams(staleTime = 0): UseQueryResult<Team[]> {
   });
 }
 
+/** Undefined until the teams have loaded. Events keep it current. */
+export function useTeamName(teamId: string | undefined): string | undefined {
+  return useTeams(Infinity).data?.find(({ id }) => id === teamId)?.name;
+}
+
 export function useTeamDetail(teamId: string): UseQueryResult<TeamDetail> {
   const { api } = useServices();
   return useQuery({

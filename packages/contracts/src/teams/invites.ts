@@ -5,7 +5,7 @@ import { teamInviteSchema, teamParamsSchema, teamSchema } from './teams';
 
 const inviteParamsSchema = z.object({ inviteId: idSchema });
 
-export const newInviteSchema = z.object({
+const newInviteSchema = z.object({
   email: emailSchema,
   role: assignableRoleSchema.default('member'),
 });

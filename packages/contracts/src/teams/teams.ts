@@ -42,7 +42,7 @@ const teamDetailSchema = teamSchema.extend({
 });
 export type TeamDetail = z.infer<typeof teamDetailSchema>;
 
-export const teamNameSchema = z.object({ name: createSingleLineSchema(TEAM_NAME_LENGTH) });
+const teamNameSchema = z.object({ name: createSingleLineSchema(TEAM_NAME_LENGTH) });
 
 export const newTeamSchema = teamNameSchema.extend({
   /** A repeat with this id creates no second team, and applies its own name. */

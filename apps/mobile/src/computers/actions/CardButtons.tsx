@@ -9,7 +9,7 @@ import { ConfirmActionSheet } from './ConfirmActionSheet';
 interface CardButtonsProps {
   /** Such as Acknowledge or Decline. */
   secondaryButton: { label: string; isLoading: boolean; onPress: () => void } | false;
-  /** Start is offered while this computer is stopped. Its confirmation gives any restriction. */
+  /** Start is offered while this computer is stopped. Its confirmation shows any restriction. */
   startTarget: ComputerAccess | undefined;
 }
 

@@ -7,7 +7,7 @@ import { useAccount } from '../../account/use-account';
 import { formatAge } from '../../i18n/format-time';
 import { useServerNow } from '../server-time';
 import {
-  findUnsettledAction,
+  findIncompleteAction,
   formatAction,
   formatActionNote,
   hasActionFailed,
@@ -16,7 +16,7 @@ import {
 
 /** On a card: the action that is pending, or that recently ended without the expected result. */
 export function LastActionSummary({ computer }: { computer: Computer }): ReactElement | undefined {
-  const action = findUnsettledAction(computer);
+  const action = findIncompleteAction(computer);
   return action && <ActionSummary action={action} />;
 }
 

@@ -1,6 +1,6 @@
 import { buildAction, buildComputer, TEAMMATE } from '../../../../../test/app/computers';
 import {
-  findUnsettledAction,
+  findIncompleteAction,
   formatAction,
   formatActionNote,
   formatActionOutcome,
@@ -25,7 +25,7 @@ it.each([
   ['pending', 'Your provider didn’t confirm the request.'],
   ['timed_out', 'Your provider didn’t confirm the request.'],
   ['succeeded', undefined],
-])('gives an unconfirmed action that is %s the note %p', (outcome, expected) => {
+])('formats the note of an unconfirmed action that is %s as %p', (outcome, expected) => {
   expect(formatActionNote(buildAction({ outcome, isUnconfirmed: true }))).toBe(expected);
 });
 
@@ -39,5 +39,5 @@ it('omits a failed action once the computer has changed state', () => {
   const lastAction = buildAction({ outcome: 'failed', finishedAt: '2025-03-10T09:00:00.000Z' });
   const computer = buildComputer({ lastAction, stateChangedAt: '2025-03-10T09:01:00.000Z' });
 
-  expect(findUnsettledAction(computer)).toBeUndefined();
+  expect(findIncompleteAction(computer)).toBeUndefined();
 });

@@ -11,7 +11,7 @@ export function getActionCommand({ kind, isForced }: ComputerAction): ActionComm
 }
 
 /** Only an action whose result was observed is `completed`, and described in the past tense. */
-export function getActionStatus({
+function getActionStatus({
   outcome,
   isRequestedOnly,
 }: ComputerAction): 'completed' | 'failed' | 'requested' {
@@ -24,7 +24,7 @@ export function hasActionFailed({ outcome }: ComputerAction): boolean {
 }
 
 /** The last action if it has not completed, unless `errorReason` or a later state replaces it. */
-export function findUnsettledAction({
+export function findIncompleteAction({
   lastAction,
   errorReason,
   stateChangedAt,

@@ -34,7 +34,7 @@ import { useAcknowledgeAlert } from './use-alerts';
 
 interface AlertCardProps {
   alert: Alert;
-  /** In the list, the alert of one computer stands in for that computer's card. */
+  /** In the list, the alert of one computer replaces that computer's card. */
   isInList?: boolean;
 }
 

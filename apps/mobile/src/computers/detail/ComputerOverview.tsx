@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { canControlComputers, type ComputerAddress } from '@wardroom/contracts/computers';
-import { Column, Icon, ListGroup, ListRow, ScreenBody, useShowToast } from '@wardroom/design';
+import { Column, Icon, ListGroup, ListRow, ScreenBody } from '@wardroom/design';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
@@ -9,8 +9,8 @@ import Network from 'lucide-react-native/icons/network';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
-import { useServices } from '../../services/context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
+import { useCopyText } from '../../shell/use-copy-text';
 import { RecentActivity } from '../activity/RecentActivity';
 import { AlertBanners } from '../alerts/AlertBanners';
 import { AlertsRow } from '../alerts/AlertsRow';
@@ -108,15 +108,8 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
 
 function AddressRow({ address, isPublic }: ComputerAddress): ReactElement {
   const { t } = useTranslation();
-  const { copyText } = useServices().capabilities;
-  const showToast = useShowToast();
+  const copyText = useCopyText();
   const kind = t(isPublic ? 'computers.detail.publicAddress' : 'computers.detail.privateAddress');
-
-  function copyAddress(): void {
-    copyText(address);
-    showToast(t('computers.detail.addressCopied'));
-  }
-
   return (
     <ListRow
       icon={isPublic ? Globe : Network}
@@ -125,7 +118,7 @@ function AddressRow({ address, isPublic }: ComputerAddress): ReactElement {
       subtitle={kind}
       aria-label={t('computers.detail.copyAddress', { address, kind })}
       trailing={<Icon glyph={Copy} size={18} color="muted" />}
-      onPress={copyAddress}
+      onPress={() => copyText(address, t('computers.detail.addressCopied'))}
     />
   );
 }

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
 import { useShowError } from '../../shell/use-show-error';
 import {
-  findUnsettledAction,
+  findIncompleteAction,
   formatAction,
   formatActionNote,
   hasActionFailed,
@@ -33,7 +33,7 @@ export function StateBanners({ computer, canRecheck }: StateBannersProps): React
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { id: computerId, errorReason, lock } = computer;
-  const action = findUnsettledAction(computer);
+  const action = findIncompleteAction(computer);
   const recheck = useComputerMutation(
     api => api.request(recheckComputerEndpoint, { params: { computerId } }),
     {

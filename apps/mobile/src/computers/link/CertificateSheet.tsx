@@ -12,7 +12,7 @@ interface CertificateSheetProps {
   onClose: () => void;
 }
 
-const EIGHT_BYTES = /(\w\w:){7}\w\w/g;
+const EIGHT_BYTES_PATTERN = /(\w\w:){7}\w\w/g;
 
 export function CertificateSheet({
   fingerprint,
@@ -42,7 +42,7 @@ export function CertificateSheet({
             {t('providers.certificate.fingerprint')}
           </Text>
           <Text selectable maxFontSizeMultiplier={1.2} style={MONOSPACE_STYLE}>
-            {fingerprint?.match(EIGHT_BYTES)?.join('\n')}
+            {fingerprint?.match(EIGHT_BYTES_PATTERN)?.join('\n')}
           </Text>
         </Column>
       </Card>

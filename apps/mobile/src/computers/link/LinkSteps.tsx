@@ -8,13 +8,12 @@ import {
   Row,
   spacing,
   Text,
-  useShowToast,
 } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
-import { useServices } from '../../services/context';
+import { useCopyText } from '../../shell/use-copy-text';
 
 export const MONOSPACE_STYLE = {
   fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
@@ -54,14 +53,7 @@ export function LinkSteps({ kind }: { kind: ProviderKind }): ReactElement {
 function CopyableCode({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { copyText } = useServices().capabilities;
-  const showToast = useShowToast();
-
-  function copyCode(): void {
-    copyText(code);
-    showToast(t('providers.form.copied'));
-  }
-
+  const copyText = useCopyText();
   return (
     <Row align="flex-start" style={styles.code}>
       <ScrollView
@@ -73,7 +65,7 @@ function CopyableCode({ code }: { code: string }): ReactElement {
           {code}
         </Text>
       </ScrollView>
-      <IconButton icon={Copy} color="accent" label={t('providers.form.copy')} onPress={copyCode} />
+      <IconButton icon={Copy} color="accent" label={t('providers.form.copy')} onPress={() => copyText(code)} />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { createLinkValuesSchema, getNewLinkValues, toLinkInput, toLinkValues } f
 const EC2_VALUES = { ...getNewLinkValues('ec2', []), accessKeyId: 'AKIAEXAMPLE', secret: 'secret' };
 
 it.each([' EU-West-1 ', 'eu-west-1a', 'Europe (Ireland) eu-west-1'])(
-  'reads the region %j as eu-west-1',
+  'parses the region %j as eu-west-1',
   region => {
     expect(createLinkValuesSchema('ec2', false).parse({ ...EC2_VALUES, region }).region).toBe(
       'eu-west-1',

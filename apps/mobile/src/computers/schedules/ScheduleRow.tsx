@@ -11,7 +11,7 @@ import { useServerNow } from '../server-time';
 import { formatTimeZone, getPhoneTimeZone } from './time-zones';
 import { formatSchedule } from './weekly-schedule';
 
-/** Leads with the schedule's next change to this computer, in the phone's time. */
+/** The title is the computer's next scheduled action, in the phone's time zone. */
 export function ScheduleRow({
   computer: { id, state, schedule },
 }: {

@@ -17,10 +17,10 @@ export function formatTimeZone(name: string): string {
   return name.replace(/.*\//, '').replace(/_/g, ' ');
 }
 
-/** Matches cities, countries and names such as `Pacific Time`. `firstNames` lead the results. */
-export function searchTimeZones(searchText: string, firstNames: string[]): TimeZoneOption[] {
+/** Matches cities, countries and names such as `Pacific Time`. `pinnedNames` sort first. */
+export function searchTimeZones(searchText: string, pinnedNames: string[]): TimeZoneOption[] {
   const term = normalizeSearchText(searchText);
-  const names = new Set([...firstNames, 'UTC', ...rawTimeZones.map(({ name }) => name)]);
+  const names = new Set([...pinnedNames, 'UTC', ...rawTimeZones.map(({ name }) => name)]);
   const options = [...names].flatMap(name => {
     const zone = rawTimeZones.find(({ group }) => group.includes(name));
     const description = joinDetails(zone?.countryName, zone?.alternativeName);

@@ -6,11 +6,11 @@ it.each([
   ['$1.624', 'USD', '1.624'],
   ['.5', 'USD', '0.5'],
   ['¥1,200', 'JPY', '1200'],
-])('reads %s in %s as %s', (amount, currency, expected) => {
+])('parses %s in %s as %s', (amount, currency, expected) => {
   expect(priceInputSchema.parse({ amount, currency })).toEqual({ amount: expected, currency });
 });
 
-it('reads an empty amount as no price', () => {
+it('parses an empty amount as null', () => {
   expect(priceInputSchema.parse({ amount: ' ', currency: '' })).toBeNull();
 });
 

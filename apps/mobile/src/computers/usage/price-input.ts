@@ -21,7 +21,7 @@ function findAmountError({ amount, currency }: Price): string | null {
   return i18n.t('usage.price.invalid', { count: PRICE_MAX_DECIMAL_COUNT });
 }
 
-/** Reads a price as a receipt's amount is read. An empty amount gives null. */
+/** Parses a price by the rules for a receipt's amount. An empty `amount` parses as null. */
 export const priceInputSchema = z
   .object({ amount: z.string().trim(), currency: z.string() })
   .transform((input, context): Price | null => {

@@ -81,7 +81,6 @@ export const providers = {
   form: {
     showSteps: 'How to create credentials',
     copy: 'Copy',
-    copied: 'Copied',
     name: 'Name',
     nameHint: 'Your team sees it beside each computer.',
     endpoint: 'Endpoint',

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { formatEmail } from '../../i18n/format-email';
 import { UserAvatar } from '../../attachments/UserAvatar';
 import { RenameSheet } from '../../shell/RenameSheet';
+import { useRenameTeam } from '../use-save-team';
 import { createChangeMenuItem, type TeamChange, type TeamChangeType } from './team-change';
-import { useRenameTeam } from './use-change-team';
 
 interface TeamMenuProps {
   team: TeamDetail;

@@ -5,7 +5,6 @@ import {
   getTeamEndpoint,
   leaveTeamEndpoint,
   removeTeamMemberEndpoint,
-  renameTeamEndpoint,
   revokeInviteEndpoint,
   transferTeamEndpoint,
 } from '@wardroom/contracts/teams';
@@ -44,7 +43,7 @@ function requestChange(
   }
 }
 
-/** The server refuses a retry whose first attempt succeeded and lost its response. */
+/** The server rejects a retry whose first attempt succeeded and lost its response. */
 async function isAlreadyApplied(
   api: ApiClient,
   teamId: string,
@@ -71,21 +70,6 @@ export function useChangeTeam(teamId: string): UseMutationResult<void, Error, Te
       capabilities.playHaptic('success');
       showToast(t(`teams.changes.${type}.done`, { name: subjectName }));
       void refreshTeams();
-    },
-  });
-}
-
-export function useRenameTeam(teamId: string): UseMutationResult<void, Error, { name: string }> {
-  const { t } = useTranslation();
-  const { api } = useServices();
-  const showToast = useShowToast();
-  const refreshTeams = useRefreshTeams();
-  return useMutation({
-    mutationFn: (body: { name: string }) =>
-      api.request(renameTeamEndpoint, { params: { teamId }, body }),
-    async onSuccess() {
-      await refreshTeams();
-      showToast(t('teams.rename.done'));
     },
   });
 }

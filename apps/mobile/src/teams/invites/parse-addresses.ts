@@ -7,7 +7,7 @@ export interface ParsedAddress {
 }
 
 /** Either `Name <address>`, whose name may hold commas, or the text up to the next separator. */
-const ENTRY = /(?:"[^"\n]*"|[^"<>;@\n]){0,100}<([^<>\n]*)>|[^,;，；\n]+/g;
+const ENTRY_PATTERN = /(?:"[^"\n]*"|[^"<>;@\n]){0,100}<([^<>\n]*)>|[^,;，；\n]+/g;
 
 function extractAddresses(entry: string): string[] {
   const addresses = entry.split(/[\s<>()"]+/).filter(word => word.includes('@'));
@@ -15,9 +15,9 @@ function extractAddresses(entry: string): string[] {
   return addresses.map(address => address.replace(/^mailto:|\.$/gi, ''));
 }
 
-/** Reads a list as mail apps and spreadsheets copy it, and omits duplicates. */
+/** Parses a list as mail apps and spreadsheets copy it, and omits duplicates. */
 export function parseAddresses(text: string): ParsedAddress[] {
-  const addresses = [...text.matchAll(ENTRY)]
+  const addresses = [...text.matchAll(ENTRY_PATTERN)]
     .flatMap(([entry, bracketedText]) => extractAddresses(bracketedText ?? entry))
     .map(typedAddress => {
       const email = emailSchema.safeParse(typedAddress).data;

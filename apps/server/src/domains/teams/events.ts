@@ -27,7 +27,7 @@ export async function publishTeamChange(
   await notifyTeamUpdated(transaction, change.teamId, formerMemberIds);
 }
 
-/** Reaches the recipients who already have an account. */
+/** Notifies only the recipients who already have an account. */
 export async function notifyInviteRecipients(executor: Executor, emails: string[]): Promise<void> {
   const recipients = await executor
     .select({ id: users.id })

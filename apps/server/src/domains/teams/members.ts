@@ -79,7 +79,7 @@ function runMemberChange(
   return database.transaction(async transaction => {
     await lockTeam(transaction, teamId);
     await requireTeamRole(transaction, teamId, actorId, actorRoles);
-    if (memberId === actorId) throw new AppError('forbidden', 'memberId is the caller');
+    if (memberId === actorId) throw new AppError('forbidden', `memberId ${memberId} is the caller`);
     const isMember = (await transaction.$count(teamMembers, matchTeamMember(teamId, memberId))) > 0;
     if (!isMember && action === 'team_member.removed') return;
     await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);

@@ -124,7 +124,7 @@ export function createTeam(
   });
 }
 
-/** The team's members, invites, provider link and computers cascade. Requires the team's lock. */
+/** The team's members, invites, provider links and computers cascade. Requires the team's lock. */
 export async function deleteTeamRows(
   context: TeamsContext,
   transaction: Executor,

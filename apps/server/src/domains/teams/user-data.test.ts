@@ -18,7 +18,7 @@ const server = await setUpTestServer();
 const createUsers = count => Promise.all(Array.from({ length: count }, () => server.createUser()));
 
 describe('deleting an account', () => {
-  it('passes a team to its longest-standing admin, before an earlier member', async () => {
+  it('transfers a team to its longest-standing admin, before an earlier member', async () => {
     const [owner, member, firstAdmin, secondAdmin] = await createUsers(4);
     const team = await createTeam(server, { owner, members: [member, firstAdmin, secondAdmin] });
     for (const { id: memberId } of [secondAdmin, firstAdmin]) {
@@ -33,7 +33,7 @@ describe('deleting an account', () => {
     ]);
   });
 
-  it('passes a team without admins to its longest-standing member', async () => {
+  it('transfers a team without admins to its longest-standing member', async () => {
     const [owner, firstMember, secondMember] = await createUsers(3);
     await createTeam(server, { owner, members: [firstMember, secondMember] });
 
@@ -94,7 +94,7 @@ describe('deleting an account', () => {
   );
 });
 
-it('names the successor of each team that the caller owns', async () => {
+it('returns the next owner of each team that the caller owns', async () => {
   const { team, owner, admin, member } = await createTeamWithRoles(server);
   await createTeam(server, { owner: member, admins: [owner] });
   const singleMemberTeam = await createTeam(server, { owner });

@@ -66,7 +66,7 @@ describe('the invite page', () => {
 });
 
 describe('the app association files', () => {
-  it('give invite links to the iOS app', async () => {
+  it('associate invite and contact links with the iOS app', async () => {
     const response = await fetch(configuredServer.url + APPLE_PATH);
 
     expect((await response.json()).applinks.details).toEqual([

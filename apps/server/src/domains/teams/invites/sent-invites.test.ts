@@ -153,7 +153,7 @@ describe('revoking', () => {
     await expect(owner.request(revokeInviteEndpoint, { params })).resolves.toBeUndefined();
   });
 
-  it("cannot reach another team's invite", async () => {
+  it("returns invite_invalid for another team's invite", async () => {
     const { team, owner } = await createTeamWithRoles(server);
     const other = await createTeamWithRoles(server);
     const invite = await createInvite(server, { team, inviter: owner, email });

@@ -1,5 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { createTeamEndpoint, type NewTeam, type Team } from '@wardroom/contracts/teams';
+import {
+  createTeamEndpoint,
+  renameTeamEndpoint,
+  type NewTeam,
+  type Team,
+} from '@wardroom/contracts/teams';
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../services/context';
@@ -15,6 +20,21 @@ export function useCreateTeam(): UseMutationResult<Team, Error, NewTeam> {
     async onSuccess({ name }) {
       await refreshTeams();
       showToast(t('teams.create.done', { name }));
+    },
+  });
+}
+
+export function useRenameTeam(teamId: string): UseMutationResult<void, Error, { name: string }> {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const showToast = useShowToast();
+  const refreshTeams = useRefreshTeams();
+  return useMutation({
+    mutationFn: (body: { name: string }) =>
+      api.request(renameTeamEndpoint, { params: { teamId }, body }),
+    async onSuccess() {
+      await refreshTeams();
+      showToast(t('teams.rename.done'));
     },
   });
 }
