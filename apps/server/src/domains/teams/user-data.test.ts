@@ -117,6 +117,7 @@ it("exports the user's teams and sent invites", async () => {
       {
         teamId: team.id,
         email: 'jonas@example.com',
+        role: 'member',
         state: 'pending',
         expiresAt: expect.any(Date),
       },

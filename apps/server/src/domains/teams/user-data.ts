@@ -51,9 +51,9 @@ export function createTeamsUserDataHandler(context: TeamsContext): UserDataHandl
       await transaction.delete(invites).where(matchUserInvites(transaction, userId));
     },
     async exportUser(userId) {
-      const { teamId, email, state, expiresAt } = invites;
+      const { teamId, email, role, state, expiresAt } = invites;
       const sentInvites = await database
-        .select({ teamId, email, state, expiresAt })
+        .select({ teamId, email, role, state, expiresAt })
         .from(invites)
         .where(eq(invites.inviterId, userId));
       return [

@@ -3,7 +3,7 @@ import {
   type ReceivedInvite,
   type Team,
 } from '@wardroom/contracts/teams';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import { lockAccount } from '../../account/locks';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
@@ -16,7 +16,6 @@ import { lockTeam } from '../membership';
 import { invites, teamMembers } from '../tables';
 import { getTeam } from '../teams';
 import { listPendingInvites, requireRecipient } from './received-invites';
-import { validateInvite } from './sent-invites';
 
 interface InviteResponse {
   userId: string;
@@ -98,31 +97,25 @@ export function restoreInvite(
   return database.transaction(async transaction => {
     const { email } = await lockAccount(transaction, userId);
     const windowStart = addMilliseconds(clock.now(), -INVITE_RESTORE_WINDOW_MS);
-    const [invite] = await transaction
-      .select()
-      .from(invites)
-      .where(
-        and(
-          eq(invites.id, inviteId),
-          eq(invites.email, email),
-          gt(invites.consumedAt, windowStart),
-        ),
-      );
-    if (invite?.state !== 'declined' && invite?.state !== 'pending')
-      throw new AppError('invite_invalid', `invite ${inviteId} was not declined recently`);
-
-    const { teamId } = invite;
-    await lockTeam(transaction, teamId);
-    await validateInvite(transaction, invite);
-    // This invite is pending after a repeated request, and another if the team has invited again.
-    const isPending = and(
-      eq(invites.teamId, teamId),
+    const isRestorable = and(
+      eq(invites.id, inviteId),
       eq(invites.email, email),
-      eq(invites.state, 'pending'),
+      inArray(invites.state, ['declined', 'pending']),
+      gt(invites.consumedAt, windowStart),
     );
-    if ((await transaction.$count(invites, isPending)) > 0) return;
-    await transaction.update(invites).set({ state: 'pending' }).where(eq(invites.id, inviteId));
+    const [invite] = await transaction.select().from(invites).where(isRestorable);
+    if (invite) await lockTeam(transaction, invite.teamId);
+    // The condition is evaluated again, because a revocation may have held the lock.
+    const { rowCount } = await transaction
+      .update(invites)
+      .set({ state: 'pending' })
+      .where(isRestorable);
+    if (!invite || rowCount === 0)
+      throw new AppError(
+        'invite_invalid',
+        `invite ${inviteId} is revoked or was not declined recently`,
+      );
     await notifyInviteRecipients(transaction, [email]);
-    await notifyTeamUpdated(transaction, teamId);
+    await notifyTeamUpdated(transaction, invite.teamId);
   });
 }

@@ -1,5 +1,5 @@
 import type { TeamInvite } from '@wardroom/contracts/teams';
-import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { notifyInviteRecipients } from '../events';
 import { invites } from '../tables';
@@ -30,7 +30,10 @@ export async function listTeamInvites(
   return rows.map(toTeamInvite);
 }
 
-/** Revokes the team's pending invites that match `condition`, and returns their count. */
+/**
+ * Revokes the team's invites that match `condition`, and returns their count. That includes declined
+ * ones, which their recipient could otherwise restore.
+ */
 export async function revokeTeamInvites(
   transaction: Executor,
   teamId: string,
@@ -39,7 +42,9 @@ export async function revokeTeamInvites(
   const revokedInvites = await transaction
     .update(invites)
     .set({ state: 'revoked' })
-    .where(and(eq(invites.teamId, teamId), eq(invites.state, 'pending'), condition))
+    .where(
+      and(eq(invites.teamId, teamId), inArray(invites.state, ['pending', 'declined']), condition),
+    )
     .returning({ email: invites.email });
   const emails = revokedInvites.map(invite => invite.email);
   await notifyInviteRecipients(transaction, emails);

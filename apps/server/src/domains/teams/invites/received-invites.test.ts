@@ -142,11 +142,11 @@ describe.each([
 
 describe('undoing a decline', () => {
   async function setUpDeclinedInvite() {
-    const { recipient, invite } = await setUpInvite();
+    const { team, owner, recipient, invite } = await setUpInvite();
     await declineInvite(recipient, invite);
     const restoreInvite = () =>
       recipient.request(restoreInviteEndpoint, { params: { inviteId: invite.id } });
-    return { recipient, invite, restoreInvite };
+    return { team, owner, recipient, invite, restoreInvite };
   }
 
   it('makes the invite pending again', async () => {
@@ -155,6 +155,14 @@ describe('undoing a decline', () => {
     await restoreInvite();
 
     expect(await recipient.request(listReceivedInvitesEndpoint)).toMatchObject([{ id: invite.id }]);
+  });
+
+  it('returns invite_invalid after a later invite for the address was revoked', async () => {
+    const { team, owner, recipient, restoreInvite } = await setUpDeclinedInvite();
+    const { id } = await createInvite(server, { team, inviter: owner, email: recipient.email });
+    await owner.request(revokeInviteEndpoint, { params: { teamId: team.id, inviteId: id } });
+
+    await expect(restoreInvite()).rejects.toMatchObject({ code: 'invite_invalid' });
   });
 
   it('returns invite_invalid after its window', async () => {

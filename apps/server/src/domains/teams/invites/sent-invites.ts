@@ -31,7 +31,7 @@ interface InviteFields extends NewInvite {
   inviterId: string;
 }
 
-export async function validateInvite(
+async function validateInvite(
   executor: Executor,
   { teamId, inviterId, email }: InviteFields,
 ): Promise<void> {
