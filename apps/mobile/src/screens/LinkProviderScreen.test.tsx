@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { linkProviderEndpoint } from '@wardroom/contracts/computers';
+import { TEAM_ID } from '../../../../test/app/computers';
 import { openComputerList } from '../../../../test/app/computers-app';
 import { createServerError } from '../../../../test/app/fake-server';
 import { pressButton } from '../../../../test/app/interactions';
@@ -34,4 +35,16 @@ it.each([
 
   await waitFor(() => expect(linkHandler).toHaveBeenCalledTimes(3));
   expect(linkHandler.mock.lastCall[0].body.fingerprint).toBe(expectedFingerprint);
+});
+
+it('stores the unsent form without its secret', async () => {
+  const { services } = await openComputerList({ links: [], computers: [] });
+  await pressButton('Link provider account');
+  await pressButton(/Another provider/);
+
+  fireEvent.changeText(await screen.findByLabelText('Endpoint'), 'pve.test');
+  fireEvent.changeText(screen.getByLabelText('Access token'), 'secret');
+
+  const storedValues = await services.database.localStorage.get(`form:link:${TEAM_ID}:wardroom`);
+  expect(storedValues).toEqual({ endpoint: 'pve.test' });
 });

@@ -17,6 +17,7 @@ function getChangedValues(values: FieldValues, defaultValues: FieldValues = {}):
 /**
  * Stores a form's input while `key` is set, and restores it if the app was killed meanwhile. Closing
  * the form deletes it. `schema` is that of the stored values, which may be invalid for the form.
+ * A field that it omits is never stored.
  */
 export function useStoredForm<Values extends FieldValues, Output>(
   { getValues, reset, subscribe }: UseFormReturn<Values, unknown, Output>,
@@ -41,7 +42,9 @@ export function useStoredForm<Values extends FieldValues, Output>(
       callback({ values, defaultValues }) {
         isStored = true;
         const storedValues = storesOnlyChanges ? getChangedValues(values, defaultValues) : values;
-        database.localStorage.set(storageKey, storedValues).catch(capabilities.reportError);
+        database.localStorage
+          .set(storageKey, schema.safeParse(storedValues).data ?? {})
+          .catch(capabilities.reportError);
       },
     });
     return () => {

@@ -24,6 +24,17 @@ export interface LinkValues {
   isMetricsEnabled: boolean;
 }
 
+/** It omits `secret`, which is never stored on a phone. */
+export const storedLinkValuesSchema = z
+  .object({
+    name: z.string(),
+    endpoint: z.string(),
+    region: z.string(),
+    accessKeyId: z.string(),
+    isMetricsEnabled: z.boolean(),
+  })
+  .partial();
+
 /** Finds `eu-west-1` in the zone `eu-west-1a`, and in the console's `Europe (Ireland) eu-west-1`. */
 const REGION_CODE_PATTERN = /\b[a-z]{2,4}(-[a-z]+){1,2}-\d+/i;
 

@@ -16,16 +16,17 @@ import { hasErrorCode, type ApiError } from '../../api/api-error';
 import { refreshQueries } from '../../api/query-client';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
+import { useStoredForm } from '../../shell/use-stored-form';
 import { computerQueryKeys } from '../query-keys';
 import { getErrorLocation, getLinkErrorMessage, type ErrorLocation } from './link-errors';
 import {
   createLinkValuesSchema,
   getNewLinkValues,
+  storedLinkValuesSchema,
   toLinkInput,
   toLinkValues,
   type LinkValues,
 } from './link-values';
-import { useLinkDraft } from './use-link-draft';
 
 /** Testing a link takes several provider requests, each with its own timeout on the server. */
 const LINK_TEST_OPTIONS = { timeoutMs: 60_000 };
@@ -97,7 +98,9 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
     values: link && toLinkValues(link),
     resetOptions: { keepDirtyValues: true },
   });
-  useLinkDraft(form, link?.id ?? `${teamId}:${kind}`);
+  useStoredForm(form, `link:${teamId}:${link?.id ?? kind}`, storedLinkValuesSchema, {
+    storesOnlyChanges: true,
+  });
 
   function showOutcome(error: Error | null, input: ProviderLinkInput): void {
     if (isConfirmationRequest(error)) return setConfirmationDetails(error.details);
@@ -137,7 +140,7 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
     replacement,
     clearServerErrors() {
       setConfirmationDetails(null);
-      // After a lost response, `FormGuard` must still say that the link may have been saved.
+      // After a lost response, `FormGuard` must still report that the link may have been saved.
       if (error && !hasErrorCode(error, 'network_error')) mutation.reset();
     },
     submitForm: confirmations =>
