@@ -26,7 +26,7 @@ export function InviteMemberScreen({
   const { t } = useTranslation();
   const { teamId } = route.params;
   const teamName = useTeamName(teamId);
-  const { control, invitees, updateInvitee, mutation } = useInviteForm(teamId);
+  const { control, invitees, setRole, mutation } = useInviteForm(teamId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isOverLimit = invitees.length > INVITES_PER_DAY;
   // The last entry may still be being typed.
@@ -76,7 +76,7 @@ export function InviteMemberScreen({
                 <InviteeRow
                   key={invitee.email}
                   invitee={invitee}
-                  onChangeRole={role => updateInvitee(invitee.email, { role })}
+                  onChangeRole={role => setRole(invitee.email, role)}
                 />
               ))}
             </ListGroup>

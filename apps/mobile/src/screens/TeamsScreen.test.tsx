@@ -273,6 +273,17 @@ describe('Invite by e-mail', () => {
     });
   });
 
+  it('stores a selected role with the unsent form', async () => {
+    const { services, user } = await renderInviteForm();
+    await pressButton('Member');
+
+    await user.press(await screen.findByRole('radio', { name: /^Admin/ }));
+
+    expect(await services.database.localStorage.get(`form:invite:${TEAM_ID}`)).toMatchObject({
+      adminEmails: ['jonas@example.com'],
+    });
+  });
+
   it('retries only the addresses that were not invited', async () => {
     const { server } = await renderInviteForm();
     const createInvite = server.handleRequest(createInviteEndpoint, SENT_INVITE);

@@ -6,65 +6,75 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { formatEmail } from '../../i18n/format-email';
-import { ApiError, hasErrorCode } from '../../api/api-error';
+import { hasErrorCode } from '../../api/api-error';
 import { useServices } from '../../services/context';
 import { useStoredForm } from '../../shell/use-stored-form';
 import { useRefreshTeams } from '../use-teams';
 import { parseAddresses, type ParsedAddress } from './parse-addresses';
 
-export interface Invitee extends ParsedAddress {
-  role: AssignableRole;
+interface InviteAttempt {
   /** Set once the address needs no further attempt. */
   result?: 'sent' | 'alreadyMember';
   /** The failure of the last attempt. */
   error?: unknown;
 }
 
+export interface Invitee extends ParsedAddress, InviteAttempt {
+  role: AssignableRole;
+}
+
 interface InviteForm {
-  control: Control<{ text: string }>;
+  control: Control<InviteValues>;
   invitees: Invitee[];
-  updateInvitee: (email: string, fields: Partial<Invitee>) => void;
+  setRole: (email: string, role: AssignableRole) => void;
   /** Invites the valid addresses that are not invited yet, and succeeds once every one is. */
   mutation: UseMutationResult<void, Error, void>;
 }
 
-const storedFormSchema = z.object({ text: z.string() });
+const storedFormSchema = z.object({ text: z.string(), adminEmails: z.array(z.string()) });
+type InviteValues = z.infer<typeof storedFormSchema>;
 
 export function useInviteForm(teamId: string): InviteForm {
   const { t } = useTranslation();
   const { api } = useServices();
   const showToast = useShowToast();
   const refreshTeams = useRefreshTeams();
-  const form = useForm({ defaultValues: { text: '' } });
+  const form = useForm<InviteValues>({ defaultValues: { text: '', adminEmails: [] } });
   useStoredForm(form, `invite:${teamId}`, storedFormSchema);
-  const text = form.watch('text');
-  const [fieldsByEmail, setFieldsByEmail] = useState<Record<string, Partial<Invitee>>>({});
+  const { text, adminEmails } = form.watch();
+  const [attemptsByEmail, setAttemptsByEmail] = useState<Record<string, InviteAttempt>>({});
   const addresses = useMemo(() => parseAddresses(text), [text]);
   const invitees = addresses.map((address): Invitee => ({
     ...address,
-    role: 'member',
-    ...fieldsByEmail[address.email],
+    role: adminEmails.includes(address.email) ? 'admin' : 'member',
+    ...attemptsByEmail[address.email],
   }));
 
-  function updateInvitee(email: string, fields: Partial<Invitee>): void {
-    setFieldsByEmail(current => ({ ...current, [email]: { ...current[email], ...fields } }));
+  function setRole(email: string, role: AssignableRole): void {
+    const otherEmails = adminEmails.filter(adminEmail => adminEmail !== email);
+    form.setValue('adminEmails', role === 'admin' ? [...otherEmails, email] : otherEmails);
+  }
+
+  function recordAttempt(email: string, attempt: InviteAttempt): void {
+    setAttemptsByEmail(current => ({ ...current, [email]: attempt }));
   }
 
   async function sendInvites(): Promise<void> {
-    let hasFailure = invitees.some(({ isValid }) => !isValid);
+    let failureCount = invitees.filter(({ isValid }) => !isValid).length;
     for (const { email, role } of invitees.filter(({ isValid, result }) => isValid && !result)) {
       try {
         await api.request(createInviteEndpoint, { params: { teamId }, body: { email, role } });
-        updateInvitee(email, { result: 'sent' });
+        recordAttempt(email, { result: 'sent' });
       } catch (error) {
         // Each remaining request would wait for the same timeout.
         if (hasErrorCode(error, 'network_error')) throw error;
         const isMember = hasErrorCode(error, 'already_team_member');
-        updateInvitee(email, isMember ? { result: 'alreadyMember' } : { error });
-        hasFailure = true;
+        recordAttempt(email, isMember ? { result: 'alreadyMember' } : { error });
+        failureCount++;
       }
     }
-    if (hasFailure) throw new ApiError('invalid_request');
+    if (failureCount > 0)
+      throw new Error(`${failureCount} of ${invitees.length} addresses were not invited`);
   }
 
   const mutation = useMutation({
@@ -77,5 +87,5 @@ export function useInviteForm(teamId: string): InviteForm {
     },
   });
 
-  return { control: form.control, invitees, updateInvitee, mutation };
+  return { control: form.control, invitees, setRole, mutation };
 }
