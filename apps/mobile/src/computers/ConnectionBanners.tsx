@@ -11,6 +11,7 @@ import { formatLastSeen } from '../i18n/format-time';
 import { useIsOnline } from '../services/api-hooks';
 import { StaleDataBanner } from '../shell/StaleDataBanner';
 import { getListedAtMs } from './DataAge';
+import { getLinkFailure } from './link/link-errors';
 import { useClockOffsetMs, useServerNow } from './server-time';
 
 interface ConnectionBannersProps {
@@ -48,9 +49,7 @@ function LinkFailureBanner({ link, role, teamId }: LinkFailureBannerProps): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const lastSeen = formatLastSeen(Date.parse(link.lastSuccessAt), useServerNow(MINUTE_MS));
-  const reason = link.isSecretDestroyed
-    ? 'secret_destroyed'
-    : (link.failureReason ?? 'unreachable');
+  const reason = getLinkFailure(link) ?? 'unreachable';
   const needsOwner = reason !== 'unreachable';
   const canFix = needsOwner && canManageProviderLink(role);
 

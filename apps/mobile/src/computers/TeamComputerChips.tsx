@@ -10,15 +10,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../services/context';
-import { teamQueryKeys } from '../teams/use-teams';
+import { computerQueryKeys } from './query-keys';
 
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 
-/** Its key is under the teams', so that it is refreshed with them. */
 export function useComputerSummaries(): ComputerSummary[] | undefined {
   const { api } = useServices();
   return useQuery({
-    queryKey: [...teamQueryKeys.all, 'computer-summaries'],
+    queryKey: computerQueryKeys.summaries,
     queryFn: () => api.request(listComputerSummariesEndpoint),
     enabled: useIsFocused(),
     refetchInterval: REFETCH_INTERVAL_MS,

@@ -10,6 +10,7 @@ import {
   spacing,
   useColors,
   useIsLargeText,
+  type ColorName,
   type Tone,
 } from '@wardroom/design';
 import Monitor from 'lucide-react-native/icons/monitor';
@@ -17,6 +18,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../i18n/i18n';
+import { useOpenAlerts } from './alerts/use-alerts';
+import { joinDetails } from './format';
+import { getLinkFailure } from './link/link-errors';
+import { filterByState, getProblemIds } from './list/list-rows';
 import { STATE_TONES } from './StateChip';
 import { useComputerList } from './use-computer-list';
 
@@ -24,7 +29,12 @@ interface TeamComputersCardProps {
   teamId: string;
 }
 
-const SEGMENT_TONES: Tone[] = ['success', 'warning', 'danger', 'muted'];
+const SEGMENTS: { tone: Tone; color: ColorName }[] = [
+  { tone: 'success', color: 'success' },
+  { tone: 'warning', color: 'warningFill' },
+  { tone: 'danger', color: 'danger' },
+  { tone: 'muted', color: 'border' },
+];
 
 function countTone(stateTones: Tone[], tone: Tone): number {
   return stateTones.filter(stateTone => stateTone === tone).length;
@@ -32,14 +42,17 @@ function countTone(stateTones: Tone[], tone: Tone): number {
 
 function formatListSummary({ links, computers }: ComputerList, stateTones: Tone[]): string {
   if (links.length === 0) return i18n.t('computers.list.noLink.title');
-  const { name = '', failureReason } = links.find(link => link.failureReason) ?? {};
-  if (failureReason) return i18n.t(`computers.linkFailures.${failureReason}`, { name });
+  for (const link of links) {
+    const failure = getLinkFailure(link);
+    if (failure) return i18n.t(`computers.linkFailures.${failure}`, { name: link.name });
+  }
   if (computers.length === 0) return i18n.t('computers.list.noComputers.title');
-  const running = i18n.t('computers.teamCard.running', { total: countTone(stateTones, 'success') });
-  const errorCount = countTone(stateTones, 'danger');
-  return errorCount > 0
-    ? `${running} · ${i18n.t('computers.teamCard.attention', { count: errorCount })}`
-    : running;
+  const runningCount = filterByState(computers, 'running').length;
+  const problemCount = countTone(stateTones, 'danger');
+  return joinDetails(
+    i18n.t('computers.teamCard.running', { total: runningCount }),
+    problemCount > 0 ? i18n.t('computers.teamCard.attention', { count: problemCount }) : null,
+  );
 }
 
 export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElement {
@@ -49,9 +62,12 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
   const isLargeText = useIsLargeText();
   const { data: list, isLoading } = useComputerList(teamId);
   const computers = list?.computers ?? [];
-  const stateTones = computers.map(({ state }) => STATE_TONES[state]);
-  const segments = SEGMENT_TONES.map(tone => ({
-    tone,
+  const problemIds = getProblemIds(computers, useOpenAlerts());
+  const stateTones = computers.map(({ id, state }) =>
+    problemIds.has(id) ? 'danger' : STATE_TONES[state],
+  );
+  const segments = SEGMENTS.map(({ tone, color }) => ({
+    color,
     count: countTone(stateTones, tone),
   })).filter(segment => segment.count > 0);
 
@@ -75,13 +91,10 @@ export function TeamComputersCard({ teamId }: TeamComputersCardProps): ReactElem
       {(isLoading || segments.length > 0) && (
         <Row style={styles.bar}>
           {isLoading && <Skeleton height={6} />}
-          {segments.map(({ tone, count }) => (
+          {segments.map(({ color, count }) => (
             <View
-              key={tone}
-              style={[
-                styles.segment,
-                { flex: count, backgroundColor: colors[tone === 'muted' ? 'border' : tone] },
-              ]}
+              key={color}
+              style={[styles.segment, { flex: count, backgroundColor: colors[color] }]}
             />
           ))}
         </Row>

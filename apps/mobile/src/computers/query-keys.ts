@@ -1,3 +1,5 @@
+import { teamQueryKeys } from '../teams/use-teams';
+
 export const computerQueryKeys = {
   all: ['computers'],
   lists: ['computers', 'list'],
@@ -5,6 +7,9 @@ export const computerQueryKeys = {
   alerts: ['computers', 'alerts'],
   openAlerts: ['computers', 'alerts', 'open'],
   notices: ['computers', 'notices'],
+  usage: ['computers', 'usage'],
+  /** Under the teams' key, so that it is refreshed with them. */
+  summaries: [...teamQueryKeys.all, 'computer-summaries'],
   getListKey: (teamId: string) => ['computers', 'list', teamId],
   getSparklinesKey: (computerIds: string) => ['computers', 'sparklines', computerIds],
   getAlertKey: (alertId: string) => ['computers', 'alerts', alertId],

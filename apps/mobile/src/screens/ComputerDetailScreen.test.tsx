@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '@wardroom/contracts/common';
 import {
   getComputerEndpoint,
+  listActivityEndpoint,
   recheckComputerEndpoint,
+  reserveComputerEndpoint,
   runComputerActionEndpoint,
 } from '@wardroom/contracts/computers';
 import {
@@ -15,7 +17,7 @@ import {
   TEAMMATE,
 } from '../../../../test/app/computers';
 import { openComputerDetail, openComputerList } from '../../../../test/app/computers-app';
-import { createServerError } from '../../../../test/app/fake-server';
+import { createServerError, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { pressButton } from '../../../../test/app/interactions';
 
 jest.useFakeTimers({ advanceTimers: 1 });
@@ -75,7 +77,7 @@ describe('content', () => {
     expect(capabilities.copyText).toHaveBeenCalledWith('203.0.113.24');
   });
 
-  it('shows the actor of a stopped computer\'s last Stop', async () => {
+  it("shows the actor of a stopped computer's last Stop", async () => {
     const finishedAt = new Date(Date.now() - 2 * DAY_MS).toISOString();
     const lastAction = buildAction({ actor: TEAMMATE, outcome: 'succeeded', finishedAt });
 
@@ -115,6 +117,36 @@ describe('content', () => {
 
     expect(await screen.findByText('Computer not found')).toBeOnTheScreen();
   });
+});
+
+it('keeps the note and length of a reservation from another device when it is saved again', async () => {
+  const computer = buildComputer();
+  const { server, sendUpdate } = await openComputerDetail({ computers: [computer] });
+  const endsAt = new Date(Date.now() + 8 * HOUR_MS).toISOString();
+  const reservation = { id: randomUUID(), holder: TEST_ACCOUNT, note: 'Shot 42', endsAt };
+  await sendUpdate({ ...computer, reservation, revision: 2 });
+  const reserveHandler = server.handleRequest(reserveComputerEndpoint, computer);
+  await pressButton('Change your reservation');
+
+  await pressButton('Reserve it');
+
+  await screen.findByText('Reserved');
+  expect(reserveHandler.mock.lastCall[0].body).toEqual({ durationMinutes: 480, note: 'Shot 42' });
+});
+
+it('appends the next page of activity', async () => {
+  const buildEntry = kind => ({ type: 'action', ...buildAction({ kind, outcome: 'succeeded' }) });
+  const { server } = await openComputerList();
+  server.handleRequest(listActivityEndpoint, ({ query }) =>
+    query.cursor
+      ? { activity: [buildEntry('start')], nextCursor: null }
+      : { activity: [buildEntry('stop')], nextCursor: `${IN_AN_HOUR}_${randomUUID()}` },
+  );
+  await pressButton(/render-01/);
+
+  await pressButton('See all');
+
+  expect(await screen.findByText('You started it')).toBeOnTheScreen();
 });
 
 describe("when the phone's clock is years ahead", () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { acknowledgeAlertEndpoint, COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
+import { getTeamEndpoint } from '@wardroom/contracts/teams';
 import { RefreshControl } from 'react-native';
 import {
   buildAction,
@@ -15,6 +16,7 @@ import { openComputerList } from '../../../../test/app/computers-app';
 import { createServerError } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { buildTeam } from '../../../../test/app/teams';
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
@@ -147,6 +149,15 @@ describe('list', () => {
     expect(await screen.findByText('Stop render-01?')).toBeOnTheScreen();
   });
 
+  it('opens the start request form for a member after a long press', async () => {
+    const { user } = await openComputerList({ role: 'member', computers });
+    await user.longPress(await screen.findByRole('button', { name: /Büro/ }));
+
+    await pressButton('Ask to start');
+
+    expect(await screen.findByText('Ask to start Büro')).toBeOnTheScreen();
+  });
+
   it('keeps the menu open when its computer leaves the selected filter', async () => {
     const { user, sendUpdate } = await openComputerList({ computers });
     await user.press(screen.getByRole('radio', { name: 'Running 1' }));
@@ -260,6 +271,16 @@ describe('alerts', () => {
     await openComputerList({ computers: [computer], alerts: [buildAlert([computer])] });
 
     expect(await screen.findByRole('tab', { name: /^Computers, 1/ })).toBeOnTheScreen();
+  });
+
+  it('counts an alerted computer as a problem on Team detail', async () => {
+    const alerts = [buildAlert([computer])];
+    const { server, capabilities } = await openComputerList({ computers: [computer], alerts });
+    server.handleRequest(getTeamEndpoint, { ...buildTeam('owner'), id: TEAM_ID });
+
+    act(() => capabilities.links.emitUrl(`wardroom://teams/${TEAM_ID}`));
+
+    expect(await screen.findByText('0 running · 1 needs attention')).toBeOnTheScreen();
   });
 
   it('removes the card of an acknowledged alert', async () => {

@@ -59,6 +59,12 @@ it('selects a time zone by searching for a city', async () => {
   expect(saveHandler.mock.lastCall[0].body).toEqual({ timeZone: 'Asia/Kolkata' });
 });
 
+it('warns that a scheduled stop erases local disks', async () => {
+  await openSchedule({ computers: [{ ...computer, stopWarnings: ['local_disks_erased'] }] });
+
+  expect(screen.getByText('Its local disks are erased')).toBeOnTheScreen();
+});
+
 it('is read-only for a member', async () => {
   await openSchedule({ role: 'member' });
 

@@ -1,4 +1,4 @@
-import { canControlComputers, type ActionCommand } from '@wardroom/contracts/computers';
+import type { ActionCommand } from '@wardroom/contracts/computers';
 import {
   Button,
   FooterNote,
@@ -14,7 +14,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ReservationSheet } from '../reservations/ReservationSheet';
 import type { ComputerAccess } from '../use-computer';
-import { ACTION_DISPLAY_ORDER, COMMAND_APPEARANCES, useAvailableCommands } from './commands';
+import {
+  ACTION_DISPLAY_ORDER,
+  canRequestStart,
+  COMMAND_APPEARANCES,
+  useAvailableCommands,
+} from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
 export function ActionBar({ access }: { access: ComputerAccess }): ReactElement {
@@ -24,20 +29,14 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
   const [selectedCommand, setSelectedCommand] = useState<ActionCommand | null>(null);
   const [isRequestOpen, setIsRequestOpen] = useState(false);
   const { commands, restriction } = useAvailableCommands(access);
-  const { computer, link, role } = access;
   const canForceStop = commands.includes('force-stop');
-  const canRequestStart =
-    !canControlComputers(role) &&
-    !link.isViewOnly &&
-    computer.state === 'stopped' &&
-    !computer.startRequest;
   const hint = canForceStop ? t('computers.forceStopHint') : restriction;
 
   return (
     <ScreenFooter>
       {hint !== undefined && (
         <Row
-          justify={canForceStop || canRequestStart ? 'space-between' : 'center'}
+          justify={canForceStop || canRequestStart(access) ? 'space-between' : 'center'}
           style={styles.note}
         >
           <FooterNote hint={hint} />
@@ -49,7 +48,7 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
               onPress={() => setSelectedCommand('force-stop')}
             />
           )}
-          {canRequestStart && (
+          {canRequestStart(access) && (
             <TextButton
               label={t('reservations.request.label')}
               maxFontScale={MAX_COMPACT_FONT_SCALE}
@@ -79,7 +78,7 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
       />
       <ReservationSheet
         purpose="request"
-        computer={computer}
+        computer={access.computer}
         isOpen={isRequestOpen}
         onClose={() => setIsRequestOpen(false)}
       />

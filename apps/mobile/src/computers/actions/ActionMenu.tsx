@@ -2,11 +2,13 @@ import type { ActionCommand } from '@wardroom/contracts/computers';
 import { MenuSheet } from '@wardroom/design';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReservationSheet } from '../reservations/ReservationSheet';
+import type { ReservationPurpose } from '../reservations/use-reservations';
 import type { ComputerAccess } from '../use-computer';
-import { COMMAND_APPEARANCES, useAvailableCommands } from './commands';
+import { canRequestStart, COMMAND_APPEARANCES, useAvailableCommands } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
 interface ActionMenuProps {
@@ -25,7 +27,7 @@ export function ActionMenu({
 }: ActionMenuProps): ReactElement {
   const { t } = useTranslation();
   const [selectedCommand, setSelectedCommand] = useState<ActionCommand | null>(null);
-  const [isReservationOpen, setIsReservationOpen] = useState(false);
+  const [form, setForm] = useState<{ purpose: ReservationPurpose; isOpen: boolean } | null>(null);
   const { commands, restriction } = useAvailableCommands(access);
   const { computer } = access;
 
@@ -42,10 +44,15 @@ export function ActionMenu({
             isDestructive: command === 'stop' || command === 'force-stop',
             onPress: () => setSelectedCommand(command),
           })),
+          canRequestStart(access) && {
+            label: t('reservations.request.label'),
+            icon: Hand,
+            onPress: () => setForm({ purpose: 'request', isOpen: true }),
+          },
           !computer.reservation && {
             label: t('reservations.reserve.label'),
             icon: Bookmark,
-            onPress: () => setIsReservationOpen(true),
+            onPress: () => setForm({ purpose: 'reserve', isOpen: true }),
           },
           {
             label: t('computers.viewDetails'),
@@ -60,12 +67,13 @@ export function ActionMenu({
         command={selectedCommand}
         onClose={() => setSelectedCommand(null)}
       />
-      <ReservationSheet
-        purpose="reserve"
-        computer={computer}
-        isOpen={isReservationOpen}
-        onClose={() => setIsReservationOpen(false)}
-      />
+      {form && (
+        <ReservationSheet
+          {...form}
+          computer={computer}
+          onClose={() => setForm({ ...form, isOpen: false })}
+        />
+      )}
     </>
   );
 }

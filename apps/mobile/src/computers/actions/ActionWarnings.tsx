@@ -1,4 +1,9 @@
-import { PROVIDER_KINDS, type ActionCommand, type Computer } from '@wardroom/contracts/computers';
+import {
+  PROVIDER_KINDS,
+  type ActionCommand,
+  type Computer,
+  type StopWarning,
+} from '@wardroom/contracts/computers';
 import { Banner } from '@wardroom/design';
 import Activity from 'lucide-react-native/icons/activity';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -36,20 +41,25 @@ export function ActionWarnings({
   return (
     <>
       {computer.reservation && <ReservationBanner reservation={computer.reservation} />}
-      {stopWarnings.map(warning => (
-        <Banner
-          key={warning}
-          tone="warning"
-          icon={TriangleAlert}
-          {...t(`computers.stopWarnings.${warning}`, { returnObjects: true })}
-        />
-      ))}
+      <StopWarnings warnings={stopWarnings} />
       <BusyWarning computer={computer} />
       {isStop && PROVIDER_KINDS[link.kind].isBilledWhileStopped && (
         <Banner tone="muted" icon={Coins} message={t('computers.billedWhileStopped')} />
       )}
     </>
   );
+}
+
+export function StopWarnings({ warnings }: { warnings: StopWarning[] }): ReactElement[] {
+  const { t } = useTranslation();
+  return warnings.map(warning => (
+    <Banner
+      key={warning}
+      tone="warning"
+      icon={TriangleAlert}
+      {...t(`computers.stopWarnings.${warning}`, { returnObjects: true })}
+    />
+  ));
 }
 
 function StartRequestNote({ computer }: { computer: Computer }): ReactElement | null {

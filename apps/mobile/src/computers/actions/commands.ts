@@ -38,6 +38,15 @@ export const COMMAND_APPEARANCES: Record<ActionCommand, CommandAppearance> = {
   'force-stop': { icon: ZapOff, buttonVariant: 'dangerSubtle', tone: 'muted' },
 };
 
+export function canRequestStart({ computer, link, role }: ComputerAccess): boolean {
+  return (
+    !canControlComputers(role) &&
+    !link.isViewOnly &&
+    computer.state === 'stopped' &&
+    !computer.startRequest
+  );
+}
+
 export function useAvailableCommands({
   computer,
   role,

@@ -31,6 +31,11 @@ import { COMMAND_APPEARANCES } from '../actions/commands';
 import { formatActor } from '../format';
 import { useServerNow } from '../server-time';
 
+interface ActivityRowProps {
+  entry: ActivityEntry;
+  isUnderDayHeader?: boolean;
+}
+
 type RowContent = Pick<ListRowProps, 'title' | 'subtitle'> & { tile: Tile };
 type Tile = Pick<ListRowProps, 'icon' | 'tone'>;
 
@@ -91,10 +96,11 @@ export function getActivityContent(
   };
 }
 
-export function ActivityRow({ entry }: { entry: ActivityEntry }): ReactElement {
+export function ActivityRow({ entry, isUnderDayHeader }: ActivityRowProps): ReactElement {
   const nowMs = useServerNow(MINUTE_MS);
   const { tile, title, subtitle } = getActivityContent(entry, useAccount().id, nowMs);
   const timeMs = Date.parse(getActivityTime(entry));
+  const hasDay = !isUnderDayHeader && getDayOffset(timeMs, nowMs) !== 0;
   return (
     <ListRow
       icon={tile.icon}
@@ -103,7 +109,7 @@ export function ActivityRow({ entry }: { entry: ActivityEntry }): ReactElement {
       subtitle={subtitle}
       trailing={
         <Text variant="caption" color="muted" align="right" isTabular maxFontSizeMultiplier={1.3}>
-          {getDayOffset(timeMs, nowMs) !== 0 && `${formatDay(timeMs, nowMs)}\n`}
+          {hasDay && `${formatDay(timeMs, nowMs)}\n`}
           {formatClockTime(timeMs)}
         </Text>
       }

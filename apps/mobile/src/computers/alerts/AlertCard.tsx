@@ -68,12 +68,14 @@ export function AlertCard({ alert, isInList }: AlertCardProps): ReactElement {
             </Text>
           </>
         ) : (
-          <AlertHeading
-            title={formatAlertTitle(alert)}
-            subtitle={joinDetails(linkName, formatRelativeTime(Date.parse(raisedAt), nowMs))}
-          />
+          <>
+            <AlertHeading
+              title={formatAlertTitle(alert)}
+              subtitle={joinDetails(linkName, formatRelativeTime(Date.parse(raisedAt), nowMs))}
+            />
+            {computerNames !== undefined && <Text variant="caption">{computerNames}</Text>}
+          </>
         )}
-        {computerNames !== undefined && <Text variant="caption">{computerNames}</Text>}
         {status !== undefined && (
           <Row gap="sm">
             <Icon glyph={CircleCheck} size={16} color={resolvedAt ? 'success' : 'muted'} />

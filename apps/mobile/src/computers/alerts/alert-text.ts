@@ -39,7 +39,10 @@ export function formatComputerAlert(
   const time = formatDayAndTime(Date.parse(raisedAt), nowMs);
   if (kind === 'stopped' || kind === 'scheduled_start_failed' || kind === 'scheduled_stop_failed')
     return i18n.t(`alerts.sentences.${kind}`, { time });
-  return i18n.t(`computers.errorReasons.${errorReason ?? 'unknown'}`);
+  // The error state can end in `stopped`, which does not resolve the alert.
+  return errorReason
+    ? i18n.t(`computers.errorReasons.${errorReason}`)
+    : i18n.t('alerts.sentences.error', { time });
 }
 
 /** Undefined while the alert is open. */

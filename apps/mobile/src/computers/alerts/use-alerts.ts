@@ -50,8 +50,8 @@ export function mergeAlert(queryClient: QueryClient, alert: Alert): void {
   queryClient.setQueryData<Alert[]>(computerQueryKeys.openAlerts, (alerts = []) =>
     [alert, ...alerts.filter(({ id }) => id !== alert.id)].filter(isAlertOpen),
   );
-  void refreshQueries(queryClient, alertKey);
-  void refreshQueries(queryClient, computerQueryKeys.openAlerts);
+  for (const queryKey of [alertKey, computerQueryKeys.openAlerts, computerQueryKeys.summaries])
+    void refreshQueries(queryClient, queryKey);
 }
 
 export function useAcknowledgeAlert(alertId: string): UseMutationResult<Alert, Error, void> {

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { buildHistory } from '../../../../../test/app/computers';
 import {
+  appendCurrentValue,
   countTrailingSamplesAbove,
   findGaps,
   mergeRepeatedSamples,
@@ -45,4 +46,19 @@ it('keeps the values of a provider that reports each minute', () => {
 
 it('stops counting busy samples at a gap', () => {
   expect(countTrailingSamplesAbove(buildHistory([90, null, 80, 70]).samples, 50)).toBe(2);
+});
+
+it('connects a sparkline across averages that are only delayed', () => {
+  expect(appendCurrentValue([40, 50, null, null], 60)).toEqual([40, 50, 60]);
+});
+
+it('keeps the gap in the sparkline of a computer that was off for 20 minutes', () => {
+  expect(appendCurrentValue([90, null, null, null, null], 5)).toEqual([
+    90,
+    null,
+    null,
+    null,
+    null,
+    5,
+  ]);
 });

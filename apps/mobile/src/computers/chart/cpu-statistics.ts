@@ -12,6 +12,19 @@ interface Gap {
   wasStopped: boolean;
 }
 
+/** A public cloud reports an average up to 15 minutes late. */
+const MAX_DELAYED_AVERAGE_COUNT = 3;
+
+/** Omits the trailing nulls of `averages` if a reporting delay explains them. More are a gap. */
+export function appendCurrentValue(
+  averages: (number | null)[],
+  cpuPct: number | null,
+): (number | null)[] {
+  const reportedCount = averages.map(average => average !== null).lastIndexOf(true) + 1;
+  const isDelayed = averages.length - reportedCount <= MAX_DELAYED_AVERAGE_COUNT;
+  return [...(isDelayed ? averages.slice(0, reportedCount) : averages), cpuPct];
+}
+
 /** Missing samples count towards neither figure. */
 export function summarizeSamples(samples: CpuSample[]): {
   average: number | null;

@@ -60,7 +60,8 @@ export function StartRequestCard({
     queryFn: () => api.request(getStartRequestEndpoint, { params: { computerId, requestId } }),
     staleTime: Infinity,
   });
-  const requester = findSender(conversation, message.senderId);
+  // The requester may have left the conversation, or not fit in it.
+  const requester = request?.requester ?? findSender(conversation, message.senderId);
   const isRequester = message.senderId === userId;
   const isAdmin = access !== undefined && canControlComputers(access.role);
   const isPending = access?.computer.startRequest?.id === requestId;
@@ -129,6 +130,7 @@ function RequestStatus({
   const { t } = useTranslation();
   const userId = useAccount().id;
   const { id, state, closedBy } = request;
+  const status = state === 'fulfilled' && !closedBy ? 'startedElsewhere' : state;
   // A fulfilled request's reservation has the request's id.
   if (computer?.reservation?.id === id)
     return <ReservationBanner reservation={computer.reservation} />;
@@ -137,18 +139,13 @@ function RequestStatus({
       <Text variant="caption" color="muted">
         {formatRequestTerms(request)}
       </Text>
-      {state !== 'pending' && (
+      {status !== 'pending' && (
         <Text
           variant="caption"
           weight="semibold"
           color={state === 'fulfilled' ? 'success' : 'muted'}
         >
-          {t(
-            `reservations.request.states.${state === 'fulfilled' && !closedBy ? 'startedElsewhere' : state}`,
-            {
-              actor: formatActor(closedBy, userId),
-            },
-          )}
+          {t(`reservations.request.states.${status}`, { actor: formatActor(closedBy, userId) })}
         </Text>
       )}
     </Column>

@@ -101,7 +101,7 @@ export function CpuCard({ computer, detail, initialRange, isStale }: CpuCardProp
         </Text>
       )}
       {renderChart()}
-      {history && !isCurrent && (
+      {history && !isCurrent && (query.isFetchedAfterMount || !query.isFetching) && (
         <Text variant="caption" color="warning">
           {t('computers.detail.chartAge', {
             age: formatAge(nowMs - Date.parse(history.fetchedAt)),

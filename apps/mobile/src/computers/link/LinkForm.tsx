@@ -19,10 +19,10 @@ import { useTranslation } from 'react-i18next';
 import { FormGuard } from '../../shell/FormGuard';
 import { useLastValue } from '../../shell/use-last-value';
 import { CertificateSheet } from './CertificateSheet';
+import { getLinkFailure } from './link-errors';
 import { getSecretKind } from './link-values';
 import { LinkFields } from './LinkFields';
 import { LinkSteps } from './LinkSteps';
-import { getLinkFailure } from './ProviderRows';
 import { useLinkForm, type LinkFormOptions } from './use-link-form';
 
 export function LinkForm({

@@ -1,4 +1,4 @@
-import type { LinkFailureReason, ProviderKind, ProviderLink } from '@wardroom/contracts/computers';
+import type { ProviderKind, ProviderLink } from '@wardroom/contracts/computers';
 import { Chip, Icon, IconTile, ListRow, type IconGlyph, type Tone } from '@wardroom/design';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -9,6 +9,7 @@ import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getLinkFailure } from './link-errors';
 
 const TILE_SIZE = 36;
 const KIND_TILES: Record<ProviderKind, { icon: IconGlyph; tone: Tone }> = {
@@ -18,10 +19,6 @@ const KIND_TILES: Record<ProviderKind, { icon: IconGlyph; tone: Tone }> = {
   proxmox: { icon: Server, tone: 'accentSecondary' },
   wardroom: { icon: Plug, tone: 'muted' },
 };
-
-export function getLinkFailure(link: ProviderLink): LinkFailureReason | 'secret_destroyed' | null {
-  return link.isSecretDestroyed ? 'secret_destroyed' : link.failureReason;
-}
 
 export function LinkRow({
   link,

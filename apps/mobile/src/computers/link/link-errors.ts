@@ -1,10 +1,18 @@
-import type { ProviderLinkInput } from '@wardroom/contracts/computers';
+import type {
+  LinkFailureReason,
+  ProviderLink,
+  ProviderLinkInput,
+} from '@wardroom/contracts/computers';
 import { hasErrorCode } from '../../api/api-error';
 import { getErrorMessage } from '../../i18n/error-message';
 import { i18n } from '../../i18n/i18n';
 import { getSecretKind } from './link-values';
 
 export type ErrorLocation = 'endpoint' | 'secret' | 'form';
+
+export function getLinkFailure(link: ProviderLink): LinkFailureReason | 'secret_destroyed' | null {
+  return link.isSecretDestroyed ? 'secret_destroyed' : link.failureReason;
+}
 
 export function getErrorLocation(error: Error, { endpoint }: ProviderLinkInput): ErrorLocation {
   if (

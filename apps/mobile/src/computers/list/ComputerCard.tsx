@@ -8,9 +8,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/use-account';
+import { formatClockTime } from '../../i18n/format-time';
 import { LastActionSummary } from '../actions/LastActionSummary';
 import { ComputerHeading } from '../ComputerHeading';
 import { formatActor, formatPercent } from '../format';
+import { getWarnedStopAt } from '../schedules/weekly-schedule';
 import { useServerNow } from '../server-time';
 import { Sparkline } from './Sparkline';
 
@@ -36,6 +38,7 @@ export const ComputerCard = memo(function ComputerCard({
   const { id, state, cpuPct, memPct, errorReason, idleSince, reservation, startRequest } = computer;
   // A computer that is stopping, or whose Stop timed out, still reports metrics.
   const hasMetrics = state === 'running' || cpuPct !== null;
+  const stopsAt = getWarnedStopAt(computer);
 
   return (
     <PressableCard
@@ -73,6 +76,11 @@ export const ComputerCard = memo(function ComputerCard({
       {startRequest && state === 'stopped' && (
         <Text variant="caption" color="accent">
           {t('reservations.request.summary', { name: formatActor(startRequest.requester, userId) })}
+        </Text>
+      )}
+      {stopsAt !== null && (
+        <Text variant="caption" color="warning">
+          {t('schedules.stopWarning', { time: formatClockTime(Date.parse(stopsAt)) })}
         </Text>
       )}
       {errorReason !== null && (

@@ -11,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useServices } from '../../services/context';
+import { appendCurrentValue } from '../chart/cpu-statistics';
 import { CpuArea } from '../chart/CpuArea';
 import { computerQueryKeys } from '../query-keys';
 
@@ -56,9 +57,7 @@ export function Sparkline({
     enabled: useIsFocused(),
   });
   const averages = data?.sparklines.find(({ computerId }) => computerId === id)?.cpuPcts ?? [];
-  // A cloud's latest averages arrive minutes late, which is not a gap.
-  const reportedCount = averages.map(average => average !== null).lastIndexOf(true) + 1;
-  const cpuPcts = [...averages.slice(0, reportedCount), cpuPct];
+  const cpuPcts = appendCurrentValue(averages, cpuPct);
 
   return (
     <View

@@ -32,6 +32,15 @@ export function searchComputers(
   return computers.filter(computer => linkIds.includes(computer.linkId) || matchesName(computer));
 }
 
+/** The ids of the computers that are in the error state, or unresolved in one of `alerts`. */
+export function getProblemIds(computers: Computer[], alerts: Alert[]): Set<string> {
+  const problems = [
+    ...computers.filter(({ state }) => state === 'error'),
+    ...alerts.flatMap(alert => alert.computers).filter(({ isResolved }) => !isResolved),
+  ];
+  return new Set(problems.map(({ id }) => id));
+}
+
 /**
  * Alerts, then computers with a problem, then the rest in their given order. An alert about one
  * computer replaces that computer's row. A search or filter keeps only the alerts of its results.
@@ -43,16 +52,11 @@ export function buildListRows(
 ): ListRow[] {
   const computerIds = new Set(computers.map(({ id }) => id));
   const replacedIds = new Set(alerts.map(getAlertComputerId));
-  const alertedIds = new Set(
-    alerts.flatMap(alert =>
-      alert.computers.filter(({ isResolved }) => !isResolved).map(({ id }) => id),
-    ),
-  );
-  const hasProblem = ({ id, state }: Computer): boolean => state === 'error' || alertedIds.has(id);
+  const problemIds = getProblemIds(computers, alerts);
   const remainingComputers = computers.filter(({ id }) => !replacedIds.has(id));
   return [
     ...alerts.filter(alert => !isFiltered || alert.computers.some(({ id }) => computerIds.has(id))),
-    ...remainingComputers.filter(hasProblem),
-    ...remainingComputers.filter(computer => !hasProblem(computer)),
+    ...remainingComputers.filter(({ id }) => problemIds.has(id)),
+    ...remainingComputers.filter(({ id }) => !problemIds.has(id)),
   ];
 }

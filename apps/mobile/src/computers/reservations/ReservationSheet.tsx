@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MINUTE_MS } from '@wardroom/contracts/common';
+import { HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import {
   RESERVATION_NOTE_LENGTH,
   reservationInputSchema,
   type Computer,
+  type Reservation,
+  type ReservationInput,
 } from '@wardroom/contracts/computers';
 import { Column, FieldLabel, Pill, PillRow, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +13,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
+import { useAccount } from '../../account/use-account';
 import { formatRelativeTime } from '../../i18n/format-time';
 import { FormSheet } from '../../shell/FormSheet';
 import { FormTextField } from '../../shell/FormTextField';
@@ -21,7 +24,6 @@ import { useSubmitReservation, type ReservationPurpose } from './use-reservation
 interface ReservationSheetProps {
   purpose: ReservationPurpose;
   computer: Computer;
-  initialNote?: string;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -32,34 +34,53 @@ const DEFAULT_DURATION_MINUTES = 120;
 const formSchema = reservationInputSchema.required();
 const storedFormSchema = z.object({ durationMinutes: z.number(), note: z.string() });
 
+/** Submitting these unchanged keeps the note of `ownReservation`, and does not shorten it. */
+function getInitialValues(ownReservation: Reservation | null, nowMs: number): ReservationInput {
+  if (!ownReservation) return { durationMinutes: DEFAULT_DURATION_MINUTES, note: '' };
+  // `nowMs` is up to a minute old.
+  const remainingMs = Date.parse(ownReservation.endsAt) - nowMs - MINUTE_MS;
+  const durationHours = DURATION_HOURS.find(hours => hours * HOUR_MS >= remainingMs) ?? 24;
+  return { durationMinutes: durationHours * 60, note: ownReservation.note };
+}
+
 export function ReservationSheet({
   purpose,
   computer,
-  initialNote = '',
   isOpen,
   onClose,
 }: ReservationSheetProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useServerNow(MINUTE_MS);
+  const isHolder = useAccount().id === computer.reservation?.holder.id;
   const mutation = useSubmitReservation(purpose, computer.id);
   // A retry keeps the id, so a lost response creates no second reservation or request.
   const [id, setId] = useState(() => generateUuid());
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { durationMinutes: DEFAULT_DURATION_MINUTES, note: initialNote },
+    values: getInitialValues(isHolder ? computer.reservation : null, nowMs),
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });
   useStoredForm(form, isOpen ? `${purpose}:${computer.id}` : null, storedFormSchema);
   const { control, handleSubmit } = form;
   const duration = useController({ control, name: 'durationMinutes' }).field;
   const submitForm = handleSubmit(input =>
-    mutation.mutate({ ...input, id }, { onSuccess: closeSheet }),
+    mutation.mutate({ ...input, id }, { onSuccess: finishForm }),
   );
   const title = t(`reservations.${purpose}.title`, { name: computer.name });
 
   function closeSheet(): void {
     setId(generateUuid());
     onClose();
+  }
+
+  function discardInput(): void {
+    form.reset(undefined, { keepDirtyValues: false });
+  }
+
+  function finishForm(): void {
+    discardInput();
+    closeSheet();
   }
 
   return (
@@ -69,6 +90,7 @@ export function ReservationSheet({
       submitLabel={t(`reservations.${purpose}.submit`)}
       mutation={mutation}
       onSubmit={() => void submitForm()}
+      onCancel={discardInput}
       onClose={closeSheet}
     >
       <Column gap="xs">

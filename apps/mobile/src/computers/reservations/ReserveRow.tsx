@@ -23,7 +23,6 @@ export function ReserveRow({ computer }: { computer: Computer }): ReactElement {
       <ReservationSheet
         purpose="reserve"
         computer={computer}
-        initialNote={reservation?.note}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       />

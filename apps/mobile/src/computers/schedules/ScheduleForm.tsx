@@ -23,6 +23,7 @@ import { useTranslation } from 'react-i18next';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
 import { FormGuard } from '../../shell/FormGuard';
 import { useStoredForm } from '../../shell/use-stored-form';
+import { StopWarnings } from '../actions/ActionWarnings';
 import { useComputerMutation, type ComputerAccess } from '../use-computer';
 import { DEFAULT_TIMES, TimeRow, WeekdayPicker } from './ScheduleFields';
 import { ScheduleSummary } from './ScheduleSummary';
@@ -47,7 +48,7 @@ function createDefaultSettings(): ScheduleSettings {
 export function ScheduleForm({ access }: { access: ComputerAccess }): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { id: computerId, schedule } = access.computer;
+  const { id: computerId, schedule, stopWarnings } = access.computer;
   const form = useForm<Partial<ScheduleSettings>>();
   useStoredForm(form, `schedule:${computerId}`, changesSchema);
   const changes = form.watch();
@@ -71,7 +72,10 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
 
   function getDisabledReason(): string | undefined {
     if (!canEdit) return t('schedules.adminsOnly');
-    return issue && !isRemoval ? t(`schedules.issues.${issue}`) : undefined;
+    if (isRemoval) return undefined;
+    if (access.link.isViewOnly)
+      return t('computers.restrictions.viewOnly', { name: access.link.name });
+    return issue && t(`schedules.issues.${issue}`);
   }
 
   return (
@@ -99,6 +103,8 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
             />
           </ListGroup>
         </ControlsLockContext>
+        {/* A scheduled stop has no confirmation that would show these. */}
+        {settings.stopTime !== null && <StopWarnings warnings={stopWarnings} />}
         {!issue && <ScheduleSummary access={access} settings={settings} />}
         {settings.stopTime !== null && (
           <Banner tone="accent" icon={Bell} message={t('schedules.warningNote')} />

@@ -5,15 +5,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatClockTime } from '../../i18n/format-time';
 import { ReservationSheet } from '../reservations/ReservationSheet';
+import { getWarnedStopAt } from './weekly-schedule';
 
 /** On the detail screen, which the warning's notification opens. */
 export function StopWarningBanner({ computer }: { computer: Computer }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const stopsAt = computer.schedule?.stopStatus === 'warned' ? computer.schedule.nextStopAt : null;
+  const stopsAt = getWarnedStopAt(computer);
   return (
     <>
-      {stopsAt !== null && computer.state === 'running' && (
+      {stopsAt !== null && (
         <Banner
           tone="warning"
           icon={CalendarClock}

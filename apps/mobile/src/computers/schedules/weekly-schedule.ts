@@ -1,5 +1,6 @@
 import {
   isOvernightSchedule,
+  type Computer,
   type Price,
   type ScheduleSettings,
 } from '@wardroom/contracts/computers';
@@ -21,6 +22,11 @@ const HOURS_PER_MONTH = 730;
 /** A Monday, in a zone without daylight saving. */
 const REFERENCE_MONDAY = DateTime.utc(2024, 1, 1);
 
+/** The time of a running computer's scheduled stop, once the team has been warned of it. */
+export function getWarnedStopAt({ state, schedule }: Computer): string | null {
+  return state === 'running' && schedule?.stopStatus === 'warned' ? schedule.nextStopAt : null;
+}
+
 function toHours(time: string): number {
   return Duration.fromISOTime(time).as('hours');
 }
@@ -37,6 +43,8 @@ function formatWeekdays(weekdays: number[]): string {
   const digits = weekdays.join('');
   if (digits === '1234567') return i18n.t('schedules.everyDay');
   if (digits === '12345') return i18n.t('schedules.weekdays');
+  if (weekdays.length === 1)
+    return i18n.t('schedules.everyWeekday', { weekday: formatWeekday(Number(digits), 'long') });
   return weekdays.map(weekday => formatWeekday(weekday, 'short')).join(', ');
 }
 

@@ -6,19 +6,21 @@ import {
   type Price,
 } from '@wardroom/contracts/computers';
 import { Text, useShowToast } from '@wardroom/design';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 import { refreshQueries } from '../../api/query-client';
 import { i18n } from '../../i18n/i18n';
 import { CurrencySelect } from '../../receipts/review/fields/CurrencyField';
 import { useServices } from '../../services/context';
 import { FormSheet } from '../../shell/FormSheet';
 import { FormTextField } from '../../shell/FormTextField';
+import { useStoredForm } from '../../shell/use-stored-form';
+import { computerQueryKeys } from '../query-keys';
 import { priceInputSchema } from './price-input';
 import { formatPrice } from './usage-text';
-import { USAGE_QUERY_KEY } from './use-usage';
 
 interface PriceSheetProps {
   usage: ComputerUsage;
@@ -27,6 +29,8 @@ interface PriceSheetProps {
   isOpen: boolean;
   onClose: () => void;
 }
+
+const storedFormSchema = z.object({ amount: z.string(), currency: z.string() });
 
 function getEmptyAmountHint({ providerPrice, hasCustomPrice }: ComputerUsage): string | undefined {
   if (providerPrice) return i18n.t('usage.price.resetHint', { price: formatPrice(providerPrice) });
@@ -46,7 +50,8 @@ export function PriceSheet({
     amount: (usage.hasCustomPrice && usage.hourlyPrice?.amount) || '',
     currency: usage.hourlyPrice?.currency ?? teamCurrency,
   };
-  const form = useForm({ resolver: zodResolver(priceInputSchema), defaultValues: savedValues });
+  const form = useForm({ resolver: zodResolver(priceInputSchema), values: savedValues });
+  useStoredForm(form, isOpen ? `price:${usage.id}` : null, storedFormSchema);
   const currency = useController({
     control: form.control,
     name: 'currency',
@@ -63,13 +68,8 @@ export function PriceSheet({
       showToast(t('usage.price.saved'));
     },
     // The price may have been saved although the response was lost.
-    onSettled: () => void refreshQueries(queryClient, USAGE_QUERY_KEY),
+    onSettled: () => void refreshQueries(queryClient, computerQueryKeys.usage),
   });
-
-  const resetForm = useEffectEvent(() => form.reset(savedValues));
-  useEffect(() => {
-    if (isOpen) resetForm();
-  }, [isOpen]);
 
   const title = t('usage.price.title', { name: usage.name });
   return (
@@ -79,6 +79,7 @@ export function PriceSheet({
       submitLabel={t('common.save')}
       mutation={mutation}
       onSubmit={() => void form.handleSubmit(price => mutation.mutate(price))()}
+      onCancel={() => form.reset()}
       onClose={onClose}
     >
       <Text role="heading" variant="title">

@@ -106,6 +106,7 @@ export function UsageList({
       />
       {lastEditedUsage && (
         <PriceSheet
+          key={lastEditedUsage.id}
           usage={lastEditedUsage}
           teamCurrency={currency}
           isOpen={editedUsage !== null}

@@ -4,17 +4,15 @@ import { ListRow } from '@wardroom/design';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactElement } from 'react';
 import { i18n } from '../../i18n/i18n';
-import { formatCostBasis, formatCosts, formatUsageTime } from './usage-text';
+import { formatCostBasis, formatCosts } from './usage-text';
 import { useComputerUsage } from './use-usage';
 
 function getRowText(usage: ComputerUsage | undefined): { title: string; subtitle: string } {
-  if (!usage) return { title: i18n.t('usage.title'), subtitle: i18n.t('usage.description') };
-  const subtitle = usage.hourlyPrice ? formatCostBasis(usage) : i18n.t('usage.noPrice');
-  if (usage.costs.length > 0)
-    return { title: i18n.t('usage.monthCost', { cost: formatCosts(usage.costs) }), subtitle };
+  if (!usage?.costs.length)
+    return { title: i18n.t('usage.title'), subtitle: i18n.t('usage.description') };
   return {
-    title: i18n.t('usage.monthTime', { time: formatUsageTime(usage.runningMinutes) }),
-    subtitle,
+    title: i18n.t('usage.monthCost', { cost: formatCosts(usage.costs) }),
+    subtitle: formatCostBasis(usage),
   };
 }
 

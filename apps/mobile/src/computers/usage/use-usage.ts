@@ -9,8 +9,6 @@ import {
 import { useServices } from '../../services/context';
 import { computerQueryKeys } from '../query-keys';
 
-export const USAGE_QUERY_KEY = [...computerQueryKeys.all, 'usage'];
-
 /** By default the whole team's usage in the current month. */
 export function useUsageReport(
   teamId: string,
@@ -18,7 +16,7 @@ export function useUsageReport(
 ): UseQueryResult<UsageReport> {
   const { api } = useServices();
   return useQuery({
-    queryKey: [...USAGE_QUERY_KEY, teamId, query],
+    queryKey: [...computerQueryKeys.usage, teamId, query],
     queryFn: () => api.request(getUsageEndpoint, { params: { teamId }, query }),
     enabled: useIsFocused(),
   });

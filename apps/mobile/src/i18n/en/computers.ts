@@ -114,6 +114,7 @@ export const computers = {
     title: 'Activity',
     empty: 'Starts, stops and restarts will be listed here.',
     seeAll: 'See all',
+    showOlder: 'Show older activity',
     retention: 'Activity is kept for {{days}} days.',
     withTime: '{{description}} {{time}}',
     scheduled: {
@@ -299,6 +300,10 @@ export const computers = {
     stop_warning: {
       title: '{{name}} is about to stop',
       body: 'It’s scheduled for {{time}}. Reserve it to keep it running.',
+    },
+    stopWarnings: {
+      title: '{{total}} computers are about to stop',
+      body: 'They’re scheduled for {{time}}. Reserve one to keep it running.',
     },
   },
   teamCard: {

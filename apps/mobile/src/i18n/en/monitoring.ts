@@ -15,6 +15,7 @@ export const alerts = {
   linkFailing: 'Lost contact with {{linkName}}',
   sentences: {
     stopped: 'It stopped {{time}}, and no one here stopped it',
+    error: 'It had a problem {{time}}, and isn’t running again yet',
     scheduled_start_failed: 'Its scheduled start failed {{time}}',
     scheduled_stop_failed: 'Its scheduled stop failed {{time}}',
   },
@@ -95,6 +96,7 @@ export const schedules = {
   searchTimeZones: 'Search for a city or country',
   noTimeZones: 'No time zone matches. Try a larger city nearby.',
   everyDay: 'Every day',
+  everyWeekday: 'Every {{weekday}}',
   weekdays: 'Weekdays',
   summary: {
     both: '{{days}}, {{start}} to {{stop}}',
@@ -113,6 +115,7 @@ export const schedules = {
     'The team is warned 15\u00A0minutes before it stops. A reservation keeps it running.',
   stopWarning: 'Scheduled to stop at {{time}}',
   keepRunning: 'Keep running',
+  chooseComputer: 'Which one do you need?',
   issues: {
     no_times: 'Turn on a start or a stop',
     equal_times: 'Choose different times to start and to stop',

@@ -21,7 +21,6 @@ export const usage = {
   byComputer: 'By computer',
   byDay: 'By day',
   monthCost: 'About {{cost}} this month',
-  monthTime: 'Ran for {{time}} this month',
   noPrice: 'No price set',
   breakdown: {
     runningMinutes: 'Running',
