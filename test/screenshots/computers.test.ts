@@ -11,7 +11,7 @@ import {
   openComputer,
   scrubChart,
 } from '../e2e/support/computers';
-import { test } from '../e2e/support/fixtures';
+import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
@@ -59,6 +59,12 @@ test('captures the detail', async ({ openPhone }) => {
   await captureScreen(phone, 'computers-detail-rows', { scrollTarget: phone.getText(/^Updated/) });
   await phone.getButton('See all').click();
   await captureWithText(phone, 'Tomás Ortega restarted it', 'computers-activity');
+  await phone.getText('Tomás Ortega restarted it').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    await expect(phone.getText(/^Activity is kept/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await captureScreen(phone, 'computers-activity-end');
   await phone.getButton('Back').click();
 
   await phone.getButton('Stop').click();
@@ -83,7 +89,7 @@ for (const [name, expectedText, computerFields, actionFields] of [
   [
     'unconfirmed',
     /didn’t confirm/,
-    { state: 'stopping' },
+    { state: 'stopping', memPct: 94 },
     { outcome: 'pending', isUnconfirmed: true, finishedAt: null },
   ],
 ]) {

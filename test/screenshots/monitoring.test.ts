@@ -45,10 +45,18 @@ test('captures a start request and a scheduled stop', async ({ openPhone }) => {
   await phone.getButton('Send request').click();
   await phone.getButton('Back').click();
 
-  const stopTime = DateTime.utc().plus({ minutes: 15 }).toFormat('HH:mm');
-  await admin.request(saveScheduleEndpoint, {
-    params: { computerId: await getComputerId('render-01') },
-    body: { stopTime, weekdays: [1, 2, 3, 4, 5, 6, 7], timeZone: 'UTC' },
+  // With the extra seconds, both warnings are on time and so name the same stop.
+  const stopTime = DateTime.utc().plus({ minutes: 15, seconds: 15 }).toFormat('HH:mm');
+  for (const name of ['render-01', 'build-linux']) {
+    await admin.request(saveScheduleEndpoint, {
+      params: { computerId: await getComputerId(name) },
+      body: { stopTime, weekdays: [1, 2, 3, 4, 5, 6, 7], timeZone: 'UTC' },
+    });
+  }
+  const warning = phone.getText(/^Scheduled to stop/).first();
+  await warning.waitFor(PROVIDER_WAIT);
+  await captureScreen(phone, 'computers-list-stop-warning', {
+    scrollTarget: getComputerCard(phone, 'render-01'),
   });
   await openComputer(phone, 'render-01');
   await captureWithText(phone, 'Keep running', 'computers-detail-stop-warning');
@@ -56,6 +64,8 @@ test('captures a start request and a scheduled stop', async ({ openPhone }) => {
   await openTeamConversation(phone);
   await captureWithText(phone, 'Keep running', 'team-conversation-stop-warning');
   await phone.getButton('Keep running').click();
+  await captureWithText(phone, 'Which one do you need?', 'team-conversation-keep-running');
+  await phone.sheet.getByRole('button', { name: 'render-01' }).click();
   await captureWithText(phone, 'Reserve render-01', 'reservation-form');
   await phone.getButton('Reserve it').click();
   await phone.getButton('Withdraw').click();

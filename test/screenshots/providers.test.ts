@@ -93,3 +93,19 @@ test('captures usage', async ({ openPhone }) => {
   await captureScreen(phone, 'usage-by-day');
   await captureQueryStates(phone, 'usage', { path: '/usage', openScreen: () => openUsage(phone) });
 });
+
+test('captures the usage of a new link', async ({ openPhone }) => {
+  const { owner } = await createLinkedTeam();
+  const phone = await openPhone(owner);
+  await openUsage(phone);
+  await captureWithText(phone, 'Running time', 'usage-new');
+  await phone.app.getByRole('tab', { name: 'By day' }).click();
+  await captureScreen(phone, 'usage-unknown-days');
+  await phone.getButton('Back').click();
+
+  await phone.page.route('**/usage', async route => {
+    await route.fulfill({ json: { ...(await (await route.fetch()).json()), computers: [] } });
+  });
+  await openUsage(phone);
+  await captureWithText(phone, 'No usage yet', 'usage-empty');
+});

@@ -9,17 +9,15 @@ import {
 import { createTestServices } from '../../../../test/app/test-services';
 import { syncComputerNotifications } from './notifications';
 
+function buildNotice({ id: computerId, teamId, name: computerName }, kind) {
+  const expiresAt = '2030-01-01T19:00:00.000Z';
+  return { id: randomUUID(), kind, teamId, computerId, computerName, actor: TEAMMATE, expiresAt };
+}
+
 it('notifies of an alert and a notice once across background checks', async () => {
   const computer = buildComputer();
   const { server } = createComputersServer({ alerts: [buildAlert([computer])] });
-  const notice = {
-    id: randomUUID(),
-    kind: 'stop_requested',
-    computerId: computer.id,
-    computerName: computer.name,
-    actor: TEAMMATE,
-    expiresAt: computer.updatedAt,
-  };
+  const notice = buildNotice(computer, 'stop_requested');
   server.handleRequest(listComputerNoticesEndpoint, { notices: [notice] });
   const { services, capabilities } = await createTestServices({ server });
 
@@ -30,4 +28,20 @@ it('notifies of an alert and a notice once across background checks', async () =
     { title: 'render-01 stopped unexpectedly', linkPath: `computers/${computer.id}` },
     { title: 'Dr. Sam Lee asked to stop render-01' },
   ]);
+});
+
+it('merges thirty stop warnings into one silently updated notification', async () => {
+  const { server } = createComputersServer();
+  const notices = Array.from({ length: 30 }, () => buildNotice(buildComputer(), 'stop_warning'));
+  server.handleRequest(listComputerNoticesEndpoint, { notices });
+  const { services, capabilities } = await createTestServices({ server });
+
+  await syncComputerNotifications(services);
+
+  const shown = capabilities.notifications.showNotification.mock.calls.flat();
+  const cancelledIds = capabilities.notifications.cancelNotification.mock.calls.flat();
+  const titlesById = new Map(shown.map(({ id, title }) => [id, title]));
+  for (const id of cancelledIds) titlesById.delete(id);
+  expect([...titlesById.values()]).toEqual(['30 computers are about to stop']);
+  expect(shown.filter(({ isSilent }) => !isSilent)).toHaveLength(1);
 });

@@ -38,23 +38,49 @@ export function cancelAlertNotification(services: Services, alert: Alert): Promi
   return cancelNotification(services, getAlertNotificationKey(alert));
 }
 
-/** Fetches the user's notices, of which each notifies once. */
-export async function notifyOfNotices(services: Services): Promise<ComputerNotice[]> {
-  const { notices } = await services.api.request(listComputerNoticesEndpoint);
-  for (const { id, kind, computerId, computerName, actor, expiresAt } of [...notices].reverse()) {
-    const values = {
-      name: computerName,
-      actor: getDisplayName(actor),
-      time: formatRelativeTime(Date.parse(expiresAt), services.serverClock.now()),
-    };
-    await showNotification(services, {
+/** `earlierNotices` have already been shown. */
+async function notifyOfNotice(
+  services: Services,
+  { id: eventId, kind, teamId, computerId, computerName, actor, expiresAt }: ComputerNotice,
+  earlierNotices: ComputerNotice[],
+): Promise<void> {
+  const time = formatRelativeTime(Date.parse(expiresAt), services.serverClock.now());
+  const earlierWarnings = earlierNotices.filter(
+    other =>
+      other.kind === 'stop_warning' && other.teamId === teamId && other.expiresAt === expiresAt,
+  );
+  const [firstWarning] = earlierWarnings;
+  // A team's warnings for one time share a notification, which is updated silently.
+  if (kind === 'stop_warning' && firstWarning) {
+    await cancelNotification(services, {
       kind: 'computerNotice',
-      subjectId: computerId,
-      eventId: id,
-      title: i18n.t(`computers.notices.${kind}.title`, values),
-      body: i18n.t(`computers.notices.${kind}.body`, values),
+      subjectId: firstWarning.computerId,
+    });
+    return showNotification(services, {
+      kind: 'teamNotice',
+      subjectId: teamId,
+      eventId,
+      isSilent: true,
+      title: i18n.t('computers.notices.stopWarnings.title', { total: earlierWarnings.length + 1 }),
+      body: i18n.t('computers.notices.stopWarnings.body', { time }),
     });
   }
+
+  const values = { name: computerName, actor: getDisplayName(actor), time };
+  return showNotification(services, {
+    kind: 'computerNotice',
+    subjectId: computerId,
+    eventId,
+    title: i18n.t(`computers.notices.${kind}.title`, values),
+    body: i18n.t(`computers.notices.${kind}.body`, values),
+  });
+}
+
+/** Fetches the user's notices, of which each notifies once. */
+export async function notifyOfNotices(services: Services): Promise<ComputerNotice[]> {
+  const notices = (await services.api.request(listComputerNoticesEndpoint)).notices.reverse();
+  for (const [index, notice] of notices.entries())
+    await notifyOfNotice(services, notice, notices.slice(0, index));
   return notices;
 }
 

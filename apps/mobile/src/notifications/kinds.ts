@@ -24,5 +24,6 @@ export const NOTIFICATION_KINDS = {
   teamAlert: { channel: 'alerts', pathTemplate: 'teams/{subjectId}/computers' },
   computerAction: { channel: 'computers', pathTemplate: 'computers/{subjectId}' },
   computerNotice: { channel: 'reservations', pathTemplate: 'computers/{subjectId}' },
+  teamNotice: { channel: 'reservations', pathTemplate: 'teams/{subjectId}/computers' },
 } satisfies Record<string, KindDefinition>;
 export type NotificationKind = keyof typeof NOTIFICATION_KINDS;

@@ -41,7 +41,11 @@ function formatEvent(event: SystemEvent, names: Names, message: LocalMessage): s
       return i18n.t('systemMessages.reservationEnded', { ...names, name: event.computerName });
     case 'stop_warning': {
       const time = formatClockTime(Date.parse(event.stopsAt));
-      return i18n.t('systemMessages.stopWarning', { name: event.computerName, time });
+      return i18n.t('systemMessages.stopWarning', {
+        name: event.computerName,
+        count: event.otherCount,
+        time,
+      });
     }
   }
 }

@@ -1,24 +1,15 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { Card, Column, Pill, spacing } from '@wardroom/design';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Card, spacing } from '@wardroom/design';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '../../api/api-error';
 import type { SystemCardProps } from '../../chat/system/SystemMessageRow';
 import { formatRelativeTime } from '../../i18n/format-time';
 import { AlertCard, AlertHeading } from '../alerts/AlertCard';
 import { useAlert } from '../alerts/use-alerts';
-import { ReservationSheet } from '../reservations/ReservationSheet';
 import { useServerNow } from '../server-time';
-import { useComputer } from '../use-computer';
+import { KeepRunningButton } from './KeepRunningButton';
 import { StartRequestCard } from './StartRequestCard';
-
-interface KeepRunningButtonProps {
-  teamId: string;
-  computerId: string;
-  stopsAt: string;
-}
 
 /** Shows the team conversation's messages about computers as live cards. */
 export function ComputerMessage({
@@ -45,7 +36,7 @@ export function ComputerMessage({
       return (
         <>
           {children}
-          <KeepRunningButton {...event} teamId={teamId} />
+          <KeepRunningButton teamId={teamId} stopsAt={event.stopsAt} />
         </>
       );
     default:
@@ -73,39 +64,4 @@ function AlertMessage({
   );
 }
 
-/** Offered for as long as the stop that the message warns of is still ahead. */
-function KeepRunningButton({
-  teamId,
-  computerId,
-  stopsAt,
-}: KeepRunningButtonProps): ReactElement | null {
-  const { t } = useTranslation();
-  const computer = useComputer(teamId, computerId).access?.computer;
-  const [isOpen, setIsOpen] = useState(false);
-  if (!computer) return null;
-  const { schedule } = computer;
-  return (
-    <>
-      {schedule?.stopStatus === 'warned' && schedule.nextStopAt === stopsAt && (
-        <Column align="center" style={styles.button}>
-          <Pill
-            icon={Bookmark}
-            label={t('schedules.keepRunning')}
-            onPress={() => setIsOpen(true)}
-          />
-        </Column>
-      )}
-      <ReservationSheet
-        purpose="reserve"
-        computer={computer}
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  alert: { paddingVertical: spacing.xs },
-  button: { paddingBottom: spacing.sm },
-});
+const styles = StyleSheet.create({ alert: { paddingVertical: spacing.xs } });

@@ -65,7 +65,12 @@ function CopyableCode({ code }: { code: string }): ReactElement {
           {code}
         </Text>
       </ScrollView>
-      <IconButton icon={Copy} color="accent" label={t('providers.form.copy')} onPress={() => copyText(code)} />
+      <IconButton
+        icon={Copy}
+        color="accent"
+        label={t('providers.form.copy')}
+        onPress={() => copyText(code)}
+      />
     </Row>
   );
 }

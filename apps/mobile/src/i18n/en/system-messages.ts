@@ -15,5 +15,7 @@ export const systemMessages = {
   photoRemoved: '{{actor}} removed the group photo',
   reserved: '{{actor}} reserved {{name}} until {{time}}',
   reservationEnded: '{{actor}} ended the reservation of {{name}}',
-  stopWarning: '{{name}} is scheduled to stop at {{time}}',
+  stopWarning_zero: '{{name}} is scheduled to stop at {{time}}',
+  stopWarning_one: '{{name}} and {{count}} other computer are scheduled to stop at {{time}}',
+  stopWarning_other: '{{name}} and {{count}} others are scheduled to stop at {{time}}',
 } as const;
