@@ -11,7 +11,13 @@ import { DAY_MS } from '@wardroom/contracts/common';
 import { listBlockedUsersEndpoint, listChatRequestsEndpoint } from '@wardroom/contracts/discovery';
 import { StyleSheet } from 'react-native';
 import { createPickedFile } from '../../../../test/app/attachment-fixtures';
-import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import {
+  createDocument,
+  createFakeChatServer,
+  MAYA,
+  PRIYA,
+  TOMAS,
+} from '../../../../test/app/fake-chat-server';
 import { renderApp } from '../../../../test/app/render-app';
 import * as linkSegments from '../shell/link-segments';
 
@@ -430,6 +436,15 @@ describe('long press', () => {
     await user.press(getButton('Copy'));
 
     expect(capabilities.copyText).toHaveBeenCalledWith('hello');
+  });
+
+  it('is a screen reader action of a file without a caption', async () => {
+    const attachment = createDocument({ id: randomUUID() });
+    await openConversation({ messages: [[TOMAS, '', { attachment }]] });
+
+    fireEvent(await findButton(/Shot list/), 'accessibilityAction');
+
+    expect(getButton('Reply')).toBeOnTheScreen();
   });
 
   it('removes a message that is deleted for the user', async () => {

@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/context';
+import { getLongPressActionProps } from '../../shell/long-press-action';
 import { cancelDownload } from '../attachment-cache';
 import { shortenFileName } from '../file-name';
 import { formatDocumentDetails, formatFileSize, formatTransferredSize } from '../format';
@@ -65,6 +66,7 @@ export function DocumentRow({
         aria-busy={progress !== undefined}
         onPress={progress === undefined ? () => openAttachment(attachment) : undefined}
         onLongPress={onLongPress}
+        {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
         style={styles.button}
       >
         {progress === undefined && <IconTile icon={getDocumentIcon(name)} size={TILE_SIZE} />}

@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import type { LocalAttachment } from '../../database/stored-attachment';
+import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useAttachmentUri } from '../use-attachment-uri';
 import { ThumbnailOverlay } from './ThumbnailOverlay';
 
@@ -36,8 +37,8 @@ export function MediaTile({
   isLarge,
   isCovered,
   onPress,
+  onLongPress,
   style,
-  ...touchableProps
 }: MediaTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -56,8 +57,9 @@ export function MediaTile({
   return (
     <Touchable
       aria-label={t(kind === 'video' ? 'attachments.playVideo' : 'attachments.openPhoto')}
-      {...touchableProps}
       onPress={handlePress}
+      onLongPress={onLongPress}
+      {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
       style={[styles.tile, style]}
     >
       {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}

@@ -8,6 +8,7 @@ import { AttachmentContent } from '../../attachments/AttachmentContent';
 import type { AttachmentContentProps } from '../../attachments/content/content-props';
 import { getContentWidth } from '../../attachments/content/thumbnail-size';
 import { MEDIA_GRID_WIDTH, MediaGrid } from '../../attachments/MediaGrid';
+import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { useChatEngine } from '../ChatProvider';
 import type { UploadProgress } from '../engine/uploader';
@@ -52,12 +53,17 @@ export function MessageContent(props: MessageContentProps): ReactElement {
   return <MessageText {...props} />;
 }
 
-function DeletedMessage({ message }: MessageContentProps): ReactElement {
+function DeletedMessage({ message, onLongPress }: MessageContentProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="sm">
       <Icon glyph={Ban} size={14} color="muted" />
-      <Text variant="message" color="muted" style={styles.deletedText}>
+      <Text
+        variant="message"
+        color="muted"
+        {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
+        style={styles.deletedText}
+      >
         {t('chat.messages.deleted')}
       </Text>
       <MessageStatus message={message} isOutgoing={false} />

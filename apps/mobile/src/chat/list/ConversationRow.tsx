@@ -11,6 +11,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
 import { formatTimeOrDay } from '../../i18n/format-time';
+import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useNow } from '../../shell/use-now';
 import { formatPreview, getConversationTitle, summarizeDraft } from '../conversation-text';
 import { ConversationAvatar } from '../ConversationAvatar';
@@ -83,8 +84,7 @@ export const ConversationRow = memo(function ConversationRow({
       isUnread={isEmphasized}
       onPress={() => navigation.navigate('Conversation', { conversationId })}
       onLongPress={openMenu}
-      accessibilityActions={openMenu && [{ name: 'longpress', label: t('conversations.options') }]}
-      onAccessibilityAction={openMenu}
+      {...getLongPressActionProps(t('conversations.options'), openMenu)}
     >
       {state === 'pending' && <Icon glyph={Clock} size={14} color="muted" />}
       {state === 'failed' && <Icon glyph={CircleAlert} size={14} color="danger" />}

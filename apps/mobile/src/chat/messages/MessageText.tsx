@@ -6,6 +6,7 @@ import { RIGHT_TO_LEFT_CHARACTER } from '../../i18n/i18n';
 import { getTextAlignment } from '../../i18n/text-alignment';
 import { useServices } from '../../services/context';
 import { splitMessageSegments } from '../../shell/link-segments';
+import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useShowError } from '../../shell/use-show-error';
 import { InlineStatus, MessageStatus, type MessageStatusProps } from './MessageStatus';
 
@@ -50,8 +51,7 @@ export function MessageText({ message, isOutgoing, onLongPress }: MessageTextPro
       variant="message"
       color={isOutgoing ? 'white' : 'text'}
       align={getTextAlignment(message.body)}
-      accessibilityActions={onLongPress && [{ name: 'showActions', label: t('chat.actions.open') }]}
-      onAccessibilityAction={onLongPress}
+      {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
     >
       <NativeText>{segments}</NativeText>
       {spacer}
