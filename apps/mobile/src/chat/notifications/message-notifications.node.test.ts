@@ -41,6 +41,17 @@ it('shows the text when previews are on', async () => {
   expect(showNotification.mock.calls).toMatchObject([[{ body: 'The render is done' }]]);
 });
 
+it('omits the text of a disappearing message when previews are on', async () => {
+  const { device, receiveMessage, showNotification } = await startNotifyingDevice({
+    expiryDays: 1,
+  });
+  await writePreference(device.services.database, MESSAGE_PREVIEWS_ENABLED, true);
+
+  await receiveMessage();
+
+  expect(showNotification.mock.calls).toMatchObject([[{ body: 'New message' }]]);
+});
+
 it('shows none when message notifications are off', async () => {
   const { device, receiveMessage, showNotification } = await startNotifyingDevice();
   await writePreference(device.services.database, CHANNEL_PREFERENCES.messages, false);

@@ -96,7 +96,9 @@ export async function updateNotification(
   const message = unreadRecords.find(record =>
     isNotifiable(engine, conversation, record.value),
   )?.value;
-  const hasPreview = await readPreference(database, MESSAGE_PREVIEWS_ENABLED);
+  // A closed app cannot remove a notification when its message expires.
+  const hasPreview =
+    !message?.expiresAtMs && (await readPreference(database, MESSAGE_PREVIEWS_ENABLED));
   const key = { kind: 'message', subjectId: conversation.id } as const;
   if (!message || engine.isStopped) return cancelNotification(engine.services, key);
   await showNotification(engine.services, {
