@@ -34,6 +34,23 @@ it('gives the oldest loaded message no day separator while older messages remain
 });
 
 it.each([
+  ['nothing else', {}, 1],
+  ['a caption', { body: 'First' }, 2],
+  ['a reaction', { reactions: { tomas: '👍' } }, 2],
+  ['a failed upload', { state: 'failed' }, 2],
+  ['a pending deletion', { pendingChanges: { deletion: true } }, 2],
+])('builds the rows of an album whose first photo has %s', (_title, fields, rowCount) => {
+  const photo = {
+    ...createMessage('maya', '2027-01-08T09:00'),
+    albumId: 'album',
+    body: '',
+    attachment: { kind: 'image' },
+  };
+
+  expect(buildMessageItems([{ ...photo, ...fields }, photo], false)).toHaveLength(rowCount);
+});
+
+it.each([
   ['one line', { body: 'hello' }, 0],
   ['a paragraph', { body: 'word '.repeat(30) }, 2],
   ['many short lines', { body: 'a\n'.repeat(40) }, 5],
