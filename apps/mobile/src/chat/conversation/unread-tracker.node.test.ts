@@ -1,6 +1,5 @@
 import { advanceTime, startDevice } from '../../../../../test/app/chat-device';
 import { createFakeChatServer, MAYA, TOMAS } from '../../../../../test/app/fake-chat-server';
-import { SYNC_RETRY_DELAY_MS } from '../engine/sync-scheduler';
 import { MessageHistory } from '../messages/message-history';
 import { UnreadTracker } from './unread-tracker';
 

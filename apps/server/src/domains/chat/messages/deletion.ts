@@ -7,7 +7,6 @@ import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../../context';
-import type { Executor } from '../../../infrastructure/database/connection';
 import { broadcastEvent } from '../../../infrastructure/realtime/broadcast';
 import { hiddenMessages, messages } from '../tables';
 import { publishMessageChange } from './delivery';
