@@ -139,7 +139,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
   },
-  pages: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  pages: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.xxl },
   page: { width: '100%', borderRadius: spacing.xs },
   placeholder: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   badge: {

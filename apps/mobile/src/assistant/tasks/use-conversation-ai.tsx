@@ -1,8 +1,16 @@
 import type { AiTask } from '@wardroom/contracts/assistant';
 import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
 import { countCharacters, isBlankText } from '@wardroom/contracts/common';
-import { IconButton, spacing, TextButton, useShowToast, type MenuItem } from '@wardroom/design';
+import {
+  Chip,
+  IconButton,
+  spacing,
+  Touchable,
+  useShowToast,
+  type MenuItem,
+} from '@wardroom/design';
 import Languages from 'lucide-react-native/icons/languages';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,11 +59,16 @@ export function useConversationAi(
         const since = new Date(firstMessage.createdAtMs).toISOString();
         return (
           isOn && (
-            <TextButton
-              tone="accentSecondary"
-              label={t('chatAi.tasks.summarize.action')}
+            <Touchable
+              hitSlop={spacing.md}
               onPress={() => setTask({ kind: 'summarize', conversationId, since })}
-            />
+            >
+              <Chip
+                tone="accentSecondary"
+                icon={Sparkles}
+                label={t('chatAi.tasks.summarize.action')}
+              />
+            </Touchable>
           )
         );
       },

@@ -45,11 +45,6 @@ export function PeriodPicker({
 }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const { unit, from, to } = period;
-  const summaryText = (
-    <Text aria-live="polite" variant="caption" color="muted" align="center">
-      {summary}
-    </Text>
-  );
 
   function selectUnit(newUnit: PeriodUnit): void {
     const lastDate = to < today ? to : today;
@@ -77,39 +72,40 @@ export function PeriodPicker({
         value={unit}
         onChange={selectUnit}
       />
-      {unit === 'dates' ? (
-        <Column gap="sm">
+      <Column gap={unit === 'dates' ? 'sm' : undefined}>
+        {unit === 'dates' ? (
           <FieldPair minFieldWidth={DATE_FIELD_MIN_WIDTH}>
             {renderDateField('from')}
             {renderDateField('to')}
           </FieldPair>
-          {summaryText}
-        </Column>
-      ) : (
-        <Row style={styles.stepper}>
-          <IconButton
-            icon={ChevronLeft}
-            label={t('receipts.export.earlier')}
-            onPress={() => onChange(getPeriod(unit, from, -1))}
-          />
-          <Column isFlexible>
-            <Text variant="heading" align="center">
-              {formatPeriod(unit, period)}
-            </Text>
-            {summaryText}
-          </Column>
-          <IconButton
-            icon={ChevronRight}
-            label={t('receipts.export.later')}
-            isDisabled={to >= today}
-            onPress={() => onChange(getPeriod(unit, from, 1))}
-          />
-        </Row>
-      )}
+        ) : (
+          <Row style={styles.stepper}>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('receipts.export.earlier')}
+              onPress={() => onChange(getPeriod(unit, from, -1))}
+            />
+            <Column isFlexible>
+              <Text variant="heading" align="center">
+                {formatPeriod(unit, period)}
+              </Text>
+            </Column>
+            <IconButton
+              icon={ChevronRight}
+              label={t('receipts.export.later')}
+              isDisabled={to >= today}
+              onPress={() => onChange(getPeriod(unit, from, 1))}
+            />
+          </Row>
+        )}
+        <Text aria-live="polite" variant="caption" color="muted" align="center">
+          {summary}
+        </Text>
+      </Column>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { marginHorizontal: -spacing.sm, marginVertical: spacing.xs },
+  stepper: { marginHorizontal: -spacing.sm },
 });
