@@ -188,7 +188,7 @@ it('withdraws AI consent', async () => {
 
   await user.press(screen.getByRole('switch', { name: 'AI features' }));
 
-  await screen.findByText('Nothing more is sent to the AI model');
+  await screen.findByText('AI is off for you. Others can still use it in chats where it’s on.');
   expect(screen.getByRole('switch', { name: 'AI features' })).not.toBeChecked();
 });
 

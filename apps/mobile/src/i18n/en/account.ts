@@ -27,7 +27,7 @@ export const account = {
       subtitle: 'Share yours to see others’',
     },
     ai: 'AI features',
-    aiTurnedOff: 'Nothing more is sent to the AI model',
+    aiTurnedOff: 'AI is off for you. Others can still use it in chats where it’s on.',
   },
   about: {
     title: 'About',
