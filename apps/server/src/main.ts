@@ -1,9 +1,16 @@
 import { createDependencies } from './dependencies';
+import type { ServerContext } from './domains/context';
 import { parseConfig } from './infrastructure/config/config';
+import { isDatabaseResponding } from './infrastructure/database/connection';
 import { runProcess, waitForShutdownSignal } from './infrastructure/process';
 import { SHUTDOWN_GRACE_PERIOD_MS, startServer } from './server';
 
-const SHUTDOWN_TIMEOUT_MS = SHUTDOWN_GRACE_PERIOD_MS + 5000;
+/** A shutdown waits for the jobs in flight, and a query to a frozen database never ends. */
+async function exitIfDatabaseFrozen({ database, logger }: ServerContext): Promise<void> {
+  if (await isDatabaseResponding(database)) return;
+  logger.error('shutdown aborted, because the database does not respond');
+  process.exit(1);
+}
 
 await runProcess(async () => {
   const config = parseConfig(process.env);
@@ -13,11 +20,7 @@ await runProcess(async () => {
   logger.info({ host: config.HOST, port: server.port }, 'server started');
 
   await shutdownSignal;
-  // A query to a frozen database never ends, and `stop` waits for it.
-  setTimeout(() => {
-    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'shutdown timed out');
-    process.exit(1);
-  }, SHUTDOWN_TIMEOUT_MS).unref();
+  setInterval(() => void exitIfDatabaseFrozen(server.context), SHUTDOWN_GRACE_PERIOD_MS).unref();
   await server.stop();
   logger.info('server stopped');
 });

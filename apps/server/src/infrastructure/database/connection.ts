@@ -3,8 +3,10 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { isLoopbackHost } from '../config/fields';
 import type { Logger } from '../logger';
+import { waitWithTimeout } from '../timeout';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+export const PING_TIMEOUT_MS = 2000;
 /** By default, a query would wait two hours for a database host that fails without a TCP reset. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
 /** Each job runner keeps one of these connections for LISTEN. */
@@ -52,4 +54,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const database = drizzle({ client: pool, casing: CASING });
   database.transaction = createTransactionRunner(pool);
   return database;
+}
+
+export function isDatabaseResponding(database: Database): Promise<boolean> {
+  return waitWithTimeout(database.execute('SELECT 1'), PING_TIMEOUT_MS).catch(() => false);
 }

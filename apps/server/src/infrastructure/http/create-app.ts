@@ -1,10 +1,9 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { getHealthEndpoint } from '@wardroom/contracts/common';
-import { sql } from 'drizzle-orm';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { AppError } from '../app-error';
-import { waitWithTimeout } from '../timeout';
+import { isDatabaseResponding, PING_TIMEOUT_MS } from '../database/connection';
 import {
   createErrorResponse,
   createRequestLogger,
@@ -17,15 +16,12 @@ import { RequestLimiter } from './request-limiter';
 import { createRoute, type HttpEnvironment, type Route } from './route';
 import type { TransportContext } from './transport-context';
 
-const HEALTH_TIMEOUT_MS = 2000;
-
 function createHealthRoute({ database }: TransportContext): Route {
   return createRoute(getHealthEndpoint, async () => {
-    const isReachable = await waitWithTimeout(database.execute(sql`SELECT 1`), HEALTH_TIMEOUT_MS);
-    if (!isReachable)
+    if (!(await isDatabaseResponding(database)))
       throw new AppError(
         'internal_error',
-        `no response from the database in ${HEALTH_TIMEOUT_MS} ms`,
+        `no response from the database in ${PING_TIMEOUT_MS} ms`,
       );
     return { status: 'ok' as const };
   });
