@@ -4,7 +4,7 @@ import { WebSocketServer } from 'ws';
 
 /**
  * A loopback stand-in for the chat socket. After `auth` it replays `events`, one every
- * `intervalMs`. Like the server, it answers `ping` and terminates a client that sends nothing.
+ * `intervalMs`. Like the server, it responds to `ping` and terminates a client that sends nothing.
  */
 export async function startReplaySocketServer(events, intervalMs) {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0, path: SOCKET_PATH });

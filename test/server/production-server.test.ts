@@ -64,7 +64,7 @@ it('exits with status 0 on SIGTERM', async () => {
   expect(await once(serverProcess, 'exit')).toEqual([0, null]);
 });
 
-it('refuses to start with a weak secret, and names the variable', async () => {
+it('fails to start with a weak secret, and names the variable', async () => {
   const serverProcess = spawnServer({ TOKEN_SECRET: 'secret' });
 
   await expect(waitForServerUrl(serverProcess)).rejects.toThrow('TOKEN_SECRET');

@@ -14,7 +14,7 @@ const server = await setUpTestServer();
 it.each([
   ['another secret under the same id', 1],
   ['no key with the id that the data uses', 2],
-])('refuses ENCRYPTION_KEYS with %s', async (_title, id) => {
+])('rejects ENCRYPTION_KEYS with %s', async (_title, id) => {
   await uploadFile(server, await server.createUser());
   const config = { ...server.context.config, ENCRYPTION_KEYS: [{ id, secret: randomBytes(32) }] };
 
@@ -35,7 +35,7 @@ it('accepts the right key although one value is corrupt', async () => {
   await expect(checkInstanceKeys(server)).resolves.toBeUndefined();
 });
 
-it('refuses a file directory that cannot be written', async () => {
+it('rejects a file directory that cannot be written', async () => {
   const directory = path.join(server.fileDirectory, 'removed');
   const fileStore = await createDiskFileStore(directory);
   await rm(directory, { recursive: true });

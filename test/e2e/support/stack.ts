@@ -12,7 +12,7 @@ export async function callControlApi(path, body) {
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
   });
-  if (!response.ok) throw new Error(`control API answered ${response.status} for ${path}`);
+  if (!response.ok) throw new Error(`control API returned ${response.status} for ${path}`);
   return response.json();
 }
 

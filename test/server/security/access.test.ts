@@ -42,7 +42,7 @@ describe('routes', () => {
     expect(new Set(ROUTE_ROWS.map(([route]) => route))).toEqual(new Set(routes));
   });
 
-  it.each(ROUTE_ROWS)('answers %s with %j', async (route, expectedStatuses) => {
+  it.each(ROUTE_ROWS)('responds to %s with %j', async (route, expectedStatuses) => {
     const statuses = await collectStatuses(async (scenario, user) => {
       const request = await buildRouteRequest(scenario, route);
       const status = await sendRouteRequest(server, route, request, user);
@@ -81,7 +81,7 @@ describe('client events', () => {
   });
 
   it.each(EVENT_ROWS)(
-    'answers %s with %j',
+    'responds to %s with %j',
     async (type, expectedStatuses, replyType, buildFields) => {
       const statuses = await collectStatuses((scenario, user) => {
         const event = { type, ...buildFields?.(scenario) };
@@ -108,7 +108,7 @@ describe('server events', () => {
   }
 
   it.each([
-    ['outsider', []],
+    ['nonMember', []],
     ['removed', []],
     [
       'member',

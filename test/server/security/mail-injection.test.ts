@@ -42,7 +42,7 @@ it('escapes a name with markup everywhere in the HTML part', async () => {
 });
 
 it.each(['a@example.com\r\nBcc: b@example.com', 'a@example.com, b@example.com'])(
-  'refuses the recipient %j',
+  'rejects the recipient %j',
   async email => {
     const owner = await server.createUser();
     const { id: teamId } = await createTeam(server, { owner });

@@ -26,8 +26,8 @@ const server = await setUpFullServer({
 });
 beforeEach(() => void logEntries.splice(0));
 
-function listKnownIds({ ids, owner, member, outsider }) {
-  return [...Object.values(ids), owner.id, member.id, outsider.id];
+function listKnownIds({ ids, owner, member, nonMember }) {
+  return [...Object.values(ids), owner.id, member.id, nonMember.id];
 }
 
 describe('requests', () => {
@@ -52,7 +52,7 @@ describe('requests', () => {
     return (await fetch(`${server.url}/auth/verify`, { method: 'POST', body })).status;
   }
 
-  it.each(routesWithInput)('never answers a malformed %s with a server error', async route => {
+  it.each(routesWithInput)('returns no server error for a malformed %s', async route => {
     const scenario = await createScenario(server);
     const user = getAllowedUser(scenario, route);
     const validRequest = await buildRouteRequest(scenario, route);
@@ -67,7 +67,7 @@ describe('requests', () => {
     );
   });
 
-  it('answers 400 to a body of arbitrary bytes or JSON', async () => {
+  it('returns 400 for a body of arbitrary bytes or JSON', async () => {
     await fc.assert(
       fc.asyncProperty(fc.oneof(fc.uint8Array(), fc.json()), async body => {
         expect(await postBody(body)).toBe(400);
@@ -75,11 +75,11 @@ describe('requests', () => {
     );
   });
 
-  it('answers 400 to JSON that is nested 100,000 levels deep', async () => {
+  it('returns 400 for JSON that is nested 100,000 levels deep', async () => {
     expect(await postBody('['.repeat(100_000) + ']'.repeat(100_000))).toBe(400);
   });
 
-  it('answers 413 to a body that is one byte over the limit', async () => {
+  it('returns 413 for a body that is one byte over the limit', async () => {
     expect(await postBody(' '.repeat(JSON_BODY_MAX_BYTES + 1))).toBe(413);
   });
 
@@ -104,7 +104,7 @@ describe('requests', () => {
 
 describe('uploads', () => {
   it.each(['jpeg', 'png', 'webp', 'gif'])(
-    'stores or refuses a %s with a changed byte',
+    'stores or rejects a %s with a changed byte',
     async format => {
       const user = await server.createUser();
       const image = await createImage(16, 16).toFormat(format).toBuffer();
@@ -136,7 +136,7 @@ describe('frames', () => {
   }
 
   it.each(EVENT_ROWS)(
-    'never answers a malformed %s with internal_error',
+    'returns no internal_error for a malformed %s',
     async (type, _statuses, _replyType, buildFields) => {
       const scenario = await createScenario(server);
       const validEvent = { type, ...buildFields?.(scenario) };
@@ -155,7 +155,7 @@ describe('frames', () => {
     },
   );
 
-  it('answers each arbitrary frame with invalid_request', async () => {
+  it('returns invalid_request for each arbitrary frame', async () => {
     const frames = fc.sample(frameArbitrary, 100);
 
     const errorCodes = await sendFrames(await createScenario(server), frames);

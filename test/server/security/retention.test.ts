@@ -32,11 +32,12 @@ it('deletes the expired rows of every domain in one run', async () => {
   await createInvite(server, { team, inviter: sender, email: createEmailAddress() });
   await sendCode(server, createEmailAddress());
   await uploadFile(server, sender);
-  expect(await listNonEmptyTables()).toEqual(EXPIRING_TABLES);
+  const populatedTables = await listNonEmptyTables();
   server.clock.advanceTime(30 * DAY_MS);
 
   await deleteExpiredData(server.context, server.modules);
 
+  expect(populatedTables).toEqual(EXPIRING_TABLES);
   expect(await listNonEmptyTables()).toEqual([]);
 });
 

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { downloadFile } from '../../factories/attachments';
 import { setUpUpgradedServer } from './upgraded-server';
 
-/** These describe the moment of the request, or the changelog says what replaced them. */
+/** These describe the moment of the request, or the changelog names their replacements. */
 const UNCOMPARED_FIELDS = ['serverTime', 'link'];
 
 function removeUncomparedFields(body) {

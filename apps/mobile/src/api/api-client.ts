@@ -44,7 +44,8 @@ export function createApiClient(sendRequest: SendRequest, tokens: TokenManager):
     const { generation } = tokens;
     // A request that outlives its user's sign-out must neither be repeated nor reach the caches.
     function requireSameUser(): void {
-      if (tokens.generation !== generation) throw new ApiError('unauthenticated');
+      if (tokens.generation !== generation)
+        throw new ApiError('unauthenticated', 'the user signed out during the request');
     }
 
     const accessToken = tokens.getAccessToken();

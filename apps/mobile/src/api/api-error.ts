@@ -7,8 +7,8 @@ export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly details: Record<string, unknown>;
 
-  constructor(code: ApiErrorCode, details: Record<string, unknown> = {}) {
-    super(`request failed with code ${code}`);
+  constructor(code: ApiErrorCode, message: string, details: Record<string, unknown> = {}) {
+    super(message);
     this.name = 'ApiError';
     this.code = code;
     this.details = details;
@@ -18,9 +18,10 @@ export class ApiError extends Error {
 /** A body that is not in the server's error format came from a proxy, so the server is unreachable. */
 export function parseApiError(responseBody: unknown): ApiError {
   const result = errorResponseSchema.safeParse(responseBody);
-  if (!result.success) return new ApiError('network_error');
-  const { code, details } = result.data.error;
-  return new ApiError(isErrorCode(code) ? code : 'internal_error', details);
+  if (!result.success)
+    return new ApiError('network_error', 'responseBody is not an error response');
+  const { code, message, details } = result.data.error;
+  return new ApiError(isErrorCode(code) ? code : 'internal_error', message, details);
 }
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {

@@ -44,7 +44,7 @@ export function createRequestSender(serverUrl: string, adapter: AxiosAdapter): S
       })
       .catch(() => {
         // The axios error is dropped because it holds the request's token and body.
-        throw new ApiError('network_error');
+        throw new ApiError('network_error', `no response from ${endpoint.path}`);
       });
     if (response.status >= 300) throw parseApiError(response.data);
     return endpoint.response?.parse(response.data) as EndpointResponse<typeof endpoint>;

@@ -47,7 +47,7 @@ export class TokenManager {
   }
 
   getAccessToken(): string {
-    if (!this.tokens) throw new ApiError('unauthenticated');
+    if (!this.tokens) throw new ApiError('unauthenticated', 'no tokens are loaded');
     return this.tokens.accessToken;
   }
 

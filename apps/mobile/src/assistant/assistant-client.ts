@@ -66,7 +66,8 @@ export class AssistantClient {
   /** Resolves once the server has stored the question. Rejects with an `ApiError`. */
   askQuestion(body: string, clientId = this.chooseClientId(body)): Promise<void> {
     const question = { body, clientId };
-    if (!this.sendQuestion(question)) return Promise.reject(new ApiError('network_error'));
+    if (!this.sendQuestion(question))
+      return Promise.reject(new ApiError('network_error', 'the socket is not ready'));
     this.unackedQuestion = question;
     this.stoppedClientId = undefined;
     this.replyText.setValue('');
@@ -114,7 +115,7 @@ export class AssistantClient {
 
   private failExchange(code: ApiErrorCode): void {
     this.exchange.setValue(null);
-    this.takePendingAck()?.reject(new ApiError(code));
+    this.takePendingAck()?.reject(new ApiError(code, `ai.ask failed with ${code}`));
   }
 
   private handleConnectionChange(isReady: boolean): void {

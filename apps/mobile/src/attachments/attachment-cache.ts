@@ -54,7 +54,11 @@ async function downloadFile(
     signal => capabilities.files.downloadFile(serverUrl + url, path, { signal, onProgress }),
     querySignal,
   );
-  if (status !== 200) throw new ApiError(status === 404 ? 'not_found' : 'network_error');
+  if (status !== 200)
+    throw new ApiError(
+      status === 404 ? 'not_found' : 'network_error',
+      `download returned status ${status}`,
+    );
 
   // The attachment may have been deleted as its download ended.
   if (querySignal.aborted) await capabilities.files.deleteFile(path);
@@ -74,7 +78,7 @@ async function loadFileUri(
 
   if ('id' in reference) await downloadFile(services, reference, variant, signal);
   const downloadedUri = await files.getFileUri(path);
-  if (!downloadedUri) throw new ApiError('not_found');
+  if (!downloadedUri) throw new ApiError('not_found', `${path} does not exist`);
   return downloadedUri;
 }
 

@@ -26,13 +26,14 @@ export async function downloadArchive(
         }),
       signal,
     );
-    if (status === ERROR_STATUSES.unauthenticated) throw new ApiError('unauthenticated');
-    if (status === ERROR_STATUSES.rate_limited) throw new ApiError('rate_limited');
-    if (status !== 200) throw new ApiError('internal_error');
+    const message = `download returned status ${status}`;
+    if (status === ERROR_STATUSES.unauthenticated) throw new ApiError('unauthenticated', message);
+    if (status === ERROR_STATUSES.rate_limited) throw new ApiError('rate_limited', message);
+    if (status !== 200) throw new ApiError('internal_error', message);
   });
 
   // A proxy can pass on an interrupted response as a complete one.
   const lastBytes = await capabilities.files.readLastBytes(path, END_RECORD.sizeBytes);
   const isComplete = END_RECORD.signature.every((byte, index) => lastBytes[index] === byte);
-  if (!isComplete) throw new ApiError('network_error');
+  if (!isComplete) throw new ApiError('network_error', 'the ZIP archive has no end record');
 }

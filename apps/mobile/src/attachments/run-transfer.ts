@@ -10,7 +10,7 @@ export async function runTransfer<Result>(
   transfer: (signal: AbortSignal) => Promise<Result>,
   signal?: AbortSignal,
 ): Promise<Result> {
-  if (signal?.aborted) throw new ApiError('network_error');
+  if (signal?.aborted) throw new ApiError('network_error', 'signal is already aborted');
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   signal?.addEventListener('abort', abortTransfer);
@@ -21,7 +21,7 @@ export async function runTransfer<Result>(
     return await transfer(controller.signal);
   } catch {
     // The cause is dropped because it holds the signed URL.
-    throw new ApiError('network_error');
+    throw new ApiError('network_error', 'the transfer failed, stalled or was aborted');
   } finally {
     signal?.removeEventListener('abort', abortTransfer);
     unsubscribe();

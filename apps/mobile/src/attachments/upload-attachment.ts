@@ -24,7 +24,7 @@ function parseResponseBody(body: string): unknown {
     return JSON.parse(body);
   } catch {
     // Only a proxy or a captive portal responds with something other than JSON.
-    throw new ApiError('network_error');
+    throw new ApiError('network_error', 'the upload response is not JSON');
   }
 }
 
@@ -80,7 +80,8 @@ export async function uploadAttachment(
   const { api, capabilities } = services;
   const originalPath = getAttachmentPath(localAttachment, 'original');
   // A transfer would report a missing file as a network failure, which callers retry without end.
-  if (!(await capabilities.files.getFileUri(originalPath))) throw new ApiError('not_found');
+  if (!(await capabilities.files.getFileUri(originalPath)))
+    throw new ApiError('not_found', `${originalPath} does not exist`);
 
   const { kind, name, sizeBytes, width, height, durationSec } = localAttachment;
   const { uploadUrl, posterUploadUrl } = await api.request(

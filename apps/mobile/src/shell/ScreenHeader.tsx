@@ -40,7 +40,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   return (
     <Row style={styles.header}>
-      {/* Never locked, so that `FormGuard` can say why the screen stays open. */}
+      {/* Never locked, so that `FormGuard` can show its toast. */}
       <ControlsLockContext value={false}>
         <IconButton
           icon={ChevronLeft}

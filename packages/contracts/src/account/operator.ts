@@ -8,7 +8,6 @@ const operatorLinksSchema = z.object({
   /** An `https:` or a `mailto:` URL. */
   supportUrl: z.string().nullable(),
 });
-export type OperatorLinks = z.infer<typeof operatorLinksSchema>;
 
 export const getOperatorLinksEndpoint = defineEndpoint({
   method: 'get',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createEmailAddress } from '../../../factories/auth';
 import * as builders from './request-builders';
 
-export const ROLES = ['anonymous', 'outsider', 'removed', 'member', 'admin', 'owner'];
+export const ROLES = ['anonymous', 'nonMember', 'removed', 'member', 'admin', 'owner'];
 /** Stands for any 2xx status, and for a socket event that is handled without an error. */
 export const OK = 'ok';
 

@@ -28,7 +28,7 @@ export function setUpFullServer(overrides = {}) {
  * whom requests act on.
  */
 export async function createScenario(server) {
-  const [outsider, removed, member, admin, owner, teammate] = await Promise.all(
+  const [nonMember, removed, member, admin, owner, teammate] = await Promise.all(
     Array.from({ length: 6 }, () =>
       server.createUser({ discoverable: true, aiConsentAt: new Date() }),
     ),
@@ -48,5 +48,5 @@ export async function createScenario(server) {
   await owner.request(removeTeamMemberEndpoint, { params: { teamId, memberId: removed.id } });
 
   const ids = { teamId, conversationId, messageId, attachmentId };
-  return { server, outsider, removed, member, admin, owner, teammate, ids };
+  return { server, nonMember, removed, member, admin, owner, teammate, ids };
 }

@@ -83,7 +83,7 @@ function FailureBanner({ text, errorCode }: AiTaskState): ReactElement {
   const status = useAssistantStatusQuery({ enabled: isLimitReached }).data;
   if (isLimitReached && status) return <LimitBanner resetsAt={status.resetsAt} />;
   const message = errorCode
-    ? getErrorMessage(new ApiError(errorCode))
+    ? getErrorMessage(new ApiError(errorCode, `ai.task failed with ${errorCode}`))
     : t(`assistant.incompleteReasons.${text ? 'interrupted' : 'failed'}`);
   return <Banner tone="warning" icon={TriangleAlert} message={message} />;
 }

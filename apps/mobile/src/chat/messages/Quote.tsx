@@ -59,7 +59,8 @@ function useOriginalMessage(
     enabled: storedMessages?.length === 0,
     async queryFn() {
       const message = await api.request(getMessageEndpoint, { params: { messageId } });
-      if (message.conversationId !== conversationId) throw new ApiError('not_found');
+      if (message.conversationId !== conversationId)
+        throw new ApiError('not_found', `message ${messageId} is in another conversation`);
       await updateConversation(engine, conversationId, () => ({
         messages: [toLocalMessage(message)],
       }));

@@ -48,7 +48,7 @@ it.each([
   expect((await getResults(configOverrides))[name]).toMatch(expected);
 });
 
-it("names the model's refusal", async () => {
+it("names the model's error status", async () => {
   const aiConfig = await configureModel(response => response.writeHead(401).end());
 
   expect((await getResults(aiConfig)).model).toMatch(/^FAILED: 401.*AI_API_KEY/);

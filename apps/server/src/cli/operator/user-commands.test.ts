@@ -32,7 +32,7 @@ describe('suspend', () => {
     });
   });
 
-  it('refuses a sign-in', async () => {
+  it('rejects a sign-in', async () => {
     const { email } = await createSuspendedUser();
 
     await expect(signInByEmail(server, email)).rejects.toMatchObject({ code: 'account_suspended' });

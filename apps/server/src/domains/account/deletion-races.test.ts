@@ -57,7 +57,7 @@ async function runDuringDeletion(user, operation) {
 }
 
 it.each([createGroupEndpoint, addGroupMembersEndpoint, openDirectConversationEndpoint])(
-  'refuses $path for a contact whose account is being deleted',
+  'rejects $path for a contact whose account is being deleted',
   async endpoint => {
     const { admin, contact, conversationId } = await createGroup(server);
     const body = { name: 'Crew', memberIds: [contact.id], peerId: contact.id };
@@ -78,7 +78,7 @@ it('stores no message from an account that is being deleted', async () => {
   expect(await fetchBodies(admin, conversationId)).toEqual([]);
 });
 
-it('refuses the first assistant question of an account that is being deleted', async () => {
+it('rejects the first assistant question of an account that is being deleted', async () => {
   const user = await server.createUser();
   const question = { clientId: 'question', body: 'Hi' };
 

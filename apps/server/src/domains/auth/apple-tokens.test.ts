@@ -73,7 +73,7 @@ it('stores the token encrypted', async () => {
   expect(encryptedToken.includes(`token-${user.id}`)).toBe(false);
 });
 
-it('signs in although Apple refuses the authorization code', async () => {
+it('signs in although Apple rejects the authorization code', async () => {
   const user = await server.createUser();
 
   await expect(signInWithApple(user, 'expired')).resolves.toHaveProperty('accessToken');

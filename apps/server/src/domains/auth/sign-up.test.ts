@@ -18,7 +18,7 @@ it.each(['ola@studio.example', 'max@xn--mller-kva.de', 'kai@example.org'])(
 );
 
 it.each(['ola@example.org', 'ola@notstudio.example', 'ola@sub.studio.example'])(
-  'refuses an account for %s',
+  'rejects an account for %s',
   async email => {
     await expect(signInByEmail(server, email)).rejects.toMatchObject({
       status: 403,

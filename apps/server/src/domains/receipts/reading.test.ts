@@ -175,7 +175,9 @@ describe('after 99 reads in one day', () => {
   });
 
   it('counts a read that the model refused', async () => {
-    aiClient.queueControlledResponse().fail(new AiResponseError('refused'));
+    aiClient
+      .queueControlledResponse()
+      .fail(new AiResponseError('refused', 'message.refusal is set'));
     await readReceipt();
     await expect(readReceipt()).rejects.toMatchObject({ code: 'receipt_read_limit_reached' });
   });

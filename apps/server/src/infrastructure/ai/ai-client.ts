@@ -27,8 +27,8 @@ export interface AiClient {
 export class AiResponseError extends Error {
   readonly code: 'refused' | 'incomplete';
 
-  constructor(code: AiResponseError['code']) {
-    super(`model response is ${code}`);
+  constructor(code: AiResponseError['code'], message: string) {
+    super(message);
     this.name = 'AiResponseError';
     this.code = code;
   }

@@ -34,9 +34,10 @@ function createSdkClient(baseUrl: string, apiKey: string | undefined): OpenAI {
 }
 
 function requireCompleteResponse(finishReason: string | null | undefined): void {
-  if (finishReason === 'content_filter') throw new AiResponseError('refused');
+  const message = `finish_reason is ${finishReason}`;
+  if (finishReason === 'content_filter') throw new AiResponseError('refused', message);
   if (!finishReason || INCOMPLETE_FINISH_REASONS.includes(finishReason))
-    throw new AiResponseError('incomplete');
+    throw new AiResponseError('incomplete', message);
 }
 
 async function* readFragments(
@@ -46,7 +47,7 @@ async function* readFragments(
   let finishReason: string | undefined;
   for await (const chunk of chunks) {
     const [choice] = chunk.choices;
-    if (choice?.delta?.refusal) throw new AiResponseError('refused');
+    if (choice?.delta?.refusal) throw new AiResponseError('refused', 'delta.refusal is set');
     const text = getContentText(choice?.delta?.content);
     if (text) yield text;
     finishReason = choice?.finish_reason ?? finishReason;
@@ -85,10 +86,10 @@ function createOpenAiClient(sdkClient: OpenAI, model: string, providerName: stri
         { signal },
       );
       const [choice] = completion.choices;
-      if (choice?.message.refusal) throw new AiResponseError('refused');
+      if (choice?.message.refusal) throw new AiResponseError('refused', 'message.refusal is set');
       requireCompleteResponse(choice?.finish_reason);
       const output = removeReasoning(getContentText(choice?.message.content));
-      if (!output) throw new AiResponseError('incomplete');
+      if (!output) throw new AiResponseError('incomplete', 'message.content has no text');
       return output;
     },
   };

@@ -7,16 +7,16 @@ import { createKeyring } from './keyring';
 
 const keyring = createKeyring([{ id: 1, secret: randomBytes(32) }]);
 
-const encryptPieces = pieces => buffer(encryptStream(keyring, pieces, 'file-1'));
-const decryptPieces = (pieces, name = 'file-1') => buffer(decryptStream(keyring, pieces, name));
+const encryptChunks = chunks => buffer(encryptStream(keyring, chunks, 'file-1'));
+const decryptChunks = (chunks, name = 'file-1') => buffer(decryptStream(keyring, chunks, name));
 
-function* splitBytes(bytes, pieceSize) {
-  for (let offset = 0; offset < bytes.length; offset += pieceSize) {
-    yield bytes.subarray(offset, offset + pieceSize);
+function* splitBytes(bytes, chunkSize) {
+  for (let offset = 0; offset < bytes.length; offset += chunkSize) {
+    yield bytes.subarray(offset, offset + chunkSize);
   }
 }
 
-const encryptedFile = await encryptPieces([randomBytes(3 * CHUNK_BYTES)]);
+const encryptedFile = await encryptChunks([randomBytes(3 * CHUNK_BYTES)]);
 const header = encryptedFile.subarray(0, HEADER_BYTES);
 const chunks = [...splitBytes(encryptedFile.subarray(HEADER_BYTES), CHUNK_BYTES + TAG_BYTES)];
 
@@ -24,9 +24,9 @@ it.each([0, 1, CHUNK_BYTES - 1, CHUNK_BYTES, CHUNK_BYTES + 1, 2 * CHUNK_BYTES])(
   'restores a file of %i bytes however its streams are split',
   async sizeBytes => {
     const plaintext = randomBytes(sizeBytes);
-    const property = fc.asyncProperty(fc.integer({ min: 1000, max: 200_000 }), async pieceSize => {
-      const encrypted = await encryptPieces(splitBytes(plaintext, pieceSize));
-      return plaintext.equals(await decryptPieces(splitBytes(encrypted, pieceSize)));
+    const property = fc.asyncProperty(fc.integer({ min: 1000, max: 200_000 }), async chunkSize => {
+      const encrypted = await encryptChunks(splitBytes(plaintext, chunkSize));
+      return plaintext.equals(await decryptChunks(splitBytes(encrypted, chunkSize)));
     });
 
     await fc.assert(property, { seed: 1, numRuns: 10 });
@@ -34,8 +34,8 @@ it.each([0, 1, CHUNK_BYTES - 1, CHUNK_BYTES, CHUNK_BYTES + 1, 2 * CHUNK_BYTES])(
 );
 
 it('encrypts the same file differently each time', async () => {
-  const first = await encryptPieces([Buffer.from('hello')]);
-  const second = await encryptPieces([Buffer.from('hello')]);
+  const first = await encryptChunks([Buffer.from('hello')]);
+  const second = await encryptChunks([Buffer.from('hello')]);
 
   expect(first.subarray(HEADER_BYTES)).not.toEqual(second.subarray(HEADER_BYTES));
 });
@@ -48,20 +48,20 @@ it.each([
   ['lacks a middle chunk', [header, chunks[0], chunks[2]]],
   ['has reordered chunks', [header, chunks[1], chunks[0], chunks[2]]],
   ['has an appended chunk', [header, ...chunks, chunks[2]]],
-])('rejects a file that %s', async (_description, pieces) => {
-  await expect(decryptPieces(pieces)).rejects.toThrow();
+])('rejects a file that %s', async (_description, content) => {
+  await expect(decryptChunks(content)).rejects.toThrow();
 });
 
 it('rejects a file with a flipped bit', async () => {
   const property = fc.asyncProperty(fc.nat(encryptedFile.length - 1), async offset => {
     const modified = Buffer.from(encryptedFile);
     modified[offset] ^= 1;
-    await expect(decryptPieces([modified])).rejects.toThrow();
+    await expect(decryptChunks([modified])).rejects.toThrow();
   });
 
   await fc.assert(property, { seed: 1, numRuns: 50 });
 });
 
 it('rejects a file that was copied to another name', async () => {
-  await expect(decryptPieces([encryptedFile], 'file-2')).rejects.toThrow('unable to authenticate');
+  await expect(decryptChunks([encryptedFile], 'file-2')).rejects.toThrow('unable to authenticate');
 });

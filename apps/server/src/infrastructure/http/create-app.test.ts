@@ -16,7 +16,7 @@ it('rejects a protected route without an access token', async () => {
   });
 });
 
-it('answers an unknown route in the error format', async () => {
+it('returns the error format for an unknown route', async () => {
   const response = await fetch(`${server.url}/unknown`);
 
   expect(await response.json()).toEqual({

@@ -54,7 +54,7 @@ describe('isAddressAllowed', () => {
     ['IPv4-compatible', '::7f00:1'],
     ['NAT64', '64:ff9b::7f00:1'],
     ['6to4', '2002:7f00:1::'],
-  ])('refuses the %s address %s', (_range, address) => {
+  ])('rejects the %s address %s', (_range, address) => {
     expect(isAddressAllowed(address, [])).toBe(false);
   });
 

@@ -81,7 +81,7 @@ describe('beside requests that never end', () => {
     expect(await limiter.runRequest('user', createResponse)).toMatchObject({ status: 200 });
   });
 
-  it('refuses a request beyond the in-flight limit', async () => {
+  it('rejects a request beyond the in-flight limit', async () => {
     const limiter = createLimiterWithHangingRequests(MAX_PENDING_REQUESTS_PER_USER);
 
     await expect(limiter.runRequest('user', createResponse)).rejects.toThrow(

@@ -16,7 +16,7 @@ export type RouteRequest<E extends Endpoint> = ParsedEndpointInput<E> & {
 };
 
 /** A request that has been authenticated and validated against its route's `endpoint`. */
-export interface ValidatedRequest {
+interface ValidatedRequest {
   params: unknown;
   query: unknown;
   body: unknown;

@@ -66,7 +66,7 @@ it('sends a code that cannot sign in', async () => {
   await expect(verifyCode(server, email, code)).rejects.toMatchObject({ code: 'invalid_code' });
 });
 
-it('refuses to delete a suspended account', async () => {
+it('rejects the deletion of a suspended account', async () => {
   const { user, fields } = await requestDeletion();
   await suspendUser(server.context, user.id);
 
