@@ -78,7 +78,7 @@ function useComputerNotifications(): void {
   }, [services, alerts]);
   useSocketEvent(alertUpdatedEvent, ({ alert }) => {
     if (!isAlertOpen(alert))
-      cancelAlertNotification(services, alert).catch(capabilities.reportError);
+      cancelAlertNotification(services, alert, alerts).catch(capabilities.reportError);
   });
 
   useQuery({ queryKey: computerQueryKeys.notices, queryFn: () => notifyOfNotices(services) });

@@ -7,7 +7,7 @@ import {
   TEAMMATE,
 } from '../../../../test/app/computers';
 import { createTestServices } from '../../../../test/app/test-services';
-import { syncComputerNotifications } from './notifications';
+import { cancelAlertNotification, syncComputerNotifications } from './notifications';
 
 function buildNotice({ id: computerId, teamId, name: computerName }, kind) {
   const expiresAt = '2030-01-01T19:00:00.000Z';
@@ -44,4 +44,13 @@ it('merges thirty stop warnings into one silently updated notification', async (
   for (const id of cancelledIds) titlesById.delete(id);
   expect([...titlesById.values()]).toEqual(['30 computers are about to stop']);
   expect(shown.filter(({ isSilent }) => !isSilent)).toHaveLength(1);
+});
+
+it("keeps a team's notification while another of its alerts is open", async () => {
+  const { services, capabilities } = await createTestServices();
+  const [closedAlert, openAlert] = [1, 2].map(() => buildAlert([], { kind: 'link_failing' }));
+
+  await cancelAlertNotification(services, closedAlert, [openAlert, closedAlert]);
+
+  expect(capabilities.notifications.cancelNotification).not.toHaveBeenCalled();
 });

@@ -34,8 +34,17 @@ export async function notifyOfAlerts(services: Services, alerts: Alert[]): Promi
   }
 }
 
-export function cancelAlertNotification(services: Services, alert: Alert): Promise<void> {
-  return cancelNotification(services, getAlertNotificationKey(alert));
+/** Keeps a notification that `alert` shares with another of `openAlerts`. */
+export async function cancelAlertNotification(
+  services: Services,
+  alert: Alert,
+  openAlerts: Alert[],
+): Promise<void> {
+  const key = getAlertNotificationKey(alert);
+  const isShared = openAlerts.some(
+    other => other.id !== alert.id && getAlertNotificationKey(other).subjectId === key.subjectId,
+  );
+  if (!isShared) await cancelNotification(services, key);
 }
 
 /** `earlierNotices` have already been shown. */

@@ -6,7 +6,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Moon from 'lucide-react-native/icons/moon';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { formatClockTime } from '../../i18n/format-time';
 import { LastActionSummary } from '../actions/LastActionSummary';
@@ -63,13 +63,7 @@ export const ComputerCard = memo(function ComputerCard({
             </>
           )}
           {idleSince !== null && <IdleChip idleSince={idleSince} />}
-          {reservation && (
-            <Chip
-              tone="accentSecondary"
-              icon={Bookmark}
-              label={formatActor(reservation.holder, userId)}
-            />
-          )}
+          {reservation && <ReservationChip name={formatActor(reservation.holder, userId)} />}
         </Row>
       )}
       <LastActionSummary computer={computer} />
@@ -113,6 +107,15 @@ function Metric({
   );
 }
 
+function ReservationChip({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-label={t('reservations.reservedBy', { name })} style={styles.chip}>
+      <Chip tone="accentSecondary" icon={Bookmark} label={name} />
+    </View>
+  );
+}
+
 function IdleChip({ idleSince }: { idleSince: string }): ReactElement {
   const { t } = useTranslation();
   const hours = Math.floor((useServerNow(MINUTE_MS) - Date.parse(idleSince)) / HOUR_MS);
@@ -127,4 +130,5 @@ const styles = StyleSheet.create({
   card: { gap: 10 },
   metrics: { flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
   metric: { minWidth: 46 },
+  chip: { maxWidth: '100%' },
 });

@@ -78,6 +78,7 @@ export const reservations = {
     confirm: 'End reservation',
   },
   change: 'Change your reservation',
+  reservedBy: 'Reserved by {{name}}',
   heldBy: '{{name}} is using it until {{time}}',
   heldByYou: 'You’re using it until {{time}}',
   note: 'Note (optional)',
