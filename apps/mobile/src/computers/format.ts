@@ -4,7 +4,7 @@ import { Duration } from 'luxon';
 import { getDisplayName } from '../account/display-name';
 import { i18n } from '../i18n/i18n';
 
-const UNKNOWN_VALUE = '–';
+export const UNKNOWN_VALUE = '–';
 
 /** Joins the parts that are known, as in `AWS · eu-west-1`. */
 export function joinDetails(...parts: (string | null | undefined)[]): string {

@@ -68,6 +68,15 @@ describe('content', () => {
     expect(await screen.findByText(/monitoring agent/)).toBeOnTheScreen();
   });
 
+  it('includes the current CPU value in the peak', async () => {
+    await openComputerDetail({
+      computers: [buildComputer({ cpuPct: 93 })],
+      history: buildHistory([40, 60]),
+    });
+
+    expect(await screen.findByText('Average 50% · Peak 93%')).toBeOnTheScreen();
+  });
+
   it('copies an address', async () => {
     const addresses = [{ address: '203.0.113.24', isPublic: true }];
     const { capabilities } = await openComputerDetail({ details: { addresses } });

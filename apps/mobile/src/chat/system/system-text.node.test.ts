@@ -31,3 +31,18 @@ it.each([
 ])('formats an event as %j', (expectedText, systemEvent) => {
   expect(formatSystemMessage(GROUP, { body: 'The body', systemEvent }, MAYA.id)).toBe(expectedText);
 });
+
+it.each([
+  [0, 'render-01 is scheduled'],
+  [29, 'render-01 and 29 others are scheduled'],
+])('formats a stop warning with otherCount %i as %j', (otherCount, expectedText) => {
+  const systemEvent = {
+    ...createEvent('stop_warning'),
+    computerId: randomUUID(),
+    computerName: 'render-01',
+    stopsAt: '2030-01-01T19:00:00.000Z',
+    otherCount,
+  };
+
+  expect(formatSystemMessage(GROUP, { systemEvent }, MAYA.id)).toContain(expectedText);
+});

@@ -90,7 +90,8 @@ export function CpuCard({ computer, detail, initialRange, isStale }: CpuCardProp
             {average !== null &&
               t('computers.detail.summary', {
                 average: formatPercent(average),
-                peak: formatPercent(peak),
+                // The samples are averages, which the current value can exceed.
+                peak: formatPercent(Math.max(peak ?? 0, cpuPct ?? 0)),
               })}
           </Text>
         </Column>

@@ -12,7 +12,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMemory, formatQuantity, formatUptime } from '../format';
-import { formatUsageTime } from '../usage/usage-text';
+import { formatRunningHours } from '../usage/usage-text';
 import { useComputerUsage } from '../usage/use-usage';
 
 interface SpecsCardProps {
@@ -28,7 +28,7 @@ export function SpecsCard({ computer }: SpecsCardProps): ReactElement {
     { label: t('computers.detail.vcpus'), value: formatQuantity(computer.vcpus) },
     { label: t('computers.memory'), value: formatMemory(computer.memoryGb) },
     usage && computer.uptimeSeconds === null
-      ? { label: t('computers.detail.thisMonth'), value: formatUsageTime(usage.runningMinutes) }
+      ? { label: t('computers.detail.thisMonth'), value: formatRunningHours(usage) }
       : { label: t('computers.detail.uptime'), value: formatUptime(computer.uptimeSeconds) },
   ];
   if (isLargeText) {

@@ -9,11 +9,13 @@ import {
 import {
   Banner,
   Button,
+  Column,
   ControlsLockContext,
   FooterNote,
   ListGroup,
   ScreenBody,
   ScreenFooter,
+  SectionHeader,
   useShowToast,
 } from '@wardroom/design';
 import Bell from 'lucide-react-native/icons/bell';
@@ -104,7 +106,12 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
           </ListGroup>
         </ControlsLockContext>
         {/* A scheduled stop has no confirmation that would show these. */}
-        {settings.stopTime !== null && <StopWarnings warnings={stopWarnings} />}
+        {settings.stopTime !== null && stopWarnings.length > 0 && (
+          <Column gap="sm">
+            <SectionHeader title={t('schedules.stopEffects')} />
+            <StopWarnings warnings={stopWarnings} />
+          </Column>
+        )}
         {!issue && <ScheduleSummary access={access} settings={settings} />}
         {settings.stopTime !== null && (
           <Banner tone="accent" icon={Bell} message={t('schedules.warningNote')} />

@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { joinDetails } from '../format';
+import { joinDetails, UNKNOWN_VALUE } from '../format';
 import {
   formatCostBasis,
   formatCosts,
@@ -52,7 +52,7 @@ function UsageLine({ title, subtitle, totals, percent, trailing }: UsageLineProp
             color={totals.costs.length > 0 ? 'text' : 'muted'}
             style={styles.cost}
           >
-            {formatCosts(totals.costs.slice(0, 1)) || '–'}
+            {formatCosts(totals.costs.slice(0, 1)) || UNKNOWN_VALUE}
             {otherCosts.length > 0 && (
               <Text variant="caption" color="muted">{`\n+ ${formatCosts(otherCosts)}`}</Text>
             )}

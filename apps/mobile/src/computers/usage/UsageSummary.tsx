@@ -18,6 +18,7 @@ import { HeadlineAmount } from '../../receipts/HeadlineAmount';
 import { joinDetails } from '../format';
 import {
   formatCosts,
+  formatRunningHours,
   formatRunningTime,
   formatTimePart,
   formatUsageTime,
@@ -70,7 +71,7 @@ export function UsageSummary({ report, onSelectMonth }: UsageSummaryProps): Reac
         <HeadlineAmount {...mainCost} />
       ) : (
         <Text variant="display" isTabular>
-          {formatUsageTime(report.runningMinutes)}
+          {formatRunningHours(report)}
         </Text>
       )}
       <Column gap="md">

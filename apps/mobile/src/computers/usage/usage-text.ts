@@ -1,7 +1,7 @@
 import type { ComputerUsage, Price, UsageTotals } from '@wardroom/contracts/computers';
 import { i18n } from '../../i18n/i18n';
 import { formatMoney } from '../../receipts/format';
-import { formatQuantity, joinDetails } from '../format';
+import { formatQuantity, joinDetails, UNKNOWN_VALUE } from '../format';
 
 export function formatPrice({ amount, currency }: Price): string {
   return formatMoney(amount, currency);
@@ -27,13 +27,20 @@ export function formatTimePart(part: 'idle' | 'unknown', minutes: number): strin
   return minutes > 0 ? i18n.t(`usage.${part}`, { time: formatUsageTime(minutes) }) : null;
 }
 
-export function formatRunningTime({ runningMinutes }: UsageTotals): string {
-  return i18n.t('usage.running', { time: formatUsageTime(runningMinutes) });
+/** A dash, not 0, when no time was observed. */
+export function formatRunningHours(totals: UsageTotals): string {
+  return isObserved(totals) ? formatUsageTime(totals.runningMinutes) : UNKNOWN_VALUE;
+}
+
+export function formatRunningTime(totals: UsageTotals): string {
+  return isObserved(totals)
+    ? i18n.t('usage.running', { time: formatUsageTime(totals.runningMinutes) })
+    : i18n.t('usage.notObserved');
 }
 
 /** What a computer's cost is based on, such as `85 h at $1.62`. */
 export function formatCostBasis(usage: ComputerUsage): string {
-  if (!usage.hourlyPrice) return formatRunningTime(usage);
+  if (!usage.hourlyPrice || !isObserved(usage)) return formatRunningTime(usage);
   const time = formatUsageTime(usage.runningMinutes);
   if (usage.isBilledWhileStopped) return joinDetails(time, i18n.t('usage.billedWhileStopped'));
   return i18n.t('usage.atPrice', { time, price: formatPrice(usage.hourlyPrice) });

@@ -114,6 +114,7 @@ export const schedules = {
   comparison: 'Compared with leaving it on.',
   warningNote:
     'The team is warned 15\u00A0minutes before it stops. A reservation keeps it running.',
+  stopEffects: 'Each time it stops',
   stopWarning: 'Scheduled to stop at {{time}}',
   keepRunning: 'Keep running',
   chooseComputer: 'Which one do you need?',
