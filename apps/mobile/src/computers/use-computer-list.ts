@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { matchQuery, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import {
+  COMPUTER_POLL_INTERVAL_MS,
   listComputersEndpoint,
   LONG_LIST_MIN_COUNT,
   type Computer,
@@ -90,14 +91,24 @@ export function createListQuery(
   };
 }
 
-/** Fetches when the screen gains focus with data older than `staleTime`, unless `teamId` is unknown. */
-export function useComputerList(
+/**
+ * Renders the caller only when the result of `select` changes. It fetches when the screen gains focus
+ * with data older than `staleTime`, unless `teamId` is unknown.
+ */
+export function useComputerListSelector<Selection>(
   teamId: string | undefined,
-  staleTime = 0,
-): UseQueryResult<ComputerList> {
+  select: (list: ComputerList) => Selection,
+  staleTime = COMPUTER_POLL_INTERVAL_MS,
+): UseQueryResult<Selection> {
   return useQuery({
     ...createListQuery(useServices(), teamId ?? ''),
+    select,
     staleTime,
     enabled: useIsFocused() && teamId !== undefined,
   });
+}
+
+/** The whole list, fetched whenever the screen gains focus. */
+export function useComputerList(teamId: string): UseQueryResult<ComputerList> {
+  return useComputerListSelector(teamId, list => list, 0);
 }

@@ -1,16 +1,11 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import {
-  COMPUTER_POLL_INTERVAL_MS,
-  type Computer,
-  type ComputerDetail,
-  type ComputerList,
-} from '@wardroom/contracts/computers';
+import type { Computer, ComputerDetail } from '@wardroom/contracts/computers';
 import type { ApiClient } from '../api/api-client';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 import { useTeamName } from '../teams/use-teams';
 import { computerQueryKeys } from './query-keys';
-import { mergeComputer, useComputerList } from './use-computer-list';
+import { mergeComputer, useComputerListSelector } from './use-computer-list';
 
 /** A computer with what decides whether the user can control it. */
 export type ComputerAccess = Pick<ComputerDetail, 'computer' | 'link' | 'role' | 'teamName'>;
@@ -19,12 +14,17 @@ export type ComputerAccess = Pick<ComputerDetail, 'computer' | 'link' | 'role' |
 export function useComputer(
   teamId: string | undefined,
   computerId: string | undefined,
-): { access: ComputerAccess | undefined; listQuery: UseQueryResult<ComputerList> } {
-  const listQuery = useComputerList(teamId, COMPUTER_POLL_INTERVAL_MS);
+): { access: ComputerAccess | undefined; listQuery: UseQueryResult<Pick<ComputerAccess, 'role'>> } {
+  const listQuery = useComputerListSelector(teamId, list => {
+    const computer = list.computers.find(({ id }) => id === computerId);
+    return {
+      computer,
+      link: list.links.find(({ id }) => id === computer?.linkId),
+      role: list.role,
+    };
+  });
   const teamName = useTeamName(teamId) ?? '';
-  const { computers, links, role } = listQuery.data ?? {};
-  const computer = computers?.find(({ id }) => id === computerId);
-  const link = links?.find(({ id }) => id === computer?.linkId);
+  const { computer, link, role } = listQuery.data ?? {};
   return { access: computer && link && role && { computer, link, role, teamName }, listQuery };
 }
 

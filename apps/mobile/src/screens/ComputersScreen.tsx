@@ -14,7 +14,7 @@ import { NoTeamState } from '../computers/list/EmptyStates';
 import { ListSkeleton } from '../computers/list/ListSkeleton';
 import { TeamComputers } from '../computers/list/TeamComputers';
 import { useSelectedTeam } from '../computers/list/use-selected-team';
-import { useComputerList } from '../computers/use-computer-list';
+import { useComputerListSelector } from '../computers/use-computer-list';
 import { QueryFallback } from '../shell/QueryFallback';
 import { SearchableTabHeader } from '../shell/SearchableTabHeader';
 import { useTeams } from '../teams/use-teams';
@@ -27,7 +27,8 @@ export function ComputersScreen(): ReactElement {
   const teamsQuery = useTeams();
   const teams = teamsQuery.data ?? [];
   const team = useSelectedTeam(teams, useRoute<RouteProp<TabParams, 'Computers'>>().params?.teamId);
-  const hasComputers = Boolean(useComputerList(team?.id).data?.computers.length);
+  const hasComputers =
+    useComputerListSelector(team?.id, list => list.computers.length > 0).data ?? false;
   const [searchText, setSearchText] = useState('');
 
   function renderContent(): ReactElement {

@@ -1,4 +1,3 @@
-import { COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
 import { Column, MenuSheet, Pill, spacing } from '@wardroom/design';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Monitor from 'lucide-react-native/icons/monitor';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ReservationSheet } from '../reservations/ReservationSheet';
 import { getWarnedStopAt } from '../schedules/weekly-schedule';
-import { useComputerList } from '../use-computer-list';
+import { useComputerListSelector } from '../use-computer-list';
 
 interface KeepRunningButtonProps {
   teamId: string;
@@ -19,7 +18,7 @@ export function KeepRunningButton({ teamId, stopsAt }: KeepRunningButtonProps): 
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'form' | null>(null);
   const [selectedId, setSelectedId] = useState<string>();
-  const computers = useComputerList(teamId, COMPUTER_POLL_INTERVAL_MS).data?.computers ?? [];
+  const computers = useComputerListSelector(teamId, list => list.computers).data ?? [];
   const warnedComputers = computers.filter(computer => getWarnedStopAt(computer) === stopsAt);
   const selectedComputer = computers.find(({ id }) => id === selectedId);
   const [firstComputer] = warnedComputers;

@@ -1,5 +1,4 @@
 import { HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
-import type { Computer } from '@wardroom/contracts/computers';
 import { Chip, Column, IconTile, PressableCard, Row, spacing, Text } from '@wardroom/design';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Monitor from 'lucide-react-native/icons/monitor';
@@ -14,27 +13,33 @@ import { ComputerHeading } from '../ComputerHeading';
 import { formatActor, formatPercent } from '../format';
 import { getWarnedStopAt } from '../schedules/weekly-schedule';
 import { useServerNow } from '../server-time';
+import { useComputer } from '../use-computer';
 import { Sparkline } from './Sparkline';
 
 interface ComputerCardProps {
-  computer: Computer;
-  linkName: string | undefined;
+  teamId: string;
+  computerId: string;
   sparklineBatchIds: string;
-  isStale: boolean;
+  isDisconnected: boolean;
   onPress: (computerId: string) => void;
   onLongPress: (computerId: string) => void;
 }
 
 export const ComputerCard = memo(function ComputerCard({
-  computer,
-  linkName,
+  teamId,
+  computerId,
   sparklineBatchIds,
-  isStale,
+  isDisconnected,
   onPress,
   onLongPress,
-}: ComputerCardProps): ReactElement {
+}: ComputerCardProps): ReactElement | null {
   const { t } = useTranslation();
   const userId = useAccount().id;
+  const { access } = useComputer(teamId, computerId);
+  if (!access) return null;
+
+  const { computer, link } = access;
+  const isStale = isDisconnected || link.status === 'failing';
   const { id, state, cpuPct, memPct, errorReason, idleSince, reservation, startRequest } = computer;
   // A computer that is stopping, or whose Stop timed out, still reports metrics.
   const hasMetrics = state === 'running' || cpuPct !== null;
@@ -48,7 +53,7 @@ export const ComputerCard = memo(function ComputerCard({
     >
       <ComputerHeading
         computer={computer}
-        linkName={linkName}
+        linkName={link.name}
         leading={
           <IconTile icon={Monitor} tone={state === 'running' && !isStale ? 'accent' : 'muted'} />
         }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ComputerList } from '@wardroom/contracts/computers';
 import { spacing } from '@wardroom/design';
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +12,10 @@ import { useComputer } from '../use-computer';
 import { useRefreshComputers } from '../use-polling';
 import { ComputerCard } from './ComputerCard';
 import type { ListRow } from './list-rows';
-import { groupSparklineIds } from './Sparkline';
 
 interface ComputerCardsProps {
   ref: Ref<FlashListRef<ListRow>>;
   teamId: string;
-  list: ComputerList;
   rows: ListRow[];
   isDisconnected: boolean;
   header: ReactElement;
@@ -28,7 +25,6 @@ interface ComputerCardsProps {
 export function ComputerCards({
   ref,
   teamId,
-  list,
   rows,
   isDisconnected,
   header,
@@ -39,7 +35,6 @@ export function ComputerCards({
   const [menu, setMenu] = useState<{ computerId: string; isOpen: boolean } | null>(null);
   const { access } = useComputer(teamId, menu?.computerId);
   const refreshComputers = useRefreshComputers();
-  const sparklineBatches = groupSparklineIds(list.computers);
 
   const openDetail = useCallback(
     (computerId: string) => navigation.navigate('ComputerDetail', { computerId }),
@@ -56,13 +51,12 @@ export function ComputerCards({
   function renderCard(row: ListRow): ReactElement {
     // The key stops a recycled row from keeping another alert's open confirmation.
     if ('raisedAt' in row) return <AlertCard key={row.id} alert={row} isInList />;
-    const link = list.links.find(({ id }) => id === row.linkId);
     return (
       <ComputerCard
-        computer={row}
-        linkName={link?.name}
-        sparklineBatchIds={sparklineBatches.get(row.id) ?? row.id}
-        isStale={isDisconnected || link?.status === 'failing'}
+        teamId={teamId}
+        computerId={row.id}
+        sparklineBatchIds={row.sparklineBatchIds}
+        isDisconnected={isDisconnected}
         onPress={openDetail}
         onLongPress={openMenu}
       />

@@ -17,28 +17,13 @@ import { computerQueryKeys } from '../query-keys';
 
 interface SparklineProps {
   computer: Computer;
-  /** From `groupSparklineIds`. */
+  /** Comma-separated. A batch without a card on screen makes no request. */
   batchIds: string;
   isStale: boolean;
 }
 
-const BATCH_SIZE = 20;
 const HEIGHT = 32;
 const STROKE_WIDTH = 1.5;
-
-/**
- * Maps each computer's id to the comma-separated ids of its batch. The cards of a batch share one
- * request, and a batch without a card on screen makes none.
- */
-export function groupSparklineIds(computers: Computer[]): Map<string, string> {
-  const batchIdsById = new Map<string, string>();
-  for (let offset = 0; offset < computers.length; offset += BATCH_SIZE) {
-    const ids = computers.slice(offset, offset + BATCH_SIZE).map(({ id }) => id);
-    const batchIds = ids.join(',');
-    for (const id of ids) batchIdsById.set(id, batchIds);
-  }
-  return batchIdsById;
-}
 
 /** The last hour's CPU usage, which ends at the current value. It takes the width that is left. */
 export function Sparkline({

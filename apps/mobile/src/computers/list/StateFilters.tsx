@@ -1,25 +1,31 @@
-import type { Computer } from '@wardroom/contracts/computers';
 import { Pill, PillRow } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filterByState, STATE_FILTERS, type StateFilter } from './list-rows';
+import { useComputerListSelector } from '../use-computer-list';
+import { filterByState, searchComputers, STATE_FILTERS, type StateFilter } from './list-rows';
 
 interface StateFiltersProps {
-  computers: Computer[];
+  teamId: string;
+  searchText: string;
   selectedFilter: StateFilter;
   onSelect: (filter: StateFilter) => void;
 }
 
 export function StateFilters({
-  computers,
+  teamId,
+  searchText,
   selectedFilter,
   onSelect,
 }: StateFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const { data: totals } = useComputerListSelector(teamId, list => {
+    const computers = searchComputers(list, searchText);
+    return STATE_FILTERS.map(filter => filterByState(computers, filter).length);
+  });
   return (
     <PillRow>
-      {STATE_FILTERS.map(filter => {
-        const total = filterByState(computers, filter).length;
+      {STATE_FILTERS.map((filter, index) => {
+        const total = totals?.[index] ?? 0;
         const isSelected = filter === selectedFilter;
         if ((filter === 'idle' || filter === 'error') && total === 0 && !isSelected) return null;
         return (

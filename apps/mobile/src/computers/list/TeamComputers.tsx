@@ -7,17 +7,11 @@ import { useServices } from '../../services/context';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { useOpenAlerts } from '../alerts/use-alerts';
 import { ConnectionBanners, useIsDisconnected } from '../ConnectionBanners';
-import { useComputerList } from '../use-computer-list';
+import { useComputerListSelector } from '../use-computer-list';
 import { useComputerPolling } from '../use-polling';
 import { ComputerCards } from './ComputerCards';
 import { NoComputersState, NoLinkState, NoMatchesState } from './EmptyStates';
-import {
-  buildListRows,
-  filterByState,
-  searchComputers,
-  type ListRow,
-  type StateFilter,
-} from './list-rows';
+import { selectListLayout, type ListRow, type StateFilter } from './list-rows';
 import { ListSkeleton } from './ListSkeleton';
 import { StateFilters } from './StateFilters';
 import { TeamBar } from './TeamBar';
@@ -34,16 +28,20 @@ export function TeamComputers({
   ...switcherProps
 }: TeamComputersProps): ReactElement {
   const { team } = switcherProps;
-  const query = useComputerList(team.id);
-  const list = query.data;
-  useComputerPolling();
   const alerts = useOpenAlerts().filter(({ teamId }) => teamId === team.id);
-  const isDisconnected = useIsDisconnected(query);
   const [filter, setFilter] = useState<StateFilter>('all');
+  const query = useComputerListSelector(
+    team.id,
+    list => selectListLayout(list, alerts, { searchText, filter }),
+    0,
+  );
+  const list = query.data;
+  const isDisconnected = useIsDisconnected(query);
+  useComputerPolling();
 
   // Alerts are on by default, and cannot notify without the permission.
   const services = useServices();
-  const hasComputers = Boolean(list?.computers.length);
+  const hasComputers = list?.hasComputers ?? false;
   useEffect(() => {
     if (hasComputers) requestPermissionOnce(services).catch(services.capabilities.reportError);
   }, [hasComputers, services]);
@@ -59,21 +57,19 @@ export function TeamComputers({
   function renderContent(): ReactElement {
     if (!list) return <QueryFallback query={query} skeleton={<ListSkeleton />} />;
     if (list.links.length === 0) return <NoLinkState team={team} />;
-    const searchResults = searchComputers(list, searchText);
-    const computers = filterByState(searchResults, filter);
     return (
       <ComputerCards
         ref={listRef}
         teamId={team.id}
-        list={list}
-        rows={buildListRows(computers, alerts, computers.length < list.computers.length)}
+        rows={list.rows}
         isDisconnected={isDisconnected}
         header={
           <Column gap="md" style={styles.header}>
             <ConnectionBanners query={query} links={list.links} role={list.role} teamId={team.id} />
             {hasComputers && (
               <StateFilters
-                computers={searchResults}
+                teamId={team.id}
+                searchText={searchText}
                 selectedFilter={filter}
                 onSelect={setFilter}
               />

@@ -13,7 +13,16 @@ const FILTER_PREDICATES = {
 export type StateFilter = keyof typeof FILTER_PREDICATES;
 export const STATE_FILTERS = Object.keys(FILTER_PREDICATES) as StateFilter[];
 
-export type ListRow = Alert | Computer;
+/** `sparklineBatchIds` are the comma-separated ids of the computers that share one request. */
+export type ListRow = Alert | { id: string; sparklineBatchIds: string };
+
+/** It holds no computer's values, so that an update of one renders only that computer's card. */
+interface ListLayout extends Pick<ComputerList, 'links' | 'role'> {
+  hasComputers: boolean;
+  rows: ListRow[];
+}
+
+const SPARKLINE_BATCH_SIZE = 20;
 
 export function filterByState(computers: Computer[], filter: StateFilter): Computer[] {
   return computers.filter(FILTER_PREDICATES[filter]);
@@ -49,7 +58,7 @@ export function buildListRows(
   computers: Computer[],
   alerts: Alert[],
   isFiltered: boolean,
-): ListRow[] {
+): (Alert | Computer)[] {
   const computerIds = new Set(computers.map(({ id }) => id));
   const replacedIds = new Set(alerts.map(getAlertComputerId));
   const problemIds = getProblemIds(computers, alerts);
@@ -59,4 +68,28 @@ export function buildListRows(
     ...remainingComputers.filter(({ id }) => problemIds.has(id)),
     ...remainingComputers.filter(({ id }) => !problemIds.has(id)),
   ];
+}
+
+function groupSparklineIds(computers: Computer[]): Map<string, string> {
+  const batchIdsById = new Map<string, string>();
+  for (let offset = 0; offset < computers.length; offset += SPARKLINE_BATCH_SIZE) {
+    const ids = computers.slice(offset, offset + SPARKLINE_BATCH_SIZE).map(({ id }) => id);
+    const batchIds = ids.join(',');
+    for (const id of ids) batchIdsById.set(id, batchIds);
+  }
+  return batchIdsById;
+}
+
+export function selectListLayout(
+  list: ComputerList,
+  alerts: Alert[],
+  { searchText, filter }: { searchText: string; filter: StateFilter },
+): ListLayout {
+  const { computers, links, role } = list;
+  const results = filterByState(searchComputers(list, searchText), filter);
+  const batchIdsById = groupSparklineIds(computers);
+  const rows = buildListRows(results, alerts, results.length < computers.length).map(row =>
+    'raisedAt' in row ? row : { id: row.id, sparklineBatchIds: batchIdsById.get(row.id) ?? row.id },
+  );
+  return { links, role, hasComputers: computers.length > 0, rows };
 }
