@@ -119,10 +119,10 @@ test('captures Delete account', async ({ openPhone }) => {
   await phone.getButton('Delete my account').click();
   await captureScreen(phone, 'account-delete-confirm');
 
-  await phone.setAirplaneMode(true);
+  await phone.page.route('**/server/account', route => route.abort());
   await phone.getButton('Delete account').click();
   await captureWithText(phone, /can’t tell whether/, 'account-delete-unconfirmed');
-  await phone.setAirplaneMode(false);
+  await phone.page.unroute('**/server/account');
 
   await phone.getButton('Delete account').click();
   await expect(phone.getText('Your account is deleted')).toBeVisible();

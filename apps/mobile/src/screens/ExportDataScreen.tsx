@@ -2,14 +2,12 @@ import {
   Banner,
   Button,
   FooterNote,
-  IntroIcon,
   ListGroup,
   Screen,
   ScreenBody,
   ScreenFooter,
   Text,
 } from '@wardroom/design';
-import Download from 'lucide-react-native/icons/download';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -39,7 +37,6 @@ export function ExportDataScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={t('account.export.title')} />
       <ScreenBody>
-        <IntroIcon icon={Download} tone="accentSecondary" />
         <Text color="muted">{t('account.export.message')}</Text>
         <ListGroup>
           {CONTENTS.map(({ name, ...tile }) => (

@@ -1,26 +1,22 @@
-import { ListGroup, Screen, ScreenBody, spacing, SwitchRow, Text } from '@wardroom/design';
-import Eye from 'lucide-react-native/icons/eye';
+import { ListGroup, Screen, ScreenBody, spacing, Text } from '@wardroom/design';
 import Mail from 'lucide-react-native/icons/mail';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AccountSwitchRow } from '../account/settings/AccountSwitchRow';
-import { ChannelSwitches } from '../notifications/ChannelSwitches';
-import { MESSAGE_PREVIEWS_ENABLED } from '../notifications/kinds';
+import { LocalNotificationSwitches } from '../notifications/LocalNotificationSwitches';
 import { PermissionPrompt } from '../notifications/PermissionPrompt';
-import { usePreference } from '../services/use-preference';
 import { ScreenHeader } from '../shell/ScreenHeader';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const [arePreviewsOn = false, setPreviewsOn] = usePreference(MESSAGE_PREVIEWS_ENABLED);
   return (
     <Screen>
       <ScreenHeader title={t('notifications.title')} />
       <ScreenBody>
         <PermissionPrompt />
-        <ChannelSwitches />
+        <LocalNotificationSwitches />
         <Text variant="caption" color="muted" style={styles.footnote}>
           {t('notifications.timing')}
         </Text>
@@ -36,15 +32,6 @@ export function NotificationSettingsScreen(): ReactElement {
             icon={MailWarning}
             tone="danger"
             {...t('notifications.alertEmails', { returnObjects: true })}
-          />
-        </ListGroup>
-        <ListGroup title={t('notifications.privacy')}>
-          <SwitchRow
-            icon={Eye}
-            tone="accentSecondary"
-            {...t('notifications.previews', { returnObjects: true })}
-            isOn={arePreviewsOn}
-            onChange={setPreviewsOn}
           />
         </ListGroup>
       </ScreenBody>

@@ -287,6 +287,17 @@ describe('Delete account', () => {
     expect(screen.getByText('Will be deleted, as you’re its only member')).toBeOnTheScreen();
   });
 
+  it('disables the deletion while offline', async () => {
+    const { server, capabilities } = await renderSettings();
+    server.handleRequest(listOwnershipTransfersEndpoint, []);
+    await pressButton('Delete account');
+    await screen.findByText('Delete my account');
+
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
   async function failDeletion() {
     const app = await renderSettings();
     app.server.handleRequest(listOwnershipTransfersEndpoint, []);

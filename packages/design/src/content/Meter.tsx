@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import type { Tone } from '../theme/colors';
+import { getFillColorName, type Tone } from '../theme/colors';
 import { createThemedStyles, useColors } from '../theme/theme';
 import { motionDurationMs, radius } from '../theme/tokens';
 
@@ -14,7 +14,7 @@ interface MeterProps {
 /** Decorative: show the value as text beside it. */
 export function Meter({ percent, tone = 'accent' }: MeterProps): ReactElement {
   const styles = useStyles();
-  const backgroundColor = useColors()[tone === 'warning' ? 'warningFill' : tone];
+  const backgroundColor = useColors()[getFillColorName(tone)];
   const widthStyle = useAnimatedStyle(() => ({
     width: withTiming(`${percent}%` as const, { duration: motionDurationMs.slow }),
   }));

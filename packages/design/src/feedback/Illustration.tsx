@@ -2,7 +2,7 @@ import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconGlyph } from '../content/Icon';
-import type { Tone } from '../theme/colors';
+import { getFillColorName, type Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { radius } from '../theme/tokens';
 import { DRAWING_SIZE, DRAWINGS } from './drawings';
@@ -23,14 +23,15 @@ export const IllustrationContext = createContext<IllustrationName>('account');
 /** The drawing shows the screen's subject, and the badge its state. */
 export function Illustration({ icon, tone }: IllustrationProps): ReactElement {
   const colors = useColors();
+  const tint = colors[getFillColorName(tone)];
   const Drawing = DRAWINGS[use(IllustrationContext)];
   return (
     <View aria-hidden>
       <Svg {...DRAWING_SIZE}>
         <Circle cx={88} cy={66} r={66} fill={colors[`${tone}Subtle`]} />
-        <Drawing surface={colors.surface} line={colors.muted + LINE_ALPHA} tint={colors[tone]} />
+        <Drawing surface={colors.surface} line={colors.muted + LINE_ALPHA} tint={tint} />
       </Svg>
-      <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
+      <View style={[styles.badge, { backgroundColor: tint }]}>
         <Icon glyph={icon} size={22} color="onAccent" />
       </View>
     </View>

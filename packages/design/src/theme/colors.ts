@@ -14,7 +14,7 @@ export const darkColors = {
   success: '#4ADE80',
   successSubtle: '#173326',
   warning: '#FBBF24',
-  /** For bars and lines. The light theme's `warning` is dark enough for text, and so looks brown. */
+  /** For bars, lines and drawings. The light theme's `warning` is dark enough for text, and so looks brown. */
   warningFill: '#FBBF24',
   warningSubtle: '#342D16',
   danger: '#F98080',
@@ -56,6 +56,10 @@ export const lightColors: Colors = {
 
 /** A colour that has a matching `<tone>Subtle` background. */
 export type Tone = 'muted' | 'accent' | 'accentSecondary' | 'success' | 'warning' | 'danger';
+
+export function getFillColorName(tone: Tone): ColorName {
+  return tone === 'warning' ? 'warningFill' : tone;
+}
 
 const IDENTITY_TONES: Tone[] = ['accent', 'accentSecondary', 'success', 'warning', 'danger'];
 

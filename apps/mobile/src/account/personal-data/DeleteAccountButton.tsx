@@ -1,10 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { Button } from '@wardroom/design';
+import { Button, FooterNote } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../services/api-hooks';
 import { useServices } from '../../services/context';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { formatEmail } from '../../i18n/format-email';
@@ -27,14 +28,17 @@ function useDeleteAccount(): UseMutationResult<void, Error, void> {
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation();
   const { email } = useAccount();
+  const isOnline = useIsOnline();
   const deleteAccount = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
+      {!isOnline && <FooterNote hint={t('account.deletion.offline')} />}
       <Button
         variant="dangerSubtle"
         icon={Trash}
         label={t('account.deletion.submit')}
+        isDisabled={!isOnline}
         isLoading={deleteAccount.isPending}
         onPress={() => setIsConfirming(true)}
       />

@@ -95,6 +95,7 @@ export const account = {
     providerLinks:
       'Any provider account is unlinked and its access token destroyed. The cloud computers themselves aren’t stopped or deleted.',
     exportFirst: 'Export my data first',
+    offline: 'Deleting your account needs a connection.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'The account for {{email}} and everything in it will be deleted for good.',

@@ -4,16 +4,12 @@ export const notifications = {
   channels: {
     messages: { title: 'Messages and requests', subtitle: 'In muted chats, only mentions' },
     alerts: { title: 'Computer alerts', subtitle: 'When one needs attention' },
-    computers: {
-      title: 'Your computer actions',
-      subtitle: 'When a start, stop or restart of yours finishes',
-    },
+    computers: { title: 'Your computer actions', subtitle: 'When one finishes' },
     reservations: {
       title: 'Reservations and schedules',
-      subtitle: 'Your reservations and start requests, and 15\u00A0minutes before a scheduled stop',
+      subtitle: 'Your requests, and 15\u00A0minutes before a stop',
     },
   },
-  privacy: 'Privacy',
   previews: { title: 'Show message text', subtitle: 'Anyone who sees your screen can read it' },
   byEmail: 'By e-mail',
   unreadEmails: {

@@ -1,6 +1,7 @@
 import type { ReceiptCategory } from '@wardroom/contracts/receipts';
 import {
   Column,
+  getFillColorName,
   MAX_COMPACT_FONT_SCALE,
   radius,
   Row,
@@ -36,7 +37,7 @@ export function CategoryBreakdown({
     .map(({ category, amount }) => {
       const { tone } = CATEGORY_TILES[category];
       const fill = {
-        backgroundColor: colors[tone === 'warning' ? 'warningFill' : tone],
+        backgroundColor: colors[getFillColorName(tone)],
         opacity: !selectedCategory || selectedCategory === category ? 1 : 0.25,
       };
       return { category, fill, percent: (100 * Number(amount)) / total };

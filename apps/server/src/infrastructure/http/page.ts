@@ -37,7 +37,8 @@ a:active, button:active { opacity: 0.65; }
 strong { color: var(--text); }
 form { display: grid; gap: 6px; width: 100%; text-align: left; }
 label { color: var(--muted); font-size: 0.8125rem; font-weight: 600; }
-input { min-width: 0; padding: 12px 14px; border: 1px solid var(--border); border-radius: 12px;
+input { min-width: 0; scroll-margin-bottom: 8rem;
+  padding: 12px 14px; border: 1px solid var(--border); border-radius: 12px;
   color: inherit; background: var(--background); font: inherit; }
 input:focus { outline: 2px solid var(--accent); }
 [role=alert] { color: var(--danger); font-size: 0.8125rem; }

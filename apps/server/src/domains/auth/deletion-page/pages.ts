@@ -68,7 +68,14 @@ export function renderCodeForm({ email, idempotencyKey }: CodeFormFields, error?
         <input type="hidden" name="email" value="${email}" />
         <input type="hidden" name="idempotencyKey" value="${idempotencyKey}" />
         <label for="code">Six-digit code</label>
-        <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
+        <input
+          id="code"
+          name="code"
+          inputmode="numeric"
+          autocomplete="one-time-code"
+          autofocus
+          required
+        />
         ${error && renderError(error)}
         <button class="danger">Delete my account</button>
       </form>

@@ -1,12 +1,13 @@
 import { ListGroup, SwitchRow, type IconGlyph, type Tone } from '@wardroom/design';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Eye from 'lucide-react-native/icons/eye';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Monitor from 'lucide-react-native/icons/monitor';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../services/use-preference';
-import { CHANNEL_PREFERENCES, type NotificationChannel } from './kinds';
+import { CHANNEL_PREFERENCES, MESSAGE_PREVIEWS_ENABLED, type NotificationChannel } from './kinds';
 
 const CHANNELS = Object.keys(CHANNEL_PREFERENCES) as NotificationChannel[];
 
@@ -17,13 +18,21 @@ const CHANNEL_TILES: Record<NotificationChannel, { icon: IconGlyph; tone: Tone }
   reservations: { icon: Bookmark, tone: 'accentSecondary' },
 };
 
-export function ChannelSwitches(): ReactElement {
+export function LocalNotificationSwitches(): ReactElement {
   const { t } = useTranslation();
+  const [arePreviewsOn = false, setPreviewsOn] = usePreference(MESSAGE_PREVIEWS_ENABLED);
   return (
     <ListGroup title={t('notifications.onThisPhone')}>
       {CHANNELS.map(channel => (
         <ChannelSwitch key={channel} channel={channel} />
       ))}
+      <SwitchRow
+        icon={Eye}
+        tone="accentSecondary"
+        {...t('notifications.previews', { returnObjects: true })}
+        isOn={arePreviewsOn}
+        onChange={setPreviewsOn}
+      />
     </ListGroup>
   );
 }
