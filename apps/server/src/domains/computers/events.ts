@@ -1,7 +1,7 @@
 import type { ComputersChangedEvent, ComputerUpdatedEvent } from '@wardroom/contracts/computers';
 import { inArray } from 'drizzle-orm';
 import { z } from 'zod';
-import type { ServerContext } from '../context';
+import { mapBatches } from '../../infrastructure/batches';
 import type { Executor } from '../../infrastructure/database/connection';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
 import {
@@ -9,6 +9,7 @@ import {
   subscribeToTopic,
   type Subscription,
 } from '../../infrastructure/realtime/topics';
+import type { ServerContext } from '../context';
 import { listTeamMemberIds } from '../teams/membership';
 import { loadComputers } from './computer-views';
 import { computers } from './tables';
@@ -27,10 +28,9 @@ export async function publishComputerUpdates(
   teamId: string,
   computerIds: string[],
 ): Promise<void> {
-  for (let offset = 0; offset < computerIds.length; offset += COMPUTER_IDS_PER_NOTIFICATION) {
-    const batch = computerIds.slice(offset, offset + COMPUTER_IDS_PER_NOTIFICATION);
-    await publishToTopic(executor, computerUpdateTopic, { teamId, computerIds: batch });
-  }
+  await mapBatches(computerIds, COMPUTER_IDS_PER_NOTIFICATION, batch =>
+    publishToTopic(executor, computerUpdateTopic, { teamId, computerIds: batch }),
+  );
 }
 
 export async function notifyComputersChanged(executor: Executor, teamId: string): Promise<void> {

@@ -37,7 +37,7 @@ import {
   sendSecretDestroyedMail,
 } from './links/secrets';
 import { listNotices } from './notices/notices';
-import { encodeComputerList, getComputerDetail, type EncodedList } from './queries';
+import { encodeComputerList, getComputerDetail } from './queries';
 import { createReservationRoutes } from './reservations/routes';
 import { reservations, startRequests } from './reservations/tables';
 import { releaseMemberComputers } from './reservations/user-data';
@@ -51,7 +51,7 @@ import { startComputersWorker } from './worker';
 export function createComputersModule(serverContext: ServerContext): DomainModule {
   const context = { ...serverContext, providers: createProviderCache(serverContext) };
   const { database, clock } = context;
-  const getCachedList = createLargeTeamCache<EncodedList>(database);
+  const getCachedList = createLargeTeamCache<Buffer>(database);
   return {
     routes: [
       createRawRoute(listComputersEndpoint, async ({ caller: { userId }, params, query, http }) => {

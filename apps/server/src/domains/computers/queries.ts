@@ -1,11 +1,11 @@
 import type { ComputerDetail, ComputerList, ComputerMetrics } from '@wardroom/contracts/computers';
-import { and, eq, isNotNull, not, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ServerContext } from '../context';
 import { requireTeamRole } from '../teams/membership';
 import { listRecentStateActivity } from './activity';
 import { requireViewAccess, type ComputerRequest } from './computer-rows';
-import { compareByName, loadComputer, loadComputers } from './computer-views';
+import { compareByName, computerName, loadComputer, loadComputers } from './computer-views';
 import type { LargeTeamCache } from './large-team-cache';
 import { listLinks, toProviderLink } from './links/link-rows';
 import { computers, providerLinks, type ProviderLinkRow } from './tables';
@@ -31,35 +31,22 @@ function requestRefresh(executor: Executor, condition: SQL): Promise<ProviderLin
     .returning();
 }
 
-/** A team's computers in natural order, as JSON arrays. */
-export interface EncodedList {
-  computers: Buffer;
-  metrics: Buffer;
-}
-
-async function encodeComputers(context: ServerContext, condition: SQL): Promise<EncodedList> {
-  const teamComputers = (await loadComputers(context, condition)).sort(compareByName);
-  // Read after the computers, so that a change between the two reads makes a client fetch them whole.
-  const rows = await context.database
-    .select({ id: computers.id, publishedRevision: computers.publishedRevision })
+async function loadMetrics(executor: Executor, condition: SQL): Promise<ComputerMetrics[]> {
+  const { id, cpuPct, memPct, uptimeSeconds, idleSince, revision, publishedRevision } = computers;
+  const values = { cpuPct, memPct, uptimeSeconds, revision, baseRevision: publishedRevision };
+  const rows = await executor
+    .select({ id, name: computerName, idleSince, values })
     .from(computers)
-    .where(condition);
-  const baseRevisionsById = new Map(rows.map(row => [row.id, row.publishedRevision]));
-  const metrics = teamComputers.map<ComputerMetrics>(computer => {
-    const { id, cpuPct, memPct, uptimeSeconds, idleSince, revision } = computer;
-    const baseRevision = baseRevisionsById.get(id) ?? revision;
-    return { id, cpuPct, memPct, uptimeSeconds, idleSince, revision, baseRevision };
-  });
-  return {
-    computers: Buffer.from(JSON.stringify(teamComputers)),
-    metrics: Buffer.from(JSON.stringify(metrics)),
-  };
+    .where(and(condition, isNull(computers.hiddenAt)));
+  return rows
+    .sort(compareByName)
+    .map(row => ({ id: row.id, idleSince: row.idleSince?.toISOString() ?? null, ...row.values }));
 }
 
 /** Resolves to a `ComputerList` as JSON. */
 export async function encodeComputerList(
   context: ServerContext,
-  getCachedList: LargeTeamCache<EncodedList>,
+  getCachedList: LargeTeamCache<Buffer>,
   { teamId, userId, refresh, metricsOnly }: ListRequest,
 ): Promise<Buffer<ArrayBuffer>> {
   const { database, clock } = context;
@@ -67,19 +54,22 @@ export async function encodeComputerList(
   if (refresh) await requestRefresh(database, eq(providerLinks.teamId, teamId));
   const linkRows = await listLinks(database, teamId);
   const links = linkRows.sort(compareByName).map(link => toProviderLink(link, role));
-  const list = await getCachedList({ teamId }, () =>
-    encodeComputers(context, eq(computers.teamId, teamId)),
-  );
-  const otherFields: Omit<ComputerList, 'computers'> = {
+  const arrayKey = metricsOnly ? 'metrics' : 'computers';
+  const array = await getCachedList({ teamId, variant: arrayKey }, async () => {
+    const isInTeam = eq(computers.teamId, teamId);
+    const rows = metricsOnly
+      ? await loadMetrics(database, isInTeam)
+      : (await loadComputers(context, isInTeam)).sort(compareByName);
+    return Buffer.from(JSON.stringify(rows));
+  });
+  const otherFields: Partial<ComputerList> = {
     links,
     role,
     serverTime: clock.now().toISOString(),
+    ...(metricsOnly && { computers: [] }),
   };
   // The cached array is spliced in, because encoding it is the cost that the cache avoids.
-  const [key, array] = metricsOnly
-    ? ['"computers":[],"metrics"', list.metrics]
-    : ['"computers"', list.computers];
-  const prefix = `${JSON.stringify(otherFields).slice(0, -1)},${key}:`;
+  const prefix = `${JSON.stringify(otherFields).slice(0, -1)},"${arrayKey}":`;
   return Buffer.concat([Buffer.from(prefix), array, Buffer.from('}')]);
 }
 

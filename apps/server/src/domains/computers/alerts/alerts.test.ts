@@ -104,6 +104,16 @@ describe('a running computer', () => {
     expect(await team.listAlerts()).toMatchObject([{ computers: [{ name: 'render-02' }] }]);
   });
 
+  it('raises one alert with the 200 others that disappear in the same listing', async () => {
+    const { team, provider } = await createLinkedTeam(server, { fleet: createFleet(201) });
+    provider.setListing([]);
+
+    await runListing();
+    await advanceAndRunJobs(server, LISTING_MAX_LAG_MS);
+
+    expect(await team.listAlerts()).toMatchObject([{ computers: { length: 201 } }]);
+  });
+
   it('raises one alert with the other guests of its failed node', async () => {
     const guests = [101, 102, 103].map(vmid => createGuest({ vmid, name: `guest-${vmid}` }));
     guests[2].node = 'pve2';

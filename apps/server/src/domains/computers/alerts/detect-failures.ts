@@ -18,7 +18,7 @@ const ALERT_KINDS: Record<ReportedState, AlertKind | null> = {
 /** Proxmox VE keeps this lock for as long as the guest is off. */
 const HIBERNATION_LOCK = 'suspended';
 
-interface Failure {
+export interface Failure {
   computer: ComputerRow;
   kind: AlertKind;
 }

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
 import { and, desc, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { mapBatches } from '../../../infrastructure/batches';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
 import { expediteActionChecks } from '../actions/track-action';
-import { detectFailure, raiseFailureAlerts } from '../alerts/detect-failures';
+import { detectFailure, raiseFailureAlerts, type Failure } from '../alerts/detect-failures';
 import { resolveLinkAlerts } from '../alerts/resolve-alerts';
 import { fillMissingMetrics, type ComputerUpdate } from '../computer-state';
 import { notifyComputersChanged } from '../events';
@@ -20,6 +21,9 @@ import { computers, type ComputerRow, type ProviderLinkRow } from '../tables';
 import type { ConfirmedListing } from './fetch-listing';
 import { getListingIntervalMs, hasListedMetrics } from './intervals';
 import { createComputerRow, reconcileComputer } from './reconcile';
+
+/** Occupies the event loop for about 5 ms. */
+const BATCH_SIZE = 100;
 
 type ListedById = Map<string, ListedComputer>;
 
@@ -127,26 +131,39 @@ export async function applyListing(
     );
   }
 
-  const updates = storedRows.map(reconcileRow);
-  const rows = updates.map(update => update.current);
-  const averages = areMetricsListed ? rows.flatMap(row => trackListedCpu(row, now) ?? []) : [];
-  const failures = rows.flatMap(row => detectFailure(row, listing, now) ?? []);
-  for (const { computer } of failures) computer.isExpectedRunning = false;
+  async function saveBatch(
+    batch: ComputerRow[],
+  ): Promise<{ updates: ComputerUpdate[]; failures: Failure[] }> {
+    const updates = batch.map(reconcileRow);
+    const rows = updates.map(update => update.current);
+    const averages = areMetricsListed ? rows.flatMap(row => trackListedCpu(row, now) ?? []) : [];
+    const failures = rows.flatMap(row => detectFailure(row, listing, now) ?? []);
+    for (const { computer } of failures) computer.isExpectedRunning = false;
 
-  const changed = updates.filter(({ previous, current }) => !isDeepStrictEqual(previous, current));
-  await upsertComputers(transaction, newRows);
-  await saveUpdates(transaction, link.teamId, changed, now);
-  await appendAverages(transaction, averages);
-  const settledIds = rows.filter(row => isListedInFinalState(row, listedById)).map(row => row.id);
-  await expediteActionChecks(transaction, settledIds, now);
+    const changed = updates.filter(
+      ({ previous, current }) => !isDeepStrictEqual(previous, current),
+    );
+    await saveUpdates(transaction, link.teamId, changed, now);
+    await appendAverages(transaction, averages);
+    return { updates, failures };
+  }
+
+  await mapBatches(newRows, BATCH_SIZE, batch => upsertComputers(transaction, batch));
+  const batches = await mapBatches(storedRows, BATCH_SIZE, saveBatch);
+  const finalStateIds = storedRows
+    .filter(row => isListedInFinalState(row, listedById))
+    .map(row => row.id);
+  await expediteActionChecks(transaction, finalStateIds, now);
+  const failures = batches.flatMap(batch => batch.failures);
   await raiseFailureAlerts(transaction, context, link, failures);
 
+  const updates = batches.flatMap(batch => batch.updates);
   const hasListChanged =
     newRows.length > 0 ||
-    changed.some(({ previous, current }) => previous.hiddenAt !== current.hiddenAt);
+    updates.some(({ previous, current }) => previous.hiddenAt !== current.hiddenAt);
   if (hasListChanged) await deleteExcessHiddenComputers(transaction, link.id);
   if (hasListChanged || link.failureReason || link.isRefreshRequested)
     await notifyComputersChanged(transaction, link.teamId);
-  const computerCount = newRows.length + rows.filter(row => !row.hiddenAt).length;
+  const computerCount = newRows.length + updates.filter(({ current }) => !current.hiddenAt).length;
   return markLinkListed(transaction, { ...link, computerCount }, listing, now);
 }

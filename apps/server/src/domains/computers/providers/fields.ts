@@ -11,7 +11,7 @@ import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 // A provider's responses are untrusted. A malformed optional field becomes null, so that it affects
-// no other field or computer.
+// no other field or computer. `default` handles a missing one, for which `catch` is far slower.
 
 const POSTGRES_INTEGER_MAX = 2 ** 31 - 1;
 const ADDRESS_MAX_COUNT = 8;
@@ -31,6 +31,7 @@ function createOptionalTextSchema(maxLength: number): z.ZodType<string | null> {
   return z
     .string()
     .transform(text => sanitizeText(text, maxLength))
+    .default(null)
     .catch(null);
 }
 
@@ -45,6 +46,7 @@ export const quantitySchema = z
   .union([z.number(), z.string().min(1).transform(Number)])
   .pipe(z.number().nonnegative().max(Number.MAX_SAFE_INTEGER))
   .nullable()
+  .default(null)
   .catch(null);
 
 export const uptimeSchema = quantitySchema.transform(seconds =>

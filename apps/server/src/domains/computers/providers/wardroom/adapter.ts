@@ -41,13 +41,14 @@ const computerSchema = z
     region: nameSchema,
     type: nameSchema,
     gpu: nameSchema,
-    addresses: rowsSchema.catch([]),
+    addresses: rowsSchema.default([]).catch([]),
     hourlyPrice: z
       .object({
         amount: priceAmountSchema.pipe(z.string()),
         currency: z.string().refine(findCurrency),
       })
       .nullable()
+      .default(null)
       .catch(null),
   })
   .transform((computer): ListedComputer => {
