@@ -31,7 +31,7 @@ function getNoise(offsetMs: number): number {
 }
 
 /** Interpolates `cpuProfile` at `offsetMs`, which may be negative, and adds noise. */
-export function getCpuPct(cpuProfile: number[], offsetMs: number): number {
+function getCpuPct(cpuProfile: number[], offsetMs: number): number {
   const position = (offsetMs / HOUR_MS) * cpuProfile.length;
   const index = Math.floor(position);
   const previous = cpuProfile.at(index % cpuProfile.length) ?? 0;

@@ -1,16 +1,5 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { ACTION_LEASE_MS } from '@wardroom/server/domains/computers/actions/track-action';
-import { MAIL_LEASE_MS } from '@wardroom/server/domains/computers/alerts/mail-queue';
-import { LINK_LEASE_MS } from '@wardroom/server/domains/computers/links/link-rows';
-import { EXPIRY_LEASE_MS } from '@wardroom/server/domains/computers/reservations/reservations';
-import { reservations } from '@wardroom/server/domains/computers/reservations/tables';
-import { SCHEDULE_LEASE_MS } from '@wardroom/server/domains/computers/schedules/run-schedule';
-import { schedules } from '@wardroom/server/domains/computers/schedules/tables';
-import {
-  alertMails,
-  computerActions,
-  providerLinks,
-} from '@wardroom/server/domains/computers/tables';
+import { QUEUES } from '@wardroom/server/domains/computers/worker';
 import { eq, lte, or } from 'drizzle-orm';
 import { vi } from 'vitest';
 import { createTestEndpointPolicy } from '../fakes/endpoint-policy';
@@ -27,20 +16,12 @@ export function setUpComputersServer(overrides = {}) {
 }
 
 /** The clock is frozen, so a row whose time is exactly one lease away has been claimed. */
-const LEASES_MS = [
-  [providerLinks.nextPollAt, LINK_LEASE_MS],
-  [providerLinks.nextReadAt, LINK_LEASE_MS],
-  [reservations.nextCheckAt, EXPIRY_LEASE_MS],
-  [schedules.nextCheckAt, SCHEDULE_LEASE_MS],
-  [computerActions.nextCheckAt, ACTION_LEASE_MS],
-  [alertMails.nextAttemptAt, MAIL_LEASE_MS],
-];
-
 async function hasDueOrClaimedRows({ database, clock }) {
   const now = clock.now();
-  for (const [column, leaseMs] of LEASES_MS) {
+  for (const { table, dueAtKey, leaseMs } of Object.values(QUEUES)) {
+    const column = table[dueAtKey];
     const isDueOrClaimed = or(lte(column, now), eq(column, new Date(now.getTime() + leaseMs)));
-    if ((await database.$count(column.table, isDueOrClaimed)) > 0) return true;
+    if ((await database.$count(table, isDueOrClaimed)) > 0) return true;
   }
   return false;
 }

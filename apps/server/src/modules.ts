@@ -7,7 +7,6 @@ import { ensureDirectConversation, findConversationId } from './domains/chat/dir
 import { createChatModule } from './domains/chat/module';
 import { createUnreadMailModule } from './domains/chat/unread-mail/module';
 import { createComputersModule } from './domains/computers/module';
-import { createUsageModule } from './domains/computers/usage/module';
 import type { ServerContext } from './domains/context';
 import { listBlockedIds } from './domains/discovery/blocks';
 import { createDiscoveryModule } from './domains/discovery/module';
@@ -20,7 +19,6 @@ import { createTeamsModule } from './domains/teams/module';
 export function createModules(context: ServerContext): DomainModule[] {
   const teamDependentModules = [
     createComputersModule(context),
-    createUsageModule(context),
     createDiscoveryModule({ ...context, findConversationId, ensureDirectConversation }),
     createAssistantModule(context),
     createChatModule(context),

@@ -11,7 +11,7 @@ interface FakeApiEnvironment {
   Variables: { account: FakeAccount };
 }
 export type FakeApiContext = Context<FakeApiEnvironment>;
-export type FakeApi = Hono<FakeApiEnvironment>;
+type FakeApi = Hono<FakeApiEnvironment>;
 
 export function throwApiError(status: ContentfulStatusCode, message: string): never {
   throw new HTTPException(status, { message });

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import type { ProviderAction } from '@wardroom/server/domains/computers/providers/provider';
 import type { ComputerReport, FakeComputer } from '../fake-computer';
 import { beginTask, createFakeApi, throwApiError, type FakeApiContext } from './fake-api';
@@ -15,11 +15,6 @@ const ACTIONS: Record<string, ProviderAction> = {
   shutdown: 'stop',
   reboot: 'restart',
   stop: 'force_stop',
-};
-const TIMEFRAMES: Record<string, { durationMs: number; stepMs: number }> = {
-  hour: { durationMs: HOUR_MS, stepMs: MINUTE_MS },
-  day: { durationMs: DAY_MS, stepMs: MINUTE_MS },
-  week: { durationMs: 7 * DAY_MS, stepMs: 30 * MINUTE_MS },
 };
 
 function getGuest(http: FakeApiContext): FakeComputer {
@@ -81,9 +76,8 @@ proxmoxApi.get(`/nodes/${NODE}/tasks/:upid/status`, http => {
 
 proxmoxApi.get(`${GUEST_PATH}/rrddata`, http => {
   const { nowMs } = http.env;
-  const { durationMs, stepMs } =
-    TIMEFRAMES[http.req.query('timeframe') ?? ''] ?? throwApiError(400, 'invalid timeframe');
-  const reports = getGuest(http).listReports(nowMs - durationMs, nowMs, stepMs);
+  if (http.req.query('timeframe') !== 'hour') throwApiError(400, 'invalid timeframe');
+  const reports = getGuest(http).listReports(nowMs - HOUR_MS, nowMs, MINUTE_MS);
   return http.json({
     data: reports.map(report => ({ ...toMetrics(report), time: report.timeMs / SECOND_MS })),
   });

@@ -6,7 +6,7 @@ import {
   timestampSchema,
 } from '../common';
 
-export const actionKindSchema = z.enum(['start', 'stop', 'restart']);
+const actionKindSchema = z.enum(['start', 'stop', 'restart']);
 export type ActionKind = z.infer<typeof actionKindSchema>;
 
 /** What a client requests. `force-stop` creates an action of kind `stop` with `isForced`. */

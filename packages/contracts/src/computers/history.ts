@@ -31,7 +31,6 @@ const historyMarkerSchema = z.object({
 export type HistoryMarker = z.infer<typeof historyMarkerSchema>;
 
 const periodSchema = z.object({ start: timestampSchema, end: timestampSchema });
-export type StoppedPeriod = z.infer<typeof periodSchema>;
 
 const cpuHistorySchema = z.object({
   /** One sample for each interval of the range that ends at `fetchedAt`, oldest first. */

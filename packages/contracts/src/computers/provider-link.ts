@@ -75,7 +75,7 @@ const commonInputSchema = z.object({
 });
 
 /** An edit may omit the secret while the kind, endpoint, region and access key id stay the same. */
-export const providerLinkInputSchema = z.discriminatedUnion('kind', [
+const providerLinkInputSchema = z.discriminatedUnion('kind', [
   commonInputSchema.extend({
     kind: z.enum(['proxmox', 'wardroom']),
     endpoint: providerEndpointSchema,

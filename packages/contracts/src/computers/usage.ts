@@ -5,7 +5,7 @@ import { teamRoleSchema } from '../teams';
 import { PRICE_MAX_DECIMAL_COUNT, priceSchema } from './providers';
 
 export const USAGE_RETENTION_MONTHS = 12;
-export const PRICE_MAX_INTEGER_DIGIT_COUNT = 9;
+const PRICE_MAX_INTEGER_DIGIT_COUNT = 9;
 
 /** Days and months are UTC's, as on the providers' bills. */
 const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be YYYY-MM');

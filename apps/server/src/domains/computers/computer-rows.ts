@@ -1,7 +1,8 @@
 import { canControlComputers, type Computer } from '@wardroom/contracts/computers';
 import type { TeamRole } from '@wardroom/contracts/teams';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
+import { recordAuditEvent, type AuditEvent } from '../../infrastructure/audit/audit-log';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ServerContext } from '../context';
 import { teamMembers, teams } from '../teams/tables';
@@ -47,14 +48,18 @@ export async function requireViewAccess(
   return access;
 }
 
-export async function requireControlAccess(
-  executor: Executor,
-  request: ComputerRequest,
-): Promise<ComputerAccess> {
-  const access = await requireViewAccess(executor, request);
-  if (!canControlComputers(access.role))
-    throw new AppError('forbidden', `role ${access.role} cannot control computers`);
-  return access;
+export function requireControlRole(role: TeamRole): void {
+  if (!canControlComputers(role))
+    throw new AppError('forbidden', `role ${role} cannot control computers`);
+}
+
+export function requireControllableLink(link: ProviderLinkRow): void {
+  if (link.isViewOnly)
+    throw new AppError('provider_link_view_only', `link ${link.id} is view only`);
+}
+
+export function matchProviderIds(providerComputerIds: string[]): SQL {
+  return sql`${computers.providerComputerId} = ANY(${sql.param(providerComputerIds)}::text[])`;
 }
 
 export async function findLinkedComputer(
@@ -95,6 +100,15 @@ export async function updateComputer(
     .set({ ...changes, revision, publishedRevision: revision, updatedAt: now })
     .where(eq(computers.id, computer.id));
   await publishComputerUpdates(transaction, computer.teamId, [computer.id]);
+}
+
+export function recordComputerAudit(
+  transaction: Executor,
+  { id, teamId }: ComputerRow,
+  event: Pick<AuditEvent, 'action' | 'actorId'>,
+  now: Date,
+): Promise<void> {
+  return recordAuditEvent(transaction, { ...event, subjectId: id, teamId, createdAt: now });
 }
 
 /** Runs a team member's change under the computer's lock, and resolves to the changed computer. */

@@ -1,24 +1,60 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
-import { startClaimLoop } from '../../infrastructure/jobs/claim-loop';
+import { claimDueRows, startClaimLoop } from '../../infrastructure/jobs/claim-loop';
 import { startPeriodicTask, type BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
-import { checkAction, claimActionChecks } from './actions/track-action';
-import { claimAlertMails, sendAlertMail } from './alerts/mail-queue';
+import { ACTION_LEASE_MS, checkAction } from './actions/track-action';
+import { MAIL_LEASE_MS, sendAlertMail } from './alerts/mail-queue';
 import type { ComputersContext } from './context';
-import { claimLinks } from './links/link-rows';
+import { LINK_LEASE_MS } from './links/link-rows';
 import { assignUpgradedLinkKinds } from './links/secrets';
 import { pollLink } from './polling/poll-link';
 import { readNextComputer } from './polling/read-computer';
-import { claimExpiredReservations, expireReservation } from './reservations/reservations';
+import { EXPIRY_LEASE_MS, expireReservation } from './reservations/reservations';
 import { settleStartRequests } from './reservations/start-requests';
-import { claimDueSchedules, runSchedule } from './schedules/run-schedule';
+import { reservations } from './reservations/tables';
+import { runSchedule, SCHEDULE_LEASE_MS } from './schedules/run-schedule';
+import { schedules } from './schedules/tables';
+import { alertMails, computerActions, providerLinks } from './tables';
+import { recordUsage } from './usage/record-usage';
 
 /** A request that hangs costs only a socket, so the limit is high enough that it delays no other. */
 const PROVIDER_CONCURRENCY = 2000;
 const MAIL_CONCURRENCY = 10;
 const EXPIRY_CONCURRENCY = 10;
 const SHORT_INTERVAL_MS = 200;
+/** Several runs a minute, so that a late one skips no minute. */
+const USAGE_INTERVAL_MS = 20 * SECOND_MS;
 /** 50 listings a second. More links lengthen the interval instead of saturating the instance. */
 const LISTING_BATCH_SIZE = 10;
+
+/** Each queue precedes those in which its work makes rows due. */
+export const QUEUES = {
+  listing: { table: providerLinks, idKey: 'id', dueAtKey: 'nextPollAt', leaseMs: LINK_LEASE_MS },
+  computerRead: {
+    table: providerLinks,
+    idKey: 'id',
+    dueAtKey: 'nextReadAt',
+    leaseMs: LINK_LEASE_MS,
+  },
+  reservationExpiry: {
+    table: reservations,
+    idKey: 'id',
+    dueAtKey: 'nextCheckAt',
+    leaseMs: EXPIRY_LEASE_MS,
+  },
+  schedule: {
+    table: schedules,
+    idKey: 'computerId',
+    dueAtKey: 'nextCheckAt',
+    leaseMs: SCHEDULE_LEASE_MS,
+  },
+  actionCheck: {
+    table: computerActions,
+    idKey: 'id',
+    dueAtKey: 'nextCheckAt',
+    leaseMs: ACTION_LEASE_MS,
+  },
+  alertMail: { table: alertMails, idKey: 'id', dueAtKey: 'nextAttemptAt', leaseMs: MAIL_LEASE_MS },
+} as const;
 
 /** Each kind of work has its own loop, so that a backlog of listings delays no action. */
 export async function startComputersWorker(context: ComputersContext): Promise<BackgroundWorker> {
@@ -29,46 +65,49 @@ export async function startComputersWorker(context: ComputersContext): Promise<B
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
       batchSize: LISTING_BATCH_SIZE,
-      claimRows: maxCount => claimLinks(context, 'nextPollAt', maxCount),
+      claimRows: maxCount => claimDueRows(context, QUEUES.listing, maxCount),
       processRow: link => pollLink(context, link),
     }),
     startClaimLoop(context.logger, {
       name: 'action check',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
-      claimRows: maxCount => claimActionChecks(context, maxCount),
+      claimRows: maxCount => claimDueRows(context, QUEUES.actionCheck, maxCount),
       processRow: action => checkAction(context, action),
     }),
     startClaimLoop(context.logger, {
       name: 'computer read',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
-      claimRows: maxCount => claimLinks(context, 'nextReadAt', maxCount),
+      claimRows: maxCount => claimDueRows(context, QUEUES.computerRead, maxCount),
       processRow: link => readNextComputer(context, link),
     }),
     startClaimLoop(context.logger, {
       name: 'alert mail',
       concurrency: MAIL_CONCURRENCY,
       intervalMs: SECOND_MS / 2,
-      claimRows: maxCount => claimAlertMails(context, maxCount),
+      claimRows: maxCount => claimDueRows(context, QUEUES.alertMail, maxCount),
       processRow: mail => sendAlertMail(context, mail),
     }),
     startClaimLoop(context.logger, {
       name: 'schedule',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
-      claimRows: maxCount => claimDueSchedules(context, maxCount),
+      claimRows: maxCount => claimDueRows(context, QUEUES.schedule, maxCount),
       processRow: ({ computerId }) => runSchedule(context, computerId),
     }),
     startClaimLoop(context.logger, {
       name: 'reservation expiry',
       concurrency: EXPIRY_CONCURRENCY,
       intervalMs: SECOND_MS,
-      claimRows: maxCount => claimExpiredReservations(context, maxCount),
+      claimRows: maxCount => claimDueRows(context, QUEUES.reservationExpiry, maxCount),
       processRow: ({ computerId }) => expireReservation(context, computerId),
     }),
     startPeriodicTask(context.logger, 'start requests', SECOND_MS, () =>
       settleStartRequests(context),
+    ),
+    startPeriodicTask(context.logger, 'usage recording', USAGE_INTERVAL_MS, () =>
+      recordUsage(context.database, context.clock.now()),
     ),
   ];
   return {

@@ -1,5 +1,6 @@
-import { lte, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { lte, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { addMilliseconds, type Clock } from '../clock';
 import type { Executor } from '../database/connection';
 import type { Logger } from '../logger';
 import { startPeriodicTask, type BackgroundWorker } from './periodic-task';
@@ -18,23 +19,32 @@ interface ClaimLoopOptions<Row> {
   processRow: (row: Row) => Promise<void>;
 }
 
-/** The condition of a claim's UPDATE: the `maxCount` most overdue rows that are not locked. */
-export function matchDueRows(
-  executor: Executor,
-  idColumn: PgColumn,
-  dueAtColumn: PgColumn,
-  now: Date,
+/** Leases the `maxCount` most overdue rows that are not locked. */
+export async function claimDueRows<
+  Key extends string,
+  Table extends PgTable & Record<Key, PgColumn>,
+>(
+  { database, clock }: { database: Executor; clock: Clock },
+  { table, idKey, dueAtKey, leaseMs }: { table: Table; idKey: Key; dueAtKey: Key; leaseMs: number },
   maxCount: number,
-): SQL {
-  const dueIds = executor
+): Promise<Table['$inferSelect'][]> {
+  const now = clock.now();
+  const idColumn: PgColumn = table[idKey];
+  const dueIds = database
     .select({ id: idColumn })
     .from(idColumn.table)
-    .where(lte(dueAtColumn, now))
-    .orderBy(dueAtColumn)
+    .where(lte<PgColumn>(table[dueAtKey], now))
+    .orderBy(table[dueAtKey])
     .limit(maxCount)
     .for('no key update', { skipLocked: true });
-  // PostgreSQL may run an `IN` subquery more than once, which would exceed `maxCount`.
-  return sql`${idColumn} = ANY(ARRAY${dueIds})`;
+  const rows = await database
+    .update<PgTable>(table)
+    .set({ [dueAtKey]: addMilliseconds(now, leaseMs) })
+    // PostgreSQL may run an `IN` subquery more than once, which would exceed `maxCount`.
+    .where(sql`${idColumn} = ANY(ARRAY${dueIds})`)
+    .returning();
+  // Drizzle cannot infer the row type of a generic table.
+  return rows as Table['$inferSelect'][];
 }
 
 export function startClaimLoop<Row>(

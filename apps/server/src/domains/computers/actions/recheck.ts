@@ -1,6 +1,11 @@
 import type { Computer } from '@wardroom/contracts/computers';
-import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
-import { lockComputer, requireControlAccess, type ComputerRequest } from '../computer-rows';
+import {
+  lockComputer,
+  recordComputerAudit,
+  requireControlRole,
+  requireViewAccess,
+  type ComputerRequest,
+} from '../computer-rows';
 import { fillMissingMetrics, observeStatus } from '../computer-state';
 import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
@@ -13,7 +18,8 @@ export async function recheckComputer(
   request: ComputerRequest,
 ): Promise<Computer> {
   const { database, clock, providers } = context;
-  const { computer, link } = await requireControlAccess(database, request);
+  const { computer, link, role } = await requireViewAccess(database, request);
+  requireControlRole(role);
   if (computer.state !== 'error') return loadComputer(context, computer.id);
   const statusRequest = providers.callProvider(link, provider => provider.getStatus(computer));
   // An offline node cannot respond, so a failure only confirms the error.
@@ -30,13 +36,12 @@ export async function recheckComputer(
     const update = observeStatus(previous, fillMissingMetrics(liveStatus, previous), now);
     update.current.liveObservedAt = now;
     await saveUpdates(transaction, computer.teamId, [update], now);
-    await recordAuditEvent(transaction, {
-      action: 'computer.rechecked',
-      actorId: request.userId,
-      subjectId: computer.id,
-      teamId: computer.teamId,
-      createdAt: now,
-    });
+    await recordComputerAudit(
+      transaction,
+      computer,
+      { action: 'computer.rechecked', actorId: request.userId },
+      now,
+    );
   });
   return loadComputer(context, computer.id);
 }

@@ -6,14 +6,16 @@ import {
   type Computer,
 } from '@wardroom/contracts/computers';
 import { AppError } from '../../../infrastructure/app-error';
-import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import {
   findLinkedComputer,
   lockComputer,
-  requireControlAccess,
+  recordComputerAudit,
+  requireControllableLink,
+  requireControlRole,
+  requireViewAccess,
   updateComputer,
   type ComputerRequest,
   type LinkedComputer,
@@ -39,8 +41,7 @@ function requireActionAllowed(
   command: ActionCommand,
   now: Date,
 ): void {
-  if (link.isViewOnly)
-    throw new AppError('provider_link_view_only', `link ${link.id} is view only`);
+  requireControllableLink(link);
   if (link.failureReason)
     throw new AppError(
       'provider_link_failing',
@@ -92,13 +93,12 @@ export async function beginAction(
   const changes = { state, errorReason: null, isActionPending: true, lastActionId: action.id };
   await updateComputer(transaction, target.computer, changes, now);
   await notifyHolderOfAction(transaction, target.computer, action);
-  await recordAuditEvent(transaction, {
-    action: `computer.${isForced ? 'force_stop' : kind}_requested`,
-    actorId,
-    subjectId: computerId,
-    teamId: target.computer.teamId,
-    createdAt: now,
-  });
+  await recordComputerAudit(
+    transaction,
+    target.computer,
+    { action: `computer.${isForced ? 'force_stop' : kind}_requested`, actorId },
+    now,
+  );
   return action;
 }
 
@@ -152,7 +152,8 @@ export async function runComputerAction(
   command: ActionCommand,
 ): Promise<Computer> {
   const { database, clock } = context;
-  await requireControlAccess(database, { computerId, userId });
+  const { role } = await requireViewAccess(database, { computerId, userId });
+  requireControlRole(role);
   const action = await database.transaction(transaction =>
     beginAction(transaction, { computerId, actorId: userId, command }, clock.now()),
   );

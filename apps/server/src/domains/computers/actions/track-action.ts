@@ -3,7 +3,6 @@ import { and, eq, gt } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
-import { matchDueRows } from '../../../infrastructure/jobs/claim-loop';
 import type { ServerContext } from '../../context';
 import { findLinkedComputer, lockComputer, updateComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
@@ -71,18 +70,6 @@ export function markUnconfirmed(
       .where(matchPendingAction(action.id));
     await updateComputer(transaction, computer, {}, clock.now());
   });
-}
-
-export function claimActionChecks(
-  { database, clock }: ServerContext,
-  maxCount: number,
-): Promise<ComputerActionRow[]> {
-  const now = clock.now();
-  return database
-    .update(computerActions)
-    .set({ nextCheckAt: addMilliseconds(now, ACTION_LEASE_MS) })
-    .where(matchDueRows(database, computerActions.id, computerActions.nextCheckAt, now, maxCount))
-    .returning();
 }
 
 /**

@@ -10,7 +10,8 @@ import { teamMembers } from '../../teams/tables';
 import { recordComputerEvent } from '../activity';
 import {
   changeComputer,
-  requireControlAccess,
+  recordComputerAudit,
+  requireControlRole,
   updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
@@ -85,19 +86,13 @@ export function silenceComputer(
   isSilenced: boolean,
 ): Promise<Computer> {
   const { computerId, userId: actorId } = request;
-  return changeComputer(context, request, async transaction => {
-    const { computer } = await requireControlAccess(transaction, request);
+  return changeComputer(context, request, async (transaction, { computer, role }) => {
+    requireControlRole(role);
     if (computer.isSilenced === isSilenced) return;
     const now = context.clock.now();
     const kind = isSilenced ? 'silenced' : 'unsilenced';
     await updateComputer(transaction, computer, { isSilenced }, now);
     await recordComputerEvent(transaction, { computerId, kind, actorId, occurredAt: now });
-    await recordAuditEvent(transaction, {
-      action: `computer.${kind}`,
-      actorId,
-      subjectId: computerId,
-      teamId: computer.teamId,
-      createdAt: now,
-    });
+    await recordComputerAudit(transaction, computer, { action: `computer.${kind}`, actorId }, now);
   });
 }

@@ -5,7 +5,6 @@ import { and, desc, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
-import { matchDueRows } from '../../../infrastructure/jobs/claim-loop';
 import { isRejectedAddressError } from '../../../infrastructure/mail/mailer';
 import { waitWithTimeout } from '../../../infrastructure/timeout';
 import { lockUsers } from '../../account/locks';
@@ -64,18 +63,6 @@ export async function enqueueAlertMails(
       targetWhere: isNull(alertMails.attemptedAt),
       set: { alertIds: sql`${alertMails.alertIds} || ${alertId}::uuid` },
     });
-}
-
-export function claimAlertMails(
-  { database, clock }: ServerContext,
-  maxCount: number,
-): Promise<AlertMailRow[]> {
-  const now = clock.now();
-  return database
-    .update(alertMails)
-    .set({ nextAttemptAt: addMilliseconds(now, MAIL_LEASE_MS) })
-    .where(matchDueRows(database, alertMails.id, alertMails.nextAttemptAt, now, maxCount))
-    .returning();
 }
 
 /** The first time at which the recipient's other e-mails of the last hour allow this one. */

@@ -9,8 +9,6 @@ import type { TeamRole } from '@wardroom/contracts/teams';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { matchDueRows } from '../../../infrastructure/jobs/claim-loop';
-import type { ServerContext } from '../../context';
 import { notifyComputersChanged } from '../events';
 import { computers, providerLinks, type ProviderLinkRow } from '../tables';
 
@@ -40,19 +38,6 @@ export async function updateLink(
   changes: Partial<ProviderLinkRow>,
 ): Promise<void> {
   await executor.update(providerLinks).set(changes).where(eq(providerLinks.id, linkId));
-}
-
-export function claimLinks(
-  { database, clock }: ServerContext,
-  dueAtKey: 'nextPollAt' | 'nextReadAt',
-  maxCount: number,
-): Promise<ProviderLinkRow[]> {
-  const now = clock.now();
-  return database
-    .update(providerLinks)
-    .set({ [dueAtKey]: addMilliseconds(now, LINK_LEASE_MS) })
-    .where(matchDueRows(database, providerLinks.id, providerLinks[dueAtKey], now, maxCount))
-    .returning();
 }
 
 /** Requires the link's lock. */

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { COMPUTERS_PER_TEAM_MAX_COUNT } from '@wardroom/contracts/computers';
-import { and, desc, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import { mapBatches } from '../../../infrastructure/batches';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
@@ -9,6 +9,7 @@ import type { ServerContext } from '../../context';
 import { expediteActionChecks } from '../actions/track-action';
 import { detectFailure, raiseFailureAlerts, type Failure } from '../alerts/detect-failures';
 import { resolveLinkAlerts } from '../alerts/resolve-alerts';
+import { matchProviderIds } from '../computer-rows';
 import { fillMissingMetrics, type ComputerUpdate } from '../computer-state';
 import { notifyComputersChanged } from '../events';
 import { appendAverages } from '../history/averages';
@@ -33,7 +34,7 @@ async function lockComputers(
   linkId: string,
   listedById: ListedById,
 ): Promise<ComputerRow[]> {
-  const isListed = sql`${computers.providerComputerId} = ANY(${sql.param([...listedById.keys()])}::text[])`;
+  const isListed = matchProviderIds([...listedById.keys()]);
   const rows = await transaction
     .select()
     .from(computers)

@@ -1,9 +1,10 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { PROVIDER_KINDS } from '@wardroom/contracts/computers';
-import { and, eq, gt, not, or, sql } from 'drizzle-orm';
+import { and, eq, gt, not, or } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { ServerContext } from '../../context';
+import { matchProviderIds } from '../computer-rows';
 import {
   LISTING_MAX_LAG_MS,
   type ComputerProvider,
@@ -51,7 +52,7 @@ export async function fetchListing(
   const suspectIds = listing.computers
     .filter(isSuspectedFailure)
     .map(listed => listed.providerComputerId);
-  const isSuspect = sql`${computers.providerComputerId} = ANY(${sql.param(suspectIds)}::text[])`;
+  const isSuspect = matchProviderIds(suspectIds);
   const storedRows = await database
     .select()
     .from(computers)

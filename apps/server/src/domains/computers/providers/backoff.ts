@@ -8,7 +8,7 @@ const MAX_DELAY_MS = 5 * MINUTE_MS;
 const RESERVED_QUOTA_RATIO = 0.25;
 
 /** Follows what a provider's responses say about its rate limit. */
-export interface Backoff {
+interface Backoff {
   /** 0 when a request may be sent now. */
   getDelayMs(isDeferrable?: boolean): number;
   recordResponse(status: number, headers: IncomingHttpHeaders): void;

@@ -128,6 +128,25 @@ function createRateLimitError(retryAfterMs: number): ProviderError {
   });
 }
 
+type ApiRequestSender = <Body>(
+  path: string,
+  bodySchema: z.ZodType<Body>,
+  options?: Partial<ProviderRequest>,
+) => Promise<Body>;
+
+/** Its requests are GET by default, with a `path` that is relative to `basePath`. */
+export function createApiRequestSender(
+  client: ProviderHttpClient,
+  basePath: string,
+  defaults: Pick<ProviderRequest, 'headers' | 'format'>,
+): ApiRequestSender {
+  return (path, bodySchema, options) =>
+    client.sendRequest(
+      { method: 'GET', path: basePath + path, ...defaults, ...options },
+      bodySchema,
+    );
+}
+
 export function createProviderHttpClient(
   { endpointPolicy, clock }: Pick<ServerContext, 'endpointPolicy' | 'clock'>,
   options: ConnectionOptions,

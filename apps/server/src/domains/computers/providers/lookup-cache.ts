@@ -8,7 +8,7 @@ const FAILURE_LIFETIME_MS = 10 * MINUTE_MS;
 const KEY_MAX_COUNT = 100;
 
 /** Resolves to null when `fetchValue` fails, because a listing is useful without the value. */
-export type CachedLookup<Value> = (
+type CachedLookup<Value> = (
   key: string,
   fetchValue: () => Promise<Value | null>,
 ) => Promise<Value | null>;

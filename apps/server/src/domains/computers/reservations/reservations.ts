@@ -1,6 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import {
-  canControlComputers,
   RESERVATIONS_PER_HOUR,
   type Computer,
   type ReservationInput,
@@ -10,13 +9,13 @@ import { AppError } from '../../../infrastructure/app-error';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
-import { matchDueRows } from '../../../infrastructure/jobs/claim-loop';
 import { enforceRateLimit } from '../../../infrastructure/rate-limits/rate-limits';
 import type { ServerContext } from '../../context';
 import { recordComputerEvent } from '../activity';
 import {
   changeComputer,
   lockComputer,
+  requireControlRole,
   updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
@@ -174,8 +173,7 @@ export function endReservation(
     const reservation = await findReservation(transaction, computerId);
     if (reservation?.id !== reservationId) return;
     const isHolder = reservation.holderId === actorId;
-    if (!isHolder && !canControlComputers(role))
-      throw new AppError('forbidden', `role ${role} cannot end another user's reservation`);
+    if (!isHolder) requireControlRole(role);
 
     const now = context.clock.now();
     await deleteReservation(transaction, computer, actorId, now);
@@ -215,18 +213,6 @@ export async function notifyHolderOfAction(
       { kind: `${kind}_requested`, recipientId, actorId },
       startedAt,
     );
-}
-
-export function claimExpiredReservations(
-  { database, clock }: ServerContext,
-  maxCount: number,
-): Promise<ReservationRow[]> {
-  const now = clock.now();
-  return database
-    .update(reservations)
-    .set({ nextCheckAt: addMilliseconds(now, EXPIRY_LEASE_MS) })
-    .where(matchDueRows(database, reservations.id, reservations.nextCheckAt, now, maxCount))
-    .returning();
 }
 
 export function expireReservation(

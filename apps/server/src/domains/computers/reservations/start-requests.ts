@@ -1,5 +1,4 @@
 import {
-  canControlComputers,
   START_REQUEST_LIFETIME_MS,
   type Computer,
   type ReservationInput,
@@ -14,6 +13,8 @@ import type { ServerContext } from '../../context';
 import {
   changeComputer,
   lockComputer,
+  requireControllableLink,
+  requireControlRole,
   requireViewAccess,
   updateComputer,
   type ComputerRequest,
@@ -76,8 +77,7 @@ export function requestStart(
       return;
     }
 
-    if (link.isViewOnly)
-      throw new AppError('provider_link_view_only', `link ${link.id} is view only`);
+    requireControllableLink(link);
     if (computer.state !== 'stopped')
       throw new AppError(
         'invalid_computer_state',
@@ -127,8 +127,7 @@ export function cancelStartRequest(
     const request = await findPendingRequest(transaction, computerId);
     if (request?.id !== requestId) return;
     const state = request.requesterId === userId ? 'withdrawn' : 'declined';
-    if (state === 'declined' && !canControlComputers(role))
-      throw new AppError('forbidden', `role ${role} cannot decline a start request`);
+    if (state === 'declined') requireControlRole(role);
 
     const now = context.clock.now();
     await updatePendingRequest(transaction, computer, { state, closedById: userId }, now);

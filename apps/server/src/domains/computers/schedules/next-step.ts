@@ -9,7 +9,7 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import { getNextOccurrence, type ScheduledAction } from './occurrences';
 import type { ScheduleRow } from './tables';
 
-export interface ComputerConditions {
+interface ComputerConditions {
   state: ComputerState;
   /** False while its link is failing or view only, and while it is hidden. */
   isControllable: boolean;

@@ -1,8 +1,6 @@
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { eq } from 'drizzle-orm';
-import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { matchDueRows } from '../../../infrastructure/jobs/claim-loop';
 import type { ServerContext } from '../../context';
 import { beginAction, sendAction } from '../actions/run-action';
 import { recordComputerEvent } from '../activity';
@@ -14,7 +12,7 @@ import type { ComputerActionRow, ComputerRow } from '../tables';
 import { getNextCheckAt, getNextStep, type ScheduleStep } from './next-step';
 import { findSchedule } from './schedules';
 import { deleteStopWarnings, sendStopWarning } from './stop-warnings';
-import { schedules, type ScheduleRow } from './tables';
+import { schedules } from './tables';
 
 export const SCHEDULE_LEASE_MS = 20 * SECOND_MS;
 
@@ -73,18 +71,6 @@ async function applyNextStep(
   }
   if (step && !computer.hiddenAt) await reportStep(context, transaction, computer, step);
   return null;
-}
-
-export function claimDueSchedules(
-  { database, clock }: ServerContext,
-  maxCount: number,
-): Promise<ScheduleRow[]> {
-  const now = clock.now();
-  return database
-    .update(schedules)
-    .set({ nextCheckAt: addMilliseconds(now, SCHEDULE_LEASE_MS) })
-    .where(matchDueRows(database, schedules.computerId, schedules.nextCheckAt, now, maxCount))
-    .returning();
 }
 
 export async function runSchedule(context: ComputersContext, computerId: string): Promise<void> {

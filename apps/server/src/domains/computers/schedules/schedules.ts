@@ -8,13 +8,14 @@ import {
 import { eq } from 'drizzle-orm';
 import { IANAZone } from 'luxon';
 import { AppError } from '../../../infrastructure/app-error';
-import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { Executor } from '../../../infrastructure/database/connection';
 import type { ServerContext } from '../../context';
 import { recordComputerEvent } from '../activity';
 import {
   changeComputer,
-  requireControlAccess,
+  recordComputerAudit,
+  requireControllableLink,
+  requireControlRole,
   updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
@@ -62,7 +63,7 @@ async function recordScheduleChange(
   { change, actorId }: { change: 'changed' | 'removed'; actorId: string },
   now: Date,
 ): Promise<void> {
-  const { id: computerId, teamId } = computer;
+  const computerId = computer.id;
   await deleteStopWarnings(transaction, computerId);
   await updateComputer(transaction, computer, {}, now);
   await recordComputerEvent(transaction, {
@@ -71,13 +72,7 @@ async function recordScheduleChange(
     actorId,
     occurredAt: now,
   });
-  await recordAuditEvent(transaction, {
-    action: `schedule.${change}`,
-    actorId,
-    subjectId: computerId,
-    teamId,
-    createdAt: now,
-  });
+  await recordComputerAudit(transaction, computer, { action: `schedule.${change}`, actorId }, now);
 }
 
 /** A changed schedule has only occurrences that are later than the change. */
@@ -87,10 +82,9 @@ export function saveSchedule(
   changes: Partial<ScheduleSettings>,
 ): Promise<Computer> {
   const { computerId, userId: actorId } = request;
-  return changeComputer(context, request, async transaction => {
-    const { computer, link } = await requireControlAccess(transaction, request);
-    if (link.isViewOnly)
-      throw new AppError('provider_link_view_only', `link ${link.id} is view only`);
+  return changeComputer(context, request, async (transaction, { computer, link, role }) => {
+    requireControlRole(role);
+    requireControllableLink(link);
     const storedSettings = scheduleSettingsSchema
       .optional()
       .parse(await findSchedule(transaction, computerId));
@@ -120,8 +114,8 @@ export function removeSchedule(
   context: ServerContext,
   request: ComputerRequest,
 ): Promise<Computer> {
-  return changeComputer(context, request, async transaction => {
-    const { computer } = await requireControlAccess(transaction, request);
+  return changeComputer(context, request, async (transaction, { computer, role }) => {
+    requireControlRole(role);
     const { rowCount } = await transaction
       .delete(schedules)
       .where(eq(schedules.computerId, computer.id));

@@ -1,10 +1,11 @@
 import type { Price } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
-import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../../context';
 import {
   lockComputer,
-  requireControlAccess,
+  recordComputerAudit,
+  requireControlRole,
+  requireViewAccess,
   updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
@@ -19,17 +20,18 @@ export function setCustomPrice(
   const { computerId, userId } = request;
   return database.transaction(async transaction => {
     await lockComputer(transaction, computerId);
-    const { computer } = await requireControlAccess(transaction, request);
+    const { computer, role } = await requireViewAccess(transaction, request);
+    requireControlRole(role);
+    const now = clock.now();
     await transaction.delete(customPrices).where(eq(customPrices.computerId, computerId));
     if (price) await transaction.insert(customPrices).values({ computerId, ...price });
     // The new revision replaces a cached usage report on every instance.
-    await updateComputer(transaction, computer, {}, clock.now());
-    await recordAuditEvent(transaction, {
-      action: 'computer.price_changed',
-      actorId: userId,
-      subjectId: computerId,
-      teamId: computer.teamId,
-      createdAt: clock.now(),
-    });
+    await updateComputer(transaction, computer, {}, now);
+    await recordComputerAudit(
+      transaction,
+      computer,
+      { action: 'computer.price_changed', actorId: userId },
+      now,
+    );
   });
 }

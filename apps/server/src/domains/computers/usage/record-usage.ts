@@ -1,18 +1,11 @@
-import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { MINUTE_MS } from '@wardroom/contracts/common';
 import { IDLE_DURATION_MS } from '@wardroom/contracts/computers';
 import { sql } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
-import {
-  startPeriodicTask,
-  type BackgroundWorker,
-} from '../../../infrastructure/jobs/periodic-task';
-import type { ServerContext } from '../../context';
 import { isBilledWhileStopped } from './usage-sums';
 
-/** Several runs a minute, so that a late one skips no minute. */
-const RECORD_INTERVAL_MS = 20 * SECOND_MS;
 /** An older listing no longer counts as an observation. */
 const LISTING_MAX_AGE_MS = 5 * MINUTE_MS;
 
@@ -60,10 +53,4 @@ export async function recordUsage(executor: Executor, now: Date): Promise<void> 
       recorded_at = excluded.recorded_at,
       idle_since = coalesce(excluded.idle_since, stored.idle_since)
     WHERE stored.recorded_at < excluded.recorded_at`);
-}
-
-export function startUsageRecorder({ database, clock, logger }: ServerContext): BackgroundWorker {
-  return startPeriodicTask(logger, 'usage recording', RECORD_INTERVAL_MS, () =>
-    recordUsage(database, clock.now()),
-  );
 }

@@ -3,7 +3,7 @@ import { COMPUTERS_PER_TEAM_MAX_COUNT, getDefaultEndpoint } from '@wardroom/cont
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { parseRows, quantitySchema, rowsSchema } from '../fields';
-import type { ProviderHttpClient, ProviderRequest } from '../http-client';
+import { createApiRequestSender, type ProviderHttpClient } from '../http-client';
 import { fetchAllPages, mergeListings, type ListingPage } from '../listing';
 import {
   createMetrics,
@@ -48,12 +48,7 @@ export function createDigitalOceanAdapter(
   { endpoint, token }: ProviderCredentials,
 ): ComputerProvider {
   const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
-  const sendRequest = <Body>(
-    path: string,
-    bodySchema: z.ZodType<Body>,
-    options?: Partial<ProviderRequest>,
-  ): Promise<Body> =>
-    client.sendRequest({ method: 'GET', path: `/v2${path}`, headers, ...options }, bodySchema);
+  const sendRequest = createApiRequestSender(client, '/v2', { headers });
   // A Droplet's total changes only with its size, and reading it once saves a third of the requests.
   const totalMemoryBytes = new LRUCache<string, number>({ max: COMPUTERS_PER_TEAM_MAX_COUNT });
 

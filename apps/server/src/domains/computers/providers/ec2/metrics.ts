@@ -5,8 +5,8 @@ import { createMetrics, type Metrics, type TimeRange } from '../provider';
 import { catchStatus } from '../provider-error';
 import type { AwsClient } from './aws-client';
 
-const BASIC_MONITORING_PERIOD_MS = 5 * MINUTE_MS;
-const POINT_MAX_COUNT = 1440;
+/** The resolution of basic monitoring. A response has at most 1,440 periods, or 5 days. */
+const PERIOD_MS = 5 * MINUTE_MS;
 
 const pointsSchema = z
   .object({
@@ -23,18 +23,15 @@ export async function fetchMetrics(
   instanceId: string,
   { startMs, endMs }: TimeRange,
 ): Promise<Metrics> {
-  // Aligning the start adds up to one point.
-  const periodCount = Math.ceil((endMs - startMs) / BASIC_MONITORING_PERIOD_MS) + 1;
-  const periodMs = Math.ceil(periodCount / POINT_MAX_COUNT) * BASIC_MONITORING_PERIOD_MS;
   const parameters = {
     Namespace: 'AWS/EC2',
     MetricName: 'CPUUtilization',
     'Dimensions.member.1.Name': 'InstanceId',
     'Dimensions.member.1.Value': instanceId,
     'Statistics.member.1': 'Average',
-    StartTime: new Date(startMs - (startMs % periodMs)).toISOString(),
+    StartTime: new Date(startMs - (startMs % PERIOD_MS)).toISOString(),
     EndTime: new Date(endMs).toISOString(),
-    Period: String(periodMs / SECOND_MS),
+    Period: String(PERIOD_MS / SECOND_MS),
   };
   const rows = await catchStatus<unknown[] | null>(
     aws.callCloudWatch('GetMetricStatistics', parameters, pointsSchema),
@@ -44,7 +41,7 @@ export async function fetchMetrics(
   if (!rows) return createMetrics([], 'not_permitted', 'not_provided');
   const samples = parseRows(pointSchema, rows).map(({ Timestamp, Average }) => ({
     // A timestamp is the start of its period, and the last period may not have ended.
-    timeMs: Math.min(Timestamp.getTime() + periodMs, endMs),
+    timeMs: Math.min(Timestamp.getTime() + PERIOD_MS, endMs),
     cpuPct: Average,
     memPct: null,
   }));

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { Clock } from '../../../../infrastructure/clock';
 import { failureReasonSchema, parseRows, quantitySchema, rowsSchema, toPercent } from '../fields';
 import {
+  createApiRequestSender,
   JSON_FORMAT,
   type ProviderHttpClient,
-  type ProviderRequest,
   type ResponseFormat,
 } from '../http-client';
 import { fetchAllPages, type ListingPage } from '../listing';
@@ -65,15 +65,7 @@ export function createHetznerAdapter(
   clock: Clock,
 ): ComputerProvider {
   const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' };
-  const sendRequest = <Body>(
-    path: string,
-    bodySchema: z.ZodType<Body>,
-    options?: Partial<ProviderRequest>,
-  ): Promise<Body> =>
-    client.sendRequest(
-      { method: 'GET', path: `/v1${path}`, headers, format: RESPONSE_FORMAT, ...options },
-      bodySchema,
-    );
+  const sendRequest = createApiRequestSender(client, '/v1', { headers, format: RESPONSE_FORMAT });
   const lookUpCurrency = createLookupCache<string>(clock);
 
   async function fetchPage(cursor: string | null): Promise<ListingPage> {

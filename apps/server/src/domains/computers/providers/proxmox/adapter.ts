@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { SECOND_MS } from '@wardroom/contracts/common';
 import { z } from 'zod';
 import {
   failureReasonSchema,
@@ -10,14 +10,13 @@ import {
   toAddresses,
   toPercent,
 } from '../fields';
-import type { ProviderHttpClient } from '../http-client';
+import { createApiRequestSender, type ProviderHttpClient } from '../http-client';
 import {
   createMetrics,
   type ComputerProvider,
   type ProviderAction,
   type ProviderCredentials,
   type TaskStatus,
-  type TimeRange,
 } from '../provider';
 import {
   catchProviderError,
@@ -27,7 +26,6 @@ import {
 } from '../provider-error';
 import { liveStatusSchema, parseResources } from './resources';
 
-const BASE_PATH = '/api2/json';
 const TOKEN_PREFIX = 'PVEAPIToken=';
 /** Without it, Proxmox kills a container that has not shut down for its reboot within 60 s. */
 const TIMEOUT_FORM = 'timeout=120';
@@ -37,6 +35,7 @@ const preconditionsSchema = z.object({
   lock: nameSchema,
   ha: z.object({ managed: quantitySchema }).catch({ managed: null }),
 });
+const acceptedTaskSchema = z.object({ data: providerIdSchema });
 const taskSchema = z
   .object({ status: z.string(), exitstatus: failureReasonSchema })
   .transform(({ status, exitstatus }): TaskStatus => {
@@ -68,41 +67,27 @@ const containerAddressesSchema = rowsSchema.catch([]).transform(rows =>
     .map(cidr => cidr?.split('/')[0]),
 );
 
-/** A range that is a few minutes longer than a timeframe still gets its finer steps. */
-function getTimeframe({ startMs, endMs }: TimeRange): string {
-  const durationMs = endMs - startMs - 10 * MINUTE_MS;
-  if (durationMs <= HOUR_MS) return 'hour';
-  return durationMs <= DAY_MS ? 'day' : 'week';
-}
-
 export function createProxmoxAdapter(
   client: ProviderHttpClient,
   { token }: ProviderCredentials,
 ): ComputerProvider {
   const headers = { Authorization: token.startsWith(TOKEN_PREFIX) ? token : TOKEN_PREFIX + token };
+  const sendRequest = createApiRequestSender(client, '/api2/json', { headers });
 
   async function getData<Data>(
     path: string,
     dataSchema: z.ZodType<Data>,
     privilege?: string,
   ): Promise<Data> {
-    const response = await client.sendRequest(
-      { method: 'GET', path: BASE_PATH + path, headers, privilege },
-      z.object({ data: dataSchema }),
-    );
-    return response.data;
+    return (await sendRequest(path, z.object({ data: dataSchema }), { privilege })).data;
   }
 
   async function beginTask(guestPath: string, command: string, form = ''): Promise<string> {
-    const response = await client.sendRequest(
-      {
-        method: 'POST',
-        path: `${BASE_PATH}${guestPath}/status/${command}`,
-        headers: { ...headers, 'Content-Type': 'application/x-www-form-urlencoded' },
-        body: form,
-      },
-      z.object({ data: providerIdSchema }),
-    );
+    const response = await sendRequest(`${guestPath}/status/${command}`, acceptedTaskSchema, {
+      method: 'POST',
+      headers: { ...headers, 'Content-Type': 'application/x-www-form-urlencoded' },
+      body: form,
+    });
     return response.data;
   }
 
@@ -169,11 +154,9 @@ export function createProxmoxAdapter(
       return getData(path, taskSchema);
     },
 
-    async getMetrics({ providerPath }, range) {
-      const request = getData(
-        `${providerPath}/rrddata?timeframe=${getTimeframe(range)}`,
-        rowsSchema,
-      );
+    // Longer ranges come from the listings' stored averages.
+    async getMetrics({ providerPath }) {
+      const request = getData(`${providerPath}/rrddata?timeframe=hour`, rowsSchema);
       // A guest that has no history yet gets 500.
       return createMetrics(parseRows(sampleSchema, await catchStatus(request, 500, () => [])));
     },

@@ -13,7 +13,7 @@ import {
   toAddresses,
   uptimeSchema,
 } from '../fields';
-import type { ProviderHttpClient, ProviderRequest } from '../http-client';
+import { createApiRequestSender, type ProviderHttpClient } from '../http-client';
 import { createListing, EMPTY_DETAILS } from '../listing';
 import {
   createMetrics,
@@ -22,7 +22,6 @@ import {
   type ProviderCredentials,
 } from '../provider';
 
-const BASE_PATH = '/wardroom/v1';
 const ACTION_PATHS = { start: 'start', stop: 'stop', restart: 'restart', force_stop: 'force-stop' };
 
 const computerSchema = z
@@ -92,11 +91,7 @@ export function createWardroomAdapter(
   { token }: ProviderCredentials,
 ): ComputerProvider {
   const headers = { Authorization: `Bearer ${token}` };
-  const sendRequest = <Body>(
-    method: ProviderRequest['method'],
-    path: string,
-    bodySchema: z.ZodType<Body>,
-  ): Promise<Body> => client.sendRequest({ method, path: BASE_PATH + path, headers }, bodySchema);
+  const sendRequest = createApiRequestSender(client, '/wardroom/v1', { headers });
   /** From the latest listing. */
   let isViewOnly = false;
 
@@ -104,29 +99,29 @@ export function createWardroomAdapter(
     checkAccess: () => Promise.resolve({ isViewOnly }),
 
     async listComputers() {
-      const body = await sendRequest('GET', '/computers', listingSchema);
+      const body = await sendRequest('/computers', listingSchema);
       isViewOnly = body.isViewOnly;
       const computers = parseRows(computerSchema, body.computers);
       return createListing(computers, computers.length === body.computers.length);
     },
 
     async getStatus({ providerPath }) {
-      return (await sendRequest('GET', providerPath, computerSchema)).status;
+      return (await sendRequest(providerPath, computerSchema)).status;
     },
 
     async requestAction({ providerPath }, action) {
       const path = `${providerPath}/${ACTION_PATHS[action]}`;
-      return (await sendRequest('POST', path, acceptedActionSchema)).taskId;
+      return (await sendRequest(path, acceptedActionSchema, { method: 'POST' })).taskId;
     },
 
     async getTaskStatus(taskId) {
-      const task = await sendRequest('GET', `/tasks/${encodeURIComponent(taskId)}`, taskSchema);
+      const task = await sendRequest(`/tasks/${encodeURIComponent(taskId)}`, taskSchema);
       return { status: task.status, failureReason: task.message };
     },
 
     // The protocol has the last hour only.
     async getMetrics({ providerPath }) {
-      const history = await sendRequest('GET', `${providerPath}/cpu-history`, historySchema);
+      const history = await sendRequest(`${providerPath}/cpu-history`, historySchema);
       return createMetrics(parseRows(sampleSchema, history.samples));
     },
   };
