@@ -118,7 +118,7 @@ export class FakeComputer {
   }
 
   /** Null when `action` is possible. */
-  getRefusalReason(action: ProviderAction, nowMs: number): string | null {
+  getRejectionReason(action: ProviderAction, nowMs: number): string | null {
     if (this.lock) return `The computer is locked (${this.lock}).`;
     if (nowMs < this.transitionEndMs) return 'Another operation is in progress.';
     const { state } = this.getReport(nowMs);

@@ -46,11 +46,11 @@ export function beginTask(
   http: FakeApiContext,
   computer: FakeComputer,
   action: ProviderAction | undefined,
-  refusalStatus: ContentfulStatusCode,
+  rejectionStatus: ContentfulStatusCode,
 ): FakeTask {
   if (!action) throwNotFound();
   requireWriteAccess(http);
-  const refusalReason = computer.getRefusalReason(action, http.env.nowMs);
-  if (refusalReason) throwApiError(refusalStatus, refusalReason);
+  const rejectionReason = computer.getRejectionReason(action, http.env.nowMs);
+  if (rejectionReason) throwApiError(rejectionStatus, rejectionReason);
   return http.var.account.beginTask(computer, action, http.env.nowMs);
 }

@@ -71,7 +71,7 @@ export const activityEntrySchema = z.discriminatedUnion('type', [
     id: idSchema,
     kind: externalChangeKindSchema,
     observedAt: timestampSchema,
-    /** The failed or timed-out action that this change completed after all. */
+    /** The failed or timed-out action that this change completed late. */
     lateAction: computerActionSchema.nullable(),
   }),
   z.object({

@@ -120,7 +120,7 @@ export const removeScheduleEndpoint = defineEndpoint({
   response: computerSchema,
 });
 
-/** When the provider refuses, the response is still 200 and `lastAction.outcome` is `failed`. */
+/** When the provider rejects the action, the response is still 200 and `lastAction.outcome` is `failed`. */
 export const runComputerActionEndpoint = defineEndpoint({
   method: 'post',
   path: '/computers/{computerId}/{action}',

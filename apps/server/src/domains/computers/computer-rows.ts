@@ -25,7 +25,7 @@ interface ComputerAccess extends LinkedComputer {
   role: TeamRole;
 }
 
-/** Throws the same `not_found` for a missing or hidden computer and for a user outside its team. */
+/** Throws the same `not_found` for a missing or hidden computer and for a non-member. */
 export async function requireViewAccess(
   executor: Executor,
   { computerId, userId }: ComputerRequest,

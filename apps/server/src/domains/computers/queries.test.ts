@@ -14,7 +14,7 @@ import { externalChanges } from './tables';
 const server = await setUpComputersServer();
 
 describe('the list', () => {
-  it("has no link and names the caller's role before a provider is linked", async () => {
+  it("has no link and has the caller's role before a provider is linked", async () => {
     const team = await createComputersTeam(server);
 
     expect(await team.listComputers(team.member)).toEqual({

@@ -89,7 +89,7 @@ export const computers = pgTable(
     details: jsonb().$type<ComputerDetails>().notNull(),
     state: text().$type<ComputerState>().notNull(),
     errorReason: text().$type<ComputerErrorReason>(),
-    /** The provider's state when `state` was last settled: before an action, or at its timeout. */
+    /** The provider's state when `state` was last confirmed: before an action, or at its timeout. */
     reportedState: text().$type<ReportedState>().notNull(),
     stateChangedAt: timestamptz(),
     lock: text(),

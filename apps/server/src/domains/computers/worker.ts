@@ -9,7 +9,7 @@ import { assignUpgradedLinkKinds } from './links/secrets';
 import { pollLink } from './polling/poll-link';
 import { readNextComputer } from './polling/read-computer';
 import { EXPIRY_LEASE_MS, expireReservation } from './reservations/reservations';
-import { settleStartRequests } from './reservations/start-requests';
+import { processStartRequests } from './reservations/start-requests';
 import { reservations } from './reservations/tables';
 import { runSchedule, SCHEDULE_LEASE_MS } from './schedules/run-schedule';
 import { schedules } from './schedules/tables';
@@ -104,7 +104,7 @@ export async function startComputersWorker(context: ComputersContext): Promise<B
       processRow: ({ computerId }) => expireReservation(context, computerId),
     }),
     startPeriodicTask(context.logger, 'start requests', SECOND_MS, () =>
-      settleStartRequests(context),
+      processStartRequests(context),
     ),
     startPeriodicTask(context.logger, 'usage recording', USAGE_INTERVAL_MS, () =>
       recordUsage(context.database, context.clock.now()),

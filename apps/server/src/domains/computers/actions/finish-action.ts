@@ -23,7 +23,7 @@ interface ActionResult {
   outcome: Exclude<ActionOutcome, 'pending'>;
   failureReason: string | null;
   isRequestedOnly?: boolean;
-  /** Without it, the computer returns to its last settled state. */
+  /** Without it, the computer returns to its last confirmed state. */
   liveStatus: ComputerStatus | null;
 }
 
@@ -65,9 +65,9 @@ function applyOutcome(
 ): ComputerUpdate {
   const observed = liveStatus ? { ...previous, liveObservedAt: now } : previous;
   const status = fillMissingMetrics(liveStatus ?? previous, previous);
-  // A refused action changed nothing, so a new state has another cause.
-  const isRefused = action.providerTaskId === null && !action.isUnconfirmed;
-  if (isRefused) return observeStatus(observed, status, now);
+  // A rejected action changed nothing, so a new state has another cause.
+  const isRejected = action.providerTaskId === null && !action.isUnconfirmed;
+  if (isRejected) return observeStatus(observed, status, now);
 
   const current = {
     ...adoptStatus(observed, status, now),

@@ -56,7 +56,7 @@ it.each([
   { elapsedMs: UNFINISHED_ACTION_WINDOW_MS - 1, expected: 'stopping' },
   { elapsedMs: UNFINISHED_ACTION_WINDOW_MS, expected: 'invalid_computer_state' },
 ])(
-  'gives $expected $elapsedMs ms after an accepted Stop failed',
+  'returns $expected $elapsedMs ms after an accepted Stop failed',
   async ({ elapsedMs, expected }) => {
     const { team } = await createTeamWithFailedStop();
 
@@ -82,7 +82,7 @@ it('is rejected without an earlier Stop', async () => {
   expect(await forceStop(team)).toBe('invalid_computer_state');
 });
 
-it('is rejected after a Stop that the provider refused', async () => {
+it('is rejected after a Stop that the provider rejected', async () => {
   const { team, provider } = await createLinkedTeam(server);
   provider.overrides.set(
     'POST /computers/render-01/stop',

@@ -74,7 +74,7 @@ it('returns 403 for an admin who has just been made a member', async () => {
   });
 });
 
-it('returns 404 for a user outside the team', async () => {
+it('returns 404 for a non-member', async () => {
   const { team } = await createLinkedTeam(server);
   const nonMember = await server.createUser();
 

@@ -109,7 +109,7 @@ async function handleRequestError(
   error: ProviderError,
 ): Promise<void> {
   const { database, clock, providers } = context;
-  if (!error.isRefusal) {
+  if (!error.isRequestRejected) {
     await database.transaction(async transaction => {
       const lockedLink = await lockLink(transaction, link.id);
       if (lockedLink?.credentialsVersion === link.credentialsVersion)

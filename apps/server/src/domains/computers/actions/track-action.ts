@@ -19,7 +19,7 @@ import {
 import { finishAction, matchPendingAction } from './finish-action';
 import { getActionOutcome } from './outcome';
 
-/** Outlasts the two consecutive provider requests of an action or of a check. */
+/** Exceeds the timeouts of the two consecutive provider requests of an action or of a check. */
 export const ACTION_LEASE_MS = 3 * PROVIDER_TIMEOUT_MS;
 
 /** The interval runs from `requestedAt`, so that the provider's response time does not add to it. */
@@ -43,7 +43,7 @@ export async function scheduleActionCheck(
     .where(matchPendingAction(id));
 }
 
-/** For computers that a listing shows in their final state, and whose next check is far off. */
+/** For computers that a listing shows in their final state, and whose next check is later than a lease. */
 export async function expediteActionChecks(
   executor: Executor,
   computerIds: string[],

@@ -39,7 +39,7 @@ it('does not count the card as unread, because the alert notifies', async () => 
   expect((await fetchConversation(team.member, conversationId)).unreadCount).toBe(0);
 });
 
-it('withholds the card from a member who was removed from the team', async () => {
+it('returns not_found for the card to a member who was removed from the team', async () => {
   const { team, conversationId } = await failNode();
 
   await team.owner.request(removeTeamMemberEndpoint, {

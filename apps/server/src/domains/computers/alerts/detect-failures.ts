@@ -24,9 +24,9 @@ export interface Failure {
 }
 
 /**
- * A computer has failed when it should be running and is not. A lock means that the provider is at
- * work on it, as in a backup or a migration. A report that no live status confirms must outlast the
- * listing's lag.
+ * A computer has failed when it should be running and is not. A lock means that the provider is
+ * running an operation on it, such as a backup or a migration. A report that no live status confirms
+ * must last `LISTING_MAX_LAG_MS`.
  */
 export function detectFailure(
   computer: ComputerRow,

@@ -114,13 +114,13 @@ export async function sendAlertMail(context: ServerContext, mail: AlertMailRow):
   const alertIds = await beginAttempt(context, mail);
   if (!alertIds) return;
 
-  const isThisMail = eq(alertMails.id, mail.id);
+  const isClaimedMail = eq(alertMails.id, mail.id);
   const recipient = (await listRecipients(database, mail.teamId)).find(
     ({ id }) => id === mail.userId,
   );
   const mailAlerts = await loadAlerts(database, matchAnyId(alerts.id, alertIds));
   if (!recipient?.email || mailAlerts.length === 0) {
-    await database.delete(alertMails).where(isThisMail);
+    await database.delete(alertMails).where(isClaimedMail);
     return;
   }
   const unsubscribeUrl = getUnsubscribeUrl(context.config, mail.userId, 'alertEmailsEnabled');
@@ -131,5 +131,5 @@ export async function sendAlertMail(context: ServerContext, mail: AlertMailRow):
     if (!isRejectedAddressError(error)) throw error;
     logger.warn({ error, userId: mail.userId }, 'alert mail recipient was rejected');
   }
-  await database.update(alertMails).set({ nextAttemptAt: null }).where(isThisMail);
+  await database.update(alertMails).set({ nextAttemptAt: null }).where(isClaimedMail);
 }

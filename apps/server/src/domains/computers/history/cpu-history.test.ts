@@ -173,7 +173,7 @@ describe('stored averages', () => {
     );
   });
 
-  it('give a new link a whole sparkline, whose request reaches no provider', async () => {
+  it("fill a new link's sparkline, which takes no provider request", async () => {
     const { team, provider } = await createTeamWithOneComputer();
     const { id: computerId } = await team.getComputer('render-01');
 
@@ -183,7 +183,7 @@ describe('stored averages', () => {
     expect(provider.requests).toEqual([]);
   });
 
-  it("give no sparkline of another team's computer", async () => {
+  it("are not returned for another team's computer", async () => {
     const [{ team }, { team: otherTeam }] = [
       await createLinkedTeam(server),
       await createLinkedTeam(server),

@@ -12,7 +12,7 @@ import type { Executor } from '../../../infrastructure/database/connection';
 import { notifyComputersChanged } from '../events';
 import { computers, providerLinks, type ProviderLinkRow } from '../tables';
 
-/** Outlasts a listing of several slow pages. */
+/** Exceeds the duration of a listing of several slow pages. */
 export const LINK_LEASE_MS = MINUTE_MS;
 
 export function listLinks(executor: Executor, teamId: string): Promise<ProviderLinkRow[]> {

@@ -68,7 +68,7 @@ describe('linking', () => {
     });
   });
 
-  it('names the privilege that viewing requires', async () => {
+  it('returns the privilege that viewing requires', async () => {
     const proxmox = await startFakeProxmox();
     proxmox.cluster.privileges = [];
     const team = await createComputersTeam(server);

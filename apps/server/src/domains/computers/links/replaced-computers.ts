@@ -11,7 +11,7 @@ import { computers, type ComputerRow, type ProviderLinkRow } from '../tables';
 // Decides which of a link's computers a new secret still reaches. Ids repeat between accounts, as
 // Proxmox VE's 100 does, and so do the names of two clusters that were built from one template.
 
-/** True when the uptime has outrun the clock, or has fallen without a restart in `elapsedMs`. */
+/** True when the uptime rose by more than `elapsedMs`, or fell without a restart in that time. */
 function isUptimeImpossible(
   stored: ComputerRow,
   { status }: ListedComputer,

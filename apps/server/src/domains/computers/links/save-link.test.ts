@@ -101,7 +101,7 @@ describe('an edit with new credentials', () => {
     { uptime: 500, expected: 'provider_computers_differ' },
     { uptime: 50_000, expected: 'provider_computers_differ' },
   ])(
-    'gives $expected when an uptime of 11,520 s reads $uptime s a minute later',
+    'returns $expected when an uptime of 11,520 s reads $uptime s a minute later',
     async ({ uptime, expected }) => {
       const { team, proxmox } = await createProxmoxTeam(server, [createGuest({ uptime: 11_520 })]);
       await proxmox.replaceCertificate();

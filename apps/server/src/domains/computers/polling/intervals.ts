@@ -11,33 +11,36 @@ const ACTION_CHECK_MIN_INTERVAL_MS = 250;
 /** Without a provider's limit, this keeps one link's actions from delaying other links' checks. */
 const ACTION_CHECK_MIN_SPACING_MS = 20;
 
-type PacedLink = Pick<ProviderLinkRow, 'kind' | 'computerCount'>;
+type PolledLink = Pick<ProviderLinkRow, 'kind' | 'computerCount'>;
 
-function getBudget({ kind, computerCount }: PacedLink): PollingIntervals {
+function getPollingIntervals({ kind, computerCount }: PolledLink): PollingIntervals {
   return PROVIDER_ADAPTERS[kind].getPollingIntervals(computerCount);
 }
 
-export function hasListedMetrics(link: PacedLink): boolean {
-  return getBudget(link).metricsMs === null;
+export function hasListedMetrics(link: PolledLink): boolean {
+  return getPollingIntervals(link).metricsMs === null;
 }
 
-export function getListingIntervalMs(link: PacedLink): number {
-  return Math.max(getBudget(link).listingMs, link.computerCount * REFRESH_INTERVAL_PER_COMPUTER_MS);
+export function getListingIntervalMs(link: PolledLink): number {
+  return Math.max(
+    getPollingIntervals(link).listingMs,
+    link.computerCount * REFRESH_INTERVAL_PER_COMPUTER_MS,
+  );
 }
 
 /** Between two reads of one computer. */
-export function getReadIntervalMs(link: PacedLink): number {
-  return getBudget(link).metricsMs ?? ADDRESS_INTERVAL_MS;
+export function getReadIntervalMs(link: PolledLink): number {
+  return getPollingIntervals(link).metricsMs ?? ADDRESS_INTERVAL_MS;
 }
 
 /** Between the reads of two computers. */
-export function getReadSpacingMs(link: PacedLink): number {
-  const { metricsMs } = getBudget(link);
+export function getReadSpacingMs(link: PolledLink): number {
+  const { metricsMs } = getPollingIntervals(link);
   return Math.min(READ_MAX_SPACING_MS, (metricsMs ?? Infinity) / link.computerCount);
 }
 
-/** Between two checks of one action. A link's pending actions share its budget. */
-export function getActionCheckIntervalMs(link: PacedLink, pendingCount: number): number {
-  const spacingMs = getBudget(link).actionCheckMs ?? ACTION_CHECK_MIN_SPACING_MS;
+/** Between two checks of one action. A link's pending actions share its rate limit. */
+export function getActionCheckIntervalMs(link: PolledLink, pendingCount: number): number {
+  const spacingMs = getPollingIntervals(link).actionCheckMs ?? ACTION_CHECK_MIN_SPACING_MS;
   return Math.max(ACTION_CHECK_MIN_INTERVAL_MS, pendingCount * spacingMs);
 }

@@ -13,7 +13,7 @@ import { applyListing } from './apply-listing';
 import { fetchListing } from './fetch-listing';
 import { getListingIntervalMs } from './intervals';
 
-const LASTING_FAILURE_INTERVAL_MS = 15 * SECOND_MS;
+const PERSISTENT_FAILURE_INTERVAL_MS = 15 * SECOND_MS;
 
 async function recordListingError(
   transaction: Executor,
@@ -24,16 +24,17 @@ async function recordListingError(
   const { id: linkId, teamId } = link;
   const now = context.clock.now();
   const { retryAfterMs } = error.details;
-  const isLasting = addMilliseconds(link.lastSuccessAt, LINK_ALERT_DELAY_MS) <= now;
+  const isPersistent = addMilliseconds(link.lastSuccessAt, LINK_ALERT_DELAY_MS) <= now;
   // A short rate limit is not a failure.
-  if (retryAfterMs === undefined || isLasting) await markLinkFailing(transaction, link, error, now);
+  if (retryAfterMs === undefined || isPersistent)
+    await markLinkFailing(transaction, link, error, now);
 
   const isAlertDue = link.failureAlertAt !== null && link.failureAlertAt <= now;
   const delayMs = Math.max(
     getListingIntervalMs(link),
     // The cap lets a long delay fail the link. The connection still sends nothing until it ends.
     Math.min(retryAfterMs ?? 0, LINK_ALERT_DELAY_MS),
-    isLasting ? LASTING_FAILURE_INTERVAL_MS : 0,
+    isPersistent ? PERSISTENT_FAILURE_INTERVAL_MS : 0,
   );
   await updateLink(transaction, linkId, {
     nextPollAt: addMilliseconds(now, delayMs),

@@ -45,7 +45,7 @@ describe.each(['ec2', 'hetzner', 'digitalocean'])('%s', kind => {
   });
 });
 
-it('gives the reason for a metric that the provider lacks', async () => {
+it('returns the reason for a metric that the provider lacks', async () => {
   const { team } = await createCloudTeam('hetzner');
 
   expect(await team.getDetail('render-01')).toMatchObject({

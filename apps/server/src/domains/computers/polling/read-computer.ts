@@ -23,7 +23,7 @@ const METRICS_OVERLAP_MS = 15 * MINUTE_MS;
 const SAMPLE_MAX_AGE_MS = 20 * MINUTE_MS;
 /** Only for a provider without a rate limit. */
 const FIRST_READ_SPACING_MS = 100;
-const NOTHING_DUE_DELAY_MS = 10 * SECOND_MS;
+const IDLE_DELAY_MS = 10 * SECOND_MS;
 
 /** Sets `lastReadAt` before the request, so that a crash cannot repeat a billed read. */
 async function claimComputer(
@@ -80,7 +80,7 @@ async function readMetrics(
   );
   const range = { startMs, endMs: now.getTime() };
   const result = await catchProviderError(provider.getMetrics(computer, range));
-  // After a failure the values are unknown, and the last ones must not pass for current.
+  // After a failure the values are unknown, so the previous ones are cleared.
   const { samples, ...missingReasons } = result instanceof ProviderError ? { samples: [] } : result;
 
   await database.transaction(async transaction => {
@@ -138,10 +138,10 @@ async function readDueComputer(
   link: ProviderLinkRow,
 ): Promise<number | null> {
   if (!link.isMetricsEnabled) return null;
-  if (link.failureReason) return NOTHING_DUE_DELAY_MS;
+  if (link.failureReason) return IDLE_DELAY_MS;
   const isRepeated = !hasListedMetrics(link) || provider.getAddresses !== undefined;
   const computer = await claimComputer(context.database, link, isRepeated, context.clock.now());
-  if (!computer) return isRepeated ? NOTHING_DUE_DELAY_MS : null;
+  if (!computer) return isRepeated ? IDLE_DELAY_MS : null;
 
   const readsPastHour = hasListedMetrics(link) && computer.lastReadAt === null;
   if (readsPastHour) await readPastHour(context, provider, computer);

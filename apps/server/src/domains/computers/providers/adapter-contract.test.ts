@@ -92,14 +92,14 @@ describe.each(providerKindSchema.options)('the %s adapter', kind => {
     expect((await adapter.getStatus(computer)).reportedState).toBe(expected);
   });
 
-  it("reports a refusal with the provider's reason", async () => {
+  it("reports a rejection with the provider's reason", async () => {
     const { adapter, getComputer } = await setUpAdapter(kind);
 
     const error = await adapter
       .requestAction(await getComputer('render-02'), 'stop')
       .catch(error => error);
 
-    expect(error.isRefusal).toBe(true);
+    expect(error.isRequestRejected).toBe(true);
     expect(error.details.providerMessage).toBe('The computer is stopped.');
   });
 

@@ -39,7 +39,7 @@ const LISTING_PAGE_INTERVAL_MS = 5 * SECOND_MS;
 /** 800 `getMetrics` calls an hour. */
 const METRICS_CALL_INTERVAL_MS = 4.5 * SECOND_MS;
 
-const UNLIMITED_INTERVALS = {
+const UNTHROTTLED_INTERVALS = {
   listingMs: LISTING_PAGE_INTERVAL_MS,
   metricsMs: null,
   actionCheckMs: null,
@@ -83,12 +83,12 @@ export const PROVIDER_ADAPTERS: Record<ProviderKind, ProviderAdapter> = {
   proxmox: {
     createProvider: createProxmoxAdapter,
     canProveRestart: true,
-    getPollingIntervals: () => UNLIMITED_INTERVALS,
+    getPollingIntervals: () => UNTHROTTLED_INTERVALS,
   },
   wardroom: {
     createProvider: createWardroomAdapter,
     canProveRestart: true,
-    getPollingIntervals: () => UNLIMITED_INTERVALS,
+    getPollingIntervals: () => UNTHROTTLED_INTERVALS,
   },
 };
 

@@ -7,7 +7,7 @@ const MAX_DELAY_MS = 5 * MINUTE_MS;
 /** The share of a quota that deferrable requests leave to actions and to the team's other software. */
 const RESERVED_QUOTA_RATIO = 0.25;
 
-/** Follows what a provider's responses say about its rate limit. */
+/** Derives request delays from the status and rate limit headers of a provider's responses. */
 interface Backoff {
   /** 0 when a request may be sent now. */
   getDelayMs(isDeferrable?: boolean): number;

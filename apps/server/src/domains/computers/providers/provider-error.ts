@@ -25,16 +25,16 @@ export class ProviderError extends Error {
     this.name = 'ProviderError';
   }
 
-  /** A 4xx response other than 401 concerns one request and says nothing about the link. */
-  get isRefusal(): boolean {
+  /** A 4xx response other than 401 rejects one request and does not fail the link. */
+  get isRequestRejected(): boolean {
     const { status = 0 } = this.details;
     return status >= 400 && status < 500 && status !== 401;
   }
 }
 
-/** A refusal of one action, for a provider that does not express it as a 4xx status. */
-export function createRefusalError(providerMessage: string | null = null): ProviderError {
-  return new ProviderError('response_invalid', `action was refused: ${providerMessage}`, {
+/** A rejection of one action, for a provider that does not express it as a 4xx status. */
+export function createRejectionError(providerMessage: string | null = null): ProviderError {
+  return new ProviderError('response_invalid', `action was rejected: ${providerMessage}`, {
     status: 409,
     providerMessage,
   });

@@ -103,7 +103,7 @@ export function createMetrics(
   return { samples: sortedSamples, missingCpuReason, missingMemoryReason };
 }
 
-/** Every method rejects with a `ProviderError` when the provider fails or refuses. */
+/** Every method rejects with a `ProviderError` when the provider fails or returns an error status. */
 export interface ComputerProvider {
   /** Changes nothing at the provider. Rejects when the credentials cannot even view. */
   checkAccess(listing: Listing): Promise<{ isViewOnly: boolean }>;

@@ -52,7 +52,7 @@ it('stays stopping while a Droplet that is off still reads active', async () => 
 // https://github.com/jenkinsci/hetzner-cloud-plugin/pull/92
 // https://github.com/hashicorp/packer/issues/1786
 it.each(['hetzner', 'digitalocean'])(
-  'fails only the action that %s refuses during another one',
+  'fails only the action that %s rejects during another one',
   async kind => {
     const { team, provider } = await createLinkedTeam(server, { kind, fleet: createFleet(1) });
     provider.account.beginTask(provider.account.computers[0], 'stop', server.clock.now().getTime());

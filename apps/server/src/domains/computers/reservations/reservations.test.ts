@@ -74,7 +74,7 @@ it('notifies the holder when an admin ends the reservation', async () => {
   expect(await listNoticeKinds(member)).toEqual(['reservation_revoked']);
 });
 
-it("forbids a member to end another user's reservation", async () => {
+it("returns forbidden when a member ends another user's reservation", async () => {
   const { admin, member, reserveComputer, endReservation } = await createRunningComputer();
   await reserveComputer(admin);
 

@@ -130,7 +130,7 @@ export async function writeReservation(
   return endsAt;
 }
 
-/** Ends the reservation of a locked computer. `actorId` is null when no one chose to end it. */
+/** Ends the reservation of a locked computer. `actorId` is null when it expired. */
 export async function deleteReservation(
   transaction: Executor,
   computer: ComputerRow,
@@ -198,7 +198,7 @@ export function endReservation(
   });
 }
 
-/** Tells the holder of the computer's reservation about another user's Stop or Restart. */
+/** Notifies the reservation's holder of another user's Stop or Restart. */
 export async function notifyHolderOfAction(
   transaction: Executor,
   computer: ComputerRow,

@@ -22,7 +22,7 @@ async function createPendingRequest(providerOptions) {
   return team;
 }
 
-async function waitForSettledRequest({ getStartRequest }, durationMs) {
+async function waitForClosedRequest({ getStartRequest }, durationMs) {
   await advanceAndRunJobs(server, durationMs);
   await vi.waitUntil(async () => (await getStartRequest()).state !== 'pending', {
     timeout: 10_000,
@@ -72,7 +72,7 @@ it('reserves the computer for the member once it runs, and notifies them', async
   const team = await createPendingRequest();
   await team.runAction('start');
 
-  const request = await waitForSettledRequest(team);
+  const request = await waitForClosedRequest(team);
 
   expect(request).toMatchObject({ state: 'fulfilled', closedBy: { id: team.admin.id } });
   expect((await team.getComputer()).reservation).toMatchObject({
@@ -87,7 +87,7 @@ it('starts and reserves once with two admins and two instances', async () => {
   await server.startInstance();
 
   await Promise.allSettled([team.admin, team.owner].map(user => team.runAction('start', user)));
-  await waitForSettledRequest(team);
+  await waitForClosedRequest(team);
 
   expect(team.provider.countRequests(START_REQUEST)).toBe(1);
   expect(await team.listMessages('computer_reserved')).toHaveLength(1);
@@ -96,7 +96,7 @@ it('starts and reserves once with two admins and two instances', async () => {
 it('reminds the admin when the reservation ends, and leaves the computer running', async () => {
   const team = await createPendingRequest();
   await team.runAction('start');
-  await waitForSettledRequest(team);
+  await waitForClosedRequest(team);
 
   await advanceAndRunJobs(server, 2 * HOUR_MS);
 
@@ -109,29 +109,29 @@ it('keeps a reservation that another user made after the request', async () => {
   await team.reserveComputer(team.owner);
   await team.runAction('start');
 
-  await waitForSettledRequest(team);
+  await waitForClosedRequest(team);
 
   expect((await team.getComputer()).reservation.holder.id).toBe(team.owner.id);
   expect(await listNoticeKinds(team.member)).toEqual(['request_started']);
 });
 
-it('names no starter when a refused Start precedes a start outside Wardroom', async () => {
+it('has no closedBy when a rejected Start precedes a start outside Wardroom', async () => {
   const team = await createPendingRequest();
   team.provider.overrides.set(START_REQUEST, () => new Response(null, { status: 409 }));
   await team.runAction('start');
 
   team.provider.changeExternally('render-02', 'start');
 
-  expect(await waitForSettledRequest(team)).toMatchObject({ state: 'fulfilled', closedBy: null });
+  expect(await waitForClosedRequest(team)).toMatchObject({ state: 'fulfilled', closedBy: null });
 });
 
-it('names the admin whose Start completes after its timeout', async () => {
+it('sets closedBy to the admin whose Start completes after its timeout', async () => {
   const team = await createPendingRequest({ getTransitionMs: () => ACTION_TIMEOUT_MS + MINUTE_MS });
   await team.runAction('start');
 
   await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
 
-  expect((await waitForSettledRequest(team)).closedBy).toMatchObject({ id: team.admin.id });
+  expect((await waitForClosedRequest(team)).closedBy).toMatchObject({ id: team.admin.id });
 });
 
 it("fulfills a request whose id is that of another computer's reservation", async () => {
@@ -144,13 +144,13 @@ it("fulfills a request whose id is that of another computer's reservation", asyn
 
   await team.runAction('start');
 
-  expect(await waitForSettledRequest(team)).toMatchObject({ state: 'fulfilled' });
+  expect(await waitForClosedRequest(team)).toMatchObject({ state: 'fulfilled' });
 });
 
 it('sends no reminder to an admin who has left the team', async () => {
   const team = await createPendingRequest();
   await team.runAction('start');
-  await waitForSettledRequest(team);
+  await waitForClosedRequest(team);
   await team.admin.request(leaveTeamEndpoint, { params: { teamId: team.id } });
   const [adminSocket, ownerSocket] = await Promise.all(
     [team.admin, team.owner].map(user => user.connectSocket()),
@@ -180,7 +180,7 @@ it.each([
 it('expires a request after a day', async () => {
   const team = await createPendingRequest();
 
-  expect(await waitForSettledRequest(team, DAY_MS)).toMatchObject({ state: 'expired' });
+  expect(await waitForClosedRequest(team, DAY_MS)).toMatchObject({ state: 'expired' });
 });
 
 it('withdraws the request of a member who leaves the team', async () => {

@@ -28,7 +28,7 @@ import { loadStartRequests } from './views';
 
 type RequestParams = ComputerRequest & { requestId: string };
 
-const SETTLED_REQUESTS_MAX_COUNT = 100;
+const REQUEST_BATCH_SIZE = 100;
 
 function matchPendingRequest(computerId: string): SQL | undefined {
   return and(eq(startRequests.computerId, computerId), eq(startRequests.state, 'pending'));
@@ -141,7 +141,7 @@ export function cancelStartRequest(
   });
 }
 
-/** Null when the schedule started the computer, or someone outside Wardroom. */
+/** Null for a scheduled start and for a start outside Wardroom. */
 async function findStarterId(
   executor: Executor,
   { id: computerId, lastActionId, stateChangedAt }: ComputerRow,
@@ -211,7 +211,7 @@ async function fulfillRequest(
  * Fulfills the pending requests whose computer runs, and expires old ones. The computer's lock makes
  * each happen once, however many instances find it.
  */
-export async function settleStartRequests(context: ServerContext): Promise<void> {
+export async function processStartRequests(context: ServerContext): Promise<void> {
   const { database, clock } = context;
   const now = clock.now();
   const dueRequests = await database
@@ -224,7 +224,7 @@ export async function settleStartRequests(context: ServerContext): Promise<void>
         or(eq(computers.state, 'running'), lte(startRequests.expiresAt, now)),
       ),
     )
-    .limit(SETTLED_REQUESTS_MAX_COUNT);
+    .limit(REQUEST_BATCH_SIZE);
 
   for (const { computerId } of dueRequests) {
     await database.transaction(async transaction => {

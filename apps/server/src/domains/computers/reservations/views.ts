@@ -44,10 +44,10 @@ export async function loadStartRequests(
     .innerJoin(users, eq(users.id, startRequests.requesterId))
     .leftJoin(closers, eq(closers.id, startRequests.closedById))
     .where(and(...conditions));
-  return rows.map(({ request, ...people }) => {
+  return rows.map(({ request, ...profiles }) => {
     const { id, computerId, durationMinutes, state } = request;
     const note = decryptText(keyring, request.encryptedNote, id);
     const expiresAt = request.expiresAt.toISOString();
-    return [computerId, { id, durationMinutes, note, state, expiresAt, ...people }];
+    return [computerId, { id, durationMinutes, note, state, expiresAt, ...profiles }];
   });
 }

@@ -70,7 +70,7 @@ it('neither warns of nor stops a computer that is already stopping', () => {
   expect(steps).toEqual(['Mon 19:00 none stop', 'Tue 08:00 run start']);
 });
 
-it('gives a full warning for a computer that is started shortly before its stop', () => {
+it('warns for 15 minutes about a computer that is started shortly before its stop', () => {
   const changes = { 'Mon 17:00': { state: 'stopped' }, 'Mon 18:55': { state: 'running' } };
 
   expect(simulateSchedule({ changes, until: 'Tue 00:00' })).toEqual([
@@ -125,7 +125,7 @@ describe('after downtime', () => {
   it.each([
     ['Tue 08:15', 'run'],
     ['Tue 08:16', 'skip'],
-  ])('gives a start that is first checked on %s the effect %s', (from, effect) => {
+  ])('maps a start that is first checked on %s to the effect %s', (from, effect) => {
     const changes = { [from]: { state: 'stopped' } };
 
     expect(simulateSchedule({ settings: { stopTime: null }, from, changes })).toEqual([

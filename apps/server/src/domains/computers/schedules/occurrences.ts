@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 
 export type ScheduledAction = 'start' | 'stop';
 
-/** From yesterday, whose overnight stop can be ahead, to the same weekday next week. */
+/** From yesterday, whose overnight stop can be in the future, to the same weekday next week. */
 const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
 
 /**

@@ -109,7 +109,7 @@ describe('running', () => {
     expect(await listAlerts()).toEqual([]);
   });
 
-  it('sends a refused start once across two instances and a restart, and raises an alert', async () => {
+  it('sends a rejected start once across two instances and a restart, and raises an alert', async () => {
     const { provider, listAlerts } = await createScheduledComputer('start');
     provider.overrides.set(START_REQUEST, () =>
       Response.json({ message: 'No capacity' }, { status: 409 }),

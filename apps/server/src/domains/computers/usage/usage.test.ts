@@ -223,7 +223,7 @@ describe('the report', () => {
     { kind: 'ec2', expected: { amount: '6.00', currency: 'USD' } },
     { kind: 'hetzner', expected: null },
   ])(
-    'gives the idle cost $expected on $kind, at the price of its day',
+    'returns the idle cost $expected on $kind, at the price of its day',
     async ({ kind, expected }) => {
       const { insertDays, getUsage } = await createUsageTeam({ kind, hourlyPrice: '9' });
       await insertDays([{ ...createDay(10, '2'), idleMinutes: 180 }]);
@@ -232,7 +232,7 @@ describe('the report', () => {
     },
   );
 
-  it('gives no cost without a price', async () => {
+  it('returns no cost without a price', async () => {
     const { insertDays, getUsage } = await createUsageTeam();
     await insertDays([{ runningMinutes: 60 }]);
 

@@ -38,7 +38,7 @@ it('omits an archived Droplet', async () => {
   expect(await adapter.listComputers()).toEqual({ computers: [], isComplete: true });
 });
 
-it('names the scope that a forbidden listing lacks', async () => {
+it('returns the scope that a forbidden listing lacks', async () => {
   const { adapter, provider } = await setUpAdapter('digitalocean');
   provider.overrides.set('GET /v2/droplets', () =>
     Response.json({ id: 'forbidden' }, { status: 403 }),
@@ -64,7 +64,7 @@ it.each([
     expected: 'not_permitted',
     override: () => Response.json({ id: 'forbidden' }, { status: 403 }),
   },
-])('gives the reason $expected for missing metrics', async ({ expected, override }) => {
+])('returns the reason $expected for missing metrics', async ({ expected, override }) => {
   const { adapter, getComputer, provider } = await setUpAdapter('digitalocean');
   provider.overrides.set(CPU_REQUEST, override);
 

@@ -31,7 +31,7 @@ it('lists the zone, type, GPU and list price', async () => {
   });
 });
 
-it('gives a Spot instance no list price', async () => {
+it('omits the list price of a Spot instance', async () => {
   const replacement = ['<tagSet>', '<instanceLifecycle>spot</instanceLifecycle><tagSet>'];
 
   expect((await listInstance({ fields: G5_4XLARGE, replacement })).details.hourlyPrice).toBeNull();
@@ -101,7 +101,7 @@ it.each([
   await expect(adapter.listComputers()).rejects.toMatchObject({ details });
 });
 
-it('reads 500 InsufficientInstanceCapacity as a refusal', async () => {
+it('reads 500 InsufficientInstanceCapacity as a rejected request', async () => {
   const { adapter, getComputer, provider } = await setUpAdapter('ec2');
   provider.overrides.set('StartInstances', () =>
     createEc2ErrorResponse(500, 'InsufficientInstanceCapacity', 'Insufficient capacity.'),
@@ -111,10 +111,10 @@ it('reads 500 InsufficientInstanceCapacity as a refusal', async () => {
     .requestAction(await getComputer('render-02'), 'start')
     .catch(error => error);
 
-  expect(error.isRefusal).toBe(true);
+  expect(error.isRequestRejected).toBe(true);
 });
 
-it('gives the reason not_permitted when CloudWatch denies access', async () => {
+it('returns the reason not_permitted when CloudWatch denies access', async () => {
   const { adapter, getComputer, provider } = await setUpAdapter('ec2');
   const xml = '<ErrorResponse><Error><Code>AccessDenied</Code></Error></ErrorResponse>';
   provider.overrides.set('GetMetricStatistics', () => new Response(xml, { status: 403 }));

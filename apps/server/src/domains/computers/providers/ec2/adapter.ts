@@ -39,7 +39,7 @@ const API_ACTIONS = {
 /** `Force` alone still waits for a graceful shutdown. */
 const FORCE_STOP_PARAMETERS = { Force: 'true', SkipOsShutdown: 'true' };
 
-/** An accepted start can fall back to `stopped`. A stale read says `stopped` too, with the earlier reason. */
+/** An accepted start can fall back to `stopped`. A stale read returns `stopped` too, with the earlier reason. */
 function getStartStatus({ instanceState, stateReason }: Instance, elapsedMs: number): TaskStatus {
   if (instanceState.name === 'running') return { status: 'succeeded', failureReason: null };
   const hasErrorReason = stateReason?.code && !stateReason.code.includes('Initiated');

@@ -89,7 +89,7 @@ export function createHetznerAdapter(
         sendRequest('/ssh_keys', z.unknown(), { method: 'POST', body: '{}' }),
       );
       if (!(result instanceof ProviderError)) return { isViewOnly: false };
-      if (!result.isRefusal || result.details.retryAfterMs) throw result;
+      if (!result.isRequestRejected || result.details.retryAfterMs) throw result;
       return { isViewOnly: result.details.status === 403 };
     },
 

@@ -21,7 +21,7 @@ import {
 import {
   catchProviderError,
   catchStatus,
-  createRefusalError,
+  createRejectionError,
   ProviderError,
 } from '../provider-error';
 import { liveStatusSchema, parseResources } from './resources';
@@ -93,7 +93,7 @@ export function createProxmoxAdapter(
 
   async function checkAccess(): Promise<{ isViewOnly: boolean }> {
     const privilegesByPath = await getData('/access/permissions', permissionsSchema);
-    // A privilege's presence grants it. Its value only says whether it propagates.
+    // A privilege's presence grants it. Its value is only the propagation flag.
     const privileges = Object.values(privilegesByPath).flatMap(values => Object.keys(values));
     if (!privileges.includes('VM.Audit'))
       throw new ProviderError('privileges_missing', 'token lacks the privilege VM.Audit', {
@@ -113,7 +113,7 @@ export function createProxmoxAdapter(
         ...guest.details,
         isOutcomeUnknown: false,
       });
-    if (guest.lock) throw createRefusalError(`The computer is locked (${guest.lock})`);
+    if (guest.lock) throw createRejectionError(`The computer is locked (${guest.lock})`);
     return { isHighlyAvailable: guest.ha.managed === 1 };
   }
 
@@ -141,10 +141,10 @@ export function createProxmoxAdapter(
 
     getStatus: ({ providerPath }) => getData(`${providerPath}/status/current`, liveStatusSchema),
 
-    // Proxmox refuses with 500, as in "CT 100 not running" and "VM is paused".
+    // Proxmox rejects an action with 500, as in "CT 100 not running" and "VM is paused".
     requestAction: ({ providerPath }, action) =>
       catchStatus(beginAction(providerPath, action), 500, error => {
-        throw createRefusalError(error.details.providerMessage);
+        throw createRejectionError(error.details.providerMessage);
       }),
 
     getTaskStatus(taskId) {

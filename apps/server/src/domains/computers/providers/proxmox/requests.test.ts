@@ -19,13 +19,13 @@ describe('actions', () => {
   });
 
   it.each(['restart', 'force_stop'])(
-    'refuses a %s when a backup began after the listing',
+    'rejects a %s when a backup began after the listing',
     async action => {
       const { adapter, cluster, computer } = await setUpGuest();
       cluster.guests[0].lock = 'backup';
 
       await expect(adapter.requestAction(computer, action)).rejects.toMatchObject({
-        isRefusal: true,
+        isRequestRejected: true,
         details: { providerMessage: 'The computer is locked (backup)' },
       });
       expect(cluster.tasks).toEqual([]);
