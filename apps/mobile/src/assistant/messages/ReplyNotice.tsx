@@ -60,11 +60,9 @@ export function ReplyNotice({
   const exchange = useStore(useAssistantClient().exchange);
   const appendExchange = useAppendExchange(exchange);
   const [lastMessage, previousMessage] = useStoreSelector(history.messageWindow, loaded =>
-    appendExchange(loaded?.messages ?? [])
-      .slice(-2)
-      .reverse(),
+    !loaded || isInProgress(exchange) ? [] : appendExchange(loaded.messages).slice(-2).reverse(),
   );
-  if (!lastMessage || isInProgress(exchange)) return null;
+  if (!lastMessage) return null;
 
   const hasText = lastMessage.senderId === null;
   const ownStatus =

@@ -49,16 +49,17 @@ export function useLatestMessages(conversationId: string | undefined): MessageHi
   const engine = useChatEngine();
   const history = useUnopenedHistory();
   const isVisible = useOpenConversation(conversationId);
-  const lastUnreadMessage = useStoreSelector(
-    engine.conversations,
-    conversations =>
-      conversations?.find(({ id, unreadCount }) => id === conversationId && unreadCount > 0)
-        ?.lastMessage,
-  );
+  // A subscription, so that a new message does not re-render the caller.
   useEffect(() => {
-    if (isVisible && lastUnreadMessage)
-      runInBackground(engine, markAsRead(engine, lastUnreadMessage));
-  }, [engine, isVisible, lastUnreadMessage]);
+    if (!isVisible) return;
+    function markLastMessageAsRead(): void {
+      const conversation = engine.conversations.getValue()?.find(({ id }) => id === conversationId);
+      if (conversation?.lastMessage && conversation.unreadCount > 0)
+        runInBackground(engine, markAsRead(engine, conversation.lastMessage));
+    }
+    markLastMessageAsRead();
+    return engine.conversations.subscribe(markLastMessageAsRead);
+  }, [engine, isVisible, conversationId]);
   useEffect(() => {
     if (conversationId) history.openConversation(conversationId);
     else history.messageWindow.setValue({ startMs: 0, messages: [] });
