@@ -11,6 +11,15 @@ export function createImage(width, height, background = 'teal') {
   return sharp({ create: { width, height, channels: 4, background } });
 }
 
+export async function createAnimatedGif(width, height) {
+  const frames = await Promise.all(
+    ['teal', 'navy'].map(color => createImage(width, height, color).png().toBuffer()),
+  );
+  return sharp(frames, { join: { animated: true } })
+    .gif()
+    .toBuffer();
+}
+
 export function createJpeg(width = 64, height = 48) {
   return createImage(width, height).jpeg().toBuffer();
 }

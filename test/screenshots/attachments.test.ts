@@ -15,7 +15,7 @@ import {
   createVideo,
 } from '../e2e/support/media-files';
 import { createUser } from '../e2e/support/stack';
-import { MP4_BYTES } from '../factories/attachment-files';
+import { createAnimatedGif, MP4_BYTES } from '../factories/attachment-files';
 import { captureScreen, captureWithText } from './capture';
 
 const ORIGINAL_URL = /\/content\/original/;
@@ -128,6 +128,15 @@ test('captures videos that cannot be played or are slow to compress', async ({ o
   await phone.page.evaluate('void (createImageBitmap = () => new Promise(() => {}))');
   await attachFile(phone, 'Photo library', video);
   await captureWithText(phone, 'Preparing your video…', 'attachments-compressing');
+});
+
+test('captures an animated GIF', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  const buffer = await createAnimatedGif(480, 270);
+  await sendFile(phone, 'Photo library', { name: 'Wave.gif', mimeType: 'image/gif', buffer });
+  await getSentStatuses(phone).waitFor();
+  await captureWithText(phone, 'GIF', 'attachments-gif');
 });
 
 test('captures downloads that are slow or fail', async ({ openPhone }) => {

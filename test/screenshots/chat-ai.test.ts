@@ -42,6 +42,9 @@ test('captures AI in a direct chat', async ({ openPhone }) => {
   await captureWithText(phone, 'Report this message', 'chat-report-message');
   await phone.getButton('Cancel').click();
 
+  await phone.getButton('Improve my draft').click();
+  await captureWithText(phone, 'Use as draft', 'chat-ai-improved-draft');
+  await phone.getButton('Use as draft').click();
   await phone.setAirplaneMode(true);
   await phone.getButton('Improve my draft').click();
   await captureWithText(phone, 'Retry', 'chat-ai-offline');

@@ -4,6 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
+  createAnimatedGif,
   createImage,
   createJpeg,
   createOversizedPng,
@@ -121,12 +122,7 @@ it('returns image_dimensions_too_large for a PNG that declares 50,000 x 50,000 p
 });
 
 it('keeps the frames of an animated GIF', async () => {
-  const frames = await Promise.all(
-    ['red', 'blue'].map(color => createImage(8, 6, color).png().toBuffer()),
-  );
-  const gif = await sharp(frames, { join: { animated: true } })
-    .gif()
-    .toBuffer();
+  const gif = await createAnimatedGif(8, 6);
 
   const attachment = await uploadImage(gif, { name: 'Wave.gif' });
 
