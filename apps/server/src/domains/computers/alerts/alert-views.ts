@@ -1,5 +1,5 @@
 import type { Alert, AlertRaisedEvent, AlertUpdatedEvent } from '@wardroom/contracts/computers';
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
@@ -23,6 +23,8 @@ const alertTopic = {
   channel: 'alert_changed',
   payloadSchema: z.object({ type: z.enum(['alert.raised', 'alert.updated']), alertId: z.string() }),
 };
+
+export const isOpen = and(isNull(alerts.acknowledgedAt), isNull(alerts.resolvedAt));
 
 /** The newest alerts that match `condition`, which may refer to the alert's link. */
 export async function loadAlerts(executor: Executor, condition: SQL | undefined): Promise<Alert[]> {

@@ -1,6 +1,6 @@
 import type { Alert, Computer } from '@wardroom/contracts/computers';
 import { TEAM_MANAGER_ROLES } from '@wardroom/contracts/teams';
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { Executor } from '../../../infrastructure/database/connection';
@@ -16,14 +16,12 @@ import {
   type ComputerRequest,
 } from '../computer-rows';
 import { alerts, providerLinks } from '../tables';
-import { loadAlerts, publishAlerts } from './alert-views';
+import { isOpen, loadAlerts, publishAlerts } from './alert-views';
 
 interface AlertRequest {
   alertId: string;
   userId: string;
 }
-
-const isOpen = and(isNull(alerts.acknowledgedAt), isNull(alerts.resolvedAt));
 
 function matchUserTeams(executor: Executor, userId: string): SQL {
   const teamIds = executor

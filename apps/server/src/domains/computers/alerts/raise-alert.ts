@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { AlertKind } from '@wardroom/contracts/computers';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
+import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
-import { postTeamMessage } from '../notices/notices';
+import { lockTeamConversation, postTeamMessage } from '../notices/notices';
 import { alertComputers, alerts, type ComputerRow } from '../tables';
 import { formatAlertTitle } from './alert-mail';
-import { loadAlerts, publishAlerts } from './alert-views';
-import { enqueueAlertMails } from './mail-queue';
+import { isOpen, loadAlerts, publishAlerts } from './alert-views';
+import { enqueueAlertMails, MAIL_BATCH_DELAY_MS } from './mail-queue';
 
 export interface NewAlert {
   teamId: string;
@@ -38,6 +39,7 @@ export async function raiseAlert(
   return alertId;
 }
 
+/** A link's scheduled actions that fail before the first one's e-mail is sent share its alert. */
 export async function raiseScheduleAlert(
   transaction: Executor,
   context: ServerContext,
@@ -46,5 +48,28 @@ export async function raiseScheduleAlert(
 ): Promise<void> {
   if (isSilenced) return;
   const kind = `scheduled_${action}_failed` as const;
-  await raiseAlert(transaction, context, { teamId, linkId, kind, computerIds: [id] });
+  const batchStart = addMilliseconds(context.clock.now(), -MAIL_BATCH_DELAY_MS);
+  await lockTeamConversation(transaction, teamId);
+  const [alert] = await transaction
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(
+      and(
+        eq(alerts.linkId, linkId),
+        eq(alerts.kind, kind),
+        gt(alerts.raisedAt, batchStart),
+        isOpen,
+      ),
+    )
+    // A locked alert is being acknowledged or resolved.
+    .for('no key update', { skipLocked: true });
+  if (!alert) {
+    await raiseAlert(transaction, context, { teamId, linkId, kind, computerIds: [id] });
+    return;
+  }
+  await transaction
+    .insert(alertComputers)
+    .values({ alertId: alert.id, computerId: id })
+    .onConflictDoNothing();
+  await publishAlerts(transaction, 'alert.updated', [alert.id]);
 }

@@ -6,6 +6,7 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { broadcastEvent } from '../../../infrastructure/realtime/broadcast';
 import { publicProfileColumns, users } from '../../account/tables';
+import { lockConversation } from '../../chat/membership';
 import { postSystemMessage } from '../../chat/system-messages';
 import { getTeamConversationId } from '../../chat/team-conversations';
 import type { ServerContext } from '../../context';
@@ -21,6 +22,11 @@ type NewNotice = Pick<NoticeRow, 'kind' | 'recipientId'> &
 
 const NOTICE_LIFETIME_MS = 12 * HOUR_MS;
 const LISTED_NOTICES_MAX_COUNT = 50;
+
+/** Serializes transactions that post a message only if no other has. Lock computers first. */
+export async function lockTeamConversation(transaction: Executor, teamId: string): Promise<void> {
+  await lockConversation(transaction, await getTeamConversationId(transaction, teamId));
+}
 
 /** Locks the team's conversation, so lock links and computers first. */
 export async function postTeamMessage(

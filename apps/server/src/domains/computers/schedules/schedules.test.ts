@@ -26,6 +26,15 @@ async function createScheduledComputer(action) {
   return team;
 }
 
+/** Saves the same schedule for all computers, of which 5 are running and 3 are stopped. */
+async function createScheduledTeam(action) {
+  const team = await createScheduledComputer(action);
+  const { schedule } = await team.getComputer();
+  for (const { id: computerId } of (await team.listComputers()).computers)
+    await team.admin.request(saveScheduleEndpoint, { params: { computerId }, body: schedule });
+  return team;
+}
+
 async function advanceMinutes(...minuteCounts) {
   for (const minuteCount of minuteCounts) await advanceAndRunJobs(server, minuteCount * MINUTE_MS);
 }
@@ -77,11 +86,7 @@ describe('running', () => {
   });
 
   it('posts one warning for the running computers that stop at the same time', async () => {
-    const { admin, getComputer, listComputers, listMessages } =
-      await createScheduledComputer('stop');
-    const body = { ...DAILY, stopTime: (await getComputer()).schedule.stopTime };
-    for (const { id: computerId } of (await listComputers()).computers)
-      await admin.request(saveScheduleEndpoint, { params: { computerId }, body });
+    const { admin, listMessages } = await createScheduledTeam('stop');
 
     await advanceMinutes(45);
 
@@ -122,6 +127,18 @@ describe('running', () => {
 
     expect(provider.countRequests(START_REQUEST)).toBe(1);
     expect(await listAlerts()).toMatchObject([{ kind: 'scheduled_start_failed' }]);
+  });
+
+  it('raises one alert for the starts that a failing link prevents', async () => {
+    const { provider, listAlerts } = await createScheduledTeam('start');
+    provider.account.isDown = true;
+
+    await advanceMinutes(1, 5, 70);
+
+    expect(await listAlerts()).toMatchObject([
+      { kind: 'scheduled_start_failed', computers: { length: 3 } },
+      { kind: 'link_failing' },
+    ]);
   });
 
   it('shows an occurrence that was missed by 16 minutes as skipped', async () => {

@@ -1,11 +1,9 @@
 import { and, count, eq, isNull, lte, ne, or } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
-import { lockConversation } from '../../chat/membership';
-import { getTeamConversationId } from '../../chat/team-conversations';
 import type { ServerContext } from '../../context';
 import { getComputerName } from '../computer-views';
-import { postTeamMessage, sendNotice } from '../notices/notices';
+import { lockTeamConversation, postTeamMessage, sendNotice } from '../notices/notices';
 import { computerNotices } from '../notices/tables';
 import { reservations } from '../reservations/tables';
 import { computers, type ComputerRow } from '../tables';
@@ -45,8 +43,7 @@ export async function sendStopWarning(
   stopsAt: Date,
 ): Promise<void> {
   const { id: computerId, teamId } = computer;
-  // The lock serializes the team's warnings, so that only the first one counts no earlier notice.
-  await lockConversation(transaction, await getTeamConversationId(transaction, teamId));
+  await lockTeamConversation(transaction, teamId);
   const earlierCount = await transaction.$count(
     computerNotices,
     and(isStopWarning, eq(computerNotices.teamId, teamId), eq(computerNotices.expiresAt, stopsAt)),
