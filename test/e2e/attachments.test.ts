@@ -51,7 +51,7 @@ test(
 );
 
 test(
-  'refuses a 150 MB file and sends nothing',
+  'rejects a 150 MB file and sends nothing',
   { tag: '@acceptance-06' },
   async ({ openPhone }) => {
     const { user, link, conversationId } = await createDirectChat();

@@ -49,7 +49,7 @@ test(
   },
 );
 
-test('lists someone blocked from a request under Blocked people', async ({ openPhone }) => {
+test('lists a user blocked from a request under Blocked people', async ({ openPhone }) => {
   const sender = await createNamedUser('Ada');
   const recipient = await createNamedUser('Cleo', { discoverable: true });
   await sendChatRequest(sender, recipient);
@@ -66,7 +66,7 @@ test('lists someone blocked from a request under Blocked people', async ({ openP
   await expect(phone.getButton(`Unblock ${sender.displayName}`)).toBeVisible();
 });
 
-test('sends a request to someone who is not discoverable through their link', async ({
+test('sends a request to a user who is not discoverable through their link', async ({
   openPhone,
 }) => {
   const owner = await createUser({ discoverable: false });

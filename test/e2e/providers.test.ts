@@ -31,7 +31,9 @@ test('links EC2 once, with the corrected name, after a lost response', async ({ 
   expect(links.map(link => link.name)).toEqual(['Simulation', 'Studio']);
 });
 
-test("asks before another account's computers replace a link's", async ({ openPhone }) => {
+test("requires confirmation before another account's computers replace a link's", async ({
+  openPhone,
+}) => {
   const { owner } = await createLinkedTeam({ kind: 'hetzner' });
   const phone = await openPhone(owner);
   await openProviderAccounts(phone);

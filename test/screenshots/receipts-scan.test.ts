@@ -16,7 +16,7 @@ import { captureScreen, captureWithText } from './capture';
 
 const READ_TIMEOUT = { timeout: 60_000 };
 
-function refuseNextRequest({ page }, url, code) {
+function rejectNextRequest({ page }, url, code) {
   const json = { error: { code, message: 'limit reached' } };
   return page.route(url, route => route.fulfill({ status: 429, json }), { times: 1 });
 }
@@ -100,14 +100,14 @@ test('captures the daily limits', async ({ openPhone }) => {
   const phone = await openPhone(await createUser());
   const jpeg = await drawReceipt(BISTRO_RECEIPT);
   await phone.openTab('Receipts');
-  await refuseNextRequest(phone, /\/attachments$/, 'upload_limit_reached');
+  await rejectNextRequest(phone, /\/attachments$/, 'upload_limit_reached');
   await scanImage(phone, jpeg);
   await captureWithText(phone, 'The upload didn’t finish', 'receipts-scan-upload-limit');
   await phone.getButton('Discard').click();
   await captureScreen(phone, 'receipts-scan-discard');
   await phone.confirmAction('Discard');
 
-  await refuseNextRequest(phone, /\/read$/, 'receipt_read_limit_reached');
+  await rejectNextRequest(phone, /\/read$/, 'receipt_read_limit_reached');
   await scanImage(phone, jpeg);
   await captureWithText(phone, 'Enter the details', 'receipts-review-read-limit');
 });

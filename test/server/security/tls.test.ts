@@ -46,11 +46,11 @@ describe('a mail server that is not on loopback', () => {
     return mailer.sendMail(MAIL);
   }
 
-  it('is refused when it offers no STARTTLS', async () => {
+  it('is rejected when it offers no STARTTLS', async () => {
     await expect(sendRemoteMail()).rejects.toMatchObject({ code: 'ETLS' });
   });
 
-  it('is refused when its certificate is not trusted', async () => {
+  it('is rejected when its certificate is not trusted', async () => {
     await expect(sendRemoteMail(await createCertificate())).rejects.toThrow(
       'self-signed certificate',
     );

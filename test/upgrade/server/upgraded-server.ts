@@ -36,7 +36,7 @@ export async function setUpUpgradedServer(release, extraSql = '') {
   });
   const clock = createFrozenClock();
   clock.setTime(recording.recordedAt);
-  // The recorded link names a loopback port that no test owns, so the policy refuses loopback.
+  // The recorded link names a loopback port that no test owns, so the policy rejects loopback.
   const endpointPolicy = createEndpointPolicy([]);
   const server = await setUpTestServer(
     { clock, endpointPolicy, config: { TOKEN_SECRET, ENCRYPTION_KEYS } },

@@ -67,7 +67,7 @@ it('discards a response that arrives after sign-out', async () => {
   });
 });
 
-it('repeats a request that the request limit refused', async () => {
+it('repeats a request that the request limit rejected', async () => {
   const { server, services } = await createTestServices();
   server
     .handleRequest(getAccountEndpoint, TEST_ACCOUNT)

@@ -29,7 +29,7 @@ export class AssistantClient {
   /** The deltas since the last ack. A resumed stream starts from the beginning. */
   private receivedText = '';
   private pendingAck: PendingAck | undefined;
-  /** The server may have stored it, so asking it again must reuse its `clientId`. */
+  /** The server may have stored it, so resending it must reuse its `clientId`. */
   private unackedQuestion: Question | undefined;
   /** Its `ai.stop` is repeated after a reconnection, because the server may not have received it. */
   private stoppedClientId: string | undefined;

@@ -28,7 +28,7 @@ interface RequestFormProps extends Omit<SendRequestSheetProps, 'profile'> {
 const formSchema = newChatRequestSchema.pick({ note: true }).required();
 const storedFormSchema = z.object({ note: z.string() });
 
-/** Keeps an unsent note until the sheet is opened for someone else. */
+/** Keeps an unsent note until the sheet is opened for another user. */
 export function SendRequestSheet({
   profile,
   ...formProps

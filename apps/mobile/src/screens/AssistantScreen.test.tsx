@@ -217,7 +217,7 @@ describe('availability', () => {
     expect(await screen.findByText(/^10 .*left today/)).toBeOnTheScreen();
   });
 
-  it('keeps a question that the daily limit refuses in the disabled composer', async () => {
+  it('keeps a question that the daily limit rejects in the disabled composer', async () => {
     const { server, status, sendQuestion, sendReplyEvent } = await openAssistant();
     status.remainingCount = 0;
     server.handleEvent('ai.ask', () =>

@@ -338,7 +338,7 @@ describe('actions', () => {
     expect(await screen.findByText('This computer’s state has just changed.')).toBeOnTheScreen();
   });
 
-  it('reports an action that the provider refused', async () => {
+  it('reports an action that the provider rejected', async () => {
     const computer = buildComputer();
     const { server } = await openComputerDetail({ computers: [computer] });
     const lastAction = buildAction({ outcome: 'failed' });

@@ -161,7 +161,7 @@ describe('scan', () => {
     expect(await screen.findByText('Enter the details')).toBeOnTheScreen();
   });
 
-  it('offers no retry for a refused file', async () => {
+  it('offers no retry for a rejected file', async () => {
     const { server, scanPhoto } = await openReceiptsTab();
     server.createHandler.mockRejectedValue(createServerError('pdf_password_protected'));
 
@@ -203,7 +203,7 @@ describe('form', () => {
     expect(await findSeptemberBar('JOD 12.345')).toBeOnTheScreen();
   });
 
-  it('refuses to round 12.50 after a switch to JPY', async () => {
+  it('does not round 12.50 after a switch to JPY', async () => {
     const { pressButton, selectOption } = await openForm({ total: '12.50' });
     await pressButton('Currency, EUR');
     await selectOption(/JPY/);

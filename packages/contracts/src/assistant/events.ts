@@ -1,10 +1,10 @@
 /**
  * A user's first `ai.ask` creates a conversation of kind `ai`. Questions and replies are ordinary
- * messages in it, and sync like any others; `message.send` is refused there. One exchange is:
+ * messages in it, and sync like any others; `message.send` is rejected there. One exchange is:
  *
  *   ai.ask -> message.ack, ai.delta ..., ai.done
  *
- * The ack and the deltas go to the asking socket, and `ai.done` to all of the user's. The reply's
+ * The ack and the deltas go to the requesting socket, and `ai.done` to all of the user's. The reply's
  * `message.new` may arrive before or after `ai.done`. If the socket drops, the server still finishes
  * and stores the reply. Every event, and the reply, carries the question's `clientId`.
  */
@@ -13,7 +13,7 @@ import { MESSAGE_MAX_LENGTH, REPLY_OUTCOMES } from '../chat';
 import { clientIdSchema, createTextSchema, createTolerantEnumSchema, defineEvent } from '../common';
 
 /**
- * Client to server. A refusal is `error {code, clientId}` and stores nothing. Sending a `clientId`
+ * Client to server. A rejection is `error {code, clientId}` and stores nothing. Sending a `clientId`
  * again retries its question if that has no reply, and resumes a reply in progress: the socket
  * gets the ack, the text so far as one delta, and the remaining deltas. On another server instance
  * it gets no deltas, only the ack and then the stored reply.

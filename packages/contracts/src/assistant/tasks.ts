@@ -32,7 +32,7 @@ const aiTaskSchema = z.discriminatedUnion('kind', [
 ]);
 export type AiTask = z.infer<typeof aiTaskSchema>;
 
-/** Client to server. It counts as one assistant message. A refusal is `error {code, clientId}`. */
+/** Client to server. It counts as one assistant message. A rejection is `error {code, clientId}`. */
 export const aiTaskEvent = defineEvent('ai.task', {
   clientId: clientIdSchema,
   task: aiTaskSchema,

@@ -31,7 +31,7 @@ it('accepts a file of 100,000,000 bytes', async () => {
   expect((await pickFromSource('files')).attachments).toHaveLength(1);
 });
 
-it('refuses a file of 100,000,001 bytes', async () => {
+it('rejects a file of 100,000,001 bytes', async () => {
   const { pickFromSource } = await setUpPicker({ sizeBytes: 100_000_001 });
 
   expect((await pickFromSource('files')).failures[0].reason).toBe('tooLarge');

@@ -3,7 +3,7 @@ import { publicProfileSchema } from '@wardroom/contracts/common';
 import { z } from 'zod';
 
 /**
- * The form holds profiles, so that someone who stops being a contact can still be deselected. It
+ * The form holds profiles, so that a user who stops being a contact can still be deselected. It
  * submits their ids.
  */
 export const memberSelectionSchema = z.object({

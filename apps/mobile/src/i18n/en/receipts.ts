@@ -69,7 +69,7 @@ export const receipts = {
     saveFromChat: 'Save as receipt',
     addingFromChat: 'Adding it to your receipts',
     uploadFailed: 'The upload didn’t finish',
-    fileRefused: 'Can’t add this file',
+    fileRejected: 'Can’t add this file',
     discard: 'Discard',
     discardTitle: 'Discard this receipt?',
     discardMessage: 'A photo that you took in Wardroom isn’t kept anywhere else.',

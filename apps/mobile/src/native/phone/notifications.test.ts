@@ -52,7 +52,7 @@ describe('permission', () => {
     );
   });
 
-  it('stays denied after a refused request', async () => {
+  it('stays denied after a denied request', async () => {
     setPlatformVersion(33);
     setStatus(AuthorizationStatus.DENIED);
     const notifications = createNotifications();

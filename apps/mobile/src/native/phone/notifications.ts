@@ -80,7 +80,7 @@ function listenForPresses(): Notifications['subscribeToPresses'] {
 
 export function createNotifications(): Notifications {
   // Android reports a permission that was never requested as denied. Only a request distinguishes
-  // them, and it shows no prompt once the user has refused twice.
+  // them, and it shows no prompt once the user has denied it twice.
   let isDenialAmbiguous =
     Platform.OS === 'android' && Platform.Version >= ANDROID_PERMISSION_MIN_API_LEVEL;
 

@@ -8,7 +8,7 @@ import {
 import type { FieldError } from 'react-hook-form';
 import { i18n } from '../../i18n/i18n';
 
-/** Suggests both values of `1,200` or `1.200`, unless the currency would refuse the decimal one. */
+/** Suggests both values of `1,200` or `1.200`, unless the currency would reject the decimal one. */
 function getAmbiguityMessage(text: string, currencyCode: string): string | undefined {
   const values = findAmbiguousValues(text);
   // Validation is asynchronous, so the error outlasts a corrected `text` by one render.

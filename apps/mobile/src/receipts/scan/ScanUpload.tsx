@@ -20,7 +20,7 @@ interface ScanUploadProps {
   onDiscarded: () => void;
 }
 
-/** The server would refuse the same file again. */
+/** The server would reject the same file again. */
 const FILE_ERROR_CODES: ApiErrorCode[] = [
   'attachment_too_large',
   'image_dimensions_too_large',
@@ -40,7 +40,7 @@ export function ScanUpload({ scan, file, onDiscarded }: ScanUploadProps): ReactE
   const [isConfirming, setIsConfirming] = useState(false);
   const { receiptId, error, uploadProgress = 0 } = scan;
   const hasFailed = error !== undefined;
-  const isFileRefused = hasErrorCode(error, ...FILE_ERROR_CODES);
+  const isFileRejected = hasErrorCode(error, ...FILE_ERROR_CODES);
 
   function discardScan(): void {
     onDiscarded();
@@ -63,17 +63,17 @@ export function ScanUpload({ scan, file, onDiscarded }: ScanUploadProps): ReactE
           isPinned
           tone="danger"
           icon={TriangleAlert}
-          title={t(isFileRefused ? 'receipts.scan.fileRefused' : 'receipts.scan.uploadFailed')}
+          title={t(isFileRejected ? 'receipts.scan.fileRejected' : 'receipts.scan.uploadFailed')}
           message={getErrorMessage(error)}
         />
       )}
-      {hasFailed && !isFileRefused && (
+      {hasFailed && !isFileRejected && (
         <Button label={t('common.retry')} onPress={() => scanQueue.retryScan(receiptId)} />
       )}
       <Button
         label={t('receipts.scan.discard')}
         variant="secondary"
-        onPress={isFileRefused ? discardScan : () => setIsConfirming(true)}
+        onPress={isFileRejected ? discardScan : () => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}

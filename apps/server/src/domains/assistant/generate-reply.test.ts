@@ -152,8 +152,8 @@ describe('outcomes', () => {
   });
 });
 
-describe('refusals', () => {
-  it('refuses and stores nothing without consent', async () => {
+describe('rejections', () => {
+  it('rejects a question without consent, and stores nothing', async () => {
     const { user, socket, sendQuestion } = await connectAssistantClient(
       server,
       await server.createUser(),
@@ -176,7 +176,7 @@ describe('refusals', () => {
     expect((await user.request(getAssistantStatusEndpoint)).isAvailable).toBe(false);
   });
 
-  it('refuses message.send in the assistant conversation', async () => {
+  it('rejects message.send in the assistant conversation', async () => {
     const { user, askQuestion } = await connectAssistantClient(server);
     await askQuestion();
 

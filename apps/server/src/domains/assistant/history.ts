@@ -47,7 +47,7 @@ async function findExchange(
   return { question, outcome: reply?.replyOutcome ?? 'completed' };
 }
 
-/** Counts the question at `askedAt` if it acquires the lease. A refusal stores nothing. */
+/** Counts the question at `askedAt` if it acquires the lease. A rejection stores nothing. */
 export function storeQuestion(
   context: ServerContext,
   userId: string,

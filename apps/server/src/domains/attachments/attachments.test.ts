@@ -33,13 +33,13 @@ describe('claimAttachment', () => {
     await expect(claimUpload(id)).resolves.toBeUndefined();
   });
 
-  it('refuses the upload of another user', async () => {
+  it('rejects the upload of another user', async () => {
     const { id } = await uploadFile(server, await server.createUser());
 
     await expect(claimUpload(id)).rejects.toMatchObject({ code: 'not_found' });
   });
 
-  it('refuses an upload with another purpose', async () => {
+  it('rejects an upload with another purpose', async () => {
     const { id } = await uploadFile(server, owner);
 
     await expect(claimUpload(id, { purpose: 'avatar' })).rejects.toMatchObject({
@@ -47,7 +47,7 @@ describe('claimAttachment', () => {
     });
   });
 
-  it('refuses an incomplete upload', async () => {
+  it('rejects an incomplete upload', async () => {
     const { id } = await requestUpload(owner);
 
     await expect(claimUpload(id)).rejects.toMatchObject({ code: 'not_found' });

@@ -49,13 +49,13 @@ describe('access', () => {
     expect((await downloadFile(server, member, attachmentId)).content).toEqual(PDF_BYTES);
   });
 
-  it('refuses a non-member', async () => {
+  it('rejects a non-member', async () => {
     const { contact, attachmentId } = await sendFileToGroup();
 
     await expect(requestLink(contact, attachmentId)).rejects.toMatchObject({ status: 404 });
   });
 
-  it('refuses a removed member', async () => {
+  it('rejects a removed member', async () => {
     const { admin, member, conversationId, attachmentId } = await sendFileToGroup();
     await admin.request(removeGroupMemberEndpoint, {
       params: { conversationId, userId: member.id },
@@ -64,7 +64,7 @@ describe('access', () => {
     await expect(requestLink(member, attachmentId)).rejects.toMatchObject({ status: 404 });
   });
 
-  it('refuses a member who joined after the message', async () => {
+  it('rejects a member who joined after the message', async () => {
     const { admin, contact, conversationId, attachmentId } = await sendFileToGroup();
     await admin.request(addGroupMembersEndpoint, {
       params: { conversationId },
@@ -80,14 +80,14 @@ describe('access', () => {
     await expect(requestLink(otherUser, id)).resolves.toHaveProperty('url');
   });
 
-  it('refuses an avatar that its owner has not saved', async () => {
+  it('rejects an avatar that its owner has not saved', async () => {
     const content = await createJpeg();
     const { id } = await uploadFile(server, owner, { purpose: 'avatar', kind: 'image', content });
 
     await expect(requestLink(otherUser, id)).rejects.toMatchObject({ status: 404 });
   });
 
-  it('refuses the receipt image of another user', async () => {
+  it('rejects the receipt image of another user', async () => {
     const { id } = await uploadAttachedImage(server, owner, 'receipt');
 
     await expect(requestLink(otherUser, id)).rejects.toMatchObject({ status: 404 });
@@ -134,7 +134,7 @@ describe('signed link', () => {
     ['expiry', ({ url }) => url.replace('expires=', 'expires=9')],
     ['signature', ({ url }) => url.replace(/signature=..../, 'signature=AAAA')],
     ['signature length', ({ url }) => url.slice(0, -1)],
-  ])('is refused with an altered %s', async (_part, alterLink) => {
+  ])('is rejected with an altered %s', async (_part, alterLink) => {
     expect(await fetchStatus(alterLink(await createOwnLink()))).toBe(403);
   });
 

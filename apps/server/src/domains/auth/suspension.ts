@@ -4,7 +4,7 @@ import { users } from '../account/tables';
 import type { ServerContext } from '../context';
 import { revokeAllAuthSessions } from './revocation';
 
-/** Signs the user out everywhere, refuses further sign-ins and removes the user from Discover. */
+/** Signs the user out everywhere, rejects further sign-ins and removes the user from Discover. */
 export function suspendUser({ database, clock }: ServerContext, userId: string): Promise<void> {
   const now = clock.now();
   return database.transaction(async transaction => {

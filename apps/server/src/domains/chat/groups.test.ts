@@ -131,7 +131,7 @@ describe('adding members', () => {
     ]);
   });
 
-  it('ignores someone who is already a member', async () => {
+  it('ignores a user who is already a member', async () => {
     const { admin, member, conversationId } = await createGroup(server);
     const conversation = await fetchConversation(member, conversationId);
 

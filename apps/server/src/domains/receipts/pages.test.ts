@@ -101,11 +101,11 @@ it.each([
   ['pdf_too_many_pages', await createPdf({ pageCount: 11 })],
   ['pdf_unreadable', (await createPdf()).subarray(0, 600)],
   ['pdf_unreadable', Buffer.from('Date,Total')],
-])('refuses a document with %s', async (code, content) => {
+])('rejects a document with %s', async (code, content) => {
   await expect(uploadReceipt(server, owner, 'document', content)).rejects.toMatchObject({ code });
 });
 
-it('refuses a PDF whose page inflates to 600 MiB', async () => {
+it('rejects a PDF whose page inflates to 600 MiB', async () => {
   const mebibyte = Buffer.alloc(2 ** 20, ' ');
   const options = { finishFlush: constants.Z_FULL_FLUSH };
   const blocks = [

@@ -74,7 +74,7 @@ describe('creation', () => {
     ).rejects.toMatchObject({ status: 404 });
   });
 
-  it("refuses another user's receipt id", async () => {
+  it("rejects another user's receipt id", async () => {
     const otherUser = await server.createUser();
     const imageId = await storeReceiptImage(server, otherUser);
     await expect(requestCreation(otherUser, receipt.id, imageId)).rejects.toMatchObject({
@@ -82,21 +82,21 @@ describe('creation', () => {
     });
   });
 
-  it("refuses another user's image", async () => {
+  it("rejects another user's image", async () => {
     const imageId = await storeReceiptImage(server, await server.createUser());
     await expect(requestCreation(owner, randomUUID(), imageId)).rejects.toMatchObject({
       status: 404,
     });
   });
 
-  it('refuses an image that another receipt uses', async () => {
+  it('rejects an image that another receipt uses', async () => {
     await expect(requestCreation(owner, randomUUID(), receipt.imageId)).rejects.toMatchObject({
       status: 404,
     });
   });
 });
 
-it('reports a missing model before asking for consent', async () => {
+it('reports a missing model before requiring consent', async () => {
   await expect(
     owner.request(readReceiptEndpoint, { params: receipt.params }),
   ).rejects.toMatchObject({ code: 'ai_unavailable' });

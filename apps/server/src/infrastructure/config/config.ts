@@ -16,7 +16,7 @@ const configSchema = z
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     PUBLIC_URL: httpsUrlSchema.transform(url => url.replace(/\/+$/, '')),
-    // `z.url` would refuse a Unix socket's form, `postgres://user@/name?host=/directory`.
+    // `z.url` would reject a Unix socket's form, `postgres://user@/name?host=/directory`.
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
     TOKEN_SECRET: secretSchema,
     ENCRYPTION_KEYS: encryptionKeysSchema,

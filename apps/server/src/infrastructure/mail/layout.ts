@@ -1,5 +1,4 @@
 import { html } from 'hono/html';
-import type { Markup } from '../http/page';
 import type { Mail } from './mailer';
 
 interface MailContent {
@@ -13,6 +12,8 @@ interface MailContent {
   /** Accepts RFC 8058's one-click POST. */
   unsubscribeUrl?: string;
 }
+
+type Markup = ReturnType<typeof html>;
 
 // Mail clients drop style sheets, so each element carries the light theme's values inline.
 const STYLES = {

@@ -18,7 +18,7 @@ async function copyDocument({
   size,
 }: DocumentPickerResponse): Promise<PickedFile> {
   const metadata = { name: name ?? 'document', mime: type ?? 'application/octet-stream' };
-  // The caller refuses such a file by its size, so copying it would only fill the disk.
+  // The caller rejects such a file by its size, so copying it would only fill the disk.
   if (size !== null && size > ATTACHMENT_MAX_BYTES) return { ...metadata, uri, sizeBytes: size };
 
   const [copy] = await keepLocalCopy({

@@ -77,7 +77,7 @@ describe('Google', () => {
     expect(await requestCredential()).toEqual({ identityToken: 'token', displayName: 'Maya Chen' });
   });
 
-  it('does not remember the account for the next sign-in', async () => {
+  it('does not cache the account for the next sign-in', async () => {
     GoogleSignin.signIn.mockResolvedValue(SUCCESS);
 
     await requestCredential();

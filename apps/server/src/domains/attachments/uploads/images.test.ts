@@ -77,7 +77,7 @@ it.each(['avatar', 'receipt'])('limits an image to 2,048 px for the purpose %s',
 it.each([
   ['document', 'avatar'],
   ['video', 'receipt'],
-])('refuses a %s for the purpose %s', async (kind, purpose) => {
+])('rejects a %s for the purpose %s', async (kind, purpose) => {
   const request = requestUpload(user, { purpose, kind });
 
   await expect(request).rejects.toMatchObject({ status: 400 });

@@ -34,7 +34,7 @@ it('accepts the upload that reaches the daily size limit', async () => {
   await expect(requestRemainingBytes(user)).resolves.toHaveProperty('uploadUrl');
 });
 
-it('refuses an upload that exceeds the daily size limit by one byte', async () => {
+it('rejects an upload that exceeds the daily size limit by one byte', async () => {
   const user = await createUserNearSizeLimit();
 
   const request = requestUpload(user, { sizeBytes: REMAINING_BYTES + 1 });
@@ -60,7 +60,7 @@ it('does not count the size of a failed upload', async () => {
   await expect(requestRemainingBytes(user)).resolves.toHaveProperty('uploadUrl');
 });
 
-it('refuses an upload past the daily count', async () => {
+it('rejects an upload past the daily count', async () => {
   const user = await server.createUser();
   await requestUpload(user);
   await server.database
@@ -71,7 +71,7 @@ it('refuses an upload past the daily count', async () => {
   await expect(requestUpload(user)).rejects.toMatchObject(LIMIT_REACHED);
 });
 
-it('refuses an upload once 50 GB are stored, and names the limit', async () => {
+it('rejects an upload once 50 GB are stored, and names the limit', async () => {
   const user = await server.createUser();
   for (let index = 0; index < 25; index++) await uploadFile(server, user);
   await server.database

@@ -52,7 +52,7 @@ async function enforceStorageLimit(
   );
 }
 
-/** Counts the declared size, so that a refusal comes before any byte is sent. A refusal counts nothing. */
+/** Counts the declared size, so that a rejection comes before any byte is sent. A rejection counts nothing. */
 export function enforceUploadLimits(
   { database, clock }: ServerContext,
   ownerId: string,

@@ -189,7 +189,7 @@ describe('videos', () => {
     await expect(upload).rejects.toMatchObject({ status: 413 });
   });
 
-  it('refuses a poster once the video is uploaded', async () => {
+  it('rejects a poster once the video is uploaded', async () => {
     const { uploadUrl, posterUploadUrl } = await requestVideoUpload();
     await putContent(server, uploadUrl, MP4_BYTES);
 

@@ -47,7 +47,7 @@ export async function listChatRequests(
   const { database, clock } = context;
   const isOpen = matchOpenRequests(clock.now());
   const isUndecided = and(eq(chatRequests.state, 'pending'), matchUnblockedPeers(database, userId));
-  // A request to someone who has blocked the sender stays listed, or it would reveal the block.
+  // A request to a user who has blocked the sender stays listed, or it would reveal the block.
   const isNotBlockedByUser = notInArray(
     users.id,
     database.select({ id: blocks.blockedId }).from(blocks).where(eq(blocks.blockerId, userId)),

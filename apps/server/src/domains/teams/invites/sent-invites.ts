@@ -84,7 +84,7 @@ function storeInvite(
   });
 }
 
-/** Sends nothing to someone who has blocked the inviter. The quota does not reveal the block. */
+/** Sends nothing to a user who has blocked the inviter. The quota does not reveal the block. */
 async function sendInviteMail(
   context: TeamsContext,
   { teamId, inviterId, email }: InviteFields,
