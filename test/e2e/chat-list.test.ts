@@ -28,3 +28,15 @@ test('finds an old message offline and opens the chat at it', async ({ openPhone
 
   await expect(phone.getText('Meet at Café Marlow')).toBeInViewport();
 });
+
+test('counts only unread messages on Jump to latest', async ({ openPhone }) => {
+  const { user, peer, conversationId } = await createDirectChat();
+  await postMessages(user, conversationId, ['Meet at Café Marlow', ...Array(30).fill('Read')]);
+  await postMessages(peer, conversationId, Array(3).fill('Unread'));
+  const phone = await openPhone(user);
+  await searchChats(phone, 'marlow');
+
+  await phone.getButton(/Café Marlow/).click();
+
+  await expect(phone.getButton('Jump to latest').locator('..')).toHaveText('3');
+});

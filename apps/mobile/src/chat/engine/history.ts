@@ -7,7 +7,6 @@ import {
 import { getSortKey, PENDING_SORT_OFFSET } from '../../database/chat/message-record';
 import {
   findConversation,
-  findMessage,
   listConversations,
   queryVisibleMessages,
 } from '../../database/chat/queries';
@@ -21,21 +20,12 @@ import type { ChatContext } from './context';
 import { updateConversation } from './update-conversation';
 
 const PREFETCHED_CONVERSATION_COUNT = 20;
-/** A badge shows no larger count, and an exact one would read every later row. */
-const MAX_REMAINING_COUNT = 100;
 
 interface StoredPage {
   /** The time of the page's oldest message, or 0 when no message precedes the page. */
   startMs: number;
   /** False when the rest of the page has to come from `fetchOlderMessages`. */
   isComplete: boolean;
-}
-
-export interface PageEnd {
-  /** That of the first message after the page. */
-  sortKey: number;
-  /** How many messages follow the page, up to `MAX_REMAINING_COUNT`. */
-  remainingCount: number;
 }
 
 /** Locates the page of stored messages that precedes `beforeMs`, by reading one row. */
@@ -57,18 +47,16 @@ export async function findStoredPage(
   return { startMs: historyStartMs, isComplete: historyStartMs === 0 };
 }
 
-/** Locates the end of the page that starts at `fromSortKey`. Undefined for the last page. */
-export async function findNewerPage(
+/** Resolves to the sort key after the page that starts at `fromSortKey`. Undefined for the last page. */
+export async function findPageEnd(
   { services: { database } }: ChatContext,
   conversationId: string,
   fromSortKey: number,
-): Promise<PageEnd | undefined> {
-  const remainingIds = await queryVisibleMessages(database, conversationId, fromSortKey)
-    .extend(Q.sortBy('sort_key'), Q.skip(HISTORY_PAGE_SIZE), Q.take(MAX_REMAINING_COUNT))
-    .fetchIds();
-  const nextMessage = remainingIds[0] && (await findMessage(database, remainingIds[0]));
-  if (!nextMessage) return undefined;
-  return { sortKey: getSortKey(nextMessage), remainingCount: remainingIds.length };
+): Promise<number | undefined> {
+  const [nextRecord] = await queryVisibleMessages(database, conversationId, fromSortKey)
+    .extend(Q.sortBy('sort_key'), Q.skip(HISTORY_PAGE_SIZE), Q.take(1))
+    .fetch();
+  return nextRecord && getSortKey(nextRecord.value);
 }
 
 /** Extends the stored history by one page from the server. */

@@ -6,20 +6,27 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from '../../state/store';
+import { useStoreSelector } from '../../state/use-store-selector';
+import { useChatEngine } from '../ChatProvider';
 import type { ScrollController } from './scroll-controller';
 
 interface JumpToLatestButtonProps {
   controller: ScrollController;
+  conversationId: string | undefined;
 }
 
 export const JumpToLatestButton = memo(function JumpToLatestButton({
   controller,
+  conversationId,
 }: JumpToLatestButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const unseenCount = useStore(controller.unseenCount);
-  if (unseenCount === null) return null;
+  const isVisible = useStore(controller.isScrolledBack);
+  const unreadCount = useStoreSelector(useChatEngine().conversations, conversations =>
+    isVisible ? conversations?.find(({ id }) => id === conversationId)?.unreadCount : 0,
+  );
+  if (!isVisible) return null;
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.button}>
       <IconButton
@@ -28,7 +35,7 @@ export const JumpToLatestButton = memo(function JumpToLatestButton({
         onPress={controller.showLatestMessage}
       />
       <View style={styles.badge}>
-        <CountBadge count={unseenCount} />
+        <CountBadge count={unreadCount ?? 0} />
       </View>
     </KeyboardStickyView>
   );

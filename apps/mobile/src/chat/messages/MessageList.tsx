@@ -68,12 +68,19 @@ function LoadedMessageList({
   securityNotice,
   footer,
 }: MessageListProps): ReactElement {
-  const { messages = [], startMs = 0, end, anchorMs } = useStore(history.messageWindow) ?? {};
+  const {
+    messages = [],
+    startMs = 0,
+    endSortKey,
+    anchorMs,
+  } = useStore(history.messageWindow) ?? {};
   const highlightedAtMs = useStore(history.highlightedAtMs);
   const { serverClock } = useServices();
   const items = buildMessageItems(selectMessages(messages), startMs > 0);
   // A message after this time has arrived since the list opened.
-  const [openedAtMs] = useState(end ? serverClock.now() : (items.at(-1)?.message.createdAtMs ?? 0));
+  const [openedAtMs] = useState(
+    endSortKey ? serverClock.now() : (items.at(-1)?.message.createdAtMs ?? 0),
+  );
   const [anchorIndex] = useState(() =>
     items.findIndex(({ message }) => anchorMs !== undefined && message.createdAtMs >= anchorMs),
   );
@@ -146,7 +153,7 @@ function LoadedMessageList({
         onContentSizeChange={controller.handleResize}
         keyboardDismissMode="interactive"
       />
-      <JumpToLatestButton controller={controller} />
+      <JumpToLatestButton controller={controller} conversationId={messages[0]?.conversationId} />
     </>
   );
 }

@@ -33,12 +33,6 @@ it('loads one page on each side of its anchor', async () => {
   expect(await listBodies()).toEqual(['read', ...unreadBodies.slice(0, HISTORY_PAGE_SIZE)]);
 });
 
-it('counts the messages after its window', async () => {
-  const { history } = await openAtFirstUnread();
-
-  expect(history.messageWindow.getValue().end.remainingCount).toBe(UNLOADED_COUNT);
-});
-
 it('includes new messages once it has loaded the last page', async () => {
   const { conversation, history, unreadBodies, listBodies } = await openAtFirstUnread();
   history.loadNewerMessages();

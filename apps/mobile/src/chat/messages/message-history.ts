@@ -7,17 +7,16 @@ import { reportUnexpectedError, runInBackground, type ChatContext } from '../eng
 import {
   fetchHistoryFrom,
   fetchOlderMessages,
-  findNewerPage,
+  findPageEnd,
   findStoredPage,
-  type PageEnd,
 } from '../engine/history';
 import { sortMessages, type LocalMessage } from '../local-message';
 
 interface MessageRange {
   /** 0 when no message precedes the range. */
   startMs: number;
-  /** Undefined when the range reaches the newest message, and includes those that arrive. */
-  end?: PageEnd;
+  /** Exclusive. Undefined when the range reaches the newest message, and includes new ones. */
+  endSortKey?: number;
   /** The time of the message at which the list opens. Undefined opens it at the end. */
   anchorMs?: number;
 }
@@ -86,9 +85,9 @@ export class MessageHistory {
   readonly loadOlderMessages = (): void => void this.extendStart();
 
   readonly loadNewerMessages = (): void => {
-    const end = this.range?.end;
-    if (!end) return;
-    const task = this.extendEnd(end.sortKey).then(() => this.observeRange());
+    const endSortKey = this.range?.endSortKey;
+    if (!endSortKey) return;
+    const task = this.extendEnd(endSortKey).then(() => this.observeRange());
     runInBackground(this.context, task);
   };
 
@@ -121,18 +120,23 @@ export class MessageHistory {
   private async extendEnd(fromSortKey: number): Promise<void> {
     const { context, range } = this;
     if (!range) return;
-    range.end = await findNewerPage(context, range.conversationId, fromSortKey);
+    range.endSortKey = await findPageEnd(context, range.conversationId, fromSortKey);
   }
 
   private observeRange(): void {
     if (!this.range) return;
-    const { conversationId, startMs, end, anchorMs } = this.range;
+    const { conversationId, startMs, endSortKey, anchorMs } = this.range;
     const query = queryVisibleMessages(this.context.services.database, conversationId, startMs);
     this.unsubscribeFromRange?.();
     this.unsubscribeFromRange = subscribeToValues(
-      end ? query.extend(Q.where('sort_key', Q.lt(end.sortKey))) : query,
+      endSortKey ? query.extend(Q.where('sort_key', Q.lt(endSortKey))) : query,
       values =>
-        this.messageWindow.setValue({ startMs, end, anchorMs, messages: sortMessages(values) }),
+        this.messageWindow.setValue({
+          startMs,
+          endSortKey,
+          anchorMs,
+          messages: sortMessages(values),
+        }),
     );
   }
 }

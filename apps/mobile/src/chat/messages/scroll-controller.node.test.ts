@@ -4,17 +4,14 @@ import { ScrollController } from './scroll-controller';
 const VIEWPORT_HEIGHT = 500;
 const END_OFFSET = 1500;
 
-/** A list of three messages, of which the first two are visible. */
 function createController(messageWindow = {}) {
   const controller = new ScrollController({ messageWindow: createStore(messageWindow) }, false);
   const scrollToEnd = jest.fn();
   controller.listRef.current = {
     scrollToEnd,
-    props: { data: [1, 2, 3].map(createdAtMs => ({ message: { createdAtMs } })) },
     getFirstItemOffset: () => 0,
     getChildContainerDimensions: () => ({ height: END_OFFSET + VIEWPORT_HEIGHT }),
     getWindowSize: () => ({ height: VIEWPORT_HEIGHT }),
-    computeVisibleIndices: () => ({ endIndex: 1 }),
   };
 
   function scrollTo(offset, { endOffset = END_OFFSET } = {}) {
@@ -49,7 +46,7 @@ it('stays pinned when a layout change lowers the offset', () => {
 
   scrollTo(0, { endOffset: 300 });
 
-  expect(controller.unseenCount.getValue()).toBeNull();
+  expect(controller.isScrolledBack.getValue()).toBe(false);
 });
 
 it('returns to the end once the rows fit the screen', () => {
@@ -74,18 +71,10 @@ it('detects a scroll back by less than the height of the open keyboard', () => {
 });
 
 it('does not scroll past a newer page that loads', () => {
-  const { controller, scrollTo, scrollToEnd } = createController({ end: { remainingCount: 100 } });
+  const { controller, scrollTo, scrollToEnd } = createController({ endSortKey: 4 });
   scrollTo(END_OFFSET);
 
   controller.handleResize();
 
   expect(scrollToEnd).not.toHaveBeenCalled();
-});
-
-it('counts the messages below the viewport, loaded or not', () => {
-  const { controller, scrollTo } = createController({ end: { remainingCount: 100 } });
-
-  scrollTo(0);
-
-  expect(controller.unseenCount.getValue()).toBe(101);
 });

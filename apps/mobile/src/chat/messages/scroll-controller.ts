@@ -19,8 +19,8 @@ function measureEndOffset(list: FlashListRef<MessageItem>): number {
 /** Keeps a message list at its end, until the user scrolls back. */
 export class ScrollController {
   readonly listRef = createRef<FlashListRef<MessageItem>>();
-  /** The messages after the newest one that has been on screen. Null while the list is pinned. */
-  readonly unseenCount = createStore<number | null>(null);
+  /** The opposite of `isPinned`, except that it is false until the list has loaded. */
+  readonly isScrolledBack = createStore(false);
   /** Scroll events leave out the keyboard's inset on Android. */
   readonly scrollViewProps = {
     onContentInsetChange: ({ bottom }: { bottom: number }): void => {
@@ -31,7 +31,6 @@ export class ScrollController {
   private offset = 0;
   private endOffset = 0;
   private keyboardInset = 0;
-  private newestSeenMs = 0;
 
   constructor(
     private readonly history: MessageHistory,
@@ -62,7 +61,7 @@ export class ScrollController {
   readonly handleResize = (): void => {
     const list = this.listRef.current;
     if (!list) return;
-    if (this.unseenCount.getValue() !== null) {
+    if (this.isScrolledBack.getValue()) {
       const fitsScreen = measureEndOffset(list) <= END_TOLERANCE;
       this.setPinned(fitsScreen);
     }
@@ -72,7 +71,7 @@ export class ScrollController {
   };
 
   readonly showLatestMessage = (): void => {
-    if (this.countUnloadedMessages() > 0) return this.history.skipToLatest();
+    if (this.hasNewerPage()) return this.history.skipToLatest();
     this.setPinned(true);
     this.listRef.current?.scrollToEnd({ animated: true });
   };
@@ -96,22 +95,12 @@ export class ScrollController {
 
   /** The end of the loaded messages is not the end of the conversation while newer ones remain. */
   private setPinned(isPinned: boolean): void {
-    this.isPinned = isPinned && this.countUnloadedMessages() === 0;
+    this.isPinned = isPinned && !this.hasNewerPage();
     this.history.isAtEnd = this.isPinned;
-    this.updateUnseenCount();
+    this.isScrolledBack.setValue(!this.isPinned);
   }
 
-  private updateUnseenCount(): void {
-    const list = this.listRef.current;
-    const items = list?.props.data ?? [];
-    const lastVisibleItem = items[list?.computeVisibleIndices().endIndex ?? -1];
-    this.newestSeenMs = Math.max(this.newestSeenMs, lastVisibleItem?.message.createdAtMs ?? 0);
-    const unseenItems = items.filter(({ message }) => message.createdAtMs > this.newestSeenMs);
-    const count = unseenItems.length + this.countUnloadedMessages();
-    this.unseenCount.setValue(this.isPinned ? null : count);
-  }
-
-  private countUnloadedMessages(): number {
-    return this.history.messageWindow.getValue()?.end?.remainingCount ?? 0;
+  private hasNewerPage(): boolean {
+    return this.history.messageWindow.getValue()?.endSortKey !== undefined;
   }
 }
