@@ -67,7 +67,7 @@ describe('Discover', () => {
     expect(await screen.findByText('Tomás Ortega')).toBeOnTheScreen();
   });
 
-  it('offers an invite when no one is discoverable', async () => {
+  it('offers an invite instead of search when no one is discoverable', async () => {
     const { server } = await renderScreen();
     server.handleRequest(discoverProfilesEndpoint, { profiles: [], nextCursor: null });
 
@@ -75,6 +75,7 @@ describe('Discover', () => {
 
     await screen.findByText('No one to discover yet');
     expect(screen.getByRole('button', { name: 'Invite your team' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Search by name')).toBeNull();
   });
 
   it("opens a user's incoming request", async () => {

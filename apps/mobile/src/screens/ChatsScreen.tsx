@@ -18,6 +18,7 @@ export function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
+  const isSearching = !isBlankText(searchText);
   const hasConversations = useHasConversations();
   return (
     <Screen>
@@ -35,8 +36,10 @@ export function ChatsScreen(): ReactElement {
           onPress={() => navigation.navigate('Discover')}
         />
       </SearchableTabHeader>
-      {hasConversations && <SyncFailureStrip />}
-      {isBlankText(searchText) ? (
+      {hasConversations && !isSearching && <SyncFailureStrip />}
+      {isSearching ? (
+        <SearchResults searchText={searchText} />
+      ) : (
         <ConversationList
           header={
             <ChatsShortcuts>
@@ -49,8 +52,6 @@ export function ChatsScreen(): ReactElement {
             </ChatsEmptyState>
           }
         />
-      ) : (
-        <SearchResults searchText={searchText} />
       )}
     </Screen>
   );

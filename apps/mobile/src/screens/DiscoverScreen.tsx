@@ -25,6 +25,9 @@ export function DiscoverScreen({ navigation }: ScreenProps<'Discover'>): ReactEl
   const search = useDebouncedSearch(searchText);
   const query = useDiscover(search);
   const getPersonAction = useGetPersonAction(setRecipient, useOpenDirectConversation().mutate);
+  // Placeholder data is the previous search's, so it does not show that the directory is empty.
+  const isDirectoryEmpty =
+    query.data?.length === 0 && !searchText && !search && !query.isPlaceholderData;
   const selectedAction = selectedProfile && getPersonAction(selectedProfile);
 
   return (
@@ -37,18 +40,21 @@ export function DiscoverScreen({ navigation }: ScreenProps<'Discover'>): ReactEl
         />
       </ScreenHeader>
       <ListControls>
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('discovery.discover.search')}
-          clearLabel={t('common.clearSearch')}
-        />
+        {!isDirectoryEmpty && (
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('discovery.discover.search')}
+            clearLabel={t('common.clearSearch')}
+          />
+        )}
         {query.data && <StaleDataBanner query={query} />}
       </ListControls>
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
         <DiscoverResults
           query={query}
           search={search}
+          isDirectoryEmpty={isDirectoryEmpty}
           getPersonAction={getPersonAction}
           emptyAction={<InviteTeamButton />}
           onSelectPerson={setSelectedProfile}

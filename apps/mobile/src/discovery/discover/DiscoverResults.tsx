@@ -17,6 +17,7 @@ import type { GetPersonAction } from './use-get-person-action';
 interface DiscoverResultsProps {
   query: UseInfiniteQueryResult<PublicProfile[]>;
   search: string;
+  isDirectoryEmpty: boolean;
   getPersonAction: GetPersonAction;
   /** Shown when no one is discoverable. */
   emptyAction: ReactElement;
@@ -26,6 +27,7 @@ interface DiscoverResultsProps {
 export function DiscoverResults({
   query,
   search,
+  isDirectoryEmpty,
   getPersonAction,
   emptyAction,
   onSelectPerson,
@@ -48,8 +50,7 @@ export function DiscoverResults({
 
   if (!query.data) return <QueryFallback query={query} />;
   if (query.data.length === 0) {
-    // Placeholder data is the previous search's, so it does not show that the directory is empty.
-    const state = search || query.isPlaceholderData ? 'noMatches' : 'empty';
+    const state = isDirectoryEmpty ? 'empty' : 'noMatches';
     return (
       <EmptyState
         icon={state === 'empty' ? Compass : SearchX}
