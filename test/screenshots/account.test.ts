@@ -205,7 +205,7 @@ test("captures each tab's illustration", async ({ openPhone }) => {
 });
 
 test('captures the web pages', async ({ page }) => {
-  const { id, email } = await createUser({ email: 'noor@example.com' });
+  const { id, email } = await createUser({ email: 'robin@example.com' });
   const config = { PUBLIC_URL: getStackUrls().serverUrl, TOKEN_SECRET: DEV_TOKEN_SECRET };
   async function submitForm(expectedText, name) {
     await page.getByRole('button').click();

@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/test-logins';
 import { expect } from '../e2e/support/fixtures';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
@@ -29,4 +30,15 @@ export async function captureScreen({ page }, name, { scrollTarget } = {}) {
 export async function captureWithText(phone, text, name) {
   await expect(phone.getText(text).first()).toBeVisible();
   await captureScreen(phone, name);
+}
+
+/** Maya's phone. It drops read markers, so that the seed stays unread for other captures. */
+export async function openSeededPhone(openPhone) {
+  const phone = await openPhone();
+  await phone.page.routeWebSocket(/server/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(frame => JSON.parse(frame).type !== 'read' && server.send(frame));
+  });
+  await phone.page.goto(`${phone.page.url()}?login=${TEST_LOGINS.maya.email}`);
+  return phone;
 }

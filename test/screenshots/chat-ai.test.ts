@@ -1,11 +1,10 @@
-import { TEST_LOGINS } from '../../dev/test-logins';
 import { createDirectChat, getComposer, openMessageMenu, postMessages } from '../e2e/support/chat';
 import { test } from '../e2e/support/fixtures';
 import { createBookClub } from '../e2e/support/groups';
-import { captureScreen, captureWithText } from './capture';
+import { captureScreen, captureWithText, openSeededPhone } from './capture';
 
 test('captures a summary and a suggested reply', async ({ openPhone }) => {
-  const phone = await openPhone(TEST_LOGINS.maya);
+  const phone = await openSeededPhone(openPhone);
   await phone.getText('Launch crew').click();
   await phone.getButton('AI in this chat').click();
   await captureWithText(phone, 'Turn off AI', 'chat-ai-menu');

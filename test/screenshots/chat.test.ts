@@ -19,7 +19,7 @@ import {
 import { expect, test } from '../e2e/support/fixtures';
 import { createUser } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
-import { captureScreen, captureWithText } from './capture';
+import { captureScreen, captureWithText, openSeededPhone } from './capture';
 
 async function captureLastMessage(phone, text, name) {
   await captureScreen(phone, name, { scrollTarget: phone.getText(text) });
@@ -74,14 +74,8 @@ test('captures long and right-to-left names', async ({ openPhone }) => {
 });
 
 test('captures a seeded conversation', async ({ openPhone }) => {
-  const phone = await openPhone(TEST_LOGINS.maya);
-  // Drops the read marker, so that the seed stays unread for other captures.
-  await phone.page.routeWebSocket(/server/, socket => {
-    const server = socket.connectToServer();
-    socket.onMessage(frame => JSON.parse(frame).type !== 'read' && server.send(frame));
-  });
-  await phone.page.goto(`${phone.page.url()}?login=${TEST_LOGINS.maya.email}`);
-  await phone.app.getByRole('button', { name: /^Launch crew, 3 unread/ }).click();
+  const phone = await openSeededPhone(openPhone);
+  await phone.getButton(/^Launch crew/).click();
   await captureLastMessage(phone, 'Final frame is out', 'chat-conversation-group');
 });
 
@@ -148,7 +142,8 @@ test('captures a direct conversation', async ({ openPhone }) => {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.getButton('Photo library').click();
   await (await fileChooser).setFiles('dev/samples/receipt-bistro-eur.jpg');
-  await captureWithText(phone, 'Photo', 'chat-composer-attachment');
+  await phone.getButton('Remove attachment').waitFor();
+  await captureScreen(phone, 'chat-composer-attachment');
 
   await phone.page.route('**/server/attachments', route => route.abort());
   await phone.getButton('Send').click();

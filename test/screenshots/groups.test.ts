@@ -4,7 +4,7 @@ import { test } from '../e2e/support/fixtures';
 import { createBookClub, getNameField, toggleContact } from '../e2e/support/groups';
 import { createUser } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
-import { captureScreen, captureWithText } from './capture';
+import { captureScreen, captureWithText, openSeededPhone } from './capture';
 
 test('captures New chat and New group', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
@@ -57,7 +57,7 @@ test('captures New chat offline, before contacts have loaded', async ({ openPhon
 });
 
 test('captures Group info for an admin', async ({ openPhone }) => {
-  const phone = await openPhone(TEST_LOGINS.maya);
+  const phone = await openSeededPhone(openPhone);
   await phone.getButton(/^Launch crew/).click();
   await phone.getButton('Group info').click();
   await captureWithText(phone, 'Members', 'groups-info');
