@@ -39,6 +39,6 @@ export function ComputerHeading({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexWrap: 'wrap', columnGap: spacing.sm },
+  titleRow: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
   name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -38,12 +38,11 @@ export function MemoryMeter({
           {formatPercent(memPct)}
         </Text>
       </Row>
-      {memPct === null && missingReason ? (
+      {memPct !== null && <Meter percent={memPct} tone={isStale ? 'muted' : tone} />}
+      {memPct === null && missingReason && (
         <Text variant="caption" color="muted">
           {t(`computers.detail.missingMetrics.${missingReason}`)}
         </Text>
-      ) : (
-        <Meter percent={memPct ?? 0} tone={isStale ? 'muted' : tone} />
       )}
     </Column>
   );

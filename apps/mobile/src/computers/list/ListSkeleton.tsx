@@ -16,8 +16,8 @@ export function ListSkeleton(): ReactElement {
         <Card key={index}>
           <SkeletonRows rowCount={1} />
           <Row justify="space-between">
-            <Skeleton width="47%" height={6} />
-            <Skeleton width="47%" height={6} />
+            <Skeleton width="30%" height={32} />
+            <Skeleton width="65%" height={32} />
           </Row>
         </Card>
       ))}

@@ -66,4 +66,4 @@ export function Sparkline({
   );
 }
 
-const styles = StyleSheet.create({ frame: { flexGrow: 1, flexBasis: 48, height: HEIGHT } });
+const styles = StyleSheet.create({ frame: { flexGrow: 1, flexBasis: 36, height: HEIGHT } });
