@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { removeScheduleEndpoint, saveScheduleEndpoint } from '@wardroom/contracts/computers';
-import { buildComputer } from '../../../../test/app/computers';
+import { buildComputer, buildLink } from '../../../../test/app/computers';
 import { openComputerDetail } from '../../../../test/app/computers-app';
 import { pressButton } from '../../../../test/app/interactions';
 
@@ -69,4 +69,10 @@ it('is read-only for a member', async () => {
   await openSchedule({ role: 'member' });
 
   expect(screen.getByRole('switch', { name: 'Stop automatically' })).toBeDisabled();
+});
+
+it('disables Save for a view-only link', async () => {
+  await openSchedule({ links: [buildLink({ isViewOnly: true })] });
+
+  expect(screen.getByRole('button', { name: 'Save schedule' })).toBeDisabled();
 });

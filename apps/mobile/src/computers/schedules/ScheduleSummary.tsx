@@ -79,6 +79,7 @@ export function ScheduleSummary({
                   key={startHour}
                   style={[
                     styles.period,
+                    settings.startTime === null && styles.stopMarker,
                     {
                       left: `${(startHour / 24) * 100}%`,
                       width: `${((endHour - startHour) / 24) * 100}%`,
@@ -116,4 +117,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.full,
     backgroundColor: colors.success,
   },
+  stopMarker: { backgroundColor: colors.muted },
 }));
