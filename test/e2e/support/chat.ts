@@ -77,7 +77,8 @@ export async function swipeToReply(phone, text) {
   const { x, y } = await phone.getText(text).boundingBox();
   await phone.page.mouse.move(x + 20, y + 10);
   await phone.page.mouse.down();
-  await phone.page.mouse.move(x + 130, y + 10, { steps: 10 });
+  // Each step waits for a frame, and in the browser a slow swipe is also a long press.
+  await phone.page.mouse.move(x + 260, y + 10, { steps: 2 });
   await phone.page.mouse.up();
 }
 

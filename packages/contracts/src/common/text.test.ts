@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { emailSchema } from './fields';
+import { emailSchema } from './email';
 import {
   createSingleLineSchema,
   createTextSchema,
