@@ -32,6 +32,8 @@ it('indexes the names of the users who are already discoverable', async () => {
 
   await migrateDatabase(database, logger);
 
-  const { profiles } = await discoverProfiles({ database }, crypto.randomUUID(), { search: 'taine' });
+  const { profiles } = await discoverProfiles({ database }, crypto.randomUUID(), {
+    search: 'taine',
+  });
   expect(profiles.map(profile => profile.displayName)).toEqual(['Léa Fontaine']);
 });
