@@ -17,7 +17,7 @@ export const GROUPS_PER_USER = 500;
 /** The server stops counting a conversation's unread messages here. */
 export const MAX_UNREAD_COUNT = 999;
 
-export const CONVERSATION_PAGE_SIZE = 100;
-export const VERSION_PAGE_SIZE = 300;
+export const CONVERSATION_PAGE_SIZE = 50;
+export const VERSION_PAGE_SIZE = 150;
 export const HISTORY_PAGE_SIZE = 50;
 export const CHANGE_PAGE_SIZE = 500;
