@@ -12,6 +12,8 @@ const CONCURRENCY_PER_KEY = 2;
 const SLOT_TIMEOUT_MS = 250;
 /** The bucket's capacity in seconds of the rate, for bursts such as a first sync. */
 const BURST_SECONDS = 10;
+/** A longer queue drains at the steady rate, because its burst would saturate the event loop. */
+const MAX_UNPACED_QUEUE_LENGTH = 30;
 const MAX_REJECTION_DELAY_MS = 500;
 const MAX_KEY_COUNT = 10_000;
 
@@ -51,6 +53,8 @@ export class RequestLimiter {
     queue.pendingCount += 1;
     try {
       const { response } = await queue.runInSlot(async () => {
+        if (queue.runInSlot.pendingCount > MAX_UNPACED_QUEUE_LENGTH)
+          await waitForDelay((CONCURRENCY_PER_KEY * SECOND_MS) / this.requestsPerSecond);
         const response = handleRequest();
         await waitWithTimeout(response, SLOT_TIMEOUT_MS);
         // In an object, so that the slot does not wait for the promise.
