@@ -11,7 +11,7 @@ import { buildMessage, getAttachmentIds } from './message-rows';
 
 const MAX_BATCH_SIZE = 64;
 /** A batch costs as much CPU time as about ten of its messages, so a busy writer collects more. */
-const LINGER_MS = 4;
+const LINGER_MS = 1;
 /** Beyond this many conversations, a second writer stores while the first delivers. */
 const MIN_WRITER_LOAD = 50;
 
