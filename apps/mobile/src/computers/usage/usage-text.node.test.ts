@@ -1,4 +1,4 @@
-import { formatRunningHours } from './usage-text';
+import { formatCostBasis, formatRunningHours } from './usage-text';
 
 it.each([
   [0, 0, '–'],
@@ -10,3 +10,11 @@ it.each([
     expect(formatRunningHours({ runningMinutes, stoppedMinutes })).toBe(expected);
   },
 );
+
+it('shows the price of a computer without observed time', () => {
+  const hourlyPrice = { amount: '0.45', currency: 'EUR' };
+
+  expect(formatCostBasis({ runningMinutes: 0, stoppedMinutes: 0, hourlyPrice })).toBe(
+    'Unknown hours at €0.45',
+  );
+});

@@ -40,8 +40,10 @@ export function formatRunningTime(totals: UsageTotals): string {
 
 /** What a computer's cost is based on, such as `85 h at $1.62`. */
 export function formatCostBasis(usage: ComputerUsage): string {
-  if (!usage.hourlyPrice || !isObserved(usage)) return formatRunningTime(usage);
-  const time = formatUsageTime(usage.runningMinutes);
+  if (!usage.hourlyPrice) return formatRunningTime(usage);
+  const time = isObserved(usage)
+    ? formatUsageTime(usage.runningMinutes)
+    : i18n.t('usage.unknownTime');
   if (usage.isBilledWhileStopped) return joinDetails(time, i18n.t('usage.billedWhileStopped'));
   return i18n.t('usage.atPrice', { time, price: formatPrice(usage.hourlyPrice) });
 }

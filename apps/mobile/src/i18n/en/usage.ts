@@ -11,6 +11,7 @@ export const usage = {
   idle: '{{time}}\u00A0idle',
   unknown: '{{time}}\u00A0unknown',
   notObserved: 'Unknown: Wardroom wasn’t watching',
+  unknownTime: 'Unknown hours',
   atPrice: '{{time}} at {{price}}',
   billedWhileStopped: 'Billed even while stopped',
   removed: 'No longer listed',
