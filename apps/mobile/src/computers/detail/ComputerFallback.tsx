@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button, Card, Column, EmptyState, Screen, Skeleton, SkeletonRows } from '@wardroom/design';
+import { Card, Column, Screen, Skeleton, SkeletonRows } from '@wardroom/design';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotFoundState } from '../../shell/NotFoundState';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { ScreenHeader } from '../../shell/ScreenHeader';
 import { PLOT_HEIGHT } from '../chart/chart-scales';
@@ -14,23 +14,15 @@ export function ComputerFallback({
   query,
 }: Pick<ComputerDetailState, 'isRemoved' | 'query'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader />
       {isRemoved ? (
-        <EmptyState
+        <NotFoundState
           icon={MonitorOff}
-          tone="muted"
           title={t('computers.detail.removed.title')}
           message={t('computers.detail.removed.message')}
-        >
-          <Button
-            label={t('common.close')}
-            variant="secondary"
-            onPress={() => navigation.goBack()}
-          />
-        </EmptyState>
+        />
       ) : (
         <QueryFallback query={query} skeleton={<DetailSkeleton />} />
       )}
