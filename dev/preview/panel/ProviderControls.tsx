@@ -1,22 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { FIELD_LABELS, PROVIDER_LABELS } from '../../link-form-labels';
 import { callControlApi, type ControlStatus } from '../control-client';
 
 type ProviderStatus = ControlStatus['provider'];
-
-const KIND_LABELS: Record<string, string> = {
-  ec2: 'Amazon EC2',
-  digitalocean: 'DigitalOcean',
-  hetzner: 'Hetzner Cloud',
-  proxmox: 'Proxmox VE',
-  wardroom: 'Another provider',
-};
-const FIELD_LABELS = {
-  endpoint: 'Endpoint',
-  region: 'Region',
-  accessKeyId: 'Access key ID',
-  secretAccessKey: 'Secret access key',
-  token: 'Access token',
-};
 
 function ComputerControls({
   computer,
@@ -97,7 +83,7 @@ function LinkCredentials({ linkInputs }: ProviderStatus): ReactElement {
       <label>
         Provider
         <select value={kind} onChange={event => setKind(event.target.value)}>
-          {Object.entries(KIND_LABELS).map(([value, label]) => (
+          {Object.entries(PROVIDER_LABELS).map(([value, label]) => (
             <option key={value} value={value}>
               {label}
             </option>

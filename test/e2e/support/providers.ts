@@ -1,20 +1,6 @@
 import { getDefaultEndpoint } from '@wardroom/contracts/computers';
+import { FIELD_LABELS, PROVIDER_LABELS } from '../../../dev/link-form-labels';
 import { callControlApi } from './stack';
-
-const KIND_TITLES = {
-  ec2: 'Amazon EC2',
-  digitalocean: 'DigitalOcean',
-  hetzner: 'Hetzner Cloud',
-  proxmox: 'Proxmox VE',
-  wardroom: 'Another provider',
-};
-const FIELD_LABELS = {
-  endpoint: 'Endpoint',
-  region: 'Region',
-  accessKeyId: 'Access key ID',
-  secretAccessKey: 'Secret access key',
-  token: 'Access token',
-};
 
 export function getField(phone, label) {
   return phone.app.getByLabel(label, { exact: true });
@@ -26,7 +12,7 @@ export async function openProviderAccounts(phone) {
 }
 
 export function chooseProvider(phone, kind) {
-  return phone.app.getByRole('button', { name: KIND_TITLES[kind] }).last().click();
+  return phone.app.getByRole('button', { name: PROVIDER_LABELS[kind] }).last().click();
 }
 
 /** Fills the open form with the fake provider's endpoint and the credentials of `accountName`. */
