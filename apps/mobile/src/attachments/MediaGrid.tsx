@@ -1,23 +1,16 @@
-import type { Attachment } from '@wardroom/contracts/attachments';
 import { darkColors, radius, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { LocalAttachment } from '../database/stored-attachment';
 import { getAttachmentDirectory } from './attachment-paths';
 import type { AttachmentContentProps } from './content/content-props';
 import { MediaTile } from './content/MediaTile';
 import { ThumbnailOverlay } from './content/ThumbnailOverlay';
 
-interface MediaGridProps extends Pick<
-  AttachmentContentProps,
-  'messageStatus' | 'uploadProgress' | 'onOpenMedia' | 'onCancelUpload'
-> {
-  attachments: (Attachment | LocalAttachment)[];
-  onLongPress: (index: number) => void;
+interface MediaGridProps extends Omit<AttachmentContentProps, 'attachment' | 'isOutgoing'> {
+  attachments: AttachmentContentProps['attachment'][];
 }
 
-export const MEDIA_GRID_WIDTH = 240;
 const MAX_TILE_COUNT = 4;
 const TILE_HEIGHT = 104;
 
@@ -39,8 +32,8 @@ export function MediaGrid({
             <MediaTile
               attachment={attachment}
               isCovered={hasCount || overlayProps.uploadProgress !== undefined}
-              onPress={() => ('id' in attachment ? onOpenMedia(attachment.id) : onLongPress(index))}
-              onLongPress={() => onLongPress(index)}
+              onPress={'id' in attachment ? () => onOpenMedia(attachment.id) : onLongPress}
+              onLongPress={onLongPress}
               style={StyleSheet.absoluteFill}
             />
             {hasCount && (
@@ -60,8 +53,6 @@ export function MediaGrid({
 
 const styles = StyleSheet.create({
   grid: {
-    width: MEDIA_GRID_WIDTH,
-    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 2,

@@ -70,14 +70,10 @@ function Preview({ attachment }: { attachment: LocalAttachment }): ReactElement 
   );
 }
 
-/** The files that wait in a composer. Renders nothing without any. */
-export function PickedAttachments({
-  attachments,
-  onRemove,
-}: PickedAttachmentsProps): ReactElement | null {
+/** The files that wait in a composer. */
+export function PickedAttachments({ attachments, onRemove }: PickedAttachmentsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (attachments.length === 0) return null;
   return (
     <ScrollView
       horizontal

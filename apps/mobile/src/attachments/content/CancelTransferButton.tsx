@@ -25,14 +25,10 @@ export function CancelTransferButton({
     <Touchable
       aria-label={t(`attachments.cancel.${direction}`)}
       aria-valuetext={formatProgress(fraction)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
-      <ProgressRing
-        fraction={fraction}
-        size={controlSize.touchTarget - 2 * RING_INSET}
-        color="white"
-      >
+      <ProgressRing fraction={fraction} size={controlSize.touchTarget - 2 * RING_INSET}>
         <Icon glyph={X} size={18} color="white" />
       </ProgressRing>
     </Touchable>

@@ -1,22 +1,24 @@
 import { GIF_MIME, type Attachment } from '@wardroom/contracts/attachments';
 import {
   createThemedStyles,
+  darkColors,
   Icon,
   MAX_COMPACT_FONT_SCALE,
+  radius,
   spacing,
   Text,
   Touchable,
   type TouchableProps,
 } from '@wardroom/design';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import Play from 'lucide-react-native/icons/play';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import type { LocalAttachment } from '../../database/stored-attachment';
 import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useAttachmentUri } from '../use-attachment-uri';
-import { ThumbnailOverlay } from './ThumbnailOverlay';
 
 interface MediaTileProps extends Pick<TouchableProps, 'style'> {
   attachment: Attachment | LocalAttachment;
@@ -77,7 +79,11 @@ export function MediaTile({
           {t(`attachments.thumbnail.${status}`)}
         </Text>
       )}
-      {kind === 'video' && !hasNotice && !isCovered && <ThumbnailOverlay hasPlayIcon />}
+      {kind === 'video' && !hasNotice && !isCovered && (
+        <View aria-hidden style={styles.playIcon}>
+          <Play size={22} color={darkColors.white} fill={darkColors.white} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -89,5 +95,6 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceRaised,
   },
+  playIcon: { padding: 14, borderRadius: radius.full, backgroundColor: darkColors.backdrop },
   notice: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
 }));

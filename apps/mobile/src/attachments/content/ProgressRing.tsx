@@ -1,4 +1,4 @@
-import { useColors, type ColorName } from '@wardroom/design';
+import { darkColors } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -7,9 +7,8 @@ interface ProgressRingProps {
   /** From 0 to 1. */
   fraction: number;
   size: number;
-  color: ColorName;
   /** Drawn in the centre. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 const STROKE_WIDTH = 2.5;
@@ -17,7 +16,7 @@ const STROKE_WIDTH = 2.5;
 const MIN_FRACTION = 0.04;
 
 /** Decorative: the control or text beside it carries the value. */
-export function ProgressRing({ fraction, size, color, children }: ProgressRingProps): ReactElement {
+export function ProgressRing({ fraction, size, children }: ProgressRingProps): ReactElement {
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = {
@@ -25,7 +24,7 @@ export function ProgressRing({ fraction, size, color, children }: ProgressRingPr
     cy: size / 2,
     r: radius,
     fill: 'none',
-    stroke: useColors()[color],
+    stroke: darkColors.white,
     strokeWidth: STROKE_WIDTH,
   };
   return (

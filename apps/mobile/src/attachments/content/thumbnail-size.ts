@@ -1,6 +1,6 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
 
-const CONTENT_MAX_WIDTH = 240;
+export const CONTENT_MAX_WIDTH = 240;
 const THUMBNAIL_MAX_HEIGHT = 280;
 const ASPECT_RATIO = { min: 0.6, max: 2, unknown: 16 / 9 };
 

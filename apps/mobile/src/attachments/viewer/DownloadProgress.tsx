@@ -30,7 +30,7 @@ export function DownloadProgress({ attachment }: DownloadProgressProps): ReactEl
       {uri !== undefined && (
         <Image source={{ uri }} resizeMode="contain" style={styles.thumbnail} />
       )}
-      <ProgressRing fraction={fraction} size={64} color="white">
+      <ProgressRing fraction={fraction} size={64}>
         <Text variant="caption" weight="semibold" color="white" isTabular allowFontScaling={false}>
           {percentText}
         </Text>

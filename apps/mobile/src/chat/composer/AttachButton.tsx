@@ -1,5 +1,5 @@
 import { PICK_MAX_COUNT } from '@wardroom/contracts/attachments';
-import { IconButton, useShowToast } from '@wardroom/design';
+import { IconButton } from '@wardroom/design';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,16 +18,9 @@ export const AttachButton = memo(function AttachButton({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('chat.composer.attach');
-  const showToast = useShowToast();
-
-  function openPicker(): void {
-    if (pickedCount < PICK_MAX_COUNT) setIsOpen(true);
-    else showToast(t('chat.composer.tooManyFiles', { max: PICK_MAX_COUNT }), 'accent');
-  }
-
   return (
     <>
-      <IconButton icon={Plus} variant="raised" label={label} onPress={openPicker} />
+      <IconButton icon={Plus} variant="raised" label={label} onPress={() => setIsOpen(true)} />
       <MediaPickerSheet
         isOpen={isOpen}
         title={label}

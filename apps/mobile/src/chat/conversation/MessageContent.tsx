@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AttachmentContent } from '../../attachments/AttachmentContent';
 import type { AttachmentContentProps } from '../../attachments/content/content-props';
-import { getContentWidth } from '../../attachments/content/thumbnail-size';
-import { MEDIA_GRID_WIDTH, MediaGrid } from '../../attachments/MediaGrid';
+import { CONTENT_MAX_WIDTH, getContentWidth } from '../../attachments/content/thumbnail-size';
+import { MediaGrid } from '../../attachments/MediaGrid';
 import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { useChatEngine } from '../ChatProvider';
@@ -31,7 +31,7 @@ function getShownAttachment({ localAttachment, attachment }: LocalMessage): Show
 }
 
 export function getAttachmentWidth({ message, album }: RowContent): number | undefined {
-  if (album) return MEDIA_GRID_WIDTH;
+  if (album) return CONTENT_MAX_WIDTH;
   const attachment = getShownAttachment(message);
   return attachment ? getContentWidth(attachment) : undefined;
 }

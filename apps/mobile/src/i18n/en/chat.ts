@@ -124,7 +124,6 @@ export const chat = {
     mention: 'Mention {{name}}',
     stop: 'Stop',
     attach: 'Attach',
-    tooManyFiles: 'You can send up to {{max}} files at a time.',
     counter: '{{count, number}} / {{max, number}}',
     tooLong_one: '{{count, number}} character too many to send',
     tooLong_other: '{{count, number}} characters too many to send',
