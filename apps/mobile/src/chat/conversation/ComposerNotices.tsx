@@ -8,6 +8,9 @@ import { getDisplayName } from '../../account/display-name';
 import { SendRequestSheet } from '../../discovery/SendRequestSheet';
 import { useUnblockUser } from '../../discovery/use-blocks';
 import { useRequests } from '../../discovery/use-relationships';
+import { useChatEngine } from '../ChatProvider';
+import { runInBackground } from '../engine/context';
+import { removeConversation } from '../engine/save-conversations';
 
 interface ComposerNoticeProps {
   text: string;
@@ -68,6 +71,23 @@ export function RequestNotice({ peer }: PeerProps): ReactElement {
     <ComposerNotice text={t('chat.conversation.requestRequired', { name })}>
       <Button label={t('discovery.send.title')} onPress={() => setIsSheetOpen(true)} />
       <SendRequestSheet profile={isSheetOpen ? peer : null} onClose={() => setIsSheetOpen(false)} />
+    </ComposerNotice>
+  );
+}
+
+export function RemovedNotice({ conversationId }: { conversationId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const engine = useChatEngine();
+
+  function deleteChat(): void {
+    navigation.goBack();
+    runInBackground(engine, removeConversation(engine, conversationId, { keepsUnsent: false }));
+  }
+
+  return (
+    <ComposerNotice text={t('chat.conversation.removed')}>
+      <Button label={t('chat.conversation.deleteChat')} variant="secondary" onPress={deleteChat} />
     </ComposerNotice>
   );
 }

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from '@wardroom/design';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedUserIds } from '../../discovery/use-blocks';
@@ -8,10 +6,9 @@ import { useChatEngine } from '../ChatProvider';
 import { Composer, type ComposerHandle } from '../composer/Composer';
 import type { Draft } from '../draft';
 import { runInBackground } from '../engine/context';
-import { removeConversation } from '../engine/save-conversations';
 import { enqueueDraft } from '../engine/unsent-messages';
 import { findPeer, type ConversationDetails } from '../local-conversation';
-import { BlockedNotice, ComposerNotice, RequestNotice } from './ComposerNotices';
+import { BlockedNotice, ComposerNotice, RemovedNotice, RequestNotice } from './ComposerNotices';
 import { useTypingReporter } from './use-typing';
 
 interface ConversationFooterProps {
@@ -62,22 +59,5 @@ export function ConversationFooter({
       onType={reportTyping}
       onSend={sendDraft}
     />
-  );
-}
-
-function RemovedNotice({ conversationId }: { conversationId: string }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const engine = useChatEngine();
-
-  function deleteChat(): void {
-    navigation.goBack();
-    runInBackground(engine, removeConversation(engine, conversationId, { keepsUnsent: false }));
-  }
-
-  return (
-    <ComposerNotice text={t('chat.conversation.removed')}>
-      <Button label={t('chat.conversation.deleteChat')} variant="secondary" onPress={deleteChat} />
-    </ComposerNotice>
   );
 }

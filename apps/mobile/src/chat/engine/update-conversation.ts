@@ -77,7 +77,7 @@ async function commitUpdate(
     return storedMessage ? mergeMessage(storedMessage, message) : message;
   });
   const conversation = { ...conversationRecord.value, ...fields };
-  const summary = await summarizeMessages(context, conversation, changedIds, currentMessages);
+  const summary = await computeSummaryFields(context, conversation, changedIds, currentMessages);
 
   const operations = [
     ...currentMessages.map(message =>
@@ -108,8 +108,8 @@ export async function deleteUnusedFiles(
     await deleteCachedAttachment(services, previous.attachment.id);
 }
 
-/** The summary after the write: the stored rows other than `changedIds`, plus `changedMessages`. */
-async function summarizeMessages(
+/** Derives the fields from the stored rows other than `changedIds`, plus `changedMessages`. */
+async function computeSummaryFields(
   { services, userId }: ChatContext,
   conversation: LocalConversation,
   changedIds: string[],
