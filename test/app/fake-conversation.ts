@@ -68,7 +68,9 @@ export class FakeConversation {
   setReaction(messageId, user, emoji) {
     const { [user.id]: _previous, ...reactions } = this.getMessage(messageId).reactions ?? {};
     if (emoji) reactions[user.id] = emoji;
-    return this.updateMessage(messageId, { reactions });
+    return this.updateMessage(messageId, {
+      reactions: Object.keys(reactions).length > 0 ? reactions : undefined,
+    });
   }
 
   updateMessage(messageId, fields) {

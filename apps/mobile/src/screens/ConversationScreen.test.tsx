@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   MESSAGE_CHANGE_WINDOW_MS,
@@ -425,6 +431,35 @@ describe('messages', () => {
     conversation.updateDetails({ members: [TOMAS, PRIYA] });
 
     expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
+  });
+});
+
+describe('reactions', () => {
+  async function openReactions(reactor) {
+    const app = await openConversation({
+      messages: [[TOMAS, 'hello', { reactions: { [reactor.id]: '👍' } }]],
+    });
+    await app.user.press(await findButton('Reactions: 👍 1'));
+    return { ...app, message: app.conversation.messages[0] };
+  }
+
+  it('removes the user’s reaction from their list', async () => {
+    const { user, message } = await openReactions(MAYA);
+
+    await user.press(getButton(/Tap to remove/));
+
+    await waitFor(() => expect(message.reactions).toBeUndefined());
+  });
+
+  it('does not reopen their list when a reaction follows the removal of the last one', async () => {
+    const { conversation, message } = await openReactions(TOMAS);
+    conversation.setReaction(message.id, TOMAS, null);
+    await waitForElementToBeRemoved(() => screen.getByText('Reactions'));
+
+    conversation.setReaction(message.id, TOMAS, '😂');
+
+    await screen.findByLabelText('Reactions: 😂 1', { includeHiddenElements: true });
+    expect(screen.queryByText('Reactions')).toBeNull();
   });
 });
 

@@ -12,13 +12,11 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonSheet } from '../../discovery/PersonSheet';
-import { useShowError } from '../../shell/use-show-error';
 import { useStoreSelector } from '../../state/use-store-selector';
 import { useChatEngine } from '../ChatProvider';
 import type { ComposerHandle } from '../composer/Composer';
 import { getConversationTitle } from '../conversation-text';
 import { runInBackground } from '../engine/context';
-import { setReaction } from '../engine/pending-changes';
 import { cancelMessage } from '../engine/unsent-messages';
 import type { ConversationDetails } from '../local-conversation';
 import { applyPendingChanges, isUnsent, type LocalMessage } from '../local-message';
@@ -70,7 +68,6 @@ export function ConversationMessages({
 }: ConversationMessagesProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
-  const showError = useShowError();
   const { history, unreadRange, isEmpty, markAsSeen } = useConversationHistory(
     conversation.id,
     messageAtMs,
@@ -84,6 +81,8 @@ export function ConversationMessages({
   const selectedMessage = useLoadedMessage(history, selectedRow?.message.localId);
   const [reactedLocalId, setReactedLocalId] = useState<string>();
   const reactedMessage = useLoadedMessage(history, reactedLocalId);
+  // Otherwise the sheet, which closes with the last reaction, would open again with the next.
+  if (reactedLocalId && !reactedMessage?.reactions) setReactedLocalId(undefined);
   const [selectedProfile, setSelectedProfile] = useState<PublicProfile | null>(null);
 
   const handlers = useMemo<RowHandlers>(
@@ -134,11 +133,6 @@ export function ConversationMessages({
     [unreadRange, renderUnreadAction],
   );
 
-  function removeReaction(): void {
-    setReactedLocalId(undefined);
-    if (reactedMessage) setReaction(engine, reactedMessage, null).catch(showError);
-  }
-
   if (isEmpty) {
     const name = getConversationTitle(conversation, engine.userId);
     return (
@@ -174,8 +168,8 @@ export function ConversationMessages({
       />
       <ReactionsSheet
         conversation={conversation}
-        reactions={reactedMessage?.reactions}
-        onRemove={canWrite ? removeReaction : undefined}
+        message={reactedMessage}
+        canWrite={canWrite}
         onClose={() => setReactedLocalId(undefined)}
       />
       <PersonSheet profile={selectedProfile} onClose={() => setSelectedProfile(null)} />

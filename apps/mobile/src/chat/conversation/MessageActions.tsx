@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { useCopyText } from '../../shell/use-copy-text';
 import { useShowError } from '../../shell/use-show-error';
 import { useChatEngine } from '../ChatProvider';
-import { setReaction } from '../engine/pending-changes';
 import { cancelMessage } from '../engine/unsent-messages';
 import type { ConversationDetails } from '../local-conversation';
 import { isUnsent, type LocalMessage } from '../local-message';
@@ -100,12 +99,6 @@ export function MessageActions({
     return items.filter(item => item !== false);
   }
 
-  function selectReaction(message: LocalMessage, emoji: string | null): void {
-    onClose();
-    services.capabilities.playHaptic('selection');
-    setReaction(engine, message, emoji).catch(showError);
-  }
-
   return (
     <>
       {row && (
@@ -121,14 +114,7 @@ export function MessageActions({
           windowY={row.windowY}
           indent={findShownSender(conversation, row.message, userId) ? AVATAR_INDENT : 0}
           isOutgoing={isOutgoing}
-          reactionPicker={
-            canRespond && (
-              <ReactionPicker
-                selectedEmoji={row.message.reactions?.[userId]}
-                onSelect={emoji => selectReaction(row.message, emoji)}
-              />
-            )
-          }
+          reactionPicker={canRespond && <ReactionPicker message={row.message} onClose={onClose} />}
           items={createItems(row)}
           onClose={onClose}
         />

@@ -15,8 +15,11 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../attachments/UserAvatar';
+import { useShowError } from '../../shell/use-show-error';
 import { useChatEngine } from '../ChatProvider';
+import { setReaction } from '../engine/pending-changes';
 import { findSender, type ConversationDetails } from '../local-conversation';
+import type { LocalMessage } from '../local-message';
 
 /** Each reacting user's emoji, by user id. */
 type Reactions = Record<string, string>;
@@ -28,17 +31,15 @@ interface ReactionPillsProps {
 }
 
 interface ReactionPickerProps {
-  selectedEmoji: string | undefined;
-  /** Pressing the selected emoji passes null. */
-  onSelect: (emoji: string | null) => void;
+  message: LocalMessage;
+  onClose: () => void;
 }
 
 interface ReactionsSheetProps {
   conversation: ConversationDetails;
-  /** The sheet is open while there are any. */
-  reactions: Reactions | undefined;
-  /** Undefined when the user cannot write in the conversation. */
-  onRemove: (() => void) | undefined;
+  /** The sheet is open while it has reactions. */
+  message: LocalMessage | undefined;
+  canWrite: boolean;
   onClose: () => void;
 }
 
@@ -53,6 +54,20 @@ function countEmojis(reactions: Reactions): [emoji: string, count: number][] {
   for (const emoji of Object.values(reactions).sort())
     counts.set(emoji, (counts.get(emoji) ?? 0) + 1);
   return [...counts].sort(([, left], [, right]) => right - left);
+}
+
+/** A null `emoji` removes the user's reaction. */
+function useSelectReaction(
+  message: LocalMessage | undefined,
+  onClose: () => void,
+): (emoji: string | null) => void {
+  const engine = useChatEngine();
+  const showError = useShowError();
+  return emoji => {
+    onClose();
+    engine.services.capabilities.playHaptic('selection');
+    if (message) setReaction(engine, message, emoji).catch(showError);
+  };
 }
 
 /** Overlaps the bottom of the bubble before it. */
@@ -92,9 +107,12 @@ export function ReactionPills({
   );
 }
 
-export function ReactionPicker({ selectedEmoji, onSelect }: ReactionPickerProps): ReactElement {
+export function ReactionPicker({ message, onClose }: ReactionPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { userId } = useChatEngine();
+  const selectReaction = useSelectReaction(message, onClose);
+  const selectedEmoji = message.reactions?.[userId];
   return (
     <Row style={styles.picker}>
       {REACTION_EMOJIS.map(emoji => (
@@ -104,7 +122,7 @@ export function ReactionPicker({ selectedEmoji, onSelect }: ReactionPickerProps)
             emoji === selectedEmoji ? 'chat.reactions.removeEmoji' : 'chat.reactions.add',
             { emoji },
           )}
-          onPress={() => onSelect(emoji === selectedEmoji ? null : emoji)}
+          onPress={() => selectReaction(emoji === selectedEmoji ? null : emoji)}
           style={[styles.option, emoji === selectedEmoji && styles.selectedOption]}
         >
           <Text allowFontScaling={false} style={styles.emoji}>
@@ -119,14 +137,15 @@ export function ReactionPicker({ selectedEmoji, onSelect }: ReactionPickerProps)
 /** Lists who reacted, the user first. */
 export function ReactionsSheet({
   conversation,
-  reactions = {},
-  onRemove,
+  message,
+  canWrite,
   onClose,
 }: ReactionsSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { userId } = useChatEngine();
-  const entries = Object.entries(reactions).sort(
+  const selectReaction = useSelectReaction(message, onClose);
+  const entries = Object.entries(message?.reactions ?? {}).sort(
     ([left], [right]) => Number(right === userId) - Number(left === userId),
   );
   const title = t('chat.reactions.title');
@@ -142,7 +161,7 @@ export function ReactionsSheet({
             displayName: t('chat.reactions.formerMember'),
             avatarId: null,
           };
-          const onPress = id === userId ? onRemove : undefined;
+          const onPress = id === userId && canWrite ? (): void => selectReaction(null) : undefined;
           return (
             <ListRow
               key={id}
