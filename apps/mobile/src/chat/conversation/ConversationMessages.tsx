@@ -1,5 +1,5 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
-import { EmptyState, type MenuItem } from '@wardroom/design';
+import { EmptyState } from '@wardroom/design';
 import Hand from 'lucide-react-native/icons/hand';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {
@@ -24,7 +24,7 @@ import type { MessageHistory } from '../messages/message-history';
 import type { GroupedMessage } from '../messages/message-items';
 import { MessageList, type MessageListHandle } from '../messages/MessageList';
 import { SystemMessageRow } from '../system/SystemMessageRow';
-import { MessageActions } from './MessageActions';
+import { MessageActions, type GetMenuItems } from './MessageActions';
 import { BlockedMessagesNotice } from './MessageNotices';
 import { MessageRow, type RowHandlers, type SelectedRow } from './MessageRow';
 import { ReactionsSheet } from './Reactions';
@@ -42,8 +42,7 @@ interface ConversationMessagesProps {
   composerRef: RefObject<ComposerHandle | null>;
   /** Drawn beside the unread count. Keep it stable. */
   renderUnreadAction?: (range: UnreadRange) => ReactNode;
-  /** More items for the menu of a sent message. */
-  getMenuItems?: (message: LocalMessage) => (MenuItem | false)[];
+  getMenuItems: GetMenuItems;
 }
 
 /** Follows the message, so that a menu or a sheet closes when it is hidden. */

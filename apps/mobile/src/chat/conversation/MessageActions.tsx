@@ -1,3 +1,4 @@
+import type { Attachment } from '@wardroom/contracts/attachments';
 import { isWithinChangeWindow } from '@wardroom/contracts/chat';
 import type { MenuItem } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
@@ -24,12 +25,18 @@ import {
 } from './MessageRow';
 import { ReactionPicker } from './Reactions';
 
+/** More items for the menu of a sent message. An album has several `attachments`. */
+export type GetMenuItems = (
+  message: LocalMessage,
+  attachments: Attachment[],
+) => (MenuItem | false)[];
+
 interface MessageActionsProps {
   conversation: ConversationDetails;
   /** The menu is open while it is set. Its message has its pending changes applied. */
   row: SelectedRow | undefined;
   handlers: RowHandlers;
-  getExtraItems: ((message: LocalMessage) => (MenuItem | false)[]) | undefined;
+  getExtraItems: GetMenuItems;
   onEdit: (message: LocalMessage) => void;
   onClose: () => void;
 }
@@ -54,6 +61,7 @@ export function MessageActions({
   function createItems(selected: SelectedRow): MenuItem[] {
     const { message } = selected;
     const messages = listRowMessages(selected);
+    const attachments = messages.flatMap(({ attachment }) => attachment ?? []);
     const isSent = message.state === 'sent';
     const canChange =
       isOutgoing &&
@@ -85,11 +93,11 @@ export function MessageActions({
         icon: Copy,
         onPress: () => copyText(message.body),
       },
-      ...((isSent && getExtraItems?.(message)) || []),
+      ...(isSent ? getExtraItems(message, attachments) : []),
       !isUnsent(message) && createDeletionItem('deleteForMe'),
       canChange && createDeletionItem('deleteForEveryone'),
       isUnsent(message) && {
-        label: t('chat.actions.cancel'),
+        label: t('chat.actions.deleteUnsent'),
         icon: Trash,
         isDestructive: true,
         onPress: () =>

@@ -96,7 +96,7 @@ export const chat = {
     reply: 'Reply',
     edit: 'Edit',
     copy: 'Copy',
-    cancel: 'Delete',
+    deleteUnsent: 'Delete',
     deleteForMe: {
       label: 'Delete for me',
       title_one: 'Delete this message for you?',
