@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@wardroom/contracts/common';
+import { HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import {
   getComputerEndpoint,
   getCpuHistoryEndpoint,
@@ -61,6 +61,11 @@ export function buildAction(fields) {
     isRequestedOnly: false,
     ...fields,
   };
+}
+
+export function buildReservation(fields) {
+  const endsAt = new Date(Date.now() + HOUR_MS).toISOString();
+  return { id: randomUUID(), holder: TEAMMATE, note: '', endsAt, ...fields };
 }
 
 export function buildLink(fields) {

@@ -68,7 +68,18 @@ test('captures a start request and a scheduled stop', async ({ openPhone }) => {
   await phone.sheet.getByRole('button', { name: 'render-01' }).click();
   await captureWithText(phone, 'Reserve render-01', 'reservation-form');
   await phone.getButton('Reserve it').click();
+
+  const adminPhone = await openPhone(admin);
+  await openComputer(adminPhone, 'render-02');
+  await captureWithText(adminPhone, 'Decline', 'computers-detail-start-request');
+  await adminPhone.getButton('Start').click();
+  await captureWithText(adminPhone, /gets it for/, 'start-request-confirmation');
+  await adminPhone.getButton('Cancel').click();
+  await adminPhone.getButton('Decline').click();
+  await captureWithText(adminPhone, 'Decline request', 'start-request-decline');
+
   await phone.getButton('Withdraw').click();
+  await phone.getButton('Withdraw request').click();
   await captureWithText(phone, 'Withdrawn', 'team-conversation-reserved');
 });
 

@@ -6,7 +6,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReservationSheet } from '../reservations/ReservationSheet';
-import type { ReservationPurpose } from '../reservations/use-reservations';
+import type { ReservationPurpose } from '../reservations/use-submit-reservation';
 import type { ComputerAccess } from '../use-computer';
 import { canRequestStart, COMMAND_APPEARANCES, useAvailableCommands } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';

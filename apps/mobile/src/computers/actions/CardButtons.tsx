@@ -1,5 +1,5 @@
 import { Button, Row } from '@wardroom/design';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ComputerAccess } from '../use-computer';
@@ -7,31 +7,32 @@ import { COMMAND_APPEARANCES } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
 interface CardButtonsProps {
-  /** Such as Acknowledge or Decline. */
-  secondaryButton: { label: string; isLoading: boolean; onPress: () => void } | false;
   /** Start is offered while this computer is stopped. Its confirmation shows any restriction. */
   startTarget: ComputerAccess | undefined;
+  /** A `CardButton`, such as Acknowledge or Decline. */
+  children: ReactNode;
+}
+
+export function CardButton(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button variant="secondary" {...props} isCompact style={styles.button} />;
 }
 
 /** The buttons of an alert or a start request. */
-export function CardButtons({ secondaryButton, startTarget }: CardButtonsProps): ReactElement {
+export function CardButtons({ startTarget, children }: CardButtonsProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const canStart = startTarget?.computer.state === 'stopped' && !startTarget.link.isViewOnly;
   return (
     <>
-      {(secondaryButton || canStart) && (
+      {(children || canStart) && (
         <Row gap="sm" style={styles.row}>
-          {secondaryButton && (
-            <Button {...secondaryButton} variant="secondary" isCompact style={styles.button} />
-          )}
+          {children}
           {canStart && (
-            <Button
+            <CardButton
               label={t('computers.actions.start.label')}
               icon={COMMAND_APPEARANCES.start.icon}
-              isCompact
+              variant="primary"
               onPress={() => setIsConfirming(true)}
-              style={styles.button}
             />
           )}
         </Row>

@@ -17,10 +17,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRelativeTime } from '../../i18n/format-time';
-import { CardButtons } from '../actions/CardButtons';
+import { CardButton, CardButtons } from '../actions/CardButtons';
+import { LastActionSummary } from '../actions/LastActionSummary';
 import { ComputerHeading } from '../ComputerHeading';
 import { joinDetails } from '../format';
-import { LastActionSummary } from '../actions/LastActionSummary';
 import { useServerNow } from '../server-time';
 import { useComputer } from '../use-computer';
 import {
@@ -87,16 +87,15 @@ export function AlertCard({ alert, isInList }: AlertCardProps): ReactElement {
         {access && !resolvedAt && <LastActionSummary computer={access.computer} />}
       </Touchable>
       {!resolvedAt && listQuery.data && canControlComputers(listQuery.data.role) && (
-        <CardButtons
-          startTarget={access}
-          secondaryButton={
-            isAlertOpen(alert) && {
-              label: t('alerts.acknowledge'),
-              isLoading: acknowledge.isPending,
-              onPress: acknowledge.mutate,
-            }
-          }
-        />
+        <CardButtons startTarget={access}>
+          {isAlertOpen(alert) && (
+            <CardButton
+              label={t('alerts.acknowledge')}
+              isLoading={acknowledge.isPending}
+              onPress={acknowledge.mutate}
+            />
+          )}
+        </CardButtons>
       )}
     </Card>
   );

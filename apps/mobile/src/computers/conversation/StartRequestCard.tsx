@@ -31,8 +31,8 @@ import { LastActionSummary } from '../actions/LastActionSummary';
 import { ComputerHeading } from '../ComputerHeading';
 import { formatActor, formatRequestTerms } from '../format';
 import { computerQueryKeys } from '../query-keys';
+import { CancellationButton, findRequestCancellation } from '../reservations/CancellationButton';
 import { ReservationBanner } from '../reservations/ReservationBanner';
-import { useCancelStartRequest } from '../reservations/use-reservations';
 import { useComputer } from '../use-computer';
 
 interface StartRequestCardProps extends Pick<SystemCardProps, 'message' | 'conversation'> {
@@ -54,7 +54,6 @@ export function StartRequestCard({
   const { api } = useServices();
   const userId = useAccount().id;
   const { access } = useComputer(teamId, computerId);
-  const cancelRequest = useCancelStartRequest(computerId);
   const { data: request } = useQuery({
     queryKey: computerQueryKeys.getDetailKey(computerId, 'request', requestId),
     queryFn: () => api.request(getStartRequestEndpoint, { params: { computerId, requestId } }),
@@ -63,8 +62,8 @@ export function StartRequestCard({
   // The requester may have left the conversation, or not fit in it.
   const requester = request?.requester ?? findSender(conversation, message.senderId);
   const isRequester = message.senderId === userId;
-  const isAdmin = access !== undefined && canControlComputers(access.role);
   const isPending = access?.computer.startRequest?.id === requestId;
+  const cancellation = isPending ? findRequestCancellation(access, userId) : null;
 
   return (
     <Row
@@ -101,19 +100,10 @@ export function StartRequestCard({
           </Touchable>
         )}
         {request && <RequestStatus request={request} computer={access?.computer} />}
-        {(isAdmin || isRequester) && isPending && (
-          <CardButtons
-            startTarget={isAdmin ? access : undefined}
-            secondaryButton={
-              access.computer.state !== 'starting' && {
-                label: t(
-                  isRequester ? 'reservations.request.withdraw' : 'reservations.request.decline',
-                ),
-                isLoading: cancelRequest.isPending,
-                onPress: () => cancelRequest.mutate(requestId),
-              }
-            }
-          />
+        {isPending && (
+          <CardButtons startTarget={canControlComputers(access.role) ? access : undefined}>
+            {cancellation && <CancellationButton {...cancellation} isInCard />}
+          </CardButtons>
         )}
       </Card>
     </Row>

@@ -1,19 +1,21 @@
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { canControlComputers, type Reservation } from '@wardroom/contracts/computers';
-import { Banner, TextButton } from '@wardroom/design';
+import type { Reservation } from '@wardroom/contracts/computers';
+import { Banner } from '@wardroom/design';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkX from 'lucide-react-native/icons/bookmark-x';
 import Hand from 'lucide-react-native/icons/hand';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../account/display-name';
 import { useAccount } from '../../account/use-account';
 import { formatRelativeTime } from '../../i18n/format-time';
-import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { formatActor, formatRequestTerms } from '../format';
 import { useServerNow } from '../server-time';
 import type { ComputerAccess } from '../use-computer';
-import { useCancelStartRequest, useEndReservation } from './use-reservations';
+import {
+  CancellationButton,
+  findRequestCancellation,
+  findReservationCancellation,
+} from './CancellationButton';
 
 interface ReservationBannerProps {
   reservation: Reservation;
@@ -42,89 +44,35 @@ export function ReservationBanner({
   );
 }
 
-/** On the detail screen: the reservation and the pending start request, for whoever may end them. */
-export function ReservationBanners({
-  access: { computer, role },
-}: {
-  access: ComputerAccess;
-}): ReactElement {
+/** On the detail screen: the reservation and the pending start request. */
+export function ReservationBanners({ access }: { access: ComputerAccess }): ReactElement {
   const { t } = useTranslation();
   const userId = useAccount().id;
-  const cancelRequest = useCancelStartRequest(computer.id);
-  const { reservation, startRequest } = computer;
-  const isAdmin = canControlComputers(role);
-  const isRequester = startRequest?.requester.id === userId;
-
+  const { reservation, startRequest } = access.computer;
+  const reservationCancellation = findReservationCancellation(access, userId);
+  const requestCancellation = findRequestCancellation(access, userId);
+  // The keys close an open confirmation when its subject is replaced.
   return (
     <>
       {reservation && (
         <ReservationBanner
           key={reservation.id}
           reservation={reservation}
-          trailing={
-            (isAdmin || reservation.holder.id === userId) && (
-              <EndButton computerId={computer.id} reservation={reservation} />
-            )
-          }
+          trailing={reservationCancellation && <CancellationButton {...reservationCancellation} />}
         />
       )}
       {startRequest && (
         <Banner
+          key={startRequest.id}
           tone="accent"
-          icon={cancelRequest.isPending ? 'spinner' : Hand}
+          icon={Hand}
           title={t('reservations.request.summary', {
             name: formatActor(startRequest.requester, userId),
           })}
           message={formatRequestTerms(startRequest)}
-          trailing={
-            (isAdmin || isRequester) && (
-              <TextButton
-                label={t(
-                  isRequester ? 'reservations.request.withdraw' : 'reservations.request.decline',
-                )}
-                isDisabled={cancelRequest.isPending}
-                onPress={() => cancelRequest.mutate(startRequest.id)}
-              />
-            )
-          }
+          trailing={requestCancellation && <CancellationButton {...requestCancellation} />}
         />
       )}
-    </>
-  );
-}
-
-function EndButton({
-  computerId,
-  reservation: { id, holder },
-}: {
-  computerId: string;
-  reservation: Reservation;
-}): ReactElement {
-  const { t } = useTranslation();
-  const isHolder = useAccount().id === holder.id;
-  const mutation = useEndReservation(computerId);
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <TextButton
-        tone="accentSecondary"
-        label={t('reservations.end.label')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmMutationSheet
-        isOpen={isConfirming}
-        icon={BookmarkX}
-        title={
-          isHolder
-            ? t('reservations.end.ownTitle')
-            : t('reservations.end.title', { name: getDisplayName(holder) })
-        }
-        message={t(isHolder ? 'reservations.end.ownMessage' : 'reservations.end.message')}
-        confirmLabel={t('reservations.end.confirm')}
-        mutation={mutation}
-        onConfirm={() => mutation.mutate(id)}
-        onClose={() => setIsConfirming(false)}
-      />
     </>
   );
 }

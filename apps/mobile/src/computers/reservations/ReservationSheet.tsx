@@ -19,7 +19,7 @@ import { FormSheet } from '../../shell/FormSheet';
 import { FormTextField } from '../../shell/FormTextField';
 import { useStoredForm } from '../../shell/use-stored-form';
 import { useServerNow } from '../server-time';
-import { useSubmitReservation, type ReservationPurpose } from './use-reservations';
+import { useSubmitReservation, type ReservationPurpose } from './use-submit-reservation';
 
 interface ReservationSheetProps {
   purpose: ReservationPurpose;

@@ -55,8 +55,6 @@ export const reservations = {
     summary: '{{name}} asked an admin to start it',
     terms: 'For {{duration}}',
     termsWithNote: 'For {{duration}} · “{{note}}”',
-    decline: 'Decline',
-    withdraw: 'Withdraw',
     confirmation: '{{name}} gets it for {{duration}}',
     noStop: 'Nothing stops it afterwards. You’ll get a reminder when the reservation ends.',
     scheduledStop:
@@ -71,11 +69,27 @@ export const reservations = {
   },
   end: {
     label: 'End',
-    ownTitle: 'End your reservation?',
-    ownMessage: 'The computer shows as free again, and its schedule can stop it.',
+    title: 'End your reservation?',
+    message: 'The computer shows as free again, and its schedule can stop it.',
+    confirm: 'End reservation',
+  },
+  revoke: {
+    label: 'End',
     title: 'End {{name}}’s reservation?',
     message: 'They’re notified. The computer shows as free again, and its schedule can stop it.',
     confirm: 'End reservation',
+  },
+  withdraw: {
+    label: 'Withdraw',
+    title: 'Withdraw your request?',
+    message: 'The computer stays off. You can ask again later.',
+    confirm: 'Withdraw request',
+  },
+  decline: {
+    label: 'Decline',
+    title: 'Decline {{name}}’s request?',
+    message: 'They’re notified, and the computer stays off.',
+    confirm: 'Decline request',
   },
   change: 'Change your reservation',
   reservedBy: 'Reserved by {{name}}',

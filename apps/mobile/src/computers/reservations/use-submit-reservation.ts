@@ -9,7 +9,6 @@ import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
 import { requestPermissionOnce } from '../../notifications/permission';
 import { useServices } from '../../services/context';
-import { useShowError } from '../../shell/use-show-error';
 import { useComputerMutation, type ComputerMutation } from '../use-computer';
 
 /** `request` asks for the computer to be started, and reserves it once it runs. */
@@ -33,19 +32,5 @@ export function useSubmitReservation(
         requestPermissionOnce(services).catch(services.capabilities.reportError);
       },
     },
-  );
-}
-
-export function useEndReservation(computerId: string): ComputerMutation<string> {
-  return useComputerMutation((api, reservationId) =>
-    api.request(endReservationEndpoint, { params: { computerId, reservationId } }),
-  );
-}
-
-export function useCancelStartRequest(computerId: string): ComputerMutation<string> {
-  return useComputerMutation(
-    (api, requestId) =>
-      api.request(cancelStartRequestEndpoint, { params: { computerId, requestId } }),
-    { onError: useShowError() },
   );
 }
