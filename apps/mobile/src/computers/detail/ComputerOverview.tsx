@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { canControlComputers, type ComputerAddress } from '@wardroom/contracts/computers';
-import { Column, Icon, ListGroup, ListRow, ScreenBody } from '@wardroom/design';
+import { Banner, Column, Icon, ListGroup, ListRow, ScreenBody, TextButton } from '@wardroom/design';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Copy from 'lucide-react-native/icons/copy';
 import Globe from 'lucide-react-native/icons/globe';
@@ -17,9 +19,9 @@ import { AlertsRow } from '../alerts/AlertsRow';
 import { ConnectionBanners, useIsDisconnected } from '../ConnectionBanners';
 import { DataAge } from '../DataAge';
 import { ReservationBanners } from '../reservations/ReservationBanner';
-import { ReserveRow } from '../reservations/ReserveRow';
+import { ReservationSheet } from '../reservations/ReservationSheet';
 import { ScheduleRow } from '../schedules/ScheduleRow';
-import { StopWarningBanner } from '../schedules/StopWarningBanner';
+import { formatStopWarning } from '../schedules/weekly-schedule';
 import type { ComputerAccess } from '../use-computer';
 import { useRefreshComputers } from '../use-polling';
 import { UsageRow } from '../usage/UsageRow';
@@ -38,10 +40,13 @@ interface ComputerOverviewProps {
 export function ComputerOverview({ access, detail, query }: ComputerOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { computer, link, role } = access;
+  const { reservation } = computer;
   const userId = useAccount().id;
   const refreshComputers = useRefreshComputers();
   const isDisconnected = useIsDisconnected(query);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const [isReserving, setIsReserving] = useState(false);
+  const stopWarning = formatStopWarning(computer);
   const isStale = isDisconnected || link.status === 'failing';
   const isAdmin = canControlComputers(role);
   const isStopped = computer.state === 'stopped';
@@ -53,7 +58,20 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
       <AlertBanners access={access} />
       <StateBanners computer={computer} canRecheck={isAdmin && !isStale} />
       <ReservationBanners access={access} />
-      <StopWarningBanner computer={computer} />
+      {stopWarning !== null && (
+        <Banner
+          tone="warning"
+          icon={CalendarClock}
+          title={stopWarning}
+          trailing={
+            <TextButton
+              tone="warning"
+              label={t('schedules.keepRunning')}
+              onPress={() => setIsReserving(true)}
+            />
+          }
+        />
+      )}
       {isStopped && <StoppedCard computer={computer} />}
       {hasChart && (
         <CpuCard
@@ -74,8 +92,15 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
             onPress={() => setIsHistoryOpen(true)}
           />
         )}
-        {(!computer.reservation || computer.reservation.holder.id === userId) && (
-          <ReserveRow computer={computer} />
+        {(!reservation || reservation.holder.id === userId) && (
+          <ListRow
+            icon={Bookmark}
+            tone="accentSecondary"
+            title={t(reservation ? 'reservations.change' : 'reservations.reserve.label')}
+            subtitle={reservation ? undefined : t('reservations.reserve.hint')}
+            hasChevron
+            onPress={() => setIsReserving(true)}
+          />
         )}
         {(computer.schedule || (isAdmin && !link.isViewOnly)) && (
           <ScheduleRow computer={computer} />
@@ -102,6 +127,12 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
       <Column align="center">
         <DataAge links={[link]} isDisconnected={isDisconnected} />
       </Column>
+      <ReservationSheet
+        purpose="reserve"
+        computer={computer}
+        isOpen={isReserving}
+        onClose={() => setIsReserving(false)}
+      />
     </ScreenBody>
   );
 }

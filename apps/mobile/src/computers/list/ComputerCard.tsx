@@ -7,11 +7,10 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../account/use-account';
-import { formatClockTime } from '../../i18n/format-time';
 import { LastActionSummary } from '../actions/LastActionSummary';
 import { ComputerHeading } from '../ComputerHeading';
 import { formatActor, formatPercent } from '../format';
-import { getWarnedStopAt } from '../schedules/weekly-schedule';
+import { formatStopWarning } from '../schedules/weekly-schedule';
 import { useServerNow } from '../server-time';
 import { useComputer } from '../use-computer';
 import { Sparkline } from './Sparkline';
@@ -43,7 +42,7 @@ export const ComputerCard = memo(function ComputerCard({
   const { id, state, cpuPct, memPct, errorReason, idleSince, reservation, startRequest } = computer;
   // A computer that is stopping, or whose Stop timed out, still reports metrics.
   const hasMetrics = state === 'running' || cpuPct !== null;
-  const stopsAt = getWarnedStopAt(computer);
+  const stopWarning = formatStopWarning(computer);
 
   return (
     <PressableCard
@@ -77,9 +76,9 @@ export const ComputerCard = memo(function ComputerCard({
           {t('reservations.request.summary', { name: formatActor(startRequest.requester, userId) })}
         </Text>
       )}
-      {stopsAt !== null && (
+      {stopWarning !== null && (
         <Text variant="caption" color="warning">
-          {t('schedules.stopWarning', { time: formatClockTime(Date.parse(stopsAt)) })}
+          {stopWarning}
         </Text>
       )}
       {errorReason !== null && (

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '@wardroom/contracts/common';
 import {
   cancelStartRequestEndpoint,
@@ -28,6 +28,16 @@ describe('reservation', () => {
 
     await screen.findByText('Reserved');
     expect(reserveHandler.mock.lastCall[0].body).toEqual({ durationMinutes: 480, note: 'Shot 42' });
+  });
+
+  it('keeps the open form when a teammate reserves the computer first', async () => {
+    const { sendUpdate } = await openComputerDetail({ computers: [computer] });
+    await pressButton(/^Reserve/);
+    fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'Shot 42');
+
+    await sendUpdate({ ...computer, reservation: buildReservation(), revision: 2 });
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Shot 42');
   });
 
   it("ends after an admin's confirmation", async () => {

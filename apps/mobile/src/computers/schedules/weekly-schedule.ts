@@ -6,6 +6,7 @@ import {
 } from '@wardroom/contracts/computers';
 import Big from 'big.js';
 import { DateTime, Duration } from 'luxon';
+import { formatClockTime } from '../../i18n/format-time';
 import { i18n } from '../../i18n/i18n';
 import { formatMoney } from '../../receipts/format';
 
@@ -25,6 +26,11 @@ const REFERENCE_MONDAY = DateTime.utc(2024, 1, 1);
 /** The time of a running computer's scheduled stop, once the team has been warned of it. */
 export function getWarnedStopAt({ state, schedule }: Computer): string | null {
   return state === 'running' && schedule?.stopStatus === 'warned' ? schedule.nextStopAt : null;
+}
+
+export function formatStopWarning(computer: Computer): string | null {
+  const stopsAt = getWarnedStopAt(computer);
+  return stopsAt && i18n.t('schedules.stopWarning', { time: formatClockTime(Date.parse(stopsAt)) });
 }
 
 function toHours(time: string): number {
