@@ -16,9 +16,9 @@ import { ReservationSheet } from '../reservations/ReservationSheet';
 import type { ComputerAccess } from '../use-computer';
 import {
   ACTION_DISPLAY_ORDER,
-  canRequestStart,
   COMMAND_APPEARANCES,
   useAvailableCommands,
+  useCanRequestStart,
 } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
@@ -29,6 +29,7 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
   const [selectedCommand, setSelectedCommand] = useState<ActionCommand | null>(null);
   const [isRequestOpen, setIsRequestOpen] = useState(false);
   const { commands, restriction } = useAvailableCommands(access);
+  const canRequestStart = useCanRequestStart(access);
   const canForceStop = commands.includes('force-stop');
   const hint = canForceStop ? t('computers.forceStopHint') : restriction;
 
@@ -36,7 +37,7 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
     <ScreenFooter>
       {hint !== undefined && (
         <Row
-          justify={canForceStop || canRequestStart(access) ? 'space-between' : 'center'}
+          justify={canForceStop || canRequestStart ? 'space-between' : 'center'}
           style={styles.note}
         >
           <FooterNote hint={hint} />
@@ -48,7 +49,7 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
               onPress={() => setSelectedCommand('force-stop')}
             />
           )}
-          {canRequestStart(access) && (
+          {canRequestStart && (
             <TextButton
               label={t('reservations.request.label')}
               maxFontScale={MAX_COMPACT_FONT_SCALE}

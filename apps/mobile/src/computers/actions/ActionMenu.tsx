@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ReservationSheet } from '../reservations/ReservationSheet';
 import type { ReservationPurpose } from '../reservations/use-submit-reservation';
 import type { ComputerAccess } from '../use-computer';
-import { canRequestStart, COMMAND_APPEARANCES, useAvailableCommands } from './commands';
+import { COMMAND_APPEARANCES, useAvailableCommands, useCanRequestStart } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
 interface ActionMenuProps {
@@ -29,6 +29,7 @@ export function ActionMenu({
   const [selectedCommand, setSelectedCommand] = useState<ActionCommand | null>(null);
   const [form, setForm] = useState<{ purpose: ReservationPurpose; isOpen: boolean } | null>(null);
   const { commands, restriction } = useAvailableCommands(access);
+  const canRequestStart = useCanRequestStart(access);
   const { computer } = access;
 
   return (
@@ -44,7 +45,7 @@ export function ActionMenu({
             isDestructive: command === 'stop' || command === 'force-stop',
             onPress: () => setSelectedCommand(command),
           })),
-          canRequestStart(access) && {
+          canRequestStart && {
             label: t('reservations.request.label'),
             icon: Hand,
             onPress: () => setForm({ purpose: 'request', isOpen: true }),

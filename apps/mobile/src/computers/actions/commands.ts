@@ -12,6 +12,7 @@ import Power from 'lucide-react-native/icons/power';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../account/use-account';
 import { useIsOnline } from '../../services/api-hooks';
 import { useServerNow } from '../server-time';
 import type { ComputerAccess } from '../use-computer';
@@ -38,13 +39,11 @@ export const COMMAND_APPEARANCES: Record<ActionCommand, CommandAppearance> = {
   'force-stop': { icon: ZapOff, buttonVariant: 'dangerSubtle', tone: 'muted' },
 };
 
-export function canRequestStart({ computer, link, role }: ComputerAccess): boolean {
-  return (
-    !canControlComputers(role) &&
-    !link.isViewOnly &&
-    computer.state === 'stopped' &&
-    !computer.startRequest
-  );
+export function useCanRequestStart({ computer, link, role }: ComputerAccess): boolean {
+  const userId = useAccount().id;
+  const { state, startRequest, reservation } = computer;
+  if (canControlComputers(role) || link.isViewOnly) return false;
+  return state === 'stopped' && !startRequest && (!reservation || reservation.holder.id === userId);
 }
 
 export function useAvailableCommands({

@@ -64,6 +64,14 @@ describe('start request', () => {
   };
   const requestedComputer = { ...computer, startRequest };
 
+  it("is not offered for a teammate's reserved computer", async () => {
+    const computers = [{ ...computer, reservation: buildReservation() }];
+
+    await openComputerDetail({ role: 'member', computers });
+
+    expect(screen.queryByText('Ask to start')).toBeNull();
+  });
+
   it("is declined after an admin's confirmation", async () => {
     const { server } = await openComputerDetail({ computers: [requestedComputer] });
     server.handleRequest(cancelStartRequestEndpoint, { ...computer, revision: 2 });
