@@ -33,7 +33,10 @@ export type ComputerMutation<Input = void> = UseMutationResult<Computer, Error, 
 /** For a request that returns the changed computer. The callbacks also run after an unmount. */
 export function useComputerMutation<Input = void>(
   sendRequest: (api: ApiClient, input: Input) => Promise<Computer>,
-  callbacks: { onSuccess?: (computer: Computer) => void; onError?: (error: Error) => void } = {},
+  callbacks: {
+    onSuccess?: (computer: Computer) => void;
+    onError?: (error: Error, input: Input) => void;
+  } = {},
 ): ComputerMutation<Input> {
   const { api, queryClient } = useServices();
   return useMutation({
@@ -42,10 +45,10 @@ export function useComputerMutation<Input = void>(
       mergeComputer(queryClient, computer);
       callbacks.onSuccess?.(computer);
     },
-    onError(error) {
+    onError(error, input) {
       // After a conflict or a lost response, the cached computer is probably out of date.
       void refreshQueries(queryClient, computerQueryKeys.all);
-      callbacks.onError?.(error);
+      callbacks.onError?.(error, input);
     },
   });
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '@wardroom/contracts/common';
 import {
   getComputerEndpoint,
   listActivityEndpoint,
   recheckComputerEndpoint,
   runComputerActionEndpoint,
+  silenceComputerEndpoint,
 } from '@wardroom/contracts/computers';
 import {
   buildAction,
@@ -17,8 +18,10 @@ import {
   TEAMMATE,
 } from '../../../../test/app/computers';
 import { openComputerDetail, openComputerList } from '../../../../test/app/computers-app';
+import { deferResponse } from '../../../../test/app/deferred-response';
 import { createServerError } from '../../../../test/app/fake-server';
 import { pressButton } from '../../../../test/app/interactions';
+import { dismissSheet } from '../../../../test/app/sheets';
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
@@ -126,6 +129,20 @@ describe('content', () => {
 
     expect(await screen.findByText('Computer not found')).toBeOnTheScreen();
   });
+});
+
+it('shows no error when silencing arrives as an event but its response is lost', async () => {
+  const computers = [buildComputer()];
+  const { server, user, sendUpdate } = await openComputerDetail({ computers });
+  const response = deferResponse(server, silenceComputerEndpoint);
+  await user.press(screen.getByRole('switch', { name: /^Alerts/ }));
+  computers[0] = { ...computers[0], isSilenced: true, revision: 2 };
+  await sendUpdate(computers[0]);
+
+  response.reject(new Error('timeout'));
+
+  await screen.findByRole('switch', { name: /^Alerts/, disabled: false });
+  expect(screen.queryByText(/Can’t reach Wardroom/)).toBeNull();
 });
 
 it('appends the next page of activity', async () => {
@@ -308,16 +325,12 @@ describe('actions', () => {
 
   it('reports a conflict that arrives after the confirmation was dismissed', async () => {
     const { server } = await openComputerDetail();
-    let rejectResponse;
-    server.handleRequest(
-      runComputerActionEndpoint,
-      () => new Promise((_resolve, reject) => (rejectResponse = reject)),
-    );
+    const response = deferResponse(server, runComputerActionEndpoint);
     await pressButton('Stop');
     await pressButton('Stop computer');
-    fireEvent(screen.getByLabelText('Stop render-01?'), 'accessibilityEscape');
+    dismissSheet('Stop render-01?');
 
-    rejectResponse(createServerError('invalid_computer_state'));
+    response.reject(createServerError('invalid_computer_state'));
 
     expect(await screen.findByText('This computer’s state has just changed.')).toBeOnTheScreen();
   });

@@ -14,13 +14,19 @@ export function AlertsRow({
   access: ComputerAccess;
 }): ReactElement {
   const { t } = useTranslation();
+  const showError = useShowError();
   const mutation = useComputerMutation(
     (api, isSilenced: boolean) =>
       api.request(silenceComputerEndpoint, {
         params: { computerId: computer.id },
         body: { isSilenced },
       }),
-    { onError: useShowError() },
+    {
+      onError(error, isSilenced) {
+        // When only the response was lost, the event has already changed the switch.
+        if (computer.isSilenced !== isSilenced) showError(error);
+      },
+    },
   );
   const isSilenced = mutation.isPending ? mutation.variables : computer.isSilenced;
   return (
