@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { acknowledgeAlertEndpoint, COMPUTER_POLL_INTERVAL_MS } from '@wardroom/contracts/computers';
 import { getTeamEndpoint } from '@wardroom/contracts/teams';
@@ -147,6 +147,14 @@ describe('list', () => {
     await pressButton('Stop');
 
     expect(await screen.findByText('Stop render-01?')).toBeOnTheScreen();
+  });
+
+  it("opens the menu through a screen reader's action", async () => {
+    await openComputerList();
+
+    fireEvent(await findCard(), 'accessibilityAction');
+
+    expect(await screen.findByText('View details')).toBeOnTheScreen();
   });
 
   it('opens the start request form for a member after a long press', async () => {

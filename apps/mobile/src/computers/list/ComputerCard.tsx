@@ -7,6 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../account/use-account';
+import { getLongPressActionProps } from '../../shell/long-press-action';
 import { LastActionSummary } from '../actions/LastActionSummary';
 import { ComputerHeading } from '../ComputerHeading';
 import { formatActor, formatPercent } from '../format';
@@ -48,6 +49,7 @@ export const ComputerCard = memo(function ComputerCard({
     <PressableCard
       onPress={() => onPress(id)}
       onLongPress={() => onLongPress(id)}
+      {...getLongPressActionProps(t('common.moreOptions'), () => onLongPress(id))}
       style={styles.card}
     >
       <ComputerHeading
