@@ -20,10 +20,10 @@ import {
   cancelAlertNotification,
   createActionNotifier,
   isOwnAction,
-  notifyOfAlerts,
-  notifyOfNotices,
+  showAlertNotifications,
+  syncNoticeNotifications,
 } from './notifications';
-import { keepOfflineCopy } from './offline-copy';
+import { persistComputerLists } from './offline-cache';
 import { computerQueryKeys } from './query-keys';
 import {
   createListQuery,
@@ -36,7 +36,7 @@ import {
 function useComputerSync(): void {
   const services = useServices();
   const { queryClient } = services;
-  useEffect(() => keepOfflineCopy(services), [services]);
+  useEffect(() => persistComputerLists(services), [services]);
 
   function refreshTeam({ teamId }: { teamId: string }): void {
     const { getListKey, details, alerts } = computerQueryKeys;
@@ -74,14 +74,17 @@ function useComputerNotifications(): void {
 
   const alerts = useOpenAlerts();
   useEffect(() => {
-    notifyOfAlerts(services, alerts).catch(services.capabilities.reportError);
+    showAlertNotifications(services, alerts).catch(services.capabilities.reportError);
   }, [services, alerts]);
   useSocketEvent(alertUpdatedEvent, ({ alert }) => {
     if (!isAlertOpen(alert))
       cancelAlertNotification(services, alert, alerts).catch(capabilities.reportError);
   });
 
-  useQuery({ queryKey: computerQueryKeys.notices, queryFn: () => notifyOfNotices(services) });
+  useQuery({
+    queryKey: computerQueryKeys.notices,
+    queryFn: () => syncNoticeNotifications(services),
+  });
   useSocketEvent(
     computerNoticeEvent,
     () => void refreshQueries(queryClient, computerQueryKeys.notices),

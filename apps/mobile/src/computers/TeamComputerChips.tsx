@@ -1,7 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { SECOND_MS } from '@wardroom/contracts/common';
-import { listComputerSummariesEndpoint, type ComputerSummary } from '@wardroom/contracts/computers';
+import {
+  COMPUTER_POLL_INTERVAL_MS,
+  listComputerSummariesEndpoint,
+  type ComputerSummary,
+} from '@wardroom/contracts/computers';
 import { Chip, Row, spacing } from '@wardroom/design';
 import Monitor from 'lucide-react-native/icons/monitor';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -12,15 +15,13 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../services/context';
 import { computerQueryKeys } from './query-keys';
 
-const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
-
 export function useComputerSummaries(): ComputerSummary[] | undefined {
   const { api } = useServices();
   return useQuery({
     queryKey: computerQueryKeys.summaries,
     queryFn: () => api.request(listComputerSummariesEndpoint),
     enabled: useIsFocused(),
-    refetchInterval: REFETCH_INTERVAL_MS,
+    refetchInterval: COMPUTER_POLL_INTERVAL_MS,
   }).data;
 }
 

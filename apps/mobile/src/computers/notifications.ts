@@ -23,7 +23,7 @@ function getAlertNotificationKey(alert: Alert): Parameters<typeof cancelNotifica
 }
 
 /** Each alert notifies once. `alerts` are newest first, and a later notification replaces an earlier. */
-export async function notifyOfAlerts(services: Services, alerts: Alert[]): Promise<void> {
+export async function showAlertNotifications(services: Services, alerts: Alert[]): Promise<void> {
   for (const alert of [...alerts].reverse()) {
     await showNotification(services, {
       ...getAlertNotificationKey(alert),
@@ -48,7 +48,7 @@ export async function cancelAlertNotification(
 }
 
 /** `earlierNotices` have already been shown. */
-async function notifyOfNotice(
+async function showNoticeNotification(
   services: Services,
   { id: eventId, kind, teamId, computerId, computerName, actor, expiresAt }: ComputerNotice,
   earlierNotices: ComputerNotice[],
@@ -86,17 +86,17 @@ async function notifyOfNotice(
 }
 
 /** Fetches the user's notices, of which each notifies once. */
-export async function notifyOfNotices(services: Services): Promise<ComputerNotice[]> {
+export async function syncNoticeNotifications(services: Services): Promise<ComputerNotice[]> {
   const notices = (await services.api.request(listComputerNoticesEndpoint)).notices.reverse();
   for (const [index, notice] of notices.entries())
-    await notifyOfNotice(services, notice, notices.slice(0, index));
+    await showNoticeNotification(services, notice, notices.slice(0, index));
   return notices;
 }
 
 export async function syncComputerNotifications(services: Services): Promise<void> {
   const { alerts } = await services.api.request(listAlertsEndpoint);
-  await notifyOfAlerts(services, alerts);
-  await notifyOfNotices(services);
+  await showAlertNotifications(services, alerts);
+  await syncNoticeNotifications(services);
 }
 
 export function isOwnAction(

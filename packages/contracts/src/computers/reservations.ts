@@ -8,7 +8,7 @@ import {
   timestampSchema,
 } from '../common';
 
-export const RESERVATION_MAX_MINUTES = 24 * 60;
+const RESERVATION_MAX_MINUTES = 24 * 60;
 export const RESERVATION_NOTE_LENGTH = { min: 0, max: 100 };
 export const RESERVATIONS_PER_HOUR = 60;
 export const START_REQUEST_LIFETIME_MS = DAY_MS;

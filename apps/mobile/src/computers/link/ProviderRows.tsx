@@ -9,6 +9,7 @@ import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../format';
 import { getLinkFailure } from './link-errors';
 
 const TILE_SIZE = 36;
@@ -47,7 +48,7 @@ export function LinkRow({
   return (
     <ListRow
       {...rowProps}
-      subtitle={`${computers} · ${link.region ?? t(`providers.kinds.${link.kind}.title`)}`}
+      subtitle={joinDetails(computers, link.region ?? t(`providers.kinds.${link.kind}.title`))}
       trailing={link.isViewOnly && <Chip icon={Eye} label={t('providers.viewOnly')} />}
       hasChevron={onPress && !link.isViewOnly}
     />

@@ -47,7 +47,7 @@ function suggestName(kind: ProviderKind, links: ProviderLink[]): string {
   const baseName = i18n.t(`providers.kinds.${kind}.defaultName`);
   const usedNames = new Set(links.map(link => link.name));
   let name: string = baseName;
-  for (let number = 2; usedNames.has(name); number++) name = `${baseName} ${number}`;
+  for (let suffix = 2; usedNames.has(name); suffix++) name = `${baseName} ${suffix}`;
   return name;
 }
 

@@ -11,12 +11,12 @@ import { AlertCard } from '../alerts/AlertCard';
 import { useComputer } from '../use-computer';
 import { useRefreshComputers } from '../use-polling';
 import { ComputerCard } from './ComputerCard';
-import type { ListRow } from './list-rows';
+import type { ComputerListRow } from './list-rows';
 
 interface ComputerCardsProps {
-  ref: Ref<FlashListRef<ListRow>>;
+  ref: Ref<FlashListRef<ComputerListRow>>;
   teamId: string;
-  rows: ListRow[];
+  rows: ComputerListRow[];
   isDisconnected: boolean;
   header: ReactElement;
   emptyState: ReactElement;
@@ -48,7 +48,7 @@ export function ComputerCards({
     [playHaptic],
   );
 
-  function renderCard(row: ListRow): ReactElement {
+  function renderCard(row: ComputerListRow): ReactElement {
     // The key stops a recycled row from keeping another alert's open confirmation.
     if ('raisedAt' in row) return <AlertCard key={row.id} alert={row} isInList />;
     return (

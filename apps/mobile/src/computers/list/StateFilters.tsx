@@ -18,14 +18,14 @@ export function StateFilters({
   onSelect,
 }: StateFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const { data: totals } = useComputerListSelector(teamId, list => {
+  const { data: counts } = useComputerListSelector(teamId, list => {
     const computers = searchComputers(list, searchText);
     return STATE_FILTERS.map(filter => filterByState(computers, filter).length);
   });
   return (
     <PillRow>
       {STATE_FILTERS.map((filter, index) => {
-        const total = totals?.[index] ?? 0;
+        const total = counts?.[index] ?? 0;
         const isSelected = filter === selectedFilter;
         if ((filter === 'idle' || filter === 'error') && total === 0 && !isSelected) return null;
         return (

@@ -27,7 +27,7 @@ export function TeamBar({ links, isDisconnected, ...switcherProps }: TeamBarProp
         </Row>
         {links.length > 0 && <DataAge links={links} isDisconnected={isDisconnected} />}
       </Column>
-      {isViewOnly && <Chip icon={Eye} label={t('computers.list.viewOnly')} />}
+      {isViewOnly && <Chip icon={Eye} label={t('providers.viewOnly')} />}
       <TeamChatButton teamId={team.id} />
     </Row>
   );

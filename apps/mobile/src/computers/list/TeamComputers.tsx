@@ -11,7 +11,7 @@ import { useComputerListSelector } from '../use-computer-list';
 import { useComputerPolling } from '../use-polling';
 import { ComputerCards } from './ComputerCards';
 import { NoComputersState, NoLinkState, NoMatchesState } from './EmptyStates';
-import { selectListLayout, type ListRow, type StateFilter } from './list-rows';
+import { selectListLayout, type ComputerListRow, type StateFilter } from './list-rows';
 import { ListSkeleton } from './ListSkeleton';
 import { StateFilters } from './StateFilters';
 import { TeamBar } from './TeamBar';
@@ -46,7 +46,7 @@ export function TeamComputers({
     if (hasComputers) requestPermissionOnce(services).catch(services.capabilities.reportError);
   }, [hasComputers, services]);
 
-  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const listRef = useRef<FlashListRef<ComputerListRow>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
 
   function resetFilters(): void {

@@ -14,12 +14,12 @@ export type StateFilter = keyof typeof FILTER_PREDICATES;
 export const STATE_FILTERS = Object.keys(FILTER_PREDICATES) as StateFilter[];
 
 /** `sparklineBatchIds` are the comma-separated ids of the computers that share one request. */
-export type ListRow = Alert | { id: string; sparklineBatchIds: string };
+export type ComputerListRow = Alert | { id: string; sparklineBatchIds: string };
 
 /** It holds no computer's values, so that an update of one renders only that computer's card. */
 interface ListLayout extends Pick<ComputerList, 'links' | 'role'> {
   hasComputers: boolean;
-  rows: ListRow[];
+  rows: ComputerListRow[];
 }
 
 const SPARKLINE_BATCH_SIZE = 20;

@@ -33,7 +33,6 @@ export const computers = {
     search: 'Search computers',
     switchTeam: 'Switch team',
     switchTeamFrom: 'Switch team, now {{teamName}}',
-    viewOnly: 'View only',
     idleHours: 'Idle {{hours}} h',
     idleDays: 'Idle {{days}} d',
     filters: {

@@ -8,20 +8,20 @@ import type { Unsubscribe } from '../state/store';
 import { teamQueryKeys } from '../teams/use-teams';
 import { computerQueryKeys } from './query-keys';
 
-const offlineCopySchema = z.object({
+const offlineCacheSchema = z.object({
   savedAtMs: z.number(),
   teams: listTeamsEndpoint.response,
   listsByTeamId: z.record(z.string(), listComputersEndpoint.response.optional()),
 });
 
-/** Only a cache, so a copy that today's wire schemas reject is dropped instead of migrated. */
-const OFFLINE_COPY: Preference<z.infer<typeof offlineCopySchema> | null> = {
+/** A value that today's wire schemas reject is dropped instead of migrated. */
+const OFFLINE_CACHE: Preference<z.infer<typeof offlineCacheSchema> | null> = {
   key: 'computerLists',
-  schema: offlineCopySchema.nullable().catch(null),
+  schema: offlineCacheSchema.nullable().catch(null),
   defaultValue: null,
 };
 
-async function saveOfflineCopy({ database, queryClient, capabilities }: Services): Promise<void> {
+async function saveOfflineCache({ database, queryClient, capabilities }: Services): Promise<void> {
   const teams = queryClient.getQueryData<Team[]>(teamQueryKeys.list);
   if (!teams) return;
   const listsByTeamId = Object.fromEntries(
@@ -31,13 +31,13 @@ async function saveOfflineCopy({ database, queryClient, capabilities }: Services
     ]),
   );
   const savedAtMs = capabilities.clock.now();
-  await writePreference(database, OFFLINE_COPY, { savedAtMs, teams, listsByTeamId });
+  await writePreference(database, OFFLINE_CACHE, { savedAtMs, teams, listsByTeamId });
 }
 
-async function restoreOfflineCopy({ database, queryClient }: Services): Promise<void> {
-  const copy = await readPreference(database, OFFLINE_COPY);
-  if (!copy) return;
-  const { savedAtMs, teams, listsByTeamId } = copy;
+async function restoreOfflineCache({ database, queryClient }: Services): Promise<void> {
+  const cache = await readPreference(database, OFFLINE_CACHE);
+  if (!cache) return;
+  const { savedAtMs, teams, listsByTeamId } = cache;
 
   function restoreQuery(queryKey: QueryKey, data: unknown): void {
     if (queryClient.getQueryData(queryKey) !== undefined) return;
@@ -50,16 +50,16 @@ async function restoreOfflineCopy({ database, queryClient }: Services): Promise<
 }
 
 /** Restores the teams and their computers for a start without a network, and saves each response. */
-export function keepOfflineCopy(services: Services): Unsubscribe {
+export function persistComputerLists(services: Services): Unsubscribe {
   const { queryClient, capabilities } = services;
   const queryKeys = [teamQueryKeys.list, computerQueryKeys.lists];
   for (const queryKey of queryKeys) queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
-  restoreOfflineCopy(services).catch(capabilities.reportError);
+  restoreOfflineCache(services).catch(capabilities.reportError);
 
   return queryClient.getQueryCache().subscribe(event => {
     const isResponse =
       event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
     if (isResponse && queryKeys.some(queryKey => matchQuery({ queryKey }, event.query)))
-      saveOfflineCopy(services).catch(capabilities.reportError);
+      saveOfflineCache(services).catch(capabilities.reportError);
   });
 }
