@@ -51,7 +51,6 @@ test('shows a member the price that an admin set', async ({ openPhone }) => {
   const [adminPhone, memberPhone] = await Promise.all([admin, member].map(user => openPhone(user)));
   await adminPhone.openTab('Computers');
   await adminPhone.getButton('Usage').click();
-
   await adminPhone.getText('Set a price').click();
   await getField(adminPhone, 'Price per hour').fill('0,45');
   await adminPhone.getButton(/^Currency/).click();
@@ -62,5 +61,6 @@ test('shows a member the price that an admin set', async ({ openPhone }) => {
 
   await memberPhone.openTab('Computers');
   await memberPhone.getButton('Usage').click();
+
   await expect(memberPhone.getText(/at €0\.45/)).toBeVisible();
 });
