@@ -35,6 +35,15 @@ it('accepts the right key although one value is corrupt', async () => {
   await expect(checkInstanceKeys(server)).resolves.toBeUndefined();
 });
 
+it('rejects a database that does not exist, and names the variable', async () => {
+  const { config } = server.context;
+  const DATABASE_URL = `${config.DATABASE_URL}_missing`;
+
+  await expect(
+    openInstance({ ...server.context, config: { ...config, DATABASE_URL } }),
+  ).rejects.toThrow(/Cannot connect to DATABASE_URL: database .* does not exist/);
+});
+
 it('rejects a file directory that cannot be written', async () => {
   const directory = path.join(server.fileDirectory, 'removed');
   const fileStore = await createDiskFileStore(directory);

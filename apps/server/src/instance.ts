@@ -1,5 +1,6 @@
 import type { ServerContext, ServerDependencies } from './domains/context';
 import type { DomainModule } from './domains/domain-module';
+import { ConfigError, formatRootCause } from './infrastructure/config/config';
 import { connectDatabase } from './infrastructure/database/connection';
 import { checkEncryptionKeys } from './infrastructure/database/encrypted-columns';
 import { migrateDatabase } from './infrastructure/migrate';
@@ -29,13 +30,16 @@ export function checkInstanceKeys({ context, modules }: Instance): Promise<void>
 
 /**
  * Migrates the database and composes the domains, without serving or running jobs. Rejects with a
- * `ConfigError` when the database, the keys or the file store are unusable.
+ * `ConfigError`, before any migration, when the database, the keys or the file store are unusable.
  */
 export async function openInstance(dependencies: ServerDependencies): Promise<Instance> {
   const instance = createInstance(dependencies);
   const { database, logger, fileStore } = instance.context;
   await checkFileStore(fileStore);
-  await migrateDatabase(database, logger);
+  await database.execute('SELECT 1').catch((error: unknown) => {
+    throw new ConfigError(`Cannot connect to DATABASE_URL: ${formatRootCause(error)}`);
+  });
   await checkInstanceKeys(instance);
+  await migrateDatabase(database, logger);
   return instance;
 }

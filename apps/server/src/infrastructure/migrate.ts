@@ -3,7 +3,6 @@ import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import { ConfigError, formatRootCause } from './config/config';
 import { createJobLogger } from './jobs/jobs';
 import type { Logger } from './logger';
 import type { Database } from './database/connection';
@@ -14,9 +13,7 @@ const MIGRATION_DIRECTORY = path.join(path.dirname(PACKAGE_FILE), 'migrations');
 
 /** Holds an advisory lock, so that instances that start together migrate one at a time. */
 export async function migrateDatabase(database: Database, logger: Logger): Promise<void> {
-  const client = await database.$client.connect().catch((error: unknown) => {
-    throw new ConfigError(`Cannot connect to DATABASE_URL: ${formatRootCause(error)}`);
-  });
+  const client = await database.$client.connect();
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('wardroom_migrations'))");
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATION_DIRECTORY });
