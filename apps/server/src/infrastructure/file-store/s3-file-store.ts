@@ -1,10 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import { AwsClient } from 'aws4fetch';
-import { XMLBuilder, XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { Clock } from '../clock';
 import type { Config } from '../config/config';
 import { waitWithTimeout } from '../timeout';
+import { parseXml } from '../xml';
 import type { FileStore } from './file-store';
 import { ignoreMissingFile } from './stale-files';
 
@@ -14,7 +14,6 @@ const RETRY_COUNT = 3;
 /** `fetch` alone waits 5 minutes for the response headers. */
 export const RESPONSE_TIMEOUT_MS = MINUTE_MS;
 
-const xmlParser = new XMLParser({ parseTagValue: false, isArray: name => name === 'Upload' });
 const errorSchema = z.object({ Error: z.object({ Code: z.string() }) });
 const newUploadSchema = z.object({
   InitiateMultipartUploadResult: z.object({ UploadId: z.string() }),
@@ -47,7 +46,7 @@ class S3Error extends Error {
 
 /** Also rejects for an error in the body of a 200, which completing an upload can return. */
 async function parseResponse(response: Response): Promise<unknown> {
-  const document: unknown = xmlParser.parse(await response.text());
+  const document = await parseXml(await response.text());
   const errorCode = errorSchema.safeParse(document).data?.Error.Code;
   if (errorCode || !response.ok) throw new S3Error(response.status, errorCode);
   return document;
@@ -99,7 +98,7 @@ async function putObject(
   content: AsyncIterable<Buffer>,
 ): Promise<void> {
   let uploadId: string | undefined;
-  const parts: { PartNumber: string; ETag: string | null }[] = [];
+  const partElements: string[] = [];
   try {
     for await (const { bytes, isLast } of splitIntoParts(content)) {
       if (isLast && !uploadId) {
@@ -107,11 +106,12 @@ async function putObject(
         return;
       }
       uploadId ??= await createUpload(sendRequest, key);
-      const partNumber = String(parts.length + 1);
+      const partNumber = String(partElements.length + 1);
       const { headers } = await sendRequest('PUT', key, { uploadId, partNumber }, bytes);
-      parts.push({ PartNumber: partNumber, ETag: headers.get('ETag') });
+      const etag = headers.get('ETag');
+      partElements.push(`<Part><PartNumber>${partNumber}</PartNumber><ETag>${etag}</ETag></Part>`);
       if (isLast) {
-        const body = new XMLBuilder().build({ CompleteMultipartUpload: { Part: parts } });
+        const body = `<CompleteMultipartUpload>${partElements.join('')}</CompleteMultipartUpload>`;
         await parseResponse(await sendRequest('POST', key, { uploadId }, body));
       }
     }

@@ -2,10 +2,10 @@ import { getDefaultEndpoint } from '@wardroom/contracts/computers';
 import { AwsV4Signer } from 'aws4fetch';
 import { z } from 'zod';
 import type { Clock } from '../../../../infrastructure/clock';
+import { parseXml } from '../../../../infrastructure/xml';
 import { failureReasonSchema } from '../fields';
 import type { ProviderHttpClient, ProviderRequest, ResponseFormat } from '../http-client';
 import type { ProviderCredentials } from '../provider';
-import { parseXml } from './xml';
 
 const PRICING_REGION = 'us-east-1';
 

@@ -3,10 +3,11 @@ import { Parser } from 'htmlparser2';
 
 /** Takes about 1 ms to parse. */
 const CHUNK_LENGTH = 32_768;
-/** A page has 200 instances of about 200 elements each. */
+/** An EC2 page has 200 instances of about 200 elements each. */
 export const ELEMENT_MAX_COUNT = 200_000;
 export const ELEMENT_MAX_DEPTH = 32;
-const LIST_ELEMENT_NAMES = ['item', 'member'];
+/** The elements that repeat in the responses of EC2, CloudWatch and S3. */
+const LIST_ELEMENT_NAMES = ['item', 'member', 'Upload'];
 
 interface XmlElement {
   text: string;
