@@ -109,10 +109,3 @@ export async function listActivity(
     ...(await loadEvents(executor, request)),
   ]);
 }
-
-export async function recordComputerEvent(
-  executor: Executor,
-  event: typeof computerEvents.$inferInsert,
-): Promise<void> {
-  await executor.insert(computerEvents).values(event);
-}

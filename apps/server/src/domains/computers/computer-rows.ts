@@ -1,13 +1,9 @@
-import { canControlComputers, type Computer } from '@wardroom/contracts/computers';
+import { canControlComputers } from '@wardroom/contracts/computers';
 import type { TeamRole } from '@wardroom/contracts/teams';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
-import { recordAuditEvent, type AuditEvent } from '../../infrastructure/audit/audit-log';
 import type { Executor } from '../../infrastructure/database/connection';
-import type { ServerContext } from '../context';
 import { teamMembers, teams } from '../teams/tables';
-import { loadComputer } from './computer-views';
-import { publishComputerUpdates } from './events';
 import { computers, providerLinks, type ComputerRow, type ProviderLinkRow } from './tables';
 
 export interface ComputerRequest {
@@ -20,7 +16,7 @@ export interface LinkedComputer {
   link: ProviderLinkRow;
 }
 
-interface ComputerAccess extends LinkedComputer {
+export interface ComputerAccess extends LinkedComputer {
   teamName: string;
   role: TeamRole;
 }
@@ -72,54 +68,4 @@ export async function findLinkedComputer(
     .innerJoin(providerLinks, eq(providerLinks.id, computers.linkId))
     .where(eq(computers.id, computerId));
   return linkedComputer;
-}
-
-/** Every change to a computer or its actions holds this lock. Undefined when the row is deleted. */
-export async function lockComputer(
-  transaction: Executor,
-  computerId: string,
-): Promise<ComputerRow | undefined> {
-  const [computer] = await transaction
-    .select()
-    .from(computers)
-    .where(eq(computers.id, computerId))
-    .for('no key update');
-  return computer;
-}
-
-/** Writes a new revision of a locked computer, and sends it to the team on commit. */
-export async function updateComputer(
-  transaction: Executor,
-  computer: ComputerRow,
-  changes: Partial<ComputerRow>,
-  now: Date,
-): Promise<void> {
-  const revision = computer.revision + 1;
-  await transaction
-    .update(computers)
-    .set({ ...changes, revision, publishedRevision: revision, updatedAt: now })
-    .where(eq(computers.id, computer.id));
-  await publishComputerUpdates(transaction, computer.teamId, [computer.id]);
-}
-
-export function recordComputerAudit(
-  transaction: Executor,
-  { id, teamId }: ComputerRow,
-  event: Pick<AuditEvent, 'action' | 'actorId'>,
-  now: Date,
-): Promise<void> {
-  return recordAuditEvent(transaction, { ...event, subjectId: id, teamId, createdAt: now });
-}
-
-/** Runs a team member's change under the computer's lock, and resolves to the changed computer. */
-export async function changeComputer(
-  context: ServerContext,
-  request: ComputerRequest,
-  applyChange: (transaction: Executor, access: ComputerAccess) => Promise<void>,
-): Promise<Computer> {
-  await context.database.transaction(async transaction => {
-    await lockComputer(transaction, request.computerId);
-    await applyChange(transaction, await requireViewAccess(transaction, request));
-  });
-  return loadComputer(context, request.computerId);
 }

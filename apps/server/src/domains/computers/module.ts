@@ -4,14 +4,14 @@ import type { DomainModule } from '../domain-module';
 import { subscribeToAlerts } from './alerts/alert-views';
 import { subscribeToComputerUpdates } from './events';
 import { createProviderCache } from './links/provider-cache';
-import { deleteLinks } from './links/provider-links';
+import { deleteLinks } from './links/remove-link';
 import {
   destroyMemberSecrets,
   secretDestroyedMailJob,
   sendSecretDestroyedMail,
 } from './links/secrets';
+import { releaseMemberComputers } from './reservations/release-computers';
 import { reservations, startRequests } from './reservations/tables';
-import { releaseMemberComputers } from './reservations/user-data';
 import { deleteExpiredHistory } from './retention';
 import { createComputerRoutes } from './routes';
 import { providerLinks } from './tables';
@@ -20,7 +20,6 @@ import { startComputersWorker } from './worker';
 
 export function createComputersModule(serverContext: ServerContext): DomainModule {
   const context = { ...serverContext, providers: createProviderCache(serverContext) };
-  const { database, clock } = context;
   return {
     routes: createComputerRoutes(context),
     subscriptions: [
@@ -39,10 +38,10 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
       if (change.type === 'deleted') await deleteLinks(transaction, change.teamId);
       if (change.type !== 'member_left') return;
       await destroyMemberSecrets(transaction, context, change);
-      await releaseMemberComputers(transaction, change, clock.now());
+      await releaseMemberComputers(context, transaction, change);
     },
     tasks: createTask(secretDestroyedMailJob, notice => sendSecretDestroyedMail(context, notice)),
     startWorker: () => startComputersWorker(context),
-    deleteExpiredData: () => deleteExpiredHistory(database, clock.now()),
+    deleteExpiredData: () => deleteExpiredHistory(context.database, context.clock.now()),
   };
 }

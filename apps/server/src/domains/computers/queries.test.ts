@@ -7,9 +7,8 @@ import {
   advanceAndRunJobs,
   setUpComputersServer,
 } from '../../../../../test/server/computers-server';
-import { recordComputerEvent } from './activity';
 import { deleteExpiredHistory } from './retention';
-import { externalChanges } from './tables';
+import { computerEvents, externalChanges } from './tables';
 
 const server = await setUpComputersServer();
 
@@ -167,7 +166,8 @@ describe('activity', () => {
     const now = server.clock.now();
     const change = { computerId, kind: 'stopped', observedAt: now };
     await server.database.insert(externalChanges).values(Array(ACTIVITY_PAGE_SIZE).fill(change));
-    await recordComputerEvent(server.database, { computerId, kind: 'silenced', occurredAt: now });
+    const event = { computerId, kind: 'silenced', occurredAt: now };
+    await server.database.insert(computerEvents).values(event);
 
     const firstPage = await team.listActivity('render-02');
     const secondPage = await team.listActivity('render-02', { cursor: firstPage.nextCursor });

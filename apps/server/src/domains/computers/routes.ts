@@ -32,7 +32,8 @@ import { acknowledgeAlert, getAlert, listOpenAlerts, silenceComputer } from './a
 import type { ComputersContext } from './context';
 import { getCpuHistory, listSparklines } from './history/cpu-history';
 import { createLargeTeamCache } from './large-team-cache';
-import { linkProvider, removeProviderLink } from './links/provider-links';
+import { removeProviderLink } from './links/remove-link';
+import { linkProvider } from './links/save-link';
 import { listNotices } from './notices/notices';
 import { encodeComputerList, getComputerDetail } from './queries';
 import { endReservation, reserveComputer } from './reservations/reservations';

@@ -8,13 +8,13 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { ServerContext } from '../../context';
 import { raiseScheduleAlert } from '../alerts/raise-alert';
-import { lockComputer } from '../computer-rows';
 import {
   adoptStatus,
   fillMissingMetrics,
   observeStatus,
   type ComputerUpdate,
 } from '../computer-state';
+import { runWithComputerLock } from '../locked-computer';
 import type { ComputerStatus } from '../providers/provider';
 import { saveUpdates } from '../save-updates';
 import { computerActions, type ComputerActionRow, type ComputerRow } from '../tables';
@@ -80,23 +80,21 @@ function applyOutcome(
 export function finishAction(
   context: ServerContext,
   { id, computerId }: ComputerActionRow,
-  result: ActionResult,
+  { liveStatus, ...result }: ActionResult,
 ): Promise<void> {
-  const now = context.clock.now();
-  const { outcome, failureReason, isRequestedOnly } = result;
-  return context.database.transaction(async transaction => {
-    const computer = await lockComputer(transaction, computerId);
+  return runWithComputerLock(context, computerId, async locked => {
+    const { transaction, computer, now } = locked;
     const [action] = await transaction
       .update(computerActions)
-      .set({ outcome, failureReason, isRequestedOnly, finishedAt: now, nextCheckAt: null })
+      .set({ ...result, finishedAt: now, nextCheckAt: null })
       .where(matchPendingAction(id))
       .returning();
-    if (!computer || !action) return;
+    if (!action) return;
 
-    const update = applyOutcome(computer, action, result.liveStatus, now);
+    const update = applyOutcome(computer, action, liveStatus, now);
     await saveUpdates(transaction, computer.teamId, [update], now);
     const hasReachedState = update.current.state === ACTION_TRANSITIONS[action.kind].to;
     if (action.isScheduled && action.kind !== 'restart' && !hasReachedState)
-      await raiseScheduleAlert(transaction, context, computer, action.kind);
+      await raiseScheduleAlert(locked, action.kind);
   });
 }

@@ -1,14 +1,9 @@
 import type { Computer } from '@wardroom/contracts/computers';
-import {
-  lockComputer,
-  recordComputerAudit,
-  requireControlRole,
-  requireViewAccess,
-  type ComputerRequest,
-} from '../computer-rows';
+import { requireControlRole, requireViewAccess, type ComputerRequest } from '../computer-rows';
 import { fillMissingMetrics, observeStatus } from '../computer-state';
 import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
+import { recordComputerAudit, runWithComputerLock } from '../locked-computer';
 import { getResultOrNull, requireProviderResult } from '../providers/provider-error';
 import { saveUpdates } from '../save-updates';
 
@@ -17,7 +12,7 @@ export async function recheckComputer(
   context: ComputersContext,
   request: ComputerRequest,
 ): Promise<Computer> {
-  const { database, clock, providers } = context;
+  const { database, providers } = context;
   const { computer, link, role } = await requireViewAccess(database, request);
   requireControlRole(role);
   if (computer.state !== 'error') return loadComputer(context, computer.id);
@@ -29,19 +24,13 @@ export async function recheckComputer(
       : await requireProviderResult(statusRequest);
   if (!liveStatus) return loadComputer(context, computer.id);
 
-  await database.transaction(async transaction => {
-    const previous = await lockComputer(transaction, computer.id);
-    if (previous?.state !== 'error') return;
-    const now = clock.now();
+  await runWithComputerLock(context, computer.id, async locked => {
+    const { transaction, computer: previous, now } = locked;
+    if (previous.state !== 'error') return;
     const update = observeStatus(previous, fillMissingMetrics(liveStatus, previous), now);
     update.current.liveObservedAt = now;
     await saveUpdates(transaction, computer.teamId, [update], now);
-    await recordComputerAudit(
-      transaction,
-      computer,
-      { action: 'computer.rechecked', actorId: request.userId },
-      now,
-    );
+    await recordComputerAudit(locked, 'computer.rechecked', request.userId);
   });
   return loadComputer(context, computer.id);
 }

@@ -13,6 +13,7 @@ import {
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
 import { auditEvents } from '../../../infrastructure/audit/tables';
+import { runWithComputerLock } from '../locked-computer';
 import { beginAction } from './run-action';
 import { ACTION_LEASE_MS } from './track-action';
 
@@ -220,11 +221,9 @@ describe('when the provider does not confirm a Stop', () => {
 it('never sends an action whose instance died after the commit', async () => {
   const { team, provider } = await createLinkedTeam(server);
   const { id: computerId } = await team.getComputer('render-02');
-  const request = { computerId, actorId: team.admin.id, command: 'start' };
+  const request = { actorId: team.admin.id, command: 'start' };
 
-  await server.database.transaction(transaction =>
-    beginAction(transaction, request, server.clock.now()),
-  );
+  await runWithComputerLock(server.context, computerId, locked => beginAction(locked, request));
   await advanceAndRunJobs(server, ACTION_LEASE_MS);
 
   expect(provider.countRequests(START_REQUEST)).toBe(0);

@@ -7,22 +7,24 @@ import {
 } from '@wardroom/contracts/computers';
 import { AppError } from '../../../infrastructure/app-error';
 import { addMilliseconds } from '../../../infrastructure/clock';
-import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import {
   findLinkedComputer,
-  lockComputer,
-  recordComputerAudit,
   requireControllableLink,
   requireControlRole,
   requireViewAccess,
-  updateComputer,
   type ComputerRequest,
   type LinkedComputer,
 } from '../computer-rows';
 import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
 import { lockLink, markLinkFailing } from '../links/link-rows';
+import {
+  publishRevision,
+  recordComputerAudit,
+  runWithComputerLock,
+  type LockedComputer,
+} from '../locked-computer';
 import { catchProviderError, getResultOrNull, ProviderError } from '../providers/provider-error';
 import { notifyHolderOfAction } from '../reservations/reservations';
 import { computerActions, type ComputerActionRow } from '../tables';
@@ -30,7 +32,6 @@ import { finishAction } from './finish-action';
 import { ACTION_LEASE_MS, markUnconfirmed, scheduleActionCheck } from './track-action';
 
 interface ActionRequest {
-  computerId: string;
   actorId: string;
   command: ActionCommand;
   isScheduled?: boolean;
@@ -57,27 +58,18 @@ function requireActionAllowed(
     throw new AppError('invalid_computer_state', `cannot ${command} in state ${state}`);
 }
 
-/**
- * A compare-and-set on the computer's state: of concurrent actions, one succeeds, and the others
- * throw before they write. Call `sendAction` after the commit.
- */
+/** The caller has checked the computer's state under its lock. Call `sendAction` after the commit. */
 export async function beginAction(
-  transaction: Executor,
-  { computerId, actorId, command, isScheduled }: ActionRequest,
-  now: Date,
+  locked: LockedComputer,
+  { actorId, command, isScheduled }: ActionRequest,
 ): Promise<ComputerActionRow> {
-  await lockComputer(transaction, computerId);
-  const target = await findLinkedComputer(transaction, computerId);
-  if (!target || target.computer.hiddenAt)
-    throw new AppError('not_found', `computer ${computerId} does not exist`);
-  requireActionAllowed(target, command, now);
-
+  const { transaction, computer, now } = locked;
   const isForced = command === 'force-stop';
   const kind = isForced ? 'stop' : command;
   const action = await transaction
     .insert(computerActions)
     .values({
-      computerId,
+      computerId: computer.id,
       actorId,
       kind,
       isForced,
@@ -91,14 +83,10 @@ export async function beginAction(
     .then(getFirstRow);
   const state = ACTION_TRANSITIONS[kind].during;
   const changes = { state, errorReason: null, isActionPending: true, lastActionId: action.id };
-  await updateComputer(transaction, target.computer, changes, now);
-  await notifyHolderOfAction(transaction, target.computer, action);
-  await recordComputerAudit(
-    transaction,
-    target.computer,
-    { action: `computer.${isForced ? 'force_stop' : kind}_requested`, actorId },
-    now,
-  );
+  await publishRevision(locked, changes);
+  await notifyHolderOfAction(locked, action);
+  const auditAction = `computer.${isForced ? 'force_stop' : kind}_requested` as const;
+  await recordComputerAudit(locked, auditAction, actorId);
   return action;
 }
 
@@ -146,17 +134,18 @@ export async function sendAction(
   await scheduleActionCheck(context, target.link, acceptedAction, action.startedAt);
 }
 
+/** A compare-and-set on the computer's state: of concurrent actions, all but one throw. */
 export async function runComputerAction(
   context: ComputersContext,
-  { computerId, userId }: ComputerRequest,
+  request: ComputerRequest,
   command: ActionCommand,
 ): Promise<Computer> {
-  const { database, clock } = context;
-  const { role } = await requireViewAccess(database, { computerId, userId });
-  requireControlRole(role);
-  const action = await database.transaction(transaction =>
-    beginAction(transaction, { computerId, actorId: userId, command }, clock.now()),
-  );
-  await sendAction(context, action);
-  return loadComputer(context, computerId);
+  const action = await runWithComputerLock(context, request.computerId, async locked => {
+    const access = await requireViewAccess(locked.transaction, request);
+    requireControlRole(access.role);
+    requireActionAllowed(access, command, locked.now);
+    return beginAction(locked, { actorId: request.userId, command });
+  });
+  if (action) await sendAction(context, action);
+  return loadComputer(context, request.computerId);
 }

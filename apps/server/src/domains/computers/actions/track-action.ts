@@ -4,8 +4,9 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
-import { findLinkedComputer, lockComputer, updateComputer } from '../computer-rows';
+import { findLinkedComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
+import { publishRevision, runWithComputerLock } from '../locked-computer';
 import { getActionCheckIntervalMs } from '../polling/intervals';
 import { PROVIDER_ADAPTERS } from '../providers/adapters';
 import { PROVIDER_TIMEOUT_MS } from '../providers/http-client';
@@ -57,18 +58,13 @@ export async function expediteActionChecks(
     .where(and(matchAnyId(computerActions.computerId, computerIds), isNotClaimed));
 }
 
-export function markUnconfirmed(
-  { database, clock }: ServerContext,
-  action: ComputerActionRow,
-): Promise<void> {
-  return database.transaction(async transaction => {
-    const computer = await lockComputer(transaction, action.computerId);
-    if (!computer) return;
-    await transaction
+export function markUnconfirmed(context: ServerContext, action: ComputerActionRow): Promise<void> {
+  return runWithComputerLock(context, action.computerId, async locked => {
+    await locked.transaction
       .update(computerActions)
       .set({ isUnconfirmed: true })
       .where(matchPendingAction(action.id));
-    await updateComputer(transaction, computer, {}, clock.now());
+    await publishRevision(locked);
   });
 }
 

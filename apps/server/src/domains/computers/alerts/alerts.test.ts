@@ -16,6 +16,7 @@ import {
 } from '../../../../../../test/server/computers-server';
 import { beginAction, sendAction } from '../actions/run-action';
 import { createProviderCache } from '../links/provider-cache';
+import { runWithComputerLock } from '../locked-computer';
 import { LISTING_MAX_LAG_MS } from '../providers/provider';
 import { alerts } from '../tables';
 
@@ -302,8 +303,10 @@ describe('a failing link', () => {
 it('raises an alert when a scheduled start times out', async () => {
   const { team } = await createLinkedTeam(server);
   const { id: computerId } = await team.getComputer('qa-windows');
-  const request = { computerId, actorId: team.admin.id, command: 'start', isScheduled: true };
-  const action = await beginAction(server.database, request, server.clock.now());
+  const request = { actorId: team.admin.id, command: 'start', isScheduled: true };
+  const action = await runWithComputerLock(server.context, computerId, locked =>
+    beginAction(locked, request),
+  );
   await sendAction({ ...server.context, providers: createProviderCache(server.context) }, action);
 
   await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);

@@ -5,16 +5,15 @@ import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { Executor } from '../../../infrastructure/database/connection';
 import type { ServerContext } from '../../context';
+import { selectTeamIds } from '../../discovery/contacts';
 import { requireTeamRole } from '../../teams/membership';
-import { teamMembers } from '../../teams/tables';
-import { recordComputerEvent } from '../activity';
+import { requireControlRole, type ComputerRequest } from '../computer-rows';
 import {
   changeComputer,
+  publishRevision,
   recordComputerAudit,
-  requireControlRole,
-  updateComputer,
-  type ComputerRequest,
-} from '../computer-rows';
+  recordComputerEvent,
+} from '../locked-computer';
 import { alerts, providerLinks } from '../tables';
 import { isOpen, loadAlerts, publishAlerts } from './alert-views';
 
@@ -24,11 +23,7 @@ interface AlertRequest {
 }
 
 function matchUserTeams(executor: Executor, userId: string): SQL {
-  const teamIds = executor
-    .select({ teamId: teamMembers.teamId })
-    .from(teamMembers)
-    .where(eq(teamMembers.userId, userId));
-  return inArray(providerLinks.teamId, teamIds);
+  return inArray(providerLinks.teamId, selectTeamIds(executor, userId));
 }
 
 export async function listOpenAlerts(
@@ -83,14 +78,12 @@ export function silenceComputer(
   request: ComputerRequest,
   isSilenced: boolean,
 ): Promise<Computer> {
-  const { computerId, userId: actorId } = request;
-  return changeComputer(context, request, async (transaction, { computer, role }) => {
+  return changeComputer(context, request, async (locked, { role }) => {
     requireControlRole(role);
-    if (computer.isSilenced === isSilenced) return;
-    const now = context.clock.now();
+    if (locked.computer.isSilenced === isSilenced) return;
     const kind = isSilenced ? 'silenced' : 'unsilenced';
-    await updateComputer(transaction, computer, { isSilenced }, now);
-    await recordComputerEvent(transaction, { computerId, kind, actorId, occurredAt: now });
-    await recordComputerAudit(transaction, computer, { action: `computer.${kind}`, actorId }, now);
+    await publishRevision(locked, { isSilenced });
+    await recordComputerEvent(locked, kind, request.userId);
+    await recordComputerAudit(locked, `computer.${kind}`, request.userId);
   });
 }

@@ -5,8 +5,9 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
+import type { LockedComputer } from '../locked-computer';
 import { lockTeamConversation, postTeamMessage } from '../notices/notices';
-import { alertComputers, alerts, type ComputerRow } from '../tables';
+import { alertComputers, alerts } from '../tables';
 import { formatAlertTitle } from './alert-mail';
 import { isOpen, loadAlerts, publishAlerts } from './alert-views';
 import { enqueueAlertMails, MAIL_BATCH_DELAY_MS } from './mail-queue';
@@ -41,26 +42,18 @@ export async function raiseAlert(
 
 /** A link's scheduled actions that fail before the first one's e-mail is sent share its alert. */
 export async function raiseScheduleAlert(
-  transaction: Executor,
-  context: ServerContext,
-  { id, teamId, linkId, isSilenced }: ComputerRow,
+  { context, transaction, computer, now }: LockedComputer,
   action: 'start' | 'stop',
 ): Promise<void> {
+  const { id, teamId, linkId, isSilenced } = computer;
   if (isSilenced) return;
   const kind = `scheduled_${action}_failed` as const;
-  const batchStart = addMilliseconds(context.clock.now(), -MAIL_BATCH_DELAY_MS);
+  const isRecent = gt(alerts.raisedAt, addMilliseconds(now, -MAIL_BATCH_DELAY_MS));
   await lockTeamConversation(transaction, teamId);
   const [alert] = await transaction
     .select({ id: alerts.id })
     .from(alerts)
-    .where(
-      and(
-        eq(alerts.linkId, linkId),
-        eq(alerts.kind, kind),
-        gt(alerts.raisedAt, batchStart),
-        isOpen,
-      ),
-    )
+    .where(and(eq(alerts.linkId, linkId), eq(alerts.kind, kind), isRecent, isOpen))
     // A locked alert is being acknowledged or resolved.
     .for('no key update', { skipLocked: true });
   if (!alert) {

@@ -11,13 +11,9 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import { getFirstRow, matchAnyId } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
 import { requireTeamRole } from '../../teams/membership';
-import {
-  lockComputer,
-  requireViewAccess,
-  type ComputerRequest,
-  type LinkedComputer,
-} from '../computer-rows';
+import { requireViewAccess, type ComputerRequest, type LinkedComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
+import { runWithComputerLock } from '../locked-computer';
 import { hasListedMetrics } from '../polling/intervals';
 import { getResultOrNull } from '../providers/provider-error';
 import { computers, cpuHistories } from '../tables';
@@ -36,10 +32,11 @@ function toSamples(cpuPcts: (number | null)[], { startMs, intervalMs }: TimeGrid
 
 /** Serves the last copy while it is fresh, while the link is failing, and when the request fails. */
 async function getProviderSamples(
-  { database, clock, providers }: ComputersContext,
+  context: ComputersContext,
   { computer, link }: LinkedComputer,
   grid: TimeGrid,
 ): Promise<CpuSample[]> {
+  const { database, clock, providers } = context;
   const [cached] = await database
     .select()
     .from(cpuHistories)
@@ -56,10 +53,9 @@ async function getProviderSamples(
 
   const samples =
     metrics.samples.length > 0 ? toSamples(resampleCpu(metrics.samples, grid), grid) : [];
-  await database.transaction(async transaction => {
+  await runWithComputerLock(context, computer.id, async ({ transaction }) => {
     // A lost copy is fetched again, so the response does not wait for the disk.
     await transaction.execute(sql`SET LOCAL synchronous_commit = off`);
-    if (!(await lockComputer(transaction, computer.id))) return;
     await transaction
       .insert(cpuHistories)
       .values({ computerId: computer.id, samples, fetchedAt: now })

@@ -1,10 +1,12 @@
 import { HOUR_MS } from '@wardroom/contracts/common';
 import {
   COMPUTERS_PER_TEAM_MAX_COUNT,
+  getDefaultEndpoint,
   LINK_ATTEMPTS_PER_HOUR,
   LINK_MANAGER_ROLES,
   LINKS_PER_TEAM_MAX_COUNT,
   type ProviderLink,
+  type ProviderLinkInput,
 } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
@@ -12,6 +14,7 @@ import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { Executor } from '../../../infrastructure/database/connection';
 import type { Keyring } from '../../../infrastructure/encryption/keyring';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
+import { normalizeEndpoint } from '../../../infrastructure/http/endpoint-policy';
 import { enforceRateLimit } from '../../../infrastructure/rate-limits/rate-limits';
 import type { ServerContext } from '../../context';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
@@ -48,6 +51,16 @@ interface LinkChange {
   credentials: Required<ProviderCredentials>;
   /** False when the secret and its destination are the stored ones. */
   hasNewSecret: boolean;
+}
+
+/** Gives every kind of provider the same fields. */
+function normalizeInput(body: ProviderLinkInput): LinkInput {
+  const input =
+    body.kind === 'ec2'
+      ? { ...body, token: body.secretAccessKey }
+      : { ...body, region: null, accessKeyId: null, isMetricsEnabled: true };
+  const endpoint = body.endpoint ?? getDefaultEndpoint(body.kind, input.region) ?? '';
+  return { ...input, endpoint: normalizeEndpoint(endpoint) };
 }
 
 /** Merges `input` with the stored link, and checks what needs no provider request. */
@@ -111,13 +124,16 @@ function requireComputerCapacity({ otherLinks }: LinkChange, listing: ConfirmedL
     throw new AppError('computer_limit_reached', `the team would have ${computerCount} computers`);
 }
 
-export async function testAndSaveLink(
+/** Tests the link, then creates or edits it. */
+export async function linkProvider(
   context: ServerContext,
   request: LinkRequest,
-  input: LinkInput,
+  body: ProviderLinkInput,
 ): Promise<ProviderLink> {
   const { database, keyring, clock } = context;
   const { teamId, linkId, userId } = request;
+  await requireTeamRole(database, teamId, userId, LINK_MANAGER_ROLES);
+  const input = normalizeInput(body);
   const testedChange = await prepareChange(database, keyring, request, input);
   const { listing, isViewOnly } = await testCredentials(context, request, testedChange.credentials);
 

@@ -13,7 +13,8 @@ import type { ServerContext } from '../../context';
 import { listTeamMemberIds } from '../../teams/membership';
 import { teamMembers } from '../../teams/tables';
 import { computerName } from '../computer-views';
-import { computers, type ComputerRow } from '../tables';
+import type { LockedComputer } from '../locked-computer';
+import { computers } from '../tables';
 import { computerNotices } from './tables';
 
 type NoticeRow = typeof computerNotices.$inferSelect;
@@ -40,10 +41,8 @@ export async function postTeamMessage(
 }
 
 export async function sendNotice(
-  transaction: Executor,
-  { id: computerId, teamId }: ComputerRow,
+  { transaction, computer: { id: computerId, teamId }, now }: LockedComputer,
   notice: NewNotice,
-  now: Date,
 ): Promise<void> {
   const expiresAt = addMilliseconds(now, NOTICE_LIFETIME_MS);
   await transaction

@@ -3,11 +3,11 @@ import { HISTORY_RANGES } from '@wardroom/contracts/computers';
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { lockComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
 import { appendAverages } from '../history/averages';
 import { trackSampledCpu } from '../history/cpu-tracking';
 import { createGrid, resampleCpu, SPARKLINE_RANGE } from '../history/resample';
+import { runWithComputerLock } from '../locked-computer';
 import type { ComputerProvider, MetricSample } from '../providers/provider';
 import { catchProviderError, getResultOrNull, ProviderError } from '../providers/provider-error';
 import { saveUpdates } from '../save-updates';
@@ -68,11 +68,11 @@ function getCurrentValue(
 }
 
 async function readMetrics(
-  { database, clock }: ComputersContext,
+  context: ComputersContext,
   provider: ComputerProvider,
   computer: ComputerRow,
 ): Promise<void> {
-  const now = clock.now();
+  const now = context.clock.now();
   const earliestMs = now.getTime() - HISTORY_RANGES.day.durationMs;
   const startMs = Math.max(
     earliestMs,
@@ -83,9 +83,7 @@ async function readMetrics(
   // After a failure the values are unknown, so the previous ones are cleared.
   const { samples, ...missingReasons } = result instanceof ProviderError ? { samples: [] } : result;
 
-  await database.transaction(async transaction => {
-    const previous = await lockComputer(transaction, computer.id);
-    if (!previous) return;
+  await runWithComputerLock(context, computer.id, async ({ transaction, computer: previous }) => {
     const current = {
       ...previous,
       ...missingReasons,
@@ -99,22 +97,18 @@ async function readMetrics(
 }
 
 async function readPastHour(
-  { database, clock }: ComputersContext,
+  context: ComputersContext,
   provider: ComputerProvider,
   computer: ComputerRow,
 ): Promise<void> {
-  const grid = createGrid(SPARKLINE_RANGE, clock.now());
+  const now = context.clock.now();
+  const grid = createGrid(SPARKLINE_RANGE, now);
   const { startMs } = grid;
-  const { samples } = await provider.getMetrics(computer, {
-    startMs,
-    endMs: clock.now().getTime(),
-  });
-  await database.transaction(async transaction => {
-    if (!(await lockComputer(transaction, computer.id))) return;
-    await appendAverages(transaction, [
-      { computerId: computer.id, startMs, cpuPcts: resampleCpu(samples, grid) },
-    ]);
-  });
+  const { samples } = await provider.getMetrics(computer, { startMs, endMs: now.getTime() });
+  const series = { computerId: computer.id, startMs, cpuPcts: resampleCpu(samples, grid) };
+  await runWithComputerLock(context, computer.id, ({ transaction }) =>
+    appendAverages(transaction, [series]),
+  );
 }
 
 async function readAddresses(

@@ -7,22 +7,21 @@ import {
 import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { addMilliseconds } from '../../../infrastructure/clock';
-import type { Executor } from '../../../infrastructure/database/connection';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import { enforceRateLimit } from '../../../infrastructure/rate-limits/rate-limits';
 import type { ServerContext } from '../../context';
-import { recordComputerEvent } from '../activity';
+import { requireControlRole, type ComputerRequest } from '../computer-rows';
+import { getComputerName } from '../computer-views';
 import {
   changeComputer,
-  lockComputer,
-  requireControlRole,
-  updateComputer,
-  type ComputerRequest,
-} from '../computer-rows';
-import { getComputerName } from '../computer-views';
+  publishRevision,
+  recordComputerEvent,
+  runWithComputerLock,
+  type LockedComputer,
+} from '../locked-computer';
 import { postTeamMessage, sendNotice } from '../notices/notices';
 import { schedules } from '../schedules/tables';
-import type { ComputerActionRow, ComputerRow } from '../tables';
+import type { ComputerActionRow } from '../tables';
 import { reservations, type ReservationRow } from './tables';
 
 type ReservationRequest = ComputerRequest & { reservationId: string };
@@ -30,66 +29,46 @@ type NewReservation = ReservationInput & Pick<ReservationRow, 'id' | 'holderId' 
 
 export const EXPIRY_LEASE_MS = 20 * SECOND_MS;
 
-export async function findReservation(
-  executor: Executor,
-  computerId: string,
-): Promise<ReservationRow | undefined> {
-  const [reservation] = await executor
+export async function findReservation(locked: LockedComputer): Promise<ReservationRow | undefined> {
+  const [reservation] = await locked.transaction
     .select()
     .from(reservations)
-    .where(eq(reservations.computerId, computerId));
+    .where(eq(reservations.computerId, locked.computer.id));
   return reservation;
 }
 
-export async function isReservedByOther(
-  executor: Executor,
-  { computerId, userId }: ComputerRequest,
-): Promise<boolean> {
-  const reservation = await findReservation(executor, computerId);
+export async function isReservedByOther(locked: LockedComputer, userId: string): Promise<boolean> {
+  const reservation = await findReservation(locked);
   return reservation !== undefined && reservation.holderId !== userId;
 }
 
 /** Also limits the rate, because each reservation and start request posts a message. */
-export async function requireReservable(
-  transaction: Executor,
-  request: ComputerRequest,
-  now: Date,
-): Promise<void> {
-  if (await isReservedByOther(transaction, request))
-    throw new AppError('computer_reserved', `computer ${request.computerId} has another holder`);
-  const limit = {
-    key: `reservations:${request.userId}`,
-    maxCount: RESERVATIONS_PER_HOUR,
-    windowMs: HOUR_MS,
-  };
-  await enforceRateLimit(transaction, limit, now);
+export async function requireReservable(locked: LockedComputer, userId: string): Promise<void> {
+  if (await isReservedByOther(locked, userId))
+    throw new AppError('computer_reserved', `computer ${locked.computer.id} has another holder`);
+  const key = `reservations:${userId}`;
+  const limit = { key, maxCount: RESERVATIONS_PER_HOUR, windowMs: HOUR_MS };
+  await enforceRateLimit(locked.transaction, limit, locked.now);
 }
 
 /** Publishes the change, and lets the schedule postpone or resume its stop. */
-async function publishReservationChange(
-  transaction: Executor,
-  computer: ComputerRow,
-  now: Date,
-): Promise<void> {
-  await updateComputer(transaction, computer, {}, now);
-  await transaction
+async function publishReservationChange(locked: LockedComputer): Promise<void> {
+  await publishRevision(locked);
+  await locked.transaction
     .update(schedules)
-    .set({ nextCheckAt: now })
-    .where(eq(schedules.computerId, computer.id));
+    .set({ nextCheckAt: locked.now })
+    .where(eq(schedules.computerId, locked.computer.id));
 }
 
-/** Replaces the reservation of a locked computer, and resolves to its end. */
+/** Replaces the computer's reservation, and resolves to its end. */
 export async function writeReservation(
-  context: ServerContext,
-  transaction: Executor,
-  computer: ComputerRow,
+  locked: LockedComputer,
   { id, holderId, starterId, durationMinutes, note }: NewReservation,
 ): Promise<Date> {
-  const now = context.clock.now();
-  const computerId = computer.id;
+  const { context, transaction, computer, now } = locked;
   const [previous] = await transaction
     .delete(reservations)
-    .where(eq(reservations.computerId, computerId))
+    .where(eq(reservations.computerId, computer.id))
     .returning();
   const startedAt = previous?.id === id ? previous.startedAt : now;
   const endsAt = addMilliseconds(startedAt, durationMinutes * MINUTE_MS);
@@ -97,7 +76,7 @@ export async function writeReservation(
     .insert(reservations)
     .values({
       id,
-      computerId,
+      computerId: computer.id,
       holderId,
       starterId: starterId ?? previous?.starterId,
       encryptedNote: encryptText(context.keyring, note, id),
@@ -108,16 +87,11 @@ export async function writeReservation(
     .onConflictDoNothing();
   if (rowCount === 0)
     throw new AppError('invalid_request', `reservationId ${id} is already in use`);
-  await publishReservationChange(transaction, computer, now);
+  await publishReservationChange(locked);
   if (previous?.endsAt.getTime() === endsAt.getTime()) return endsAt;
 
   const computerName = getComputerName(computer);
-  await recordComputerEvent(transaction, {
-    computerId,
-    kind: 'reserved',
-    actorId: holderId,
-    occurredAt: now,
-  });
+  await recordComputerEvent(locked, 'reserved', holderId);
   await postTeamMessage(context, transaction, computer.teamId, {
     event: {
       kind: 'computer_reserved',
@@ -130,26 +104,16 @@ export async function writeReservation(
   return endsAt;
 }
 
-/** Ends the reservation of a locked computer. `actorId` is null when it expired. */
+/** `actorId` is null when the reservation expired. */
 export async function deleteReservation(
-  transaction: Executor,
-  computer: ComputerRow,
+  locked: LockedComputer,
+  { id, holderId, starterId }: ReservationRow,
   actorId: string | null,
-  now: Date,
 ): Promise<void> {
-  const [reservation] = await transaction
-    .delete(reservations)
-    .where(eq(reservations.computerId, computer.id))
-    .returning();
-  await publishReservationChange(transaction, computer, now);
-  const recipientId = reservation?.starterId;
-  if (recipientId && recipientId !== actorId && computer.state === 'running')
-    await sendNotice(
-      transaction,
-      computer,
-      { kind: 'stop_reminder', recipientId, actorId: reservation.holderId },
-      now,
-    );
+  await locked.transaction.delete(reservations).where(eq(reservations.id, id));
+  await publishReservationChange(locked);
+  if (starterId && starterId !== actorId && locked.computer.state === 'running')
+    await sendNotice(locked, { kind: 'stop_reminder', recipientId: starterId, actorId: holderId });
 }
 
 export function reserveComputer(
@@ -157,10 +121,10 @@ export function reserveComputer(
   request: ReservationRequest,
   input: ReservationInput,
 ): Promise<Computer> {
-  return changeComputer(context, request, async (transaction, { computer }) => {
-    await requireReservable(transaction, request, context.clock.now());
-    const identity = { id: request.reservationId, holderId: request.userId, starterId: null };
-    await writeReservation(context, transaction, computer, { ...input, ...identity });
+  const { reservationId: id, userId: holderId } = request;
+  return changeComputer(context, request, async locked => {
+    await requireReservable(locked, holderId);
+    await writeReservation(locked, { ...input, id, holderId, starterId: null });
   });
 }
 
@@ -168,30 +132,19 @@ export function endReservation(
   context: ServerContext,
   request: ReservationRequest,
 ): Promise<Computer> {
-  const { computerId, reservationId, userId: actorId } = request;
-  return changeComputer(context, request, async (transaction, { computer, role }) => {
-    const reservation = await findReservation(transaction, computerId);
+  const { reservationId, userId: actorId } = request;
+  return changeComputer(context, request, async (locked, { computer, role }) => {
+    const reservation = await findReservation(locked);
     if (reservation?.id !== reservationId) return;
-    const isHolder = reservation.holderId === actorId;
-    if (!isHolder) requireControlRole(role);
-
-    const now = context.clock.now();
-    await deleteReservation(transaction, computer, actorId, now);
-    await recordComputerEvent(transaction, {
-      computerId,
-      kind: 'reservation_ended',
-      actorId,
-      occurredAt: now,
-    });
-    if (!isHolder)
-      await sendNotice(
-        transaction,
-        computer,
-        { kind: 'reservation_revoked', recipientId: reservation.holderId, actorId },
-        now,
-      );
+    const { holderId } = reservation;
+    if (holderId !== actorId) {
+      requireControlRole(role);
+      await sendNotice(locked, { kind: 'reservation_revoked', recipientId: holderId, actorId });
+    }
+    await deleteReservation(locked, reservation, actorId);
+    await recordComputerEvent(locked, 'reservation_ended', actorId);
     const computerName = getComputerName(computer);
-    await postTeamMessage(context, transaction, computer.teamId, {
+    await postTeamMessage(context, locked.transaction, computer.teamId, {
       event: { kind: 'reservation_ended', actorId, computerName },
       body: `${computerName} is no longer reserved`,
     });
@@ -200,30 +153,19 @@ export function endReservation(
 
 /** Notifies the reservation's holder of another user's Stop or Restart. */
 export async function notifyHolderOfAction(
-  transaction: Executor,
-  computer: ComputerRow,
-  { kind, actorId, startedAt }: ComputerActionRow,
+  locked: LockedComputer,
+  { kind, actorId }: ComputerActionRow,
 ): Promise<void> {
   if (kind === 'start') return;
-  const recipientId = (await findReservation(transaction, computer.id))?.holderId;
+  const recipientId = (await findReservation(locked))?.holderId;
   if (recipientId && recipientId !== actorId)
-    await sendNotice(
-      transaction,
-      computer,
-      { kind: `${kind}_requested`, recipientId, actorId },
-      startedAt,
-    );
+    await sendNotice(locked, { kind: `${kind}_requested`, recipientId, actorId });
 }
 
-export function expireReservation(
-  { database, clock }: ServerContext,
-  computerId: string,
-): Promise<void> {
-  return database.transaction(async transaction => {
-    const computer = await lockComputer(transaction, computerId);
-    const reservation = await findReservation(transaction, computerId);
-    const now = clock.now();
-    if (computer && reservation && reservation.endsAt <= now)
-      await deleteReservation(transaction, computer, null, now);
+export function expireReservation(context: ServerContext, computerId: string): Promise<void> {
+  return runWithComputerLock(context, computerId, async locked => {
+    const reservation = await findReservation(locked);
+    if (reservation && reservation.endsAt <= locked.now)
+      await deleteReservation(locked, reservation, null);
   });
 }

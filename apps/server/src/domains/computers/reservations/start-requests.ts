@@ -7,21 +7,23 @@ import {
 import { and, eq, lte, not, or, type SQL } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { addMilliseconds } from '../../../infrastructure/clock';
-import type { Executor } from '../../../infrastructure/database/connection';
 import { decryptText, encryptText } from '../../../infrastructure/encryption/text-cipher';
 import type { ServerContext } from '../../context';
 import {
-  changeComputer,
-  lockComputer,
   requireControllableLink,
   requireControlRole,
   requireViewAccess,
-  updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
 import { getComputerName } from '../computer-views';
+import {
+  changeComputer,
+  publishRevision,
+  runWithComputerLock,
+  type LockedComputer,
+} from '../locked-computer';
 import { postTeamMessage, sendNotice } from '../notices/notices';
-import { computerActions, computers, externalChanges, type ComputerRow } from '../tables';
+import { computerActions, computers, externalChanges } from '../tables';
 import { isReservedByOther, requireReservable, writeReservation } from './reservations';
 import { reservations, startRequests, type StartRequestRow } from './tables';
 import { loadStartRequests } from './views';
@@ -30,30 +32,24 @@ type RequestParams = ComputerRequest & { requestId: string };
 
 const REQUEST_BATCH_SIZE = 100;
 
-function matchPendingRequest(computerId: string): SQL | undefined {
-  return and(eq(startRequests.computerId, computerId), eq(startRequests.state, 'pending'));
+function matchPendingRequest({ computer }: LockedComputer): SQL | undefined {
+  return and(eq(startRequests.computerId, computer.id), eq(startRequests.state, 'pending'));
 }
 
 export async function findPendingRequest(
-  executor: Executor,
-  computerId: string,
+  locked: LockedComputer,
 ): Promise<StartRequestRow | undefined> {
-  const [request] = await executor
-    .select()
-    .from(startRequests)
-    .where(matchPendingRequest(computerId));
+  const isPending = matchPendingRequest(locked);
+  const [request] = await locked.transaction.select().from(startRequests).where(isPending);
   return request;
 }
 
-/** Changes the pending request of a locked computer. */
 export async function updatePendingRequest(
-  transaction: Executor,
-  computer: ComputerRow,
+  locked: LockedComputer,
   changes: Partial<StartRequestRow>,
-  now: Date,
 ): Promise<void> {
-  await transaction.update(startRequests).set(changes).where(matchPendingRequest(computer.id));
-  await updateComputer(transaction, computer, {}, now);
+  await locked.transaction.update(startRequests).set(changes).where(matchPendingRequest(locked));
+  await publishRevision(locked);
 }
 
 export function requestStart(
@@ -63,8 +59,8 @@ export function requestStart(
 ): Promise<Computer> {
   const { computerId, requestId, userId } = params;
   const terms = { durationMinutes, encryptedNote: encryptText(context.keyring, note, requestId) };
-  return changeComputer(context, params, async (transaction, { computer, link }) => {
-    const now = context.clock.now();
+  return changeComputer(context, params, async (locked, { link }) => {
+    const { transaction, computer, now } = locked;
     const [repeated] = await transaction
       .select()
       .from(startRequests)
@@ -72,20 +68,16 @@ export function requestStart(
     if (repeated) {
       if (repeated.requesterId !== userId || repeated.computerId !== computerId)
         throw new AppError('invalid_request', `requestId ${requestId} is already in use`);
-      if (repeated.state === 'pending')
-        await updatePendingRequest(transaction, computer, terms, now);
+      if (repeated.state === 'pending') await updatePendingRequest(locked, terms);
       return;
     }
 
     requireControllableLink(link);
     if (computer.state !== 'stopped')
-      throw new AppError(
-        'invalid_computer_state',
-        `cannot request a start in state ${computer.state}`,
-      );
-    if (await findPendingRequest(transaction, computerId))
+      throw new AppError('invalid_computer_state', `cannot start in state ${computer.state}`);
+    if (await findPendingRequest(locked))
       throw new AppError('start_already_requested', `computer ${computerId} has a pending request`);
-    await requireReservable(transaction, params, now);
+    await requireReservable(locked, userId);
 
     const expiresAt = addMilliseconds(now, START_REQUEST_LIFETIME_MS);
     await transaction.insert(startRequests).values({
@@ -96,7 +88,7 @@ export function requestStart(
       expiresAt,
       ...terms,
     });
-    await updateComputer(transaction, computer, {}, now);
+    await publishRevision(locked);
     await postTeamMessage(context, transaction, computer.teamId, {
       event: { kind: 'start_requested', actorId: userId, computerId, requestId },
       body: `Asked to start ${getComputerName(computer)}`,
@@ -111,9 +103,8 @@ export async function getStartRequest(
 ): Promise<StartRequest> {
   const { computerId, requestId } = params;
   await requireViewAccess(context.database, params);
-  const request = new Map(await loadStartRequests(context, eq(startRequests.id, requestId))).get(
-    computerId,
-  );
+  const entries = await loadStartRequests(context, eq(startRequests.id, requestId));
+  const request = new Map(entries).get(computerId);
   if (!request) throw new AppError('not_found', `start request ${requestId} does not exist`);
   return request;
 }
@@ -122,35 +113,28 @@ export function cancelStartRequest(
   context: ServerContext,
   params: RequestParams,
 ): Promise<Computer> {
-  const { computerId, requestId, userId } = params;
-  return changeComputer(context, params, async (transaction, { computer, role }) => {
-    const request = await findPendingRequest(transaction, computerId);
+  const { requestId, userId: actorId } = params;
+  return changeComputer(context, params, async (locked, { role }) => {
+    const request = await findPendingRequest(locked);
     if (request?.id !== requestId) return;
-    const state = request.requesterId === userId ? 'withdrawn' : 'declined';
-    if (state === 'declined') requireControlRole(role);
+    const { requesterId } = request;
+    if (requesterId === actorId)
+      return updatePendingRequest(locked, { state: 'withdrawn', closedById: actorId });
 
-    const now = context.clock.now();
-    await updatePendingRequest(transaction, computer, { state, closedById: userId }, now);
-    if (state === 'declined')
-      await sendNotice(
-        transaction,
-        computer,
-        { kind: 'request_declined', recipientId: request.requesterId, actorId: userId },
-        now,
-      );
+    requireControlRole(role);
+    await updatePendingRequest(locked, { state: 'declined', closedById: actorId });
+    await sendNotice(locked, { kind: 'request_declined', recipientId: requesterId, actorId });
   });
 }
 
 /** Null for a scheduled start and for a start outside Wardroom. */
-async function findStarterId(
-  executor: Executor,
-  { id: computerId, lastActionId, stateChangedAt }: ComputerRow,
-): Promise<string | null> {
+async function findStarterId({ transaction, computer }: LockedComputer): Promise<string | null> {
+  const { id: computerId, lastActionId, stateChangedAt } = computer;
   if (!lastActionId || !stateChangedAt) return null;
   const { id, kind, actorId, outcome, finishedAt, isScheduled } = computerActions;
   const hasSucceeded = and(eq(outcome, 'succeeded'), eq(finishedAt, stateChangedAt));
   const hasCompletedLate = eq(externalChanges.observedAt, stateChangedAt);
-  const [action] = await executor
+  const [action] = await transaction
     .select({ actorId })
     .from(computerActions)
     .leftJoin(
@@ -168,43 +152,19 @@ async function findStarterId(
   return action?.actorId ?? null;
 }
 
-async function fulfillRequest(
-  context: ServerContext,
-  transaction: Executor,
-  computer: ComputerRow,
-  request: StartRequestRow,
-): Promise<void> {
+async function fulfillRequest(locked: LockedComputer, request: StartRequestRow): Promise<void> {
   const { id, requesterId, durationMinutes } = request;
-  const now = context.clock.now();
-  const starterId = await findStarterId(transaction, computer);
-  await updatePendingRequest(
-    transaction,
-    computer,
-    { state: 'fulfilled', closedById: starterId },
-    now,
-  );
+  const starterId = await findStarterId(locked);
+  await updatePendingRequest(locked, { state: 'fulfilled', closedById: starterId });
   // The reservation takes the request's id, which a client may have used for another one.
-  const isIdInUse = (await transaction.$count(reservations, eq(reservations.id, id))) > 0;
-  if (
-    isIdInUse ||
-    (await isReservedByOther(transaction, { computerId: computer.id, userId: requesterId }))
-  )
-    return sendNotice(
-      transaction,
-      computer,
-      { kind: 'request_started', recipientId: requesterId },
-      now,
-    );
+  const isIdInUse = (await locked.transaction.$count(reservations, eq(reservations.id, id))) > 0;
+  if (isIdInUse || (await isReservedByOther(locked, requesterId)))
+    return sendNotice(locked, { kind: 'request_started', recipientId: requesterId });
 
-  const note = decryptText(context.keyring, request.encryptedNote, id);
+  const note = decryptText(locked.context.keyring, request.encryptedNote, id);
   const reservation = { id, holderId: requesterId, starterId, durationMinutes, note };
-  const expiresAt = await writeReservation(context, transaction, computer, reservation);
-  await sendNotice(
-    transaction,
-    computer,
-    { kind: 'request_reserved', recipientId: requesterId, expiresAt },
-    now,
-  );
+  const expiresAt = await writeReservation(locked, reservation);
+  await sendNotice(locked, { kind: 'request_reserved', recipientId: requesterId, expiresAt });
 }
 
 /**
@@ -212,9 +172,8 @@ async function fulfillRequest(
  * each happen once, however many instances find it.
  */
 export async function processStartRequests(context: ServerContext): Promise<void> {
-  const { database, clock } = context;
-  const now = clock.now();
-  const dueRequests = await database
+  const now = context.clock.now();
+  const dueRequests = await context.database
     .select({ computerId: startRequests.computerId })
     .from(startRequests)
     .innerJoin(computers, eq(computers.id, startRequests.computerId))
@@ -227,14 +186,11 @@ export async function processStartRequests(context: ServerContext): Promise<void
     .limit(REQUEST_BATCH_SIZE);
 
   for (const { computerId } of dueRequests) {
-    await database.transaction(async transaction => {
-      const computer = await lockComputer(transaction, computerId);
-      const request = await findPendingRequest(transaction, computerId);
-      if (!computer || !request) return;
-      if (request.expiresAt <= now)
-        await updatePendingRequest(transaction, computer, { state: 'expired' }, now);
-      else if (computer.state === 'running')
-        await fulfillRequest(context, transaction, computer, request);
+    await runWithComputerLock(context, computerId, async locked => {
+      const request = await findPendingRequest(locked);
+      if (!request) return;
+      if (request.expiresAt <= now) await updatePendingRequest(locked, { state: 'expired' });
+      else if (locked.computer.state === 'running') await fulfillRequest(locked, request);
     });
   }
 }

@@ -8,30 +8,28 @@ import {
 import { eq } from 'drizzle-orm';
 import { IANAZone } from 'luxon';
 import { AppError } from '../../../infrastructure/app-error';
-import type { Executor } from '../../../infrastructure/database/connection';
 import type { ServerContext } from '../../context';
-import { recordComputerEvent } from '../activity';
 import {
-  changeComputer,
-  recordComputerAudit,
   requireControllableLink,
   requireControlRole,
-  updateComputer,
   type ComputerRequest,
 } from '../computer-rows';
-import type { ComputerRow } from '../tables';
+import {
+  changeComputer,
+  publishRevision,
+  recordComputerAudit,
+  recordComputerEvent,
+  type LockedComputer,
+} from '../locked-computer';
 import { getNextOccurrence } from './occurrences';
 import { deleteStopWarnings } from './stop-warnings';
 import { schedules, type ScheduleRow } from './tables';
 
-export async function findSchedule(
-  executor: Executor,
-  computerId: string,
-): Promise<ScheduleRow | undefined> {
-  const [schedule] = await executor
+export async function findSchedule(locked: LockedComputer): Promise<ScheduleRow | undefined> {
+  const [schedule] = await locked.transaction
     .select()
     .from(schedules)
-    .where(eq(schedules.computerId, computerId));
+    .where(eq(schedules.computerId, locked.computer.id));
   return schedule;
 }
 
@@ -50,29 +48,19 @@ function mergeSettings(
   const issue = findScheduleIssue(settings);
   if (issue) throw new AppError('invalid_request', `schedule is invalid: ${issue}`);
   if (!IANAZone.isValidZone(settings.timeZone))
-    throw new AppError(
-      'invalid_request',
-      `timeZone "${settings.timeZone}" is not an IANA time zone`,
-    );
+    throw new AppError('invalid_request', `timeZone "${settings.timeZone}" is not an IANA zone`);
   return { ...settings, weekdays: [...new Set(settings.weekdays)].sort() };
 }
 
 async function recordScheduleChange(
-  transaction: Executor,
-  computer: ComputerRow,
-  { change, actorId }: { change: 'changed' | 'removed'; actorId: string },
-  now: Date,
+  locked: LockedComputer,
+  change: 'changed' | 'removed',
+  actorId: string,
 ): Promise<void> {
-  const computerId = computer.id;
-  await deleteStopWarnings(transaction, computerId);
-  await updateComputer(transaction, computer, {}, now);
-  await recordComputerEvent(transaction, {
-    computerId,
-    kind: `schedule_${change}`,
-    actorId,
-    occurredAt: now,
-  });
-  await recordComputerAudit(transaction, computer, { action: `schedule.${change}`, actorId }, now);
+  await deleteStopWarnings(locked);
+  await publishRevision(locked);
+  await recordComputerEvent(locked, `schedule_${change}`, actorId);
+  await recordComputerAudit(locked, `schedule.${change}`, actorId);
 }
 
 /** A changed schedule has only occurrences that are later than the change. */
@@ -82,16 +70,14 @@ export function saveSchedule(
   changes: Partial<ScheduleSettings>,
 ): Promise<Computer> {
   const { computerId, userId: actorId } = request;
-  return changeComputer(context, request, async (transaction, { computer, link, role }) => {
+  return changeComputer(context, request, async (locked, { link, role }) => {
     requireControlRole(role);
     requireControllableLink(link);
-    const storedSettings = scheduleSettingsSchema
-      .optional()
-      .parse(await findSchedule(transaction, computerId));
+    const storedSettings = scheduleSettingsSchema.optional().parse(await findSchedule(locked));
     const settings = mergeSettings(storedSettings, changes);
     if (isDeepStrictEqual(settings, storedSettings)) return;
 
-    const now = context.clock.now();
+    const { transaction, now } = locked;
     const row: ScheduleRow = {
       ...settings,
       computerId,
@@ -106,7 +92,7 @@ export function saveSchedule(
       .insert(schedules)
       .values(row)
       .onConflictDoUpdate({ target: schedules.computerId, set: row });
-    await recordScheduleChange(transaction, computer, { change: 'changed', actorId }, now);
+    await recordScheduleChange(locked, 'changed', actorId);
   });
 }
 
@@ -114,17 +100,11 @@ export function removeSchedule(
   context: ServerContext,
   request: ComputerRequest,
 ): Promise<Computer> {
-  return changeComputer(context, request, async (transaction, { computer, role }) => {
+  return changeComputer(context, request, async (locked, { role }) => {
     requireControlRole(role);
-    const { rowCount } = await transaction
+    const { rowCount } = await locked.transaction
       .delete(schedules)
-      .where(eq(schedules.computerId, computer.id));
-    if (rowCount === 0) return;
-    await recordScheduleChange(
-      transaction,
-      computer,
-      { change: 'removed', actorId: request.userId },
-      context.clock.now(),
-    );
+      .where(eq(schedules.computerId, request.computerId));
+    if (rowCount === 1) await recordScheduleChange(locked, 'removed', request.userId);
   });
 }

@@ -1,23 +1,19 @@
 import { and, count, eq, isNull, lte, ne, or } from 'drizzle-orm';
-import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
-import type { ServerContext } from '../../context';
 import { getComputerName } from '../computer-views';
+import type { LockedComputer } from '../locked-computer';
 import { lockTeamConversation, postTeamMessage, sendNotice } from '../notices/notices';
 import { computerNotices } from '../notices/tables';
 import { reservations } from '../reservations/tables';
-import { computers, type ComputerRow } from '../tables';
+import { computers } from '../tables';
 import { schedules } from './tables';
 
 const isStopWarning = eq(computerNotices.kind, 'stop_warning');
 
 /** The team's other running computers whose stop at `stopsAt` no reservation postpones. */
-async function countOtherStops(
-  executor: Executor,
-  { id, teamId }: ComputerRow,
-  stopsAt: Date,
-): Promise<number> {
-  const rows = await executor
+async function countOtherStops(locked: LockedComputer, stopsAt: Date): Promise<number> {
+  const { id, teamId } = locked.computer;
+  const rows = await locked.transaction
     .select({ stopCount: count() })
     .from(computers)
     .innerJoin(schedules, eq(schedules.computerId, computers.id))
@@ -36,24 +32,19 @@ async function countOtherStops(
 }
 
 /** Sends a notice for each computer, and one message for all that stop at `stopsAt`. */
-export async function sendStopWarning(
-  context: ServerContext,
-  transaction: Executor,
-  computer: ComputerRow,
-  stopsAt: Date,
-): Promise<void> {
+export async function sendStopWarning(locked: LockedComputer, stopsAt: Date): Promise<void> {
+  const { context, transaction, computer } = locked;
   const { id: computerId, teamId } = computer;
   await lockTeamConversation(transaction, teamId);
   const earlierCount = await transaction.$count(
     computerNotices,
     and(isStopWarning, eq(computerNotices.teamId, teamId), eq(computerNotices.expiresAt, stopsAt)),
   );
-  const notice = { kind: 'stop_warning', recipientId: null, expiresAt: stopsAt } as const;
-  await sendNotice(transaction, computer, notice, context.clock.now());
+  await sendNotice(locked, { kind: 'stop_warning', recipientId: null, expiresAt: stopsAt });
   if (earlierCount > 0) return;
 
   const computerName = getComputerName(computer);
-  const otherCount = await countOtherStops(transaction, computer, stopsAt);
+  const otherCount = await countOtherStops(locked, stopsAt);
   const subject = otherCount === 0 ? `${computerName} is` : `${otherCount + 1} computers are`;
   await postTeamMessage(context, transaction, teamId, {
     event: {
@@ -69,8 +60,8 @@ export async function sendStopWarning(
 }
 
 /** Prevents a client that lists its notices later from warning of a cancelled stop. */
-export async function deleteStopWarnings(transaction: Executor, computerId: string): Promise<void> {
+export async function deleteStopWarnings({ transaction, computer }: LockedComputer): Promise<void> {
   await transaction
     .delete(computerNotices)
-    .where(and(eq(computerNotices.computerId, computerId), isStopWarning));
+    .where(and(eq(computerNotices.computerId, computer.id), isStopWarning));
 }

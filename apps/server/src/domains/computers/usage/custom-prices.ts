@@ -1,37 +1,23 @@
 import type { Price } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import {
-  lockComputer,
-  recordComputerAudit,
-  requireControlRole,
-  requireViewAccess,
-  updateComputer,
-  type ComputerRequest,
-} from '../computer-rows';
+import { requireControlRole, type ComputerRequest } from '../computer-rows';
+import { changeComputer, publishRevision, recordComputerAudit } from '../locked-computer';
 import { customPrices } from './tables';
 
 /** Null returns to the provider's price. */
-export function setCustomPrice(
-  { database, clock }: ServerContext,
+export async function setCustomPrice(
+  context: ServerContext,
   request: ComputerRequest,
   price: Price | null,
 ): Promise<void> {
   const { computerId, userId } = request;
-  return database.transaction(async transaction => {
-    await lockComputer(transaction, computerId);
-    const { computer, role } = await requireViewAccess(transaction, request);
+  await changeComputer(context, request, async (locked, { role }) => {
     requireControlRole(role);
-    const now = clock.now();
-    await transaction.delete(customPrices).where(eq(customPrices.computerId, computerId));
-    if (price) await transaction.insert(customPrices).values({ computerId, ...price });
+    await locked.transaction.delete(customPrices).where(eq(customPrices.computerId, computerId));
+    if (price) await locked.transaction.insert(customPrices).values({ computerId, ...price });
     // The new revision replaces a cached usage report on every instance.
-    await updateComputer(transaction, computer, {}, now);
-    await recordComputerAudit(
-      transaction,
-      computer,
-      { action: 'computer.price_changed', actorId: userId },
-      now,
-    );
+    await publishRevision(locked);
+    await recordComputerAudit(locked, 'computer.price_changed', userId);
   });
 }

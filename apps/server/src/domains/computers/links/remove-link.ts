@@ -1,33 +1,13 @@
-import {
-  getDefaultEndpoint,
-  LINK_MANAGER_ROLES,
-  type ProviderLink,
-  type ProviderLinkInput,
-} from '@wardroom/contracts/computers';
+import { LINK_MANAGER_ROLES } from '@wardroom/contracts/computers';
 import { and, eq } from 'drizzle-orm';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { normalizeEndpoint } from '../../../infrastructure/http/endpoint-policy';
 import type { ServerContext } from '../../context';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
 import { notifyComputersChanged } from '../events';
 import { providerLinks } from '../tables';
 import { dropCredentials } from './provider-cache';
-import { testAndSaveLink, type LinkRequest } from './save-link';
-
-export async function linkProvider(
-  context: ServerContext,
-  request: LinkRequest,
-  input: ProviderLinkInput,
-): Promise<ProviderLink> {
-  await requireTeamRole(context.database, request.teamId, request.userId, LINK_MANAGER_ROLES);
-  const account =
-    input.kind === 'ec2'
-      ? { ...input, token: input.secretAccessKey }
-      : { ...input, region: null, accessKeyId: null, isMetricsEnabled: true };
-  const endpoint = input.endpoint ?? getDefaultEndpoint(input.kind, account.region) ?? '';
-  return testAndSaveLink(context, request, { ...account, endpoint: normalizeEndpoint(endpoint) });
-}
+import type { LinkRequest } from './save-link';
 
 /** Deletes one link of the team, or else all, with their computers. Resolves to their count. */
 export async function deleteLinks(

@@ -1,5 +1,6 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/database/connection';
+import type { ServerContext } from '../../context';
 import { computers } from '../tables';
 import { deleteReservation, findReservation } from './reservations';
 import { findPendingRequest, updatePendingRequest } from './start-requests';
@@ -7,9 +8,9 @@ import { reservations, startRequests } from './tables';
 
 /** Ends the reservations and withdraws the start requests of a user who has left the team. */
 export async function releaseMemberComputers(
+  context: ServerContext,
   transaction: Executor,
   { teamId, userId }: { teamId: string; userId: string },
-  now: Date,
 ): Promise<void> {
   const reservedIds = transaction
     .select({ id: reservations.computerId })
@@ -32,9 +33,10 @@ export async function releaseMemberComputers(
     .for('no key update');
 
   for (const computer of lockedComputers) {
-    if ((await findReservation(transaction, computer.id))?.holderId === userId)
-      await deleteReservation(transaction, computer, userId, now);
-    if ((await findPendingRequest(transaction, computer.id))?.requesterId === userId)
-      await updatePendingRequest(transaction, computer, { state: 'withdrawn' }, now);
+    const locked = { context, transaction, computer, now: context.clock.now() };
+    const reservation = await findReservation(locked);
+    if (reservation?.holderId === userId) await deleteReservation(locked, reservation, userId);
+    if ((await findPendingRequest(locked))?.requesterId === userId)
+      await updatePendingRequest(locked, { state: 'withdrawn' });
   }
 }
