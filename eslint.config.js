@@ -17,6 +17,7 @@ const IMPORT_ZONES = [
   { target: './apps/server', from: ['./apps/mobile', './packages/design'] },
   { target: './packages/contracts', from: './packages/design' },
   { target: './dev', from: ['./test', './bench'] },
+  { target: './apps/mobile/src/assistant', from: './apps/mobile/src/chat', except: ['./index.ts'] },
 ];
 
 // Inside each of these directories, an entry imports only the entries that are listed before it.

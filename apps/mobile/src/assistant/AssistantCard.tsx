@@ -4,8 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../account/use-account';
-import { formatPreview, type LocalConversation } from '../chat';
+import type { LocalMessage } from '../chat';
 import { i18n } from '../i18n/i18n';
 import { useStore } from '../state/store';
 import { AssistantAvatar } from './AssistantAvatar';
@@ -14,30 +13,29 @@ import { getFirstLine } from './markdown/plain-text';
 import { useAssistantClient } from './AssistantProvider';
 import { useAssistantConversation } from './use-assistant-conversation';
 
-function getPreview(conversation: LocalConversation | undefined, userId: string): string {
-  if (!conversation?.lastMessage) return i18n.t('assistant.tagline');
-  const { lastMessage } = conversation;
-  return formatPreview(conversation, { ...lastMessage, body: getFirstLine(lastMessage) }, userId);
+function formatPreview(message: LocalMessage): string {
+  const text = getFirstLine(message);
+  if (message.senderId === null) return text;
+  return i18n.t('chat.preview.withSender', { sender: i18n.t('common.you'), text });
 }
 
 /** The card that is pinned above the conversations. */
 export function AssistantCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const userId = useAccount().id;
-  const conversation = useAssistantConversation(stored => stored);
+  const { lastMessage, unreadCount = 0 } = useAssistantConversation(stored => stored) ?? {};
   const isReplying = isInProgress(useStore(useAssistantClient().exchange));
-  const preview = useMemo(() => getPreview(conversation, userId), [conversation, userId]);
+  const preview = useMemo(() => lastMessage && formatPreview(lastMessage), [lastMessage]);
   return (
     <PressableCard onPress={() => navigation.navigate('Assistant')} style={styles.card}>
       <AssistantAvatar size={44} />
       <Column isFlexible>
         <Text variant="heading">{t('assistant.title')}</Text>
         <Text variant="caption" color={isReplying ? 'accentSecondary' : 'muted'} numberOfLines={1}>
-          {isReplying ? t('assistant.replying') : preview}
+          {isReplying ? t('assistant.replying') : (preview ?? t('assistant.tagline'))}
         </Text>
       </Column>
-      <CountBadge count={conversation?.unreadCount ?? 0} />
+      <CountBadge count={unreadCount} />
       <Icon glyph={Pin} size={16} color="muted" />
     </PressableCard>
   );

@@ -2,7 +2,6 @@ import type { AssistantStatus } from '@wardroom/contracts/assistant';
 import { useIsLargeText } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionStrip } from '../chat';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import { AssistantAvatar } from './AssistantAvatar';
 import { ClearHistoryButton } from './ClearHistoryButton';
@@ -23,15 +22,12 @@ export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement 
       ? t(`assistant.${countKey}`, { count: status.remainingCount })
       : undefined;
   return (
-    <>
-      <ScreenHeader
-        title={t('assistant.title')}
-        subtitle={subtitle}
-        leading={<AssistantAvatar size={36} />}
-      >
-        {conversationId && <ClearHistoryButton conversationId={conversationId} />}
-      </ScreenHeader>
-      <ConnectionStrip offlineText={t('assistant.offline')} />
-    </>
+    <ScreenHeader
+      title={t('assistant.title')}
+      subtitle={subtitle}
+      leading={<AssistantAvatar size={36} />}
+    >
+      {conversationId && <ClearHistoryButton conversationId={conversationId} />}
+    </ScreenHeader>
   );
 }

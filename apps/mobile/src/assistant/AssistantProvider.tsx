@@ -1,23 +1,23 @@
 import { createContext, use, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useChatEngine } from '../chat';
 import { AssistantClient } from './assistant-client';
-import { restoreUnsentQuestion } from './unsent-question';
+import { useRestoreUnsentQuestion } from './unsent-question';
 
 const AssistantClientContext = createContext<AssistantClient | null>(null);
 
 /** Outlives the screen, so that a reply keeps streaming while the user is elsewhere. */
 export function AssistantProvider({ children }: { children: ReactNode }): ReactElement {
-  const engine = useChatEngine();
-  const { socket, capabilities } = engine.services;
+  const { services, receivedChanges } = useChatEngine();
   const client = useMemo(
-    () => new AssistantClient(socket, engine.receivedChanges, capabilities.clock),
-    [socket, engine, capabilities],
+    () => new AssistantClient(services.socket, services.capabilities.clock),
+    [services],
   );
   useEffect(() => client.start(), [client]);
   useEffect(
-    () => void restoreUnsentQuestion(engine).catch(capabilities.reportError),
-    [engine, capabilities],
+    () => receivedChanges.subscribe(({ messages }) => client.discardClearedQuestions(messages)),
+    [receivedChanges, client],
   );
+  useRestoreUnsentQuestion();
   return <AssistantClientContext value={client}>{children}</AssistantClientContext>;
 }
 

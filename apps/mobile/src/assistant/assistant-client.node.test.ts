@@ -1,7 +1,6 @@
 import { createFakeAssistant } from '../../../../test/app/fake-assistant';
 import { createFakeCapabilities } from '../../../../test/app/fake-capabilities';
 import { ACK_TIMEOUT_MS, SocketClient } from '../api/socket-client';
-import { createEmitter } from '../state/store';
 import { AssistantClient } from './assistant-client';
 
 jest.useFakeTimers();
@@ -13,8 +12,7 @@ async function startClient() {
   const assistant = createFakeAssistant();
   const capabilities = createFakeCapabilities(assistant.server);
   const socket = new SocketClient('', { getAccessToken: () => 'token' }, capabilities);
-  const receivedChanges = createEmitter();
-  const client = new AssistantClient(socket, receivedChanges, capabilities.clock);
+  const client = new AssistantClient(socket, capabilities.clock);
 
   async function setOnline(isOnline) {
     capabilities.network.isOnline.setValue(isOnline);
@@ -24,7 +22,7 @@ async function startClient() {
   client.start();
   socket.start();
   await setOnline(true);
-  return { ...assistant, client, receivedChanges, setOnline };
+  return { ...assistant, client, setOnline };
 }
 
 /** Asks `QUESTION`, and resolves once "Half" of the reply has arrived. */
@@ -95,8 +93,8 @@ describe('the clientId of a second question', () => {
   });
 
   it('is new when the unacked question has been cleared from the history', async () => {
-    const { client, clientId, listQuestions, receivedChanges } = await askWithoutAck();
-    receivedChanges.emit({ messages: [{ clientId, state: 'hidden' }] });
+    const { client, clientId, listQuestions } = await askWithoutAck();
+    client.discardClearedQuestions([{ clientId, state: 'hidden' }]);
 
     await expect(client.askQuestion(QUESTION)).rejects.toThrow();
 
@@ -145,10 +143,10 @@ it('completes a reply that finished while the socket was down', async () => {
 });
 
 it('discards the exchange when another device clears the history', async () => {
-  const { client, receivedChanges, listQuestions } = await startReply();
+  const { client, listQuestions } = await startReply();
   const [{ clientId }] = listQuestions();
 
-  receivedChanges.emit({ messages: [{ clientId, state: 'hidden' }] });
+  client.discardClearedQuestions([{ clientId, state: 'hidden' }]);
 
   expect(client.exchange.getValue()).toBeNull();
 });

@@ -4,15 +4,14 @@ import {
   type AskAssistantEvent,
   type StopAssistantEvent,
 } from '@wardroom/contracts/assistant';
-import { messageAckEvent, type MessageAckEvent } from '@wardroom/contracts/chat';
+import { messageAckEvent, type Message, type MessageAckEvent } from '@wardroom/contracts/chat';
 import { errorEvent, type EventSchema, type SocketEvent } from '@wardroom/contracts/common';
 import { isErrorCode } from '@wardroom/contracts/errors';
 import { v4 as generateUuid } from 'uuid';
 import { ApiError, type ApiErrorCode } from '../api/api-error';
 import { ACK_TIMEOUT_MS, type SocketClient } from '../api/socket-client';
-import type { ReceivedChanges } from '../chat';
 import type { Clock } from '../native/capabilities';
-import { createStore, type Emitter, type Unsubscribe } from '../state/store';
+import { createStore, type Unsubscribe } from '../state/store';
 import type { Exchange, Question } from './exchange';
 
 interface PendingAck {
@@ -36,7 +35,6 @@ export class AssistantClient {
 
   constructor(
     private readonly socket: SocketClient,
-    private readonly receivedChanges: Emitter<ReceivedChanges>,
     private readonly clock: Clock,
   ) {}
 
@@ -55,7 +53,6 @@ export class AssistantClient {
         if (clientId === this.stoppedClientId) this.stoppedClientId = undefined;
       }),
       this.socket.isReady.subscribe(isReady => this.handleConnectionChange(isReady)),
-      this.receivedChanges.subscribe(changes => this.handleChanges(changes)),
     ];
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
@@ -81,6 +78,16 @@ export class AssistantClient {
   stopReply(clientId: string): void {
     this.stoppedClientId = clientId;
     this.socket.sendEvent<StopAssistantEvent>({ type: 'ai.stop', clientId });
+  }
+
+  /** Discards the exchange when the history is cleared, on this device or another. */
+  discardClearedQuestions(changedMessages: Message[]): void {
+    const isCleared = (question: Question | undefined): boolean =>
+      changedMessages.some(
+        ({ clientId, state }) => clientId === question?.clientId && state === 'hidden',
+      );
+    if (isCleared(this.exchange.getValue()?.question)) this.exchange.setValue(null);
+    if (isCleared(this.unackedQuestion)) this.unackedQuestion = undefined;
   }
 
   private chooseClientId(body: string): string {
@@ -124,14 +131,6 @@ export class AssistantClient {
     // The server resumes the stream, or reports the reply's outcome.
     if (isReady && exchange?.status === 'streaming') this.sendQuestion(exchange.question);
     if (isReady && this.stoppedClientId) this.stopReply(this.stoppedClientId);
-  }
-
-  /** Discards the exchange when the history is cleared, on this device or another. */
-  private handleChanges({ messages }: ReceivedChanges): void {
-    const isCleared = (question: Question | undefined): boolean =>
-      messages.some(({ clientId, state }) => clientId === question?.clientId && state === 'hidden');
-    if (isCleared(this.exchange.getValue()?.question)) this.exchange.setValue(null);
-    if (isCleared(this.unackedQuestion)) this.unackedQuestion = undefined;
   }
 
   private updateExchange(fields: Partial<Exchange>): void {

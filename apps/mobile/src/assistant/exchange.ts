@@ -3,7 +3,6 @@ import type {
   AssistantStatus,
   ReplyOutcome,
 } from '@wardroom/contracts/assistant';
-import { createLocalMessage, type LocalMessage } from '../chat';
 
 export type Question = Omit<AskAssistantEvent, 'type'>;
 
@@ -26,27 +25,4 @@ export function findActiveClientId(
   const ownClientId = exchange?.question.clientId;
   if (isInProgress(exchange)) return ownClientId;
   return status?.activeClientIds.find(clientId => clientId !== ownClientId);
-}
-
-/**
- * The exchange as list rows, for the time until the chat engine has stored it. They have the ids of
- * the stored rows, which replace them in place. The reply's row is `pending` and has no body.
- */
-export function buildExchangeMessages(
-  exchange: Exchange,
-  userId: string,
-  hasReplyText: boolean,
-): LocalMessage[] {
-  const { question, status } = exchange;
-  const state = status === 'sending' ? 'pending' : 'sent';
-  const questionMessage = buildMessage(exchange, { senderId: userId, body: question.body, state });
-  if (!isInProgress(exchange) && !hasReplyText) return [questionMessage];
-  return [questionMessage, buildMessage(exchange, { senderId: null, body: '', state: 'pending' })];
-}
-
-function buildMessage(
-  { question: { clientId }, askedAtMs }: Exchange,
-  fields: Pick<LocalMessage, 'senderId' | 'body' | 'state'>,
-): LocalMessage {
-  return createLocalMessage({ ...fields, conversationId: '', clientId, createdAtMs: askedAtMs });
 }

@@ -1,6 +1,7 @@
 import type { Database } from '@nozbe/watermelondb';
+import { useEffect } from 'react';
 import { z } from 'zod';
-import { prependToDraft, type ChatContext } from '../chat';
+import { prependToDraft, useChatEngine } from '../chat';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 
 export const ASSISTANT_DRAFT_KEY = 'assistant';
@@ -28,10 +29,16 @@ export async function keepQuestionWhileSending(
 }
 
 /** Returns to the composer the question that was being sent when the app was killed. */
-export async function restoreUnsentQuestion(context: ChatContext): Promise<void> {
-  const { database } = context.services;
-  const text = await readPreference(database, UNSENT_QUESTION);
-  if (!text) return;
-  await prependToDraft(context, ASSISTANT_DRAFT_KEY, { text });
-  await writePreference(database, UNSENT_QUESTION, '');
+export function useRestoreUnsentQuestion(): void {
+  const engine = useChatEngine();
+  useEffect(() => {
+    const { database, capabilities } = engine.services;
+    async function restoreQuestion(): Promise<void> {
+      const text = await readPreference(database, UNSENT_QUESTION);
+      if (!text) return;
+      await prependToDraft(engine, ASSISTANT_DRAFT_KEY, { text });
+      await writePreference(database, UNSENT_QUESTION, '');
+    }
+    restoreQuestion().catch(capabilities.reportError);
+  }, [engine]);
 }

@@ -108,8 +108,3 @@ export function selectFormerMembers(
   for (const { id } of members) profilesById.delete(id);
   return [...profilesById.values()];
 }
-
-/** Either side of a direct conversation can, and the admins of a group. */
-export function canChangeSettings({ kind, members }: ConversationDetails, userId: string): boolean {
-  return kind === 'direct' || members.some(({ id, role }) => id === userId && role === 'admin');
-}

@@ -11,6 +11,7 @@ import { useAskAssistant } from '../assistant/use-ask-assistant';
 import { useAssistantClient } from '../assistant/AssistantProvider';
 import { useAssistantStatus, useAvailability } from '../assistant/use-assistant-status';
 import { Composer } from '../chat';
+import { ConnectionStrip } from '../chat/conversation/ConnectionStrip';
 import { useStore } from '../state/store';
 
 export function AssistantScreen(): ReactElement {
@@ -24,10 +25,11 @@ export function AssistantScreen(): ReactElement {
   return (
     <Screen>
       <AssistantHeader status={status} />
+      <ConnectionStrip offlineText={t('assistant.offline')} />
       <AssistantBanner availability={availability} status={status} />
       <AssistantMessages
         availability={availability}
-        isReplying={activeClientId !== undefined}
+        activeClientId={activeClientId}
         onAsk={askAssistant}
       />
       <Composer

@@ -58,6 +58,14 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
+/** AI and disappearing messages: either side of a direct conversation can, and a group's admins. */
+export function canChangeSettings(
+  { kind, members }: Pick<Conversation, 'kind' | 'members'>,
+  userId: string,
+): boolean {
+  return kind === 'direct' || members.some(({ id, role }) => id === userId && role === 'admin');
+}
+
 export const conversationParamsSchema = z.object({ conversationId: idSchema });
 
 export const listConversationsEndpoint = defineEndpoint({

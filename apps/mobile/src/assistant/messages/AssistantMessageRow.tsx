@@ -3,13 +3,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Bubble, InlineStatus, MessageText, type LocalMessage } from '../../chat';
+import { TextBubble, type LocalMessage } from '../../chat';
 import { useServices } from '../../services/context';
 import { useCopyText } from '../../shell/use-copy-text';
 import { Markdown } from '../markdown/Markdown';
 import { getPlainText } from '../markdown/plain-text';
-import { useAssistantConversation } from '../use-assistant-conversation';
-import { IncompleteNotice } from './ReplyNotice';
+import { EarlierReplyNotice } from './ReplyNotice';
 import { StreamingReply } from './StreamingReply';
 
 interface AssistantMessageRowProps {
@@ -30,30 +29,23 @@ export function AssistantMessageRow({
     onSelectMessage(message);
   }
 
-  if (message.senderId !== null) {
+  if (message.senderId !== null)
+    return <TextBubble message={message} onLongPress={selectMessage} />;
+  if (message.state === 'pending')
     return (
-      <Bubble isOutgoing onLongPress={selectMessage}>
-        <MessageText message={message} isOutgoing onLongPress={selectMessage} />
-      </Bubble>
+      <TextBubble
+        message={message}
+        renderText={() => <StreamingReply clientId={message.clientId} />}
+      />
     );
-  }
-  if (message.state === 'pending') {
-    return (
-      <Bubble isOutgoing={false}>
-        <StreamingReply />
-      </Bubble>
-    );
-  }
   return (
     <>
       <Row align="flex-end">
-        <Bubble isOutgoing={false} onLongPress={selectMessage}>
-          <InlineStatus
-            message={message}
-            isOutgoing={false}
-            renderText={spacer => <Markdown text={message.body} trailing={spacer} />}
-          />
-        </Bubble>
+        <TextBubble
+          message={message}
+          renderText={spacer => <Markdown text={message.body} trailing={spacer} />}
+          onLongPress={selectMessage}
+        />
         <Touchable
           aria-label={t('assistant.copyReply')}
           onPress={() => copyText(getPlainText(message))}
@@ -65,14 +57,6 @@ export function AssistantMessageRow({
       <EarlierReplyNotice reply={message} />
     </>
   );
-}
-
-/** The list's footer has the notice of the last reply, with Retry. */
-function EarlierReplyNotice({ reply }: { reply: LocalMessage }): ReactElement | null {
-  const { localId, replyOutcome = 'completed' } = reply;
-  const isLast = useAssistantConversation(({ lastMessage }) => lastMessage?.localId === localId);
-  if (isLast || replyOutcome === 'completed') return null;
-  return <IncompleteNotice outcome={replyOutcome} hasText />;
 }
 
 const styles = StyleSheet.create({

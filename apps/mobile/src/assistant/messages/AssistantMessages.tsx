@@ -1,37 +1,29 @@
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import {
-  MessageList,
-  useLatestMessages,
-  type LocalMessage,
-  type MessageListHandle,
-} from '../../chat';
-import { useStore } from '../../state/store';
+import { useCallback, useState, type ReactElement } from 'react';
+import { LatestMessageList, type LocalMessage } from '../../chat';
 import type { AskAssistant } from '../use-ask-assistant';
-import { useAssistantClient } from '../AssistantProvider';
 import { useAssistantConversation, useHasAssistantHistory } from '../use-assistant-conversation';
 import type { Availability } from '../use-assistant-status';
 import { AssistantEmptyState } from './AssistantEmptyState';
 import { AssistantMessageMenu } from './AssistantMessageMenu';
 import { AssistantMessageRow } from './AssistantMessageRow';
-import { ReplyNotice } from './ReplyNotice';
-import { useAppendExchange } from './use-append-exchange';
+import { LastReplyNotice } from './ReplyNotice';
+import { useExchangeMessages } from './use-exchange-messages';
 
 interface AssistantMessagesProps {
   availability: Availability;
-  isReplying: boolean;
+  /** The question whose reply is in progress, on this device or another. */
+  activeClientId: string | undefined;
   onAsk: AskAssistant;
 }
 
 export function AssistantMessages({
   availability,
-  isReplying,
+  activeClientId,
   onAsk,
 }: AssistantMessagesProps): ReactElement {
   const conversationId = useAssistantConversation(({ id }) => id);
   const hasHistory = useHasAssistantHistory();
-  const history = useLatestMessages(conversationId);
-  const exchange = useStore(useAssistantClient().exchange);
-  const appendExchange = useAppendExchange(exchange);
+  const exchangeMessages = useExchangeMessages(activeClientId);
   const [selectedMessage, setSelectedMessage] = useState<LocalMessage>();
   const renderMessage = useCallback(
     ({ message }: { message: LocalMessage }) => (
@@ -39,28 +31,19 @@ export function AssistantMessages({
     ),
     [],
   );
+  const renderNotice = (messages: LocalMessage[]): ReactElement => (
+    <LastReplyNotice messages={messages} canAsk={availability === 'available'} onAsk={onAsk} />
+  );
 
-  const listRef = useRef<MessageListHandle>(null);
-  const questionId = exchange?.question.clientId;
-  useEffect(() => listRef.current?.showLatestMessage(), [questionId]);
-
-  if (!hasHistory && !exchange)
+  if (!hasHistory && exchangeMessages.length === 0)
     return <AssistantEmptyState availability={availability} onAsk={onAsk} />;
   return (
     <>
-      <MessageList
-        ref={listRef}
-        history={history}
-        selectMessages={appendExchange}
+      <LatestMessageList
+        conversationId={conversationId}
+        optimisticMessages={exchangeMessages}
         renderMessage={renderMessage}
-        footer={
-          <ReplyNotice
-            history={history}
-            isReplying={isReplying}
-            canAsk={availability === 'available'}
-            onAsk={onAsk}
-          />
-        }
+        renderFooter={activeClientId ? undefined : renderNotice}
       />
       <AssistantMessageMenu
         message={selectedMessage}

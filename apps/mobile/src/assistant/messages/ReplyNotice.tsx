@@ -4,21 +4,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Bubble, type LocalMessage, type MessageHistory } from '../../chat';
+import type { LocalMessage } from '../../chat';
 import { InlineNotice } from '../../shell/InlineNotice';
 import { useShowError } from '../../shell/use-show-error';
 import { useStore } from '../../state/store';
-import { useStoreSelector } from '../../state/use-store-selector';
 import { useAssistantClient } from '../AssistantProvider';
-import { isInProgress } from '../exchange';
 import type { AskAssistant } from '../use-ask-assistant';
+import { useAssistantConversation } from '../use-assistant-conversation';
 import { useIsRefreshingStatus } from '../use-assistant-status';
-import { StreamingMarkdown } from './StreamingReply';
-import { useAppendExchange } from './use-append-exchange';
 
-interface ReplyNoticeProps {
-  history: MessageHistory;
-  isReplying: boolean;
+interface LastReplyNoticeProps {
+  /** Oldest first. */
+  messages: LocalMessage[];
   canAsk: boolean;
   onAsk: AskAssistant;
 }
@@ -30,11 +27,7 @@ interface IncompleteNoticeProps {
   onRetry?: () => void;
 }
 
-export function IncompleteNotice({
-  outcome,
-  hasText,
-  onRetry,
-}: IncompleteNoticeProps): ReactElement {
+function IncompleteNotice({ outcome, hasText, onRetry }: IncompleteNoticeProps): ReactElement {
   const { t } = useTranslation();
   const isFailure = outcome === 'failed';
   const reason = isFailure && hasText ? 'interrupted' : (outcome ?? 'missing');
@@ -48,20 +41,25 @@ export function IncompleteNotice({
   );
 }
 
+/** Omits the last reply, which has a `LastReplyNotice`. */
+export function EarlierReplyNotice({ reply }: { reply: LocalMessage }): ReactElement | null {
+  const { localId, replyOutcome = 'completed' } = reply;
+  const isLast = useAssistantConversation(({ lastMessage }) => lastMessage?.localId === localId);
+  if (isLast || replyOutcome === 'completed') return null;
+  return <IncompleteNotice outcome={replyOutcome} hasText />;
+}
+
 /** Shows why the last question has no complete reply, and offers Retry. */
-export function ReplyNotice({
-  history,
-  isReplying,
+export function LastReplyNotice({
+  messages,
   canAsk,
   onAsk,
-}: ReplyNoticeProps): ReactElement | null {
+}: LastReplyNoticeProps): ReactElement | null {
   const showError = useShowError();
   const isRefreshingStatus = useIsRefreshingStatus();
   const exchange = useStore(useAssistantClient().exchange);
-  const appendExchange = useAppendExchange(exchange);
-  const [lastMessage, previousMessage] = useStoreSelector(history.messageWindow, loaded =>
-    !loaded || isInProgress(exchange) ? [] : appendExchange(loaded.messages).slice(-2).reverse(),
-  );
+  const lastMessage = messages.at(-1);
+  const previousMessage = messages.at(-2);
   if (!lastMessage) return null;
 
   const hasText = lastMessage.senderId === null;
@@ -70,7 +68,7 @@ export function ReplyNotice({
   const outcome = lastMessage.replyOutcome ?? ownStatus;
   const isIncomplete = outcome === 'stopped' || outcome === 'failed';
   // Without an outcome, only the status distinguishes a reply in progress from a missing one.
-  if (!isIncomplete && (hasText || outcome || (isRefreshingStatus && !isReplying))) return null;
+  if (!isIncomplete && (hasText || outcome || isRefreshingStatus)) return null;
 
   /** A question has at most one reply, so after a partial one it is asked as a new message. */
   function retryQuestion({ body, clientId }: LocalMessage): void {
@@ -81,17 +79,11 @@ export function ReplyNotice({
 
   return (
     <View aria-live="polite" style={styles.notice}>
-      {isReplying ? (
-        <Bubble isOutgoing={false}>
-          <StreamingMarkdown text="" />
-        </Bubble>
-      ) : (
-        <IncompleteNotice
-          outcome={isIncomplete ? outcome : undefined}
-          hasText={hasText}
-          onRetry={canAsk ? () => retryQuestion(lastMessage) : undefined}
-        />
-      )}
+      <IncompleteNotice
+        outcome={isIncomplete ? outcome : undefined}
+        hasText={hasText}
+        onRetry={canAsk ? () => retryQuestion(lastMessage) : undefined}
+      />
     </View>
   );
 }

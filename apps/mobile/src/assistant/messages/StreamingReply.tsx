@@ -16,9 +16,12 @@ const PULSE_DURATION_MS = 600;
 /** One element for every render, so that `Markdown` can skip those that do not change its text. */
 const CURSOR = <Cursor />;
 
-/** The only subscriber to the reply's text. */
-export function StreamingReply(): ReactElement {
-  return <StreamingMarkdown text={useStore(useAssistantClient().replyText)} />;
+/** The only subscriber to the reply's text, which streams only to the device that asked. */
+export function StreamingReply({ clientId }: { clientId: string }): ReactElement {
+  const { exchange, replyText } = useAssistantClient();
+  const isOwnQuestion = useStore(exchange)?.question.clientId === clientId;
+  const text = useStore(replyText);
+  return <StreamingMarkdown text={isOwnQuestion ? text : ''} />;
 }
 
 export function StreamingMarkdown({ text: latestText }: { text: string }): ReactElement {

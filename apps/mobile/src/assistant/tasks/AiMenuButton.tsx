@@ -1,4 +1,5 @@
 import type { AiTask } from '@wardroom/contracts/assistant';
+import { canChangeSettings } from '@wardroom/contracts/chat';
 import { IconButton, MenuSheet } from '@wardroom/design';
 import List from 'lucide-react-native/icons/list';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -7,7 +8,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
-import { canChangeSettings, type ConversationDetails } from '../../chat';
+import type { ConversationDetails } from '../../chat';
 import { AiSettingSheet, type AiSettingChange } from './AiSetting';
 
 interface AiMenuButtonProps {

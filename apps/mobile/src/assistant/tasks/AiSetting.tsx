@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { setConversationAiEndpoint } from '@wardroom/contracts/chat';
+import { canChangeSettings, setConversationAiEndpoint } from '@wardroom/contracts/chat';
 import { SwitchRow } from '@wardroom/design';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canChangeSettings, useChatEngine, type ConversationDetails } from '../../chat';
+import { useChatEngine, type ConversationDetails } from '../../chat';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { AiProviderNotice } from '../AiConsentSheet';
 import { useAiProviderName } from '../use-assistant-status';

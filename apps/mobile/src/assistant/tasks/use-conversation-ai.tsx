@@ -15,10 +15,15 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ComposerHandle, ConversationDetails, LocalMessage } from '../../chat';
+import type { ConversationDetails, LocalMessage } from '../../chat';
 import { useAiProviderName } from '../use-assistant-status';
 import { AiMenuButton } from './AiMenuButton';
 import { AiTaskSheet } from './AiTaskSheet';
+
+interface DraftEditor {
+  getText: () => string;
+  setText: (text: string) => void;
+}
 
 /** The contents of the conversation screen's slots. */
 interface ConversationAi {
@@ -32,7 +37,7 @@ interface ConversationAi {
 export function useConversationAi(
   conversation: ConversationDetails,
   canWrite: boolean,
-  composerRef: RefObject<ComposerHandle | null>,
+  composerRef: RefObject<DraftEditor | null>,
 ): ConversationAi {
   const { t } = useTranslation();
   const showToast = useShowToast();

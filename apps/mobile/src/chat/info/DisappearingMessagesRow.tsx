@@ -1,12 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { MESSAGE_EXPIRY_DAYS, setMessageExpiryEndpoint } from '@wardroom/contracts/chat';
+import {
+  canChangeSettings,
+  MESSAGE_EXPIRY_DAYS,
+  setMessageExpiryEndpoint,
+} from '@wardroom/contracts/chat';
 import { ListRow, MenuSheet, Spinner, Text } from '@wardroom/design';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowError } from '../../shell/use-show-error';
 import { useChatEngine } from '../ChatProvider';
-import { canChangeSettings, type ConversationDetails } from '../local-conversation';
+import type { ConversationDetails } from '../local-conversation';
 
 const OPTIONS = [null, ...MESSAGE_EXPIRY_DAYS];
 
