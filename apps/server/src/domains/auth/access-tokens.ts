@@ -3,6 +3,7 @@ import { ACCESS_TOKEN_LIFETIME_MS } from '@wardroom/contracts/auth';
 import { SECOND_MS } from '@wardroom/contracts/common';
 import { sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { AppError } from '../../infrastructure/app-error';
 import { addMilliseconds } from '../../infrastructure/clock';
@@ -12,7 +13,7 @@ import type { Authenticator, Caller } from '../../infrastructure/http/transport-
 import { authSessions } from './tables';
 
 const ALGORITHM = 'HS256';
-const MAX_CHECK_BATCH_SIZE = 200;
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 const claimsSchema = z.object({ sub: z.uuid(), sid: z.uuid(), exp: z.number() });
 
 const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
@@ -54,6 +55,19 @@ export async function verifyAccessToken(
   return { userId: sub, authSessionId: sid, expiresAtMs: exp * SECOND_MS };
 }
 
+/** A phone presents one token for 15 minutes, and its verification is a fifth of a cheap request. */
+function createTokenVerifier(context: ServerContext): Authenticator['verifyAccessToken'] {
+  const callersByToken = new LRUCache<string, Caller>({ max: MAX_CACHED_TOKEN_COUNT });
+  return async accessToken => {
+    const cachedCaller = callersByToken.get(accessToken);
+    if (cachedCaller && cachedCaller.expiresAtMs > context.clock.now().getTime())
+      return cachedCaller;
+    const caller = await verifyAccessToken(context, accessToken);
+    callersByToken.set(accessToken, caller);
+    return caller;
+  };
+}
+
 /** Concurrent checks share a query, which starts after each of them was requested. */
 function createAuthSessionCheck({ database }: ServerContext): (caller: Caller) => Promise<void> {
   const query = database
@@ -61,7 +75,7 @@ function createAuthSessionCheck({ database }: ServerContext): (caller: Caller) =
     .from(authSessions)
     .where(sql`${authSessions.id} = ANY(${sql.placeholder('ids')})`)
     .prepare('list_active_auth_sessions');
-  const isActive = createBatchQueue(MAX_CHECK_BATCH_SIZE, async (ids: string[]) => {
+  const isActive = createBatchQueue(async (ids: string[]) => {
     const activeIds = new Set((await query.execute({ ids })).map(row => row.id));
     return ids.map(id => activeIds.has(id));
   });
@@ -73,7 +87,7 @@ function createAuthSessionCheck({ database }: ServerContext): (caller: Caller) =
 
 export function createAuthenticator(context: ServerContext): Authenticator {
   return {
-    verifyAccessToken: accessToken => verifyAccessToken(context, accessToken),
+    verifyAccessToken: createTokenVerifier(context),
     requireActiveAuthSession: createAuthSessionCheck(context),
   };
 }

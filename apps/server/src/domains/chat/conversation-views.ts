@@ -12,7 +12,7 @@ import { and, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { publicProfileColumns, users } from '../account/tables';
 import type { ServerContext } from '../context';
-import { blocks } from '../discovery/tables';
+import { blocks, chatConsents } from '../discovery/tables';
 import { matchUnreadMessages, matchVisibleMessages } from './message-visibility';
 import { decodeMessages } from './messages/message-rows';
 import { getPreferences } from './preferences';
@@ -20,11 +20,16 @@ import { conversations, memberships, messages, type ConversationRow } from './ta
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
+// For an EXISTS, PostgreSQL could hash every consent instead of looking up one.
 const sendPermission = sql<SendPermission>`CASE
   WHEN ${conversations.kind} <> 'direct' THEN 'allowed'
   WHEN member_summary.member_count < 2 THEN 'peer_deleted'
-  WHEN has_chat_consent(${conversations.fixedMemberIds}[1], ${conversations.fixedMemberIds}[2])
-    THEN 'allowed'
+  WHEN (
+    SELECT true FROM ${chatConsents}
+    WHERE ${chatConsents.userId} = ${conversations.fixedMemberIds}[1]
+      AND ${chatConsents.peerId} = ${conversations.fixedMemberIds}[2]
+    LIMIT 1
+  ) THEN 'allowed'
   ELSE 'request_required'
 END`;
 

@@ -72,10 +72,12 @@ export async function loadComputers(context: ServerContext, condition: SQL): Pro
     .leftJoin(users, eq(users.id, computerActions.actorId))
     .where(and(condition, isNull(computers.hiddenAt)));
   // Read after the computers, so that no revision is newer than these values.
-  const reservations = await loadReservations(context, condition);
-  const schedules = await loadSchedules(context, condition);
-  const isPending = eq(startRequests.state, 'pending');
-  const pendingRequests = new Map(await loadStartRequests(context, condition, isPending));
+  const [reservations, schedules, requestEntries] = await Promise.all([
+    loadReservations(context, condition),
+    loadSchedules(context, condition),
+    loadStartRequests(context, condition, eq(startRequests.state, 'pending')),
+  ]);
+  const pendingRequests = new Map(requestEntries);
   // Spreading `row` would double the time that a long list takes to build and to encode.
   return rows.map(row => ({
     id: row.id,

@@ -1,11 +1,11 @@
 import type { ContactDetails } from '@wardroom/contracts/discovery';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
-import { users } from '../account/tables';
 import type { ServerContext } from '../context';
 import { teamMembers, teams } from '../teams/tables';
 import { findBio } from './bios';
 import { selectTeamIds } from './contacts';
+import { chatConsents } from './tables';
 
 export async function getContactDetails(
   context: ServerContext,
@@ -13,8 +13,8 @@ export async function getContactDetails(
   userId: string,
 ): Promise<ContactDetails> {
   const { database } = context;
-  const hasConsent = and(eq(users.id, userId), sql`has_chat_consent(${viewerId}, ${userId})`);
-  if ((await database.$count(users, hasConsent)) === 0)
+  const hasConsent = and(eq(chatConsents.userId, viewerId), eq(chatConsents.peerId, userId));
+  if ((await database.$count(chatConsents, hasConsent)) === 0)
     throw new AppError('not_found', `user ${userId} is not a contact of the caller`);
   const sharedTeams = await database
     .select({ name: teams.name, role: teamMembers.role })

@@ -9,7 +9,7 @@ import { publicProfileColumns, users } from '../account/tables';
 import type { TeamChange } from '../domain-module';
 import { listTeamMemberIds } from '../teams/membership';
 import { teamMembers } from '../teams/tables';
-import { blocks, chatRequests } from './tables';
+import { blocks, chatConsents } from './tables';
 
 /** Matches the other rows of `users` that have no block with `userId`, in either direction. */
 export function matchUnblockedPeers(executor: Executor, userId: string): SQL | undefined {
@@ -28,21 +28,10 @@ export function selectTeamIds(executor: Executor, userId: string): SQLWrapper {
 }
 
 function matchContacts(executor: Executor, userId: string): SQL | undefined {
-  const isAccepted = eq(chatRequests.state, 'accepted');
-  const consentingIds = unionAll(
-    executor
-      .select({ id: chatRequests.toId })
-      .from(chatRequests)
-      .where(and(eq(chatRequests.fromId, userId), isAccepted)),
-    executor
-      .select({ id: chatRequests.fromId })
-      .from(chatRequests)
-      .where(and(eq(chatRequests.toId, userId), isAccepted)),
-    executor
-      .select({ id: teamMembers.userId })
-      .from(teamMembers)
-      .where(inArray(teamMembers.teamId, selectTeamIds(executor, userId))),
-  );
+  const consentingIds = executor
+    .select({ id: chatConsents.peerId })
+    .from(chatConsents)
+    .where(eq(chatConsents.userId, userId));
   return and(inArray(users.id, consentingIds), matchUnblockedPeers(executor, userId));
 }
 

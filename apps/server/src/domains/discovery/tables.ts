@@ -4,6 +4,7 @@ import {
   boolean,
   index,
   pgTable,
+  pgView,
   primaryKey,
   smallint,
   text,
@@ -63,6 +64,18 @@ export const chatRequests = pgTable(
       .where(sql`state <> 'accepted'`),
   ],
 );
+
+/** Who may chat with whom, blocks aside: each pair in both orders, once for each reason. */
+export const chatConsents = pgView('chat_consents', {
+  userId: uuid('user_id').notNull(),
+  peerId: uuid('peer_id').notNull(),
+}).as(sql`
+  SELECT from_id AS user_id, to_id AS peer_id FROM chat_requests WHERE state = 'accepted'
+  UNION ALL
+  SELECT to_id, from_id FROM chat_requests WHERE state = 'accepted'
+  UNION ALL
+  SELECT member.user_id, peer.user_id FROM team_members member JOIN team_members peer USING (team_id)
+`);
 
 export type ChatRequestRow = typeof chatRequests.$inferSelect;
 

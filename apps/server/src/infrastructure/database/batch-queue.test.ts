@@ -1,17 +1,61 @@
+import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 import { createBatchQueue } from './batch-queue';
 
-it('puts the items that arrive during a batch into the next ones, in order', async () => {
+const createItems = length => Array.from({ length }, (_, index) => index);
+const createPendingProcessor = () => vi.fn(() => new Promise(() => {}));
+
+it('puts the items that arrive during a batch into the next one, in order', async () => {
   const processBatch = vi.fn(async items => items);
-  const enqueueItem = createBatchQueue(3, processBatch);
+  const enqueueItem = createBatchQueue(processBatch);
 
-  await Promise.all([1, 2, 3, 4, 5].map(enqueueItem));
+  await Promise.all([1, 2, 3, 4].map(enqueueItem));
 
-  expect(processBatch.mock.calls.map(([items]) => items)).toEqual([[1], [2, 3, 4], [5]]);
+  expect(processBatch.mock.calls.map(([items]) => items)).toEqual([[1], [2, 3, 4]]);
+});
+
+it('runs four batches at once when many items wait', () => {
+  const processBatch = createPendingProcessor();
+  const enqueueItem = createBatchQueue(processBatch);
+
+  createItems(500).forEach(enqueueItem);
+
+  expect(processBatch).toHaveBeenCalledTimes(4);
+});
+
+it('starts no batch with the key of an unfinished item', () => {
+  const processBatch = createPendingProcessor();
+  const enqueueItem = createBatchQueue(processBatch, item => item % 10);
+
+  createItems(500).forEach(enqueueItem);
+
+  expect(processBatch).toHaveBeenCalledTimes(1);
+});
+
+it('finishes the items of one key in order, in whichever order the batches finish', async () => {
+  const keyLists = fc.array(fc.nat(1000), { minLength: 200, maxLength: 400 });
+  const sortByKey = items => items.toSorted((first, second) => first.key - second.key);
+
+  await fc.assert(
+    fc.asyncProperty(fc.scheduler(), keyLists, async (scheduler, keys) => {
+      const items = keys.map((key, index) => ({ key, index }));
+      const finishedItems = [];
+      const processBatch = async batch => {
+        finishedItems.push(...(await scheduler.schedule(Promise.resolve(batch))));
+        return batch;
+      };
+      const enqueueItem = createBatchQueue(processBatch, item => item.key);
+
+      await scheduler.waitFor(Promise.all(items.map(enqueueItem)));
+
+      expect(sortByKey(finishedItems)).toEqual(sortByKey(items));
+    }),
+    { seed: 20, numRuns: 30 },
+  );
 });
 
 it('rejects only the item that makes its batch fail', async () => {
-  const enqueueItem = createBatchQueue(10, async items => {
+  const enqueueItem = createBatchQueue(async items => {
     if (items.includes(3)) throw new Error('invalid item');
     return items.map(item => item * 10);
   });

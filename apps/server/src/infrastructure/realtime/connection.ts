@@ -13,27 +13,27 @@ export interface Connection extends Caller {
   stream: Writable;
 }
 
-const corkedStreams: Writable[] = [];
-
-function uncorkStreams(): void {
-  for (const stream of corkedStreams.splice(0)) stream.uncork();
-}
-
-/** Makes the writes of this tick, such as a message and its ack, one system call and one packet. */
-function corkUntilNextTick(stream: Writable): void {
-  if (stream.writableCorked) return;
-  stream.cork();
-  if (corkedStreams.length === 0) process.nextTick(uncorkStreams);
-  corkedStreams.push(stream);
-}
+const pendingFrames = new Map<Connection, [Buffer, ...Buffer[]]>();
 
 /** Disconnects a client that has stopped reading; it syncs when it reconnects. */
-export function sendFrame({ socket, stream }: Connection, frame: Buffer): void {
+function writeFrames({ socket, stream }: Connection, frames: [Buffer, ...Buffer[]]): void {
   if (socket.readyState !== socket.OPEN) return;
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
-  corkUntilNextTick(stream);
   // Without compression ws queues nothing, so this write cannot split one of its control frames.
-  stream.write(frame);
+  stream.write(frames.length === 1 ? frames[0] : Buffer.concat(frames));
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+}
+
+function writePendingFrames(): void {
+  for (const [connection, frames] of pendingFrames) writeFrames(connection, frames);
+  pendingFrames.clear();
+}
+
+/** The frames of one tick, such as a message and its ack, become one system call and one packet. */
+export function sendFrame(connection: Connection, frame: Buffer): void {
+  if (pendingFrames.size === 0) process.nextTick(writePendingFrames);
+  const frames = pendingFrames.get(connection);
+  if (frames) frames.push(frame);
+  else pendingFrames.set(connection, [frame]);
 }
 
 export function sendEvent<Event extends SocketEvent>(connection: Connection, event: Event): void {
