@@ -56,6 +56,21 @@ describe('an edit without the secret', () => {
     });
   });
 
+  it('is rejected when another device replaces the secret during its test', async () => {
+    const { team, provider } = await createLinkedTeam(server);
+    const { credentials, overrides } = provider;
+    overrides.set('GET /computers', async handleRequest => {
+      overrides.clear();
+      await team.linkProvider({ ...credentials, token: 'dev-empty', replaceComputers: true });
+      return handleRequest();
+    });
+
+    await expect(team.linkProvider({ ...credentials, token: undefined })).rejects.toMatchObject({
+      code: 'provider_secret_required',
+    });
+    expect((await team.listComputers()).computers).toEqual([]);
+  });
+
   it('keeps billed metrics off', async () => {
     const { team, provider } = await createLinkedTeam(server, { kind: 'ec2' });
     await team.linkProvider({ ...provider.credentials, isMetricsEnabled: false });

@@ -142,6 +142,8 @@ export async function linkProvider(
     // The owner, the links and the stored secret may all have changed during the test.
     const role = await requireTeamRole(transaction, teamId, userId, LINK_MANAGER_ROLES);
     const change = await prepareChange(transaction, keyring, request, input);
+    if (change.credentials.token !== testedChange.credentials.token)
+      throw new AppError('provider_secret_required', `the secret of link ${linkId} was replaced`);
     requireComputerCapacity(change, listing);
 
     const { storedLink, hasNewSecret } = change;
