@@ -7,6 +7,7 @@ import { createProviderCache } from './links/provider-cache';
 import { deleteLinks } from './links/remove-link';
 import {
   destroyMemberSecrets,
+  reportDestroyedSecrets,
   secretDestroyedMailJob,
   sendSecretDestroyedMail,
 } from './links/secrets';
@@ -34,13 +35,14 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
     ],
     userData: createComputersUserDataHandler(context),
     async handleTeamChange(transaction, change) {
-      // Links and computers are locked before the team's conversation, which chat deletes next.
+      // Links and computers are locked before the team's conversation, which an alert and chat lock.
       if (change.type === 'deleted') await deleteLinks(transaction, change.teamId);
       if (change.type !== 'member_left') return;
-      await destroyMemberSecrets(transaction, context, change);
+      const links = await destroyMemberSecrets(transaction, context, change);
       await releaseMemberComputers(context, transaction, change);
+      if (links.length > 0) await reportDestroyedSecrets(context, transaction, change, links);
     },
-    tasks: createTask(secretDestroyedMailJob, notice => sendSecretDestroyedMail(context, notice)),
+    tasks: createTask(secretDestroyedMailJob, mail => sendSecretDestroyedMail(context, mail)),
     startWorker: () => startComputersWorker(context),
     deleteExpiredData: () => deleteExpiredHistory(context.database, context.clock.now()),
   };

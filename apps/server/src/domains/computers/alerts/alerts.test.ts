@@ -10,6 +10,7 @@ import { describe, expect, it } from 'vitest';
 import { createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
 import { createFleet } from '../../../../../../test/factories/providers';
 import { createGuest } from '../../../../../../test/fakes/proxmox-server';
+import { countBlockedQueries } from '../../../../../../test/server/blocked-queries';
 import {
   advanceAndRunJobs,
   setUpComputersServer,
@@ -17,8 +18,10 @@ import {
 import { beginAction, sendAction } from '../actions/run-action';
 import { createProviderCache } from '../links/provider-cache';
 import { runWithComputerLock } from '../locked-computer';
+import { lockTeamConversation } from '../notices/notices';
 import { LISTING_MAX_LAG_MS } from '../providers/provider';
 import { alerts } from '../tables';
+import { raiseAlert } from './raise-alert';
 
 const LISTING_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -312,6 +315,23 @@ it('raises an alert when a scheduled start times out', async () => {
   await advanceAndRunJobs(server, ACTION_TIMEOUT_MS);
 
   expect(await team.listAlerts()).toMatchObject([{ kind: 'scheduled_start_failed' }]);
+});
+
+it("does not deadlock with a scheduled action's alert, which locks the conversation first", async () => {
+  const { team } = await createLinkedTeam(server);
+  const { context, database } = server;
+  const alert = { teamId: team.id, linkId: team.linkId, kind: 'link_failing' };
+  let otherAlert;
+
+  await database.transaction(async transaction => {
+    await lockTeamConversation(transaction, team.id);
+    otherAlert = database.transaction(other => raiseAlert(other, context, alert));
+    await expect.poll(() => countBlockedQueries(database)).toBe(1);
+    await raiseAlert(transaction, context, alert);
+  });
+  await otherAlert;
+
+  expect(await countAlerts(team)).toBe(2);
 });
 
 describe('an open alert', () => {

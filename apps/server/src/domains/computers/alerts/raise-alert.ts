@@ -31,12 +31,13 @@ export async function raiseAlert(
   await transaction.insert(alerts).values({ id: alertId, linkId, kind, node, raisedAt: now });
   const computerRows = computerIds.map(computerId => ({ alertId, computerId }));
   if (computerRows.length > 0) await transaction.insert(alertComputers).values(computerRows);
-  await enqueueAlertMails(transaction, teamId, alertId, now);
   await publishAlerts(transaction, 'alert.raised', [alertId]);
   await postTeamMessage(context, transaction, teamId, {
     event: { kind: 'computer_alert', actorId: null, alertId },
     body: formatAlertTitle(getFirstRow(await loadAlerts(transaction, eq(alerts.id, alertId)))),
   });
+  // The conversation's lock precedes those of the e-mails, as in `raiseScheduleAlert`.
+  await enqueueAlertMails(transaction, teamId, alertId, now);
   return alertId;
 }
 

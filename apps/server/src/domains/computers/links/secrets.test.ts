@@ -7,10 +7,14 @@ import {
 import { describe, expect, it } from 'vitest';
 import { createApiClient } from '../../../../../../dev/api-client';
 import { createLinkedTeam, createProxmoxTeam } from '../../../../../../test/factories/computers';
+import { createSharedComputer } from '../../../../../../test/factories/reservations';
+import { countBlockedQueries } from '../../../../../../test/server/blocked-queries';
 import {
   advanceAndRunJobs,
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
+import { runWithComputerLock } from '../locked-computer';
+import { lockTeamConversation } from '../notices/notices';
 import { listLinks, updateLink } from './link-rows';
 
 const server = await setUpComputersServer();
@@ -104,6 +108,23 @@ describe('a link without its secret', () => {
       computer: { isSilenced: true },
     });
   });
+});
+
+it("does not deadlock with a change to the leaving user's reserved computer", async () => {
+  const team = await createSharedComputer(server, 'render-01');
+  await team.reserveComputer(team.owner);
+  await transferToAdmin(team);
+  await advanceAndRunJobs(server, 0);
+  let departure;
+
+  await runWithComputerLock(server.context, team.params.computerId, async ({ transaction }) => {
+    departure = team.owner.request(leaveTeamEndpoint, { params: { teamId: team.id } });
+    await expect.poll(() => countBlockedQueries(server.database)).toBeGreaterThan(0);
+    await lockTeamConversation(transaction, team.id);
+  });
+  await departure;
+
+  expect((await team.getComputer()).reservation).toBeNull();
 });
 
 it('keeps the secret of a former owner who stays in the team', async () => {

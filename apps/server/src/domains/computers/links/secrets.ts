@@ -16,7 +16,7 @@ import { providerLinks, type ProviderLinkRow } from '../tables';
 import { markLinkFailing, updateLink } from './link-rows';
 import { dropCredentials, readCredentials } from './provider-cache';
 
-const noticeSchema = z.object({
+const mailSchema = z.object({
   to: z.string(),
   isOwner: z.boolean(),
   teamName: z.string(),
@@ -25,13 +25,13 @@ const noticeSchema = z.object({
 
 export const secretDestroyedMailJob = {
   name: 'send_secret_destroyed_mail',
-  payloadSchema: noticeSchema,
+  payloadSchema: mailSchema,
 };
 
 /** A failure is not retried, so that no job keeps the address of a deleted account. */
 export async function sendSecretDestroyedMail(
   { mailer, logger }: ServerContext,
-  { to, isOwner, teamName, linkNames }: z.infer<typeof noticeSchema>,
+  { to, isOwner, teamName, linkNames }: z.infer<typeof mailSchema>,
 ): Promise<void> {
   const names = new Intl.ListFormat('en').format(linkNames);
   const content = isOwner
@@ -55,11 +55,20 @@ export async function sendSecretDestroyedMail(
     .catch((error: unknown) => logger.error({ error }, 'mail delivery failed'));
 }
 
-async function enqueueNotices(
+/** Raises an alert for each link, and e-mails the former member and the owner. */
+export async function reportDestroyedSecrets(
+  context: ServerContext,
   transaction: Executor,
   { teamId, userId }: { teamId: string; userId: string },
   links: ProviderLinkRow[],
 ): Promise<void> {
+  for (const { id: linkId } of links) {
+    // This failure cannot pass by itself, so its alert does not wait, and replaces an earlier one.
+    await resolveLinkAlerts(transaction, linkId, context.clock.now());
+    await raiseAlert(transaction, context, { teamId, linkId, kind: 'link_failing' });
+  }
+  await notifyComputersChanged(transaction, teamId);
+
   const team = await transaction.select().from(teams).where(eq(teams.id, teamId)).then(getFirstRow);
   const recipients = await transaction
     .select({ id: users.id, email: users.email })
@@ -76,20 +85,17 @@ async function enqueueNotices(
   }
 }
 
-/** Fails the links whose secret a former member entered, and notifies that user and the owner. */
+/** Fails the links whose secret a former member entered, and resolves to them. */
 export async function destroyMemberSecrets(
   transaction: Executor,
   context: ServerContext,
-  member: { teamId: string; userId: string; actorId: string },
-): Promise<void> {
-  const { teamId, userId, actorId } = member;
+  { teamId, userId, actorId }: { teamId: string; userId: string; actorId: string },
+): Promise<ProviderLinkRow[]> {
   const links = await transaction
     .select()
     .from(providerLinks)
     .where(and(eq(providerLinks.teamId, teamId), eq(providerLinks.tokenOwnerId, userId)))
     .for('no key update');
-  if (links.length === 0) return;
-
   const now = context.clock.now();
   for (const link of links) {
     await markLinkFailing(transaction, link, { reason: 'token_rejected' }, now);
@@ -104,9 +110,6 @@ export async function destroyMemberSecrets(
       nextReadAt: null,
     });
     await dropCredentials(transaction, link);
-    // This failure cannot pass by itself, so its alert does not wait, and replaces an earlier one.
-    await resolveLinkAlerts(transaction, link.id, now);
-    await raiseAlert(transaction, context, { teamId, linkId: link.id, kind: 'link_failing' });
     await recordAuditEvent(transaction, {
       action: 'provider_link.secret_destroyed',
       actorId,
@@ -115,8 +118,7 @@ export async function destroyMemberSecrets(
       createdAt: now,
     });
   }
-  await notifyComputersChanged(transaction, teamId);
-  await enqueueNotices(transaction, member, links);
+  return links;
 }
 
 /** In 1.0.0 the token's form selected the adapter, and a migration cannot decrypt the token. */
