@@ -43,7 +43,7 @@ async function seedResolvedAlert(context: ServerContext): Promise<void> {
     await transaction
       .insert(externalChanges)
       .values({ computerId, kind: 'stopped', observedAt: crashedAt });
-    const alertId = await raiseAlert(transaction, crashContext, {
+    const alertId = await raiseAlert(crashContext, transaction, {
       teamId,
       linkId,
       kind: 'stopped',

@@ -41,7 +41,7 @@ it('raises no alert for computers that stopped before the first listing', async 
   };
 
   await server.database.transaction(transaction =>
-    applyListing(transaction, server.context, link, listing),
+    applyListing(server.context, transaction, link, listing),
   );
 
   expect(rows.map(row => row.state)).toContain('running');

@@ -126,7 +126,7 @@ export async function buildAlert(scenario) {
   const { server, ids } = scenario;
   const { linkId, computerId } = (await buildRunningComputer(scenario)).params;
   const alert = { teamId: ids.teamId, linkId, kind: 'stopped', computerIds: [computerId] };
-  return { params: { alertId: await raiseAlert(server.database, server.context, alert) } };
+  return { params: { alertId: await raiseAlert(server.context, server.database, alert) } };
 }
 
 export async function buildGroupMember({ owner, teammate, ids }) {

@@ -38,7 +38,7 @@ export function createComputersModule(serverContext: ServerContext): DomainModul
       // Links and computers are locked before the team's conversation, which an alert and chat lock.
       if (change.type === 'deleted') await deleteLinks(transaction, change.teamId);
       if (change.type !== 'member_left') return;
-      const links = await destroyMemberSecrets(transaction, context, change);
+      const links = await destroyMemberSecrets(context, transaction, change);
       await releaseMemberComputers(context, transaction, change);
       if (links.length > 0) await reportDestroyedSecrets(context, transaction, change, links);
     },

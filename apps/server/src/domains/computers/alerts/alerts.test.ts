@@ -325,9 +325,9 @@ it("does not deadlock with a scheduled action's alert, which locks the conversat
 
   await database.transaction(async transaction => {
     await lockTeamConversation(transaction, team.id);
-    otherAlert = database.transaction(other => raiseAlert(other, context, alert));
+    otherAlert = database.transaction(other => raiseAlert(context, other, alert));
     await expect.poll(() => countBlockedQueries(database)).toBe(1);
-    await raiseAlert(transaction, context, alert);
+    await raiseAlert(context, transaction, alert);
   });
   await otherAlert;
 

@@ -46,8 +46,8 @@ export function detectFailure(
 
 /** Raises one alert for each kind of failure, and for each offline node. */
 export async function raiseFailureAlerts(
-  transaction: Executor,
   context: ServerContext,
+  transaction: Executor,
   { id: linkId, teamId }: ProviderLinkRow,
   failures: Failure[],
 ): Promise<void> {
@@ -60,5 +60,5 @@ export async function raiseFailureAlerts(
     alert.computerIds.push(computer.id);
     alertsByKey.set(key, alert);
   }
-  for (const alert of alertsByKey.values()) await raiseAlert(transaction, context, alert);
+  for (const alert of alertsByKey.values()) await raiseAlert(context, transaction, alert);
 }

@@ -22,8 +22,8 @@ export interface NewAlert {
 
 /** Call it in the transaction that records the cause, so that it is neither lost nor repeated. */
 export async function raiseAlert(
-  transaction: Executor,
   context: ServerContext,
+  transaction: Executor,
   { teamId, linkId, kind, node, computerIds = [] }: NewAlert,
 ): Promise<string> {
   const alertId = randomUUID();
@@ -58,7 +58,7 @@ export async function raiseScheduleAlert(
     // A locked alert is being acknowledged or resolved.
     .for('no key update', { skipLocked: true });
   if (!alert) {
-    await raiseAlert(transaction, context, { teamId, linkId, kind, computerIds: [id] });
+    await raiseAlert(context, transaction, { teamId, linkId, kind, computerIds: [id] });
     return;
   }
   await transaction

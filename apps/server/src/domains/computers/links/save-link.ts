@@ -173,7 +173,7 @@ export async function linkProvider(
     if (storedLink) await dropCredentials(transaction, storedLink);
     if (storedLink && hasNewSecret)
       await deleteReplacedComputers(transaction, storedLink, input, listing, now);
-    const listedLink = await applyListing(transaction, context, link, listing);
+    const listedLink = await applyListing(context, transaction, link, listing);
     await recordAuditEvent(transaction, {
       action: 'provider_link.saved',
       actorId: userId,

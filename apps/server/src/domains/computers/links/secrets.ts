@@ -65,7 +65,7 @@ export async function reportDestroyedSecrets(
   for (const { id: linkId } of links) {
     // This failure cannot pass by itself, so its alert does not wait, and replaces an earlier one.
     await resolveLinkAlerts(transaction, linkId, context.clock.now());
-    await raiseAlert(transaction, context, { teamId, linkId, kind: 'link_failing' });
+    await raiseAlert(context, transaction, { teamId, linkId, kind: 'link_failing' });
   }
   await notifyComputersChanged(transaction, teamId);
 
@@ -87,8 +87,8 @@ export async function reportDestroyedSecrets(
 
 /** Fails the links whose secret a former member entered, and resolves to them. */
 export async function destroyMemberSecrets(
-  transaction: Executor,
   context: ServerContext,
+  transaction: Executor,
   { teamId, userId, actorId }: { teamId: string; userId: string; actorId: string },
 ): Promise<ProviderLinkRow[]> {
   const links = await transaction

@@ -104,8 +104,8 @@ async function markLinkListed(
 
 /** Writes a successful listing of a locked link, and resolves to the link's new row. */
 export async function applyListing(
-  transaction: Executor,
   context: ServerContext,
+  transaction: Executor,
   link: ProviderLinkRow,
   listing: ConfirmedListing,
 ): Promise<ProviderLinkRow> {
@@ -156,7 +156,7 @@ export async function applyListing(
     .map(row => row.id);
   await expediteActionChecks(transaction, finalStateIds, now);
   const failures = batches.flatMap(batch => batch.failures);
-  await raiseFailureAlerts(transaction, context, link, failures);
+  await raiseFailureAlerts(context, transaction, link, failures);
 
   const updates = batches.flatMap(batch => batch.updates);
   const hasListChanged =

@@ -16,8 +16,8 @@ import { getListingIntervalMs } from './intervals';
 const PERSISTENT_FAILURE_INTERVAL_MS = 15 * SECOND_MS;
 
 async function recordListingError(
-  transaction: Executor,
   context: ServerContext,
+  transaction: Executor,
   link: ProviderLinkRow,
   error: ProviderError,
 ): Promise<void> {
@@ -41,7 +41,7 @@ async function recordListingError(
     isRefreshRequested: false,
     ...(isAlertDue && { failureAlertAt: null }),
   });
-  if (isAlertDue) await raiseAlert(transaction, context, { teamId, linkId, kind: 'link_failing' });
+  if (isAlertDue) await raiseAlert(context, transaction, { teamId, linkId, kind: 'link_failing' });
   if (link.isRefreshRequested) await notifyComputersChanged(transaction, teamId);
 }
 
@@ -62,7 +62,7 @@ export async function pollLink(
     if (link?.credentialsVersion !== claimedLink.credentialsVersion) return;
     if (link.lastSuccessAt > claimedLink.lastSuccessAt && link.lastSuccessAt > requestedAt) return;
     if (result instanceof ProviderError)
-      await recordListingError(transaction, context, link, result);
-    else await applyListing(transaction, context, link, result);
+      await recordListingError(context, transaction, link, result);
+    else await applyListing(context, transaction, link, result);
   });
 }
