@@ -16,6 +16,7 @@ import { openComputerList } from '../../../../test/app/computers-app';
 import { createServerError } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { getRestartOptions } from '../../../../test/app/restart';
 import { buildTeam } from '../../../../test/app/teams';
 
 jest.useFakeTimers({ advanceTimers: 1 });
@@ -330,6 +331,36 @@ describe('alerts', () => {
     await screen.findByText(/no one here stopped it/);
 
     expect(screen.queryByRole('button', { name: /^(Acknowledge|Start)$/ })).toBeNull();
+  });
+});
+
+describe('offline start', () => {
+  async function restartOffline(app) {
+    await act(async () => app.capabilities.isForeground.setValue(false));
+    screen.unmount();
+    const options = getRestartOptions(app);
+    options.capabilities.network.isOnline.setValue(false);
+    await renderApp(options);
+    await openTab('Computers');
+  }
+
+  it('shows the state of an event that followed the last response', async () => {
+    const computer = buildComputer();
+    const app = await openComputerList({ computers: [computer] });
+    await app.sendUpdate({ ...computer, state: 'stopped', revision: 2 });
+
+    await restartOffline(app);
+
+    expect(await findCard()).toHaveTextContent(/Stopped/);
+  });
+
+  it('shows an open alert', async () => {
+    const computers = [buildComputer({ state: 'stopped' })];
+    const app = await openComputerList({ computers, alerts: [buildAlert(computers)] });
+
+    await restartOffline(app);
+
+    expect(await screen.findByText(/no one here stopped it/)).toBeOnTheScreen();
   });
 });
 
