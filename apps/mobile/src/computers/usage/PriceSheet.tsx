@@ -50,7 +50,12 @@ export function PriceSheet({
     amount: (usage.hasCustomPrice && usage.hourlyPrice?.amount) || '',
     currency: usage.hourlyPrice?.currency ?? teamCurrency,
   };
-  const form = useForm({ resolver: zodResolver(priceInputSchema), values: savedValues });
+  const form = useForm({
+    resolver: zodResolver(priceInputSchema),
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const discardInput = (): void => form.reset(undefined, { keepDirtyValues: false });
   useStoredForm(form, isOpen ? `price:${usage.id}` : null, storedFormSchema);
   const currency = useController({
     control: form.control,
@@ -64,6 +69,7 @@ export function PriceSheet({
         body: { hourlyPrice },
       }),
     onSuccess() {
+      discardInput();
       onClose();
       showToast(t('usage.price.saved'));
     },
@@ -79,7 +85,7 @@ export function PriceSheet({
       submitLabel={t('common.save')}
       mutation={mutation}
       onSubmit={() => void form.handleSubmit(price => mutation.mutate(price))()}
-      onCancel={() => form.reset()}
+      onCancel={discardInput}
       onClose={onClose}
     >
       <Text role="heading" variant="title">

@@ -17,7 +17,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PullToRefresh } from '../../shell/PullToRefresh';
-import { useLastValue } from '../../shell/use-last-value';
 import { VirtualList } from '../../shell/VirtualList';
 import { ComputerBreakdown } from './ComputerBreakdown';
 import { PriceSheet } from './PriceSheet';
@@ -47,13 +46,14 @@ export function UsageList({
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>(
     computer ? 'byDay' : 'byComputer',
   );
-  const [editedUsage, setEditedUsage] = useState<ComputerUsage | null>(null);
-  const lastEditedUsage = useLastValue(editedUsage);
+  const [sheet, setSheet] = useState({ computerId: '', isOpen: false });
+  const editedUsage = report.computers.find(({ id }) => id === sheet.computerId);
   const currency = report.costs[0]?.currency;
   const lines = grouping === 'byDay' ? [...report.days].reverse() : report.computers;
   const maxValue = Math.max(...lines.map(line => getBarValue(line, currency)));
   const canEditPrice = (usage: ComputerUsage): boolean =>
     canControlComputers(report.role) && !usage.isRemoved;
+  const editPrice = ({ id }: ComputerUsage): void => setSheet({ computerId: id, isOpen: true });
 
   function renderLine(usage: ComputerUsage | DayUsage): ReactElement {
     const percent = maxValue && (100 * getBarValue(usage, currency)) / maxValue;
@@ -64,7 +64,7 @@ export function UsageList({
         usage={usage}
         percent={percent}
         needsPrice={needsPrice}
-        onPress={() => (needsPrice ? setEditedUsage(usage) : onOpenComputer(usage.id))}
+        onPress={() => (needsPrice ? editPrice(usage) : onOpenComputer(usage.id))}
       />
     );
   }
@@ -86,7 +86,7 @@ export function UsageList({
               <>
                 <ComputerBreakdown
                   usage={computer}
-                  onEditPrice={canEditPrice(computer) ? () => setEditedUsage(computer) : undefined}
+                  onEditPrice={canEditPrice(computer) ? () => editPrice(computer) : undefined}
                 />
                 <SectionHeader title={t('usage.byDay')} />
               </>
@@ -104,13 +104,13 @@ export function UsageList({
         contentContainerStyle={[styles.content, { paddingBottom }]}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       />
-      {lastEditedUsage && (
+      {editedUsage && (
         <PriceSheet
-          key={lastEditedUsage.id}
-          usage={lastEditedUsage}
+          key={editedUsage.id}
+          usage={editedUsage}
           teamCurrency={currency}
-          isOpen={editedUsage !== null}
-          onClose={() => setEditedUsage(null)}
+          isOpen={sheet.isOpen}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
         />
       )}
     </>
