@@ -59,6 +59,16 @@ it('selects a time zone by searching for a city', async () => {
   expect(saveHandler.mock.lastCall[0].body).toEqual({ timeZone: 'Asia/Kolkata' });
 });
 
+it('closes without a question after a change is reverted', async () => {
+  const { user } = await openSchedule();
+  await user.press(screen.getByRole('checkbox', { name: 'Friday' }));
+  await user.press(screen.getByRole('checkbox', { name: 'Friday' }));
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
+
 it('warns that a scheduled stop erases local disks', async () => {
   await openSchedule({ computers: [{ ...computer, stopWarnings: ['local_disks_erased'] }] });
 

@@ -54,7 +54,9 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
   const form = useForm<Partial<ScheduleSettings>>();
   useStoredForm(form, `schedule:${computerId}`, changesSchema);
   const changes = form.watch();
-  const settings = { ...(schedule ?? createDefaultSettings()), ...changes };
+  const savedSettings = schedule ?? createDefaultSettings();
+  const settings = { ...savedSettings, ...changes };
+  const hasChanges = JSON.stringify(settings) !== JSON.stringify(savedSettings);
   const issue = findScheduleIssue(settings);
   const canEdit = canControlComputers(access.role);
 
@@ -81,7 +83,7 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
   }
 
   return (
-    <FormGuard hasChanges={Object.keys(changes).length > 0} mutation={mutation}>
+    <FormGuard hasChanges={hasChanges} mutation={mutation}>
       <ScreenBody>
         <ControlsLockContext value={!canEdit || mutation.isPending}>
           <ListGroup>
