@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { linkProviderEndpoint } from '@wardroom/contracts/computers';
-import { TEAM_ID } from '../../../../test/app/computers';
+import { buildLink, TEAM_ID } from '../../../../test/app/computers';
 import { openComputerList } from '../../../../test/app/computers-app';
+import { deferResponse } from '../../../../test/app/deferred-response';
 import { createServerError } from '../../../../test/app/fake-server';
 import { pressButton } from '../../../../test/app/interactions';
 
@@ -35,6 +36,17 @@ it.each([
 
   await waitFor(() => expect(linkHandler).toHaveBeenCalledTimes(3));
   expect(linkHandler.mock.lastCall[0].body.fingerprint).toBe(expectedFingerprint);
+});
+
+it('disables the menu with Remove link during a save', async () => {
+  const { server } = await openComputerList({ links: [buildLink({ endpoint: 'pve.test' })] });
+  deferResponse(server, linkProviderEndpoint);
+  await pressButton('Provider accounts');
+  await pressButton(/^Studio rack/);
+
+  await pressButton('Test and save');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'More options' })).toBeDisabled());
 });
 
 it('stores the unsent form without its secret', async () => {

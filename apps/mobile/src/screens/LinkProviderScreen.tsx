@@ -24,17 +24,19 @@ export function LinkProviderScreen({
     if (isRemoved) navigation.goBack();
   }, [isRemoved, navigation]);
 
+  const header = (
+    <ScreenHeader
+      title={linkId ? link?.name : t('providers.add')}
+      subtitle={kind && t(`providers.kinds.${kind}.title`)}
+    >
+      {link && <LinkMenu teamId={teamId} link={link} />}
+    </ScreenHeader>
+  );
   return (
     <Screen>
-      <ScreenHeader
-        title={linkId ? link?.name : t('providers.add')}
-        subtitle={kind && t(`providers.kinds.${kind}.title`)}
-      >
-        {link && <LinkMenu teamId={teamId} link={link} />}
-      </ScreenHeader>
-      {!links && <QueryFallback query={query} />}
-      {links && kind && (
+      {links && kind ? (
         <LinkForm
+          header={header}
           teamId={teamId}
           kind={kind}
           links={links}
@@ -42,6 +44,11 @@ export function LinkProviderScreen({
           // A new link also closes Provider accounts, so that its computers are seen.
           onSaved={() => navigation.pop(link ? 1 : 2)}
         />
+      ) : (
+        <>
+          {header}
+          <QueryFallback query={query} />
+        </>
       )}
     </Screen>
   );

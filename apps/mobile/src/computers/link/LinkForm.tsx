@@ -25,10 +25,13 @@ import { LinkFields } from './LinkFields';
 import { LinkSteps } from './LinkSteps';
 import { useLinkForm, type LinkFormOptions } from './use-link-form';
 
-export function LinkForm({
-  onSaved,
-  ...options
-}: LinkFormOptions & { onSaved?: () => void }): ReactElement {
+interface LinkFormProps extends LinkFormOptions {
+  /** Locked with the fields, so that the link cannot be removed during a save. */
+  header: ReactElement;
+  onSaved: () => void;
+}
+
+export function LinkForm({ header, onSaved, ...options }: LinkFormProps): ReactElement {
   const { t } = useTranslation();
   const { kind, link } = options;
   const [areStepsVisible, setAreStepsVisible] = useState(!link);
@@ -38,6 +41,7 @@ export function LinkForm({
 
   return (
     <FormGuard hasChanges={form.formState.isDirty} mutation={mutation} onSaved={onSaved}>
+      {header}
       <ScreenBody>
         {link && <LinkStatusBanner link={link} />}
         {areStepsVisible ? (
