@@ -1,5 +1,6 @@
 import type { ActionKind, CpuHistory, HistoryMarker } from '@wardroom/contracts/computers';
 import { Icon, useColors } from '@wardroom/design';
+import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMMAND_APPEARANCES } from '../actions/commands';
@@ -19,15 +20,17 @@ const MARKER_ACTIONS: Record<HistoryMarker['kind'], ActionKind> = {
 
 /** Marks each start, stop and restart on the time axis, with the icon of its activity row. */
 export function PowerMarkers({
-  history: { markers, samples, intervalMs },
+  history: { markers, samples },
   xScale,
   yScale,
 }: PowerMarkersProps): ReactElement[] {
   const colors = useColors();
-  const firstSampleTimeMs = Date.parse(samples[0]?.time ?? '');
+  // The last of merged samples has a shorter interval than the others.
+  const timesMs = samples.map(({ time }) => Date.parse(time));
+  const indexScale = scaleLinear(timesMs, [...timesMs.keys()]);
   return markers.map(({ kind, time }) => {
     const { icon, tone } = COMMAND_APPEARANCES[MARKER_ACTIONS[kind]];
-    const left = xScale((Date.parse(time) - firstSampleTimeMs) / intervalMs) - MARKER_SIZE / 2;
+    const left = xScale(indexScale(Date.parse(time))) - MARKER_SIZE / 2;
     const top = yScale(0) - MARKER_SIZE / 2;
     return (
       <View

@@ -44,6 +44,12 @@ it('keeps the values of a provider that reports each minute', () => {
   expect(mergeRepeatedSamples(history)).toBe(history);
 });
 
+it('keeps the minutes of an hour in which the computer has just started', () => {
+  const history = buildHistory([null, null, null, null, 35], 5 * MINUTE_MS);
+
+  expect(mergeRepeatedSamples(history)).toBe(history);
+});
+
 it('stops counting busy samples at a gap', () => {
   expect(countTrailingSamplesAbove(buildHistory([90, null, 80, 70]).samples, 50)).toBe(2);
 });

@@ -50,7 +50,9 @@ export function countTrailingSamplesAbove(samples: CpuSample[], thresholdPercent
  * steps. Returns such a history with one sample for each value, and any other unchanged.
  */
 export function mergeRepeatedSamples(history: CpuHistory): CpuHistory {
-  if (history.intervalMs >= CPU_AVERAGE_INTERVAL_MS) return history;
+  const values = history.samples.flatMap(sample => sample.cpuPct ?? []);
+  const hasRepeats = new Set(values).size < values.length;
+  if (!hasRepeats || history.intervalMs >= CPU_AVERAGE_INTERVAL_MS) return history;
   const samplesByPeriod = new Map<number, CpuSample>();
   for (const sample of history.samples) {
     const period = Math.ceil(Date.parse(sample.time) / CPU_AVERAGE_INTERVAL_MS);
