@@ -8,11 +8,8 @@ import { useShowError } from '../../shell/use-show-error';
 import { useComputerMutation, type ComputerAccess } from '../use-computer';
 
 /** Silences one computer for the whole team. */
-export function AlertsRow({
-  access: { computer, role },
-}: {
-  access: ComputerAccess;
-}): ReactElement {
+export function AlertsRow({ access }: { access: ComputerAccess }): ReactElement {
+  const { computer, role } = access;
   const { t } = useTranslation();
   const showError = useShowError();
   const mutation = useComputerMutation(

@@ -20,11 +20,8 @@ function findStopEntry(activity: ActivityEntry[], stoppedAt: string): ActivityEn
 }
 
 /** Since when a computer has been off, and who stopped it. */
-export function StoppedCard({
-  computer: { id, stateChangedAt, lastAction },
-}: {
-  computer: Computer;
-}): ReactElement {
+export function StoppedCard({ computer }: { computer: Computer }): ReactElement {
+  const { id, stateChangedAt, lastAction } = computer;
   const { t } = useTranslation();
   const userId = useAccount().id;
   const nowMs = useServerNow(MINUTE_MS);

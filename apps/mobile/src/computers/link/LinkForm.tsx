@@ -17,7 +17,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormGuard } from '../../shell/FormGuard';
-import { useLastValue } from '../../shell/use-last-value';
 import { CertificateSheet } from './CertificateSheet';
 import { getLinkFailure } from './link-errors';
 import { getSecretKind } from './link-values';
@@ -36,8 +35,7 @@ export function LinkForm({ header, onSaved, ...options }: LinkFormProps): ReactE
   const { kind, link } = options;
   const [areStepsVisible, setAreStepsVisible] = useState(!link);
   const linkForm = useLinkForm(options);
-  const { form, mutation, serverErrors, clearServerErrors, submitForm } = linkForm;
-  const replacedCount = useLastValue(linkForm.replacement)?.replacedCount ?? 0;
+  const { form, mutation, serverErrors, replacedCount, clearServerErrors, submitForm } = linkForm;
 
   return (
     <FormGuard hasChanges={form.formState.isDirty} mutation={mutation} onSaved={onSaved}>
@@ -80,13 +78,13 @@ export function LinkForm({ header, onSaved, ...options }: LinkFormProps): ReactE
         onClose={clearServerErrors}
       />
       <ConfirmSheet
-        isOpen={linkForm.replacement !== null}
+        isOpen={replacedCount !== null}
         isDestructive
         isLoading={mutation.isPending}
         icon={ArrowLeftRight}
         title={t('providers.replace.title')}
         message={t('providers.replace.message', {
-          count: replacedCount,
+          count: replacedCount ?? 0,
           name: form.getValues('name'),
         })}
         confirmLabel={t('providers.replace.confirm')}

@@ -9,7 +9,7 @@ import {
   type ProviderLinkInput,
 } from '@wardroom/contracts/computers';
 import { useShowToast } from '@wardroom/design';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
 import { hasErrorCode, type ApiError } from '../../api/api-error';
@@ -50,7 +50,7 @@ export interface LinkFormState {
   /** The certificate that the owner has to confirm before the secret is sent to the provider. */
   untrustedFingerprint: string | null;
   /** Set while the owner has to confirm that other computers replace the link's. */
-  replacement: { replacedCount: number } | null;
+  replacedCount: number | null;
   clearServerErrors: () => void;
   submitForm: (confirmations?: Confirmations) => void;
 }
@@ -84,10 +84,6 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
   const mutation = useSaveLink(teamId, link?.id);
   // Unlike the mutation's error, it stays set while the confirmed request is under way.
   const [confirmationDetails, setConfirmationDetails] = useState<unknown>(null);
-  const replacement = useMemo(
-    () => computersDifferDetailsSchema.safeParse(confirmationDetails).data ?? null,
-    [confirmationDetails],
-  );
   // A retry with a corrected secret does not ask about the same certificate again.
   const confirmedFingerprintsByEndpoint = useRef(new Map<string, string>());
   const canKeepSecret = link !== undefined && !link.isSecretDestroyed;
@@ -137,7 +133,8 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
       : {},
     untrustedFingerprint:
       untrustedCertificateDetailsSchema.safeParse(confirmationDetails).data?.fingerprint ?? null,
-    replacement,
+    replacedCount:
+      computersDifferDetailsSchema.safeParse(confirmationDetails).data?.replacedCount ?? null,
     clearServerErrors() {
       setConfirmationDetails(null);
       // After a lost response, `FormGuard` must still report that the link may have been saved.

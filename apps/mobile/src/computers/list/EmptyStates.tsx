@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { canManageProviderLink } from '@wardroom/contracts/computers';
 import type { Team } from '@wardroom/contracts/teams';
 import { Button, EmptyState } from '@wardroom/design';
@@ -8,11 +9,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-interface NoComputersStateProps {
-  isRefreshing: boolean;
-  onRefresh: () => void;
-}
 
 export function NoTeamState(): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +55,7 @@ export function NoLinkState({ team }: { team: Team }): ReactElement {
   );
 }
 
-export function NoComputersState({ isRefreshing, onRefresh }: NoComputersStateProps): ReactElement {
+export function NoComputersState({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -70,8 +66,8 @@ export function NoComputersState({ isRefreshing, onRefresh }: NoComputersStatePr
       <Button
         label={t('computers.list.noComputers.action')}
         variant="secondary"
-        isLoading={isRefreshing}
-        onPress={onRefresh}
+        isLoading={query.isFetching}
+        onPress={() => void query.refetch()}
       />
     </EmptyState>
   );

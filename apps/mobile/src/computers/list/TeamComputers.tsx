@@ -80,10 +80,7 @@ export function TeamComputers({
           hasComputers ? (
             <NoMatchesState onReset={resetFilters} />
           ) : (
-            <NoComputersState
-              isRefreshing={query.isFetching}
-              onRefresh={() => void query.refetch()}
-            />
+            <NoComputersState query={query} />
           )
         }
       />

@@ -12,11 +12,8 @@ import { formatTimeZone, getPhoneTimeZone } from './time-zones';
 import { formatSchedule } from './weekly-schedule';
 
 /** The title is the computer's next scheduled action, in the phone's time zone. */
-export function ScheduleRow({
-  computer: { id, state, schedule },
-}: {
-  computer: Computer;
-}): ReactElement {
+export function ScheduleRow({ computer }: { computer: Computer }): ReactElement {
+  const { id, state, schedule } = computer;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useServerNow(MINUTE_MS);

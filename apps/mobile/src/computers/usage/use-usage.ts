@@ -23,9 +23,6 @@ export function useUsageReport(
 }
 
 /** The current month's usage and price. Undefined until it has loaded. */
-export function useComputerUsage({
-  id,
-  teamId,
-}: Pick<Computer, 'id' | 'teamId'>): ComputerUsage | undefined {
+export function useComputerUsage({ id, teamId }: Computer): ComputerUsage | undefined {
   return useUsageReport(teamId, { computerId: id }).data?.computers.find(usage => usage.id === id);
 }
