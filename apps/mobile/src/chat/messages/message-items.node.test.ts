@@ -15,6 +15,13 @@ it.each([
   ]);
 });
 
+it('starts a group after a system card of the same sender', () => {
+  const message = createMessage('maya', '2027-01-08T09:00');
+  const card = { ...message, systemEvent: { kind: 'start_requested' } };
+
+  expect(buildMessageItems([card, message], false)[1].isFirstInGroup).toBe(true);
+});
+
 it('starts a day and a group at local midnight', () => {
   const messages = [
     createMessage('maya', '2027-01-08T23:59'),

@@ -27,6 +27,7 @@ function isSameGroup(earlier?: LocalMessage, later?: LocalMessage): boolean {
   if (!earlier || !later) return false;
   return (
     earlier.senderId === later.senderId &&
+    Boolean(earlier.systemEvent) === Boolean(later.systemEvent) &&
     later.createdAtMs - earlier.createdAtMs <= MAX_GROUP_GAP_MS &&
     isSameDay(earlier, later)
   );
