@@ -13,6 +13,7 @@ const MESSAGE = {
 it.each([
   ['the user’s own message', { senderId: MAYA.id, body: 'hello' }, 'You: hello'],
   ['a photo without a caption', { attachment: { kind: 'image' } }, 'Tomás Ortega: Photo'],
+  ['an album without a caption', { albumId: 'album' }, 'Tomás Ortega: Album'],
   [
     'a document',
     { attachment: { kind: 'document', name: 'Shots.pdf' } },

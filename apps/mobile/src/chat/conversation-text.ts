@@ -24,7 +24,8 @@ export function summarizeDraft({ text, attachments, edit }: Draft): string {
 }
 
 export function summarizeMessage(message: LocalMessage): string {
-  if (message.state === 'deleted') return i18n.t('chat.messages.deleted');
+  if (message.state === 'deleted') return i18n.t('chat.messages.deleted', { count: 1 });
+  if (message.albumId && message.body === '') return i18n.t('chat.messages.album');
   return summarizeContent(message.body, message.attachment ?? message.localAttachment);
 }
 

@@ -291,6 +291,12 @@ describe('messages', () => {
     expect(StyleSheet.flatten(style).minHeight + 2 * hitSlop).toBe(44);
   });
 
+  it('shows one placeholder for consecutive deleted messages', async () => {
+    await openConversation({ messages: Array(6).fill([TOMAS, '', { state: 'deleted' }]) });
+
+    expect(await screen.findByText('6 messages deleted')).toBeOnTheScreen();
+  });
+
   it('leaves a message unread while the app is in the background', async () => {
     const { capabilities, conversation } = await openConversation();
     act(() => capabilities.isForeground.setValue(false));

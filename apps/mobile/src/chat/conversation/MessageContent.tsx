@@ -13,11 +13,10 @@ import { useStoreSelector } from '../../state/use-store-selector';
 import { useChatEngine } from '../ChatProvider';
 import type { UploadProgress } from '../engine/uploader';
 import { hasMedia, needsUpload, type LocalMessage } from '../local-message';
-import { listRowMessages, type GroupedMessage } from '../messages/message-items';
+import { listRowMessages, type RowContent } from '../messages/message-items';
 import { MessageStatus } from '../messages/MessageStatus';
 import { MessageText } from '../messages/MessageText';
 
-type RowContent = Pick<GroupedMessage, 'message' | 'album'>;
 type ShownAttachment = AttachmentContentProps['attachment'];
 
 interface MessageContentProps extends RowContent {
@@ -53,7 +52,7 @@ export function MessageContent(props: MessageContentProps): ReactElement {
   return <MessageText {...props} />;
 }
 
-function DeletedMessage({ message, onLongPress }: MessageContentProps): ReactElement {
+function DeletedMessage({ message, album, onLongPress }: MessageContentProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="sm">
@@ -64,7 +63,7 @@ function DeletedMessage({ message, onLongPress }: MessageContentProps): ReactEle
         {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
         style={styles.deletedText}
       >
-        {t('chat.messages.deleted')}
+        {t('chat.messages.deleted', { count: album?.length ?? 1 })}
       </Text>
       <MessageStatus message={message} isOutgoing={false} />
     </Row>

@@ -5,12 +5,15 @@ import { hasMedia, type LocalMessage } from '../local-message';
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 const CHARACTERS_PER_LINE = 32;
 
-/** A group is a run of one sender's messages that are close in time. */
-export interface GroupedMessage {
+export interface RowContent {
   /** For an album, its last message, which has the caption and takes replies and reactions. */
   message: LocalMessage;
-  /** Every message of an album that is drawn as one grid. */
+  /** Every message of an album's grid, or of the run of tombstones that a deleted album leaves. */
   album?: LocalMessage[];
+}
+
+/** A group is a run of one sender's messages that are close in time. */
+export interface GroupedMessage extends RowContent {
   isFirstInGroup: boolean;
   isLastInGroup: boolean;
 }
@@ -46,21 +49,23 @@ function isSameGrid(earlier: LocalMessage, later: LocalMessage): boolean {
   );
 }
 
-function groupAlbums(messages: LocalMessage[]): Pick<GroupedMessage, 'message' | 'album'>[] {
-  const rows: Pick<GroupedMessage, 'message' | 'album'>[] = [];
+/** A tombstone has no `albumId`. */
+function isSameDeletedRun(earlier: LocalMessage, later: LocalMessage): boolean {
+  return earlier.state === 'deleted' && later.state === 'deleted' && isSameGroup(earlier, later);
+}
+
+function groupAlbums(messages: LocalMessage[]): RowContent[] {
+  const rows: RowContent[] = [];
   for (const message of messages) {
     const row = rows.at(-1);
-    if (row && isSameGrid(row.message, message))
+    if (row && (isSameGrid(row.message, message) || isSameDeletedRun(row.message, message)))
       Object.assign(row, { message, album: [...listRowMessages(row), message] });
     else rows.push({ message });
   }
   return rows;
 }
 
-export function listRowMessages({
-  message,
-  album,
-}: Pick<GroupedMessage, 'message' | 'album'>): LocalMessage[] {
+export function listRowMessages({ message, album }: RowContent): LocalMessage[] {
   return album ?? [message];
 }
 
@@ -70,10 +75,6 @@ export function includesMessageAt(
   createdAtMs: number | null | undefined,
 ): boolean {
   return listRowMessages(item).some(message => message.createdAtMs === createdAtMs);
-}
-
-export function findItemIndex(items: readonly GroupedMessage[], createdAtMs: number): number {
-  return items.findIndex(item => includesMessageAt(item, createdAtMs));
 }
 
 const itemsByMessage = new WeakMap<LocalMessage, MessageItem>();

@@ -4,7 +4,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { createStore } from '../../state/store';
 import type { LocalMessage } from '../local-message';
 import type { MessageHistory } from './message-history';
-import { findItemIndex, type MessageItem } from './message-items';
+import { includesMessageAt, type MessageItem } from './message-items';
 
 /** Scroll offsets are rounded to pixels. */
 const END_TOLERANCE = 2;
@@ -82,7 +82,7 @@ export class ScrollController {
     createdAtMs,
   }: Pick<LocalMessage, 'conversationId' | 'createdAtMs'>): Promise<void> => {
     const list = this.listRef.current;
-    const index = findItemIndex(list?.props.data ?? [], createdAtMs);
+    const index = list?.props.data?.findIndex(item => includesMessageAt(item, createdAtMs)) ?? -1;
     if (!list || index < 0) return this.history.skipToMessage(conversationId, createdAtMs);
     const { startIndex, endIndex } = list.computeVisibleIndices();
     const isOnScreen = index > startIndex && index < endIndex;
