@@ -77,3 +77,14 @@ export async function writeDraft(
   if (!isEmptyDraft(draft) || draft.edit) drafts[draftKey] = draft;
   await writePreference(database, DRAFTS, drafts);
 }
+
+/** An unsaved edit holds its message's text, so it ends when the message is erased. Call it inside a writer. */
+export async function discardEdit(
+  database: Database,
+  draftKey: string,
+  erasedLocalIds: string[],
+): Promise<void> {
+  const draft = (await readDrafts(database))[draftKey];
+  if (draft?.edit && erasedLocalIds.includes(draft.edit.localId))
+    await writeDraft(database, draftKey, { ...draft, edit: undefined });
+}

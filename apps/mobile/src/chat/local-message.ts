@@ -55,6 +55,10 @@ export function isUnsent({ state }: LocalMessage): boolean {
   return state === 'pending' || state === 'failed';
 }
 
+export function isTombstone({ state }: LocalMessage): boolean {
+  return state === 'deleted' || state === 'hidden';
+}
+
 export function isUnread(message: LocalMessage, userId: string, lastReadAtMs: number): boolean {
   if (message.systemEvent && message.senderId === null) return false;
   return (

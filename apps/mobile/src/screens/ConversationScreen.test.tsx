@@ -440,6 +440,34 @@ describe('messages', () => {
   });
 });
 
+describe('an edit', () => {
+  /** Edits "helo" while the composer holds a draft. */
+  async function startEdit() {
+    const app = await openConversation({ messages: [[MAYA, 'helo']] });
+    typeMessage('half a thought');
+    await openMessageMenu('helo');
+    await app.user.press(getButton('Edit'));
+    typeMessage('hello');
+    return app;
+  }
+
+  it('restores the draft when it is saved', async () => {
+    const { user } = await startEdit();
+
+    await user.press(getButton('Save edit'));
+
+    expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
+  });
+
+  it('ends when its message is deleted', async () => {
+    const { conversation } = await startEdit();
+
+    conversation.deleteMessage(conversation.messages[0].id);
+
+    expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
+  });
+});
+
 describe('reactions', () => {
   async function openReactions(reactor) {
     const app = await openConversation({

@@ -1,11 +1,12 @@
 import { IconButton, Row, spacing } from '@wardroom/design';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Draft } from '../draft';
 import type { ConversationDetails } from '../local-conversation';
 import { Quote } from '../messages/Quote';
+import { useQuotedMessage } from '../messages/use-quoted-message';
 
 interface DraftQuoteProps {
   conversation: ConversationDetails;
@@ -14,7 +15,9 @@ interface DraftQuoteProps {
   updateDraft: (fields: Partial<Draft>) => void;
 }
 
-/** The message that the composer replies to or edits. */
+const CANCELLED_FIELDS = { reply: { replyToId: undefined }, edit: { edit: undefined } };
+
+/** The message that the composer replies to or edits. Its erasure cancels the reply or the edit. */
 export const DraftQuote = memo(function DraftQuote({
   conversation,
   messageId,
@@ -22,6 +25,12 @@ export const DraftQuote = memo(function DraftQuote({
   updateDraft,
 }: DraftQuoteProps): ReactElement {
   const { t } = useTranslation();
+  const message = useQuotedMessage(conversation.id, messageId);
+  const isErased =
+    typeof message === 'string' ? message === 'unavailable' : message.state === 'deleted';
+  useEffect(() => {
+    if (isErased) updateDraft(CANCELLED_FIELDS[kind]);
+  }, [isErased, kind, updateDraft]);
   return (
     <Row style={styles.row}>
       <Quote
@@ -34,9 +43,7 @@ export const DraftQuote = memo(function DraftQuote({
         icon={X}
         color="muted"
         label={t(kind === 'edit' ? 'chat.composer.cancelEdit' : 'chat.composer.cancelReply')}
-        onPress={() =>
-          updateDraft(kind === 'edit' ? { edit: undefined } : { replyToId: undefined })
-        }
+        onPress={() => updateDraft(CANCELLED_FIELDS[kind])}
       />
     </Row>
   );

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@wardroom/contracts/common';
 import { advanceTime, startDeviceWithConversation } from '../../../../../test/app/chat-device';
-import { createDocument, TOMAS } from '../../../../../test/app/fake-chat-server';
+import { createDocument, MAYA, TOMAS } from '../../../../../test/app/fake-chat-server';
 import { getAttachmentPath } from '../../attachments/attachment-paths';
+import { EMPTY_DRAFT, readDrafts, writeDraft } from '../draft';
+import { getLocalId } from '../local-message';
 import { EXPIRY_CHECK_INTERVAL_MS } from './expiry';
 
 jest.useFakeTimers();
@@ -26,6 +28,24 @@ it('erases an expired message and its file while offline', async () => {
 
   expect(await device.dumpDatabase()).not.toMatch(/secret|shot list/i);
   expect(device.capabilities.files.contentsByPath.size).toBe(0);
+});
+
+it('erases the unsaved edit of an expired message', async () => {
+  const { device, conversation } = await startDeviceWithConversation({ expiryDays: 1 });
+  const { database } = device.services;
+  const message = conversation.addMessage(MAYA, 'secret');
+  const edit = {
+    localId: getLocalId(message),
+    serverId: message.id,
+    text: 'secret',
+    isCaption: false,
+  };
+  await writeDraft(database, conversation.id, { ...EMPTY_DRAFT, edit });
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await advanceTime(EXPIRY_CHECK_INTERVAL_MS);
+
+  expect(await readDrafts(database)).toEqual({});
 });
 
 it('erases at launch a message that expired while the app was closed', async () => {

@@ -10,10 +10,12 @@ import {
   queryUnreadMessages,
   queryVisibleMessages,
 } from '../../database/chat/queries';
+import { discardEdit } from '../draft';
 import { getLastSentAtMs, isFromBlockedUser, type LocalConversation } from '../local-conversation';
 import {
   applyPendingChanges,
   isMentioned,
+  isTombstone,
   isUnread,
   mergeMessage,
   sortMessages,
@@ -78,6 +80,8 @@ async function commitUpdate(
   });
   const conversation = { ...conversationRecord.value, ...fields };
   const summary = await computeSummaryFields(context, conversation, changedIds, currentMessages);
+  const erasedIds = currentMessages.filter(isTombstone).map(({ localId }) => localId);
+  if (erasedIds.length > 0) await discardEdit(database, conversation.id, erasedIds);
 
   const operations = [
     ...currentMessages.map(message =>
