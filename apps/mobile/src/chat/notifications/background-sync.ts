@@ -5,7 +5,7 @@ import { ChatEngine } from '../engine/chat-engine';
 import { reportUnexpectedError, type ReceivedChanges } from '../engine/context';
 import { syncAllConversations } from '../engine/sync-conversations';
 import { countUnreadMessages, type LocalConversation } from '../local-conversation';
-import { handleChanges, updateNotification } from './message-notifications';
+import { notifyOfChanges, updateNotification } from './message-notifications';
 
 /** Covers what a sync reports no changes for: new conversations, and those read elsewhere. */
 async function updateIndicators(engine: ChatEngine, previous: LocalConversation[]): Promise<void> {
@@ -15,7 +15,8 @@ async function updateIndicators(engine: ChatEngine, previous: LocalConversation[
   const previousCounts = new Map(previous.map(({ id, unreadCount }) => [id, unreadCount]));
   for (const conversation of conversations) {
     const { id, unreadCount } = conversation;
-    if (unreadCount > 0 && !previousCounts.has(id)) await updateNotification(engine, conversation);
+    if (unreadCount > 0 && !previousCounts.has(id))
+      await updateNotification(engine, conversation, unreadCount);
     if (unreadCount === 0 && previousCounts.get(id))
       await cancelNotification(services, { kind: 'message', subjectId: id });
   }
@@ -38,6 +39,6 @@ export async function syncChatsInBackground(services: Services, userId: string):
   );
   subscriptions.forEach(unsubscribe => unsubscribe());
   if (engine.isStopped) return;
-  for (const changes of receivedChanges) await handleChanges(engine, changes);
+  for (const changes of receivedChanges) await notifyOfChanges(engine, changes);
   await updateIndicators(engine, previousConversations);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MUTED_FOREVER } from '@wardroom/contracts/chat';
 import { advanceTime, startDeviceWithConversation } from '../../../../../test/app/chat-device';
 import { MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
@@ -122,6 +123,16 @@ it('silently shows the remaining messages when one of three is deleted', async (
   expect(showNotification.mock.lastCall).toMatchObject([
     { body: '2 new messages', isSilent: true },
   ]);
+});
+
+it('makes one sound for an album', async () => {
+  const { receiveMessage, showNotification } = await startNotifyingDevice();
+  const albumId = randomUUID();
+
+  await receiveMessage(TOMAS, { albumId });
+  await receiveMessage(TOMAS, { albumId });
+
+  expect(showNotification.mock.calls).toMatchObject([[{ isSilent: false }], [{ isSilent: true }]]);
 });
 
 describe('a muted conversation', () => {

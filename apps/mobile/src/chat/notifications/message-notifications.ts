@@ -20,7 +20,7 @@ import { isMentioned, isUnread, toLocalMessage, type LocalMessage } from '../loc
 /** Keeps at most one notification per conversation. */
 export function startMessageNotifications(engine: ChatEngine): Unsubscribe {
   return engine.receivedChanges.subscribe(changes =>
-    runInBackground(engine, handleChanges(engine, changes)),
+    runInBackground(engine, notifyOfChanges(engine, changes)),
   );
 }
 
@@ -65,7 +65,7 @@ function isNotifiable(
   );
 }
 
-export async function handleChanges(engine: ChatEngine, changes: ReceivedChanges): Promise<void> {
+export async function notifyOfChanges(engine: ChatEngine, changes: ReceivedChanges): Promise<void> {
   const { database, capabilities } = engine.services;
   const conversationId = changes.messages[0]?.conversationId;
   const conversation = conversationId && (await findConversation(database, conversationId));
@@ -73,29 +73,34 @@ export async function handleChanges(engine: ChatEngine, changes: ReceivedChanges
   const canNotify = (message: LocalMessage): boolean => isNotifiable(engine, conversation, message);
 
   // A sync in the foreground does not notify, because the list shows its results.
-  const hasNewMessage =
-    (changes.isLive || !capabilities.isForeground.getValue()) &&
-    changes.newMessages.map(toLocalMessage).some(canNotify);
+  const canAlert = changes.isLive || !capabilities.isForeground.getValue();
+  const newCount = canAlert ? changes.newMessages.map(toLocalMessage).filter(canNotify).length : 0;
   const hasUnreadDeletion = changes.messages.some(
     ({ state, createdAt }) => state !== 'sent' && Date.parse(createdAt) > conversation.lastReadAtMs,
   );
-  if (hasNewMessage || hasUnreadDeletion)
-    await updateNotification(engine, conversation, { isSilent: !hasNewMessage });
+  if (newCount > 0 || hasUnreadDeletion) await updateNotification(engine, conversation, newCount);
 }
 
-/** Shows the conversation's newest notifiable message, or removes its notification. */
+/**
+ * Shows the conversation's newest notifiable message, or removes its notification. `newCount` is the
+ * number of notifiable messages that have just arrived.
+ */
 export async function updateNotification(
   engine: ChatEngine,
   conversation: LocalConversation,
-  { isSilent } = { isSilent: false },
+  newCount: number,
 ): Promise<void> {
   const { database } = engine.services;
   const unreadRecords = await queryUnreadMessages(database, conversation, engine.userId)
     .extend(Q.sortBy('sort_key', Q.desc), Q.take(CHANGE_PAGE_SIZE))
     .fetch();
-  const message = unreadRecords.find(record =>
-    isNotifiable(engine, conversation, record.value),
-  )?.value;
+  const messages = unreadRecords
+    .map(record => record.value)
+    .filter(unread => isNotifiable(engine, conversation, unread));
+  const [message] = messages;
+  // An album's photos arrive one by one, and only the first makes a sound.
+  const continuesAlbum =
+    message?.albumId !== undefined && message.albumId === messages[newCount]?.albumId;
   // A closed app cannot remove a notification when its message expires.
   const hasPreview =
     !message?.expiresAtMs && (await readPreference(database, MESSAGE_PREVIEWS_ENABLED));
@@ -107,6 +112,6 @@ export async function updateNotification(
     body: hasPreview
       ? formatPreview(conversation, message, engine.userId)
       : i18n.t('chat.notifications.newMessages', { count: conversation.unreadCount }),
-    isSilent,
+    isSilent: newCount === 0 || continuesAlbum,
   });
 }
