@@ -459,6 +459,12 @@ describe('an edit', () => {
     expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
   });
 
+  it('is named in the status that screen readers announce', async () => {
+    await openConversation({ messages: [[MAYA, 'hello', { editedAt: new Date().toISOString() }]] });
+
+    expect(await screen.findByLabelText(/^Sent at \d.*, edited$/)).toBeOnTheScreen();
+  });
+
   it('ends when its message is deleted', async () => {
     const { conversation } = await startEdit();
 

@@ -4,7 +4,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../account/use-account';
 import { formatClockTime } from '../../i18n/format-time';
@@ -39,6 +38,16 @@ function getStatusLabel({ state, createdAtMs, isEdited }: MessageStatusProps['me
   return isEdited ? i18n.t('chat.messages.editedAt', { time }) : time;
 }
 
+function describeSentMessage(
+  { createdAtMs, isEdited }: MessageStatusProps['message'],
+  isRead: boolean,
+): string {
+  const parts: string[] = [i18n.t('chat.messages.sentAt', { time: formatClockTime(createdAtMs) })];
+  if (isEdited) parts.push(i18n.t('chat.messages.edited'));
+  if (isRead) parts.push(i18n.t('chat.messages.read'));
+  return parts.join(', ');
+}
+
 function useIsReadByAll({ message, isOutgoing }: MessageStatusProps): boolean {
   const { readReceiptsEnabled } = useAccount();
   return useStoreSelector(useChatEngine().conversations, conversations => {
@@ -65,8 +74,6 @@ export function MessageStatus({
   isOutgoing,
   isOverMedia,
 }: MessageStatusProps): ReactElement {
-  const { t } = useTranslation();
-  const label = getStatusLabel(message);
   const isRead = useIsReadByAll({ message, isOutgoing });
   const storedState = isRead ? 'read' : message.state;
   const state = message.pendingChanges?.edit ? 'pending' : storedState;
@@ -76,16 +83,12 @@ export function MessageStatus({
   return (
     <Row gap="xs" justify="flex-end">
       <Text
-        aria-label={
-          isSent
-            ? t(isRead ? 'chat.messages.readSentAt' : 'chat.messages.sentAt', { time: label })
-            : undefined
-        }
+        aria-label={isSent ? describeSentMessage(message, isRead) : undefined}
         variant="micro"
         color={color}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
-        {label}
+        {getStatusLabel(message)}
       </Text>
       {icon && <Icon glyph={icon} size={ICON_SIZE} color={color} />}
     </Row>
