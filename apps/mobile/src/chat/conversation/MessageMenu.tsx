@@ -1,6 +1,7 @@
 import {
   controlSize,
   createThemedStyles,
+  darkColors,
   Icon,
   MAX_COMPACT_FONT_SCALE,
   motionDurationMs,
@@ -134,7 +135,7 @@ function MenuLayer({
 
 // Without enough height the spacer shrinks first, and then the bubble is cut.
 const useStyles = createThemedStyles(colors => ({
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: darkColors.backdrop },
   content: { flex: 1, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   left: { alignSelf: 'flex-start' },
   right: { alignSelf: 'flex-end' },
