@@ -51,9 +51,11 @@ export function ConversationFooter({
     <Composer
       ref={composerRef}
       draftKey={id}
-      placeholder={t(
-        expiryDays ? 'chat.composer.expiringPlaceholder' : 'chat.composer.placeholder',
-      )}
+      placeholder={
+        expiryDays
+          ? t('chat.composer.expiringPlaceholder', { count: expiryDays })
+          : t('chat.composer.placeholder')
+      }
       conversation={conversation}
       renderAccessory={renderAccessory}
       onType={reportTyping}

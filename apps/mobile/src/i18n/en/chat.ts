@@ -119,7 +119,8 @@ export const chat = {
   composer: {
     placeholder: 'Message',
     captionPlaceholder: 'Add a caption',
-    expiringPlaceholder: 'Disappearing message',
+    expiringPlaceholder_one: 'Disappears in {{count}} day',
+    expiringPlaceholder_other: 'Disappears in {{count}} days',
     send: 'Send',
     saveEdit: 'Save edit',
     cancelEdit: 'Cancel edit',
