@@ -4,34 +4,30 @@ import { z } from 'zod';
 import { localAttachmentSchema, type LocalAttachment } from '../database/stored-attachment';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 
-export interface Draft {
-  text: string;
-  attachments: LocalAttachment[];
-  /** The server id of the quoted message. */
-  replyToId?: string;
-  /** While it is set, the composer shows it instead of the other fields. */
-  edit?: { localId: string; serverId: string; text: string; isCaption: boolean };
-}
+const editSchema = z.object({
+  localId: z.string(),
+  serverId: z.string(),
+  initialText: z.string().optional(),
+  text: z.string(),
+  isCaption: z.boolean(),
+});
+export type DraftEdit = z.infer<typeof editSchema>;
 
 const draftSchema = z
   .object({
     text: z.string(),
     attachments: z.array(localAttachmentSchema).default([]),
+    /** The server id of the quoted message. */
     replyToId: z.string().optional(),
-    edit: z
-      .object({
-        localId: z.string(),
-        serverId: z.string(),
-        text: z.string(),
-        isCaption: z.boolean(),
-      })
-      .optional(),
+    /** While it is set, the composer shows it instead of the other fields. */
+    edit: editSchema.optional(),
     /** Release 1.0.0 stored one file. */
     attachment: localAttachmentSchema.nullish(),
   })
   .transform(({ attachment, ...draft }) =>
     attachment ? { ...draft, attachments: [attachment] } : draft,
   );
+export type Draft = z.infer<typeof draftSchema>;
 
 /** A conversation's draft has the conversation's id as its key. Empty drafts are left out. */
 export type DraftsByKey = Record<string, Draft>;

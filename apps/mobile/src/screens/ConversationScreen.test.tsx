@@ -447,12 +447,12 @@ describe('an edit', () => {
     typeMessage('half a thought');
     await openMessageMenu('helo');
     await app.user.press(getButton('Edit'));
-    typeMessage('hello');
     return app;
   }
 
   it('restores the draft when it is saved', async () => {
     const { user } = await startEdit();
+    typeMessage('hello');
 
     await user.press(getButton('Save edit'));
 
@@ -463,6 +463,17 @@ describe('an edit', () => {
     await openConversation({ messages: [[MAYA, 'hello', { editedAt: new Date().toISOString() }]] });
 
     expect(await screen.findByLabelText(/^Sent at \d.*, edited$/)).toBeOnTheScreen();
+  });
+
+  it('keeps another device’s edit when it is saved unchanged', async () => {
+    const { user, conversation } = await startEdit();
+    conversation.editMessage(conversation.messages[0].id, { body: 'hello' });
+    await screen.findAllByText('hello');
+
+    await user.press(getButton('Save edit'));
+
+    await screen.findByDisplayValue('half a thought');
+    expect(screen.getByText('hello')).toBeOnTheScreen();
   });
 
   it('ends when its message is deleted', async () => {

@@ -19,7 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PickedAttachments } from '../../attachments/PickedAttachments';
 import { useShowError } from '../../shell/use-show-error';
 import { useChatEngine } from '../ChatProvider';
-import { EMPTY_DRAFT, isEmptyDraft, type Draft } from '../draft';
+import { EMPTY_DRAFT, isEmptyDraft, type Draft, type DraftEdit } from '../draft';
 import { editMessage } from '../engine/pending-changes';
 import type { ConversationDetails } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
@@ -113,8 +113,9 @@ export function Composer({
       inputRef.current?.focus();
     },
     startEdit({ localId, serverId, body, attachment }): void {
-      if (serverId)
-        updateDraft({ edit: { localId, serverId, text: body, isCaption: attachment !== null } });
+      if (!serverId) return;
+      const isCaption = attachment !== null;
+      updateDraft({ edit: { localId, serverId, initialText: body, text: body, isCaption } });
       inputRef.current?.focus();
     },
   }));
@@ -130,8 +131,10 @@ export function Composer({
     }
   }
 
-  async function saveEdit(localId: string): Promise<void> {
-    await editMessage(engine, { conversationId: draftKey, localId }, text);
+  async function saveEdit({ localId, initialText }: DraftEdit): Promise<void> {
+    // Saving the unchanged text would revert an edit made on another device in the meantime.
+    if (text !== initialText)
+      await editMessage(engine, { conversationId: draftKey, localId }, text);
     updateDraft({ edit: undefined });
   }
 
@@ -183,7 +186,7 @@ export function Composer({
               variant="primary"
               label={t(edit ? 'chat.composer.saveEdit' : 'chat.composer.send')}
               isDisabled={isDisabled || isEmpty || characterCount > MESSAGE_MAX_LENGTH}
-              onPress={() => void (edit ? saveEdit(edit.localId) : sendDraft()).catch(showError)}
+              onPress={() => void (edit ? saveEdit(edit) : sendDraft()).catch(showError)}
             />
           )}
         </Row>
