@@ -101,6 +101,17 @@ test('delivers a document unchanged after a failed upload and Retry', async ({ o
   expect(sharedBytes.equals(file.buffer)).toBe(true);
 });
 
+test('scrolls a second pick into view', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await attachFile(phone, 'Choose a file', Array(2).fill(createDocument('First.pdf', 9000)));
+  await phone.getText('First.pdf').first().waitFor();
+
+  await attachFile(phone, 'Choose a file', createDocument('Second.pdf', 9000));
+
+  await expect(phone.getText('Second.pdf')).toBeInViewport();
+});
+
 test('sends two picks as one album, whose photos the viewer swipes through', async ({
   openPhone,
 }) => {

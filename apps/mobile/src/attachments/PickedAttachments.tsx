@@ -11,7 +11,7 @@ import {
   Touchable,
 } from '@wardroom/design';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
 import type { LocalAttachment } from '../database/stored-attachment';
@@ -74,8 +74,18 @@ function Preview({ attachment }: { attachment: LocalAttachment }): ReactElement 
 export function PickedAttachments({ attachments, onRemove }: PickedAttachmentsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const listRef = useRef<ScrollView>(null);
+  const previousWidth = useRef(Infinity);
+
+  function revealAddedFiles(width: number): void {
+    if (width > previousWidth.current) listRef.current?.scrollToEnd();
+    previousWidth.current = width;
+  }
+
   return (
     <ScrollView
+      ref={listRef}
+      onContentSizeChange={revealAddedFiles}
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
