@@ -24,29 +24,29 @@ export function startMessageNotifications(engine: ChatEngine): Unsubscribe {
   );
 }
 
-/** Sets the app badge, and removes the notification of a conversation that was read or left. */
 export function startUnreadIndicators(engine: ChatEngine): Unsubscribe {
-  const { notifications, clock } = engine.services.capabilities;
-  let previousCount: number | undefined;
-  let previousUnreadIds = new Set<string>();
-  return engine.conversations.subscribe((conversations = []) => {
-    const badgeCount = countUnreadMessages(conversations, clock.now());
-    if (badgeCount !== previousCount)
-      runInBackground(engine, notifications.setBadgeCount(badgeCount));
-    previousCount = badgeCount;
-
-    const unreadIds = new Set(
-      conversations.filter(({ unreadCount }) => unreadCount > 0).map(({ id }) => id),
-    );
-    for (const id of previousUnreadIds) {
-      if (!unreadIds.has(id))
-        runInBackground(
-          engine,
-          cancelNotification(engine.services, { kind: 'message', subjectId: id }),
-        );
-    }
-    previousUnreadIds = unreadIds;
+  let previous: LocalConversation[] = [];
+  return engine.conversations.subscribe((current = []) => {
+    runInBackground(engine, updateUnreadIndicators(engine, previous, current));
+    previous = current;
   });
+}
+
+/** Sets the app badge, and removes the notification of a conversation that was read or left. */
+export async function updateUnreadIndicators(
+  { services }: ChatEngine,
+  previous: LocalConversation[],
+  current: LocalConversation[],
+): Promise<void> {
+  const { notifications, clock } = services.capabilities;
+  const unreadIds = new Set(
+    current.filter(({ unreadCount }) => unreadCount > 0).map(({ id }) => id),
+  );
+  const cancellations = previous
+    .filter(({ id, unreadCount }) => unreadCount > 0 && !unreadIds.has(id))
+    .map(({ id }) => cancelNotification(services, { kind: 'message', subjectId: id }));
+  const badgeCount = countUnreadMessages(current, clock.now());
+  await Promise.all([notifications.setBadgeCount(badgeCount), ...cancellations]);
 }
 
 /** A mention overrides mute. */
