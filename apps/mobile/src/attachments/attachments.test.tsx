@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getAttachmentLinkEndpoint } from '@wardroom/contracts/attachments';
 import {
@@ -6,7 +7,7 @@ import {
   PHOTO_ATTACHMENT,
   stallNextTransfer,
 } from '../../../../test/app/attachment-fixtures';
-import { createFakeChatServer, TOMAS } from '../../../../test/app/fake-chat-server';
+import { createFakeChatServer, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 
@@ -23,15 +24,15 @@ const CACHE_DIRECTORY = `attachments/${PHOTO_ATTACHMENT.id}`;
 const getViewerUri = () => screen.getByLabelText(/^Photo\. Pinch/).props.source.uri;
 
 /** Opens a conversation in which Tomás has sent `attachment`. */
-async function renderConversation(attachment = null) {
+async function renderConversation(attachment = null, conversationFields) {
   const chatServer = createFakeChatServer();
-  const conversation = chatServer.createConversation();
+  const conversation = chatServer.createConversation(conversationFields);
   conversation.addMessage(TOMAS, 'Have a look', { attachment });
   const server = chatServer.createDeviceServer();
   handleLinkRequests(server);
-  const { capabilities, services } = await renderApp({ server });
+  const { capabilities } = await renderApp({ server });
   await pressButton(/Tomás Ortega/);
-  return { server, capabilities, services };
+  return { server, capabilities, conversation };
 }
 
 describe('the picker', () => {
@@ -180,6 +181,18 @@ describe('the viewer', () => {
 
     await screen.findByRole('button', { name: 'Share' });
     expect(screen.getByRole('heading')).toHaveTextContent('Tomás Ortega');
+  });
+
+  it('skips the photos of a blocked user', async () => {
+    const { conversation } = await renderConversation(PHOTO_ATTACHMENT, {
+      blockedUserIds: [PRIYA.id],
+    });
+    conversation.addMessage(PRIYA, '', { attachment: { ...PHOTO_ATTACHMENT, id: randomUUID() } });
+    conversation.addMessage(TOMAS, '', { attachment: { ...VIDEO_ATTACHMENT, id: randomUUID() } });
+
+    await pressButton('Play video');
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });
 
   it('shares the downloaded photo under its name', async () => {

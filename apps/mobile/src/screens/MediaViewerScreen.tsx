@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 import { getDisplayName } from '../account/display-name';
 import { formatSentTime } from '../attachments/format';
 import { MediaViewer, type ViewerHeading } from '../attachments/viewer/MediaViewer';
-import { findSender } from '../chat/local-conversation';
-import { sortMessages, type LocalMessage } from '../chat/local-message';
+import { findSender, isFromBlockedUser } from '../chat/local-conversation';
+import type { LocalMessage } from '../chat/local-message';
 import { useConversationDetails } from '../chat/use-conversations';
 import { queryAttachmentMessages } from '../database/chat/search-queries';
 import { useQueryValues } from '../database/use-query-values';
@@ -19,11 +19,17 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactE
     [database, conversationId],
   );
   const messages = useQueryValues<LocalMessage>(query);
-  const items =
-    messages &&
-    sortMessages(messages).flatMap(({ attachment, senderId, createdAtMs }) =>
-      attachment && attachment.kind !== 'document' ? { ...attachment, senderId, createdAtMs } : [],
-    );
+  const openedSenderId = messages?.find(
+    ({ attachment }) => attachment?.id === attachmentId,
+  )?.senderId;
+  // A swipe must not reveal what the conversation collapses.
+  const blockedUserIds = conversation?.blockedUserIds.filter(id => id !== openedSenderId) ?? [];
+  const items = messages
+    ?.filter(message => !isFromBlockedUser({ blockedUserIds }, message))
+    .flatMap(({ attachment, senderId, createdAtMs }) =>
+      attachment ? { ...attachment, senderId, createdAtMs } : [],
+    )
+    .reverse();
 
   function getHeading(item: Pick<LocalMessage, 'senderId' | 'createdAtMs'>): ViewerHeading {
     return {
