@@ -62,16 +62,24 @@ it('refers from a row to the original PDF', async () => {
   expect(Buffer.from(files[rows[0].File])).toEqual(pdf);
 });
 
-it('gives each original a safe name of its own', async () => {
+it("replaces the path separators in a merchant's name", async () => {
   await createSavedReceipt({ merchant: '../A/B' });
-  await createSavedReceipt({ merchant: '../a/b' });
 
   const { files } = await exportThirdQuarter();
 
-  expect(Object.keys(files)).toEqual([
-    'originals/2024-09-01 .._A_B.jpg',
-    'originals/2024-09-01 .._a_b (2).jpg',
-  ]);
+  expect(Object.keys(files)).toEqual(['originals/2024-09-01 .._A_B.jpg']);
+});
+
+it.each([
+  { merchants: ['Deli', 'DELI', 'Deli'], expectedNames: ['Deli', 'DELI (2)', 'Deli (3)'] },
+  { merchants: ['Deli (2)', 'Deli', 'Deli'], expectedNames: ['Deli (2)', 'Deli', 'Deli (2) (2)'] },
+  { merchants: ['Caf\u00E9', 'Cafe\u0301'], expectedNames: ['Caf\u00E9', 'Cafe\u0301 (2)'] },
+])('gives the originals of $merchants distinct names', async ({ merchants, expectedNames }) => {
+  for (const merchant of merchants) await createSavedReceipt({ merchant });
+
+  const { files } = await exportThirdQuarter();
+
+  expect(Object.keys(files)).toEqual(expectedNames.map(name => `originals/2024-09-01 ${name}.jpg`));
 });
 
 it('fails the transfer when an original cannot be read', async () => {

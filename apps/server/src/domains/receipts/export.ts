@@ -62,34 +62,28 @@ async function listExportedReceipts(
   );
 }
 
-/** Adds a number to a path that is in `usedPaths`, ignoring case as Windows and macOS do. */
-function reserveFilePath(
-  { date, merchant, documentId }: ConfirmedReceipt,
-  usedPaths: Set<string>,
-): string {
-  const title = Array.from(merchant ?? 'Receipt')
-    .slice(0, MERCHANT_MAX_CHARACTERS)
-    .join('');
-  const basePath = `originals/${date} ${sanitizeFileName(title)}`;
-  const extension = documentId ? 'pdf' : 'jpg';
-  let path = `${basePath}.${extension}`;
-  for (let number = 2; usedPaths.has(path.toLowerCase()); number++) {
-    path = `${basePath} (${number}).${extension}`;
-  }
-  usedPaths.add(path.toLowerCase());
-  return path;
+/** Numbers a repeated name. It ignores case and Unicode composition, as macOS does. */
+function reserveUniqueName(name: string, useCountsByName: Map<string, number>): string {
+  const key = name.normalize().toLowerCase();
+  const useCount = (useCountsByName.get(key) ?? 0) + 1;
+  useCountsByName.set(key, useCount);
+  return useCount === 1 ? name : reserveUniqueName(`${name} (${useCount})`, useCountsByName);
 }
 
 function createArchiveEntries(
   context: ServerContext,
   exportedReceipts: ExportedReceipt[],
 ): ArchiveEntry[] {
-  const usedPaths = new Set<string>();
-  const originals = exportedReceipts.map(receipt => ({
-    path: reserveFilePath(receipt, usedPaths),
-    sizeBytes: receipt.sizeBytes,
-    openStream: () => openAttachmentStream(context, receipt.originalId),
-  }));
+  const useCountsByName = new Map<string, number>();
+  const originals = exportedReceipts.map(({ date, merchant, documentId, originalId, sizeBytes }) => {
+    const title = [...(merchant ?? 'Receipt')].slice(0, MERCHANT_MAX_CHARACTERS).join('');
+    const name = reserveUniqueName(`${date} ${sanitizeFileName(title)}`, useCountsByName);
+    return {
+      path: `originals/${name}.${documentId ? 'pdf' : 'jpg'}`,
+      sizeBytes,
+      openStream: () => openAttachmentStream(context, originalId),
+    };
+  });
   const filePaths = originals.map(entry => entry.path);
   const csv = Buffer.from(createReceiptsCsv(exportedReceipts, filePaths));
   return [
