@@ -1,6 +1,7 @@
 import {
   deleteReceiptEndpoint,
   listReceiptChangesEndpoint,
+  RECEIPT_SYNC_PAGE_SIZE,
   saveReceiptEndpoint,
 } from '@wardroom/contracts/receipts';
 import { sql } from 'drizzle-orm';
@@ -31,6 +32,8 @@ function insertReceipts(receiptCount) {
       INSERT INTO attachments (id, owner_id, purpose, kind, encrypted_name, mime, size_bytes, created_at)
       SELECT gen_random_uuid(), ${owner.id}, 'receipt', 'image', '', 'image/jpeg', 0, now()
       FROM generate_series(1, ${receiptCount}) RETURNING id
+    ), counter AS (
+      INSERT INTO receipt_sequences (owner_id, last_sequence) VALUES (${owner.id}, ${receiptCount})
     )
     INSERT INTO receipts (id, owner_id, original_id, page_ids, created_at, sequence)
     SELECT gen_random_uuid(), ${owner.id}, id, ARRAY[id], now(), row_number() OVER () FROM images`);
@@ -92,6 +95,20 @@ it('pages through 10,000 receipts without a gap or a repeat', async () => {
   }
 
   expect(sequences).toEqual(Array.from({ length: 10_000 }, (_, index) => index + 1));
+});
+
+it('lists a deletion on the page that holds its sequence number', async () => {
+  await insertReceipts(RECEIPT_SYNC_PAGE_SIZE);
+  const { id, params } = await createReceipt(server, owner);
+  await owner.request(deleteReceiptEndpoint, { params });
+
+  const firstPage = await listChanges(owner);
+  const secondPage = await listChanges(owner, firstPage.cursor);
+
+  expect([firstPage, secondPage]).toMatchObject([
+    { deletedIds: [], hasMore: true },
+    { deletedIds: [id], hasMore: false },
+  ]);
 });
 
 it('returns its own cursor for one that is ahead of it', async () => {

@@ -4,10 +4,9 @@ import {
   type ReceiptCursor,
   type ReceiptsChangedEvent,
 } from '@wardroom/contracts/receipts';
-import { and, eq, gt, gte, lte, sql } from 'drizzle-orm';
+import { and, between, eq, gte, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../infrastructure/database/connection';
 import { getFirstRow } from '../../infrastructure/database/rows';
-import type { Keyring } from '../../infrastructure/encryption/keyring';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
 import type { ServerContext } from '../context';
 import { decryptReceipt } from './rows';
@@ -47,44 +46,6 @@ async function getLastSequence(executor: Executor, ownerId: string): Promise<num
   return row?.lastSequence ?? 0;
 }
 
-async function selectChanges(
-  snapshot: Executor,
-  keyring: Keyring,
-  ownerId: string,
-  after: number,
-): Promise<ReceiptChanges> {
-  const rows = await snapshot
-    .select()
-    .from(receipts)
-    .where(and(eq(receipts.ownerId, ownerId), gt(receipts.sequence, after)))
-    .orderBy(receipts.sequence)
-    .limit(RECEIPT_SYNC_PAGE_SIZE);
-  const hasMore = rows.length === RECEIPT_SYNC_PAGE_SIZE;
-  const lastRowSequence = rows.at(-1)?.sequence ?? after;
-  const tombstones = await snapshot
-    .select()
-    .from(receiptTombstones)
-    .where(
-      and(
-        eq(receiptTombstones.ownerId, ownerId),
-        gt(receiptTombstones.sequence, after),
-        hasMore ? lte(receiptTombstones.sequence, lastRowSequence) : undefined,
-      ),
-    )
-    .orderBy(receiptTombstones.sequence);
-  const changes = [
-    ...rows.map(({ id, sequence }) => ({ id, sequence })),
-    ...tombstones.map(({ receiptId: id, sequence }) => ({ id, sequence })),
-  ];
-  return {
-    receipts: rows.map(row => decryptReceipt(keyring, row)),
-    deletedIds: tombstones.map(tombstone => tombstone.receiptId),
-    cursor: hasMore ? lastRowSequence : await getLastSequence(snapshot, ownerId),
-    hasMore,
-    lastChange: changes.sort((first, second) => first.sequence - second.sequence).at(-1),
-  };
-}
-
 /** A restore reissues sequence numbers, so a cursor alone does not prove a shared history. */
 async function hasSharedHistory(
   executor: Executor,
@@ -106,16 +67,46 @@ async function hasSharedHistory(
   return (await executor.$count(receiptTombstones, isDeleted)) > 0;
 }
 
+/**
+ * Needs no transaction: every change up to `lastSequence` has committed, and a concurrent one takes
+ * a sequence number after the returned cursor.
+ */
 export async function listReceiptChanges(
   { database, keyring }: ServerContext,
   ownerId: string,
-  cursor: ReceiptCursor,
+  query: ReceiptCursor,
 ): Promise<ReceiptChanges> {
-  if (!(await hasSharedHistory(database, ownerId, cursor)))
-    return { receipts: [], deletedIds: [], cursor: 0, hasMore: false };
-  // Without one snapshot, a tombstone could move the cursor past a receipt that the page missed.
-  return database.transaction(snapshot => selectChanges(snapshot, keyring, ownerId, cursor.after), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  const { after } = query;
+  const lastSequence = (await hasSharedHistory(database, ownerId, query))
+    ? await getLastSequence(database, ownerId)
+    : 0;
+  if (lastSequence <= after)
+    return { receipts: [], deletedIds: [], cursor: lastSequence, hasMore: false };
+
+  const rows = await database
+    .select()
+    .from(receipts)
+    .where(and(eq(receipts.ownerId, ownerId), between(receipts.sequence, after + 1, lastSequence)))
+    .orderBy(receipts.sequence)
+    .limit(RECEIPT_SYNC_PAGE_SIZE);
+  const cursor = rows[RECEIPT_SYNC_PAGE_SIZE - 1]?.sequence ?? lastSequence;
+  const tombstones = await database
+    .select({ id: receiptTombstones.receiptId, sequence: receiptTombstones.sequence })
+    .from(receiptTombstones)
+    .where(
+      and(
+        eq(receiptTombstones.ownerId, ownerId),
+        between(receiptTombstones.sequence, after + 1, cursor),
+      ),
+    );
+  const lastChange = [...rows, ...tombstones]
+    .sort((first, second) => first.sequence - second.sequence)
+    .at(-1);
+  return {
+    receipts: rows.map(row => decryptReceipt(keyring, row)),
+    deletedIds: tombstones.map(tombstone => tombstone.id),
+    cursor,
+    hasMore: cursor < lastSequence,
+    lastChange: lastChange && { id: lastChange.id, sequence: lastChange.sequence },
+  };
 }
