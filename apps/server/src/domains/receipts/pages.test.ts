@@ -6,7 +6,7 @@ import {
 } from '@wardroom/contracts/receipts';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { drawInvoice } from '../../../../../dev/samples/draw-invoice';
 import { createImage } from '../../../../../test/factories/attachment-files';
 import { downloadFile, uploadFile } from '../../../../../test/factories/attachments';
@@ -117,6 +117,16 @@ it('rejects a PDF whose page inflates to 600 MiB', async () => {
   await expect(uploadReceipt(server, owner, 'document', pdf)).rejects.toMatchObject({
     code: 'pdf_too_complex',
   });
+});
+
+it('rejects a PDF that is still rendering after 30 seconds', async () => {
+  const createTimeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(AbortSignal.abort());
+  onTestFinished(() => createTimeout.mockRestore());
+
+  const creation = uploadReceipt(server, owner, 'document', await createPdf());
+
+  await expect(creation).rejects.toMatchObject({ code: 'pdf_too_complex' });
+  expect(createTimeout).toHaveBeenCalledWith(30_000);
 });
 
 it('renders two long PDF pages at a legible width', async () => {

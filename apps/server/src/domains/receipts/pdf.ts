@@ -58,12 +58,12 @@ const renderResultSchema = z.union([
 export type RenderResult = z.infer<typeof renderResultSchema>;
 
 /** A process, because a worker thread's `resourceLimits` do not cover WebAssembly memory. */
-async function runRenderer(pdf: Readable): Promise<RenderResult> {
+async function runRenderer(pdf: Readable, signal: AbortSignal): Promise<RenderResult> {
   const renderer = spawn(process.execPath, RENDERER_ARGUMENTS, {
     // It parses untrusted input, so it gets none of the server's secrets.
     env: {},
     stdio: ['pipe', 'pipe', 'ignore'],
-    timeout: PDF_RENDER_TIMEOUT_MS,
+    signal,
     killSignal: 'SIGKILL',
   });
   // Requests get the CPU first. An unprivileged process cannot raise a priority.
@@ -74,6 +74,7 @@ async function runRenderer(pdf: Readable): Promise<RenderResult> {
     pipeline(pdf, renderer.stdin),
     once(renderer, 'close'),
   ]);
+  // The kernel sends SIGKILL when the machine runs out of memory.
   if (renderer.signalCode === 'SIGKILL') return { errorCode: 'pdf_too_complex' };
   if (renderer.exitCode !== 0) {
     throw new Error(`PDF renderer exited with ${renderer.exitCode ?? renderer.signalCode}`);
@@ -83,7 +84,11 @@ async function runRenderer(pdf: Readable): Promise<RenderResult> {
 
 /** Resolves to a JPEG of each page. */
 export async function renderPdf(pdf: Readable): Promise<Buffer[]> {
-  const result = await runRenderer(pdf);
+  const signal = AbortSignal.timeout(PDF_RENDER_TIMEOUT_MS);
+  const result = await runRenderer(pdf, signal).catch((error: unknown): RenderResult => {
+    if (signal.aborted) return { errorCode: 'pdf_too_complex' };
+    throw error;
+  });
   if ('jpegs' in result) return result.jpegs;
   const { errorCode, pageCount } = result;
   const details = pageCount ? { pageCount, maxPageCount: PDF_MAX_PAGE_COUNT } : undefined;
