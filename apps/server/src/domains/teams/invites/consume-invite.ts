@@ -17,7 +17,7 @@ import { invites, teamMembers } from '../tables';
 import { getTeam } from '../teams';
 import { listPendingInvites, requireRecipient } from './received-invites';
 
-interface InviteResponse {
+interface InviteDecision {
   userId: string;
   inviteId: string;
   state: 'accepted' | 'declined';
@@ -26,7 +26,7 @@ interface InviteResponse {
 /** Of concurrent acceptances, declines and revocations, one succeeds. */
 async function consumeInvite(
   transaction: Executor,
-  { userId, inviteId, state }: InviteResponse,
+  { userId, inviteId, state }: InviteDecision,
   now: Date,
 ): Promise<ReceivedInvite> {
   const { email } = await lockAccount(transaction, userId);

@@ -1,10 +1,10 @@
 import { defineEndpoint } from '@wardroom/contracts/common';
+import type { ReceivedInvite } from '@wardroom/contracts/teams';
+import { html } from 'hono/html';
 import { z } from 'zod';
-import type { Config } from '../../../infrastructure/config/config';
 import type { ServerContext } from '../../context';
-import { createPageRoute } from '../../../infrastructure/http/page';
+import { createPageRoute, type Page } from '../../../infrastructure/http/page';
 import { createRawRoute, type Route } from '../../../infrastructure/http/route';
-import { INVALID_INVITE_PAGE, renderInvitePage } from './invite-page';
 import { findInviteByToken } from './received-invites';
 
 /** The iOS bundle identifier and the Android application id. */
@@ -32,43 +32,50 @@ const getAndroidAssetLinksEndpoint = defineEndpoint({
   isPublic: true,
 });
 
-function createInvitePageRoute(context: ServerContext): Route {
-  return createPageRoute(getInvitePageEndpoint, async ({ params: { token } }) => {
-    const match = await findInviteByToken(context, token);
-    return match ? renderInvitePage(match.invite, token) : INVALID_INVITE_PAGE;
-  });
-}
+const INVALID_INVITE_PAGE: Page = {
+  status: 410,
+  heading: 'Invite no longer valid',
+  content: html`<p>
+    It may have been used, revoked or left to expire. Ask the team for a new one.
+  </p>`,
+};
 
-function createAppleAssociationRoute({ APPLE_TEAM_ID }: Config): Route {
-  return createRawRoute(getAppleAssociationEndpoint, ({ http }) => {
-    if (!APPLE_TEAM_ID) return http.notFound();
-    const details = [
-      {
-        appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`],
-        components: [{ '/': '/invites/*' }, { '/': '/contact/*' }],
-      },
-    ];
-    return http.json({ applinks: { details } });
-  });
-}
-
-function createAndroidAssetLinksRoute({ ANDROID_CERTIFICATE_SHA256 }: Config): Route {
-  return createRawRoute(getAndroidAssetLinksEndpoint, ({ http }) => {
-    if (!ANDROID_CERTIFICATE_SHA256) return http.notFound();
-    const target = {
-      namespace: 'android_app',
-      package_name: APP_ID,
-      sha256_cert_fingerprints: ANDROID_CERTIFICATE_SHA256.toUpperCase().split(/\s*,\s*/),
-    };
-    return http.json([{ relation: ['delegate_permission/common.handle_all_urls'], target }]);
-  });
+function renderInvitePage({ teamName, inviterName }: ReceivedInvite, token: string): Page {
+  return {
+    heading: `Join ${teamName}`,
+    content: html`
+      <p>${inviterName} invited you to their team on Wardroom.</p>
+      <a href="wardroom://invites/${token}">Open in Wardroom</a>
+      <small>
+        No app yet? Install Wardroom on your phone and sign in with the e-mail address that received
+        this invite. You’ll find the invite in the Teams tab.
+      </small>
+    `,
+  };
 }
 
 /** The routes that browsers and phones request to resolve `<PUBLIC_URL>/invites/<token>`. */
 export function createInviteLinkRoutes(context: ServerContext): Route[] {
+  const { APPLE_TEAM_ID, ANDROID_CERTIFICATE_SHA256 } = context.config;
   return [
-    createInvitePageRoute(context),
-    createAppleAssociationRoute(context.config),
-    createAndroidAssetLinksRoute(context.config),
+    createPageRoute(getInvitePageEndpoint, async ({ params: { token } }) => {
+      const match = await findInviteByToken(context, token);
+      return match ? renderInvitePage(match.invite, token) : INVALID_INVITE_PAGE;
+    }),
+    createRawRoute(getAppleAssociationEndpoint, ({ http }) => {
+      if (!APPLE_TEAM_ID) return http.notFound();
+      const appIDs = [`${APPLE_TEAM_ID}.${APP_ID}`];
+      const components = [{ '/': '/invites/*' }, { '/': '/contact/*' }];
+      return http.json({ applinks: { details: [{ appIDs, components }] } });
+    }),
+    createRawRoute(getAndroidAssetLinksEndpoint, ({ http }) => {
+      if (!ANDROID_CERTIFICATE_SHA256) return http.notFound();
+      const target = {
+        namespace: 'android_app',
+        package_name: APP_ID,
+        sha256_cert_fingerprints: ANDROID_CERTIFICATE_SHA256.toUpperCase().split(/\s*,\s*/),
+      };
+      return http.json([{ relation: ['delegate_permission/common.handle_all_urls'], target }]);
+    }),
   ];
 }
