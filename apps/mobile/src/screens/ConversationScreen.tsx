@@ -55,8 +55,8 @@ function StoredConversation({ conversation, messageAtMs }: StoredConversationPro
         listRef={listRef}
         composerRef={composerRef}
         renderUnreadAction={ai.renderUnreadAction}
-        getMenuItems={message => [
-          getReceiptItem(message.attachment),
+        getMenuItems={(message, attachments) => [
+          getReceiptItem(attachments),
           ai.getTranslateItem(message),
           getReportItem(message),
         ]}
