@@ -161,6 +161,18 @@ describe('scan', () => {
     expect(await screen.findByText('Enter the details')).toBeOnTheScreen();
   });
 
+  it('reports that another device has deleted a receipt whose read was rejected', async () => {
+    const { server, scanPhoto } = await openReceiptsTab();
+    server.readHandler.mockRejectedValue(createServerError('ai_unavailable'));
+    await scanPhoto();
+    await screen.findByText('Enter the details');
+
+    server.deleteReceipt(server.readHandler.mock.lastCall[0].params.receiptId);
+    act(() => server.sendEvent({ type: 'receipts.changed' }));
+
+    expect(await screen.findByText('This receipt was deleted')).toBeOnTheScreen();
+  });
+
   it('offers no retry for a rejected file', async () => {
     const { server, scanPhoto } = await openReceiptsTab();
     server.createHandler.mockRejectedValue(createServerError('pdf_password_protected'));
@@ -379,5 +391,35 @@ describe('form', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+});
+
+describe('a skipped receipt', () => {
+  async function skipWithTypedTotal(total) {
+    const app = await openReceiptsTab([{ state: 'review' }, { ...RAIL, state: 'review' }]);
+    await app.pressButton(/Café Marlow/);
+    await app.fillField('Total', total);
+    await app.pressButton('Skip');
+    await screen.findByText('2 of 2');
+    await app.pressButton('Back');
+    return app;
+  }
+
+  it('keeps its typed total', async () => {
+    const app = await skipWithTypedTotal('4');
+
+    await app.pressButton(/Café Marlow/);
+
+    expect(await screen.findByLabelText('Total')).toHaveDisplayValue('4');
+  });
+
+  it('takes the total with which another device confirms it', async () => {
+    const app = await skipWithTypedTotal('4');
+    await app.sendChange({ ...app.server.initialReceipts[0], state: 'confirmed', total: '46.20' });
+    await app.pressButton(/46\.20/);
+
+    await app.pressButton('Edit');
+
+    expect(await screen.findByLabelText('Total')).toHaveDisplayValue('46.20');
   });
 });

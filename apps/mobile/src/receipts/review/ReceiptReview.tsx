@@ -37,10 +37,9 @@ export function ReceiptReview({ receiptId, ...formProps }: ReceiptReviewProps): 
   if (scan?.file && scan.step === 'uploading') {
     return <ScanUpload scan={scan} file={scan.file} onDiscarded={formProps.onFinished} />;
   }
-  if (!receipt || !unsavedChanges) return <ReceiptFallback isMissing={receipt === null && !scan} />;
-
-  const needsConsent = hasErrorCode(scan?.error, 'ai_consent_required');
-  const isReading = scan ? !scan.error : receipt.state === 'reading';
+  const isReading = scan ? !scan.error : receipt?.state === 'reading';
+  if (!receipt || !unsavedChanges)
+    return <ReceiptFallback isMissing={receipt === null && !isReading} />;
   if (isFormOpen) {
     return (
       <ReceiptForm
@@ -52,7 +51,7 @@ export function ReceiptReview({ receiptId, ...formProps }: ReceiptReviewProps): 
     );
   }
   // Once open, the form stays through a later read, which fills the fields that are still untouched.
-  if (!isReading && !needsConsent) setIsFormOpen(true);
+  if (!isReading && !hasErrorCode(scan?.error, 'ai_consent_required')) setIsFormOpen(true);
   return (
     <ScanLayout
       image={scan?.file?.kind === 'image' ? scan.file : receipt.imageId}

@@ -1,6 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import {
   deleteReceiptEndpoint,
+  isConfirmed,
   listReceiptChangesEndpoint,
   type Receipt,
   type ReceiptChanges,
@@ -40,6 +41,11 @@ async function upsertRecords(database: Database, receipts: Receipt[]): Promise<v
     ({ id, sequence }) => sequence >= (recordsById.get(id)?.value.sequence ?? cursor + 1),
   );
   const outdatedRecords = newerReceipts.flatMap(({ id }) => recordsById.get(id) ?? []);
+  // Changes to a draft would otherwise reappear under Edit, and revert another device's save.
+  for (const { id } of newerReceipts.filter(isConfirmed)) {
+    const oldReceipt = recordsById.get(id)?.value;
+    if (oldReceipt && !isConfirmed(oldReceipt)) await deleteUnsavedChanges(database, id);
+  }
   await replaceRecords(database, outdatedRecords, newerReceipts);
 }
 
