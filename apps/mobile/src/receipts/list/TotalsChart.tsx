@@ -1,8 +1,7 @@
-import { Row, spacing, Text, Touchable, useColors } from '@wardroom/design';
+import { createThemedStyles, Row, spacing, Text, Touchable } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { View } from 'react-native';
 import { formatCalendarDate, formatMoney } from '../format';
 
 interface TotalsChartProps {
@@ -14,7 +13,6 @@ interface TotalsChartProps {
 
 const CHART_HEIGHT = 66;
 const BAR_MARGIN = 6;
-const BAR_RADIUS = 8;
 const EMPTY_BAR_HEIGHT = 2;
 const MIN_BAR_HEIGHT = 6;
 
@@ -30,13 +28,14 @@ export function TotalsChart({
   onSelectMonth,
 }: TotalsChartProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
+  const styles = useStyles();
   const maxTotal = Math.max(...totals.map(({ total }) => Number(total)));
   return (
     <Row role="radiogroup" aria-label={t('receipts.summary.chart')} style={styles.chart}>
       {totals.map(({ month, total }) => {
         const isSelected = month === selectedMonth;
         const height = getBarHeight(Number(total), maxTotal);
+        const opacity = isSelected ? 1 : 0.22;
         return (
           <Touchable
             key={month}
@@ -46,16 +45,7 @@ export function TotalsChart({
             onPress={() => onSelectMonth(month)}
             style={styles.column}
           >
-            <Svg width="100%" height={CHART_HEIGHT}>
-              <Rect
-                y={CHART_HEIGHT - height}
-                width="100%"
-                height={height}
-                rx={Math.min(BAR_RADIUS, height / 2)}
-                fill={colors.accent}
-                fillOpacity={isSelected ? 1 : 0.22}
-              />
-            </Svg>
+            <View style={[styles.bar, { height, marginTop: CHART_HEIGHT - height, opacity }]} />
             <Text
               variant="micro"
               color={isSelected ? 'text' : 'muted'}
@@ -72,8 +62,9 @@ export function TotalsChart({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   // The margins are inside the columns, so that the whole chart is a touch target.
   chart: { marginHorizontal: -BAR_MARGIN },
   column: { flex: 1, gap: spacing.sm, paddingHorizontal: BAR_MARGIN },
-});
+  bar: { borderRadius: spacing.sm, backgroundColor: colors.accent },
+}));

@@ -22,28 +22,19 @@ function getPosition(index: number, section: unknown[]): RowPosition {
 
 /** The drafts, then each month's receipts, with a header before each section. */
 export function createListItems(drafts: ReceiptDraft[], receipts: Receipt[]): ListItem[] {
-  const items: ListItem[] =
-    drafts.length > 0 ? [{ type: 'draftsHeader', key: 'drafts', drafts }] : [];
-  drafts.forEach((draft, index) =>
-    items.push({
-      type: 'draft',
-      key: `draft.${draft.receiptId}`,
-      draft,
-      position: getPosition(index, drafts),
-    }),
-  );
-  for (const [month, section] of groupBy(receipts.filter(isConfirmed), ({ date }) =>
-    getMonth(date),
-  )) {
+  const items: ListItem[] = [];
+  if (drafts.length > 0) items.push({ type: 'draftsHeader', key: 'drafts', drafts });
+  for (const [index, draft] of drafts.entries()) {
+    const position = getPosition(index, drafts);
+    items.push({ type: 'draft', key: `draft.${draft.receiptId}`, draft, position });
+  }
+  const receiptsByMonth = groupBy(receipts.filter(isConfirmed), ({ date }) => getMonth(date));
+  for (const [month, section] of receiptsByMonth) {
     items.push({ type: 'monthHeader', key: month, month });
-    section.forEach((receipt, index) =>
-      items.push({
-        type: 'receipt',
-        key: receipt.id,
-        receipt,
-        position: getPosition(index, section),
-      }),
-    );
+    for (const [index, receipt] of section.entries()) {
+      const position = getPosition(index, section);
+      items.push({ type: 'receipt', key: receipt.id, receipt, position });
+    }
   }
   return items;
 }
