@@ -5,6 +5,7 @@ import { drawInvoice, drawScannedInvoice } from '../../dev/samples/draw-invoice'
 import { sendFile, UPLOAD_URL } from './support/attachments';
 import { createDirectChat, openMessageMenu } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { createPhoto } from './support/media-files';
 import {
   BISTRO_RECEIPT,
   createPdfFile,
@@ -122,6 +123,20 @@ test('saves the PDF of a received message as a receipt', async ({ openPhone }) =
   await phone.getText('Save as receipt').click();
 
   await expect.poll(() => fetchReceipts(user)).toMatchObject([{ documentId: expect.any(String) }]);
+});
+
+test('saves each photo of an album as a receipt', async ({ openPhone }) => {
+  const { user, peer, link } = await createDirectChat();
+  const [phone, peerPhone] = await Promise.all(
+    [user, peer].map(member => openPhone(member, { link })),
+  );
+  const photo = await createPhoto({ width: 400, height: 300 });
+  await sendFile(peerPhone, 'Photo library', Array(5).fill(photo));
+
+  await openMessageMenu(phone, '+2');
+  await phone.getText('Save as 5 receipts').click();
+
+  await expect.poll(() => fetchReceipts(user)).toHaveLength(5);
 });
 
 test('exports a quarter with its originals', async ({ openPhone }) => {
