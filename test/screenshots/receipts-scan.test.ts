@@ -38,6 +38,9 @@ test('captures a scan and its review', async ({ openPhone }) => {
   await phone.getButton('Agree and continue').click();
   await captureWithText(phone, 'Reading…', 'receipts-scan-reading');
 
+  await phone.getButton('Enter it myself').click();
+  await captureScreen(phone, 'receipts-review-reading');
+
   await (await read).continue();
   await expect(phone.getText('Check the details')).toBeVisible(READ_TIMEOUT);
   await getField(phone, 'Total').fill('48.20');
@@ -137,4 +140,17 @@ test('captures a batch and the review of a PDF', async ({ openPhone }) => {
   await phone.getButton('View full screen').click();
   await phone.getButton('Next').click();
   await captureWithText(phone, '2 of 2', 'receipts-pdf-page');
+});
+
+test('captures a saved PDF with a note', async ({ openPhone }) => {
+  const phone = await openPhone(await createUser());
+  await phone.openTab('Receipts');
+  await scanFiles(phone, createPdfFile('Invoice.pdf', await drawInvoice(BISTRO_RECEIPT)));
+  await phone.getButton('Agree and continue').click();
+  await getField(phone, 'Note').fill('Lunch with the colour grading team', READ_TIMEOUT);
+  await phone.getButton('Save receipt').click();
+  await phone.getButton(/^Harbour Bistro/).click();
+  await captureScreen(phone, 'receipts-detail-pdf', {
+    scrollTarget: phone.getText('Open the PDF'),
+  });
 });

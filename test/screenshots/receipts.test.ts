@@ -32,7 +32,7 @@ test('captures the Receipts tab', async ({ openPhone }) => {
   await phone.getButton('Show all receipts').click();
 
   await phone.setAirplaneMode(true);
-  await captureScreen(phone, 'receipts-offline');
+  await captureWithText(phone, 'You’re offline', 'receipts-offline');
 
   await phone.getButton('Scan receipt').click();
   await captureScreen(phone, 'receipts-scan-offline');

@@ -44,7 +44,6 @@ export const receipts = {
     pdf_other: 'PDF, {{count}} pages',
     showAllMonths: 'Show all months',
     noMatches: 'No receipts here',
-    noMatchesMessage: 'Try another month or category.',
     clearFilters: 'Show all receipts',
   },
   summary: {
@@ -65,7 +64,7 @@ export const receipts = {
     title: 'Scan receipt',
     offline: 'Scanning needs a connection. You can still look through your saved receipts.',
     action: 'Scan',
-    batchStarted: 'Adding {{count}} receipts. They’ll wait under To review.',
+    batchStarted: 'Adding {{count}} receipts to review',
     saveFromChat_one: 'Save as receipt',
     saveFromChat_other: 'Save as {{count}} receipts',
     addingFromChat_one: 'Adding it to your receipts',

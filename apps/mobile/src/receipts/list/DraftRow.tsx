@@ -1,5 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { Chip, IconTile, ListGroupItem, ListRow, Spinner, type Tone } from '@wardroom/design';
+import {
+  Chip,
+  IconTile,
+  ListGroupItem,
+  ListRow,
+  Spinner,
+  useIsLargeText,
+  type Tone,
+} from '@wardroom/design';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
@@ -31,6 +39,7 @@ export function DraftRow({
 }: DraftRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { clock } = useServices().capabilities;
   const { file, error, uploadProgress = 0 } = useScan(receiptId) ?? {};
   const pdfName = file?.kind === 'document' ? getAttachmentLabel(file) : undefined;
@@ -56,7 +65,7 @@ export function DraftRow({
   return (
     <ListGroupItem {...position}>
       <ListRow
-        leading={renderTile()}
+        leading={!isLargeText && renderTile()}
         title={receipt?.merchant ?? pdfName ?? t('receipts.list.newReceipt')}
         subtitle={getSubtitle()}
         trailing={

@@ -62,4 +62,20 @@ export function MonthHeader({ month, subtotals }: MonthHeaderProps): ReactElemen
   );
 }
 
+export function NoMatchesHeader(): ReactElement {
+  const { t } = useTranslation();
+  const [, updateFilter] = useReceiptFilter();
+  const clearButton = (
+    <TextButton
+      label={t('receipts.list.clearFilters')}
+      onPress={() => updateFilter({ month: null, category: null })}
+    />
+  );
+  return (
+    <View style={styles.header}>
+      <SectionHeader title={t('receipts.list.noMatches')} accessory={clearButton} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({ header: { paddingTop: spacing.lg, paddingBottom: spacing.sm } });

@@ -1,5 +1,7 @@
-import { Column, controlSize, spacing } from '@wardroom/design';
+import { Column, controlSize, EmptyState, spacing } from '@wardroom/design';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Subtotal } from '../../database/receipts/subtotal-record';
 import { PullToRefresh } from '../../shell/PullToRefresh';
@@ -12,8 +14,7 @@ import { useReceipts } from '../use-receipts';
 import { CategoryFilter } from './CategoryFilter';
 import { DraftRow } from './DraftRow';
 import { createListItems, type ListItem } from './list-items';
-import { DraftsHeader, MonthHeader } from './ListHeaders';
-import { NoMatches } from './NoMatches';
+import { DraftsHeader, MonthHeader, NoMatchesHeader } from './ListHeaders';
 import { ReceiptRow } from './ReceiptRow';
 import { TotalsCard } from './TotalsCard';
 
@@ -33,6 +34,7 @@ export function ReceiptList({
   searchText,
   sync,
 }: ReceiptListProps): ReactElement {
+  const { t } = useTranslation();
   const [filter] = useReceiptFilter();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const isSearch = searchText !== '';
@@ -65,6 +67,15 @@ export function ReceiptList({
     }
   }
 
+  if (isSearch && receipts?.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('receipts.search.noMatches')}
+        message={t('receipts.search.hint')}
+      />
+    );
+  }
   return (
     <VirtualList
       // A new list starts at the top.
@@ -80,11 +91,7 @@ export function ReceiptList({
           {hasFilters && <CategoryFilter />}
         </Column>
       }
-      ListFooterComponent={
-        receipts?.length === 0 && (isSearch || hasFilters) ? (
-          <NoMatches isSearch={isSearch} />
-        ) : null
-      }
+      ListFooterComponent={hasFilters && receipts?.length === 0 ? <NoMatchesHeader /> : null}
       onEndReached={() => receipts?.length === limit && setLimit(limit + PAGE_SIZE)}
       onEndReachedThreshold={2}
       refreshControl={<PullToRefresh onRefresh={sync.refetch} />}

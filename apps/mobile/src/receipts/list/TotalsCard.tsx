@@ -62,6 +62,7 @@ export function TotalsCard({ allSubtotals, subtotals }: TotalsCardProps): ReactE
               style={styles.month}
             >
               {formatCalendarDate(selectedMonth, 'month')}
+              {filter.category && ` · ${i18n.t(`receipts.categories.${filter.category}`)}`}
             </Text>
             <CurrencySelector
               currencies={currencies}

@@ -35,10 +35,11 @@ export function ReadStatusBanner({
   }
 
   const hasFailed = state === 'failed';
+  const tone = hasFailed ? 'warning' : 'accent';
   const canRead = isOnline && !hasErrorCode(error, 'ai_unavailable', 'receipt_read_limit_reached');
   return (
     <Banner
-      tone={hasFailed ? 'warning' : 'accent'}
+      tone={tone}
       icon={Pencil}
       title={t(hasFailed ? 'receipts.review.readFailed' : 'receipts.review.enterDetails')}
       message={error ? getErrorMessage(error) : t('receipts.review.manualHint')}
@@ -46,6 +47,7 @@ export function ReadStatusBanner({
         canRead && (
           <TextButton
             label={t(hasFailed || error ? 'common.retry' : 'receipts.review.read')}
+            tone={tone}
             onPress={() => scanQueue.retryScan(id)}
           />
         )

@@ -51,6 +51,11 @@ export function LineItemSheet({
     })();
   }
 
+  function removeItem(): void {
+    onRemove?.();
+    onClose();
+  }
+
   return (
     // Dismissing the sheet keeps what was typed. Only Cancel discards it.
     <Sheet
@@ -98,15 +103,9 @@ export function LineItemSheet({
         />
       </FieldPair>
       {onRemove && (
-        <Button
-          label={t('receipts.items.remove')}
-          variant="dangerSubtle"
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
-          onPress={() => {
-            onRemove();
-            onClose();
-          }}
-        />
+        <Row justify="center">
+          <TextButton label={t('receipts.items.remove')} tone="danger" onPress={removeItem} />
+        </Row>
       )}
     </Sheet>
   );
