@@ -59,7 +59,10 @@ test('captures creating a team and inviting to it', async ({ openPhone }) => {
     .getByLabel('E-mail')
     .fill(`Rui Costa <rui@example.com>; ines@example, ${owner.email}`);
   await captureScreen(phone, 'teams-invite-list');
-  await phone.getButton('Member').first().click();
+  await phone
+    .getButton(/Member$/)
+    .first()
+    .click();
   await captureWithText(phone, 'Invite as', 'teams-invite-role');
   await phone.getText('Admin').click();
   await phone.getButton('Send 2 invites').click();

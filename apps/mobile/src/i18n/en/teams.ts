@@ -105,7 +105,7 @@ export const teams = {
     title: 'Team chat',
     subtitle: 'Team · {{members}}',
     empty: 'No messages yet',
-    notJoined: 'You’re not in it. Tap to join.',
+    notJoined: 'Tap to join',
     full: 'The chat is full: it holds {{maxCount}} people. You can join when someone leaves.',
     join: {
       title: 'Join the team chat?',

@@ -106,6 +106,7 @@ function TeamSkeleton(): ReactElement {
         <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.card} />
         <Skeleton width="50%" height={20} />
       </Row>
+      <Skeleton height={70} borderRadius={radius.card} />
       <Skeleton height={88} borderRadius={radius.card} />
       <ListGroup title={t('members.title')}>
         <SkeletonRows rowCount={4} />
