@@ -1,30 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { newTeamSchema, TEAM_NAME_LENGTH } from '@wardroom/contracts/teams';
+import { TEAM_NAME_LENGTH } from '@wardroom/contracts/teams';
 import { Button, IntroIcon, Screen, ScreenBody, ScreenFooter, Text } from '@wardroom/design';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
-import { z } from 'zod';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
 import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
-import { useStoredForm } from '../shell/use-stored-form';
-import { useCreateTeam } from '../teams/use-save-team';
-
-const storedFormSchema = z.object({ id: z.string(), name: z.string() });
+import { useCreateTeam, useNewTeamForm } from '../teams/use-save-team';
 
 export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'>): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(newTeamSchema),
-    // One id for every attempt, so that a retry after a lost response creates no second team.
-    defaultValues: { id: generateUuid(), name: '' },
-  });
-  useStoredForm(form, 'newTeam', storedFormSchema);
+  const form = useNewTeamForm();
   const createTeam = useCreateTeam();
   const submitForm = form.handleSubmit(team => {
     if (!createTeam.isPending) createTeam.mutate(team);

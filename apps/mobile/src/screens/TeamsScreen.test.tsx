@@ -75,6 +75,33 @@ describe('the Teams tab', () => {
     expect([firstId, secondId]).toEqual([expect.any(String), firstId]);
   });
 
+  it('repeats the id of a creation that a restart interrupted', async () => {
+    const { server, services } = await renderTeamsTab();
+    const createTeam = server.rejectRequest(createTeamEndpoint, 'internal_error');
+    await services.database.localStorage.set('form:newTeam', { id: TEAM_ID, name: 'Harbour Lab' });
+    await pressButton('Create team');
+    await screen.findByDisplayValue('Harbour Lab');
+
+    await pressButton('Create team');
+
+    await screen.findByRole('alert');
+    expect(createTeam.mock.lastCall[0].body.id).toBe(TEAM_ID);
+  });
+
+  it('does not rename the team that an interrupted creation made', async () => {
+    const { server, services } = await renderTeamsTab({ teams: [buildTeam('owner')] });
+    const createTeam = server.rejectRequest(createTeamEndpoint, 'internal_error');
+    await services.database.localStorage.set('form:newTeam', { id: TEAM_ID, name: 'Harbour Lab' });
+    await screen.findByText('Harbour Lab');
+    await pressButton('New team');
+    fireEvent.changeText(screen.getByLabelText('Team name'), 'Film Club');
+
+    await pressButton('Create team');
+
+    await screen.findByRole('alert');
+    expect(createTeam.mock.lastCall[0].body.id).not.toBe(TEAM_ID);
+  });
+
   it('lists an invite when it arrives', async () => {
     const { server } = await renderTeamsTab();
     await screen.findByText('No teams yet');
@@ -275,7 +302,7 @@ describe('Invite by e-mail', () => {
 
   it('stores a selected role with the unsent form', async () => {
     const { services, user } = await renderInviteForm();
-    await pressButton('Member');
+    await pressButton(/Member/);
 
     await user.press(await screen.findByRole('radio', { name: /^Admin/ }));
 

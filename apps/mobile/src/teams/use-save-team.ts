@@ -1,14 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import {
   createTeamEndpoint,
+  newTeamSchema,
   renameTeamEndpoint,
   type NewTeam,
   type Team,
 } from '@wardroom/contracts/teams';
 import { useShowToast } from '@wardroom/design';
+import { useMemo } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+import { z } from 'zod';
 import { useServices } from '../services/context';
-import { useRefreshTeams } from './use-teams';
+import { useStoredForm } from '../shell/use-stored-form';
+import { teamQueryKeys, useRefreshTeams } from './use-teams';
+
+/** Every attempt has the same id, so that a retry after a lost response creates no second team. */
+export function useNewTeamForm(): UseFormReturn<NewTeam> {
+  const { queryClient } = useServices();
+  const form = useForm({
+    resolver: zodResolver(newTeamSchema),
+    defaultValues: { id: generateUuid(), name: '' },
+  });
+  // Only an id that is known to be unused is restored. The id of an existing team would rename it.
+  const storedFormSchema = useMemo(
+    () =>
+      z.object({ id: z.string().optional(), name: z.string() }).transform(values => {
+        const teams = queryClient.getQueryData<Team[]>(teamQueryKeys.list);
+        if (!teams) return { name: values.name };
+        return teams.some(team => team.id === values.id) ? {} : values;
+      }),
+    [queryClient],
+  );
+  useStoredForm(form, 'newTeam', storedFormSchema);
+  return form;
+}
 
 export function useCreateTeam(): UseMutationResult<Team, Error, NewTeam> {
   const { t } = useTranslation();

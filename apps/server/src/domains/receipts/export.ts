@@ -75,15 +75,17 @@ function createArchiveEntries(
   exportedReceipts: ExportedReceipt[],
 ): ArchiveEntry[] {
   const useCountsByName = new Map<string, number>();
-  const originals = exportedReceipts.map(({ date, merchant, documentId, originalId, sizeBytes }) => {
-    const title = [...(merchant ?? 'Receipt')].slice(0, MERCHANT_MAX_CHARACTERS).join('');
-    const name = reserveUniqueName(`${date} ${sanitizeFileName(title)}`, useCountsByName);
-    return {
-      path: `originals/${name}.${documentId ? 'pdf' : 'jpg'}`,
-      sizeBytes,
-      openStream: () => openAttachmentStream(context, originalId),
-    };
-  });
+  const originals = exportedReceipts.map(
+    ({ date, merchant, documentId, originalId, sizeBytes }) => {
+      const title = [...(merchant ?? 'Receipt')].slice(0, MERCHANT_MAX_CHARACTERS).join('');
+      const name = reserveUniqueName(`${date} ${sanitizeFileName(title)}`, useCountsByName);
+      return {
+        path: `originals/${name}.${documentId ? 'pdf' : 'jpg'}`,
+        sizeBytes,
+        openStream: () => openAttachmentStream(context, originalId),
+      };
+    },
+  );
   const filePaths = originals.map(entry => entry.path);
   const csv = Buffer.from(createReceiptsCsv(exportedReceipts, filePaths));
   return [
