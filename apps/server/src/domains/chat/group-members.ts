@@ -1,5 +1,4 @@
 import { GROUP_MAX_MEMBER_COUNT } from '@wardroom/contracts/chat';
-import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { Executor } from '../../infrastructure/database/connection';
@@ -16,10 +15,10 @@ import {
   lockGroup,
   rejectTeamConversation,
   requireMembership,
+  updateConversation,
 } from './membership';
 import { postAiNotice } from './settings';
 import { postSystemMessage } from './system-messages';
-import { conversations } from './tables';
 
 interface MemberParams {
   conversationId: string;
@@ -43,10 +42,7 @@ export async function insertGroupMembers(
     throw new AppError('group_full', `a group has at most ${GROUP_MAX_MEMBER_COUNT} members`);
 
   const joinedAt = getNextTimestamp(group, context.clock.now());
-  await transaction
-    .update(conversations)
-    .set({ lastMessageAt: joinedAt })
-    .where(eq(conversations.id, conversationId));
+  await updateConversation(transaction, conversationId, { lastMessageAt: joinedAt });
   await insertMemberships(transaction, conversationId, userIds, joinedAt);
   await notifyMembers(transaction, conversationId);
   await postSystemMessage(context, transaction, {

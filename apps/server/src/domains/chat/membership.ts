@@ -37,6 +37,14 @@ export async function lockConversations(transaction: Executor, condition: SQL): 
   return rows.map(row => row.id);
 }
 
+export async function updateConversation(
+  transaction: Executor,
+  conversationId: string,
+  changes: Partial<ConversationRow>,
+): Promise<void> {
+  await transaction.update(conversations).set(changes).where(eq(conversations.id, conversationId));
+}
+
 /** Later than every message and join in the conversation, even when this server's clock is behind. */
 export function getNextTimestamp({ lastMessageAt }: ConversationRow, now: Date): Date {
   return new Date(Math.max(now.getTime(), lastMessageAt.getTime() + 1));

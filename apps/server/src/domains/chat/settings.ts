@@ -1,11 +1,16 @@
-import { eq } from 'drizzle-orm';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { ServerContext } from '../context';
 import { notifyMembers } from './events';
-import { lockConversation, lockGroup, requireConsent, requireMembership } from './membership';
+import {
+  lockConversation,
+  lockGroup,
+  requireConsent,
+  requireMembership,
+  updateConversation,
+} from './membership';
 import { postSystemMessage } from './system-messages';
-import { conversations, type ConversationRow, type MessageRow } from './tables';
+import type { ConversationRow, MessageRow } from './tables';
 
 interface AiSetting<ActorId = string> {
   conversationId: string;
@@ -63,10 +68,9 @@ export async function updateAiSetting(
   if (isEnabled) await requireAiPermitted(context, transaction, conversation, actorId);
 
   const notice = await postAiNotice(context, transaction, setting);
-  await transaction
-    .update(conversations)
-    .set({ aiEnabledAt: isEnabled ? notice.createdAt : null })
-    .where(eq(conversations.id, conversationId));
+  await updateConversation(transaction, conversationId, {
+    aiEnabledAt: isEnabled ? notice.createdAt : null,
+  });
   await notifyMembers(transaction, conversationId);
 }
 
@@ -94,10 +98,7 @@ export function setMessageExpiry(
       isEnabled: false,
     });
 
-    await transaction
-      .update(conversations)
-      .set({ expiryDays })
-      .where(eq(conversations.id, conversationId));
+    await updateConversation(transaction, conversationId, { expiryDays });
     await postSystemMessage(context, transaction, {
       conversationId,
       event: { kind: 'expiry_changed', actorId: userId, expiryDays },

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import type { ServerContext } from '../../context';
-import { getNextTimestamp } from '../membership';
-import { conversations, messages, type ConversationRow, type MessageRow } from '../tables';
+import { getNextTimestamp, updateConversation } from '../membership';
+import { messages, type ConversationRow, type MessageRow } from '../tables';
 import { publishMessageChange } from './delivery';
 
 type NewMessage = Pick<
@@ -26,10 +25,7 @@ export async function appendMessage(
   const sequence = conversation.sequence + 1;
   const createdAt = getNextTimestamp(conversation, clock.now());
   const encryptedBody = encryptText(keyring, body, id);
-  await transaction
-    .update(conversations)
-    .set({ sequence, lastMessageAt: createdAt })
-    .where(eq(conversations.id, conversation.id));
+  await updateConversation(transaction, conversation.id, { sequence, lastMessageAt: createdAt });
   const row = await transaction
     .insert(messages)
     .values({ ...fields, id, conversationId: conversation.id, encryptedBody, sequence, createdAt })

@@ -131,22 +131,17 @@ describe('Delete for me', () => {
     expect(message).toMatchObject({ state: 'hidden', body: '', attachment: null, sequence: 2 });
   });
 
-  it("ends the caller's access to the attachment", async () => {
-    const { sender, recipient, attachmentId, params } = await createSentMessage();
+  it.each([
+    ["ends the caller's", 'recipient', false],
+    ["keeps the peer's", 'sender', true],
+  ])('%s access to the attachment', async (_title, role, expected) => {
+    const { attachmentId, params, ...users } = await createSentMessage();
 
-    await recipient.request(hideMessageEndpoint, { params });
+    await users.recipient.request(hideMessageEndpoint, { params });
 
-    expect(
-      await canSeeAttachmentMessage(
-        server.database,
-        recipient.id,
-        attachmentId,
-        server.clock.now(),
-      ),
-    ).toBe(false);
-    expect(
-      await canSeeAttachmentMessage(server.database, sender.id, attachmentId, server.clock.now()),
-    ).toBe(true);
+    const { database, clock } = server;
+    const canSee = canSeeAttachmentMessage(database, users[role].id, attachmentId, clock.now());
+    await expect(canSee).resolves.toBe(expected);
   });
 });
 

@@ -1,8 +1,4 @@
-import {
-  MESSAGE_CHANGE_WINDOW_MS,
-  isWithinChangeWindow,
-  type Message,
-} from '@wardroom/contracts/chat';
+import type { Message } from '@wardroom/contracts/chat';
 import { eq } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import { recordAuditEvent } from '../../../infrastructure/audit/audit-log';
@@ -10,7 +6,12 @@ import type { ServerContext } from '../../context';
 import { broadcastEvent } from '../../../infrastructure/realtime/broadcast';
 import { hiddenMessages, messages } from '../tables';
 import { publishMessageChange } from './delivery';
-import { lockMessage, requireMessage, takeNextSequence } from './message-access';
+import {
+  lockMessage,
+  requireMessage,
+  requireWithinChangeWindow,
+  takeNextSequence,
+} from './message-access';
 import { buildMessage, toHiddenRow } from './message-rows';
 import { eraseMessages } from './tombstones';
 
@@ -25,10 +26,7 @@ export function deleteMessageForEveryone(
     if (message.senderId !== userId)
       throw new AppError('forbidden', `the caller did not send message ${messageId}`);
     if (message.state !== 'sent') return buildMessage(message, '');
-    if (!isWithinChangeWindow(message.createdAt.getTime(), now.getTime())) {
-      const reason = `message ${messageId} is older than ${MESSAGE_CHANGE_WINDOW_MS} ms`;
-      throw new AppError('deletion_window_expired', reason);
-    }
+    requireWithinChangeWindow(message, now, 'deletion_window_expired');
     await eraseMessages(transaction, [conversation.id], 'deleted', eq(messages.id, messageId));
     await recordAuditEvent(transaction, {
       action: 'message.deleted',

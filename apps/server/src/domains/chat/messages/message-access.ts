@@ -1,20 +1,18 @@
-import type { Message } from '@wardroom/contracts/chat';
+import {
+  isWithinChangeWindow,
+  MESSAGE_CHANGE_WINDOW_MS,
+  type Message,
+} from '@wardroom/contracts/chat';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import type { Executor } from '../../../infrastructure/database/connection';
 import type { ServerContext } from '../../context';
-import { lockConversation } from '../membership';
+import { lockConversation, updateConversation } from '../membership';
 import { matchVisibleMessages } from '../message-visibility';
-import {
-  conversations,
-  memberships,
-  messages,
-  type ConversationRow,
-  type MessageRow,
-} from '../tables';
+import { memberships, messages, type ConversationRow, type MessageRow } from '../tables';
 import { decodeMessage } from './message-rows';
 
-export interface LockedMessage {
+interface LockedMessage {
   conversation: ConversationRow;
   message: MessageRow;
 }
@@ -54,16 +52,22 @@ export async function lockMessage(
   return { conversation, message: await requireMessage(transaction, userId, messageId, condition) };
 }
 
+export function requireWithinChangeWindow(
+  { id, createdAt }: MessageRow,
+  now: Date,
+  errorCode: 'deletion_window_expired' | 'edit_window_expired',
+): void {
+  if (!isWithinChangeWindow(createdAt.getTime(), now.getTime()))
+    throw new AppError(errorCode, `message ${id} is older than ${MESSAGE_CHANGE_WINDOW_MS} ms`);
+}
+
 /** `conversation` is locked. */
 export async function takeNextSequence(
   transaction: Executor,
   conversation: ConversationRow,
 ): Promise<number> {
   const sequence = conversation.sequence + 1;
-  await transaction
-    .update(conversations)
-    .set({ sequence })
-    .where(eq(conversations.id, conversation.id));
+  await updateConversation(transaction, conversation.id, { sequence });
   return sequence;
 }
 

@@ -1,12 +1,6 @@
-import {
-  isWithinChangeWindow,
-  MESSAGE_CHANGE_WINDOW_MS,
-  type Message,
-  type MessageEdit,
-} from '@wardroom/contracts/chat';
+import type { Message, MessageEdit } from '@wardroom/contracts/chat';
 import { and, eq, isNull } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
-import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import type { ServerContext } from '../../context';
@@ -14,24 +8,8 @@ import { requireConsent } from '../membership';
 import { matchVisibleMessages } from '../message-visibility';
 import { memberships, messages, type MessageRow } from '../tables';
 import { publishMessageChange } from './delivery';
-import { lockMessage, takeNextSequence, type LockedMessage } from './message-access';
+import { lockMessage, requireWithinChangeWindow, takeNextSequence } from './message-access';
 import { decodeMessage, decryptBody } from './message-rows';
-
-/** Gives the message the next sequence number, and sends `message.updated` on commit. */
-export async function updateMessage(
-  transaction: Executor,
-  { conversation, message }: LockedMessage,
-  fields: Partial<MessageRow>,
-): Promise<MessageRow> {
-  const sequence = await takeNextSequence(transaction, conversation);
-  await publishMessageChange(transaction, message.id, { isUpdate: true });
-  return transaction
-    .update(messages)
-    .set({ ...fields, sequence })
-    .where(eq(messages.id, message.id))
-    .returning()
-    .then(getFirstRow);
-}
 
 /** `getFields` returns null when the message already has the requested value, as after a retry. */
 async function changeVisibleMessage(
@@ -50,7 +28,14 @@ async function changeVisibleMessage(
     const fields = getFields(locked.message);
     if (!fields) return locked.message;
     await requireConsent(transaction, locked.conversation, userId);
-    return updateMessage(transaction, locked, fields);
+    const sequence = await takeNextSequence(transaction, locked.conversation);
+    await publishMessageChange(transaction, messageId, { isUpdate: true });
+    return transaction
+      .update(messages)
+      .set({ ...fields, sequence })
+      .where(eq(messages.id, messageId))
+      .returning()
+      .then(getFirstRow);
   });
   return decodeMessage(context, row);
 }
@@ -69,10 +54,7 @@ export function editMessage(
     if (body === decryptBody(keyring, message)) return null;
     if (body === '' && !message.attachmentId)
       throw new AppError('invalid_request', 'body.body: must not be empty without an attachment');
-    if (!isWithinChangeWindow(message.createdAt.getTime(), editedAt.getTime())) {
-      const reason = `message ${messageId} is older than ${MESSAGE_CHANGE_WINDOW_MS} ms`;
-      throw new AppError('edit_window_expired', reason);
-    }
+    requireWithinChangeWindow(message, editedAt, 'edit_window_expired');
     const encryptedBody = encryptText(keyring, body, messageId);
     return { encryptedBody, mentions: mentions ?? null, editedAt };
   });
