@@ -1,5 +1,10 @@
-import type { ComputersChangedEvent, ComputerUpdatedEvent } from '@wardroom/contracts/computers';
-import { inArray } from 'drizzle-orm';
+import type {
+  AlertRaisedEvent,
+  AlertUpdatedEvent,
+  ComputersChangedEvent,
+  ComputerUpdatedEvent,
+} from '@wardroom/contracts/computers';
+import { eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import { mapBatches } from '../../infrastructure/batches';
 import type { Executor } from '../../infrastructure/database/connection';
@@ -11,8 +16,13 @@ import {
 } from '../../infrastructure/realtime/topics';
 import type { ServerContext } from '../context';
 import { listTeamMemberIds } from '../teams/membership';
+import { loadAlerts } from './alerts/alert-views';
 import { loadComputers } from './computer-views';
-import { computers } from './tables';
+import { alerts, computers } from './tables';
+
+// The subscriptions read the members at delivery, so that a removed member receives nothing further.
+
+type AlertEvent = AlertRaisedEvent | AlertUpdatedEvent;
 
 /** Keeps a notification under PostgreSQL's 8,000-byte limit. */
 const COMPUTER_IDS_PER_NOTIFICATION = 150;
@@ -20,6 +30,11 @@ const COMPUTER_IDS_PER_NOTIFICATION = 150;
 const computerUpdateTopic = {
   channel: 'computer_updated',
   payloadSchema: z.object({ teamId: z.string(), computerIds: z.array(z.string()) }),
+};
+
+const alertTopic = {
+  channel: 'alert_changed',
+  payloadSchema: z.object({ type: z.enum(['alert.raised', 'alert.updated']), alertId: z.string() }),
 };
 
 /** Sends the team one `computer.updated` for each computer. */
@@ -33,6 +48,14 @@ export async function publishComputerUpdates(
   );
 }
 
+export function publishAlerts(
+  executor: Executor,
+  type: AlertEvent['type'],
+  alertIds: string[],
+): Promise<void> {
+  return publishToTopic(executor, alertTopic, ...alertIds.map(alertId => ({ type, alertId })));
+}
+
 export async function notifyComputersChanged(executor: Executor, teamId: string): Promise<void> {
   const memberIds = await listTeamMemberIds(executor, teamId);
   await broadcastEvent<ComputersChangedEvent>(executor, memberIds, {
@@ -41,7 +64,6 @@ export async function notifyComputersChanged(executor: Executor, teamId: string)
   });
 }
 
-/** Reads the members at delivery, so that a removed member receives nothing further. */
 export function subscribeToComputerUpdates(context: ServerContext): Subscription {
   const { database, connections } = context;
   return subscribeToTopic(computerUpdateTopic, async ({ teamId, computerIds }) => {
@@ -53,5 +75,14 @@ export function subscribeToComputerUpdates(context: ServerContext): Subscription
         computer,
       });
     }
+  });
+}
+
+export function subscribeToAlerts({ database, connections }: ServerContext): Subscription {
+  return subscribeToTopic(alertTopic, async ({ type, alertId }) => {
+    const [alert] = await loadAlerts(database, eq(alerts.id, alertId));
+    if (!alert) return;
+    const memberIds = await listTeamMemberIds(database, alert.teamId);
+    connections.sendToUsers<AlertEvent>(memberIds, { type, alert });
   });
 }

@@ -1,8 +1,7 @@
 import { createTask } from '../../infrastructure/jobs/jobs';
 import type { ServerContext } from '../context';
 import type { DomainModule } from '../domain-module';
-import { subscribeToAlerts } from './alerts/alert-views';
-import { subscribeToComputerUpdates } from './events';
+import { subscribeToAlerts, subscribeToComputerUpdates } from './events';
 import { createProviderCache } from './links/provider-cache';
 import { deleteLinks } from './links/remove-link';
 import {

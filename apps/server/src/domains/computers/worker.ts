@@ -1,17 +1,16 @@
-import { SECOND_MS } from '@wardroom/contracts/common';
+import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
 import { claimDueRows, startClaimLoop } from '../../infrastructure/jobs/claim-loop';
 import { startPeriodicTask, type BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
 import { ACTION_LEASE_MS, checkAction } from './actions/track-action';
 import { MAIL_LEASE_MS, sendAlertMail } from './alerts/mail-queue';
 import type { ComputersContext } from './context';
-import { LINK_LEASE_MS } from './links/link-rows';
 import { assignUpgradedLinkKinds } from './links/secrets';
 import { pollLink } from './polling/poll-link';
 import { readNextComputer } from './polling/read-computer';
-import { EXPIRY_LEASE_MS, expireReservation } from './reservations/reservations';
+import { expireReservation } from './reservations/reservations';
 import { processStartRequests } from './reservations/start-requests';
 import { reservations } from './reservations/tables';
-import { runSchedule, SCHEDULE_LEASE_MS } from './schedules/run-schedule';
+import { runSchedule } from './schedules/run-schedule';
 import { schedules } from './schedules/tables';
 import { alertMails, computerActions, providerLinks } from './tables';
 import { recordUsage } from './usage/record-usage';
@@ -25,6 +24,10 @@ const SHORT_INTERVAL_MS = 200;
 const USAGE_INTERVAL_MS = 20 * SECOND_MS;
 /** 50 listings a second. More links lengthen the interval instead of saturating the instance. */
 const LISTING_BATCH_SIZE = 10;
+/** Exceeds the duration of a listing of several slow pages. */
+const LINK_LEASE_MS = MINUTE_MS;
+/** For work that sets its row's next time in its first transaction. */
+const SHORT_LEASE_MS = 20 * SECOND_MS;
 
 /** Each queue precedes those in which its work makes rows due. */
 export const QUEUES = {
@@ -39,13 +42,13 @@ export const QUEUES = {
     table: reservations,
     idKey: 'id',
     dueAtKey: 'nextCheckAt',
-    leaseMs: EXPIRY_LEASE_MS,
+    leaseMs: SHORT_LEASE_MS,
   },
   schedule: {
     table: schedules,
     idKey: 'computerId',
     dueAtKey: 'nextCheckAt',
-    leaseMs: SCHEDULE_LEASE_MS,
+    leaseMs: SHORT_LEASE_MS,
   },
   actionCheck: {
     table: computerActions,

@@ -1,28 +1,13 @@
-import type { Alert, AlertRaisedEvent, AlertUpdatedEvent } from '@wardroom/contracts/computers';
+import type { Alert } from '@wardroom/contracts/computers';
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
-import {
-  publishToTopic,
-  subscribeToTopic,
-  type Subscription,
-} from '../../../infrastructure/realtime/topics';
 import { publicProfileColumns, users } from '../../account/tables';
-import type { ServerContext } from '../../context';
-import { listTeamMemberIds } from '../../teams/membership';
 import { teams } from '../../teams/tables';
 import { compareByName, computerName } from '../computer-views';
 import { alertComputers, alerts, computers, providerLinks } from '../tables';
 
 const ALERT_MAX_COUNT = 200;
-
-type AlertEvent = AlertRaisedEvent | AlertUpdatedEvent;
-
-const alertTopic = {
-  channel: 'alert_changed',
-  payloadSchema: z.object({ type: z.enum(['alert.raised', 'alert.updated']), alertId: z.string() }),
-};
 
 export const isOpen = and(isNull(alerts.acknowledgedAt), isNull(alerts.resolvedAt));
 
@@ -67,22 +52,4 @@ export async function loadAlerts(executor: Executor, condition: SQL | undefined)
     acknowledgedAt: alert.acknowledgedAt?.toISOString() ?? null,
     resolvedAt: alert.resolvedAt?.toISOString() ?? null,
   }));
-}
-
-export function publishAlerts(
-  executor: Executor,
-  type: AlertEvent['type'],
-  alertIds: string[],
-): Promise<void> {
-  return publishToTopic(executor, alertTopic, ...alertIds.map(alertId => ({ type, alertId })));
-}
-
-/** Reads the members at delivery, so that a removed member receives nothing further. */
-export function subscribeToAlerts({ database, connections }: ServerContext): Subscription {
-  return subscribeToTopic(alertTopic, async ({ type, alertId }) => {
-    const [alert] = await loadAlerts(database, eq(alerts.id, alertId));
-    if (!alert) return;
-    const memberIds = await listTeamMemberIds(database, alert.teamId);
-    connections.sendToUsers<AlertEvent>(memberIds, { type, alert });
-  });
 }

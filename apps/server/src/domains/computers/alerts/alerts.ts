@@ -8,6 +8,7 @@ import type { ServerContext } from '../../context';
 import { selectTeamIds } from '../../discovery/contacts';
 import { requireTeamRole } from '../../teams/membership';
 import { requireControlRole, type ComputerRequest } from '../computer-rows';
+import { publishAlerts } from '../events';
 import {
   changeComputer,
   publishRevision,
@@ -15,7 +16,7 @@ import {
   recordComputerEvent,
 } from '../locked-computer';
 import { alerts, providerLinks } from '../tables';
-import { isOpen, loadAlerts, publishAlerts } from './alert-views';
+import { isOpen, loadAlerts } from './alert-views';
 
 interface AlertRequest {
   alertId: string;

@@ -5,11 +5,12 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import type { ServerContext } from '../../context';
+import { publishAlerts } from '../events';
 import type { LockedComputer } from '../locked-computer';
 import { lockTeamConversation, postTeamMessage } from '../notices/notices';
 import { alertComputers, alerts } from '../tables';
 import { formatAlertTitle } from './alert-mail';
-import { isOpen, loadAlerts, publishAlerts } from './alert-views';
+import { isOpen, loadAlerts } from './alert-views';
 import { enqueueAlertMails, MAIL_BATCH_DELAY_MS } from './mail-queue';
 
 export interface NewAlert {

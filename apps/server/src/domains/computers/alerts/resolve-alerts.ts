@@ -2,8 +2,8 @@ import { and, eq, inArray, isNull, ne, not, notExists, or } from 'drizzle-orm';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
 import type { ComputerUpdate } from '../computer-state';
+import { publishAlerts } from '../events';
 import { alertComputers, alerts, type ComputerRow } from '../tables';
-import { publishAlerts } from './alert-views';
 
 /** The ids of the computers that meet the condition now, and did not before. */
 function listEnteredIds(

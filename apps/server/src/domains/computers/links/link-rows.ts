@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@wardroom/contracts/common';
 import {
   canManageProviderLink,
   LINK_ALERT_DELAY_MS,
@@ -11,9 +10,6 @@ import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { notifyComputersChanged } from '../events';
 import { computers, providerLinks, type ProviderLinkRow } from '../tables';
-
-/** Exceeds the duration of a listing of several slow pages. */
-export const LINK_LEASE_MS = MINUTE_MS;
 
 export function listLinks(executor: Executor, teamId: string): Promise<ProviderLinkRow[]> {
   return executor.select().from(providerLinks).where(eq(providerLinks.teamId, teamId));

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
+import { HOUR_MS, MINUTE_MS } from '@wardroom/contracts/common';
 import {
   RESERVATIONS_PER_HOUR,
   type Computer,
@@ -26,8 +26,6 @@ import { reservations, type ReservationRow } from './tables';
 
 type ReservationRequest = ComputerRequest & { reservationId: string };
 type NewReservation = ReservationInput & Pick<ReservationRow, 'id' | 'holderId' | 'starterId'>;
-
-export const EXPIRY_LEASE_MS = 20 * SECOND_MS;
 
 export async function findReservation(locked: LockedComputer): Promise<ReservationRow | undefined> {
   const [reservation] = await locked.transaction

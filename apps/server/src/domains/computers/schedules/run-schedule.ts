@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@wardroom/contracts/common';
 import { eq } from 'drizzle-orm';
 import { beginAction, sendAction } from '../actions/run-action';
 import { raiseScheduleAlert } from '../alerts/raise-alert';
@@ -16,8 +15,6 @@ import { getNextCheckAt, getNextStep, type ScheduleStep } from './next-step';
 import { findSchedule } from './schedules';
 import { deleteStopWarnings, sendStopWarning } from './stop-warnings';
 import { schedules } from './tables';
-
-export const SCHEDULE_LEASE_MS = 20 * SECOND_MS;
 
 async function reportStep(locked: LockedComputer, step: ScheduleStep): Promise<void> {
   const { action, effect, changes } = step;
