@@ -1,3 +1,5 @@
+import { buffer } from 'node:stream/consumers';
+import PdfDocument from 'pdfkit';
 import sharp from 'sharp';
 
 export interface SeedFile {
@@ -25,25 +27,10 @@ function drawLandscape({ sky, horizon, farRidge, nearRidge }: LandscapeColors): 
   return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
 }
 
-/** A one-page PDF. `lines` are ASCII, without parentheses or backslashes. */
-function buildPdf(lines: string[]): Buffer {
-  const text = `BT /F1 14 Tf 22 TL 72 780 Td ${lines.map(line => `(${line}) '`).join(' ')} ET`;
-  const objects = [
-    '<< /Type /Catalog /Pages 2 0 R >>',
-    '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 595 842] >>',
-    '<< /Type /Page /Parent 2 0 R /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
-    `<< /Length ${text.length} >>\nstream\n${text}\nendstream`,
-    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
-  ];
-  const entryCount = objects.length + 1;
-  let body = '%PDF-1.4\n';
-  let crossReferences = `xref\n0 ${entryCount}\n0000000000 65535 f \n`;
-  for (const [index, object] of objects.entries()) {
-    crossReferences += `${String(body.length).padStart(10, '0')} 00000 n \n`;
-    body += `${index + 1} 0 obj\n${object}\nendobj\n`;
-  }
-  const trailer = `trailer\n<< /Size ${entryCount} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
-  return Buffer.from(body + crossReferences + trailer);
+function drawPdf(lines: string[]): Promise<Buffer> {
+  const document = new PdfDocument({ size: 'A4' });
+  document.fontSize(14).text(lines.join('\n'), { lineGap: 6 }).end();
+  return buffer(document);
 }
 
 const GRADE_COLORS: LandscapeColors[] = [
@@ -84,7 +71,7 @@ export const SEED_FILES = {
   shotList: {
     name: 'Shot list.pdf',
     createContent: () =>
-      buildPdf([
+      drawPdf([
         'Launch film: shot list',
         '010 Valley, wide',
         '020 Ridge, slow pan',
@@ -94,7 +81,7 @@ export const SEED_FILES = {
   storyboard: {
     name: 'Storyboard-v4.pdf',
     createContent: () =>
-      buildPdf([
+      drawPdf([
         'Storyboard, version 4',
         '1. Dawn in the valley',
         '2. The climb',
