@@ -76,6 +76,18 @@ it('repeats a request that the request limit rejected', async () => {
   expect(await services.api.request(getAccountEndpoint)).toEqual(TEST_ACCOUNT);
 });
 
+it('does not repeat a throttled request after sign-out', async () => {
+  const { server, services } = await createTestServices();
+  const getAccount = server.handleRequest(getAccountEndpoint, async () => {
+    await services.session.endSession();
+    throw createServerError('rate_limited', { retryAfterSeconds: 0 });
+  });
+
+  await Promise.allSettled([services.api.request(getAccountEndpoint)]);
+
+  expect(getAccount).toHaveBeenCalledTimes(1);
+});
+
 it('does not repeat a request that exceeded a quota', async () => {
   const { server, services } = await createTestServices();
   server

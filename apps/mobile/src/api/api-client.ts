@@ -48,12 +48,18 @@ export function createApiClient(sendRequest: SendRequest, tokens: TokenManager):
         throw new ApiError('unauthenticated', 'the user signed out during the request');
     }
 
+    function runOperation(accessToken: string): Promise<Result> {
+      return retryWhileThrottled(() => {
+        requireSameUser();
+        return operation(accessToken);
+      });
+    }
+
     const accessToken = tokens.getAccessToken();
-    const result = await operation(accessToken).catch(async (error: unknown) => {
+    const result = await runOperation(accessToken).catch(async (error: unknown) => {
       if (!hasErrorCode(error, 'unauthenticated')) throw error;
       await tokens.refreshTokens(accessToken);
-      requireSameUser();
-      return operation(tokens.getAccessToken());
+      return runOperation(tokens.getAccessToken());
     });
     requireSameUser();
     return result;
@@ -65,7 +71,7 @@ export function createApiClient(sendRequest: SendRequest, tokens: TokenManager):
       endpoint.isPublic
         ? sendRequest(endpoint, input, options)
         : runAuthenticated(accessToken =>
-            retryWhileThrottled(() => sendRequest(endpoint, input, { ...options, accessToken })),
+            sendRequest(endpoint, input, { ...options, accessToken }),
           ),
   };
 }
