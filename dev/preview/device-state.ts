@@ -1,7 +1,5 @@
 import type { LocalNotification } from '@wardroom/mobile/src/native/notifications';
-import { createStore } from '@wardroom/mobile/src/state/store';
-
-const searchParams = new URLSearchParams(location.search);
+import { createEmitter, createStore } from '@wardroom/mobile/src/state/store';
 
 /** The simulated phone's state, which the panel changes and the stand-ins read. */
 export const deviceState = {
@@ -12,9 +10,9 @@ export const deviceState = {
   areNotificationsAllowed: createStore(true),
   notifications: createStore<LocalNotification[]>([]),
   badgeCount: createStore(0),
-  // These hold a new object for each occurrence, so that a repeated value notifies again.
-  openedLink: createStore({ url: searchParams.get('link') }),
-  pressedNotification: createStore({ linkPath: '' }),
+  launchUrl: new URLSearchParams(location.search).get('link'),
+  openedUrls: createEmitter<string>(),
+  notificationPresses: createEmitter<string>(),
 };
 
 deviceState.isOnline.subscribe(isOnline => sessionStorage.setItem('isOnline', String(isOnline)));

@@ -1,6 +1,6 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import logger from '@nozbe/watermelondb/utils/common/logger';
-import { createStore } from '../../apps/mobile/src/state/store';
+import { createEmitter, createStore } from '../../apps/mobile/src/state/store';
 
 logger.silence();
 
@@ -31,8 +31,8 @@ function createFakeFiles() {
 /** `links.emitUrl` and `notifications.emitPress` exist only here, for tests to call. */
 export function createFakeCapabilities(server) {
   const secret = createStore(null);
-  const openedLink = createStore({});
-  const pressedNotification = createStore({});
+  const openedUrls = createEmitter();
+  const presses = createEmitter();
   const isOnline = createStore(true);
   return {
     device: { name: 'Test phone', platform: 'ios' },
@@ -63,13 +63,12 @@ export function createFakeCapabilities(server) {
       cancelNotification: createAsyncMock(),
       cancelAllNotifications: createAsyncMock(),
       setBadgeCount: createAsyncMock(),
-      subscribeToPresses: listener =>
-        pressedNotification.subscribe(({ linkPath }) => listener(linkPath)),
-      emitPress: linkPath => pressedNotification.setValue({ linkPath }),
+      registerPressHandler: presses.subscribe,
+      emitPress: presses.emit,
     },
     links: {
-      subscribeToUrls: listener => openedLink.subscribe(({ url }) => listener(url)),
-      emitUrl: url => openedLink.setValue({ url }),
+      subscribeToUrls: openedUrls.subscribe,
+      emitUrl: openedUrls.emit,
       openUrl: createAsyncMock(),
       openAppSettings: createAsyncMock(),
     },

@@ -10,9 +10,8 @@ const SCREEN_METRICS = {
 /** On a cold cache, Babel compiles libraries during the first render. */
 const FIRST_SCREEN_TIMEOUT_MS = 45_000;
 
-/** Renders the whole app and waits for its first screen. Takes the options of `createTestServices`. */
-export async function renderApp(options) {
-  const { server, capabilities, services } = await createTestServices(options);
+/** Mounts the whole app and waits for its first screen. */
+export async function mountApp(services) {
   render(
     <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
       <App services={services} />
@@ -21,5 +20,11 @@ export async function renderApp(options) {
   await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0), {
     timeout: FIRST_SCREEN_TIMEOUT_MS,
   });
-  return { server, capabilities, services, user: userEvent.setup() };
+}
+
+/** Mounts the app on new services. Takes the options of `createTestServices`. */
+export async function renderApp(options) {
+  const app = await createTestServices(options);
+  await mountApp(app.services);
+  return { ...app, user: userEvent.setup() };
 }

@@ -14,6 +14,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext } from './services/context';
+import { getLinkPath } from './services/pending-link';
 import type { Services } from './services/services';
 
 interface AppProps {
@@ -31,7 +32,15 @@ export function App({ services }: AppProps): ReactElement {
 function ThemedApp({ services }: AppProps): ReactElement {
   const styles = useStyles();
   const isDarkTheme = useIsDarkTheme();
-  useEffect(() => void services.session.restoreSession(), [services]);
+  const { session, capabilities, pendingLink } = services;
+
+  useEffect(() => void session.restoreSession(), [session]);
+
+  // Above the error boundary, because each subscription reports the launch URL again.
+  useEffect(
+    () => capabilities.links.subscribeToUrls(url => pendingLink.setValue(getLinkPath(url))),
+    [capabilities, pendingLink],
+  );
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -40,7 +49,7 @@ function ThemedApp({ services }: AppProps): ReactElement {
         <QueryClientProvider client={services.queryClient}>
           <I18nextProvider i18n={i18n}>
             <KeyboardProvider>
-              <ErrorBoundary onError={services.capabilities.reportError}>
+              <ErrorBoundary onError={capabilities.reportError}>
                 <DoubleTapGuard>
                   <RootNavigator />
                 </DoubleTapGuard>

@@ -37,11 +37,8 @@ export const browserCapabilities: Capabilities = {
   },
   links: {
     subscribeToUrls(listener) {
-      const reportLink = ({ url }: { url: string | null }): void => {
-        if (url) listener(url);
-      };
-      reportLink(deviceState.openedLink.getValue());
-      return deviceState.openedLink.subscribe(reportLink);
+      if (deviceState.launchUrl) listener(deviceState.launchUrl);
+      return deviceState.openedUrls.subscribe(listener);
     },
     openUrl: url => Promise.resolve(void open(url, '_blank', 'noopener')),
     openAppSettings: () => notifications.openSystemSettings(),

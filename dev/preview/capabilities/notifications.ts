@@ -8,7 +8,7 @@ const {
   notifications: shownNotifications,
   areNotificationsAllowed,
   badgeCount,
-  pressedNotification,
+  notificationPresses,
 } = deviceState;
 
 function getPermission(): Promise<NotificationPermission> {
@@ -34,6 +34,5 @@ export const notifications: Notifications = {
   cancelNotification,
   cancelAllNotifications: () => Promise.resolve(shownNotifications.setValue([])),
   setBadgeCount: count => Promise.resolve(badgeCount.setValue(count)),
-  subscribeToPresses: listener =>
-    pressedNotification.subscribe(({ linkPath }) => listener(linkPath)),
+  registerPressHandler: notificationPresses.subscribe,
 };

@@ -15,7 +15,7 @@ export function MailList({ mails }: Pick<ControlStatus, 'mails'>): ReactElement 
           <article key={index}>
             {subject} <small>To {to}</small>
             {appUrl && (
-              <button onClick={() => deviceState.openedLink.setValue({ url: appUrl })}>
+              <button onClick={() => deviceState.openedUrls.emit(appUrl)}>
                 Open its link in the app
               </button>
             )}

@@ -10,7 +10,7 @@ export function NotificationList(): ReactElement {
       <h2>Notifications (app badge: {badgeCount})</h2>
       {notifications.length === 0 && <p className="empty">The app’s notifications appear here.</p>}
       {notifications.map(({ id, title, body, linkPath }) => (
-        <button key={id} onClick={() => deviceState.pressedNotification.setValue({ linkPath })}>
+        <button key={id} onClick={() => deviceState.notificationPresses.emit(linkPath)}>
           {title} <small>{body}</small>
         </button>
       ))}

@@ -1,5 +1,3 @@
-import type { Unsubscribe } from '../state/store';
-
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
@@ -24,6 +22,6 @@ export interface Notifications {
   cancelNotification(id: string): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
-  /** Also reports the press that launched the app. */
-  subscribeToPresses(listener: (linkPath: string) => void): Unsubscribe;
+  /** Also reports the press that started the process. Call it once, at start-up. */
+  registerPressHandler(openLink: (linkPath: string) => void): void;
 }

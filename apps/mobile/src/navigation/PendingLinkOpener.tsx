@@ -21,22 +21,6 @@ const linkPaths = appModules.reduce(
   tabLinkPaths,
 );
 
-const LINK_PREFIX = /^(wardroom:\/\/|https?:\/\/[^/]+\/)/;
-
-/** Makes each opened URL and pressed notification the pending link. */
-export function useReceiveLinks(): void {
-  const { capabilities, pendingLink } = useServices();
-  const { links, notifications } = capabilities;
-  useEffect(
-    () => links.subscribeToUrls(url => pendingLink.setValue(url.replace(LINK_PREFIX, ''))),
-    [links, pendingLink],
-  );
-  useEffect(
-    () => notifications.subscribeToPresses(pendingLink.setValue),
-    [notifications, pendingLink],
-  );
-}
-
 /** Opens the screen or tab of each deep link. Render it once the navigator is ready. */
 export function PendingLinkOpener({ navigationRef }: PendingLinkOpenerProps): null {
   const { pendingLink } = useServices();

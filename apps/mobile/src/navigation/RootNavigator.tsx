@@ -15,7 +15,6 @@ import { StorageUnavailableScreen } from '../screens/StorageUnavailableScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 import { StackNavigator } from './StackNavigator';
 import { useNavigationTheme } from './use-navigation-theme';
-import { useReceiveLinks } from './PendingLinkOpener';
 
 const SIGN_IN_SCREENS: ScreenMap = {
   SignIn: SignInScreen,
@@ -30,7 +29,6 @@ const PROFILE_SETUP_SCREENS: ScreenMap = { ProfileSetup: ProfileSetupScreen };
 
 export function RootNavigator(): ReactElement {
   const sessionState = useSessionState();
-  useReceiveLinks();
 
   switch (sessionState.status) {
     case 'loading':

@@ -5,13 +5,17 @@ import { createStore, type Store } from '../state/store';
 /** The path of the last deep link, until the user is signed in and the navigator opens it. */
 export type PendingLink = Store<string | null>;
 
+export function getLinkPath(url: string): string {
+  return url.replace(/^(wardroom:\/\/|https?:\/\/[^/]+\/)/, '');
+}
+
 export function isInviteLink(linkPath: string | null): boolean {
   return linkPath !== null && linkPath.startsWith('invites/');
 }
 
 /** Invite and contact links are stored: the system may end the app while the user reads their code. */
 export function createPendingLink(
-  { reportError }: Capabilities,
+  { notifications, reportError }: Capabilities,
   deviceStorage: DeviceStorage,
 ): PendingLink {
   const pendingLink = createStore<string | null>(null);
@@ -23,5 +27,6 @@ export function createPendingLink(
     const inviteLinkPath = isStored ? linkPath : null;
     deviceStorage.updateState(() => ({ inviteLinkPath })).catch(reportError);
   });
+  notifications.registerPressHandler(pendingLink.setValue);
   return pendingLink;
 }

@@ -9,7 +9,6 @@ import notifee, {
 } from '@notifee/react-native';
 import { lightColors } from '@wardroom/design';
 import { Linking, Platform } from 'react-native';
-import { createStore } from '../../state/store';
 import type { LocalNotification, NotificationPermission, Notifications } from '../notifications';
 
 const ANDROID_PERMISSION_MIN_API_LEVEL = 33;
@@ -46,36 +45,22 @@ function escapeMarkup(text: string): string {
   return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }
 
-/** Holds a press until there is a subscriber, because a press can start the process. */
-function listenForPresses(): Notifications['subscribeToPresses'] {
-  const pendingLinkPath = createStore<string | null>(null);
-
-  function recordPress(notification: Notification | undefined): void {
+function registerPressHandler(openLink: (linkPath: string) => void): void {
+  function handlePress(notification: Notification | undefined): void {
     const linkPath = notification?.data?.linkPath;
-    if (typeof linkPath === 'string') pendingLinkPath.setValue(linkPath);
+    if (typeof linkPath === 'string') openLink(linkPath);
   }
 
   function handleEvent({ type, detail }: Event): void {
-    if (type === EventType.PRESS) recordPress(detail.notification);
+    if (type === EventType.PRESS) handlePress(detail.notification);
   }
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
-
-  return listener => {
-    function deliverPress(linkPath: string | null): void {
-      if (linkPath === null) return;
-      pendingLinkPath.setValue(null);
-      listener(linkPath);
-    }
-
-    deliverPress(pendingLinkPath.getValue());
-    // iOS reports the press that launched the app as an event.
-    if (Platform.OS === 'android') {
-      void notifee.getInitialNotification().then(initial => recordPress(initial?.notification));
-    }
-    return pendingLinkPath.subscribe(deliverPress);
-  };
+  // iOS reports the press that started the process as an event. Android keeps every press as the
+  // initial notification, so a later read would repeat one that was handled.
+  if (Platform.OS === 'android')
+    void notifee.getInitialNotification().then(initial => handlePress(initial?.notification));
 }
 
 export function createNotifications(): Notifications {
@@ -103,6 +88,6 @@ export function createNotifications(): Notifications {
       // iOS rejects the call until the user has allowed notifications.
       if ((await getSystemPermission()) === 'granted') await notifee.setBadgeCount(count);
     },
-    subscribeToPresses: listenForPresses(),
+    registerPressHandler,
   };
 }
