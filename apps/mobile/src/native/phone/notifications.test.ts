@@ -1,4 +1,8 @@
-import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import notifee, {
+  AndroidGroupAlertBehavior,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 import { createNotifications } from './notifications';
 
@@ -88,6 +92,15 @@ describe('showNotification', () => {
     expect(notifee.displayNotification.mock.lastCall[0].body).toBe(
       Platform.select({ android: 'a &lt;b> &amp; c', ios: 'a <b> & c' }),
     );
+  });
+
+  it('suppresses the alert of a silent notification that replaces none', async () => {
+    await createNotifications().showNotification({ ...NOTIFICATION, isSilent: true });
+
+    expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+      ios: { foregroundPresentationOptions: { banner: false } },
+      android: { groupId: 'silent', groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY },
+    });
   });
 
   it('does nothing without permission', async () => {

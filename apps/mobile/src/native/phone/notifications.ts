@@ -1,5 +1,6 @@
 // Notifee is no longer maintained, so this is the only file that imports it.
 import notifee, {
+  AndroidGroupAlertBehavior,
   AndroidImportance,
   AndroidVisibility,
   AuthorizationStatus,
@@ -12,6 +13,17 @@ import { Linking, Platform } from 'react-native';
 import type { LocalNotification, NotificationPermission, Notifications } from '../notifications';
 
 const ANDROID_PERMISSION_MIN_API_LEVEL = 33;
+
+const IOS_SILENT_OPTIONS: Notification['ios'] = {
+  interruptionLevel: 'passive',
+  foregroundPresentationOptions: { banner: false },
+};
+/** `onlyAlertOnce` covers only a notification that is still shown. The group has no summary to alert. */
+const ANDROID_SILENT_OPTIONS: Notification['android'] = {
+  onlyAlertOnce: true,
+  groupId: 'silent',
+  groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
+};
 
 async function getSystemPermission(): Promise<NotificationPermission> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
@@ -28,10 +40,10 @@ async function showNotification(notification: LocalNotification): Promise<void> 
     title: escapeMarkup(title),
     body: escapeMarkup(body),
     data: { linkPath },
-    ios: isSilent ? { interruptionLevel: 'passive' } : { sound: 'default' },
+    ios: isSilent ? IOS_SILENT_OPTIONS : { sound: 'default' },
     android: {
+      ...(isSilent && ANDROID_SILENT_OPTIONS),
       channelId: channel.id,
-      onlyAlertOnce: isSilent === true,
       smallIcon: 'ic_notification',
       color: lightColors.accent,
       visibility: AndroidVisibility.PRIVATE,
