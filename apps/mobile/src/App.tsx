@@ -5,7 +5,7 @@ import {
   ThemeProvider,
   useIsDarkTheme,
 } from '@wardroom/design';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -34,7 +34,12 @@ function ThemedApp({ services }: AppProps): ReactElement {
   const isDarkTheme = useIsDarkTheme();
   const { session, capabilities, pendingLink } = services;
 
-  useEffect(() => void session.restoreSession(), [session]);
+  // Android unmounts the app when it destroys the activity, and can keep the process. A layout
+  // effect's clean-up runs first, so that a form can tell this from being closed by the user.
+  useLayoutEffect(() => {
+    void session.restoreSession();
+    return session.suspendSession;
+  }, [session]);
 
   // Above the error boundary, because each subscription reports the launch URL again.
   useEffect(

@@ -72,8 +72,6 @@ describe('the profile', () => {
   it("keeps another device's photo when a typed name is restored after a restart", async () => {
     const app = await renderProfile();
     fireEvent.changeText(screen.getByLabelText('Display name'), 'Maya Berg');
-    // A killed process runs no clean-up.
-    jest.spyOn(app.services.database.localStorage, 'remove').mockResolvedValue();
     screen.unmount();
     app.server.account = { ...app.server.account, avatarId: PHOTO_ATTACHMENT.id };
     const updateAccount = app.server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);

@@ -22,6 +22,8 @@ export type SessionState =
 export interface Session {
   state: ReadonlyStore<SessionState>;
   restoreSession: () => Promise<void>;
+  /** Returns to `loading`, as in a new process. Stored data is kept. */
+  suspendSession: () => void;
   startSession: (result: SignInResult, suggestedName?: string) => Promise<void>;
   saveAccount: (account: Account) => Promise<void>;
   /** Removes everything that the user left on this device. It does not call the server. */
@@ -109,6 +111,7 @@ export function createSession({
   return {
     state,
     endSession,
+    suspendSession: () => state.setValue({ status: 'loading' }),
     signOut: () =>
       enqueueTransition(async () => {
         const refreshToken = tokens.getRefreshToken();

@@ -49,7 +49,7 @@ export function useStoredForm<Values extends FieldValues, Output>(
     });
     return () => {
       unsubscribe();
-      // Sign-out resets the database, which rejects every call meanwhile.
+      // In another status, the whole app is unmounting or sign-out is resetting the database.
       if (isStored && session.state.getValue().status === 'signedIn')
         database.localStorage.remove(storageKey).catch(capabilities.reportError);
     };
