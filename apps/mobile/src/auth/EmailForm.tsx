@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { sendCodeEndpoint } from '@wardroom/contracts/auth';
 import { Button, Column } from '@wardroom/design';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/api-error';
+import { useServices } from '../services/context';
 import type { CodeRequest } from '../services/device-storage';
 import { ErrorBanner } from '../shell/ErrorBanner';
 import { FormTextField } from '../shell/FormTextField';
@@ -16,8 +17,9 @@ interface EmailFormProps {
 
 export function EmailForm({ onCodeSent }: EmailFormProps): ReactElement {
   const { t } = useTranslation();
+  const { deviceStorage, capabilities } = useServices();
   const sendCode = useSendCode();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues, setValue, subscribe } = useForm({
     resolver: zodResolver(sendCodeEndpoint.body),
     defaultValues: { email: '' },
   });
@@ -26,6 +28,21 @@ export function EmailForm({ onCodeSent }: EmailFormProps): ReactElement {
       sendCode.mutate(email, { onSuccess: codeRequest => onCodeSent(codeRequest) });
   });
   const canRetry = hasErrorCode(sendCode.error, 'network_error', 'mail_unavailable');
+
+  // `useStoredForm` does not apply, because a launch without a user resets the database.
+  useEffect(() => {
+    deviceStorage.readState().then(({ emailDraft }) => {
+      if (emailDraft && !getValues('email')) setValue('email', emailDraft);
+    }, capabilities.reportError);
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        deviceStorage
+          .updateState(() => ({ emailDraft: values.email }))
+          .catch(capabilities.reportError);
+      },
+    });
+  }, [deviceStorage, capabilities, getValues, setValue, subscribe]);
 
   return (
     <Column gap="lg">

@@ -8,7 +8,8 @@ import {
   SwitchRow,
 } from '@wardroom/design';
 import Compass from 'lucide-react-native/icons/compass';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ProfileFields } from '../account/profile/ProfileFields';
@@ -23,7 +24,7 @@ export function ProfileSetupScreen(): ReactElement {
   const sessionState = useSessionState();
   const suggestedName = sessionState.status === 'signedIn' ? sessionState.suggestedName : undefined;
   const { control, mutation, submitForm } = useProfileForm(suggestedName);
-  const [discoverable, setDiscoverable] = useState(false);
+  const { field: discoverableField } = useController({ control, name: 'discoverable' });
 
   return (
     <Screen>
@@ -40,8 +41,8 @@ export function ProfileSetupScreen(): ReactElement {
               tone="accent"
               title={t('account.discoverable.title')}
               subtitle={t('account.discoverable.hint')}
-              isOn={discoverable}
-              onChange={setDiscoverable}
+              isOn={discoverableField.value}
+              onChange={discoverableField.onChange}
             />
           </ListGroup>
         </ScreenBody>
@@ -49,7 +50,7 @@ export function ProfileSetupScreen(): ReactElement {
       <ProfileFooter
         submitLabel={t('account.setup.submit')}
         mutation={mutation}
-        onSubmit={() => submitForm({ discoverable })}
+        onSubmit={submitForm}
       />
     </Screen>
   );

@@ -31,6 +31,13 @@ async function renderSignIn({ account = TEST_ACCOUNT, platformSignIn = null } = 
   };
 }
 
+async function restartApp(app) {
+  // Waits for the queued writes.
+  await act(app.services.deviceStorage.readState);
+  screen.unmount();
+  await renderApp(getRestartOptions(app));
+}
+
 async function submitEmail(email) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   await pressButton('Send code');
@@ -67,6 +74,24 @@ describe('Sign-in', () => {
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
+  });
+
+  it('keeps a typed address after a restart', async () => {
+    const app = await renderSignIn();
+    fireEvent.changeText(screen.getByLabelText('E-mail'), 'maya@exa');
+
+    await restartApp(app);
+
+    expect(await screen.findByDisplayValue('maya@exa')).toBeOnTheScreen();
+  });
+
+  it('does not store the address beyond sign-in', async () => {
+    const { codeField, services } = await renderCodeScreen();
+
+    fireEvent.changeText(codeField, '123456');
+
+    await screen.findByText('No conversations yet');
+    expect(JSON.stringify(await services.deviceStorage.readState())).not.toMatch(/maya/i);
   });
 
   it('shows the limits of the privacy claims', async () => {
@@ -131,9 +156,7 @@ describe('the code screen', () => {
   });
 
   it('accepts the code after a restart', async () => {
-    const app = await renderCodeScreen();
-    screen.unmount();
-    await renderApp(getRestartOptions(app));
+    await restartApp(await renderCodeScreen());
 
     await pressButton('Enter code');
     fireEvent.changeText(screen.getByLabelText('Six-digit code'), '123456');
@@ -195,16 +218,25 @@ describe('Profile setup', () => {
     expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
   });
 
-  it('saves an undiscoverable profile by default', async () => {
+  it('does not turn Discoverable on by default', async () => {
     const { server } = await renderProfileSetup();
 
     const updateAccount = await submitName(server, ' Maya ');
 
     expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
-    expect(updateAccount.mock.lastCall[0].body).toEqual({
-      displayName: 'Maya',
-      discoverable: false,
-    });
+    expect(updateAccount.mock.lastCall[0].body).toEqual({ displayName: 'Maya' });
+  });
+
+  it('saves a Discoverable choice that was made before a restart', async () => {
+    const app = await renderProfileSetup();
+    await app.user.press(screen.getByRole('switch', { name: /^Discoverable/ }));
+    await restartApp(app);
+    await screen.findByRole('switch', { checked: true });
+
+    const updateAccount = await submitName(app.server, 'Maya');
+
+    await screen.findByText('No conversations yet');
+    expect(updateAccount.mock.lastCall[0].body.discoverable).toBe(true);
   });
 
   it('rejects a name of one character', async () => {
@@ -221,10 +253,7 @@ describe('an opened invite link', () => {
   async function restartAfterInviteLink(app) {
     app.server.handleRequest(lookUpInviteEndpoint, RECEIVED_INVITE);
     await openInviteLink(app.capabilities);
-    // Waits for the queued writes.
-    await act(app.services.deviceStorage.readState);
-    screen.unmount();
-    await renderApp(getRestartOptions(app));
+    await restartApp(app);
   }
 
   it('shows a banner on Sign-in', async () => {

@@ -11,7 +11,8 @@ const codeRequestSchema = z.object({
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 const deviceStateSchema = z.object({
-  /** The sign-in code that was sent last, until a sign-in succeeds. */
+  /** The address that was typed and the code that was sent last, until a sign-in succeeds. */
+  emailDraft: z.string().default(''),
   codeRequest: codeRequestSchema.nullable().default(null),
   /** The path of an invite or contact link that the app has not shown yet. */
   inviteLinkPath: z.string().nullable(),
@@ -23,7 +24,12 @@ type DeviceState = z.infer<typeof deviceStateSchema>;
 const DEVICE_STATE: Preference<DeviceState> = {
   key: 'deviceState',
   schema: deviceStateSchema,
-  defaultValue: { codeRequest: null, inviteLinkPath: null, unrevokedTokenHashes: [] },
+  defaultValue: {
+    emailDraft: '',
+    codeRequest: null,
+    inviteLinkPath: null,
+    unrevokedTokenHashes: [],
+  },
 };
 
 /** Holds the only stored values that outlive sign-in and sign-out. */

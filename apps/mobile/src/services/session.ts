@@ -130,7 +130,7 @@ export function createSession({
     startSession: ({ account, ...tokenPair }, suggestedName) =>
       enqueueTransition(async () => {
         await clearDevice();
-        await deviceStorage.updateState(() => ({ codeRequest: null }));
+        await deviceStorage.updateState(() => ({ emailDraft: '', codeRequest: null }));
         await tokens.saveTokens(tokenPair);
         await writePreference(database, OWNER, account);
         return { status: 'signedIn', account, suggestedName };

@@ -39,7 +39,6 @@ export const profileSchema = z.object({
   displayName: displayNameSchema,
   avatarId: idSchema.nullable(),
 });
-export type Profile = z.infer<typeof profileSchema>;
 
 const accountUpdateSchema = profileSchema
   .extend({ ...accountSwitchesSchema.shape, hasAiConsent: z.boolean() })

@@ -1,4 +1,4 @@
-import { DISPLAY_NAME_LENGTH, type Profile } from '@wardroom/contracts/account';
+import { DISPLAY_NAME_LENGTH } from '@wardroom/contracts/account';
 import { Column } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { AvatarPicker } from '../../attachments/AvatarPicker';
 import { FormTextField } from '../../shell/FormTextField';
 import { useAccount } from '../use-account';
+import type { ProfileValues } from './use-profile-form';
 
 interface ProfileFieldsProps {
-  control: Control<Profile>;
+  control: Control<ProfileValues>;
   nameHint: string;
 }
 
