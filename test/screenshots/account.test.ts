@@ -170,6 +170,9 @@ test('captures Notification settings', async ({ openPhone }) => {
   await phone.openTab('Settings');
   await phone.getText('Notifications').click();
   await captureWithText(phone, 'On this phone', 'account-notifications');
+  await captureScreen(phone, 'account-notifications-email', {
+    scrollTarget: phone.getText('By e-mail'),
+  });
 
   await phone.getButton('Back').click();
   await phone.panel.getByLabel('Deny notifications').check();
