@@ -8,7 +8,7 @@ import {
   useIsLargeText,
 } from '@wardroom/design';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 interface InlineNoticeProps {
   text: string;
@@ -35,8 +35,13 @@ export function InlineNotice({
       justify={JUSTIFICATIONS[align]}
       style={[styles.notice, isLargeText && styles.wrap]}
     >
-      {icon && !isLargeText && <Icon glyph={icon} size={16} color={color} />}
       <Text variant="caption" color={color} align={align} style={styles.text}>
+        {/* Inline, so that it stays beside the first word when centred text wraps. */}
+        {icon && !isLargeText && (
+          <View style={styles.icon}>
+            <Icon glyph={icon} size={14} color={color} />
+          </View>
+        )}
         {text}
       </Text>
       {action && <TextButton {...action} />}
@@ -48,4 +53,5 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.sm, paddingVertical: 6 },
   wrap: { flexWrap: 'wrap' },
   text: { flexShrink: 1 },
+  icon: { paddingRight: 6, transform: [{ translateY: 2 }] },
 });
