@@ -71,6 +71,16 @@ describe('files', () => {
     expect(await readStoredFile('a/file')).toBe('second');
   });
 
+  it('omits a file that is deleted during a listing', async () => {
+    await files.importFile(createPickedFile(), 'a/file');
+    const entry = { filename: 'file', type: 'file', size: '7', lastModified: '1000' };
+    BlobUtil.fs.lstat = async () => [null, entry];
+
+    expect(await files.listFiles('a')).toEqual([
+      { path: 'a/file', sizeBytes: 7, modifiedAtMs: 1000 },
+    ]);
+  });
+
   it('returns no URI for a missing file', async () => {
     expect(await files.getFileUri('missing')).toBeNull();
   });

@@ -20,10 +20,12 @@ async function listFiles(directory: string): Promise<StoredFile[]> {
   const absolutePath = resolveStoragePath(directory);
   if (!(await BlobUtil.fs.exists(absolutePath))) return [];
   const storedFiles: StoredFile[] = [];
-  for (const { filename, type, size, lastModified } of await BlobUtil.fs.lstat(absolutePath)) {
+  // Android lists null for a file that is deleted meanwhile.
+  const entries = (await BlobUtil.fs.lstat(absolutePath)).filter(Boolean);
+  for (const { filename, type, size, lastModified } of entries) {
     const path = `${directory}/${filename}`;
     if (type === 'directory') storedFiles.push(...(await listFiles(path)));
-    // The native modules return both numbers as strings.
+    // The native modules can return both numbers as strings.
     else storedFiles.push({ path, sizeBytes: Number(size), modifiedAtMs: Number(lastModified) });
   }
   return storedFiles;
