@@ -51,6 +51,7 @@ export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpd
   const { api, session } = useServices();
   return useMutation({
     mutationFn: (body: AccountUpdate) => api.request(updateAccountEndpoint, { body }),
-    onSuccess: account => session.saveAccount(account),
+    // A slow response's other fields can predate a later change.
+    onSuccess: ({ id }, body) => session.saveAccount({ id, ...body }),
   });
 }

@@ -161,6 +161,20 @@ describe('the profile', () => {
     expect(await screen.findByText('Maya Berg')).toBeOnTheScreen();
   });
 
+  it("keeps another device's change when an earlier save's response arrives", async () => {
+    const { user, server } = await renderSettings();
+    const response = deferResponse(server, updateAccountEndpoint);
+    await user.press(screen.getByRole('switch', { name: 'Discoverable' }));
+    server.account = { ...TEST_ACCOUNT, discoverable: true, displayName: 'Maya Berg' };
+    act(() => server.sendEvent({ type: 'account.updated' }));
+    await screen.findByText('Maya Berg');
+
+    response.resolve({ ...TEST_ACCOUNT, discoverable: true });
+
+    await screen.findByText('People can now find you in Discover');
+    expect(screen.getByText('Maya Berg')).toBeOnTheScreen();
+  });
+
   it('turns Discoverable on', async () => {
     const { user } = await renderSettings();
 

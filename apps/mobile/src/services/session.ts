@@ -25,7 +25,7 @@ export interface Session {
   /** Returns to `loading`, as in a new process. Stored data is kept. */
   suspendSession: () => void;
   startSession: (result: SignInResult, suggestedName?: string) => Promise<void>;
-  saveAccount: (account: Account) => Promise<void>;
+  saveAccount: (fields: Pick<Account, 'id'> & Partial<Account>) => Promise<void>;
   /** Removes everything that the user left on this device. It does not call the server. */
   endSession: (reason?: SignOutReason) => Promise<void>;
   /** Ends the session, then revokes the auth session on the server in the background. */
@@ -135,9 +135,10 @@ export function createSession({
         await writePreference(database, OWNER, account);
         return { status: 'signedIn', account, suggestedName };
       }),
-    async saveAccount(account) {
+    async saveAccount(fields) {
       const current = state.getValue();
-      if (current.status !== 'signedIn' || current.account.id !== account.id) return;
+      if (current.status !== 'signedIn' || current.account.id !== fields.id) return;
+      const account = { ...current.account, ...fields };
       state.setValue({ ...current, account });
       await writePreference(database, OWNER, account);
     },
