@@ -1,10 +1,9 @@
 import { Logo } from '@wardroom/design';
+import { useStore, type Store } from '@wardroom/mobile/src/state/store';
 import type { ReactElement } from 'react';
 import { TEST_LOGINS } from '../../test-logins';
 import { deviceState } from '../device-state';
-import { InvertedCheckbox } from './InvertedCheckbox';
 import { MailList } from './MailList';
-import { NotificationList } from './NotificationList';
 import { ProviderControls } from './ProviderControls';
 import { useControlStatus } from './use-control-status';
 
@@ -55,5 +54,37 @@ export function Panel({ onLogin }: PanelProps): ReactElement {
       )}
       <NotificationList />
     </aside>
+  );
+}
+
+/** Checked while `store` holds false. */
+function InvertedCheckbox({
+  label,
+  store,
+}: {
+  label: string;
+  store: Store<boolean>;
+}): ReactElement {
+  const value = useStore(store);
+  return (
+    <label>
+      {label} <input type="checkbox" checked={!value} onChange={() => store.setValue(!value)} />
+    </label>
+  );
+}
+
+function NotificationList(): ReactElement {
+  const notifications = useStore(deviceState.notifications);
+  const badgeCount = useStore(deviceState.badgeCount);
+  return (
+    <>
+      <h2>Notifications (app badge: {badgeCount})</h2>
+      {notifications.length === 0 && <p className="empty">The app’s notifications appear here.</p>}
+      {notifications.map(({ id, title, body, linkPath }) => (
+        <button key={id} onClick={() => deviceState.notificationPresses.emit(linkPath)}>
+          {title} <small>{body}</small>
+        </button>
+      ))}
+    </>
   );
 }

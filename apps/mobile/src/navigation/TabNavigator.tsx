@@ -1,11 +1,26 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createThemedStyles, spacing } from '@wardroom/design';
+import {
+  controlSize,
+  CountBadge,
+  createThemedStyles,
+  Icon,
+  spacing,
+  Text,
+  Touchable,
+} from '@wardroom/design';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { appModules } from '../modules';
+import type { TabDefinition } from '../modules/app-module';
 import type { TabParams } from '../screens/routes';
 import { provideIllustration } from './provide-illustration';
-import { TabBarItem } from './TabBarItem';
+
+interface TabBarItemProps {
+  tab: TabDefinition;
+  isSelected: boolean;
+  onPress: () => void;
+}
 
 const Tab = createBottomTabNavigator<TabParams>();
 const tabs = appModules.flatMap(module => module.tab ?? []);
@@ -43,6 +58,32 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   );
 }
 
+function TabBarItem({ tab, isSelected, onPress }: TabBarItemProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // An item's tab never changes, so this hook is called on every render or on none.
+  const badgeCount = tab.useBadgeCount?.() ?? 0;
+  const title = t(`tabs.${tab.name}`);
+  const color = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={badgeCount > 0 ? t('common.tabWithBadge', { title, count: badgeCount }) : title}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <Icon glyph={tab.icon} size={24} color={color} />
+      <Text variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
+        {title}
+      </Text>
+      <View style={styles.badge}>
+        <CountBadge count={badgeCount} tone={tab.badgeTone} />
+      </View>
+    </Touchable>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
@@ -51,4 +92,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  item: { flex: 1, minHeight: controlSize.height, alignItems: 'center', gap: 3, paddingTop: 9 },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 5 },
 }));

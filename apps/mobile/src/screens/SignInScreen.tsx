@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AboutLinks } from '../account/AboutLinks';
 import { EmailForm } from '../auth/EmailForm';
 import { PlatformSignInSection } from '../auth/PlatformSignInSection';
-import { SentCodeBanner } from '../auth/SentCodeBanner';
-import { SignInNotice } from '../auth/SignInNotice';
+import { SentCodeBanner, SignInReasonBanner } from '../auth/SignInBanners';
 import type { ScreenProps } from './routes';
 import { useServices } from '../services/context';
 import { ScreenIntro } from '../shell/ScreenIntro';
@@ -21,7 +20,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Logo />
         <ScreenIntro title={t('auth.welcome.title')} message={t('auth.welcome.message')} />
         <Column gap="lg" style={styles.form}>
-          <SignInNotice />
+          <SignInReasonBanner />
           <SentCodeBanner />
           <EmailForm onCodeSent={codeRequest => navigation.navigate('SignInCode', codeRequest)} />
           {platformSignIn && <PlatformSignInSection platformSignIn={platformSignIn} />}
