@@ -2,8 +2,6 @@ import {
   createContext,
   Fragment,
   use,
-  useCallback,
-  useEffect,
   useId,
   useLayoutEffect,
   useState,
@@ -22,10 +20,10 @@ interface SheetPortalProps extends ContainerProps {
   onClose: () => void;
 }
 
-type SheetsById = Record<string, ReactNode>;
+type SheetsById = Record<string, SheetPortalProps>;
 
 const SheetHostContext = createContext<Dispatch<SetStateAction<SheetsById>> | null>(null);
-const CloseHandlersContext = createContext(new Set<() => void>());
+const CloseSheetsContext = createContext(() => {});
 
 /**
  * Draws sheets above the navigator. They are not native modals, because iOS cannot present a picker
@@ -33,26 +31,25 @@ const CloseHandlersContext = createContext(new Set<() => void>());
  */
 export function SheetHost({ children }: ContainerProps): ReactElement {
   const [sheetsById, setSheetsById] = useState<SheetsById>({});
-  const [closeHandlers] = useState(() => new Set<() => void>());
   const sheets = Object.entries(sheetsById);
+  const closeSheets = (): void => sheets.forEach(([, sheet]) => sheet.onClose());
   return (
     <SheetHostContext value={setSheetsById}>
-      <CloseHandlersContext value={closeHandlers}>
+      <CloseSheetsContext value={closeSheets}>
         <Column isFlexible collapsable={false} aria-hidden={sheets.length > 0}>
           {children}
         </Column>
         {sheets.map(([id, sheet]) => (
-          <Fragment key={id}>{sheet}</Fragment>
+          <Fragment key={id}>{sheet.children}</Fragment>
         ))}
-      </CloseHandlersContext>
+      </CloseSheetsContext>
     </SheetHostContext>
   );
 }
 
 /** Returns a function that dismisses every open sheet, as a press on its backdrop does. */
 export function useCloseSheets(): () => void {
-  const closeHandlers = use(CloseHandlersContext);
-  return useCallback(() => closeHandlers.forEach(closeSheet => closeSheet()), [closeHandlers]);
+  return use(CloseSheetsContext);
 }
 
 export function SheetPortal({ children, onClose }: SheetPortalProps): null {
@@ -60,18 +57,13 @@ export function SheetPortal({ children, onClose }: SheetPortalProps): null {
   if (!setSheetsById) throw new Error('Sheet requires a SheetHost');
   const id = useId();
   useLayoutEffect(
-    () => setSheetsById(sheets => ({ ...sheets, [id]: children })),
-    [setSheetsById, id, children],
+    () => setSheetsById(sheets => ({ ...sheets, [id]: { children, onClose } })),
+    [setSheetsById, id, children, onClose],
   );
   useLayoutEffect(
     () => () => setSheetsById(({ [id]: _removed, ...remaining }) => remaining),
     [setSheetsById, id],
   );
 
-  const closeHandlers = use(CloseHandlersContext);
-  useEffect(() => {
-    closeHandlers.add(onClose);
-    return () => void closeHandlers.delete(onClose);
-  }, [closeHandlers, onClose]);
   return null;
 }
