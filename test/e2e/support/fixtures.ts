@@ -7,7 +7,7 @@ export { expect };
 const RESTORE_PAGE_SCROLL_SCRIPT =
   "addEventListener('click', ({ target }) => target.closest('main') && scrollTo(0, 0), true)";
 
-function describePhone(page) {
+function createPhone(page) {
   const app = page.getByRole('main');
   const panel = page.getByRole('complementary');
   return {
@@ -53,7 +53,7 @@ export const test = baseTest.extend({
       });
       await page.goto(`${getStackUrls().previewUrl}?${query}`);
       await page.getByRole('main').waitFor();
-      return describePhone(page);
+      return createPhone(page);
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(pageErrors).toEqual([]);
