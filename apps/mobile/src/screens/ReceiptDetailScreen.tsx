@@ -1,13 +1,5 @@
 import { isConfirmed } from '@wardroom/contracts/receipts';
-import {
-  Button,
-  IconButton,
-  MAX_COMPACT_FONT_SCALE,
-  Row,
-  Screen,
-  ScreenBody,
-  ScreenFooter,
-} from '@wardroom/design';
+import { Button, IconButton, Row, Screen, ScreenBody, ScreenFooter } from '@wardroom/design';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -52,14 +44,12 @@ export function ReceiptDetailScreen({
             label={t('receipts.detail.export')}
             variant="secondary"
             onPress={() => shareReceiptCsv(receipt)}
-            maxFontScale={MAX_COMPACT_FONT_SCALE}
             style={styles.action}
           />
           <Button
             icon={Pencil}
             label={t('receipts.detail.edit')}
             onPress={() => navigation.navigate('ReviewReceipt', route.params)}
-            maxFontScale={MAX_COMPACT_FONT_SCALE}
             style={styles.action}
           />
         </Row>

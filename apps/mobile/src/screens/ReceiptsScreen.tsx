@@ -2,8 +2,8 @@ import {
   Button,
   createThemedStyles,
   EmptyState,
+  FontScaleLimit,
   IconButton,
-  MAX_COMPACT_FONT_SCALE,
   radius,
   Screen,
   spacing,
@@ -85,14 +85,15 @@ export function ReceiptsScreen(): ReactElement {
       </SearchableTabHeader>
       {renderContent()}
       {!isEmpty && searchText === '' && (
-        <Button
-          icon={ScanLine}
-          label={t('receipts.scan.action')}
-          accessibilityLabel={t('receipts.scan.title')}
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
-          onPress={() => setOpenSheet('scan')}
-          style={styles.scanButton}
-        />
+        <FontScaleLimit>
+          <Button
+            icon={ScanLine}
+            label={t('receipts.scan.action')}
+            accessibilityLabel={t('receipts.scan.title')}
+            onPress={() => setOpenSheet('scan')}
+            style={styles.scanButton}
+          />
+        </FontScaleLimit>
       )}
       <ScanSourceSheet isOpen={openSheet === 'scan'} onClose={closeSheet} />
       <ScanConsentSheet />

@@ -1,11 +1,4 @@
-import {
-  Button,
-  ControlsLockContext,
-  FooterNote,
-  MAX_COMPACT_FONT_SCALE,
-  Row,
-  Sheet,
-} from '@wardroom/design';
+import { Button, ControlsLockContext, FooterNote, Row, Sheet } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -56,14 +49,12 @@ export function FormSheet({
           label={t('common.cancel')}
           variant="secondary"
           isDisabled={mutation.isPending}
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
           onPress={cancelForm}
           style={styles.button}
         />
         <Button
           label={submitLabel}
           isLoading={mutation.isPending}
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
           onPress={onSubmit}
           style={styles.button}
         />

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   Column,
+  FontScaleLimit,
   IconButton,
-  MAX_COMPACT_FONT_SCALE,
   Row,
   SearchField,
   spacing,
@@ -73,11 +73,9 @@ export function SearchableTabHeader({
           clearLabel={t('common.clearSearch')}
         />
       </Column>
-      <TextButton
-        label={t('common.cancel')}
-        maxFontScale={MAX_COMPACT_FONT_SCALE}
-        onPress={cancelSearch}
-      />
+      <FontScaleLimit>
+        <TextButton label={t('common.cancel')} onPress={cancelSearch} />
+      </FontScaleLimit>
     </Row>
   );
 }

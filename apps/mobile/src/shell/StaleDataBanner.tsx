@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { Banner, MAX_COMPACT_FONT_SCALE, TextButton } from '@wardroom/design';
+import { Banner, TextButton } from '@wardroom/design';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,6 @@ export function StaleDataBanner({ query }: StaleDataBannerProps): ReactElement |
         isOnline && (
           <TextButton
             tone="warning"
-            maxFontScale={MAX_COMPACT_FONT_SCALE}
             label={t('common.retry')}
             onPress={() => void query.refetch()}
           />

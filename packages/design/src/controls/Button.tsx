@@ -5,7 +5,7 @@ import { Text } from '../content/Text';
 import { Spinner } from '../feedback/Spinner';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { controlSize, MAX_FONT_SCALE, radius, spacing } from '../theme/tokens';
+import { controlSize, radius, spacing } from '../theme/tokens';
 import { useIsLargeText } from '../theme/use-is-large-text';
 import { Touchable } from './Touchable';
 
@@ -22,8 +22,6 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Limits the label's growth, for a button that must keep its size. */
-  maxFontScale?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -45,7 +43,6 @@ export function Button({
   isCompact,
   isDisabled,
   isLoading,
-  maxFontScale = MAX_FONT_SCALE,
   accessibilityLabel,
   style,
 }: ButtonProps): ReactElement {
@@ -71,13 +68,7 @@ export function Button({
       ) : (
         (leading ?? (icon && !isLargeText && <Icon glyph={icon} size={18} color={foreground} />))
       )}
-      <Text
-        variant="heading"
-        color={foreground}
-        align="center"
-        maxFontSizeMultiplier={maxFontScale}
-        style={styles.label}
-      >
+      <Text variant="heading" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from '../content/Text';
 import type { Tone } from '../theme/colors';
-import { controlSize, MAX_FONT_SCALE, typography } from '../theme/tokens';
+import { controlSize, typography } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface TextButtonProps {
@@ -9,7 +9,6 @@ interface TextButtonProps {
   onPress: () => void;
   tone?: Tone;
   isDisabled?: boolean;
-  maxFontScale?: number;
   accessibilityLabel?: string;
 }
 
@@ -20,7 +19,6 @@ export function TextButton({
   onPress,
   tone = 'accent',
   isDisabled,
-  maxFontScale = MAX_FONT_SCALE,
   accessibilityLabel,
 }: TextButtonProps): ReactElement {
   return (
@@ -30,13 +28,7 @@ export function TextButton({
       hitSlop={HIT_SLOP}
       aria-label={accessibilityLabel}
     >
-      <Text
-        variant="caption"
-        weight="semibold"
-        align="center"
-        color={isDisabled ? 'muted' : tone}
-        maxFontSizeMultiplier={maxFontScale}
-      >
+      <Text variant="caption" weight="semibold" align="center" color={isDisabled ? 'muted' : tone}>
         {label}
       </Text>
     </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconGlyph } from '../content/Icon';
-import { Text } from '../content/Text';
+import { FontScaleLimit, Text } from '../content/Text';
 import { Column, Row } from '../layout/Stack';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
@@ -42,7 +42,7 @@ export function Banner({
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   // Only errors, because every mounted tab shows the same offline warning.
   useIosAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
-  return (
+  const banner = (
     <Row
       gap="md"
       align="flex-start"
@@ -59,25 +59,17 @@ export function Banner({
       <Row align="flex-start" isFlexible style={styles.content}>
         <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {Boolean(title) && (
-            <Text
-              variant="caption"
-              weight="semibold"
-              color={tone}
-              maxFontSizeMultiplier={maxFontScale}
-            >
+            <Text variant="caption" weight="semibold" color={tone}>
               {title}
             </Text>
           )}
-          {Boolean(message) && (
-            <Text variant="caption" maxFontSizeMultiplier={maxFontScale}>
-              {message}
-            </Text>
-          )}
+          {Boolean(message) && <Text variant="caption">{message}</Text>}
         </Column>
         {trailing}
       </Row>
     </Row>
   );
+  return isPinned ? <FontScaleLimit>{banner}</FontScaleLimit> : banner;
 }
 
 const styles = StyleSheet.create({

@@ -14,16 +14,10 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../content/Icon';
-import { Text } from '../content/Text';
+import { FontScaleLimit, Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
 import { createThemedStyles } from '../theme/theme';
-import {
-  controlSize,
-  MAX_COMPACT_FONT_SCALE,
-  motionDurationMs,
-  radius,
-  spacing,
-} from '../theme/tokens';
+import { controlSize, motionDurationMs, radius, spacing } from '../theme/tokens';
 
 const TONE_ICONS = { success: CircleCheck, accent: Info, danger: CircleAlert };
 const SHORT_DURATION_MS = 2500;
@@ -81,20 +75,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
             style={styles.toast}
           >
             <Icon glyph={TONE_ICONS[toast.tone]} size={18} color={toast.tone} />
-            <Text
-              weight="medium"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              style={styles.message}
-            >
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <TextButton
-                label={toast.action.label}
-                maxFontScale={MAX_COMPACT_FONT_SCALE}
-                onPress={runAction}
-              />
-            )}
+            <FontScaleLimit>
+              <Text weight="medium" style={styles.message}>
+                {toast.message}
+              </Text>
+              {toast.action && <TextButton label={toast.action.label} onPress={runAction} />}
+            </FontScaleLimit>
           </Animated.View>
         </View>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../content/Text';
 import { createThemedStyles } from '../theme/theme';
 import { controlSize, spacing } from '../theme/tokens';
 
@@ -46,7 +47,9 @@ export function ScreenFooter({ children }: ContainerProps): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.md);
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
-      <View style={[styles.footer, { paddingBottom }]}>{children}</View>
+      <View style={[styles.footer, { paddingBottom }]}>
+        <FontScaleLimit>{children}</FontScaleLimit>
+      </View>
     </KeyboardStickyView>
   );
 }

@@ -7,7 +7,7 @@ import { IntroIcon } from '../content/IntroIcon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
-import { MAX_COMPACT_FONT_SCALE, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { Sheet } from './Sheet';
 
 interface ConfirmSheetProps {
@@ -57,16 +57,9 @@ export function ConfirmSheet({
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
         isDisabled={Boolean(disabledReason)}
-        maxFontScale={MAX_COMPACT_FONT_SCALE}
         onPress={onConfirm}
       />
-      <Button
-        label={cancelLabel}
-        variant="secondary"
-        isDisabled={isLoading}
-        maxFontScale={MAX_COMPACT_FONT_SCALE}
-        onPress={onClose}
-      />
+      <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onClose} />
     </>
   );
   return (

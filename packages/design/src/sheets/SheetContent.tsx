@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../content/Text';
 import { createThemedStyles } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 
@@ -31,7 +32,7 @@ export function SheetContent({ children, footer }: SheetContentProps): ReactElem
       </ScrollView>
       {Boolean(footer) && (
         <View style={[styles.footer, isScrollable && styles.divider, { paddingBottom }]}>
-          {footer}
+          <FontScaleLimit>{footer}</FontScaleLimit>
         </View>
       )}
     </>

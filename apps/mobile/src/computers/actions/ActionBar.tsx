@@ -2,7 +2,6 @@ import type { ActionCommand } from '@wardroom/contracts/computers';
 import {
   Button,
   FooterNote,
-  MAX_COMPACT_FONT_SCALE,
   MIN_REGULAR_WINDOW_WIDTH,
   Row,
   ScreenFooter,
@@ -45,14 +44,12 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
             <TextButton
               tone="danger"
               label={t('computers.actions.force-stop.label')}
-              maxFontScale={MAX_COMPACT_FONT_SCALE}
               onPress={() => setSelectedCommand('force-stop')}
             />
           )}
           {canRequestStart && (
             <TextButton
               label={t('reservations.request.label')}
-              maxFontScale={MAX_COMPACT_FONT_SCALE}
               onPress={() => setIsRequestOpen(true)}
             />
           )}
@@ -64,7 +61,6 @@ export function ActionBar({ access }: { access: ComputerAccess }): ReactElement 
             key={kind}
             label={t(`computers.actions.${kind}.label`)}
             icon={hasIcons ? COMMAND_APPEARANCES[kind].icon : undefined}
-            maxFontScale={MAX_COMPACT_FONT_SCALE}
             variant={COMMAND_APPEARANCES[kind].buttonVariant}
             isDisabled={!commands.includes(kind)}
             onPress={() => setSelectedCommand(kind)}

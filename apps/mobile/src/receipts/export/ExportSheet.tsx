@@ -7,7 +7,6 @@ import {
   Icon,
   ListGroup,
   ListRow,
-  MAX_COMPACT_FONT_SCALE,
   Sheet,
   Text,
 } from '@wardroom/design';
@@ -111,19 +110,13 @@ export function ExportSheet({
           icon={Share}
           label={t('receipts.export.action')}
           isDisabled={receipts.length === 0 || needsConnection}
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
           onPress={() => startExport({ period, format })}
         />
       </>
     ) : (
       <>
         <ProgressBar label={t('receipts.export.running')} fraction={progress} />
-        <Button
-          label={t('receipts.export.cancel')}
-          variant="secondary"
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
-          onPress={cancelExport}
-        />
+        <Button label={t('receipts.export.cancel')} variant="secondary" onPress={cancelExport} />
       </>
     );
 

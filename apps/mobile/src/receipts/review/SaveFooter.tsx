@@ -1,4 +1,4 @@
-import { Button, FooterNote, MAX_COMPACT_FONT_SCALE, Row, ScreenFooter } from '@wardroom/design';
+import { Button, FooterNote, Row, ScreenFooter } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -37,7 +37,6 @@ export function SaveFooter({
           <Button
             label={t('receipts.review.skip')}
             variant="secondary"
-            maxFontScale={MAX_COMPACT_FONT_SCALE}
             onPress={onSkip}
             style={styles.skip}
           />
@@ -46,7 +45,6 @@ export function SaveFooter({
           label={t(onSkip ? 'receipts.review.saveAndNext' : 'receipts.review.save')}
           isDisabled={!isOnline}
           isLoading={isSaving}
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
           onPress={onSave}
           style={styles.save}
         />

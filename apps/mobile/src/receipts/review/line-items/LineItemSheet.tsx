@@ -4,7 +4,7 @@ import {
   LINE_ITEM_DESCRIPTION_LENGTH,
   type LineItem,
 } from '@wardroom/contracts/receipts';
-import { Button, MAX_COMPACT_FONT_SCALE, Row, Sheet, Text, TextButton } from '@wardroom/design';
+import { Button, Row, Sheet, Text, TextButton } from '@wardroom/design';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -62,13 +62,7 @@ export function LineItemSheet({
       isOpen={isOpen}
       onClose={formState.isDirty ? submitItem : onClose}
       label={title}
-      footer={
-        <Button
-          label={t('common.done')}
-          maxFontScale={MAX_COMPACT_FONT_SCALE}
-          onPress={submitItem}
-        />
-      }
+      footer={<Button label={t('common.done')} onPress={submitItem} />}
     >
       <Row justify="space-between">
         <Text role="heading" variant="title">
