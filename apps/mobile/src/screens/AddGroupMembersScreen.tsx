@@ -6,7 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConversationFallback } from '../chat/conversation/ConversationFallback';
 import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
-import { memberSelectionSchema, storedSelectionSchema } from '../chat/groups/form-schemas';
+import { memberSelectionSchema, storedSelectionSchema } from '../chat/groups/member-selection';
 import { useAddGroupMembers } from '../chat/groups/use-change-group';
 import { useConversation } from '../chat/use-conversations';
 import { getOptionalErrorMessage } from '../i18n/error-message';

@@ -1,46 +1,35 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { GROUP_MAX_MEMBER_COUNT, GROUP_NAME_LENGTH } from '@wardroom/contracts/chat';
 import { Button, ListGroup, Screen } from '@wardroom/design';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AiSwitchRow } from '../assistant/tasks/AiSetting';
 import { useAiProviderName } from '../assistant/use-assistant-status';
 import { MemberPicker } from '../chat/groups/contacts/MemberPicker';
-import { newGroupFormSchema, storedNewGroupSchema } from '../chat/groups/form-schemas';
-import { useCreateGroup } from '../chat/groups/use-change-group';
+import { useNewGroupForm } from '../chat/groups/use-new-group-form';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import type { ScreenProps } from './routes';
 import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
-import { useStoredForm } from '../shell/use-stored-form';
 import { InviteTeamButton } from '../teams/InviteTeamButton';
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(newGroupFormSchema),
-    defaultValues: { name: '', members: [], isAiEnabled: false },
-  });
-  useStoredForm(form, 'newGroup', storedNewGroupSchema);
+  const { form, mutation, submitForm } = useNewGroupForm();
   const { field, fieldState } = useController({ control: form.control, name: 'members' });
   const { field: aiField } = useController({ control: form.control, name: 'isAiEnabled' });
   const providerName = useAiProviderName();
-  const createGroup = useCreateGroup();
-  const submitForm = form.handleSubmit(({ members, ...fields }) =>
-    createGroup.mutate({ ...fields, memberIds: members }),
-  );
 
   function openGroup(): void {
-    if (createGroup.data)
-      navigation.replace('Conversation', { conversationId: createGroup.data.id });
+    if (mutation.data)
+      navigation.replace('Conversation', { conversationId: mutation.data.id });
   }
 
   return (
     <Screen>
       <ScreenHeader title={t('chat.list.newGroup')} />
-      <FormGuard hasChanges={form.formState.isDirty} mutation={createGroup} onSaved={openGroup}>
+      <FormGuard hasChanges={form.formState.isDirty} mutation={mutation} onSaved={openGroup}>
         <MemberPicker
           members={field.value}
           onChangeMembers={field.onChange}
@@ -49,7 +38,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
           error={
             fieldState.error
               ? t('groups.picker.required')
-              : getOptionalErrorMessage(createGroup.error)
+              : getOptionalErrorMessage(mutation.error)
           }
           header={
             <>
@@ -78,7 +67,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
         >
           <Button
             label={t('groups.create')}
-            isLoading={createGroup.isPending}
+            isLoading={mutation.isPending}
             onPress={() => void submitForm()}
           />
         </MemberPicker>

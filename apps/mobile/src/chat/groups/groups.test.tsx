@@ -17,6 +17,7 @@ import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../../test/ap
 import { createServerError } from '../../../../../test/app/fake-server';
 import { pressButton } from '../../../../../test/app/interactions';
 import { renderApp } from '../../../../../test/app/render-app';
+import { getRestartOptions } from '../../../../../test/app/restart';
 import { dismissSheet } from '../../../../../test/app/sheets';
 
 jest.useFakeTimers({ advanceTimers: 1 });
@@ -32,8 +33,7 @@ async function openChats(configureServer) {
   const server = chatServer.createDeviceServer();
   server.handleRequest(listContactsEndpoint, [PRIYA, TOMAS]);
   configureServer?.(server);
-  const { capabilities } = await renderApp({ server });
-  return { server, capabilities, chatServer };
+  return { ...(await renderApp({ server })), chatServer };
 }
 
 async function openShortcut(label) {
@@ -159,6 +159,56 @@ describe('New group', () => {
 
     await waitFor(() => expect(handler).toHaveBeenCalledTimes(2));
     expect(handler.mock.calls[1][0].body).toEqual(handler.mock.calls[0][0].body);
+  });
+});
+
+describe('New group after the app is killed during Create group', () => {
+  async function restartDuringCreation({ isCreated }) {
+    const app = await openShortcut('New group');
+    const requestBodies = [];
+    app.server.handleRequest(createGroupEndpoint, ({ body }) => {
+      requestBodies.push(body);
+      if (isCreated) app.chatServer.createConversation({ kind: 'group', id: body.id, name: body.name });
+      throw createServerError('internal_error');
+    });
+    typeName('Book club');
+    await toggleContact(PRIYA);
+    await pressButton('Create group');
+    await screen.findByText(/^Something went wrong/);
+    // Unlike a kill, unmounting deletes the stored form.
+    const { localStorage } = app.services.database;
+    jest.spyOn(localStorage, 'remove').mockResolvedValue();
+    screen.unmount();
+    await renderApp(getRestartOptions(app));
+    await screen.findByText(isCreated ? 'Book club' : 'No conversations yet');
+    await pressButton('New group');
+    await screen.findByText('Contacts');
+    return requestBodies;
+  }
+
+  it('repeats the request', async () => {
+    const requestBodies = await restartDuringCreation({ isCreated: false });
+
+    await pressButton('Create group');
+
+    await screen.findByText(/^Something went wrong/);
+    expect(requestBodies[1]).toEqual(requestBodies[0]);
+  });
+
+  it('sends a new id for another name', async () => {
+    const requestBodies = await restartDuringCreation({ isCreated: false });
+    typeName('Film night');
+
+    await pressButton('Create group');
+
+    await screen.findByText(/^Something went wrong/);
+    expect(requestBodies[1].id).not.toBe(requestBodies[0].id);
+  });
+
+  it('is empty when the group was created', async () => {
+    await restartDuringCreation({ isCreated: true });
+
+    expect(screen.getByLabelText('Group name')).toHaveDisplayValue('');
   });
 });
 

@@ -3,18 +3,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import {
   addGroupAdminEndpoint,
   addGroupMembersEndpoint,
-  createGroupEndpoint,
   removeGroupMemberEndpoint,
   renameGroupEndpoint,
   setGroupPhotoEndpoint,
-  type Conversation,
   type GroupDetails,
-  type NewGroup,
 } from '@wardroom/contracts/chat';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import { useShowToast } from '@wardroom/design';
-import { useState } from 'react';
-import { v4 as generateUuid } from 'uuid';
 import { hasErrorCode } from '../../api/api-error';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
@@ -42,16 +37,6 @@ function useFinishChange(conversationId: string): (toastText: string) => void {
     showToast(toastText);
     runInBackground(engine, engine.sync.syncConversation(conversationId));
   };
-}
-
-export function useCreateGroup(): UseMutationResult<Conversation, Error, NewGroup> {
-  const { api, capabilities } = useServices();
-  // One id for every attempt, so that a retry after a lost response creates no second group.
-  const [id] = useState(() => generateUuid());
-  return useMutation({
-    mutationFn: (group: NewGroup) => api.request(createGroupEndpoint, { body: { ...group, id } }),
-    onSuccess: () => capabilities.playHaptic('success'),
-  });
 }
 
 export function useRenameGroup(conversationId: string): GroupMutation<GroupDetails> {

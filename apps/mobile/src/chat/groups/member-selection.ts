@@ -1,4 +1,4 @@
-import { groupDetailsSchema, newGroupSchema } from '@wardroom/contracts/chat';
+import { newGroupSchema } from '@wardroom/contracts/chat';
 import { publicProfileSchema } from '@wardroom/contracts/common';
 import { z } from 'zod';
 
@@ -13,18 +13,8 @@ export const memberSelectionSchema = z.object({
     .pipe(newGroupSchema.shape.memberIds),
 });
 
-export const newGroupFormSchema = groupDetailsSchema.extend({
-  ...memberSelectionSchema.shape,
-  isAiEnabled: z.boolean(),
-});
-
 export const storedSelectionSchema = z.object({
   members: z.array(
     z.object({ id: z.string(), displayName: z.string(), avatarId: z.string().nullable() }),
   ),
-});
-
-export const storedNewGroupSchema = storedSelectionSchema.extend({
-  name: z.string(),
-  isAiEnabled: z.boolean(),
 });
