@@ -126,6 +126,19 @@ it('reverts a pin that the server did not store', async () => {
   expect(screen.queryByRole('button', { name: /^Tomás Ortega.*Pinned$/ })).toBeNull();
 });
 
+it('restores the pin on Undo of an archive', async () => {
+  const { server, direct } = await renderChats();
+  const updatePreferences = server.handleRequest(updateConversationPreferencesEndpoint);
+  direct.updateDetails({ preferences: { ...direct.preferences, isPinned: true } });
+  fireEvent(await screen.findByRole('button', { name: /^Tomás Ortega.*Pinned$/ }), 'longPress');
+  await pressButton('Archive');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Moved back to Chats');
+  expect(updatePreferences.mock.lastCall[0].body).toEqual({ isArchived: false, isPinned: true });
+});
+
 it('searches by name, ignoring case and accents', async () => {
   const { user } = await renderChats();
   await user.press(screen.getByRole('button', { name: 'Search chats' }));

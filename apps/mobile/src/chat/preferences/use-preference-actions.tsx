@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import {
   applyPreferenceUpdate,
+  conversationPreferencesSchema,
   isMuted,
   updateConversationPreferencesEndpoint,
   type ConversationPreferences,
@@ -43,36 +44,36 @@ function useUpdatePreferences(conversationId: string): (update: PreferenceUpdate
   const engine = useChatEngine();
   const { api, capabilities } = engine.services;
   const showToast = useShowToast();
+  const showError = useShowError();
 
-  const { mutate } = useMutation<void, Error, PreferenceUpdate>({
-    async mutationFn(body) {
-      let previousFields: ConversationPreferences | undefined;
+  const { mutate } = useMutation({
+    async onMutate(update: PreferenceUpdate) {
+      let previous: ConversationPreferences | undefined;
       await updateConversation(engine, conversationId, stored => {
-        const { mutedUntil, isPinned, archivedThrough } = stored;
-        previousFields = { mutedUntil, isPinned, archivedThrough };
+        previous = conversationPreferencesSchema.parse(stored);
         const nowMs = capabilities.clock.now();
-        const fields = applyPreferenceUpdate(stored, body, getLastSentAtMs(stored), nowMs);
+        const fields = applyPreferenceUpdate(stored, update, getLastSentAtMs(stored), nowMs);
         // Without a hash, the next sync takes the server's values, whatever becomes of the request.
         return { fields: { ...fields, detailsHash: '' } };
       });
-      try {
-        await api.request(updateConversationPreferencesEndpoint, {
-          params: { conversationId },
-          body,
-        });
-      } catch (error) {
-        await updateConversation(engine, conversationId, () => ({ fields: previousFields }));
-        throw error;
-      } finally {
-        runInBackground(engine, engine.sync.syncConversation(conversationId));
-      }
+      return previous;
     },
-    onSuccess(_result, { isArchived }) {
-      const undo = { label: t('common.undo'), onPress: (): void => mutate({ isArchived: false }) };
+    mutationFn: (body: PreferenceUpdate) =>
+      api.request(updateConversationPreferencesEndpoint, { params: { conversationId }, body }),
+    onSuccess(_result, { isArchived }, previous) {
+      // Archiving unpins, so Undo restores the pin.
+      const onPress = (): void => mutate({ isArchived: false, isPinned: previous?.isPinned });
+      const undo = { label: t('common.undo'), onPress };
       if (isArchived) showToast(t('conversations.archive.done'), 'success', undo);
       if (isArchived === false) showToast(t('conversations.archive.undone'));
     },
-    onError: useShowError(),
+    async onError(error, _update, previous) {
+      await updateConversation(engine, conversationId, () => ({
+        fields: { ...previous, detailsHash: '' },
+      }));
+      showError(error);
+    },
+    onSettled: () => runInBackground(engine, engine.sync.syncConversation(conversationId)),
   });
   return mutate;
 }
