@@ -41,11 +41,16 @@ export function BioRow(): ReactElement {
   const form = useForm({
     resolver: zodResolver(bioSchema),
     values: { bio: savedBio ?? '' },
+    // A bio that loads late, or changes on another device, must not replace what is being typed.
+    resetOptions: { keepDirtyValues: true },
     mode: 'onChange',
   });
   useStoredForm(form, isEditing ? 'bio' : null, storedFormSchema);
   const characterCount = formatCharacterCount(form.watch('bio'), BIO_LENGTH);
-  const submitForm = form.handleSubmit(body => mutation.mutate(body));
+  const resetForm = (values?: Bio): void => form.reset(values, { keepDirtyValues: false });
+  const submitForm = form.handleSubmit(body =>
+    mutation.mutate(body, { onSuccess: () => resetForm(body) }),
+  );
 
   return (
     <>
@@ -64,7 +69,7 @@ export function BioRow(): ReactElement {
         submitLabel={t('common.save')}
         mutation={mutation}
         onSubmit={() => void submitForm()}
-        onCancel={() => form.reset()}
+        onCancel={() => resetForm()}
         onClose={() => setIsEditing(false)}
       >
         <Column gap="xs">

@@ -5,6 +5,7 @@ import {
   blockUserEndpoint,
   declineChatRequestEndpoint,
   discoverProfilesEndpoint,
+  getBioEndpoint,
   listBlockedUsersEndpoint,
   listChatRequestsEndpoint,
   listContactsEndpoint,
@@ -259,6 +260,21 @@ describe('Requests', () => {
     }
 
     expect(screen.getAllByRole('button', { name: 'Accept', disabled: true })).toHaveLength(2);
+  });
+});
+
+describe('Bio', () => {
+  it('keeps typed text when the saved bio loads late', async () => {
+    const { server } = await renderScreen();
+    const response = deferResponse(server, getBioEndpoint);
+    await openTab('Settings');
+    await pressButton(/^Bio/);
+    await act(async () => fireEvent.changeText(screen.getByLabelText(/^One line/), 'Typed'));
+
+    response.resolve({ bio: 'Saved' });
+
+    await screen.findByText('Saved', { includeHiddenElements: true });
+    expect(screen.getByLabelText(/^One line/)).toHaveDisplayValue('Typed');
   });
 });
 

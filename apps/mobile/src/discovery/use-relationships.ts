@@ -1,3 +1,15 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PublicProfile } from '@wardroom/contracts/common';
+import {
+  getContactEndpoint,
+  listChatRequestsEndpoint,
+  listContactsEndpoint,
+  type ChatRequestLists,
+  type ContactDetails,
+} from '@wardroom/contracts/discovery';
+import { refreshQueries } from '../api/query-client';
+import { useServices } from '../services/context';
+
 export const discoveryQueryKeys = {
   /** What `contacts.updated` makes stale. */
   relationships: ['relationships'],
@@ -11,18 +23,6 @@ export const discoveryQueryKeys = {
   searches: ['discover'],
   getSearchKey: (search: string) => ['discover', search],
 } as const;
-
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { PublicProfile } from '@wardroom/contracts/common';
-import {
-  getContactEndpoint,
-  listChatRequestsEndpoint,
-  listContactsEndpoint,
-  type ChatRequestLists,
-  type ContactDetails,
-} from '@wardroom/contracts/discovery';
-import { refreshQueries } from '../api/query-client';
-import { useServices } from '../services/context';
 
 /** The returned function resolves when contacts, requests and blocks have been fetched again. */
 export function useRefreshRelationships(): () => Promise<void> {
