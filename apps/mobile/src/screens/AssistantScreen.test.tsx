@@ -260,6 +260,14 @@ describe('history', () => {
     expect(capabilities.copyText).toHaveBeenCalledWith('A reply');
   });
 
+  it("opens a reply's menu through a screen-reader action", async () => {
+    await openAssistant({ history });
+
+    fireEvent(await screen.findByLabelText('Copy reply'), 'accessibilityAction');
+
+    expect(await screen.findByRole('button', { name: 'Report' })).toBeOnTheScreen();
+  });
+
   it('is empty after Clear history, even during a reply', async () => {
     await startReply({ history });
     await pressButton('Clear history');

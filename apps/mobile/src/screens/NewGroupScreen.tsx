@@ -22,8 +22,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
   const providerName = useAiProviderName();
 
   function openGroup(): void {
-    if (mutation.data)
-      navigation.replace('Conversation', { conversationId: mutation.data.id });
+    if (mutation.data) navigation.replace('Conversation', { conversationId: mutation.data.id });
   }
 
   return (
@@ -36,9 +35,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactEl
           emptyAction={<InviteTeamButton />}
           maxCount={GROUP_MAX_MEMBER_COUNT - 1}
           error={
-            fieldState.error
-              ? t('groups.picker.required')
-              : getOptionalErrorMessage(mutation.error)
+            fieldState.error ? t('groups.picker.required') : getOptionalErrorMessage(mutation.error)
           }
           header={
             <>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextBubble, type LocalMessage } from '../../chat';
 import { useServices } from '../../services/context';
+import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useCopyText } from '../../shell/use-copy-text';
 import { Markdown } from '../markdown/Markdown';
 import { getPlainText } from '../markdown/plain-text';
@@ -49,6 +50,7 @@ export function AssistantMessageRow({
         <Touchable
           aria-label={t('assistant.copyReply')}
           onPress={() => copyText(getPlainText(message))}
+          {...getLongPressActionProps(t('chat.actions.open'), selectMessage)}
           style={styles.copyButton}
         >
           <Icon glyph={Copy} size={16} color="muted" />
