@@ -168,7 +168,8 @@ describe('New group after the app is killed during Create group', () => {
     const requestBodies = [];
     app.server.handleRequest(createGroupEndpoint, ({ body }) => {
       requestBodies.push(body);
-      if (isCreated) app.chatServer.createConversation({ kind: 'group', id: body.id, name: body.name });
+      if (isCreated)
+        app.chatServer.createConversation({ kind: 'group', id: body.id, name: body.name });
       throw createServerError('internal_error');
     });
     typeName('Book club');

@@ -59,7 +59,7 @@ export const assistant = {
 
 export const chatAi = {
   title: 'AI in this chat',
-  menuMessage: 'Only you see the results. To translate a message, press and hold it.',
+  menuMessage: 'Only you see the results. To translate a message, touch and hold it.',
   adminsOnly: 'Only admins can turn AI on or off.',
   newGroupNotice:
     'Messages go to {{providerName}} when a member asks for a summary, reply or translation.',
