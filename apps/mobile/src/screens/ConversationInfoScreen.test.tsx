@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { screen, waitFor } from '@testing-library/react-native';
+import { MUTED_FOREVER, updateConversationPreferencesEndpoint } from '@wardroom/contracts/chat';
+import { getContactEndpoint } from '@wardroom/contracts/discovery';
+import { createDocument, createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import { pressButton } from '../../../../test/app/interactions';
+import { renderApp } from '../../../../test/app/render-app';
+
+jest.useFakeTimers({ advanceTimers: 1 });
+
+async function openContactInfo() {
+  const chatServer = createFakeChatServer();
+  chatServer.createConversation();
+  chatServer.createConversation({ kind: 'group', name: 'Family', members: [MAYA, TOMAS] });
+  chatServer.createConversation({ kind: 'group', name: 'Book club', members: [MAYA, PRIYA] });
+  const server = chatServer.createDeviceServer();
+  server.handleRequest(getContactEndpoint, { ...TOMAS, sharedTeams: [] });
+  await renderApp({ server });
+  await pressButton(/^Tomás Ortega/);
+  await pressButton('Contact info');
+  return server;
+}
+
+it('lists only the groups in common', async () => {
+  await openContactInfo();
+
+  expect(await screen.findByRole('button', { name: /2 members/ })).toHaveTextContent(/Family/);
+});
+
+it('mutes for the chosen duration', async () => {
+  const server = await openContactInfo();
+  const updatePreferences = server.handleRequest(updateConversationPreferencesEndpoint);
+  await pressButton('Mute');
+
+  await pressButton('Until I unmute it');
+
+  await waitFor(() => expect(updatePreferences).toHaveBeenCalled());
+  expect(updatePreferences.mock.lastCall[0].body).toEqual({ mutedUntil: MUTED_FOREVER });
+});
+
+it("omits a blocked member's file from Photos and files", async () => {
+  const chatServer = createFakeChatServer();
+  const group = chatServer.createConversation({
+    kind: 'group',
+    name: 'Family',
+    members: [MAYA, TOMAS, PRIYA],
+    blockedUserIds: [PRIYA.id],
+  });
+  for (const sender of [TOMAS, TOMAS, PRIYA])
+    group.addMessage(sender, '', { attachment: createDocument({ id: randomUUID() }) });
+  await renderApp({ server: chatServer.createDeviceServer() });
+  await pressButton(/^Family, 2 unread/);
+
+  await pressButton('Group info');
+
+  expect(await screen.findByText('See all 2')).toBeOnTheScreen();
+});
