@@ -99,7 +99,8 @@ export function useLeaveGroup(group: ConversationDetails): GroupMutation<void> {
     // Not a callback of `mutate`, which is skipped when `conversation.updated` unmounts the caller.
     onSuccess() {
       navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
-      finishChange(i18n.t('groups.leave.done', { name: getConversationTitle(group, userId) }));
+      const name = getConversationTitle(group, userId);
+      finishChange(group.teamId ? i18n.t('teams.chat.left') : i18n.t('groups.leave.done', { name }));
     },
   });
 }

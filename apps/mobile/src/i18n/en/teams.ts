@@ -115,6 +115,7 @@ export const teams = {
     showTeam: 'View team',
     followsTeam: 'The name, members and admins of this chat follow the team.',
     leave: 'Leave chat',
+    left: 'You left the team chat',
     leaveTitle: 'Leave the team chat?',
     leaveMessage:
       'Its messages are removed from your devices. You stay in the team, and can rejoin from its page.',
