@@ -59,7 +59,7 @@ export function BioRow(): ReactElement {
         tone="accent"
         title={t('discovery.bio.title')}
         subtitle={savedBio === '' ? t('discovery.bio.none') : savedBio}
-        subtitleLineCount={1}
+        subtitleLineCount={2}
         hasChevron
         onPress={() => setIsEditing(true)}
       />
