@@ -36,8 +36,9 @@ export function createFakeAssistant({ hasAiConsent = true, ...statusFields } = {
     sendReplyEvent,
     storeReply,
     storeExchange(question, reply, outcome) {
-      conversation.addMessage(account, question);
+      const { clientId } = conversation.addMessage(account, question);
       if (reply) storeReply(reply, outcome);
+      return { clientId };
     },
     finishReply(body, outcome = 'completed') {
       if (body !== '') storeReply(body, outcome);

@@ -125,7 +125,9 @@ describe('a question from another device', () => {
   });
 
   it('shows its reply as in progress', async () => {
-    await openAssistant({ history: [['Hello']], activeClientIds: ['question'] });
+    const { status, storeExchange } = await openAssistant();
+
+    status.activeClientIds = [storeExchange('Hello').clientId];
 
     expect(await screen.findByLabelText('Writing a reply…')).toBeOnTheScreen();
   });

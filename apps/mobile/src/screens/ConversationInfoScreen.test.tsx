@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { MUTED_FOREVER, updateConversationPreferencesEndpoint } from '@wardroom/contracts/chat';
 import { getContactEndpoint } from '@wardroom/contracts/discovery';
-import { createDocument, createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import {
+  createDocument,
+  createFakeChatServer,
+  MAYA,
+  PRIYA,
+  TOMAS,
+} from '../../../../test/app/fake-chat-server';
 import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
 

@@ -176,9 +176,6 @@ describe('New group after the app is killed during Create group', () => {
     await toggleContact(PRIYA);
     await pressButton('Create group');
     await screen.findByText(/^Something went wrong/);
-    // Unlike a kill, unmounting deletes the stored form.
-    const { localStorage } = app.services.database;
-    jest.spyOn(localStorage, 'remove').mockResolvedValue();
     screen.unmount();
     await renderApp(getRestartOptions(app));
     await screen.findByText(isCreated ? 'Book club' : 'No conversations yet');

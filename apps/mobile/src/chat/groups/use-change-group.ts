@@ -100,7 +100,9 @@ export function useLeaveGroup(group: ConversationDetails): GroupMutation<void> {
     onSuccess() {
       navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true });
       const name = getConversationTitle(group, userId);
-      finishChange(group.teamId ? i18n.t('teams.chat.left') : i18n.t('groups.leave.done', { name }));
+      finishChange(
+        group.teamId ? i18n.t('teams.chat.left') : i18n.t('groups.leave.done', { name }),
+      );
     },
   });
 }
