@@ -1,22 +1,10 @@
-import { ListGroup, SwitchRow, type IconGlyph, type Tone } from '@wardroom/design';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Eye from 'lucide-react-native/icons/eye';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Monitor from 'lucide-react-native/icons/monitor';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { ListGroup, SwitchRow } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../services/use-preference';
 import { CHANNEL_PREFERENCES, MESSAGE_PREVIEWS_ENABLED, type NotificationChannel } from './kinds';
 
 const CHANNELS = Object.keys(CHANNEL_PREFERENCES) as NotificationChannel[];
-
-const CHANNEL_TILES: Record<NotificationChannel, { icon: IconGlyph; tone: Tone }> = {
-  messages: { icon: MessageCircle, tone: 'accent' },
-  alerts: { icon: TriangleAlert, tone: 'danger' },
-  computers: { icon: Monitor, tone: 'success' },
-  reservations: { icon: Bookmark, tone: 'accentSecondary' },
-};
 
 export function LocalNotificationSwitches(): ReactElement {
   const { t } = useTranslation();
@@ -27,8 +15,6 @@ export function LocalNotificationSwitches(): ReactElement {
         <ChannelSwitch key={channel} channel={channel} />
       ))}
       <SwitchRow
-        icon={Eye}
-        tone="accentSecondary"
         {...t('notifications.previews', { returnObjects: true })}
         isOn={arePreviewsOn}
         onChange={setPreviewsOn}
@@ -42,7 +28,6 @@ function ChannelSwitch({ channel }: { channel: NotificationChannel }): ReactElem
   const [isOn = true, setIsOn] = usePreference(CHANNEL_PREFERENCES[channel]);
   return (
     <SwitchRow
-      {...CHANNEL_TILES[channel]}
       {...t(`notifications.channels.${channel}`, { returnObjects: true })}
       isOn={isOn}
       onChange={setIsOn}

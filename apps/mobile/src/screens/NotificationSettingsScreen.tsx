@@ -1,6 +1,4 @@
 import { ListGroup, Screen, ScreenBody, spacing, Text } from '@wardroom/design';
-import Mail from 'lucide-react-native/icons/mail';
-import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,14 +21,10 @@ export function NotificationSettingsScreen(): ReactElement {
         <ListGroup title={t('notifications.byEmail')}>
           <AccountSwitchRow
             name="unreadEmailsEnabled"
-            icon={Mail}
-            tone="accent"
             {...t('notifications.unreadEmails', { returnObjects: true })}
           />
           <AccountSwitchRow
             name="alertEmailsEnabled"
-            icon={MailWarning}
-            tone="danger"
             {...t('notifications.alertEmails', { returnObjects: true })}
           />
         </ListGroup>

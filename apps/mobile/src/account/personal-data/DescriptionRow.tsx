@@ -1,4 +1,12 @@
-import { type IconGlyph, IconTile, MediaObject, Text, type Tone } from '@wardroom/design';
+import {
+  Column,
+  IconTile,
+  Row,
+  Text,
+  useIsLargeText,
+  type IconGlyph,
+  type Tone,
+} from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,19 +19,17 @@ interface DescriptionRowProps {
 
 /** A `ListGroup` row that explains something in a sentence or a paragraph. */
 export function DescriptionRow({ icon, tone, title, text }: DescriptionRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <MediaObject
-      accessible
-      gap="md"
-      align="flex-start"
-      style={styles.row}
-      leading={<IconTile icon={icon} tone={tone} size={36} />}
-    >
-      <Text variant="heading">{title}</Text>
-      <Text color="muted" style={styles.text}>
-        {text}
-      </Text>
-    </MediaObject>
+    <Row accessible gap="md" align="flex-start" style={styles.row}>
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={36} />}
+      <Column isFlexible>
+        <Text variant="heading">{title}</Text>
+        <Text color="muted" style={styles.text}>
+          {text}
+        </Text>
+      </Column>
+    </Row>
   );
 }
 

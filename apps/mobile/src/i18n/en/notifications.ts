@@ -14,8 +14,7 @@ export const notifications = {
   byEmail: 'By e-mail',
   unreadEmails: {
     title: 'Unread messages',
-    subtitle:
-      'One e-mail, with no names or text, when a direct message or mention waits 10 minutes while you’re away',
+    subtitle: 'When a direct message or mention waits 10\u00A0minutes. No names or text.',
   },
   alertEmails: {
     title: 'Alerts',
