@@ -104,7 +104,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: `0 8px 24px -8px ${colors.backdrop}`,
   },
   message: { flex: 1 },
