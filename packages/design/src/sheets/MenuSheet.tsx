@@ -43,11 +43,7 @@ export function MenuSheet({
           <Text role="heading" variant="title" numberOfLines={2}>
             {title}
           </Text>
-          {Boolean(message) && (
-            <Text color="muted" numberOfLines={4}>
-              {message}
-            </Text>
-          )}
+          {Boolean(message) && <Text color="muted">{message}</Text>}
         </Column>
       )}
       <Column>
