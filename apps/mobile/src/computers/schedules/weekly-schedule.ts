@@ -20,8 +20,8 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const HOURS_PER_WEEK = 168;
 const HOURS_PER_MONTH = 730;
 
-/** A Monday, in a zone without daylight saving. */
-const REFERENCE_MONDAY = DateTime.utc(2024, 1, 1);
+/** Read in the phone's zone, because Luxon formats any other through `formatToParts`. */
+const REFERENCE_MONDAY = '2024-01-01';
 
 /** The time of a running computer's scheduled stop, once the team has been warned of it. */
 export function getWarnedStopAt({ state, schedule }: Computer): string | null {
@@ -38,11 +38,12 @@ function toHours(time: string): number {
 }
 
 export function formatTimeOfDay(time: string): string {
-  return REFERENCE_MONDAY.plus(Duration.fromISOTime(time)).toLocaleString(DateTime.TIME_SIMPLE);
+  return DateTime.fromISO(`${REFERENCE_MONDAY}T${time}`).toLocaleString(DateTime.TIME_SIMPLE);
 }
 
 export function formatWeekday(weekday: number, width: 'narrow' | 'short' | 'long'): string {
-  return REFERENCE_MONDAY.plus({ days: weekday - 1 }).toLocaleString({ weekday: width });
+  const day = DateTime.fromISO(REFERENCE_MONDAY).plus({ days: weekday - 1 });
+  return day.toLocaleString({ weekday: width });
 }
 
 function formatWeekdays(weekdays: number[]): string {
