@@ -24,6 +24,10 @@ export function canForceStop(
   return forceStopUntil !== null && nowMs < Date.parse(forceStopUntil) && lock === null;
 }
 
+export function isReservedByOtherUser({ reservation }: Computer, userId: string): boolean {
+  return reservation !== null && reservation.holder.id !== userId;
+}
+
 export function canControlComputers(role: TeamRole): boolean {
   return TEAM_MANAGER_ROLES.includes(role);
 }

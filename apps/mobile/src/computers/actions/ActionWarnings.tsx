@@ -1,4 +1,5 @@
 import {
+  isReservedByOtherUser,
   PROVIDER_KINDS,
   type ActionCommand,
   type Computer,
@@ -65,7 +66,7 @@ export function StopWarnings({ warnings }: { warnings: StopWarning[] }): ReactEl
 function StartRequestNote({ computer }: { computer: Computer }): ReactElement | null {
   const { t } = useTranslation();
   const { startRequest, schedule } = computer;
-  if (!startRequest) return null;
+  if (!startRequest || isReservedByOtherUser(computer, startRequest.requester.id)) return null;
   return (
     <Banner
       tone="accentSecondary"

@@ -1,4 +1,4 @@
-import type { ActionCommand } from '@wardroom/contracts/computers';
+import { isReservedByOtherUser, type ActionCommand } from '@wardroom/contracts/computers';
 import { ConfirmSheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +22,12 @@ export function ConfirmActionSheet({
 }: ConfirmActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const userId = useAccount().id;
-  const { id, name, state, lock, reservation } = access.computer;
+  const { id, name, state, lock } = access.computer;
   const mutation = useComputerAction(id);
   const { commands, restriction } = useAvailableCommands(access);
   const command = selectedCommand ?? 'start';
   const overridesReservation =
-    command !== 'start' && reservation && reservation.holder.id !== userId;
+    command !== 'start' && isReservedByOtherUser(access.computer, userId);
 
   function getDisabledReason(): string | undefined {
     // The event for the user's own action arrives before its response.

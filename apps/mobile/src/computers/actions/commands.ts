@@ -3,6 +3,7 @@ import {
   canControlComputers,
   canForceStop,
   isActionAllowed,
+  isReservedByOtherUser,
   type ActionCommand,
   type ActionKind,
 } from '@wardroom/contracts/computers';
@@ -40,10 +41,9 @@ export const COMMAND_APPEARANCES: Record<ActionCommand, CommandAppearance> = {
 };
 
 export function useCanRequestStart({ computer, link, role }: ComputerAccess): boolean {
-  const userId = useAccount().id;
-  const { state, startRequest, reservation } = computer;
+  const isReserved = isReservedByOtherUser(computer, useAccount().id);
   if (canControlComputers(role) || link.isViewOnly) return false;
-  return state === 'stopped' && !startRequest && (!reservation || reservation.holder.id === userId);
+  return computer.state === 'stopped' && !computer.startRequest && !isReserved;
 }
 
 export function useAvailableCommands({

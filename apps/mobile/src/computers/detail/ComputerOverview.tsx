@@ -1,5 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { canControlComputers, type ComputerAddress } from '@wardroom/contracts/computers';
+import {
+  canControlComputers,
+  isReservedByOtherUser,
+  type ComputerAddress,
+} from '@wardroom/contracts/computers';
 import { Banner, Column, Icon, ListGroup, ListRow, ScreenBody, TextButton } from '@wardroom/design';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -92,7 +96,7 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
             onPress={() => setIsHistoryOpen(true)}
           />
         )}
-        {(!reservation || reservation.holder.id === userId) && (
+        {!isReservedByOtherUser(computer, userId) && (
           <ListRow
             icon={Bookmark}
             tone="accentSecondary"

@@ -82,6 +82,21 @@ describe('start request', () => {
     await waitFor(() => expect(screen.queryByText(/asked an admin/)).toBeNull());
   });
 
+  it.each([
+    ['is', 'free', null, 1],
+    ['is not', 'reserved by another user', buildReservation({ holder: TEST_ACCOUNT }), 0],
+  ])(
+    '%s promised in the Start confirmation of a computer that is %s',
+    async (_verb, _state, reservation, expectedCount) => {
+      await openComputerDetail({ computers: [{ ...requestedComputer, reservation }] });
+
+      await pressButton('Start');
+
+      await screen.findByText('Start render-01?');
+      expect(screen.queryAllByText('Dr. Sam Lee gets it for 2 hours')).toHaveLength(expectedCount);
+    },
+  );
+
   it('cannot be declined once another admin starts the computer', async () => {
     const { sendUpdate } = await openComputerDetail({ computers: [requestedComputer] });
     await pressButton('Decline');
