@@ -127,7 +127,7 @@ test('captures a cloud without memory metrics or observable restarts', async ({ 
   await openComputer(phone, 'build-linux');
   await confirmAction(phone, 'Restart');
   await phone
-    .getText(/^Restart requested/)
+    .getText(/report when it’s done/)
     .first()
     .waitFor(PROVIDER_WAIT);
   await captureScreen(phone, 'computers-detail-restart-requested');

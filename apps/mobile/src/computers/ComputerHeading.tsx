@@ -23,7 +23,7 @@ export function ComputerHeading({
     <Row gap="md">
       {!isLargeText && leading}
       <Column isFlexible>
-        <Row style={styles.titleRow}>
+        <Row style={[styles.titleRow, isLargeText && styles.wrapping]}>
           {/* Never truncated, because names often differ only in their suffix. */}
           <Text variant="heading" style={styles.name}>
             {computer.name}
@@ -39,6 +39,7 @@ export function ComputerHeading({
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  titleRow: { columnGap: spacing.sm },
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
   name: { flexGrow: 1, flexShrink: 1 },
 });

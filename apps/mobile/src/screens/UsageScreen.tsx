@@ -1,7 +1,8 @@
-import { EmptyState, radius, Screen, Skeleton } from '@wardroom/design';
+import { EmptyState, Screen } from '@wardroom/design';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailSkeleton } from '../computers/detail/ComputerFallback';
 import { IdleBanner } from '../computers/usage/IdleBanner';
 import { UsageList } from '../computers/usage/UsageList';
 import { UsageSummary } from '../computers/usage/UsageSummary';
@@ -12,8 +13,6 @@ import { StaleDataBanner } from '../shell/StaleDataBanner';
 import { useTeamName } from '../teams/use-teams';
 import type { ScreenProps } from './routes';
 
-const SKELETON_HEIGHTS = [220, 42, 320];
-
 export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactElement {
   const { t } = useTranslation();
   const { teamId, computerId, month } = route.params;
@@ -23,12 +22,7 @@ export function UsageScreen({ route, navigation }: ScreenProps<'Usage'>): ReactE
   const computer = report?.computers.find(({ id }) => id === computerId);
 
   function renderContent(): ReactElement {
-    if (!report) {
-      const skeleton = SKELETON_HEIGHTS.map(height => (
-        <Skeleton key={height} height={height} borderRadius={radius.card} />
-      ));
-      return <QueryFallback query={query} skeleton={skeleton} />;
-    }
+    if (!report) return <QueryFallback query={query} skeleton={<DetailSkeleton />} />;
     if (report.computers.length === 0 && report.availableMonths.length === 1)
       return (
         <EmptyState

@@ -7,13 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { formatPercent } from '../format';
 import { createChartScales, GRID_PERCENTS, PLOT_HEIGHT } from './chart-scales';
-import { mergeRepeatedSamples, summarizeSamples } from './cpu-statistics';
+import { mergeRepeatedSamples } from './cpu-statistics';
 import { CpuPlot } from './CpuPlot';
 import { SampleMarker } from './SampleMarker';
 
 interface CpuChartProps {
   history: CpuHistory;
   range: HistoryRange;
+  /** The average and peak, for screen readers. */
+  summary: string;
   /** Ends the time axis with the last sample's time instead of "Now". */
   isStale: boolean;
 }
@@ -26,7 +28,12 @@ const TIME_FORMATS: Record<HistoryRange, Record<'axis' | 'sample', DateTimeForma
   week: { axis: { weekday: 'short', day: 'numeric' }, sample: WEEKDAY_AND_TIME },
 };
 
-export function CpuChart({ history: serverHistory, range, isStale }: CpuChartProps): ReactElement {
+export function CpuChart({
+  history: serverHistory,
+  range,
+  summary,
+  isStale,
+}: CpuChartProps): ReactElement {
   const { t } = useTranslation();
   const history = useMemo(() => mergeRepeatedSamples(serverHistory), [serverHistory]);
   const { samples, markers } = history;
@@ -47,7 +54,6 @@ export function CpuChart({ history: serverHistory, range, isStale }: CpuChartPro
   const { xScale, yScale } = createChartScales(samples.length, width);
   const selectedIndex = touchX === null ? -1 : Math.round(xScale.invert(touchX));
   const selectedSample = samples[selectedIndex];
-  const { average, peak } = summarizeSamples(samples);
   const [startLabel, middleLabel, endLabel] = [
     samples[0],
     samples[Math.floor(samples.length / 2)],
@@ -62,8 +68,7 @@ export function CpuChart({ history: serverHistory, range, isStale }: CpuChartPro
         period: t(`computers.detail.ranges.${range}.period`),
         stops: markers.filter(({ kind }) => kind === 'stopped').length,
         starts: markers.filter(({ kind }) => kind === 'started').length,
-        average: formatPercent(average),
-        peak: formatPercent(peak),
+        summary,
       })}
       gap="sm"
       align="flex-start"

@@ -30,7 +30,8 @@ export function ComputerFallback({
   );
 }
 
-function DetailSkeleton(): ReactElement {
+/** In the shape of Computer detail and Usage: a chart above rows. */
+export function DetailSkeleton(): ReactElement {
   return (
     <>
       <Card>

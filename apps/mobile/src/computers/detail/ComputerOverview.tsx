@@ -66,7 +66,7 @@ export function ComputerOverview({ access, detail, query }: ComputerOverviewProp
         <Banner
           tone="warning"
           icon={CalendarClock}
-          title={stopWarning}
+          message={stopWarning}
           trailing={
             <TextButton
               tone="warning"

@@ -14,10 +14,10 @@ import {
   Text,
   TextButton,
   typography,
+  useIsLargeText,
 } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatAge } from '../../i18n/format-time';
 import { PLOT_HEIGHT } from '../chart/chart-scales';
 import { summarizeSamples } from '../chart/cpu-statistics';
@@ -41,18 +41,31 @@ const RANGES = Object.keys(HISTORY_RANGES) as HistoryRange[];
 export function CpuCard({ computer, detail, initialRange, isStale }: CpuCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const nowMs = useServerNow(MINUTE_MS);
   const [range, setRange] = useState(initialRange);
   const { id, state, cpuPct, memPct } = computer;
   const { query, samples, isCurrent } = useCpuHistory(id, range, useIsFocused());
   const history = query.data;
   const { average, peak } = summarizeSamples(samples);
+  const summary = t('computers.detail.summary', {
+    average: formatPercent(average),
+    // The samples are averages, which the current value can exceed.
+    peak: formatPercent(peak === null ? null : Math.max(peak, cpuPct ?? 0)),
+  });
   const missingReason = cpuPct === null ? detail?.missingCpuReason : null;
 
   function renderChart(): ReactElement | null {
     if (missingReason && average === null) return null;
     if (history && samples.length > 0)
-      return <CpuChart history={history} range={range} isStale={isStale || !isCurrent} />;
+      return (
+        <CpuChart
+          history={history}
+          range={range}
+          summary={summary}
+          isStale={isStale || !isCurrent}
+        />
+      );
     if (query.isFetching) return <Skeleton height={CHART_HEIGHT} />;
     return (
       <Column gap="sm" align="center" justify="center" style={styles.unavailable}>
@@ -75,24 +88,17 @@ export function CpuCard({ computer, detail, initialRange, isStale }: CpuCardProp
             {formatPercent(cpuPct)}
           </Text>
         </Column>
-        <Column gap="xs" align="flex-end">
-          <View style={styles.ranges}>
-            <SegmentedControl
-              options={RANGES.map(value => ({
-                value,
-                label: t(`computers.detail.ranges.${value}.label`),
-              }))}
-              value={range}
-              onChange={setRange}
-            />
-          </View>
+        <Column gap="xs" style={isLargeText ? styles.fullWidthRanges : styles.ranges}>
+          <SegmentedControl
+            options={RANGES.map(value => ({
+              value,
+              label: t(`computers.detail.ranges.${value}.label`),
+            }))}
+            value={range}
+            onChange={setRange}
+          />
           <Text variant="micro" weight="regular" color="muted" isTabular style={styles.summary}>
-            {average !== null &&
-              t('computers.detail.summary', {
-                average: formatPercent(average),
-                // The samples are averages, which the current value can exceed.
-                peak: formatPercent(Math.max(peak ?? 0, cpuPct ?? 0)),
-              })}
+            {average !== null && summary}
           </Text>
         </Column>
       </Row>
@@ -123,8 +129,9 @@ export function CpuCard({ computer, detail, initialRange, isStale }: CpuCardProp
 const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.sm },
   header: { flexWrap: 'wrap' },
-  ranges: { width: 144 },
-  summary: { minHeight: typography.micro.lineHeight },
+  ranges: { minWidth: 144 },
+  fullWidthRanges: { width: '100%' },
+  summary: { minHeight: typography.micro.lineHeight, textAlign: 'center' },
   unavailable: {
     minHeight: CHART_HEIGHT,
     padding: spacing.md,

@@ -28,22 +28,18 @@ export function MemoryMeter({
           used: formatQuantity((memPct / 100) * memoryGb),
           total: formatMemory(memoryGb),
         });
+  const reason = missingReason && t(`computers.detail.missingMetrics.${missingReason}`);
   return (
     <Column style={styles.meter}>
       <Row gap="sm" align="flex-end">
         <Text variant="caption" color="muted" style={styles.label}>
-          {joinDetails(t('computers.memory'), amount)}
+          {joinDetails(t('computers.memory'), memPct === null ? reason : amount)}
         </Text>
         <Text variant="caption" weight="semibold" isTabular>
           {formatPercent(memPct)}
         </Text>
       </Row>
       {memPct !== null && <Meter percent={memPct} tone={isStale ? 'muted' : tone} />}
-      {memPct === null && missingReason && (
-        <Text variant="caption" color="muted">
-          {t(`computers.detail.missingMetrics.${missingReason}`)}
-        </Text>
-      )}
     </Column>
   );
 }

@@ -46,9 +46,6 @@ export function CertificateSheet({
           </Text>
         </Column>
       </Card>
-      <Text variant="caption" color="muted">
-        {t('providers.certificate.reason')}
-      </Text>
     </ConfirmSheet>
   );
 }

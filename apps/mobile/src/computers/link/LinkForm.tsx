@@ -7,7 +7,6 @@ import {
   ListRow,
   ScreenBody,
   ScreenFooter,
-  Text,
 } from '@wardroom/design';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eye from 'lucide-react-native/icons/eye';
@@ -91,11 +90,7 @@ export function LinkForm({ header, onSaved, ...options }: LinkFormProps): ReactE
         cancelLabel={t('common.cancel')}
         onConfirm={() => submitForm({ replaceComputers: true })}
         onClose={clearServerErrors}
-      >
-        <Text variant="caption" color="muted">
-          {t('providers.replace.alternative')}
-        </Text>
-      </ConfirmSheet>
+      />
     </FormGuard>
   );
 }

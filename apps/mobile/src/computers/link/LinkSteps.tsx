@@ -4,6 +4,7 @@ import {
   Column,
   createThemedStyles,
   IconButton,
+  MAX_COMPACT_FONT_SCALE,
   radius,
   Row,
   spacing,
@@ -21,7 +22,7 @@ export const MONOSPACE_STYLE = {
 
 const NUMBER_SIZE = 22;
 /** Cuts a line in half, which shows that the text scrolls. */
-const CODE_MAX_HEIGHT = 108;
+const CODE_MAX_HEIGHT = 144;
 
 /** How to create credentials with the least privileges. */
 export function LinkSteps({ kind }: { kind: ProviderKind }): ReactElement {
@@ -61,7 +62,12 @@ function CopyableCode({ code }: { code: string }): ReactElement {
         style={styles.codeViewport}
         contentContainerStyle={styles.codeContent}
       >
-        <Text variant="caption" color="muted" style={[MONOSPACE_STYLE, styles.codeText]}>
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={[MONOSPACE_STYLE, styles.codeText]}
+        >
           {code}
         </Text>
       </ScrollView>

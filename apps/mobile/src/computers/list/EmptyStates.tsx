@@ -3,10 +3,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { canManageProviderLink } from '@wardroom/contracts/computers';
 import type { Team } from '@wardroom/contracts/teams';
 import { Button, EmptyState } from '@wardroom/design';
-import Monitor from 'lucide-react-native/icons/monitor';
+import Cloud from 'lucide-react-native/icons/cloud';
 import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,7 @@ export function NoTeamState(): ReactElement {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon={Monitor}
+      icon={Users}
       title={t('computers.list.noTeam.title')}
       message={t('computers.list.noTeam.message')}
     >
@@ -59,7 +60,7 @@ export function NoComputersState({ query }: { query: UseQueryResult }): ReactEle
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={Monitor}
+      icon={Cloud}
       title={t('computers.list.noComputers.title')}
       message={t('computers.list.noComputers.message')}
     >

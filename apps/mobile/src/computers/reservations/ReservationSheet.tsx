@@ -7,7 +7,7 @@ import {
   type Reservation,
   type ReservationInput,
 } from '@wardroom/contracts/computers';
-import { Column, FieldLabel, Pill, PillRow, Text } from '@wardroom/design';
+import { Column, Pill, PillRow, Text } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -100,11 +100,11 @@ export function ReservationSheet({
         <Text color="muted">{t(`reservations.${purpose}.message`)}</Text>
       </Column>
       <Column gap="sm">
-        <FieldLabel
-          label={t(`reservations.${purpose}.duration`, {
+        <Text variant="caption" weight="semibold" color="muted">
+          {t(`reservations.${purpose}.duration`, {
             time: formatRelativeTime(nowMs + duration.value * MINUTE_MS, nowMs),
           })}
-        />
+        </Text>
         <PillRow canWrap>
           {DURATION_HOURS.map(hours => (
             <Pill

@@ -48,7 +48,7 @@ export function TimeRow({ action, time, onChange }: TimeRowProps): ReactElement 
   }
 
   const controls = (
-    <Row gap="md">
+    <Row gap="md" style={styles.controls}>
       {time !== null && (
         <Touchable
           aria-label={`${label} ${formatTimeOfDay(time)}`}
@@ -125,6 +125,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 }
 
 const useStyles = createThemedStyles(colors => ({
+  controls: { marginLeft: 'auto' },
   time: {
     paddingHorizontal: spacing.md,
     paddingVertical: 5,

@@ -1,7 +1,8 @@
-import { ListRow, Sheet, Text } from '@wardroom/design';
+import { ListRow, MIN_REGULAR_WINDOW_WIDTH, Sheet, Text } from '@wardroom/design';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { SearchableOptions } from '../../shell/SearchableOptions';
 import { formatTimeZone, getPhoneTimeZone, searchTimeZones } from './time-zones';
 
@@ -13,6 +14,7 @@ interface TimeZoneProps {
 export function TimeZoneRow({ timeZone, onChange }: TimeZoneProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const hasIcon = useWindowDimensions().width >= MIN_REGULAR_WINDOW_WIDTH;
   const label = t('schedules.timeZone');
 
   function selectTimeZone(name: string): void {
@@ -23,7 +25,7 @@ export function TimeZoneRow({ timeZone, onChange }: TimeZoneProps): ReactElement
   return (
     <>
       <ListRow
-        icon={Globe}
+        icon={hasIcon ? Globe : undefined}
         tone="accent"
         title={label}
         trailing={<Text color="muted">{formatTimeZone(timeZone)}</Text>}

@@ -1,13 +1,14 @@
 import type { ComputerUsage, DayUsage, UsageTotals } from '@wardroom/contracts/computers';
-import { Column, Meter, Row, spacing, Text, Touchable } from '@wardroom/design';
+import { ListRow, Meter, spacing, Text, Touchable } from '@wardroom/design';
 import { DateTime } from 'luxon';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinDetails, UNKNOWN_VALUE } from '../format';
 import {
   formatCostBasis,
   formatCosts,
+  formatPrice,
   formatRunningTime,
   formatTimePart,
   isObserved,
@@ -31,36 +32,22 @@ interface ComputerLineProps {
   onPress: () => void;
 }
 
-function UsageLine({ title, subtitle, totals, percent, trailing }: UsageLineProps): ReactElement {
+function UsageLine({ totals, percent, trailing, ...rowProps }: UsageLineProps): ReactElement {
+  const [mainCost] = totals.costs;
   const otherCosts = totals.costs.slice(1).filter(cost => Number(cost.amount) > 0);
+  const cost = (
+    <Text variant="heading" align="right" isTabular color={mainCost ? 'text' : 'muted'}>
+      {mainCost ? formatPrice(mainCost) : UNKNOWN_VALUE}
+      {otherCosts.length > 0 && (
+        <Text variant="caption" color="muted">{`\n+ ${formatCosts(otherCosts)}`}</Text>
+      )}
+    </Text>
+  );
   return (
-    <Column gap="sm" style={styles.line}>
-      <Row gap="md">
-        <Column isFlexible>
-          <Text variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {subtitle}
-          </Text>
-        </Column>
-        {trailing ?? (
-          <Text
-            variant="heading"
-            align="right"
-            isTabular
-            color={totals.costs.length > 0 ? 'text' : 'muted'}
-            style={styles.cost}
-          >
-            {formatCosts(totals.costs.slice(0, 1)) || UNKNOWN_VALUE}
-            {otherCosts.length > 0 && (
-              <Text variant="caption" color="muted">{`\n+ ${formatCosts(otherCosts)}`}</Text>
-            )}
-          </Text>
-        )}
-      </Row>
+    <View style={percent > 0 && styles.withMeter}>
+      <ListRow {...rowProps} trailing={trailing ?? cost} />
       {percent > 0 && <Meter percent={percent} />}
-    </Column>
+    </View>
   );
 }
 
@@ -117,7 +104,4 @@ export function DayLine({ usage, percent }: { usage: DayUsage; percent: number }
   );
 }
 
-const styles = StyleSheet.create({
-  line: { paddingVertical: spacing.md },
-  cost: { maxWidth: '50%' },
-});
+const styles = StyleSheet.create({ withMeter: { paddingBottom: spacing.md } });

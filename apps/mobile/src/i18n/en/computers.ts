@@ -74,12 +74,12 @@ export const computers = {
     },
     summary: 'Average {{average}} · Peak {{peak}}',
     chartSummary:
-      'CPU over the last {{period}}. Average {{average}}, peak {{peak}}. Starts: {{starts}}. Stops: {{stops}}.',
+      'CPU over the last {{period}}. {{summary}}. Starts: {{starts}}. Stops: {{stops}}.',
     missingMetrics: {
-      not_provided: 'Your provider doesn’t report this.',
-      agent_missing: 'This needs your provider’s monitoring agent on the computer.',
-      not_permitted: 'The linked credentials aren’t allowed to read this.',
-      disabled: 'Metrics are turned off for this provider account.',
+      not_provided: 'Not reported by your provider',
+      agent_missing: 'Needs your provider’s monitoring agent',
+      not_permitted: 'Not allowed for the linked credentials',
+      disabled: 'Turned off for this provider account',
     },
     history: 'CPU history',
     offSince: 'Off since {{since}}',
@@ -140,7 +140,7 @@ export const computers = {
       stop_postponed: 'Scheduled stop postponed',
     },
     unconfirmed: 'Your provider didn’t confirm the request.',
-    requestedOnly: 'Restart requested. Your provider doesn’t report when it’s done.',
+    requestedOnly: 'Your provider doesn’t report when it’s done.',
     noReason: 'Your provider gave no reason.',
     external: {
       started: 'Started outside Wardroom',
@@ -226,7 +226,7 @@ export const computers = {
   stopWarnings: {
     local_disks_erased: {
       title: 'Its local disks are erased',
-      message: 'Everything on its instance store is lost for good.',
+      message: 'Its instance store is lost for good.',
     },
     public_address_changes: {
       title: 'Its public address changes',
@@ -333,6 +333,6 @@ export const computersErrors = {
     'Can’t reach the provider. Check its address and port, and that it’s running.',
   provider_certificate_untrusted: 'The provider’s certificate isn’t trusted.',
   provider_token_rejected: 'The provider didn’t accept this token. Check that it hasn’t expired.',
-  provider_privileges_missing: 'This token needs more privileges: {{missingPrivileges}}.',
+  provider_privileges_missing: 'These credentials need more privileges: {{missingPrivileges}}.',
   provider_response_invalid: 'This address answered, but not as a provider that Wardroom knows.',
 } as const;

@@ -47,7 +47,7 @@ export const reservations = {
   request: {
     label: 'Ask to start',
     title: 'Ask to start {{name}}',
-    message: 'Owners and admins see this in the team’s chat. It’s reserved for you once it runs.',
+    message: 'This goes to the team’s chat. It’s reserved for you once an admin starts it.',
     duration: 'How long do you need it?',
     submit: 'Send request',
     done: 'Asked in the team’s chat',
@@ -127,7 +127,7 @@ export const schedules = {
   saving: 'Saves about {{amount}} a month',
   comparison: 'Compared with leaving it on.',
   warningNote:
-    'The team is warned 15\u00A0minutes before it stops. A reservation keeps it running.',
+    'The team is warned 15\u00A0minutes before it stops. A\u00A0reservation keeps it running.',
   stopEffects: 'Each time it stops',
   stopWarning: 'Scheduled to stop at {{time}}',
   keepRunning: 'Keep running',

@@ -12,19 +12,19 @@ export const providers = {
     unreachable: 'Can’t reach the provider',
     address_not_allowed: 'Its address isn’t allowed',
     certificate_untrusted: 'Its certificate has changed',
-    token_rejected: 'The token was rejected',
-    privileges_missing: 'The token has lost its privileges',
+    token_rejected: 'Its credentials were rejected',
+    privileges_missing: 'Its credentials lack privileges',
     response_invalid: 'Can’t read the provider’s reply',
-    secret_destroyed: 'Whoever entered the token has left the team',
+    secret_destroyed: 'Whoever entered its credentials has left',
   },
   remedies: {
     unreachable: 'Check the endpoint, and that the provider is running.',
     address_not_allowed: 'Ask whoever runs your Wardroom server to allow it.',
     certificate_untrusted: 'Tap Test and save to review the new one.',
-    token_rejected: 'Enter a new one below.',
-    privileges_missing: 'Restore them, or enter a new token below.',
+    token_rejected: 'Enter new ones below.',
+    privileges_missing: 'Restore them, or enter new credentials below.',
     response_invalid: 'Check that the endpoint is still right.',
-    secret_destroyed: 'We destroyed their token. Enter one of your own below.',
+    secret_destroyed: 'We destroyed them. Enter your own below.',
   },
   kinds: {
     ec2: {
@@ -43,7 +43,7 @@ export const providers = {
       requirements: 'A personal access token',
       steps: [
         'In the control panel, open API, then Generate New Token. Choose these custom scopes:',
-        'Choose how long it lasts, and generate it.',
+        'Set its expiry, and generate it.',
         'Paste the token below.',
       ],
     },
@@ -131,18 +131,17 @@ export const providers = {
   },
   certificate: {
     title: 'Trust this certificate?',
-    message: 'Continue only if your provider’s console shows this fingerprint.',
-    reason: 'We couldn’t verify it automatically.',
+    message:
+      'We couldn’t verify it. Continue only if your provider’s console shows this fingerprint.',
     fingerprint: 'SHA-256 fingerprint',
     confirm: 'Trust certificate',
   },
   replace: {
     title: 'These are different computers',
     message_one:
-      '{{count}} computer in {{name}} isn’t among them. Its activity, usage, reservation and schedule will be deleted, and the new computers start with none.',
+      '{{count}} computer in {{name}} isn’t among them. Its activity, usage, reservation and schedule will be deleted. To keep both, cancel and link this as another account.',
     message_other:
-      '{{count}} computers in {{name}} aren’t among them. Their activity, usage, reservations and schedules will be deleted, and the new computers start with none.',
-    alternative: 'To keep both, cancel and link this as another account.',
+      '{{count}} computers in {{name}} aren’t among them. Their activity, usage, reservations and schedules will be deleted. To keep both, cancel and link this as another account.',
     confirm: 'Replace computers',
   },
   remove: {
