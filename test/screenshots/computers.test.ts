@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   removeProviderLinkEndpoint,
   runComputerActionEndpoint,
@@ -12,7 +13,7 @@ import {
   scrubChart,
 } from '../e2e/support/computers';
 import { expect, test } from '../e2e/support/fixtures';
-import { createUser } from '../e2e/support/stack';
+import { createUser, getStackUrls } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
 
@@ -155,6 +156,17 @@ test('captures a failing provider, seen by a member', async ({ openPhone }) => {
   await captureWithText(phone, 'Activity', 'computers-detail-failing');
 });
 
+test('captures a view-only computer', async ({ openPhone }) => {
+  const { owner } = await createLinkedTeam({
+    kind: 'digitalocean',
+    token: 'dev-view-only',
+  });
+  const phone = await openPhone(owner);
+  await openComputer(phone, 'render-01');
+  await phone.app.getByRole('switch', { name: /^Alerts/ }).click();
+  await captureWithText(phone, 'See all', 'computers-detail-view-only');
+});
+
 test('captures long names', async ({ openPhone }) => {
   const name = 'northlight-render-farm-gpu-worker-eu-017';
   const { owner } = await createLinkedTeam({ name: LONG_TEAM_NAME });
@@ -202,4 +214,15 @@ test('captures the list before it has data', async ({ openPhone }) => {
   await phone.page.unroute(LIST_URL);
   await phone.getButton('Retry').click();
   await captureWithText(phone, 'No provider linked', 'computers-list-no-link-member');
+});
+
+test('captures the detail before it has data', async ({ openPhone }) => {
+  const computerId = randomUUID();
+  const query = new URLSearchParams({ link: `wardroom://computers/${computerId}` });
+  const phone = await openPhone(await createUser());
+  await phone.openTab('Computers');
+  await phone.page.route(`**/computers/${computerId}`, () => {});
+  await phone.page.goto(`${getStackUrls().previewUrl}?${query}`);
+  await phone.getButton('Back').waitFor();
+  await captureScreen(phone, 'computers-detail-loading');
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { saveScheduleEndpoint } from '@wardroom/contracts/computers';
 import { DateTime } from 'luxon';
 import { TEST_LOGINS } from '../../dev/test-logins';
@@ -26,6 +27,13 @@ test('captures the schedule', async ({ openPhone }) => {
   await phone.getText('New York').click();
   await phone.app.getByRole('switch', { name: 'Start automatically' }).click();
   await captureWithText(phone, 'It stays off until someone starts it', 'schedule-stop-only');
+  await phone.app.getByRole('switch', { name: 'Stop automatically' }).click();
+  await captureWithText(phone, 'Remove schedule', 'schedule-removal');
+
+  const memberPhone = await openPhone(TEST_LOGINS.hana, { locale: 'en-US' });
+  await openComputer(memberPhone, 'render-02');
+  await memberPhone.getButton(/Every Monday/).click();
+  await captureWithText(memberPhone, /hours a week$/, 'schedule-member');
 });
 
 test('captures the team conversation', async ({ openPhone }) => {
@@ -71,7 +79,6 @@ test('captures a start request and a scheduled stop', async ({ openPhone }) => {
 
   const adminPhone = await openPhone(admin);
   await openComputer(adminPhone, 'render-02');
-  await captureWithText(adminPhone, 'Decline', 'computers-detail-start-request');
   await adminPhone.getButton('Start').click();
   await captureWithText(adminPhone, /gets it for/, 'start-request-confirmation');
   await adminPhone.getButton('Cancel').click();
@@ -101,6 +108,30 @@ test('captures an alert', async ({ openPhone }) => {
   await openTeamConversation(phone);
   await phone.getButton('Acknowledge').first().waitFor(PROVIDER_WAIT);
   await captureScreen(phone, 'team-conversation-alerts');
+});
+
+// A real alert for a link takes two minutes.
+test('captures the alert of a failing link', async ({ openPhone }) => {
+  const { team, link, owner, setOutage } = await createLinkedTeam();
+  const alert = {
+    id: randomUUID(),
+    kind: 'link_failing',
+    teamId: team.id,
+    teamName: team.name,
+    linkId: link.id,
+    linkName: link.name,
+    node: null,
+    computers: [],
+    raisedAt: link.lastSuccessAt,
+    acknowledgedAt: null,
+    acknowledgedBy: null,
+    resolvedAt: null,
+  };
+  const phone = await openPhone(owner);
+  await phone.page.route('**/alerts', route => route.fulfill({ json: { alerts: [alert] } }));
+  await phone.openTab('Computers');
+  await setOutage(true);
+  await captureWithText(phone, 'Lost contact with Studio', 'computers-list-link-alert');
 });
 
 test('captures Force stop', async ({ openPhone }) => {
