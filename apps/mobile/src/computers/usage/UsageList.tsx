@@ -43,13 +43,11 @@ export function UsageList({
 }: UsageListProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>(
-    computer ? 'byDay' : 'byComputer',
-  );
+  const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('byComputer');
   const [sheet, setSheet] = useState({ computerId: '', isOpen: false });
   const editedUsage = report.computers.find(({ id }) => id === sheet.computerId);
   const currency = report.costs[0]?.currency;
-  const lines = grouping === 'byDay' ? [...report.days].reverse() : report.computers;
+  const lines = computer || grouping === 'byDay' ? [...report.days].reverse() : report.computers;
   const maxValue = Math.max(...lines.map(line => getBarValue(line, currency)));
   const canEditPrice = (usage: ComputerUsage): boolean =>
     canControlComputers(report.role) && !usage.isRemoved;
