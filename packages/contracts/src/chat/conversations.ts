@@ -44,7 +44,7 @@ export const conversationSchema = z.object({
   sequence: sequenceSchema,
   /** The newest message that is not hidden. */
   lastMessage: messageSchema.nullable(),
-  /** The sender may have left, and is then not in `members`. */
+  /** For a system message, the user whom it is about. They may have left, and not be in `members`. */
   lastMessageSender: publicProfileSchema.nullable(),
   /** The list's sort key: the time of `lastMessage`, else `joinedAt`. */
   lastMessageAt: timestampSchema,

@@ -102,6 +102,12 @@ export async function loadConversationViews(
     FROM (SELECT FROM ${messages} WHERE ${matchUnreadMessages(now)} LIMIT ${MAX_UNREAD_COUNT}) AS unread
   )`;
   const lastMessages = alias(messages, 'last_messages');
+  // The one user in the preview who may no longer be a member.
+  const namedUserId = sql`coalesce(
+    ${lastMessages.senderId},
+    (${lastMessages.systemEvent} -> 'userIds' ->> 0)::uuid,
+    (${lastMessages.systemEvent} ->> 'actorId')::uuid
+  )`;
   const rows = await database
     .select({
       conversation: conversations,
@@ -117,7 +123,7 @@ export async function loadConversationViews(
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
     .crossJoinLateral(memberSummary)
     .leftJoin(lastMessages, eq(lastMessages.id, selectLastMessageId(now)))
-    .leftJoin(users, eq(users.id, lastMessages.senderId))
+    .leftJoin(users, eq(users.id, namedUserId))
     .where(and(eq(memberships.userId, userId), condition))
     .orderBy(memberships.conversationId)
     .limit(CONVERSATION_PAGE_SIZE);

@@ -235,6 +235,18 @@ describe('system messages', () => {
     expect((await fetchConversation(member, conversationId)).unreadCount).toBe(0);
   });
 
+  it.each([
+    ['left', 'member'],
+    ['was removed', 'admin'],
+  ])('set lastMessageSender to the member who %s', async (_description, callerRole) => {
+    const group = await createGroup(server);
+
+    await removeMember(group[callerRole], group.conversationId, group.member);
+
+    const { lastMessageSender } = await fetchConversation(group.admin, group.conversationId);
+    expect(lastMessageSender.displayName).toBe('Member');
+  });
+
   it("come with a removed member's profile", async () => {
     const { admin, member, conversationId } = await createGroup(server);
 
