@@ -101,6 +101,11 @@ test('captures a reply in progress and its failures', async ({ openPhone }) => {
 
 test('captures the daily limit and a server without a model', async ({ openPhone }) => {
   const phone = await openPhone(TEST_LOGINS.maya);
+  await overrideStatus(phone, { remainingCount: 10 });
+  await openAssistant(phone);
+  await captureWithText(phone, '10 messages left today', 'assistant-remaining-count');
+
+  await phone.getButton('Back').click();
   await overrideStatus(phone, { remainingCount: 0 });
   await openAssistant(phone);
   await captureWithText(phone, 'Daily limit reached', 'assistant-limit');

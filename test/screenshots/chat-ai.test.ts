@@ -52,9 +52,11 @@ test('captures AI in a direct chat', async ({ openPhone }) => {
 test('captures the AI setting of a group', async ({ openPhone }) => {
   const { kai, link } = await createBookClub();
   const phone = await openPhone(kai, { link });
-  await phone.getButton('AI in this chat').click();
+  await phone.getButton('Group info').click();
+  await phone.app.getByRole('switch').click();
   await captureWithText(phone, /^Only admins can turn AI/, 'chat-ai-admins-only');
   await phone.getButton('Cancel').click();
+  await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await phone.getButton('New group').click();
   await phone.app.getByRole('switch').click();

@@ -1,5 +1,4 @@
 import type { AssistantStatus } from '@wardroom/contracts/assistant';
-import { useIsLargeText } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '../shell/ScreenHeader';
@@ -16,15 +15,13 @@ const MAX_SHOWN_REMAINING_COUNT = 10;
 export function AssistantHeader({ status }: AssistantHeaderProps): ReactElement {
   const { t } = useTranslation();
   const conversationId = useAssistantConversation(({ id }) => id);
-  const countKey = useIsLargeText() ? 'remainingCountShort' : 'remainingCount';
-  const subtitle =
-    status?.isAvailable && status.remainingCount <= MAX_SHOWN_REMAINING_COUNT
-      ? t(`assistant.${countKey}`, { count: status.remainingCount })
-      : undefined;
+  const count = status?.isAvailable ? status.remainingCount : 0;
+  // At 0 the banner reports the limit.
+  const showsCount = count > 0 && count <= MAX_SHOWN_REMAINING_COUNT;
   return (
     <ScreenHeader
       title={t('assistant.title')}
-      subtitle={subtitle}
+      subtitle={showsCount ? t('assistant.remainingCount', { count }) : undefined}
       leading={<AssistantAvatar size={36} />}
     >
       {conversationId && <ClearHistoryButton conversationId={conversationId} />}

@@ -42,7 +42,7 @@ export function SearchConversationScreen({
           <EmptyState
             icon={Search}
             title={t('conversations.search.promptTitle')}
-            message={t('conversations.search.promptMessage', { name })}
+            message={t('conversations.search.promptMessage')}
           />
         ) : (
           <SearchResults searchText={searchText} conversationId={conversationId} />

@@ -2,7 +2,7 @@ import { createThemedStyles, Divider, Icon, Row, spacing, Text } from '@wardroom
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getTextAlignment } from '../../i18n/text-alignment';
 import { MarkdownTable } from './MarkdownTable';
 import { CodeBlock, MarkdownSpan } from './MarkdownText';
@@ -53,13 +53,14 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
 
 function ListMarker({ marker }: { marker: string }): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isChecked = marker === TASK_MARKERS.checked;
   if (isChecked || marker === TASK_MARKERS.unchecked) {
     return (
       <View accessible role="checkbox" aria-checked={isChecked} style={styles.checkbox}>
         <Icon
           glyph={isChecked ? SquareCheck : Square}
-          size={18}
+          size={18 * fontScale}
           color={isChecked ? 'success' : 'muted'}
         />
       </View>

@@ -28,8 +28,7 @@ export function AssistantMessageMenu({
     <>
       <MenuSheet
         isOpen={selectedMessage !== undefined}
-        title={t('chat.actions.title')}
-        message={getFirstLine(message)}
+        title={getFirstLine(message)}
         items={[
           {
             label: t('chat.actions.copy'),

@@ -1,5 +1,5 @@
 import type { AiTask } from '@wardroom/contracts/assistant';
-import { MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
+import { canChangeSettings, MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
 import { countCharacters, isBlankText } from '@wardroom/contracts/common';
 import {
   Chip,
@@ -15,6 +15,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useCallback, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../account/use-account';
 import type { ConversationDetails, LocalMessage } from '../../chat';
 import { useAiProviderName } from '../use-assistant-status';
 import { AiMenuButton } from './AiMenuButton';
@@ -41,10 +42,12 @@ export function useConversationAi(
 ): ConversationAi {
   const { t } = useTranslation();
   const showToast = useShowToast();
+  const userId = useAccount().id;
   const hasModel = Boolean(useAiProviderName());
   const [task, setTask] = useState<AiTask | null>(null);
-  const { id: conversationId, aiEnabledAt, sendPermission } = conversation;
+  const { id: conversationId, aiEnabledAt, sendPermission, expiryDays } = conversation;
   const isOn = aiEnabledAt !== null && sendPermission !== 'removed';
+  const canTurnOn = hasModel && canWrite && !expiryDays && canChangeSettings(conversation, userId);
 
   function acceptDraft(text: string): void {
     const typedText = composerRef.current?.getText() ?? '';
@@ -56,7 +59,7 @@ export function useConversationAi(
   }
 
   return {
-    headerButton: (isOn || (hasModel && canWrite)) && (
+    headerButton: (isOn || canTurnOn) && (
       <AiMenuButton conversation={conversation} canWrite={canWrite} onStartTask={setTask} />
     ),
     renderUnreadAction: useCallback(

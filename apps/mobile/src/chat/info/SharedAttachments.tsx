@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { radius, Text } from '@wardroom/design';
+import { MAX_COMPACT_FONT_SCALE, radius, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { DocumentRow } from '../../attachments/content/DocumentRow';
@@ -50,7 +50,12 @@ export function SharedDocument({ message }: SharedAttachmentProps): ReactElement
       attachment={message.attachment}
       isOutgoing={false}
       messageStatus={
-        <Text variant="caption" color="muted" align="right">
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          align="right"
+        >
           {time}
         </Text>
       }

@@ -4,7 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ROW_AVATAR_SIZE } from './ConversationRow';
+import { ROW_AVATAR_SIZE } from './PreviewRow';
 
 export function ArchiveRow({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { DiscoverPeopleButton } from '../../discovery/DiscoverPeopleButton';
 import { QueryFallback } from '../../shell/QueryFallback';
 import { useStore } from '../../state/store';
 import { useChatEngine } from '../ChatProvider';
-import { ROW_AVATAR_SIZE } from './ConversationRow';
+import { ROW_AVATAR_SIZE } from './PreviewRow';
 
 /** An empty database means that there are no conversations only after the first sync. */
 export function ChatsEmptyState({ children }: { children: ReactNode }): ReactElement {

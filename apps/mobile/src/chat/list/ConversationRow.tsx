@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isMuted } from '@wardroom/contracts/chat';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { CountBadge, Icon, Text } from '@wardroom/design';
+import { CountBadge, Icon, Text, useIsLargeText } from '@wardroom/design';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -21,15 +21,13 @@ import {
   isFromBlockedUser,
   type LocalConversation,
 } from '../local-conversation';
-import { PreviewRow, PreviewText } from './PreviewRow';
+import { PreviewRow, PreviewText, ROW_AVATAR_SIZE } from './PreviewRow';
 
 interface ConversationRowProps {
   conversation: LocalConversation;
   draft?: Draft;
   onOpenMenu?: (conversationId: string) => void;
 }
-
-export const ROW_AVATAR_SIZE = 52;
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
@@ -39,6 +37,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const userId = useAccount().id;
+  const isLargeText = useIsLargeText();
   const nowMs = useNow(MINUTE_MS);
   const { id: conversationId, lastMessage, unreadCount, hasUnreadMention, isPinned } = conversation;
   const title = getConversationTitle(conversation, userId);
@@ -93,7 +92,7 @@ export const ConversationRow = memo(function ConversationRow({
           {t('chat.preview.draft')}
         </Text>
       )}
-      <PreviewText>{preview}</PreviewText>
+      <PreviewText lineCount={isLargeText ? 2 : 1}>{preview}</PreviewText>
       {showsMute && <Icon glyph={BellOff} size={16} color="muted" />}
       {isPinned && <Icon glyph={Pin} size={16} color="muted" />}
       {hasUnreadMention && <Icon glyph={AtSign} size={18} color="accent" />}

@@ -20,10 +20,11 @@ interface PreviewRowProps extends Omit<TouchableProps, 'style'> {
 }
 
 interface PreviewTextProps {
-  lineCount?: number;
+  lineCount: number;
   children: ReactNode;
 }
 
+export const ROW_AVATAR_SIZE = 52;
 /** At the default text size. The time moves below a title that would be narrower. */
 const MIN_TITLE_WIDTH = 90;
 
@@ -62,7 +63,7 @@ export function PreviewRow({
   );
 }
 
-export function PreviewText({ lineCount = 1, children }: PreviewTextProps): ReactElement {
+export function PreviewText({ lineCount, children }: PreviewTextProps): ReactElement {
   return (
     <Text color="muted" numberOfLines={lineCount} style={styles.preview}>
       {children}

@@ -13,7 +13,7 @@ import { formatTimeOrDay } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
 import { getConversationTitle } from '../conversation-text';
 import { ConversationAvatar } from '../ConversationAvatar';
-import { PreviewRow, PreviewText } from '../list/PreviewRow';
+import { PreviewRow, PreviewText, ROW_AVATAR_SIZE } from '../list/PreviewRow';
 import { findSender, type ConversationDetails } from '../local-conversation';
 import type { LocalMessage } from '../local-message';
 import { highlightTerms, trimToFirstMatch } from './highlight';
@@ -25,8 +25,6 @@ interface MessageResultRowProps {
   /** In the search of one conversation, the sender is the row's title. */
   isTitledBySender: boolean;
 }
-
-const AVATAR_SIZE = 44;
 
 export function MessageResultRow({
   conversation,
@@ -52,7 +50,7 @@ export function MessageResultRow({
     return (
       <PreviewRow
         {...rowProps}
-        leading={<IconTile icon={getDocumentIcon(file.name)} size={AVATAR_SIZE} />}
+        leading={<IconTile icon={getDocumentIcon(file.name)} size={ROW_AVATAR_SIZE} />}
         title={<HighlightedText text={file.name} terms={terms} />}
       >
         <PreviewText lineCount={2}>
@@ -65,7 +63,7 @@ export function MessageResultRow({
     return (
       <PreviewRow
         {...rowProps}
-        leading={<UserAvatar profile={sender} size={AVATAR_SIZE} />}
+        leading={<UserAvatar profile={sender} size={ROW_AVATAR_SIZE} />}
         title={senderName}
       >
         <PreviewText lineCount={2}>{text}</PreviewText>
@@ -75,7 +73,7 @@ export function MessageResultRow({
   return (
     <PreviewRow
       {...rowProps}
-      leading={<ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />}
+      leading={<ConversationAvatar conversation={conversation} size={ROW_AVATAR_SIZE} />}
       title={getConversationTitle(conversation, userId)}
     >
       <PreviewText lineCount={2}>

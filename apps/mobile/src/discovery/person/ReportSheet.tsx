@@ -89,7 +89,7 @@ function ReportMessageSheet({ message, onClose }: ReportMessageSheetProps): Reac
       {text !== '' && (
         <ListGroup>
           <Text color="muted" numberOfLines={3} style={styles.quote}>
-            {text.replace(/\s+/g, ' ')}
+            {text.replace(/\n+/g, '\n')}
           </Text>
           <SwitchRow
             title={t('discovery.report.includeText')}

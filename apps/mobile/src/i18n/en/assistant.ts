@@ -5,7 +5,6 @@ export const assistant = {
     'Messages you write here are sent to the AI model. The assistant can’t see your other chats.',
   remainingCount_one: '{{count}} message left today',
   remainingCount_other: '{{count}} messages left today',
-  remainingCountShort: '{{count}} left today',
   replying: 'Writing a reply…',
   copyReply: 'Copy reply',
   offline: 'Offline. The assistant needs a connection.',
