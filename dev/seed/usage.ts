@@ -34,10 +34,11 @@ function countBilledMinutes(
   return 24 * dayStart.getUTCDate() <= Math.round(maxHours) ? observedMinutes : 0;
 }
 
+/** Each report stands for the minute that ends at its time. */
 function toDailyUsage(
   { id, details }: ComputerRow,
   dayStart: Date,
-  reports: ComputerReport[],
+  reports: (ComputerReport & { timeMs: number })[],
   isIdle: boolean,
 ): typeof dailyUsage.$inferInsert {
   const runningMinutes = reports.filter(({ state }) => state === 'running').length;
@@ -50,7 +51,7 @@ function toDailyUsage(
     billedMinutes: countBilledMinutes(details, dayStart, reports.length) ?? runningMinutes,
     hourlyAmount: details.hourlyPrice?.amount,
     currency: details.hourlyPrice?.currency,
-    recordedAt: dayStart,
+    recordedAt: new Date((reports.at(-1)?.timeMs ?? 0) - MINUTE_MS),
   };
 }
 
@@ -68,7 +69,7 @@ export function seedUsage(
     const observedFromMs = startMs + (daysAgo === OUTAGE.daysAgo ? OUTAGE.durationMs : 0);
     const reports = fakeComputer.listReports(
       observedFromMs,
-      Math.min(startMs + DAY_MS, nowMs),
+      Math.min(startMs + DAY_MS, nowMs + MINUTE_MS),
       MINUTE_MS,
     );
     return toDailyUsage(computer, new Date(startMs), reports, isIdle);

@@ -94,7 +94,7 @@ function toTotals(
   listedComputers: PricedComputer[],
   range: TimeRange,
 ): UsageTotals {
-  const sumMinutes = (name: 'runningMinutes' | 'idleMinutes' | 'stoppedMinutes'): number =>
+  const sumMinutes = (name: keyof UsageSum & `${string}Minutes`): number =>
     sums.reduce((total, row) => total + row[name], 0);
   const runningMinutes = sumMinutes('runningMinutes');
   const stoppedMinutes = sumMinutes('stoppedMinutes');
@@ -102,11 +102,12 @@ function toTotals(
     (total, computer) => total + countListedMinutes(computer, range),
     0,
   );
+  const observedMinutes = runningMinutes + stoppedMinutes - sumMinutes('unfinishedMinutes');
   return {
     runningMinutes,
     idleMinutes: sumMinutes('idleMinutes'),
     stoppedMinutes,
-    unknownMinutes: Math.max(0, listedMinutes - runningMinutes - stoppedMinutes),
+    unknownMinutes: Math.max(0, listedMinutes - observedMinutes),
     costs: sortByAmount(
       sums.flatMap(({ cost, currency }) => (cost && currency ? roundCost(cost, currency) : [])),
     ),
@@ -177,9 +178,10 @@ async function loadMonthUsage(
     monthStart.toFormat(DAY_FORMAT),
     monthEnd.toFormat(DAY_FORMAT),
   );
+  const minuteStart = now.startOf('minute').toJSDate();
   const [sumsByDay, sumsByComputerId, allComputers] = await Promise.all([
-    sumUsage(database, 'day', and(isRequested, isInMonth)),
-    sumUsage(database, 'computerId', and(isRequested, isInMonth)),
+    sumUsage(database, 'day', and(isRequested, isInMonth), minuteStart),
+    sumUsage(database, 'computerId', and(isRequested, isInMonth), minuteStart),
     listPricedComputers(database, isRequested),
   ]);
   if (computerId && allComputers.length === 0)

@@ -19,6 +19,8 @@ export interface UsageSum {
   runningMinutes: number;
   idleMinutes: number;
   stoppedMinutes: number;
+  /** Of the running and stopped minutes, those that have not ended: at most one for each computer. */
+  unfinishedMinutes: number;
 }
 
 /** Resolves to the sums by computer id or by day. `condition` may refer to `computers`. */
@@ -26,8 +28,9 @@ export async function sumUsage(
   executor: Executor,
   groupKey: 'computerId' | 'day',
   condition: SQL | undefined,
+  minuteStart: Date,
 ): Promise<Map<string, UsageSum[]>> {
-  const { computerId, runningMinutes, idleMinutes, stoppedMinutes } = dailyUsage;
+  const { computerId, runningMinutes, idleMinutes, stoppedMinutes, recordedAt } = dailyUsage;
   const hourlyAmount = sql`coalesce(${customPrices.amount}, ${dailyUsage.hourlyAmount})`;
   const currency = sql<string | null>`coalesce(${customPrices.currency}, ${dailyUsage.currency})`;
   // An admin's price has no monthly maximum.
@@ -46,6 +49,9 @@ export async function sumUsage(
       runningMinutes: sum(runningMinutes).mapWith(Number),
       idleMinutes: sum(idleMinutes).mapWith(Number),
       stoppedMinutes: sum(stoppedMinutes).mapWith(Number),
+      unfinishedMinutes: sql`count(*) FILTER (WHERE ${eq(recordedAt, minuteStart)})`.mapWith(
+        Number,
+      ),
     })
     .from(computers)
     .innerJoin(providerLinks, eq(providerLinks.id, computers.linkId))

@@ -135,7 +135,16 @@ describe('recording', () => {
     await advanceAndRunJobs(server, HOUR_MS);
     await recordCurrentMinute();
 
-    expect(await getUsage()).toMatchObject({ runningMinutes: 2, unknownMinutes: 58 });
+    expect(await getUsage()).toMatchObject({ runningMinutes: 2, unknownMinutes: 59 });
+  });
+
+  it('reports the same unknown time before the current minute is recorded', async () => {
+    const { getUsage } = await createUsageTeam();
+    await recordCurrentMinute();
+
+    server.clock.advanceTime(HOUR_MS);
+
+    expect((await getUsage()).unknownMinutes).toBe(59);
   });
 
   it('counts nothing while the link is failing', async () => {
