@@ -70,6 +70,7 @@ const HERMES_MISSING_PROPERTIES = [
   { property: 'toSorted' },
   // zod and luxon implement these with the APIs above.
   { object: 'z', property: 'url' },
+  { object: 'DateTime', property: 'utc' },
   { property: 'toRelative' },
   { property: 'toRelativeCalendar' },
   { property: 'toHuman' },
