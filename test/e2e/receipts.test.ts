@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import { unzipSync } from 'fflate';
 import { drawInvoice, drawScannedInvoice } from '../../dev/samples/draw-invoice';
-import { sendFile, UPLOAD_URL } from './support/attachments';
-import { createDirectChat, openMessageMenu } from './support/chat';
+import { attachFile, sendFile, UPLOAD_URL } from './support/attachments';
+import { createDirectChat, openMessageMenu, sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { createPhoto } from './support/media-files';
 import {
@@ -131,9 +131,12 @@ test('saves each photo of an album as a receipt', async ({ openPhone }) => {
     [user, peer].map(member => openPhone(member, { link })),
   );
   const photo = await createPhoto({ width: 400, height: 300 });
-  await sendFile(peerPhone, 'Photo library', Array(5).fill(photo));
+  await attachFile(peerPhone, 'Photo library', Array(5).fill(photo));
+  await expect(peerPhone.getButton('Remove attachment')).toHaveCount(5);
+  await sendMessage(peerPhone, 'Lisbon trip');
+  await phone.getText('+2').waitFor();
 
-  await openMessageMenu(phone, '+2');
+  await openMessageMenu(phone, 'Lisbon trip');
   await phone.getText('Save as 5 receipts').click();
 
   await expect.poll(() => fetchReceipts(user)).toHaveLength(5);

@@ -150,6 +150,7 @@ test('captures a saved PDF with a note', async ({ openPhone }) => {
   await getField(phone, 'Note').fill('Lunch with the colour grading team', READ_TIMEOUT);
   await phone.getButton('Save receipt').click();
   await phone.getButton(/^Harbour Bistro/).click();
+  await phone.getText('Receipt saved').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'receipts-detail-pdf', {
     scrollTarget: phone.getText('Open the PDF'),
   });
