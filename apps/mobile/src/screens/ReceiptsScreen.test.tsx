@@ -202,6 +202,16 @@ describe('scan', () => {
 
     expect(screen.getByLabelText('Total')).toHaveDisplayValue('9.99');
   });
+
+  it('lists the category of a late read result first', async () => {
+    const app = await openReceiptsTab([{ state: 'reading', category: 'other' }]);
+    await app.pressButton(/Reading…/);
+    await app.pressButton('Enter it myself');
+
+    await app.sendChange({ ...app.server.initialReceipts[0], ...READ_FIELDS, state: 'review' });
+
+    await waitFor(() => expect(screen.getAllByRole('radio')[0]).toHaveTextContent('Meals'));
+  });
 });
 
 describe('form', () => {

@@ -1,6 +1,6 @@
 import { RECEIPT_CATEGORIES, type ReceiptDetails } from '@wardroom/contracts/receipts';
 import { Column, Pill, PillRow } from '@wardroom/design';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,10 @@ interface CategoryFieldProps {
 
 export function CategoryField({ control }: CategoryFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'category' });
-  // The initial category comes first, where it is visible without scrolling.
-  const [categories] = useState(() => [...new Set([field.value, ...RECEIPT_CATEGORIES])]);
+  const { field, formState } = useController({ control, name: 'category' });
+  // The stored or newly read category comes first, where it is visible without scrolling.
+  const firstCategory = formState.defaultValues?.category ?? field.value;
+  const categories = [...new Set([firstCategory, ...RECEIPT_CATEGORIES])];
   return (
     <Column role="radiogroup" aria-label={t('receipts.fields.category')}>
       <PillRow>
