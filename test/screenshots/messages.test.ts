@@ -1,11 +1,12 @@
 import { removeGroupMemberEndpoint, setReactionEndpoint } from '@wardroom/contracts/chat';
 import { COLOR_GRADES } from '../../dev/seed/chat-files';
-import { attachFile, getSentStatuses } from '../e2e/support/attachments';
+import { attachFile, getSentStatuses, sendFile, throttleUploads } from '../e2e/support/attachments';
 import {
   createDirectChat,
   createGroupChat,
   getComposer,
   openMessageMenu,
+  performLongPress,
   postMessages,
   sendMessage,
 } from '../e2e/support/chat';
@@ -88,6 +89,22 @@ test('captures an album, reactions, a reply, an edit and mentions', async ({ ope
   await phone.getButton('Reply').click();
   await getComposer(senderPhone).fill('And');
   await captureWithText(phone, 'Priya Nair is typing…', 'messages-reply');
+});
+
+test('captures the upload and the deletion of an album', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  const removeThrottle = await throttleUploads(phone, 1000);
+  await sendFile(phone, 'Photo library', (await createGradeFiles()).slice(0, 3));
+  await phone.getButton('Cancel upload').waitFor();
+  await captureScreen(phone, 'messages-album-uploading');
+
+  await removeThrottle();
+  await getSentStatuses(phone).waitFor();
+  await performLongPress(phone.getButton('Open photo').first());
+  await phone.getButton('Delete for everyone').click();
+  await phone.confirmAction('Delete for everyone');
+  await captureWithText(phone, '3 messages deleted', 'messages-album-deleted');
 });
 
 test('captures a jump to the original of a quote', async ({ openPhone }) => {

@@ -60,8 +60,12 @@ export async function sendMessage(phone, text) {
   await phone.getButton('Send').click();
 }
 
+export function performLongPress(locator) {
+  return locator.click({ delay: LONG_PRESS_DURATION_MS });
+}
+
 export function openMessageMenu(phone, text) {
-  return phone.getText(text).click({ delay: LONG_PRESS_DURATION_MS });
+  return performLongPress(phone.getText(text));
 }
 
 /** Scrolls to the top of the list, until it has loaded the row with `oldestText`. */
