@@ -96,7 +96,7 @@ test('delivers a document unchanged after a failed upload and Retry', async ({ o
 
   // The preview's document viewer is a browser download.
   const download = peerPhone.page.waitForEvent('download');
-  await peerPhone.getButton('Open Shot list.pdf, 2.4 MB').click();
+  await peerPhone.getButton(/^Shot list\.pdf/).click();
   const sharedBytes = await readFile(await (await download).path());
   expect(sharedBytes.equals(file.buffer)).toBe(true);
 });

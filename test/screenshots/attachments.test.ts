@@ -171,7 +171,7 @@ test('captures downloads that are slow or fail', async ({ openPhone }) => {
 
   await phone.getButton('Close').click();
   await sendFile(peerPhone, 'Choose a file', createDocument());
-  await phone.getButton(/^Open Shot list/).click();
+  await phone.getButton(/^Shot list/).click();
   await captureWithText(phone, '0 B of 2.4 MB', 'attachments-document-downloading');
 });
 

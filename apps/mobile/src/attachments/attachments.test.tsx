@@ -27,7 +27,7 @@ const getViewerUri = () => screen.getByLabelText(/^Photo\. Pinch/).props.source.
 async function renderConversation(attachment = null, conversationFields) {
   const chatServer = createFakeChatServer();
   const conversation = chatServer.createConversation(conversationFields);
-  conversation.addMessage(TOMAS, 'Have a look', { attachment });
+  conversation.addMessage(TOMAS, '', { attachment });
   const server = chatServer.createDeviceServer();
   handleLinkRequests(server);
   const { capabilities } = await renderApp({ server });
@@ -134,10 +134,18 @@ describe('a message', () => {
     expect(await screen.findByText('1:12 · 400 KB')).toBeOnTheScreen();
   });
 
+  it('includes the time in a document’s accessible name', async () => {
+    await renderConversation(DOCUMENT_ATTACHMENT);
+
+    const button = await screen.findByRole('button', { name: 'Shot list.pdf' });
+
+    expect(button).toHaveAccessibleName(/\d:\d\d/);
+  });
+
   it('opens a document in the system preview', async () => {
     const { capabilities } = await renderConversation(DOCUMENT_ATTACHMENT);
 
-    await pressButton(/^Open Shot list\.pdf/);
+    await pressButton(/^Shot list\.pdf/);
 
     await waitFor(() => expect(capabilities.shareSheet.previewFile).toHaveBeenCalledTimes(1));
   });
@@ -145,7 +153,7 @@ describe('a message', () => {
   it('aborts the download of a document on Cancel', async () => {
     const { capabilities } = await renderConversation(DOCUMENT_ATTACHMENT);
     const downloadStart = stallNextTransfer(capabilities.files.downloadFile);
-    await pressButton(/^Open Shot list\.pdf/);
+    await pressButton(/^Shot list\.pdf/);
     await act(() => downloadStart);
 
     await pressButton('Cancel download');
@@ -158,7 +166,7 @@ describe('a message', () => {
     const { capabilities } = await renderConversation(DOCUMENT_ATTACHMENT);
     capabilities.files.downloadFile.mockRejectedValue(new Error('connection reset'));
 
-    await pressButton(/^Open Shot list\.pdf/);
+    await pressButton(/^Shot list\.pdf/);
 
     expect(await screen.findByText(/^Can’t reach Wardroom/)).toBeOnTheScreen();
   });

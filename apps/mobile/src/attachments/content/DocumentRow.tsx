@@ -7,6 +7,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
 } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { useServices } from '../../services/context';
 import { getLongPressActionProps } from '../../shell/long-press-action';
 import { cancelDownload } from '../attachment-cache';
 import { shortenFileName } from '../file-name';
-import { formatDocumentDetails, formatFileSize, formatTransferredSize } from '../format';
+import { formatDocumentDetails, formatTransferredSize } from '../format';
 import { useDownloadProgress } from '../use-attachment-uri';
 import { useOpenAttachment } from '../use-open-attachment';
 import { CancelTransferButton } from './CancelTransferButton';
@@ -42,7 +43,7 @@ export function DocumentRow({
   const { openAttachment, isDownloading } = useOpenAttachment('previewFile');
   const downloadProgress = useDownloadProgress(attachment);
   const { name, sizeBytes } = attachment;
-  const size = formatFileSize(sizeBytes);
+  const isLargeText = useIsLargeText();
   const progress = isDownloading ? downloadProgress : uploadProgress;
 
   return (
@@ -62,14 +63,15 @@ export function DocumentRow({
         />
       )}
       <Touchable
-        aria-label={t('attachments.openDocument', { name, size })}
         aria-busy={progress !== undefined}
         onPress={progress === undefined ? () => openAttachment(attachment) : undefined}
         onLongPress={onLongPress}
         {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
         style={styles.button}
       >
-        {progress === undefined && <IconTile icon={getDocumentIcon(name)} size={TILE_SIZE} />}
+        {progress === undefined && !isLargeText && (
+          <IconTile icon={getDocumentIcon(name)} size={TILE_SIZE} />
+        )}
         <Column isFlexible>
           <Text weight="semibold" color={isOutgoing ? 'white' : 'text'}>
             {shortenFileName(name)}

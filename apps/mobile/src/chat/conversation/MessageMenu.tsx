@@ -98,11 +98,12 @@ function MenuLayer({
           <Animated.View style={[styles.picker, side, fade]}>{reactionPicker}</Animated.View>
         )}
         <View
+          aria-hidden
           onLayout={({ nativeEvent }) => liftedY.set(nativeEvent.layout.y)}
           style={[styles.bubble, { marginLeft: indent }]}
         >
           <Animated.View style={[styles.clip, lift]}>{bubble}</Animated.View>
-          <Touchable role="none" aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Touchable onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
         <Animated.View style={[styles.menu, side, { marginLeft: indent }, fade]}>
           <ScrollView alwaysBounceVertical={false}>

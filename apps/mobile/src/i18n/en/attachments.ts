@@ -9,7 +9,6 @@ export const attachments = {
   percent: '{{value}}%',
   openPhoto: 'Open photo',
   playVideo: 'Play video',
-  openDocument: 'Open {{name}}, {{size}}',
   uploading: 'Uploading',
   downloading: 'Downloading',
   cancel: { upload: 'Cancel upload', download: 'Cancel download' },
