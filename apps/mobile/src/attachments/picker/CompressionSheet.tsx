@@ -1,4 +1,4 @@
-import { Button, Column, Sheet, Text } from '@wardroom/design';
+import { Button, Sheet, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../ProgressBar';
@@ -17,12 +17,9 @@ export function CompressionSheet({ progress, onCancel }: CompressionSheetProps):
   return (
     // Only the button cancels, because that discards a recording.
     <Sheet isOpen={progress !== null} onClose={() => undefined} label={title}>
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="muted">{t('attachments.picker.compressionMessage', { count })}</Text>
-      </Column>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
       <ProgressBar label={title} fraction={fraction} />
       <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
     </Sheet>

@@ -33,8 +33,6 @@ export const attachments = {
     },
     compressionTitle_one: 'Preparing your video…',
     compressionTitle_other: 'Preparing {{count}} files…',
-    compressionMessage_one: 'Making it smaller, so that it sends faster.',
-    compressionMessage_other: 'Photos and videos are made smaller, so that they send faster.',
     notAdded: '{{size}} · Not added',
     chooseFromLibrary: 'Choose from library',
     chooseAnother: 'Choose another',
@@ -44,7 +42,7 @@ export const attachments = {
   pickerFailures: {
     cameraDenied: {
       title: 'Camera access is off',
-      message: 'Wardroom can’t use your camera. You can use your photo library instead.',
+      message: 'You can use your photo library instead.',
     },
     cameraUnavailable: {
       title: 'The camera isn’t available',

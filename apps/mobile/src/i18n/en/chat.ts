@@ -112,9 +112,8 @@ export const chat = {
       label: 'Delete for everyone',
       title_one: 'Delete this message for everyone?',
       title_other: 'Delete these {{count}} messages for everyone?',
-      message_other:
-        'They’re erased for everyone in this chat, who will see that messages were deleted.',
-      message_one: 'It’s erased for everyone in this chat. They’ll see that a message was deleted.',
+      message_other: 'Everyone in this chat will see that messages were deleted.',
+      message_one: 'Everyone in this chat will see that a message was deleted.',
     },
   },
   composer: {
