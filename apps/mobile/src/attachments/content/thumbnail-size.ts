@@ -14,8 +14,3 @@ export function getThumbnailSize({ width, height }: Pick<Attachment, 'width' | '
   const thumbnailWidth = Math.min(CONTENT_MAX_WIDTH, THUMBNAIL_MAX_HEIGHT * aspectRatio);
   return { width: Math.round(thumbnailWidth), height: Math.round(thumbnailWidth / aspectRatio) };
 }
-
-/** The width of a bubble's content, which a caption wraps to. A document takes the maximum. */
-export function getContentWidth(attachment: Pick<Attachment, 'kind' | 'width' | 'height'>): number {
-  return attachment.kind === 'document' ? CONTENT_MAX_WIDTH : getThumbnailSize(attachment).width;
-}

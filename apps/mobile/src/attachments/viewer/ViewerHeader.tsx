@@ -56,17 +56,15 @@ export function ViewerHeader({
           >
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text
-              variant="caption"
-              color="white"
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              {subtitle}
-            </Text>
-          )}
+          <Text
+            variant="caption"
+            color="white"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
         </Column>
         <IconButton
           icon={Share}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AttachmentContent } from '../../attachments/AttachmentContent';
 import type { AttachmentContentProps } from '../../attachments/content/content-props';
-import { CONTENT_MAX_WIDTH, getContentWidth } from '../../attachments/content/thumbnail-size';
+import { CONTENT_MAX_WIDTH, getThumbnailSize } from '../../attachments/content/thumbnail-size';
 import { MediaGrid } from '../../attachments/MediaGrid';
 import { getLongPressActionProps } from '../../shell/long-press-action';
 import { useStoreSelector } from '../../state/use-store-selector';
@@ -29,10 +29,11 @@ function getShownAttachment({ localAttachment, attachment }: LocalMessage): Show
   return localAttachment ?? attachment;
 }
 
+/** A caption and a quote wrap to this width. */
 export function getAttachmentWidth({ message, album }: RowContent): number | undefined {
-  if (album) return CONTENT_MAX_WIDTH;
   const attachment = getShownAttachment(message);
-  return attachment ? getContentWidth(attachment) : undefined;
+  if (!attachment) return undefined;
+  return album || !hasMedia(message) ? CONTENT_MAX_WIDTH : getThumbnailSize(attachment).width;
 }
 
 /** The mean over `messages`. Undefined unless one of them is uploading. */

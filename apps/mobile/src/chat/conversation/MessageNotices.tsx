@@ -8,18 +8,15 @@ import { useChatEngine } from '../ChatProvider';
 import { dismissChangeFailure } from '../engine/pending-changes';
 import { retryMessage } from '../engine/unsent-messages';
 import type { LocalMessage } from '../local-message';
-
-interface FailureNoticeProps {
-  failureCode: string | null;
-  /** More than one for an album. */
-  messages: LocalMessage[];
-}
+import { listRowMessages, type RowContent } from '../messages/message-items';
 
 /** The cause of a failed send, with Retry. */
-export function FailureNotice({ failureCode, messages }: FailureNoticeProps): ReactElement {
+export function FailureNotice(row: RowContent): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
   const showError = useShowError();
+  const { failureCode } = row.message;
+  const messages = listRowMessages(row);
   return (
     <InlineNotice
       color="danger"

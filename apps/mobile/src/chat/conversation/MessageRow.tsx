@@ -97,7 +97,7 @@ export function MessageRow({ conversation, handlers, ...item }: MessageRowProps)
         </View>
       )}
       {message.state === 'failed' && conversation.sendPermission !== 'removed' && (
-        <FailureNotice failureCode={message.failureCode} messages={listRowMessages(item)} />
+        <FailureNotice {...item} />
       )}
       {message.changeFailureCode !== undefined && <ChangeFailureNotice message={message} />}
     </SwipeToReply>

@@ -63,25 +63,24 @@ export async function dismissChangeFailure(
 }
 
 /** Each request is idempotent, so it is safe to repeat after a lost response. */
-function requestNextChange(
+function requestChange(
   { services: { api } }: ChatContext,
   messageId: string,
   { deletion, edit, reaction }: PendingChanges,
-): { kind: keyof PendingChanges; response: Promise<Message> } {
+): Promise<Message> {
   const params = { messageId };
-  if (deletion)
-    return { kind: 'deletion', response: api.request(deleteMessageEndpoint, { params }) };
-  if (edit)
-    return { kind: 'edit', response: api.request(editMessageEndpoint, { params, body: edit }) };
+  if (deletion) return api.request(deleteMessageEndpoint, { params });
+  if (edit) return api.request(editMessageEndpoint, { params, body: edit });
   const body = { emoji: reactionEmojiSchema.nullable().parse(reaction?.emoji) };
-  return { kind: 'reaction', response: api.request(setReactionEndpoint, { params, body }) };
+  return api.request(setReactionEndpoint, { params, body });
 }
 
 /** Sends one change. It stays pending after a transient error, and if the user has replaced it. */
 async function sendNextChange(context: ChatContext, message: LocalMessage): Promise<void> {
-  const { serverId, pendingChanges: sentChanges } = message;
-  if (!serverId || !sentChanges) return;
-  const { kind, response } = requestNextChange(context, serverId, sentChanges);
+  const { serverId, pendingChanges: sentChanges = {} } = message;
+  const kind = (['deletion', 'edit', 'reaction'] as const).find(key => sentChanges[key]);
+  if (!serverId || !kind) return;
+  const response = requestChange(context, serverId, { [kind]: sentChanges[kind] });
   const result = await response.catch((error: unknown) => {
     if (error instanceof ApiError && !isTransientErrorCode(error.code)) return error;
     throw error;
