@@ -1,7 +1,7 @@
 import type { Database } from '@nozbe/watermelondb';
 import { isBlankText } from '@wardroom/contracts/common';
 import { z } from 'zod';
-import { localAttachmentSchema, type LocalAttachment } from '../database/stored-attachment';
+import { localAttachmentSchema } from '../database/stored-attachment';
 import { readPreference, writePreference, type Preference } from '../database/preferences';
 
 const editSchema = z.object({
