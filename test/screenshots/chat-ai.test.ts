@@ -1,6 +1,6 @@
 import { createDirectChat, getComposer, openMessageMenu, postMessages } from '../e2e/support/chat';
 import { test } from '../e2e/support/fixtures';
-import { createBookClub } from '../e2e/support/groups';
+import { createUserWithContacts } from '../e2e/support/groups';
 import { captureScreen, captureWithText, openSeededPhone } from './capture';
 
 test('captures a summary and a suggested reply', async ({ openPhone }) => {
@@ -8,6 +8,10 @@ test('captures a summary and a suggested reply', async ({ openPhone }) => {
   await phone.getText('Launch crew').click();
   await phone.getButton('AI in this chat').click();
   await captureWithText(phone, 'Turn off AI', 'chat-ai-menu');
+  await phone.getButton('Turn off AI').click();
+  await captureWithText(phone, 'Turn off AI in this chat?', 'chat-ai-turn-off');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('AI in this chat').click();
   await phone.sheet.getByText('Summarise').click();
   await captureWithText(phone, 'Copy', 'chat-ai-summary');
   await phone.getButton('Draft a reply').click();
@@ -49,15 +53,8 @@ test('captures AI in a direct chat', async ({ openPhone }) => {
   await captureWithText(phone, 'Retry', 'chat-ai-offline');
 });
 
-test('captures the AI setting of a group', async ({ openPhone }) => {
-  const { kai, link } = await createBookClub();
-  const phone = await openPhone(kai, { link });
-  await phone.getButton('Group info').click();
-  await phone.app.getByRole('switch').click();
-  await captureWithText(phone, /^Only admins can turn AI/, 'chat-ai-admins-only');
-  await phone.getButton('Cancel').click();
-  await phone.getButton('Back').click();
-  await phone.getButton('Back').click();
+test('captures the AI setting of a new group', async ({ openPhone }) => {
+  const phone = await openPhone((await createUserWithContacts()).user);
   await phone.getButton('New group').click();
   await phone.app.getByRole('switch').click();
   await captureScreen(phone, 'chat-ai-new-group');

@@ -14,9 +14,9 @@ import { renderApp } from '../../../../test/app/render-app';
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
-async function openContactInfo() {
+async function openContactInfo(conversationFields) {
   const chatServer = createFakeChatServer();
-  chatServer.createConversation();
+  chatServer.createConversation(conversationFields);
   chatServer.createConversation({ kind: 'group', name: 'Family', members: [MAYA, TOMAS] });
   chatServer.createConversation({ kind: 'group', name: 'Book club', members: [MAYA, PRIYA] });
   const server = chatServer.createDeviceServer();
@@ -42,6 +42,12 @@ it('mutes for the chosen duration', async () => {
 
   await waitFor(() => expect(updatePreferences).toHaveBeenCalled());
   expect(updatePreferences.mock.lastCall[0].body).toEqual({ mutedUntil: MUTED_FOREVER });
+});
+
+it('disables the AI switch while messages disappear', async () => {
+  await openContactInfo({ expiryDays: 7 });
+
+  expect(await screen.findByRole('switch', { name: /AI in this chat/ })).toBeDisabled();
 });
 
 it("omits a blocked member's file from Photos and files", async () => {

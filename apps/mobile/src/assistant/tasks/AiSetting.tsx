@@ -24,7 +24,7 @@ export function AiSettingSheet({
   onClose,
 }: AiSettingSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { services, sync, userId } = useChatEngine();
+  const { services, sync } = useChatEngine();
   const providerName = useAiProviderName();
   const isEnabled = change === 'turnOn';
   const key = `chatAi.${change ?? 'turnOff'}` as const;
@@ -37,11 +37,6 @@ export function AiSettingSheet({
     onSuccess: onClose,
   });
 
-  function getDisabledReason(): string | undefined {
-    if (!canChangeSettings(conversation, userId)) return t('chatAi.adminsOnly');
-    return isEnabled && conversation.expiryDays ? t('errors.ai_messages_disappear') : undefined;
-  }
-
   return (
     <ConfirmMutationSheet
       isOpen={change !== null}
@@ -49,7 +44,6 @@ export function AiSettingSheet({
       title={t(`${key}.title`)}
       message={t(`${key}.message`)}
       confirmLabel={t(`${key}.action`)}
-      disabledReason={getDisabledReason()}
       mutation={mutation}
       onConfirm={() => mutation.mutate()}
       onClose={onClose}
@@ -62,6 +56,7 @@ export function AiSettingSheet({
 export function AiSwitchRow(props: {
   isOn: boolean;
   subtitle?: string;
+  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -73,11 +68,22 @@ export function AiSettingRow({
 }: {
   conversation: ConversationDetails;
 }): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useChatEngine();
   const [change, setChange] = useState<AiSettingChange | null>(null);
+
+  function getDisabledReason(): string | undefined {
+    if (!canChangeSettings(conversation, userId)) return t('chat.expiry.adminsOnly');
+    return conversation.expiryDays ? t('errors.ai_messages_disappear') : undefined;
+  }
+
+  const disabledReason = getDisabledReason();
   return (
     <>
       <AiSwitchRow
         isOn={conversation.aiEnabledAt !== null}
+        subtitle={disabledReason}
+        isDisabled={disabledReason !== undefined}
         onChange={isOn => setChange(isOn ? 'turnOn' : 'turnOff')}
       />
       <AiSettingSheet conversation={conversation} change={change} onClose={() => setChange(null)} />
