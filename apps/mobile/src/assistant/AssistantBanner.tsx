@@ -4,11 +4,10 @@ import { Banner, spacing } from '@wardroom/design';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatClockTime } from '../i18n/format-time';
+import { formatDayAndTime } from '../i18n/format-time';
 import { useNow } from '../shell/use-now';
 import { useHasAssistantHistory } from './use-assistant-conversation';
 import type { Availability } from './use-assistant-status';
@@ -47,19 +46,14 @@ export function AssistantBanner({
 
 export function LimitBanner({ resetsAt }: Pick<AssistantStatus, 'resetsAt'>): ReactElement {
   const { t } = useTranslation();
-  const now = DateTime.fromMillis(useNow(MINUTE_MS));
-  const resetTime = DateTime.fromISO(resetsAt);
-  const day = resetTime.hasSame(now, 'day') ? 'today' : 'tomorrow';
+  const time = formatDayAndTime(Date.parse(resetsAt), useNow(MINUTE_MS));
   return (
     <Banner
       isPinned
       tone="warning"
       icon={Hourglass}
       title={t('errors.assistant_limit_reached')}
-      message={t(`assistant.limitReached.${day}`, {
-        max: ASSISTANT_MESSAGES_PER_DAY,
-        time: formatClockTime(resetTime.toMillis()),
-      })}
+      message={t('assistant.limitReached', { max: ASSISTANT_MESSAGES_PER_DAY, time })}
     />
   );
 }

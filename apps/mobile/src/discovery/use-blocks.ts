@@ -21,6 +21,8 @@ import { usePreference } from '../services/use-preference';
 import { useShowError } from '../shell/use-show-error';
 import { discoveryQueryKeys, useRefreshRelationships } from './use-relationships';
 
+const CHANGE_ENDPOINTS = { block: blockUserEndpoint, unblock: unblockUserEndpoint };
+
 /** Keeps blocked users' messages collapsed after a cold start without a network. */
 const blockedUserIdsPreference: Preference<string[]> = {
   key: 'blockedUserIds',
@@ -50,37 +52,30 @@ export function useBlockedUserIds(): ReadonlySet<string> {
   );
 }
 
-function useFinishBlockChange(
-  change: 'block' | 'unblock',
-): (profile: PublicProfile) => Promise<void> {
+function useChangeBlock(
+  change: keyof typeof CHANGE_ENDPOINTS,
+  onError?: (error: Error) => void,
+): UseMutationResult<void, Error, PublicProfile> {
   const { t } = useTranslation();
-  const { queryClient } = useServices();
+  const { api, queryClient } = useServices();
   const showToast = useShowToast();
   const refreshRelationships = useRefreshRelationships();
-  return async ({ displayName }) => {
-    void refreshQueries(queryClient, discoveryQueryKeys.searches);
-    await refreshRelationships();
-    showToast(t(`discovery.${change}.done`, { name: displayName }));
-  };
+  return useMutation({
+    async mutationFn({ id: userId, displayName: name }: PublicProfile) {
+      await api.request(CHANGE_ENDPOINTS[change], { params: { userId } });
+      void refreshQueries(queryClient, discoveryQueryKeys.searches);
+      await refreshRelationships();
+      showToast(t(`discovery.${change}.done`, { name }));
+    },
+    onError,
+  });
 }
 
 export function useBlockUser(): UseMutationResult<void, Error, PublicProfile> {
-  const { api } = useServices();
-  const finishBlock = useFinishBlockChange('block');
-  return useMutation({
-    mutationFn: ({ id }: PublicProfile) =>
-      api.request(blockUserEndpoint, { params: { userId: id } }),
-    onSuccess: (_result, profile) => finishBlock(profile),
-  });
+  return useChangeBlock('block');
 }
 
 /** Shows its own failure. */
 export function useUnblockUser(): UseMutationResult<void, Error, PublicProfile> {
-  const { api } = useServices();
-  const finishUnblock = useFinishBlockChange('unblock');
-  return useMutation<void, Error, PublicProfile>({
-    mutationFn: ({ id }) => api.request(unblockUserEndpoint, { params: { userId: id } }),
-    onSuccess: (_result, profile) => finishUnblock(profile),
-    onError: useShowError(),
-  });
+  return useChangeBlock('unblock', useShowError());
 }

@@ -76,7 +76,6 @@ function LinkOwner({ owner, token }: LinkOwnerProps): ReactElement {
         <ProfileSummary
           avatar={<UserAvatar profile={owner} size={112} />}
           name={owner.displayName}
-          subtitle={isOwnLink ? undefined : t('discovery.contactLink.openedMessage')}
           bio={owner.bio}
         />
       </ScreenBody>

@@ -1,12 +1,10 @@
-import { createThemedStyles, Divider, Icon, Row, spacing, Text } from '@wardroom/design';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import { createThemedStyles, Divider, Row, spacing, Text } from '@wardroom/design';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { getTextAlignment } from '../../i18n/text-alignment';
 import { MarkdownTable } from './MarkdownTable';
 import { CodeBlock, MarkdownSpan } from './MarkdownText';
-import { joinSpans, parseMarkdown, TASK_MARKERS, type Block } from './parse-markdown';
+import { joinSpans, parseMarkdown, type Block } from './parse-markdown';
 
 interface MarkdownProps {
   text: string;
@@ -41,7 +39,11 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
             block.isQuoted && styles.quote,
           ]}
         >
-          {block.marker !== undefined && <ListMarker marker={block.marker} />}
+          {block.marker !== undefined && (
+            <Text variant="message" isTabular style={styles.marker}>
+              {block.marker}
+            </Text>
+          )}
           <View style={[styles.content, !isTextBlock(block) && styles.fullWidth]}>
             <BlockContent block={block} trailing={index === blocks.length - 1 && trailing} />
           </View>
@@ -50,28 +52,6 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
     </View>
   );
 });
-
-function ListMarker({ marker }: { marker: string }): ReactElement {
-  const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const isChecked = marker === TASK_MARKERS.checked;
-  if (isChecked || marker === TASK_MARKERS.unchecked) {
-    return (
-      <View accessible role="checkbox" aria-checked={isChecked} style={styles.checkbox}>
-        <Icon
-          glyph={isChecked ? SquareCheck : Square}
-          size={18 * fontScale}
-          color={isChecked ? 'success' : 'muted'}
-        />
-      </View>
-    );
-  }
-  return (
-    <Text variant="message" isTabular style={styles.marker}>
-      {marker}
-    </Text>
-  );
-}
 
 function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }): ReactElement {
   if (block.kind === 'rule') return <Divider />;
@@ -94,7 +74,6 @@ function BlockContent({ block, trailing }: { block: Block; trailing: ReactNode }
 
 const useStyles = createThemedStyles(colors => ({
   marker: { minWidth: LIST_INDENT, flexShrink: 0, paddingLeft: 2, paddingRight: 6 },
-  checkbox: { paddingTop: 2, paddingRight: spacing.sm },
   content: { flexShrink: 1 },
   fullWidth: { flexGrow: 1 },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.accentSecondary },

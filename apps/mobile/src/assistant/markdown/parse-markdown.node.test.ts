@@ -52,8 +52,8 @@ describe('parseMarkdown', () => {
 
 it.each([
   ['443.', '443.'],
-  ['- [x] Pack\n- [ ] Leave', '☑ Pack\n☐ Leave'],
-  ['- [x] Pack\n\n- [ ] Leave', '☑ Pack\n☐ Leave'],
+  ['- [x] Pack\n- [ ] Leave', '✓ Pack\n○ Leave'],
+  ['- [x] Pack\n\n- [ ] Leave', '✓ Pack\n○ Leave'],
   ['R&amp;D &#8212; `&amp;` &amp;lt;', 'R&D — &amp; &lt;'],
   ['2*3*4 and (a+b)**2**n', '2*3*4 and (a+b)**2**n'],
   ['See [the **docs**](https://example.com/docs).', 'See the docs (https://example.com/docs).'],

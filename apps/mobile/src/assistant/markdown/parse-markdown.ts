@@ -31,8 +31,6 @@ export type Block = BlockContent & {
   isQuoted?: boolean;
 };
 
-export const TASK_MARKERS = { checked: '☑', unchecked: '☐' };
-
 export function joinSpans(spans: Span[]): string {
   return spans.map(span => span.text).join('');
 }
@@ -75,7 +73,7 @@ function parseBlocks(tokens: Token[], listDepth: number): Block[] {
 
 function getMarker({ task, checked }: Tokens.ListItem, listMarker: string): string {
   if (!task) return listMarker;
-  return checked ? TASK_MARKERS.checked : TASK_MARKERS.unchecked;
+  return checked ? '✓' : '○';
 }
 
 function parseList({ items, start }: Tokens.List, listDepth: number): Block[] {

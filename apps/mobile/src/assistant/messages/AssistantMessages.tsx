@@ -1,10 +1,15 @@
+import { MenuSheet, type MenuItem } from '@wardroom/design';
+import Copy from 'lucide-react-native/icons/copy';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LatestMessageList, type LocalMessage } from '../../chat';
+import { useReportMessage } from '../../discovery/person/ReportSheet';
+import { useCopyText } from '../../shell/use-copy-text';
+import { getFirstLine, getPlainText } from '../markdown/plain-text';
 import type { AskAssistant } from '../use-ask-assistant';
 import { useAssistantConversation, useHasAssistantHistory } from '../use-assistant-conversation';
 import type { Availability } from '../use-assistant-status';
 import { AssistantEmptyState } from './AssistantEmptyState';
-import { AssistantMessageMenu } from './AssistantMessageMenu';
 import { AssistantMessageRow } from './AssistantMessageRow';
 import { LastReplyNotice } from './ReplyNotice';
 import { useExchangeMessages } from './use-exchange-messages';
@@ -21,6 +26,9 @@ export function AssistantMessages({
   activeClientId,
   onAsk,
 }: AssistantMessagesProps): ReactElement {
+  const { t } = useTranslation();
+  const copyText = useCopyText();
+  const { getReportItem, reportSheet } = useReportMessage();
   const conversationId = useAssistantConversation(({ id }) => id);
   const hasHistory = useHasAssistantHistory();
   const exchangeMessages = useExchangeMessages(activeClientId);
@@ -35,6 +43,14 @@ export function AssistantMessages({
     <LastReplyNotice messages={messages} canAsk={availability === 'available'} onAsk={onAsk} />
   );
 
+  function createMenuItems(message: LocalMessage): (MenuItem | false)[] {
+    const text = getPlainText(message);
+    return [
+      { label: t('chat.actions.copy'), icon: Copy, onPress: () => copyText(text) },
+      getReportItem(message, text),
+    ];
+  }
+
   if (!hasHistory && exchangeMessages.length === 0)
     return <AssistantEmptyState availability={availability} onAsk={onAsk} />;
   return (
@@ -45,10 +61,13 @@ export function AssistantMessages({
         renderMessage={renderMessage}
         renderFooter={activeClientId ? undefined : renderNotice}
       />
-      <AssistantMessageMenu
-        message={selectedMessage}
+      <MenuSheet
+        isOpen={selectedMessage !== undefined}
+        title={selectedMessage ? getFirstLine(selectedMessage) : ''}
+        items={selectedMessage ? createMenuItems(selectedMessage) : []}
         onClose={() => setSelectedMessage(undefined)}
       />
+      {reportSheet}
     </>
   );
 }

@@ -46,7 +46,8 @@ export function ConversationList({
   const { clock, playHaptic } = engine.services.capabilities;
   const drafts = useDrafts();
   const conversations = useStore(engine.conversations)?.filter(isListedConversation);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [menu, setMenu] = useState({ conversationId: '', isOpen: false });
+  const menuConversation = conversations?.find(({ id }) => id === menu.conversationId);
   const rows = (conversations ?? [])
     .filter(conversation => isArchivedConversation(conversation, clock.now()) === isArchive)
     .sort((left, right) => Number(right.isPinned) - Number(left.isPinned));
@@ -55,11 +56,10 @@ export function ConversationList({
   const openMenu = useCallback(
     (conversationId: string) => {
       playHaptic('impact');
-      setSelectedId(conversationId);
+      setMenu({ conversationId, isOpen: true });
     },
     [playHaptic],
   );
-  const closeMenu = useCallback(() => setSelectedId(null), []);
   const renderItem = useCallback(
     ({ item }: { item: LocalConversation }) => (
       <ConversationRow conversation={item} draft={drafts?.[item.id]} onOpenMenu={openMenu} />
@@ -93,10 +93,14 @@ export function ConversationList({
           refreshControl={refreshControl}
         />
       )}
-      <ConversationMenu
-        conversation={conversations.find(({ id }) => id === selectedId) ?? null}
-        onClose={closeMenu}
-      />
+      {menuConversation && (
+        <ConversationMenu
+          key={menuConversation.id}
+          conversation={menuConversation}
+          isOpen={menu.isOpen}
+          onClose={() => setMenu({ ...menu, isOpen: false })}
+        />
+      )}
     </>
   );
 }

@@ -2,22 +2,21 @@ import { isMuted, MUTED_FOREVER, type ConversationPreferences } from '@wardroom/
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { Banner } from '@wardroom/design';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatRelativeTime } from '../../i18n/format-time';
 import { useNow } from '../../shell/use-now';
 
 interface MuteBannerProps {
   preferences: ConversationPreferences;
 }
 
-const END_TIME_FORMAT = { ...DateTime.DATETIME_MED_WITH_WEEKDAY, year: undefined };
-
 export function MuteBanner({ preferences }: MuteBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { mutedUntil } = preferences;
-  if (!isMuted(preferences, useNow(MINUTE_MS)) || !mutedUntil) return null;
-  const time = DateTime.fromISO(mutedUntil).toLocaleString(END_TIME_FORMAT);
+  const nowMs = useNow(MINUTE_MS);
+  if (!isMuted(preferences, nowMs) || !mutedUntil) return null;
+  const time = formatRelativeTime(Date.parse(mutedUntil), nowMs);
   const message =
     mutedUntil === MUTED_FOREVER
       ? t('conversations.mute.always')

@@ -59,26 +59,17 @@ export function MessageResultRow({
       </PreviewRow>
     );
   }
-  if (isTitledBySender && sender) {
-    return (
-      <PreviewRow
-        {...rowProps}
-        leading={<UserAvatar profile={sender} size={ROW_AVATAR_SIZE} />}
-        title={senderName}
-      >
-        <PreviewText lineCount={2}>{text}</PreviewText>
-      </PreviewRow>
+  const avatar =
+    isTitledBySender && sender ? (
+      <UserAvatar profile={sender} size={ROW_AVATAR_SIZE} />
+    ) : (
+      <ConversationAvatar conversation={conversation} size={ROW_AVATAR_SIZE} />
     );
-  }
+  const title = isTitledBySender ? senderName : getConversationTitle(conversation, userId);
   return (
-    <PreviewRow
-      {...rowProps}
-      leading={<ConversationAvatar conversation={conversation} size={ROW_AVATAR_SIZE} />}
-      title={getConversationTitle(conversation, userId)}
-    >
+    <PreviewRow {...rowProps} leading={avatar} title={title}>
       <PreviewText lineCount={2}>
-        {(conversation.kind === 'group' || senderId === userId) &&
-          t('chat.preview.withSender', { sender: senderName, text: '' })}
+        {title !== senderName && t('chat.preview.withSender', { sender: senderName, text: '' })}
         {text}
       </PreviewText>
     </PreviewRow>

@@ -14,10 +14,7 @@ export const assistant = {
     limitReached: 'Limit reached',
     unavailable: 'Not available',
   },
-  limitReached: {
-    today: 'Your {{max}} messages reset today at {{time}}.',
-    tomorrow: 'Your {{max}} messages reset tomorrow at {{time}}.',
-  },
+  limitReached: 'Your {{max}} messages reset {{time}}.',
   unavailable: {
     title: 'The assistant is unavailable',
     message: 'No AI model is connected. Whoever runs your Wardroom server can add one.',
@@ -59,7 +56,6 @@ export const assistant = {
 export const chatAi = {
   title: 'AI in this chat',
   menuMessage: 'Only you see the results. To translate a message, touch and hold it.',
-  adminsOnly: 'Only admins can turn AI on or off.',
   newGroupNotice:
     'Messages go to {{providerName}} when a member asks for a summary, reply or translation.',
   draftReplaced: 'Draft replaced',

@@ -47,7 +47,6 @@ export const discovery = {
       done: 'Link reset',
     },
     openedTitle: 'Contact link',
-    openedMessage: 'Shared their contact link with you',
     invalidTitle: 'Link no longer valid',
     ownLink: 'This is your own link. Share it with someone you’d like to chat with.',
   },

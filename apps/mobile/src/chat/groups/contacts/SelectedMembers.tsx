@@ -2,7 +2,6 @@ import type { PublicProfile } from '@wardroom/contracts/common';
 import {
   createThemedStyles,
   Icon,
-  MAX_COMPACT_FONT_SCALE,
   PillRow,
   radius,
   spacing,
@@ -37,13 +36,7 @@ export function SelectedMembers({ members, onDeselect }: SelectedMembersProps): 
           style={styles.member}
         >
           <UserAvatar profile={member} size={28} />
-          <Text
-            variant="caption"
-            weight="semibold"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.name}
-          >
+          <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.name}>
             {getDisplayName(member)}
           </Text>
           <Icon glyph={X} size={14} color="muted" />

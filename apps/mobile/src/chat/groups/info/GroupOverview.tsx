@@ -1,4 +1,4 @@
-import type { ConversationMember } from '@wardroom/contracts/chat';
+import { canChangeSettings, type ConversationMember } from '@wardroom/contracts/chat';
 import { spacing, Text } from '@wardroom/design';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,8 +39,7 @@ export function GroupOverview({ group, children }: GroupOverviewProps): ReactEle
   const members = useMemo(() => sortMembers(group.members, userId), [group.members, userId]);
   const { mutate: setPhoto } = useSetGroupPhoto(group.id);
   const name = getConversationTitle(group, userId);
-  const isAdmin = members.some(({ id, role }) => id === userId && role === 'admin');
-  const canManage = isAdmin && !group.teamId;
+  const canManage = canChangeSettings(group, userId) && !group.teamId;
 
   return (
     <>
