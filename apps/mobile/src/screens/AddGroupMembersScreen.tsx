@@ -30,6 +30,7 @@ export function AddGroupMembersScreen({ route }: ScreenProps<'AddGroupMembers'>)
   const submitForm = form.handleSubmit(({ members }) => addMembers.mutate(members));
   if (!group) return <ConversationFallback conversationId={conversationId} />;
 
+  const memberIds = group.members.map(({ id }) => id);
   return (
     <Screen>
       <ScreenHeader title={t('groups.add.title')} subtitle={group.name ?? undefined} />
@@ -38,8 +39,9 @@ export function AddGroupMembersScreen({ route }: ScreenProps<'AddGroupMembers'>)
           members={field.value}
           onChangeMembers={field.onChange}
           emptyAction={<InviteTeamButton />}
-          excludedIds={group.members.map(({ id }) => id)}
-          maxCount={GROUP_MAX_MEMBER_COUNT - group.members.length}
+          // A sync can precede the response, so those who are being added stay listed.
+          excludedIds={memberIds.filter(id => !addMembers.variables?.includes(id))}
+          maxCount={GROUP_MAX_MEMBER_COUNT - memberIds.length}
           error={
             fieldState.error
               ? t('groups.picker.required')

@@ -249,6 +249,21 @@ describe('Group info', () => {
     expect(handler.mock.lastCall[0].body).toEqual({ memberIds: [PRIYA.id] });
   });
 
+  it('keeps an added contact listed when the sync precedes the response', async () => {
+    const { server, group } = await openGroupInfo();
+    deferResponse(server, addGroupMembersEndpoint);
+    await pressButton('Add members');
+    await toggleContact(PRIYA);
+    await pressButton('Add 1 member');
+    const members = [...group.members, { ...PRIYA, role: 'member' }];
+    Object.assign(group, { members, name: 'Cousins', detailsHash: 'changed' });
+
+    server.sendEvent({ type: 'conversation.updated', conversationId: group.id });
+
+    await screen.findByText('Cousins');
+    expect(await findCheckbox(PRIYA)).toBeChecked();
+  });
+
   it('stops the selection at 256 members', async () => {
     const members = [MAYA, ...createMembers(GROUP_MAX_MEMBER_COUNT - 2)];
     await openGroupInfo({ members });
