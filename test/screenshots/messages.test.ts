@@ -133,7 +133,7 @@ test('captures disappearing messages', async ({ openPhone }) => {
   await captureWithText(phone, '7 days', 'messages-expiry-row');
   await phone.getButton('Back').click();
   await sendMessage(phone, 'The door code is 4821');
-  await captureWithText(phone, /disappear after 7 days/, 'messages-expiry');
+  await captureWithText(phone, /disappear after 7\sdays/, 'messages-expiry');
 });
 
 test('captures a late edit, a failed catch-up and a removal with an unsent message', async ({

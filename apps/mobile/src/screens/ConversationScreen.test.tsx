@@ -595,6 +595,18 @@ describe('long press', () => {
     expect(await screen.findByText(/within 15 minutes/)).toBeOnTheScreen();
   });
 
+  it('shows a deletion without a response as unconfirmed', async () => {
+    const { user, server } = await openConversation({ messages: [[MAYA, 'hello']] });
+    server.handleRequest(deleteMessageEndpoint, () =>
+      Promise.reject(new Error('connection reset')),
+    );
+    await openMessageMenu('hello');
+
+    await confirmAction(user, 'Delete for everyone');
+
+    expect(await screen.findByText(/^Wardroom didn’t confirm/)).toBeOnTheScreen();
+  });
+
   /** The menu item and the confirmation's button share `label`, so the menu has to close first. */
   async function confirmAction(user, label) {
     await user.press(getButton(label));
