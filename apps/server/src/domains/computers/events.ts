@@ -6,11 +6,11 @@ import type {
 } from '@wardroom/contracts/computers';
 import { eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
-import { mapBatches } from '../../infrastructure/batches';
 import type { Executor } from '../../infrastructure/database/connection';
 import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
 import {
   publishToTopic,
+  splitIds,
   subscribeToTopic,
   type Subscription,
 } from '../../infrastructure/realtime/topics';
@@ -24,9 +24,6 @@ import { alerts, computers } from './tables';
 
 type AlertEvent = AlertRaisedEvent | AlertUpdatedEvent;
 
-/** Keeps a notification under PostgreSQL's 8,000-byte limit. */
-const COMPUTER_IDS_PER_NOTIFICATION = 150;
-
 const computerUpdateTopic = {
   channel: 'computer_updated',
   payloadSchema: z.object({ teamId: z.string(), computerIds: z.array(z.string()) }),
@@ -38,14 +35,13 @@ const alertTopic = {
 };
 
 /** Sends the team one `computer.updated` for each computer. */
-export async function publishComputerUpdates(
+export function publishComputerUpdates(
   executor: Executor,
   teamId: string,
   computerIds: string[],
 ): Promise<void> {
-  await mapBatches(computerIds, COMPUTER_IDS_PER_NOTIFICATION, batch =>
-    publishToTopic(executor, computerUpdateTopic, { teamId, computerIds: batch }),
-  );
+  const payloads = splitIds(computerIds).map(chunk => ({ teamId, computerIds: chunk }));
+  return publishToTopic(executor, computerUpdateTopic, ...payloads);
 }
 
 export function publishAlerts(

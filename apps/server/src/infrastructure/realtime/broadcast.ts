@@ -2,10 +2,7 @@ import { SOCKET_CLOSE_CODES, type SocketEvent } from '@wardroom/contracts/common
 import { z } from 'zod';
 import type { Executor } from '../database/connection';
 import type { ConnectionRegistry } from './connection-registry';
-import { publishToTopic, subscribeToTopic, type Subscription } from './topics';
-
-/** Keeps a notification under PostgreSQL's 8,000-byte limit. */
-const USER_IDS_PER_NOTIFICATION = 150;
+import { publishToTopic, splitIds, subscribeToTopic, type Subscription } from './topics';
 
 interface Broadcast<Event = SocketEvent> {
   userIds: string[];
@@ -25,23 +22,15 @@ const revocationTopic = {
   payloadSchema: z.object({ userId: z.string(), authSessionId: z.string() }),
 };
 
-export function splitUserIds(userIds: string[]): string[][] {
-  const chunks = [];
-  for (let offset = 0; offset < userIds.length; offset += USER_IDS_PER_NOTIFICATION)
-    chunks.push(userIds.slice(offset, offset + USER_IDS_PER_NOTIFICATION));
-  return chunks;
-}
-
-function splitBroadcast({ userIds, event }: Broadcast): Broadcast[] {
-  return splitUserIds(userIds).map(chunk => ({ userIds: chunk, event }));
-}
-
 /** Sends events that hold only ids to their users' sockets on every server instance. */
 export function broadcastEvents<Event extends SocketEvent>(
   executor: Executor,
   broadcasts: Broadcast<Event>[],
 ): Promise<void> {
-  return publishToTopic<Broadcast>(executor, userEventTopic, ...broadcasts.flatMap(splitBroadcast));
+  const payloads = broadcasts.flatMap(({ userIds, event }) =>
+    splitIds(userIds).map(chunk => ({ userIds: chunk, event })),
+  );
+  return publishToTopic<Broadcast>(executor, userEventTopic, ...payloads);
 }
 
 export function broadcastEvent<Event extends SocketEvent>(

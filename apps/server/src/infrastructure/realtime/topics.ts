@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Executor } from '../database/connection';
 
+const IDS_PER_NOTIFICATION = 150;
+
 /** A PostgreSQL NOTIFY channel. Payloads hold ids and no content, and stay under 8,000 bytes. */
 export interface Topic<Payload> {
   channel: string;
@@ -11,6 +13,14 @@ export interface Topic<Payload> {
 export interface Subscription {
   channel: string;
   handleNotification(payload: unknown): void | Promise<void>;
+}
+
+/** Returns chunks of `ids` that each fit in one payload. */
+export function splitIds(ids: string[]): string[][] {
+  const chunks = [];
+  for (let offset = 0; offset < ids.length; offset += IDS_PER_NOTIFICATION)
+    chunks.push(ids.slice(offset, offset + IDS_PER_NOTIFICATION));
+  return chunks;
 }
 
 /** Reaches every server instance, this one included. In a transaction, it is sent on commit. */

@@ -3,9 +3,9 @@ import type { Message } from '@wardroom/contracts/chat';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { splitUserIds } from '../../../infrastructure/realtime/broadcast';
 import {
   publishToTopic,
+  splitIds,
   subscribeToTopic,
   type Subscription,
 } from '../../../infrastructure/realtime/topics';
@@ -65,7 +65,7 @@ export async function publishMessageChange(
     .select({ id: memberships.userId })
     .from(memberships)
     .innerJoin(messages, and(eq(messages.id, id), matchSyncedMessages(memberships)));
-  const notifications = splitUserIds(recipients.map(recipient => recipient.id)).map(userIds => ({
+  const notifications = splitIds(recipients.map(recipient => recipient.id)).map(userIds => ({
     changes: [{ id, userIds }],
     isUpdate,
   }));
