@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { setTimeout as waitForDelay } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_PENDING_REQUESTS_PER_USER, SECOND_MS } from '@wardroom/contracts/common';
 import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -54,7 +54,7 @@ export class RequestLimiter {
     try {
       const { response } = await queue.runInSlot(async () => {
         if (queue.runInSlot.pendingCount > MAX_UNPACED_QUEUE_LENGTH)
-          await waitForDelay((CONCURRENCY_PER_KEY * SECOND_MS) / this.requestsPerSecond);
+          await sleep((CONCURRENCY_PER_KEY * SECOND_MS) / this.requestsPerSecond);
         const response = handleRequest();
         await waitWithTimeout(response, SLOT_TIMEOUT_MS);
         // In an object, so that the slot does not wait for the promise.
@@ -79,6 +79,6 @@ export class RequestLimiter {
 
 /** The random delay keeps a client that retries at once from occupying the event loop. */
 async function rejectRequest(message: string): Promise<never> {
-  await waitForDelay(randomInt(MAX_REJECTION_DELAY_MS));
+  await sleep(randomInt(MAX_REJECTION_DELAY_MS));
   throw new AppError('rate_limited', message, { retryAfterSeconds: 1 });
 }
