@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { requireViewAccess, type ComputerAccess, type ComputerRequest } from './computer-rows';
 import { loadComputer } from './computer-views';
 import { publishComputerUpdates } from './events';
-import { computerEvents, computers, type ComputerRow } from './tables';
+import { computerEvents, computers, providerLinks, type ComputerRow } from './tables';
 
 /** Every change to a computer, or to its actions, reservation or schedule, holds its row's lock. */
 export interface LockedComputer {
@@ -24,6 +24,13 @@ export function runWithComputerLock<Result>(
   operation: (locked: LockedComputer) => Promise<Result>,
 ): Promise<Result | undefined> {
   return context.database.transaction(async transaction => {
+    // An alert's foreign key needs this lock, and a link's deletion locks it before its computers.
+    await transaction
+      .select({ id: providerLinks.id })
+      .from(providerLinks)
+      .innerJoin(computers, eq(computers.linkId, providerLinks.id))
+      .where(eq(computers.id, computerId))
+      .for('key share', { of: providerLinks });
     const [computer] = await transaction
       .select()
       .from(computers)

@@ -6,7 +6,7 @@ import {
   removeProviderLinkEndpoint,
 } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   createComputersTeam,
   createLinkedTeam,
@@ -14,12 +14,15 @@ import {
 } from '../../../../../../test/factories/computers';
 import { startFakeProxmox } from '../../../../../../test/fakes/proxmox-server';
 import { startTestProvider } from '../../../../../../test/fakes/test-provider';
+import { countBlockedQueries } from '../../../../../../test/server/blocked-queries';
 import {
   advanceAndRunJobs,
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
 import { auditEvents } from '../../../infrastructure/audit/tables';
 import { createLogger } from '../../../infrastructure/logger';
+import { raiseScheduleAlert } from '../alerts/raise-alert';
+import { runWithComputerLock } from '../locked-computer';
 import { providerLinks } from '../tables';
 import { updateLink } from './link-rows';
 
@@ -262,6 +265,21 @@ describe('removing', () => {
     await removeLink(team);
 
     expect(await team.listComputers()).toMatchObject({ links: [], computers: [] });
+  });
+
+  it("waits for an alert that is raised under a computer's lock, without a deadlock", async () => {
+    const { team } = await createLinkedTeam(server);
+    const { id } = await team.getComputer('render-02');
+    let removal;
+
+    await runWithComputerLock(server.context, id, async locked => {
+      removal = removeLink(team);
+      await vi.waitUntil(() => countBlockedQueries(server.database), 10_000);
+      await raiseScheduleAlert(locked, 'start');
+    });
+    await removal;
+
+    expect((await team.listComputers()).links).toEqual([]);
   });
 
   it('returns 403 for an admin', async () => {
