@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { DAY_MS, idSchema } from '@wardroom/contracts/common';
 import {
   REPORTED_TEXT_RETENTION_MS,
@@ -35,6 +36,7 @@ interface NewReport extends ReportDetails {
   messageText?: string;
 }
 
+/** A repeat with the same `id` replaces the report and e-mails it again, unless it is unchanged. */
 export async function storeReport(
   { database, clock, keyring }: ServerContext,
   reporterId: string,
@@ -49,6 +51,12 @@ export async function storeReport(
     else if (!(await lockUserPair(transaction, reporterId, reportedId)))
       throw new AppError('not_found', `user ${reportedId} does not exist`);
 
+    const isOwnReport = and(eq(reports.id, id), eq(reports.reporterId, reporterId));
+    const [stored] = await transaction.select().from(reports).where(isOwnReport);
+    const texts = { comment: comment || null, messageText: messageText || null };
+    const hasSameTexts = stored && isDeepStrictEqual(decryptReportTexts(keyring, stored), texts);
+    if (hasSameTexts && stored.reason === fields.reason) return;
+
     const report = {
       ...fields,
       encryptedComment: encryptField(comment),
@@ -57,11 +65,7 @@ export async function storeReport(
     const { rowCount } = await transaction
       .insert(reports)
       .values({ ...report, id, reporterId, createdAt: now })
-      .onConflictDoUpdate({
-        target: reports.id,
-        set: report,
-        setWhere: eq(reports.reporterId, reporterId),
-      });
+      .onConflictDoUpdate({ target: reports.id, set: report, setWhere: isOwnReport });
     if (rowCount === 0) throw new AppError('not_found', `report ${id} is another user's`);
     const limit = { key: `reports:${reporterId}`, maxCount: REPORTS_PER_DAY, windowMs: DAY_MS };
     await enforceRateLimit(transaction, limit, now);
