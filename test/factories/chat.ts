@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addGroupMembersEndpoint,
   createGroupEndpoint,
   getConversationEndpoint,
   listChangesEndpoint,
   listMessagesEndpoint,
   openDirectConversationEndpoint,
+  removeGroupMemberEndpoint,
 } from '@wardroom/contracts/chat';
 import { createMessageSender } from '@wardroom/server/domains/chat/messages/sending';
 import { ConnectionRegistry } from '@wardroom/server/infrastructure/realtime/connection-registry';
@@ -32,6 +34,19 @@ export async function createGroup(server) {
   const body = { name: 'Test Group', memberIds: [member.id] };
   const { id } = await admin.request(createGroupEndpoint, { body });
   return { admin, member, contact, conversationId: id };
+}
+
+export function addGroupMember(admin, conversationId, user) {
+  const input = { params: { conversationId }, body: { memberIds: [user.id] } };
+  return admin.request(addGroupMembersEndpoint, input);
+}
+
+export function removeGroupMember(caller, conversationId, user) {
+  return caller.request(removeGroupMemberEndpoint, { params: { conversationId, userId: user.id } });
+}
+
+export function leaveGroup(user, conversationId) {
+  return removeGroupMember(user, conversationId, user);
 }
 
 export function buildSendEvent(conversationId, fields = {}) {

@@ -1,10 +1,6 @@
-import {
-  addGroupAdminEndpoint,
-  createGroupEndpoint,
-  removeGroupMemberEndpoint,
-} from '@wardroom/contracts/chat';
+import { addGroupAdminEndpoint, createGroupEndpoint } from '@wardroom/contracts/chat';
 import { removeTeamMemberEndpoint } from '@wardroom/contracts/teams';
-import { storeDocument, storeMessage } from '../../../factories/chat';
+import { removeGroupMember, storeDocument, storeMessage } from '../../../factories/chat';
 import { createTeam } from '../../../factories/teams';
 import { createFakeAiClient } from '../../../fakes/ai-client';
 import { setUpComputersServer } from '../../computers-server';
@@ -42,9 +38,7 @@ export async function createScenario(server) {
   const { id: attachmentId } = await storeDocument(server, member);
   const { id: messageId } = await storeMessage(server, member, conversationId, { attachmentId });
 
-  await owner.request(removeGroupMemberEndpoint, {
-    params: { conversationId, userId: removed.id },
-  });
+  await removeGroupMember(owner, conversationId, removed);
   await owner.request(removeTeamMemberEndpoint, { params: { teamId, memberId: removed.id } });
 
   const ids = { teamId, conversationId, messageId, attachmentId };

@@ -2,11 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { SIGNED_URL_LIFETIME_MS } from '@wardroom/contracts/attachments';
-import {
-  addGroupMembersEndpoint,
-  deleteMessageEndpoint,
-  removeGroupMemberEndpoint,
-} from '@wardroom/contracts/chat';
+import { deleteMessageEndpoint } from '@wardroom/contracts/chat';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
@@ -18,7 +14,12 @@ import {
   uploadAttachedImage,
   uploadFile,
 } from '../../../../../test/factories/attachments';
-import { createGroup, storeMessage } from '../../../../../test/factories/chat';
+import {
+  addGroupMember,
+  createGroup,
+  removeGroupMember,
+  storeMessage,
+} from '../../../../../test/factories/chat';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { auditEvents } from '../../infrastructure/audit/tables';
 import { createLogger } from '../../infrastructure/logger';
@@ -57,19 +58,14 @@ describe('access', () => {
 
   it('rejects a removed member', async () => {
     const { admin, member, conversationId, attachmentId } = await sendFileToGroup();
-    await admin.request(removeGroupMemberEndpoint, {
-      params: { conversationId, userId: member.id },
-    });
+    await removeGroupMember(admin, conversationId, member);
 
     await expect(requestLink(member, attachmentId)).rejects.toMatchObject({ status: 404 });
   });
 
   it('rejects a member who joined after the message', async () => {
     const { admin, contact, conversationId, attachmentId } = await sendFileToGroup();
-    await admin.request(addGroupMembersEndpoint, {
-      params: { conversationId },
-      body: { memberIds: [contact.id] },
-    });
+    await addGroupMember(admin, conversationId, contact);
 
     await expect(requestLink(contact, attachmentId)).rejects.toMatchObject({ status: 404 });
   });
@@ -142,9 +138,7 @@ describe('signed link', () => {
     const { admin, member, conversationId, attachmentId } = await sendFileToGroup();
     const { url } = await requestLink(member, attachmentId);
 
-    await admin.request(removeGroupMemberEndpoint, {
-      params: { conversationId, userId: member.id },
-    });
+    await removeGroupMember(admin, conversationId, member);
 
     expect(await fetchStatus(url)).toBe(404);
   });

@@ -99,12 +99,12 @@ describe('retention', () => {
   it('keeps an old auth session that has been refreshed', async () => {
     const firstTokens = await signInByEmail(server);
     server.clock.advanceTime(20 * DAY_MS);
-    const second = await exchangeToken(server, firstTokens);
+    const latestTokens = await exchangeToken(server, firstTokens);
     server.clock.advanceTime(20 * DAY_MS);
 
     await deleteExpiredAuthData(server.context);
 
-    expect(await getAccessStatus(server, await exchangeToken(server, second))).toBe(200);
+    expect(await getAccessStatus(server, await exchangeToken(server, latestTokens))).toBe(200);
   });
 
   it('deletes an unused code after a day', async () => {

@@ -123,11 +123,16 @@ describe('rate limits', () => {
     ['203.0.113.1', '203.0.113.2', 204],
     ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
     ['2001:db8:0:1::1', '2001:db8:0:2::1', 204],
-  ])('after %s reaches its limit, responds to %s with %i', async (first, second, expected) => {
-    await Promise.all(Array.from({ length: CODES_PER_CLIENT }, () => sendCodeFrom(first)));
+  ])(
+    'after %s reaches its limit, responds to %s with %i',
+    async (limitedAddress, address, expected) => {
+      await Promise.all(
+        Array.from({ length: CODES_PER_CLIENT }, () => sendCodeFrom(limitedAddress)),
+      );
 
-    expect(await sendCodeFrom(second)).toBe(expected);
-  });
+      expect(await sendCodeFrom(address)).toBe(expected);
+    },
+  );
 
   it("limits one client's guesses across addresses", async () => {
     for (let count = 0; count < CODES_PER_CLIENT; count++)

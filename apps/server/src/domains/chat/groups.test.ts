@@ -14,12 +14,14 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { uploadAvatar } from '../../../../../test/factories/account';
 import {
+  addGroupMember,
   createDirectConversation,
   createGroup,
   fetchBodies,
   fetchChanges,
   fetchConversation,
   fetchHistory,
+  removeGroupMember,
   storeDocument,
   storeMessage,
 } from '../../../../../test/factories/chat';
@@ -31,15 +33,6 @@ import { loadAttachments } from '../attachments/attachments';
 import { conversations, messages } from './tables';
 
 const server = await setUpTestServer();
-
-function addMember(admin, conversationId, user) {
-  const input = { params: { conversationId }, body: { memberIds: [user.id] } };
-  return admin.request(addGroupMembersEndpoint, input);
-}
-
-function removeMember(caller, conversationId, user) {
-  return caller.request(removeGroupMemberEndpoint, { params: { conversationId, userId: user.id } });
-}
 
 async function fetchRoles(user, conversationId) {
   const { members } = await fetchConversation(user, conversationId);
@@ -121,7 +114,7 @@ describe('adding members', () => {
     const { admin, contact, conversationId } = await createGroup(server);
     await storeMessage(server, admin, conversationId, { body: 'before' });
 
-    await addMember(admin, conversationId, contact);
+    await addGroupMember(admin, conversationId, contact);
     await storeMessage(server, admin, conversationId, { body: 'after' });
 
     expect(await fetchBodies(contact, conversationId)).toEqual(['A member joined', 'after']);
@@ -135,7 +128,7 @@ describe('adding members', () => {
     const { admin, member, conversationId } = await createGroup(server);
     const conversation = await fetchConversation(member, conversationId);
 
-    await addMember(admin, conversationId, member);
+    await addGroupMember(admin, conversationId, member);
 
     expect(await fetchConversation(member, conversationId)).toEqual(conversation);
   });
@@ -144,7 +137,7 @@ describe('adding members', () => {
     const { admin, contact, conversationId } = await createGroup(server);
     await createBlock(server, contact, admin);
 
-    await expect(addMember(admin, conversationId, contact)).rejects.toMatchObject({
+    await expect(addGroupMember(admin, conversationId, contact)).rejects.toMatchObject({
       code: 'not_a_contact',
     });
   });
@@ -160,7 +153,7 @@ describe('adding members', () => {
     const body = { name: 'Everyone', memberIds: teammates.map(({ id }) => id) };
     const group = await admin.request(createGroupEndpoint, { body });
 
-    await expect(addMember(admin, group.id, lastTeammate)).rejects.toMatchObject({
+    await expect(addGroupMember(admin, group.id, lastTeammate)).rejects.toMatchObject({
       code: 'group_full',
     });
   });
@@ -211,13 +204,13 @@ describe('system messages', () => {
   it('name who added, removed, renamed and left', async () => {
     const { admin, member, contact, conversationId } = await createGroup(server);
 
-    await addMember(admin, conversationId, contact);
-    await removeMember(admin, conversationId, contact);
+    await addGroupMember(admin, conversationId, contact);
+    await removeGroupMember(admin, conversationId, contact);
     await admin.request(renameGroupEndpoint, {
       params: { conversationId },
       body: { name: 'Crew' },
     });
-    await removeMember(admin, conversationId, admin);
+    await removeGroupMember(admin, conversationId, admin);
 
     expect(await fetchEvents(member, conversationId)).toEqual([
       { kind: 'members_added', actorId: admin.id, userIds: [contact.id] },
@@ -230,7 +223,7 @@ describe('system messages', () => {
   it('raise no unread count', async () => {
     const { admin, member, contact, conversationId } = await createGroup(server);
 
-    await addMember(admin, conversationId, contact);
+    await addGroupMember(admin, conversationId, contact);
 
     expect((await fetchConversation(member, conversationId)).unreadCount).toBe(0);
   });
@@ -241,7 +234,7 @@ describe('system messages', () => {
   ])('set lastMessageSender to the member who %s', async (_description, callerRole) => {
     const group = await createGroup(server);
 
-    await removeMember(group[callerRole], group.conversationId, group.member);
+    await removeGroupMember(group[callerRole], group.conversationId, group.member);
 
     const { lastMessageSender } = await fetchConversation(group.admin, group.conversationId);
     expect(lastMessageSender.displayName).toBe('Member');
@@ -250,7 +243,7 @@ describe('system messages', () => {
   it("come with a removed member's profile", async () => {
     const { admin, member, conversationId } = await createGroup(server);
 
-    await removeMember(admin, conversationId, member);
+    await removeGroupMember(admin, conversationId, member);
 
     const { senders } = await fetchHistory(admin, conversationId);
     expect(senders.map(({ displayName }) => displayName).sort()).toEqual(['Admin', 'Member']);
@@ -294,9 +287,9 @@ describe('the photo', () => {
 describe('leaving and removal', () => {
   it('succeeds without a second system message when a removal is repeated', async () => {
     const { admin, member, conversationId } = await createGroup(server);
-    await removeMember(admin, conversationId, member);
+    await removeGroupMember(admin, conversationId, member);
 
-    await removeMember(admin, conversationId, member);
+    await removeGroupMember(admin, conversationId, member);
 
     expect(await fetchBodies(admin, conversationId)).toEqual(['A member was removed']);
   });
@@ -305,7 +298,7 @@ describe('leaving and removal', () => {
     const { admin, member, conversationId } = await createGroup(server);
     const socket = await member.connectSocket();
 
-    await removeMember(admin, conversationId, member);
+    await removeGroupMember(admin, conversationId, member);
 
     await socket.waitForEvent('conversation.updated');
     await expect(fetchConversation(member, conversationId)).rejects.toMatchObject({ status: 404 });
@@ -313,9 +306,9 @@ describe('leaving and removal', () => {
 
   it('makes the longest-standing member admin when the last admin leaves', async () => {
     const { admin, contact, conversationId } = await createGroup(server);
-    await addMember(admin, conversationId, contact);
+    await addGroupMember(admin, conversationId, contact);
 
-    await removeMember(admin, conversationId, admin);
+    await removeGroupMember(admin, conversationId, admin);
 
     expect(await fetchRoles(contact, conversationId)).toEqual({
       Member: 'admin',
@@ -328,7 +321,7 @@ describe('leaving and removal', () => {
     const { id: attachmentId } = await storeDocument(server, admin);
     const { id } = await storeMessage(server, admin, conversationId, { attachmentId });
 
-    for (const user of [admin, member]) await removeMember(user, conversationId, user);
+    for (const user of [admin, member]) await removeGroupMember(user, conversationId, user);
 
     expect(await server.database.$count(messages, eq(messages.id, id))).toBe(0);
     expect(await loadAttachments(server.context, [attachmentId])).toEqual(new Map());
@@ -337,7 +330,7 @@ describe('leaving and removal', () => {
   it('does not let a user leave a direct conversation', async () => {
     const { sender, conversationId } = await createDirectConversation(server);
 
-    await expect(removeMember(sender, conversationId, sender)).rejects.toMatchObject({
+    await expect(removeGroupMember(sender, conversationId, sender)).rejects.toMatchObject({
       status: 404,
     });
   });

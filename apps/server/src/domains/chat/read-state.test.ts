@@ -1,10 +1,11 @@
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
-import { addGroupMembersEndpoint, removeGroupMemberEndpoint } from '@wardroom/contracts/chat';
 import { describe, expect, it } from 'vitest';
 import {
+  addGroupMember,
   createDirectConversation,
   createGroup,
   fetchConversation,
+  leaveGroup,
   storeMessage,
   storeNumberedMessages,
 } from '../../../../../test/factories/chat';
@@ -35,9 +36,7 @@ it('keeps a blocked user who has left the group in blockedUserIds', async () => 
   const { admin, member, conversationId } = await createGroup(server);
   await createBlock(server, admin, member);
 
-  await member.request(removeGroupMemberEndpoint, {
-    params: { conversationId, userId: member.id },
-  });
+  await leaveGroup(member, conversationId);
 
   expect((await fetchConversation(admin, conversationId)).blockedUserIds).toEqual([member.id]);
 });
@@ -81,10 +80,7 @@ it('never moves lastReadAt back', async () => {
 async function createGroupMessage() {
   const group = await createGroup(server);
   const { admin, contact, conversationId } = group;
-  await admin.request(addGroupMembersEndpoint, {
-    params: { conversationId },
-    body: { memberIds: [contact.id] },
-  });
+  await addGroupMember(admin, conversationId, contact);
   const { createdAt } = await storeMessage(server, admin, conversationId);
   return {
     ...group,

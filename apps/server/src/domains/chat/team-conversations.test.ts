@@ -17,7 +17,7 @@ import {
   renameTeamEndpoint,
 } from '@wardroom/contracts/teams';
 import { describe, expect, it } from 'vitest';
-import { fetchConversation } from '../../../../../test/factories/chat';
+import { fetchConversation, leaveGroup } from '../../../../../test/factories/chat';
 import { createInvite, createTeamWithRoles } from '../../../../../test/factories/teams';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { users } from '../account/tables';
@@ -44,9 +44,6 @@ async function addNewMember({ team, owner }, role) {
   await user.request(acceptInviteEndpoint, { params: { inviteId: invite.id } });
   return user;
 }
-
-const leaveConversation = (user, conversationId) =>
-  user.request(removeGroupMemberEndpoint, { params: { conversationId, userId: user.id } });
 
 async function fetchRolesById(user, conversationId) {
   const { members } = await fetchConversation(user, conversationId);
@@ -140,14 +137,14 @@ describe('leaving and rejoining', () => {
   it('promotes no one when the last admin leaves', async () => {
     const { owner, admin, member, conversationId } = await setUpTeam();
 
-    for (const user of [owner, admin]) await leaveConversation(user, conversationId);
+    for (const user of [owner, admin]) await leaveGroup(user, conversationId);
 
     expect(await fetchRolesById(member, conversationId)).toEqual({ [member.id]: 'member' });
   });
 
   it('restores the role of an admin who rejoins after everyone has left', async () => {
     const { owner, admin, member, params, conversationId } = await setUpTeam();
-    for (const user of [owner, admin, member]) await leaveConversation(user, conversationId);
+    for (const user of [owner, admin, member]) await leaveGroup(user, conversationId);
 
     const conversation = await admin.request(joinTeamConversationEndpoint, { params });
 

@@ -2,7 +2,6 @@ import { text } from 'node:stream/consumers';
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import {
   createGroupEndpoint,
-  removeGroupMemberEndpoint,
   renameGroupEndpoint,
   setReactionEndpoint,
 } from '@wardroom/contracts/chat';
@@ -14,6 +13,7 @@ import {
   fetchBodies,
   fetchChanges,
   fetchConversation,
+  leaveGroup,
   storeMessage,
   storeNumberedMessages,
 } from '../../../../../test/factories/chat';
@@ -41,10 +41,6 @@ function detachUser(user) {
 async function deleteUser(user) {
   await detachUser(user);
   await userData.purgeUser(user.id);
-}
-
-function leaveGroup(user, conversationId) {
-  return user.request(removeGroupMemberEndpoint, { params: { conversationId, userId: user.id } });
 }
 
 it("gives each of a deleted user's messages a tombstone with its own sequence number", async () => {

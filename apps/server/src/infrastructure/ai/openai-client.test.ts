@@ -23,8 +23,8 @@ const THINKING_PART = { type: 'thinking', thinking: [{ type: 'text', text: 'Hmm'
 const sendReply = response =>
   sendChunks(response, [FIRST_CHUNK, LAST_CHUNK]).end('data: [DONE]\n\n');
 
-async function setUpClient(respond, configOverrides) {
-  const { url, requests } = await startModelServer(respond);
+async function setUpClient(writeResponse, configOverrides) {
+  const { url, requests } = await startModelServer(writeResponse);
   const client = createConfiguredAiClient({
     AI_BASE_URL: `${url}/v1`,
     AI_MODEL: 'test-model',

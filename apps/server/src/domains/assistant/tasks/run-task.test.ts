@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { updateAccountEndpoint } from '@wardroom/contracts/account';
 import {
-  addGroupMembersEndpoint,
   createGroupEndpoint,
   deleteMessageEndpoint,
   hideMessageEndpoint,
@@ -12,6 +11,7 @@ import { blockUserEndpoint } from '@wardroom/contracts/discovery';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { fetchUsedCount } from '../../../../../../test/factories/assistant';
 import {
+  addGroupMember,
   createDirectConversation,
   createGroup,
   fetchConversation,
@@ -74,8 +74,7 @@ describe("the model's request", () => {
     async kind => {
       const { admin, member, contact, conversationId, sendText } = await createAiGroup();
       await sendText('sent before the reader joined');
-      const body = { memberIds: [contact.id] };
-      await admin.request(addGroupMembersEndpoint, { params: { conversationId }, body });
+      await addGroupMember(admin, conversationId, contact);
       await admin.request(deleteMessageEndpoint, {
         params: { messageId: (await sendText('deleted')).id },
       });
@@ -85,7 +84,7 @@ describe("the model's request", () => {
       await sendText('from a blocked user', member);
       await contact.request(blockUserEndpoint, { params: { userId: member.id } });
       const otherGroup = await admin.request(createGroupEndpoint, {
-        body: { ...body, name: 'Other', isAiEnabled: true },
+        body: { name: 'Other', memberIds: [contact.id], isAiEnabled: true },
       });
       await storeMessage(server, admin, otherGroup.id, { body: 'in another conversation' });
       const { id: attachmentId } = await storeDocument(server, admin);
@@ -250,10 +249,7 @@ describe('the AI setting', () => {
   it('is announced to a member who joins later', async () => {
     const { admin, contact, conversationId } = await createAiGroup();
 
-    await admin.request(addGroupMembersEndpoint, {
-      params: { conversationId },
-      body: { memberIds: [contact.id] },
-    });
+    await addGroupMember(admin, conversationId, contact);
 
     expect(await fetchLastEvent(contact, conversationId)).toMatchObject({
       kind: 'ai_changed',

@@ -41,20 +41,20 @@ describe('a 3264x2448 photo with EXIF orientation 8 and a GPS position', () => {
     attachment = await uploadImage(photo);
   });
 
-  it('comes back at 1536x2048', async () => {
+  it('is stored at 1536x2048', async () => {
     const image = await downloadImage(attachment);
 
     expect(attachment).toMatchObject({ width: 1536, height: 2048 });
     expect(await image.metadata()).toMatchObject({ width: 1536, height: 2048 });
   });
 
-  it('comes back upright', async () => {
+  it('is stored upright', async () => {
     const [red, , blue] = await readTopLeftPixel(await downloadImage(attachment));
 
     expect(red).toBeGreaterThan(blue);
   });
 
-  it('comes back without EXIF data', async () => {
+  it('is stored without EXIF data', async () => {
     const image = await downloadImage(attachment);
 
     expect(await sharp(photo).metadata()).toHaveProperty('exif');

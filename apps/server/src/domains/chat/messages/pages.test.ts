@@ -2,7 +2,6 @@ import {
   CHANGE_PAGE_SIZE,
   deleteMessageEndpoint,
   hideMessageEndpoint,
-  removeGroupMemberEndpoint,
 } from '@wardroom/contracts/chat';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -11,6 +10,7 @@ import {
   createGroup,
   fetchChanges,
   fetchHistory,
+  leaveGroup,
   listNumberedBodies,
   storeMessage,
   storeNumberedMessages,
@@ -21,15 +21,15 @@ const server = await setUpTestServer();
 
 /** A minimal client of the changes endpoint. */
 function createReplica(user, conversationId) {
-  const received = [];
+  const messages = [];
   let cursor = 0;
   async function syncChanges() {
     const page = await fetchChanges(user, conversationId, cursor);
-    received.push(...page.messages);
+    messages.push(...page.messages);
     cursor = page.cursor;
     if (page.hasMore) await syncChanges();
   }
-  return { received, syncChanges };
+  return { messages, syncChanges };
 }
 
 it('pages back through 120 messages without a gap or a repeat', async () => {
@@ -53,7 +53,7 @@ it('returns more than a page of missed changes once and in order', async () => {
 
   await replica.syncChanges();
 
-  expect(replica.received.map(({ body }) => body)).toEqual(
+  expect(replica.messages.map(({ body }) => body)).toEqual(
     listNumberedBodies(CHANGE_PAGE_SIZE + 1),
   );
 });
@@ -69,7 +69,7 @@ it('loses no message that commits during a sync', async () => {
     ]);
   await replica.syncChanges();
 
-  expect(replica.received.map(({ body }) => body)).toEqual(listNumberedBodies(20));
+  expect(replica.messages.map(({ body }) => body)).toEqual(listNumberedBodies(20));
 });
 
 it('returns a cursor that covers a change that only another member sees', async () => {
@@ -101,7 +101,7 @@ it('converges a replica to the history after any mix of sends, deletions and syn
       }
       await replica.syncChanges();
 
-      const latestCopies = new Map(replica.received.map(message => [message.id, message]));
+      const latestCopies = new Map(replica.messages.map(message => [message.id, message]));
       const visibleMessages = [...latestCopies.values()].filter(
         message => message.state !== 'hidden',
       );
@@ -117,9 +117,7 @@ it('converges a replica to the history after any mix of sends, deletions and syn
 it('names a sender who has left the group', async () => {
   const { admin, member, conversationId } = await createGroup(server);
   await storeMessage(server, member, conversationId);
-  await member.request(removeGroupMemberEndpoint, {
-    params: { conversationId, userId: member.id },
-  });
+  await leaveGroup(member, conversationId);
 
   const { senders } = await fetchHistory(admin, conversationId);
 

@@ -67,7 +67,7 @@ describe('delivery', () => {
     expect(await receiveBodies(otherDevice, 1)).toEqual(['hello']);
   });
 
-  it('keeps the order of each conversation when both writers are busy', async () => {
+  it('keeps the order of each conversation across concurrent batches', async () => {
     const { admin, member } = await createGroup(server);
     const body = { name: 'Crew', memberIds: [member.id] };
     const groups = [];

@@ -1,5 +1,4 @@
 import {
-  addGroupMembersEndpoint,
   deleteMessageEndpoint,
   editMessageEndpoint,
   getMessageEndpoint,
@@ -9,6 +8,7 @@ import {
 } from '@wardroom/contracts/chat';
 import { describe, expect, it } from 'vitest';
 import {
+  addGroupMember,
   createDirectConversation,
   createGroup,
   fetchChanges,
@@ -152,10 +152,7 @@ describe('replies and mentions', () => {
   it("returns 404 for a quoted message that precedes the reader's joining", async () => {
     const { admin, contact, conversationId } = await createGroup(server);
     const { id: messageId } = await storeMessage(server, admin, conversationId);
-    await admin.request(addGroupMembersEndpoint, {
-      params: { conversationId },
-      body: { memberIds: [contact.id] },
-    });
+    await addGroupMember(admin, conversationId, contact);
 
     await expect(
       contact.request(getMessageEndpoint, { params: { messageId } }),

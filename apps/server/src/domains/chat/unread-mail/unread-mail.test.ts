@@ -112,7 +112,7 @@ it('sends one e-mail from two instances', async () => {
   ).toHaveLength(1);
 });
 
-it('sends no second e-mail while the user stays away', async () => {
+it('sends no second e-mail while the user stays offline', async () => {
   const { recipient, sendMessage } = await sendDirectMessage();
   await collectMails(recipient);
   await sendMessage();
@@ -120,7 +120,7 @@ it('sends no second e-mail while the user stays away', async () => {
   expect(await collectMails(recipient)).toHaveLength(1);
 });
 
-it('sends another e-mail after the user has briefly returned', async () => {
+it('sends another e-mail after the user has briefly connected', async () => {
   const { recipient, sendMessage } = await sendDirectMessage();
   await collectMails(recipient);
   (await recipient.connectSocket()).webSocket.close();
