@@ -1,8 +1,7 @@
-import { removeGroupMemberEndpoint } from '@wardroom/contracts/chat';
 import { auditEvents } from '@wardroom/server/infrastructure/audit/tables';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { createGroup } from '../../factories/chat';
+import { createGroup, leaveGroup } from '../../factories/chat';
 import { buildRouteRequest, getAllowedUser, sendRouteRequest } from './support/route-requests';
 import { createScenario, setUpFullServer } from './support/scenario';
 
@@ -38,6 +37,7 @@ it.each([
   ['DELETE /teams/{teamId}/provider-links/{linkId}', 'provider_link.removed'],
   ['POST /alerts/{alertId}/acknowledge', 'alert.acknowledged'],
   ['PUT /computers/{computerId}/silence', 'computer.silenced'],
+  ['PUT /computers/{computerId}/price', 'computer.price_changed'],
   ['POST /computers/{computerId}/{action}', 'computer.stop_requested'],
   ['GET /attachments/{attachmentId}/link', 'attachment_link.issued'],
   ['GET /account/export', 'account.exported'],
@@ -54,10 +54,27 @@ it.each([
   expect(await countAddedEvents(scenario, route, isExpectedEvent)).toBe(1);
 });
 
+it.each([
+  'PATCH /teams/{teamId}/members/{memberId}',
+  'PUT /groups/{conversationId}/admins/{userId}',
+  'PUT /computers/{computerId}/price',
+])('records no event for a retry of %s', async route => {
+  const scenario = await createScenario(server);
+  const actor = getAllowedUser(scenario, route);
+  const request = await buildRouteRequest(scenario, route);
+  const countEvents = () => server.database.$count(auditEvents, eq(auditEvents.actorId, actor.id));
+  await sendRouteRequest(server, route, request, actor);
+  const countBefore = await countEvents();
+
+  await sendRouteRequest(server, route, request, actor);
+
+  expect(await countEvents()).toBe(countBefore);
+});
+
 it('records the promotion that follows when the last admin leaves a group', async () => {
   const { admin, member, conversationId } = await createGroup(server);
 
-  await admin.request(removeGroupMemberEndpoint, { params: { conversationId, userId: admin.id } });
+  await leaveGroup(admin, conversationId);
 
   const events = await server.database
     .select()

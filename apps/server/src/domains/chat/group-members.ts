@@ -111,7 +111,7 @@ export function addGroupAdmin(
 ): Promise<void> {
   return database.transaction(async transaction => {
     rejectTeamConversation(await lockGroup(transaction, conversationId, callerId, 'admin'));
-    await requireMembership(transaction, conversationId, userId);
+    if ((await requireMembership(transaction, conversationId, userId)).role === 'admin') return;
     await grantAdminRole(transaction, conversationId, userId);
     await recordAuditEvent(transaction, {
       action: 'group_member.promoted',

@@ -27,6 +27,7 @@ interface MemberRequest extends TeamMemberParams {
   actorId: string;
   actorRoles: readonly TeamRole[];
   action: AuditEvent['action'];
+  newRole?: AssignableRole;
 }
 
 async function setTeamRole(
@@ -73,7 +74,7 @@ export async function deleteMembership(
 /** Runs `applyChange` under the team's lock. The member is neither the actor nor the owner. */
 function runMemberChange(
   { database, clock }: TeamsContext,
-  { teamId, memberId, actorId, actorRoles, action }: MemberRequest,
+  { teamId, memberId, actorId, actorRoles, action, newRole }: MemberRequest,
   applyChange: (transaction: Executor, change: MemberChange) => Promise<void>,
 ): Promise<void> {
   return database.transaction(async transaction => {
@@ -82,7 +83,7 @@ function runMemberChange(
     if (memberId === actorId) throw new AppError('forbidden', `memberId ${memberId} is the caller`);
     const isMember = (await transaction.$count(teamMembers, matchTeamMember(teamId, memberId))) > 0;
     if (!isMember && action === 'team_member.removed') return;
-    await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES);
+    if ((await requireTeamRole(transaction, teamId, memberId, NON_OWNER_ROLES)) === newRole) return;
     await applyChange(transaction, { teamId, actorId, userId: memberId });
     await recordAuditEvent(transaction, {
       action,
@@ -103,7 +104,7 @@ export function changeTeamRole(
   const action = role === 'admin' ? 'team_member.promoted' : 'team_member.demoted';
   return runMemberChange(
     context,
-    { ...params, actorId, actorRoles: TEAM_MANAGER_ROLES, action },
+    { ...params, actorId, actorRoles: TEAM_MANAGER_ROLES, action, newRole: role },
     (transaction, change) => setTeamRole(context, transaction, change, role),
   );
 }

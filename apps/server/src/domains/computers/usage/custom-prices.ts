@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Price } from '@wardroom/contracts/computers';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
@@ -14,8 +15,12 @@ export async function setCustomPrice(
   const { computerId, userId } = request;
   await changeComputer(context, request, async (locked, { role }) => {
     requireControlRole(role);
-    await locked.transaction.delete(customPrices).where(eq(customPrices.computerId, computerId));
+    const [previousPrice = null] = await locked.transaction
+      .delete(customPrices)
+      .where(eq(customPrices.computerId, computerId))
+      .returning({ amount: customPrices.amount, currency: customPrices.currency });
     if (price) await locked.transaction.insert(customPrices).values({ computerId, ...price });
+    if (isDeepStrictEqual(price, previousPrice)) return;
     // The new revision replaces a cached usage report on every instance.
     await publishRevision(locked);
     await recordComputerAudit(locked, 'computer.price_changed', userId);
