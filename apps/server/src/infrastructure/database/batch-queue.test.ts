@@ -32,8 +32,17 @@ it('starts no batch with the key of an unfinished item', () => {
   expect(processBatch).toHaveBeenCalledTimes(1);
 });
 
+it('starts a batch past an item that waits for its key', () => {
+  const processBatch = createPendingProcessor();
+  const enqueueItem = createBatchQueue(processBatch);
+
+  ['stalled', 'stalled', ...createItems(25)].forEach(enqueueItem);
+
+  expect(processBatch.mock.calls.map(([items]) => items)).toEqual([['stalled'], createItems(25)]);
+});
+
 it('finishes the items of one key in order, in whichever order the batches finish', async () => {
-  const keyLists = fc.array(fc.nat(1000), { minLength: 200, maxLength: 400 });
+  const keyLists = fc.array(fc.nat(100), { minLength: 200, maxLength: 400 });
   const sortByKey = items => items.toSorted((first, second) => first.key - second.key);
 
   await fc.assert(

@@ -22,7 +22,7 @@ export function createBatchQueue<Item, Result>(
   processBatch: (items: Item[]) => Promise<Result[]>,
   getKey: (item: Item) => unknown = item => item,
 ): (item: Item) => Promise<Result> {
-  const queue: QueueEntry<Item, Result>[] = [];
+  const queue = new Set<QueueEntry<Item, Result>>();
   const activeKeys = new Set<unknown>();
   let activeBatchCount = 0;
 
@@ -39,32 +39,37 @@ export function createBatchQueue<Item, Result>(
     }
   }
 
-  function canStartBatch(): boolean {
-    if (activeBatchCount === 0) return queue.length > 0;
-    return (
-      activeBatchCount < MAX_CONCURRENCY &&
-      queue.length >= MIN_CONCURRENT_BATCH_SIZE &&
-      !queue.slice(0, MAX_BATCH_SIZE).some(({ key }) => activeKeys.has(key))
-    );
+  /** Returns undefined when no batch can start yet. */
+  function selectBatch(): QueueEntry<Item, Result>[] | undefined {
+    const minSize = activeBatchCount === 0 ? 1 : MIN_CONCURRENT_BATCH_SIZE;
+    if (activeBatchCount === MAX_CONCURRENCY || queue.size < minSize) return undefined;
+    const entries = [...queue].filter(({ key }) => !activeKeys.has(key));
+    return entries.length < minSize ? undefined : entries.slice(0, MAX_BATCH_SIZE);
   }
 
-  async function drainQueue(): Promise<void> {
-    do {
-      const entries = queue.splice(0, MAX_BATCH_SIZE);
-      activeBatchCount += 1;
-      for (const { key } of entries) activeKeys.add(key);
-      await settleEntries(entries);
-      for (const { key } of entries) activeKeys.delete(key);
-      // Items that arrive one at a time never wait.
-      if (activeBatchCount === 1 && entries.length > 1 && queue.length < MIN_CONCURRENT_BATCH_SIZE)
-        await sleep(LINGER_MS);
-      activeBatchCount -= 1;
-    } while (canStartBatch());
+  async function runBatch(entries: QueueEntry<Item, Result>[]): Promise<void> {
+    activeBatchCount += 1;
+    for (const entry of entries) {
+      queue.delete(entry);
+      activeKeys.add(entry.key);
+    }
+    await settleEntries(entries);
+    for (const { key } of entries) activeKeys.delete(key);
+    // A busy queue collects more items before a small batch. Items that arrive alone never wait.
+    const isNextBatchSmall = activeBatchCount === 1 && queue.size < MIN_CONCURRENT_BATCH_SIZE;
+    if (isNextBatchSmall && entries.length > 1) await sleep(LINGER_MS);
+    activeBatchCount -= 1;
+    startNextBatch();
+  }
+
+  function startNextBatch(): void {
+    const entries = selectBatch();
+    if (entries) void runBatch(entries);
   }
 
   return item =>
     new Promise((resolve, reject) => {
-      queue.push({ item, key: getKey(item), resolve, reject });
-      if (canStartBatch()) void drainQueue();
+      queue.add({ item, key: getKey(item), resolve, reject });
+      startNextBatch();
     });
 }

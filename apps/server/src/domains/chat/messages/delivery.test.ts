@@ -11,6 +11,7 @@ import { setUpTestServer } from '../../../../../../test/server/test-server';
 import { createLogger } from '../../../infrastructure/logger';
 import { users } from '../../account/tables';
 import { insertMemberships } from '../membership';
+import { createMessageSender } from './sending';
 
 const server = await setUpTestServer({ logger: createLogger('silent') });
 
@@ -45,6 +46,23 @@ it('delivers a committed message whose result was lost', async () => {
   sendMessage();
 
   expect((await recipientSocket.waitForEvent('message.new')).message.body).toBe('hello');
+});
+
+it('delivers the stored sequence numbers of a batch whose result was lost', async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const socket = await recipient.connectSocket();
+  const sendMessage = createMessageSender(server.context, crypto.randomUUID());
+  // The first message is a batch by itself, and the others form the second.
+  dropQueryResults(/send_messages/, 2);
+
+  await Promise.allSettled(
+    [1, 2, 3].map(() => sendMessage(sender.id, buildSendEvent(conversationId))),
+  );
+
+  const sequences = [];
+  while (sequences.length < 3)
+    sequences.push((await socket.waitForEvent('message.new')).message.sequence);
+  expect(sequences.sort()).toEqual([1, 2, 3]);
 });
 
 it('closes sockets with 1012 when it cannot find out whether a message was committed', async () => {

@@ -20,9 +20,8 @@ type SendResult =
   | {
       errorCode: null;
       id: string;
-      createdAt: string;
-      // The other fields apply to a new message only.
       sequence: number;
+      createdAt: string;
       expiresAt: string | null;
       memberIds: string[];
     };
