@@ -25,7 +25,7 @@ it('runs four batches at once when many items wait', () => {
 
 it('starts no batch with the key of an unfinished item', () => {
   const processBatch = createPendingProcessor();
-  const enqueueItem = createBatchQueue(processBatch, item => item % 10);
+  const enqueueItem = createBatchQueue(processBatch, () => 'key');
 
   createItems(500).forEach(enqueueItem);
 

@@ -49,20 +49,18 @@ it('delivers a committed message whose result was lost', async () => {
 });
 
 it('delivers the stored sequence numbers of a batch whose result was lost', async () => {
-  const { sender, recipient, conversationId } = await createDirectConversation(server);
-  const socket = await recipient.connectSocket();
-  const sendMessage = createMessageSender(server.context, crypto.randomUUID());
-  // The first message is a batch by itself, and the others form the second.
+  const { sender, conversationId } = await createDirectConversation(server);
+  const sequences = [];
+  const connections = { sendToUsers: (_userIds, { message }) => sequences.push(message.sequence) };
+  const sendMessage = createMessageSender({ ...server.context, connections }, crypto.randomUUID());
+  // The first message is a batch by itself, which the subscription delivers.
   dropQueryResults(/send_messages/, 2);
 
   await Promise.allSettled(
     [1, 2, 3].map(() => sendMessage(sender.id, buildSendEvent(conversationId))),
   );
 
-  const sequences = [];
-  while (sequences.length < 3)
-    sequences.push((await socket.waitForEvent('message.new')).message.sequence);
-  expect(sequences.sort()).toEqual([1, 2, 3]);
+  expect(sequences).toEqual([2, 3]);
 });
 
 it('closes sockets with 1012 when it cannot find out whether a message was committed', async () => {
