@@ -25,6 +25,20 @@ async function openSchedule(options) {
   return app;
 }
 
+it('shows the next start, not a postponed stop, for a stopped computer', async () => {
+  const nextStartAt = computer.schedule.nextStopAt;
+  const schedule = {
+    ...computer.schedule,
+    startTime: '08:00',
+    nextStartAt,
+    stopStatus: 'postponed',
+  };
+
+  await openComputerDetail({ computers: [{ ...computer, state: 'stopped', schedule }] });
+
+  expect(screen.getByText(/^Starts \w+ at/)).toBeOnTheScreen();
+});
+
 it('sends only the field that was changed', async () => {
   const { server, user } = await openSchedule();
   const saveHandler = server.handleRequest(saveScheduleEndpoint, computer);

@@ -19,8 +19,8 @@ export function ScheduleRow({ computer }: { computer: Computer }): ReactElement 
   const nowMs = useServerNow(MINUTE_MS);
 
   function formatNextChange({ nextStartAt, nextStopAt, stopStatus }: Schedule): string {
-    if (stopStatus === 'postponed') return t('schedules.postponed');
     const isOff = state === 'stopped' || state === 'stopping';
+    if (stopStatus === 'postponed' && !isOff) return t('schedules.postponed');
     const nextChangeAt = isOff ? nextStartAt : nextStopAt;
     if (!nextChangeAt) return t('schedules.title');
     const time = formatDayAndTime(Date.parse(nextChangeAt), nowMs);

@@ -120,7 +120,7 @@ export const schedules = {
   },
   nextStart: 'Starts {{time}}',
   nextStop: 'Stops {{time}}',
-  postponed: 'Stop postponed while it’s reserved',
+  postponed: 'Stop postponed',
   weeklyHours: 'Runs {{hours}} of {{total}} hours a week',
   onlyStarts: 'It runs until someone stops it',
   onlyStops: 'It stays off until someone starts it',
