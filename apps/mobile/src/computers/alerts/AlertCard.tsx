@@ -45,10 +45,11 @@ export function AlertCard({ alert, isInList }: AlertCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const nowMs = useServerNow(MINUTE_MS);
-  const { teamId, linkName, raisedAt, resolvedAt } = alert;
+  const { kind, teamId, linkName, raisedAt, resolvedAt } = alert;
   const computerId = getAlertComputerId(alert);
   const { access, listQuery } = useComputer(teamId, computerId);
   const acknowledge = useAcknowledgeAlert(alert.id);
+  const time = formatRelativeTime(Date.parse(raisedAt), nowMs);
   const status = formatAlertStatus(alert, access?.computer, nowMs);
   const computerNames = formatAlertComputers(alert);
 
@@ -71,7 +72,7 @@ export function AlertCard({ alert, isInList }: AlertCardProps): ReactElement {
           <>
             <AlertHeading
               title={formatAlertTitle(alert)}
-              subtitle={joinDetails(linkName, formatRelativeTime(Date.parse(raisedAt), nowMs))}
+              subtitle={kind === 'link_failing' ? time : joinDetails(linkName, time)}
             />
             {computerNames !== undefined && <Text variant="caption">{computerNames}</Text>}
           </>

@@ -48,7 +48,7 @@ export function TimeRow({ action, time, onChange }: TimeRowProps): ReactElement 
   }
 
   const controls = (
-    <Row gap="md" style={styles.controls}>
+    <Row gap="sm" style={styles.controls}>
       {time !== null && (
         <Touchable
           aria-label={`${label} ${formatTimeOfDay(time)}`}
@@ -127,7 +127,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
 const useStyles = createThemedStyles(colors => ({
   controls: { marginLeft: 'auto' },
   time: {
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 5,
     borderRadius: 9,
     backgroundColor: colors.surfaceRaised,

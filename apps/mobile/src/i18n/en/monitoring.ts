@@ -137,7 +137,7 @@ export const schedules = {
     equal_times: 'Choose different times to start and to stop',
     no_weekdays: 'Choose at least one day',
   },
-  adminsOnly: 'Only owners and admins can change the schedule',
+  adminsOnly: 'Only owners and admins can change it',
   save: 'Save schedule',
   saved: 'Schedule saved',
   remove: 'Remove schedule',
