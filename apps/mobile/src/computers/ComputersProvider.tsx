@@ -74,7 +74,7 @@ function useComputerNotifications(): void {
 
   const alerts = useOpenAlerts();
   useEffect(() => {
-    showAlertNotifications(services, alerts).catch(capabilities.reportError);
+    showAlertNotifications(services, alerts).catch(services.capabilities.reportError);
   }, [services, alerts]);
   useSocketEvent(alertUpdatedEvent, ({ alert }) => {
     if (!isAlertOpen(alert))

@@ -1,6 +1,4 @@
 import {
-  cancelStartRequestEndpoint,
-  endReservationEndpoint,
   requestStartEndpoint,
   reserveComputerEndpoint,
   type ReservationInput,
