@@ -94,11 +94,7 @@ function ActionBanner({ action }: { action: ComputerAction }): ReactElement | nu
       tone="warning"
       icon="spinner"
       title={formatAction(action, userId)}
-      message={
-        action.isUnconfirmed
-          ? t('computers.detail.watching', { note: note ?? '' })
-          : t('computers.detail.waiting')
-      }
+      message={note ? t('computers.detail.unconfirmed', { note }) : t('computers.detail.waiting')}
       trailing={
         // Hidden from screen readers, because the banner would announce every second.
         <Text aria-hidden variant="caption" weight="semibold" color="warning" isTabular>

@@ -30,27 +30,21 @@ export function LinkRow({
 }): ReactElement {
   const { t } = useTranslation();
   const failure = getLinkFailure(link);
-  const rowProps = {
-    leading: <IconTile {...KIND_TILES[link.kind]} size={TILE_SIZE} />,
-    title: link.name,
-    onPress,
-  };
-  if (failure) {
-    return (
-      <ListRow
-        {...rowProps}
-        subtitle={t(`providers.failures.${failure}`)}
-        trailing={<Chip tone="danger" icon={TriangleAlert} label={t('providers.failing')} />}
-      />
-    );
-  }
   const computers = t('providers.computerCount', { count: link.computerCount });
+  const summary = joinDetails(computers, link.region ?? t(`providers.kinds.${link.kind}.title`));
+  const chip = failure ? (
+    <Chip tone="danger" icon={TriangleAlert} label={t('providers.failing')} />
+  ) : (
+    link.isViewOnly && <Chip icon={Eye} label={t('providers.viewOnly')} />
+  );
   return (
     <ListRow
-      {...rowProps}
-      subtitle={joinDetails(computers, link.region ?? t(`providers.kinds.${link.kind}.title`))}
-      trailing={link.isViewOnly && <Chip icon={Eye} label={t('providers.viewOnly')} />}
-      hasChevron={onPress && !link.isViewOnly}
+      leading={<IconTile {...KIND_TILES[link.kind]} size={TILE_SIZE} />}
+      title={link.name}
+      subtitle={failure ? t(`providers.failures.${failure}`) : summary}
+      trailing={chip}
+      hasChevron={onPress && !chip}
+      onPress={onPress}
     />
   );
 }

@@ -14,8 +14,7 @@ import { NoComputersState, NoLinkState, NoMatchesState } from './EmptyStates';
 import { selectListLayout, type ComputerListRow, type StateFilter } from './list-rows';
 import { ListSkeleton } from './ListSkeleton';
 import { StateFilters } from './StateFilters';
-import { TeamBar } from './TeamBar';
-import type { TeamSwitcherProps } from './TeamSwitcher';
+import { TeamBar, type TeamSwitcherProps } from './TeamBar';
 
 interface TeamComputersProps extends TeamSwitcherProps {
   searchText: string;

@@ -92,7 +92,7 @@ export const computers = {
     copyAddress: 'Copy {{address}}, {{kind}}',
     addressCopied: 'Address copied',
     thisMonth: 'This month',
-    watching: '{{note}} It may still happen.',
+    unconfirmed: '{{note}} It may still happen.',
     sample: '{{percent}} at {{time}}',
     noData: 'No data',
     now: 'Now',
