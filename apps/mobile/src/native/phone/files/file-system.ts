@@ -24,6 +24,10 @@ export async function getFileSize(path: string): Promise<number> {
   return (await fs.stat(path)).size;
 }
 
+export function isDirectory(path: string): Promise<boolean> {
+  return fs.isDir(path);
+}
+
 /** Succeeds when `path` does not exist, which `unlink` rejects on Android. */
 export async function deletePath(path: string): Promise<void> {
   try {

@@ -8,7 +8,7 @@ import {
 import { ATTACHMENT_MAX_BYTES } from '@wardroom/contracts/attachments';
 import type { PickedFile, PickResult } from '../../media-picker';
 import { hasNativeErrorCode } from '../error-code';
-import { convertUriToPath, getFileSize } from '../files/file-system';
+import { convertUriToPath, getFileSize, isDirectory } from '../files/file-system';
 
 /** The picked URI is readable only briefly, and its provider does not have to report a size. */
 async function copyDocument({
@@ -25,7 +25,8 @@ async function copyDocument({
     files: [{ uri, fileName: 'document' }],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error')
+  // iOS returns a package, such as an .rtfd document, as a directory, which cannot be uploaded.
+  if (copy.status === 'error' || (await isDirectory(convertUriToPath(copy.localUri))))
     return { ...metadata, uri, sizeBytes: size ?? 0, isUnreadable: true };
   const sizeBytes = await getFileSize(convertUriToPath(copy.localUri));
   return { ...metadata, uri: copy.localUri, sizeBytes };

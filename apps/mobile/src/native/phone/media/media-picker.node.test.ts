@@ -1,11 +1,14 @@
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { mediaPicker } from './media-picker';
 
 jest.mock('react-native', () => ({ Platform: {} }));
-jest.mock('react-native-blob-util', () => ({ fs: { stat: async () => ({ size: 2048 }) } }));
+jest.mock('react-native-blob-util', () => ({
+  fs: { isDir: jest.fn(), stat: async () => ({ size: 2048 }) },
+}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -122,6 +125,14 @@ describe('pickDocuments', () => {
     pick.mockRejectedValue({ code });
 
     expect(await mediaPicker.pickDocuments('any')).toEqual({ status });
+  });
+
+  it('marks a directory as unreadable', async () => {
+    pick.mockResolvedValue([{ uri: 'file:///tmp/Notes.rtfd/' }]);
+    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/1/document' }]);
+    BlobUtil.fs.isDir.mockResolvedValueOnce(true);
+
+    expect((await mediaPicker.pickDocuments('any')).files[0].isUnreadable).toBe(true);
   });
 
   it('marks only the file whose copy fails as unreadable', async () => {
