@@ -1,8 +1,9 @@
-import { getAccountEndpoint } from '@wardroom/contracts/account';
+import { getAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
 import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
 import { SOCKET_CLOSE_CODES } from '@wardroom/contracts/common';
 import { createServerError, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { createTestServices } from '../../../../test/app/test-services';
+import { getErrorMessage } from '../i18n/error-message';
 
 const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 
@@ -25,6 +26,20 @@ it('refreshes once when five requests and the socket are rejected together', asy
 
   expect(await Promise.all(requests)).toEqual(Array(5).fill(TEST_ACCOUNT));
   expect(refreshHandler).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['a write', updateAccountEndpoint, true, /whether that went through/],
+  ['an offline write', updateAccountEndpoint, false, /Check your connection/],
+  ['a read', getAccountEndpoint, true, /Check your connection/],
+])('selects the message for %s without a response', async (_name, endpoint, isOnline, expected) => {
+  const { server, services, capabilities } = await createTestServices();
+  server.handleRequest(endpoint).mockRejectedValue(new Error('connection reset'));
+  capabilities.network.isOnline.setValue(isOnline);
+
+  const message = await services.api.request(endpoint).catch(getErrorMessage);
+
+  expect(message).toMatch(expected);
 });
 
 it('stays signed in when the refresh gets no response', async () => {

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import {
   SECOND_MS,
   type Endpoint,
@@ -9,7 +10,7 @@ import type { RequestOptions, SendRequest } from './http';
 import type { TokenManager } from './token-manager';
 
 export interface ApiClient {
-  /** Rejects with an `ApiError`. */
+  /** Rejects with an `ApiError`, with `details.isUnconfirmed` when a write's outcome is unknown. */
   request: <E extends Endpoint>(
     endpoint: E,
     input?: EndpointInput<E>,
@@ -67,11 +68,19 @@ export function createApiClient(sendRequest: SendRequest, tokens: TokenManager):
 
   return {
     runAuthenticated,
-    request: (endpoint, input, options) =>
-      endpoint.isPublic
-        ? sendRequest(endpoint, input, options)
-        : runAuthenticated(accessToken =>
-            sendRequest(endpoint, input, { ...options, accessToken }),
-          ),
+    async request(endpoint, input, options) {
+      const canChangeServerState = endpoint.method !== 'get' && onlineManager.isOnline();
+      try {
+        if (endpoint.isPublic) return await sendRequest(endpoint, input, options);
+        return await runAuthenticated(accessToken =>
+          sendRequest(endpoint, input, { ...options, accessToken }),
+        );
+      } catch (error) {
+        if (!canChangeServerState || !hasErrorCode(error, 'network_error')) throw error;
+        throw new ApiError('network_error', `no response from ${endpoint.path}`, {
+          isUnconfirmed: true,
+        });
+      }
+    },
   };
 }

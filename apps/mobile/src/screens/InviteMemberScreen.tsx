@@ -11,6 +11,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../api/api-error';
+import { getErrorMessage } from '../i18n/error-message';
 import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
@@ -46,7 +47,7 @@ export function InviteMemberScreen({
 
   function getSubmissionError(): string | undefined {
     if (!mutation.isError || unsentInvitees.length === 0) return undefined;
-    if (hasErrorCode(mutation.error, 'network_error')) return t('errors.network_error');
+    if (hasErrorCode(mutation.error, 'network_error')) return getErrorMessage(mutation.error);
     return t('teams.invite.notSent', { count: unsentInvitees.length });
   }
 

@@ -23,11 +23,13 @@ export const common = {
   moreOptions: 'More options',
   offline: 'You’re offline',
   offlineWithoutData: 'This will load as soon as you reconnect.',
+  photoNotUploaded: 'This photo isn’t uploaded yet.',
   refreshFailed: 'Couldn’t refresh',
   retry: 'Retry',
   save: 'Save',
   stillSaving: 'Still saving. You can leave once it’s done.',
   tabWithBadge: '{{title}}, {{count}} new',
+  unconfirmed: 'Can’t reach Wardroom to confirm whether that went through. Try again.',
   undo: 'Undo',
   you: 'You',
 } as const;
