@@ -1,5 +1,6 @@
 import {
   ControlsLockContext,
+  FontScaleLimit,
   ListGroup,
   Row,
   Screen,
@@ -30,7 +31,9 @@ export function ProfileSetupScreen(): ReactElement {
     <Screen>
       <ControlsLockContext value={mutation.isPending}>
         <Row justify="flex-end" style={styles.header}>
-          <SignOutLink />
+          <FontScaleLimit>
+            <SignOutLink />
+          </FontScaleLimit>
         </Row>
         <ScreenBody contentContainerStyle={styles.body}>
           <ScreenIntro title={t('account.setup.title')} message={t('account.profile.purpose')} />

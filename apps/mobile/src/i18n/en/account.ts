@@ -110,7 +110,7 @@ export const account = {
     topics: {
       encryption: {
         title: 'Encrypted in transit and at rest',
-        text: 'Everything travels over an encrypted connection. Messages, files and provider tokens are stored encrypted, and a link to a file works for only 15 minutes.',
+        text: 'Everything travels over an encrypted connection. Messages, files and provider tokens are stored encrypted, and a link to a file works for only 15\u00A0minutes.',
       },
       operator: {
         title: 'Not end-to-end encrypted',

@@ -25,5 +25,5 @@ export const notifications = {
   openSettings: 'Open phone settings',
   allow: 'Allow notifications',
   timing:
-    'These arrive at once while Wardroom is open. Otherwise your phone checks every 15 minutes at best, and may stop checking if you quit the app.',
+    'These arrive at once while Wardroom is open. Otherwise your phone checks every 15\u00A0minutes at best, and may stop checking if you quit the app.',
 } as const;
