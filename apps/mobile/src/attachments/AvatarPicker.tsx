@@ -1,5 +1,6 @@
 import type { PublicProfile } from '@wardroom/contracts/common';
 import {
+  Banner,
   createThemedStyles,
   Icon,
   IconTile,
@@ -7,9 +8,11 @@ import {
   spacing,
   Spinner,
   Text,
+  TextButton,
   Touchable,
 } from '@wardroom/design';
 import Camera from 'lucide-react-native/icons/camera';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,17 +34,22 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const upload = useUploadAvatar();
-  const pickedPhoto = useAttachmentUri(upload.isPending ? upload.variables : null, 'thumbnail');
-  const label = t(profile.avatarId ? 'attachments.avatar.change' : 'attachments.avatar.add');
+  const { pendingPhoto, isUploading, uploadPhoto, discardPhoto } = useUploadAvatar(
+    profile.id,
+    onChange,
+  );
+  const pickedPhoto = useAttachmentUri(pendingPhoto, 'thumbnail');
+  const hasPhoto = Boolean(pendingPhoto ?? profile.avatarId);
+  const label = t(hasPhoto ? 'attachments.avatar.change' : 'attachments.avatar.add');
   const isBlank = !profile.avatarId && !profile.displayName.trim();
+  const removePhoto = (): void => (pendingPhoto ? discardPhoto(pendingPhoto) : onChange(null));
 
   return (
     <>
       <Touchable
         onPress={() => setIsPickerOpen(true)}
-        disabled={upload.isPending}
-        aria-busy={upload.isPending}
+        disabled={isUploading}
+        aria-busy={isUploading}
         style={styles.button}
       >
         <View>
@@ -53,7 +61,7 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
           {pickedPhoto.status === 'ready' && (
             <Image source={{ uri: pickedPhoto.uri }} style={styles.pickedPhoto} />
           )}
-          {upload.isPending && (
+          {isUploading && (
             <View style={styles.uploadOverlay}>
               <Spinner size={28} color="white" />
             </View>
@@ -62,17 +70,33 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
             <Icon glyph={Camera} size={16} color="onAccent" />
           </View>
         </View>
-        <Text variant="caption" weight="semibold" color={upload.isPending ? 'muted' : 'accent'}>
-          {upload.isPending ? t('attachments.uploading') : label}
+        <Text variant="caption" weight="semibold" color={isUploading ? 'muted' : 'accent'}>
+          {isUploading ? t('attachments.uploading') : label}
         </Text>
       </Touchable>
+      {pendingPhoto && !isUploading && (
+        <View style={styles.notice}>
+          <Banner
+            tone="warning"
+            icon={CloudOff}
+            message={t('common.photoNotUploaded')}
+            trailing={
+              <TextButton
+                tone="warning"
+                label={t('common.retry')}
+                onPress={() => uploadPhoto(pendingPhoto)}
+              />
+            }
+          />
+        </View>
+      )}
       <MediaPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         title={label}
         accepts="photo"
-        onPicked={([photo]) => upload.mutate(photo, { onSuccess: ({ id }) => onChange(id) })}
-        onRemove={profile.avatarId ? () => onChange(null) : undefined}
+        onPicked={([photo]) => uploadPhoto(photo)}
+        onRemove={hasPhoto ? removePhoto : undefined}
       />
     </>
   );
@@ -80,6 +104,7 @@ export function AvatarPicker({ profile, onChange }: AvatarPickerProps): ReactEle
 
 const useStyles = createThemedStyles(colors => ({
   button: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  notice: { alignSelf: 'stretch' },
   pickedPhoto: { ...StyleSheet.absoluteFill, borderRadius: radius.full },
   uploadOverlay: {
     ...StyleSheet.absoluteFill,

@@ -8,6 +8,7 @@ import { ProfileFields } from '../account/profile/ProfileFields';
 import { ProfileFooter } from '../account/profile/ProfileFooter';
 import { useProfileForm } from '../account/profile/use-profile-form';
 import { useAccount } from '../account/use-account';
+import { useIsUploadingAvatar } from '../attachments/use-upload-avatar';
 import { FormGuard } from '../shell/FormGuard';
 import { ScreenHeader } from '../shell/ScreenHeader';
 import type { ScreenProps } from './routes';
@@ -17,6 +18,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const showToast = useShowToast();
   const account = useAccount();
   const { control, hasChanges, mutation, submitForm } = useProfileForm();
+  const isUploadingAvatar = useIsUploadingAvatar();
 
   function closeScreen(): void {
     showToast(t('account.profile.saved'));
@@ -26,7 +28,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   return (
     <Screen>
       <ScreenHeader title={t('account.profile.title')} />
-      <FormGuard hasChanges={hasChanges} mutation={mutation} onSaved={closeScreen}>
+      <FormGuard
+        hasChanges={hasChanges || isUploadingAvatar}
+        mutation={mutation}
+        onSaved={closeScreen}
+      >
         <ScreenBody contentContainerStyle={styles.body}>
           <ProfileFields control={control} nameHint={t('account.profile.purpose')} />
           <ListGroup>
