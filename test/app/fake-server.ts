@@ -53,6 +53,11 @@ export function createFakeServer(account = TEST_ACCOUNT) {
     /** The path of every request that the app has made. */
     requestedPaths: [],
     getTimeMs: () => Date.now(),
+    /** A handler for `updateAccountEndpoint`. */
+    updateAccount({ body }) {
+      server.account = { ...server.account, ...body };
+      return server.account;
+    },
 
     /** Responds to `endpoint` with `response`, or with its result for `{ params, query, body, headers }`. Returns a Jest mock. */
     handleRequest(endpoint, response) {

@@ -4,8 +4,10 @@ import { listOwnershipTransfersEndpoint } from '@wardroom/contracts/teams';
 import { getUnsubscribeUrl } from '@wardroom/server/domains/account/unsubscribe';
 import { DEV_TOKEN_SECRET } from '../../dev/dev-config';
 import { TEST_LOGINS } from '../../dev/test-logins';
+import { pickFile, UPLOAD_URL } from '../e2e/support/attachments';
 import { createDirectChat, getComposer, sendMessage } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
+import { createPhoto } from '../e2e/support/media-files';
 import { createUser, getLastMail, getStackUrls } from '../e2e/support/stack';
 import { createTeam } from '../e2e/support/teams';
 import { captureScreen, captureWithText } from './capture';
@@ -192,10 +194,22 @@ test('captures a form with a slow and a lost response', async ({ openPhone }) =>
   await phone.getButton('Back').click();
   await captureScreen(phone, 'account-edit-profile-saving');
 
+  await phone.page.route('**/server/account', route => route.abort());
   await Promise.all(pendingRoutes.map(route => route.abort()));
   await phone.getText(/^Can’t reach Wardroom/).waitFor();
   await phone.getButton('Back').click();
   await captureScreen(phone, 'account-edit-profile-unconfirmed');
+});
+
+test('captures a photo whose upload failed', async ({ openPhone }) => {
+  const user = await createUser();
+  const phone = await openPhone(user);
+  await phone.page.route(UPLOAD_URL, route => route.abort());
+  await phone.openTab('Settings');
+  await phone.getText(user.email).click();
+  await phone.getButton('Add a photo').click();
+  await pickFile(phone, 'Photo library', await createPhoto({ width: 600, height: 600 }));
+  await captureWithText(phone, 'This photo isn’t uploaded yet.', 'account-photo-not-uploaded');
 });
 
 test("captures each tab's illustration", async ({ openPhone }) => {

@@ -7,6 +7,7 @@ import {
   type AccountUpdate,
 } from '@wardroom/contracts/account';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { hasErrorCode } from '../api/api-error';
 import { refreshQueries } from '../api/query-client';
 import { useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
@@ -47,11 +48,28 @@ export function useAccount(): Account {
   return account;
 }
 
+function isUpdateApplied(account: Record<string, unknown>, update: AccountUpdate): boolean {
+  return Object.entries(update).every(([field, value]) => account[field] === value);
+}
+
 export function useUpdateAccount(): UseMutationResult<Account, Error, AccountUpdate> {
-  const { api, session } = useServices();
+  const { api, session, queryClient } = useServices();
   return useMutation({
-    mutationFn: (body: AccountUpdate) => api.request(updateAccountEndpoint, { body }),
-    // A slow response's other fields can predate a later change.
-    onSuccess: ({ id }, body) => session.saveAccount({ id, ...body }),
+    async mutationFn(body: AccountUpdate) {
+      try {
+        return await api.request(updateAccountEndpoint, { body });
+      } catch (error) {
+        if (!hasErrorCode(error, 'network_error')) throw error;
+        // The server may have saved `body` although its response was lost.
+        const account = await api.request(getAccountEndpoint).catch(() => null);
+        if (!account || !isUpdateApplied(account, body)) throw error;
+        return account;
+      }
+    },
+    async onSuccess({ id }, body) {
+      // A slow response can predate another device's change, even to a field of `body`.
+      await session.saveAccount({ id, ...body });
+      void refreshQueries(queryClient, ACCOUNT_QUERY_KEY);
+    },
   });
 }

@@ -22,7 +22,7 @@ import { getRestartOptions } from '../../../../test/app/restart';
 async function renderSettings(accountFields) {
   const server = createFakeServer({ ...TEST_ACCOUNT, ...accountFields });
   const app = await renderApp({ server });
-  server.handleRequest(updateAccountEndpoint, ({ body }) => ({ ...server.account, ...body }));
+  server.handleRequest(updateAccountEndpoint, server.updateAccount);
   await openTab('Settings');
   return app;
 }
@@ -117,11 +117,15 @@ describe('the profile', () => {
     expect(await screen.findByRole('button', { name: /Maya Berg/ })).toBeOnTheScreen();
   });
 
-  /** Resolves to the function that finishes the upload. */
+  const UPLOAD_RESPONSE = { status: 200, body: JSON.stringify(PHOTO_ATTACHMENT) };
+
   async function startPhotoUpload() {
-    const { server, capabilities } = await renderSettings();
-    let finishUpload;
-    capabilities.files.uploadFile.mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
+    const app = await renderSettings();
+    const { server, capabilities } = app;
+    let resolveUpload;
+    capabilities.files.uploadFile.mockReturnValue(
+      new Promise(resolve => (resolveUpload = resolve)),
+    );
     capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({
       status: 'picked',
       files: [createPickedFile()],
@@ -135,7 +139,14 @@ describe('the profile', () => {
     await pressButton('Add a photo');
     await pressButton('Photo library');
     await screen.findByText('Uploading your photo…');
-    return () => finishUpload({ status: 200, body: JSON.stringify(PHOTO_ATTACHMENT) });
+    return { ...app, resolveUpload };
+  }
+
+  async function failPhotoUpload() {
+    const app = await startPhotoUpload();
+    app.resolveUpload({ status: 502, body: 'Bad Gateway' });
+    await screen.findByText('This photo isn’t uploaded yet.');
+    return app;
   }
 
   it('disables saving while a photo is uploaded', async () => {
@@ -145,11 +156,50 @@ describe('the profile', () => {
   });
 
   it('enables Save once the photo is uploaded', async () => {
-    const finishUpload = await startPhotoUpload();
+    const { resolveUpload } = await startPhotoUpload();
 
-    finishUpload();
+    resolveUpload(UPLOAD_RESPONSE);
 
     expect(await screen.findByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+
+  it('asks before Back discards a photo that is being uploaded', async () => {
+    await startPhotoUpload();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('uploads the same photo on Retry after a network failure', async () => {
+    const { server, capabilities } = await failPhotoUpload();
+    capabilities.files.uploadFile.mockResolvedValue(UPLOAD_RESPONSE);
+
+    await pressButton('Retry');
+    await pressButton('Save');
+
+    await screen.findByText('Profile saved');
+    expect(server.account.avatarId).toBe(PHOTO_ATTACHMENT.id);
+  });
+
+  it('discards a pending photo on Remove photo', async () => {
+    await failPhotoUpload();
+
+    await pressButton('Change photo');
+    await pressButton('Remove photo');
+
+    expect(await screen.findByRole('button', { name: 'Add a photo' })).toBeOnTheScreen();
+  });
+
+  it('keeps a photo whose upload a restart interrupted', async () => {
+    const app = await startPhotoUpload();
+    screen.unmount();
+
+    await renderApp(getRestartOptions(app));
+    await openTab('Settings');
+    await pressButton(/Maya Lindqvist/);
+
+    expect(await screen.findByText('This photo isn’t uploaded yet.')).toBeOnTheScreen();
   });
 
   it('shows a change from another device after reconnecting', async () => {
@@ -173,6 +223,41 @@ describe('the profile', () => {
 
     await screen.findByText('People can now find you in Discover');
     expect(screen.getByText('Maya Berg')).toBeOnTheScreen();
+  });
+
+  it("keeps another device's later change to the same switch", async () => {
+    const { user, server } = await renderSettings();
+    const response = deferResponse(server, updateAccountEndpoint);
+    await user.press(screen.getByRole('switch', { name: 'Discoverable' }));
+    server.account = { ...TEST_ACCOUNT, discoverable: false };
+
+    response.resolve({ ...TEST_ACCOUNT, discoverable: true });
+
+    await screen.findByText('People can now find you in Discover');
+    expect(
+      await screen.findByRole('switch', { name: 'Discoverable', checked: false }),
+    ).toBeOnTheScreen();
+  });
+
+  it('reports success for a saved switch whose response is lost', async () => {
+    const { user, server } = await renderSettings();
+    server.handleRequest(updateAccountEndpoint, request => {
+      server.updateAccount(request);
+      throw new Error('connection reset');
+    });
+
+    await user.press(screen.getByRole('switch', { name: 'Discoverable' }));
+
+    expect(await screen.findByText('People can now find you in Discover')).toBeOnTheScreen();
+  });
+
+  it('reports an unknown outcome for a switch that the server does not confirm', async () => {
+    const { user, server } = await renderSettings();
+    server.handleRequest(updateAccountEndpoint).mockRejectedValue(new Error('connection reset'));
+
+    await user.press(screen.getByRole('switch', { name: 'Discoverable' }));
+
+    expect(await screen.findByText(/whether that went through/)).toBeOnTheScreen();
   });
 
   it('turns Discoverable on', async () => {

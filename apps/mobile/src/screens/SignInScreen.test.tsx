@@ -44,7 +44,7 @@ async function submitEmail(email) {
 }
 
 async function submitName(server, displayName) {
-  const updateAccount = server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
+  const updateAccount = server.handleRequest(updateAccountEndpoint, server.updateAccount);
   fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
   await pressButton('Continue');
   return updateAccount;
