@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
-import { claimDueRows, startClaimLoop } from '../../infrastructure/jobs/claim-loop';
+import { prepareClaim, startClaimLoop } from '../../infrastructure/jobs/claim-loop';
 import { startPeriodicTask, type BackgroundWorker } from '../../infrastructure/jobs/periodic-task';
 import { ACTION_LEASE_MS, checkAction } from './actions/track-action';
 import { MAIL_LEASE_MS, sendAlertMail } from './alerts/mail-queue';
@@ -9,10 +9,17 @@ import { pollLink } from './polling/poll-link';
 import { readNextComputer } from './polling/read-computer';
 import { expireReservation } from './reservations/reservations';
 import { processStartRequests } from './reservations/start-requests';
-import { reservations } from './reservations/tables';
+import { reservations, type ReservationRow } from './reservations/tables';
 import { runSchedule } from './schedules/run-schedule';
-import { schedules } from './schedules/tables';
-import { alertMails, computerActions, providerLinks } from './tables';
+import { schedules, type ScheduleRow } from './schedules/tables';
+import {
+  alertMails,
+  computerActions,
+  providerLinks,
+  type AlertMailRow,
+  type ComputerActionRow,
+  type ProviderLinkRow,
+} from './tables';
 import { recordUsage } from './usage/record-usage';
 
 /** A request that hangs costs only a socket, so the limit is high enough that it delays no other. */
@@ -63,47 +70,47 @@ export const QUEUES = {
 export async function startComputersWorker(context: ComputersContext): Promise<BackgroundWorker> {
   await assignUpgradedLinkKinds(context);
   const loops = [
-    startClaimLoop(context.logger, {
+    startClaimLoop<ProviderLinkRow>(context.logger, {
       name: 'listing',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
       batchSize: LISTING_BATCH_SIZE,
-      claimRows: maxCount => claimDueRows(context, QUEUES.listing, maxCount),
+      claimRows: prepareClaim(context, QUEUES.listing),
       processRow: link => pollLink(context, link),
     }),
-    startClaimLoop(context.logger, {
+    startClaimLoop<ComputerActionRow>(context.logger, {
       name: 'action check',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
-      claimRows: maxCount => claimDueRows(context, QUEUES.actionCheck, maxCount),
+      claimRows: prepareClaim(context, QUEUES.actionCheck),
       processRow: action => checkAction(context, action),
     }),
-    startClaimLoop(context.logger, {
+    startClaimLoop<ProviderLinkRow>(context.logger, {
       name: 'computer read',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
-      claimRows: maxCount => claimDueRows(context, QUEUES.computerRead, maxCount),
+      claimRows: prepareClaim(context, QUEUES.computerRead),
       processRow: link => readNextComputer(context, link),
     }),
-    startClaimLoop(context.logger, {
+    startClaimLoop<AlertMailRow>(context.logger, {
       name: 'alert mail',
       concurrency: MAIL_CONCURRENCY,
       intervalMs: SECOND_MS / 2,
-      claimRows: maxCount => claimDueRows(context, QUEUES.alertMail, maxCount),
+      claimRows: prepareClaim(context, QUEUES.alertMail),
       processRow: mail => sendAlertMail(context, mail),
     }),
-    startClaimLoop(context.logger, {
+    startClaimLoop<ScheduleRow>(context.logger, {
       name: 'schedule',
       concurrency: PROVIDER_CONCURRENCY,
       intervalMs: SHORT_INTERVAL_MS,
-      claimRows: maxCount => claimDueRows(context, QUEUES.schedule, maxCount),
+      claimRows: prepareClaim(context, QUEUES.schedule),
       processRow: ({ computerId }) => runSchedule(context, computerId),
     }),
-    startClaimLoop(context.logger, {
+    startClaimLoop<ReservationRow>(context.logger, {
       name: 'reservation expiry',
       concurrency: EXPIRY_CONCURRENCY,
       intervalMs: SECOND_MS,
-      claimRows: maxCount => claimDueRows(context, QUEUES.reservationExpiry, maxCount),
+      claimRows: prepareClaim(context, QUEUES.reservationExpiry),
       processRow: ({ computerId }) => expireReservation(context, computerId),
     }),
     startPeriodicTask(context.logger, 'start requests', SECOND_MS, () =>

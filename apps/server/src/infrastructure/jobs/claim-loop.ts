@@ -19,32 +19,33 @@ interface ClaimLoopOptions<Row> {
   processRow: (row: Row) => Promise<void>;
 }
 
-/** Leases the `maxCount` most overdue rows that are not locked. */
-export async function claimDueRows<
-  Key extends string,
-  Table extends PgTable & Record<Key, PgColumn>,
->(
+/** The returned function leases the `maxCount` most overdue rows that are not locked. */
+export function prepareClaim<Key extends string, Table extends PgTable & Record<Key, PgColumn>>(
   { database, clock }: { database: Executor; clock: Clock },
   { table, idKey, dueAtKey, leaseMs }: { table: Table; idKey: Key; dueAtKey: Key; leaseMs: number },
-  maxCount: number,
-): Promise<Table['$inferSelect'][]> {
-  const now = clock.now();
+): (maxCount: number) => Promise<Table['$inferSelect'][]> {
   const idColumn: PgColumn = table[idKey];
   const dueIds = database
     .select({ id: idColumn })
     .from(idColumn.table)
-    .where(lte<PgColumn>(table[dueAtKey], now))
+    .where(lte<PgColumn>(table[dueAtKey], sql.placeholder('now')))
     .orderBy(table[dueAtKey])
-    .limit(maxCount)
+    .limit(sql.placeholder('maxCount'))
     .for('no key update', { skipLocked: true });
-  const rows = await database
+  const query = database
     .update<PgTable>(table)
-    .set({ [dueAtKey]: addMilliseconds(now, leaseMs) })
+    .set({ [dueAtKey]: sql`${sql.placeholder('leaseEnd')}` })
     // PostgreSQL may run an `IN` subquery more than once, which would exceed `maxCount`.
     .where(sql`${idColumn} = ANY(ARRAY${dueIds})`)
-    .returning();
-  // Drizzle cannot infer the row type of a generic table.
-  return rows as Table['$inferSelect'][];
+    .returning()
+    // Without a name, Drizzle builds the statement once and PostgreSQL plans it for each table size.
+    .prepare('');
+  return async maxCount => {
+    const now = clock.now();
+    const rows = await query.execute({ now, maxCount, leaseEnd: addMilliseconds(now, leaseMs) });
+    // Drizzle cannot infer the row type of a generic table.
+    return rows as Table['$inferSelect'][];
+  };
 }
 
 export function startClaimLoop<Row>(
