@@ -8,6 +8,8 @@ export interface LengthRange {
 // PostgreSQL cannot store NUL, and UTF-8 cannot encode an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
+const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
 // Zero-width spaces and direction marks. Emoji and Persian need the joiners U+200C and U+200D.
 const INVISIBLE_CHARACTER = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 
@@ -43,7 +45,7 @@ export function isBlankText(text: string): boolean {
 
 /** Counts Unicode code points, the unit of every text limit. */
 export function countCharacters(text: string): number {
-  return Array.from(text).length;
+  return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0);
 }
 
 function constrainText(schema: z.ZodString, { min, max }: LengthRange): z.ZodString {

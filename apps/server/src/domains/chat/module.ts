@@ -43,6 +43,7 @@ import { getMessage } from './messages/message-access';
 import { listChanges, listMessages } from './messages/pages';
 import { reportMessage } from './messages/reporting';
 import { createMessageSender } from './messages/sending';
+import { createBatchSubscription } from './messages/stored-batches';
 import { editMessage, setReaction } from './messages/updates';
 import { updateConversationPreferences } from './preferences';
 import { markConversationRead, sendTypingIndicator } from './read-state';
@@ -135,7 +136,10 @@ export function createChatModule(context: ServerContext): DomainModule {
         markConversationRead(context, userId, event),
       ),
     ],
-    subscriptions: [createDeliverySubscription(context, instanceId)],
+    subscriptions: [
+      createBatchSubscription(context, instanceId),
+      createDeliverySubscription(context),
+    ],
     encryptedColumns: [{ valueColumn: messages.encryptedBody, idColumn: messages.id }],
     canSeeAttachment: (executor, userId, attachmentId) =>
       canSeeAttachmentMessage(executor, userId, attachmentId, context.clock.now()),

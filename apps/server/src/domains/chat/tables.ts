@@ -86,9 +86,8 @@ export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey(),
-    conversationId: uuid()
-      .notNull()
-      .references(() => conversations.id, { onDelete: 'cascade' }),
+    /** A trigger cascades the conversation's deletion. A foreign key would add a query to each send. */
+    conversationId: uuid().notNull(),
     /** Null for the assistant and the system. A foreign key would lock the user on every send. */
     senderId: uuid(),
     clientId: text().notNull(),

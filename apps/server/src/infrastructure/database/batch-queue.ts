@@ -1,10 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const MAX_BATCH_SIZE = 64;
-const MAX_CONCURRENCY = 4;
+const MAX_CONCURRENCY = 3;
 /** A batch costs as much CPU time as about ten of its items, so a smaller one waits for more. */
-const MIN_CONCURRENT_BATCH_SIZE = 25;
-const LINGER_MS = 1;
+const MIN_CONCURRENT_BATCH_SIZE = 32;
+
+interface BatchQueueOptions<Item> {
+  /** Items with the same key stay in order. By default, an item is its own key. */
+  getKey?: (item: Item) => unknown;
+  /** How long a small batch collects items after a batch of several. */
+  lingerMs?: number;
+}
 
 interface QueueEntry<Item, Result> {
   item: Item;
@@ -15,12 +21,12 @@ interface QueueEntry<Item, Result> {
 
 /**
  * Returns a function that queues one item. An idle queue processes it at once, and the items that
- * arrive meanwhile form the next batch. Under load, batches run concurrently, but items with the
- * same key stay in order. `processBatch` returns one result per item.
+ * arrive meanwhile form the next batch. Under load, batches run concurrently.
+ * `processBatch` returns one result per item.
  */
 export function createBatchQueue<Item, Result>(
   processBatch: (items: Item[]) => Promise<Result[]>,
-  getKey: (item: Item) => unknown = item => item,
+  { getKey = item => item, lingerMs }: BatchQueueOptions<Item> = {},
 ): (item: Item) => Promise<Result> {
   const queue = new Set<QueueEntry<Item, Result>>();
   const activeKeys = new Set<unknown>();
@@ -55,9 +61,8 @@ export function createBatchQueue<Item, Result>(
     }
     await settleEntries(entries);
     for (const { key } of entries) activeKeys.delete(key);
-    // A busy queue collects more items before a small batch. Items that arrive alone never wait.
     const isNextBatchSmall = activeBatchCount === 1 && queue.size < MIN_CONCURRENT_BATCH_SIZE;
-    if (isNextBatchSmall && entries.length > 1) await sleep(LINGER_MS);
+    if (lingerMs && isNextBatchSmall && entries.length > 1) await sleep(lingerMs);
     activeBatchCount -= 1;
     startNextBatch();
   }

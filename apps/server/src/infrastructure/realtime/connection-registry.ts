@@ -24,6 +24,10 @@ export class ConnectionRegistry {
     return this.#connectionsByUserId.get(userId) ?? [];
   }
 
+  hasAnyUser(userIds: string[]): boolean {
+    return userIds.some(userId => this.#connectionsByUserId.has(userId));
+  }
+
   /** The users who have had a socket at any time since the previous call. */
   takeRecentUserIds(): string[] {
     const userIds = new Set([...this.#disconnectedUserIds, ...this.#connectionsByUserId.keys()]);

@@ -33,14 +33,10 @@ export async function startTopicListener({
     void failedClient.end();
   }
 
-  async function dispatchNotification({
-    channel,
-    payload = 'null',
-  }: pg.Notification): Promise<void> {
+  async function dispatchNotification({ channel, payload = '' }: pg.Notification): Promise<void> {
     try {
       for (const subscription of subscriptions) {
-        if (subscription.channel === channel)
-          await subscription.handleNotification(JSON.parse(payload));
+        if (subscription.channel === channel) await subscription.handleNotification(payload);
       }
     } catch (error) {
       logger.error({ error, channel }, 'notification handler failed');

@@ -4,7 +4,7 @@ import type { Executor } from '../database/connection';
 
 const IDS_PER_NOTIFICATION = 150;
 
-/** A PostgreSQL NOTIFY channel. Payloads hold ids and no content, and stay under 8,000 bytes. */
+/** A PostgreSQL NOTIFY channel whose JSON payloads hold ids and no content, and stay under 8,000 bytes. */
 export interface Topic<Payload> {
   channel: string;
   payloadSchema: z.ZodType<Payload>;
@@ -12,7 +12,7 @@ export interface Topic<Payload> {
 
 export interface Subscription {
   channel: string;
-  handleNotification(payload: unknown): void | Promise<void>;
+  handleNotification(payload: string): void | Promise<void>;
 }
 
 /** Returns chunks of `ids` that each fit in one payload. */
@@ -42,6 +42,6 @@ export function subscribeToTopic<Payload>(
 ): Subscription {
   return {
     channel: topic.channel,
-    handleNotification: payload => handler(topic.payloadSchema.parse(payload)),
+    handleNotification: payload => handler(topic.payloadSchema.parse(JSON.parse(payload))),
   };
 }

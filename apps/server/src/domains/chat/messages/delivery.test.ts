@@ -1,5 +1,6 @@
-import { GROUP_MAX_MEMBER_COUNT } from '@wardroom/contracts/chat';
-import { afterEach, expect, it, vi } from 'vitest';
+import { once } from 'node:events';
+import { GROUP_MAX_MEMBER_COUNT, MESSAGE_MAX_LENGTH } from '@wardroom/contracts/chat';
+import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import {
   buildSendEvent,
   createDirectConversation,
@@ -11,6 +12,7 @@ import { setUpTestServer } from '../../../../../../test/server/test-server';
 import { createLogger } from '../../../infrastructure/logger';
 import { users } from '../../account/tables';
 import { insertMemberships } from '../membership';
+import { publishMessageChange } from './delivery';
 import { createMessageSender } from './sending';
 
 const server = await setUpTestServer({ logger: createLogger('silent') });
@@ -51,7 +53,10 @@ it('delivers a committed message whose result was lost', async () => {
 it('delivers the stored sequence numbers of a batch whose result was lost', async () => {
   const { sender, conversationId } = await createDirectConversation(server);
   const sequences = [];
-  const connections = { sendToUsers: (_userIds, { message }) => sequences.push(message.sequence) };
+  const connections = {
+    hasAnyUser: () => true,
+    sendToUsers: (_userIds, { message }) => sequences.push(message.sequence),
+  };
   const sendMessage = createMessageSender({ ...server.context, connections }, crypto.randomUUID());
   // The first message is a batch by itself, which the subscription delivers.
   dropQueryResults(/send_messages/, 2);
@@ -74,28 +79,60 @@ it('closes sockets with 1012 when it cannot find out whether a message was commi
 
 const MESSAGE_LOOKUP = /from "messages" where "messages"\."id" = ANY/;
 
-it('retries a failed lookup instead of closing sockets', async () => {
+const publishUpdate = id => publishMessageChange(server.database, id, { isUpdate: true });
+
+async function createConversationWithMessage() {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const { id } = await storeMessage(server, sender, conversationId);
+  return { recipient, messageId: id };
+}
+
+it('retries a failed lookup instead of closing sockets', async () => {
+  const { recipient, messageId } = await createConversationWithMessage();
   const socket = await recipient.connectSocket();
   dropQueryResults(MESSAGE_LOOKUP, 1);
 
-  await storeMessage(server, sender, conversationId);
+  await publishUpdate(messageId);
 
-  expect((await socket.waitForEvent('message.new')).message.body).toBe('hello');
+  expect((await socket.waitForEvent('message.updated')).message.body).toBe('hello');
 });
 
-it('loads only the messages whose recipients have a socket on the instance', async () => {
-  const unconnected = await createDirectConversation(server);
-  const { sender, recipient, conversationId } = await createDirectConversation(server);
+it('loads only the changes whose recipients have a socket on the instance', async () => {
+  const unconnected = await createConversationWithMessage();
+  const { recipient, messageId } = await createConversationWithMessage();
   const socket = await recipient.connectSocket();
   const runQuery = vi.spyOn(server.database.$client, 'query');
 
-  await storeMessage(server, unconnected.sender, unconnected.conversationId);
-  const { id } = await storeMessage(server, sender, conversationId);
+  await publishUpdate(unconnected.messageId);
+  await publishUpdate(messageId);
 
-  await socket.waitForEvent('message.new');
+  await socket.waitForEvent('message.updated');
   const lookups = runQuery.mock.calls.filter(([query]) => MESSAGE_LOOKUP.test(query.text));
-  expect(lookups.map(([, [ids]]) => ids)).toEqual([[id]]);
+  expect(lookups.map(([, [ids]]) => ids)).toEqual([[messageId]]);
+});
+
+it("delivers another instance's longest message whole", async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const socket = await recipient.connectSocket();
+  const body = '🎬'.repeat(MESSAGE_MAX_LENGTH);
+
+  await storeMessage(server, sender, conversationId, { body });
+
+  expect((await socket.waitForEvent('message.new')).message.body).toBe(body);
+});
+
+it("publishes a batch without its messages' text", async () => {
+  const { sender, conversationId } = await createDirectConversation(server);
+  const listener = await server.database.$client.connect();
+  onTestFinished(() => listener.release(true));
+  await listener.query('LISTEN message_batches');
+  const notification = once(listener, 'notification');
+
+  const { id } = await storeMessage(server, sender, conversationId, { body: 'private words' });
+
+  const [{ payload }] = await notification;
+  expect(payload).toContain(id);
+  expect(payload).not.toContain('private words');
 });
 
 it("delivers another instance's batch once and in order to a member of a full group", async () => {

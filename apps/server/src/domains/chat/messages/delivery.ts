@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Message } from '@wardroom/contracts/chat';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../../infrastructure/database/connection';
+import { matchAnyId } from '../../../infrastructure/database/rows';
 import {
   publishToTopic,
   splitIds,
@@ -17,14 +18,9 @@ import { decodeMessages } from './message-rows';
 /** A lookup that fails on every attempt closes every socket of the instance, so that its clients sync. */
 const RETRY_DELAYS_MS = [50, 250, 1000];
 
-/** The send_messages function publishes here too, with the instance that delivers its batch itself. */
 const messageTopic = {
   channel: 'message_changes',
-  payloadSchema: z.object({
-    changes: z.array(z.object({ id: z.string(), userIds: z.array(z.string()) })),
-    isUpdate: z.boolean().default(false),
-    instanceId: z.string().optional(),
-  }),
+  payloadSchema: z.object({ id: z.string(), userIds: z.array(z.string()), isUpdate: z.boolean() }),
 };
 
 interface Delivery {
@@ -33,7 +29,7 @@ interface Delivery {
   isUpdate?: boolean;
 }
 
-async function runWithRetries<Result>(operation: () => Promise<Result>): Promise<Result> {
+export async function runWithRetries<Result>(operation: () => Promise<Result>): Promise<Result> {
   for (const delayMs of RETRY_DELAYS_MS) {
     try {
       return await operation();
@@ -66,7 +62,8 @@ export async function publishMessageChange(
     .from(memberships)
     .innerJoin(messages, and(eq(messages.id, id), matchSyncedMessages(memberships)));
   const notifications = splitIds(recipients.map(recipient => recipient.id)).map(userIds => ({
-    changes: [{ id, userIds }],
+    id,
+    userIds,
     isUpdate,
   }));
   await publishToTopic(transaction, messageTopic, ...notifications);
@@ -80,19 +77,7 @@ export async function deliverIfStored(context: ServerContext, messageId: string)
 }
 
 /** Loads a changed message only when one of its recipients has a socket on this instance. */
-export function createDeliverySubscription(
-  context: ServerContext,
-  instanceId: string,
-): Subscription {
-  // Without a name, Drizzle builds the statement once and PostgreSQL plans it for each table size.
-  const rowQuery = context.database
-    .select()
-    .from(messages)
-    .where(sql`${messages.id} = ANY(${sql.placeholder('ids')})`)
-    .orderBy(messages.sequence)
-    .prepare('');
-  const hasSocket = (userId: string): boolean =>
-    context.connections.getConnections(userId).length > 0;
+export function createDeliverySubscription(context: ServerContext): Subscription {
   let pendingDeliveries = new Map<string, Delivery>();
   let latestRun = Promise.resolve();
 
@@ -100,21 +85,22 @@ export function createDeliverySubscription(
     const deliveries = pendingDeliveries;
     if (deliveries.size === 0) return;
     pendingDeliveries = new Map();
+    const isPending = matchAnyId(messages.id, [...deliveries.keys()]);
     const loadedMessages = await runWithRetries(async () =>
-      decodeMessages(context, await rowQuery.execute({ ids: [...deliveries.keys()] })),
+      decodeMessages(
+        context,
+        await context.database.select().from(messages).where(isPending).orderBy(messages.sequence),
+      ),
     );
     for (const message of loadedMessages)
       deliverMessage(context, message, deliveries.get(message.id) ?? { userIds: [] });
   }
 
-  return subscribeToTopic(messageTopic, ({ changes, isUpdate, instanceId: publisherId }) => {
-    if (publisherId === instanceId) return;
-    for (const { id, userIds } of changes) {
-      if (!userIds.some(hasSocket)) continue;
-      const delivery = pendingDeliveries.get(id) ?? { userIds: [], isUpdate };
-      delivery.userIds = [...new Set([...delivery.userIds, ...userIds])];
-      pendingDeliveries.set(id, delivery);
-    }
+  return subscribeToTopic(messageTopic, ({ id, userIds, isUpdate }) => {
+    if (!context.connections.hasAnyUser(userIds)) return;
+    const delivery = pendingDeliveries.get(id) ?? { userIds: [], isUpdate };
+    delivery.userIds = [...new Set([...delivery.userIds, ...userIds])];
+    pendingDeliveries.set(id, delivery);
     // One query at a time keeps the commit order, and takes every id that arrived meanwhile.
     latestRun = latestRun.then(deliverPendingMessages, deliverPendingMessages);
     return latestRun;

@@ -4,48 +4,39 @@ import { AppError } from '../../../infrastructure/app-error';
 import { createBatchQueue } from '../../../infrastructure/database/batch-queue';
 import { getFirstRow } from '../../../infrastructure/database/rows';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
-import { loadAttachments } from '../../attachments/attachments';
 import type { ServerContext } from '../../context';
-import { deliverIfStored, deliverMessage } from './delivery';
-import { buildMessage, getAttachmentIds } from './message-rows';
+import { deliverIfStored } from './delivery';
+import { deliverBatch, type SendResult } from './stored-batches';
+
+/** Every instance handles every batch, so a busy one sends fewer and larger batches. */
+const LINGER_MS = 5;
 
 interface SendRequest extends Omit<SendMessageEvent, 'type'> {
   id: string;
   senderId: string;
 }
 
-/** A result of the send_messages function, whose latest version is in the migrations. */
-type SendResult =
-  | { errorCode: 'not_found' | 'message_not_allowed' }
-  | {
-      errorCode: null;
-      id: string;
-      sequence: number;
-      createdAt: string;
-      expiresAt: string | null;
-      memberIds: string[];
-    };
-
 export type MessageSender = (
   senderId: string,
   event: Omit<SendMessageEvent, 'type'>,
 ) => Promise<MessageAckEvent>;
 
-async function storeBatch(
-  { database, keyring, clock }: ServerContext,
+async function sendBatch(
+  context: ServerContext,
   instanceId: string,
   requests: SendRequest[],
 ): Promise<SendResult[]> {
+  const { database, keyring, clock } = context;
   const sends = requests.map(request => ({
     id: request.id,
-    conversation_id: request.conversationId,
-    sender_id: request.senderId,
-    client_id: request.clientId,
-    body: encryptText(keyring, request.body, request.id).toString('base64'),
-    attachment_id: request.attachmentId,
-    reply_to_id: request.replyToId,
+    conversationId: request.conversationId,
+    senderId: request.senderId,
+    clientId: request.clientId,
+    ciphertext: encryptText(keyring, request.body, request.id).toString('base64'),
+    attachmentId: request.attachmentId,
+    replyToId: request.replyToId,
     mentions: request.mentions,
-    album_id: request.albumId,
+    albumId: request.albumId,
   }));
   const { rows } = await database.$client.query<{ results: SendResult[] }>({
     // A named statement is prepared once per connection.
@@ -53,30 +44,9 @@ async function storeBatch(
     text: 'SELECT results FROM send_messages($1, $2, $3)',
     values: [JSON.stringify(sends), clock.now(), instanceId],
   });
-  return getFirstRow(rows).results;
-}
-
-async function sendBatch(
-  context: ServerContext,
-  instanceId: string,
-  requests: SendRequest[],
-): Promise<SendResult[]> {
-  const results = await storeBatch(context, instanceId, requests);
-  const attachmentsById = await loadAttachments(context, getAttachmentIds(requests));
-  for (const [index, result] of results.entries()) {
-    const request = requests[index];
-    // A resend has the id of the original message, which is already delivered.
-    if (result.errorCode || result.id !== request?.id) continue;
-    const row = {
-      sequence: result.sequence,
-      createdAt: new Date(result.createdAt),
-      expiresAt: result.expiresAt ? new Date(result.expiresAt) : null,
-      ...request,
-    };
-    deliverMessage(context, buildMessage(row, request.body, attachmentsById), {
-      userIds: result.memberIds,
-    });
-  }
+  const { results } = getFirstRow(rows);
+  const bodies = requests.map(request => request.body);
+  await deliverBatch(context, { sends, results }, bodies);
   return results;
 }
 
@@ -84,7 +54,7 @@ async function sendBatch(
 export function createMessageSender(context: ServerContext, instanceId: string): MessageSender {
   const enqueueRequest = createBatchQueue(
     (requests: SendRequest[]) => sendBatch(context, instanceId, requests),
-    request => request.conversationId,
+    { getKey: request => request.conversationId, lingerMs: LINGER_MS },
   );
 
   return async (senderId, event) => {
@@ -99,7 +69,6 @@ export function createMessageSender(context: ServerContext, instanceId: string):
         result.errorCode,
         `conversation ${conversationId} rejected message ${clientId}`,
       );
-    const createdAt = new Date(result.createdAt).toISOString();
-    return { type: 'message.ack', clientId, id: result.id, createdAt };
+    return { type: 'message.ack', clientId, id: result.id, createdAt: result.createdAt };
   };
 }
