@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useStore } from '../../state/store';
-import { createLocalMessage, isUnsent, type LocalMessage } from '../local-message';
+import { createLocalMessage, type LocalMessage } from '../local-message';
 import type { MessageHistory } from '../messages/message-history';
+import { appendOptimisticMessages } from '../messages/message-items';
 import { MessageList, type MessageListHandle } from '../messages/MessageList';
 import { useLatestMessages } from './use-conversation-history';
 
@@ -41,27 +42,20 @@ export function LatestMessageList({
   const optimisticClientId = optimisticMessages[0]?.clientId;
   useEffect(() => listRef.current?.showLatestMessage(), [optimisticClientId]);
 
-  function appendOptimisticRows(storedMessages: LocalMessage[]): LocalMessage[] {
-    const storedIds = new Set(storedMessages.map(({ localId }) => localId));
-    const firstStoredMs = storedMessages[0]?.createdAtMs ?? 0;
-    const unstoredRows = optimisticRows.filter(
-      // A sent message that precedes the loaded ones is stored on an earlier page.
-      row => !storedIds.has(row.localId) && (isUnsent(row) || row.createdAtMs >= firstStoredMs),
-    );
-    return [...storedMessages, ...unstoredRows];
-  }
+  const selectMessages = (storedMessages: LocalMessage[]): LocalMessage[] =>
+    appendOptimisticMessages(storedMessages, optimisticRows);
 
   return (
     <MessageList
       ref={listRef}
       history={history}
-      selectMessages={appendOptimisticRows}
+      selectMessages={selectMessages}
       renderMessage={renderMessage}
       footer={
         renderFooter && (
           <ListFooter
             history={history}
-            renderContent={messages => renderFooter(appendOptimisticRows(messages))}
+            renderContent={messages => renderFooter(selectMessages(messages))}
           />
         )
       }

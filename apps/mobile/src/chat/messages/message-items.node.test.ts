@@ -1,4 +1,4 @@
-import { buildMessageItems, getSizeClass } from './message-items';
+import { appendOptimisticMessages, buildMessageItems, getSizeClass } from './message-items';
 
 const createMessage = (senderId, localTime) => ({ senderId, createdAtMs: Date.parse(localTime) });
 
@@ -64,4 +64,19 @@ it.each([
   ['a photo', { body: '', attachment: { kind: 'image' } }, 'image'],
 ])('classifies the size of %s', (_title, message, expectedClass) => {
   expect(getSizeClass(message)).toBe(expectedClass);
+});
+
+it.each([
+  ['sent', ['stored']],
+  ['pending', ['stored', 'question', 'reply']],
+])('selects the rows for a %s question that precedes the loaded page', (state, expectedIds) => {
+  const storedMessages = [{ localId: 'stored', state: 'sent', createdAtMs: 2000 }];
+  const optimisticMessages = [
+    { localId: 'question', state, createdAtMs: 1000 },
+    { localId: 'reply', state: 'pending', createdAtMs: 1000 },
+  ];
+
+  const messages = appendOptimisticMessages(storedMessages, optimisticMessages);
+
+  expect(messages.map(({ localId }) => localId)).toEqual(expectedIds);
 });

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { MINUTE_MS } from '@wardroom/contracts/common';
-import { hasMedia, type LocalMessage } from '../local-message';
+import { hasMedia, isUnsent, type LocalMessage } from '../local-message';
 
 const MAX_GROUP_GAP_MS = 5 * MINUTE_MS;
 const CHARACTERS_PER_LINE = 32;
@@ -75,6 +75,20 @@ export function includesMessageAt(
   createdAtMs: number | null | undefined,
 ): boolean {
   return listRowMessages(item).some(message => message.createdAtMs === createdAtMs);
+}
+
+/** Appends none if the first was sent before `storedMessages`, because an earlier page has them. */
+export function appendOptimisticMessages(
+  storedMessages: LocalMessage[],
+  optimisticMessages: LocalMessage[],
+): LocalMessage[] {
+  const [firstMessage] = optimisticMessages;
+  const firstStoredMs = storedMessages[0]?.createdAtMs ?? 0;
+  if (firstMessage && !isUnsent(firstMessage) && firstMessage.createdAtMs < firstStoredMs)
+    return storedMessages;
+  const storedIds = new Set(storedMessages.map(({ localId }) => localId));
+  const unstoredMessages = optimisticMessages.filter(({ localId }) => !storedIds.has(localId));
+  return [...storedMessages, ...unstoredMessages];
 }
 
 const itemsByMessage = new WeakMap<LocalMessage, MessageItem>();
