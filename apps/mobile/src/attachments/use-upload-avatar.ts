@@ -41,6 +41,8 @@ export function useUploadAvatar(
     mutationKey: MUTATION_KEY,
     mutationFn: (photo: LocalAttachment) =>
       uploadAttachment(services, photo, { purpose: 'avatar' }),
+    // Not a callback of `mutate`, which is skipped once the user has left the screen.
+    onSuccess: ({ id }) => onUploaded(id),
     onError: useShowError(),
     onSettled(_attachment, error, photo) {
       if (!hasErrorCode(error, 'network_error')) discardPhoto(photo);
@@ -50,7 +52,7 @@ export function useUploadAvatar(
   function uploadPhoto(photo: LocalAttachment): void {
     if (pendingPhoto && pendingPhoto.localId !== photo.localId) discardPhoto(pendingPhoto);
     setPendingPhoto(photo);
-    upload.mutate(photo, { onSuccess: ({ id }) => onUploaded(id) });
+    upload.mutate(photo);
   }
 
   return { pendingPhoto, isUploading: upload.isPending, uploadPhoto, discardPhoto };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   addGroupAdminEndpoint,
   addGroupMembersEndpoint,
@@ -10,8 +11,10 @@ import {
   openDirectConversationEndpoint,
   removeGroupMemberEndpoint,
   renameGroupEndpoint,
+  setGroupPhotoEndpoint,
 } from '@wardroom/contracts/chat';
 import { listContactsEndpoint } from '@wardroom/contracts/discovery';
+import { createPickedFile, PHOTO_ATTACHMENT } from '../../../../../test/app/attachment-fixtures';
 import { deferResponse } from '../../../../../test/app/deferred-response';
 import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../../test/app/fake-chat-server';
 import { createServerError } from '../../../../../test/app/fake-server';
@@ -235,6 +238,25 @@ describe('Group info', () => {
     response.reject(createServerError('internal_error'));
 
     expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
+  });
+
+  it('sets a photo whose upload ends after the user has left', async () => {
+    const { server, capabilities } = await openGroupInfo();
+    const handler = server.handleRequest(setGroupPhotoEndpoint);
+    const response = deferResponse(server, createAttachmentEndpoint);
+    const files = [createPickedFile()];
+    capabilities.mediaPicker.pickFromLibrary.mockResolvedValue({ status: 'picked', files });
+    const body = JSON.stringify(PHOTO_ATTACHMENT);
+    capabilities.files.uploadFile.mockResolvedValue({ status: 200, body });
+    await pressButton('Add a photo');
+    await pressButton('Photo library');
+    await screen.findByText('Uploading');
+    await pressButton('Back');
+
+    response.resolve({ id: PHOTO_ATTACHMENT.id, uploadUrl: '/upload', posterUploadUrl: null });
+
+    await waitFor(() => expect(handler).toHaveBeenCalled());
+    expect(handler.mock.lastCall[0].body).toEqual({ avatarId: PHOTO_ATTACHMENT.id });
   });
 
   it('adds a contact', async () => {
