@@ -1,6 +1,7 @@
 import { getAccountEndpoint, updateAccountEndpoint } from '@wardroom/contracts/account';
 import { refreshTokensEndpoint } from '@wardroom/contracts/auth';
 import { SOCKET_CLOSE_CODES } from '@wardroom/contracts/common';
+import { lookUpInviteEndpoint } from '@wardroom/contracts/teams';
 import { createServerError, TEST_ACCOUNT } from '../../../../test/app/fake-server';
 import { createTestServices } from '../../../../test/app/test-services';
 import { getErrorMessage } from '../i18n/error-message';
@@ -32,6 +33,7 @@ it.each([
   ['a write', updateAccountEndpoint, true, /whether that went through/],
   ['an offline write', updateAccountEndpoint, false, /Check your connection/],
   ['a read', getAccountEndpoint, true, /Check your connection/],
+  ['a read-only POST', lookUpInviteEndpoint, true, /Check your connection/],
 ])('selects the message for %s without a response', async (_name, endpoint, isOnline, expected) => {
   const { server, services, capabilities } = await createTestServices();
   server.handleRequest(endpoint).mockRejectedValue(new Error('connection reset'));

@@ -69,7 +69,8 @@ export function createApiClient(sendRequest: SendRequest, tokens: TokenManager):
   return {
     runAuthenticated,
     async request(endpoint, input, options) {
-      const canChangeServerState = endpoint.method !== 'get' && onlineManager.isOnline();
+      const isWrite = endpoint.method !== 'get' && !endpoint.isReadOnly;
+      const canChangeServerState = isWrite && onlineManager.isOnline();
       try {
         if (endpoint.isPublic) return await sendRequest(endpoint, input, options);
         return await runAuthenticated(accessToken =>

@@ -10,6 +10,8 @@ export interface Endpoint {
   isPublic?: true;
   /** The response is sent with gzip to a client that accepts it. */
   isCompressed?: true;
+  /** A POST that changes nothing. Its body keeps a token out of the URL. */
+  isReadOnly?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -22,6 +22,7 @@ export const lookUpContactLinkEndpoint = defineEndpoint({
   method: 'post',
   path: '/contact-link/lookup',
   summary: "Get the profile that a contact link's token names",
+  isReadOnly: true,
   body: z.object({ token: z.string() }),
   response: profileWithBioSchema,
 });

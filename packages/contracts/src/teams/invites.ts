@@ -49,6 +49,7 @@ export const lookUpInviteEndpoint = defineEndpoint({
   method: 'post',
   path: '/invites/lookup',
   summary: "Get the invite that a link's token names, without consuming it",
+  isReadOnly: true,
   body: z.object({ token: z.string() }),
   response: receivedInviteSchema,
 });
