@@ -604,7 +604,7 @@ describe('long press', () => {
 
     await confirmAction(user, 'Delete for everyone');
 
-    expect(await screen.findByText(/^Wardroom didn’t confirm/)).toBeOnTheScreen();
+    expect(await screen.findByText(/whether that went through/)).toBeOnTheScreen();
   });
 
   /** The menu item and the confirmation's button share `label`, so the menu has to close first. */

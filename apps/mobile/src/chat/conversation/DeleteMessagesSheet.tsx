@@ -47,7 +47,6 @@ export function DeleteMessagesSheet({ deletion, onClose }: DeleteMessagesSheetPr
       message={t(`chat.actions.${kind}.message`, { count })}
       confirmLabel={t(`chat.actions.${kind}.label`)}
       mutation={mutation}
-      unconfirmedMessage={t('chat.actions.deletionUnconfirmed')}
       onConfirm={() => deletion && mutation.mutate(deletion, { onSuccess: onClose })}
       onClose={onClose}
     />

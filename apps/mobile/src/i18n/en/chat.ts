@@ -100,7 +100,6 @@ export const chat = {
     edit: 'Edit',
     copy: 'Copy',
     deleteUnsent: 'Delete',
-    deletionUnconfirmed: 'Wardroom didn’t confirm this. Check your connection and try again.',
     deleteForMe: {
       label: 'Delete for me',
       title_one: 'Delete this message for you?',
