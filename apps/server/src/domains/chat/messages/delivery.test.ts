@@ -5,6 +5,7 @@ import {
   buildSendEvent,
   createDirectConversation,
   createGroup,
+  storeDocument,
   storeMessage,
   storeNumberedMessages,
 } from '../../../../../../test/factories/chat';
@@ -78,6 +79,7 @@ it('closes sockets with 1012 when it cannot find out whether a message was commi
 });
 
 const MESSAGE_LOOKUP = /from "messages" where "messages"\."id" = ANY/;
+const ATTACHMENT_LOOKUP = /from "attachments" where "attachments"\."id" = ANY/;
 
 const publishUpdate = id => publishMessageChange(server.database, id, { isUpdate: true });
 
@@ -109,6 +111,16 @@ it('loads only the changes whose recipients have a socket on the instance', asyn
   await socket.waitForEvent('message.updated');
   const lookups = runQuery.mock.calls.filter(([query]) => MESSAGE_LOOKUP.test(query.text));
   expect(lookups.map(([, [ids]]) => ids)).toEqual([[messageId]]);
+});
+
+it('loads no attachment of a message without a recipient on the instance', async () => {
+  const { sender, conversationId } = await createDirectConversation(server);
+  const { id: attachmentId } = await storeDocument(server, sender);
+  const runQuery = vi.spyOn(server.database.$client, 'query');
+
+  await storeMessage(server, sender, conversationId, { attachmentId });
+
+  expect(runQuery.mock.calls.filter(([query]) => ATTACHMENT_LOOKUP.test(query.text))).toEqual([]);
 });
 
 it("delivers another instance's longest message whole", async () => {

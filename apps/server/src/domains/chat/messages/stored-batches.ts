@@ -9,7 +9,7 @@ import { buildMessage, getAttachmentIds } from './message-rows';
 
 // The input and output of the send_messages function, whose latest version is in the migrations.
 
-export interface EncryptedSend extends Omit<SendMessageEvent, 'type' | 'body'> {
+interface EncryptedSend extends Omit<SendMessageEvent, 'type' | 'body'> {
   id: string;
   senderId: string;
   /** The encrypted body, in base64. */
@@ -23,7 +23,7 @@ export type SendResult =
       'id' | 'sequence' | 'createdAt'
     >);
 
-export interface StoredBatch {
+interface StoredBatch {
   sends: EncryptedSend[];
   results: SendResult[];
 }
@@ -35,14 +35,15 @@ export async function deliverBatch(
   bodies: string[] = [],
 ): Promise<void> {
   const { connections, keyring } = context;
-  const attachmentsById = await runWithRetries(() =>
-    loadAttachments(context, getAttachmentIds(sends)),
-  );
-  for (const [index, result] of results.entries()) {
+  const deliveries = results.flatMap((result, index) => {
     const send = sends[index];
     // A resend has the id of the original message, which is already delivered.
-    if (result.errorCode || result.id !== send?.id) continue;
-    if (!connections.hasAnyUser(result.memberIds)) continue;
+    if (result.errorCode || result.id !== send?.id) return [];
+    return connections.hasAnyUser(result.memberIds) ? [{ send, result, index }] : [];
+  });
+  const attachmentIds = getAttachmentIds(deliveries.map(({ send }) => send));
+  const attachmentsById = await runWithRetries(() => loadAttachments(context, attachmentIds));
+  for (const { send, result, index } of deliveries) {
     const row = {
       sequence: result.sequence,
       createdAt: new Date(result.createdAt),
