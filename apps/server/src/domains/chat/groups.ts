@@ -18,6 +18,7 @@ import {
   lockGroup,
   rejectTeamConversation,
   requireMembership,
+  updateConversation,
 } from './membership';
 import { updateAiSetting } from './settings';
 import { postSystemMessage } from './system-messages';
@@ -40,7 +41,7 @@ export async function writeGroupName(
   conversationId: string,
   { actorId, name }: { actorId: string; name: string },
 ): Promise<void> {
-  await transaction.update(conversations).set({ name }).where(eq(conversations.id, conversationId));
+  await updateConversation(transaction, conversationId, { name });
   await notifyMembers(transaction, conversationId);
   await postSystemMessage(context, transaction, {
     conversationId,
@@ -141,10 +142,7 @@ export function setGroupPhoto(
       const claim = { attachmentId: avatarId, ownerId: callerId, purpose: 'avatar' } as const;
       await claimAttachment(transaction, claim, context.clock.now());
     }
-    await transaction
-      .update(conversations)
-      .set({ avatarId })
-      .where(eq(conversations.id, conversationId));
+    await updateConversation(transaction, conversationId, { avatarId });
     if (group.avatarId) await deleteAttachments(transaction, [group.avatarId]);
     await notifyMembers(transaction, conversationId);
     await postSystemMessage(context, transaction, {
