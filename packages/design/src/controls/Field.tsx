@@ -17,22 +17,16 @@ interface FieldProps extends FieldLabels {
   children: ReactNode;
 }
 
-/** Hidden from screen readers, because the control carries the same label. */
-export function FieldLabel({ label }: Pick<FieldLabels, 'label'>): ReactElement {
-  return (
-    <Text variant="caption" weight="semibold" color="muted" aria-hidden>
-      {label}
-    </Text>
-  );
-}
-
 /** The label, border and message around an input. */
 export function Field({ label, hint, error, isFocused, children }: FieldProps): ReactElement {
   const styles = useStyles();
   useIosAnnouncement(error);
   return (
     <View style={styles.field}>
-      <FieldLabel label={label} />
+      {/* Hidden from screen readers, because the control carries the same label. */}
+      <Text variant="caption" weight="semibold" color="muted" aria-hidden>
+        {label}
+      </Text>
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {children}
       </View>
