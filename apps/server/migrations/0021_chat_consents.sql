@@ -101,6 +101,7 @@ BEGIN
   SELECT json_agg(result ORDER BY ordinality) INTO results
   FROM numbered, LATERAL (
     SELECT error_code AS "errorCode",
+      is_new AS "isNew",
       coalesce(original_id, id) AS id,
       coalesce(original_sequence, sequence) AS sequence,
       to_char(

@@ -27,7 +27,7 @@ function dropQueryResults(statementPattern, maxCount = Infinity) {
   const runQuery = pool.query.bind(pool);
   vi.spyOn(pool, 'query').mockImplementation(async (query, values) => {
     const result = await runQuery(query, values);
-    if (statementPattern.test(query.text) && droppedCount++ < maxCount)
+    if (statementPattern.test(`${query.text} ${query.values}`) && droppedCount++ < maxCount)
       throw new Error('connection terminated');
     return result;
   });
@@ -67,6 +67,19 @@ it('delivers the stored sequence numbers of a batch whose result was lost', asyn
   );
 
   expect(sequences).toEqual([2, 3]);
+});
+
+it("delivers another instance's batch once when its result was lost", async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const socket = await recipient.connectSocket();
+  // Matches only the batch of the second and third messages.
+  dropQueryResults(/ciphertext.*ciphertext/);
+
+  await storeNumberedMessages(server, sender, conversationId, 3);
+  await storeMessage(server, sender, conversationId, { body: 'last' });
+
+  await socket.waitForEvent('message.new', ({ message }) => message.body === 'last');
+  expect(socket.events.flatMap(({ message }) => message?.body ?? [])).toEqual(['1', '2', '3', 'last']);
 });
 
 it('closes sockets with 1012 when it cannot find out whether a message was committed', async () => {

@@ -18,7 +18,7 @@ interface EncryptedSend extends Omit<SendMessageEvent, 'type' | 'body'> {
 
 export type SendResult =
   | { errorCode: 'not_found' | 'message_not_allowed' }
-  | ({ errorCode: null; expiresAt: string | null; memberIds: string[] } & Pick<
+  | ({ errorCode: null; isNew: boolean; expiresAt: string | null; memberIds: string[] } & Pick<
       Message,
       'id' | 'sequence' | 'createdAt'
     >);
@@ -32,15 +32,18 @@ interface StoredBatch {
 export async function deliverBatch(
   context: ServerContext,
   { sends, results }: StoredBatch,
-  bodies: string[] = [],
+  bodies?: string[],
 ): Promise<void> {
   const { connections, keyring } = context;
-  const deliveries = results.flatMap((result, index) => {
+  const deliveries = [];
+  for (const [index, result] of results.entries()) {
     const send = sends[index];
     // A resend has the id of the original message, which is already delivered.
-    if (result.errorCode || result.id !== send?.id) return [];
-    return connections.hasAnyUser(result.memberIds) ? [{ send, result, index }] : [];
-  });
+    if (result.errorCode || result.id !== send?.id) continue;
+    // A batch that is retried after its commit has reached every instance but the one that stored it.
+    if (!result.isNew && !bodies) continue;
+    if (connections.hasAnyUser(result.memberIds)) deliveries.push({ send, result, index });
+  }
   const attachmentIds = getAttachmentIds(deliveries.map(({ send }) => send));
   const attachmentsById = await runWithRetries(() => loadAttachments(context, attachmentIds));
   for (const { send, result, index } of deliveries) {
@@ -51,7 +54,7 @@ export async function deliverBatch(
       ...send,
     };
     const body =
-      bodies[index] ?? decryptText(keyring, Buffer.from(send.ciphertext, 'base64'), send.id);
+      bodies?.[index] ?? decryptText(keyring, Buffer.from(send.ciphertext, 'base64'), send.id);
     deliverMessage(context, buildMessage(row, body, attachmentsById), {
       userIds: result.memberIds,
     });
