@@ -8,18 +8,14 @@ import type { ScreenProps } from './routes';
 import { FormGuard } from '../shell/FormGuard';
 import { FormTextField } from '../shell/FormTextField';
 import { ScreenHeader } from '../shell/ScreenHeader';
-import { useCreateTeam, useNewTeamForm } from '../teams/use-save-team';
+import { useNewTeamForm } from '../teams/use-save-team';
 
 export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'>): ReactElement {
   const { t } = useTranslation();
-  const form = useNewTeamForm();
-  const createTeam = useCreateTeam();
-  const submitForm = form.handleSubmit(team => {
-    if (!createTeam.isPending) createTeam.mutate(team);
-  });
+  const { form, mutation, submitForm } = useNewTeamForm();
 
   const next = route.params?.next;
-  const teamId = createTeam.data?.id;
+  const teamId = mutation.data?.id;
   function openNextScreen(): void {
     if (!teamId) return;
     if (next === 'back') return navigation.goBack();
@@ -30,7 +26,7 @@ export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'
   return (
     <Screen>
       <ScreenHeader title={t('teams.newTeam')} />
-      <FormGuard hasChanges={form.formState.isDirty} mutation={createTeam} onSaved={openNextScreen}>
+      <FormGuard hasChanges={form.formState.isDirty} mutation={mutation} onSaved={openNextScreen}>
         <ScreenBody>
           <IntroIcon icon={Users} />
           <Text color="muted">{t('teams.create.message')}</Text>
@@ -40,7 +36,7 @@ export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'
             label={t('teams.create.name')}
             hint={t('teams.create.hint')}
             invalidMessage={t('common.invalidName', TEAM_NAME_LENGTH)}
-            error={getOptionalErrorMessage(createTeam.error)}
+            error={getOptionalErrorMessage(mutation.error)}
             autoFocus
             autoCapitalize="words"
             autoComplete="off"
@@ -51,7 +47,7 @@ export function CreateTeamScreen({ navigation, route }: ScreenProps<'CreateTeam'
         <ScreenFooter>
           <Button
             label={t('teams.create.title')}
-            isLoading={createTeam.isPending}
+            isLoading={mutation.isPending}
             onPress={() => void submitForm()}
           />
         </ScreenFooter>

@@ -29,6 +29,8 @@ import {
 } from '../../../../test/app/teams';
 import { formatEmail } from '../i18n/format-email';
 
+const INTERRUPTED_FORM = { name: 'Harbour Lab', lastAttempt: { id: TEAM_ID, name: 'Harbour Lab' } };
+
 async function renderTeamsTab({ teams = [], invites = [] } = {}) {
   const server = createFakeServer();
   server.handleRequest(listTeamsEndpoint, teams);
@@ -78,7 +80,7 @@ describe('the Teams tab', () => {
   it('repeats the id of a creation that a restart interrupted', async () => {
     const { server, services } = await renderTeamsTab();
     const createTeam = server.rejectRequest(createTeamEndpoint, 'internal_error');
-    await services.database.localStorage.set('form:newTeam', { id: TEAM_ID, name: 'Harbour Lab' });
+    await services.database.localStorage.set('form:newTeam', INTERRUPTED_FORM);
     await pressButton('Create team');
     await screen.findByDisplayValue('Harbour Lab');
 
@@ -88,12 +90,12 @@ describe('the Teams tab', () => {
     expect(createTeam.mock.lastCall[0].body.id).toBe(TEAM_ID);
   });
 
-  it('does not rename the team that an interrupted creation made', async () => {
-    const { server, services } = await renderTeamsTab({ teams: [buildTeam('owner')] });
+  it('does not rename the team of an interrupted creation that it has not listed yet', async () => {
+    const { server, services } = await renderTeamsTab();
     const createTeam = server.rejectRequest(createTeamEndpoint, 'internal_error');
-    await services.database.localStorage.set('form:newTeam', { id: TEAM_ID, name: 'Harbour Lab' });
-    await screen.findByText('Harbour Lab');
-    await pressButton('New team');
+    await services.database.localStorage.set('form:newTeam', INTERRUPTED_FORM);
+    await pressButton('Create team');
+    await screen.findByDisplayValue('Harbour Lab');
     fireEvent.changeText(screen.getByLabelText('Team name'), 'Film Club');
 
     await pressButton('Create team');

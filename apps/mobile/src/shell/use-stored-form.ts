@@ -32,10 +32,10 @@ export function useStoredForm<Values extends FieldValues, Output>(
     let isStored = false;
 
     database.localStorage.get(storageKey).then(storedValues => {
-      const values = schema.safeParse(storedValues).data;
-      if (!values || isStored) return;
+      if (storedValues === undefined || isStored) return;
       isStored = true;
-      reset({ ...getValues(), ...values }, { keepDefaultValues: true });
+      const values = schema.safeParse(storedValues).data;
+      if (values) reset({ ...getValues(), ...values }, { keepDefaultValues: true });
     }, capabilities.reportError);
     const unsubscribe = subscribe({
       formState: { values: true },

@@ -11,45 +11,54 @@ import { useShowToast } from '@wardroom/design';
 import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { useServices } from '../services/context';
+import { creationAttemptSchema, useCreationAttempt } from '../shell/use-creation-attempt';
 import { useStoredForm } from '../shell/use-stored-form';
 import { teamQueryKeys, useRefreshTeams } from './use-teams';
 
-/** Every attempt has the same id, so that a retry after a lost response creates no second team. */
-export function useNewTeamForm(): UseFormReturn<NewTeam> {
-  const { queryClient } = useServices();
-  const form = useForm({
-    resolver: zodResolver(newTeamSchema),
-    defaultValues: { id: generateUuid(), name: '' },
-  });
-  // Only an id that is known to be unused is restored. The id of an existing team would rename it.
-  const storedFormSchema = useMemo(
+const formSchema = newTeamSchema
+  .pick({ name: true })
+  .extend({ lastAttempt: creationAttemptSchema.optional() });
+
+interface NewTeamForm {
+  form: UseFormReturn<z.infer<typeof formSchema>>;
+  mutation: UseMutationResult<Team, Error, NewTeam>;
+  submitForm: () => Promise<void>;
+}
+
+export function useNewTeamForm(): NewTeamForm {
+  const { t } = useTranslation();
+  const { api, queryClient } = useServices();
+  const showToast = useShowToast();
+  const refreshTeams = useRefreshTeams();
+  const getNextAttempt = useCreationAttempt();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '' } });
+  // A form whose team exists is finished, and is not restored.
+  const unfinishedFormSchema = useMemo(
     () =>
-      z.object({ id: z.string().optional(), name: z.string() }).transform(values => {
+      formSchema.extend({ name: z.string() }).refine(({ lastAttempt }) => {
         const teams = queryClient.getQueryData<Team[]>(teamQueryKeys.list);
-        if (!teams) return { name: values.name };
-        return teams.some(team => team.id === values.id) ? {} : values;
+        return !teams?.some(({ id }) => id === lastAttempt?.id);
       }),
     [queryClient],
   );
-  useStoredForm(form, 'newTeam', storedFormSchema);
-  return form;
-}
-
-export function useCreateTeam(): UseMutationResult<Team, Error, NewTeam> {
-  const { t } = useTranslation();
-  const { api } = useServices();
-  const showToast = useShowToast();
-  const refreshTeams = useRefreshTeams();
-  return useMutation({
+  useStoredForm(form, 'newTeam', unfinishedFormSchema);
+  const mutation = useMutation({
     mutationFn: (body: NewTeam) => api.request(createTeamEndpoint, { body }),
     async onSuccess({ name }) {
       await refreshTeams();
       showToast(t('teams.create.done', { name }));
     },
   });
+
+  const submitForm = form.handleSubmit(({ name, lastAttempt }) => {
+    if (mutation.isPending) return;
+    const attempt = getNextAttempt(name, lastAttempt);
+    form.setValue('lastAttempt', attempt);
+    mutation.mutate(attempt);
+  });
+  return { form, mutation, submitForm };
 }
 
 export function useRenameTeam(teamId: string): UseMutationResult<void, Error, { name: string }> {

@@ -6,21 +6,18 @@ import {
   type Conversation,
   type NewGroup,
 } from '@wardroom/contracts/chat';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
+import { creationAttemptSchema, useCreationAttempt } from '../../shell/use-creation-attempt';
 import { useStoredForm } from '../../shell/use-stored-form';
 import { useChatEngine } from '../ChatProvider';
 import { memberSelectionSchema, storedSelectionSchema } from './member-selection';
 
-/** The group of the last request, which the server may have created. */
-const lastAttemptSchema = z.object({ id: z.string(), name: z.string() }).optional();
-
 const formSchema = groupDetailsSchema.extend({
   ...memberSelectionSchema.shape,
   isAiEnabled: z.boolean(),
-  lastAttempt: lastAttemptSchema,
+  lastAttempt: creationAttemptSchema.optional(),
 });
 
 const storedFormSchema = formSchema.extend({ ...storedSelectionSchema.shape, name: z.string() });
@@ -31,10 +28,9 @@ interface NewGroupForm {
   submitForm: () => Promise<void>;
 }
 
-/** A retry repeats the group's id, so a lost response or a restart creates no second group. */
 export function useNewGroupForm(): NewGroupForm {
   const { services, conversations } = useChatEngine();
-  const [newId] = useState(() => generateUuid());
+  const getNextAttempt = useCreationAttempt();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: '', members: [], isAiEnabled: false },
@@ -54,10 +50,9 @@ export function useNewGroupForm(): NewGroupForm {
   });
 
   const submitForm = form.handleSubmit(({ name, members, isAiEnabled, lastAttempt }) => {
-    // After a restart, another name means another group. The restored id would rename the first.
-    const id = lastAttempt?.name === name ? lastAttempt.id : newId;
-    form.setValue('lastAttempt', { id, name });
-    mutation.mutate({ id, name, memberIds: members, isAiEnabled });
+    const attempt = getNextAttempt(name, lastAttempt);
+    form.setValue('lastAttempt', attempt);
+    mutation.mutate({ ...attempt, memberIds: members, isAiEnabled });
   });
   return { form, mutation, submitForm };
 }
