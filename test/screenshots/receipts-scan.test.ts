@@ -134,7 +134,7 @@ test('captures a batch and the review of a PDF', async ({ openPhone }) => {
   await phone.getText('Hosting.pdf').waitFor();
   await captureScreen(phone, 'receipts-batch', { scrollTarget: phone.getText('To review') });
 
-  await phone.getButton(/PDF, 2 pages/).click();
+  await phone.getButton(/PDF, 2\spages/).click();
   await captureWithText(phone, 'You may have saved this already', 'receipts-review-pdf');
 
   await phone.getButton('View full screen').click();

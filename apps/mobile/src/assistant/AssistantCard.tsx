@@ -31,7 +31,11 @@ export function AssistantCard(): ReactElement {
       <AssistantAvatar size={44} />
       <Column isFlexible>
         <Text variant="heading">{t('assistant.title')}</Text>
-        <Text variant="caption" color={isReplying ? 'accentSecondary' : 'muted'} numberOfLines={1}>
+        <Text
+          variant="caption"
+          color={isReplying ? 'accentSecondary' : 'muted'}
+          numberOfLines={preview ? 1 : 2}
+        >
           {isReplying ? t('assistant.replying') : (preview ?? t('assistant.tagline'))}
         </Text>
       </Column>

@@ -10,7 +10,10 @@ type CreationAttempt = z.infer<typeof creationAttemptSchema>;
  * A retry repeats the id, so a lost response or a restart creates nothing twice. After a restart,
  * another name gets a new id, because the restored one would rename what was created.
  */
-export function useCreationAttempt(): (name: string, lastAttempt?: CreationAttempt) => CreationAttempt {
+export function useCreationAttempt(): (
+  name: string,
+  lastAttempt?: CreationAttempt,
+) => CreationAttempt {
   const [newId] = useState(() => generateUuid());
   return (name, lastAttempt) => (lastAttempt?.name === name ? lastAttempt : { id: newId, name });
 }

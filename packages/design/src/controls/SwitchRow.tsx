@@ -52,7 +52,7 @@ export function SwitchIndicator({
 
 const useStyles = createThemedStyles(colors => ({
   track: { width: 48, padding: 2, borderRadius: radius.full, backgroundColor: colors.border },
-  trackOn: { backgroundColor: colors.outgoingMessage },
+  trackOn: { backgroundColor: colors.switchTrack },
   disabled: { opacity: 0.45 },
   thumb: {
     width: 24,

@@ -10,7 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../content/Icon';
@@ -26,7 +26,7 @@ const LONG_DURATION_MS = 5000;
 interface Toast {
   message: string;
   tone: keyof typeof TONE_ICONS;
-  /** Such as Undo. Pressing it also hides the toast. */
+  /** Such as Undo. A press on it or on the toast hides the toast. */
   action?: { label: string; onPress: () => void };
 }
 
@@ -68,7 +68,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.layer, { top, pointerEvents: toast.action ? 'auto' : 'none' }]}>
+        <Pressable
+          accessible={false}
+          onPress={() => setToast(null)}
+          style={[styles.layer, { top, pointerEvents: toast.action ? 'auto' : 'none' }]}
+        >
           <Animated.View
             role="status"
             entering={FadeInUp.duration(motionDurationMs.normal)}
@@ -82,7 +86,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
               {toast.action && <TextButton label={toast.action.label} onPress={runAction} />}
             </FontScaleLimit>
           </Animated.View>
-        </View>
+        </Pressable>
       )}
     </ToastContext>
   );

@@ -57,9 +57,9 @@ export function ListRow({
       <Row isFlexible style={styles.content}>
         <Column style={[styles.text, { flexBasis }]}>
           <Text
-            variant={leading ? 'heading' : 'message'}
+            variant={leading === undefined ? 'message' : 'heading'}
             color={titleColor}
-            numberOfLines={leading && !isLargeText ? 2 : 4}
+            numberOfLines={leading && onPress && !isLargeText ? 2 : 4}
           >
             {title}
           </Text>

@@ -1,6 +1,6 @@
 import { createThemedStyles, Divider, Row, spacing, Text } from '@wardroom/design';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { getTextAlignment } from '../../i18n/text-alignment';
 import { MarkdownTable } from './MarkdownTable';
 import { CodeBlock, MarkdownSpan } from './MarkdownText';
@@ -21,6 +21,7 @@ function isTextBlock(block: Block | undefined): boolean {
 
 export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps): ReactElement {
   const styles = useStyles();
+  const indent = LIST_INDENT * useWindowDimensions().fontScale;
   const blocks = parseMarkdown(text);
   if (trailing && !isTextBlock(blocks.at(-1))) blocks.push(EMPTY_PARAGRAPH);
 
@@ -35,7 +36,7 @@ export const Markdown = memo(function Markdown({ text, trailing }: MarkdownProps
               marginTop:
                 block.listDepth > 0 && isTextBlock(blocks[index - 1]) ? spacing.xs : spacing.sm,
             },
-            { marginLeft: LIST_INDENT * (block.listDepth - (block.marker ? 1 : 0)) },
+            { marginLeft: indent * (block.listDepth - (block.marker ? 1 : 0)) },
             block.isQuoted && styles.quote,
           ]}
         >

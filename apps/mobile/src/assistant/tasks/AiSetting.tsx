@@ -74,6 +74,8 @@ export function AiSettingRow({
 
   function getDisabledReason(): string | undefined {
     if (!canChangeSettings(conversation, userId)) return t('chat.expiry.adminsOnly');
+    if (conversation.sendPermission !== 'allowed' && conversation.aiEnabledAt === null)
+      return t('errors.message_not_allowed');
     return conversation.expiryDays ? t('errors.ai_messages_disappear') : undefined;
   }
 

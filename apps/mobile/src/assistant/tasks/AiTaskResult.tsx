@@ -1,5 +1,13 @@
 import type { AiTask } from '@wardroom/contracts/assistant';
-import { Banner, Column, IconTile, MediaObject, Skeleton, Text } from '@wardroom/design';
+import {
+  Banner,
+  Column,
+  IconTile,
+  MediaObject,
+  Skeleton,
+  Text,
+  useIsLargeText,
+} from '@wardroom/design';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -21,6 +29,7 @@ interface AiTaskResultProps {
 
 export function AiTaskResult({ task, state }: AiTaskResultProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const providerName = useAiProviderName() ?? t('assistant.title');
   const { text, messageCount, outcome } = state;
   const subtitle =
@@ -31,7 +40,10 @@ export function AiTaskResult({ task, state }: AiTaskResultProps): ReactElement {
       : t('chatAi.result.private');
   return (
     <>
-      <MediaObject gap="md" leading={<IconTile icon={Sparkles} tone="accentSecondary" size={44} />}>
+      <MediaObject
+        gap="md"
+        leading={!isLargeText && <IconTile icon={Sparkles} tone="accentSecondary" size={44} />}
+      >
         <Text role="heading" variant="title">
           {t(`chatAi.tasks.${task.kind}.title`)}
         </Text>

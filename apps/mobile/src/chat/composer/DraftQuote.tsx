@@ -1,4 +1,4 @@
-import { IconButton, Row, spacing } from '@wardroom/design';
+import { FontScaleLimit, IconButton, Row, spacing } from '@wardroom/design';
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,12 +33,14 @@ export const DraftQuote = memo(function DraftQuote({
   }, [isErased, kind, updateDraft]);
   return (
     <Row style={styles.row}>
-      <Quote
-        conversation={conversation}
-        messageId={messageId}
-        variant={kind}
-        style={styles.quote}
-      />
+      <FontScaleLimit>
+        <Quote
+          conversation={conversation}
+          messageId={messageId}
+          variant={kind}
+          style={styles.quote}
+        />
+      </FontScaleLimit>
       <IconButton
         icon={X}
         color="muted"

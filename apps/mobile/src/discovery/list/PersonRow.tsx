@@ -1,5 +1,5 @@
 import type { ProfileWithBio } from '@wardroom/contracts/discovery';
-import { Column, Row, spacing, Text, Touchable } from '@wardroom/design';
+import { Column, Row, spacing, Text, Touchable, useIsLargeText } from '@wardroom/design';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { UserAvatar } from '../../attachments/UserAvatar';
@@ -18,12 +18,13 @@ const MIN_PERSON_WIDTH = 160;
 
 export function PersonRow({ profile, onPress, children }: PersonRowProps): ReactElement {
   const flexBasis = MIN_PERSON_WIDTH * useWindowDimensions().fontScale;
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="sm" style={styles.row}>
       <Touchable onPress={() => onPress()} style={[styles.person, { flexBasis }]}>
         <UserAvatar profile={profile} size={AVATAR_SIZE} />
         <Column isFlexible>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={isLargeText ? 4 : 2}>
             {profile.displayName}
           </Text>
           {profile.bio !== undefined && (

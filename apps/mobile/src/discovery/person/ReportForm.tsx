@@ -88,16 +88,21 @@ export function ReportForm({
         <Text color="muted">{message}</Text>
       </Column>
       {children}
-      <Row role="radiogroup" style={styles.reasons}>
-        {reasons.map(reason => (
-          <Pill
-            key={reason}
-            label={t(`discovery.report.reasons.${reason}`)}
-            isSelected={reason === reasonField.value}
-            onPress={() => reasonField.onChange(reason)}
-          />
-        ))}
-      </Row>
+      <Column gap="sm">
+        <Text variant="caption" weight="semibold" color="muted" aria-hidden>
+          {t('discovery.report.reason')}
+        </Text>
+        <Row role="radiogroup" aria-label={t('discovery.report.reason')} style={styles.reasons}>
+          {reasons.map(reason => (
+            <Pill
+              key={reason}
+              label={t(`discovery.report.reasons.${reason}`)}
+              isSelected={reason === reasonField.value}
+              onPress={() => reasonField.onChange(reason)}
+            />
+          ))}
+        </Row>
+      </Column>
       <FormTextField
         control={form.control}
         name="comment"

@@ -60,7 +60,7 @@ export const attachments = {
     unreadable: {
       title_one: 'Can’t open this file',
       title_other: 'Can’t open these files',
-      message: 'A file may be damaged or unsupported, or your phone may be out of space.',
+      message: 'What you chose may be damaged or unsupported, or your phone may be out of space.',
     },
   },
   avatar: { add: 'Add a photo', change: 'Change photo' },

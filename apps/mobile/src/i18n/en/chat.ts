@@ -118,8 +118,8 @@ export const chat = {
   composer: {
     placeholder: 'Message',
     captionPlaceholder: 'Add a caption',
-    expiringPlaceholder_one: 'Disappears in {{count}} day',
-    expiringPlaceholder_other: 'Disappears in {{count}} days',
+    expiringPlaceholder_one: 'Disappears in {{count}}\u00A0day',
+    expiringPlaceholder_other: 'Disappears in {{count}}\u00A0days',
     send: 'Send',
     saveEdit: 'Save edit',
     cancelEdit: 'Cancel edit',

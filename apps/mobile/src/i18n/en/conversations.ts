@@ -8,7 +8,7 @@ export const conversations = {
     always: 'Muted until you unmute it',
     until: 'Muted until {{time}}',
     title: 'Mute {{name}}',
-    directMessage: 'You won’t be notified, on any of your devices. They won’t be told.',
+    directMessage: 'You won’t be notified on any of your devices. They won’t be told.',
     groupMessage: 'You’ll be notified only when someone mentions you.',
     durations: { hours: 'For 8 hours', week: 'For 1 week', always: 'Until I unmute it' },
   },

@@ -78,7 +78,7 @@ export const discovery = {
     },
     outgoing: {
       tab: 'Outgoing',
-      footnote: 'Requests expire after {{dayCount}} days.',
+      footnote: 'Requests expire after {{dayCount}}\u00A0days.',
       emptyTitle: 'No requests waiting',
       emptyMessage: 'Requests you send stay here until they’re accepted or expire.',
     },
@@ -114,6 +114,7 @@ export const discovery = {
       message: 'This goes to the people who run this Wardroom server.',
     },
     includeText: 'Send this text with the report',
+    reason: 'Reason',
     reasons: {
       spam: 'Spam or scam',
       harassment: 'Harassment',

@@ -41,7 +41,7 @@ export const receipts = {
     reviewCount: 'Review {{count}}',
     newReceipt: 'New receipt',
     pdf_one: 'PDF',
-    pdf_other: 'PDF, {{count}} pages',
+    pdf_other: 'PDF, {{count}}\u00A0pages',
     showAllMonths: 'Show all months',
     noMatches: 'No receipts here',
     clearFilters: 'Show all receipts',

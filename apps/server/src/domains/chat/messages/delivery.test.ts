@@ -79,7 +79,12 @@ it("delivers another instance's batch once when its result was lost", async () =
   await storeMessage(server, sender, conversationId, { body: 'last' });
 
   await socket.waitForEvent('message.new', ({ message }) => message.body === 'last');
-  expect(socket.events.flatMap(({ message }) => message?.body ?? [])).toEqual(['1', '2', '3', 'last']);
+  expect(socket.events.flatMap(({ message }) => message?.body ?? [])).toEqual([
+    '1',
+    '2',
+    '3',
+    'last',
+  ]);
 });
 
 it('closes sockets with 1012 when it cannot find out whether a message was committed', async () => {
