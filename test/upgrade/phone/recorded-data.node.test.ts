@@ -8,7 +8,7 @@ async function fetchValues(query) {
   return (await query.fetch()).map(record => record.value);
 }
 
-describe.each(['1.0.0'])('a phone that ran %s', release => {
+describe.each(['1.0.0', '1.1.0'])('a phone that ran %s', release => {
   it('stays signed in', async () => {
     const { services } = await launchUpgradedPhone(release);
 

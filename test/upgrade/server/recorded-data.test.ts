@@ -23,7 +23,7 @@ function createSupersetMatcher(expected) {
   return expect.objectContaining(Object.fromEntries(fields));
 }
 
-describe.each(['1.0.0'])('data stored by %s', async release => {
+describe.each(['1.0.0', '1.1.0'])('data stored by %s', async release => {
   const { server, recording, maya } = await setUpUpgradedServer(release);
 
   it.each(Object.entries(recording.responses))('returns the recorded %s', async (path, body) => {
