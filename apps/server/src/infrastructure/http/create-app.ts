@@ -1,10 +1,10 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { getHealthEndpoint } from '@wardroom/contracts/common';
-import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { AppError } from '../app-error';
 import { isDatabaseResponding, PING_TIMEOUT_MS } from '../database/connection';
 import {
+  compressResponse,
   createErrorResponse,
   createRequestLogger,
   disableCaching,
@@ -42,8 +42,7 @@ export function createApp(
   for (const route of [createHealthRoute(context), ...routes]) {
     const { endpoint } = route;
     const routePattern = endpoint.path.replace(/\{(\w+)\}/g, ':$1');
-    if (endpoint.isCompressed)
-      app.on(endpoint.method, routePattern, compress({ encoding: 'gzip' }));
+    if (endpoint.isCompressed) app.on(endpoint.method, routePattern, compressResponse);
     if (endpoint.body) app.on(endpoint.method, routePattern, limitBodySize);
     app.on(endpoint.method, routePattern, createRequestHandler(context, limiter, route));
     app.openAPIRegistry.registerPath(describeEndpoint(endpoint));
