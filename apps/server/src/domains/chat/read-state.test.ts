@@ -107,7 +107,11 @@ describe('read receipts', () => {
     await markAsRead(contact);
 
     // The first member's receipt, for earlier messages, can reach the new socket too.
-    await expect.poll(() => socket.events).toContainEqual(expect.objectContaining({ type: 'conversation.read_by_all', readByAllAt: createdAt }));
+    await expect
+      .poll(() => socket.events)
+      .toContainEqual(
+        expect.objectContaining({ type: 'conversation.read_by_all', readByAllAt: createdAt }),
+      );
   });
 
   it('shows no receipt while one member has not read', async () => {
