@@ -90,6 +90,16 @@ describe('a search', () => {
       'render 1',
     ]);
   });
+
+  it('omits the excluded conversation', async () => {
+    const { chatServer, conversation, services } = await receiveMessages(['render 1']);
+    chatServer.createConversation({ members: [MAYA, PRIYA] }).addMessage(PRIYA, 'render 2');
+    await advanceTime();
+
+    expect(await searchBodies(services, 'render', { excludedId: conversation.id })).toEqual([
+      'render 2',
+    ]);
+  });
 });
 
 describe('the background download', () => {

@@ -24,15 +24,14 @@ export function queryMatchingMessages(
   database: Database,
   { section, terms, conversationId, excludedId, limit }: MessageSearch,
 ): Query<MessageRecord> {
+  // SQLite tests an index entry's conditions in this order, so the most selective ones come first.
   return getMessageCollection(database).query(
+    // With an equality, SQLite would use `messages_page` and read whole rows, which is 4 times slower.
+    ...(conversationId ? [Q.where('conversation_id', Q.includes(conversationId))] : []),
+    ...terms.map(term => Q.where('search_text', Q.includes(term))),
+    ...(conversationId ? [] : [Q.where('conversation_id', Q.notEq(excludedId ?? null))]),
     // `Q.eq` becomes `is`, for which SQLite does not use a partial index.
     Q.where('attachment_kind', section === 'files' ? Q.oneOf(['document']) : Q.notEq('document')),
-    // With an equality, SQLite would use `messages_page` and read whole rows, which is 4 times slower.
-    Q.where(
-      'conversation_id',
-      conversationId ? Q.includes(conversationId) : Q.notEq(excludedId ?? null),
-    ),
-    ...terms.map(term => Q.where('search_text', Q.includes(term))),
     Q.where('search_text', Q.notEq('')),
     Q.sortBy('sort_key', Q.desc),
     Q.take(limit),
