@@ -42,12 +42,11 @@ export async function createPendingRequest(server, note) {
 
 /** Resolves to the broadcast events that `user` receives as a result of `operation`. */
 export async function collectBroadcastEvents(server, user, operation) {
-  // Notifications arrive in commit order, so the markers enclose exactly the operation's events.
   const socket = await user.connectSocket();
-  await broadcastEvent(server.database, [user.id], { type: 'start_marker' });
+  const startIndex = socket.events.length;
   await operation();
+  // Notifications arrive in commit order, so the marker follows the operation's events.
   await broadcastEvent(server.database, [user.id], { type: 'end_marker' });
-  const startIndex = socket.events.indexOf(await socket.waitForEvent('start_marker'));
   const endIndex = socket.events.indexOf(await socket.waitForEvent('end_marker'));
-  return socket.events.slice(startIndex + 1, endIndex);
+  return socket.events.slice(startIndex, endIndex);
 }

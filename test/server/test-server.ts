@@ -9,9 +9,10 @@ import { createIdentityIssuer } from '../../dev/stand-ins/identity-issuer';
 import { Mailbox } from '../../dev/stand-ins/mailbox';
 import { createTestEndpointPolicy } from '../fakes/endpoint-policy';
 import { createTestClock } from '../fakes/test-clock';
+import { trackNotifications } from './notifications';
 import { createTemporaryStorage } from './temporary-storage';
 import { createTestEnvironment } from './test-config';
-import { connectTestSocket } from './test-socket';
+import { openTestSocket } from './test-socket';
 
 /**
  * Starts a server on a new database, and removes both after the file's tests. Await it at the top
@@ -39,15 +40,33 @@ export async function setUpTestServer(overrides = {}, existingStorage) {
     },
   };
 
-  let server = await startServer(dependencies);
+  const notificationsByUrl = new Map();
+
+  async function startTrackedServer(instanceOverrides) {
+    const instance = await startServer({ ...dependencies, ...instanceOverrides });
+    notificationsByUrl.set(getServerUrl(instance), trackNotifications(instance));
+    return instance;
+  }
+
+  let server = await startTrackedServer();
   const url = getServerUrl(server);
   afterAll(async () => {
     await server.stop();
     await deleteStorage();
   });
 
+  /** The socket receives no event that was published before this call. */
+  async function connectSocket(accessToken, instanceUrl = url) {
+    await notificationsByUrl.get(instanceUrl).waitUntilHandled();
+    const socket = await openTestSocket(instanceUrl);
+    socket.sendEvent({ type: 'auth', accessToken });
+    await socket.waitForEvent('ready');
+    return socket;
+  }
+
   return {
     url,
+    connectSocket,
     fileDirectory: directory,
     identityIssuer,
     clock: dependencies.clock,
@@ -64,19 +83,20 @@ export async function setUpTestServer(overrides = {}, existingStorage) {
     },
     async createUser(fields) {
       const user = await createSignedInUser(server, fields);
-      const connectSocket = async (instanceUrl = url) =>
-        connectTestSocket(instanceUrl, await user.getAccessToken());
-      return { ...user, connectSocket };
+      return {
+        ...user,
+        connectSocket: async instanceUrl => connectSocket(await user.getAccessToken(), instanceUrl),
+      };
     },
     /** Stops the server and starts it on the same port and database. */
     async restartServer(configOverrides = {}) {
       await server.stop();
       const config = { ...dependencies.config, PORT: server.port, ...configOverrides };
-      server = await startServer({ ...dependencies, config });
+      server = await startTrackedServer({ config });
     },
     /** Starts another instance on the same database, until the current test ends. */
-    async startInstance(instanceOverrides = {}) {
-      const instance = await startServer({ ...dependencies, ...instanceOverrides });
+    async startInstance(instanceOverrides) {
+      const instance = await startTrackedServer(instanceOverrides);
       onTestFinished(() => instance.stop());
       return { url: getServerUrl(instance), context: instance.context };
     },

@@ -31,10 +31,3 @@ export async function openTestSocket(serverUrl) {
       }, WAIT_OPTIONS),
   };
 }
-
-export async function connectTestSocket(serverUrl, accessToken) {
-  const socket = await openTestSocket(serverUrl);
-  socket.sendEvent({ type: 'auth', accessToken });
-  await socket.waitForEvent('ready');
-  return socket;
-}

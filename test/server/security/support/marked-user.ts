@@ -26,7 +26,6 @@ import { createContactToken, sendChatRequest } from '../../../factories/discover
 import { createReceipt, RECEIPT_DETAILS } from '../../../factories/receipts';
 import { createInvite, createTeam } from '../../../factories/teams';
 import { startTestProvider } from '../../../fakes/test-provider';
-import { connectTestSocket } from '../../test-socket';
 
 function createMarkers(names) {
   return Object.fromEntries(names.map(name => [name, `marker${randomUUID().slice(-12)}`]));
@@ -97,7 +96,7 @@ async function addChatData(server, user, peer, { secret }) {
   });
   const file = { name: secret.fileName, content: Buffer.from(secret.fileContent) };
   const { id: attachmentId } = await uploadFile(server, user, file);
-  const socket = await connectTestSocket(server.url, secret.accessToken);
+  const socket = await server.connectSocket(secret.accessToken);
   socket.sendEvent(buildSendEvent(group.id, { body: secret.messageBody, attachmentId }));
   const { id: messageId } = await socket.waitForEvent('message.ack');
   await peer.request(reportMessageEndpoint, {

@@ -19,7 +19,6 @@ import {
   TEST_DEVICE,
 } from '../../../../../test/factories/auth';
 import { setUpTestServer } from '../../../../../test/server/test-server';
-import { connectTestSocket } from '../../../../../test/server/test-socket';
 import { authSessions, signInChallenges } from './tables';
 import { deleteExpiredAuthData } from './user-data';
 
@@ -68,7 +67,7 @@ describe('devices', () => {
   it('closes the socket of a device that is signed out remotely', async () => {
     const user = await server.createUser();
     const { accessToken } = await signInByEmail(server, user.email);
-    const socket = await connectTestSocket(server.url, accessToken);
+    const socket = await server.connectSocket(accessToken);
     const [{ id: authSessionId }] = await user.request(listAuthSessionsEndpoint);
 
     await user.request(revokeAuthSessionEndpoint, { params: { authSessionId } });

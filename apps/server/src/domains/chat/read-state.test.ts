@@ -106,12 +106,7 @@ describe('read receipts', () => {
 
     await markAsRead(contact);
 
-    // The first member's receipt, for earlier messages, can reach the new socket too.
-    await expect
-      .poll(() => socket.events)
-      .toContainEqual(
-        expect.objectContaining({ type: 'conversation.read_by_all', readByAllAt: createdAt }),
-      );
+    expect((await socket.waitForEvent('conversation.read_by_all')).readByAllAt).toBe(createdAt);
   });
 
   it('shows no receipt while one member has not read', async () => {
