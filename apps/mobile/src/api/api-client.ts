@@ -10,7 +10,7 @@ import type { RequestOptions, SendRequest } from './http';
 import type { TokenManager } from './token-manager';
 
 export interface ApiClient {
-  /** Rejects with an `ApiError`, with `details.isUnconfirmed` when a write's outcome is unknown. */
+  /** Rejects with an `ApiError`, for which `isOutcomeUnknown` tells whether the server may have acted. */
   request: <E extends Endpoint>(
     endpoint: E,
     input?: EndpointInput<E>,

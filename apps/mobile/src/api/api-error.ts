@@ -1,6 +1,6 @@
 import { errorResponseSchema, isErrorCode, type ErrorCode } from '@wardroom/contracts/errors';
 
-/** `network_error` means that no response arrived, so the server may or may not have acted. */
+/** `network_error` means that no response arrived. */
 export type ApiErrorCode = ErrorCode | 'network_error';
 
 export class ApiError extends Error {
@@ -26,4 +26,9 @@ export function parseApiError(responseBody: unknown): ApiError {
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** True for a write that was sent while online and got no response. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return error instanceof ApiError && error.details.isUnconfirmed === true;
 }

@@ -1,10 +1,10 @@
-import { ApiError } from '../api/api-error';
+import { ApiError, isOutcomeUnknown } from '../api/api-error';
 import { i18n } from './i18n';
 
 /** The one mapping from a failure to the user's words. A string can interpolate the error's `details`. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('errors.internal_error');
-  if (error.details.isUnconfirmed) return i18n.t('common.unconfirmed');
+  if (isOutcomeUnknown(error)) return i18n.t('common.unconfirmed');
   const details = Object.entries(error.details).map(
     ([name, value]) => [name, Array.isArray(value) ? value.join(', ') : value] as const,
   );

@@ -94,6 +94,18 @@ describe('the profile', () => {
     expect(await screen.findByText(/may or may not have been saved/)).toBeOnTheScreen();
   });
 
+  it('reports an unsaved name on Back after a save while offline', async () => {
+    const { server, capabilities } = await renderProfile();
+    server.handleRequest(updateAccountEndpoint).mockRejectedValue(new Error('no network'));
+    act(() => capabilities.network.isOnline.setValue(false));
+    await saveName('Maya Berg');
+    await screen.findByText(/Check your connection/);
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/hasn’t been saved/)).toBeOnTheScreen();
+  });
+
   it('locks the name while it is being saved', async () => {
     await saveNameWithSlowResponse();
 

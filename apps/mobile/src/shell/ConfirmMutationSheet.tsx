@@ -1,7 +1,7 @@
 import { ConfirmSheet } from '@wardroom/design';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../api/api-error';
+import { isOutcomeUnknown } from '../api/api-error';
 import { getOptionalErrorMessage } from '../i18n/error-message';
 import { useCloseMutationSheet, type SheetMutation } from './use-close-mutation-sheet';
 
@@ -27,7 +27,7 @@ export function ConfirmMutationSheet({
 }: ConfirmMutationSheetProps): ReactElement {
   const { t } = useTranslation();
   const closeSheet = useCloseMutationSheet(mutation, isOpen, onClose);
-  const isUnconfirmed = hasErrorCode(mutation.error, 'network_error');
+  const isUnconfirmed = isOutcomeUnknown(mutation.error);
 
   return (
     <ConfirmSheet

@@ -3,7 +3,7 @@ import { ConfirmSheet, ControlsLockContext, useShowToast } from '@wardroom/desig
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../api/api-error';
+import { isOutcomeUnknown } from '../api/api-error';
 
 interface FormGuardProps {
   hasChanges: boolean;
@@ -32,7 +32,7 @@ export function FormGuard({
   const showToast = useShowToast();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { isPending, isSuccess, error } = mutation;
-  const question = hasErrorCode(error, 'network_error') ? 'leaveUnconfirmed' : 'discard';
+  const question = isOutcomeUnknown(error) ? 'leaveUnconfirmed' : 'discard';
 
   usePreventRemove(isPending || (hasChanges && !isSuccess), ({ data }) => {
     if (isPending) showToast(t('common.stillSaving'), 'accent');

@@ -1,7 +1,7 @@
 import { runComputerActionEndpoint, type ActionCommand } from '@wardroom/contracts/computers';
 import { useShowToast } from '@wardroom/design';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api/api-error';
+import { isOutcomeUnknown } from '../../api/api-error';
 import { getErrorMessage } from '../../i18n/error-message';
 import { requestPermissionOnce } from '../../notifications/permission';
 import { useServices } from '../../services/context';
@@ -31,8 +31,9 @@ export function useComputerAction(computerId: string): ComputerMutation<ActionCo
         requestPermissionOnce(services).catch(reportError);
       },
       onError(error) {
-        const isOutcomeUnknown = hasErrorCode(error, 'network_error');
-        showFailure(isOutcomeUnknown ? t('computers.outcomeUnknown') : getErrorMessage(error));
+        showFailure(
+          isOutcomeUnknown(error) ? t('computers.outcomeUnknown') : getErrorMessage(error),
+        );
       },
     },
   );
