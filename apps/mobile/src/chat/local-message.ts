@@ -85,8 +85,8 @@ export function mergeMessage(stored: LocalMessage, incoming: LocalMessage): Loca
   const isFinal = stored.state === 'hidden' && stored.serverId !== null;
   if (isFinal || incoming.sequence < stored.sequence) return stored;
   if (incoming.state !== 'sent') return incoming;
-  const { pendingChanges, changeFailureCode } = stored;
-  return { pendingChanges, changeFailureCode, ...incoming };
+  const { pendingChanges, changeFailureCode, revertedEditBody } = stored;
+  return { pendingChanges, changeFailureCode, revertedEditBody, ...incoming };
 }
 
 /** The message as the user sees it: the server's copy, with its pending changes. */

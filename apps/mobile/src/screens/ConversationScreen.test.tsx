@@ -10,6 +10,7 @@ import { createAttachmentEndpoint } from '@wardroom/contracts/attachments';
 import {
   MESSAGE_CHANGE_WINDOW_MS,
   deleteMessageEndpoint,
+  editMessageEndpoint,
   HISTORY_PAGE_SIZE,
   MESSAGE_MAX_LENGTH,
 } from '@wardroom/contracts/chat';
@@ -457,6 +458,17 @@ describe('an edit', () => {
     await user.press(getButton('Save edit'));
 
     expect(await screen.findByDisplayValue('half a thought')).toBeOnTheScreen();
+  });
+
+  it('can be copied after the server rejects it as late', async () => {
+    const { user, server, capabilities } = await startEdit();
+    server.rejectRequest(editMessageEndpoint, 'edit_window_expired');
+    typeMessage('hello');
+    await user.press(getButton('Save edit'));
+
+    await user.press(await findButton('Copy edit'));
+
+    expect(capabilities.copyText).toHaveBeenCalledWith('hello');
   });
 
   it('is named in the status that screen readers announce', async () => {

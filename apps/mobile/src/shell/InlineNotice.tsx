@@ -10,12 +10,15 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+type NoticeAction = false | { label: string; onPress: () => void };
+
 interface InlineNoticeProps {
   text: string;
   color?: 'muted' | 'danger';
   icon?: IconGlyph;
   align?: keyof typeof JUSTIFICATIONS;
-  action?: false | { label: string; onPress: () => void };
+  action?: NoticeAction;
+  secondaryAction?: NoticeAction;
 }
 
 const JUSTIFICATIONS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
@@ -27,6 +30,7 @@ export function InlineNotice({
   icon,
   align = 'left',
   action,
+  secondaryAction,
 }: InlineNoticeProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
@@ -44,7 +48,12 @@ export function InlineNotice({
         )}
         {text}
       </Text>
-      {action && <TextButton {...action} />}
+      {action && (
+        <Row gap="xl">
+          {secondaryAction && <TextButton {...secondaryAction} />}
+          <TextButton {...action} />
+        </Row>
+      )}
     </Row>
   );
 }

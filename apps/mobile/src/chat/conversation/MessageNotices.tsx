@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InlineNotice } from '../../shell/InlineNotice';
+import { useCopyText } from '../../shell/use-copy-text';
 import { useShowError } from '../../shell/use-show-error';
 import { useChatEngine } from '../ChatProvider';
 import { dismissChangeFailure } from '../engine/pending-changes';
@@ -40,7 +41,8 @@ export function ChangeFailureNotice({ message }: { message: LocalMessage }): Rea
   const { t } = useTranslation();
   const engine = useChatEngine();
   const showError = useShowError();
-  const code = message.changeFailureCode;
+  const copyText = useCopyText();
+  const { changeFailureCode: code, revertedEditBody } = message;
   const reason =
     code === 'edit_window_expired' || code === 'deletion_window_expired' ? code : 'other';
   return (
@@ -48,6 +50,11 @@ export function ChangeFailureNotice({ message }: { message: LocalMessage }): Rea
       color="danger"
       align={message.senderId === engine.userId ? 'right' : 'left'}
       text={t(`chat.changeFailures.${reason}`)}
+      secondaryAction={
+        revertedEditBody
+          ? { label: t('chat.changeFailures.copyEdit'), onPress: () => copyText(revertedEditBody) }
+          : undefined
+      }
       action={{
         label: t('chat.changeFailures.dismiss'),
         onPress: () => void dismissChangeFailure(engine, message).catch(showError),

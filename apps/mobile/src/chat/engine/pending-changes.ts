@@ -26,10 +26,12 @@ import { updateMessage } from './update-conversation';
 
 type MessageKey = Pick<LocalMessage, 'conversationId' | 'localId'>;
 
+const NO_CHANGE_FAILURE = { changeFailureCode: undefined, revertedEditBody: undefined };
+
 function addPendingChanges(stored: LocalMessage, changes: PendingChanges): LocalMessage | null {
   if (stored.state !== 'sent') return null;
   const pendingChanges = { ...stored.pendingChanges, ...changes };
-  return { ...stored, pendingChanges, changeFailureCode: undefined };
+  return { ...stored, pendingChanges, ...NO_CHANGE_FAILURE };
 }
 
 export async function editMessage(
@@ -59,7 +61,7 @@ export async function dismissChangeFailure(
   context: ChatContext,
   message: MessageKey,
 ): Promise<void> {
-  await updateMessage(context, message, stored => ({ ...stored, changeFailureCode: undefined }));
+  await updateMessage(context, message, stored => ({ ...stored, ...NO_CHANGE_FAILURE }));
 }
 
 /** Each request is idempotent, so it is safe to repeat after a lost response. */
@@ -91,8 +93,9 @@ async function sendNextChange(context: ChatContext, message: LocalMessage): Prom
     const isReplaced = JSON.stringify(latestChange) !== JSON.stringify(sentChanges[kind]);
     if (isReplaced) return null;
     const pendingChanges = Object.keys(otherChanges).length > 0 ? otherChanges : undefined;
+    const revertedEditBody = kind === 'edit' ? sentChanges.edit?.body : stored.revertedEditBody;
     return result instanceof ApiError
-      ? { ...stored, pendingChanges, changeFailureCode: result.code }
+      ? { ...stored, pendingChanges, changeFailureCode: result.code, revertedEditBody }
       : mergeMessage({ ...stored, pendingChanges }, toLocalMessage(result));
   });
 }

@@ -44,6 +44,8 @@ export const localMessageSchema = z.object({
   pendingChanges: pendingChangesSchema.optional(),
   /** The error code of a reverted change, until the user dismisses its notice. */
   changeFailureCode: z.string().optional(),
+  /** The text of a reverted edit, which its notice offers to copy. */
+  revertedEditBody: z.string().optional(),
   state: z.enum(['pending', 'failed', 'sent', 'deleted', 'hidden']),
   /** The error code of a `failed` message. */
   failureCode: z.string().nullable(),

@@ -80,6 +80,7 @@ export const chat = {
     edit_window_expired: 'Not edited: the 15 minutes had passed.',
     deletion_window_expired: 'This was already sent, and it’s too late to delete it for everyone.',
     other: 'Your change to this message wasn’t saved.',
+    copyEdit: 'Copy edit',
     dismiss: 'OK',
   },
   expiry: {
