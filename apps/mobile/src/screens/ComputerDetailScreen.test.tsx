@@ -80,6 +80,14 @@ describe('content', () => {
     expect(await screen.findByText('Average 50% · Peak 93%')).toBeOnTheScreen();
   });
 
+  it('shows no peak for the 30-minute averages of a week', async () => {
+    const { user } = await openComputerDetail({ history: buildHistory([40, 60]) });
+
+    await user.press(await screen.findByRole('tab', { name: '7 d' }));
+
+    expect(await screen.findByText('Average 50%')).toBeOnTheScreen();
+  });
+
   it('copies an address', async () => {
     const addresses = [{ address: '203.0.113.24', isPublic: true }];
     const { capabilities } = await openComputerDetail({ details: { addresses } });

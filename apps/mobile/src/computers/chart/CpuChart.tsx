@@ -14,7 +14,7 @@ import { SampleMarker } from './SampleMarker';
 interface CpuChartProps {
   history: CpuHistory;
   range: HistoryRange;
-  /** The average and peak, for screen readers. */
+  /** The range's statistics, for screen readers. */
   summary: string;
   /** Ends the time axis with the last sample's time instead of "Now". */
   isStale: boolean;

@@ -48,7 +48,8 @@ export function CpuCard({ computer, detail, initialRange, isStale }: CpuCardProp
   const { query, samples, isCurrent } = useCpuHistory(id, range, useIsFocused());
   const history = query.data;
   const { average, peak } = summarizeSamples(samples);
-  const summary = t('computers.detail.summary', {
+  // A longer range averages over longer intervals, so its maximum can be below the hour's peak.
+  const summary = t(`computers.detail.${range === 'hour' ? 'averageAndPeak' : 'average'}`, {
     average: formatPercent(average),
     // The samples are averages, which the current value can exceed.
     peak: formatPercent(peak === null ? null : Math.max(peak, cpuPct ?? 0)),

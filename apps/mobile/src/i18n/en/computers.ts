@@ -72,7 +72,8 @@ export const computers = {
       day: { label: '24 h', period: '24 hours' },
       week: { label: '7 d', period: '7 days' },
     },
-    summary: 'Average {{average}} · Peak {{peak}}',
+    average: 'Average {{average}}',
+    averageAndPeak: 'Average {{average}} · Peak {{peak}}',
     chartSummary:
       'CPU over the last {{period}}. {{summary}}. Starts: {{starts}}. Stops: {{stops}}.',
     missingMetrics: {
