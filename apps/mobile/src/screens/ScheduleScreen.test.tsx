@@ -89,10 +89,10 @@ it('warns that a scheduled stop erases local disks', async () => {
   expect(screen.getByText('Its local disks are erased')).toBeOnTheScreen();
 });
 
-it('is read-only for a member', async () => {
+it('shows no controls to a member', async () => {
   await openSchedule({ role: 'member' });
 
-  expect(screen.getByRole('switch', { name: 'Stop automatically' })).toBeDisabled();
+  expect(screen.queryAllByRole(/switch|checkbox/)).toEqual([]);
 });
 
 it('disables Save for a view-only link', async () => {

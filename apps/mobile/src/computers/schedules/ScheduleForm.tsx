@@ -10,7 +10,6 @@ import {
   Banner,
   Button,
   Column,
-  ControlsLockContext,
   FooterNote,
   ListGroup,
   ScreenBody,
@@ -27,6 +26,7 @@ import { FormGuard } from '../../shell/FormGuard';
 import { useStoredForm } from '../../shell/use-stored-form';
 import { StopWarnings } from '../actions/ActionWarnings';
 import { useComputerMutation, type ComputerAccess } from '../use-computer';
+import { ReadOnlySchedule } from './ReadOnlySchedule';
 import { DEFAULT_TIMES, TimeRow, WeekdayPicker } from './ScheduleFields';
 import { ScheduleSummary } from './ScheduleSummary';
 import { getPhoneTimeZone } from './time-zones';
@@ -85,7 +85,7 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
   return (
     <FormGuard hasChanges={hasChanges} mutation={mutation}>
       <ScreenBody>
-        <ControlsLockContext value={!canEdit || mutation.isPending}>
+        {canEdit ? (
           <ListGroup>
             <TimeRow
               action="start"
@@ -106,7 +106,9 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
               onChange={timeZone => form.setValue('timeZone', timeZone)}
             />
           </ListGroup>
-        </ControlsLockContext>
+        ) : (
+          <ReadOnlySchedule settings={settings} />
+        )}
         {/* A scheduled stop has no confirmation that would show these. */}
         {settings.stopTime !== null && stopWarnings.length > 0 && (
           <Column gap="sm">

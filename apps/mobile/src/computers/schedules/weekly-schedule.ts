@@ -46,7 +46,7 @@ export function formatWeekday(weekday: number, width: 'narrow' | 'short' | 'long
   return day.toLocaleString({ weekday: width });
 }
 
-function formatWeekdays(weekdays: number[]): string {
+export function formatWeekdays(weekdays: number[]): string {
   const digits = weekdays.join('');
   if (digits === '1234567') return i18n.t('schedules.everyDay');
   if (digits === '12345') return i18n.t('schedules.weekdays');
