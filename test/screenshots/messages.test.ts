@@ -102,8 +102,9 @@ test('captures the upload and the deletion of an album', async ({ openPhone }) =
   await removeThrottle();
   await getSentStatuses(phone).waitFor();
   await performLongPress(phone.getButton('Open photo').first());
-  await phone.getButton('Delete for everyone').click();
-  await phone.confirmAction('Delete for everyone');
+  await phone.getButton('Delete 3 items for everyone').click();
+  await captureWithText(phone, /^Delete these 3 items/, 'messages-album-delete');
+  await phone.confirmAction('Delete 3 items for everyone');
   await captureWithText(phone, '3 messages deleted', 'messages-album-deleted');
 });
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAttachmentLinkEndpoint } from '@wardroom/contracts/attachments';
 import {
   createPickedFile,
@@ -21,6 +21,7 @@ const VIDEO_ATTACHMENT = {
 const DOCUMENT_ATTACHMENT = { ...PHOTO_ATTACHMENT, kind: 'document', name: 'Shot list.pdf' };
 const CACHE_DIRECTORY = `attachments/${PHOTO_ATTACHMENT.id}`;
 
+const getPhotoTiles = () => screen.getAllByRole('button', { name: 'Open photo' });
 const getViewerUri = () => screen.getByLabelText(/^Photo\. Pinch/).props.source.uri;
 
 /** Opens a conversation in which Tomás has sent `attachment`. */
@@ -169,6 +170,25 @@ describe('a message', () => {
     await pressButton(/^Shot list\.pdf/);
 
     expect(await screen.findByText(/^Can’t reach Wardroom/)).toBeOnTheScreen();
+  });
+});
+
+describe('an album', () => {
+  /** Opens a conversation in which Tomás has sent three photos together. */
+  async function renderAlbum() {
+    const { conversation } = await renderConversation();
+    const albumId = randomUUID();
+    for (const id of [randomUUID(), randomUUID(), randomUUID()])
+      conversation.addMessage(TOMAS, '', { albumId, attachment: { ...PHOTO_ATTACHMENT, id } });
+    await waitFor(() => expect(getPhotoTiles()).toHaveLength(3));
+  }
+
+  it('has its item count in the deletion label of its menu', async () => {
+    await renderAlbum();
+
+    fireEvent(getPhotoTiles()[0], 'longPress');
+
+    expect(await screen.findByText('Delete 3 items for me')).toBeOnTheScreen();
   });
 });
 

@@ -45,7 +45,7 @@ export function DeleteMessagesSheet({ deletion, onClose }: DeleteMessagesSheetPr
       icon={Trash}
       title={t(`chat.actions.${kind}.title`, { count })}
       message={t(`chat.actions.${kind}.message`, { count })}
-      confirmLabel={t(`chat.actions.${kind}.label`)}
+      confirmLabel={t(`chat.actions.${kind}.label`, { count })}
       mutation={mutation}
       onConfirm={() => deletion && mutation.mutate(deletion, { onSuccess: onClose })}
       onClose={onClose}

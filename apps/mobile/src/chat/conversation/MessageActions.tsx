@@ -70,7 +70,7 @@ export function MessageActions({
         isWithinChangeWindow(createdAtMs, services.serverClock.now()),
       );
     const createDeletionItem = (kind: MessageDeletion['kind']): MenuItem => ({
-      label: t(`chat.actions.${kind}.label`),
+      label: t(`chat.actions.${kind}.label`, { count: messages.length }),
       icon: Trash,
       isDestructive: true,
       onPress: () =>
@@ -97,7 +97,7 @@ export function MessageActions({
       !isUnsent(message) && createDeletionItem('deleteForMe'),
       canChange && createDeletionItem('deleteForEveryone'),
       isUnsent(message) && {
-        label: t('chat.actions.deleteUnsent'),
+        label: t('chat.actions.deleteUnsent', { count: messages.length }),
         icon: Trash,
         isDestructive: true,
         onPress: () =>
