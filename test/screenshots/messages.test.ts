@@ -108,6 +108,22 @@ test('captures the upload and the deletion of an album', async ({ openPhone }) =
   await captureWithText(phone, '3 messages deleted', 'messages-album-deleted');
 });
 
+test('captures the deletion of one photo of an album', async ({ openPhone }) => {
+  const { user, link } = await createDirectChat();
+  const phone = await openPhone(user, { link });
+  await sendFile(phone, 'Photo library', (await createGradeFiles()).slice(0, 3));
+  await getSentStatuses(phone).waitFor();
+
+  await phone.getButton('Open photo').first().click();
+  await captureWithText(phone, '1 of 3', 'messages-album-viewer');
+  await phone.getButton('Delete').click();
+  await captureWithText(phone, 'Delete this photo', 'messages-album-photo-delete');
+  await phone.getButton('Delete for everyone').click();
+  await phone.getText('Delete this photo').waitFor({ state: 'hidden' });
+  await phone.confirmAction('Delete for everyone');
+  await captureWithText(phone, 'Message deleted', 'messages-album-photo-deleted');
+});
+
 test('captures a jump to the original of a quote', async ({ openPhone }) => {
   const { user, peer, conversationId, link } = await createDirectChat();
   const listShots = count =>

@@ -190,6 +190,18 @@ describe('an album', () => {
 
     expect(await screen.findByText('Delete 3 items for me')).toBeOnTheScreen();
   });
+
+  it('keeps its other photos when one is deleted in the viewer', async () => {
+    await renderAlbum();
+    fireEvent.press(getPhotoTiles()[1]);
+    await pressButton('Delete');
+    await pressButton('Delete for me');
+    await waitFor(() => expect(screen.queryByText('Delete this photo')).toBeNull());
+
+    await pressButton('Delete for me');
+
+    await waitFor(() => expect(getPhotoTiles()).toHaveLength(2));
+  });
 });
 
 describe('the viewer', () => {

@@ -1,4 +1,4 @@
-import type { Message } from '@wardroom/contracts/chat';
+import { isWithinChangeWindow, type Message } from '@wardroom/contracts/chat';
 import { getSortKey, type LocalMessage } from '../database/chat/message-record';
 
 export type { LocalMessage };
@@ -64,6 +64,12 @@ export function isUnread(message: LocalMessage, userId: string, lastReadAtMs: nu
   return (
     message.state === 'sent' && message.senderId !== userId && message.createdAtMs > lastReadAtMs
   );
+}
+
+/** Whether `userId` can edit `message` or delete it for everyone. `nowMs` is the server's time. */
+export function canChangeMessage(message: LocalMessage, userId: string, nowMs: number): boolean {
+  const { senderId, state, createdAtMs } = message;
+  return senderId === userId && state === 'sent' && isWithinChangeWindow(createdAtMs, nowMs);
 }
 
 export function isMentioned(

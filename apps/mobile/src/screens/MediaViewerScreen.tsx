@@ -1,7 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { getDisplayName } from '../account/display-name';
 import { formatSentTime } from '../attachments/format';
 import { MediaViewer, type ViewerHeading } from '../attachments/viewer/MediaViewer';
+import { DeleteMediaSheet } from '../chat/conversation/DeleteMediaSheet';
 import { findSender, isFromBlockedUser } from '../chat/local-conversation';
 import type { LocalMessage } from '../chat/local-message';
 import { useConversationDetails } from '../chat/use-conversations';
@@ -10,10 +11,11 @@ import { useQueryValues } from '../database/use-query-values';
 import { useServices } from '../services/context';
 import type { ScreenProps } from './routes';
 
-export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactElement {
+export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewer'>): ReactElement {
   const { conversationId, attachmentId } = route.params;
   const { database, capabilities } = useServices();
   const conversation = useConversationDetails(conversationId);
+  const [messageToDelete, setMessageToDelete] = useState<LocalMessage | null>(null);
   const query = useMemo(
     () => queryAttachmentMessages(database, conversationId, ['image', 'video']),
     [database, conversationId],
@@ -26,17 +28,29 @@ export function MediaViewerScreen({ route }: ScreenProps<'MediaViewer'>): ReactE
   const blockedUserIds = conversation?.blockedUserIds.filter(id => id !== openedSenderId) ?? [];
   const items = messages
     ?.filter(message => !isFromBlockedUser({ blockedUserIds }, message))
-    .flatMap(({ attachment, senderId, createdAtMs }) =>
-      attachment ? { ...attachment, senderId, createdAtMs } : [],
-    )
+    .flatMap(message => (message.attachment ? { ...message.attachment, message } : []))
     .reverse();
 
-  function getHeading(item: Pick<LocalMessage, 'senderId' | 'createdAtMs'>): ViewerHeading {
+  function getHeading({ message }: { message: LocalMessage }): ViewerHeading {
     return {
-      title: getDisplayName(conversation && findSender(conversation, item.senderId)),
-      subtitle: formatSentTime(item.createdAtMs, capabilities.clock.now()),
+      title: getDisplayName(conversation && findSender(conversation, message.senderId)),
+      subtitle: formatSentTime(message.createdAtMs, capabilities.clock.now()),
     };
   }
 
-  return <MediaViewer items={items} initialId={attachmentId} getHeading={getHeading} />;
+  return (
+    <>
+      <MediaViewer
+        items={items}
+        initialId={attachmentId}
+        getHeading={getHeading}
+        onDelete={({ message }) => setMessageToDelete(message)}
+      />
+      <DeleteMediaSheet
+        message={messageToDelete}
+        onDeleted={() => navigation.goBack()}
+        onClose={() => setMessageToDelete(null)}
+      />
+    </>
+  );
 }

@@ -6,7 +6,7 @@ import { useAttachmentUri } from '../use-attachment-uri';
 import { useOpenAttachment, type NamedAttachment } from '../use-open-attachment';
 import { Pager } from './Pager';
 import { ViewerContent } from './ViewerContent';
-import { ViewerFooter } from './ViewerFooter';
+import { ViewerDeleteButton, ViewerFooter } from './ViewerFooter';
 import { ViewerHeader } from './ViewerHeader';
 import { ViewerNotice } from './ViewerNotice';
 
@@ -22,6 +22,7 @@ interface MediaViewerProps<Item extends ViewerItem> {
   items: Item[] | undefined;
   initialId: string;
   getHeading: (item: Item) => ViewerHeading;
+  onDelete?: (item: Item) => void;
 }
 
 function VideoPoster({ item }: { item: ViewerItem }): ReactElement | null {
@@ -36,6 +37,7 @@ export function MediaViewer<Item extends ViewerItem>({
   items: loadedItems,
   initialId,
   getHeading,
+  onDelete,
 }: MediaViewerProps<Item>): ReactElement {
   const navigation = useNavigation();
   const [currentId, setCurrentId] = useState(initialId);
@@ -92,6 +94,9 @@ export function MediaViewer<Item extends ViewerItem>({
       )}
       {currentItem && hasBars && !isZoomed && items.length > 1 && (
         <ViewerFooter index={index} itemCount={items.length} onStep={showNeighbor} />
+      )}
+      {currentItem && hasBars && !isZoomed && onDelete && (
+        <ViewerDeleteButton onPress={() => onDelete(currentItem)} />
       )}
     </View>
   );

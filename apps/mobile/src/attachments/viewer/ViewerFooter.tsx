@@ -9,6 +9,7 @@ import {
 } from '@wardroom/design';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -49,6 +50,21 @@ export function ViewerFooter({ index, itemCount, onStep }: ViewerFooterProps): R
         label={t('attachments.viewer.next')}
         isDisabled={index === itemCount - 1}
         onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}
+
+export function ViewerDeleteButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { bottom, right } = useSafeAreaInsets();
+  return (
+    <Row style={[styles.footer, { bottom: bottom + spacing.sm, right: right + spacing.md }]}>
+      <IconButton
+        icon={Trash}
+        color="white"
+        label={t('attachments.viewer.delete')}
+        onPress={onPress}
       />
     </Row>
   );

@@ -19,10 +19,15 @@ export interface MessageDeletion {
 interface DeleteMessagesSheetProps {
   /** The sheet is open while it is set. */
   deletion: MessageDeletion | null;
+  onDeleted?: () => void;
   onClose: () => void;
 }
 
-export function DeleteMessagesSheet({ deletion, onClose }: DeleteMessagesSheetProps): ReactElement {
+export function DeleteMessagesSheet({
+  deletion,
+  onDeleted,
+  onClose,
+}: DeleteMessagesSheetProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
   const { api, capabilities } = engine.services;
@@ -38,6 +43,12 @@ export function DeleteMessagesSheet({ deletion, onClose }: DeleteMessagesSheetPr
   });
   const kind = deletion?.kind ?? 'deleteForMe';
   const count = deletion?.messageIds.length ?? 1;
+
+  function finishDeletion(): void {
+    onClose();
+    onDeleted?.();
+  }
+
   return (
     <ConfirmMutationSheet
       isOpen={deletion !== null}
@@ -47,7 +58,7 @@ export function DeleteMessagesSheet({ deletion, onClose }: DeleteMessagesSheetPr
       message={t(`chat.actions.${kind}.message`, { count })}
       confirmLabel={t(`chat.actions.${kind}.label`, { count })}
       mutation={mutation}
-      onConfirm={() => deletion && mutation.mutate(deletion, { onSuccess: onClose })}
+      onConfirm={() => deletion && mutation.mutate(deletion, { onSuccess: finishDeletion })}
       onClose={onClose}
     />
   );

@@ -1,5 +1,4 @@
 import type { Attachment } from '@wardroom/contracts/attachments';
-import { isWithinChangeWindow } from '@wardroom/contracts/chat';
 import type { MenuItem } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,7 +11,7 @@ import { useShowError } from '../../shell/use-show-error';
 import { useChatEngine } from '../ChatProvider';
 import { cancelMessage } from '../engine/unsent-messages';
 import type { ConversationDetails } from '../local-conversation';
-import { isUnsent, type LocalMessage } from '../local-message';
+import { canChangeMessage, isUnsent, type LocalMessage } from '../local-message';
 import { listRowMessages } from '../messages/message-items';
 import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
 import { MessageMenu } from './MessageMenu';
@@ -63,12 +62,9 @@ export function MessageActions({
     const messages = listRowMessages(selected);
     const attachments = messages.flatMap(({ attachment }) => attachment ?? []);
     const isSent = message.state === 'sent';
-    const canChange =
-      isOutgoing &&
-      isSent &&
-      messages.every(({ createdAtMs }) =>
-        isWithinChangeWindow(createdAtMs, services.serverClock.now()),
-      );
+    const canChange = messages.every(item =>
+      canChangeMessage(item, userId, services.serverClock.now()),
+    );
     const createDeletionItem = (kind: MessageDeletion['kind']): MenuItem => ({
       label: t(`chat.actions.${kind}.label`, { count: messages.length }),
       icon: Trash,

@@ -67,6 +67,7 @@ export const attachments = {
   viewer: {
     sentTime: '{{day}}, {{time}}',
     share: 'Share',
+    delete: 'Delete',
     position: '{{position}} of {{total}}',
     previous: 'Previous',
     next: 'Next',

@@ -102,6 +102,9 @@ export const chat = {
     copy: 'Copy',
     deleteUnsent_one: 'Delete',
     deleteUnsent_other: 'Delete {{count}} items',
+    deletePhoto: 'Delete this photo',
+    deleteVideo: 'Delete this video',
+    deletesCaption: 'The caption is deleted with it.',
     deleteForMe: {
       label_one: 'Delete for me',
       label_other: 'Delete {{count}} items for me',

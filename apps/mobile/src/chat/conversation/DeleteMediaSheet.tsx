@@ -1,0 +1,53 @@
+import { MenuSheet, type MenuItem } from '@wardroom/design';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChatEngine } from '../ChatProvider';
+import { canChangeMessage, type LocalMessage } from '../local-message';
+import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
+
+interface DeleteMediaSheetProps {
+  /** The sheet is open while it is set. */
+  message: LocalMessage | null;
+  onDeleted: () => void;
+  onClose: () => void;
+}
+
+/** Asks for whom to delete one photo or video, then for a confirmation. */
+export function DeleteMediaSheet({
+  message,
+  onDeleted,
+  onClose,
+}: DeleteMediaSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { userId, services } = useChatEngine();
+  const [deletion, setDeletion] = useState<MessageDeletion | null>(null);
+  const canChange =
+    message !== null && canChangeMessage(message, userId, services.serverClock.now());
+  const createItem = (kind: MessageDeletion['kind']): MenuItem => ({
+    label: t(`chat.actions.${kind}.label`, { count: 1 }),
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => message?.serverId && setDeletion({ kind, messageIds: [message.serverId] }),
+  });
+  return (
+    <>
+      <MenuSheet
+        isOpen={message !== null}
+        title={t(
+          message?.attachment?.kind === 'video'
+            ? 'chat.actions.deleteVideo'
+            : 'chat.actions.deletePhoto',
+        )}
+        message={message?.body && t('chat.actions.deletesCaption')}
+        items={[createItem('deleteForMe'), canChange && createItem('deleteForEveryone')]}
+        onClose={onClose}
+      />
+      <DeleteMessagesSheet
+        deletion={deletion}
+        onDeleted={onDeleted}
+        onClose={() => setDeletion(null)}
+      />
+    </>
+  );
+}
