@@ -1,5 +1,5 @@
 import type { AiTask } from '@wardroom/contracts/assistant';
-import { Button, MAX_COMPACT_FONT_SCALE, Row, Sheet, type IconGlyph } from '@wardroom/design';
+import { Button, Row, Sheet, type IconGlyph } from '@wardroom/design';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,7 +75,6 @@ export function AiTaskSheet({
   }
 
   const primaryAction = getPrimaryAction();
-  const buttonProps = { maxFontScale: MAX_COMPACT_FONT_SCALE, style: styles.button };
   return (
     <>
       <Sheet
@@ -84,8 +83,8 @@ export function AiTaskSheet({
         onClose={closeSheet}
         footer={
           <Row gap="sm" style={styles.buttons}>
-            <Button {...buttonProps} {...getSecondaryAction()} variant="secondary" />
-            {primaryAction && <Button {...buttonProps} {...primaryAction} />}
+            <Button {...getSecondaryAction()} variant="secondary" style={styles.button} />
+            {primaryAction && <Button {...primaryAction} style={styles.button} />}
           </Row>
         }
       >
