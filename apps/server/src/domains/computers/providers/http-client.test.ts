@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { createFrozenClock } from '../../../../../../test/fakes/test-clock';
 import { startTlsServer } from '../../../../../../test/fakes/tls-server';
@@ -134,7 +134,10 @@ describe('responses', () => {
       handleRequest: (_request, response) => response.writeHead(596).end(),
     },
   ])('reports an unknown outcome when the response $description', async ({ handleRequest }) => {
-    const { sendRequest } = await setUpClient({ handleRequest, timeoutMs: 300 });
+    const { sendRequest } = await setUpClient({ handleRequest });
+    // A short `timeoutMs` would also end a slow TLS handshake, whose outcome is known.
+    const shortTimeoutSignal = AbortSignal.timeout(300);
+    vi.spyOn(AbortSignal, 'timeout').mockReturnValue(shortTimeoutSignal);
 
     await expect(sendRequest()).rejects.toMatchObject({
       reason: 'unreachable',
