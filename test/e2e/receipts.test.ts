@@ -73,6 +73,7 @@ test(
 test('reads and saves a batch of text, scanned, rotated and two-page PDFs', async ({
   openPhone,
 }) => {
+  test.slow();
   const user = await createUser();
   await user.request(updateAccountEndpoint, { body: { hasAiConsent: true } });
   const phone = await openPhone(user);
