@@ -41,6 +41,15 @@ it('starts a batch past an item that waits for its key', () => {
   expect(processBatch.mock.calls.map(([items]) => items)).toEqual([['stalled'], createItems(32)]);
 });
 
+it('processes a single item beside a stalled batch', async () => {
+  const processBatch = createPendingProcessor();
+  const enqueueItem = createBatchQueue(processBatch);
+  void enqueueItem('stalled');
+  processBatch.mockImplementation(async items => items);
+
+  expect(await enqueueItem('next')).toBe('next');
+});
+
 it('finishes the items of one key in order, in whichever order the batches finish', async () => {
   const keyLists = fc.array(fc.nat(100), { minLength: 200, maxLength: 400 });
   const sortByKey = items => items.toSorted((first, second) => first.key - second.key);

@@ -1,9 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 const MAX_BATCH_SIZE = 64;
 const MAX_CONCURRENCY = 3;
 /** A batch costs as much CPU time as about ten of its items, so a smaller one waits for more. */
-const MIN_CONCURRENT_BATCH_SIZE = 32;
+const MIN_UNDELAYED_BATCH_SIZE = 32;
+/** How long a small batch waits for the active ones, which may be waiting for a lock. */
+const MAX_DELAY_MS = 50;
 
 interface BatchQueueOptions<Item> {
   /** Items with the same key stay in order. By default, an item is its own key. */
@@ -28,9 +28,10 @@ export function createBatchQueue<Item, Result>(
   processBatch: (items: Item[]) => Promise<Result[]>,
   { getKey = item => item, lingerMs }: BatchQueueOptions<Item> = {},
 ): (item: Item) => Promise<Result> {
-  const queue = new Set<QueueEntry<Item, Result>>();
-  const activeKeys = new Set<unknown>();
-  let activeBatchCount = 0;
+  // Arrays, because V8 keeps a long-lived Set's deleted entries until a full garbage collection.
+  let queue: QueueEntry<Item, Result>[] = [];
+  let activeKeySets: Set<unknown>[] = [];
+  let delayTimer: NodeJS.Timeout | undefined;
 
   /** A failed batch is retried in halves, so one bad item fails alone. */
   async function settleEntries(entries: QueueEntry<Item, Result>[]): Promise<void> {
@@ -47,23 +48,34 @@ export function createBatchQueue<Item, Result>(
 
   /** Returns undefined when no batch can start yet. */
   function selectBatch(): QueueEntry<Item, Result>[] | undefined {
-    const minSize = activeBatchCount === 0 ? 1 : MIN_CONCURRENT_BATCH_SIZE;
-    if (activeBatchCount === MAX_CONCURRENCY || queue.size < minSize) return undefined;
-    const entries = [...queue].filter(({ key }) => !activeKeys.has(key));
+    const minSize = delayTimer ? MIN_UNDELAYED_BATCH_SIZE : 1;
+    if (activeKeySets.length === MAX_CONCURRENCY || queue.length < minSize) return undefined;
+    const entries = queue.filter(({ key }) => !activeKeySets.some(keys => keys.has(key)));
     return entries.length < minSize ? undefined : entries.slice(0, MAX_BATCH_SIZE);
   }
 
+  function startDelay(delayMs: number): void {
+    clearTimeout(delayTimer);
+    delayTimer = setTimeout(endDelay, delayMs);
+  }
+
+  function endDelay(): void {
+    clearTimeout(delayTimer);
+    delayTimer = undefined;
+    startNextBatch();
+  }
+
   async function runBatch(entries: QueueEntry<Item, Result>[]): Promise<void> {
-    activeBatchCount += 1;
-    for (const entry of entries) {
-      queue.delete(entry);
-      activeKeys.add(entry.key);
-    }
+    const keys = new Set(entries.map(entry => entry.key));
+    activeKeySets.push(keys);
+    queue = queue.filter(entry => !entries.includes(entry));
+    startDelay(MAX_DELAY_MS);
     await settleEntries(entries);
-    for (const { key } of entries) activeKeys.delete(key);
-    const isNextBatchSmall = activeBatchCount === 1 && queue.size < MIN_CONCURRENT_BATCH_SIZE;
-    if (lingerMs && isNextBatchSmall && entries.length > 1) await sleep(lingerMs);
-    activeBatchCount -= 1;
+    activeKeySets = activeKeySets.filter(otherKeys => otherKeys !== keys);
+    if (activeKeySets.length === 0) {
+      if (lingerMs && entries.length > 1) startDelay(lingerMs);
+      else endDelay();
+    }
     startNextBatch();
   }
 
@@ -74,7 +86,7 @@ export function createBatchQueue<Item, Result>(
 
   return item =>
     new Promise((resolve, reject) => {
-      queue.add({ item, key: getKey(item), resolve, reject });
+      queue.push({ item, key: getKey(item), resolve, reject });
       startNextBatch();
     });
 }
