@@ -1,4 +1,5 @@
 import type { EventSchema, SocketEvent } from '@wardroom/contracts/common';
+import { z } from 'zod';
 import { validateInput } from '../http/validation';
 import type { Connection } from './connection';
 
@@ -15,8 +16,10 @@ export function createEventHandler<Event extends SocketEvent>(
   schema: EventSchema<Event>,
   handler: (event: Event, connection: Connection) => void | Promise<void>,
 ): EventHandler {
+  const compiledSchema = z.compile(schema);
   return {
     eventType: schema.shape.type.value,
-    handleFrame: (frame, connection) => handler(validateInput(schema, frame, 'frame'), connection),
+    handleFrame: (frame, connection) =>
+      handler(validateInput(compiledSchema, frame, 'frame'), connection),
   };
 }

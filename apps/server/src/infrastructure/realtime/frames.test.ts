@@ -1,15 +1,17 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 
 const server = await setUpTestServer();
 
-it.each([125, 126, 65_535, 65_536])('delivers an event of %i bytes', async byteCount => {
-  const user = await server.createUser();
-  const socket = await user.connectSocket();
-  const emptyEvent = { type: 'sample', text: '' };
-  const event = { ...emptyEvent, text: 'x'.repeat(byteCount - JSON.stringify(emptyEvent).length) };
+describe.each(['ASCII', 'é', '🎬'])('an event with the text %s', text => {
+  it.each([125, 126, 65_535, 65_536])('is delivered at %i bytes', async byteCount => {
+    const user = await server.createUser();
+    const socket = await user.connectSocket();
+    const paddingLength = byteCount - Buffer.byteLength(JSON.stringify({ type: 'sample', text }));
+    const event = { type: 'sample', text: text + 'x'.repeat(paddingLength) };
 
-  server.context.connections.sendToUsers([user.id], event);
+    server.context.connections.sendToUsers([user.id], event);
 
-  expect(await socket.waitForEvent('sample')).toEqual(event);
+    expect(await socket.waitForEvent('sample')).toEqual(event);
+  });
 });

@@ -21,7 +21,9 @@ import type { EventHandler } from './event-handler';
 /** A client that exceeds the rate limit by this factor is closed instead of receiving errors. */
 const RATE_LIMIT_CLOSE_FACTOR = 5;
 
-const envelopeSchema = z.object({ type: z.string(), clientId: clientIdSchema.optional() });
+const envelopeSchema = z.compile(
+  z.object({ type: z.string(), clientId: clientIdSchema.optional() }),
+);
 
 export interface SocketContext extends TransportContext {
   connections: ConnectionRegistry;
@@ -78,7 +80,7 @@ export class SocketSession {
         const reason = `more than ${MAX_SOCKETS_PER_USER} sockets for one user`;
         return this.socket.close(SOCKET_CLOSE_CODES.rateLimited, reason);
       }
-      this.#connection = { socket: this.socket, stream: this.stream, ...caller };
+      this.#connection = { socket: this.socket, stream: this.stream, pendingFrames: '', ...caller };
       this.context.connections.addConnection(this.#connection);
       // A revocation that was broadcast during the first check found no connection to close.
       await this.context.authenticator.requireActiveAuthSession(caller);
