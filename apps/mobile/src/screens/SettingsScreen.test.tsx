@@ -40,12 +40,12 @@ describe('the profile', () => {
   }
 
   async function saveNameWithLostResponse() {
-    const { server } = await renderProfile();
+    const { server, capabilities } = await renderProfile();
     const updateAccount = server.handleRequest(updateAccountEndpoint, TEST_ACCOUNT);
     updateAccount.mockRejectedValueOnce(new Error('connection reset'));
     await saveName('Maya Berg');
     await screen.findByText(/Can’t reach Wardroom/);
-    return updateAccount;
+    return { updateAccount, capabilities };
   }
 
   async function saveNameWithSlowResponse() {
@@ -55,13 +55,13 @@ describe('the profile', () => {
   }
 
   it('sends only the field that was changed', async () => {
-    const updateAccount = await saveNameWithLostResponse();
+    const { updateAccount } = await saveNameWithLostResponse();
 
     expect(updateAccount.mock.lastCall[0].body).toEqual({ displayName: 'Maya Berg' });
   });
 
   it('sends a name that was changed back after a lost response', async () => {
-    const updateAccount = await saveNameWithLostResponse();
+    const { updateAccount } = await saveNameWithLostResponse();
 
     await saveName('Maya Lindqvist');
 
@@ -88,6 +88,18 @@ describe('the profile', () => {
 
   it('reports an unknown outcome on Back after a lost response', async () => {
     await saveNameWithLostResponse();
+
+    await pressButton('Back');
+
+    expect(await screen.findByText(/may or may not have been saved/)).toBeOnTheScreen();
+  });
+
+  it('reports an unknown outcome on Back after a lost response and an offline retry', async () => {
+    const { updateAccount, capabilities } = await saveNameWithLostResponse();
+    updateAccount.mockRejectedValueOnce(new Error('no network'));
+    act(() => capabilities.network.isOnline.setValue(false));
+    await pressButton('Save');
+    await screen.findByText(/Check your connection/);
 
     await pressButton('Back');
 

@@ -32,7 +32,10 @@ export function FormGuard({
   const showToast = useShowToast();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { isPending, isSuccess, error } = mutation;
-  const question = isOutcomeUnknown(error) ? 'leaveUnconfirmed' : 'discard';
+  // A later attempt that fails does not show whether the unconfirmed one was saved.
+  const [hasUnconfirmedSave, setHasUnconfirmedSave] = useState(false);
+  if (isOutcomeUnknown(error) && !hasUnconfirmedSave) setHasUnconfirmedSave(true);
+  const question = hasUnconfirmedSave ? 'leaveUnconfirmed' : 'discard';
 
   usePreventRemove(isPending || (hasChanges && !isSuccess), ({ data }) => {
     if (isPending) showToast(t('common.stillSaving'), 'accent');

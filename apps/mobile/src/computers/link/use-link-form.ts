@@ -12,7 +12,7 @@ import { useShowToast } from '@wardroom/design';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
-import { hasErrorCode, type ApiError, isOutcomeUnknown } from '../../api/api-error';
+import { hasErrorCode, isOutcomeUnknown, type ApiError } from '../../api/api-error';
 import { refreshQueries } from '../../api/query-client';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
