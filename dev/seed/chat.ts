@@ -65,7 +65,7 @@ async function seedMessage(
       length: displayName.length + 1,
     }))
     .filter(({ offset }) => offset >= 0);
-  const { id } = await createMessageSender(context, randomUUID())(senderId, {
+  const { id } = await createMessageSender(context)(senderId, {
     conversationId,
     clientId: randomUUID(),
     body,

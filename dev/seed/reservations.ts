@@ -84,7 +84,7 @@ export async function seedReservations(
   { maya, priya, hana }: SeedUsers,
 ): Promise<void> {
   await seedResolvedAlert(context);
-  await createMessageSender(backdateContext(context, 7.6 * HOUR_MS), randomUUID())(maya.id, {
+  await createMessageSender(backdateContext(context, 7.6 * HOUR_MS))(maya.id, {
     conversationId: await getTeamConversationId(context.database, NORTHLIGHT_TEAM_ID),
     clientId: randomUUID(),
     body: 'It ran out of memory. I’ve split the job.',

@@ -55,8 +55,8 @@ export function buildSendEvent(conversationId, fields = {}) {
 
 /** Sends as another server instance would, so that no socket is needed. */
 function createRemoteSender(server) {
-  const context = { ...server.context, connections: new ConnectionRegistry() };
-  return createMessageSender(context, randomUUID());
+  const instance = { instanceId: randomUUID(), connections: new ConnectionRegistry() };
+  return createMessageSender({ ...server.context, ...instance });
 }
 
 /** Resolves to the message's ack. */

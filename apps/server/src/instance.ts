@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ServerContext, ServerDependencies } from './domains/context';
 import type { DomainModule } from './domains/domain-module';
 import { ConfigError, formatRootCause } from './infrastructure/config/config';
@@ -19,7 +20,13 @@ export function createInstance(dependencies: ServerDependencies): Instance {
   const { config, logger } = dependencies;
   const database = connectDatabase(config.DATABASE_URL, logger);
   const keyring = createKeyring(config.ENCRYPTION_KEYS);
-  const context = { ...dependencies, database, keyring, connections: new ConnectionRegistry() };
+  const context = {
+    ...dependencies,
+    database,
+    keyring,
+    instanceId: randomUUID(),
+    connections: new ConnectionRegistry(),
+  };
   return { context, modules: createModules(context) };
 }
 

@@ -68,6 +68,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   );
   const topicListener = await startTopicListener({
     databaseUrl: config.DATABASE_URL,
+    instanceId: context.instanceId,
     logger,
     subscriptions: [
       ...createBroadcastSubscriptions(connections),

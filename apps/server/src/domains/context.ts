@@ -30,6 +30,7 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   database: Database;
   keyring: Keyring;
+  instanceId: string;
   /** The sockets of this server instance. */
   connections: ConnectionRegistry;
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   addGroupAdminEndpoint,
   addGroupMembersEndpoint,
@@ -26,6 +25,7 @@ import {
   updateConversationPreferencesEndpoint,
 } from '@wardroom/contracts/chat';
 import { reportMessageEndpoint } from '@wardroom/contracts/discovery';
+import pLimit from 'p-limit';
 import { createRoute } from '../../infrastructure/http/route';
 import { sendEvent } from '../../infrastructure/realtime/connection';
 import { createEventHandler } from '../../infrastructure/realtime/event-handler';
@@ -53,8 +53,9 @@ import { applyTeamChange, joinTeamConversation } from './team-conversations';
 import { createChatUserDataHandler } from './user-data';
 
 export function createChatModule(context: ServerContext): DomainModule {
-  const instanceId = randomUUID();
-  const sendMessage = createMessageSender(context, instanceId);
+  const sendMessage = createMessageSender(context);
+  // Both subscriptions share it, so that they deliver in commit order.
+  const runInOrder = pLimit(1);
   const listVersions = prepareVersionQuery(context);
   return {
     routes: [
@@ -137,8 +138,8 @@ export function createChatModule(context: ServerContext): DomainModule {
       ),
     ],
     subscriptions: [
-      createBatchSubscription(context, instanceId),
-      createDeliverySubscription(context),
+      createBatchSubscription(context, runInOrder),
+      createDeliverySubscription(context, runInOrder),
     ],
     encryptedColumns: [{ valueColumn: messages.encryptedBody, idColumn: messages.id }],
     canSeeAttachment: (executor, userId, attachmentId) =>

@@ -40,6 +40,8 @@ export const conversations = pgTable(
     aiEnabledAt: timestamptz(),
     /** The sorted member ids of a direct or assistant conversation, of which only one may exist. */
     fixedMemberIds: uuid().array().unique(),
+    /** Identifies a group's member list. A trigger replaces it whenever the list changes. */
+    memberVersion: uuid(),
     /** Applies to new messages only. */
     expiryDays: integer(),
     /** The sequence number of the latest change. */

@@ -6,11 +6,15 @@ import type { Subscription } from './topics';
 const RECONNECT_DELAY_MS = 500;
 const HEALTH_CHECK_INTERVAL_MS = 15_000;
 
+const DELETE_STOPPED_LISTENERS =
+  'DELETE FROM listeners WHERE backend_pid NOT IN (SELECT pid FROM pg_stat_activity)';
+
 /** Identifies the LISTEN connection in `pg_stat_activity`. */
 export const LISTENER_APPLICATION_NAME = 'wardroom_listener';
 
 export interface TopicListenerOptions {
   databaseUrl: string;
+  instanceId: string;
   logger: Logger;
   subscriptions: Subscription[];
   /** Called after a reconnection, and after a subscription's handler fails. */
@@ -20,6 +24,7 @@ export interface TopicListenerOptions {
 /** Holds the instance's LISTEN connection, and reopens it when it is lost. */
 export async function startTopicListener({
   databaseUrl,
+  instanceId,
   logger,
   subscriptions,
   onNotificationsLost,
@@ -63,6 +68,12 @@ export async function startTopicListener({
     await newClient.query(
       subscriptions.map(({ channel }) => `LISTEN ${pg.escapeIdentifier(channel)}`).join(';'),
     );
+    // The lock waits for the sends in flight that found no other listener, and so notify no one.
+    await newClient.query(`
+      LOCK listeners IN EXCLUSIVE MODE;
+      ${DELETE_STOPPED_LISTENERS};
+      INSERT INTO listeners VALUES (${pg.escapeLiteral(instanceId)}, pg_backend_pid())
+      ON CONFLICT (instance_id) DO UPDATE SET backend_pid = excluded.backend_pid`);
   }
 
   function reconnectClient(): void {
@@ -73,9 +84,11 @@ export async function startTopicListener({
     );
   }
 
-  // A connection that only listens never notices a network failure that sends no reset.
+  // Without a query, the connection would never notice a network failure that sends no reset.
   function checkConnection(checkedClient: pg.Client): void {
-    checkedClient.query('SELECT 1').catch(error => dropConnection(checkedClient, error));
+    checkedClient
+      .query(DELETE_STOPPED_LISTENERS)
+      .catch(error => dropConnection(checkedClient, error));
   }
 
   client = createClient();

@@ -58,7 +58,7 @@ it('delivers the stored sequence numbers of a batch whose result was lost', asyn
     hasAnyUser: () => true,
     sendToUsers: (_userIds, { message }) => sequences.push(message.sequence),
   };
-  const sendMessage = createMessageSender({ ...server.context, connections }, crypto.randomUUID());
+  const sendMessage = createMessageSender({ ...server.context, connections });
   // The first message is a batch by itself, which the subscription delivers.
   dropQueryResults(/send_messages/, 2);
 
@@ -115,6 +115,19 @@ it('retries a failed lookup instead of closing sockets', async () => {
   await publishUpdate(messageId);
 
   expect((await socket.waitForEvent('message.updated')).message.body).toBe('hello');
+});
+
+it("delivers an update before another instance's later message when its lookup is retried", async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const { id } = await storeMessage(server, sender, conversationId);
+  const socket = await recipient.connectSocket();
+  dropQueryResults(MESSAGE_LOOKUP, 2);
+
+  await publishUpdate(id);
+  await storeMessage(server, sender, conversationId, { body: 'later' });
+
+  await socket.waitForEvent('message.new');
+  expect(socket.events.flatMap(({ message }) => message?.body ?? [])).toEqual(['hello', 'later']);
 });
 
 it('loads only the changes whose recipients have a socket on the instance', async () => {

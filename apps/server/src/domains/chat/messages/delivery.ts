@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Message } from '@wardroom/contracts/chat';
 import { and, eq } from 'drizzle-orm';
+import type { LimitFunction } from 'p-limit';
 import { z } from 'zod';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { matchAnyId } from '../../../infrastructure/database/rows';
@@ -77,9 +78,11 @@ export async function deliverIfStored(context: ServerContext, messageId: string)
 }
 
 /** Loads a changed message only when one of its recipients has a socket on this instance. */
-export function createDeliverySubscription(context: ServerContext): Subscription {
+export function createDeliverySubscription(
+  context: ServerContext,
+  runInOrder: LimitFunction,
+): Subscription {
   let pendingDeliveries = new Map<string, Delivery>();
-  let latestRun = Promise.resolve();
 
   async function deliverPendingMessages(): Promise<void> {
     const deliveries = pendingDeliveries;
@@ -101,8 +104,7 @@ export function createDeliverySubscription(context: ServerContext): Subscription
     const delivery = pendingDeliveries.get(id) ?? { userIds: [], isUpdate };
     delivery.userIds = [...new Set([...delivery.userIds, ...userIds])];
     pendingDeliveries.set(id, delivery);
-    // One query at a time keeps the commit order, and takes every id that arrived meanwhile.
-    latestRun = latestRun.then(deliverPendingMessages, deliverPendingMessages);
-    return latestRun;
+    // One query takes every id that arrives before its turn.
+    return runInOrder(deliverPendingMessages);
   });
 }

@@ -72,7 +72,7 @@ describe('delivery', () => {
     const body = { name: 'Crew', memberIds: [member.id] };
     const groups = [];
     while (groups.length < 60) groups.push(await admin.request(createGroupEndpoint, { body }));
-    const sendMessage = createMessageSender(server.context, randomUUID());
+    const sendMessage = createMessageSender(server.context);
 
     await Promise.all(
       listNumberedBodies(3).flatMap(text =>
@@ -185,7 +185,7 @@ describe('resending', () => {
 describe('one batch', () => {
   /** Sends one message with each of `fieldsList`. All but the first share a batch. */
   function sendConcurrently(sender, conversationId, fieldsList) {
-    const sendMessage = createMessageSender(server.context, randomUUID());
+    const sendMessage = createMessageSender(server.context);
     return Promise.allSettled(
       fieldsList.map(fields => sendMessage(sender.id, buildSendEvent(conversationId, fields))),
     );

@@ -3,10 +3,16 @@ import type { MessageAckEvent, SendMessageEvent } from '@wardroom/contracts/chat
 import { AppError } from '../../../infrastructure/app-error';
 import { createBatchQueue } from '../../../infrastructure/database/batch-queue';
 import { getFirstRow } from '../../../infrastructure/database/rows';
+import type { Keyring } from '../../../infrastructure/encryption/keyring';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import type { ServerContext } from '../../context';
 import { deliverIfStored } from './delivery';
-import { deliverBatch, type SendResult } from './stored-batches';
+import {
+  createBatchDeliverer,
+  listStoredSends,
+  type EncryptedSend,
+  type SendResult,
+} from './stored-batches';
 
 /** Every instance handles every batch, so a busy one sends fewer and larger batches. */
 const LINGER_MS = 5;
@@ -21,13 +27,8 @@ export type MessageSender = (
   event: Omit<SendMessageEvent, 'type'>,
 ) => Promise<MessageAckEvent>;
 
-async function sendBatch(
-  context: ServerContext,
-  instanceId: string,
-  requests: SendRequest[],
-): Promise<SendResult[]> {
-  const { database, keyring, clock } = context;
-  const sends = requests.map(request => ({
+function encryptRequest(keyring: Keyring, request: SendRequest): EncryptedSend {
+  return {
     id: request.id,
     conversationId: request.conversationId,
     senderId: request.senderId,
@@ -37,25 +38,37 @@ async function sendBatch(
     replyToId: request.replyToId,
     mentions: request.mentions,
     albumId: request.albumId,
-  }));
-  const { rows } = await database.$client.query<{ results: SendResult[] }>({
-    // A named statement is prepared once per connection.
-    name: 'send_messages',
-    text: 'SELECT results FROM send_messages($1, $2, $3)',
-    values: [JSON.stringify(sends), clock.now(), instanceId],
-  });
-  const { results } = getFirstRow(rows);
-  const bodies = requests.map(request => request.body);
-  await deliverBatch(context, { sends, results }, bodies);
-  return results;
+  };
 }
 
 /** The returned function resolves once the message is committed and delivered on this instance. */
-export function createMessageSender(context: ServerContext, instanceId: string): MessageSender {
-  const enqueueRequest = createBatchQueue(
-    (requests: SendRequest[]) => sendBatch(context, instanceId, requests),
-    { getKey: request => request.conversationId, lingerMs: LINGER_MS },
-  );
+export function createMessageSender(context: ServerContext): MessageSender {
+  const { database, keyring, clock, instanceId } = context;
+  const deliverBatch = createBatchDeliverer(context);
+
+  async function sendBatch(requests: SendRequest[]): Promise<SendResult[]> {
+    const sends = requests.map(request => encryptRequest(keyring, request));
+    const conversationIds = sends.map(send => send.conversationId);
+    const { rows } = await database.$client.query<{ results: SendResult[] }>({
+      // A named statement is prepared once per connection.
+      name: 'send_messages',
+      text: 'SELECT results FROM send_messages($1, $2, $3, $4)',
+      values: [JSON.stringify(sends), conversationIds, clock.now(), instanceId],
+    });
+    const { results } = getFirstRow(rows);
+    // A client's resend gets the id of the original, which is already delivered. A batch that is
+    // retried after its commit keeps its ids, and has reached every instance but this one.
+    const undeliveredSends = listStoredSends({ sends, results }, requests).filter(
+      ({ send, result }) => result.id === send.id,
+    );
+    await deliverBatch(undeliveredSends);
+    return results;
+  }
+
+  const enqueueRequest = createBatchQueue(sendBatch, {
+    getKey: request => request.conversationId,
+    lingerMs: LINGER_MS,
+  });
 
   return async (senderId, event) => {
     const { clientId, conversationId } = event;
