@@ -18,18 +18,48 @@ const IMPORT_ZONES = [
   { target: './packages/contracts', from: './packages/design' },
   { target: './dev', from: ['./test', './bench'] },
   { target: './apps/mobile/src/assistant', from: './apps/mobile/src/chat', except: ['./index.ts'] },
+  // The subdirectories of infrastructure, except config and encryption, import these files.
+  {
+    target: './apps/server/src/infrastructure/*.ts',
+    from: './apps/server/src/infrastructure/!(config|encryption)/**/*.ts',
+  },
 ];
 
-// Inside each of these directories, an entry imports only the entries that are listed before it.
+// Every source directory with several subdirectories lists them here. A subdirectory imports only
+// the siblings that are listed before it.
 const IMPORT_ORDERS = {
+  'packages/contracts/src':
+    'common account auth attachments teams discovery chat assistant receipts computers errors',
+  'packages/design/src': 'theme content controls layout feedback sheets',
+
   'apps/server/src': 'infrastructure domains cli',
   'apps/server/src/infrastructure':
     'encryption config database ai file-store audit rate-limits mail http realtime jobs',
   'apps/server/src/domains':
     'account auth attachments teams discovery chat assistant receipts computers',
+  'apps/server/src/domains/chat': 'messages unread-mail',
+  'apps/server/src/domains/computers':
+    'providers notices alerts history usage reservations actions schedules polling links',
+  'apps/server/src/domains/computers/providers': 'digitalocean ec2 hetzner proxmox wardroom',
+  'apps/server/src/cli': 'key-rotation operator',
+
   'apps/mobile/src': `state native api i18n database services shell notifications
     auth attachments account discovery chat assistant teams receipts computers
     screens modules navigation`,
+  'apps/mobile/src/account': 'app-lock devices personal-data profile settings',
+  'apps/mobile/src/assistant': 'markdown messages tasks',
+  'apps/mobile/src/attachments': 'content picker viewer',
+  'apps/mobile/src/chat': `engine notifications system messages preferences composer
+    list search groups info conversation`,
+  'apps/mobile/src/chat/groups': 'contacts info',
+  'apps/mobile/src/computers':
+    'link usage chart reservations actions activity alerts schedules conversation list detail',
+  'apps/mobile/src/database': 'chat receipts',
+  'apps/mobile/src/discovery': 'list person requests contact-link discover',
+  'apps/mobile/src/native/phone': 'specs files media security views',
+  'apps/mobile/src/receipts': 'sync scan review export list',
+  'apps/mobile/src/receipts/review': 'fields line-items',
+  'apps/mobile/src/teams': 'invites detail',
 };
 
 const ORDER_ZONES = Object.entries(IMPORT_ORDERS).flatMap(([parentDirectory, order]) => {

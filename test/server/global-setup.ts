@@ -1,5 +1,5 @@
 import { connectDatabase } from '@wardroom/server/infrastructure/database/connection';
-import { migrateDatabase } from '@wardroom/server/infrastructure/migrate';
+import { migrateDatabase } from '@wardroom/server/migrate';
 import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { runProcess } from '@wardroom/server/infrastructure/process';
 import { dropDatabase, ensureDatabase } from '../../dev/postgres';

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { createDependencies } from '@wardroom/server/dependencies';
 import { parseConfig } from '@wardroom/server/infrastructure/config/config';
 import { connectDatabase } from '@wardroom/server/infrastructure/database/connection';
-import { migrateDatabase } from '@wardroom/server/infrastructure/migrate';
+import { migrateDatabase } from '@wardroom/server/migrate';
 import { discoverProfiles } from '@wardroom/server/domains/discovery/discover';
 import { createLogger } from '@wardroom/server/infrastructure/logger';
 import { openInstance } from '@wardroom/server/instance';

@@ -4,10 +4,10 @@ import type { DomainModule } from './domains/domain-module';
 import { ConfigError, formatRootCause } from './infrastructure/config/config';
 import { connectDatabase } from './infrastructure/database/connection';
 import { checkEncryptionKeys } from './infrastructure/database/encrypted-columns';
-import { migrateDatabase } from './infrastructure/migrate';
 import { createKeyring } from './infrastructure/encryption/keyring';
 import { checkFileStore } from './infrastructure/file-store/file-store';
 import { ConnectionRegistry } from './infrastructure/realtime/connection-registry';
+import { migrateDatabase } from './migrate';
 import { createModules } from './modules';
 
 export interface Instance {

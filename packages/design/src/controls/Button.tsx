@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconGlyph } from '../content/Icon';
+import { Spinner } from '../content/Spinner';
 import { Text } from '../content/Text';
-import { Spinner } from '../feedback/Spinner';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { controlSize, radius, spacing } from '../theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/Text';
-import { useIosAnnouncement } from '../feedback/use-ios-announcement';
+import { useIosAnnouncement } from '../content/use-ios-announcement';
 import { createThemedStyles } from '../theme/theme';
 import { controlSize, radius } from '../theme/tokens';
 

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconGlyph } from '../content/Icon';
+import { Spinner } from '../content/Spinner';
 import { FontScaleLimit, Text } from '../content/Text';
+import { useIosAnnouncement } from '../content/use-ios-announcement';
 import { Column, Row } from '../layout/Stack';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
@@ -12,8 +14,6 @@ import {
   spacing,
   typography,
 } from '../theme/tokens';
-import { Spinner } from './Spinner';
-import { useIosAnnouncement } from './use-ios-announcement';
 
 interface BannerProps {
   tone: Tone;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from '../content/Text';
+import { useIosAnnouncement } from '../content/use-ios-announcement';
 import { MAX_COMPACT_FONT_SCALE } from '../theme/tokens';
-import { useIosAnnouncement } from './use-ios-announcement';
 
 interface FooterNoteProps {
   /** Why the action is unavailable. */

@@ -11,14 +11,14 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ReservationSheet } from '../reservations/ReservationSheet';
-import type { ComputerAccess } from '../use-computer';
 import {
   ACTION_DISPLAY_ORDER,
   COMMAND_APPEARANCES,
   useAvailableCommands,
   useCanRequestStart,
-} from './commands';
+} from '../commands';
+import { ReservationSheet } from '../reservations/ReservationSheet';
+import type { ComputerAccess } from '../use-computer';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
 export function ActionBar({ access }: { access: ComputerAccess }): ReactElement {

@@ -5,10 +5,10 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COMMAND_APPEARANCES, useAvailableCommands, useCanRequestStart } from '../commands';
 import { ReservationSheet } from '../reservations/ReservationSheet';
 import type { ReservationPurpose } from '../reservations/use-submit-reservation';
 import type { ComputerAccess } from '../use-computer';
-import { COMMAND_APPEARANCES, useAvailableCommands, useCanRequestStart } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
 interface ActionMenuProps {

@@ -1,9 +1,10 @@
-import { Button, Row } from '@wardroom/design';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { Row } from '@wardroom/design';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { CardButton } from '../CardButton';
+import { COMMAND_APPEARANCES } from '../commands';
 import type { ComputerAccess } from '../use-computer';
-import { COMMAND_APPEARANCES } from './commands';
 import { ConfirmActionSheet } from './ConfirmActionSheet';
 
 interface CardButtonsProps {
@@ -11,10 +12,6 @@ interface CardButtonsProps {
   startTarget: ComputerAccess | undefined;
   /** A `CardButton`, such as Acknowledge or Decline. */
   children: ReactNode;
-}
-
-export function CardButton(props: ComponentProps<typeof Button>): ReactElement {
-  return <Button variant="secondary" {...props} isCompact style={styles.button} />;
 }
 
 /** The buttons of an alert or a start request. */
@@ -50,5 +47,4 @@ export function CardButtons({ startTarget, children }: CardButtonsProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
-  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: 6 },
 });

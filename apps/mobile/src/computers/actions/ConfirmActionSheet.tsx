@@ -3,9 +3,9 @@ import { ConfirmSheet } from '@wardroom/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/use-account';
+import { COMMAND_APPEARANCES, useAvailableCommands } from '../commands';
 import type { ComputerAccess } from '../use-computer';
 import { ActionWarnings } from './ActionWarnings';
-import { COMMAND_APPEARANCES, useAvailableCommands } from './commands';
 import { useComputerAction } from './use-computer-action';
 
 interface ConfirmActionSheetProps {

@@ -27,7 +27,7 @@ import {
   getActionCommand,
   hasActionFailed,
 } from '../actions/action-text';
-import { COMMAND_APPEARANCES } from '../actions/commands';
+import { COMMAND_APPEARANCES } from '../commands';
 import { formatActor } from '../format';
 import { useServerNow } from '../server-time';
 

@@ -3,7 +3,7 @@ import { Icon, useColors } from '@wardroom/design';
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMMAND_APPEARANCES } from '../actions/commands';
+import { COMMAND_APPEARANCES } from '../commands';
 import type { ChartScales } from './chart-scales';
 
 interface PowerMarkersProps extends ChartScales {

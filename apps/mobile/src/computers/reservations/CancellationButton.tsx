@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../../account/display-name';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
-import { CardButton } from '../actions/CardButtons';
+import { CardButton } from '../CardButton';
 import { useComputerMutation, type ComputerAccess } from '../use-computer';
 
 interface Cancellation {

@@ -15,7 +15,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useServices } from '../../services/context';
-import { COMMAND_APPEARANCES } from '../actions/commands';
+import { COMMAND_APPEARANCES } from '../commands';
 import { formatTimeOfDay, formatWeekday, WEEKDAYS } from './weekly-schedule';
 
 interface TimeRowProps {

@@ -7,13 +7,13 @@ import { FormGuard } from '../../shell/FormGuard';
 import { ScreenHeader } from '../../shell/ScreenHeader';
 import { DeleteReceiptSheet } from '../DeleteReceiptSheet';
 import { ReceiptPages } from '../ReceiptPages';
+import type { FormChanges } from '../unsaved-changes';
 import { DuplicateBanner } from './DuplicateBanner';
 import { ReceiptFields } from './fields/ReceiptFields';
 import { LineItemsField } from './line-items/LineItemsField';
 import { MismatchBanner } from './line-items/MismatchBanner';
 import { ReadStatusBanner } from './ReadStatusBanner';
 import { SaveFooter } from './SaveFooter';
-import type { FormChanges } from './unsaved-changes';
 import { useReceiptForm } from './use-receipt-form';
 import { useSaveReceipt } from './use-save-receipt';
 

@@ -9,9 +9,9 @@ import { ReceiptFallback } from '../ReceiptFallback';
 import { ScanLayout } from '../scan/ScanLayout';
 import { ScanUpload } from '../scan/ScanUpload';
 import { useScan } from '../scan/use-scans';
+import { getUnsavedChangesPreference } from '../unsaved-changes';
 import { useReceipt } from '../use-receipts';
 import { ReceiptForm, type ReviewPosition } from './ReceiptForm';
-import { getUnsavedChangesPreference } from './unsaved-changes';
 
 interface ReceiptReviewProps {
   receiptId: string;

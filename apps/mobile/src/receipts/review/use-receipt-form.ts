@@ -15,7 +15,7 @@ import {
   deleteUnsavedChanges,
   getUnsavedChangesPreference,
   type FormChanges,
-} from './unsaved-changes';
+} from '../unsaved-changes';
 
 interface ReceiptFormState {
   form: UseFormReturn<ReceiptDetails>;

@@ -8,7 +8,7 @@ import { useServices } from '../../services/context';
 import { useReceiptFilter } from '../receipt-filter';
 import { useScanQueue } from '../scan/use-scans';
 import { storeReceipt } from '../sync/receipt-store';
-import type { FormChanges } from './unsaved-changes';
+import type { FormChanges } from '../unsaved-changes';
 
 export function useSaveReceipt(
   receiptId: string,

@@ -13,7 +13,7 @@ import { fetchRecordsById } from '../../database/json-column';
 import { readPreference, writePreference, type Preference } from '../../database/preferences';
 import { getReceiptCollection } from '../../database/receipts/receipt-record';
 import type { Services } from '../../services/services';
-import { deleteUnsavedChanges } from '../review/unsaved-changes';
+import { deleteUnsavedChanges } from '../unsaved-changes';
 import { replaceRecords } from './replace-records';
 
 /** The local database reflects every change up to this sequence number. */

@@ -3,7 +3,7 @@ import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Executor } from '../../infrastructure/database/connection';
 import { getFirstRow } from '../../infrastructure/database/rows';
-import { REFRESH_INTERVAL_PER_COMPUTER_MS } from './polling/intervals';
+import { REFRESH_INTERVAL_PER_COMPUTER_MS } from './polling-intervals';
 import { computers } from './tables';
 
 const ENTRY_MAX_COUNT = 20;

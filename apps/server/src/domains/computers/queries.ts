@@ -7,7 +7,7 @@ import { listRecentStateActivity } from './activity';
 import { requireViewAccess, type ComputerRequest } from './computer-rows';
 import { compareByName, computerName, loadComputer, loadComputers } from './computer-views';
 import type { LargeTeamCache } from './large-team-cache';
-import { listLinks, toProviderLink } from './links/link-rows';
+import { listLinks, toProviderLink } from './link-rows';
 import { computers, providerLinks, type ProviderLinkRow } from './tables';
 
 // Both queries read only the cache, so a slow provider never delays them. They read the links before

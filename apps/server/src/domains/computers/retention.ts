@@ -15,7 +15,6 @@ import { deleteEmptyAlerts } from './alerts/resolve-alerts';
 import { computerName } from './computer-views';
 import { computerNotices } from './notices/tables';
 import { startRequests } from './reservations/tables';
-import { schedules } from './schedules/tables';
 import {
   alertMails,
   alerts,
@@ -24,6 +23,7 @@ import {
   computers,
   cpuAverages,
   externalChanges,
+  schedules,
 } from './tables';
 import { dailyUsage } from './usage/tables';
 

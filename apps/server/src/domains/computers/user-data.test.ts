@@ -5,7 +5,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { createLinkedTeam } from '../../../../../test/factories/computers';
 import { createSharedComputer } from '../../../../../test/factories/reservations';
 import { setUpComputersServer } from '../../../../../test/server/computers-server';
-import { listLinks } from './links/link-rows';
+import { listLinks } from './link-rows';
 import { createComputersUserDataHandler } from './user-data';
 
 const server = await setUpComputersServer();

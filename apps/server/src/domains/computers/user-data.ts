@@ -6,9 +6,15 @@ import { computerName } from './computer-views';
 import { computerNotices } from './notices/tables';
 import { reservations, startRequests } from './reservations/tables';
 import { loadReservations, loadStartRequests } from './reservations/views';
-import { schedules } from './schedules/tables';
 import { loadSchedules } from './schedules/views';
-import { alertMails, alerts, computerActions, computerEvents, computers } from './tables';
+import {
+  alertMails,
+  alerts,
+  computerActions,
+  computerEvents,
+  computers,
+  schedules,
+} from './tables';
 
 async function exportReservations(context: ServerContext, userId: string): Promise<object> {
   async function addComputerNames(entries: Iterable<[string, object]>): Promise<object[]> {

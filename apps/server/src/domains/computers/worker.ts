@@ -11,14 +11,15 @@ import { expireReservation } from './reservations/reservations';
 import { processStartRequests } from './reservations/start-requests';
 import { reservations, type ReservationRow } from './reservations/tables';
 import { runSchedule } from './schedules/run-schedule';
-import { schedules, type ScheduleRow } from './schedules/tables';
 import {
   alertMails,
   computerActions,
   providerLinks,
+  schedules,
   type AlertMailRow,
   type ComputerActionRow,
   type ProviderLinkRow,
+  type ScheduleRow,
 } from './tables';
 import { recordUsage } from './usage/record-usage';
 

@@ -18,7 +18,7 @@ import {
 } from '../computer-rows';
 import { loadComputer } from '../computer-views';
 import type { ComputersContext } from '../context';
-import { lockLink, markLinkFailing } from '../links/link-rows';
+import { lockLink, markLinkFailing } from '../link-rows';
 import {
   publishRevision,
   recordComputerAudit,

@@ -7,7 +7,7 @@ import type { ServerContext } from '../../context';
 import { findLinkedComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
 import { publishRevision, runWithComputerLock } from '../locked-computer';
-import { getActionCheckIntervalMs } from '../polling/intervals';
+import { getActionCheckIntervalMs } from '../polling-intervals';
 import { PROVIDER_ADAPTERS } from '../providers/adapters';
 import { PROVIDER_TIMEOUT_MS } from '../providers/http-client';
 import { getResultOrNull } from '../providers/provider-error';

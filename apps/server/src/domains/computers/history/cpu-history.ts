@@ -14,7 +14,7 @@ import { requireTeamRole } from '../../teams/membership';
 import { requireViewAccess, type ComputerRequest, type LinkedComputer } from '../computer-rows';
 import type { ComputersContext } from '../context';
 import { runWithComputerLock } from '../locked-computer';
-import { hasListedMetrics } from '../polling/intervals';
+import { hasListedMetrics } from '../polling-intervals';
 import { getResultOrNull } from '../providers/provider-error';
 import { computers, cpuHistories } from '../tables';
 import { loadAverages } from './averages';

@@ -22,9 +22,9 @@ import {
 import { auditEvents } from '../../../infrastructure/audit/tables';
 import { createLogger } from '../../../infrastructure/logger';
 import { raiseScheduleAlert } from '../alerts/raise-alert';
+import { updateLink } from '../link-rows';
 import { runWithComputerLock } from '../locked-computer';
 import { providerLinks } from '../tables';
-import { updateLink } from './link-rows';
 
 const logLines = [];
 const server = await setUpComputersServer({

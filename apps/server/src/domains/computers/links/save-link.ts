@@ -19,13 +19,13 @@ import { enforceRateLimit } from '../../../infrastructure/rate-limits/rate-limit
 import type { ServerContext } from '../../context';
 import { lockTeam, requireTeamRole } from '../../teams/membership';
 import { notifyComputersChanged } from '../events';
+import { listLinks, toProviderLink } from '../link-rows';
 import { applyListing } from '../polling/apply-listing';
 import { fetchListing, type ConfirmedListing } from '../polling/fetch-listing';
 import { createProviderConnection } from '../providers/adapters';
 import type { ProviderCredentials } from '../providers/provider';
 import { requireProviderResult } from '../providers/provider-error';
 import { providerLinks, type ProviderLinkRow } from '../tables';
-import { listLinks, toProviderLink } from './link-rows';
 import { dropCredentials, readCredentials } from './provider-cache';
 import { deleteReplacedComputers } from './replaced-computers';
 

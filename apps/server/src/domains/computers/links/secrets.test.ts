@@ -13,9 +13,9 @@ import {
   advanceAndRunJobs,
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
+import { listLinks, updateLink } from '../link-rows';
 import { runWithComputerLock } from '../locked-computer';
 import { lockTeamConversation } from '../notices/notices';
-import { listLinks, updateLink } from './link-rows';
 
 const server = await setUpComputersServer();
 

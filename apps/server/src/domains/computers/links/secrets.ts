@@ -12,8 +12,8 @@ import { teams } from '../../teams/tables';
 import { raiseAlert } from '../alerts/raise-alert';
 import { resolveLinkAlerts } from '../alerts/resolve-alerts';
 import { notifyComputersChanged } from '../events';
+import { markLinkFailing, updateLink } from '../link-rows';
 import { providerLinks, type ProviderLinkRow } from '../tables';
-import { markLinkFailing, updateLink } from './link-rows';
 import { dropCredentials, readCredentials } from './provider-cache';
 
 const mailSchema = z.object({

@@ -14,13 +14,13 @@ import { fillMissingMetrics, type ComputerUpdate } from '../computer-state';
 import { notifyComputersChanged } from '../events';
 import { appendAverages } from '../history/averages';
 import { trackListedCpu } from '../history/cpu-tracking';
-import { updateLink } from '../links/link-rows';
+import { updateLink } from '../link-rows';
+import { getListingIntervalMs, hasListedMetrics } from '../polling-intervals';
 import type { ListedComputer, Listing } from '../providers/provider';
 import { archiveComputers } from '../retention';
 import { saveUpdates, upsertComputers } from '../save-updates';
 import { computers, type ComputerRow, type ProviderLinkRow } from '../tables';
 import type { ConfirmedListing } from './fetch-listing';
-import { getListingIntervalMs, hasListedMetrics } from './intervals';
 import { createComputerRow, reconcileComputer } from './reconcile';
 
 /** Occupies the event loop for about 5 ms. */

@@ -6,12 +6,12 @@ import type { ServerContext } from '../../context';
 import { raiseAlert } from '../alerts/raise-alert';
 import type { ComputersContext } from '../context';
 import { notifyComputersChanged } from '../events';
-import { lockLink, markLinkFailing, updateLink } from '../links/link-rows';
+import { lockLink, markLinkFailing, updateLink } from '../link-rows';
+import { getListingIntervalMs } from '../polling-intervals';
 import { catchProviderError, ProviderError } from '../providers/provider-error';
 import type { ProviderLinkRow } from '../tables';
 import { applyListing } from './apply-listing';
 import { fetchListing } from './fetch-listing';
-import { getListingIntervalMs } from './intervals';
 
 const PERSISTENT_FAILURE_INTERVAL_MS = 15 * SECOND_MS;
 

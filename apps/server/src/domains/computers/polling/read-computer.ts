@@ -8,11 +8,11 @@ import { appendAverages } from '../history/averages';
 import { trackSampledCpu } from '../history/cpu-tracking';
 import { createGrid, resampleCpu, SPARKLINE_RANGE } from '../history/resample';
 import { runWithComputerLock } from '../locked-computer';
+import { getReadIntervalMs, getReadSpacingMs, hasListedMetrics } from '../polling-intervals';
 import type { ComputerProvider, MetricSample } from '../providers/provider';
 import { catchProviderError, getResultOrNull, ProviderError } from '../providers/provider-error';
 import { saveUpdates } from '../save-updates';
 import { computers, providerLinks, type ComputerRow, type ProviderLinkRow } from '../tables';
-import { getReadIntervalMs, getReadSpacingMs, hasListedMetrics } from './intervals';
 
 // What a listing lacks is read for one running computer at a time: a public cloud's metrics,
 // Proxmox VE's addresses, and the hour before a computer was first listed.

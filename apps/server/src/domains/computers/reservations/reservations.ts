@@ -20,8 +20,7 @@ import {
   type LockedComputer,
 } from '../locked-computer';
 import { postTeamMessage, sendNotice } from '../notices/notices';
-import { schedules } from '../schedules/tables';
-import type { ComputerActionRow } from '../tables';
+import { schedules, type ComputerActionRow } from '../tables';
 import { reservations, type ReservationRow } from './tables';
 
 type ReservationRequest = ComputerRequest & { reservationId: string };

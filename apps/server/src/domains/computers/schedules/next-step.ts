@@ -6,8 +6,8 @@ import {
   type ComputerState,
 } from '@wardroom/contracts/computers';
 import { addMilliseconds } from '../../../infrastructure/clock';
+import type { ScheduleRow } from '../tables';
 import { getNextOccurrence, type ScheduledAction } from './occurrences';
-import type { ScheduleRow } from './tables';
 
 interface ComputerConditions {
   state: ComputerState;

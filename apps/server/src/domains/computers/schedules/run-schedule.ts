@@ -10,11 +10,10 @@ import {
   type LockedComputer,
 } from '../locked-computer';
 import { findReservation } from '../reservations/reservations';
-import type { ComputerActionRow } from '../tables';
+import { schedules, type ComputerActionRow } from '../tables';
 import { getNextCheckAt, getNextStep, type ScheduleStep } from './next-step';
 import { findSchedule } from './schedules';
 import { deleteStopWarnings, sendStopWarning } from './stop-warnings';
-import { schedules } from './tables';
 
 async function reportStep(locked: LockedComputer, step: ScheduleStep): Promise<void> {
   const { action, effect, changes } = step;

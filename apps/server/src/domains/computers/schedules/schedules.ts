@@ -21,9 +21,9 @@ import {
   recordComputerEvent,
   type LockedComputer,
 } from '../locked-computer';
+import { schedules, type ScheduleRow } from '../tables';
 import { getNextOccurrence } from './occurrences';
 import { deleteStopWarnings } from './stop-warnings';
-import { schedules, type ScheduleRow } from './tables';
 
 export async function findSchedule(locked: LockedComputer): Promise<ScheduleRow | undefined> {
   const [schedule] = await locked.transaction

@@ -5,8 +5,7 @@ import type { LockedComputer } from '../locked-computer';
 import { lockTeamConversation, postTeamMessage, sendNotice } from '../notices/notices';
 import { computerNotices } from '../notices/tables';
 import { reservations } from '../reservations/tables';
-import { computers } from '../tables';
-import { schedules } from './tables';
+import { computers, schedules } from '../tables';
 
 const isStopWarning = eq(computerNotices.kind, 'stop_warning');
 

@@ -1,8 +1,7 @@
 import type { Schedule, StopStatus } from '@wardroom/contracts/computers';
 import { eq, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { computers } from '../tables';
-import { schedules, type ScheduleRow } from './tables';
+import { computers, schedules, type ScheduleRow } from '../tables';
 
 function getStopStatus({ isStopPostponed, warnedStopAt }: ScheduleRow): StopStatus {
   if (isStopPostponed) return 'postponed';

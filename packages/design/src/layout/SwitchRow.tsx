@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { ListRow, type ListRowProps } from '../layout/ListRow';
 import { createThemedStyles } from '../theme/theme';
 import { motionDurationMs, radius } from '../theme/tokens';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   isOn: boolean;

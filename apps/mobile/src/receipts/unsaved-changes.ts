@@ -1,8 +1,8 @@
 import type { Database } from '@nozbe/watermelondb';
 import type { ReceiptDetails } from '@wardroom/contracts/receipts';
 import { z } from 'zod';
-import type { Preference } from '../../database/preferences';
-import { storedCategorySchema } from '../../database/receipts/receipt-record';
+import type { Preference } from '../database/preferences';
+import { storedCategorySchema } from '../database/receipts/receipt-record';
 
 /** The fields of a receipt's form that differ from the stored receipt. */
 export type FormChanges = Partial<ReceiptDetails>;

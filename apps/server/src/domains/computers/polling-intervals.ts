@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@wardroom/contracts/common';
-import { PROVIDER_ADAPTERS, type PollingIntervals } from '../providers/adapters';
-import type { ProviderLinkRow } from '../tables';
+import { PROVIDER_ADAPTERS, type PollingIntervals } from './providers/adapters';
+import type { ProviderLinkRow } from './tables';
 
 /** Keeps the listing and encoding of many computers at about 2% of the event loop. */
 export const REFRESH_INTERVAL_PER_COMPUTER_MS = 6;

@@ -6,10 +6,10 @@ import {
 } from '@wardroom/contracts/computers';
 import type { TeamRole } from '@wardroom/contracts/teams';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { addMilliseconds } from '../../../infrastructure/clock';
-import type { Executor } from '../../../infrastructure/database/connection';
-import { notifyComputersChanged } from '../events';
-import { computers, providerLinks, type ProviderLinkRow } from '../tables';
+import { addMilliseconds } from '../../infrastructure/clock';
+import type { Executor } from '../../infrastructure/database/connection';
+import { notifyComputersChanged } from './events';
+import { computers, providerLinks, type ProviderLinkRow } from './tables';
 
 export function listLinks(executor: Executor, teamId: string): Promise<ProviderLinkRow[]> {
   return executor.select().from(providerLinks).where(eq(providerLinks.teamId, teamId));

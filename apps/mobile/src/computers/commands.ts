@@ -13,10 +13,10 @@ import Power from 'lucide-react-native/icons/power';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../account/use-account';
-import { useIsOnline } from '../../services/api-hooks';
-import { useServerNow } from '../server-time';
-import type { ComputerAccess } from '../use-computer';
+import { useAccount } from '../account/use-account';
+import { useIsOnline } from '../services/api-hooks';
+import { useServerNow } from './server-time';
+import type { ComputerAccess } from './use-computer';
 
 interface CommandAppearance {
   icon: IconGlyph;

@@ -3,9 +3,9 @@ import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import { createJobLogger } from './jobs/jobs';
-import type { Logger } from './logger';
-import type { Database } from './database/connection';
+import type { Database } from './infrastructure/database/connection';
+import { createJobLogger } from './infrastructure/jobs/jobs';
+import type { Logger } from './infrastructure/logger';
 
 // Resolved through the package, because this file's location differs between src/ and dist/.
 const PACKAGE_FILE = createRequire(import.meta.url).resolve('@wardroom/server/package.json');

@@ -7,8 +7,8 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { Icon } from '../content/Icon';
 import type { ColorName } from '../theme/colors';
+import { Icon } from './Icon';
 
 interface SpinnerProps {
   size?: number;
