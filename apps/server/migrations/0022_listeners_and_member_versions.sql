@@ -17,6 +17,10 @@ $$;
 CREATE TRIGGER memberships_replace_member_version AFTER INSERT OR DELETE ON memberships
 FOR EACH ROW EXECUTE FUNCTION replace_member_version();
 --> statement-breakpoint
+-- A row's second update in a transaction rechecks this key, and so locks the creator out of order.
+ALTER TABLE conversations
+ALTER CONSTRAINT conversations_created_by_users_id_fk DEFERRABLE INITIALLY DEFERRED;
+--> statement-breakpoint
 DROP FUNCTION send_messages;
 --> statement-breakpoint
 -- Stores a batch of messages in one round trip and one commit. `results` has one entry for each of
@@ -51,7 +55,7 @@ BEGIN
         ) IS NULL THEN 'not_found'
         -- A resend is acknowledged even if consent has ended since.
         WHEN original_id IS NOT NULL THEN NULL
-        -- An assistant conversation, or one with a deleted peer, has no second member to consent.
+        -- An assistant conversation has no second member, and a deleted account has no consents.
         WHEN kind <> 'group' AND (
           (
             SELECT true FROM chat_consents

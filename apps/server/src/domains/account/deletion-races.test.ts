@@ -2,16 +2,23 @@ import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import {
   addGroupMembersEndpoint,
   createGroupEndpoint,
+  hideMessageEndpoint,
   openDirectConversationEndpoint,
 } from '@wardroom/contracts/chat';
 import { saveReceiptEndpoint } from '@wardroom/contracts/receipts';
 import { expect, it, vi } from 'vitest';
-import { createGroup, fetchBodies, storeMessage } from '../../../../../test/factories/chat';
+import {
+  createGroup,
+  fetchBodies,
+  leaveGroup,
+  storeMessage,
+} from '../../../../../test/factories/chat';
 import { createReceipt, RECEIPT_DETAILS } from '../../../../../test/factories/receipts';
 import { createInvite, createTeam } from '../../../../../test/factories/teams';
 import { countBlockedQueries } from '../../../../../test/server/blocked-queries';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { storeQuestion } from '../assistant/history';
+import { hiddenMessages } from '../chat/tables';
 import { receipts } from '../receipts/tables';
 import { teamMembers } from '../teams/tables';
 import { deleteAccount } from './deletion';
@@ -108,6 +115,25 @@ it("deletes two accounts concurrently when each is invited to the other's team",
   );
 
   expect(outcomes).toEqual(['succeeded', 'succeeded']);
+});
+
+it("lets the last member leave a group while its creator's account is being deleted", async () => {
+  const { admin, member, conversationId } = await createGroup(server);
+  const { id: messageId } = await storeMessage(server, member, conversationId);
+  await admin.request(hideMessageEndpoint, { params: { messageId } });
+  await leaveGroup(admin, conversationId);
+  let departure;
+
+  await server.database.transaction(async database => {
+    // This step of the deletion makes the departure wait.
+    await database.delete(hiddenMessages);
+    departure = leaveGroup(member, conversationId);
+    await vi.waitUntil(() => countBlockedQueries(server.database), { timeout: 10_000 });
+    const deletion = { userId: admin.id, actorId: admin.id };
+    await deleteAccount({ ...server.context, database }, userDataHandlers, deletion);
+  });
+
+  await expect(departure).resolves.toBeUndefined();
 });
 
 it('returns not_found for a receipt that is being purged', async () => {

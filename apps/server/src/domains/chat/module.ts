@@ -54,7 +54,7 @@ import { createChatUserDataHandler } from './user-data';
 
 export function createChatModule(context: ServerContext): DomainModule {
   const sendMessage = createMessageSender(context);
-  // Both subscriptions share it, so that they deliver in commit order.
+  // Both subscriptions share it, so that a batch cannot overtake an earlier change.
   const runInOrder = pLimit(1);
   const listVersions = prepareVersionQuery(context);
   return {

@@ -19,9 +19,9 @@ afterEach(() => vi.restoreAllMocks());
 async function createCachedGroup() {
   const group = await createGroup(server);
   const connections = { hasAnyUser: () => true, sendToUsers: vi.fn() };
-  const sendEvent = createMessageSender({ ...server.context, connections });
+  const sendAsUser = createMessageSender({ ...server.context, connections });
   async function sendMessage() {
-    await sendEvent(group.admin.id, buildSendEvent(group.conversationId));
+    await sendAsUser(group.admin.id, buildSendEvent(group.conversationId));
     return new Set(connections.sendToUsers.mock.lastCall[0]);
   }
   await sendMessage();
@@ -53,6 +53,18 @@ it('excludes a member who joined between the commit and the delivery', async () 
   const userIds = await loadRecipients(conversationId, { memberVersion: randomUUID(), createdAt });
 
   expect(new Set(userIds)).toEqual(new Set([admin.id, member.id]));
+});
+
+it('includes a new member after a retried message has loaded the same version', async () => {
+  const { admin, contact, conversationId } = await createGroup(server);
+  const retriedAck = await storeMessage(server, admin, conversationId);
+  await addGroupMember(admin, conversationId, contact);
+  const { createdAt } = await storeMessage(server, admin, conversationId);
+  const loadRecipients = createGroupRecipientLoader(server.database);
+  const memberVersion = randomUUID();
+  await loadRecipients(conversationId, { memberVersion, createdAt: retriedAck.createdAt });
+
+  expect(await loadRecipients(conversationId, { memberVersion, createdAt })).toContain(contact.id);
 });
 
 it('does not read an unchanged member list again', async () => {

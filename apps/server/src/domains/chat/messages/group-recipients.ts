@@ -1,10 +1,10 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../../infrastructure/database/connection';
-import { memberships } from '../tables';
+import { memberships, type MembershipRow } from '../tables';
 import { runWithRetries } from './delivery';
 
-const MAX_CACHED_ID_COUNT = 100_000;
+const MAX_CACHED_MEMBER_COUNT = 50_000;
 
 interface GroupMessage {
   memberVersion: string;
@@ -15,24 +15,26 @@ interface GroupMessage {
 export function createGroupRecipientLoader(
   database: Database,
 ): (conversationId: string, message: GroupMessage) => Promise<string[]> {
-  const userIdsByVersion = new LRUCache<string, string[]>({
-    maxSize: MAX_CACHED_ID_COUNT,
-    sizeCalculation: userIds => Math.max(userIds.length, 1),
+  const membersByVersion = new LRUCache<string, Pick<MembershipRow, 'userId' | 'joinedAt'>[]>({
+    maxSize: MAX_CACHED_MEMBER_COUNT,
+    sizeCalculation: members => Math.max(members.length, 1),
   });
 
   return async (conversationId, { memberVersion, createdAt }) => {
-    const cachedUserIds = userIdsByVersion.get(memberVersion);
-    if (cachedUserIds) return cachedUserIds;
-    // A member may have joined since the message was stored.
-    const isRecipient = and(
-      eq(memberships.conversationId, conversationId),
-      lt(memberships.joinedAt, new Date(createdAt)),
-    );
-    const rows = await runWithRetries(() =>
-      database.select({ userId: memberships.userId }).from(memberships).where(isRecipient),
-    );
-    const userIds = rows.map(row => row.userId);
-    userIdsByVersion.set(memberVersion, userIds);
-    return userIds;
+    let members = membersByVersion.get(memberVersion);
+    if (!members) {
+      members = await runWithRetries(() =>
+        database
+          .select({ userId: memberships.userId, joinedAt: memberships.joinedAt })
+          .from(memberships)
+          .where(eq(memberships.conversationId, conversationId)),
+      );
+      membersByVersion.set(memberVersion, members);
+    }
+    // The list may have been read after a later join.
+    const createdAtMs = Date.parse(createdAt);
+    return members
+      .filter(({ joinedAt }) => joinedAt.getTime() < createdAtMs)
+      .map(({ userId }) => userId);
   };
 }

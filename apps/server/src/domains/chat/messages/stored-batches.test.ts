@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { expect, it, onTestFinished } from 'vitest';
+import { ne } from 'drizzle-orm';
+import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { buildSendEvent, createDirectConversation } from '../../../../../../test/factories/chat';
 import { countBlockedQueries } from '../../../../../../test/server/blocked-queries';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
@@ -7,6 +8,12 @@ import { listeners } from '../../../infrastructure/realtime/tables';
 import { createMessageSender } from './sending';
 
 const server = await setUpTestServer();
+
+beforeEach(async () => {
+  await server.database
+    .delete(listeners)
+    .where(ne(listeners.instanceId, server.context.instanceId));
+});
 
 async function connectClient(statement) {
   const client = await server.database.$client.connect();
