@@ -67,6 +67,18 @@ it('reverts an edit that arrives too late, with a notice', async () => {
   });
 });
 
+it('keeps the text of a reverted edit after a reaction', async () => {
+  const { device, message, getShownMessage } = await sendMessage();
+  await device.setOnline(false);
+  await editMessage(device.engine, message, 'hello');
+  await advanceTime(MESSAGE_CHANGE_WINDOW_MS);
+  await device.setOnline(true);
+
+  await setReaction(device.engine, message, '👍');
+
+  expect((await getShownMessage()).revertedEditBody).toBe('hello');
+});
+
 it('repeats an edit whose request failed', async () => {
   const { device, server, conversation, message } = await sendMessage();
   server.editMessage.mockRejectedValueOnce(new Error('connection reset'));

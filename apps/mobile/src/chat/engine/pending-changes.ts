@@ -31,6 +31,8 @@ const NO_CHANGE_FAILURE = { changeFailureCode: undefined, revertedEditBody: unde
 function addPendingChanges(stored: LocalMessage, changes: PendingChanges): LocalMessage | null {
   if (stored.state !== 'sent') return null;
   const pendingChanges = { ...stored.pendingChanges, ...changes };
+  // The notice has the only copy of a reverted edit's text.
+  if (stored.revertedEditBody && !changes.edit) return { ...stored, pendingChanges };
   return { ...stored, pendingChanges, ...NO_CHANGE_FAILURE };
 }
 
