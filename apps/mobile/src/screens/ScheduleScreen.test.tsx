@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { removeScheduleEndpoint, saveScheduleEndpoint } from '@wardroom/contracts/computers';
 import { buildComputer, buildLink } from '../../../../test/app/computers';
 import { openComputerDetail } from '../../../../test/app/computers-app';
@@ -99,4 +99,13 @@ it('disables Save for a view-only link', async () => {
   await openSchedule({ links: [buildLink({ isViewOnly: true })] });
 
   expect(screen.getByRole('button', { name: 'Save schedule' })).toBeDisabled();
+});
+
+it('shows a member no default times after the schedule is removed', async () => {
+  const { server } = await openSchedule({ role: 'member' });
+  const update = { ...computer, schedule: null, revision: computer.revision + 1 };
+
+  act(() => server.sendEvent({ type: 'computer.updated', computer: update }));
+
+  expect(await screen.findByText('No schedule')).toBeOnTheScreen();
 });

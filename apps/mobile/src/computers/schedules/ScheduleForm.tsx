@@ -18,11 +18,13 @@ import {
   useShowToast,
 } from '@wardroom/design';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getOptionalErrorMessage } from '../../i18n/error-message';
 import { FormGuard } from '../../shell/FormGuard';
+import { NotFoundState } from '../../shell/NotFoundState';
 import { useStoredForm } from '../../shell/use-stored-form';
 import { StopWarnings } from '../actions/ActionWarnings';
 import { useComputerMutation, type ComputerAccess } from '../use-computer';
@@ -53,12 +55,12 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
   const { id: computerId, schedule, stopWarnings } = access.computer;
   const form = useForm<Partial<ScheduleSettings>>();
   useStoredForm(form, `schedule:${computerId}`, changesSchema);
-  const changes = form.watch();
+  const canEdit = canControlComputers(access.role);
+  const changes = canEdit ? form.watch() : {};
   const savedSettings = schedule ?? createDefaultSettings();
   const settings = { ...savedSettings, ...changes };
   const hasChanges = JSON.stringify(settings) !== JSON.stringify(savedSettings);
   const issue = findScheduleIssue(settings);
-  const canEdit = canControlComputers(access.role);
 
   const params = { computerId };
   const mutation = useComputerMutation(
@@ -82,6 +84,14 @@ export function ScheduleForm({ access }: { access: ComputerAccess }): ReactEleme
     return issue && t(`schedules.issues.${issue}`);
   }
 
+  if (!canEdit && !schedule)
+    return (
+      <NotFoundState
+        icon={CalendarOff}
+        title={t('schedules.missing.title')}
+        message={t('schedules.missing.message')}
+      />
+    );
   return (
     <FormGuard hasChanges={hasChanges} mutation={mutation}>
       <ScreenBody>

@@ -107,6 +107,7 @@ export const schedules = {
     start: { label: 'Start at', switch: 'Start automatically' },
     stop: { label: 'Stop at', switch: 'Stop automatically' },
   },
+  missing: { title: 'No schedule', message: 'This computer doesn’t start or stop automatically.' },
   days: 'Days',
   timeZone: 'Time zone',
   searchTimeZones: 'Search for a city or country',
