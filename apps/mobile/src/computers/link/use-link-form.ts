@@ -12,7 +12,7 @@ import { useShowToast } from '@wardroom/design';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as generateUuid } from 'uuid';
-import { hasErrorCode, isOutcomeUnknown, type ApiError } from '../../api/api-error';
+import { hasErrorCode, type ApiError } from '../../api/api-error';
 import { refreshQueries } from '../../api/query-client';
 import { i18n } from '../../i18n/i18n';
 import { useServices } from '../../services/context';
@@ -137,8 +137,7 @@ export function useLinkForm({ teamId, kind, links, link }: LinkFormOptions): Lin
       computersDifferDetailsSchema.safeParse(confirmationDetails).data?.replacedCount ?? null,
     clearServerErrors() {
       setConfirmationDetails(null);
-      // After a lost response, `FormGuard` must still report that the link may have been saved.
-      if (error && !isOutcomeUnknown(error)) mutation.reset();
+      if (error) mutation.reset();
     },
     submitForm: confirmations =>
       void form.handleSubmit(values => saveLink(values, confirmations))(),

@@ -137,7 +137,9 @@ describe('responses', () => {
     const { sendRequest } = await setUpClient({ handleRequest });
     // A short `timeoutMs` would also end a slow TLS handshake, whose outcome is known.
     const shortTimeoutSignal = AbortSignal.timeout(300);
-    vi.spyOn(AbortSignal, 'timeout').mockReturnValue(shortTimeoutSignal);
+    vi.spyOn(AbortSignal, 'timeout').mockImplementation(timeoutMs =>
+      timeoutMs === PROVIDER_TIMEOUT_MS ? shortTimeoutSignal : new AbortController().signal,
+    );
 
     await expect(sendRequest()).rejects.toMatchObject({
       reason: 'unreachable',
