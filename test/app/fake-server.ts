@@ -123,7 +123,10 @@ export function createFakeServer(account = TEST_ACCOUNT) {
       })),
     };
   });
-  server.handleEvent('auth', () => server.sendEvent({ type: 'ready' }));
+  // Each connection has a new version, because a test may have replaced any response.
+  server.handleEvent('auth', () =>
+    server.sendEvent({ type: 'ready', dataVersion: String(server.receivedEvents.length) }),
+  );
   server.handleEvent('ping', () => server.sendEvent({ type: 'pong' }));
   return server;
 }

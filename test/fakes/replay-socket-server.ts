@@ -21,7 +21,7 @@ export async function startReplaySocketServer(events, intervalMs) {
       const { type } = JSON.parse(frame.toString());
       if (type === 'ping') sendEvent({ type: 'pong' });
       if (type !== 'auth') return;
-      sendEvent({ type: 'ready' });
+      sendEvent({ type: 'ready', dataVersion: '' });
       replayTimers = events.map((event, index) =>
         setTimeout(() => sendEvent(event), (index + 1) * intervalMs),
       );

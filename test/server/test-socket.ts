@@ -31,3 +31,9 @@ export async function openTestSocket(serverUrl) {
       }, WAIT_OPTIONS),
   };
 }
+
+/** Resolves to the `dataVersion` that `user` gets on a new socket. */
+export async function fetchDataVersion(user) {
+  const { events } = await user.connectSocket();
+  return events.find(event => event.type === 'ready').dataVersion;
+}

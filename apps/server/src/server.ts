@@ -8,6 +8,7 @@ import { createApp } from './infrastructure/http/create-app';
 import { listenOnPort } from './infrastructure/http/listen';
 import type { TransportContext } from './infrastructure/http/transport-context';
 import { createBroadcastSubscriptions } from './infrastructure/realtime/broadcast';
+import { createDataVersionReader } from './infrastructure/realtime/data-versions';
 import { attachSocketServer, type SocketServer } from './infrastructure/realtime/socket-server';
 import { startTopicListener } from './infrastructure/realtime/topic-listener';
 import { openInstance, type Instance } from './instance';
@@ -63,7 +64,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const httpServer = createHttpServer(transportContext, modules);
   const socketServer = attachSocketServer(
     httpServer,
-    transportContext,
+    { ...transportContext, readDataVersion: createDataVersionReader(database) },
     modules.flatMap(module => module.eventHandlers ?? []),
   );
   const topicListener = await startTopicListener({

@@ -9,7 +9,7 @@ import {
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { hasErrorCode } from '../api/api-error';
 import { refreshQueries } from '../api/query-client';
-import { useSocketEvent, useSocketReady } from '../services/api-hooks';
+import { useRefreshOnReconnect, useSocketEvent } from '../services/api-hooks';
 import { useServices } from '../services/context';
 
 interface AccountProviderProps {
@@ -33,7 +33,7 @@ function useAccountSync(): void {
     },
   });
   const refreshAccount = (): void => void refreshQueries(queryClient, ACCOUNT_QUERY_KEY);
-  useSocketReady(refreshAccount);
+  useRefreshOnReconnect(refreshAccount);
   useSocketEvent(accountUpdatedEvent, refreshAccount);
 }
 

@@ -1,4 +1,5 @@
 import {
+  readyEvent,
   SECOND_MS,
   SOCKET_CLOSE_CODES,
   SOCKET_HEARTBEAT_INTERVAL_MS,
@@ -26,6 +27,9 @@ type SocketCapabilities = Pick<Capabilities, 'network' | 'isForeground' | 'repor
 export class SocketClient {
   /** Events may have been missed whenever this becomes true, so subscribers sync then. */
   readonly isReady = createStore(false);
+  /** False when no data outside chat has changed between the last two connections. */
+  hasNewDataVersion = true;
+  private dataVersion: string | undefined;
   private readonly events = createEmitter<SocketEvent>();
   private socket: Socket | null = null;
   /** Either the next connection attempt, or the deadline for a response. */
@@ -101,6 +105,9 @@ export class SocketClient {
       const event = envelopeSchema.parse(JSON.parse(frame));
       if (event.type === 'ready' || this.isReady.getValue()) clearTimeout(this.timer);
       if (event.type === 'ready') {
+        const { dataVersion } = readyEvent.parse(event);
+        this.hasNewDataVersion = dataVersion !== this.dataVersion;
+        this.dataVersion = dataVersion;
         this.failureCount = 0;
         this.heartbeatTimer ??= setInterval(() => this.sendPing(), SOCKET_HEARTBEAT_INTERVAL_MS);
         this.isReady.setValue(true);

@@ -12,7 +12,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useAccount } from '../account/use-account';
 import { refreshQueries } from '../api/query-client';
 import { SystemCardContext } from '../chat/system/SystemMessageRow';
-import { useSocketEvent, useSocketReady } from '../services/api-hooks';
+import { useRefreshOnReconnect, useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { mergeAlert, useOpenAlerts } from './alerts/use-alerts';
 import { ComputerMessage } from './conversation/ComputerMessage';
@@ -52,7 +52,7 @@ function useComputerSync(): void {
     mergeComputer(queryClient, computer);
     void refreshQueries(queryClient, computerQueryKeys.getDetailKey(computer.id));
   });
-  useSocketReady(() => void refreshQueries(queryClient, computerQueryKeys.all));
+  useRefreshOnReconnect(() => void refreshQueries(queryClient, computerQueryKeys.all));
 }
 
 function useComputerNotifications(): void {

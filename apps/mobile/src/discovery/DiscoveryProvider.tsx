@@ -1,7 +1,7 @@
 import { contactsUpdatedEvent, requestNewEvent } from '@wardroom/contracts/discovery';
 import { useEffect, type ReactNode } from 'react';
 import { cancelNotification } from '../notifications/notifications';
-import { useSocketEvent, useSocketReady } from '../services/api-hooks';
+import { useRefreshOnReconnect, useSocketEvent } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { useStore } from '../state/store';
 import { markRequestsSeen, showRequestNotification } from './requests/request-notification';
@@ -17,7 +17,7 @@ export function DiscoveryProvider({ children }: DiscoveryProviderProps): ReactNo
   const refreshRelationships = useRefreshRelationships();
   const incomingRequests = useRequests().data?.incoming;
   const isForeground = useStore(services.capabilities.isForeground);
-  useSocketReady(() => void refreshRelationships());
+  useRefreshOnReconnect(() => void refreshRelationships());
   useSocketEvent(contactsUpdatedEvent, () => void refreshRelationships());
   useSocketEvent(requestNewEvent, () => {
     void refreshRelationships();

@@ -1,6 +1,6 @@
 import { receiptsChangedEvent } from '@wardroom/contracts/receipts';
 import { useEffect, useReducer, useState, type ReactElement, type ReactNode } from 'react';
-import { useSocketEvent, useSocketReady } from '../services/api-hooks';
+import { useRefreshOnReconnect, useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
 import { ReceiptFilterContext, type ReceiptFilter } from './receipt-filter';
 import { ScanQueue } from './scan/scan-queue';
@@ -19,7 +19,7 @@ function mergeFilter(filter: ReceiptFilter, update: Partial<ReceiptFilter>): Rec
 function BackgroundSync(): null {
   const services = useServices();
   const { refetch, dataUpdatedAt } = useReceiptSync();
-  useSocketReady(() => void refetch());
+  useRefreshOnReconnect(() => void refetch());
   useSocketEvent(receiptsChangedEvent, () => void refetch());
 
   useEffect(() => {

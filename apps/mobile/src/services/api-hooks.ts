@@ -28,3 +28,16 @@ export function useSocketReady(listener: () => void): void {
     [socket],
   );
 }
+
+/** Calls `refreshData` after a connection, unless the data outside chat is known to be current. */
+export function useRefreshOnReconnect(refreshData: () => void): void {
+  const { socket, queryClient } = useServices();
+  useSocketReady(() => {
+    // The refresh after the previous connection may have failed, or may still fail.
+    const hasUnfinishedQuery = queryClient
+      .getQueryCache()
+      .findAll({ type: 'active' })
+      .some(({ state }) => state.status === 'error' || state.fetchStatus !== 'idle');
+    if (socket.hasNewDataVersion || hasUnfinishedQuery) refreshData();
+  });
+}

@@ -1,6 +1,6 @@
 import { invitesUpdatedEvent, teamUpdatedEvent } from '@wardroom/contracts/teams';
 import type { ReactNode } from 'react';
-import { useSocketEvent, useSocketReady } from '../services/api-hooks';
+import { useRefreshOnReconnect, useSocketEvent } from '../services/api-hooks';
 import { useRefreshTeams } from './use-teams';
 
 interface TeamsProviderProps {
@@ -12,6 +12,6 @@ export function TeamsProvider({ children }: TeamsProviderProps): ReactNode {
   const refreshTeams = useRefreshTeams();
   useSocketEvent(teamUpdatedEvent, () => void refreshTeams());
   useSocketEvent(invitesUpdatedEvent, () => void refreshTeams());
-  useSocketReady(() => void refreshTeams());
+  useRefreshOnReconnect(() => void refreshTeams());
   return children;
 }

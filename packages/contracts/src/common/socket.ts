@@ -43,7 +43,9 @@ export const clientIdSchema = z
   .max(CLIENT_ID_MAX_LENGTH);
 
 export const authenticateEvent = defineEvent('auth', { accessToken: z.string() });
-export const readyEvent = defineEvent('ready', {});
+/** `dataVersion` changes with each event for the user, other than those of chat and the assistant. */
+export const readyEvent = defineEvent('ready', { dataVersion: z.string() });
+export type ReadyEvent = z.infer<typeof readyEvent>;
 /** The server responds with `pong`. */
 export const pingEvent = defineEvent('ping', {});
 export const errorEvent = defineEvent('error', {

@@ -6,7 +6,7 @@ import type { Config } from '../../infrastructure/config/config';
 import { computeKeyedHash, hashToken } from '../../infrastructure/encryption/tokens';
 import { createPageRoute, type Page } from '../../infrastructure/http/page';
 import type { Route } from '../../infrastructure/http/route';
-import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
+import { broadcastChange } from '../../infrastructure/realtime/broadcast';
 import type { ServerContext } from '../context';
 import { users } from './tables';
 
@@ -84,7 +84,7 @@ async function unsubscribeUser(
     .update(users)
     .set({ [emailSwitch]: false })
     .where(eq(users.id, userId));
-  await broadcastEvent(database, [userId], { type: 'account.updated' });
+  await broadcastChange(database, [userId], { type: 'account.updated' });
   return {
     heading: 'You’re unsubscribed',
     content: html`

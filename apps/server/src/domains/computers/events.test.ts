@@ -8,6 +8,7 @@ import {
   advanceAndRunJobs,
   setUpComputersServer,
 } from '../../../../../test/server/computers-server';
+import { fetchDataVersion } from '../../../../../test/server/test-socket';
 
 const server = await setUpComputersServer();
 
@@ -36,6 +37,15 @@ describe('computer.updated', () => {
     const computer = await team.runAction('render-01', 'stop');
 
     expect(await waitForComputer(socket)).toEqual(computer);
+  });
+
+  it("changes a teammate's data version", async () => {
+    const { team } = await createLinkedTeam(server);
+    const version = await fetchDataVersion(team.member);
+
+    await team.runAction('render-01', 'stop');
+
+    expect(await fetchDataVersion(team.member)).not.toBe(version);
   });
 
   it('reports a change made outside Wardroom', async () => {

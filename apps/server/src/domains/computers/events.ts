@@ -7,7 +7,8 @@ import type {
 import { eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../infrastructure/database/connection';
-import { broadcastEvent } from '../../infrastructure/realtime/broadcast';
+import { broadcastChange } from '../../infrastructure/realtime/broadcast';
+import { replaceDataVersions } from '../../infrastructure/realtime/data-versions';
 import {
   publishToTopic,
   splitIds,
@@ -16,9 +17,10 @@ import {
 } from '../../infrastructure/realtime/topics';
 import type { ServerContext } from '../context';
 import { listTeamMemberIds } from '../teams/membership';
+import { teamMembers } from '../teams/tables';
 import { loadAlerts } from './alerts/alert-views';
 import { loadComputers } from './computer-views';
-import { alerts, computers } from './tables';
+import { alerts, computers, providerLinks } from './tables';
 
 // The subscriptions read the members at delivery, so that a removed member receives nothing further.
 
@@ -35,26 +37,39 @@ const alertTopic = {
 };
 
 /** Sends the team one `computer.updated` for each computer. */
-export function publishComputerUpdates(
+export async function publishComputerUpdates(
   executor: Executor,
   teamId: string,
   computerIds: string[],
 ): Promise<void> {
+  if (computerIds.length === 0) return;
+  await replaceDataVersions(executor, await listTeamMemberIds(executor, teamId));
   const payloads = splitIds(computerIds).map(chunk => ({ teamId, computerIds: chunk }));
-  return publishToTopic(executor, computerUpdateTopic, ...payloads);
+  await publishToTopic(executor, computerUpdateTopic, ...payloads);
 }
 
-export function publishAlerts(
+export async function publishAlerts(
   executor: Executor,
   type: AlertEvent['type'],
   alertIds: string[],
 ): Promise<void> {
-  return publishToTopic(executor, alertTopic, ...alertIds.map(alertId => ({ type, alertId })));
+  if (alertIds.length === 0) return;
+  const members = await executor
+    .selectDistinct({ id: teamMembers.userId })
+    .from(alerts)
+    .innerJoin(providerLinks, eq(providerLinks.id, alerts.linkId))
+    .innerJoin(teamMembers, eq(teamMembers.teamId, providerLinks.teamId))
+    .where(inArray(alerts.id, alertIds));
+  await replaceDataVersions(
+    executor,
+    members.map(member => member.id),
+  );
+  await publishToTopic(executor, alertTopic, ...alertIds.map(alertId => ({ type, alertId })));
 }
 
 export async function notifyComputersChanged(executor: Executor, teamId: string): Promise<void> {
   const memberIds = await listTeamMemberIds(executor, teamId);
-  await broadcastEvent<ComputersChangedEvent>(executor, memberIds, {
+  await broadcastChange<ComputersChangedEvent>(executor, memberIds, {
     type: 'computers.changed',
     teamId,
   });

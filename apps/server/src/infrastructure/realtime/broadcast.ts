@@ -2,6 +2,7 @@ import { SOCKET_CLOSE_CODES, type SocketEvent } from '@wardroom/contracts/common
 import { z } from 'zod';
 import type { Executor } from '../database/connection';
 import type { ConnectionRegistry } from './connection-registry';
+import { replaceDataVersions } from './data-versions';
 import { publishToTopic, splitIds, subscribeToTopic, type Subscription } from './topics';
 
 interface Broadcast<Event = SocketEvent> {
@@ -39,6 +40,16 @@ export function broadcastEvent<Event extends SocketEvent>(
   event: Event,
 ): Promise<void> {
   return broadcastEvents(executor, [{ userIds, event }]);
+}
+
+/** For a change outside chat, which a device that is not connected must fetch later. */
+export async function broadcastChange<Event extends SocketEvent>(
+  executor: Executor,
+  userIds: string[],
+  event: Event,
+): Promise<void> {
+  await replaceDataVersions(executor, userIds);
+  await broadcastEvent(executor, userIds, event);
 }
 
 /** Closes the auth session's sockets on every server instance. */

@@ -7,6 +7,7 @@ import {
   SOCKET_AUTH_TIMEOUT_MS,
   SOCKET_CLOSE_CODES,
   SOCKET_IDLE_TIMEOUT_MS,
+  type ReadyEvent,
   type SocketErrorEvent,
 } from '@wardroom/contracts/common';
 import type { WebSocket } from 'ws';
@@ -27,6 +28,7 @@ const envelopeSchema = z.compile(
 
 export interface SocketContext extends TransportContext {
   connections: ConnectionRegistry;
+  readDataVersion: (userId: string) => Promise<string>;
 }
 
 /** One socket's lifecycle: authentication in the first frame, then rate-limited event dispatch. */
@@ -84,7 +86,8 @@ export class SocketSession {
       this.context.connections.addConnection(this.#connection);
       // A revocation that was broadcast during the first check found no connection to close.
       await this.context.authenticator.requireActiveAuthSession(caller);
-      sendEvent(this.#connection, { type: 'ready' });
+      const dataVersion = await this.context.readDataVersion(caller.userId);
+      sendEvent<ReadyEvent>(this.#connection, { type: 'ready', dataVersion });
     } catch (error) {
       if (error instanceof AppError) return this.socket.close(SOCKET_CLOSE_CODES.unauthenticated);
       this.context.logger.error({ error }, 'socket authentication failed');

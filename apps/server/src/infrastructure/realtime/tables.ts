@@ -1,4 +1,4 @@
-import { integer, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 
 /** Every instance that listens for notifications, and briefly one that has stopped. */
 export const listeners = pgTable('listeners', {
@@ -6,3 +6,10 @@ export const listeners = pgTable('listeners', {
   /** The PostgreSQL process of the instance's LISTEN connection. */
   backendPid: integer().notNull(),
 });
+
+/** One row per user, or one for each of the latest changes if they were concurrent. */
+export const dataVersions = pgTable(
+  'data_versions',
+  { userId: uuid().notNull(), version: uuid().notNull().defaultRandom() },
+  table => [primaryKey({ columns: [table.userId, table.version] })],
+);

@@ -15,6 +15,7 @@ import {
   advanceAndRunJobs,
   setUpComputersServer,
 } from '../../../../../../test/server/computers-server';
+import { fetchDataVersion } from '../../../../../../test/server/test-socket';
 import { beginAction, sendAction } from '../actions/run-action';
 import { createProviderCache } from '../links/provider-cache';
 import { runWithComputerLock } from '../locked-computer';
@@ -367,6 +368,15 @@ describe('an open alert', () => {
     await acknowledgeAlert(team.admin, alert);
 
     expect(await team.listAlerts()).toEqual([]);
+  });
+
+  it("changes a teammate's data version when it is acknowledged", async () => {
+    const { team, alert } = await createTeamWithAlert();
+    const version = await fetchDataVersion(team.member);
+
+    await acknowledgeAlert(team.admin, alert);
+
+    expect(await fetchDataVersion(team.member)).not.toBe(version);
   });
 
   it('keeps the first of two acknowledgements', async () => {

@@ -1,3 +1,9 @@
+CREATE TABLE "data_versions" (
+	"user_id" uuid NOT NULL,
+	"version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "data_versions_user_id_version_pk" PRIMARY KEY("user_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "listeners" (
 	"instance_id" uuid PRIMARY KEY NOT NULL,
 	"backend_pid" integer NOT NULL
