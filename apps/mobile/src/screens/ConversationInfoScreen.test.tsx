@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { MUTED_FOREVER, updateConversationPreferencesEndpoint } from '@wardroom/contracts/chat';
 import { getContactEndpoint } from '@wardroom/contracts/discovery';
+import { handleLinkRequests, PHOTO_ATTACHMENT } from '../../../../test/app/attachment-fixtures';
 import {
   createDocument,
   createFakeChatServer,
@@ -66,4 +67,25 @@ it("omits a blocked member's file from Photos and files", async () => {
   await pressButton('Group info');
 
   expect(await screen.findByText('See all 2')).toBeOnTheScreen();
+});
+
+it.each([
+  ['photo', PHOTO_ATTACHMENT, 'Open photo'],
+  ['document', createDocument({ id: randomUUID() }), /^Shot list\.pdf/],
+])('announces the long press on a shared %s as "Show in chat"', async (_kind, attachment, name) => {
+  const chatServer = createFakeChatServer();
+  chatServer
+    .createConversation({ kind: 'group', name: 'Family' })
+    .addMessage(TOMAS, '', { attachment });
+  const server = chatServer.createDeviceServer();
+  handleLinkRequests(server);
+  await renderApp({ server });
+  await pressButton(/^Family, 1 unread/);
+
+  await pressButton('Group info');
+
+  await screen.findByText('See all');
+  expect(await screen.findByRole('button', { name })).toHaveProp('accessibilityActions', [
+    { name: 'longpress', label: 'Show in chat' },
+  ]);
 });

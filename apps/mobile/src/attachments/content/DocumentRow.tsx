@@ -24,6 +24,8 @@ import type { AttachmentContentProps } from './content-props';
 import { getDocumentIcon } from './document-icon';
 
 interface DocumentRowProps extends Omit<AttachmentContentProps, 'onOpenMedia' | 'onCancelUpload'> {
+  /** Names `onLongPress` for screen readers, when it does not open the message's menu. */
+  longPressLabel?: string;
   onCancelUpload?: () => void;
 }
 
@@ -35,6 +37,7 @@ export function DocumentRow({
   isOutgoing,
   messageStatus,
   uploadProgress,
+  longPressLabel,
   onCancelUpload,
   onLongPress,
 }: DocumentRowProps): ReactElement {
@@ -66,7 +69,7 @@ export function DocumentRow({
         aria-busy={progress !== undefined}
         onPress={progress === undefined ? () => openAttachment(attachment) : undefined}
         onLongPress={onLongPress}
-        {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
+        {...getLongPressActionProps(longPressLabel ?? t('chat.actions.open'), onLongPress)}
         style={styles.button}
       >
         {progress === undefined && !isLargeText && (

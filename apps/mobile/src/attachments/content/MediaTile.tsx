@@ -26,6 +26,8 @@ interface MediaTileProps extends Pick<TouchableProps, 'style'> {
   isLarge?: boolean;
   /** Hides a video's play icon, where the caller draws something else. */
   isCovered?: boolean;
+  /** Names `onLongPress` for screen readers, when it does not open the message's menu. */
+  longPressLabel?: string;
   onPress: () => void;
   onLongPress?: () => void;
 }
@@ -38,6 +40,7 @@ export function MediaTile({
   attachment,
   isLarge,
   isCovered,
+  longPressLabel,
   onPress,
   onLongPress,
   style,
@@ -61,7 +64,7 @@ export function MediaTile({
       aria-label={t(kind === 'video' ? 'attachments.playVideo' : 'attachments.openPhoto')}
       onPress={handlePress}
       onLongPress={onLongPress}
-      {...getLongPressActionProps(t('chat.actions.open'), onLongPress)}
+      {...getLongPressActionProps(longPressLabel ?? t('chat.actions.open'), onLongPress)}
       style={[styles.tile, style]}
     >
       {uri !== undefined && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '@wardroom/contracts/common';
 import { MAX_COMPACT_FONT_SCALE, radius, Text } from '@wardroom/design';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DocumentRow } from '../../attachments/content/DocumentRow';
 import { MediaTile } from '../../attachments/content/MediaTile';
@@ -23,6 +24,7 @@ function useShowInConversation({ conversationId, createdAtMs }: LocalMessage): (
 
 /** A square that fills its parent's width. */
 export function SharedMediaTile({ message }: SharedAttachmentProps): ReactElement | null {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const showInConversation = useShowInConversation(message);
   const { conversationId, attachment } = message;
@@ -33,6 +35,7 @@ export function SharedMediaTile({ message }: SharedAttachmentProps): ReactElemen
       onPress={() =>
         navigation.navigate('MediaViewer', { conversationId, attachmentId: attachment.id })
       }
+      longPressLabel={t('conversations.media.showInChat')}
       onLongPress={showInConversation}
       style={styles.tile}
     />
@@ -40,6 +43,7 @@ export function SharedMediaTile({ message }: SharedAttachmentProps): ReactElemen
 }
 
 export function SharedDocument({ message }: SharedAttachmentProps): ReactElement | null {
+  const { t } = useTranslation();
   const showInConversation = useShowInConversation(message);
   const time = formatTimeOrDay(message.createdAtMs, useNow(MINUTE_MS));
   if (!message.attachment) return null;
@@ -59,6 +63,7 @@ export function SharedDocument({ message }: SharedAttachmentProps): ReactElement
           {time}
         </Text>
       }
+      longPressLabel={t('conversations.media.showInChat')}
       onLongPress={showInConversation}
     />
   );

@@ -37,6 +37,7 @@ export const conversations = {
     media: { tab: 'Media', emptyTitle: 'No photos or videos' },
     documents: { tab: 'Files', emptyTitle: 'No files' },
     emptyMessage: 'What’s shared in this chat appears here.',
+    showInChat: 'Show in chat',
   },
   search: {
     action: 'Search',
