@@ -9,6 +9,7 @@ import {
   listBlockedUsersEndpoint,
   listChatRequestsEndpoint,
   listContactsEndpoint,
+  lookUpContactLinkEndpoint,
   reportUserEndpoint,
   restoreChatRequestEndpoint,
   sendChatRequestEndpoint,
@@ -17,7 +18,7 @@ import {
 } from '@wardroom/contracts/discovery';
 import { v4 as generateUuid } from 'uuid';
 import { deferResponse } from '../../../../test/app/deferred-response';
-import { createFakeChatServer, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { createServerError } from '../../../../test/app/fake-server';
 import { openTab, pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
@@ -330,4 +331,14 @@ describe('Block and Report', () => {
     await screen.findByText('Tomás Ortega unblocked');
     expect(unblockUser.mock.lastCall[0].params).toEqual({ userId: TOMAS.id });
   });
+});
+
+it('opens My contact link from the user’s own link', async () => {
+  const { server, capabilities } = await renderScreen();
+  server.handleRequest(lookUpContactLinkEndpoint, { ...MAYA, bio: '' });
+  await act(async () => capabilities.links.emitUrl('wardroom://contact/token'));
+
+  await pressButton('Share my link');
+
+  expect(await screen.findByText('My contact link')).toBeOnTheScreen();
 });

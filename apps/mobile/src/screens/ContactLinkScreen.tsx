@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { PublicProfile } from '@wardroom/contracts/common';
 import type { ProfileWithBio } from '@wardroom/contracts/discovery';
 import { Button, EmptyState, FooterNote, Screen, ScreenBody, ScreenFooter } from '@wardroom/design';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,6 +63,7 @@ export function ContactLinkScreen({ route }: ScreenProps<'ContactLink'>): ReactE
 
 function LinkOwner({ owner, token }: LinkOwnerProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [recipient, setRecipient] = useState<PublicProfile | null>(null);
   const getPersonAction = useGetPersonAction(
     setRecipient,
@@ -87,6 +90,13 @@ function LinkOwner({ owner, token }: LinkOwnerProps): ReactElement {
             <Button icon={action.icon} label={action.label} onPress={action.onPress} />
           ) : (
             <FooterNote hint={hint} />
+          )}
+          {isOwnLink && (
+            <Button
+              icon={QrCode}
+              label={t('discovery.contactLink.shareOwnLink')}
+              onPress={() => navigation.navigate('MyContactLink')}
+            />
           )}
         </ScreenFooter>
       )}

@@ -49,6 +49,7 @@ export const discovery = {
     openedTitle: 'Contact link',
     invalidTitle: 'Link no longer valid',
     ownLink: 'This is your own link. Share it with someone you’d like to chat with.',
+    shareOwnLink: 'Share my link',
   },
   send: {
     title: 'Send request',
