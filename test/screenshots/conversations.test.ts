@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
 import { createDirectChat, postMessages } from '../e2e/support/chat';
-import { test } from '../e2e/support/fixtures';
+import { expect, test } from '../e2e/support/fixtures';
 import { openConversationMenu, searchChats } from '../e2e/support/groups';
 import { getStackUrls } from '../e2e/support/stack';
 import { captureScreen, captureWithText } from './capture';
@@ -39,6 +39,19 @@ test('captures search and system messages', async ({ openPhone }) => {
   await captureWithText(phone, 'You changed the group photo', 'conversations-system-messages');
   await phone.getButton('Group info').click();
   await captureWithText(phone, 'Unmute', 'conversations-group-photo');
+});
+
+test('captures the conversation at a search result', async ({ openPhone }) => {
+  const { user, peer, conversationId } = await createDirectChat();
+  const updates = Array.from({ length: 20 }, (_, index) => `Shot ${index + 1} has rendered`);
+  await postMessages(user, conversationId, updates);
+  await postMessages(peer, conversationId, ['The client signed off the edit']);
+  await postMessages(user, conversationId, updates);
+  const phone = await openPhone(user);
+  await searchChats(phone, 'signed off');
+  await phone.getButton(/The client signed off/).click();
+  await expect(phone.app.getByTestId('message-highlight')).toBeInViewport();
+  await captureScreen(phone, 'conversations-search-jump');
 });
 
 test('captures a search of an incomplete history', async ({ openPhone }) => {

@@ -150,3 +150,10 @@ test('captures an opened contact link', async ({ openPhone }) => {
   const otherPhone = await openPhone(user, { link: 'wardroom://contact/unknown' });
   await captureWithText(otherPhone, 'Link no longer valid', 'discovery-link-invalid');
 });
+
+test('captures the user’s own contact link, opened', async ({ openPhone }) => {
+  const user = await createUser({ displayName: 'Robin Ashby' });
+  const token = await createContactToken(user);
+  const phone = await openPhone(user, { link: `wardroom://contact/${token}` });
+  await captureWithText(phone, /^This is your own link/, 'discovery-link-own');
+});

@@ -1,4 +1,10 @@
-import { removeGroupMemberEndpoint, setReactionEndpoint } from '@wardroom/contracts/chat';
+import {
+  deleteMessageEndpoint,
+  editMessageEndpoint,
+  hideMessageEndpoint,
+  removeGroupMemberEndpoint,
+  setReactionEndpoint,
+} from '@wardroom/contracts/chat';
 import { COLOR_GRADES } from '../../dev/seed/chat-files';
 import { attachFile, getSentStatuses, sendFile, throttleUploads } from '../e2e/support/attachments';
 import {
@@ -30,6 +36,12 @@ async function createCrew() {
     hana,
     ...(await createGroupChat(maya, [priya, tomas, hana], 'Launch crew')),
   };
+}
+
+/** Resolves to the new message's id. */
+async function postMessage(user, conversationId, body, fields) {
+  await postMessages(user, conversationId, [body], fields);
+  return (await fetchConversation(user, conversationId)).lastMessage.id;
 }
 
 function createGradeFiles() {
@@ -137,6 +149,57 @@ test('captures a jump to the original of a quote', async ({ openPhone }) => {
   await phone.getButton('You Which shots are left?').click();
   await expect(phone.app.getByTestId('message-highlight')).toBeInViewport();
   await captureScreen(phone, 'messages-quote-jump');
+});
+
+test('captures a read edit, a deleted original, typing and a swipe', async ({ openPhone }) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  const replyToId = await postMessage(peer, conversationId, 'The review is at ten');
+  const messageId = await postMessage(user, conversationId, 'See you', { replyToId });
+  await user.request(editMessageEndpoint, {
+    params: { messageId },
+    body: { body: 'See you there' },
+  });
+  await peer.request(deleteMessageEndpoint, { params: { messageId: replyToId } });
+  await postMessage(peer, conversationId, 'Make it eleven');
+  const [phone, peerPhone] = await Promise.all(
+    [user, peer].map(member => openPhone(member, { link })),
+  );
+  await phone.app.getByLabel(/edited, read$/).waitFor();
+  await getComposer(peerPhone).fill('And');
+  await captureWithText(phone, 'Typing…', 'messages-direct-typing');
+
+  // The drag starts beside the bubble, because in the browser a held swipe is also a long press.
+  const { y } = await phone.getText('Make it eleven').boundingBox();
+  await phone.page.mouse.move(220, y);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(380, y, { steps: 8 });
+  await captureScreen(phone, 'messages-swipe');
+});
+
+test('captures a quote that cannot load offline', async ({ openPhone }) => {
+  const { user, peer, conversationId } = await createDirectChat();
+  await postMessage(peer, conversationId, 'Is this still right?', {
+    replyToId: crypto.randomUUID(),
+  });
+  const phone = await openPhone(user);
+  await phone.getText('Is this still right?').waitFor();
+  await phone.setAirplaneMode(true);
+  await phone.getText('Kai Moreno').click();
+  await captureWithText(phone, 'Loads when you reconnect', 'messages-quote-offline');
+});
+
+test('captures the reaction of a former member', async ({ openPhone }) => {
+  const { maya, priya, hana, conversationId, link } = await createCrew();
+  const messageId = await postMessage(maya, conversationId, 'The client signed off the edit');
+  for (const member of [priya, hana])
+    await member.request(setReactionEndpoint, { params: { messageId }, body: { emoji: '👏' } });
+  await maya.request(removeGroupMemberEndpoint, { params: { conversationId, userId: hana.id } });
+  // The removal's system message would give the phone Hana's profile.
+  const { lastMessage } = await fetchConversation(maya, conversationId);
+  await maya.request(hideMessageEndpoint, { params: { messageId: lastMessage.id } });
+  const phone = await openPhone(maya, { link });
+  await phone.getButton(/^Reactions:/).click();
+  await captureWithText(phone, 'Former member', 'messages-reactions-former-member');
 });
 
 test('captures disappearing messages', async ({ openPhone }) => {
