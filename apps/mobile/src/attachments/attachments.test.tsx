@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAttachmentLinkEndpoint } from '@wardroom/contracts/attachments';
+import { hideMessageEndpoint } from '@wardroom/contracts/chat';
 import {
   createPickedFile,
   handleLinkRequests,
   PHOTO_ATTACHMENT,
   stallNextTransfer,
 } from '../../../../test/app/attachment-fixtures';
-import { createFakeChatServer, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
+import { deferResponse } from '../../../../test/app/deferred-response';
+import { createFakeChatServer, MAYA, PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
 import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { dismissSheet } from '../../../../test/app/sheets';
 
 const VIDEO_ATTACHMENT = {
   ...PHOTO_ATTACHMENT,
@@ -176,11 +179,20 @@ describe('a message', () => {
 describe('an album', () => {
   /** Opens a conversation in which Tomás has sent three photos together. */
   async function renderAlbum() {
-    const { conversation } = await renderConversation();
+    const { server, capabilities, conversation } = await renderConversation();
     const albumId = randomUUID();
     for (const id of [randomUUID(), randomUUID(), randomUUID()])
       conversation.addMessage(TOMAS, '', { albumId, attachment: { ...PHOTO_ATTACHMENT, id } });
     await waitFor(() => expect(getPhotoTiles()).toHaveLength(3));
+    return { server, capabilities, conversation };
+  }
+
+  async function deleteLastPhotoInViewer() {
+    fireEvent.press(getPhotoTiles().at(-1));
+    await pressButton('Delete');
+    await pressButton('Delete for me');
+    await waitFor(() => expect(screen.queryByText('Delete this photo')).toBeNull());
+    await pressButton('Delete for me');
   }
 
   it('has its item count in the deletion label of its menu', async () => {
@@ -193,14 +205,35 @@ describe('an album', () => {
 
   it('keeps its other photos when one is deleted in the viewer', async () => {
     await renderAlbum();
-    fireEvent.press(getPhotoTiles()[1]);
-    await pressButton('Delete');
-    await pressButton('Delete for me');
-    await waitFor(() => expect(screen.queryByText('Delete this photo')).toBeNull());
 
-    await pressButton('Delete for me');
+    await deleteLastPhotoInViewer();
 
     await waitFor(() => expect(getPhotoTiles()).toHaveLength(2));
+  });
+
+  it('closes the viewer when only the socket confirms a deletion', async () => {
+    const { server, conversation } = await renderAlbum();
+    const response = deferResponse(server, hideMessageEndpoint);
+    await deleteLastPhotoInViewer();
+    conversation.hideMessage(conversation.messages.at(-1).id, MAYA);
+    await screen.findByText('No longer available', { includeHiddenElements: true });
+
+    response.reject(new Error('connection reset'));
+
+    await waitFor(() => expect(getPhotoTiles()).toHaveLength(2));
+  });
+
+  it('keeps the viewer open when a deletion finishes after its sheet was dismissed', async () => {
+    const { server, conversation, capabilities } = await renderAlbum();
+    const response = deferResponse(server, hideMessageEndpoint);
+    await deleteLastPhotoInViewer();
+    dismissSheet('Delete this message for you?');
+    await pressButton('Previous');
+
+    response.resolve(conversation.hideMessage(conversation.messages.at(-1).id, MAYA));
+
+    await waitFor(() => expect(capabilities.playHaptic).toHaveBeenCalledWith('success'));
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });
 });
 

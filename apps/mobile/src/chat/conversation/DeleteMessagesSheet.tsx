@@ -1,14 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { deleteMessageEndpoint, hideMessageEndpoint } from '@wardroom/contracts/chat';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { queryMessageByServerId } from '../../database/chat/queries';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { useChatEngine } from '../ChatProvider';
 import { updateConversation } from '../engine/update-conversation';
 import { toLocalMessage } from '../local-message';
 
 const ENDPOINTS = { deleteForMe: hideMessageEndpoint, deleteForEveryone: deleteMessageEndpoint };
+const TOMBSTONE_STATES = { deleteForMe: 'hidden', deleteForEveryone: 'deleted' } as const;
 
 export interface MessageDeletion {
   kind: keyof typeof ENDPOINTS;
@@ -30,24 +32,38 @@ export function DeleteMessagesSheet({
 }: DeleteMessagesSheetProps): ReactElement {
   const { t } = useTranslation();
   const engine = useChatEngine();
-  const { api, capabilities } = engine.services;
+  const { api, capabilities, database } = engine.services;
+
+  async function deleteMessage(kind: MessageDeletion['kind'], messageId: string): Promise<void> {
+    try {
+      const tombstone = await api.request(ENDPOINTS[kind], { params: { messageId } });
+      const messages = [toLocalMessage(tombstone)];
+      await updateConversation(engine, tombstone.conversationId, () => ({ messages }));
+    } catch (error) {
+      // When only the response was lost, the socket may have delivered the tombstone.
+      const [record] = await queryMessageByServerId(database, messageId).fetch();
+      if (record?.value.state !== TOMBSTONE_STATES[kind]) throw error;
+    }
+  }
+
   const mutation = useMutation({
     async mutationFn({ kind, messageIds }: MessageDeletion) {
-      for (const messageId of messageIds) {
-        const tombstone = await api.request(ENDPOINTS[kind], { params: { messageId } });
-        const messages = [toLocalMessage(tombstone)];
-        await updateConversation(engine, tombstone.conversationId, () => ({ messages }));
-      }
+      for (const messageId of messageIds) await deleteMessage(kind, messageId);
     },
     onSuccess: () => capabilities.playHaptic('success'),
   });
   const kind = deletion?.kind ?? 'deleteForMe';
   const count = deletion?.messageIds.length ?? 1;
 
-  function finishDeletion(): void {
+  // False for a request that succeeds after its sheet was dismissed.
+  const isDeleted = mutation.isSuccess && mutation.variables === deletion;
+  const finishDeletion = useEffectEvent(() => {
     onClose();
     onDeleted?.();
-  }
+  });
+  useEffect(() => {
+    if (isDeleted) finishDeletion();
+  }, [isDeleted]);
 
   return (
     <ConfirmMutationSheet
@@ -58,7 +74,7 @@ export function DeleteMessagesSheet({
       message={t(`chat.actions.${kind}.message`, { count })}
       confirmLabel={t(`chat.actions.${kind}.label`, { count })}
       mutation={mutation}
-      onConfirm={() => deletion && mutation.mutate(deletion, { onSuccess: finishDeletion })}
+      onConfirm={() => deletion && mutation.mutate(deletion)}
       onClose={onClose}
     />
   );

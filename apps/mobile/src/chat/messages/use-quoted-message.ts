@@ -1,9 +1,8 @@
-import { Q } from '@nozbe/watermelondb';
 import { useQuery } from '@tanstack/react-query';
 import { getMessageEndpoint } from '@wardroom/contracts/chat';
 import { useMemo } from 'react';
 import { ApiError, hasErrorCode } from '../../api/api-error';
-import { getMessageCollection } from '../../database/chat/queries';
+import { queryMessageByServerId } from '../../database/chat/queries';
 import { useQueryValues } from '../../database/use-query-values';
 import { useChatEngine } from '../ChatProvider';
 import { updateConversation } from '../engine/update-conversation';
@@ -16,10 +15,7 @@ export function useQuotedMessage(
 ): LocalMessage | 'loading' | 'offline' | 'unavailable' {
   const engine = useChatEngine();
   const { api, database } = engine.services;
-  const query = useMemo(
-    () => getMessageCollection(database).query(Q.where('server_id', messageId)),
-    [database, messageId],
-  );
+  const query = useMemo(() => queryMessageByServerId(database, messageId), [database, messageId]);
   const storedMessages = useQueryValues(query);
   const { error, isPaused } = useQuery({
     queryKey: ['quotedMessage', conversationId, messageId],

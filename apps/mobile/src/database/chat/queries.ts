@@ -11,6 +11,10 @@ export function getMessageCollection(database: Database): Collection<MessageReco
   return database.get<MessageRecord>(MessageRecord.table);
 }
 
+export function queryMessageByServerId(database: Database, serverId: string): Query<MessageRecord> {
+  return getMessageCollection(database).query(Q.where('server_id', serverId));
+}
+
 export async function findConversation(
   database: Database,
   conversationId: string,
