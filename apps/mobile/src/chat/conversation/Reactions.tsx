@@ -3,6 +3,7 @@ import {
   Column,
   controlSize,
   createThemedStyles,
+  IconTile,
   ListRow,
   MAX_COMPACT_FONT_SCALE,
   radius,
@@ -12,6 +13,7 @@ import {
   Text,
   Touchable,
 } from '@wardroom/design';
+import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserAvatar } from '../../attachments/UserAvatar';
@@ -44,6 +46,7 @@ interface ReactionsSheetProps {
 }
 
 export const REACTION_PICKER_HEIGHT = 52;
+const AVATAR_SIZE = 40;
 const PILLS_HIT_SLOP = 10;
 /** Variation selector 16 prefers the colour glyph when a text font has the character too. */
 const COLOR_PRESENTATION = '\uFE0F';
@@ -156,17 +159,20 @@ export function ReactionsSheet({
       </Text>
       <Column>
         {entries.map(([id, emoji]) => {
-          const profile = findSender(conversation, id) ?? {
-            id,
-            displayName: t('chat.reactions.formerMember'),
-            avatarId: null,
-          };
+          const profile = findSender(conversation, id);
+          const name = profile?.displayName ?? t('chat.reactions.formerMember');
           const onPress = id === userId && canWrite ? (): void => selectReaction(null) : undefined;
           return (
             <ListRow
               key={id}
-              leading={<UserAvatar profile={profile} size={40} />}
-              title={id === userId ? t('common.you') : profile.displayName}
+              leading={
+                profile ? (
+                  <UserAvatar profile={profile} size={AVATAR_SIZE} />
+                ) : (
+                  <IconTile icon={User} tone="muted" shape="circle" size={AVATAR_SIZE} />
+                )
+              }
+              title={id === userId ? t('common.you') : name}
               subtitle={onPress && t('chat.reactions.remove')}
               trailing={
                 <Text allowFontScaling={false} style={styles.emoji}>
