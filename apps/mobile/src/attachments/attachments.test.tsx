@@ -268,6 +268,19 @@ describe('the viewer', () => {
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });
 
+  it('loads photos beyond the neighbours of the opened one', async () => {
+    const { conversation } = await renderConversation(PHOTO_ATTACHMENT);
+    await pressButton('Open photo');
+    const laterIds = Array.from({ length: 4 }, () => randomUUID());
+    for (const id of laterIds)
+      conversation.addMessage(TOMAS, '', { attachment: { ...PHOTO_ATTACHMENT, id } });
+    await screen.findByText('1 of 5');
+
+    for (let count = 0; count < laterIds.length; count++) await pressButton('Next');
+
+    await waitFor(() => expect(getViewerUri()).toContain(laterIds.at(-1)));
+  });
+
   it('shares the downloaded photo under its name', async () => {
     const { capabilities } = await renderConversation(PHOTO_ATTACHMENT);
     await pressButton('Open photo');

@@ -1,4 +1,4 @@
 export type AttachmentsRouteParams = {
-  /** Opens at `attachmentId`, among the conversation's photos and videos. */
-  MediaViewer: { conversationId: string; attachmentId: string };
+  /** Opens at the message with `localId`, among the conversation's photos and videos. */
+  MediaViewer: { conversationId: string; localId: string; senderId: string | null };
 };

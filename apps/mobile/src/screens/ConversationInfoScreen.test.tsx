@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MUTED_FOREVER, updateConversationPreferencesEndpoint } from '@wardroom/contracts/chat';
 import { getContactEndpoint } from '@wardroom/contracts/discovery';
 import { handleLinkRequests, PHOTO_ATTACHMENT } from '../../../../test/app/attachment-fixtures';
@@ -12,6 +12,7 @@ import {
 } from '../../../../test/app/fake-chat-server';
 import { pressButton } from '../../../../test/app/interactions';
 import { renderApp } from '../../../../test/app/render-app';
+import { VirtualList } from '../shell/VirtualList';
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
@@ -88,4 +89,23 @@ it.each([
   expect(await screen.findByRole('button', { name })).toHaveProp('accessibilityActions', [
     { name: 'longpress', label: 'Show in chat' },
   ]);
+});
+
+it('loads older photos at the end of Photos and files', async () => {
+  const chatServer = createFakeChatServer();
+  const group = chatServer.createConversation({ kind: 'group', name: 'Family' });
+  for (let index = 0; index < 125; index++)
+    group.addMessage(MAYA, '', {
+      attachment: { ...PHOTO_ATTACHMENT, id: randomUUID(), hasThumbnail: false },
+    });
+  await renderApp({ server: chatServer.createDeviceServer() });
+  await pressButton(/^Family/);
+  await pressButton('Group info');
+  await pressButton(/^See all/);
+  const getGrid = () => screen.UNSAFE_getAllByType(VirtualList).at(-1);
+  await waitFor(() => expect(getGrid().props.data).toHaveLength(120));
+
+  fireEvent(getGrid(), 'endReached');
+
+  await waitFor(() => expect(getGrid().props.data).toHaveLength(125));
 });

@@ -1,37 +1,36 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getDisplayName } from '../account/display-name';
 import { formatSentTime } from '../attachments/format';
-import { MediaViewer, type ViewerHeading } from '../attachments/viewer/MediaViewer';
+import {
+  MediaViewer,
+  type ViewerHeading,
+  type ViewerItem,
+} from '../attachments/viewer/MediaViewer';
 import { DeleteMediaSheet } from '../chat/conversation/DeleteMediaSheet';
-import { findSender, isFromBlockedUser } from '../chat/local-conversation';
+import { useMediaMessageIds, useNearbyMessages } from '../chat/conversation/use-viewer-messages';
+import { findSender } from '../chat/local-conversation';
 import type { LocalMessage } from '../chat/local-message';
 import { useConversationDetails } from '../chat/use-conversations';
-import { queryAttachmentMessages } from '../database/chat/search-queries';
-import { useQueryValues } from '../database/use-query-values';
 import { useServices } from '../services/context';
 import type { ScreenProps } from './routes';
 
+type MessageViewerItem = ViewerItem & { message: LocalMessage };
+
 export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewer'>): ReactElement {
-  const { conversationId, attachmentId } = route.params;
-  const { database, capabilities } = useServices();
+  const { conversationId, localId, senderId } = route.params;
+  const { capabilities } = useServices();
   const conversation = useConversationDetails(conversationId);
   const [messageToDelete, setMessageToDelete] = useState<LocalMessage | null>(null);
-  const query = useMemo(
-    () => queryAttachmentMessages(database, conversationId, ['image', 'video']),
-    [database, conversationId],
-  );
-  const messages = useQueryValues<LocalMessage>(query);
-  const openedSenderId = messages?.find(
-    ({ attachment }) => attachment?.id === attachmentId,
-  )?.senderId;
-  // A swipe must not reveal what the conversation collapses.
-  const blockedUserIds = conversation?.blockedUserIds.filter(id => id !== openedSenderId) ?? [];
-  const items = messages
-    ?.filter(message => !isFromBlockedUser({ blockedUserIds }, message))
-    .flatMap(message => (message.attachment ? { ...message.attachment, message } : []))
-    .reverse();
+  const [currentId, setCurrentId] = useState(localId);
+  const messageIds = useMediaMessageIds(conversationId, senderId);
+  const nearbyMessages = useNearbyMessages(messageIds, currentId);
 
-  function getHeading({ message }: { message: LocalMessage }): ViewerHeading {
+  function getItem(id: string): MessageViewerItem | undefined {
+    const message = nearbyMessages?.find(candidate => candidate.localId === id);
+    return message?.attachment ? { ...message.attachment, message } : undefined;
+  }
+
+  function getHeading({ message }: MessageViewerItem): ViewerHeading {
     return {
       title: getDisplayName(conversation && findSender(conversation, message.senderId)),
       subtitle: formatSentTime(message.createdAtMs, capabilities.clock.now()),
@@ -41,9 +40,11 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   return (
     <>
       <MediaViewer
-        items={items}
-        initialId={attachmentId}
+        keys={messageIds}
+        currentKey={currentId}
+        getItem={getItem}
         getHeading={getHeading}
+        onCurrentKeyChange={setCurrentId}
         onDelete={({ message }) => setMessageToDelete(message)}
       />
       <DeleteMediaSheet

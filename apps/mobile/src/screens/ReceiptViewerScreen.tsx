@@ -1,6 +1,6 @@
 import { IMAGE_MIME } from '@wardroom/contracts/attachments';
 import type { Receipt } from '@wardroom/contracts/receipts';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   MediaViewer,
   type ViewerHeading,
@@ -26,6 +26,15 @@ function listPages(receipt: Receipt): (ViewerItem & ViewerHeading)[] {
 
 export function ReceiptViewerScreen({ route }: ScreenProps<'ReceiptViewer'>): ReactElement {
   const receipt = useReceipt(route.params.receiptId);
-  const items = receipt === null ? [] : receipt && listPages(receipt);
-  return <MediaViewer items={items} initialId={route.params.pageId} getHeading={page => page} />;
+  const [pageId, setPageId] = useState(route.params.pageId);
+  const pages = receipt === null ? [] : receipt && listPages(receipt);
+  return (
+    <MediaViewer
+      keys={pages?.map(({ id }) => id)}
+      currentKey={pageId}
+      getItem={key => pages?.find(({ id }) => id === key)}
+      getHeading={page => page}
+      onCurrentKeyChange={setPageId}
+    />
+  );
 }

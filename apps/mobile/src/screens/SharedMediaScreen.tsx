@@ -22,6 +22,7 @@ interface AttachmentListProps {
 
 const GROUPS: Group[] = ['media', 'documents'];
 const GRID_COLUMN_COUNT = 3;
+const PAGE_SIZE = 120;
 
 export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +44,8 @@ export function SharedMediaScreen({ route }: ScreenProps<'SharedMedia'>): ReactE
 function AttachmentList({ conversationId, group }: AttachmentListProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useSafeAreaInsets().bottom;
-  const messages = useAttachmentMessages(conversationId, KINDS_BY_GROUP[group]);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const messages = useAttachmentMessages(conversationId, KINDS_BY_GROUP[group], limit);
   const isGrid = group === 'media';
   if (messages?.length === 0) {
     return (
@@ -68,6 +70,8 @@ function AttachmentList({ conversationId, group }: AttachmentListProps): ReactEl
           </View>
         )
       }
+      onEndReached={() => messages?.length === limit && setLimit(limit + PAGE_SIZE)}
+      onEndReachedThreshold={2}
       contentContainerStyle={{ paddingHorizontal: spacing.lg - TILE_MARGIN, paddingBottom }}
     />
   );

@@ -18,10 +18,13 @@ export interface ViewerHeading {
 }
 
 interface MediaViewerProps<Item extends ViewerItem> {
-  /** Undefined while they load. When the current item leaves the list, it shows as deleted. */
-  items: Item[] | undefined;
-  initialId: string;
+  /** One per item, or undefined while they load. When `currentKey` leaves it, it shows as deleted. */
+  keys: string[] | undefined;
+  currentKey: string;
+  /** Called for `currentKey` and its neighbours. Returns undefined while the item loads. */
+  getItem: (key: string) => Item | undefined;
   getHeading: (item: Item) => ViewerHeading;
+  onCurrentKeyChange: (key: string) => void;
   onDelete?: (item: Item) => void;
 }
 
@@ -34,29 +37,33 @@ function VideoPoster({ item }: { item: ViewerItem }): ReactElement | null {
 
 /** A full screen of photos and videos to swipe through. */
 export function MediaViewer<Item extends ViewerItem>({
-  items: loadedItems,
-  initialId,
+  keys: loadedKeys,
+  currentKey,
+  getItem,
   getHeading,
+  onCurrentKeyChange,
   onDelete,
 }: MediaViewerProps<Item>): ReactElement {
   const navigation = useNavigation();
-  const [currentId, setCurrentId] = useState(initialId);
+  const [initialKey] = useState(currentKey);
   const [isZoomed, setIsZoomed] = useState(false);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
-  const items = loadedItems ?? [];
-  const index = items.findIndex(item => item.id === currentId);
-  const currentItem = items[index];
+  const keys = loadedKeys ?? [];
+  const index = keys.indexOf(currentKey);
+  const currentItem = index === -1 ? undefined : getItem(currentKey);
   const { status } = useAttachmentUri(currentItem ?? null);
   const { openAttachment } = useOpenAttachment('shareFile');
   // Only a tap on a photo brings the bars back, so they show over everything else.
   const hasBars = !areBarsHidden || currentItem?.kind !== 'image' || status !== 'ready';
   // Positions count from the first item shown, so that new or older items do not move the pages.
-  const initialIndex = items.findIndex(item => item.id === initialId);
+  const initialIndex = keys.indexOf(initialKey);
   const closeViewer = (): void => navigation.goBack();
-  const showNeighbor = (step: number): void => setCurrentId(items[index + step]?.id ?? currentId);
+  const showNeighbor = (step: number): void => onCurrentKeyChange(keys[index + step] ?? currentKey);
 
-  function renderItem(item: ViewerItem): ReactElement {
-    if (item.kind === 'video' && item !== currentItem) return <VideoPoster item={item} />;
+  function renderItem(key: string): ReactElement | null {
+    const item = getItem(key);
+    if (!item) return null;
+    if (item.kind === 'video' && key !== currentKey) return <VideoPoster item={item} />;
     return (
       <ViewerContent
         attachment={item}
@@ -79,21 +86,21 @@ export function MediaViewer<Item extends ViewerItem>({
           onClose={closeViewer}
         />
       )}
-      {loadedItems && !currentItem && <ViewerNotice reason="missing" />}
+      {loadedKeys && index === -1 && <ViewerNotice reason="missing" />}
       {currentItem && (
         <Pager
-          pages={items.slice(Math.max(index - 1, 0), index + 2).map(item => ({
-            key: item.id,
-            position: items.indexOf(item) - initialIndex,
-            content: renderItem(item),
+          pages={keys.slice(Math.max(index - 1, 0), index + 2).map(key => ({
+            key,
+            position: keys.indexOf(key) - initialIndex,
+            content: renderItem(key),
           }))}
           currentPosition={index - initialIndex}
-          isEnabled={!isZoomed && items.length > 1}
+          isEnabled={!isZoomed && keys.length > 1}
           onSwipe={showNeighbor}
         />
       )}
-      {currentItem && hasBars && !isZoomed && items.length > 1 && (
-        <ViewerFooter index={index} itemCount={items.length} onStep={showNeighbor} />
+      {currentItem && hasBars && !isZoomed && keys.length > 1 && (
+        <ViewerFooter index={index} itemCount={keys.length} onStep={showNeighbor} />
       )}
       {currentItem && hasBars && !isZoomed && onDelete && (
         <ViewerDeleteButton onPress={() => onDelete(currentItem)} />

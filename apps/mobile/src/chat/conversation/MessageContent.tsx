@@ -81,13 +81,19 @@ function AttachmentMessage({
     getMeanProgress(listRowMessages(props), progress),
   );
   const hasCaption = message.body !== '';
+
+  function openViewer(attachmentId: string): void {
+    const { conversationId, localId, senderId } =
+      album?.find(item => item.attachment?.id === attachmentId) ?? message;
+    navigation.navigate('MediaViewer', { conversationId, localId, senderId });
+  }
+
   const contentProps = {
     messageStatus: hasCaption ? undefined : (
       <MessageStatus {...props} isOverMedia={hasMedia(message)} />
     ),
     uploadProgress,
-    onOpenMedia: (attachmentId: string): void =>
-      navigation.navigate('MediaViewer', { conversationId: message.conversationId, attachmentId }),
+    onOpenMedia: openViewer,
     onCancelUpload,
     onLongPress,
   };

@@ -27,14 +27,12 @@ export function SharedMediaTile({ message }: SharedAttachmentProps): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showInConversation = useShowInConversation(message);
-  const { conversationId, attachment } = message;
+  const { conversationId, localId, senderId, attachment } = message;
   if (!attachment) return null;
   return (
     <MediaTile
       attachment={attachment}
-      onPress={() =>
-        navigation.navigate('MediaViewer', { conversationId, attachmentId: attachment.id })
-      }
+      onPress={() => navigation.navigate('MediaViewer', { conversationId, localId, senderId })}
       longPressLabel={t('conversations.media.showInChat')}
       onLongPress={showInConversation}
       style={styles.tile}
