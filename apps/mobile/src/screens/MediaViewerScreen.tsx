@@ -7,7 +7,7 @@ import {
   type ViewerItem,
 } from '../attachments/viewer/MediaViewer';
 import { DeleteMediaSheet } from '../chat/conversation/DeleteMediaSheet';
-import { useMediaMessageIds, useNearbyMessages } from '../chat/conversation/use-viewer-messages';
+import { useMediaLocalIds, useNearbyMessages } from '../chat/conversation/use-viewer-messages';
 import { findSender } from '../chat/local-conversation';
 import type { LocalMessage } from '../chat/local-message';
 import { useConversationDetails } from '../chat/use-conversations';
@@ -22,8 +22,8 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const conversation = useConversationDetails(conversationId);
   const [messageToDelete, setMessageToDelete] = useState<LocalMessage | null>(null);
   const [currentId, setCurrentId] = useState(localId);
-  const messageIds = useMediaMessageIds(conversationId, senderId);
-  const nearbyMessages = useNearbyMessages(messageIds, currentId);
+  const localIds = useMediaLocalIds(conversationId, senderId);
+  const nearbyMessages = useNearbyMessages(localIds, currentId);
 
   function getItem(id: string): MessageViewerItem | undefined {
     const message = nearbyMessages?.find(candidate => candidate.localId === id);
@@ -40,7 +40,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   return (
     <>
       <MediaViewer
-        keys={messageIds}
+        keys={localIds}
         currentKey={currentId}
         getItem={getItem}
         getHeading={getHeading}

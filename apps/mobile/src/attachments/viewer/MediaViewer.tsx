@@ -45,7 +45,7 @@ export function MediaViewer<Item extends ViewerItem>({
   onDelete,
 }: MediaViewerProps<Item>): ReactElement {
   const navigation = useNavigation();
-  const [initialKey] = useState(currentKey);
+  const [anchorKey, setAnchorKey] = useState(currentKey);
   const [isZoomed, setIsZoomed] = useState(false);
   const [areBarsHidden, setAreBarsHidden] = useState(false);
   const keys = loadedKeys ?? [];
@@ -56,7 +56,8 @@ export function MediaViewer<Item extends ViewerItem>({
   // Only a tap on a photo brings the bars back, so they show over everything else.
   const hasBars = !areBarsHidden || currentItem?.kind !== 'image' || status !== 'ready';
   // Positions count from the first item shown, so that new or older items do not move the pages.
-  const initialIndex = keys.indexOf(initialKey);
+  const anchorIndex = keys.indexOf(anchorKey);
+  if (anchorIndex === -1 && index !== -1) setAnchorKey(currentKey);
   const closeViewer = (): void => navigation.goBack();
   const showNeighbor = (step: number): void => onCurrentKeyChange(keys[index + step] ?? currentKey);
 
@@ -89,12 +90,13 @@ export function MediaViewer<Item extends ViewerItem>({
       {loadedKeys && index === -1 && <ViewerNotice reason="missing" />}
       {currentItem && (
         <Pager
+          key={anchorKey}
           pages={keys.slice(Math.max(index - 1, 0), index + 2).map(key => ({
             key,
-            position: keys.indexOf(key) - initialIndex,
+            position: keys.indexOf(key) - anchorIndex,
             content: renderItem(key),
           }))}
-          currentPosition={index - initialIndex}
+          currentPosition={index - anchorIndex}
           isEnabled={!isZoomed && keys.length > 1}
           onSwipe={showNeighbor}
         />

@@ -14,13 +14,13 @@ const NEIGHBOR_COUNT = 2;
  * The local ids of a conversation's photos and videos, oldest first, or undefined until the first
  * read. It reads no rows, because parsing thousands of them would delay the viewer.
  */
-export function useMediaMessageIds(
+export function useMediaLocalIds(
   conversationId: string,
   openedSenderId: string | null,
 ): string[] | undefined {
   const { database, capabilities } = useServices();
   const blockedUserIds = useConversationDetails(conversationId)?.blockedUserIds;
-  const [messageIds, setMessageIds] = useState<string[]>();
+  const [localIds, setMessageIds] = useState<string[]>();
   useEffect(() => {
     // A swipe must not reveal what the conversation collapses.
     const excludedUserIds = blockedUserIds?.filter(id => id !== openedSenderId) ?? [];
@@ -32,20 +32,20 @@ export function useMediaMessageIds(
     });
     return () => subscription.unsubscribe();
   }, [database, capabilities, conversationId, blockedUserIds, openedSenderId]);
-  return messageIds;
+  return localIds;
 }
 
-/** The message with `currentId` and its neighbours in `messageIds`, in any order. */
+/** The message with `currentId` and its neighbours in `localIds`, in any order. */
 export function useNearbyMessages(
-  messageIds: string[] | undefined,
+  localIds: string[] | undefined,
   currentId: string,
 ): LocalMessage[] | undefined {
   const { database } = useServices();
   const query = useMemo(() => {
-    const ids = messageIds ?? [currentId];
+    const ids = localIds ?? [currentId];
     const index = ids.indexOf(currentId);
     const nearbyIds = ids.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT + 1);
     return getMessageCollection(database).query(Q.where('id', Q.oneOf(nearbyIds)));
-  }, [database, messageIds, currentId]);
+  }, [database, localIds, currentId]);
   return useQueryValues<LocalMessage>(query);
 }
