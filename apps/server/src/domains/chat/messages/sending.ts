@@ -15,7 +15,7 @@ import {
 } from './stored-batches';
 
 /** Every instance handles every batch, so a busy one sends fewer and larger batches. */
-const LINGER_MS = 5;
+const LINGER_MS = 10;
 
 interface SendRequest extends Omit<SendMessageEvent, 'type'> {
   id: string;
