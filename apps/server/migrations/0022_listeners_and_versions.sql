@@ -9,6 +9,8 @@ CREATE TABLE "listeners" (
 	"backend_pid" integer NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "conversations" DROP CONSTRAINT "conversations_created_by_users_id_fk";
+--> statement-breakpoint
 ALTER TABLE "conversations" ADD COLUMN "member_version" uuid;--> statement-breakpoint
 UPDATE conversations SET member_version = gen_random_uuid() WHERE kind = 'group';
 --> statement-breakpoint
@@ -22,10 +24,6 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER memberships_replace_member_version AFTER INSERT OR DELETE ON memberships
 FOR EACH ROW EXECUTE FUNCTION replace_member_version();
---> statement-breakpoint
--- A row's second update in a transaction rechecks this key, and so locks the creator out of order.
-ALTER TABLE conversations
-ALTER CONSTRAINT conversations_created_by_users_id_fk DEFERRABLE INITIALLY DEFERRED;
 --> statement-breakpoint
 DROP FUNCTION send_messages;
 --> statement-breakpoint

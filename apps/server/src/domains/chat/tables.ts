@@ -30,9 +30,8 @@ export const conversations = pgTable(
     kind: text({ enum: CONVERSATION_KINDS }).notNull(),
     name: text(),
     avatarId: uuid(),
-    createdBy: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** A foreign key would lock the user out of order when a transaction updates this row twice. */
+    createdBy: uuid().notNull(),
     teamId: uuid()
       .unique('conversations_team_id_unique')
       .references(() => teams.id, { onDelete: 'cascade' }),
