@@ -2,6 +2,7 @@ import { receiptsChangedEvent } from '@wardroom/contracts/receipts';
 import { useEffect, useReducer, useState, type ReactElement, type ReactNode } from 'react';
 import { useRefreshOnReconnect, useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
+import { useStore } from '../state/store';
 import { ReceiptFilterContext, type ReceiptFilter } from './receipt-filter';
 import { ScanQueue } from './scan/scan-queue';
 import { ScanQueueContext } from './scan/use-scans';
@@ -19,6 +20,7 @@ function mergeFilter(filter: ReceiptFilter, update: Partial<ReceiptFilter>): Rec
 function BackgroundSync(): null {
   const services = useServices();
   const { refetch, dataUpdatedAt } = useReceiptSync();
+  const isSocketReady = useStore(services.socket.isReady);
   useRefreshOnReconnect(() => void refetch());
   useSocketEvent(receiptsChangedEvent, () => void refetch());
 
@@ -26,7 +28,7 @@ function BackgroundSync(): null {
     const controller = new AbortController();
     prefetchImages(services, controller.signal).catch(services.capabilities.reportError);
     return () => controller.abort();
-  }, [services, dataUpdatedAt]);
+  }, [services, dataUpdatedAt, isSocketReady]);
   return null;
 }
 

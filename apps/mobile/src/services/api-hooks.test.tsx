@@ -7,7 +7,7 @@ import { listReceivedInvitesEndpoint, listTeamsEndpoint } from '@wardroom/contra
 import { renderApp } from '../../../../test/app/render-app';
 
 /** Covers the reconnection's backoff, and the retry of a failed request. */
-const RECONNECTION_MS = 5000;
+const RECONNECTION_WAIT_MS = 5000;
 
 jest.useFakeTimers({ advanceTimers: 1 });
 
@@ -33,7 +33,7 @@ async function reconnectSocket(server, dataVersion) {
   server.handleEvent('auth', () => server.sendEvent({ type: 'ready', dataVersion }));
   const startIndex = server.requestedPaths.length;
   act(() => server.closeSockets());
-  await act(() => jest.advanceTimersByTimeAsync(RECONNECTION_MS));
+  await act(() => jest.advanceTimersByTimeAsync(RECONNECTION_WAIT_MS));
   return server.requestedPaths.slice(startIndex);
 }
 
@@ -63,6 +63,14 @@ it('fetches the data outside chat when its version has changed', async () => {
 it('repeats a refresh that failed, although the version is unchanged', async () => {
   const server = await startApp();
   server.rejectRequest(getAccountEndpoint, 'internal_error');
+  await reconnectSocket(server, 'first');
+
+  expect(await reconnectSocket(server, 'first')).toContain('/account');
+});
+
+it('repeats a refresh that has no response yet', async () => {
+  const server = await startApp();
+  server.handleRequest(getAccountEndpoint, () => new Promise(() => {}));
   await reconnectSocket(server, 'first');
 
   expect(await reconnectSocket(server, 'first')).toContain('/account');

@@ -18,7 +18,7 @@ export async function prefetchImages(services: Services, signal: AbortSignal): P
     } catch (error) {
       if (error instanceof CancelledError) continue;
       if (!(error instanceof ApiError)) throw error;
-      // Any other failure would repeat for each image. The next sync starts the prefetch again.
+      // Any other failure would repeat for each image. The next sync or connection starts again.
       if (error.code !== 'not_found') return;
     }
   }

@@ -9,7 +9,7 @@ import { recordAuditEvent } from '../../infrastructure/audit/audit-log';
 import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { UserDataHandler } from '../domain-module';
-import { broadcastChange } from '../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../infrastructure/realtime/broadcast';
 import { lockAccount } from './locks';
 import { users } from './tables';
 
@@ -53,7 +53,7 @@ export function updateAccount(
     }
     if (hasAiConsent !== previousUser.hasAiConsent)
       await saveAiConsent(transaction, updatedUser, now);
-    await broadcastChange(transaction, [userId], { type: 'account.updated' });
+    await broadcastDataChange(transaction, [userId], { type: 'account.updated' });
     if (displayName !== previousUser.displayName || avatarId !== previousUser.avatarId) {
       for (const handler of handlers) await handler.notifyProfileChanged?.(transaction, userId);
     }

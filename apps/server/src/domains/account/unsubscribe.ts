@@ -6,7 +6,7 @@ import type { Config } from '../../infrastructure/config/config';
 import { computeKeyedHash, hashToken } from '../../infrastructure/encryption/tokens';
 import { createPageRoute, type Page } from '../../infrastructure/http/page';
 import type { Route } from '../../infrastructure/http/route';
-import { broadcastChange } from '../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../infrastructure/realtime/broadcast';
 import type { ServerContext } from '../context';
 import { users } from './tables';
 
@@ -84,7 +84,7 @@ async function unsubscribeUser(
     .update(users)
     .set({ [emailSwitch]: false })
     .where(eq(users.id, userId));
-  await broadcastChange(database, [userId], { type: 'account.updated' });
+  await broadcastDataChange(database, [userId], { type: 'account.updated' });
   return {
     heading: 'You’re unsubscribed',
     content: html`

@@ -7,7 +7,7 @@ import type {
 import { eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../infrastructure/database/connection';
-import { broadcastChange } from '../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../infrastructure/realtime/broadcast';
 import { replaceDataVersions } from '../../infrastructure/realtime/data-versions';
 import {
   publishToTopic,
@@ -69,7 +69,7 @@ export async function publishAlerts(
 
 export async function notifyComputersChanged(executor: Executor, teamId: string): Promise<void> {
   const memberIds = await listTeamMemberIds(executor, teamId);
-  await broadcastChange<ComputersChangedEvent>(executor, memberIds, {
+  await broadcastDataChange<ComputersChangedEvent>(executor, memberIds, {
     type: 'computers.changed',
     teamId,
   });

@@ -4,7 +4,7 @@ import { and, eq, inArray, ne, notInArray, type SQL, type SQLWrapper } from 'dri
 import { unionAll } from 'drizzle-orm/pg-core';
 import { AppError } from '../../infrastructure/app-error';
 import type { Executor } from '../../infrastructure/database/connection';
-import { broadcastChange } from '../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../infrastructure/realtime/broadcast';
 import { publicProfileColumns, users } from '../account/tables';
 import type { TeamChange } from '../domain-module';
 import { listTeamMemberIds } from '../teams/membership';
@@ -65,7 +65,7 @@ export async function requireContacts(
 }
 
 export function notifyContactsUpdated(executor: Executor, userIds: string[]): Promise<void> {
-  return broadcastChange<ContactsUpdatedEvent>(executor, userIds, { type: 'contacts.updated' });
+  return broadcastDataChange<ContactsUpdatedEvent>(executor, userIds, { type: 'contacts.updated' });
 }
 
 /** Teammates are contacts, so a change of a team's members changes their contacts. */

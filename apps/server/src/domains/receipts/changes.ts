@@ -7,7 +7,7 @@ import {
 import { and, between, eq, gte, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../infrastructure/database/connection';
 import { getFirstRow } from '../../infrastructure/database/rows';
-import { broadcastChange } from '../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../infrastructure/realtime/broadcast';
 import type { ServerContext } from '../context';
 import { decryptReceipt } from './rows';
 import { receipts, receiptSequences, receiptTombstones } from './tables';
@@ -33,7 +33,7 @@ export function runReceiptChange<Result>(
       .returning()
       .then(getFirstRow);
     const event: ReceiptsChangedEvent = { type: 'receipts.changed' };
-    await broadcastChange(transaction, [ownerId], event);
+    await broadcastDataChange(transaction, [ownerId], event);
     return applyChange(transaction, lastSequence);
   });
 }

@@ -2,7 +2,7 @@ import type { InvitesUpdatedEvent, TeamUpdatedEvent } from '@wardroom/contracts/
 import { inArray } from 'drizzle-orm';
 import { users } from '../account/tables';
 import type { Executor } from '../../infrastructure/database/connection';
-import { broadcastChange } from '../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../infrastructure/realtime/broadcast';
 import type { TeamChange } from '../domain-module';
 import type { TeamsContext } from './context';
 import { listTeamMemberIds } from './membership';
@@ -13,7 +13,7 @@ export async function notifyTeamUpdated(
   formerMemberIds: string[] = [],
 ): Promise<void> {
   const userIds = [...(await listTeamMemberIds(executor, teamId)), ...formerMemberIds];
-  await broadcastChange<TeamUpdatedEvent>(executor, userIds, { type: 'team.updated', teamId });
+  await broadcastDataChange<TeamUpdatedEvent>(executor, userIds, { type: 'team.updated', teamId });
 }
 
 /** Runs the higher domains' handlers, and notifies the members. Requires the team's lock. */
@@ -34,5 +34,7 @@ export async function notifyInviteRecipients(executor: Executor, emails: string[
     .from(users)
     .where(inArray(users.email, emails));
   const recipientIds = recipients.map(recipient => recipient.id);
-  await broadcastChange<InvitesUpdatedEvent>(executor, recipientIds, { type: 'invites.updated' });
+  await broadcastDataChange<InvitesUpdatedEvent>(executor, recipientIds, {
+    type: 'invites.updated',
+  });
 }

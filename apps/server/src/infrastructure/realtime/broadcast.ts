@@ -43,7 +43,7 @@ export function broadcastEvent<Event extends SocketEvent>(
 }
 
 /** For a change outside chat, which a device that is not connected must fetch later. */
-export async function broadcastChange<Event extends SocketEvent>(
+export async function broadcastDataChange<Event extends SocketEvent>(
   executor: Executor,
   userIds: string[],
   event: Event,

@@ -30,16 +30,18 @@ it.each([
   expect(await fetchDataVersion(user)).not.toBe(version);
 });
 
-it("keeps the version after a message, another user's change and a restart", async () => {
-  const { sender, recipient, conversationId } = await createDirectConversation(server);
-  await createReceipt(server, recipient);
-  const version = await fetchDataVersion(recipient);
+it.each([
+  ['a message', ({ sender, conversationId }) => storeMessage(server, sender, conversationId)],
+  ["another user's change", ({ sender }) => createReceipt(server, sender)],
+  ['a restart', () => server.restartServer()],
+])('keeps the version after %s', async (_title, runOperation) => {
+  const conversation = await createDirectConversation(server);
+  await createReceipt(server, conversation.recipient);
+  const version = await fetchDataVersion(conversation.recipient);
 
-  await storeMessage(server, sender, conversationId);
-  await createReceipt(server, sender);
-  await server.restartServer();
+  await runOperation(conversation);
 
-  expect(await fetchDataVersion(recipient)).toBe(version);
+  expect(await fetchDataVersion(conversation.recipient)).toBe(version);
 });
 
 it('changes the version again when an earlier change commits after a later one', async () => {

@@ -4,7 +4,7 @@ import type { ComputerNotice, ComputerNoticeEvent } from '@wardroom/contracts/co
 import { and, desc, eq, gt, isNull, or } from 'drizzle-orm';
 import { addMilliseconds } from '../../../infrastructure/clock';
 import type { Executor } from '../../../infrastructure/database/connection';
-import { broadcastChange } from '../../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../../infrastructure/realtime/broadcast';
 import { publicProfileColumns, users } from '../../account/tables';
 import { lockConversation } from '../../chat/membership';
 import { postSystemMessage } from '../../chat/system-messages';
@@ -50,7 +50,7 @@ export async function sendNotice(
     .values({ computerId, teamId, createdAt: now, expiresAt, ...notice });
   const memberIds = await listTeamMemberIds(transaction, teamId);
   const userIds = memberIds.filter(userId => !notice.recipientId || userId === notice.recipientId);
-  await broadcastChange<ComputerNoticeEvent>(transaction, userIds, {
+  await broadcastDataChange<ComputerNoticeEvent>(transaction, userIds, {
     type: 'computer.notice',
     computerId,
   });

@@ -10,7 +10,7 @@ import { and, eq, gte, inArray } from 'drizzle-orm';
 import { AppError } from '../../../infrastructure/app-error';
 import type { Executor } from '../../../infrastructure/database/connection';
 import { encryptText } from '../../../infrastructure/encryption/text-cipher';
-import { broadcastChange } from '../../../infrastructure/realtime/broadcast';
+import { broadcastDataChange } from '../../../infrastructure/realtime/broadcast';
 import { hasBlockBetween } from '../blocks';
 import { findLinkOwner } from '../contact-links';
 import { notifyContactsUpdated } from '../contacts';
@@ -106,7 +106,7 @@ export function sendChatRequest(
       .insert(chatRequests)
       .values({ id: requestId, fromId, toId, encryptedNote, state, createdAt: now });
     if (state === 'pending')
-      await broadcastChange<RequestNewEvent>(transaction, [toId], {
+      await broadcastDataChange<RequestNewEvent>(transaction, [toId], {
         type: 'request.new',
         requestId,
       });
