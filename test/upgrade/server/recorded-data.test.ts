@@ -3,8 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { downloadFile } from '../../factories/attachments';
 import { setUpUpgradedServer } from './upgraded-server';
 
-/** These describe the moment of the request, or the changelog names their replacements. */
-const UNCOMPARED_FIELDS = ['serverTime', 'link'];
+/** These depend on the time or on a table's columns, or the changelog names their replacements. */
+const UNCOMPARED_FIELDS = ['serverTime', 'detailsHash', 'link'];
 
 function removeUncomparedFields(body) {
   return JSON.parse(JSON.stringify(body), (key, value) =>

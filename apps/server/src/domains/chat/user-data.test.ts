@@ -151,7 +151,7 @@ it('shows a deleted peer without a name', async () => {
 it('rejects a message to a deleted peer', async () => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
 
-  await deleteUser(recipient);
+  await recipient.request(deleteAccountEndpoint);
 
   await expect(storeMessage(server, sender, conversationId)).rejects.toMatchObject({
     code: 'message_not_allowed',
