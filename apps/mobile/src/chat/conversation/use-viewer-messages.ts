@@ -20,7 +20,7 @@ export function useMediaLocalIds(
 ): string[] | undefined {
   const { database, capabilities } = useServices();
   const blockedUserIds = useConversationDetails(conversationId)?.blockedUserIds;
-  const [localIds, setMessageIds] = useState<string[]>();
+  const [localIds, setLocalIds] = useState<string[]>();
   useEffect(() => {
     // A swipe must not reveal what the conversation collapses.
     const excludedUserIds = blockedUserIds?.filter(id => id !== openedSenderId) ?? [];
@@ -28,7 +28,7 @@ export function useMediaLocalIds(
       Q.where('sender_id', Q.notIn(excludedUserIds)),
     );
     const subscription = database.withChangesForTables([query.table]).subscribe(() => {
-      query.fetchIds().then(ids => setMessageIds(ids.reverse()), capabilities.reportError);
+      query.fetchIds().then(ids => setLocalIds(ids.reverse()), capabilities.reportError);
     });
     return () => subscription.unsubscribe();
   }, [database, capabilities, conversationId, blockedUserIds, openedSenderId]);
