@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createBatchQueue } from './batch-queue';
 
 const createItems = length => Array.from({ length }, (_, index) => index);
@@ -48,6 +48,22 @@ it('processes a single item beside a stalled batch', async () => {
   processBatch.mockImplementation(async items => items);
 
   expect(await enqueueItem('next')).toBe('next');
+});
+
+it.each([
+  [16, 5],
+  [64, 10],
+])('waits after a batch of %i items for %i ms', async (itemCount, expectedDelayMs) => {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  const processBatch = async items => items.map(() => Date.now());
+  const enqueueItem = createBatchQueue(processBatch, { getKey: () => 'key', maxLingerMs: 10 });
+  // The first item is a batch by itself.
+  const [startTimeMs] = await Promise.all(createItems(1 + itemCount).map(enqueueItem));
+
+  const [timeMs] = await Promise.all([enqueueItem('next'), vi.runAllTimersAsync()]);
+
+  expect(timeMs - startTimeMs).toBe(expectedDelayMs);
 });
 
 it('finishes the items of one key in order, in whichever order the batches finish', async () => {

@@ -8,8 +8,8 @@ const MAX_DELAY_MS = 50;
 interface BatchQueueOptions<Item> {
   /** Items with the same key stay in order. By default, an item is its own key. */
   getKey?: (item: Item) => unknown;
-  /** How long a small batch collects items after a batch of several. */
-  lingerMs?: number;
+  /** How long a small batch collects items after a large one. After a smaller one it is less. */
+  maxLingerMs?: number;
 }
 
 interface QueueEntry<Item, Result> {
@@ -26,7 +26,7 @@ interface QueueEntry<Item, Result> {
  */
 export function createBatchQueue<Item, Result>(
   processBatch: (items: Item[]) => Promise<Result[]>,
-  { getKey = item => item, lingerMs }: BatchQueueOptions<Item> = {},
+  { getKey = item => item, maxLingerMs }: BatchQueueOptions<Item> = {},
 ): (item: Item) => Promise<Result> {
   // Arrays, because V8 keeps a long-lived Set's deleted entries until a full garbage collection.
   let queue: QueueEntry<Item, Result>[] = [];
@@ -73,7 +73,8 @@ export function createBatchQueue<Item, Result>(
     await settleEntries(entries);
     activeKeySets = activeKeySets.filter(otherKeys => otherKeys !== keys);
     if (activeKeySets.length === 0) {
-      if (lingerMs && entries.length > 1) startDelay(lingerMs);
+      const loadFraction = Math.min(entries.length / MIN_UNDELAYED_BATCH_SIZE, 1);
+      if (maxLingerMs && entries.length > 1) startDelay(maxLingerMs * loadFraction);
       else endDelay();
     }
     startNextBatch();

@@ -15,7 +15,7 @@ import {
 } from './stored-batches';
 
 /** Every instance handles every batch, so a busy one sends fewer and larger batches. */
-const LINGER_MS = 10;
+const MAX_LINGER_MS = 10;
 
 interface SendRequest extends Omit<SendMessageEvent, 'type'> {
   id: string;
@@ -67,7 +67,7 @@ export function createMessageSender(context: ServerContext): MessageSender {
 
   const enqueueRequest = createBatchQueue(sendBatch, {
     getKey: request => request.conversationId,
-    lingerMs: LINGER_MS,
+    maxLingerMs: MAX_LINGER_MS,
   });
 
   return async (senderId, event) => {
