@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { saveScheduleEndpoint } from '@wardroom/contracts/computers';
+import { removeScheduleEndpoint, saveScheduleEndpoint } from '@wardroom/contracts/computers';
 import { DateTime } from 'luxon';
 import { TEST_LOGINS } from '../../dev/test-logins';
 import {
@@ -34,6 +34,20 @@ test('captures the schedule', async ({ openPhone }) => {
   await openComputer(memberPhone, 'render-02');
   await memberPhone.getButton(/Every Monday/).click();
   await captureWithText(memberPhone, /hours a week$/, 'schedule-member');
+});
+
+test('captures a schedule that is removed while a member views it', async ({ openPhone }) => {
+  const { admin, member, getComputerId } = await createLinkedTeam();
+  const params = { computerId: await getComputerId('render-01') };
+  const body = { stopTime: '19:00', weekdays: [1, 2, 3, 4, 5], timeZone: 'UTC' };
+  await admin.request(saveScheduleEndpoint, { params, body });
+  const phone = await openPhone(member);
+  await openComputer(phone, 'render-01');
+  await phone.getButton(/Weekdays/).click();
+
+  await admin.request(removeScheduleEndpoint, { params });
+
+  await captureWithText(phone, 'No schedule', 'schedule-missing');
 });
 
 test('captures the team conversation', async ({ openPhone }) => {
