@@ -195,7 +195,7 @@ test('loads an older page without moving the visible messages', async ({ openPho
   await expect(phone.getText('message 79')).toBeInViewport();
 
   const olderPageRoutes = [];
-  await phone.page.route(/\/messages\?/, route => olderPageRoutes.push(route));
+  await phone.page.route(/\/messages\?.*limit=\d{2}\b/, route => olderPageRoutes.push(route));
   await scrollToOldest(phone, 'message 30');
   await expect.poll(() => olderPageRoutes.length).toBeGreaterThan(0);
   const getPosition = async () => (await phone.getText('message 32').boundingBox()).y;
