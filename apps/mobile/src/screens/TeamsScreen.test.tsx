@@ -31,6 +31,8 @@ import { formatEmail } from '../i18n/format-email';
 
 const INTERRUPTED_FORM = { name: 'Harbour Lab', lastAttempt: { id: TEAM_ID, name: 'Harbour Lab' } };
 
+const dropResponse = () => Promise.reject(new Error('connection reset'));
+
 async function renderTeamsTab({ teams = [], invites = [] } = {}) {
   const server = createFakeServer();
   server.handleRequest(listTeamsEndpoint, teams);
@@ -281,6 +283,50 @@ describe('Team detail', () => {
   });
 });
 
+describe('a confirmation whose response was lost', () => {
+  const UNCONFIRMED_MESSAGE = /confirm whether that went through/;
+
+  async function renderUnconfirmedChange() {
+    const app = await renderTeamDetail('admin');
+    app.server.handleRequest(leaveTeamEndpoint, dropResponse);
+    await pressButton('More options');
+    await pressButton('Leave team');
+    await pressButton('Leave team');
+    await screen.findByText(UNCONFIRMED_MESSAGE);
+    return app;
+  }
+
+  it('still reports an unknown outcome after an offline retry', async () => {
+    const { capabilities } = await renderUnconfirmedChange();
+    act(() => capabilities.network.isOnline.setValue(false));
+
+    await pressButton('Leave team');
+
+    await screen.findByRole('button', { name: 'Cancel', disabled: false });
+    expect(screen.getByText(UNCONFIRMED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it("shows the server's error for a retry that it rejects", async () => {
+    const { server } = await renderUnconfirmedChange();
+    server.rejectRequest(leaveTeamEndpoint, 'internal_error');
+
+    await pressButton('Leave team');
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+  });
+
+  it('does not affect the error of the next confirmation', async () => {
+    const { capabilities } = await renderUnconfirmedChange();
+    act(() => capabilities.network.isOnline.setValue(false));
+    await pressButton('Cancel');
+    await pressButton('Revoke the invite for jonas@example.com');
+
+    await pressButton('Revoke invite');
+
+    expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  });
+});
+
 describe('Invite by e-mail', () => {
   async function renderInviteForm() {
     const app = await renderTeamDetail('admin');
@@ -356,6 +402,20 @@ describe('Invite by e-mail', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: /^Discard/ })).toBeOnTheScreen();
+  });
+
+  it('warns of a lost response on Back, although a retry has failed since', async () => {
+    const { server } = await renderInviteForm();
+    server
+      .rejectRequest(createInviteEndpoint, 'internal_error')
+      .mockImplementationOnce(dropResponse);
+    await pressButton('Send invite');
+    await pressButton('Send invite');
+    await screen.findByText('1 invite hasn’t been sent.');
+
+    await pressButton('Back');
+
+    expect(screen.getByText(/may or may not have been saved/)).toBeOnTheScreen();
   });
 });
 

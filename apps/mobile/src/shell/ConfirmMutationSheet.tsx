@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isOutcomeUnknown } from '../api/api-error';
 import { getOptionalErrorMessage } from '../i18n/error-message';
-import { useCloseMutationSheet, type SheetMutation } from './use-close-mutation-sheet';
+import { useMutationSheet, type SheetMutation } from './use-mutation-sheet';
 
 interface ConfirmMutationSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
@@ -26,15 +26,14 @@ export function ConfirmMutationSheet({
   ...sheetProps
 }: ConfirmMutationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const closeSheet = useCloseMutationSheet(mutation, isOpen, onClose);
-  const isUnconfirmed = isOutcomeUnknown(mutation.error);
+  const { error, closeSheet } = useMutationSheet(mutation, isOpen, onClose);
 
   return (
     <ConfirmSheet
       {...sheetProps}
       isOpen={isOpen}
       isLoading={mutation.isPending}
-      error={(isUnconfirmed && unconfirmedMessage) || getOptionalErrorMessage(mutation.error)}
+      error={(isOutcomeUnknown(error) && unconfirmedMessage) || getOptionalErrorMessage(error)}
       cancelLabel={cancelLabel ?? t('common.cancel')}
       onClose={closeSheet}
     />

@@ -3,7 +3,7 @@ import { ConfirmSheet, ControlsLockContext, useShowToast } from '@wardroom/desig
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOutcomeUnknown } from '../api/api-error';
+import { useUnconfirmedError } from './use-unconfirmed-error';
 
 interface FormGuardProps {
   hasChanges: boolean;
@@ -31,11 +31,8 @@ export function FormGuard({
   const navigation = useNavigation();
   const showToast = useShowToast();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const { isPending, isSuccess, error } = mutation;
-  // A later attempt that fails does not show whether the unconfirmed one was saved.
-  const [hasUnconfirmedSave, setHasUnconfirmedSave] = useState(false);
-  if (isOutcomeUnknown(error) && !hasUnconfirmedSave) setHasUnconfirmedSave(true);
-  const question = hasUnconfirmedSave ? 'leaveUnconfirmed' : 'discard';
+  const { isPending, isSuccess, error = null } = mutation;
+  const question = useUnconfirmedError(error) ? 'leaveUnconfirmed' : 'discard';
 
   usePreventRemove(isPending || (hasChanges && !isSuccess), ({ data }) => {
     if (isPending) showToast(t('common.stillSaving'), 'accent');

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getOptionalErrorMessage } from '../i18n/error-message';
-import { useCloseMutationSheet, type SheetMutation } from './use-close-mutation-sheet';
+import { useMutationSheet, type SheetMutation } from './use-mutation-sheet';
 
 interface FormSheetProps {
   isOpen: boolean;
@@ -34,7 +34,7 @@ export function FormSheet({
   children,
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const closeSheet = useCloseMutationSheet(mutation, isOpen, onClose);
+  const { error: mutationError, closeSheet } = useMutationSheet(mutation, isOpen, onClose);
 
   function cancelForm(): void {
     onCancel?.();
@@ -43,7 +43,7 @@ export function FormSheet({
 
   const footer = (
     <>
-      <FooterNote error={error ?? getOptionalErrorMessage(mutation.error)} />
+      <FooterNote error={error ?? getOptionalErrorMessage(mutationError)} />
       <Row gap="sm" style={styles.buttons}>
         <Button
           label={t('common.cancel')}
