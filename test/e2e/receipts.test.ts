@@ -6,6 +6,7 @@ import { attachFile, sendFile, UPLOAD_URL } from './support/attachments';
 import { createDirectChat, openMessageMenu, sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { createPhoto } from './support/media-files';
+import { dumpSavedDatabase } from './support/phone-storage';
 import {
   BISTRO_RECEIPT,
   createPdfFile,
@@ -14,6 +15,7 @@ import {
   getField,
   getPhoto,
   IMAGE_URL,
+  interceptRequest,
   openReceiptWithoutPhoto,
   scanFiles,
   scanImage,
@@ -109,7 +111,7 @@ test('keeps a photo through a double tap on Retry, and Back', async ({ openPhone
   await expect(phone.getButton(/^New receipt.*Failed$/)).toBeVisible();
 });
 
-test('saves the PDF of a received message as a receipt', async ({ openPhone }) => {
+async function receiveInvoice(openPhone) {
   const { user, peer, link } = await createDirectChat();
   const [phone, peerPhone] = await Promise.all(
     [user, peer].map(member => openPhone(member, { link })),
@@ -119,9 +121,27 @@ test('saves the PDF of a received message as a receipt', async ({ openPhone }) =
     'Choose a file',
     createPdfFile('Invoice.pdf', await drawInvoice(BISTRO_RECEIPT)),
   );
+  return { user, phone };
+}
+
+test('saves the PDF of a received message as a receipt', async ({ openPhone }) => {
+  const { user, phone } = await receiveInvoice(openPhone);
 
   await openMessageMenu(phone, 'Invoice.pdf');
   await phone.getText('Save as receipt').click();
+
+  await expect.poll(() => fetchReceipts(user)).toMatchObject([{ documentId: expect.any(String) }]);
+});
+
+test('finishes Save as receipt after a restart during the download', async ({ openPhone }) => {
+  const { user, phone } = await receiveInvoice(openPhone);
+  const download = interceptRequest(phone, IMAGE_URL);
+  await openMessageMenu(phone, 'Invoice.pdf');
+  await phone.getText('Save as receipt').click();
+  await download;
+  await expect.poll(() => dumpSavedDatabase(phone)).toMatch(/step\W+uploading/);
+
+  await phone.page.reload();
 
   await expect.poll(() => fetchReceipts(user)).toMatchObject([{ documentId: expect.any(String) }]);
 });

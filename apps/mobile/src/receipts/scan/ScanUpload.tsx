@@ -5,18 +5,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode, type ApiErrorCode } from '../../api/api-error';
 import { getAttachmentLabel } from '../../attachments/format';
-import type { LocalAttachment } from '../../database/stored-attachment';
 import { getErrorMessage } from '../../i18n/error-message';
 import { useServices } from '../../services/context';
 import { useShowError } from '../../shell/use-show-error';
 import { deleteReceipt } from '../sync/receipt-store';
-import type { Scan } from './scan-queue';
+import type { Scan, ScanFile } from './scan-queue';
 import { ScanLayout } from './ScanLayout';
 import { useScanQueue } from './use-scans';
 
 interface ScanUploadProps {
   scan: Scan;
-  file: LocalAttachment;
+  file: ScanFile;
   onDiscarded: () => void;
 }
 

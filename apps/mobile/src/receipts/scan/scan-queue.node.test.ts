@@ -6,6 +6,7 @@ import {
 import { createServerError } from '../../../../../test/app/fake-server';
 import { createReceiptsServer } from '../../../../../test/app/receipts';
 import { createTestServices } from '../../../../../test/app/test-services';
+import { cancelDownload } from '../../attachments/attachment-cache';
 import { prepareAttachment } from '../../attachments/picker/prepare-attachment';
 import { findStoredReceipt } from '../sync/receipt-store';
 import { ScanQueue } from './scan-queue';
@@ -108,4 +109,45 @@ it('keeps the receipt unread when consent is declined', async () => {
 
   expect(queue.scans.getValue()).toEqual([]);
   expect(await getState(receiptId)).toBe('uploading');
+});
+
+describe("a message's attachment", () => {
+  it('resumes an interrupted download after a restart', async () => {
+    const { services, files, queue, getState } = await setUpQueue();
+    const downloadStart = stallNextTransfer(files.downloadFile);
+    const receiptId = queue.scanFile(PHOTO_ATTACHMENT);
+    await downloadStart;
+    queue.abortScans();
+    await cancelDownload(services, PHOTO_ATTACHMENT);
+
+    const nextQueue = new ScanQueue(services);
+    await nextQueue.resumeStoredScans();
+    await waitUntilIdle(nextQueue);
+
+    expect(await getState(receiptId)).toBe('review');
+  });
+
+  it('repeats a download that another component cancels', async () => {
+    const { services, files, queue, getState } = await setUpQueue();
+    const downloadStart = stallNextTransfer(files.downloadFile);
+    const receiptId = queue.scanFile(PHOTO_ATTACHMENT);
+    await downloadStart;
+
+    await Promise.all([waitUntilIdle(queue), cancelDownload(services, PHOTO_ATTACHMENT)]);
+
+    expect(await getState(receiptId)).toBe('review');
+  });
+
+  it('deletes the copy of a scan that is discarded during the download', async () => {
+    const { files, queue } = await setUpQueue();
+    files.downloadFile.mockImplementationOnce((...downloadArguments) => {
+      queue.removeScan(queue.scans.getValue()[0].receiptId);
+      return files.downloadFile(...downloadArguments);
+    });
+    const deletedPath = new Promise(resolve => (files.deleteFile = async path => resolve(path)));
+
+    queue.scanFile(PHOTO_ATTACHMENT);
+
+    expect(await deletedPath).toMatch(/^uploads\//);
+  });
 });

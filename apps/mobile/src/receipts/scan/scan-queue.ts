@@ -1,3 +1,4 @@
+import type { Attachment } from '@wardroom/contracts/attachments';
 import { SECOND_MS } from '@wardroom/contracts/common';
 import {
   createReceiptEndpoint,
@@ -12,15 +13,23 @@ import { hasErrorCode, type ApiErrorCode } from '../../api/api-error';
 import { deleteLocalAttachment } from '../../attachments/attachment-cache';
 import { uploadAttachment } from '../../attachments/upload-attachment';
 import { readPreference, writePreference, type Preference } from '../../database/preferences';
-import { localAttachmentSchema, type LocalAttachment } from '../../database/stored-attachment';
+import {
+  localAttachmentSchema,
+  storedAttachmentSchema,
+  type LocalAttachment,
+} from '../../database/stored-attachment';
 import type { Services } from '../../services/services';
 import { createStore } from '../../state/store';
 import { deleteReceipt, findStoredReceipt, storeReceipt } from '../sync/receipt-store';
+import { copyAttachment } from './copy-attachment';
+
+/** A file on the phone, or a message's attachment that has not been copied yet. */
+export type ScanFile = LocalAttachment | Attachment;
 
 const storedScanSchema = z.object({
   receiptId: z.string(),
   /** Null when an existing receipt is read again. */
-  file: localAttachmentSchema.nullable(),
+  file: z.union([localAttachmentSchema, storedAttachmentSchema]).nullable(),
   step: z.enum(['uploading', 'reading']),
 });
 
@@ -62,8 +71,8 @@ export class ScanQueue {
     this.controllersById.forEach(controller => controller.abort());
   }
 
-  /** Takes over `file`, and returns the id that its receipt will have. */
-  scanFile(file: LocalAttachment): string {
+  /** Takes over a local `file` or copies a message's, and returns the id of its future receipt. */
+  scanFile(file: ScanFile): string {
     const receiptId = generateUuid();
     this.enqueueScans([{ receiptId, file, step: 'uploading' }]);
     return receiptId;
@@ -98,7 +107,8 @@ export class ScanQueue {
     this.controllersById.delete(receiptId);
     this.scans.setValue(this.scans.getValue().filter(scan => scan.receiptId !== receiptId));
     this.storeScans();
-    if (file) deleteLocalAttachment(services, file).catch(services.capabilities.reportError);
+    if (file && 'localId' in file)
+      deleteLocalAttachment(services, file).catch(services.capabilities.reportError);
   }
 
   private findScan(receiptId: string): Scan | undefined {
@@ -147,12 +157,25 @@ export class ScanQueue {
     }
   }
 
+  private async ensureLocalFile(
+    receiptId: string,
+    file: ScanFile,
+    signal: AbortSignal,
+  ): Promise<LocalAttachment> {
+    if ('localId' in file) return file;
+    const copy = await copyAttachment(this.services, file, signal);
+    this.updateScan(receiptId, { file: copy });
+    this.storeScans();
+    return copy;
+  }
+
   private async uploadFile(
     receiptId: string,
-    file: LocalAttachment,
+    file: ScanFile,
     signal: AbortSignal,
   ): Promise<string> {
-    const { id: attachmentId } = await uploadAttachment(this.services, file, {
+    const localFile = await this.ensureLocalFile(receiptId, file, signal);
+    const { id: attachmentId } = await uploadAttachment(this.services, localFile, {
       purpose: 'receipt',
       signal,
       onProgress: uploadProgress => this.updateScan(receiptId, { uploadProgress }),
@@ -161,11 +184,7 @@ export class ScanQueue {
     return attachmentId;
   }
 
-  private async createReceipt(
-    scan: Scan,
-    file: LocalAttachment,
-    signal: AbortSignal,
-  ): Promise<void> {
+  private async createReceipt(scan: Scan, file: ScanFile, signal: AbortSignal): Promise<void> {
     const { services } = this;
     const { receiptId: id } = scan;
     const attachmentId = scan.attachmentId ?? (await this.uploadFile(id, file, signal));
