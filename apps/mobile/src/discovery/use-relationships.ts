@@ -7,6 +7,7 @@ import {
   type ChatRequestLists,
   type ContactDetails,
 } from '@wardroom/contracts/discovery';
+import { getExpiryIntervalMs } from '../api/expiry-interval';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 
@@ -47,10 +48,12 @@ export function useContactDetails(userId: string): UseQueryResult<ContactDetails
 }
 
 export function useRequests(): UseQueryResult<ChatRequestLists> {
-  const { api } = useServices();
+  const { api, serverClock } = useServices();
   return useQuery({
     queryKey: discoveryQueryKeys.requests,
     queryFn: () => api.request(listChatRequestsEndpoint),
+    refetchInterval: ({ state: { data } }) =>
+      getExpiryIntervalMs(data && [...data.incoming, ...data.outgoing], serverClock.now()),
   });
 }
 

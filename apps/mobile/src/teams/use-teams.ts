@@ -7,6 +7,7 @@ import {
   type TeamDetail,
   type OwnershipTransfer,
 } from '@wardroom/contracts/teams';
+import { getExpiryIntervalMs } from '../api/expiry-interval';
 import { refreshQueries } from '../api/query-client';
 import { useServices } from '../services/context';
 
@@ -42,10 +43,11 @@ export function useTeamName(teamId: string | undefined): string | undefined {
 }
 
 export function useTeamDetail(teamId: string): UseQueryResult<TeamDetail> {
-  const { api } = useServices();
+  const { api, serverClock } = useServices();
   return useQuery({
     queryKey: teamQueryKeys.getDetailKey(teamId),
     queryFn: () => api.request(getTeamEndpoint, { params: { teamId } }),
+    refetchInterval: ({ state }) => getExpiryIntervalMs(state.data?.invites, serverClock.now()),
   });
 }
 

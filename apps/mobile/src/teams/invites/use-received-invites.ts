@@ -4,14 +4,16 @@ import {
   lookUpInviteEndpoint,
   type ReceivedInvite,
 } from '@wardroom/contracts/teams';
+import { getExpiryIntervalMs } from '../../api/expiry-interval';
 import { useServices } from '../../services/context';
 import { teamQueryKeys } from '../use-teams';
 
 export function useReceivedInvites(): UseQueryResult<ReceivedInvite[]> {
-  const { api } = useServices();
+  const { api, serverClock } = useServices();
   return useQuery({
     queryKey: teamQueryKeys.receivedInvites,
     queryFn: () => api.request(listReceivedInvitesEndpoint),
+    refetchInterval: ({ state }) => getExpiryIntervalMs(state.data, serverClock.now()),
   });
 }
 
