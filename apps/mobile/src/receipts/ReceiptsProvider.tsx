@@ -2,7 +2,6 @@ import { receiptsChangedEvent } from '@wardroom/contracts/receipts';
 import { useEffect, useReducer, useState, type ReactElement, type ReactNode } from 'react';
 import { useRefreshOnReconnect, useSocketEvent, useSocketReady } from '../services/api-hooks';
 import { useServices } from '../services/context';
-import { useStore } from '../state/store';
 import { ReceiptFilterContext, type ReceiptFilter } from './receipt-filter';
 import { ScanQueue } from './scan/scan-queue';
 import { ScanQueueContext } from './scan/use-scans';
@@ -20,7 +19,8 @@ function mergeFilter(filter: ReceiptFilter, update: Partial<ReceiptFilter>): Rec
 function BackgroundSync(): null {
   const services = useServices();
   const { refetch, dataUpdatedAt } = useReceiptSync();
-  const isSocketReady = useStore(services.socket.isReady);
+  const [connectionCount, setConnectionCount] = useState(0);
+  useSocketReady(() => setConnectionCount(count => count + 1));
   useRefreshOnReconnect(() => void refetch());
   useSocketEvent(receiptsChangedEvent, () => void refetch());
 
@@ -28,7 +28,7 @@ function BackgroundSync(): null {
     const controller = new AbortController();
     prefetchImages(services, controller.signal).catch(services.capabilities.reportError);
     return () => controller.abort();
-  }, [services, dataUpdatedAt, isSocketReady]);
+  }, [services, dataUpdatedAt, connectionCount]);
   return null;
 }
 
