@@ -30,6 +30,7 @@ import {
 import { formatEmail } from '../i18n/format-email';
 
 const INTERRUPTED_FORM = { name: 'Harbour Lab', lastAttempt: { id: TEAM_ID, name: 'Harbour Lab' } };
+const UNCONFIRMED_MESSAGE = /confirm whether that went through/;
 
 const dropResponse = () => Promise.reject(new Error('connection reset'));
 
@@ -284,8 +285,6 @@ describe('Team detail', () => {
 });
 
 describe('a confirmation whose response was lost', () => {
-  const UNCONFIRMED_MESSAGE = /confirm whether that went through/;
-
   async function renderUnconfirmedChange() {
     const app = await renderTeamDetail('admin');
     app.server.handleRequest(leaveTeamEndpoint, dropResponse);
@@ -410,6 +409,7 @@ describe('Invite by e-mail', () => {
       .rejectRequest(createInviteEndpoint, 'internal_error')
       .mockImplementationOnce(dropResponse);
     await pressButton('Send invite');
+    await screen.findByText(UNCONFIRMED_MESSAGE);
     await pressButton('Send invite');
     await screen.findByText('1 invite hasn’t been sent.');
 
