@@ -146,6 +146,22 @@ test('finishes Save as receipt after a restart during the download', async ({ op
   await expect.poll(() => fetchReceipts(user)).toMatchObject([{ documentId: expect.any(String) }]);
 });
 
+test('offers no Retry for Save as receipt when the file no longer exists', async ({
+  openPhone,
+}) => {
+  const { phone } = await receiveInvoice(openPhone);
+  await phone.page.route(IMAGE_URL, route => route.fulfill({ status: 404 }));
+  await openMessageMenu(phone, 'Invoice.pdf');
+  await phone.getText('Save as receipt').click();
+  await phone.getButton('Back').click();
+  await phone.openTab('Receipts');
+
+  await phone.getText('This is no longer available.').click();
+
+  await expect(phone.getText('Can’t add this file')).toBeVisible();
+  await expect(phone.getButton('Retry')).toBeHidden();
+});
+
 test('saves each photo of an album as a receipt', async ({ openPhone }) => {
   const { user, peer, link } = await createDirectChat();
   const [phone, peerPhone] = await Promise.all(

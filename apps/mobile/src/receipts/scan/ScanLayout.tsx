@@ -22,7 +22,7 @@ import { ScreenHeader } from '../../shell/ScreenHeader';
 import { ScanLine } from './ScanLine';
 
 interface ScanLayoutProps {
-  /** Null for a PDF that has no rendered page yet. */
+  /** Null for a PDF that has no rendered page yet, and for a photo that is not downloaded yet. */
   image: AttachmentSource | null;
   fileName?: string;
   step?: 'uploading' | 'reading';

@@ -39,7 +39,9 @@ export function ScanUpload({ scan, file, onDiscarded }: ScanUploadProps): ReactE
   const [isConfirming, setIsConfirming] = useState(false);
   const { receiptId, error, uploadProgress = 0 } = scan;
   const hasFailed = error !== undefined;
-  const isFileRejected = hasErrorCode(error, ...FILE_ERROR_CODES);
+  const isLocal = 'localId' in file;
+  const isMessageDeleted = !isLocal && hasErrorCode(error, 'not_found');
+  const isFileRejected = isMessageDeleted || hasErrorCode(error, ...FILE_ERROR_CODES);
 
   function discardScan(): void {
     onDiscarded();
@@ -52,7 +54,7 @@ export function ScanUpload({ scan, file, onDiscarded }: ScanUploadProps): ReactE
 
   return (
     <ScanLayout
-      image={file.kind === 'image' ? file : null}
+      image={isLocal && file.kind === 'image' ? file : null}
       fileName={getAttachmentLabel(file)}
       step={hasFailed ? undefined : 'uploading'}
       progress={uploadProgress}
