@@ -5,6 +5,7 @@ import { dataVersions } from './tables';
 
 /** Makes the users' devices fetch their data after a reconnection. It never waits for a lock. */
 export async function replaceDataVersions(executor: Executor, userIds: string[]): Promise<void> {
+  if (userIds.length === 0) return;
   const ids = sql`${sql.param(userIds)}::uuid[]`;
   await executor.execute(sql`
     WITH deleted AS (
