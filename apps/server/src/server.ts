@@ -9,6 +9,7 @@ import { listenOnPort } from './infrastructure/http/listen';
 import type { TransportContext } from './infrastructure/http/transport-context';
 import { createBroadcastSubscriptions } from './infrastructure/realtime/broadcast';
 import { createDataVersionReader } from './infrastructure/realtime/data-versions';
+import { createSocketRouteStore } from './infrastructure/realtime/socket-routes';
 import { attachSocketServer, type SocketServer } from './infrastructure/realtime/socket-server';
 import { startTopicListener } from './infrastructure/realtime/topic-listener';
 import { openInstance, type Instance } from './instance';
@@ -58,18 +59,22 @@ async function drainConnections(httpServer: Server, socketServer: SocketServer):
 /** Migrates the database, then serves HTTP and WebSockets on one port and runs the jobs. */
 export async function startServer(dependencies: ServerDependencies): Promise<RunningServer> {
   const { context, modules } = await openInstance(dependencies);
-  const { config, logger, database, connections } = context;
+  const { config, logger, database, connections, instanceId } = context;
 
   const transportContext = { ...context, authenticator: createAuthenticator(context) };
   const httpServer = createHttpServer(transportContext, modules);
   const socketServer = attachSocketServer(
     httpServer,
-    { ...transportContext, readDataVersion: createDataVersionReader(database) },
+    {
+      ...transportContext,
+      routeStore: createSocketRouteStore(database, instanceId),
+      readDataVersion: createDataVersionReader(database),
+    },
     modules.flatMap(module => module.eventHandlers ?? []),
   );
   const topicListener = await startTopicListener({
     databaseUrl: config.DATABASE_URL,
-    instanceId: context.instanceId,
+    instanceId,
     logger,
     subscriptions: [
       ...createBroadcastSubscriptions(connections),

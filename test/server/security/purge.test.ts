@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { deleteAccountEndpoint } from '@wardroom/contracts/account';
 import { auditEvents } from '@wardroom/server/infrastructure/audit/tables';
+import { socketRoutes } from '@wardroom/server/infrastructure/realtime/tables';
 import { and, eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { createMarkedUser } from './support/marked-user';
@@ -12,6 +14,9 @@ const server = await setUpFullServer();
 
 async function createPurgedUser() {
   const { user, markers } = await createMarkedUser(server);
+  // A route whose deletion failed when its socket closed.
+  const route = { id: randomUUID(), userId: user.id, instanceId: server.context.instanceId };
+  await server.database.insert(socketRoutes).values(route);
   await user.request(deleteAccountEndpoint);
   const isPurge = and(eq(auditEvents.action, 'account.purged'), eq(auditEvents.subjectId, user.id));
   await expect.poll(() => server.database.$count(auditEvents, isPurge)).toBe(1);

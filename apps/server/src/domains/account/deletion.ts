@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import type { Executor } from '../../infrastructure/database/connection';
 import type { UserDataHandler } from '../domain-module';
 import { enqueueJob } from '../../infrastructure/jobs/jobs';
-import { dataVersions } from '../../infrastructure/realtime/tables';
+import { dataVersions, socketRoutes } from '../../infrastructure/realtime/tables';
 import { lockAccount } from './locks';
 import { users } from './tables';
 
@@ -67,6 +67,7 @@ export async function purgeAccount(
   const now = clock.now();
   await database.transaction(async transaction => {
     await transaction.delete(dataVersions).where(eq(dataVersions.userId, userId));
+    await transaction.delete(socketRoutes).where(eq(socketRoutes.userId, userId));
     await transaction.update(users).set({ purgedAt: now }).where(eq(users.id, userId));
     await recordAuditEvent(transaction, {
       action: 'account.purged',

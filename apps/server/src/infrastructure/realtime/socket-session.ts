@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Writable } from 'node:stream';
 import {
   authenticateEvent,
@@ -18,6 +19,7 @@ import { parseJson, validateInput } from '../http/validation';
 import { sendEvent, type Connection } from './connection';
 import type { ConnectionRegistry } from './connection-registry';
 import type { EventHandler } from './event-handler';
+import type { SocketRouteStore } from './socket-routes';
 
 /** A client that exceeds the rate limit by this factor is closed instead of receiving errors. */
 const RATE_LIMIT_CLOSE_FACTOR = 5;
@@ -28,12 +30,15 @@ const envelopeSchema = z.compile(
 
 export interface SocketContext extends TransportContext {
   connections: ConnectionRegistry;
+  routeStore: SocketRouteStore;
   readDataVersion: (userId: string) => Promise<string>;
 }
 
 /** One socket's lifecycle: authentication in the first frame, then rate-limited event dispatch. */
 export class SocketSession {
+  readonly #routeId = randomUUID();
   #connection: Connection | undefined;
+  #routeAdded: Promise<unknown> | undefined;
   #hasReceivedAuthFrame = false;
   #lastFrameAtMs = performance.now();
   #windowStartMs = 0;
@@ -55,7 +60,12 @@ export class SocketSession {
   }
 
   handleClose(): void {
-    if (this.#connection) this.context.connections.removeConnection(this.#connection);
+    if (!this.#connection) return;
+    this.context.connections.removeConnection(this.#connection);
+    // A route that remains causes only unused notifications, and is deleted with its listener.
+    Promise.allSettled([this.#routeAdded])
+      .then(() => this.context.routeStore.deleteRoute(this.#routeId))
+      .catch((error: unknown) => this.context.logger.debug({ error }, 'route deletion failed'));
   }
 
   enforceTimeouts(): void {
@@ -72,25 +82,30 @@ export class SocketSession {
   }
 
   async #authenticateSocket(text: string): Promise<void> {
+    const { authenticator, connections, routeStore, readDataVersion, logger } = this.context;
     this.#hasReceivedAuthFrame = true;
     try {
       const { accessToken } = validateInput(authenticateEvent, parseJson(text, 'frame'), 'frame');
-      const caller = await this.context.authenticator.verifyAccessToken(accessToken);
-      await this.context.authenticator.requireActiveAuthSession(caller);
+      const caller = await authenticator.verifyAccessToken(accessToken);
+      await authenticator.requireActiveAuthSession(caller);
       if (this.socket.readyState !== this.socket.OPEN) return;
-      if (this.context.connections.getConnections(caller.userId).length >= MAX_SOCKETS_PER_USER) {
+      if (connections.getConnections(caller.userId).length >= MAX_SOCKETS_PER_USER) {
         const reason = `more than ${MAX_SOCKETS_PER_USER} sockets for one user`;
         return this.socket.close(SOCKET_CLOSE_CODES.rateLimited, reason);
       }
       this.#connection = { socket: this.socket, stream: this.stream, pendingFrames: '', ...caller };
-      this.context.connections.addConnection(this.#connection);
-      // A revocation that was broadcast during the first check found no connection to close.
-      await this.context.authenticator.requireActiveAuthSession(caller);
-      const dataVersion = await this.context.readDataVersion(caller.userId);
+      connections.addConnection(this.#connection);
+      this.#routeAdded = routeStore.addRoute({ id: this.#routeId, userId: caller.userId });
+      const [dataVersion] = await Promise.all([
+        readDataVersion(caller.userId),
+        // A revocation that was broadcast during the first check found no connection to close.
+        authenticator.requireActiveAuthSession(caller),
+        this.#routeAdded,
+      ]);
       sendEvent<ReadyEvent>(this.#connection, { type: 'ready', dataVersion });
     } catch (error) {
       if (error instanceof AppError) return this.socket.close(SOCKET_CLOSE_CODES.unauthenticated);
-      this.context.logger.error({ error }, 'socket authentication failed');
+      logger.error({ error }, 'socket authentication failed');
       this.socket.close(SOCKET_CLOSE_CODES.serviceRestart);
     }
   }

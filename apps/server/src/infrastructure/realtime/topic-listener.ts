@@ -6,8 +6,11 @@ import type { Subscription } from './topics';
 const RECONNECT_DELAY_MS = 500;
 const HEALTH_CHECK_INTERVAL_MS = 15_000;
 
-const DELETE_STOPPED_LISTENERS =
-  'DELETE FROM listeners WHERE backend_pid NOT IN (SELECT pid FROM pg_stat_activity)';
+/** Cascades to their socket routes. */
+const DELETE_STOPPED_LISTENERS = `
+  DELETE FROM listeners WHERE backend_pid NOT IN (
+    SELECT pid FROM pg_stat_activity WHERE datname = current_database()
+  )`;
 
 /** Identifies the LISTEN connection in `pg_stat_activity`. */
 export const LISTENER_APPLICATION_NAME = 'wardroom_listener';
@@ -68,12 +71,9 @@ export async function startTopicListener({
     await newClient.query(
       subscriptions.map(({ channel }) => `LISTEN ${pg.escapeIdentifier(channel)}`).join(';'),
     );
-    // The lock waits for the sends in flight that found no other listener, and so notify no one.
-    await newClient.query(`
-      LOCK listeners IN EXCLUSIVE MODE;
-      ${DELETE_STOPPED_LISTENERS};
-      INSERT INTO listeners VALUES (${pg.escapeLiteral(instanceId)}, pg_backend_pid())
-      ON CONFLICT (instance_id) DO UPDATE SET backend_pid = excluded.backend_pid`);
+    // A new row, because another instance's concurrent cleanup would delete an updated one.
+    await newClient.query(`${DELETE_STOPPED_LISTENERS} OR instance_id = $1`, [instanceId]);
+    await newClient.query('INSERT INTO listeners VALUES ($1, pg_backend_pid())', [instanceId]);
   }
 
   function reconnectClient(): void {

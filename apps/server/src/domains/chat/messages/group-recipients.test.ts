@@ -8,7 +8,7 @@ import {
   storeMessage,
 } from '../../../../../../test/factories/chat';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
-import { createGroupRecipientLoader } from './group-recipients';
+import { listGroupRecipients } from './group-recipients';
 import { createMessageSender } from './sending';
 
 const server = await setUpTestServer();
@@ -48,9 +48,11 @@ it('excludes a member who joined between the commit and the delivery', async () 
   const { admin, member, contact, conversationId } = await createGroup(server);
   const { createdAt } = await storeMessage(server, admin, conversationId);
   await addGroupMember(admin, conversationId, contact);
-  const loadRecipients = createGroupRecipientLoader(server.database);
 
-  const userIds = await loadRecipients(conversationId, { memberVersion: randomUUID(), createdAt });
+  const userIds = await listGroupRecipients(server.database, conversationId, {
+    memberVersion: randomUUID(),
+    createdAt,
+  });
 
   expect(new Set(userIds)).toEqual(new Set([admin.id, member.id]));
 });
@@ -60,11 +62,15 @@ it('includes a new member after a retried message has loaded the same version', 
   const retriedAck = await storeMessage(server, admin, conversationId);
   await addGroupMember(admin, conversationId, contact);
   const { createdAt } = await storeMessage(server, admin, conversationId);
-  const loadRecipients = createGroupRecipientLoader(server.database);
   const memberVersion = randomUUID();
-  await loadRecipients(conversationId, { memberVersion, createdAt: retriedAck.createdAt });
+  await listGroupRecipients(server.database, conversationId, {
+    memberVersion,
+    createdAt: retriedAck.createdAt,
+  });
 
-  expect(await loadRecipients(conversationId, { memberVersion, createdAt })).toContain(contact.id);
+  expect(
+    await listGroupRecipients(server.database, conversationId, { memberVersion, createdAt }),
+  ).toContain(contact.id);
 });
 
 it('does not read an unchanged member list again', async () => {

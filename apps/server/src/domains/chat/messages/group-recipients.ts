@@ -11,30 +11,30 @@ interface GroupMessage {
   createdAt: string;
 }
 
-/** The returned function reads a group's members once per `memberVersion`, instead of per message. */
-export function createGroupRecipientLoader(
-  database: Database,
-): (conversationId: string, message: GroupMessage) => Promise<string[]> {
-  const membersByVersion = new LRUCache<string, Pick<MembershipRow, 'userId' | 'joinedAt'>[]>({
-    maxSize: MAX_CACHED_MEMBER_COUNT,
-    sizeCalculation: members => Math.max(members.length, 1),
-  });
+const membersByVersion = new LRUCache<string, Pick<MembershipRow, 'userId' | 'joinedAt'>[]>({
+  maxSize: MAX_CACHED_MEMBER_COUNT,
+  sizeCalculation: members => Math.max(members.length, 1),
+});
 
-  return async (conversationId, { memberVersion, createdAt }) => {
-    let members = membersByVersion.get(memberVersion);
-    if (!members) {
-      members = await runWithRetries(() =>
-        database
-          .select({ userId: memberships.userId, joinedAt: memberships.joinedAt })
-          .from(memberships)
-          .where(eq(memberships.conversationId, conversationId)),
-      );
-      membersByVersion.set(memberVersion, members);
-    }
-    // The list may have been read after a later join.
-    const createdAtMs = Date.parse(createdAt);
-    return members
-      .filter(({ joinedAt }) => joinedAt.getTime() < createdAtMs)
-      .map(({ userId }) => userId);
-  };
+/** Reads a group's members once per `memberVersion`, instead of per message. */
+export async function listGroupRecipients(
+  database: Database,
+  conversationId: string,
+  { memberVersion, createdAt }: GroupMessage,
+): Promise<string[]> {
+  let members = membersByVersion.get(memberVersion);
+  if (!members) {
+    members = await runWithRetries(() =>
+      database
+        .select({ userId: memberships.userId, joinedAt: memberships.joinedAt })
+        .from(memberships)
+        .where(eq(memberships.conversationId, conversationId)),
+    );
+    membersByVersion.set(memberVersion, members);
+  }
+  // The list may have been read after a later join.
+  const createdAtMs = Date.parse(createdAt);
+  return members
+    .filter(({ joinedAt }) => joinedAt.getTime() < createdAtMs)
+    .map(({ userId }) => userId);
 }

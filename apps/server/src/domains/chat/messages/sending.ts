@@ -8,13 +8,13 @@ import { encryptText } from '../../../infrastructure/encryption/text-cipher';
 import type { ServerContext } from '../../context';
 import { deliverIfStored } from './delivery';
 import {
-  createBatchDeliverer,
-  listStoredSends,
+  deliverBatch,
   type EncryptedSend,
   type SendResult,
+  type StoredSend,
 } from './stored-batches';
 
-/** Every instance handles every batch, so a busy one sends fewer and larger batches. */
+/** Commits that notify run one at a time, so a busy instance sends fewer and larger batches. */
 const MAX_LINGER_MS = 10;
 
 interface SendRequest extends Omit<SendMessageEvent, 'type'> {
@@ -44,7 +44,6 @@ function encryptRequest(keyring: Keyring, request: SendRequest): EncryptedSend {
 /** The returned function resolves once the message is committed and delivered on this instance. */
 export function createMessageSender(context: ServerContext): MessageSender {
   const { database, keyring, clock, instanceId } = context;
-  const deliverBatch = createBatchDeliverer(context);
 
   async function sendBatch(requests: SendRequest[]): Promise<SendResult[]> {
     const sends = requests.map(request => encryptRequest(keyring, request));
@@ -56,12 +55,15 @@ export function createMessageSender(context: ServerContext): MessageSender {
       values: [JSON.stringify(sends), conversationIds, clock.now(), instanceId],
     });
     const { results } = getFirstRow(rows);
-    // A client's resend gets the id of the original, which is already delivered. A batch that is
-    // retried after its commit keeps its ids, and has reached every instance but this one.
-    const undeliveredSends = listStoredSends({ sends, results }, requests).filter(
-      ({ send, result }) => result.id === send.id,
-    );
-    await deliverBatch(undeliveredSends);
+    const undeliveredSends: StoredSend[] = [];
+    for (const [index, send] of sends.entries()) {
+      const result = results[index];
+      // A client's resend gets the id of the original, which is already delivered. A batch that is
+      // retried after its commit keeps its ids, and has reached only the other instances.
+      if (result?.errorCode === null && result.id === send.id)
+        undeliveredSends.push({ send, result, body: requests[index]?.body });
+    }
+    await deliverBatch(context, undeliveredSends);
     return results;
   }
 

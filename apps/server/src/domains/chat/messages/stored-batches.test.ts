@@ -1,19 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { ne } from 'drizzle-orm';
-import { beforeEach, expect, it, onTestFinished } from 'vitest';
-import { buildSendEvent, createDirectConversation } from '../../../../../../test/factories/chat';
+import { expect, it, onTestFinished } from 'vitest';
+import {
+  buildSendEvent,
+  createDirectConversation,
+  createGroup,
+  storeMessage,
+} from '../../../../../../test/factories/chat';
 import { countBlockedQueries } from '../../../../../../test/server/blocked-queries';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
-import { listeners } from '../../../infrastructure/realtime/tables';
+import { openTestSocket } from '../../../../../../test/server/test-socket';
 import { createMessageSender } from './sending';
 
 const server = await setUpTestServer();
-
-beforeEach(async () => {
-  await server.database
-    .delete(listeners)
-    .where(ne(listeners.instanceId, server.context.instanceId));
-});
+const remoteContext = { ...server.context, instanceId: randomUUID() };
 
 async function connectClient(statement) {
   const client = await server.database.$client.connect();
@@ -22,41 +22,102 @@ async function connectClient(statement) {
   return client;
 }
 
-async function sendMessage(context) {
-  const { sender, conversationId } = await createDirectConversation(server);
-  await createMessageSender(context)(sender.id, buildSendEvent(conversationId));
+/** Resolves to the payload of the first batch that `operation` sends to the server's instance. */
+async function captureFirstBatch(operation) {
+  const client = await connectClient(`LISTEN "message_batches_${server.context.instanceId}"`);
+  const [[{ payload }]] = await Promise.all([once(client, 'notification'), operation()]);
+  return payload;
 }
 
-it('publishes no batch when no other instance listens', async () => {
-  const client = await connectClient('LISTEN message_batches');
-  const notification = once(client, 'notification');
+function listClientIds(payload) {
+  return JSON.parse(payload.split('\t')[2]).map(({ send }) => send.clientId);
+}
 
-  await sendMessage(server.context);
+async function createConnectedConversation() {
+  const conversation = await createDirectConversation(server);
+  await conversation.recipient.connectSocket();
+  return conversation;
+}
 
-  // The instance ignores a payload that starts with its id.
-  const marker = `${server.context.instanceId} marker`;
-  await client.query(`NOTIFY message_batches, '${marker}'`);
-  expect(await notification).toMatchObject([{ payload: marker }]);
+it('sends an instance only the part of a batch for which it holds a socket', async () => {
+  const connected = await createConnectedConversation();
+  const direct = await createDirectConversation(server);
+  const group = await createGroup(server);
+  const sendAsUser = createMessageSender(remoteContext);
+  const sendMessage = (sender, { conversationId }, clientId) =>
+    sendAsUser(sender.id, buildSendEvent(conversationId, { clientId }));
+
+  // The first message is a batch by itself.
+  const payload = await captureFirstBatch(() =>
+    Promise.all([
+      sendMessage(direct.sender, direct, 'first'),
+      sendMessage(direct.sender, direct, 'direct'),
+      sendMessage(connected.sender, connected, 'connected'),
+      sendMessage(group.admin, group, 'group'),
+    ]),
+  );
+
+  expect(listClientIds(payload)).toEqual(['connected']);
 });
 
-it('starts an instance only after an unpublished batch has committed', async () => {
-  const client = await connectClient('BEGIN');
-  await sendMessage({ ...server.context, database: { $client: client } });
-  const steps = [];
+it('sends an instance one copy of a message for several sockets', async () => {
+  const { sender, recipient, conversationId } = await createConnectedConversation();
+  await Promise.all([sender.connectSocket(), recipient.connectSocket()]);
 
-  const instanceStarted = server.startInstance().then(() => steps.push('start'));
-  await expect.poll(() => countBlockedQueries(server.database)).toBeGreaterThan(0);
-  steps.push('commit');
-  await Promise.all([client.query('COMMIT'), instanceStarted]);
+  const payload = await captureFirstBatch(() =>
+    storeMessage(server, sender, conversationId, { clientId: 'only' }),
+  );
 
-  expect(steps).toEqual(['commit', 'start']);
+  expect(listClientIds(payload)).toEqual(['only']);
 });
 
-it('unregisters a stopped instance when another one starts', async () => {
-  const stoppedListener = { instanceId: crypto.randomUUID(), backendPid: -1 };
-  await server.database.insert(listeners).values(stoppedListener);
-
+it('sends an instance none of its own batches', async () => {
+  const { sender, conversationId } = await createConnectedConversation();
+  // A single instance would skip the route lookup.
   await server.startInstance();
 
-  expect(await server.database.select().from(listeners)).not.toContainEqual(stoppedListener);
+  const payload = await captureFirstBatch(async () => {
+    await createMessageSender(server.context)(sender.id, buildSendEvent(conversationId));
+    await storeMessage(server, sender, conversationId, { clientId: 'remote' });
+  });
+
+  expect(listClientIds(payload)).toEqual(['remote']);
+});
+
+it('sends an instance no rejected message', async () => {
+  const { sender, conversationId } = await createConnectedConversation();
+  const nonMember = await server.createUser();
+
+  const payload = await captureFirstBatch(async () => {
+    await Promise.allSettled([storeMessage(server, nonMember, conversationId)]);
+    await storeMessage(server, sender, conversationId, { clientId: 'accepted' });
+  });
+
+  expect(listClientIds(payload)).toEqual(['accepted']);
+});
+
+it("sends a batch without its messages' text", async () => {
+  const { sender, conversationId } = await createConnectedConversation();
+
+  const payload = await captureFirstBatch(() =>
+    storeMessage(server, sender, conversationId, { body: 'private words' }),
+  );
+
+  expect(payload).toContain(conversationId);
+  expect(payload).not.toContain('private words');
+});
+
+it("delays `ready` while a batch that preceded the socket's route is uncommitted", async () => {
+  const { sender, recipient, conversationId } = await createDirectConversation(server);
+  const client = await connectClient('BEGIN');
+  const sendMessage = createMessageSender({ ...remoteContext, database: { $client: client } });
+  await sendMessage(sender.id, buildSendEvent(conversationId));
+  const socket = await openTestSocket(server.url);
+
+  socket.sendEvent({ type: 'auth', accessToken: await recipient.getAccessToken() });
+  await expect.poll(() => countBlockedQueries(server.database)).toBeGreaterThan(0);
+  socket.sendEvent({ type: 'ping' });
+
+  await socket.waitForEvent('pong');
+  expect(socket.events).toEqual([{ type: 'pong' }]);
 });
