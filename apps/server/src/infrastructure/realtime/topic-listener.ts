@@ -47,6 +47,8 @@ export async function startTopicListener({
         if (subscription.channel === channel) await subscription.handleNotification(payload);
       }
     } catch (error) {
+      // A handler in flight loses its database connections at shutdown, when no socket remains.
+      if (isStopped) return;
       logger.error({ error, channel }, 'notification handler failed');
       onNotificationsLost();
     }
