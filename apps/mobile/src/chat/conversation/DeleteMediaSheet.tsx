@@ -1,10 +1,13 @@
-import { MenuSheet, type MenuItem } from '@wardroom/design';
-import Trash from 'lucide-react-native/icons/trash';
+import { MenuSheet } from '@wardroom/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChatEngine } from '../ChatProvider';
 import { canChangeMessage, type LocalMessage } from '../local-message';
-import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
+import {
+  createDeletionItem,
+  DeleteMessagesSheet,
+  type MessageDeletion,
+} from './DeleteMessagesSheet';
 
 interface DeleteMediaSheetProps {
   /** The sheet is open while it is set. */
@@ -24,12 +27,7 @@ export function DeleteMediaSheet({
   const [deletion, setDeletion] = useState<MessageDeletion | null>(null);
   const canChange =
     message !== null && canChangeMessage(message, userId, services.serverClock.now());
-  const createItem = (kind: MessageDeletion['kind']): MenuItem => ({
-    label: t(`chat.actions.${kind}.label`, { count: 1 }),
-    icon: Trash,
-    isDestructive: true,
-    onPress: () => message?.serverId && setDeletion({ kind, messageIds: [message.serverId] }),
-  });
+  const messages = message ? [message] : [];
   return (
     <>
       <MenuSheet
@@ -40,7 +38,10 @@ export function DeleteMediaSheet({
             : 'chat.actions.deletePhoto',
         )}
         message={message?.body && t('chat.actions.deletesCaption')}
-        items={[createItem('deleteForMe'), canChange && createItem('deleteForEveryone')]}
+        items={[
+          createDeletionItem('deleteForMe', messages, setDeletion),
+          canChange && createDeletionItem('deleteForEveryone', messages, setDeletion),
+        ]}
         onClose={onClose}
       />
       <DeleteMessagesSheet

@@ -1,13 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { deleteMessageEndpoint, hideMessageEndpoint } from '@wardroom/contracts/chat';
+import type { MenuItem } from '@wardroom/design';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryMessageByServerId } from '../../database/chat/queries';
+import { i18n } from '../../i18n/i18n';
 import { ConfirmMutationSheet } from '../../shell/ConfirmMutationSheet';
 import { useChatEngine } from '../ChatProvider';
 import { updateConversation } from '../engine/update-conversation';
-import { toLocalMessage } from '../local-message';
+import { toLocalMessage, type LocalMessage } from '../local-message';
 
 const ENDPOINTS = { deleteForMe: hideMessageEndpoint, deleteForEveryone: deleteMessageEndpoint };
 const TOMBSTONE_STATES = { deleteForMe: 'hidden', deleteForEveryone: 'deleted' } as const;
@@ -16,6 +18,20 @@ export interface MessageDeletion {
   kind: keyof typeof ENDPOINTS;
   /** More than one for an album. */
   messageIds: string[];
+}
+
+export function createDeletionItem(
+  kind: MessageDeletion['kind'],
+  messages: LocalMessage[],
+  onSelect: (deletion: MessageDeletion) => void,
+): MenuItem {
+  return {
+    label: i18n.t(`chat.actions.${kind}.label`, { count: messages.length }),
+    icon: Trash,
+    isDestructive: true,
+    onPress: () =>
+      onSelect({ kind, messageIds: messages.flatMap(({ serverId }) => serverId ?? []) }),
+  };
 }
 
 interface DeleteMessagesSheetProps {

@@ -13,7 +13,11 @@ import { cancelMessage } from '../engine/unsent-messages';
 import type { ConversationDetails } from '../local-conversation';
 import { canChangeMessage, isUnsent, type LocalMessage } from '../local-message';
 import { listRowMessages } from '../messages/message-items';
-import { DeleteMessagesSheet, type MessageDeletion } from './DeleteMessagesSheet';
+import {
+  createDeletionItem,
+  DeleteMessagesSheet,
+  type MessageDeletion,
+} from './DeleteMessagesSheet';
 import { MessageMenu } from './MessageMenu';
 import {
   AVATAR_INDENT,
@@ -65,13 +69,6 @@ export function MessageActions({
     const canChange = messages.every(item =>
       canChangeMessage(item, userId, services.serverClock.now()),
     );
-    const createDeletionItem = (kind: MessageDeletion['kind']): MenuItem => ({
-      label: t(`chat.actions.${kind}.label`, { count: messages.length }),
-      icon: Trash,
-      isDestructive: true,
-      onPress: () =>
-        setDeletion({ kind, messageIds: messages.flatMap(({ serverId }) => serverId ?? []) }),
-    });
     const items = [
       canRespond && {
         label: t('chat.actions.reply'),
@@ -90,8 +87,8 @@ export function MessageActions({
         onPress: () => copyText(message.body),
       },
       ...(isSent ? getExtraItems(message, attachments) : []),
-      !isUnsent(message) && createDeletionItem('deleteForMe'),
-      canChange && createDeletionItem('deleteForEveryone'),
+      !isUnsent(message) && createDeletionItem('deleteForMe', messages, setDeletion),
+      canChange && createDeletionItem('deleteForEveryone', messages, setDeletion),
       isUnsent(message) && {
         label: t('chat.actions.deleteUnsent', { count: messages.length }),
         icon: Trash,
