@@ -45,7 +45,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
         getItem={getItem}
         getHeading={getHeading}
         onCurrentKeyChange={setCurrentId}
-        onDelete={({ message }) => setMessageToDelete(message)}
+        onOpenDeleteMenu={({ message }) => setMessageToDelete(message)}
       />
       <DeleteMediaSheet
         message={messageToDelete}

@@ -25,7 +25,7 @@ interface MediaViewerProps<Item extends ViewerItem> {
   getItem: (key: string) => Item | undefined;
   getHeading: (item: Item) => ViewerHeading;
   onCurrentKeyChange: (key: string) => void;
-  onDelete?: (item: Item) => void;
+  onOpenDeleteMenu?: (item: Item) => void;
 }
 
 function VideoPoster({ item }: { item: ViewerItem }): ReactElement | null {
@@ -42,7 +42,7 @@ export function MediaViewer<Item extends ViewerItem>({
   getItem,
   getHeading,
   onCurrentKeyChange,
-  onDelete,
+  onOpenDeleteMenu,
 }: MediaViewerProps<Item>): ReactElement {
   const navigation = useNavigation();
   const [anchorKey, setAnchorKey] = useState(currentKey);
@@ -104,8 +104,8 @@ export function MediaViewer<Item extends ViewerItem>({
       {currentItem && hasBars && !isZoomed && keys.length > 1 && (
         <ViewerFooter index={index} itemCount={keys.length} onStep={showNeighbor} />
       )}
-      {currentItem && hasBars && !isZoomed && onDelete && (
-        <ViewerDeleteButton onPress={() => onDelete(currentItem)} />
+      {currentItem && hasBars && !isZoomed && onOpenDeleteMenu && (
+        <ViewerDeleteButton onPress={() => onOpenDeleteMenu(currentItem)} />
       )}
     </View>
   );
