@@ -151,7 +151,7 @@ test('captures a jump to the original of a quote', async ({ openPhone }) => {
   await captureScreen(phone, 'messages-quote-jump');
 });
 
-test('captures a read edit, a deleted original, typing and a swipe', async ({ openPhone }) => {
+test('captures a read edit, a deleted original and typing', async ({ openPhone }) => {
   const { user, peer, conversationId, link } = await createDirectChat();
   const replyToId = await postMessage(peer, conversationId, 'The review is at ten');
   const messageId = await postMessage(user, conversationId, 'See you', { replyToId });
@@ -167,6 +167,14 @@ test('captures a read edit, a deleted original, typing and a swipe', async ({ op
   await phone.app.getByLabel(/edited, read$/).waitFor();
   await getComposer(peerPhone).fill('And');
   await captureWithText(phone, 'Typing…', 'messages-direct-typing');
+});
+
+test('captures a swipe to reply', async ({ openPhone }) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  await postMessages(user, conversationId, ['See you at ten']);
+  await postMessages(peer, conversationId, ['Make it eleven']);
+  const phone = await openPhone(user, { link });
+  await phone.getText('Make it eleven').hover();
 
   // The drag starts beside the bubble, because in the browser a held swipe is also a long press.
   const { y } = await phone.getText('Make it eleven').boundingBox();
