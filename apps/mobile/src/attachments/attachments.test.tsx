@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAttachmentLinkEndpoint } from '@wardroom/contracts/attachments';
 import { hideMessageEndpoint } from '@wardroom/contracts/chat';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import {
   createPickedFile,
   handleLinkRequests,
@@ -26,6 +27,15 @@ const CACHE_DIRECTORY = `attachments/${PHOTO_ATTACHMENT.id}`;
 
 const getPhotoTiles = () => screen.getAllByRole('button', { name: 'Open photo' });
 const getViewerUri = () => screen.getByLabelText(/^Photo\. Pinch/).props.source.uri;
+
+/** The horizontal translation of the viewer's current page, which is 0 at rest. */
+function getPageTranslation() {
+  const page = screen.UNSAFE_root.find(
+    ({ type, props }) =>
+      type === 'View' && props.jestAnimatedStyle && props['aria-hidden'] === false,
+  );
+  return getAnimatedStyle(page).transform[0].translateX;
+}
 
 /** Opens a conversation in which Tomás has sent `attachment`. */
 async function renderConversation(attachment = null, conversationFields) {
@@ -234,6 +244,19 @@ describe('an album', () => {
 
     await waitFor(() => expect(capabilities.playHaptic).toHaveBeenCalledWith('success'));
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  it('keeps the viewer’s page still when the photo that was opened first is deleted', async () => {
+    const { conversation } = await renderAlbum();
+    fireEvent.press(getPhotoTiles().at(-1));
+    await pressButton('Previous');
+    await waitFor(() => expect(getPageTranslation()).toBe(0));
+
+    conversation.deleteMessage(conversation.messages.at(-1).id);
+
+    await screen.findByText('2 of 2');
+    await act(() => new Promise(requestAnimationFrame));
+    expect(getPageTranslation()).toBe(0);
   });
 });
 
