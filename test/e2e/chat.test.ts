@@ -2,6 +2,7 @@ import { fetchBodies, fetchConversation } from '../factories/chat';
 import { getSentStatuses } from './support/attachments';
 import {
   createDirectChat,
+  disableLongTimers,
   getComposer,
   openMessageMenu,
   postMessages,
@@ -72,6 +73,23 @@ test('quotes a swiped message on the other phone', async ({ openPhone }) => {
   await sendMessage(phone, 'Make it two');
 
   await expect(peerPhone.getButton('You Lunch at one?')).toBeVisible();
+});
+
+test('jumps to the original of a quote at the start of the loaded page', async ({ openPhone }) => {
+  const { user, conversationId, link } = await createDirectChat();
+  await postMessages(user, conversationId, [...createBodies(40), 'Lunch at one?']);
+  const replyToId = (await fetchConversation(user, conversationId)).lastMessage.id;
+  await postMessages(user, conversationId, Array(45).fill('later'));
+  await postMessages(user, conversationId, ['Make it two'], { replyToId });
+  const phone = await openPhone(user, { link });
+  await phone.getButton('You Lunch at one?').waitFor();
+  await disableLongTimers(phone);
+
+  await phone.getButton('You Lunch at one?').click();
+
+  // This row belongs to the older page, which the jump loads.
+  await phone.getText('message 36').waitFor();
+  await expect(phone.app.getByTestId('message-highlight')).toBeInViewport({ ratio: 1 });
 });
 
 test('merges an offline reaction with a concurrent edit', async ({ openPhone }) => {

@@ -91,3 +91,12 @@ export function setForeground({ page }, isForeground) {
     Object.defineProperty(document, 'hidden', { value: ${!isForeground}, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'))`);
 }
+
+/** Drops the page's later timers of 1 s or more, so that a jump and its highlight never end. */
+export function disableLongTimers({ page }) {
+  return page.evaluate(() => {
+    const startTimer = setTimeout;
+    globalThis.setTimeout = (callback, delayMs, ...args) =>
+      delayMs >= 1000 ? 0 : startTimer(callback, delayMs, ...args);
+  });
+}

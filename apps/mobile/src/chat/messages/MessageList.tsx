@@ -27,7 +27,7 @@ import {
 } from './message-items';
 import { MessageListHeader } from './MessageListHeader';
 import { MessageListRow } from './MessageListRow';
-import { ScrollController } from './scroll-controller';
+import { HIGHLIGHT_MARGIN, ScrollController } from './scroll-controller';
 
 export type MessageListHandle = Pick<ScrollController, 'showLatestMessage' | 'showMessage'>;
 
@@ -49,7 +49,6 @@ interface MessageListProps {
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 /** By default the list opens at the top of its last row, which can be taller than the screen. */
 const END_OF_LAST_ROW = { viewOffset: 100_000 };
-const BELOW_EARLIER_ROWS = { viewOffset: -120 };
 const VIEWABILITY = { minimumViewTime: 150, viewAreaCoveragePercentThreshold: 4 };
 
 export function MessageList(props: MessageListProps): ReactElement {
@@ -85,13 +84,18 @@ function LoadedMessageList({
     items.findIndex(({ message }) => anchorMs !== undefined && message.createdAtMs >= anchorMs),
   );
   const opensAtEnd = anchorIndex < 0;
-  const anchorPosition = highlightedAtMs === null ? undefined : BELOW_EARLIER_ROWS;
-  const [controller] = useState(() => new ScrollController(history, opensAtEnd));
+  const anchorMargin = highlightedAtMs === null ? 0 : HIGHLIGHT_MARGIN;
+  const [controller] = useState(() => {
+    const anchor = items[anchorIndex]?.message;
+    const target = anchor && { createdAtMs: anchor.createdAtMs, margin: anchorMargin };
+    return new ScrollController(history, target);
+  });
   const header = useMemo(
     () => <MessageListHeader history={history} securityNotice={securityNotice} />,
     [history, securityNotice],
   );
   useImperativeHandle(ref, () => controller, [controller]);
+  useEffect(() => () => controller.endJump(), [controller]);
 
   // FlashList reports only a change of the visible indices, which a growing album does not cause.
   const lastAlbum = items.at(-1)?.album;
@@ -139,7 +143,7 @@ function LoadedMessageList({
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         initialScrollIndex={opensAtEnd ? undefined : anchorIndex}
-        initialScrollIndexParams={opensAtEnd ? END_OF_LAST_ROW : anchorPosition}
+        initialScrollIndexParams={opensAtEnd ? END_OF_LAST_ROW : { viewOffset: -anchorMargin }}
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={history.loadOlderMessages}
         onStartReachedThreshold={1}
@@ -149,6 +153,7 @@ function LoadedMessageList({
         onViewableItemsChanged={reportSeenMessage}
         onLoad={controller.handleLoad}
         onScroll={controller.handleScroll}
+        onScrollBeginDrag={controller.endJump}
         onLayout={controller.handleResize}
         onContentSizeChange={controller.handleResize}
         keyboardDismissMode="interactive"

@@ -1,14 +1,23 @@
 import { createStore } from '../../state/store';
-import { ScrollController } from './scroll-controller';
+import { HIGHLIGHT_MARGIN, ScrollController } from './scroll-controller';
 
 const VIEWPORT_HEIGHT = 500;
 const END_OFFSET = 1500;
+const MESSAGE = { createdAtMs: 5000 };
 
-function createController(messageWindow = {}) {
-  const controller = new ScrollController({ messageWindow: createStore(messageWindow) }, false);
+jest.useFakeTimers();
+
+function createController({ messageWindow = {}, initialTarget } = {}) {
+  const history = { messageWindow: createStore(messageWindow), highlightedAtMs: createStore(null) };
+  const controller = new ScrollController(history, initialTarget);
   const scrollToEnd = jest.fn();
+  const scrollToOffset = jest.fn();
   controller.listRef.current = {
+    props: { data: [{ message: MESSAGE }] },
     scrollToEnd,
+    scrollToOffset,
+    computeVisibleIndices: () => ({ startIndex: 30, endIndex: 40 }),
+    getLayout: () => ({ y: 400 }),
     getFirstItemOffset: () => 0,
     getChildContainerDimensions: () => ({ height: END_OFFSET + VIEWPORT_HEIGHT }),
     getWindowSize: () => ({ height: VIEWPORT_HEIGHT }),
@@ -24,7 +33,15 @@ function createController(messageWindow = {}) {
     });
   }
 
-  return { controller, scrollTo, scrollToEnd };
+  function setLayout({ messageY, endOffset }) {
+    Object.assign(controller.listRef.current, {
+      getLayout: () => ({ y: messageY }),
+      getChildContainerDimensions: () => ({ height: endOffset + VIEWPORT_HEIGHT }),
+    });
+    controller.handleResize();
+  }
+
+  return { controller, scrollTo, setLayout, scrollToEnd, scrollToOffset };
 }
 
 it.each([
@@ -71,10 +88,70 @@ it('detects a scroll back by less than the height of the open keyboard', () => {
 });
 
 it('does not scroll past a newer page that loads', () => {
-  const { controller, scrollTo, scrollToEnd } = createController({ endSortKey: 4 });
+  const { controller, scrollTo, scrollToEnd } = createController({
+    messageWindow: { endSortKey: 4 },
+  });
   scrollTo(END_OFFSET);
 
   controller.handleResize();
 
   expect(scrollToEnd).not.toHaveBeenCalled();
+});
+
+describe('a list that opens at a message', () => {
+  /** The estimated heights put the message on the last screen. */
+  function openNearEnd() {
+    const result = createController({ initialTarget: { ...MESSAGE, margin: 0 } });
+    result.setLayout({ messageY: 1600, endOffset: 1500 });
+    result.controller.handleLoad();
+    return result;
+  }
+
+  it('is pinned when the message is on the last screen', () => {
+    const { controller } = openNearEnd();
+
+    expect(controller.history.isAtEnd).toBe(true);
+  });
+
+  it('stays at the message when later rows are taller than estimated', () => {
+    const { setLayout, scrollToOffset } = openNearEnd();
+
+    setLayout({ messageY: 1600, endOffset: 2000 });
+
+    expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: 1600, animated: false });
+  });
+});
+
+describe('a jump to a loaded message', () => {
+  it('follows the message when an older page loads', async () => {
+    const { controller, setLayout, scrollToOffset } = createController();
+    await controller.showMessage(MESSAGE);
+
+    setLayout({ messageY: 2400, endOffset: 3500 });
+
+    const expectedOffset = 2400 - HIGHLIGHT_MARGIN;
+    expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: expectedOffset, animated: false });
+  });
+
+  it('is not pinned by a late scroll event from the end', async () => {
+    const { controller, scrollTo } = createController();
+    await controller.showMessage(MESSAGE);
+
+    scrollTo(END_OFFSET);
+
+    expect(controller.isScrolledBack.getValue()).toBe(true);
+  });
+
+  it.each([
+    ['after its timeout', () => jest.runOnlyPendingTimers()],
+    ['on Jump to latest', controller => controller.showLatestMessage()],
+  ])('stops following the message %s', async (_title, endJump) => {
+    const { controller, setLayout, scrollToOffset } = createController();
+    await controller.showMessage(MESSAGE);
+    endJump(controller);
+
+    setLayout({ messageY: 2400, endOffset: 3500 });
+
+    expect(scrollToOffset).toHaveBeenCalledTimes(1);
+  });
 });
