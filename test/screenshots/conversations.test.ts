@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from '../../dev/test-logins';
-import { createDirectChat, postMessages } from '../e2e/support/chat';
+import { createDirectChat, disableLongTimers, postMessages } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { openConversationMenu, searchChats } from '../e2e/support/groups';
 import { getStackUrls } from '../e2e/support/stack';
@@ -49,6 +49,8 @@ test('captures the conversation at a search result', async ({ openPhone }) => {
   await postMessages(user, conversationId, updates);
   const phone = await openPhone(user);
   await searchChats(phone, 'signed off');
+  await phone.getButton(/The client signed off/).waitFor();
+  await disableLongTimers(phone);
   await phone.getButton(/The client signed off/).click();
   await expect(phone.app.getByTestId('message-highlight')).toBeInViewport();
   await captureScreen(phone, 'conversations-search-jump');

@@ -10,6 +10,7 @@ import { attachFile, getSentStatuses, sendFile, throttleUploads } from '../e2e/s
 import {
   createDirectChat,
   createGroupChat,
+  disableLongTimers,
   getComposer,
   openMessageMenu,
   performLongPress,
@@ -145,6 +146,8 @@ test('captures a jump to the original of a quote', async ({ openPhone }) => {
   await postMessages(user, conversationId, listShots(130));
   await postMessages(peer, conversationId, ['None, by the look of it'], { replyToId });
   const phone = await openPhone(user, { link });
+  await phone.getButton('You Which shots are left?').waitFor();
+  await disableLongTimers(phone);
 
   await phone.getButton('You Which shots are left?').click();
   await expect(phone.app.getByTestId('message-highlight')).toBeInViewport();
