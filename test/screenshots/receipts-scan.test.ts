@@ -1,7 +1,11 @@
+import { deleteMessageEndpoint } from '@wardroom/contracts/chat';
 import sharp from 'sharp';
 import { drawInvoice } from '../../dev/samples/draw-invoice';
 import { drawReceipt } from '../../dev/samples/draw-receipt';
 import { TEST_LOGINS } from '../../dev/test-logins';
+import { fetchConversation } from '../factories/chat';
+import { sendFile } from '../e2e/support/attachments';
+import { createDirectChat, openMessageMenu } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import {
   BISTRO_RECEIPT,
@@ -154,4 +158,25 @@ test('captures a saved PDF with a note', async ({ openPhone }) => {
   await captureScreen(phone, 'receipts-detail-pdf', {
     scrollTarget: phone.getText('Open the PDF'),
   });
+});
+
+test('captures Save as receipt offline, and after its message is deleted', async ({
+  openPhone,
+}) => {
+  const { user, peer, conversationId, link } = await createDirectChat();
+  const peerPhone = await openPhone(peer, { link });
+  const phone = await openPhone(user, { link });
+  const invoice = createPdfFile('Invoice.pdf', await drawInvoice(BISTRO_RECEIPT));
+  await sendFile(peerPhone, 'Choose a file', invoice);
+  await phone.getText('Invoice.pdf').waitFor();
+  await phone.setAirplaneMode(true);
+  await openMessageMenu(phone, 'Invoice.pdf');
+  await phone.getText('Save as receipt').click();
+  await phone.getButton('View').click();
+  await captureWithText(phone, 'Retry', 'receipts-scan-chat-offline');
+
+  const messageId = (await fetchConversation(peer, conversationId)).lastMessage.id;
+  await peer.request(deleteMessageEndpoint, { params: { messageId } });
+  await phone.setAirplaneMode(false);
+  await captureWithText(phone, 'Can’t add this file', 'receipts-scan-chat-deleted');
 });
