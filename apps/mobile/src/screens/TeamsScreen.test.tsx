@@ -14,6 +14,7 @@ import {
   restoreInviteEndpoint,
   revokeInviteEndpoint,
   transferTeamEndpoint,
+  renameTeamEndpoint,
 } from '@wardroom/contracts/teams';
 import { v4 as generateUuid } from 'uuid';
 import { PRIYA, TOMAS } from '../../../../test/app/fake-chat-server';
@@ -281,6 +282,44 @@ describe('Team detail', () => {
 
     expect(await screen.findByText('You’re no longer in this team')).toBeOnTheScreen();
     expect(screen.queryByText('Priya Nair')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Rename team', () => {
+  async function openRenameSheet() {
+    await pressButton('More options');
+    await pressButton('Rename team');
+    return screen.findByLabelText('Team name');
+  }
+
+  async function renderTypedName() {
+    const app = await renderTeamDetail('owner');
+    app.server.handleRequest(renameTeamEndpoint);
+    fireEvent.changeText(await openRenameSheet(), 'Film Club');
+    return app;
+  }
+
+  async function renameOnAnotherDevice(server, name) {
+    server.handleRequest(getTeamEndpoint, { ...buildTeam('owner'), name });
+    act(() => server.sendEvent({ type: 'team.updated', teamId: TEAM_ID }));
+    await screen.findByText(name, { includeHiddenElements: true });
+  }
+
+  it('keeps the typed name when another device renames the team', async () => {
+    const { server } = await renderTypedName();
+
+    await renameOnAnotherDevice(server, 'Dock Lab');
+
+    expect(screen.getByLabelText('Team name')).toHaveDisplayValue('Film Club');
+  });
+
+  it.each(['Save', 'Cancel'])('shows the current name when it reopens after %s', async label => {
+    const { server } = await renderTypedName();
+    await pressButton(label);
+    await waitFor(() => expect(screen.queryByLabelText('Team name')).not.toBeOnTheScreen());
+    await renameOnAnotherDevice(server, 'Dock Lab');
+
+    expect(await openRenameSheet()).toHaveDisplayValue('Dock Lab');
   });
 });
 

@@ -39,10 +39,18 @@ export function RenameSheet({
   const form = useForm({
     resolver: zodResolver(z.object({ name: createSingleLineSchema(nameLength) })),
     values: { name },
+    // A rename on another device must not replace what is being typed.
+    resetOptions: { keepDirtyValues: true },
   });
   useStoredForm(form, isOpen ? `name:${id}` : null, storedFormSchema);
   const submitForm = form.handleSubmit(fields => {
-    if (!mutation.isPending) mutation.mutate(fields, { onSuccess: onClose });
+    if (mutation.isPending) return;
+    mutation.mutate(fields, {
+      onSuccess() {
+        form.reset(fields, { keepDirtyValues: false });
+        onClose();
+      },
+    });
   });
 
   return (
@@ -52,7 +60,7 @@ export function RenameSheet({
       submitLabel={t('common.save')}
       mutation={mutation}
       onSubmit={() => void submitForm()}
-      onCancel={() => form.reset()}
+      onCancel={() => form.reset(undefined, { keepDirtyValues: false })}
       onClose={onClose}
     >
       <Text role="heading" variant="title">
