@@ -54,9 +54,9 @@ export function buildSendEvent(conversationId, fields = {}) {
 }
 
 /** Sends as another server instance would, so that no socket is needed. */
-function createRemoteSender(server) {
+export function createRemoteSender(server, contextOverrides) {
   const instance = { instanceId: randomUUID(), connections: new ConnectionRegistry() };
-  return createMessageSender({ ...server.context, ...instance });
+  return createMessageSender({ ...server.context, ...instance, ...contextOverrides });
 }
 
 /** Resolves to the message's ack. */

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   countBlockedQueries,
   terminateBlockedQueries,
 } from '../../../../../test/server/blocked-queries';
+import { connectClient } from '../../../../../test/server/database-client';
 import { setUpTestServer } from '../../../../../test/server/test-server';
 import { openTestSocket } from '../../../../../test/server/test-socket';
 import { createLogger } from '../logger';
@@ -34,9 +35,10 @@ it("deletes a closed socket's route and keeps that of the user's other socket", 
 
 it('deletes the route of a socket whose wait for the sends in flight fails', async () => {
   const user = await server.createUser();
-  const client = await server.database.$client.connect();
-  onTestFinished(() => client.release(true));
-  await client.query("SELECT pg_advisory_lock_shared(hashtext('wardroom_socket_routes'))");
+  await connectClient(
+    server.database,
+    "SELECT pg_advisory_lock_shared(hashtext('wardroom_socket_routes'))",
+  );
   const socket = await openTestSocket(server.url);
   socket.sendEvent({ type: 'auth', accessToken: await user.getAccessToken() });
   await expect.poll(() => countBlockedQueries(server.database)).toBeGreaterThan(0);

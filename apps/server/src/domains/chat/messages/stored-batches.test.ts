@@ -1,30 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   buildSendEvent,
   createDirectConversation,
   createGroup,
+  createRemoteSender,
   storeMessage,
 } from '../../../../../../test/factories/chat';
 import { countBlockedQueries } from '../../../../../../test/server/blocked-queries';
+import { connectClient } from '../../../../../../test/server/database-client';
 import { setUpTestServer } from '../../../../../../test/server/test-server';
 import { openTestSocket } from '../../../../../../test/server/test-socket';
 import { createMessageSender } from './sending';
 
 const server = await setUpTestServer();
-const remoteContext = { ...server.context, instanceId: randomUUID() };
-
-async function connectClient(statement) {
-  const client = await server.database.$client.connect();
-  onTestFinished(() => client.release(true));
-  await client.query(statement);
-  return client;
-}
 
 /** Resolves to the payload of the first batch that `operation` sends to the server's instance. */
 async function captureFirstBatch(operation) {
-  const client = await connectClient(`LISTEN "message_batches_${server.context.instanceId}"`);
+  const client = await connectClient(
+    server.database,
+    `LISTEN "message_batches_${server.context.instanceId}"`,
+  );
   const [[{ payload }]] = await Promise.all([once(client, 'notification'), operation()]);
   return payload;
 }
@@ -43,7 +39,7 @@ it('sends an instance only the part of a batch for which it holds a socket', asy
   const connected = await createConnectedConversation();
   const direct = await createDirectConversation(server);
   const group = await createGroup(server);
-  const sendAsUser = createMessageSender(remoteContext);
+  const sendAsUser = createRemoteSender(server);
   const sendMessage = (sender, { conversationId }, clientId) =>
     sendAsUser(sender.id, buildSendEvent(conversationId, { clientId }));
 
@@ -109,8 +105,8 @@ it("sends a batch without its messages' text", async () => {
 
 it("delays `ready` while a batch that preceded the socket's route is uncommitted", async () => {
   const { sender, recipient, conversationId } = await createDirectConversation(server);
-  const client = await connectClient('BEGIN');
-  const sendMessage = createMessageSender({ ...remoteContext, database: { $client: client } });
+  const client = await connectClient(server.database, 'BEGIN');
+  const sendMessage = createRemoteSender(server, { database: { $client: client } });
   await sendMessage(sender.id, buildSendEvent(conversationId));
   const socket = await openTestSocket(server.url);
 
